@@ -1,0 +1,21 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@domain/(.*)$': '<rootDir>/domain/$1',
+};
+
+/** Dependencies that publish only ES modules, which Jest must transform. */
+const ESM_PACKAGES = ['uuid', 'fractional-indexing', 'd3-shape', 'd3-path', 'cookie'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      moduleNameMapper,
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+    },
+  ],
+};
