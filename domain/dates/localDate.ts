@@ -1,0 +1,139 @@
+import moment from 'moment';
+
+/** A floating calendar date, `YYYY-MM-DD`. String order is chronological order. */
+export type LocalDate = string;
+
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+/** 0 is Sunday and 6 is Saturday, for either week start. */
+export type Weekday = number;
+
+export type WeekStart = 'mon' | 'sun';
+
+/** Both ends are inclusive. A range whose `end` precedes its `start` is empty. */
+export type DateRange = { start: LocalDate; end: LocalDate };
+
+export const MIN_DATE: LocalDate = '1000-01-01';
+export const MAX_DATE: LocalDate = '9999-12-31';
+export const DAYS_PER_WEEK = 7;
+
+const MS_PER_DAY = 86_400_000;
+const EPOCH_WEEKDAY = 4;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+// Arithmetic runs in UTC, where every day has 24 hours. Moments are built from numbers and read
+// by field, because moment's string parser and formatter cost far more than its arithmetic.
+function toMoment(date: LocalDate): moment.Moment {
+  return moment.utc(Date.parse(date));
+}
+
+function fromMoment(value: moment.Moment): LocalDate {
+  return buildDate(value.year(), value.month() + 1, value.date());
+}
+
+function padNumber(value: number, length: number): string {
+  return String(value).padStart(length, '0');
+}
+
+/** `month` is 1–12. */
+export function buildDate(year: number, month: number, day: number): LocalDate {
+  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
+}
+
+export function isValidDate(value: string): boolean {
+  return DATE_PATTERN.test(value) && value >= MIN_DATE && fromEpochDay(toEpochDay(value)) === value;
+}
+
+/** Days since 1970-01-01, for loops over many days. */
+export function toEpochDay(date: LocalDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
+
+export function fromEpochDay(epochDay: number): LocalDate {
+  const value = new Date(epochDay * MS_PER_DAY);
+  return buildDate(value.getUTCFullYear(), value.getUTCMonth() + 1, value.getUTCDate());
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Clamps to the last day of a shorter month, so always add to the original date. */
+export function addMonths(date: LocalDate, monthCount: number): LocalDate {
+  return fromMoment(toMoment(date).add(monthCount, 'months'));
+}
+
+/** Negative when `to` precedes `from`. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return toMoment(to).diff(toMoment(from), 'days');
+}
+
+export function getWeekday(date: LocalDate): Weekday {
+  return (((toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8, 10));
+}
+
+export function getMonth(date: LocalDate): Month {
+  return date.slice(0, 7);
+}
+
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getFirstWeekday(weekStart: WeekStart): Weekday {
+  return weekStart === 'mon' ? 1 : 0;
+}
+
+/** The seven weekdays in display order. */
+export function listWeekdays(weekStart: WeekStart): Weekday[] {
+  const first = getFirstWeekday(weekStart);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (first + index) % DAYS_PER_WEEK);
+}
+
+export function getWeekRange(date: LocalDate, weekStart: WeekStart): DateRange {
+  const offset = (getWeekday(date) - getFirstWeekday(weekStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const start = addDays(date, -offset);
+  return { start, end: addDays(start, DAYS_PER_WEEK - 1) };
+}
+
+export function countDaysInMonth(date: LocalDate): number {
+  return toMoment(date).daysInMonth();
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  const month = getMonth(date);
+  return { start: `${month}-01`, end: `${month}-${countDaysInMonth(date)}` };
+}
+
+export function isInRange(date: LocalDate, range: DateRange): boolean {
+  return date >= range.start && date <= range.end;
+}
+
+export function listDates(range: DateRange): LocalDate[] {
+  const firstDay = toEpochDay(range.start);
+  const length = toEpochDay(range.end) - firstDay + 1;
+  return Array.from({ length }, (_, index) => fromEpochDay(firstDay + index));
+}
+
+/** Every month that `range` touches. */
+export function listMonths(range: DateRange): Month[] {
+  const first = `${getMonth(range.start)}-01`;
+  const length =
+    range.end < range.start ? 0 : toMoment(range.end).diff(toMoment(first), 'months') + 1;
+  return Array.from({ length }, (_, index) => getMonth(addMonths(first, index)));
+}
+
+/** Null arguments stand for open ends and are ignored. */
+export function getEarliestDate(first: LocalDate, ...rest: (LocalDate | null)[]): LocalDate {
+  return rest.reduce<LocalDate>((min, date) => (date !== null && date < min ? date : min), first);
+}
+
+/** Null arguments stand for open ends and are ignored. */
+export function getLatestDate(first: LocalDate, ...rest: (LocalDate | null)[]): LocalDate {
+  return rest.reduce<LocalDate>((max, date) => (date !== null && date > max ? date : max), first);
+}

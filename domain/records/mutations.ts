@@ -1,0 +1,29 @@
+import type { Id } from './ids';
+import type { Row, TableName } from './types';
+
+/**
+ * One intended write. Domain functions return mutations; the store applies them, cascades
+ * deletes, stamps `updated_at`, queues the sync operations and derives the undo.
+ */
+export type Mutation =
+  | { kind: 'put'; table: TableName; id: Id; row: Row }
+  | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row> }
+  | { kind: 'delete'; table: TableName; id: Id };
+
+/** Inserts `row`, or replaces the row that has its id. */
+export function putRow<Table extends TableName>(table: Table, row: Row<Table>): Mutation {
+  return { kind: 'put', table, id: row.id, row };
+}
+
+/** Has no effect if the row no longer exists. The patched row must satisfy its schema. */
+export function updateRow<Table extends TableName>(
+  table: Table,
+  id: Id,
+  patch: Partial<Row<Table>>,
+): Mutation {
+  return { kind: 'update', table, id, patch };
+}
+
+export function deleteRow(table: TableName, id: Id): Mutation {
+  return { kind: 'delete', table, id };
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod/mini';
+
+import { FREQUENCY_TYPES, MAX_MONTHLY_COUNT, MAX_WEEKLY_COUNT } from '../constants';
+import {
+  baseFields,
+  createIdField,
+  createIntegerField,
+  dateField,
+  idField,
+  makeOptional,
+  timeField,
+  titleField,
+} from '../fields';
+
+function isCountWithin(count: number | null, max: number): boolean {
+  return count !== null && count >= 1 && count <= max;
+}
+
+export const routineSchema = z
+  .object({
+    ...baseFields,
+    goal_id: createIdField('Choose a goal.'),
+    title: titleField,
+    freq_type: z.enum(FREQUENCY_TYPES, 'Choose how often.'),
+    freq_count: makeOptional(z.int('Choose a whole number.')),
+    weekdays: makeOptional(z.array(createIntegerField(0, 6, 'Choose days of the week.'))),
+    start_date: dateField,
+    end_date: makeOptional(dateField),
+    reminder_time: makeOptional(timeField),
+    /** The routine that this one replaced after a frequency change. It may have been deleted. */
+    predecessor_id: makeOptional(idField),
+  })
+  .check(
+    // Clears the frequency fields that `freq_type` does not use.
+    z.overwrite((routine) => {
+      const hasCount = routine.freq_type === 'weekly_n' || routine.freq_type === 'monthly_n';
+      return {
+        ...routine,
+        freq_count: hasCount ? routine.freq_count : null,
+        weekdays: routine.freq_type === 'weekdays' ? [...new Set(routine.weekdays)].sort() : null,
+      };
+    }),
+    z.refine(
+      ({ freq_type, freq_count }) =>
+        freq_type !== 'weekly_n' || isCountWithin(freq_count, MAX_WEEKLY_COUNT),
+      { path: ['freq_count'], error: `Choose 1 to ${MAX_WEEKLY_COUNT} times a week.` },
+    ),
+    z.refine(
+      ({ freq_type, freq_count }) =>
+        freq_type !== 'monthly_n' || isCountWithin(freq_count, MAX_MONTHLY_COUNT),
+      { path: ['freq_count'], error: `Choose 1 to ${MAX_MONTHLY_COUNT} times a month.` },
+    ),
+    z.refine(({ weekdays }) => weekdays === null || weekdays.length > 0, {
+      path: ['weekdays'],
+      error: 'Choose at least one day.',
+    }),
+    z.refine(({ start_date, end_date }) => end_date === null || end_date >= start_date, {
+      path: ['end_date'],
+      error: 'The end date must be on or after the start date.',
+    }),
+  );
+
+export const routineCheckSchema = z.object({ ...baseFields, routine_id: idField, date: dateField });

@@ -1,0 +1,74 @@
+/** Offsets in UTF-16 code units; `end` is exclusive. */
+export type TextSpan = { start: number; end: number };
+
+const NON_ASCII = /[\u0080-\uFFFF]/;
+
+// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Marks that spell a
+// different letter, such as Japanese voicing marks and Indic vowel signs, are kept.
+const ACCENTS = /[\u0300-\u036F]|[\u0591-\u05BD]|[\u064B-\u0652]/g;
+
+/** Lowercase letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_FOLDS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
+const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
+
+/** Removes case and accents. Apply it to both the query and the searched text. */
+export function foldText(text: string): string {
+  const lowercase = text.toLowerCase();
+  if (!NON_ASCII.test(lowercase)) return lowercase;
+  return lowercase
+    .normalize('NFD')
+    .replace(ACCENTS, '')
+    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);
+}
+
+/** Splits `query` into folded terms. A blank query has none, and so matches everything. */
+export function parseSearchTerms(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
+}
+
+/** `foldedText` must come from `foldText`, so that callers can cache it. */
+export function matchesTerms(foldedText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => foldedText.includes(term));
+}
+
+/** Locates `terms` in the original `text`. The spans are sorted and do not overlap. */
+export function findTermSpans(text: string, terms: readonly string[]): TextSpan[] {
+  // Folding changes lengths, so each folded code unit records the span it came from.
+  const sourceSpans: TextSpan[] = [];
+  let folded = '';
+  let offset = 0;
+  for (const character of text) {
+    const span = { start: offset, end: offset + character.length };
+    folded += foldText(character);
+    while (sourceSpans.length < folded.length) sourceSpans.push(span);
+    offset = span.end;
+  }
+
+  const matched = new Set<TextSpan>();
+  for (const term of terms) {
+    for (let index = folded.indexOf(term); index >= 0; index = folded.indexOf(term, index + 1)) {
+      sourceSpans.slice(index, index + term.length).forEach((span) => matched.add(span));
+    }
+  }
+  return joinAdjacentSpans([...matched].sort((left, right) => left.start - right.start));
+}
+
+function joinAdjacentSpans(spans: readonly TextSpan[]): TextSpan[] {
+  const joined: TextSpan[] = [];
+  for (const span of spans) {
+    const previous = joined.at(-1);
+    if (previous?.end === span.start) previous.end = span.end;
+    else joined.push({ ...span });
+  }
+  return joined;
+}

@@ -1,0 +1,35 @@
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_TEXT_LENGTH = 10_000;
+
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/** The length that every limit uses. It equals PostgreSQL's `char_length`. */
+export function countCodePoints(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+}
+
+/** The first `maxLength` code points of `text`. Never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text.slice(0, maxLength * 2))
+    .slice(0, maxLength)
+    .join('');
+}
+
+/** Removes NUL and replaces lone surrogates with U+FFFD; PostgreSQL can store neither. */
+export function sanitizeText(text: string): string {
+  return text
+    .replaceAll('\0', '')
+    .replace(SURROGATE_PAIR_OR_HALF, (match) => (match.length === 2 ? match : '\uFFFD'));
+}
+
+/** Code-unit order, for dates, times, instants, ids and sort keys. */
+export function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** `formatCount(2, 'goal')` returns "2 goals". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
