@@ -1,0 +1,19 @@
+export type PickedFile = {
+  name: string;
+  /** In bytes. It is known before the file is read, so an oversized file is never loaded. */
+  size: number;
+  readBytes(): Promise<Uint8Array>;
+};
+
+export type TextFile = { name: string; mimeType: string; text: string };
+
+/** `uri` is a PNG's file URI on a phone, and its data or blob URL on the web. */
+export type PictureFile = { name: string; uri: string };
+
+/** Sharing opens the system's share sheet on a phone, and starts a download on the web. */
+export type FileService = {
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareText(file: TextFile): Promise<void>;
+  sharePicture(file: PictureFile): Promise<void>;
+};
