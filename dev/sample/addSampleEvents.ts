@@ -1,0 +1,54 @@
+import type { RowInput } from '@domain/records/types';
+
+import type { AccountBuilder } from './AccountBuilder';
+
+const OUTINGS = [
+  { title: 'Lunch with the team', start_time: '12:30', end_time: '13:30' },
+  { title: 'Cinema', start_time: '20:00', end_time: '22:15' },
+  { title: 'Eye test', start_time: '09:15', end_time: '09:45' },
+  { title: 'Dinner with the neighbours', start_time: '19:00', end_time: '22:00' },
+  { title: 'Bike service', start_time: '08:30', end_time: '09:00' },
+  { title: 'Call with the bank', start_time: '14:00', end_time: '14:30' },
+];
+
+export function addSampleEvents(builder: AccountBuilder): void {
+  const events: Omit<RowInput<'events'>, 'id'>[] = [
+    {
+      title: 'Physio appointment',
+      date: builder.getDate(0),
+      start_time: '10:00',
+      end_time: '10:45',
+      remind_min: 15,
+    },
+    {
+      title: 'Book club',
+      date: builder.getDate(0),
+      start_time: '19:30',
+      end_time: '22:00',
+      location: 'The library café',
+      rrule: 'FREQ=MONTHLY',
+    },
+    {
+      title: 'Yoga class',
+      date: builder.getDate(-80),
+      start_time: '18:30',
+      end_time: '19:30',
+      rrule: 'FREQ=WEEKLY',
+    },
+    {
+      title: 'Trip to the coast',
+      date: builder.getDate(7),
+      end_date: builder.getDate(9),
+      all_day: true,
+    },
+    { title: 'Mum’s birthday', date: builder.getDate(18), all_day: true, rrule: 'FREQ=YEARLY' },
+  ];
+  for (const event of events) builder.addRow('events', event);
+
+  for (let offset = -120; offset < 60; offset += builder.random.nextInt(3, 9)) {
+    builder.addRow('events', {
+      ...builder.random.pickItem(OUTINGS),
+      date: builder.getDate(offset),
+    });
+  }
+}
