@@ -1,0 +1,86 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { groupBy } from '@domain/collections';
+import { resolveInstant } from '@domain/dates/instant';
+import { addDays, getMonth, type LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
+import type { Todo } from '@domain/records/types';
+import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
+import { filterTodos, listDayTodos, type TodoFilter } from '@domain/todos/views';
+
+import { OPEN_TODOS_BUCKET } from '../buckets';
+import type { RootState } from '../store';
+import { selectBucketRows } from './rows';
+
+const NO_TODOS: readonly Todo[] = [];
+
+const getDayTodos = weakMapMemoize(listDayTodos);
+
+const groupByDueDate = weakMapMemoize((todos: readonly Todo[]) =>
+  groupBy(sortTodos(todos, 'date'), (todo) => todo.due_date),
+);
+
+const groupByGoal = weakMapMemoize((todos: readonly Todo[]) =>
+  groupBy(sortTodos(todos, 'date'), (todo) => todo.goal_id),
+);
+
+/** The instants at which the local day `date` starts (inclusive) and ends (exclusive). */
+function getDayBounds(date: LocalDate) {
+  return { start: resolveInstant(date, '00:00'), end: resolveInstant(addDays(date, 1), '00:00') };
+}
+
+const listDoneBetween = weakMapMemoize(
+  (startBucket: readonly Todo[], endBucket: readonly Todo[], start: string, end: string) => {
+    const todos = startBucket === endBucket ? startBucket : [...startBucket, ...endBucket];
+    const matches = todos.filter(({ done_at }) => done_at && done_at >= start && done_at < end);
+    return matches.length > 0 ? sortByCompletion(matches) : NO_TODOS;
+  },
+);
+
+const listDoneMatches = weakMapMemoize((todos: readonly Todo[], filter: TodoFilter) =>
+  sortByCompletion(filterTodos(todos, filter)),
+);
+
+/** Unordered. */
+export function selectOpenTodos(state: RootState): readonly Todo[] {
+  return selectBucketRows(state, 'todos', OPEN_TODOS_BUCKET);
+}
+
+export function selectDayTodos(
+  state: RootState,
+  date: LocalDate,
+  today: LocalDate,
+): readonly Todo[] {
+  return getDayTodos(selectOpenTodos(state), date, today);
+}
+
+/** The open to-dos that are due on `date`, by time and then priority. */
+export function selectTodosDueOn(state: RootState, date: LocalDate): readonly Todo[] {
+  return groupByDueDate(selectOpenTodos(state)).get(date) ?? NO_TODOS;
+}
+
+/** The to-dos completed on the local day `date`, which may span two UTC-month buckets. */
+export function selectTodosDoneOn(state: RootState, date: LocalDate): readonly Todo[] {
+  const { start, end } = getDayBounds(date);
+  const startBucket = selectBucketRows(state, 'todos', getMonth(start));
+  const endBucket = selectBucketRows(state, 'todos', getMonth(end));
+  return listDoneBetween(startBucket, endBucket, start, end);
+}
+
+export function selectOpenGoalTodos(state: RootState, goalId: Id): readonly Todo[] {
+  return groupByGoal(selectOpenTodos(state)).get(goalId) ?? NO_TODOS;
+}
+
+/**
+ * The latest `limit` completed to-dos that match `filter`; older buckets are not read. Matches are
+ * memoized by the identity of `filter`. The array is new on each call: use `shallowEqual`.
+ */
+export function selectDoneTodos(state: RootState, filter: TodoFilter, limit: number): Todo[] {
+  const months = Object.keys(state.records.todos).filter((key) => key !== OPEN_TODOS_BUCKET);
+  let todos: Todo[] = [];
+  for (const month of months.sort().reverse()) {
+    if (todos.length >= limit) break;
+    todos = todos.concat(listDoneMatches(selectBucketRows(state, 'todos', month), filter));
+  }
+  return todos.slice(0, limit);
+}
