@@ -1,0 +1,73 @@
+import {
+  AndroidImportance,
+  EventType,
+  type AndroidChannel,
+  type Event,
+  type IOSNotificationCategory,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { Reminder, ReminderKind } from '@domain/reminders/types';
+
+import type { ReminderResponse } from './Notifier';
+
+const DONE_BUTTON = { id: 'done', title: 'Done' } as const;
+const SNOOZE_BUTTON = { id: 'snooze', title: 'Snooze' } as const;
+
+const BUTTONS: Record<ReminderKind, (typeof DONE_BUTTON | typeof SNOOZE_BUTTON)[]> = {
+  event: [SNOOZE_BUTTON],
+  review: [SNOOZE_BUTTON],
+  routine: [DONE_BUTTON, SNOOZE_BUTTON],
+  todo: [DONE_BUTTON, SNOOZE_BUTTON],
+};
+
+/** Android fixes a channel's sound and importance when it is first created. */
+export const ANDROID_CHANNEL: AndroidChannel = {
+  id: 'reminders',
+  name: 'Reminders',
+  sound: 'default',
+  importance: AndroidImportance.HIGH,
+};
+
+export const IOS_CATEGORIES: IOSNotificationCategory[] = Object.entries(BUTTONS).map(
+  ([id, actions]) => ({ id, actions }),
+);
+
+export function toNotification(reminder: Reminder): Notification {
+  const { kind } = reminder.target;
+  return {
+    id: reminder.id,
+    title: escapeMarkup(reminder.title),
+    body: escapeMarkup(reminder.body),
+    data: { reminder: JSON.stringify(reminder) },
+    android: {
+      channelId: ANDROID_CHANNEL.id,
+      smallIcon: 'ic_notification',
+      // Without this press action, a tap does not open the app.
+      pressAction: { id: 'default' },
+      actions: BUTTONS[kind].map(({ id, title }) => ({ title, pressAction: { id } })),
+    },
+    ios: { categoryId: kind, sound: 'default' },
+  };
+}
+
+/** Notifee renders titles and bodies as HTML on Android, and as plain text on iOS. */
+function escapeMarkup(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+export function toReminder(notification: Notification | undefined): Reminder | undefined {
+  const json = notification?.data?.reminder;
+  return typeof json === 'string' ? (JSON.parse(json) as Reminder) : undefined;
+}
+
+export function toResponse({ type, detail }: Event): ReminderResponse | undefined {
+  const reminder = toReminder(detail.notification);
+  if (!reminder) return undefined;
+  if (type === EventType.PRESS) return { action: 'open', reminder };
+  if (type !== EventType.ACTION_PRESS) return undefined;
+
+  const button = BUTTONS[reminder.target.kind].find(({ id }) => id === detail.pressAction?.id);
+  return button && { action: button.id, reminder };
+}
