@@ -1,6 +1,55 @@
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
-import type { Row, TableName } from '../records/types';
+import type { Row, TableName, User } from '../records/types';
+
+export const API_PATHS = {
+  signUp: '/v1/auth/sign-up',
+  signIn: '/v1/auth/sign-in',
+  signOut: '/v1/auth/sign-out',
+  requestReset: '/v1/auth/reset/request',
+  confirmReset: '/v1/auth/reset/confirm',
+  changePassword: '/v1/account/password',
+  deleteAccount: '/v1/account/delete',
+  push: '/v1/sync/push',
+  pull: '/v1/sync/pull',
+  health: '/v1/health',
+} as const;
+
+export const MAX_PUSH_OPS = 500;
+export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+
+/** The HTTP status of each error code. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_code: 400,
+  https_required: 400,
+  invalid_credentials: 401,
+  unauthorized: 401,
+  wrong_password: 403,
+  not_found: 404,
+  email_taken: 409,
+  /** The server's history does not contain the cursor, as after a restore from a backup. */
+  cursor_ahead: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** `message` and the values of `fields` are written for users. */
+export type ErrorResponse = {
+  error: { code: ErrorCode; message: string; fields?: Record<string, string> };
+};
+
+export type Credentials = { email: string; password: string };
+export type AuthResponse = { token: string; user: User; server_time: Instant };
+export type ResetRequest = { email: string };
+export type ResetConfirmation = { email: string; code: string; password: string };
+export type ChangePasswordRequest = { current_password: string; new_password: string };
+export type DeleteAccountRequest = { password: string };
 
 type SyncOpBase = { id: string; table: TableName; row_id: Id; created_at: Instant };
 
@@ -9,8 +58,44 @@ export type UpsertOp = SyncOpBase & {
   payload: Row;
   /** The fields that the edit changed. When absent, every field in `payload` counts. */
   changed?: string[];
+  /** For a diary entry: the hash of each text that it held on the device before the edit. */
+  base_hashes?: string[];
 };
 
 export type DeleteOp = SyncOpBase & { op: 'delete'; payload: { updated_at: Instant } };
 
 export type SyncOp = UpsertOp | DeleteOp;
+
+/** The server's current state of one row. */
+export type Change =
+  | { table: TableName; row_id: Id; op: 'upsert'; payload: Row }
+  | { table: TableName; row_id: Id; op: 'delete'; payload: { updated_at: Instant } };
+
+/** An opaque position in one account's history. */
+export type Cursor = string;
+
+/** The cursor of a device that has pulled nothing. */
+export const INITIAL_CURSOR: Cursor = '';
+
+export type Rejection = { id: string; message: string };
+
+export type PushRequest = { ops: readonly SyncOp[]; cursor?: Cursor };
+
+/** Sent with status 200, or 422 if `rejected` is not empty. */
+export type PushResponse = {
+  rejected: Rejection[];
+  /** The server's state of the rows that rejected ops named. A row it never had is a delete. */
+  corrections?: Change[];
+  /**
+   * Present if the request had a cursor. It covers the same rows, but also names this push, so a
+   * server that later loses the push answers it with `cursor_ahead`.
+   */
+  cursor?: Cursor;
+};
+
+export type PullResponse = {
+  changes: Change[];
+  cursor: Cursor;
+  more: boolean;
+  server_time: Instant;
+};

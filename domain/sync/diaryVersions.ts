@@ -1,0 +1,56 @@
+import { NIL, v5 } from 'uuid';
+
+import type { DiaryEntry, Row } from '../records/types';
+import { sanitizeText } from '../text/text';
+
+const HASH_LENGTH = 12;
+
+/** A 48-bit digest that is equal for a text and its sanitized form. */
+export function hashText(text: string): string {
+  return v5(sanitizeText(text), NIL).slice(-HASH_LENGTH);
+}
+
+export function isDiaryEntry(row: Row): row is DiaryEntry {
+  return 'other_versions' in row;
+}
+
+/** Whether an edit of `fields` (undefined: all fields) can add or remove a diary text. */
+export function includesDiaryText(fields: readonly string[] | undefined): boolean {
+  return fields === undefined || fields.includes('body') || fields.includes('other_versions');
+}
+
+export function listTexts(entry: DiaryEntry): string[] {
+  return [entry.body, ...entry.other_versions];
+}
+
+type DiaryEdit = {
+  /** The entry on the device after the edit. */
+  entry: DiaryEntry;
+  /** The hashes of the entry's texts on the device before the edit. */
+  baseHashes: readonly string[];
+  writesBody: boolean;
+};
+
+/**
+ * The `other_versions` of `current` after `edit`, given the body that won the merge.
+ *
+ * An entry's texts form an observed-remove set: an edit removes only texts that its device held
+ * and dropped, and adds only texts that it wrote. A device therefore replaces its own earlier
+ * autosave, never removes a text that it has not seen, and never re-adds one discarded elsewhere.
+ */
+export function mergeOtherVersions(
+  current: DiaryEntry,
+  { entry, baseHashes, writesBody }: DiaryEdit,
+  mergedBody: string,
+): string[] {
+  const isUnseen = (text: string) => !baseHashes.includes(hashText(text));
+  const editedTexts = listTexts(entry);
+  const texts = new Set([
+    ...[...current.other_versions, current.body].filter(
+      (text) => editedTexts.includes(text) || isUnseen(text),
+    ),
+    ...entry.other_versions.filter(isUnseen),
+    ...(writesBody ? [entry.body] : []),
+  ]);
+  return [...texts].filter((text) => text !== mergedBody && text.trim() !== '');
+}
