@@ -1,0 +1,127 @@
+import { getDayCompletion, getPeriodCount, getQuotaUrgency, isDueOn, isPendingOn } from './dueRule';
+import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+
+// 1 February 2027 is a Monday.
+
+describe('getPeriodCount', () => {
+  it.each([
+    ['mon', 0],
+    ['sun', 1],
+  ])('follows the week start %s', (weekStart, checkCount) => {
+    const log = buildLog({ ...buildWeekly(2), checks: ['2027-02-06', '2027-02-07'] });
+    expect(getPeriodCount(log, '2027-02-08', weekStart)).toMatchObject({ checkCount, target: 2 });
+  });
+
+  it('covers the days after the viewed day', () => {
+    const log = buildLog({ checks: ['2027-02-01', '2027-02-07'] });
+    expect(getPeriodCount(log, '2027-02-02', 'mon')).toMatchObject({ checkCount: 2, target: 7 });
+  });
+
+  it('targets the number of chosen weekdays', () => {
+    expect(getPeriodCount(buildLog(buildWeekdays(2, 4)), '2027-02-02', 'mon').target).toBe(2);
+  });
+
+  it('limits a monthly target to the length of the month', () => {
+    expect(getPeriodCount(buildLog(buildMonthly(31)), '2027-02-02', 'mon').target).toBe(28);
+  });
+
+  it('includes the checks of a predecessor in the same period', () => {
+    const predecessor = buildLog({ end_date: '2027-02-02', checks: ['2027-02-01'] });
+    const log = buildLog({ ...buildWeekly(5), start_date: '2027-02-03', predecessor });
+    expect(getPeriodCount(log, '2027-02-03', 'mon')).toMatchObject({ checkCount: 1, target: 5 });
+  });
+});
+
+describe('isDueOn', () => {
+  it('is false outside the dates of the routine', () => {
+    const log = buildLog({ start_date: '2027-02-02', end_date: '2027-02-03' });
+    const dates = ['2027-02-01', '2027-02-02', '2027-02-03', '2027-02-04'];
+    expect(dates.map((date) => isDueOn(log, date, 'mon'))).toEqual([false, true, true, false]);
+  });
+
+  it('is false on a day off', () => {
+    expect(isDueOn(buildLog(buildWeekdays(2, 4)), '2027-02-10', 'mon')).toBe(false);
+  });
+
+  it('stays true after a check that leaves the quota unmet', () => {
+    const log = buildLog({ ...buildWeekly(3), checks: ['2027-02-01', '2027-02-03'] });
+    expect(isDueOn(log, '2027-02-03', 'mon')).toBe(true);
+  });
+
+  it('is false once the quota is met', () => {
+    const log = buildLog({ ...buildWeekly(2), checks: ['2027-02-01', '2027-02-03'] });
+    expect(isDueOn(log, '2027-02-04', 'mon')).toBe(false);
+  });
+
+  it('is unchanged for the days up to the completion of the goal', () => {
+    const log = buildLog({ goal: { status: 'achieved', completed_on: '2027-02-03' } });
+    expect(isDueOn(log, '2027-02-03', 'mon')).toBe(true);
+    expect(isDueOn(log, '2027-02-04', 'mon')).toBe(false);
+  });
+});
+
+describe('isPendingOn', () => {
+  it('is false on a checked day only', () => {
+    const log = buildLog({ checks: ['2027-02-03'] });
+    expect(isPendingOn(log, '2027-02-03', 'mon')).toBe(false);
+    expect(isPendingOn(log, '2027-02-04', 'mon')).toBe(true);
+  });
+
+  it('is false on the day that the goal was completed', () => {
+    const log = buildLog({ goal: { status: 'achieved', completed_on: '2027-02-03' } });
+    expect(isPendingOn(log, '2027-02-03', 'mon')).toBe(false);
+  });
+});
+
+describe('getQuotaUrgency', () => {
+  const log = buildLog({ ...buildWeekly(3), checks: ['2027-02-01'] });
+
+  it('is null while a day can still be skipped', () => {
+    expect(getQuotaUrgency(log, '2027-02-05', 'mon')).toBeNull();
+  });
+
+  it('reports a quota that needs every remaining day', () => {
+    expect(getQuotaUrgency(log, '2027-02-06', 'mon')).toEqual({
+      remainingCheckCount: 2,
+      remainingDayCount: 2,
+    });
+  });
+
+  it('excludes today once it is checked', () => {
+    const checked = buildLog({ ...buildWeekly(3), checks: ['2027-02-01', '2027-02-06'] });
+    expect(getQuotaUrgency(checked, '2027-02-06', 'mon')).toEqual({
+      remainingCheckCount: 1,
+      remainingDayCount: 1,
+    });
+  });
+
+  it('is null in a first period that is too short for the quota', () => {
+    const newLog = buildLog({ ...buildWeekly(3), start_date: '2027-02-06' });
+    expect(getQuotaUrgency(newLog, '2027-02-06', 'mon')).toBeNull();
+  });
+});
+
+describe('getDayCompletion', () => {
+  const getRing = (logs, date) => Object.values(getDayCompletion(logs, date, '2027-02-04', 'mon'));
+
+  it('counts an unmet quota today', () => {
+    const logs = [buildLog({ checks: ['2027-02-04'] }), buildLog(buildWeekly(3))];
+    expect(getRing(logs, '2027-02-04')).toEqual([1, 2]);
+  });
+
+  it('counts a quota on a past day only if it was checked', () => {
+    const logs = [buildLog(), buildLog({ ...buildWeekly(3), checks: ['2027-02-02'] })];
+    expect(getRing(logs, '2027-02-02')).toEqual([1, 2]);
+    expect(getRing(logs, '2027-02-03')).toEqual([0, 1]);
+  });
+
+  it('leaves out a quota that was met on earlier days', () => {
+    const logs = [buildLog({ ...buildWeekly(1), checks: ['2027-02-02'] })];
+    expect(getRing(logs, '2027-02-04')).toEqual([0, 0]);
+  });
+
+  it('keeps a quota that was met today', () => {
+    const logs = [buildLog({ ...buildWeekly(1), checks: ['2027-02-04'] })];
+    expect(getRing(logs, '2027-02-04')).toEqual([1, 1]);
+  });
+});

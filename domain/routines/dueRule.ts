@@ -1,0 +1,96 @@
+import {
+  getPeriod,
+  getPeriodTarget,
+  getPeriodUnit,
+  isDayOff,
+  isQuota,
+  type PeriodUnit,
+} from './frequency';
+import { isCheckedOn, listLineageCheckDates, type RoutineLog } from './routineLog';
+import {
+  countDaysBetween,
+  getEarliestDate,
+  isInRange,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
+
+export type PeriodCount = { checkCount: number; target: number; unit: PeriodUnit };
+
+export type QuotaUrgency = { remainingCheckCount: number; remainingDayCount: number };
+
+export type DayCompletion = { doneCount: number; totalCount: number };
+
+/** The count for the whole week or month that contains `date`. */
+export function getPeriodCount(
+  log: RoutineLog,
+  date: LocalDate,
+  weekStart: WeekStart,
+): PeriodCount {
+  const { routine } = log;
+  return {
+    checkCount: listLineageCheckDates(log, getPeriod(routine, date, weekStart)).length,
+    target: getPeriodTarget(routine, date),
+    unit: getPeriodUnit(routine),
+  };
+}
+
+/** A check on `date` does not by itself stop a routine being due; meeting its quota does. */
+export function isDueOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart): boolean {
+  if (!isInRange(date, log.activeRange)) return false;
+  if (!isQuota(log.routine)) return !isDayOff(log.routine, date);
+  const { checkCount, target } = getPeriodCount(log, date, weekStart);
+  return checkCount < target;
+}
+
+/** Due on `date`, not yet checked, and part of an active goal: the condition for a reminder. */
+export function isPendingOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart): boolean {
+  return log.goal.status === 'active' && !isCheckedOn(log, date) && isDueOn(log, date, weekStart);
+}
+
+/** Null unless the quota needs every day that can still be checked in the period. */
+export function getQuotaUrgency(
+  log: RoutineLog,
+  today: LocalDate,
+  weekStart: WeekStart,
+): QuotaUrgency | null {
+  const { routine, goal, activeRange } = log;
+  if (!isQuota(routine) || goal.status !== 'active' || !isDueOn(log, today, weekStart)) return null;
+
+  const period = getPeriod(routine, today, weekStart);
+  const { checkCount, target } = getPeriodCount(log, today, weekStart);
+  const lastDate = getEarliestDate(period.end, activeRange.end);
+  const remainingCheckCount = target - checkCount;
+  const remainingDayCount = countDaysBetween(today, lastDate) + (isCheckedOn(log, today) ? 0 : 1);
+  if (remainingDayCount === 0 || remainingDayCount > remainingCheckCount) return null;
+
+  // A routine that starts or ends inside the period is not held to a quota that does not fit.
+  const isPartialPeriod = activeRange.start > period.start || activeRange.end < period.end;
+  if (isPartialPeriod && remainingCheckCount > remainingDayCount) return null;
+  return { remainingCheckCount, remainingDayCount };
+}
+
+/** Whether the routine is part of `date`'s ring. A past rest day from a quota is not. */
+export function countsTowardDay(
+  log: RoutineLog,
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): boolean {
+  if (isCheckedOn(log, date)) return true;
+  if (date < today) return !isQuota(log.routine) && isDueOn(log, date, weekStart);
+  return isPendingOn(log, date, weekStart);
+}
+
+export function getDayCompletion(
+  logs: readonly RoutineLog[],
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): DayCompletion {
+  const counted = logs.filter((log) => countsTowardDay(log, date, today, weekStart));
+  return {
+    doneCount: counted.filter((log) => isCheckedOn(log, date)).length,
+    totalCount: counted.length,
+  };
+}

@@ -1,0 +1,85 @@
+import { getActiveRange } from './routineState';
+import { isInRange, type DateRange, type LocalDate } from '../dates/localDate';
+import type { Goal, Routine, RoutineCheck } from '../records/types';
+
+/** A routine joined with everything that its counts, streaks and progress depend on. */
+export type RoutineLog = {
+  routine: Routine;
+  goal: Goal;
+  activeRange: DateRange;
+  /** Ascending. Excludes checks that an edit left outside `activeRange`. */
+  checkDates: readonly LocalDate[];
+  /** The routine that this one replaced. Its `activeRange` ends before this one starts. */
+  predecessor?: RoutineLog;
+};
+
+export function buildRoutineLog(
+  routine: Routine,
+  goal: Goal,
+  checks: readonly RoutineCheck[],
+  predecessor?: RoutineLog,
+): RoutineLog {
+  const activeRange = getActiveRange(routine, goal);
+  const checkDates = checks
+    .map((check) => check.date)
+    .filter((date) => isInRange(date, activeRange))
+    .sort();
+  return { routine, goal, activeRange, checkDates, predecessor };
+}
+
+/** Routines whose dates overlap are independent. The strict order also rules out cycles. */
+export function endsBefore(predecessor: Routine, successor: Routine): boolean {
+  return predecessor.end_date !== null && predecessor.end_date < successor.start_date;
+}
+
+/** `log` followed by its predecessors, newest first. */
+export function listLineage(log: RoutineLog): RoutineLog[] {
+  return log.predecessor ? [log, ...listLineage(log.predecessor)] : [log];
+}
+
+/** The member of `log`'s lineage that applies on `date`. */
+export function findLogForDate(log: RoutineLog, date: LocalDate): RoutineLog | undefined {
+  return listLineage(log).find((member) => isInRange(date, member.activeRange));
+}
+
+/** Binary search for the index of the first date that is not before `date`. */
+function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): number {
+  let low = 0;
+  let high = sortedDates.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((sortedDates[middle] ?? date) < date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function isCheckedOn({ checkDates }: RoutineLog, date: LocalDate): boolean {
+  return checkDates[findLowerBound(checkDates, date)] === date;
+}
+
+/** The routine's own checks in `range`, ascending. */
+export function listCheckDates(log: RoutineLog, range: DateRange): LocalDate[] {
+  const { checkDates } = log;
+  const endIndex = findLowerBound(checkDates, range.end) + Number(isCheckedOn(log, range.end));
+  return checkDates.slice(findLowerBound(checkDates, range.start), endIndex);
+}
+
+/** Includes the predecessors' checks, so that a frequency change keeps the period's count. */
+export function listLineageCheckDates(log: RoutineLog, range: DateRange): LocalDate[] {
+  return listLineage(log)
+    .reverse()
+    .flatMap((member) => listCheckDates(member, range));
+}
+
+/** Dates without a check are absent from the result. */
+export function countChecksByDate(
+  logs: readonly RoutineLog[],
+  range: DateRange,
+): Map<LocalDate, number> {
+  const counts = new Map<LocalDate, number>();
+  for (const date of logs.flatMap((log) => listCheckDates(log, range))) {
+    counts.set(date, (counts.get(date) ?? 0) + 1);
+  }
+  return counts;
+}

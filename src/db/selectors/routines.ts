@@ -1,0 +1,134 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { groupBy } from '@domain/collections';
+import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
+import type { Routine } from '@domain/records/types';
+import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
+import { buildRoutineLog, endsBefore, type RoutineLog } from '@domain/routines/routineLog';
+import { getActiveRange } from '@domain/routines/routineState';
+import { compareStrings } from '@domain/text/text';
+
+import { selectWeekStart } from './rows';
+import { SINGLE_BUCKET, type Bucket, type Records } from '../buckets';
+import type { RootState } from '../store';
+
+/** The tables that a `RoutineLog` joins. */
+type LogTables = Pick<Records, 'routines' | 'goals' | 'routine_checks'>;
+
+const NO_ROUTINES: readonly Routine[] = [];
+
+const getLogTables = weakMapMemoize(
+  (
+    routines: Records['routines'],
+    goals: Records['goals'],
+    routine_checks: Records['routine_checks'],
+  ): LogTables => ({ routines, goals, routine_checks }),
+);
+
+function selectLogTables({ records }: RootState): LogTables {
+  return getLogTables(records.routines, records.goals, records.routine_checks);
+}
+
+const getLog = weakMapMemoize(
+  (
+    routine: Routine,
+    goal: RoutineLog['goal'],
+    checks: Bucket<'routine_checks'> | undefined,
+    predecessor: RoutineLog | undefined,
+  ) => buildRoutineLog(routine, goal, Object.values(checks ?? {}), predecessor),
+);
+
+function findRoutine(tables: LogTables, id: Id | null): Routine | undefined {
+  return id === null ? undefined : tables.routines[SINGLE_BUCKET]?.[id];
+}
+
+function findLog(tables: LogTables, routine: Routine): RoutineLog | undefined {
+  const goal = tables.goals[SINGLE_BUCKET]?.[routine.goal_id];
+  if (!goal) return undefined;
+
+  const predecessor = findRoutine(tables, routine.predecessor_id);
+  const predecessorLog =
+    predecessor && endsBefore(predecessor, routine) ? findLog(tables, predecessor) : undefined;
+  return getLog(routine, goal, tables.routine_checks[routine.id], predecessorLog);
+}
+
+/** Returns the same array for the same logs, so that a check elsewhere invalidates nothing. */
+const internLogs = weakMapMemoize((...logs: RoutineLog[]): readonly RoutineLog[] => logs);
+
+const listLogs = weakMapMemoize((tables: LogTables, routines: readonly Routine[]) =>
+  internLogs(...routines.flatMap((routine) => findLog(tables, routine) ?? [])),
+);
+
+const listRoutinesByCreation = weakMapMemoize((routines: Records['routines']) =>
+  Object.values(routines[SINGLE_BUCKET] ?? {}).sort(
+    (left, right) =>
+      compareStrings(left.created_at, right.created_at) || compareStrings(left.title, right.title),
+  ),
+);
+
+const groupRoutinesByGoal = weakMapMemoize((routines: Records['routines']) =>
+  groupBy(listRoutinesByCreation(routines), (routine) => routine.goal_id),
+);
+
+const listRoutinesInRange = weakMapMemoize(
+  (routines: Records['routines'], goals: Records['goals'], start: LocalDate, end: LocalDate) =>
+    listRoutinesByCreation(routines).filter((routine) => {
+      const goal = goals[SINGLE_BUCKET]?.[routine.goal_id];
+      return goal && routine.start_date <= end && getActiveRange(routine, goal).end >= start;
+    }),
+);
+
+/** Stable until the routine, its goal, its checks or a predecessor changes. */
+export function selectRoutineLog(state: RootState, routineId: Id): RoutineLog | undefined {
+  const tables = selectLogTables(state);
+  const routine = findRoutine(tables, routineId);
+  return routine && findLog(tables, routine);
+}
+
+/** In order of creation. */
+export function selectGoalRoutines(state: RootState, goalId: Id): readonly Routine[] {
+  return groupRoutinesByGoal(state.records.routines).get(goalId) ?? NO_ROUTINES;
+}
+
+/** In order of creation. Stable until one of these logs changes. */
+export function selectGoalLogs(state: RootState, goalId: Id): readonly RoutineLog[] {
+  return listLogs(selectLogTables(state), selectGoalRoutines(state, goalId));
+}
+
+/** The routines that apply on some day of `range`. The checks of the others are never read. */
+export function selectLogsInRange(state: RootState, range: DateRange): readonly RoutineLog[] {
+  const tables = selectLogTables(state);
+  return listLogs(
+    tables,
+    listRoutinesInRange(tables.routines, tables.goals, range.start, range.end),
+  );
+}
+
+/** A superset of the routines that apply on `date`, shared by every day of its month. */
+export function selectMonthLogs(state: RootState, date: LocalDate): readonly RoutineLog[] {
+  return selectLogsInRange(state, getMonthRange(date));
+}
+
+const getMemoizedCompletion = weakMapMemoize(getDayCompletion);
+
+const internCompletion = weakMapMemoize((doneCount: number, totalCount: number): DayCompletion => ({
+  doneCount,
+  totalCount,
+}));
+
+/** The ring of `date`. Equal counts are the same object, so only a changed ring re-renders. */
+export function selectDayCompletion(
+  state: RootState,
+  date: LocalDate,
+  today: LocalDate,
+): DayCompletion {
+  const logs = selectMonthLogs(state, date);
+  const { doneCount, totalCount } = getMemoizedCompletion(
+    logs,
+    date,
+    today,
+    selectWeekStart(state),
+  );
+  return internCompletion(doneCount, totalCount);
+}
