@@ -1,0 +1,7 @@
+import { VISION_COLORS, type VisionColor } from '../records/constants';
+import type { Vision } from '../records/types';
+
+/** Gold for an unknown color or a missing vision. */
+export function getVisionColor(vision: Pick<Vision, 'color'> | undefined): VisionColor {
+  return VISION_COLORS.find((color) => color === vision?.color) ?? 'gold';
+}

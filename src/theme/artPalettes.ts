@@ -1,0 +1,66 @@
+import type { VisionColor } from '@domain/records/constants';
+
+/** From the brightest to the darkest. Distant layers take the brighter tones. */
+export type ArtTone = 'light' | 'tint' | 'haze' | 'far' | 'middle' | 'near' | 'sky' | 'shadow';
+
+export type ArtPalette = Record<ArtTone, string>;
+
+const NIGHT_TONES = { sky: '#0E1130', shadow: '#070A16' };
+
+/** Illustrations are night scenes in both themes. */
+export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
+  gold: {
+    ...NIGHT_TONES,
+    light: '#FFF4D6',
+    tint: '#F2B650',
+    haze: '#8A5240',
+    far: '#4E2E3E',
+    middle: '#2C1B36',
+    near: '#171029',
+  },
+  violet: {
+    ...NIGHT_TONES,
+    light: '#F3EDFF',
+    tint: '#A98BFF',
+    haze: '#5F449E',
+    far: '#372A6B',
+    middle: '#211A49',
+    near: '#12102E',
+  },
+  rose: {
+    ...NIGHT_TONES,
+    light: '#FFECF3',
+    tint: '#F07FAE',
+    haze: '#853D6E',
+    far: '#4D2553',
+    middle: '#2C183E',
+    near: '#180F2A',
+  },
+  teal: {
+    ...NIGHT_TONES,
+    light: '#E4FFF9',
+    tint: '#52CDBD',
+    haze: '#256A73',
+    far: '#184155',
+    middle: '#11283F',
+    near: '#0A172A',
+  },
+  sky: {
+    ...NIGHT_TONES,
+    light: '#EAF4FF',
+    tint: '#6FB1FF',
+    haze: '#335B9C',
+    far: '#1F386D',
+    middle: '#15234B',
+    near: '#0C1430',
+  },
+  ember: {
+    ...NIGHT_TONES,
+    light: '#FFEFDF',
+    tint: '#FF8A5B',
+    haze: '#94403F',
+    far: '#58253A',
+    middle: '#321731',
+    near: '#1B0E24',
+  },
+};
