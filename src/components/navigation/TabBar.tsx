@@ -1,0 +1,100 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Settings from 'lucide-react-native/icons/settings';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
+
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { useTabBarOffset } from '@/shared/useBottomInset';
+import { createStyles } from '@/theme/createStyles';
+import { sizes } from '@/theme/tokens';
+
+const MAX_LABEL_SCALE = 1.2;
+
+const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
+  { routeName: 'index', label: 'Today', icon: Sun },
+  { routeName: 'plan', label: 'Plan', icon: Mountain },
+  { routeName: 'calendar', label: 'Calendar', icon: CalendarDays },
+  { routeName: 'info', label: 'Info', icon: LibraryBig },
+  { routeName: 'settings', label: 'Settings', icon: Settings },
+];
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const styles = useStyles();
+  const offset = useTabBarOffset();
+  const selectedName = state.routes[state.index]?.name;
+
+  function openTab(routeName: string) {
+    const route = state.routes.find(({ name }) => name === routeName);
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route?.key,
+      canPreventDefault: true,
+    });
+    if (routeName !== selectedName && !event.defaultPrevented)
+      navigation.navigate(routeName, route?.params);
+  }
+
+  return (
+    <View role="navigation" style={[styles.container, { bottom: offset }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = routeName === selectedName;
+          const tone = isSelected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              haptic="selection"
+              onPress={() => openTab(routeName)}
+              style={styles.tab}
+            >
+              <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
+              <Text
+                variant="caption"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
+  container: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    borderRadius: radius.tabBar,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.tabBar,
+  },
+}));

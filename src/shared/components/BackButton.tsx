@@ -1,0 +1,11 @@
+import type { Href } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+
+import { goBack } from '../navigation';
+import { IconButton } from './IconButton';
+
+type BackButtonProps = { fallbackHref?: Href };
+
+export function BackButton({ fallbackHref }: BackButtonProps) {
+  return <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(fallbackHref)} />;
+}

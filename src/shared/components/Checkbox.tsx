@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { applyOpacity } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { Icon } from './Icon';
+import { SpringView } from './SpringView';
+import { Touchable } from './Touchable';
+
+const ROUND_SIZE = 28;
+const SQUARE_SIZE = 24;
+const CHECK_SIZE = 16;
+
+type CheckboxProps = {
+  /** The accessible name. */
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  shape?: 'round' | 'square';
+  /** The color of the outline and of the fill. */
+  color?: string;
+  disabled?: boolean;
+};
+
+export function Checkbox({
+  label,
+  isChecked,
+  onChange,
+  shape = 'square',
+  color,
+  disabled,
+}: CheckboxProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  // Animation nodes are created only after a press, which keeps long lists cheap to mount.
+  const [wasPressed, setWasPressed] = useState(false);
+  const CheckedBox = wasPressed ? SpringView : View;
+  const fillColor = color ?? colors.accent;
+  const borderColor = color ?? (shape === 'round' ? colors.accent : colors.muted);
+
+  function handlePress() {
+    setWasPressed(true);
+    onChange(!isChecked);
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      disabled={disabled}
+      haptic="impact"
+      onPress={handlePress}
+      style={styles.target}
+    >
+      {isChecked ? (
+        <CheckedBox
+          style={[
+            styles[shape],
+            styles.checked,
+            { backgroundColor: fillColor, boxShadow: `0 0 10px ${applyOpacity(fillColor, 0.4)}` },
+          ]}
+        >
+          <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
+        </CheckedBox>
+      ) : (
+        <View style={[styles[shape], styles.unchecked, { borderColor }]} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ radius, sizes }) => ({
+  // The negative margin lays the control out at its visible width.
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: (ROUND_SIZE - sizes.touchTarget) / 2,
+    borderRadius: radius.field,
+  },
+  round: { width: ROUND_SIZE, height: ROUND_SIZE, borderRadius: radius.pill },
+  square: { width: SQUARE_SIZE, height: SQUARE_SIZE, borderRadius: radius.small },
+  checked: { alignItems: 'center', justifyContent: 'center' },
+  unchecked: { borderWidth: 1.5 },
+}));

@@ -1,0 +1,113 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+import type { Tone } from '@/theme/theme';
+import type { TextVariant } from '@/theme/typography';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type ListRowProps = Omit<TouchableProps, 'children'> & {
+  title: ReactNode;
+  titleVariant?: TextVariant;
+  titleTone?: Tone;
+  titleLineCount?: number;
+  /** Strikes the title through. */
+  isDone?: boolean;
+  /** The line under the title: a string, or `MetaItem` elements. */
+  meta?: ReactNode;
+  /** Controls with their own press handlers. They are siblings of the pressable body. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Static content inside the pressable body, before and after the text. */
+  prefix?: ReactNode;
+  suffix?: ReactNode;
+  hasChevron?: boolean;
+};
+
+export function ListRow({
+  title,
+  titleVariant = 'rowTitle',
+  titleTone = 'text',
+  titleLineCount = 2,
+  isDone = false,
+  meta,
+  leading,
+  trailing,
+  prefix,
+  suffix,
+  hasChevron = false,
+  style,
+  ...bodyProps
+}: ListRowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {prefix}
+      <View style={styles.text}>
+        <Text
+          variant={titleVariant}
+          tone={isDone ? 'muted' : titleTone}
+          numberOfLines={titleLineCount}
+          style={isDone && styles.done}
+        >
+          {title}
+        </Text>
+        {meta ? <MetaLine>{meta}</MetaLine> : null}
+      </View>
+      {suffix}
+      {hasChevron && <Icon icon={ChevronRight} tone="muted" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, style]}>
+      {leading}
+      {bodyProps.onPress ? (
+        <Touchable style={styles.body} {...bodyProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+function MetaLine({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  if (typeof children !== 'string') return <View style={styles.meta}>{children}</View>;
+  return (
+    <Text variant="detail" tone="secondary" numberOfLines={2}>
+      {children}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ radius, sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    paddingHorizontal: spacing.md,
+  },
+  body: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    marginHorizontal: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm + spacing.xxs,
+    borderRadius: radius.small,
+    outlineOffset: -2,
+  },
+  text: { flex: 1 },
+  done: { textDecorationLine: 'line-through' },
+  meta: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+}));

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+
+import { EmptyState } from './EmptyState';
+import { IconCircle } from './IconCircle';
+import { Screen } from './Screen';
+import { TitleBar } from './TitleBar';
+
+type NotFoundProps = {
+  /** What is missing, in the user's words: "goal", "to-do". */
+  subject?: string;
+};
+
+/** A whole screen, for an unknown address or a deleted record. */
+export function NotFound({ subject = 'page' }: NotFoundProps) {
+  return (
+    <Screen title="Not found" header={<TitleBar title="Not found" />}>
+      <EmptyState
+        picture={<IconCircle icon={Compass} size={88} />}
+        title={`This ${subject} isn’t here`}
+        message="It may have been deleted, or the link may be out of date."
+        action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

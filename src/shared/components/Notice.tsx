@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { applyOpacity } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton, type TextButtonProps } from './TextButton';
+
+const VARIANTS = {
+  info: { tone: 'accent', icon: Info, role: 'status' },
+  success: { tone: 'success', icon: CircleCheck, role: 'status' },
+  error: { tone: 'danger', icon: CircleAlert, role: 'alert' },
+} as const;
+
+type NoticeProps = {
+  message: string;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  action?: TextButtonProps;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Notice({ message, variant = 'info', icon, action, style }: NoticeProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { tone, role, icon: defaultIcon } = VARIANTS[variant];
+  const tint = {
+    borderColor: applyOpacity(colors[tone], 0.3),
+    backgroundColor: applyOpacity(colors[tone], 0.07),
+  };
+  return (
+    <View role={role} style={[styles.notice, tint, style]}>
+      <Icon icon={icon ?? defaultIcon} tone={tone} />
+      <View style={styles.content}>
+        <Text variant="detail">{message}</Text>
+        {action && <TextButton tone={tone} style={styles.action} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radius, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.ms,
+    padding: spacing.ms,
+    borderRadius: radius.field,
+    borderWidth: 1,
+  },
+  content: { flex: 1 },
+  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+}));

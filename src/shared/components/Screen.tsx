@@ -1,0 +1,124 @@
+import { createContext, use, type ReactNode, type Ref } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/theme/createStyles';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { useBottomInset } from '../useBottomInset';
+import { useDocumentTitle } from '../useDocumentTitle';
+import { KeyboardSafeView, useIsKeyboardVisible } from './keyboard/KeyboardViews';
+import { ToastOutlet } from './toast/ToastOutlet';
+
+const ScrollPaddingContext = createContext(0);
+
+/** The bottom padding with which a list inside a `Screen` scrolls clear of floating controls. */
+export function useScrollPadding(): number {
+  return use(ScrollPaddingContext);
+}
+
+type ScreenProps = {
+  /** The document title on the web. */
+  title: string;
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Art above the content. It has no side padding and extends under the status bar. */
+  hero?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  footerVariant?: 'plain' | 'panel';
+  /** A button over the lower right corner of the content. */
+  floating?: ReactNode;
+  /** Pass false when the content scrolls itself, as `CardList` does. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  header,
+  hero,
+  footer,
+  footerVariant = 'plain',
+  floating,
+  isScrollable = true,
+  scrollRef,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowInset = useBottomInset();
+  const bottomInset = useIsKeyboardVisible() ? 0 : windowInset;
+  const contentInset = footer ? 0 : bottomInset;
+  const scrollPadding = contentInset + spacing.lg + (floating ? sizes.button : 0);
+  const safeArea = {
+    paddingTop: hero ? 0 : insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  useDocumentTitle(title);
+
+  return (
+    <KeyboardSafeView role="main" style={[styles.page, safeArea]}>
+      {header ? <View style={styles.column}>{header}</View> : null}
+      <View style={styles.fill}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, { paddingBottom: scrollPadding }]}
+          >
+            {hero ? <View style={[styles.column, styles.hero]}>{hero}</View> : null}
+            <View style={[styles.column, styles.grow, contentStyle]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill, contentStyle]}>
+            <ScrollPaddingContext value={scrollPadding}>{children}</ScrollPaddingContext>
+          </View>
+        )}
+        <View style={[styles.column, styles.overlay, { bottom: contentInset + spacing.ms }]}>
+          <ToastOutlet />
+          {floating ? <View style={styles.floating}>{floating}</View> : null}
+        </View>
+      </View>
+      {footer ? (
+        <View
+          style={[
+            styles.column,
+            styles[footerVariant],
+            { paddingBottom: bottomInset + spacing.ms },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardSafeView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  hero: { paddingHorizontal: 0 },
+  overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  floating: { alignSelf: 'flex-end' },
+  plain: { gap: spacing.sm, paddingTop: spacing.ms },
+  panel: {
+    gap: spacing.xs,
+    paddingTop: spacing.ms,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    boxShadow: `0 0 0 1px ${colors.cardBorder}`,
+    backgroundColor: colors.card,
+  },
+}));

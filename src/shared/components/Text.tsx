@@ -1,0 +1,43 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+import type { Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { TextVariant } from '@/theme/typography';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** Overrides `tone`, for vision colors. */
+  color?: string;
+  align?: 'center' | 'right';
+  /** Marks the text as a heading of this level. */
+  headingLevel?: 1 | 2 | 3;
+};
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  color,
+  align,
+  headingLevel,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[styles[variant], align && styles[align], { color: color ?? colors[tone] }, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({ typography }) => ({
+  ...typography,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+}));

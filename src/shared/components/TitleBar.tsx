@@ -1,0 +1,80 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+
+import { BackButton } from './BackButton';
+import { Text } from './Text';
+
+const MAX_TITLE_SCALE = 1.4;
+
+type TitleBarProps = {
+  title: ReactNode;
+  subtitle?: string;
+  /** `large` heads a tab. `centered` heads a pushed screen and has a Back button. */
+  variant?: 'large' | 'centered';
+  /** Where Back leads when there is no history. */
+  fallbackHref?: Href;
+  /** Replaces the Back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+export function TitleBar({
+  title,
+  subtitle,
+  variant = 'centered',
+  fallbackHref,
+  leading,
+  trailing,
+}: TitleBarProps) {
+  const styles = useStyles();
+  const isLarge = variant === 'large';
+  const align = isLarge ? undefined : 'center';
+  return (
+    <View style={styles.bar}>
+      {!isLarge && (leading ?? <BackButton fallbackHref={fallbackHref} />)}
+      <View style={styles.text}>
+        <Text
+          variant={isLarge ? 'display' : 'title'}
+          align={align}
+          headingLevel={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text
+            variant={isLarge ? 'subtitle' : 'detail'}
+            tone={isLarge ? 'accent' : 'secondary'}
+            align={align}
+            numberOfLines={2}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.ms,
+  },
+  text: { flex: 1 },
+  trailing: {
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+}));

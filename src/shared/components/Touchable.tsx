@@ -1,0 +1,68 @@
+import type { KeyboardEvent, Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+
+import { playHaptic, type HapticKind } from '../haptics';
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+  ref?: Ref<View>;
+  onPress?: () => void;
+  haptic?: HapticKind;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The base of every control: pressed and disabled states, focus ring, keys and haptics. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  haptic,
+  disabled,
+  style,
+  ...props
+}: TouchableProps) {
+  const styles = useStyles();
+
+  function handlePress() {
+    if (haptic) playHaptic(haptic);
+    onPress?.();
+  }
+
+  // react-native-web handles Space only on buttons, and Enter on every role except links.
+  function handleKeyDown(event: KeyboardEvent) {
+    const isUnhandled =
+      event.key === ' ' ? role !== 'button' : event.key === 'Enter' && role === 'link';
+    if (!isUnhandled || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) handlePress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.focusRing,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, opacity }) => ({
+  focusRing: { outlineColor: colors.accent },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+}));

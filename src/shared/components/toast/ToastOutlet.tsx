@@ -1,0 +1,60 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { useCurrentToast, useToast, type Toast } from './ToastProvider';
+
+/** The live region of one screen. It stays mounted, because only its changes are announced. */
+export function ToastOutlet() {
+  const styles = useStyles();
+  const toast = useCurrentToast();
+  return (
+    <View aria-live="polite" style={styles.region}>
+      {toast && <ToastBar toast={toast} />}
+    </View>
+  );
+}
+
+function ToastBar({ toast: { message, action } }: { toast: Toast }) {
+  const styles = useStyles();
+  const { hideToast } = useToast();
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+
+  function handleAction() {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.bar}>
+      <Text variant="subtitle" numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+      {action && <TextButton label={action.label} onPress={handleAction} />}
+      <IconButton icon={X} label="Dismiss" variant="plain" onPress={hideToast} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+  region: { width: '100%', maxWidth: sizes.sheetMaxWidth, alignSelf: 'center' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xxs,
+    paddingLeft: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, marginVertical: spacing.sm },
+}));
