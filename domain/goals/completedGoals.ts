@@ -1,0 +1,91 @@
+import type { Instant } from '../dates/instant';
+import {
+  countDaysBetween,
+  getEarliestDate,
+  type DateRange,
+  type LocalDate,
+} from '../dates/localDate';
+import type { GoalStatus } from '../records/constants';
+import type { Id } from '../records/ids';
+import type { Goal, Vision } from '../records/types';
+import { foldText, matchesTerms } from '../text/search';
+import { compareStrings, formatCount } from '../text/text';
+
+export type GoalOutcome = Exclude<GoalStatus, 'active'>;
+
+export type CompletedGoal = Goal & {
+  status: GoalOutcome;
+  completed_at: Instant;
+  completed_on: LocalDate;
+};
+
+/** A null `visionId` matches every vision. `terms` come from `parseSearchTerms`. */
+export type GoalFilter = { visionId: Id | null; terms: readonly string[] };
+
+export type OutcomeCounts = Record<GoalOutcome | 'onTime', number>;
+
+export const GOAL_STATUS_LABELS: Record<GoalStatus, string> = {
+  active: 'Active',
+  achieved: 'Achieved',
+  abandoned: 'Abandoned',
+};
+
+/** The schema guarantees both completion fields for a goal that is not active. */
+export function isCompleted(goal: Goal): goal is CompletedGoal {
+  return goal.status !== 'active';
+}
+
+/** Newest completion first. */
+export function listCompletedGoals(goals: readonly Goal[]): CompletedGoal[] {
+  return goals
+    .filter(isCompleted)
+    .sort(
+      (left, right) =>
+        compareStrings(right.completed_at, left.completed_at) || compareStrings(left.id, right.id),
+    );
+}
+
+/** Terms match the goal's title, its closing note and its vision's title. */
+export function filterCompletedGoals(
+  goals: readonly CompletedGoal[],
+  visions: readonly Vision[],
+  { visionId, terms }: GoalFilter,
+): CompletedGoal[] {
+  const visionTitles = new Map(visions.map((vision) => [vision.id, vision.title]));
+  const getSearchText = (goal: Goal) =>
+    foldText([goal.title, goal.closing_note, visionTitles.get(goal.vision_id)].join('\n'));
+
+  return goals.filter(
+    (goal) =>
+      (visionId === null || goal.vision_id === visionId) &&
+      (terms.length === 0 || matchesTerms(getSearchText(goal), terms)),
+  );
+}
+
+/** `onTime` counts the goals achieved on or before their deadline. */
+export function countOutcomes(goals: readonly CompletedGoal[]): OutcomeCounts {
+  const achieved = goals.filter((goal) => goal.status === 'achieved');
+  return {
+    achieved: achieved.length,
+    abandoned: goals.length - achieved.length,
+    onTime: achieved.filter((goal) => countDaysEarly(goal) >= 0).length,
+  };
+}
+
+/** Negative for a goal completed after its deadline. */
+export function countDaysEarly(goal: CompletedGoal): number {
+  return countDaysBetween(goal.completed_on, goal.deadline);
+}
+
+/** "12 days early", "Right on time" or "3 days after the deadline". */
+export function describeTiming(goal: CompletedGoal): string {
+  const dayCount = countDaysEarly(goal);
+  if (dayCount === 0) return 'Right on time';
+  const days = formatCount(Math.abs(dayCount), 'day');
+  return dayCount > 0 ? `${days} early` : `${days} after the deadline`;
+}
+
+/** From start to completion. A goal completed before its start covers the completion day only. */
+export function getActualRange(goal: CompletedGoal): DateRange {
+  return { start: getEarliestDate(goal.start_date, goal.completed_on), end: goal.completed_on };
+}

@@ -1,0 +1,81 @@
+import { groupBy, sumBy } from '../collections';
+import {
+  buildDate,
+  getMonth,
+  getYear,
+  listMonths,
+  type DateRange,
+  type LocalDate,
+  type Month,
+} from '../dates/localDate';
+import type { Id } from '../records/ids';
+import type { Goal, Routine } from '../records/types';
+import { compareStrings } from '../text/text';
+import type { CompletedGoal } from './completedGoals';
+
+export type MonthGoals = { month: Month; goals: CompletedGoal[] };
+export type VisionGoals = { visionId: Id; goals: CompletedGoal[] };
+
+export type YearReview = {
+  goals: CompletedGoal[];
+  /** All twelve months, in order. */
+  byMonth: MonthGoals[];
+  /** The vision with the most goals comes first. */
+  byVision: VisionGoals[];
+};
+
+export type CheckSummary = {
+  checkCount: number;
+  activeDayCount: number;
+  busiestMonth: Month | null;
+};
+
+export function getYearRange(year: number): DateRange {
+  return { start: buildDate(year, 1, 1), end: buildDate(year, 12, 31) };
+}
+
+/** The first year with a completed goal or a routine, or the current year if that is earlier. */
+export function getFirstReviewYear(
+  goals: readonly Goal[],
+  routines: readonly Routine[],
+  today: LocalDate,
+): number {
+  const dates = [
+    ...goals.map((goal) => goal.completed_on ?? today),
+    ...routines.map((routine) => routine.start_date),
+  ];
+  return dates.reduce((year, date) => Math.min(year, getYear(date)), getYear(today));
+}
+
+export function buildYearReview(
+  completedGoals: readonly CompletedGoal[],
+  year: number,
+): YearReview {
+  const goals = completedGoals.filter((goal) => getYear(goal.completed_on) === year);
+  const goalsByMonth = groupBy(goals, (goal) => getMonth(goal.completed_on));
+  return {
+    goals,
+    byMonth: listMonths(getYearRange(year)).map((month) => ({
+      month,
+      goals: goalsByMonth.get(month) ?? [],
+    })),
+    byVision: [...groupBy(goals, (goal) => goal.vision_id)]
+      .map(([visionId, visionGoals]) => ({ visionId, goals: visionGoals }))
+      .sort((left, right) => right.goals.length - left.goals.length),
+  };
+}
+
+/** The earliest month wins a tie for `busiestMonth`. */
+export function summarizeChecks(countsByDate: ReadonlyMap<LocalDate, number>): CheckSummary {
+  const months = [...groupBy(countsByDate, ([date]) => getMonth(date))]
+    .map(([month, days]) => ({ month, checkCount: sumBy(days, ([, count]) => count) }))
+    .sort(
+      (left, right) =>
+        right.checkCount - left.checkCount || compareStrings(left.month, right.month),
+    );
+  return {
+    checkCount: sumBy(months, (month) => month.checkCount),
+    activeDayCount: countsByDate.size,
+    busiestMonth: months[0]?.month ?? null,
+  };
+}
