@@ -1,0 +1,59 @@
+import { buildEvent } from '../../test/support/rows';
+import { createOccurrence } from './occurrences';
+import { getCountdowns, getDefaultTimes, getFollowingEndTime, listOverlaps } from './timing';
+
+const allDay = createOccurrence(buildEvent({ all_day: true }));
+const morning = createOccurrence(buildEvent({ start_time: '10:00', end_time: '10:45' }));
+const evening = createOccurrence(buildEvent({ start_time: '19:30', end_time: '22:00' }));
+const day = [allDay, morning, evening];
+
+describe('getDefaultTimes', () => {
+  test.each([
+    ['2027-01-07', '13:20', '14:00', '15:00'],
+    ['2027-01-07', '23:30', '23:00', '23:59'],
+    ['2027-01-08', '13:20', '09:00', '10:00'],
+  ])('for %s, at %s on 7 January, is %s to %s', (date, now, start_time, end_time) => {
+    expect(getDefaultTimes(date, '2027-01-07', now)).toEqual({ start_time, end_time });
+  });
+});
+
+describe('getFollowingEndTime', () => {
+  test('keeps the duration', () => {
+    expect(getFollowingEndTime(morning.event, '14:30')).toBe('15:15');
+  });
+
+  test('stops at the end of the day', () => {
+    expect(getFollowingEndTime(evening.event, '23:00')).toBe('23:59');
+  });
+
+  test('uses one hour when the previous end was not after the start', () => {
+    expect(getFollowingEndTime({ start_time: '10:00', end_time: '09:00' }, '12:00')).toBe('13:00');
+  });
+});
+
+describe('listOverlaps', () => {
+  test('finds timed events that share a minute', () => {
+    expect(listOverlaps({ start_time: '10:44', end_time: '12:00' }, day)).toEqual([morning]);
+  });
+
+  test('ignores events that only touch', () => {
+    expect(listOverlaps({ start_time: '10:45', end_time: '19:30' }, day)).toEqual([]);
+  });
+});
+
+describe('getCountdowns', () => {
+  test('counts down to the next event only', () => {
+    expect([...getCountdowns(day, '09:20')]).toEqual([[morning.key, 40]]);
+  });
+
+  test('marks an event in progress as well as the next', () => {
+    expect([...getCountdowns(day, '10:30')]).toEqual([
+      [morning.key, 0],
+      [evening.key, 540],
+    ]);
+  });
+
+  test('is empty once the last event has ended', () => {
+    expect(getCountdowns(day, '22:00').size).toBe(0);
+  });
+});

@@ -1,0 +1,111 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { sumBy } from '@domain/collections';
+import {
+  getMonth,
+  getMonthRange,
+  listMonths,
+  type DateRange,
+  type LocalDate,
+  type Month,
+} from '@domain/dates/localDate';
+import {
+  compareOccurrences,
+  groupOccurrencesByDate,
+  listOccurrences,
+  listRepresentativeOccurrences,
+  type Occurrence,
+} from '@domain/events/occurrences';
+import { resolveTarget, type EventTarget } from '@domain/events/target';
+import type { Id } from '@domain/records/ids';
+import type { CalendarEvent } from '@domain/records/types';
+
+import { MULTI_DATE_EVENTS_BUCKET, type TableBuckets } from '../buckets';
+import type { RootState } from '../store';
+import { selectBucketRows, selectRow, selectRows } from './rows';
+
+type Events = readonly CalendarEvent[];
+
+const NO_OCCURRENCES: readonly Occurrence[] = [];
+
+function selectMultiDateEvents(state: RootState): Events {
+  return selectBucketRows(state, 'events', MULTI_DATE_EVENTS_BUCKET);
+}
+
+const expandMonth = weakMapMemoize((events: Events, month: Month) =>
+  listOccurrences(events, getMonthRange(`${month}-01`)),
+);
+
+const groupMonth = weakMapMemoize((multiDateEvents: Events, monthEvents: Events, month: Month) => {
+  const occurrences = [...expandMonth(multiDateEvents, month), ...expandMonth(monthEvents, month)];
+  return groupOccurrencesByDate(occurrences.sort(compareOccurrences), getMonthRange(`${month}-01`));
+});
+
+/** All-day events first, then by time. Expands only the month of `date`, once. */
+export function selectDayOccurrences(state: RootState, date: LocalDate): readonly Occurrence[] {
+  const month = getMonth(date);
+  const monthEvents = selectBucketRows(state, 'events', month);
+  return groupMonth(selectMultiDateEvents(state), monthEvents, month).get(date) ?? NO_OCCURRENCES;
+}
+
+const expandRange = weakMapMemoize(
+  (buckets: TableBuckets<'events'>, start: LocalDate, end: LocalDate) => {
+    const bucketKeys = [MULTI_DATE_EVENTS_BUCKET, ...listMonths({ start, end })];
+    const events = bucketKeys.flatMap((key) => Object.values(buckets[key] ?? {}));
+    return listOccurrences(events, { start, end });
+  },
+);
+
+/** The sorted occurrences that touch `range`. The array is stable until an event changes. */
+export function selectOccurrences(state: RootState, range: DateRange): readonly Occurrence[] {
+  return expandRange(state.records.events, range.start, range.end);
+}
+
+/** A series is listed and counted once, without its exceptions. */
+function isListed(event: CalendarEvent): boolean {
+  return event.series_id === null && !event.cancelled;
+}
+
+const listRepresentatives = weakMapMemoize(listRepresentativeOccurrences);
+
+/** One occurrence for each event, series and changed occurrence, for search. */
+export function selectRepresentativeOccurrences(
+  state: RootState,
+  today: LocalDate,
+): readonly Occurrence[] {
+  return listRepresentatives(selectRows(state, 'events'), today);
+}
+
+const filterListed = weakMapMemoize((occurrences: readonly Occurrence[]) =>
+  occurrences.filter(({ event }) => isListed(event)),
+);
+
+/** Every event and series once: what is coming, soonest first, then the past, latest first. */
+export function selectEventList(state: RootState, today: LocalDate): readonly Occurrence[] {
+  return filterListed(selectRepresentativeOccurrences(state, today));
+}
+
+const countListed = weakMapMemoize((events: Events) => events.filter(isListed).length);
+
+/** The length of `selectEventList`, without expanding or sorting. */
+export function selectEventCount(state: RootState): number {
+  return sumBy(Object.keys(state.records.events), (bucketKey) =>
+    countListed(selectBucketRows(state, 'events', bucketKey)),
+  );
+}
+
+/** The occurrence of the row `id` on or after `date`. Builds a new object on every call. */
+export function selectEventTarget(
+  state: RootState,
+  id: Id,
+  date: LocalDate,
+): EventTarget | undefined {
+  const event = selectRow(state, 'events', id);
+  if (!event) return undefined;
+
+  // An exception whose series stopped repeating on another device is edited as a single event.
+  const series = selectRow(state, 'events', event.series_id);
+  const root = series?.rrule ? series : event;
+  const exceptions = selectMultiDateEvents(state).filter((row) => row.series_id === root.id);
+  return resolveTarget(root, exceptions, event.original_date ?? date);
+}
