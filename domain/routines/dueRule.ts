@@ -14,6 +14,7 @@ import {
   type LocalDate,
   type WeekStart,
 } from '../dates/localDate';
+import { formatCount } from '../text/text';
 
 export type PeriodCount = { checkCount: number; target: number; unit: PeriodUnit };
 
@@ -93,4 +94,21 @@ export function getDayCompletion(
     doneCount: counted.filter((log) => isCheckedOn(log, date)).length,
     totalCount: counted.length,
   };
+}
+
+/** "2/3 this week", or "2/3 that week" if `today` is in another period than `date`. */
+export function describePeriodCount(
+  log: RoutineLog,
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): string {
+  const { checkCount, target, unit } = getPeriodCount(log, date, weekStart);
+  const isCurrent = isInRange(today, getPeriod(log.routine, date, weekStart));
+  return `${checkCount}/${target} ${isCurrent ? 'this' : 'that'} ${unit}`;
+}
+
+/** "2 to go, 2 days left". */
+export function describeUrgency({ remainingCheckCount, remainingDayCount }: QuotaUrgency): string {
+  return `${remainingCheckCount} to go, ${formatCount(remainingDayCount, 'day')} left`;
 }

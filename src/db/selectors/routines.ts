@@ -4,7 +4,9 @@ import { groupBy } from '@domain/collections';
 import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Routine } from '@domain/records/types';
+import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
+import { buildRoutineEntry, type RoutineEntry } from '@domain/routines/routineFilter';
 import { buildRoutineLog, endsBefore, type RoutineLog } from '@domain/routines/routineLog';
 import { getActiveRange } from '@domain/routines/routineState';
 import { compareStrings } from '@domain/text/text';
@@ -131,4 +133,22 @@ export function selectDayCompletion(
     selectWeekStart(state),
   );
   return internCompletion(doneCount, totalCount);
+}
+
+const getMemoizedGroups = weakMapMemoize(groupDayRoutines);
+
+export function selectDayGroups(state: RootState, date: LocalDate, today: LocalDate): DayGroups {
+  return getMemoizedGroups(selectMonthLogs(state, date), date, today, selectWeekStart(state));
+}
+
+const listEntries = weakMapMemoize((routines: Records['routines'], goals: Records['goals']) =>
+  listRoutinesByCreation(routines).flatMap((routine) => {
+    const goal = goals[SINGLE_BUCKET]?.[routine.goal_id];
+    return goal ? [buildRoutineEntry(routine, goal)] : [];
+  }),
+);
+
+/** Every routine with its goal. Unlike logs, entries do not change when a routine is checked. */
+export function selectRoutineEntries({ records }: RootState): readonly RoutineEntry[] {
+  return listEntries(records.routines, records.goals);
 }

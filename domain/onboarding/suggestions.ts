@@ -1,0 +1,148 @@
+import type { VisionColor } from '../records/constants';
+import type { Frequency } from '../routines/frequency';
+
+/** No suggestion uses chosen weekdays, so a new routine is always due on its first day. */
+export type RoutineSuggestion = { title: string } & Frequency;
+
+export type GoalSuggestion = { title: string; monthCount: number; routines: RoutineSuggestion[] };
+
+export type VisionSuggestion = { title: string; color: VisionColor; goals: GoalSuggestion[] };
+
+function buildDaily(title: string): RoutineSuggestion {
+  return { title, freq_type: 'daily', freq_count: null, weekdays: null };
+}
+
+function buildWeekly(title: string, count: number): RoutineSuggestion {
+  return { title, freq_type: 'weekly_n', freq_count: count, weekdays: null };
+}
+
+function buildMonthly(title: string, count: number): RoutineSuggestion {
+  return { title, freq_type: 'monthly_n', freq_count: count, weekdays: null };
+}
+
+export const VISION_SUGGESTIONS: VisionSuggestion[] = [
+  {
+    title: 'Feel fit and strong',
+    color: 'ember',
+    goals: [
+      {
+        title: 'Run 5 km without stopping',
+        monthCount: 3,
+        routines: [buildWeekly('Easy run', 3), buildDaily('Stretch for 10 minutes')],
+      },
+      {
+        title: 'Do 20 press-ups in a row',
+        monthCount: 3,
+        routines: [buildWeekly('Strength workout', 3), buildDaily('One set of press-ups')],
+      },
+      {
+        title: 'Walk 200 km',
+        monthCount: 3,
+        routines: [buildDaily('Walk for 30 minutes'), buildMonthly('A long walk', 2)],
+      },
+    ],
+  },
+  {
+    title: 'A quieter mind',
+    color: 'teal',
+    goals: [
+      {
+        title: 'Make meditation a habit',
+        monthCount: 2,
+        routines: [buildDaily('Meditate for 5 minutes'), buildWeekly('Walk without my phone', 3)],
+      },
+      {
+        title: 'Sleep eight hours a night',
+        monthCount: 2,
+        routines: [buildDaily('Screens off by ten'), buildWeekly('Early night', 5)],
+      },
+    ],
+  },
+  {
+    title: 'Speak a new language',
+    color: 'violet',
+    goals: [
+      {
+        title: 'Hold a ten-minute conversation',
+        monthCount: 6,
+        routines: [buildDaily('Practise for 15 minutes'), buildWeekly('Speak with someone', 2)],
+      },
+      {
+        title: 'Learn my first 500 words',
+        monthCount: 3,
+        routines: [buildDaily('Learn six new words'), buildWeekly('Listen to a podcast', 3)],
+      },
+    ],
+  },
+  {
+    title: 'Worry less about money',
+    color: 'gold',
+    goals: [
+      {
+        title: 'Build an emergency fund',
+        monthCount: 12,
+        routines: [buildWeekly('A no-spend day', 2), buildMonthly('Move money to savings', 2)],
+      },
+      {
+        title: 'Know where my money goes',
+        monthCount: 3,
+        routines: [buildDaily('Note what I spent'), buildMonthly('Review my budget', 2)],
+      },
+    ],
+  },
+  {
+    title: 'Write a book',
+    color: 'sky',
+    goals: [
+      {
+        title: 'Finish a first draft',
+        monthCount: 6,
+        routines: [buildDaily('Write 300 words'), buildWeekly('An hour of writing', 4)],
+      },
+      {
+        title: 'Read twelve great books',
+        monthCount: 12,
+        routines: [buildDaily('Read 10 pages'), buildWeekly('Take reading notes', 2)],
+      },
+    ],
+  },
+  {
+    title: 'Stay close to my people',
+    color: 'rose',
+    goals: [
+      {
+        title: 'Catch up with five old friends',
+        monthCount: 3,
+        routines: [buildWeekly('Message a friend', 3), buildMonthly('Meet for a coffee', 2)],
+      },
+      {
+        title: 'Make more time for family',
+        monthCount: 3,
+        routines: [buildWeekly('Call home', 2), buildWeekly('Dinner without phones', 5)],
+      },
+    ],
+  },
+];
+
+const GENERAL_ROUTINES = [
+  buildDaily('Give it 15 minutes'),
+  buildWeekly('One focused hour', 3),
+  buildMonthly('Look at how it is going', 2),
+];
+
+const GENERAL_GOALS: GoalSuggestion[] = [
+  { title: 'Keep it up for a month', monthCount: 1, routines: GENERAL_ROUTINES },
+  { title: 'Learn the basics', monthCount: 3, routines: GENERAL_ROUTINES },
+  { title: 'Reach a first milestone', monthCount: 6, routines: GENERAL_ROUTINES },
+];
+
+/** General suggestions stand in when the user wrote the vision. */
+export function listGoalSuggestions(visionTitle: string): GoalSuggestion[] {
+  return VISION_SUGGESTIONS.find(({ title }) => title === visionTitle)?.goals ?? GENERAL_GOALS;
+}
+
+/** General suggestions stand in when the user wrote the goal. */
+export function listRoutineSuggestions(goalTitle: string): RoutineSuggestion[] {
+  const goals = VISION_SUGGESTIONS.flatMap((vision) => vision.goals);
+  return goals.find(({ title }) => title === goalTitle)?.routines ?? GENERAL_ROUTINES;
+}

@@ -1,0 +1,32 @@
+import { groupDayRoutines } from './dayGroups';
+import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+
+/** A Thursday. */
+const TODAY = '2027-02-04';
+
+function findGroup(log, date = TODAY) {
+  const groups = groupDayRoutines([log], date, TODAY, 'mon');
+  return Object.keys(groups).find((group) => groups[group].includes(log.routine.id));
+}
+
+describe('groupDayRoutines', () => {
+  it('keeps a checked daily routine among the due routines', () => {
+    expect(findGroup(buildLog({ checks: [TODAY] }))).toBe('due');
+  });
+
+  it('lists a met quota under its period', () => {
+    expect(findGroup(buildLog({ ...buildWeekly(1), checks: ['2027-02-01'] }))).toBe('week');
+    expect(findGroup(buildLog({ ...buildMonthly(1), checks: ['2027-02-01'] }))).toBe('month');
+  });
+
+  it('lists a day off only if it is checked', () => {
+    expect(findGroup(buildLog(buildWeekdays(1)))).toBeUndefined();
+    expect(findGroup(buildLog({ ...buildWeekdays(1), checks: [TODAY] }))).toBe('due');
+  });
+
+  it('drops the routine of a goal completed today, but not from earlier days', () => {
+    const log = buildLog({ goal: { status: 'achieved', completed_on: TODAY } });
+    expect(findGroup(log)).toBeUndefined();
+    expect(findGroup(log, '2027-02-03')).toBe('due');
+  });
+});

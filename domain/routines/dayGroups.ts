@@ -1,0 +1,52 @@
+import { isDueOn } from './dueRule';
+import { getPeriodUnit, isQuota, type PeriodUnit } from './frequency';
+import { isCheckedOn, listLineage, type RoutineLog } from './routineLog';
+import { isInRange, type LocalDate, type WeekStart } from '../dates/localDate';
+import type { Id } from '../records/ids';
+import { compareStrings } from '../text/text';
+
+/** `week` and `month` hold the routines whose quota for that period is met. */
+type DayGroup = 'due' | PeriodUnit;
+
+export type DayGroups = Record<DayGroup, Id[]>;
+
+function getDayGroup(
+  log: RoutineLog,
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): DayGroup | null {
+  const isChecked = isCheckedOn(log, date);
+  const wasEndedToday = log.goal.status !== 'active' && date >= today;
+  if (!isInRange(date, log.activeRange) || (wasEndedToday && !isChecked)) return null;
+
+  if (isDueOn(log, date, weekStart)) return 'due';
+  if (isQuota(log.routine)) return getPeriodUnit(log.routine);
+  // A check on a day off stays listed, so that it can be removed.
+  return isChecked ? 'due' : null;
+}
+
+/** Keeps a goal's routines together. A successor takes the position of its predecessor. */
+export function compareLogs(left: RoutineLog, right: RoutineLog): number {
+  const getOrigin = (log: RoutineLog) => (listLineage(log).at(-1) ?? log).routine;
+  return (
+    compareStrings(left.goal.created_at, right.goal.created_at) ||
+    compareStrings(left.goal.id, right.goal.id) ||
+    compareStrings(getOrigin(left).created_at, getOrigin(right).created_at)
+  );
+}
+
+/** The routines that a day lists, in display order. */
+export function groupDayRoutines(
+  logs: readonly RoutineLog[],
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): DayGroups {
+  const groups: DayGroups = { due: [], week: [], month: [] };
+  for (const log of [...logs].sort(compareLogs)) {
+    const group = getDayGroup(log, date, today, weekStart);
+    if (group) groups[group].push(log.routine.id);
+  }
+  return groups;
+}

@@ -1,0 +1,38 @@
+import { buildRoutineEntry, filterRoutinesByState } from './routineFilter';
+import { buildGoal, buildRoutine } from '../../test/support/rows';
+
+const runningGoal = buildGoal({ title: 'Finish a half marathon' });
+const languageGoal = buildGoal({ title: 'Reach B1' });
+const entries = [
+  [{ title: 'Easy run' }, runningGoal],
+  [{ title: 'Café conversation' }, languageGoal],
+  [{ title: 'Ended first', end_date: '2027-01-10' }, runningGoal],
+  [{ title: 'Ended last', end_date: '2027-01-20' }, runningGoal],
+].map(([fields, goal]) => buildRoutineEntry(buildRoutine({ ...fields, goal_id: goal.id }), goal));
+
+function listTitles(state, filter = {}) {
+  const groups = filterRoutinesByState(
+    entries,
+    { query: '', goalId: null, ...filter },
+    '2027-02-04',
+  );
+  return groups[state].map((routine) => routine.title);
+}
+
+describe('filterRoutinesByState', () => {
+  it('searches titles without case or accents', () => {
+    expect(listTitles('in_progress', { query: 'CAFE' })).toEqual(['Café conversation']);
+  });
+
+  it('searches the title of the goal', () => {
+    expect(listTitles('in_progress', { query: 'marathon' })).toEqual(['Easy run']);
+  });
+
+  it('filters by goal', () => {
+    expect(listTitles('in_progress', { goalId: languageGoal.id })).toEqual(['Café conversation']);
+  });
+
+  it('orders ended routines latest first', () => {
+    expect(listTitles('ended')).toEqual(['Ended last', 'Ended first']);
+  });
+});
