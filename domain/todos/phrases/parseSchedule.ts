@@ -1,0 +1,57 @@
+import { DATE_PATTERN, parseDatePhrase, type DateContext } from './datePhrase';
+import { PhraseScanner } from './PhraseScanner';
+import { parseRepeatPhrase, REPEAT_PATTERN, startRepeat } from './repeatPhrase';
+import { parseTimePhrase, TIME_PATTERN } from './timePhrase';
+import { addDays, type LocalDate } from '../../dates/localDate';
+import type { LocalTime } from '../../dates/localTime';
+import type { TextSpan } from '../../text/search';
+import { EMPTY_SCHEDULE, type TodoSchedule } from '../schedule';
+
+export type ScheduleContext = DateContext & {
+  /** A time before this one, typed without a date, means tomorrow. */
+  currentTime?: LocalTime;
+  /** The date for a time or repeat typed without one. Defaults to today. */
+  defaultDate?: LocalDate | null;
+};
+
+/** `spans` locate the phrases in the text, in order. */
+export type ParsedSchedule = { schedule: TodoSchedule; spans: TextSpan[] };
+
+function getImpliedDate(time: LocalTime | null, context: ScheduleContext): LocalDate {
+  const { today, currentTime = '00:00' } = context;
+  const date = context.defaultDate ?? today;
+  const hasPassed = date === today && time !== null && time < currentTime;
+  return hasPassed ? addDays(today, 1) : date;
+}
+
+function scanPhrases(scanner: PhraseScanner, context: DateContext) {
+  return {
+    repeat: scanner.consume(REPEAT_PATTERN, parseRepeatPhrase),
+    time: scanner.consume(TIME_PATTERN, parseTimePhrase),
+    date: scanner.consume(DATE_PATTERN, (phrase) => parseDatePhrase(phrase, context)),
+  };
+}
+
+/**
+ * Reads at most one date, one time and one repeat from English `text`, such as "Team call every
+ * Tuesday at 8am". A time sets a reminder at that time. Returns null if `text` has no such phrase.
+ */
+export function parseSchedule(text: string, context: ScheduleContext): ParsedSchedule | null {
+  const scanner = new PhraseScanner(text);
+  // A consumed phrase disambiguates the one before it, as in "daily at 8", hence the second pass.
+  const firstPass = scanPhrases(scanner, context);
+  const secondPass = scanPhrases(scanner, context);
+  const repeat = firstPass.repeat ?? secondPass.repeat;
+  const time = firstPass.time ?? secondPass.time;
+  const date = firstPass.date ?? secondPass.date;
+  if (!repeat && !time && !date) return null;
+
+  const dueDate = date ?? getImpliedDate(time, context);
+  const schedule: TodoSchedule = {
+    ...EMPTY_SCHEDULE,
+    due_date: dueDate,
+    ...(time && { due_time: time, remind_min: 0 }),
+    ...(repeat && startRepeat(repeat, dueDate, context.weekStart)),
+  };
+  return { schedule, spans: scanner.listSpans() };
+}

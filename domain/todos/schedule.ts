@@ -1,0 +1,60 @@
+import { getLatestDate, toEpochDay, type LocalDate } from '../dates/localDate';
+import type { Todo } from '../records/types';
+import { moveRule } from '../recurrence/choices';
+import { continueRule, findNextOccurrenceDate } from '../recurrence/expand';
+import { addImpliedParts } from '../recurrence/periods';
+import { formatRule, parseRule } from '../recurrence/rule';
+
+/** The fields that say when a to-do is due. They are valid only together. */
+export type TodoSchedule = Pick<
+  Todo,
+  'due_date' | 'due_time' | 'remind_min' | 'rrule' | 'repeat_from'
+>;
+
+type Occurrence = { due_date: LocalDate; rrule: string };
+
+export const EMPTY_SCHEDULE: TodoSchedule = {
+  due_date: null,
+  due_time: null,
+  remind_min: null,
+  rrule: null,
+  repeat_from: 'due',
+};
+
+/** Occurrences that were missed up to `completedOn` are skipped. */
+function findNextFromDueDate(current: Occurrence, completedOn: LocalDate): Occurrence | null {
+  const { rrule, due_date: start } = current;
+  const nextDate = findNextOccurrenceDate(rrule, start, getLatestDate(start, completedOn));
+  return nextDate ? { due_date: nextDate, rrule: continueRule(rrule, start, nextDate) } : null;
+}
+
+function findNextFromCompletion(current: Occurrence, completedOn: LocalDate): Occurrence | null {
+  const rrule = moveRule(current.rrule, current.due_date, completedOn);
+  return findNextFromDueDate({ due_date: completedOn, rrule }, completedOn);
+}
+
+/** Returns null if `schedule` does not repeat or its series has ended. */
+export function findNextOccurrence(
+  { due_date, rrule, repeat_from }: TodoSchedule,
+  completedOn: LocalDate,
+): Occurrence | null {
+  if (due_date === null || rrule === null) return null;
+  const findNext = repeat_from === 'due' ? findNextFromDueDate : findNextFromCompletion;
+  return findNext({ due_date, rrule }, completedOn);
+}
+
+/**
+ * The fields that move one occurrence to `date`. The day that the rule took from the old due date
+ * is written into the rule, so postponing "monthly on the 1st" does not shift later occurrences.
+ */
+export function moveSchedule(
+  schedule: TodoSchedule,
+  date: LocalDate | null,
+): Partial<TodoSchedule> {
+  if (date === null) return EMPTY_SCHEDULE;
+
+  const rule = schedule.rrule && schedule.repeat_from === 'due' ? parseRule(schedule.rrule) : null;
+  if (!rule || schedule.due_date === null || schedule.due_date === date) return { due_date: date };
+  const explicitRule = addImpliedParts(rule, toEpochDay(schedule.due_date));
+  return { due_date: date, rrule: formatRule(explicitRule) };
+}
