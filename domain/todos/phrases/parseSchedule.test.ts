@@ -156,7 +156,8 @@ describe('ordinary words', () => {
 });
 
 test('any combination of phrase words gives a valid schedule or none', () => {
-  const words = 'every every! other 0 2 31st 99 99:30 at on in last day months sun may 3pm 1/0 night';
+  const words =
+    'every every! other 0 2 31st 99 99:30 at on in last day months sun may 3pm 1/0 night';
   const phrases = fc.array(fc.constantFrom(...words.split(' ')), { maxLength: 6 });
   fc.assert(
     fc.property(phrases, (phrase) => {

@@ -27,14 +27,15 @@ const POSITION_WORDS: Record<string, number> = {
 const INTERVAL = `(?:[1-9]\\d{0,2}|${Object.keys(INTERVAL_WORDS).join('|')})`;
 const POSITION = `(?:1st|2nd|3rd|4th|${Object.keys(POSITION_WORDS).join('|')})`;
 const WEEKDAY_LIST = `${WEEKDAY}(?:(?:,? and | & |[,/]\\s*| )${WEEKDAY})*`;
-const DAY_OF_MONTH = `(?:${POSITION} ${WEEKDAY}|last day|${ORDINAL_DAY}${AT_END})`;
+const NAMED_DAY = `(?:${POSITION} ${WEEKDAY}|last day)`;
 
 /** As in Todoist, "every!" counts from completion. */
 const EVERY = 'every!?';
 
 export const REPEAT_PATTERN = compilePhrase(
-  `${EVERY} (?:${INTERVAL} )?(?:months? on the )?${DAY_OF_MONTH}(?: of the month)?`,
-  `${EVERY} ${ORDINAL_DAY} of the month`,
+  `${EVERY} (?:${INTERVAL} )?months? on the (?:${NAMED_DAY}|${ORDINAL_DAY})`,
+  `${EVERY} ${NAMED_DAY}(?: of the month)?`,
+  `${EVERY} ${ORDINAL_DAY}(?: of the month|${AT_END})`,
   `${EVERY} (?:${INTERVAL} )?(?:weeks? on )?${WEEKDAY_LIST}`,
   `${EVERY} (?:${INTERVAL} )?(?:weekday|workday|weekend|day|week|month|year)s?`,
   // "every 21 March" leaves its date to the date pattern.

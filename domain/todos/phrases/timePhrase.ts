@@ -36,7 +36,9 @@ export function parseTimePhrase(phrase: string): LocalTime | null {
   const clockTime = /\d.*/.exec(phrase)?.[0];
   if (!clockTime) return DAY_PART_TIMES[phrase.replace(/.* /, '')] ?? null;
 
-  const [result] = casual.parse(`at ${clockTime}${impliesAfterNoon(clockTime, phrase) ? 'pm' : ''}`);
+  const [result] = casual.parse(
+    `at ${clockTime}${impliesAfterNoon(clockTime, phrase) ? 'pm' : ''}`,
+  );
   if (!result) return null;
   return buildTime(result.start.get('hour') ?? 0, result.start.get('minute') ?? 0);
 }
