@@ -1,3 +1,4 @@
+import type { LocalDate } from '../dates/localDate';
 import { countCodePoints, MAX_TEXT_LENGTH, truncateText } from '../text/text';
 
 const EXCERPT_LENGTH = 240;
@@ -22,4 +23,9 @@ export function appendMoment(body: string, timeLabel: string): string {
 /** Negative when `body` exceeds the limit. */
 export function countRemainingCharacters(body: string): number {
   return MAX_TEXT_LENGTH - countCodePoints(body);
+}
+
+export function getWritingPrompt(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'How is your day going?';
+  return date < today ? 'How was this day?' : 'What do you hope for this day?';
 }

@@ -1,0 +1,79 @@
+import { area, curveMonotoneX, line } from 'd3-shape';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { selectDiaryEntries } from '@/db/selectors/diary';
+import { useAppSelector } from '@/hooks/store';
+import { Text } from '@/shared/components/Text';
+import { formatShortDate } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { DateRange } from '@domain/dates/localDate';
+import { MOODS, summarizeMoods, type MoodPoint } from '@domain/diary/moods';
+
+import { MoodIcon } from './MoodIcon';
+
+const HEIGHT = 104;
+const ICON_SIZE = 20;
+const INSET = ICON_SIZE / 2;
+const AXIS_MOODS = [5, 3, 1];
+
+type MoodLineProps = { range: DateRange };
+
+export function MoodLine({ range }: MoodLineProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const { points, description } = summarizeMoods(useAppSelector(selectDiaryEntries), range);
+
+  if (points.length === 0) {
+    return (
+      <Text variant="detail" tone="secondary">
+        Choose a mood in your diary, and its line appears here.
+      </Text>
+    );
+  }
+
+  const getX = ({ position }: MoodPoint) => INSET + position * (width - 2 * INSET);
+  const getY = ({ mood }: Pick<MoodPoint, 'mood'>) =>
+    INSET + ((MOODS.length - mood) / (MOODS.length - 1)) * (HEIGHT - 2 * INSET);
+  const gridPath = AXIS_MOODS.map((mood) => `M0 ${getY({ mood })}H${width}`).join('');
+  const areaPath = area(getX, HEIGHT, getY).curve(curveMonotoneX)(points) ?? '';
+  const linePath = line(getX, getY).curve(curveMonotoneX)(points) ?? '';
+  // A very short stroke with round caps draws as a dot, so all dots share one path.
+  const dotsPath = points.map((point) => `M${getX(point)} ${getY(point)}h.01`).join('');
+
+  return (
+    <View accessible role="img" aria-label={description} style={styles.chart}>
+      <View style={styles.axis}>
+        {AXIS_MOODS.map((mood) => (
+          <MoodIcon key={mood} mood={mood} size={ICON_SIZE} tone="muted" />
+        ))}
+      </View>
+      <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <Svg width="100%" height={HEIGHT}>
+          <Path d={gridPath} stroke={colors.divider} />
+          <Path d={areaPath} fill={colors.diary} fillOpacity={0.08} />
+          <Path d={linePath} fill="none" stroke={colors.diary} strokeWidth={1.75} />
+          <Path d={dotsPath} stroke={colors.diary} strokeWidth={5.5} strokeLinecap="round" />
+        </Svg>
+        <View style={styles.dates}>
+          <Text variant="caption" tone="muted">
+            {formatShortDate(range.start)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {formatShortDate(range.end)}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  chart: { flexDirection: 'row', gap: spacing.sm },
+  axis: { height: HEIGHT, justifyContent: 'space-between' },
+  plot: { flex: 1, gap: spacing.xs },
+  dates: { flexDirection: 'row', justifyContent: 'space-between' },
+}));
