@@ -1,6 +1,8 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@domain/(.*)$': '<rootDir>/domain/$1',
+  // Jest 29 cannot resolve the two-wildcard pattern in chrono-node's exports map.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
 };
 
 /** Dependencies that publish only ES modules, which Jest must transform. */

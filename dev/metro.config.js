@@ -2,4 +2,8 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('woff2');
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;
