@@ -1,0 +1,20 @@
+import { describeDeletion } from './deletion';
+
+const NO_ROWS = { goalCount: 0, routineCount: 0, checkCount: 0, todoCount: 0 };
+
+describe('describeDeletion', () => {
+  it.each([
+    [
+      { goalCount: 2, routineCount: 5, checkCount: 214 },
+      'This also deletes 2 goals, 5 routines and 214 check-offs.',
+    ],
+    [{ routineCount: 1 }, 'This also deletes 1 routine.'],
+    [{}, 'Nothing else is deleted with it.'],
+    [
+      { goalCount: 1, todoCount: 2 },
+      'This also deletes 1 goal. 2 to-dos stay on your list, without a goal.',
+    ],
+  ])('describes %j', (counts, expected) => {
+    expect(describeDeletion({ ...NO_ROWS, ...counts })).toBe(expected);
+  });
+});

@@ -1,0 +1,44 @@
+import { getGoalTrailShare, getVisionTrailShare, isOnPace } from './pace';
+import { buildGoal } from '../../test/support/rows';
+
+const goal = buildGoal({ start_date: '2027-01-01', deadline: '2027-01-10' });
+
+describe('isOnPace', () => {
+  it.each([
+    [null, false],
+    [79, false],
+    [80, true],
+    [100, true],
+  ])('at %s percent is %s', (percent, expected) => {
+    expect(isOnPace({ percent })).toBe(expected);
+  });
+});
+
+describe('getGoalTrailShare', () => {
+  it('is 0 before the goal starts', () => {
+    expect(getGoalTrailShare(goal, null, '2026-12-01')).toBe(0);
+  });
+
+  it('stays at 0 while nothing is checked', () => {
+    expect(getGoalTrailShare(goal, 0, '2027-01-09')).toBe(0);
+  });
+
+  it('stays below 1 for an overdue goal with full progress', () => {
+    expect(getGoalTrailShare(goal, 100, '2028-01-01')).toBeCloseTo(0.85);
+  });
+
+  it('is 1 for an achieved goal', () => {
+    expect(getGoalTrailShare(buildGoal({ status: 'achieved' }), 10, '2027-01-02')).toBe(1);
+  });
+});
+
+describe('getVisionTrailShare', () => {
+  it('is 0 without goals', () => {
+    expect(getVisionTrailShare([], () => null, '2027-01-05')).toBe(0);
+  });
+
+  it('ignores abandoned goals', () => {
+    const goals = [goal, buildGoal({ status: 'achieved' }), buildGoal({ status: 'abandoned' })];
+    expect(getVisionTrailShare(goals, () => 0, '2027-01-05')).toBe(0.5);
+  });
+});

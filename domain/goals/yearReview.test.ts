@@ -1,0 +1,54 @@
+import { buildYearReview, getFirstReviewYear, summarizeChecks } from './yearReview';
+import { buildGoal, buildRoutine, buildVision } from '../../test/support/rows';
+
+const [running, language] = [buildVision(), buildVision()];
+const goals = [
+  [language, '2027-12-31'],
+  [running, '2027-01-31'],
+  [running, '2027-01-01'],
+  [language, '2026-12-31'],
+].map(([vision, completed_on]) =>
+  buildGoal({ vision_id: vision.id, status: 'achieved', completed_on }),
+);
+
+describe('buildYearReview', () => {
+  it('assigns the goals of the year to twelve months', () => {
+    expect(buildYearReview(goals, 2027).byMonth.map((month) => month.goals.length)).toEqual([
+      2, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1,
+    ]);
+  });
+
+  it('orders visions by their number of goals', () => {
+    expect(buildYearReview(goals, 2027).byVision.map(({ visionId }) => visionId)).toEqual([
+      running.id,
+      language.id,
+    ]);
+  });
+});
+
+describe('getFirstReviewYear', () => {
+  it('is the current year for an empty account', () => {
+    expect(getFirstReviewYear([], [], '2027-05-01')).toBe(2027);
+  });
+
+  it('is the earliest year of any completion or routine', () => {
+    expect(
+      getFirstReviewYear(goals, [buildRoutine({ start_date: '2024-06-01' })], '2028-05-01'),
+    ).toBe(2024);
+  });
+});
+
+describe('summarizeChecks', () => {
+  it('totals the checks and finds the busiest month', () => {
+    const counts = new Map([
+      ['2027-01-01', 1],
+      ['2027-01-02', 1],
+      ['2027-03-05', 3],
+    ]);
+    expect(summarizeChecks(counts)).toEqual({
+      checkCount: 5,
+      activeDayCount: 3,
+      busiestMonth: '2027-03',
+    });
+  });
+});
