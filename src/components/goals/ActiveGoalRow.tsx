@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
+import { useToday } from '@/shared/clock';
+import { ListRow } from '@/shared/components/ListRow';
+import { Text } from '@/shared/components/Text';
+import { formatShortDate } from '@/shared/format';
+import { describeTimeLeft, isGoalOverdue } from '@domain/goals/deadline';
+import { isOnPace } from '@domain/goals/pace';
+import type { Goal } from '@domain/records/types';
+
+import { GoalRing } from './GoalRing';
+
+type ActiveGoalRowProps = { goal: Goal; title?: ReactNode };
+
+export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
+  const today = useToday();
+  const progress = useGoalProgress(goal.id);
+  const isOverdue = isGoalOverdue(goal, today);
+
+  return (
+    <ListRow
+      title={title ?? goal.title}
+      meta={
+        <Text variant="detail" tone="secondary">
+          {formatShortDate(goal.deadline, today)}
+          {' · '}
+          <Text variant="detail" tone={isOverdue ? 'danger' : 'secondary'}>
+            {describeTimeLeft(goal.deadline, today)}
+          </Text>
+          {!isOverdue && isOnPace(progress) && (
+            <Text variant="detail" tone="success">
+              {' · On\u00A0pace'}
+            </Text>
+          )}
+        </Text>
+      }
+      suffix={<GoalRing goalId={goal.id} percent={progress.percent} />}
+      onPress={() => router.push(`/goals/${goal.id}`)}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Moon from 'lucide-react-native/icons/moon';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ComponentProps } from 'react';
+
+import { selectGoalVision } from '@/db/selectors/goals';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { IconCircle } from '@/shared/components/IconCircle';
+import { ListRow } from '@/shared/components/ListRow';
+import { formatShortDate } from '@/shared/format';
+import { GOAL_STATUS_LABELS, type CompletedGoal } from '@domain/goals/completedGoals';
+
+type CompletedGoalRowProps = Partial<ComponentProps<typeof ListRow>> & {
+  goal: CompletedGoal;
+  /** For rows under a heading that names the year. */
+  isYearHidden?: boolean;
+};
+
+export function CompletedGoalRow({
+  goal,
+  isYearHidden = false,
+  title,
+  ...rowProps
+}: CompletedGoalRowProps) {
+  const today = useToday();
+  const color = useGoalColor(goal.id);
+  const visionTitle = useAppSelector((state) => selectGoalVision(state, goal.id)?.title);
+  const date = formatShortDate(goal.completed_on, isYearHidden ? undefined : today);
+
+  return (
+    <ListRow
+      title={title ?? goal.title}
+      meta={[`${GOAL_STATUS_LABELS[goal.status]} ${date}`, visionTitle].filter(Boolean).join(' · ')}
+      prefix={
+        goal.status === 'achieved' ? (
+          <IconCircle icon={Trophy} color={color} />
+        ) : (
+          <IconCircle icon={Moon} tone="muted" />
+        )
+      }
+      hasChevron={!rowProps.trailing}
+      onPress={() => router.push(`/goals/${goal.id}`)}
+      {...rowProps}
+    />
+  );
+}

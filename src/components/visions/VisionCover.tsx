@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { selectVisionTrailShare } from '@/db/selectors/visions';
+import { useAppSelector } from '@/hooks/store';
+import { Scene } from '@/shared/art/Scene';
+import { useToday } from '@/shared/clock';
+import { Text } from '@/shared/components/Text';
+import { createStyles } from '@/theme/createStyles';
+import { DarkThemeScope } from '@/theme/ThemeProvider';
+import type { Vision } from '@domain/records/types';
+import { getVisionColor } from '@domain/visions/visionColor';
+
+type VisionCoverProps = {
+  vision: Pick<Vision, 'id' | 'title' | 'color'>;
+  titleLineCount?: number;
+  /** The cover has square corners and a minimum height; both can be overridden. */
+  style?: StyleProp<ViewStyle>;
+  /** Drawn at the bottom left, in the dark palette. */
+  children?: ReactNode;
+};
+
+/** A vision's title over its scene. The trail is lit as far as its goals have advanced. */
+export function VisionCover({ vision, titleLineCount = 2, style, children }: VisionCoverProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const progress = useAppSelector((state) => selectVisionTrailShare(state, vision.id, today));
+
+  return (
+    <Scene
+      seed={vision.id}
+      color={getVisionColor(vision)}
+      progress={progress}
+      style={[styles.cover, style]}
+    >
+      <DarkThemeScope>
+        <Text variant="heading" numberOfLines={titleLineCount} style={styles.title}>
+          {vision.title}
+        </Text>
+        <View style={styles.footer}>{children}</View>
+      </DarkThemeScope>
+    </Scene>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  cover: { minHeight: 128, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.md },
+  title: { maxWidth: '70%' },
+  footer: { maxWidth: '66%' },
+}));
