@@ -112,3 +112,19 @@ export function describePeriodCount(
 export function describeUrgency({ remainingCheckCount, remainingDayCount }: QuotaUrgency): string {
   return `${remainingCheckCount} to go, ${formatCount(remainingDayCount, 'day')} left`;
 }
+
+export function isDayComplete({ doneCount, totalCount }: DayCompletion): boolean {
+  return totalCount > 0 && doneCount === totalCount;
+}
+
+/** 0–1, or null on a day without routines. */
+export function getCompletionShare({ doneCount, totalCount }: DayCompletion): number | null {
+  return totalCount === 0 ? null : doneCount / totalCount;
+}
+
+/** "2 of 5 routines done". */
+export function describeCompletion({ doneCount, totalCount }: DayCompletion): string {
+  return totalCount === 0
+    ? 'No routines'
+    : `${doneCount} of ${formatCount(totalCount, 'routine')} done`;
+}

@@ -5,6 +5,8 @@ export const ROUTINE_STATES = ['scheduled', 'in_progress', 'ended'] as const;
 
 export type RoutineState = (typeof ROUTINE_STATES)[number];
 
+export const STATES_BY_RELEVANCE: readonly RoutineState[] = ['in_progress', 'scheduled', 'ended'];
+
 export const ROUTINE_STATE_LABELS: Record<RoutineState, string> = {
   scheduled: 'Scheduled',
   in_progress: 'In progress',
@@ -26,4 +28,11 @@ export function getActiveRange(routine: Routine, goal: Goal): DateRange {
     start: routine.start_date,
     end: getEarliestDate(MAX_DATE, routine.end_date, goal.completed_on),
   };
+}
+
+/** In progress, then scheduled, then ended. Keeps the order of `routines` within each state. */
+export function sortByState(routines: readonly Routine[], goal: Goal, today: LocalDate): Routine[] {
+  return STATES_BY_RELEVANCE.flatMap((state) =>
+    routines.filter((routine) => getRoutineState(routine, goal, today) === state),
+  );
 }

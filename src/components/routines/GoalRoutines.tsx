@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { View } from 'react-native';
+
+import { selectGoalRoutines } from '@/db/selectors/routines';
+import { selectRow } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { Section } from '@/shared/components/Section';
+import { TextButton } from '@/shared/components/TextButton';
+import { useIsFirstRender } from '@/shared/useIsFirstRender';
+import { createStyles } from '@/theme/createStyles';
+import type { Id } from '@domain/records/ids';
+import { sortByState } from '@domain/routines/routineState';
+
+import { RoutineHistory } from './RoutineHistory';
+
+const INITIAL_CARD_COUNT = 2;
+
+type GoalRoutinesProps = { goalId: Id };
+
+/** The Routines section of a goal's page. A completed goal cannot gain a routine. */
+export function GoalRoutines({ goalId }: GoalRoutinesProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const goal = useAppSelector((state) => selectRow(state, 'goals', goalId));
+  const routines = useAppSelector((state) => selectGoalRoutines(state, goalId));
+  const cardCount = useIsFirstRender() ? INITIAL_CARD_COUNT : routines.length;
+  const isActive = goal?.status === 'active';
+  if (!goal || (!isActive && routines.length === 0)) return null;
+
+  const addRoutine = () => router.push(`/routines/new?goalId=${goalId}`);
+
+  return (
+    <Section
+      title="Routines"
+      trailing={
+        routines.length > 0 && (
+          <TextButton
+            label="See all"
+            aria-label="See all routines"
+            size="small"
+            tone="secondary"
+            onPress={() => router.push(`/routines?goalId=${goalId}`)}
+          />
+        )
+      }
+      action={
+        isActive
+          ? { label: 'Add', 'aria-label': 'Add routine', icon: Plus, onPress: addRoutine }
+          : undefined
+      }
+    >
+      {routines.length === 0 && (
+        <EmptyPrompt
+          icon={Repeat}
+          title="Add a routine"
+          message="What will you do, again and again, to get there?"
+          onPress={addRoutine}
+        />
+      )}
+      <View style={styles.cards}>
+        {sortByState(routines, goal, today)
+          .slice(0, cardCount)
+          .map(({ id }) => (
+            <RoutineHistory key={id} routineId={id} />
+          ))}
+      </View>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ cards: { gap: spacing.ms } }));

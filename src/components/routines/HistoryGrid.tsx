@@ -1,0 +1,88 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { selectWeekStart } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Text } from '@/shared/components/Text';
+import { formatMonthName } from '@/shared/format';
+import { applyOpacity } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
+
+import { buildGridBands, CELL_GAP, COLUMN_WIDTH, GRID_HEIGHT } from './historyGridLayout';
+import { useGridWidth } from './useGridWidth';
+
+const MIN_COLUMN_WIDTH = 11;
+const LEVEL_OPACITIES = [0.35, 0.55, 0.78, 1];
+const INACTIVE_OPACITY = 0.045;
+
+type HistoryGridProps = {
+  /** Must not be empty. */
+  range: DateRange;
+  /** Checks by date. A cell's strength is its share of the highest count. */
+  counts: ReadonlyMap<LocalDate, number>;
+  /** A `#RRGGBB` color. */
+  color: string;
+  /** The accessible name. */
+  label: string;
+  /** Days outside it are drawn faintly, as future days are. */
+  activeRange?: DateRange;
+};
+
+/** One cell a day and one column a week. A range too long for the width wraps into bands. */
+export function HistoryGrid({ range, counts, color, label, activeRange }: HistoryGridProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const maxColumnCount = Math.floor(useGridWidth() / MIN_COLUMN_WIDTH);
+  const maxCount = Math.max(1, ...counts.values());
+
+  function getCellColor(date: LocalDate): string {
+    const level = Math.ceil(((counts.get(date) ?? 0) / maxCount) * LEVEL_OPACITIES.length);
+    const opacity = LEVEL_OPACITIES[level - 1];
+    if (opacity !== undefined) return applyOpacity(color, opacity);
+    const isActive = date <= today && isInRange(date, activeRange ?? range);
+    return isActive ? colors.track : applyOpacity(colors.text, INACTIVE_OPACITY);
+  }
+
+  const bands = buildGridBands(range, { weekStart, maxColumnCount, getCellColor });
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.bands}>
+      {bands.map(({ start, columnCount, monthLabels, pathsByColor }) => {
+        const width = columnCount * COLUMN_WIDTH - CELL_GAP;
+        return (
+          <View key={start} style={styles.band}>
+            {monthLabels.map(({ date, column }) => (
+              <Text
+                key={date}
+                variant="caption"
+                tone="muted"
+                allowFontScaling={false}
+                style={[styles.month, { left: `${(column * COLUMN_WIDTH * 100) / width}%` }]}
+              >
+                {formatMonthName(date, 'short')}
+              </Text>
+            ))}
+            <View style={{ aspectRatio: width / GRID_HEIGHT }}>
+              <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${GRID_HEIGHT}`}>
+                {[...pathsByColor].map(([fill, path]) => (
+                  <Path key={fill} d={path} fill={fill} />
+                ))}
+              </Svg>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing, typography }) => ({
+  bands: { gap: spacing.ms },
+  band: { paddingTop: typography.caption.lineHeight + spacing.xs },
+  month: { position: 'absolute', top: 0 },
+}));

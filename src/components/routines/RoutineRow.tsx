@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+
+import { selectRoutineLog } from '@/db/selectors/routines';
+import { selectWeekStart } from '@/db/selectors/rows';
+import { useRoutineColor } from '@/hooks/routines/useRoutineColor';
+import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Checkbox } from '@/shared/components/Checkbox';
+import { ListRow } from '@/shared/components/ListRow';
+import { Text } from '@/shared/components/Text';
+import { getEarliestDate, getWeekRange, type LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
+import { canCheckOn } from '@domain/routines/checks';
+import { describePeriodCount, describeUrgency, getQuotaUrgency } from '@domain/routines/dueRule';
+import { listRoutineDays } from '@domain/routines/routineDays';
+import { isCheckedOn } from '@domain/routines/routineLog';
+import { getCurrentStreak } from '@domain/routines/streaks';
+
+import { Breadcrumb } from './Breadcrumb';
+import { StreakLabel } from './StreakLabel';
+import { WeekDots } from './WeekDots';
+
+type RoutineRowProps = {
+  routineId: Id;
+  date: LocalDate;
+  hasBreadcrumb?: boolean;
+  /** Called just before the check is added or removed. */
+  onToggle?: () => void;
+};
+
+/** A routine on one day. It subscribes to its own log, so a check re-renders no other row. */
+export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }: RoutineRowProps) {
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const log = useAppSelector((state) => selectRoutineLog(state, routineId));
+  const color = useRoutineColor(log?.routine);
+  const toggleCheck = useToggleCheck();
+  if (!log) return null;
+
+  const urgency = date === today ? getQuotaUrgency(log, today, weekStart) : null;
+  const streak = getCurrentStreak(log, getEarliestDate(date, today), weekStart);
+
+  function handleToggle() {
+    onToggle?.();
+    toggleCheck(routineId, date);
+  }
+
+  return (
+    <ListRow
+      title={log.routine.title}
+      leading={
+        <Checkbox
+          shape="round"
+          label={log.routine.title}
+          color={color}
+          isChecked={isCheckedOn(log, date)}
+          disabled={!canCheckOn(log, date, today)}
+          onChange={handleToggle}
+        />
+      }
+      meta={
+        <>
+          <WeekDots
+            days={listRoutineDays(log, getWeekRange(date, weekStart), today)}
+            color={color}
+          />
+          <Text variant="detail" tone="secondary">
+            {describePeriodCount(log, date, today, weekStart)}
+          </Text>
+          {urgency && (
+            <Text variant="detail" tone="accent">
+              {describeUrgency(urgency)}
+            </Text>
+          )}
+          {hasBreadcrumb && <Breadcrumb goal={log.goal} />}
+        </>
+      }
+      suffix={<StreakLabel streak={streak} color={color} />}
+      onPress={() => router.push(`/routines/${routineId}`)}
+    />
+  );
+}
