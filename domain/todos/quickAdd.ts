@@ -1,5 +1,5 @@
 import { createSortKeys } from './manualOrder';
-import type { ParsedSchedule } from './phrases/parseSchedule';
+import { parseSchedule, type ParsedSchedule, type ScheduleContext } from './phrases/parseSchedule';
 import { EMPTY_SCHEDULE, type TodoSchedule } from './schedule';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
@@ -14,11 +14,19 @@ export type QuickAddOptions = { date: LocalDate | null; goalId: Id | null; prior
 
 export type TodoDraft = TodoSchedule & Pick<Todo, 'title' | 'note' | 'goal_id' | 'priority'>;
 
+export type QuickAddResult = {
+  /** One for each non-blank line. */
+  drafts: TodoDraft[];
+  /** The schedules that were read from the text, and the spans of their phrases. */
+  schedules: TodoSchedule[];
+  spans: TextSpan[];
+};
+
 /** Bullets, numbering and Markdown checkboxes. */
 const LIST_MARKER = /^(?:[-*•–]\s+|\d{1,3}[.)]\s+)?(?:\[ ?\]\s+)?/;
 
 /** The non-blank lines of pasted `text`, without list markers. */
-export function splitLines(text: string): string[] {
+function splitLines(text: string): string[] {
   return text
     .split(/[\r\n]+/)
     .map((line) => line.trim().replace(LIST_MARKER, ''))
@@ -35,7 +43,13 @@ export function removeSpans(text: string, spans: readonly TextSpan[]): string {
     .join(' ');
 }
 
-export function buildDraft(
+/** A line that is nothing but a phrase, such as "Tomorrow", is a title. */
+function parseLine(line: string, context: ScheduleContext): ParsedSchedule | null {
+  const parsed = parseSchedule(line, context);
+  return parsed && removeSpans(line, parsed.spans) !== '' ? parsed : null;
+}
+
+function buildDraft(
   text: string,
   parsed: ParsedSchedule | null,
   { date, goalId, priority }: QuickAddOptions,
@@ -49,13 +63,39 @@ export function buildDraft(
   };
 }
 
-export function isTitleTooLong(title: string): boolean {
-  return countCodePoints(title) > MAX_TITLE_LENGTH;
+/** With a null `context`, no dates are read and each line is a whole title. */
+export function parseQuickAdd(
+  text: string,
+  options: QuickAddOptions,
+  context: ScheduleContext | null,
+): QuickAddResult {
+  const result: QuickAddResult = { drafts: [], schedules: [], spans: [] };
+  let offset = 0;
+  for (const line of splitLines(text)) {
+    offset = text.indexOf(line, offset);
+    const parsed = context && parseLine(line, { ...context, defaultDate: options.date });
+    result.drafts.push(buildDraft(line, parsed, options));
+    if (parsed) result.schedules.push(parsed.schedule);
+    for (const { start, end } of parsed?.spans ?? []) {
+      result.spans.push({ start: offset + start, end: offset + end });
+    }
+    offset += line.length;
+  }
+  return result;
+}
+
+/** The draft of the first line of `text`, with the remaining lines as its note. */
+export function moveLinesToNote(firstDraft: TodoDraft, text: string): TodoDraft {
+  return { ...firstDraft, note: text.trim().replace(/^.*\s*/, '') || null };
+}
+
+export function isTitleTooLong(draft: TodoDraft): boolean {
+  return countCodePoints(draft.title) > MAX_TITLE_LENGTH;
 }
 
 /** Shortens an overlong title at a word boundary, and puts the whole title first in the note. */
 export function moveOverflowToNote(draft: TodoDraft): TodoDraft {
-  if (!isTitleTooLong(draft.title)) return draft;
+  if (!isTitleTooLong(draft)) return draft;
   const shortTitle = truncateText(draft.title, MAX_TITLE_LENGTH - 1).replace(/\s+\S{0,20}$/, '');
   const note = [draft.title, draft.note].filter(Boolean).join('\n');
   return { ...draft, title: `${shortTitle}…`, note };

@@ -1,0 +1,75 @@
+import { selectRow } from '@/db/selectors/rows';
+import { getNow } from '@/shared/clock';
+import { formatRelativeDay } from '@/shared/format';
+import { toLocalDate, type Instant } from '@domain/dates/instant';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { Priority } from '@domain/records/constants';
+import type { Id } from '@domain/records/ids';
+import { deleteRow, updateRow, type Mutation } from '@domain/records/mutations';
+import type { Todo } from '@domain/records/types';
+import { buildSuccessor, completeTodo, reopenTodo, rescheduleTodo } from '@domain/todos/actions';
+
+import { useAppStore } from '../store';
+import { useCommit } from '../useCommit';
+
+function describeSubject(todos: readonly Todo[]): string {
+  return todos.length === 1 ? 'To-do' : `${todos.length} to-dos`;
+}
+
+function formatDayInSentence(date: LocalDate, now: Instant): string {
+  const label = formatRelativeDay(date, toLocalDate(now));
+  return /\d/.test(label) ? label : label.toLowerCase();
+}
+
+function describeCompletion(todos: readonly Todo[], now: Instant): string {
+  const [onlyTodo] = todos.length === 1 ? todos : [];
+  const nextDate = onlyTodo && buildSuccessor(onlyTodo, now)?.due_date;
+  if (!nextDate) return `${describeSubject(todos)} completed`;
+  return `Completed. Next due ${formatDayInSentence(nextDate, now)}`;
+}
+
+/** Actions on one to-do or many. Each is a single write with a single Undo. */
+export function useTodoActions() {
+  const store = useAppStore();
+  const commit = useCommit();
+  const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
+
+  /** Reads each row again, because a sync may have changed it since it was rendered. */
+  function commitEach(
+    todos: readonly Todo[],
+    undoMessage: string,
+    getMutations: (todo: Todo) => Mutation | Mutation[],
+  ) {
+    const currentTodos = todos.flatMap((todo) => findTodo(todo.id) ?? []);
+    commit(currentTodos.flatMap(getMutations), { undoMessage });
+  }
+
+  return {
+    completeTodos: (todos: readonly Todo[]) => {
+      const now = getNow();
+      commitEach(todos, describeCompletion(todos, now), (todo) =>
+        completeTodo(todo, now, findTodo),
+      );
+    },
+    reopenTodos: (todos: readonly Todo[]) => {
+      commitEach(todos, `${describeSubject(todos)} reopened`, (todo) => reopenTodo(todo, findTodo));
+    },
+    rescheduleTodos: (todos: readonly Todo[], date: LocalDate | null) => {
+      const destination = date ? formatDayInSentence(date, getNow()) : 'Anytime';
+      commitEach(todos, `${describeSubject(todos)} moved to ${destination}`, (todo) =>
+        rescheduleTodo(todo, date),
+      );
+    },
+    linkTodos: (todos: readonly Todo[], goalId: Id | null) => {
+      commitEach(todos, `${describeSubject(todos)} ${goalId ? 'linked' : 'unlinked'}`, (todo) =>
+        updateRow('todos', todo.id, { goal_id: goalId }),
+      );
+    },
+    setPriority: (todos: readonly Todo[], priority: Priority) => {
+      commitEach(todos, 'Priority changed', (todo) => updateRow('todos', todo.id, { priority }));
+    },
+    deleteTodos: (todos: readonly Todo[]) => {
+      commitEach(todos, `${describeSubject(todos)} deleted`, (todo) => deleteRow('todos', todo.id));
+    },
+  };
+}
