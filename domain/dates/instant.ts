@@ -4,8 +4,14 @@ import { buildTime, type LocalTime } from './localTime';
 /** A UTC timestamp in `Date.prototype.toISOString` format. String order is chronological order. */
 export type Instant = string;
 
+export const MS_PER_MINUTE = 60_000;
+
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
+}
+
+export function addMinutes(instant: Instant, minuteCount: number): Instant {
+  return toInstant(Date.parse(instant) + minuteCount * MS_PER_MINUTE);
 }
 
 /** The calendar date of `instant` in the runtime's time zone. */

@@ -1,11 +1,15 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { toInstant, toLocalDate, toLocalTime, type Instant } from '@domain/dates/instant';
+import {
+  MS_PER_MINUTE,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+  type Instant,
+} from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { LocalTime } from '@domain/dates/localTime';
-
-const MS_PER_MINUTE = 60_000;
 
 /** For event handlers. Components read `useToday` or `useCurrentTime` instead. */
 export function getNow(): Instant {
