@@ -1,0 +1,100 @@
+import { toInstant } from '../../dates/instant';
+import type { Priority } from '../../records/constants';
+import { chooseReminder } from '../ical/reminders';
+import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
+import { toEpochMs } from '../timeZones';
+import { parseDateCell, parseTimeCell } from './dateCells';
+import { readDueDate, readRepeat, type ReaderContext } from './readSchedule';
+import type { Column, TableRow } from './table';
+
+export const SPREADSHEET_COLUMNS: readonly Column[] = [
+  'title',
+  'note',
+  'date',
+  'time',
+  'done',
+  'doneAt',
+  'priority',
+  'goal',
+  'checklist',
+  'repeat',
+  'repeatFrom',
+  'reminderMinutes',
+  'waylightId',
+];
+
+const DONE_WORDS =
+  /^(y|yes|true|1|x|done|completed?|finished|closed|100 ?%|[✓✔☑✅]\uFE0F?|wahr|vrai|verdadero|ja|oui|s[ií]m?)$/i;
+const OPEN_WORDS =
+  /^(|n|no|false|0|-|☐|open|to[ -]?do|pending|incomplete|in progress|not (done|started|yet)|falsch|faux|falso|nein|non|não)$/i;
+const PRIORITY_WORDS: [Priority, RegExp][] = [
+  ['high', /^(h|high(est)?|urgent|important|p?1|!!!)$/i],
+  ['medium', /^(m|med(ium)?|p?2|!!)$/i],
+  ['low', /^(l|low(est)?|p?3|!)$/i],
+  ['none', /^(|-|none|normal|0|p?4)$/i],
+];
+const CHECKLIST_LINE = /^(?:\[([ x])\] )?(.+)$/gim;
+
+function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
+  const status = row.done ?? '';
+  // A "Completed" column often holds the date of completion.
+  const cell = parseDateCell(row.doneAt || (/\d\d/.test(status) ? status : ''), context);
+  todo.fields.done =
+    DONE_WORDS.test(status) || (cell !== null && (status === '' || !OPEN_WORDS.test(status)));
+  if (!todo.fields.done && !OPEN_WORDS.test(status)) keepUnreadValue(todo, 'Status', status);
+  if (!cell) return;
+
+  const wallTime = Date.parse(`${cell.date}T${cell.time ?? '12:00'}:00Z`);
+  todo.fields.done_at = toInstant(cell.epochMs ?? toEpochMs(wallTime, context.deviceZone));
+}
+
+function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
+  const { fields, initialFields } = todo;
+  readDueDate(todo, row.date ?? '', context);
+  readRepeat(todo, row.repeat ?? '', context);
+  if (row.repeatFrom) fields.repeat_from = /complet/i.test(row.repeatFrom) ? 'completion' : 'due';
+
+  if (!row.time) return;
+  const time = (fields.due_date ?? initialFields.due_date) ? parseTimeCell(row.time) : null;
+  if (!time) return keepUnreadValue(todo, 'Time', row.time);
+  fields.due_time = time;
+  if (/^\d+$/.test(row.reminderMinutes ?? '')) {
+    fields.remind_min = chooseReminder([Number(row.reminderMinutes)], todo.adaptations);
+  }
+}
+
+function readGoal(todo: SourceTodo, title: string, { goals }: ReaderContext): void {
+  const goal = goals.find((candidate) => candidate.title === title);
+  // Titles are not unique, so a to-do that already exists keeps its link.
+  if (goal) todo.initialFields.goal_id = goal.id;
+  else {
+    todo.paragraphs.push(`Goal: ${title}`);
+    todo.adaptations.add(`You have no goal called “${title}”, so its name is in the note.`);
+  }
+}
+
+/** Reads a person's own table, or Waylight's export. */
+export function readSpreadsheetRow(row: TableRow, context: ReaderContext): SourceTodo {
+  const { title = '', note = '' } = row;
+  const todo = createSourceTodo(title, title);
+  todo.paragraphs.push(note);
+  readSchedule(todo, row, context);
+  readCompletion(todo, row, context);
+  if (row.goal) readGoal(todo, row.goal, context);
+
+  const { priority } = row;
+  if (priority !== undefined) {
+    todo.fields.priority = PRIORITY_WORDS.find(([, pattern]) => pattern.test(priority))?.[0];
+    if (!todo.fields.priority) keepUnreadValue(todo, 'Priority', priority);
+  }
+  for (const [, mark = ' ', step = ''] of row.checklist?.matchAll(CHECKLIST_LINE) ?? []) {
+    todo.steps.push(createSourceTodo(step, step, { done: mark !== ' ' }));
+  }
+  if (row.surplus.length > 0) {
+    todo.paragraphs.push(row.surplus.join(', '));
+    todo.adaptations.add(
+      'Its row has more cells than there are headings; the rest is in the note.',
+    );
+  }
+  return { ...todo, key: row.waylightId || `${title}/${todo.fields.due_date ?? row.date ?? ''}` };
+}

@@ -1,0 +1,109 @@
+import { toInstant } from '../../dates/instant';
+import { countDaysBetween } from '../../dates/localDate';
+import type { Priority } from '../../records/constants';
+import { formatRule, parseRule } from '../../recurrence/rule';
+import { shiftRule } from '../adaptRule';
+import { parseDurationSeconds } from '../ical/components';
+import { chooseReminder } from '../ical/reminders';
+import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
+import { findNamedZone, getWallDate, inferMidnightDate, toWallTime } from '../timeZones';
+import { parseDateCell, type DateCell } from './dateCells';
+import { readRepeat, setDueInstant, type ReaderContext } from './readSchedule';
+import type { TableRow } from './table';
+
+const PRIORITIES: Record<number, Priority> = { 1: 'low', 3: 'medium', 5: 'high' };
+const WONT_DO_STATUS = -1;
+const MAX_DEPTH = 20;
+const CHECKLIST_LINE = /^([▫▪])(.*)\n?/gm;
+
+function isTrue(cell: string | undefined): boolean {
+  return /^(true|y|yes|1)$/i.test(cell ?? '');
+}
+
+/** TickTick writes every time in UTC, with or without the offset. */
+function getEpochMs({ date, time, epochMs }: DateCell): number {
+  return epochMs ?? Date.parse(`${date}T${time ?? '00:00'}:00Z`);
+}
+
+function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
+  const { fields, adaptations } = todo;
+  const text = row.date || row.startDate;
+  if (!text) return;
+  const cell = parseDateCell(text, context);
+  if (!cell) return keepUnreadValue(todo, 'Date', text);
+
+  const epochMs = getEpochMs(cell);
+  const zone = row.timeZone ? findNamedZone(row.timeZone) : null;
+  const isAllDay = isTrue(row.isAllDay) || cell.time === null;
+  const sourceDate =
+    isAllDay && (!zone || cell.time === null)
+      ? inferMidnightDate(epochMs)
+      : getWallDate(toWallTime(epochMs, zone ?? context.deviceZone));
+  fields.due_date = sourceDate;
+  if (!isAllDay)
+    setDueInstant(todo, epochMs, zone && isTrue(row.isFloating) ? zone : context.deviceZone);
+
+  readRepeat(todo, row.repeat ?? '', context);
+  const rule = parseRule(fields.rrule ?? '');
+  const localRule =
+    rule && shiftRule(rule, sourceDate, countDaysBetween(sourceDate, fields.due_date));
+  if (localRule) fields.rrule = formatRule(localRule);
+  else if (rule) adaptations.add('It falls on another day in your time zone, so check its repeat.');
+
+  const leadMinutes = (row.reminder?.match(/-?P[\dWDTHMS]+/g) ?? [])
+    .flatMap((duration) => parseDurationSeconds(duration) ?? [])
+    .map((seconds) => Math.round(Math.abs(seconds) / 60));
+  if (!isAllDay) fields.remind_min = chooseReminder(leadMinutes, adaptations);
+  else if (leadMinutes.length > 0)
+    adaptations.add('A reminder needs a time of day, so it has none.');
+}
+
+export function readTickTickRow(row: TableRow, context: ReaderContext): SourceTodo {
+  const { title = '', note = '' } = row;
+  const status = Number(row.done) || 0;
+  const created = parseDateCell(row.createdAt ?? '', context);
+  const completed = parseDateCell(row.doneAt ?? '', context);
+  // `taskId` only numbers the rows of one file, so it cannot identify a to-do in the next backup.
+  const todo = createSourceTodo(`${title}/${created?.date}T${created?.time}`, title, {
+    priority: PRIORITIES[Number(row.priority)] ?? 'none',
+    done: status !== 0,
+    done_at: completed && toInstant(getEpochMs(completed)),
+  });
+  if (status === WONT_DO_STATUS) todo.adaptations.add('It was marked “Won’t do”, so it is done.');
+
+  const hasChecklist = isTrue(row.isChecklist);
+  for (const [, marker, step = ''] of hasChecklist ? note.matchAll(CHECKLIST_LINE) : []) {
+    todo.steps.push(createSourceTodo(step, step, { done: marker === '▪' }));
+  }
+  todo.paragraphs.push(hasChecklist ? note.replace(CHECKLIST_LINE, '').trim() : note);
+  if (row.tags) todo.paragraphs.push(`Tags: ${row.tags}`);
+  readSchedule(todo, row, context);
+  return todo;
+}
+
+/** `todos[index]` was read from `rows[index]`. A subtask at any depth joins its topmost ancestor. */
+export function nestTickTickRows(
+  todos: readonly SourceTodo[],
+  rows: readonly TableRow[],
+): SourceTodo[] {
+  const indexById = new Map(rows.map((row, index) => [row.taskId, index]));
+
+  /** A cycle in `parentId` has no root, so each of its members stays a to-do of its own. */
+  function findRootIndex(index: number): number {
+    let current = index;
+    for (let depth = 0; depth < MAX_DEPTH; depth += 1) {
+      const parentId = rows[current]?.parentId;
+      const parentIndex = parentId ? indexById.get(parentId) : undefined;
+      if (parentIndex === undefined) return current;
+      current = parentIndex;
+    }
+    return index;
+  }
+
+  const roots: SourceTodo[] = [];
+  for (const [index, todo] of todos.entries()) {
+    const root = todos[findRootIndex(index)] ?? todo;
+    (root === todo ? roots : root.steps).push(todo);
+  }
+  return roots;
+}

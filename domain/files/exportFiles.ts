@@ -1,0 +1,50 @@
+import type { Instant } from '../dates/instant';
+import type { LocalDate } from '../dates/localDate';
+import type { Id } from '../records/ids';
+import type { RowsByTable } from '../records/types';
+import { writeBackup } from './backup/backupFile';
+import { writeChecks, writeTodos } from './csv/writeTables';
+import { writeCalendar } from './ical/writeCalendar';
+import type { Task } from './task';
+import type { ExportKind } from './types';
+import { writeDiary } from './writeDiary';
+
+type ExportContext = { userId: Id; rows: RowsByTable; now: Instant; today: LocalDate };
+
+type Exporter = {
+  extension: string;
+  mimeType: string;
+  write(context: ExportContext): Task<string>;
+};
+
+const EXPORTERS: Record<ExportKind, Exporter> = {
+  backup: {
+    extension: 'json',
+    mimeType: 'application/json',
+    write: ({ rows, userId, now }) => writeBackup(rows, userId, now),
+  },
+  events: {
+    extension: 'ics',
+    mimeType: 'text/calendar',
+    write: ({ rows }) => writeCalendar(rows.events),
+  },
+  'to-dos': { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeTodos(rows) },
+  'check-offs': { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeChecks(rows) },
+  diary: {
+    extension: 'md',
+    mimeType: 'text/markdown',
+    write: ({ rows }) => writeDiary(rows.diary_entries),
+  },
+};
+
+export function* buildExportFile(
+  kind: ExportKind,
+  context: ExportContext,
+): Task<{ name: string; mimeType: string; text: string }> {
+  const { extension, mimeType, write } = EXPORTERS[kind];
+  return {
+    name: `waylight-${kind}-${context.today}.${extension}`,
+    mimeType,
+    text: yield* write(context),
+  };
+}

@@ -1,0 +1,35 @@
+import { countCodePoints, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, truncateText } from '../text/text';
+
+/** Collects the ways in which one item was adapted. A set, so that a repeated remark shows once. */
+export type Adaptations = Set<string>;
+
+export function toSingleLine(text: string): string {
+  return text.replace(/\s*[\n\r\t]\s*/g, ' ').trim();
+}
+
+/** Ends in an ellipsis if `text` had more than `maxLength` code points. */
+export function shortenText(text: string, maxLength: number): string {
+  if (countCodePoints(text) <= maxLength) return text;
+  return `${truncateText(text, maxLength - 1).trimEnd()}…`;
+}
+
+/** Fits a title and the paragraphs of a note to their limits. A long title opens the note. */
+export function fitTitleAndNote(
+  rawTitle: string,
+  paragraphs: readonly string[],
+  adaptations: Adaptations,
+): { title: string; note: string | null } {
+  const fullTitle = toSingleLine(rawTitle);
+  const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
+  if (title === '') adaptations.add('It had no title, so it is called “Untitled”.');
+  if (title !== fullTitle) adaptations.add('The title was too long, so all of it is in the note.');
+
+  const fullNote = [title === fullTitle ? '' : fullTitle, ...paragraphs]
+    .filter((paragraph) => paragraph.trim() !== '')
+    .join('\n\n');
+  const note = shortenText(fullNote, MAX_TEXT_LENGTH);
+  if (note !== fullNote) {
+    adaptations.add(`The note was cut at ${MAX_TEXT_LENGTH.toLocaleString('en')} characters.`);
+  }
+  return { title: title || 'Untitled', note: note || null };
+}

@@ -1,0 +1,53 @@
+import { MAX_REMINDER_MINUTES } from '../../records/constants';
+import type { Adaptations } from '../fitText';
+import { MS_PER_MINUTE, MS_PER_SECOND, type WallTime } from '../timeZones';
+import { getText, listProperties, parseDurationSeconds, type Component } from './components';
+import { parseTime, toZone, type Zones } from './times';
+
+/** An all-day reminder counts back from 09:00, whereas a VALARM counts from midnight. */
+export const ALL_DAY_ANCHOR_MINUTES = 540;
+
+type Interval = { start: WallTime; end: WallTime; isAllDay: boolean };
+
+function getAlarmTime(alarm: Component, interval: Interval, zones: Zones): WallTime | null {
+  const [trigger] = listProperties(alarm, 'trigger');
+  // Apple writes ACTION:NONE to switch off an account's default alarm.
+  if (!trigger || getText(alarm, 'action') === 'NONE') return null;
+
+  const [, { related }, , value] = trigger;
+  const time = parseTime(value, zones.device);
+  if (time) return toZone(time, zones.device);
+
+  const seconds = parseDurationSeconds(String(value));
+  if (seconds === null) return null;
+  return (related === 'END' ? interval.end : interval.start) + seconds * MS_PER_SECOND;
+}
+
+/** Picks one reminder from `leadMinutes`: the latest that does not come after the start. */
+export function chooseReminder(
+  leadMinutes: readonly number[],
+  adaptations: Adaptations,
+): number | null {
+  const candidates = [...new Set(leadMinutes)].sort((left, right) => left - right);
+  const chosen = candidates.find((minutes) => minutes >= 0) ?? candidates.at(-1);
+  if (chosen === undefined) return null;
+
+  if (candidates.length > 1) adaptations.add('It had several reminders; the nearest is kept.');
+  if (chosen < 0) adaptations.add('Its reminder came after the start, so it is now at the start.');
+  if (chosen > MAX_REMINDER_MINUTES) adaptations.add('Its reminder is now four weeks before.');
+  return Math.min(Math.max(chosen, 0), MAX_REMINDER_MINUTES);
+}
+
+export function readReminder(
+  component: Component,
+  interval: Interval,
+  zones: Zones,
+  adaptations: Adaptations,
+): number | null {
+  const anchor = interval.start + (interval.isAllDay ? ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE : 0);
+  const leadMinutes = component
+    .getAllSubcomponents('valarm')
+    .flatMap((alarm) => getAlarmTime(alarm, interval, zones) ?? [])
+    .map((alarmTime) => Math.round((anchor - alarmTime) / MS_PER_MINUTE));
+  return chooseReminder(leadMinutes, adaptations);
+}

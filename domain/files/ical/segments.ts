@@ -1,0 +1,67 @@
+import { fromEpochDay } from '../../dates/localDate';
+import { fromMinuteOfDay, MINUTES_PER_DAY } from '../../dates/localTime';
+import type { CalendarEvent } from '../../records/types';
+import type { Adaptations } from '../fitText';
+import { getEpochDay, getMinuteOfDay, MS_PER_MINUTE, type WallTime } from '../timeZones';
+
+/** A stretch of time that one event row can hold. */
+export type Segment = Pick<
+  CalendarEvent,
+  'date' | 'end_date' | 'all_day' | 'start_time' | 'end_time'
+>;
+
+/** A first day, the whole days between, and a last day. */
+export const MAX_SEGMENT_COUNT = 3;
+
+const DEFAULT_DURATION_MINUTES = 15;
+const LATEST_START_MINUTE = MINUTES_PER_DAY - 2;
+
+function buildAllDaySegment(firstDay: number, lastDay: number): Segment {
+  const end_date = lastDay > firstDay ? fromEpochDay(lastDay) : null;
+  return {
+    date: fromEpochDay(firstDay),
+    end_date,
+    all_day: true,
+    start_time: null,
+    end_time: null,
+  };
+}
+
+function buildTimedSegment(epochDay: number, startMinute: number, endMinute: number): Segment {
+  return {
+    date: fromEpochDay(epochDay),
+    end_date: null,
+    all_day: false,
+    start_time: fromMinuteOfDay(Math.min(startMinute, LATEST_START_MINUTE)),
+    end_time: fromMinuteOfDay(endMinute),
+  };
+}
+
+/** Splits the local interval from `start` to the exclusive `end` so that no timed part passes midnight. */
+export function splitIntoSegments(
+  { start, end, isAllDay }: { start: WallTime; end: WallTime; isAllDay: boolean },
+  adaptations: Adaptations,
+): Segment[] {
+  const firstDay = getEpochDay(start);
+  if (isAllDay) return [buildAllDaySegment(firstDay, getEpochDay(end - 1))];
+
+  const startMinute = getMinuteOfDay(start);
+  if (end - start < MS_PER_MINUTE) {
+    adaptations.add(`It had no length, so it lasts ${DEFAULT_DURATION_MINUTES} minutes.`);
+    return [buildTimedSegment(firstDay, startMinute, startMinute + DEFAULT_DURATION_MINUTES)];
+  }
+
+  const endDay = getEpochDay(end);
+  const endMinute = getMinuteOfDay(end);
+  if (endDay === firstDay) return [buildTimedSegment(firstDay, startMinute, endMinute)];
+
+  const segments = [buildTimedSegment(firstDay, startMinute, MINUTES_PER_DAY)];
+  if (endDay > firstDay + 1) segments.push(buildAllDaySegment(firstDay + 1, endDay - 1));
+  if (endMinute > 0) segments.push(buildTimedSegment(endDay, 0, endMinute));
+  adaptations.add(
+    segments.length > 1
+      ? 'It runs past midnight, so it is split across its days.'
+      : 'It ended at midnight, so it ends a minute before.',
+  );
+  return segments;
+}

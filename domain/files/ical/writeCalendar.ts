@@ -1,0 +1,91 @@
+import ICAL from 'ical.js';
+
+import { groupBy } from '../../collections';
+import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../../dates/localDate';
+import type { LocalTime } from '../../dates/localTime';
+import type { CalendarEvent } from '../../records/types';
+import { compareStrings } from '../../text/text';
+import { mapItems, type Task } from '../task';
+import type { RawProperty } from './components';
+import { ALL_DAY_ANCHOR_MINUTES } from './reminders';
+
+const HEADER = [
+  'BEGIN:VCALENDAR',
+  'VERSION:2.0',
+  'PRODID:-//Waylight//EN',
+  'X-WR-CALNAME:Waylight',
+];
+
+/** Times are written as floating, which is how they are stored. */
+function buildTimeProperty(name: string, date: LocalDate, time: LocalTime | null): RawProperty {
+  return time === null ? [name, {}, 'date', date] : [name, {}, 'date-time', `${date}T${time}:00`];
+}
+
+function buildTextProperties(texts: Record<string, string | null>): RawProperty[] {
+  return Object.entries(texts).flatMap(([name, text]): RawProperty[] =>
+    text ? [[name, {}, 'text', text.replace(/\r\n?/g, '\n')]] : [],
+  );
+}
+
+function buildRuleProperty(rrule: string, isAllDay: boolean): RawProperty {
+  // UNTIL must have the same value type as DTSTART.
+  const text = rrule.replace(/(UNTIL=\d{8})[^;]*/, isAllDay ? '$1' : '$1T235959');
+  return ['rrule', {}, 'recur', ICAL.Recur.fromString(text).toJSON()];
+}
+
+function buildAlarms({ remind_min, all_day, title }: CalendarEvent) {
+  if (remind_min === null) return [];
+  const offsetMinutes = (all_day ? ALL_DAY_ANCHOR_MINUTES : 0) - remind_min;
+  const trigger = [
+    'trigger',
+    {},
+    'duration',
+    ICAL.Duration.fromSeconds(offsetMinutes * 60).toString(),
+  ];
+  return [
+    ['valarm', [...buildTextProperties({ action: 'DISPLAY', description: title }), trigger], []],
+  ];
+}
+
+function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): string {
+  const stamp = `${event.updated_at.slice(0, 19)}Z`;
+  const lastDate = getEarliestDate(event.end_date ?? event.date, addDays(MAX_DATE, -1));
+  const properties = [
+    ['uid', {}, 'text', event.series_id ?? event.id],
+    ['dtstamp', {}, 'date-time', stamp],
+    buildTimeProperty('dtstart', event.date, event.start_time),
+    buildTimeProperty('dtend', event.all_day ? addDays(lastDate, 1) : event.date, event.end_time),
+    ...buildTextProperties({
+      summary: event.title,
+      description: event.note,
+      location: event.location,
+    }),
+    ...recurrenceProperties,
+  ];
+  return new ICAL.Component(['vevent', properties, buildAlarms(event)]).toString();
+}
+
+function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[]): string[] {
+  if (event.rrule === null) return [writeEvent(event, [])];
+
+  const buildReference = (name: string, exception: CalendarEvent) =>
+    buildTimeProperty(name, exception.original_date ?? exception.date, event.start_time);
+  const exclusions = exceptions
+    .filter(({ cancelled }) => cancelled)
+    .map((exception) => buildReference('exdate', exception));
+  return [
+    writeEvent(event, [buildRuleProperty(event.rrule, event.all_day), ...exclusions]),
+    ...exceptions
+      .filter(({ cancelled }) => !cancelled)
+      .map((exception) => writeEvent(exception, [buildReference('recurrence-id', exception)])),
+  ];
+}
+
+export function* writeCalendar(events: readonly CalendarEvent[]): Task<string> {
+  const sorted = [...events].sort((left, right) => compareStrings(left.date, right.date));
+  const bySeries = groupBy(sorted, (event) => event.series_id);
+  const blocks = yield* mapItems(bySeries.get(null) ?? [], (event) =>
+    writeSeries(event, bySeries.get(event.id) ?? []),
+  );
+  return [...HEADER, ...blocks.flat(), 'END:VCALENDAR', ''].join('\r\n');
+}

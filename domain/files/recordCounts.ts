@@ -1,0 +1,31 @@
+import { groupBy } from '../collections';
+import { TABLE_NAMES } from '../records/tables';
+import type { TableName } from '../records/types';
+
+const RECORD_NOUNS: Record<TableName, [singular: string, plural: string]> = {
+  users: ['set of settings', 'sets of settings'],
+  visions: ['vision', 'visions'],
+  vision_reviews: ['vision review', 'vision reviews'],
+  goals: ['goal', 'goals'],
+  routines: ['routine', 'routines'],
+  routine_checks: ['check-off', 'check-offs'],
+  events: ['event', 'events'],
+  todos: ['to-do', 'to-dos'],
+  diary_entries: ['diary entry', 'diary entries'],
+};
+
+/** "1,200 check-offs" */
+export function describeRecordCount(table: TableName, count: number): string {
+  return `${count.toLocaleString('en')} ${RECORD_NOUNS[table][count === 1 ? 0 : 1]}`;
+}
+
+/** "2 goals, 12 events and your settings" */
+export function describeRecords(items: readonly { table: TableName }[]): string {
+  const groups = groupBy(items, ({ table }) => table);
+  const parts = TABLE_NAMES.flatMap((table) => {
+    const count = groups.get(table)?.length;
+    return count && table !== 'users' ? describeRecordCount(table, count) : [];
+  });
+  if (groups.has('users')) parts.push('your settings');
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+}

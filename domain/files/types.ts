@@ -1,0 +1,50 @@
+import type { Instant } from '../dates/instant';
+import type { LocalDate } from '../dates/localDate';
+import type { Id } from '../records/ids';
+import type { Mutation } from '../records/mutations';
+import type { RowsByTable, TableName } from '../records/types';
+
+export type ImportFormat = 'icalendar' | 'todoist' | 'ticktick' | 'spreadsheet' | 'backup';
+
+export type ExportKind = 'backup' | 'events' | 'to-dos' | 'check-offs' | 'diary';
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+export type ImportContext = {
+  userId: Id;
+  /** What the account holds now. */
+  rows: RowsByTable;
+  now: Instant;
+  today: LocalDate;
+  /** The device's IANA time zone. */
+  timeZone: string;
+  /** The user's answer to `ImportPlan.ambiguousDate`. */
+  dateOrder: DateOrder | null;
+};
+
+export type ImportOutcome = 'added' | 'changed' | 'unchanged' | 'skipped';
+
+/** One thing in the file as the user knows it: a series with its exceptions is one item. */
+export type PlanItem = {
+  table: TableName;
+  title: string;
+  date: LocalDate | null;
+  outcome: ImportOutcome;
+  /** Why the item is changed or skipped, in the user's words. */
+  reason: string | null;
+  /** How the item was altered to satisfy its schema, in the user's words. */
+  adaptations: readonly string[];
+  mutations: readonly Mutation[];
+};
+
+/** A date from the file, and what it means in each order. */
+export type AmbiguousDate = { text: string } & Record<DateOrder, LocalDate>;
+
+export type ImportPlan = {
+  format: ImportFormat;
+  items: PlanItem[];
+  /** Remarks on the file as a whole, in the user's words. */
+  notices: string[];
+  /** Set when the file does not show whether the day or the month comes first. */
+  ambiguousDate: AmbiguousDate | null;
+};
