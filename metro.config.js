@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./metro.base');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('woff2');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

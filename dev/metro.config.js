@@ -1,9 +1,5 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../metro.base');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('woff2');
-config.watchFolders = [path.dirname(__dirname)];
-
-module.exports = config;
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };

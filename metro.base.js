@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** The Metro configuration shared by the app and the project in dev/. */
+exports.createMetroConfig = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push('woff2');
+  // Inline requires evaluate each module on first use instead of at startup.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};
