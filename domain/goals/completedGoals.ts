@@ -89,3 +89,15 @@ export function describeTiming(goal: CompletedGoal): string {
 export function getActualRange(goal: CompletedGoal): DateRange {
   return { start: getEarliestDate(goal.start_date, goal.completed_on), end: goal.completed_on };
 }
+
+/** Includes both the first and the last day. */
+export function countDaysSpent(goal: CompletedGoal): number {
+  const { start, end } = getActualRange(goal);
+  return countDaysBetween(start, end) + 1;
+}
+
+/** "2 achieved, 1 abandoned", or "none closed". */
+export function describeOutcomes({ achieved, abandoned }: OutcomeCounts): string {
+  const parts = [achieved > 0 && `${achieved} achieved`, abandoned > 0 && `${abandoned} abandoned`];
+  return parts.filter(Boolean).join(', ') || 'none closed';
+}

@@ -2,6 +2,7 @@ import { sumBy } from '../collections';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Progress } from '../progress/progress';
 import type { Goal } from '../records/types';
+import { formatCount } from '../text/text';
 
 const ON_PACE_PERCENT = 80;
 
@@ -16,6 +17,13 @@ const VISION_STEP_COUNT = 20;
 
 export function isOnPace({ percent }: Progress): boolean {
   return percent !== null && percent >= ON_PACE_PERCENT;
+}
+
+/** "On pace" or "4 check-offs to catch up". */
+export function describePace(progress: Progress): string {
+  if (isOnPace(progress)) return 'On pace';
+  if (progress.checkCount === 0) return 'Ready for a first step';
+  return `${formatCount(progress.expectedCount - progress.checkCount, 'check-off')} to catch up`;
 }
 
 /** The lit share of a goal's trail, 0–1: the elapsed share of its dates, weighted by progress. */

@@ -12,15 +12,18 @@ import { ShapeLayers } from './ShapeLayers';
 import { TrailLayers } from './TrailLayers';
 
 const VIEW_BOX = `${SCENE_LEFT} 0 ${-2 * SCENE_LEFT} ${SCENE_HEIGHT}`;
-const STROKE_SCALES = { cover: 1, hero: 0.6 };
+const STROKE_SCALES = { cover: 1, banner: 0.8, hero: 0.6 };
 
 type SceneProps = {
   /** Determines the terrain and, unless `kind` is given, its kind. */
   seed: string;
   color: VisionColor;
   kind?: SceneKind;
-  /** `cover` has its star on the right and is dark on the left, for text. `hero` is centered. */
-  variant?: 'cover' | 'hero';
+  /**
+   * `cover` has its star on the right and is dark on the left, for text. `banner` also leaves room
+   * for a button in the top right corner. `hero` is centered.
+   */
+  variant?: keyof typeof STROKE_SCALES;
   /** The lit share of the trail, 0–1. */
   progress?: number;
   /** Animates the trail from this share to `progress`. */
@@ -66,7 +69,7 @@ export function Scene({
           />
         </Svg>
       </LinearGradient>
-      {variant === 'cover' && (
+      {variant !== 'hero' && (
         <LinearGradient
           colors={[`${palette.shadow}E0`, `${palette.shadow}8C`, `${palette.shadow}00`]}
           locations={[0, 0.42, 0.74]}
@@ -90,7 +93,8 @@ export function Scene({
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   canvas: { position: 'absolute', top: 0, bottom: 0, left: 0 },
-  // The star is at the center of the canvas, which this width puts at 78% of the frame.
+  // The star is at the center of the canvas, so a width of 156% puts it at 78% of the frame.
   cover: { width: '156%' },
+  banner: { width: '134%' },
   hero: { width: '100%' },
 });

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { useToday } from '@/shared/clock';
+import { Text } from '@/shared/components/Text';
+import { formatShortDate } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { PacePoint } from '@domain/progress/paceSeries';
+
+import { buildPaceChartGeometry, CHART_INSET } from './paceChartGeometry';
+
+const CHART_HEIGHT = 104;
+
+type PaceChartProps = {
+  series: readonly PacePoint[];
+  color: string;
+  /** Shown above the last recorded day. */
+  markerLabel: string;
+};
+
+/** The marker's label and the date labels are in separate flex rows, so they cannot overlap. */
+export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const today = useToday();
+  const [width, setWidth] = useState(0);
+  const { expectedPath, checkPath, checkArea, marker } = buildPaceChartGeometry(series, width, CHART_HEIGHT);
+  const [markerX, markerY] = marker;
+  const baselineY = CHART_HEIGHT - CHART_INSET;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Check-offs against the expected pace. ${markerLabel}`}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={width === 0 && styles.unmeasured}
+    >
+      <View style={styles.labels}>
+        <View style={{ flexGrow: Math.max(markerX, 0) }} />
+        <Text variant="label" style={styles.label}>
+          {markerLabel}
+        </Text>
+        <View style={{ flexGrow: Math.max(width - markerX, 0) }} />
+      </View>
+      <Svg width="100%" height={CHART_HEIGHT} fill="none">
+        <Path d={`M0 ${baselineY}H${width}M${markerX} 2V${baselineY}`} stroke={colors.track} />
+        <Path d={checkArea} fill={color} fillOpacity={0.14} />
+        <Path d={expectedPath} stroke={colors.muted} strokeWidth={1.25} strokeDasharray="3 4" />
+        <Path d={checkPath} stroke={color} strokeWidth={2.25} strokeLinecap="round" />
+        <Circle cx={markerX} cy={markerY} r={4} fill={colors.card} stroke={color} strokeWidth={2.25} />
+      </Svg>
+      <View style={styles.labels}>
+        {[series.at(0), series.at(-1)].map((point, index) => (
+          <Text key={index} variant="detail" tone="secondary" style={styles.label}>
+            {point && formatShortDate(point.date, today)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  unmeasured: { opacity: 0 },
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,72 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { groupBy, sumBy } from '@domain/collections';
+import { isInRange, listMonths } from '@domain/dates/localDate';
+import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
+import type { DeletionCounts } from '@domain/goals/deletion';
+import type { Id } from '@domain/records/ids';
+import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
+import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
+import { getActiveRange } from '@domain/routines/routineState';
+
+import type { RootState } from '../store';
+import { selectMonthDiaryEntries } from './diary';
+import { selectGoalLogs, selectGoalRoutines } from './routines';
+import { selectBucketRows } from './rows';
+
+// The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
+
+const groupTodosByGoal = weakMapMemoize((todos: readonly Todo[]) => groupBy(todos, (todo) => todo.goal_id));
+
+const getDraftLog = weakMapMemoize(buildRoutineLog);
+
+// Cheaper than a `RoutineLog`, which sorts its checks.
+const countActiveChecks = weakMapMemoize((routine: Routine, goal: Goal, checks: readonly RoutineCheck[]) => {
+  const range = getActiveRange(routine, goal);
+  return sumBy(checks, (check) => Number(isInRange(check.date, range)));
+});
+
+function selectChecks(state: RootState, routine: Routine): readonly RoutineCheck[] {
+  return selectBucketRows(state, 'routine_checks', routine.id);
+}
+
+/** The logs that the goal would have if the unsaved `draft` replaced it. */
+export function selectDraftLogs(state: RootState, draft: Goal): RoutineLog[] {
+  return selectGoalLogs(state, draft.id).map(({ routine, predecessor }) =>
+    getDraftLog(routine, draft, selectChecks(state, routine), predecessor),
+  );
+}
+
+/** The checks that count towards the progress of `goals`. */
+export function selectCountedCheckTotal(state: RootState, goals: readonly CompletedGoal[]): number {
+  return sumBy(goals, (goal) =>
+    sumBy(selectGoalRoutines(state, goal.id), (routine) => countActiveChecks(routine, goal, selectChecks(state, routine))),
+  );
+}
+
+/** Open and done, unordered. */
+export function selectLinkedTodos(state: RootState, goalId: Id): Todo[] {
+  return Object.keys(state.records.todos).flatMap(
+    (bucketKey) => groupTodosByGoal(selectBucketRows(state, 'todos', bucketKey)).get(goalId) ?? [],
+  );
+}
+
+/** The entries from the goal's start to its completion, newest first. */
+export function selectGoalDiaryEntries(state: RootState, goal: CompletedGoal): DiaryEntry[] {
+  const range = getActualRange(goal);
+  return listMonths(range)
+    .flatMap((month) => selectMonthDiaryEntries(state, month))
+    .filter((entry) => isInRange(entry.date, range))
+    .reverse();
+}
+
+/** Counts `goals` themselves and every row that depends on them. */
+export function selectDeletionCounts(state: RootState, goals: readonly Goal[]): DeletionCounts {
+  const routines = goals.flatMap((goal) => selectGoalRoutines(state, goal.id));
+  return {
+    goalCount: goals.length,
+    routineCount: routines.length,
+    checkCount: sumBy(routines, (routine) => selectChecks(state, routine).length),
+    todoCount: sumBy(goals, (goal) => selectLinkedTodos(state, goal.id).length),
+  };
+}

@@ -1,0 +1,15 @@
+import { shallowEqual } from 'react-redux';
+
+import { selectDraftLogs } from '@/db/selectors/goalHistory';
+import { selectWeekStart } from '@/db/selectors/rows';
+import type { CompletedGoal } from '@domain/goals/completedGoals';
+import { getFinalFigures, type FinalFigures } from '@domain/goals/finalFigures';
+
+import { useAppSelector } from '../store';
+
+/** `goal` may be an unsaved draft, to preview a closing date. */
+export function useFinalFigures(goal: CompletedGoal): FinalFigures {
+  const logs = useAppSelector((state) => selectDraftLogs(state, goal), shallowEqual);
+  const weekStart = useAppSelector(selectWeekStart);
+  return getFinalFigures(goal, logs, weekStart);
+}
