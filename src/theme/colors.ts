@@ -17,6 +17,7 @@ export const darkColors = {
   /** Toasts and menus that float over cards. */
   raised: '#1A2340',
   field: '#060913',
+  thumb: '#FFFDF8',
   scrim: applyOpacity('#02040A', 0.72),
 
   text: IVORY,
@@ -49,6 +50,7 @@ export const lightColors: Colors = {
   card: '#FFFDF8',
   raised: '#FFFFFF',
   field: '#FFFFFF',
+  thumb: '#FFFFFF',
   scrim: applyOpacity(NAVY, 0.5),
 
   text: NAVY,

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
 
 import { EmptyState } from './EmptyState';
-import { IconCircle } from './IconCircle';
+import { EmptyArt } from '../art/EmptyArt';
 import { Screen } from './Screen';
 import { TitleBar } from './TitleBar';
 
@@ -16,7 +15,7 @@ export function NotFound({ subject = 'page' }: NotFoundProps) {
   return (
     <Screen title="Not found" header={<TitleBar title="Not found" />}>
       <EmptyState
-        picture={<IconCircle icon={Compass} size={88} />}
+        picture={<EmptyArt kind="notFound" />}
         title={`This ${subject} isn’t here`}
         message="It may have been deleted, or the link may be out of date."
         action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}

@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { useBottomInset } from '../useBottomInset';
 import { useDocumentTitle } from '../useDocumentTitle';
 import { KeyboardSafeView, useIsKeyboardVisible } from './keyboard/KeyboardViews';
+import { StatusBarShade } from './StatusBarShade';
 import { ToastOutlet } from './toast/ToastOutlet';
 
 const ScrollPaddingContext = createContext(0);
@@ -84,6 +85,7 @@ export function Screen({
           {floating ? <View style={styles.floating}>{floating}</View> : null}
         </View>
       </View>
+      {hero ? <StatusBarShade /> : null}
       {footer ? (
         <View
           style={[

@@ -1,0 +1,120 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+import { spacing } from '@/theme/tokens';
+
+import { Divider } from './Divider';
+import { useScrollPadding } from './Screen';
+import { Section, type SectionProps } from './Section';
+
+export type CardListSection<Item> = {
+  key: string;
+  heading?: SectionProps;
+  items: readonly Item[];
+};
+
+type Entry<Item> =
+  | { type: 'heading'; section: CardListSection<Item> }
+  | { type: 'row'; section: CardListSection<Item>; item: Item; index: number };
+
+export type CardListRef<Item> = FlashListRef<Entry<Item>>;
+
+type CardListProps<Item> = Pick<
+  FlashListProps<unknown>,
+  'extraData' | 'onEndReached' | 'onScroll' | 'scrollEnabled'
+> & {
+  ref?: Ref<CardListRef<Item>>;
+  /** A section without items is omitted. */
+  sections: readonly CardListSection<Item>[];
+  /** Must be unique within a section. */
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so a row must not keep state that belongs to its item. */
+  renderItem: (item: Item, index: number, section: CardListSection<Item>) => ReactNode;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+};
+
+// New rows at the top must scroll into view.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<Item>[] {
+  const entries: Entry<Item>[] = [];
+  for (const section of sections) {
+    if (section.items.length > 0) entries.push({ type: 'heading', section });
+    section.items.forEach((item, index) => entries.push({ type: 'row', section, item, index }));
+  }
+  return entries;
+}
+
+/** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
+export function CardList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+  ...listProps
+}: CardListProps<Item>) {
+  const styles = useStyles();
+  const paddingBottom = useScrollPadding();
+
+  function renderEntry({ item: entry }: { item: Entry<Item> }) {
+    const { heading, items } = entry.section;
+    if (entry.type === 'heading')
+      return heading ? <Section {...heading} /> : <View style={styles.gap} />;
+
+    const isLast = entry.index === items.length - 1;
+    return (
+      <View style={[styles.row, entry.index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+        {renderItem(entry.item, entry.index, entry.section)}
+        {!isLast && <Divider isInset />}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={listEntries(sections)}
+        renderItem={renderEntry}
+        keyExtractor={(entry) =>
+          entry.type === 'row' ? `${entry.section.key}/${getKey(entry.item)}` : entry.section.key
+        }
+        getItemType={(entry) => entry.type}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={empty}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius }) => ({
+  list: { flex: 1, marginHorizontal: -spacing.md },
+  gap: { height: spacing.ms },
+  row: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

@@ -1,0 +1,111 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+
+import type { DialogOption, DialogRequest, DialogViewProps } from './dialogRequest';
+import { DialogView } from './DialogView';
+import { runAfterDismissal } from '../overlay/Overlay';
+
+type OpenDialog = (request: DialogRequest) => Promise<number | null>;
+
+type OutletState = {
+  dialog: DialogViewProps | null;
+  topOutletId: string | undefined;
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
+};
+
+const OpenDialogContext = createContext<OpenDialog | null>(null);
+const OutletContext = createContext<OutletState | null>(null);
+
+type DialogProviderProps = { children: ReactNode };
+
+export function DialogProvider({ children }: DialogProviderProps) {
+  const [dialog, setDialog] = useState<DialogViewProps | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+
+  const openDialog: OpenDialog = (request) =>
+    new Promise((resolve) => {
+      function onAnswer(optionIndex: number | null) {
+        setDialog(null);
+        runAfterDismissal(() => resolve(optionIndex));
+      }
+      setDialog({ request, onAnswer });
+    });
+
+  return (
+    <OpenDialogContext value={openDialog}>
+      <OutletContext value={{ dialog, topOutletId: outletIds.at(-1), setOutletIds }}>
+        {children}
+        {dialog && outletIds.length === 0 && <DialogView {...dialog} />}
+      </OutletContext>
+    </OpenDialogContext>
+  );
+}
+
+/** Shows the dialog from within a modal. iOS presents a modal only from the topmost one. */
+export function DialogOutlet() {
+  const outletId = useId();
+  const state = use(OutletContext);
+  const setOutletIds = state?.setOutletIds;
+
+  useEffect(() => {
+    setOutletIds?.((ids) => [...ids, outletId]);
+    return () => setOutletIds?.((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  return state?.dialog && state.topOutletId === outletId ? <DialogView {...state.dialog} /> : null;
+}
+
+type ConfirmRequest = Omit<DialogRequest, 'options'> & {
+  confirmLabel: string;
+  isDestructive?: boolean;
+};
+
+type ChoiceRequest<Value> = Omit<DialogRequest, 'options'> & {
+  options: readonly (DialogOption & { value: Value })[];
+};
+
+function createDialogControls(openDialog: OpenDialog) {
+  async function confirm({
+    confirmLabel,
+    isDestructive,
+    ...request
+  }: ConfirmRequest): Promise<boolean> {
+    const optionIndex = await openDialog({
+      ...request,
+      options: [{ label: confirmLabel, isDestructive }],
+    });
+    return optionIndex !== null;
+  }
+
+  /** Resolves to null when the user cancels. */
+  async function choose<const Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
+    const optionIndex = await openDialog(request);
+    return optionIndex === null ? null : (request.options[optionIndex]?.value ?? null);
+  }
+
+  function confirmDiscard(): Promise<boolean> {
+    return confirm({
+      title: 'Discard changes?',
+      message: 'What you changed here hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
+  return { confirm, choose, confirmDiscard };
+}
+
+export function useDialog() {
+  const openDialog = use(OpenDialogContext);
+  if (!openDialog) throw new Error('useDialog requires a DialogProvider ancestor.');
+  return createDialogControls(openDialog);
+}

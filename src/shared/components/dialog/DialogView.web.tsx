@@ -1,0 +1,85 @@
+import { ScrollView, View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+
+import { Button } from '../Button';
+import { TextField } from '../fields/TextField';
+import { Overlay } from '../overlay/Overlay';
+import { Scrim } from '../overlay/Scrim';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { useDialogState, type DialogViewProps } from './dialogRequest';
+
+/** react-native-dialog depends on `PlatformColor`, which browsers lack. */
+export function DialogView({ request, onAnswer }: DialogViewProps) {
+  const styles = useStyles();
+  const { password, setPassword, error, isBusy, selectOption, cancelDialog } = useDialogState({
+    request,
+    onAnswer,
+  });
+  const optionVariant = request.options.length === 1 ? 'primary' : 'secondary';
+  return (
+    <Overlay label={request.title} onRequestClose={cancelDialog}>
+      <View style={styles.root}>
+        <Scrim onPress={cancelDialog} />
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <Text variant="heading" align="center" headingLevel={2}>
+            {request.title}
+          </Text>
+          {request.message !== undefined && (
+            <Text variant="subtitle" tone="secondary" align="center">
+              {request.message}
+            </Text>
+          )}
+          {request.submitPassword && (
+            <TextField
+              label="Password"
+              isPassword
+              autoComplete="current-password"
+              value={password}
+              error={error ?? undefined}
+              onChange={setPassword}
+              onSubmitEditing={() => selectOption(0)}
+            />
+          )}
+          {/* Cancel comes first in focus order, so that a stray Enter never confirms. */}
+          <View style={styles.buttons}>
+            <TextButton
+              label={request.cancelLabel ?? 'Cancel'}
+              tone="secondary"
+              onPress={cancelDialog}
+            />
+            <View style={styles.options}>
+              {request.options.map((option, index) => (
+                <Button
+                  key={option.label}
+                  label={option.label}
+                  variant={option.isDestructive ? 'danger' : optionVariant}
+                  isBusy={isBusy}
+                  onPress={() => selectOption(index)}
+                />
+              ))}
+            </View>
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+  root: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: spacing.ms, padding: spacing.lg, paddingBottom: spacing.ms },
+  buttons: { flexDirection: 'column-reverse', gap: spacing.sm, marginTop: spacing.sm },
+  options: { gap: spacing.sm },
+}));

@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import { createContext, use, useEffect, useRef } from 'react';
+import { View, type CellRendererProps } from 'react-native';
+
+import { Divider } from '../Divider';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+
+export type SelectOption<Value> = {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: LucideIcon;
+  /** The color of `icon`. */
+  color?: string;
+};
+
+type Selection = { selectedIndex: number; selectIndex: (index: number) => void };
+
+export const SelectionContext = createContext<Selection | null>(null);
+
+export function SelectOptionCell({
+  item,
+  index,
+  onLayout,
+}: CellRendererProps<SelectOption<unknown>>) {
+  const selection = use(SelectionContext);
+  const rowRef = useRef<View>(null);
+  const isSelected = index === selection?.selectedIndex;
+  const hasInitialFocus = index === Math.max(selection?.selectedIndex ?? 0, 0);
+
+  useEffect(() => {
+    if (!hasInitialFocus) return;
+    // The modal records the element to return the focus to in this same commit.
+    const frame = requestAnimationFrame(() => rowRef.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [hasInitialFocus]);
+
+  return (
+    <View onLayout={onLayout}>
+      {index > 0 && <Divider isInset />}
+      <ListRow
+        ref={rowRef}
+        role="radio"
+        aria-checked={isSelected}
+        title={item.label}
+        meta={item.detail}
+        prefix={item.icon && <Icon icon={item.icon} color={item.color} />}
+        suffix={isSelected && <Icon icon={Check} />}
+        onPress={() => selection?.selectIndex(index)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { use } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+import { listWeekdays, type Weekday } from '@domain/dates/localDate';
+
+import { formatWeekdayName } from '../../format';
+import { WeekStartContext } from '../../WeekStartContext';
+import { GoldFill } from '../GoldFill';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+type WeekdayPickerProps = FieldProps & {
+  value: readonly Weekday[] | null | undefined;
+  /** Receives the weekdays in ascending order. */
+  onChange: (value: Weekday[]) => void;
+};
+
+export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps) {
+  const styles = useStyles();
+  const weekStart = use(WeekStartContext);
+  const selected = value ?? [];
+
+  function toggleWeekday(weekday: Weekday) {
+    const others = selected.filter((other) => other !== weekday);
+    onChange(
+      selected.includes(weekday)
+        ? others
+        : [...others, weekday].sort((left, right) => left - right),
+    );
+  }
+
+  return (
+    <FieldFrame {...field}>
+      <View role="group" aria-label={field.label} style={styles.row}>
+        {listWeekdays(weekStart).map((weekday) => {
+          const isSelected = selected.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatWeekdayName(weekday)}
+              aria-checked={isSelected}
+              haptic="selection"
+              onPress={() => toggleWeekday(weekday)}
+              style={[styles.day, !isSelected && styles.unselected]}
+            >
+              {isSelected && <GoldFill />}
+              <Text variant="rowTitle" tone={isSelected ? 'onGold' : 'secondary'}>
+                {formatWeekdayName(weekday, 'narrow')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  row: {
+    maxWidth: sizes.dialogMaxWidth,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+  },
+  day: {
+    flex: 1,
+    maxWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  unselected: { borderWidth: 1, borderColor: colors.controlBorder },
+}));

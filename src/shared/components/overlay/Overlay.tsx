@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+
+import { useFocusReturn } from './useFocusReturn';
+
+// iOS cannot present a view controller while it dismisses another.
+const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 80 : 0;
+
+/** Defers `action` until an overlay that was just unmounted has left the screen. */
+export function runAfterDismissal(action: () => void): void {
+  setTimeout(action, DISMISSAL_DELAY_MS);
+}
+
+type OverlayProps = {
+  /** The accessible name. */
+  label: string;
+  /** Called for Escape and for Android's back button. */
+  onRequestClose: () => void;
+  children: ReactNode;
+};
+
+/** A modal layer that holds the keyboard focus for as long as it is mounted. */
+export function Overlay({ label, onRequestClose, children }: OverlayProps) {
+  useFocusReturn();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}

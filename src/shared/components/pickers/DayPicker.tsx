@@ -1,0 +1,114 @@
+import { use, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes } from '@/theme/tokens';
+import {
+  addDays,
+  addMonths,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getEarliestDate,
+  getLatestDate,
+  getMonth,
+  getWeekRange,
+  listDates,
+  listWeekdays,
+  MAX_DATE,
+  MIN_DATE,
+  type LocalDate,
+} from '@domain/dates/localDate';
+
+import { useToday } from '../../clock';
+import { formatFullDate, formatMonthYear, formatWeekdayName } from '../../format';
+import { WeekStartContext } from '../../WeekStartContext';
+import { Text } from '../Text';
+import { MonthPicker } from './MonthPicker';
+import { PickerCell } from './PickerCell';
+import { PickerGrid } from './PickerGrid';
+import { PickerPager } from './PickerPager';
+
+const CELL_COUNT = 6 * DAYS_PER_WEEK;
+
+export type DayPickerProps = {
+  value: LocalDate | null | undefined;
+  minDate?: LocalDate;
+  maxDate?: LocalDate;
+  onSelect: (date: LocalDate) => void;
+};
+
+export function DayPicker({
+  value,
+  minDate = MIN_DATE,
+  maxDate = MAX_DATE,
+  onSelect,
+}: DayPickerProps) {
+  const today = useToday();
+  const weekStart = use(WeekStartContext);
+  const [month, setMonth] = useState(
+    getMonth(getEarliestDate(getLatestDate(value ?? today, minDate), maxDate)),
+  );
+  const [isPickingMonth, setIsPickingMonth] = useState(false);
+  const firstDate = `${month}-01`;
+  const { start } = getWeekRange(firstDate, weekStart);
+
+  if (isPickingMonth) {
+    return (
+      <MonthPicker
+        value={month}
+        onChange={(nextMonth) => {
+          setMonth(nextMonth);
+          setIsPickingMonth(false);
+        }}
+      />
+    );
+  }
+
+  function renderDay(date: LocalDate) {
+    if (getMonth(date) !== month) return null;
+    return (
+      <PickerCell
+        text={String(getDayOfMonth(date))}
+        label={formatFullDate(date)}
+        isSelected={date === value}
+        isCurrent={date === today}
+        disabled={date < minDate || date > maxDate}
+        onPress={() => onSelect(date)}
+        style={styles.day}
+      />
+    );
+  }
+
+  return (
+    <PickerPager
+      title={formatMonthYear(month)}
+      unit="month"
+      onStep={(step) => setMonth(getMonth(addMonths(firstDate, step)))}
+      onTitlePress={() => setIsPickingMonth(true)}
+    >
+      <View aria-hidden style={styles.weekdays}>
+        {listWeekdays(weekStart).map((weekday) => (
+          <Text
+            key={weekday}
+            variant="detail"
+            tone="secondary"
+            align="center"
+            style={styles.weekday}
+          >
+            {formatWeekdayName(weekday, 'narrow')}
+          </Text>
+        ))}
+      </View>
+      <PickerGrid
+        label="Day"
+        columnCount={DAYS_PER_WEEK}
+        cells={listDates({ start, end: addDays(start, CELL_COUNT - 1) }).map(renderDay)}
+      />
+    </PickerPager>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row' },
+  weekday: { flex: 1 },
+  day: { width: sizes.touchTarget, alignSelf: 'center' },
+});

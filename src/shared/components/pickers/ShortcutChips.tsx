@@ -1,0 +1,26 @@
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+
+export type Shortcut = { label: string; value: string };
+
+type ShortcutChipsProps = {
+  shortcuts: readonly Shortcut[];
+  value: string | null | undefined;
+  onSelect: (value: string) => void;
+};
+
+export function ShortcutChips({ shortcuts, value, onSelect }: ShortcutChipsProps) {
+  if (shortcuts.length === 0) return null;
+  return (
+    <ChipRow layout="wrap">
+      {shortcuts.map((shortcut) => (
+        <Chip
+          key={shortcut.label}
+          label={shortcut.label}
+          isSelected={shortcut.value === value}
+          onPress={() => onSelect(shortcut.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

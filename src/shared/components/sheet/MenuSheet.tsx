@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Sheet, type SheetHandle } from './Sheet';
+
+export type MenuItem = {
+  label: string;
+  detail?: string;
+  icon?: LucideIcon;
+  iconColor?: string;
+  isDestructive?: boolean;
+  /** Set on every item to make the menu a single choice. */
+  isSelected?: boolean;
+  /** Runs after the sheet has closed, so it can navigate or open another sheet. */
+  onPress: () => void;
+};
+
+type MenuSheetProps = { title: string; items: readonly MenuItem[]; onClose: () => void };
+
+export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
+  const sheetRef = useRef<SheetHandle>(null);
+  const isChoice = items.every((item) => item.isSelected !== undefined);
+  return (
+    <Sheet ref={sheetRef} title={title} onClose={onClose}>
+      <View role={isChoice ? 'radiogroup' : undefined} style={styles.list}>
+        {items.map((item, index) => (
+          <ListRow
+            key={index}
+            role={isChoice ? 'radio' : 'button'}
+            aria-checked={isChoice ? item.isSelected : undefined}
+            title={item.label}
+            titleTone={item.isDestructive ? 'danger' : 'text'}
+            meta={item.detail}
+            prefix={
+              item.icon && (
+                <Icon
+                  icon={item.icon}
+                  tone={item.isDestructive ? 'danger' : 'accent'}
+                  color={item.iconColor}
+                />
+              )
+            }
+            suffix={item.isSelected && <Icon icon={Check} />}
+            onPress={() => sheetRef.current?.close(item.onPress)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -spacing.md } });

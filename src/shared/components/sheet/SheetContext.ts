@@ -1,0 +1,6 @@
+import { createContext, type ReactNode } from 'react';
+
+type SheetContextValue = { title: string; footer: ReactNode; requestClose: () => void };
+
+/** Null outside a `Sheet`. */
+export const SheetContext = createContext<SheetContextValue | null>(null);
