@@ -1,14 +1,25 @@
 import type { Id } from '@domain/records/ids';
+import { FOREIGN_KEYS, getParentId } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 
-import { findRow, getBucketKey, type Records } from './buckets';
+import { findRow, getBucketKey, hasFixedBuckets, type Records } from './buckets';
 
 type MutableRecords = Record<TableName, Record<string, Record<Id, Row>>>;
 
-/** A copy-on-write view of `Records`: each table and bucket is copied at most once. */
+/** A lookup by id probes every bucket. After this many, indexing the table is cheaper. */
+const MAX_UNINDEXED_LOOKUPS = 50;
+
+/**
+ * A copy-on-write view of `Records`: each table and bucket is copied at most once. Indexes are
+ * built on demand, so a single write reads no history and a bulk write stays linear.
+ */
 export class RecordsTransaction {
   private readonly tables: MutableRecords;
   private readonly copies = new Set<object>();
+  private readonly lookupCounts: Partial<Record<TableName, number>> = {};
+  private readonly rowIndexes: Partial<Record<TableName, Map<Id, Row>>> = {};
+  /** Child ids by parent id. Entries are only added, so readers must verify them. */
+  private readonly childIndexes: Partial<Record<TableName, Map<Id, Set<Id>>>> = {};
 
   constructor(records: Records) {
     this.tables = { ...records };
@@ -19,18 +30,55 @@ export class RecordsTransaction {
   }
 
   getRow(table: TableName, id: Id): Row | undefined {
-    return findRow(this.tables[table], id);
+    const lookupCount = (this.lookupCounts[table] = (this.lookupCounts[table] ?? 0) + 1);
+    if (lookupCount <= MAX_UNINDEXED_LOOKUPS) return findRow(this.tables[table], id);
+
+    this.rowIndexes[table] ??= new Map(this.listRows(table).map((row) => [row.id, row]));
+    return this.rowIndexes[table].get(id);
+  }
+
+  /** The rows of `table` whose foreign key is `parentId`. */
+  listChildren(table: TableName, parentId: Id): Row[] {
+    if (!this.childIndexes[table]) {
+      this.childIndexes[table] = new Map();
+      for (const row of this.listRows(table)) this.indexChild(table, row);
+    }
+    return [...(this.childIndexes[table].get(parentId) ?? [])].flatMap((id) => {
+      const row = this.getRow(table, id);
+      return row && findParentId(table, row) === parentId ? [row] : [];
+    });
   }
 
   putRow(table: TableName, row: Row): void {
     const key = getBucketKey(table, row);
-    if (!this.tables[table][key]?.[row.id]) this.deleteRow(table, row.id);
+    const mayHaveMoved = !hasFixedBuckets(table) && !this.tables[table][key]?.[row.id];
+    if (mayHaveMoved) this.deleteRow(table, row.id);
     this.copyBucket(table, key)[row.id] = row;
+    this.rowIndexes[table]?.set(row.id, row);
+    this.indexChild(table, row);
   }
 
   deleteRow(table: TableName, id: Id): void {
     const row = this.getRow(table, id);
-    if (row) delete this.copyBucket(table, getBucketKey(table, row))[id];
+    if (!row) return;
+    delete this.copyBucket(table, getBucketKey(table, row))[id];
+    this.rowIndexes[table]?.delete(id);
+  }
+
+  /** Puts `row`, or deletes the row with `id` if `row` is undefined. */
+  setRow(table: TableName, id: Id, row: Row | undefined): void {
+    if (row) this.putRow(table, row);
+    else this.deleteRow(table, id);
+  }
+
+  private listRows(table: TableName): Row[] {
+    return Object.values(this.tables[table]).flatMap((bucket) => Object.values(bucket));
+  }
+
+  private indexChild(table: TableName, row: Row): void {
+    const index = this.childIndexes[table];
+    const parentId = index && findParentId(table, row);
+    if (parentId) index.set(parentId, (index.get(parentId) ?? new Set<Id>()).add(row.id));
   }
 
   private copyBucket(table: TableName, key: string): Record<Id, Row> {
@@ -44,4 +92,9 @@ export class RecordsTransaction {
     this.copies.add(copy);
     return copy;
   }
+}
+
+function findParentId(table: TableName, row: Row): Id | null {
+  const foreignKey = FOREIGN_KEYS[table];
+  return foreignKey ? getParentId(row, foreignKey) : null;
 }

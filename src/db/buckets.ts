@@ -54,6 +54,11 @@ export function getBucketKey<Table extends TableName>(table: Table, row: Row<Tab
   return BUCKET_KEY_GETTERS[table](row);
 }
 
+/** Whether the fields that give a row's bucket also give its id, so that it can never move. */
+export function hasFixedBuckets(table: TableName): boolean {
+  return table === 'routine_checks' || table === 'vision_reviews' || table === 'diary_entries';
+}
+
 export function findRow<Table extends TableName>(
   buckets: TableBuckets<Table>,
   id: Id,

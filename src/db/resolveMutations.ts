@@ -1,63 +1,72 @@
 import type { Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import {
-  FOREIGN_KEYS,
-  getParentId,
-  listChangedFields,
-  pickFields,
-  TABLE_NAMES,
-} from '@domain/records/tables';
+import { FOREIGN_KEYS, listChangedFields, pickFields, TABLE_NAMES } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
+import { getNextStamp } from '@domain/sync/stamps';
 
-import type { Records, TableBuckets } from './buckets';
+import type { Records } from './buckets';
 import { RecordsTransaction } from './RecordsTransaction';
 
 /** The effect of a mutation on one row. An undefined side means that the row does not exist. */
-export type RowChange = { table: TableName; id: Id; before?: Row; after?: Row };
+export type RowChange = {
+  table: TableName;
+  id: Id;
+  before?: Row;
+  after?: Row;
+  /** Later than every earlier change to the row. */
+  stamp: Instant;
+  /** The parent whose deletion caused this change. */
+  cascadedFrom?: Id;
+};
 
 /** Resolves `mutations` to row changes in execution order, with cascades and without no-ops. */
 export function resolveMutations(
   records: Records,
   mutations: readonly Mutation[],
-  updatedAt: Instant,
+  getEarliestStamp: (mutation: Mutation) => Instant,
 ): RowChange[] {
   const transaction = new RecordsTransaction(records);
+  const deleteStamps = new Map<Id, Instant>();
   const changes: RowChange[] = [];
 
-  function applyMutation(mutation: Mutation): void {
+  function applyMutation(mutation: Mutation, earliestStamp: Instant, cascadedFrom?: Id): void {
     const { table, id } = mutation;
     const before = transaction.getRow(table, id);
     if (!before && mutation.kind !== 'put') return;
+    const stamp = getNextStamp(earliestStamp, before?.updated_at ?? deleteStamps.get(id));
 
     if (mutation.kind === 'delete') {
       transaction.deleteRow(table, id);
-      listCascades(transaction.getRecords(), table, id).forEach(applyMutation);
-      changes.push({ table, id, before });
+      deleteStamps.set(id, stamp);
+      for (const cascade of listCascades(transaction, table, id)) applyMutation(cascade, stamp, id);
+      changes.push({ table, id, before, stamp, cascadedFrom });
       return;
     }
 
     const fields = mutation.kind === 'put' ? mutation.row : mutation.patch;
-    const after = { ...before, ...fields, updated_at: updatedAt } as Row;
+    const after = { ...before, ...fields, updated_at: stamp } as Row;
     if (before && listChangedFields(table, before, after).length === 0) return;
     transaction.putRow(table, after);
-    changes.push({ table, id, before, after });
+    changes.push({ table, id, before, after, stamp, cascadedFrom });
   }
 
-  mutations.forEach(applyMutation);
+  for (const mutation of mutations) applyMutation(mutation, getEarliestStamp(mutation));
   return changes;
 }
 
 /** The mutations that deleting `parentId` causes in its direct children. */
-function listCascades(records: Records, parentTable: TableName, parentId: Id): Mutation[] {
+function listCascades(
+  transaction: RecordsTransaction,
+  parentTable: TableName,
+  parentId: Id,
+): Mutation[] {
   return TABLE_NAMES.flatMap((table) => {
     const foreignKey = FOREIGN_KEYS[table];
     if (foreignKey?.parentTable !== parentTable) return [];
 
-    const buckets: TableBuckets = records[table];
-    return Object.values(buckets)
-      .flatMap((bucket) => Object.values(bucket))
-      .filter((row) => getParentId(row, foreignKey) === parentId)
+    return transaction
+      .listChildren(table, parentId)
       .map((row) =>
         foreignKey.onDelete === 'cascade'
           ? deleteRow(table, row.id)

@@ -1,0 +1,58 @@
+import { addDays, DAYS_PER_WEEK, listMonths, type LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
+
+import {
+  MULTI_DATE_EVENTS_BUCKET,
+  OPEN_TODOS_BUCKET,
+  SINGLE_BUCKET,
+  type Records,
+} from '../buckets';
+import { getPartitionName, joinRecords, RECORDS_PREFIX, type Header } from './partitions';
+import type { LoadResult, PartitionStore } from './PartitionStore';
+
+/** Today shows any day of this week, and counts the reviews of the 30 days up to that day. */
+const PAST_DAY_COUNT = DAYS_PER_WEEK + 30;
+
+/** Loads the sync state and the buckets that Today needs for the week of `today`. */
+export async function loadStartPartitions(
+  partitionStore: PartitionStore<Header>,
+  today: LocalDate,
+): Promise<LoadResult> {
+  const bucketKeys = [
+    SINGLE_BUCKET,
+    OPEN_TODOS_BUCKET,
+    MULTI_DATE_EVENTS_BUCKET,
+    ...listMonths({ start: addDays(today, -PAST_DAY_COUNT), end: addDays(today, DAYS_PER_WEEK) }),
+  ];
+  const isNeeded = (name: string) =>
+    !name.startsWith(RECORDS_PREFIX) || bucketKeys.some((key) => name.endsWith(`/${key}`));
+
+  const { partitions, corruptNames } = await partitionStore.load(isNeeded);
+  // Recovery from a corrupt queue sends every row again, so it needs them all.
+  if (corruptNames.length > 0) return partitionStore.load(() => true);
+
+  const routineIds = listRoutineIdsSince(joinRecords(partitions), addDays(today, -DAYS_PER_WEEK));
+  const checkNames = new Set(routineIds.map((id) => getPartitionName('routine_checks', id)));
+  return partitionStore.load((name) => checkNames.has(name) || isNeeded(name));
+}
+
+/** The routines that had not ended before `date`, and the predecessors that their streaks span. */
+function listRoutineIdsSince(records: Records, date: LocalDate): Id[] {
+  const routines = records.routines[SINGLE_BUCKET] ?? {};
+  const goals = records.goals[SINGLE_BUCKET] ?? {};
+  const ids = new Set(
+    Object.values(routines)
+      .filter((routine) =>
+        [routine.end_date, goals[routine.goal_id]?.completed_on].every(
+          (end) => !end || end >= date,
+        ),
+      )
+      .map((routine) => routine.id),
+  );
+  // Iterating over a set also visits the ids that are added meanwhile.
+  for (const id of ids) {
+    const predecessorId = routines[id]?.predecessor_id;
+    if (predecessorId) ids.add(predecessorId);
+  }
+  return [...ids];
+}

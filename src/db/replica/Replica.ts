@@ -1,0 +1,56 @@
+import { toInstant, type Instant } from '@domain/dates/instant';
+import type { Id } from '@domain/records/ids';
+import { INITIAL_CURSOR, type Cursor, type SyncOp } from '@domain/sync/protocol';
+
+import { EMPTY_RECORDS, type Records } from '../buckets';
+import type { OpQueue } from './opQueue';
+
+/** The owner of the records and the queue. After a 401 it remains, without a session. */
+export type Account = { userId: Id; email: string; hasSession: boolean };
+
+export type RejectedOp = { op: SyncOp; message: string };
+
+export type SyncState = {
+  account: Account | null;
+  cursor: Cursor;
+  /** False from sign-in, or from the loss of a stored bucket, until a pull reaches its last page. */
+  hasAllRows: boolean;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+  /** Every new stamp is later than this one. */
+  lastStamp: Instant;
+  /** Locally deleted rows that had children, until a pull has confirmed the deletion. */
+  cascadedParentIds: readonly Id[];
+  queue: OpQueue;
+  /** The last op of `queue`, while no request can have carried it. Not stored. */
+  unsentOpId: string | null;
+  /** The latest acknowledged deletes, for a server that is restored from a backup. */
+  sentDeletes: OpQueue;
+  rejectedOps: readonly RejectedOp[];
+  /** By user id: the queues of users whose session expired before another user signed in. */
+  inactiveQueues: Readonly<Record<Id, OpQueue>>;
+};
+
+/** This device's copy of one account. Its two parts always change and are stored together. */
+export type Replica = { records: Records; sync: SyncState };
+
+export const EMPTY_REPLICA: Replica = {
+  records: EMPTY_RECORDS,
+  sync: {
+    account: null,
+    cursor: INITIAL_CURSOR,
+    hasAllRows: true,
+    clockOffsetMs: 0,
+    lastStamp: toInstant(0),
+    cascadedParentIds: [],
+    queue: [],
+    unsentOpId: null,
+    sentDeletes: [],
+    rejectedOps: [],
+    inactiveQueues: {},
+  },
+};
+
+export function updateSync({ records, sync }: Replica, patch: Partial<SyncState>): Replica {
+  return { records, sync: { ...sync, ...patch } };
+}

@@ -1,0 +1,41 @@
+import { createAction, nanoid } from '@reduxjs/toolkit';
+
+import type { User } from '@domain/records/types';
+import type { PullResponse, PushRequest, PushResponse } from '@domain/sync/protocol';
+
+import type { Records } from '../buckets';
+import type { RowChange } from '../resolveMutations';
+import type { Replica } from './Replica';
+
+/** Reducers are pure, so an action that creates ops carries the random prefix of their ids. */
+function addOpIdPrefix<Payload>(payload: Payload) {
+  return { payload, meta: { opIdPrefix: nanoid(12) } };
+}
+
+export const changesCommitted = createAction(
+  'replica/changesCommitted',
+  addOpIdPrefix<RowChange[]>,
+);
+
+export const signedIn = createAction<{ user: User; isNewAccount: boolean }>('replica/signedIn');
+export const sessionExpired = createAction('replica/sessionExpired');
+export const signedOut = createAction('replica/signedOut');
+
+export const clockOffsetMeasured = createAction<number>('replica/clockOffsetMeasured');
+export const pushStarted = createAction('replica/pushStarted');
+export const pushAnswered = createAction<{ request: PushRequest; response: PushResponse }>(
+  'replica/pushAnswered',
+);
+export const pagePulled = createAction<PullResponse>('replica/pagePulled');
+export const rejectedOpsDismissed = createAction<string[]>('replica/rejectedOpsDismissed');
+
+/** The server may lack changes that are no longer in the queue. */
+export const resendRequired = createAction('replica/resendRequired', () => addOpIdPrefix(null));
+
+export const bucketsLoaded = createAction<Records>('replica/bucketsLoaded');
+export const bucketLost = createAction('replica/bucketLost');
+
+/** Another tab stored `theirs`. This tab last stored or loaded `base`. */
+export const otherTabSaved = createAction<{ base: Replica; theirs: Replica }>(
+  'replica/otherTabSaved',
+);

@@ -1,0 +1,48 @@
+import { splitIntoChunks, sumBy } from '@domain/collections';
+import type { SyncOp } from '@domain/sync/protocol';
+
+/** Ops in order, in immutable chunks, so that a write copies and stores only the last chunk. */
+export type OpQueue = readonly (readonly SyncOp[])[];
+
+const CHUNK_SIZE = 100;
+
+export function countOps(queue: OpQueue): number {
+  return sumBy(queue, (chunk) => chunk.length);
+}
+
+export function getLastOp(queue: OpQueue): SyncOp | undefined {
+  return queue.at(-1)?.at(-1);
+}
+
+export function listFirstOps(queue: OpQueue, maxCount: number): SyncOp[] {
+  const ops: SyncOp[] = [];
+  for (const chunk of queue) {
+    if (ops.length >= maxCount) break;
+    ops.push(...chunk);
+  }
+  return ops.slice(0, maxCount);
+}
+
+export function appendOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {
+  if (ops.length === 0) return queue;
+  return [...queue.slice(0, -1), ...splitIntoChunks([...(queue.at(-1) ?? []), ...ops], CHUNK_SIZE)];
+}
+
+export function prependOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {
+  return [...splitIntoChunks(ops, CHUNK_SIZE), ...queue];
+}
+
+export function replaceLastOp(queue: OpQueue, op: SyncOp): OpQueue {
+  return [...queue.slice(0, -1), [...(queue.at(-1) ?? []).slice(0, -1), op]];
+}
+
+export function removeOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {
+  const remainingIds = new Set(ops.map((op) => op.id));
+  return queue
+    .map((chunk) => {
+      if (remainingIds.size === 0) return chunk;
+      const keptOps = chunk.filter((op) => !remainingIds.delete(op.id));
+      return keptOps.length === chunk.length ? chunk : keptOps;
+    })
+    .filter((chunk) => chunk.length > 0);
+}

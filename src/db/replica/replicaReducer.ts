@@ -1,0 +1,62 @@
+import type { Action } from '@reduxjs/toolkit';
+
+import { INITIAL_CURSOR } from '@domain/sync/protocol';
+
+import { clearAccount, expireSession, startSession } from './accounts';
+import {
+  bucketLost,
+  bucketsLoaded,
+  changesCommitted,
+  clockOffsetMeasured,
+  otherTabSaved,
+  pagePulled,
+  pushAnswered,
+  pushStarted,
+  rejectedOpsDismissed,
+  resendRequired,
+  sessionExpired,
+  signedIn,
+  signedOut,
+} from './actions';
+import { commitChanges } from './localChanges';
+import { updateSync, type Replica } from './Replica';
+import { applyPage, applyPushResponse, enqueueAllRows } from './serverChanges';
+import { addLoadedBuckets, rebaseReplica } from './storedChanges';
+
+/** A plain reducer: Immer would traverse and freeze every loaded row. */
+export function replicaReducer(replica: Replica, action: Action): Replica {
+  if (changesCommitted.match(action)) {
+    return commitChanges(replica, action.payload, action.meta.opIdPrefix);
+  }
+
+  if (signedIn.match(action)) {
+    return startSession(replica, action.payload.user, action.payload.isNewAccount);
+  }
+  if (sessionExpired.match(action)) return expireSession(replica);
+  if (signedOut.match(action)) return clearAccount(replica);
+
+  if (clockOffsetMeasured.match(action)) {
+    return updateSync(replica, { clockOffsetMs: action.payload });
+  }
+  if (pushStarted.match(action)) return updateSync(replica, { unsentOpId: null });
+  if (pushAnswered.match(action)) {
+    return applyPushResponse(replica, action.payload.request, action.payload.response);
+  }
+  if (pagePulled.match(action)) return applyPage(replica, action.payload);
+  if (resendRequired.match(action)) return enqueueAllRows(replica, action.meta.opIdPrefix);
+  if (rejectedOpsDismissed.match(action)) {
+    const rejectedOps = replica.sync.rejectedOps.filter(
+      ({ op }) => !action.payload.includes(op.id),
+    );
+    return updateSync(replica, { rejectedOps });
+  }
+
+  if (bucketsLoaded.match(action)) return addLoadedBuckets(replica, action.payload);
+  if (bucketLost.match(action)) {
+    return updateSync(replica, { cursor: INITIAL_CURSOR, hasAllRows: false });
+  }
+  if (otherTabSaved.match(action)) {
+    return rebaseReplica(replica, action.payload.base, action.payload.theirs);
+  }
+  return replica;
+}

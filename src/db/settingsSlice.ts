@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ThemePreference } from '@/theme/theme';
+
+/** Belongs to the device: it is never synced, and it survives sign-out. */
+export type DeviceSettings = {
+  themePreference: ThemePreference;
+  hasRequestedNotificationPermission: boolean;
+};
+
+const initialState: DeviceSettings = {
+  themePreference: 'system',
+  hasRequestedNotificationPermission: false,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged(settings, action: PayloadAction<Partial<DeviceSettings>>) {
+      Object.assign(settings, action.payload);
+    },
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,40 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Instant } from '@domain/dates/instant';
+
+/** The condition of storage and sync in this process. It is never stored. */
+export type Status = {
+  storage: 'loading' | 'ready' | 'storageFailed' | 'storeTooNew';
+  isHistoryLoaded: boolean;
+  hasSaveFailed: boolean;
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Why the last sync attempt failed. */
+  syncFailure: 'unreachable' | 'unavailable' | null;
+  lastSyncedAt: Instant | null;
+  /** The share of the running pull that has arrived, from 0 to 1. */
+  pullProgress: number;
+};
+
+const initialState: Status = {
+  storage: 'loading',
+  isHistoryLoaded: true,
+  hasSaveFailed: false,
+  isOnline: true,
+  isSyncing: false,
+  syncFailure: null,
+  lastSyncedAt: null,
+  pullProgress: 0,
+};
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    statusChanged(status, action: PayloadAction<Partial<Status>>) {
+      Object.assign(status, action.payload);
+    },
+  },
+});
+
+export const { statusChanged } = statusSlice.actions;

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type {
+  ChangePasswordRequest,
+  Credentials,
+  DeleteAccountRequest,
+  ResetConfirmation,
+  ResetRequest,
+} from '@domain/sync/protocol';
+import type { Runtime } from '@/sync/createRuntime';
+
+import { useRuntime } from '../useRuntime';
+import { describeAccountError } from './describeAccountError';
+
+/** A react-query mutation, with its error in users' words as `errorMessage`. */
+function useAccountMutation<Request = void>(
+  send: (runtime: Runtime, request: Request) => Promise<void>,
+) {
+  const runtime = useRuntime();
+  const mutation = useMutation({ mutationFn: (request: Request) => send(runtime, request) });
+  const errorMessage = mutation.error ? describeAccountError(mutation.error).message : undefined;
+  return { ...mutation, errorMessage };
+}
+
+export function useSignIn() {
+  return useAccountMutation<Credentials>(({ session }, request) => session.signIn(request));
+}
+
+export function useSignUp() {
+  return useAccountMutation<Credentials>(({ session }, request) => session.signUp(request));
+}
+
+export function useRequestReset() {
+  return useAccountMutation<ResetRequest>(({ services }, request) =>
+    services.api.requestReset(request),
+  );
+}
+
+export function useConfirmReset() {
+  return useAccountMutation<ResetConfirmation>(({ services }, request) =>
+    services.api.confirmReset(request),
+  );
+}
+
+export function useChangePassword() {
+  return useAccountMutation<ChangePasswordRequest>(({ session }, request) =>
+    session.changePassword(request),
+  );
+}
+
+/** Discards unsent changes, so the caller first warns about them. */
+export function useSignOut() {
+  return useAccountMutation(({ session }) => session.signOut());
+}
+
+export function useDeleteAccount() {
+  return useAccountMutation<DeleteAccountRequest>(({ session }, request) =>
+    session.deleteAccount(request),
+  );
+}

@@ -1,0 +1,3 @@
+export type Clock = { getEpochMs(): number };
+
+export const systemClock: Clock = { getEpochMs: () => Date.now() };

@@ -1,0 +1,26 @@
+import type { Api } from './api/Api';
+import type { BackgroundTask } from './backgroundTask/BackgroundTask';
+import type { Clock } from './Clock';
+import type { Connectivity } from './connectivity/Connectivity';
+import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { FileService } from './files/FileService';
+import type { Notifier } from './notifier/Notifier';
+import type { PushGateway } from './PushGateway';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { TabCoordinator } from './tabs/TabCoordinator';
+import type { TokenStore } from './token/TokenStore';
+
+/** Only entry points construct services. They omit those that the platform or build lacks. */
+export type Services = {
+  api: Api;
+  clock: Clock;
+  connectivity: Connectivity;
+  files: FileService;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  backgroundTask?: BackgroundTask;
+  crashReporter?: CrashReporter;
+  notifier?: Notifier;
+  pushGateway?: PushGateway;
+  tabCoordinator?: TabCoordinator;
+};

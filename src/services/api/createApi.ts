@@ -1,0 +1,57 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { API_PATHS } from '@domain/sync/protocol';
+
+import type { Api } from './Api';
+import { ApiError } from './ApiError';
+import { classifyFailure } from './classifyFailure';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A captive portal also answers 200, so a success is recognized by its body or exact status. */
+type ResponseCheck = (response: AxiosResponse) => boolean;
+
+const isEmptySuccess: ResponseCheck = ({ status }) => status === 202 || status === 204;
+const isAuthResponse: ResponseCheck = ({ data }) => typeof data?.token === 'string';
+const isPushResponse: ResponseCheck = ({ data }) => Array.isArray(data?.rejected);
+const isPullResponse: ResponseCheck = ({ data }) =>
+  Array.isArray(data?.changes) && typeof data.cursor === 'string';
+
+export function createApi(baseUrl: string): Api {
+  const client = axios.create({ baseURL: baseUrl, method: 'post', validateStatus: null });
+
+  async function sendRequest<Result>(
+    { token, ...config }: AxiosRequestConfig & { token?: string },
+    isSuccess: ResponseCheck,
+  ): Promise<Result> {
+    // On iOS the `timeout` option limits idle time only, so the deadline is an abort.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await client
+      .request({ ...config, headers, signal: controller.signal })
+      .catch(() => Promise.reject(new ApiError({ kind: 'unreachable' })))
+      .finally(() => clearTimeout(timer));
+
+    if (!isSuccess(response)) throw new ApiError(classifyFailure(response));
+    return response.data;
+  }
+
+  return {
+    signUp: (data) => sendRequest({ url: API_PATHS.signUp, data }, isAuthResponse),
+    signIn: (data) => sendRequest({ url: API_PATHS.signIn, data }, isAuthResponse),
+    signOut: (token) => sendRequest({ url: API_PATHS.signOut, token, data: {} }, isEmptySuccess),
+    requestReset: (data) => sendRequest({ url: API_PATHS.requestReset, data }, isEmptySuccess),
+    confirmReset: (data) => sendRequest({ url: API_PATHS.confirmReset, data }, isEmptySuccess),
+    changePassword: (token, data) =>
+      sendRequest({ url: API_PATHS.changePassword, token, data }, isEmptySuccess),
+    deleteAccount: (token, data) =>
+      sendRequest({ url: API_PATHS.deleteAccount, token, data }, isEmptySuccess),
+    pushOps: (token, data) => sendRequest({ url: API_PATHS.push, token, data }, isPushResponse),
+    pullChanges: (token, cursor) =>
+      sendRequest(
+        { method: 'get', url: API_PATHS.pull, token, params: { cursor } },
+        isPullResponse,
+      ),
+  };
+}

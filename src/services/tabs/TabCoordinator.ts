@@ -1,0 +1,8 @@
+/** Coordinates the browser tabs that share one storage. */
+export type TabCoordinator = {
+  /** Runs `task` while no other tab runs one. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
+  notifyOtherTabs(): void;
+  /** Returns the unsubscribe function. */
+  onNotification(listener: () => void): () => void;
+};

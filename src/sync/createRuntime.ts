@@ -1,0 +1,87 @@
+import { addListener } from '@reduxjs/toolkit';
+import { QueryClient } from '@tanstack/react-query';
+
+import { PersistentStore } from '@/db/persistence/PersistentStore';
+import { changesCommitted, signedIn } from '@/db/replica/actions';
+import { statusChanged } from '@/db/statusSlice';
+import type { AppStore } from '@/db/store';
+import type { Services } from '@/services/Services';
+
+import { Session } from './Session';
+import { SyncEngine } from './SyncEngine';
+import { SyncScheduler } from './SyncScheduler';
+
+/** The app without its screens. Functions that resolve to a boolean report success, and never reject. */
+export type Runtime = {
+  services: Services;
+  store: AppStore;
+  queryClient: QueryClient;
+  session: Session;
+  /** Loads every stored row. After a failed read, calling it again retries. */
+  loadHistory(): Promise<boolean>;
+  /** Stores every change made so far. Changes are also stored automatically, shortly after. */
+  flushStorage(): Promise<boolean>;
+  /** Discards a store that cannot be read. */
+  resetStorage(): Promise<void>;
+  /** Makes one attempt to sync. */
+  syncNow(): Promise<boolean>;
+  /** Asks automatic sync for an early attempt. */
+  requestSync(): void;
+  /** Starts automatic sync, and returns the function that stops it. */
+  startSync(): () => void;
+};
+
+/** Starts reading the store at once. A process has one runtime, shared by screens and headless tasks. */
+export function createRuntime(services: Services): Runtime {
+  const { api, clock, connectivity, pushGateway } = services;
+  const persistentStore = new PersistentStore(services);
+  const { store } = persistentStore;
+  const session = new Session(services, persistentStore);
+  // The scheduler is the only retry layer, and the Redux store is the only cache.
+  const queryOptions = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: queryOptions, mutations: queryOptions },
+  });
+  const engine = new SyncEngine({ api, clock, queryClient, session, store });
+  const scheduler = new SyncScheduler(async () =>
+    (await persistentStore.loadHistory()) ? engine.sync() : { ok: false, retryAfterMs: 0 },
+  );
+  const requestSync = () => scheduler.requestSync();
+
+  function startSync(): () => void {
+    const unsubscribers = [
+      store.dispatch(addListener({ actionCreator: signedIn, effect: requestSync })),
+      store.dispatch(
+        addListener({ actionCreator: changesCommitted, effect: () => scheduler.requestPush() }),
+      ),
+      connectivity.subscribe((isOnline) => {
+        if (isOnline === store.getState().status.isOnline) return;
+        store.dispatch(statusChanged({ isOnline }));
+        if (isOnline) requestSync();
+      }),
+      pushGateway?.onMessage(requestSync),
+    ];
+    // Polling delivers the same changes if registration fails.
+    pushGateway?.register().catch(() => {});
+    scheduler.start();
+
+    return () => {
+      scheduler.stop();
+      for (const unsubscribe of unsubscribers) unsubscribe?.();
+    };
+  }
+
+  void persistentStore.open();
+  return {
+    services,
+    store,
+    queryClient,
+    session,
+    loadHistory: () => persistentStore.loadHistory(),
+    flushStorage: () => persistentStore.save(),
+    resetStorage: () => persistentStore.reset(),
+    syncNow: async () => (await scheduler.syncNow()).ok,
+    requestSync,
+    startSync,
+  };
+}
