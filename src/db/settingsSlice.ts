@@ -9,7 +9,7 @@ export type DeviceSettings = {
 };
 
 const initialState: DeviceSettings = {
-  themePreference: 'system',
+  themePreference: 'dark',
   hasRequestedNotificationPermission: false,
 };
 
