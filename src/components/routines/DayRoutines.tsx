@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDayGroups } from '@/hooks/routines/useDayGroups';
 import { Card } from '@/shared/components/Card';
 import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
 import { useIsFirstRender } from '@/shared/useIsFirstRender';
+import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
-import { sizes } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { NoRoutinesPrompt } from './NoRoutinesPrompt';
@@ -29,7 +29,7 @@ export function DayRoutines({ date }: DayRoutinesProps) {
   const styles = useStyles();
   const { groups, freezeGroups } = useDayGroups(date);
   const rowLimit = useIsFirstRender() ? INITIAL_ROW_COUNT : undefined;
-  const isWide = useWindowDimensions().width > sizes.sheetMaxWidth;
+  const isWide = useIsWideWindow();
   const visibleGroups = GROUPS.filter(({ key }) => groups[key].length > 0);
 
   return (

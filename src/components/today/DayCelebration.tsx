@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { useDayCompletion } from '@/hooks/routines/useDayCompletion';
+import { useToday } from '@/shared/clock';
+import { Ornament } from '@/shared/components/Ornament';
+import { SpringView } from '@/shared/components/SpringView';
+import { Text } from '@/shared/components/Text';
+import { createStyles } from '@/theme/createStyles';
+import type { LocalDate } from '@domain/dates/localDate';
+import { isDayComplete } from '@domain/routines/dueRule';
+
+type DayCelebrationProps = { date: LocalDate };
+
+/** Place it after the routines, so that its appearance moves none of their rows. */
+export function DayCelebration({ date }: DayCelebrationProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const isComplete = isDayComplete(useDayCompletion(date));
+  return (
+    <View aria-live="polite">
+      {isComplete && (
+        <SpringView style={styles.celebration}>
+          <Ornament />
+          <Text variant="heading" align="center">
+            {date === today ? 'All done for today' : 'All done that day'}
+          </Text>
+          <Text variant="detail" tone="secondary" align="center">
+            Another stretch of the path is lit.
+          </Text>
+        </SpringView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  celebration: { gap: spacing.xxs, paddingTop: spacing.ms, paddingBottom: spacing.xs },
+}));

@@ -1,0 +1,68 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { selectReviewedVisionCount } from '@/db/selectors/visionReviews';
+import { selectActiveVisions } from '@/db/selectors/visions';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Section } from '@/shared/components/Section';
+import { useIsFirstRender } from '@/shared/useIsFirstRender';
+import { useIsWideWindow } from '@/shared/useIsWideWindow';
+import { spacing } from '@/theme/tokens';
+import type { LocalDate } from '@domain/dates/localDate';
+
+import { FirstVisionPrompt } from './FirstVisionPrompt';
+import { VisionReviewCard } from './VisionReviewCard';
+
+const INITIAL_CARD_COUNT = 2;
+const MAX_CARD_WIDTH = 340;
+
+/** Leaves the edge of the next card in view. */
+const CARD_WIDTH_RATIO = 0.77;
+
+type DayVisionsProps = { date: LocalDate };
+
+/** One scrolling line of cards, so that any number of visions leaves the routines in view. */
+export function DayVisions({ date }: DayVisionsProps) {
+  const today = useToday();
+  const visions = useAppSelector(selectActiveVisions);
+  const reviewedCount = useAppSelector((state) => selectReviewedVisionCount(state, date));
+  const cardLimit = useIsFirstRender() ? INITIAL_CARD_COUNT : undefined;
+  const cardWidth = Math.min(useWindowDimensions().width * CARD_WIDTH_RATIO, MAX_CARD_WIDTH);
+  const isWide = useIsWideWindow();
+
+  if (visions.length === 0) {
+    return (
+      <Section title="Visions">
+        <FirstVisionPrompt />
+      </Section>
+    );
+  }
+
+  const isFuture = date > today;
+  return (
+    <Section
+      title="Visions"
+      detail={isFuture ? undefined : `${reviewedCount} of ${visions.length} reviewed`}
+    >
+      <ScrollView
+        horizontal
+        // Cards for a future date are not focusable, so the keyboard needs the list itself.
+        tabIndex={isFuture ? 0 : undefined}
+        showsHorizontalScrollIndicator={isWide}
+        snapToInterval={cardWidth + spacing.ms}
+        decelerationRate="fast"
+        style={styles.list}
+        contentContainerStyle={styles.cards}
+      >
+        {visions.slice(0, cardLimit).map((vision) => (
+          <VisionReviewCard key={vision.id} vision={vision} date={date} width={cardWidth} />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.md },
+  cards: { flexGrow: 1, gap: spacing.ms, paddingHorizontal: spacing.md },
+});

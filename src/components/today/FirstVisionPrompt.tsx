@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { View } from 'react-native';
+
+import { Scene } from '@/shared/art/Scene';
+import { GoldFill } from '@/shared/components/GoldFill';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { createStyles } from '@/theme/createStyles';
+import { DarkThemeScope } from '@/theme/ThemeProvider';
+import { sizes } from '@/theme/tokens';
+
+/** Opens the guided first run. */
+export function FirstVisionPrompt() {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => router.push('/start')} style={styles.card}>
+      <Scene seed="first-vision" kind="summit" color="gold" style={styles.scene}>
+        <DarkThemeScope>
+          <Text variant="heading" style={styles.text}>
+            Add your first vision
+          </Text>
+          <Text variant="detail" tone="secondary" style={styles.text}>
+            Name a dream, and find the step you can take today.
+          </Text>
+          <View style={styles.action}>
+            <GoldFill />
+            <Text variant="numeral" tone="onGold">
+              Begin
+            </Text>
+            <Icon icon={ArrowRight} tone="onGold" size={sizes.iconSmall} strokeWidth={2.25} />
+          </View>
+        </DarkThemeScope>
+      </Scene>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+  scene: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.md },
+  text: { maxWidth: '64%' },
+  action: {
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+}));

@@ -1,0 +1,70 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+
+import { VisionCover } from '@/components/visions/VisionCover';
+import { selectIsReviewed, selectRecentReviewCount } from '@/db/selectors/visionReviews';
+import { useAppSelector } from '@/hooks/store';
+import { useCommit } from '@/hooks/useCommit';
+import { getNow, useToday } from '@/shared/clock';
+import { MetaItem } from '@/shared/components/MetaItem';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { darkVisionColors } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+import { getEarliestDate, type LocalDate } from '@domain/dates/localDate';
+import type { Vision } from '@domain/records/types';
+import { addReview, removeReview, REVIEW_WINDOW_DAYS } from '@domain/visions/reviews';
+import { getVisionColor } from '@domain/visions/visionColor';
+
+type VisionReviewCardProps = { vision: Vision; date: LocalDate; width: number };
+
+/** A tap marks the vision as reviewed on `date`, and a second tap removes the review. */
+export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const commit = useCommit();
+  const isReviewed = useAppSelector((state) => selectIsReviewed(state, vision.id, date));
+  const reviewCount = useAppSelector((state) =>
+    selectRecentReviewCount(state, vision.id, getEarliestDate(date, today)),
+  );
+  const canReview = date <= today;
+  const color = darkVisionColors[getVisionColor(vision)];
+
+  const toggleReview = () =>
+    commit([isReviewed ? removeReview(vision.id, date) : addReview(vision.id, date, getNow())]);
+
+  const cover = (
+    <VisionCover vision={vision} style={styles.cover}>
+      {isReviewed && (
+        <MetaItem
+          icon={Check}
+          label={date === today ? 'Reviewed today' : 'Reviewed'}
+          color={color}
+        />
+      )}
+      {!isReviewed && canReview && <MetaItem label="Tap to review" color={color} />}
+      <Text variant="detail" tone="secondary">
+        {`${reviewCount} of the last ${REVIEW_WINDOW_DAYS} days`}
+      </Text>
+    </VisionCover>
+  );
+
+  if (!canReview) return <View style={[styles.card, { width }]}>{cover}</View>;
+  return (
+    <Touchable haptic="impact" onPress={toggleReview} style={[styles.card, { width }]}>
+      {cover}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius }) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    outlineOffset: -1,
+  },
+  cover: { flexGrow: 1 },
+}));
