@@ -26,3 +26,13 @@ export function selectIsFirstSyncPending(state: RootState): boolean {
 export function selectUnsentCount(state: RootState): number {
   return countOps(state.sync.queue);
 }
+
+export type SyncPhase =
+  'offline' | 'unreachable' | 'unavailable' | 'receiving' | 'sending' | 'synced';
+
+export function selectSyncPhase({ status, sync }: RootState): SyncPhase {
+  if (!status.isOnline) return 'offline';
+  if (status.syncFailure) return status.syncFailure;
+  if (!sync.hasAllRows) return 'receiving';
+  return sync.queue.length > 0 ? 'sending' : 'synced';
+}

@@ -1,0 +1,87 @@
+import { router, usePathname } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { RejectedOp } from '@/db/replica/Replica';
+import { selectIsFirstSyncPending, selectSessionStatus } from '@/db/selectors/sync';
+import { useAppSelector } from '@/hooks/store';
+import { useRuntime } from '@/hooks/useRuntime';
+import { describeRejectedOp } from '@/sync/describeRejectedOp';
+
+import { BannerBar, type BannerBarProps } from './BannerBar';
+
+type SyncBannerProps = { children: ReactNode };
+
+/** Shows the most urgent notice above `children`, and takes over their top inset meanwhile. */
+export function SyncBanner({ children }: SyncBannerProps) {
+  const insets = useSafeAreaInsets();
+  const banner = useBanner();
+  return (
+    <View style={styles.fill}>
+      {banner && <BannerBar {...banner} />}
+      <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
+        <View style={styles.fill}>{children}</View>
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+function useBanner(): BannerBarProps | undefined {
+  const runtime = useRuntime();
+  const pathname = usePathname();
+  const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
+  const isFirstSyncPending = useAppSelector(selectIsFirstSyncPending) && isSignedIn;
+  const rejectedOps = useAppSelector((state) => state.sync.rejectedOps);
+  const { hasSaveFailed, isOnline, pullProgress, syncFailure } = useAppSelector(
+    (state) => state.status,
+  );
+
+  if (hasSaveFailed) {
+    return {
+      variant: 'error',
+      icon: CircleAlert,
+      message: 'Your latest changes aren’t saved on this device. Its storage may be full.',
+      action: { label: 'Try again', onPress: () => void runtime.flushStorage() },
+    };
+  }
+  if (isSignedIn && rejectedOps.length > 0 && pathname !== '/sync') {
+    return {
+      variant: 'error',
+      icon: CircleAlert,
+      message: describeRejections(rejectedOps),
+      action: { label: 'Review', onPress: () => router.push('/sync') },
+    };
+  }
+  if (!isOnline) {
+    const advice = isSignedIn ? 'Changes will sync when you’re back.' : 'Connect to sign in.';
+    return { icon: CloudOff, message: `You’re offline. ${advice}` };
+  }
+  if (isFirstSyncPending && syncFailure) {
+    return {
+      icon: CloudAlert,
+      message: 'Some of your plans haven’t reached this device yet.',
+      action: { label: 'Try again', onPress: () => void runtime.syncNow() },
+    };
+  }
+  if (isFirstSyncPending && pullProgress > 0) {
+    return { icon: CloudDownload, message: 'Bringing in your plans…', progress: pullProgress };
+  }
+  return undefined;
+}
+
+function describeRejections(rejectedOps: readonly RejectedOp[]): string {
+  const [rejected] = rejectedOps;
+  if (!rejected || rejectedOps.length > 1)
+    return `${rejectedOps.length} changes couldn’t be saved.`;
+
+  const { recordName, title } = describeRejectedOp(rejected.op);
+  const subject = title ? `“${title}”` : `your ${recordName.toLowerCase()}`;
+  return `A change to ${subject} couldn’t be saved. ${rejected.message}`;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { createStyles } from '@/theme/createStyles';
+
+const MAX_SHOWN_COUNT = 99;
+
+/** Its size is fixed, so a change of state never moves its neighbours. */
+export function SyncIndicator() {
+  const styles = useStyles();
+  const { icon, title, unsentCount, unsentText } = useSyncSummary();
+  return (
+    <Touchable
+      aria-label={`Sync: ${unsentText ?? title}`}
+      style={styles.button}
+      onPress={() => router.push('/sync')}
+    >
+      <Icon icon={icon} tone="muted" />
+      {unsentCount > 0 && (
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} style={styles.count}>
+          {unsentCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unsentCount}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ radius, sizes }) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  count: { position: 'absolute', bottom: 0 },
+}));

@@ -1,0 +1,44 @@
+import type { LocalDate } from '@domain/dates/localDate';
+import type { Row, TableName } from '@domain/records/types';
+import type { SyncOp } from '@domain/sync/protocol';
+
+const RECORD_NAMES: Record<TableName, string> = {
+  users: 'Settings',
+  visions: 'Vision',
+  vision_reviews: 'Vision review',
+  goals: 'Goal',
+  routines: 'Routine',
+  routine_checks: 'Check-off',
+  events: 'Event',
+  todos: 'To-do',
+  diary_entries: 'Diary entry',
+};
+
+const TEXT_FIELDS = ['title', 'description', 'location', 'note', 'closing_note', 'body'];
+
+type OpDescription = {
+  recordName: string;
+  title?: string;
+  date?: LocalDate;
+  /** Everything that the user typed into the record. */
+  text: string;
+};
+
+export function describeRejectedOp(op: SyncOp): OpDescription {
+  const recordName = RECORD_NAMES[op.table];
+  if (op.op === 'delete') return { recordName, text: '' };
+
+  const row = op.payload;
+  return {
+    recordName,
+    title: 'title' in row ? row.title : undefined,
+    date: 'date' in row ? row.date : undefined,
+    text: listTypedTexts(row).join('\n\n'),
+  };
+}
+
+function listTypedTexts(row: Row): unknown[] {
+  const fields: Record<string, unknown> = row;
+  const steps = 'checklist' in row ? row.checklist.map((step) => step.title) : [];
+  return [...TEXT_FIELDS.map((field) => fields[field]), steps.join('\n')].filter(Boolean);
+}
