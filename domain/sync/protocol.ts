@@ -97,5 +97,7 @@ export type PullResponse = {
   changes: Change[];
   cursor: Cursor;
   more: boolean;
+  /** An upper bound on the number of changes after this page. */
+  remaining: number;
   server_time: Instant;
 };

@@ -1,0 +1,121 @@
+import { isDiaryEntry } from './diaryVersions';
+import { applyFields } from './ops';
+import { rejectFields, rejectOp, type OpResult, type ValidOp, type ValidUpsertOp } from './parseOp';
+import { getLaterStamp } from './stamps';
+import {
+  getUpdatedAt,
+  UNWRITTEN_STAMP,
+  type MergeState,
+  type RecordKey,
+  type SyncRecord,
+} from './syncRecord';
+import type { Instant } from '../dates/instant';
+import { expandFieldGroups } from '../records/tables';
+import type { DiaryEntry, Row } from '../records/types';
+import { parseRow } from '../records/validation';
+
+export const MAX_OTHER_VERSIONS = 50;
+
+/**
+ * Merges one op into the record that it names, which is undefined if no op has named it before.
+ * An op that loses returns `record` itself. Parents and children are the concern of `mergeBatch`.
+ */
+export function mergeOp(record: SyncRecord | undefined, op: ValidOp): OpResult<SyncRecord> {
+  const stamp = op.payload.updated_at;
+  if (op.op === 'delete') {
+    if (record && getUpdatedAt(record) > stamp) return { ok: true, value: record };
+    return { ok: true, value: buildTombstone(record ?? { table: op.table, id: op.row_id }, stamp) };
+  }
+
+  if (record?.row) return mergeFields(record, record.row, op);
+
+  // An edit presupposes its row, so only a whole row that is newer replaces a tombstone.
+  if (record && (op.changed || stamp <= record.state.stamp)) {
+    return op.base_hashes && op.fields.includes('body')
+      ? rejectOp('This diary entry was deleted on another device.')
+      : { ok: true, value: record };
+  }
+
+  const state: MergeState = { stamp, receipts: record?.state.receipts };
+  return {
+    ok: true,
+    value: {
+      table: op.table,
+      id: op.row_id,
+      row: op.payload,
+      state: op.changed ? stampFields({ stamp: UNWRITTEN_STAMP }, op.fields, stamp) : state,
+    },
+  };
+}
+
+export function buildTombstone(
+  { table, id, state }: RecordKey & { state?: MergeState },
+  stamp: Instant,
+): SyncRecord {
+  return { table, id, row: null, state: { stamp, receipts: state?.receipts } };
+}
+
+function mergeFields(record: SyncRecord, row: Row, op: ValidUpsertOp): OpResult<SyncRecord> {
+  const winningFields = op.fields.filter((field) =>
+    isNewerThanGroup(op, expandFieldGroups(op.table, [field]), row, record.state),
+  );
+
+  // A payload may omit members of a group. They keep their values unless the result is invalid.
+  let merged = parseRow(op.table, applyFields(row, op, winningFields));
+  if (!merged.ok) {
+    merged = parseRow(op.table, applyFields(row, op, expandFieldGroups(op.table, winningFields)));
+  }
+  if (!merged.ok) return rejectFields(merged.errors);
+
+  let mergedRow = merged.value;
+  if (isDiaryEntry(row) && isDiaryEntry(mergedRow)) {
+    if (!op.base_hashes) mergedRow = dropPresumedVersions(row, mergedRow);
+    else if (hasTooManyVersions(row, mergedRow.other_versions)) {
+      return rejectOp('This day has too many other versions. Keep or discard some of them first.');
+    }
+  }
+  const state = stampFields(record.state, winningFields, op.payload.updated_at);
+  return { ok: true, value: { ...record, row: mergedRow, state } };
+}
+
+/** Between equal stamps the greater JSON wins, so that the order of arrival does not matter. */
+function isNewerThanGroup(
+  op: ValidUpsertOp,
+  group: readonly string[],
+  row: Row,
+  state: MergeState,
+): boolean {
+  const groupStamp = group
+    .map((field) => state.field_stamps?.[field] ?? state.stamp)
+    .reduce(getLaterStamp);
+  if (op.payload.updated_at !== groupStamp) return op.payload.updated_at > groupStamp;
+
+  const serializeGroup = (source: Record<string, unknown>) =>
+    JSON.stringify(group.map((field) => source[field]));
+  return serializeGroup(op.payload) > serializeGroup(row);
+}
+
+function stampFields(state: MergeState, fields: readonly string[], stamp: Instant): MergeState {
+  if (fields.length === 0) return state;
+  const field_stamps = { ...state.field_stamps };
+  for (const field of fields) field_stamps[field] = stamp;
+  return { ...state, field_stamps };
+}
+
+function hasTooManyVersions(before: DiaryEntry, versions: readonly string[]): boolean {
+  return versions.length > Math.max(MAX_OTHER_VERSIONS, before.other_versions.length);
+}
+
+/**
+ * An op without `base_hashes` may or may not have seen the stored text, so its conflict is only
+ * presumed. It adds no version that the body contains anyway, and none to a full list.
+ */
+function dropPresumedVersions(before: DiaryEntry, merged: DiaryEntry): DiaryEntry {
+  const versions = merged.other_versions.filter(
+    (text) => before.other_versions.includes(text) || !merged.body.includes(text),
+  );
+  return {
+    ...merged,
+    other_versions: hasTooManyVersions(before, versions) ? before.other_versions : versions,
+  };
+}

@@ -1,0 +1,130 @@
+import * as z from 'zod/mini';
+
+import type { DeleteOp, UpsertOp } from './protocol';
+import type { RecordKey } from './syncRecord';
+import { idField, instantField } from '../records/fields';
+import { deriveId, type Id } from '../records/ids';
+import { expandFieldGroups, TABLE_NAMES } from '../records/tables';
+import type { Row, TableName } from '../records/types';
+import { parseFields, parseRow, type FieldErrors } from '../records/validation';
+
+export type ValidUpsertOp = UpsertOp & {
+  /** The fields that the op writes to an existing row. */
+  fields: string[];
+};
+
+export type ValidOp = ValidUpsertOp | DeleteOp;
+
+/** `message` is written for users. */
+export type OpResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
+
+/** Above every schema's own limit. It bounds the work spent on validating one op. */
+const MAX_LIST_LENGTH = 200;
+const MAX_OP_ID_LENGTH = 200;
+
+const READ_ONLY_FIELDS = ['id', 'updated_at'];
+const READ_ONLY_USER_FIELDS = [...READ_ONLY_FIELDS, 'email', 'created_at'];
+
+const MALFORMED_MESSAGE = 'This change could not be read.';
+
+const stringListField = z.custom<string[]>(
+  (value) =>
+    Array.isArray(value) && !isLongList(value) && value.every((item) => typeof item === 'string'),
+  MALFORMED_MESSAGE,
+);
+
+const opIdSchema = z.object({ id: z.string().check(z.maxLength(MAX_OP_ID_LENGTH)) });
+
+const opTargetSchema = z.object({
+  table: z.enum(TABLE_NAMES, 'The server does not know this kind of record.'),
+  row_id: idField,
+});
+
+const opSchema = z.object(
+  {
+    ...opTargetSchema.shape,
+    op: z.enum(['upsert', 'delete'], MALFORMED_MESSAGE),
+    payload: z
+      .looseObject({ updated_at: instantField }, MALFORMED_MESSAGE)
+      .check(
+        z.refine((payload) => !Object.values(payload).some(isLongList), 'A list is too long.'),
+      ),
+    changed: z.nullish(stringListField),
+    base_hashes: z.nullish(stringListField),
+  },
+  MALFORMED_MESSAGE,
+);
+
+function isLongList(value: unknown): boolean {
+  return Array.isArray(value) && value.length > MAX_LIST_LENGTH;
+}
+
+export function rejectOp(message: string): OpResult<never> {
+  return { ok: false, message };
+}
+
+export function rejectFields(errors: FieldErrors): OpResult<never> {
+  return rejectOp(Object.values(errors)[0] ?? MALFORMED_MESSAGE);
+}
+
+/** The id that `row` must have. Rows that exist once per parent and date have derived ids. */
+function getExpectedId(row: Row, userId: Id): Id {
+  if ('email' in row) return userId;
+  if ('other_versions' in row) return deriveId(userId, row.date);
+  if ('routine_id' in row) return deriveId(row.routine_id, row.date);
+  if ('vision_id' in row && 'date' in row) return deriveId(row.vision_id, row.date);
+  if ('series_id' in row && row.series_id && row.original_date) {
+    return deriveId(row.series_id, row.original_date);
+  }
+  return row.id;
+}
+
+function listWritableFields(table: TableName, row: Row, fields: readonly string[]): string[] {
+  const readOnlyFields = table === 'users' ? READ_ONLY_USER_FIELDS : READ_ONLY_FIELDS;
+  return fields.filter((field) => Object.hasOwn(row, field) && !readOnlyFields.includes(field));
+}
+
+/** The id under which a possibly invalid op is reported; empty if it has no usable id. */
+export function getOpId(input: unknown): string {
+  return opIdSchema.safeParse(input).data?.id ?? '';
+}
+
+/** The row that a possibly invalid op names. */
+export function parseOpKey(input: unknown): RecordKey | undefined {
+  const target = opTargetSchema.safeParse(input).data;
+  return target && { table: target.table, id: target.row_id };
+}
+
+/** Validates and normalizes one op that `userId` pushed. */
+export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
+  const parsedOp = parseFields(opSchema, input);
+  if (!parsedOp.ok) return rejectFields(parsedOp.errors);
+
+  const { table, row_id, op, payload, changed, base_hashes } = parsedOp.value;
+  const { updated_at } = payload;
+  const header = { id: getOpId(input), table, row_id, created_at: updated_at };
+  if (op === 'delete') {
+    if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
+    return { ok: true, value: { ...header, op, payload: { updated_at } } };
+  }
+
+  const parsedRow = parseRow(table, { id: row_id, ...payload });
+  if (!parsedRow.ok) return rejectFields(parsedRow.errors);
+
+  const row = parsedRow.value;
+  if (row.id !== row_id || getExpectedId(row, userId) !== row_id) {
+    return rejectOp('This change does not belong to the record that it names.');
+  }
+  const namedFields = changed ? expandFieldGroups(table, changed) : Object.keys(payload);
+  return {
+    ok: true,
+    value: {
+      ...header,
+      op,
+      payload: row,
+      changed: changed ?? undefined,
+      base_hashes: base_hashes ?? undefined,
+      fields: listWritableFields(table, row, namedFields),
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { Change } from './protocol';
+import type { Instant } from '../dates/instant';
+import type { Id } from '../records/ids';
+import { FOREIGN_KEYS, getParentId } from '../records/tables';
+import type { Row, TableName } from '../records/types';
+
+export type RecordKey = { table: TableName; id: Id };
+
+/** What the merge remembers about a row besides its fields. It holds no user content. */
+export type MergeState = {
+  /** The stamp of a tombstone, or of every field that `field_stamps` does not list. */
+  stamp: Instant;
+  field_stamps?: Record<string, Instant>;
+  /** Digests of the latest applied ops whose stamps alone would not make a replay harmless. */
+  receipts?: string[];
+};
+
+/** A row with its merge state, or a tombstone if `row` is null. */
+export type SyncRecord = RecordKey & { row: Row | null; state: MergeState };
+
+/** The stamp of a field that no op has written. It sorts before every instant. */
+export const UNWRITTEN_STAMP: Instant = '';
+
+export function formatKey({ table, id }: RecordKey): string {
+  return `${table}/${id}`;
+}
+
+export function getUpdatedAt(record: SyncRecord): Instant {
+  return record.row?.updated_at ?? record.state.stamp;
+}
+
+export function getParentKey(table: TableName, row: Row | null | undefined): RecordKey | undefined {
+  const foreignKey = FOREIGN_KEYS[table];
+  const id = foreignKey && row && getParentId(row, foreignKey);
+  return id ? { table: foreignKey.parentTable, id } : undefined;
+}
+
+export function toChange({ table, id, row, state }: SyncRecord): Change {
+  return row
+    ? { table, row_id: id, op: 'upsert', payload: row }
+    : { table, row_id: id, op: 'delete', payload: { updated_at: state.stamp } };
+}

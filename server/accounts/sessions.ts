@@ -1,0 +1,47 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Id } from '@domain/records/ids';
+
+import { hashKey } from './hashing';
+import { ApiError } from '../ApiError';
+import { MS_PER_DAY, MS_PER_HOUR } from '../clock';
+import type { ServerContext } from '../ServerContext';
+import type { Account } from '../store/Store';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
+
+/** `last_used_at` is written at most this often, so that most requests only read. */
+const TOUCH_INTERVAL_MS = MS_PER_HOUR;
+
+const TOKEN_BYTE_LENGTH = 32;
+const BEARER_PATTERN = /^Bearer (\S+)$/i;
+
+export type AuthenticatedSession = { userId: Id; tokenHash: string };
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(
+  { store, clock }: ServerContext,
+  account: Account,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_LENGTH).toString('base64url');
+  const isCreated = await store.accounts.createSession(account, hashKey(token), new Date(clock()));
+  if (!isCreated) throw new ApiError('invalid_credentials');
+  return token;
+}
+
+export async function authenticate(
+  { store, clock }: ServerContext,
+  authorizationHeader: string | undefined,
+): Promise<AuthenticatedSession> {
+  const token = BEARER_PATTERN.exec(authorizationHeader ?? '')?.[1];
+  if (!token) throw new ApiError('unauthorized');
+
+  const tokenHash = hashKey(token);
+  const session = await store.accounts.findSession(tokenHash);
+  if (!session) throw new ApiError('unauthorized');
+
+  const idleMs = clock() - session.lastUsedAt.getTime();
+  if (idleMs > SESSION_IDLE_TIMEOUT_MS) throw new ApiError('unauthorized');
+  if (idleMs > TOUCH_INTERVAL_MS) await store.accounts.touchSession(tokenHash, new Date(clock()));
+  return { userId: session.userId, tokenHash };
+}

@@ -1,0 +1,3 @@
+export type MailMessage = { to: string; subject: string; text: string };
+
+export type Mailer = { send(message: MailMessage): Promise<void> };

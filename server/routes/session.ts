@@ -1,0 +1,16 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { authenticate, type AuthenticatedSession } from '../accounts/sessions';
+import type { ServerContext } from '../ServerContext';
+
+/** Authenticates every request of the plugin scope `app` before its body is read. */
+export function requireSession(app: FastifyInstance, context: ServerContext): void {
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', async (request) => {
+    request.setDecorator('session', await authenticate(context, request.headers.authorization));
+  });
+}
+
+export function getSession(request: FastifyRequest): AuthenticatedSession {
+  return request.getDecorator<AuthenticatedSession>('session');
+}
