@@ -1,4 +1,11 @@
-import { getLatestDate, toEpochDay, type LocalDate } from '../dates/localDate';
+import {
+  addDays,
+  getLatestDate,
+  getWeekRange,
+  toEpochDay,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
 import type { Todo } from '../records/types';
 import { moveRule } from '../recurrence/choices';
 import { continueRule, findNextOccurrenceDate } from '../recurrence/expand';
@@ -20,6 +27,10 @@ export const EMPTY_SCHEDULE: TodoSchedule = {
   rrule: null,
   repeat_from: 'due',
 };
+
+export function getNextWeekStart(today: LocalDate, weekStart: WeekStart): LocalDate {
+  return addDays(getWeekRange(today, weekStart).end, 1);
+}
 
 /** Occurrences that were missed up to `completedOn` are skipped. */
 function findNextFromDueDate(current: Occurrence, completedOn: LocalDate): Occurrence | null {

@@ -1,7 +1,6 @@
 import { countByView, filterTodos, groupDoneTodos, groupOpenTodos, listDayTodos } from './views';
 import { buildGoal, buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
-import { parseSearchTerms } from '../text/search';
 
 const TODAY = '2027-02-03';
 
@@ -59,12 +58,12 @@ describe('filterTodos', () => {
     ['a checklist item', 'charger', { checklist: [{ id: undated.id, title: 'Charger' }] }],
   ])('finds %s', (_name, query, fields) => {
     const todo = buildTodo(fields);
-    const filter = { terms: parseSearchTerms(query), goalId: null };
+    const filter = { query, goalId: null };
     expect(filterTodos([todo, undated], filter)).toEqual([todo]);
   });
 
   test('keeps only the to-dos of the given goal', () => {
     const linked = buildTodo({ goal_id: buildGoal().id });
-    expect(filterTodos([linked, undated], { terms: [], goalId: linked.goal_id })).toEqual([linked]);
+    expect(filterTodos([linked, undated], { query: '', goalId: linked.goal_id })).toEqual([linked]);
   });
 });

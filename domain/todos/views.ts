@@ -4,7 +4,7 @@ import { toLocalDate } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { Todo } from '../records/types';
-import { foldText, matchesTerms } from '../text/search';
+import { foldText, matchesTerms, parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
 
 export const TODO_VIEWS = ['today', 'upcoming', 'anytime', 'done'] as const;
@@ -15,8 +15,8 @@ export type TodoSection = { todos: readonly Todo[] } & (
   { kind: 'overdue' | 'undated' } | { kind: 'due' | 'done'; date: LocalDate }
 );
 
-/** `terms` come from `parseSearchTerms`. A null `goalId` matches every to-do. */
-export type TodoFilter = { terms: readonly string[]; goalId: Id | null };
+/** A blank `query` and a null `goalId` match every to-do. */
+export type TodoFilter = { query: string; goalId: Id | null };
 
 const searchTextCache = new WeakMap<Todo, string>();
 
@@ -30,7 +30,8 @@ function getSearchText(todo: Todo): string {
   return searchText;
 }
 
-export function filterTodos(todos: readonly Todo[], { terms, goalId }: TodoFilter): Todo[] {
+export function filterTodos(todos: readonly Todo[], { query, goalId }: TodoFilter): Todo[] {
+  const terms = parseSearchTerms(query);
   return todos.filter(
     (todo) =>
       (goalId === null || todo.goal_id === goalId) &&

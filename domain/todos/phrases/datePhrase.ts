@@ -2,7 +2,8 @@ import { casual, GB } from 'chrono-node/en';
 
 import { AT_END, BEFORE_PHRASE, compilePhrase } from './PhraseScanner';
 import { resolveInstant, toLocalDate } from '../../dates/instant';
-import { addDays, getWeekRange, type LocalDate, type WeekStart } from '../../dates/localDate';
+import type { LocalDate, WeekStart } from '../../dates/localDate';
+import { getNextWeekStart } from '../schedule';
 
 /** `isDayFirst` says whether 3/4 is 3 April. */
 export type DateContext = { today: LocalDate; weekStart: WeekStart; isDayFirst: boolean };
@@ -51,9 +52,7 @@ export const DATE_PATTERN = compilePhrase(
 export function parseDatePhrase(phrase: string, context: DateContext): LocalDate | null {
   const { today, weekStart, isDayFirst } = context;
   const namesWeekday = new RegExp(`\\b${WEEKDAY}\\b`).test(phrase);
-  if (phrase.endsWith('next week') && !namesWeekday) {
-    return addDays(getWeekRange(today, weekStart).end, 1);
-  }
+  if (phrase.endsWith('next week') && !namesWeekday) return getNextWeekStart(today, weekStart);
 
   // The day-first parser reads "march 21" as March 2021, so it gets numeric dates only.
   const parser = isDayFirst && /\d[/.]\d/.test(phrase) ? GB : casual;

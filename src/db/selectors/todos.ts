@@ -37,8 +37,8 @@ const listDoneBetween = weakMapMemoize(
   },
 );
 
-const listDoneMatches = weakMapMemoize((todos: readonly Todo[], filter: TodoFilter) =>
-  sortByCompletion(filterTodos(todos, filter)),
+const listDoneMatches = weakMapMemoize((todos: readonly Todo[], query: string, goalId: Id | null) =>
+  sortByCompletion(filterTodos(todos, { query, goalId })),
 );
 
 /** Unordered. */
@@ -72,15 +72,16 @@ export function selectOpenGoalTodos(state: RootState, goalId: Id): readonly Todo
 }
 
 /**
- * The latest `limit` completed to-dos that match `filter`; older buckets are not read. Matches are
- * memoized by the identity of `filter`. The array is new on each call: use `shallowEqual`.
+ * The latest `limit` completed to-dos that match `filter`; older buckets are not read. The array is
+ * new on each call: use `shallowEqual`.
  */
 export function selectDoneTodos(state: RootState, filter: TodoFilter, limit: number): Todo[] {
   const months = Object.keys(state.records.todos).filter((key) => key !== OPEN_TODOS_BUCKET);
   let todos: Todo[] = [];
   for (const month of months.sort().reverse()) {
     if (todos.length >= limit) break;
-    todos = todos.concat(listDoneMatches(selectBucketRows(state, 'todos', month), filter));
+    const monthTodos = selectBucketRows(state, 'todos', month);
+    todos = todos.concat(listDoneMatches(monthTodos, filter.query, filter.goalId));
   }
   return todos.slice(0, limit);
 }

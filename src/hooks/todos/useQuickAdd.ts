@@ -73,12 +73,14 @@ export function useQuickAdd(defaults: QuickAddDefaults, onAdd: (todos: Todo[]) =
     spans,
     error,
     hasLongTitle,
-    canSubmit,
     lineCount: drafts.length,
     changeText,
     changeOptions: (changes: Partial<QuickAddOptions>) =>
       setOverrides({ ...overrides, ...changes }),
-    dismissDates: () => setIsParsingDates(false),
+    dismissDates: () => {
+      setIsParsingDates(false);
+      setOverrides({ ...overrides, date: null });
+    },
     submitLines: () => {
       if (canSubmit) saveDrafts(drafts);
     },

@@ -1,32 +1,15 @@
 import { selectRow } from '@/db/selectors/rows';
 import { getNow } from '@/shared/clock';
-import { formatRelativeDay } from '@/shared/format';
-import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Priority } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import { deleteRow, updateRow, type Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { buildSuccessor, completeTodo, reopenTodo, rescheduleTodo } from '@domain/todos/actions';
+import { completeTodo, reopenTodo, rescheduleTodo } from '@domain/todos/actions';
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
-
-function describeSubject(todos: readonly Todo[]): string {
-  return todos.length === 1 ? 'To-do' : `${todos.length} to-dos`;
-}
-
-function formatDayInSentence(date: LocalDate, now: Instant): string {
-  const label = formatRelativeDay(date, toLocalDate(now));
-  return /\d/.test(label) ? label : label.toLowerCase();
-}
-
-function describeCompletion(todos: readonly Todo[], now: Instant): string {
-  const [onlyTodo] = todos.length === 1 ? todos : [];
-  const nextDate = onlyTodo && buildSuccessor(onlyTodo, now)?.due_date;
-  if (!nextDate) return `${describeSubject(todos)} completed`;
-  return `Completed. Next due ${formatDayInSentence(nextDate, now)}`;
-}
+import { describeCompletion, describeMove, describeSubject } from './messages';
 
 /** Actions on one to-do or many. Each is a single write with a single Undo. */
 export function useTodoActions() {
@@ -55,10 +38,7 @@ export function useTodoActions() {
       commitEach(todos, `${describeSubject(todos)} reopened`, (todo) => reopenTodo(todo, findTodo));
     },
     rescheduleTodos: (todos: readonly Todo[], date: LocalDate | null) => {
-      const destination = date ? formatDayInSentence(date, getNow()) : 'Anytime';
-      commitEach(todos, `${describeSubject(todos)} moved to ${destination}`, (todo) =>
-        rescheduleTodo(todo, date),
-      );
+      commitEach(todos, describeMove(todos, date, getNow()), (todo) => rescheduleTodo(todo, date));
     },
     linkTodos: (todos: readonly Todo[], goalId: Id | null) => {
       commitEach(todos, `${describeSubject(todos)} ${goalId ? 'linked' : 'unlinked'}`, (todo) =>

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
+
+import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import { useTodoCheckbox } from '@/hooks/todos/useTodoCheckbox';
+import { Checkbox } from '@/shared/components/Checkbox';
+import { HighlightedText } from '@/shared/components/HighlightedText';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { SwipeRow, type SwipeAction } from '@/shared/components/SwipeRow';
+import { useItemState } from '@/shared/useItemState';
+import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
+import type { Todo } from '@domain/records/types';
+
+import { PRIORITY_TONES } from './priorityTones';
+import { TodoFieldSheet, type TodoField } from './sheets/TodoFieldSheet';
+import { TodoMenu } from './sheets/TodoMenu';
+import { TodoChecklist } from './TodoChecklist';
+import { TodoMenuButton } from './TodoMenuButton';
+import { useTodoMeta, type TodoContext } from './useTodoMeta';
+
+type TodoRowProps = TodoContext & {
+  todo: Todo;
+  /** Search terms to highlight in the title. */
+  terms?: readonly string[];
+  onLongPress?: (todo: Todo) => void;
+};
+
+export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }: TodoRowProps) {
+  const { colors } = useTheme();
+  const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
+  const { isChecked, setChecked } = useTodoCheckbox(todo);
+  const meta = useTodoMeta(todo, { contextDate, contextGoalId });
+  const [isExpanded, setIsExpanded] = useItemState(todo.id, false);
+  const [sheet, setSheet] = useItemState<TodoField | 'menu' | null>(todo.id, null);
+  const hasChecklist = todo.checklist.length > 0 && !todo.done;
+  const showsPriority = todo.priority !== 'none' && !isChecked;
+  const closeSheet = () => setSheet(null);
+
+  const toggleAction: SwipeAction = todo.done
+    ? { label: 'Reopen', icon: RotateCcw, tone: 'accent', onPress: () => reopenTodos([todo]) }
+    : { label: 'Done', icon: Check, tone: 'success', onPress: () => completeTodos([todo]) };
+  const rescheduleAction: SwipeAction = {
+    label: 'Reschedule',
+    icon: Calendar,
+    tone: 'event',
+    onPress: () => setSheet('date'),
+  };
+  const deleteAction: SwipeAction = {
+    label: 'Delete',
+    icon: Trash,
+    tone: 'danger',
+    onPress: () => deleteTodos([todo]),
+  };
+
+  return (
+    <>
+      <SwipeRow
+        itemKey={todo.id}
+        leftAction={toggleAction}
+        rightActions={todo.done ? [deleteAction] : [rescheduleAction, deleteAction]}
+      >
+        <ListRow
+          title={terms?.length ? <HighlightedText text={todo.title} terms={terms} /> : todo.title}
+          titleLineCount={3}
+          isDone={isChecked}
+          meta={meta}
+          leading={
+            <Checkbox
+              label={todo.title}
+              isChecked={isChecked}
+              color={showsPriority ? colors[PRIORITY_TONES[todo.priority]] : undefined}
+              onChange={setChecked}
+            />
+          }
+          trailing={
+            <View style={styles.buttons}>
+              {hasChecklist && (
+                <IconButton
+                  icon={isExpanded ? ChevronUp : ChevronDown}
+                  label={`Checklist of ${todo.title}`}
+                  aria-expanded={isExpanded}
+                  variant="plain"
+                  onPress={() => setIsExpanded(!isExpanded)}
+                />
+              )}
+              <TodoMenuButton todo={todo} onPress={() => setSheet('menu')} />
+            </View>
+          }
+          onPress={() => router.push(`/todos/${todo.id}`)}
+          onLongPress={onLongPress && (() => onLongPress(todo))}
+        />
+      </SwipeRow>
+      {hasChecklist && isExpanded && <TodoChecklist todo={todo} />}
+      {sheet === 'menu' && <TodoMenu todo={todo} onEditField={setSheet} onClose={closeSheet} />}
+      {sheet && sheet !== 'menu' && (
+        <TodoFieldSheet field={sheet} todos={[todo]} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons' empty margins overlap the row's padding, which leaves more width for the title.
+  buttons: { flexDirection: 'row', marginLeft: -spacing.sm, marginRight: -spacing.ms },
+});

@@ -1,0 +1,54 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { IconButton } from '@/shared/components/IconButton';
+import type { Todo } from '@domain/records/types';
+
+import type { DragControls } from './TodoListContext';
+
+/** Below the list's scroll threshold, so that the drag wins. */
+const ACTIVATION_DISTANCE = 4;
+
+type DragHandleProps = { todo: Todo; label: string; controls: DragControls; onPress: () => void };
+
+/** A button that also drags its row. */
+export function DragHandle({ todo, label, controls, onPress }: DragHandleProps) {
+  const { translation, startDrag, endDrag } = controls;
+  const [isDragging, setIsDragging] = useState(false);
+
+  function handleStart() {
+    setIsDragging(true);
+    startDrag(todo);
+  }
+
+  function handleEnd(isDropped: boolean) {
+    endDrag(isDropped);
+    // A browser follows the end of a mouse drag with a click, which must not press the button.
+    setTimeout(() => setIsDragging(false));
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      translation.set(0);
+      scheduleOnRN(handleStart);
+    })
+    .onUpdate((event) => translation.set(event.translationY))
+    .onEnd((_event, isDropped) => scheduleOnRN(handleEnd, isDropped));
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>
+        <IconButton
+          icon={GripVertical}
+          label={label}
+          variant="plain"
+          onPress={isDragging ? undefined : onPress}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

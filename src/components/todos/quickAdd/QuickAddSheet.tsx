@@ -1,0 +1,33 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { useQuickAdd, type QuickAddDefaults } from '@/hooks/todos/useQuickAdd';
+import { useToday } from '@/shared/clock';
+import { MetaItem } from '@/shared/components/MetaItem';
+import { Sheet } from '@/shared/components/sheet/Sheet';
+import type { Todo } from '@domain/records/types';
+
+import { describeAddition } from '@/hooks/todos/messages';
+import { QuickAddForm } from './QuickAddForm';
+
+type QuickAddSheetProps = { defaults: QuickAddDefaults; onClose: () => void };
+
+/** Stays open after each to-do, and confirms it, because the keyboard covers the list. */
+export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps) {
+  const today = useToday();
+  const inputRef = useRef<TextInput>(null);
+  const [addedTodos, setAddedTodos] = useState<Todo[]>([]);
+  const quickAdd = useQuickAdd(defaults, setAddedTodos);
+
+  return (
+    <Sheet title="Add a to-do" isDirty={quickAdd.lineCount > 0} onClose={onClose}>
+      {addedTodos.length > 0 && (
+        <View role="status" aria-live="polite">
+          <MetaItem icon={CircleCheck} tone="success" label={describeAddition(addedTodos, today)} />
+        </View>
+      )}
+      <QuickAddForm autoFocus quickAdd={quickAdd} inputRef={inputRef} />
+    </Sheet>
+  );
+}

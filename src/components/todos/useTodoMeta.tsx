@@ -1,0 +1,64 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Repeat from 'lucide-react-native/icons/repeat';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+
+import { selectRow } from '@/db/selectors/rows';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { MetaItem } from '@/shared/components/MetaItem';
+import { formatRelativeDay, formatTime } from '@/shared/format';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
+import type { Todo } from '@domain/records/types';
+import { formatChecklistProgress, PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
+import { isOverdue } from '@domain/todos/views';
+
+import { PRIORITY_TONES } from './priorityTones';
+
+/** The date and goal that a row's surroundings already show, and that the row therefore omits. */
+export type TodoContext = { contextDate?: LocalDate; contextGoalId?: Id | null };
+
+/** The `meta` of a to-do's `ListRow`, or null if there is nothing to show. */
+export function useTodoMeta(todo: Todo, { contextDate, contextGoalId }: TodoContext): ReactNode {
+  const today = useToday();
+  const items = todo.done ? [] : renderOpenItems(todo, today, contextDate);
+  if (todo.goal_id && todo.goal_id !== contextGoalId) {
+    items.push(<GoalItem key="goal" goalId={todo.goal_id} />);
+  }
+  return items.length > 0 ? items : null;
+}
+
+function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate): ReactNode[] {
+  const { due_date: date, due_time: time, priority } = todo;
+  const dueTone = isOverdue(todo, today) ? 'danger' : 'secondary';
+  const timeIcon = todo.remind_min === null ? Clock : Bell;
+  const priorityTone = PRIORITY_TONES[priority];
+  const repeat = summarizeRepeat(todo);
+  return [
+    date && date !== contextDate && (
+      <MetaItem key="date" icon={Calendar} tone={dueTone} label={formatRelativeDay(date, today)} />
+    ),
+    time && <MetaItem key="time" icon={timeIcon} tone={dueTone} label={formatTime(time)} />,
+    repeat && <MetaItem key="repeat" icon={Repeat} label={repeat} />,
+    priority !== 'none' && (
+      <MetaItem key="priority" icon={Flag} tone={priorityTone} label={PRIORITY_LABELS[priority]} />
+    ),
+    todo.checklist.length > 0 && (
+      <MetaItem key="checklist" icon={ListChecks} label={formatChecklistProgress(todo)} />
+    ),
+    todo.note && <MetaItem key="note" icon={StickyNote} label="Note" />,
+  ].filter(Boolean);
+}
+
+function GoalItem({ goalId }: { goalId: Id }) {
+  const title = useAppSelector((state) => selectRow(state, 'goals', goalId)?.title);
+  const color = useGoalColor(goalId);
+  return title ? <MetaItem icon={Target} color={color} label={title} /> : null;
+}

@@ -1,0 +1,34 @@
+import { formatNumber, formatRelativeDay } from '@/shared/format';
+import { toLocalDate, type Instant } from '@domain/dates/instant';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { Todo } from '@domain/records/types';
+import { buildSuccessor } from '@domain/todos/actions';
+
+/** "tomorrow" or "Thu 14 Jan" */
+function formatDayInSentence(date: LocalDate, today: LocalDate): string {
+  const label = formatRelativeDay(date, today);
+  return /\d/.test(label) ? label : label.toLowerCase();
+}
+
+export function describeSubject(todos: readonly Todo[]): string {
+  return todos.length === 1 ? 'To-do' : `${formatNumber(todos.length)} to-dos`;
+}
+
+export function describeAddition(todos: readonly Todo[], today: LocalDate): string {
+  const [todo] = todos;
+  if (!todo || todos.length > 1) return `${describeSubject(todos)} added`;
+  const target = todo.due_date ? `for ${formatDayInSentence(todo.due_date, today)}` : 'to Anytime';
+  return `To-do added ${target}`;
+}
+
+export function describeCompletion(todos: readonly Todo[], now: Instant): string {
+  const [todo] = todos;
+  const nextDate = todo && todos.length === 1 ? buildSuccessor(todo, now)?.due_date : null;
+  if (!nextDate) return `${describeSubject(todos)} completed`;
+  return `Completed. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
+}
+
+export function describeMove(todos: readonly Todo[], date: LocalDate | null, now: Instant): string {
+  const target = date ? formatDayInSentence(date, toLocalDate(now)) : 'Anytime';
+  return `${describeSubject(todos)} moved to ${target}`;
+}
