@@ -1,0 +1,100 @@
+import { dequal } from 'dequal/lite';
+import { use } from 'react';
+
+import { selectDayContents } from '@/db/selectors/calendar';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatLongDate } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { removeLayers } from '@domain/calendar/dayContents';
+import { getDayMarks } from '@domain/calendar/dayMarks';
+import { getDayOfMonth, type LocalDate } from '@domain/dates/localDate';
+
+import { CellTitleList } from './CellTitleList';
+import { DayDots } from './DayDots';
+import { DayNumber, type DayNumberVariant } from './DayNumber';
+import { DeadlineFlag } from './DeadlineFlag';
+import { Dot } from './Dot';
+import { GridContext, type GridState } from './GridContext';
+import { DAY_NUMBER_SIZES, TITLE_GAP } from './gridMetrics';
+
+type DayCellProps = { date: LocalDate; isOutsideMonth?: boolean };
+
+/** Reduces the selected date to a boolean, so that picking a day re-renders only two buttons. */
+export function DayCell({ date, isOutsideMonth = false }: DayCellProps) {
+  const grid = use(GridContext);
+  if (!grid) throw new Error('DayCell must be rendered inside GridContext.');
+  return (
+    <DayButton
+      date={date}
+      isOutsideMonth={isOutsideMonth}
+      isSelected={grid.selectedDate === date}
+      hiddenLayers={grid.hiddenLayers}
+      titleLineCount={grid.titleLineCount}
+      onSelect={grid.onSelect}
+    />
+  );
+}
+
+type DayButtonProps = Required<DayCellProps> &
+  Omit<GridState, 'selectedDate'> & { isSelected: boolean };
+
+function getVariant(isSelected: boolean, isToday: boolean, isOutside: boolean): DayNumberVariant {
+  if (isSelected) return 'selected';
+  if (isToday) return 'today';
+  return isOutside ? 'outside' : 'plain';
+}
+
+function DayButton({
+  date,
+  isOutsideMonth,
+  isSelected,
+  hiddenLayers,
+  titleLineCount,
+  onSelect,
+}: DayButtonProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const marks = useAppSelector(
+    (state) => getDayMarks(removeLayers(selectDayContents(state, date, today), hiddenLayers)),
+    dequal,
+  );
+  const hasTitles = titleLineCount !== null;
+  const numberSize = hasTitles ? 'small' : 'regular';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-current={date === today ? 'date' : undefined}
+      aria-label={[formatLongDate(date, today), ...marks.descriptions].join(', ')}
+      haptic="selection"
+      onPress={() => onSelect(date)}
+      style={[styles.cell, hasTitles && styles.ruled]}
+    >
+      <DayNumber
+        day={getDayOfMonth(date)}
+        variant={getVariant(isSelected, date === today, isOutsideMonth)}
+        size={numberSize}
+        ringProgress={marks.ringProgress}
+      />
+      {hasTitles && (
+        <CellTitleList date={date} hiddenLayers={hiddenLayers} lineCount={titleLineCount} />
+      )}
+      {hasTitles && marks.dots.includes('diary') && <Dot kind="diary" style={styles.diaryDot} />}
+      {!hasTitles && marks.dots.length > 0 && (
+        <DayDots dots={marks.dots} band={marks.band} isFaint={isOutsideMonth} />
+      )}
+      {marks.deadlineGoalId !== null && (
+        <DeadlineFlag goalId={marks.deadlineGoalId} numberSize={DAY_NUMBER_SIZES[numberSize]} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  cell: { flex: 1, alignItems: 'center', gap: TITLE_GAP, paddingTop: spacing.xxs, outlineOffset: -2 },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
+  diaryDot: { position: 'absolute', top: spacing.ms, left: spacing.xs },
+}));

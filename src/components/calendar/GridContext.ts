@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+
+import type { CalendarLayer } from '@domain/calendar/dayContents';
+import type { LocalDate } from '@domain/dates/localDate';
+
+export type GridState = {
+  selectedDate: LocalDate;
+  hiddenLayers: readonly CalendarLayer[];
+  /** The lines of titles that fit in a cell. Null draws dots instead. */
+  titleLineCount: number | null;
+  onSelect: (date: LocalDate) => void;
+};
+
+/** Reaches the cells past the library's grid, which therefore renders only when the month turns. */
+export const GridContext = createContext<GridState | null>(null);

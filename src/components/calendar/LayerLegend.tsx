@@ -1,0 +1,58 @@
+import Circle from 'lucide-react-native/icons/circle';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+
+import { Chip } from '@/shared/components/Chip';
+import { ChipRow, type ChipRowProps } from '@/shared/components/ChipRow';
+import { Icon } from '@/shared/components/Icon';
+import { useTheme } from '@/theme/ThemeProvider';
+import { CALENDAR_LAYERS, type CalendarLayer } from '@domain/calendar/dayContents';
+
+import { Dot } from './Dot';
+
+const LAYER_LABELS: Record<CalendarLayer, string> = {
+  event: 'Events',
+  todo: 'To-dos',
+  diary: 'Diary',
+  routine: 'Routines',
+  deadline: 'Deadlines',
+};
+
+const SYMBOL_SIZE = 12;
+
+type LayerSymbolProps = { layer: CalendarLayer; isHidden: boolean };
+
+function LayerSymbol({ layer, isHidden }: LayerSymbolProps) {
+  const { visionColors } = useTheme();
+  if (isHidden) return <Icon icon={EyeOff} size={SYMBOL_SIZE} tone="muted" />;
+  if (layer === 'routine') return <Icon icon={Circle} size={SYMBOL_SIZE} strokeWidth={3} />;
+  if (layer !== 'deadline') return <Dot kind={layer} />;
+  return <Icon icon={Flag} size={SYMBOL_SIZE} color={visionColors.violet} strokeWidth={2.5} />;
+}
+
+type LayerLegendProps = Pick<ChipRowProps, 'layout'> & {
+  hiddenLayers: readonly CalendarLayer[];
+  onToggle: (layer: CalendarLayer) => void;
+};
+
+export function LayerLegend({ hiddenLayers, layout, onToggle }: LayerLegendProps) {
+  const { colors } = useTheme();
+  return (
+    <ChipRow role="group" aria-label="Shown on the calendar" layout={layout}>
+      {CALENDAR_LAYERS.map((layer) => {
+        const isHidden = hiddenLayers.includes(layer);
+        return (
+          <Chip
+            key={layer}
+            role="checkbox"
+            aria-checked={!isHidden}
+            label={LAYER_LABELS[layer]}
+            color={isHidden ? colors.muted : undefined}
+            leading={<LayerSymbol layer={layer} isHidden={isHidden} />}
+            onPress={() => onToggle(layer)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}

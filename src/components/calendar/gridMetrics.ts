@@ -1,0 +1,23 @@
+import { spacing } from '@/theme/tokens';
+import { typography } from '@/theme/typography';
+
+export const DAY_NUMBER_SIZES = { regular: 34, small: 26 } as const;
+
+export const MAX_GRID_FONT_SCALE = 1.3;
+
+export const WEEKDAY_ROW_HEIGHT = 34;
+
+export const WEEK_HEIGHT = 50;
+
+/** Months of four, five and six weeks share this height, so nothing below the grid moves. */
+export const MONTH_HEIGHT = 282;
+
+export const MIN_FULL_MONTH_HEIGHT = 480;
+
+export const TITLE_GAP = 1;
+export const TITLE_LINE_HEIGHT = typography.caption.lineHeight;
+
+export function countTitleLines(cellHeight: number): number {
+  const freeHeight = cellHeight - DAY_NUMBER_SIZES.small - spacing.xs;
+  return Math.floor(freeHeight / (TITLE_LINE_HEIGHT + TITLE_GAP));
+}
