@@ -139,3 +139,15 @@ export function moveRule(rrule: string, start: LocalDate, nextStart: LocalDate):
     : FALLBACK_PATTERNS[choices.dayPattern];
   return formatRule(toRule({ ...choices, weekdays, dayPattern }, nextStart, rule.firstWeekday));
 }
+
+/** The repeats that most people want for `start`, from the most frequent to the least. */
+export function listPresets(start: LocalDate): RepeatChoices[] {
+  return [
+    createChoices('DAILY'),
+    createChoices('WEEKLY', { weekdays: WORKING_WEEKDAYS }),
+    createChoices('WEEKLY'),
+    createChoices('WEEKLY', { interval: 2 }),
+    ...listDayPatterns('MONTHLY', start).map((dayPattern) => createChoices('MONTHLY', { dayPattern })),
+    createChoices('YEARLY'),
+  ];
+}

@@ -12,6 +12,13 @@ export const FREQUENCY_UNITS: Record<Frequency, string> = {
   YEARLY: 'year',
 };
 
+export const FREQUENCY_LABELS: Record<Frequency, string> = {
+  DAILY: 'Daily',
+  WEEKLY: 'Weekly',
+  MONTHLY: 'Monthly',
+  YEARLY: 'Yearly',
+};
+
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
@@ -114,4 +121,19 @@ export function describeRule(
   if (rule.until !== null) return `${pattern}, until ${formatDate(rule.until)}`;
   if (rule.count === null) return pattern;
   return `${pattern}, ${rule.count === 1 ? 'once' : `${rule.count} times`}`;
+}
+
+/** The short form for a list row: "Monthly" or "Every 2 weeks". */
+export function describeRuleFrequency(rrule: string): string {
+  const rule = parseRule(rrule);
+  if (!rule) return 'Does not repeat';
+  return rule.interval === 1
+    ? FREQUENCY_LABELS[rule.frequency]
+    : `Every ${rule.interval} ${FREQUENCY_UNITS[rule.frequency]}s`;
+}
+
+/** Only the days of `rrule`, such as "the last Friday". */
+export function describeRuleDays(rrule: string, start: LocalDate): string {
+  const rule = parseRule(rrule);
+  return rule ? describeDays(addImpliedParts(rule, toEpochDay(start))) : '';
 }

@@ -90,3 +90,13 @@ export function endRuleBefore(rrule: string, date: LocalDate): string {
   const rule = parseRule(rrule);
   return rule ? formatRule({ ...rule, count: null, until: addDays(date, -1) }) : rrule;
 }
+
+/** Up to `limit` occurrences that follow `start`. */
+export function listNextOccurrenceDates(rrule: string, start: LocalDate, limit: number): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (const date of iterateDates(rrule, start, { start, end: MAX_DATE })) {
+    if (date > start) dates.push(date);
+    if (dates.length === limit) break;
+  }
+  return dates;
+}

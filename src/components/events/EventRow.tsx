@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import Copy from 'lucide-react-native/icons/copy';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useEventActions } from '@/hooks/events/useEventActions';
+import { useToday } from '@/shared/clock';
+import { Badge } from '@/shared/components/Badge';
+import { HighlightedText } from '@/shared/components/HighlightedText';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { MetaItem } from '@/shared/components/MetaItem';
+import { DateSheet } from '@/shared/components/pickers/DateSheet';
+import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
+import { SwipeRow } from '@/shared/components/SwipeRow';
+import { spacing } from '@/theme/tokens';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { Occurrence } from '@domain/events/occurrences';
+
+import { describeCountdown, listEventFacts } from './eventLabels';
+import { EventTimes } from './EventTimes';
+
+type EventRowProps = {
+  occurrence: Occurrence;
+  /** The day whose list holds the row. Without it, the row shows its own date. */
+  contextDate?: LocalDate;
+  /** Shows a countdown in place of the menu button. */
+  minutesUntilStart?: number;
+  /** Search terms to highlight. */
+  terms?: readonly string[];
+};
+
+export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: EventRowProps) {
+  const { key, event, date } = occurrence;
+  const today = useToday();
+  const { deleteOccurrence, moveOccurrence } = useEventActions();
+  // The key closes the sheet if a virtualized list recycles the row for another occurrence.
+  const [sheet, setSheet] = useState<{ kind: 'menu' | 'move'; key: string } | null>(null);
+  const sheetKind = sheet?.key === key ? sheet.kind : null;
+  const closeSheet = () => setSheet(null);
+  const facts = listEventFacts(occurrence, contextDate, today);
+
+  const moveAction = { label: 'Move', icon: CalendarArrowUp, onPress: () => setSheet({ kind: 'move', key }) };
+  const deleteAction = { label: 'Delete', icon: Trash, onPress: () => void deleteOccurrence(event.id, date) };
+  const duplicateAction = {
+    label: 'Duplicate',
+    icon: Copy,
+    onPress: () => router.push(`/events/new?copyOf=${event.id}&date=${date}`),
+  };
+
+  return (
+    <>
+      <SwipeRow itemKey={key} rightActions={[{ ...moveAction, tone: 'event' }, { ...deleteAction, tone: 'danger' }]}>
+        <ListRow
+          title={terms ? <HighlightedText text={event.title} terms={terms} /> : event.title}
+          meta={facts.length > 0 && facts.map((fact, index) => <MetaItem key={index} {...fact} />)}
+          prefix={<EventTimes event={event} />}
+          suffix={minutesUntilStart !== undefined && <Badge label={describeCountdown(minutesUntilStart)} />}
+          trailing={
+            minutesUntilStart === undefined && (
+              <IconButton
+                icon={EllipsisVertical}
+                label={`Actions for ${event.title}`}
+                variant="plain"
+                onPress={() => setSheet({ kind: 'menu', key })}
+                style={styles.menuButton}
+              />
+            )
+          }
+          onPress={() => router.push(`/events/${event.id}?date=${date}`)}
+        />
+      </SwipeRow>
+      {sheetKind === 'menu' && (
+        <MenuSheet
+          title={event.title}
+          items={[{ ...moveAction, label: 'Move to another day' }, duplicateAction, { ...deleteAction, isDestructive: true }]}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetKind === 'move' && (
+        <DateSheet
+          title="Move to"
+          value={date}
+          onSelect={(nextDate) => moveOccurrence(event.id, date, nextDate)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ menuButton: { marginHorizontal: -spacing.ms } });

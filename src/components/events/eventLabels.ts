@@ -1,0 +1,41 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
+
+import { formatDateRange, formatDuration, formatRelativeDay } from '@/shared/format';
+import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
+import type { Occurrence } from '@domain/events/occurrences';
+import { describeRuleFrequency } from '@domain/recurrence/describe';
+
+export function describeReminder(minutesBefore: number, isAllDay = false): string {
+  if (minutesBefore > 0) return `${formatDuration(minutesBefore)} before`;
+  return isAllDay ? 'On the day' : 'At the time';
+}
+
+export function describeCountdown(minutesUntilStart: number): string {
+  return minutesUntilStart === 0 ? 'Now' : `in ${formatDuration(minutesUntilStart)}`;
+}
+
+function getDateFact({ date, lastDate }: Occurrence, contextDate: LocalDate | undefined, today: LocalDate) {
+  if (lastDate === date) {
+    return contextDate ? null : { icon: Calendar, label: formatRelativeDay(date, today) };
+  }
+  const label = contextDate
+    ? `Day ${countDaysBetween(date, contextDate) + 1} of ${countDaysBetween(date, lastDate) + 1}`
+    : formatDateRange(date, lastDate, today);
+  return { icon: CalendarRange, label };
+}
+
+/** The meta line of an event's row. */
+export function listEventFacts(occurrence: Occurrence, contextDate: LocalDate | undefined, today: LocalDate) {
+  const { all_day, location, remind_min, rrule, series_id } = occurrence.event;
+  return [
+    getDateFact(occurrence, contextDate, today),
+    rrule === null ? null : { icon: Repeat, label: describeRuleFrequency(rrule) },
+    series_id === null ? null : { icon: Repeat, label: 'Changed this time' },
+    remind_min === null ? null : { icon: Bell, label: describeReminder(remind_min, all_day) },
+    location ? { icon: MapPin, label: location } : null,
+  ].filter((fact) => fact !== null);
+}
