@@ -1,4 +1,5 @@
 import type { Id } from '../records/ids';
+import { describeCompletion, getCompletionShare } from '../routines/dueRule';
 import { formatCount } from '../text/text';
 import type { DayContents } from './dayContents';
 
@@ -34,8 +35,7 @@ function describeDay({ occurrences, todos, diaryEntry, completion, deadlines }: 
     occurrences.length > 0 && formatCount(occurrences.length, 'event'),
     todos.length > 0 && formatCount(todos.length, 'to-do'),
     diaryEntry !== null && 'diary entry',
-    completion !== null &&
-      `${completion.doneCount} of ${formatCount(completion.totalCount, 'routine')} done`,
+    completion !== null && describeCompletion(completion),
     deadlines.length > 0 && formatCount(deadlines.length, 'goal deadline'),
   ].filter((phrase) => phrase !== false);
 }
@@ -48,7 +48,7 @@ export function getDayMarks(day: DayContents): DayMarks {
   };
   return {
     dots: DOT_ORDER.filter((kind) => hasDot[kind]),
-    ringProgress: day.completion && day.completion.doneCount / day.completion.totalCount,
+    ringProgress: day.completion && getCompletionShare(day.completion),
     deadlineGoalId: day.deadlines[0]?.id ?? null,
     band: getBandSegment(day),
     descriptions: describeDay(day),

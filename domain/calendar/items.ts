@@ -15,14 +15,23 @@ export type ItemSources = Pick<DayContents, 'occurrences' | 'deadlines' | 'todos
 /** Events, then deadlines, then to-dos. `undatedDate` is the date of a to-do without a due date. */
 export function listItems(sources: ItemSources, undatedDate: LocalDate): CalendarItem[] {
   return [
-    ...sources.occurrences.map(
-      (occurrence): CalendarItem => ({ kind: 'event', key: occurrence.key, date: occurrence.date, occurrence }),
-    ),
-    ...sources.deadlines.map(
-      (goal): CalendarItem => ({ kind: 'deadline', key: goal.id, date: goal.deadline, goal }),
-    ),
-    ...sources.todos.map(
-      (todo): CalendarItem => ({ kind: 'todo', key: todo.id, date: todo.due_date ?? undatedDate, todo }),
-    ),
+    ...sources.occurrences.map((occurrence): CalendarItem => ({
+      kind: 'event',
+      key: occurrence.key,
+      date: occurrence.date,
+      occurrence,
+    })),
+    ...sources.deadlines.map((goal): CalendarItem => ({
+      kind: 'deadline',
+      key: goal.id,
+      date: goal.deadline,
+      goal,
+    })),
+    ...sources.todos.map((todo): CalendarItem => ({
+      kind: 'todo',
+      key: todo.id,
+      date: todo.due_date ?? undatedDate,
+      todo,
+    })),
   ];
 }

@@ -9,11 +9,11 @@ const day = [allDay, morning, evening];
 
 describe('getDefaultTimes', () => {
   test.each([
-    ['2027-01-07', '13:20', '14:00', '15:00'],
-    ['2027-01-07', '23:30', '23:00', '23:59'],
-    ['2027-01-08', '13:20', '09:00', '10:00'],
-  ])('for %s, at %s on 7 January, is %s to %s', (date, now, start_time, end_time) => {
-    expect(getDefaultTimes(date, '2027-01-07', now)).toEqual({ start_time, end_time });
+    ['13:20', '14:00', '15:00'],
+    ['23:30', '23:00', '23:59'],
+    [null, '09:00', '10:00'],
+  ])('at %s is %s to %s', (now, start_time, end_time) => {
+    expect(getDefaultTimes(now)).toEqual({ start_time, end_time });
   });
 });
 

@@ -11,16 +11,20 @@ import type { Occurrence } from './occurrences';
 
 type EventTimes = Pick<CalendarEvent, 'start_time' | 'end_time'>;
 
+/** The time that the reminder of an all-day event counts back from. */
+export const ALL_DAY_START: LocalTime = '09:00';
+
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION_MINUTES = MINUTES_PER_HOUR;
 
-/** One hour, from the next full hour today and from 09:00 on any other date. */
-export function getDefaultTimes(date: LocalDate, today: LocalDate, now: LocalTime) {
-  const nextHour = (Math.floor(toMinuteOfDay(now) / MINUTES_PER_HOUR) + 1) * MINUTES_PER_HOUR;
-  const startMinute =
-    date === today
-      ? Math.min(nextHour, MINUTES_PER_DAY - DEFAULT_DURATION_MINUTES)
-      : DEFAULT_START_MINUTE;
+function getNextHourMinute(time: LocalTime): number {
+  const nextHour = Math.floor(toMinuteOfDay(time) / MINUTES_PER_HOUR) + 1;
+  return Math.min(nextHour * MINUTES_PER_HOUR, MINUTES_PER_DAY - MINUTES_PER_HOUR);
+}
+
+/** One hour, from the first full hour after `now`, or from 09:00 if `now` is null. */
+export function getDefaultTimes(now: LocalTime | null) {
+  const startMinute = now === null ? DEFAULT_START_MINUTE : getNextHourMinute(now);
   return {
     start_time: fromMinuteOfDay(startMinute),
     end_time: fromMinuteOfDay(startMinute + DEFAULT_DURATION_MINUTES),
@@ -28,7 +32,7 @@ export function getDefaultTimes(date: LocalDate, today: LocalDate, now: LocalTim
 }
 
 /** Null for an all-day event, and while the end is not after the start. */
-export function getDurationMinutes({ start_time, end_time }: EventTimes): number | null {
+function getDurationMinutes({ start_time, end_time }: EventTimes): number | null {
   if (start_time === null || end_time === null || end_time <= start_time) return null;
   return toMinuteOfDay(end_time) - toMinuteOfDay(start_time);
 }

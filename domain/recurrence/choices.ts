@@ -147,7 +147,9 @@ export function listPresets(start: LocalDate): RepeatChoices[] {
     createChoices('WEEKLY', { weekdays: WORKING_WEEKDAYS }),
     createChoices('WEEKLY'),
     createChoices('WEEKLY', { interval: 2 }),
-    ...listDayPatterns('MONTHLY', start).map((dayPattern) => createChoices('MONTHLY', { dayPattern })),
+    ...listDayPatterns('MONTHLY', start).map((dayPattern) =>
+      createChoices('MONTHLY', { dayPattern }),
+    ),
     createChoices('YEARLY'),
   ];
 }

@@ -92,7 +92,11 @@ export function endRuleBefore(rrule: string, date: LocalDate): string {
 }
 
 /** Up to `limit` occurrences that follow `start`. */
-export function listNextOccurrenceDates(rrule: string, start: LocalDate, limit: number): LocalDate[] {
+export function listNextOccurrenceDates(
+  rrule: string,
+  start: LocalDate,
+  limit: number,
+): LocalDate[] {
   const dates: LocalDate[] = [];
   for (const date of iterateDates(rrule, start, { start, end: MAX_DATE })) {
     if (date > start) dates.push(date);

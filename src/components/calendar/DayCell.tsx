@@ -94,7 +94,13 @@ function DayButton({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  cell: { flex: 1, alignItems: 'center', gap: TITLE_GAP, paddingTop: spacing.xxs, outlineOffset: -2 },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    gap: TITLE_GAP,
+    paddingTop: spacing.xxs,
+    outlineOffset: -2,
+  },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   diaryDot: { position: 'absolute', top: spacing.ms, left: spacing.xs },
 }));

@@ -23,7 +23,9 @@ export function MonthSummary({ month }: MonthSummaryProps) {
   if (month > getMonth(today)) return null;
 
   return (
-    <Section title={`${formatMonthName(month)} ${month === getMonth(today) ? 'so far' : 'in review'}`}>
+    <Section
+      title={`${formatMonthName(month)} ${month === getMonth(today) ? 'so far' : 'in review'}`}
+    >
       <Card style={styles.card}>
         <View style={styles.stats}>
           <Stat
@@ -48,5 +50,10 @@ export function MonthSummary({ month }: MonthSummaryProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 }));

@@ -24,13 +24,27 @@ export function DaySchedule({ date }: DayScheduleProps) {
   const addEvent = () => router.push(`/events/new?date=${date}`);
 
   return (
-    <Section title="Schedule" action={{ label: 'Add', 'aria-label': 'Add event', icon: Plus, onPress: addEvent }}>
+    <Section
+      title="Schedule"
+      action={{ label: 'Add', 'aria-label': 'Add event', icon: Plus, onPress: addEvent }}
+    >
       {occurrences.length === 0 ? (
-        <EmptyPrompt icon={CalendarPlus} tone="event" title="Plan an event" message="Nothing is scheduled yet." onPress={addEvent} />
+        <EmptyPrompt
+          icon={CalendarPlus}
+          tone="event"
+          title="Plan an event"
+          message="Nothing is scheduled yet."
+          onPress={addEvent}
+        />
       ) : (
         <Card variant="list">
           {occurrences.map((occurrence) => (
-            <EventRow key={occurrence.key} occurrence={occurrence} contextDate={date} minutesUntilStart={countdowns?.get(occurrence.key)} />
+            <EventRow
+              key={occurrence.key}
+              occurrence={occurrence}
+              contextDate={date}
+              minutesUntilStart={countdowns?.get(occurrence.key)}
+            />
           ))}
         </Card>
       )}

@@ -43,8 +43,16 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
   const closeSheet = () => setSheet(null);
   const facts = listEventFacts(occurrence, contextDate, today);
 
-  const moveAction = { label: 'Move', icon: CalendarArrowUp, onPress: () => setSheet({ kind: 'move', key }) };
-  const deleteAction = { label: 'Delete', icon: Trash, onPress: () => void deleteOccurrence(event.id, date) };
+  const moveAction = {
+    label: 'Move',
+    icon: CalendarArrowUp,
+    onPress: () => setSheet({ kind: 'move', key }),
+  };
+  const deleteAction = {
+    label: 'Delete',
+    icon: Trash,
+    onPress: () => void deleteOccurrence(event.id, date),
+  };
   const duplicateAction = {
     label: 'Duplicate',
     icon: Copy,
@@ -53,12 +61,22 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
 
   return (
     <>
-      <SwipeRow itemKey={key} rightActions={[{ ...moveAction, tone: 'event' }, { ...deleteAction, tone: 'danger' }]}>
+      <SwipeRow
+        itemKey={key}
+        rightActions={[
+          { ...moveAction, tone: 'event' },
+          { ...deleteAction, tone: 'danger' },
+        ]}
+      >
         <ListRow
           title={terms ? <HighlightedText text={event.title} terms={terms} /> : event.title}
           meta={facts.length > 0 && facts.map((fact, index) => <MetaItem key={index} {...fact} />)}
           prefix={<EventTimes event={event} />}
-          suffix={minutesUntilStart !== undefined && <Badge label={describeCountdown(minutesUntilStart)} />}
+          suffix={
+            minutesUntilStart !== undefined && (
+              <Badge label={describeCountdown(minutesUntilStart)} />
+            )
+          }
           trailing={
             minutesUntilStart === undefined && (
               <IconButton
@@ -76,7 +94,11 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
       {sheetKind === 'menu' && (
         <MenuSheet
           title={event.title}
-          items={[{ ...moveAction, label: 'Move to another day' }, duplicateAction, { ...deleteAction, isDestructive: true }]}
+          items={[
+            { ...moveAction, label: 'Move to another day' },
+            duplicateAction,
+            { ...deleteAction, isDestructive: true },
+          ]}
           onClose={closeSheet}
         />
       )}

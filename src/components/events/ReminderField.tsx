@@ -28,7 +28,13 @@ type ReminderFieldProps = Partial<FieldProps> & {
   isAllDay?: boolean;
 };
 
-export function ReminderField({ label = 'Reminder', value, onChange, isAllDay = false, ...field }: ReminderFieldProps) {
+export function ReminderField({
+  label = 'Reminder',
+  value,
+  onChange,
+  isAllDay = false,
+  ...field
+}: ReminderFieldProps) {
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const presets = isAllDay ? ALL_DAY_PRESETS : TIMED_PRESETS;
@@ -51,19 +57,31 @@ export function ReminderField({ label = 'Reminder', value, onChange, isAllDay = 
               isSelected: minutes === value,
               onPress: () => onChange(minutes),
             })),
-            { label: 'Custom…', isSelected: !presets.includes(value), onPress: () => setOpenSheet('custom') },
+            {
+              label: 'Custom…',
+              isSelected: !presets.includes(value),
+              onPress: () => setOpenSheet('custom'),
+            },
           ]}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'custom' && (
-        <CustomReminderSheet minutes={value || DEFAULT_CUSTOM_MINUTES} onSelect={onChange} onClose={closeSheet} />
+        <CustomReminderSheet
+          minutes={value || DEFAULT_CUSTOM_MINUTES}
+          onSelect={onChange}
+          onClose={closeSheet}
+        />
       )}
     </PickerButton>
   );
 }
 
-type CustomReminderSheetProps = { minutes: number; onSelect: (minutes: number) => void; onClose: () => void };
+type CustomReminderSheetProps = {
+  minutes: number;
+  onSelect: (minutes: number) => void;
+  onClose: () => void;
+};
 
 function CustomReminderSheet({ minutes, onSelect, onClose }: CustomReminderSheetProps) {
   const initialUnit = UNITS.findLast((unit) => minutes % unit.value === 0)?.value ?? 1;

@@ -18,7 +18,11 @@ export function describeCountdown(minutesUntilStart: number): string {
   return minutesUntilStart === 0 ? 'Now' : `in ${formatDuration(minutesUntilStart)}`;
 }
 
-function getDateFact({ date, lastDate }: Occurrence, contextDate: LocalDate | undefined, today: LocalDate) {
+function getDateFact(
+  { date, lastDate }: Occurrence,
+  contextDate: LocalDate | undefined,
+  today: LocalDate,
+) {
   if (lastDate === date) {
     return contextDate ? null : { icon: Calendar, label: formatRelativeDay(date, today) };
   }
@@ -29,7 +33,11 @@ function getDateFact({ date, lastDate }: Occurrence, contextDate: LocalDate | un
 }
 
 /** The meta line of an event's row. */
-export function listEventFacts(occurrence: Occurrence, contextDate: LocalDate | undefined, today: LocalDate) {
+export function listEventFacts(
+  occurrence: Occurrence,
+  contextDate: LocalDate | undefined,
+  today: LocalDate,
+) {
   const { all_day, location, remind_min, rrule, series_id } = occurrence.event;
   return [
     getDateFact(occurrence, contextDate, today),

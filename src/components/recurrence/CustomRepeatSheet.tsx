@@ -11,7 +11,12 @@ import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { getWeekday, type LocalDate } from '@domain/dates/localDate';
 import { buildRule, listDayPatterns, type RepeatChoices } from '@domain/recurrence/choices';
-import { describeRule, describeRuleDays, FREQUENCY_LABELS, FREQUENCY_UNITS } from '@domain/recurrence/describe';
+import {
+  describeRule,
+  describeRuleDays,
+  FREQUENCY_LABELS,
+  FREQUENCY_UNITS,
+} from '@domain/recurrence/describe';
 import { FREQUENCIES, MAX_INTERVAL } from '@domain/recurrence/rule';
 import { formatCount } from '@domain/text/text';
 
@@ -26,7 +31,12 @@ type CustomRepeatSheetProps = {
   onClose: () => void;
 };
 
-export function CustomRepeatSheet({ initialChoices, startDate, onSelect, onClose }: CustomRepeatSheetProps) {
+export function CustomRepeatSheet({
+  initialChoices,
+  startDate,
+  onSelect,
+  onClose,
+}: CustomRepeatSheetProps) {
   const today = useToday();
   const weekStart = use(WeekStartContext);
   const sheetRef = useRef<SheetHandle>(null);
@@ -44,7 +54,12 @@ export function CustomRepeatSheet({ initialChoices, startDate, onSelect, onClose
   }
 
   return (
-    <Sheet ref={sheetRef} title="Custom repeat" onClose={onClose} footer={<Button label="Done" onPress={submitRule} />}>
+    <Sheet
+      ref={sheetRef}
+      title="Custom repeat"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={submitRule} />}
+    >
       <ChoiceField
         label="How often"
         options={FREQUENCY_OPTIONS}

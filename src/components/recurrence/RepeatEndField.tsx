@@ -33,14 +33,28 @@ export function RepeatEndField({ rule, startDate, onChange }: RepeatEndFieldProp
   }
 
   return (
-    <PickerButton label={LABEL} icon={CalendarCheck} text={text} placeholder="Never" onPress={() => setOpenSheet('menu')}>
+    <PickerButton
+      label={LABEL}
+      icon={CalendarCheck}
+      text={text}
+      placeholder="Never"
+      onPress={() => setOpenSheet('menu')}
+    >
       {openSheet === 'menu' && (
         <MenuSheet
           title={LABEL}
           items={[
             { label: 'Never', isSelected: text === null, onPress: () => changeEnd({}) },
-            { label: 'After a date…', isSelected: rule.until !== null, onPress: () => setOpenSheet('date') },
-            { label: 'After a number of times…', isSelected: rule.count !== null, onPress: () => setOpenSheet('count') },
+            {
+              label: 'After a date…',
+              isSelected: rule.until !== null,
+              onPress: () => setOpenSheet('date'),
+            },
+            {
+              label: 'After a number of times…',
+              isSelected: rule.count !== null,
+              onPress: () => setOpenSheet('count'),
+            },
           ]}
           onClose={closeSheet}
         />

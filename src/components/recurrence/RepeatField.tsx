@@ -25,7 +25,14 @@ type RepeatFieldProps = Partial<FieldProps> & {
 };
 
 /** The repeat and, once there is one, its end. Without a `hint`, it previews the next dates. */
-export function RepeatField({ label = 'Repeat', hint, value, onChange, startDate, ...field }: RepeatFieldProps) {
+export function RepeatField({
+  label = 'Repeat',
+  hint,
+  value,
+  onChange,
+  startDate,
+  ...field
+}: RepeatFieldProps) {
   const today = useToday();
   const weekStart = use(WeekStartContext);
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
@@ -40,10 +47,17 @@ export function RepeatField({ label = 'Repeat', hint, value, onChange, startDate
     );
     const items = [null, ...presetRules].map((rrule) => {
       const text = rrule && describeRule(rrule, startDate);
-      return { label: text ?? NO_REPEAT_LABEL, isSelected: text === description, onPress: () => onChange(rrule) };
+      return {
+        label: text ?? NO_REPEAT_LABEL,
+        isSelected: text === description,
+        onPress: () => onChange(rrule),
+      };
     });
     const isCustom = !items.some((item) => item.isSelected);
-    return [...items, { label: 'Custom…', isSelected: isCustom, onPress: () => setOpenSheet('custom') }];
+    return [
+      ...items,
+      { label: 'Custom…', isSelected: isCustom, onPress: () => setOpenSheet('custom') },
+    ];
   }
 
   return (
@@ -57,11 +71,14 @@ export function RepeatField({ label = 'Repeat', hint, value, onChange, startDate
         placeholder={NO_REPEAT_LABEL}
         onPress={() => setOpenSheet('presets')}
       >
-        {openSheet === 'presets' && <MenuSheet title={label} items={listMenuItems()} onClose={closeSheet} />}
+        {openSheet === 'presets' && (
+          <MenuSheet title={label} items={listMenuItems()} onClose={closeSheet} />
+        )}
         {openSheet === 'custom' && (
           <CustomRepeatSheet
             initialChoices={
-              (value && parseChoices(value, startDate)) || createChoices(rule?.frequency ?? 'WEEKLY', ends)
+              (value && parseChoices(value, startDate)) ||
+              createChoices(rule?.frequency ?? 'WEEKLY', ends)
             }
             startDate={startDate}
             onSelect={onChange}

@@ -16,7 +16,10 @@ const QUESTIONS = {
 export function useChooseScope() {
   const { choose } = useDialog();
 
-  return async (action: keyof typeof QUESTIONS, scopes: readonly EditScope[]): Promise<EditScope | null> => {
+  return async (
+    action: keyof typeof QUESTIONS,
+    scopes: readonly EditScope[],
+  ): Promise<EditScope | null> => {
     if (scopes.length <= 1) return scopes[0] ?? null;
     const isDestructive = action === 'delete';
     const options = scopes.map((value) => ({ value, label: SCOPE_LABELS[value], isDestructive }));

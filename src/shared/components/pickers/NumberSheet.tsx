@@ -18,7 +18,16 @@ type NumberSheetProps = {
 };
 
 /** Asks for a whole number whose range is too wide for a `Stepper`. */
-export function NumberSheet({ title, label, initialValue, min, max, onSelect, onClose, children }: NumberSheetProps) {
+export function NumberSheet({
+  title,
+  label,
+  initialValue,
+  min,
+  max,
+  onSelect,
+  onClose,
+  children,
+}: NumberSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const [text, setText] = useState(String(initialValue));
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -34,7 +43,12 @@ export function NumberSheet({ title, label, initialValue, min, max, onSelect, on
   }
 
   return (
-    <Sheet ref={sheetRef} title={title} onClose={onClose} footer={<Button label="Done" onPress={submitValue} />}>
+    <Sheet
+      ref={sheetRef}
+      title={title}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={submitValue} />}
+    >
       <TextField
         label={label}
         inputMode="numeric"

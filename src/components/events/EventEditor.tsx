@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import type { RecordForm } from '@/hooks/useRecordForm';
+import { EditorScreen } from '@/shared/components/EditorScreen';
+import { TextField } from '@/shared/components/fields/TextField';
+import { formatTime } from '@/shared/format';
+import type { EventFields } from '@domain/events/eventFields';
+import { ALL_DAY_START } from '@domain/events/timing';
+import { MAX_LOCATION_LENGTH } from '@domain/records/constants';
+import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
+
+import { RepeatField } from '../recurrence/RepeatField';
+import { EventTimingFields } from './EventTimingFields';
+import { OverlapNotice } from './OverlapNotice';
+import { ReminderField } from './ReminderField';
+
+type EventEditorProps = {
+  title: string;
+  form: RecordForm<EventFields>;
+  /** The occurrence being edited. A new event has none. */
+  occurrenceKey?: string;
+  /** Actions below the fields. */
+  children?: ReactNode;
+};
+
+export function EventEditor({ title, form, occurrenceKey, children }: EventEditorProps) {
+  const { values } = form;
+  return (
+    <EditorScreen title={title} form={form} saveLabel="Save event" fallbackHref={`/calendar?date=${values.date}`}>
+      <TextField
+        label="Title"
+        placeholder="What’s happening?"
+        autoFocus={occurrenceKey === undefined}
+        maxLength={MAX_TITLE_LENGTH}
+        {...form.getFieldProps('title')}
+      />
+      <EventTimingFields form={form} />
+      {!values.all_day && <OverlapNotice event={values} ownKey={occurrenceKey} />}
+      <RepeatField startDate={values.date} {...form.getFieldProps('rrule')} />
+      <ReminderField
+        isAllDay={values.all_day}
+        hint={values.all_day ? `Counted back from ${formatTime(ALL_DAY_START)}.` : undefined}
+        {...form.getFieldProps('remind_min')}
+      />
+      <TextField label="Place" maxLength={MAX_LOCATION_LENGTH} {...form.getFieldProps('location')} />
+      <TextField label="Note" multiline maxLength={MAX_TEXT_LENGTH} {...form.getFieldProps('note')} />
+      {children}
+    </EditorScreen>
+  );
+}
