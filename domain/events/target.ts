@@ -19,7 +19,10 @@ export type EventTarget = {
 };
 
 /** `event` starting on `date`, with the same number of days. */
-export function setStartDate<Event extends Pick<CalendarEvent, 'date' | 'end_date'>>(event: Event, date: LocalDate): Event {
+export function setStartDate<Event extends Pick<CalendarEvent, 'date' | 'end_date'>>(
+  event: Event,
+  date: LocalDate,
+): Event {
   return { ...event, date, end_date: event.end_date && addDays(date, countExtraDays(event)) };
 }
 

@@ -26,7 +26,12 @@ type EventEditorProps = {
 export function EventEditor({ title, form, occurrenceKey, children }: EventEditorProps) {
   const { values } = form;
   return (
-    <EditorScreen title={title} form={form} saveLabel="Save event" fallbackHref={`/calendar?date=${values.date}`}>
+    <EditorScreen
+      title={title}
+      form={form}
+      saveLabel="Save event"
+      fallbackHref={`/calendar?date=${values.date}`}
+    >
       <TextField
         label="Title"
         placeholder="What’s happening?"
@@ -42,8 +47,17 @@ export function EventEditor({ title, form, occurrenceKey, children }: EventEdito
         hint={values.all_day ? `Counted back from ${formatTime(ALL_DAY_START)}.` : undefined}
         {...form.getFieldProps('remind_min')}
       />
-      <TextField label="Place" maxLength={MAX_LOCATION_LENGTH} {...form.getFieldProps('location')} />
-      <TextField label="Note" multiline maxLength={MAX_TEXT_LENGTH} {...form.getFieldProps('note')} />
+      <TextField
+        label="Place"
+        maxLength={MAX_LOCATION_LENGTH}
+        {...form.getFieldProps('location')}
+      />
+      <TextField
+        label="Note"
+        multiline
+        maxLength={MAX_TEXT_LENGTH}
+        {...form.getFieldProps('note')}
+      />
       {children}
     </EditorScreen>
   );

@@ -3,7 +3,6 @@ import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useEventActions } from '@/hooks/events/useEventActions';
@@ -16,6 +15,7 @@ import { MetaItem } from '@/shared/components/MetaItem';
 import { DateSheet } from '@/shared/components/pickers/DateSheet';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { SwipeRow } from '@/shared/components/SwipeRow';
+import { useItemState } from '@/shared/useItemState';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
@@ -37,16 +37,14 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
   const { key, event, date } = occurrence;
   const today = useToday();
   const { deleteOccurrence, moveOccurrence } = useEventActions();
-  // The key closes the sheet if a virtualized list recycles the row for another occurrence.
-  const [sheet, setSheet] = useState<{ kind: 'menu' | 'move'; key: string } | null>(null);
-  const sheetKind = sheet?.key === key ? sheet.kind : null;
+  const [sheet, setSheet] = useItemState<'menu' | 'move' | null>(key, null);
   const closeSheet = () => setSheet(null);
   const facts = listEventFacts(occurrence, contextDate, today);
 
   const moveAction = {
     label: 'Move',
     icon: CalendarArrowUp,
-    onPress: () => setSheet({ kind: 'move', key }),
+    onPress: () => setSheet('move'),
   };
   const deleteAction = {
     label: 'Delete',
@@ -83,7 +81,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
                 icon={EllipsisVertical}
                 label={`Actions for ${event.title}`}
                 variant="plain"
-                onPress={() => setSheet({ kind: 'menu', key })}
+                onPress={() => setSheet('menu')}
                 style={styles.menuButton}
               />
             )
@@ -91,7 +89,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
           onPress={() => router.push(`/events/${event.id}?date=${date}`)}
         />
       </SwipeRow>
-      {sheetKind === 'menu' && (
+      {sheet === 'menu' && (
         <MenuSheet
           title={event.title}
           items={[
@@ -102,7 +100,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
           onClose={closeSheet}
         />
       )}
-      {sheetKind === 'move' && (
+      {sheet === 'move' && (
         <DateSheet
           title="Move to"
           value={date}

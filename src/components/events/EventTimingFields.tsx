@@ -7,7 +7,12 @@ import { TimeField } from '@/shared/components/fields/TimeField';
 import { formatDuration } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
-import { fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '@domain/dates/localTime';
+import {
+  fromMinuteOfDay,
+  MINUTES_PER_DAY,
+  toMinuteOfDay,
+  type LocalTime,
+} from '@domain/dates/localTime';
 import { moveEventFields, type EventFields } from '@domain/events/eventFields';
 import { getFollowingEndTime } from '@domain/events/timing';
 import { formatCount } from '@domain/text/text';
@@ -24,7 +29,10 @@ function listEndTimeShortcuts(startTime: LocalTime) {
 }
 
 function listLastDayShortcuts(date: LocalDate) {
-  return SHORTCUT_DAY_COUNTS.map((count) => ({ label: formatCount(count, 'day'), value: addDays(date, count - 1) }));
+  return SHORTCUT_DAY_COUNTS.map((count) => ({
+    label: formatCount(count, 'day'),
+    value: addDays(date, count - 1),
+  }));
 }
 
 type EventTimingFieldsProps = { form: RecordForm<EventFields> };
@@ -55,7 +63,12 @@ export function EventTimingFields({ form }: EventTimingFieldsProps) {
         />
       ) : (
         <View style={styles.times}>
-          <TimeField label="Start" {...form.getFieldProps('start_time')} onChange={changeStartTime} style={styles.time} />
+          <TimeField
+            label="Start"
+            {...form.getFieldProps('start_time')}
+            onChange={changeStartTime}
+            style={styles.time}
+          />
           <TimeField
             label="End"
             shortcuts={values.start_time ? listEndTimeShortcuts(values.start_time) : undefined}

@@ -1,0 +1,74 @@
+import { dequal } from 'dequal/lite';
+import { router, useLocalSearchParams } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EventEditor } from '@/components/events/EventEditor';
+import { selectEventTarget } from '@/db/selectors/events';
+import { useDateParam } from '@/hooks/calendar/useDateParam';
+import { useEventActions } from '@/hooks/events/useEventActions';
+import { useEventForm } from '@/hooks/events/useEventForm';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { NotFound } from '@/shared/components/NotFound';
+import { TextButton } from '@/shared/components/TextButton';
+import { goBack } from '@/shared/navigation';
+import { spacing } from '@/theme/tokens';
+import { getEventFields } from '@domain/events/eventFields';
+import { createOccurrence } from '@domain/events/occurrences';
+import type { EventTarget } from '@domain/events/target';
+
+export function EditEventScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const today = useToday();
+  const date = useDateParam() ?? today;
+  const storedTarget = useAppSelector((state) => selectEventTarget(state, id, date), dequal);
+
+  // The editor keeps the first version that it sees, whatever is pulled or deleted afterwards.
+  const [target, setTarget] = useState(storedTarget);
+  if (!target && storedTarget) setTarget(storedTarget);
+
+  return target ? <TargetEditor target={target} /> : <NotFound subject="event" />;
+}
+
+type TargetEditorProps = { target: EventTarget };
+
+function TargetEditor({ target }: TargetEditorProps) {
+  const { root, originalDate, draft } = target;
+  const form = useEventForm(getEventFields(draft), target);
+  const { deleteOccurrence } = useEventActions();
+
+  async function deleteAndLeave() {
+    if (!(await deleteOccurrence(root.id, originalDate))) return;
+    form.allowLeaving();
+    goBack(`/calendar?date=${draft.date}`);
+  }
+
+  return (
+    <EventEditor
+      title="Edit event"
+      form={form}
+      occurrenceKey={createOccurrence(root, originalDate).key}
+    >
+      <View style={styles.actions}>
+        <TextButton
+          label="Duplicate"
+          icon={Copy}
+          onPress={() => router.replace(`/events/new?copyOf=${root.id}&date=${originalDate}`)}
+        />
+        <TextButton label="Delete event" icon={Trash} tone="danger" onPress={deleteAndLeave} />
+      </View>
+    </EventEditor>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+  },
+});

@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { EventEditor } from '@/components/events/EventEditor';
+import { selectEventTarget } from '@/db/selectors/events';
+import { useDateParam } from '@/hooks/calendar/useDateParam';
+import { useEventForm } from '@/hooks/events/useEventForm';
+import { useAppStore } from '@/hooks/store';
+import { getNow, useToday } from '@/shared/clock';
+import { toLocalTime } from '@domain/dates/instant';
+import { createEventFields, getEventFields } from '@domain/events/eventFields';
+
+/** With `copyOf`, the form starts as a copy of that event's occurrence on `date`. */
+export function NewEventScreen() {
+  const store = useAppStore();
+  const today = useToday();
+  const date = useDateParam() ?? today;
+  const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
+  const [initialValues] = useState(() => {
+    const original = copyOf && selectEventTarget(store.getState(), copyOf, date);
+    return original
+      ? getEventFields(original.draft)
+      : createEventFields(date, today, toLocalTime(getNow()));
+  });
+  const form = useEventForm(initialValues);
+
+  return <EventEditor title={copyOf ? 'Duplicate event' : 'New event'} form={form} />;
+}
