@@ -1,4 +1,4 @@
-import { describeTimeLeft, isGoalOverdue, moveGoalDates } from './deadline';
+import { describeTimeLeft, isGoalOverdue, moveGoalDates, suggestDeadline } from './deadline';
 import { buildGoal } from '../../test/support/rows';
 
 describe('describeTimeLeft', () => {
@@ -35,5 +35,14 @@ describe('moveGoalDates', () => {
     expect(
       moveGoalDates({ start_date: '2027-01-01', deadline: '9999-12-31' }, '2027-02-01').deadline,
     ).toBe('9999-12-31');
+  });
+});
+
+describe('suggestDeadline', () => {
+  it.each([
+    ['2027-03-21', '2027-03-21'],
+    ['2027-03-22', '2027-04-22'],
+  ])('on %s is %s for a goal due on 21 March', (today, expected) => {
+    expect(suggestDeadline(buildGoal({ deadline: '2027-03-21' }), today)).toBe(expected);
   });
 });

@@ -1,8 +1,10 @@
-import { addDays, countDaysBetween, MAX_DATE, type LocalDate } from '../dates/localDate';
+import { addDays, addMonths, countDaysBetween, MAX_DATE, type LocalDate } from '../dates/localDate';
 import type { Goal } from '../records/types';
 import { formatCount } from '../text/text';
 
-export type GoalDates = Pick<Goal, 'start_date' | 'deadline'>;
+const DEFAULT_MONTH_COUNT = 3;
+
+type GoalDates = Pick<Goal, 'start_date' | 'deadline'>;
 
 /** True from the day after the deadline. A passed deadline never changes the goal's status. */
 export function isGoalOverdue(goal: Goal, today: LocalDate): boolean {
@@ -24,4 +26,13 @@ export function moveGoalDates(dates: GoalDates, startDate: LocalDate): GoalDates
     countDaysBetween(startDate, MAX_DATE),
   );
   return { start_date: startDate, deadline: addDays(startDate, dayCount) };
+}
+
+export function getDefaultDeadline(startDate: LocalDate): LocalDate {
+  return addMonths(startDate, DEFAULT_MONTH_COUNT);
+}
+
+/** The goal's own deadline, or one a month from `today` if that has passed. */
+export function suggestDeadline(goal: Goal, today: LocalDate): LocalDate {
+  return goal.deadline < today ? addMonths(today, 1) : goal.deadline;
 }

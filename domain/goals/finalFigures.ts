@@ -7,10 +7,16 @@ import { countDaysSpent, type CompletedGoal } from './completedGoals';
 export type FinalFigures = { progress: Progress; bestStreak: Streak | null; dayCount: number };
 
 /** The figures as of the day on which `goal` was completed. */
-export function getFinalFigures(goal: CompletedGoal, logs: readonly RoutineLog[], weekStart: WeekStart): FinalFigures {
+export function getFinalFigures(
+  goal: CompletedGoal,
+  logs: readonly RoutineLog[],
+  weekStart: WeekStart,
+): FinalFigures {
   return {
     progress: getGoalProgress(logs, goal.completed_on),
-    bestStreak: findLongestStreak(logs.map((log) => getBestStreak(log, goal.completed_on, weekStart))),
+    bestStreak: findLongestStreak(
+      logs.map((log) => getBestStreak(log, goal.completed_on, weekStart)),
+    ),
     dayCount: countDaysSpent(goal),
   };
 }

@@ -1,4 +1,4 @@
-import { buildYearReview, getFirstReviewYear, summarizeChecks } from './yearReview';
+import { buildYearReview, listReviewYears, summarizeChecks } from './yearReview';
 import { buildGoal, buildRoutine, buildVision } from '../../test/support/rows';
 
 const [running, language] = [buildVision(), buildVision()];
@@ -26,15 +26,15 @@ describe('buildYearReview', () => {
   });
 });
 
-describe('getFirstReviewYear', () => {
+describe('listReviewYears', () => {
   it('is the current year for an empty account', () => {
-    expect(getFirstReviewYear([], [], '2027-05-01')).toBe(2027);
+    expect(listReviewYears([], [], '2027-05-01')).toEqual([2027]);
   });
 
-  it('is the earliest year of any completion or routine', () => {
+  it('reaches back to the earliest year of any completion or routine', () => {
     expect(
-      getFirstReviewYear(goals, [buildRoutine({ start_date: '2024-06-01' })], '2028-05-01'),
-    ).toBe(2024);
+      listReviewYears(goals, [buildRoutine({ start_date: '2024-06-01' })], '2028-05-01'),
+    ).toEqual([2028, 2027, 2026, 2025, 2024]);
   });
 });
 

@@ -16,7 +16,7 @@ import type { CompletedGoal } from './completedGoals';
 export type MonthGoals = { month: Month; goals: CompletedGoal[] };
 export type VisionGoals = { visionId: Id; goals: CompletedGoal[] };
 
-export type YearReview = {
+type YearReview = {
   goals: CompletedGoal[];
   /** All twelve months, in order. */
   byMonth: MonthGoals[];
@@ -24,7 +24,7 @@ export type YearReview = {
   byVision: VisionGoals[];
 };
 
-export type CheckSummary = {
+type CheckSummary = {
   checkCount: number;
   activeDayCount: number;
   busiestMonth: Month | null;
@@ -34,17 +34,19 @@ export function getYearRange(year: number): DateRange {
   return { start: buildDate(year, 1, 1), end: buildDate(year, 12, 31) };
 }
 
-/** The first year with a completed goal or a routine, or the current year if that is earlier. */
-export function getFirstReviewYear(
+/** From the current year back to the first year with a completed goal or a routine. */
+export function listReviewYears(
   goals: readonly Goal[],
   routines: readonly Routine[],
   today: LocalDate,
-): number {
+): number[] {
   const dates = [
     ...goals.map((goal) => goal.completed_on ?? today),
     ...routines.map((routine) => routine.start_date),
   ];
-  return dates.reduce((year, date) => Math.min(year, getYear(date)), getYear(today));
+  const currentYear = getYear(today);
+  const firstYear = dates.reduce((year, date) => Math.min(year, getYear(date)), currentYear);
+  return Array.from({ length: currentYear - firstYear + 1 }, (_, index) => currentYear - index);
 }
 
 export function buildYearReview(

@@ -9,7 +9,12 @@ import { formatDateRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { countDaysBetween, getLatestDate } from '@domain/dates/localDate';
-import { countDaysEarly, describeTiming, getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
+import {
+  countDaysEarly,
+  describeTiming,
+  getActualRange,
+  type CompletedGoal,
+} from '@domain/goals/completedGoals';
 
 type DateComparisonProps = { goal: CompletedGoal };
 
@@ -27,7 +32,11 @@ export function DateComparison({ goal }: DateComparisonProps) {
   ];
 
   return (
-    <Section title="Dates" detail={goal.status === 'achieved' ? describeTiming(goal) : undefined} detailTone={countDaysEarly(goal) >= 0 ? 'success' : 'secondary'}>
+    <Section
+      title="Dates"
+      detail={goal.status === 'achieved' ? describeTiming(goal) : undefined}
+      detailTone={countDaysEarly(goal) >= 0 ? 'success' : 'secondary'}
+    >
       <Card style={styles.card}>
         {bars.map(({ label, start, end, color }) => (
           <View key={label} accessible style={styles.entry}>
@@ -39,7 +48,12 @@ export function DateComparison({ goal }: DateComparisonProps) {
             </View>
             <View style={styles.track}>
               <View style={{ flexGrow: countDaysBetween(actual.start, start) }} />
-              <View style={[styles.bar, { flexGrow: countDaysBetween(start, end) + 1, backgroundColor: color }]} />
+              <View
+                style={[
+                  styles.bar,
+                  { flexGrow: countDaysBetween(start, end) + 1, backgroundColor: color },
+                ]}
+              />
               <View style={{ flexGrow: countDaysBetween(end, axisEnd) }} />
             </View>
           </View>
@@ -52,7 +66,17 @@ export function DateComparison({ goal }: DateComparisonProps) {
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   card: { gap: spacing.md },
   entry: { gap: spacing.sm },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  track: { height: 6, flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.track },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  track: {
+    height: 6,
+    flexDirection: 'row',
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+  },
   bar: { minWidth: 6, borderRadius: radius.pill },
 }));

@@ -15,13 +15,22 @@ type ExpandableCardProps<Item> = {
 };
 
 /** A list inside a scrolling page, which mounts further rows only on request. */
-export function ExpandableCard<Item>({ items, renderItem, expandLabel }: ExpandableCardProps<Item>) {
+export function ExpandableCard<Item>({
+  items,
+  renderItem,
+  expandLabel,
+}: ExpandableCardProps<Item>) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Card variant="list">
       {items.slice(0, rowCount).map(renderItem)}
       {items.length > rowCount && (
-        <TextButton label={expandLabel} icon={ChevronDown} size="small" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
+        <TextButton
+          label={expandLabel}
+          icon={ChevronDown}
+          size="small"
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
       )}
     </Card>
   );

@@ -25,16 +25,31 @@ export function MonthBars({ months }: MonthBarsProps) {
         {months.map(({ month, goals }) => {
           const counts = countOutcomes(goals);
           return (
-            <View key={month} accessible role="img" aria-label={`${formatMonthName(month)}: ${describeOutcomes(counts)}`} style={styles.column}>
+            <View
+              key={month}
+              accessible
+              role="img"
+              aria-label={`${formatMonthName(month)}: ${describeOutcomes(counts)}`}
+              style={styles.column}
+            >
               {goals.length > 0 && (
                 <Text variant="numeral" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                   {goals.length}
                 </Text>
               )}
-              {counts.abandoned > 0 && <View style={[styles.abandoned, { height: counts.abandoned * goalHeight }]} />}
-              {counts.achieved > 0 && <View style={[styles.achieved, { height: counts.achieved * goalHeight }]} />}
+              {counts.abandoned > 0 && (
+                <View style={[styles.abandoned, { height: counts.abandoned * goalHeight }]} />
+              )}
+              {counts.achieved > 0 && (
+                <View style={[styles.achieved, { height: counts.achieved * goalHeight }]} />
+              )}
               {goals.length === 0 && <View style={styles.baseline} />}
-              <Text variant="detail" tone="secondary" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              <Text
+                variant="detail"
+                tone="secondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {formatMonthName(month, 'narrow')}
               </Text>
             </View>

@@ -26,7 +26,14 @@ export function ShareCard({ goal, ref }: ShareCardProps) {
     // Android can capture only a view that is not flattened into its parent.
     <View ref={ref} collapsable={false} style={styles.card}>
       <DarkThemeScope>
-        <Scene seed={goal.vision_id} color={color} variant="hero" progress={1} fadeColor={darkColors.page} style={styles.scene} />
+        <Scene
+          seed={goal.vision_id}
+          color={color}
+          variant="hero"
+          progress={1}
+          fadeColor={darkColors.page}
+          style={styles.scene}
+        />
         <View style={styles.body}>
           <CardText variant="capitals" color={darkVisionColors[color]}>
             Goal achieved

@@ -18,7 +18,13 @@ type TotalsBannerProps = {
 export function TotalsBanner({ seed, kind, achievedCount, facts }: TotalsBannerProps) {
   const styles = useStyles();
   return (
-    <Scene seed={seed} kind={kind} color="gold" progress={achievedCount > 0 ? 1 : 0} style={styles.banner}>
+    <Scene
+      seed={seed}
+      kind={kind}
+      color="gold"
+      progress={achievedCount > 0 ? 1 : 0}
+      style={styles.banner}
+    >
       <DarkThemeScope>
         <Text variant="hero">
           {formatNumber(achievedCount)}

@@ -16,7 +16,10 @@ export function listFigures({ progress, bestStreak, dayCount }: FinalFigures): F
   if (progress.checkCount === 0) return [{ ...duration, label: `${duration.label} on the path` }];
   return [
     { value: formatPercent(progress.percent), label: 'progress' },
-    { value: formatNumber(progress.checkCount), label: progress.checkCount === 1 ? 'check-off' : 'check-offs' },
+    {
+      value: formatNumber(progress.checkCount),
+      label: progress.checkCount === 1 ? 'check-off' : 'check-offs',
+    },
     bestStreak ? { value: formatStreak(bestStreak), label: 'best streak' } : duration,
   ];
 }

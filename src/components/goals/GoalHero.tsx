@@ -51,7 +51,11 @@ export function GoalHero({ goal }: GoalHeroProps) {
         >
           <View style={styles.buttons}>
             <BackButton fallbackHref="/plan" />
-            <IconButton icon={Pencil} label="Edit goal" onPress={() => router.push(`/goals/${goal.id}/edit`)} />
+            <IconButton
+              icon={Pencil}
+              label="Edit goal"
+              onPress={() => router.push(`/goals/${goal.id}/edit`)}
+            />
           </View>
         </Scene>
         <View style={styles.text}>

@@ -25,9 +25,17 @@ export function GoalPace({ goal }: GoalPaceProps) {
   const markerLabel = isRunning ? `Today: ${counts}` : counts;
 
   return (
-    <Section title="Pace" detail={isRunning ? describePace(progress) : undefined} detailTone={isOnPace(progress) ? 'success' : 'secondary'}>
+    <Section
+      title="Pace"
+      detail={isRunning ? describePace(progress) : undefined}
+      detailTone={isOnPace(progress) ? 'success' : 'secondary'}
+    >
       <Card>
-        <PaceChart series={series} color={color} markerLabel={progress.percent === null ? 'Not started yet' : markerLabel} />
+        <PaceChart
+          series={series}
+          color={color}
+          markerLabel={progress.percent === null ? 'Not started yet' : markerLabel}
+        />
       </Card>
     </Section>
   );

@@ -29,8 +29,14 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
       <StatRow>
         <GoalRing goalId={goal.id} percent={percent} size="large" />
         <TimeStat goal={goal} />
-        <Stat value={percent === null ? '0' : `${checkCount}/${expectedCount}`} label="check-offs" />
-        <Stat value={streak ? formatStreak(streak) : '–'} label={isActive ? 'streak' : 'best streak'} />
+        <Stat
+          value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
+          label="check-offs"
+        />
+        <Stat
+          value={streak ? formatStreak(streak) : '–'}
+          label={isActive ? 'streak' : 'best streak'}
+        />
       </StatRow>
     </Card>
   );
@@ -45,6 +51,7 @@ function TimeStat({ goal }: GoalSummaryProps) {
 
   const dayCount = countDaysBetween(today, goal.deadline);
   if (dayCount === 0) return <Stat value="Due" label="today" tone="accent" />;
-  if (dayCount < 0) return <Stat value="Overdue" label={`by ${formatCount(-dayCount, 'day')}`} tone="danger" />;
+  if (dayCount < 0)
+    return <Stat value="Overdue" label={`by ${formatCount(-dayCount, 'day')}`} tone="danger" />;
   return <Stat value={formatNumber(dayCount)} label={dayCount === 1 ? 'day left' : 'days left'} />;
 }

@@ -1,7 +1,12 @@
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
-import { countDaysEarly, describeTiming, GOAL_STATUS_LABELS, type CompletedGoal } from '@domain/goals/completedGoals';
+import {
+  countDaysEarly,
+  describeTiming,
+  GOAL_STATUS_LABELS,
+  type CompletedGoal,
+} from '@domain/goals/completedGoals';
 
 type OutcomeTextProps = { goal: CompletedGoal };
 

@@ -26,7 +26,11 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
   const styles = useStyles();
   const today = useToday();
   const [width, setWidth] = useState(0);
-  const { expectedPath, checkPath, checkArea, marker } = buildPaceChartGeometry(series, width, CHART_HEIGHT);
+  const { expectedPath, checkPath, checkArea, marker } = buildPaceChartGeometry(
+    series,
+    width,
+    CHART_HEIGHT,
+  );
   const [markerX, markerY] = marker;
   const baselineY = CHART_HEIGHT - CHART_INSET;
 
@@ -50,7 +54,14 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
         <Path d={checkArea} fill={color} fillOpacity={0.14} />
         <Path d={expectedPath} stroke={colors.muted} strokeWidth={1.25} strokeDasharray="3 4" />
         <Path d={checkPath} stroke={color} strokeWidth={2.25} strokeLinecap="round" />
-        <Circle cx={markerX} cy={markerY} r={4} fill={colors.card} stroke={color} strokeWidth={2.25} />
+        <Circle
+          cx={markerX}
+          cy={markerY}
+          r={4}
+          fill={colors.card}
+          stroke={color}
+          strokeWidth={2.25}
+        />
       </Svg>
       <View style={styles.labels}>
         {[series.at(0), series.at(-1)].map((point, index) => (

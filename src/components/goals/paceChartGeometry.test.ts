@@ -11,11 +11,17 @@ describe('buildPaceChartGeometry', () => {
 
   it('keeps checks above the expectation inside the chart', () => {
     const series = [{ date: '2027-01-01', expectedCount: 1, checkCount: 3 }];
-    expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([200 - CHART_INSET, CHART_INSET]);
+    expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([
+      200 - CHART_INSET,
+      CHART_INSET,
+    ]);
   });
 
   it('puts the marker at the origin before the goal starts', () => {
     const series = [{ date: '2027-01-01', expectedCount: 0, checkCount: null }];
-    expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([CHART_INSET, 100 - CHART_INSET]);
+    expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([
+      CHART_INSET,
+      100 - CHART_INSET,
+    ]);
   });
 });

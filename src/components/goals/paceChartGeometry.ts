@@ -5,17 +5,29 @@ import type { PacePoint } from '@domain/progress/paceSeries';
 
 type ChartPoint = [x: number, y: number];
 
-type PaceChartGeometry = { expectedPath: string; checkPath: string; checkArea: string; marker: ChartPoint };
+type PaceChartGeometry = {
+  expectedPath: string;
+  checkPath: string;
+  checkArea: string;
+  marker: ChartPoint;
+};
 
 /** Keeps the marker and the strokes inside the chart. */
 export const CHART_INSET = 6;
 
 /** Each point is plotted at the end of its day, so both lines rise from the origin. */
-export function buildPaceChartGeometry(series: readonly PacePoint[], width: number, height: number): PaceChartGeometry {
+export function buildPaceChartGeometry(
+  series: readonly PacePoint[],
+  width: number,
+  height: number,
+): PaceChartGeometry {
   const epochDays = series.map((point) => toEpochDay(point.date));
   const originDay = Math.min(...epochDays) - 1;
   const dayCount = Math.max(...epochDays) - originDay;
-  const maxCount = Math.max(1, ...series.map((point) => Math.max(point.expectedCount, point.checkCount ?? 0)));
+  const maxCount = Math.max(
+    1,
+    ...series.map((point) => Math.max(point.expectedCount, point.checkCount ?? 0)),
+  );
   const origin: ChartPoint = [CHART_INSET, height - CHART_INSET];
 
   function plotCounts(field: 'expectedCount' | 'checkCount'): ChartPoint[] {

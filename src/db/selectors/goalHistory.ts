@@ -16,15 +16,19 @@ import { selectBucketRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
 
-const groupTodosByGoal = weakMapMemoize((todos: readonly Todo[]) => groupBy(todos, (todo) => todo.goal_id));
+const groupTodosByGoal = weakMapMemoize((todos: readonly Todo[]) =>
+  groupBy(todos, (todo) => todo.goal_id),
+);
 
 const getDraftLog = weakMapMemoize(buildRoutineLog);
 
 // Cheaper than a `RoutineLog`, which sorts its checks.
-const countActiveChecks = weakMapMemoize((routine: Routine, goal: Goal, checks: readonly RoutineCheck[]) => {
-  const range = getActiveRange(routine, goal);
-  return sumBy(checks, (check) => Number(isInRange(check.date, range)));
-});
+const countActiveChecks = weakMapMemoize(
+  (routine: Routine, goal: Goal, checks: readonly RoutineCheck[]) => {
+    const range = getActiveRange(routine, goal);
+    return sumBy(checks, (check) => Number(isInRange(check.date, range)));
+  },
+);
 
 function selectChecks(state: RootState, routine: Routine): readonly RoutineCheck[] {
   return selectBucketRows(state, 'routine_checks', routine.id);
@@ -40,7 +44,9 @@ export function selectDraftLogs(state: RootState, draft: Goal): RoutineLog[] {
 /** The checks that count towards the progress of `goals`. */
 export function selectCountedCheckTotal(state: RootState, goals: readonly CompletedGoal[]): number {
   return sumBy(goals, (goal) =>
-    sumBy(selectGoalRoutines(state, goal.id), (routine) => countActiveChecks(routine, goal, selectChecks(state, routine))),
+    sumBy(selectGoalRoutines(state, goal.id), (routine) =>
+      countActiveChecks(routine, goal, selectChecks(state, routine)),
+    ),
   );
 }
 

@@ -5,7 +5,7 @@ import type { Id } from '@domain/records/ids';
 import { useAppSelector } from '../store';
 
 /** The color of the goal's vision in the current theme. */
-export function useGoalColor(goalId: Id): string {
+export function useGoalColor(goalId: Id | null): string {
   const { visionColors } = useTheme();
   return visionColors[useAppSelector((state) => selectGoalColor(state, goalId))];
 }

@@ -1,0 +1,1 @@
+export { CompletedGoalsScreen as default } from '@/screens/CompletedGoalsScreen';

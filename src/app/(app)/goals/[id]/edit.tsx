@@ -1,0 +1,1 @@
+export { EditGoalScreen as default } from '@/screens/EditGoalScreen';

@@ -1,0 +1,1 @@
+export { YearReviewScreen as default } from '@/screens/YearReviewScreen';

@@ -1,0 +1,31 @@
+import { selectCountedCheckTotal } from '@/db/selectors/goalHistory';
+import { useAppSelector } from '@/hooks/store';
+import { formatNumber } from '@/shared/format';
+import { useIsFirstRender } from '@/shared/useIsFirstRender';
+import { countOutcomes, type CompletedGoal } from '@domain/goals/completedGoals';
+
+import { TotalsBanner } from './TotalsBanner';
+
+type CompletedTotalsProps = { goals: readonly CompletedGoal[] };
+
+export function CompletedTotals({ goals }: CompletedTotalsProps) {
+  // The total reads every check of every goal, so it waits until the list has painted.
+  const isFirstRender = useIsFirstRender();
+  const checkCount = useAppSelector((state) =>
+    isFirstRender ? 0 : selectCountedCheckTotal(state, goals),
+  );
+  const { achieved, onTime } = countOutcomes(goals);
+
+  return (
+    <TotalsBanner
+      seed="completed-goals"
+      kind="summit"
+      achievedCount={achieved}
+      facts={[
+        checkCount > 0 &&
+          `${formatNumber(checkCount)} ${checkCount === 1 ? 'check-off' : 'check-offs'} along the way`,
+        onTime > 0 && `${formatNumber(onTime)} finished by the deadline`,
+      ].filter((fact) => fact !== false)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+
+import { selectGoalLogs } from '@/db/selectors/routines';
+import { useAppSelector } from '@/hooks/store';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useToday } from '@/shared/clock';
+import { DateField } from '@/shared/components/fields/DateField';
+import { TextField } from '@/shared/components/fields/TextField';
+import { FormSheet } from '@/shared/components/sheet/FormSheet';
+import { Text } from '@/shared/components/Text';
+import { copyGoal, listLatestLogs } from '@domain/goals/copyGoal';
+import { moveGoalDates } from '@domain/goals/deadline';
+import type { Goal } from '@domain/records/types';
+import { formatCount, MAX_TITLE_LENGTH } from '@domain/text/text';
+
+import { ArchivedVisionNotice } from './ArchivedVisionNotice';
+import { listDeadlineShortcuts } from './deadlineShortcuts';
+import { RoutineNames } from './RoutineNames';
+
+type CopyGoalSheetProps = { goal: Goal; onClose: () => void };
+
+export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
+  const today = useToday();
+  const logs = useAppSelector((state) => selectGoalLogs(state, goal.id));
+  const routines = listLatestLogs(logs).map((log) => log.routine);
+  const form = useRecordForm({
+    table: 'goals',
+    initialValues: { vision_id: goal.vision_id, title: goal.title, ...moveGoalDates(goal, today) },
+    buildMutations: (copy) => copyGoal(copy, logs),
+  });
+
+  return (
+    <FormSheet
+      title="Go again"
+      form={form}
+      saveLabel="Start new goal"
+      onSaved={(copy) => router.push(`/goals/${copy.id}`)}
+      onClose={onClose}
+    >
+      <Text variant="subtitle" tone="secondary">
+        A fresh copy with new dates. This story stays just as it is.
+      </Text>
+      <TextField label="Title" maxLength={MAX_TITLE_LENGTH} {...form.getFieldProps('title')} />
+      <DateField
+        label="Start date"
+        {...form.getFieldProps('start_date')}
+        onChange={(date) => form.setFields(moveGoalDates(form.values, date))}
+      />
+      <DateField
+        label="Deadline"
+        minDate={form.values.start_date}
+        shortcuts={listDeadlineShortcuts(today)}
+        {...form.getFieldProps('deadline')}
+      />
+      <RoutineNames
+        label={`${formatCount(routines.length, 'routine comes', 'routines come')} along`}
+        routines={routines}
+      />
+      <ArchivedVisionNotice goalId={goal.id} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Goal } from '@domain/records/types';
+
+import { CloseGoalSheet } from './CloseGoalSheet';
+import { ClosingNoteSheet } from './ClosingNoteSheet';
+import { CopyGoalSheet } from './CopyGoalSheet';
+import { NewDeadlineSheet } from './NewDeadlineSheet';
+import { ReopenGoalSheet } from './ReopenGoalSheet';
+
+export type GoalAction = {
+  kind: 'achieve' | 'abandon' | 'reschedule' | 'reopen' | 'copy' | 'editNote';
+  /** A snapshot, so that the sheet keeps its content while it slides out after the save. */
+  goal: Goal;
+};
+
+type GoalActionSheetProps = GoalAction & { onClose: () => void };
+
+/** Screens mount it, because an action can unmount the row or section that started it. */
+export function GoalActionSheet({ kind, ...props }: GoalActionSheetProps) {
+  switch (kind) {
+    case 'achieve':
+      return <CloseGoalSheet outcome="achieved" {...props} />;
+    case 'abandon':
+      return <CloseGoalSheet outcome="abandoned" {...props} />;
+    case 'reschedule':
+      return <NewDeadlineSheet {...props} />;
+    case 'reopen':
+      return <ReopenGoalSheet {...props} />;
+    case 'copy':
+      return <CopyGoalSheet {...props} />;
+    case 'editNote':
+      return <ClosingNoteSheet {...props} />;
+  }
+}

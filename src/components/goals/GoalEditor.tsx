@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
+import { useGoalForm } from '@/hooks/goals/useGoalForm';
+import { useToday } from '@/shared/clock';
+import { EditorScreen } from '@/shared/components/EditorScreen';
+import { ChoiceField } from '@/shared/components/fields/ChoiceField';
+import { DateField } from '@/shared/components/fields/DateField';
+import { TextField } from '@/shared/components/fields/TextField';
+import { IconButton } from '@/shared/components/IconButton';
+import { GOAL_STATUS_LABELS } from '@domain/goals/completedGoals';
+import { describeTimeLeft } from '@domain/goals/deadline';
+import { GOAL_STATUSES } from '@domain/records/constants';
+import type { Id } from '@domain/records/ids';
+import type { Goal } from '@domain/records/types';
+import { MAX_TITLE_LENGTH } from '@domain/text/text';
+
+import { VisionSelectField } from '../visions/VisionSelectField';
+import { ClosingFields } from './ClosingFields';
+import { listDeadlineShortcuts } from './deadlineShortcuts';
+import { ReopenPreview } from './ReopenPreview';
+
+const STATUS_OPTIONS = GOAL_STATUSES.map((value) => ({ value, label: GOAL_STATUS_LABELS[value] }));
+
+type GoalEditorProps = {
+  /** Omit it to create a goal. */
+  goal?: Goal;
+  initialVisionId: Id | null;
+};
+
+export function GoalEditor({ goal, initialVisionId }: GoalEditorProps) {
+  const today = useToday();
+  const deleteGoal = useDeleteGoal();
+  const form = useGoalForm(goal, { vision_id: initialVisionId });
+  const { initialGoal } = form;
+  const { status, deadline } = form.values;
+  const deadlineHint =
+    deadline < today
+      ? 'This date has passed. Would a new one help?'
+      : describeTimeLeft(deadline, today);
+
+  async function handleDelete() {
+    if (!goal || !(await deleteGoal(goal))) return;
+    form.allowLeaving();
+    router.dismissTo('/plan');
+  }
+
+  return (
+    <EditorScreen
+      title={goal ? 'Edit goal' : 'New goal'}
+      form={form}
+      saveLabel="Save goal"
+      fallbackHref={goal ? `/goals/${goal.id}` : '/plan'}
+      // A new goal's page is where its first routine is added.
+      onSaved={goal ? undefined : (saved) => router.replace(`/goals/${saved.id}`)}
+      trailing={
+        goal && <IconButton icon={Trash} label="Delete goal" tone="danger" onPress={handleDelete} />
+      }
+    >
+      <TextField
+        label="Title"
+        placeholder="What will you have done?"
+        maxLength={MAX_TITLE_LENGTH}
+        autoFocus
+        {...form.getFieldProps('title')}
+      />
+      <VisionSelectField {...form.getFieldProps('vision_id')} />
+      <DateField label="Start date" {...form.getFieldProps('start_date')} />
+      <DateField
+        label="Deadline"
+        hint={status === 'active' ? deadlineHint : undefined}
+        shortcuts={listDeadlineShortcuts(today)}
+        {...form.getFieldProps('deadline')}
+      />
+      {initialGoal && (
+        <>
+          <ChoiceField label="Status" options={STATUS_OPTIONS} {...form.getFieldProps('status')} />
+          {status !== 'active' && <ClosingFields goal={initialGoal} outcome={status} form={form} />}
+          {status === 'active' && initialGoal.status !== 'active' && (
+            <ReopenPreview goal={initialGoal} />
+          )}
+        </>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import Target from 'lucide-react-native/icons/target';
+
+import { selectGoals } from '@/db/selectors/goals';
+import { selectVisions } from '@/db/selectors/visions';
+import { useAppSelector } from '@/hooks/store';
+import { SelectField } from '@/shared/components/fields/SelectField';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { Id } from '@domain/records/ids';
+import { getVisionColor } from '@domain/visions/visionColor';
+
+const NO_GOAL_OPTION = { value: null, label: 'No goal' };
+
+type GoalSelectFieldProps = {
+  value: Id | null | undefined;
+  onChange: (value: Id | null) => void;
+  error?: string;
+  /** Adds a "No goal" option, whose value is null. */
+  isOptional?: boolean;
+};
+
+/** Offers the active goals and the current one, in the order of their visions. */
+export function GoalSelectField({ isOptional = false, ...fieldProps }: GoalSelectFieldProps) {
+  const { visionColors } = useTheme();
+  const visions = useAppSelector(selectVisions);
+  const goals = useAppSelector(selectGoals).filter(
+    (goal) => goal.status === 'active' || goal.id === fieldProps.value,
+  );
+  const options = visions.flatMap((vision) =>
+    goals
+      .filter((goal) => goal.vision_id === vision.id)
+      .map((goal) => ({
+        value: goal.id,
+        label: goal.title,
+        detail: vision.title,
+        icon: Target,
+        color: visionColors[getVisionColor(vision)],
+      })),
+  );
+
+  return (
+    <SelectField<Id | null>
+      label="Goal"
+      placeholder="Choose a goal"
+      options={isOptional ? [NO_GOAL_OPTION, ...options] : options}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import { selectCompletedGoals } from '@/db/selectors/goals';
+import { useAppSelector } from '@/hooks/store';
+import { Button } from '@/shared/components/Button';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/format';
+import { darkColors } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+
+export function CompletedGoalsButton() {
+  const styles = useStyles();
+  const count = useAppSelector((state) => selectCompletedGoals(state).length);
+  return (
+    <Button
+      label="Completed"
+      aria-label="Completed goals"
+      accessibilityHint={`${count} so far`}
+      icon={Trophy}
+      trailing={
+        <Text variant="label" color={darkColors.text} align="center" style={styles.count}>
+          {formatNumber(count)}
+        </Text>
+      }
+      onPress={() => router.push('/completed-goals')}
+      style={styles.button}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  button: { minHeight: sizes.field, paddingLeft: spacing.md, paddingRight: spacing.ms },
+  count: {
+    minWidth: 27,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.onGold,
+  },
+}));

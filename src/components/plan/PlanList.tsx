@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CardList, type CardListSection } from '@/shared/components/CardList';
+import { TextButton } from '@/shared/components/TextButton';
+import { useToday } from '@/shared/clock';
+import { spacing } from '@/theme/tokens';
+import { groupBy } from '@domain/collections';
+import { isGoalOverdue } from '@domain/goals/deadline';
+import type { Goal, Vision } from '@domain/records/types';
+
+import { ActiveGoalRow } from '../goals/ActiveGoalRow';
+import type { GoalAction } from '../goals/GoalActionSheet';
+import { OverdueChoices } from './OverdueChoices';
+import { PlanCover } from './PlanCover';
+
+type PlanItem = { type: 'cover' | 'addGoal'; vision: Vision } | { type: 'goal'; goal: Goal };
+
+function buildSections(
+  visions: readonly Vision[],
+  goals: readonly Goal[],
+): CardListSection<PlanItem>[] {
+  const goalsByVision = groupBy(goals, (goal) => goal.vision_id);
+  return visions.map((vision) => ({
+    key: vision.id,
+    items: [
+      { type: 'cover', vision },
+      ...(goalsByVision.get(vision.id) ?? []).map((goal): PlanItem => ({ type: 'goal', goal })),
+      { type: 'addGoal', vision },
+    ],
+  }));
+}
+
+type PlanListProps = {
+  visions: readonly Vision[];
+  goals: readonly Goal[];
+  empty: ReactElement;
+  onEditVision: (vision: Vision) => void;
+  onGoalAction: (action: GoalAction) => void;
+};
+
+/** One card for each vision. Goals are virtualized individually, so a vision can have any number. */
+export function PlanList({ visions, goals, empty, onEditVision, onGoalAction }: PlanListProps) {
+  const today = useToday();
+
+  function renderItem(item: PlanItem) {
+    switch (item.type) {
+      case 'cover':
+        return <PlanCover vision={item.vision} onPress={() => onEditVision(item.vision)} />;
+      case 'goal':
+        return (
+          <>
+            <ActiveGoalRow goal={item.goal} />
+            {isGoalOverdue(item.goal, today) && (
+              <OverdueChoices goal={item.goal} onAction={onGoalAction} />
+            )}
+          </>
+        );
+      case 'addGoal':
+        return (
+          <TextButton
+            label="Add a goal"
+            aria-label={`Add a goal to ${item.vision.title}`}
+            icon={Plus}
+            size="small"
+            tone="secondary"
+            onPress={() => router.push(`/goals/new?visionId=${item.vision.id}`)}
+            style={styles.addGoal}
+          />
+        );
+    }
+  }
+
+  return (
+    <CardList
+      sections={buildSections(visions, goals)}
+      getKey={(item) => (item.type === 'goal' ? item.goal.id : item.type)}
+      renderItem={renderItem}
+      empty={empty}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  addGoal: {
+    justifyContent: 'flex-start',
+    paddingHorizontal: spacing.md,
+    outlineOffset: -spacing.xs,
+  },
+});

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { selectOpenGoalTodos } from '@/db/selectors/todos';
+import { getNow, useToday } from '@/shared/clock';
+import { getDefaultDeadline } from '@domain/goals/deadline';
+import { listStatusEffects, type OpenTodoAction } from '@domain/goals/statusChange';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { GoalStatus } from '@domain/records/constants';
+import type { Id } from '@domain/records/ids';
+import type { Goal } from '@domain/records/types';
+
+import { useAppStore } from '../store';
+import { useRecordForm } from '../useRecordForm';
+
+type GoalValues = Pick<Goal, 'title' | 'start_date' | 'deadline' | 'status' | 'closing_note'> & {
+  vision_id: Id | null;
+  /** The schema discards it while `status` is active. */
+  completed_on: LocalDate;
+};
+
+export type GoalForm = ReturnType<typeof useGoalForm>;
+
+const STATUS_CHANGE_MESSAGES: Record<GoalStatus, string> = {
+  active: 'Goal reopened',
+  achieved: 'Goal achieved. Well done.',
+  abandoned: 'Goal set aside',
+};
+
+/** The form behind the goal editor and the sheets that close or reopen a goal. */
+export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValues>) {
+  const store = useAppStore();
+  const today = useToday();
+  const [initialGoal] = useState(goal);
+  const [todoAction, setTodoAction] = useState<OpenTodoAction>('keep');
+
+  const form = useRecordForm<'goals', GoalValues>({
+    table: 'goals',
+    row: goal,
+    initialValues: {
+      vision_id: goal?.vision_id ?? null,
+      title: goal?.title ?? '',
+      start_date: goal?.start_date ?? today,
+      deadline: goal?.deadline ?? getDefaultDeadline(today),
+      status: goal?.status ?? 'active',
+      completed_on: goal?.completed_on ?? today,
+      closing_note: goal?.closing_note ?? '',
+      ...overrides,
+    },
+    buildMutations: (after, mutation) => {
+      if (!initialGoal) return [mutation];
+      const openTodos = selectOpenGoalTodos(store.getState(), after.id);
+      return [
+        mutation,
+        ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
+      ];
+    },
+  });
+
+  return { ...form, initialGoal, todoAction, setTodoAction };
+}

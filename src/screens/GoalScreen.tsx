@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { GoalStory } from '@/components/completedGoals/GoalStory';
+import { ActiveGoalSections } from '@/components/goals/ActiveGoalSections';
+import { GoalActionSheet, type GoalAction } from '@/components/goals/GoalActionSheet';
+import { GoalHero } from '@/components/goals/GoalHero';
+import { GoalSummary } from '@/components/goals/GoalSummary';
+import { selectRow } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { NotFound } from '@/shared/components/NotFound';
+import { Screen } from '@/shared/components/Screen';
+import { isCompleted } from '@domain/goals/completedGoals';
+
+/** An active goal's page, which becomes its story once it is completed. */
+export function GoalScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const goal = useAppSelector((state) => selectRow(state, 'goals', id));
+  const [action, setAction] = useState<GoalAction | null>(null);
+  if (!goal) return <NotFound subject="goal" />;
+
+  return (
+    <Screen title={goal.title} hero={<GoalHero goal={goal} />}>
+      <GoalSummary goal={goal} />
+      {isCompleted(goal) ? (
+        <GoalStory goal={goal} onAction={setAction} />
+      ) : (
+        <ActiveGoalSections goal={goal} onAction={setAction} />
+      )}
+      {action && <GoalActionSheet {...action} onClose={() => setAction(null)} />}
+    </Screen>
+  );
+}
