@@ -54,3 +54,14 @@ export function mergeOtherVersions(
   ]);
   return [...texts].filter((text) => text !== mergedBody && text.trim() !== '');
 }
+
+/** What remains of `entry` after a delete by a device that had seen only `baseHashes`. */
+export function keepUnseenTexts(
+  entry: DiaryEntry,
+  baseHashes: readonly string[],
+): DiaryEntry | undefined {
+  const [body, ...other_versions] = listTexts(entry).filter(
+    (text) => text.trim() !== '' && !baseHashes.includes(hashText(text)),
+  );
+  return body === undefined ? undefined : { ...entry, body, other_versions };
+}

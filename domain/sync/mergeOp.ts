@@ -1,6 +1,7 @@
-import { isDiaryEntry } from './diaryVersions';
+import { isDiaryEntry, keepUnseenTexts } from './diaryVersions';
 import { applyFields } from './ops';
 import { rejectFields, rejectOp, type OpResult, type ValidOp, type ValidUpsertOp } from './parseOp';
+import type { DeleteOp } from './protocol';
 import { getLaterStamp } from './stamps';
 import {
   getUpdatedAt,
@@ -21,31 +22,36 @@ export const MAX_OTHER_VERSIONS = 50;
  * An op that loses returns `record` itself. Parents and children are the concern of `mergeBatch`.
  */
 export function mergeOp(record: SyncRecord | undefined, op: ValidOp): OpResult<SyncRecord> {
-  const stamp = op.payload.updated_at;
-  if (op.op === 'delete') {
-    if (record && getUpdatedAt(record) > stamp) return { ok: true, value: record };
-    return { ok: true, value: buildTombstone(record ?? { table: op.table, id: op.row_id }, stamp) };
-  }
-
+  if (op.op === 'delete') return { ok: true, value: mergeDelete(record, op) };
   if (record?.row) return mergeFields(record, record.row, op);
 
   // An edit presupposes its row, so only a whole row that is newer replaces a tombstone.
-  if (record && (op.changed || stamp <= record.state.stamp)) {
+  if (record && (op.changed || op.payload.updated_at <= record.state.stamp)) {
     return op.base_hashes && op.fields.includes('body')
       ? rejectOp('This diary entry was deleted on another device.')
       : { ok: true, value: record };
   }
+  return { ok: true, value: createRecord(op, record?.state ?? { stamp: UNWRITTEN_STAMP }) };
+}
 
-  const state: MergeState = { stamp, receipts: record?.state.receipts };
-  return {
-    ok: true,
-    value: {
-      table: op.table,
-      id: op.row_id,
-      row: op.payload,
-      state: op.changed ? stampFields({ stamp: UNWRITTEN_STAMP }, op.fields, stamp) : state,
-    },
-  };
+/** The fields that the op does not write keep the stamp of `previous`, so other writes win them. */
+function createRecord(op: ValidUpsertOp, previous: MergeState): SyncRecord {
+  const stamp = op.payload.updated_at;
+  const isPartial = op.changed !== undefined || op.base_hashes !== undefined;
+  const state = isPartial ? stampFields(previous, op.fields, stamp) : { ...previous, stamp };
+  return { table: op.table, id: op.row_id, row: op.payload, state };
+}
+
+function mergeDelete(record: SyncRecord | undefined, op: DeleteOp): SyncRecord {
+  const stamp = op.payload.updated_at;
+  if (!record) return buildTombstone({ table: op.table, id: op.row_id }, stamp);
+  if (getUpdatedAt(record) > stamp) return record;
+
+  if (op.base_hashes && record.row && isDiaryEntry(record.row)) {
+    const remainder = keepUnseenTexts(record.row, op.base_hashes);
+    if (remainder) return { ...record, row: { ...remainder, updated_at: stamp } };
+  }
+  return buildTombstone(record, stamp);
 }
 
 export function buildTombstone(

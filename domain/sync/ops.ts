@@ -12,33 +12,35 @@ import type { Id } from '../records/ids';
 import { listChangedFields, pickFields } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 
-/** The op that turns `before` into `after`. Without `before` it creates or restores the row. */
+/** The op that turns `before` into `after`. Without `before` it creates the row, or undeletes it. */
 export function buildUpsertOp(id: string, table: TableName, after: Row, before?: Row): UpsertOp {
-  const op: UpsertOp = {
-    id,
-    table,
-    row_id: after.id,
-    op: 'upsert',
-    payload: after,
-    created_at: after.updated_at,
-  };
-  if (!before) return op;
-
-  const changed = listChangedFields(table, before, after);
-  return isDiaryEntry(before) && includesDiaryText(changed)
-    ? { ...op, changed, base_hashes: listTexts(before).map(hashText) }
-    : { ...op, changed };
+  const op = buildResendOp(id, table, after);
+  if (before) op.changed = listChangedFields(table, before, after);
+  if (isDiaryEntry(after) && includesDiaryText(op.changed)) op.base_hashes = hashTexts(before);
+  return op;
 }
 
-export function buildDeleteOp(id: string, table: TableName, rowId: Id, stamp: Instant): DeleteOp {
-  return {
-    id,
-    table,
-    row_id: rowId,
-    op: 'delete',
-    payload: { updated_at: stamp },
-    created_at: stamp,
-  };
+/** The op that offers a row, as it is, to a server that may have lost it. */
+export function buildResendOp(id: string, table: TableName, row: Row): UpsertOp {
+  return { id, table, row_id: row.id, op: 'upsert', payload: row, created_at: row.updated_at };
+}
+
+/** With `before`, deleting a diary entry removes only the texts that the device has seen. */
+export function buildDeleteOp(
+  id: string,
+  table: TableName,
+  rowId: Id,
+  stamp: Instant,
+  before?: Row,
+): DeleteOp {
+  const payload = { updated_at: stamp };
+  const op: DeleteOp = { id, table, row_id: rowId, op: 'delete', payload, created_at: stamp };
+  if (before && isDiaryEntry(before)) op.base_hashes = hashTexts(before);
+  return op;
+}
+
+function hashTexts(row: Row | undefined): string[] {
+  return row && isDiaryEntry(row) ? listTexts(row).map(hashText) : [];
 }
 
 /**
@@ -48,7 +50,7 @@ export function buildDeleteOp(id: string, table: TableName, rowId: Id, stamp: In
 export function combineUpserts(earlier: UpsertOp, later: UpsertOp): UpsertOp {
   const changed = earlier.changed &&
     later.changed && [...new Set([...earlier.changed, ...later.changed])];
-  return { ...later, changed, base_hashes: changed && (earlier.base_hashes ?? later.base_hashes) };
+  return { ...later, changed, base_hashes: earlier.base_hashes ?? later.base_hashes };
 }
 
 /** Copies `fields` from the op's payload to `row`. Diary text that either side loses is kept. */

@@ -79,6 +79,12 @@ function getExpectedId(row: Row, userId: Id): Id {
   return row.id;
 }
 
+/** What a new diary entry leaves blank must not erase what another device wrote for that day. */
+function listCarriedFields(payload: Record<string, unknown>, isNewDiaryEntry: boolean): string[] {
+  const fields = Object.keys(payload);
+  return isNewDiaryEntry ? fields.filter((field) => (payload[field] ?? '') !== '') : fields;
+}
+
 function listWritableFields(table: TableName, row: Row, fields: readonly string[]): string[] {
   const readOnlyFields = table === 'users' ? READ_ONLY_USER_FIELDS : READ_ONLY_FIELDS;
   return fields.filter((field) => Object.hasOwn(row, field) && !readOnlyFields.includes(field));
@@ -115,7 +121,9 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   if (row.id !== row_id || getExpectedId(row, userId) !== row_id) {
     return rejectOp('This change does not belong to the record that it names.');
   }
-  const namedFields = changed ? expandFieldGroups(table, changed) : Object.keys(payload);
+  const namedFields = changed
+    ? expandFieldGroups(table, changed)
+    : listCarriedFields(payload, base_hashes?.length === 0);
   return {
     ok: true,
     value: {

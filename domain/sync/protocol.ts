@@ -51,15 +51,20 @@ export type ResetConfirmation = { email: string; code: string; password: string 
 export type ChangePasswordRequest = { current_password: string; new_password: string };
 export type DeleteAccountRequest = { password: string };
 
-type SyncOpBase = { id: string; table: TableName; row_id: Id; created_at: Instant };
+type SyncOpBase = {
+  id: string;
+  table: TableName;
+  row_id: Id;
+  created_at: Instant;
+  /** For a diary entry: the hash of each text that it held on the device before the op. */
+  base_hashes?: string[];
+};
 
 export type UpsertOp = SyncOpBase & {
   op: 'upsert';
   payload: Row;
   /** The fields that the edit changed. When absent, every field in `payload` counts. */
   changed?: string[];
-  /** For a diary entry: the hash of each text that it held on the device before the edit. */
-  base_hashes?: string[];
 };
 
 export type DeleteOp = SyncOpBase & { op: 'delete'; payload: { updated_at: Instant } };
