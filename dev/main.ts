@@ -1,0 +1,67 @@
+import { spawn } from 'node:child_process';
+import { parseArgs } from 'node:util';
+
+import cors from '@fastify/cors';
+
+import { installFaults } from './server/faults';
+import { createMemoryStore } from './server/memoryStore';
+import { seedTestLogin, TEST_LOGIN } from './testLogin';
+import { buildServer } from '../server/buildServer';
+import type { Mailer } from '../server/mail/Mailer';
+import { openPostgresStore } from '../server/store/postgres/postgresStore';
+import type { Store } from '../server/store/Store';
+
+const terminalMailer: Mailer = {
+  async send({ to, subject, text }) {
+    console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
+  },
+};
+
+async function openStore(databaseUrl: string | undefined): Promise<Store> {
+  if (!databaseUrl) return createMemoryStore();
+  return openPostgresStore(databaseUrl).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot use PostgreSQL at DATABASE_URL: ${error.message || error.code}`);
+  });
+}
+
+async function startDevelopment(): Promise<void> {
+  const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
+  const appPort = Number(values.port);
+  const databaseUrl = process.env.DATABASE_URL;
+
+  const store = await openStore(databaseUrl);
+  const server = buildServer({ store, mailer: terminalMailer, clock: Date.now });
+  server.register(cors, {
+    origin: [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
+    exposedHeaders: ['retry-after'],
+  });
+  installFaults(server);
+  const apiUrl = await server.listen({ host: '127.0.0.1', port: appPort + 1 });
+  await seedTestLogin(server);
+
+  console.log(`
+  App       http://localhost:${appPort}
+  API       ${apiUrl}
+  E-mail    ${TEST_LOGIN.email}
+  Password  ${TEST_LOGIN.password}
+  Data      ${databaseUrl ? 'PostgreSQL at DATABASE_URL' : 'In memory: nothing is kept. Set DATABASE_URL to use PostgreSQL.'}
+`);
+
+  const bundler = spawn(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(appPort)],
+    {
+      cwd: __dirname,
+      stdio: 'inherit',
+      env: { EXPO_OFFLINE: '1', ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
+    },
+  );
+  bundler.on('exit', (exitCode) => process.exit(exitCode));
+  for (const signal of ['SIGINT', 'SIGTERM'] as const)
+    process.on(signal, () => bundler.kill(signal));
+}
+
+startDevelopment().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

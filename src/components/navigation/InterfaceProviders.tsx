@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { selectWeekStart } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { useDeviceSetting } from '@/hooks/useDeviceSetting';
+import { ClockProvider } from '@/shared/clock';
+import { DialogProvider } from '@/shared/components/dialog/DialogProvider';
+import { KeyboardRoot } from '@/shared/components/keyboard/KeyboardViews';
+import { ToastProvider } from '@/shared/components/toast/ToastProvider';
+import { WeekStartContext } from '@/shared/WeekStartContext';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+import { SystemChrome } from './SystemChrome';
+
+type InterfaceProvidersProps = { children: ReactNode };
+
+/** The contexts that the shared components read. */
+export function InterfaceProviders({ children }: InterfaceProvidersProps) {
+  const [themePreference] = useDeviceSetting('themePreference');
+  const weekStart = useAppSelector(selectWeekStart);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardRoot>
+        <ThemeProvider preference={themePreference}>
+          <SystemChrome>
+            <ClockProvider>
+              <WeekStartContext value={weekStart}>
+                <ToastProvider>
+                  <DialogProvider>{children}</DialogProvider>
+                </ToastProvider>
+              </WeekStartContext>
+            </ClockProvider>
+          </SystemChrome>
+        </ThemeProvider>
+      </KeyboardRoot>
+    </GestureHandlerRootView>
+  );
+}

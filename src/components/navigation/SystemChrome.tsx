@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+
+import { useTheme } from '@/theme/ThemeProvider';
+
+type SystemChromeProps = { children: ReactNode };
+
+/** Applies the theme to the status bar, the window and the navigators' backgrounds. */
+export function SystemChrome({ children }: SystemChromeProps) {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
+
+  return (
+    <NavigationThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
+    >
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </NavigationThemeProvider>
+  );
+}

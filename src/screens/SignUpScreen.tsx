@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { AuthLink } from '@/components/auth/AuthLink';
+import { AuthPage } from '@/components/auth/AuthPage';
+import { EmailField } from '@/components/auth/EmailField';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { useSignUp } from '@/hooks/account/accountMutations';
+import { useAccountForm } from '@/hooks/useAccountForm';
+import { signUpSchema } from '@domain/accounts/credentials';
+
+export function SignUpScreen() {
+  const passwordRef = useRef<TextInput>(null);
+  const form = useAccountForm({
+    schema: signUpSchema,
+    initialValues: { email: '', password: '' },
+    onSubmit: useSignUp().mutateAsync,
+  });
+
+  return (
+    <AuthPage title="Create an account" heading="Welcome" subtitle="Your path starts here.">
+      <EmailField
+        {...form.getFieldProps('email')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <PasswordField
+        ref={passwordRef}
+        label="Password"
+        variant="new"
+        {...form.getFieldProps('password')}
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton label="Create account" form={form} />
+      <AuthLink
+        question="Already have an account?"
+        label="Sign in"
+        onPress={() => router.dismissTo('/sign-in')}
+      />
+    </AuthPage>
+  );
+}

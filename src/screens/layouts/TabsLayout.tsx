@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { HistoryGate } from '@/components/navigation/HistoryGate';
+import { TabBar } from '@/components/navigation/TabBar';
+
+export function TabsLayout() {
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ route, children }) =>
+        route.name === 'index' ? children : <HistoryGate>{children}</HistoryGate>
+      }
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="plan" />
+      <Tabs.Screen name="calendar" />
+      <Tabs.Screen name="info" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
+  );
+}

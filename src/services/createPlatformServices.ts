@@ -1,0 +1,14 @@
+import { createBackgroundTask } from './backgroundTask/createBackgroundTask';
+import { createCrashReporter } from './crashReporter/createCrashReporter';
+import { createNotifier } from './notifier/createNotifier';
+import type { Services } from './Services';
+
+/** The optional services that this platform and build have. */
+export function createPlatformServices(): Partial<Services> {
+  const bugsnagApiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY;
+  return {
+    backgroundTask: createBackgroundTask(),
+    crashReporter: bugsnagApiKey ? createCrashReporter(bugsnagApiKey) : undefined,
+    notifier: createNotifier(),
+  };
+}

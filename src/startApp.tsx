@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { Root } from './Root';
+import type { Services } from './services/Services';
+import { createRuntime } from './sync/createRuntime';
+
+/** Called once by an entry point. The system may run it without ever mounting the root. */
+export function startApp(services: Services): void {
+  void preventAutoHideAsync();
+  const runtime = createRuntime(services);
+  registerRootComponent(() => <Root runtime={runtime} />);
+}
