@@ -1,7 +1,26 @@
 import type { LocalDate } from '../dates/localDate';
-import { countCodePoints, MAX_TEXT_LENGTH, truncateText } from '../text/text';
+import { countCodePoints, MAX_TEXT_LENGTH, sanitizeText, truncateText } from '../text/text';
 
 const EXCERPT_LENGTH = 240;
+
+/** The editor refuses longer text, so that an entry with its overflow still fits one sync op. */
+export const MAX_EDITOR_LENGTH = 5 * MAX_TEXT_LENGTH;
+
+export function isBlank(text: string): boolean {
+  return !/\S/.test(text);
+}
+
+/** Splits `text` into consecutive parts that each satisfy the length limit. */
+export function splitBody(text: string): string[] {
+  const parts: string[] = [];
+  let rest = sanitizeText(text);
+  while (countRemainingCharacters(rest) < 0) {
+    const part = truncateText(rest, MAX_TEXT_LENGTH);
+    parts.push(part);
+    rest = rest.slice(part.length);
+  }
+  return [...parts, rest];
+}
 
 /** The start of `body` on one line. Rows truncate it further to fit. */
 export function getExcerpt(body: string): string {
@@ -11,7 +30,8 @@ export function getExcerpt(body: string): string {
 }
 
 export function appendParagraph(body: string, paragraph: string): string {
-  return body.trim() === '' ? paragraph : `${body.trimEnd()}\n\n${paragraph}`;
+  if (isBlank(paragraph)) return body;
+  return isBlank(body) ? paragraph : `${body.trimEnd()}\n\n${paragraph}`;
 }
 
 /** Starts a timed line. `timeLabel` is already formatted for the device's locale. */

@@ -3,9 +3,7 @@ import { planTable } from './csv/planTable';
 import { planCalendar } from './ical/planCalendar';
 import { ImportError } from './ImportError';
 import type { Task } from './task';
-import type { ImportContext, ImportPlan } from './types';
-
-export type ImportFile = { name: string; bytes: Uint8Array };
+import type { ImportContext, ImportFile, ImportPlan } from './types';
 
 /** Files that people bring by mistake, and what to bring instead. */
 const WRONG_FILE_ADVICE: [pattern: RegExp, advice: string][] = [

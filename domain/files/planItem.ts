@@ -1,5 +1,5 @@
 import type { Instant } from '../dates/instant';
-import type { LocalDate } from '../dates/localDate';
+
 import type { Id } from '../records/ids';
 import { putRow, updateRow, type Mutation } from '../records/mutations';
 import { listChangedFields, pickFields } from '../records/tables';
@@ -8,7 +8,7 @@ import { parseRow } from '../records/validation';
 import type { Adaptations } from './fitText';
 import type { PlanItem } from './types';
 
-export type ItemLabel = { table: TableName; title: string; date: LocalDate | null };
+export type ItemLabel = Pick<PlanItem, 'table' | 'title' | 'date' | 'schedule'>;
 
 export type RowIndex<Table extends TableName> = ReadonlyMap<Id, Row<Table>>;
 

@@ -4,7 +4,7 @@ import type { Todo } from '../records/types';
 import { MAX_TITLE_LENGTH } from '../text/text';
 import { createSortKeys } from '../todos/manualOrder';
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
-import { indexRows, planItem } from './planItem';
+import { indexRows, planItem, skipItem } from './planItem';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, type Task } from './task';
 import type { ImportContext, PlanItem } from './types';
@@ -51,6 +51,11 @@ export function* planTodos(todos: readonly SourceTodo[], context: ImportContext)
   }
 
   return yield* mapItems(todos, (todo, index) => {
+    if (![todo.title, ...todo.paragraphs].some((text) => text.trim()) && todo.steps.length === 0) {
+      const date = todo.fields.due_date ?? null;
+      return skipItem({ table: 'todos', title: 'Untitled', date }, 'It has no title or note.');
+    }
+
     const id = getId(todo.key);
     const existing = existingRows.get(id);
     const { checklist, paragraphs } = fitSteps(todo, id, existing);
@@ -63,7 +68,9 @@ export function* planTodos(todos: readonly SourceTodo[], context: ImportContext)
       id,
       checklist,
     };
-    const label = { table: 'todos' as const, title: input.title, date: input.due_date ?? null };
+    const { title, due_date = null, due_time = null, rrule = null } = input;
+    const schedule = { startTime: due_time, endTime: null, rrule };
+    const label = { table: 'todos' as const, title, date: due_date, schedule };
     return planItem(label, [input], todo.adaptations, { existingRows, now });
   });
 }

@@ -14,6 +14,13 @@ const RECORD_NOUNS: Record<TableName, [singular: string, plural: string]> = {
   diary_entries: ['diary entry', 'diary entries'],
 };
 
+/** "To-do" */
+export function getRecordLabel(table: TableName): string {
+  return table === 'users'
+    ? 'Account'
+    : RECORD_NOUNS[table][0].replace(/^./, (letter) => letter.toUpperCase());
+}
+
 /** "1,200 check-offs" */
 export function describeRecordCount(table: TableName, count: number): string {
   return `${count.toLocaleString('en')} ${RECORD_NOUNS[table][count === 1 ? 0 : 1]}`;

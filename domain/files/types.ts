@@ -1,8 +1,11 @@
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
+import type { LocalTime } from '../dates/localTime';
 import type { Id } from '../records/ids';
 import type { Mutation } from '../records/mutations';
 import type { RowsByTable, TableName } from '../records/types';
+
+export type ImportFile = { name: string; bytes: Uint8Array };
 
 export type ImportFormat = 'icalendar' | 'todoist' | 'ticktick' | 'spreadsheet' | 'backup';
 
@@ -29,6 +32,7 @@ export type PlanItem = {
   table: TableName;
   title: string;
   date: LocalDate | null;
+  schedule?: { startTime: LocalTime | null; endTime: LocalTime | null; rrule: string | null };
   outcome: ImportOutcome;
   /** Why the item is changed or skipped, in the user's words. */
   reason: string | null;

@@ -73,7 +73,11 @@ function planExistingRow(
 
   const fields = listDifferences(row);
   if (fields.length > 0) {
-    const mutations = [updateRow(table, existing.id, pickFields(row, fields))];
+    // A whole row keeps the backup's stamp, so an edit that has not synced yet still wins.
+    const isWholeRow = row === saved && table !== 'users';
+    const mutations = [
+      isWholeRow ? putRow(table, row) : updateRow(table, row.id, pickFields(row, fields)),
+    ];
     return { ...label, outcome: 'changed', reason, adaptations: [], mutations };
   }
   if (listDifferences(saved).length > 0)

@@ -4,6 +4,7 @@ import { readDueDate, type ReaderContext } from './readSchedule';
 import type { TableRow } from './table';
 
 const PRIORITIES: Record<number, Priority> = { 1: 'high', 2: 'medium', 3: 'low' };
+const NON_TASK_TYPES = ['note', 'section', 'meta'];
 
 export function readTodoistRow(row: TableRow, context: ReaderContext): SourceTodo {
   const { title = '', note = '', date = '', deadline = '' } = row;
@@ -27,9 +28,9 @@ export function nestTodoistRows(
   const roots: SourceTodo[] = [];
   let previousTask: SourceTodo | undefined;
   for (const [index, todo] of todos.entries()) {
-    const type = rows[index]?.type?.toLowerCase();
+    const type = rows[index]?.type?.toLowerCase() ?? '';
     if (type === 'note') previousTask?.paragraphs.push(todo.title);
-    if (type !== 'task') continue;
+    if (NON_TASK_TYPES.includes(type)) continue;
 
     const parent = Number(rows[index]?.indent) > 1 ? roots.at(-1) : undefined;
     (parent?.steps ?? roots).push(todo);

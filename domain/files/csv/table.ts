@@ -8,7 +8,7 @@ import { assertItemCount } from '../limits';
 const COLUMN_NAMES = {
   title:
     'title task taskname todo todos tasks subject name item summary action activity what content description',
-  note: 'note notes description details detail comment comments remarks content',
+  note: 'note notes description content details detail comment comments remarks',
   date: 'duedate due dueon dueby date deadline when day',
   time: 'duetime time',
   done: 'done completed complete finished checked status state',
@@ -50,7 +50,7 @@ export type Header = { text: string; column: Column | undefined };
 export type Table = { headers: Header[]; rows: TableRow[] };
 
 const COLUMNS = Object.keys(COLUMN_NAMES) as Column[];
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 
 /** The header is sought within this many characters, below any title or preamble. */
 const PREVIEW_LENGTH = 50_000;
@@ -83,10 +83,15 @@ function findHeaderRow(text: string) {
       if (!headers.some(({ column }) => column === 'title')) return [];
       const evenness = data.filter((row) => row.length === cells.length).length / (data.length + 1);
       const score = headers.filter(({ column }) => column).length + evenness;
-      return { delimiter, rowIndex, headers, score };
+      return { delimiter, rowIndex, headers, score, isPadded: cells[1]?.startsWith(' ') };
     });
   });
   return candidates.sort((left, right) => right.score - left.score)[0];
+}
+
+/** Removes spaces after `delimiter` outside quotes. Papa Parse sees no quote that follows a space. */
+function removePadding(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`("[^"]*")|([${delimiter}]) +`, 'g'), '$1$2');
 }
 
 /** Removes the apostrophe with which an export keeps a spreadsheet from running a formula. */
@@ -111,8 +116,10 @@ export function readTable(text: string): Table {
     );
   }
 
-  const { delimiter, rowIndex, headers } = headerRow;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { delimiter, rowIndex, headers, isPadded } = headerRow;
+  const { data, errors } = Papa.parse<string[]>(isPadded ? removePadding(text, delimiter) : text, {
+    delimiter,
+  });
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     throw new ImportError(

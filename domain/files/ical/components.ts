@@ -9,6 +9,9 @@ export type Block = { name: string; text: string };
 
 const BOUNDARY = /^(BEGIN|END):(VEVENT|VTODO|VJOURNAL|VTIMEZONE)[ \t]*$/gim;
 
+/** Trailing spaces belong to a text value, but ical.js rejects them after any other. */
+const PADDED_LINE = /^((?!DESCRIPTION)[A-Z].*\S)[ \t]+$(?!\n[ \t])/gm;
+
 /**
  * Splits a calendar into its components. Parsing them one at a time keeps each step short, and
  * confines a syntax error to its component.
@@ -36,7 +39,7 @@ export function splitCalendar(text: string): Block[] {
 /** Returns null if `block` is not valid iCalendar. */
 export function parseBlock(block: Block): Component | null {
   try {
-    return ICAL.Component.fromString(block.text);
+    return ICAL.Component.fromString(block.text.replace(PADDED_LINE, '$1'));
   } catch {
     return null;
   }

@@ -118,9 +118,15 @@ function planEvent(group: EventGroup, context: EventContext): PlanItem {
     { deviceZone: zones.device, today },
     adaptations,
   );
-  if (rows.length === 0) return skipItem(label, 'It was cancelled.');
+  const [mainRow] = rows;
+  if (!mainRow) return skipItem(label, 'It was cancelled.');
 
-  const item = planItem(label, rows, adaptations, context);
+  const schedule = {
+    startTime: mainRow.start_time,
+    endTime: mainRow.end_time,
+    rrule: mainRow.rrule,
+  };
+  const item = planItem({ ...label, date: mainRow.date, schedule }, rows, adaptations, context);
   if (item.outcome !== 'changed' || id === group.key) return item;
 
   // An event that no longer runs past midnight loses the segments of its earlier import.

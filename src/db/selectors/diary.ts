@@ -1,17 +1,33 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
-import { listOnThisDay } from '@domain/diary/onThisDay';
+import type { DiaryDay } from '@domain/diary/edits';
 import type { DiaryEntry } from '@domain/records/types';
+import { isCheckedOn } from '@domain/routines/routineLog';
 import { compareStrings } from '@domain/text/text';
 
 import type { RootState } from '../store';
+import { selectUserId } from './account';
+import { selectMonthLogs } from './routines';
 import { selectBucketRows, selectRows } from './rows';
+import { selectIsFirstSyncPending, selectIsHistoryLoaded } from './sync';
 
 export function selectDiaryEntry(state: RootState, date: LocalDate): DiaryEntry | undefined {
   return selectBucketRows(state, 'diary_entries', getMonth(date)).find(
     (entry) => entry.date === date,
   );
+}
+
+/** For event handlers: it builds a new object on every call. */
+export function selectDiaryDay(state: RootState, date: LocalDate): DiaryDay {
+  return { userId: selectUserId(state), date, entry: selectDiaryEntry(state, date) };
+}
+
+/** Whether an entry for `date` may still arrive from storage or from the first sync. */
+export function selectIsDiaryDayLoading(state: RootState, date: LocalDate): boolean {
+  const { isOnline, syncFailure } = state.status;
+  const isPulling = selectIsFirstSyncPending(state) && isOnline && syncFailure === null;
+  return !selectDiaryEntry(state, date) && (isPulling || !selectIsHistoryLoaded(state));
 }
 
 /** Oldest first. */
@@ -26,8 +42,16 @@ export const selectDiaryEntries = createSelector(
   (entries) => [...entries].sort((left, right) => compareStrings(right.date, left.date)),
 );
 
-export const selectOnThisDay = createSelector(
-  (state: RootState) => selectRows(state, 'diary_entries'),
+/** The entries on the same day of every earlier month. Compare the result with `shallowEqual`. */
+export function selectSameDayEntries(state: RootState, date: LocalDate): DiaryEntry[] {
+  const daySuffix = date.slice(getMonth(date).length);
+  return Object.keys(state.records.diary_entries)
+    .filter((month) => month < getMonth(date))
+    .flatMap((month) => selectDiaryEntry(state, month + daySuffix) ?? []);
+}
+
+export const selectCheckedRoutines = createSelector(
+  selectMonthLogs,
   (_: RootState, date: LocalDate) => date,
-  listOnThisDay,
+  (logs, date) => logs.filter((log) => isCheckedOn(log, date)).map(({ routine }) => routine),
 );

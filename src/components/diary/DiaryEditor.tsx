@@ -1,0 +1,90 @@
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useDiaryEditor } from '@/hooks/diary/useDiaryEditor';
+import { getNow, useToday } from '@/shared/clock';
+import { Notice } from '@/shared/components/Notice';
+import { Ornament } from '@/shared/components/Ornament';
+import { Screen } from '@/shared/components/Screen';
+import { formatFullDate, formatTime } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { sizes } from '@/theme/tokens';
+import { toLocalTime } from '@domain/dates/instant';
+import type { LocalDate } from '@domain/dates/localDate';
+import { appendMoment, getWritingPrompt } from '@domain/diary/body';
+import { countCodePoints } from '@domain/text/text';
+
+import { DiaryHeader } from './DiaryHeader';
+import { DiaryInput, type DiaryInputHandle } from './DiaryInput';
+import { DiaryToolbar } from './DiaryToolbar';
+import { MoodPicker } from './MoodPicker';
+import { OnThisDay } from './OnThisDay';
+import { OtherVersionCard } from './OtherVersionCard';
+import { RecordedDay } from './RecordedDay';
+
+const SIDE_COLUMN_WIDTH = 280;
+
+/** A longer text pushes the other versions off the first screen. */
+const SHORT_TEXT_LENGTH = 300;
+
+type DiaryEditorProps = { date: LocalDate };
+
+export function DiaryEditor({ date }: DiaryEditorProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const hasSideColumn = useWindowDimensions().width >= sizes.contentMaxWidth;
+  const { text, otherVersions, changeText, chooseVersion } = useDiaryEditor(date);
+  const inputRef = useRef<DiaryInputHandle>(null);
+  // Decided once, so that a version arriving later never shifts the text under the caret.
+  const [hasHiddenVersions] = useState(otherVersions.length > 0 && text.length > SHORT_TEXT_LENGTH);
+
+  function addMoment() {
+    const nextText = appendMoment(text, formatTime(toLocalTime(getNow())));
+    changeText(nextText);
+    inputRef.current?.focusAt(nextText.length);
+  }
+
+  return (
+    <Screen
+      title={`Diary, ${formatFullDate(date)}`}
+      header={<DiaryHeader date={date} />}
+      footer={
+        <DiaryToolbar date={date} textLength={countCodePoints(text)} onAddMoment={addMoment} />
+      }
+      contentStyle={hasSideColumn && styles.columns}
+    >
+      <View style={hasSideColumn ? styles.mainColumn : styles.page}>
+        {hasHiddenVersions && otherVersions.length > 0 && (
+          <Notice message="This day has another version. It waits below your text." />
+        )}
+        <MoodPicker date={date} />
+        <Ornament />
+        <DiaryInput
+          ref={inputRef}
+          value={text}
+          placeholder={getWritingPrompt(date, today)}
+          autoFocus={text === ''}
+          onChange={changeText}
+        />
+        {otherVersions.map((version) => (
+          <OtherVersionCard
+            key={version}
+            version={version}
+            onChoose={(choice) => chooseVersion(version, choice)}
+          />
+        ))}
+      </View>
+      <View style={hasSideColumn && styles.sideColumn}>
+        <RecordedDay date={date} />
+        <OnThisDay date={date} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  page: { flexGrow: 1 },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  mainColumn: { flex: 1 },
+  sideColumn: { maxWidth: SIDE_COLUMN_WIDTH },
+}));

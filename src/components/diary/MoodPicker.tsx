@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { selectDiaryEntry } from '@/db/selectors/diary';
+import { useDiaryActions } from '@/hooks/diary/useDiaryActions';
+import { useAppSelector } from '@/hooks/store';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { applyOpacity } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+import type { LocalDate } from '@domain/dates/localDate';
+import { getMoodLabel, MOODS } from '@domain/diary/moods';
+
+import { MoodIcon } from './MoodIcon';
+
+const ICON_SIZE = 44;
+const MAX_LABEL_SCALE = 1.2;
+
+type MoodPickerProps = { date: LocalDate };
+
+/** Pressing the chosen mood again clears it. */
+export function MoodPicker({ date }: MoodPickerProps) {
+  const styles = useStyles();
+  const selectedMood = useAppSelector((state) => selectDiaryEntry(state, date)?.mood);
+  const { changeMood } = useDiaryActions(date);
+  return (
+    <View role="radiogroup" aria-label="Mood" style={styles.row}>
+      {MOODS.map((mood) => {
+        const isSelected = mood === selectedMood;
+        const tone = isSelected ? 'diary' : 'muted';
+        return (
+          <Touchable
+            key={mood}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            style={styles.option}
+            onPress={() => changeMood(isSelected ? null : mood)}
+          >
+            <View style={isSelected && styles.selectedIcon}>
+              <MoodIcon mood={mood} size={ICON_SIZE} tone={tone} />
+            </View>
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
+              {getMoodLabel(mood)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  row: { width: '100%', maxWidth: sizes.dialogMaxWidth, alignSelf: 'center', flexDirection: 'row' },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.ms,
+    borderRadius: radius.field,
+  },
+  selectedIcon: {
+    borderRadius: radius.pill,
+    backgroundColor: applyOpacity(colors.diary, 0.14),
+    boxShadow: `0 0 12px ${applyOpacity(colors.diary, 0.4)}`,
+    transform: [{ scale: 1.12 }],
+  },
+}));

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
+
+import { Card } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/Section';
+
+export function DataSettings() {
+  return (
+    <Section title="Data">
+      <Card variant="list">
+        <ListRow
+          title="Import or restore"
+          meta="A calendar, a to-do list or a backup"
+          prefix={<Icon icon={Download} />}
+          hasChevron
+          onPress={() => router.push('/import')}
+        />
+        <ListRow
+          title="Export or back up"
+          meta="Take everything with you"
+          prefix={<Icon icon={Upload} />}
+          hasChevron
+          onPress={() => router.push('/export')}
+        />
+      </Card>
+    </Section>
+  );
+}

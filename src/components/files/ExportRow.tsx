@@ -1,0 +1,71 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Upload from 'lucide-react-native/icons/upload';
+import { ActivityIndicator } from 'react-native';
+
+import { selectEventCount } from '@/db/selectors/events';
+import { selectRows } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { Icon } from '@/shared/components/Icon';
+import { IconCircle } from '@/shared/components/IconCircle';
+import { ListRow } from '@/shared/components/ListRow';
+import { useTheme } from '@/theme/ThemeProvider';
+import { describeRecordCount } from '@domain/files/recordCounts';
+
+const EXPORTS = {
+  events: {
+    title: 'Events',
+    format: 'iCalendar',
+    table: 'events',
+    icon: CalendarDays,
+    tone: 'event',
+  },
+  'to-dos': { title: 'To-dos', format: 'CSV', table: 'todos', icon: ListChecks, tone: 'todo' },
+  'check-offs': {
+    title: 'Check-offs',
+    format: 'CSV',
+    table: 'routine_checks',
+    icon: CircleCheck,
+    tone: 'success',
+  },
+  diary: {
+    title: 'Diary',
+    format: 'Markdown',
+    table: 'diary_entries',
+    icon: BookOpen,
+    tone: 'diary',
+  },
+} as const;
+
+type ExportRowProps = {
+  kind: keyof typeof EXPORTS;
+  isBusy: boolean;
+  disabled: boolean;
+  onPress: () => void;
+};
+
+export function ExportRow({ kind, isBusy, disabled, onPress }: ExportRowProps) {
+  const { colors, sizes } = useTheme();
+  const { title, format, table, icon, tone } = EXPORTS[kind];
+  const count = useAppSelector((state) =>
+    table === 'events' ? selectEventCount(state) : selectRows(state, table).length,
+  );
+  return (
+    <ListRow
+      title={title}
+      meta={`${count > 0 ? describeRecordCount(table, count) : 'Nothing yet'} · ${format}`}
+      prefix={<IconCircle icon={icon} tone={tone} size={sizes.chip} />}
+      suffix={
+        isBusy ? (
+          <ActivityIndicator aria-label="Preparing" color={colors.accent} />
+        ) : (
+          <Icon icon={Upload} tone="muted" />
+        )
+      }
+      disabled={disabled || count === 0}
+      onPress={onPress}
+    />
+  );
+}

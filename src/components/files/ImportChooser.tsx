@@ -1,0 +1,85 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+
+import { selectIsAccountLoaded } from '@/db/selectors/account';
+import { useAppSelector } from '@/hooks/store';
+import { EmptyArt } from '@/shared/art/EmptyArt';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconCircle } from '@/shared/components/IconCircle';
+import { ListRow } from '@/shared/components/ListRow';
+import { Notice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { Section } from '@/shared/components/Section';
+import { TitleBar } from '@/shared/components/TitleBar';
+import { sizes } from '@/theme/tokens';
+import { MAX_FILE_MEGABYTES } from '@domain/files/limits';
+
+const SOURCES = [
+  {
+    title: 'A calendar',
+    meta: 'An .ics file from Google, Apple, Outlook or Thunderbird',
+    icon: CalendarDays,
+    tone: 'event',
+  },
+  {
+    title: 'A to-do list',
+    meta: 'A .csv file from Todoist, TickTick or your own spreadsheet',
+    icon: ListChecks,
+    tone: 'todo',
+  },
+  {
+    title: 'A Waylight backup',
+    meta: 'A .json file from this account or another',
+    icon: ArchiveRestore,
+    tone: 'diary',
+  },
+] as const;
+
+type ImportChooserProps = { error?: string; wasUndone?: boolean; onChooseFile: () => void };
+
+export function ImportChooser({ error, wasUndone, onChooseFile }: ImportChooserProps) {
+  // A plan made against part of the account would take existing rows for new ones.
+  const isAccountLoaded = useAppSelector(selectIsAccountLoaded);
+  const footer = (
+    <>
+      {error !== undefined && <Notice variant="error" message={`${error} Nothing was changed.`} />}
+      {wasUndone && <Notice variant="success" message="Undone. Everything is as it was before." />}
+      {!isAccountLoaded && <Notice message="You can import once your account has loaded." />}
+      <Button
+        label="Choose a file"
+        icon={FolderOpen}
+        disabled={!isAccountLoaded}
+        onPress={onChooseFile}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title="Import"
+      header={<TitleBar title="Import" fallbackHref="/settings" />}
+      footer={footer}
+    >
+      <EmptyState
+        picture={<EmptyArt kind="files" />}
+        title="Bring it all with you"
+        message="You’ll see what is in the file before anything is added."
+      />
+      <Section title="What you can bring" detail={`Up to ${MAX_FILE_MEGABYTES} MB`}>
+        <Card variant="list">
+          {SOURCES.map(({ title, meta, ...icon }) => (
+            <ListRow
+              key={title}
+              title={title}
+              meta={meta}
+              prefix={<IconCircle size={sizes.chip} {...icon} />}
+            />
+          ))}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { useToday } from '@/shared/clock';
+import { ListRow } from '@/shared/components/ListRow';
+import { Text } from '@/shared/components/Text';
+import { formatShortDate, formatTime, formatTimeRange } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import type { LocalDate } from '@domain/dates/localDate';
+import { getRecordLabel } from '@domain/files/recordCounts';
+import type { PlanItem } from '@domain/files/types';
+import { describeRule } from '@domain/recurrence/describe';
+
+function describeSchedule({ table, date, schedule }: PlanItem, today: LocalDate): string {
+  const { startTime, endTime, rrule } = schedule ?? {};
+  const facts = [
+    getRecordLabel(table),
+    date && formatShortDate(date, today),
+    startTime && (endTime ? formatTimeRange(startTime, endTime) : formatTime(startTime)),
+    date && rrule && describeRule(rrule, date),
+  ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+type PlanItemRowProps = { item: PlanItem };
+
+export function PlanItemRow({ item }: PlanItemRowProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const remarks = [item.reason, ...item.adaptations].filter(Boolean).join(' ');
+  const meta = (
+    <View style={styles.meta}>
+      <Text variant="detail" tone="secondary">
+        {describeSchedule(item, today)}
+      </Text>
+      {remarks !== '' && (
+        <Text variant="detail" tone={item.outcome === 'skipped' ? 'danger' : 'accent'}>
+          {remarks}
+        </Text>
+      )}
+    </View>
+  );
+  return <ListRow title={item.title} meta={meta} />;
+}
+
+const useStyles = createStyles(({ spacing }) => ({ meta: { flex: 1, gap: spacing.xxs } }));

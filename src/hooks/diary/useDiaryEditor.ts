@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react';
+
+import { selectDiaryDay, selectDiaryEntry } from '@/db/selectors/diary';
+import { getNow } from '@/shared/clock';
+import { useToast } from '@/shared/components/toast/ToastProvider';
+import type { LocalDate } from '@domain/dates/localDate';
+import { MAX_EDITOR_LENGTH } from '@domain/diary/body';
+import {
+  editText,
+  listOtherVersions,
+  resolveVersion,
+  type VersionChoice,
+} from '@domain/diary/edits';
+import type { Mutation } from '@domain/records/mutations';
+import { countCodePoints } from '@domain/text/text';
+
+import { useAppSelector, useAppStore } from '../store';
+import { useCommit } from '../useCommit';
+
+const CHOICE_MESSAGES: Record<VersionChoice, string> = {
+  keep: 'The other version is now your entry',
+  append: 'Added to the end of your entry',
+  discard: 'Other version discarded',
+};
+
+/** Commits every change at once. The stored body is read only once, so a pull never changes `text`. */
+export function useDiaryEditor(date: LocalDate) {
+  const store = useAppStore();
+  const commit = useCommit();
+  const { showToast } = useToast();
+  const entry = useAppSelector((state) => selectDiaryEntry(state, date));
+  const [text, setText] = useState(entry?.body ?? '');
+  // Several changes can arrive before `text` reflects the first.
+  const textRef = useRef(text);
+
+  function applyEdit(nextText: string, mutations: Mutation[]): Mutation[] {
+    textRef.current = nextText;
+    setText(nextText);
+    return commit(mutations);
+  }
+
+  function changeText(nextText: string): void {
+    if (countCodePoints(nextText) > MAX_EDITOR_LENGTH) {
+      showToast({ message: 'That text is far too long for one entry, so it wasn’t added' });
+      return;
+    }
+    const day = selectDiaryDay(store.getState(), date);
+    applyEdit(nextText, [editText(day, textRef.current, nextText, getNow())]);
+  }
+
+  function chooseVersion(version: string, choice: VersionChoice): void {
+    const editorText = textRef.current;
+    const day = selectDiaryDay(store.getState(), date);
+    const result = resolveVersion(day, { editorText, version, choice }, getNow());
+    const inverseMutations = applyEdit(result.text, [result.mutation]);
+    showToast({
+      message: CHOICE_MESSAGES[choice],
+      action: { label: 'Undo', onPress: () => applyEdit(editorText, inverseMutations) },
+    });
+  }
+
+  return { text, otherVersions: listOtherVersions(entry, text), changeText, chooseVersion };
+}

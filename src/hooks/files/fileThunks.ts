@@ -1,0 +1,61 @@
+import { getCalendars } from 'expo-localization';
+
+import { commitMutations } from '@/db/commitMutations';
+import { selectRowsByTable, selectUserId } from '@/db/selectors/account';
+import type { AppThunk, RootState } from '@/db/store';
+import type { TextFile } from '@/services/files/FileService';
+import { getNow } from '@/shared/clock';
+import { toLocalDate } from '@domain/dates/instant';
+import type { Batch } from '@domain/files/batches';
+import { mapItems } from '@domain/files/task';
+import type { DateOrder, ExportKind, ImportFile, ImportPlan } from '@domain/files/types';
+
+import { runTask, type RunOptions } from './runTask';
+
+// The formats are imported on demand, which keeps their parsers out of the app's start.
+
+function getAccountContext(state: RootState) {
+  const now = getNow();
+  return {
+    userId: selectUserId(state),
+    rows: selectRowsByTable(state),
+    now,
+    today: toLocalDate(now),
+  };
+}
+
+export function planFile(
+  file: ImportFile,
+  dateOrder: DateOrder | null,
+  options: RunOptions,
+): AppThunk<Promise<ImportPlan>> {
+  return async (_, getState) => {
+    const { planImport } = await import('@domain/files/planImport');
+    const timeZone = getCalendars()[0].timeZone ?? '';
+    return runTask(
+      planImport(file, { ...getAccountContext(getState()), timeZone, dateOrder }),
+      options,
+    );
+  };
+}
+
+/** Resolves to the batches that undo `batches`. */
+export function commitBatches(
+  batches: readonly Batch[],
+  options: RunOptions,
+): AppThunk<Promise<Batch[]>> {
+  return async (dispatch) => {
+    const task = mapItems(batches, ({ mutations, keepStamps }) => ({
+      mutations: dispatch(commitMutations(mutations, { keepStamps })),
+      keepStamps: false,
+    }));
+    return (await runTask(task, options)).reverse();
+  };
+}
+
+export function createExportFile(kind: ExportKind): AppThunk<Promise<TextFile>> {
+  return async (_, getState) => {
+    const { buildExportFile } = await import('@domain/files/exportFiles');
+    return runTask(buildExportFile(kind, getAccountContext(getState())));
+  };
+}

@@ -1,0 +1,42 @@
+import { ImportChooser } from '@/components/files/ImportChooser';
+import { ImportDone } from '@/components/files/ImportDone';
+import { ImportPreview } from '@/components/files/ImportPreview';
+import { ImportProgress } from '@/components/files/ImportProgress';
+import { useImport } from '@/hooks/files/useImport';
+
+export function ImportScreen() {
+  const { state, chooseFile, chooseDateOrder, cancelReading, importPreview, undoImport } =
+    useImport();
+
+  switch (state.step) {
+    case 'choose':
+      return (
+        <ImportChooser error={state.error} wasUndone={state.wasUndone} onChooseFile={chooseFile} />
+      );
+    case 'progress':
+      return (
+        <ImportProgress
+          activity={state.activity}
+          progress={state.progress}
+          onCancel={cancelReading}
+        />
+      );
+    case 'preview':
+      return (
+        <ImportPreview
+          preview={state.preview}
+          onChooseFile={chooseFile}
+          onChooseDateOrder={(dateOrder) => chooseDateOrder(state.preview, dateOrder)}
+          onImport={(appliesChanges) => importPreview(state.preview, appliesChanges)}
+        />
+      );
+    case 'done':
+      return (
+        <ImportDone
+          result={state.result}
+          onUndo={() => undoImport(state.result)}
+          onChooseFile={chooseFile}
+        />
+      );
+  }
+}
