@@ -17,7 +17,12 @@ export function useDiscardGuard({ isDirty, isLeavingAllowed }: GuardedForm): voi
   const { confirmDiscard } = useDialog();
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed() || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isLeavingAllowed() || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    } else if (Platform.OS === 'web' && data.action.type === 'RESET') {
+      // The browser's Back button has already changed the address.
+      window.history.forward();
+    }
   });
 
   useEffect(() => {

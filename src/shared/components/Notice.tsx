@@ -54,5 +54,5 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     borderWidth: 1,
   },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -spacing.sm },
 }));

@@ -17,7 +17,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { playHaptic } from '../haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { IsDraggingContext, Touchable } from './Touchable';
 
 const ACTION_WIDTH = 88;
 const ACTIVATION_DISTANCE = 12;
@@ -92,8 +92,7 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.content, slideStyle]}>
-          {children}
-          {/* Covers the row, so that the end of a mouse swipe does not press it. */}
+          <IsDraggingContext value={() => offset.get() !== 0}>{children}</IsDraggingContext>
           {isSwiped && (
             <Touchable
               aria-label="Hide actions"

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, Ref } from 'react';
+import { createContext, use, type KeyboardEvent, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -11,6 +11,9 @@ import {
 import { createStyles } from '@/theme/createStyles';
 
 import { playHaptic, type HapticKind } from '../haptics';
+
+/** Lets a draggable ancestor suppress the click with which a browser ends a mouse drag. */
+export const IsDraggingContext = createContext<() => boolean>(() => false);
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   ref?: Ref<View>;
@@ -29,8 +32,10 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const styles = useStyles();
+  const isDragging = use(IsDraggingContext);
 
   function handlePress() {
+    if (isDragging()) return;
     if (haptic) playHaptic(haptic);
     onPress?.();
   }

@@ -94,7 +94,7 @@ function createDialogControls(openDialog: OpenDialog) {
   function confirmDiscard(): Promise<boolean> {
     return confirm({
       title: 'Discard changes?',
-      message: 'What you changed here hasn’t been saved.',
+      message: 'Your changes haven’t been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,

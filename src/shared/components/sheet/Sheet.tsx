@@ -48,6 +48,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
   const { confirmDiscard } = useDialog();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const [closing, setClosing] = useState<{ afterClose?: () => void } | null>(null);
+  const [footerHeight, setFooterHeight] = useState(sizes.button + spacing.lg + insets.bottom);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const notifyClosed = useEffectEvent(onClose);
@@ -81,7 +82,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
           <Scrim onPress={requestClose} />
         </Animated.View>
         <View style={styles.column} onAccessibilityEscape={requestClose}>
-          <SheetContext value={{ title, footer, requestClose }}>
+          <SheetContext value={{ title, footer, requestClose, setFooterHeight }}>
             <BottomSheet
               ref={bottomSheetRef}
               // An attached sheet is clipped by its container, which a browser scrolls on focus.
@@ -101,14 +102,11 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
               onClose={() => close()}
             >
               <BottomSheetScrollView
-                enableFooterMarginAdjustment={Boolean(footer)}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.content,
-                  { paddingBottom: spacing.md + (footer ? 0 : insets.bottom) },
-                ]}
+                contentContainerStyle={styles.content}
               >
                 {children}
+                <View style={{ height: footer ? footerHeight : insets.bottom }} />
               </BottomSheetScrollView>
             </BottomSheet>
           </SheetContext>

@@ -46,7 +46,10 @@ export function SheetFooter(props: BottomSheetFooterProps) {
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+      <View
+        onLayout={({ nativeEvent }) => sheet?.setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+      >
         {sheet?.footer}
       </View>
     </BottomSheetFooter>
