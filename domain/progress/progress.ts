@@ -10,7 +10,8 @@ export type Progress = {
   percent: number | null;
 };
 
-function getPercent(checkCount: number, expectedCount: number): number | null {
+/** Rounds to the nearest whole percent, and reaches 100 only when nothing is missing. */
+export function getPercent(checkCount: number, expectedCount: number): number | null {
   if (expectedCount === 0) return null;
   if (checkCount >= expectedCount) return 100;
   return Math.min(Math.round((checkCount * 100) / expectedCount), 99);

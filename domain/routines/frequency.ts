@@ -10,12 +10,15 @@ import {
   type Weekday,
   type WeekStart,
 } from '../dates/localDate';
+import { MAX_MONTHLY_COUNT, MAX_WEEKLY_COUNT, type FrequencyType } from '../records/constants';
 import type { Routine } from '../records/types';
 
 export type Frequency = Pick<Routine, 'freq_type' | 'freq_count' | 'weekdays'>;
 
 /** The span that a count such as 2/3 covers. */
 export type PeriodUnit = 'week' | 'month';
+
+const DEFAULT_COUNT = 3;
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
@@ -84,4 +87,17 @@ export function describeFrequency(frequency: Frequency, weekStart: WeekStart): s
   if (weekdays !== null) return describeWeekdays(weekdays, weekStart);
   if (count === null) return 'Every day';
   return `${REPETITION_NAMES[count] ?? `${count} times`} a ${getPeriodUnit(frequency)}`;
+}
+
+/** Switches `frequency` to `type`, keeping the count and weekdays where they remain valid. */
+export function changeFrequencyType(frequency: Frequency, type: FrequencyType): Frequency {
+  return {
+    freq_type: type,
+    freq_count: Math.min(frequency.freq_count ?? DEFAULT_COUNT, getMaxCount(type)),
+    weekdays: frequency.weekdays ?? [],
+  };
+}
+
+export function getMaxCount(type: FrequencyType): number {
+  return type === 'weekly_n' ? MAX_WEEKLY_COUNT : MAX_MONTHLY_COUNT;
 }

@@ -13,7 +13,7 @@ const entries = [
 function listTitles(state, filter = {}) {
   const groups = filterRoutinesByState(
     entries,
-    { query: '', goalId: null, ...filter },
+    { terms: [], goalId: null, ...filter },
     '2027-02-04',
   );
   return groups[state].map((routine) => routine.title);
@@ -21,11 +21,11 @@ function listTitles(state, filter = {}) {
 
 describe('filterRoutinesByState', () => {
   it('searches titles without case or accents', () => {
-    expect(listTitles('in_progress', { query: 'CAFE' })).toEqual(['Café conversation']);
+    expect(listTitles('in_progress', { terms: ['cafe'] })).toEqual(['Café conversation']);
   });
 
   it('searches the title of the goal', () => {
-    expect(listTitles('in_progress', { query: 'marathon' })).toEqual(['Easy run']);
+    expect(listTitles('in_progress', { terms: ['marathon'] })).toEqual(['Easy run']);
   });
 
   it('filters by goal', () => {

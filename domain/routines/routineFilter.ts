@@ -2,12 +2,12 @@ import { getActiveRange, getRoutineState, type RoutineState } from './routineSta
 import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { Goal, Routine } from '../records/types';
-import { foldText, matchesTerms, parseSearchTerms } from '../text/search';
+import { foldText, matchesTerms } from '../text/search';
 import { compareStrings } from '../text/text';
 
 export type RoutineEntry = { routine: Routine; goal: Goal; searchText: string };
 
-export type RoutineFilter = { query: string; goalId: Id | null };
+type RoutineFilter = { terms: readonly string[]; goalId: Id | null };
 
 type EntryComparator = (left: RoutineEntry, right: RoutineEntry) => number;
 
@@ -27,10 +27,9 @@ export function buildRoutineEntry(routine: Routine, goal: Goal): RoutineEntry {
 /** Scheduled routines are ordered by start, current ones by goal, and ended ones latest first. */
 export function filterRoutinesByState(
   entries: readonly RoutineEntry[],
-  { query, goalId }: RoutineFilter,
+  { terms, goalId }: RoutineFilter,
   today: LocalDate,
 ): Record<RoutineState, Routine[]> {
-  const terms = parseSearchTerms(query);
   const matches = entries.filter(
     ({ goal, searchText }) =>
       (goalId === null || goal.id === goalId) && matchesTerms(searchText, terms),

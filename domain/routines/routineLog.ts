@@ -1,5 +1,5 @@
 import { getActiveRange } from './routineState';
-import { isInRange, type DateRange, type LocalDate } from '../dates/localDate';
+import { getEarliestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
 import type { Goal, Routine, RoutineCheck } from '../records/types';
 
 /** A routine joined with everything that its counts, streaks and progress depend on. */
@@ -82,4 +82,10 @@ export function countChecksByDate(
     counts.set(date, (counts.get(date) ?? 0) + 1);
   }
   return counts;
+}
+
+/** The latest day up to `today` on which the routine applies, or null if there is none yet. */
+export function findLastActiveDate({ activeRange }: RoutineLog, today: LocalDate): LocalDate | null {
+  const date = getEarliestDate(today, activeRange.end);
+  return date < activeRange.start ? null : date;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
-import { useRoutineColor } from '@/hooks/routines/useRoutineColor';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -12,9 +12,8 @@ import { Card } from '@/shared/components/Card';
 import { Checkbox } from '@/shared/components/Checkbox';
 import { ListRow } from '@/shared/components/ListRow';
 import { createStyles } from '@/theme/createStyles';
-import { getEarliestDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
-import { isCheckedOn } from '@domain/routines/routineLog';
+import { findLastActiveDate, isCheckedOn } from '@domain/routines/routineLog';
 import { getRoutineState, ROUTINE_STATE_LABELS } from '@domain/routines/routineState';
 
 import { describeSchedule } from './describeSchedule';
@@ -30,13 +29,13 @@ export function RoutineHistory({ routineId }: RoutineHistoryProps) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
   const log = useAppSelector((state) => selectRoutineLog(state, routineId));
-  const color = useRoutineColor(log?.routine);
+  const color = useGoalColor(log?.goal.id ?? null);
   const toggleCheck = useToggleCheck();
   if (!log) return null;
 
-  const { routine, goal, activeRange } = log;
+  const { routine, goal } = log;
   const routineState = getRoutineState(routine, goal, today);
-  const hasStarted = activeRange.start <= getEarliestDate(today, activeRange.end);
+  const hasStarted = findLastActiveDate(log, today) !== null;
 
   return (
     <Card variant="flush">

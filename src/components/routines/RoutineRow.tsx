@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
-import { useRoutineColor } from '@/hooks/routines/useRoutineColor';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -34,7 +34,7 @@ export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }:
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
   const log = useAppSelector((state) => selectRoutineLog(state, routineId));
-  const color = useRoutineColor(log?.routine);
+  const color = useGoalColor(log?.goal.id ?? null);
   const toggleCheck = useToggleCheck();
   if (!log) return null;
 

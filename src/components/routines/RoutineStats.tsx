@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { selectWeekStart } from '@/db/selectors/rows';
-import { useRoutineColor } from '@/hooks/routines/useRoutineColor';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
@@ -30,7 +30,7 @@ export function RoutineStats({ log }: RoutineStatsProps) {
   const styles = useStyles();
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
-  const color = useRoutineColor(log.routine);
+  const color = useGoalColor(log.goal.id);
   const weekCount = Math.floor(useGridWidth() / COLUMN_WIDTH);
   const [pageIndex, setPageIndex] = useState(0);
 

@@ -1,0 +1,7 @@
+import { isCheckedOn, type RoutineLog } from './routineLog';
+import { addDays, getLatestDate, type LocalDate } from '../dates/localDate';
+
+/** The earliest end date that keeps every check and does not precede the start. */
+export function getImmediateEndDate(log: RoutineLog, today: LocalDate): LocalDate {
+  return isCheckedOn(log, today) ? today : getLatestDate(log.routine.start_date, addDays(today, -1));
+}

@@ -1,0 +1,1 @@
+export { NewRoutineScreen as default } from '@/screens/NewRoutineScreen';

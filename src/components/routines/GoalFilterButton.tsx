@@ -1,0 +1,38 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useState } from 'react';
+
+import { selectGoals } from '@/db/selectors/goals';
+import { useAppSelector } from '@/hooks/store';
+import { IconButton } from '@/shared/components/IconButton';
+import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
+import type { Id } from '@domain/records/ids';
+
+type GoalFilterButtonProps = { goalId: Id | null; onChange: (goalId: Id | null) => void };
+
+/** Offers the active goals. The routines of a completed goal are reached from its page or by search. */
+export function GoalFilterButton({ goalId, onChange }: GoalFilterButtonProps) {
+  const goals = useAppSelector(selectGoals);
+  const [isOpen, setIsOpen] = useState(false);
+  const options = [
+    { id: null, title: 'All goals' },
+    ...goals.filter((goal) => goal.status === 'active' || goal.id === goalId),
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={ListFilter}
+        label="Filter by goal"
+        variant={goalId === null ? 'outlined' : 'primary'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet
+          title="Filter by goal"
+          items={options.map(({ id, title }) => ({ label: title, isSelected: id === goalId, onPress: () => onChange(id) }))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+
+import { GoalSelectField } from '@/components/goals/GoalSelectField';
+import { selectRoutineLog } from '@/db/selectors/routines';
+import { selectRow } from '@/db/selectors/rows';
+import { useDeleteRoutine } from '@/hooks/routines/useDeleteRoutine';
+import { useRoutineForm } from '@/hooks/routines/useRoutineForm';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Card } from '@/shared/components/Card';
+import { EditorScreen } from '@/shared/components/EditorScreen';
+import { TextField } from '@/shared/components/fields/TextField';
+import { TimeField } from '@/shared/components/fields/TimeField';
+import { IconButton } from '@/shared/components/IconButton';
+import { Notice } from '@/shared/components/Notice';
+import { goBack } from '@/shared/navigation';
+import { getLatestDate } from '@domain/dates/localDate';
+import type { Goal, Routine } from '@domain/records/types';
+import { MAX_TITLE_LENGTH } from '@domain/text/text';
+
+import { FrequencyFields } from './FrequencyFields';
+import { RoutineDateFields } from './RoutineDateFields';
+import { RoutineStats } from './RoutineStats';
+
+type RoutineEditorProps = {
+  /** Omit it to create a routine. */
+  routine?: Routine;
+  defaultGoal?: Goal;
+};
+
+export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
+  const today = useToday();
+  const deleteRoutine = useDeleteRoutine();
+  const form = useRoutineForm(
+    routine,
+    defaultGoal && { goal_id: defaultGoal.id, start_date: getLatestDate(today, defaultGoal.start_date) },
+  );
+  const goal = useAppSelector((state) => selectRow(state, 'goals', form.values.goal_id));
+  const log = useAppSelector((state) => routine && selectRoutineLog(state, routine.id));
+
+  async function handleDelete() {
+    if (!routine || !(await deleteRoutine(routine))) return;
+    form.allowLeaving();
+    goBack('/routines');
+  }
+
+  return (
+    <EditorScreen
+      title={routine ? 'Edit routine' : 'New routine'}
+      form={form}
+      saveLabel="Save routine"
+      fallbackHref="/routines"
+      trailing={routine && <IconButton icon={Trash2} label="Delete routine" tone="danger" onPress={handleDelete} />}
+    >
+      {goal && goal.status !== 'active' && (
+        <Notice message="This routine ended when its goal was completed. Reopen the goal to carry on." />
+      )}
+      {log && log.checkDates.length > 0 && (
+        <Card>
+          <RoutineStats log={log} />
+        </Card>
+      )}
+      <TextField
+        label="Title"
+        placeholder="What will you do?"
+        maxLength={MAX_TITLE_LENGTH}
+        autoFocus={!routine}
+        {...form.getFieldProps('title')}
+      />
+      <GoalSelectField label="Goal" {...form.getFieldProps('goal_id')} />
+      <FrequencyFields value={form.values} errors={form.errors} onChange={form.setFields} />
+      <RoutineDateFields value={form.values} errors={form.errors} deadline={goal?.deadline} onChange={form.setFields} />
+      <TimeField
+        label="Reminder"
+        placeholder="No reminder"
+        hint="Only on days when it is due and not yet done."
+        isClearable
+        {...form.getFieldProps('reminder_time')}
+      />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { View } from 'react-native';
+
+import { selectRoutineLog } from '@/db/selectors/routines';
+import { selectWeekStart } from '@/db/selectors/rows';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { HighlightedText } from '@/shared/components/HighlightedText';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { Text } from '@/shared/components/Text';
+import { useIsWideWindow } from '@/shared/useIsWideWindow';
+import { createStyles } from '@/theme/createStyles';
+import { addDays, DAYS_PER_WEEK, getWeekRange } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
+import type { Routine } from '@domain/records/types';
+import { listRoutineDays } from '@domain/routines/routineDays';
+import { findLastActiveDate } from '@domain/routines/routineLog';
+import { getRoutineState } from '@domain/routines/routineState';
+import { getCurrentStreak } from '@domain/routines/streaks';
+
+import { Breadcrumb } from './Breadcrumb';
+import { describeSchedule } from './describeSchedule';
+import { StreakLabel } from './StreakLabel';
+import { WeekRings } from './WeekRings';
+
+type RoutineWeekRowProps = {
+  routine: Routine;
+  /** Counts back from the current week, or from the last week of an ended routine. */
+  weeksBack: number;
+  terms: readonly string[];
+  onOpenMenu: (routineId: Id) => void;
+};
+
+export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: RoutineWeekRowProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const log = useAppSelector((state) => selectRoutineLog(state, routine.id));
+  const color = useGoalColor(routine.goal_id);
+  const isWide = useIsWideWindow();
+  if (!log) return null;
+
+  const lastActiveDate = findLastActiveDate(log, today);
+  const date = addDays(lastActiveDate ?? today, -weeksBack * DAYS_PER_WEEK);
+  const isInProgress = getRoutineState(routine, log.goal, today) === 'in_progress';
+
+  return (
+    <View style={isWide && styles.columns}>
+      <ListRow
+        title={<HighlightedText text={routine.title} terms={terms} />}
+        meta={
+          <>
+            <View style={styles.breadcrumb}>
+              <Breadcrumb goal={log.goal} />
+            </View>
+            <Text variant="detail" tone="secondary">
+              {describeSchedule(log, date, today, weekStart)}
+            </Text>
+            {isInProgress && <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />}
+          </>
+        }
+        trailing={
+          <IconButton
+            icon={Ellipsis}
+            label={`Actions for ${routine.title}`}
+            variant="plain"
+            onPress={() => onOpenMenu(routine.id)}
+            style={styles.menuButton}
+          />
+        }
+        onPress={() => router.push(`/routines/${routine.id}`)}
+        style={isWide && styles.column}
+      />
+      {lastActiveDate !== null && (
+        <View style={isWide && [styles.column, styles.ringColumn]}>
+          <WeekRings title={routine.title} days={listRoutineDays(log, getWeekRange(date, weekStart), today)} color={color} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+  ringColumn: { paddingTop: spacing.ms },
+  breadcrumb: { width: '100%' },
+  menuButton: { alignSelf: 'flex-start', marginHorizontal: -spacing.sm },
+}));

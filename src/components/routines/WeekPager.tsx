@@ -1,0 +1,49 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { selectWeekStart } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { IconButton } from '@/shared/components/IconButton';
+import { Section } from '@/shared/components/Section';
+import { formatDateRange } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { addDays, DAYS_PER_WEEK, getWeekRange } from '@domain/dates/localDate';
+import { formatCount } from '@domain/text/text';
+
+type WeekPagerProps = {
+  weeksBack: number;
+  /** Ended routines each count back from their own last week, so they share no dates. */
+  isEnded: boolean;
+  onChange: (weeksBack: number) => void;
+};
+
+export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+
+  function getTitle(): string {
+    if (weeksBack === 0) return isEnded ? 'Final week' : 'This week';
+    if (isEnded) return `${formatCount(weeksBack, 'week')} earlier`;
+    const { start, end } = getWeekRange(addDays(today, -weeksBack * DAYS_PER_WEEK), weekStart);
+    return formatDateRange(start, end, today);
+  }
+
+  return (
+    <Section
+      title={getTitle()}
+      trailing={
+        <View style={styles.arrows}>
+          <IconButton icon={ChevronLeft} label="Previous week" variant="plain" tone="accent" onPress={() => onChange(weeksBack + 1)} />
+          <IconButton icon={ChevronRight} label="Next week" variant="plain" tone="accent" disabled={weeksBack === 0} onPress={() => onChange(weeksBack - 1)} />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  arrows: { flexDirection: 'row', marginRight: -spacing.sm },
+}));

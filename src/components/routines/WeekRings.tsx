@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+
+import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
+import { useToday } from '@/shared/clock';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatLongDate, formatWeekdayName } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { getDayOfMonth, getWeekday } from '@domain/dates/localDate';
+import type { RoutineDay } from '@domain/routines/routineDays';
+
+const RING_SIZE = 32;
+const CHECK_SIZE = 16;
+const MAX_TEXT_SCALE = 1.3;
+
+type WeekRingsProps = { title: string; days: readonly RoutineDay[]; color: string };
+
+/** One checkbox for each day of a routine's week. */
+export function WeekRings({ title, days, color }: WeekRingsProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const toggleCheck = useToggleCheck();
+  const ringStyles = {
+    checked: { borderColor: color, backgroundColor: color },
+    open: { borderColor: color },
+    off: styles.off,
+  };
+
+  return (
+    <View style={styles.week}>
+      {days.map(({ date, routineId, status, canCheck }) => (
+        <Touchable
+          key={getWeekday(date)}
+          role="checkbox"
+          aria-label={`${title}, ${formatLongDate(date, today)}`}
+          aria-checked={status === 'checked'}
+          disabled={!canCheck}
+          haptic="impact"
+          onPress={() => toggleCheck(routineId, date)}
+          style={styles.day}
+        >
+          <Text
+            variant="caption"
+            tone={date === today ? 'accent' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
+            {date === today ? 'Today' : formatWeekdayName(getWeekday(date), 'short')}
+          </Text>
+          <View style={[styles.ring, ringStyles[status]]}>
+            {status === 'checked' ? (
+              <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
+            ) : (
+              <Text variant="detail" tone={status === 'off' ? 'muted' : 'text'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                {getDayOfMonth(date)}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  week: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.ms },
+  day: { flex: 1, alignItems: 'center', gap: spacing.xs, borderRadius: radius.field },
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  off: { borderStyle: 'dashed', borderColor: colors.controlBorder },
+}));

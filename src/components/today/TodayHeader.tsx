@@ -1,0 +1,87 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useCurrentTime, useToday } from '@/shared/clock';
+import { Icon } from '@/shared/components/Icon';
+import { DateSheet } from '@/shared/components/pickers/DateSheet';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatLongDate } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { sizes } from '@/theme/tokens';
+import { addDays, type LocalDate } from '@domain/dates/localDate';
+import { getDayHeading } from '@domain/today/dayHeading';
+
+import { DayRing } from './DayRing';
+
+const MAX_TEXT_SCALE = 1.4;
+
+type TodayHeaderProps = {
+  date: LocalDate;
+  isLoaded: boolean;
+  onSelectDate: (date: LocalDate) => void;
+};
+
+export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const time = useCurrentTime();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dateLabel = formatLongDate(date, today);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <Text variant="display" headingLevel={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {getDayHeading(date, today, time)}
+        </Text>
+        <Touchable
+          aria-label={`${dateLabel}, choose a day`}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.dateButton}
+        >
+          <Text variant="subtitle" tone="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.date}>
+            {dateLabel}
+          </Text>
+          <Icon icon={ChevronDown} size={sizes.iconSmall} />
+        </Touchable>
+      </View>
+      {isLoaded && <DayRing date={date} />}
+      {isPickerOpen && (
+        <DateSheet
+          title="Choose a day"
+          value={date}
+          shortcuts={[
+            { label: 'Yesterday', value: addDays(today, -1) },
+            { label: 'Today', value: today },
+            { label: 'Tomorrow', value: addDays(today, 1) },
+          ]}
+          onSelect={onSelectDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radius, spacing, typography }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.ms,
+  },
+  text: { flex: 1, alignItems: 'flex-start' },
+  // The negative margin lays the button out at the height of its text.
+  dateButton: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: (typography.subtitle.lineHeight - sizes.touchTarget) / 2,
+    borderRadius: radius.small,
+  },
+  date: { flexShrink: 1 },
+}));

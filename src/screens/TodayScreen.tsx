@@ -1,0 +1,50 @@
+import Sun from 'lucide-react-native/icons/sun';
+
+import { DayDiary } from '@/components/diary/DayDiary';
+import { DayRoutines } from '@/components/routines/DayRoutines';
+import { DayCelebration } from '@/components/today/DayCelebration';
+import { DayVisions } from '@/components/today/DayVisions';
+import { TodayHeader } from '@/components/today/TodayHeader';
+import { WeekStrip } from '@/components/today/WeekStrip';
+import { useIsDayLoaded } from '@/hooks/today/useIsDayLoaded';
+import { useViewedDate } from '@/hooks/today/useViewedDate';
+import { useToday } from '@/shared/clock';
+import { Button } from '@/shared/components/Button';
+import { LoadingState } from '@/shared/components/LoadingState';
+import { Screen } from '@/shared/components/Screen';
+import { useIsFirstRender } from '@/shared/useIsFirstRender';
+
+export function TodayScreen() {
+  const today = useToday();
+  const { date, viewDate } = useViewedDate();
+  const isLoaded = useIsDayLoaded(date);
+  const isFirstRender = useIsFirstRender();
+
+  return (
+    <Screen
+      title="Today"
+      header={<TodayHeader date={date} isLoaded={isLoaded} onSelectDate={viewDate} />}
+      floating={
+        date !== today && (
+          <Button label="Back to today" icon={Sun} size="small" onPress={() => viewDate(today)} />
+        )
+      }
+    >
+      {isLoaded ? (
+        <>
+          <WeekStrip date={date} onSelect={viewDate} />
+          <DayVisions date={date} />
+          <DayRoutines date={date} />
+          <DayCelebration date={date} />
+        </>
+      ) : (
+        <LoadingState message="Fetching your day…" />
+      )}
+      {isLoaded && !isFirstRender && (
+        <>
+          <DayDiary date={date} />
+        </>
+      )}
+    </Screen>
+  );
+}
