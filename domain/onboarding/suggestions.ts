@@ -1,12 +1,15 @@
+import { addMonths, type LocalDate } from '../dates/localDate';
 import type { VisionColor } from '../records/constants';
 import type { Frequency } from '../routines/frequency';
 
 /** No suggestion uses chosen weekdays, so a new routine is always due on its first day. */
-export type RoutineSuggestion = { title: string } & Frequency;
+type RoutineSuggestion = { title: string } & Frequency;
 
-export type GoalSuggestion = { title: string; monthCount: number; routines: RoutineSuggestion[] };
+type GoalSuggestion = { title: string; monthCount: number; routines: RoutineSuggestion[] };
 
-export type VisionSuggestion = { title: string; color: VisionColor; goals: GoalSuggestion[] };
+type VisionSuggestion = { title: string; color: VisionColor; goals: GoalSuggestion[] };
+
+const DEFAULT_MONTH_COUNT = 3;
 
 function buildDaily(title: string): RoutineSuggestion {
   return { title, freq_type: 'daily', freq_count: null, weekdays: null };
@@ -136,13 +139,39 @@ const GENERAL_GOALS: GoalSuggestion[] = [
   { title: 'Reach a first milestone', monthCount: 6, routines: GENERAL_ROUTINES },
 ];
 
-/** General suggestions stand in when the user wrote the vision. */
-export function listGoalSuggestions(visionTitle: string): GoalSuggestion[] {
-  return VISION_SUGGESTIONS.find(({ title }) => title === visionTitle)?.goals ?? GENERAL_GOALS;
+function findGoals(visionTitle: string): GoalSuggestion[] | undefined {
+  return VISION_SUGGESTIONS.find(({ title }) => title === visionTitle)?.goals;
 }
 
-/** General suggestions stand in when the user wrote the goal. */
-export function listRoutineSuggestions(goalTitle: string): RoutineSuggestion[] {
+function findRoutines(goalTitle: string): RoutineSuggestion[] | undefined {
   const goals = VISION_SUGGESTIONS.flatMap((vision) => vision.goals);
-  return goals.find(({ title }) => title === goalTitle)?.routines ?? GENERAL_ROUTINES;
+  return goals.find(({ title }) => title === goalTitle)?.routines;
+}
+
+/** Returns general suggestions for a title that the user wrote. */
+export function listGoalSuggestions(visionTitle: string): GoalSuggestion[] {
+  return findGoals(visionTitle) ?? GENERAL_GOALS;
+}
+
+/** Returns general suggestions for a title that the user wrote. */
+export function listRoutineSuggestions(goalTitle: string): RoutineSuggestion[] {
+  return findRoutines(goalTitle) ?? GENERAL_ROUTINES;
+}
+
+/** Only a suggested vision has a default goal. */
+export function findDefaultGoal(visionTitle: string): GoalSuggestion | undefined {
+  return findGoals(visionTitle)?.[0];
+}
+
+/** Only a suggested goal has a default routine. */
+export function findDefaultRoutine(goalTitle: string): RoutineSuggestion | undefined {
+  return findRoutines(goalTitle)?.[0];
+}
+
+/** The form values for `suggestion`, or for a blank goal. */
+export function getGoalValues(suggestion: GoalSuggestion | undefined, today: LocalDate) {
+  return {
+    title: suggestion?.title ?? '',
+    deadline: addMonths(today, suggestion?.monthCount ?? DEFAULT_MONTH_COUNT),
+  };
 }

@@ -3,5 +3,7 @@ import { addDays, getLatestDate, type LocalDate } from '../dates/localDate';
 
 /** The earliest end date that keeps every check and does not precede the start. */
 export function getImmediateEndDate(log: RoutineLog, today: LocalDate): LocalDate {
-  return isCheckedOn(log, today) ? today : getLatestDate(log.routine.start_date, addDays(today, -1));
+  return isCheckedOn(log, today)
+    ? today
+    : getLatestDate(log.routine.start_date, addDays(today, -1));
 }

@@ -85,7 +85,10 @@ export function countChecksByDate(
 }
 
 /** The latest day up to `today` on which the routine applies, or null if there is none yet. */
-export function findLastActiveDate({ activeRange }: RoutineLog, today: LocalDate): LocalDate | null {
+export function findLastActiveDate(
+  { activeRange }: RoutineLog,
+  today: LocalDate,
+): LocalDate | null {
   const date = getEarliestDate(today, activeRange.end);
   return date < activeRange.start ? null : date;
 }

@@ -17,11 +17,24 @@ import { SearchField } from '@/shared/components/SearchField';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { createStyles } from '@/theme/createStyles';
 import type { Id } from '@domain/records/ids';
-import { ROUTINE_STATE_LABELS, ROUTINE_STATES, type RoutineState } from '@domain/routines/routineState';
+import {
+  ROUTINE_STATE_LABELS,
+  ROUTINE_STATES,
+  type RoutineState,
+} from '@domain/routines/routineState';
 
 export function RoutinesScreen() {
   const styles = useStyles();
-  const { goal, setGoalId, query, setQuery, terms, routineState, setRoutineState, routinesByState } = useRoutineList();
+  const {
+    goal,
+    setGoalId,
+    query,
+    setQuery,
+    terms,
+    routineState,
+    setRoutineState,
+    routinesByState,
+  } = useRoutineList();
   const [weeksBack, setWeeksBack] = useState(0);
   const [menuRoutineId, setMenuRoutineId] = useState<Id | null>(null);
   const routines = routinesByState[routineState];
@@ -47,7 +60,12 @@ export function RoutinesScreen() {
       }
     >
       <View style={styles.searchRow}>
-        <SearchField label="Search routines" value={query} onChange={setQuery} style={styles.search} />
+        <SearchField
+          label="Search routines"
+          value={query}
+          onChange={setQuery}
+          style={styles.search}
+        />
         <GoalFilterButton goalId={goal?.id ?? null} onChange={setGoalId} />
       </View>
       <FilterChips
@@ -61,23 +79,45 @@ export function RoutinesScreen() {
         onChange={selectState}
       />
       {routineState !== 'scheduled' && routines.length > 0 && (
-        <WeekPager weeksBack={weeksBack} isEnded={routineState === 'ended'} onChange={setWeeksBack} />
+        <WeekPager
+          weeksBack={weeksBack}
+          isEnded={routineState === 'ended'}
+          onChange={setWeeksBack}
+        />
       )}
       <CardList
         key={routineState}
         sections={[{ key: routineState, items: routines }]}
         getKey={(routine) => routine.id}
         renderItem={(routine) => (
-          <RoutineWeekRow routine={routine} weeksBack={weeksBack} terms={terms} onOpenMenu={setMenuRoutineId} />
+          <RoutineWeekRow
+            routine={routine}
+            weeksBack={weeksBack}
+            terms={terms}
+            onOpenMenu={setMenuRoutineId}
+          />
         )}
-        empty={<RoutineListEmpty routineState={routineState} isSearching={terms.length > 0} onAdd={addRoutine} />}
+        empty={
+          <RoutineListEmpty
+            routineState={routineState}
+            isSearching={terms.length > 0}
+            onAdd={addRoutine}
+          />
+        }
       />
-      {menuRoutineId !== null && <RoutineMenu routineId={menuRoutineId} onClose={() => setMenuRoutineId(null)} />}
+      {menuRoutineId !== null && (
+        <RoutineMenu routineId={menuRoutineId} onClose={() => setMenuRoutineId(null)} />
+      )}
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
   search: { flex: 1 },
 }));

@@ -29,7 +29,11 @@ export function GoalFilterButton({ goalId, onChange }: GoalFilterButtonProps) {
       {isOpen && (
         <MenuSheet
           title="Filter by goal"
-          items={options.map(({ id, title }) => ({ label: title, isSelected: id === goalId, onPress: () => onChange(id) }))}
+          items={options.map(({ id, title }) => ({
+            label: title,
+            isSelected: id === goalId,
+            onPress: () => onChange(id),
+          }))}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -33,7 +33,10 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
   const deleteRoutine = useDeleteRoutine();
   const form = useRoutineForm(
     routine,
-    defaultGoal && { goal_id: defaultGoal.id, start_date: getLatestDate(today, defaultGoal.start_date) },
+    defaultGoal && {
+      goal_id: defaultGoal.id,
+      start_date: getLatestDate(today, defaultGoal.start_date),
+    },
   );
   const goal = useAppSelector((state) => selectRow(state, 'goals', form.values.goal_id));
   const log = useAppSelector((state) => routine && selectRoutineLog(state, routine.id));
@@ -50,7 +53,11 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
       form={form}
       saveLabel="Save routine"
       fallbackHref="/routines"
-      trailing={routine && <IconButton icon={Trash2} label="Delete routine" tone="danger" onPress={handleDelete} />}
+      trailing={
+        routine && (
+          <IconButton icon={Trash2} label="Delete routine" tone="danger" onPress={handleDelete} />
+        )
+      }
     >
       {goal && goal.status !== 'active' && (
         <Notice message="This routine ended when its goal was completed. Reopen the goal to carry on." />
@@ -69,7 +76,12 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
       />
       <GoalSelectField label="Goal" {...form.getFieldProps('goal_id')} />
       <FrequencyFields value={form.values} errors={form.errors} onChange={form.setFields} />
-      <RoutineDateFields value={form.values} errors={form.errors} deadline={goal?.deadline} onChange={form.setFields} />
+      <RoutineDateFields
+        value={form.values}
+        errors={form.errors}
+        deadline={goal?.deadline}
+        onChange={form.setFields}
+      />
       <TimeField
         label="Reminder"
         placeholder="No reminder"

@@ -5,7 +5,10 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import type { RoutineState } from '@domain/routines/routineState';
 
 const EMPTY_TEXTS: Record<RoutineState, { title: string; message: string }> = {
-  scheduled: { title: 'Nothing scheduled', message: 'Routines that start on a later day wait here.' },
+  scheduled: {
+    title: 'Nothing scheduled',
+    message: 'Routines that start on a later day wait here.',
+  },
   in_progress: {
     title: 'No routines in progress',
     message: 'A routine is a small step you repeat on the way to a goal.',
@@ -16,12 +19,20 @@ const EMPTY_TEXTS: Record<RoutineState, { title: string; message: string }> = {
   },
 };
 
-type RoutineListEmptyProps = { routineState: RoutineState; isSearching: boolean; onAdd: () => void };
+type RoutineListEmptyProps = {
+  routineState: RoutineState;
+  isSearching: boolean;
+  onAdd: () => void;
+};
 
 export function RoutineListEmpty({ routineState, isSearching, onAdd }: RoutineListEmptyProps) {
   if (isSearching) {
     return (
-      <EmptyState picture={<EmptyArt kind="search" />} title="No routines found" message="Try another word, or another filter." />
+      <EmptyState
+        picture={<EmptyArt kind="search" />}
+        title="No routines found"
+        message="Try another word, or another filter."
+      />
     );
   }
   return (

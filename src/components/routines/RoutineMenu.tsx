@@ -37,9 +37,19 @@ export function RoutineMenu({ routineId, onClose }: RoutineMenuProps) {
   };
   const items: MenuItem[] = [
     { label: 'Edit routine', icon: Pencil, onPress: () => router.push(`/routines/${routineId}`) },
-    { label: 'Open its goal', detail: goal.title, icon: Flag, onPress: () => router.push(`/goals/${goal.id}`) },
+    {
+      label: 'Open its goal',
+      detail: goal.title,
+      icon: Flag,
+      onPress: () => router.push(`/goals/${goal.id}`),
+    },
     ...(getRoutineState(routine, goal, today) === 'in_progress' ? [endItem] : []),
-    { label: 'Delete routine', icon: Trash2, isDestructive: true, onPress: () => deleteRoutine(routine) },
+    {
+      label: 'Delete routine',
+      icon: Trash2,
+      isDestructive: true,
+      onPress: () => deleteRoutine(routine),
+    },
   ];
 
   return <MenuSheet title={routine.title} items={items} onClose={onClose} />;

@@ -59,7 +59,9 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
             <Text variant="detail" tone="secondary">
               {describeSchedule(log, date, today, weekStart)}
             </Text>
-            {isInProgress && <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />}
+            {isInProgress && (
+              <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />
+            )}
           </>
         }
         trailing={
@@ -76,7 +78,11 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
       />
       {lastActiveDate !== null && (
         <View style={isWide && [styles.column, styles.ringColumn]}>
-          <WeekRings title={routine.title} days={listRoutineDays(log, getWeekRange(date, weekStart), today)} color={color} />
+          <WeekRings
+            title={routine.title}
+            days={listRoutineDays(log, getWeekRange(date, weekStart), today)}
+            color={color}
+          />
         </View>
       )}
     </View>

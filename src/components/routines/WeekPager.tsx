@@ -36,8 +36,21 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
       title={getTitle()}
       trailing={
         <View style={styles.arrows}>
-          <IconButton icon={ChevronLeft} label="Previous week" variant="plain" tone="accent" onPress={() => onChange(weeksBack + 1)} />
-          <IconButton icon={ChevronRight} label="Next week" variant="plain" tone="accent" disabled={weeksBack === 0} onPress={() => onChange(weeksBack - 1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous week"
+            variant="plain"
+            tone="accent"
+            onPress={() => onChange(weeksBack + 1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label="Next week"
+            variant="plain"
+            tone="accent"
+            disabled={weeksBack === 0}
+            onPress={() => onChange(weeksBack - 1)}
+          />
         </View>
       }
     />

@@ -53,7 +53,11 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
             {status === 'checked' ? (
               <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
             ) : (
-              <Text variant="detail" tone={status === 'off' ? 'muted' : 'text'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              <Text
+                variant="detail"
+                tone={status === 'off' ? 'muted' : 'text'}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              >
                 {getDayOfMonth(date)}
               </Text>
             )}

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
 import { DateSheet } from '@/shared/components/pickers/DateSheet';
@@ -36,16 +37,24 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
         <Text variant="display" headingLevel={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {getDayHeading(date, today, time)}
         </Text>
+        <View style={styles.dateLine}>
         <Touchable
           aria-label={`${dateLabel}, choose a day`}
           onPress={() => setIsPickerOpen(true)}
           style={styles.dateButton}
         >
-          <Text variant="subtitle" tone="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.date}>
+          <Text
+            variant="subtitle"
+            tone="accent"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={styles.date}
+          >
             {dateLabel}
           </Text>
           <Icon icon={ChevronDown} size={sizes.iconSmall} />
         </Touchable>
+<SyncIndicator />
+</View>
       </View>
       {isLoaded && <DayRing date={date} />}
       {isPickerOpen && (
@@ -73,14 +82,19 @@ const useStyles = createStyles(({ radius, spacing, typography }) => ({
     paddingBottom: spacing.ms,
   },
   text: { flex: 1, alignItems: 'flex-start' },
-  // The negative margin lays the button out at the height of its text.
-  dateButton: {
+  // The negative margin lays the buttons out at the height of their text.
+  dateLine: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: (typography.subtitle.lineHeight - sizes.touchTarget) / 2,
+  },
+  dateButton: {
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginVertical: (typography.subtitle.lineHeight - sizes.touchTarget) / 2,
     borderRadius: radius.small,
   },
   date: { flexShrink: 1 },

@@ -22,7 +22,8 @@ export function useDeleteRoutine() {
         confirmLabel: 'Delete',
         isDestructive: true,
       }));
-    if (isConfirmed) commit([deleteRow('routines', routine.id)], { undoMessage: 'Routine deleted' });
+    if (isConfirmed)
+      commit([deleteRow('routines', routine.id)], { undoMessage: 'Routine deleted' });
     return isConfirmed;
   };
 }

@@ -14,7 +14,10 @@ import {
   needsFrequencyChoice,
 } from '@domain/routines/frequencyChange';
 
-type RoutineValues = Omit<Routine, 'id' | 'goal_id' | 'predecessor_id' | 'created_at' | 'updated_at'> & {
+type RoutineValues = Omit<
+  Routine,
+  'id' | 'goal_id' | 'predecessor_id' | 'created_at' | 'updated_at'
+> & {
   goal_id: Id | null;
 };
 

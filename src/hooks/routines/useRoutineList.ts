@@ -20,7 +20,11 @@ export function useRoutineList() {
   const [chosenState, setRoutineState] = useState<RoutineState | null>(null);
 
   const terms = parseSearchTerms(useDeferredValue(query));
-  const routinesByState = filterRoutinesByState(entries, { terms, goalId: goal?.id ?? null }, today);
+  const routinesByState = filterRoutinesByState(
+    entries,
+    { terms, goalId: goal?.id ?? null },
+    today,
+  );
   const firstMatchingState = STATES_BY_RELEVANCE.find((state) => routinesByState[state].length > 0);
 
   return {

@@ -10,6 +10,7 @@ export function useIsDayLoaded(date: LocalDate): boolean {
   return useAppSelector(
     (state) =>
       !selectIsFirstSyncPending(state) &&
-      (selectIsHistoryLoaded(state) || isInRange(date, getWeekRange(today, selectWeekStart(state)))),
+      (selectIsHistoryLoaded(state) ||
+        isInRange(date, getWeekRange(today, selectWeekStart(state)))),
   );
 }
