@@ -24,9 +24,24 @@ export function StartScreen() {
     setStep('routine');
   }
 
-  if (step === 'vision' || !vision) return <VisionStep vision={vision} onSaved={handleVisionSaved} />;
+  if (step === 'vision' || !vision)
+    return <VisionStep vision={vision} onSaved={handleVisionSaved} />;
   if (step === 'goal' || !goal) {
-    return <GoalStep vision={vision} goal={goal} onSaved={handleGoalSaved} onBack={() => setStep('vision')} />;
+    return (
+      <GoalStep
+        vision={vision}
+        goal={goal}
+        onSaved={handleGoalSaved}
+        onBack={() => setStep('vision')}
+      />
+    );
   }
-  return <RoutineStep vision={vision} goal={goal} onSaved={() => router.dismissTo('/')} onBack={() => setStep('goal')} />;
+  return (
+    <RoutineStep
+      vision={vision}
+      goal={goal}
+      onSaved={() => router.dismissTo('/')}
+      onBack={() => setStep('goal')}
+    />
+  );
 }

@@ -1,7 +1,11 @@
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
 import { DateField } from '@/shared/components/fields/DateField';
-import { findDefaultGoal, getGoalValues, listGoalSuggestions } from '@domain/onboarding/suggestions';
+import {
+  findDefaultGoal,
+  getGoalValues,
+  listGoalSuggestions,
+} from '@domain/onboarding/suggestions';
 import type { Goal, Vision } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 

@@ -77,13 +77,19 @@ export function StepScreen<Saved>({
         >
           <DarkThemeScope>
             <View style={styles.buttons}>
-              {onBack ? <IconButton icon={ChevronLeft} label="Back" onPress={handleBack} /> : <BackButton />}
+              {onBack ? (
+                <IconButton icon={ChevronLeft} label="Back" onPress={handleBack} />
+              ) : (
+                <BackButton />
+              )}
               <TextButton label="Skip" tone="text" onPress={() => router.dismissTo('/')} />
             </View>
           </DarkThemeScope>
         </Scene>
       }
-      footer={<Button label={stepNumber === STEP_COUNT ? 'Start today' : 'Continue'} onPress={saveStep} />}
+      footer={
+        <Button label={stepNumber === STEP_COUNT ? 'Start today' : 'Continue'} onPress={saveStep} />
+      }
     >
       <View style={styles.heading}>
         <Text variant="capitals" tone="accent">

@@ -23,7 +23,12 @@ export function SuggestedTitleField<Suggestion extends { title: string }>({
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <TextField placeholder="Write your own, or pick one" maxLength={MAX_TITLE_LENGTH} selectTextOnFocus {...field} />
+      <TextField
+        placeholder="Write your own, or pick one"
+        maxLength={MAX_TITLE_LENGTH}
+        selectTextOnFocus
+        {...field}
+      />
       <ChipRow layout="wrap" role="group" aria-label="Suggestions">
         {suggestions.map((suggestion) => (
           <Chip

@@ -38,23 +38,23 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
           {getDayHeading(date, today, time)}
         </Text>
         <View style={styles.dateLine}>
-        <Touchable
-          aria-label={`${dateLabel}, choose a day`}
-          onPress={() => setIsPickerOpen(true)}
-          style={styles.dateButton}
-        >
-          <Text
-            variant="subtitle"
-            tone="accent"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={styles.date}
+          <Touchable
+            aria-label={`${dateLabel}, choose a day`}
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.dateButton}
           >
-            {dateLabel}
-          </Text>
-          <Icon icon={ChevronDown} size={sizes.iconSmall} />
-        </Touchable>
-<SyncIndicator />
-</View>
+            <Text
+              variant="subtitle"
+              tone="accent"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              style={styles.date}
+            >
+              {dateLabel}
+            </Text>
+            <Icon icon={ChevronDown} size={sizes.iconSmall} />
+          </Touchable>
+          <SyncIndicator />
+        </View>
       </View>
       {isLoaded && <DayRing date={date} />}
       {isPickerOpen && (

@@ -1,0 +1,20 @@
+import { findDefaultGoal, listGoalSuggestions, VISION_SUGGESTIONS } from './suggestions';
+import { buildLog } from '../../test/support/routineLogs';
+import { listDates } from '../dates/localDate';
+import { isDueOn } from '../routines/dueRule';
+
+describe('suggestions', () => {
+  it('are routines that are due on their first day, whichever weekday it is', () => {
+    const routines = [...VISION_SUGGESTIONS.map(({ title }) => title), 'My own vision']
+      .flatMap(listGoalSuggestions)
+      .flatMap((goal) => goal.routines);
+    for (const date of listDates({ start: '2027-02-01', end: '2027-02-07' })) {
+      const logs = routines.map((routine) => buildLog({ ...routine, start_date: date }));
+      expect(logs.every((log) => isDueOn(log, date, 'mon'))).toBe(true);
+    }
+  });
+
+  it('have no default goal for a vision that the user wrote', () => {
+    expect(findDefaultGoal('My own vision')).toBeUndefined();
+  });
+});
