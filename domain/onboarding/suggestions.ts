@@ -1,4 +1,5 @@
 import { addMonths, type LocalDate } from '../dates/localDate';
+import { getDefaultDeadline } from '../goals/deadline';
 import type { VisionColor } from '../records/constants';
 import type { Frequency } from '../routines/frequency';
 
@@ -8,8 +9,6 @@ type RoutineSuggestion = { title: string } & Frequency;
 type GoalSuggestion = { title: string; monthCount: number; routines: RoutineSuggestion[] };
 
 type VisionSuggestion = { title: string; color: VisionColor; goals: GoalSuggestion[] };
-
-const DEFAULT_MONTH_COUNT = 3;
 
 function buildDaily(title: string): RoutineSuggestion {
   return { title, freq_type: 'daily', freq_count: null, weekdays: null };
@@ -172,6 +171,6 @@ export function findDefaultRoutine(goalTitle: string): RoutineSuggestion | undef
 export function getGoalValues(suggestion: GoalSuggestion | undefined, today: LocalDate) {
   return {
     title: suggestion?.title ?? '',
-    deadline: addMonths(today, suggestion?.monthCount ?? DEFAULT_MONTH_COUNT),
+    deadline: suggestion ? addMonths(today, suggestion.monthCount) : getDefaultDeadline(today),
   };
 }

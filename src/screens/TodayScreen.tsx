@@ -1,11 +1,13 @@
 import Sun from 'lucide-react-native/icons/sun';
 
 import { DayDiary } from '@/components/diary/DayDiary';
+import { DaySchedule } from '@/components/events/DaySchedule';
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { DayCelebration } from '@/components/today/DayCelebration';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
+import { DayTodos } from '@/components/todos/DayTodos';
 import { useIsDayLoaded } from '@/hooks/today/useIsDayLoaded';
 import { useViewedDate } from '@/hooks/today/useViewedDate';
 import { useToday } from '@/shared/clock';
@@ -42,6 +44,8 @@ export function TodayScreen() {
       )}
       {isLoaded && !isFirstRender && (
         <>
+          <DaySchedule date={date} />
+          <DayTodos date={date} />
           <DayDiary date={date} />
         </>
       )}

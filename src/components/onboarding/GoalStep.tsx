@@ -1,3 +1,4 @@
+import { listDeadlineShortcuts } from '@/components/goals/deadlineShortcuts';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
 import { DateField } from '@/shared/components/fields/DateField';
@@ -46,7 +47,11 @@ export function GoalStep({ vision, goal, onSaved, onBack }: GoalStepProps) {
         onSelect={(suggestion) => form.setFields(getGoalValues(suggestion, today))}
         {...form.getFieldProps('title')}
       />
-      <DateField label="Deadline" {...form.getFieldProps('deadline')} />
+      <DateField
+        label="Deadline"
+        shortcuts={listDeadlineShortcuts(today)}
+        {...form.getFieldProps('deadline')}
+      />
     </StepScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { VisionColorField } from '@/components/visions/VisionColorField';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { VISION_SUGGESTIONS } from '@domain/onboarding/suggestions';
 import type { Vision } from '@domain/records/types';
@@ -35,6 +36,7 @@ export function VisionStep({ vision, onSaved }: VisionStepProps) {
         onSelect={({ title, color }) => form.setFields({ title, color })}
         {...form.getFieldProps('title')}
       />
+      <VisionColorField {...form.getFieldProps('color')} />
     </StepScreen>
   );
 }

@@ -74,7 +74,7 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
         autoFocus={!routine}
         {...form.getFieldProps('title')}
       />
-      <GoalSelectField label="Goal" {...form.getFieldProps('goal_id')} />
+      <GoalSelectField {...form.getFieldProps('goal_id')} />
       <FrequencyFields value={form.values} errors={form.errors} onChange={form.setFields} />
       <RoutineDateFields
         value={form.values}
