@@ -1,15 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { TodoSort } from '@domain/todos/sorting';
 import type { ThemePreference } from '@/theme/theme';
 
 /** Belongs to the device: it is never synced, and it survives sign-out. */
 export type DeviceSettings = {
   themePreference: ThemePreference;
+  todoSort: TodoSort;
   hasRequestedNotificationPermission: boolean;
 };
 
 const initialState: DeviceSettings = {
   themePreference: 'dark',
+  todoSort: 'date',
   hasRequestedNotificationPermission: false,
 };
 

@@ -8,7 +8,6 @@ export type Status = {
   isHistoryLoaded: boolean;
   hasSaveFailed: boolean;
   isOnline: boolean;
-  isSyncing: boolean;
   /** Why the last sync attempt failed. */
   syncFailure: 'unreachable' | 'unavailable' | null;
   lastSyncedAt: Instant | null;
@@ -21,7 +20,6 @@ const initialState: Status = {
   isHistoryLoaded: true,
   hasSaveFailed: false,
   isOnline: true,
-  isSyncing: false,
   syncFailure: null,
   lastSyncedAt: null,
   pullProgress: 0,

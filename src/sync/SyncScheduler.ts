@@ -5,17 +5,17 @@ const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
-/** Collects a burst of edits into one push, after the edits have been painted. */
-const PUSH_DELAY_MS = 250;
+type State = 'stopped' | 'polling' | 'backoff' | 'retryAfter';
+type Timer = ReturnType<typeof setTimeout>;
 
 /** Decides when to sync: on request, after edits, at an interval, and with backoff after failures. */
 export class SyncScheduler {
   private readonly sync: () => Promise<SyncResult>;
-  private timer: ReturnType<typeof setTimeout> | undefined;
-  private state: 'polling' | 'pushPending' | 'syncing' | 'backoff' | 'retryAfter' | 'stopped' =
-    'stopped';
-  private isRepeatRequested = false;
+  private state: State = 'stopped';
   private failureCount = 0;
+  private lastAttempt: Promise<SyncResult> | undefined;
+  private nextAttemptTimer: Timer | undefined;
+  private pushTimer: Timer | undefined;
 
   constructor(sync: () => Promise<SyncResult>) {
     this.sync = sync;
@@ -28,56 +28,61 @@ export class SyncScheduler {
 
   stop(): void {
     this.state = 'stopped';
-    clearTimeout(this.timer);
+    this.clearTimers();
   }
 
-  /** Syncs at once and resets the backoff, unless the server has sent `Retry-After`. */
+  /** Cuts a backoff short, but not a `Retry-After`. */
   requestSync(): void {
-    if (this.state === 'stopped' || this.state === 'retryAfter') return;
-    this.failureCount = 0;
-    if (this.state === 'syncing') this.isRepeatRequested = true;
-    else void this.syncNow();
+    void this.syncIfInState('polling', 'backoff');
   }
 
-  /** A running attempt or a scheduled retry already covers new ops. */
-  requestPush(): void {
-    if (this.state === 'polling') this.scheduleSync('pushPending', PUSH_DELAY_MS);
+  /** Debounces pushes. The poll still runs, which bounds the delay during continuous edits. */
+  requestPush(delayMs: number): void {
+    clearTimeout(this.pushTimer);
+    this.pushTimer = setTimeout(() => void this.syncIfInState('polling'), delayMs);
   }
 
-  /** Syncs at once in any state. */
+  /** Syncs in any state. A running attempt may predate the caller's changes, so it does not count. */
   async syncNow(): Promise<SyncResult> {
-    if (this.state === 'stopped' || this.state === 'syncing') return this.sync();
-
-    clearTimeout(this.timer);
-    this.state = 'syncing';
-    this.isRepeatRequested = false;
-    const result = await this.sync();
-    this.scheduleNextSync(result);
-    return result;
+    await this.lastAttempt;
+    return this.startAttempt();
   }
 
-  private scheduleNextSync(result: SyncResult): void {
-    if (this.state === 'stopped') return;
-    this.failureCount = result.ok ? 0 : this.failureCount + 1;
+  private async syncIfInState(...states: State[]): Promise<void> {
+    await this.lastAttempt;
+    if (states.includes(this.state)) await this.startAttempt();
+  }
 
-    if (!result.ok && result.retryAfterMs > 0) {
-      this.scheduleSync('retryAfter', Math.min(result.retryAfterMs, MAX_RETRY_AFTER_MS));
-    } else if (this.isRepeatRequested) {
-      this.scheduleSync('polling', 0);
-    } else if (result.ok) {
-      this.scheduleSync('polling', POLL_INTERVAL_MS);
+  private startAttempt(): Promise<SyncResult> {
+    this.clearTimers();
+    this.lastAttempt = this.sync().then((result) => {
+      if (this.state !== 'stopped') this.handleResult(result);
+      return result;
+    });
+    return this.lastAttempt;
+  }
+
+  private handleResult(result: SyncResult): void {
+    if (result.kind !== 'failed') {
+      this.failureCount = 0;
+      this.scheduleAttempt('polling', POLL_INTERVAL_MS);
+    } else if (result.retryAfterMs > 0) {
+      this.scheduleAttempt('retryAfter', Math.min(result.retryAfterMs, MAX_RETRY_AFTER_MS));
     } else {
-      const maxDelayMs = Math.min(
-        INITIAL_BACKOFF_MS * 2 ** (this.failureCount - 1),
-        MAX_BACKOFF_MS,
-      );
-      this.scheduleSync('backoff', maxDelayMs * (0.5 + Math.random() / 2));
+      const maxDelayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
+      this.failureCount += 1;
+      this.scheduleAttempt('backoff', (maxDelayMs * (1 + Math.random())) / 2);
     }
   }
 
-  private scheduleSync(state: typeof this.state, delayMs: number): void {
-    clearTimeout(this.timer);
+  private scheduleAttempt(state: State, delayMs: number): void {
+    clearTimeout(this.nextAttemptTimer);
     this.state = state;
-    this.timer = setTimeout(() => void this.syncNow(), delayMs);
+    this.nextAttemptTimer = setTimeout(() => void this.syncNow(), delayMs);
+  }
+
+  private clearTimers(): void {
+    clearTimeout(this.nextAttemptTimer);
+    clearTimeout(this.pushTimer);
   }
 }

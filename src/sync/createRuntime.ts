@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { PersistentStore } from '@/db/persistence/PersistentStore';
 import { changesCommitted, signedIn } from '@/db/replica/actions';
+import type { RowChange } from '@/db/resolveMutations';
 import { statusChanged } from '@/db/statusSlice';
 import type { AppStore } from '@/db/store';
 import type { Services } from '@/services/Services';
@@ -10,6 +11,12 @@ import type { Services } from '@/services/Services';
 import { Session } from './Session';
 import { SyncEngine } from './SyncEngine';
 import { SyncScheduler } from './SyncScheduler';
+
+/** Collects a burst of edits into one push, after they have been painted. */
+const PUSH_DELAY_MS = 250;
+
+/** The diary commits on every keystroke, and each of its ops carries the whole entry. */
+const DIARY_PUSH_DELAY_MS = 1500;
 
 /** The app without its screens. Functions that resolve to a boolean report success, and never reject. */
 export type Runtime = {
@@ -44,7 +51,7 @@ export function createRuntime(services: Services): Runtime {
   });
   const engine = new SyncEngine({ api, clock, queryClient, session, store });
   const scheduler = new SyncScheduler(async () =>
-    (await persistentStore.loadHistory()) ? engine.sync() : { ok: false, retryAfterMs: 0 },
+    (await persistentStore.loadHistory()) ? engine.sync() : { kind: 'skipped' },
   );
   const requestSync = () => scheduler.requestSync();
 
@@ -52,7 +59,10 @@ export function createRuntime(services: Services): Runtime {
     const unsubscribers = [
       store.dispatch(addListener({ actionCreator: signedIn, effect: requestSync })),
       store.dispatch(
-        addListener({ actionCreator: changesCommitted, effect: () => scheduler.requestPush() }),
+        addListener({
+          actionCreator: changesCommitted,
+          effect: ({ payload }) => scheduler.requestPush(getPushDelayMs(payload)),
+        }),
       ),
       connectivity.subscribe((isOnline) => {
         if (isOnline === store.getState().status.isOnline) return;
@@ -80,8 +90,14 @@ export function createRuntime(services: Services): Runtime {
     loadHistory: () => persistentStore.loadHistory(),
     flushStorage: () => persistentStore.save(),
     resetStorage: () => persistentStore.reset(),
-    syncNow: async () => (await scheduler.syncNow()).ok,
+    syncNow: async () => (await scheduler.syncNow()).kind === 'synced',
     requestSync,
     startSync,
   };
+}
+
+function getPushDelayMs(changes: readonly RowChange[]): number {
+  return changes.every(({ table }) => table === 'diary_entries')
+    ? DIARY_PUSH_DELAY_MS
+    : PUSH_DELAY_MS;
 }

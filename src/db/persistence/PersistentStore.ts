@@ -21,6 +21,8 @@ import {
 } from './partitions';
 import { PartitionStore } from './PartitionStore';
 
+const STORED_KEYS: (keyof StoredState)[] = ['records', 'sync', 'settings'];
+
 type StorageServices = Pick<Services, 'clock' | 'storage' | 'tabCoordinator'>;
 
 /**
@@ -47,7 +49,7 @@ export class PersistentStore {
 
     const config: PersistConfig<RootState> & { deserialize: boolean } = {
       key: 'root',
-      whitelist: ['records', 'sync', 'settings'],
+      whitelist: STORED_KEYS,
       serialize: false,
       deserialize: false,
       timeout: 0,
@@ -129,9 +131,7 @@ export class PersistentStore {
     }
     await this.rebaseOnOtherTabs();
 
-    // `flush` stages the current state synchronously. Its promise is this very save.
-    void this.persistor.flush();
-    const state = this.stagedState;
+    const state = this.stageCurrentState();
     const { header, partitions } = splitState(state);
     const unloadedNames = this.partitionStore
       .listUnloadedNames()
@@ -149,6 +149,14 @@ export class PersistentStore {
       this.store.dispatch(statusChanged({ hasSaveFailed: false }));
     }
     return true;
+  }
+
+  private stageCurrentState(): StoredState {
+    const state = this.store.getState();
+    // `flush` stages synchronously. Its promise is the running save, so it cannot be awaited.
+    if (STORED_KEYS.some((key) => state[key] !== this.stagedState[key]))
+      void this.persistor?.flush();
+    return this.stagedState;
   }
 
   private async rebaseOnOtherTabs(): Promise<void> {

@@ -14,13 +14,18 @@ export function getLastOp(queue: OpQueue): SyncOp | undefined {
   return queue.at(-1)?.at(-1);
 }
 
-export function listFirstOps(queue: OpQueue, maxCount: number): SyncOp[] {
+/** Stops after the op that reaches `maxCount` or `maxJsonLength`. */
+export function listFirstOps(queue: OpQueue, maxCount: number, maxJsonLength: number): SyncOp[] {
   const ops: SyncOp[] = [];
+  let jsonLength = 0;
   for (const chunk of queue) {
-    if (ops.length >= maxCount) break;
-    ops.push(...chunk);
+    for (const op of chunk) {
+      ops.push(op);
+      jsonLength += JSON.stringify(op).length;
+      if (ops.length >= maxCount || jsonLength >= maxJsonLength) return ops;
+    }
   }
-  return ops.slice(0, maxCount);
+  return ops;
 }
 
 export function appendOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {

@@ -32,8 +32,14 @@ export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Re
     return hasChangedAccount ? ours : theirs;
   }
 
-  const storedIds = new Set([...base.sync.queue, ...theirs.sync.queue].flat().map((op) => op.id));
+  const storedIds = new Set([...listOpIds(base), ...listOpIds(theirs)]);
   const unsavedOps = ours.sync.queue.flat().filter((op) => !storedIds.has(op.id));
+  const unsavedRejections = ours.sync.rejectedOps.filter(({ op }) => !storedIds.has(op.id));
   const { account } = (hasChangedAccount ? ours : theirs).sync;
-  return replayOps(updateSync(theirs, { account }), unsavedOps);
+  const rejectedOps = [...theirs.sync.rejectedOps, ...unsavedRejections];
+  return replayOps(updateSync(theirs, { account, rejectedOps }), unsavedOps);
+}
+
+function listOpIds({ sync }: Replica): string[] {
+  return [...sync.queue.flat(), ...sync.rejectedOps.map(({ op }) => op)].map((op) => op.id);
 }

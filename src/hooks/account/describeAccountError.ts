@@ -11,6 +11,7 @@ export function describeAccountError(error: unknown): AccountErrorText {
     case 'refused':
       return { message: failure.message, fields: failure.fields };
     case 'unreachable':
+    case 'timeout':
       return {
         message:
           'We can’t reach Waylight. You may be offline: check your connection and try again.',

@@ -1,13 +1,15 @@
 import type { ErrorResponse } from '@domain/sync/protocol';
 
 export type ApiFailure =
-  /** No network, a timeout, or a response from something else, such as a captive portal. */
+  /** No network, or a response from something else, such as a captive portal. */
   | { kind: 'unreachable' }
+  | { kind: 'timeout' }
   | { kind: 'unavailable'; retryAfterMs: number }
   | { kind: 'rateLimited'; retryAfterMs: number }
   | { kind: 'unauthorized' }
   | { kind: 'tooLarge' }
-  | { kind: 'cursorAhead' }
+  /** The server's history does not contain the cursor, as after a restore from a backup. */
+  | { kind: 'unknownCursor' }
   | ({ kind: 'refused'; status: number } & ErrorResponse['error']);
 
 export class ApiError extends Error {

@@ -17,7 +17,7 @@ export function classifyFailure({ status, headers, data }: FailedResponse): ApiF
   const error = typeof data === 'string' ? undefined : data?.error;
   if (status === 401 && error?.code !== 'invalid_credentials') return { kind: 'unauthorized' };
   if (typeof error?.message !== 'string') return { kind: 'unreachable' };
-  if (error.code === 'cursor_ahead') return { kind: 'cursorAhead' };
+  if (error.code === 'cursor_ahead' || error.fields?.cursor) return { kind: 'unknownCursor' };
   return { kind: 'refused', status, ...error };
 }
 

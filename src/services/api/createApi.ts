@@ -30,7 +30,9 @@ export function createApi(baseUrl: string): Api {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const response = await client
       .request({ ...config, headers, signal: controller.signal })
-      .catch(() => Promise.reject(new ApiError({ kind: 'unreachable' })))
+      .catch(() => {
+        throw new ApiError({ kind: controller.signal.aborted ? 'timeout' : 'unreachable' });
+      })
       .finally(() => clearTimeout(timer));
 
     if (!isSuccess(response)) throw new ApiError(classifyFailure(response));

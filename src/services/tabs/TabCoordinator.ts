@@ -3,6 +3,5 @@ export type TabCoordinator = {
   /** Runs `task` while no other tab runs one. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
   notifyOtherTabs(): void;
-  /** Returns the unsubscribe function. */
-  onNotification(listener: () => void): () => void;
+  onNotification(listener: () => void): void;
 };

@@ -7,9 +7,6 @@ export function createTabCoordinator(): TabCoordinator | undefined {
   return {
     runExclusive: async (task) => await navigator.locks.request(RESOURCE_NAME, task),
     notifyOtherTabs: () => channel.postMessage(null),
-    onNotification(listener) {
-      channel.addEventListener('message', listener);
-      return () => channel.removeEventListener('message', listener);
-    },
+    onNotification: (listener) => channel.addEventListener('message', listener),
   };
 }
