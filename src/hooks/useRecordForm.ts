@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { buildSaveMutation, parseDraft } from '@/db/drafts';
 import { getNow } from '@/shared/clock';
 import { createId } from '@/shared/createId';
+import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Row, TableName } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
@@ -29,9 +30,13 @@ type RecordFormOptions<Table extends TableName, Values> = {
     row: Row<Table>,
     mutation: Mutation,
   ) => Promise<Mutation[] | null> | Mutation[] | null;
+  /** Returns a message when saving `row` should offer Undo. */
+  getUndoMessage?: (row: Row<Table>) => string | undefined;
 };
 
 export type RecordForm<Values, Saved = unknown> = {
+  /** A new row has its id before it is saved. */
+  rowId: Id;
   values: Values;
   /** Empty until the first attempt to save. */
   errors: FieldErrors;
@@ -54,6 +59,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   row,
   initialValues,
   buildMutations,
+  getUndoMessage,
 }: RecordFormOptions<Table, Values>): RecordForm<Values, Row<Table>> {
   const store = useAppStore();
   const commit = useCommit();
@@ -82,7 +88,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
     const mutation = buildSaveMutation(store.getState(), table, result.value, initial.row);
     const mutations = buildMutations ? await buildMutations(result.value, mutation) : [mutation];
     if (mutations === null) return null;
-    commit(mutations);
+    commit(mutations, { undoMessage: getUndoMessage?.(result.value) });
     return result.value;
   }
 
@@ -113,6 +119,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   }
 
   return {
+    rowId: initial.id,
     values,
     errors: fieldErrors,
     hasErrors: Object.keys(fieldErrors).length > 0,

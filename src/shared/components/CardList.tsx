@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
+import { getTabOrderProps, useListTabOrder } from '../useListTabOrder';
 import { Divider } from './Divider';
 import { useScrollPadding } from './Screen';
 import { Section, type SectionProps } from './Section';
@@ -32,6 +33,8 @@ type CardListProps<Item> = Pick<
   getKey: (item: Item) => string;
   /** Rows are recycled, so a row must not keep state that belongs to its item. */
   renderItem: (item: Item, index: number, section: CardListSection<Item>) => ReactNode;
+  /** Rows of different types are recycled separately. */
+  getItemType?: (item: Item) => string;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -54,6 +57,7 @@ export function CardList<Item>({
   sections,
   getKey,
   renderItem,
+  getItemType,
   header,
   footer,
   empty,
@@ -61,15 +65,25 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const styles = useStyles();
   const paddingBottom = useScrollPadding();
+  const containerRef = useRef<View>(null);
+  useListTabOrder(containerRef);
 
-  function renderEntry({ item: entry }: { item: Entry<Item> }) {
+  function renderEntry({ item: entry, index }: { item: Entry<Item>; index: number }) {
     const { heading, items } = entry.section;
-    if (entry.type === 'heading')
-      return heading ? <Section {...heading} /> : <View style={styles.gap} />;
+    if (entry.type === 'heading') {
+      return (
+        <View style={styles.heading} {...getTabOrderProps(index)}>
+          {heading && <Section {...heading} />}
+        </View>
+      );
+    }
 
     const isLast = entry.index === items.length - 1;
     return (
-      <View style={[styles.row, entry.index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+      <View
+        style={[styles.row, entry.index === 0 && styles.firstRow, isLast && styles.lastRow]}
+        {...getTabOrderProps(index)}
+      >
         {renderItem(entry.item, entry.index, entry.section)}
         {!isLast && <Divider isInset />}
       </View>
@@ -77,14 +91,16 @@ export function CardList<Item>({
   }
 
   return (
-    <View style={styles.list}>
+    <View ref={containerRef} style={styles.list}>
       <FlashList
         data={listEntries(sections)}
         renderItem={renderEntry}
         keyExtractor={(entry) =>
           entry.type === 'row' ? `${entry.section.key}/${getKey(entry.item)}` : entry.section.key
         }
-        getItemType={(entry) => entry.type}
+        getItemType={(entry) =>
+          entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
+        }
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={empty}
@@ -99,7 +115,7 @@ export function CardList<Item>({
 
 const useStyles = createStyles(({ colors, radius }) => ({
   list: { flex: 1, marginHorizontal: -spacing.md },
-  gap: { height: spacing.ms },
+  heading: { minHeight: spacing.ms },
   row: {
     overflow: 'hidden',
     borderLeftWidth: 1,
