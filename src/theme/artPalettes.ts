@@ -1,5 +1,7 @@
 import type { VisionColor } from '@domain/records/constants';
 
+import { darkVisionColors } from './colors';
+
 /** From the brightest to the darkest. Distant layers take the brighter tones. */
 export type ArtTone = 'light' | 'tint' | 'haze' | 'far' | 'middle' | 'near' | 'sky' | 'shadow';
 
@@ -12,7 +14,7 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
   gold: {
     ...NIGHT_TONES,
     light: '#FFF4D6',
-    tint: '#F2B650',
+    tint: darkVisionColors.gold,
     haze: '#8A5240',
     far: '#4E2E3E',
     middle: '#2C1B36',
@@ -21,7 +23,7 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
   violet: {
     ...NIGHT_TONES,
     light: '#F3EDFF',
-    tint: '#A98BFF',
+    tint: darkVisionColors.violet,
     haze: '#5F449E',
     far: '#372A6B',
     middle: '#211A49',
@@ -30,7 +32,7 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
   rose: {
     ...NIGHT_TONES,
     light: '#FFECF3',
-    tint: '#F07FAE',
+    tint: darkVisionColors.rose,
     haze: '#853D6E',
     far: '#4D2553',
     middle: '#2C183E',
@@ -39,7 +41,7 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
   teal: {
     ...NIGHT_TONES,
     light: '#E4FFF9',
-    tint: '#52CDBD',
+    tint: darkVisionColors.teal,
     haze: '#256A73',
     far: '#184155',
     middle: '#11283F',
@@ -48,7 +50,7 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
   sky: {
     ...NIGHT_TONES,
     light: '#EAF4FF',
-    tint: '#6FB1FF',
+    tint: darkVisionColors.sky,
     haze: '#335B9C',
     far: '#1F386D',
     middle: '#15234B',
@@ -57,7 +59,7 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
   ember: {
     ...NIGHT_TONES,
     light: '#FFEFDF',
-    tint: '#FF8A5B',
+    tint: darkVisionColors.ember,
     haze: '#94403F',
     far: '#58253A',
     middle: '#321731',

@@ -1,5 +1,5 @@
 import { createNoise, type Random } from '../random';
-import { createFade, traceDots, tracePolygon, type Point } from '../shapes';
+import { createFade, formatPoint, traceDots, type Point } from '../shapes';
 import { getBellHeight, SCENE_LEFT, SCENE_RIGHT, traceRidge, type Landscape } from './terrain';
 
 /** The right half of a pine of height 1, from its tip down. */
@@ -24,21 +24,26 @@ type TreeLine = {
   clearingRadius: number;
 };
 
-function tracePine([x, tipY]: Point, height: number, outline: Point[]): string {
-  const listSide = (direction: number) =>
-    outline.map(([offsetX, offsetY]): Point => [
-      x + direction * offsetX * height,
-      tipY + offsetY * height,
-    ]);
-  return tracePolygon([[x, tipY], ...listSide(1), ...listSide(-1).reverse()]);
+/** Relative commands that start at the tip, so that one string serves every pine of `height`. */
+function tracePine(outline: Point[], height: number): string {
+  const points = [...outline, ...outline.map(([x, y]): Point => [-x, y]).reverse()];
+  const steps = points.map(([x, y], index) => {
+    const [previousX, previousY] = points[index - 1] ?? [0, 0];
+    return formatPoint([(x - previousX) * height, (y - previousY) * height]);
+  });
+  return `l${steps.join(' ')}Z`;
 }
 
 function traceTreeLine(random: Random, { getY, outline, treeHeight, clearingRadius }: TreeLine) {
+  const pinesByHeight = new Map<number, string>();
   let path = traceRidge(getY);
-  for (let x = SCENE_LEFT; x < SCENE_RIGHT; x += treeHeight * random(0.2, 0.55)) {
-    const height = treeHeight * random(0.65, 1.25);
-    if (Math.abs(x) > clearingRadius)
-      path += tracePine([x, getY(x) - height * 0.9], height, outline);
+
+  for (let x = SCENE_LEFT; x < SCENE_RIGHT; x += Math.round(treeHeight * random(0.25, 0.6))) {
+    if (Math.abs(x) <= clearingRadius) continue;
+    const height = Math.round(treeHeight * random(0.65, 1.25));
+    const pine = pinesByHeight.get(height) ?? tracePine(outline, height);
+    pinesByHeight.set(height, pine);
+    path += `M${x} ${Math.round(getY(x) - height * 0.9)}${pine}`;
   }
   return path;
 }

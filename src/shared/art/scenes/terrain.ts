@@ -16,7 +16,7 @@ export type Landscape = {
 /** Samples densely near x = 0, which a square container magnifies the most. */
 export function sampleProfile(getY: (x: number) => number, left: number, right: number): Point[] {
   const points: Point[] = [];
-  for (let x = left; x < right; x += 1 + Math.abs(x) / 90) points.push([x, getY(x)]);
+  for (let x = left; x < right; x += 1 + Math.abs(x) / 50) points.push([x, getY(x)]);
   return [...points, [right, getY(right)]];
 }
 
