@@ -77,6 +77,7 @@ export function PlanList({ visions, goals, empty, onEditVision, onGoalAction }: 
     <CardList
       sections={buildSections(visions, goals)}
       getKey={(item) => (item.type === 'goal' ? item.goal.id : item.type)}
+      getItemType={(item) => item.type}
       renderItem={renderItem}
       empty={empty}
     />

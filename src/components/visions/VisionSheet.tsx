@@ -56,7 +56,7 @@ export function VisionSheet({ visionId, onSaved, onClose }: VisionSheetProps) {
       onClose={onClose}
     >
       <VisionCover
-        vision={{ id: visionId ?? '', title: title.trim() || 'Your vision', color }}
+        vision={{ id: form.rowId, title: title.trim() || 'Your vision', color }}
         style={styles.preview}
       />
       <TextField

@@ -54,6 +54,8 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
       ];
     },
+    getUndoMessage: ({ status }) =>
+      initialGoal && status !== initialGoal.status ? STATUS_CHANGE_MESSAGES[status] : undefined,
   });
 
   return { ...form, initialGoal, todoAction, setTodoAction };
