@@ -108,7 +108,13 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
 
   const { table, row_id, op, payload, changed, base_hashes } = parsedOp.value;
   const { updated_at } = payload;
-  const header = { id: getOpId(input), table, row_id, created_at: updated_at };
+  const header = {
+    id: getOpId(input),
+    table,
+    row_id,
+    created_at: updated_at,
+    base_hashes: base_hashes ?? undefined,
+  };
   if (op === 'delete') {
     if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
     return { ok: true, value: { ...header, op, payload: { updated_at } } };
@@ -131,7 +137,6 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
       op,
       payload: row,
       changed: changed ?? undefined,
-      base_hashes: base_hashes ?? undefined,
       fields: listWritableFields(table, row, namedFields),
     },
   };

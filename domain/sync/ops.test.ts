@@ -1,0 +1,60 @@
+import { combineUpserts, overlayPendingOps } from './ops';
+import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
+import { buildDelete, buildEdit, buildPut } from '../../test/support/ops';
+import { buildDiaryEntry, buildTodo } from '../../test/support/rows';
+
+const todo = buildTodo();
+const rename = buildEdit('todos', todo, { title: 'Renamed' }, 1);
+const entry = buildDiaryEntry(USER_ID, { date: '2027-01-07', body: 'Original' });
+
+describe('buildUpsertOp', () => {
+  test('lists the whole group of a changed field', () => {
+    expect(buildEdit('todos', todo, { done: true }, 1).changed).toEqual(['done', 'done_at']);
+  });
+
+  test('lists no fields for a new row', () => {
+    expect(buildPut('todos', todo)).not.toHaveProperty('changed');
+  });
+});
+
+describe('combineUpserts', () => {
+  test('keeps a creation a whole-row op', () => {
+    expect(combineUpserts(buildPut('todos', todo), rename).changed).toBeUndefined();
+  });
+
+  test('bases two diary edits on the text before the first', () => {
+    const first = buildEdit('diary_entries', entry, { body: 'First' }, 1);
+    const second = buildEdit('diary_entries', first.payload, { body: 'Second' }, 2);
+    const ops = [buildPut('diary_entries', entry), combineUpserts(first, second)];
+    expect(new MergedAccount(ops).getRow('diary_entries', entry)).toEqual(second.payload);
+  });
+});
+
+describe('overlayPendingOps', () => {
+  test('lays only the changed fields over the pulled row', () => {
+    expect(overlayPendingOps({ ...todo, note: 'Pulled' }, [rename])).toMatchObject({
+      title: 'Renamed',
+      note: 'Pulled',
+    });
+  });
+
+  test('hides a pulled row under a pending delete', () => {
+    expect(overlayPendingOps(todo, [buildDelete('todos', todo, 1)])).toBeUndefined();
+  });
+
+  test('does not show a pending edit of a deleted row', () => {
+    expect(overlayPendingOps(undefined, [rename])).toBeUndefined();
+  });
+
+  test('shows a pending whole row over a tombstone', () => {
+    expect(overlayPendingOps(undefined, [buildPut('todos', todo), rename])).toEqual(rename.payload);
+  });
+
+  test('shows pulled diary text as another version of the pending text', () => {
+    const edit = buildEdit('diary_entries', entry, { body: 'Pending' }, 1);
+    expect(overlayPendingOps({ ...entry, body: 'Pulled' }, [edit])).toMatchObject({
+      body: 'Pending',
+      other_versions: ['Pulled'],
+    });
+  });
+});
