@@ -1,15 +1,15 @@
 import { sortTodos, type TodoSort } from './sorting';
 import { groupBy } from '../collections';
 import { toLocalDate } from '../dates/instant';
-import type { LocalDate } from '../dates/localDate';
+import { addDays, type LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { Todo } from '../records/types';
 import { foldText, matchesTerms, parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
 
-export const TODO_VIEWS = ['today', 'upcoming', 'anytime', 'done'] as const;
+export const TODO_VIEWS = ['today', 'upcoming', 'anytime', 'done', 'all'] as const;
 export type TodoView = (typeof TODO_VIEWS)[number];
-export type OpenTodoView = Exclude<TodoView, 'done'>;
+type OpenTodoView = Exclude<TodoView, 'done' | 'all'>;
 
 export type TodoSection = { todos: readonly Todo[] } & (
   { kind: 'overdue' | 'undated' } | { kind: 'due' | 'done'; date: LocalDate }
@@ -49,6 +49,18 @@ export function getViewForDate(dueDate: LocalDate | null, today: LocalDate): Ope
   return dueDate > today ? 'upcoming' : 'today';
 }
 
+export function filterByView(openTodos: readonly Todo[], view: TodoView, today: LocalDate): Todo[] {
+  return openTodos.filter(
+    (todo) => view === 'all' || getViewForDate(todo.due_date, today) === view,
+  );
+}
+
+/** The due date with which a new to-do appears in `view`. */
+export function getDefaultDueDate(view: TodoView, today: LocalDate): LocalDate | null {
+  if (view === 'today') return today;
+  return view === 'upcoming' ? addDays(today, 1) : null;
+}
+
 export function countByView(
   openTodos: readonly Todo[],
   today: LocalDate,
@@ -82,6 +94,11 @@ export function groupOpenTodos(
 export function groupDoneTodos(doneTodos: readonly Todo[]): TodoSection[] {
   const groups = groupBy(doneTodos, (todo) => toLocalDate(todo.done_at ?? todo.updated_at));
   return [...groups].map(([date, todos]) => ({ kind: 'done', date, todos }));
+}
+
+/** The to-dos of the section that lists `todoId`. */
+export function findSectionTodos(sections: readonly TodoSection[], todoId: Id): readonly Todo[] {
+  return sections.find(({ todos }) => todos.some(({ id }) => id === todoId))?.todos ?? [];
 }
 
 /**

@@ -1,8 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { groupBy } from '@domain/collections';
+import { groupBy, sumBy } from '@domain/collections';
 import { resolveInstant } from '@domain/dates/instant';
-import { addDays, getMonth, type LocalDate } from '@domain/dates/localDate';
+import { addDays, getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
 import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
@@ -10,6 +10,7 @@ import { filterTodos, listDayTodos, type TodoFilter } from '@domain/todos/views'
 
 import { OPEN_TODOS_BUCKET } from '../buckets';
 import type { RootState } from '../store';
+import { selectGoals } from './goals';
 import { selectBucketRows } from './rows';
 
 const NO_TODOS: readonly Todo[] = [];
@@ -41,10 +42,25 @@ const listDoneMatches = weakMapMemoize((todos: readonly Todo[], query: string, g
   sortByCompletion(filterTodos(todos, { query, goalId })),
 );
 
+/** The keys of the buckets of completed to-dos, newest first. */
+function listDoneMonths(state: RootState): Month[] {
+  const months = Object.keys(state.records.todos).filter((key) => key !== OPEN_TODOS_BUCKET);
+  return months.sort().reverse();
+}
+
 /** Unordered. */
 export function selectOpenTodos(state: RootState): readonly Todo[] {
   return selectBucketRows(state, 'todos', OPEN_TODOS_BUCKET);
 }
+
+export function selectDoneTodoCount(state: RootState): number {
+  return sumBy(listDoneMonths(state), (month) => selectBucketRows(state, 'todos', month).length);
+}
+
+/** The active goals, and the completed goals that still have open to-dos. */
+export const selectFilterGoals = createSelector(selectGoals, selectOpenTodos, (goals, todos) =>
+  goals.filter((goal) => goal.status === 'active' || groupByGoal(todos).has(goal.id)),
+);
 
 export function selectDayTodos(
   state: RootState,
@@ -76,9 +92,8 @@ export function selectOpenGoalTodos(state: RootState, goalId: Id): readonly Todo
  * new on each call: use `shallowEqual`.
  */
 export function selectDoneTodos(state: RootState, filter: TodoFilter, limit: number): Todo[] {
-  const months = Object.keys(state.records.todos).filter((key) => key !== OPEN_TODOS_BUCKET);
   let todos: Todo[] = [];
-  for (const month of months.sort().reverse()) {
+  for (const month of listDoneMonths(state)) {
     if (todos.length >= limit) break;
     const monthTodos = selectBucketRows(state, 'todos', month);
     todos = todos.concat(listDoneMatches(monthTodos, filter.query, filter.goalId));

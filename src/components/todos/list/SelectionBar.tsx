@@ -1,0 +1,86 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Target from 'lucide-react-native/icons/target';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import { Icon } from '@/shared/components/Icon';
+import type { SwipeAction } from '@/shared/components/SwipeRow';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { createStyles } from '@/theme/createStyles';
+import type { Todo } from '@domain/records/types';
+
+import { TodoFieldSheet, type TodoField } from '../sheets/TodoFieldSheet';
+
+type SelectionBarProps = { todos: readonly Todo[]; onFinish: () => void };
+
+export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
+  const styles = useStyles();
+  const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
+  const [field, setField] = useState<TodoField | null>(null);
+  const isAllDone = todos.length > 0 && todos.every((todo) => todo.done);
+
+  function runAction(action: (todos: readonly Todo[]) => void) {
+    action(todos);
+    onFinish();
+  }
+
+  const actions: SwipeAction[] = [
+    isAllDone
+      ? { label: 'Reopen', icon: RotateCcw, tone: 'accent', onPress: () => runAction(reopenTodos) }
+      : {
+          label: 'Complete',
+          icon: Check,
+          tone: 'success',
+          onPress: () => runAction(completeTodos),
+        },
+    { label: 'Move', icon: Calendar, tone: 'accent', onPress: () => setField('date') },
+    { label: 'Link', icon: Target, tone: 'accent', onPress: () => setField('goal') },
+    { label: 'Priority', icon: Flag, tone: 'accent', onPress: () => setField('priority') },
+    { label: 'Delete', icon: Trash, tone: 'danger', onPress: () => runAction(deleteTodos) },
+  ];
+
+  return (
+    <View role="group" aria-label="Actions for the selection" style={styles.bar}>
+      {actions.map(({ label, icon, tone, onPress }) => (
+        <Touchable
+          key={label}
+          disabled={todos.length === 0}
+          onPress={onPress}
+          style={styles.action}
+        >
+          <Icon icon={icon} tone={tone} />
+          <Text variant="caption" tone="secondary">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+      {field && (
+        <TodoFieldSheet
+          field={field}
+          todos={todos}
+          onChanged={onFinish}
+          onClose={() => setField(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radius, sizes, spacing }) => ({
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: {
+    flexGrow: 1,
+    minWidth: sizes.row,
+    minHeight: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.field,
+  },
+}));

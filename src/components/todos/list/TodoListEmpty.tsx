@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Import from 'lucide-react-native/icons/import';
+
+import type { TodoListState } from '@/hooks/todos/useTodoList';
+import { EmptyArt } from '@/shared/art/EmptyArt';
+import { EmptyState } from '@/shared/components/EmptyState';
+import type { TodoView } from '@domain/todos/views';
+
+const PROMPTS: Record<TodoView, { title: string; message: string }> = {
+  today: {
+    title: 'A clear day',
+    message: 'Nothing is due. Add a to-do below, or enjoy the quiet.',
+  },
+  upcoming: {
+    title: 'Nothing ahead',
+    message: 'Type the day with the to-do, as in “Pay rent next Friday”.',
+  },
+  anytime: { title: 'Nothing waiting', message: 'To-dos without a date rest here. Add one below.' },
+  done: { title: 'Nothing ticked off yet', message: 'Finished to-dos gather here, day by day.' },
+  all: { title: 'No to-dos yet', message: 'Add your first one below.' },
+};
+
+const IMPORT_ACTION = {
+  label: 'Import from another app',
+  icon: Import,
+  onPress: () => router.push('/import'),
+};
+
+type TodoListEmptyProps = { list: TodoListState };
+
+export function TodoListEmpty({ list }: TodoListEmptyProps) {
+  const { view, query, goal, counts, setGoalId } = list;
+  const clearFilterAction = goal && { label: 'Show all goals', onPress: () => setGoalId(null) };
+  if (query !== null) {
+    return (
+      <EmptyState
+        picture={<EmptyArt kind="search" />}
+        title="Nothing found"
+        message="Try another word from a title, note or checklist."
+        secondaryAction={clearFilterAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      picture={<EmptyArt kind="todos" />}
+      {...(goal ? { title: 'Nothing here for this goal' } : PROMPTS[view])}
+      secondaryAction={clearFilterAction ?? (counts.open === 0 ? IMPORT_ACTION : undefined)}
+    />
+  );
+}

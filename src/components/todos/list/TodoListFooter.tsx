@@ -1,0 +1,48 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import { describeAddition } from '@/hooks/todos/messages';
+import { useQuickAdd } from '@/hooks/todos/useQuickAdd';
+import type { TodoListState } from '@/hooks/todos/useTodoList';
+import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
+import { useToday } from '@/shared/clock';
+import { useToast } from '@/shared/components/toast/ToastProvider';
+import type { Id } from '@domain/records/ids';
+import type { Todo } from '@domain/records/types';
+import { getDefaultDueDate } from '@domain/todos/views';
+
+import { SelectionBar } from './SelectionBar';
+import { QuickAddForm } from '../quickAdd/QuickAddForm';
+
+type TodoListFooterProps = {
+  list: TodoListState;
+  selection: TodoSelection;
+  inputRef: RefObject<TextInput | null>;
+  onReveal: (todoId: Id) => void;
+};
+
+/** Holds the quick-add draft, so that typing does not re-render the list and selecting keeps it. */
+export function TodoListFooter({ list, selection, inputRef, onReveal }: TodoListFooterProps) {
+  const today = useToday();
+  const { showToast } = useToast();
+  const defaults = { date: getDefaultDueDate(list.view, today), goalId: list.goal?.id ?? null };
+
+  function showTodo(todo: Todo) {
+    list.showViewOf(todo);
+    onReveal(todo.id);
+  }
+
+  const quickAdd = useQuickAdd(defaults, (todos) => {
+    const unlistedTodo = todos.find((todo) => !list.matchesList(todo));
+    const lastTodo = todos.at(-1);
+    if (lastTodo) onReveal(lastTodo.id);
+    if (!unlistedTodo) return;
+    const action = { label: 'Show', onPress: () => showTodo(unlistedTodo) };
+    showToast({ message: describeAddition(todos, today), action });
+  });
+
+  if (selection.isActive) {
+    return <SelectionBar todos={selection.todos} onFinish={selection.endSelection} />;
+  }
+  return <QuickAddForm quickAdd={quickAdd} inputRef={inputRef} />;
+}

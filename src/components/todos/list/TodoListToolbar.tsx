@@ -1,0 +1,94 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Flag from 'lucide-react-native/icons/flag';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectFilterGoals } from '@/db/selectors/todos';
+import { useAppSelector } from '@/hooks/store';
+import type { TodoListState } from '@/hooks/todos/useTodoList';
+import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
+import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
+import { TextButton } from '@/shared/components/TextButton';
+import { spacing } from '@/theme/tokens';
+import { TODO_SORTS } from '@domain/todos/sorting';
+
+import { GoalPickerSheet } from '../sheets/GoalPickerSheet';
+
+const SORT_OPTIONS = {
+  date: { label: 'By date', detail: 'Earliest first', icon: Calendar },
+  priority: { label: 'By priority', detail: 'Highest first', icon: Flag },
+  manual: { label: 'My order', detail: 'Drag rows by their handles', icon: GripVertical },
+};
+
+type TodoListToolbarProps = { list: TodoListState; selection: TodoSelection };
+
+export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
+  const { goal, sort, sections, setGoalId, setSort } = list;
+  const goals = useAppSelector(selectFilterGoals);
+  const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const goalLabel = goal?.title ?? 'All goals';
+  if (sections.length === 0 && !goal) return null;
+
+  return (
+    <View style={styles.toolbar}>
+      <TextButton
+        label={SORT_OPTIONS[sort].label}
+        aria-label={`Sort: ${SORT_OPTIONS[sort].label}`}
+        icon={ArrowDownUp}
+        size="small"
+        tone="secondary"
+        onPress={() => setSheet('sort')}
+      />
+      <View style={styles.filter}>
+        {(goal !== undefined || goals.length > 0) && (
+          <TextButton
+            label={goalLabel}
+            aria-label={`Filter: ${goalLabel}`}
+            icon={Target}
+            size="small"
+            tone={goal ? 'accent' : 'secondary'}
+            onPress={() => setSheet('goal')}
+            style={styles.filterButton}
+          />
+        )}
+      </View>
+      <TextButton
+        label={selection.isActive ? 'Cancel' : 'Select'}
+        size="small"
+        tone="secondary"
+        onPress={selection.isActive ? selection.endSelection : selection.startSelection}
+      />
+      {sheet === 'goal' && (
+        <GoalPickerSheet
+          title="Filter by goal"
+          goals={goals}
+          nullLabel="All goals"
+          value={goal?.id ?? null}
+          onSelect={setGoalId}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'sort' && (
+        <MenuSheet
+          title="Sort"
+          items={TODO_SORTS.map((option) => ({
+            ...SORT_OPTIONS[option],
+            isSelected: option === sort,
+            onPress: () => setSort(option),
+          }))}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  filter: { flex: 1, alignItems: 'flex-start' },
+  filterButton: { maxWidth: '100%' },
+});

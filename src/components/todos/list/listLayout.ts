@@ -1,0 +1,37 @@
+import type { CardListRef } from '@/shared/components/CardList';
+import type { Id } from '@domain/records/ids';
+import type { Todo } from '@domain/records/types';
+
+const EDGE_MARGIN = 12;
+
+export type ListHandle = CardListRef<Todo>;
+
+/** `top` is relative to the top of the list's viewport. */
+export type RowFrame = { top: number; height: number };
+
+export function getRowFrame(list: ListHandle, todoId: Id | undefined): RowFrame | null {
+  const entries = list.props.data ?? [];
+  const index = entries.findIndex((entry) => entry.type === 'row' && entry.item.id === todoId);
+  const layout = index >= 0 ? list.getLayout(index) : undefined;
+  if (!layout) return null;
+  const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+  return { top, height: layout.height };
+}
+
+/** How far `frame` extends above (negative) or below (positive) the viewport's margins. */
+export function getOverflow(list: ListHandle, frame: RowFrame): number {
+  if (frame.top < EDGE_MARGIN) return frame.top - EDGE_MARGIN;
+  return Math.max(frame.top + frame.height + EDGE_MARGIN - list.getWindowSize().height, 0);
+}
+
+export function scrollListBy(list: ListHandle, distance: number): void {
+  if (distance === 0) return;
+  const offset = Math.max(list.getAbsoluteLastScrollOffset() + distance, 0);
+  list.scrollToOffset({ offset, animated: false });
+}
+
+/** Scrolls by the least distance that shows the row. */
+export function revealRow(list: ListHandle | null, todoId: Id): void {
+  const frame = list && getRowFrame(list, todoId);
+  if (frame) scrollListBy(list, getOverflow(list, frame));
+}
