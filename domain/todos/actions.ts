@@ -1,4 +1,4 @@
-import { findNextOccurrence, moveSchedule } from './schedule';
+import { findNextOccurrence, moveOccurrence } from './schedule';
 import { toLocalDate, type Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
@@ -48,7 +48,7 @@ export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {
 
 /** Keeps the time of day. A null `date` also clears the time, the reminder and the repeat. */
 export function rescheduleTodo(todo: Todo, date: LocalDate | null): Mutation {
-  return updateRow('todos', todo.id, moveSchedule(todo, date));
+  return updateRow('todos', todo.id, moveOccurrence(todo, date));
 }
 
 export function toggleChecklistItem(todo: Todo, itemId: Id): Mutation {

@@ -1,6 +1,5 @@
 import type { TodoSchedule } from './schedule';
 import type { Priority } from '../records/constants';
-import type { Todo } from '../records/types';
 import { describeRule, FREQUENCY_UNITS } from '../recurrence/describe';
 import { parseRule, type Frequency } from '../recurrence/rule';
 
@@ -28,9 +27,4 @@ export function summarizeRepeat({ rrule, due_date }: TodoSchedule): string | nul
   }
   const description = describeRule(rrule, due_date);
   return description.includes(' and ') ? `${rule.byDay.length} days a week` : description;
-}
-
-/** "2/5" */
-export function formatChecklistProgress({ checklist }: Pick<Todo, 'checklist'>): string {
-  return `${checklist.filter((item) => item.done).length}/${checklist.length}`;
 }

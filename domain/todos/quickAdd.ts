@@ -1,6 +1,7 @@
 import { createSortKeys } from './manualOrder';
 import { parseSchedule, type ParsedSchedule, type ScheduleContext } from './phrases/parseSchedule';
 import { EMPTY_SCHEDULE, type TodoSchedule } from './schedule';
+import { splitLines } from './splitLines';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { Priority } from '../records/constants';
@@ -9,8 +10,10 @@ import type { Todo } from '../records/types';
 import type { TextSpan } from '../text/search';
 import { countCodePoints, MAX_TITLE_LENGTH, truncateText } from '../text/text';
 
+export type TodoDefaults = { date: LocalDate | null; goalId: Id | null };
+
 /** What the chips set. A date read from the text takes precedence over `date`. */
-export type QuickAddOptions = { date: LocalDate | null; goalId: Id | null; priority: Priority };
+export type QuickAddOptions = TodoDefaults & { priority: Priority };
 
 export type TodoDraft = TodoSchedule & Pick<Todo, 'title' | 'note' | 'goal_id' | 'priority'>;
 
@@ -21,17 +24,6 @@ export type QuickAddResult = {
   schedules: TodoSchedule[];
   spans: TextSpan[];
 };
-
-/** Bullets, numbering and Markdown checkboxes. */
-const LIST_MARKER = /^(?:[-*•–]\s+|\d{1,3}[.)]\s+)?(?:\[ ?\]\s+)?/;
-
-/** The non-blank lines of pasted `text`, without list markers. */
-function splitLines(text: string): string[] {
-  return text
-    .split(/[\r\n]+/)
-    .map((line) => line.trim().replace(LIST_MARKER, ''))
-    .filter(Boolean);
-}
 
 /** `spans` must be sorted. Punctuation that only separated a removed span goes with it. */
 export function removeSpans(text: string, spans: readonly TextSpan[]): string {

@@ -58,7 +58,7 @@ export function findNextOccurrence(
  * The fields that move one occurrence to `date`. The day that the rule took from the old due date
  * is written into the rule, so postponing "monthly on the 1st" does not shift later occurrences.
  */
-export function moveSchedule(
+export function moveOccurrence(
   schedule: TodoSchedule,
   date: LocalDate | null,
 ): Partial<TodoSchedule> {
@@ -68,4 +68,13 @@ export function moveSchedule(
   if (!rule || schedule.due_date === null || schedule.due_date === date) return { due_date: date };
   const explicitRule = addImpliedParts(rule, toEpochDay(schedule.due_date));
   return { due_date: date, rrule: formatRule(explicitRule) };
+}
+
+/** The fields that move the whole series: "every Tuesday" moved to a Friday is "every Friday". */
+export function moveSeries(
+  { due_date: start, rrule }: TodoSchedule,
+  date: LocalDate | null,
+): Partial<TodoSchedule> {
+  if (date === null) return EMPTY_SCHEDULE;
+  return { due_date: date, rrule: rrule && start && moveRule(rrule, start, date) };
 }

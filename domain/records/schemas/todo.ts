@@ -14,12 +14,13 @@ import {
   titleField,
 } from '../fields';
 import { rruleField } from './rrule';
+import { MAX_TITLE_LENGTH } from '../../text/text';
 
 const MAX_SORT_KEY_LENGTH = 1000;
 
 const checklistItemSchema = z.object({
   id: idField,
-  title: titleField,
+  title: z.pipe(z.string().check(z.trim()), createTextField(MAX_TITLE_LENGTH)),
   done: z._default(z.boolean(), false),
 });
 
@@ -31,9 +32,11 @@ export const todoSchema = z
     note: makeOptional(longTextField),
     priority: z._default(z.enum(PRIORITIES, 'Choose a priority.'), 'none'),
     checklist: z._default(
-      z
-        .array(checklistItemSchema)
-        .check(z.maxLength(MAX_CHECKLIST_LENGTH, `Keep it to ${MAX_CHECKLIST_LENGTH} steps.`)),
+      z.array(checklistItemSchema).check(
+        // The editor's blank rows are dropped rather than rejected.
+        z.overwrite((items) => items.filter((item) => item.title !== '')),
+        z.maxLength(MAX_CHECKLIST_LENGTH, `Keep it to ${MAX_CHECKLIST_LENGTH} steps.`),
+      ),
       () => [],
     ),
     due_date: makeOptional(dateField),

@@ -17,7 +17,8 @@ import { formatRelativeDay, formatTime } from '@/shared/format';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
-import { formatChecklistProgress, PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
+import { formatChecklistProgress } from '@domain/todos/checklist';
+import { PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
 import { isOverdue } from '@domain/todos/views';
 
 import { PRIORITY_TONES } from './priorityTones';
@@ -51,7 +52,7 @@ function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate):
       <MetaItem key="priority" icon={Flag} tone={priorityTone} label={PRIORITY_LABELS[priority]} />
     ),
     todo.checklist.length > 0 && (
-      <MetaItem key="checklist" icon={ListChecks} label={formatChecklistProgress(todo)} />
+      <MetaItem key="checklist" icon={ListChecks} label={formatChecklistProgress(todo.checklist)} />
     ),
     todo.note && <MetaItem key="note" icon={StickyNote} label="Note" />,
   ].filter(Boolean);

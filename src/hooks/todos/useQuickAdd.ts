@@ -14,20 +14,20 @@ import {
   moveOverflowToNote,
   parseQuickAdd,
   type QuickAddOptions,
+  type TodoDefaults,
   type TodoDraft,
 } from '@domain/todos/quickAdd';
 
 import { useAppSelector } from '../store';
 import { useCommit } from '../useCommit';
 
-export type QuickAddDefaults = Pick<QuickAddOptions, 'date' | 'goalId'>;
 export type QuickAddState = ReturnType<typeof useQuickAdd>;
 
 const SAMPLE_DATE = new Date(2000, 10, 22).toLocaleDateString(getLocales()[0].languageTag);
 const IS_DAY_FIRST = SAMPLE_DATE.indexOf('22') < SAMPLE_DATE.indexOf('11');
 
 /** `defaults` apply until a chip overrides them, and again after each save. */
-export function useQuickAdd(defaults: QuickAddDefaults, onAdd: (todos: Todo[]) => void) {
+export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => void) {
   const commit = useCommit();
   const today = useToday();
   const currentTime = useCurrentTime();

@@ -8,7 +8,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { PhraseInput } from './PhraseInput';
+import { WrappingInput } from '../input/WrappingInput';
 import { QuickAddChips } from './QuickAddChips';
 import { QuickAddNotice } from './QuickAddNotice';
 
@@ -42,7 +42,7 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
             quickAdd.hasLongTitle && fieldStyles.invalid,
           ]}
         >
-          <PhraseInput
+          <WrappingInput
             ref={inputRef}
             aria-label="New to-do"
             aria-invalid={quickAdd.hasLongTitle}

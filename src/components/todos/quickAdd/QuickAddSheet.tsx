@@ -2,16 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { useQuickAdd, type QuickAddDefaults } from '@/hooks/todos/useQuickAdd';
+import { useQuickAdd } from '@/hooks/todos/useQuickAdd';
 import { useToday } from '@/shared/clock';
 import { MetaItem } from '@/shared/components/MetaItem';
 import { Sheet } from '@/shared/components/sheet/Sheet';
 import type { Todo } from '@domain/records/types';
+import type { TodoDefaults } from '@domain/todos/quickAdd';
 
 import { describeAddition } from '@/hooks/todos/messages';
 import { QuickAddForm } from './QuickAddForm';
 
-type QuickAddSheetProps = { defaults: QuickAddDefaults; onClose: () => void };
+type QuickAddSheetProps = { defaults: TodoDefaults; onClose: () => void };
 
 /** Stays open after each to-do, and confirms it, because the keyboard covers the list. */
 export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps) {

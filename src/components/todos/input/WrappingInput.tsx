@@ -4,10 +4,10 @@ import { FieldInput } from '@/shared/components/fields/FieldInput';
 import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 
 import { MarkedText } from './MarkedText';
-import { MAX_INPUT_HEIGHT, type PhraseInputProps } from './phraseInputProps';
+import { MAX_INPUT_HEIGHT, type WrappingInputProps } from './wrappingInputProps';
 
 /** Multiline, because a single-line input discards the line breaks of pasted text. */
-export function PhraseInput({ value, spans, onSubmit, ...props }: PhraseInputProps) {
+export function WrappingInput({ value, spans = [], onSubmit, ...props }: WrappingInputProps) {
   const fieldStyles = useFieldStyles();
   return (
     <FieldInput

@@ -4,7 +4,7 @@ import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 import { createStyles } from '@/theme/createStyles';
 
 import { MarkedText } from './MarkedText';
-import { MAX_INPUT_HEIGHT, type PhraseInputProps } from './phraseInputProps';
+import { MAX_INPUT_HEIGHT, type WrappingInputProps } from './wrappingInputProps';
 
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -13,7 +13,7 @@ const ZERO_WIDTH_SPACE = '\u200B';
  * A textarea cannot color part of its value or grow with it. A copy of the text sets the height,
  * and shows through the textarea while there is a phrase to highlight.
  */
-export function PhraseInput({ value, spans, onSubmit, ...props }: PhraseInputProps) {
+export function WrappingInput({ value, spans = [], onSubmit, ...props }: WrappingInputProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const hasSpans = spans.length > 0;

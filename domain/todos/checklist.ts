@@ -1,0 +1,32 @@
+import { splitLines } from './splitLines';
+import type { Id } from '../records/ids';
+import type { Todo } from '../records/types';
+
+export type ChecklistItem = Todo['checklist'][number];
+
+export function createChecklistItem(id: Id, title = ''): ChecklistItem {
+  return { id, title, done: false };
+}
+
+export function replaceChecklistItem(
+  items: readonly ChecklistItem[],
+  itemId: Id,
+  replacements: readonly ChecklistItem[],
+): ChecklistItem[] {
+  return items.flatMap((item) => (item.id === itemId ? replacements : item));
+}
+
+/** The items that replace `item` when its text changes: one for each line of a paste. */
+export function retitleChecklistItem(
+  item: ChecklistItem,
+  text: string,
+  createId: () => Id,
+): ChecklistItem[] {
+  const [title = '', ...otherTitles] = text.includes('\n') ? splitLines(text) : [text];
+  return [{ ...item, title }, ...otherTitles.map((line) => createChecklistItem(createId(), line))];
+}
+
+/** "2/5" */
+export function formatChecklistProgress(items: readonly ChecklistItem[]): string {
+  return `${items.filter((item) => item.done).length}/${items.length}`;
+}

@@ -1,0 +1,1 @@
+export { EditTodoScreen as default } from '@/screens/EditTodoScreen';

@@ -1,0 +1,1 @@
+export { NewTodoScreen as default } from '@/screens/NewTodoScreen';

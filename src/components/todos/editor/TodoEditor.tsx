@@ -1,0 +1,93 @@
+import Trash from 'lucide-react-native/icons/trash';
+
+import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import { useTodoForm } from '@/hooks/todos/useTodoForm';
+import { useToday } from '@/shared/clock';
+import { EditorScreen } from '@/shared/components/EditorScreen';
+import { ChoiceField } from '@/shared/components/fields/ChoiceField';
+import { SwitchField } from '@/shared/components/fields/SwitchField';
+import { TextField } from '@/shared/components/fields/TextField';
+import { IconButton } from '@/shared/components/IconButton';
+import { formatWeekdayDate } from '@/shared/format';
+import { goBack } from '@/shared/navigation';
+import { toLocalDate } from '@domain/dates/instant';
+import { PRIORITIES } from '@domain/records/constants';
+import type { Todo } from '@domain/records/types';
+import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
+import { PRIORITY_LABELS } from '@domain/todos/labels';
+import type { TodoDefaults } from '@domain/todos/quickAdd';
+
+import { ChecklistField } from './ChecklistField';
+import { ScheduleFields } from './ScheduleFields';
+import { GoalSelectField } from '../../goals/GoalSelectField';
+
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
+
+type TodoEditorProps = {
+  /** Omit it to create a to-do from `defaults`. */
+  todo?: Todo;
+  defaults?: TodoDefaults;
+};
+
+export function TodoEditor({ todo, defaults }: TodoEditorProps) {
+  const today = useToday();
+  const form = useTodoForm(todo, defaults);
+  const { deleteTodos } = useTodoActions();
+  const doneDate = todo?.done_at && toLocalDate(todo.done_at);
+
+  async function saveAndClose() {
+    if (await form.submit()) goBack('/todos');
+  }
+
+  function deleteAndClose(savedTodo: Todo) {
+    deleteTodos([savedTodo]);
+    form.allowLeaving();
+    goBack('/todos');
+  }
+
+  return (
+    <EditorScreen
+      title={todo ? 'Edit to-do' : 'New to-do'}
+      subtitle={doneDate ? `Done ${formatWeekdayDate(doneDate, today)}` : undefined}
+      form={form}
+      saveLabel="Save to-do"
+      fallbackHref="/todos"
+      trailing={
+        todo && (
+          <IconButton
+            icon={Trash}
+            label="Delete to-do"
+            tone="danger"
+            onPress={() => deleteAndClose(todo)}
+          />
+        )
+      }
+    >
+      <TextField
+        label="Title"
+        placeholder="What needs doing?"
+        autoFocus={!todo}
+        enterKeyHint="done"
+        maxLength={MAX_TITLE_LENGTH}
+        onSubmitEditing={saveAndClose}
+        {...form.getFieldProps('title')}
+      />
+      {todo && <SwitchField label="Done" {...form.getFieldProps('done')} />}
+      <ScheduleFields schedule={form.values} onChange={form.setFields} />
+      <ChoiceField
+        label="Priority"
+        options={PRIORITY_OPTIONS}
+        {...form.getFieldProps('priority')}
+      />
+      <GoalSelectField isOptional {...form.getFieldProps('goal_id')} />
+      <TextField
+        multiline
+        label="Note"
+        placeholder="Anything worth remembering"
+        maxLength={MAX_TEXT_LENGTH}
+        {...form.getFieldProps('note')}
+      />
+      <ChecklistField {...form.getFieldProps('checklist')} />
+    </EditorScreen>
+  );
+}

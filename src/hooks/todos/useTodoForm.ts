@@ -1,0 +1,43 @@
+import { selectRow } from '@/db/selectors/rows';
+import type { Id } from '@domain/records/ids';
+import type { Mutation } from '@domain/records/mutations';
+import type { Todo } from '@domain/records/types';
+import { completeTodo, reopenTodo } from '@domain/todos/actions';
+import type { TodoDefaults, TodoDraft } from '@domain/todos/quickAdd';
+import { EMPTY_SCHEDULE } from '@domain/todos/schedule';
+
+import { useAppStore } from '../store';
+import { useRecordForm } from '../useRecordForm';
+
+type TodoValues = TodoDraft & Pick<Todo, 'checklist' | 'done'>;
+
+function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
+  if (todo) return { ...todo, note: todo.note ?? '' };
+  return {
+    ...EMPTY_SCHEDULE,
+    title: '',
+    note: '',
+    due_date: defaults?.date ?? null,
+    goal_id: defaults?.goalId ?? null,
+    priority: 'none',
+    checklist: [],
+    done: false,
+  };
+}
+
+/** Switching `done` creates or takes back a successor, just as the row's checkbox does. */
+export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
+  const store = useAppStore();
+  const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
+
+  function buildMutations(row: Todo, mutation: Mutation): Mutation[] {
+    const changesDone = mutation.kind === 'update' && 'done' in mutation.patch;
+    if (!todo || !changesDone) return [mutation];
+    if (!row.done) return [mutation, ...reopenTodo(todo, findTodo)];
+    const openRow = { ...row, done: false, done_at: null };
+    return [mutation, ...completeTodo(openRow, row.updated_at, findTodo)];
+  }
+
+  const initialValues = getInitialValues(todo, defaults);
+  return useRecordForm({ table: 'todos', row: todo, initialValues, buildMutations });
+}
