@@ -1,7 +1,7 @@
 import type { TodoSchedule } from './schedule';
 import type { Priority } from '../records/constants';
-import { describeRule, FREQUENCY_UNITS } from '../recurrence/describe';
-import { parseRule, type Frequency } from '../recurrence/rule';
+import { describeRule, describeRuleFrequency } from '../recurrence/describe';
+import { parseRule } from '../recurrence/rule';
 
 export const PRIORITY_LABELS: Record<Priority, string> = {
   none: 'None',
@@ -10,21 +10,13 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   high: 'High',
 };
 
-const FREQUENCY_LABELS: Record<Frequency, string> = {
-  DAILY: 'Daily',
-  WEEKLY: 'Weekly',
-  MONTHLY: 'Monthly',
-  YEARLY: 'Yearly',
-};
-
-/** A label short enough for a row: "Monthly", "Every Monday" or "Every 2 weeks". */
+/** A label short enough for a row: "Monthly", "Every Monday" or "3 days a week". */
 export function summarizeRepeat({ rrule, due_date }: TodoSchedule): string | null {
   const rule = rrule && parseRule(rrule);
   if (!rule || !due_date) return null;
-  if (rule.interval > 1) return `Every ${rule.interval} ${FREQUENCY_UNITS[rule.frequency]}s`;
-  if (rule.frequency !== 'WEEKLY' || rule.byDay.length === 0) {
-    return FREQUENCY_LABELS[rule.frequency];
-  }
+
+  const hasChosenDays = rule.frequency === 'WEEKLY' && rule.interval === 1 && rule.byDay.length > 0;
+  if (!hasChosenDays) return describeRuleFrequency(rrule);
   const description = describeRule(rrule, due_date);
   return description.includes(' and ') ? `${rule.byDay.length} days a week` : description;
 }
