@@ -1,0 +1,254 @@
+import assert from 'node:assert';
+
+import { addListener } from '@reduxjs/toolkit';
+import fc from 'fast-check';
+
+import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { changesCommitted } from '@/db/replica/actions';
+import { selectSessionStatus } from '@/db/selectors/sync';
+import { createApi } from '@/services/api/createApi';
+
+import { buildInitialMutations, createEditContext, EDITS } from './edits';
+import { WriteLog } from './WriteLog';
+import { ApiClient, signUpUser } from '../support/ApiClient';
+import { TestDevice } from '../support/TestDevice';
+
+const DEVICE_COUNT = 3;
+const STEP_MS = 10_000;
+const MS_PER_HOUR = 3_600_000;
+const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+function createStepArbitrary(weight, kind, fields = {}) {
+  const arbitrary = fc.record({
+    kind: fc.constant(kind),
+    deviceIndex: fc.nat(DEVICE_COUNT - 1),
+    ...fields,
+  });
+  return { weight, arbitrary };
+}
+
+const editFields = {
+  editName: fc.constantFrom(...Object.keys(EDITS), 'writeDiary', 'removeRow'),
+  choice: fc.nat(719),
+};
+const killFields = { changeCount: fc.nat(4) };
+const clockErrors = fc.constantFrom(
+  0,
+  MS_PER_HOUR,
+  -MS_PER_HOUR,
+  365 * MS_PER_DAY,
+  -365 * MS_PER_DAY,
+);
+
+export const historyArbitrary = fc.noBias(
+  fc.array(
+    fc.oneof(
+      createStepArbitrary(30, 'edit', editFields),
+      createStepArbitrary(8, 'sync'),
+      createStepArbitrary(2, 'loseResponse'),
+      createStepArbitrary(2, 'replayPush'),
+      createStepArbitrary(2, 'killDuringEdit', { ...editFields, ...killFields }),
+      createStepArbitrary(2, 'killDuringSync', killFields),
+      createStepArbitrary(2, 'editDuringSync', editFields),
+      createStepArbitrary(1, 'toggleNetwork'),
+      createStepArbitrary(1, 'skipMonth'),
+      createStepArbitrary(1, 'setClock', { errorMs: clockErrors }),
+      createStepArbitrary(1, 'revokeToken'),
+    ),
+    { maxLength: 60, size: 'max' },
+  ),
+);
+
+/** One account on three devices. The server and the devices read `clock.nowMs`. */
+export class Simulation {
+  log = new WriteLog();
+  devices = [];
+  lastPushes = new Map();
+  undoMutations = new Map();
+  editCount = 0;
+
+  constructor(server, clock) {
+    this.server = server;
+    this.clock = clock;
+  }
+
+  async runHistory(steps) {
+    await this.setUpAccount();
+    for (const step of steps) {
+      this.clock.nowMs += STEP_MS;
+      await this[step.kind](this.devices[step.deviceIndex], step);
+    }
+    await this.syncAllDevices();
+    await this.assertConverged();
+  }
+
+  async setUpAccount() {
+    const { email, password } = await signUpUser(this.server);
+    this.credentials = { email, password };
+    for (let index = 0; index < DEVICE_COUNT; index += 1)
+      this.devices.push(await this.startDevice());
+
+    const [firstDevice] = this.devices;
+    const changes = this.commit(firstDevice, buildInitialMutations(firstDevice.getUserId()));
+    this.log.recordChanges(firstDevice, changes, this.clock.nowMs);
+    this.undoMutations.clear();
+    for (const device of this.devices) await this.sync(device);
+  }
+
+  async startDevice() {
+    const api = createApi(this.server.url);
+    const pushOps = (token, request) => {
+      this.lastPushes.set(device, () => api.pushOps(token, request));
+      return api.pushOps(token, request);
+    };
+    const clock = { getEpochMs: () => this.clock.nowMs };
+    const device = await TestDevice.start(this.server.url, { api: { ...api, pushOps }, clock });
+    await device.signIn(this.credentials);
+    return device;
+  }
+
+  /** Returns the row changes that `mutations` resolved to. */
+  commit(device, mutations) {
+    let changes = [];
+    const removeListener = device.runtime.store.dispatch(
+      addListener({
+        actionCreator: changesCommitted,
+        effect: ({ payload }) => void (changes = payload),
+      }),
+    );
+    this.undoMutations.set(device, device.commit(mutations));
+    removeListener();
+    return changes;
+  }
+
+  commitEdit(device, { editName, choice }) {
+    this.editCount += 1;
+    const context = createEditContext(
+      device,
+      choice,
+      `<${this.editCount}>`,
+      this.undoMutations.get(device),
+    );
+    return this.commit(device, [EDITS[editName](context) ?? []].flat());
+  }
+
+  async edit(device, step) {
+    this.log.recordChanges(device, this.commitEdit(device, step), this.clock.nowMs);
+    await device.runtime.flushStorage();
+  }
+
+  async sync(device) {
+    let isSynced = await device.sync();
+    if (device.network === 'online' && selectSessionStatus(device.getState()) === 'signedOut') {
+      await device.signIn(this.credentials);
+      isSynced = await device.sync();
+    }
+    assert.equal(
+      isSynced,
+      device.network === 'online',
+      'A sync failed although the device is online',
+    );
+    if (isSynced) this.log.recordAcknowledgement(device, this.clock.nowMs);
+    await device.runtime.flushStorage();
+  }
+
+  async loseResponse(device) {
+    const { network } = device;
+    device.network = 'lossy';
+    await device.sync();
+    device.network = network;
+  }
+
+  /** Delivers the device's last push again, as a proxy might. Its token may have been revoked. */
+  async replayPush(device) {
+    await this.lastPushes
+      .get(device)?.()
+      .catch(() => {});
+  }
+
+  async editDuringSync(device, step) {
+    const { pullChanges } = device.api;
+    device.api.pullChanges = async (token, cursor) => {
+      device.api.pullChanges = pullChanges;
+      await this.edit(device, step);
+      return pullChanges(token, cursor);
+    };
+    await device.sync();
+    device.api.pullChanges = pullChanges;
+    await device.runtime.flushStorage();
+  }
+
+  async killDuringEdit(device, step) {
+    const takeSnapshot = () => JSON.stringify([device.getAllRows(), device.listUnsentOps()]);
+    const before = takeSnapshot();
+    const changes = this.commitEdit(device, step);
+    const after = takeSnapshot();
+
+    await device.killDuring(step.changeCount, () => device.runtime.flushStorage());
+
+    this.undoMutations.delete(device);
+    assert([before, after].includes(takeSnapshot()), 'An edit was stored in part');
+    if (takeSnapshot() === after) this.log.recordChanges(device, changes, this.clock.nowMs);
+  }
+
+  async killDuringSync(device, { changeCount }) {
+    const { runtime } = device;
+    await device.killDuring(changeCount, () => runtime.syncNow().then(runtime.flushStorage));
+  }
+
+  toggleNetwork(device) {
+    device.network = device.network === 'online' ? 'offline' : 'online';
+  }
+
+  skipMonth() {
+    this.clock.nowMs += 30 * MS_PER_DAY;
+  }
+
+  setClock(device, { errorMs }) {
+    device.clockErrorMs = errorMs;
+  }
+
+  async revokeToken(device) {
+    const stored = await device.tokenStore.readToken();
+    if (stored) await device.api.signOut(stored.token).catch(() => {});
+  }
+
+  async syncAllDevices() {
+    for (const device of [...this.devices, ...this.devices.slice(0, -1)]) {
+      this.clock.nowMs += STEP_MS;
+      device.network = 'online';
+      await this.sync(device);
+    }
+  }
+
+  async readServerRows() {
+    const { token } = await this.devices[0].tokenStore.readToken();
+    const { changes } = await new ApiClient(this.server, token).pullAll();
+    const upserts = changes.filter(({ op }) => op === 'upsert');
+    upserts.sort((left, right) => (left.row_id < right.row_id ? -1 : 1));
+    return Object.fromEntries(
+      TABLE_NAMES.map((table) => [
+        table,
+        upserts.filter((change) => change.table === table).map(({ payload }) => payload),
+      ]),
+    );
+  }
+
+  async assertConverged() {
+    const rows = await this.readServerRows();
+    for (const device of this.devices) {
+      expect(device.getAllRows()).toEqual(rows);
+      expect(device.listUnsentOps()).toEqual([]);
+    }
+    for (const [table, { field, parentTable }] of Object.entries(FOREIGN_KEYS)) {
+      const parentIds = [null, ...rows[parentTable].map(({ id }) => id)];
+      for (const row of rows[table])
+        assert(parentIds.includes(row[field]), `A ${table} row is an orphan`);
+    }
+    this.log.assertNoLostWrites(rows);
+    this.log.assertNoLostDiaryText(
+      rows,
+      this.devices.flatMap((device) => device.getState().sync.rejectedOps),
+    );
+  }
+}
