@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { CalendarLayer } from '@domain/calendar/dayContents';
+import type { CalendarView } from '@domain/calendar/pages';
 import type { TodoSort } from '@domain/todos/sorting';
 import type { ThemePreference } from '@/theme/theme';
 
@@ -7,12 +9,16 @@ import type { ThemePreference } from '@/theme/theme';
 export type DeviceSettings = {
   themePreference: ThemePreference;
   todoSort: TodoSort;
+  calendarView: CalendarView;
+  hiddenCalendarLayers: CalendarLayer[];
   hasRequestedNotificationPermission: boolean;
 };
 
 const initialState: DeviceSettings = {
   themePreference: 'dark',
   todoSort: 'date',
+  calendarView: 'month',
+  hiddenCalendarLayers: [],
   hasRequestedNotificationPermission: false,
 };
 

@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 
 import { addListener } from '@reduxjs/toolkit';
 import fc from 'fast-check';
@@ -237,8 +237,8 @@ export class Simulation {
   async assertConverged() {
     const rows = await this.readServerRows();
     for (const device of this.devices) {
-      expect(device.getAllRows()).toEqual(rows);
-      expect(device.listUnsentOps()).toEqual([]);
+      assert.deepEqual(device.getAllRows(), rows);
+      assert.deepEqual(device.listUnsentOps(), []);
     }
     for (const [table, { field, parentTable }] of Object.entries(FOREIGN_KEYS)) {
       const parentIds = [null, ...rows[parentTable].map(({ id }) => id)];

@@ -20,7 +20,7 @@ export function commitChanges(
     .map(({ table, id, before, after, stamp }, index) =>
       after
         ? buildUpsertOp(`${opIdPrefix}${index}`, table, after, before)
-        : buildDeleteOp(`${opIdPrefix}${index}`, table, id, stamp),
+        : buildDeleteOp(`${opIdPrefix}${index}`, table, id, stamp, before),
     );
   return updateSync(applyChanges(replica, changes), {
     queue: enqueueOps(replica.sync, ops),

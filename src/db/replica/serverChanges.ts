@@ -1,7 +1,7 @@
 import { groupBy } from '@domain/collections';
 import { TABLE_NAMES } from '@domain/records/tables';
 import type { Row } from '@domain/records/types';
-import { buildUpsertOp, overlayPendingOps } from '@domain/sync/ops';
+import { buildResendOp, overlayPendingOps } from '@domain/sync/ops';
 import {
   INITIAL_CURSOR,
   type Change,
@@ -75,7 +75,7 @@ export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
     return Object.values(buckets)
       .flatMap((bucket) => Object.values(bucket))
       .sort((left, right) => Number(isEventException(left)) - Number(isEventException(right)))
-      .map((row) => buildUpsertOp('', table, row));
+      .map((row) => buildResendOp('', table, row));
   });
   const ops = [...upserts, ...replica.sync.sentDeletes.flat()].map((op, index) => ({
     ...op,
