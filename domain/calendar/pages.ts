@@ -17,8 +17,8 @@ import {
 /** `full` is the full-height month with titles. */
 export type CalendarView = 'week' | 'month' | 'full';
 
-/** The dates that the calendar can be turned to. */
-export const BROWSABLE_RANGE: DateRange = { start: '1900-01-01', end: '2199-12-31' };
+/** A page also shows days of the adjacent months, and those must be valid dates too. */
+const BROWSABLE_RANGE: DateRange = { start: '1001-01-01', end: '9998-12-31' };
 
 export function isBrowsableDate(value: string): boolean {
   return isValidDate(value) && isInRange(value, BROWSABLE_RANGE);

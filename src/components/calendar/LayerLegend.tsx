@@ -32,15 +32,16 @@ function LayerSymbol({ layer, isHidden }: LayerSymbolProps) {
 
 type LayerLegendProps = Pick<ChipRowProps, 'layout'> & {
   hiddenLayers: readonly CalendarLayer[];
-  onToggle: (layer: CalendarLayer) => void;
+  onChange: (hiddenLayers: CalendarLayer[]) => void;
 };
 
-export function LayerLegend({ hiddenLayers, layout, onToggle }: LayerLegendProps) {
-  const { colors } = useTheme();
+export function LayerLegend({ hiddenLayers, layout, onChange }: LayerLegendProps) {
+  const { colors, spacing } = useTheme();
   return (
-    <ChipRow role="group" aria-label="Shown on the calendar" layout={layout}>
+    <ChipRow role="group" aria-label="Shown on the calendar" layout={layout} style={{ marginTop: spacing.sm, marginBottom: -spacing.sm }}>
       {CALENDAR_LAYERS.map((layer) => {
         const isHidden = hiddenLayers.includes(layer);
+        const otherLayers = hiddenLayers.filter((other) => other !== layer);
         return (
           <Chip
             key={layer}
@@ -49,7 +50,7 @@ export function LayerLegend({ hiddenLayers, layout, onToggle }: LayerLegendProps
             label={LAYER_LABELS[layer]}
             color={isHidden ? colors.muted : undefined}
             leading={<LayerSymbol layer={layer} isHidden={isHidden} />}
-            onPress={() => onToggle(layer)}
+            onPress={() => onChange(isHidden ? otherLayers : [...otherLayers, layer])}
           />
         );
       })}

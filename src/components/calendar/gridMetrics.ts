@@ -1,9 +1,12 @@
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 
 export const DAY_NUMBER_SIZES = { regular: 34, small: 26 } as const;
 
 export const MAX_GRID_FONT_SCALE = 1.3;
+
+/** Two rows of controls, at the default text size. */
+export const HEADER_HEIGHT = spacing.md + 2 * sizes.touchTarget;
 
 export const WEEKDAY_ROW_HEIGHT = 34;
 

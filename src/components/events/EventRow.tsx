@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
@@ -78,7 +78,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
           trailing={
             minutesUntilStart === undefined && (
               <IconButton
-                icon={EllipsisVertical}
+                icon={Ellipsis}
                 label={`Actions for ${event.title}`}
                 variant="plain"
                 onPress={() => setSheet('menu')}
@@ -112,4 +112,4 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
   );
 }
 
-const styles = StyleSheet.create({ menuButton: { marginHorizontal: -spacing.ms } });
+const styles = StyleSheet.create({ menuButton: { marginLeft: -spacing.sm, marginRight: -spacing.ms } });

@@ -109,3 +109,9 @@ export function selectEventTarget(
   const exceptions = selectMultiDateEvents(state).filter((row) => row.series_id === root.id);
   return resolveTarget(root, exceptions, event.original_date ?? date);
 }
+
+export function selectHasEvents(state: RootState): boolean {
+  return Object.keys(state.records.events).some(
+    (bucketKey) => selectBucketRows(state, 'events', bucketKey).length > 0,
+  );
+}

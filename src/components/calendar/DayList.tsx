@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Feather from 'lucide-react-native/icons/feather';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { selectDayContents } from '@/db/selectors/calendar';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Card } from '@/shared/components/Card';
+import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { Section } from '@/shared/components/Section';
+import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
+import { formatLongDate } from '@/shared/format';
+import { useTheme } from '@/theme/ThemeProvider';
+import { listItems } from '@domain/calendar/items';
+import type { LocalDate } from '@domain/dates/localDate';
+
+import { DiaryRow } from '../diary/DiaryRow';
+import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
+import { CalendarItemRow } from './CalendarItemRow';
+
+type DayListProps = { date: LocalDate };
+
+/** The selected day's events, deadlines, to-dos and diary entry. The legend never filters it. */
+export function DayList({ date }: DayListProps) {
+  const { colors } = useTheme();
+  const today = useToday();
+  const day = useAppSelector((state) => selectDayContents(state, date, today), shallowEqual);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
+  const openMenu = () => setOpenSheet('menu');
+  const closeSheet = () => setOpenSheet(null);
+  const title = formatLongDate(date, today);
+  const items = listItems(day, date);
+
+  return (
+    <Section title={title} action={{ label: 'Add', 'aria-label': 'Add to this day', icon: Plus, onPress: openMenu }}>
+      {items.length === 0 && !day.diaryEntry ? (
+        <EmptyPrompt icon={CalendarPlus} title="A clear day" message="Add an event, a to-do or a diary entry." onPress={openMenu} />
+      ) : (
+        <Card variant="list" role="group" aria-label={title}>
+          {items.map((item) => (
+            <CalendarItemRow key={item.key} item={item} contextDate={date} />
+          ))}
+          {day.diaryEntry && <DiaryRow entry={day.diaryEntry} caption="Diary" />}
+        </Card>
+      )}
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title={title}
+          items={[
+            { label: 'Event', icon: CalendarPlus, iconColor: colors.event, onPress: () => router.push(`/events/new?date=${date}`) },
+            { label: 'To-do', icon: ListTodo, onPress: () => setOpenSheet('todo') },
+            { label: 'Diary entry', icon: Feather, iconColor: colors.diary, onPress: () => router.push(`/diary/${date}`) },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'todo' && <QuickAddSheet defaults={{ date, goalId: null }} onClose={closeSheet} />}
+    </Section>
+  );
+}

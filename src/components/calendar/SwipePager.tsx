@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { playHaptic } from '@/shared/haptics';
+
+const ACTIVATION_DISTANCE = 16;
+const TRIGGER_DISTANCE = 56;
+const FADE_DISTANCE = 280;
+
+/** A flick counts as the distance that it would cover in this time. */
+const PROJECTION_SECONDS = 0.1;
+
+type SwipePagerProps = { onTurn: (step: -1 | 1) => void; children: ReactNode };
+
+/** One page follows the finger and slides back in with new content, so no neighbor is rendered. */
+export function SwipePager({ onTurn, children }: SwipePagerProps) {
+  const [isDragging, setIsDragging] = useState(false);
+  const offset = useSharedValue(0);
+  const pageStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(1 - Math.abs(offset.get()) / FADE_DISTANCE, 0),
+    transform: [{ translateX: offset.get() }],
+  }));
+
+  function finishDrag(distance: number) {
+    setIsDragging(false);
+    if (Math.abs(distance) >= TRIGGER_DISTANCE) {
+      const step = distance < 0 ? 1 : -1;
+      playHaptic('selection');
+      onTurn(step);
+      offset.set(step * TRIGGER_DISTANCE);
+    }
+    offset.set(withTiming(0, { duration: 180 }));
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsDragging, true))
+    .onUpdate((event) => offset.set(event.translationX))
+    .onEnd(({ translationX, velocityX }, isReleased) =>
+      scheduleOnRN(finishDrag, isReleased ? translationX + velocityX * PROJECTION_SECONDS : 0),
+    );
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View style={pageStyle}>
+        {children}
+        {/* Covers the page, so that the end of a mouse swipe does not press a day. */}
+        {isDragging && <View style={StyleSheet.absoluteFill} />}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
