@@ -1,20 +1,50 @@
 import { groupBy } from '../collections';
-import { getLatestDate, type LocalDate } from '../dates/localDate';
+import { getLatestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
+import { matchesEvent } from '../events/search';
+import { foldText, matchesTerms, parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
+import { filterTodos } from '../todos/views';
 import { listItems, type CalendarItem, type ItemSources } from './items';
 
-export type AgendaDay = { date: LocalDate; items: CalendarItem[] };
+type AgendaDay = { date: LocalDate; items: CalendarItem[] };
 
 /** An event that spans days is listed once: on its first day, or today while it lasts. */
-function getListedDate(item: CalendarItem, today: LocalDate): LocalDate {
-  const isCurrentEvent = item.kind === 'event' && item.occurrence.lastDate >= today;
-  return isCurrentEvent ? getLatestDate(item.date, today) : item.date;
+function getListedDate(item: CalendarItem, today: LocalDate): LocalDate | null {
+  switch (item.kind) {
+    case 'event': {
+      const { date, lastDate } = item.occurrence;
+      return lastDate >= today ? getLatestDate(date, today) : date;
+    }
+    case 'deadline':
+      return item.goal.deadline;
+    case 'todo':
+      return item.todo.due_date;
+  }
 }
 
-/** The days from `today` on that have items, in order. */
-export function groupAgendaDays(sources: ItemSources, today: LocalDate): AgendaDay[] {
-  return [...groupBy(listItems(sources, today), (item) => getListedDate(item, today))]
-    .filter(([date]) => date >= today)
-    .sort(([leftDate], [rightDate]) => compareStrings(leftDate, rightDate))
-    .map(([date, items]) => ({ date, items }));
+function groupByDate(sources: ItemSources, today: LocalDate): AgendaDay[] {
+  return [...groupBy(listItems(sources), (item) => getListedDate(item, today))]
+    .flatMap(([date, items]) => (date === null ? [] : { date, items }))
+    .sort((left, right) => compareStrings(left.date, right.date));
+}
+
+/** The days of `range` that have items, in order. `range` starts today. */
+export function groupAgendaDays(sources: ItemSources, range: DateRange): AgendaDay[] {
+  return groupByDate(sources, range.start).filter(({ date }) => isInRange(date, range));
+}
+
+/** The matches from today on by day, and the earlier ones from latest to earliest. */
+export function searchAgenda(sources: ItemSources, query: string, today: LocalDate) {
+  const terms = parseSearchTerms(query);
+  const matches = {
+    occurrences: sources.occurrences.filter(({ event }) => matchesEvent(event, terms)),
+    deadlines: sources.deadlines.filter(({ title }) => matchesTerms(foldText(title), terms)),
+    todos: filterTodos(sources.todos, { query, goalId: null }),
+  };
+  const days = groupByDate(matches, today);
+  const earlierDays = days.filter(({ date }) => date < today).reverse();
+  return {
+    days: days.slice(earlierDays.length),
+    earlierItems: earlierDays.flatMap(({ items }) => items),
+  };
 }

@@ -56,14 +56,24 @@ export function CalendarScreen() {
       contentStyle={hasTwoColumns && styles.columns}
       header={
         <>
-          <CalendarControls selectedDate={selectedDate} view={view} onSelect={selectDate} onTurn={turnBy} onViewChange={setView} />
+          <CalendarControls
+            selectedDate={selectedDate}
+            view={view}
+            onSelect={selectDate}
+            onTurn={turnBy}
+            onViewChange={setView}
+          />
           {isGridPinned && grid}
         </>
       }
     >
       <View style={hasTwoColumns && styles.column}>
         {!isGridPinned && grid}
-        <LayerLegend layout={hasTwoColumns ? 'wrap' : 'scroll'} hiddenLayers={hiddenLayers} onChange={setHiddenLayers} />
+        <LayerLegend
+          layout={hasTwoColumns ? 'wrap' : 'scroll'}
+          hiddenLayers={hiddenLayers}
+          onChange={setHiddenLayers}
+        />
         {hasTwoColumns && summary}
       </View>
       <View style={hasTwoColumns && styles.column}>

@@ -26,23 +26,44 @@ type CalendarControlsProps = {
   onViewChange: (view: CalendarView) => void;
 };
 
-export function CalendarControls({ selectedDate, view, onSelect, onTurn, onViewChange }: CalendarControlsProps) {
+export function CalendarControls({
+  selectedDate,
+  view,
+  onSelect,
+  onTurn,
+  onViewChange,
+}: CalendarControlsProps) {
   const today = useToday();
   const hasIcons = useWindowDimensions().width >= ICONS_MIN_WIDTH;
   const pageName = view === 'week' ? 'week' : 'month';
   return (
     <>
       <View style={styles.titleRow}>
-        <MonthTitle month={getMonth(selectedDate)} onChange={(month) => onSelect(getOpeningDate(month, today))} />
+        <MonthTitle
+          month={getMonth(selectedDate)}
+          onChange={(month) => onSelect(getOpeningDate(month, today))}
+        />
         <IconButton icon={ChevronLeft} label={`Previous ${pageName}`} onPress={() => onTurn(-1)} />
         <IconButton icon={ChevronRight} label={`Next ${pageName}`} onPress={() => onTurn(1)} />
       </View>
       <View style={styles.toolRow}>
         <ViewSwitch view={view} onChange={onViewChange} />
         {selectedDate !== today && (
-          <TextButton label="Today" aria-label="Back to today" size="small" icon={hasIcons ? Undo : undefined} onPress={() => onSelect(today)} />
+          <TextButton
+            label="Today"
+            aria-label="Back to today"
+            size="small"
+            icon={hasIcons ? Undo : undefined}
+            onPress={() => onSelect(today)}
+          />
         )}
-        <TextButton label="Agenda" size="small" tone="secondary" icon={hasIcons ? List : undefined} onPress={() => router.push('/agenda')} />
+        <TextButton
+          label="Agenda"
+          size="small"
+          tone="secondary"
+          icon={hasIcons ? List : undefined}
+          onPress={() => router.push('/agenda')}
+        />
       </View>
     </>
   );

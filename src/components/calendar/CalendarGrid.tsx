@@ -20,21 +20,38 @@ type CalendarGridProps = Omit<GridState, 'titleLineCount'> & {
   onTurn: (step: number) => void;
 };
 
-export function CalendarGrid({ view, selectedDate, hiddenLayers, onSelect, onTurn }: CalendarGridProps) {
+export function CalendarGrid({
+  view,
+  selectedDate,
+  hiddenLayers,
+  onSelect,
+  onTurn,
+}: CalendarGridProps) {
   const weekStart = useAppSelector(selectWeekStart);
   const fullHeight = useFullMonthHeight();
   const month = getMonth(selectedDate);
   const isFull = view === 'full';
-  const titleLineCount = isFull ? countTitleLines(fullHeight / countWeekRows(month, weekStart)) : null;
+  const titleLineCount = isFull
+    ? countTitleLines(fullHeight / countWeekRows(month, weekStart))
+    : null;
 
   return (
-    <Card variant="flush" role="radiogroup" aria-label={formatMonthYear(month)} style={isFull ? styles.full : styles.compact}>
+    <Card
+      variant="flush"
+      role="radiogroup"
+      aria-label={formatMonthYear(month)}
+      style={isFull ? styles.full : styles.compact}
+    >
       <GridContext value={{ selectedDate, hiddenLayers, titleLineCount, onSelect }}>
         <SwipePager onTurn={onTurn}>
           {view === 'week' ? (
             <WeekRow week={getWeekRange(selectedDate, weekStart)} />
           ) : (
-            <MonthGrid month={month} weekStart={weekStart} height={isFull ? fullHeight : MONTH_HEIGHT} />
+            <MonthGrid
+              month={month}
+              weekStart={weekStart}
+              height={isFull ? fullHeight : MONTH_HEIGHT}
+            />
           )}
         </SwipePager>
       </GridContext>

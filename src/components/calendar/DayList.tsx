@@ -33,12 +33,20 @@ export function DayList({ date }: DayListProps) {
   const openMenu = () => setOpenSheet('menu');
   const closeSheet = () => setOpenSheet(null);
   const title = formatLongDate(date, today);
-  const items = listItems(day, date);
+  const items = listItems(day);
 
   return (
-    <Section title={title} action={{ label: 'Add', 'aria-label': 'Add to this day', icon: Plus, onPress: openMenu }}>
+    <Section
+      title={title}
+      action={{ label: 'Add', 'aria-label': 'Add to this day', icon: Plus, onPress: openMenu }}
+    >
       {items.length === 0 && !day.diaryEntry ? (
-        <EmptyPrompt icon={CalendarPlus} title="A clear day" message="Add an event, a to-do or a diary entry." onPress={openMenu} />
+        <EmptyPrompt
+          icon={CalendarPlus}
+          title="A clear day"
+          message="Add an event, a to-do or a diary entry."
+          onPress={openMenu}
+        />
       ) : (
         <Card variant="list" role="group" aria-label={title}>
           {items.map((item) => (
@@ -51,14 +59,26 @@ export function DayList({ date }: DayListProps) {
         <MenuSheet
           title={title}
           items={[
-            { label: 'Event', icon: CalendarPlus, iconColor: colors.event, onPress: () => router.push(`/events/new?date=${date}`) },
+            {
+              label: 'Event',
+              icon: CalendarPlus,
+              iconColor: colors.event,
+              onPress: () => router.push(`/events/new?date=${date}`),
+            },
             { label: 'To-do', icon: ListTodo, onPress: () => setOpenSheet('todo') },
-            { label: 'Diary entry', icon: Feather, iconColor: colors.diary, onPress: () => router.push(`/diary/${date}`) },
+            {
+              label: 'Diary entry',
+              icon: Feather,
+              iconColor: colors.diary,
+              onPress: () => router.push(`/diary/${date}`),
+            },
           ]}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'todo' && <QuickAddSheet defaults={{ date, goalId: null }} onClose={closeSheet} />}
+      {openSheet === 'todo' && (
+        <QuickAddSheet defaults={{ date, goalId: null }} onClose={closeSheet} />
+      )}
     </Section>
   );
 }

@@ -38,7 +38,12 @@ type LayerLegendProps = Pick<ChipRowProps, 'layout'> & {
 export function LayerLegend({ hiddenLayers, layout, onChange }: LayerLegendProps) {
   const { colors, spacing } = useTheme();
   return (
-    <ChipRow role="group" aria-label="Shown on the calendar" layout={layout} style={{ marginTop: spacing.sm, marginBottom: -spacing.sm }}>
+    <ChipRow
+      role="group"
+      aria-label="Shown on the calendar"
+      layout={layout}
+      style={{ marginTop: spacing.sm, marginBottom: -spacing.sm }}
+    >
       {CALENDAR_LAYERS.map((layer) => {
         const isHidden = hiddenLayers.includes(layer);
         const otherLayers = hiddenLayers.filter((other) => other !== layer);

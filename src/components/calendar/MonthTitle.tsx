@@ -31,10 +31,22 @@ export function MonthTitle({ month, onChange }: MonthTitleProps) {
   return (
     <>
       <View role="heading" aria-level={1} style={styles.heading}>
-        <Touchable aria-label={formatMonthYear(month)} aria-haspopup="dialog" onPress={() => setIsPicking(true)} style={styles.button}>
-          <Text variant="display" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+        <Touchable
+          aria-label={formatMonthYear(month)}
+          aria-haspopup="dialog"
+          onPress={() => setIsPicking(true)}
+          style={styles.button}
+        >
+          <Text
+            variant="display"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {formatMonthName(month, width / fontScale < LONG_NAME_MIN_WIDTH ? 'short' : 'long')}{' '}
-            <Text variant="display" tone="muted">{getYear(month)}</Text>
+            <Text variant="display" tone="muted">
+              {getYear(month)}
+            </Text>
           </Text>
           <Icon icon={ChevronDown} tone="muted" size={sizes.iconSmall} />
         </Touchable>

@@ -18,8 +18,19 @@ export function ViewSwitch({ view, onChange }: ViewSwitchProps) {
   return (
     <View role="radiogroup" aria-label="Calendar size" style={styles.group}>
       {VIEW_OPTIONS.map(({ value, label }) => (
-        <Touchable key={value} role="radio" aria-checked={value === view} haptic="selection" onPress={() => onChange(value)} style={styles.option}>
-          <Text variant="label" tone={value === view ? 'accent' : 'muted'} style={[styles.label, value === view && styles.selected]}>
+        <Touchable
+          key={value}
+          role="radio"
+          aria-checked={value === view}
+          haptic="selection"
+          onPress={() => onChange(value)}
+          style={styles.option}
+        >
+          <Text
+            variant="label"
+            tone={value === view ? 'accent' : 'muted'}
+            style={[styles.label, value === view && styles.selected]}
+          >
             {label}
           </Text>
         </Touchable>

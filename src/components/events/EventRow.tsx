@@ -112,4 +112,6 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
   );
 }
 
-const styles = StyleSheet.create({ menuButton: { marginLeft: -spacing.sm, marginRight: -spacing.ms } });
+const styles = StyleSheet.create({
+  menuButton: { marginLeft: -spacing.sm, marginRight: -spacing.ms },
+});
