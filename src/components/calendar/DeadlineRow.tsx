@@ -11,14 +11,15 @@ import { GOAL_STATUS_LABELS } from '@domain/goals/completedGoals';
 import { describeTimeLeft } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 
-
 type DeadlineRowProps = { goal: Goal; terms?: readonly string[] };
 
 export function DeadlineRow({ goal, terms }: DeadlineRowProps) {
   const today = useToday();
   const color = useGoalColor(goal.id);
   const status =
-    goal.status === 'active' ? describeTimeLeft(goal.deadline, today) : GOAL_STATUS_LABELS[goal.status];
+    goal.status === 'active'
+      ? describeTimeLeft(goal.deadline, today)
+      : GOAL_STATUS_LABELS[goal.status];
   return (
     <ListRow
       title={terms ? <HighlightedText text={goal.title} terms={terms} /> : goal.title}
