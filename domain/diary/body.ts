@@ -41,7 +41,7 @@ export function appendMoment(body: string, timeLabel: string): string {
 }
 
 /** Negative when `body` exceeds the limit. */
-export function countRemainingCharacters(body: string): number {
+function countRemainingCharacters(body: string): number {
   return MAX_TEXT_LENGTH - countCodePoints(body);
 }
 

@@ -126,7 +126,9 @@ function planEvent(group: EventGroup, context: EventContext): PlanItem {
     endTime: mainRow.end_time,
     rrule: mainRow.rrule,
   };
-  const item = planItem({ ...label, date: mainRow.date, schedule }, rows, adaptations, context);
+  // A cancelled occurrence has no content that could differ.
+  const inputs = rows.filter((row) => !(row.cancelled && existingRows.get(row.id)?.cancelled));
+  const item = planItem({ ...label, date: mainRow.date, schedule }, inputs, adaptations, context);
   if (item.outcome !== 'changed' || id === group.key) return item;
 
   // An event that no longer runs past midnight loses the segments of its earlier import.

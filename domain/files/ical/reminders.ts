@@ -1,11 +1,13 @@
+import { toMinuteOfDay } from '../../dates/localTime';
+import { ALL_DAY_START } from '../../events/timing';
 import { MAX_REMINDER_MINUTES } from '../../records/constants';
 import type { Adaptations } from '../fitText';
 import { MS_PER_MINUTE, MS_PER_SECOND, type WallTime } from '../timeZones';
 import { getText, listProperties, parseDurationSeconds, type Component } from './components';
 import { parseTime, toZone, type Zones } from './times';
 
-/** An all-day reminder counts back from 09:00, whereas a VALARM counts from midnight. */
-export const ALL_DAY_ANCHOR_MINUTES = 540;
+/** An all-day reminder counts back from `ALL_DAY_START`, whereas a VALARM counts from midnight. */
+export const ALL_DAY_ANCHOR_MINUTES = toMinuteOfDay(ALL_DAY_START);
 
 type Interval = { start: WallTime; end: WallTime; isAllDay: boolean };
 

@@ -66,7 +66,10 @@ function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): 
 }
 
 function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[]): string[] {
-  if (event.rrule === null) return [writeEvent(event, [])];
+  const overrides = exceptions.filter(({ cancelled }) => !cancelled);
+  // An override outlives the rule of its series as an event of its own.
+  if (event.rrule === null)
+    return [event, ...overrides].map((row) => writeEvent({ ...row, series_id: null }, []));
 
   const buildReference = (name: string, exception: CalendarEvent) =>
     buildTimeProperty(name, exception.original_date ?? exception.date, event.start_time);
@@ -75,9 +78,9 @@ function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[])
     .map((exception) => buildReference('exdate', exception));
   return [
     writeEvent(event, [buildRuleProperty(event.rrule, event.all_day), ...exclusions]),
-    ...exceptions
-      .filter(({ cancelled }) => !cancelled)
-      .map((exception) => writeEvent(exception, [buildReference('recurrence-id', exception)])),
+    ...overrides.map((exception) =>
+      writeEvent(exception, [buildReference('recurrence-id', exception)]),
+    ),
   ];
 }
 

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import { editText, listOtherVersions, moveEntry, resolveVersion, setMood } from './edits';
+import { buildDiaryEntry } from '../../test/support/rows';
+import { deriveId } from '../records/ids';
+
+const NOW = '2027-01-07T20:00:00.000Z';
+const userId = randomUUID();
+
+function buildDay(fields, date = '2027-01-07') {
+  return { userId, date, entry: fields && buildDiaryEntry(userId, { date, ...fields }) };
+}
+
+describe('setMood', () => {
+  test('creates an entry from a mood alone', () => {
+    expect(setMood(buildDay(), 4, NOW).row).toMatchObject({
+      id: deriveId(userId, '2027-01-07'),
+      mood: 4,
+      body: '',
+    });
+  });
+
+  test('deletes an entry that has nothing left', () => {
+    expect(setMood(buildDay({ mood: 4 }), null, NOW).kind).toBe('delete');
+  });
+});
+
+describe('editText', () => {
+  test('replaces the text that the editor saved last', () => {
+    expect(editText(buildDay({ body: 'Fro' }), 'Fro', 'Frost', NOW).patch).toEqual({
+      body: 'Frost',
+      other_versions: [],
+    });
+  });
+
+  test('keeps a pulled body as another version', () => {
+    expect(editText(buildDay({ body: 'Rain' }), 'Fro', 'Frost', NOW).patch).toEqual({
+      body: 'Frost',
+      other_versions: ['Rain'],
+    });
+  });
+
+  test('sets aside the text past the limit without splitting a character', () => {
+    const { patch } = editText(buildDay({ mood: 3 }), '', '😀'.repeat(10_002), NOW);
+    expect(patch).toEqual({ body: '😀'.repeat(10_000), other_versions: ['😀😀'] });
+  });
+
+  test('drops the overflow once the text is shortened', () => {
+    const body = 'a'.repeat(10_000);
+    const { patch } = editText(buildDay({ body, other_versions: ['bc'] }), `${body}bc`, body, NOW);
+    expect(patch.other_versions).toEqual([]);
+  });
+});
+
+test('does not list the editor’s own text as another version after it lost a merge', () => {
+  const { entry } = buildDay({ body: 'Rain', other_versions: ['Frost'] });
+  expect(listOtherVersions(entry, 'Frost')).toEqual(['Rain']);
+});
+
+test.each([
+  ['keep', 'Rain'],
+  ['append', 'Frost\n\nRain'],
+  ['discard', 'Frost'],
+])('resolves one version with %s and leaves the others', (choice, expected) => {
+  const day = buildDay({ body: 'Frost', other_versions: ['Rain', 'Fog'] });
+  expect(resolveVersion(day, { editorText: 'Frost', version: 'Rain', choice }, NOW)).toMatchObject({
+    text: expected,
+    mutation: { patch: { body: expected, other_versions: ['Fog'] } },
+  });
+});
+
+describe('moveEntry', () => {
+  const { entry } = buildDay({ body: 'Frost', mood: 2 });
+
+  test('moves an entry to a free date', () => {
+    expect(moveEntry(entry, buildDay(undefined, '2027-01-06'), NOW)).toMatchObject([
+      {
+        kind: 'put',
+        row: { id: deriveId(userId, '2027-01-06'), date: '2027-01-06', body: 'Frost', mood: 2 },
+      },
+      { kind: 'delete', id: entry.id },
+    ]);
+  });
+
+  test('keeps the text and mood of an entry on the target date', () => {
+    const [{ patch }] = moveEntry(entry, buildDay({ body: 'Rain', mood: 5 }, '2027-01-06'), NOW);
+    expect(patch).toEqual({ body: 'Rain\n\nFrost', mood: 5, other_versions: [] });
+  });
+
+  test('loses no text when the target entry is full', () => {
+    const [{ patch }] = moveEntry(entry, buildDay({ body: 'a'.repeat(10_000) }, '2027-01-06'), NOW);
+    expect(patch.other_versions).toEqual(['\n\nFrost']);
+  });
+});

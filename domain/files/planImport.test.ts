@@ -1,0 +1,31 @@
+import { assertFileSize, MAX_ITEM_COUNT } from './limits';
+import { ImportAccount } from '../../test/support/ImportAccount';
+
+test.each([
+  ['an empty file', ' \n', 'is empty'],
+  ['Windows-1252 text', Buffer.from('Title\nCafé', 'latin1'), 'CSV UTF-8'],
+  ['UTF-16 text', Buffer.from('\uFEFFTitle\nCall', 'utf16le'), 'CSV UTF-8'],
+  ['prose', 'Dear diary, it rained.', 'a column called “Title”'],
+  ['a header without rows', 'Title,Date\n', 'no to-dos'],
+  ['an unclosed quote', 'Title,Note\nCall,"about the', 'Row 2'],
+  ['too many rows', `Title\n${'Call\n'.repeat(MAX_ITEM_COUNT + 1)}`, 'more than 100,000'],
+  ['a truncated calendar', 'BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Pot', 'stops before its end'],
+  ['an empty calendar', 'BEGIN:VCALENDAR\nEND:VCALENDAR', 'no events'],
+  ['truncated JSON', '{"format":"waylight-backup","ver', 'cut short'],
+  ['unrelated JSON', '{"name":"other"}', 'isn’t a Waylight backup'],
+  ['a newer backup', '{"format":"waylight-backup","version":2}', 'Update the app'],
+  ['a backup without tables', '{"format":"waylight-backup","version":1}', 'is damaged'],
+])('rejects %s and names the cause', (_, content, message) => {
+  expect(() => new ImportAccount().planFile(content)).toThrow(message);
+});
+
+test.each([
+  ['calendars.ZIP', 'Unzip it'],
+  ['tasks.xlsx', 'workbook'],
+])('explains what to do with %s', (name, message) => {
+  expect(() => new ImportAccount().planFile('PK', { name })).toThrow(message);
+});
+
+test('states the size and the limit of an oversized file', () => {
+  expect(() => assertFileSize(250_000_000)).toThrow('250 MB, and the limit is 200 MB');
+});

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { commitMutations } from '@/db/commitMutations';
+import { selectRowsByTable } from '@/db/selectors/account';
+import { createAppStore } from '@/db/store';
+import { listBatches } from '@domain/files/batches';
+import { buildExportFile } from '@domain/files/exportFiles';
+import { planImport } from '@domain/files/planImport';
+import { putRow } from '@domain/records/mutations';
+
+const NOW = '2027-01-08T12:00:00.000Z';
+
+function finishTask(task) {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
+/** An account in a real store, with the import and export steps that the screens run. */
+export class ImportAccount {
+  constructor({ timeZone = 'Europe/Berlin', userId = randomUUID() } = {}) {
+    this.timeZone = timeZone;
+    this.userId = userId;
+    this.store = createAppStore({ clock: { getEpochMs: () => Date.parse(NOW) } });
+  }
+
+  get rows() {
+    return selectRowsByTable(this.store.getState());
+  }
+
+  commit(mutations, options) {
+    return this.store.dispatch(commitMutations(mutations, options));
+  }
+
+  addRows(rowsByTable) {
+    this.commit(
+      Object.entries(rowsByTable).flatMap(([table, rows]) => rows.map((row) => putRow(table, row))),
+    );
+    return this;
+  }
+
+  getContext() {
+    const { userId, rows, timeZone } = this;
+    return { userId, rows, timeZone, now: NOW, today: NOW.slice(0, 10) };
+  }
+
+  planFile(content, { name = 'file', dateOrder = null } = {}) {
+    const file = { name, bytes: Buffer.from(content) };
+    return finishTask(planImport(file, { ...this.getContext(), dateOrder }));
+  }
+
+  importFile(content, options) {
+    const plan = this.planFile(content, options);
+    for (const { mutations, keepStamps } of listBatches(plan.format, plan.items)) {
+      this.commit(mutations, { keepStamps });
+    }
+    return { ...plan, ...this.rows };
+  }
+
+  exportFile(kind) {
+    return finishTask(buildExportFile(kind, this.getContext())).text;
+  }
+}
