@@ -1,5 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
@@ -35,6 +42,8 @@ type CardListProps<Item> = Pick<
   renderItem: (item: Item, index: number, section: CardListSection<Item>) => ReactNode;
   /** Rows of different types are recycled separately. */
   getItemType?: (item: Item) => string;
+  /** The list scrolls to the top when this changes, as it should for a new query or filter. */
+  scrollResetKey?: string;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -54,7 +63,9 @@ function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<It
 
 /** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
 export function CardList<Item>({
+  ref,
   sections,
+  scrollResetKey,
   getKey,
   renderItem,
   getItemType,
@@ -66,7 +77,16 @@ export function CardList<Item>({
   const styles = useStyles();
   const paddingBottom = useScrollPadding();
   const containerRef = useRef<View>(null);
+  const listRef = useRef<CardListRef<Item>>(null);
   useListTabOrder(containerRef);
+  useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
+    ref,
+    () => listRef.current,
+  );
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function renderEntry({ item: entry, index }: { item: Entry<Item>; index: number }) {
     const { heading, items } = entry.section;
@@ -93,6 +113,7 @@ export function CardList<Item>({
   return (
     <View ref={containerRef} style={styles.list}>
       <FlashList
+        ref={listRef}
         data={listEntries(sections)}
         renderItem={renderEntry}
         keyExtractor={(entry) =>

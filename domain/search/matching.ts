@@ -1,0 +1,44 @@
+import { foldText, matchesTerms } from '../text/search';
+
+/** The text fields that search reads. A row has only those of its own table. */
+export type SearchableRow = {
+  title?: string;
+  description?: string | null;
+  closing_note?: string | null;
+  location?: string | null;
+  note?: string | null;
+  body?: string;
+  checklist?: readonly { title: string }[];
+};
+
+// Rows are immutable, so a row's folded text is valid for as long as the row is reachable.
+const foldedTexts = new WeakMap<SearchableRow, string>();
+
+/** The searchable text of `row`, apart from its title. */
+export function getDetailText(row: SearchableRow): string {
+  const stepTitles = row.checklist?.map((step) => step.title) ?? [];
+  const texts = [
+    row.description,
+    row.closing_note,
+    row.location,
+    row.note,
+    row.body,
+    ...stepTitles,
+  ];
+  return texts.filter(Boolean).join(' · ');
+}
+
+/** Computed once for each row. */
+export function getFoldedText(row: SearchableRow): string {
+  const cachedText = foldedTexts.get(row);
+  if (cachedText !== undefined) return cachedText;
+
+  const text = foldText(`${row.title ?? ''} ${getDetailText(row)}`);
+  foldedTexts.set(row, text);
+  return text;
+}
+
+/** Whether every term occurs in some text field of `row`. */
+export function matchesRow(row: SearchableRow, terms: readonly string[]): boolean {
+  return terms.length === 0 || matchesTerms(getFoldedText(row), terms);
+}

@@ -1,0 +1,1 @@
+export { DiaryListScreen as default } from '@/screens/DiaryListScreen';

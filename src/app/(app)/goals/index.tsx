@@ -1,0 +1,1 @@
+export { GoalListScreen as default } from '@/screens/GoalListScreen';

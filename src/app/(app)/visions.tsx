@@ -1,0 +1,1 @@
+export { VisionListScreen as default } from '@/screens/VisionListScreen';

@@ -1,0 +1,95 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+
+import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
+import { EmptyArt, type EmptyArtKind } from '@/shared/art/EmptyArt';
+import { CardList } from '@/shared/components/CardList';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
+import { Screen } from '@/shared/components/Screen';
+import { SearchField } from '@/shared/components/SearchField';
+import { TitleBar } from '@/shared/components/TitleBar';
+import { formatNumber } from '@/shared/format';
+import { groupBy } from '@domain/collections';
+import { matchesRow, type SearchableRow } from '@domain/search/matching';
+import { parseSearchTerms } from '@domain/text/search';
+import type { Id } from '@domain/records/ids';
+
+import { NoMatches } from '../search/NoMatches';
+
+type RecordListProps<Item> = {
+  title: string;
+  items: readonly Item[];
+  getRow: (item: Item) => SearchableRow & { id: Id };
+  getSectionKey: (item: Item) => string;
+  /** Defaults to the section's key. */
+  getSectionTitle?: (sectionKey: string) => string;
+  renderItem: (item: Item, terms: readonly string[]) => ReactNode;
+  addLabel: string;
+  onAdd: () => void;
+  emptyPrompt: { art: EmptyArtKind; title: string; message: string; actionLabel: string };
+};
+
+/** The searchable list behind a row of Info, as a whole screen. */
+export function RecordList<Item>({
+  title,
+  items,
+  getRow,
+  getSectionKey,
+  getSectionTitle = String,
+  renderItem,
+  addLabel,
+  onAdd,
+  emptyPrompt,
+}: RecordListProps<Item>) {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const terms = parseSearchTerms(deferredQuery);
+  const matches = items.filter((item) => matchesRow(getRow(item), terms));
+  const sections = Array.from(groupBy(matches, getSectionKey), ([key, sectionItems]) => ({
+    key,
+    heading: { title: getSectionTitle(key) },
+    items: sectionItems,
+  }));
+  useSearchIndexing();
+
+  const header = (
+    <>
+      <TitleBar
+        title={title}
+        subtitle={describeCount(matches.length, items.length)}
+        fallbackHref="/info"
+        trailing={<IconButton icon={Plus} label={addLabel} onPress={onAdd} />}
+      />
+      {items.length > 0 && (
+        <SearchField label={`Search ${title.toLowerCase()}`} value={query} onChange={setQuery} />
+      )}
+    </>
+  );
+  const firstItemPrompt = (
+    <EmptyState
+      picture={<EmptyArt kind={emptyPrompt.art} />}
+      title={emptyPrompt.title}
+      message={emptyPrompt.message}
+      action={{ label: emptyPrompt.actionLabel, onPress: onAdd }}
+    />
+  );
+
+  return (
+    <Screen title={title} header={header} isScrollable={false}>
+      <CardList
+        sections={sections}
+        scrollResetKey={deferredQuery}
+        getKey={(item) => getRow(item).id}
+        renderItem={(item) => renderItem(item, terms)}
+        empty={items.length > 0 ? <NoMatches /> : firstItemPrompt}
+      />
+    </Screen>
+  );
+}
+
+function describeCount(matchCount: number, totalCount: number): string | undefined {
+  if (totalCount === 0) return undefined;
+  const total = formatNumber(totalCount);
+  return matchCount === totalCount ? `${total} in all` : `${formatNumber(matchCount)} of ${total}`;
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { use } from 'react';
+
+import type { SearchResult } from '@/db/selectors/search';
+import { useToday } from '@/shared/clock';
+import { HighlightedText } from '@/shared/components/HighlightedText';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Text } from '@/shared/components/Text';
+import { formatLongDate } from '@/shared/format';
+import { WeekStartContext } from '@/shared/WeekStartContext';
+import { useTheme } from '@/theme/ThemeProvider';
+import type { Id } from '@domain/records/ids';
+import { getMatchExcerpt } from '@domain/search/excerpt';
+import { getDetailText } from '@domain/search/matching';
+
+import { describeResult } from './describeResult';
+import { LIST_DESCRIPTORS } from '../info/listDescriptors';
+
+type SearchResultRowProps = {
+  result: SearchResult;
+  terms: readonly string[];
+  /** A vision opens in a sheet, which must outlive this recycled row. */
+  onOpenVision: (visionId: Id) => void;
+};
+
+export function SearchResultRow({ result, terms, onOpenVision }: SearchResultRowProps) {
+  const { visionColors } = useTheme();
+  const today = useToday();
+  const weekStart = use(WeekStartContext);
+  const { table, row } = result;
+  const { icon, color } = LIST_DESCRIPTORS[table];
+  const caption = describeResult(result, today, weekStart);
+  const excerpt = getMatchExcerpt(getDetailText(row), terms);
+
+  function openResult() {
+    if (table === 'visions') onOpenVision(row.id);
+    else if (table === 'diary_entries') router.push(`/diary/${row.date}`);
+    else router.push(`/${table}/${row.id}`);
+  }
+
+  return (
+    <ListRow
+      title={
+        table === 'diary_entries' ? (
+          formatLongDate(row.date, today)
+        ) : (
+          <HighlightedText text={row.title} terms={terms} />
+        )
+      }
+      meta={
+        <Text variant="detail" tone="secondary" numberOfLines={2}>
+          {caption}
+          {caption && excerpt ? ' · ' : null}
+          {excerpt !== null && <HighlightedText text={excerpt} terms={terms} />}
+        </Text>
+      }
+      prefix={<Icon icon={icon} color={visionColors[color]} />}
+      onPress={openResult}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { searchRecords, type ListedTable } from '@/db/selectors/search';
+import { useAppSelector } from '@/hooks/store';
+import { EmptyArt } from '@/shared/art/EmptyArt';
+import { CardList } from '@/shared/components/CardList';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { FilterChips } from '@/shared/components/FilterChips';
+import { formatNumber } from '@/shared/format';
+import { spacing } from '@/theme/tokens';
+import { sumBy } from '@domain/collections';
+import type { Id } from '@domain/records/ids';
+import { parseSearchTerms } from '@domain/text/search';
+
+import { NoMatches } from './NoMatches';
+import { SearchResultRow } from './SearchResultRow';
+import { LIST_DESCRIPTORS } from '../info/listDescriptors';
+import { VisionSheet } from '../visions/VisionSheet';
+
+/** The results shown for each kind while several kinds are listed. */
+const PREVIEW_COUNT = 4;
+
+type SearchResultsProps = { query: string };
+
+export function SearchResults({ query }: SearchResultsProps) {
+  const records = useAppSelector((state) => state.records);
+  const [chosenTable, setChosenTable] = useState<ListedTable | null>(null);
+  const [openVisionId, setOpenVisionId] = useState<Id | null>(null);
+  const terms = parseSearchTerms(query);
+  const groups = searchRecords(records, terms);
+  const chosenGroup = groups.find(({ table }) => table === chosenTable);
+  const visibleGroups = chosenGroup ? [chosenGroup] : groups;
+
+  const sections = visibleGroups.map(({ table, results }) => {
+    const isTruncated = visibleGroups.length > 1 && results.length > PREVIEW_COUNT;
+    const seeAllAction = {
+      label: `See all ${formatNumber(results.length)}`,
+      onPress: () => setChosenTable(table),
+    };
+    return {
+      key: table,
+      heading: {
+        title: LIST_DESCRIPTORS[table].label,
+        action: isTruncated ? seeAllAction : undefined,
+      },
+      items: isTruncated ? results.slice(0, PREVIEW_COUNT) : results,
+    };
+  });
+  const filterOptions = [
+    { value: null, label: 'All', count: sumBy(groups, ({ results }) => results.length) },
+    ...groups.map(({ table, results }) => ({
+      value: table,
+      label: LIST_DESCRIPTORS[table].label,
+      count: results.length,
+    })),
+  ];
+
+  return (
+    <>
+      {groups.length > 1 && (
+        <FilterChips
+          label="Kind"
+          options={filterOptions}
+          value={chosenGroup?.table ?? null}
+          onChange={setChosenTable}
+          style={styles.filters}
+        />
+      )}
+      <CardList
+        sections={sections}
+        scrollResetKey={`${chosenTable}/${query}`}
+        getKey={({ row }) => row.id}
+        renderItem={(result) => (
+          <SearchResultRow result={result} terms={terms} onOpenVision={setOpenVisionId} />
+        )}
+        empty={terms.length > 0 ? <NoMatches /> : <SearchPrompt />}
+      />
+      {openVisionId !== null && (
+        <VisionSheet visionId={openVisionId} onClose={() => setOpenVisionId(null)} />
+      )}
+    </>
+  );
+}
+
+function SearchPrompt() {
+  return (
+    <EmptyState
+      picture={<EmptyArt kind="search" />}
+      title="Find anything"
+      message="Search your visions, goals, routines, events, to-dos and diary, notes included."
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { marginTop: spacing.sm } });

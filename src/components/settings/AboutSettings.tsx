@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import Sparkle from 'lucide-react-native/icons/sparkle';
+
+import { Card } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/Section';
+
+import { VERSION_LABEL } from './version';
+
+export function AboutSettings() {
+  return (
+    <Section title="About" detail={VERSION_LABEL}>
+      <Card variant="list">
+        <ListRow
+          title="About Waylight"
+          meta="What is stored, and what is sent"
+          prefix={<Icon icon={Sparkle} />}
+          hasChevron
+          onPress={() => router.push('/about')}
+        />
+      </Card>
+    </Section>
+  );
+}

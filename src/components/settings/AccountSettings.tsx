@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { selectAccount } from '@/db/selectors/sync';
+import { useAccountDialogs } from '@/hooks/settings/useAccountDialogs';
+import { useAppSelector } from '@/hooks/store';
+import { Card } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Section } from '@/shared/components/Section';
+
+import { SyncRow } from './SyncRow';
+
+export function AccountSettings() {
+  const email = useAppSelector((state) => selectAccount(state)?.email);
+  const { confirmSignOut, confirmAccountDeletion } = useAccountDialogs();
+
+  return (
+    <Section title="Account">
+      <Card variant="list">
+        <ListRow title={email} meta="Signed in" prefix={<Icon icon={Mail} />} />
+        <SyncRow />
+        <ListRow
+          title="Change password"
+          prefix={<Icon icon={KeyRound} />}
+          hasChevron
+          onPress={() => router.push('/change-password')}
+        />
+        <ListRow title="Sign out" prefix={<Icon icon={LogOut} />} onPress={confirmSignOut} />
+        <ListRow
+          title="Delete account"
+          titleTone="danger"
+          prefix={<Icon icon={Trash} tone="danger" />}
+          onPress={confirmAccountDeletion}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { useRuntime } from '@/hooks/useRuntime';
+import { Chip } from '@/shared/components/Chip';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { useToast } from '@/shared/components/toast/ToastProvider';
+
+export function SyncRow() {
+  const runtime = useRuntime();
+  const { showToast } = useToast();
+  const { title, icon, tone, unsentText } = useSyncSummary();
+  const manualSync = useMutation({
+    mutationFn: runtime.syncNow,
+    onSuccess: (isSynced) =>
+      showToast({
+        message: isSynced ? 'All synced' : 'Couldn’t sync just now. Your changes are safe here.',
+      }),
+  });
+
+  return (
+    <ListRow
+      title={title}
+      meta={unsentText ?? 'Nothing waiting to be sent'}
+      prefix={<Icon icon={icon} tone={tone} />}
+      trailing={
+        <Chip
+          label={manualSync.isPending ? 'Syncing…' : 'Sync now'}
+          onPress={() => manualSync.mutate()}
+        />
+      }
+      onPress={() => router.push('/sync')}
+    />
+  );
+}

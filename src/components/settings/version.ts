@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const VERSION_LABEL = `Version ${Constants.expoConfig?.version ?? 'unknown'}`;

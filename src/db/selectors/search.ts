@@ -1,0 +1,67 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { Row } from '@domain/records/types';
+import { getFoldedText, matchesRow } from '@domain/search/matching';
+import { compareStrings } from '@domain/text/text';
+
+import type { Bucket, Records, TableBuckets } from '../buckets';
+
+/** The tables that Info lists and that search covers, in display order. */
+export const LISTED_TABLES = [
+  'visions',
+  'goals',
+  'routines',
+  'events',
+  'todos',
+  'diary_entries',
+] as const;
+
+export type ListedTable = (typeof LISTED_TABLES)[number];
+
+export type SearchResult = {
+  [Table in ListedTable]: { table: Table; row: Row<Table> };
+}[ListedTable];
+
+export type SearchGroup = { table: ListedTable; results: SearchResult[] };
+
+function getSortKey(row: Row<ListedTable>): string {
+  if ('date' in row) return row.date;
+  return 'done_at' in row && row.done_at !== null ? row.done_at : row.created_at;
+}
+
+/** The searchable rows of one bucket, newest first. */
+const indexBucket = weakMapMemoize((bucket: Bucket<ListedTable>, table: ListedTable) =>
+  Object.values(bucket)
+    .filter((row) => !('cancelled' in row && row.cancelled))
+    .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
+    .map((row) => ({ table, row }) as SearchResult),
+);
+
+/** Descending keys put open to-dos and repeating events first, and then the newest month. */
+function listBuckets(records: Records, table: ListedTable): Bucket<ListedTable>[] {
+  const buckets: TableBuckets<ListedTable> = records[table];
+  return Object.entries(buckets)
+    .sort(([leftKey], [rightKey]) => compareStrings(rightKey, leftKey))
+    .map(([, bucket]) => bucket);
+}
+
+/** One group for each table that has a match. */
+export function searchRecords(records: Records, terms: readonly string[]): SearchGroup[] {
+  if (terms.length === 0) return [];
+  const groups = LISTED_TABLES.map((table) => ({
+    table,
+    results: listBuckets(records, table).flatMap((bucket) =>
+      indexBucket(bucket, table).filter(({ row }) => matchesRow(row, terms)),
+    ),
+  }));
+  return groups.filter(({ results }) => results.length > 0);
+}
+
+/** Short tasks, one for each bucket, that fill the caches which `searchRecords` reads. */
+export function listIndexingTasks(records: Records): (() => void)[] {
+  return LISTED_TABLES.flatMap((table) =>
+    listBuckets(records, table).map((bucket) => () => {
+      for (const { row } of indexBucket(bucket, table)) getFoldedText(row);
+    }),
+  );
+}

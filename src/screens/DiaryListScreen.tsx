@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+
+import { DiaryRow } from '@/components/diary/DiaryRow';
+import { DeletableRow } from '@/components/info/DeletableRow';
+import { RecordList } from '@/components/info/RecordList';
+import { selectDiaryEntries } from '@/db/selectors/diary';
+import { useAppSelector } from '@/hooks/store';
+import { useCommit } from '@/hooks/useCommit';
+import { useToday } from '@/shared/clock';
+import { HighlightedText } from '@/shared/components/HighlightedText';
+import { formatFullDate, formatMonthYear } from '@/shared/format';
+import { getMonth } from '@domain/dates/localDate';
+import { deleteRow } from '@domain/records/mutations';
+import type { DiaryEntry } from '@domain/records/types';
+import { getMatchExcerpt } from '@domain/search/excerpt';
+
+export function DiaryListScreen() {
+  const today = useToday();
+  const entries = useAppSelector(selectDiaryEntries);
+  const commit = useCommit();
+
+  function renderEntry(entry: DiaryEntry, terms: readonly string[]) {
+    const excerpt = getMatchExcerpt(entry.body, terms);
+    return (
+      <DeletableRow
+        id={entry.id}
+        name={`the entry for ${formatFullDate(entry.date)}`}
+        onDelete={() =>
+          commit([deleteRow('diary_entries', entry.id)], { undoMessage: 'Entry deleted' })
+        }
+      >
+        <DiaryRow
+          entry={entry}
+          title={excerpt === null ? undefined : <HighlightedText text={excerpt} terms={terms} />}
+        />
+      </DeletableRow>
+    );
+  }
+
+  return (
+    <RecordList
+      title="Diary"
+      items={entries}
+      getRow={(entry) => entry}
+      getSectionKey={(entry) => getMonth(entry.date)}
+      getSectionTitle={formatMonthYear}
+      renderItem={renderEntry}
+      addLabel="Write today"
+      onAdd={() => router.push(`/diary/${today}`)}
+      emptyPrompt={{
+        art: 'diary',
+        title: 'No entries yet',
+        message: 'A line or two is enough to remember a day by.',
+        actionLabel: 'Write your first entry',
+      }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { EventRow } from '@/components/events/EventRow';
+import { RecordList } from '@/components/info/RecordList';
+import { selectEventList } from '@/db/selectors/events';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+
+export function EventListScreen() {
+  const today = useToday();
+  const occurrences = useAppSelector((state) => selectEventList(state, today));
+
+  return (
+    <RecordList
+      title="Events"
+      items={occurrences}
+      getRow={({ event }) => event}
+      getSectionKey={({ lastDate }) => (lastDate >= today ? 'Coming up' : 'Past')}
+      renderItem={(occurrence, terms) => <EventRow occurrence={occurrence} terms={terms} />}
+      addLabel="Add an event"
+      onAdd={() => router.push('/events/new')}
+      emptyPrompt={{
+        art: 'events',
+        title: 'No events yet',
+        message: 'Appointments, birthdays and trips all show up here.',
+        actionLabel: 'Add your first event',
+      }}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { DataSettings } from '@/components/files/DataSettings';
+import { AboutSettings } from '@/components/settings/AboutSettings';
+import { AccountSettings } from '@/components/settings/AccountSettings';
+import { DisplaySettings } from '@/components/settings/DisplaySettings';
+import { Screen } from '@/shared/components/Screen';
+import { TitleBar } from '@/shared/components/TitleBar';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <TitleBar variant="large" title="Settings" subtitle="Make Waylight yours" />
+      <AccountSettings />
+      <DisplaySettings />
+      <DataSettings />
+      <AboutSettings />
+    </Screen>
+  );
+}
