@@ -1,0 +1,48 @@
+import { execFileSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+import { build } from 'esbuild';
+
+const WEB_DIRECTORY = 'dist/web';
+const COMPRESSIBLE_FILE = /\.(css|html|js)$/;
+const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+
+function exportWebApp(): void {
+  const args = ['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+  });
+}
+
+/** The server sends these variants to browsers that accept them. */
+async function compressWebFiles(): Promise<void> {
+  const fileNames = await readdir(WEB_DIRECTORY, { recursive: true });
+  const filePaths = fileNames
+    .filter((name) => COMPRESSIBLE_FILE.test(name))
+    .map((name) => path.join(WEB_DIRECTORY, name));
+  await Promise.all(
+    filePaths.flatMap((filePath) =>
+      Object.entries(COMPRESSORS).map(async ([extension, compress]) =>
+        writeFile(`${filePath}.${extension}`, await compress(await readFile(filePath))),
+      ),
+    ),
+  );
+}
+
+async function bundleServer(): Promise<void> {
+  await build({
+    entryPoints: ['server/main.ts'],
+    outfile: 'dist/server/main.js',
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    target: 'node20',
+  });
+}
+
+exportWebApp();
+void Promise.all([compressWebFiles(), bundleServer()]);
