@@ -78,12 +78,6 @@ export async function startTestServer({
   return { ...server, database, close };
 }
 
-/** Contract tests run against both, with `describe.each`. */
-export const SERVER_VARIANTS = [
-  ['PostgreSQL', startTestServer],
-  ['memory', startMemoryServer],
-] as const;
-
 /** The same routes over the in-memory store. */
 export function startMemoryServer(options: TestServerOptions = {}): Promise<RunningServer> {
   return startServer(createMemoryStore(), options);
