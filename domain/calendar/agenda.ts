@@ -1,9 +1,8 @@
 import { groupBy } from '../collections';
 import { getLatestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
-import { matchesEvent } from '../events/search';
-import { foldText, matchesTerms, parseSearchTerms } from '../text/search';
+import { matchesRow } from '../search/matching';
+import { parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
-import { filterTodos } from '../todos/views';
 import { listItems, type CalendarItem, type ItemSources } from './items';
 
 type AgendaDay = { date: LocalDate; items: CalendarItem[] };
@@ -37,9 +36,9 @@ export function groupAgendaDays(sources: ItemSources, range: DateRange): AgendaD
 export function searchAgenda(sources: ItemSources, query: string, today: LocalDate) {
   const terms = parseSearchTerms(query);
   const matches = {
-    occurrences: sources.occurrences.filter(({ event }) => matchesEvent(event, terms)),
-    deadlines: sources.deadlines.filter(({ title }) => matchesTerms(foldText(title), terms)),
-    todos: filterTodos(sources.todos, { query, goalId: null }),
+    occurrences: sources.occurrences.filter(({ event }) => matchesRow(event, terms)),
+    deadlines: sources.deadlines.filter((goal) => matchesRow(goal, terms)),
+    todos: sources.todos.filter((todo) => matchesRow(todo, terms)),
   };
   const days = groupByDate(matches, today);
   const earlierDays = days.filter(({ date }) => date < today).reverse();

@@ -63,8 +63,7 @@ export function AgendaScreen() {
       }
     >
       <CardList
-        // A new list starts at the top, wherever the previous one was scrolled to.
-        key={isSearching ? 'matches' : 'agenda'}
+        scrollResetKey={deferredQuery}
         sections={sections}
         getKey={(item) => item.key}
         renderItem={(item, _index, { key }) => (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { CalendarControls } from '@/components/calendar/CalendarControls';
@@ -8,12 +8,12 @@ import { LayerLegend } from '@/components/calendar/LayerLegend';
 import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { useFullMonthHeight } from '@/components/calendar/useFullMonthHeight';
 import { useSelectedDate } from '@/hooks/calendar/useSelectedDate';
+import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { useToday } from '@/shared/clock';
 import { Screen } from '@/shared/components/Screen';
 import { useReducedMotion } from '@/shared/useReducedMotion';
 import { spacing } from '@/theme/tokens';
-import type { CalendarLayer } from '@domain/calendar/dayContents';
-import { turnPage, type CalendarView } from '@domain/calendar/pages';
+import { turnPage } from '@domain/calendar/pages';
 import { getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
@@ -21,8 +21,8 @@ const TWO_COLUMN_MIN_WIDTH = 720;
 export function CalendarScreen() {
   const today = useToday();
   const [selectedDate, selectDate] = useSelectedDate();
-  const [view, setView] = useState<CalendarView>('month');
-  const [hiddenLayers, setHiddenLayers] = useState<CalendarLayer[]>([]);
+  const [view, setView] = useDeviceSetting('calendarView');
+  const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
   const summaryMonth = useDeferredValue<Month | null>(getMonth(selectedDate), null);
