@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Upload from 'lucide-react-native/icons/upload';
 
-import { VERSION_LABEL } from '@/components/settings/version';
 import { PRIVACY_SECTIONS } from '@/components/settings/privacySections';
+import { VERSION_LABEL } from '@/components/settings/version';
 import { Scene } from '@/shared/art/Scene';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';

@@ -11,9 +11,9 @@ import { SearchField } from '@/shared/components/SearchField';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { formatNumber } from '@/shared/format';
 import { groupBy } from '@domain/collections';
+import type { Id } from '@domain/records/ids';
 import { matchesRow, type SearchableRow } from '@domain/search/matching';
 import { parseSearchTerms } from '@domain/text/search';
-import type { Id } from '@domain/records/ids';
 
 import { NoMatches } from '../search/NoMatches';
 

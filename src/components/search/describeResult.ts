@@ -1,5 +1,5 @@
-import { formatShortDate, formatWeekdayDate } from '@/shared/format';
 import type { SearchResult } from '@/db/selectors/search';
+import { formatShortDate, formatWeekdayDate } from '@/shared/format';
 import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getMoodLabel } from '@domain/diary/moods';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from './EmptyState';
-import { EmptyArt } from '../art/EmptyArt';
 import { Screen } from './Screen';
 import { TitleBar } from './TitleBar';
+import { EmptyArt } from '../art/EmptyArt';
 
 type NotFoundProps = {
   /** What is missing, in the user's words: "goal", "to-do". */

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
@@ -7,7 +7,12 @@ import { sizes, spacing } from '@/theme/tokens';
 
 import { useBottomInset } from '../useBottomInset';
 import { useDocumentTitle } from '../useDocumentTitle';
-import { KeyboardSafeView, useIsKeyboardVisible } from './keyboard/KeyboardViews';
+import {
+  KeyboardAttachedView,
+  KeyboardSafeView,
+  KeyboardScrollView,
+  useIsKeyboardVisible,
+} from './keyboard/KeyboardViews';
 import { StatusBarShade } from './StatusBarShade';
 import { ToastOutlet } from './toast/ToastOutlet';
 
@@ -62,32 +67,38 @@ export function Screen({
   };
   useDocumentTitle(title);
 
+  // With the keyboard open, a scrollable screen scrolls its input into view. Any other shrinks.
   return (
-    <KeyboardSafeView role="main" style={[styles.page, safeArea]}>
+    <KeyboardSafeView enabled={!isScrollable} role="main" style={[styles.page, safeArea]}>
       {header ? <View style={styles.column}>{header}</View> : null}
       <View style={styles.fill}>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardScrollView
             ref={scrollRef}
+            bottomOffset={footer ? 2 * sizes.button + spacing.md : sizes.button}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, { paddingBottom: scrollPadding }]}
           >
             {hero ? <View style={[styles.column, styles.hero]}>{hero}</View> : null}
             <View style={[styles.column, styles.grow, contentStyle]}>{children}</View>
-          </ScrollView>
+          </KeyboardScrollView>
         ) : (
           <View style={[styles.column, styles.fill, contentStyle]}>
             <ScrollPaddingContext value={scrollPadding}>{children}</ScrollPaddingContext>
           </View>
         )}
-        <View style={[styles.column, styles.overlay, { bottom: contentInset + spacing.ms }]}>
+        <KeyboardAttachedView
+          enabled={isScrollable}
+          style={[styles.column, styles.overlay, { bottom: contentInset + spacing.ms }]}
+        >
           <ToastOutlet />
           {floating ? <View style={styles.floating}>{floating}</View> : null}
-        </View>
+        </KeyboardAttachedView>
       </View>
       {hero ? <StatusBarShade /> : null}
       {footer ? (
-        <View
+        <KeyboardAttachedView
+          enabled={isScrollable}
           style={[
             styles.column,
             styles[footerVariant],
@@ -95,7 +106,7 @@ export function Screen({
           ]}
         >
           {footer}
-        </View>
+        </KeyboardAttachedView>
       ) : null}
     </KeyboardSafeView>
   );
@@ -114,7 +125,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
   hero: { paddingHorizontal: 0 },
   overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
   floating: { alignSelf: 'flex-end' },
-  plain: { gap: spacing.sm, paddingTop: spacing.ms },
+  plain: { gap: spacing.sm, paddingTop: spacing.ms, backgroundColor: colors.page },
   panel: {
     gap: spacing.xs,
     paddingTop: spacing.ms,

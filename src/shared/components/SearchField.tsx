@@ -1,11 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
 
+import { FieldInput } from './fields/FieldInput';
+import { useFieldStyles } from './fields/fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -20,12 +22,12 @@ type SearchFieldProps = {
 
 export function SearchField({ label, value, onChange, autoFocus, style }: SearchFieldProps) {
   const { colors, scheme } = useTheme();
-  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.field, isFocused && styles.focused, style]}>
+    <View style={[fieldStyles.box, styles.field, isFocused && fieldStyles.focused, style]}>
       <Icon icon={Search} tone="muted" />
-      <TextInput
+      <FieldInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -39,7 +41,7 @@ export function SearchField({ label, value, onChange, autoFocus, style }: Search
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
+        style={[fieldStyles.input, styles.input]}
       />
       {value !== '' && (
         <IconButton icon={X} label="Clear search" variant="plain" onPress={() => onChange('')} />
@@ -48,26 +50,7 @@ export function SearchField({ label, value, onChange, autoFocus, style }: Search
   );
 }
 
-const useStyles = createStyles(({ colors, radius, sizes, spacing, typography }) => ({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.ms,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.field,
-  },
-  focused: { borderColor: colors.accent },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-    color: colors.text,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));
+const styles = StyleSheet.create({
+  field: { paddingLeft: spacing.ms },
+  input: { paddingHorizontal: spacing.sm },
+});

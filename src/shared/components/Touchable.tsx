@@ -1,6 +1,5 @@
-import { createContext, use, type KeyboardEvent, type Ref } from 'react';
+import { createContext, use, type Ref } from 'react';
 import {
-  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -11,6 +10,7 @@ import {
 import { createStyles } from '@/theme/createStyles';
 
 import { playHaptic, type HapticKind } from '../haptics';
+import { getKeyProps } from './keyboard/getKeyProps';
 
 /** Lets a draggable ancestor suppress the click with which a browser ends a mouse drag. */
 export const IsDraggingContext = createContext<() => boolean>(() => false);
@@ -35,18 +35,9 @@ export function Touchable({
   const isDragging = use(IsDraggingContext);
 
   function handlePress() {
-    if (isDragging()) return;
+    if (disabled || isDragging()) return;
     if (haptic) playHaptic(haptic);
     onPress?.();
-  }
-
-  // react-native-web handles Space only on buttons, and Enter on every role except links.
-  function handleKeyDown(event: KeyboardEvent) {
-    const isUnhandled =
-      event.key === ' ' ? role !== 'button' : event.key === 'Enter' && role === 'link';
-    if (!isUnhandled || disabled) return;
-    event.preventDefault();
-    if (!event.repeat) handlePress();
   }
 
   return (
@@ -60,7 +51,7 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
+      {...getKeyProps(role, handlePress)}
       {...props}
     />
   );

@@ -1,13 +1,15 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 
-import { useToday } from '../../clock';
-import { formatRelativeDay } from '../../format';
-import { DateSheet, type DateSheetProps } from '../pickers/DateSheet';
+import type { LocalDate } from '@domain/dates/localDate';
+
 import { getClearHandler, type ClearableProps } from './clearable';
 import type { FieldProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
-import type { LocalDate } from '@domain/dates/localDate';
+import { useToday } from '../../clock';
+import { formatRelativeDay } from '../../format';
+import { DateSheet, type DateSheetProps } from '../pickers/DateSheet';
+
 
 type DateFieldProps = FieldProps &
   ClearableProps<LocalDate> &

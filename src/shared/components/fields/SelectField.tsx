@@ -49,7 +49,7 @@ export function SelectField<Value>({
       onPress={() => dropdownRef.current?.open()}
     >
       <View aria-hidden style={styles.anchor}>
-        <SelectionContext value={{ selectedIndex, selectIndex }}>
+        <SelectionContext value={{ label: field.label, selectedIndex, selectIndex }}>
           <Dropdown
             ref={dropdownRef}
             mode="modal"

@@ -6,6 +6,7 @@ import { View, type CellRendererProps } from 'react-native';
 import { Divider } from '../Divider';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
+import { enterOptionList } from './enterOptionList';
 
 export type SelectOption<Value> = {
   value: Value;
@@ -16,7 +17,7 @@ export type SelectOption<Value> = {
   color?: string;
 };
 
-type Selection = { selectedIndex: number; selectIndex: (index: number) => void };
+type Selection = { label: string; selectedIndex: number; selectIndex: (index: number) => void };
 
 export const SelectionContext = createContext<Selection | null>(null);
 
@@ -27,15 +28,18 @@ export function SelectOptionCell({
 }: CellRendererProps<SelectOption<unknown>>) {
   const selection = use(SelectionContext);
   const rowRef = useRef<View>(null);
+  const label = selection?.label ?? '';
   const isSelected = index === selection?.selectedIndex;
   const hasInitialFocus = index === Math.max(selection?.selectedIndex ?? 0, 0);
 
   useEffect(() => {
     if (!hasInitialFocus) return;
     // The modal records the element to return the focus to in this same commit.
-    const frame = requestAnimationFrame(() => rowRef.current?.focus());
+    const frame = requestAnimationFrame(() => {
+      if (rowRef.current) enterOptionList(rowRef.current, label);
+    });
     return () => cancelAnimationFrame(frame);
-  }, [hasInitialFocus]);
+  }, [hasInitialFocus, label]);
 
   return (
     <View onLayout={onLayout}>

@@ -1,10 +1,12 @@
-import { Platform, Switch, View } from 'react-native';
+import { useId } from 'react';
+import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import type { FieldProps } from './FieldFrame';
+import { SwitchIndicator } from './SwitchIndicator';
 
 type SwitchFieldProps = FieldProps & {
   value: boolean;
@@ -12,6 +14,7 @@ type SwitchFieldProps = FieldProps & {
   disabled?: boolean;
 };
 
+/** The whole row is the control. */
 export function SwitchField({
   label,
   hint,
@@ -21,40 +24,45 @@ export function SwitchField({
   onChange,
   disabled,
 }: SwitchFieldProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
+  const messageId = useId();
   const message = error ?? hint;
   return (
-    <View style={[styles.row, style]}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      aria-describedby={message && messageId}
+      accessibilityHint={message}
+      disabled={disabled}
+      haptic="selection"
+      onPress={() => onChange(!value)}
+      style={[styles.row, style]}
+    >
       <View style={styles.text}>
         <Text variant="rowTitle">{label}</Text>
         {message !== undefined && (
-          <Text variant="detail" tone={error ? 'danger' : 'secondary'}>
+          <Text id={messageId} variant="detail" tone={error ? 'danger' : 'secondary'}>
             {message}
           </Text>
         )}
       </View>
-      <Switch
-        aria-label={label}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.controlBorder, true: colors.accent }}
-        ios_backgroundColor={colors.controlBorder}
-        thumbColor={colors.thumb}
-        {...(Platform.OS === 'web' && { activeThumbColor: colors.thumb, style: styles.webSwitch })}
-      />
-    </View>
+      <View aria-hidden style={styles.indicator}>
+        <SwitchIndicator isOn={value} />
+      </View>
+    </Touchable>
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createStyles(({ radius, sizes, spacing }) => ({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
+    borderRadius: radius.small,
+    outlineOffset: -2,
   },
   text: { flex: 1 },
-  webSwitch: { height: sizes.iconLarge },
+  indicator: { pointerEvents: 'none' },
 }));

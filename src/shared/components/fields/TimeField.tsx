@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import type { LocalTime } from '@domain/dates/localTime';
 
-import { formatTime } from '../../format';
-import { TimeSheet, type TimeSheetProps } from '../pickers/TimeSheet';
 import { getClearHandler, type ClearableProps } from './clearable';
 import type { FieldProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
+import { formatTime } from '../../format';
+import { TimeSheet, type TimeSheetProps } from '../pickers/TimeSheet';
 
 type TimeFieldProps = FieldProps &
   ClearableProps<LocalTime> &

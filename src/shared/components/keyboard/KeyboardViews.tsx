@@ -1,20 +1,38 @@
-import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ComponentType, ReactNode, Ref } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
+  KeyboardAwareScrollView,
   KeyboardProvider,
+  KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
+
+export type KeyboardViewProps = ViewProps & { enabled?: boolean };
+
+export type KeyboardScrollViewProps = ScrollViewProps & {
+  ref?: Ref<ScrollView>;
+  /** The distance to keep between the caret and the keyboard. */
+  bottomOffset: number;
+};
 
 /** Wraps the app once. */
 export function KeyboardRoot({ children }: { children: ReactNode }) {
   return <KeyboardProvider>{children}</KeyboardProvider>;
 }
 
-/** Shrinks to the space above the keyboard. It must extend to the bottom of the window. */
-export function KeyboardSafeView(props: ViewProps) {
+/** Shrinks to the space above the keyboard. */
+export function KeyboardSafeView(props: KeyboardViewProps) {
   return <KeyboardAvoidingView behavior="padding" automaticOffset {...props} />;
 }
+
+/** Rises by the height of the keyboard. */
+export function KeyboardAttachedView(props: KeyboardViewProps) {
+  return <KeyboardStickyView {...props} />;
+}
+
+/** Scrolls the focused input into the space above the keyboard. */
+export const KeyboardScrollView = KeyboardAwareScrollView as ComponentType<KeyboardScrollViewProps>;
 
 export function useIsKeyboardVisible(): boolean {
   return useKeyboardState((state) => state.isVisible);

@@ -6,6 +6,8 @@ import { useFocusReturn } from './useFocusReturn';
 // iOS cannot present a view controller while it dismisses another.
 const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 80 : 0;
 
+const WEB_DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
+
 /** Defers `action` until an overlay that was just unmounted has left the screen. */
 export function runAfterDismissal(action: () => void): void {
   setTimeout(action, DISMISSAL_DELAY_MS);
@@ -29,6 +31,8 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // A covered modal loses its `role` on the web but keeps `aria-modal`, which is invalid.
+      {...(Platform.OS === 'web' && WEB_DIALOG_ROLE)}
       onRequestClose={onRequestClose}
     >
       {children}

@@ -8,7 +8,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -86,7 +86,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
             <BottomSheet
               ref={bottomSheetRef}
               // An attached sheet is clipped by its container, which a browser scrolls on focus.
-              detached
+              detached={Platform.OS === 'web'}
               accessible={null}
               accessibilityRole={null}
               accessibilityLabel={null}
