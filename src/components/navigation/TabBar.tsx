@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -11,7 +12,9 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useTabBarOffset } from '@/shared/useBottomInset';
+import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
 const MAX_LABEL_SCALE = 1.2;
@@ -25,6 +28,7 @@ const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
 ];
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const offset = useTabBarOffset();
   const selectedName = state.routes[state.index]?.name;
@@ -41,38 +45,46 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="navigation" style={[styles.container, { bottom: offset }]}>
-      <View role="tablist" style={styles.bar}>
-        {TABS.map(({ routeName, label, icon }) => {
-          const isSelected = routeName === selectedName;
-          const tone = isSelected ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              haptic="selection"
-              onPress={() => openTab(routeName)}
-              style={styles.tab}
-            >
-              <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
-              <Text
-                variant="caption"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    <>
+      <LinearGradient
+        colors={[applyOpacity(colors.page, 0), colors.page]}
+        locations={[0, 0.6]}
+        style={[styles.backdrop, { height: offset + sizes.tabBar }]}
+      />
+      <View role="navigation" style={[styles.container, { bottom: offset }]}>
+        <View role="tablist" style={styles.bar}>
+          {TABS.map(({ routeName, label, icon }) => {
+            const isSelected = routeName === selectedName;
+            const tone = isSelected ? 'accent' : 'muted';
+            return (
+              <Touchable
+                key={routeName}
+                role="tab"
+                aria-selected={isSelected}
+                haptic="selection"
+                onPress={() => openTab(routeName)}
+                style={styles.tab}
               >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+                <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
+                <Text
+                  variant="caption"
+                  tone={tone}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   container: {
     position: 'absolute',
     width: '100%',
