@@ -1,16 +1,19 @@
 import { ExpoRoot } from 'expo-router';
 
 import { RuntimeProvider } from './components/sync/RuntimeProvider';
+import { ReminderEngineContext } from './hooks/reminders/useReminderEngine';
+import type { ReminderEngine } from './reminders/ReminderEngine';
+import { routes } from './routes';
 import type { Runtime } from './sync/createRuntime';
 
-const routes = require.context('./app');
+type RootProps = { runtime: Runtime; reminderEngine?: ReminderEngine };
 
-type RootProps = { runtime: Runtime };
-
-export function Root({ runtime }: RootProps) {
+export function Root({ runtime, reminderEngine }: RootProps) {
   return (
     <RuntimeProvider runtime={runtime}>
-      <ExpoRoot context={routes} />
+      <ReminderEngineContext value={reminderEngine}>
+        <ExpoRoot context={routes} />
+      </ReminderEngineContext>
     </RuntimeProvider>
   );
 }

@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { selectAccount } from './db/selectors/sync';
+import { startReminders } from './reminders/startReminders';
 import { Root } from './Root';
 import type { Services } from './services/Services';
 import { createRuntime } from './sync/createRuntime';
@@ -9,5 +11,10 @@ import { createRuntime } from './sync/createRuntime';
 export function startApp(services: Services): void {
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
-  registerRootComponent(() => <Root runtime={runtime} />);
+  const reminderEngine = startReminders(runtime);
+
+  const { store } = runtime;
+  store.subscribe(() => services.crashReporter?.setUserId(selectAccount(store.getState())?.userId));
+
+  registerRootComponent(() => <Root runtime={runtime} reminderEngine={reminderEngine} />);
 }

@@ -3,11 +3,10 @@ import { addMinutes, resolveInstant, toLocalDate } from '../dates/instant';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
 import type { Occurrence } from '../events/occurrences';
+import { ALL_DAY_START } from '../events/timing';
 import type { Todo, User } from '../records/types';
 import { isPendingOn } from '../routines/dueRule';
 import type { RoutineLog } from '../routines/routineLog';
-
-const ALL_DAY_START: LocalTime = '09:00';
 
 export type ReminderSources = {
   user: User;

@@ -2,22 +2,26 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { HistoryGate } from '@/components/navigation/HistoryGate';
 import { TabBar } from '@/components/navigation/TabBar';
+import { TimeZoneWatcher } from '@/components/reminders/TimeZoneWatcher';
 
 export function TabsLayout() {
   return (
-    <Tabs
-      backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      screenLayout={({ route, children }) =>
-        route.name === 'index' ? children : <HistoryGate>{children}</HistoryGate>
-      }
-    >
-      <Tabs.Screen name="index" />
-      <Tabs.Screen name="plan" />
-      <Tabs.Screen name="calendar" />
-      <Tabs.Screen name="info" />
-      <Tabs.Screen name="settings" />
-    </Tabs>
+    <>
+      <Tabs
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenLayout={({ route, children }) =>
+          route.name === 'index' ? children : <HistoryGate>{children}</HistoryGate>
+        }
+      >
+        <Tabs.Screen name="index" />
+        <Tabs.Screen name="plan" />
+        <Tabs.Screen name="calendar" />
+        <Tabs.Screen name="info" />
+        <Tabs.Screen name="settings" />
+      </Tabs>
+      <TimeZoneWatcher />
+    </>
   );
 }

@@ -1,0 +1,33 @@
+import { router, type Href } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useReminderState } from '@/hooks/reminders/useReminderEngine';
+import type { ReminderEngine } from '@/reminders/ReminderEngine';
+import type { ReminderTarget } from '@domain/reminders/types';
+
+function getTargetHref({ kind, id, date }: ReminderTarget): Href {
+  switch (kind) {
+    case 'event':
+      return { pathname: '/events/[id]', params: { id, date } };
+    case 'todo':
+      return { pathname: '/todos/[id]', params: { id } };
+    case 'routine':
+    case 'review':
+      return { pathname: '/', params: { date } };
+  }
+}
+
+type TappedReminderRedirectProps = { engine: ReminderEngine };
+
+/** Opens the item of a tapped notification, also one that launched the app. */
+export function TappedReminderRedirect({ engine }: TappedReminderRedirectProps) {
+  const { tappedTarget } = useReminderState(engine);
+
+  useEffect(() => {
+    if (!tappedTarget) return;
+    engine.clearTappedTarget();
+    router.navigate(getTargetHref(tappedTarget));
+  }, [engine, tappedTarget]);
+
+  return null;
+}

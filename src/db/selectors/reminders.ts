@@ -1,0 +1,29 @@
+import type { DateRange } from '@domain/dates/localDate';
+import type { ReminderSources } from '@domain/reminders/candidates';
+
+import type { RootState } from '../store';
+import { selectOccurrences } from './events';
+import { selectLogsInRange } from './routines';
+import { selectUser } from './rows';
+import { selectOpenTodos } from './todos';
+import { selectReviewedVisionCount } from './visionReviews';
+import { selectActiveVisions } from './visions';
+
+/** Undefined while no account is on the device. */
+export function selectReminderSources(
+  state: RootState,
+  range: DateRange,
+): Omit<ReminderSources, 'formatTime'> | undefined {
+  const user = selectUser(state);
+  if (!user) return undefined;
+
+  const visionCount = selectActiveVisions(state).length;
+  return {
+    user,
+    occurrences: selectOccurrences(state, range),
+    openTodos: selectOpenTodos(state),
+    routineLogs: selectLogsInRange(state, range),
+    isReviewComplete: (date) =>
+      visionCount > 0 && selectReviewedVisionCount(state, date) === visionCount,
+  };
+}

@@ -1,0 +1,158 @@
+import { addListener } from '@reduxjs/toolkit';
+import { dequal } from 'dequal/lite';
+
+import { changesCommitted } from '@/db/replica/actions';
+import type { RowChange } from '@/db/resolveMutations';
+import { selectReminderSources } from '@/db/selectors/reminders';
+import { selectUser } from '@/db/selectors/rows';
+import { settingsChanged } from '@/db/settingsSlice';
+import type {
+  NotificationPermission,
+  Notifier,
+  ReminderResponse,
+} from '@/services/notifier/Notifier';
+import { formatTime } from '@/shared/format';
+import type { Runtime } from '@/sync/createRuntime';
+import { toInstant, type Instant } from '@domain/dates/instant';
+import { hasReminder } from '@domain/reminders/hasReminder';
+import { getPlanningRange, planReminders, snoozeReminder } from '@domain/reminders/planReminders';
+import type { Reminder, ReminderTarget } from '@domain/reminders/types';
+
+import { completeTarget } from './completeTarget';
+
+/** Keeps planning off the frames that follow a tap, and merges bursts of changes. */
+const RECONCILE_DELAY_MS = 600;
+
+export type ReminderState = {
+  /** Undefined until it has been read from the system. */
+  permission?: NotificationPermission;
+  /** The target of a tapped notification, until a screen opens it. */
+  tappedTarget?: ReminderTarget;
+};
+
+/** Keeps the system's pending notifications equal to the plan, and handles responses to them. */
+export class ReminderEngine {
+  private readonly runtime: Runtime;
+  private readonly notifier: Notifier;
+  private readonly listeners = new Set<() => void>();
+  private state: ReminderState = {};
+  private lastTask: Promise<unknown> = Promise.resolve();
+  /** The permission under which the pending notifications were scheduled by this process. */
+  private armedPermission: NotificationPermission | undefined;
+
+  constructor(runtime: Runtime, notifier: Notifier) {
+    this.runtime = runtime;
+    this.notifier = notifier;
+  }
+
+  start(): void {
+    const { dispatch } = this.runtime.store;
+    this.notifier.setResponseHandler((response) => this.handleResponse(response));
+    dispatch(
+      addListener({
+        actionCreator: changesCommitted,
+        effect: ({ payload }) => this.requestPermissionOnce(payload),
+      }),
+    );
+
+    let lastRecords = this.runtime.store.getState().records;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    this.runtime.store.subscribe(() => {
+      const { records } = this.runtime.store.getState();
+      if (records === lastRecords) return;
+      lastRecords = records;
+      clearTimeout(timer);
+      timer = setTimeout(() => void this.reconcile(), RECONCILE_DELAY_MS);
+    });
+  }
+
+  getState = (): ReminderState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  clearTappedTarget(): void {
+    this.setState({ tappedTarget: undefined });
+  }
+
+  async requestPermission(): Promise<void> {
+    this.runtime.store.dispatch(settingsChanged({ hasRequestedNotificationPermission: true }));
+    await this.notifier.requestPermission();
+    await this.reconcile();
+  }
+
+  /** Leaves the pending notifications alone if the store cannot be read. */
+  reconcile(): Promise<void> {
+    return this.runExclusive(async () => {
+      if (await this.runtime.loadHistory()) await this.applyPlan();
+    });
+  }
+
+  private async applyPlan(): Promise<void> {
+    const permission = await this.notifier.getPermission();
+    this.setState({ permission });
+    const pending = await this.notifier.listPending();
+    const now = this.getNow();
+    const planned = permission.status === 'granted' ? this.buildPlan(pending, now) : [];
+
+    // A listed trigger may not be armed after a reboot or a permission change.
+    const armed = dequal(permission, this.armedPermission) ? pending : [];
+    const obsolete = pending.filter(({ id }) => !planned.some((reminder) => reminder.id === id));
+    const missing = planned.filter(
+      (reminder) => reminder.fireAt > now && !armed.some((other) => dequal(other, reminder)),
+    );
+    await this.notifier.cancel(obsolete.map(({ id }) => id));
+    await this.notifier.schedule(missing);
+    this.armedPermission = permission;
+  }
+
+  private buildPlan(pending: readonly Reminder[], now: Instant): Reminder[] {
+    const sources = selectReminderSources(this.runtime.store.getState(), getPlanningRange(now));
+    return sources ? planReminders({ ...sources, formatTime }, pending, now) : [];
+  }
+
+  private async handleResponse({ action, reminder }: ReminderResponse): Promise<void> {
+    switch (action) {
+      case 'open':
+        this.setState({ tappedTarget: reminder.target });
+        break;
+      case 'snooze':
+        await this.runExclusive(() =>
+          this.notifier.schedule([snoozeReminder(reminder, this.getNow())]),
+        );
+        await this.reconcile();
+        break;
+      case 'done':
+        if (!(await this.runtime.loadHistory())) break;
+        this.runtime.store.dispatch(completeTarget(reminder.target, this.getNow()));
+        await this.runtime.flushStorage();
+        await Promise.all([this.reconcile(), this.runtime.syncNow()]);
+    }
+  }
+
+  private async requestPermissionOnce(changes: readonly RowChange[]): Promise<void> {
+    const state = this.runtime.store.getState();
+    if (state.settings.hasRequestedNotificationPermission || !selectUser(state)?.notify) return;
+    if (changes.some(({ after }) => after && hasReminder(after))) await this.requestPermission();
+  }
+
+  /** Interleaved cancel and schedule calls could leave either result. */
+  private runExclusive(task: () => Promise<void>): Promise<void> {
+    const result = this.lastTask.then(task, task);
+    this.lastTask = result;
+    return result;
+  }
+
+  private setState(patch: ReminderState): void {
+    const state = { ...this.state, ...patch };
+    if (dequal(state, this.state)) return;
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private getNow(): Instant {
+    return toInstant(this.runtime.services.clock.getEpochMs());
+  }
+}

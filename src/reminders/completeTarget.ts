@@ -1,0 +1,27 @@
+import { commitMutations } from '@/db/commitMutations';
+import { selectRoutineLog } from '@/db/selectors/routines';
+import { selectRow } from '@/db/selectors/rows';
+import type { AppThunk, RootState } from '@/db/store';
+import { toLocalDate, type Instant } from '@domain/dates/instant';
+import type { Id } from '@domain/records/ids';
+import type { Mutation } from '@domain/records/mutations';
+import type { ReminderTarget } from '@domain/reminders/types';
+import { addCheck } from '@domain/routines/checks';
+import { completeTodo } from '@domain/todos/actions';
+
+/** Idempotent. A routine is checked on the reminder's date, however late the response arrives. */
+export function completeTarget(target: ReminderTarget, now: Instant): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(commitMutations(buildMutations(getState(), target, now)));
+  };
+}
+
+function buildMutations(state: RootState, target: ReminderTarget, now: Instant): Mutation[] {
+  if (target.kind === 'routine') {
+    const log = selectRoutineLog(state, target.id);
+    return log ? addCheck(log, target.date, toLocalDate(now), now) : [];
+  }
+  const findTodo = (id: Id) => selectRow(state, 'todos', id);
+  const todo = findTodo(target.id);
+  return todo ? completeTodo(todo, now, findTodo) : [];
+}
