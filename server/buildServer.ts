@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { Throttle } from './accounts/Throttle';
 import { ApiError } from './ApiError';
 import type { Clock } from './clock';
+import { drainBeforeClose } from './http/drain';
 import { handleError } from './http/errorHandler';
 import { getLoggingOptions, type LogStream } from './http/logging';
 import { registerSecurity } from './http/security';
@@ -47,6 +48,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     trustProxy: options.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    forceCloseConnections: true,
     // Refusing the body would fail a whole batch because of one op.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
@@ -58,6 +60,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   const context: ServerContext = { store, clock, limits, throttle, outbox, log: app.log };
 
   app.setErrorHandler(handleError);
+  drainBeforeClose(app);
   app.addHook('onClose', () => outbox.drain());
   scheduleCleanup(app, context);
   registerSecurity(app);

@@ -52,8 +52,6 @@ async function startServer(
     ...options,
   });
   const faults = installFaults(app);
-  // Browsers hold connections on which they have sent nothing, and `close` would wait for them.
-  app.addHook('preClose', async () => app.server.closeAllConnections());
   const url = await app.listen({ host: '127.0.0.1', port });
 
   async function close() {
