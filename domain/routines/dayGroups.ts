@@ -1,5 +1,6 @@
 import { isDueOn } from './dueRule';
 import { getPeriodUnit, isQuota, type PeriodUnit } from './frequency';
+import { compareByGoal } from './routineFilter';
 import { isCheckedOn, listLineage, type RoutineLog } from './routineLog';
 import { isInRange, type LocalDate, type WeekStart } from '../dates/localDate';
 import type { Id } from '../records/ids';
@@ -27,11 +28,10 @@ function getDayGroup(
 }
 
 /** Keeps a goal's routines together. A successor takes the position of its predecessor. */
-export function compareLogs(left: RoutineLog, right: RoutineLog): number {
+function compareLogs(left: RoutineLog, right: RoutineLog): number {
   const getOrigin = (log: RoutineLog) => (listLineage(log).at(-1) ?? log).routine;
   return (
-    compareStrings(left.goal.created_at, right.goal.created_at) ||
-    compareStrings(left.goal.id, right.goal.id) ||
+    compareByGoal(left, right) ||
     compareStrings(getOrigin(left).created_at, getOrigin(right).created_at)
   );
 }

@@ -1,4 +1,4 @@
-import { buildRoutineEntry, filterRoutinesByState } from './routineFilter';
+import { filterRoutinesByState } from './routineFilter';
 import { buildGoal, buildRoutine } from '../../test/support/rows';
 
 const runningGoal = buildGoal({ title: 'Finish a half marathon' });
@@ -8,7 +8,7 @@ const entries = [
   [{ title: 'Café conversation' }, languageGoal],
   [{ title: 'Ended first', end_date: '2027-01-10' }, runningGoal],
   [{ title: 'Ended last', end_date: '2027-01-20' }, runningGoal],
-].map(([fields, goal]) => buildRoutineEntry(buildRoutine({ ...fields, goal_id: goal.id }), goal));
+].map(([fields, goal]) => ({ routine: buildRoutine({ ...fields, goal_id: goal.id }), goal }));
 
 function listTitles(state, filter = {}) {
   const groups = filterRoutinesByState(

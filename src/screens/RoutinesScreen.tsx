@@ -1,22 +1,21 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GoalFilterButton } from '@/components/routines/GoalFilterButton';
+import { RoutineList } from '@/components/routines/RoutineList';
 import { RoutineListEmpty } from '@/components/routines/RoutineListEmpty';
-import { RoutineMenu } from '@/components/routines/RoutineMenu';
-import { RoutineWeekRow } from '@/components/routines/RoutineWeekRow';
-import { WeekPager } from '@/components/routines/WeekPager';
+import { selectRow } from '@/db/selectors/rows';
 import { useRoutineList } from '@/hooks/routines/useRoutineList';
-import { CardList } from '@/shared/components/CardList';
+import { useAppSelector } from '@/hooks/store';
 import { FilterChips } from '@/shared/components/FilterChips';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { createStyles } from '@/theme/createStyles';
-import type { Id } from '@domain/records/ids';
+import { sumBy } from '@domain/collections';
 import {
   ROUTINE_STATE_LABELS,
   ROUTINE_STATES,
@@ -25,26 +24,21 @@ import {
 
 export function RoutinesScreen() {
   const styles = useStyles();
-  const {
-    goal,
-    setGoalId,
-    query,
-    setQuery,
-    terms,
-    routineState,
-    setRoutineState,
-    routinesByState,
-  } = useRoutineList();
-  const [weeksBack, setWeeksBack] = useState(0);
-  const [menuRoutineId, setMenuRoutineId] = useState<Id | null>(null);
-  const routines = routinesByState[routineState];
+  const params = useLocalSearchParams<{ goalId?: string }>();
+  const goal = useAppSelector((state) => selectRow(state, 'goals', params.goalId));
+  const goalId = goal?.id ?? null;
+  const [query, setQuery] = useState('');
+  const [stateFilter, setStateFilter] = useState<RoutineState | null>(null);
+  const { terms, routinesByState } = useRoutineList(query, goalId);
 
-  const addRoutine = () => router.push(goal ? `/routines/new?goalId=${goal.id}` : '/routines/new');
+  const stateOptions = ROUTINE_STATES.map((state) => ({
+    value: state,
+    label: ROUTINE_STATE_LABELS[state],
+    count: routinesByState[state].length,
+  }));
+  const allOption = { value: null, label: 'All', count: sumBy(stateOptions, ({ count }) => count) };
 
-  function selectState(state: RoutineState) {
-    setRoutineState(state);
-    setWeeksBack(0);
-  }
+  const addRoutine = () => router.push(goalId ? `/routines/new?goalId=${goalId}` : '/routines/new');
 
   return (
     <Screen
@@ -66,48 +60,29 @@ export function RoutinesScreen() {
           onChange={setQuery}
           style={styles.search}
         />
-        <GoalFilterButton goalId={goal?.id ?? null} onChange={setGoalId} />
+        <GoalFilterButton
+          goalId={goalId}
+          onChange={(id) => router.setParams({ goalId: id ?? undefined })}
+        />
       </View>
       <FilterChips
         label="Show routines"
-        options={ROUTINE_STATES.map((state) => ({
-          value: state,
-          label: ROUTINE_STATE_LABELS[state],
-          count: routinesByState[state].length,
-        }))}
-        value={routineState}
-        onChange={selectState}
+        options={[allOption, ...stateOptions]}
+        value={stateFilter}
+        onChange={setStateFilter}
       />
-      {routineState !== 'scheduled' && routines.length > 0 && (
-        <WeekPager
-          weeksBack={weeksBack}
-          isEnded={routineState === 'ended'}
-          onChange={setWeeksBack}
-        />
-      )}
-      <CardList
-        key={routineState}
-        sections={[{ key: routineState, items: routines }]}
-        getKey={(routine) => routine.id}
-        renderItem={(routine) => (
-          <RoutineWeekRow
-            routine={routine}
-            weeksBack={weeksBack}
-            terms={terms}
-            onOpenMenu={setMenuRoutineId}
-          />
-        )}
+      <RoutineList
+        routinesByState={routinesByState}
+        stateFilter={stateFilter}
+        terms={terms}
         empty={
           <RoutineListEmpty
-            routineState={routineState}
+            stateFilter={stateFilter}
             isSearching={terms.length > 0}
             onAdd={addRoutine}
           />
         }
       />
-      {menuRoutineId !== null && (
-        <RoutineMenu routineId={menuRoutineId} onClose={() => setMenuRoutineId(null)} />
-      )}
     </Screen>
   );
 }

@@ -4,14 +4,18 @@ import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';
 import type { RoutineState } from '@domain/routines/routineState';
 
-const EMPTY_TEXTS: Record<RoutineState, { title: string; message: string }> = {
+const EMPTY_TEXTS: Record<RoutineState | 'all', { title: string; message: string }> = {
+  all: {
+    title: 'No routines yet',
+    message: 'A routine is a small step that you repeat on the way to a goal.',
+  },
   scheduled: {
     title: 'Nothing scheduled',
     message: 'Routines that start on a later day wait here.',
   },
   in_progress: {
     title: 'No routines in progress',
-    message: 'A routine is a small step you repeat on the way to a goal.',
+    message: 'Add one, and it will be waiting on Today.',
   },
   ended: {
     title: 'Nothing has ended',
@@ -20,12 +24,12 @@ const EMPTY_TEXTS: Record<RoutineState, { title: string; message: string }> = {
 };
 
 type RoutineListEmptyProps = {
-  routineState: RoutineState;
+  stateFilter: RoutineState | null;
   isSearching: boolean;
   onAdd: () => void;
 };
 
-export function RoutineListEmpty({ routineState, isSearching, onAdd }: RoutineListEmptyProps) {
+export function RoutineListEmpty({ stateFilter, isSearching, onAdd }: RoutineListEmptyProps) {
   if (isSearching) {
     return (
       <EmptyState
@@ -39,7 +43,7 @@ export function RoutineListEmpty({ routineState, isSearching, onAdd }: RoutineLi
     <EmptyState
       picture={<EmptyArt kind="routines" />}
       action={{ label: 'Add a routine', icon: Plus, onPress: onAdd }}
-      {...EMPTY_TEXTS[routineState]}
+      {...EMPTY_TEXTS[stateFilter ?? 'all']}
     />
   );
 }

@@ -6,7 +6,7 @@ import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
-import { Section } from '@/shared/components/Section';
+import { Text } from '@/shared/components/Text';
 import { formatDateRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { addDays, DAYS_PER_WEEK, getWeekRange } from '@domain/dates/localDate';
@@ -24,39 +24,45 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
 
-  function getTitle(): string {
+  function getLabel(): string {
     if (weeksBack === 0) return isEnded ? 'Final week' : 'This week';
     if (isEnded) return `${formatCount(weeksBack, 'week')} earlier`;
     const { start, end } = getWeekRange(addDays(today, -weeksBack * DAYS_PER_WEEK), weekStart);
-    return formatDateRange(start, end, today);
+    return formatDateRange(start, end);
   }
 
   return (
-    <Section
-      title={getTitle()}
-      trailing={
-        <View style={styles.arrows}>
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous week"
-            variant="plain"
-            tone="accent"
-            onPress={() => onChange(weeksBack + 1)}
-          />
-          <IconButton
-            icon={ChevronRight}
-            label="Next week"
-            variant="plain"
-            tone="accent"
-            disabled={weeksBack === 0}
-            onPress={() => onChange(weeksBack - 1)}
-          />
-        </View>
-      }
-    />
+    <View style={styles.pager}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous week"
+        variant="plain"
+        tone="accent"
+        onPress={() => onChange(weeksBack + 1)}
+      />
+      <Text
+        aria-live="polite"
+        variant="detail"
+        tone="secondary"
+        align="center"
+        style={styles.label}
+      >
+        {getLabel()}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label="Next week"
+        variant="plain"
+        tone="accent"
+        disabled={weeksBack === 0}
+        onPress={() => onChange(weeksBack - 1)}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  arrows: { flexDirection: 'row', marginRight: -spacing.sm },
+  pager: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.ms },
+  // A fixed width keeps the arrows in place from one week to the next.
+  label: { width: 100 },
 }));

@@ -6,7 +6,7 @@ import type { Id } from '@domain/records/ids';
 import type { Routine } from '@domain/records/types';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
-import { buildRoutineEntry, type RoutineEntry } from '@domain/routines/routineFilter';
+import type { RoutineEntry } from '@domain/routines/routineFilter';
 import { buildRoutineLog, endsBefore, type RoutineLog } from '@domain/routines/routineLog';
 import { getActiveRange } from '@domain/routines/routineState';
 import { compareStrings } from '@domain/text/text';
@@ -144,7 +144,7 @@ export function selectDayGroups(state: RootState, date: LocalDate, today: LocalD
 const listEntries = weakMapMemoize((routines: Records['routines'], goals: Records['goals']) =>
   listRoutinesByCreation(routines).flatMap((routine) => {
     const goal = goals[SINGLE_BUCKET]?.[routine.goal_id];
-    return goal ? [buildRoutineEntry(routine, goal)] : [];
+    return goal ? [{ routine, goal }] : [];
   }),
 );
 

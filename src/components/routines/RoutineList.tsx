@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+
+import { CardList } from '@/shared/components/CardList';
+import type { Id } from '@domain/records/ids';
+import type { Routine } from '@domain/records/types';
+import {
+  ROUTINE_STATE_LABELS,
+  STATES_BY_RELEVANCE,
+  type RoutineState,
+} from '@domain/routines/routineState';
+
+import { RoutineMenu } from './RoutineMenu';
+import { RoutineWeekRow } from './RoutineWeekRow';
+import { WeekPager } from './WeekPager';
+
+type RoutineListProps = {
+  routinesByState: Record<RoutineState, Routine[]>;
+  /** Null shows a section for every state. */
+  stateFilter: RoutineState | null;
+  terms: readonly string[];
+  empty: ReactElement;
+};
+
+export function RoutineList({ routinesByState, stateFilter, terms, empty }: RoutineListProps) {
+  const [weeksBack, setWeeksBack] = useState({ scheduled: 0, in_progress: 0, ended: 0 });
+  const [menuRoutineId, setMenuRoutineId] = useState<Id | null>(null);
+
+  const sections = (stateFilter ? [stateFilter] : STATES_BY_RELEVANCE).map((state) => ({
+    key: state,
+    heading: {
+      title: ROUTINE_STATE_LABELS[state],
+      trailing: state !== 'scheduled' && (
+        <WeekPager
+          weeksBack={weeksBack[state]}
+          isEnded={state === 'ended'}
+          onChange={(weekCount) => setWeeksBack({ ...weeksBack, [state]: weekCount })}
+        />
+      ),
+    },
+    items: routinesByState[state].map((routine) => ({ routine, state })),
+  }));
+
+  return (
+    <>
+      <CardList
+        scrollResetKey={[stateFilter, ...terms].join()}
+        sections={sections}
+        getKey={({ routine }) => routine.id}
+        renderItem={({ routine, state }) => (
+          <RoutineWeekRow
+            routine={routine}
+            weeksBack={weeksBack[state]}
+            terms={terms}
+            onOpenMenu={setMenuRoutineId}
+          />
+        )}
+        empty={empty}
+      />
+      {menuRoutineId !== null && (
+        <RoutineMenu routineId={menuRoutineId} onClose={() => setMenuRoutineId(null)} />
+      )}
+    </>
+  );
+}
