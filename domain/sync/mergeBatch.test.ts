@@ -43,6 +43,11 @@ describe('cascades', () => {
     expect(account.getRow('todos', todo)).toMatchObject({ title: todo.title, goal_id: null });
   });
 
+  test('being unlinked does not save a to-do from its own older delete', () => {
+    account.push([buildDelete('goals', goal, 2), buildDelete('todos', todo, 1)]);
+    expect(account.getRow('todos', todo)).toBeNull();
+  });
+
   test('deleting a series deletes its exceptions', () => {
     account.push([buildDelete('events', series, 1)]);
     expect(account.getRow('events', exception)).toBeNull();

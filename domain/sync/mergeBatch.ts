@@ -2,7 +2,7 @@ import { hashText, includesDiaryText } from './diaryVersions';
 import { buildTombstone, mergeOp } from './mergeOp';
 import { rejectOp, type OpResult, type ValidOp } from './parseOp';
 import { MAX_PUSH_OPS, type Rejection } from './protocol';
-import { getLaterStamp, getNextStamp } from './stamps';
+import { getNextStamp } from './stamps';
 import {
   formatKey,
   getParentKey,
@@ -134,8 +134,8 @@ function cascadeFromParent(child: SyncRecord, parent: SyncRecord): SyncRecord {
   if (parent.row || !child.row || !foreignKey) return child;
   if (foreignKey.onDelete === 'cascade') return buildTombstone(child, parent.state.stamp);
 
-  const updated_at = getLaterStamp(child.row.updated_at, parent.state.stamp);
-  return { ...child, row: { ...child.row, [foreignKey.field]: null, updated_at } };
+  // Unlinking is no edit: with a later `updated_at` the child would survive its own older delete.
+  return { ...child, row: { ...child.row, [foreignKey.field]: null } };
 }
 
 function clampStamp<Op extends ValidOp>(op: Op, maxStamp: Instant): Op {

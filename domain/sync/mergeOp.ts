@@ -49,7 +49,7 @@ function mergeDelete(record: SyncRecord | undefined, op: DeleteOp): SyncRecord {
 
   if (op.base_hashes && record.row && isDiaryEntry(record.row)) {
     const remainder = keepUnseenTexts(record.row, op.base_hashes);
-    if (remainder) return { ...record, row: { ...remainder, updated_at: stamp } };
+    if (remainder) return { ...record, row: remainder };
   }
   return buildTombstone(record, stamp);
 }
