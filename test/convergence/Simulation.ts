@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 
 import { addListener } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 
 import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { INITIAL_CURSOR } from '@domain/sync/protocol';
 import { changesCommitted } from '@/db/replica/actions';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { createApi } from '@/services/api/createApi';
 
 import { buildInitialMutations, createEditContext, EDITS } from './edits';
 import { WriteLog } from './WriteLog';
-import { ApiClient, signUpUser } from '../support/ApiClient';
+import { TEST_PASSWORD } from '../support/ApiClient';
 import { TestDevice } from '../support/TestDevice';
 
 const DEVICE_COUNT = 3;
@@ -66,10 +68,12 @@ export class Simulation {
   lastPushes = new Map();
   undoMutations = new Map();
   editCount = 0;
+  credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
 
-  constructor(server, clock) {
+  constructor(server) {
     this.server = server;
-    this.clock = clock;
+    this.clock = server.clock;
+    this.clock.nowMs = Date.parse('2027-01-08T00:00:00Z');
   }
 
   async runHistory(steps) {
@@ -83,10 +87,11 @@ export class Simulation {
   }
 
   async setUpAccount() {
-    const { email, password } = await signUpUser(this.server);
-    this.credentials = { email, password };
-    for (let index = 0; index < DEVICE_COUNT; index += 1)
-      this.devices.push(await this.startDevice());
+    for (let index = 0; index < DEVICE_COUNT; index += 1) {
+      const device = await this.startDevice();
+      await (index === 0 ? device.signUp(this.credentials) : device.signIn(this.credentials));
+      this.devices.push(device);
+    }
 
     const [firstDevice] = this.devices;
     const changes = this.commit(firstDevice, buildInitialMutations(firstDevice.getUserId()));
@@ -96,14 +101,12 @@ export class Simulation {
   }
 
   async startDevice() {
-    const api = createApi(this.server.url);
+    const api = createApi('', { adapter: this.server.adapter });
     const pushOps = (token, request) => {
       this.lastPushes.set(device, () => api.pushOps(token, request));
       return api.pushOps(token, request);
     };
-    const clock = { getEpochMs: () => this.clock.nowMs };
-    const device = await TestDevice.start(this.server.url, { api: { ...api, pushOps }, clock });
-    await device.signIn(this.credentials);
+    const device = await TestDevice.start('', { api: { ...api, pushOps }, clock: this.clock });
     return device;
   }
 
@@ -222,8 +225,13 @@ export class Simulation {
   }
 
   async readServerRows() {
-    const { token } = await this.devices[0].tokenStore.readToken();
-    const { changes } = await new ApiClient(this.server, token).pullAll();
+    const [{ api, tokenStore }] = this.devices;
+    const { token } = await tokenStore.readToken();
+    const changes = [];
+    for (let page = { cursor: INITIAL_CURSOR, more: true }; page.more;) {
+      page = await api.pullChanges(token, page.cursor);
+      changes.push(...page.changes);
+    }
     const upserts = changes.filter(({ op }) => op === 'upsert');
     upserts.sort((left, right) => (left.row_id < right.row_id ? -1 : 1));
     return Object.fromEntries(

@@ -75,7 +75,9 @@ export class WriteLog {
       const upserts = this.listWrites(id).filter(({ after }) => after);
       const deletes = this.listWrites(id).filter(({ after }) => !after);
 
-      if (!write.after && upserts.every((upsert) => isCertainlyLater(write, upsert))) {
+      // A diary entry survives a delete if it holds text that the deleting device never saw.
+      const isFinalDelete = !write.after && table !== 'diary_entries';
+      if (isFinalDelete && upserts.every((upsert) => isCertainlyLater(write, upsert))) {
         assert(!row, `A deleted ${table} row came back`);
       }
       const hasNoOwner = FOREIGN_KEYS[table]?.onDelete !== 'cascade';
@@ -110,14 +112,10 @@ export class WriteLog {
   }
 
   assertNoLostDiaryText(rows, rejectedOps) {
-    const deletedTexts = this.writes
-      .filter(({ table, id }) => table === 'diary_entries' && this.mayHaveBeenDeleted(id))
-      .flatMap(({ after }) => listDiaryTexts(after));
     const accountedTexts = new Set([
       ...rows.diary_entries.flatMap(listDiaryTexts),
       ...rejectedOps.map(({ op }) => op.payload.body),
       ...this.removedTexts,
-      ...deletedTexts,
     ]);
     for (const text of this.writtenTexts)
       assert(accountedTexts.has(text), `Diary text ${text} was lost`);

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
+import { hashText } from '@domain/sync/diaryVersions';
+import { getNextStamp } from '@domain/sync/stamps';
+
 import { historyArbitrary, Simulation } from './Simulation';
-import { startTestServer } from '../support/server';
+import { startSimulationServer } from './startSimulationServer';
 
 const RUN_COUNT = Number(process.env.CONVERGENCE_RUNS ?? 60);
 const SEED = Number(process.env.CONVERGENCE_SEED ?? 1);
@@ -23,20 +26,17 @@ jest.mock('@node-rs/argon2', () => ({
   verify: async (hash, password) => hash === password,
 }));
 
-const clock = { nowMs: 0 };
 let server;
 
 function checkHistories(parameters) {
-  const property = fc.asyncProperty(historyArbitrary, (steps) => {
-    clock.nowMs = Date.parse('2027-01-08T00:00:00Z');
-    return new Simulation(server, clock).runHistory(steps);
-  });
+  const property = fc.asyncProperty(historyArbitrary, (steps) =>
+    new Simulation(server).runHistory(steps),
+  );
   return fc.check(property, parameters);
 }
 
 beforeAll(async () => {
-  const limits = { page: { maxRows: 8, maxBytes: 1_000_000 } };
-  server = await startTestServer({ clock: () => clock.nowMs, limits });
+  server = await startSimulationServer();
 });
 
 afterAll(() => server.close());
@@ -57,9 +57,6 @@ test(
 );
 
 describe('the simulation detects a broken merge rule', () => {
-  const { hashText } = jest.requireActual('@domain/sync/diaryVersions');
-  const { getNextStamp } = jest.requireActual('@domain/sync/stamps');
-
   test.each([
     {
       fault: 'the last op to arrive wins',

@@ -1,4 +1,8 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type CreateAxiosDefaults,
+} from 'axios';
 
 import { API_PATHS } from '@domain/sync/protocol';
 
@@ -17,8 +21,13 @@ const isPushResponse: ResponseCheck = ({ data }) => Array.isArray(data?.rejected
 const isPullResponse: ResponseCheck = ({ data }) =>
   Array.isArray(data?.changes) && typeof data.cursor === 'string';
 
-export function createApi(baseUrl: string): Api {
-  const client = axios.create({ baseURL: baseUrl, method: 'post', validateStatus: null });
+export function createApi(baseUrl: string, defaults?: CreateAxiosDefaults): Api {
+  const client = axios.create({
+    ...defaults,
+    baseURL: baseUrl,
+    method: 'post',
+    validateStatus: null,
+  });
 
   async function sendRequest<Result>(
     { token, ...config }: AxiosRequestConfig & { token?: string },
