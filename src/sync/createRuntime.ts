@@ -5,7 +5,7 @@ import { PersistentStore } from '@/db/persistence/PersistentStore';
 import { changesCommitted, signedIn } from '@/db/replica/actions';
 import type { RowChange } from '@/db/resolveMutations';
 import { statusChanged } from '@/db/statusSlice';
-import type { AppStore } from '@/db/store';
+import type { AppStore, RootState } from '@/db/store';
 import type { Services } from '@/services/Services';
 
 import { Session } from './Session';
@@ -17,6 +17,8 @@ const PUSH_DELAY_MS = 250;
 
 /** The diary commits on every keystroke, and each of its ops carries the whole entry. */
 const DIARY_PUSH_DELAY_MS = 1500;
+
+const addAppListener = addListener.withTypes<RootState>();
 
 /** The app without its screens. Functions that resolve to a boolean report success, and never reject. */
 export type Runtime = {
@@ -57,11 +59,20 @@ export function createRuntime(services: Services): Runtime {
 
   function startSync(): () => void {
     const unsubscribers = [
-      store.dispatch(addListener({ actionCreator: signedIn, effect: requestSync })),
+      store.dispatch(addAppListener({ actionCreator: signedIn, effect: requestSync })),
       store.dispatch(
-        addListener({
+        addAppListener({
           actionCreator: changesCommitted,
           effect: ({ payload }) => scheduler.requestPush(getPushDelayMs(payload)),
+        }),
+      ),
+      store.dispatch(
+        addAppListener({
+          actionCreator: otherTabSaved,
+          effect({ payload }, { getOriginalState }) {
+            const hasDroppedProgress = getOriginalState().sync.cursor !== payload.base.sync.cursor;
+            if (hasDroppedProgress) requestSync();
+          },
         }),
       ),
       connectivity.subscribe((isOnline) => {

@@ -36,7 +36,9 @@ export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Re
   const unsavedOps = ours.sync.queue.flat().filter((op) => !storedIds.has(op.id));
   const unsavedRejections = ours.sync.rejectedOps.filter(({ op }) => !storedIds.has(op.id));
   const { account } = (hasChangedAccount ? ours : theirs).sync;
-  const rejectedOps = [...theirs.sync.rejectedOps, ...unsavedRejections];
+  // Unchanged values must keep their references, or the tabs would answer each other's writes.
+  let { rejectedOps } = theirs.sync;
+  if (unsavedRejections.length > 0) rejectedOps = [...rejectedOps, ...unsavedRejections];
   return replayOps(updateSync(theirs, { account, rejectedOps }), unsavedOps);
 }
 

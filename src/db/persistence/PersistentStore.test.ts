@@ -1,0 +1,291 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { addDays } from '@domain/dates/localDate';
+import { putRow, updateRow } from '@domain/records/mutations';
+import { TABLE_NAMES } from '@domain/records/tables';
+import { parseRow } from '@domain/records/validation';
+
+import { MANIFEST_KEY, STORE_VERSION } from './manifest';
+import { MemoryStorage } from '../../../test/support/MemoryStorage';
+import {
+  buildCheck,
+  buildDiaryEntry,
+  buildEvent,
+  buildRoutine,
+  buildTodo,
+} from '../../../test/support/rows';
+import { TestDevice } from '../../../test/support/TestDevice';
+import { selectIsHistoryLoaded, selectSessionStatus } from '../selectors/sync';
+import { settingsChanged } from '../settingsSlice';
+
+const clock = { getEpochMs: () => Date.parse('2027-01-08T12:00:00Z') };
+
+let storage, device;
+
+/** A new process on the same storage, which has loaded only what its first screen needs. */
+async function openFirstScreen() {
+  await device.runtime.flushStorage();
+  const opened = new TestDevice('', { clock, storage });
+  await opened.runtime.flushStorage();
+  return opened;
+}
+
+beforeEach(async () => {
+  storage = new MemoryStorage();
+  device = await TestDevice.start('', { clock, storage });
+});
+
+test('rows, ops and settings survive a restart', async () => {
+  device.commit([putRow('todos', buildTodo())]);
+  device.runtime.store.dispatch(settingsChanged({ themePreference: 'light' }));
+  const { records, sync, settings } = device.getState();
+
+  await device.restart();
+
+  expect(device.getState()).toMatchObject({ records, sync: { queue: sync.queue }, settings });
+});
+
+test('a queue of many chunks keeps its order across a restart', async () => {
+  device.commit(Array.from({ length: 1200 }, () => putRow('todos', buildTodo())));
+  const expectedIds = device.listUnsentOps().map(({ id }) => id);
+
+  await device.restart();
+
+  expect(device.listUnsentOps().map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a commit is stored without an explicit flush', async () => {
+  await device.runtime.flushStorage();
+  device.commit([putRow('todos', buildTodo())]);
+
+  await new Promise((resolve) => {
+    storage.beforeChange = (key) => key === MANIFEST_KEY && resolve();
+  });
+  await device.killAndRestart();
+
+  expect(device.listRows('todos')).toHaveLength(1);
+});
+
+test('a check-off writes one bucket, one queue chunk and the manifest', async () => {
+  const routine = buildRoutine();
+  device.commit([putRow('routines', routine), putRow('todos', buildTodo())]);
+  await device.runtime.flushStorage();
+  const setMany = jest.spyOn(storage, 'setMany');
+
+  device.commit([putRow('routine_checks', buildCheck(routine, '2027-01-08'))]);
+  await device.runtime.flushStorage();
+
+  expect(setMany.mock.calls.map(([entries]) => entries.length)).toEqual([2, 1]);
+});
+
+test('three years of full-length Korean diary entries load after a restart', async () => {
+  const userId = randomUUID();
+  const body = '달리기를 했다😀. '.repeat(1000);
+  const entries = Array.from({ length: 3 * 365 }, (_, index) => ({
+    ...buildDiaryEntry(userId, { date: addDays('2024-01-01', index) }),
+    body,
+  }));
+  device.commit(entries.map((entry) => putRow('diary_entries', entry)));
+
+  await device.restart();
+
+  expect(device.listRows('diary_entries').filter((entry) => entry.body === body)).toHaveLength(
+    entries.length,
+  );
+});
+
+describe('a kill between two storage writes', () => {
+  async function killWhileTicking(changeCount) {
+    const todo = buildTodo();
+    device.commit([putRow('todos', todo)]);
+    await device.runtime.flushStorage();
+    device.commit([
+      updateRow('todos', todo.id, { done: true, done_at: '2027-01-08T12:00:00.000Z' }),
+    ]);
+    await device.killDuring(changeCount, device.runtime.flushStorage);
+  }
+
+  test.each([0, 1, 2, 3, 4, 5])(
+    'leaves the row and its op in step after %i keys',
+    async (changeCount) => {
+      await killWhileTicking(changeCount);
+
+      expect(device.listRows('todos')).toEqual([device.listUnsentOps().at(-1).payload]);
+    },
+  );
+
+  test('leaves no unreferenced chunk after the next start', async () => {
+    await killWhileTicking(2);
+    await device.runtime.flushStorage();
+
+    expect(storage.findKeys('"done":true')).toEqual([]);
+  });
+});
+
+describe('a warm start', () => {
+  const oldEvent = buildEvent({ date: '2020-05-01' });
+
+  test('loads this month before history', async () => {
+    const event = buildEvent({ date: '2027-01-08' });
+    device.commit([putRow('events', oldEvent), putRow('events', event)]);
+
+    const opened = await openFirstScreen();
+
+    expect(opened.listRows('events')).toMatchObject([{ id: event.id }]);
+    expect(selectIsHistoryLoaded(opened.getState())).toBe(false);
+  });
+
+  test('loads the checks of running routines and their predecessors before history', async () => {
+    const pastDates = { start_date: '2020-01-01', end_date: '2020-12-31' };
+    const [ended, predecessor] = [buildRoutine(pastDates), buildRoutine(pastDates)];
+    const running = buildRoutine({ predecessor_id: predecessor.id });
+    for (const routine of [ended, predecessor, running]) {
+      device.commit([
+        putRow('routines', routine),
+        putRow('routine_checks', buildCheck(routine, routine.start_date)),
+      ]);
+    }
+
+    const opened = await openFirstScreen();
+
+    expect(Object.keys(opened.getState().records.routine_checks)).toEqual([
+      predecessor.id,
+      running.id,
+    ]);
+  });
+
+  test('has every row once history is loaded', async () => {
+    device.commit([putRow('events', oldEvent)]);
+    const opened = await openFirstScreen();
+
+    await opened.runtime.loadHistory();
+
+    expect(opened.getAllRows()).toEqual(device.getAllRows());
+    expect(selectIsHistoryLoaded(opened.getState())).toBe(true);
+  });
+
+  test.each([
+    ['another bucket', '2027-01-08'],
+    ['the same bucket', oldEvent.date],
+  ])('keeps unloaded rows when %s is written', async (_, date) => {
+    device.commit([putRow('events', oldEvent)]);
+    const opened = await openFirstScreen();
+
+    opened.commit([putRow('events', buildEvent({ date }))]);
+    await opened.restart();
+
+    expect(opened.listRows('events')).toHaveLength(2);
+  });
+});
+
+describe('storage that cannot be read', () => {
+  let storedValues;
+
+  beforeEach(async () => {
+    device.commit([putRow('todos', buildTodo())]);
+    await device.runtime.flushStorage();
+    storedValues = new Map(storage.values);
+    storage.isReadable = false;
+    await device.killAndRestart();
+    storage.isReadable = true;
+  });
+
+  test('is reported', () => {
+    expect(selectSessionStatus(device.getState())).toBe('storageFailed');
+  });
+
+  test('is never written', async () => {
+    device.commit([putRow('todos', buildTodo())]);
+    await device.runtime.flushStorage();
+
+    expect(storage.values).toEqual(storedValues);
+  });
+
+  test('opens on a retry', async () => {
+    await device.runtime.loadHistory();
+
+    expect(device.listRows('todos')).toHaveLength(1);
+  });
+});
+
+test('a corrupt manifest is replaced only on request', async () => {
+  await device.runtime.flushStorage();
+  storage.values.set(MANIFEST_KEY, '{"version":1,"hea');
+  await device.killAndRestart();
+  expect(selectSessionStatus(device.getState())).toBe('storageFailed');
+
+  await device.runtime.resetStorage();
+
+  expect(selectSessionStatus(device.getState())).toBe('signedOut');
+});
+
+describe('full storage', () => {
+  beforeEach(async () => {
+    device.commit([putRow('todos', buildTodo())]);
+    await device.runtime.flushStorage();
+    storage.capacityBytes = storage.getUsedBytes() + 1500;
+    device.commit([putRow('todos', buildTodo())]);
+    await device.runtime.flushStorage();
+  });
+
+  test('is reported', () => {
+    expect(device.getState().status.hasSaveFailed).toBe(true);
+  });
+
+  test('keeps what was stored before', async () => {
+    await device.killAndRestart();
+
+    expect(device.listRows('todos')).toHaveLength(1);
+  });
+
+  test('takes the change on a retry once there is room', async () => {
+    storage.capacityBytes = Infinity;
+
+    await device.runtime.flushStorage();
+    expect(device.getState().status.hasSaveFailed).toBe(false);
+    await device.killAndRestart();
+
+    expect(device.listRows('todos')).toHaveLength(2);
+  });
+});
+
+test('a store from a newer app is reported and left untouched', async () => {
+  const entries = [
+    [MANIFEST_KEY, JSON.stringify({ version: STORE_VERSION + 1 })],
+    ['waylight/chunk/unknown/0', '{}'],
+  ];
+  const newer = await TestDevice.start('', { storage: new MemoryStorage(entries) });
+
+  newer.commit([putRow('todos', buildTodo())]);
+  await newer.runtime.flushStorage();
+
+  expect(selectSessionStatus(newer.getState())).toBe('storeTooNew');
+  expect([...newer.storage.values]).toEqual(entries);
+});
+
+describe.each(Array.from({ length: STORE_VERSION }, (_, index) => index + 1))(
+  'the saved store of version %i',
+  (version) => {
+    beforeEach(async () => {
+      const fixture = JSON.parse(
+        readFileSync(`test/fixtures/device-store-v${version}.json`, 'utf8'),
+      );
+      device = await TestDevice.start('', {
+        clock,
+        storage: new MemoryStorage(Object.entries(fixture)),
+      });
+    });
+
+    test('opens signed in, with its unsent op', () => {
+      expect(selectSessionStatus(device.getState())).toBe('signedIn');
+      expect(device.listUnsentOps()).toMatchObject([{ payload: { title: 'Not sent yet' } }]);
+    });
+
+    test.each(TABLE_NAMES)('yields a row of %s in the current shape', (table) => {
+      const [row] = device.listRows(table);
+
+      expect(parseRow(table, row)).toEqual({ ok: true, value: row });
+    });
+  },
+);

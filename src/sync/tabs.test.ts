@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { selectSessionStatus } from '@/db/selectors/sync';
+import { settingsChanged } from '@/db/settingsSlice';
+
+import { signUpUser } from '../../test/support/ApiClient';
+import { buildGoal, buildTodo, buildVision } from '../../test/support/rows';
+import { startMemoryServer } from '../../test/support/server';
+import { TestDevice } from '../../test/support/TestDevice';
+
+let server, user, firstTab, secondTab;
+
+/** Delivers no notifications, so a tab sees the other's work only when it next saves. */
+function createSilentCoordinator() {
+  let lastTask = Promise.resolve();
+  return {
+    runExclusive: (task) => (lastTask = lastTask.then(task, task)),
+    notifyOtherTabs: () => {},
+    onNotification: () => {},
+  };
+}
+
+async function flushTabs() {
+  for (const tab of [firstTab, secondTab, firstTab]) await tab.runtime.flushStorage();
+}
+
+beforeAll(async () => {
+  server = await startMemoryServer();
+});
+
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  user = await signUpUser(server);
+  const tabCoordinator = createSilentCoordinator();
+  firstTab = await TestDevice.start(server.url, { tabCoordinator });
+  await firstTab.signIn({ email: user.email, password: user.password });
+  const { storage, tokenStore } = firstTab;
+  secondTab = await TestDevice.start(server.url, { storage, tabCoordinator, tokenStore });
+});
+
+test('rows that two tabs add to one bucket are both stored, with their ops', async () => {
+  firstTab.commit([putRow('todos', buildTodo())]);
+  secondTab.commit([putRow('todos', buildTodo())]);
+
+  await flushTabs();
+  await firstTab.killAndRestart();
+
+  expect(firstTab.listRows('todos')).toHaveLength(2);
+  expect(firstTab.listUnsentOps()).toHaveLength(2);
+});
+
+test('edits that two tabs make to one row merge, although one moves it to another bucket', async () => {
+  const todo = buildTodo();
+  firstTab.commit([putRow('todos', todo)]);
+  await flushTabs();
+  firstTab.commit([
+    updateRow('todos', todo.id, { done: true, done_at: '2027-01-08T12:00:00.000Z' }),
+  ]);
+  secondTab.commit([updateRow('todos', todo.id, { title: 'Renamed' })]);
+
+  await flushTabs();
+
+  expect(firstTab.listRows('todos')).toMatchObject([{ title: 'Renamed', done: true }]);
+});
+
+test('a delete cascades to a child that the other tab has just stored', async () => {
+  const vision = buildVision();
+  firstTab.commit([putRow('visions', vision)]);
+  await flushTabs();
+  firstTab.commit([putRow('goals', buildGoal({ vision_id: vision.id }))]);
+  secondTab.commit([deleteRow('visions', vision.id)]);
+
+  await flushTabs();
+
+  expect(firstTab.listRows('goals')).toEqual([]);
+});
+
+test('a setting follows to the other tab', async () => {
+  firstTab.runtime.store.dispatch(settingsChanged({ themePreference: 'light' }));
+
+  await flushTabs();
+
+  expect(secondTab.getState().settings.themePreference).toBe('light');
+});
+
+test('adopting the other tab’s work causes no further write', async () => {
+  firstTab.commit([putRow('todos', buildTodo())]);
+  await firstTab.runtime.flushStorage();
+  firstTab.storage.beforeChange = jest.fn();
+
+  await flushTabs();
+
+  expect(firstTab.storage.beforeChange).not.toHaveBeenCalled();
+});
+
+test('signing out signs the other tab out, which stores nothing more of the account', async () => {
+  await firstTab.runtime.session.signOut();
+  secondTab.commit([putRow('todos', buildTodo())]);
+
+  await flushTabs();
+
+  expect(selectSessionStatus(secondTab.getState())).toBe('signedOut');
+  expect(firstTab.storage.findKeys(user.email)).toEqual([]);
+});
+
+test('no interleaving of commits, saves and syncs loses a row', async () => {
+  const expectedIds = [];
+  const actions = {
+    add(tab) {
+      const todo = buildTodo();
+      expectedIds.push(todo.id);
+      tab.commit([putRow('todos', todo)]);
+    },
+    async addElsewhere() {
+      const todo = buildTodo();
+      expectedIds.push(todo.id);
+      await user.client.pushRows({ todos: [todo] });
+    },
+    save: (tab) => tab.runtime.flushStorage(),
+    sync: (tab) => tab.sync(),
+    startSync: (tab) => void tab.sync(),
+  };
+  const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom(...Object.keys(actions)), fc.nat(1)));
+
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const tabs = [firstTab, secondTab];
+    for (const [name, tabIndex] of steps) await actions[name](tabs[tabIndex]);
+    await flushTabs();
+    for (const tab of tabs) await tab.sync();
+    await flushTabs();
+
+    for (const tab of tabs)
+      expect(tab.listRows('todos').map(({ id }) => id)).toEqual(expectedIds.sort());
+  });
+  await fc.assert(property, { seed: 1, numRuns: 40, endOnFailure: true });
+});
