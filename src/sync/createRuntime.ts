@@ -2,7 +2,7 @@ import { addListener } from '@reduxjs/toolkit';
 import { QueryClient } from '@tanstack/react-query';
 
 import { PersistentStore } from '@/db/persistence/PersistentStore';
-import { changesCommitted, signedIn } from '@/db/replica/actions';
+import { changesCommitted, otherTabSaved, signedIn } from '@/db/replica/actions';
 import type { RowChange } from '@/db/resolveMutations';
 import { statusChanged } from '@/db/statusSlice';
 import type { AppStore, RootState } from '@/db/store';
