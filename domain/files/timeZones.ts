@@ -1,4 +1,4 @@
-import { fromEpochDay, type LocalDate } from '../dates/localDate';
+import { DAYS_PER_WEEK, fromEpochDay, type LocalDate } from '../dates/localDate';
 import { memoize } from './memoize';
 
 /** A wall-clock date and time, encoded as the epoch milliseconds that it would have in UTC. */
@@ -10,6 +10,7 @@ export type TimeZone = (epochMs: number) => number;
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 
 /** Adding this to a UTC instant reaches the local date for offsets from -10 to +13 hours. */
 const MIDNIGHT_TOLERANCE_MS = 13 * 3_600_000;
@@ -39,12 +40,12 @@ function createNamedZone(name: string): TimeZone | null {
     return null;
   }
 
-  // Intl is slow, so it is asked once a day, and by the minute only on the day of a transition.
-  const getDayOffset = memoize((epochDay: number) => readOffset(format, epochDay * MS_PER_DAY));
+  // Intl is slow, so it is asked once a week, and by the minute only in the week of a transition.
+  const getWeekOffset = memoize((epochWeek: number) => readOffset(format, epochWeek * MS_PER_WEEK));
   return (epochMs) => {
-    const epochDay = getEpochDay(epochMs);
-    const offset = getDayOffset(epochDay);
-    if (offset === getDayOffset(epochDay + 1)) return offset;
+    const epochWeek = Math.floor(epochMs / MS_PER_WEEK);
+    const offset = getWeekOffset(epochWeek);
+    if (offset === getWeekOffset(epochWeek + 1)) return offset;
     return readOffset(format, Math.floor(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE);
   };
 }

@@ -7,12 +7,14 @@ import type { TextFile } from '@/services/files/FileService';
 import { getNow } from '@/shared/clock';
 import { toLocalDate } from '@domain/dates/instant';
 import type { Batch } from '@domain/files/batches';
+import { buildExportFile } from '@domain/files/exportFiles';
+import { planImport } from '@domain/files/planImport';
 import { mapItems } from '@domain/files/task';
 import type { DateOrder, ExportKind, ImportFile, ImportPlan } from '@domain/files/types';
 
 import { runTask, type RunOptions } from './runTask';
 
-// The formats are imported on demand, which keeps their parsers out of the app's start.
+// Inline requires evaluate the parsers on first use. A dynamic import would need the network.
 
 function getAccountContext(state: RootState) {
   const now = getNow();
@@ -29,8 +31,7 @@ export function planFile(
   dateOrder: DateOrder | null,
   options: RunOptions,
 ): AppThunk<Promise<ImportPlan>> {
-  return async (_, getState) => {
-    const { planImport } = await import('@domain/files/planImport');
+  return (_, getState) => {
     const timeZone = getCalendars()[0].timeZone ?? '';
     return runTask(
       planImport(file, { ...getAccountContext(getState()), timeZone, dateOrder }),
@@ -54,8 +55,5 @@ export function commitBatches(
 }
 
 export function createExportFile(kind: ExportKind): AppThunk<Promise<TextFile>> {
-  return async (_, getState) => {
-    const { buildExportFile } = await import('@domain/files/exportFiles');
-    return runTask(buildExportFile(kind, getAccountContext(getState())));
-  };
+  return (_, getState) => runTask(buildExportFile(kind, getAccountContext(getState())));
 }

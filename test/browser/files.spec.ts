@@ -1,0 +1,187 @@
+import { readFile } from 'node:fs/promises';
+
+import { listAxeViolations } from './support/accessibility';
+import { expect, test, TODAY } from './support/fixtures';
+import { buildCalendarText, buildVevent } from '../support/calendarFiles';
+import {
+  buildCheck,
+  buildDiaryEntry,
+  buildEvent,
+  buildGoal,
+  buildRoutine,
+  buildTodo,
+  buildVision,
+} from '../support/rows';
+import { signIn } from './support/session';
+import { signUpUser } from '../support/ApiClient';
+
+const POTTERY = buildVevent(
+  'UID:1',
+  'SUMMARY:Pottery',
+  'DTSTART;TZID=Europe/Berlin:20270107T190000',
+  'DURATION:PT1H',
+);
+const CALENDAR = buildCalendarText(
+  POTTERY,
+  buildVevent('UID:2', 'SUMMARY:Night train', 'DTSTART:20270109T220000', 'DURATION:PT8H'),
+  buildVevent('UID:3', 'SUMMARY:Picnic', 'DTSTART:20270110', 'STATUS:CANCELLED'),
+);
+
+const getImportButton = (page) => page.getByRole('button', { name: 'Import', exact: true });
+
+async function chooseFile(page, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+async function downloadExport(page, buttonName) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).click();
+  const download = await downloadEvent;
+  return {
+    name: download.suggestedFilename(),
+    text: await readFile(await download.path(), 'utf8'),
+  };
+}
+
+function pollRows({ client }, table) {
+  return expect.poll(() => client.readRows(table));
+}
+
+function seedAccount({ client, user }) {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const routine = buildRoutine({ goal_id: goal.id });
+  return client.pushRows({
+    visions: [vision],
+    goals: [goal],
+    routines: [routine],
+    routine_checks: [buildCheck(routine, TODAY)],
+    events: [buildEvent()],
+    todos: [buildTodo({ title: '=1+1', goal_id: goal.id })],
+    diary_entries: [buildDiaryEntry(user.id, { date: TODAY, body: 'Frost.' })],
+  });
+}
+
+test('the preview explains each item and writes nothing', async ({ page, account, openApp }) => {
+  await openApp('/settings');
+  await page.getByRole('button', { name: 'Import or restore' }).click();
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await expect(page.getByText('Event · 7 Jan · 18:00 – 19:00')).toBeVisible();
+  await expect(page.getByText('It runs past midnight')).toBeVisible();
+  await expect(page.getByText('It was cancelled.')).toBeVisible();
+  expect(await listAxeViolations(page)).toEqual([]);
+  expect(await account.client.readRows('events')).toEqual([]);
+});
+
+test('an import made offline reaches the server later', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  await openApp('/import');
+  await context.setOffline(true);
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await getImportButton(page).click();
+  await expect(page.getByText('Added 2 events.')).toBeVisible();
+  await context.setOffline(false);
+  await pollRows(account, 'events').toHaveLength(3);
+});
+
+test('the calendar shows what was imported', async ({ page, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await getImportButton(page).click();
+  await page.getByRole('button', { name: 'Open the calendar' }).click();
+  await expect(page).toHaveURL(/\/calendar/);
+  await expect(page.getByRole('button', { name: /Pottery/ }).first()).toBeVisible();
+});
+
+test('Undo removes an import from the server', async ({ page, account, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await getImportButton(page).click();
+  await pollRows(account, 'events').toHaveLength(3);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await pollRows(account, 'events').toEqual([]);
+});
+
+test('the same file adds nothing the second time', async ({ page, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await getImportButton(page).click();
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await expect(page.getByText('Already here: 2 events.')).toBeVisible();
+  await expect(getImportButton(page)).toBeDisabled();
+});
+
+test('changes can be declined while new items are added', async ({ page, account, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'home.ics', buildCalendarText(POTTERY));
+  await getImportButton(page).click();
+  await chooseFile(page, 'home.ics', CALENDAR.replace('Pottery', 'Ceramics'));
+  await expect(page.getByText('The file has a different title.')).toBeVisible();
+  await page.getByRole('switch', { name: 'Change what is already here' }).click();
+  await getImportButton(page).click();
+  await pollRows(account, 'events').toMatchObject([
+    { title: 'Pottery' },
+    { title: 'Night train' },
+    { title: 'Night train' },
+  ]);
+});
+
+test('an ambiguous date waits for the user’s answer', async ({ page, account, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'tasks.csv', 'Task;Due\nOil the gate;03/04/2027');
+  await expect(getImportButton(page)).toBeDisabled();
+  await page.getByRole('radio', { name: '4 March 2027' }).click();
+  await getImportButton(page).click();
+  await pollRows(account, 'todos').toMatchObject([
+    { title: 'Oil the gate', due_date: '2027-03-04' },
+  ]);
+});
+
+test('a file that is not UTF-8 gets advice on saving it', async ({ page, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'tasks.csv', Buffer.from('Task\nCafé', 'latin1'));
+  await expect(page.getByRole('alert')).toContainText('“CSV UTF-8”');
+});
+
+test('each export downloads its file', async ({ page, account, openApp }) => {
+  await seedAccount(account);
+  await openApp('/export');
+  for (const [buttonName, name, text] of [
+    ['Events', `waylight-events-${TODAY}.ics`, 'SUMMARY:Physio appointment'],
+    ['To-dos', `waylight-to-dos-${TODAY}.csv`, `"'=1+1"`],
+    ['Check-offs', `waylight-check-offs-${TODAY}.csv`, `${TODAY},Easy run`],
+    ['Diary', `waylight-diary-${TODAY}.md`, 'Frost.'],
+  ]) {
+    expect(await downloadExport(page, buttonName)).toEqual({
+      name,
+      text: expect.stringContaining(text),
+    });
+  }
+});
+
+test('a backup restores into a new account with its links', async ({
+  page,
+  server,
+  account,
+  openDevice,
+}) => {
+  await seedAccount(account);
+  const backup = await downloadExport(await openDevice('/export'), 'Back up everything');
+  const newAccount = await signUpUser(server);
+  await signIn(page, newAccount, '/import');
+  await chooseFile(page, backup.name, backup.text);
+  await page.getByRole('button', { name: 'Restore' }).click();
+
+  await pollRows(newAccount, 'diary_entries').toMatchObject([{ body: 'Frost.' }]);
+  const [goal] = await newAccount.client.readRows('goals');
+  await pollRows(newAccount, 'todos').toMatchObject([{ goal_id: goal.id }]);
+  await pollRows(newAccount, 'routine_checks').toHaveLength(1);
+});
