@@ -8,6 +8,36 @@ const moduleNameMapper = {
 /** Dependencies that publish only ES modules, which Jest must transform. */
 const ESM_PACKAGES = ['uuid', 'fractional-indexing', 'd3-shape', 'd3-path', 'cookie'];
 
+/** Dependencies whose React Native entry points need Babel. */
+const NATIVE_PACKAGES = [
+  ...ESM_PACKAGES,
+  '@?(expo|react-native)[\\w-]*',
+  '@bugsnag',
+  '@gorhom',
+  '@notifee',
+  '@reduxjs',
+  '@shopify',
+  'axios',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+/** `*.test.tsx` files run once for each phone platform. */
+function createNativeProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    moduleNameMapper,
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!(${NATIVE_PACKAGES.join('|')})/)`],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -19,5 +49,7 @@ module.exports = {
       transform: { '\\.[jt]s$': '@swc/jest' },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
     },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

@@ -56,13 +56,14 @@ export class ReminderEngine {
     );
 
     let lastRecords = this.runtime.store.getState().records;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const startTimer = () => setTimeout(() => void this.reconcile(), RECONCILE_DELAY_MS);
+    let timer = startTimer();
     this.runtime.store.subscribe(() => {
       const { records } = this.runtime.store.getState();
       if (records === lastRecords) return;
       lastRecords = records;
       clearTimeout(timer);
-      timer = setTimeout(() => void this.reconcile(), RECONCILE_DELAY_MS);
+      timer = startTimer();
     });
   }
 

@@ -1,0 +1,167 @@
+import {
+  getPlanningRange,
+  MAX_PENDING_REMINDERS,
+  planReminders,
+  snoozeReminder,
+} from './planReminders';
+import {
+  buildCheck,
+  buildEvent,
+  buildGoal,
+  buildRoutine,
+  buildTodo,
+} from '../../test/support/rows';
+import { setTimeZone } from '../../test/support/timeZone';
+import { toLocalDate, toLocalTime } from '../dates/instant';
+import { listOccurrences } from '../events/occurrences';
+import { buildRoutineLog } from '../routines/routineLog';
+
+function plan({ now = '2027-02-01T12:00', user = {}, events = [], pending = [], ...sources }) {
+  const instant = new Date(now).toISOString();
+  const allSources = {
+    user: { id: 'user', notify: true, week_start: 'mon', review_time: null, ...user },
+    occurrences: listOccurrences(events, getPlanningRange(instant)),
+    openTodos: [],
+    routineLogs: [],
+    isReviewComplete: () => false,
+    formatTime: (time) => time,
+    ...sources,
+  };
+  return planReminders(allSources, pending, instant);
+}
+
+function buildLog(fields = {}, checkDates = [], goalFields = {}) {
+  const routine = buildRoutine({ reminder_time: '21:00', ...fields });
+  const checks = checkDates.map((date) => buildCheck(routine, date));
+  return buildRoutineLog(routine, buildGoal(goalFields), checks);
+}
+
+function listLocalTimes(reminders) {
+  return reminders.map(({ fireAt }) => `${toLocalDate(fireAt)} ${toLocalTime(fireAt)}`);
+}
+
+beforeEach(() => setTimeZone('Europe/Berlin'));
+
+describe('appointments', () => {
+  test('an all-day reminder counts back from 09:00', () => {
+    const events = [buildEvent({ date: '2027-02-03', all_day: true, remind_min: 1440 })];
+
+    expect(listLocalTimes(plan({ events }))).toEqual(['2027-02-02 09:00']);
+    expect(plan({ events })).toMatchObject([{ body: 'Tomorrow' }]);
+  });
+
+  test('each occurrence of a series gets a reminder', () => {
+    const events = [
+      buildEvent({ date: '2027-02-02', remind_min: 0, rrule: 'FREQ=WEEKLY;COUNT=2' }),
+    ];
+
+    expect(listLocalTimes(plan({ events }))).toEqual(['2027-02-02 10:00', '2027-02-09 10:00']);
+  });
+
+  test('two events in the same minute get two notification ids', () => {
+    const events = [1, 2].map(() => buildEvent({ date: '2027-02-02', remind_min: 15 }));
+
+    expect(new Set(plan({ events }).map(({ id }) => id)).size).toBe(2);
+  });
+
+  test('only a timed to-do with a reminder is planned', () => {
+    const due = { due_date: '2027-02-01', due_time: '18:00' };
+    const openTodos = [buildTodo(due), buildTodo({ ...due, remind_min: 5 })];
+
+    expect(listLocalTimes(plan({ openTodos }))).toEqual(['2027-02-01 17:55']);
+  });
+
+  test('an event in the skipped hour of a clock change fires once and keeps its time', () => {
+    const times = { start_time: '02:30', end_time: '04:00', remind_min: 0 };
+    const events = [buildEvent({ date: '2027-03-28', ...times })];
+
+    expect(plan({ events })).toMatchObject([
+      { fireAt: '2027-03-28T01:30:00.000Z', body: 'Today at 02:30' },
+    ]);
+  });
+});
+
+describe('routines and the daily review', () => {
+  test('a daily reminder stays at 21:00 across a clock change', () => {
+    const [before, after] = plan({ now: '2027-03-27T12:00', routineLogs: [buildLog()] });
+
+    expect([before.fireAt, after.fireAt]).toEqual([
+      '2027-03-27T20:00:00.000Z',
+      '2027-03-28T19:00:00.000Z',
+    ]);
+  });
+
+  test('a routine checked today is next reminded tomorrow', () => {
+    const routineLogs = [buildLog({}, ['2027-02-01'])];
+
+    expect(listLocalTimes(plan({ routineLogs }))[0]).toBe('2027-02-02 21:00');
+  });
+
+  test('a routine whose quota is met is next reminded in the following week', () => {
+    const routineLogs = [buildLog({ freq_type: 'weekly_n', freq_count: 1 }, ['2027-02-01'])];
+
+    expect(listLocalTimes(plan({ routineLogs }))[0]).toBe('2027-02-08 21:00');
+  });
+
+  test('a routine of a completed goal is not reminded', () => {
+    const routineLogs = [buildLog({}, [], { status: 'achieved', completed_on: '2027-02-01' })];
+
+    expect(plan({ routineLogs })).toEqual([]);
+  });
+
+  test('the review is skipped on a day when every vision has been reviewed', () => {
+    const reminders = plan({
+      user: { review_time: '20:00' },
+      isReviewComplete: (date) => date === '2027-02-01',
+    });
+
+    expect(listLocalTimes(reminders)[0]).toBe('2027-02-02 20:00');
+  });
+
+  test('nothing is planned while the account has reminders off', () => {
+    expect(plan({ user: { notify: false }, routineLogs: [buildLog()] })).toEqual([]);
+  });
+});
+
+describe('the system limit', () => {
+  test('an event in nine days is pending beside 15 daily routines', () => {
+    const event = buildEvent({ date: '2027-02-10', remind_min: 15 });
+    const reminders = plan({
+      events: [event],
+      routineLogs: Array.from({ length: 15 }, () => buildLog()),
+    });
+
+    expect(reminders).toHaveLength(MAX_PENDING_REMINDERS);
+    expect(reminders.map(({ target }) => target.id)).toContain(event.id);
+  });
+
+  test('an endless daily event leaves room for tonight’s routine', () => {
+    const events = [buildEvent({ remind_min: 15, rrule: 'FREQ=DAILY' })];
+
+    expect(listLocalTimes(plan({ events, routineLogs: [buildLog()] }))).toContain(
+      '2027-02-01 21:00',
+    );
+  });
+});
+
+describe('undelivered reminders', () => {
+  const log = buildLog();
+
+  test('an inexact alarm that is running late stays pending', () => {
+    const [reminder] = plan({ routineLogs: [log] });
+
+    expect(plan({ now: '2027-02-01T21:20', routineLogs: [log], pending: [reminder] })).toContain(
+      reminder,
+    );
+  });
+
+  test('a snoozed reminder is dropped once its routine is checked', () => {
+    const [reminder] = plan({ routineLogs: [log] });
+    const snoozed = snoozeReminder(reminder, reminder.fireAt);
+    const routineLogs = [buildLog({ id: log.routine.id }, ['2027-02-01'])];
+
+    expect(plan({ now: '2027-02-01T21:05', routineLogs, pending: [snoozed] })).not.toContain(
+      snoozed,
+    );
+  });
+});

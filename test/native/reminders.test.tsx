@@ -1,0 +1,232 @@
+import notifee, { AlarmType, EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import { startReminders } from '@/reminders/startReminders';
+import { createNotifier } from '@/services/notifier/createNotifier';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+
+import { notifeeModule } from './support/notifeeModule';
+import { offlineApi } from './support/offlineApi';
+import { buildEvent, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+import { TestDevice } from '../support/TestDevice';
+import { setTimeZone } from '../support/timeZone';
+
+let device;
+let engine;
+let runBackgroundTask;
+const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
+
+function startEngine() {
+  engine = startReminders(device.runtime);
+}
+
+async function restartApp() {
+  await device.restart();
+  startEngine();
+}
+
+async function commit(...mutations) {
+  device.commit(mutations);
+  await jest.advanceTimersByTimeAsync(1000);
+}
+
+/** Moves the clock to a local time, and returns the notifications shown on the way. */
+function advanceTo(localDateTime) {
+  jest.setSystemTime(new Date(localDateTime));
+  return notifeeModule.deliverUntil(Date.now());
+}
+
+function sendEvent(type, detail) {
+  const [handleEvent] = onBackgroundEvent.mock.lastCall;
+  return handleEvent({ type, detail });
+}
+
+function pressButton(notification, title) {
+  const buttons =
+    Platform.OS === 'android'
+      ? notification.android.actions.map((action) => ({ ...action, ...action.pressAction }))
+      : notifeeModule.categories.find(({ id }) => id === notification.ios.categoryId).actions;
+  const { id } = buttons.find((button) => button.title === title);
+  return sendEvent(EventType.ACTION_PRESS, { notification, pressAction: { id } });
+}
+
+async function addEvent(fields = {}) {
+  const event = buildEvent({ date: '2027-01-08', start_time: '10:00', remind_min: 15, ...fields });
+  await commit(putRow('events', event));
+  return event;
+}
+
+async function addDailyRoutine(reminder_time) {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const routine = buildRoutine({ goal_id: goal.id, reminder_time });
+  await commit(putRow('visions', vision), putRow('goals', goal), putRow('routines', routine));
+}
+
+beforeEach(async () => {
+  setTimeZone('Asia/Seoul');
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00'), advanceTimers: true });
+  device = await TestDevice.start('', {
+    api: offlineApi,
+    notifier: createNotifier(),
+    backgroundTask: { register: async (task) => void (runBackgroundTask = task) },
+  });
+  await device.signUp({ email: 'user@example.com' });
+  startEngine();
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('scheduling', () => {
+  test('a 15-minute reminder for 10:00 tomorrow fires at 09:45', async () => {
+    await addEvent();
+
+    expect(advanceTo('2027-01-08T09:44:59')).toEqual([]);
+    expect(advanceTo('2027-01-08T09:45')).toMatchObject([
+      { title: 'Physio appointment', body: 'Today at 10:00' },
+    ]);
+  });
+
+  test('moving an event moves its reminder', async () => {
+    const event = await addEvent();
+    await commit(updateRow('events', event.id, { start_time: '10:30' }));
+
+    expect(advanceTo('2027-01-08T10:14')).toEqual([]);
+    expect(advanceTo('2027-01-08T10:15')).toHaveLength(1);
+  });
+
+  test('deleting an event cancels its reminder', async () => {
+    await commit(deleteRow('events', (await addEvent()).id));
+
+    expect(notifeeModule.triggers.size).toBe(0);
+  });
+
+  test('signing out cancels every reminder', async () => {
+    await addEvent();
+    await device.runtime.session.signOut();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(notifeeModule.triggers.size).toBe(0);
+  });
+
+  test('an event takes the slot of a routine when the system limit is reached', async () => {
+    await addDailyRoutine('21:00');
+    await addEvent();
+
+    expect(notifeeModule.triggers.size).toBe(50);
+    expect(advanceTo('2027-01-08T09:45').map(({ title }) => title)).toContain('Physio appointment');
+  });
+
+  test('the background task refills reminders that have run out', async () => {
+    await addDailyRoutine('21:00');
+    advanceTo('2027-06-01T12:00');
+    await runBackgroundTask();
+
+    expect(advanceTo('2027-06-01T21:00')).toHaveLength(1);
+  });
+
+  test('a reminder made in Seoul fires at the same wall-clock time in Denver', async () => {
+    await addDailyRoutine('07:30');
+    setTimeZone('America/Denver');
+    await engine.reconcile();
+
+    expect(advanceTo('2027-01-07T07:29')).toEqual([]);
+    expect(advanceTo('2027-01-07T07:30')).toHaveLength(1);
+  });
+
+  test('a start re-arms triggers that the system lists but has dropped', async () => {
+    await addEvent();
+    notifeeModule.triggers.forEach((trigger) => (trigger.isArmed = false));
+    await restartApp();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(advanceTo('2027-01-08T09:45')).toHaveLength(1);
+  });
+
+  test('markup in a title stays text', async () => {
+    await addEvent({ title: '<b>R&D' });
+
+    const expectedTitle = Platform.select({ android: '&lt;b>R&amp;D', ios: '<b>R&D' });
+    expect(advanceTo('2027-01-08T09:45')).toMatchObject([{ title: expectedTitle }]);
+  });
+});
+
+describe('permission', () => {
+  test('is not requested by a write without a reminder', async () => {
+    await addEvent({ remind_min: null });
+
+    expect(notifeeModule.promptCount).toBe(0);
+  });
+
+  test('is requested once, when the first reminder is set', async () => {
+    await addEvent();
+    await addEvent();
+
+    expect(notifeeModule.promptCount).toBe(1);
+  });
+
+  test('a denial turns reminders off on this device only', async () => {
+    notifeeModule.promptResult = 'denied';
+    await addEvent();
+
+    expect(notifeeModule.triggers.size).toBe(0);
+    expect(device.listRows('users')).toMatchObject([{ notify: true }]);
+  });
+
+  test('a reminder still fires when exact alarms are not allowed', async () => {
+    notifeeModule.allowsExactAlarms = false;
+    await addEvent();
+
+    expect(advanceTo('2027-01-08T09:45')).toHaveLength(1);
+  });
+
+  test('allowing exact alarms makes pending reminders exact', async () => {
+    notifeeModule.allowsExactAlarms = false;
+    await addEvent();
+    notifeeModule.allowsExactAlarms = true;
+    await engine.reconcile();
+
+    const [{ trigger }] = notifeeModule.triggers.values();
+    expect(trigger.alarmManager.type).toBe(AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE);
+  });
+});
+
+describe('responses', () => {
+  test('Done on last night’s reminder, delivered twice, stores one check for yesterday', async () => {
+    await addDailyRoutine('21:00');
+    const [notification] = advanceTo('2027-01-08T07:00');
+    await restartApp();
+    await Promise.all([pressButton(notification, 'Done'), pressButton(notification, 'Done')]);
+    await device.killAndRestart();
+
+    expect(device.listRows('routine_checks')).toMatchObject([{ date: '2027-01-07' }]);
+  });
+
+  test('Done completes a to-do', async () => {
+    const todo = buildTodo({ due_date: '2027-01-07', due_time: '18:00', remind_min: 0 });
+    await commit(putRow('todos', todo));
+    const [notification] = advanceTo('2027-01-07T18:00');
+    await pressButton(notification, 'Done');
+
+    expect(device.getRow('todos', todo.id).done).toBe(true);
+  });
+
+  test('Snooze repeats the notification after ten minutes, also across a restart', async () => {
+    await addEvent();
+    const [notification] = advanceTo('2027-01-08T09:45');
+    await pressButton(notification, 'Snooze');
+    await restartApp();
+    await engine.reconcile();
+
+    expect(advanceTo('2027-01-08T09:54')).toEqual([]);
+    expect(advanceTo('2027-01-08T09:56')).toMatchObject([{ title: 'Physio appointment' }]);
+  });
+
+  test('a tap selects the item to open', async () => {
+    const { id, date } = await addEvent();
+    const [notification] = advanceTo('2027-01-08T09:45');
+    await sendEvent(EventType.PRESS, { notification });
+
+    expect(engine.getState().tappedTarget).toEqual({ kind: 'event', id, date });
+  });
+});
