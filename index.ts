@@ -1,3 +1,4 @@
+import { cacheAppFiles } from '@/services/cacheAppFiles';
 import { startApp } from '@/startApp';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createPlatformServices } from '@/services/createPlatformServices';
@@ -7,3 +8,4 @@ import { parseApiUrl } from '@/services/parseApiUrl';
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin);
 
 startApp({ ...createCoreServices(apiUrl), ...createPlatformServices() });
+cacheAppFiles();

@@ -5,8 +5,10 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
 import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
 
 const WEB_DIRECTORY = 'dist/web';
+const MAX_CACHED_FILE_BYTES = 16 * 1024 * 1024;
 const COMPRESSIBLE_FILE = /\.(css|html|js)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
@@ -15,6 +17,25 @@ function exportWebApp(): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1' },
+  });
+}
+
+/** The service worker caches the app, so that it opens without a network. */
+async function generateServiceWorker(): Promise<void> {
+  await generateSW({
+    swDest: path.join(WEB_DIRECTORY, 'service-worker.js'),
+    globDirectory: WEB_DIRECTORY,
+    globPatterns: ['**/*.{css,html,ico,js,woff2}'],
+    // The default ignores node_modules, which is part of the fonts' paths.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/v1\//],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    sourcemap: false,
   });
 }
 
@@ -45,4 +66,4 @@ async function bundleServer(): Promise<void> {
 }
 
 exportWebApp();
-void Promise.all([compressWebFiles(), bundleServer()]);
+void Promise.all([generateServiceWorker().then(compressWebFiles), bundleServer()]);

@@ -1,0 +1,2 @@
+/** A phone build already contains its files. */
+export function cacheAppFiles(): void {}
