@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../dates/instant';
 import { DAYS_PER_WEEK, fromEpochDay, type LocalDate } from '../dates/localDate';
 import { memoize } from './memoize';
 
@@ -8,7 +9,6 @@ export type WallTime = number;
 export type TimeZone = (epochMs: number) => number;
 
 export const MS_PER_SECOND = 1000;
-export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 

@@ -152,6 +152,15 @@ for (const [choice, body] of [
   });
 }
 
+test('undoing a discard keeps what was typed since', async ({ page, account, openApp }) => {
+  await seedEntries(account, { body: 'Frost.', other_versions: ['Rain.'] });
+  await openApp(DIARY_PATH);
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await getInput(page).fill('Frost. Sun.');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await pollEntries(account).toMatchObject([{ body: 'Frost. Sun.', other_versions: ['Rain.'] }]);
+});
+
 test('an entry with another version is accessible', async ({ page, account, openApp }) => {
   await seedEntries(account, { body: 'Frost.', mood: 2, other_versions: ['Rain.'] });
   await openApp(DIARY_PATH);

@@ -30,11 +30,14 @@ const CALENDAR = buildCalendarText(
 const getImportButton = (page) => page.getByRole('button', { name: 'Import', exact: true });
 
 async function chooseFile(page, name, content) {
-  const chooser = page.waitForEvent('filechooser');
+  const chooserEvent = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  const chooser = await chooserEvent;
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }
 
 async function downloadExport(page, buttonName) {

@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 
+import { MS_PER_MINUTE } from '../../dates/instant';
 import { addDays, type LocalDate } from '../../dates/localDate';
 import { MAX_LOCATION_LENGTH } from '../../records/constants';
 import type { CalendarEvent } from '../../records/types';
@@ -10,7 +11,6 @@ import {
   getMinuteOfDay,
   getWallDate,
   inferMidnightDate,
-  MS_PER_MINUTE,
   MS_PER_SECOND,
   UTC_ZONE,
 } from '../timeZones';

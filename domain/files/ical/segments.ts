@@ -1,8 +1,9 @@
+import { MS_PER_MINUTE } from '../../dates/instant';
 import { fromEpochDay } from '../../dates/localDate';
 import { fromMinuteOfDay, MINUTES_PER_DAY } from '../../dates/localTime';
 import type { CalendarEvent } from '../../records/types';
 import type { Adaptations } from '../fitText';
-import { getEpochDay, getMinuteOfDay, MS_PER_MINUTE, type WallTime } from '../timeZones';
+import { getEpochDay, getMinuteOfDay, type WallTime } from '../timeZones';
 
 /** A stretch of time that one event row can hold. */
 export type Segment = Pick<

@@ -51,6 +51,7 @@ export function DiaryEditor({ date }: DiaryEditorProps) {
       footer={
         <DiaryToolbar date={date} textLength={countCodePoints(text)} onAddMoment={addMoment} />
       }
+      footerVariant={hasSideColumn ? 'plain' : 'panel'}
       contentStyle={hasSideColumn && styles.columns}
     >
       <View style={hasSideColumn ? styles.mainColumn : styles.page}>

@@ -2,8 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import { View } from 'react-native';
 
-import { selectDiaryEntry } from '@/db/selectors/diary';
-import { useAppSelector } from '@/hooks/store';
+import { useSaveStatus } from '@/hooks/diary/useSaveStatus';
 import { Chip } from '@/shared/components/Chip';
 import { MetaItem } from '@/shared/components/MetaItem';
 import { Notice } from '@/shared/components/Notice';
@@ -14,20 +13,24 @@ import { MAX_TEXT_LENGTH } from '@domain/text/text';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_TEXT_LENGTH;
 
+const SAVE_STATUSES = {
+  saving: { label: 'Saving…', tone: 'muted' },
+  saved: { label: 'Saved', tone: 'muted', icon: Check },
+  failed: { label: 'Not saved', tone: 'danger' },
+} as const;
+
 type DiaryToolbarProps = { date: LocalDate; textLength: number; onAddMoment: () => void };
 
 export function DiaryToolbar({ date, textLength, onAddMoment }: DiaryToolbarProps) {
   const styles = useStyles();
-  const isSaved = useAppSelector(
-    (state) => selectDiaryEntry(state, date) !== undefined && !state.status.hasSaveFailed,
-  );
+  const saveStatus = useSaveStatus(date);
   const isTooLong = textLength > MAX_TEXT_LENGTH;
   return (
     <>
       {isTooLong && (
         <Notice
           variant="error"
-          message={`An entry holds ${formatNumber(MAX_TEXT_LENGTH)} characters. Nothing is lost: what doesn’t fit is set aside under the entry, unless you shorten it.`}
+          message="This is too long for one entry. Nothing is lost: the end is set aside until it fits."
         />
       )}
       <View style={styles.bar}>
@@ -39,7 +42,7 @@ export function DiaryToolbar({ date, textLength, onAddMoment }: DiaryToolbarProp
               tone={isTooLong ? 'danger' : 'secondary'}
             />
           )}
-          {isSaved && !isTooLong && <MetaItem label="Saved" icon={Check} tone="muted" />}
+          {saveStatus && !isTooLong && <MetaItem {...SAVE_STATUSES[saveStatus]} />}
         </View>
       </View>
     </>

@@ -66,7 +66,7 @@ export function ImportChooser({ error, wasUndone, onChooseFile }: ImportChooserP
       <EmptyState
         picture={<EmptyArt kind="files" />}
         title="Bring it all with you"
-        message="You’ll see what is in the file before anything is added."
+        message="You see a preview before anything is added."
       />
       <Section title="What you can bring" detail={`Up to ${MAX_FILE_MEGABYTES} MB`}>
         <Card variant="list">

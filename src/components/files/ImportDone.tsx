@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet } from 'react-native';
 
 import type { ImportResult } from '@/hooks/files/useImport';
 import { EmptyArt } from '@/shared/art/EmptyArt';
@@ -22,6 +23,7 @@ export function ImportDone({ result, onUndo, onChooseFile }: ImportDoneProps) {
   return (
     <Screen
       title="Import"
+      contentStyle={styles.content}
       header={<TitleBar title="Import" fallbackHref="/settings" />}
       footer={<TextButton label="Choose another file" tone="secondary" onPress={onChooseFile} />}
     >
@@ -35,3 +37,5 @@ export function ImportDone({ result, onUndo, onChooseFile }: ImportDoneProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

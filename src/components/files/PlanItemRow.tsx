@@ -33,7 +33,7 @@ export function PlanItemRow({ item }: PlanItemRowProps) {
         {describeSchedule(item, today)}
       </Text>
       {remarks !== '' && (
-        <Text variant="detail" tone={item.outcome === 'skipped' ? 'danger' : 'accent'}>
+        <Text variant="detail" tone="accent">
           {remarks}
         </Text>
       )}

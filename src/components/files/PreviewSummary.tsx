@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import type { Preview } from '@/hooks/files/useImport';
 import { Card } from '@/shared/components/Card';
-import { ChoiceField } from '@/shared/components/fields/ChoiceField';
+import { FilterChips } from '@/shared/components/FilterChips';
+import { Text } from '@/shared/components/Text';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
@@ -58,10 +59,16 @@ export function PreviewSummary({ preview, groups, onChooseDateOrder }: PreviewSu
         </View>
       </Card>
       {ambiguousDate && (
-        <Card isHighlighted>
-          <ChoiceField<DateOrder | null>
-            label={`Which date is ${ambiguousDate.text}?`}
-            hint="The other dates are read the same way round."
+        <Card isHighlighted style={styles.question}>
+          <Text variant="heading" headingLevel={2}>
+            Which date is {ambiguousDate.text}?
+          </Text>
+          <Text variant="detail" tone="secondary">
+            The other dates are read the same way round.
+          </Text>
+          <FilterChips<DateOrder | null>
+            label="Day or month first"
+            layout="wrap"
             options={[
               { value: 'dayFirst', label: formatFullDate(ambiguousDate.dayFirst) },
               { value: 'monthFirst', label: formatFullDate(ambiguousDate.monthFirst) },
@@ -85,4 +92,5 @@ const useStyles = createStyles(({ spacing }) => ({
   summary: { gap: spacing.ms },
   counts: { flexDirection: 'row', padding: spacing.ms },
   count: { flex: 1 },
+  question: { gap: spacing.xs },
 }));

@@ -10,7 +10,7 @@ import type { RootState } from '../store';
 import { selectUserId } from './account';
 import { selectMonthLogs } from './routines';
 import { selectBucketRows, selectRows } from './rows';
-import { selectIsFirstSyncPending, selectIsHistoryLoaded } from './sync';
+import { selectIsFirstSyncPending } from './sync';
 
 export function selectDiaryEntry(state: RootState, date: LocalDate): DiaryEntry | undefined {
   return selectBucketRows(state, 'diary_entries', getMonth(date)).find(
@@ -23,11 +23,11 @@ export function selectDiaryDay(state: RootState, date: LocalDate): DiaryDay {
   return { userId: selectUserId(state), date, entry: selectDiaryEntry(state, date) };
 }
 
-/** Whether an entry for `date` may still arrive from storage or from the first sync. */
+/** Whether an entry for `date` may still arrive with the first sync. */
 export function selectIsDiaryDayLoading(state: RootState, date: LocalDate): boolean {
   const { isOnline, syncFailure } = state.status;
   const isPulling = selectIsFirstSyncPending(state) && isOnline && syncFailure === null;
-  return !selectDiaryEntry(state, date) && (isPulling || !selectIsHistoryLoaded(state));
+  return !selectDiaryEntry(state, date) && isPulling;
 }
 
 /** Oldest first. */

@@ -53,10 +53,14 @@ export function useDiaryEditor(date: LocalDate) {
     const day = selectDiaryDay(store.getState(), date);
     const result = resolveVersion(day, { editorText, version, choice }, getNow());
     const inverseMutations = applyEdit(result.text, [result.mutation]);
-    showToast({
-      message: CHOICE_MESSAGES[choice],
-      action: { label: 'Undo', onPress: () => applyEdit(editorText, inverseMutations) },
-    });
+
+    function undoChoice(): void {
+      // Text typed since the choice stays in the editor, and the earlier texts return as versions.
+      const restoredText = textRef.current === result.text ? editorText : textRef.current;
+      applyEdit(restoredText, inverseMutations);
+      changeText(restoredText);
+    }
+    showToast({ message: CHOICE_MESSAGES[choice], action: { label: 'Undo', onPress: undoChoice } });
   }
 
   return { text, otherVersions: listOtherVersions(entry, text), changeText, chooseVersion };
