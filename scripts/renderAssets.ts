@@ -2,7 +2,6 @@
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
 
 import {
   createFade,
@@ -16,6 +15,7 @@ import {
 } from '@/shared/art/shapes';
 import { ART_PALETTES } from '@/theme/artPalettes';
 
+import { findChromium } from './findChromium';
 import { serializeShapes } from './serializeShapes';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
@@ -86,7 +86,7 @@ const ASSETS = [
 ];
 
 async function renderAssets(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
 
   for (const { name, size, markup, margin, cornerRadius } of ASSETS) {

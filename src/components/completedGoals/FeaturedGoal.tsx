@@ -19,7 +19,13 @@ export function FeaturedGoal({ goal }: FeaturedGoalProps) {
 
   return (
     <>
-      <CompletedGoalRow goal={goal} titleVariant="button" meta={<OutcomeText goal={goal} />} />
+      <CompletedGoalRow
+        goal={goal}
+        titleVariant="button"
+        titleLineCount={4}
+        hasChevron={false}
+        meta={<OutcomeText goal={goal} />}
+      />
       <View style={styles.details}>
         <Divider />
         <GoalFigures figures={figures} />

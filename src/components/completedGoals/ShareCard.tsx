@@ -70,8 +70,15 @@ function CardText(props: ComponentProps<typeof Text>) {
 
 const styles = StyleSheet.create({
   card: { backgroundColor: darkColors.page },
-  scene: { aspectRatio: 1.55 },
-  body: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs },
+  scene: { height: 216 },
+  // The overlap hides the seam that subpixel positions leave in a capture.
+  body: {
+    gap: spacing.xs,
+    marginTop: -1,
+    padding: spacing.md,
+    paddingTop: spacing.xs,
+    backgroundColor: darkColors.page,
+  },
   figures: { flexDirection: 'row', marginTop: spacing.sm },
   figure: { flex: 1 },
 });

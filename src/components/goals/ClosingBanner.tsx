@@ -45,8 +45,8 @@ export function ClosingBanner({ draft }: ClosingBannerProps) {
           <GoalFigures figures={figures} />
         ) : (
           <Text variant="quote" tone="secondary">
-            Letting a goal go makes room for what matters now. Every step you took still counts, and
-            you can pick it up again any time.
+            Letting go makes room for what matters now. Every step you took still counts, and you
+            can always come back to it.
           </Text>
         )}
       </View>

@@ -28,11 +28,12 @@ export function CompletedGoalRow({
   const color = useGoalColor(goal.id);
   const visionTitle = useAppSelector((state) => selectGoalVision(state, goal.id)?.title);
   const date = formatShortDate(goal.completed_on, isYearHidden ? undefined : today);
+  const outcome = `${GOAL_STATUS_LABELS[goal.status]} ${date}`;
 
   return (
     <ListRow
       title={title ?? goal.title}
-      meta={[`${GOAL_STATUS_LABELS[goal.status]} ${date}`, visionTitle].filter(Boolean).join(' · ')}
+      meta={visionTitle && !rowProps.trailing ? `${outcome} · ${visionTitle}` : outcome}
       prefix={
         goal.status === 'achieved' ? (
           <IconCircle icon={Trophy} color={color} />

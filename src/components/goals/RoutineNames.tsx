@@ -1,19 +1,28 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 
+import { Card } from '@/shared/components/Card';
 import { FieldFrame } from '@/shared/components/fields/FieldFrame';
-import { MetaItem } from '@/shared/components/MetaItem';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
 import type { Routine } from '@domain/records/types';
 
-type RoutineNamesProps = { label: string; hint?: string; routines: readonly Routine[] };
+type RoutineNamesProps = { label: string; routines: readonly Routine[] };
 
 /** The routines that an action affects. Renders nothing if there are none. */
-export function RoutineNames({ label, hint, routines }: RoutineNamesProps) {
+export function RoutineNames({ label, routines }: RoutineNamesProps) {
   if (routines.length === 0) return null;
   return (
-    <FieldFrame label={label} hint={hint}>
-      {routines.map((routine) => (
-        <MetaItem key={routine.id} icon={Repeat} tone="text" label={routine.title} />
-      ))}
+    <FieldFrame label={label}>
+      <Card variant="list">
+        {routines.map((routine) => (
+          <ListRow
+            key={routine.id}
+            title={routine.title}
+            titleVariant="body"
+            prefix={<Icon icon={Repeat} tone="muted" />}
+          />
+        ))}
+      </Card>
     </FieldFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { useId } from 'react';
 
 import { selectCompletedGoals } from '@/db/selectors/goals';
 import { useAppSelector } from '@/hooks/store';
@@ -11,15 +12,23 @@ import { createStyles } from '@/theme/createStyles';
 
 export function CompletedGoalsButton() {
   const styles = useStyles();
+  const countId = useId();
   const count = useAppSelector((state) => selectCompletedGoals(state).length);
   return (
     <Button
       label="Completed"
       aria-label="Completed goals"
       accessibilityHint={`${count} so far`}
+      aria-describedby={countId}
       icon={Trophy}
       trailing={
-        <Text variant="label" color={darkColors.text} align="center" style={styles.count}>
+        <Text
+          id={countId}
+          variant="label"
+          color={darkColors.text}
+          align="center"
+          style={styles.count}
+        >
           {formatNumber(count)}
         </Text>
       }
