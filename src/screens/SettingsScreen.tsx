@@ -1,4 +1,5 @@
 import { DataSettings } from '@/components/files/DataSettings';
+import { NotificationSettings } from '@/components/reminders/NotificationSettings';
 import { AboutSettings } from '@/components/settings/AboutSettings';
 import { AccountSettings } from '@/components/settings/AccountSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
@@ -10,6 +11,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <TitleBar variant="large" title="Settings" subtitle="Make Waylight yours" />
       <AccountSettings />
+      <NotificationSettings />
       <DisplaySettings />
       <DataSettings />
       <AboutSettings />

@@ -1,8 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
 
+import { useBrowserBackHandler, useUnloadPrompt } from './browserNavigation';
 import { useDialog } from './components/dialog/DialogProvider';
 
 export type GuardedForm = {
@@ -11,24 +10,17 @@ export type GuardedForm = {
   isLeavingAllowed: () => boolean;
 };
 
-/** Asks before a dirty form's screen is removed: by Back, a gesture, or closing the browser tab. */
+/** Asks before a dirty form's screen is removed: by Back, a gesture, or the browser's controls. */
 export function useDiscardGuard({ isDirty, isLeavingAllowed }: GuardedForm): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { confirmDiscard } = useDialog();
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed() || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
-    } else if (Platform.OS === 'web' && data.action.type === 'RESET') {
-      // The browser's Back button has already changed the address.
-      window.history.forward();
-    }
-  });
+  async function requestLeave(leave: () => void) {
+    if (isLeavingAllowed() || (await confirmDiscard())) leave();
+  }
 
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !isDirty) return;
-    const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [isDirty]);
+  usePreventRemove(isDirty, ({ data }) => requestLeave(() => navigation.dispatch(data.action)));
+  useBrowserBackHandler(isDirty && isFocused, requestLeave);
+  useUnloadPrompt(isDirty);
 }

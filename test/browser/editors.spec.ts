@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildDeleteOp, buildUpsertOp } from '@domain/sync/ops';
 
 import { expect, test } from './support/fixtures';
+import { pressBrowserBack } from './support/history';
 import { buildEvent } from '../support/rows';
 
 async function typeNewEvent(page) {
@@ -52,11 +53,20 @@ test('keeps the editor and its address when the browser Back is cancelled', asyn
 }) => {
   await openApp('/events');
   await typeNewEvent(page);
-  await page.goBack();
+  await pressBrowserBack(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await expect(page).toHaveURL('/events/new');
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Book club');
+});
+
+test('leaves the editor when the browser Back is confirmed', async ({ page, openApp }) => {
+  await openApp('/events');
+  await typeNewEvent(page);
+  await pressBrowserBack(page);
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page).toHaveURL('/events');
 });
 
 test('merges a save with a remote edit to another field', async ({ page, account, openApp }) => {

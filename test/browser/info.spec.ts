@@ -69,14 +69,14 @@ test('deletes a goal after a confirmation', async ({ page, account, openApp }) =
   await expect(page.getByText('No goals yet')).toBeVisible();
 });
 
-test('undoes the deletion of a diary entry', async ({ page, account, openApp }) => {
+test('undoes the deletion of a diary entry with Ctrl+Z', async ({ page, account, openApp }) => {
   await account.client.pushRows({
     diary_entries: [buildDiaryEntry(account.user.id, { date: TODAY, body: 'Frost on the path.' })],
   });
   await openApp('/diary');
   await page.getByRole('button', { name: 'Delete the entry for 7 January 2027' }).click();
   await expect(page.getByText('No entries yet')).toBeVisible();
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.keyboard.press('ControlOrMeta+z');
 
   await expect(page.getByRole('button', { name: /Frost on the path/ })).toBeVisible();
 });

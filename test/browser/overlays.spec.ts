@@ -1,5 +1,6 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { pressBrowserBack } from './support/history';
 import { buildVision } from '../support/rows';
 
 async function openVisionSheet(page) {
@@ -24,6 +25,16 @@ test('returns the focus to the opener when Escape closes a sheet', async ({ page
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Add a vision' })).toBeFocused();
+});
+
+test('closes a sheet with the browser Back and stays on the screen', async ({ page, openApp }) => {
+  await openApp('/info');
+  await page.getByRole('button', { name: 'Visions 0' }).click();
+  await openVisionSheet(page);
+  await pressBrowserBack(page);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page).toHaveURL('/visions');
 });
 
 test('returns to the typed text when a discard is cancelled', async ({ page, openApp }) => {

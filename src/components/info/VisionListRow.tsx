@@ -19,7 +19,7 @@ export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
   const styles = useStyles();
   const commit = useCommit();
   const goalCount = useAppSelector((state) => selectVisionGoals(state, vision.id).length);
-  const excerpt = getMatchExcerpt(vision.description ?? '', terms);
+  const excerpt = getMatchExcerpt(vision.description ?? '', terms) ?? vision.description;
   const goalsText = goalCount > 0 ? formatCount(goalCount, 'goal') : 'No goals';
 
   return (
@@ -27,7 +27,8 @@ export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
       title={<HighlightedText text={vision.title} terms={terms} />}
       meta={
         <Text variant="detail" tone="secondary" numberOfLines={2}>
-          {excerpt === null ? goalsText : <HighlightedText text={excerpt} terms={terms} />}
+          {goalsText}
+          {excerpt ? <HighlightedText text={` · ${excerpt}`} terms={terms} /> : null}
         </Text>
       }
       prefix={

@@ -21,28 +21,28 @@ type ListDescriptor = {
 export const LIST_DESCRIPTORS: Record<ListedTable, ListDescriptor> = {
   visions: {
     label: 'Visions',
-    description: 'Where you’re heading',
+    description: 'Your dreams',
     icon: Sparkle,
     color: 'violet',
     href: '/visions',
   },
   goals: {
     label: 'Goals',
-    description: 'Under way and completed',
+    description: 'Steps on the way',
     icon: Target,
     color: 'ember',
     href: '/goals',
   },
   routines: {
     label: 'Routines',
-    description: 'What you keep doing',
+    description: 'What you repeat',
     icon: Repeat,
     color: 'teal',
     href: '/routines',
   },
   events: {
     label: 'Events',
-    description: 'Coming up and past',
+    description: 'Your schedule',
     icon: CalendarDays,
     color: 'sky',
     href: '/events',
@@ -56,7 +56,7 @@ export const LIST_DESCRIPTORS: Record<ListedTable, ListDescriptor> = {
   },
   diary_entries: {
     label: 'Diary',
-    description: 'The days you wrote down',
+    description: 'Days in words',
     icon: Feather,
     color: 'rose',
     href: '/diary',

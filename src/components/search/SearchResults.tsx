@@ -93,4 +93,4 @@ function SearchPrompt() {
   );
 }
 
-const styles = StyleSheet.create({ filters: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ filters: { marginTop: spacing.xs } });

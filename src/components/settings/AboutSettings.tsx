@@ -14,7 +14,7 @@ export function AboutSettings() {
       <Card variant="list">
         <ListRow
           title="About Waylight"
-          meta="What is stored, and what is sent"
+          meta="What is stored and sent"
           prefix={<Icon icon={Sparkle} />}
           hasChevron
           onPress={() => router.push('/about')}

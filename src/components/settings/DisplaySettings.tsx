@@ -1,31 +1,27 @@
-import Moon from 'lucide-react-native/icons/moon';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sun from 'lucide-react-native/icons/sun';
-import { StyleSheet } from 'react-native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 
 import { selectUser, selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Card } from '@/shared/components/Card';
-import { ChoiceField } from '@/shared/components/fields/ChoiceField';
-import type { ChipOption } from '@/shared/components/FilterChips';
 import { Section } from '@/shared/components/Section';
-import type { ThemePreference } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
 import type { WeekStart } from '@domain/dates/localDate';
 import { updateRow } from '@domain/records/mutations';
 
-const WEEK_START_OPTIONS: ChipOption<WeekStart>[] = [
+import { SegmentedSetting } from './SegmentedSetting';
+
+const WEEK_START_OPTIONS = [
   { value: 'mon', label: 'Monday' },
   { value: 'sun', label: 'Sunday' },
-];
+] as const;
 
-const THEME_OPTIONS: ChipOption<ThemePreference>[] = [
-  { value: 'dark', label: 'Dark', icon: Moon },
-  { value: 'light', label: 'Light', icon: Sun },
-  { value: 'system', label: 'System', icon: Smartphone },
-];
+const THEME_OPTIONS = [
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+  { value: 'system', label: 'System' },
+] as const;
 
 /** The week start belongs to the account and syncs. The theme belongs to this device. */
 export function DisplaySettings() {
@@ -41,25 +37,21 @@ export function DisplaySettings() {
   return (
     <Section title="Display">
       <Card variant="list">
-        <ChoiceField
+        <SegmentedSetting
           label="Week starts on"
+          icon={CalendarRange}
           options={WEEK_START_OPTIONS}
           value={weekStart}
           onChange={changeWeekStart}
-          style={styles.field}
         />
-        <ChoiceField
+        <SegmentedSetting
           label="Theme"
+          icon={SunMoon}
           options={THEME_OPTIONS}
           value={themePreference}
           onChange={setThemePreference}
-          style={styles.field}
         />
       </Card>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
-});

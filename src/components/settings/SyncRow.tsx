@@ -23,7 +23,7 @@ export function SyncRow() {
   return (
     <ListRow
       title={title}
-      meta={unsentText ?? 'Nothing waiting to be sent'}
+      meta={unsentText ?? 'Nothing to send'}
       prefix={<Icon icon={icon} tone={tone} />}
       trailing={
         <Chip

@@ -138,6 +138,8 @@ const useStyles = createStyles(({ colors, radius }) => ({
   list: { flex: 1, marginHorizontal: -spacing.md },
   heading: { minHeight: spacing.ms },
   row: {
+    // Stands in for the first row's border, because FlashList ignores height changes of 1 point.
+    paddingTop: 1,
     overflow: 'hidden',
     borderLeftWidth: 1,
     borderRightWidth: 1,
@@ -145,6 +147,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
     backgroundColor: colors.card,
   },
   firstRow: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,

@@ -51,6 +51,6 @@ export function SearchField({ label, value, onChange, autoFocus, style }: Search
 }
 
 const styles = StyleSheet.create({
-  field: { paddingLeft: spacing.ms },
+  field: { marginBottom: spacing.xs, paddingLeft: spacing.ms },
   input: { paddingHorizontal: spacing.sm },
 });

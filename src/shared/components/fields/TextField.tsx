@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useId, useState, type Ref } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -115,7 +115,10 @@ function Counter({ text, maxLength }: { text: string; maxLength: number }) {
 const useStyles = createStyles(({ sizes, typography }) => ({
   multiline: {
     minHeight: sizes.field * 2,
+    maxHeight: sizes.field * 6,
     lineHeight: typography.body.lineHeight,
     verticalAlign: 'top',
+    // Grows with the text, as it does on phones.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
 }));

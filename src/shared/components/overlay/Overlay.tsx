@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { useFocusReturn } from './useFocusReturn';
+import { useBrowserBackHandler } from '../../browserNavigation';
 
 // iOS cannot present a view controller while it dismisses another.
 const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 80 : 0;
@@ -16,7 +17,7 @@ export function runAfterDismissal(action: () => void): void {
 type OverlayProps = {
   /** The accessible name. */
   label: string;
-  /** Called for Escape and for Android's back button. */
+  /** Called for Escape, and for the back button of Android or the browser. */
   onRequestClose: () => void;
   children: ReactNode;
 };
@@ -24,6 +25,7 @@ type OverlayProps = {
 /** A modal layer that holds the keyboard focus for as long as it is mounted. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
   useFocusReturn();
+  useBrowserBackHandler(true, () => onRequestClose());
   return (
     <Modal
       transparent

@@ -17,6 +17,7 @@ import { sizes, spacing } from '@/theme/tokens';
 
 import { SheetContext } from './SheetContext';
 import { SheetBackground, SheetFooter, SheetHeader } from './SheetParts';
+import { useUnloadPrompt } from '../../browserNavigation';
 import { DialogOutlet, useDialog } from '../dialog/DialogProvider';
 import { Overlay, runAfterDismissal } from '../overlay/Overlay';
 import { Scrim } from '../overlay/Scrim';
@@ -62,6 +63,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
   }
 
   useImperativeHandle(ref, () => ({ close }));
+  useUnloadPrompt(isDirty && !closing);
 
   // A timer ends the exit, because BottomSheet ignores a close that precedes its first layout.
   useEffect(() => {

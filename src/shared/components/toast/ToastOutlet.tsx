@@ -8,6 +8,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { useCurrentToast, useToast, type Toast } from './ToastProvider';
+import { useUndoShortcut } from './useUndoShortcut';
 
 /** The live region of one screen. It stays mounted, because only its changes are announced. */
 export function ToastOutlet() {
@@ -24,12 +25,14 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }) {
   const styles = useStyles();
   const { hideToast } = useToast();
   const isFocused = useIsFocused();
-  if (!isFocused) return null;
 
   function handleAction() {
     hideToast();
     action?.onPress();
   }
+
+  useUndoShortcut(isFocused && action?.label === 'Undo' ? handleAction : null);
+  if (!isFocused) return null;
 
   return (
     <View role="status" style={styles.bar}>

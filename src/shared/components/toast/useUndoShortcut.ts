@@ -1,0 +1,2 @@
+/** The shortcut exists on the web only. */
+export function useUndoShortcut(_onUndo: (() => void) | null): void {}
