@@ -1,20 +1,22 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { useDayGroups } from '@/hooks/routines/useDayGroups';
 import { Card } from '@/shared/components/Card';
-import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
 import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
+import { sumBy } from '@domain/collections';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { NoRoutinesPrompt } from './NoRoutinesPrompt';
 import { RoutineRow } from './RoutineRow';
+import { RoutinesSection } from './RoutinesSection';
 
 const INITIAL_ROW_COUNT = 7;
+
+/** On a phone the breadcrumb takes a line of its own, which only a short list has room for. */
+const MAX_TALL_ROW_COUNT = 3;
 
 const GROUPS = [
   { key: 'due', label: 'Due routines' },
@@ -29,20 +31,13 @@ export function DayRoutines({ date }: DayRoutinesProps) {
   const styles = useStyles();
   const { groups, freezeGroups } = useDayGroups(date);
   const rowLimit = useIsFirstRender() ? INITIAL_ROW_COUNT : undefined;
-  const isWide = useIsWideWindow();
   const visibleGroups = GROUPS.filter(({ key }) => groups[key].length > 0);
+  const rowCount = sumBy(visibleGroups, ({ key }) => groups[key].length);
+  const hasBreadcrumbs = useIsWideWindow() || rowCount <= MAX_TALL_ROW_COUNT;
 
   return (
-    <Section
-      title="Routines"
-      action={{
-        label: 'Add',
-        'aria-label': 'Add routine',
-        icon: Plus,
-        onPress: () => router.push('/routines/new'),
-      }}
-    >
-      {visibleGroups.length === 0 && <NoRoutinesPrompt />}
+    <RoutinesSection isEmpty={rowCount === 0}>
+      {rowCount === 0 && <NoRoutinesPrompt />}
       <View style={styles.groups}>
         {visibleGroups.map(({ key, label }) => (
           <View key={key} role="group" aria-label={label} style={styles.group}>
@@ -57,7 +52,7 @@ export function DayRoutines({ date }: DayRoutinesProps) {
                   key={routineId}
                   routineId={routineId}
                   date={date}
-                  hasBreadcrumb={isWide}
+                  hasBreadcrumb={hasBreadcrumbs}
                   onToggle={freezeGroups}
                 />
               ))}
@@ -65,7 +60,7 @@ export function DayRoutines({ date }: DayRoutinesProps) {
           </View>
         ))}
       </View>
-    </Section>
+    </RoutinesSection>
   );
 }
 

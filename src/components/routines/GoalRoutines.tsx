@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { View } from 'react-native';
 
@@ -8,14 +7,13 @@ import { selectRow } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
-import { Section } from '@/shared/components/Section';
-import { TextButton } from '@/shared/components/TextButton';
 import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { createStyles } from '@/theme/createStyles';
 import type { Id } from '@domain/records/ids';
 import { sortByState } from '@domain/routines/routineState';
 
 import { RoutineHistory } from './RoutineHistory';
+import { RoutinesSection } from './RoutinesSection';
 
 const INITIAL_CARD_COUNT = 2;
 
@@ -34,25 +32,7 @@ export function GoalRoutines({ goalId }: GoalRoutinesProps) {
   const addRoutine = () => router.push(`/routines/new?goalId=${goalId}`);
 
   return (
-    <Section
-      title="Routines"
-      trailing={
-        routines.length > 0 && (
-          <TextButton
-            label="See all"
-            aria-label="See all routines"
-            size="small"
-            tone="secondary"
-            onPress={() => router.push(`/routines?goalId=${goalId}`)}
-          />
-        )
-      }
-      action={
-        isActive
-          ? { label: 'Add', 'aria-label': 'Add routine', icon: Plus, onPress: addRoutine }
-          : undefined
-      }
-    >
+    <RoutinesSection goalId={goalId} canAdd={isActive} isEmpty={routines.length === 0}>
       {routines.length === 0 && (
         <EmptyPrompt
           icon={Repeat}
@@ -68,7 +48,7 @@ export function GoalRoutines({ goalId }: GoalRoutinesProps) {
             <RoutineHistory key={id} routineId={id} />
           ))}
       </View>
-    </Section>
+    </RoutinesSection>
   );
 }
 

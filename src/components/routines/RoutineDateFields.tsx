@@ -1,13 +1,8 @@
-import { View } from 'react-native';
-
 import { useToday } from '@/shared/clock';
 import { DateField } from '@/shared/components/fields/DateField';
-import { createStyles } from '@/theme/createStyles';
 import { addMonths, type LocalDate } from '@domain/dates/localDate';
 import type { Routine } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
-
-const MIN_FIELD_WIDTH = 165;
 
 type RoutineDates = Pick<Routine, 'start_date' | 'end_date'>;
 
@@ -20,7 +15,6 @@ type RoutineDateFieldsProps = {
 };
 
 export function RoutineDateFields({ value, errors, deadline, onChange }: RoutineDateFieldsProps) {
-  const styles = useStyles();
   const today = useToday();
   const endShortcuts = [
     { label: 'Today', value: today },
@@ -29,13 +23,12 @@ export function RoutineDateFields({ value, errors, deadline, onChange }: Routine
   ];
 
   return (
-    <View style={styles.row}>
+    <>
       <DateField
         label="Start date"
         value={value.start_date}
         error={errors.start_date}
         onChange={(date) => onChange({ start_date: date })}
-        style={styles.field}
       />
       <DateField
         label="End date"
@@ -45,13 +38,7 @@ export function RoutineDateFields({ value, errors, deadline, onChange }: Routine
         value={value.end_date}
         error={errors.end_date}
         onChange={(date) => onChange({ end_date: date })}
-        style={styles.field}
       />
-    </View>
+    </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
-}));

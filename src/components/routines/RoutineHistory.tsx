@@ -19,7 +19,7 @@ import { getRoutineState, ROUTINE_STATE_LABELS } from '@domain/routines/routineS
 import { describeSchedule } from './describeSchedule';
 import { RoutineStats } from './RoutineStats';
 
-const STATE_TONES = { scheduled: 'event', in_progress: 'accent', ended: 'secondary' } as const;
+const STATE_TONES = { scheduled: 'event', ended: 'secondary' } as const;
 
 type RoutineHistoryProps = { routineId: Id };
 
@@ -54,7 +54,9 @@ export function RoutineHistory({ routineId }: RoutineHistoryProps) {
           )
         }
         suffix={
-          <Badge label={ROUTINE_STATE_LABELS[routineState]} tone={STATE_TONES[routineState]} />
+          routineState !== 'in_progress' && (
+            <Badge label={ROUTINE_STATE_LABELS[routineState]} tone={STATE_TONES[routineState]} />
+          )
         }
         onPress={() => router.push(`/routines/${routineId}`)}
       />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
@@ -40,7 +40,7 @@ export function RoutineMenu({ routineId, onClose }: RoutineMenuProps) {
     {
       label: 'Open its goal',
       detail: goal.title,
-      icon: Flag,
+      icon: Target,
       onPress: () => router.push(`/goals/${goal.id}`),
     },
     ...(getRoutineState(routine, goal, today) === 'in_progress' ? [endItem] : []),
