@@ -1,4 +1,4 @@
-import { getDayCompletion, getPeriodCount, getQuotaUrgency, isDueOn, isPendingOn } from './dueRule';
+import { getDayCompletion, getPeriodCount, isDueOn, isPendingOn } from './dueRule';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 
 // 1 February 2027 is a Monday.
@@ -70,34 +70,6 @@ describe('isPendingOn', () => {
   it('is false on the day that the goal was completed', () => {
     const log = buildLog({ goal: { status: 'achieved', completed_on: '2027-02-03' } });
     expect(isPendingOn(log, '2027-02-03', 'mon')).toBe(false);
-  });
-});
-
-describe('getQuotaUrgency', () => {
-  const log = buildLog({ ...buildWeekly(3), checks: ['2027-02-01'] });
-
-  it('is null while a day can still be skipped', () => {
-    expect(getQuotaUrgency(log, '2027-02-05', 'mon')).toBeNull();
-  });
-
-  it('reports a quota that needs every remaining day', () => {
-    expect(getQuotaUrgency(log, '2027-02-06', 'mon')).toEqual({
-      remainingCheckCount: 2,
-      remainingDayCount: 2,
-    });
-  });
-
-  it('excludes today once it is checked', () => {
-    const checked = buildLog({ ...buildWeekly(3), checks: ['2027-02-01', '2027-02-06'] });
-    expect(getQuotaUrgency(checked, '2027-02-06', 'mon')).toEqual({
-      remainingCheckCount: 1,
-      remainingDayCount: 1,
-    });
-  });
-
-  it('is null in a first period that is too short for the quota', () => {
-    const newLog = buildLog({ ...buildWeekly(3), start_date: '2027-02-06' });
-    expect(getQuotaUrgency(newLog, '2027-02-06', 'mon')).toBeNull();
   });
 });
 

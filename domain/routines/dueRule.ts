@@ -7,18 +7,10 @@ import {
   type PeriodUnit,
 } from './frequency';
 import { isCheckedOn, listLineageCheckDates, type RoutineLog } from './routineLog';
-import {
-  countDaysBetween,
-  getEarliestDate,
-  isInRange,
-  type LocalDate,
-  type WeekStart,
-} from '../dates/localDate';
+import { isInRange, type LocalDate, type WeekStart } from '../dates/localDate';
 import { formatCount } from '../text/text';
 
-export type PeriodCount = { checkCount: number; target: number; unit: PeriodUnit };
-
-export type QuotaUrgency = { remainingCheckCount: number; remainingDayCount: number };
+type PeriodCount = { checkCount: number; target: number; unit: PeriodUnit };
 
 export type DayCompletion = { doneCount: number; totalCount: number };
 
@@ -47,28 +39,6 @@ export function isDueOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart):
 /** Due on `date`, not yet checked, and part of an active goal: the condition for a reminder. */
 export function isPendingOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart): boolean {
   return log.goal.status === 'active' && !isCheckedOn(log, date) && isDueOn(log, date, weekStart);
-}
-
-/** Null unless the quota needs every day that can still be checked in the period. */
-export function getQuotaUrgency(
-  log: RoutineLog,
-  today: LocalDate,
-  weekStart: WeekStart,
-): QuotaUrgency | null {
-  const { routine, goal, activeRange } = log;
-  if (!isQuota(routine) || goal.status !== 'active' || !isDueOn(log, today, weekStart)) return null;
-
-  const period = getPeriod(routine, today, weekStart);
-  const { checkCount, target } = getPeriodCount(log, today, weekStart);
-  const lastDate = getEarliestDate(period.end, activeRange.end);
-  const remainingCheckCount = target - checkCount;
-  const remainingDayCount = countDaysBetween(today, lastDate) + (isCheckedOn(log, today) ? 0 : 1);
-  if (remainingDayCount === 0 || remainingDayCount > remainingCheckCount) return null;
-
-  // A routine that starts or ends inside the period is not held to a quota that does not fit.
-  const isPartialPeriod = activeRange.start > period.start || activeRange.end < period.end;
-  if (isPartialPeriod && remainingCheckCount > remainingDayCount) return null;
-  return { remainingCheckCount, remainingDayCount };
 }
 
 /** Whether the routine is part of `date`'s ring. A past rest day from a quota is not. */
@@ -106,11 +76,6 @@ export function describePeriodCount(
   const { checkCount, target, unit } = getPeriodCount(log, date, weekStart);
   const isCurrent = isInRange(today, getPeriod(log.routine, date, weekStart));
   return `${checkCount}/${target} ${isCurrent ? 'this' : 'that'} ${unit}`;
-}
-
-/** "2 to go, 2 days left". */
-export function describeUrgency({ remainingCheckCount, remainingDayCount }: QuotaUrgency): string {
-  return `${remainingCheckCount} to go, ${formatCount(remainingDayCount, 'day')} left`;
 }
 
 export function isDayComplete({ doneCount, totalCount }: DayCompletion): boolean {

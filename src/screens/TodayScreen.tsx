@@ -37,7 +37,7 @@ export function TodayScreen() {
           <WeekStrip date={date} onSelect={viewDate} />
           <DayVisions date={date} />
           <DayRoutines date={date} />
-          <DayCelebration date={date} />
+          {date === today && <DayCelebration />}
         </>
       ) : (
         <LoadingState message="Fetching your day…" />

@@ -12,10 +12,11 @@ import { Text } from '@/shared/components/Text';
 import { getEarliestDate, getWeekRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import { canCheckOn } from '@domain/routines/checks';
-import { describePeriodCount, describeUrgency, getQuotaUrgency } from '@domain/routines/dueRule';
+import { describePeriodCount } from '@domain/routines/dueRule';
 import { listRoutineDays } from '@domain/routines/routineDays';
 import { isCheckedOn } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
+import { describeUrgency } from '@domain/routines/urgency';
 
 import { Breadcrumb } from './Breadcrumb';
 import { StreakLabel } from './StreakLabel';
@@ -38,7 +39,7 @@ export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }:
   const toggleCheck = useToggleCheck();
   if (!log) return null;
 
-  const urgency = date === today ? getQuotaUrgency(log, today, weekStart) : null;
+  const urgency = date === today ? describeUrgency(log, today, weekStart) : null;
   const streak = getCurrentStreak(log, getEarliestDate(date, today), weekStart);
 
   function handleToggle() {
@@ -68,9 +69,9 @@ export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }:
           <Text variant="detail" tone="secondary">
             {describePeriodCount(log, date, today, weekStart)}
           </Text>
-          {urgency && (
+          {urgency !== null && (
             <Text variant="detail" tone="accent">
-              {describeUrgency(urgency)}
+              {urgency}
             </Text>
           )}
           {hasBreadcrumb && <Breadcrumb goal={log.goal} />}

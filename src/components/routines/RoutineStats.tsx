@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flame from 'lucide-react-native/icons/flame';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -20,7 +21,6 @@ import { formatCount } from '@domain/text/text';
 
 import { HistoryGrid } from './HistoryGrid';
 import { COLUMN_WIDTH } from './historyGridLayout';
-import { StreakLabel } from './StreakLabel';
 import { useGridWidth } from './useGridWidth';
 
 type RoutineStatsProps = { log: RoutineLog };
@@ -39,6 +39,8 @@ export function RoutineStats({ log }: RoutineStatsProps) {
   const counts = countChecksByDate([log], range);
   const hasEarlierPage = range.start > log.activeRange.start;
   const { checkCount, expectedCount, percent } = getRoutineProgress(log, today);
+  const isInProgress = getRoutineState(log.routine, log.goal, today) === 'in_progress';
+  const streak = getCurrentStreak(log, today, weekStart);
   const bestStreak = getBestStreak(log, today, weekStart);
 
   return (
@@ -56,8 +58,8 @@ export function RoutineStats({ log }: RoutineStatsProps) {
             label={`${checkCount}/${expectedCount} check-offs · ${formatPercent(percent)}`}
           />
           <View style={styles.streaks}>
-            {getRoutineState(log.routine, log.goal, today) === 'in_progress' && (
-              <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />
+            {isInProgress && streak.length > 0 && (
+              <MetaItem icon={Flame} label={formatStreak(streak)} color={color} />
             )}
             {bestStreak.length > 0 && (
               <MetaItem label={`Best ${formatStreak(bestStreak)}`} tone="muted" />

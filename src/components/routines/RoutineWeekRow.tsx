@@ -52,26 +52,26 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
       <ListRow
         title={<HighlightedText text={routine.title} terms={terms} />}
         meta={
-          <>
-            <View style={styles.breadcrumb}>
-              <Breadcrumb goal={log.goal} />
-            </View>
+          <View style={styles.column}>
+            <Breadcrumb goal={log.goal} />
             <Text variant="detail" tone="secondary">
               {describeSchedule(log, date, today, weekStart)}
             </Text>
+          </View>
+        }
+        trailing={
+          <View style={styles.trailing}>
+            <IconButton
+              icon={Ellipsis}
+              label={`Actions for ${routine.title}`}
+              variant="plain"
+              onPress={() => onOpenMenu(routine.id)}
+              style={styles.menuButton}
+            />
             {isInProgress && (
               <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />
             )}
-          </>
-        }
-        trailing={
-          <IconButton
-            icon={Ellipsis}
-            label={`Actions for ${routine.title}`}
-            variant="plain"
-            onPress={() => onOpenMenu(routine.id)}
-            style={styles.menuButton}
-          />
+          </View>
         }
         onPress={() => router.push(`/routines/${routine.id}`)}
         style={isWide && styles.column}
@@ -93,6 +93,11 @@ const useStyles = createStyles(({ spacing }) => ({
   columns: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
   ringColumn: { paddingTop: spacing.ms },
-  breadcrumb: { width: '100%' },
-  menuButton: { alignSelf: 'flex-start', marginHorizontal: -spacing.sm },
+  trailing: {
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.sm + spacing.xxs,
+  },
+  menuButton: { marginRight: -spacing.sm },
 }));

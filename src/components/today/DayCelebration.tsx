@@ -6,23 +6,20 @@ import { Ornament } from '@/shared/components/Ornament';
 import { SpringView } from '@/shared/components/SpringView';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
-import type { LocalDate } from '@domain/dates/localDate';
 import { isDayComplete } from '@domain/routines/dueRule';
 
-type DayCelebrationProps = { date: LocalDate };
-
 /** Place it after the routines, so that its appearance moves none of their rows. */
-export function DayCelebration({ date }: DayCelebrationProps) {
+export function DayCelebration() {
   const styles = useStyles();
   const today = useToday();
-  const isComplete = isDayComplete(useDayCompletion(date));
+  const isComplete = isDayComplete(useDayCompletion(today));
   return (
     <View aria-live="polite">
       {isComplete && (
         <SpringView style={styles.celebration}>
           <Ornament />
           <Text variant="heading" align="center">
-            {date === today ? 'All done for today' : 'All done that day'}
+            All done for today
           </Text>
           <Text variant="detail" tone="secondary" align="center">
             Another stretch of the path is lit.

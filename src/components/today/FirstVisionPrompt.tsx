@@ -22,7 +22,7 @@ export function FirstVisionPrompt() {
             Add your first vision
           </Text>
           <Text variant="detail" tone="secondary" style={styles.text}>
-            Name a dream, and find the step you can take today.
+            From a dream to today’s step.
           </Text>
           <View style={styles.action}>
             <GoldFill />
@@ -51,7 +51,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.md,
   },
 }));

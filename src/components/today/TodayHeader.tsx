@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useCurrentTime, useToday } from '@/shared/clock';
@@ -18,6 +18,9 @@ import { DayRing } from './DayRing';
 
 const MAX_TEXT_SCALE = 1.4;
 
+/** The window width at which the longest greeting fits beside the ring in the display size. */
+const MIN_DISPLAY_WIDTH = 340;
+
 type TodayHeaderProps = {
   date: LocalDate;
   isLoaded: boolean;
@@ -29,12 +32,17 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
   const today = useToday();
   const time = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
   const dateLabel = formatLongDate(date, today);
 
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <Text variant="display" headingLevel={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text
+          variant={isNarrow ? 'title' : 'display'}
+          headingLevel={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {getDayHeading(date, today, time)}
         </Text>
         <View style={styles.dateLine}>

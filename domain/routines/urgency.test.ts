@@ -1,0 +1,31 @@
+import { describeUrgency } from './urgency';
+import { buildLog, buildMonthly, buildWeekly } from '../../test/support/routineLogs';
+
+// 1 February 2027 is a Monday.
+const toDate = (day) => `2027-02-0${day}`;
+
+describe('describeUrgency', () => {
+  it.each([
+    [[1], 5, null],
+    [[1], 6, '2 to go, 2 days left'],
+    [[1, 6], 6, '1 to go, 1 day left'],
+    [[1, 6, 7], 7, 'Made it just in time'],
+    [[1, 7], 7, 'A fresh start tomorrow'],
+    [[1, 2, 3], 7, null],
+    [[1, 2, 3, 7], 7, null],
+  ])('for 3 a week checked on days %j is on day %i %j', (days, day, expected) => {
+    const log = buildLog({ ...buildWeekly(3), checks: days.map(toDate) });
+    expect(describeUrgency(log, toDate(day), 'mon')).toBe(expected);
+  });
+
+  it('counts to the end of the month for a monthly quota', () => {
+    expect(describeUrgency(buildLog(buildMonthly(3)), '2027-02-26', 'mon')).toBe(
+      '3 to go, 3 days left',
+    );
+  });
+
+  it('is null in a first period that is too short for the quota', () => {
+    const log = buildLog({ ...buildWeekly(3), start_date: toDate(6) });
+    expect(describeUrgency(log, toDate(6), 'mon')).toBeNull();
+  });
+});
