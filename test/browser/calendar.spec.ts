@@ -1,0 +1,190 @@
+import { listAxeViolations } from './support/accessibility';
+import { chooseInDialog, expectEventDays, getDayCell, getEventRow, getGrid, pressButton } from './support/calendar';
+import { expect, test, TODAY } from './support/fixtures';
+import { buildCheck, buildDiaryEntry, buildEvent, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+
+async function seedMonth({ client, user }) {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id, deadline: '2027-01-20' });
+  const routine = buildRoutine({ goal_id: goal.id, start_date: '2027-01-04' });
+  await client.pushRows({
+    visions: [vision],
+    goals: [goal],
+    routines: [routine],
+    routine_checks: ['2027-01-04', '2027-01-05'].map((date) => buildCheck(routine, date)),
+    events: [
+      buildEvent({ date: TODAY, location: 'Café Luz' }),
+      buildEvent({ title: 'Porto trip', all_day: true, date: '2027-01-15', end_date: '2027-01-18' }),
+    ],
+    todos: [buildTodo({ due_date: TODAY }), buildTodo({ title: 'Pack', due_date: '2027-01-14' })],
+    diary_entries: [buildDiaryEntry(user.id, { date: TODAY, mood: 4, body: 'Frost on the path.' })],
+  });
+}
+
+const getMonthHeading = (page, name) => page.getByRole('heading', { level: 1, name });
+
+async function swipeGrid(page, distance) {
+  const { x, y, width, height } = await getGrid(page).boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+test.describe('with a month of records', () => {
+  test.beforeEach(async ({ account, openApp }) => {
+    await seedMonth(account);
+    await openApp('/calendar');
+  });
+
+  test('cells draw and speak their dots, ring, flag and band', async ({ page }) => {
+    const today = getDayCell(page, '7 January');
+    await expect(today).toHaveAccessibleName('Thursday 7 January, 1 event, 1 to-do, diary entry, 0 of 1 routine done');
+    const dotIds = await today.getByTestId(/^dot-/).evaluateAll((dots) => dots.map((dot) => dot.dataset.testid));
+    expect(dotIds).toEqual(['dot-event', 'dot-todo', 'dot-diary']);
+    await expect(getDayCell(page, '20 January')).toHaveAccessibleName(/1 goal deadline$/);
+    await expect(page.getByRole('radio').filter({ has: page.getByTestId('band') })).toHaveText(['15', '16', '17', '18']);
+  });
+
+  test('a legend chip hides and shows its layer', async ({ page }) => {
+    const chip = page.getByRole('checkbox', { name: 'Events' });
+    await chip.uncheck();
+    await expectEventDays(page, []);
+    await expect(getDayCell(page, '7 January').getByTestId(/^dot-/)).toHaveCount(2);
+    await chip.check();
+    await expectEventDays(page, [7, 15, 16, 17, 18]);
+  });
+
+  test('the full-height month writes titles in its cells', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Full' }).click();
+    await expect(getDayCell(page, '7 January')).toContainText('Physio appointment');
+    await expect(getDayCell(page, '20 January')).toContainText('Finish a half marathon');
+    await expect(getGrid(page).getByText('Porto trip')).toHaveCount(2);
+    expect(await listAxeViolations(page)).toEqual([]);
+  });
+
+  test('ticking in the day’s list updates the ring and the summary', async ({ page }) => {
+    await getDayCell(page, '6 January').click();
+    await expect(page.getByRole('heading', { name: 'Wednesday 6 January' })).toBeVisible();
+    await page.getByRole('checkbox', { name: 'Easy run' }).click();
+    await expect(getDayCell(page, '6 January')).toHaveAccessibleName(/1 of 1 routine done/);
+
+    await getDayCell(page, '14 January').click();
+    await page.getByRole('checkbox', { name: 'Pack' }).click();
+    await expect(page.getByText('75%routines kept1to-do done1day written')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: 'Pack' })).toBeChecked();
+    await expect(page.getByRole('img', { name: /mood/i })).toBeVisible();
+  });
+
+  test('a to-do is added to the selected day without leaving the month', async ({ page }) => {
+    await getDayCell(page, '22 January').click();
+    await pressButton(page, 'Add to this day');
+    await chooseInDialog(page, 'Friday 22 January', 'button', 'To-do');
+    await page.getByRole('textbox', { name: 'New to-do' }).fill('Book a table');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('textbox', { name: 'New to-do' })).toBeEmpty();
+    await page.keyboard.press('Escape');
+    await expect(getDayCell(page, '22 January')).toHaveAccessibleName(/1 to-do$/);
+    await expect(page.getByRole('checkbox', { name: 'Book a table' })).toBeVisible();
+  });
+
+  test('an event moves to another day from its row, with Undo', async ({ page }) => {
+    await pressButton(page, 'Actions for Physio appointment');
+    await chooseInDialog(page, 'Physio appointment', 'button', 'Move to another day');
+    await chooseInDialog(page, 'Move to', 'radio', '12 January 2027');
+    await expectEventDays(page, [12, 15, 16, 17, 18]);
+    await pressButton(page, 'Undo');
+    await expectEventDays(page, [7, 15, 16, 17, 18]);
+  });
+
+  test('the agenda lists what is coming, and search narrows it', async ({ page }) => {
+    await pressButton(page, 'Agenda');
+    const dayHeadings = page.getByRole('heading', { level: 2 });
+    await expect(dayHeadings).toHaveText([/ 7 January/, /14 January/, /15 January/, /20 January/]);
+    await page.getByRole('searchbox').fill('cafe');
+    await expect(dayHeadings).toHaveText([/ 7 January/]);
+    await expect(getEventRow(page, 'Physio appointment')).toBeVisible();
+    await page.getByRole('searchbox').fill('dentist');
+    await expect(page.getByText('Nothing matches')).toBeVisible();
+  });
+});
+
+test('arrows, swipes and the jump turn the month at a constant height', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  const { height } = await getGrid(page).boundingBox();
+
+  await pressButton(page, 'Next month');
+  await expect(getGrid(page).getByRole('radio')).toHaveCount(28);
+  expect(await getGrid(page).boundingBox()).toMatchObject({ height });
+
+  await swipeGrid(page, -120);
+  await expect(getDayCell(page, '1 March')).toBeChecked();
+
+  await pressButton(page, 'March 2027');
+  await pressButton(page, 'Next year');
+  await chooseInDialog(page, 'Go to a month', 'radio', 'July 2028');
+  await expect(getGrid(page).getByRole('radio')).toHaveCount(42);
+  expect(await getGrid(page).boundingBox()).toMatchObject({ height });
+
+  await pressButton(page, 'Back to today');
+  await expect(getMonthHeading(page, 'January 2027')).toBeVisible();
+  await expect(getDayCell(page, '7 January')).toBeChecked();
+});
+
+test('the grid folds to the selected week and turns by weeks', async ({ page, openApp }) => {
+  await openApp('/calendar?date=2027-01-28');
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await pressButton(page, 'Next week');
+  await expect(getGrid(page).getByRole('radio')).toHaveText(['1', '2', '3', '4', '5', '6', '7']);
+  await expect(getDayCell(page, '4 February')).toBeChecked();
+});
+
+test('the grid follows a new week start at once', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  const firstCell = getGrid(page).getByRole('radio').first();
+  await expect(firstCell).toHaveAccessibleName(/^Monday,? 28 December/);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Sunday', exact: true }).click();
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(firstCell).toHaveAccessibleName(/^Sunday,? 27 December/);
+});
+
+test('the selection follows today past midnight', async ({ page, openApp }) => {
+  await openApp('/calendar?date=2027-02-30');
+  await expect(getDayCell(page, '7 January')).toBeChecked();
+  await page.clock.fastForward('15:00:00');
+  await expect(getDayCell(page, '8 January')).toBeChecked();
+});
+
+test('a wide window shows the month and the day side by side', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openApp('/calendar');
+  const grid = await getGrid(page).boundingBox();
+  const heading = await page.getByRole('heading', { name: 'Thursday 7 January' }).boundingBox();
+  expect(heading.x).toBeGreaterThan(grid.x + grid.width);
+});
+
+test('the empty calendar points to the importer', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await page.getByRole('button', { name: /Bring your calendar in/ }).click();
+  await expect(page).toHaveURL('/import');
+});
+
+for (const timezoneId of ['Asia/Seoul', 'Europe/Berlin', 'America/Denver']) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('dates and times do not shift, even across a clock change', async ({ page, account, openApp }) => {
+      await account.client.pushRows({
+        events: [
+          buildEvent({ title: 'Birthday', all_day: true, date: '1990-03-01', rrule: 'FREQ=YEARLY' }),
+          buildEvent({ title: 'Night bus', date: '2027-03-14', start_time: '02:30', end_time: '03:30', rrule: 'FREQ=WEEKLY;COUNT=3' }),
+        ],
+      });
+      await openApp('/calendar?date=2027-03-01');
+      await expectEventDays(page, [1, 14, 21, 28]);
+      await getDayCell(page, '28 March').click();
+      await expect(getEventRow(page, 'Night bus')).toContainText('02:30');
+    });
+  });
+}

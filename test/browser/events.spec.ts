@@ -1,0 +1,180 @@
+import { listAxeViolations } from './support/accessibility';
+import { chooseInDialog, expectEventDays, getDayCell, getEventRow, pressButton } from './support/calendar';
+import { expect, test, TODAY } from './support/fixtures';
+import { buildEvent } from '../support/rows';
+
+const getField = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}:`) });
+const fillTitle = (page, title) => page.getByRole('textbox', { name: 'Title' }).fill(title);
+
+async function chooseOption(page, label, option) {
+  await getField(page, label).click();
+  await chooseInDialog(page, label, 'radio', option);
+}
+
+async function setTime(page, label, time) {
+  await getField(page, label).click();
+  await page.getByLabel('Exact time').fill(time);
+  await chooseInDialog(page, label, 'button', 'Done');
+}
+
+test('an event is added on the selected day, and its end follows its start', async ({ page, account, openApp }) => {
+  await openApp('/calendar');
+  await getDayCell(page, '12 January').click();
+  await pressButton(page, 'Add to this day');
+  await chooseInDialog(page, 'Tuesday 12 January', 'button', 'Event');
+  await fillTitle(page, 'Dentist');
+  await setTime(page, 'Start', '14:30');
+  await chooseOption(page, 'Reminder', '15 min before');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Bring the form');
+  await pressButton(page, 'Save event');
+
+  await expect(getEventRow(page, 'Dentist')).toContainText('15 min before');
+  await expect.poll(() => account.client.readRows('events')).toMatchObject([
+    { date: '2027-01-12', start_time: '14:30', end_time: '15:30', remind_min: 15, note: 'Bring the form' },
+  ]);
+});
+
+test('an end at the start shows an error and saves nothing', async ({ page, openApp }) => {
+  await openApp('/events/new?date=2027-01-12');
+  await fillTitle(page, 'Dentist');
+  await setTime(page, 'End', '09:00');
+  await pressButton(page, 'Save event');
+  await expect(page.getByRole('alert')).toHaveText('The end must be after the start, on the same day.');
+
+  await pressButton(page, 'Back');
+  await chooseInDialog(page, 'Discard changes?', 'button', 'Discard');
+  await expectEventDays(page, []);
+});
+
+test('a custom reminder takes any number of minutes up to four weeks', async ({ page, openApp }) => {
+  await openApp('/events/new');
+  await chooseOption(page, 'Reminder', 'Custom…');
+  const input = page.getByRole('textbox', { name: 'How long before' });
+  await input.fill('50000');
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 0 to 40,320.');
+  await input.fill('95');
+  await chooseInDialog(page, 'Custom reminder', 'button', 'Done');
+  await expect(getField(page, 'Reminder')).toHaveText('1 h 35 min before');
+});
+
+test('an all-day event spans days', async ({ page, openApp }) => {
+  await openApp('/events/new?date=2027-01-15');
+  await fillTitle(page, 'Porto trip');
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await chooseOption(page, 'Last day', '18 January 2027');
+  await pressButton(page, 'Save event');
+  await expectEventDays(page, [15, 16, 17, 18]);
+  await getDayCell(page, '16 January').click();
+  await expect(getEventRow(page, 'Porto trip')).toContainText('Day 2 of 4');
+});
+
+test('a duplicate notes its overlap with the original, and still saves', async ({ page, account, openApp }) => {
+  await account.client.pushRows({ events: [buildEvent()] });
+  await openApp('/calendar');
+  await getEventRow(page, 'Physio appointment').click();
+  await expect(page.getByRole('heading', { name: 'Edit event' })).toBeVisible();
+  await expect(page.getByText('This overlaps')).toBeHidden();
+
+  await pressButton(page, 'Duplicate');
+  await expect(page.getByText('This overlaps “Physio appointment” (10:00 – 10:45).')).toBeVisible();
+  await pressButton(page, 'Save event');
+  await expect(getEventRow(page, 'Physio appointment')).toHaveCount(2);
+});
+
+test('a deleted event comes back with Undo', async ({ page, account, openApp }) => {
+  await account.client.pushRows({ events: [buildEvent()] });
+  await openApp('/calendar');
+  await getEventRow(page, 'Physio appointment').click();
+  await pressButton(page, 'Delete event');
+  await expectEventDays(page, []);
+  await pressButton(page, 'Undo');
+  await expectEventDays(page, [7]);
+});
+
+test('a custom repeat runs on chosen weekdays a number of times', async ({ page, openApp }) => {
+  await openApp('/events/new?date=2027-01-12');
+  await fillTitle(page, 'Swimming');
+  await chooseOption(page, 'Repeat', 'Custom…');
+  await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  expect(await listAxeViolations(page)).toEqual([]);
+  await chooseInDialog(page, 'Custom repeat', 'button', 'Done');
+  await chooseOption(page, 'Stop repeating', 'After a number of times…');
+  await page.getByRole('textbox', { name: 'Number of times' }).fill('3');
+  await chooseInDialog(page, 'Stop repeating', 'button', 'Done');
+  await pressButton(page, 'Save event');
+  await expectEventDays(page, [12, 14, 19]);
+});
+
+test('a repeat on the last Friday stops after a date', async ({ page, openApp }) => {
+  await openApp('/events/new?date=2027-01-29');
+  await chooseOption(page, 'Repeat', 'Every month on the last Friday');
+  await chooseOption(page, 'Stop repeating', 'After a date…');
+  await chooseInDialog(page, 'Repeat until', 'button', '3 months');
+  await expect(page.getByText(/^Then /)).toHaveText('Then 26 Feb · 26 Mar');
+});
+
+test('a monthly repeat moved to 31 August clamps to the end of shorter months', async ({ page, openApp }) => {
+  await openApp('/events/new?date=2027-08-10');
+  await chooseOption(page, 'Repeat', 'Every month on the 10th');
+  await chooseOption(page, 'Date', '31 August 2027');
+  await expect(page.getByText(/^Then /)).toHaveText(/30 Sept? · 31 Oct · 30 Nov/);
+});
+
+test.describe('a weekly event', () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    const series = buildEvent({ title: 'Choir', date: '2027-01-11', rrule: 'FREQ=WEEKLY' });
+    await account.client.pushRows({ events: [series] });
+    await openApp('/calendar?date=2027-01-18');
+    await expectEventDays(page, [11, 18, 25]);
+  });
+
+  for (const [scope, expectedDays] of [
+    ['This event', [11, 20, 25]],
+    ['This and following', [11, 20, 27]],
+    ['All events', [13, 20, 27]],
+  ]) {
+    test(`moves to another day with the scope "${scope}"`, async ({ page }) => {
+      await getEventRow(page, 'Choir').click();
+      await chooseOption(page, 'Date', '20 January 2027');
+      await pressButton(page, 'Save event');
+      await chooseInDialog(page, 'Change a repeating event', 'button', scope);
+      await expectEventDays(page, expectedDays);
+    });
+  }
+
+  test('is deleted in each scope, and restored by Undo', async ({ page }) => {
+    for (const [scope, expectedDays] of [
+      ['This event', [11, 25]],
+      ['This and following', [11]],
+      ['All events', []],
+    ]) {
+      await pressButton(page, 'Actions for Choir');
+      await chooseInDialog(page, 'Choir', 'button', 'Delete');
+      await chooseInDialog(page, 'Delete a repeating event', 'button', scope);
+      await expectEventDays(page, expectedDays);
+      await pressButton(page, 'Undo');
+      await expectEventDays(page, [11, 18, 25]);
+    }
+  });
+
+  test('shows a changed occurrence on a second device', async ({ page, account, openDevice }) => {
+    await getEventRow(page, 'Choir').click();
+    await fillTitle(page, 'Concert');
+    await pressButton(page, 'Save event');
+    await chooseInDialog(page, 'Change a repeating event', 'button', 'This event');
+    await expect.poll(() => account.client.readRows('events')).toHaveLength(2);
+
+    const otherPage = await openDevice('/calendar?date=2027-01-18');
+    await expect(getEventRow(otherPage, 'Concert')).toBeVisible();
+    await expect(getEventRow(otherPage, 'Choir')).toBeHidden();
+  });
+});
+
+test('Today lists events by time and counts down to the next', async ({ page, account, openApp }) => {
+  const bookClub = buildEvent({ title: 'Book club', date: TODAY, start_time: '19:30', end_time: '22:00' });
+  await account.client.pushRows({ events: [bookClub, buildEvent({ date: TODAY })] });
+  await page.clock.setFixedTime(`${TODAY}T09:20:00Z`);
+  await openApp();
+  await expect(getEventRow(page, '(Physio|Book)')).toHaveText([/Physio appointmentin 40 min$/, /Book club$/]);
+});
