@@ -1,6 +1,6 @@
+import { groupAgendaDays, searchAgenda } from './agenda';
 import { buildOccurrence, buildSpan } from '../../test/support/dayContents';
 import { buildGoal, buildTodo } from '../../test/support/rows';
-import { groupAgendaDays, searchAgenda } from './agenda';
 
 const TODAY = '2027-01-07';
 const RANGE = { start: TODAY, end: '2027-01-31' };

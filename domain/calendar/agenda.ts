@@ -1,9 +1,9 @@
 import { groupBy } from '../collections';
+import { listItems, type CalendarItem, type ItemSources } from './items';
 import { getLatestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
 import { matchesRow } from '../search/matching';
 import { parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
-import { listItems, type CalendarItem, type ItemSources } from './items';
 
 type AgendaDay = { date: LocalDate; items: CalendarItem[] };
 

@@ -1,5 +1,5 @@
-import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
 import { assignLanes, layOutTitles } from './cellTitles';
+import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
 
 const WEEK = { start: '2027-02-01', end: '2027-02-07' };
 const course = buildSpan('Course', '2027-01-30', '2027-02-02');

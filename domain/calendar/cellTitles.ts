@@ -1,3 +1,4 @@
+import type { DayContents } from './dayContents';
 import {
   countDaysBetween,
   getEarliestDate,
@@ -5,7 +6,6 @@ import {
   type DateRange,
 } from '../dates/localDate';
 import type { Occurrence } from '../events/occurrences';
-import type { DayContents } from './dayContents';
 
 /** A title in a cell of the full-height month. A `spacer` reserves a line for a bar or a gap. */
 export type CellTitle = {

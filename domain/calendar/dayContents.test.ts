@@ -1,5 +1,5 @@
-import { buildTodo } from '../../test/support/rows';
 import { listCalendarTodos } from './dayContents';
+import { buildTodo } from '../../test/support/rows';
 
 const date = '2027-01-15';
 

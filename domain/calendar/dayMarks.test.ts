@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
-import { buildDiaryEntry, buildGoal, buildTodo } from '../../test/support/rows';
 import { CALENDAR_LAYERS, removeLayers } from './dayContents';
 import { getDayMarks } from './dayMarks';
+import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
+import { buildDiaryEntry, buildGoal, buildTodo } from '../../test/support/rows';
 
 const date = '2027-01-07';
 const fullDay = buildDayContents(date, {

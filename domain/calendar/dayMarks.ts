@@ -1,7 +1,7 @@
+import type { DayContents } from './dayContents';
 import type { Id } from '../records/ids';
 import { describeCompletion, getCompletionShare } from '../routines/dueRule';
 import { formatCount } from '../text/text';
-import type { DayContents } from './dayContents';
 
 export type DotKind = 'event' | 'todo' | 'diary';
 

@@ -1,6 +1,6 @@
+import type { DayContents } from './dayContents';
 import type { Occurrence } from '../events/occurrences';
 import type { Goal, Todo } from '../records/types';
-import type { DayContents } from './dayContents';
 
 /** A row of the day's list or of the agenda. */
 export type CalendarItem =

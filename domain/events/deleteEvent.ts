@@ -1,8 +1,8 @@
+import { collectReplacedKeys, findRegularOccurrence } from './occurrences';
+import { listFollowingExceptions, toException, type EditScope, type EventTarget } from './target';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { CalendarEvent } from '../records/types';
 import { endRuleBefore } from '../recurrence/expand';
-import { collectReplacedKeys, findRegularOccurrence } from './occurrences';
-import { listFollowingExceptions, toException, type EditScope, type EventTarget } from './target';
 
 function hasOccurrences(series: CalendarEvent, exceptions: readonly CalendarEvent[]): boolean {
   return (

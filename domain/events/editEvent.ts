@@ -1,12 +1,3 @@
-import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
-import type { Id } from '../records/ids';
-import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
-import { listChangedFields, pickFields } from '../records/tables';
-import type { CalendarEvent } from '../records/types';
-import { findNearestPatternDate } from '../recurrence/anchor';
-import { moveRule } from '../recurrence/choices';
-import { continueRule, endRuleBefore, isOccurrenceDate } from '../recurrence/expand';
-import { formatRule, parseRule } from '../recurrence/rule';
 import { countExtraDays } from './occurrences';
 import {
   listFollowingExceptions,
@@ -17,6 +8,15 @@ import {
   type EditScope,
   type EventTarget,
 } from './target';
+import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
+import type { Id } from '../records/ids';
+import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import { listChangedFields, pickFields } from '../records/tables';
+import type { CalendarEvent } from '../records/types';
+import { findNearestPatternDate } from '../recurrence/anchor';
+import { moveRule } from '../recurrence/choices';
+import { continueRule, endRuleBefore, isOccurrenceDate } from '../recurrence/expand';
+import { formatRule, parseRule } from '../recurrence/rule';
 
 const DETAIL_FIELDS = ['title', 'note', 'location', 'remind_min'] as const;
 

@@ -1,9 +1,9 @@
+import { setStartDate } from './target';
+import { getDefaultTimes } from './timing';
 import type { LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
 import type { CalendarEvent } from '../records/types';
 import { moveRule } from '../recurrence/choices';
-import { setStartDate } from './target';
-import { getDefaultTimes } from './timing';
 
 /** What the editor holds. The schema drops the times or the last day according to `all_day`. */
 export type EventFields = Omit<

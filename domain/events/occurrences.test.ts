@@ -1,10 +1,10 @@
-import { buildEvent } from '../../test/support/rows';
 import {
   groupOccurrencesByDate,
   listOccurrences,
   listRepresentativeOccurrences,
 } from './occurrences';
 import { toException } from './target';
+import { buildEvent } from '../../test/support/rows';
 
 const FEBRUARY = { start: '2027-02-01', end: '2027-02-28' };
 const series = buildEvent({ title: 'Choir', date: '2027-01-04', rrule: 'FREQ=WEEKLY' });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildEvent } from '../../test/support/rows';
-import { parseRow } from '../records/validation';
-import { moveRule } from '../recurrence/choices';
 import { deleteEvent } from './deleteEvent';
 import { editEvent, listEditScopes, moveEvent } from './editEvent';
 import { listOccurrences } from './occurrences';
 import { resolveTarget } from './target';
+import { buildEvent } from '../../test/support/rows';
+import { parseRow } from '../records/validation';
+import { moveRule } from '../recurrence/choices';
 
 const YEAR = { start: '2027-01-01', end: '2027-12-31' };
 

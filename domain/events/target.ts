@@ -1,9 +1,9 @@
+import { collectReplacedKeys, countExtraDays, getRepresentativeOccurrence } from './occurrences';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import type { CalendarEvent } from '../records/types';
 import { makeRuleExplicit } from '../recurrence/anchor';
 import { isOccurrenceDate } from '../recurrence/expand';
-import { collectReplacedKeys, countExtraDays, getRepresentativeOccurrence } from './occurrences';
 
 export type EditScope = 'this' | 'following' | 'all';
 

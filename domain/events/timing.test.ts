@@ -1,6 +1,6 @@
-import { buildEvent } from '../../test/support/rows';
 import { createOccurrence } from './occurrences';
 import { getCountdowns, getDefaultTimes, getFollowingEndTime, listOverlaps } from './timing';
+import { buildEvent } from '../../test/support/rows';
 
 const allDay = createOccurrence(buildEvent({ all_day: true }));
 const morning = createOccurrence(buildEvent({ start_time: '10:00', end_time: '10:45' }));

@@ -1,3 +1,4 @@
+import type { Occurrence } from './occurrences';
 import type { LocalDate } from '../dates/localDate';
 import {
   fromMinuteOfDay,
@@ -7,7 +8,6 @@ import {
   type LocalTime,
 } from '../dates/localTime';
 import type { CalendarEvent } from '../records/types';
-import type { Occurrence } from './occurrences';
 
 type EventTimes = Pick<CalendarEvent, 'start_time' | 'end_time'>;
 

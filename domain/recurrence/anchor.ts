@@ -1,6 +1,6 @@
-import { fromEpochDay, toEpochDay, type LocalDate } from '../dates/localDate';
 import { addImpliedParts, getPeriodIndex, listPeriodDays } from './periods';
 import { formatRule, parseRule } from './rule';
+import { fromEpochDay, toEpochDay, type LocalDate } from '../dates/localDate';
 
 /** The same series, written so that its days no longer depend on `start`. */
 export function makeRuleExplicit(rrule: string, start: LocalDate): string {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { addDays, MAX_DATE } from '../dates/localDate';
 import { buildRule, createChoices, listDayPatterns, moveRule, parseChoices } from './choices';
 import { findNextOccurrenceDate, listOccurrenceDates } from './expand';
 import { FREQUENCIES } from './rule';
+import { addDays, MAX_DATE } from '../dates/localDate';
 
 function listLaterDates(frequency, choices, start, weekStart = 'mon') {
   const rrule = buildRule(createChoices(frequency, choices), start, weekStart);

@@ -1,3 +1,5 @@
+import { addImpliedParts } from './periods';
+import { createRule, formatRule, parseRule, type Frequency, type Rule } from './rule';
 import {
   countDaysInMonth,
   DAYS_PER_WEEK,
@@ -9,8 +11,6 @@ import {
   type Weekday,
   type WeekStart,
 } from '../dates/localDate';
-import { addImpliedParts } from './periods';
-import { createRule, formatRule, parseRule, type Frequency, type Rule } from './rule';
 
 /** How a monthly or yearly repeat derives its day from the start date. */
 export type DayPattern = 'dayOfMonth' | 'lastDay' | 'nthWeekday' | 'lastWeekday';

@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 
-import { DAYS_PER_WEEK, toEpochDay, type LocalDate } from '../dates/localDate';
 import { buildClampedDayParts, WORKING_WEEKDAYS } from './choices';
 import { addImpliedParts } from './periods';
 import { parseRule, type Frequency, type OrdinalWeekday, type Rule } from './rule';
+import { DAYS_PER_WEEK, toEpochDay, type LocalDate } from '../dates/localDate';
 
 export const FREQUENCY_UNITS: Record<Frequency, string> = {
   DAILY: 'day',

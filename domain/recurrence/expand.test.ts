@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { addDays, MAX_DATE } from '../dates/localDate';
 import { continueRule, endRuleBefore, findNextOccurrenceDate, listOccurrenceDates } from './expand';
+import { addDays, MAX_DATE } from '../dates/localDate';
 
 function listAllDates(rrule, start) {
   return listOccurrenceDates(rrule, start, { start, end: MAX_DATE });

@@ -1,3 +1,5 @@
+import { addImpliedParts, getPeriodIndex, getPeriodSpan, listPeriodDays } from './periods';
+import { formatRule, parseRule } from './rule';
 import {
   addDays,
   fromEpochDay,
@@ -8,8 +10,6 @@ import {
   type DateRange,
   type LocalDate,
 } from '../dates/localDate';
-import { addImpliedParts, getPeriodIndex, getPeriodSpan, listPeriodDays } from './periods';
-import { formatRule, parseRule } from './rule';
 
 /**
  * A search stops after examining this many days without a match. The longest gap of a rule that

@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, type Weekday } from '../dates/localDate';
 import type { Rule } from './rule';
+import { DAYS_PER_WEEK, type Weekday } from '../dates/localDate';
 
 // A period is one day, week, month or year, according to the rule's frequency. Days are epoch days
 // and periods have consecutive indexes, so any period is reached without visiting earlier ones.

@@ -1,7 +1,22 @@
 import { listAxeViolations } from './support/accessibility';
-import { chooseInDialog, expectEventDays, getDayCell, getEventRow, getGrid, pressButton } from './support/calendar';
+import {
+  chooseInDialog,
+  expectEventDays,
+  getDayCell,
+  getEventRow,
+  getGrid,
+  pressButton,
+} from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
-import { buildCheck, buildDiaryEntry, buildEvent, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+import {
+  buildCheck,
+  buildDiaryEntry,
+  buildEvent,
+  buildGoal,
+  buildRoutine,
+  buildTodo,
+  buildVision,
+} from '../support/rows';
 
 async function seedMonth({ client, user }) {
   const vision = buildVision();
@@ -14,7 +29,12 @@ async function seedMonth({ client, user }) {
     routine_checks: ['2027-01-04', '2027-01-05'].map((date) => buildCheck(routine, date)),
     events: [
       buildEvent({ date: TODAY, location: 'Café Luz' }),
-      buildEvent({ title: 'Porto trip', all_day: true, date: '2027-01-15', end_date: '2027-01-18' }),
+      buildEvent({
+        title: 'Porto trip',
+        all_day: true,
+        date: '2027-01-15',
+        end_date: '2027-01-18',
+      }),
     ],
     todos: [buildTodo({ due_date: TODAY }), buildTodo({ title: 'Pack', due_date: '2027-01-14' })],
     diary_entries: [buildDiaryEntry(user.id, { date: TODAY, mood: 4, body: 'Frost on the path.' })],
@@ -39,11 +59,20 @@ test.describe('with a month of records', () => {
 
   test('cells draw and speak their dots, ring, flag and band', async ({ page }) => {
     const today = getDayCell(page, '7 January');
-    await expect(today).toHaveAccessibleName('Thursday 7 January, 1 event, 1 to-do, diary entry, 0 of 1 routine done');
-    const dotIds = await today.getByTestId(/^dot-/).evaluateAll((dots) => dots.map((dot) => dot.dataset.testid));
+    await expect(today).toHaveAccessibleName(
+      'Thursday 7 January, 1 event, 1 to-do, diary entry, 0 of 1 routine done',
+    );
+    const dotIds = await today
+      .getByTestId(/^dot-/)
+      .evaluateAll((dots) => dots.map((dot) => dot.dataset.testid));
     expect(dotIds).toEqual(['dot-event', 'dot-todo', 'dot-diary']);
     await expect(getDayCell(page, '20 January')).toHaveAccessibleName(/1 goal deadline$/);
-    await expect(page.getByRole('radio').filter({ has: page.getByTestId('band') })).toHaveText(['15', '16', '17', '18']);
+    await expect(page.getByRole('radio').filter({ has: page.getByTestId('band') })).toHaveText([
+      '15',
+      '16',
+      '17',
+      '18',
+    ]);
   });
 
   test('a legend chip hides and shows its layer', async ({ page }) => {
@@ -109,7 +138,10 @@ test.describe('with a month of records', () => {
   });
 });
 
-test('arrows, swipes and the jump turn the month at a constant height', async ({ page, openApp }) => {
+test('arrows, swipes and the jump turn the month at a constant height', async ({
+  page,
+  openApp,
+}) => {
   await openApp('/calendar');
   const { height } = await getGrid(page).boundingBox();
 
@@ -174,11 +206,26 @@ for (const timezoneId of ['Asia/Seoul', 'Europe/Berlin', 'America/Denver']) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
-    test('dates and times do not shift, even across a clock change', async ({ page, account, openApp }) => {
+    test('dates and times do not shift, even across a clock change', async ({
+      page,
+      account,
+      openApp,
+    }) => {
       await account.client.pushRows({
         events: [
-          buildEvent({ title: 'Birthday', all_day: true, date: '1990-03-01', rrule: 'FREQ=YEARLY' }),
-          buildEvent({ title: 'Night bus', date: '2027-03-14', start_time: '02:30', end_time: '03:30', rrule: 'FREQ=WEEKLY;COUNT=3' }),
+          buildEvent({
+            title: 'Birthday',
+            all_day: true,
+            date: '1990-03-01',
+            rrule: 'FREQ=YEARLY',
+          }),
+          buildEvent({
+            title: 'Night bus',
+            date: '2027-03-14',
+            start_time: '02:30',
+            end_time: '03:30',
+            rrule: 'FREQ=WEEKLY;COUNT=3',
+          }),
         ],
       });
       await openApp('/calendar?date=2027-03-01');

@@ -1,5 +1,11 @@
 import { listAxeViolations } from './support/accessibility';
-import { chooseInDialog, expectEventDays, getDayCell, getEventRow, pressButton } from './support/calendar';
+import {
+  chooseInDialog,
+  expectEventDays,
+  getDayCell,
+  getEventRow,
+  pressButton,
+} from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
 import { buildEvent } from '../support/rows';
 
@@ -17,7 +23,11 @@ async function setTime(page, label, time) {
   await chooseInDialog(page, label, 'button', 'Done');
 }
 
-test('an event is added on the selected day, and its end follows its start', async ({ page, account, openApp }) => {
+test('an event is added on the selected day, and its end follows its start', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await openApp('/calendar');
   await getDayCell(page, '12 January').click();
   await pressButton(page, 'Add to this day');
@@ -29,9 +39,17 @@ test('an event is added on the selected day, and its end follows its start', asy
   await pressButton(page, 'Save event');
 
   await expect(getEventRow(page, 'Dentist')).toContainText('15 min before');
-  await expect.poll(() => account.client.readRows('events')).toMatchObject([
-    { date: '2027-01-12', start_time: '14:30', end_time: '15:30', remind_min: 15, note: 'Bring the form' },
-  ]);
+  await expect
+    .poll(() => account.client.readRows('events'))
+    .toMatchObject([
+      {
+        date: '2027-01-12',
+        start_time: '14:30',
+        end_time: '15:30',
+        remind_min: 15,
+        note: 'Bring the form',
+      },
+    ]);
 });
 
 test('an end at the start shows an error and saves nothing', async ({ page, openApp }) => {
@@ -39,14 +57,19 @@ test('an end at the start shows an error and saves nothing', async ({ page, open
   await fillTitle(page, 'Dentist');
   await setTime(page, 'End', '09:00');
   await pressButton(page, 'Save event');
-  await expect(page.getByRole('alert')).toHaveText('The end must be after the start, on the same day.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'The end must be after the start, on the same day.',
+  );
 
   await pressButton(page, 'Back');
   await chooseInDialog(page, 'Discard changes?', 'button', 'Discard');
   await expectEventDays(page, []);
 });
 
-test('a custom reminder takes any number of minutes up to four weeks', async ({ page, openApp }) => {
+test('a custom reminder takes any number of minutes up to four weeks', async ({
+  page,
+  openApp,
+}) => {
   await openApp('/events/new');
   await chooseOption(page, 'Reminder', 'Custom…');
   const input = page.getByRole('textbox', { name: 'How long before' });
@@ -69,7 +92,11 @@ test('an all-day event spans days', async ({ page, openApp }) => {
   await expect(getEventRow(page, 'Porto trip')).toContainText('Day 2 of 4');
 });
 
-test('a duplicate notes its overlap with the original, and still saves', async ({ page, account, openApp }) => {
+test('a duplicate notes its overlap with the original, and still saves', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await account.client.pushRows({ events: [buildEvent()] });
   await openApp('/calendar');
   await getEventRow(page, 'Physio appointment').click();
@@ -114,7 +141,10 @@ test('a repeat on the last Friday stops after a date', async ({ page, openApp })
   await expect(page.getByText(/^Then /)).toHaveText('Then 26 Feb · 26 Mar');
 });
 
-test('a monthly repeat moved to 31 August clamps to the end of shorter months', async ({ page, openApp }) => {
+test('a monthly repeat moved to 31 August clamps to the end of shorter months', async ({
+  page,
+  openApp,
+}) => {
   await openApp('/events/new?date=2027-08-10');
   await chooseOption(page, 'Repeat', 'Every month on the 10th');
   await chooseOption(page, 'Date', '31 August 2027');
@@ -171,10 +201,22 @@ test.describe('a weekly event', () => {
   });
 });
 
-test('Today lists events by time and counts down to the next', async ({ page, account, openApp }) => {
-  const bookClub = buildEvent({ title: 'Book club', date: TODAY, start_time: '19:30', end_time: '22:00' });
+test('Today lists events by time and counts down to the next', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const bookClub = buildEvent({
+    title: 'Book club',
+    date: TODAY,
+    start_time: '19:30',
+    end_time: '22:00',
+  });
   await account.client.pushRows({ events: [bookClub, buildEvent({ date: TODAY })] });
   await page.clock.setFixedTime(`${TODAY}T09:20:00Z`);
   await openApp();
-  await expect(getEventRow(page, '(Physio|Book)')).toHaveText([/Physio appointmentin 40 min$/, /Book club$/]);
+  await expect(getEventRow(page, '(Physio|Book)')).toHaveText([
+    /Physio appointmentin 40 min$/,
+    /Book club$/,
+  ]);
 });

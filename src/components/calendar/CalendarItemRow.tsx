@@ -1,9 +1,9 @@
 import type { CalendarItem } from '@domain/calendar/items';
 import type { LocalDate } from '@domain/dates/localDate';
 
+import { DeadlineRow } from './DeadlineRow';
 import { EventRow } from '../events/EventRow';
 import { TodoRow } from '../todos/TodoRow';
-import { DeadlineRow } from './DeadlineRow';
 
 type CalendarItemRowProps = {
   item: CalendarItem;

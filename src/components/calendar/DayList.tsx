@@ -18,9 +18,9 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { listItems } from '@domain/calendar/items';
 import type { LocalDate } from '@domain/dates/localDate';
 
+import { CalendarItemRow } from './CalendarItemRow';
 import { DiaryRow } from '../diary/DiaryRow';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
-import { CalendarItemRow } from './CalendarItemRow';
 
 type DayListProps = { date: LocalDate };
 

@@ -11,8 +11,8 @@ import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 
-import { DayRoutines } from '../routines/DayRoutines';
 import { DayList } from './DayList';
+import { DayRoutines } from '../routines/DayRoutines';
 
 type DayPanelProps = { date: LocalDate };
 

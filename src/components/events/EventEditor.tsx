@@ -9,10 +9,10 @@ import { ALL_DAY_START } from '@domain/events/timing';
 import { MAX_LOCATION_LENGTH } from '@domain/records/constants';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
 
-import { RepeatField } from '../recurrence/RepeatField';
 import { EventTimingFields } from './EventTimingFields';
 import { OverlapNotice } from './OverlapNotice';
 import { ReminderField } from './ReminderField';
+import { RepeatField } from '../recurrence/RepeatField';
 
 type EventEditorProps = {
   title: string;

@@ -27,7 +27,9 @@ export async function chooseInDialog(page, title, role, name) {
 
 /** Asserts which days of the grid, by day of the month, have an event dot. */
 export async function expectEventDays(page, expectedDays) {
-  const cells = getGrid(page).getByRole('radio').filter({ has: page.getByTestId('dot-event') });
+  const cells = getGrid(page)
+    .getByRole('radio')
+    .filter({ has: page.getByTestId('dot-event') });
   await expect(getGrid(page)).toBeVisible();
   await expect(cells).toHaveText(expectedDays.map(String));
 }
