@@ -4,6 +4,7 @@ import { getLatestDate, isInRange, type DateRange, type LocalDate } from '../dat
 import { matchesRow } from '../search/matching';
 import { parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
+import { sortTodos } from '../todos/sorting';
 
 type AgendaDay = { date: LocalDate; items: CalendarItem[] };
 
@@ -22,7 +23,8 @@ function getListedDate(item: CalendarItem, today: LocalDate): LocalDate | null {
 }
 
 function groupByDate(sources: ItemSources, today: LocalDate): AgendaDay[] {
-  return [...groupBy(listItems(sources), (item) => getListedDate(item, today))]
+  const allItems = listItems({ ...sources, todos: sortTodos(sources.todos, 'date') });
+  return [...groupBy(allItems, (item) => getListedDate(item, today))]
     .flatMap(([date, items]) => (date === null ? [] : { date, items }))
     .sort((left, right) => compareStrings(left.date, right.date));
 }

@@ -1,5 +1,5 @@
 import type { DayContents } from './dayContents';
-import type { Id } from '../records/ids';
+
 import { describeCompletion, getCompletionShare } from '../routines/dueRule';
 import { formatCount } from '../text/text';
 
@@ -13,7 +13,7 @@ export type DayMarks = {
   dots: DotKind[];
   /** The share of routines done, 0–1. */
   ringProgress: number | null;
-  deadlineGoalId: Id | null;
+  hasDeadline: boolean;
   band: BandSegment | null;
   /** The phrases that follow the date in the cell's accessible name. */
   descriptions: string[];
@@ -49,7 +49,7 @@ export function getDayMarks(day: DayContents): DayMarks {
   return {
     dots: DOT_ORDER.filter((kind) => hasDot[kind]),
     ringProgress: day.completion && getCompletionShare(day.completion),
-    deadlineGoalId: day.deadlines[0]?.id ?? null,
+    hasDeadline: day.deadlines.length > 0,
     band: getBandSegment(day),
     descriptions: describeDay(day),
   };

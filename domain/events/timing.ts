@@ -1,5 +1,4 @@
 import type { Occurrence } from './occurrences';
-import type { LocalDate } from '../dates/localDate';
 import {
   fromMinuteOfDay,
   MINUTES_PER_DAY,

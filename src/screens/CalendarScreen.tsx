@@ -1,50 +1,34 @@
-import { useDeferredValue, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CalendarControls } from '@/components/calendar/CalendarControls';
 import { CalendarGrid } from '@/components/calendar/CalendarGrid';
 import { DayPanel } from '@/components/calendar/DayPanel';
 import { LayerLegend } from '@/components/calendar/LayerLegend';
 import { MonthSummary } from '@/components/calendar/MonthSummary';
-import { useFullMonthHeight } from '@/components/calendar/useFullMonthHeight';
-import { useSelectedDate } from '@/hooks/calendar/useSelectedDate';
+import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigation';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
-import { useToday } from '@/shared/clock';
 import { Screen } from '@/shared/components/Screen';
-import { useReducedMotion } from '@/shared/useReducedMotion';
 import { spacing } from '@/theme/tokens';
-import { turnPage } from '@domain/calendar/pages';
-import { getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
+import { getMonth, type Month } from '@domain/dates/localDate';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
 
 export function CalendarScreen() {
-  const today = useToday();
-  const [selectedDate, selectDate] = useSelectedDate();
-  const [view, setView] = useDeviceSetting('calendarView');
+  const { selectedDate, view, scrollRef, pickDate, jumpToDate, turnPages, changeView } =
+    useCalendarNavigation();
   const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
   const summaryMonth = useDeferredValue<Month | null>(getMonth(selectedDate), null);
-  const scrollRef = useRef<ScrollView>(null);
-  const fullHeight = useFullMonthHeight();
-  const isMotionReduced = useReducedMotion();
-
-  const turnBy = (step: number) => selectDate(turnPage(selectedDate, view, step, today));
-
-  /** The full-height month hides the day's list, so a pick scrolls it into view. */
-  function revealDate(date: LocalDate) {
-    selectDate(date);
-    scrollRef.current?.scrollTo({ y: fullHeight * 0.6, animated: !isMotionReduced });
-  }
 
   const grid = (
     <CalendarGrid
       view={view}
       selectedDate={selectedDate}
       hiddenLayers={hiddenLayers}
-      onSelect={view === 'full' ? revealDate : selectDate}
-      onTurn={turnBy}
+      onSelect={pickDate}
+      onTurn={turnPages}
     />
   );
   const summary = summaryMonth !== null && <MonthSummary month={summaryMonth} />;
@@ -59,9 +43,9 @@ export function CalendarScreen() {
           <CalendarControls
             selectedDate={selectedDate}
             view={view}
-            onSelect={selectDate}
-            onTurn={turnBy}
-            onViewChange={setView}
+            onSelect={jumpToDate}
+            onTurn={turnPages}
+            onViewChange={changeView}
           />
           {isGridPinned && grid}
         </>

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EventEditor } from '@/components/events/EventEditor';
 import { selectEventTarget } from '@/db/selectors/events';
@@ -12,10 +11,10 @@ import { useEventActions } from '@/hooks/events/useEventActions';
 import { useEventForm } from '@/hooks/events/useEventForm';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
+import { IconButton } from '@/shared/components/IconButton';
 import { NotFound } from '@/shared/components/NotFound';
 import { TextButton } from '@/shared/components/TextButton';
 import { goBack } from '@/shared/navigation';
-import { spacing } from '@/theme/tokens';
 import { getEventFields } from '@domain/events/eventFields';
 import { createOccurrence } from '@domain/events/occurrences';
 import type { EventTarget } from '@domain/events/target';
@@ -51,24 +50,15 @@ function TargetEditor({ target }: TargetEditorProps) {
       title="Edit event"
       form={form}
       occurrenceKey={createOccurrence(root, originalDate).key}
+      trailing={
+        <IconButton icon={Trash} label="Delete event" tone="danger" onPress={deleteAndLeave} />
+      }
     >
-      <View style={styles.actions}>
-        <TextButton
-          label="Duplicate"
-          icon={Copy}
-          onPress={() => router.replace(`/events/new?copyOf=${root.id}&date=${originalDate}`)}
-        />
-        <TextButton label="Delete event" icon={Trash} tone="danger" onPress={deleteAndLeave} />
-      </View>
+      <TextButton
+        label="Duplicate"
+        icon={Copy}
+        onPress={() => router.replace(`/events/new?copyOf=${root.id}&date=${originalDate}`)}
+      />
     </EventEditor>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xl,
-  },
-});

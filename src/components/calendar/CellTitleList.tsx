@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { selectDayContents, selectWeekLanes } from '@/db/selectors/calendar';
 import { selectWeekStart } from '@/db/selectors/rows';
@@ -12,7 +12,7 @@ import { layOutTitles } from '@domain/calendar/cellTitles';
 import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
 import { getWeekRange, type LocalDate } from '@domain/dates/localDate';
 
-import { TITLE_GAP, TITLE_LINE_HEIGHT } from './gridMetrics';
+import { DAY_NUMBER_SIZES, TITLE_GAP, TITLE_LINE_HEIGHT } from './gridMetrics';
 
 const TINT_OPACITY = 0.2;
 
@@ -39,6 +39,7 @@ export function CellTitleList({ date, hiddenLayers, lineCount }: CellTitleListPr
             <Text
               variant="caption"
               numberOfLines={title.lineCount}
+              ellipsizeMode="clip"
               allowFontScaling={false}
               style={[styles.title, styles[title.kind], title.isDone && styles.done]}
             >
@@ -63,10 +64,21 @@ const useStyles = createStyles(({ colors, spacing, visionColors }) => ({
     paddingHorizontal: TITLE_GAP,
     pointerEvents: 'none',
   },
-  title: { paddingLeft: spacing.xxs, borderRadius: spacing.xs, letterSpacing: -0.3 },
+  // Titles are clipped, because an ellipsis would take a quarter of a phone's cell.
+  title: {
+    paddingLeft: spacing.xxs,
+    borderRadius: spacing.xs,
+    letterSpacing: -0.3,
+    ...(Platform.OS === 'web' && { textOverflow: 'clip' }),
+  },
   event: { backgroundColor: applyOpacity(colors.event, TINT_OPACITY) },
   todo: { backgroundColor: applyOpacity(colors.todo, TINT_OPACITY) },
   deadline: { backgroundColor: applyOpacity(visionColors.violet, TINT_OPACITY) },
   done: { textDecorationLine: 'line-through' },
-  overflow: { position: 'absolute', top: spacing.ms, right: 0 },
+  overflow: {
+    position: 'absolute',
+    top: spacing.ms,
+    left: '50%',
+    marginLeft: DAY_NUMBER_SIZES.small / 2,
+  },
 }));

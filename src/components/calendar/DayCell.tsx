@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { use } from 'react';
+import { View } from 'react-native';
 
 import { selectDayContents } from '@/db/selectors/calendar';
 import { useAppSelector } from '@/hooks/store';
@@ -86,8 +87,10 @@ function DayButton({
       {!hasTitles && marks.dots.length > 0 && (
         <DayDots dots={marks.dots} band={marks.band} isFaint={isOutsideMonth} />
       )}
-      {marks.deadlineGoalId !== null && (
-        <DeadlineFlag goalId={marks.deadlineGoalId} numberSize={DAY_NUMBER_SIZES[numberSize]} />
+      {marks.hasDeadline && (
+        <View style={[styles.flag, { marginLeft: DAY_NUMBER_SIZES[numberSize] / 2 - 2 }]}>
+          <DeadlineFlag />
+        </View>
       )}
     </Touchable>
   );
@@ -102,5 +105,11 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     outlineOffset: -2,
   },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
-  diaryDot: { position: 'absolute', top: spacing.ms, left: spacing.xs },
+  flag: { position: 'absolute', top: 1, left: '50%' },
+  diaryDot: {
+    position: 'absolute',
+    top: spacing.ms,
+    right: '50%',
+    marginRight: DAY_NUMBER_SIZES.small / 2 + spacing.xxs,
+  },
 }));

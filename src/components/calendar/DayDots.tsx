@@ -6,7 +6,7 @@ import type { DayMarks } from '@domain/calendar/dayMarks';
 
 import { Dot } from './Dot';
 
-const BAND_HEIGHT = 9;
+const BAND_HEIGHT = 10;
 const BAND_OPACITY = 0.26;
 
 type DayDotsProps = Pick<DayMarks, 'dots' | 'band'> & { isFaint: boolean };

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 import type { DotKind } from '@domain/calendar/dayMarks';
 
-const DOT_SIZE = 5;
+const DOT_SIZE = 6;
 
 type DotProps = { kind: DotKind; style?: StyleProp<ViewStyle> };
 

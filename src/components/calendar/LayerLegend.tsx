@@ -1,6 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flag from 'lucide-react-native/icons/flag';
 
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow, type ChipRowProps } from '@/shared/components/ChipRow';
@@ -8,6 +7,7 @@ import { Icon } from '@/shared/components/Icon';
 import { useTheme } from '@/theme/ThemeProvider';
 import { CALENDAR_LAYERS, type CalendarLayer } from '@domain/calendar/dayContents';
 
+import { DeadlineFlag } from './DeadlineFlag';
 import { Dot } from './Dot';
 
 const LAYER_LABELS: Record<CalendarLayer, string> = {
@@ -23,11 +23,9 @@ const SYMBOL_SIZE = 12;
 type LayerSymbolProps = { layer: CalendarLayer; isHidden: boolean };
 
 function LayerSymbol({ layer, isHidden }: LayerSymbolProps) {
-  const { visionColors } = useTheme();
   if (isHidden) return <Icon icon={EyeOff} size={SYMBOL_SIZE} tone="muted" />;
   if (layer === 'routine') return <Icon icon={Circle} size={SYMBOL_SIZE} strokeWidth={3} />;
-  if (layer !== 'deadline') return <Dot kind={layer} />;
-  return <Icon icon={Flag} size={SYMBOL_SIZE} color={visionColors.violet} strokeWidth={2.5} />;
+  return layer === 'deadline' ? <DeadlineFlag /> : <Dot kind={layer} />;
 }
 
 type LayerLegendProps = Pick<ChipRowProps, 'layout'> & {

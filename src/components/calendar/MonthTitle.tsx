@@ -9,11 +9,20 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatMonthName, formatMonthYear } from '@/shared/format';
 import { radius, sizes, spacing } from '@/theme/tokens';
+import { typography } from '@/theme/typography';
 import { getYear, type Month } from '@domain/dates/localDate';
 
-/** The window width at which "September 2027" fits beside the arrows. */
-const LONG_NAME_MIN_WIDTH = 390;
 const MAX_FONT_SCALE = 1.1;
+
+/** The window width that the side padding, the arrows and the year take. */
+const RESERVED_WIDTH = 216;
+const LETTER_WIDTH = typography.display.fontSize * 0.58;
+
+function getFittingName(month: Month, windowWidth: number): string {
+  const longName = formatMonthName(month);
+  const isTooLong = RESERVED_WIDTH + longName.length * LETTER_WIDTH > windowWidth;
+  return isTooLong ? formatMonthName(month, 'short') : longName;
+}
 
 type MonthTitleProps = { month: Month; onChange: (month: Month) => void };
 
@@ -43,8 +52,8 @@ export function MonthTitle({ month, onChange }: MonthTitleProps) {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.text}
           >
-            {formatMonthName(month, width / fontScale < LONG_NAME_MIN_WIDTH ? 'short' : 'long')}{' '}
-            <Text variant="display" tone="muted">
+            {getFittingName(month, width / Math.min(fontScale, MAX_FONT_SCALE))}{' '}
+            <Text variant="title" tone="muted">
               {getYear(month)}
             </Text>
           </Text>
@@ -67,7 +76,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xxs,
+    gap: spacing.xs,
     borderRadius: radius.small,
   },
   text: { flexShrink: 1 },

@@ -13,7 +13,7 @@ export const WEEKDAY_ROW_HEIGHT = 34;
 export const WEEK_HEIGHT = 50;
 
 /** Months of four, five and six weeks share this height, so nothing below the grid moves. */
-export const MONTH_HEIGHT = 282;
+export const MONTH_HEIGHT = 288;
 
 export const MIN_FULL_MONTH_HEIGHT = 480;
 

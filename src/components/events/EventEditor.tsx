@@ -19,17 +19,20 @@ type EventEditorProps = {
   form: RecordForm<EventFields>;
   /** The occurrence being edited. A new event has none. */
   occurrenceKey?: string;
+  /** A button at the end of the title bar. */
+  trailing?: ReactNode;
   /** Actions below the fields. */
   children?: ReactNode;
 };
 
-export function EventEditor({ title, form, occurrenceKey, children }: EventEditorProps) {
+export function EventEditor({ title, form, occurrenceKey, trailing, children }: EventEditorProps) {
   const { values } = form;
   return (
     <EditorScreen
       title={title}
       form={form}
       saveLabel="Save event"
+      trailing={trailing}
       fallbackHref={`/calendar?date=${values.date}`}
     >
       <TextField

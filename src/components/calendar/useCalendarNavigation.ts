@@ -1,0 +1,48 @@
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useSelectedDate } from '@/hooks/calendar/useSelectedDate';
+import { useDeviceSetting } from '@/hooks/useDeviceSetting';
+import { useToday } from '@/shared/clock';
+import { useReducedMotion } from '@/shared/useReducedMotion';
+import { turnPage, type CalendarView } from '@domain/calendar/pages';
+import type { LocalDate } from '@domain/dates/localDate';
+
+import { useFullMonthHeight } from './useFullMonthHeight';
+
+/** The share of the full-height month that scrolls away to show the picked day's list. */
+const REVEAL_SHARE = 0.6;
+
+/** The selected date and the view. Each action also scrolls its result into view. */
+export function useCalendarNavigation() {
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useSelectedDate();
+  const [view, setView] = useDeviceSetting('calendarView');
+  const fullHeight = useFullMonthHeight();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToOffset(y: number) {
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  function pickDate(date: LocalDate) {
+    setSelectedDate(date);
+    if (view === 'full') scrollToOffset(fullHeight * REVEAL_SHARE);
+    if (view === 'week') scrollToOffset(0);
+  }
+
+  function jumpToDate(date: LocalDate) {
+    setSelectedDate(date);
+    scrollToOffset(0);
+  }
+
+  function changeView(nextView: CalendarView) {
+    setView(nextView);
+    scrollToOffset(0);
+  }
+
+  const turnPages = (step: number) => jumpToDate(turnPage(selectedDate, view, step, today));
+
+  return { selectedDate, view, scrollRef, pickDate, jumpToDate, turnPages, changeView };
+}
