@@ -29,7 +29,7 @@ export function DayPanel({ date }: DayPanelProps) {
             icon={Import}
             tone="event"
             title="Bring your calendar in"
-            message="Import a file from Google, Apple or Outlook."
+            message="From Google, Apple or Outlook."
             onPress={() => router.push('/import')}
           />
         </View>

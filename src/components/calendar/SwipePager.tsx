@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { IsDraggingContext } from '@/shared/components/Touchable';
 import { playHaptic } from '@/shared/haptics';
 
 const ACTIVATION_DISTANCE = 16;
@@ -17,7 +17,7 @@ type SwipePagerProps = { onTurn: (step: -1 | 1) => void; children: ReactNode };
 
 /** One page follows the finger and slides back in with new content, so no neighbor is rendered. */
 export function SwipePager({ onTurn, children }: SwipePagerProps) {
-  const [isDragging, setIsDragging] = useState(false);
+  const isDragging = useSharedValue(false);
   const offset = useSharedValue(0);
   const pageStyle = useAnimatedStyle(() => ({
     opacity: Math.max(1 - Math.abs(offset.get()) / FADE_DISTANCE, 0),
@@ -25,7 +25,8 @@ export function SwipePager({ onTurn, children }: SwipePagerProps) {
   }));
 
   function finishDrag(distance: number) {
-    setIsDragging(false);
+    // A browser sends a click after a mouse drag, and that must not press a day.
+    setTimeout(() => isDragging.set(false));
     if (Math.abs(distance) >= TRIGGER_DISTANCE) {
       const step = distance < 0 ? 1 : -1;
       playHaptic('selection');
@@ -38,7 +39,7 @@ export function SwipePager({ onTurn, children }: SwipePagerProps) {
   const pan = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsDragging, true))
+    .onStart(() => isDragging.set(true))
     .onUpdate((event) => offset.set(event.translationX))
     .onEnd(({ translationX, velocityX }, isReleased) =>
       scheduleOnRN(finishDrag, isReleased ? translationX + velocityX * PROJECTION_SECONDS : 0),
@@ -47,9 +48,7 @@ export function SwipePager({ onTurn, children }: SwipePagerProps) {
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={pageStyle}>
-        {children}
-        {/* Covers the page, so that the end of a mouse swipe does not press a day. */}
-        {isDragging && <View style={StyleSheet.absoluteFill} />}
+        <IsDraggingContext value={() => isDragging.get()}>{children}</IsDraggingContext>
       </Animated.View>
     </GestureDetector>
   );
