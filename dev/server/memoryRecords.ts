@@ -4,7 +4,7 @@ import {
   EMPTY_HEAD,
   type AccountRecords,
   type Checkpoint,
-  type VersionedRecord,
+  type StoredRecord,
 } from '../../server/store/Store';
 
 export type MemoryRecords = {
@@ -27,7 +27,7 @@ function formatCheckpoint({ version, nonce }: Checkpoint): string {
 /** The sync data of one account. */
 export function createMemoryRecords(): MemoryRecords {
   /** In ascending order of version. */
-  const storedRecords = new Map<string, VersionedRecord>();
+  const storedRecords = new Map<string, StoredRecord>();
   const checkpointTimes = new Map<string, Date>();
   let head = EMPTY_HEAD;
   let lockReleased: Promise<unknown> = Promise.resolve();
@@ -48,7 +48,7 @@ export function createMemoryRecords(): MemoryRecords {
     },
 
     async readChanges(version, { maxRows, maxBytes }) {
-      const page: VersionedRecord[] = [];
+      const page: StoredRecord[] = [];
       let byteCount = 0;
       for (const record of storedRecords.values()) {
         if (record.version <= version) continue;

@@ -1,7 +1,13 @@
 import { isDiaryEntry, keepUnseenTexts } from './diaryVersions';
 import { applyFields } from './ops';
-import { rejectFields, rejectOp, type OpResult, type ValidOp, type ValidUpsertOp } from './parseOp';
-import type { DeleteOp } from './protocol';
+import {
+  rejectFields,
+  rejectOp,
+  type OpResult,
+  type ValidDeleteOp,
+  type ValidOp,
+  type ValidUpsertOp,
+} from './parseOp';
 import { getLaterStamp } from './stamps';
 import {
   getUpdatedAt,
@@ -42,7 +48,7 @@ function createRecord(op: ValidUpsertOp, previous: MergeState): SyncRecord {
   return { table: op.table, id: op.row_id, row: op.payload, state };
 }
 
-function mergeDelete(record: SyncRecord | undefined, op: DeleteOp): SyncRecord {
+function mergeDelete(record: SyncRecord | undefined, op: ValidDeleteOp): SyncRecord {
   const stamp = op.payload.updated_at;
   if (!record) return buildTombstone({ table: op.table, id: op.row_id }, stamp);
   if (getUpdatedAt(record) > stamp) return record;

@@ -54,7 +54,11 @@ export function combineUpserts(earlier: UpsertOp, later: UpsertOp): UpsertOp {
 }
 
 /** Copies `fields` from the op's payload to `row`. Diary text that either side loses is kept. */
-export function applyFields(row: Row, op: UpsertOp, fields: readonly string[]): Row {
+export function applyFields(
+  row: Row,
+  op: Pick<UpsertOp, 'payload' | 'changed' | 'base_hashes'>,
+  fields: readonly string[],
+): Row {
   const { payload, changed } = op;
   const updated_at = getLaterStamp(row.updated_at, payload.updated_at);
   const merged = { ...row, ...pickFields(payload, fields), updated_at } as Row;

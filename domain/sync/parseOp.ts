@@ -8,12 +8,14 @@ import { expandFieldGroups, TABLE_NAMES } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseFields, parseRow, type FieldErrors } from '../records/validation';
 
-export type ValidUpsertOp = UpsertOp & {
+export type ValidUpsertOp = Omit<UpsertOp, 'created_at'> & {
   /** The fields that the op writes to an existing row. */
   fields: string[];
 };
 
-export type ValidOp = ValidUpsertOp | DeleteOp;
+export type ValidDeleteOp = Omit<DeleteOp, 'created_at'>;
+
+export type ValidOp = ValidUpsertOp | ValidDeleteOp;
 
 /** `message` is written for users. */
 export type OpResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
@@ -33,6 +35,17 @@ const stringListField = z.custom<string[]>(
   MALFORMED_MESSAGE,
 );
 
+const payloadField = z.custom<Record<string, unknown>>(
+  (value) =>
+    typeof value === 'object' &&
+    value !== null &&
+    !Array.isArray(value) &&
+    !Object.values(value).some(isLongList),
+  MALFORMED_MESSAGE,
+);
+
+const deletePayloadSchema = z.object({ updated_at: instantField });
+
 const opIdSchema = z.object({ id: z.string().check(z.maxLength(MAX_OP_ID_LENGTH)) });
 
 const opTargetSchema = z.object({
@@ -44,11 +57,7 @@ const opSchema = z.object(
   {
     ...opTargetSchema.shape,
     op: z.enum(['upsert', 'delete'], MALFORMED_MESSAGE),
-    payload: z
-      .looseObject({ updated_at: instantField }, MALFORMED_MESSAGE)
-      .check(
-        z.refine((payload) => !Object.values(payload).some(isLongList), 'A list is too long.'),
-      ),
+    payload: payloadField,
     changed: z.nullish(stringListField),
     base_hashes: z.nullish(stringListField),
   },
@@ -106,21 +115,22 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   const parsedOp = parseFields(opSchema, input);
   if (!parsedOp.ok) return rejectFields(parsedOp.errors);
 
-  const { table, row_id, op, payload, changed, base_hashes } = parsedOp.value;
-  const { updated_at } = payload;
-  const header = {
-    id: getOpId(input),
-    table,
-    row_id,
-    created_at: updated_at,
-    base_hashes: base_hashes ?? undefined,
-  };
+  const { table, row_id, op, payload } = parsedOp.value;
+  const id = getOpId(input);
+  const changed = parsedOp.value.changed ?? undefined;
+  const base_hashes = parsedOp.value.base_hashes ?? undefined;
+
   if (op === 'delete') {
     if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
-    return { ok: true, value: { ...header, op, payload: { updated_at } } };
+    const parsedPayload = parseFields(deletePayloadSchema, payload);
+    if (!parsedPayload.ok) return rejectFields(parsedPayload.errors);
+    return {
+      ok: true,
+      value: { id, table, row_id, op, payload: parsedPayload.value, base_hashes },
+    };
   }
 
-  const parsedRow = parseRow(table, { id: row_id, ...payload });
+  const parsedRow = parseRow(table, 'id' in payload ? payload : { ...payload, id: row_id });
   if (!parsedRow.ok) return rejectFields(parsedRow.errors);
 
   const row = parsedRow.value;
@@ -130,14 +140,6 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   const namedFields = changed
     ? expandFieldGroups(table, changed)
     : listCarriedFields(payload, base_hashes?.length === 0);
-  return {
-    ok: true,
-    value: {
-      ...header,
-      op,
-      payload: row,
-      changed: changed ?? undefined,
-      fields: listWritableFields(table, row, namedFields),
-    },
-  };
+  const fields = listWritableFields(table, row, namedFields);
+  return { ok: true, value: { id, table, row_id, op, payload: row, changed, base_hashes, fields } };
 }

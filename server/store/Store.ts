@@ -19,11 +19,11 @@ export type Head = Checkpoint & { rowCount: number; byteCount: number };
 export const EMPTY_HEAD: Head = { version: 0, nonce: '', rowCount: 0, byteCount: 0 };
 
 /** `version` is unique within the account. `size` is the length of its change in bytes. */
-export type VersionedRecord = SyncRecord & { version: number; size: number };
+export type StoredRecord = SyncRecord & { version: number; size: number };
 
-export type Commit = { head: Head; records: VersionedRecord[]; createdAt: Date };
+export type Commit = { head: Head; records: StoredRecord[]; createdAt: Date };
 
-export type Snapshot = { head: Head; hasCheckpoint: boolean; records: SyncRecord[] };
+export type Snapshot = { head: Head; hasCheckpoint: boolean; records: StoredRecord[] };
 
 export type PageLimits = { maxRows: number; maxBytes: number };
 
@@ -65,12 +65,12 @@ export type AccountRecords = {
   /** Reads the head and the existing records among `keys`, all as of one moment. */
   readSnapshot(keys: readonly RecordKey[], checkpoint?: Checkpoint): Promise<Snapshot | undefined>;
   /** The rows whose foreign key names one of `parents`. */
-  readChildren(parents: readonly RecordKey[]): Promise<SyncRecord[]>;
+  readChildren(parents: readonly RecordKey[]): Promise<StoredRecord[]>;
   /** The first changes after `version`; at least one, however large, unless there is none. */
   readChanges(version: number, limits: PageLimits): Promise<ChangePage | undefined>;
   /**
-   * Applies `commit` atomically if the head is still `expected`, and otherwise returns false.
-   * Throws `InvalidDataError` if the store refuses a value.
+   * Applies `commit` atomically, or returns false: if the head is no longer `expected` or, outside
+   * `lockRecords`, if another write interfered. Throws `InvalidDataError` for a refused value.
    */
   writeCommit(expected: Checkpoint, commit: Commit): Promise<boolean>;
 };

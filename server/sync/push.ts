@@ -4,12 +4,17 @@ import { listCascadeRoots, listNamedKeys, mergeBatch } from '@domain/sync/mergeB
 import { buildTombstone } from '@domain/sync/mergeOp';
 import { getOpId, parseOp, parseOpKey, type ValidOp } from '@domain/sync/parseOp';
 import type { Change, Cursor, PushResponse, Rejection } from '@domain/sync/protocol';
-import { formatKey, toChange, type RecordKey, type SyncRecord } from '@domain/sync/syncRecord';
+import { formatKey, toChange, type RecordKey } from '@domain/sync/syncRecord';
 
 import { buildCommit } from './commit';
 import { formatCursor, parseCursor, readVerifiedSnapshot, type CursorState } from './cursor';
 import type { ServerContext } from '../ServerContext';
-import { InvalidDataError, type AccountRecords, type Checkpoint } from '../store/Store';
+import {
+  InvalidDataError,
+  type AccountRecords,
+  type Checkpoint,
+  type StoredRecord,
+} from '../store/Store';
 
 type Batch = { userId: Id; ops: readonly ValidOp[]; cursor: CursorState };
 type BatchOutcome = { head: Checkpoint; rejected: Rejection[] };
@@ -100,7 +105,7 @@ async function tryApplyBatch(
 async function readDescendants(
   records: AccountRecords,
   parents: readonly RecordKey[],
-): Promise<SyncRecord[]> {
+): Promise<StoredRecord[]> {
   if (parents.length === 0) return [];
   const children = await records.readChildren(parents);
   return children.concat(await readDescendants(records, children));

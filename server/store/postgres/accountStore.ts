@@ -1,15 +1,17 @@
 import type { Kysely } from 'kysely';
 import type { Pool } from 'pg';
 
-import type { AccountRecordsFactory } from './accountRecords';
+import { bindAccountRecords } from './accountRecords';
+import { batchCalls } from './batchCalls';
 import type { Database } from './Database';
+import type { FieldColumns } from './recordSql';
 import { runTransaction } from './transaction';
-import { EMPTY_HEAD, type AccountStore, type Session } from '../Store';
+import { EMPTY_HEAD, type AccountStore } from '../Store';
 
 export function createAccountStore(
   pool: Pool,
   db: Kysely<Database>,
-  createAccountRecords: AccountRecordsFactory,
+  columns: FieldColumns,
 ): AccountStore {
   return {
     createAccount: ({ id, email, passwordHash }, firstCommit) =>
@@ -18,7 +20,7 @@ export function createAccountStore(
           'INSERT INTO accounts (id, email, password_hash) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
           [id, email, passwordHash],
         );
-        return createAccountRecords(client, id).writeCommit(EMPTY_HEAD, firstCommit);
+        return bindAccountRecords(client, columns)(id).writeCommit(EMPTY_HEAD, firstCommit);
       }),
 
     findAccount: (column, value) =>
@@ -70,15 +72,15 @@ export function createAccountStore(
       return inserted !== undefined;
     },
 
-    async findSession(tokenHash) {
-      // Prepared, because every authenticated request runs it.
-      const { rows } = await pool.query<Session>({
-        name: 'find session',
-        text: 'SELECT user_id AS "userId", last_used_at AS "lastUsedAt" FROM sessions WHERE token_hash = $1',
-        values: [tokenHash],
-      });
-      return rows[0];
-    },
+    findSession: batchCalls(async (tokenHashes) => {
+      const sessions = await db
+        .selectFrom('sessions')
+        .select(['token_hash', 'user_id as userId', 'last_used_at as lastUsedAt'])
+        .where('token_hash', 'in', tokenHashes)
+        .execute();
+      const sessionsByHash = new Map(sessions.map((session) => [session.token_hash, session]));
+      return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+    }),
 
     async touchSession(tokenHash, now) {
       await db

@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
-import { createAccountRecordsFactory } from './accountRecords';
+import { bindAccountRecords } from './accountRecords';
 import { createAccountStore } from './accountStore';
 import type { Database } from './Database';
 import { migrateDatabase } from './migrate';
@@ -32,6 +32,8 @@ function createPool(databaseUrl: string): Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     keepAlive: true,
+    // The planner overestimates the sync statements; compiling one takes longer than running it.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
@@ -45,16 +47,15 @@ function createPool(databaseUrl: string): Pool {
 }
 
 function createStore(pool: Pool, db: Kysely<Database>, columns: FieldColumns): Store {
-  const createAccountRecords = createAccountRecordsFactory(columns);
   return {
-    accounts: createAccountStore(pool, db, createAccountRecords),
+    accounts: createAccountStore(pool, db, columns),
 
-    getRecords: (userId) => createAccountRecords(pool, userId),
+    getRecords: bindAccountRecords(pool, columns),
 
     lockRecords: (userId, callback) =>
       runTransaction(pool, async (client) => {
         await client.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-        return callback(createAccountRecords(client, userId));
+        return callback(bindAccountRecords(client, columns)(userId));
       }),
 
     createRateLimiter: (limit) =>

@@ -4,7 +4,6 @@ import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
 import type { TableName } from '@domain/records/types';
 
 // Only table and column names from the schema are interpolated here; values are parameters.
-// In every statement $1 is the user's id.
 
 const SYNC_COLUMNS = ['user_id', 'version', 'size', 'merge_state'];
 
@@ -42,36 +41,46 @@ function buildSourceSql(columns: FieldColumns, table: TableName): string {
 }
 
 function buildRecordSql(table: TableName, row: 'fields' | 'NULL'): string {
-  return `json_build_object('table', '${table}', 'id', stored.id, 'row', ${row}, 'state', merge_state)`;
+  return `json_build_object(
+    'table', '${table}', 'id', stored.id, 'row', ${row},
+    'state', merge_state, 'version', stored.version, 'size', size
+  )`;
 }
 
-/** $2, $3: the checkpoint's version and nonce. From $4: an array of ids for each of `tables`. */
-export function buildSnapshotSql(columns: FieldColumns, tables: readonly TableName[]): string {
-  const lookups = tables.map(
-    (table, index) => `
-      SELECT found.record FROM unnest($${index + 4}::uuid[]) named(id), LATERAL (
+/** $1: a JSON array of lookups, each with a user, a checkpoint, and ids for each of `tables`. */
+export function buildSnapshotsSql(columns: FieldColumns, tables: readonly TableName[]): string {
+  const records = tables.map(
+    (table) => `
+      SELECT found.record FROM unnest(lookup.${table}) named(id), LATERAL (
         SELECT ${buildRecordSql(table, 'fields')} FROM ${buildSourceSql(columns, table)}
-        WHERE user_id = $1 AND stored.id = named.id
+        WHERE (stored.user_id, stored.id) = (lookup.user_id, named.id)
         UNION ALL
         SELECT ${buildRecordSql(table, 'NULL')} FROM tombstones stored
-        WHERE user_id = $1 AND stored.id = named.id AND table_name = '${table}'
+        WHERE (stored.user_id, stored.id, table_name) = (lookup.user_id, named.id, '${table}')
         LIMIT 1
       ) found(record)`,
   );
   return `
-    SELECT json_build_object(
-      'head', json_build_object(
-        'version', version, 'nonce', nonce, 'rowCount', row_count, 'byteCount', byte_count
-      ),
-      'hasCheckpoint', $2::bigint IS NULL OR (version, nonce) = ($2, $3) OR EXISTS (
-        SELECT FROM checkpoints WHERE (user_id, version, nonce) = ($1, $2, $3)
-      ),
-      'records', ARRAY(${lookups.join(' UNION ALL ') || 'SELECT NULL WHERE false'})
+    SELECT (
+      SELECT json_build_object(
+        'head', json_build_object(
+          'version', version, 'nonce', nonce, 'rowCount', row_count, 'byteCount', byte_count
+        ),
+        'hasCheckpoint', lookup.nonce IS NOT DISTINCT FROM (
+          SELECT nonce FROM checkpoints WHERE (user_id, version) = (lookup.user_id, lookup.version)
+        ),
+        'records', ARRAY(${records.join(' UNION ALL ') || 'SELECT NULL WHERE false'})
+      )
+      FROM accounts WHERE id = lookup.user_id
     ) AS snapshot
-    FROM accounts WHERE id = $1`;
+    FROM json_to_recordset($1) lookup(
+      ${tables.map((table) => `${table} uuid[], `).join('')}
+      index integer, user_id uuid, version bigint, nonce text
+    )
+    ORDER BY index`;
 }
 
-/** From $2: an array of parent ids for each of `childTables`. */
+/** $1: the user. From $2: an array of parent ids for each of `childTables`. */
 export function buildChildrenSql(columns: FieldColumns, childTables: readonly TableName[]): string {
   return childTables
     .map(
@@ -82,7 +91,7 @@ export function buildChildrenSql(columns: FieldColumns, childTables: readonly Ta
     .join(' UNION ALL ');
 }
 
-/** $2: the version to start after. $3, $4: the maximum numbers of rows and bytes. */
+/** $1: the user. $2: the version to start after. $3, $4: the page's limits in rows and bytes. */
 export function buildChangesSql(columns: FieldColumns): string {
   // `version > 0` selects the partial indexes on (user_id, version).
   const afterCursor = 'user_id = $1 AND version > 0 AND version > $2';
@@ -121,65 +130,80 @@ export function buildChangesSql(columns: FieldColumns): string {
     FROM accounts WHERE id = $1`;
 }
 
+/** A FROM clause for the records in `parameter` whose account was updated. */
+function buildWritesSql(table: TableName, parameter: string): string {
+  return `
+    FROM json_to_recordset(${parameter})
+      AS writes(user_id uuid, id uuid, version bigint, size integer, state json, "row" ${table})
+    WHERE user_id = ANY(ARRAY(SELECT user_id FROM updated_accounts))`;
+}
+
 function buildUpsertSql(columns: FieldColumns, table: TableName, parameter: string): string {
-  const names = [
-    ...columns[table].map(({ name }) => `"${name}"`),
-    'version',
-    'size',
-    'merge_state',
-  ];
-  const assignments = names
-    .filter((name) => name !== '"id"')
-    .map((name) => `${name} = excluded.${name}`);
+  const fields = columns[table].filter(({ name }) => name !== 'id').map(({ name }) => `"${name}"`);
+  const names = ['version', 'size', 'merge_state', ...fields];
   return `
     written_${table} AS (
-      INSERT INTO ${table} (user_id, ${names.join(', ')})
-      SELECT $1, ${names.join(', ')} FROM json_populate_recordset(NULL::${table}, ${parameter})
-      WHERE EXISTS (SELECT FROM account)
-      ON CONFLICT (user_id, id) DO UPDATE SET ${assignments.join(', ')}
-      RETURNING id
+      INSERT INTO ${table} (user_id, id, ${names.join(', ')})
+      SELECT user_id, id, version, size, state, ${fields.map((name) => `("row").${name}`).join(', ')}
+      ${buildWritesSql(table, parameter)}
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
+      RETURNING user_id, id
     ),
     restored_${table} AS (
-      DELETE FROM tombstones
-      WHERE user_id = $1 AND table_name = '${table}'
-        AND id = ANY(ARRAY(SELECT id FROM written_${table}))
+      DELETE FROM tombstones stored USING written_${table} written
+      WHERE (stored.user_id, stored.id, table_name) = (written.user_id, written.id, '${table}')
     )`;
 }
 
 function buildDeleteSql(table: TableName, parameter: string): string {
   return `
     tombstoned_${table} AS (
-      INSERT INTO tombstones (user_id, table_name, id, version, size, merge_state)
-      SELECT $1, '${table}', id, version, size, merge_state
-      FROM json_populate_recordset(NULL::tombstones, ${parameter})
-      WHERE EXISTS (SELECT FROM account)
+      INSERT INTO tombstones (user_id, id, table_name, version, size, merge_state)
+      SELECT user_id, id, '${table}', version, size, state
+      ${buildWritesSql(table, parameter)}
       ON CONFLICT (user_id, id, table_name) DO UPDATE
       SET version = excluded.version, size = excluded.size, merge_state = excluded.merge_state
-      RETURNING id
+      RETURNING user_id, id
     ),
     deleted_${table} AS (
-      DELETE FROM ${table} WHERE user_id = $1 AND id = ANY(ARRAY(SELECT id FROM tombstoned_${table}))
+      DELETE FROM ${table} stored USING tombstoned_${table} written
+      WHERE (stored.user_id, stored.id) = (written.user_id, written.id)
     )`;
 }
 
 /**
- * One statement, and so one transaction and one round trip. The UPDATE locks the account's row
- * until the commit; if the head has moved it matches nothing, and nothing else is written.
+ * One statement, and so one transaction. It locks each account's row until it ends, and writes
+ * nothing for an account whose head has moved. It skips accounts that are already locked, so one
+ * account never delays the others, and concurrent statements cannot deadlock.
  *
- * $2, $3: the expected version and nonce. $4 to $7: the new head. $8: the time of the commit.
- * From $9: a JSON array of table rows for each of `groups`.
+ * $1: a JSON array of new heads. From $2: a JSON array of records for each of `groups`.
  */
-export function buildCommitSql(columns: FieldColumns, groups: readonly WriteGroup[]): string {
+export function buildCommitsSql(columns: FieldColumns, groups: readonly WriteGroup[]): string {
   const writes = groups.map(({ table, isDelete }, index) => {
-    const parameter = `$${index + 9}`;
+    const parameter = `$${index + 2}`;
     return isDelete ? buildDeleteSql(table, parameter) : buildUpsertSql(columns, table, parameter);
   });
   return `
-    WITH account AS (
-      UPDATE accounts SET version = $4, nonce = $5, row_count = $6, byte_count = $7
-      WHERE id = $1 AND version = $2 AND nonce = $3
-      RETURNING id
+    WITH heads AS (
+      SELECT * FROM json_to_recordset($1) AS heads(
+        user_id uuid, expected_version bigint, expected_nonce text, created_at timestamptz,
+        version bigint, nonce text, "rowCount" integer, "byteCount" bigint
+      )
+    ),
+    updated_accounts AS (
+      UPDATE accounts
+      SET version = heads.version, nonce = heads.nonce,
+        row_count = "rowCount", byte_count = "byteCount"
+      FROM heads
+      WHERE (id, accounts.version, accounts.nonce) = (user_id, expected_version, expected_nonce)
+        AND id = ANY(ARRAY(
+          SELECT id FROM accounts WHERE id = ANY(ARRAY(SELECT user_id FROM heads))
+          FOR NO KEY UPDATE SKIP LOCKED
+        ))
+      RETURNING heads.*
     ), ${writes.join(', ')}
     INSERT INTO checkpoints (user_id, version, nonce, created_at)
-    SELECT id, $4, $5, $8 FROM account`;
+    SELECT user_id, version, nonce, created_at FROM updated_accounts
+    RETURNING user_id`;
 }

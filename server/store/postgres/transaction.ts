@@ -1,6 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
 
-/** For statements that bypass Kysely, which cannot prepare them. */
+/** For the statements in `recordSql.ts`, which run without Kysely. */
 export async function runTransaction<Result>(
   pool: Pool,
   callback: (client: PoolClient) => Promise<Result>,
