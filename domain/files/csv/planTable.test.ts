@@ -93,6 +93,12 @@ describe('a spreadsheet', () => {
     },
   );
 
+  test('dates the completion of an old to-do on its due date', () => {
+    expect(importLines(['Title,Date,Done', 'Call,2026-02-03,x']).todos[0].done_at).toBe(
+      '2026-02-03T11:00:00.000Z',
+    );
+  });
+
   test('keeps identical rows as separate to-dos', () => {
     expect(importLines(['Title', 'Call', 'Call']).todos).toHaveLength(2);
   });

@@ -1,9 +1,9 @@
-import { toInstant } from '../../dates/instant';
+import { toInstant, type Instant } from '../../dates/instant';
 import type { Priority } from '../../records/constants';
 import { chooseReminder } from '../ical/reminders';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
 import { toEpochMs } from '../timeZones';
-import { parseDateCell, parseTimeCell } from './dateCells';
+import { parseDateCell, parseTimeCell, type DateCell } from './dateCells';
 import { readDueDate, readRepeat, type ReaderContext } from './readSchedule';
 import type { Column, TableRow } from './table';
 
@@ -35,6 +35,10 @@ const PRIORITY_WORDS: [Priority, RegExp][] = [
 ];
 const CHECKLIST_LINE = /^(?:\[([ x])\] )?(.+)$/gim;
 
+function resolveCell({ date, time, epochMs }: DateCell, { deviceZone }: ReaderContext): Instant {
+  return toInstant(epochMs ?? toEpochMs(Date.parse(`${date}T${time ?? '12:00'}:00Z`), deviceZone));
+}
+
 function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
   const status = row.done ?? '';
   // A "Completed" column often holds the date of completion.
@@ -42,10 +46,13 @@ function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext)
   todo.fields.done =
     DONE_WORDS.test(status) || (cell !== null && (status === '' || !OPEN_WORDS.test(status)));
   if (!todo.fields.done && !OPEN_WORDS.test(status)) keepUnreadValue(todo, 'Status', status);
-  if (!cell) return;
 
-  const wallTime = Date.parse(`${cell.date}T${cell.time ?? '12:00'}:00Z`);
-  todo.fields.done_at = toInstant(cell.epochMs ?? toEpochMs(wallTime, context.deviceZone));
+  const { due_date } = todo.fields;
+  if (cell) todo.fields.done_at = resolveCell(cell, context);
+  // Otherwise everything that was finished long ago would count as done today.
+  else if (due_date && due_date < context.today) {
+    todo.initialFields.done_at = resolveCell({ date: due_date, time: null }, context);
+  }
 }
 
 function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
