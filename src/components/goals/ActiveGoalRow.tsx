@@ -12,6 +12,10 @@ import type { Goal } from '@domain/records/types';
 
 import { GoalRing } from './GoalRing';
 
+function keepOnOneLine(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 type ActiveGoalRowProps = { goal: Goal; title?: ReactNode };
 
 export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
@@ -27,11 +31,11 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
           {formatShortDate(goal.deadline, today)}
           {' · '}
           <Text variant="detail" tone={isOverdue ? 'danger' : 'secondary'}>
-            {describeTimeLeft(goal.deadline, today)}
+            {keepOnOneLine(describeTimeLeft(goal.deadline, today))}
           </Text>
           {!isOverdue && isOnPace(progress) && (
             <Text variant="detail" tone="success">
-              {' · On\u00A0pace'}
+              {` · ${keepOnOneLine('On pace')}`}
             </Text>
           )}
         </Text>

@@ -59,7 +59,7 @@ export function GoalHero({ goal }: GoalHeroProps) {
           </View>
         </Scene>
         <View style={styles.text}>
-          <Text variant="capitals" color={darkVisionColors[color]}>
+          <Text variant="capitals" numberOfLines={2} color={darkVisionColors[color]}>
             {vision?.title}
           </Text>
           <Text variant="title" headingLevel={1}>

@@ -1,3 +1,6 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { selectGoalBestStreak, selectGoalStreak } from '@/db/selectors/progress';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
@@ -5,11 +8,11 @@ import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { Stat } from '@/shared/components/Stat';
 import { formatNumber } from '@/shared/format';
-import { countDaysBetween } from '@domain/dates/localDate';
+import { spacing } from '@/theme/tokens';
+import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import { countDaysSpent, isCompleted } from '@domain/goals/completedGoals';
 import type { Goal } from '@domain/records/types';
 import { formatStreak } from '@domain/routines/streaks';
-import { formatCount } from '@domain/text/text';
 
 import { GoalRing } from './GoalRing';
 import { StatRow } from './StatRow';
@@ -27,31 +30,51 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
   return (
     <Card>
       <StatRow>
-        <GoalRing goalId={goal.id} percent={percent} size="large" />
-        <TimeStat goal={goal} />
-        <Stat
-          value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
-          label="check-offs"
-        />
-        <Stat
-          value={streak ? formatStreak(streak) : '–'}
-          label={isActive ? 'streak' : 'best streak'}
-        />
+        <View style={styles.pair}>
+          <View style={styles.figure}>
+            <GoalRing goalId={goal.id} percent={percent} size="large" />
+          </View>
+          <Stat {...getTimeFigure(goal, today)} style={styles.figure} />
+        </View>
+        <View style={styles.pair}>
+          <Stat
+            value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
+            label="check-offs"
+            style={styles.figure}
+          />
+          <Stat
+            value={streak ? formatStreak(streak) : '–'}
+            label={isActive ? 'streak' : 'best streak'}
+            style={styles.figure}
+          />
+        </View>
       </StatRow>
     </Card>
   );
 }
 
-function TimeStat({ goal }: GoalSummaryProps) {
-  const today = useToday();
+function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat> {
   if (isCompleted(goal)) {
     const spentCount = countDaysSpent(goal);
-    return <Stat value={formatNumber(spentCount)} label={spentCount === 1 ? 'day' : 'days'} />;
+    return { value: formatNumber(spentCount), label: spentCount === 1 ? 'day' : 'days' };
   }
 
   const dayCount = countDaysBetween(today, goal.deadline);
-  if (dayCount === 0) return <Stat value="Due" label="today" tone="accent" />;
+  if (dayCount === 0) return { value: 'Due', label: 'today', tone: 'accent' };
   if (dayCount < 0)
-    return <Stat value="Overdue" label={`by ${formatCount(-dayCount, 'day')}`} tone="danger" />;
-  return <Stat value={formatNumber(dayCount)} label={dayCount === 1 ? 'day left' : 'days left'} />;
+    return { value: `${formatNumber(-dayCount)} d`, label: 'Overdue', tone: 'danger' };
+  return { value: formatNumber(dayCount), label: dayCount === 1 ? 'day left' : 'days left' };
 }
+
+const styles = StyleSheet.create({
+  // The figures wrap in pairs, so a narrow screen shows two rows of two.
+  pair: {
+    maxWidth: '100%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  figure: { flexGrow: 1 },
+});

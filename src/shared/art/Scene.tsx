@@ -54,8 +54,8 @@ export function Scene({
     <View style={[styles.frame, { backgroundColor: palette.shadow }, style]}>
       <LinearGradient
         aria-hidden
-        colors={[palette.sky, palette.far, palette.haze]}
-        locations={[0, 0.34, 0.62]}
+        colors={[palette.sky, palette.far, palette.haze, palette.shadow]}
+        locations={[0, 0.34, 0.64, 0.92]}
         style={[styles.canvas, styles[variant]]}
       >
         <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid slice">
