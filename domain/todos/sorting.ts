@@ -36,6 +36,6 @@ export function sortTodos(todos: readonly Todo[], sort: TodoSort): Todo[] {
 export function sortByCompletion(todos: readonly Todo[]): Todo[] {
   return [...todos].sort(
     (left, right) =>
-      compareNullsLast(right.done_at, left.done_at) || compareStrings(left.id, right.id),
+      compareNullsLast(right.done_at, left.done_at) || compareManualOrder(left, right),
   );
 }

@@ -5,7 +5,7 @@ import type { Todo } from '@domain/records/types';
 import { buildSuccessor } from '@domain/todos/actions';
 
 /** "tomorrow" or "Thu 14 Jan" */
-function formatDayInSentence(date: LocalDate, today: LocalDate): string {
+export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
   const label = formatRelativeDay(date, today);
   return /\d/.test(label) ? label : label.toLowerCase();
 }

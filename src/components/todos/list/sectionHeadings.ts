@@ -1,3 +1,4 @@
+import { formatDayInSentence } from '@/hooks/todos/messages';
 import type { SectionProps } from '@/shared/components/Section';
 import { formatLongDate, formatRelativeDay } from '@/shared/format';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
@@ -21,6 +22,6 @@ export function getSectionHeading(section: TodoSection, today: LocalDate): Secti
     case 'due':
       return { title: formatDay(section.date, today) };
     case 'done':
-      return { title: `Done ${formatRelativeDay(section.date, today)}` };
+      return { title: `Done ${formatDayInSentence(section.date, today)}` };
   }
 }

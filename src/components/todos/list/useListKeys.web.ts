@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Id } from '@domain/records/ids';
+import type { Todo } from '@domain/records/types';
 import { TODO_VIEWS } from '@domain/todos/views';
 
 import { ROW_ID_PREFIX, type ListKeyHandlers } from './listKeys';
@@ -22,12 +23,12 @@ export function useListKeys(handlers: ListKeyHandlers): void {
   const { todos } = handlers;
   const isFocused = useIsFocused();
   // The row on which the last key was pressed.
-  const keyboardRowRef = useRef<{ id: Id; index: number } | null>(null);
+  const keyboardRowRef = useRef<{ todo: Todo; index: number } | null>(null);
 
   function focusRow(index: number) {
     const todo = todos[index];
     if (!todo) return;
-    keyboardRowRef.current = { id: todo.id, index };
+    keyboardRowRef.current = { todo, index };
     handlers.revealTodo(todo.id);
     const selector = `#${ROW_ID_PREFIX}${todo.id} [role="checkbox"]`;
     document.querySelector<HTMLElement>(selector)?.focus({ preventScroll: true });
@@ -52,7 +53,8 @@ export function useListKeys(handlers: ListKeyHandlers): void {
 
     const id = getFocusedTodoId();
     const index = todos.findIndex((todo) => todo.id === id);
-    keyboardRowRef.current = id && event.key !== 'Tab' ? { id, index } : null;
+    const todo = todos[index];
+    keyboardRowRef.current = todo && event.key !== 'Tab' ? { todo, index } : null;
 
     const isTyping = isInside(event, 'input, textarea');
     if (event.key === 'Escape' && !handlers.dismissMode() && isTyping) {
@@ -69,9 +71,14 @@ export function useListKeys(handlers: ListKeyHandlers): void {
     const row = keyboardRowRef.current;
     const focusedId = getFocusedTodoId();
     const isElsewhere = focusedId === undefined && document.activeElement !== document.body;
-    if (!row || isElsewhere || focusedId === row.id) return;
-    const index = todos.findIndex((todo) => todo.id === row.id);
-    focusRow(index >= 0 ? index : Math.min(row.index, todos.length - 1));
+    if (!row || isElsewhere) return;
+
+    // The focus follows a moved row, but stays in place when its row is completed or removed.
+    const movedIndex = todos.findIndex(
+      ({ id, done }) => id === row.todo.id && done === row.todo.done,
+    );
+    const index = movedIndex >= 0 ? movedIndex : Math.min(row.index, todos.length - 1);
+    if (focusedId !== todos[index]?.id) focusRow(index);
   });
 
   // After each render, once the list has laid out its rows.

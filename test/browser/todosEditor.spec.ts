@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test, TODAY } from './support/fixtures';
+import {
+  chooseOption,
+  expectList,
+  expectServerTodos,
+  getButton,
+  getCheckbox,
+  getRow,
+} from './support/todos';
+import { buildGoal, buildTodo, buildVision } from '../support/rows';
+
+const buildDailyTodo = (fields) =>
+  buildTodo({ title: 'Stretch', due_date: TODAY, rrule: 'FREQ=DAILY', ...fields });
+
+test('the editor saves every field', async ({ page, account, openApp }) => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  await account.client.pushRows({ visions: [vision], goals: [goal] });
+  await openApp('/todos/new?date=2027-01-12');
+
+  await page.getByRole('textbox', { name: 'Title' }).fill(' Service the bike ');
+  await getButton(page, 'Time: No time').click();
+  await chooseOption(page, 'Time', '18:00');
+  await page.getByRole('button', { name: 'Reminder:' }).click();
+  await chooseOption(page, 'Reminder', '15 min');
+  await getButton(page, 'Repeat: Does not repeat').click();
+  await chooseOption(page, 'Repeat', 'Every month on the 12th');
+  await page.getByRole('radio', { name: 'The day I complete it' }).click();
+  await page.getByRole('radio', { name: 'Medium' }).click();
+  await getButton(page, 'Goal: No goal').click();
+  await page.getByRole('radio', { name: goal.title }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('The shop closes at seven.');
+  await getButton(page, 'Add a step').click();
+  await page.keyboard.type('Chain\nBrakes\n');
+  await getButton(page, 'Save to-do').click();
+
+  await expectServerTodos(account, [
+    {
+      title: 'Service the bike',
+      due_date: '2027-01-12',
+      due_time: '18:00',
+      remind_min: 15,
+      rrule: 'FREQ=MONTHLY',
+      repeat_from: 'completion',
+      priority: 'medium',
+      goal_id: goal.id,
+      note: 'The shop closes at seven.',
+      checklist: [{ title: 'Chain' }, { title: 'Brakes' }],
+    },
+  ]);
+});
+
+test('the editor accepts a title of 1 to 80 code points', async ({ page, account, openApp }) => {
+  const longestTitle = `${'a'.repeat(79)}😀`;
+  await openApp('/todos/new');
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+
+  await getButton(page, 'Save to-do').click();
+  await expect(page.getByRole('alert')).toHaveText('Give it a title.');
+  await titleField.fill(`${longestTitle}a`);
+  await expect(page.getByRole('alert')).toHaveText('Keep it to 80 characters or fewer.');
+  await titleField.fill(longestTitle);
+  await titleField.press('Enter');
+
+  await expectServerTodos(account, [{ title: longestTitle }]);
+});
+
+test('the editor’s Done switch makes and takes back the next to-do', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.client.pushRows({ todos: [buildDailyTodo()] });
+  await openApp('/todos');
+
+  async function toggleDone() {
+    await getRow(page, 'Stretch').click();
+    await page.getByRole('switch', { name: 'Done' }).click();
+    await getButton(page, 'Save to-do').click();
+  }
+
+  await toggleDone();
+  await expectServerTodos(account, [{ done: true }, { done: false, due_date: '2027-01-08' }]);
+  await toggleDone();
+  await expectServerTodos(account, [{ done: false, due_date: TODAY }]);
+});
+
+test('missed repeats make one fresh successor, which Undo takes back', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const checklist = [{ id: randomUUID(), title: 'Calves', done: true }];
+  const todo = buildDailyTodo({ due_date: '2027-01-02', checklist });
+  const completedSeries = [
+    { id: todo.id, done: true },
+    { done: false, due_date: '2027-01-08', checklist: [{ done: false }] },
+  ];
+  await account.client.pushRows({ todos: [todo] });
+  await openApp('/todos');
+
+  await getCheckbox(page, 'Stretch').click();
+  await expect(page.getByText('Completed. Next due tomorrow')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expectList(page, ['Overdue', 'Stretch']);
+  await expect(page.getByText('1 open · 0 done today')).toBeVisible();
+
+  await getCheckbox(page, 'Stretch').click();
+  await expectServerTodos(account, completedSeries);
+});
+
+test('two offline devices that complete one repeat make one successor', async ({
+  account,
+  openDevice,
+}) => {
+  await account.client.pushRows({ todos: [buildDailyTodo()] });
+  const devices = [await openDevice('/todos'), await openDevice('/todos')];
+
+  for (const device of devices) {
+    await expectList(device, ['Today', 'Stretch']);
+    await device.context().setOffline(true);
+    await getCheckbox(device, 'Stretch').click();
+    await expectList(device, ['Done today', 'Stretch']);
+  }
+  for (const device of devices) {
+    const pushResponse = device.waitForResponse('**/sync/push');
+    await device.context().setOffline(false);
+    await pushResponse;
+  }
+
+  await expectServerTodos(account, [{ done: true }, { done: false, due_date: '2027-01-08' }]);
+});

@@ -1,0 +1,152 @@
+import { expect, test, TODAY } from './support/fixtures';
+import {
+  addTodo,
+  chooseOption,
+  expectList,
+  expectServerTodos,
+  getButton,
+  getCheckbox,
+  getQuickAdd,
+} from './support/todos';
+import { buildGoal, buildTodo, buildVision } from '../support/rows';
+
+test('Enter saves a typed date, time or repeat and keeps the focus', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openApp('/todos');
+  await getQuickAdd(page).fill('Call the dentist tomorrow 3pm');
+  await expect(getButton(page, 'Remove date: Tomorrow, 15:00')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(getQuickAdd(page)).toBeFocused();
+  await page.keyboard.type('Pay rent next Friday\nRace 21 March\nTake bins out every Monday\n');
+
+  await expectServerTodos(account, [
+    { title: 'Call the dentist', due_date: '2027-01-08', due_time: '15:00', remind_min: 0 },
+    { title: 'Pay rent', due_date: '2027-01-15' },
+    { title: 'Race', due_date: '2027-03-21' },
+    { title: 'Take bins out', due_date: '2027-01-11', rrule: 'FREQ=WEEKLY;BYDAY=MO' },
+  ]);
+  await getButton(page, 'Show').click();
+  await expect(getCheckbox(page, 'Take bins out')).toBeVisible();
+});
+
+test('ordinary words stay in the title, and a blank title saves nothing', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const titles = [
+    'Ask May about the flat',
+    'Buy sun cream',
+    'Fix 2nd floor tap',
+    'Order 3/4 inch hose',
+    'Read 1984',
+  ];
+  await openApp('/todos?view=anytime');
+  for (const text of ['   ', ...titles]) await addTodo(page, text);
+
+  await expectList(page, ['Anytime', ...titles]);
+  await expectServerTodos(
+    account,
+    titles.map((title) => ({ title, due_date: null })),
+  );
+});
+
+test('dismissing the date chip keeps the whole title', async ({ page, account, openApp }) => {
+  await openApp('/todos');
+  await getQuickAdd(page).fill('Archive mail before 20 March');
+  await page.getByRole('button', { name: 'Remove date' }).click();
+  await page.keyboard.press('Enter');
+
+  await expectServerTodos(account, [{ title: 'Archive mail before 20 March', due_date: null }]);
+});
+
+test('chips set the date, goal and priority', async ({ page, account, openApp }) => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  await account.client.pushRows({ visions: [vision], goals: [goal] });
+  await openApp('/todos');
+
+  await getQuickAdd(page).fill('Book a place');
+  await getButton(page, 'Due date: Today').click();
+  await chooseOption(page, 'Due date', 'Next week');
+  await getButton(page, 'Goal: None').click();
+  await chooseOption(page, 'Goal', goal.title);
+  await getButton(page, 'Priority: None').click();
+  await chooseOption(page, 'Priority', 'High');
+  await expect(getQuickAdd(page)).toBeFocused();
+  await getButton(page, 'Save to-do').click();
+
+  await expectServerTodos(account, [
+    { due_date: '2027-01-11', goal_id: goal.id, priority: 'high' },
+  ]);
+});
+
+test('pasted lines are offered as one to-do each', async ({ page, openApp }) => {
+  await openApp('/todos');
+  await getQuickAdd(page).fill('- Milk\n- Eggs\n\n- Bread');
+  await getButton(page, 'Add 3 to-dos').click();
+
+  await expectList(page, ['Today', 'Milk', 'Eggs', 'Bread']);
+});
+
+test('an overlong title is never cut silently', async ({ page, account, openApp }) => {
+  const text = 'Ask the landlord about the boiler. '.repeat(3).trim();
+  await openApp('/todos');
+  await addTodo(page, text);
+  await expect(page.getByRole('alert')).toContainText('up to 80 characters');
+  await expect(getQuickAdd(page)).toHaveValue(text);
+
+  await getButton(page, 'Add with a note').click();
+  await expectServerTodos(account, [{ title: expect.stringMatching(/^Ask.*…$/), note: text }]);
+});
+
+test('Today adds to its day, and folds a long tail behind See all', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const undated = [1, 2, 3, 4].map((index) =>
+    buildTodo({ title: `Undated ${index}`, sort_key: `a${index}` }),
+  );
+  const overdue = buildTodo({ title: 'Late', due_date: '2027-01-02' });
+  const upcoming = buildTodo({ title: 'Later', due_date: '2027-01-08' });
+  await account.client.pushRows({ todos: [...undated, overdue, upcoming] });
+  await openApp();
+
+  await getButton(page, 'Add to-do').click();
+  await expect(getQuickAdd(page)).toBeFocused();
+  await page.keyboard.type('First\nSecond\n');
+  await getButton(page, 'Close').click();
+
+  const rows = page.getByRole('button', { name: /^(Late|First|Second|Undated)/ });
+  await expect(rows).toContainText(['Late', 'First', 'Second', 'Undated 1', 'Undated 2']);
+  await expect(rows).toHaveCount(5);
+  await expect(getButton(page, '2 more')).toBeVisible();
+  await getButton(page, 'See all to-dos').click();
+  await expect(page.getByText('8 open · 0 done today')).toBeVisible();
+});
+
+test('a goal’s page adds a linked to-do, which outlives the goal', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  await account.client.pushRows({ visions: [vision], goals: [goal] });
+  await openApp(`/goals/${goal.id}`);
+
+  await getButton(page, 'Add to-do').click();
+  await addTodo(page, 'Buy socks');
+  await getButton(page, 'Close').click();
+  await expect(getCheckbox(page, 'Buy socks')).toBeVisible();
+  await expectServerTodos(account, [{ title: 'Buy socks', goal_id: goal.id }]);
+
+  await page.goto(`/goals/${goal.id}/edit`);
+  await getButton(page, 'Delete goal').click();
+  await getButton(page, 'Delete').click();
+  await expectServerTodos(account, [{ title: 'Buy socks', goal_id: null }]);
+});
