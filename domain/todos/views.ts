@@ -4,7 +4,8 @@ import { toLocalDate } from '../dates/instant';
 import { addDays, type LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { Todo } from '../records/types';
-import { foldText, matchesTerms, parseSearchTerms } from '../text/search';
+import { matchesRow } from '../search/matching';
+import { parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
 
 export const TODO_VIEWS = ['today', 'upcoming', 'anytime', 'done', 'all'] as const;
@@ -18,24 +19,10 @@ export type TodoSection = { todos: readonly Todo[] } & (
 /** A blank `query` and a null `goalId` match every to-do. */
 export type TodoFilter = { query: string; goalId: Id | null };
 
-const searchTextCache = new WeakMap<Todo, string>();
-
-function getSearchText(todo: Todo): string {
-  const cached = searchTextCache.get(todo);
-  if (cached) return cached;
-
-  const stepTitles = todo.checklist.map((item) => item.title);
-  const searchText = foldText(`${todo.title} ${todo.note ?? ''} ${stepTitles.join(' ')}`);
-  searchTextCache.set(todo, searchText);
-  return searchText;
-}
-
 export function filterTodos(todos: readonly Todo[], { query, goalId }: TodoFilter): Todo[] {
   const terms = parseSearchTerms(query);
   return todos.filter(
-    (todo) =>
-      (goalId === null || todo.goal_id === goalId) &&
-      (terms.length === 0 || matchesTerms(getSearchText(todo), terms)),
+    (todo) => (goalId === null || todo.goal_id === goalId) && matchesRow(todo, terms),
   );
 }
 

@@ -1,4 +1,4 @@
-import { expect, test, TODAY } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import {
   addTodo,
   chooseOption,

@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useEffect, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
@@ -42,10 +42,6 @@ export function TodoList({ list, selection, listRef }: TodoListProps) {
   const today = useToday();
   const { rescheduleTodos } = useTodoActions();
   const { drag, sections, controls } = useRowDrag(listRef, list.sections, moveTodo);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listKey, listRef]);
 
   function buildSection(section: TodoSection): CardListSection<Todo> {
     const action =
@@ -95,6 +91,7 @@ export function TodoList({ list, selection, listRef }: TodoListProps) {
           renderItem={renderRow}
           header={<TodoListToolbar list={list} selection={selection} />}
           empty={<TodoListEmpty list={list} />}
+          scrollResetKey={listKey}
           onEndReached={loadMore}
         />
       </TodoListContext>

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 
 import { selectDoneTodoCount } from '@/db/selectors/todos';
+import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
 import { useAppSelector } from '@/hooks/store';
 import type { TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
@@ -30,7 +31,7 @@ export function TodoListHeader({ list, selection }: TodoListHeaderProps) {
       {query === null ? (
         <FilterChips label="View" options={options} value={view} onChange={setView} />
       ) : (
-        <SearchField autoFocus label="Search to-dos" value={query} onChange={setQuery} />
+        <ListSearch list={list} />
       )}
     </>
   );
@@ -56,6 +57,18 @@ function ListTitle({ list }: Pick<TodoListHeaderProps, 'list'>) {
           onPress={() => setQuery(isSearching ? null : '')}
         />
       }
+    />
+  );
+}
+
+function ListSearch({ list }: Pick<TodoListHeaderProps, 'list'>) {
+  useSearchIndexing();
+  return (
+    <SearchField
+      autoFocus
+      label="Search to-dos"
+      value={list.query ?? ''}
+      onChange={list.setQuery}
     />
   );
 }
