@@ -8,9 +8,9 @@ import { IconButton } from '@/shared/components/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { WrappingInput } from '../input/WrappingInput';
 import { QuickAddChips } from './QuickAddChips';
 import { QuickAddNotice } from './QuickAddNotice';
+import { WrappingInput } from '../input/WrappingInput';
 
 type QuickAddFormProps = {
   quickAdd: QuickAddState;

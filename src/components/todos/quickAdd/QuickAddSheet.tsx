@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
+import { describeAddition } from '@/hooks/todos/messages';
 import { useQuickAdd } from '@/hooks/todos/useQuickAdd';
 import { useToday } from '@/shared/clock';
 import { MetaItem } from '@/shared/components/MetaItem';
@@ -9,7 +10,6 @@ import { Sheet } from '@/shared/components/sheet/Sheet';
 import type { Todo } from '@domain/records/types';
 import type { TodoDefaults } from '@domain/todos/quickAdd';
 
-import { describeAddition } from '@/hooks/todos/messages';
 import { QuickAddForm } from './QuickAddForm';
 
 type QuickAddSheetProps = { defaults: TodoDefaults; onClose: () => void };
