@@ -52,7 +52,7 @@ export function TodosScreen() {
       title="To-dos"
       isScrollable={false}
       header={<TodoListHeader list={list} selection={selection} />}
-      footerVariant="panel"
+      footerVariant={list.query === null || selection.isActive ? 'panel' : 'plain'}
       footer={
         <TodoListFooter
           list={list}

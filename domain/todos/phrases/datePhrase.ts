@@ -2,7 +2,13 @@ import { casual, GB } from 'chrono-node/en';
 
 import { AT_END, BEFORE_PHRASE, compilePhrase } from './PhraseScanner';
 import { resolveInstant, toLocalDate } from '../../dates/instant';
-import type { LocalDate, WeekStart } from '../../dates/localDate';
+import {
+  addMonths,
+  getDayOfMonth,
+  listDates,
+  type LocalDate,
+  type WeekStart,
+} from '../../dates/localDate';
 import { getNextWeekStart } from '../schedule';
 
 /** `isDayFirst` says whether 3/4 is 3 April. */
@@ -24,7 +30,7 @@ const OPTIONAL_YEAR = '(?:,? 20\\d\\d)?';
 export const DAY_OF_YEAR = `(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY})`;
 
 const PREPOSITION = '(?:(?:due |starting )?(?:on|by|from)|due|before|starting)';
-const QUANTITY = '(?:\\d{1,3}|an?|one|two|three|four|five|six|seven|eight|nine|ten)';
+export const QUANTITY = '(?:\\d{1,3}|an?|one|two|three|four|five|six|seven|eight|nine|ten)';
 
 const UNAMBIGUOUS_DATES = [
   '(?:the )?day after tomorrow|today|tonight|tomorrow|tmrw?',
@@ -44,15 +50,25 @@ export const DATE_PATTERN = compilePhrase(
   `(?:${PREPOSITION} |for )?(?:${UNAMBIGUOUS_DATES})`,
   `${PREPOSITION} (?:${UNAMBIGUOUS_WEEKDAY}|${DAY_OF_YEAR}${OPTIONAL_YEAR})`,
   `(?:for )?(?:${UNAMBIGUOUS_WEEKDAY}|${DAY_OF_YEAR}${OPTIONAL_YEAR})${AT_END}`,
-  `(?:on|by|due) (?:${WEEKDAY}|\\d{1,2}/\\d{1,2}(?:/\\d\\d)?)${AT_END}`,
+  `(?:on|by|due) (?:${WEEKDAY}|the ${ORDINAL_DAY}|\\d{1,2}/\\d{1,2}(?:/\\d\\d)?)${AT_END}`,
+  `(?:(?:at|by|before) )?(?:the )?end of (?:the )?month${AT_END}`,
   `${WEEKDAY}${BEFORE_PHRASE}`,
 );
+
+/** The first date from `today` on that falls on `day` of its month. */
+function findDayOfMonth(day: number, today: LocalDate): LocalDate | null {
+  const dates = listDates({ start: today, end: addMonths(today, 2) });
+  return dates.find((date) => getDayOfMonth(date) === day) ?? null;
+}
 
 /** Returns null for a date that does not exist, such as "31 february". */
 export function parseDatePhrase(phrase: string, context: DateContext): LocalDate | null {
   const { today, weekStart, isDayFirst } = context;
   const namesWeekday = new RegExp(`\\b${WEEKDAY}\\b`).test(phrase);
   if (phrase.endsWith('next week') && !namesWeekday) return getNextWeekStart(today, weekStart);
+
+  const bareDay = /the (\d+)\w\w$/.exec(phrase)?.[1];
+  if (bareDay) return findDayOfMonth(Number(bareDay), today);
 
   // The day-first parser reads "march 21" as March 2021, so it gets numeric dates only.
   const parser = isDayFirst && /\d[/.]\d/.test(phrase) ? GB : casual;

@@ -1,7 +1,8 @@
 import { DATE_PATTERN, parseDatePhrase, type DateContext } from './datePhrase';
 import { PhraseScanner } from './PhraseScanner';
 import { parseRepeatPhrase, REPEAT_PATTERN, startRepeat } from './repeatPhrase';
-import { parseTimePhrase, TIME_PATTERN } from './timePhrase';
+import { DELAY_PATTERN, parseDelayPhrase, parseTimePhrase, TIME_PATTERN } from './timePhrase';
+import { resolveInstant, toLocalDate, toLocalTime } from '../../dates/instant';
 import { addDays, type LocalDate } from '../../dates/localDate';
 import type { LocalTime } from '../../dates/localTime';
 import type { TextSpan } from '../../text/search';
@@ -24,12 +25,26 @@ function getImpliedDate(time: LocalTime | null, context: ScheduleContext): Local
   return hasPassed ? addDays(today, 1) : date;
 }
 
-function scanPhrases(scanner: PhraseScanner, context: DateContext) {
+function scanOnce(scanner: PhraseScanner, context: DateContext) {
   return {
     repeat: scanner.consume(REPEAT_PATTERN, parseRepeatPhrase),
     time: scanner.consume(TIME_PATTERN, parseTimePhrase),
     date: scanner.consume(DATE_PATTERN, (phrase) => parseDatePhrase(phrase, context)),
   };
+}
+
+function scanPhrases(scanner: PhraseScanner, context: ScheduleContext) {
+  // A consumed phrase disambiguates the one before it, as in "daily at 8", hence the second pass.
+  const firstPass = scanOnce(scanner, context);
+  const secondPass = scanOnce(scanner, context);
+  const repeat = firstPass.repeat ?? secondPass.repeat;
+  const time = firstPass.time ?? secondPass.time;
+  const date = firstPass.date ?? secondPass.date;
+  if (time || date || !context.currentTime) return { repeat, time, date };
+
+  const now = resolveInstant(context.today, context.currentTime);
+  const dueAt = scanner.consume(DELAY_PATTERN, (phrase) => parseDelayPhrase(phrase, now));
+  return { repeat, time: dueAt && toLocalTime(dueAt), date: dueAt && toLocalDate(dueAt) };
 }
 
 /**
@@ -38,12 +53,7 @@ function scanPhrases(scanner: PhraseScanner, context: DateContext) {
  */
 export function parseSchedule(text: string, context: ScheduleContext): ParsedSchedule | null {
   const scanner = new PhraseScanner(text);
-  // A consumed phrase disambiguates the one before it, as in "daily at 8", hence the second pass.
-  const firstPass = scanPhrases(scanner, context);
-  const secondPass = scanPhrases(scanner, context);
-  const repeat = firstPass.repeat ?? secondPass.repeat;
-  const time = firstPass.time ?? secondPass.time;
-  const date = firstPass.date ?? secondPass.date;
+  const { repeat, time, date } = scanPhrases(scanner, context);
   if (!repeat && !time && !date) return null;
 
   const dueDate = date ?? getImpliedDate(time, context);

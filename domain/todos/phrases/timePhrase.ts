@@ -1,7 +1,8 @@
 import { casual } from 'chrono-node/en';
 
-import { WEEKDAY } from './datePhrase';
+import { QUANTITY, WEEKDAY } from './datePhrase';
 import { AT_END, compilePhrase } from './PhraseScanner';
+import type { Instant } from '../../dates/instant';
 import { buildTime, type LocalTime } from '../../dates/localTime';
 
 const DAY_PART_TIMES: Record<string, LocalTime> = {
@@ -26,6 +27,10 @@ export const TIME_PATTERN = compilePhrase(
   `tonight at ${TWELVE_HOUR_TIME}${AT_END}`,
 );
 
+export const DELAY_PATTERN = compilePhrase(
+  `in (?:${QUANTITY}|half an) (?:hour|hr|minute|min)s?${AT_END}`,
+);
+
 /** Without "am" or a leading zero, the hours 1 to 7 are after noon unless `phrase` says otherwise. */
 function impliesAfterNoon(clockTime: string, phrase: string): boolean {
   if (clockTime.endsWith('m') || phrase.includes('morning')) return false;
@@ -41,4 +46,8 @@ export function parseTimePhrase(phrase: string): LocalTime | null {
   );
   if (!result) return null;
   return buildTime(result.start.get('hour') ?? 0, result.start.get('minute') ?? 0);
+}
+
+export function parseDelayPhrase(phrase: string, now: Instant): Instant | null {
+  return casual.parseDate(phrase, new Date(now))?.toISOString() ?? null;
 }

@@ -2,7 +2,7 @@ import { formatNumber, formatRelativeDay } from '@/shared/format';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Todo } from '@domain/records/types';
-import { buildSuccessor } from '@domain/todos/actions';
+import { buildSuccessor, type FindTodo } from '@domain/todos/actions';
 
 /** "tomorrow" or "Thu 14 Jan" */
 export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
@@ -21,9 +21,14 @@ export function describeAddition(todos: readonly Todo[], today: LocalDate): stri
   return `To-do added ${target}`;
 }
 
-export function describeCompletion(todos: readonly Todo[], now: Instant): string {
+export function describeCompletion(
+  todos: readonly Todo[],
+  now: Instant,
+  findTodo: FindTodo,
+): string {
   const [todo] = todos;
-  const nextDate = todo && todos.length === 1 ? buildSuccessor(todo, now)?.due_date : null;
+  const successor = todo && todos.length === 1 ? buildSuccessor(todo, now) : null;
+  const nextDate = successor && !findTodo(successor.id) ? successor.due_date : null;
   if (!nextDate) return `${describeSubject(todos)} completed`;
   return `Completed. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
 }

@@ -30,7 +30,7 @@ export function useTodoActions() {
   return {
     completeTodos: (todos: readonly Todo[]) => {
       const now = getNow();
-      commitEach(todos, describeCompletion(todos, now), (todo) =>
+      commitEach(todos, describeCompletion(todos, now, findTodo), (todo) =>
         completeTodo(todo, now, findTodo),
       );
     },

@@ -26,7 +26,7 @@ export function useTodoCheckbox(todo: Todo) {
       return;
     }
     const timer = setTimeout(() => {
-      setLastToggle(null);
+      setLastToggle((toggle) => (toggle?.todoId === todo.id ? null : toggle));
       if (isChecked) completeTodos([todo]);
       else reopenTodos([todo]);
     }, COMMIT_DELAY_MS);

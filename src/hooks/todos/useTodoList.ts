@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { selectRow } from '@/db/selectors/rows';
@@ -42,10 +42,9 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
 
   const view: TodoView = query === null ? chosenView : 'all';
   const goalId = goal?.id ?? null;
-  const appliedQuery = useDeferredValue(query ?? '');
-  const filter = { query: appliedQuery, goalId };
+  const filter = { query: query ?? '', goalId };
 
-  const listKey = `${view}/${goalId}/${appliedQuery}`;
+  const listKey = `${view}/${goalId}/${filter.query}`;
   const listsHistory = view === 'done' || view === 'all';
   const [doneLimit, setDoneLimit] = useItemState(listKey, listsHistory ? DONE_PAGE_SIZE : 0);
   const history = useAppSelector(
@@ -86,12 +85,14 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
 
   return {
     view,
+    /** A fifth chip does not fit a phone, so All is offered only to links that ask for it. */
+    hasAllView: initialView === 'all' || chosenView === 'all',
     query,
     goal,
     sort,
     /** Changes when the list shows a different set of to-dos. */
     listKey,
-    terms: parseSearchTerms(appliedQuery),
+    terms: parseSearchTerms(filter.query),
     sections,
     counts: {
       ...countByView(openTodos, today),

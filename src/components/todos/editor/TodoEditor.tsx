@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
@@ -21,7 +22,11 @@ import { ChecklistField } from './ChecklistField';
 import { ScheduleFields } from './ScheduleFields';
 import { GoalSelectField } from '../../goals/GoalSelectField';
 
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
+  value,
+  label: PRIORITY_LABELS[value],
+  icon: value === 'none' ? undefined : Flag,
+}));
 
 type TodoEditorProps = {
   /** Omit it to create a to-do from `defaults`. */
@@ -73,13 +78,6 @@ export function TodoEditor({ todo, defaults }: TodoEditorProps) {
         {...form.getFieldProps('title')}
       />
       {todo && <SwitchField label="Done" {...form.getFieldProps('done')} />}
-      <ScheduleFields schedule={form.values} onChange={form.setFields} />
-      <ChoiceField
-        label="Priority"
-        options={PRIORITY_OPTIONS}
-        {...form.getFieldProps('priority')}
-      />
-      <GoalSelectField isOptional {...form.getFieldProps('goal_id')} />
       <TextField
         multiline
         label="Note"
@@ -88,6 +86,13 @@ export function TodoEditor({ todo, defaults }: TodoEditorProps) {
         {...form.getFieldProps('note')}
       />
       <ChecklistField {...form.getFieldProps('checklist')} />
+      <ScheduleFields schedule={form.values} onChange={form.setFields} />
+      <ChoiceField
+        label="Priority"
+        options={PRIORITY_OPTIONS}
+        {...form.getFieldProps('priority')}
+      />
+      <GoalSelectField isOptional {...form.getFieldProps('goal_id')} />
     </EditorScreen>
   );
 }

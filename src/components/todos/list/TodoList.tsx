@@ -20,6 +20,7 @@ import { ROW_ID_PREFIX } from './listKeys';
 import type { ListHandle } from './listLayout';
 import { getSectionHeading, getSectionKey } from './sectionHeadings';
 import { SelectableTodoRow } from './SelectableTodoRow';
+import { ShortcutLegend } from './ShortcutLegend';
 import { TodoListContext } from './TodoListContext';
 import { TodoListEmpty } from './TodoListEmpty';
 import { TodoListToolbar } from './TodoListToolbar';
@@ -90,6 +91,7 @@ export function TodoList({ list, selection, listRef }: TodoListProps) {
           getKey={(todo) => todo.id}
           renderItem={renderRow}
           header={<TodoListToolbar list={list} selection={selection} />}
+          footer={<ShortcutLegend />}
           empty={<TodoListEmpty list={list} />}
           scrollResetKey={listKey}
           onEndReached={loadMore}

@@ -7,6 +7,7 @@ import type { TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { useToday } from '@/shared/clock';
 import { useToast } from '@/shared/components/toast/ToastProvider';
+import { useDiscardGuard } from '@/shared/useDiscardGuard';
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
 import { getDefaultDueDate } from '@domain/todos/views';
@@ -21,7 +22,7 @@ type TodoListFooterProps = {
   onReveal: (todoId: Id) => void;
 };
 
-/** Holds the quick-add draft, so that typing does not re-render the list and selecting keeps it. */
+/** Holds the quick-add draft, so that typing does not re-render the list and other modes keep it. */
 export function TodoListFooter({ list, selection, inputRef, onReveal }: TodoListFooterProps) {
   const today = useToday();
   const { showToast } = useToast();
@@ -41,8 +42,10 @@ export function TodoListFooter({ list, selection, inputRef, onReveal }: TodoList
     showToast({ message: describeAddition(todos, today), action });
   });
 
+  useDiscardGuard({ isDirty: quickAdd.lineCount > 0, isLeavingAllowed: () => false });
+
   if (selection.isActive) {
     return <SelectionBar todos={selection.todos} onFinish={selection.endSelection} />;
   }
-  return <QuickAddForm quickAdd={quickAdd} inputRef={inputRef} />;
+  return list.query === null ? <QuickAddForm quickAdd={quickAdd} inputRef={inputRef} /> : null;
 }

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { startTransition, useState } from 'react';
 
 import { selectDoneTodoCount } from '@/db/selectors/todos';
 import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
@@ -17,21 +18,21 @@ import type { TodoView } from '@domain/todos/views';
 type TodoListHeaderProps = { list: TodoListState; selection: TodoSelection };
 
 export function TodoListHeader({ list, selection }: TodoListHeaderProps) {
-  const { view, query, counts, setView, setQuery } = list;
+  const { view, hasAllView, query, counts, setView } = list;
   const options: ChipOption<TodoView>[] = [
     { value: 'today', label: 'Today', count: counts.today },
     { value: 'upcoming', label: 'Upcoming', count: counts.upcoming },
     { value: 'anytime', label: 'Anytime', count: counts.anytime },
     { value: 'done', label: 'Done' },
-    { value: 'all', label: 'All' },
   ];
+  if (hasAllView) options.unshift({ value: 'all', label: 'All' });
   return (
     <>
       {selection.isActive ? <SelectionTitle selection={selection} /> : <ListTitle list={list} />}
       {query === null ? (
         <FilterChips label="View" options={options} value={view} onChange={setView} />
       ) : (
-        <ListSearch list={list} />
+        <ListSearch onSearch={list.setQuery} />
       )}
     </>
   );
@@ -61,16 +62,17 @@ function ListTitle({ list }: Pick<TodoListHeaderProps, 'list'>) {
   );
 }
 
-function ListSearch({ list }: Pick<TodoListHeaderProps, 'list'>) {
+/** Echoes each key at once, and lets further keys interrupt the rendering of the results. */
+function ListSearch({ onSearch }: { onSearch: (query: string) => void }) {
+  const [text, setText] = useState('');
   useSearchIndexing();
-  return (
-    <SearchField
-      autoFocus
-      label="Search to-dos"
-      value={list.query ?? ''}
-      onChange={list.setQuery}
-    />
-  );
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    startTransition(() => onSearch(nextText));
+  }
+
+  return <SearchField autoFocus label="Search to-dos" value={text} onChange={changeText} />;
 }
 
 function SelectionTitle({ selection }: Pick<TodoListHeaderProps, 'selection'>) {
