@@ -61,8 +61,10 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
     ...groupDoneTodos(view === 'today' ? doneToday : history),
   ];
 
+  const hasMore = listsHistory && history.length === doneLimit;
+
   function loadMore() {
-    if (listsHistory && history.length === doneLimit) setDoneLimit(doneLimit + DONE_PAGE_SIZE);
+    if (hasMore) setDoneLimit(doneLimit + DONE_PAGE_SIZE);
   }
 
   function matchesList(todo: Todo): boolean {
@@ -98,7 +100,9 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
       ...countByView(openTodos, today),
       open: openTodos.length,
       doneToday: doneToday.length,
+      loaded: openTodos.length + history.length,
     },
+    hasMore,
     setView,
     setQuery,
     setGoalId,

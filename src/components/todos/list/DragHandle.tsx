@@ -2,6 +2,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/shared/components/IconButton';
@@ -18,6 +19,8 @@ type DragHandleProps = { todo: Todo; label: string; controls: DragControls; onPr
 export function DragHandle({ todo, label, controls, onPress }: DragHandleProps) {
   const { translation, startDrag, endDrag } = controls;
   const [isDragging, setIsDragging] = useState(false);
+  // Window coordinates, because the handle's own row moves during the drag.
+  const touchStartY = useSharedValue(0);
 
   function handleStart() {
     setIsDragging(true);
@@ -32,11 +35,12 @@ export function DragHandle({ todo, label, controls, onPress }: DragHandleProps) 
 
   const pan = Gesture.Pan()
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => {
-      translation.set(0);
+    .onBegin((event) => touchStartY.set(event.absoluteY))
+    .onStart((event) => {
+      translation.set(event.absoluteY - touchStartY.get());
       scheduleOnRN(handleStart);
     })
-    .onUpdate((event) => translation.set(event.translationY))
+    .onUpdate((event) => translation.set(event.absoluteY - touchStartY.get()))
     .onEnd((_event, isDropped) => scheduleOnRN(handleEnd, isDropped));
 
   return (

@@ -39,18 +39,19 @@ export function TodoListHeader({ list, selection }: TodoListHeaderProps) {
 }
 
 function ListTitle({ list }: Pick<TodoListHeaderProps, 'list'>) {
-  const { view, query, goal, counts, setQuery } = list;
+  const { view, query, goal, counts, hasMore, setQuery } = list;
   const isUnfiltered = view === 'all' && !query && !goal;
   const doneLabel = useAppSelector((state) =>
     isUnfiltered
       ? `${formatNumber(selectDoneTodoCount(state))} done`
       : `${formatNumber(counts.doneToday)} done today`,
   );
+  const foundLabel = `${formatNumber(counts.loaded)}${hasMore ? '+' : ''} found`;
   const isSearching = query !== null;
   return (
     <TitleBar
       title={view === 'all' ? 'All to-dos' : 'To-dos'}
-      subtitle={`${formatNumber(counts.open)} open · ${doneLabel}`}
+      subtitle={query ? foundLabel : `${formatNumber(counts.open)} open · ${doneLabel}`}
       trailing={
         <IconButton
           icon={isSearching ? X : Search}
