@@ -96,6 +96,19 @@ test.describe('a full list', () => {
     ]);
   });
 
+  test('has accessible sheets and an accessible selection mode', async ({ page }) => {
+    for (const name of ['Actions for Pack', 'Filter: All goals', 'Due date: Today']) {
+      await getButton(page, name).click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      expect(await listAxeViolations(page)).toEqual([]);
+      await getButton(page, 'Close').click();
+    }
+    await getButton(page, 'Select').click();
+    await getButton(page, 'Select all').click();
+    await expect(page.getByRole('heading', { name: '5 selected' })).toBeVisible();
+    expect(await listAxeViolations(page)).toEqual([]);
+  });
+
   test('moves everything overdue to today in one tap', async ({ page }) => {
     await getButton(page, 'Move to today').click();
     await expectList(page, [

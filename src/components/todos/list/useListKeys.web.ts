@@ -64,6 +64,7 @@ export function useListKeys(handlers: ListKeyHandlers): void {
     const shortcut = !isTyping || leavesSearchField ? findShortcut(event, index) : undefined;
     if (!shortcut) return;
     event.preventDefault();
+    event.stopPropagation();
     shortcut();
   });
 

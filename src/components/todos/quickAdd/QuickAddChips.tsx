@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Target from 'lucide-react-native/icons/target';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectRow } from '@/db/selectors/rows';
@@ -49,10 +49,12 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
   const dateLabel = options.date ? formatRelativeDay(options.date, today) : 'No date';
   const hasPriority = options.priority !== 'none';
 
-  function closeSheet() {
-    setSheet(null);
-    runAfterDismissal(focusInput);
-  }
+  const closeSheet = () => setSheet(null);
+
+  // A sheet takes the keyboard away, so typing resumes once it has closed.
+  useEffect(() => {
+    if (sheet) return () => runAfterDismissal(focusInput);
+  }, [focusInput, sheet]);
 
   function handleDismiss() {
     dismissDates();
