@@ -49,6 +49,8 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     forceCloseConnections: true,
+    // This timeout also applies to the hook in `drainBeforeClose`. The entry point sets its own.
+    pluginTimeout: 0,
     // Refusing the body would fail a whole batch because of one op.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',

@@ -2,6 +2,7 @@ import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import {
   buildDelete,
   buildEdit,
+  buildException,
   buildLinkedRows,
   buildPut,
   getStamp,
@@ -98,6 +99,20 @@ describe('parents', () => {
       written: [],
       rejected: [{ id: op.id, message: expect.any(String) }],
     });
+  });
+
+  test('an exception to an exception is rejected', () => {
+    const op = buildPut('events', buildException(exception, '2027-01-21'));
+    expect(account.push([op]).rejected).toHaveLength(1);
+  });
+
+  test('a series that has exceptions cannot become an exception', () => {
+    const nested = buildException(series, '2027-01-21');
+    account.push([
+      buildPut('events', { ...nested, series_id: null, original_date: null }),
+      buildPut('events', buildException(nested, '2027-01-28')),
+    ]);
+    expect(account.push([buildPut('events', nested, 1)]).rejected).toHaveLength(1);
   });
 
   test('children may precede their parents within a batch', () => {

@@ -106,6 +106,9 @@ function resolveOp(
   if (parentKey && parentKey.id !== getParentKey(op.table, before?.row)?.id) {
     const parent = workingSet.getRecord(parentKey);
     if (!parent) return rejectOp('What this belongs to could not be found.');
+    if (nestsSeries(workingSet, after, parent)) {
+      return rejectOp('A changed occurrence cannot have occurrences of its own.');
+    }
     after = cascadeFromParent(after, parent);
   }
   if (isAccountFull && isLarger(after, before)) {
@@ -115,6 +118,14 @@ function resolveOp(
   // A replay would be clamped to a later stamp, or would offer superseded diary text again.
   const needsReceipt = clampedOp !== op || writesDiaryText(op);
   return { ok: true, value: needsReceipt ? addReceipt(after, op) : after };
+}
+
+/** A series and its exceptions are one level deep, which bounds the depth of a cascade. */
+function nestsSeries(workingSet: WorkingSet, child: SyncRecord, parent: SyncRecord): boolean {
+  if (child.table !== parent.table) return false;
+  return (
+    Boolean(getParentKey(parent.table, parent.row)) || workingSet.listChildren(child).length > 0
+  );
 }
 
 /** Writes `record` and its descendants: deleted with it, or unchanged if its delete lost. */

@@ -13,7 +13,7 @@ import { ApiError } from '../ApiError';
 import type { ServerContext } from '../ServerContext';
 import { EMPTY_HEAD, type Account } from '../store/Store';
 import { buildCommit } from '../sync/commit';
-import { readVerifiedSnapshot } from '../sync/cursor';
+import { readVerifiedSnapshot } from '../sync/snapshot';
 
 export async function signUp(
   context: ServerContext,

@@ -1,6 +1,7 @@
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 
 import type { Id } from '@domain/records/ids';
+import { MAX_PUSH_BYTES } from '@domain/sync/protocol';
 import type { RecordKey, SyncRecord } from '@domain/sync/syncRecord';
 
 export type Account = { id: Id; email: string; passwordHash: string };
@@ -22,6 +23,9 @@ export const EMPTY_HEAD: Head = { version: 0, nonce: '', rowCount: 0, byteCount:
 export type StoredRecord = SyncRecord & { version: number; size: number };
 
 export type Commit = { head: Head; records: StoredRecord[]; createdAt: Date };
+
+/** A store may stop adding records to a snapshot once their sizes exceed this. */
+export const MAX_SNAPSHOT_BYTES = 2 * MAX_PUSH_BYTES;
 
 export type Snapshot = { head: Head; hasCheckpoint: boolean; records: StoredRecord[] };
 

@@ -7,7 +7,7 @@ import type { Commit, Head, StoredRecord } from '../store/Store';
 
 const NONCE_LENGTH = 12;
 
-function countBytes(records: readonly StoredRecord[]): number {
+export function countBytes(records: readonly StoredRecord[]): number {
   return sumBy(records, ({ size }) => size);
 }
 

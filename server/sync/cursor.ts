@@ -1,8 +1,7 @@
 import { INITIAL_CURSOR, type Cursor } from '@domain/sync/protocol';
-import type { RecordKey } from '@domain/sync/syncRecord';
 
 import { ApiError } from '../ApiError';
-import type { AccountRecords, Checkpoint, Snapshot } from '../store/Store';
+import type { Checkpoint } from '../store/Store';
 
 export type CursorState = {
   /** The device holds every change up to this version. */
@@ -25,16 +24,4 @@ export function parseCursor(cursor: Cursor = INITIAL_CURSOR): CursorState {
     throw ApiError.forField('invalid_request', 'cursor');
   }
   return { pulledVersion: Number(pulledVersion), checkpoint: { version: Number(version), nonce } };
-}
-
-/** Throws unless the account exists and its history contains the cursor's checkpoint. */
-export async function readVerifiedSnapshot(
-  records: AccountRecords,
-  keys: readonly RecordKey[],
-  cursor?: CursorState,
-): Promise<Snapshot> {
-  const snapshot = await records.readSnapshot(keys, cursor?.checkpoint);
-  if (!snapshot) throw new ApiError('unauthorized');
-  if (!snapshot.hasCheckpoint) throw new ApiError('cursor_ahead');
-  return snapshot;
 }

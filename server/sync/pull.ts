@@ -2,7 +2,8 @@ import { toInstant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import type { Cursor, PullResponse } from '@domain/sync/protocol';
 
-import { formatCursor, parseCursor, readVerifiedSnapshot } from './cursor';
+import { formatCursor, parseCursor } from './cursor';
+import { readVerifiedSnapshot } from './snapshot';
 import { ApiError } from '../ApiError';
 import type { ServerContext } from '../ServerContext';
 

@@ -7,7 +7,8 @@ import type { Change, Cursor, PushResponse, Rejection } from '@domain/sync/proto
 import { formatKey, toChange, type RecordKey } from '@domain/sync/syncRecord';
 
 import { buildCommit } from './commit';
-import { formatCursor, parseCursor, readVerifiedSnapshot, type CursorState } from './cursor';
+import { formatCursor, parseCursor, type CursorState } from './cursor';
+import { readVerifiedSnapshot } from './snapshot';
 import type { ServerContext } from '../ServerContext';
 import {
   InvalidDataError,

@@ -12,6 +12,7 @@ import type { RetentionCutoffs, Store } from '../Store';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** Connects to `databaseUrl` and runs pending migrations. Rejects if either fails. */
@@ -32,6 +33,7 @@ function createPool(databaseUrl: string): Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // The planner overestimates the sync statements; compiling one takes longer than running it.
     options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

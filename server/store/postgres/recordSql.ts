@@ -3,7 +3,9 @@ import type { ColumnMetadata, TableMetadata } from 'kysely';
 import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
 import type { TableName } from '@domain/records/types';
 
-// Only table and column names from the schema are interpolated here; values are parameters.
+import { MAX_SNAPSHOT_BYTES } from '../Store';
+
+// Only constants and names from the schema are interpolated here; all input is in parameters.
 
 const SYNC_COLUMNS = ['user_id', 'version', 'size', 'merge_state'];
 
@@ -51,15 +53,21 @@ function buildRecordSql(table: TableName, row: 'fields' | 'NULL'): string {
 export function buildSnapshotsSql(columns: FieldColumns, tables: readonly TableName[]): string {
   const records = tables.map(
     (table) => `
-      SELECT found.record FROM unnest(lookup.${table}) named(id), LATERAL (
-        SELECT ${buildRecordSql(table, 'fields')} FROM ${buildSourceSql(columns, table)}
+      SELECT found.* FROM unnest(lookup.${table}) named(id), LATERAL (
+        SELECT ${buildRecordSql(table, 'fields')}, size FROM ${buildSourceSql(columns, table)}
         WHERE (stored.user_id, stored.id) = (lookup.user_id, named.id)
         UNION ALL
-        SELECT ${buildRecordSql(table, 'NULL')} FROM tombstones stored
+        SELECT ${buildRecordSql(table, 'NULL')}, size FROM tombstones stored
         WHERE (stored.user_id, stored.id, table_name) = (lookup.user_id, named.id, '${table}')
         LIMIT 1
-      ) found(record)`,
+      ) found`,
   );
+  const boundedRecords = `
+    SELECT record FROM (
+      SELECT record, sum(size) OVER (ROWS UNBOUNDED PRECEDING) - size AS preceding_size
+      FROM (${records.join(' UNION ALL ') || 'SELECT NULL, 0 WHERE false'}) records(record, size)
+    ) totals
+    WHERE preceding_size <= ${MAX_SNAPSHOT_BYTES}`;
   return `
     SELECT (
       SELECT json_build_object(
@@ -69,7 +77,7 @@ export function buildSnapshotsSql(columns: FieldColumns, tables: readonly TableN
         'hasCheckpoint', lookup.nonce IS NOT DISTINCT FROM (
           SELECT nonce FROM checkpoints WHERE (user_id, version) = (lookup.user_id, lookup.version)
         ),
-        'records', ARRAY(${records.join(' UNION ALL ') || 'SELECT NULL WHERE false'})
+        'records', ARRAY(${boundedRecords})
       )
       FROM accounts WHERE id = lookup.user_id
     ) AS snapshot

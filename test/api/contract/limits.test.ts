@@ -5,7 +5,7 @@ import { API_PATHS, MAX_PUSH_BYTES, MAX_PUSH_OPS } from '@domain/sync/protocol';
 
 import { signUpUser } from '../../support/ApiClient';
 import { buildDelete, buildPut } from '../../support/ops';
-import { buildTodo } from '../../support/rows';
+import { buildDiaryEntry, buildTodo } from '../../support/rows';
 import { SERVER_VARIANTS } from '../../support/serverVariants';
 
 const limits = {
@@ -73,6 +73,24 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     const [response] = await once(upload, 'response');
     response.destroy();
     expect(response.statusCode).toBe(413);
+  });
+
+  test('a small batch that names too much stored text must be split', async () => {
+    const unlimitedServer = await startServer();
+    try {
+      const account = await signUpUser(unlimitedServer);
+      const other_versions = Array(200).fill('달'.repeat(10_000));
+      const entries = ['2027-01-01', '2027-01-02', '2027-01-03'].map((date) =>
+        buildDiaryEntry(account.user.id, { date, other_versions }),
+      );
+      for (const entry of entries) await account.client.pushRows({ diary_entries: [entry] });
+
+      const deletes = entries.map(({ id }) => buildDelete('diary_entries', { id }, 1));
+      expect((await account.client.push(deletes)).status).toBe(413);
+      expect((await account.client.push(deletes.slice(1))).status).toBe(200);
+    } finally {
+      await unlimitedServer.close();
+    }
   });
 
   describe.each([
