@@ -1,7 +1,17 @@
-export async function submitSignIn(page, { email, password }) {
+async function submitCredentials(page, { email, password }, buttonName) {
+  const button = page.getByRole('button', { name: buttonName, exact: true });
+  await button.waitFor();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await button.click();
+}
+
+export function submitSignIn(page, credentials) {
+  return submitCredentials(page, credentials, 'Sign in');
+}
+
+export function submitSignUp(page, credentials) {
+  return submitCredentials(page, credentials, 'Create account');
 }
 
 /** Waits, on Today, until every change has been sent and received. */

@@ -1,0 +1,41 @@
+import { expect, test, TODAY } from './support/fixtures';
+import { readNotifications, recordNotifications } from './support/notifications';
+import { getButton } from './support/todos';
+import { buildEvent } from '../support/rows';
+
+const AFTER_REMINDER = `${TODAY}T09:46:00Z`;
+
+async function answerPermissionPrompt({ page, account, openApp }, promptResult) {
+  await recordNotifications(page, promptResult);
+  await account.client.pushRows({
+    events: [buildEvent({ date: TODAY, start_time: '10:00', remind_min: 15 })],
+  });
+  await openApp('/settings');
+  await getButton(page, 'Allow notifications').click();
+}
+
+test('a tap on a notification opens its event', async ({ page, account, openApp }) => {
+  await answerPermissionPrompt({ page, account, openApp }, 'granted');
+  await expect(page.getByText('only while Waylight is open')).toBeVisible();
+  await page.clock.fastForward('26:00');
+  await page.evaluate(() => window.shownNotifications[0].onclick());
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Physio appointment');
+});
+
+test('a denial shows the hint, and nothing fires', async ({ page, account, openApp }) => {
+  await answerPermissionPrompt({ page, account, openApp }, 'denied');
+  await expect(page.getByText('Reminders are off on this device')).toBeVisible();
+  await page.clock.pauseAt(AFTER_REMINDER);
+
+  expect(await readNotifications(page)).toEqual([]);
+});
+
+test('nothing fires after reminders are switched off', async ({ page, account, openApp }) => {
+  await answerPermissionPrompt({ page, account, openApp }, 'granted');
+  await page.getByRole('switch', { name: 'Reminders' }).click();
+  await page.clock.runFor(1000);
+  await page.clock.pauseAt(AFTER_REMINDER);
+
+  expect(await readNotifications(page)).toEqual([]);
+});
