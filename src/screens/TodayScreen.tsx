@@ -1,4 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
+import { useDeferredValue } from 'react';
 
 import { DayDiary } from '@/components/diary/DayDiary';
 import { DaySchedule } from '@/components/events/DaySchedule';
@@ -14,13 +15,13 @@ import { useToday } from '@/shared/clock';
 import { Button } from '@/shared/components/Button';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { Screen } from '@/shared/components/Screen';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 
 export function TodayScreen() {
   const today = useToday();
   const { date, viewDate } = useViewedDate();
   const isLoaded = useIsDayLoaded(date);
-  const isFirstRender = useIsFirstRender();
+  // The sections under the routines mount and change date in a background render.
+  const deferredDate = useDeferredValue(isLoaded ? date : null, null);
 
   return (
     <Screen
@@ -42,11 +43,11 @@ export function TodayScreen() {
       ) : (
         <LoadingState message="Fetching your day…" />
       )}
-      {isLoaded && !isFirstRender && (
+      {isLoaded && deferredDate !== null && (
         <>
-          <DaySchedule date={date} />
-          <DayTodos date={date} />
-          <DayDiary date={date} />
+          <DaySchedule date={deferredDate} />
+          <DayTodos date={deferredDate} />
+          <DayDiary date={deferredDate} />
         </>
       )}
     </Screen>

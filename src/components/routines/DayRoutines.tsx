@@ -1,19 +1,15 @@
 import { View } from 'react-native';
 
 import { useDayGroups } from '@/hooks/routines/useDayGroups';
-import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
 import { sumBy } from '@domain/collections';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { NoRoutinesPrompt } from './NoRoutinesPrompt';
-import { RoutineRow } from './RoutineRow';
+import { RoutineRows } from './RoutineRows';
 import { RoutinesSection } from './RoutinesSection';
-
-const INITIAL_ROW_COUNT = 7;
 
 /** On a phone the breadcrumb takes a line of its own, which only a short list has room for. */
 const MAX_TALL_ROW_COUNT = 3;
@@ -30,10 +26,10 @@ type DayRoutinesProps = { date: LocalDate };
 export function DayRoutines({ date }: DayRoutinesProps) {
   const styles = useStyles();
   const { groups, freezeGroups } = useDayGroups(date);
-  const rowLimit = useIsFirstRender() ? INITIAL_ROW_COUNT : undefined;
+  const isWide = useIsWideWindow();
   const visibleGroups = GROUPS.filter(({ key }) => groups[key].length > 0);
   const rowCount = sumBy(visibleGroups, ({ key }) => groups[key].length);
-  const hasBreadcrumbs = useIsWideWindow() || rowCount <= MAX_TALL_ROW_COUNT;
+  const hasBreadcrumbs = isWide || rowCount <= MAX_TALL_ROW_COUNT;
 
   return (
     <RoutinesSection isEmpty={rowCount === 0}>
@@ -46,17 +42,12 @@ export function DayRoutines({ date }: DayRoutinesProps) {
                 {label}
               </Text>
             )}
-            <Card variant="list">
-              {groups[key].slice(0, rowLimit).map((routineId) => (
-                <RoutineRow
-                  key={routineId}
-                  routineId={routineId}
-                  date={date}
-                  hasBreadcrumb={hasBreadcrumbs}
-                  onToggle={freezeGroups}
-                />
-              ))}
-            </Card>
+            <RoutineRows
+              routineIds={groups[key]}
+              date={date}
+              hasBreadcrumbs={hasBreadcrumbs}
+              onToggle={freezeGroups}
+            />
           </View>
         ))}
       </View>
