@@ -1,10 +1,10 @@
+import { appendParagraph, isBlank, splitBody } from './body';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry } from '../records/types';
 import { listTexts } from '../sync/diaryVersions';
-import { appendParagraph, isBlank, splitBody } from './body';
 
 /** One user's diary on one date, whether or not it has an entry. */
 export type DiaryDay = { userId: Id; date: LocalDate; entry: DiaryEntry | undefined };

@@ -1,6 +1,6 @@
+import type { Adaptations } from './fitText';
 import { addDays, DAYS_PER_WEEK, getDayOfMonth, type LocalDate } from '../dates/localDate';
 import { parseRule, type Rule } from '../recurrence/rule';
-import type { Adaptations } from './fitText';
 
 const SUB_DAILY_FREQUENCY = /^FREQ=(SECONDLY|MINUTELY|HOURLY)$/;
 const SHORTEST_MONTH_LENGTH = 28;

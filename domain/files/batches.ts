@@ -1,18 +1,24 @@
 import { splitIntoChunks } from '../collections';
-import type { Mutation } from '../records/mutations';
 import type { ImportFormat, ImportOutcome, PlanItem } from './types';
+import type { Mutation } from '../records/mutations';
 
 /** Small enough to commit within a frame or two on a slow phone. */
-const BATCH_SIZE = 500;
+const MIN_BATCH_SIZE = 500;
+
+/** Each commit indexes its table, so the total time is linear only if commits are few. */
+const MAX_BATCH_COUNT = 10;
 
 export type Batch = { mutations: Mutation[]; keepStamps: boolean };
+
+function toBatches(mutations: readonly Mutation[], keepStamps: boolean): Batch[] {
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(mutations.length / MAX_BATCH_COUNT));
+  return splitIntoChunks(mutations, batchSize).map((chunk) => ({ mutations: chunk, keepStamps }));
+}
 
 /** Additions come first, because a changed row may refer to an added one. */
 export function listBatches(format: ImportFormat, items: readonly PlanItem[]): Batch[] {
   const listMutations = (outcome: ImportOutcome) =>
     items.filter((item) => item.outcome === outcome).flatMap((item) => item.mutations);
-  const toBatches = (mutations: Mutation[], keepStamps: boolean) =>
-    splitIntoChunks(mutations, BATCH_SIZE).map((chunk) => ({ mutations: chunk, keepStamps }));
 
   const changes = listMutations('changed');
   const isRestoredRow = (mutation: Mutation) => format === 'backup' && mutation.kind === 'put';

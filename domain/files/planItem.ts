@@ -1,12 +1,11 @@
+import type { Adaptations } from './fitText';
+import type { PlanItem } from './types';
 import type { Instant } from '../dates/instant';
-
 import type { Id } from '../records/ids';
 import { putRow, updateRow, type Mutation } from '../records/mutations';
 import { listChangedFields, pickFields } from '../records/tables';
 import type { Row, RowInput, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
-import type { Adaptations } from './fitText';
-import type { PlanItem } from './types';
 
 export type ItemLabel = Pick<PlanItem, 'table' | 'title' | 'date' | 'schedule'>;
 

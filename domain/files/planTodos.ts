@@ -1,13 +1,13 @@
-import { MAX_CHECKLIST_LENGTH } from '../records/constants';
-import { deriveId, type Id } from '../records/ids';
-import type { Todo } from '../records/types';
-import { MAX_TITLE_LENGTH } from '../text/text';
-import { createSortKeys } from '../todos/manualOrder';
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
 import { indexRows, planItem, skipItem } from './planItem';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, type Task } from './task';
 import type { ImportContext, PlanItem } from './types';
+import { MAX_CHECKLIST_LENGTH } from '../records/constants';
+import { deriveId, type Id } from '../records/ids';
+import type { Todo } from '../records/types';
+import { MAX_TITLE_LENGTH } from '../text/text';
+import { createSortKeys } from '../todos/manualOrder';
 
 /** A step holds only a short title, so whatever else a subtask has goes into `paragraphs`. */
 function fitSteps({ steps, adaptations }: SourceTodo, id: Id, existing: Todo | undefined) {

@@ -1,5 +1,5 @@
-import type { Todo } from '../records/types';
 import type { Adaptations } from './fitText';
+import type { Todo } from '../records/types';
 
 type TodoFields = Partial<Omit<Todo, 'id' | 'title' | 'note' | 'checklist'>>;
 

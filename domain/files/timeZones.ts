@@ -1,6 +1,6 @@
+import { memoize } from './memoize';
 import { MS_PER_MINUTE } from '../dates/instant';
 import { DAYS_PER_WEEK, fromEpochDay, type LocalDate } from '../dates/localDate';
-import { memoize } from './memoize';
 
 /** A wall-clock date and time, encoded as the epoch milliseconds that it would have in UTC. */
 export type WallTime = number;

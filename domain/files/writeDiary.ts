@@ -1,7 +1,7 @@
+import { mapItems, type Task } from './task';
 import { getMoodLabel, MOODS } from '../diary/moods';
 import type { DiaryEntry } from '../records/types';
 import { compareStrings } from '../text/text';
-import { mapItems, type Task } from './task';
 
 /** The text is written exactly as it was typed, so that it stays readable in any editor. */
 function writeEntry({ date, mood, body, other_versions }: DiaryEntry): string {

@@ -104,6 +104,8 @@ test('moving onto a day that has an entry keeps both texts', async ({ page, acco
   await openApp(DIARY_PATH);
   await chooseAction(page, 'Move to another day');
   await page.getByRole('radio', { name: '6 January 2027', exact: true }).click();
+  await expect(page.getByText('That day has an entry')).toBeVisible();
+  expect(await listAxeViolations(page)).toEqual([]);
   await page.getByRole('button', { name: 'Add after it' }).click();
   await expect(getInput(page)).toHaveValue('Rain.\n\nFrost.');
   await pollEntries(account).toMatchObject([{ date: '2027-01-06', body: 'Rain.\n\nFrost.' }]);

@@ -1,6 +1,6 @@
+import type { BackupRow } from './backupFile';
 import { deriveId, type Id } from '../../records/ids';
 import type { Row } from '../../records/types';
-import type { BackupRow } from './backupFile';
 
 /**
  * Gives a row from another account the id and links that it has in the account `userId`. `mapId`

@@ -1,13 +1,13 @@
+import { parseDateCell, type DateSettings } from './dateCells';
 import type { WeekStart } from '../../dates/localDate';
 import { fromMinuteOfDay } from '../../dates/localTime';
-import { formatRule } from '../../recurrence/rule';
 import type { Goal } from '../../records/types';
+import { formatRule } from '../../recurrence/rule';
 import { parseSchedule } from '../../todos/phrases/parseSchedule';
 import { removeSpans } from '../../todos/quickAdd';
 import { adaptRule } from '../adaptRule';
 import { keepUnreadValue, type SourceTodo } from '../sourceTodo';
 import { getMinuteOfDay, getWallDate, toWallTime, type TimeZone } from '../timeZones';
-import { parseDateCell, type DateSettings } from './dateCells';
 
 export type ReaderContext = DateSettings & {
   weekStart: WeekStart;
