@@ -15,7 +15,7 @@ type GoalRowProps = {
 /** A goal of any status. Pressing it opens the goal's page. */
 export function GoalRow({ goal, title }: GoalRowProps) {
   return isCompleted(goal) ? (
-    <CompletedGoalRow goal={goal} title={title} />
+    <CompletedGoalRow goal={goal} title={title} hasChevron={false} />
   ) : (
     <ActiveGoalRow goal={goal} title={title} />
   );

@@ -1,17 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { ART_PALETTES } from '@/theme/artPalettes';
 import type { VisionColor } from '@domain/records/constants';
 
-import { getSceneGeometry, getSceneKind, type SceneKind } from './sceneGeometry';
-import { SCENE_HEIGHT, SCENE_LEFT } from './scenes/terrain';
-import { ShapeLayers } from './ShapeLayers';
-import { TrailLayers } from './TrailLayers';
+import { useIsFirstRender } from '../useIsFirstRender';
+import { SceneDrawing } from './SceneDrawing';
+import { getSceneKind, type SceneKind } from './sceneGeometry';
 
-const VIEW_BOX = `${SCENE_LEFT} 0 ${-2 * SCENE_LEFT} ${SCENE_HEIGHT}`;
 const STROKE_SCALES = { cover: 1, banner: 0.8, hero: 0.6 };
 
 type SceneProps = {
@@ -47,8 +44,8 @@ export function Scene({
   children,
 }: SceneProps) {
   const palette = ART_PALETTES[color];
-  const { shapes, trail } = getSceneGeometry(seed, kind ?? getSceneKind(seed));
-  const strokeScale = STROKE_SCALES[variant];
+  // The sky paints with the screen. The landscape has many nodes, so it follows in the background.
+  const isFirstRender = useIsFirstRender();
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.shadow }, style]}>
@@ -58,16 +55,16 @@ export function Scene({
         locations={[0, 0.34, 0.64, 0.92]}
         style={[styles.canvas, styles[variant]]}
       >
-        <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid slice">
-          <ShapeLayers shapes={shapes} palette={palette} strokeScale={strokeScale} />
-          <TrailLayers
-            trail={trail}
+        {!isFirstRender && (
+          <SceneDrawing
+            seed={seed}
+            kind={kind ?? getSceneKind(seed)}
             palette={palette}
-            strokeScale={strokeScale}
+            strokeScale={STROKE_SCALES[variant]}
             progress={progress}
             animateFrom={animateFrom}
           />
-        </Svg>
+        )}
       </LinearGradient>
       {variant !== 'hero' && (
         <LinearGradient

@@ -16,7 +16,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 // With reduced motion enabled, `withTiming` jumps to its end value.
 const LIGHTING_TIMING = { duration: 1800, easing: Easing.inOut(Easing.cubic) };
 
-type TrailLayersProps = {
+export type TrailLayersProps = {
   trail: Trail;
   palette: ArtPalette;
   strokeScale: number;
