@@ -7,6 +7,8 @@ export type Status = {
   storage: 'loading' | 'ready' | 'storageFailed' | 'storeTooNew';
   isHistoryLoaded: boolean;
   hasSaveFailed: boolean;
+  /** A new session is shown only once it is stored, so that an immediate restart keeps it. */
+  isStoringSession: boolean;
   isOnline: boolean;
   /** Why the last sync attempt failed. */
   syncFailure: 'unreachable' | 'unavailable' | null;
@@ -19,6 +21,7 @@ const initialState: Status = {
   storage: 'loading',
   isHistoryLoaded: true,
   hasSaveFailed: false,
+  isStoringSession: false,
   isOnline: true,
   syncFailure: null,
   lastSyncedAt: null,

@@ -9,6 +9,7 @@ import type { PushGateway } from './PushGateway';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TabCoordinator } from './tabs/TabCoordinator';
 import type { TokenStore } from './token/TokenStore';
+import type { UnloadJournal } from './unloadJournal/UnloadJournal';
 
 /** Only entry points construct services. They omit those that the platform or build lacks. */
 export type Services = {
@@ -23,4 +24,5 @@ export type Services = {
   notifier?: Notifier;
   pushGateway?: PushGateway;
   tabCoordinator?: TabCoordinator;
+  unloadJournal?: UnloadJournal;
 };

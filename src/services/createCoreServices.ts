@@ -6,6 +6,7 @@ import type { Services } from './Services';
 import { createKeyValueStorage } from './storage/createKeyValueStorage';
 import { createTabCoordinator } from './tabs/createTabCoordinator';
 import { createTokenStore } from './token/createTokenStore';
+import { createUnloadJournal } from './unloadJournal/createUnloadJournal';
 
 /** The services that every entry point needs. */
 export function createCoreServices(apiUrl: string): Services {
@@ -17,5 +18,6 @@ export function createCoreServices(apiUrl: string): Services {
     storage: createKeyValueStorage(),
     tabCoordinator: createTabCoordinator(),
     tokenStore: createTokenStore(),
+    unloadJournal: createUnloadJournal(),
   };
 }

@@ -35,6 +35,19 @@ test('a restart needs no network to stay signed in', async () => {
   expect(getStatus()).toBe('signedIn');
 });
 
+test('a session is stored before it is shown', async () => {
+  device = await TestDevice.start(server.url);
+  const storedKeyCounts = [];
+  device.runtime.store.subscribe(() => {
+    if (getStatus() === 'signedIn')
+      storedKeyCounts.push(device.storage.findKeys('"hasSession":true').length);
+  });
+
+  await signIn(user);
+
+  expect(storedKeyCounts).toEqual([1]);
+});
+
 test('a token that cannot be read is not a sign-out', async () => {
   jest.spyOn(device.tokenStore, 'readToken').mockRejectedValue(new Error('The keychain is locked'));
 

@@ -7,6 +7,7 @@ import type {
 import type { PersistentStore } from '@/db/persistence/PersistentStore';
 import { sessionExpired, signedIn, signedOut } from '@/db/replica/actions';
 import { selectAccount } from '@/db/selectors/sync';
+import { statusChanged } from '@/db/statusSlice';
 import { ApiError, getApiFailure } from '@/services/api/ApiError';
 import type { Services } from '@/services/Services';
 
@@ -78,9 +79,13 @@ export class Session {
     const sentAtMs = this.services.clock.getEpochMs();
     const { token, user, server_time } = await send();
     await this.services.tokenStore.writeToken({ userId: user.id, token });
-    this.persistentStore.store.dispatch(signedIn({ user, isNewAccount }));
-    this.persistentStore.store.dispatch(updateClockOffset(server_time, sentAtMs));
+
+    const { dispatch } = this.persistentStore.store;
+    dispatch(statusChanged({ isStoringSession: true }));
+    dispatch(signedIn({ user, isNewAccount }));
+    dispatch(updateClockOffset(server_time, sentAtMs));
     await this.persistentStore.save();
+    dispatch(statusChanged({ isStoringSession: false, syncFailure: null, lastSyncedAt: null }));
   }
 
   private async clearAccount(): Promise<void> {

@@ -2,8 +2,9 @@ import { addListener } from '@reduxjs/toolkit';
 import { QueryClient } from '@tanstack/react-query';
 
 import { PersistentStore } from '@/db/persistence/PersistentStore';
-import { changesCommitted, otherTabSaved, signedIn } from '@/db/replica/actions';
+import { changesCommitted, otherTabSaved } from '@/db/replica/actions';
 import type { RowChange } from '@/db/resolveMutations';
+import { selectSessionStatus } from '@/db/selectors/sync';
 import { statusChanged } from '@/db/statusSlice';
 import type { AppStore, RootState } from '@/db/store';
 import type { Services } from '@/services/Services';
@@ -59,7 +60,14 @@ export function createRuntime(services: Services): Runtime {
 
   function startSync(): () => void {
     const unsubscribers = [
-      store.dispatch(addAppListener({ actionCreator: signedIn, effect: requestSync })),
+      store.dispatch(
+        addAppListener({
+          predicate: (_action, state, previousState) =>
+            selectSessionStatus(state) === 'signedIn' &&
+            selectSessionStatus(previousState) !== 'signedIn',
+          effect: requestSync,
+        }),
+      ),
       store.dispatch(
         addAppListener({
           actionCreator: changesCommitted,

@@ -123,6 +123,50 @@ describe('a kill between two storage writes', () => {
   });
 });
 
+describe('a page that unloads before its write', () => {
+  const todo = buildTodo();
+  let entries, getEntry;
+
+  async function reloadPage() {
+    entries.add(getEntry());
+    await device.killAndRestart();
+  }
+
+  beforeEach(async () => {
+    entries = new Set();
+    const unloadJournal = {
+      onUnload: (listener) => (getEntry = listener),
+      listEntries: () =>
+        [...entries].map((value) => ({ value, remove: () => entries.delete(value) })),
+    };
+    device = await TestDevice.start('', { clock, unloadJournal });
+    device.commit([putRow('todos', todo), updateRow('todos', todo.id, { note: 'Half a' })]);
+    await device.runtime.flushStorage();
+    device.commit([updateRow('todos', todo.id, { note: 'Half a sentence' })]);
+  });
+
+  test('gets its change back from the journal', async () => {
+    await reloadPage();
+
+    expect(device.getRow('todos', todo.id).note).toBe('Half a sentence');
+  });
+
+  test('does not send the stored op that the change was combined with', async () => {
+    const expectedOps = device.listUnsentOps();
+
+    await reloadPage();
+
+    expect(device.listUnsentOps()).toEqual(expectedOps);
+  });
+
+  test('empties the journal once the change is stored', async () => {
+    await reloadPage();
+    await device.runtime.flushStorage();
+
+    expect(entries.size).toBe(0);
+  });
+});
+
 describe('a warm start', () => {
   const oldEvent = buildEvent({ date: '2020-05-01' });
 

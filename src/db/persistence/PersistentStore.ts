@@ -8,6 +8,7 @@ import { bucketLost, bucketsLoaded, otherTabSaved, resendRequired } from '../rep
 import { settingsChanged } from '../settingsSlice';
 import { statusChanged } from '../statusSlice';
 import { createAppStore, rootReducer, type AppStore, type RootState } from '../store';
+import { applyJournalEntry, buildJournalEntry } from './journalEntry';
 import { loadStartPartitions } from './loadStartPartitions';
 import { NewerStoreError } from './manifest';
 import {
@@ -23,7 +24,7 @@ import { PartitionStore } from './PartitionStore';
 
 const STORED_KEYS: (keyof StoredState)[] = ['records', 'sync', 'settings'];
 
-type StorageServices = Pick<Services, 'clock' | 'storage' | 'tabCoordinator'>;
+type StorageServices = Pick<Services, 'clock' | 'storage' | 'tabCoordinator' | 'unloadJournal'>;
 
 /**
  * The Redux store, with a redux-persist storage engine that writes only changed partitions.
@@ -38,6 +39,8 @@ export class PersistentStore {
   private savedState = joinState(undefined, new Map());
   /** The state that redux-persist last handed to the engine. */
   private stagedState = this.savedState;
+  /** The state of the last write that began. */
+  private writingState = this.savedState;
   private isRebaseRequired = false;
   private lastTask: Promise<unknown> = Promise.resolve();
   private queuedSave: Promise<boolean> | undefined;
@@ -67,6 +70,9 @@ export class PersistentStore {
     const reducer = persistReducer(config, rootReducer) as unknown as typeof rootReducer;
     this.store = createAppStore({ reducer, clock: services.clock });
     services.tabCoordinator?.onNotification(() => void this.save());
+    services.unloadJournal?.onUnload(() =>
+      buildJournalEntry(this.savedState, this.writingState, this.store.getState()),
+    );
   }
 
   /** Loads what the first screen needs, and resolves to whether that succeeded. */
@@ -113,13 +119,22 @@ export class PersistentStore {
     if (this.persistor) return;
     await this.partitionStore.readManifest();
     const today = toLocalDate(toInstant(this.services.clock.getEpochMs()));
-    const { partitions, corruptNames } = await loadStartPartitions(this.partitionStore, today);
+    const journalEntries = this.services.unloadJournal?.listEntries() ?? [];
+    // A journal's ops may name any row.
+    const { partitions, corruptNames } = await (journalEntries.length > 0
+      ? this.partitionStore.load(() => true)
+      : loadStartPartitions(this.partitionStore, today));
 
     this.savedState = joinState(this.partitionStore.getHeader(), partitions);
     await new Promise<void>((resolve) => {
       this.persistor = persistStore(this.store, null, resolve);
     });
     this.recoverPartitions(corruptNames);
+    for (const { value, remove } of journalEntries) {
+      // Queued first, so that an entry that cannot be parsed is removed too.
+      void this.save().then((isSaved) => isSaved && remove());
+      this.store.dispatch(applyJournalEntry(value));
+    }
     const isHistoryLoaded = this.partitionStore.listUnloadedNames().length === 0;
     this.store.dispatch(statusChanged({ storage: 'ready', isHistoryLoaded }));
   }
@@ -142,6 +157,7 @@ export class PersistentStore {
     }
 
     this.queuedSave = undefined;
+    this.writingState = state;
     const hasWritten = await this.partitionStore.commit(header, partitions);
     this.savedState = state;
     if (hasWritten) this.services.tabCoordinator?.notifyOtherTabs();

@@ -6,6 +6,7 @@ import type { PullResponse, PushRequest, PushResponse } from '@domain/sync/proto
 import type { Records } from '../buckets';
 import type { RowChange } from '../resolveMutations';
 import type { Replica } from './Replica';
+import type { QueueDiff } from './storedChanges';
 
 /** Reducers are pure, so an action that creates ops carries the random prefix of their ids. */
 function addOpIdPrefix<Payload>(payload: Payload) {
@@ -34,6 +35,7 @@ export const resendRequired = createAction('replica/resendRequired', () => addOp
 
 export const bucketsLoaded = createAction<Records>('replica/bucketsLoaded');
 export const bucketLost = createAction('replica/bucketLost');
+export const unsavedOpsRecovered = createAction<QueueDiff>('replica/unsavedOpsRecovered');
 
 /** Another tab stored `theirs`. This tab last stored or loaded `base`. */
 export const otherTabSaved = createAction<{ base: Replica; theirs: Replica }>(

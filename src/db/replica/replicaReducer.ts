@@ -17,11 +17,12 @@ import {
   sessionExpired,
   signedIn,
   signedOut,
+  unsavedOpsRecovered,
 } from './actions';
 import { commitChanges } from './localChanges';
 import { updateSync, type Replica } from './Replica';
 import { applyPage, applyPushResponse, enqueueAllRows } from './serverChanges';
-import { addLoadedBuckets, rebaseReplica } from './storedChanges';
+import { addLoadedBuckets, applyQueueDiff, rebaseReplica } from './storedChanges';
 
 /** A plain reducer: Immer would traverse and freeze every loaded row. */
 export function replicaReducer(replica: Replica, action: Action): Replica {
@@ -55,6 +56,7 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
   if (bucketLost.match(action)) {
     return updateSync(replica, { cursor: INITIAL_CURSOR, hasAllRows: false });
   }
+  if (unsavedOpsRecovered.match(action)) return applyQueueDiff(replica, action.payload);
   if (otherTabSaved.match(action)) {
     return rebaseReplica(replica, action.payload.base, action.payload.theirs);
   }

@@ -1,9 +1,11 @@
 import { dequal } from 'dequal/lite';
 
 import { TABLE_NAMES } from '@domain/records/tables';
+import type { SyncOp } from '@domain/sync/protocol';
 
 import type { Records, TableBuckets } from '../buckets';
 import { replayOps } from './localChanges';
+import { removeOps } from './opQueue';
 import { updateSync, type Replica } from './Replica';
 
 /** Adds buckets that were loaded after the start. A row that was written meanwhile is newer. */
@@ -32,16 +34,40 @@ export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Re
     return hasChangedAccount ? ours : theirs;
   }
 
-  const storedIds = new Set([...listOpIds(base), ...listOpIds(theirs)]);
-  const unsavedOps = ours.sync.queue.flat().filter((op) => !storedIds.has(op.id));
-  const unsavedRejections = ours.sync.rejectedOps.filter(({ op }) => !storedIds.has(op.id));
+  const knownIds = collectOpIds([base, theirs]);
+  const unsavedRejections = ours.sync.rejectedOps.filter(({ op }) => !knownIds.has(op.id));
   const { account } = (hasChangedAccount ? ours : theirs).sync;
   // Unchanged values must keep their references, or the tabs would answer each other's writes.
   let { rejectedOps } = theirs.sync;
   if (unsavedRejections.length > 0) rejectedOps = [...rejectedOps, ...unsavedRejections];
-  return replayOps(updateSync(theirs, { account, rejectedOps }), unsavedOps);
+  return applyQueueDiff(updateSync(theirs, { account, rejectedOps }), diffQueues(base, ours));
 }
 
-function listOpIds({ sync }: Replica): string[] {
-  return [...sync.queue.flat(), ...sync.rejectedOps.map(({ op }) => op)].map((op) => op.id);
+export type QueueDiff = { addedOps: SyncOp[]; removedOps: SyncOp[] };
+
+/** The ops queued since `base`, and its last op if that has been combined with a later one or sent. */
+export function diffQueues(base: Replica, current: Replica): QueueDiff {
+  const combinableOps = base.sync.queue.flat().filter(({ id }) => id === base.sync.unsentOpId);
+  return {
+    addedOps: omitKnownOps(current.sync.queue.flat(), base),
+    removedOps: omitKnownOps(combinableOps, current),
+  };
+}
+
+export function applyQueueDiff(replica: Replica, { addedOps, removedOps }: QueueDiff): Replica {
+  const queue = removeOps(replica.sync.queue, removedOps);
+  return replayOps(updateSync(replica, { queue }), omitKnownOps(addedOps, replica));
+}
+
+function omitKnownOps(ops: readonly SyncOp[], replica: Replica): SyncOp[] {
+  const knownIds = collectOpIds([replica]);
+  return ops.filter((op) => !knownIds.has(op.id));
+}
+
+function collectOpIds(replicas: Replica[]): Set<string> {
+  const ops = replicas.flatMap(({ sync }) => [
+    ...sync.queue.flat(),
+    ...sync.rejectedOps.map(({ op }) => op),
+  ]);
+  return new Set(ops.map((op) => op.id));
 }

@@ -4,14 +4,14 @@ import type { RootState } from '../store';
 
 export type SessionStatus = 'loading' | 'storageFailed' | 'storeTooNew' | 'signedOut' | 'signedIn';
 
-export function selectSessionStatus({ status, sync }: RootState): SessionStatus {
-  if (status.storage !== 'ready') return status.storage;
-  return sync.account?.hasSession ? 'signedIn' : 'signedOut';
+export function selectSessionStatus(state: RootState): SessionStatus {
+  if (state.status.storage !== 'ready') return state.status.storage;
+  return selectAccount(state)?.hasSession ? 'signedIn' : 'signedOut';
 }
 
 /** Also set while signed out, if the session expired. */
-export function selectAccount(state: RootState): Account | null {
-  return state.sync.account;
+export function selectAccount({ status, sync }: RootState): Account | null {
+  return status.isStoringSession ? null : sync.account;
 }
 
 /** Until this is true, `records` holds only the buckets that Today needs for the current week. */
