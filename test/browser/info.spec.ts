@@ -81,6 +81,24 @@ test('undoes the deletion of a diary entry with Ctrl+Z', async ({ page, account,
   await expect(page.getByRole('button', { name: /Frost on the path/ })).toBeVisible();
 });
 
+test('reveals Delete with a swipe that does not open the row', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.client.pushRows({ visions: [buildVision()] });
+  await openApp('/visions');
+  const row = page.getByRole('button', { name: /^Run a marathon/ });
+  await row.dragTo(row, {
+    sourcePosition: { x: 200, y: 20 },
+    targetPosition: { x: 80, y: 20 },
+    force: true,
+  });
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Delete “Run a marathon”?');
+});
+
 test('filters a list by title and note, ignoring accents', async ({ page, account, openApp }) => {
   await account.client.pushRows({
     events: [

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -8,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
+import { Gradient } from '@/shared/components/Gradient';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <>
-      <LinearGradient
+      <Gradient
         colors={[applyOpacity(colors.page, 0), colors.page]}
         locations={[0, 0.6]}
         style={[styles.backdrop, { height: offset + sizes.tabBar }]}

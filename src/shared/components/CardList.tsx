@@ -7,12 +7,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
-import { getTabOrderProps, useListTabOrder } from '../useListTabOrder';
+import { useListTabOrder } from '../useListTabOrder';
+import { CardListCell } from './CardListCell';
 import { Divider } from './Divider';
 import { useScrollPadding } from './Screen';
 import { Section, type SectionProps } from './Section';
@@ -48,6 +49,9 @@ type CardListProps<Item> = Pick<
   footer?: ReactElement;
   empty?: ReactElement;
 };
+
+/** FlashList's default on the web renders more than a second screen of rows on every change. */
+const DRAW_DISTANCE = Platform.select({ web: 150 });
 
 // New rows at the top must scroll into view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -88,22 +92,15 @@ export function CardList<Item>({
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
-  function renderEntry({ item: entry, index }: { item: Entry<Item>; index: number }) {
+  function renderEntry({ item: entry }: { item: Entry<Item> }) {
     const { heading, items } = entry.section;
     if (entry.type === 'heading') {
-      return (
-        <View style={styles.heading} {...getTabOrderProps(index)}>
-          {heading && <Section {...heading} />}
-        </View>
-      );
+      return <View style={styles.heading}>{heading && <Section {...heading} />}</View>;
     }
 
     const isLast = entry.index === items.length - 1;
     return (
-      <View
-        style={[styles.row, entry.index === 0 && styles.firstRow, isLast && styles.lastRow]}
-        {...getTabOrderProps(index)}
-      >
+      <View style={[styles.row, entry.index === 0 && styles.firstRow, isLast && styles.lastRow]}>
         {renderItem(entry.item, entry.index, entry.section)}
         {!isLast && <Divider isInset />}
       </View>
@@ -122,6 +119,8 @@ export function CardList<Item>({
         getItemType={(entry) =>
           entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
         }
+        CellRendererComponent={CardListCell}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={empty}

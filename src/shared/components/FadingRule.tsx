@@ -1,11 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
-const LEFT = { x: 0, y: 0 };
-const RIGHT = { x: 1, y: 0 };
+import { Gradient } from './Gradient';
 
 type FadingRuleProps = { fadeTo?: 'left' | 'right' };
 
@@ -13,10 +11,9 @@ type FadingRuleProps = { fadeTo?: 'left' | 'right' };
 export function FadingRule({ fadeTo = 'right' }: FadingRuleProps) {
   const { colors } = useTheme();
   return (
-    <LinearGradient
+    <Gradient
       colors={[applyOpacity(colors.accent, 0.3), applyOpacity(colors.accent, 0)]}
-      start={fadeTo === 'right' ? LEFT : RIGHT}
-      end={fadeTo === 'right' ? RIGHT : LEFT}
+      to={fadeTo}
       style={styles.rule}
     />
   );

@@ -1,28 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { playHaptic } from '../haptics';
+import { useItemState } from '../useItemState';
 import { Icon } from './Icon';
+import { SwipeSurface } from './SwipeSurface';
 import { Text } from './Text';
-import { IsDraggingContext, Touchable } from './Touchable';
+import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 88;
-const ACTIVATION_DISTANCE = 12;
 const TRIGGER_DISTANCE = 56;
-const SETTLE_ANIMATION = { duration: 160 };
+const SLIDE_DURATION_MS = 160;
 
 export type SwipeAction = { label: string; icon: LucideIcon; tone: Tone; onPress: () => void };
 
@@ -39,25 +32,17 @@ type SwipeRowProps = {
 /** The actions are mounted only during a swipe. Each also needs a visible control elsewhere. */
 export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: SwipeRowProps) {
   const styles = useStyles();
-  const [swipedKey, setSwipedKey] = useState<string | null>(null);
-  const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [swipe, setSwipe] = useItemState<{ restOffset: number | null } | null>(itemKey, null);
+  const isSwiped = swipe !== null;
   const minOffset = -ACTION_WIDTH * rightActions.length;
-  const maxOffset = leftAction ? ACTION_WIDTH : 0;
-  const isSwiped = swipedKey === itemKey;
-  if (swipedKey !== null && !isSwiped) setSwipedKey(null);
+  const closeRow = () => setSwipe({ restOffset: 0 });
+  const endSwipe = useEffectEvent(() => setSwipe(null));
 
   useEffect(() => {
-    if (!isSwiped) offset.set(0);
-  }, [isSwiped, offset]);
-
-  function closeRow() {
-    offset.set(
-      withTiming(0, SETTLE_ANIMATION, (isFinished) => {
-        if (isFinished) scheduleOnRN(setSwipedKey, null);
-      }),
-    );
-  }
+    if (swipe?.restOffset !== 0) return;
+    const timer = setTimeout(() => endSwipe(), SLIDE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [swipe]);
 
   function runAction(action: SwipeAction) {
     playHaptic('impact');
@@ -65,19 +50,10 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
     action.onPress();
   }
 
-  function settleRow(releaseOffset: number) {
-    if (leftAction && releaseOffset > TRIGGER_DISTANCE) runAction(leftAction);
-    else if (releaseOffset < -TRIGGER_DISTANCE) offset.set(withTiming(minOffset, SETTLE_ANIMATION));
-    else closeRow();
+  function settleRow(offset: number) {
+    if (leftAction && offset > TRIGGER_DISTANCE) runAction(leftAction);
+    else setSwipe({ restOffset: offset < -TRIGGER_DISTANCE ? minOffset : 0 });
   }
-
-  const pan = Gesture.Pan()
-    .enabled(minOffset < maxOffset)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setSwipedKey, itemKey))
-    .onChange((event) => offset.set(clamp(offset.get() + event.changeX, minOffset, maxOffset)))
-    .onEnd((_event, isReleased) => scheduleOnRN(settleRow, isReleased ? offset.get() : 0));
 
   return (
     <View>
@@ -90,9 +66,16 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
           ))}
         </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.content, slideStyle]}>
-          <IsDraggingContext value={() => offset.get() !== 0}>{children}</IsDraggingContext>
+      <SwipeSurface
+        minOffset={minOffset}
+        maxOffset={leftAction ? ACTION_WIDTH : 0}
+        restOffset={isSwiped ? swipe.restOffset : 0}
+        slideDurationMs={isSwiped ? SLIDE_DURATION_MS : 0}
+        onDragStart={() => setSwipe({ restOffset: null })}
+        onDragEnd={settleRow}
+      >
+        <View style={styles.content}>
+          {children}
           {isSwiped && (
             <Touchable
               aria-label="Hide actions"
@@ -100,8 +83,8 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
               style={StyleSheet.absoluteFill}
             />
           )}
-        </Animated.View>
-      </GestureDetector>
+        </View>
+      </SwipeSurface>
     </View>
   );
 }

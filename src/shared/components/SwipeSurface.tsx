@@ -1,0 +1,54 @@
+import { useEffect, type ReactNode } from 'react';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const ACTIVATION_DISTANCE = 12;
+
+export type SwipeSurfaceProps = {
+  minOffset: number;
+  maxOffset: number;
+  /** The offset to slide to, or null while the pointer controls it. */
+  restOffset: number | null;
+  slideDurationMs: number;
+  onDragStart: () => void;
+  /** Receives 0 when the drag is cancelled. */
+  onDragEnd: (offset: number) => void;
+  children: ReactNode;
+};
+
+export function SwipeSurface({
+  minOffset,
+  maxOffset,
+  restOffset,
+  slideDurationMs,
+  onDragStart,
+  onDragEnd,
+  children,
+}: SwipeSurfaceProps) {
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  useEffect(() => {
+    if (restOffset !== null) offset.set(withTiming(restOffset, { duration: slideDurationMs }));
+  }, [offset, restOffset, slideDurationMs]);
+
+  const pan = Gesture.Pan()
+    .enabled(minOffset < maxOffset)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(onDragStart))
+    .onChange((event) => offset.set(clamp(offset.get() + event.changeX, minOffset, maxOffset)))
+    .onEnd((_event, isReleased) => scheduleOnRN(onDragEnd, isReleased ? offset.get() : 0));
+
+  return (
+    <GestureDetector gesture={pan}>
+      <Animated.View style={slideStyle}>{children}</Animated.View>
+    </GestureDetector>
+  );
+}
