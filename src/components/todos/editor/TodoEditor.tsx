@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
@@ -22,11 +21,7 @@ import { ChecklistField } from './ChecklistField';
 import { ScheduleFields } from './ScheduleFields';
 import { GoalSelectField } from '../../goals/GoalSelectField';
 
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
-  value,
-  label: PRIORITY_LABELS[value],
-  icon: value === 'none' ? undefined : Flag,
-}));
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
 type TodoEditorProps = {
   /** Omit it to create a to-do from `defaults`. */

@@ -31,6 +31,12 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
   const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
   const closeSheet = () => setSheet(null);
   const goalLabel = goal?.title ?? 'All goals';
+  const filterButtonProps = {
+    label: goalLabel,
+    'aria-label': `Filter: ${goalLabel}`,
+    icon: Target,
+    onPress: () => setSheet('goal'),
+  };
   if (sections.length === 0 && !goal) return null;
 
   return (
@@ -44,16 +50,9 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
         onPress={() => setSheet('sort')}
       />
       <View style={styles.filter}>
-        {(goal !== undefined || goals.length > 0) && (
-          <TextButton
-            label={goalLabel}
-            aria-label={`Filter: ${goalLabel}`}
-            icon={Target}
-            size="small"
-            tone={goal ? 'accent' : 'secondary'}
-            onPress={() => setSheet('goal')}
-            style={styles.filterButton}
-          />
+        {goal && <Chip isSelected {...filterButtonProps} />}
+        {!goal && goals.length > 0 && (
+          <TextButton size="small" tone="secondary" {...filterButtonProps} />
         )}
       </View>
       <TextButton
@@ -90,5 +89,4 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   filter: { flex: 1, alignItems: 'flex-start' },
-  filterButton: { maxWidth: '100%' },
 });
