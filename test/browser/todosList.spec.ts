@@ -31,6 +31,12 @@ async function seedGoal(account) {
 
 const openView = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
+async function chooseSort(page, name) {
+  await page.getByRole('button', { name: 'Sort:' }).click();
+  await chooseOption(page, 'Sort', name);
+  await expect(getButton(page, `Sort: ${name}`)).toBeVisible();
+}
+
 test('the empty list points to import', async ({ page, openApp }) => {
   await openApp('/todos');
   await getButton(page, 'Import from another app').click();
@@ -87,8 +93,7 @@ test.describe('a full list', () => {
   });
 
   test('sorts by priority', async ({ page }) => {
-    await getButton(page, 'Sort: By date').click();
-    await chooseOption(page, 'Sort', 'By priority');
+    await chooseSort(page, 'By priority');
     await expectList(page, [
       ...['Overdue', 'Renew passport', 'Register'],
       ...['Today', 'Pack', 'Save 200'],
@@ -186,8 +191,7 @@ test.describe('three to-dos', () => {
     openDevice,
   }) => {
     const { cursor } = await account.client.pullAll();
-    await getButton(page, 'Sort: By date').click();
-    await chooseOption(page, 'Sort', 'My order');
+    await chooseSort(page, 'My order');
     await dragBy(getButton(page, 'Actions for Alpha'), { y: 60 });
 
     await expectList(page, ['Today', 'Bravo', 'Alpha', 'Charlie']);
@@ -201,8 +205,7 @@ test.describe('three to-dos', () => {
   });
 
   test('the menu and the keyboard reorder without a drag', async ({ page }) => {
-    await getButton(page, 'Sort: By date').click();
-    await chooseOption(page, 'Sort', 'My order');
+    await chooseSort(page, 'My order');
     await getButton(page, 'Actions for Charlie').click();
     await chooseOption(page, 'Charlie', 'Move up');
     await expectList(page, ['Today', 'Alpha', 'Charlie', 'Bravo']);
@@ -239,8 +242,7 @@ test('holding a dragged row at the edge scrolls the list', async ({ page, accoun
   const titles = Array.from({ length: 20 }, (_, index) => `Item ${index}`);
   await account.client.pushRows({ todos: buildDueTodos(titles) });
   await openApp('/todos');
-  await getButton(page, 'Sort: By date').click();
-  await chooseOption(page, 'Sort', 'My order');
+  await chooseSort(page, 'My order');
 
   await startDrag(getButton(page, 'Actions for Item 0'), { y: 520 });
   await expect(getCheckbox(page, 'Item 19')).toBeInViewport();

@@ -8,20 +8,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
-import { useTodoCheckbox } from '@/hooks/todos/useTodoCheckbox';
-import { Checkbox } from '@/shared/components/Checkbox';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { SwipeRow, type SwipeAction } from '@/shared/components/SwipeRow';
 import { useItemState } from '@/shared/useItemState';
-import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { Todo } from '@domain/records/types';
 
-import { PRIORITY_TONES } from './priorityTones';
 import { TodoFieldSheet, type TodoField } from './sheets/TodoFieldSheet';
 import { TodoMenu } from './sheets/TodoMenu';
+import { TodoCheckbox } from './TodoCheckbox';
 import { TodoChecklist } from './TodoChecklist';
 import { TodoMenuButton } from './TodoMenuButton';
 import { useTodoMeta, type TodoContext } from './useTodoMeta';
@@ -34,14 +31,11 @@ type TodoRowProps = TodoContext & {
 };
 
 export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }: TodoRowProps) {
-  const { colors } = useTheme();
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
-  const { isChecked, setChecked } = useTodoCheckbox(todo);
   const meta = useTodoMeta(todo, { contextDate, contextGoalId });
   const [isExpanded, setIsExpanded] = useItemState(todo.id, false);
   const [sheet, setSheet] = useItemState<TodoField | 'menu' | null>(todo.id, null);
   const hasChecklist = todo.checklist.length > 0 && !todo.done;
-  const showsPriority = todo.priority !== 'none' && !isChecked;
   const closeSheet = () => setSheet(null);
 
   const toggleAction: SwipeAction = todo.done
@@ -70,16 +64,9 @@ export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }
         <ListRow
           title={terms?.length ? <HighlightedText text={todo.title} terms={terms} /> : todo.title}
           titleLineCount={3}
-          isDone={isChecked}
+          isDone={todo.done}
           meta={meta}
-          leading={
-            <Checkbox
-              label={todo.title}
-              isChecked={isChecked}
-              color={showsPriority ? colors[PRIORITY_TONES[todo.priority]] : undefined}
-              onChange={setChecked}
-            />
-          }
+          leading={<TodoCheckbox todo={todo} />}
           trailing={
             <View style={styles.buttons}>
               {hasChecklist && (

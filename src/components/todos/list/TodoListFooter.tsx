@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import { useDeferredValue, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { describeAddition } from '@/hooks/todos/messages';
@@ -42,7 +42,9 @@ export function TodoListFooter({ list, selection, inputRef, onReveal }: TodoList
     showToast({ message: describeAddition(todos, today), action });
   });
 
-  useDiscardGuard({ isDirty: quickAdd.lineCount > 0, isLeavingAllowed: () => false });
+  // Deferred, because changing the guard re-renders the navigator.
+  const isDirty = useDeferredValue(quickAdd.lineCount > 0);
+  useDiscardGuard({ isDirty, isLeavingAllowed: () => false });
 
   if (selection.isActive) {
     return <SelectionBar todos={selection.todos} onFinish={selection.endSelection} />;

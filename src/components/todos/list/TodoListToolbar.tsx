@@ -10,6 +10,7 @@ import { selectFilterGoals } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
 import type { TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
+import { Chip } from '@/shared/components/Chip';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TextButton } from '@/shared/components/TextButton';
 import { spacing } from '@/theme/tokens';

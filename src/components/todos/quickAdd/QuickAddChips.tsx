@@ -13,7 +13,7 @@ import { useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
 import { runAfterDismissal } from '@/shared/components/overlay/Overlay';
-import { formatRelativeDay, formatTime } from '@/shared/format';
+import { formatRelativeDay, formatShortDate, formatTime } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 import { PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
@@ -30,13 +30,14 @@ const GOAL_CHIP_STYLE = { maxWidth: 160 };
 
 type QuickAddChipsProps = { quickAdd: QuickAddState; focusInput: () => void };
 
-/** "Tomorrow, 15:00", "Mon 8 Feb · Every Monday" or "3 dates" */
+/** "Tomorrow, 15:00", "Every Monday, 8 Feb" or "3 dates" */
 function describeSchedules(schedules: readonly TodoSchedule[], today: LocalDate): string {
   const [schedule] = schedules;
   if (!schedule?.due_date || schedules.length > 1) return `${schedules.length} dates`;
   const time = schedule.due_time && formatTime(schedule.due_time);
-  const due = [formatRelativeDay(schedule.due_date, today), time].filter(Boolean).join(', ');
-  return [due, summarizeRepeat(schedule)].filter(Boolean).join(' · ');
+  const repeat = summarizeRepeat(schedule);
+  const formatDate = repeat ? formatShortDate : formatRelativeDay;
+  return [repeat, formatDate(schedule.due_date, today), time].filter(Boolean).join(', ');
 }
 
 export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
