@@ -93,15 +93,17 @@ test('jumps to a month of another year', async ({ page, openApp }) => {
 });
 
 test('chooses from a dropdown by keyboard', async ({ page, account, openApp }) => {
-  const vision = buildVision({ title: 'Live by the sea' });
-  await account.client.pushRows({ visions: [vision, buildVision()] });
-  await openApp(`/goals/new?visionId=${vision.id}`);
-  await page.getByRole('button', { name: 'Vision: Live by the sea' }).press('Enter');
+  await account.client.pushRows({
+    visions: [buildVision({ title: 'Live by the sea' }), buildVision()],
+  });
+  await openApp('/goals');
+  await page.getByRole('button', { name: 'Add a goal' }).click();
+  await page.getByRole('button', { name: 'Vision: Run a marathon' }).press('Enter');
   await expect(
     page.getByRole('dialog', { name: 'Vision' }).getByRole('radio', { checked: true }),
   ).toBeFocused();
-  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('ArrowUp');
   await page.keyboard.press('Enter');
 
-  await expect(page.getByRole('button', { name: 'Vision: Run a marathon' })).toBeFocused();
+  await expect(page.getByRole('button', { name: 'Vision: Live by the sea' })).toBeFocused();
 });

@@ -82,6 +82,7 @@ export function CardList<Item>({
   const paddingBottom = useScrollPadding();
   const containerRef = useRef<View>(null);
   const listRef = useRef<CardListRef<Item>>(null);
+  const appliedResetKeyRef = useRef(scrollResetKey);
   useListTabOrder(containerRef);
   useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
     ref,
@@ -89,7 +90,9 @@ export function CardList<Item>({
   );
 
   useEffect(() => {
-    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+    if (scrollResetKey === appliedResetKeyRef.current) return;
+    appliedResetKeyRef.current = scrollResetKey;
+    listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
   function renderEntry({ item: entry }: { item: Entry<Item> }) {
