@@ -11,6 +11,7 @@ import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
+import { ScreenActivity } from '@/shared/components/ScreenActivity';
 import { SearchField } from '@/shared/components/SearchField';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { spacing } from '@/theme/tokens';
@@ -58,7 +59,9 @@ export function CompletedGoalsScreen() {
                 style={styles.search}
               />
             )}
-            <CompletedGoalsList filter={filter} isSearching={isSearching} onAction={setAction} />
+            <ScreenActivity>
+              <CompletedGoalsList filter={filter} isSearching={isSearching} onAction={setAction} />
+            </ScreenActivity>
           </>
         ) : (
           <EmptyState

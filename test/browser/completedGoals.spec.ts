@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { listDates } from '@domain/dates/localDate';
+
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { buildGoalRows, getButton, getVisibleText, readGoal } from './support/goals';
@@ -127,6 +129,32 @@ test('searches without case or accents', async ({ page, account, openApp }) => {
   await expect(getGoalRows(page)).toHaveText([/Open a café/]);
   await page.getByRole('searchbox').fill('piano');
   await expect(page.getByText('No goals match')).toBeVisible();
+});
+
+test('keeps a long list virtualized and in position behind a story', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const vision = buildVision();
+  const goals = listDates({ start: '2026-01-01', end: '2026-06-30' }).map((date) =>
+    buildGoal({
+      vision_id: vision.id,
+      title: `Goal ${date}`,
+      start_date: date,
+      ...buildCompletion('achieved', date),
+    }),
+  );
+  await account.client.pushRows({ visions: [vision], goals });
+  await openApp('/completed-goals');
+  await getGoalRows(page).first().hover();
+  await page.mouse.wheel(0, 2000);
+  await getButton(page, /^Goal 2026-06-01/).click();
+
+  await expect(getButton(page, 'Delete goal')).toBeVisible();
+  expect(await page.getByText(/^Goal 2026/).count()).toBeLessThan(goals.length / 2);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Goal 2026-06-01/)).toBeInViewport();
 });
 
 test('shows the story of a goal without changing it', async ({ page, account, openApp }) => {
