@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './scripts/findChromium';
+import { CHROMIUM_ARGS, findChromium } from './scripts/findChromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -11,7 +11,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--ignore-certificate-errors'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...CHROMIUM_ARGS, '--ignore-certificate-errors'],
+    },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -10,3 +10,18 @@ export function findChromium(): string {
     throw new Error(`Chromium is not on PATH as ${EXECUTABLE_NAMES.join(', ')}.`);
   return executablePath;
 }
+
+// The first three features start extra renderers for every browser context. This flag replaces
+// Playwright's own, so it repeats the features that affect timing or use the network.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
+export const CHROMIUM_ARGS = ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`];

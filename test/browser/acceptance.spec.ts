@@ -17,9 +17,9 @@ test('1. a new account shows five empty prompts on Today', async ({ page }) => {
   for (const name of [
     /first vision/,
     /first routine/,
-    /first event/,
-    /first to-do/,
-    /Write today/,
+    /Plan an event/,
+    /Add a to-do/,
+    /How is your day/,
   ]) {
     await expect(getButton(page, name)).toBeVisible();
   }
@@ -45,6 +45,10 @@ test('3. a deadline before the start shows an error and saves nothing', async ({
   await openApp('/goals/new');
   await page.getByRole('textbox', { name: 'Title' }).fill('Finish a half marathon');
   await getButton(page, /^Deadline/).click();
+  for (const month of ['March', 'February', 'January']) {
+    await getButton(page, 'Previous month').click();
+    await expect(page.getByText(`${month} 2027`)).toBeVisible();
+  }
   await chooseOption(page, 'Deadline', /^6 January 2027/);
   await getButton(page, 'Save goal').click();
 
