@@ -27,7 +27,14 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '**/.expo', '**/android', '**/ios', 'test-results', '**/expo-env.d.ts']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/android',
+    '**/ios',
+    'test-results',
+    '**/expo-env.d.ts',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },

@@ -1,8 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-/** The Metro configuration shared by the app and the project in dev/. */
+/** The Metro configuration shared by the app and the projects in dev/ and bench/. */
 exports.createMetroConfig = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
   config.resolver.assetExts.push('woff2');
   // Inline requires evaluate each module on first use instead of at startup.
   config.transformer.getTransformOptions = async () => ({

@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const { createMetroConfig } = require('../metro.base');
 
-module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+module.exports = createMetroConfig(__dirname);

@@ -1,4 +1,8 @@
-async function submitCredentials(page, { email, password }, buttonName) {
+import type { Page } from '@playwright/test';
+
+import type { Credentials } from '@domain/sync/protocol';
+
+async function submitCredentials(page: Page, { email, password }: Credentials, buttonName: string) {
   const button = page.getByRole('button', { name: buttonName, exact: true });
   await button.waitFor();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
@@ -6,20 +10,20 @@ async function submitCredentials(page, { email, password }, buttonName) {
   await button.click();
 }
 
-export function submitSignIn(page, credentials) {
+export function submitSignIn(page: Page, credentials: Credentials) {
   return submitCredentials(page, credentials, 'Sign in');
 }
 
-export function submitSignUp(page, credentials) {
+export function submitSignUp(page: Page, credentials: Credentials) {
   return submitCredentials(page, credentials, 'Create account');
 }
 
 /** Waits, on Today, until every change has been sent and received. */
-export async function waitUntilSynced(page) {
+export async function waitUntilSynced(page: Page) {
   await page.getByRole('button', { name: /up to date/i }).waitFor();
 }
 
-export async function signIn(page, account, path = '/') {
+export async function signIn(page: Page, account: Credentials, path = '/') {
   await page.goto('/sign-in');
   await submitSignIn(page, account);
   await waitUntilSynced(page);
