@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RejectedOp } from '@/db/replica/Replica';
-import { selectIsFirstSyncPending, selectSessionStatus } from '@/db/selectors/sync';
+import { selectSessionStatus } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeRejectedOp } from '@/sync/describeRejectedOp';
@@ -35,7 +35,8 @@ function useBanner(): BannerBarProps | undefined {
   const runtime = useRuntime();
   const pathname = usePathname();
   const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
-  const isFirstSyncPending = useAppSelector(selectIsFirstSyncPending) && isSignedIn;
+  const areRowsMissing =
+    useAppSelector((state) => state.sync.missingRowsCause !== null) && isSignedIn;
   const rejectedOps = useAppSelector((state) => state.sync.rejectedOps);
   const { hasSaveFailed, isOnline, pullProgress, syncFailure } = useAppSelector(
     (state) => state.status,
@@ -61,14 +62,14 @@ function useBanner(): BannerBarProps | undefined {
     const advice = isSignedIn ? 'Changes will sync when you’re back.' : 'Connect to sign in.';
     return { icon: CloudOff, message: `You’re offline. ${advice}` };
   }
-  if (isFirstSyncPending && syncFailure) {
+  if (areRowsMissing && syncFailure) {
     return {
       icon: CloudAlert,
       message: 'Some of your plans haven’t reached this device yet.',
       action: { label: 'Try again', onPress: () => void runtime.syncNow() },
     };
   }
-  if (isFirstSyncPending && pullProgress > 0) {
+  if (areRowsMissing && pullProgress > 0) {
     return { icon: CloudDownload, message: 'Bringing in your plans…', progress: pullProgress };
   }
   return undefined;

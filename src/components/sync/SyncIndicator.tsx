@@ -8,7 +8,7 @@ import { createStyles } from '@/theme/createStyles';
 
 const MAX_SHOWN_COUNT = 99;
 
-/** Its size is fixed, so a change of state never moves its neighbours. */
+/** The icon is left-aligned, so it stays still when the count appears beside it. */
 export function SyncIndicator() {
   const styles = useStyles();
   const { icon, title, unsentCount, unsentText } = useSyncSummary();
@@ -20,7 +20,7 @@ export function SyncIndicator() {
     >
       <Icon icon={icon} tone="muted" />
       {unsentCount > 0 && (
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2} style={styles.count}>
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
           {unsentCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unsentCount}
         </Text>
       )}
@@ -28,13 +28,14 @@ export function SyncIndicator() {
   );
 }
 
-const useStyles = createStyles(({ radius, sizes }) => ({
+const useStyles = createStyles(({ radius, sizes, spacing }) => ({
   button: {
-    width: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingLeft: spacing.sm,
     borderRadius: radius.pill,
   },
-  count: { position: 'absolute', bottom: 0 },
 }));

@@ -22,9 +22,10 @@ const EXPLANATIONS: Record<SyncPhase, string> = {
   offline: 'Carry on as usual. Everything is kept on this device and sent once you’re connected.',
   unreachable: 'Everything is kept on this device, and we’ll keep trying.',
   unavailable: 'Everything is kept on this device, and we’ll try again shortly.',
-  receiving: 'This only takes a while the first time. You can keep using the app.',
+  receiving: 'This only takes a while the first time.',
   sending: 'They’re already kept on this device.',
-  synced: 'Everything on this device is safe in your account.',
+  checking: 'Looking for anything new from your other devices.',
+  synced: 'This device matches your account.',
 };
 
 export function SyncStatusCard() {

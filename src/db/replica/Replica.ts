@@ -13,8 +13,8 @@ export type RejectedOp = { op: SyncOp; message: string };
 export type SyncState = {
   account: Account | null;
   cursor: Cursor;
-  /** False from sign-in, or from the loss of a stored bucket, until a pull reaches its last page. */
-  hasAllRows: boolean;
+  /** Why rows are missing until a pull reaches its last page, or null if none are. */
+  missingRowsCause: 'firstSync' | 'lostBucket' | null;
   /** Server time minus device time. */
   clockOffsetMs: number;
   /** Every new stamp is later than this one. */
@@ -39,7 +39,7 @@ export const EMPTY_REPLICA: Replica = {
   sync: {
     account: null,
     cursor: INITIAL_CURSOR,
-    hasAllRows: true,
+    missingRowsCause: null,
     clockOffsetMs: 0,
     lastStamp: toInstant(0),
     cascadedParentIds: [],

@@ -16,7 +16,13 @@ export function startSession(replica: Replica, user: User, isNewAccount: boolean
       : otherQueues;
   return {
     records: { ...EMPTY_RECORDS, users: { [SINGLE_BUCKET]: { [user.id]: user } } },
-    sync: { ...EMPTY_REPLICA.sync, account, hasAllRows: isNewAccount, queue, inactiveQueues },
+    sync: {
+      ...EMPTY_REPLICA.sync,
+      account,
+      missingRowsCause: isNewAccount ? null : 'firstSync',
+      queue,
+      inactiveQueues,
+    },
   };
 }
 

@@ -54,7 +54,7 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
 
   if (bucketsLoaded.match(action)) return addLoadedBuckets(replica, action.payload);
   if (bucketLost.match(action)) {
-    return updateSync(replica, { cursor: INITIAL_CURSOR, hasAllRows: false });
+    return updateSync(replica, { cursor: INITIAL_CURSOR, missingRowsCause: 'lostBucket' });
   }
   if (unsavedOpsRecovered.match(action)) return applyQueueDiff(replica, action.payload);
   if (otherTabSaved.match(action)) {

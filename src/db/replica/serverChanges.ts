@@ -22,7 +22,8 @@ const MAX_REJECTED_OPS = 1000;
 export function applyPage(replica: Replica, page: PullResponse): Replica {
   const { sync } = replica;
   // An idle poll keeps the same state, and so causes no storage write.
-  if (page.changes.length === 0 && page.cursor === sync.cursor && sync.hasAllRows) return replica;
+  if (page.changes.length === 0 && page.cursor === sync.cursor && !sync.missingRowsCause)
+    return replica;
 
   const isQueueEmpty = sync.queue.length === 0;
   const serverStamp = page.changes.reduce(
@@ -31,7 +32,7 @@ export function applyPage(replica: Replica, page: PullResponse): Replica {
   );
   const advanced = updateSync(replica, {
     cursor: page.cursor,
-    hasAllRows: sync.hasAllRows || !page.more,
+    missingRowsCause: page.more ? sync.missingRowsCause : null,
     // With nothing pending, a stamp from a clock that ran ahead can be forgotten.
     lastStamp: isQueueEmpty ? serverStamp : getLaterStamp(sync.lastStamp, serverStamp),
   });

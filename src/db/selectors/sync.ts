@@ -20,7 +20,7 @@ export function selectIsHistoryLoaded(state: RootState): boolean {
 }
 
 export function selectIsFirstSyncPending(state: RootState): boolean {
-  return !state.sync.hasAllRows;
+  return state.sync.missingRowsCause === 'firstSync';
 }
 
 export function selectUnsentCount(state: RootState): number {
@@ -28,11 +28,12 @@ export function selectUnsentCount(state: RootState): number {
 }
 
 export type SyncPhase =
-  'offline' | 'unreachable' | 'unavailable' | 'receiving' | 'sending' | 'synced';
+  'offline' | 'unreachable' | 'unavailable' | 'receiving' | 'sending' | 'checking' | 'synced';
 
 export function selectSyncPhase({ status, sync }: RootState): SyncPhase {
   if (!status.isOnline) return 'offline';
   if (status.syncFailure) return status.syncFailure;
-  if (!sync.hasAllRows) return 'receiving';
-  return sync.queue.length > 0 ? 'sending' : 'synced';
+  if (sync.missingRowsCause) return 'receiving';
+  if (sync.queue.length > 0) return 'sending';
+  return status.lastSyncedAt ? 'synced' : 'checking';
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -17,6 +18,7 @@ const PHASES: Record<SyncPhase, { title: string; icon: LucideIcon; tone: Tone }>
   unavailable: { title: 'Waylight is busy', icon: CloudAlert, tone: 'accent' },
   receiving: { title: 'Bringing in your plans', icon: CloudDownload, tone: 'accent' },
   sending: { title: 'Sending your changes', icon: CloudUpload, tone: 'accent' },
+  checking: { title: 'Checking for changes', icon: Cloud, tone: 'accent' },
   synced: { title: 'Up to date', icon: CloudCheck, tone: 'success' },
 };
 
