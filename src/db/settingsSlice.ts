@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ThemePreference } from '@/theme/theme';
 import type { CalendarLayer } from '@domain/calendar/dayContents';
 import type { CalendarView } from '@domain/calendar/pages';
 import type { TodoSort } from '@domain/todos/sorting';
-import type { ThemePreference } from '@/theme/theme';
 
 /** Belongs to the device: it is never synced, and it survives sign-out. */
 export type DeviceSettings = {

@@ -1,12 +1,12 @@
+import { listFirstOps, type OpQueue } from '@/db/replica/opQueue';
+import type { Api } from '@/services/api/Api';
+import { getApiFailure, type ApiFailure } from '@/services/api/ApiError';
 import {
   MAX_PUSH_OPS,
   type Cursor,
   type PushRequest,
   type PushResponse,
 } from '@domain/sync/protocol';
-import { listFirstOps, type OpQueue } from '@/db/replica/opQueue';
-import type { Api } from '@/services/api/Api';
-import { getApiFailure, type ApiFailure } from '@/services/api/ApiError';
 
 /** Far below the server's limit, so that a slow connection can send a batch before the timeout. */
 const MAX_BATCH_JSON_LENGTH = 500_000;

@@ -1,6 +1,6 @@
-import { putRow } from '@domain/records/mutations';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { settingsChanged } from '@/db/settingsSlice';
+import { putRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { buildEvent, buildTodo } from '../../test/support/rows';

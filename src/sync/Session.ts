@@ -1,15 +1,15 @@
-import type {
-  AuthResponse,
-  ChangePasswordRequest,
-  Credentials,
-  DeleteAccountRequest,
-} from '@domain/sync/protocol';
 import type { PersistentStore } from '@/db/persistence/PersistentStore';
 import { sessionExpired, signedIn, signedOut } from '@/db/replica/actions';
 import { selectAccount } from '@/db/selectors/sync';
 import { statusChanged } from '@/db/statusSlice';
 import { ApiError, getApiFailure } from '@/services/api/ApiError';
 import type { Services } from '@/services/Services';
+import type {
+  AuthResponse,
+  ChangePasswordRequest,
+  Credentials,
+  DeleteAccountRequest,
+} from '@domain/sync/protocol';
 
 import { updateClockOffset } from './updateClockOffset';
 

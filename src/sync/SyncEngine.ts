@@ -1,14 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { toInstant } from '@domain/dates/instant';
-import type { Id } from '@domain/records/ids';
-import { INITIAL_CURSOR } from '@domain/sync/protocol';
 import { pagePulled, pushAnswered, pushStarted, resendRequired } from '@/db/replica/actions';
 import { selectAccount, selectUnsentCount } from '@/db/selectors/sync';
 import { statusChanged } from '@/db/statusSlice';
 import type { AppStore } from '@/db/store';
 import { getApiFailure } from '@/services/api/ApiError';
 import type { Services } from '@/services/Services';
+import { toInstant } from '@domain/dates/instant';
+import type { Id } from '@domain/records/ids';
+import { INITIAL_CURSOR } from '@domain/sync/protocol';
 
 import { BatchSender } from './BatchSender';
 import type { Session } from './Session';

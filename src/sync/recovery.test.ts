@@ -1,6 +1,6 @@
-import { putRow } from '@domain/records/mutations';
 import { MANIFEST_KEY } from '@/db/persistence/manifest';
 import { ApiError } from '@/services/api/ApiError';
+import { putRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { buildEvent, buildTodo } from '../../test/support/rows';

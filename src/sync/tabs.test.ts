@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { settingsChanged } from '@/db/settingsSlice';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { buildGoal, buildTodo, buildVision } from '../../test/support/rows';

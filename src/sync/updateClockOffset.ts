@@ -1,6 +1,6 @@
-import type { Instant } from '@domain/dates/instant';
 import { clockOffsetMeasured } from '@/db/replica/actions';
 import type { AppThunk } from '@/db/store';
+import type { Instant } from '@domain/dates/instant';
 
 /**
  * The server read `serverTime` between `sentAtMs` and now, which bounds the offset. An offset

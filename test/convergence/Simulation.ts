@@ -4,11 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { addListener } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 
-import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
-import { INITIAL_CURSOR } from '@domain/sync/protocol';
 import { changesCommitted } from '@/db/replica/actions';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { createApi } from '@/services/api/createApi';
+import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { INITIAL_CURSOR } from '@domain/sync/protocol';
 
 import { buildInitialMutations, createEditContext, EDITS } from './edits';
 import { WriteLog } from './WriteLog';

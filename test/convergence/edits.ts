@@ -1,3 +1,4 @@
+import { deriveId } from '@domain/records/ids';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import {
@@ -10,7 +11,6 @@ import {
   buildTodo,
   buildVision,
 } from '../support/rows';
-import { deriveId } from '@domain/records/ids';
 
 /** Few dates, so that devices often write the same derived id. */
 const DATES = ['2027-01-04', '2027-01-05'];

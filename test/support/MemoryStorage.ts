@@ -1,5 +1,5 @@
-import { sumBy } from '@domain/collections';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { sumBy } from '@domain/collections';
 
 const MAX_VALUE_BYTES = 1_000_000;
 

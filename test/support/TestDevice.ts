@@ -1,8 +1,3 @@
-import type { Id } from '@domain/records/ids';
-import type { Mutation } from '@domain/records/mutations';
-import { TABLE_NAMES } from '@domain/records/tables';
-import type { Row, RowsByTable, TableName } from '@domain/records/types';
-import type { Credentials, SyncOp } from '@domain/sync/protocol';
 import { commitMutations } from '@/db/commitMutations';
 import { selectRow, selectRows } from '@/db/selectors/rows';
 import type { RootState } from '@/db/store';
@@ -12,6 +7,11 @@ import { createApi } from '@/services/api/createApi';
 import type { Services } from '@/services/Services';
 import type { SessionToken, TokenStore } from '@/services/token/TokenStore';
 import { createRuntime, type Runtime } from '@/sync/createRuntime';
+import type { Id } from '@domain/records/ids';
+import type { Mutation } from '@domain/records/mutations';
+import { TABLE_NAMES } from '@domain/records/tables';
+import type { Row, RowsByTable, TableName } from '@domain/records/types';
+import type { Credentials, SyncOp } from '@domain/sync/protocol';
 
 import { MemoryStorage } from './MemoryStorage';
 

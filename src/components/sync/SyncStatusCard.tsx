@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 
-import { toLocalDate, toLocalTime } from '@domain/dates/instant';
 import type { SyncPhase } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
@@ -15,6 +14,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { formatNumber, formatRelativeDay, formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { toLocalDate, toLocalTime } from '@domain/dates/instant';
 
 const ICON_SIZE = 64;
 

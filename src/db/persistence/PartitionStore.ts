@@ -155,6 +155,8 @@ export class PartitionStore<Header> {
 
   async removeManifest(): Promise<void> {
     await this.storage.removeMany([MANIFEST_KEY]);
+    this.manifest = undefined;
+    this.manifestJson = null;
   }
 
   private listLocations(): [name: string, location: Location][] {

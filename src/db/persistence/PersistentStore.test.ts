@@ -264,6 +264,21 @@ test('a corrupt manifest is replaced only on request', async () => {
   expect(selectSessionStatus(device.getState())).toBe('signedOut');
 });
 
+test('a store whose history cannot be read can be replaced too', async () => {
+  device.commit([
+    putRow('todos', buildTodo()),
+    putRow('events', buildEvent({ date: '2020-05-01' })),
+  ]);
+  const opened = await openFirstScreen();
+  storage.isReadable = false;
+  await opened.runtime.loadHistory();
+  storage.isReadable = true;
+
+  await opened.runtime.resetStorage();
+
+  expect(opened.getAllRows()).toMatchObject({ events: [], todos: [] });
+});
+
 describe('full storage', () => {
   beforeEach(async () => {
     device.commit([putRow('todos', buildTodo())]);

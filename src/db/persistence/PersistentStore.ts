@@ -1,8 +1,8 @@
 import { dequal } from 'dequal/lite';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
-import { toInstant, toLocalDate } from '@domain/dates/instant';
 import type { Services } from '@/services/Services';
+import { toInstant, toLocalDate } from '@domain/dates/instant';
 
 import { bucketLost, bucketsLoaded, otherTabSaved, resendRequired } from '../replica/actions';
 import { settingsChanged } from '../settingsSlice';
@@ -86,7 +86,7 @@ export class PersistentStore {
       await this.runExclusive(() => this.rehydrate());
       await this.partitionStore.prefetch();
       await this.runExclusive(async () => {
-        await this.rebaseOnOtherTabs();
+        await this.rebaseOnStoredState();
         await this.loadBuckets(this.partitionStore.listUnloadedNames());
         this.store.dispatch(statusChanged({ storage: 'ready', isHistoryLoaded: true }));
       });
@@ -111,7 +111,11 @@ export class PersistentStore {
 
   /** Replaces a store that cannot be opened with an empty one. */
   async reset(): Promise<void> {
-    await this.runRead(() => this.runExclusive(() => this.partitionStore.removeManifest()));
+    const removeManifest = async () => {
+      await this.partitionStore.removeManifest();
+      this.isRebaseRequired = true;
+    };
+    await this.runRead(() => this.runExclusive(removeManifest));
     await this.loadHistory();
   }
 
@@ -144,7 +148,7 @@ export class PersistentStore {
       this.queuedSave = undefined;
       return false;
     }
-    await this.rebaseOnOtherTabs();
+    await this.rebaseOnStoredState();
 
     const state = this.stageCurrentState();
     const { header, partitions } = splitState(state);
@@ -170,15 +174,18 @@ export class PersistentStore {
   private stageCurrentState(): StoredState {
     const state = this.store.getState();
     // `flush` stages synchronously. Its promise is the running save, so it cannot be awaited.
-    if (STORED_KEYS.some((key) => state[key] !== this.stagedState[key]))
+    if (STORED_KEYS.some((key) => state[key] !== this.stagedState[key])) {
       void this.persistor?.flush();
+    }
     return this.stagedState;
   }
 
-  private async rebaseOnOtherTabs(): Promise<void> {
-    if (!this.services.tabCoordinator) return;
+  /** Adopts the stored state if another tab or `reset` has replaced it. */
+  private async rebaseOnStoredState(): Promise<void> {
     // The flag outlives a failed load, after which the manifest no longer appears changed.
-    if (await this.partitionStore.readManifest()) this.isRebaseRequired = true;
+    if (this.services.tabCoordinator && (await this.partitionStore.readManifest())) {
+      this.isRebaseRequired = true;
+    }
     if (!this.isRebaseRequired) return;
 
     const { partitions, corruptNames } = await this.partitionStore.load(() => true);

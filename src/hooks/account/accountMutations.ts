@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import type { Runtime } from '@/sync/createRuntime';
 import type {
   ChangePasswordRequest,
   Credentials,
@@ -7,7 +8,6 @@ import type {
   ResetConfirmation,
   ResetRequest,
 } from '@domain/sync/protocol';
-import type { Runtime } from '@/sync/createRuntime';
 
 import { useRuntime } from '../useRuntime';
 import { describeAccountError } from './describeAccountError';

@@ -6,9 +6,9 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import { formatCount } from '@domain/text/text';
 import { selectSyncPhase, selectUnsentCount, type SyncPhase } from '@/db/selectors/sync';
 import type { Tone } from '@/theme/theme';
+import { formatCount } from '@domain/text/text';
 
 import { useAppSelector } from '../store';
 
