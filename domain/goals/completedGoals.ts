@@ -8,6 +8,7 @@ import {
 import type { GoalStatus } from '../records/constants';
 import type { Id } from '../records/ids';
 import type { Goal, Vision } from '../records/types';
+import { getFoldedText } from '../search/matching';
 import { foldText, matchesTerms } from '../text/search';
 import { compareStrings, formatCount } from '../text/text';
 
@@ -51,9 +52,9 @@ export function filterCompletedGoals(
   visions: readonly Vision[],
   { visionId, terms }: GoalFilter,
 ): CompletedGoal[] {
-  const visionTitles = new Map(visions.map((vision) => [vision.id, vision.title]));
+  const visionTitles = new Map(visions.map((vision) => [vision.id, foldText(vision.title)]));
   const getSearchText = (goal: Goal) =>
-    foldText([goal.title, goal.closing_note, visionTitles.get(goal.vision_id)].join('\n'));
+    [getFoldedText(goal), visionTitles.get(goal.vision_id)].join(' ');
 
   return goals.filter(
     (goal) =>

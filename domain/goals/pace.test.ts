@@ -1,4 +1,4 @@
-import { getGoalTrailShare, getVisionTrailShare, isOnPace } from './pace';
+import { describePace, getGoalTrailShare, getVisionTrailShare, isOnPace } from './pace';
 import { buildGoal } from '../../test/support/rows';
 
 const goal = buildGoal({ start_date: '2027-01-01', deadline: '2027-01-10' });
@@ -11,6 +11,18 @@ describe('isOnPace', () => {
     [100, true],
   ])('at %s percent is %s', (percent, expected) => {
     expect(isOnPace({ percent })).toBe(expected);
+  });
+});
+
+describe('describePace', () => {
+  it.each([
+    [0, 'Ready for a first step'],
+    [6, '4 check-offs to catch up'],
+    [8, 'On pace'],
+  ])('at %d of 10 checks reads "%s"', (checkCount, expected) => {
+    expect(describePace({ checkCount, expectedCount: 10, percent: checkCount * 10 })).toBe(
+      expected,
+    );
   });
 });
 

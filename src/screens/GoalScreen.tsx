@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { GoalStory } from '@/components/completedGoals/GoalStory';
 import { ActiveGoalSections } from '@/components/goals/ActiveGoalSections';
@@ -17,10 +18,17 @@ export function GoalScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const goal = useAppSelector((state) => selectRow(state, 'goals', id));
   const [action, setAction] = useState<GoalAction | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // Closing or reopening replaces the content, which should then be read from its top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [goal?.status]);
+
   if (!goal) return <NotFound subject="goal" />;
 
   return (
-    <Screen title={goal.title} hero={<GoalHero goal={goal} />}>
+    <Screen title={goal.title} scrollRef={scrollRef} hero={<GoalHero goal={goal} />}>
       <GoalSummary goal={goal} />
       {isCompleted(goal) ? (
         <GoalStory goal={goal} onAction={setAction} />

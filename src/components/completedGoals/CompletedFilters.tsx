@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CompletedGoalsFilter } from '@/hooks/goals/useCompletedGoalsFilter';
 import { Chip } from '@/shared/components/Chip';
@@ -40,6 +41,7 @@ export function CompletedFilters({ filter }: CompletedFiltersProps) {
           aria-label={`Vision: ${visionTitle ?? 'all'}`}
           trailingIcon={ChevronDown}
           isSelected={visionId !== null}
+          style={styles.visionChip}
           onPress={() => setIsMenuOpen(true)}
         />
       </ChipRow>
@@ -67,3 +69,5 @@ export function CompletedFilters({ filter }: CompletedFiltersProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ visionChip: { maxWidth: 200 } });

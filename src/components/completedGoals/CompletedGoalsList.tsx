@@ -68,6 +68,7 @@ export function CompletedGoalsList({ filter, isSearching, onAction }: CompletedG
     <CardList
       sections={buildYearSections(visibleGoals)}
       getKey={(goal) => goal.id}
+      scrollResetKey={filter.query}
       renderItem={renderGoal}
       header={
         <View style={styles.header}>

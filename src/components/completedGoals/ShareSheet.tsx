@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
-import { Platform, type View } from 'react-native';
+import { Platform, StyleSheet, type View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 import { captureView } from '@/shared/captureView';
@@ -10,7 +10,6 @@ import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/sheet/Sheet';
 import { Text } from '@/shared/components/Text';
-import { createStyles } from '@/theme/createStyles';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
 import { ShareCard } from './ShareCard';
@@ -23,7 +22,6 @@ const SHARE_BUTTON = Platform.select({
 type ShareSheetProps = { goal: CompletedGoal; onClose: () => void };
 
 export function ShareSheet({ goal, onClose }: ShareSheetProps) {
-  const styles = useStyles();
   const { files } = useServices();
   const cardRef = useRef<View>(null);
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
@@ -59,6 +57,6 @@ export function ShareSheet({ goal, onClose }: ShareSheetProps) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   preview: { width: '100%', maxWidth: 340, alignSelf: 'center' },
-}));
+});

@@ -1,3 +1,5 @@
+import { selectRow } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
 import type { Goal } from '@domain/records/types';
 
 import { CloseGoalSheet } from './CloseGoalSheet';
@@ -16,6 +18,9 @@ type GoalActionSheetProps = GoalAction & { onClose: () => void };
 
 /** Screens mount it, because an action can unmount the row or section that started it. */
 export function GoalActionSheet({ kind, ...props }: GoalActionSheetProps) {
+  const isDeleted = useAppSelector((state) => !selectRow(state, 'goals', props.goal.id));
+  if (isDeleted) return null;
+
   switch (kind) {
     case 'achieve':
       return <CloseGoalSheet outcome="achieved" {...props} />;

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
-import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { PacePoint } from '@domain/progress/paceSeries';
 
@@ -23,7 +22,6 @@ type PaceChartProps = {
 /** The marker's label and the date labels are in separate flex rows, so they cannot overlap. */
 export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
   const { colors } = useTheme();
-  const styles = useStyles();
   const today = useToday();
   const [width, setWidth] = useState(0);
   const { expectedPath, checkPath, checkArea, marker } = buildPaceChartGeometry(
@@ -74,8 +72,8 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   unmeasured: { opacity: 0 },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flexShrink: 1 },
-}));
+});

@@ -1,10 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ART_PALETTES } from '@/theme/artPalettes';
+import { applyOpacity } from '@/theme/colors';
 import type { VisionColor } from '@domain/records/constants';
 
+import { Gradient } from '../components/Gradient';
 import { useIsFirstRender } from '../useIsFirstRender';
 import { SceneDrawing } from './SceneDrawing';
 import { getSceneKind, type SceneKind } from './sceneGeometry';
@@ -49,7 +50,7 @@ export function Scene({
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.shadow }, style]}>
-      <LinearGradient
+      <Gradient
         aria-hidden
         colors={[palette.sky, palette.far, palette.haze, palette.shadow]}
         locations={[0, 0.34, 0.64, 0.92]}
@@ -65,19 +66,22 @@ export function Scene({
             animateFrom={animateFrom}
           />
         )}
-      </LinearGradient>
+      </Gradient>
       {variant !== 'hero' && (
-        <LinearGradient
-          colors={[`${palette.shadow}E0`, `${palette.shadow}8C`, `${palette.shadow}00`]}
-          locations={[0, 0.42, 0.74]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
+        <Gradient
+          colors={[
+            applyOpacity(palette.shadow, 0.88),
+            applyOpacity(palette.shadow, 0.55),
+            applyOpacity(palette.shadow, 0),
+          ]}
+          locations={variant === 'cover' ? [0, 0.42, 0.74] : [0, 0.3, 0.62]}
+          to="right"
           style={StyleSheet.absoluteFill}
         />
       )}
       {fadeColor !== undefined && (
-        <LinearGradient
-          colors={[`${fadeColor}00`, fadeColor]}
+        <Gradient
+          colors={[applyOpacity(fadeColor, 0), fadeColor]}
           locations={[0.68, 1]}
           style={StyleSheet.absoluteFill}
         />
