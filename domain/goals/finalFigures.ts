@@ -1,8 +1,8 @@
+import { countDaysSpent, type CompletedGoal } from './completedGoals';
 import type { WeekStart } from '../dates/localDate';
 import { getGoalProgress, type Progress } from '../progress/progress';
 import type { RoutineLog } from '../routines/routineLog';
 import { findLongestStreak, getBestStreak, type Streak } from '../routines/streaks';
-import { countDaysSpent, type CompletedGoal } from './completedGoals';
 
 export type FinalFigures = { progress: Progress; bestStreak: Streak | null; dayCount: number };
 

@@ -1,10 +1,10 @@
+import { isCompleted, type CompletedGoal } from './completedGoals';
 import { resolveInstant, toLocalDate, toLocalTime, type Instant } from '../dates/instant';
 import { getEarliestDate, type DateRange, type LocalDate } from '../dates/localDate';
 import { deleteRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine, Todo } from '../records/types';
 import { getRoutineState } from '../routines/routineState';
 import { restoreVision } from '../visions/archive';
-import { isCompleted, type CompletedGoal } from './completedGoals';
 
 export type OpenTodoAction = 'keep' | 'complete' | 'delete';
 

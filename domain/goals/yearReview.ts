@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from '../collections';
+import type { CompletedGoal } from './completedGoals';
 import {
   buildDate,
   getMonth,
@@ -11,7 +12,6 @@ import {
 import type { Id } from '../records/ids';
 import type { Goal, Routine } from '../records/types';
 import { compareStrings } from '../text/text';
-import type { CompletedGoal } from './completedGoals';
 
 export type MonthGoals = { month: Month; goals: CompletedGoal[] };
 export type VisionGoals = { visionId: Id; goals: CompletedGoal[] };

@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { router } from 'expo-router';
 
 import { CompletedGoalsList } from '@/components/completedGoals/CompletedGoalsList';
 import { GoalActionSheet, type GoalAction } from '@/components/goals/GoalActionSheet';

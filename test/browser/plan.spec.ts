@@ -81,9 +81,14 @@ test.describe('goals', () => {
     await expect(page.getByRole('img', { name: 'No progress to measure yet' })).toHaveText('–');
   });
 
-  test('shows the deadline, progress and pace', async ({ page, account, openApp }) => {
+  test('shows the scene, deadline, progress and pace', async ({ page, account, openApp }) => {
     await seedGoal(account);
     await openApp('/plan');
+    await expect(
+      getButton(page, /^Edit vision/)
+        .locator('radialGradient')
+        .first(),
+    ).toBeAttached();
     const row = getButton(page, /^Finish a half marathon/);
     await expect(row).toContainText('21 Mar · 73 days left · On pace');
     await expect(row).toContainText('90%');

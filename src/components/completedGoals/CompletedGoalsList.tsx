@@ -12,11 +12,11 @@ import { groupBy } from '@domain/collections';
 import { getYear } from '@domain/dates/localDate';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
-import { CompletedGoalRow } from '../goals/CompletedGoalRow';
-import type { GoalAction } from '../goals/GoalActionSheet';
 import { CompletedFilters } from './CompletedFilters';
 import { CompletedTotals } from './CompletedTotals';
 import { FeaturedGoal } from './FeaturedGoal';
+import { CompletedGoalRow } from '../goals/CompletedGoalRow';
+import type { GoalAction } from '../goals/GoalActionSheet';
 
 function buildYearSections(goals: readonly CompletedGoal[]): CardListSection<CompletedGoal>[] {
   return [...groupBy(goals, (goal) => getYear(goal.completed_on))].map(([year, items]) => ({

@@ -8,14 +8,14 @@ import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
-import type { GoalAction } from '../goals/GoalActionSheet';
-import { GoalPace } from '../goals/GoalPace';
-import { GoalRoutines } from '../routines/GoalRoutines';
 import { DateComparison } from './DateComparison';
 import { StoryActions } from './StoryActions';
 import { StoryDiary } from './StoryDiary';
 import { StoryNote } from './StoryNote';
 import { StoryTodos } from './StoryTodos';
+import type { GoalAction } from '../goals/GoalActionSheet';
+import { GoalPace } from '../goals/GoalPace';
+import { GoalRoutines } from '../routines/GoalRoutines';
 
 type GoalStoryProps = { goal: CompletedGoal; onAction: (action: GoalAction) => void };
 

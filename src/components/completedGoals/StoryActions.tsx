@@ -8,8 +8,8 @@ import { Button } from '@/shared/components/Button';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
-import type { GoalAction } from '../goals/GoalActionSheet';
 import { ShareSheet } from './ShareSheet';
+import type { GoalAction } from '../goals/GoalActionSheet';
 
 type StoryActionsProps = { goal: CompletedGoal; onAction: (action: GoalAction) => void };
 

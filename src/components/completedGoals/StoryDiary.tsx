@@ -9,9 +9,9 @@ import { spacing } from '@/theme/tokens';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import { formatCount } from '@domain/text/text';
 
+import { ExpandableCard } from './ExpandableCard';
 import { DiaryRow } from '../diary/DiaryRow';
 import { MoodLine } from '../diary/MoodLine';
-import { ExpandableCard } from './ExpandableCard';
 
 type StoryDiaryProps = { goal: CompletedGoal };
 

@@ -16,13 +16,13 @@ import { countOutcomes } from '@domain/goals/completedGoals';
 import { buildYearReview, getYearRange, summarizeChecks } from '@domain/goals/yearReview';
 import { formatCount } from '@domain/text/text';
 
-import { CompletedGoalRow } from '../goals/CompletedGoalRow';
-import { StatRow } from '../goals/StatRow';
-import { HistoryGrid } from '../routines/HistoryGrid';
 import { ExpandableCard } from './ExpandableCard';
 import { MonthBars } from './MonthBars';
 import { TotalsBanner } from './TotalsBanner';
 import { VisionTally } from './VisionTally';
+import { CompletedGoalRow } from '../goals/CompletedGoalRow';
+import { StatRow } from '../goals/StatRow';
+import { HistoryGrid } from '../routines/HistoryGrid';
 
 type YearSummaryProps = { year: number };
 

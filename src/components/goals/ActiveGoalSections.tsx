@@ -7,10 +7,10 @@ import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { spacing } from '@/theme/tokens';
 import type { Goal } from '@domain/records/types';
 
-import { GoalRoutines } from '../routines/GoalRoutines';
-import { GoalTodos } from '../todos/GoalTodos';
 import type { GoalAction } from './GoalActionSheet';
 import { GoalPace } from './GoalPace';
+import { GoalRoutines } from '../routines/GoalRoutines';
+import { GoalTodos } from '../todos/GoalTodos';
 
 type ActiveGoalSectionsProps = { goal: Goal; onAction: (action: GoalAction) => void };
 

@@ -16,10 +16,10 @@ import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 import { MAX_TITLE_LENGTH } from '@domain/text/text';
 
-import { VisionSelectField } from '../visions/VisionSelectField';
 import { ClosingFields } from './ClosingFields';
 import { listDeadlineShortcuts } from './deadlineShortcuts';
 import { ReopenPreview } from './ReopenPreview';
+import { VisionSelectField } from '../visions/VisionSelectField';
 
 const STATUS_OPTIONS = GOAL_STATUSES.map((value) => ({ value, label: GOAL_STATUS_LABELS[value] }));
 

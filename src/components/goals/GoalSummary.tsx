@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  figure: { flexGrow: 1 },
+  figure: { minWidth: 68, flexGrow: 1 },
 });

@@ -8,9 +8,8 @@ export function StatRow({ style, ...props }: ViewProps) {
   return <View style={[styles.row, style]} {...props} />;
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   row: {
-    maxWidth: sizes.sheetMaxWidth,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -3,18 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useToday } from '@/shared/clock';
 import { CardList, type CardListSection } from '@/shared/components/CardList';
 import { TextButton } from '@/shared/components/TextButton';
-import { useToday } from '@/shared/clock';
 import { spacing } from '@/theme/tokens';
 import { groupBy } from '@domain/collections';
 import { isGoalOverdue } from '@domain/goals/deadline';
 import type { Goal, Vision } from '@domain/records/types';
 
-import { ActiveGoalRow } from '../goals/ActiveGoalRow';
-import type { GoalAction } from '../goals/GoalActionSheet';
 import { OverdueChoices } from './OverdueChoices';
 import { PlanCover } from './PlanCover';
+import { ActiveGoalRow } from '../goals/ActiveGoalRow';
+import type { GoalAction } from '../goals/GoalActionSheet';
 
 type PlanItem = { type: 'cover' | 'addGoal'; vision: Vision } | { type: 'goal'; goal: Goal };
 

@@ -1,5 +1,7 @@
 import { useRef } from 'react';
 
+import { selectActiveVisions } from '@/db/selectors/visions';
+import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRetainedRow } from '@/hooks/useRetainedRow';
 import { Button } from '@/shared/components/Button';
@@ -10,8 +12,6 @@ import type { Id } from '@domain/records/ids';
 import type { Vision } from '@domain/records/types';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
 import { getVisionColor, suggestVisionColor } from '@domain/visions/visionColor';
-import { selectActiveVisions } from '@/db/selectors/visions';
-import { useAppSelector } from '@/hooks/store';
 
 import { VisionActions } from './VisionActions';
 import { VisionColorField } from './VisionColorField';

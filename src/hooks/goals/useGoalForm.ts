@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { selectOpenGoalTodos } from '@/db/selectors/todos';
 import { getNow, useToday } from '@/shared/clock';
+import type { LocalDate } from '@domain/dates/localDate';
 import { getDefaultDeadline } from '@domain/goals/deadline';
 import { listStatusEffects, type OpenTodoAction } from '@domain/goals/statusChange';
-import type { LocalDate } from '@domain/dates/localDate';
 import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
