@@ -114,6 +114,22 @@ test('filters a list by title and note, ignoring accents', async ({ page, accoun
   await expect(page.getByRole('button', { name: /Physio/ })).toHaveCount(0);
 });
 
+test('tabs through recycled rows in their visible order', async ({ page, account, openApp }) => {
+  const visions = ['Alps', 'Baking', 'Cello'].map((title) => buildVision({ title }));
+  await account.client.pushRows({
+    visions: [{ ...visions[0], archived: true }, ...visions.slice(1)],
+  });
+  await openApp('/visions');
+  await page.getByRole('button', { name: 'Restore Alps' }).click();
+  await page.getByRole('searchbox').focus();
+
+  for (const { title } of visions) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('button', { name: `Delete ${title}` })).toBeFocused();
+  }
+});
+
 test.describe('search', () => {
   test('finds all six kinds', async ({ page, account, openApp }) => {
     const vision = buildVision({ description: 'Finish in Porto' });

@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Row } from '@domain/records/types';
-import { getFoldedText, matchesRow } from '@domain/search/matching';
+import { getFoldedText } from '@domain/search/matching';
+import { matchesTerms } from '@domain/text/search';
 import { compareStrings } from '@domain/text/text';
 
 import type { Bucket, Records, TableBuckets } from '../buckets';
@@ -24,6 +25,8 @@ export type SearchResult = {
 
 export type SearchGroup = { table: ListedTable; results: SearchResult[] };
 
+type IndexEntry = SearchResult & { foldedText: string };
+
 function getSortKey(row: Row<ListedTable>): string {
   if ('date' in row) return row.date;
   return 'done_at' in row && row.done_at !== null ? row.done_at : row.created_at;
@@ -34,7 +37,7 @@ const indexBucket = weakMapMemoize((bucket: Bucket<ListedTable>, table: ListedTa
   Object.values(bucket)
     .filter((row) => !('cancelled' in row && row.cancelled))
     .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
-    .map((row) => ({ table, row }) as SearchResult),
+    .map((row) => ({ table, row, foldedText: getFoldedText(row) }) as IndexEntry),
 );
 
 /** Descending keys put open to-dos and repeating events first, and then the newest month. */
@@ -51,7 +54,7 @@ export function searchRecords(records: Records, terms: readonly string[]): Searc
   const groups = LISTED_TABLES.map((table) => ({
     table,
     results: listBuckets(records, table).flatMap((bucket) =>
-      indexBucket(bucket, table).filter(({ row }) => matchesRow(row, terms)),
+      indexBucket(bucket, table).filter(({ foldedText }) => matchesTerms(foldedText, terms)),
     ),
   }));
   return groups.filter(({ results }) => results.length > 0);
@@ -60,8 +63,6 @@ export function searchRecords(records: Records, terms: readonly string[]): Searc
 /** Short tasks, one for each bucket, that fill the caches which `searchRecords` reads. */
 export function listIndexingTasks(records: Records): (() => void)[] {
   return LISTED_TABLES.flatMap((table) =>
-    listBuckets(records, table).map((bucket) => () => {
-      for (const { row } of indexBucket(bucket, table)) getFoldedText(row);
-    }),
+    listBuckets(records, table).map((bucket) => () => indexBucket(bucket, table)),
   );
 }

@@ -16,6 +16,7 @@ import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell } from './CardListCell';
 import { Divider } from './Divider';
 import { useScrollPadding } from './Screen';
+import { ScreenActivity } from './ScreenActivity';
 import { Section, type SectionProps } from './Section';
 
 export type CardListSection<Item> = {
@@ -66,7 +67,15 @@ function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<It
 }
 
 /** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
-export function CardList<Item>({
+export function CardList<Item>(props: CardListProps<Item>) {
+  return (
+    <ScreenActivity>
+      <SectionedFlashList {...props} />
+    </ScreenActivity>
+  );
+}
+
+function SectionedFlashList<Item>({
   ref,
   sections,
   scrollResetKey,
