@@ -15,7 +15,7 @@ function subscribeToSetting(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-function getSetting(): boolean {
+function getIsMotionReduced(): boolean {
   return isMotionReduced;
 }
 
@@ -23,5 +23,5 @@ void AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
 AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribeToSetting, getSetting);
+  return useSyncExternalStore(subscribeToSetting, getIsMotionReduced);
 }

@@ -1,5 +1,3 @@
-import { VISION_COLORS } from '@domain/records/constants';
-
 import {
   applyOpacity,
   darkColors,
@@ -51,8 +49,3 @@ export type Theme = ReturnType<typeof buildTheme>;
 
 export const darkTheme = buildTheme('dark');
 export const lightTheme = buildTheme('light');
-
-/** An unknown or absent `colorName` resolves to gold. */
-export function resolveVisionColor(theme: Theme, colorName: string | null | undefined): string {
-  return theme.visionColors[VISION_COLORS.find((name) => name === colorName) ?? 'gold'];
-}

@@ -8,14 +8,7 @@ import { compareStrings } from '@domain/text/text';
 import type { Bucket, Records, TableBuckets } from '../buckets';
 
 /** The tables that Info lists and that search covers, in display order. */
-export const LISTED_TABLES = [
-  'visions',
-  'goals',
-  'routines',
-  'events',
-  'todos',
-  'diary_entries',
-] as const;
+const LISTED_TABLES = ['visions', 'goals', 'routines', 'events', 'todos', 'diary_entries'] as const;
 
 export type ListedTable = (typeof LISTED_TABLES)[number];
 
@@ -23,7 +16,7 @@ export type SearchResult = {
   [Table in ListedTable]: { table: Table; row: Row<Table> };
 }[ListedTable];
 
-export type SearchGroup = { table: ListedTable; results: SearchResult[] };
+type SearchGroup = { table: ListedTable; results: SearchResult[] };
 
 type IndexEntry = SearchResult & { foldedText: string };
 

@@ -33,7 +33,7 @@ export type CardListRef<Item> = FlashListRef<Entry<Item>>;
 
 type CardListProps<Item> = Pick<
   FlashListProps<unknown>,
-  'extraData' | 'onEndReached' | 'onScroll' | 'scrollEnabled'
+  'onEndReached' | 'onScroll' | 'scrollEnabled'
 > & {
   ref?: Ref<CardListRef<Item>>;
   /** A section without items is omitted. */

@@ -11,7 +11,7 @@ import {
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -46,6 +46,8 @@ type SheetProps = {
 /** A modal bottom sheet that is open while mounted: `{isOpen && <Sheet … />}`. */
 export function Sheet({ ref, title, onClose, isDirty = false, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // A banner above the screen takes its top inset, but a sheet covers the whole window.
+  const topInset = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
   const { confirmDiscard } = useDialog();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const [closing, setClosing] = useState<{ afterClose?: () => void } | null>(null);
@@ -94,7 +96,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
               accessibilityLabel={null}
               animatedIndex={animatedIndex}
               animationConfigs={OPEN_ANIMATION}
-              topInset={insets.top + spacing.md}
+              topInset={topInset + spacing.md}
               enableOverDrag={false}
               enablePanDownToClose={!isDirty}
               keyboardBlurBehavior="restore"
