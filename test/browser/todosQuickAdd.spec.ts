@@ -84,6 +84,20 @@ test('chips set the date, goal and priority', async ({ page, account, openApp })
   ]);
 });
 
+test('a long list scrolls to the new to-do', async ({ page, account, openApp }) => {
+  const todos = Array.from({ length: 80 }, (_, index) =>
+    buildTodo({
+      title: `Item ${'x '.repeat(index / 3)}`,
+      created_at: new Date(index).toISOString(),
+    }),
+  );
+  await account.client.pushRows({ todos });
+  await openApp('/todos?view=anytime');
+  await addTodo(page, 'Newest');
+
+  await expect(getCheckbox(page, 'Newest')).toBeInViewport({ ratio: 1 });
+});
+
 test('pasted lines are offered as one to-do each', async ({ page, openApp }) => {
   await openApp('/todos');
   await getQuickAdd(page).fill('- Milk\n- Eggs\n\n- Bread');
