@@ -185,6 +185,14 @@ test.describe('three to-dos', () => {
     await expect(page.getByText('Finish a half marathon').filter({ visible: true })).toHaveCount(2);
   });
 
+  test('pressing and holding a row selects it', async ({ page }) => {
+    await getRow(page, 'Bravo').hover();
+    await page.mouse.down();
+    await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
+    await page.mouse.up();
+    await expect(getCheckbox(page, 'Select Bravo')).toBeChecked();
+  });
+
   test('a drag writes one row, and another device shows the order', async ({
     page,
     account,

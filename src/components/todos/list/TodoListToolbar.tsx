@@ -27,7 +27,7 @@ const SORT_OPTIONS = {
 type TodoListToolbarProps = { list: TodoListState; selection: TodoSelection };
 
 export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
-  const { goal, sort, sections, setGoalId, setSort } = list;
+  const { view, goal, sort, sections, setGoalId, setSort } = list;
   const goals = useAppSelector(selectFilterGoals);
   const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
   const closeSheet = () => setSheet(null);
@@ -42,14 +42,16 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
 
   return (
     <View style={styles.toolbar}>
-      <TextButton
-        label={SORT_OPTIONS[sort].label}
-        aria-label={`Sort: ${SORT_OPTIONS[sort].label}`}
-        icon={ArrowDownUp}
-        size="small"
-        tone="secondary"
-        onPress={() => setSheet('sort')}
-      />
+      {view !== 'done' && (
+        <TextButton
+          label={SORT_OPTIONS[sort].label}
+          aria-label={`Sort: ${SORT_OPTIONS[sort].label}`}
+          icon={ArrowDownUp}
+          size="small"
+          tone="secondary"
+          onPress={() => setSheet('sort')}
+        />
+      )}
       <View style={styles.filter}>
         {goal && <Chip isSelected {...filterButtonProps} />}
         {!goal && goals.length > 0 && (
