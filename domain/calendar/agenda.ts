@@ -19,6 +19,8 @@ function getListedDate(item: CalendarItem, today: LocalDate): LocalDate | null {
       return item.goal.deadline;
     case 'todo':
       return item.todo.due_date;
+    case 'diary':
+      return item.entry.date;
   }
 }
 

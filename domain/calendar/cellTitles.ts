@@ -48,7 +48,10 @@ function createLaneTitle(span: Occurrence | undefined, day: DayContents, week: D
   return createTitle('event', span.event.title, { columnCount });
 }
 
-/** Fills `maxLineCount` lines. Titles wrap onto a second line while there are lines to spare. */
+/**
+ * Fills `maxLineCount` lines. Titles wrap onto a second line while there are lines to spare. If
+ * any title is hidden, the last line is left free for their count.
+ */
 export function layOutTitles(
   day: DayContents,
   week: DateRange,
@@ -57,7 +60,7 @@ export function layOutTitles(
 ): CellTitles {
   const getLane = ({ key }: Occurrence) => lanes.get(key) ?? 0;
   const spans = day.occurrences.filter(isSpan);
-  const visibleSpans = spans.filter((span) => getLane(span) < maxLineCount);
+  const visibleSpans = spans.filter((span) => getLane(span) < maxLineCount - 1);
   const laneCount = Math.max(-1, ...visibleSpans.map(getLane)) + 1;
   const laneTitles = Array.from({ length: laneCount }, (_, lane) => {
     const span = visibleSpans.find((candidate) => getLane(candidate) === lane);
@@ -70,7 +73,9 @@ export function layOutTitles(
     ...day.deadlines.map((goal) => createTitle('deadline', goal.title)),
     ...day.todos.map((todo) => createTitle('todo', todo.title, { isDone: todo.done })),
   ];
-  const freeLineCount = maxLineCount - laneCount;
+  const overflows =
+    visibleSpans.length < spans.length || laneCount + dayTitles.length > maxLineCount;
+  const freeLineCount = maxLineCount - laneCount - (overflows ? 1 : 0);
   const spareLineCount = freeLineCount - dayTitles.length;
   const visibleTitles = dayTitles
     .slice(0, freeLineCount)

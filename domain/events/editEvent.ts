@@ -40,10 +40,19 @@ function changesRule({ draft }: EventTarget, edited: CalendarEvent): boolean {
   return edited.rrule !== draft.rrule && edited.rrule !== movedRule;
 }
 
+function removeRuleEnd(rrule: string | null): string | null {
+  const rule = rrule === null ? null : parseRule(rrule);
+  return rule && formatRule({ ...rule, until: null, count: null });
+}
+
+/** Whether the edit moves no occurrence. It may still lengthen or shorten the series. */
+function keepsDates({ draft }: EventTarget, edited: CalendarEvent): boolean {
+  return edited.date === draft.date && removeRuleEnd(edited.rrule) === removeRuleEnd(draft.rrule);
+}
+
 /** The date on which the edited series generates the edited occurrence. */
 function getAnchorDate(target: EventTarget, edited: CalendarEvent): LocalDate {
-  const keepsDates = edited.date === target.draft.date && !changesRule(target, edited);
-  return keepsDates ? target.originalDate : edited.date;
+  return keepsDates(target, edited) ? target.originalDate : edited.date;
 }
 
 /** One occurrence has no rule of its own, and a whole series cannot move to a day its rule skips. */
@@ -63,7 +72,7 @@ export function listEditScopes(target: EventTarget, edited: CalendarEvent): Edit
 
 /**
  * Attaches `exceptions` to the edited `series`. Each keeps what it had overridden and inherits the
- * rest. One whose date the series no longer generates is deleted.
+ * rest. One whose date the series no longer generates moves with the series, or else is deleted.
  */
 function transferExceptions(
   exceptions: readonly CalendarEvent[],
@@ -72,12 +81,18 @@ function transferExceptions(
   edited: CalendarEvent,
 ): Mutation[] {
   const dayShift = countDaysBetween(target.originalDate, getAnchorDate(target, edited));
+  const isInSeries = (date: LocalDate) =>
+    series.rrule !== null && isOccurrenceDate(series.rrule, series.date, date);
+
   const transferred = exceptions.flatMap((exception) => {
-    const originalDate = addDays(exception.original_date ?? exception.date, dayShift);
-    if (!series.rrule || !isOccurrenceDate(series.rrule, series.date, originalDate)) return [];
-    if (exception.original_date === target.originalDate) {
-      return toException(edited, series.id, originalDate);
+    const previousDate = exception.original_date ?? exception.date;
+    const shiftedDate = addDays(previousDate, dayShift);
+    if (previousDate === target.originalDate) {
+      return isInSeries(shiftedDate) ? toException(edited, series.id, shiftedDate) : [];
     }
+    const originalDate = [previousDate, shiftedDate].find(isInSeries);
+    if (!originalDate) return [];
+
     const date = exception.date === exception.original_date ? originalDate : exception.date;
     const event = applyChanges(setStartDate(series, date), target.root, exception);
     return toException({ ...event, cancelled: exception.cancelled }, series.id, originalDate);
@@ -92,13 +107,12 @@ function transferExceptions(
 
 /** The start of the whole series once the edited occurrence has its new date or rule. */
 function getEditedStart(target: EventTarget, edited: CalendarEvent, rrule: string): LocalDate {
-  const { root, originalDate, draft } = target;
-  const anchorDate = getAnchorDate(target, edited);
-  if (originalDate === root.date) return anchorDate;
-  if (anchorDate === originalDate && rrule === draft.rrule) return root.date;
+  const { root, originalDate } = target;
+  if (keepsDates(target, edited)) return root.date;
+  if (originalDate === root.date) return edited.date;
 
-  const shiftedStart = addDays(root.date, countDaysBetween(originalDate, anchorDate));
-  return findNearestPatternDate(rrule, anchorDate, shiftedStart) ?? anchorDate;
+  const shiftedStart = addDays(root.date, countDaysBetween(originalDate, edited.date));
+  return findNearestPatternDate(rrule, edited.date, shiftedStart) ?? edited.date;
 }
 
 function editAll(target: EventTarget, edited: CalendarEvent): Mutation[] {

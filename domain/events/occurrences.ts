@@ -23,6 +23,9 @@ export type Occurrence = {
   lastDate: LocalDate;
 };
 
+/** Bounds the work for a series whose long occurrences overlap each other. */
+const MAX_LOOKBACK_DAYS = 366;
+
 function getSeriesKey(seriesId: Id, originalDate: LocalDate | null): string {
   return `${seriesId}/${originalDate}`;
 }
@@ -30,6 +33,11 @@ function getSeriesKey(seriesId: Id, originalDate: LocalDate | null): string {
 /** The number of days from the first date of `event` to its last. */
 export function countExtraDays({ date, end_date }: Pick<CalendarEvent, 'date' | 'end_date'>) {
   return end_date === null ? 0 : toEpochDay(end_date) - toEpochDay(date);
+}
+
+/** How long before a date an occurrence that covers it can start. */
+function countLookbackDays(series: CalendarEvent): number {
+  return Math.min(countExtraDays(series), MAX_LOOKBACK_DAYS);
 }
 
 export function createOccurrence(event: CalendarEvent, date = event.date): Occurrence {
@@ -70,7 +78,7 @@ export function listOccurrences(events: readonly CalendarEvent[], range: DateRan
     if (event.rrule === null || event.series_id !== null) {
       return (event.end_date ?? event.date) < range.start ? [] : [createOccurrence(event)];
     }
-    const start = addDays(range.start, -countExtraDays(event));
+    const start = addDays(range.start, -countLookbackDays(event));
     return listOccurrenceDates(event.rrule, event.date, { start, end: range.end })
       .map((date) => createOccurrence(event, date))
       .filter(({ key }) => !replacedKeys.has(key));
@@ -103,7 +111,7 @@ export function findRegularOccurrence(
   if (event.rrule === null) {
     return (event.end_date ?? event.date) < from ? null : createOccurrence(event);
   }
-  let date: LocalDate | null = addDays(from, -countExtraDays(event) - 1);
+  let date: LocalDate | null = addDays(from, -countLookbackDays(event) - 1);
   do {
     date = findNextOccurrenceDate(event.rrule, event.date, date);
   } while (date !== null && replacedKeys.has(getSeriesKey(event.id, date)));

@@ -89,6 +89,13 @@ describe('editing this and following', () => {
     expect(calendar.listDates()).toEqual(['02-01', '02-09', '02-23']);
   });
 
+  test('keeps a cancellation whose date the series still generates', () => {
+    const calendar = createCalendar({ rrule: 'FREQ=WEEKLY;BYDAY=MO,TH;COUNT=4' });
+    calendar.delete('02-08', 'this');
+    calendar.edit('02-04', 'following', { date: '2027-02-05' });
+    expect(calendar.listDates()).toEqual(['02-01', '02-05', '02-11']);
+  });
+
   test('to no repeat makes this occurrence the last', () => {
     const calendar = createCalendar();
     calendar.edit('02-08', 'following', { rrule: null });
@@ -139,6 +146,14 @@ describe('editing all', () => {
     calendar.move('02-22', '02-23');
     calendar.edit('02-08', 'all', { rrule: 'FREQ=WEEKLY;COUNT=2' });
     expect(calendar.listDates()).toEqual(['02-01', '02-08']);
+  });
+
+  test('to a longer series, from a moved occurrence, keeps every exception', () => {
+    const calendar = createCalendar();
+    calendar.move('02-08', '02-10');
+    calendar.delete('02-15', 'this');
+    calendar.edit('02-08', 'all', { rrule: 'FREQ=WEEKLY;BYDAY=MO;COUNT=5' });
+    expect(calendar.listDates()).toEqual(['02-01', '02-10', '02-22', '03-01']);
   });
 
   test('to no repeat leaves only this occurrence', () => {

@@ -2,6 +2,7 @@ import type { CalendarItem } from '@domain/calendar/items';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { DeadlineRow } from './DeadlineRow';
+import { DiaryRow } from '../diary/DiaryRow';
 import { EventRow } from '../events/EventRow';
 import { TodoRow } from '../todos/TodoRow';
 
@@ -18,6 +19,8 @@ export function CalendarItemRow({ item, contextDate, terms }: CalendarItemRowPro
       return <EventRow occurrence={item.occurrence} contextDate={contextDate} terms={terms} />;
     case 'deadline':
       return <DeadlineRow goal={item.goal} terms={terms} />;
+    case 'diary':
+      return <DiaryRow entry={item.entry} caption="Diary" />;
     case 'todo':
       return <TodoRow todo={item.todo} contextDate={contextDate} terms={terms} />;
   }

@@ -12,7 +12,7 @@ import { layOutTitles } from '@domain/calendar/cellTitles';
 import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
 import { getWeekRange, type LocalDate } from '@domain/dates/localDate';
 
-import { DAY_NUMBER_SIZES, TITLE_GAP, TITLE_LINE_HEIGHT } from './gridMetrics';
+import { TITLE_GAP, TITLE_LINE_HEIGHT } from './gridMetrics';
 
 const TINT_OPACITY = 0.2;
 
@@ -49,7 +49,7 @@ export function CellTitleList({ date, hiddenLayers, lineCount }: CellTitleListPr
         </View>
       ))}
       {hiddenCount > 0 && (
-        <Text variant="caption" tone="secondary" allowFontScaling={false} style={styles.overflow}>
+        <Text variant="caption" tone="secondary" allowFontScaling={false} numberOfLines={1}>
           +{hiddenCount}
         </Text>
       )}
@@ -75,10 +75,4 @@ const useStyles = createStyles(({ colors, spacing, visionColors }) => ({
   todo: { backgroundColor: applyOpacity(colors.todo, TINT_OPACITY) },
   deadline: { backgroundColor: applyOpacity(visionColors.violet, TINT_OPACITY) },
   done: { textDecorationLine: 'line-through' },
-  overflow: {
-    position: 'absolute',
-    top: spacing.ms,
-    left: '50%',
-    marginLeft: DAY_NUMBER_SIZES.small / 2,
-  },
 }));

@@ -3,11 +3,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Feather from 'lucide-react-native/icons/feather';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useDeferredValue, useState } from 'react';
 
-import { selectDayContents } from '@/db/selectors/calendar';
-import { useAppSelector } from '@/hooks/store';
+import { useDayItems } from '@/hooks/calendar/useDayItems';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
@@ -15,11 +13,12 @@ import { Section } from '@/shared/components/Section';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { formatLongDate } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
-import { listItems } from '@domain/calendar/items';
 import type { LocalDate } from '@domain/dates/localDate';
 
-import { CalendarItemRow } from './CalendarItemRow';
-import { DiaryRow } from '../diary/DiaryRow';
+import { DayRows } from './DayRows';
+
+/** The rows that fit under the month on a phone. The rest follow in a background render. */
+const URGENT_ROW_COUNT = 4;
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
 
 type DayListProps = { date: LocalDate };
@@ -28,19 +27,19 @@ type DayListProps = { date: LocalDate };
 export function DayList({ date }: DayListProps) {
   const { colors } = useTheme();
   const today = useToday();
-  const day = useAppSelector((state) => selectDayContents(state, date, today), shallowEqual);
+  const isEmpty = useDayItems(date).length === 0;
+  const deferredDate = useDeferredValue<LocalDate | null>(date, null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
   const openMenu = () => setOpenSheet('menu');
   const closeSheet = () => setOpenSheet(null);
   const title = formatLongDate(date, today);
-  const items = listItems(day);
 
   return (
     <Section
       title={title}
       action={{ label: 'Add', 'aria-label': 'Add to this day', icon: Plus, onPress: openMenu }}
     >
-      {items.length === 0 && !day.diaryEntry ? (
+      {isEmpty ? (
         <EmptyPrompt
           icon={CalendarPlus}
           title="A clear day"
@@ -49,10 +48,8 @@ export function DayList({ date }: DayListProps) {
         />
       ) : (
         <Card variant="list" role="group" aria-label={title}>
-          {items.map((item) => (
-            <CalendarItemRow key={item.key} item={item} contextDate={date} />
-          ))}
-          {day.diaryEntry && <DiaryRow entry={day.diaryEntry} caption="Diary" />}
+          <DayRows date={date} endIndex={URGENT_ROW_COUNT} />
+          {deferredDate !== null && <DayRows date={deferredDate} startIndex={URGENT_ROW_COUNT} />}
         </Card>
       )}
       {openSheet === 'menu' && (

@@ -1,14 +1,15 @@
 import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
 import { GoldFill } from '@/shared/components/GoldFill';
-import { Ring } from '@/shared/components/Ring';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { DAY_NUMBER_SIZES, MAX_GRID_FONT_SCALE } from './gridMetrics';
 
 const TONES = { selected: 'onGold', today: 'accent', outside: 'muted', plain: 'text' } as const;
-const RING_WIDTH = 1.75;
+const RING_WIDTH = 2;
 
 export type DayNumberVariant = keyof typeof TONES;
 
@@ -19,18 +20,39 @@ type DayNumberProps = {
   ringProgress: number | null;
 };
 
+/** A month has up to 42 rings, so the track is this view's border and only the arc is SVG. */
 export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) {
+  const { colors, opacity } = useTheme();
   const styles = useStyles();
   const hasRing = ringProgress !== null;
+  const diameter = DAY_NUMBER_SIZES[size];
+  const circumference = Math.PI * (diameter - RING_WIDTH);
   return (
-    <View style={[styles.circle, styles[size], variant === 'today' && styles.today]}>
-      {hasRing && (
-        <View style={[styles.layer, variant === 'outside' ? styles.faintRing : styles.ring]}>
-          <Ring progress={ringProgress} size={DAY_NUMBER_SIZES[size]} strokeWidth={RING_WIDTH} />
-        </View>
+    <View
+      style={[
+        styles.circle,
+        styles[size],
+        hasRing && styles.track,
+        variant === 'today' && styles.today,
+      ]}
+    >
+      {hasRing && ringProgress > 0 && (
+        <Svg width={diameter} height={diameter} style={styles.arc}>
+          <Circle
+            cx={diameter / 2}
+            cy={diameter / 2}
+            r={(diameter - RING_WIDTH) / 2}
+            fill="none"
+            stroke={colors.accent}
+            strokeOpacity={variant === 'outside' ? opacity.disabled : 0.8}
+            strokeWidth={RING_WIDTH}
+            strokeDasharray={[circumference * ringProgress, circumference * (1 - ringProgress)]}
+            strokeDashoffset={circumference / 4}
+          />
+        </Svg>
       )}
       {variant === 'selected' && (
-        <View style={[styles.layer, styles.selection, hasRing && styles.insideRing]}>
+        <View style={[styles.selection, hasRing && styles.insideRing]}>
           <GoldFill />
         </View>
       )}
@@ -45,14 +67,24 @@ export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) 
   );
 }
 
-const useStyles = createStyles(({ colors, opacity, radius, shadows }) => ({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+const useStyles = createStyles(({ colors, radius, shadows }) => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: RING_WIDTH,
+    borderColor: 'transparent',
+  },
   regular: { width: DAY_NUMBER_SIZES.regular, height: DAY_NUMBER_SIZES.regular },
   small: { width: DAY_NUMBER_SIZES.small, height: DAY_NUMBER_SIZES.small },
+  track: { borderColor: colors.track },
   today: { backgroundColor: colors.accentTint },
-  layer: { position: 'absolute', inset: 0 },
-  ring: { opacity: 0.8 },
-  faintRing: { opacity: opacity.disabled },
-  selection: { borderRadius: radius.pill, boxShadow: shadows.glow },
-  insideRing: { inset: RING_WIDTH + 1.25 },
+  arc: { position: 'absolute', top: -RING_WIDTH, left: -RING_WIDTH },
+  selection: {
+    position: 'absolute',
+    inset: -RING_WIDTH,
+    borderRadius: radius.pill,
+    boxShadow: shadows.glow,
+  },
+  insideRing: { inset: 1 },
 }));

@@ -4,15 +4,13 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectHasEvents } from '@/db/selectors/events';
-import { selectDayGroups } from '@/db/selectors/routines';
 import { useAppSelector } from '@/hooks/store';
-import { useToday } from '@/shared/clock';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { DayList } from './DayList';
-import { DayRoutines } from '../routines/DayRoutines';
+import { DayRoutinesFold } from './DayRoutinesFold';
 
 type DayPanelProps = { date: LocalDate };
 
@@ -34,17 +32,9 @@ export function DayPanel({ date }: DayPanelProps) {
           />
         </View>
       )}
-      {routinesDate !== null && <RoutinesIfAny date={routinesDate} />}
+      {routinesDate !== null && <DayRoutinesFold date={routinesDate} />}
     </>
   );
-}
-
-function RoutinesIfAny({ date }: DayPanelProps) {
-  const today = useToday();
-  const hasRoutines = useAppSelector((state) =>
-    Object.values(selectDayGroups(state, date, today)).some((group) => group.length > 0),
-  );
-  return hasRoutines && <DayRoutines date={date} />;
 }
 
 const styles = StyleSheet.create({ importPrompt: { marginTop: spacing.ms } });
