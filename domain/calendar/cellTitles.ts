@@ -8,7 +8,7 @@ import {
 import type { Occurrence } from '../events/occurrences';
 
 /** A title in a cell of the full-height month. A `spacer` reserves a line for a bar or a gap. */
-export type CellTitle = {
+type CellTitle = {
   kind: 'event' | 'todo' | 'deadline' | 'spacer';
   text: string;
   /** The number of columns that the title covers, starting at its cell. */
@@ -17,7 +17,7 @@ export type CellTitle = {
   isDone: boolean;
 };
 
-export type CellTitles = { titles: CellTitle[]; hiddenCount: number };
+type CellTitles = { titles: CellTitle[]; hiddenCount: number };
 
 function createTitle(kind: CellTitle['kind'], text: string, fields?: Partial<CellTitle>) {
   return { kind, text, columnCount: 1, lineCount: 1, isDone: false, ...fields };

@@ -6,7 +6,7 @@ import { formatCount } from '../text/text';
 export type DotKind = 'event' | 'todo' | 'diary';
 
 /** One day's part of the band under events that span days. */
-export type BandSegment = { isStart: boolean; isEnd: boolean };
+type BandSegment = { isStart: boolean; isEnd: boolean };
 
 /** What a day cell draws. Plain values, so that an unchanged cell is detected by deep equality. */
 export type DayMarks = {

@@ -13,7 +13,7 @@ import {
 } from '../dates/localDate';
 
 /** How a monthly or yearly repeat derives its day from the start date. */
-export type DayPattern = 'dayOfMonth' | 'lastDay' | 'nthWeekday' | 'lastWeekday';
+type DayPattern = 'dayOfMonth' | 'lastDay' | 'nthWeekday' | 'lastWeekday';
 
 /** What the repeat picker edits. At most one of `until` and `count` is set. */
 export type RepeatChoices = {
