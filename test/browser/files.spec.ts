@@ -86,8 +86,10 @@ test('an import made offline reaches the server later', async ({
   account,
   openApp,
 }) => {
-  await openApp('/import');
+  await openApp();
   await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Import or restore' }).click();
   await chooseFile(page, 'home.ics', CALENDAR);
   await getImportButton(page).click();
   await expect(page.getByText('Added 2 events.')).toBeVisible();

@@ -30,7 +30,7 @@ export function nestTodoistRows(
   for (const [index, todo] of todos.entries()) {
     const type = rows[index]?.type?.toLowerCase() ?? '';
     if (type === 'note') previousTask?.paragraphs.push(todo.title);
-    if (NON_TASK_TYPES.includes(type)) continue;
+    if (NON_TASK_TYPES.includes(type) || (type !== 'task' && todo.title === '')) continue;
 
     const parent = Number(rows[index]?.indent) > 1 ? roots.at(-1) : undefined;
     (parent?.steps ?? roots).push(todo);

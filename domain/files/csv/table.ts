@@ -45,7 +45,7 @@ export type TableRow = Partial<Record<Column, string>> & {
 };
 
 /** `column` is undefined for a header that no reader knows. */
-export type Header = { text: string; column: Column | undefined };
+type Header = { text: string; column: Column | undefined };
 
 export type Table = { headers: Header[]; rows: TableRow[] };
 

@@ -78,6 +78,9 @@ export function PreviewSummary({ preview, groups, onChooseDateOrder }: PreviewSu
           />
         </Card>
       )}
+      {format === 'backup' && groups.added.length > 0 && (
+        <Notice message={`To add: ${describeRecords(groups.added)}.`} />
+      )}
       {groups.unchanged.length > 0 && (
         <Notice variant="success" message={`Already here: ${describeRecords(groups.unchanged)}.`} />
       )}

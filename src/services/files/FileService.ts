@@ -1,4 +1,4 @@
-export type PickedFile = {
+type PickedFile = {
   name: string;
   /** In bytes. It is known before the file is read, so an oversized file is never loaded. */
   size: number;
@@ -8,7 +8,7 @@ export type PickedFile = {
 export type TextFile = { name: string; mimeType: string; text: string };
 
 /** `uri` is a PNG's file URI on a phone, and its data or blob URL on the web. */
-export type PictureFile = { name: string; uri: string };
+type PictureFile = { name: string; uri: string };
 
 /** Sharing opens the system's share sheet on a phone, and starts a download on the web. */
 export type FileService = {
