@@ -14,13 +14,13 @@ import { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import { FOREIGN_KEYS, TABLE_NAMES } from '../records/tables';
 
-export type MergeContext = {
+type MergeContext = {
   now: Instant;
   /** A full account accepts only ops that make no record larger. */
   isAccountFull: boolean;
 };
 
-export type BatchResult = {
+type BatchResult = {
   /** Includes records whose op lost, so that the device that sent it pulls the winner. */
   written: SyncRecord[];
   rejected: Rejection[];

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import { isDiaryEntry, keepUnseenTexts } from './diaryVersions';
 import { applyFields } from './ops';
 import {
@@ -19,7 +21,7 @@ import {
 import type { Instant } from '../dates/instant';
 import { expandFieldGroups } from '../records/tables';
 import type { DiaryEntry, Row } from '../records/types';
-import { parseRow } from '../records/validation';
+import { parseRow, type ParseResult } from '../records/validation';
 
 export const MAX_OTHER_VERSIONS = 50;
 
@@ -72,11 +74,7 @@ function mergeFields(record: SyncRecord, row: Row, op: ValidUpsertOp): OpResult<
     isNewerThanGroup(op, expandFieldGroups(op.table, [field]), row, record.state),
   );
 
-  // A payload may omit members of a group. They keep their values unless the result is invalid.
-  let merged = parseRow(op.table, applyFields(row, op, winningFields));
-  if (!merged.ok) {
-    merged = parseRow(op.table, applyFields(row, op, expandFieldGroups(op.table, winningFields)));
-  }
+  const merged = applyValidFields(row, op, winningFields);
   if (!merged.ok) return rejectFields(merged.errors);
 
   let mergedRow = merged.value;
@@ -88,6 +86,17 @@ function mergeFields(record: SyncRecord, row: Row, op: ValidUpsertOp): OpResult<
   }
   const state = stampFields(record.state, winningFields, op.payload.updated_at);
   return { ok: true, value: { ...record, row: mergedRow, state } };
+}
+
+function applyValidFields(row: Row, op: ValidUpsertOp, fields: string[]): ParseResult<Row> {
+  const merged = applyFields(row, op, fields);
+  // Without a concurrent edit the result is the payload, which has been validated.
+  if (dequal(merged, op.payload)) return { ok: true, value: merged };
+
+  // A payload may omit members of a group. They keep their values unless the result is invalid.
+  const parsed = parseRow(op.table, merged);
+  if (parsed.ok) return parsed;
+  return parseRow(op.table, applyFields(row, op, expandFieldGroups(op.table, fields)));
 }
 
 /** Between equal stamps the greater JSON wins, so that the order of arrival does not matter. */

@@ -20,7 +20,7 @@ import {
 
 export const TEST_PASSWORD = 'correct horse battery';
 
-export type ServerAddress = { url: string; certificate?: { cert: string } };
+type ServerAddress = { url: string; certificate?: { cert: string } };
 
 /** Calls the API directly. Its `http` resolves for every status. */
 export class ApiClient {

@@ -8,7 +8,7 @@ import type { MailMessage } from '../../server/mail/Mailer';
 import { openPostgresStore } from '../../server/store/postgres/postgresStore';
 import type { Store } from '../../server/store/Store';
 
-export type TestServerOptions = Partial<
+type TestServerOptions = Partial<
   Pick<ServerOptions, 'webDirectory' | 'clock' | 'mailer' | 'logStream' | 'trustedProxies'>
 > & {
   /** Serves HTTPS with a new self-signed certificate. */

@@ -13,7 +13,7 @@ const SYNC_COLUMNS = ['user_id', 'version', 'size', 'merge_state'];
 export type FieldColumns = Record<TableName, ColumnMetadata[]>;
 
 /** The records of one table that a commit writes: all rows, or all tombstones. */
-export type WriteGroup = { table: TableName; isDelete: boolean };
+type WriteGroup = { table: TableName; isDelete: boolean };
 
 export function getFieldColumns(tables: readonly TableMetadata[]): FieldColumns {
   return Object.fromEntries(
