@@ -6,6 +6,7 @@ import {
   getMonth,
   getMonthRange,
   getWeekRange,
+  getYear,
   isInRange,
   isValidDate,
   type DateRange,
@@ -41,6 +42,12 @@ export function turnPage(
       ? addDays(date, step * DAYS_PER_WEEK)
       : getOpeningDate(getMonth(addMonths(date, step)), today);
   return isBrowsableDate(nextDate) ? nextDate : date;
+}
+
+/** Negative when the month of `to` precedes that of `from`. */
+export function countMonthsBetween(from: LocalDate, to: LocalDate): number {
+  const getMonthIndex = (date: LocalDate) => getYear(date) * 12 + Number(date.slice(5, 7));
+  return getMonthIndex(to) - getMonthIndex(from);
 }
 
 export function countWeekRows(month: Month, weekStart: WeekStart): number {
