@@ -1,5 +1,4 @@
 import type { DayContents } from './dayContents';
-
 import { describeCompletion, getCompletionShare } from '../routines/dueRule';
 import { formatCount } from '../text/text';
 

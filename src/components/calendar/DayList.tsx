@@ -16,10 +16,10 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { DayRows } from './DayRows';
+import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
 
 /** The rows that fit under the month on a phone. The rest follow in a background render. */
 const URGENT_ROW_COUNT = 4;
-import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
 
 type DayListProps = { date: LocalDate };
 

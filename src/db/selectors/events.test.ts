@@ -1,5 +1,5 @@
-import { toException } from '@domain/events/target';
 import { groupBy } from '@domain/collections';
+import { toException } from '@domain/events/target';
 
 import { buildEvent } from '../../../test/support/rows';
 import { EMPTY_RECORDS, getBucketKey } from '../buckets';
