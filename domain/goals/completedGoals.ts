@@ -21,9 +21,9 @@ export type CompletedGoal = Goal & {
 };
 
 /** A null `visionId` matches every vision. `terms` come from `parseSearchTerms`. */
-export type GoalFilter = { visionId: Id | null; terms: readonly string[] };
+type GoalFilter = { visionId: Id | null; terms: readonly string[] };
 
-export type OutcomeCounts = Record<GoalOutcome | 'onTime', number>;
+type OutcomeCounts = Record<GoalOutcome | 'onTime', number>;
 
 export const GOAL_STATUS_LABELS: Record<GoalStatus, string> = {
   active: 'Active',

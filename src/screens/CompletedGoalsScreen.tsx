@@ -11,7 +11,6 @@ import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
-import { ScreenActivity } from '@/shared/components/ScreenActivity';
 import { SearchField } from '@/shared/components/SearchField';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { spacing } from '@/theme/tokens';
@@ -59,9 +58,8 @@ export function CompletedGoalsScreen() {
                 style={styles.search}
               />
             )}
-            <ScreenActivity>
-              <CompletedGoalsList filter={filter} isSearching={isSearching} onAction={setAction} />
-            </ScreenActivity>
+
+            <CompletedGoalsList filter={filter} isSearching={isSearching} onAction={setAction} />
           </>
         ) : (
           <EmptyState

@@ -148,6 +148,19 @@ test.describe('closing a goal', () => {
       });
   });
 
+  test('moves it from Plan to the count on the button', async ({ page, account, openApp }) => {
+    await seedGoal(account);
+    await openApp('/plan');
+    await getButton(page, /^Finish a half marathon/).click();
+    await getButton(page, 'Mark as achieved').click();
+    await getButton(page, 'Save as achieved').click();
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Completed goals')).toContainText('1');
+    await expect(getButton(page, 'Add a goal to Run a marathon')).toBeVisible();
+    await expect(getButton(page, /^Finish a half marathon/)).toBeHidden();
+  });
+
   test('abandons it from the editor and completes its to-dos', async ({
     page,
     account,

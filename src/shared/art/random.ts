@@ -2,7 +2,7 @@
 export type Random = (min?: number, max?: number) => number;
 
 /** A smooth function of `x` with values in [-1, 1]. */
-export type Noise = (x: number) => number;
+type Noise = (x: number) => number;
 
 const NOISE_PERIOD = 256;
 const OCTAVE_WEIGHTS = [0.58, 0.26, 0.11, 0.05];

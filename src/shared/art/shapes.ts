@@ -2,7 +2,7 @@ import type { ArtTone } from '@/theme/artPalettes';
 
 export type Point = readonly [x: number, y: number];
 
-export type GradientStop = readonly [offset: number, tone: ArtTone, opacity: number];
+type GradientStop = readonly [offset: number, tone: ArtTone, opacity: number];
 
 /** Coordinates are in the units of the drawing, not of the shape's bounding box. */
 export type Gradient = { stops: readonly GradientStop[] } & (
