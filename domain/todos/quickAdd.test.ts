@@ -20,6 +20,10 @@ describe('parseQuickAdd', () => {
     expect(drafts.map((draft) => draft.title)).toEqual(expectedTitles);
   });
 
+  test('a single line keeps what looks like a list marker', () => {
+    expect(parseDrafts('2. draft')).toMatchObject([{ title: '2. draft' }]);
+  });
+
   test('spans are offsets into the whole text', () => {
     const text = '- Milk tomorrow\n- Eggs\n- Bread on Friday';
     const { spans } = parseQuickAdd(text, OPTIONS, CONTEXT);

@@ -17,7 +17,7 @@ export type QuickAddOptions = TodoDefaults & { priority: Priority };
 
 export type TodoDraft = TodoSchedule & Pick<Todo, 'title' | 'note' | 'goal_id' | 'priority'>;
 
-export type QuickAddResult = {
+type QuickAddResult = {
   /** One for each non-blank line. */
   drafts: TodoDraft[];
   /** The schedules that were read from the text, and the spans of their phrases. */

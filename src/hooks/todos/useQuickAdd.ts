@@ -24,7 +24,8 @@ import { useCommit } from '../useCommit';
 export type QuickAddState = ReturnType<typeof useQuickAdd>;
 
 const SAMPLE_DATE = new Date(2000, 10, 22).toLocaleDateString(getLocales()[0].languageTag);
-const IS_DAY_FIRST = SAMPLE_DATE.indexOf('22') < SAMPLE_DATE.indexOf('11');
+/** Also true for a locale with non-Latin digits, in which neither number is found. */
+const IS_DAY_FIRST = SAMPLE_DATE.indexOf('22') <= SAMPLE_DATE.indexOf('11');
 
 /** `defaults` apply until a chip overrides them, and again after each save. */
 export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => void) {

@@ -34,7 +34,8 @@ export function useListKeys(handlers: ListKeyHandlers): void {
     document.querySelector<HTMLElement>(selector)?.focus({ preventScroll: true });
   }
 
-  function findShortcut({ key, altKey }: KeyboardEvent, index: number): (() => void) | undefined {
+  function findShortcut(event: KeyboardEvent, index: number): (() => void) | undefined {
+    const { key, altKey, repeat } = event;
     const todo = todos[index];
     const step = ARROW_STEPS[key];
     const view = TODO_VIEWS[Number(key) - 1];
@@ -43,8 +44,10 @@ export function useListKeys(handlers: ListKeyHandlers): void {
     if (view) return () => handlers.setView(view);
     if (key === '/') return handlers.openSearch;
     if (key === 'n') return handlers.focusQuickAdd;
-    if (todo && key === 'x') return () => handlers.selectTodo(todo);
-    if (todo && key === 'Delete') return () => handlers.deleteTodo(todo);
+    // A held key must not delete row after row, since only the last delete can be undone.
+    if (!todo || repeat) return undefined;
+    if (key === 'x') return () => handlers.selectTodo(todo);
+    if (key === 'Delete') return () => handlers.deleteTodo(todo);
     return undefined;
   }
 
