@@ -42,7 +42,7 @@ export function isPendingOn(log: RoutineLog, date: LocalDate, weekStart: WeekSta
 }
 
 /** Whether the routine is part of `date`'s ring. A past rest day from a quota is not. */
-export function countsTowardDay(
+function countsTowardDay(
   log: RoutineLog,
   date: LocalDate,
   today: LocalDate,

@@ -20,7 +20,7 @@ export const GRID_HEIGHT = DAYS_PER_WEEK * ROW_HEIGHT - CELL_GAP;
 /** The number of columns that a month's name covers. */
 const LABEL_COLUMN_COUNT = 3;
 
-export type GridBand = {
+type GridBand = {
   start: LocalDate;
   columnCount: number;
   monthLabels: { date: LocalDate; column: number }[];
