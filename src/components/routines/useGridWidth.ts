@@ -1,8 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { useContentWidth } from '@/shared/useContentWidth';
+import { spacing } from '@/theme/tokens';
 
-import { sizes, spacing } from '@/theme/tokens';
-
-/** The inner width of a full-width card. Deriving it from the window avoids a measuring pass. */
+/** The inner width of a full-width card. */
 export function useGridWidth(): number {
-  return Math.min(useWindowDimensions().width, sizes.contentMaxWidth) - 4 * spacing.md;
+  return useContentWidth() - 2 * spacing.md;
 }

@@ -1,11 +1,11 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { selectReviewedVisionCount } from '@/db/selectors/visionReviews';
 import { selectActiveVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Section } from '@/shared/components/Section';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
+import { useContentWidth } from '@/shared/useContentWidth';
 import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -13,11 +13,16 @@ import type { LocalDate } from '@domain/dates/localDate';
 import { FirstVisionPrompt } from './FirstVisionPrompt';
 import { VisionReviewCard } from './VisionReviewCard';
 
-const INITIAL_CARD_COUNT = 2;
 const MAX_CARD_WIDTH = 340;
 
 /** Leaves the edge of the next card in view. */
-const CARD_WIDTH_RATIO = 0.77;
+const CARD_WIDTH_RATIO = 0.84;
+
+/** Cards that all fit share the whole width. */
+function getCardWidth(contentWidth: number, cardCount: number): number {
+  const sharedWidth = (contentWidth + spacing.ms) / cardCount - spacing.ms;
+  return Math.max(sharedWidth, Math.min(contentWidth * CARD_WIDTH_RATIO, MAX_CARD_WIDTH));
+}
 
 type DayVisionsProps = { date: LocalDate };
 
@@ -26,8 +31,7 @@ export function DayVisions({ date }: DayVisionsProps) {
   const today = useToday();
   const visions = useAppSelector(selectActiveVisions);
   const reviewedCount = useAppSelector((state) => selectReviewedVisionCount(state, date));
-  const cardLimit = useIsFirstRender() ? INITIAL_CARD_COUNT : undefined;
-  const cardWidth = Math.min(useWindowDimensions().width * CARD_WIDTH_RATIO, MAX_CARD_WIDTH);
+  const contentWidth = useContentWidth();
   const isWide = useIsWideWindow();
 
   if (visions.length === 0) {
@@ -38,14 +42,19 @@ export function DayVisions({ date }: DayVisionsProps) {
     );
   }
 
+  const cardWidth = getCardWidth(contentWidth, visions.length);
   const isFuture = date > today;
   return (
     <Section
       title="Visions"
       detail={isFuture ? undefined : `${reviewedCount} of ${visions.length} reviewed`}
     >
-      <ScrollView
+      <FlatList
         horizontal
+        data={visions}
+        renderItem={({ item }) => <VisionReviewCard vision={item} date={date} width={cardWidth} />}
+        initialNumToRender={Math.ceil(contentWidth / cardWidth)}
+        maxToRenderPerBatch={1}
         // Cards for a future date are not focusable, so the keyboard needs the list itself.
         tabIndex={isFuture ? 0 : undefined}
         showsHorizontalScrollIndicator={isWide}
@@ -53,11 +62,7 @@ export function DayVisions({ date }: DayVisionsProps) {
         decelerationRate="fast"
         style={styles.list}
         contentContainerStyle={styles.cards}
-      >
-        {visions.slice(0, cardLimit).map((vision) => (
-          <VisionReviewCard key={vision.id} vision={vision} date={date} width={cardWidth} />
-        ))}
-      </ScrollView>
+      />
     </Section>
   );
 }

@@ -59,7 +59,6 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
 
 const useStyles = createStyles(({ colors, radius }) => ({
   card: {
-    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,

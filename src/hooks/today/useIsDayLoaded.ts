@@ -1,15 +1,18 @@
 import { selectWeekStart } from '@/db/selectors/rows';
-import { selectIsFirstSyncPending, selectIsHistoryLoaded } from '@/db/selectors/sync';
+import { selectIsHistoryLoaded, selectSyncPhase } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { getWeekRange, isInRange, type LocalDate } from '@domain/dates/localDate';
 
-/** Whether every row that `date`'s figures depend on is in the store. The current week loads first. */
+/**
+ * False while rows that `date`'s figures depend on are still arriving. Storage loads the current
+ * week first. A stalled first sync does not block the day; the sync banner reports it.
+ */
 export function useIsDayLoaded(date: LocalDate): boolean {
   const today = useToday();
   return useAppSelector(
     (state) =>
-      !selectIsFirstSyncPending(state) &&
+      selectSyncPhase(state) !== 'receiving' &&
       (selectIsHistoryLoaded(state) ||
         isInRange(date, getWeekRange(today, selectWeekStart(state)))),
   );
