@@ -4,14 +4,21 @@ import type { Todo } from '@domain/records/types';
 
 const EDGE_MARGIN = 12;
 
+/** Farther from the viewport, a row's frame may be an estimate. */
+const MEASURED_DISTANCE = 150;
+
 export type ListHandle = CardListRef<Todo>;
 
 /** `top` is relative to the top of the list's viewport. */
 export type RowFrame = { top: number; height: number };
 
-export function getRowFrame(list: ListHandle, todoId: Id | undefined): RowFrame | null {
+function findRowIndex(list: ListHandle, todoId: Id | undefined): number {
   const entries = list.props.data ?? [];
-  const index = entries.findIndex((entry) => entry.type === 'row' && entry.item.id === todoId);
+  return entries.findIndex((entry) => entry.type === 'row' && entry.item.id === todoId);
+}
+
+export function getRowFrame(list: ListHandle, todoId: Id | undefined): RowFrame | null {
+  const index = findRowIndex(list, todoId);
   const layout = index >= 0 ? list.getLayout(index) : undefined;
   if (!layout) return null;
   const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
@@ -30,8 +37,12 @@ export function scrollListBy(list: ListHandle, distance: number): void {
   list.scrollToOffset({ offset, animated: false });
 }
 
-/** Scrolls by the least distance that shows the row. */
+/** Scrolls a nearby row just into view, and a distant row to the center. */
 export function revealRow(list: ListHandle | null, todoId: Id): void {
   const frame = list && getRowFrame(list, todoId);
-  if (frame) scrollListBy(list, getOverflow(list, frame));
+  if (!frame) return;
+
+  const overflow = getOverflow(list, frame);
+  if (Math.abs(overflow) <= MEASURED_DISTANCE) return scrollListBy(list, overflow);
+  void list.scrollToIndex({ index: findRowIndex(list, todoId), viewPosition: 0.5 });
 }
