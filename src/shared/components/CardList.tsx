@@ -13,7 +13,7 @@ import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
 import { useListTabOrder } from '../useListTabOrder';
-import { CardListCell } from './CardListCell';
+import { CardListCell, HasRowContext } from './CardListCell';
 import { Divider } from './Divider';
 import { useScrollPadding } from './Screen';
 import { ScreenActivity } from './ScreenActivity';
@@ -121,26 +121,28 @@ function SectionedFlashList<Item>({
 
   return (
     <View ref={containerRef} style={styles.list}>
-      <FlashList
-        ref={listRef}
-        data={listEntries(sections)}
-        renderItem={renderEntry}
-        keyExtractor={(entry) =>
-          entry.type === 'row' ? `${entry.section.key}/${getKey(entry.item)}` : entry.section.key
-        }
-        getItemType={(entry) =>
-          entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
-        }
-        CellRendererComponent={CardListCell}
-        drawDistance={DRAW_DISTANCE}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        ListEmptyComponent={empty}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
-        {...listProps}
-      />
+      <HasRowContext value={(index) => listRef.current?.getLayout(index) !== undefined}>
+        <FlashList
+          ref={listRef}
+          data={listEntries(sections)}
+          renderItem={renderEntry}
+          keyExtractor={(entry) =>
+            entry.type === 'row' ? `${entry.section.key}/${getKey(entry.item)}` : entry.section.key
+          }
+          getItemType={(entry) =>
+            entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
+          }
+          CellRendererComponent={CardListCell}
+          drawDistance={DRAW_DISTANCE}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          ListEmptyComponent={empty}
+          maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
+          {...listProps}
+        />
+      </HasRowContext>
     </View>
   );
 }

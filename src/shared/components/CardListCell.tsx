@@ -1,29 +1,20 @@
-import { useLayoutEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { createContext, use } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
 import { getTabOrderProps } from '../useListTabOrder';
 
+/** Tells whether the list still has a row at `index`. */
+export const HasRowContext = createContext<(index: number) => boolean>(() => false);
+
 type CardListCellProps = ViewProps & { index: number };
 
-/**
- * Sends layout events to the current handler only. They arrive asynchronously, and FlashList
- * throws if an outdated handler reports an index that the list no longer has.
- */
 export function CardListCell({ index, onLayout, ...props }: CardListCellProps) {
-  const onLayoutRef = useRef(onLayout);
+  const hasRow = use(HasRowContext);
 
-  useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
-    return () => {
-      onLayoutRef.current = undefined;
-    };
-  }, [onLayout]);
+  // Layout events are asynchronous, and FlashList throws for an index that it no longer has.
+  function handleLayout(event: LayoutChangeEvent) {
+    if (hasRow(index)) onLayout?.(event);
+  }
 
-  return (
-    <View
-      onLayout={(event) => onLayoutRef.current?.(event)}
-      {...getTabOrderProps(index)}
-      {...props}
-    />
-  );
+  return <View onLayout={handleLayout} {...getTabOrderProps(index)} {...props} />;
 }
