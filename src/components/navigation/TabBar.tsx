@@ -5,7 +5,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Gradient } from '@/shared/components/Gradient';
 import { Icon } from '@/shared/components/Icon';
@@ -18,6 +18,9 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
 const MAX_LABEL_SCALE = 1.2;
+
+// VoiceOver has no tab trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'index', label: 'Today', icon: Sun },
@@ -59,7 +62,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             return (
               <Touchable
                 key={routeName}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 haptic="selection"
                 onPress={() => openTab(routeName)}

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { FreezeOnBlur } from '@/components/navigation/FreezeOnBlur';
 import { HistoryGate } from '@/components/navigation/HistoryGate';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TimeZoneWatcher } from '@/components/reminders/TimeZoneWatcher';
@@ -11,9 +12,11 @@ export function TabsLayout() {
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        screenLayout={({ route, children }) =>
-          route.name === 'index' ? children : <HistoryGate>{children}</HistoryGate>
-        }
+        screenLayout={({ route, children }) => (
+          <FreezeOnBlur>
+            {route.name === 'index' ? children : <HistoryGate>{children}</HistoryGate>}
+          </FreezeOnBlur>
+        )}
       >
         <Tabs.Screen name="index" />
         <Tabs.Screen name="plan" />
