@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/screens/AboutScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('AboutScreen');

@@ -1,1 +1,3 @@
-export { AgendaScreen as default } from '@/screens/AgendaScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('AgendaScreen');

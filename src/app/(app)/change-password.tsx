@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from '@/screens/ChangePasswordScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('ChangePasswordScreen');

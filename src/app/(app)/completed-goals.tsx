@@ -1,1 +1,3 @@
-export { CompletedGoalsScreen as default } from '@/screens/CompletedGoalsScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('CompletedGoalsScreen');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/screens/ExportScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('ExportScreen');

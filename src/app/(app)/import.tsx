@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/screens/ImportScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '@/screens/SearchScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('SearchScreen');

@@ -1,1 +1,3 @@
-export { StartScreen as default } from '@/screens/StartScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('StartScreen');

@@ -1,1 +1,3 @@
-export { SyncScreen as default } from '@/screens/SyncScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('SyncScreen');

@@ -1,1 +1,3 @@
-export { VisionListScreen as default } from '@/screens/VisionListScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('VisionListScreen');

@@ -1,1 +1,3 @@
-export { YearReviewScreen as default } from '@/screens/YearReviewScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('YearReviewScreen');

@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { IconButton } from '@/shared/components/IconButton';
+import { SwipeSurface } from '@/shared/components/SwipeSurface';
 import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
 import {
@@ -19,6 +20,7 @@ import {
 import { WeekStripDay } from './WeekStripDay';
 
 const SWIPE_DISTANCE = 40;
+const SLIDE_DURATION_MS = 160;
 
 type WeekStripProps = { date: LocalDate; onSelect: (date: LocalDate) => void };
 
@@ -27,14 +29,14 @@ export function WeekStrip({ date, onSelect }: WeekStripProps) {
   const styles = useStyles();
   const weekStart = useAppSelector(selectWeekStart);
   const isWide = useIsWideWindow();
+  const [isDragging, setIsDragging] = useState(false);
 
   const moveByWeeks = (weekCount: number) => onSelect(addDays(date, weekCount * DAYS_PER_WEEK));
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX, velocityX }) => moveByWeeks(-Math.sign(translationX || velocityX)));
+  function endDrag(offset: number) {
+    setIsDragging(false);
+    if (Math.abs(offset) >= SWIPE_DISTANCE) moveByWeeks(-Math.sign(offset));
+  }
 
   return (
     <View style={styles.strip}>
@@ -46,18 +48,22 @@ export function WeekStrip({ date, onSelect }: WeekStripProps) {
           onPress={() => moveByWeeks(-1)}
         />
       )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View
-          role="radiogroup"
-          aria-label="Day of the week"
-          collapsable={false}
-          style={styles.days}
+      <View style={styles.track}>
+        <SwipeSurface
+          minOffset={-SWIPE_DISTANCE}
+          maxOffset={SWIPE_DISTANCE}
+          restOffset={isDragging ? null : 0}
+          slideDurationMs={SLIDE_DURATION_MS}
+          onDragStart={() => setIsDragging(true)}
+          onDragEnd={endDrag}
         >
-          {listDates(getWeekRange(date, weekStart)).map((day) => (
-            <WeekStripDay key={day} date={day} isSelected={day === date} onSelect={onSelect} />
-          ))}
-        </View>
-      </GestureDetector>
+          <View role="radiogroup" aria-label="Day of the week" style={styles.days}>
+            {listDates(getWeekRange(date, weekStart)).map((day) => (
+              <WeekStripDay key={day} date={day} isSelected={day === date} onSelect={onSelect} />
+            ))}
+          </View>
+        </SwipeSurface>
+      </View>
       {isWide && (
         <IconButton
           icon={ChevronRight}
@@ -72,10 +78,6 @@ export function WeekStrip({ date, onSelect }: WeekStripProps) {
 
 const useStyles = createStyles(({ sizes }) => ({
   strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  days: {
-    flex: 1,
-    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
-    flexDirection: 'row',
-    justifyContent: 'space-around',
-  },
+  track: { flex: 1, minWidth: DAYS_PER_WEEK * sizes.touchTarget },
+  days: { flexDirection: 'row', justifyContent: 'space-around' },
 }));

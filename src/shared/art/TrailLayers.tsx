@@ -1,20 +1,11 @@
-import { useEffect } from 'react';
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { G, Path, type PathProps } from 'react-native-svg';
 
 import type { ArtPalette } from '@/theme/artPalettes';
 
+import { createLazyComponent } from '../createLazyComponent';
 import { getLitLength, TRAIL_STROKES, type Trail } from './trail';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-// With reduced motion enabled, `withTiming` jumps to its end value.
-const LIGHTING_TIMING = { duration: 1800, easing: Easing.inOut(Easing.cubic) };
+const AnimatedDash = createLazyComponent('AnimatedDash');
 
 export type TrailLayersProps = {
   trail: Trail;
@@ -65,17 +56,4 @@ export function TrailLayers({
       })}
     </G>
   );
-}
-
-type AnimatedDashProps = { pathProps: PathProps; initialOffset: number; offset: number };
-
-function AnimatedDash({ pathProps, initialOffset, offset }: AnimatedDashProps) {
-  const animatedOffset = useSharedValue(initialOffset);
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: animatedOffset.get() }));
-
-  useEffect(() => {
-    animatedOffset.set(withTiming(offset, LIGHTING_TIMING));
-  }, [animatedOffset, offset]);
-
-  return <AnimatedPath {...pathProps} animatedProps={animatedProps} />;
 }

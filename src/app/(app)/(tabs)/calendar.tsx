@@ -1,1 +1,3 @@
-export { CalendarScreen as default } from '@/screens/CalendarScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('CalendarScreen');

@@ -1,1 +1,3 @@
-export { InfoScreen as default } from '@/screens/InfoScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('InfoScreen');

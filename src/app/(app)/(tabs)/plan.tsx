@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/screens/PlanScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('PlanScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/screens/SettingsScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { DiaryScreen as default } from '@/screens/DiaryScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('DiaryScreen');

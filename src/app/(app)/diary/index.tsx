@@ -1,1 +1,3 @@
-export { DiaryListScreen as default } from '@/screens/DiaryListScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('DiaryListScreen');

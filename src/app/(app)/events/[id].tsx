@@ -1,1 +1,3 @@
-export { EditEventScreen as default } from '@/screens/EditEventScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('EditEventScreen');

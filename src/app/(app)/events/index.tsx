@@ -1,1 +1,3 @@
-export { EventListScreen as default } from '@/screens/EventListScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('EventListScreen');

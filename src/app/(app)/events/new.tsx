@@ -1,1 +1,3 @@
-export { NewEventScreen as default } from '@/screens/NewEventScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('NewEventScreen');

@@ -1,1 +1,3 @@
-export { GoalListScreen as default } from '@/screens/GoalListScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('GoalListScreen');

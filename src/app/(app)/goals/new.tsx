@@ -1,1 +1,3 @@
-export { NewGoalScreen as default } from '@/screens/NewGoalScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('NewGoalScreen');

@@ -1,1 +1,3 @@
-export { EditRoutineScreen as default } from '@/screens/EditRoutineScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('EditRoutineScreen');

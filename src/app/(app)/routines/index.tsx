@@ -1,1 +1,3 @@
-export { RoutinesScreen as default } from '@/screens/RoutinesScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('RoutinesScreen');

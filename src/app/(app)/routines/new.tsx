@@ -1,1 +1,3 @@
-export { NewRoutineScreen as default } from '@/screens/NewRoutineScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('NewRoutineScreen');

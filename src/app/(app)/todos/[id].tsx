@@ -1,1 +1,3 @@
-export { EditTodoScreen as default } from '@/screens/EditTodoScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('EditTodoScreen');

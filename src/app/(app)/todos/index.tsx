@@ -1,1 +1,3 @@
-export { TodosScreen as default } from '@/screens/TodosScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('TodosScreen');

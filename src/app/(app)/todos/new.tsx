@@ -1,1 +1,3 @@
-export { NewTodoScreen as default } from '@/screens/NewTodoScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('NewTodoScreen');

@@ -1,1 +1,3 @@
-export { EditGoalScreen as default } from '@/screens/EditGoalScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('EditGoalScreen');

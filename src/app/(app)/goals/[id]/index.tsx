@@ -1,1 +1,3 @@
-export { GoalScreen as default } from '@/screens/GoalScreen';
+import { createLazyScreen } from '@/screens/createLazyScreen';
+
+export default createLazyScreen('GoalScreen');
