@@ -1,5 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
-
+import { Path, Svg } from '@/shared/svg';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { RoutineDay } from '@domain/routines/routineDays';
 

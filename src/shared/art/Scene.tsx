@@ -6,7 +6,6 @@ import { applyOpacity } from '@/theme/colors';
 import type { VisionColor } from '@domain/records/constants';
 
 import { Gradient } from '../components/Gradient';
-import { useIsFirstRender } from '../useIsFirstRender';
 import { SceneDrawing } from './SceneDrawing';
 import { getSceneKind, type SceneKind } from './sceneGeometry';
 
@@ -45,8 +44,6 @@ export function Scene({
   children,
 }: SceneProps) {
   const palette = ART_PALETTES[color];
-  // The sky paints with the screen. The landscape has many nodes, so it follows in the background.
-  const isFirstRender = useIsFirstRender();
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.shadow }, style]}>
@@ -56,16 +53,14 @@ export function Scene({
         locations={[0, 0.34, 0.64, 0.92]}
         style={[styles.canvas, styles[variant]]}
       >
-        {!isFirstRender && (
-          <SceneDrawing
-            seed={seed}
-            kind={kind ?? getSceneKind(seed)}
-            palette={palette}
-            strokeScale={STROKE_SCALES[variant]}
-            progress={progress}
-            animateFrom={animateFrom}
-          />
-        )}
+        <SceneDrawing
+          seed={seed}
+          kind={kind ?? getSceneKind(seed)}
+          palette={palette}
+          strokeScale={STROKE_SCALES[variant]}
+          progress={progress}
+          animateFrom={animateFrom}
+        />
       </Gradient>
       {variant !== 'hero' && (
         <Gradient

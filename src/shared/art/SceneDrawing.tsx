@@ -1,5 +1,4 @@
-import Svg from 'react-native-svg';
-
+import { Svg } from '../svg';
 import { getSceneGeometry, type SceneKind } from './sceneGeometry';
 import { SCENE_HEIGHT, SCENE_LEFT } from './scenes/terrain';
 import { ShapeLayers } from './ShapeLayers';

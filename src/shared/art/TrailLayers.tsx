@@ -1,8 +1,9 @@
-import { G, Path, type PathProps } from 'react-native-svg';
+import type { PathProps } from 'react-native-svg';
 
 import type { ArtPalette } from '@/theme/artPalettes';
 
 import { createLazyComponent } from '../createLazyComponent';
+import { G, Path } from '../svg';
 import { getLitLength, TRAIL_STROKES, type Trail } from './trail';
 
 const AnimatedDash = createLazyComponent('AnimatedDash');
