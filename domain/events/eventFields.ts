@@ -25,6 +25,15 @@ export function createEventFields(date: LocalDate, today: LocalDate, now: LocalT
   };
 }
 
+/** The reminder of the timed event that was created last, which a new event starts with. */
+export function getLatestReminder(events: readonly CalendarEvent[]): number | null {
+  let latest: CalendarEvent | undefined;
+  for (const event of events) {
+    if (!event.all_day && (!latest || event.created_at > latest.created_at)) latest = event;
+  }
+  return latest?.remind_min ?? null;
+}
+
 /** An all-day event gets default times, which appear if "All day" is switched off. */
 export function getEventFields(event: CalendarEvent): EventFields {
   const { id, created_at, updated_at, series_id, original_date, cancelled, ...fields } = event;

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { selectRows } from '@/db/selectors/rows';
 import { EventEditor } from '@/components/events/EventEditor';
 import { selectEventTarget } from '@/db/selectors/events';
 import { useDateParam } from '@/hooks/calendar/useDateParam';
@@ -8,7 +9,7 @@ import { useEventForm } from '@/hooks/events/useEventForm';
 import { useAppStore } from '@/hooks/store';
 import { getNow, useToday } from '@/shared/clock';
 import { toLocalTime } from '@domain/dates/instant';
-import { createEventFields, getEventFields } from '@domain/events/eventFields';
+import { createEventFields, getEventFields, getLatestReminder } from '@domain/events/eventFields';
 
 /** With `copyOf`, the form starts as a copy of that event's occurrence on `date`. */
 export function NewEventScreen() {
@@ -18,9 +19,11 @@ export function NewEventScreen() {
   const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
   const [initialValues] = useState(() => {
     const original = copyOf && selectEventTarget(store.getState(), copyOf, date);
-    return original
-      ? getEventFields(original.draft)
-      : createEventFields(date, today, toLocalTime(getNow()));
+    if (original) return getEventFields(original.draft);
+    return {
+      ...createEventFields(date, today, toLocalTime(getNow())),
+      remind_min: getLatestReminder(selectRows(store.getState(), 'events')),
+    };
   });
   const form = useEventForm(initialValues);
 

@@ -1,17 +1,24 @@
 import { createContext, use, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme, type ThemePreference } from './theme';
 
+/** The window width, divided by the font scale, below which a row has room for one text column. */
+const MIN_SCALED_WIDTH = 280;
+
 const ThemeContext = createContext(darkTheme);
+const LargeTextContext = createContext(false);
 
 type ThemeProviderProps = { preference: ThemePreference; children: ReactNode };
 
 export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
+  const { width, fontScale } = useWindowDimensions();
   const scheme = preference === 'system' ? systemScheme : preference;
   return (
-    <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>{children}</ThemeContext>
+    <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>
+      <LargeTextContext value={width / fontScale < MIN_SCALED_WIDTH}>{children}</LargeTextContext>
+    </ThemeContext>
   );
 }
 
@@ -24,4 +31,9 @@ export function DarkThemeScope({ children }: DarkThemeScopeProps) {
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+/** True when the text is so large for the window that texts side by side should be stacked. */
+export function useIsLargeText(): boolean {
+  return use(LargeTextContext);
 }

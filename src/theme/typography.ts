@@ -30,3 +30,15 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The limit for text in bars that do not scroll, which must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
+/** As in the system's own styles, text that is large already grows less than body text. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.2,
+  display: 1.3,
+  title: 1.5,
+  heading: 1.5,
+  button: 1.5,
+};

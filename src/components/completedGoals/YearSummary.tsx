@@ -1,7 +1,8 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet } from 'react-native';
 
+import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyArt } from '@/shared/art/EmptyArt';
 import { selectCompletedGoals } from '@/db/selectors/goals';
 import { selectCheckCountsByDate } from '@/db/selectors/progress';
 import { useAppSelector } from '@/hooks/store';
@@ -37,8 +38,8 @@ export function YearSummary({ year }: YearSummaryProps) {
   if (goals.length === 0) {
     return (
       <>
-        <EmptyPrompt
-          icon={Trophy}
+        <EmptyState
+          picture={<EmptyArt kind="completed" />}
           title={`No goals closed in ${year}`}
           message="Goals you achieve or let go appear here, by month and by vision."
         />

@@ -52,7 +52,8 @@ export function DiaryToolbar({ date, textLength, onAddMoment }: DiaryToolbarProp
 const useStyles = createStyles(({ spacing }) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   status: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

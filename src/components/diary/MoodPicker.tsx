@@ -57,7 +57,8 @@ export function MoodPicker({ date }: MoodPickerProps) {
 const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   row: { width: '100%', maxWidth: sizes.dialogMaxWidth, alignSelf: 'center', flexDirection: 'row' },
   option: {
-    flex: 1,
+    minWidth: ICON_SIZE + spacing.sm,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.ms,

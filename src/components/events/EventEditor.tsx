@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TextField } from '@/shared/components/fields/TextField';
@@ -7,7 +8,7 @@ import { formatTime } from '@/shared/format';
 import type { EventFields } from '@domain/events/eventFields';
 import { ALL_DAY_START } from '@domain/events/timing';
 import { MAX_LOCATION_LENGTH } from '@domain/records/constants';
-import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
+import { MAX_TEXT_LENGTH } from '@domain/text/text';
 
 import { EventTimingFields } from './EventTimingFields';
 import { OverlapNotice } from './OverlapNotice';
@@ -35,11 +36,9 @@ export function EventEditor({ title, form, occurrenceKey, trailing, children }: 
       trailing={trailing}
       fallbackHref={`/calendar?date=${values.date}`}
     >
-      <TextField
-        label="Title"
+      <TitleField
         placeholder="What’s happening?"
         autoFocus={occurrenceKey === undefined}
-        maxLength={MAX_TITLE_LENGTH}
         {...form.getFieldProps('title')}
       />
       <EventTimingFields form={form} />

@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useEventActions } from '@/hooks/events/useEventActions';
 import { useToday } from '@/shared/clock';
 import { Badge } from '@/shared/components/Badge';
@@ -20,7 +21,7 @@ import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
 
-import { describeCountdown, listEventFacts } from './eventLabels';
+import { describeCountdown, describeEventTimes, listEventFacts } from './eventLabels';
 import { EventTimes } from './EventTimes';
 
 type EventRowProps = {
@@ -39,7 +40,8 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
   const { deleteOccurrence, moveOccurrence } = useEventActions();
   const [sheet, setSheet] = useItemState<'menu' | 'move' | null>(key, null);
   const closeSheet = () => setSheet(null);
-  const facts = listEventFacts(occurrence, contextDate, today);
+  const timeFacts = useIsLargeText() ? [{ label: describeEventTimes(event) }] : [];
+  const facts = [...timeFacts, ...listEventFacts(occurrence, contextDate, today)];
 
   const moveAction = {
     label: 'Move',

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { Text } from '@/shared/components/Text';
 import { formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
@@ -10,19 +11,22 @@ const COLUMN_WIDTH = formatTime('22:00').length > '22:00'.length ? 62 : 44;
 
 type EventTimesProps = { event: CalendarEvent };
 
-/** The start and end, and the colored bar that marks a row as an event. */
+/** The colored bar that marks a row as an event, after its times if there is room for them. */
 export function EventTimes({ event: { start_time, end_time } }: EventTimesProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <View style={styles.times}>
-        <Text variant="label">{start_time ? formatTime(start_time) : 'All day'}</Text>
-        {end_time !== null && (
-          <Text variant="detail" tone="secondary">
-            {formatTime(end_time)}
-          </Text>
-        )}
-      </View>
+      {!isLargeText && (
+        <View style={styles.times}>
+          <Text variant="label">{start_time ? formatTime(start_time) : 'All day'}</Text>
+          {end_time !== null && (
+            <Text variant="detail" tone="secondary">
+              {formatTime(end_time)}
+            </Text>
+          )}
+        </View>
+      )}
       <View style={styles.bar} />
     </>
   );

@@ -4,7 +4,13 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import { formatDateRange, formatDuration, formatRelativeDay } from '@/shared/format';
+import type { CalendarEvent } from '@domain/records/types';
+import {
+  formatDateRange,
+  formatDuration,
+  formatRelativeDay,
+  formatTimeRange,
+} from '@/shared/format';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
@@ -30,6 +36,11 @@ function getDateFact(
     ? `Day ${countDaysBetween(date, contextDate) + 1} of ${countDaysBetween(date, lastDate) + 1}`
     : formatDateRange(date, lastDate, today);
   return { icon: CalendarRange, label };
+}
+
+/** Takes the place of the times column when the text is large. */
+export function describeEventTimes({ start_time, end_time }: CalendarEvent): string {
+  return start_time && end_time ? formatTimeRange(start_time, end_time) : 'All day';
 }
 
 /** The meta line of an event's row. */

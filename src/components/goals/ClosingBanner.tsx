@@ -35,7 +35,7 @@ export function ClosingBanner({ draft }: ClosingBannerProps) {
           <Text variant="title" style={styles.text}>
             {isAchieved ? 'You made it' : 'Paths change'}
           </Text>
-          <Text variant="detail" tone="secondary" style={styles.text}>
+          <Text variant="detail" tone="secondary" numberOfLines={2} style={styles.text}>
             {draft.title}
           </Text>
         </DarkThemeScope>

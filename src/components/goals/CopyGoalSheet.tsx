@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { selectGoalLogs } from '@/db/selectors/routines';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
 import { DateField } from '@/shared/components/fields/DateField';
-import { TextField } from '@/shared/components/fields/TextField';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { Text } from '@/shared/components/Text';
 import { copyGoal, listLatestLogs } from '@domain/goals/copyGoal';
 import { moveGoalDates } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
-import { formatCount, MAX_TITLE_LENGTH } from '@domain/text/text';
+import { formatCount } from '@domain/text/text';
 
 import { ArchivedVisionNotice } from './ArchivedVisionNotice';
 import { listDeadlineShortcuts } from './deadlineShortcuts';
@@ -40,7 +40,7 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
       <Text variant="subtitle" tone="secondary">
         A fresh copy with new dates. This story stays just as it is.
       </Text>
-      <TextField label="Title" maxLength={MAX_TITLE_LENGTH} {...form.getFieldProps('title')} />
+      <TitleField {...form.getFieldProps('title')} />
       <DateField
         label="Start date"
         {...form.getFieldProps('start_date')}

@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
 import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import { useToday } from '@/shared/clock';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { DateField } from '@/shared/components/fields/DateField';
-import { TextField } from '@/shared/components/fields/TextField';
 import { IconButton } from '@/shared/components/IconButton';
 import { GOAL_STATUS_LABELS } from '@domain/goals/completedGoals';
 import { describeTimeLeft } from '@domain/goals/deadline';
 import { GOAL_STATUSES } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
-import { MAX_TITLE_LENGTH } from '@domain/text/text';
 
 import { ClosingFields } from './ClosingFields';
 import { listDeadlineShortcuts } from './deadlineShortcuts';
@@ -58,11 +57,9 @@ export function GoalEditor({ goal, initialVisionId }: GoalEditorProps) {
         goal && <IconButton icon={Trash} label="Delete goal" tone="danger" onPress={handleDelete} />
       }
     >
-      <TextField
-        label="Title"
+      <TitleField
         placeholder="What will you have done?"
-        maxLength={MAX_TITLE_LENGTH}
-        autoFocus
+        autoFocus={!goal}
         {...form.getFieldProps('title')}
       />
       <VisionSelectField {...form.getFieldProps('vision_id')} />

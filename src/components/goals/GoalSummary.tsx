@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectGoalBestStreak, selectGoalStreak } from '@/db/selectors/progress';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
@@ -8,7 +8,6 @@ import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { Stat } from '@/shared/components/Stat';
 import { formatNumber } from '@/shared/format';
-import { spacing } from '@/theme/tokens';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import { countDaysSpent, isCompleted } from '@domain/goals/completedGoals';
 import type { Goal } from '@domain/records/types';
@@ -16,6 +15,9 @@ import { formatStreak } from '@domain/routines/streaks';
 
 import { GoalRing } from './GoalRing';
 import { StatRow } from './StatRow';
+
+/** A narrower window shows the figures as two rows of two. */
+const MIN_SINGLE_ROW_WIDTH = 375;
 
 type GoalSummaryProps = { goal: Goal };
 
@@ -26,28 +28,26 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
   const { percent, checkCount, expectedCount } = useGoalProgress(goal.id);
   const selectStreak = isActive ? selectGoalStreak : selectGoalBestStreak;
   const streak = useAppSelector((state) => selectStreak(state, goal.id, today));
+  const { width, fontScale } = useWindowDimensions();
+  const figureStyle = width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.half;
 
   return (
     <Card>
       <StatRow>
-        <View style={styles.pair}>
-          <View style={styles.figure}>
-            <GoalRing goalId={goal.id} percent={percent} size="large" />
-          </View>
-          <Stat {...getTimeFigure(goal, today)} style={styles.figure} />
+        <View style={figureStyle}>
+          <GoalRing goalId={goal.id} percent={percent} size="large" />
         </View>
-        <View style={styles.pair}>
-          <Stat
-            value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
-            label="check-offs"
-            style={styles.figure}
-          />
-          <Stat
-            value={streak ? formatStreak(streak) : '–'}
-            label={isActive ? 'streak' : 'best streak'}
-            style={styles.figure}
-          />
-        </View>
+        <Stat {...getTimeFigure(goal, today)} style={figureStyle} />
+        <Stat
+          value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
+          label="check-offs"
+          style={figureStyle}
+        />
+        <Stat
+          value={streak ? formatStreak(streak) : '–'}
+          label={isActive ? 'streak' : 'best streak'}
+          style={figureStyle}
+        />
       </StatRow>
     </Card>
   );
@@ -66,15 +66,4 @@ function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat
   return { value: formatNumber(dayCount), label: dayCount === 1 ? 'day left' : 'days left' };
 }
 
-const styles = StyleSheet.create({
-  // The figures wrap in pairs, so a narrow screen shows two rows of two.
-  pair: {
-    maxWidth: '100%',
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  figure: { minWidth: 68, flexGrow: 1 },
-});
+const styles = StyleSheet.create({ half: { minWidth: '48%' } });

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
-import { TextField } from '@/shared/components/fields/TextField';
 import { createStyles } from '@/theme/createStyles';
-import { MAX_TITLE_LENGTH } from '@domain/text/text';
 
 type SuggestedTitleFieldProps<Suggestion> = {
   label: string;
@@ -23,12 +22,7 @@ export function SuggestedTitleField<Suggestion extends { title: string }>({
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <TextField
-        placeholder="Write your own, or pick one"
-        maxLength={MAX_TITLE_LENGTH}
-        selectTextOnFocus
-        {...field}
-      />
+      <TitleField placeholder="Write your own, or pick one" selectTextOnFocus {...field} />
       <ChipRow layout="wrap" role="group" aria-label="Suggestions">
         {suggestions.map((suggestion) => (
           <Chip

@@ -15,7 +15,7 @@ type PlanCoverProps = { vision: Vision; onPress: () => void };
 export function PlanCover({ vision, onPress }: PlanCoverProps) {
   return (
     <Touchable aria-label={`Edit vision: ${vision.title}`} onPress={onPress} style={styles.cover}>
-      <VisionCover vision={vision} titleLineCount={3} style={styles.art}>
+      <VisionCover vision={vision} style={styles.art}>
         <Text variant="detail" tone="secondary" numberOfLines={2}>
           {vision.description}
         </Text>

@@ -1,5 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { GoalSelectField } from '@/components/goals/GoalSelectField';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectRow } from '@/db/selectors/rows';
@@ -9,14 +10,12 @@ import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EditorScreen } from '@/shared/components/EditorScreen';
-import { TextField } from '@/shared/components/fields/TextField';
 import { TimeField } from '@/shared/components/fields/TimeField';
 import { IconButton } from '@/shared/components/IconButton';
 import { Notice } from '@/shared/components/Notice';
 import { goBack } from '@/shared/navigation';
 import { getLatestDate } from '@domain/dates/localDate';
 import type { Goal, Routine } from '@domain/records/types';
-import { MAX_TITLE_LENGTH } from '@domain/text/text';
 
 import { FrequencyFields } from './FrequencyFields';
 import { RoutineDateFields } from './RoutineDateFields';
@@ -67,10 +66,8 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
           <RoutineStats log={log} />
         </Card>
       )}
-      <TextField
-        label="Title"
+      <TitleField
         placeholder="What will you do?"
-        maxLength={MAX_TITLE_LENGTH}
         autoFocus={!routine}
         {...form.getFieldProps('title')}
       />

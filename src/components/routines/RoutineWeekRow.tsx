@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
@@ -41,11 +42,15 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
   const log = useAppSelector((state) => selectRoutineLog(state, routine.id));
   const color = useGoalColor(routine.goal_id);
   const isWide = useIsWideWindow();
+  const isLargeText = useIsLargeText();
   if (!log) return null;
 
   const lastActiveDate = findLastActiveDate(log, today);
   const date = addDays(lastActiveDate ?? today, -weeksBack * DAYS_PER_WEEK);
   const isInProgress = getRoutineState(routine, log.goal, today) === 'in_progress';
+  const streakLabel = isInProgress && (
+    <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />
+  );
 
   return (
     <View style={isWide && styles.columns}>
@@ -57,6 +62,7 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
             <Text variant="detail" tone="secondary">
               {describeSchedule(log, date, today, weekStart)}
             </Text>
+            {isLargeText && <View style={styles.streak}>{streakLabel}</View>}
           </View>
         }
         trailing={
@@ -68,9 +74,7 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
               onPress={() => onOpenMenu(routine.id)}
               style={styles.menuButton}
             />
-            {isInProgress && (
-              <StreakLabel streak={getCurrentStreak(log, today, weekStart)} color={color} />
-            )}
+            {!isLargeText && streakLabel}
           </View>
         }
         onPress={() => router.push(`/routines/${routine.id}`)}
@@ -92,6 +96,7 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
 const useStyles = createStyles(({ spacing }) => ({
   columns: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
+  streak: { alignSelf: 'flex-start' },
   ringColumn: { paddingTop: spacing.ms },
   trailing: {
     alignSelf: 'stretch',

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
 import { useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
@@ -21,6 +22,7 @@ type WeekRingsProps = { title: string; days: readonly RoutineDay[]; color: strin
 export function WeekRings({ title, days, color }: WeekRingsProps) {
   const styles = useStyles();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const toggleCheck = useToggleCheck();
   const ringStyles = {
     checked: { borderColor: color, backgroundColor: color },
@@ -47,7 +49,9 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
-            {date === today ? 'Today' : formatWeekdayName(getWeekday(date), 'short')}
+            {date === today && !isLargeText
+              ? 'Today'
+              : formatWeekdayName(getWeekday(date), 'short')}
           </Text>
           <View style={[styles.ring, ringStyles[status]]}>
             {status === 'checked' ? (

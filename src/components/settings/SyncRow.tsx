@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useRuntime } from '@/hooks/useRuntime';
 import { Chip } from '@/shared/components/Chip';
@@ -10,6 +11,7 @@ import { useToast } from '@/shared/components/toast/ToastProvider';
 
 export function SyncRow() {
   const runtime = useRuntime();
+  const isLargeText = useIsLargeText();
   const { showToast } = useToast();
   const { title, icon, tone, unsentText } = useSyncSummary();
   const manualSync = useMutation({
@@ -25,11 +27,14 @@ export function SyncRow() {
       title={title}
       meta={unsentText ?? 'Nothing to send'}
       prefix={<Icon icon={icon} tone={tone} />}
+      // The Sync screen has the same button.
       trailing={
-        <Chip
-          label={manualSync.isPending ? 'Syncing…' : 'Sync now'}
-          onPress={() => manualSync.mutate()}
-        />
+        !isLargeText && (
+          <Chip
+            label={manualSync.isPending ? 'Syncing…' : 'Sync now'}
+            onPress={() => manualSync.mutate()}
+          />
+        )
       }
       onPress={() => router.push('/sync')}
     />

@@ -2,21 +2,21 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
 import { DateSheet } from '@/shared/components/pickers/DateSheet';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { formatLongDate } from '@/shared/format';
+import { formatLongDate, formatWeekdayDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { sizes } from '@/theme/tokens';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import { getDayHeading } from '@domain/today/dayHeading';
 
 import { DayRing } from './DayRing';
-
-const MAX_TEXT_SCALE = 1.4;
 
 /** The window width at which the longest greeting fits beside the ring in the display size. */
 const MIN_DISPLAY_WIDTH = 340;
@@ -32,8 +32,10 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
   const today = useToday();
   const time = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
-  const dateLabel = formatLongDate(date, today);
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isNarrow = width / fontScale < MIN_DISPLAY_WIDTH;
+  const dateLabel = isLargeText ? formatWeekdayDate(date, today) : formatLongDate(date, today);
 
   return (
     <View style={styles.header}>
@@ -41,7 +43,7 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
         <Text
           variant={isNarrow ? 'title' : 'display'}
           headingLevel={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {getDayHeading(date, today, time)}
         </Text>
@@ -54,7 +56,7 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
             <Text
               variant="subtitle"
               tone="accent"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.date}
             >
               {dateLabel}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { countCodePoints } from '@domain/text/text';
 import { selectVisionTrailShare } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { Scene } from '@/shared/art/Scene';
@@ -11,9 +12,12 @@ import { DarkThemeScope } from '@/theme/ThemeProvider';
 import type { Vision } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 
+/** A longer title is set smaller, so that all of it can be read. */
+const LONG_TITLE_LENGTH = 36;
+const MAX_TITLE_LINES = 5;
+
 type VisionCoverProps = {
   vision: Pick<Vision, 'id' | 'title' | 'color'>;
-  titleLineCount?: number;
   /** The cover has square corners and a minimum height; both can be overridden. */
   style?: StyleProp<ViewStyle>;
   /** Drawn at the bottom left, in the dark palette. */
@@ -21,10 +25,11 @@ type VisionCoverProps = {
 };
 
 /** A vision's title over its scene. The trail is lit as far as its goals have advanced. */
-export function VisionCover({ vision, titleLineCount = 2, style, children }: VisionCoverProps) {
+export function VisionCover({ vision, style, children }: VisionCoverProps) {
   const styles = useStyles();
   const today = useToday();
   const progress = useAppSelector((state) => selectVisionTrailShare(state, vision.id, today));
+  const isLongTitle = countCodePoints(vision.title) > LONG_TITLE_LENGTH;
 
   return (
     <Scene
@@ -34,7 +39,11 @@ export function VisionCover({ vision, titleLineCount = 2, style, children }: Vis
       style={[styles.cover, style]}
     >
       <DarkThemeScope>
-        <Text variant="heading" numberOfLines={titleLineCount} style={styles.title}>
+        <Text
+          variant={isLongTitle ? 'numeral' : 'heading'}
+          numberOfLines={MAX_TITLE_LINES}
+          style={styles.title}
+        >
           {vision.title}
         </Text>
         <View style={styles.footer}>{children}</View>

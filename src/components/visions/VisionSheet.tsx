@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { selectActiveVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -10,7 +11,7 @@ import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { createStyles } from '@/theme/createStyles';
 import type { Id } from '@domain/records/ids';
 import type { Vision } from '@domain/records/types';
-import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
+import { MAX_TEXT_LENGTH } from '@domain/text/text';
 import { getVisionColor, suggestVisionColor } from '@domain/visions/visionColor';
 
 import { VisionActions } from './VisionActions';
@@ -59,12 +60,9 @@ export function VisionSheet({ visionId, onSaved, onClose }: VisionSheetProps) {
         vision={{ id: form.rowId, title: title.trim() || 'Your vision', color }}
         style={styles.preview}
       />
-      <TextField
-        label="Title"
+      <TitleField
         placeholder="What do you dream of?"
-        maxLength={MAX_TITLE_LENGTH}
-        autoFocus
-        enterKeyHint="done"
+        autoFocus={!vision}
         onSubmitEditing={saveVision}
         {...form.getFieldProps('title')}
       />

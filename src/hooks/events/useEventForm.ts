@@ -1,3 +1,5 @@
+import { formatRelativeDay } from '@/shared/format';
+import { useToday } from '@/shared/clock';
 import { selectEventTarget } from '@/db/selectors/events';
 import { createId } from '@/shared/createId';
 import { editEvent, listEditScopes } from '@domain/events/editEvent';
@@ -14,6 +16,7 @@ import { useChooseScope } from './useChooseScope';
 /** Creates an event, or edits `target`. Saving a change to a series asks for its scope. */
 export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   const store = useAppStore();
+  const today = useToday();
   const chooseScope = useChooseScope();
 
   async function buildMutations(edited: CalendarEvent, mutation: Mutation) {
@@ -30,5 +33,15 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     return editEvent({ ...current, originalDate, draft }, edited, scope, createId());
   }
 
-  return useRecordForm({ table: 'events', row: target?.draft, initialValues, buildMutations });
+  // The screen that the editor closes to may not show the date of a new event.
+  const getUndoMessage = ({ date }: CalendarEvent) =>
+    target ? undefined : `Event added · ${formatRelativeDay(date, today)}`;
+
+  return useRecordForm({
+    table: 'events',
+    row: target?.draft,
+    initialValues,
+    buildMutations,
+    getUndoMessage,
+  });
 }

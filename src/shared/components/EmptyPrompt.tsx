@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import { sizes } from '@/theme/tokens';
 
 import { IconCircle } from './IconCircle';
 import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 type EmptyPromptProps = {
   icon: LucideIcon;
@@ -18,11 +20,18 @@ type EmptyPromptProps = {
 /** The one-row empty state of a section. Pressing it adds the first item. */
 export function EmptyPrompt({ icon, title, message, tone, onPress }: EmptyPromptProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={title}
-      meta={message}
-      prefix={<IconCircle icon={icon} tone={tone} size={sizes.chip} />}
+      meta={
+        message && (
+          <Text variant="detail" tone="secondary">
+            {message}
+          </Text>
+        )
+      }
+      prefix={!isLargeText && <IconCircle icon={icon} tone={tone} size={sizes.chip} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
       style={styles.prompt}

@@ -2,12 +2,11 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { createStyles } from '@/theme/createStyles';
 
 import { BackButton } from './BackButton';
 import { Text } from './Text';
-
-const MAX_TITLE_SCALE = 1.4;
 
 type TitleBarProps = {
   title: ReactNode;
@@ -41,7 +40,7 @@ export function TitleBar({
           align={align}
           headingLevel={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}
         </Text>
@@ -51,6 +50,7 @@ export function TitleBar({
             tone={isLarge ? 'accent' : 'secondary'}
             align={align}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
           </Text>

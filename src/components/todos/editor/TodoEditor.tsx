@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { useTodoForm } from '@/hooks/todos/useTodoForm';
 import { useToday } from '@/shared/clock';
@@ -13,7 +14,7 @@ import { goBack } from '@/shared/navigation';
 import { toLocalDate } from '@domain/dates/instant';
 import { PRIORITIES } from '@domain/records/constants';
 import type { Todo } from '@domain/records/types';
-import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@domain/text/text';
+import { MAX_TEXT_LENGTH } from '@domain/text/text';
 import { PRIORITY_LABELS } from '@domain/todos/labels';
 import type { TodoDefaults } from '@domain/todos/quickAdd';
 
@@ -63,12 +64,9 @@ export function TodoEditor({ todo, defaults }: TodoEditorProps) {
         )
       }
     >
-      <TextField
-        label="Title"
+      <TitleField
         placeholder="What needs doing?"
         autoFocus={!todo}
-        enterKeyHint="done"
-        maxLength={MAX_TITLE_LENGTH}
         onSubmitEditing={saveAndClose}
         {...form.getFieldProps('title')}
       />

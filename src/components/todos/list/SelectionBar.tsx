@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { Icon } from '@/shared/components/Icon';
 import type { SwipeAction } from '@/shared/components/SwipeRow';
@@ -55,7 +56,7 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
           style={styles.action}
         >
           <Icon icon={icon} tone={tone} />
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {label}
           </Text>
         </Touchable>
@@ -76,7 +77,7 @@ const useStyles = createStyles(({ radius, sizes, spacing }) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,
-    minWidth: sizes.row,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.row,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { Overlay } from '../overlay/Overlay';
 import { Scrim } from '../overlay/Scrim';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
-import { useDialogState, type DialogViewProps } from './dialogRequest';
+import { useDialogState, type DialogOption, type DialogViewProps } from './dialogRequest';
 
 /** react-native-dialog depends on `PlatformColor`, which browsers lack. */
 export function DialogView({ request, onAnswer }: DialogViewProps) {
@@ -17,13 +17,12 @@ export function DialogView({ request, onAnswer }: DialogViewProps) {
     request,
     onAnswer,
   });
-  const optionVariant = request.options.length === 1 ? 'primary' : 'secondary';
   return (
     <Overlay label={request.title} onRequestClose={cancelDialog}>
       <View style={styles.root}>
         <Scrim onPress={cancelDialog} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text variant="heading" align="center" headingLevel={2}>
+          <Text variant="heading" align="center" headingLevel={2} numberOfLines={4}>
             {request.title}
           </Text>
           {request.message !== undefined && (
@@ -54,7 +53,7 @@ export function DialogView({ request, onAnswer }: DialogViewProps) {
                 <Button
                   key={option.label}
                   label={option.label}
-                  variant={option.isDestructive ? 'danger' : optionVariant}
+                  variant={getOptionVariant(option, index)}
                   isBusy={isBusy}
                   onPress={() => selectOption(index)}
                 />
@@ -65,6 +64,12 @@ export function DialogView({ request, onAnswer }: DialogViewProps) {
       </View>
     </Overlay>
   );
+}
+
+/** The first option is the default. */
+function getOptionVariant({ isDestructive }: DialogOption, index: number) {
+  if (isDestructive) return 'danger';
+  return index === 0 ? 'primary' : 'secondary';
 }
 
 const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => ({

@@ -17,7 +17,7 @@ import { useFieldStyles } from './fieldStyles';
 /** The counter appears when this many characters or fewer remain. */
 const COUNTER_THRESHOLD = 200;
 
-type TextFieldProps = FieldProps &
+export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'style' | 'maxLength'> & {
     ref?: Ref<TextInput>;
     value: string | null | undefined;
@@ -25,6 +25,8 @@ type TextFieldProps = FieldProps &
     /** In code points. It drives the counter only: longer text is kept, and fails validation. */
     maxLength?: number;
     isPassword?: boolean;
+    /** Starts one line high and grows with its text. */
+    isWrapping?: boolean;
   };
 
 export function TextField({
@@ -36,6 +38,8 @@ export function TextField({
   onChange,
   maxLength,
   isPassword = false,
+  isWrapping = false,
+  multiline = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -86,7 +90,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[fieldStyles.input, inputProps.multiline && styles.multiline]}
+          multiline={multiline || isWrapping}
+          style={[
+            fieldStyles.input,
+            (multiline || isWrapping) && styles.growing,
+            multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
         {isPassword && (
@@ -113,8 +122,9 @@ function Counter({ text, maxLength }: { text: string; maxLength: number }) {
 }
 
 const useStyles = createStyles(({ sizes, typography }) => ({
-  multiline: {
-    minHeight: sizes.field * 2,
+  multiline: { minHeight: sizes.field * 2 },
+  growing: {
+    alignSelf: 'center',
     maxHeight: sizes.field * 6,
     lineHeight: typography.body.lineHeight,
     verticalAlign: 'top',

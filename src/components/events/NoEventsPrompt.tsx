@@ -1,0 +1,30 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+
+import { selectOccurrences } from '@/db/selectors/events';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { formatRelativeDay } from '@/shared/format';
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '@domain/dates/localDate';
+
+type NoEventsPromptProps = { date: LocalDate; onPress: () => void };
+
+/** For a day without events. It names the first event of the following seven days. */
+export function NoEventsPrompt({ date, onPress }: NoEventsPromptProps) {
+  const today = useToday();
+  const range = { start: addDays(date, 1), end: addDays(date, DAYS_PER_WEEK) };
+  const next = useAppSelector((state) => selectOccurrences(state, range)[0]);
+  return (
+    <EmptyPrompt
+      icon={CalendarPlus}
+      tone="event"
+      title="Plan an event"
+      message={
+        next
+          ? `Next up: ${next.event.title} · ${formatRelativeDay(next.date, today)}`
+          : 'Nothing is scheduled yet.'
+      }
+      onPress={onPress}
+    />
+  );
+}
