@@ -6,6 +6,7 @@ import { createPausableStore } from '@/db/pausableStore';
 import { useAppStore } from '@/hooks/store';
 
 import type { FreezeOnBlurProps } from './FreezeOnBlur';
+import { useKeyboardFocus } from './useKeyboardFocus';
 
 /**
  * The navigators' `freezeOnBlur` option has no effect in a browser. Here, a hidden screen runs no
@@ -14,13 +15,17 @@ import type { FreezeOnBlurProps } from './FreezeOnBlur';
  */
 export function FreezeOnBlur({ children }: FreezeOnBlurProps) {
   const isFocused = useIsFocused();
+  const handleFocus = useKeyboardFocus(isFocused);
   const appStore = useAppStore();
   const [store] = useState(() => createPausableStore(appStore));
 
   useLayoutEffect(() => store.setPaused(!isFocused), [store, isFocused]);
 
   return (
-    <div style={{ ...CONTAINER_STYLE, contentVisibility: isFocused ? 'visible' : 'hidden' }}>
+    <div
+      onFocus={handleFocus}
+      style={{ ...CONTAINER_STYLE, contentVisibility: isFocused ? 'visible' : 'hidden' }}
+    >
       <Provider store={store}>{children}</Provider>
     </div>
   );

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useCurrentTime, useToday } from '@/shared/clock';
@@ -13,7 +12,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { sizes } from '@/theme/tokens';
-import { addDays, type LocalDate } from '@domain/dates/localDate';
+import { addDays, getYear, type LocalDate } from '@domain/dates/localDate';
 import { getDayHeading } from '@domain/today/dayHeading';
 
 import { DayRing } from './DayRing';
@@ -33,9 +32,10 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
   const time = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
   const isNarrow = width / fontScale < MIN_DISPLAY_WIDTH;
-  const dateLabel = isLargeText ? formatWeekdayDate(date, today) : formatLongDate(date, today);
+  const formatDate =
+    isNarrow || getYear(date) !== getYear(today) ? formatWeekdayDate : formatLongDate;
+  const dateLabel = formatDate(date, today);
 
   return (
     <View style={styles.header}>
@@ -56,6 +56,7 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
             <Text
               variant="subtitle"
               tone="accent"
+              numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.date}
             >

@@ -1,5 +1,10 @@
 /** Focuses `option` and names its dialog, for which the dropdown library has no prop. */
 export function enterOptionList(option: HTMLElement, label: string): void {
-  option.closest('[aria-modal]')?.setAttribute('aria-label', label);
+  const dialog = option.closest('[aria-modal]');
+  dialog?.setAttribute('aria-label', label);
+  // The library's tap-to-dismiss wrappers would be tab stops without a role or a name.
+  for (const wrapper of dialog?.querySelectorAll('[tabindex]:not([role])') ?? []) {
+    wrapper.removeAttribute('tabindex');
+  }
   option.focus();
 }
