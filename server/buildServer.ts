@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 
 import { Throttle } from './accounts/Throttle';
 import { ApiError } from './ApiError';
@@ -54,7 +54,11 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     // Refusing the body would fail a whole batch because of one op.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
-    frameworkErrors: handleError,
+    // The router cannot decode a path with a malformed escape, and neither can the app.
+    frameworkErrors: (error, request, reply: FastifyReply) =>
+      webDirectory && isPageRequest(request)
+        ? reply.redirect('/not-found')
+        : handleError(error, request, reply),
   });
 
   const outbox = new Outbox(mailer, app.log);

@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-
+import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { DiaryEditor } from '@/components/diary/DiaryEditor';
 import { DiaryHeader } from '@/components/diary/DiaryHeader';
 import { selectIsDiaryDayLoading } from '@/db/selectors/diary';
@@ -7,13 +6,14 @@ import { useAppSelector } from '@/hooks/store';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { NotFound } from '@/shared/components/NotFound';
 import { Screen } from '@/shared/components/Screen';
-import { isValidDate } from '@domain/dates/localDate';
 
 export function DiaryScreen() {
-  const { date } = useLocalSearchParams<{ date: string }>();
-  const isLoading = useAppSelector((state) => selectIsDiaryDayLoading(state, date));
+  const date = useDateParam();
+  const isLoading = useAppSelector(
+    (state) => date !== null && selectIsDiaryDayLoading(state, date),
+  );
 
-  if (!isValidDate(date)) return <NotFound subject="day" />;
+  if (date === null) return <NotFound subject="day" />;
   if (!isLoading) return <DiaryEditor key={date} date={date} />;
   return (
     <Screen title="Diary" header={<DiaryHeader date={date} />}>

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { TodoEditor } from '@/components/todos/editor/TodoEditor';
-import { isValidDate } from '@domain/dates/localDate';
 
 export function NewTodoScreen() {
-  const { date, goalId } = useLocalSearchParams<{ date?: string; goalId?: string }>();
-  const defaults = { date: date && isValidDate(date) ? date : null, goalId: goalId ?? null };
+  const date = useDateParam();
+  const { goalId } = useLocalSearchParams<{ goalId?: string }>();
+  const defaults = { date, goalId: goalId ?? null };
   return <TodoEditor defaults={defaults} />;
 }

@@ -84,6 +84,13 @@ test.each([
   expect([400, 404]).toContain((await http.get(url)).status);
 });
 
+test('a page path with a malformed escape redirects to the not-found page', async () => {
+  expect(await http.get('/goals/%E0%A4%A')).toMatchObject({
+    status: 302,
+    headers: { location: '/not-found' },
+  });
+});
+
 test('the content security policy allows scripts only from the same origin', async () => {
   const { headers } = await http.get('/plan');
   expect(headers['content-security-policy'].split(';')).toEqual(
