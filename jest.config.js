@@ -46,7 +46,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       moduleNameMapper,
-      transform: { '\\.[jt]s$': '@swc/jest' },
+      transform: { '\\.m?[jt]s$': '@swc/jest' },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
     },
     createNativeProject('ios'),

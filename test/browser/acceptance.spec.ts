@@ -1,10 +1,10 @@
 import { getDayCell } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
-import { getVisibleText } from './support/goals';
+import { chooseOption, getButton, getCheckbox, getVisibleText } from './support/locators';
 import { readNotifications, recordNotifications } from './support/notifications';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp } from './support/session';
-import { addTodo, chooseOption, getButton, getCheckbox, getQuickAdd } from './support/todos';
+import { addTodo, getQuickAdd } from './support/todos';
 import { buildSampleAccount } from '../../dev/sample/buildSampleAccount';
 import { buildWeekly } from '../support/routineLogs';
 import { buildDiaryEntry, buildEvent, buildVision } from '../support/rows';

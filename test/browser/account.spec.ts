@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { getButton, getCheckbox } from './support/locators';
 import { seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp } from './support/session';
-import { getButton, getCheckbox } from './support/todos';
 
 test('shows each sign-up error under its field', async ({ page }) => {
   await page.goto('/sign-up');

@@ -1,13 +1,7 @@
 import { listAxeViolations } from './support/accessibility';
-import {
-  chooseInDialog,
-  expectEventDays,
-  getDayCell,
-  getEventRow,
-  getGrid,
-  pressButton,
-} from './support/calendar';
+import { expectEventDays, getDayCell, getEventRow, getGrid } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
+import { chooseOption, getButton } from './support/locators';
 import {
   buildCheck,
   buildDiaryEntry,
@@ -107,8 +101,8 @@ test.describe('with a month of records', () => {
 
   test('a to-do is added to the selected day without leaving the month', async ({ page }) => {
     await getDayCell(page, '22 January').click();
-    await pressButton(page, 'Add to this day');
-    await chooseInDialog(page, 'Friday 22 January', 'button', 'To-do');
+    await getButton(page, 'Add to this day').click();
+    await chooseOption(page, 'Friday 22 January', 'To-do');
     await page.getByRole('textbox', { name: 'New to-do' }).fill('Book a table');
     await page.keyboard.press('Enter');
     await expect(page.getByRole('textbox', { name: 'New to-do' })).toBeEmpty();
@@ -118,16 +112,16 @@ test.describe('with a month of records', () => {
   });
 
   test('an event moves to another day from its row, with Undo', async ({ page }) => {
-    await pressButton(page, 'Actions for Physio appointment');
-    await chooseInDialog(page, 'Physio appointment', 'button', 'Move to another day');
-    await chooseInDialog(page, 'Move to', 'radio', '12 January 2027');
+    await getButton(page, 'Actions for Physio appointment').click();
+    await chooseOption(page, 'Physio appointment', 'Move to another day');
+    await chooseOption(page, 'Move to', '12 January 2027');
     await expectEventDays(page, [12, 15, 16, 17, 18]);
-    await pressButton(page, 'Undo');
+    await getButton(page, 'Undo').click();
     await expectEventDays(page, [7, 15, 16, 17, 18]);
   });
 
   test('the agenda lists what is coming, and search narrows it', async ({ page }) => {
-    await pressButton(page, 'Agenda');
+    await getButton(page, 'Agenda').click();
     const dayHeadings = page.getByRole('heading', { level: 2 });
     await expect(dayHeadings).toHaveText([/ 7 January/, /14 January/, /15 January/, /20 January/]);
     await page.getByRole('searchbox').fill('cafe');
@@ -145,20 +139,20 @@ test('arrows, swipes and the jump turn the month at a constant height', async ({
   await openApp('/calendar');
   const { height } = await getGrid(page).boundingBox();
 
-  await pressButton(page, 'Next month');
+  await getButton(page, 'Next month').click();
   await expect(getGrid(page).getByRole('radio')).toHaveCount(28);
   expect(await getGrid(page).boundingBox()).toMatchObject({ height });
 
   await swipeGrid(page, -120);
   await expect(getDayCell(page, '1 March')).toBeChecked();
 
-  await pressButton(page, 'March 2027');
-  await pressButton(page, 'Next year');
-  await chooseInDialog(page, 'Go to a month', 'radio', 'July 2028');
+  await getButton(page, 'March 2027').click();
+  await getButton(page, 'Next year').click();
+  await chooseOption(page, 'Go to a month', 'July 2028');
   await expect(getGrid(page).getByRole('radio')).toHaveCount(42);
   expect(await getGrid(page).boundingBox()).toMatchObject({ height });
 
-  await pressButton(page, 'Back to today');
+  await getButton(page, 'Back to today').click();
   await expect(getMonthHeading(page, 'January 2027')).toBeVisible();
   await expect(getDayCell(page, '7 January')).toBeChecked();
 });
@@ -166,7 +160,7 @@ test('arrows, swipes and the jump turn the month at a constant height', async ({
 test('the grid folds to the selected week and turns by weeks', async ({ page, openApp }) => {
   await openApp('/calendar?date=2027-01-28');
   await page.getByRole('radio', { name: 'Week' }).click();
-  await pressButton(page, 'Next week');
+  await getButton(page, 'Next week').click();
   await expect(getGrid(page).getByRole('radio')).toHaveText(['1', '2', '3', '4', '5', '6', '7']);
   await expect(getDayCell(page, '4 February')).toBeChecked();
 });

@@ -1,26 +1,21 @@
 import { listAxeViolations } from './support/accessibility';
-import {
-  chooseInDialog,
-  expectEventDays,
-  getDayCell,
-  getEventRow,
-  pressButton,
-} from './support/calendar';
+import { expectEventDays, getDayCell, getEventRow } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
+import { chooseOption, getButton } from './support/locators';
 import { buildEvent } from '../support/rows';
 
 const getField = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}:`) });
 const fillTitle = (page, title) => page.getByRole('textbox', { name: 'Title' }).fill(title);
 
-async function chooseOption(page, label, option) {
+async function setField(page, label, option) {
   await getField(page, label).click();
-  await chooseInDialog(page, label, 'radio', option);
+  await chooseOption(page, label, option);
 }
 
 async function setTime(page, label, time) {
   await getField(page, label).click();
   await page.getByLabel('Exact time').fill(time);
-  await chooseInDialog(page, label, 'button', 'Done');
+  await chooseOption(page, label, 'Done');
 }
 
 test('an event is added on the selected day, and its end follows its start', async ({
@@ -30,13 +25,13 @@ test('an event is added on the selected day, and its end follows its start', asy
 }) => {
   await openApp('/calendar');
   await getDayCell(page, '12 January').click();
-  await pressButton(page, 'Add to this day');
-  await chooseInDialog(page, 'Tuesday 12 January', 'button', 'Event');
+  await getButton(page, 'Add to this day').click();
+  await chooseOption(page, 'Tuesday 12 January', 'Event');
   await fillTitle(page, 'Dentist');
   await setTime(page, 'Start', '14:30');
-  await chooseOption(page, 'Reminder', '15 min before');
+  await setField(page, 'Reminder', '15 min before');
   await page.getByRole('textbox', { name: 'Note' }).fill('Bring the form');
-  await pressButton(page, 'Save event');
+  await getButton(page, 'Save event').click();
 
   await expect(getEventRow(page, 'Dentist')).toContainText('15 min before');
   await expect
@@ -56,13 +51,13 @@ test('an end at the start shows an error and saves nothing', async ({ page, open
   await openApp('/events/new?date=2027-01-12');
   await fillTitle(page, 'Dentist');
   await setTime(page, 'End', '09:00');
-  await pressButton(page, 'Save event');
+  await getButton(page, 'Save event').click();
   await expect(page.getByRole('alert')).toHaveText(
     'The end must be after the start, on the same day.',
   );
 
-  await pressButton(page, 'Back');
-  await chooseInDialog(page, 'Discard changes?', 'button', 'Discard');
+  await getButton(page, 'Back').click();
+  await chooseOption(page, 'Discard changes?', 'Discard');
   await expectEventDays(page, []);
 });
 
@@ -71,13 +66,13 @@ test('a custom reminder takes any number of minutes up to four weeks', async ({
   openApp,
 }) => {
   await openApp('/events/new');
-  await chooseOption(page, 'Reminder', 'Custom…');
+  await setField(page, 'Reminder', 'Custom…');
   const input = page.getByRole('textbox', { name: 'How long before' });
   await input.fill('50000');
-  await pressButton(page, 'Done');
+  await getButton(page, 'Done').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 0 to 40,320.');
   await input.fill('95');
-  await chooseInDialog(page, 'Custom reminder', 'button', 'Done');
+  await chooseOption(page, 'Custom reminder', 'Done');
   await expect(getField(page, 'Reminder')).toHaveText('1 h 35 min before');
 });
 
@@ -85,8 +80,8 @@ test('an all-day event spans days', async ({ page, openApp }) => {
   await openApp('/events/new?date=2027-01-15');
   await fillTitle(page, 'Porto trip');
   await page.getByRole('switch', { name: 'All day' }).click();
-  await chooseOption(page, 'Last day', '18 January 2027');
-  await pressButton(page, 'Save event');
+  await setField(page, 'Last day', '18 January 2027');
+  await getButton(page, 'Save event').click();
   await expectEventDays(page, [15, 16, 17, 18]);
   await getDayCell(page, '16 January').click();
   await expect(getEventRow(page, 'Porto trip')).toContainText('Day 2 of 4');
@@ -103,9 +98,9 @@ test('a duplicate notes its overlap with the original, and still saves', async (
   await expect(page.getByRole('heading', { name: 'Edit event' })).toBeVisible();
   await expect(page.getByText('This overlaps')).toBeHidden();
 
-  await pressButton(page, 'Duplicate');
+  await getButton(page, 'Duplicate').click();
   await expect(page.getByText('This overlaps “Physio appointment” (10:00 – 10:45).')).toBeVisible();
-  await pressButton(page, 'Save event');
+  await getButton(page, 'Save event').click();
   await expect(getEventRow(page, 'Physio appointment')).toHaveCount(2);
 });
 
@@ -113,31 +108,31 @@ test('a deleted event comes back with Undo', async ({ page, account, openApp }) 
   await account.client.pushRows({ events: [buildEvent()] });
   await openApp('/calendar');
   await getEventRow(page, 'Physio appointment').click();
-  await pressButton(page, 'Delete event');
+  await getButton(page, 'Delete event').click();
   await expectEventDays(page, []);
-  await pressButton(page, 'Undo');
+  await getButton(page, 'Undo').click();
   await expectEventDays(page, [7]);
 });
 
 test('a custom repeat runs on chosen weekdays a number of times', async ({ page, openApp }) => {
   await openApp('/events/new?date=2027-01-12');
   await fillTitle(page, 'Swimming');
-  await chooseOption(page, 'Repeat', 'Custom…');
+  await setField(page, 'Repeat', 'Custom…');
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
   expect(await listAxeViolations(page)).toEqual([]);
-  await chooseInDialog(page, 'Custom repeat', 'button', 'Done');
-  await chooseOption(page, 'Stop repeating', 'After a number of times…');
+  await chooseOption(page, 'Custom repeat', 'Done');
+  await setField(page, 'Stop repeating', 'After a number of times…');
   await page.getByRole('textbox', { name: 'Number of times' }).fill('3');
-  await chooseInDialog(page, 'Stop repeating', 'button', 'Done');
-  await pressButton(page, 'Save event');
+  await chooseOption(page, 'Stop repeating', 'Done');
+  await getButton(page, 'Save event').click();
   await expectEventDays(page, [12, 14, 19]);
 });
 
 test('a repeat on the last Friday stops after a date', async ({ page, openApp }) => {
   await openApp('/events/new?date=2027-01-29');
-  await chooseOption(page, 'Repeat', 'Every month on the last Friday');
-  await chooseOption(page, 'Stop repeating', 'After a date…');
-  await chooseInDialog(page, 'Repeat until', 'button', '3 months');
+  await setField(page, 'Repeat', 'Every month on the last Friday');
+  await setField(page, 'Stop repeating', 'After a date…');
+  await chooseOption(page, 'Repeat until', '3 months');
   await expect(page.getByText(/^Then /)).toHaveText('Then 26 Feb · 26 Mar');
 });
 
@@ -146,8 +141,8 @@ test('a monthly repeat moved to 31 August clamps to the end of shorter months', 
   openApp,
 }) => {
   await openApp('/events/new?date=2027-08-10');
-  await chooseOption(page, 'Repeat', 'Every month on the 10th');
-  await chooseOption(page, 'Date', '31 August 2027');
+  await setField(page, 'Repeat', 'Every month on the 10th');
+  await setField(page, 'Date', '31 August 2027');
   await expect(page.getByText(/^Then /)).toHaveText(/30 Sept? · 31 Oct · 30 Nov/);
 });
 
@@ -166,9 +161,9 @@ test.describe('a weekly event', () => {
   ]) {
     test(`moves to another day with the scope "${scope}"`, async ({ page }) => {
       await getEventRow(page, 'Choir').click();
-      await chooseOption(page, 'Date', '20 January 2027');
-      await pressButton(page, 'Save event');
-      await chooseInDialog(page, 'Change a repeating event', 'button', scope);
+      await setField(page, 'Date', '20 January 2027');
+      await getButton(page, 'Save event').click();
+      await chooseOption(page, 'Change a repeating event', scope);
       await expectEventDays(page, expectedDays);
     });
   }
@@ -179,11 +174,11 @@ test.describe('a weekly event', () => {
       ['This and following', [11]],
       ['All events', []],
     ]) {
-      await pressButton(page, 'Actions for Choir');
-      await chooseInDialog(page, 'Choir', 'button', 'Delete');
-      await chooseInDialog(page, 'Delete a repeating event', 'button', scope);
+      await getButton(page, 'Actions for Choir').click();
+      await chooseOption(page, 'Choir', 'Delete');
+      await chooseOption(page, 'Delete a repeating event', scope);
       await expectEventDays(page, expectedDays);
-      await pressButton(page, 'Undo');
+      await getButton(page, 'Undo').click();
       await expectEventDays(page, [11, 18, 25]);
     }
   });
@@ -191,8 +186,8 @@ test.describe('a weekly event', () => {
   test('shows a changed occurrence on a second device', async ({ page, account, openDevice }) => {
     await getEventRow(page, 'Choir').click();
     await fillTitle(page, 'Concert');
-    await pressButton(page, 'Save event');
-    await chooseInDialog(page, 'Change a repeating event', 'button', 'This event');
+    await getButton(page, 'Save event').click();
+    await chooseOption(page, 'Change a repeating event', 'This event');
     await expect.poll(() => account.client.readRows('events')).toHaveLength(2);
 
     const otherPage = await openDevice('/calendar?date=2027-01-18');

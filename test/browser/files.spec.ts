@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
+import { getButton } from './support/locators';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
 import {
   buildCheck,
@@ -27,7 +28,7 @@ const CALENDAR = buildCalendarText(
   buildVevent('UID:3', 'SUMMARY:Picnic', 'DTSTART:20270110', 'STATUS:CANCELLED'),
 );
 
-const getImportButton = (page) => page.getByRole('button', { name: 'Import', exact: true });
+const getImportButton = (page) => getButton(page, 'Import');
 
 async function chooseFile(page, name, content) {
   const chooserEvent = page.waitForEvent('filechooser');

@@ -1,4 +1,5 @@
 import { expect, test, TODAY } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   buildDiaryEntry,
   buildEvent,
@@ -83,7 +84,7 @@ test('reveals Delete with a swipe that does not open the row', async ({
     targetPosition: { x: 80, y: 20 },
     force: true,
   });
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('dialog')).toHaveAccessibleName('Delete “Run a marathon”?');
 });

@@ -1,6 +1,6 @@
 import { expect, test, TODAY } from './support/fixtures';
+import { getButton } from './support/locators';
 import { readNotifications, recordNotifications } from './support/notifications';
-import { getButton } from './support/todos';
 import { buildEvent } from '../support/rows';
 
 const AFTER_REMINDER = `${TODAY}T09:46:00Z`;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
-import { getButton } from './support/todos';
+import { getButton } from './support/locators';
 import { buildSampleAccount } from '../../dev/sample/buildSampleAccount';
 import { listScreens } from '../support/screens';
 

@@ -8,6 +8,7 @@ import {
   writeManifest,
 } from './support/deviceStorage';
 import { expect, test, TODAY } from './support/fixtures';
+import { getButton } from './support/locators';
 import { submitSignIn, waitUntilSynced } from './support/session';
 import { signUpUser } from '../support/ApiClient';
 import { buildTodo } from '../support/rows';
@@ -290,7 +291,7 @@ test.describe('device storage', () => {
     await page.getByRole('button', { name: 'Try again' }).click();
 
     await page.getByRole('button', { name: 'Start afresh on this device' }).click();
-    await page.getByRole('button', { name: 'Start afresh', exact: true }).click();
+    await getButton(page, 'Start afresh').click();
     await submitSignIn(page, account);
 
     await expect(getTodo(page, 'Buy milk')).toBeVisible();

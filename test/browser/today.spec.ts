@@ -1,11 +1,9 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
+import { getCheckbox } from './support/locators';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
 import { buildReview, buildVision } from '../support/rows';
-
-const getCheckbox = (scope, name = 'Easy run') =>
-  scope.getByRole('checkbox', { name, exact: true });
 
 test.describe('first run', () => {
   test('reaches the first check-off in six taps', async ({ page, account, openApp }) => {
@@ -16,7 +14,7 @@ test.describe('first run', () => {
     await expect(page.getByRole('textbox', { name: 'Goal title' })).toHaveValue(/Run 5 km/);
     await page.getByRole('button', { name: 'Continue' }).click();
     await page.getByRole('button', { name: 'Start today' }).click();
-    await getCheckbox(page).click();
+    await getCheckbox(page, 'Easy run').click();
 
     await expect(page.getByText('1/3 this week')).toBeVisible();
     await expect.poll(() => readCheckDates(account)).toEqual([TODAY]);
@@ -61,7 +59,7 @@ test.describe('routines', () => {
       { title: 'Swim', ...buildWeekdays(1) },
     ]);
     await openApp();
-    await getCheckbox(page).click();
+    await getCheckbox(page, 'Easy run').click();
 
     await expect(page.getByText('3/7 this week')).toBeVisible();
     await expect(page.getByRole('img', { name: 'Streak of 3 days' })).toBeVisible();
@@ -74,17 +72,19 @@ test.describe('routines', () => {
       { title: 'Stretch' },
     ]);
     await openApp();
-    const initialBox = await getCheckbox(page).boundingBox();
+    const initialBox = await getCheckbox(page, 'Easy run').boundingBox();
     await page.clock.pauseAt(`${TODAY}T10:00:00Z`);
-    await getCheckbox(page).click();
+    await getCheckbox(page, 'Easy run').click();
     await page.clock.runFor(1000);
     await getCheckbox(page, 'Stretch').click();
     await page.clock.runFor(1000);
 
     await expect(page.getByText('2/2 this week')).toBeVisible();
-    expect(await getCheckbox(page).boundingBox()).toEqual(initialBox);
+    expect(await getCheckbox(page, 'Easy run').boundingBox()).toEqual(initialBox);
     await page.clock.resume();
-    await expect(getCheckbox(page.getByRole('group', { name: 'Done this week' }))).toBeChecked();
+    await expect(
+      getCheckbox(page.getByRole('group', { name: 'Done this week' }), 'Easy run'),
+    ).toBeChecked();
   });
 
   test('a quota that needs every remaining day says so', async ({ page, account, openApp }) => {
@@ -100,9 +100,9 @@ test.describe('routines', () => {
   }) => {
     await seedRoutines(account, [{}]);
     await openApp();
-    await getCheckbox(page).press('Space');
+    await getCheckbox(page, 'Easy run').press('Space');
     await expect(page.getByText('All done for today')).toBeVisible();
-    await getCheckbox(page).press('Space');
+    await getCheckbox(page, 'Easy run').press('Space');
     await expect(page.getByText('All done for today')).toBeHidden();
   });
 });
@@ -136,7 +136,7 @@ test.describe('other days', () => {
     await openApp();
     await page.getByRole('radio', { name: 'Tuesday 5 January' }).click();
     await expect(page.getByRole('heading', { name: 'Looking back' })).toBeVisible();
-    await getCheckbox(page).click();
+    await getCheckbox(page, 'Easy run').click();
 
     await expect(page.getByRole('radio', { name: '5 January, 1 of 1 routine done' })).toBeChecked();
     await expect.poll(() => readCheckDates(account)).toEqual(['2027-01-05']);
@@ -149,10 +149,10 @@ test.describe('other days', () => {
     await page.getByRole('radio', { name: '20 January 2027' }).click();
     await expect(page.getByRole('dialog')).toBeHidden();
 
-    await expect(getCheckbox(page)).toBeDisabled();
+    await expect(getCheckbox(page, 'Easy run')).toBeDisabled();
     expect(await listAxeViolations(page)).toEqual([]);
     await page.getByRole('button', { name: 'Back to today' }).click();
-    await expect(getCheckbox(page)).toBeEnabled();
+    await expect(getCheckbox(page, 'Easy run')).toBeEnabled();
   });
 
   test('a swipe on the week strip turns the week', async ({ page, openApp }) => {
@@ -179,7 +179,7 @@ test.describe('at midnight', () => {
     await openApp();
     await page.clock.fastForward('07:00');
     await expect(page.getByRole('radio', { name: 'Friday 8 January, today' })).toBeChecked();
-    await getCheckbox(page).click();
+    await getCheckbox(page, 'Easy run').click();
     await expect.poll(() => readCheckDates(account)).toEqual(['2027-01-08']);
   });
 });

@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test, TODAY } from './support/fixtures';
-import {
-  chooseOption,
-  expectList,
-  expectServerTodos,
-  getButton,
-  getCheckbox,
-  getRow,
-} from './support/todos';
+import { chooseOption, getButton, getCheckbox } from './support/locators';
+import { expectList, expectServerTodos, getRow } from './support/todos';
 import { buildGoal, buildTodo, buildVision } from '../support/rows';
 
 const buildDailyTodo = (fields) =>

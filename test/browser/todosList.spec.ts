@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
+import { chooseOption, getButton, getCheckbox } from './support/locators';
 import {
-  chooseOption,
   dragBy,
   expectList,
   expectServerTodos,
-  getButton,
-  getCheckbox,
   getQuickAdd,
   getRow,
   startDrag,

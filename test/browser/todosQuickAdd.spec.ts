@@ -1,13 +1,6 @@
 import { expect, test } from './support/fixtures';
-import {
-  addTodo,
-  chooseOption,
-  expectList,
-  expectServerTodos,
-  getButton,
-  getCheckbox,
-  getQuickAdd,
-} from './support/todos';
+import { chooseOption, getButton, getCheckbox } from './support/locators';
+import { addTodo, expectList, expectServerTodos, getQuickAdd } from './support/todos';
 import { buildGoal, buildTodo, buildVision } from '../support/rows';
 
 test('Enter saves a typed date, time or repeat and keeps the focus', async ({

@@ -13,18 +13,6 @@ export function getEventRow(page, title) {
   return page.getByRole('button', { name: new RegExp(`^(All day|\\d).* ${title}`) });
 }
 
-export async function pressButton(scope, name) {
-  await scope.getByRole('button', { name, exact: true }).click();
-}
-
-/** Presses a control of the sheet or dialog named `title`, and waits until that has closed. */
-export async function chooseInDialog(page, title, role, name) {
-  const dialog = page.getByRole('dialog', { name: title, exact: true });
-  const control = dialog.getByRole(role, { name, exact: true });
-  await control.click();
-  await control.waitFor({ state: 'detached' });
-}
-
 /** Asserts which days of the grid, by day of the month, have an event dot. */
 export async function expectEventDays(page, expectedDays) {
   const cells = getGrid(page)

@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import { signIn } from './session';
+import { installSession } from './installSession';
+import { signIn, waitUntilSynced } from './session';
 import { signUpUser } from '../../support/ApiClient';
 import { startTestServer, type TestServer } from '../../support/server';
 
@@ -14,9 +15,9 @@ type Fixtures = {
   now: string;
   /** A new user, with an API client for seeding and reading rows. */
   account: Awaited<ReturnType<typeof signUpUser>>;
-  /** Signs `page` in as `account`, waits for the first sync, and loads `path`. */
+  /** Loads `path` in `page`, as a device that is signed in to `account` and has synced. */
   openApp: (path?: string) => Promise<void>;
-  /** The same, on another device. */
+  /** Signs in on another device through the screens, waits for its first sync, and loads `path`. */
   openDevice: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
   /** A test fails if this is not empty at its end. */
   consoleErrors: string[];
@@ -60,7 +61,12 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   account: async ({ server }, provide) => provide(await signUpUser(server)),
 
-  openApp: ({ page, account }, provide) => provide((path) => signIn(page, account, path)),
+  openApp: ({ page, server, account }, provide) =>
+    provide(async (path = '/') => {
+      await installSession(page, server, account);
+      await page.goto(path);
+      await (path === '/' ? waitUntilSynced(page) : page.getByRole('main').first().waitFor());
+    }),
 
   openDevice: async ({ browser, account, now, consoleErrors }, provide) => {
     const contexts = [];

@@ -2,10 +2,6 @@ import { listDates } from '@domain/dates/localDate';
 
 import { buildCheck, buildGoal, buildRoutine, buildVision } from '../../support/rows';
 
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-export const getVisibleText = (scope, text) => scope.getByText(text).filter({ visible: true });
-
 /** A vision, a goal and a daily routine that is checked from the goal's start to `lastCheckDate`. */
 export function buildGoalRows(goalFields, lastCheckDate) {
   const vision = buildVision();

@@ -27,5 +27,7 @@ export async function signIn(page: Page, account: Credentials, path = '/') {
   await page.goto('/sign-in');
   await submitSignIn(page, account);
   await waitUntilSynced(page);
-  if (path !== '/') await page.goto(path);
+  if (path === '/') return;
+  await page.goto(path);
+  await page.getByRole('main').first().waitFor();
 }

@@ -1,18 +1,9 @@
 import { expect } from './fixtures';
 
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getCheckbox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 export const getQuickAdd = (page) => page.getByRole('textbox', { name: 'New to-do' });
 
 /** The pressable body of a row. Its name is the title followed by the meta line. */
 export const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
-
-/** Picks an option in the sheet named `sheetTitle`, and waits until that sheet has closed. */
-export async function chooseOption(page, sheetTitle, name) {
-  const sheet = page.getByRole('dialog', { name: sheetTitle, exact: true });
-  await sheet.getByRole('radio', { name }).or(getButton(sheet, name)).first().click();
-  await expect(sheet).toBeHidden();
-}
 
 export async function addTodo(page, text) {
   await getQuickAdd(page).fill(text);
