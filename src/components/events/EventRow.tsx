@@ -72,7 +72,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
           title={terms ? <HighlightedText text={event.title} terms={terms} /> : event.title}
           meta={facts.length > 0 && facts.map((fact, index) => <MetaItem key={index} {...fact} />)}
           prefix={<EventTimes event={event} />}
-          suffix={
+          status={
             minutesUntilStart !== undefined && (
               <Badge label={describeCountdown(minutesUntilStart)} />
             )

@@ -21,7 +21,7 @@ export function NoEventsPrompt({ date, onPress }: NoEventsPromptProps) {
       title="Plan an event"
       message={
         next
-          ? `Next up: ${next.event.title} · ${formatRelativeDay(next.date, today)}`
+          ? `A free day. ${formatRelativeDay(next.date, today)}: ${next.event.title}`
           : 'Nothing is scheduled yet.'
       }
       onPress={onPress}

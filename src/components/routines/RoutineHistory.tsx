@@ -53,7 +53,7 @@ export function RoutineHistory({ routineId }: RoutineHistoryProps) {
             />
           )
         }
-        suffix={
+        status={
           routineState !== 'in_progress' && (
             <Badge label={ROUTINE_STATE_LABELS[routineState]} tone={STATE_TONES[routineState]} />
           )

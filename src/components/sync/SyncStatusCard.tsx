@@ -70,18 +70,16 @@ export function SyncStatusCard() {
 }
 
 function ValueRow({ title, value }: { title: string; value: string }) {
-  const styles = useStyles();
-  const suffix = (
-    <Text variant="subtitle" tone="secondary" align="right" style={styles.value}>
+  const status = (
+    <Text variant="subtitle" tone="secondary">
       {value}
     </Text>
   );
-  return <ListRow title={title} suffix={suffix} />;
+  return <ListRow title={title} status={status} />;
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   card: { marginVertical: spacing.sm },
   summary: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   text: { width: '100%', maxWidth: sizes.dialogMaxWidth, gap: spacing.xs },
-  value: { maxWidth: '55%' },
 }));

@@ -7,7 +7,6 @@ import { sizes } from '@/theme/tokens';
 
 import { IconCircle } from './IconCircle';
 import { ListRow } from './ListRow';
-import { Text } from './Text';
 
 type EmptyPromptProps = {
   icon: LucideIcon;
@@ -24,13 +23,7 @@ export function EmptyPrompt({ icon, title, message, tone, onPress }: EmptyPrompt
   return (
     <ListRow
       title={title}
-      meta={
-        message && (
-          <Text variant="detail" tone="secondary">
-            {message}
-          </Text>
-        )
-      }
+      meta={message}
       prefix={!isLargeText && <IconCircle icon={icon} tone={tone} size={sizes.chip} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import type { TextVariant } from '@/theme/typography';
@@ -9,6 +10,8 @@ import type { TextVariant } from '@/theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const META_LINE_COUNT = 2;
 
 type ListRowProps = Omit<TouchableProps, 'children'> & {
   title: ReactNode;
@@ -25,6 +28,8 @@ type ListRowProps = Omit<TouchableProps, 'children'> & {
   /** Static content inside the pressable body, before and after the text. */
   prefix?: ReactNode;
   suffix?: ReactNode;
+  /** A short text at the end of the row. It moves under the title when the text is large. */
+  status?: ReactNode;
   hasChevron?: boolean;
 };
 
@@ -39,11 +44,14 @@ export function ListRow({
   trailing,
   prefix,
   suffix,
+  status,
   hasChevron = false,
   style,
   ...bodyProps
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const lineFactor = isLargeText ? 2 : 1;
   const content = (
     <>
       {prefix}
@@ -51,13 +59,15 @@ export function ListRow({
         <Text
           variant={titleVariant}
           tone={isDone ? 'muted' : titleTone}
-          numberOfLines={titleLineCount}
+          numberOfLines={titleLineCount * lineFactor}
           style={isDone && styles.done}
         >
           {title}
         </Text>
-        {meta ? <MetaLine>{meta}</MetaLine> : null}
+        {meta ? <MetaLine lineCount={META_LINE_COUNT * lineFactor}>{meta}</MetaLine> : null}
+        {isLargeText && status ? <View style={styles.meta}>{status}</View> : null}
       </View>
+      {!isLargeText && status}
       {suffix}
       {hasChevron && <Icon icon={ChevronRight} tone="muted" />}
     </>
@@ -78,11 +88,11 @@ export function ListRow({
   );
 }
 
-function MetaLine({ children }: { children: ReactNode }) {
+function MetaLine({ lineCount, children }: { lineCount: number; children: ReactNode }) {
   const styles = useStyles();
   if (typeof children !== 'string') return <View style={styles.meta}>{children}</View>;
   return (
-    <Text variant="detail" tone="secondary" numberOfLines={2}>
+    <Text variant="detail" tone="secondary" numberOfLines={lineCount}>
       {children}
     </Text>
   );

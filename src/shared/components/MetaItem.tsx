@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import { sizes } from '@/theme/tokens';
@@ -13,10 +14,17 @@ type MetaItemProps = { label: string; icon?: LucideIcon; tone?: Tone; color?: st
 /** One fact on the meta line of a `ListRow`. */
 export function MetaItem({ label, icon, tone = 'secondary', color }: MetaItemProps) {
   const styles = useStyles();
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
     <View style={styles.item}>
       {icon && <Icon icon={icon} tone={tone} color={color} size={sizes.iconSmall} />}
-      <Text variant="detail" tone={tone} color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="detail"
+        tone={tone}
+        color={color}
+        numberOfLines={lineCount}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

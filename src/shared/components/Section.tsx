@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 
@@ -32,9 +33,10 @@ export function Section({
   children,
 }: SectionProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={style}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, isLargeText && styles.wrapping]}>
         <Text variant="capitals" tone={tone} headingLevel={2} style={styles.text}>
           {title}
         </Text>
@@ -60,5 +62,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.ms,
     marginTop: spacing.xs,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, marginTop: spacing.ms },
   text: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { buildDate, getMonth, getYear, type Month } from '@domain/dates/localDate';
 
 import { PickerCell } from './PickerCell';
@@ -18,6 +19,7 @@ type MonthPickerProps = { value: Month; onChange: (month: Month) => void };
 /** The months of one year. Its title switches to a page of years. */
 export function MonthPicker({ value, onChange }: MonthPickerProps) {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const [year, setYear] = useState(getYear(value));
   const [isPickingYear, setIsPickingYear] = useState(false);
   const firstYear = year - (year % CELL_COUNT);
@@ -48,7 +50,7 @@ export function MonthPicker({ value, onChange }: MonthPickerProps) {
     const month = getMonth(buildDate(year, index + 1, 1));
     return (
       <PickerCell
-        text={formatMonthName(month)}
+        text={formatMonthName(month, isLargeText ? 'short' : 'long')}
         label={formatMonthYear(month)}
         isSelected={month === value}
         isCurrent={month === getMonth(today)}

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { useTheme } from '@/theme/ThemeProvider';
 import { buildTime, isValidTime, MINUTES_PER_HOUR, toMinuteOfDay } from '@domain/dates/localTime';
 
@@ -8,12 +10,16 @@ import { formatHour } from '../../format';
 import { Divider } from '../Divider';
 
 const COLUMN_COUNT = 6;
+/** Six labels such as "10 AM" do not fit a window narrower than `MIN_FULL_WIDTH`. */
+const NARROW_COLUMN_COUNT = 4;
+const MIN_FULL_WIDTH = 360;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
 /** Grids for the common times, and the browser's time input for any other minute. */
 export function TimePicker({ value, onChange }: TimePickerProps) {
   const { colors, scheme, typography } = useTheme();
+  const { width } = useWindowDimensions();
   const selectedHour = Math.floor(toMinuteOfDay(value) / MINUTES_PER_HOUR);
   const selectedMinute = toMinuteOfDay(value) % MINUTES_PER_HOUR;
   return (
@@ -37,7 +43,7 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
       />
       <PickerGrid
         label="Hour"
-        columnCount={COLUMN_COUNT}
+        columnCount={width < MIN_FULL_WIDTH ? NARROW_COLUMN_COUNT : COLUMN_COUNT}
         cells={HOURS.map((hour) => (
           <PickerCell
             key={hour}
