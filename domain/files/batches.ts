@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../collections';
 import type { ImportFormat, ImportOutcome, PlanItem } from './types';
-import type { Mutation } from '../records/mutations';
+import type { Id } from '../records/ids';
+import type { CommitOptions, Mutation } from '../records/mutations';
 
 /** Small enough to commit within a frame or two on a slow phone. */
 const MIN_BATCH_SIZE = 500;
@@ -8,15 +9,19 @@ const MIN_BATCH_SIZE = 500;
 /** Each commit indexes its table, so the total time is linear only if commits are few. */
 const MAX_BATCH_COUNT = 10;
 
-export type Batch = { mutations: Mutation[]; keepStamps: boolean };
+export type Batch = { mutations: Mutation[]; options: CommitOptions };
 
-function toBatches(mutations: readonly Mutation[], keepStamps: boolean): Batch[] {
+function toBatches(mutations: readonly Mutation[], options: CommitOptions = {}): Batch[] {
   const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(mutations.length / MAX_BATCH_COUNT));
-  return splitIntoChunks(mutations, batchSize).map((chunk) => ({ mutations: chunk, keepStamps }));
+  return splitIntoChunks(mutations, batchSize).map((chunk) => ({ mutations: chunk, options }));
 }
 
 /** Additions come first, because a changed row may refer to an added one. */
-export function listBatches(format: ImportFormat, items: readonly PlanItem[]): Batch[] {
+export function listBatches(
+  format: ImportFormat,
+  items: readonly PlanItem[],
+  importId: Id,
+): Batch[] {
   const listMutations = (outcome: ImportOutcome) =>
     items.filter((item) => item.outcome === outcome).flatMap((item) => item.mutations);
 
@@ -24,11 +29,8 @@ export function listBatches(format: ImportFormat, items: readonly PlanItem[]): B
   const isRestoredRow = (mutation: Mutation) => format === 'backup' && mutation.kind === 'put';
   return [
     // An added row needs a fresh stamp, or the tombstone of its deletion would win.
-    ...toBatches(listMutations('added'), false),
-    ...toBatches(changes.filter(isRestoredRow), true),
-    ...toBatches(
-      changes.filter((mutation) => !isRestoredRow(mutation)),
-      false,
-    ),
+    ...toBatches(listMutations('added'), { importId }),
+    ...toBatches(changes.filter(isRestoredRow), { keepStamps: true }),
+    ...toBatches(changes.filter((mutation) => !isRestoredRow(mutation))),
   ];
 }

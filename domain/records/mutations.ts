@@ -10,6 +10,13 @@ export type Mutation =
   | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row> }
   | { kind: 'delete'; table: TableName; id: Id };
 
+export type CommitOptions = {
+  /** For restoring a backup: a put keeps its row's `updated_at`, so that newer edits still win. */
+  keepStamps?: boolean;
+  /** For the rows that an import adds, and for their undo: the `import_id` of each op. */
+  importId?: Id;
+};
+
 /** Inserts `row`, or replaces the row that has its id. */
 export function putRow<Table extends TableName>(table: Table, row: Row<Table>): Mutation {
   return { kind: 'put', table, id: row.id, row };

@@ -1,6 +1,8 @@
-import { MergedAccount } from '../../test/support/MergedAccount';
+import { randomUUID } from 'node:crypto';
+
+import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import { buildDelete, buildEdit, buildPut, getStamp } from '../../test/support/ops';
-import { buildGoal, buildTodo, buildVision } from '../../test/support/rows';
+import { buildDiaryEntry, buildGoal, buildTodo, buildVision } from '../../test/support/rows';
 
 const vision = buildVision();
 const goal = buildGoal({ vision_id: vision.id });
@@ -117,5 +119,50 @@ describe('deletes', () => {
   test('a delete that arrives before its row keeps the row out', () => {
     const account = new MergedAccount([buildDelete('todos', todo, 2), buildPut('todos', todo, 1)]);
     expect(account.getRow('todos', todo)).toBeNull();
+  });
+});
+
+describe('an import on a device that has not pulled a row', () => {
+  const importId = randomUUID();
+  const markImported = (op) => ({ ...op, import_id: importId });
+  const entry = buildDiaryEntry(USER_ID, { date: '2027-01-07', body: 'From the phone' });
+
+  test('keeps an edit that the file does not have', () => {
+    const account = mergeOps(
+      buildEdit('todos', todo, { title: 'Edited' }, 1),
+      markImported(buildPut('todos', todo, 2)),
+    );
+    expect(account.getRow('todos', todo).title).toBe('Edited');
+  });
+
+  test('brings back a deleted row', () => {
+    const account = mergeOps(
+      buildDelete('todos', todo, 1),
+      markImported(buildPut('todos', todo, 2)),
+    );
+    expect(account.getRow('todos', todo).title).toBe(todo.title);
+  });
+
+  test('keeps both texts of diary entries that were begun separately', () => {
+    const imported = { ...entry, body: 'From the file', created_at: getStamp(1) };
+    const account = mergeOps(
+      buildPut('diary_entries', entry),
+      markImported(buildPut('diary_entries', imported, 2)),
+    );
+    expect(account.getRow('diary_entries', entry)).toMatchObject({
+      body: 'From the phone',
+      other_versions: ['From the file'],
+    });
+  });
+
+  test('is undone without deleting a row that already existed', () => {
+    const ops = [buildPut('todos', todo, 1), buildDelete('todos', todo, 2)];
+    expect(mergeOps(...ops.map(markImported)).getRow('todos', todo)).not.toBeNull();
+  });
+
+  test('is undone by deleting a row that it created', () => {
+    const newTodo = buildTodo();
+    const ops = [buildPut('todos', newTodo, 1), buildDelete('todos', newTodo, 2)];
+    expect(mergeOps(...ops.map(markImported)).getRow('todos', newTodo)).toBeNull();
   });
 });

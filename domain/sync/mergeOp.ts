@@ -18,7 +18,7 @@ import {
   type RecordKey,
   type SyncRecord,
 } from './syncRecord';
-import type { Instant } from '../dates/instant';
+import { toInstant, type Instant } from '../dates/instant';
 import { expandFieldGroups } from '../records/tables';
 import type { DiaryEntry, Row } from '../records/types';
 import { parseRow, type ParseResult } from '../records/validation';
@@ -31,6 +31,7 @@ export const MAX_OTHER_VERSIONS = 50;
  */
 export function mergeOp(record: SyncRecord | undefined, op: ValidOp): OpResult<SyncRecord> {
   if (op.op === 'delete') return { ok: true, value: mergeDelete(record, op) };
+  if (record?.row && op.import_id) return mergeImportedRow(record, record.row, op);
   if (record?.row) return mergeFields(record, record.row, op);
 
   // An edit presupposes its row, so only a whole row that is newer replaces a tombstone.
@@ -47,13 +48,26 @@ function createRecord(op: ValidUpsertOp, previous: MergeState): SyncRecord {
   const stamp = op.payload.updated_at;
   const isPartial = op.changed !== undefined || op.base_hashes !== undefined;
   const state = isPartial ? stampFields(previous, op.fields, stamp) : { ...previous, stamp };
-  return { table: op.table, id: op.row_id, row: op.payload, state };
+  return {
+    table: op.table,
+    id: op.row_id,
+    row: op.payload,
+    state: { ...state, import_id: op.import_id },
+  };
+}
+
+/** The stored row stays. The text of a diary entry that was begun separately joins its versions. */
+function mergeImportedRow(record: SyncRecord, row: Row, op: ValidUpsertOp): OpResult<SyncRecord> {
+  const isSeparateEntry = isDiaryEntry(row) && row.created_at !== op.payload.created_at;
+  if (!isSeparateEntry) return { ok: true, value: record };
+  return mergeFields(record, row, { ...op, payload: { ...op.payload, updated_at: toInstant(0) } });
 }
 
 function mergeDelete(record: SyncRecord | undefined, op: ValidDeleteOp): SyncRecord {
   const stamp = op.payload.updated_at;
   if (!record) return buildTombstone({ table: op.table, id: op.row_id }, stamp);
   if (getUpdatedAt(record) > stamp) return record;
+  if (op.import_id && op.import_id !== record.state.import_id) return record;
 
   if (op.base_hashes && record.row && isDiaryEntry(record.row)) {
     const remainder = keepUnseenTexts(record.row, op.base_hashes);

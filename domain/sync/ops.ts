@@ -84,6 +84,7 @@ export function overlayPendingOps(
   return ops.reduce((row, op) => {
     if (op.op === 'delete') return undefined;
     if (!row) return op.changed ? undefined : op.payload;
+    if (op.import_id) return row;
     return applyFields(row, op, op.changed ?? Object.keys(op.payload));
   }, pulledRow);
 }

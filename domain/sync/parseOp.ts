@@ -60,6 +60,7 @@ const opSchema = z.object(
     payload: payloadField,
     changed: z.nullish(stringListField),
     base_hashes: z.nullish(stringListField),
+    import_id: z.nullish(idField),
   },
   MALFORMED_MESSAGE,
 );
@@ -116,18 +117,16 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   if (!parsedOp.ok) return rejectFields(parsedOp.errors);
 
   const { table, row_id, op, payload } = parsedOp.value;
-  const id = getOpId(input);
   const changed = parsedOp.value.changed ?? undefined;
   const base_hashes = parsedOp.value.base_hashes ?? undefined;
+  const import_id = parsedOp.value.import_id ?? undefined;
+  const header = { id: getOpId(input), table, row_id, base_hashes, import_id };
 
   if (op === 'delete') {
     if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
     const parsedPayload = parseFields(deletePayloadSchema, payload);
     if (!parsedPayload.ok) return rejectFields(parsedPayload.errors);
-    return {
-      ok: true,
-      value: { id, table, row_id, op, payload: parsedPayload.value, base_hashes },
-    };
+    return { ok: true, value: { ...header, op, payload: parsedPayload.value } };
   }
 
   const parsedRow = parseRow(table, 'id' in payload ? payload : { ...payload, id: row_id });
@@ -141,5 +140,5 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
     ? expandFieldGroups(table, changed)
     : listCarriedFields(payload, base_hashes?.length === 0);
   const fields = listWritableFields(table, row, namedFields);
-  return { ok: true, value: { id, table, row_id, op, payload: row, changed, base_hashes, fields } };
+  return { ok: true, value: { ...header, op, payload: row, changed, fields } };
 }

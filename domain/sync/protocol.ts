@@ -58,6 +58,11 @@ type SyncOpBase = {
   created_at: Instant;
   /** For a diary entry: the hash of each text that it held on the device before the op. */
   base_hashes?: string[];
+  /**
+   * Names the import that adds the row, or whose Undo deletes it. The device may not have pulled the
+   * row, so the upsert overwrites nothing, and the delete removes only what that import created.
+   */
+  import_id?: Id;
 };
 
 export type UpsertOp = SyncOpBase & {

@@ -13,6 +13,8 @@ export type MergeState = {
   field_stamps?: Record<string, Instant>;
   /** Digests of the latest applied ops whose stamps alone would not make a replay harmless. */
   receipts?: string[];
+  /** The import that created the row. */
+  import_id?: Id;
 };
 
 /** A row with its merge state, or a tombstone if `row` is null. */

@@ -18,6 +18,7 @@ export type RowChange = {
   stamp: Instant;
   /** The parent whose deletion caused this change. */
   cascadedFrom?: Id;
+  importId?: Id;
 };
 
 /** Resolves `mutations` to row changes in execution order, with cascades and without no-ops. */

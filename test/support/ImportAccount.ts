@@ -51,8 +51,8 @@ export class ImportAccount {
 
   importFile(content, options) {
     const plan = this.planFile(content, options);
-    for (const { mutations, keepStamps } of listBatches(plan.format, plan.items)) {
-      this.commit(mutations, { keepStamps });
+    for (const batch of listBatches(plan.format, plan.items, randomUUID())) {
+      this.commit(batch.mutations, batch.options);
     }
     return { ...plan, ...this.rows };
   }

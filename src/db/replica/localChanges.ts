@@ -17,11 +17,7 @@ export function commitChanges(
 ): Replica {
   const ops = changes
     .filter((change) => !change.cascadedFrom)
-    .map(({ table, id, before, after, stamp }, index) =>
-      after
-        ? buildUpsertOp(`${opIdPrefix}${index}`, table, after, before)
-        : buildDeleteOp(`${opIdPrefix}${index}`, table, id, stamp, before),
-    );
+    .map((change, index) => buildOp(`${opIdPrefix}${index}`, change));
   return updateSync(applyChanges(replica, changes), {
     queue: enqueueOps(replica.sync, ops),
     unsentOpId: ops.at(-1)?.id ?? null,
@@ -74,6 +70,13 @@ function isSupersededBy(earlier: UpsertOp, later: UpsertOp): boolean {
     earlier.changed !== undefined &&
     earlier.changed.every((field) => later.changed?.includes(field))
   );
+}
+
+function buildOp(opId: string, { table, id, before, after, stamp, importId }: RowChange): SyncOp {
+  const op = after
+    ? buildUpsertOp(opId, table, after, before)
+    : buildDeleteOp(opId, table, id, stamp, before);
+  return importId ? { ...op, import_id: importId } : op;
 }
 
 function toMutation(op: SyncOp): Mutation {

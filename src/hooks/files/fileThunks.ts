@@ -43,14 +43,14 @@ export function planFile(
 /** Resolves to the batches that undo `batches`. */
 export function commitBatches(
   batches: readonly Batch[],
-  options: RunOptions,
+  runOptions: RunOptions,
 ): AppThunk<Promise<Batch[]>> {
   return async (dispatch) => {
-    const task = mapItems(batches, ({ mutations, keepStamps }) => ({
-      mutations: dispatch(commitMutations(mutations, { keepStamps })),
-      keepStamps: false,
+    const task = mapItems(batches, ({ mutations, options }) => ({
+      mutations: dispatch(commitMutations(mutations, options)),
+      options: { importId: options.importId },
     }));
-    return (await runTask(task, options)).reverse();
+    return (await runTask(task, runOptions)).reverse();
   };
 }
 

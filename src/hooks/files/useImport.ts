@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { Records } from '@/db/buckets';
 import { useServices } from '@/services/ServicesContext';
+import { createId } from '@/shared/createId';
 import { playHaptic } from '@/shared/haptics';
 import { listBatches, type Batch } from '@domain/files/batches';
 import { ImportError } from '@domain/files/ImportError';
@@ -92,7 +93,7 @@ export function useImport() {
       : preview.plan;
     const items = listItemsToWrite(plan.items, appliesChanges);
     const undoBatches = await store.dispatch(
-      commitBatches(listBatches(plan.format, items), options),
+      commitBatches(listBatches(plan.format, items, createId()), options),
     );
     playHaptic('success');
     setState({ step: 'done', result: { isRestore: plan.format === 'backup', items, undoBatches } });
