@@ -46,7 +46,8 @@ export function shiftRule(rule: Rule, start: LocalDate, dayCount: number): Rule 
 
   if (rule.frequency === 'DAILY' || rule.frequency === 'WEEKLY') {
     if (rule.byMonth.length + rule.byMonthDay.length > 0) return null;
-    const shiftWeekday = (weekday: number) => (weekday + dayCount + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+    const shiftWeekday = (weekday: number) =>
+      (weekday + (dayCount % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
     return {
       ...rule,
       until,

@@ -3,48 +3,29 @@ import {
   addMonths,
   countDaysBetween,
   getLatestDate,
-  toEpochDay,
   type LocalDate,
 } from '../../dates/localDate';
 import { deriveId, type Id } from '../../records/ids';
 import type { CalendarEvent } from '../../records/types';
-import {
-  findNextOccurrenceDate,
-  isOccurrenceDate,
-  listOccurrenceDates,
-} from '../../recurrence/expand';
+import { isOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule, type Rule } from '../../recurrence/rule';
 import { shiftRule } from '../adaptRule';
 import type { Adaptations } from '../fitText';
-import { getEpochDay, getWallDate, MS_PER_DAY, type TimeZone } from '../timeZones';
+import type { TimeZone } from '../timeZones';
+import { groupDatesByLocalTime, type LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
 import { splitIntoSegments } from './segments';
+import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 
 export type EventInput = Omit<CalendarEvent, 'created_at' | 'updated_at'>;
 
-/** Everything that a file says about one UID. Dates are in the zone of `event.start`. */
-export type SourceSeries = {
-  id: Id;
-  event: SourceEvent;
-  rule: Rule | null;
-  /** What happens on a date instead of, or in addition to, the rule. Null cancels that date. */
-  overrides: Map<LocalDate, SourceEvent | null>;
-};
-
 /** How far a series that no local rule can express is written out as single events. */
 const EXPANSION_YEARS = 5;
 const MAX_EXPANDED_COUNT = 1000;
-const OFFSET_SAMPLE_DAYS = [91, 182, 273];
 
 export function getSegmentId(id: Id, index: number): Id {
   return index === 0 ? id : deriveId(id, `segment:${index}`);
-}
-
-export function moveEvent(event: SourceEvent, date: LocalDate): SourceEvent {
-  const dayCount = toEpochDay(date) - getEpochDay(event.start.wallTime);
-  const wallTime = event.start.wallTime + dayCount * MS_PER_DAY;
-  return { ...event, start: { ...event.start, wallTime } };
 }
 
 /** One row for each local segment of `event`. Only the first keeps the reminder. */
@@ -71,40 +52,22 @@ function buildSingleRows(
   }));
 }
 
-/** Whether the gap between the two zones changes in the year after `epochMs`. */
-function hasSeasonalGap(zone: TimeZone, deviceZone: TimeZone, epochMs: number): boolean {
-  const getGap = (time: number) => zone(time) - deviceZone(time);
-  return OFFSET_SAMPLE_DAYS.some((days) => getGap(epochMs + days * MS_PER_DAY) !== getGap(epochMs));
-}
-
 /** A series row, and the number of days by which its dates follow those in the file. */
 type LocalSeries = { row: EventInput; dayShift: number };
 
-/** One series for each local segment, or null if `rule` cannot be shifted to one of them. */
+/**
+ * One series for each local segment of the occurrence for `referenceDate`, or null if `rule` cannot
+ * be shifted to one of them.
+ */
 function buildLocalSeries(
-  { id, event }: SourceSeries,
+  source: SourceSeries,
   rule: Rule,
-  { deviceZone, today }: LocalCalendar,
+  referenceDate: LocalDate,
+  deviceZone: TimeZone,
   adaptations: Adaptations,
 ): LocalSeries[] | null {
-  const startDate = getWallDate(event.start.wallTime);
-
-  // A stored series has one floating time, so it takes the time that is right for its next date.
-  let referenceDate = startDate;
-  if (!event.start.isDate && event.start.zone !== deviceZone) {
-    const nextDate = findNextOccurrenceDate(formatRule(rule), startDate, addDays(today, -1));
-    referenceDate = nextDate ?? startDate;
-    if (
-      rule.frequency !== 'YEARLY' &&
-      hasSeasonalGap(event.start.zone, deviceZone, Date.parse(referenceDate))
-    ) {
-      adaptations.add(
-        'It keeps one local time all year, though its time zone’s clocks change differently from yours.',
-      );
-    }
-  }
-
-  const rows = buildSingleRows(id, moveEvent(event, referenceDate), deviceZone, adaptations);
+  const { id, startDate } = source;
+  const rows = buildSingleRows(id, getOccurrence(source, referenceDate), deviceZone, adaptations);
   const toFirstOccurrence = (date: LocalDate) =>
     addDays(startDate, countDaysBetween(referenceDate, date));
   const series = rows.map((row) => {
@@ -147,7 +110,23 @@ function listExpandedDates(rule: Rule, start: LocalDate, today: LocalDate): Loca
   return listOccurrenceDates(formatRule(rule), start, range).slice(-MAX_EXPANDED_COUNT);
 }
 
-type LocalCalendar = { deviceZone: TimeZone; today: LocalDate };
+/** The occurrences for `dates` and every override, each with the rows that would hold it alone. */
+function listDateRows(
+  source: SourceSeries,
+  dates: readonly LocalDate[],
+  deviceZone: TimeZone,
+  adaptations: Adaptations,
+): { date: LocalDate; rows: EventInput[] }[] {
+  const { id, startDate, rule, overrides } = source;
+  const events = new Map([
+    ...dates.map((date) => [date, getOccurrence(source, date)] as const),
+    ...overrides,
+  ]);
+  return [...events].map(([date, event]) => {
+    const rowId = !rule && date === startDate ? id : deriveId(id, `single:${date}`);
+    return { date, rows: event ? buildSingleRows(rowId, event, deviceZone, adaptations) : [] };
+  });
+}
 
 /** The rows that hold `source` in the device's local time. Series precede their exceptions. */
 export function buildEventRows(
@@ -155,36 +134,35 @@ export function buildEventRows(
   calendar: LocalCalendar,
   adaptations: Adaptations,
 ): EventInput[] {
-  const { id, event, rule, overrides } = source;
-  const startDate = getWallDate(event.start.wallTime);
-  const buildDateRows = (date: LocalDate, dateEvent: SourceEvent | null) => {
-    if (!dateEvent) return [];
-    const rowId = !rule && date === startDate ? id : deriveId(id, `single:${date}`);
-    return buildSingleRows(rowId, dateEvent, calendar.deviceZone, adaptations);
-  };
+  const { startDate, rule } = source;
+  const { deviceZone, today } = calendar;
+  const buildSingleEvents = (dates: readonly LocalDate[]) =>
+    listDateRows(source, dates, deviceZone, adaptations).flatMap(({ rows }) => rows);
+  if (!rule) return buildSingleEvents([startDate]);
 
-  const localSeries = rule && buildLocalSeries(source, rule, calendar, adaptations);
+  const rrule = formatRule(rule);
+  const { referenceDate, deviatingDates } = groupDatesByLocalTime(
+    source,
+    rrule,
+    calendar,
+    adaptations,
+  );
+  const localSeries = buildLocalSeries(source, rule, referenceDate, deviceZone, adaptations);
   if (!localSeries) {
-    if (rule) {
-      adaptations.add(
-        `Its repeat can’t be said in local dates, so it comes in as single events, up to ${EXPANSION_YEARS} years ahead.`,
-      );
-    }
-    const dates = rule ? listExpandedDates(rule, startDate, calendar.today) : [startDate];
-    const events = new Map([
-      ...dates.map((date) => [date, moveEvent(event, date)] as const),
-      ...overrides,
-    ]);
-    return [...events].flatMap(([date, dateEvent]) => buildDateRows(date, dateEvent));
+    adaptations.add(
+      `Its repeat can’t be said in local dates, so it comes in as single events, up to ${EXPANSION_YEARS} years ahead.`,
+    );
+    return buildSingleEvents(listExpandedDates(rule, startDate, today));
   }
 
-  const exceptions = [...overrides].flatMap(([date, dateEvent]) => {
-    const rows = buildDateRows(date, dateEvent);
-    if (!isOccurrenceDate(formatRule(rule), startDate, date)) return rows;
-    return [
-      ...localSeries.map((series, index) => buildException(series, date, rows[index])),
-      ...rows.slice(localSeries.length),
-    ];
-  });
+  const exceptions = listDateRows(source, deviatingDates, deviceZone, adaptations).flatMap(
+    ({ date, rows }) => {
+      if (!isOccurrenceDate(rrule, startDate, date)) return rows;
+      return [
+        ...localSeries.map((series, index) => buildException(series, date, rows[index])),
+        ...rows.slice(localSeries.length),
+      ];
+    },
+  );
   return [...localSeries.map(({ row }) => row), ...exceptions];
 }

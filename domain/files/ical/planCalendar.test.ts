@@ -328,3 +328,71 @@ describe('a second import', () => {
     expect(listSchedule(result)).toEqual(['2027-02-01 10:00-11:00']);
   });
 });
+
+describe('an override with RANGE=THISANDFUTURE', () => {
+  const SERIES = buildVevent(...MORNING, 'RRULE:FREQ=WEEKLY;BYDAY=MO;COUNT=4');
+  const RANGE = 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270215T100000';
+  const MOVE = buildVevent(RANGE, 'DTSTART:20270216T140000', 'DTEND:20270216T143000');
+
+  test('moves every later occurrence', () => {
+    expect(listSchedule(importCalendar([SERIES, MOVE]))).toEqual([
+      '2027-02-01 10:00-11:00',
+      '2027-02-08 10:00-11:00',
+      '2027-02-16 14:00-14:30',
+      '2027-02-23 14:00-14:30',
+    ]);
+  });
+
+  test('yields to a later override of one date', () => {
+    const cancellation = buildVevent('RECURRENCE-ID:20270222T100000', 'STATUS:CANCELLED');
+    expect(listSchedule(importCalendar([SERIES, MOVE, cancellation])).at(-1)).toBe(
+      '2027-02-16 14:00-14:30',
+    );
+  });
+
+  test('ends the series if it is cancelled', () => {
+    const result = importCalendar([SERIES, buildVevent(RANGE, 'STATUS:CANCELLED')]);
+    expect(listSchedule(result)).toEqual(['2027-02-01 10:00-11:00', '2027-02-08 10:00-11:00']);
+  });
+});
+
+describe('a series from a zone with other daylight saving dates', () => {
+  function buildSeries(time, rrule) {
+    const start = `DTSTART;TZID=America/New_York:20270308T${time}00`;
+    return buildVevent('SUMMARY:Stand-up', start, 'DURATION:PT20M', `RRULE:${rrule}`);
+  }
+
+  test('has the right local time on every date', () => {
+    const result = importCalendar([buildSeries('0900', 'FREQ=WEEKLY')], 'Europe/Berlin');
+    expect(listSchedule(result, '2027-03-31')).toEqual([
+      '2027-03-08 15:00-15:20',
+      '2027-03-15 14:00-14:20',
+      '2027-03-22 14:00-14:20',
+      '2027-03-29 15:00-15:20',
+    ]);
+  });
+
+  test('changes its local date when the difference crosses midnight', () => {
+    const result = importCalendar([buildSeries('1830', 'FREQ=WEEKLY')], 'Europe/Berlin');
+    expect(listSchedule(result, '2027-03-20')).toEqual([
+      '2027-03-09 00:30-00:50',
+      '2027-03-15 23:30-23:50',
+    ]);
+  });
+
+  test('is unchanged by a second import', () => {
+    const account = new ImportAccount();
+    const text = buildCalendarText(buildSeries('0900', 'FREQ=WEEKLY'));
+    account.importFile(text);
+    expect(account.planFile(text).items[0].outcome).toBe('unchanged');
+  });
+
+  test('loses its later exceptions when a second import ends it', () => {
+    const account = new ImportAccount();
+    account.importFile(buildCalendarText(buildSeries('0900', 'FREQ=WEEKLY')));
+    const result = account.importFile(
+      buildCalendarText(buildSeries('0900', 'FREQ=WEEKLY;COUNT=1')),
+    );
+    expect(listSchedule(result)).toEqual(['2027-03-08 15:00-15:20']);
+  });
+});

@@ -1,6 +1,8 @@
 import { groupBy } from '../../collections';
-import { deriveId } from '../../records/ids';
+import { deriveId, type Id } from '../../records/ids';
 import { deleteRow } from '../../records/mutations';
+import type { CalendarEvent } from '../../records/types';
+import { isOccurrenceDate } from '../../recurrence/expand';
 import { toSingleLine, type Adaptations } from '../fitText';
 import { ImportError } from '../ImportError';
 import { assertItemCount } from '../limits';
@@ -9,24 +11,19 @@ import { planTodos } from '../planTodos';
 import { mapItems, runSubtask, type Task } from '../task';
 import { getWallDate } from '../timeZones';
 import type { ImportContext, ImportPlan, PlanItem } from '../types';
-import { buildEventRows, getSegmentId, moveEvent, type SourceSeries } from './buildEventRows';
-import {
-  getText,
-  listProperties,
-  parseBlock,
-  splitCalendar,
-  type Block,
-  type Component,
-} from './components';
-import { isCancelled, readEvent, readRule, type SourceEvent } from './readEvent';
+import { buildEventRows, getSegmentId, type EventInput } from './buildEventRows';
+import { getText, parseBlock, splitCalendar, type Block, type Component } from './components';
+import { isCancelled, readEvent } from './readEvent';
 import { readTodo } from './readTodo';
 import { MAX_SEGMENT_COUNT } from './segments';
-import { createZones, getSeriesDate, readTimes, toZone, type Zones } from './times';
+import { readSeries, type EventGroup } from './sourceSeries';
+import { createZones, toZone, type Zones } from './times';
 
-type EventContext = ImportContext & { zones: Zones; existingRows: RowIndex<'events'> };
-
-/** A VEVENT with those that override its occurrences. `key` identifies it across imports. */
-type EventGroup = { key: string; main: Component; overrides: Component[] };
+type EventContext = ImportContext & {
+  zones: Zones;
+  existingRows: RowIndex<'events'>;
+  exceptionsBySeries: ReadonlyMap<Id | null, readonly CalendarEvent[]>;
+};
 
 function getSequence(component: Component): number {
   return Number(getText(component, 'sequence') ?? 0);
@@ -62,36 +59,22 @@ function groupEvents(components: readonly Component[]): EventGroup[] {
   });
 }
 
-function readOverrides(
-  { main, overrides }: EventGroup,
-  event: SourceEvent,
-  zones: Zones,
-  adaptations: Adaptations,
-): SourceSeries['overrides'] {
-  const byDate: SourceSeries['overrides'] = new Map();
-  for (const time of readTimes(main, 'rdate', zones, adaptations)) {
-    const date = getSeriesDate(time, event.start);
-    const keepsTime = time.isDate || event.start.isDate;
-    byDate.set(date, keepsTime ? moveEvent(event, date) : { ...event, start: time });
-  }
-  for (const time of readTimes(main, 'exdate', zones, adaptations)) {
-    byDate.set(getSeriesDate(time, event.start), null);
-  }
-  for (const override of overrides) {
-    const [time] = readTimes(override, 'recurrence-id', zones, adaptations);
-    if (!time) {
-      adaptations.add('A change to one of its dates couldn’t be read.');
-      continue;
-    }
-    if (listProperties(override, 'recurrence-id')[0]?.[1].range) {
-      adaptations.add('A change to “this and following” dates applies to the first of them only.');
-    }
-    const replacement = isCancelled(override)
-      ? null
-      : readEvent(override, zones, adaptations, main);
-    byDate.set(getSeriesDate(time, event.start), replacement);
-  }
-  return byDate;
+/** The rows of an earlier import of the event `id` that `rows` leave without a date. */
+function listObsoleteIds(id: Id, rows: readonly EventInput[], context: EventContext): Id[] {
+  const segmentIds = Array.from({ length: MAX_SEGMENT_COUNT }, (_, index) =>
+    getSegmentId(id, index),
+  );
+  const exceptionIds = rows.flatMap(({ id: seriesId, rrule, date }) =>
+    (context.exceptionsBySeries.get(seriesId) ?? [])
+      .filter(
+        ({ original_date }) =>
+          !(rrule && original_date && isOccurrenceDate(rrule, date, original_date)),
+      )
+      .map((exception) => exception.id),
+  );
+  return [...segmentIds, ...exceptionIds].filter(
+    (rowId) => context.existingRows.has(rowId) && !rows.some((row) => row.id === rowId),
+  );
 }
 
 function planEvent(group: EventGroup, context: EventContext): PlanItem {
@@ -111,12 +94,8 @@ function planEvent(group: EventGroup, context: EventContext): PlanItem {
   const id = existingRows.has(group.key)
     ? group.key
     : deriveId(context.userId, `event:${group.key}`);
-  const rule = readRule(group.main, event.start, adaptations);
-  const overrides = readOverrides(group, event, zones, adaptations);
-  const rows = buildEventRows(
-    { id, event, rule, overrides },
-    { deviceZone: zones.device, today },
-    adaptations,
+  const rows = readSeries(id, group, event, zones, adaptations).flatMap((series) =>
+    buildEventRows(series, { deviceZone: zones.device, today }, adaptations),
   );
   const [mainRow] = rows;
   if (!mainRow) return skipItem(label, 'It was cancelled.');
@@ -131,10 +110,7 @@ function planEvent(group: EventGroup, context: EventContext): PlanItem {
   const item = planItem({ ...label, date: mainRow.date, schedule }, inputs, adaptations, context);
   if (item.outcome !== 'changed' || id === group.key) return item;
 
-  // An event that no longer runs past midnight loses the segments of its earlier import.
-  const deletions = Array.from({ length: MAX_SEGMENT_COUNT }, (_, index) => getSegmentId(id, index))
-    .filter((rowId) => existingRows.has(rowId) && !rows.some((row) => row.id === rowId))
-    .map((rowId) => deleteRow('events', rowId));
+  const deletions = listObsoleteIds(id, rows, context).map((rowId) => deleteRow('events', rowId));
   return { ...item, mutations: [...item.mutations, ...deletions] };
 }
 
@@ -162,6 +138,7 @@ export function* planCalendar(text: string, context: ImportContext): Task<Import
     ...context,
     zones,
     existingRows: indexRows<'events'>(context.rows.events),
+    exceptionsBySeries: groupBy(context.rows.events, (event) => event.series_id),
   };
   const groups = groupEvents(components.get('vevent') ?? []);
   const eventItems = yield* runSubtask(
