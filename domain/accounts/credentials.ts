@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { countCodePoints } from '../text/text';
+import { countCodePoints, toHalfWidth } from '../text/text';
 
 // These messages appear under form fields. Parse with `parseFields` from records/validation.
 
@@ -19,7 +19,12 @@ const CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH}-digit code from the e-mail.
 const emailField = z.pipe(
   z
     .string(EMAIL_MESSAGE)
-    .check(z.trim(), z.toLowerCase(), z.maxLength(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)),
+    .check(
+      z.overwrite(toHalfWidth),
+      z.trim(),
+      z.toLowerCase(),
+      z.maxLength(MAX_EMAIL_LENGTH, EMAIL_MESSAGE),
+    ),
   z.email(EMAIL_MESSAGE),
 );
 
@@ -34,7 +39,7 @@ const newPasswordField = z.string(SHORT_PASSWORD_MESSAGE).check(
 );
 
 const resetCodeField = z.string(CODE_MESSAGE).check(
-  z.overwrite((code) => code.replace(/\s/g, '')),
+  z.overwrite((code) => toHalfWidth(code).replace(/\s/g, '')),
   z.regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), CODE_MESSAGE),
 );
 

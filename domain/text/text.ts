@@ -3,6 +3,7 @@ export const MAX_TEXT_LENGTH = 10_000;
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const FULL_WIDTH_FORM = /[\uFF01-\uFF5E]/g;
 
 /** The length that every limit uses. It equals PostgreSQL's `char_length`. */
 export function countCodePoints(text: string): number {
@@ -32,4 +33,14 @@ export function compareStrings(left: string, right: string): number {
 /** `formatCount(2, 'goal')` returns "2 goals". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "a, b and c" */
+export function formatList(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** Replaces full-width forms, such as "３", with their ASCII characters. Offsets are unchanged. */
+export function toHalfWidth(text: string): string {
+  return text.replace(FULL_WIDTH_FORM, (character) => character.normalize('NFKC'));
 }

@@ -259,3 +259,26 @@ describe('a TickTick backup', () => {
     ]);
   });
 });
+
+describe('characters that stand in for ASCII', () => {
+  const importTodo = (text) => new ImportAccount().importFile(text).todos[0];
+
+  test('a full-width digit gives a Todoist priority', () => {
+    expect(importTodo('TYPE,CONTENT,PRIORITY\ntask,Paint,１').priority).toBe('high');
+  });
+
+  test.each(['２０２７／０３／１９', '2027\u201103\u201119', '\u200E19/\u200E03/\u200E2027'])(
+    'the date %j is read',
+    (text) => {
+      expect(importTodo(`Title,Due\nPaint,${text}`).due_date).toBe('2027-03-19');
+    },
+  );
+
+  test('a title keeps them', () => {
+    expect(importTodo('Ｔｉｔｌｅ\n第３章 – 下書き').title).toBe('第３章 – 下書き');
+  });
+
+  test('a Todoist priority that cannot be read goes into the note', () => {
+    expect(importTodo('TYPE,CONTENT,PRIORITY\ntask,Paint,soon').note).toBe('Priority: soon');
+  });
+});

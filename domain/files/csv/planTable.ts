@@ -22,7 +22,7 @@ const DIALECTS: Record<'todoist' | 'ticktick' | 'spreadsheet', Dialect> = {
     readRow: readTodoistRow,
     nestRows: nestTodoistRows,
     listNotices: ({ rows }) =>
-      rows.some(({ type }) => type === 'section')
+      rows.some(({ type }) => type?.toLowerCase() === 'section')
         ? ['Waylight has no sections, so all to-dos join one list.']
         : [],
   },

@@ -1,5 +1,6 @@
 import { toInstant, type Instant } from '../../dates/instant';
 import type { Priority } from '../../records/constants';
+import { foldText } from '../../text/search';
 import { chooseReminder } from '../ical/reminders';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
 import { toEpochMs } from '../timeZones';
@@ -71,7 +72,7 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
 }
 
 function readGoal(todo: SourceTodo, title: string, { goals }: ReaderContext): void {
-  const goal = goals.find((candidate) => candidate.title === title);
+  const goal = goals.find((candidate) => foldText(candidate.title) === foldText(title));
   // Titles are not unique, so a to-do that already exists keeps its link.
   if (goal) todo.initialFields.goal_id = goal.id;
   else {

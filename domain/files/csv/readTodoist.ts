@@ -1,17 +1,23 @@
 import type { Priority } from '../../records/constants';
-import { createSourceTodo, type SourceTodo } from '../sourceTodo';
+import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
 import { readDueDate, type ReaderContext } from './readSchedule';
 import type { TableRow } from './table';
 
-const PRIORITIES: Record<number, Priority> = { 1: 'high', 2: 'medium', 3: 'low' };
+const PRIORITIES: Record<number, Priority> = {
+  0: 'none',
+  1: 'high',
+  2: 'medium',
+  3: 'low',
+  4: 'none',
+};
 const NON_TASK_TYPES = ['note', 'section', 'meta'];
 
 export function readTodoistRow(row: TableRow, context: ReaderContext): SourceTodo {
   const { title = '', note = '', date = '', deadline = '' } = row;
-  const todo = createSourceTodo(title, title, {
-    priority: PRIORITIES[Number(row.priority)] ?? 'none',
-  });
+  const priority = PRIORITIES[Number(row.priority ?? 0)];
+  const todo = createSourceTodo(title, title, { priority });
   todo.paragraphs.push(note);
+  if (row.priority && !priority) keepUnreadValue(todo, 'Priority', row.priority);
   readDueDate(todo, date || deadline, context);
   if (date && deadline) {
     todo.paragraphs.push(`Deadline: ${deadline}`);

@@ -50,7 +50,10 @@ type Header = { text: string; column: Column | undefined };
 export type Table = { headers: Header[]; rows: TableRow[] };
 
 const COLUMNS = Object.keys(COLUMN_NAMES) as Column[];
+const TEXT_COLUMNS: readonly Column[] = ['title', 'goal', 'checklist', 'listName', 'tags'];
 const DELIMITERS = [',', ';', '\t', '|'];
+const INVISIBLE_MARK = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const DASH = /[\u2010-\u2015\u2212]/g;
 
 /** The header is sought within this many characters, below any title or preamble. */
 const PREVIEW_LENGTH = 50_000;
@@ -60,9 +63,14 @@ function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }
 
+/** Replaces the digits, spaces and dashes that keyboards and spreadsheets substitute for ASCII. */
+function normalizeValue(cell: string): string {
+  return cell.normalize('NFKC').replace(INVISIBLE_MARK, '').replace(DASH, '-').trim();
+}
+
 function matchHeaders(cells: readonly string[]): Header[] {
   const headers: Header[] = cells.map((cell) => ({ text: cell.trim(), column: undefined }));
-  const names = cells.map((cell) => foldText(cell).replace(/[^a-z]/g, ''));
+  const names = cells.map((cell) => foldText(normalizeValue(cell)).replace(/[^a-z]/g, ''));
   for (const column of COLUMNS) {
     const header = COLUMN_NAMES[column]
       .split(' ')
@@ -99,11 +107,16 @@ function unescapeFormula(cell: string): string {
   return cell.replace(/^'(?='*[=+\-@\t\r])/, '');
 }
 
+function readCell(cell: string, column: Column): string {
+  const text = unescapeFormula(cell);
+  if (column === 'note') return text;
+  return TEXT_COLUMNS.includes(column) ? text.trim() : normalizeValue(text);
+}
+
 function buildRow(cells: readonly string[], headers: readonly Header[]): TableRow {
   const row: TableRow = { surplus: cells.slice(headers.length).filter(isFilled) };
   headers.forEach(({ column }, index) => {
-    const cell = unescapeFormula(cells[index] ?? '');
-    if (column) row[column] = column === 'note' ? cell : cell.trim();
+    if (column) row[column] = readCell(cells[index] ?? '', column);
   });
   return row;
 }

@@ -6,6 +6,7 @@ import { resolveInstant, toLocalDate, toLocalTime } from '../../dates/instant';
 import { addDays, type LocalDate } from '../../dates/localDate';
 import type { LocalTime } from '../../dates/localTime';
 import type { TextSpan } from '../../text/search';
+import { toHalfWidth } from '../../text/text';
 import { EMPTY_SCHEDULE, type TodoSchedule } from '../schedule';
 
 export type ScheduleContext = DateContext & {
@@ -52,7 +53,7 @@ function scanPhrases(scanner: PhraseScanner, context: ScheduleContext) {
  * Tuesday at 8am". A time sets a reminder at that time. Returns null if `text` has no such phrase.
  */
 export function parseSchedule(text: string, context: ScheduleContext): ParsedSchedule | null {
-  const scanner = new PhraseScanner(text);
+  const scanner = new PhraseScanner(toHalfWidth(text));
   const { repeat, time, date } = scanPhrases(scanner, context);
   if (!repeat && !time && !date) return null;
 
