@@ -23,6 +23,12 @@ export function SwipeSurface({
   const dragRef = useRef<Drag | null>(null);
   const wasDraggedRef = useRef(false);
 
+  function endDrag(isReleased: boolean) {
+    const offset = dragRef.current?.offset ?? null;
+    dragRef.current = null;
+    if (offset !== null) onDragEnd(isReleased ? offset : 0);
+  }
+
   function handlePointerDown({ button, clientX, clientY }: PointerEvent) {
     wasDraggedRef.current = false;
     if (button === 0 && minOffset < maxOffset)
@@ -48,12 +54,6 @@ export function SwipeSurface({
     }
     drag.offset = Math.min(Math.max(drag.startOffset + distanceX, minOffset), maxOffset);
     setDragOffset(drag.offset);
-  }
-
-  function endDrag(isReleased: boolean) {
-    const offset = dragRef.current?.offset ?? null;
-    dragRef.current = null;
-    if (offset !== null) onDragEnd(isReleased ? offset : 0);
   }
 
   // A mouse drag ends with a click. A click from the keyboard has a `detail` of 0.

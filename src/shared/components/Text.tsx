@@ -1,8 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import type { Tone } from '@/theme/theme';
-import { useTheme } from '@/theme/ThemeProvider';
+import { TONES, type Tone } from '@/theme/theme';
 import type { TextVariant } from '@/theme/typography';
 
 type TextProps = NativeTextProps & {
@@ -24,13 +23,13 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      style={[styles[variant], align && styles[align], { color: color ?? colors[tone] }, style]}
+      style={[styles[variant], align && styles[align], color ? { color } : toneStyles[tone], style]}
       {...props}
     />
   );
@@ -41,3 +40,8 @@ const useStyles = createStyles(({ typography }) => ({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));
+
+// Registered styles, because the web resolves an inline style again on each render.
+const useToneStyles = createStyles(({ colors }) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);
