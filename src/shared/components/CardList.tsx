@@ -12,6 +12,7 @@ import { Platform, View } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
+import { useHasSettled } from '../useHasSettled';
 import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
 import { Divider } from './Divider';
@@ -52,7 +53,16 @@ type CardListProps<Item> = Pick<
 };
 
 /** FlashList's default on the web renders more than a second screen of rows on every change. */
-const DRAW_DISTANCE = Platform.select({ web: 150 });
+const BUFFERED_ROWS = { drawDistance: Platform.select({ web: 150, default: 250 }) };
+
+/** New content paints before the rows around the viewport are rendered. */
+const VISIBLE_ROWS_ONLY = { drawDistance: 0, maxItemsInRecyclePool: 0 };
+
+/** By default FlashList mounts two rows at a time, and forces a layout after each pair. */
+const SINGLE_BATCH = { initialDrawBatchSize: 30 };
+
+// The web reports every scroll as a drag, including the one that reveals a new row.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 // New rows at the top must scroll into view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -92,6 +102,7 @@ function SectionedFlashList<Item>({
   const containerRef = useRef<View>(null);
   const listRef = useRef<CardListRef<Item>>(null);
   const appliedResetKeyRef = useRef(scrollResetKey);
+  const hasSettled = useHasSettled(scrollResetKey);
   useListTabOrder(containerRef);
   useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
     ref,
@@ -133,12 +144,14 @@ function SectionedFlashList<Item>({
             entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
           }
           CellRendererComponent={CardListCell}
-          drawDistance={DRAW_DISTANCE}
+          overrideProps={SINGLE_BATCH}
+          {...(hasSettled ? BUFFERED_ROWS : VISIBLE_ROWS_ONLY)}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={empty}
           maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
           {...listProps}
         />
