@@ -66,7 +66,7 @@ export function AgendaScreen() {
         scrollResetKey={deferredQuery}
         sections={sections}
         getKey={(item) => item.key}
-        renderItem={(item, _index, { key }) => (
+        renderItem={(item, key) => (
           <CalendarItemRow
             item={item}
             contextDate={key === EARLIER_SECTION ? undefined : key}

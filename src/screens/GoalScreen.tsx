@@ -19,11 +19,15 @@ export function GoalScreen() {
   const goal = useAppSelector((state) => selectRow(state, 'goals', id));
   const [action, setAction] = useState<GoalAction | null>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const status = goal?.status;
+  const shownStatusRef = useRef(status);
 
   // Closing or reopening replaces the content, which should then be read from its top.
   useEffect(() => {
+    if (status === shownStatusRef.current) return;
+    shownStatusRef.current = status;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [goal?.status]);
+  }, [status]);
 
   if (!goal) return <NotFound subject="goal" />;
 

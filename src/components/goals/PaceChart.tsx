@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
+import { Circle, Path, Svg } from '@/shared/svg';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { PacePoint } from '@domain/progress/paceSeries';
 
 import { buildPaceChartGeometry, CHART_INSET } from './paceChartGeometry';
+import { useGridWidth } from '../routines/useGridWidth';
 
 const CHART_HEIGHT = 104;
 
@@ -23,7 +23,7 @@ type PaceChartProps = {
 export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
   const { colors } = useTheme();
   const today = useToday();
-  const [width, setWidth] = useState(0);
+  const width = useGridWidth();
   const { expectedPath, checkPath, checkArea, marker } = buildPaceChartGeometry(
     series,
     width,
@@ -33,13 +33,7 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
   const baselineY = CHART_HEIGHT - CHART_INSET;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Check-offs against the expected pace. ${markerLabel}`}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={width === 0 && styles.unmeasured}
-    >
+    <View accessible role="img" aria-label={`Check-offs against the expected pace. ${markerLabel}`}>
       <View style={styles.labels}>
         <View style={{ flexGrow: Math.max(markerX, 0) }} />
         <Text variant="label" style={styles.label}>
@@ -47,7 +41,13 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
         </Text>
         <View style={{ flexGrow: Math.max(width - markerX, 0) }} />
       </View>
-      <Svg width="100%" height={CHART_HEIGHT} fill="none">
+      <Svg
+        width="100%"
+        height={CHART_HEIGHT}
+        viewBox={`0 0 ${width} ${CHART_HEIGHT}`}
+        preserveAspectRatio="none"
+        fill="none"
+      >
         <Path d={`M0 ${baselineY}H${width}M${markerX} 2V${baselineY}`} stroke={colors.track} />
         <Path d={checkArea} fill={color} fillOpacity={0.14} />
         <Path d={expectedPath} stroke={colors.muted} strokeWidth={1.25} strokeDasharray="3 4" />
@@ -73,7 +73,6 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
 }
 
 const styles = StyleSheet.create({
-  unmeasured: { opacity: 0 },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flexShrink: 1 },
 });

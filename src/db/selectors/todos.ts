@@ -21,8 +21,8 @@ const groupByDueDate = weakMapMemoize((todos: readonly Todo[]) =>
   groupBy(sortTodos(todos, 'date'), (todo) => todo.due_date),
 );
 
-const groupByGoal = weakMapMemoize((todos: readonly Todo[]) =>
-  groupBy(sortTodos(todos, 'date'), (todo) => todo.goal_id),
+const listGoalTodos = weakMapMemoize((todos: readonly Todo[], goalId: Id) =>
+  sortTodos(filterTodos(todos, { query: '', goalId }), 'date'),
 );
 
 /** The instants at which the local day `date` starts (inclusive) and ends (exclusive). */
@@ -58,9 +58,10 @@ export function selectDoneTodoCount(state: RootState): number {
 }
 
 /** The active goals, and the completed goals that still have open to-dos. */
-export const selectFilterGoals = createSelector(selectGoals, selectOpenTodos, (goals, todos) =>
-  goals.filter((goal) => goal.status === 'active' || groupByGoal(todos).has(goal.id)),
-);
+export const selectFilterGoals = createSelector(selectGoals, selectOpenTodos, (goals, todos) => {
+  const linkedGoalIds = new Set(todos.map((todo) => todo.goal_id));
+  return goals.filter((goal) => goal.status === 'active' || linkedGoalIds.has(goal.id));
+});
 
 export function selectDayTodos(
   state: RootState,
@@ -84,7 +85,7 @@ export function selectTodosDoneOn(state: RootState, date: LocalDate): readonly T
 }
 
 export function selectOpenGoalTodos(state: RootState, goalId: Id): readonly Todo[] {
-  return groupByGoal(selectOpenTodos(state)).get(goalId) ?? NO_TODOS;
+  return listGoalTodos(selectOpenTodos(state), goalId);
 }
 
 /**

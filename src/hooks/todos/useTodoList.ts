@@ -8,7 +8,6 @@ import { useItemState } from '@/shared/useItemState';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { parseSearchTerms } from '@domain/text/search';
 import { reorderTodo } from '@domain/todos/manualOrder';
 import {
   countByView,
@@ -94,7 +93,6 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
     sort,
     /** Changes when the list shows a different set of to-dos. */
     listKey,
-    terms: parseSearchTerms(filter.query),
     sections,
     counts: {
       ...countByView(openTodos, today),

@@ -7,15 +7,14 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
 import { useHasSettled } from '../useHasSettled';
 import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
-import { Divider } from './Divider';
+import { CardListRow } from './CardListRow';
 import { useScrollPadding } from './Screen';
 import { ScreenActivity } from './ScreenActivity';
 import { Section, type SectionProps } from './Section';
@@ -42,7 +41,7 @@ type CardListProps<Item> = Pick<
   /** Must be unique within a section. */
   getKey: (item: Item) => string;
   /** Rows are recycled, so a row must not keep state that belongs to its item. */
-  renderItem: (item: Item, index: number, section: CardListSection<Item>) => ReactNode;
+  renderItem: (item: Item, sectionKey: string) => ReactNode;
   /** Rows of different types are recycled separately. */
   getItemType?: (item: Item) => string;
   /** The list scrolls to the top when this changes, as it should for a new query or filter. */
@@ -97,7 +96,6 @@ function SectionedFlashList<Item>({
   empty,
   ...listProps
 }: CardListProps<Item>) {
-  const styles = useStyles();
   const paddingBottom = useScrollPadding();
   const containerRef = useRef<View>(null);
   const listRef = useRef<CardListRef<Item>>(null);
@@ -121,12 +119,14 @@ function SectionedFlashList<Item>({
       return <View style={styles.heading}>{heading && <Section {...heading} />}</View>;
     }
 
-    const isLast = entry.index === items.length - 1;
     return (
-      <View style={[styles.row, entry.index === 0 && styles.firstRow, isLast && styles.lastRow]}>
-        {renderItem(entry.item, entry.index, entry.section)}
-        {!isLast && <Divider isInset />}
-      </View>
+      <CardListRow
+        item={entry.item}
+        sectionKey={entry.section.key}
+        isFirst={entry.index === 0}
+        isLast={entry.index === items.length - 1}
+        renderItem={renderItem}
+      />
     );
   }
 
@@ -160,27 +160,7 @@ function SectionedFlashList<Item>({
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
+const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -spacing.md },
   heading: { minHeight: spacing.ms },
-  row: {
-    // Stands in for the first row's border, because FlashList ignores height changes of 1 point.
-    paddingTop: 1,
-    overflow: 'hidden',
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.card,
-  },
-  firstRow: {
-    paddingTop: 0,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-}));
+});

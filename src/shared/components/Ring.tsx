@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { Circle, Svg } from '../svg';
 import { Text } from './Text';
 
 const TEXT_SIZE_RATIO = 0.28;
+const ARC_STYLE = { position: 'absolute' } as const;
 
 type RingProps = {
   /** 0–1. Null draws the track only. */
@@ -41,7 +42,7 @@ export function Ring({
       aria-label={label}
       style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg width={size} height={size} style={styles.arc}>
+      <Svg width={size} height={size} style={ARC_STYLE}>
         <Circle {...circle} stroke={colors.track} />
         {progress !== null && progress > 0 && (
           <Circle
@@ -69,5 +70,4 @@ export function Ring({
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  arc: { position: 'absolute' },
 });

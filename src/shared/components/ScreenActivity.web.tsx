@@ -1,4 +1,5 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useSegments } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { Suspense, use, type ReactNode } from 'react';
 
 const PENDING_PROMISE = new Promise<never>(() => {});
@@ -19,5 +20,10 @@ export function ScreenActivity({ children }: ScreenActivityProps) {
 }
 
 function FocusGate({ children }: ScreenActivityProps) {
-  return useIsFocused() ? children : use(PENDING_PROMISE);
+  const isFocused = useIsFocused();
+  const segments: string[] = useSegments();
+  // A tab keeps its layout while another tab is shown.
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const hasLayout = isFocused || (isInTab && segments.includes('(tabs)'));
+  return hasLayout ? children : use(PENDING_PROMISE);
 }

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -31,7 +30,7 @@ type SwipeRowProps = {
 
 /** The actions are mounted only during a swipe. Each also needs a visible control elsewhere. */
 export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: SwipeRowProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const [swipe, setSwipe] = useItemState<{ restOffset: number | null } | null>(itemKey, null);
   const isSwiped = swipe !== null;
   const minOffset = -ACTION_WIDTH * rightActions.length;
@@ -67,6 +66,7 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
         </View>
       )}
       <SwipeSurface
+        backgroundColor={colors.card}
         minOffset={minOffset}
         maxOffset={leftAction ? ACTION_WIDTH : 0}
         restOffset={isSwiped ? swipe.restOffset : 0}
@@ -74,16 +74,10 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
         onDragStart={() => setSwipe({ restOffset: null })}
         onDragEnd={settleRow}
       >
-        <View style={styles.content}>
-          {children}
-          {isSwiped && (
-            <Touchable
-              aria-label="Hide actions"
-              onPress={closeRow}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </View>
+        {children}
+        {isSwiped && (
+          <Touchable aria-label="Hide actions" onPress={closeRow} style={StyleSheet.absoluteFill} />
+        )}
       </SwipeSurface>
     </View>
   );
@@ -93,7 +87,6 @@ type ActionButtonProps = { action: SwipeAction; onPress: (action: SwipeAction) =
 
 function ActionButton({ action, onPress }: ActionButtonProps) {
   const { colors } = useTheme();
-  const styles = useStyles();
   return (
     <Touchable
       onPress={() => onPress(action)}
@@ -107,9 +100,8 @@ function ActionButton({ action, onPress }: ActionButtonProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  content: { backgroundColor: colors.card },
+const styles = StyleSheet.create({
   actions: { position: 'absolute', inset: 0, flexDirection: 'row' },
   spacer: { flex: 1 },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
-}));
+});

@@ -11,6 +11,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 const ACTIVATION_DISTANCE = 12;
 
 export type SwipeSurfaceProps = {
+  /** Covers whatever lies beneath the surface. */
+  backgroundColor?: string;
   minOffset: number;
   maxOffset: number;
   /** The offset to slide to, or null while the pointer controls it. */
@@ -23,6 +25,7 @@ export type SwipeSurfaceProps = {
 };
 
 export function SwipeSurface({
+  backgroundColor,
   minOffset,
   maxOffset,
   restOffset,
@@ -48,7 +51,7 @@ export function SwipeSurface({
 
   return (
     <GestureDetector gesture={pan}>
-      <Animated.View style={slideStyle}>{children}</Animated.View>
+      <Animated.View style={[{ backgroundColor }, slideStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

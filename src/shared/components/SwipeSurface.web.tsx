@@ -10,6 +10,7 @@ type Drag = { startX: number; startY: number; startOffset: number; offset: numbe
 
 /** Uses pointer events, which cost nothing to mount, unlike a gesture handler for each row. */
 export function SwipeSurface({
+  backgroundColor,
   minOffset,
   maxOffset,
   restOffset,
@@ -69,6 +70,7 @@ export function SwipeSurface({
       onPointerCancel={() => endDrag(false)}
       onClickCapture={suppressDragClick}
       style={{
+        backgroundColor,
         touchAction: 'pan-y pinch-zoom',
         userSelect: 'none',
         transform: `translateX(${restOffset ?? dragOffset}px)`,

@@ -1,25 +1,17 @@
-import { createContext, use, type Ref } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, use } from 'react';
 
 import { createStyles } from '@/theme/createStyles';
 
 import { playHaptic, type HapticKind } from '../haptics';
 import { getKeyProps } from './keyboard/getKeyProps';
+import { PressSurface, type PressSurfaceProps } from './PressSurface';
 
 /** Lets a draggable ancestor suppress the click with which a browser ends a mouse drag. */
 export const IsDraggingContext = createContext<() => boolean>(() => false);
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
-  ref?: Ref<View>;
+export type TouchableProps = Omit<PressSurfaceProps, 'pressedStyle' | 'onPress'> & {
   onPress?: () => void;
   haptic?: HapticKind;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** The base of every control: pressed and disabled states, focus ring, keys and haptics. */
@@ -41,16 +33,12 @@ export function Touchable({
   }
 
   return (
-    <Pressable
+    <PressSurface
       role={role}
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [
-        styles.focusRing,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.focusRing, style, disabled && styles.disabled]}
+      pressedStyle={styles.pressed}
       {...getKeyProps(role, handlePress)}
       {...props}
     />

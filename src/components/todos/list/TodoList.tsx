@@ -11,6 +11,7 @@ import { CardList, type CardListSection } from '@/shared/components/CardList';
 import type { MenuItem } from '@/shared/components/sheet/MenuSheet';
 import { getLatestDate } from '@domain/dates/localDate';
 import type { Todo } from '@domain/records/types';
+import { parseSearchTerms } from '@domain/text/search';
 import type { TodoSection } from '@domain/todos/views';
 
 import { TodoRow } from '../TodoRow';
@@ -38,8 +39,9 @@ type TodoListProps = {
 };
 
 export function TodoList({ list, selection, listRef }: TodoListProps) {
-  const { goal, sort, terms, listKey, canMoveTodo, moveTodo, loadMore } = list;
+  const { goal, sort, query, listKey, canMoveTodo, moveTodo, loadMore } = list;
   const { selectedIds, toggleTodo } = selection;
+  const terms = parseSearchTerms(query ?? '');
   const today = useToday();
   const { rescheduleTodos } = useTodoActions();
   const { drag, sections, controls } = useRowDrag(listRef, list.sections, moveTodo);

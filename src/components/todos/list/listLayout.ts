@@ -37,12 +37,16 @@ export function scrollListBy(list: ListHandle, distance: number): void {
   list.scrollToOffset({ offset, animated: false });
 }
 
-/** Scrolls a nearby row just into view, and a distant row to the center. */
+/** Scrolls no farther than it must, because the list renders each row that it passes. */
 export function revealRow(list: ListHandle | null, todoId: Id): void {
   const frame = list && getRowFrame(list, todoId);
   if (!frame) return;
 
   const overflow = getOverflow(list, frame);
   if (Math.abs(overflow) <= MEASURED_DISTANCE) return scrollListBy(list, overflow);
-  void list.scrollToIndex({ index: findRowIndex(list, todoId), viewPosition: 0.5 });
+  void list.scrollToIndex({
+    index: findRowIndex(list, todoId),
+    viewPosition: overflow > 0 ? 1 : 0,
+    viewOffset: Math.sign(overflow) * EDGE_MARGIN,
+  });
 }
