@@ -9,6 +9,7 @@ import {
   getYear,
   isInRange,
   isValidDate,
+  listDates,
   type DateRange,
   type LocalDate,
   type Month,
@@ -42,6 +43,13 @@ export function turnPage(
       ? addDays(date, step * DAYS_PER_WEEK)
       : getOpeningDate(getMonth(addMonths(date, step)), today);
   return isBrowsableDate(nextDate) ? nextDate : date;
+}
+
+/** Includes every date on the pages of `month` and of the months before and after it. */
+export function listNearbyDates(month: Month): LocalDate[] {
+  const start = addDays(addMonths(`${month}-01`, -1), -DAYS_PER_WEEK);
+  const end = addDays(addMonths(`${month}-01`, 2), DAYS_PER_WEEK);
+  return listDates({ start, end });
 }
 
 /** Negative when the month of `to` precedes that of `from`. */

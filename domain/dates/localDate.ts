@@ -102,7 +102,8 @@ export function getWeekRange(date: LocalDate, weekStart: WeekStart): DateRange {
 }
 
 export function countDaysInMonth(date: LocalDate): number {
-  return toMoment(date).daysInMonth();
+  // Day 0 of the next month is the last day of this one.
+  return new Date(Date.UTC(getYear(date), Number(date.slice(5, 7)), 0)).getUTCDate();
 }
 
 export function getMonthRange(date: LocalDate): DateRange {

@@ -107,7 +107,11 @@ function matchesWeekNumber({ byWeekNo, firstWeekday }: Rule, epochDay: number): 
 }
 
 function matchesDay(rule: Rule, epochDay: number): boolean {
-  const { year, month, weekday } = getDateParts(epochDay);
+  const { year, month, dayOfMonth, weekday } = getDateParts(epochDay);
+  // Rejects most days of a monthly or yearly rule before any span is computed.
+  const isOtherDay = (position: number) => position > 0 && position !== dayOfMonth;
+  if (rule.byMonthDay.length > 0 && rule.byMonthDay.every(isOtherDay)) return false;
+
   const weekdayParts = rule.byDay.filter((part) => part.weekday === weekday);
   if (rule.byDay.length > 0 && weekdayParts.length === 0) return false;
   if (rule.byMonth.length > 0 && !rule.byMonth.includes(month)) return false;

@@ -9,8 +9,9 @@ import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigation';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Screen } from '@/shared/components/Screen';
+import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
 import { spacing } from '@/theme/tokens';
-import { getMonth, type Month } from '@domain/dates/localDate';
+import { getMonth } from '@domain/dates/localDate';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
 
@@ -20,7 +21,9 @@ export function CalendarScreen() {
   const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
-  const summaryMonth = useDeferredValue<Month | null>(getMonth(selectedDate), null);
+  // Only the grid is preloaded. The day's list would be out of date by the first visit.
+  const hasBeenFocused = useHasBeenFocused();
+  const summaryMonth = useDeferredValue(hasBeenFocused ? getMonth(selectedDate) : null, null);
 
   const grid = (
     <CalendarGrid
@@ -61,7 +64,7 @@ export function CalendarScreen() {
         {hasTwoColumns && summary}
       </View>
       <View style={hasTwoColumns && styles.column}>
-        <DayPanel date={selectedDate} />
+        {hasBeenFocused && <DayPanel date={selectedDate} />}
         {!hasTwoColumns && summary}
       </View>
     </Screen>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { selectWeekStart } from '@/db/selectors/rows';
+import { useAdjacentMonths } from '@/hooks/calendar/useAdjacentMonths';
 import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
 import { formatMonthYear } from '@/shared/format';
@@ -34,6 +35,7 @@ export function CalendarGrid({
   const titleLineCount = isFull
     ? countTitleLines(fullHeight / countWeekRows(month, weekStart))
     : null;
+  useAdjacentMonths(month);
 
   return (
     <Card
@@ -48,7 +50,7 @@ export function CalendarGrid({
             <WeekRow week={getWeekRange(selectedDate, weekStart)} />
           ) : (
             <MonthGrid
-              month={month}
+              initialMonth={month}
               weekStart={weekStart}
               height={isFull ? fullHeight : MONTH_HEIGHT}
             />

@@ -1,5 +1,4 @@
 import { dequal } from 'dequal/lite';
-import { use } from 'react';
 import { View } from 'react-native';
 
 import { selectDayContents } from '@/db/selectors/calendar';
@@ -14,18 +13,18 @@ import { getDayOfMonth, type LocalDate } from '@domain/dates/localDate';
 
 import { CellTitleList } from './CellTitleList';
 import { DayDots } from './DayDots';
-import { DayNumber, type DayNumberVariant } from './DayNumber';
+import { DayNumber } from './DayNumber';
+import type { DayNumberVariant } from './dayNumberStyle';
 import { DeadlineFlag } from './DeadlineFlag';
 import { Dot } from './Dot';
-import { GridContext, type GridState } from './GridContext';
+import { useGridState, type GridState } from './GridContext';
 import { DAY_NUMBER_SIZES, TITLE_GAP } from './gridMetrics';
 
 type DayCellProps = { date: LocalDate; isOutsideMonth?: boolean };
 
 /** Reduces the selected date to a boolean, so that picking a day re-renders only two buttons. */
 export function DayCell({ date, isOutsideMonth = false }: DayCellProps) {
-  const grid = use(GridContext);
-  if (!grid) throw new Error('DayCell must be rendered inside GridContext.');
+  const grid = useGridState();
   return (
     <DayButton
       date={date}

@@ -6,19 +6,15 @@ import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import {
+  NUMBER_TEXT_VARIANTS,
+  NUMBER_TONES,
+  RING_GAP,
+  RING_OPACITY,
+  RING_WIDTH,
+  type DayNumberProps,
+} from './dayNumberStyle';
 import { DAY_NUMBER_SIZES, MAX_GRID_FONT_SCALE } from './gridMetrics';
-
-const TONES = { selected: 'onGold', today: 'accent', outside: 'muted', plain: 'text' } as const;
-const RING_WIDTH = 2;
-
-export type DayNumberVariant = keyof typeof TONES;
-
-type DayNumberProps = {
-  day: number;
-  variant: DayNumberVariant;
-  size: keyof typeof DAY_NUMBER_SIZES;
-  ringProgress: number | null;
-};
 
 /** A month has up to 42 rings, so the track is this view's border and only the arc is SVG. */
 export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) {
@@ -44,7 +40,7 @@ export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) 
             r={(diameter - RING_WIDTH) / 2}
             fill="none"
             stroke={colors.accent}
-            strokeOpacity={variant === 'outside' ? opacity.disabled : 0.8}
+            strokeOpacity={variant === 'outside' ? opacity.disabled : RING_OPACITY}
             strokeWidth={RING_WIDTH}
             strokeDasharray={[circumference * ringProgress, circumference * (1 - ringProgress)]}
             strokeDashoffset={circumference / 4}
@@ -57,8 +53,8 @@ export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) 
         </View>
       )}
       <Text
-        variant={size === 'small' ? 'label' : 'numeral'}
-        tone={TONES[variant]}
+        variant={NUMBER_TEXT_VARIANTS[size]}
+        tone={NUMBER_TONES[variant]}
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
         {day}
@@ -86,5 +82,5 @@ const useStyles = createStyles(({ colors, radius, shadows }) => ({
     borderRadius: radius.pill,
     boxShadow: shadows.glow,
   },
-  insideRing: { inset: 1 },
+  insideRing: { inset: RING_GAP },
 }));

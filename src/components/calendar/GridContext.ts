@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { CalendarLayer } from '@domain/calendar/dayContents';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -13,3 +13,9 @@ export type GridState = {
 
 /** Reaches the cells past the library's grid, which therefore renders only when the month turns. */
 export const GridContext = createContext<GridState | null>(null);
+
+export function useGridState(): GridState {
+  const grid = use(GridContext);
+  if (!grid) throw new Error('useGridState must be called inside GridContext.');
+  return grid;
+}

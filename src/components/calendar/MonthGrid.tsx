@@ -1,15 +1,11 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { countMonthsBetween } from '@domain/calendar/pages';
-import {
-  getFirstWeekday,
-  type LocalDate,
-  type Month,
-  type WeekStart,
-} from '@domain/dates/localDate';
+import { getFirstWeekday, type Month, type WeekStart } from '@domain/dates/localDate';
 
 import { DayCell } from './DayCell';
+import { useGridState } from './GridContext';
 import { WEEKDAY_ROW_HEIGHT } from './gridMetrics';
 import { WeekdayNames } from './WeekdayNames';
 
@@ -31,28 +27,29 @@ function MonthDay({ date, state }: MonthDayProps) {
 }
 
 type MonthHeaderProps = {
-  /** The `current` prop of the calendar. */
-  current: LocalDate;
   /** The month that the calendar shows. */
   month: { toString: (format: string) => string };
   addMonth: (monthCount: number) => void;
 };
 
 /** Turns the grid before the paint. With `initialDate`, it would lag a frame behind the title. */
-function MonthHeader({ current, month, addMonth }: MonthHeaderProps) {
-  const monthCount = countMonthsBetween(month.toString('yyyy-MM-dd'), current);
+function MonthHeader({ month, addMonth }: MonthHeaderProps) {
+  const { selectedDate } = useGridState();
+  const monthCount = countMonthsBetween(month.toString('yyyy-MM-dd'), selectedDate);
   useLayoutEffect(() => {
     if (monthCount !== 0) addMonth(monthCount);
   }, [addMonth, monthCount]);
   return <WeekdayNames />;
 }
 
-type MonthGridProps = { month: Month; weekStart: WeekStart; height: number };
+type MonthGridProps = { initialMonth: Month; weekStart: WeekStart; height: number };
 
-export function MonthGrid({ month, weekStart, height }: MonthGridProps) {
+export function MonthGrid({ initialMonth, weekStart, height }: MonthGridProps) {
+  // The library reads `current` once. A new value would only render the old month again.
+  const [initialDate] = useState(`${initialMonth}-01`);
   return (
     <Calendar
-      current={`${month}-01`}
+      current={initialDate}
       firstDay={getFirstWeekday(weekStart)}
       customHeader={MonthHeader}
       dayComponent={MonthDay}

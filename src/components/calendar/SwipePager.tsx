@@ -6,14 +6,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IsDraggingContext } from '@/shared/components/Touchable';
 import { playHaptic } from '@/shared/haptics';
 
+import { PAGE_SLIDE_DURATION_MS, PAGE_TURN_DISTANCE } from './gridMetrics';
+
 const ACTIVATION_DISTANCE = 16;
-const TRIGGER_DISTANCE = 56;
 const FADE_DISTANCE = 280;
 
 /** A flick counts as the distance that it would cover in this time. */
 const PROJECTION_SECONDS = 0.1;
 
-type SwipePagerProps = { onTurn: (step: -1 | 1) => void; children: ReactNode };
+export type SwipePagerProps = { onTurn: (step: -1 | 1) => void; children: ReactNode };
 
 /** One page follows the finger and slides back in with new content, so no neighbor is rendered. */
 export function SwipePager({ onTurn, children }: SwipePagerProps) {
@@ -27,13 +28,13 @@ export function SwipePager({ onTurn, children }: SwipePagerProps) {
   function finishDrag(distance: number) {
     // A browser sends a click after a mouse drag, and that must not press a day.
     setTimeout(() => isDragging.set(false));
-    if (Math.abs(distance) >= TRIGGER_DISTANCE) {
+    if (Math.abs(distance) >= PAGE_TURN_DISTANCE) {
       const step = distance < 0 ? 1 : -1;
       playHaptic('selection');
       onTurn(step);
-      offset.set(step * TRIGGER_DISTANCE);
+      offset.set(step * PAGE_TURN_DISTANCE);
     }
-    offset.set(withTiming(0, { duration: 180 }));
+    offset.set(withTiming(0, { duration: PAGE_SLIDE_DURATION_MS }));
   }
 
   const pan = Gesture.Pan()

@@ -13,9 +13,13 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
 import { formatNumber, formatTime } from '@/shared/format';
+import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import type { LocalDate } from '@domain/dates/localDate';
 
 const MAX_ROW_COUNT = 20;
+
+/** The rows that fit under an empty entry on a phone. The rest follow in a background render. */
+const URGENT_ROW_COUNT = 5;
 
 const KINDS = {
   event: { icon: CalendarDays, tone: 'event' },
@@ -23,11 +27,17 @@ const KINDS = {
   todo: { icon: SquareCheck, tone: 'todo' },
 } as const;
 
+function getTitle(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'The day so far';
+  return date < today ? 'The day as it was' : 'The day ahead';
+}
+
 type RecordedDayProps = { date: LocalDate };
 
 /** The day's events, check-offs and finished to-dos, as a prompt for the writer. */
 export function RecordedDay({ date }: RecordedDayProps) {
   const today = useToday();
+  const isFirstRender = useIsFirstRender();
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const routines = useAppSelector((state) => selectCheckedRoutines(state, date));
   const todos = useAppSelector((state) => selectTodosDoneOn(state, date));
@@ -44,22 +54,24 @@ export function RecordedDay({ date }: RecordedDayProps) {
   if (rows.length === 0) return null;
 
   return (
-    <Section title={date < today ? 'The day as it was' : 'The day so far'}>
+    <Section title={getTitle(date, today)}>
       <Card variant="list">
-        {rows.slice(0, MAX_ROW_COUNT).map(({ key, kind, title, detail }) => (
-          <ListRow
-            key={key}
-            title={title}
-            titleVariant="subtitle"
-            prefix={<Icon {...kind} />}
-            suffix={
-              <Text variant="detail" tone="secondary">
-                {detail}
-              </Text>
-            }
-          />
-        ))}
-        {rows.length > MAX_ROW_COUNT && (
+        {rows
+          .slice(0, isFirstRender ? URGENT_ROW_COUNT : MAX_ROW_COUNT)
+          .map(({ key, kind, title, detail }) => (
+            <ListRow
+              key={key}
+              title={title}
+              titleVariant="subtitle"
+              prefix={<Icon {...kind} />}
+              suffix={
+                <Text variant="detail" tone="secondary">
+                  {detail}
+                </Text>
+              }
+            />
+          ))}
+        {!isFirstRender && rows.length > MAX_ROW_COUNT && (
           <ListRow
             title={`and ${formatNumber(rows.length - MAX_ROW_COUNT)} more`}
             titleVariant="detail"

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { isValidDate, type LocalDate } from '@domain/dates/localDate';
+import { isBrowsableDate } from '@domain/calendar/pages';
+import type { LocalDate } from '@domain/dates/localDate';
 
-/** The route's `date` parameter, or null if it is absent or invalid. */
+/** The route's `date` parameter, or null if it is absent, invalid or beyond the calendar's ends. */
 export function useDateParam(): LocalDate | null {
   const { date } = useLocalSearchParams();
-  return typeof date === 'string' && isValidDate(date) ? date : null;
+  return typeof date === 'string' && isBrowsableDate(date) ? date : null;
 }

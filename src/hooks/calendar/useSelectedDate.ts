@@ -22,6 +22,5 @@ export function useSelectedDate() {
     if (linkedDate) router.setParams({ date: undefined });
   }
 
-  const selectedDate = linkedDate && isBrowsableDate(linkedDate) ? linkedDate : pickedDate;
-  return [selectedDate ?? today, selectDate] as const;
+  return [linkedDate ?? pickedDate ?? today, selectDate] as const;
 }
