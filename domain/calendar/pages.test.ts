@@ -1,4 +1,4 @@
-import { countWeekRows, turnPage } from './pages';
+import { countWeekRows, listNearbyDates, turnPage } from './pages';
 
 const TODAY = '2027-01-07';
 
@@ -29,4 +29,10 @@ describe('countWeekRows', () => {
   ])('%s with weeks from %s has %i', (month, weekStart, expected) => {
     expect(countWeekRows(month, weekStart)).toBe(expected);
   });
+});
+
+test('the nearby dates cover the pages of the adjacent months', () => {
+  expect(listNearbyDates('2027-01')).toEqual(
+    expect.arrayContaining(['2026-11-29', '2027-01-15', '2027-03-06']),
+  );
 });

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { countMonthsBetween } from '@domain/calendar/pages';
@@ -12,12 +13,13 @@ import { WeekdayNames } from './WeekdayNames';
 /** Layout only. The library reads its theme once, so every color is drawn by the cells. */
 const GRID_THEME = {
   calendarBackground: 'transparent',
-  'stylesheet.calendar.main': {
+  'stylesheet.calendar.main': StyleSheet.create({
     container: {},
     monthView: { flex: 1 },
     week: { flex: 1, flexDirection: 'row' },
-    dayContainer: { flex: 1 },
-  },
+    // A phone flattens this wrapper by itself.
+    dayContainer: Platform.OS === 'web' ? { display: 'contents' } : { flex: 1 },
+  }),
 };
 
 type MonthDayProps = { date?: DateData; state?: string };

@@ -22,7 +22,9 @@ const MAX_LABEL_SCALE = 1.2;
 // VoiceOver has no tab trait.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
+type Tab = { routeName: string; label: string; icon: LucideIcon };
+
+const TABS: Tab[] = [
   { routeName: 'index', label: 'Today', icon: Sun },
   { routeName: 'plan', label: 'Plan', icon: Mountain },
   { routeName: 'calendar', label: 'Calendar', icon: CalendarDays },
@@ -36,17 +38,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const offset = useTabBarOffset();
   const selectedName = state.routes[state.index]?.name;
 
-  function openTab(routeName: string) {
-    const route = state.routes.find(({ name }) => name === routeName);
-    const event = navigation.emit({
-      type: 'tabPress',
-      target: route?.key,
-      canPreventDefault: true,
-    });
-    if (routeName !== selectedName && !event.defaultPrevented)
-      navigation.navigate(routeName, route?.params);
-  }
-
   return (
     <>
       <Gradient
@@ -56,33 +47,49 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       />
       <View role="navigation" style={[styles.container, { bottom: offset }]}>
         <View role="tablist" style={styles.bar}>
-          {TABS.map(({ routeName, label, icon }) => {
-            const isSelected = routeName === selectedName;
-            const tone = isSelected ? 'accent' : 'muted';
-            return (
-              <Touchable
-                key={routeName}
-                role={TAB_ROLE}
-                aria-selected={isSelected}
-                haptic="selection"
-                onPress={() => openTab(routeName)}
-                style={styles.tab}
-              >
-                <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
-                <Text
-                  variant="caption"
-                  tone={tone}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                >
-                  {label}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {TABS.map((tab) => (
+            <TabButton
+              key={tab.routeName}
+              {...tab}
+              isSelected={tab.routeName === selectedName}
+              navigation={navigation}
+            />
+          ))}
         </View>
       </View>
     </>
+  );
+}
+
+type TabButtonProps = Tab & Pick<BottomTabBarProps, 'navigation'> & { isSelected: boolean };
+
+function TabButton({ routeName, label, icon, isSelected, navigation }: TabButtonProps) {
+  const styles = useStyles();
+  const tone = isSelected ? 'accent' : 'muted';
+
+  function openTab() {
+    const route = navigation.getState().routes.find(({ name }) => name === routeName);
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route?.key,
+      canPreventDefault: true,
+    });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(routeName, route?.params);
+  }
+
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      haptic="selection"
+      onPress={openTab}
+      style={styles.tab}
+    >
+      <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
+      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
