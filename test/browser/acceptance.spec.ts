@@ -47,7 +47,7 @@ test('3. a deadline before the start shows an error and saves nothing', async ({
   await getButton(page, /^Deadline/).click();
   for (const month of ['March', 'February', 'January']) {
     await getButton(page, 'Previous month').click();
-    await expect(page.getByText(`${month} 2027`)).toBeVisible();
+    await expect(page.getByRole('dialog').getByText(`${month} 2027`)).toBeVisible();
   }
   await chooseOption(page, 'Deadline', /^6 January 2027/);
   await getButton(page, 'Save goal').click();
