@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import type { Id } from '@domain/records/ids';
 import { FOREIGN_KEYS, getParentId } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
@@ -14,7 +16,7 @@ const MAX_UNINDEXED_LOOKUPS = 50;
  * built on demand, so a single write reads no history and a bulk write stays linear.
  */
 export class RecordsTransaction {
-  private readonly tables: MutableRecords;
+  private tables: MutableRecords;
   private readonly copies = new Set<object>();
   private readonly lookupCounts: Partial<Record<TableName, number>> = {};
   private readonly rowIndexes: Partial<Record<TableName, Map<Id, Row>>> = {};
@@ -22,7 +24,7 @@ export class RecordsTransaction {
   private readonly childIndexes: Partial<Record<TableName, Map<Id, Set<Id>>>> = {};
 
   constructor(records: Records) {
-    this.tables = { ...records };
+    this.tables = records;
   }
 
   getRecords(): Records {
@@ -49,9 +51,13 @@ export class RecordsTransaction {
     });
   }
 
+  /** An equal row, such as the server's echo of a local write, leaves every reference unchanged. */
   putRow(table: TableName, row: Row): void {
     const key = getBucketKey(table, row);
-    const mayHaveMoved = !hasFixedBuckets(table) && !this.tables[table][key]?.[row.id];
+    const storedRow = this.tables[table][key]?.[row.id];
+    if (dequal(storedRow, row)) return;
+
+    const mayHaveMoved = !hasFixedBuckets(table) && !storedRow;
     if (mayHaveMoved) this.deleteRow(table, row.id);
     this.copyBucket(table, key)[row.id] = row;
     this.rowIndexes[table]?.set(row.id, row);
@@ -82,6 +88,7 @@ export class RecordsTransaction {
   }
 
   private copyBucket(table: TableName, key: string): Record<Id, Row> {
+    this.tables = this.copyOnce(this.tables);
     const buckets = (this.tables[table] = this.copyOnce(this.tables[table]));
     return (buckets[key] = this.copyOnce(buckets[key] ?? {}));
   }

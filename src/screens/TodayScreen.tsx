@@ -1,14 +1,11 @@
 import Sun from 'lucide-react-native/icons/sun';
-import { useDeferredValue } from 'react';
 
-import { DayDiary } from '@/components/diary/DayDiary';
-import { DaySchedule } from '@/components/events/DaySchedule';
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { DayCelebration } from '@/components/today/DayCelebration';
+import { DayDetails } from '@/components/today/DayDetails';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
-import { DayTodos } from '@/components/todos/DayTodos';
 import { useIsDayLoaded } from '@/hooks/today/useIsDayLoaded';
 import { useViewedDate } from '@/hooks/today/useViewedDate';
 import { useToday } from '@/shared/clock';
@@ -20,8 +17,6 @@ export function TodayScreen() {
   const today = useToday();
   const { date, viewDate } = useViewedDate();
   const isLoaded = useIsDayLoaded(date);
-  // The sections under the routines mount and change date in a background render.
-  const deferredDate = useDeferredValue(isLoaded ? date : null, null);
 
   return (
     <Screen
@@ -39,16 +34,10 @@ export function TodayScreen() {
           <DayVisions date={date} />
           <DayRoutines date={date} />
           {date === today && <DayCelebration />}
+          <DayDetails date={date} />
         </>
       ) : (
         <LoadingState message="Fetching your day…" />
-      )}
-      {isLoaded && deferredDate !== null && (
-        <>
-          <DaySchedule date={deferredDate} />
-          <DayTodos date={deferredDate} />
-          <DayDiary date={deferredDate} />
-        </>
       )}
     </Screen>
   );

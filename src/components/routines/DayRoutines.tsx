@@ -10,6 +10,7 @@ import type { LocalDate } from '@domain/dates/localDate';
 import { NoRoutinesPrompt } from './NoRoutinesPrompt';
 import { RoutineRows } from './RoutineRows';
 import { RoutinesSection } from './RoutinesSection';
+import { useVisibleRowCount } from './useVisibleRowCount';
 
 /** On a phone the breadcrumb takes a line of its own, which only a short list has room for. */
 const MAX_TALL_ROW_COUNT = 3;
@@ -27,15 +28,18 @@ export function DayRoutines({ date }: DayRoutinesProps) {
   const styles = useStyles();
   const { groups, freezeGroups } = useDayGroups(date);
   const isWide = useIsWideWindow();
+  const visibleRowCount = useVisibleRowCount();
   const visibleGroups = GROUPS.filter(({ key }) => groups[key].length > 0);
-  const rowCount = sumBy(visibleGroups, ({ key }) => groups[key].length);
+  const countRowsBefore = (groupIndex: number) =>
+    sumBy(visibleGroups.slice(0, groupIndex), ({ key }) => groups[key].length);
+  const rowCount = countRowsBefore(visibleGroups.length);
   const hasBreadcrumbs = isWide || rowCount <= MAX_TALL_ROW_COUNT;
 
   return (
     <RoutinesSection isEmpty={rowCount === 0}>
       {rowCount === 0 && <NoRoutinesPrompt />}
       <View style={styles.groups}>
-        {visibleGroups.map(({ key, label }) => (
+        {visibleGroups.map(({ key, label }, index) => (
           <View key={key} role="group" aria-label={label} style={styles.group}>
             {key !== 'due' && (
               <Text variant="label" tone="success" headingLevel={3}>
@@ -45,6 +49,7 @@ export function DayRoutines({ date }: DayRoutinesProps) {
             <RoutineRows
               routineIds={groups[key]}
               date={date}
+              urgentRowCount={Math.max(visibleRowCount - countRowsBefore(index), 0)}
               hasBreadcrumbs={hasBreadcrumbs}
               onToggle={freezeGroups}
             />

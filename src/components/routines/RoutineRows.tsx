@@ -1,36 +1,43 @@
 import { useDeferredValue } from 'react';
 
 import { Card } from '@/shared/components/Card';
+import { CulledView } from '@/shared/components/CulledView';
 import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 
 import { RoutineRow } from './RoutineRow';
-
-/** About as many rows as fit on a phone. */
-const URGENT_ROW_COUNT = 7;
+import { MIN_ROW_HEIGHT } from './useVisibleRowCount';
 
 type RoutineRowsProps = {
   routineIds: readonly Id[];
   date: LocalDate;
+  /** Later rows mount and change date in a background render. */
+  urgentRowCount: number;
   hasBreadcrumbs: boolean;
   onToggle: () => void;
 };
 
-/** A card of routines. Rows after `URGENT_ROW_COUNT` mount and change date in a background render. */
-export function RoutineRows({ routineIds, date, hasBreadcrumbs, onToggle }: RoutineRowsProps) {
-  const rowLimit = useIsFirstRender() ? URGENT_ROW_COUNT : undefined;
+export function RoutineRows({
+  routineIds,
+  date,
+  urgentRowCount,
+  hasBreadcrumbs,
+  onToggle,
+}: RoutineRowsProps) {
+  const rowLimit = useIsFirstRender() ? urgentRowCount : undefined;
   const deferredDate = useDeferredValue(date);
   return (
     <Card variant="list">
       {routineIds.slice(0, rowLimit).map((routineId, index) => (
-        <RoutineRow
-          key={routineId}
-          routineId={routineId}
-          date={index < URGENT_ROW_COUNT ? date : deferredDate}
-          hasBreadcrumb={hasBreadcrumbs}
-          onToggle={onToggle}
-        />
+        <CulledView key={routineId} estimatedHeight={MIN_ROW_HEIGHT}>
+          <RoutineRow
+            routineId={routineId}
+            date={index < urgentRowCount ? date : deferredDate}
+            hasBreadcrumb={hasBreadcrumbs}
+            onToggle={onToggle}
+          />
+        </CulledView>
       ))}
     </Card>
   );

@@ -55,6 +55,7 @@ export function DayVisions({ date }: DayVisionsProps) {
         renderItem={({ item }) => <VisionReviewCard vision={item} date={date} width={cardWidth} />}
         initialNumToRender={Math.ceil(contentWidth / cardWidth)}
         maxToRenderPerBatch={1}
+        windowSize={5}
         // Cards for a future date are not focusable, so the keyboard needs the list itself.
         tabIndex={isFuture ? 0 : undefined}
         showsHorizontalScrollIndicator={isWide}
