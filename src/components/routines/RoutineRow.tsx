@@ -77,7 +77,7 @@ export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }:
           {hasBreadcrumb && <Breadcrumb goal={log.goal} />}
         </>
       }
-      suffix={<StreakLabel streak={streak} color={color} />}
+      status={<StreakLabel streak={streak} color={color} />}
       onPress={() => router.push(`/routines/${routineId}`)}
     />
   );

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -17,8 +17,9 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
     () => store.getState().status.storage === 'ready',
   );
 
-  // Sync starts by loading history, so it waits until the first screen has rendered.
-  useEffect(() => (isStorageReady ? runtime.startSync() : undefined), [runtime, isStorageReady]);
+  // Sync starts by loading history, so it waits until the first screen has been painted.
+  const canSync = useDeferredValue(isStorageReady);
+  useEffect(() => (canSync ? runtime.startSync() : undefined), [runtime, canSync]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
