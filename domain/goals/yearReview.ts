@@ -30,23 +30,28 @@ type CheckSummary = {
   busiestMonth: Month | null;
 };
 
+const MAX_CONSECUTIVE_YEARS = 50;
+
 export function getYearRange(year: number): DateRange {
   return { start: buildDate(year, 1, 1), end: buildDate(year, 12, 31) };
 }
 
-/** From the current year back to the first year with a completed goal or a routine. */
+/**
+ * From the current year back to the first year with a completed goal or a routine. Beyond
+ * `MAX_CONSECUTIVE_YEARS`, only years with a completed goal are listed.
+ */
 export function listReviewYears(
   goals: readonly Goal[],
   routines: readonly Routine[],
   today: LocalDate,
 ): number[] {
-  const dates = [
-    ...goals.map((goal) => goal.completed_on ?? today),
-    ...routines.map((routine) => routine.start_date),
-  ];
   const currentYear = getYear(today);
-  const firstYear = dates.reduce((year, date) => Math.min(year, getYear(date)), currentYear);
-  return Array.from({ length: currentYear - firstYear + 1 }, (_, index) => currentYear - index);
+  const goalYears = goals.map((goal) => getYear(goal.completed_on ?? today));
+  const startYears = routines.map((routine) => getYear(routine.start_date));
+  const firstYear = Math.min(...new Set([currentYear, ...goalYears, ...startYears]));
+  const length = Math.min(currentYear - firstYear + 1, MAX_CONSECUTIVE_YEARS);
+  const recentYears = Array.from({ length }, (_, index) => currentYear - index);
+  return [...new Set([...recentYears, ...goalYears])].sort((left, right) => right - left);
 }
 
 export function buildYearReview(

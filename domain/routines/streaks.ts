@@ -33,13 +33,20 @@ function listStreakLineage(log: RoutineLog): RoutineLog[] {
   return endIndex < 0 ? lineage : lineage.slice(0, endIndex);
 }
 
+function hasCheckBefore({ checkDates: [firstDate] }: RoutineLog, date: LocalDate): boolean {
+  return firstDate !== undefined && firstDate < date;
+}
+
 function* iterateDayOutcomes(log: RoutineLog, today: LocalDate): Generator<Outcome> {
   for (const member of listStreakLineage(log)) {
     const { start, end } = member.activeRange;
     for (let date = getEarliestDate(today, end); date >= start; date = addDays(date, -1)) {
       if (isDayOff(member.routine, date)) continue;
       if (isCheckedOn(member, date)) yield 'met';
-      else if (date !== today) yield 'missed';
+      else if (date !== today) {
+        yield 'missed';
+        if (!hasCheckBefore(member, date)) break;
+      }
     }
   }
 }
@@ -68,12 +75,16 @@ function* iteratePeriodOutcomes(
       yield 'met';
     } else if (isWholePeriod && period.end < today) {
       yield 'missed';
+      if (!lineage.some((member) => hasCheckBefore(member, period.start))) return;
     }
     date = addDays(period.start, -1);
   }
 }
 
-/** Newest first. Skips days off, and unmet days and periods that are partial or still running. */
+/**
+ * Newest first. Skips days off, unmet days and periods that are partial or still running, and all
+ * but one of the misses before the first check.
+ */
 function iterateOutcomes(log: RoutineLog, today: LocalDate, weekStart: WeekStart) {
   return isQuota(log.routine)
     ? iteratePeriodOutcomes(log, today, weekStart)

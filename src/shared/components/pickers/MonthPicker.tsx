@@ -41,6 +41,7 @@ export function MonthPicker({ value, onChange }: MonthPickerProps) {
         text={String(cellYear)}
         isSelected={cellYear === getYear(value)}
         isCurrent={cellYear === getYear(today)}
+        disabled={cellYear < MIN_YEAR || cellYear > MAX_YEAR}
         onPress={() => selectYear(cellYear)}
       />
     );

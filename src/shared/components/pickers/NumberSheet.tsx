@@ -1,5 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 
+import { toHalfWidth } from '@domain/text/text';
+
 import { formatNumber } from '../../format';
 import { Button } from '../Button';
 import { TextField } from '../fields/TextField';
@@ -31,8 +33,9 @@ export function NumberSheet({
   const sheetRef = useRef<SheetHandle>(null);
   const [text, setText] = useState(String(initialValue));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const value = Number(text);
-  const isValid = /^\d+$/.test(text.trim()) && value >= min && value <= max;
+  const digits = toHalfWidth(text).trim();
+  const value = Number(digits);
+  const isValid = /^\d+$/.test(digits) && value >= min && value <= max;
   const rangeMessage = `Enter a whole number from ${min} to ${formatNumber(max)}.`;
 
   function submitValue() {
