@@ -111,6 +111,10 @@ describe('reopenTodo', () => {
     expect(reopenTodo(doneTodo, () => successor)).toEqual(expected);
   });
 
+  test('a successor with a note of its own is kept', () => {
+    expect(reopenTodo(doneTodo, () => ({ ...successor, note: 'Ask first' }))).toEqual([reopening]);
+  });
+
   test('a completed successor is kept', () => {
     expect(reopenTodo(doneTodo, () => ({ ...successor, done: true }))).toEqual([reopening]);
   });

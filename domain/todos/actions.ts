@@ -4,6 +4,7 @@ import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
+import { getDetailText } from '../search/matching';
 
 export type FindTodo = (id: Id) => Todo | undefined;
 
@@ -36,13 +37,17 @@ export function completeTodo(todo: Todo, now: Instant, findTodo: FindTodo): Muta
   return [completion, putRow('todos', successor)];
 }
 
-/** Takes back a successor that is still open, so that a series never has two open to-dos in a row. */
+function hasSameText(left: Todo, right: Todo): boolean {
+  return left.title === right.title && getDetailText(left) === getDetailText(right);
+}
+
+/** Deletes the successor, unless it is done or has text of its own. */
 export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {
   if (!todo.done) return [];
 
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
   const successor = todo.rrule === null ? undefined : findTodo(getSuccessorId(todo));
-  if (!successor || successor.done) return [reopening];
+  if (!successor || successor.done || !hasSameText(todo, successor)) return [reopening];
   return [reopening, deleteRow('todos', successor.id)];
 }
 

@@ -25,7 +25,7 @@ function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
   };
 }
 
-/** Switching `done` creates or takes back a successor, just as the row's checkbox does. */
+/** Switching `done` creates or deletes a successor, just as the row's checkbox does. */
 export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
   const store = useAppStore();
   const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
