@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 
+import { MS_PER_DAY, MS_PER_HOUR } from '@domain/dates/units';
+
 import { SESSION_IDLE_TIMEOUT_MS } from './accounts/sessions';
-import { MS_PER_DAY, MS_PER_HOUR } from './clock';
 import type { ServerContext } from './ServerContext';
 import type { RetentionCutoffs } from './store/Store';
 

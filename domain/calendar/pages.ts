@@ -15,6 +15,7 @@ import {
   type Month,
   type WeekStart,
 } from '../dates/localDate';
+import { MONTHS_PER_YEAR } from '../dates/units';
 
 /** `full` is the full-height month with titles. */
 export type CalendarView = 'week' | 'month' | 'full';
@@ -31,7 +32,7 @@ export function getOpeningDate(month: Month, today: LocalDate): LocalDate {
   return month === getMonth(today) ? today : `${month}-01`;
 }
 
-/** The selected date after turning `step` pages. It stays put at the ends of the calendar. */
+/** The selected date after turning `step` pages. It is unchanged at the ends of the calendar. */
 export function turnPage(
   date: LocalDate,
   view: CalendarView,
@@ -54,7 +55,8 @@ export function listNearbyDates(month: Month): LocalDate[] {
 
 /** Negative when the month of `to` precedes that of `from`. */
 export function countMonthsBetween(from: LocalDate, to: LocalDate): number {
-  const getMonthIndex = (date: LocalDate) => getYear(date) * 12 + Number(date.slice(5, 7));
+  const getMonthIndex = (date: LocalDate) =>
+    getYear(date) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
   return getMonthIndex(to) - getMonthIndex(from);
 }
 

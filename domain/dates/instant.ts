@@ -1,10 +1,9 @@
 import { buildDate, type LocalDate } from './localDate';
 import { buildTime, type LocalTime } from './localTime';
+import { MS_PER_MINUTE } from './units';
 
 /** A UTC timestamp in `Date.prototype.toISOString` format. String order is chronological order. */
 export type Instant = string;
-
-export const MS_PER_MINUTE = 60_000;
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();

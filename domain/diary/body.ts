@@ -1,20 +1,22 @@
 import type { LocalDate } from '../dates/localDate';
-import { countCodePoints, MAX_TEXT_LENGTH, sanitizeText, truncateText } from '../text/text';
+import {
+  countCodePoints,
+  isBlank,
+  MAX_TEXT_LENGTH,
+  sanitizeText,
+  truncateText,
+} from '../text/text';
 
 const EXCERPT_LENGTH = 240;
 
 /** The editor refuses longer text, so that an entry with its overflow still fits one sync op. */
 export const MAX_EDITOR_LENGTH = 5 * MAX_TEXT_LENGTH;
 
-export function isBlank(text: string): boolean {
-  return !/\S/.test(text);
-}
-
 /** Splits `text` into consecutive parts that each satisfy the length limit. */
 export function splitBody(text: string): string[] {
   const parts: string[] = [];
   let rest = sanitizeText(text);
-  while (countRemainingCharacters(rest) < 0) {
+  while (countCodePoints(rest) > MAX_TEXT_LENGTH) {
     const part = truncateText(rest, MAX_TEXT_LENGTH);
     parts.push(part);
     rest = rest.slice(part.length);
@@ -38,11 +40,6 @@ export function appendParagraph(body: string, paragraph: string): string {
 export function appendMoment(body: string, timeLabel: string): string {
   const prefix = `${timeLabel} – `;
   return body.endsWith(prefix) ? body : appendParagraph(body, prefix);
-}
-
-/** Negative when `body` exceeds the limit. */
-function countRemainingCharacters(body: string): number {
-  return MAX_TEXT_LENGTH - countCodePoints(body);
 }
 
 export function getWritingPrompt(date: LocalDate, today: LocalDate): string {

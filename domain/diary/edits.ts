@@ -1,10 +1,11 @@
-import { appendParagraph, isBlank, splitBody } from './body';
+import { appendParagraph, splitBody } from './body';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry } from '../records/types';
-import { listTexts } from '../sync/diaryVersions';
+import { listTexts, listVersions } from '../sync/diaryVersions';
+import { isBlank } from '../text/text';
 
 /** One user's diary on one date, whether or not it has an entry. */
 export type DiaryDay = { userId: Id; date: LocalDate; entry: DiaryEntry | undefined };
@@ -34,8 +35,7 @@ function saveContent(
 /** Text beyond the length limit is stored among the other versions, so none of it is lost. */
 function buildTexts(text: string, versions: readonly string[]) {
   const [body = '', ...overflow] = splitBody(text);
-  const texts = new Set([...versions, ...overflow]);
-  return { body, other_versions: [...texts].filter((other) => other !== body && !isBlank(other)) };
+  return { body, other_versions: listVersions(body, [...versions, ...overflow]) };
 }
 
 /** The stored texts that are no part of `editorText`, such as a body that a pull brought. */

@@ -1,17 +1,13 @@
-import { getDayOfMonth, getYear, type LocalDate } from '../dates/localDate';
+import { countMonthsBetween } from '../calendar/pages';
+import { getDayOfMonth, type LocalDate } from '../dates/localDate';
+import { MONTHS_PER_YEAR } from '../dates/units';
 import type { DiaryEntry } from '../records/types';
 import { formatCount } from '../text/text';
-
-const MONTHS_PER_YEAR = 12;
 
 /** Within the last year only the nearest entries are shown, so that earlier years stay in view. */
 const MAX_RECENT_COUNT = 2;
 
 export type EarlierEntry = { entry: DiaryEntry; ageLabel: string };
-
-function getMonthIndex(date: LocalDate): number {
-  return getYear(date) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
-}
 
 function formatAge(monthCount: number): string {
   return monthCount < MONTHS_PER_YEAR
@@ -23,7 +19,7 @@ function formatAge(monthCount: number): string {
 export function listOnThisDay(entries: readonly DiaryEntry[], date: LocalDate): EarlierEntry[] {
   const matches = entries
     .filter((entry) => entry.date < date && getDayOfMonth(entry.date) === getDayOfMonth(date))
-    .map((entry) => ({ entry, monthCount: getMonthIndex(date) - getMonthIndex(entry.date) }))
+    .map((entry) => ({ entry, monthCount: countMonthsBetween(entry.date, date) }))
     .sort((left, right) => left.monthCount - right.monthCount);
 
   return [

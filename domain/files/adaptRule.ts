@@ -1,9 +1,9 @@
 import type { Adaptations } from './fitText';
 import { addDays, DAYS_PER_WEEK, getDayOfMonth, type LocalDate } from '../dates/localDate';
+import { SHORTEST_MONTH_LENGTH } from '../dates/units';
 import { parseRule, type Rule } from '../recurrence/rule';
 
 const SUB_DAILY_FREQUENCY = /^FREQ=(SECONDLY|MINUTELY|HOURLY)$/;
-const SHORTEST_MONTH_LENGTH = 28;
 
 function isSupportedPart(part: string): boolean {
   return parseRule(part.startsWith('FREQ=') ? part : `FREQ=DAILY;${part}`) !== null;

@@ -1,4 +1,10 @@
-import { countCodePoints, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, truncateText } from '../text/text';
+import {
+  countCodePoints,
+  isBlank,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  truncateText,
+} from '../text/text';
 
 /** Collects the ways in which one item was adapted. A set, so that a repeated remark shows once. */
 export type Adaptations = Set<string>;
@@ -25,7 +31,7 @@ export function fitTitleAndNote(
   if (title !== fullTitle) adaptations.add('The title was too long, so all of it is in the note.');
 
   const fullNote = [title === fullTitle ? '' : fullTitle, ...paragraphs]
-    .filter((paragraph) => paragraph.trim() !== '')
+    .filter((paragraph) => !isBlank(paragraph))
     .join('\n\n');
   const note = shortenText(fullNote, MAX_TEXT_LENGTH);
   if (note !== fullNote) {

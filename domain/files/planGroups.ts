@@ -1,4 +1,4 @@
-import { describeRecords } from './recordCounts';
+import { describeRecords } from '../records/labels';
 import type { ImportOutcome, PlanItem } from './types';
 
 /** `adapted` holds the added items that were altered to fit, and `added` holds the rest. */

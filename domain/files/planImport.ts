@@ -4,6 +4,7 @@ import { planCalendar } from './ical/planCalendar';
 import { ImportError } from './ImportError';
 import type { Task } from './task';
 import type { ImportContext, ImportFile, ImportPlan } from './types';
+import { isBlank } from '../text/text';
 
 /** Files that people bring by mistake, and what to bring instead. */
 const WRONG_FILE_ADVICE: [pattern: RegExp, advice: string][] = [
@@ -30,7 +31,7 @@ export function* planImport(file: ImportFile, context: ImportContext): Task<Impo
   if (advice) throw new ImportError(advice);
 
   const text = decodeText(file.bytes).replace(/\r+\n?/g, '\n');
-  if (!/\S/.test(text)) throw new ImportError('This file is empty.');
+  if (isBlank(text)) throw new ImportError('This file is empty.');
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) return yield* planCalendar(text, context);
   if (/^\s*\{/.test(text)) return yield* planRestore(text, context);
   return yield* planTable(text, context);

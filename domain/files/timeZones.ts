@@ -1,6 +1,6 @@
 import { memoize } from './memoize';
-import { MS_PER_MINUTE } from '../dates/instant';
 import { DAYS_PER_WEEK, fromEpochDay, type LocalDate } from '../dates/localDate';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../dates/units';
 
 /** A wall-clock date and time, encoded as the epoch milliseconds that it would have in UTC. */
 export type WallTime = number;
@@ -8,8 +8,6 @@ export type WallTime = number;
 /** Returns the zone's UTC offset, in milliseconds, at the instant `epochMs`. */
 export type TimeZone = (epochMs: number) => number;
 
-export const MS_PER_SECOND = 1000;
-export const MS_PER_DAY = 86_400_000;
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 
 /** Adding this to a UTC instant reaches the local date for offsets from -10 to +13 hours. */

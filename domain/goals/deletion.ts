@@ -1,4 +1,4 @@
-import { formatCount } from '../text/text';
+import { formatCount, formatList } from '../text/text';
 
 /** The rows that a delete cascades to. To-dos are unlinked, not deleted. */
 export type DeletionCounts = {
@@ -7,10 +7,6 @@ export type DeletionCounts = {
   checkCount: number;
   todoCount: number;
 };
-
-function joinWithAnd(parts: readonly string[]): string {
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
-}
 
 /** The body of a delete confirmation, for users. */
 export function describeDeletion({
@@ -28,7 +24,7 @@ export function describeDeletion({
     .map(([noun, count]) => formatCount(count, noun));
   const summary =
     deleted.length > 0
-      ? `This also deletes ${joinWithAnd(deleted)}.`
+      ? `This also deletes ${formatList(deleted)}.`
       : 'Nothing else is deleted with it.';
 
   if (todoCount === 0) return summary;

@@ -11,6 +11,7 @@ import {
   type Weekday,
   type WeekStart,
 } from '../dates/localDate';
+import { SHORTEST_MONTH_LENGTH } from '../dates/units';
 
 /** How a monthly or yearly repeat derives its day from the start date. */
 type DayPattern = 'dayOfMonth' | 'lastDay' | 'nthWeekday' | 'lastWeekday';
@@ -28,7 +29,6 @@ export type RepeatChoices = {
 
 export const WORKING_WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5];
 
-const SHORTEST_MONTH_LENGTH = 28;
 const LONGEST_MONTH_LENGTH = 31;
 const LAST_POSITION = -1;
 

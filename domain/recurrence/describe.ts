@@ -4,6 +4,7 @@ import { buildClampedDayParts, WORKING_WEEKDAYS } from './choices';
 import { addImpliedParts } from './periods';
 import { parseRule, type Frequency, type OrdinalWeekday, type Rule } from './rule';
 import { DAYS_PER_WEEK, toEpochDay, type LocalDate } from '../dates/localDate';
+import { formatList } from '../text/text';
 
 export const FREQUENCY_UNITS: Record<Frequency, string> = {
   DAILY: 'day',
@@ -27,10 +28,6 @@ const MONTH_NAMES =
 const POSITION_WORDS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
-function joinWords(words: readonly (string | number)[]): string {
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join();
-}
-
 function formatOrdinal(value: number): string {
   const isTeen = Math.floor(value / 10) % 10 === 1;
   return `${value}${(isTeen ? undefined : ORDINAL_SUFFIXES[value % 10]) ?? 'th'}`;
@@ -44,7 +41,7 @@ function describePosition(position: number): string {
 
 function describeDayNumbers(days: readonly number[]): string {
   const words = days.map((day) => (day > 0 ? formatOrdinal(day) : `${describePosition(day)} day`));
-  return `the ${joinWords(words)}`;
+  return `the ${formatList(words)}`;
 }
 
 /** "weekday" or "day" if `byDay` is exactly that set. */
@@ -63,7 +60,7 @@ function describeWeekdays(byDay: readonly OrdinalWeekday[]): string {
       const prefix = ordinal === 0 ? '' : `the ${describePosition(ordinal)} `;
       return `${prefix}${WEEKDAY_NAMES[weekday]}`;
     });
-  return joinWords(words);
+  return formatList(words);
 }
 
 function describeDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string {
@@ -75,11 +72,13 @@ function describeDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string 
   const setName = findWeekdaySetName(byDay);
   const numbers = [
     byMonthDay.length > 0 && describeDayNumbers(byMonthDay),
-    byYearDay.length > 0 && `the ${joinWords(byYearDay.map(describePosition))} day of the year`,
+    byYearDay.length > 0 && `the ${formatList(byYearDay.map(describePosition))} day of the year`,
   ].filter(Boolean);
   if (bySetPos.length > 0) {
     const noun = setName ?? (describeWeekdays(byDay) || 'day');
-    return [`the ${joinWords(bySetPos.map(describePosition))} ${noun}`, ...numbers].join(' among ');
+    return [`the ${formatList(bySetPos.map(describePosition))} ${noun}`, ...numbers].join(
+      ' among ',
+    );
   }
   const weekdays = setName === 'weekday' ? 'weekdays' : describeWeekdays(byDay);
   return [weekdays, ...numbers].filter(Boolean).join(' ');
@@ -87,9 +86,9 @@ function describeDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string 
 
 function describePattern(rule: Rule): string {
   const { frequency, interval, byDay, byMonthDay, byYearDay, byWeekNo, bySetPos } = rule;
-  const months = joinWords(rule.byMonth.map((month) => MONTH_NAMES[month - 1] ?? ''));
+  const months = formatList(rule.byMonth.map((month) => MONTH_NAMES[month - 1] ?? ''));
   const weeks =
-    byWeekNo.length > 0 ? ` in the ${joinWords(byWeekNo.map(describePosition))} week` : '';
+    byWeekNo.length > 0 ? ` in the ${formatList(byWeekNo.map(describePosition))} week` : '';
   const limits = `${months && ` ${frequency === 'YEARLY' ? 'of' : 'in'} ${months}`}${weeks}`;
 
   const isEachWeek =

@@ -1,7 +1,7 @@
 import { NIL, v5 } from 'uuid';
 
 import type { DiaryEntry, Row } from '../records/types';
-import { sanitizeText } from '../text/text';
+import { isBlank, sanitizeText } from '../text/text';
 
 const HASH_LENGTH = 12;
 
@@ -21,6 +21,11 @@ export function includesDiaryText(fields: readonly string[] | undefined): boolea
 
 export function listTexts(entry: DiaryEntry): string[] {
   return [entry.body, ...entry.other_versions];
+}
+
+/** The distinct `texts` that are neither blank nor `body`: an entry's `other_versions`. */
+export function listVersions(body: string, texts: readonly string[]): string[] {
+  return [...new Set(texts)].filter((text) => text !== body && !isBlank(text));
 }
 
 type DiaryEdit = {
@@ -45,14 +50,13 @@ export function mergeOtherVersions(
 ): string[] {
   const isUnseen = (text: string) => !baseHashes.includes(hashText(text));
   const editedTexts = listTexts(entry);
-  const texts = new Set([
+  return listVersions(mergedBody, [
     ...[...current.other_versions, current.body].filter(
       (text) => editedTexts.includes(text) || isUnseen(text),
     ),
     ...entry.other_versions.filter(isUnseen),
     ...(writesBody ? [entry.body] : []),
   ]);
-  return [...texts].filter((text) => text !== mergedBody && text.trim() !== '');
 }
 
 /** What remains of `entry` after a delete by a device that had seen only `baseHashes`. */
@@ -61,7 +65,7 @@ export function keepUnseenTexts(
   baseHashes: readonly string[],
 ): DiaryEntry | undefined {
   const [body, ...other_versions] = listTexts(entry).filter(
-    (text) => text.trim() !== '' && !baseHashes.includes(hashText(text)),
+    (text) => !isBlank(text) && !baseHashes.includes(hashText(text)),
   );
   return body === undefined ? undefined : { ...entry, body, other_versions };
 }

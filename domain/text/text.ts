@@ -10,6 +10,10 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 
+export function isBlank(text: string): boolean {
+  return !/\S/.test(text);
+}
+
 /** The first `maxLength` code points of `text`. Never splits a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text.slice(0, maxLength * 2))

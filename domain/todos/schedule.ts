@@ -2,15 +2,13 @@ import {
   addDays,
   getLatestDate,
   getWeekRange,
-  toEpochDay,
   type LocalDate,
   type WeekStart,
 } from '../dates/localDate';
 import type { Todo } from '../records/types';
+import { makeRuleExplicit } from '../recurrence/anchor';
 import { moveRule } from '../recurrence/choices';
 import { continueRule, findNextOccurrenceDate } from '../recurrence/expand';
-import { addImpliedParts } from '../recurrence/periods';
-import { formatRule, parseRule } from '../recurrence/rule';
 
 /** The fields that say when a to-do is due. They are valid only together. */
 export type TodoSchedule = Pick<
@@ -18,7 +16,7 @@ export type TodoSchedule = Pick<
   'due_date' | 'due_time' | 'remind_min' | 'rrule' | 'repeat_from'
 >;
 
-type Occurrence = { due_date: LocalDate; rrule: string };
+type TodoOccurrence = { due_date: LocalDate; rrule: string };
 
 export const EMPTY_SCHEDULE: TodoSchedule = {
   due_date: null,
@@ -33,13 +31,19 @@ export function getNextWeekStart(today: LocalDate, weekStart: WeekStart): LocalD
 }
 
 /** Occurrences that were missed up to `completedOn` are skipped. */
-function findNextFromDueDate(current: Occurrence, completedOn: LocalDate): Occurrence | null {
+function findNextFromDueDate(
+  current: TodoOccurrence,
+  completedOn: LocalDate,
+): TodoOccurrence | null {
   const { rrule, due_date: start } = current;
   const nextDate = findNextOccurrenceDate(rrule, start, getLatestDate(start, completedOn));
   return nextDate ? { due_date: nextDate, rrule: continueRule(rrule, start, nextDate) } : null;
 }
 
-function findNextFromCompletion(current: Occurrence, completedOn: LocalDate): Occurrence | null {
+function findNextFromCompletion(
+  current: TodoOccurrence,
+  completedOn: LocalDate,
+): TodoOccurrence | null {
   const rrule = moveRule(current.rrule, current.due_date, completedOn);
   return findNextFromDueDate({ due_date: completedOn, rrule }, completedOn);
 }
@@ -48,7 +52,7 @@ function findNextFromCompletion(current: Occurrence, completedOn: LocalDate): Oc
 export function findNextOccurrence(
   { due_date, rrule, repeat_from }: TodoSchedule,
   completedOn: LocalDate,
-): Occurrence | null {
+): TodoOccurrence | null {
   if (due_date === null || rrule === null) return null;
   const findNext = repeat_from === 'due' ? findNextFromDueDate : findNextFromCompletion;
   return findNext({ due_date, rrule }, completedOn);
@@ -64,10 +68,9 @@ export function moveOccurrence(
 ): Partial<TodoSchedule> {
   if (date === null) return EMPTY_SCHEDULE;
 
-  const rule = schedule.rrule && schedule.repeat_from === 'due' ? parseRule(schedule.rrule) : null;
-  if (!rule || schedule.due_date === null || schedule.due_date === date) return { due_date: date };
-  const explicitRule = addImpliedParts(rule, toEpochDay(schedule.due_date));
-  return { due_date: date, rrule: formatRule(explicitRule) };
+  const { due_date: start, rrule, repeat_from } = schedule;
+  if (!rrule || !start || start === date || repeat_from !== 'due') return { due_date: date };
+  return { due_date: date, rrule: makeRuleExplicit(rrule, start) };
 }
 
 /** The fields that move the whole series: "every Tuesday" moved to a Friday is "every Friday". */

@@ -1,12 +1,13 @@
 import { RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
 
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@domain/dates/units';
 import type { Id } from '@domain/records/ids';
 import { formatCount } from '@domain/text/text';
 
 import { hashKey } from './hashing';
 import { getNetwork } from './network';
 import { ApiError } from '../ApiError';
-import { MS_PER_MINUTE, type Clock } from '../clock';
+import type { Clock } from '../clock';
 import type { Limits, ThrottledAction, ThrottleLimits } from '../limits';
 import type { Store } from '../store/Store';
 
@@ -82,7 +83,7 @@ export class Throttle {
       const delay = formatCount(Math.ceil(delayMs / MS_PER_MINUTE), 'minute');
       throw new ApiError('rate_limited', {
         message: `Too many tries. Please try again in ${delay}.`,
-        retryAfterSeconds: Math.ceil(delayMs / 1000),
+        retryAfterSeconds: Math.ceil(delayMs / MS_PER_SECOND),
       });
     }
   }

@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 
 import { RESET_CODE_LENGTH, RESET_CODE_LIFETIME_MINUTES } from '@domain/accounts/credentials';
+import { MS_PER_MINUTE } from '@domain/dates/units';
 import type { ResetConfirmation, ResetRequest } from '@domain/sync/protocol';
 
 import { hashSecret, verifySecret } from './hashing';
 import type { Attempt } from './Throttle';
 import { ApiError } from '../ApiError';
-import { MS_PER_MINUTE } from '../clock';
 import { buildResetMessage } from '../mail/resetMessage';
 import type { ServerContext } from '../ServerContext';
 

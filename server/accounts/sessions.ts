@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
+import { MS_PER_DAY, MS_PER_HOUR } from '@domain/dates/units';
 import type { Id } from '@domain/records/ids';
 
 import { hashKey } from './hashing';
 import { ApiError } from '../ApiError';
-import { MS_PER_DAY, MS_PER_HOUR } from '../clock';
 import type { ServerContext } from '../ServerContext';
 import type { Account } from '../store/Store';
 

@@ -1,15 +1,10 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import {
-  MS_PER_MINUTE,
-  toInstant,
-  toLocalDate,
-  toLocalTime,
-  type Instant,
-} from '@domain/dates/instant';
+import { toInstant, toLocalDate, toLocalTime, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { LocalTime } from '@domain/dates/localTime';
+import { MS_PER_MINUTE } from '@domain/dates/units';
 
 /** For event handlers. Components read `useToday` or `useCurrentTime` instead. */
 export function getNow(): Instant {

@@ -1,18 +1,7 @@
 import type { LocalDate } from '@domain/dates/localDate';
-import type { Row, TableName } from '@domain/records/types';
+import { getRecordLabel } from '@domain/records/labels';
+import type { Row } from '@domain/records/types';
 import type { SyncOp } from '@domain/sync/protocol';
-
-const RECORD_NAMES: Record<TableName, string> = {
-  users: 'Settings',
-  visions: 'Vision',
-  vision_reviews: 'Vision review',
-  goals: 'Goal',
-  routines: 'Routine',
-  routine_checks: 'Check-off',
-  events: 'Event',
-  todos: 'To-do',
-  diary_entries: 'Diary entry',
-};
 
 const TEXT_FIELDS = ['title', 'description', 'location', 'note', 'closing_note', 'body'];
 
@@ -25,7 +14,7 @@ type OpDescription = {
 };
 
 export function describeRejectedOp(op: SyncOp): OpDescription {
-  const recordName = RECORD_NAMES[op.table];
+  const recordName = getRecordLabel(op.table);
   if (op.op === 'delete') return { recordName, text: '' };
 
   const row = op.payload;

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
@@ -12,7 +13,6 @@ import {
 import { startTestServer } from '../../test/support/server';
 import { TestDevice } from '../../test/support/TestDevice';
 
-const MS_PER_DAY = 86_400_000;
 const PAGE_ROW_COUNT = 10;
 
 let nowMs = Date.now();

@@ -1,6 +1,6 @@
+import { MS_PER_DAY } from '@domain/dates/units';
 import { API_PATHS } from '@domain/sync/protocol';
 
-import { MS_PER_DAY } from '../../server/clock';
 import { DEFAULT_LIMITS } from '../../server/limits';
 import { getRetentionCutoffs } from '../../server/retention';
 import { signUpUser } from '../support/ApiClient';

@@ -7,6 +7,7 @@ import fc from 'fast-check';
 import { changesCommitted } from '@/db/replica/actions';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { createApi } from '@/services/api/createApi';
+import { MS_PER_DAY, MS_PER_HOUR } from '@domain/dates/units';
 import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
 import { INITIAL_CURSOR } from '@domain/sync/protocol';
 
@@ -17,8 +18,6 @@ import { TestDevice } from '../support/TestDevice';
 
 const DEVICE_COUNT = 3;
 const STEP_MS = 10_000;
-const MS_PER_HOUR = 3_600_000;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 function createStepArbitrary(weight, kind, fields = {}) {
   const arbitrary = fc.record({

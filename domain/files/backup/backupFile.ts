@@ -7,7 +7,7 @@ import { TABLE_NAMES } from '../../records/tables';
 import type { Row, RowsByTable, TableName } from '../../records/types';
 import { parseRow } from '../../records/validation';
 import { ImportError } from '../ImportError';
-import { describeRecordCount } from '../recordCounts';
+import { describeRecordCount } from '../../records/labels';
 import { mapItems, runSubtask, type Task } from '../task';
 
 const BACKUP_FORMAT = 'waylight-backup';

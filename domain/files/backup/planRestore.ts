@@ -9,7 +9,7 @@ import {
   TABLE_NAMES,
 } from '../../records/tables';
 import type { DiaryEntry, Row, TableName } from '../../records/types';
-import { isDiaryEntry, listTexts } from '../../sync/diaryVersions';
+import { isDiaryEntry, listTexts, listVersions } from '../../sync/diaryVersions';
 import { memoize } from '../memoize';
 import { indexRows, skipItem, type ItemLabel } from '../planItem';
 import { mapItems, runSubtask, type Task } from '../task';
@@ -29,8 +29,7 @@ function getTitle(row: Row, parent: Row | undefined): string {
 /** Entries begun separately are not edits of each other, so the older text is kept as a version. */
 function combineEntries(newer: DiaryEntry, older: DiaryEntry): DiaryEntry {
   const body = newer.body || older.body;
-  const texts = new Set([...newer.other_versions, ...listTexts(older)]);
-  const other_versions = [...texts].filter((text) => text !== body && text.trim() !== '');
+  const other_versions = listVersions(body, [...newer.other_versions, ...listTexts(older)]);
   return { ...newer, body, other_versions, mood: newer.mood ?? older.mood };
 }
 

@@ -5,6 +5,7 @@ import {
   getLatestDate,
   type LocalDate,
 } from '../../dates/localDate';
+import { MONTHS_PER_YEAR } from '../../dates/units';
 import { deriveId, type Id } from '../../records/ids';
 import type { CalendarEvent } from '../../records/types';
 import { isOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
@@ -106,7 +107,7 @@ function buildException(
 
 function listExpandedDates(rule: Rule, start: LocalDate, today: LocalDate): LocalDate[] {
   const anchor = getLatestDate(start, today);
-  const range = { start, end: addMonths(anchor, EXPANSION_YEARS * 12) };
+  const range = { start, end: addMonths(anchor, EXPANSION_YEARS * MONTHS_PER_YEAR) };
   return listOccurrenceDates(formatRule(rule), start, range).slice(-MAX_EXPANDED_COUNT);
 }
 

@@ -7,9 +7,10 @@ import {
   MAX_DATE,
   type LocalDate,
 } from '../../dates/localDate';
+import { MS_PER_DAY } from '../../dates/units';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import type { Adaptations } from '../fitText';
-import { MS_PER_DAY, type TimeZone } from '../timeZones';
+import type { TimeZone } from '../timeZones';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 

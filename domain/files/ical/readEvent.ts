@@ -1,19 +1,13 @@
 import ICAL from 'ical.js';
 
-import { MS_PER_MINUTE } from '../../dates/instant';
 import { addDays, type LocalDate } from '../../dates/localDate';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../dates/units';
 import { MAX_LOCATION_LENGTH } from '../../records/constants';
 import type { CalendarEvent } from '../../records/types';
 import type { Rule } from '../../recurrence/rule';
 import { adaptRule } from '../adaptRule';
 import { fitTitleAndNote, shortenText, type Adaptations } from '../fitText';
-import {
-  getMinuteOfDay,
-  getWallDate,
-  inferMidnightDate,
-  MS_PER_SECOND,
-  UTC_ZONE,
-} from '../timeZones';
+import { getMinuteOfDay, getWallDate, inferMidnightDate, UTC_ZONE } from '../timeZones';
 import { getText, listProperties, parseDurationSeconds, type Component } from './components';
 import { readReminder } from './reminders';
 import {

@@ -1,9 +1,9 @@
-import { MS_PER_MINUTE } from '../../dates/instant';
 import { toMinuteOfDay } from '../../dates/localTime';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../dates/units';
 import { ALL_DAY_START } from '../../events/timing';
 import { MAX_REMINDER_MINUTES } from '../../records/constants';
 import type { Adaptations } from '../fitText';
-import { MS_PER_SECOND, type WallTime } from '../timeZones';
+import type { WallTime } from '../timeZones';
 import { getText, listProperties, parseDurationSeconds, type Component } from './components';
 import { parseTime, toZone, type Zones } from './times';
 

@@ -1,6 +1,6 @@
-import { MS_PER_MINUTE } from '../../dates/instant';
 import { fromEpochDay } from '../../dates/localDate';
 import { fromMinuteOfDay, MINUTES_PER_DAY } from '../../dates/localTime';
+import { MS_PER_MINUTE } from '../../dates/units';
 import type { CalendarEvent } from '../../records/types';
 import type { Adaptations } from '../fitText';
 import { getEpochDay, getMinuteOfDay, type WallTime } from '../timeZones';

@@ -1,10 +1,11 @@
 import { countDaysBetween, type LocalDate } from '../../dates/localDate';
+import { MS_PER_DAY } from '../../dates/units';
 import { deriveId, type Id } from '../../records/ids';
 import { continueRule, endRuleBefore, isOccurrenceDate } from '../../recurrence/expand';
 import { formatRule, parseRule, type Rule } from '../../recurrence/rule';
 import { compareStrings } from '../../text/text';
 import type { Adaptations } from '../fitText';
-import { getWallDate, MS_PER_DAY } from '../timeZones';
+import { getWallDate } from '../timeZones';
 import { listProperties, type Component } from './components';
 import { isCancelled, readEvent, readRule, type SourceEvent } from './readEvent';
 import { getSeriesDate, readTimes, type Zones } from './times';

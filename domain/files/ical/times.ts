@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
 import { isValidDate, type LocalDate } from '../../dates/localDate';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../dates/units';
 import type { Adaptations } from '../fitText';
 import { memoize } from '../memoize';
 import {
@@ -10,8 +11,6 @@ import {
   getEpochDay,
   getWallDate,
   inferMidnightDate,
-  MS_PER_DAY,
-  MS_PER_SECOND,
   UTC_ZONE,
   type TimeZone,
   type WallTime,

@@ -12,7 +12,7 @@ import { Icon } from '@/shared/components/Icon';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
 import { useTheme } from '@/theme/ThemeProvider';
-import { describeRecordCount } from '@domain/files/recordCounts';
+import { describeRecordCount } from '@domain/records/labels';
 
 const EXPORTS = {
   events: {

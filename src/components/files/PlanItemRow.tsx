@@ -6,7 +6,7 @@ import { Text } from '@/shared/components/Text';
 import { formatShortDate, formatTime, formatTimeRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import type { LocalDate } from '@domain/dates/localDate';
-import { getRecordLabel } from '@domain/files/recordCounts';
+import { getRecordLabel } from '@domain/records/labels';
 import type { PlanItem } from '@domain/files/types';
 import { describeRule } from '@domain/recurrence/describe';
 

@@ -12,7 +12,7 @@ import { Text } from '@/shared/components/Text';
 import { formatFullDate, formatNumber } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import type { PlanGroups } from '@domain/files/planGroups';
-import { describeRecords } from '@domain/files/recordCounts';
+import { describeRecords } from '@domain/records/labels';
 import type { DateOrder, ImportFormat } from '@domain/files/types';
 
 const FORMAT_LABELS: Record<ImportFormat, string> = {

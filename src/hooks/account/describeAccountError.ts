@@ -1,9 +1,8 @@
 import { getApiFailure } from '@/services/api/ApiError';
+import { MS_PER_MINUTE } from '@domain/dates/units';
 
 /** `fields` holds messages by request field name, for a form to show under its fields. */
 type AccountErrorText = { message: string; fields?: Record<string, string> };
-
-const MS_PER_MINUTE = 60_000;
 
 export function describeAccountError(error: unknown): AccountErrorText {
   const failure = getApiFailure(error);

@@ -1,6 +1,6 @@
+import { MS_PER_MINUTE } from '@domain/dates/units';
 import { API_PATHS } from '@domain/sync/protocol';
 
-import { MS_PER_MINUTE } from '../../../server/clock';
 import { ApiClient, signUpUser } from '../../support/ApiClient';
 import { SERVER_VARIANTS } from '../../support/serverVariants';
 

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
-import { TABLE_NAMES } from '../records/tables';
-import type { TableName } from '../records/types';
+import { TABLE_NAMES } from './tables';
+import type { TableName } from './types';
+import { formatList } from '../text/text';
 
 const RECORD_NOUNS: Record<TableName, [singular: string, plural: string]> = {
   users: ['set of settings', 'sets of settings'],
@@ -17,7 +18,7 @@ const RECORD_NOUNS: Record<TableName, [singular: string, plural: string]> = {
 /** "To-do" */
 export function getRecordLabel(table: TableName): string {
   return table === 'users'
-    ? 'Account'
+    ? 'Settings'
     : RECORD_NOUNS[table][0].replace(/^./, (letter) => letter.toUpperCase());
 }
 
@@ -34,5 +35,5 @@ export function describeRecords(items: readonly { table: TableName }[]): string 
     return count && table !== 'users' ? describeRecordCount(table, count) : [];
   });
   if (groups.has('users')) parts.push('your settings');
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  return formatList(parts);
 }
