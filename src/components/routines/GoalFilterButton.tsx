@@ -1,10 +1,10 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 
+import { GoalPickerSheet } from '@/components/todos/sheets/GoalPickerSheet';
 import { selectGoals } from '@/db/selectors/goals';
 import { useAppSelector } from '@/hooks/store';
 import { IconButton } from '@/shared/components/IconButton';
-import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import type { Id } from '@domain/records/ids';
 
 type GoalFilterButtonProps = { goalId: Id | null; onChange: (goalId: Id | null) => void };
@@ -13,10 +13,6 @@ type GoalFilterButtonProps = { goalId: Id | null; onChange: (goalId: Id | null) 
 export function GoalFilterButton({ goalId, onChange }: GoalFilterButtonProps) {
   const goals = useAppSelector(selectGoals);
   const [isOpen, setIsOpen] = useState(false);
-  const options = [
-    { id: null, title: 'All goals' },
-    ...goals.filter((goal) => goal.status === 'active' || goal.id === goalId),
-  ];
 
   return (
     <>
@@ -27,13 +23,12 @@ export function GoalFilterButton({ goalId, onChange }: GoalFilterButtonProps) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <MenuSheet
+        <GoalPickerSheet
           title="Filter by goal"
-          items={options.map(({ id, title }) => ({
-            label: title,
-            isSelected: id === goalId,
-            onPress: () => onChange(id),
-          }))}
+          goals={goals.filter((goal) => goal.status === 'active' || goal.id === goalId)}
+          nullLabel="All goals"
+          value={goalId}
+          onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { GoalSelectField } from '@/components/goals/GoalSelectField';
@@ -54,7 +54,7 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
       fallbackHref="/routines"
       trailing={
         routine && (
-          <IconButton icon={Trash2} label="Delete routine" tone="danger" onPress={handleDelete} />
+          <IconButton icon={Trash} label="Delete routine" tone="danger" onPress={handleDelete} />
         )
       }
     >

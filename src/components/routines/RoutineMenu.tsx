@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { useDeleteRoutine } from '@/hooks/routines/useDeleteRoutine';
@@ -46,7 +46,7 @@ export function RoutineMenu({ routineId, onClose }: RoutineMenuProps) {
     ...(getRoutineState(routine, goal, today) === 'in_progress' ? [endItem] : []),
     {
       label: 'Delete routine',
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       onPress: () => deleteRoutine(routine),
     },

@@ -10,16 +10,12 @@ import type {
 } from '@domain/sync/protocol';
 
 import { useRuntime } from '../useRuntime';
-import { describeAccountError } from './describeAccountError';
 
-/** A react-query mutation, with its error in users' words as `errorMessage`. */
 function useAccountMutation<Request = void>(
   send: (runtime: Runtime, request: Request) => Promise<void>,
 ) {
   const runtime = useRuntime();
-  const mutation = useMutation({ mutationFn: (request: Request) => send(runtime, request) });
-  const errorMessage = mutation.error ? describeAccountError(mutation.error).message : undefined;
-  return { ...mutation, errorMessage };
+  return useMutation({ mutationFn: (request: Request) => send(runtime, request) });
 }
 
 export function useSignIn() {

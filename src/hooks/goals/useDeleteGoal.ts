@@ -1,29 +1,17 @@
 import { selectDeletionCounts } from '@/db/selectors/goalHistory';
-import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import { describeDeletion } from '@domain/goals/deletion';
-import { deleteRow } from '@domain/records/mutations';
 import type { Goal } from '@domain/records/types';
 
 import { useAppStore } from '../store';
-import { useCommit } from '../useCommit';
+import { useConfirmedDelete } from '../useConfirmedDelete';
 
 /** The returned function asks for confirmation, and resolves to true if it deleted the goal. */
 export function useDeleteGoal() {
   const store = useAppStore();
-  const commit = useCommit();
-  const { confirm } = useDialog();
+  const deleteGoal = useConfirmedDelete('goals');
 
-  return async (goal: Goal): Promise<boolean> => {
-    const isConfirmed = await confirm({
-      title: `Delete “${goal.title}”?`,
-      message: describeDeletion({
-        ...selectDeletionCounts(store.getState(), [goal]),
-        goalCount: 0,
-      }),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) commit([deleteRow('goals', goal.id)], { undoMessage: 'Goal deleted' });
-    return isConfirmed;
+  return (goal: Goal): Promise<boolean> => {
+    const counts = selectDeletionCounts(store.getState(), [goal]);
+    return deleteGoal(goal, describeDeletion({ ...counts, goalCount: 0 }));
   };
 }
