@@ -32,7 +32,7 @@ export const FOREIGN_KEYS: Partial<Record<TableName, ForeignKey>> = {
 };
 
 /** Fields that are valid only together, and therefore change and merge as one unit. */
-export const FIELD_GROUPS: Partial<Record<TableName, readonly (readonly string[])[]>> = {
+const FIELD_GROUPS: Partial<Record<TableName, readonly (readonly string[])[]>> = {
   goals: [
     ['start_date', 'deadline'],
     ['status', 'completed_at', 'completed_on'],

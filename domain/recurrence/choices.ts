@@ -1,5 +1,5 @@
 import { addImpliedParts } from './periods';
-import { createRule, formatRule, parseRule, type Frequency, type Rule } from './rule';
+import { createRule, formatRule, parseRule, type RuleFrequency, type Rule } from './rule';
 import {
   countDaysInMonth,
   DAYS_PER_WEEK,
@@ -18,7 +18,7 @@ type DayPattern = 'dayOfMonth' | 'lastDay' | 'nthWeekday' | 'lastWeekday';
 
 /** What the repeat picker edits. At most one of `until` and `count` is set. */
 export type RepeatChoices = {
-  frequency: Frequency;
+  frequency: RuleFrequency;
   interval: number;
   /** For a weekly repeat. Empty means the weekday of the start date. */
   weekdays: readonly Weekday[];
@@ -33,7 +33,7 @@ const LONGEST_MONTH_LENGTH = 31;
 const LAST_POSITION = -1;
 
 export function createChoices(
-  frequency: Frequency,
+  frequency: RuleFrequency,
   choices: Partial<RepeatChoices> = {},
 ): RepeatChoices {
   const ends = { until: null, count: null };
@@ -41,7 +41,7 @@ export function createChoices(
 }
 
 /** The patterns that `start` satisfies and that give distinct rules. */
-export function listDayPatterns(frequency: Frequency, start: LocalDate): DayPattern[] {
+export function listDayPatterns(frequency: RuleFrequency, start: LocalDate): DayPattern[] {
   const day = getDayOfMonth(start);
   const remainingDays = countDaysInMonth(start) - day;
   const patterns: DayPattern[] = ['dayOfMonth'];

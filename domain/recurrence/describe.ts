@@ -2,18 +2,18 @@ import { dequal } from 'dequal/lite';
 
 import { buildClampedDayParts, WORKING_WEEKDAYS } from './choices';
 import { addImpliedParts } from './periods';
-import { parseRule, type Frequency, type OrdinalWeekday, type Rule } from './rule';
+import { parseRule, type RuleFrequency, type OrdinalWeekday, type Rule } from './rule';
 import { DAYS_PER_WEEK, toEpochDay, type LocalDate } from '../dates/localDate';
 import { formatList } from '../text/text';
 
-export const FREQUENCY_UNITS: Record<Frequency, string> = {
+export const FREQUENCY_UNITS: Record<RuleFrequency, string> = {
   DAILY: 'day',
   WEEKLY: 'week',
   MONTHLY: 'month',
   YEARLY: 'year',
 };
 
-export const FREQUENCY_LABELS: Record<Frequency, string> = {
+export const FREQUENCY_LABELS: Record<RuleFrequency, string> = {
   DAILY: 'Daily',
   WEEKLY: 'Weekly',
   MONTHLY: 'Monthly',

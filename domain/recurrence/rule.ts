@@ -1,7 +1,7 @@
 import { isValidDate, type LocalDate, type Weekday } from '../dates/localDate';
 
 export const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
-export type Frequency = (typeof FREQUENCIES)[number];
+export type RuleFrequency = (typeof FREQUENCIES)[number];
 
 export const MAX_INTERVAL = 9999;
 export const MAX_COUNT = 9999;
@@ -11,7 +11,7 @@ export type OrdinalWeekday = { weekday: Weekday; ordinal: number };
 
 /** A date-level RFC 5545 recurrence rule. An empty list means that the part is absent. */
 export type Rule = {
-  frequency: Frequency;
+  frequency: RuleFrequency;
   interval: number;
   count: number | null;
   until: LocalDate | null;
@@ -41,7 +41,7 @@ const RULE_DEFAULTS: Omit<Rule, 'frequency'> = {
   firstWeekday: 1,
 };
 
-export function createRule(frequency: Frequency, parts: Partial<Rule> = {}): Rule {
+export function createRule(frequency: RuleFrequency, parts: Partial<Rule> = {}): Rule {
   return { ...RULE_DEFAULTS, ...parts, frequency };
 }
 
@@ -65,7 +65,7 @@ function createPositionListParser(max: number): ValueParser<number[]> {
   return createListParser(createIntegerParser(-max, max));
 }
 
-function parseFrequency(text: string): Frequency | null {
+function parseFrequency(text: string): RuleFrequency | null {
   return FREQUENCIES.find((frequency) => frequency === text) ?? null;
 }
 

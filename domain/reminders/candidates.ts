@@ -31,7 +31,7 @@ function describeDayOffset(dayCount: number): string {
 }
 
 /** When a reminder fires, and how it names the appointment's date at that moment. */
-function countBack(date: LocalDate, time: LocalTime, leadMinutes: number) {
+function getReminderTiming(date: LocalDate, time: LocalTime, leadMinutes: number) {
   const fireAt = addMinutes(resolveInstant(date, time), -leadMinutes);
   return { fireAt, dayLabel: describeDayOffset(countDaysBetween(toLocalDate(fireAt), date)) };
 }
@@ -41,7 +41,7 @@ function listEventReminders({ occurrences, formatTime }: ReminderSources): Remin
     const { id, title, start_time, remind_min, location } = event;
     if (remind_min === null) return [];
 
-    const { fireAt, dayLabel } = countBack(date, start_time ?? ALL_DAY_START, remind_min);
+    const { fireAt, dayLabel } = getReminderTiming(date, start_time ?? ALL_DAY_START, remind_min);
     const when = start_time === null ? dayLabel : `${dayLabel} at ${formatTime(start_time)}`;
     const body = location ? `${when} · ${location}` : when;
     return buildReminder({ target: { kind: 'event', id, date }, fireAt, title, body });
@@ -52,7 +52,7 @@ function listTodoReminders({ openTodos, formatTime }: ReminderSources): Reminder
   return openTodos.flatMap(({ id, title, due_date, due_time, remind_min }) => {
     if (due_date === null || due_time === null || remind_min === null) return [];
 
-    const { fireAt, dayLabel } = countBack(due_date, due_time, remind_min);
+    const { fireAt, dayLabel } = getReminderTiming(due_date, due_time, remind_min);
     const body = `${dayLabel} at ${formatTime(due_time)}`;
     return buildReminder({ target: { kind: 'todo', id, date: due_date }, fireAt, title, body });
   });

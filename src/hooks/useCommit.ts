@@ -4,7 +4,7 @@ import type { Mutation } from '@domain/records/mutations';
 
 import { useAppDispatch } from './store';
 
-type CommitOptions = {
+type UndoOptions = {
   /** Shows a toast with this message and an Undo action. */
   undoMessage?: string;
 };
@@ -14,7 +14,7 @@ export function useCommit() {
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
 
-  return (mutations: readonly Mutation[], options?: CommitOptions): Mutation[] => {
+  return (mutations: readonly Mutation[], options?: UndoOptions): Mutation[] => {
     const inverseMutations = dispatch(commitMutations(mutations));
     if (options?.undoMessage && inverseMutations.length > 0) {
       showToast({

@@ -8,7 +8,7 @@ import {
   WORKING_WEEKDAYS,
 } from '../../recurrence/choices';
 import { findNextOccurrenceDate } from '../../recurrence/expand';
-import { createRule, formatRule, type Frequency, type Rule } from '../../recurrence/rule';
+import { createRule, formatRule, type RuleFrequency, type Rule } from '../../recurrence/rule';
 import type { TodoSchedule } from '../schedule';
 
 export type Repeat = { rule: Rule; from: TodoSchedule['repeat_from'] };
@@ -61,7 +61,7 @@ function parsePosition(phrase: string): number | null {
   return word ? (POSITION_WORDS[word] ?? parseInt(word, 10)) : null;
 }
 
-function parseFrequency(phrase: string): Frequency {
+function parseFrequency(phrase: string): RuleFrequency {
   if (/\bda(?:y|ily)/.test(phrase)) return 'DAILY';
   if (/week|fortnight/.test(phrase)) return 'WEEKLY';
   return phrase.includes('month') ? 'MONTHLY' : 'YEARLY';

@@ -12,7 +12,7 @@ import type { Goal } from '@domain/records/types';
 
 import { GoalRing } from './GoalRing';
 
-function keepOnOneLine(text: string): string {
+function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 
@@ -31,11 +31,11 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
           {formatShortDate(goal.deadline, today)}
           {' · '}
           <Text variant="detail" tone={isOverdue ? 'danger' : 'secondary'}>
-            {keepOnOneLine(describeTimeLeft(goal.deadline, today))}
+            {preventLineBreaks(describeTimeLeft(goal.deadline, today))}
           </Text>
           {!isOverdue && isOnPace(progress) && (
             <Text variant="detail" tone="success">
-              {` · ${keepOnOneLine('On pace')}`}
+              {` · ${preventLineBreaks('On pace')}`}
             </Text>
           )}
         </Text>

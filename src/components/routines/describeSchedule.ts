@@ -5,12 +5,7 @@ import { describeFrequency } from '@domain/routines/frequency';
 import type { RoutineLog } from '@domain/routines/routineLog';
 import { getRoutineState } from '@domain/routines/routineState';
 
-function describeStanding(
-  log: RoutineLog,
-  date: LocalDate,
-  today: LocalDate,
-  weekStart: WeekStart,
-) {
+function describeState(log: RoutineLog, date: LocalDate, today: LocalDate, weekStart: WeekStart) {
   const { start, end } = log.activeRange;
   switch (getRoutineState(log.routine, log.goal, today)) {
     case 'scheduled':
@@ -29,5 +24,5 @@ export function describeSchedule(
   today: LocalDate,
   weekStart: WeekStart,
 ): string {
-  return `${describeFrequency(log.routine, weekStart)} · ${describeStanding(log, date, today, weekStart)}`;
+  return `${describeFrequency(log.routine, weekStart)} · ${describeState(log, date, today, weekStart)}`;
 }

@@ -21,7 +21,7 @@ export function describeAddition(todos: readonly Todo[], today: LocalDate): stri
   return `To-do added ${target}`;
 }
 
-export function describeCompletion(
+export function describeCompletedTodos(
   todos: readonly Todo[],
   now: Instant,
   findTodo: FindTodo,

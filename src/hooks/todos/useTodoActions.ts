@@ -9,7 +9,7 @@ import { completeTodo, reopenTodo, rescheduleTodo } from '@domain/todos/actions'
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
-import { describeCompletion, describeMove, describeSubject } from './messages';
+import { describeCompletedTodos, describeMove, describeSubject } from './messages';
 
 /** Actions on one to-do or many. Each is a single write with a single Undo. */
 export function useTodoActions() {
@@ -30,7 +30,7 @@ export function useTodoActions() {
   return {
     completeTodos: (todos: readonly Todo[]) => {
       const now = getNow();
-      commitEach(todos, describeCompletion(todos, now, findTodo), (todo) =>
+      commitEach(todos, describeCompletedTodos(todos, now, findTodo), (todo) =>
         completeTodo(todo, now, findTodo),
       );
     },

@@ -35,7 +35,7 @@ export function ChecklistField({ value: items, onChange, error }: ChecklistField
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [focusedId, setFocusedId] = useState<Id | null>(null);
-  const hasRoom = items.length < MAX_CHECKLIST_LENGTH;
+  const canAddItem = items.length < MAX_CHECKLIST_LENGTH;
 
   function replaceItem(item: ChecklistItem, replacements: ChecklistItem[]) {
     onChange(replaceChecklistItem(items, item.id, replacements));
@@ -82,7 +82,7 @@ export function ChecklistField({ value: items, onChange, error }: ChecklistField
               value={item.title}
               onChangeText={(text) => replaceItem(item, retitleChecklistItem(item, text, createId))}
               onSubmit={() => {
-                if (hasRoom && item.title.trim() !== '') insertItem(index + 1);
+                if (canAddItem && item.title.trim() !== '') insertItem(index + 1);
               }}
               onFocus={() => setFocusedId(item.id)}
               onBlur={() => setFocusedId((id) => (id === item.id ? null : id))}
@@ -98,7 +98,7 @@ export function ChecklistField({ value: items, onChange, error }: ChecklistField
         <TextButton
           label="Add a step"
           icon={Plus}
-          disabled={!hasRoom}
+          disabled={!canAddItem}
           onPress={() => insertItem(items.length)}
           style={styles.addButton}
         />
