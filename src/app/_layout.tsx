@@ -1,2 +1,6 @@
+import { CrashScreen } from '@/screens/CrashScreen';
+
+export { RootCrashScreen as ErrorBoundary } from '@/screens/CrashScreen';
 export { RootLayout as default } from '@/screens/layouts/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/screens/CrashScreen';
+
+export const unstable_settings = { screenErrorBoundary: CrashScreen };
