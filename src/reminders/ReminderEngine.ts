@@ -107,6 +107,9 @@ export class ReminderEngine {
     await this.notifier.cancel(obsolete.map(({ id }) => id));
     await this.notifier.schedule(missing);
     this.armedPermission = permission;
+
+    // Delivered notifications show titles, which must leave the device with their account.
+    if (!selectUser(this.runtime.store.getState())) await this.notifier.dismissDelivered?.();
   }
 
   private buildPlan(pending: readonly Reminder[], now: Instant): Reminder[] {

@@ -8,6 +8,7 @@ import type { Notifier } from './notifier/Notifier';
 import type { PushGateway } from './PushGateway';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TabCoordinator } from './tabs/TabCoordinator';
+import type { TimeZoneMonitor } from './timeZone/TimeZoneMonitor';
 import type { TokenStore } from './token/TokenStore';
 import type { UnloadJournal } from './unloadJournal/UnloadJournal';
 
@@ -24,5 +25,6 @@ export type Services = {
   notifier?: Notifier;
   pushGateway?: PushGateway;
   tabCoordinator?: TabCoordinator;
+  timeZoneMonitor?: TimeZoneMonitor;
   unloadJournal?: UnloadJournal;
 };

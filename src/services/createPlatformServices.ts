@@ -2,6 +2,7 @@ import { createBackgroundTask } from './backgroundTask/createBackgroundTask';
 import { createCrashReporter } from './crashReporter/createCrashReporter';
 import { createNotifier } from './notifier/createNotifier';
 import type { Services } from './Services';
+import { createTimeZoneMonitor } from './timeZone/createTimeZoneMonitor';
 
 /** The optional services that this platform and build have. */
 export function createPlatformServices(): Partial<Services> {
@@ -10,5 +11,6 @@ export function createPlatformServices(): Partial<Services> {
     backgroundTask: createBackgroundTask(),
     crashReporter: bugsnagApiKey ? createCrashReporter(bugsnagApiKey) : undefined,
     notifier: createNotifier(),
+    timeZoneMonitor: createTimeZoneMonitor(),
   };
 }

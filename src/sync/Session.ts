@@ -13,7 +13,7 @@ import type {
 
 import { updateClockOffset } from './updateClockOffset';
 
-type SessionServices = Pick<Services, 'api' | 'clock' | 'tokenStore'>;
+type SessionServices = Pick<Services, 'api' | 'clock' | 'files' | 'tokenStore'>;
 
 /** Keeps the token and the stored account in step. */
 export class Session {
@@ -92,6 +92,7 @@ export class Session {
     await this.requireHistory();
     this.persistentStore.store.dispatch(signedOut());
     await Promise.all([this.persistentStore.save(), this.services.tokenStore.clearToken()]);
+    this.services.files.removeSharedFiles?.();
   }
 
   /** A bucket that is still unloaded when the account changes would load into the next account. */

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 
 import { useReminderState } from '@/hooks/reminders/useReminderEngine';
 import type { ReminderEngine } from '@/reminders/ReminderEngine';
+import { getNow } from '@/shared/clock';
+import { toLocalDate } from '@domain/dates/instant';
 import type { ReminderTarget } from '@domain/reminders/types';
 
 function getTargetHref({ kind, id, date }: ReminderTarget): Href {
@@ -13,7 +15,8 @@ function getTargetHref({ kind, id, date }: ReminderTarget): Href {
       return { pathname: '/todos/[id]', params: { id } };
     case 'routine':
     case 'review':
-      return { pathname: '/', params: { date } };
+      // Today has no parameter, so that the screen still rolls over at midnight.
+      return { pathname: '/', params: { date: date === toLocalDate(getNow()) ? undefined : date } };
   }
 }
 

@@ -1,12 +1,9 @@
 import { reloadAppAsync } from 'expo';
-import { getCalendars } from 'expo-localization';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { useCurrentTime } from '@/shared/clock';
-
-const initialTimeZone = getCalendars()[0].timeZone;
 
 /**
  * Hermes keeps the time zone of its start, so the app reloads after a change, which also
@@ -18,7 +15,7 @@ export function TimeZoneWatcher() {
   const currentTime = useCurrentTime();
 
   useEffect(() => {
-    if (!isFocused || getCalendars()[0].timeZone === initialTimeZone) return;
+    if (!isFocused || !runtime.services.timeZoneMonitor?.hasChanged()) return;
     void runtime.flushStorage().then((isSaved) => isSaved && void reloadAppAsync());
   }, [runtime, isFocused, currentTime]);
 

@@ -16,4 +16,6 @@ export type FileService = {
   pickFile(): Promise<PickedFile | null>;
   shareText(file: TextFile): Promise<void>;
   sharePicture(file: PictureFile): Promise<void>;
+  /** Deletes the copies that sharing has left on the device. Absent where it leaves none. */
+  removeSharedFiles?(): void;
 };

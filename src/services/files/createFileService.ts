@@ -1,12 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileService } from './FileService';
 
+/** A file stays here after sharing, because an Android app may read it after its sheet closes. */
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 async function shareContent(name: string, mimeType: string, content: string | Uint8Array) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(getShareDirectory(), name);
+  file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
@@ -15,13 +20,18 @@ export function createFileService(): FileService {
   return {
     // No type filter: Android providers report inconsistent MIME types for .ics and .csv files.
     async pickFile() {
-      const asset = (await getDocumentAsync()).assets?.[0];
+      const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
       if (!asset) return null;
-      const file = new File(asset.uri);
-      return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
+      const copy = new File(asset.uri);
+      const readBytes = () => copy.bytes().finally(() => copy.delete());
+      return { name: asset.name, size: copy.size, readBytes };
     },
     shareText: ({ name, mimeType, text }) => shareContent(name, mimeType, text),
     sharePicture: async ({ name, uri }) =>
       shareContent(name, 'image/png', await new File(uri).bytes()),
+    removeSharedFiles() {
+      const directory = getShareDirectory();
+      if (directory.exists) directory.delete();
+    },
   };
 }

@@ -20,6 +20,8 @@ export type Notifier = {
   /** Replaces pending reminders that have the same ids. */
   schedule(reminders: readonly Reminder[]): Promise<void>;
   cancel(reminderIds: readonly string[]): Promise<void>;
+  /** Empties the app's part of the notification list. Absent where the app cannot. */
+  dismissDelivered?(): Promise<void>;
   /** Sets the only handler. The system keeps a closed app running until the handler resolves. */
   setResponseHandler(handler: (response: ReminderResponse) => Promise<void>): void;
 };

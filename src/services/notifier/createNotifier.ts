@@ -6,6 +6,7 @@ import notifee, {
   TriggerType,
   type Event,
 } from '@notifee/react-native';
+import { dequal } from 'dequal/lite';
 import { Linking, Platform } from 'react-native';
 
 import type { Reminder } from '@domain/reminders/types';
@@ -38,6 +39,7 @@ export function createNotifier(): Notifier | undefined {
     listPending,
     schedule: scheduleReminders,
     cancel: cancelReminders,
+    dismissDelivered: () => notifee.cancelDisplayedNotifications(),
     setResponseHandler,
   };
 }
@@ -92,18 +94,26 @@ async function cancelReminders(reminderIds: readonly string[]): Promise<void> {
 }
 
 function setResponseHandler(handler: (response: ReminderResponse) => Promise<void>): void {
+  let lastResponse: ReminderResponse | undefined;
+
   async function handleEvent(event: Event): Promise<void> {
     const response = toResponse(event);
-    if (response) await handler(response);
+    // Android can report a press both as an event and as the initial notification.
+    if (!response || dequal(response, lastResponse)) return;
+    lastResponse = response;
+    await handler(response);
+    if (event.type === EventType.PRESS) await consumeInitialPress();
+  }
+
+  /** Android retains the last press until it is read. iOS reports a launch as an event instead. */
+  async function consumeInitialPress(): Promise<void> {
+    if (Platform.OS !== 'android') return;
+    const detail = await notifee.getInitialNotification();
+    // Without `pressAction` it comes from the activity's intent, which outlives a reload.
+    if (detail?.pressAction) await handleEvent({ type: EventType.PRESS, detail });
   }
 
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent((event) => void handleEvent(event));
-
-  // iOS delivers the press that launched the app as a foreground event instead.
-  if (Platform.OS === 'android') {
-    void notifee
-      .getInitialNotification()
-      .then((detail) => (detail ? handleEvent({ type: EventType.PRESS, detail }) : undefined));
-  }
+  void consumeInitialPress();
 }

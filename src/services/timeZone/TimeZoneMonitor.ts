@@ -1,0 +1,2 @@
+/** For runtimes whose `Date` keeps the time zone in which they started, as Hermes does. */
+export type TimeZoneMonitor = { hasChanged(): boolean };
