@@ -104,7 +104,12 @@ export function formatWeekdayName(weekday: Weekday, width: NameWidth = 'long'): 
 
 /** "15:30" or "3:30 pm" */
 export function formatTime(time: LocalTime): string {
-  return formatIsoString(`${REFERENCE_SUNDAY}T${time}:00Z`, { timeStyle: 'short', hourCycle });
+  // Hermes prints `h23` as "24:30" on Android, and ignores `hourCycle` beside `timeStyle` on iOS.
+  if (hourCycle === 'h23') return time;
+  return formatIsoString(
+    `${REFERENCE_SUNDAY}T${time}:00Z`,
+    hourCycle ? { hour: 'numeric', minute: '2-digit', hourCycle } : { timeStyle: 'short' },
+  );
 }
 
 /** "15" or "3 pm" */
