@@ -11,6 +11,14 @@ import type { Mailer } from '../server/mail/Mailer';
 import { openPostgresStore } from '../server/store/postgres/postgresStore';
 import type { Store } from '../server/store/Store';
 
+const LOOPBACK_HOST = '127.0.0.1';
+
+const OPTIONS = {
+  port: { type: 'string', default: '8081' },
+  /** This computer's LAN address, for a phone that cannot reach its loopback interface. */
+  host: { type: 'string', default: LOOPBACK_HOST },
+} as const;
+
 const terminalMailer: Mailer = {
   async send({ to, subject, text }) {
     console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
@@ -25,7 +33,7 @@ async function openStore(databaseUrl: string | undefined): Promise<Store> {
 }
 
 async function startDevelopment(): Promise<void> {
-  const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
+  const { values } = parseArgs({ options: OPTIONS });
   const appPort = Number(values.port);
   const databaseUrl = process.env.DATABASE_URL;
 
@@ -36,7 +44,7 @@ async function startDevelopment(): Promise<void> {
     exposedHeaders: ['retry-after'],
   });
   installFaults(server);
-  const apiUrl = await server.listen({ host: '127.0.0.1', port: appPort + 1 });
+  const apiUrl = await server.listen({ host: values.host, port: appPort + 1 });
   await seedTestLogin(server);
 
   console.log(`
@@ -47,13 +55,20 @@ async function startDevelopment(): Promise<void> {
   Data      ${databaseUrl ? 'PostgreSQL at DATABASE_URL' : 'In memory: nothing is kept. Set DATABASE_URL to use PostgreSQL.'}
 `);
 
+  const hostFlag = values.host === LOOPBACK_HOST ? '--localhost' : '--lan';
   const bundler = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(appPort)],
+    [require.resolve('expo/bin/cli'), 'start', '--dev-client', hostFlag, '--port', values.port],
     {
       cwd: __dirname,
       stdio: 'inherit',
-      env: { EXPO_OFFLINE: '1', ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
+      // Metro cannot serve a lazily bundled module that lies outside this directory.
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_NO_METRO_LAZY: '1',
+        ...process.env,
+        EXPO_PUBLIC_API_URL: apiUrl,
+      },
     },
   );
   bundler.on('exit', (exitCode) => process.exit(exitCode));

@@ -51,6 +51,12 @@ describe('Android', () => {
     ]);
   });
 
+  test('keeps a left-to-right layout in a right-to-left locale', () => {
+    expect(readOutput('android/app/src/main/res/values/strings.xml')).toMatch(
+      /supportsRTL"[^>]*>false</,
+    );
+  });
+
   test('keeps the local store out of cloud backups', () => {
     expect(readManifest()).toContain('android:allowBackup="false"');
   });
