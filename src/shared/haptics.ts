@@ -1,15 +1,22 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
-const HAPTIC_PLAYERS = {
+const IOS_PLAYERS = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
-export type HapticKind = keyof typeof HAPTIC_PLAYERS;
+/** Unlike the functions above, these follow Android's touch feedback setting. */
+const ANDROID_EFFECTS = {
+  selection: Haptics.AndroidHaptics.Clock_Tick,
+  impact: Haptics.AndroidHaptics.Virtual_Key,
+  success: Haptics.AndroidHaptics.Long_Press,
+};
 
-/** Browsers are skipped: their Vibration API is too coarse for tap feedback. */
+export type HapticKind = keyof typeof IOS_PLAYERS;
+
 export function playHaptic(kind: HapticKind): void {
-  if (Platform.OS !== 'web') void HAPTIC_PLAYERS[kind]();
+  if (Platform.OS === 'android') void Haptics.performAndroidHapticsAsync(ANDROID_EFFECTS[kind]);
+  else void IOS_PLAYERS[kind]();
 }

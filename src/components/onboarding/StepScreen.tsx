@@ -13,6 +13,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
+import { useAndroidBackHandler } from '@/shared/useAndroidBackHandler';
 import { useDiscardGuard } from '@/shared/useDiscardGuard';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
@@ -60,6 +61,11 @@ export function StepScreen<Saved>({
   async function handleBack() {
     if (!form.isDirty || (await confirmDiscard())) onBack?.();
   }
+
+  useAndroidBackHandler(() => {
+    if (onBack) void handleBack();
+    return onBack !== undefined;
+  });
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
+import { useChangeAnnouncement } from '@/shared/announcements';
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
@@ -31,6 +32,9 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
     return formatDateRange(start, end);
   }
 
+  const label = getLabel();
+  useChangeAnnouncement(label);
+
   return (
     <View style={styles.pager}>
       <IconButton
@@ -47,7 +51,7 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
         align="center"
         style={styles.label}
       >
-        {getLabel()}
+        {label}
       </Text>
       <IconButton
         icon={ChevronRight}

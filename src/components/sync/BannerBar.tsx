@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/shared/announcements';
 import { Icon } from '@/shared/components/Icon';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
@@ -22,6 +23,8 @@ export function BannerBar({ icon, message, variant = 'info', progress, action }:
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const isError = variant === 'error';
+  useAnnouncement(message);
+
   return (
     <View
       role={isError ? 'alert' : 'status'}

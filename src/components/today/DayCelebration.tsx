@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useDayCompletion } from '@/hooks/routines/useDayCompletion';
+import { useChangeAnnouncement } from '@/shared/announcements';
 import { useToday } from '@/shared/clock';
 import { Ornament } from '@/shared/components/Ornament';
 import { SpringView } from '@/shared/components/SpringView';
@@ -8,18 +9,22 @@ import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
 import { isDayComplete } from '@domain/routines/dueRule';
 
+const HEADING = 'All done for today';
+
 /** Place it after the routines, so that its appearance moves none of their rows. */
 export function DayCelebration() {
   const styles = useStyles();
   const today = useToday();
   const isComplete = isDayComplete(useDayCompletion(today));
+  useChangeAnnouncement(isComplete ? HEADING : null);
+
   return (
     <View aria-live="polite">
       {isComplete && (
         <SpringView style={styles.celebration}>
           <Ornament />
           <Text variant="heading" align="center">
-            All done for today
+            {HEADING}
           </Text>
           <Text variant="detail" tone="secondary" align="center">
             Another stretch of the path is lit.

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { GOLD_GRADIENT } from '@/theme/colors';
 import { radius } from '@/theme/tokens';
@@ -11,5 +11,11 @@ export function GoldFill() {
 }
 
 const styles = StyleSheet.create({
-  fill: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: radius.pill },
+  fill: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.pill,
+    // Browsers paint it over an icon otherwise. On a phone it would sink behind a flattened parent.
+    zIndex: Platform.select({ web: -1 }),
+  },
 });

@@ -11,6 +11,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
+import { useAnnouncement } from '../announcements';
 
 const VARIANTS = {
   info: { tone: 'accent', icon: Info, role: 'status' },
@@ -34,6 +35,8 @@ export function Notice({ message, variant = 'info', icon, action, style }: Notic
     borderColor: applyOpacity(colors[tone], 0.3),
     backgroundColor: applyOpacity(colors[tone], 0.07),
   };
+  useAnnouncement(variant === 'info' ? null : message);
+
   return (
     <View role={role} style={[styles.notice, tint, style]}>
       <Icon icon={icon ?? defaultIcon} tone={tone} />

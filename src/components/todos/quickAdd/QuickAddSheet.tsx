@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 
 import { describeAddition } from '@/hooks/todos/messages';
 import { useQuickAdd } from '@/hooks/todos/useQuickAdd';
+import { announceMessage } from '@/shared/announcements';
 import { useToday } from '@/shared/clock';
 import { MetaItem } from '@/shared/components/MetaItem';
 import { Sheet } from '@/shared/components/sheet/Sheet';
@@ -19,7 +20,10 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps) {
   const today = useToday();
   const inputRef = useRef<TextInput>(null);
   const [addedTodos, setAddedTodos] = useState<Todo[]>([]);
-  const quickAdd = useQuickAdd(defaults, setAddedTodos);
+  const quickAdd = useQuickAdd(defaults, (todos) => {
+    setAddedTodos(todos);
+    announceMessage(describeAddition(todos, today));
+  });
 
   return (
     <Sheet title="Add a to-do" isDirty={quickAdd.lineCount > 0} onClose={onClose}>

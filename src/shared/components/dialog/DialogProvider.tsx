@@ -49,18 +49,25 @@ export function DialogProvider({ children }: DialogProviderProps) {
   );
 }
 
+type DialogOutletProps = {
+  /** Holds the dialog back. iOS leaves a modal on screen if it unmounts while presenting another. */
+  isClosing: boolean;
+};
+
 /** Shows the dialog from within a modal. iOS presents a modal only from the topmost one. */
-export function DialogOutlet() {
+export function DialogOutlet({ isClosing }: DialogOutletProps) {
   const outletId = useId();
   const state = use(OutletContext);
   const setOutletIds = state?.setOutletIds;
 
   useEffect(() => {
     setOutletIds?.((ids) => [...ids, outletId]);
-    return () => setOutletIds?.((ids) => ids.filter((id) => id !== outletId));
+    return () =>
+      runAfterDismissal(() => setOutletIds?.((ids) => ids.filter((id) => id !== outletId)));
   }, [outletId, setOutletIds]);
 
-  return state?.dialog && state.topOutletId === outletId ? <DialogView {...state.dialog} /> : null;
+  if (isClosing || state?.topOutletId !== outletId) return null;
+  return state.dialog && <DialogView {...state.dialog} />;
 }
 
 type ConfirmRequest = Omit<DialogRequest, 'options'> & {

@@ -1,9 +1,16 @@
+import { Platform } from 'react-native';
 import Dialog from 'react-native-dialog';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { useDialogState, type DialogViewProps } from './dialogRequest';
+import { useAnnouncement } from '../../announcements';
+
+/** The dialog does not scroll, so larger text would push its buttons off the screen. */
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 export function DialogView({ request, onAnswer }: DialogViewProps) {
   const { colors, scheme } = useTheme();
@@ -12,28 +19,32 @@ export function DialogView({ request, onAnswer }: DialogViewProps) {
     request,
     onAnswer,
   });
+  // The library avoids the keyboard on iOS only, and an edge-to-edge window does not resize.
+  const marginBottom = useKeyboardState(({ isVisible, height }) =>
+    Platform.OS === 'android' && isVisible ? height : undefined,
+  );
+  useAnnouncement(error);
+
   return (
     <Dialog.Container
       visible
       verticalButtons={request.options.length > 1}
-      contentStyle={styles.surface}
+      contentStyle={{ ...styles.surface, marginBottom }}
       blurStyle={styles.surface}
       buttonSeparatorStyle={styles.separator}
       onBackdropPress={cancelDialog}
       onRequestClose={cancelDialog}
     >
-      <Dialog.Title role="heading" style={styles.title}>
+      <Dialog.Title role="heading" numberOfLines={4} {...TEXT_PROPS} style={styles.title}>
         {request.title}
       </Dialog.Title>
       {request.message !== undefined && (
-        <Dialog.Description style={styles.message}>{request.message}</Dialog.Description>
+        <Dialog.Description {...TEXT_PROPS} style={styles.message}>
+          {request.message}
+        </Dialog.Description>
       )}
       {error !== null && (
-        <Dialog.Description
-          role="alert"
-          aria-live="assertive"
-          style={[styles.message, styles.danger]}
-        >
+        <Dialog.Description role="alert" {...TEXT_PROPS} style={[styles.message, styles.danger]}>
           {error}
         </Dialog.Description>
       )}

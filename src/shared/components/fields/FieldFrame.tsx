@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 
+import { useAnnouncement } from '../../announcements';
 import { Text } from '../Text';
 
 /** The props that every form field takes besides `value` and `onChange`. */
@@ -31,6 +32,8 @@ export function FieldFrame({
   children,
 }: FieldFrameProps) {
   const styles = useStyles();
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <View style={[styles.frame, style]}>
       <View style={styles.labelRow}>

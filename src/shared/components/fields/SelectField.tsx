@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { createStyles } from '@/theme/createStyles';
@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { FieldProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 import { SelectionContext, SelectOptionCell, type SelectOption } from './SelectOptionCell';
+import { MenuSheet } from '../sheet/MenuSheet';
 
 type SelectFieldProps<Value> = FieldProps & {
   options: readonly SelectOption<Value>[];
@@ -30,8 +31,16 @@ export function SelectField<Value>({
   const { colors } = useTheme();
   const styles = useStyles();
   const dropdownRef = useRef<IDropdownRef>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const selectedIndex = options.findIndex((option) => option.value === value);
   const selectedOption = options[selectedIndex];
+
+  async function openOptions() {
+    // The library wraps its list in one accessible view, whose children VoiceOver cannot reach.
+    const hasVoiceOver = Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (hasVoiceOver) setIsMenuOpen(true);
+    else dropdownRef.current?.open();
+  }
 
   function selectIndex(index: number) {
     const option = options[index];
@@ -46,7 +55,7 @@ export function SelectField<Value>({
       placeholder={placeholder}
       icon={selectedOption?.icon}
       iconColor={selectedOption?.color}
-      onPress={() => dropdownRef.current?.open()}
+      onPress={openOptions}
     >
       <View aria-hidden style={styles.anchor}>
         <SelectionContext value={{ label: field.label, selectedIndex, selectIndex }}>
@@ -58,6 +67,8 @@ export function SelectField<Value>({
             labelField="label"
             valueField="value"
             autoScroll={false}
+            // A tablet's list can open upwards, and an inverted list would mirror the custom cells.
+            inverted={false}
             onChange={(option: SelectOption<Value>) => onChange(option.value)}
             backgroundColor={colors.scrim}
             containerStyle={styles.list}
@@ -70,6 +81,18 @@ export function SelectField<Value>({
           />
         </SelectionContext>
       </View>
+      {isMenuOpen && (
+        <MenuSheet
+          title={field.label}
+          items={options.map((option, index) => ({
+            ...option,
+            iconColor: option.color,
+            isSelected: index === selectedIndex,
+            onPress: () => onChange(option.value),
+          }))}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </PickerButton>
   );
 }

@@ -7,6 +7,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldStyles } from './fieldStyles';
+import { useChangeAnnouncement } from '../../announcements';
 
 type StepperProps = FieldProps & {
   value: number | null | undefined;
@@ -26,6 +27,8 @@ export function Stepper({
 }: StepperProps) {
   const fieldStyles = useFieldStyles();
   const count = value ?? min;
+  useChangeAnnouncement(formatValue(count));
+
   return (
     <FieldFrame {...field}>
       <View

@@ -31,8 +31,12 @@ export function KeyboardAttachedView(props: KeyboardViewProps) {
   return <KeyboardStickyView {...props} />;
 }
 
-/** Scrolls the focused input into the space above the keyboard. */
-export const KeyboardScrollView = KeyboardAwareScrollView as ComponentType<KeyboardScrollViewProps>;
+/** Scrolls the focused input into the space above the keyboard, which iOS lets a drag dismiss. */
+export function KeyboardScrollView(props: KeyboardScrollViewProps) {
+  // The library's ref type is a ScrollView with one more method.
+  const AwareScrollView = KeyboardAwareScrollView as ComponentType<KeyboardScrollViewProps>;
+  return <AwareScrollView keyboardDismissMode="interactive" {...props} />;
+}
 
 export function useIsKeyboardVisible(): boolean {
   return useKeyboardState((state) => state.isVisible);

@@ -4,8 +4,8 @@ import { Modal, Platform } from 'react-native';
 import { useFocusReturn } from './useFocusReturn';
 import { useBrowserBackHandler } from '../../browserNavigation';
 
-// iOS cannot present a view controller while it dismisses another.
-const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 80 : 0;
+// During a dismissal, iOS cannot present a view controller and Android cannot show the keyboard.
+const DISMISSAL_DELAY_MS = Platform.OS === 'web' ? 0 : 80;
 
 const WEB_DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 
+import { useChangeAnnouncement } from '../../announcements';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -25,6 +26,8 @@ type PickerPagerProps = {
 
 export function PickerPager({ title, unit, onStep, onTitlePress, children }: PickerPagerProps) {
   const styles = useStyles();
+  useChangeAnnouncement(title);
+
   return (
     <View style={styles.page}>
       <View style={styles.header}>

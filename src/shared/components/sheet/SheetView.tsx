@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import {
   useEffect,
   useEffectEvent,
@@ -15,6 +15,7 @@ import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-
 
 import { sizes, spacing } from '@/theme/tokens';
 
+import { SheetContent } from './SheetContent';
 import { SheetContext } from './SheetContext';
 import { SheetBackground, SheetFooter, SheetHeader } from './SheetParts';
 import { useUnloadPrompt } from '../../browserNavigation';
@@ -112,18 +113,14 @@ export function SheetView({
               footerComponent={footer ? SheetFooter : undefined}
               onClose={() => close()}
             >
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
+              <SheetContent bottomInset={footer ? footerHeight : insets.bottom}>
                 {children}
-                <View style={{ height: footer ? footerHeight : insets.bottom }} />
-              </BottomSheetScrollView>
+              </SheetContent>
             </BottomSheet>
           </SheetContext>
         </View>
         {closing && <View style={StyleSheet.absoluteFill} />}
-        <DialogOutlet />
+        <DialogOutlet isClosing={closing !== null} />
       </GestureHandlerRootView>
     </Overlay>
   );
@@ -138,5 +135,4 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     pointerEvents: 'box-none',
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+
+import { announceMessage } from '../../announcements';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -24,8 +25,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
 
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
