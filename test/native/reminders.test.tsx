@@ -109,6 +109,24 @@ describe('scheduling', () => {
     expect(notifeeModule.triggers.size).toBe(0);
   });
 
+  test('signing out removes delivered notifications', async () => {
+    await addEvent();
+    advanceTo('2027-01-08T09:45');
+    await device.runtime.session.signOut();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(notifeeModule.displayed).toEqual([]);
+  });
+
+  test('a start keeps delivered notifications', async () => {
+    await addEvent();
+    advanceTo('2027-01-08T09:45');
+    await restartApp();
+    await engine.reconcile();
+
+    expect(notifeeModule.displayed).toHaveLength(1);
+  });
+
   test('an event takes the slot of a routine when the system limit is reached', async () => {
     await addDailyRoutine('21:00');
     await addEvent();
@@ -228,5 +246,26 @@ describe('responses', () => {
     await sendEvent(EventType.PRESS, { notification });
 
     expect(engine.getState().tappedTarget).toEqual({ kind: 'event', id, date });
+  });
+
+  test('a tap that the system reports twice opens its item once', async () => {
+    await addEvent();
+    const [notification] = advanceTo('2027-01-08T09:45');
+    await sendEvent(EventType.PRESS, { notification });
+    engine.clearTappedTarget();
+    await sendEvent(EventType.PRESS, { notification });
+
+    expect(engine.getState().tappedTarget).toBeUndefined();
+  });
+
+  test('a reload does not repeat the last tap', async () => {
+    await addEvent();
+    const [notification] = advanceTo('2027-01-08T09:45');
+    notifeeModule.initialNotification = { notification, pressAction: { id: 'default' } };
+    await sendEvent(EventType.PRESS, { notification });
+    await restartApp();
+    await engine.reconcile();
+
+    expect(engine.getState().tappedTarget).toBeUndefined();
   });
 });

@@ -1,8 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 
 import { commitMutations } from '@/db/commitMutations';
 import { selectRows, selectUser } from '@/db/selectors/rows';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { toLocalDate } from '@domain/dates/instant';
 import { putRow } from '@domain/records/mutations';
 import { TABLE_NAMES } from '@domain/records/tables';
@@ -10,7 +12,17 @@ import { TABLE_NAMES } from '@domain/records/tables';
 import { notifeeModule } from './support/notifeeModule';
 import { renderApp } from './support/renderApp';
 import { buildSampleAccount } from '../../dev/sample/buildSampleAccount';
+import { buildDiaryEntry, buildTodo } from '../support/rows';
 import { listScreens } from '../support/screens';
+
+jest.mock('@/hooks/sync/useSyncSummary', () => ({
+  useSyncSummary: jest.fn(jest.requireActual('@/hooks/sync/useSyncSummary').useSyncSummary),
+}));
+
+// With a cold cache, the first tests also transform the modules that they load.
+jest.setTimeout(180_000);
+
+const testOnIos = Platform.OS === 'ios' ? test : () => {};
 
 const CREDENTIALS = { email: 'user@example.com', password: 'correct horse battery' };
 
@@ -18,9 +30,19 @@ async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-async function renderSampleAccount() {
-  const { session, store } = await renderApp();
+async function openPath(path) {
+  await act(async () => router.navigate(path));
+}
+
+async function renderAccount(mutations = [], services = {}) {
+  const { session, store } = await renderApp(services);
   await act(() => session.signUp(CREDENTIALS));
+  await act(async () => store.dispatch(commitMutations(mutations)));
+  return store;
+}
+
+async function renderSampleAccount() {
+  const store = await renderAccount();
   const today = toLocalDate(new Date().toISOString());
   const rows = buildSampleAccount(selectUser(store.getState()).id, today);
   const mutations = TABLE_NAMES.flatMap((table) => rows[table].map((row) => putRow(table, row)));
@@ -52,16 +74,128 @@ test('every screen renders the sample account', async () => {
   const rows = await renderSampleAccount();
 
   for (const { path, heading } of listScreens(rows)) {
-    await act(async () => router.navigate(path));
+    await openPath(path);
     expect(await screen.findAllByText(heading)).not.toEqual([]);
     await act(async () => router.canDismiss() && router.dismissAll());
   }
-}, 180_000);
+});
 
 test('Settings points to the system settings after a denial', async () => {
   notifeeModule.promptResult = 'denied';
-  await renderSampleAccount();
-  await act(async () => router.navigate('/settings'));
+  await renderAccount([
+    putRow('todos', buildTodo({ due_date: '2099-01-01', due_time: '09:00', remind_min: 0 })),
+  ]);
+  await openPath('/settings');
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
+});
+
+describe('overlays', () => {
+  test('the quick add sheet saves a to-do', async () => {
+    const store = await renderAccount();
+    await pressButton('Add to-do');
+    fireEvent.changeText(await screen.findByLabelText('New to-do'), 'Call Sam 3pm');
+    await pressButton('Save to-do');
+
+    expect(selectRows(store.getState(), 'todos')).toMatchObject([
+      { title: 'Call Sam', due_time: '15:00' },
+    ]);
+  });
+
+  test('the system time picker sets a time', async () => {
+    const timestamp = Date.parse('2024-01-10T16:45');
+    await renderAccount();
+    await openPath('/todos/new');
+    await pressButton('Time: No time');
+    if (Platform.OS === 'android') {
+      NativeModules.RNCTimePicker.open.mockResolvedValueOnce({
+        action: 'timeSetAction',
+        timestamp,
+      });
+      await pressButton('09:00');
+    } else {
+      const wheel = screen.UNSAFE_getByType('RNDateTimePicker');
+      fireEvent(wheel, 'change', { nativeEvent: { timestamp } });
+    }
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: 'Time: 16:45' })).toBeOnTheScreen();
+  });
+
+  testOnIos('a select field offers its options to VoiceOver', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+    await renderAccount();
+    await openPath('/todos/new');
+    await pressButton('Goal: No goal');
+
+    expect(await screen.findByRole('radio', { name: 'No goal' })).toBeChecked();
+  });
+
+  test('a dialog waits for the sheet that requested it to close', async () => {
+    const store = await renderAccount();
+    const userId = selectUser(store.getState()).id;
+    const mutations = ['2026-03-02', '2026-03-03'].map((date) =>
+      putRow('diary_entries', buildDiaryEntry(userId, { date, body: 'A calm day' })),
+    );
+    await act(async () => store.dispatch(commitMutations(mutations)));
+    await openPath('/diary/2026-03-02');
+    await pressButton('More actions');
+    await pressButton('Move to another day');
+    await userEvent.press(await screen.findByRole('radio', { name: '3 March 2026' }));
+    await screen.findByText('That day has an entry');
+
+    expect(screen.queryByText('Move to another day')).not.toBeOnTheScreen();
+  });
+});
+
+describe('editors', () => {
+  test('going back asks before it discards changes', async () => {
+    await renderAccount();
+    await openPath('/todos/new');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Call Sam');
+    await act(async () => router.back());
+    await userEvent.press(await screen.findByText('Discard'));
+
+    expect(await screen.findByText(/^Good /)).toBeOnTheScreen();
+  });
+
+  test('a validation error is announced', async () => {
+    await renderAccount();
+    await openPath('/todos/new');
+    await pressButton('Save to-do');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Title: /),
+      { queue: true },
+    );
+  });
+});
+
+describe('a screen that always crashes', () => {
+  const error = new Error('Cannot render');
+  const crashReporter = { reportError: jest.fn() };
+  const workingHook = useSyncSummary.getMockImplementation();
+
+  beforeEach(async () => {
+    console.error.mockImplementation(() => {});
+    // Today and the sync screen both call this hook.
+    useSyncSummary.mockImplementation(() => {
+      throw error;
+    });
+    await renderAccount([], { crashReporter });
+  });
+
+  afterEach(() => useSyncSummary.mockImplementation(workingHook));
+
+  test('is reported', () => {
+    expect(crashReporter.reportError).toHaveBeenCalledWith(error);
+  });
+
+  test('leads back to a screen that works', async () => {
+    await userEvent.press(screen.getByText('Plan'));
+    await openPath('/sync');
+    await pressButton('Go back');
+
+    expect(await screen.findByRole('heading', { name: 'Plan' })).toBeOnTheScreen();
+  });
 });

@@ -20,6 +20,8 @@ class NotifeeModuleDouble {
     this.channels = new Map();
     this.categories = [];
     this.triggers = new Map();
+    this.displayed = [];
+    this.initialNotification = null;
   }
 
   /** Removes and returns the notifications that the system has shown by `epochMs`. */
@@ -28,7 +30,9 @@ class NotifeeModuleDouble {
       ({ trigger, isArmed }) => isArmed && trigger.timestamp <= epochMs,
     );
     due.forEach(({ notification }) => this.triggers.delete(notification.id));
-    return this.permission === 'granted' ? due.map(({ notification }) => notification) : [];
+    const shown = this.permission === 'granted' ? due.map(({ notification }) => notification) : [];
+    this.displayed.push(...shown);
+    return shown;
   }
 
   addListener() {}
@@ -81,8 +85,14 @@ class NotifeeModuleDouble {
     ids.forEach((id) => this.triggers.delete(id));
   }
 
+  async cancelDisplayedNotifications() {
+    this.displayed = [];
+  }
+
   async getInitialNotification() {
-    return null;
+    const { initialNotification } = this;
+    this.initialNotification = null;
+    return initialNotification;
   }
 }
 

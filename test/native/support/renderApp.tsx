@@ -12,13 +12,14 @@ import { offlineApi } from './offlineApi';
 import { createMemoryTokenStore } from '../../support/TestDevice';
 
 /** Renders every route of the app over empty phone storage. */
-export async function renderApp() {
+export async function renderApp(services = {}) {
   await AsyncStorage.clear();
   const runtime = createRuntime({
     ...createCoreServices('https://api.example.com'),
     api: offlineApi,
     notifier: createNotifier(),
     tokenStore: createMemoryTokenStore(),
+    ...services,
   });
   await runtime.loadHistory();
   jest.useFakeTimers();

@@ -1,11 +1,18 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 import 'react-native-gesture-handler/jestSetup';
 
-import { NativeModules } from 'react-native';
+import { format } from 'node:util';
+
+import { NativeModules, Platform } from 'react-native';
 
 import { notifeeModule } from './notifeeModule';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// Expo Router installs Reanimated's mock, which lacks parts that the bottom sheet uses.
+jest.mock('react-native-reanimated/mock', () => {
+  const mock = jest.requireActual('react-native-reanimated/mock');
+  return { ...mock, makeMutable: mock.useSharedValue, useReducedMotion: () => false };
+});
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -19,10 +26,42 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: require('node:crypto').randomBytes,
 }));
+jest.mock('expo-haptics');
+// The package's own jestSetup.js also replaces FlashList with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 400 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 400 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 200 }),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ uses24hourClock: true, timeZone: 'UTC' }],
 }));
 
+// Expo Router reads this constant, which only Expo's Babel preset inlines.
+process.env.EXPO_OS = Platform.OS;
+
 NativeModules.NotifeeApiModule = notifeeModule;
-beforeEach(() => notifeeModule.reset());
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn() };
+}
+
+/** The bottom sheet warns that the test renderer's views have no native tags. */
+const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
+
+let consoleMessages;
+
+beforeEach(() => {
+  notifeeModule.reset();
+  consoleMessages = [];
+  for (const level of ['error', 'warn']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages.filter((message) => message !== EXPECTED_WARNING)).toEqual([]);
+});
