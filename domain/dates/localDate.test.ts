@@ -68,3 +68,13 @@ describe.each(['America/Denver', 'Europe/Berlin', 'Pacific/Auckland'])('in %s', 
     );
   });
 });
+
+describe('arithmetic past the year 9999', () => {
+  test('addDays stops at the last date', () => {
+    expect(addDays('9999-12-30', 7)).toBe('9999-12-31');
+  });
+
+  test('addMonths stops at the last date', () => {
+    expect(addMonths('9999-11-15', 3)).toBe('9999-12-31');
+  });
+});

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { MS_PER_DAY } from './units';
+
 /** A floating calendar date, `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
 
@@ -18,7 +20,6 @@ export const MIN_DATE: LocalDate = '1000-01-01';
 export const MAX_DATE: LocalDate = '9999-12-31';
 export const DAYS_PER_WEEK = 7;
 
-const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
@@ -55,13 +56,19 @@ export function fromEpochDay(epochDay: number): LocalDate {
   return buildDate(value.getUTCFullYear(), value.getUTCMonth() + 1, value.getUTCDate());
 }
 
+/** A five-digit year would break both string order and parsing. */
+function clampToMaxDate(date: LocalDate): LocalDate {
+  return date.length > MAX_DATE.length ? MAX_DATE : date;
+}
+
+/** Never exceeds `MAX_DATE`. */
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return fromEpochDay(toEpochDay(date) + dayCount);
+  return clampToMaxDate(fromEpochDay(toEpochDay(date) + dayCount));
 }
 
 /** Clamps to the last day of a shorter month, so always add to the original date. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return fromMoment(toMoment(date).add(monthCount, 'months'));
+  return clampToMaxDate(fromMoment(toMoment(date).add(monthCount, 'months')));
 }
 
 /** Negative when `to` precedes `from`. */

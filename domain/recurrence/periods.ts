@@ -1,11 +1,10 @@
 import type { Rule } from './rule';
 import { DAYS_PER_WEEK, type Weekday } from '../dates/localDate';
+import { MONTHS_PER_YEAR, MS_PER_DAY } from '../dates/units';
 
 // A period is one day, week, month or year, according to the rule's frequency. Days are epoch days
 // and periods have consecutive indexes, so any period is reached without visiting earlier ones.
 
-const MS_PER_DAY = 86_400_000;
-const MONTHS_PER_YEAR = 12;
 const ALL_MONTHS = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => index + 1);
 
 /** The epoch day of Sunday 4 January 1970. */
