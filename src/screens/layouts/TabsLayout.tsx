@@ -6,6 +6,8 @@ import { PreloadGate } from '@/components/navigation/PreloadGate';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TimeZoneWatcher } from '@/components/reminders/TimeZoneWatcher';
 
+const PRELOADED_TAB = { lazy: false, freezeOnBlur: false };
+
 export function TabsLayout() {
   return (
     <>
@@ -26,8 +28,8 @@ export function TabsLayout() {
         }
       >
         <Tabs.Screen name="index" />
-        <Tabs.Screen name="plan" />
-        <Tabs.Screen name="calendar" options={{ lazy: false, freezeOnBlur: false }} />
+        <Tabs.Screen name="plan" options={PRELOADED_TAB} />
+        <Tabs.Screen name="calendar" options={PRELOADED_TAB} />
         <Tabs.Screen name="info" />
         <Tabs.Screen name="settings" />
       </Tabs>
