@@ -1,3 +1,6 @@
+// Compiles each schema on first use, which speeds up large pushes. It must be the first import.
+import 'zod/compile';
+
 import closeWithGrace from 'close-with-grace';
 
 import { buildServer } from './buildServer';

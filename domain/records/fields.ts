@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { MAX_REMINDER_MINUTES } from './constants';
-import { toInstant } from '../dates/instant';
+import { toInstant, type Instant } from '../dates/instant';
 import { isValidDate } from '../dates/localDate';
 import { isValidTime } from '../dates/localTime';
 import { countCodePoints, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, sanitizeText } from '../text/text';
@@ -37,6 +37,11 @@ export function createTextField(maxLength: number) {
   return z.string('This must be text.').check(z.overwrite(sanitizeText), limitLength(maxLength));
 }
 
+/** Skips the costly round trip through `Date` for a value that is in the `Instant` format. */
+function normalizeInstant(isoString: string): Instant {
+  return /\.\d{3}Z$/.test(isoString) ? isoString : toInstant(Date.parse(isoString));
+}
+
 export const idField = createIdField('This is not a valid id.');
 
 export const dateField = z.string(DATE_MESSAGE).check(z.refine(isValidDate, DATE_MESSAGE));
@@ -47,7 +52,7 @@ export const timeField = z.string(TIME_MESSAGE).check(z.refine(isValidTime, TIME
 export const instantField = z.pipe(
   z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }),
   z.string().check(
-    z.overwrite((value) => toInstant(Date.parse(value))),
+    z.overwrite(normalizeInstant),
     z.refine((value) => isValidDate(value.slice(0, 10)), INSTANT_MESSAGE),
   ),
 );
