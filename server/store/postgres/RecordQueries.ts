@@ -114,7 +114,12 @@ function listWriteGroups(requests: readonly CommitRequest[]) {
     [...groupBy(tableWrites, ({ row }) => row === null)].map(([isDelete, writes]) => ({
       table,
       isDelete,
-      writes,
+      writes: writes.map(toTableRow),
     })),
   );
+}
+
+/** Flat, because PostgreSQL parses a nested JSON object a second time. */
+function toTableRow({ user_id, id, row, version, size, state }: StoredRecord & { user_id: Id }) {
+  return { user_id, id, version, size, merge_state: state, ...row };
 }

@@ -138,11 +138,10 @@ export function buildChangesSql(columns: FieldColumns): string {
     FROM accounts WHERE id = $1`;
 }
 
-/** A FROM clause for the records in `parameter` whose account was updated. */
-function buildWritesSql(table: TableName, parameter: string): string {
+/** A FROM clause for the rows of `table` in `parameter` whose account was updated. */
+function buildWritesSql(table: TableName | 'tombstones', parameter: string): string {
   return `
-    FROM json_to_recordset(${parameter})
-      AS writes(user_id uuid, id uuid, version bigint, size integer, state json, "row" ${table})
+    FROM json_populate_recordset(NULL::${table}, ${parameter})
     WHERE user_id = ANY(ARRAY(SELECT user_id FROM updated_accounts))`;
 }
 
@@ -152,7 +151,7 @@ function buildUpsertSql(columns: FieldColumns, table: TableName, parameter: stri
   return `
     written_${table} AS (
       INSERT INTO ${table} (user_id, id, ${names.join(', ')})
-      SELECT user_id, id, version, size, state, ${fields.map((name) => `("row").${name}`).join(', ')}
+      SELECT user_id, id, ${names.join(', ')}
       ${buildWritesSql(table, parameter)}
       ON CONFLICT (user_id, id) DO UPDATE
       SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
@@ -168,8 +167,8 @@ function buildDeleteSql(table: TableName, parameter: string): string {
   return `
     tombstoned_${table} AS (
       INSERT INTO tombstones (user_id, id, table_name, version, size, merge_state)
-      SELECT user_id, id, '${table}', version, size, state
-      ${buildWritesSql(table, parameter)}
+      SELECT user_id, id, '${table}', version, size, merge_state
+      ${buildWritesSql('tombstones', parameter)}
       ON CONFLICT (user_id, id, table_name) DO UPDATE
       SET version = excluded.version, size = excluded.size, merge_state = excluded.merge_state
       RETURNING user_id, id
@@ -185,7 +184,7 @@ function buildDeleteSql(table: TableName, parameter: string): string {
  * nothing for an account whose head has moved. It skips accounts that are already locked, so one
  * account never delays the others, and concurrent statements cannot deadlock.
  *
- * $1: a JSON array of new heads. From $2: a JSON array of records for each of `groups`.
+ * $1: a JSON array of new heads. From $2: a JSON array of table rows for each of `groups`.
  */
 export function buildCommitsSql(columns: FieldColumns, groups: readonly WriteGroup[]): string {
   const writes = groups.map(({ table, isDelete }, index) => {
