@@ -8,7 +8,7 @@ const moduleNameMapper = {
 /** Dependencies that publish only ES modules, which Jest must transform. */
 const ESM_PACKAGES = ['uuid', 'fractional-indexing', 'd3-shape', 'd3-path', 'cookie'];
 
-/** Dependencies whose React Native entry points need Babel. */
+/** Dependencies whose React Native entry points must be transformed. */
 const NATIVE_PACKAGES = [
   ...ESM_PACKAGES,
   '@?(expo|react-native)[\\w-]*',
@@ -24,16 +24,24 @@ const NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+/** These need Expo's Babel preset. SWC transforms the rest, which halves a run with a cold cache. */
+const BABEL_PACKAGES = ['react-native', '@react-native[\\w-]*', '@?expo(?!-router)[\\w-]*'];
+const SWC_PATH = `^(?!.*/node_modules/(${BABEL_PACKAGES.join('|')})/).*`;
+
 /** `*.test.tsx` files run once for each phone platform. */
 function createNativeProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const transform = { react: { runtime: 'automatic' } };
+  const parser = { syntax: 'ecmascript', jsx: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      [`${SWC_PATH}\\.tsx?$`]: ['@swc/jest', { jsc: { transform } }],
+      [`${SWC_PATH}\\.m?js$`]: ['@swc/jest', { jsc: { transform, parser } }],
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${NATIVE_PACKAGES.join('|')})/)`],
   };
 }
