@@ -88,6 +88,11 @@ export function getMonth(date: LocalDate): Month {
   return date.slice(0, 7);
 }
 
+/** 1–12. */
+export function getMonthOfYear(date: LocalDate): number {
+  return Number(date.slice(5, 7));
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }

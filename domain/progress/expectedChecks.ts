@@ -1,14 +1,17 @@
+import { sumBy } from '../collections';
 import {
   addDays,
+  countDaysInMonth,
   DAYS_PER_WEEK,
   getDayOfMonth,
-  getEarliestDate,
-  getMonthRange,
+  getMonthOfYear,
   getWeekday,
+  getYear,
   toEpochDay,
   type DateRange,
   type Weekday,
 } from '../dates/localDate';
+import { SHORTEST_MONTH_LENGTH } from '../dates/units';
 import { getPeriodTarget, type Frequency } from '../routines/frequency';
 
 /**
@@ -16,6 +19,9 @@ import { getPeriodTarget, type Frequency } from '../routines/frequency';
  * is an integer, so sums are exact.
  */
 const UNITS_PER_CHECK = 377_580;
+
+const COMMON_YEAR_MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const FEBRUARY_INDEX = 1;
 
 function countDays({ start, end }: DateRange): number {
   return toEpochDay(end) - toEpochDay(start) + 1;
@@ -31,19 +37,24 @@ function countMatchingDays(weekdays: readonly Weekday[], range: DateRange): numb
   return Math.floor(dayCount / DAYS_PER_WEEK) * weekdays.length + remainder.length;
 }
 
-function sumMonthlyUnits(frequency: Frequency, range: DateRange): number {
-  let units = 0;
-  let start = range.start;
-  for (let remainingDayCount = countDays(range); remainingDayCount > 0;) {
-    const month = getMonthRange(start);
-    const dayCount = countDays({ start, end: getEarliestDate(month.end, range.end) });
-    const unitsPerDay =
-      (getPeriodTarget(frequency, start) * UNITS_PER_CHECK) / getDayOfMonth(month.end);
-    units += dayCount * unitsPerDay;
-    remainingDayCount -= dayCount;
-    start = addDays(month.end, 1);
-  }
-  return units;
+function countLeapYearsThrough(year: number): number {
+  return Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
+}
+
+/** The units that a monthly quota accumulates from the year 0 to the end of `date`. */
+function sumMonthlyUnitsThrough(frequency: Frequency, date: LocalDate): number {
+  const count = frequency.freq_count ?? 0;
+  const sumTargets = (lengths: number[]) => sumBy(lengths, (length) => Math.min(count, length));
+  const year = getYear(date);
+  const monthIndex = getMonthOfYear(date) - 1;
+  const leapDayCount = countLeapYearsThrough(monthIndex > FEBRUARY_INDEX ? year : year - 1);
+  const earlierCheckCount =
+    year * sumTargets(COMMON_YEAR_MONTH_LENGTHS) +
+    sumTargets(COMMON_YEAR_MONTH_LENGTHS.slice(0, monthIndex)) +
+    (count > SHORTEST_MONTH_LENGTH ? leapDayCount : 0);
+
+  const unitsPerDay = (getPeriodTarget(frequency, date) * UNITS_PER_CHECK) / countDaysInMonth(date);
+  return earlierCheckCount * UNITS_PER_CHECK + getDayOfMonth(date) * unitsPerDay;
 }
 
 /** The unrounded expectation for `range`. It is additive over adjacent ranges. */
@@ -60,7 +71,10 @@ export function sumExpectedUnits(frequency: Frequency, range: DateRange): number
     case 'weekdays':
       return countMatchingDays(frequency.weekdays ?? [], range) * UNITS_PER_CHECK;
     case 'monthly_n':
-      return sumMonthlyUnits(frequency, range);
+      return (
+        sumMonthlyUnitsThrough(frequency, range.end) -
+        sumMonthlyUnitsThrough(frequency, addDays(range.start, -1))
+      );
   }
 }
 

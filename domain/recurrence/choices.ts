@@ -5,6 +5,7 @@ import {
   DAYS_PER_WEEK,
   getDayOfMonth,
   getFirstWeekday,
+  getMonthOfYear,
   getWeekday,
   toEpochDay,
   type LocalDate,
@@ -66,7 +67,7 @@ export function buildClampedDayParts(day: number): Pick<Rule, 'byMonthDay' | 'by
 function buildDayParts({ frequency, dayPattern }: RepeatChoices, start: LocalDate): Partial<Rule> {
   const day = getDayOfMonth(start);
   const weekday = getWeekday(start);
-  const byMonth = frequency === 'YEARLY' ? [Number(start.slice(5, 7))] : [];
+  const byMonth = frequency === 'YEARLY' ? [getMonthOfYear(start)] : [];
   switch (dayPattern) {
     case 'nthWeekday':
       return { byMonth, byDay: [{ weekday, ordinal: Math.ceil(day / DAYS_PER_WEEK) }] };

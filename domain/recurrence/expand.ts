@@ -17,13 +17,17 @@ import {
  */
 const MAX_UNMATCHED_DAYS = 41 * 366;
 
+/** A rule with COUNT is expanded from its start, so its length must be bounded. */
+const MAX_COUNTED_DAYS = 200 * 366;
+
 /** As in RFC 5545, `start` is always the first occurrence, and counts towards COUNT. */
 function* iterateDates(rrule: string, start: LocalDate, range: DateRange): Generator<LocalDate> {
   if (isInRange(start, range)) yield start;
 
   const parsedRule = parseRule(rrule);
   if (!parsedRule) return;
-  const lastDate = getEarliestDate(range.end, parsedRule.until);
+  const lastCountedDate = parsedRule.count === null ? null : addDays(start, MAX_COUNTED_DAYS);
+  const lastDate = getEarliestDate(range.end, parsedRule.until, lastCountedDate);
   if (lastDate <= start || lastDate < range.start) return;
 
   const startDay = toEpochDay(start);

@@ -58,6 +58,16 @@ export function isCheckedOn({ checkDates }: RoutineLog, date: LocalDate): boolea
   return checkDates[findLowerBound(checkDates, date)] === date;
 }
 
+/** The latest check before `date`. `lineage` is newest first. */
+export function findCheckBefore(
+  lineage: readonly RoutineLog[],
+  date: LocalDate,
+): LocalDate | undefined {
+  return lineage
+    .map(({ checkDates }) => checkDates[findLowerBound(checkDates, date) - 1])
+    .find((checkDate) => checkDate !== undefined);
+}
+
 /** The routine's own checks in `range`, ascending. */
 export function listCheckDates(log: RoutineLog, range: DateRange): LocalDate[] {
   const { checkDates } = log;

@@ -7,7 +7,13 @@ import {
   type Frequency,
   type PeriodUnit,
 } from './frequency';
-import { isCheckedOn, listLineage, listLineageCheckDates, type RoutineLog } from './routineLog';
+import {
+  findCheckBefore,
+  isCheckedOn,
+  listLineage,
+  listLineageCheckDates,
+  type RoutineLog,
+} from './routineLog';
 import { addDays, getEarliestDate, type LocalDate, type WeekStart } from '../dates/localDate';
 import { formatCount } from '../text/text';
 
@@ -33,20 +39,19 @@ function listStreakLineage(log: RoutineLog): RoutineLog[] {
   return endIndex < 0 ? lineage : lineage.slice(0, endIndex);
 }
 
-function hasCheckBefore({ checkDates: [firstDate] }: RoutineLog, date: LocalDate): boolean {
-  return firstDate !== undefined && firstDate < date;
-}
-
 function* iterateDayOutcomes(log: RoutineLog, today: LocalDate): Generator<Outcome> {
   for (const member of listStreakLineage(log)) {
-    const { start, end } = member.activeRange;
-    for (let date = getEarliestDate(today, end); date >= start; date = addDays(date, -1)) {
-      if (isDayOff(member.routine, date)) continue;
-      if (isCheckedOn(member, date)) yield 'met';
-      else if (date !== today) {
+    let date: LocalDate | undefined = getEarliestDate(today, member.activeRange.end);
+    while (date !== undefined && date >= member.activeRange.start) {
+      const isDue = !isDayOff(member.routine, date);
+      if (isDue && isCheckedOn(member, date)) {
+        yield 'met';
+      } else if (isDue && date !== today) {
         yield 'missed';
-        if (!hasCheckBefore(member, date)) break;
+        date = findCheckBefore([member], date);
+        continue;
       }
+      date = addDays(date, -1);
     }
   }
 }
@@ -59,8 +64,8 @@ function* iteratePeriodOutcomes(
   const lineage = listStreakLineage(log);
   const firstDate = (lineage.at(-1) ?? log).activeRange.start;
 
-  let date = getEarliestDate(today, log.activeRange.end);
-  while (date >= firstDate) {
+  let date: LocalDate | undefined = getEarliestDate(today, log.activeRange.end);
+  while (date !== undefined && date >= firstDate) {
     const period = getPeriod(log.routine, date, weekStart);
     const checkCount = listLineageCheckDates(log, period).length;
     const members = lineage.filter(
@@ -75,15 +80,16 @@ function* iteratePeriodOutcomes(
       yield 'met';
     } else if (isWholePeriod && period.end < today) {
       yield 'missed';
-      if (!lineage.some((member) => hasCheckBefore(member, period.start))) return;
+      date = findCheckBefore(lineage, period.start);
+      continue;
     }
     date = addDays(period.start, -1);
   }
 }
 
 /**
- * Newest first. Skips days off, unmet days and periods that are partial or still running, and all
- * but one of the misses before the first check.
+ * Newest first. Skips days off, and unmet days and periods that are partial or still running. After
+ * a miss it resumes at the previous check, so its cost depends on the checks and not on the dates.
  */
 function iterateOutcomes(log: RoutineLog, today: LocalDate, weekStart: WeekStart) {
   return isQuota(log.routine)

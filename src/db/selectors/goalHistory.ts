@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { groupBy, sumBy } from '@domain/collections';
-import { isInRange, listMonths } from '@domain/dates/localDate';
+import { getMonth, isInRange } from '@domain/dates/localDate';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import type { DeletionCounts } from '@domain/goals/deletion';
 import type { Id } from '@domain/records/ids';
@@ -60,7 +60,9 @@ export function selectLinkedTodos(state: RootState, goalId: Id): Todo[] {
 /** The entries from the goal's start to its completion, newest first. */
 export function selectGoalDiaryEntries(state: RootState, goal: CompletedGoal): DiaryEntry[] {
   const range = getActualRange(goal);
-  return listMonths(range)
+  return Object.keys(state.records.diary_entries)
+    .filter((month) => month >= getMonth(range.start) && month <= getMonth(range.end))
+    .sort()
     .flatMap((month) => selectMonthDiaryEntries(state, month))
     .filter((entry) => isInRange(entry.date, range))
     .reverse();
