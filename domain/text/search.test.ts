@@ -21,3 +21,7 @@ test.each([
 
   expect(spans.map(({ start, end }) => text.slice(start, end))).toEqual(expected);
 });
+
+test('full-width letters and digits fold to ASCII', () => {
+  expect(foldText('Ｒｏｏｍ３')).toBe('room3');
+});

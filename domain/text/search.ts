@@ -1,3 +1,5 @@
+import { toHalfWidth } from './text';
+
 /** Offsets in UTF-16 code units; `end` is exclusive. */
 export type TextSpan = { start: number; end: number };
 
@@ -21,11 +23,11 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
-/** Removes case and accents. Apply it to both the query and the searched text. */
+/** Removes case, accents and full width. Apply it to both the query and the searched text. */
 export function foldText(text: string): string {
   const lowercase = text.toLowerCase();
   if (!NON_ASCII.test(lowercase)) return lowercase;
-  return lowercase
+  return toHalfWidth(lowercase)
     .normalize('NFD')
     .replace(ACCENTS, '')
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);

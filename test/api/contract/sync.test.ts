@@ -71,6 +71,21 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       }
     });
 
+    test('ignores user_id and stores a hex color', async () => {
+      const vision = buildVision({ color: '#3366FF' });
+      await client.push([buildPut('visions', { ...vision, user_id: randomUUID() }, 1)]);
+      const [{ payload }] = await pullChanges();
+      expect(payload).toEqual({ ...vision, updated_at: getStamp(1) });
+    });
+
+    test('lets the undo of an import delete only what that import created', async () => {
+      const import_id = randomUUID();
+      const todos = [todo, buildTodo()];
+      await client.push(todos.map((row) => ({ ...buildPut('todos', row, 1), import_id })));
+      await client.push(todos.map((row) => ({ ...buildDelete('todos', row, 2), import_id })));
+      expect(await client.readRows('todos')).toEqual([todo]);
+    });
+
     test('changes settings but not the e-mail address', async () => {
       const patch = { week_start: 'sun', review_time: '07:30', email: 'other@example.com' };
       await client.push([buildEdit('users', user, patch, 1)]);
