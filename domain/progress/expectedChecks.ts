@@ -9,6 +9,7 @@ import {
   getYear,
   toEpochDay,
   type DateRange,
+  type LocalDate,
   type Weekday,
 } from '../dates/localDate';
 import { SHORTEST_MONTH_LENGTH } from '../dates/units';
