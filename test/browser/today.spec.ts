@@ -101,9 +101,9 @@ test.describe('routines', () => {
     await seedRoutines(account, [{}]);
     await openApp();
     await getCheckbox(page, 'Easy run').press('Space');
-    await expect(page.getByText('All done for today')).toBeVisible();
+    await expect(page.getByText('Routines done for today')).toBeVisible();
     await getCheckbox(page, 'Easy run').press('Space');
-    await expect(page.getByText('All done for today')).toBeHidden();
+    await expect(page.getByText('Routines done for today')).toBeHidden();
   });
 });
 

@@ -191,6 +191,30 @@ test.describe('three to-dos', () => {
     await expect(getCheckbox(page, 'Select Bravo')).toBeChecked();
   });
 
+  test('lifting the finger after a long press keeps the row selected', async ({ page }) => {
+    const { x, y } = await getRow(page, 'Bravo').boundingBox();
+    const session = await page.context().newCDPSession(page);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + 20, y: y + 20 }],
+    });
+    await getCheckbox(page, 'Select Bravo').waitFor();
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await getCheckbox(page, 'Select Alpha').click();
+
+    await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
+  });
+
+  test('a tick survives an immediate reload', async ({ page }) => {
+    await getCheckbox(page, 'Bravo').waitFor();
+    await page.clock.pauseAt(`${TODAY}T09:30:00Z`);
+    await getCheckbox(page, 'Bravo').press('Space');
+    await page.reload();
+    await page.clock.resume();
+
+    await expect(getCheckbox(page, 'Bravo')).toBeChecked();
+  });
+
   test('a drag writes one row, and another device shows the order', async ({
     page,
     account,

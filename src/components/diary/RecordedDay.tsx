@@ -64,7 +64,7 @@ export function RecordedDay({ date }: RecordedDayProps) {
               title={title}
               titleVariant="subtitle"
               prefix={<Icon {...kind} />}
-              suffix={
+              status={
                 <Text variant="detail" tone="secondary">
                   {detail}
                 </Text>

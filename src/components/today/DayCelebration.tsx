@@ -9,7 +9,7 @@ import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
 import { isDayComplete } from '@domain/routines/dueRule';
 
-const HEADING = 'All done for today';
+const HEADING = 'Routines done for today';
 
 /** Place it after the routines, so that its appearance moves none of their rows. */
 export function DayCelebration() {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
@@ -8,7 +9,25 @@ import { useTodoActions } from './useTodoActions';
 /** Long enough to see the check mark and lift the finger before the row leaves its section. */
 const COMMIT_DELAY_MS = 280;
 
-type PendingToggle = { todoId: Id; isChecked: boolean; timer: ReturnType<typeof setTimeout> };
+type PendingToggle = { todoId: Id; isChecked: boolean; cancel: () => void };
+
+/** Runs `commit` after the delay, or at once if the app leaves the foreground. */
+function scheduleCommit(commit: () => void): () => void {
+  const timer = setTimeout(runCommit, COMMIT_DELAY_MS);
+  const subscription = AppState.addEventListener('change', runCommit);
+
+  function cancelCommit() {
+    clearTimeout(timer);
+    subscription.remove();
+  }
+
+  function runCommit() {
+    cancelCommit();
+    commit();
+  }
+
+  return cancelCommit;
+}
 
 /**
  * A press paints at once and commits after a delay, during which a second press cancels it. The
@@ -21,16 +40,16 @@ export function useTodoCheckbox(todo: Todo) {
 
   function setChecked(isChecked: boolean) {
     if (pendingToggle) {
-      clearTimeout(pendingToggle.timer);
+      pendingToggle.cancel();
       setLastToggle(null);
       return;
     }
-    const timer = setTimeout(() => {
+    const cancel = scheduleCommit(() => {
       setLastToggle((toggle) => (toggle?.todoId === todo.id ? null : toggle));
       if (isChecked) completeTodos([todo]);
       else reopenTodos([todo]);
-    }, COMMIT_DELAY_MS);
-    setLastToggle({ todoId: todo.id, isChecked, timer });
+    });
+    setLastToggle({ todoId: todo.id, isChecked, cancel });
   }
 
   return { isChecked: pendingToggle?.isChecked ?? todo.done, setChecked };

@@ -6,9 +6,16 @@ export function createUnloadJournal(): UnloadJournal | undefined {
   const pageKey = `${KEY_PREFIX}${crypto.randomUUID()}`;
   return {
     onUnload(getEntry) {
-      window.addEventListener('pagehide', () => {
+      function writeEntry() {
         const entry = getEntry();
         if (entry !== undefined) localStorage.setItem(pageKey, entry);
+      }
+
+      window.addEventListener('pagehide', () => {
+        writeEntry();
+        // Chromium reports the page as hidden only after this event, which commits delayed edits.
+        if (!document.hidden)
+          document.addEventListener('visibilitychange', writeEntry, { once: true });
       });
       // A page that returns from the back/forward cache finishes its own write.
       window.addEventListener('pageshow', () => localStorage.removeItem(pageKey));

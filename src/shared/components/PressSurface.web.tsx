@@ -9,7 +9,17 @@ type WebPressSurfaceProps = Omit<PressSurfaceProps, 'onKeyDown'> & {
   onKeyDown?: (event: KeyboardEvent) => void;
 };
 
-type LongPress = { timer: ReturnType<typeof setTimeout>; isTouch: boolean; hasFired: boolean };
+type LongPress = { timer: ReturnType<typeof setTimeout>; isTouch: boolean };
+
+/**
+ * A long press ends with a click, which must be ignored. All surfaces share the flag, because the
+ * long press may have replaced the surface under the finger with another.
+ */
+const latestPress = { isLong: false };
+
+function setIsLongPress(isLong: boolean): void {
+  latestPress.isLong = isLong;
+}
 
 /**
  * Uses React's delegated events. The web's `Pressable` adds listeners and a responder to each
@@ -31,14 +41,15 @@ export function PressSurface({
   function startPress({ button, pointerType }: PointerEvent) {
     clearTimeout(longPressRef.current?.timer);
     longPressRef.current = null;
+    setIsLongPress(false);
     if (disabled || button !== 0) return;
     setIsPressed(true);
     if (!onLongPress) return;
     const timer = setTimeout(() => {
-      if (longPressRef.current) longPressRef.current.hasFired = true;
+      setIsLongPress(true);
       onLongPress();
     }, LONG_PRESS_DELAY_MS);
-    longPressRef.current = { timer, isTouch: pointerType === 'touch', hasFired: false };
+    longPressRef.current = { timer, isTouch: pointerType === 'touch' };
   }
 
   function endPress() {
@@ -46,10 +57,11 @@ export function PressSurface({
     setIsPressed(false);
   }
 
-  // A long press ends with a click. A click from the keyboard has a `detail` of 0.
+  // A click from the keyboard has a `detail` of 0.
   function handleClick(event: MouseEvent) {
     event.stopPropagation();
-    if (event.detail === 0 || !longPressRef.current?.hasFired) onPress();
+    if (event.detail === 0 || !latestPress.isLong) onPress();
+    setIsLongPress(false);
   }
 
   function suppressTouchMenu(event: MouseEvent) {

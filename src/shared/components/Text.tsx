@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { createStyles } from '@/theme/createStyles';
 import { TONES, type Tone } from '@/theme/theme';
-import type { TextVariant } from '@/theme/typography';
+import { MAX_FONT_SCALES, type TextVariant } from '@/theme/typography';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -29,6 +29,7 @@ export function Text({
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[styles[variant], align && styles[align], color ? { color } : toneStyles[tone], style]}
       {...props}
     />

@@ -6,6 +6,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { selectFilterGoals } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
 import type { TodoListState } from '@/hooks/todos/useTodoList';
@@ -30,6 +31,7 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
   const { view, goal, sort, sections, setGoalId, setSort } = list;
   const goals = useAppSelector(selectFilterGoals);
   const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
+  const isLargeText = useIsLargeText();
   const closeSheet = () => setSheet(null);
   const goalLabel = goal?.title ?? 'All goals';
   const filterButtonProps = {
@@ -41,7 +43,7 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
   if (sections.length === 0 && !goal) return null;
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, isLargeText && styles.wrapping]}>
       {view !== 'done' && (
         <TextButton
           label={SORT_OPTIONS[sort].label}
@@ -90,6 +92,7 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  filter: { flex: 1, alignItems: 'flex-start' },
+  toolbar: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrapping: { flexWrap: 'wrap' },
+  filter: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });
