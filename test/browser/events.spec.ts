@@ -47,6 +47,22 @@ test('an event is added on the selected day, and its end follows its start', asy
     ]);
 });
 
+test('a new event starts with the last reminder, and Today names it', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.client.pushRows({ events: [buildEvent({ date: '2027-01-04', remind_min: 30 })] });
+  await openApp();
+  await getButton(page, 'Add event').click();
+  await expect(getField(page, 'Reminder')).toContainText('30 min before');
+  await fillTitle(page, 'Dentist');
+  await setField(page, 'Date', 'Tomorrow');
+  await getButton(page, 'Save event').click();
+
+  await expect(page.getByText('A free day. Tomorrow: Dentist')).toBeVisible();
+});
+
 test('an end at the start shows an error and saves nothing', async ({ page, openApp }) => {
   await openApp('/events/new?date=2027-01-12');
   await fillTitle(page, 'Dentist');

@@ -42,7 +42,7 @@ export function MoodPicker({ date }: MoodPickerProps) {
             <Text
               variant="caption"
               tone={tone}
-              numberOfLines={1}
+              style={styles.label}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
               {getMoodLabel(mood)}
@@ -57,13 +57,14 @@ export function MoodPicker({ date }: MoodPickerProps) {
 const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   row: { width: '100%', maxWidth: sizes.dialogMaxWidth, alignSelf: 'center', flexDirection: 'row' },
   option: {
-    minWidth: ICON_SIZE + spacing.sm,
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.ms,
     borderRadius: radius.field,
   },
+  // The longest label may be wider than its column.
+  label: { marginHorizontal: -spacing.sm },
   selectedIcon: {
     borderRadius: radius.pill,
     backgroundColor: applyOpacity(colors.diary, 0.14),

@@ -67,6 +67,6 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   pager: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.ms },
-  // A fixed width keeps the arrows in place from one week to the next.
-  label: { width: 100 },
+  // A minimum width keeps the arrows in place from one week to the next.
+  label: { minWidth: 104 },
 }));

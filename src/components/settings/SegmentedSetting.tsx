@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -42,7 +43,12 @@ export function SegmentedSetting<Value>({
               onPress={() => onChange(option.value)}
               style={[styles.segment, isSelected && styles.selected]}
             >
-              <Text variant="label" tone={isSelected ? 'accent' : 'secondary'} align="center">
+              <Text
+                variant="label"
+                tone={isSelected ? 'accent' : 'secondary'}
+                align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </Touchable>

@@ -7,6 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import { IconButton } from '@/shared/components/IconButton';
@@ -32,6 +33,7 @@ type TodoRowProps = TodoContext & {
 
 export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }: TodoRowProps) {
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
+  const isLargeText = useIsLargeText();
   const meta = useTodoMeta(todo, { contextDate, contextGoalId });
   const [isExpanded, setIsExpanded] = useItemState(todo.id, false);
   const [sheet, setSheet] = useItemState<TodoField | 'menu' | null>(todo.id, null);
@@ -68,7 +70,7 @@ export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }
           meta={meta}
           leading={<TodoCheckbox todo={todo} />}
           trailing={
-            <View style={styles.buttons}>
+            <View style={[styles.buttons, isLargeText && styles.stacked]}>
               {hasChecklist && (
                 <IconButton
                   icon={isExpanded ? ChevronUp : ChevronDown}
@@ -97,4 +99,5 @@ export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }
 const styles = StyleSheet.create({
   // The buttons' empty margins overlap the row's padding, which leaves more width for the title.
   buttons: { flexDirection: 'row', marginLeft: -spacing.sm, marginRight: -spacing.ms },
+  stacked: { flexDirection: 'column' },
 });
