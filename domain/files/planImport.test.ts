@@ -29,3 +29,19 @@ test.each([
 test('states the size and the limit of an oversized file', () => {
   expect(() => assertFileSize(250_000_000)).toThrow('250 MB, and the limit is 200 MB');
 });
+
+describe('a table as a Windows tool saves it', () => {
+  const TABLE = 'Title,Due\r\nPaint,2027-03-19\r\n';
+
+  test('is refused in UTF-16 without a byte order mark', () => {
+    expect(() => new ImportAccount().planFile(Buffer.from(TABLE, 'utf16le'))).toThrow('UTF-8');
+  });
+
+  test.each([
+    ['an end-of-file mark', '\x1A'],
+    ['NUL padding', '\0\0'],
+    ['a repeated header', 'Title,Due\r\n'],
+  ])('gains no item from %s', (_name, suffix) => {
+    expect(new ImportAccount().planFile(TABLE + suffix).items).toHaveLength(1);
+  });
+});

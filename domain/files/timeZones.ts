@@ -38,20 +38,23 @@ function createNamedZone(name: string): TimeZone | null {
     return null;
   }
 
-  // Intl is slow, so it is asked once a week, and by the minute only in the week of a transition.
+  // Intl is slow, so it is called once a week, and by the minute only in the week of a transition.
   const getWeekOffset = memoize((epochWeek: number) => readOffset(format, epochWeek * MS_PER_WEEK));
+  const getMinuteOffset = memoize((epochMinute: number) =>
+    readOffset(format, epochMinute * MS_PER_MINUTE),
+  );
   return (epochMs) => {
     const epochWeek = Math.floor(epochMs / MS_PER_WEEK);
     const offset = getWeekOffset(epochWeek);
     if (offset === getWeekOffset(epochWeek + 1)) return offset;
-    return readOffset(format, Math.floor(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE);
+    return getMinuteOffset(Math.floor(epochMs / MS_PER_MINUTE));
   };
 }
 
-/** Returns null if the platform does not know the name. Equal names give the same reference. */
+/** Returns null if the platform does not support the name. Equal names give the same reference. */
 export const findNamedZone = memoize(createNamedZone);
 
-/** A device can be set to a bare offset that has no IANA name; `Date` still knows that offset. */
+/** A device can be set to a bare offset that has no IANA name; `Date` still reports that offset. */
 export function getDeviceZone(name: string): TimeZone {
   return (
     findNamedZone(name) ?? ((epochMs) => -new Date(epochMs).getTimezoneOffset() * MS_PER_MINUTE)

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import Papa from 'papaparse';
 
 import { foldText } from '../../text/search';
@@ -44,7 +45,7 @@ export type TableRow = Partial<Record<Column, string>> & {
   surplus: string[];
 };
 
-/** `column` is undefined for a header that no reader knows. */
+/** `column` is undefined for an unrecognized header. */
 type Header = { text: string; column: Column | undefined };
 
 export type Table = { headers: Header[]; rows: TableRow[] };
@@ -140,7 +141,11 @@ export function readTable(text: string): Table {
     );
   }
 
-  const filledRows = data.slice(rowIndex + 1).filter((cells) => cells.some(isFilled));
+  // Concatenated files repeat their header. A single column's name could also be a title.
+  const isHeader = (cells: string[]) => cells.length > 1 && dequal(cells, data[rowIndex]);
+  const filledRows = data
+    .slice(rowIndex + 1)
+    .filter((cells) => cells.some(isFilled) && !isHeader(cells));
   assertItemCount(filledRows.length);
   return { headers, rows: filledRows.map((cells) => buildRow(cells, headers)) };
 }

@@ -12,6 +12,8 @@ const BOUNDARY = /^(BEGIN|END):(VEVENT|VTODO|VJOURNAL|VTIMEZONE)[ \t]*$/gim;
 /** Trailing spaces belong to a text value, but ical.js rejects them after any other. */
 const PADDED_LINE = /^((?!DESCRIPTION)[A-Z].*\S)[ \t]+$(?!\n[ \t])/gm;
 
+const RULE_LINE = /^RRULE:.*/gim;
+
 /**
  * Splits a calendar into its components. Parsing them one at a time keeps each step short, and
  * confines a syntax error to its component.
@@ -36,10 +38,17 @@ export function splitCalendar(text: string): Block[] {
   return blocks;
 }
 
+/** ical.js also rejects a rule that has lowercase letters or spaces. */
+function normalizeBlock(text: string): string {
+  return text
+    .replace(PADDED_LINE, '$1')
+    .replace(RULE_LINE, (line) => line.toUpperCase().replaceAll(' ', ''));
+}
+
 /** Returns null if `block` is not valid iCalendar. */
 export function parseBlock(block: Block): Component | null {
   try {
-    return ICAL.Component.fromString(block.text.replace(PADDED_LINE, '$1'));
+    return ICAL.Component.fromString(normalizeBlock(block.text));
   } catch {
     return null;
   }

@@ -396,3 +396,13 @@ describe('a series from a zone with other daylight saving dates', () => {
     expect(listSchedule(result)).toEqual(['2027-03-08 15:00-15:20']);
   });
 });
+
+test('a rule in lowercase and with spaces is read', () => {
+  const { events } = importEvent([...MORNING, 'RRULE:freq=weekly; byday=mo, tu']);
+  expect(events[0].rrule).toBe('FREQ=WEEKLY;BYDAY=MO,TU');
+});
+
+test('an event that exceeds the date range is skipped', () => {
+  const { items } = importEvent(['DTSTART:20270201T100000Z', 'DURATION:P999999999D']);
+  expect(items[0].outcome).toBe('skipped');
+});

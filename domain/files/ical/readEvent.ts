@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import { addDays, type LocalDate } from '../../dates/localDate';
+import { addDays, MAX_DATE, MIN_DATE, type LocalDate } from '../../dates/localDate';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../dates/units';
 import { MAX_LOCATION_LENGTH } from '../../records/constants';
 import type { CalendarEvent } from '../../records/types';
@@ -27,11 +27,13 @@ export type SourceEvent = {
   details: Pick<CalendarEvent, 'title' | 'note' | 'location' | 'remind_min'>;
 };
 
+const MAX_DURATION_MS = Date.parse(MAX_DATE) - Date.parse(MIN_DATE);
+
 export function isCancelled(component: Component): boolean {
   return getText(component, 'status')?.toUpperCase() === 'CANCELLED';
 }
 
-/** Returns null without a valid start. An override with no title takes its texts from `series`. */
+/** Returns null without valid dates. An override with no title takes its texts from `series`. */
 export function readEvent(
   component: Component,
   zones: Zones,
@@ -52,6 +54,7 @@ export function readEvent(
   const duration = end
     ? toZone(end, start.zone) - start.wallTime
     : (parseDurationSeconds(getText(component, 'duration') ?? 'PT0S') ?? 0) * MS_PER_SECOND;
+  if (Math.abs(duration) > MAX_DURATION_MS) return null;
 
   const defaults = getText(component, 'summary') === undefined ? series : undefined;
   const readText = (name: string) =>

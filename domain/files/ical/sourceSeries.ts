@@ -1,5 +1,4 @@
-import { countDaysBetween, type LocalDate } from '../../dates/localDate';
-import { MS_PER_DAY } from '../../dates/units';
+import type { LocalDate } from '../../dates/localDate';
 import { deriveId, type Id } from '../../records/ids';
 import { continueRule, endRuleBefore, isOccurrenceDate } from '../../recurrence/expand';
 import { formatRule, parseRule, type Rule } from '../../recurrence/rule';
@@ -29,7 +28,7 @@ export type SourceSeries = {
 
 /** The occurrence of `series` for `date`, without its override. */
 export function getOccurrence({ event, startDate }: SourceSeries, date: LocalDate): SourceEvent {
-  const wallTime = event.start.wallTime + countDaysBetween(startDate, date) * MS_PER_DAY;
+  const wallTime = event.start.wallTime + Date.parse(date) - Date.parse(startDate);
   return { ...event, start: { ...event.start, wallTime } };
 }
 
