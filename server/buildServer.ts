@@ -28,9 +28,9 @@ export type ServerOptions = {
   store: Store;
   mailer: Mailer;
   clock: Clock;
-  /** PEM. Without it the server speaks plain HTTP. */
+  /** PEM. Without it the server serves plain HTTP. */
   tls?: { cert: string; key: string };
-  /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
   /** The web build, to serve from the same origin. */
   webDirectory?: string;

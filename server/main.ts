@@ -8,7 +8,7 @@ import { createSmtpMailer } from './mail/smtpMailer';
 import { readSettings, SettingsError } from './settings';
 import { openPostgresStore } from './store/postgres/postgresStore';
 
-/** Longer than the app waits for a response, so no request that matters is cut short. */
+/** Longer than the app waits for a response, so no request is aborted while a client waits. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function startServer(): Promise<void> {

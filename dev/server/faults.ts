@@ -13,7 +13,7 @@ const faultsSchema = z.object({
   delayMs: z._default(z.int().check(z.gte(0)), 0),
   /** Drops the connection: before the request is handled, or after it and before the response. */
   networkFailure: z._default(z.enum(['none', 'request', 'response']), 'none'),
-  /** Answers 401 to every request that carries a token. */
+  /** Responds with 401 to every request that carries a token. */
   unauthorized: z._default(z.boolean(), false),
 });
 

@@ -36,7 +36,7 @@ describe('groupAgendaDays', () => {
 });
 
 describe('searchAgenda', () => {
-  test('matches the place of an event without its accents', () => {
+  test('matches the location of an event without its accents', () => {
     const occurrences = [buildOccurrence({ location: 'Café Luz' }), buildOccurrence({})];
     const { days } = searchAgenda({ ...NO_SOURCES, occurrences }, 'cafe', TODAY);
     expect(summarizeDays(days)).toEqual([[TODAY, 'event']]);

@@ -38,7 +38,7 @@ describe('layOutTitles', () => {
     expect(titles.map(({ kind }) => kind)).toEqual(['spacer', 'spacer', 'event']);
   });
 
-  test('wraps titles while there are lines to spare', () => {
+  test('wraps titles while lines are unused', () => {
     const { titles } = layOutDay('2027-02-03', buildMeetings(3));
     expect(titles.map(({ lineCount }) => lineCount)).toEqual([2, 1, 1]);
   });

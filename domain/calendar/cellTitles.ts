@@ -49,7 +49,7 @@ function createLaneTitle(span: Occurrence | undefined, day: DayContents, week: D
 }
 
 /**
- * Fills `maxLineCount` lines. Titles wrap onto a second line while there are lines to spare. If
+ * Fills `maxLineCount` lines. Titles wrap onto a second line while lines are unused. If
  * any title is hidden, the last line is left free for their count.
  */
 export function layOutTitles(
@@ -76,10 +76,10 @@ export function layOutTitles(
   const overflows =
     visibleSpans.length < spans.length || laneCount + dayTitles.length > maxLineCount;
   const freeLineCount = maxLineCount - laneCount - (overflows ? 1 : 0);
-  const spareLineCount = freeLineCount - dayTitles.length;
+  const unusedLineCount = freeLineCount - dayTitles.length;
   const visibleTitles = dayTitles
     .slice(0, freeLineCount)
-    .map((title, index) => (index < spareLineCount ? { ...title, lineCount: 2 } : title));
+    .map((title, index) => (index < unusedLineCount ? { ...title, lineCount: 2 } : title));
 
   return {
     titles: [...laneTitles, ...visibleTitles],

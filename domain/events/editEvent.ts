@@ -170,7 +170,7 @@ export function editEvent(
   return scope === 'all' ? editAll(target, edited) : editFollowing(target, edited, newId);
 }
 
-/** Moves one occurrence to `date`, and leaves the rest of its series alone. */
+/** Moves one occurrence to `date`, and leaves the rest of its series unchanged. */
 export function moveEvent(target: EventTarget, date: LocalDate): Mutation[] {
   return date === target.draft.date ? [] : editOne(target, setStartDate(target.draft, date));
 }

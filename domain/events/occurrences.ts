@@ -118,7 +118,7 @@ export function findRegularOccurrence(
   return date === null ? null : createOccurrence(event, date);
 }
 
-/** The occurrence that stands for `event` in a list: its next one, or else its first. */
+/** The occurrence that represents `event` in a list: its next one, or else its first. */
 export function getRepresentativeOccurrence(
   event: CalendarEvent,
   replacedKeys: ReadonlySet<string>,
@@ -131,7 +131,7 @@ export function getRepresentativeOccurrence(
   );
 }
 
-/** One occurrence for each visible row: what is coming, soonest first, then the past, latest first. */
+/** One occurrence for each visible row: upcoming ones, soonest first, then the past, latest first. */
 export function listRepresentativeOccurrences(
   events: readonly CalendarEvent[],
   today: LocalDate,

@@ -37,7 +37,7 @@ export function adaptRule(text: string, adaptations: Adaptations): Rule | null {
 
 /**
  * The rule whose every date lies `dayCount` days after a date of `rule`, for a series that moves
- * with its `start`. Returns null if no RRULE can say that, as for "the day after the last Friday".
+ * with its `start`. Returns null if no RRULE can express that, as for "the day after the last Friday".
  */
 export function shiftRule(rule: Rule, start: LocalDate, dayCount: number): Rule | null {
   if (dayCount === 0) return rule;

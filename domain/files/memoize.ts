@@ -1,4 +1,4 @@
-/** Caches every result for as long as the returned function lives. */
+/** Caches every result for the lifetime of the returned function. */
 export function memoize<Key, Value extends NonNullable<unknown> | null>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {

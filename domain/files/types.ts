@@ -27,7 +27,7 @@ export type ImportContext = {
 
 export type ImportOutcome = 'added' | 'changed' | 'unchanged' | 'skipped';
 
-/** One thing in the file as the user knows it: a series with its exceptions is one item. */
+/** One entry of the preview. A series with its exceptions is one item. */
 export type PlanItem = {
   table: TableName;
   title: string;

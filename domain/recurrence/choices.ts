@@ -141,7 +141,7 @@ export function moveRule(rrule: string, start: LocalDate, nextStart: LocalDate):
   return formatRule(toRule({ ...choices, weekdays, dayPattern }, nextStart, rule.firstWeekday));
 }
 
-/** The repeats that most people want for `start`, from the most frequent to the least. */
+/** The common repeats for `start`, from the most frequent to the least. */
 export function listPresets(start: LocalDate): RepeatChoices[] {
   return [
     createChoices('DAILY'),

@@ -44,7 +44,7 @@ function splitUpcoming(reminders: readonly Reminder[], now: Instant, nearDayCoun
   };
 }
 
-/** The snoozed or delayed reminders in `pending` whose records still call for a reminder. */
+/** The snoozed or delayed reminders in `pending` whose records still require a reminder. */
 function listUndelivered(
   pending: readonly Reminder[],
   candidates: readonly Reminder[],

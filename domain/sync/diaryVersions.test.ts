@@ -92,7 +92,7 @@ describe('resolving a conflict', () => {
     expect(mergeTexts(phoneEdit, tabletEdit, discard, staleEdit)).toEqual(['Laptop']);
   });
 
-  test('by discarding spares a version that the device has not seen', () => {
+  test('by discarding keeps a version that the device has not seen', () => {
     const laptopEdit = buildEdit(TABLE, entry, { body: 'Laptop' }, 2);
     expect(mergeTexts(phoneEdit, tabletEdit, laptopEdit, discard)).toEqual(['Tablet', 'Laptop']);
   });
@@ -109,7 +109,7 @@ describe('a delete', () => {
     expect(account.getRow(TABLE, entry)).toBeNull();
   });
 
-  test('spares text that the device has not seen', () => {
+  test('keeps text that the device has not seen', () => {
     expect(mergeTexts(phoneEdit, buildDelete(TABLE, entry, 2))).toEqual(['Phone']);
   });
 

@@ -13,7 +13,7 @@ function mergeOps(...ops) {
   return new MergedAccount([...puts, ...ops]);
 }
 
-/** The op of a client that knows neither `changed` nor the optional fields of a to-do. */
+/** The op of a client that sends neither `changed` nor the optional fields of a to-do. */
 function buildMinimalOp(fields) {
   const payload = { id: todo.id, title: todo.title, updated_at: getStamp(1), ...fields };
   return { id: 'minimal', table: 'todos', row_id: todo.id, op: 'upsert', payload };

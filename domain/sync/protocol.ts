@@ -98,7 +98,7 @@ export type PushResponse = {
   corrections?: Change[];
   /**
    * Present if the request had a cursor. It covers the same rows, but also names this push, so a
-   * server that later loses the push answers it with `cursor_ahead`.
+   * server that later loses the push responds with `cursor_ahead`.
    */
   cursor?: Cursor;
 };

@@ -6,7 +6,7 @@ import type { Row, TableName } from '../records/types';
 
 export type RecordKey = { table: TableName; id: Id };
 
-/** What the merge remembers about a row besides its fields. It holds no user content. */
+/** The merge metadata of a row. It holds no user content. */
 export type MergeState = {
   /** The stamp of a tombstone, or of every field that `field_stamps` does not list. */
   stamp: Instant;

@@ -13,7 +13,7 @@ import { deleteRow, putRow, updateRow } from '../records/mutations';
 import { buildRule, createChoices } from '../recurrence/choices';
 
 const getNoon = (date) => resolveInstant(date, '12:00');
-const findNothing = () => undefined;
+const findNoTodo = () => undefined;
 
 const TODAY = '2027-02-10';
 const NOW = getNoon(TODAY);
@@ -35,18 +35,18 @@ describe('completeTodo', () => {
 
   test('a plain to-do is marked done', () => {
     const todo = buildTodo();
-    expect(completeTodo(todo, NOW, findNothing)).toEqual([buildCompletion(todo)]);
+    expect(completeTodo(todo, NOW, findNoTodo)).toEqual([buildCompletion(todo)]);
   });
 
   test('a daily to-do that is five days overdue makes one successor, due tomorrow', () => {
-    expect(completeTodo(repeating, NOW, findNothing)).toEqual([
+    expect(completeTodo(repeating, NOW, findNoTodo)).toEqual([
       buildCompletion(repeating),
       putRow('todos', { ...buildSuccessor(repeating, NOW), due_date: '2027-02-11', done: false }),
     ]);
   });
 
   test('a done to-do is not completed again', () => {
-    expect(completeTodo({ ...repeating, done: true }, NOW, findNothing)).toEqual([]);
+    expect(completeTodo({ ...repeating, done: true }, NOW, findNoTodo)).toEqual([]);
   });
 
   test('an existing successor is not overwritten', () => {

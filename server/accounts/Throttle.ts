@@ -37,7 +37,7 @@ function getKey(attempt: Attempt, scope: Scope): string {
 }
 
 /**
- * Limits attempts by account and by address without letting strangers lock the owner out: one
+ * Limits attempts by account and by address without letting attackers lock the owner out: one
  * address is stopped before it exhausts the account's limit, and that limit does not apply to
  * addresses from which the owner has proved their identity.
  */

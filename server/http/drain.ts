@@ -4,9 +4,9 @@ import type { ServerResponse } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 
 /**
- * Makes `app.close()` wait for the responses in progress, while Fastify answers new requests with
+ * Makes `app.close()` wait for the responses in progress, while Fastify rejects new requests with
  * 503. It goes with `forceCloseConnections`, without which a client that keeps its connection
- * open after its response, or never sends a request, would hold up the shutdown.
+ * open after its response, or never sends a request, would block the shutdown.
  */
 export function drainBeforeClose(app: FastifyInstance): void {
   const openResponses = new Set<ServerResponse>();

@@ -24,7 +24,7 @@ export function registerWebRoutes(app: FastifyInstance, webDirectory: string): v
   });
 }
 
-/** Whether a request that matches no route or file is answered with the single-page app. */
+/** Whether a request that matches no route or file is served the single-page app. */
 export function isPageRequest({ method, url }: FastifyRequest): boolean {
   return (method === 'GET' || method === 'HEAD') && !NON_PAGE_PATH.test(url.replace(/\?.*/, ''));
 }

@@ -79,7 +79,7 @@ describe('deleting a goal', () => {
     expect(listNewOps()).toMatchObject([{ op: 'delete', row_id: goal.id }]);
   });
 
-  test('spares a routine that the same commit moved away', () => {
+  test('keeps a routine that the same commit moved away', () => {
     const [emptyGoal, otherGoal] = [buildGoal(), buildGoal()];
 
     commit([

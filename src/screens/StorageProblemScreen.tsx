@@ -34,7 +34,7 @@ export function StorageProblemScreen() {
   );
 }
 
-/** Offers the destructive way out only after a retry has failed. */
+/** Offers to reset the storage only after a retry has failed. */
 function ReadFailure() {
   const runtime = useRuntime();
   const { confirm } = useDialog();

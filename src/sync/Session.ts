@@ -15,7 +15,7 @@ import { updateClockOffset } from './updateClockOffset';
 
 type SessionServices = Pick<Services, 'api' | 'clock' | 'files' | 'tokenStore'>;
 
-/** Keeps the token and the stored account in step. */
+/** Keeps the token and the stored account consistent. */
 export class Session {
   private readonly services: SessionServices;
   private readonly persistentStore: PersistentStore;
@@ -56,7 +56,7 @@ export class Session {
       if (!token) throw new ApiError({ kind: 'unauthorized' });
       return await send(token);
     } catch (error) {
-      // A late 401 for a token that has since been replaced says nothing about the new one.
+      // A late 401 for a token that has since been replaced does not apply to the new one.
       if (getApiFailure(error)?.kind === 'unauthorized' && token === (await this.readToken())) {
         this.persistentStore.store.dispatch(sessionExpired());
         if (token) await this.services.tokenStore.clearToken();

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { pagePulled, pushAnswered, pushStarted, resendRequired } from '@/db/replica/actions';
+import { pagePulled, pushCompleted, pushStarted, resendRequired } from '@/db/replica/actions';
 import { selectAccount, selectUnsentCount } from '@/db/selectors/sync';
 import { statusChanged } from '@/db/statusSlice';
 import type { AppStore } from '@/db/store';
@@ -84,12 +84,12 @@ export class SyncEngine {
     while (remainingCount > 0 && this.isSignedIn(userId)) {
       store.dispatch(pushStarted());
       const { queue, cursor } = store.getState().sync;
-      const answer = await this.batchSender.sendFirstBatch(token, queue, cursor);
+      const result = await this.batchSender.sendFirstBatch(token, queue, cursor);
       if (!this.isSignedIn(userId)) return;
 
-      store.dispatch(pushAnswered(answer));
+      store.dispatch(pushCompleted(result));
       remainingCount = Math.min(
-        remainingCount - answer.request.ops.length,
+        remainingCount - result.request.ops.length,
         selectUnsentCount(store.getState()),
       );
     }

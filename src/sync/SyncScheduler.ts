@@ -31,7 +31,7 @@ export class SyncScheduler {
     this.clearTimers();
   }
 
-  /** Cuts a backoff short, but not a `Retry-After`. */
+  /** Interrupts a backoff, but not a `Retry-After`. */
   requestSync(): void {
     void this.syncIfInState('polling', 'backoff');
   }

@@ -254,7 +254,7 @@ describe('deleting a vision', () => {
     expect(tablet.getRow('routine_checks', check.id)).toBeDefined();
   });
 
-  test('spares the history of a goal that another device had moved away', async () => {
+  test('keeps the history of a goal that another device had moved away', async () => {
     const { vision, goal, check } = await sharePlan();
     const otherVision = await shareRow('visions', buildVision());
     tablet.commit([updateRow('goals', goal.id, { vision_id: otherVision.id })]);

@@ -51,14 +51,14 @@ describe('with a certificate', () => {
     await rm(directory, { recursive: true });
   });
 
-  test('the server answers over HTTPS with HSTS', async () => {
+  test('the server responds over HTTPS with HSTS', async () => {
     const { status, headers } = await new ApiClient(server).http.get(API_PATHS.health);
     expect(server.url).toMatch(/^https:/);
     expect(status).toBe(200);
     expect(headers['strict-transport-security']).toBe('max-age=63072000; includeSubDomains');
   });
 
-  test('the server does not answer plain HTTP', async () => {
+  test('the server does not serve plain HTTP', async () => {
     const client = new ApiClient({ url: server.url.replace('https:', 'http:') });
     await expect(client.http.get(API_PATHS.health)).rejects.toThrow();
   });

@@ -70,7 +70,7 @@ test('an empty Plan has the button, and the empty list explains itself', async (
   await expect(page.getByText('Your finished goals will gather here')).toBeVisible();
 });
 
-test('the button sits in the lower right and clears the last row', async ({
+test('the button is in the lower right and clears the last row', async ({
   page,
   account,
   openApp,

@@ -5,7 +5,7 @@ import { buildEvent } from '../support/rows';
 
 const AFTER_REMINDER = `${TODAY}T09:46:00Z`;
 
-async function answerPermissionPrompt({ page, account, openApp }, promptResult) {
+async function resolvePermissionPrompt({ page, account, openApp }, promptResult) {
   await recordNotifications(page, promptResult);
   await account.client.pushRows({
     events: [buildEvent({ date: TODAY, start_time: '10:00', remind_min: 15 })],
@@ -15,7 +15,7 @@ async function answerPermissionPrompt({ page, account, openApp }, promptResult) 
 }
 
 test('a tap on a notification opens its event', async ({ page, account, openApp }) => {
-  await answerPermissionPrompt({ page, account, openApp }, 'granted');
+  await resolvePermissionPrompt({ page, account, openApp }, 'granted');
   await expect(page.getByText('only while Waylight is open')).toBeVisible();
   await page.clock.fastForward('26:00');
   await page.evaluate(() => window.shownNotifications[0].onclick());
@@ -24,7 +24,7 @@ test('a tap on a notification opens its event', async ({ page, account, openApp 
 });
 
 test('a denial shows the hint, and nothing fires', async ({ page, account, openApp }) => {
-  await answerPermissionPrompt({ page, account, openApp }, 'denied');
+  await resolvePermissionPrompt({ page, account, openApp }, 'denied');
   await expect(page.getByText('Reminders are off on this device')).toBeVisible();
   await page.clock.pauseAt(AFTER_REMINDER);
 
@@ -32,7 +32,7 @@ test('a denial shows the hint, and nothing fires', async ({ page, account, openA
 });
 
 test('nothing fires after reminders are switched off', async ({ page, account, openApp }) => {
-  await answerPermissionPrompt({ page, account, openApp }, 'granted');
+  await resolvePermissionPrompt({ page, account, openApp }, 'granted');
   await page.getByRole('switch', { name: 'Reminders' }).click();
   await page.clock.runFor(1000);
   await page.clock.pauseAt(AFTER_REMINDER);

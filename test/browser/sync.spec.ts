@@ -79,7 +79,11 @@ test.describe('offline', () => {
     expect(await readTitles(account)).toEqual(['Buy milk']);
   });
 
-  test('retries by itself after a hotel portal answered', async ({ page, account, openApp }) => {
+  test('retries by itself after a response from a captive portal', async ({
+    page,
+    account,
+    openApp,
+  }) => {
     await openApp('/todos');
     const portalPage = { contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' };
     await page.route(PUSH_URL, (route) => route.fulfill(portalPage), { times: 1 });

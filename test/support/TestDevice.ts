@@ -147,7 +147,7 @@ export class TestDevice {
   private startProcess(): Runtime {
     const processId = (this.processId += 1);
     // Nothing that a killed process starts ever completes.
-    const callIfAlive = (call: () => Promise<unknown>) =>
+    const callUnlessKilled = (call: () => Promise<unknown>) =>
       processId === this.processId ? call() : new Promise(() => {});
 
     return createRuntime({
@@ -158,12 +158,12 @@ export class TestDevice {
         sharePicture: async () => {},
       },
       ...this.options,
-      api: interceptCalls(this.api, (call) => callIfAlive(() => this.sendRequest(call))),
+      api: interceptCalls(this.api, (call) => callUnlessKilled(() => this.sendRequest(call))),
       clock: {
         getEpochMs: () => (this.options.clock?.getEpochMs() ?? Date.now()) + this.clockErrorMs,
       },
-      storage: interceptCalls(this.storage, callIfAlive),
-      tokenStore: interceptCalls(this.tokenStore, callIfAlive),
+      storage: interceptCalls(this.storage, callUnlessKilled),
+      tokenStore: interceptCalls(this.tokenStore, callUnlessKilled),
     });
   }
 

@@ -56,7 +56,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const INVISIBLE_MARK = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const DASH = /[\u2010-\u2015\u2212]/g;
 
-/** The header is sought within this many characters, below any title or preamble. */
+/** The header is searched for within this many characters, below any title or preamble. */
 const PREVIEW_LENGTH = 50_000;
 const PREVIEW_ROW_COUNT = 50;
 

@@ -5,7 +5,7 @@ import type { CalendarEvent } from '../../records/types';
 import type { Adaptations } from '../fitText';
 import { getEpochDay, getMinuteOfDay, type WallTime } from '../timeZones';
 
-/** A stretch of time that one event row can hold. */
+/** An interval that one event row can hold. */
 export type Segment = Pick<
   CalendarEvent,
   'date' | 'end_date' | 'all_day' | 'start_time' | 'end_time'

@@ -79,7 +79,7 @@ export class RecordQueries {
     } catch (error) {
       if (!(error instanceof DatabaseError && INVALID_DATA_CODE.test(error.code ?? '')))
         throw error;
-      // Each is then retried alone, so that only the commit at fault fails.
+      // Each is then retried alone, so that only the invalid commit fails.
       if (requests.length > 1) return requests.map(() => false);
       throw new InvalidDataError('PostgreSQL refused a record', { cause: error });
     }

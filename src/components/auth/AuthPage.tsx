@@ -19,8 +19,8 @@ export function AuthPage({ title, heading, subtitle, children }: AuthPageProps) 
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
-  const spareHeight = useIsKeyboardVisible() ? 0 : windowHeight - FORM_HEIGHT;
-  const height = Math.max(MIN_PICTURE_HEIGHT, Math.min(spareHeight, MAX_PICTURE_HEIGHT));
+  const availableHeight = useIsKeyboardVisible() ? 0 : windowHeight - FORM_HEIGHT;
+  const height = Math.max(MIN_PICTURE_HEIGHT, Math.min(availableHeight, MAX_PICTURE_HEIGHT));
 
   return (
     <Screen

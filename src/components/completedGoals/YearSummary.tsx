@@ -20,7 +20,7 @@ import { formatCount } from '@domain/text/text';
 import { ExpandableCard } from './ExpandableCard';
 import { MonthBars } from './MonthBars';
 import { TotalsBanner } from './TotalsBanner';
-import { VisionTally } from './VisionTally';
+import { VisionOutcomeBar } from './VisionOutcomeBar';
 import { CompletedGoalRow } from '../goals/CompletedGoalRow';
 import { StatRow } from '../goals/StatRow';
 import { HistoryGrid } from '../routines/HistoryGrid';
@@ -63,7 +63,7 @@ export function YearSummary({ year }: YearSummaryProps) {
           items={byVision}
           expandLabel="Show more visions"
           renderItem={(entry) => (
-            <VisionTally key={entry.visionId} {...entry} maxCount={maxCount} />
+            <VisionOutcomeBar key={entry.visionId} {...entry} maxCount={maxCount} />
           )}
         />
       </Section>

@@ -38,7 +38,7 @@ function getDateFact(
   return { icon: CalendarRange, label };
 }
 
-/** Takes the place of the times column when the text is large. */
+/** Replaces the times column when the text is large. */
 export function describeEventTimes({ start_time, end_time }: CalendarEvent): string {
   return start_time && end_time ? formatTimeRange(start_time, end_time) : 'All day';
 }

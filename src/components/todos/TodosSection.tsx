@@ -27,7 +27,7 @@ type TodosSectionProps = TodoContext & {
   href: Href;
 };
 
-/** A short list with quick add, for screens that show to-dos among other things. */
+/** A short list with quick add, for screens that show to-dos among other sections. */
 export function TodosSection({
   openTodos,
   doneTodos,

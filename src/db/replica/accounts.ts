@@ -3,7 +3,7 @@ import type { User } from '@domain/records/types';
 import { EMPTY_RECORDS, SINGLE_BUCKET } from '../buckets';
 import { EMPTY_REPLICA, updateSync, type Replica } from './Replica';
 
-/** Resumes the replica if `user` owns it. Otherwise starts a new one, and sets the old queue aside. */
+/** Resumes the replica if `user` owns it. Otherwise starts a new one, and keeps the old queue inactive. */
 export function startSession(replica: Replica, user: User, isNewAccount: boolean): Replica {
   const { account: previousAccount, queue: previousQueue } = replica.sync;
   const account = { userId: user.id, email: user.email, hasSession: true };

@@ -24,8 +24,8 @@ export const signedOut = createAction('replica/signedOut');
 
 export const clockOffsetMeasured = createAction<number>('replica/clockOffsetMeasured');
 export const pushStarted = createAction('replica/pushStarted');
-export const pushAnswered = createAction<{ request: PushRequest; response: PushResponse }>(
-  'replica/pushAnswered',
+export const pushCompleted = createAction<{ request: PushRequest; response: PushResponse }>(
+  'replica/pushCompleted',
 );
 export const pagePulled = createAction<PullResponse>('replica/pagePulled');
 export const rejectedOpsDismissed = createAction<string[]>('replica/rejectedOpsDismissed');

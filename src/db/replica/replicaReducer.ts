@@ -10,7 +10,7 @@ import {
   clockOffsetMeasured,
   otherTabSaved,
   pagePulled,
-  pushAnswered,
+  pushCompleted,
   pushStarted,
   rejectedOpsDismissed,
   resendRequired,
@@ -40,7 +40,7 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
     return updateSync(replica, { clockOffsetMs: action.payload });
   }
   if (pushStarted.match(action)) return updateSync(replica, { unsentOpId: null });
-  if (pushAnswered.match(action)) {
+  if (pushCompleted.match(action)) {
     return applyPushResponse(replica, action.payload.request, action.payload.response);
   }
   if (pagePulled.match(action)) return applyPage(replica, action.payload);

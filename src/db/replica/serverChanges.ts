@@ -33,7 +33,7 @@ export function applyPage(replica: Replica, page: PullResponse): Replica {
   const advanced = updateSync(replica, {
     cursor: page.cursor,
     missingRowsCause: page.more ? sync.missingRowsCause : null,
-    // With nothing pending, a stamp from a clock that ran ahead can be forgotten.
+    // With nothing pending, a stamp from a clock that ran ahead can be discarded.
     lastStamp: isQueueEmpty ? serverStamp : getLaterStamp(sync.lastStamp, serverStamp),
   });
   const applied = applyServerChanges(advanced, page.changes);
@@ -69,7 +69,7 @@ export function applyPushResponse(
   });
 }
 
-/** Queues every row and every remembered delete with its own stamp, and restarts the pull. */
+/** Queues every row and every op of `sentDeletes` with its own stamp, and restarts the pull. */
 export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
   const upserts = TABLE_NAMES.flatMap((table) => {
     const buckets: TableBuckets = replica.records[table];

@@ -37,7 +37,7 @@ export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Re
   const knownIds = collectOpIds([base, theirs]);
   const unsavedRejections = ours.sync.rejectedOps.filter(({ op }) => !knownIds.has(op.id));
   const { account } = (hasChangedAccount ? ours : theirs).sync;
-  // Unchanged values must keep their references, or the tabs would answer each other's writes.
+  // Unchanged values must keep their references, or each tab's save would trigger another.
   let { rejectedOps } = theirs.sync;
   if (unsavedRejections.length > 0) rejectedOps = [...rejectedOps, ...unsavedRejections];
   return applyQueueDiff(updateSync(theirs, { account, rejectedOps }), diffQueues(base, ours));

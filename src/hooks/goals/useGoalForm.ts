@@ -26,7 +26,7 @@ const STATUS_CHANGE_MESSAGES: Record<GoalStatus, string> = {
   abandoned: 'Goal set aside',
 };
 
-/** The form behind the goal editor and the sheets that close or reopen a goal. */
+/** The form of the goal editor and the sheets that close or reopen a goal. */
 export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValues>) {
   const store = useAppStore();
   const today = useToday();

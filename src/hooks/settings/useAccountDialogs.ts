@@ -23,7 +23,7 @@ function describeSignOut(unsentCount: number) {
   };
 }
 
-/** The two ways to leave an account. Each asks before it acts. */
+/** Sign-out and account deletion, each with a confirmation dialog. */
 export function useAccountDialogs() {
   const store = useAppStore();
   const signOut = useSignOut();

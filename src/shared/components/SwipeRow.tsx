@@ -49,7 +49,7 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
     action.onPress();
   }
 
-  function settleRow(offset: number) {
+  function handleDragEnd(offset: number) {
     if (leftAction && offset > TRIGGER_DISTANCE) runAction(leftAction);
     else setSwipe({ restOffset: offset < -TRIGGER_DISTANCE ? minOffset : 0 });
   }
@@ -72,7 +72,7 @@ export function SwipeRow({ itemKey, leftAction, rightActions = [], children }: S
         restOffset={isSwiped ? swipe.restOffset : 0}
         slideDurationMs={isSwiped ? SLIDE_DURATION_MS : 0}
         onDragStart={() => setSwipe({ restOffset: null })}
-        onDragEnd={settleRow}
+        onDragEnd={handleDragEnd}
       >
         {children}
         {isSwiped && (

@@ -55,7 +55,7 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       expect(await secondDevice.readRows('todos')).toEqual(todos);
     });
 
-    test('answers a wrong password and an unknown address alike', async () => {
+    test('rejects a wrong password and an unknown address alike', async () => {
       const { email } = await signUpUser(server);
       const { status, data } = await signIn(email, 'not the password');
       expect(status).toBe(401);
@@ -155,7 +155,7 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       expect(await successor.client.readRows('todos')).toEqual([]);
     });
 
-    test('answers a wrong password with 403 and deletes nothing', async () => {
+    test('rejects a wrong password with 403 and deletes nothing', async () => {
       const { client } = await signUpUser(server);
       await client.pushRows({ todos: [buildTodo()] });
       const response = await client.http.post(API_PATHS.deleteAccount, { password: 'wrong' });

@@ -72,7 +72,7 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     expect((await client.push([buildDelete('users', user, 100_000_000)])).status).toBe(422);
   });
 
-  test('a rejected edit is answered with the stored row', async () => {
+  test('a rejected edit returns the stored row', async () => {
     const op = buildTodoOp();
     const { data } = await client.push([op, buildEdit('todos', op.payload, { title: '' }, 1)]);
     expect(data.corrections).toEqual([

@@ -162,7 +162,7 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       expect(summarizeChanges(await pullChanges())).toContain('delete routine_checks');
     });
 
-    test('spare a goal that the same batch moves to a new vision', async () => {
+    test('keep a goal that the same batch moves to a new vision', async () => {
       const vision = buildVision();
       await client.push([
         buildPut('visions', vision),

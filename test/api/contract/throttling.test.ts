@@ -140,16 +140,16 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     expect(await countAllowedRequests(() => signIn(account, account.address))).toBe(Infinity);
   });
 
-  test('one stranger cannot lock the owner out of a new address', async () => {
+  test('one attacker cannot lock the owner out of a new address', async () => {
     const account = await createAccount();
-    const strangerAddress = createAddress();
+    const attackerAddress = createAddress();
     await Promise.all(
-      Array.from({ length: 12 }, () => post(API_PATHS.signIn, account, strangerAddress)),
+      Array.from({ length: 12 }, () => post(API_PATHS.signIn, account, attackerAddress)),
     );
     expect((await signIn(account, createAddress())).status).toBe(200);
   });
 
-  test('many strangers cannot lock the owner out of a known address', async () => {
+  test('many attackers cannot lock the owner out of a known address', async () => {
     const account = await createAccount();
     await exhaustSignIn(account, createAddress);
     expect((await signIn(account, account.address)).status).toBe(200);

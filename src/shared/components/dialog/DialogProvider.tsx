@@ -32,11 +32,11 @@ export function DialogProvider({ children }: DialogProviderProps) {
 
   const openDialog: OpenDialog = (request) =>
     new Promise((resolve) => {
-      function onAnswer(optionIndex: number | null) {
+      function onResult(optionIndex: number | null) {
         setDialog(null);
         runAfterDismissal(() => resolve(optionIndex));
       }
-      setDialog({ request, onAnswer });
+      setDialog({ request, onResult });
     });
 
   return (

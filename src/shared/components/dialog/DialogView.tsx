@@ -12,12 +12,12 @@ import { useAnnouncement } from '../../announcements';
 /** The dialog does not scroll, so larger text would push its buttons off the screen. */
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
-export function DialogView({ request, onAnswer }: DialogViewProps) {
+export function DialogView({ request, onResult }: DialogViewProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const { password, setPassword, error, isBusy, selectOption, cancelDialog } = useDialogState({
     request,
-    onAnswer,
+    onResult,
   });
   // The library avoids the keyboard on iOS only, and an edge-to-edge window does not resize.
   const marginBottom = useKeyboardState(({ isVisible, height }) =>

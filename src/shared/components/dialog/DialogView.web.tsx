@@ -11,11 +11,11 @@ import { TextButton } from '../TextButton';
 import { useDialogState, type DialogOption, type DialogViewProps } from './dialogRequest';
 
 /** react-native-dialog depends on `PlatformColor`, which browsers lack. */
-export function DialogView({ request, onAnswer }: DialogViewProps) {
+export function DialogView({ request, onResult }: DialogViewProps) {
   const styles = useStyles();
   const { password, setPassword, error, isBusy, selectOption, cancelDialog } = useDialogState({
     request,
-    onAnswer,
+    onResult,
   });
   return (
     <Overlay label={request.title} onRequestClose={cancelDialog}>

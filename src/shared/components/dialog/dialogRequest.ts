@@ -14,28 +14,28 @@ export type DialogRequest = {
 export type DialogViewProps = {
   request: DialogRequest;
   /** Receives the index of the chosen option, or null when the dialog is cancelled. */
-  onAnswer: (optionIndex: number | null) => void;
+  onResult: (optionIndex: number | null) => void;
 };
 
 /** The state that the phone and web dialogs share. */
-export function useDialogState({ request, onAnswer }: DialogViewProps) {
+export function useDialogState({ request, onResult }: DialogViewProps) {
   const [password, setPassword] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
 
   async function selectOption(optionIndex: number) {
     if (isBusy) return;
-    if (!request.submitPassword) return onAnswer(optionIndex);
+    if (!request.submitPassword) return onResult(optionIndex);
 
     setIsBusy(true);
     const message = await request.submitPassword(password);
     setIsBusy(false);
     setError(message);
-    if (message === null) onAnswer(optionIndex);
+    if (message === null) onResult(optionIndex);
   }
 
   function cancelDialog() {
-    if (!isBusy) onAnswer(null);
+    if (!isBusy) onResult(null);
   }
 
   return { password, setPassword, error, isBusy, selectOption, cancelDialog };

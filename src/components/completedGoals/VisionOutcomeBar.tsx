@@ -9,13 +9,13 @@ import { countOutcomes, describeOutcomes } from '@domain/goals/completedGoals';
 import type { VisionGoals } from '@domain/goals/yearReview';
 import { getVisionColor } from '@domain/visions/visionColor';
 
-type VisionTallyProps = VisionGoals & {
+type VisionOutcomeBarProps = VisionGoals & {
   /** The number of goals that fills the width. */
   maxCount: number;
 };
 
 /** One vision's bar in the year in review: solid for achieved goals, outlined for abandoned. */
-export function VisionTally({ visionId, goals, maxCount }: VisionTallyProps) {
+export function VisionOutcomeBar({ visionId, goals, maxCount }: VisionOutcomeBarProps) {
   const { visionColors } = useTheme();
   const styles = useStyles();
   const vision = useAppSelector((state) => selectRow(state, 'visions', visionId));
