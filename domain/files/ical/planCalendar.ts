@@ -87,7 +87,7 @@ function planEvent(group: EventGroup, context: EventContext): PlanItem {
       event?.details.title ?? (toSingleLine(getText(group.main, 'summary') ?? '') || 'Untitled'),
     date: event && getWallDate(toZone(event.start, zones.device)),
   };
-  if (!event) return skipItem(label, 'Its start date or its length can’t be read.');
+  if (!event) return skipItem(label, 'It has no start date or length that can be read.');
   if (isCancelled(group.main)) return skipItem(label, 'It was cancelled.');
 
   // An export from this account uses row ids as UIDs.
