@@ -15,7 +15,7 @@ import { sortByState } from '@domain/routines/routineState';
 import { RoutineHistory } from './RoutineHistory';
 import { RoutinesSection } from './RoutinesSection';
 
-const INITIAL_CARD_COUNT = 2;
+const INITIAL_CARD_COUNT = 1;
 
 type GoalRoutinesProps = { goalId: Id };
 

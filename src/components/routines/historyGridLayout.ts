@@ -34,16 +34,22 @@ type GridOptions = {
   getCellColor: (date: LocalDate) => string;
 };
 
-function buildCellPath(column: number, row: number): string {
+/** Relative path commands, which start at the left end of a cell's top edge. */
+function buildCellOutline(): string {
   const width = COLUMN_WIDTH - CELL_GAP - 2 * CELL_RADIUS;
   const height = ROW_HEIGHT - CELL_GAP - 2 * CELL_RADIUS;
   const buildCorner = (signX: number, signY: number) =>
     `a${CELL_RADIUS} ${CELL_RADIUS} 0 0 1 ${signX * CELL_RADIUS} ${signY * CELL_RADIUS}`;
   return (
-    `M${column * COLUMN_WIDTH + CELL_RADIUS} ${row * ROW_HEIGHT}` +
     `h${width}${buildCorner(1, 1)}v${height}${buildCorner(-1, 1)}` +
     `h${-width}${buildCorner(-1, -1)}v${-height}${buildCorner(1, -1)}z`
   );
+}
+
+const CELL_OUTLINE = buildCellOutline();
+
+function buildCellPath(column: number, row: number): string {
+  return `M${column * COLUMN_WIDTH + CELL_RADIUS} ${row * ROW_HEIGHT}${CELL_OUTLINE}`;
 }
 
 function listMonthLabels(dates: readonly LocalDate[], range: DateRange): GridBand['monthLabels'] {

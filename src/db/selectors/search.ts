@@ -54,8 +54,8 @@ export function searchRecords(records: Records, terms: readonly string[]): Searc
 }
 
 /** Short tasks, one for each bucket, that fill the caches which `searchRecords` reads. */
-export function listIndexingTasks(records: Records): (() => void)[] {
-  return LISTED_TABLES.flatMap((table) =>
+export function listIndexingTasks(records: Records, onlyTable?: ListedTable): (() => void)[] {
+  return (onlyTable ? [onlyTable] : LISTED_TABLES).flatMap((table) =>
     listBuckets(records, table).map((bucket) => () => indexBucket(bucket, table)),
   );
 }

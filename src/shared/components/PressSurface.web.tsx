@@ -38,8 +38,12 @@ export function PressSurface({
   const [isPressed, setIsPressed] = useState(false);
   const longPressRef = useRef<LongPress | null>(null);
 
-  function startPress({ button, pointerType }: PointerEvent) {
+  function cancelLongPress() {
     clearTimeout(longPressRef.current?.timer);
+  }
+
+  function startPress({ button, pointerType }: PointerEvent) {
+    cancelLongPress();
     longPressRef.current = null;
     setIsLongPress(false);
     if (disabled || button !== 0) return;
@@ -53,13 +57,14 @@ export function PressSurface({
   }
 
   function endPress() {
-    clearTimeout(longPressRef.current?.timer);
+    cancelLongPress();
     setIsPressed(false);
   }
 
   // A click from the keyboard has a `detail` of 0.
   function handleClick(event: MouseEvent) {
     event.stopPropagation();
+    endPress();
     if (event.detail === 0 || !latestPress.isLong) onPress();
     setIsLongPress(false);
   }
@@ -78,7 +83,8 @@ export function PressSurface({
 
   const domHandlers: object = {
     onPointerDown: startPress,
-    onPointerUp: endPress,
+    // The click that follows ends the press, in the same render as its result.
+    onPointerUp: cancelLongPress,
     onPointerLeave: endPress,
     onPointerCancel: endPress,
     onClick: handleClick,

@@ -17,14 +17,15 @@ type DragHandleProps = { todo: Todo; label: string; controls: DragControls; onPr
 
 /** A button that also drags its row. */
 export function DragHandle({ todo, label, controls, onPress }: DragHandleProps) {
-  const { translation, startDrag, endDrag } = controls;
+  const { startDrag, endDrag } = controls;
   const [isDragging, setIsDragging] = useState(false);
+  const translation = useSharedValue(0);
   // Window coordinates, because the handle's own row moves during the drag.
   const touchStartY = useSharedValue(0);
 
   function handleStart() {
     setIsDragging(true);
-    startDrag(todo);
+    startDrag(todo, translation);
   }
 
   function handleEnd(isDropped: boolean) {

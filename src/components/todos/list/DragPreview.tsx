@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Square from 'lucide-react-native/icons/square';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -10,10 +10,11 @@ import { useTodoMeta, type TodoContext } from '../useTodoMeta';
 import { MARKER_SIZE } from './SelectableTodoRow';
 import type { RowDrag } from './useRowDrag';
 
-type DragPreviewProps = TodoContext & { drag: RowDrag; translation: SharedValue<number> };
+type DragPreviewProps = TodoContext & { drag: RowDrag };
 
 /** The copy of a dragged row that follows the finger. */
-export function DragPreview({ drag, translation, ...context }: DragPreviewProps) {
+export function DragPreview({ drag, ...context }: DragPreviewProps) {
+  const { translation } = drag;
   const styles = useStyles();
   const meta = useTodoMeta(drag.todo, context);
   const followStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translation.get() }] }));

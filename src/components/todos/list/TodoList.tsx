@@ -99,9 +99,7 @@ export function TodoList({ list, selection, listRef }: TodoListProps) {
           onEndReached={loadMore}
         />
       </TodoListContext>
-      {drag && (
-        <DragPreview drag={drag} translation={controls.translation} {...getRowContext(drag.todo)} />
-      )}
+      {drag && <DragPreview drag={drag} {...getRowContext(drag.todo)} />}
     </View>
   );
 }

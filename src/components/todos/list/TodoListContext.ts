@@ -5,9 +5,8 @@ import type { MenuItem } from '@/shared/components/sheet/MenuSheet';
 import type { Todo } from '@domain/records/types';
 
 export type DragControls = {
-  /** The vertical distance that the finger has moved since the drag started. */
-  translation: SharedValue<number>;
-  startDrag: (todo: Todo) => void;
+  /** `translation` is the vertical distance that the finger has moved since the drag started. */
+  startDrag: (todo: Todo, translation: SharedValue<number>) => void;
   endDrag: (isDropped: boolean) => void;
 };
 

@@ -66,7 +66,7 @@ function ListTitle({ list }: Pick<TodoListHeaderProps, 'list'>) {
 /** Echoes each key at once, and lets further keys interrupt the rendering of the results. */
 function ListSearch({ onSearch }: { onSearch: (query: string) => void }) {
   const [text, setText] = useState('');
-  useSearchIndexing();
+  useSearchIndexing('todos');
 
   function changeText(nextText: string) {
     setText(nextText);

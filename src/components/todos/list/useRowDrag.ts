@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
-import { clamp, useSharedValue } from 'react-native-reanimated';
+import { clamp, type SharedValue } from 'react-native-reanimated';
 
 import { playHaptic } from '@/shared/haptics';
 import type { Todo } from '@domain/records/types';
@@ -18,7 +18,12 @@ const FRAME_INTERVAL_MS = 16;
 const MAX_SCROLL_PER_FRAME = 10;
 
 /** `offset` is the number of rows that `todo` has moved down (or, if negative, up) its section. */
-export type RowDrag = { todo: Todo; startFrame: RowFrame; offset: number };
+export type RowDrag = {
+  todo: Todo;
+  startFrame: RowFrame;
+  translation: SharedValue<number>;
+  offset: number;
+};
 
 function applyDrag(section: TodoSection, { todo, offset }: RowDrag): TodoSection {
   const index = section.todos.findIndex(({ id }) => id === todo.id);
@@ -47,12 +52,11 @@ export function useRowDrag(
   savedSections: readonly TodoSection[],
   moveTodo: (todo: Todo, offset: number) => void,
 ) {
-  const translation = useSharedValue(0);
   const [drag, setDrag] = useState<RowDrag | null>(null);
   const isDragging = drag !== null;
   const sections = drag ? savedSections.map((section) => applyDrag(section, drag)) : savedSections;
 
-  function measureDrag(list: ListHandle, { todo, startFrame, offset }: RowDrag) {
+  function measureDrag(list: ListHandle, { todo, startFrame, translation, offset }: RowDrag) {
     const frame = { ...startFrame, top: startFrame.top + translation.get() };
     const passedCount = countPassedRows(list, findSectionTodos(sections, todo.id), todo, frame);
     return { frame, offset: offset + passedCount };
@@ -76,11 +80,11 @@ export function useRowDrag(
     return () => clearInterval(timer);
   }, [isDragging]);
 
-  function startDrag(todo: Todo) {
+  function startDrag(todo: Todo, translation: SharedValue<number>) {
     const startFrame = listRef.current && getRowFrame(listRef.current, todo.id);
     if (!startFrame) return;
     playHaptic('impact');
-    setDrag({ todo, startFrame, offset: 0 });
+    setDrag({ todo, startFrame, translation, offset: 0 });
   }
 
   function endDrag(isDropped: boolean) {
@@ -89,6 +93,6 @@ export function useRowDrag(
     setDrag(null);
   }
 
-  const controls: DragControls = { translation, startDrag, endDrag };
+  const controls: DragControls = { startDrag, endDrag };
   return { drag, sections, controls };
 }
