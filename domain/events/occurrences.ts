@@ -10,6 +10,7 @@ import {
 import type { Id } from '../records/ids';
 import type { CalendarEvent } from '../records/types';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../recurrence/expand';
+import { omitRedundantExceptions } from '../search/matching';
 import { compareStrings } from '../text/text';
 
 /** One appearance of an event on the calendar. */
@@ -137,7 +138,7 @@ export function listRepresentativeOccurrences(
   today: LocalDate,
 ): Occurrence[] {
   const replacedKeys = collectReplacedKeys(events);
-  const occurrences = events
+  const occurrences = omitRedundantExceptions(events)
     .filter((event) => !event.cancelled)
     .map((event) => getRepresentativeOccurrence(event, replacedKeys, today))
     .sort(compareOccurrences);
