@@ -18,7 +18,7 @@ const buildCompletedGoal = (date, fields) =>
   });
 
 describe('listCompletedGoals', () => {
-  it('lists achieved and abandoned goals, newest first', () => {
+  test('lists achieved and abandoned goals, newest first', () => {
     const older = buildCompletedGoal('2027-02-01');
     const newer = buildCompletedGoal('2027-03-01', { status: 'abandoned' });
     expect(listCompletedGoals([older, buildGoal(), newer])).toEqual([newer, older]);
@@ -36,7 +36,7 @@ describe('filterCompletedGoals', () => {
     }),
   ];
 
-  it.each([
+  test.each([
     ['cafe', 0],
     ['달리', 1],
     ['MORNING', 1],
@@ -47,7 +47,7 @@ describe('filterCompletedGoals', () => {
     ).toEqual([goals[index]]);
   });
 
-  it('filters by vision', () => {
+  test('filters by vision', () => {
     expect(filterCompletedGoals(goals, visions, { visionId: visions[1].id, terms: [] })).toEqual([
       goals[1],
     ]);
@@ -55,7 +55,7 @@ describe('filterCompletedGoals', () => {
 });
 
 describe('countOutcomes', () => {
-  it('counts only goals achieved by their deadline as on time', () => {
+  test('counts only goals achieved by their deadline as on time', () => {
     const goals = [
       buildCompletedGoal('2027-03-21'),
       buildCompletedGoal('2027-03-22'),
@@ -66,7 +66,7 @@ describe('countOutcomes', () => {
 });
 
 describe('describeTiming', () => {
-  it.each([
+  test.each([
     ['2027-03-09', '12 days early'],
     ['2027-03-21', 'Right on time'],
     ['2027-03-22', '1 day after the deadline'],
@@ -76,7 +76,7 @@ describe('describeTiming', () => {
 });
 
 describe('getActualRange', () => {
-  it('covers one day for a goal closed before its start', () => {
+  test('covers one day for a goal closed before its start', () => {
     expect(getActualRange(buildCompletedGoal('2026-12-20'))).toEqual({
       start: '2026-12-20',
       end: '2026-12-20',

@@ -23,27 +23,27 @@ const listCopiedRoutines = (logs, target = copy) =>
     .map(({ row }) => row);
 
 describe('copyGoal', () => {
-  it('writes to neither the source goal nor its routines', () => {
+  test('writes to neither the source goal nor its routines', () => {
     const log = buildSourceLog();
     const writtenIds = copyGoal(copy, [log]).map(({ id }) => id);
     expect(writtenIds).not.toContain(source.id);
     expect(writtenIds).not.toContain(log.routine.id);
   });
 
-  it('keeps the offsets of a routine from the start', () => {
+  test('keeps the offsets of a routine from the start', () => {
     const log = buildSourceLog({ start_date: '2027-01-08', end_date: '2027-01-21' });
     expect(listCopiedRoutines([log])).toMatchObject([
       { goal_id: copy.id, start_date: '2027-06-08', end_date: '2027-06-21' },
     ]);
   });
 
-  it('runs a routine that ended on the deadline to the new deadline', () => {
+  test('runs a routine that ended on the deadline to the new deadline', () => {
     expect(listCopiedRoutines([buildSourceLog({ end_date: '2027-03-31' })])).toMatchObject([
       { end_date: '2027-09-30' },
     ]);
   });
 
-  it('copies a routine whose frequency changed once, from its first start', () => {
+  test('copies a routine whose frequency changed once, from its first start', () => {
     const first = buildSourceLog({ freq_type: 'weekly_n', freq_count: 3, end_date: '2027-01-31' });
     const second = buildSourceLog(
       {
@@ -59,7 +59,7 @@ describe('copyGoal', () => {
     ]);
   });
 
-  it('produces valid routines for any dates', () => {
+  test('produces valid routines for any dates', () => {
     const dayCount = fc.nat(400);
     fc.assert(
       fc.property(dayCount, dayCount, dayCount, (offset, routineLength, goalLength) => {

@@ -2,7 +2,7 @@ import { describeTimeLeft, isGoalOverdue, moveGoalDates, suggestDeadline } from 
 import { buildGoal } from '../../test/support/rows';
 
 describe('describeTimeLeft', () => {
-  it.each([
+  test.each([
     ['2027-01-07', '73 days left'],
     ['2027-03-20', '1 day left'],
     ['2027-03-21', 'Due today'],
@@ -14,7 +14,7 @@ describe('describeTimeLeft', () => {
 });
 
 describe('isGoalOverdue', () => {
-  it.each([
+  test.each([
     ['active', '2027-03-21', false],
     ['active', '2027-03-22', true],
     ['achieved', '2027-03-22', false],
@@ -25,13 +25,13 @@ describe('isGoalOverdue', () => {
 });
 
 describe('moveGoalDates', () => {
-  it('keeps the length of the span', () => {
+  test('keeps the length of the span', () => {
     expect(
       moveGoalDates({ start_date: '2027-01-01', deadline: '2027-01-31' }, '2027-02-01'),
     ).toEqual({ start_date: '2027-02-01', deadline: '2027-03-03' });
   });
 
-  it('clamps to the last valid date', () => {
+  test('clamps to the last valid date', () => {
     expect(
       moveGoalDates({ start_date: '2027-01-01', deadline: '9999-12-31' }, '2027-02-01').deadline,
     ).toBe('9999-12-31');
@@ -39,7 +39,7 @@ describe('moveGoalDates', () => {
 });
 
 describe('suggestDeadline', () => {
-  it.each([
+  test.each([
     ['2027-03-21', '2027-03-21'],
     ['2027-03-22', '2027-04-22'],
   ])('on %s is %s for a goal due on 21 March', (today, expected) => {

@@ -3,7 +3,7 @@ import { describeDeletion } from './deletion';
 const NO_ROWS = { goalCount: 0, routineCount: 0, checkCount: 0, todoCount: 0 };
 
 describe('describeDeletion', () => {
-  it.each([
+  test.each([
     [
       { goalCount: 2, routineCount: 5, checkCount: 214 },
       'This also deletes 2 goals, 5 routines and 214 check-offs.',

@@ -7,17 +7,17 @@ const NOW = resolveInstant('2027-02-10', '23:45');
 const goal = buildGoal();
 
 describe('getClosingRange', () => {
-  it('runs from the start to today', () => {
+  test('runs from the start to today', () => {
     expect(getClosingRange(goal, '2027-02-10')).toEqual({ start: '2027-01-01', end: '2027-02-10' });
   });
 
-  it('is today for a goal that has not started', () => {
+  test('is today for a goal that has not started', () => {
     expect(getClosingRange(goal, '2026-12-01')).toEqual({ start: '2026-12-01', end: '2026-12-01' });
   });
 });
 
 describe('listUnendedRoutines', () => {
-  it.each(['active', 'achieved'])(
+  test.each(['active', 'achieved'])(
     'lists the running and scheduled routines of an %s goal',
     (status) => {
       const running = buildRoutine({ end_date: '2027-02-10' });
@@ -36,7 +36,7 @@ describe('listStatusEffects', () => {
   const listEffects = (before, after, todoAction = 'keep') =>
     listStatusEffects({ before, after, openTodos: [todo], todoAction }, NOW);
 
-  it.each([
+  test.each([
     ['keep', []],
     ['complete', [updateRow('todos', todo.id, { done: true, done_at: NOW })]],
     ['delete', [deleteRow('todos', todo.id)]],
@@ -44,21 +44,21 @@ describe('listStatusEffects', () => {
     expect(listEffects(goal, achieved, action)).toEqual(expected);
   });
 
-  it('leaves the to-dos of a goal that stays active', () => {
+  test('leaves the to-dos of a goal that stays active', () => {
     expect(listEffects(goal, goal, 'delete')).not.toContainEqual(deleteRow('todos', todo.id));
   });
 
-  it('gives a backdated goal an instant on that date', () => {
+  test('gives a backdated goal an instant on that date', () => {
     const [{ patch }] = listEffects(goal, { ...achieved, completed_on: '2027-01-20' });
     expect(toLocalDate(patch.completed_at)).toBe('2027-01-20');
   });
 
-  it('keeps the instant of a goal that was completed in another time zone', () => {
+  test('keeps the instant of a goal that was completed in another time zone', () => {
     const before = { ...achieved, completed_on: '2027-02-11' };
     expect(listEffects(before, { ...before, title: 'Renamed' })).toEqual([]);
   });
 
-  it('restores the vision of a reopened goal', () => {
+  test('restores the vision of a reopened goal', () => {
     expect(listEffects(achieved, goal)).toEqual([
       updateRow('visions', goal.vision_id, { archived: false }),
     ]);

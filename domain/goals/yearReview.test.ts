@@ -12,13 +12,13 @@ const goals = [
 );
 
 describe('buildYearReview', () => {
-  it('assigns the goals of the year to twelve months', () => {
+  test('assigns the goals of the year to twelve months', () => {
     expect(buildYearReview(goals, 2027).byMonth.map((month) => month.goals.length)).toEqual([
       2, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1,
     ]);
   });
 
-  it('orders visions by their number of goals', () => {
+  test('orders visions by their number of goals', () => {
     expect(buildYearReview(goals, 2027).byVision.map(({ visionId }) => visionId)).toEqual([
       running.id,
       language.id,
@@ -27,11 +27,11 @@ describe('buildYearReview', () => {
 });
 
 describe('listReviewYears', () => {
-  it('is the current year for an empty account', () => {
+  test('is the current year for an empty account', () => {
     expect(listReviewYears([], [], '2027-05-01')).toEqual([2027]);
   });
 
-  it('reaches back to the earliest year of any completion or routine', () => {
+  test('reaches back to the earliest year of any completion or routine', () => {
     expect(
       listReviewYears(goals, [buildRoutine({ start_date: '2024-06-01' })], '2028-05-01'),
     ).toEqual([2028, 2027, 2026, 2025, 2024]);
@@ -39,7 +39,7 @@ describe('listReviewYears', () => {
 });
 
 describe('summarizeChecks', () => {
-  it('totals the checks and finds the busiest month', () => {
+  test('totals the checks and finds the busiest month', () => {
     const counts = new Map([
       ['2027-01-01', 1],
       ['2027-01-02', 1],

@@ -4,7 +4,7 @@ import { listDates } from '../dates/localDate';
 import { isDueOn } from '../routines/dueRule';
 
 describe('suggestions', () => {
-  it('are routines that are due on their first day, whichever weekday it is', () => {
+  test('are routines that are due on their first day, whichever weekday it is', () => {
     const routines = [...VISION_SUGGESTIONS.map(({ title }) => title), 'My own vision']
       .flatMap(listGoalSuggestions)
       .flatMap((goal) => goal.routines);
@@ -14,7 +14,7 @@ describe('suggestions', () => {
     }
   });
 
-  it('have no default goal for a vision that the user wrote', () => {
+  test('have no default goal for a vision that the user wrote', () => {
     expect(findDefaultGoal('My own vision')).toBeUndefined();
   });
 });

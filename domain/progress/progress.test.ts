@@ -9,7 +9,7 @@ import { addDays, countDaysInMonth, getWeekday, listDates } from '../dates/local
 const listDays = (start, dayCount) => listDates({ start, end: addDays(start, dayCount - 1) });
 
 describe('getRoutineProgress', () => {
-  it.each([
+  test.each([
     ['3 a week', buildWeekly(3), '2027-01-07', '2027-01-19', 6, 5, 83],
     ['10 a month', buildMonthly(10), '2027-01-20', '2027-02-14', 9, 6, 67],
     ['31 a month in February', buildMonthly(31), '2027-02-01', '2027-02-28', 28, 28, 100],
@@ -19,7 +19,7 @@ describe('getRoutineProgress', () => {
     expect(getRoutineProgress(log, today)).toEqual({ checkCount, expectedCount, percent });
   });
 
-  it('stops on the day that the goal was completed', () => {
+  test('stops on the day that the goal was completed', () => {
     const log = buildLog({
       checks: listDays('2027-01-01', 27),
       goal: { status: 'achieved', completed_on: '2027-01-30' },
@@ -31,12 +31,12 @@ describe('getRoutineProgress', () => {
     });
   });
 
-  it('continues past the deadline of an active goal', () => {
+  test('continues past the deadline of an active goal', () => {
     const log = buildLog({ goal: { deadline: '2027-01-10' } });
     expect(getRoutineProgress(log, '2027-01-20').expectedCount).toBe(20);
   });
 
-  it('ignores checks outside the dates of the routine', () => {
+  test('ignores checks outside the dates of the routine', () => {
     const log = buildLog({
       start_date: '2027-01-05',
       end_date: '2027-01-08',
@@ -45,28 +45,28 @@ describe('getRoutineProgress', () => {
     expect(getRoutineProgress(log, '2027-02-01')).toMatchObject({ checkCount: 1, percent: 25 });
   });
 
-  it('caps the percentage at 100', () => {
+  test('caps the percentage at 100', () => {
     const log = buildLog({ ...buildWeekly(1), checks: listDays('2027-01-01', 7) });
     expect(getRoutineProgress(log, '2027-01-07').percent).toBe(100);
   });
 
-  it('never rounds up to 100 while a check is missing', () => {
+  test('never rounds up to 100 while a check is missing', () => {
     const log = buildLog({ checks: listDays('2027-01-01', 364) });
     expect(getRoutineProgress(log, '2027-12-31').percent).toBe(99);
   });
 });
 
 describe('getGoalProgress', () => {
-  it('divides all checks by all expected checks', () => {
+  test('divides all checks by all expected checks', () => {
     const logs = [buildLog({ checks: listDays('2027-01-01', 7) }), buildLog(buildWeekly(3))];
     expect(getGoalProgress(logs, '2027-01-07').percent).toBe(70);
   });
 
-  it('shows a dash without routines', () => {
+  test('shows a dash without routines', () => {
     expect(formatPercent(getGoalProgress([], '2027-01-07').percent)).toBe('–');
   });
 
-  it('has no percentage before the first routine starts', () => {
+  test('has no percentage before the first routine starts', () => {
     const logs = [buildLog({ start_date: '2027-02-01' })];
     expect(getGoalProgress(logs, '2027-01-07').percent).toBeNull();
   });
@@ -78,7 +78,7 @@ describe('countExpectedChecks', () => {
     end: addDays('2026-01-01', offset + length),
   }));
 
-  it('equals the rational sum of daily shares for a monthly quota', () => {
+  test('equals the rational sum of daily shares for a monthly quota', () => {
     const property = fc.property(
       rangeArbitrary,
       fc.integer({ min: 1, max: 31 }),
@@ -97,7 +97,7 @@ describe('countExpectedChecks', () => {
     fc.assert(property, { seed: 1 });
   });
 
-  it('equals the number of matching days for chosen weekdays', () => {
+  test('equals the number of matching days for chosen weekdays', () => {
     const weekdaysArbitrary = fc.uniqueArray(fc.nat(6), { minLength: 1 });
     const property = fc.property(rangeArbitrary, weekdaysArbitrary, (range, weekdays) => {
       const matchingDates = listDates(range).filter((date) => weekdays.includes(getWeekday(date)));
@@ -110,13 +110,13 @@ describe('countExpectedChecks', () => {
 describe('buildPaceSeries', () => {
   const log = buildLog({ ...buildMonthly(10), checks: listDays('2027-01-10', 12) });
 
-  it('runs from the start of the goal to its deadline', () => {
+  test('runs from the start of the goal to its deadline', () => {
     const series = buildPaceSeries(log.goal, [log], '2027-02-14');
     expect(series[0].date).toBe('2027-01-01');
     expect(series.at(-1)).toEqual({ date: '2027-12-31', expectedCount: 120, checkCount: null });
   });
 
-  it('agrees with the progress of the goal today', () => {
+  test('agrees with the progress of the goal today', () => {
     const { checkCount, expectedCount } = getGoalProgress([log], '2027-02-15');
     const series = buildPaceSeries(log.goal, [log], '2027-02-15');
     expect(series.findLast((point) => point.checkCount !== null)).toEqual({
@@ -126,11 +126,11 @@ describe('buildPaceSeries', () => {
     });
   });
 
-  it('extends to today for an overdue goal', () => {
+  test('extends to today for an overdue goal', () => {
     expect(buildPaceSeries(log.goal, [log], '2028-01-09').at(-1).date).toBe('2028-01-09');
   });
 
-  it('ends on the completion date', () => {
+  test('ends on the completion date', () => {
     const completed = buildLog({ goal: { status: 'achieved', completed_on: '2027-01-30' } });
     expect(buildPaceSeries(completed.goal, [completed], '2027-06-01').at(-1)).toEqual({
       date: '2027-01-30',

@@ -10,21 +10,21 @@ function findGroup(log, date = TODAY) {
 }
 
 describe('groupDayRoutines', () => {
-  it('keeps a checked daily routine among the due routines', () => {
+  test('keeps a checked daily routine among the due routines', () => {
     expect(findGroup(buildLog({ checks: [TODAY] }))).toBe('due');
   });
 
-  it('lists a met quota under its period', () => {
+  test('lists a met quota under its period', () => {
     expect(findGroup(buildLog({ ...buildWeekly(1), checks: ['2027-02-01'] }))).toBe('week');
     expect(findGroup(buildLog({ ...buildMonthly(1), checks: ['2027-02-01'] }))).toBe('month');
   });
 
-  it('lists a day off only if it is checked', () => {
+  test('lists a day off only if it is checked', () => {
     expect(findGroup(buildLog(buildWeekdays(1)))).toBeUndefined();
     expect(findGroup(buildLog({ ...buildWeekdays(1), checks: [TODAY] }))).toBe('due');
   });
 
-  it('drops the routine of a goal completed today, but not from earlier days', () => {
+  test('drops the routine of a goal completed today, but not from earlier days', () => {
     const log = buildLog({ goal: { status: 'achieved', completed_on: TODAY } });
     expect(findGroup(log)).toBeUndefined();
     expect(findGroup(log, '2027-02-03')).toBe('due');

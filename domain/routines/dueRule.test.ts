@@ -4,7 +4,7 @@ import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/s
 // 1 February 2027 is a Monday.
 
 describe('getPeriodCount', () => {
-  it.each([
+  test.each([
     ['mon', 0],
     ['sun', 1],
   ])('follows the week start %s', (weekStart, checkCount) => {
@@ -12,20 +12,20 @@ describe('getPeriodCount', () => {
     expect(getPeriodCount(log, '2027-02-08', weekStart)).toMatchObject({ checkCount, target: 2 });
   });
 
-  it('covers the days after the viewed day', () => {
+  test('covers the days after the viewed day', () => {
     const log = buildLog({ checks: ['2027-02-01', '2027-02-07'] });
     expect(getPeriodCount(log, '2027-02-02', 'mon')).toMatchObject({ checkCount: 2, target: 7 });
   });
 
-  it('targets the number of chosen weekdays', () => {
+  test('targets the number of chosen weekdays', () => {
     expect(getPeriodCount(buildLog(buildWeekdays(2, 4)), '2027-02-02', 'mon').target).toBe(2);
   });
 
-  it('limits a monthly target to the length of the month', () => {
+  test('limits a monthly target to the length of the month', () => {
     expect(getPeriodCount(buildLog(buildMonthly(31)), '2027-02-02', 'mon').target).toBe(28);
   });
 
-  it('includes the checks of a predecessor in the same period', () => {
+  test('includes the checks of a predecessor in the same period', () => {
     const predecessor = buildLog({ end_date: '2027-02-02', checks: ['2027-02-01'] });
     const log = buildLog({ ...buildWeekly(5), start_date: '2027-02-03', predecessor });
     expect(getPeriodCount(log, '2027-02-03', 'mon')).toMatchObject({ checkCount: 1, target: 5 });
@@ -33,27 +33,27 @@ describe('getPeriodCount', () => {
 });
 
 describe('isDueOn', () => {
-  it('is false outside the dates of the routine', () => {
+  test('is false outside the dates of the routine', () => {
     const log = buildLog({ start_date: '2027-02-02', end_date: '2027-02-03' });
     const dates = ['2027-02-01', '2027-02-02', '2027-02-03', '2027-02-04'];
     expect(dates.map((date) => isDueOn(log, date, 'mon'))).toEqual([false, true, true, false]);
   });
 
-  it('is false on a day off', () => {
+  test('is false on a day off', () => {
     expect(isDueOn(buildLog(buildWeekdays(2, 4)), '2027-02-10', 'mon')).toBe(false);
   });
 
-  it('stays true after a check that leaves the quota unmet', () => {
+  test('stays true after a check that leaves the quota unmet', () => {
     const log = buildLog({ ...buildWeekly(3), checks: ['2027-02-01', '2027-02-03'] });
     expect(isDueOn(log, '2027-02-03', 'mon')).toBe(true);
   });
 
-  it('is false once the quota is met', () => {
+  test('is false once the quota is met', () => {
     const log = buildLog({ ...buildWeekly(2), checks: ['2027-02-01', '2027-02-03'] });
     expect(isDueOn(log, '2027-02-04', 'mon')).toBe(false);
   });
 
-  it('is unchanged for the days up to the completion of the goal', () => {
+  test('is unchanged for the days up to the completion of the goal', () => {
     const log = buildLog({ goal: { status: 'achieved', completed_on: '2027-02-03' } });
     expect(isDueOn(log, '2027-02-03', 'mon')).toBe(true);
     expect(isDueOn(log, '2027-02-04', 'mon')).toBe(false);
@@ -61,13 +61,13 @@ describe('isDueOn', () => {
 });
 
 describe('isPendingOn', () => {
-  it('is false on a checked day only', () => {
+  test('is false on a checked day only', () => {
     const log = buildLog({ checks: ['2027-02-03'] });
     expect(isPendingOn(log, '2027-02-03', 'mon')).toBe(false);
     expect(isPendingOn(log, '2027-02-04', 'mon')).toBe(true);
   });
 
-  it('is false on the day that the goal was completed', () => {
+  test('is false on the day that the goal was completed', () => {
     const log = buildLog({ goal: { status: 'achieved', completed_on: '2027-02-03' } });
     expect(isPendingOn(log, '2027-02-03', 'mon')).toBe(false);
   });
@@ -76,23 +76,23 @@ describe('isPendingOn', () => {
 describe('getDayCompletion', () => {
   const getRing = (logs, date) => Object.values(getDayCompletion(logs, date, '2027-02-04', 'mon'));
 
-  it('counts an unmet quota today', () => {
+  test('counts an unmet quota today', () => {
     const logs = [buildLog({ checks: ['2027-02-04'] }), buildLog(buildWeekly(3))];
     expect(getRing(logs, '2027-02-04')).toEqual([1, 2]);
   });
 
-  it('counts a quota on a past day only if it was checked', () => {
+  test('counts a quota on a past day only if it was checked', () => {
     const logs = [buildLog(), buildLog({ ...buildWeekly(3), checks: ['2027-02-02'] })];
     expect(getRing(logs, '2027-02-02')).toEqual([1, 2]);
     expect(getRing(logs, '2027-02-03')).toEqual([0, 1]);
   });
 
-  it('leaves out a quota that was met on earlier days', () => {
+  test('leaves out a quota that was met on earlier days', () => {
     const logs = [buildLog({ ...buildWeekly(1), checks: ['2027-02-02'] })];
     expect(getRing(logs, '2027-02-04')).toEqual([0, 0]);
   });
 
-  it('keeps a quota that was met today', () => {
+  test('keeps a quota that was met today', () => {
     const logs = [buildLog({ ...buildWeekly(1), checks: ['2027-02-04'] })];
     expect(getRing(logs, '2027-02-04')).toEqual([1, 1]);
   });

@@ -3,7 +3,7 @@ import { buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/rou
 import { buildRoutine } from '../../test/support/rows';
 
 describe('describeFrequency', () => {
-  it.each([
+  test.each([
     ['Every day', {}],
     ['Once a week', buildWeekly(1)],
     ['3 times a week', buildWeekly(3)],
@@ -15,7 +15,7 @@ describe('describeFrequency', () => {
     expect(describeFrequency(buildRoutine(frequency), 'mon')).toBe(expected);
   });
 
-  it('orders weekdays by the week start', () => {
+  test('orders weekdays by the week start', () => {
     expect(describeFrequency(buildRoutine(buildWeekdays(0, 3)), 'sun')).toBe('Sun, Wed');
   });
 });

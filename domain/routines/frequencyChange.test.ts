@@ -30,29 +30,29 @@ describe('needsFrequencyChoice', () => {
   const needsChoice = (log, fields, today = '2027-03-01') =>
     needsFrequencyChoice(log, { ...log.routine, ...fields }, today);
 
-  it('is true for a new frequency on a routine with checks', () => {
+  test('is true for a new frequency on a routine with checks', () => {
     expect(needsChoice(perfectLog, buildWeekly(5))).toBe(true);
   });
 
-  it('is false if the frequency is unchanged', () => {
+  test('is false if the frequency is unchanged', () => {
     expect(needsChoice(perfectLog, { title: 'Long run' })).toBe(false);
   });
 
-  it('is false without checks', () => {
+  test('is false without checks', () => {
     expect(needsChoice(buildLog(), buildWeekly(5))).toBe(false);
   });
 
-  it('is false on the first day of the routine', () => {
+  test('is false on the first day of the routine', () => {
     expect(needsChoice(perfectLog, buildWeekly(5), '2027-01-04')).toBe(false);
   });
 
-  it('is false for an ended routine', () => {
+  test('is false for an ended routine', () => {
     expect(needsChoice(perfectLog, { ...buildWeekly(5), end_date: '2027-02-28' })).toBe(false);
   });
 });
 
 describe('changeFrequencyFromNow', () => {
-  it('ends the routine yesterday and starts its successor today', () => {
+  test('ends the routine yesterday and starts its successor today', () => {
     const { ended, successor } = stepUp(perfectLog, '2027-03-01');
     expect(ended).toMatchObject({ freq_count: 3, end_date: '2027-02-28' });
     expect(successor).toMatchObject({
@@ -62,7 +62,7 @@ describe('changeFrequencyFromNow', () => {
     });
   });
 
-  it('keeps eight perfect weeks at 100%', () => {
+  test('keeps eight perfect weeks at 100%', () => {
     const { ended, successor } = stepUp(perfectLog, '2027-02-28');
     const checks = perfectLog.checkDates.map((date) => buildCheck(ended, date));
     const logs = [
@@ -72,7 +72,7 @@ describe('changeFrequencyFromNow', () => {
     expect(getGoalProgress(logs, '2027-02-28').percent).toBe(100);
   });
 
-  it("moves today's check to the successor", () => {
+  test("moves today's check to the successor", () => {
     const { successor, checkMutations } = stepUp(
       buildLog({ checks: ['2027-02-04'] }),
       '2027-02-04',

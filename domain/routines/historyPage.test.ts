@@ -8,19 +8,19 @@ const getPage = (start, end, pageIndex = 0) =>
   );
 
 describe('getHistoryPage', () => {
-  it('ends the first page with the current week', () => {
+  test('ends the first page with the current week', () => {
     expect(getPage('2027-01-01', MAX_DATE)).toEqual({ start: '2027-02-01', end: '2027-02-14' });
   });
 
-  it('ends the next page on the day before the first', () => {
+  test('ends the next page on the day before the first', () => {
     expect(getPage('2027-01-01', MAX_DATE, 1).end).toBe('2027-01-31');
   });
 
-  it('ends with the last week of an ended routine', () => {
+  test('ends with the last week of an ended routine', () => {
     expect(getPage('2026-12-01', '2027-01-13').end).toBe('2027-01-17');
   });
 
-  it('starts with the first week of a new routine', () => {
+  test('starts with the first week of a new routine', () => {
     expect(getPage('2027-02-09', MAX_DATE).start).toBe('2027-02-08');
   });
 });

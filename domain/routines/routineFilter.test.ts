@@ -20,19 +20,19 @@ function listTitles(state, filter = {}) {
 }
 
 describe('filterRoutinesByState', () => {
-  it('searches titles without case or accents', () => {
+  test('searches titles without case or accents', () => {
     expect(listTitles('in_progress', { terms: ['cafe'] })).toEqual(['Café conversation']);
   });
 
-  it('searches the title of the goal', () => {
+  test('searches the title of the goal', () => {
     expect(listTitles('in_progress', { terms: ['marathon'] })).toEqual(['Easy run']);
   });
 
-  it('filters by goal', () => {
+  test('filters by goal', () => {
     expect(listTitles('in_progress', { goalId: languageGoal.id })).toEqual(['Café conversation']);
   });
 
-  it('orders ended routines latest first', () => {
+  test('orders ended routines latest first', () => {
     expect(listTitles('ended')).toEqual(['Ended last', 'Ended first']);
   });
 });

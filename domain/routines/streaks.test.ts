@@ -7,41 +7,41 @@ const listFebruaryDates = (...days) => days.map((day) => `2027-02-${String(day).
 const getLength = (log, today) => getCurrentStreak(log, today, 'mon').length;
 
 describe('getCurrentStreak', () => {
-  it('skips days off', () => {
+  test('skips days off', () => {
     const log = buildLog({ ...buildWeekdays(2, 4), checks: listFebruaryDates(2, 4, 9) });
     expect(getCurrentStreak(log, '2027-02-10', 'mon')).toEqual({ length: 3, unit: 'day' });
   });
 
-  it('survives an unfinished current day', () => {
+  test('survives an unfinished current day', () => {
     expect(getLength(buildLog({ checks: listFebruaryDates(1, 2) }), '2027-02-03')).toBe(2);
   });
 
-  it('ends at a missed due day', () => {
+  test('ends at a missed due day', () => {
     expect(getLength(buildLog({ checks: listFebruaryDates(1, 2) }), '2027-02-04')).toBe(0);
   });
 
-  it('survives an unfinished current week', () => {
+  test('survives an unfinished current week', () => {
     const log = buildLog({ ...buildWeekly(2), checks: listFebruaryDates(1, 2, 9, 14) });
     expect(getCurrentStreak(log, '2027-02-21', 'mon')).toEqual({ length: 2, unit: 'week' });
   });
 
-  it('ends at a missed week', () => {
+  test('ends at a missed week', () => {
     const log = buildLog({ ...buildWeekly(2), checks: listFebruaryDates(1, 2, 9, 15, 16) });
     expect(getLength(log, '2027-02-17')).toBe(1);
   });
 
-  it('survives a partial first week', () => {
+  test('survives a partial first week', () => {
     const checks = listFebruaryDates(7, 8, 9);
     const log = buildLog({ ...buildWeekly(2), start_date: '2027-02-07', checks });
     expect(getLength(log, '2027-02-15')).toBe(1);
   });
 
-  it('counts met months', () => {
+  test('counts met months', () => {
     const log = buildLog({ ...buildMonthly(1), checks: ['2027-01-31', '2027-02-01'] });
     expect(getCurrentStreak(log, '2027-03-20', 'mon')).toEqual({ length: 2, unit: 'month' });
   });
 
-  it('continues across a frequency change in mid-week', () => {
+  test('continues across a frequency change in mid-week', () => {
     const predecessor = buildLog({
       ...buildWeekly(2),
       end_date: '2027-02-09',
@@ -52,14 +52,14 @@ describe('getCurrentStreak', () => {
     expect(getLength(log, '2027-02-18')).toBe(3);
   });
 
-  it('continues from daily to chosen weekdays', () => {
+  test('continues from daily to chosen weekdays', () => {
     const predecessor = buildLog({ end_date: '2027-02-02', checks: listFebruaryDates(1, 2) });
     const checks = listFebruaryDates(4);
     const log = buildLog({ ...buildWeekdays(4), start_date: '2027-02-03', checks, predecessor });
     expect(getLength(log, '2027-02-06')).toBe(3);
   });
 
-  it('restarts when the unit changes', () => {
+  test('restarts when the unit changes', () => {
     const predecessor = buildLog({
       ...buildWeekly(1),
       end_date: '2027-02-02',
@@ -71,19 +71,19 @@ describe('getCurrentStreak', () => {
 });
 
 describe('getBestStreak', () => {
-  it('finds the longest run', () => {
+  test('finds the longest run', () => {
     const log = buildLog({ checks: listFebruaryDates(1, 3, 4, 5, 8, 9) });
     expect(getBestStreak(log, '2027-02-09', 'mon').length).toBe(3);
   });
 });
 
 describe('findLongestStreak', () => {
-  it('compares streaks by the days that they span', () => {
+  test('compares streaks by the days that they span', () => {
     const weeks = { length: 3, unit: 'week' };
     expect(findLongestStreak([{ length: 20, unit: 'day' }, weeks])).toBe(weeks);
   });
 
-  it('is null if every streak is empty', () => {
+  test('is null if every streak is empty', () => {
     expect(findLongestStreak([{ length: 0, unit: 'day' }])).toBeNull();
   });
 });

@@ -5,7 +5,7 @@ import { buildLog, buildMonthly, buildWeekly } from '../../test/support/routineL
 const toDate = (day) => `2027-02-0${day}`;
 
 describe('describeUrgency', () => {
-  it.each([
+  test.each([
     [[1], 5, null],
     [[1], 6, '2 to go, 2 days left'],
     [[1, 6], 6, '1 to go, 1 day left'],
@@ -18,13 +18,13 @@ describe('describeUrgency', () => {
     expect(describeUrgency(log, toDate(day), 'mon')).toBe(expected);
   });
 
-  it('counts to the end of the month for a monthly quota', () => {
+  test('counts to the end of the month for a monthly quota', () => {
     expect(describeUrgency(buildLog(buildMonthly(3)), '2027-02-26', 'mon')).toBe(
       '3 to go, 3 days left',
     );
   });
 
-  it('is null in a first period that is too short for the quota', () => {
+  test('is null in a first period that is too short for the quota', () => {
     const log = buildLog({ ...buildWeekly(3), start_date: toDate(6) });
     expect(describeUrgency(log, toDate(6), 'mon')).toBeNull();
   });

@@ -2,34 +2,34 @@ import { getMatchExcerpt } from './excerpt';
 import { sanitizeText } from '../text/text';
 
 describe('getMatchExcerpt', () => {
-  it('returns a short text whole, on one line', () => {
+  test('returns a short text whole, on one line', () => {
     expect(getMatchExcerpt('Frost on\nthe river', ['river'])).toBe('Frost on the river');
   });
 
-  it('returns null without a match', () => {
+  test('returns null without a match', () => {
     expect(getMatchExcerpt('Frost on the river', ['sea'])).toBeNull();
   });
 
-  it('returns null without terms', () => {
+  test('returns null without terms', () => {
     expect(getMatchExcerpt('Frost on the river', [])).toBeNull();
   });
 
-  it('starts at a whole word shortly before a late match', () => {
+  test('starts at a whole word shortly before a late match', () => {
     const text = `${'A long and quiet morning. '.repeat(100)}Lunch at the Café.`;
     expect(getMatchExcerpt(text, ['cafe'])).toBe('…morning. Lunch at the Café.');
   });
 
-  it('ends with an ellipsis when the text continues', () => {
+  test('ends with an ellipsis when the text continues', () => {
     expect(getMatchExcerpt(`Heron. ${'Rain again. '.repeat(50)}`, ['heron'])).toMatch(/^Heron.*…$/);
   });
 
-  it('contains the match at every offset', () => {
+  test('contains the match at every offset', () => {
     for (let offset = 0; offset < 700; offset += 1) {
       expect(getMatchExcerpt(`${'ß'.repeat(offset)}heron`, ['heron'])).toContain('heron');
     }
   });
 
-  it('never splits a surrogate pair', () => {
+  test('never splits a surrogate pair', () => {
     const excerpt = getMatchExcerpt(`${'😀'.repeat(100)}-heron${'😀'.repeat(200)}`, ['heron']);
     expect(sanitizeText(excerpt)).toBe(excerpt);
   });

@@ -2,34 +2,34 @@ import { matchesRow, omitRedundantExceptions } from './matching';
 import { parseSearchTerms } from '../text/search';
 
 describe('matchesRow', () => {
-  it.each(['title', 'description', 'closing_note', 'location', 'note', 'body'])(
+  test.each(['title', 'description', 'closing_note', 'location', 'note', 'body'])(
     'searches the %s field',
     (field) => {
       expect(matchesRow({ [field]: 'By the harbour' }, ['harbour'])).toBe(true);
     },
   );
 
-  it('searches checklist steps', () => {
+  test('searches checklist steps', () => {
     expect(matchesRow({ title: 'Pack', checklist: [{ title: 'Passport' }] }, ['passport'])).toBe(
       true,
     );
   });
 
-  it('accepts terms that occur in different fields', () => {
+  test('accepts terms that occur in different fields', () => {
     expect(matchesRow({ title: 'Dentist', note: 'Bring the form' }, ['form', 'dentist'])).toBe(
       true,
     );
   });
 
-  it('requires every term', () => {
+  test('requires every term', () => {
     expect(matchesRow({ title: 'Dentist' }, ['dentist', 'form'])).toBe(false);
   });
 
-  it('does not match the text of a null field', () => {
+  test('does not match the text of a null field', () => {
     expect(matchesRow({ title: 'Dentist', note: null }, ['null'])).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['CAFE', 'Café'],
     ['달리', '달리기'],
   ])('finds %s in %s', (query, title) => {

@@ -1,7 +1,7 @@
 import { getDayHeading } from './dayHeading';
 
 describe('getDayHeading', () => {
-  it.each([
+  test.each([
     ['2027-02-04', '00:30', 'Good evening'],
     ['2027-02-04', '04:00', 'Good morning'],
     ['2027-02-04', '12:00', 'Good afternoon'],

@@ -5,7 +5,7 @@ import { updateRow } from '../records/mutations';
 describe('archiveVision', () => {
   const vision = buildVision();
 
-  it('archives a vision whose goals are all closed', () => {
+  test('archives a vision whose goals are all closed', () => {
     const goals = [buildGoal({ status: 'achieved' }), buildGoal({ status: 'abandoned' })];
     expect(archiveVision(vision, goals)).toEqual({
       ok: true,
@@ -13,7 +13,7 @@ describe('archiveVision', () => {
     });
   });
 
-  it('refuses while goals are active, and counts them', () => {
+  test('refuses while goals are active, and counts them', () => {
     const goals = [buildGoal(), buildGoal(), buildGoal({ status: 'achieved' })];
     expect(archiveVision(vision, goals)).toEqual({
       ok: false,

@@ -2,13 +2,13 @@ import { getVisionColor, suggestVisionColor } from './visionColor';
 import { buildVision } from '../../test/support/rows';
 
 describe('getVisionColor', () => {
-  it('falls back to gold for an unknown color', () => {
+  test('falls back to gold for an unknown color', () => {
     expect(getVisionColor(buildVision({ color: '#123456' }))).toBe('gold');
   });
 });
 
 describe('suggestVisionColor', () => {
-  it('returns the first unused color', () => {
+  test('returns the first unused color', () => {
     expect(
       suggestVisionColor([buildVision({ color: 'gold' }), buildVision({ color: 'rose' })]),
     ).toBe('violet');

@@ -13,22 +13,22 @@ function buildState(table, row) {
 }
 
 describe('parseDraft', () => {
-  it('stores emptied text as null', () => {
+  test('stores emptied text as null', () => {
     expect(parseDraft(EMPTY_STATE, 'todos', { ...buildTodo(), note: '' }).value.note).toBeNull();
   });
 
-  it('rejects a draft whose required parent was deleted', () => {
+  test('rejects a draft whose required parent was deleted', () => {
     expect(parseDraft(EMPTY_STATE, 'goals', buildGoal()).errors).toEqual({
       vision_id: 'That one has been deleted. Choose another.',
     });
   });
 
-  it('unlinks a draft whose optional parent was deleted', () => {
+  test('unlinks a draft whose optional parent was deleted', () => {
     const todo = buildTodo({ goal_id: buildGoal().id });
     expect(parseDraft(EMPTY_STATE, 'todos', todo).value.goal_id).toBeNull();
   });
 
-  it('keeps the link to an existing parent', () => {
+  test('keeps the link to an existing parent', () => {
     const goal = buildGoal();
     const todo = buildTodo({ goal_id: goal.id });
     expect(parseDraft(buildState('goals', goal), 'todos', todo).value.goal_id).toBe(goal.id);
@@ -38,14 +38,14 @@ describe('parseDraft', () => {
 describe('buildSaveMutation', () => {
   const goal = buildGoal();
 
-  it('omits fields that changed only in the store', () => {
+  test('omits fields that changed only in the store', () => {
     const state = buildState('goals', { ...goal, deadline: '2028-01-01' });
     expect(buildSaveMutation(state, 'goals', { ...goal, title: 'Renamed' }, goal)).toEqual(
       updateRow('goals', goal.id, { title: 'Renamed' }),
     );
   });
 
-  it('writes a changed field with the rest of its group', () => {
+  test('writes a changed field with the rest of its group', () => {
     const mutation = buildSaveMutation(
       buildState('goals', goal),
       'goals',
@@ -55,7 +55,7 @@ describe('buildSaveMutation', () => {
     expect(mutation.patch).toEqual({ start_date: goal.start_date, deadline: '2027-06-01' });
   });
 
-  it('writes the whole row if it was deleted during the edit', () => {
+  test('writes the whole row if it was deleted during the edit', () => {
     const editedGoal = { ...goal, title: 'Renamed' };
     expect(buildSaveMutation(EMPTY_STATE, 'goals', editedGoal, goal)).toEqual(
       putRow('goals', editedGoal),

@@ -8,20 +8,20 @@ function loadFormat(languageTag = 'en-GB', uses24hourClock = null) {
 }
 
 describe('dates', () => {
-  it.each([
+  test.each([
     ['en-GB', '21 Mar'],
     ['en-US', 'Mar 21'],
   ])('follows the field order of %s', (languageTag, expected) => {
     expect(loadFormat(languageTag).formatShortDate('2027-03-21', '2027-01-07')).toBe(expected);
   });
 
-  it('adds the year to a date in another year', () => {
+  test('adds the year to a date in another year', () => {
     expect(loadFormat().formatDateRange('2026-10-05', '2027-03-21', '2027-01-07')).toBe(
       '5 Oct 2026 – 21 Mar',
     );
   });
 
-  it.each([
+  test.each([
     ['2026-12-31', 'Yesterday'],
     ['2027-01-01', 'Today'],
     ['2027-01-02', 'Tomorrow'],
@@ -30,29 +30,29 @@ describe('dates', () => {
     expect(loadFormat().formatRelativeDay(date, '2027-01-01')).toBe(expected);
   });
 
-  it('keeps the Gregorian year in a locale with another default calendar', () => {
+  test('keeps the Gregorian year in a locale with another default calendar', () => {
     expect(loadFormat('th-TH').formatMonthYear('2027-01')).toContain('2027');
   });
 
-  it('names weekday 0 Sunday', () => {
+  test('names weekday 0 Sunday', () => {
     expect(loadFormat().formatWeekdayName(0)).toBe('Sunday');
   });
 });
 
 describe('times', () => {
-  it('uses the clock of the locale by default', () => {
+  test('uses the clock of the locale by default', () => {
     expect(loadFormat('en-US').formatTime('15:30')).toMatch(/^3:30\sPM$/);
   });
 
-  it('prefers the 24-hour setting of the device', () => {
+  test('prefers the 24-hour setting of the device', () => {
     expect(loadFormat('en-US', true).formatTime('00:05')).toBe('00:05');
   });
 
-  it('prefers the 12-hour setting of the device', () => {
+  test('prefers the 12-hour setting of the device', () => {
     expect(loadFormat('en-GB', false).formatTime('12:05')).toMatch(/^12:05\spm$/);
   });
 
-  it.each([
+  test.each([
     [0, '0 min'],
     [60, '1 h'],
     [90, '1 h 30 min'],

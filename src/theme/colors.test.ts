@@ -31,15 +31,15 @@ describe.each([
 ])('the %s palette', (_scheme, colors, visionColors) => {
   const textColors = [...TEXT_TONES.map((tone) => colors[tone]), ...Object.values(visionColors)];
 
-  it.each(['page', 'card', 'raised', 'field'])('has enough text contrast on %s', (surface) => {
+  test.each(['page', 'card', 'raised', 'field'])('has enough text contrast on %s', (surface) => {
     expect(listLowContrastColors(textColors, colors[surface])).toEqual([]);
   });
 
-  it('has enough contrast on solid fills', () => {
+  test('has enough contrast on solid fills', () => {
     expect(listLowContrastColors(textColors, colors.onFill)).toEqual([]);
   });
 
-  it('has enough contrast on the gold gradient', () => {
+  test('has enough contrast on the gold gradient', () => {
     expect(listLowContrastColors(GOLD_GRADIENT, colors.onGold)).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import { buildPaceChartGeometry, CHART_INSET } from './paceChartGeometry';
 
 describe('buildPaceChartGeometry', () => {
-  it('puts the marker on the last recorded day', () => {
+  test('puts the marker on the last recorded day', () => {
     const series = [
       { date: '2027-01-01', expectedCount: 1, checkCount: 1 },
       { date: '2027-01-02', expectedCount: 2, checkCount: null },
@@ -9,7 +9,7 @@ describe('buildPaceChartGeometry', () => {
     expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([100, 50]);
   });
 
-  it('keeps checks above the expectation inside the chart', () => {
+  test('keeps checks above the expectation inside the chart', () => {
     const series = [{ date: '2027-01-01', expectedCount: 1, checkCount: 3 }];
     expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([
       200 - CHART_INSET,
@@ -17,7 +17,7 @@ describe('buildPaceChartGeometry', () => {
     ]);
   });
 
-  it('puts the marker at the origin before the goal starts', () => {
+  test('puts the marker at the origin before the goal starts', () => {
     const series = [{ date: '2027-01-01', expectedCount: 0, checkCount: null }];
     expect(buildPaceChartGeometry(series, 200, 100).marker).toEqual([
       CHART_INSET,

@@ -7,18 +7,18 @@ const buildYear = (maxColumnCount) =>
   );
 
 describe('buildGridBands', () => {
-  it('wraps a year into bands of equal width', () => {
+  test('wraps a year into bands of equal width', () => {
     expect(buildYear(29).map((band) => band.columnCount)).toEqual([27, 27]);
   });
 
-  it('draws one cell for each day of the range', () => {
+  test('draws one cell for each day of the range', () => {
     const path = buildYear(29)
       .map((band) => band.pathsByColor.get('gold'))
       .join('');
     expect(path.match(/M/g)).toHaveLength(365);
   });
 
-  it('labels each month of a single band once', () => {
+  test('labels each month of a single band once', () => {
     expect(buildYear(60)[0].monthLabels).toHaveLength(12);
   });
 });

@@ -30,11 +30,11 @@ function applyMutations(...mutations) {
 describe('after a check', () => {
   const { before, after } = applyMutations(putRow('routine_checks', buildCheck(routine, TODAY)));
 
-  it('the ring of its day counts it', () => {
+  test('the ring of its day counts it', () => {
     expect(selectDayCompletion(after, TODAY, TODAY)).toEqual({ doneCount: 1, totalCount: 2 });
   });
 
-  it.each([
+  test.each([
     ['the log of another routine', (state) => selectRoutineLog(state, otherRoutine.id)],
     ['the progress of another goal', (state) => selectGoalProgress(state, otherGoal.id, TODAY)],
     ['the ring of another day', (state) => selectDayCompletion(state, '2027-02-03', TODAY)],
@@ -44,7 +44,7 @@ describe('after a check', () => {
 });
 
 describe('selectRoutineLog', () => {
-  it('ignores predecessors that refer to each other', () => {
+  test('ignores predecessors that refer to each other', () => {
     const { after } = applyMutations(
       updateRow('routines', routine.id, { predecessor_id: otherRoutine.id }),
       updateRow('routines', otherRoutine.id, { predecessor_id: routine.id }),
@@ -52,7 +52,7 @@ describe('selectRoutineLog', () => {
     expect(selectRoutineLog(after, routine.id).predecessor).toBeUndefined();
   });
 
-  it('is undefined until the goal of the routine has been pulled', () => {
+  test('is undefined until the goal of the routine has been pulled', () => {
     const orphan = buildRoutine();
     const { after } = applyMutations(putRow('routines', orphan));
     expect(selectRoutineLog(after, orphan.id)).toBeUndefined();
@@ -60,7 +60,7 @@ describe('selectRoutineLog', () => {
 });
 
 describe('selectGoalProgress', () => {
-  it('ignores to-dos', () => {
+  test('ignores to-dos', () => {
     const todo = buildTodo({ goal_id: goal.id, done: true });
     const { after } = applyMutations(putRow('todos', todo));
     expect(selectGoalProgress(after, goal.id, TODAY).percent).toBe(0);

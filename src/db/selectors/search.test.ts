@@ -12,22 +12,22 @@ function searchRows(table, rows, terms) {
 }
 
 describe('searchRecords', () => {
-  it('returns nothing without terms', () => {
+  test('returns nothing without terms', () => {
     expect(searchRows('todos', [buildTodo()], [])).toEqual([]);
   });
 
-  it('orders dated rows from the newest, across months', () => {
+  test('orders dated rows from the newest, across months', () => {
     const events = ['2026-12-31', '2027-01-05', '2027-01-20'].map((date) => buildEvent({ date }));
     expect(searchRows('events', events, ['physio'])).toEqual([...events].reverse());
   });
 
-  it('lists open to-dos before completed ones', () => {
+  test('lists open to-dos before completed ones', () => {
     const doneTodo = buildTodo({ done: true });
     const openTodo = buildTodo();
     expect(searchRows('todos', [doneTodo, openTodo], ['socks'])).toEqual([openTodo, doneTodo]);
   });
 
-  it('omits cancelled occurrences', () => {
+  test('omits cancelled occurrences', () => {
     expect(searchRows('events', [{ ...buildEvent(), cancelled: true }], ['physio'])).toEqual([]);
   });
 });

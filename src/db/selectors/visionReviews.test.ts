@@ -6,7 +6,7 @@ import { commitMutations } from '../commitMutations';
 import { createAppStore } from '../store';
 
 describe('selectRecentReviewCount', () => {
-  it('counts the date and the 29 days before it, across three months', () => {
+  test('counts the date and the 29 days before it, across three months', () => {
     const vision = buildVision();
     const store = createAppStore();
     const dates = ['2027-01-30', '2027-01-31', '2027-02-10', '2027-03-01', '2027-03-02'];

@@ -5,24 +5,24 @@ const KINDS = ['summit', 'sea', 'forest', 'dunes'];
 const SEEDS = Array.from({ length: 20 }, (_, index) => `seed-${index}`);
 
 describe('getSceneKind', () => {
-  it('uses every kind', () => {
+  test('uses every kind', () => {
     expect(new Set(SEEDS.map(getSceneKind))).toEqual(new Set(KINDS));
   });
 });
 
 describe.each(KINDS)('getSceneGeometry for %s', (kind) => {
-  it('is deterministic', () => {
+  test('is deterministic', () => {
     const expected = getSceneGeometry('a', kind);
     getSceneGeometry.clearCache();
     expect(getSceneGeometry('a', kind)).toEqual(expected);
   });
 
-  it('differs between seeds', () => {
+  test('differs between seeds', () => {
     expect(getSceneGeometry('a', kind)).not.toEqual(getSceneGeometry('b', kind));
   });
 
   // The native path parsers throw on NaN, which browsers ignore.
-  it('contains only path commands and finite numbers', () => {
+  test('contains only path commands and finite numbers', () => {
     for (const seed of SEEDS) {
       const { shapes, trail } = getSceneGeometry(seed, kind);
       for (const { path } of [...shapes, trail]) expect(path).toMatch(/^M[MLHVCSQAZ\d .-]+$/i);
@@ -31,7 +31,7 @@ describe.each(KINDS)('getSceneGeometry for %s', (kind) => {
 });
 
 describe('getLitLength', () => {
-  it.each([1, 2])('lights the whole trail at progress %d', (progress) => {
+  test.each([1, 2])('lights the whole trail at progress %d', (progress) => {
     const { trail } = getSceneGeometry('a', 'summit');
     expect(getLitLength(trail, progress)).toBe(trail.distances.at(-1));
   });
