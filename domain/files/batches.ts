@@ -25,12 +25,9 @@ export function listBatches(
   const listMutations = (outcome: ImportOutcome) =>
     items.filter((item) => item.outcome === outcome).flatMap((item) => item.mutations);
 
-  const changes = listMutations('changed');
-  const isRestoredRow = (mutation: Mutation) => format === 'backup' && mutation.kind === 'put';
   return [
     // An added row needs a fresh stamp, or the tombstone of its deletion would win.
     ...toBatches(listMutations('added'), { importId }),
-    ...toBatches(changes.filter(isRestoredRow), { keepStamps: true }),
-    ...toBatches(changes.filter((mutation) => !isRestoredRow(mutation))),
+    ...toBatches(listMutations('changed'), { keepStamps: format === 'backup' }),
   ];
 }

@@ -11,7 +11,7 @@ export type Mutation =
   | { kind: 'delete'; table: TableName; id: Id };
 
 export type CommitOptions = {
-  /** For restoring a backup: a put keeps its row's `updated_at`, so that newer edits still win. */
+  /** For a restore and its undo: rows keep their `updated_at`, so that newer edits still win. */
   keepStamps?: boolean;
   /** For the rows that an import adds, and for their undo: the `import_id` of each op. */
   importId?: Id;

@@ -1,10 +1,16 @@
-import { toInstant } from '@domain/dates/instant';
+import { toInstant, type Instant } from '@domain/dates/instant';
 import type { CommitOptions, Mutation } from '@domain/records/mutations';
 import { getNextStamp } from '@domain/sync/stamps';
 
 import { changesCommitted } from './replica/actions';
 import { invertChanges, resolveMutations } from './resolveMutations';
 import type { AppThunk } from './store';
+
+/** `resolveMutations` raises the result to just after the row's own stamp. */
+function getKeptStamp(mutation: Mutation, maxStamp: Instant): Instant {
+  if (mutation.kind !== 'put') return toInstant(0);
+  return mutation.row.updated_at < maxStamp ? mutation.row.updated_at : maxStamp;
+}
 
 /** The only write path. Applies `mutations` atomically and returns the mutations that undo them. */
 export function commitMutations(
@@ -15,9 +21,7 @@ export function commitMutations(
     const { records, sync } = getState();
     const stamp = getNextStamp(toInstant(clock.getEpochMs() + sync.clockOffsetMs), sync.lastStamp);
     const changes = resolveMutations(records, mutations, (mutation) =>
-      keepStamps && mutation.kind === 'put' && mutation.row.updated_at < stamp
-        ? mutation.row.updated_at
-        : stamp,
+      keepStamps ? getKeptStamp(mutation, stamp) : stamp,
     ).map((change) => ({ ...change, importId }));
     if (changes.length > 0) dispatch(changesCommitted(changes));
     return invertChanges(changes);

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { commitMutations } from '@/db/commitMutations';
+import { selectRow } from '@/db/selectors/rows';
 import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
@@ -297,5 +301,42 @@ describe('a rejected op', () => {
     expect(phone.getState().sync.rejectedOps).toMatchObject([
       { op: { payload: { title } }, message: expect.stringContaining('80') },
     ]);
+  });
+});
+
+describe('a restore on a device that has missed edits', () => {
+  const restoreRow = (row, options) =>
+    tablet.runtime.store.dispatch(commitMutations([putRow('todos', row)], options));
+
+  async function renameOnPhone({ id }, title) {
+    advanceTime();
+    phone.commit([updateRow('todos', id, { title })]);
+    await phone.sync();
+    return selectRow(phone.getState(), 'todos', id);
+  }
+
+  test('keeps an edit of a row that it never pulled', async () => {
+    const todo = buildTodo();
+    phone.commit([putRow('todos', todo)]);
+    await renameOnPhone(todo, 'Newer');
+    advanceTime();
+
+    restoreRow(todo, { importId: randomUUID() });
+    await syncAll();
+
+    expect(selectRow(tablet.getState(), 'todos', todo.id).title).toBe('Newer');
+  });
+
+  test('keeps a newer edit when it is undone', async () => {
+    const todo = await shareRow('todos', buildTodo());
+    const savedRow = await renameOnPhone(todo, 'In the backup');
+    await renameOnPhone(todo, 'Newer');
+    advanceTime();
+
+    const undoMutations = restoreRow(savedRow, { keepStamps: true });
+    tablet.runtime.store.dispatch(commitMutations(undoMutations, { keepStamps: true }));
+    await syncAll();
+
+    expect(selectRow(tablet.getState(), 'todos', todo.id).title).toBe('Newer');
   });
 });

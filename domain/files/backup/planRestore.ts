@@ -1,6 +1,6 @@
 import { getExcerpt } from '../../diary/body';
 import { deriveId, type Id } from '../../records/ids';
-import { putRow, updateRow } from '../../records/mutations';
+import { putRow } from '../../records/mutations';
 import {
   FOREIGN_KEYS,
   getParentId,
@@ -72,11 +72,9 @@ function planExistingRow(
 
   const fields = listDifferences(row);
   if (fields.length > 0) {
-    // A whole row keeps the backup's stamp, so an edit that has not synced yet still wins.
-    const isWholeRow = row === saved && table !== 'users';
-    const mutations = [
-      isWholeRow ? putRow(table, row) : updateRow(table, row.id, pickFields(row, fields)),
-    ];
+    // The commit keeps this stamp, so an edit that has not reached this device still wins.
+    const restoredRow = { ...existing, ...pickFields(row, [...fields, 'updated_at']) } as Row;
+    const mutations = [putRow(table, restoredRow)];
     return { ...label, outcome: 'changed', reason, adaptations: [], mutations };
   }
   if (listDifferences(saved).length > 0)

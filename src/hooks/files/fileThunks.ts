@@ -48,7 +48,7 @@ export function commitBatches(
   return async (dispatch) => {
     const task = mapItems(batches, ({ mutations, options }) => ({
       mutations: dispatch(commitMutations(mutations, options)),
-      options: { importId: options.importId },
+      options,
     }));
     return (await runTask(task, runOptions)).reverse();
   };
