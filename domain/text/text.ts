@@ -34,9 +34,13 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** `formatCount(2, 'goal')` returns "2 goals". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${count} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** "a, b and c" */

@@ -15,7 +15,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { countOutcomes } from '@domain/goals/completedGoals';
 import { buildYearReview, getYearRange, summarizeChecks } from '@domain/goals/yearReview';
-import { formatCount } from '@domain/text/text';
+import { formatCount, pluralizeNoun } from '@domain/text/text';
 
 import { ExpandableCard } from './ExpandableCard';
 import { MonthBars } from './MonthBars';
@@ -99,7 +99,7 @@ function YearChecks({ year }: YearSummaryProps) {
             <Stat value={formatNumber(checkCount)} label="in all" />
             <Stat
               value={formatNumber(activeDayCount)}
-              label={activeDayCount === 1 ? 'active day' : 'active days'}
+              label={pluralizeNoun(activeDayCount, 'active day')}
             />
             <Stat value={formatMonthName(busiestMonth, 'short')} label="best month" />
           </StatRow>

@@ -5,6 +5,7 @@ import { formatNumber } from '@/shared/format';
 import type { FinalFigures } from '@domain/goals/finalFigures';
 import { formatPercent } from '@domain/progress/progress';
 import { formatStreak } from '@domain/routines/streaks';
+import { pluralizeNoun } from '@domain/text/text';
 
 import { StatRow } from './StatRow';
 
@@ -12,13 +13,13 @@ type Figure = { value: string; label: string };
 
 /** A goal without check-offs has only its duration to show. */
 export function listFigures({ progress, bestStreak, dayCount }: FinalFigures): Figure[] {
-  const duration = { value: formatNumber(dayCount), label: dayCount === 1 ? 'day' : 'days' };
+  const duration = { value: formatNumber(dayCount), label: pluralizeNoun(dayCount, 'day') };
   if (progress.checkCount === 0) return [{ ...duration, label: `${duration.label} on the path` }];
   return [
     { value: formatPercent(progress.percent), label: 'progress' },
     {
       value: formatNumber(progress.checkCount),
-      label: progress.checkCount === 1 ? 'check-off' : 'check-offs',
+      label: pluralizeNoun(progress.checkCount, 'check-off'),
     },
     bestStreak ? { value: formatStreak(bestStreak), label: 'best streak' } : duration,
   ];

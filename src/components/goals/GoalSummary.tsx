@@ -12,6 +12,7 @@ import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import { countDaysSpent, isCompleted } from '@domain/goals/completedGoals';
 import type { Goal } from '@domain/records/types';
 import { formatStreak } from '@domain/routines/streaks';
+import { pluralizeNoun } from '@domain/text/text';
 
 import { GoalRing } from './GoalRing';
 import { StatRow } from './StatRow';
@@ -56,14 +57,14 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
 function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat> {
   if (isCompleted(goal)) {
     const spentCount = countDaysSpent(goal);
-    return { value: formatNumber(spentCount), label: spentCount === 1 ? 'day' : 'days' };
+    return { value: formatNumber(spentCount), label: pluralizeNoun(spentCount, 'day') };
   }
 
   const dayCount = countDaysBetween(today, goal.deadline);
   if (dayCount === 0) return { value: 'Due', label: 'today', tone: 'accent' };
   if (dayCount < 0)
     return { value: `${formatNumber(-dayCount)} d`, label: 'Overdue', tone: 'danger' };
-  return { value: formatNumber(dayCount), label: dayCount === 1 ? 'day left' : 'days left' };
+  return { value: formatNumber(dayCount), label: pluralizeNoun(dayCount, 'day left', 'days left') };
 }
 
 const styles = StyleSheet.create({ half: { minWidth: '48%' } });
