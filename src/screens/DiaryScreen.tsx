@@ -1,7 +1,7 @@
-import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { DiaryEditor } from '@/components/diary/DiaryEditor';
 import { DiaryHeader } from '@/components/diary/DiaryHeader';
 import { selectIsDiaryDayLoading } from '@/db/selectors/diary';
+import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { useAppSelector } from '@/hooks/store';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { NotFound } from '@/shared/components/NotFound';

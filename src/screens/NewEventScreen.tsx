@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { selectRows } from '@/db/selectors/rows';
 import { EventEditor } from '@/components/events/EventEditor';
 import { selectEventTarget } from '@/db/selectors/events';
+import { selectRows } from '@/db/selectors/rows';
 import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { useEventForm } from '@/hooks/events/useEventForm';
 import { useAppStore } from '@/hooks/store';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { TodoEditor } from '@/components/todos/editor/TodoEditor';
+import { useDateParam } from '@/hooks/calendar/useDateParam';
 
 export function NewTodoScreen() {
   const date = useDateParam();

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { DeadlineRow } from '@/components/calendar/DeadlineRow';
-import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectDayOccurrences } from '@/db/selectors/events';
+import { selectActiveGoals } from '@/db/selectors/goals';
 import { useAppSelector } from '@/hooks/store';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TextField } from '@/shared/components/fields/TextField';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { formatTime } from '@/shared/format';
 import type { EventFields } from '@domain/events/eventFields';
 import { ALL_DAY_START } from '@domain/events/timing';

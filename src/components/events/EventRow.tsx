@@ -5,7 +5,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useEventActions } from '@/hooks/events/useEventActions';
 import { useToday } from '@/shared/clock';
 import { Badge } from '@/shared/components/Badge';
@@ -17,6 +16,7 @@ import { DateSheet } from '@/shared/components/pickers/DateSheet';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { SwipeRow } from '@/shared/components/SwipeRow';
 import { useItemState } from '@/shared/useItemState';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { Text } from '@/shared/components/Text';
 import { formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { CalendarEvent } from '@domain/records/types';
 
 // The column is as wide as the locale's longest time, so that the bars of all rows line up.

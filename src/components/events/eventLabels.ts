@@ -4,7 +4,6 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import type { CalendarEvent } from '@domain/records/types';
 import {
   formatDateRange,
   formatDuration,
@@ -13,6 +12,7 @@ import {
 } from '@/shared/format';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
+import type { CalendarEvent } from '@domain/records/types';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
 
 export function describeReminder(minutesBefore: number, isAllDay = false): string {

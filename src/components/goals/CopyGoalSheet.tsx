@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import { selectGoalLogs } from '@/db/selectors/routines';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
 import { DateField } from '@/shared/components/fields/DateField';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { Text } from '@/shared/components/Text';
 import { copyGoal, listLatestLogs } from '@domain/goals/copyGoal';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
 import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import { useToday } from '@/shared/clock';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { DateField } from '@/shared/components/fields/DateField';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { IconButton } from '@/shared/components/IconButton';
 import { GOAL_STATUS_LABELS } from '@domain/goals/completedGoals';
 import { describeTimeLeft } from '@domain/goals/deadline';

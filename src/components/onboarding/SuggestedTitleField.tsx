@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { createStyles } from '@/theme/createStyles';
 
 type SuggestedTitleFieldProps<Suggestion> = {

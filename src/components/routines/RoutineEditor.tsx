@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import { GoalSelectField } from '@/components/goals/GoalSelectField';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectRow } from '@/db/selectors/rows';
@@ -11,6 +10,7 @@ import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TimeField } from '@/shared/components/fields/TimeField';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { IconButton } from '@/shared/components/IconButton';
 import { Notice } from '@/shared/components/Notice';
 import { goBack } from '@/shared/navigation';

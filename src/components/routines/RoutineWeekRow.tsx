@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
@@ -14,6 +13,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { addDays, DAYS_PER_WEEK, getWeekRange } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Routine } from '@domain/records/types';

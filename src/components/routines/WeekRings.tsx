@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
 import { useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayName } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { getDayOfMonth, getWeekday } from '@domain/dates/localDate';
 import type { RoutineDay } from '@domain/routines/routineDays';
 

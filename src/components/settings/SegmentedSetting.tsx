@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 type SegmentedSettingProps<Value> = {
   label: string;

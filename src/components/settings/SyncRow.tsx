@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useRuntime } from '@/hooks/useRuntime';
 import { Chip } from '@/shared/components/Chip';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { useToast } from '@/shared/components/toast/ToastProvider';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 export function SyncRow() {
   const runtime = useRuntime();

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
@@ -12,6 +11,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { sizes } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { addDays, getYear, type LocalDate } from '@domain/dates/localDate';
 import { getDayHeading } from '@domain/today/dayHeading';
 

@@ -7,13 +7,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { SwipeRow, type SwipeAction } from '@/shared/components/SwipeRow';
 import { useItemState } from '@/shared/useItemState';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { Todo } from '@domain/records/types';
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { countCodePoints } from '@domain/text/text';
 import { selectVisionTrailShare } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { Scene } from '@/shared/art/Scene';
@@ -10,6 +9,7 @@ import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
 import type { Vision } from '@domain/records/types';
+import { countCodePoints } from '@domain/text/text';
 import { getVisionColor } from '@domain/visions/visionColor';
 
 /** A longer title is set smaller, so that all of it can be read. */

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import { selectActiveVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRetainedRow } from '@/hooks/useRetainedRow';
 import { Button } from '@/shared/components/Button';
 import { TextField } from '@/shared/components/fields/TextField';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { createStyles } from '@/theme/createStyles';
 import type { Id } from '@domain/records/ids';

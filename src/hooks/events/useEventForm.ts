@@ -1,7 +1,7 @@
-import { formatRelativeDay } from '@/shared/format';
-import { useToday } from '@/shared/clock';
 import { selectEventTarget } from '@/db/selectors/events';
+import { useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
+import { formatRelativeDay } from '@/shared/format';
 import { editEvent, listEditScopes } from '@domain/events/editEvent';
 import type { EventFields } from '@domain/events/eventFields';
 import type { EventTarget } from '@domain/events/target';

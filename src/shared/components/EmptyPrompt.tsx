@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
 import { IconCircle } from './IconCircle';

@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { TextVariant } from '@/theme/typography';
 
 import { Icon } from './Icon';

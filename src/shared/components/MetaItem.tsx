@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
 import { Icon } from './Icon';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 import { FadingRule } from './FadingRule';
 import { Text } from './Text';

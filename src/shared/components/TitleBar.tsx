@@ -2,8 +2,8 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { BackButton } from './BackButton';
 import { Text } from './Text';

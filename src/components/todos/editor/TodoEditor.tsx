@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { TitleField } from '@/shared/components/fields/TitleField';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { useTodoForm } from '@/hooks/todos/useTodoForm';
 import { useToday } from '@/shared/clock';
@@ -8,6 +7,7 @@ import { EditorScreen } from '@/shared/components/EditorScreen';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TextField } from '@/shared/components/fields/TextField';
+import { TitleField } from '@/shared/components/fields/TitleField';
 import { IconButton } from '@/shared/components/IconButton';
 import { formatWeekdayDate } from '@/shared/format';
 import { goBack } from '@/shared/navigation';

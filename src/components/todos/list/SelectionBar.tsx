@@ -7,13 +7,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { Icon } from '@/shared/components/Icon';
 import type { SwipeAction } from '@/shared/components/SwipeRow';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import type { Todo } from '@domain/records/types';
 
 import { TodoFieldSheet, type TodoField } from '../sheets/TodoFieldSheet';

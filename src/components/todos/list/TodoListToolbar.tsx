@@ -6,7 +6,6 @@ import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { selectFilterGoals } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
 import type { TodoListState } from '@/hooks/todos/useTodoList';
@@ -14,6 +13,7 @@ import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { Chip } from '@/shared/components/Chip';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TextButton } from '@/shared/components/TextButton';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { TODO_SORTS } from '@domain/todos/sorting';
 
