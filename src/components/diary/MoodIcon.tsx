@@ -1,4 +1,4 @@
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Svg } from '@/shared/svg';
 
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';

@@ -1,7 +1,7 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@/shared/svg';
 
 import { selectDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';

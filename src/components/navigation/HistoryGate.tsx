@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { selectIsHistoryLoaded, selectSyncPhase } from '@/db/selectors/sync';
+import { selectHasAllRows } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
 import { LoadingState } from '@/shared/components/LoadingState';
 
@@ -11,10 +11,8 @@ type HistoryGateProps = { children: ReactNode };
  * count. A screen that has mounted stays mounted, because it may hold typed text.
  */
 export function HistoryGate({ children }: HistoryGateProps) {
-  const hasRows = useAppSelector(
-    (state) => selectIsHistoryLoaded(state) && selectSyncPhase(state) !== 'receiving',
-  );
-  const [isOpen, setIsOpen] = useState(hasRows);
-  if (hasRows && !isOpen) setIsOpen(true);
+  const hasAllRows = useAppSelector(selectHasAllRows);
+  const [isOpen, setIsOpen] = useState(hasAllRows);
+  if (hasAllRows && !isOpen) setIsOpen(true);
   return isOpen ? children : <LoadingState />;
 }

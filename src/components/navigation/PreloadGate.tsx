@@ -1,6 +1,6 @@
 import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
 
-import { selectIsHistoryLoaded } from '@/db/selectors/sync';
+import { selectHasAllRows } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
 import { LazyBundleContext } from '@/shared/createLazyComponent';
 import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
@@ -13,9 +13,9 @@ type PreloadGateProps = { children: ReactNode };
 /** Renders a tab that has `lazy: false` in an interruptible background render, or when it opens. */
 export function PreloadGate({ children }: PreloadGateProps) {
   const hasBeenFocused = useHasBeenFocused();
-  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
+  const hasAllRows = useAppSelector(selectHasAllRows);
   const isBundleLoaded = use(LazyBundleContext) !== undefined;
-  const canPreload = isHistoryLoaded && isBundleLoaded && !hasBeenFocused;
+  const canPreload = hasAllRows && isBundleLoaded && !hasBeenFocused;
   const [isPreloaded, setIsPreloaded] = useState(false);
 
   useEffect(() => {

@@ -37,3 +37,8 @@ export function selectSyncPhase({ status, sync }: RootState): SyncPhase {
   if (sync.queue.length > 0) return 'sending';
   return status.lastSyncedAt ? 'synced' : 'checking';
 }
+
+/** False while rows are still being read from storage or pulled. */
+export function selectHasAllRows(state: RootState): boolean {
+  return selectIsHistoryLoaded(state) && selectSyncPhase(state) !== 'receiving';
+}
