@@ -1,9 +1,10 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Path, Svg } from '@/shared/svg';
 
-import { selectDiaryEntries } from '@/db/selectors/diary';
+import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
@@ -25,7 +26,8 @@ export function MoodLine({ range }: MoodLineProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const { points, description } = summarizeMoods(useAppSelector(selectDiaryEntries), range);
+  const entries = useAppSelector((state) => selectRangeDiaryEntries(state, range), shallowEqual);
+  const { points, description } = summarizeMoods(entries, range);
 
   if (points.length === 0) {
     return (

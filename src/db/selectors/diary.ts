@@ -1,6 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
+import {
+  getMonth,
+  listMonths,
+  type DateRange,
+  type LocalDate,
+  type Month,
+} from '@domain/dates/localDate';
 import type { DiaryDay } from '@domain/diary/edits';
 import type { DiaryEntry } from '@domain/records/types';
 import { isCheckedOn } from '@domain/routines/routineLog';
@@ -55,3 +61,8 @@ export const selectCheckedRoutines = createSelector(
   (_: RootState, date: LocalDate) => date,
   (logs, date) => logs.filter((log) => isCheckedOn(log, date)).map(({ routine }) => routine),
 );
+
+/** The entries of every month that `range` touches. Compare the result with `shallowEqual`. */
+export function selectRangeDiaryEntries(state: RootState, range: DateRange): DiaryEntry[] {
+  return listMonths(range).flatMap((month) => selectMonthDiaryEntries(state, month));
+}
