@@ -21,8 +21,8 @@ export function CalendarScreen() {
   const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
-  // Only the grid is preloaded. The day's list would be out of date by the first visit.
   const hasBeenFocused = useHasBeenFocused();
+  // The summary is below the fold, so it is not preloaded and follows in a background render.
   const summaryMonth = useDeferredValue(hasBeenFocused ? getMonth(selectedDate) : null, null);
 
   const grid = (
@@ -64,7 +64,7 @@ export function CalendarScreen() {
         {hasTwoColumns && summary}
       </View>
       <View style={hasTwoColumns && styles.column}>
-        {hasBeenFocused && <DayPanel date={selectedDate} />}
+        <DayPanel date={selectedDate} />
         {!hasTwoColumns && summary}
       </View>
     </Screen>
