@@ -69,6 +69,18 @@ test.describe('with a month of records', () => {
     ]);
   });
 
+  test('a hidden month keeps its scroll position and catches up on return', async ({ page }) => {
+    const summary = page.getByText('routines kept');
+    await summary.scrollIntoViewIfNeeded();
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await expect(summary).toBeHidden();
+    await page.getByRole('checkbox', { name: 'Easy run' }).click();
+
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await expect(summary).toBeInViewport();
+    await expect(getDayCell(page, '7 January')).toHaveAccessibleName(/1 of 1 routine done/);
+  });
+
   test('a legend chip hides and shows its layer', async ({ page }) => {
     const chip = page.getByRole('checkbox', { name: 'Events' });
     await chip.uncheck();

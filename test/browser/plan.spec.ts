@@ -102,7 +102,7 @@ test.describe('goals', () => {
   test('becomes overdue at midnight and stays active', async ({ page, account, openApp }) => {
     const goal = await seedGoal(account, TODAY);
     await openApp('/plan');
-    await expect(page.getByText('Due today')).toBeVisible();
+    await expect(page.getByText('Due today').filter({ visible: true })).toBeVisible();
     await page.clock.fastForward('24:00:00');
 
     await expect(page.getByText('Overdue by 1 day')).toBeVisible();
