@@ -47,7 +47,7 @@ export function DayList({ date }: DayListProps) {
           onPress={openMenu}
         />
       ) : (
-        <Card variant="list" role="group" aria-label={title}>
+        <Card variant="flush" role="group" aria-label={title}>
           <DayRows date={date} endIndex={URGENT_ROW_COUNT} />
           {deferredDate !== null && <DayRows date={deferredDate} startIndex={URGENT_ROW_COUNT} />}
         </Card>

@@ -1,5 +1,4 @@
 import { Circle, G, Path, Svg } from '@/shared/svg';
-
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { Path, Svg } from '../svg';
+
 
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { Path, Svg } from '../svg';
 import { FadingRule } from './FadingRule';
 
 const STAR_PATH = 'M8 0Q9 7 16 8Q9 9 8 16Q7 9 0 8Q7 7 8 0Z';
