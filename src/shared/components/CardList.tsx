@@ -11,6 +11,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
+import { useHasBeenFocused } from '../useHasBeenFocused';
 import { useHasSettled } from '../useHasSettled';
 import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
@@ -100,7 +101,8 @@ function SectionedFlashList<Item>({
   const containerRef = useRef<View>(null);
   const listRef = useRef<CardListRef<Item>>(null);
   const appliedResetKeyRef = useRef(scrollResetKey);
-  const hasSettled = useHasSettled(scrollResetKey);
+  const hasBeenFocused = useHasBeenFocused();
+  const hasSettled = useHasSettled(`${hasBeenFocused}/${scrollResetKey}`);
   useListTabOrder(containerRef);
   useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
     ref,
@@ -145,7 +147,7 @@ function SectionedFlashList<Item>({
           }
           CellRendererComponent={CardListCell}
           overrideProps={SINGLE_BATCH}
-          {...(hasSettled ? BUFFERED_ROWS : VISIBLE_ROWS_ONLY)}
+          {...(hasBeenFocused && hasSettled ? BUFFERED_ROWS : VISIBLE_ROWS_ONLY)}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={empty}

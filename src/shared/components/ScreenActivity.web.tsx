@@ -12,18 +12,19 @@ type ScreenActivityProps = { children: ReactNode };
  * substitute: it runs the cleanup that disposes FlashList, which then throws if its data shrinks.
  */
 export function ScreenActivity({ children }: ScreenActivityProps) {
-  return (
-    <Suspense>
-      <FocusGate>{children}</FocusGate>
-    </Suspense>
-  );
-}
-
-function FocusGate({ children }: ScreenActivityProps) {
+  // Read outside the boundary: a component that suspends on mount never subscribes to anything.
   const isFocused = useIsFocused();
   const segments: string[] = useSegments();
   // A tab keeps its layout while another tab is shown.
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const hasLayout = isFocused || (isInTab && segments.includes('(tabs)'));
-  return hasLayout ? children : use(PENDING_PROMISE);
+  return (
+    <Suspense>
+      <SuspenseGate isOpen={hasLayout}>{children}</SuspenseGate>
+    </Suspense>
+  );
+}
+
+function SuspenseGate({ isOpen, children }: ScreenActivityProps & { isOpen: boolean }) {
+  return isOpen ? children : use(PENDING_PROMISE);
 }
