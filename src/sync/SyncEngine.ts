@@ -8,11 +8,17 @@ import { getApiFailure } from '@/services/api/ApiError';
 import type { Services } from '@/services/Services';
 import { toInstant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
-import { INITIAL_CURSOR } from '@domain/sync/protocol';
+import { INITIAL_CURSOR, type Cursor, type PullResponse } from '@domain/sync/protocol';
 
 import { BatchSender } from './BatchSender';
 import type { Session } from './Session';
 import { updateClockOffset } from './updateClockOffset';
+
+/**
+ * Applying changes copies and stores every bucket that they touch. Applying at least this share of
+ * the rows pulled so far in each step keeps the total cost of a long pull linear.
+ */
+const PULL_GROWTH_RATE = 0.2;
 
 export type SyncResult = { kind: 'synced' | 'skipped' } | { kind: 'failed'; retryAfterMs: number };
 
@@ -96,17 +102,15 @@ export class SyncEngine {
   }
 
   private async pullPages(userId: Id, token: string): Promise<void> {
-    const { api, clock, store } = this.dependencies;
+    const { store } = this.dependencies;
     const getCursor = () => store.getState().sync.cursor;
     let pulledCount = 0;
     while (this.isSignedIn(userId)) {
       const cursor = getCursor();
-      const sentAtMs = clock.getEpochMs();
-      const page = await api.pullChanges(token, cursor);
+      const page = await this.fetchChanges(token, cursor, pulledCount * PULL_GROWTH_RATE);
       // Another tab or a sign-out may have replaced the rows that this page continues from.
       if (!this.isSignedIn(userId) || getCursor() !== cursor) continue;
 
-      store.dispatch(updateClockOffset(page.server_time, sentAtMs));
       store.dispatch(pagePulled(page));
       // Applying a page can reset the cursor, which asks for a full pull.
       if (!page.more && getCursor() === page.cursor) return;
@@ -115,6 +119,22 @@ export class SyncEngine {
       const pullProgress = pulledCount / (pulledCount + page.remaining);
       store.dispatch(statusChanged({ pullProgress, syncFailure: null }));
     }
+  }
+
+  /** Joins the pages after `cursor` until they hold `minCount` changes or no page is left. */
+  private async fetchChanges(
+    token: string,
+    cursor: Cursor,
+    minCount: number,
+  ): Promise<PullResponse> {
+    const { api, clock, store } = this.dependencies;
+    const sentAtMs = clock.getEpochMs();
+    const page = await api.pullChanges(token, cursor);
+    store.dispatch(updateClockOffset(page.server_time, sentAtMs));
+    if (!page.more || page.changes.length >= minCount) return page;
+
+    const rest = await this.fetchChanges(token, page.cursor, minCount - page.changes.length);
+    return { ...rest, changes: [...page.changes, ...rest.changes] };
   }
 
   private isSignedIn(userId: Id): boolean {
