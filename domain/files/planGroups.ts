@@ -1,5 +1,5 @@
-import { describeRecords } from '../records/labels';
 import type { ImportOutcome, PlanItem } from './types';
+import { describeRecords } from '../records/labels';
 
 /** `adapted` holds the added items that were altered to fit, and `added` holds the rest. */
 export type PlanGroups = Record<ImportOutcome | 'adapted', PlanItem[]>;

@@ -4,8 +4,8 @@ import { listDates } from '@domain/dates/localDate';
 
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
-import { getButton, getVisibleText } from './support/locators';
 import { buildGoalRows, readGoal } from './support/goals';
+import { getButton, getVisibleText } from './support/locators';
 import { buildDiaryEntry, buildGoal, buildTodo, buildVision } from '../support/rows';
 
 const PNG_WIDTH_OFFSET = 16;

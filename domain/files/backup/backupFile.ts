@@ -3,11 +3,11 @@ import * as z from 'zod/mini';
 import type { Instant } from '../../dates/instant';
 import { idField } from '../../records/fields';
 import type { Id } from '../../records/ids';
+import { describeRecordCount } from '../../records/labels';
 import { TABLE_NAMES } from '../../records/tables';
 import type { Row, RowsByTable, TableName } from '../../records/types';
 import { parseRow } from '../../records/validation';
 import { ImportError } from '../ImportError';
-import { describeRecordCount } from '../../records/labels';
 import { mapItems, runSubtask, type Task } from '../task';
 
 const BACKUP_FORMAT = 'waylight-backup';

@@ -1,13 +1,13 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/shared/components/EmptyState';
-import { EmptyArt } from '@/shared/art/EmptyArt';
 import { selectCompletedGoals } from '@/db/selectors/goals';
 import { selectCheckCountsByDate } from '@/db/selectors/progress';
 import { useAppSelector } from '@/hooks/store';
+import { EmptyArt } from '@/shared/art/EmptyArt';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { EmptyState } from '@/shared/components/EmptyState';
 import { Section } from '@/shared/components/Section';
 import { Stat } from '@/shared/components/Stat';
 import { formatMonthName, formatNumber } from '@/shared/format';

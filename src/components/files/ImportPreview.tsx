@@ -10,8 +10,8 @@ import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { formatNumber } from '@/shared/format';
 import { groupPlanItems, listItemsToWrite } from '@domain/files/planGroups';
-import { describeRecords } from '@domain/records/labels';
 import type { DateOrder } from '@domain/files/types';
+import { describeRecords } from '@domain/records/labels';
 
 import { PlanItemRow } from './PlanItemRow';
 import { PreviewSummary } from './PreviewSummary';

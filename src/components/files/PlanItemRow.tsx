@@ -6,8 +6,8 @@ import { Text } from '@/shared/components/Text';
 import { formatShortDate, formatTime, formatTimeRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import type { LocalDate } from '@domain/dates/localDate';
-import { getRecordLabel } from '@domain/records/labels';
 import type { PlanItem } from '@domain/files/types';
+import { getRecordLabel } from '@domain/records/labels';
 import { describeRule } from '@domain/recurrence/describe';
 
 function describeSchedule({ table, date, schedule }: PlanItem, today: LocalDate): string {

@@ -12,8 +12,8 @@ import { Text } from '@/shared/components/Text';
 import { formatFullDate, formatNumber } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import type { PlanGroups } from '@domain/files/planGroups';
-import { describeRecords } from '@domain/records/labels';
 import type { DateOrder, ImportFormat } from '@domain/files/types';
+import { describeRecords } from '@domain/records/labels';
 
 const FORMAT_LABELS: Record<ImportFormat, string> = {
   icalendar: 'Calendar',
