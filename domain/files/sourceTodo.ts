@@ -1,5 +1,8 @@
+import { shiftRule } from './adaptRule';
 import type { Adaptations } from './fitText';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Todo } from '../records/types';
+import { formatRule, parseRule } from '../recurrence/rule';
 
 type TodoFields = Partial<Omit<Todo, 'id' | 'title' | 'note' | 'checklist'>>;
 
@@ -35,4 +38,14 @@ export function createSourceTodo(key: string, title: string, fields: TodoFields 
 export function keepUnreadValue(todo: SourceTodo, label: string, text: string): void {
   todo.paragraphs.push(`${label}: ${text}`);
   todo.adaptations.add(`${label} “${text}” couldn’t be read, so it is in the note.`);
+}
+
+/** Shifts the rule of a to-do whose due date is `sourceDate` in the time zone of its file. */
+export function shiftTodoRule({ fields, adaptations }: SourceTodo, sourceDate: LocalDate): void {
+  const rule = parseRule(fields.rrule ?? '');
+  if (!rule || !fields.due_date) return;
+
+  const localRule = shiftRule(rule, sourceDate, countDaysBetween(sourceDate, fields.due_date));
+  if (localRule) fields.rrule = formatRule(localRule);
+  else adaptations.add('It falls on another day in your time zone, so check its repeat.');
 }

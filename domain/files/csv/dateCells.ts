@@ -42,11 +42,16 @@ function buildCell(year: number, month: number, day: number, timeText?: string):
   return isValidDate(date) && (time || !timeText) ? { date, time } : null;
 }
 
+/** As in POSIX, the two-digit years from 69 belong to the 1900s. */
+function parseYear(text: string): number {
+  return Number(text.padStart(4, Number(text) >= 69 ? '19' : '20'));
+}
+
 /** Both readings of a date such as 3/4/2027. Returns null if `text` has another form. */
 function readBothOrders(text: string, today: LocalDate): Record<DateOrder, DateCell | null> | null {
   const [, first, second, yearText, timeText] = YEAR_LAST.exec(text) ?? [];
   if (!first) return null;
-  const year = yearText ? Number(yearText.padStart(4, '20')) : getYear(today);
+  const year = yearText ? parseYear(yearText) : getYear(today);
   return {
     dayFirst: buildCell(year, Number(second), Number(first), timeText),
     monthFirst: buildCell(year, Number(first), Number(second), timeText),

@@ -282,3 +282,8 @@ describe('characters that stand in for ASCII', () => {
     expect(importTodo('TYPE,CONTENT,PRIORITY\ntask,Paint,soon').note).toBe('Priority: soon');
   });
 });
+
+test('the two-digit year 99 is 1999', () => {
+  const { todos } = new ImportAccount().importFile('Title,Due\nPaint,19/03/99');
+  expect(todos[0].due_date).toBe('1999-03-19');
+});

@@ -1,11 +1,8 @@
 import { toInstant } from '../../dates/instant';
-import { countDaysBetween } from '../../dates/localDate';
 import type { Priority } from '../../records/constants';
-import { formatRule, parseRule } from '../../recurrence/rule';
-import { shiftRule } from '../adaptRule';
 import { parseDurationSeconds } from '../ical/components';
 import { chooseReminder } from '../ical/reminders';
-import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
+import { createSourceTodo, keepUnreadValue, shiftTodoRule, type SourceTodo } from '../sourceTodo';
 import { findNamedZone, getWallDate, inferMidnightDate, toWallTime } from '../timeZones';
 import { parseDateCell, type DateCell } from './dateCells';
 import { readRepeat, setDueInstant, type ReaderContext } from './readSchedule';
@@ -44,11 +41,7 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
     setDueInstant(todo, epochMs, zone && isTrue(row.isFloating) ? zone : context.deviceZone);
 
   readRepeat(todo, row.repeat ?? '', context);
-  const rule = parseRule(fields.rrule ?? '');
-  const localRule =
-    rule && shiftRule(rule, sourceDate, countDaysBetween(sourceDate, fields.due_date));
-  if (localRule) fields.rrule = formatRule(localRule);
-  else if (rule) adaptations.add('It falls on another day in your time zone, so check its repeat.');
+  shiftTodoRule(todo, sourceDate);
 
   const leadMinutes = (row.reminder?.match(/-?P[\dWDTHMS]+/g) ?? [])
     .flatMap((duration) => parseDurationSeconds(duration) ?? [])

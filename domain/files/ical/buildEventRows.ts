@@ -105,10 +105,13 @@ function buildException(
   };
 }
 
+/** At most `MAX_EXPANDED_COUNT`: the next dates take precedence, then the latest past ones. */
 function listExpandedDates(rule: Rule, start: LocalDate, today: LocalDate): LocalDate[] {
   const anchor = getLatestDate(start, today);
   const range = { start, end: addMonths(anchor, EXPANSION_YEARS * MONTHS_PER_YEAR) };
-  return listOccurrenceDates(formatRule(rule), start, range).slice(-MAX_EXPANDED_COUNT);
+  const dates = listOccurrenceDates(formatRule(rule), start, range);
+  const pastCount = dates.filter((date) => date < today).length;
+  return dates.slice(0, pastCount + MAX_EXPANDED_COUNT).slice(-MAX_EXPANDED_COUNT);
 }
 
 /** The occurrences for `dates` and every override, each with the rows that would hold it alone. */

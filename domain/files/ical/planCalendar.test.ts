@@ -406,3 +406,19 @@ test('an event that exceeds the date range is skipped', () => {
   const { items } = importEvent(['DTSTART:20270201T100000Z', 'DURATION:P999999999D']);
   expect(items[0].outcome).toBe('skipped');
 });
+
+test('the weekday of a repeating VTODO follows its local date', () => {
+  const lines = [
+    'SUMMARY:Bins',
+    'DUE;TZID=Asia/Seoul:20270201T070000',
+    'RRULE:FREQ=WEEKLY;BYDAY=MO',
+  ];
+  const { todos } = importCalendar([['BEGIN:VTODO', ...lines, 'END:VTODO']], 'Europe/Berlin');
+  expect(todos).toMatchObject([{ due_date: '2027-01-31', rrule: 'FREQ=WEEKLY;BYDAY=SU' }]);
+});
+
+test('a series with too many dates for single events keeps its next ones', () => {
+  const rule = 'RRULE:FREQ=DAILY;BYMONTH=1,2,3,4,5,6,9,10,11';
+  const result = importEvent(['DTSTART;TZID=Asia/Seoul:20270202T070000', rule], 'Europe/Berlin');
+  expect(listSchedule(result)[0]).toBe('2027-02-01 23:00-23:15');
+});

@@ -2,7 +2,7 @@ import { toInstant } from '../../dates/instant';
 import { fromMinuteOfDay } from '../../dates/localTime';
 import type { Priority } from '../../records/constants';
 import { formatRule } from '../../recurrence/rule';
-import { createSourceTodo, type SourceTodo } from '../sourceTodo';
+import { createSourceTodo, shiftTodoRule, type SourceTodo } from '../sourceTodo';
 import { getMinuteOfDay, getWallDate, toEpochMs } from '../timeZones';
 import { getText, type Component } from './components';
 import { isCancelled, readRule } from './readEvent';
@@ -36,6 +36,7 @@ export function readTodo(component: Component, zones: Zones): SourceTodo {
     fields.due_date = getWallDate(wallTime);
     fields.due_time = due.isDate ? null : fromMinuteOfDay(getMinuteOfDay(wallTime));
     fields.rrule = rule && formatRule(rule);
+    shiftTodoRule(todo, getWallDate(due.wallTime));
   }
   return todo;
 }
