@@ -6,7 +6,6 @@ import {
   getMonth,
   getMonthRange,
   getWeekRange,
-  getYear,
   isInRange,
   isValidDate,
   listDates,
@@ -15,7 +14,6 @@ import {
   type Month,
   type WeekStart,
 } from '../dates/localDate';
-import { MONTHS_PER_YEAR } from '../dates/units';
 
 /** `full` is the full-height month with titles. */
 export type CalendarView = 'week' | 'month' | 'full';
@@ -51,13 +49,6 @@ export function listNearbyDates(month: Month): LocalDate[] {
   const start = addDays(addMonths(`${month}-01`, -1), -DAYS_PER_WEEK);
   const end = addDays(addMonths(`${month}-01`, 2), DAYS_PER_WEEK);
   return listDates({ start, end });
-}
-
-/** Negative when the month of `to` precedes that of `from`. */
-export function countMonthsBetween(from: LocalDate, to: LocalDate): number {
-  const getMonthIndex = (date: LocalDate) =>
-    getYear(date) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
-  return getMonthIndex(to) - getMonthIndex(from);
 }
 
 export function countWeekRows(month: Month, weekStart: WeekStart): number {

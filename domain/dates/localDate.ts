@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { MS_PER_DAY } from './units';
+import { MONTHS_PER_YEAR, MS_PER_DAY } from './units';
 
 /** A floating calendar date, `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
@@ -74,6 +74,13 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 /** Negative when `to` precedes `from`. */
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return toMoment(to).diff(toMoment(from), 'days');
+}
+
+/** Ignores the days. Negative when the month of `to` precedes that of `from`. */
+export function countMonthsBetween(from: LocalDate, to: LocalDate): number {
+  return (
+    (getYear(to) - getYear(from)) * MONTHS_PER_YEAR + getMonthOfYear(to) - getMonthOfYear(from)
+  );
 }
 
 export function getWeekday(date: LocalDate): Weekday {

@@ -1,5 +1,4 @@
-import { countMonthsBetween } from '../calendar/pages';
-import { getDayOfMonth, type LocalDate } from '../dates/localDate';
+import { countMonthsBetween, getDayOfMonth, type LocalDate } from '../dates/localDate';
 import { MONTHS_PER_YEAR } from '../dates/units';
 import type { DiaryEntry } from '../records/types';
 import { formatCount } from '../text/text';

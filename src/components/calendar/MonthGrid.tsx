@@ -2,8 +2,12 @@ import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { countMonthsBetween } from '@domain/calendar/pages';
-import { getFirstWeekday, type Month, type WeekStart } from '@domain/dates/localDate';
+import {
+  countMonthsBetween,
+  getFirstWeekday,
+  type Month,
+  type WeekStart,
+} from '@domain/dates/localDate';
 
 import { DayCell } from './DayCell';
 import { useGridState } from './GridContext';
