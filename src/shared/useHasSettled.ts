@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-/** Longer than a frame, and shorter than the time between a tap and the next gesture. */
-const SETTLE_DELAY_MS = 150;
+/** Longer than the gap between two keys, and shorter than that between a tap and a scroll. */
+const SETTLE_DELAY_MS = 250;
 
 /** False on mount and after each change of `key`, until the resulting frame has been painted. */
 export function useHasSettled(key = ''): boolean {
