@@ -34,6 +34,12 @@ export type TextVariant = keyof typeof typography;
 /** The limit for text in bars that do not scroll, which must leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
+/** The limit for text in a row of seven or more columns. */
+export const MAX_GRID_FONT_SCALE = 1.3;
+
+/** The limit for the one-line label of an icon. */
+export const MAX_ICON_LABEL_FONT_SCALE = 1.2;
+
 /** As in the system's own styles, text that is large already grows less than body text. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.2,

@@ -5,6 +5,7 @@ import { GoldFill } from '@/shared/components/GoldFill';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
 import {
   NUMBER_TEXT_VARIANTS,
@@ -14,7 +15,7 @@ import {
   RING_WIDTH,
   type DayNumberProps,
 } from './dayNumberStyle';
-import { DAY_NUMBER_SIZES, MAX_GRID_FONT_SCALE } from './gridMetrics';
+import { DAY_NUMBER_SIZES } from './gridMetrics';
 
 /** A month has up to 42 rings, so the track is this view's border and only the arc is SVG. */
 export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) {

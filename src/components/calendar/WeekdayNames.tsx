@@ -4,9 +4,10 @@ import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';
 import { formatWeekdayName } from '@/shared/format';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { listWeekdays } from '@domain/dates/localDate';
 
-import { MAX_GRID_FONT_SCALE, WEEKDAY_ROW_HEIGHT } from './gridMetrics';
+import { WEEKDAY_ROW_HEIGHT } from './gridMetrics';
 
 /** Hidden from screen readers, because every cell names its weekday. */
 export function WeekdayNames() {

@@ -3,8 +3,6 @@ import { typography } from '@/theme/typography';
 
 export const DAY_NUMBER_SIZES = { regular: 34, small: 26 } as const;
 
-export const MAX_GRID_FONT_SCALE = 1.3;
-
 /** Two rows of controls, at the default text size. */
 export const HEADER_HEIGHT = spacing.md + 2 * sizes.touchTarget;
 

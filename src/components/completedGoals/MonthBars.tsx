@@ -4,12 +4,12 @@ import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { formatMonthName } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { describeOutcomes, countOutcomes, GOAL_STATUS_LABELS } from '@domain/goals/completedGoals';
 import type { MonthGoals } from '@domain/goals/yearReview';
 
 const MAX_BAR_HEIGHT = 84;
 const MAX_GOAL_HEIGHT = 36;
-const MAX_LABEL_SCALE = 1.3;
 
 type MonthBarsProps = { months: readonly MonthGoals[] };
 
@@ -33,7 +33,7 @@ export function MonthBars({ months }: MonthBarsProps) {
               style={styles.column}
             >
               {goals.length > 0 && (
-                <Text variant="numeral" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                <Text variant="numeral" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
                   {goals.length}
                 </Text>
               )}
@@ -48,7 +48,7 @@ export function MonthBars({ months }: MonthBarsProps) {
                 variant="detail"
                 tone="secondary"
                 align="center"
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               >
                 {formatMonthName(month, 'narrow')}
               </Text>

@@ -7,13 +7,13 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getMoodLabel, MOODS } from '@domain/diary/moods';
 
 import { MoodIcon } from './MoodIcon';
 
 const ICON_SIZE = 44;
-const MAX_LABEL_SCALE = 1.2;
 
 type MoodPickerProps = { date: LocalDate };
 
@@ -43,7 +43,7 @@ export function MoodPicker({ date }: MoodPickerProps) {
               variant="caption"
               tone={tone}
               style={styles.label}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
             >
               {getMoodLabel(mood)}
             </Text>

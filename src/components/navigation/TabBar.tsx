@@ -16,8 +16,7 @@ import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
-
-const MAX_LABEL_SCALE = 1.2;
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 
 // VoiceOver has no tab trait.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -86,7 +85,12 @@ function TabButton({ routeName, label, icon, isSelected, navigation }: TabButton
       style={styles.tab}
     >
       <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
-      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

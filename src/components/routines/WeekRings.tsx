@@ -9,12 +9,12 @@ import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayName } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { useIsLargeText } from '@/theme/ThemeProvider';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { getDayOfMonth, getWeekday } from '@domain/dates/localDate';
 import type { RoutineDay } from '@domain/routines/routineDays';
 
 const RING_SIZE = 32;
 const CHECK_SIZE = 16;
-const MAX_TEXT_SCALE = 1.3;
 
 type WeekRingsProps = { title: string; days: readonly RoutineDay[]; color: string };
 
@@ -47,7 +47,7 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
             variant="caption"
             tone={date === today ? 'accent' : 'muted'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
             {date === today && !isLargeText
               ? 'Today'
@@ -60,7 +60,7 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
               <Text
                 variant="detail"
                 tone={status === 'off' ? 'muted' : 'text'}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               >
                 {getDayOfMonth(date)}
               </Text>

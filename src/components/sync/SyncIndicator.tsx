@@ -6,6 +6,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 
 const MAX_SHOWN_COUNT = 99;
 
@@ -24,7 +25,7 @@ export function SyncIndicator() {
     >
       <Icon icon={shownIcon} tone="muted" />
       {shownCount > 0 && (
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}>
           {shownCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : shownCount}
         </Text>
       )}

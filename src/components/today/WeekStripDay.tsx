@@ -5,12 +5,12 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayName } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { getDayOfMonth, getWeekday, type LocalDate } from '@domain/dates/localDate';
 import { describeCompletion, getCompletionShare } from '@domain/routines/dueRule';
 
 const RING_SIZE = 34;
 const STROKE_WIDTH = 2;
-const MAX_TEXT_SCALE = 1.3;
 
 type WeekStripDayProps = {
   date: LocalDate;
@@ -41,7 +41,7 @@ export function WeekStripDay({ date, isSelected, onSelect }: WeekStripDayProps) 
       <Text
         variant={isToday ? 'label' : 'detail'}
         tone={isToday ? 'accent' : 'secondary'}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
         {formatWeekdayName(getWeekday(date), 'narrow')}
       </Text>
@@ -49,7 +49,7 @@ export function WeekStripDay({ date, isSelected, onSelect }: WeekStripDayProps) 
         <Text
           variant="numeral"
           tone={isToday && !isSelected ? 'accent' : 'text'}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         >
           {getDayOfMonth(date)}
         </Text>
