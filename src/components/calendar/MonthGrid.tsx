@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
+import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
 import {
   countMonthsBetween,
   getFirstWeekday,
@@ -12,7 +13,6 @@ import {
 import { DayCell } from './DayCell';
 import { useGridState } from './GridContext';
 import { WEEKDAY_ROW_HEIGHT } from './gridMetrics';
-import { WeekdayNames } from './WeekdayNames';
 
 /** Layout only. The library reads its theme once, so every color is drawn by the cells. */
 const GRID_THEME = {
@@ -45,7 +45,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   useLayoutEffect(() => {
     if (monthCount !== 0) addMonth(monthCount);
   }, [addMonth, monthCount]);
-  return <WeekdayNames />;
+  return <WeekdayNames height={WEEKDAY_ROW_HEIGHT} />;
 }
 
 type MonthGridProps = { initialMonth: Month; weekStart: WeekStart; height: number };

@@ -1,5 +1,5 @@
 import { use, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes } from '@/theme/tokens';
 import {
@@ -12,20 +12,19 @@ import {
   getMonth,
   getWeekRange,
   listDates,
-  listWeekdays,
   MAX_DATE,
   MIN_DATE,
   type LocalDate,
 } from '@domain/dates/localDate';
 
 import { useToday } from '../../clock';
-import { formatFullDate, formatMonthYear, formatWeekdayName } from '../../format';
+import { formatFullDate, formatMonthYear } from '../../format';
 import { WeekStartContext } from '../../WeekStartContext';
-import { Text } from '../Text';
 import { MonthPicker } from './MonthPicker';
 import { PickerCell } from './PickerCell';
 import { PickerGrid } from './PickerGrid';
 import { PickerPager } from './PickerPager';
+import { WeekdayNames } from './WeekdayNames';
 
 const CELL_COUNT = 6 * DAYS_PER_WEEK;
 
@@ -85,19 +84,7 @@ export function DayPicker({
       onStep={(step) => setMonth(getMonth(addMonths(firstDate, step)))}
       onTitlePress={() => setIsPickingMonth(true)}
     >
-      <View aria-hidden style={styles.weekdays}>
-        {listWeekdays(weekStart).map((weekday) => (
-          <Text
-            key={weekday}
-            variant="detail"
-            tone="secondary"
-            align="center"
-            style={styles.weekday}
-          >
-            {formatWeekdayName(weekday, 'narrow')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayNames />
       <PickerGrid
         label="Day"
         columnCount={DAYS_PER_WEEK}
@@ -108,7 +95,5 @@ export function DayPicker({
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row' },
-  weekday: { flex: 1 },
   day: { width: sizes.touchTarget, alignSelf: 'center' },
 });

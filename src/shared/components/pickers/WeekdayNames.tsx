@@ -1,19 +1,20 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectWeekStart } from '@/db/selectors/rows';
-import { useAppSelector } from '@/hooks/store';
-import { Text } from '@/shared/components/Text';
-import { formatWeekdayName } from '@/shared/format';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { listWeekdays } from '@domain/dates/localDate';
 
-import { WEEKDAY_ROW_HEIGHT } from './gridMetrics';
+import { formatWeekdayName } from '../../format';
+import { WeekStartContext } from '../../WeekStartContext';
+import { Text } from '../Text';
 
-/** Hidden from screen readers, because every cell names its weekday. */
-export function WeekdayNames() {
-  const weekStart = useAppSelector(selectWeekStart);
+type WeekdayNamesProps = { height?: number };
+
+/** Hidden from screen readers, because every cell below it names its date. */
+export function WeekdayNames({ height }: WeekdayNamesProps) {
+  const weekStart = use(WeekStartContext);
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, { height }]}>
       {listWeekdays(weekStart).map((weekday) => (
         <Text
           key={weekday}
@@ -31,6 +32,6 @@ export function WeekdayNames() {
 }
 
 const styles = StyleSheet.create({
-  row: { height: WEEKDAY_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
 });
