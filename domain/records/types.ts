@@ -37,7 +37,6 @@ export type RowsByTable = { [Table in TableName]: readonly Row<Table>[] };
 
 export type User = Row<'users'>;
 export type Vision = Row<'visions'>;
-export type VisionReview = Row<'vision_reviews'>;
 export type Goal = Row<'goals'>;
 export type Routine = Row<'routines'>;
 export type RoutineCheck = Row<'routine_checks'>;
