@@ -1,10 +1,13 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import notifee, { EventType } from '@notifee/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { router } from 'expo-router';
 import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 
 import { commitMutations } from '@/db/commitMutations';
 import { selectRows, selectUser } from '@/db/selectors/rows';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { toNotification } from '@/services/notifier/notifeeMapping';
 import { toLocalDate } from '@domain/dates/instant';
 import { putRow } from '@domain/records/mutations';
 import { TABLE_NAMES } from '@domain/records/tables';
@@ -15,6 +18,7 @@ import { buildSampleAccount } from '../../dev/sample/buildSampleAccount';
 import { buildDiaryEntry, buildTodo } from '../support/rows';
 import { listScreens } from '../support/screens';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('@/hooks/sync/useSyncSummary', () => ({
   useSyncSummary: jest.fn(jest.requireActual('@/hooks/sync/useSyncSummary').useSyncSummary),
 }));
@@ -88,6 +92,24 @@ test('Settings points to the system settings after a denial', async () => {
   await openPath('/settings');
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
+});
+
+test('a tapped reminder opens Today without fixing its date', async () => {
+  const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
+  const target = { kind: 'review', id: 'user', date: toLocalDate(new Date().toISOString()) };
+  const notification = toNotification({ id: 'review', title: 'Review', body: '', target });
+  await renderAccount();
+  await openPath('/?date=2026-03-02');
+  const [handleEvent] = onBackgroundEvent.mock.lastCall;
+  await act(() => handleEvent({ type: EventType.PRESS, detail: { notification } }));
+
+  expect(screen).toHavePathnameWithParams('/');
+});
+
+test('a change of time zone reloads the app', async () => {
+  await renderAccount([], { timeZoneMonitor: { hasChanged: () => true } });
+
+  await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
 });
 
 describe('overlays', () => {
