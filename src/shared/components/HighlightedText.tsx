@@ -1,8 +1,7 @@
-import { Fragment } from 'react';
-import { Text } from 'react-native';
-
 import { createStyles } from '@/theme/createStyles';
 import { findTermSpans } from '@domain/text/search';
+
+import { StyledSpans } from './StyledSpans';
 
 type HighlightedTextProps = {
   text: string;
@@ -13,18 +12,8 @@ type HighlightedTextProps = {
 /** Marks the matches in `text`. Render it inside a `Text`, whose style it inherits. */
 export function HighlightedText({ text, terms }: HighlightedTextProps) {
   const styles = useStyles();
-  const spans = terms.length > 0 ? findTermSpans(text, terms) : [];
-  return (
-    <>
-      {spans.map((span, index) => (
-        <Fragment key={span.start}>
-          {text.slice(spans[index - 1]?.end, span.start)}
-          <Text style={styles.match}>{text.slice(span.start, span.end)}</Text>
-        </Fragment>
-      ))}
-      {text.slice(spans.at(-1)?.end)}
-    </>
-  );
+  if (terms.length === 0) return text;
+  return <StyledSpans text={text} spans={findTermSpans(text, terms)} spanStyle={styles.match} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,6 +1,6 @@
-import { Fragment } from 'react';
 import { Text } from 'react-native';
 
+import { StyledSpans } from '@/shared/components/StyledSpans';
 import { createStyles } from '@/theme/createStyles';
 import type { TextSpan } from '@domain/text/search';
 
@@ -11,13 +11,7 @@ export function MarkedText({ text, spans }: MarkedTextProps) {
   const styles = useStyles();
   return (
     <Text>
-      {spans.map((span, index) => (
-        <Fragment key={span.start}>
-          {text.slice(spans[index - 1]?.end, span.start)}
-          <Text style={styles.mark}>{text.slice(span.start, span.end)}</Text>
-        </Fragment>
-      ))}
-      {text.slice(spans.at(-1)?.end)}
+      <StyledSpans text={text} spans={spans} spanStyle={styles.mark} />
     </Text>
   );
 }
