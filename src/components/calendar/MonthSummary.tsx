@@ -13,6 +13,7 @@ import { formatMonthName, formatNumber } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { getMonth, getMonthRange, type Month } from '@domain/dates/localDate';
 import { formatPercent, getPercent } from '@domain/progress/progress';
+import { pluralizeNoun } from '@domain/text/text';
 
 type MonthSummaryProps = { month: Month };
 
@@ -34,11 +35,11 @@ export function MonthSummary({ month }: MonthSummaryProps) {
           />
           <Stat
             value={formatNumber(totals.doneTodoCount)}
-            label={totals.doneTodoCount === 1 ? 'to-do done' : 'to-dos done'}
+            label={pluralizeNoun(totals.doneTodoCount, 'to-do done', 'to-dos done')}
           />
           <Stat
             value={formatNumber(totals.diaryEntryCount)}
-            label={totals.diaryEntryCount === 1 ? 'day written' : 'days written'}
+            label={pluralizeNoun(totals.diaryEntryCount, 'day written', 'days written')}
           />
         </View>
         <Divider />
