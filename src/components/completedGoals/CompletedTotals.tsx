@@ -3,6 +3,7 @@ import { useAppSelector } from '@/hooks/store';
 import { formatNumber } from '@/shared/format';
 import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { countOutcomes, type CompletedGoal } from '@domain/goals/completedGoals';
+import { pluralizeNoun } from '@domain/text/text';
 
 import { TotalsBanner } from './TotalsBanner';
 
@@ -23,7 +24,7 @@ export function CompletedTotals({ goals }: CompletedTotalsProps) {
       achievedCount={achieved}
       facts={[
         checkCount > 0 &&
-          `${formatNumber(checkCount)} ${checkCount === 1 ? 'check-off' : 'check-offs'} along the way`,
+          `${formatNumber(checkCount)} ${pluralizeNoun(checkCount, 'check-off')} along the way`,
         onTime > 0 && `${formatNumber(onTime)} finished by the deadline`,
       ].filter((fact) => fact !== false)}
     />
