@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Row } from '@domain/records/types';
-import { getFoldedText } from '@domain/search/matching';
+import { getFoldedText, omitRedundantExceptions } from '@domain/search/matching';
 import { matchesTerms } from '@domain/text/search';
 import { compareStrings } from '@domain/text/text';
 
@@ -27,7 +27,7 @@ function getSortKey(row: Row<ListedTable>): string {
 
 /** The searchable rows of one bucket, newest first. */
 const indexBucket = weakMapMemoize((bucket: Bucket<ListedTable>, table: ListedTable) =>
-  Object.values(bucket)
+  omitRedundantExceptions(Object.values(bucket))
     .filter((row) => !('cancelled' in row && row.cancelled))
     .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
     .map((row) => ({ table, row, foldedText: getFoldedText(row) }) as IndexEntry),
