@@ -22,7 +22,7 @@ const ENCODING_MESSAGE =
 const UTF_16_PATTERN = /\0[^\0]\0/;
 
 /** NUL padding, and the end-of-file mark that `copy` appends on Windows. */
-const PADDING = /[\0\cZ]/g;
+const PADDING = /\0|\cZ$/g;
 
 function decodeUtf8(bytes: Uint8Array): string {
   try {
