@@ -20,8 +20,9 @@ function fitSteps({ steps, adaptations }: SourceTodo, id: Id, existing: Todo | u
     const details = [due_date ? `Due ${due_date}` : '', ...step.paragraphs].filter((text) =>
       text.trim(),
     );
-    if (index < MAX_CHECKLIST_LENGTH)
+    if (index < MAX_CHECKLIST_LENGTH) {
       checklist.push({ id: deriveId(id, `step:${index}:${title}`), title, done });
+    }
     if (index >= MAX_CHECKLIST_LENGTH || title !== fullTitle || details.length > 0) {
       paragraphs.push([fullTitle, ...details].join('\n'));
       adaptations.add('What didn’t fit its checklist is in the note.');

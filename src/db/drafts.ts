@@ -17,11 +17,13 @@ export function parseDraft<Table extends TableName>(
   );
   const foreignKey = FOREIGN_KEYS[table];
   const parentId = foreignKey && getParentId(fields, foreignKey);
-  if (!parentId || selectRow(state, foreignKey.parentTable, parentId))
+  if (!parentId || selectRow(state, foreignKey.parentTable, parentId)) {
     return parseRow(table, fields);
+  }
 
-  if (foreignKey.onDelete === 'unlink')
+  if (foreignKey.onDelete === 'unlink') {
     return parseRow(table, { ...fields, [foreignKey.field]: null });
+  }
   return {
     ok: false,
     errors: { [foreignKey.field]: 'That one has been deleted. Choose another.' },

@@ -24,8 +24,9 @@ export function StartScreen() {
     setStep('routine');
   }
 
-  if (step === 'vision' || !vision)
+  if (step === 'vision' || !vision) {
     return <VisionStep vision={vision} onSaved={handleVisionSaved} />;
+  }
   if (step === 'goal' || !goal) {
     return (
       <GoalStep

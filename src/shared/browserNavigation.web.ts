@@ -19,8 +19,9 @@ export function useBrowserBackHandler(
 
     function handleNavigate(event: NavigateEvent) {
       const isUserTraversal = event.navigationType === 'traverse' && event.userInitiated;
-      if (!isUserTraversal || !event.cancelable || [...backListeners].at(-1) !== handleNavigate)
+      if (!isUserTraversal || !event.cancelable || [...backListeners].at(-1) !== handleNavigate) {
         return;
+      }
       const { key } = event.destination;
       event.preventDefault();
       handleBack(() => navigation.traverseTo(key));

@@ -39,8 +39,9 @@ test('a session is stored before it is shown', async () => {
   device = await TestDevice.start(server.url);
   const storedKeyCounts = [];
   device.runtime.store.subscribe(() => {
-    if (getStatus() === 'signedIn')
+    if (getStatus() === 'signedIn') {
       storedKeyCounts.push(device.storage.findKeys('"hasSession":true').length);
+    }
   });
 
   await signIn(user);

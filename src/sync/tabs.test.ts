@@ -131,8 +131,9 @@ test('no interleaving of commits, saves and syncs loses a row', async () => {
     for (const tab of tabs) await tab.sync();
     await flushTabs();
 
-    for (const tab of tabs)
+    for (const tab of tabs) {
       expect(tab.listRows('todos').map(({ id }) => id)).toEqual(expectedIds.sort());
+    }
   });
   await fc.assert(property, { seed: 1, numRuns: 40, endOnFailure: true });
 });

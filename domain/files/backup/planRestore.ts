@@ -77,8 +77,9 @@ function planExistingRow(
     const mutations = [putRow(table, restoredRow)];
     return { ...label, outcome: 'changed', reason, adaptations: [], mutations };
   }
-  if (listDifferences(saved).length > 0)
+  if (listDifferences(saved).length > 0) {
     return skipItem(label, 'You have changed it since, so your version stays.');
+  }
   return { ...label, outcome: 'unchanged', reason: null, adaptations: [], mutations: [] };
 }
 
@@ -100,8 +101,9 @@ export function* planRestore(text: string, context: ImportContext): Task<ImportP
     const parent = parentId ? findRow(parentId) : undefined;
     const label = { table, title: getTitle(row, parent), date: 'date' in row ? row.date : null };
     if (parentId && !parent) {
-      if (foreignKey.onDelete === 'cascade')
+      if (foreignKey.onDelete === 'cascade') {
         return skipItem(label, 'What it belongs to is missing from the backup.');
+      }
       row = { ...row, [foreignKey.field]: null };
     }
 

@@ -50,8 +50,9 @@ const DIALECTS: Record<'todoist' | 'ticktick' | 'spreadsheet', Dialect> = {
 function detectDialect({ headers, rows }: Table): keyof typeof DIALECTS {
   const hasColumns = (...columns: Column[]) =>
     columns.every((column) => headers.some((header) => header.column === column));
-  if (hasColumns('listName', 'isAllDay') || hasColumns('taskId', 'parentId', 'timeZone'))
+  if (hasColumns('listName', 'isAllDay') || hasColumns('taskId', 'parentId', 'timeZone')) {
     return 'ticktick';
+  }
   const hasContentColumn = headers.some(({ text }) => text.toLowerCase() === 'content');
   const hasTaskRows = rows.some(({ type }) => type?.toLowerCase() === 'task');
   return hasContentColumn && (hasTaskRows || hasColumns('type', 'indent'))
@@ -82,8 +83,9 @@ export function* planTable(text: string, context: ImportContext): Task<ImportPla
     mapItems(table.rows, (row) => dialect.readRow(row, readerContext)),
   );
   const todos = dialect.nestRows?.(rowTodos, table.rows) ?? rowTodos;
-  if (todos.length === 0)
+  if (todos.length === 0) {
     throw new ImportError('This file has headings, but no to-dos under them.');
+  }
 
   const items = yield* runSubtask(0.5, 1, planTodos(todos, context));
   return { format, items, notices: dialect.listNotices(table), ambiguousDate };

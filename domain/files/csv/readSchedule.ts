@@ -48,8 +48,9 @@ export function readDueDate(todo: SourceTodo, text: string, context: ReaderConte
   if (text === '') return;
   const cell = parseDateCell(text, context);
   if (!cell) return readPhrase(todo, 'Date', text, context);
-  if (cell.epochMs !== undefined && cell.time !== '00:00')
+  if (cell.epochMs !== undefined && cell.time !== '00:00') {
     return setDueInstant(todo, cell.epochMs, context.deviceZone);
+  }
 
   todo.fields.due_date = cell.date;
   // Spreadsheets append midnight to a plain date.

@@ -37,8 +37,9 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
       ? inferMidnightDate(epochMs)
       : getWallDate(toWallTime(epochMs, zone ?? context.deviceZone));
   fields.due_date = sourceDate;
-  if (!isAllDay)
+  if (!isAllDay) {
     setDueInstant(todo, epochMs, zone && isTrue(row.isFloating) ? zone : context.deviceZone);
+  }
 
   readRepeat(todo, row.repeat ?? '', context);
   shiftTodoRule(todo, sourceDate);
@@ -47,8 +48,9 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
     .flatMap((duration) => parseDurationSeconds(duration) ?? [])
     .map((seconds) => Math.round(Math.abs(seconds) / 60));
   if (!isAllDay) fields.remind_min = chooseReminder(leadMinutes, adaptations);
-  else if (leadMinutes.length > 0)
+  else if (leadMinutes.length > 0) {
     adaptations.add('A reminder needs a time of day, so it has none.');
+  }
 }
 
 export function readTickTickRow(row: TableRow, context: ReaderContext): SourceTodo {

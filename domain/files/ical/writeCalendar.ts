@@ -68,8 +68,9 @@ function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): 
 function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[]): string[] {
   const overrides = exceptions.filter(({ cancelled }) => !cancelled);
   // An override outlives the rule of its series as an event of its own.
-  if (event.rrule === null)
+  if (event.rrule === null) {
     return [event, ...overrides].map((row) => writeEvent({ ...row, series_id: null }, []));
+  }
 
   const buildReference = (name: string, exception: CalendarEvent) =>
     buildTimeProperty(name, exception.original_date ?? exception.date, event.start_time);

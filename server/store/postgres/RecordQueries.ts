@@ -77,8 +77,9 @@ export class RecordQueries {
       const applied = new Set(userIds.map((userId) => requestsByUser.get(userId)));
       return requests.map((request) => applied.has(request));
     } catch (error) {
-      if (!(error instanceof DatabaseError && INVALID_DATA_CODE.test(error.code ?? '')))
+      if (!(error instanceof DatabaseError && INVALID_DATA_CODE.test(error.code ?? ''))) {
         throw error;
+      }
       // Each is then retried alone, so that only the invalid commit fails.
       if (requests.length > 1) return requests.map(() => false);
       throw new InvalidDataError('PostgreSQL refused a record', { cause: error });

@@ -30,8 +30,9 @@ export function DayRoutinesFold({ date }: DayRoutinesFoldProps) {
   const [unfoldedDate, setUnfoldedDate] = useState<LocalDate | null>(null);
 
   if (routineCount === 0) return null;
-  if (routineCount <= MAX_UNFOLDED_COUNT || unfoldedDate === date)
+  if (routineCount <= MAX_UNFOLDED_COUNT || unfoldedDate === date) {
     return <DayRoutines date={date} />;
+  }
   return (
     <Section title="Routines">
       <Card variant="flush">

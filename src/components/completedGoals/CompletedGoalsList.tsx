@@ -44,8 +44,9 @@ export function CompletedGoalsList({ filter, isSearching, onAction }: CompletedG
   const { matchingGoals, visibleGoals, terms } = filter;
 
   function renderGoal(goal: CompletedGoal) {
-    if (!isSearching && goal === visibleGoals[0] && goal.status === 'achieved')
+    if (!isSearching && goal === visibleGoals[0] && goal.status === 'achieved') {
       return <FeaturedGoal goal={goal} />;
+    }
     return (
       <CompletedGoalRow
         goal={goal}

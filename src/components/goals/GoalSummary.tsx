@@ -62,8 +62,9 @@ function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat
 
   const dayCount = countDaysBetween(today, goal.deadline);
   if (dayCount === 0) return { value: 'Due', label: 'today', tone: 'accent' };
-  if (dayCount < 0)
+  if (dayCount < 0) {
     return { value: `${formatNumber(-dayCount)} d`, label: 'Overdue', tone: 'danger' };
+  }
   return { value: formatNumber(dayCount), label: pluralizeNoun(dayCount, 'day left', 'days left') };
 }
 

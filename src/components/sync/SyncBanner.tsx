@@ -77,8 +77,9 @@ function useBanner(): BannerBarProps | undefined {
 
 function describeRejections(rejectedOps: readonly RejectedOp[]): string {
   const [rejected] = rejectedOps;
-  if (!rejected || rejectedOps.length > 1)
+  if (!rejected || rejectedOps.length > 1) {
     return `${rejectedOps.length} changes couldn’t be saved.`;
+  }
 
   const { recordName, title } = describeRejectedOp(rejected.op);
   const subject = title ? `“${title}”` : `your ${recordName.toLowerCase()}`;

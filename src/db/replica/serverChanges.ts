@@ -22,8 +22,9 @@ const MAX_REJECTED_OPS = 1000;
 export function applyPage(replica: Replica, page: PullResponse): Replica {
   const { sync } = replica;
   // An idle poll keeps the same state, and so causes no storage write.
-  if (page.changes.length === 0 && page.cursor === sync.cursor && !sync.missingRowsCause)
+  if (page.changes.length === 0 && page.cursor === sync.cursor && !sync.missingRowsCause) {
     return replica;
+  }
 
   const isQueueEmpty = sync.queue.length === 0;
   const serverStamp = page.changes.reduce(

@@ -21,8 +21,9 @@ export function useAdjacentMonths(month: Month): void {
     let timer = setTimeout(runTick, START_DELAY_MS);
 
     function runTick() {
-      for (const date of dates.splice(0, DATES_PER_TICK))
+      for (const date of dates.splice(0, DATES_PER_TICK)) {
         selectDayContents(store.getState(), date, today);
+      }
       if (dates.length > 0) timer = setTimeout(runTick, 0);
     }
 

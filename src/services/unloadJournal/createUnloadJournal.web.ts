@@ -14,8 +14,9 @@ export function createUnloadJournal(): UnloadJournal | undefined {
       window.addEventListener('pagehide', () => {
         writeEntry();
         // Chromium reports the page as hidden only after this event, which commits delayed edits.
-        if (!document.hidden)
+        if (!document.hidden) {
           document.addEventListener('visibilitychange', writeEntry, { once: true });
+        }
       });
       // A page that returns from the back/forward cache finishes its own write.
       window.addEventListener('pageshow', () => localStorage.removeItem(pageKey));
