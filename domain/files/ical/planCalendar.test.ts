@@ -350,6 +350,13 @@ describe('an override with RANGE=THISANDFUTURE', () => {
     );
   });
 
+  test('is reverted by a second import without it', () => {
+    const account = new ImportAccount();
+    account.importFile(buildCalendarText(SERIES, MOVE));
+    const result = account.importFile(buildCalendarText(SERIES));
+    expect(listSchedule(result)).toEqual(listSchedule(importCalendar([SERIES])));
+  });
+
   test('ends the series if it is cancelled', () => {
     const result = importCalendar([SERIES, buildVevent(RANGE, 'STATUS:CANCELLED')]);
     expect(listSchedule(result)).toEqual(['2027-02-01 10:00-11:00', '2027-02-08 10:00-11:00']);

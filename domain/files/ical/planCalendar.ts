@@ -16,7 +16,7 @@ import { getText, parseBlock, splitCalendar, type Block, type Component } from '
 import { isCancelled, readEvent } from './readEvent';
 import { readTodo } from './readTodo';
 import { MAX_SEGMENT_COUNT } from './segments';
-import { readSeries, type EventGroup } from './sourceSeries';
+import { getPartId, readSeries, type EventGroup } from './sourceSeries';
 import { createZones, toZone, type Zones } from './times';
 
 type EventContext = ImportContext & {
@@ -59,11 +59,19 @@ function groupEvents(components: readonly Component[]): EventGroup[] {
   });
 }
 
+/** The ids that the segments of every stored part of the event `id` can have. */
+function listSegmentIds(id: Id, existingRows: RowIndex<'events'>): Id[] {
+  const partIds: Id[] = [];
+  for (let partId = id; existingRows.has(partId); partId = getPartId(id, partIds.length)) {
+    partIds.push(partId);
+  }
+  return partIds.flatMap((partId) =>
+    Array.from({ length: MAX_SEGMENT_COUNT }, (_, index) => getSegmentId(partId, index)),
+  );
+}
+
 /** The rows of an earlier import of the event `id` that `rows` leave without a date. */
 function listObsoleteIds(id: Id, rows: readonly EventInput[], context: EventContext): Id[] {
-  const segmentIds = Array.from({ length: MAX_SEGMENT_COUNT }, (_, index) =>
-    getSegmentId(id, index),
-  );
   const exceptionIds = rows.flatMap(({ id: seriesId, rrule, date }) =>
     (context.exceptionsBySeries.get(seriesId) ?? [])
       .filter(
@@ -72,7 +80,7 @@ function listObsoleteIds(id: Id, rows: readonly EventInput[], context: EventCont
       )
       .map((exception) => exception.id),
   );
-  return [...segmentIds, ...exceptionIds].filter(
+  return [...listSegmentIds(id, context.existingRows), ...exceptionIds].filter(
     (rowId) => context.existingRows.has(rowId) && !rows.some((row) => row.id === rowId),
   );
 }

@@ -32,6 +32,11 @@ export function getOccurrence({ event, startDate }: SourceSeries, date: LocalDat
   return { ...event, start: { ...event.start, wallTime } };
 }
 
+/** The id of one of the consecutive series into which RANGE overrides split the series `id`. */
+export function getPartId(id: Id, index: number): Id {
+  return index === 0 ? id : deriveId(id, `part:${index}`);
+}
+
 /** Starts a new series on each date of `rangeOverrides`, and ends the one before it. */
 function splitSeries(
   series: SourceSeries,
@@ -41,7 +46,7 @@ function splitSeries(
   const starts = [...new Map([[series.startDate, series.event], ...rangeOverrides])].sort(
     ([left], [right]) => compareStrings(left, right),
   );
-  return starts.flatMap(([startDate, event], index) => {
+  const parts = starts.flatMap(([startDate, event], index) => {
     if (!event) return [];
 
     const nextStart = starts[index + 1]?.[0];
@@ -51,9 +56,9 @@ function splitSeries(
     const overrides = [...series.overrides].filter(
       ([date]) => (index === 0 || date >= startDate) && (!nextStart || date < nextStart),
     );
-    const id = index === 0 ? series.id : deriveId(series.id, `from:${startDate}`);
-    return { id, startDate, event, rule: parseRule(rule), overrides: new Map(overrides) };
+    return { startDate, event, rule: parseRule(rule), overrides: new Map(overrides) };
   });
+  return parts.map((part, index) => ({ ...part, id: getPartId(series.id, index) }));
 }
 
 /** `event` was read from `main`. Each RANGE=THISANDFUTURE override begins a further series. */
