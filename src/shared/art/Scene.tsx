@@ -5,9 +5,9 @@ import { ART_PALETTES } from '@/theme/artPalettes';
 import { applyOpacity } from '@/theme/colors';
 import type { VisionColor } from '@domain/records/constants';
 
-import { Gradient } from '../components/Gradient';
 import { SceneDrawing } from './SceneDrawing';
 import { getSceneKind, type SceneKind } from './sceneGeometry';
+import { Gradient } from '../components/Gradient';
 
 const STROKE_SCALES = { cover: 1, banner: 0.8, hero: 0.6 };
 
