@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
-import { selectDayGroups } from '@/db/selectors/routines';
+import { selectDayRoutineCount } from '@/db/selectors/routines';
 import { useDayCompletion } from '@/hooks/routines/useDayCompletion';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -24,9 +24,7 @@ type DayRoutinesFoldProps = { date: LocalDate };
 export function DayRoutinesFold({ date }: DayRoutinesFoldProps) {
   const today = useToday();
   const completion = useDayCompletion(date);
-  const routineCount = useAppSelector(
-    (state) => Object.values(selectDayGroups(state, date, today)).flat().length,
-  );
+  const routineCount = useAppSelector((state) => selectDayRoutineCount(state, date, today));
   const [unfoldedDate, setUnfoldedDate] = useState<LocalDate | null>(null);
 
   if (routineCount === 0) return null;

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import {
   getMonth,
-  listMonths,
+  isInRange,
   type DateRange,
   type LocalDate,
   type Month,
@@ -62,7 +62,11 @@ export const selectCheckedRoutines = createSelector(
   (logs, date) => logs.filter((log) => isCheckedOn(log, date)).map(({ routine }) => routine),
 );
 
-/** The entries of every month that `range` touches. Compare the result with `shallowEqual`. */
+/** The entries in `range`, oldest first. Compare the result with `shallowEqual`. */
 export function selectRangeDiaryEntries(state: RootState, range: DateRange): DiaryEntry[] {
-  return listMonths(range).flatMap((month) => selectMonthDiaryEntries(state, month));
+  return Object.keys(state.records.diary_entries)
+    .filter((month) => month >= getMonth(range.start) && month <= getMonth(range.end))
+    .sort()
+    .flatMap((month) => selectMonthDiaryEntries(state, month))
+    .filter((entry) => isInRange(entry.date, range));
 }

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { groupBy, sumBy } from '@domain/collections';
-import { getMonth, isInRange } from '@domain/dates/localDate';
+import { isInRange } from '@domain/dates/localDate';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import type { DeletionCounts } from '@domain/goals/deletion';
 import type { Id } from '@domain/records/ids';
@@ -10,7 +10,7 @@ import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import { getActiveRange } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
-import { selectMonthDiaryEntries } from './diary';
+import { selectRangeDiaryEntries } from './diary';
 import { selectGoalLogs, selectGoalRoutines } from './routines';
 import { selectBucketRows } from './rows';
 
@@ -59,13 +59,7 @@ export function selectLinkedTodos(state: RootState, goalId: Id): Todo[] {
 
 /** The entries from the goal's start to its completion, newest first. */
 export function selectGoalDiaryEntries(state: RootState, goal: CompletedGoal): DiaryEntry[] {
-  const range = getActualRange(goal);
-  return Object.keys(state.records.diary_entries)
-    .filter((month) => month >= getMonth(range.start) && month <= getMonth(range.end))
-    .sort()
-    .flatMap((month) => selectMonthDiaryEntries(state, month))
-    .filter((entry) => isInRange(entry.date, range))
-    .reverse();
+  return selectRangeDiaryEntries(state, getActualRange(goal)).reverse();
 }
 
 /** Counts `goals` themselves and every row that depends on them. */
