@@ -30,7 +30,7 @@ type RecordListProps<Item> = {
   emptyPrompt: { art: EmptyArtKind; title: string; message: string; actionLabel: string };
 };
 
-/** The searchable list behind a row of Info, as a whole screen. */
+/** The searchable list that a row of Info opens, as a whole screen. */
 export function RecordList<Item>({
   title,
   items,

@@ -12,7 +12,7 @@ import { classifyFailure } from './classifyFailure';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-/** A captive portal also answers 200, so a success is recognized by its body or exact status. */
+/** A captive portal also returns 200, so a success is recognized by its body or exact status. */
 type ResponseCheck = (response: AxiosResponse) => boolean;
 
 const isEmptySuccess: ResponseCheck = ({ status }) => status === 202 || status === 204;

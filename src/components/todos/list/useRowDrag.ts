@@ -46,7 +46,7 @@ function countPassedRows(list: ListHandle, todos: readonly Todo[], todo: Todo, f
   return count;
 }
 
-/** Dragging within a section. The rows make room during the drag, and only the drop writes. */
+/** Dragging within a section. Rows are reordered during the drag, and only the drop writes. */
 export function useRowDrag(
   listRef: RefObject<ListHandle | null>,
   savedSections: readonly TodoSection[],
