@@ -17,14 +17,14 @@ import {
   type LocalDate,
 } from '@domain/dates/localDate';
 
-import { useToday } from '../../clock';
-import { formatFullDate, formatMonthYear } from '../../format';
-import { WeekStartContext } from '../../WeekStartContext';
 import { MonthPicker } from './MonthPicker';
 import { PickerCell } from './PickerCell';
 import { PickerGrid } from './PickerGrid';
 import { PickerPager } from './PickerPager';
 import { WeekdayNames } from './WeekdayNames';
+import { useToday } from '../../clock';
+import { formatFullDate, formatMonthYear } from '../../format';
+import { WeekStartContext } from '../../WeekStartContext';
 
 const CELL_COUNT = 6 * DAYS_PER_WEEK;
 
