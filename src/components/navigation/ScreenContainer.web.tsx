@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 
 import type { ScreenContainerProps } from './ScreenContainer';
 import { useKeyboardFocus } from './useKeyboardFocus';
+import { useScrollReplay } from './useScrollReplay';
 
 export function useIsScreenHidden(): boolean {
   return !useIsFocused();
@@ -11,9 +12,14 @@ export function useIsScreenHidden(): boolean {
 export function ScreenContainer({ children }: ScreenContainerProps) {
   const isFocused = useIsFocused();
   const handleFocus = useKeyboardFocus(isFocused);
+  const handleScroll = useScrollReplay(isFocused);
   const contentVisibility = isFocused ? 'visible' : 'hidden';
   return (
-    <div onFocus={handleFocus} style={{ ...CONTAINER_STYLE, contentVisibility }}>
+    <div
+      onFocus={handleFocus}
+      onScrollCapture={handleScroll}
+      style={{ ...CONTAINER_STYLE, contentVisibility }}
+    >
       {children}
     </div>
   );
