@@ -1,8 +1,8 @@
 import { cacheAppFiles } from '@/services/cacheAppFiles';
-import { startApp } from '@/startApp';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createPlatformServices } from '@/services/createPlatformServices';
 import { parseApiUrl } from '@/services/parseApiUrl';
+import { startApp } from '@/startApp';
 
 // Only a browser has a location. Its origin is the default there.
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin);

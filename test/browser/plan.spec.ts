@@ -1,7 +1,7 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
-import { getButton, getVisibleText } from './support/locators';
 import { buildGoalRows, readGoal } from './support/goals';
+import { getButton, getVisibleText } from './support/locators';
 import { buildTodo, buildVision } from '../support/rows';
 
 /** Seeds an active goal at 9 of 10 checks, with one open to-do. */
