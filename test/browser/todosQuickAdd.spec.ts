@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton, getCheckbox } from './support/locators';
 import { addTodo, expectList, expectServerTodos, getQuickAdd } from './support/todos';
 import { buildGoal, buildTodo, buildVision } from '../support/rows';
@@ -89,6 +89,25 @@ test('a long list scrolls to the new to-do', async ({ page, account, openApp }) 
   await addTodo(page, 'Newest');
 
   await expect(getCheckbox(page, 'Newest')).toBeInViewport({ ratio: 1 });
+});
+
+test('a new to-do is revealed below rows whose heights were misestimated', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todos = Array.from({ length: 170 }, (_, index) =>
+    buildTodo({
+      title: `Item ${'word '.repeat((index * 7) % 13)}`,
+      priority: ['none', 'low', 'high'][index % 3],
+      due_date: index % 4 === 0 ? TODAY : '2027-01-05',
+    }),
+  );
+  await account.client.pushRows({ todos });
+  await openApp('/todos');
+  await addTodo(page, 'Newest');
+
+  await expect(getCheckbox(page, 'Newest')).toBeInViewport();
 });
 
 test('pasted lines are offered as one to-do each', async ({ page, openApp }) => {

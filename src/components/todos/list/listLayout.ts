@@ -7,6 +7,9 @@ const EDGE_MARGIN = 12;
 /** Farther from the viewport, a row's frame may be an estimate. */
 const MEASURED_DISTANCE = 150;
 
+/** A long jump can miss its row, because measuring the rows there changes every estimate. */
+const MAX_JUMP_COUNT = 4;
+
 export type ListHandle = CardListRef<Todo>;
 
 /** `top` is relative to the top of the list's viewport. */
@@ -38,15 +41,17 @@ export function scrollListBy(list: ListHandle, distance: number): void {
 }
 
 /** Scrolls no farther than it must, because the list renders each row that it passes. */
-export function revealRow(list: ListHandle | null, todoId: Id): void {
+export function revealRow(list: ListHandle | null, todoId: Id, jumpCount = 0): void {
   const frame = list && getRowFrame(list, todoId);
-  if (!frame) return;
+  if (!frame || jumpCount === MAX_JUMP_COUNT) return;
 
   const overflow = getOverflow(list, frame);
   if (Math.abs(overflow) <= MEASURED_DISTANCE) return scrollListBy(list, overflow);
-  void list.scrollToIndex({
-    index: findRowIndex(list, todoId),
-    viewPosition: overflow > 0 ? 1 : 0,
-    viewOffset: Math.sign(overflow) * EDGE_MARGIN,
-  });
+  void list
+    .scrollToIndex({
+      index: findRowIndex(list, todoId),
+      viewPosition: overflow > 0 ? 1 : 0,
+      viewOffset: Math.sign(overflow) * EDGE_MARGIN,
+    })
+    .then(() => revealRow(list, todoId, jumpCount + 1));
 }
