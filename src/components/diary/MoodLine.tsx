@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-
 import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 

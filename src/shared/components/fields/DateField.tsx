@@ -10,7 +10,6 @@ import { useToday } from '../../clock';
 import { formatRelativeDay } from '../../format';
 import { DateSheet, type DateSheetProps } from '../pickers/DateSheet';
 
-
 type DateFieldProps = FieldProps &
   ClearableProps<LocalDate> &
   Pick<DateSheetProps, 'value' | 'shortcuts' | 'minDate' | 'maxDate'> & { placeholder?: string };
