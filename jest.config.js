@@ -14,12 +14,12 @@ const NATIVE_PACKAGES = [
   '@?(expo|react-native)[\\w-]*',
   '@bugsnag',
   '@gorhom',
+  '@lucide',
   '@notifee',
   '@reduxjs',
   '@shopify',
   'axios',
   'immer',
-  'lucide-react-native',
   'react-redux',
   'standard-navigation',
 ];

@@ -1,5 +1,5 @@
+import Upload from '@lucide/icons/icons/upload';
 import { router } from 'expo-router';
-import Upload from 'lucide-react-native/icons/upload';
 
 import { PRIVACY_SECTIONS } from '@/components/settings/privacySections';
 import { VERSION_LABEL } from '@/components/settings/version';

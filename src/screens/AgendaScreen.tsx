@@ -1,5 +1,5 @@
+import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState } from 'react';
 
 import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';

@@ -1,6 +1,6 @@
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 

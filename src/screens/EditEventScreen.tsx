@@ -1,7 +1,7 @@
+import Copy from '@lucide/icons/icons/copy';
+import Trash from '@lucide/icons/icons/trash';
 import { dequal } from 'dequal/lite';
 import { router, useLocalSearchParams } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { EventEditor } from '@/components/events/EventEditor';

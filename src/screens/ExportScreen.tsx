@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import Archive from '@lucide/icons/icons/archive';
 
 import { ExportRow } from '@/components/files/ExportRow';
 import { selectIsAccountLoaded } from '@/db/selectors/account';

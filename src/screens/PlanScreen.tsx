@@ -1,7 +1,7 @@
+import Plus from '@lucide/icons/icons/plus';
+import Sparkle from '@lucide/icons/icons/sparkle';
+import Target from '@lucide/icons/icons/target';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Sparkle from 'lucide-react-native/icons/sparkle';
-import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 
 import { GoalActionSheet, type GoalAction } from '@/components/goals/GoalActionSheet';

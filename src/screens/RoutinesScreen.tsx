@@ -1,5 +1,5 @@
+import Plus from '@lucide/icons/icons/plus';
 import { router, useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 

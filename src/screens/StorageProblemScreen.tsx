@@ -1,5 +1,5 @@
-import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
+import CircleArrowUp from '@lucide/icons/icons/circle-arrow-up';
+import HardDrive from '@lucide/icons/icons/hard-drive';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import Sun from 'lucide-react-native/icons/sun';
+import Sun from '@lucide/icons/icons/sun';
 
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { DayCelebration } from '@/components/today/DayCelebration';

@@ -1,8 +1,8 @@
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import List from '@lucide/icons/icons/list';
+import Undo from '@lucide/icons/icons/undo-2';
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import List from 'lucide-react-native/icons/list';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useToday } from '@/shared/clock';

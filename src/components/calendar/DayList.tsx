@@ -1,8 +1,8 @@
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
+import Feather from '@lucide/icons/icons/feather';
+import ListTodo from '@lucide/icons/icons/list-todo';
+import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Feather from 'lucide-react-native/icons/feather';
-import ListTodo from 'lucide-react-native/icons/list-todo';
-import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState } from 'react';
 
 import { useDayItems } from '@/hooks/calendar/useDayItems';

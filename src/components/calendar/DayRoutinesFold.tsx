@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useState } from 'react';
 
 import { selectDayRoutineCount } from '@/db/selectors/routines';

@@ -1,4 +1,4 @@
-import Flag from 'lucide-react-native/icons/flag';
+import Flag from '@lucide/icons/icons/flag';
 
 import { Icon } from '@/shared/components/Icon';
 import { useTheme } from '@/theme/ThemeProvider';

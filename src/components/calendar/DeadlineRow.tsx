@@ -1,5 +1,5 @@
+import Flag from '@lucide/icons/icons/flag';
 import { router } from 'expo-router';
-import Flag from 'lucide-react-native/icons/flag';
 
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useToday } from '@/shared/clock';

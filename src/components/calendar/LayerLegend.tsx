@@ -1,5 +1,5 @@
-import Circle from 'lucide-react-native/icons/circle';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Circle from '@lucide/icons/icons/circle';
+import EyeOff from '@lucide/icons/icons/eye-off';
 
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow, type ChipRowProps } from '@/shared/components/ChipRow';

@@ -1,6 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Sparkle from 'lucide-react-native/icons/sparkle';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Sparkle from '@lucide/icons/icons/sparkle';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/shared/components/Card';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';

@@ -1,5 +1,5 @@
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
+import Download from '@lucide/icons/icons/download';
+import Share from '@lucide/icons/icons/share';
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, type View } from 'react-native';
 

@@ -1,6 +1,6 @@
-import Repeat from 'lucide-react-native/icons/repeat';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Share from 'lucide-react-native/icons/share';
+import Repeat from '@lucide/icons/icons/repeat';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Share from '@lucide/icons/icons/share';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
-import Feather from 'lucide-react-native/icons/feather';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Feather from '@lucide/icons/icons/feather';
+import Pencil from '@lucide/icons/icons/pencil';
 
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';

@@ -1,5 +1,5 @@
+import Check from '@lucide/icons/icons/check';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import { shallowEqual } from 'react-redux';
 
 import { selectLinkedTodos } from '@/db/selectors/goalHistory';

@@ -1,4 +1,4 @@
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from '@lucide/icons/icons/repeat';
 import { StyleSheet } from 'react-native';
 
 import { selectCompletedGoals } from '@/db/selectors/goals';

@@ -1,6 +1,6 @@
+import Feather from '@lucide/icons/icons/feather';
+import PenLine from '@lucide/icons/icons/pen-line';
 import { router } from 'expo-router';
-import Feather from 'lucide-react-native/icons/feather';
-import PenLine from 'lucide-react-native/icons/pen-line';
 
 import { selectDiaryEntry } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';

@@ -1,8 +1,8 @@
+import CalendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
+import CalendarSearch from '@lucide/icons/icons/calendar-search';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { selectDiaryEntry } from '@/db/selectors/diary';

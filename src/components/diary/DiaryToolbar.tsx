@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Check from '@lucide/icons/icons/check';
+import ClockPlus from '@lucide/icons/icons/clock-plus';
 import { View } from 'react-native';
 
 import { useSaveStatus } from '@/hooks/diary/useSaveStatus';

@@ -1,5 +1,5 @@
+import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import SquareCheck from '@lucide/icons/icons/square-check';
 
 import { selectCheckedRoutines } from '@/db/selectors/diary';
 import { selectDayOccurrences } from '@/db/selectors/events';

@@ -1,8 +1,8 @@
+import CalendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
+import Copy from '@lucide/icons/icons/copy';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
-import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { useEventActions } from '@/hooks/events/useEventActions';

@@ -1,4 +1,4 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
 
 import { selectOccurrences } from '@/db/selectors/events';
 import { useAppSelector } from '@/hooks/store';

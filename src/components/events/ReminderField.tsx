@@ -1,4 +1,4 @@
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { useState } from 'react';
 
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';

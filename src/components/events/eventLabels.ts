@@ -1,8 +1,8 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Bell from '@lucide/icons/icons/bell';
+import Calendar from '@lucide/icons/icons/calendar';
+import CalendarRange from '@lucide/icons/icons/calendar-range';
+import MapPin from '@lucide/icons/icons/map-pin';
+import Repeat from '@lucide/icons/icons/repeat';
 
 import {
   formatDateRange,

@@ -1,6 +1,6 @@
+import Download from '@lucide/icons/icons/download';
+import Upload from '@lucide/icons/icons/upload';
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
-import Upload from 'lucide-react-native/icons/upload';
 
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';

@@ -1,8 +1,8 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Upload from 'lucide-react-native/icons/upload';
+import BookOpen from '@lucide/icons/icons/book-open';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Upload from '@lucide/icons/icons/upload';
 import { ActivityIndicator } from 'react-native';
 
 import { selectEventCount } from '@/db/selectors/events';

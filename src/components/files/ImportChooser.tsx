@@ -1,7 +1,7 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import ArchiveArrowUp from '@lucide/icons/icons/archive-arrow-up';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import FolderOpen from '@lucide/icons/icons/folder-open';
+import ListChecks from '@lucide/icons/icons/list-checks';
 
 import { selectIsAccountLoaded } from '@/db/selectors/account';
 import { useAppSelector } from '@/hooks/store';
@@ -34,7 +34,7 @@ const SOURCES = [
   {
     title: 'A Waylight backup',
     meta: 'A .json file from this account or another',
-    icon: ArchiveRestore,
+    icon: ArchiveArrowUp,
     tone: 'diary',
   },
 ] as const;

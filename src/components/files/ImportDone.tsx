@@ -1,5 +1,5 @@
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { router } from 'expo-router';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet } from 'react-native';
 
 import type { ImportResult } from '@/hooks/files/useImport';

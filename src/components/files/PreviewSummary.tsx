@@ -1,4 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
+import FileText from '@lucide/icons/icons/file-text';
 import { View } from 'react-native';
 
 import type { Preview } from '@/hooks/files/useImport';

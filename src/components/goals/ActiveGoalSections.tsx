@@ -1,4 +1,4 @@
-import Moon from 'lucide-react-native/icons/moon';
+import Moon from '@lucide/icons/icons/moon';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';

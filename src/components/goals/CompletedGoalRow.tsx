@@ -1,6 +1,6 @@
+import Moon from '@lucide/icons/icons/moon';
+import Trophy from '@lucide/icons/icons/trophy';
 import { router } from 'expo-router';
-import Moon from 'lucide-react-native/icons/moon';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ComponentProps } from 'react';
 
 import { selectGoalVision } from '@/db/selectors/goals';

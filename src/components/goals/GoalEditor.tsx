@@ -1,5 +1,5 @@
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
 import { useGoalForm } from '@/hooks/goals/useGoalForm';

@@ -1,5 +1,5 @@
+import Pencil from '@lucide/icons/icons/pencil';
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

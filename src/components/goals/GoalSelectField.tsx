@@ -1,4 +1,4 @@
-import Target from 'lucide-react-native/icons/target';
+import Target from '@lucide/icons/icons/target';
 
 import { selectGoals } from '@/db/selectors/goals';
 import { selectVisions } from '@/db/selectors/visions';

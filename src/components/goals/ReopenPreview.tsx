@@ -1,4 +1,4 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { shallowEqual } from 'react-redux';
 
 import { selectDraftLogs } from '@/db/selectors/goalHistory';

@@ -1,4 +1,4 @@
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from '@lucide/icons/icons/repeat';
 
 import { Card } from '@/shared/components/Card';
 import { FieldFrame } from '@/shared/components/fields/FieldFrame';

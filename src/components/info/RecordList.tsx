@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';

@@ -1,11 +1,11 @@
+import type { LucideIconData } from '@lucide/icons';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Feather from '@lucide/icons/icons/feather';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Repeat from '@lucide/icons/icons/repeat';
+import Sparkle from '@lucide/icons/icons/sparkle';
+import Target from '@lucide/icons/icons/target';
 import type { Href } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Feather from 'lucide-react-native/icons/feather';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Sparkle from 'lucide-react-native/icons/sparkle';
-import Target from 'lucide-react-native/icons/target';
 
 import type { ListedTable } from '@/db/selectors/search';
 import type { VisionColor } from '@domain/records/constants';
@@ -13,7 +13,7 @@ import type { VisionColor } from '@domain/records/constants';
 type ListDescriptor = {
   label: string;
   description: string;
-  icon: LucideIcon;
+  icon: LucideIconData;
   color: VisionColor;
   href: Href;
 };

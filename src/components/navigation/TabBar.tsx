@@ -1,10 +1,10 @@
+import type { LucideIconData } from '@lucide/icons';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import LibraryBig from '@lucide/icons/icons/library-big';
+import Mountain from '@lucide/icons/icons/mountain';
+import Settings from '@lucide/icons/icons/settings';
+import Sun from '@lucide/icons/icons/sun';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Settings from 'lucide-react-native/icons/settings';
-import Sun from 'lucide-react-native/icons/sun';
 import { Platform, View } from 'react-native';
 
 import { Gradient } from '@/shared/components/Gradient';
@@ -21,7 +21,7 @@ import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 // VoiceOver has no tab trait.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-type Tab = { routeName: string; label: string; icon: LucideIcon };
+type Tab = { routeName: string; label: string; icon: LucideIconData };
 
 const TABS: Tab[] = [
   { routeName: 'index', label: 'Today', icon: Sun },

@@ -1,5 +1,5 @@
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

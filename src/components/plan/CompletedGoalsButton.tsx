@@ -1,5 +1,5 @@
+import Trophy from '@lucide/icons/icons/trophy';
 import { router } from 'expo-router';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useId } from 'react';
 
 import { selectCompletedGoals } from '@/db/selectors/goals';

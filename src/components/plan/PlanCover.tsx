@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/shared/components/Icon';

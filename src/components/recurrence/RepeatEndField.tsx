@@ -1,4 +1,4 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarCheck from '@lucide/icons/icons/calendar-check';
 import { useState } from 'react';
 
 import { useToday } from '@/shared/clock';

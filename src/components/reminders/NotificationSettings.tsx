@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellOff from '@lucide/icons/icons/bell-off';
 
 import { selectUser } from '@/db/selectors/rows';
 import { useReminderEngine } from '@/hooks/reminders/useReminderEngine';

@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellOff from '@lucide/icons/icons/bell-off';
 
 import { useReminderState } from '@/hooks/reminders/useReminderEngine';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';

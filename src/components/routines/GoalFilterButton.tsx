@@ -1,4 +1,4 @@
-import ListFilter from 'lucide-react-native/icons/list-filter';
+import ListFilter from '@lucide/icons/icons/list-filter';
 import { useState } from 'react';
 
 import { GoalPickerSheet } from '@/components/todos/sheets/GoalPickerSheet';

@@ -1,5 +1,5 @@
+import Repeat from '@lucide/icons/icons/repeat';
 import { router } from 'expo-router';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { View } from 'react-native';
 
 import { selectGoalRoutines } from '@/db/selectors/routines';

@@ -1,7 +1,7 @@
+import Moon from '@lucide/icons/icons/moon';
+import Repeat from '@lucide/icons/icons/repeat';
+import Target from '@lucide/icons/icons/target';
 import { router } from 'expo-router';
-import Moon from 'lucide-react-native/icons/moon';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Target from 'lucide-react-native/icons/target';
 
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectRows } from '@/db/selectors/rows';

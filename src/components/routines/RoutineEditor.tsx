@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 
 import { GoalSelectField } from '@/components/goals/GoalSelectField';
 import { selectRoutineLog } from '@/db/selectors/routines';

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';

@@ -1,8 +1,8 @@
+import CircleStop from '@lucide/icons/icons/circle-stop';
+import Pencil from '@lucide/icons/icons/pencil';
+import Target from '@lucide/icons/icons/target';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Target from 'lucide-react-native/icons/target';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { useDeleteRoutine } from '@/hooks/routines/useDeleteRoutine';

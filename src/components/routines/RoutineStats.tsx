@@ -1,6 +1,6 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Flame from 'lucide-react-native/icons/flame';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import Flame from '@lucide/icons/icons/flame';
 import { useState } from 'react';
 import { View } from 'react-native';
 

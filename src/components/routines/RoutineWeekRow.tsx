@@ -1,5 +1,5 @@
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 
 import { selectRoutineLog } from '@/db/selectors/routines';

@@ -1,5 +1,5 @@
+import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/shared/components/Section';

@@ -1,4 +1,4 @@
-import Flame from 'lucide-react-native/icons/flame';
+import Flame from '@lucide/icons/icons/flame';
 import { StyleSheet, View } from 'react-native';
 
 import { MetaItem } from '@/shared/components/MetaItem';

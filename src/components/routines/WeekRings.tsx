@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { View } from 'react-native';
 
 import { useToggleCheck } from '@/hooks/routines/useToggleCheck';

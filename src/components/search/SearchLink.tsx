@@ -1,5 +1,5 @@
+import Search from '@lucide/icons/icons/search';
 import { router } from 'expo-router';
-import Search from 'lucide-react-native/icons/search';
 import { StyleSheet } from 'react-native';
 
 import { useFieldStyles } from '@/shared/components/fields/fieldStyles';

@@ -1,5 +1,5 @@
+import Sparkle from '@lucide/icons/icons/sparkle';
 import { router } from 'expo-router';
-import Sparkle from 'lucide-react-native/icons/sparkle';
 
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';

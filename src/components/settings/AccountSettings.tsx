@@ -1,8 +1,8 @@
+import KeyRound from '@lucide/icons/icons/key-round';
+import LogOut from '@lucide/icons/icons/log-out';
+import Mail from '@lucide/icons/icons/mail';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { selectAccount } from '@/db/selectors/sync';
 import { useAccountDialogs } from '@/hooks/settings/useAccountDialogs';

@@ -1,5 +1,5 @@
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
+import CalendarRange from '@lucide/icons/icons/calendar-range';
+import SunMoon from '@lucide/icons/icons/sun-moon';
 
 import { selectUser, selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';

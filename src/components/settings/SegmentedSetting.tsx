@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { View } from 'react-native';
 
 import { Icon } from '@/shared/components/Icon';
@@ -9,7 +9,7 @@ import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 type SegmentedSettingProps<Value> = {
   label: string;
-  icon: LucideIcon;
+  icon: LucideIconData;
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;

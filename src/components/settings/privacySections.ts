@@ -1,10 +1,10 @@
-import Bug from 'lucide-react-native/icons/bug';
-import Cloud from 'lucide-react-native/icons/cloud';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
+import Bug from '@lucide/icons/icons/bug';
+import Cloud from '@lucide/icons/icons/cloud';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Lock from '@lucide/icons/icons/lock';
+import Mail from '@lucide/icons/icons/mail';
+import Smartphone from '@lucide/icons/icons/smartphone';
+import Trash from '@lucide/icons/icons/trash';
 
 export const PRIVACY_SECTIONS = [
   {

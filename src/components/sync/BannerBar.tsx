@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { TextButton, type TextButtonProps } from '@/shared/components/TextButton
 import { createStyles } from '@/theme/createStyles';
 
 export type BannerBarProps = {
-  icon: LucideIcon;
+  icon: LucideIconData;
   message: string;
   variant?: 'info' | 'error';
   /** 0–1. */

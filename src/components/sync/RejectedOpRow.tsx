@@ -1,5 +1,5 @@
+import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import { View } from 'react-native';
 
 import type { RejectedOp } from '@/db/replica/Replica';

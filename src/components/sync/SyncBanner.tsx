@@ -1,8 +1,8 @@
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
+import CloudDownload from '@lucide/icons/icons/cloud-download';
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { router, usePathname } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,7 +45,7 @@ function useBanner(): BannerBarProps | undefined {
   if (hasSaveFailed) {
     return {
       variant: 'error',
-      icon: CircleAlert,
+      icon: CircleExclamationPoint,
       message: 'Your latest changes aren’t saved on this device. Its storage may be full.',
       action: { label: 'Try again', onPress: () => void runtime.flushStorage() },
     };
@@ -53,7 +53,7 @@ function useBanner(): BannerBarProps | undefined {
   if (isSignedIn && rejectedOps.length > 0 && pathname !== '/sync') {
     return {
       variant: 'error',
-      icon: CircleAlert,
+      icon: CircleExclamationPoint,
       message: describeRejections(rejectedOps),
       action: { label: 'Review', onPress: () => router.push('/sync') },
     };
@@ -64,7 +64,7 @@ function useBanner(): BannerBarProps | undefined {
   }
   if (areRowsMissing && syncFailure) {
     return {
-      icon: CloudAlert,
+      icon: CloudExclamationPoint,
       message: 'Some of your plans haven’t reached this device yet.',
       action: { label: 'Try again', onPress: () => void runtime.syncNow() },
     };

@@ -1,5 +1,5 @@
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useMutation } from '@tanstack/react-query';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 
 import type { SyncPhase } from '@/db/selectors/sync';

@@ -1,5 +1,5 @@
+import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { router } from 'expo-router';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { View } from 'react-native';
 
 import { Scene } from '@/shared/art/Scene';

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { View } from 'react-native';
 
 import { VisionCover } from '@/components/visions/VisionCover';

@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { use } from 'react';
 
 import { IconButton } from '@/shared/components/IconButton';

@@ -1,10 +1,10 @@
+import Calendar from '@lucide/icons/icons/calendar';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';

@@ -1,6 +1,6 @@
+import ListTodo from '@lucide/icons/icons/list-todo';
+import Plus from '@lucide/icons/icons/plus';
 import { router, type Href } from 'expo-router';
-import ListTodo from 'lucide-react-native/icons/list-todo';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Card } from '@/shared/components/Card';

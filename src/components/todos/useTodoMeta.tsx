@@ -1,11 +1,11 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Repeat from 'lucide-react-native/icons/repeat';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-import Target from 'lucide-react-native/icons/target';
+import Bell from '@lucide/icons/icons/bell';
+import Calendar from '@lucide/icons/icons/calendar';
+import Clock from '@lucide/icons/icons/clock';
+import Flag from '@lucide/icons/icons/flag';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Repeat from '@lucide/icons/icons/repeat';
+import StickyNote from '@lucide/icons/icons/sticky-note';
+import Target from '@lucide/icons/icons/target';
 import type { ReactNode } from 'react';
 
 import { selectRow } from '@/db/selectors/rows';

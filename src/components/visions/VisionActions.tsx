@@ -1,6 +1,6 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
+import Archive from '@lucide/icons/icons/archive';
+import ArchiveArrowUp from '@lucide/icons/icons/archive-arrow-up';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,7 +52,7 @@ export function VisionActions({ vision, isDirty, onDone }: VisionActionsProps) {
         {vision.archived ? (
           <TextButton
             label="Restore vision"
-            icon={ArchiveRestore}
+            icon={ArchiveArrowUp}
             onPress={() => commitAndClose(restoreVision(vision.id), 'Vision restored')}
           />
         ) : (

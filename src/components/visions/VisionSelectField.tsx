@@ -1,4 +1,4 @@
-import Sparkle from 'lucide-react-native/icons/sparkle';
+import Sparkle from '@lucide/icons/icons/sparkle';
 import { useState } from 'react';
 
 import { selectVisions } from '@/db/selectors/visions';

@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { LucideIconData } from '@lucide/icons';
+import Cloud from '@lucide/icons/icons/cloud';
+import CloudCheck from '@lucide/icons/icons/cloud-check';
+import CloudDownload from '@lucide/icons/icons/cloud-download';
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
 
 import { selectSyncPhase, selectUnsentCount, type SyncPhase } from '@/db/selectors/sync';
 import type { Tone } from '@/theme/theme';
@@ -12,10 +12,10 @@ import { formatCount } from '@domain/text/text';
 
 import { useAppSelector } from '../store';
 
-const PHASES: Record<SyncPhase, { title: string; icon: LucideIcon; tone: Tone }> = {
+const PHASES: Record<SyncPhase, { title: string; icon: LucideIconData; tone: Tone }> = {
   offline: { title: 'No connection', icon: CloudOff, tone: 'accent' },
-  unreachable: { title: 'Can’t reach Waylight', icon: CloudAlert, tone: 'accent' },
-  unavailable: { title: 'Waylight is busy', icon: CloudAlert, tone: 'accent' },
+  unreachable: { title: 'Can’t reach Waylight', icon: CloudExclamationPoint, tone: 'accent' },
+  unavailable: { title: 'Waylight is busy', icon: CloudExclamationPoint, tone: 'accent' },
   receiving: { title: 'Bringing in your plans', icon: CloudDownload, tone: 'accent' },
   sending: { title: 'Sending your changes', icon: CloudUpload, tone: 'accent' },
   checking: { title: 'Checking for changes', icon: Cloud, tone: 'accent' },

@@ -1,5 +1,5 @@
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import type { Href } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 
 import { goBack } from '../navigation';
 import { IconButton } from './IconButton';

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -17,7 +17,7 @@ type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   variant?: keyof typeof TONES;
   size?: 'regular' | 'small';
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   trailing?: ReactNode;
   /** Shows a spinner and ignores presses, but keeps the keyboard focus. */
   isBusy?: boolean;

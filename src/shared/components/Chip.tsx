@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,9 +14,9 @@ type ChipProps = Omit<TouchableProps, 'children' | 'role'> & {
   label?: string;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   leading?: ReactNode;
-  trailingIcon?: LucideIcon;
+  trailingIcon?: LucideIconData;
   /** Overrides the color of the label and icons. */
   color?: string;
 };

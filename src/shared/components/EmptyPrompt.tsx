@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
@@ -9,7 +9,7 @@ import { IconCircle } from './IconCircle';
 import { ListRow } from './ListRow';
 
 type EmptyPromptProps = {
-  icon: LucideIcon;
+  icon: LucideIconData;
   title: string;
   message?: string;
   tone?: Tone;

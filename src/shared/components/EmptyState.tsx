@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-type EmptyStateAction = { label: string; icon?: LucideIcon; onPress: () => void };
+type EmptyStateAction = { label: string; icon?: LucideIconData; onPress: () => void };
 
 type EmptyStateProps = {
   title: string;

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 
 import { formatNumber } from '../format';
 import { Chip } from './Chip';
@@ -9,7 +9,7 @@ export type ChipOption<Value> = {
   label: string;
   /** Follows the label, unless it is zero. */
   count?: number;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
 };
 
 type FilterChipsProps<Value> = Pick<ChipRowProps, 'layout' | 'style'> & {

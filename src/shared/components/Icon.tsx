@@ -1,10 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { getIconPath } from '../art/iconPath';
+import { Path, Svg } from '../svg';
+
+const VIEW_BOX = '0 0 24 24';
+
 type IconProps = {
-  icon: LucideIcon;
+  icon: LucideIconData;
   size?: number;
   tone?: Tone;
   /** Overrides `tone`, for vision colors. */
@@ -13,16 +18,20 @@ type IconProps = {
 };
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, size, tone = 'accent', color, strokeWidth = 1.75 }: IconProps) {
+export function Icon({ icon, size, tone = 'accent', color, strokeWidth = 1.75 }: IconProps) {
   const { colors, sizes } = useTheme();
+  const sideLength = size ?? sizes.icon;
   return (
-    <Glyph
-      aria-hidden
-      size={size ?? sizes.icon}
-      color={color ?? colors[tone]}
-      strokeWidth={strokeWidth}
-      style={FIXED_SIZE}
-    />
+    <Svg aria-hidden width={sideLength} height={sideLength} viewBox={VIEW_BOX} style={FIXED_SIZE}>
+      <Path
+        d={getIconPath(icon)}
+        fill="none"
+        stroke={color ?? colors[tone]}
+        strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const DEFAULT_TONES = { outlined: 'accent', plain: 'muted', primary: 'onGold' } as const;
 
 type IconButtonProps = Omit<TouchableProps, 'children'> & {
-  icon: LucideIcon;
+  icon: LucideIconData;
   /** The accessible name. */
   label: string;
   variant?: keyof typeof DEFAULT_TONES;

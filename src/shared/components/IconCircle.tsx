@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { View } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 
 const ICON_SIZE_RATIO = 0.46;
 
-type IconCircleProps = { icon: LucideIcon; tone?: Tone; color?: string; size?: number };
+type IconCircleProps = { icon: LucideIconData; tone?: Tone; color?: string; size?: number };
 
 /** A decorative icon in a tinted circle. */
 export function IconCircle({ icon, tone = 'accent', color, size = 44 }: IconCircleProps) {

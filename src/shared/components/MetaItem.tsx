@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
@@ -9,7 +9,7 @@ import { sizes } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type MetaItemProps = { label: string; icon?: LucideIcon; tone?: Tone; color?: string };
+type MetaItemProps = { label: string; icon?: LucideIconData; tone?: Tone; color?: string };
 
 /** One fact on the meta line of a `ListRow`. */
 export function MetaItem({ label, icon, tone = 'secondary', color }: MetaItemProps) {

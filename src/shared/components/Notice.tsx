@@ -1,7 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
+import type { LucideIconData } from '@lucide/icons';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
+import Info from '@lucide/icons/icons/info';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
@@ -16,13 +16,13 @@ import { useAnnouncement } from '../announcements';
 const VARIANTS = {
   info: { tone: 'accent', icon: Info, role: 'status' },
   success: { tone: 'success', icon: CircleCheck, role: 'status' },
-  error: { tone: 'danger', icon: CircleAlert, role: 'alert' },
+  error: { tone: 'danger', icon: CircleExclamationPoint, role: 'alert' },
 } as const;
 
 type NoticeProps = {
   message: string;
   variant?: keyof typeof VARIANTS;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   action?: TextButtonProps;
   style?: StyleProp<ViewStyle>;
 };

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ const ACTION_WIDTH = 88;
 const TRIGGER_DISTANCE = 56;
 const SLIDE_DURATION_MS = 160;
 
-export type SwipeAction = { label: string; icon: LucideIcon; tone: Tone; onPress: () => void };
+export type SwipeAction = { label: string; icon: LucideIconData; tone: Tone; onPress: () => void };
 
 type SwipeRowProps = {
   /** Identifies the item, so that a recycled row closes. */

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export type TextButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   tone?: Tone;
   size?: 'regular' | 'small';
 };

@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Plus from '@lucide/icons/icons/plus';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 

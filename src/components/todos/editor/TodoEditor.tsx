@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { useTodoForm } from '@/hooks/todos/useTodoForm';

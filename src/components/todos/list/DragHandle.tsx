@@ -1,4 +1,4 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

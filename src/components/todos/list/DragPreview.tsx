@@ -1,5 +1,5 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Square from 'lucide-react-native/icons/square';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
+import Square from '@lucide/icons/icons/square';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '@/shared/components/Icon';

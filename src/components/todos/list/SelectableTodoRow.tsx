@@ -1,5 +1,5 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';

@@ -1,9 +1,9 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Target from 'lucide-react-native/icons/target';
-import Trash from 'lucide-react-native/icons/trash';
+import Calendar from '@lucide/icons/icons/calendar';
+import Check from '@lucide/icons/icons/check';
+import Flag from '@lucide/icons/icons/flag';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Target from '@lucide/icons/icons/target';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,5 +1,5 @@
+import Import from '@lucide/icons/icons/import';
 import { router } from 'expo-router';
-import Import from 'lucide-react-native/icons/import';
 
 import type { TodoListState } from '@/hooks/todos/useTodoList';
 import { EmptyArt } from '@/shared/art/EmptyArt';

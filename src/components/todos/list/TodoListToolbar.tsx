@@ -1,8 +1,8 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Flag from 'lucide-react-native/icons/flag';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Target from 'lucide-react-native/icons/target';
+import ArrowDownUp from '@lucide/icons/icons/arrow-down-up';
+import Calendar from '@lucide/icons/icons/calendar';
+import Flag from '@lucide/icons/icons/flag';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
+import Target from '@lucide/icons/icons/target';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,8 +1,8 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import Flag from 'lucide-react-native/icons/flag';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Target from 'lucide-react-native/icons/target';
-import X from 'lucide-react-native/icons/x';
+import Calendar from '@lucide/icons/icons/calendar';
+import Flag from '@lucide/icons/icons/flag';
+import Repeat from '@lucide/icons/icons/repeat';
+import Target from '@lucide/icons/icons/target';
+import X from '@lucide/icons/icons/x';
 import { useEffect, useState } from 'react';
 
 import { selectActiveGoals } from '@/db/selectors/goals';

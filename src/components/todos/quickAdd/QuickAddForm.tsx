@@ -1,4 +1,4 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
 import { useState, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 

@@ -1,4 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 

@@ -1,5 +1,5 @@
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Target from 'lucide-react-native/icons/target';
+import CircleDashed from '@lucide/icons/icons/circle-dashed';
+import Target from '@lucide/icons/icons/target';
 
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';

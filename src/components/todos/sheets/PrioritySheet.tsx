@@ -1,4 +1,4 @@
-import Flag from 'lucide-react-native/icons/flag';
+import Flag from '@lucide/icons/icons/flag';
 
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { useTheme } from '@/theme/ThemeProvider';

@@ -1,9 +1,9 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import Flag from 'lucide-react-native/icons/flag';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Target from 'lucide-react-native/icons/target';
-import Trash from 'lucide-react-native/icons/trash';
+import Calendar from '@lucide/icons/icons/calendar';
+import Flag from '@lucide/icons/icons/flag';
+import Sun from '@lucide/icons/icons/sun';
+import Sunrise from '@lucide/icons/icons/sunrise';
+import Target from '@lucide/icons/icons/target';
+import Trash from '@lucide/icons/icons/trash';
 import { use } from 'react';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';

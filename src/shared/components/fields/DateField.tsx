@@ -1,4 +1,4 @@
-import Calendar from 'lucide-react-native/icons/calendar';
+import Calendar from '@lucide/icons/icons/calendar';
 import { useState } from 'react';
 
 import type { LocalDate } from '@domain/dates/localDate';

@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
+import type { LucideIconData } from '@lucide/icons';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -17,7 +17,7 @@ type PickerButtonProps = FieldProps & {
   /** The formatted value, or null when the field is empty. */
   text: string | null;
   placeholder: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   iconColor?: string;
   onPress: () => void;
   /** Adds a button that clears the value. */

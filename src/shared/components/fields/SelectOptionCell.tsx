@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
 import { createContext, use, useEffect, useRef } from 'react';
 import { View, type CellRendererProps } from 'react-native';
 
@@ -12,7 +12,7 @@ export type SelectOption<Value> = {
   value: Value;
   label: string;
   detail?: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   /** The color of `icon`. */
   color?: string;
 };

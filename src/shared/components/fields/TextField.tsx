@@ -1,5 +1,5 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Eye from '@lucide/icons/icons/eye';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { useId, useState, type Ref } from 'react';
 import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
 

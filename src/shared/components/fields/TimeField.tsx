@@ -1,4 +1,4 @@
-import Clock from 'lucide-react-native/icons/clock';
+import Clock from '@lucide/icons/icons/clock';
 import { useState } from 'react';
 
 import type { LocalTime } from '@domain/dates/localTime';

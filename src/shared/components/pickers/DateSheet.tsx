@@ -1,4 +1,4 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
 import { useRef } from 'react';
 
 import {

@@ -1,6 +1,6 @@
+import Clock from '@lucide/icons/icons/clock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getCalendars } from 'expo-localization';
-import Clock from 'lucide-react-native/icons/clock';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';

@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { Sheet, type SheetHandle } from './Sheet';
 export type MenuItem = {
   label: string;
   detail?: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   iconColor?: string;
   isDestructive?: boolean;
   /** Set on every item to make the menu a single choice. */

@@ -3,7 +3,7 @@ import {
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

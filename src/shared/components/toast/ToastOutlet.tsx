@@ -1,5 +1,5 @@
+import X from '@lucide/icons/icons/x';
 import { useIsFocused } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
