@@ -1,4 +1,6 @@
-import axios, {
+import {
+  create as createAxios,
+  type AxiosInstance,
   type AxiosRequestConfig,
   type AxiosResponse,
   type CreateAxiosDefaults,
@@ -22,17 +24,14 @@ const isPullResponse: ResponseCheck = ({ data }) =>
   Array.isArray(data?.changes) && typeof data.cursor === 'string';
 
 export function createApi(baseUrl: string, defaults?: CreateAxiosDefaults): Api {
-  const client = axios.create({
-    ...defaults,
-    baseURL: baseUrl,
-    method: 'post',
-    validateStatus: null,
-  });
+  let client: AxiosInstance | undefined;
 
   async function sendRequest<Result>(
     { token, ...config }: AxiosRequestConfig & { token?: string },
     isSuccess: ResponseCheck,
   ): Promise<Result> {
+    // Created on first use, which keeps the library's evaluation out of the start.
+    client ??= createAxios({ ...defaults, baseURL: baseUrl, method: 'post', validateStatus: null });
     // On iOS the `timeout` option limits idle time only, so the deadline is an abort.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
