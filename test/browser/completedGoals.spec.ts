@@ -108,7 +108,7 @@ test('lists the goals newest first, by year, under their totals', async ({
   ]);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['2027', '2026']);
   for (const total of ['2 achieved', '27 check-offs along the way', '1 finished by the deadline']) {
-    await expect(page.getByText(total, { exact: true })).toBeVisible();
+    await expect(page.getByRole('main').getByText(total, { exact: true })).toBeVisible();
   }
 });
 

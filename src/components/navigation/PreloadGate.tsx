@@ -5,13 +5,14 @@ import { useAppSelector } from '@/hooks/store';
 import { LazyBundleContext } from '@/shared/createLazyComponent';
 import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
 
-/** Leaves the first frames to the visible screen. */
-const PRELOAD_DELAY_MS = 300;
-
-type PreloadGateProps = { children: ReactNode };
+type PreloadGateProps = {
+  /** Counts from the moment when the rows and the lazy bundle have both loaded. */
+  delayMs: number;
+  children: ReactNode;
+};
 
 /** Renders a tab that has `lazy: false` in an interruptible background render, or when it opens. */
-export function PreloadGate({ children }: PreloadGateProps) {
+export function PreloadGate({ delayMs, children }: PreloadGateProps) {
   const hasBeenFocused = useHasBeenFocused();
   const hasAllRows = useAppSelector(selectHasAllRows);
   const isBundleLoaded = use(LazyBundleContext) !== undefined;
@@ -20,9 +21,9 @@ export function PreloadGate({ children }: PreloadGateProps) {
 
   useEffect(() => {
     if (!canPreload) return;
-    const timer = setTimeout(() => startTransition(() => setIsPreloaded(true)), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => startTransition(() => setIsPreloaded(true)), delayMs);
     return () => clearTimeout(timer);
-  }, [canPreload]);
+  }, [canPreload, delayMs]);
 
   return hasBeenFocused || isPreloaded ? children : null;
 }

@@ -6,7 +6,14 @@ import { PreloadGate } from '@/components/navigation/PreloadGate';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TimeZoneWatcher } from '@/components/reminders/TimeZoneWatcher';
 
-const PRELOADED_TAB = { lazy: false, freezeOnBlur: false };
+const PRELOADED_TABS = ['plan', 'calendar', 'info', 'settings'];
+
+/** Leaves the first frames to Today, and gives each tab a commit of its own. */
+const PRELOAD_INTERVAL_MS = 300;
+
+function getPreloadDelayMs(routeName: string): number {
+  return (PRELOADED_TABS.indexOf(routeName) + 1) * PRELOAD_INTERVAL_MS;
+}
 
 export function TabsLayout() {
   return (
@@ -19,7 +26,7 @@ export function TabsLayout() {
           route.name === 'index' ? (
             <FreezeOnBlur>{children}</FreezeOnBlur>
           ) : (
-            <PreloadGate>
+            <PreloadGate delayMs={getPreloadDelayMs(route.name)}>
               <FreezeOnBlur>
                 <HistoryGate>{children}</HistoryGate>
               </FreezeOnBlur>
@@ -28,10 +35,9 @@ export function TabsLayout() {
         }
       >
         <Tabs.Screen name="index" />
-        <Tabs.Screen name="plan" options={PRELOADED_TAB} />
-        <Tabs.Screen name="calendar" options={PRELOADED_TAB} />
-        <Tabs.Screen name="info" />
-        <Tabs.Screen name="settings" />
+        {PRELOADED_TABS.map((name) => (
+          <Tabs.Screen key={name} name={name} options={{ lazy: false, freezeOnBlur: false }} />
+        ))}
       </Tabs>
       <TimeZoneWatcher />
     </>

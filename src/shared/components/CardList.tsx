@@ -17,7 +17,6 @@ import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
 import { CardListRow } from './CardListRow';
 import { useScrollPadding } from './Screen';
-import { ScreenActivity } from './ScreenActivity';
 import { Section, type SectionProps } from './Section';
 
 export type CardListSection<Item> = {
@@ -77,15 +76,7 @@ function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<It
 }
 
 /** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
-export function CardList<Item>(props: CardListProps<Item>) {
-  return (
-    <ScreenActivity>
-      <SectionedFlashList {...props} />
-    </ScreenActivity>
-  );
-}
-
-function SectionedFlashList<Item>({
+export function CardList<Item>({
   ref,
   sections,
   scrollResetKey,
