@@ -2,13 +2,13 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  countMonthsBetween,
   DAYS_PER_WEEK,
   getMonth,
   getMonthRange,
   getWeekRange,
   isInRange,
   isValidDate,
-  listDates,
   type DateRange,
   type LocalDate,
   type Month,
@@ -30,6 +30,10 @@ export function getOpeningDate(month: Month, today: LocalDate): LocalDate {
   return month === getMonth(today) ? today : `${month}-01`;
 }
 
+function addPages(date: LocalDate, view: CalendarView, pageCount: number): LocalDate {
+  return view === 'week' ? addDays(date, pageCount * DAYS_PER_WEEK) : addMonths(date, pageCount);
+}
+
 /** The selected date after turning `step` pages. It is unchanged at the ends of the calendar. */
 export function turnPage(
   date: LocalDate,
@@ -37,18 +41,26 @@ export function turnPage(
   step: number,
   today: LocalDate,
 ): LocalDate {
-  const nextDate =
-    view === 'week'
-      ? addDays(date, step * DAYS_PER_WEEK)
-      : getOpeningDate(getMonth(addMonths(date, step)), today);
+  const shiftedDate = addPages(date, view, step);
+  const nextDate = view === 'week' ? shiftedDate : getOpeningDate(getMonth(shiftedDate), today);
   return isBrowsableDate(nextDate) ? nextDate : date;
 }
 
-/** Includes every date on the pages of `month` and of the months before and after it. */
-export function listNearbyDates(month: Month): LocalDate[] {
-  const start = addDays(addMonths(`${month}-01`, -1), -DAYS_PER_WEEK);
-  const end = addDays(addMonths(`${month}-01`, 2), DAYS_PER_WEEK);
-  return listDates({ start, end });
+/** The first date of the week or month that contains `date`. It identifies the page. */
+export function getPageStart(date: LocalDate, view: CalendarView, weekStart: WeekStart): LocalDate {
+  return view === 'week' ? getWeekRange(date, weekStart).start : getMonthRange(date).start;
+}
+
+/** `from` and `to` are page starts. Negative when `to` precedes `from`. */
+export function countPagesBetween(from: LocalDate, to: LocalDate, view: CalendarView): number {
+  return view === 'week'
+    ? countDaysBetween(from, to) / DAYS_PER_WEEK
+    : countMonthsBetween(from, to);
+}
+
+/** The starts of the previous page, of the page at `pageStart`, and of the next page. */
+export function listSurroundingPages(pageStart: LocalDate, view: CalendarView): LocalDate[] {
+  return [-1, 0, 1].map((step) => addPages(pageStart, view, step));
 }
 
 export function countWeekRows(month: Month, weekStart: WeekStart): number {

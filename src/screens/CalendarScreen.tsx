@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { use, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CalendarControls } from '@/components/calendar/CalendarControls';
@@ -10,6 +10,7 @@ import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigati
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Screen } from '@/shared/components/Screen';
 import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
 import { getMonth } from '@domain/dates/localDate';
 
@@ -19,6 +20,7 @@ export function CalendarScreen() {
   const { selectedDate, view, scrollRef, pickDate, jumpToDate, turnPages, changeView } =
     useCalendarNavigation();
   const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
+  const weekStart = use(WeekStartContext);
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
   const hasBeenFocused = useHasBeenFocused();
@@ -27,6 +29,7 @@ export function CalendarScreen() {
 
   const grid = (
     <CalendarGrid
+      key={`${view}/${weekStart}`}
       view={view}
       selectedDate={selectedDate}
       hiddenLayers={hiddenLayers}

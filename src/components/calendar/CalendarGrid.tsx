@@ -1,26 +1,32 @@
+import { use, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { selectWeekStart } from '@/db/selectors/rows';
-import { useAdjacentMonths } from '@/hooks/calendar/useAdjacentMonths';
-import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
-import { formatMonthYear } from '@/shared/format';
+import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
+import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
-import { countWeekRows, type CalendarView } from '@domain/calendar/pages';
-import { getMonth, getWeekRange } from '@domain/dates/localDate';
+import {
+  countPagesBetween,
+  getPageStart,
+  listSurroundingPages,
+  type CalendarView,
+} from '@domain/calendar/pages';
+import type { LocalDate } from '@domain/dates/localDate';
 
-import { GridContext, type GridState } from './GridContext';
-import { countTitleLines, MONTH_HEIGHT } from './gridMetrics';
-import { MonthGrid } from './MonthGrid';
+import { CalendarPage } from './CalendarPage';
+import type { GridState } from './GridContext';
+import { MONTH_HEIGHT, WEEK_HEIGHT, WEEKDAY_ROW_HEIGHT } from './gridMetrics';
 import { SwipePager } from './SwipePager';
 import { useFullMonthHeight } from './useFullMonthHeight';
-import { WeekRow } from './WeekRow';
 
-type CalendarGridProps = Omit<GridState, 'titleLineCount'> & {
+type CalendarGridProps = Pick<GridState, 'hiddenLayers' | 'onSelect'> & {
   view: CalendarView;
+  selectedDate: LocalDate;
   onTurn: (step: number) => void;
 };
 
+/** Its mounted pages depend on `view` and the week start, so its `key` must include both. */
 export function CalendarGrid({
   view,
   selectedDate,
@@ -28,35 +34,37 @@ export function CalendarGrid({
   onSelect,
   onTurn,
 }: CalendarGridProps) {
-  const weekStart = useAppSelector(selectWeekStart);
+  const weekStart = use(WeekStartContext);
   const fullHeight = useFullMonthHeight();
-  const month = getMonth(selectedDate);
-  const isFull = view === 'full';
-  const titleLineCount = isFull
-    ? countTitleLines(fullHeight / countWeekRows(month, weekStart))
-    : null;
-  useAdjacentMonths(month);
+  const hasBeenFocused = useHasBeenFocused();
+  const height = { week: WEEK_HEIGHT, month: MONTH_HEIGHT, full: fullHeight }[view];
+  const currentStart = getPageStart(selectedDate, view, weekStart);
+
+  // The pages on both sides mount and change in a background render.
+  const deferredStart = useDeferredValue(hasBeenFocused ? currentStart : null, null);
+  const deferredLayers = useDeferredValue(hiddenLayers);
+  const surroundingStarts = deferredStart ? listSurroundingPages(deferredStart, view) : [];
+  const pageStarts = [...new Set([currentStart, ...surroundingStarts])].sort();
+
+  const pages = pageStarts.map((start) => ({
+    key: start,
+    offset: countPagesBetween(currentStart, start, view),
+    content: (
+      <CalendarPage
+        start={start}
+        view={view}
+        height={height}
+        selectedDate={start === currentStart ? selectedDate : null}
+        hiddenLayers={start === currentStart ? hiddenLayers : deferredLayers}
+        onSelect={onSelect}
+      />
+    ),
+  }));
 
   return (
-    <Card
-      variant="flush"
-      role="radiogroup"
-      aria-label={formatMonthYear(month)}
-      style={isFull ? styles.full : styles.compact}
-    >
-      <GridContext value={{ selectedDate, hiddenLayers, titleLineCount, onSelect }}>
-        <SwipePager onTurn={onTurn}>
-          {view === 'week' ? (
-            <WeekRow week={getWeekRange(selectedDate, weekStart)} />
-          ) : (
-            <MonthGrid
-              initialMonth={month}
-              weekStart={weekStart}
-              height={isFull ? fullHeight : MONTH_HEIGHT}
-            />
-          )}
-        </SwipePager>
-      </GridContext>
+    <Card variant="flush" style={view === 'full' ? styles.full : styles.compact}>
+      <WeekdayNames height={WEEKDAY_ROW_HEIGHT} />
+      <SwipePager pages={pages} height={height} onTurn={onTurn} />
     </Card>
   );
 }

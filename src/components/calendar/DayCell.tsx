@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { selectDayContents } from '@/db/selectors/calendar';
 import { useAppSelector } from '@/hooks/store';
@@ -19,6 +19,9 @@ import { DeadlineFlag } from './DeadlineFlag';
 import { Dot } from './Dot';
 import { useGridState, type GridState } from './GridContext';
 import { DAY_NUMBER_SIZES, TITLE_GAP } from './gridMetrics';
+
+/** In a browser, arrow keys reach the other days, and Tab must not enter a hidden page. */
+const UNSELECTED_TAB_INDEX = Platform.OS === 'web' ? -1 : 0;
 
 type DayCellProps = { date: LocalDate; isOutsideMonth?: boolean };
 
@@ -69,6 +72,7 @@ function DayButton({
       aria-checked={isSelected}
       aria-current={date === today ? 'date' : undefined}
       aria-label={[formatLongDate(date, today), ...marks.descriptions].join(', ')}
+      tabIndex={isSelected ? 0 : UNSELECTED_TAB_INDEX}
       haptic="selection"
       onPress={() => onSelect(date)}
       style={[styles.cell, hasTitles && styles.ruled]}

@@ -27,8 +27,9 @@ type DayListProps = { date: LocalDate };
 export function DayList({ date }: DayListProps) {
   const { colors } = useTheme();
   const today = useToday();
-  const isEmpty = useDayItems(date).length === 0;
-  const deferredDate = useDeferredValue<LocalDate | null>(date, null);
+  const items = useDayItems(date);
+  const deferredDate = useDeferredValue(date);
+  const deferredItems = useDeferredValue(items, []);
   const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
   const openMenu = () => setOpenSheet('menu');
   const closeSheet = () => setOpenSheet(null);
@@ -39,7 +40,7 @@ export function DayList({ date }: DayListProps) {
       title={title}
       action={{ label: 'Add', 'aria-label': 'Add to this day', icon: Plus, onPress: openMenu }}
     >
-      {isEmpty ? (
+      {items.length === 0 ? (
         <EmptyPrompt
           icon={CalendarPlus}
           title="A clear day"
@@ -48,8 +49,8 @@ export function DayList({ date }: DayListProps) {
         />
       ) : (
         <Card variant="flush" role="group" aria-label={title}>
-          <DayRows date={date} endIndex={URGENT_ROW_COUNT} />
-          {deferredDate !== null && <DayRows date={deferredDate} startIndex={URGENT_ROW_COUNT} />}
+          <DayRows date={date} items={items} endIndex={URGENT_ROW_COUNT} />
+          <DayRows date={deferredDate} items={deferredItems} startIndex={URGENT_ROW_COUNT} />
         </Card>
       )}
       {openSheet === 'menu' && (

@@ -4,14 +4,15 @@ import type { CalendarLayer } from '@domain/calendar/dayContents';
 import type { LocalDate } from '@domain/dates/localDate';
 
 export type GridState = {
-  selectedDate: LocalDate;
+  /** Null on the pages beside the current one. */
+  selectedDate: LocalDate | null;
   hiddenLayers: readonly CalendarLayer[];
   /** The lines of titles that fit in a cell. Null draws dots instead. */
   titleLineCount: number | null;
   onSelect: (date: LocalDate) => void;
 };
 
-/** Reaches the cells past the library's grid, which therefore renders only when the month turns. */
+/** Reaches the cells past the library's grid, which therefore renders only once. */
 export const GridContext = createContext<GridState | null>(null);
 
 export function useGridState(): GridState {

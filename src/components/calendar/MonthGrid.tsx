@@ -1,18 +1,9 @@
-import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
-import {
-  countMonthsBetween,
-  getFirstWeekday,
-  type Month,
-  type WeekStart,
-} from '@domain/dates/localDate';
+import { getFirstWeekday, type LocalDate, type WeekStart } from '@domain/dates/localDate';
 
 import { DayCell } from './DayCell';
-import { useGridState } from './GridContext';
-import { WEEKDAY_ROW_HEIGHT } from './gridMetrics';
 
 /** Layout only. The library reads its theme once, so every color is drawn by the cells. */
 const GRID_THEME = {
@@ -32,35 +23,26 @@ function MonthDay({ date, state }: MonthDayProps) {
   return date && <DayCell date={date.dateString} isOutsideMonth={state === 'disabled'} />;
 }
 
-type MonthHeaderProps = {
-  /** The month that the calendar shows. */
-  month: { toString: (format: string) => string };
-  addMonth: (monthCount: number) => void;
-};
-
-/** Turns the grid before the paint. With `initialDate`, it would lag a frame behind the title. */
-function MonthHeader({ month, addMonth }: MonthHeaderProps) {
-  const { selectedDate } = useGridState();
-  const monthCount = countMonthsBetween(month.toString('yyyy-MM-dd'), selectedDate);
-  useLayoutEffect(() => {
-    if (monthCount !== 0) addMonth(monthCount);
-  }, [addMonth, monthCount]);
-  return <WeekdayNames height={WEEKDAY_ROW_HEIGHT} />;
+function EmptyHeader() {
+  return null;
 }
 
-type MonthGridProps = { initialMonth: Month; weekStart: WeekStart; height: number };
+type MonthGridProps = {
+  /** The first date of the month. The library reads it on mount only. */
+  start: LocalDate;
+  weekStart: WeekStart;
+  height: number;
+};
 
-export function MonthGrid({ initialMonth, weekStart, height }: MonthGridProps) {
-  // The library reads `current` once. A new value would only render the old month again.
-  const [initialDate] = useState(`${initialMonth}-01`);
+export function MonthGrid({ start, weekStart, height }: MonthGridProps) {
   return (
     <Calendar
-      current={initialDate}
+      current={start}
       firstDay={getFirstWeekday(weekStart)}
-      customHeader={MonthHeader}
+      customHeader={EmptyHeader}
       dayComponent={MonthDay}
       theme={GRID_THEME}
-      style={{ height: WEEKDAY_ROW_HEIGHT + height }}
+      style={{ height }}
     />
   );
 }

@@ -1,56 +1,69 @@
-import type { ReactNode } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { IsDraggingContext } from '@/shared/components/Touchable';
+import { SwipeSurface } from '@/shared/components/SwipeSurface';
 import { playHaptic } from '@/shared/haptics';
 
-import { PAGE_SLIDE_DURATION_MS, PAGE_TURN_DISTANCE } from './gridMetrics';
+import { PausableStoreProvider } from '../navigation/PausableStoreProvider';
 
-const ACTIVATION_DISTANCE = 16;
-const FADE_DISTANCE = 280;
+const TURN_DISTANCE = 48;
+const SLIDE_DURATION_MS = 220;
 
-/** A flick counts as the distance that it would cover in this time. */
-const PROJECTION_SECONDS = 0.1;
+/** `offset` is the number of pages by which this one follows the current page. */
+type Page = { key: string; offset: number; content: ReactNode };
 
-export type SwipePagerProps = { onTurn: (step: -1 | 1) => void; children: ReactNode };
+type SwipePagerProps = { pages: readonly Page[]; height: number; onTurn: (step: number) => void };
 
-/** One page follows the finger and slides back in with new content, so no neighbor is rendered. */
-export function SwipePager({ onTurn, children }: SwipePagerProps) {
-  const isDragging = useSharedValue(false);
-  const offset = useSharedValue(0);
-  const pageStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(1 - Math.abs(offset.get()) / FADE_DISTANCE, 0),
-    transform: [{ translateX: offset.get() }],
-  }));
+/** A row of pages that follows the finger. A turn to a page that is already mounted only moves it. */
+export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
+  const [width, setWidth] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
+  // A swipe leaves the pages in place and slides the surface. Any other turn moves the pages.
+  const [swipedPageCount, setSwipedPageCount] = useState(0);
+  const restOffset = -swipedPageCount * width;
 
-  function finishDrag(distance: number) {
-    // A browser sends a click after a mouse drag, and that must not press a day.
-    setTimeout(() => isDragging.set(false));
-    if (Math.abs(distance) >= PAGE_TURN_DISTANCE) {
-      const step = distance < 0 ? 1 : -1;
-      playHaptic('selection');
-      onTurn(step);
-      offset.set(step * PAGE_TURN_DISTANCE);
-    }
-    offset.set(withTiming(0, { duration: PAGE_SLIDE_DURATION_MS }));
+  function endDrag(offset: number) {
+    setIsDragging(false);
+    const distance = offset - restOffset;
+    if (Math.abs(distance) < TURN_DISTANCE) return;
+    const step = -Math.sign(distance);
+    playHaptic('selection');
+    setSwipedPageCount(swipedPageCount + step);
+    onTurn(step);
   }
 
-  const pan = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => isDragging.set(true))
-    .onUpdate((event) => offset.set(event.translationX))
-    .onEnd(({ translationX, velocityX }, isReleased) =>
-      scheduleOnRN(finishDrag, isReleased ? translationX + velocityX * PROJECTION_SECONDS : 0),
-    );
-
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={pageStyle}>
-        <IsDraggingContext value={() => isDragging.get()}>{children}</IsDraggingContext>
-      </Animated.View>
-    </GestureDetector>
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.viewport}
+    >
+      <SwipeSurface
+        minOffset={restOffset - width}
+        maxOffset={restOffset + width}
+        restOffset={isDragging ? null : restOffset}
+        slideDurationMs={SLIDE_DURATION_MS}
+        onDragStart={() => setIsDragging(true)}
+        onDragEnd={endDrag}
+      >
+        <View style={{ height }}>
+          {pages.map(({ key, offset, content }) => (
+            <View
+              key={key}
+              aria-hidden={offset !== 0}
+              style={[styles.page, { left: `${(swipedPageCount + offset) * 100}%` }]}
+            >
+              <PausableStoreProvider isPaused={offset !== 0 && !isDragging}>
+                {content}
+              </PausableStoreProvider>
+            </View>
+          ))}
+        </View>
+      </SwipeSurface>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden' },
+  page: { position: 'absolute', width: '100%' },
+});

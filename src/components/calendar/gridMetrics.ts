@@ -15,10 +15,6 @@ export const MONTH_HEIGHT = 288;
 
 export const MIN_FULL_MONTH_HEIGHT = 480;
 
-/** A horizontal drag of this length turns the page. */
-export const PAGE_TURN_DISTANCE = 48;
-export const PAGE_SLIDE_DURATION_MS = 180;
-
 export const TITLE_GAP = 1;
 export const TITLE_LINE_HEIGHT = typography.caption.lineHeight;
 

@@ -19,7 +19,7 @@ export type SwipeSurfaceProps = {
   restOffset: number | null;
   slideDurationMs: number;
   onDragStart: () => void;
-  /** Receives 0 when the drag is cancelled. */
+  /** Receives the offset at which the drag started if it is cancelled. */
   onDragEnd: (offset: number) => void;
   children: ReactNode;
 };
@@ -35,6 +35,7 @@ export function SwipeSurface({
   children,
 }: SwipeSurfaceProps) {
   const offset = useSharedValue(0);
+  const startOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   useEffect(() => {
@@ -45,9 +46,14 @@ export function SwipeSurface({
     .enabled(minOffset < maxOffset)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(onDragStart))
+    .onStart(() => {
+      startOffset.set(offset.get());
+      scheduleOnRN(onDragStart);
+    })
     .onChange((event) => offset.set(clamp(offset.get() + event.changeX, minOffset, maxOffset)))
-    .onEnd((_event, isReleased) => scheduleOnRN(onDragEnd, isReleased ? offset.get() : 0));
+    .onEnd((_event, isReleased) =>
+      scheduleOnRN(onDragEnd, isReleased ? offset.get() : startOffset.get()),
+    );
 
   return (
     <GestureDetector gesture={pan}>

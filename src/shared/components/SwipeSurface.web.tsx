@@ -25,9 +25,9 @@ export function SwipeSurface({
   const wasDraggedRef = useRef(false);
 
   function endDrag(isReleased: boolean) {
-    const offset = dragRef.current?.offset ?? null;
+    const drag = dragRef.current;
     dragRef.current = null;
-    if (offset !== null) onDragEnd(isReleased ? offset : 0);
+    if (drag && drag.offset !== null) onDragEnd(isReleased ? drag.offset : drag.startOffset);
   }
 
   function handlePointerDown({ button, clientX, clientY }: PointerEvent) {

@@ -1,13 +1,8 @@
-import { createContext, use } from 'react';
-
 import { createStyles } from '@/theme/createStyles';
 
 import { playHaptic, type HapticKind } from '../haptics';
 import { getKeyProps } from './keyboard/getKeyProps';
 import { PressSurface, type PressSurfaceProps } from './PressSurface';
-
-/** Lets a draggable ancestor suppress the click with which a browser ends a mouse drag. */
-export const IsDraggingContext = createContext<() => boolean>(() => false);
 
 export type TouchableProps = Omit<PressSurfaceProps, 'pressedStyle' | 'onPress'> & {
   onPress?: () => void;
@@ -24,10 +19,9 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const styles = useStyles();
-  const isDragging = use(IsDraggingContext);
 
   function handlePress() {
-    if (disabled || isDragging()) return;
+    if (disabled) return;
     if (haptic) playHaptic(haptic);
     onPress?.();
   }
