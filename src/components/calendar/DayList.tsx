@@ -12,6 +12,7 @@ import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { formatLongDate } from '@/shared/format';
+import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 
@@ -28,8 +29,9 @@ export function DayList({ date }: DayListProps) {
   const { colors } = useTheme();
   const today = useToday();
   const items = useDayItems(date);
+  const hasBeenFocused = useHasBeenFocused();
   const deferredDate = useDeferredValue(date);
-  const deferredItems = useDeferredValue(items, []);
+  const deferredItems = useDeferredValue(hasBeenFocused ? items : null, null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
   const openMenu = () => setOpenSheet('menu');
   const closeSheet = () => setOpenSheet(null);
@@ -50,7 +52,9 @@ export function DayList({ date }: DayListProps) {
       ) : (
         <Card variant="flush" role="group" aria-label={title}>
           <DayRows date={date} items={items} endIndex={URGENT_ROW_COUNT} />
-          <DayRows date={deferredDate} items={deferredItems} startIndex={URGENT_ROW_COUNT} />
+          {deferredItems && (
+            <DayRows date={deferredDate} items={deferredItems} startIndex={URGENT_ROW_COUNT} />
+          )}
         </Card>
       )}
       {openSheet === 'menu' && (

@@ -50,7 +50,10 @@ export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
             <View
               key={key}
               aria-hidden={offset !== 0}
-              style={[styles.page, { left: `${(swipedPageCount + offset) * 100}%` }]}
+              style={[
+                styles.page,
+                { transform: [{ translateX: `${(swipedPageCount + offset) * 100}%` }] },
+              ]}
             >
               <PausableStoreProvider isPaused={offset !== 0 && !isDragging}>
                 {content}

@@ -85,6 +85,6 @@ const useStyles = createStyles(({ radius, sizes }) => ({
   },
   round: { width: ROUND_SIZE, height: ROUND_SIZE, borderRadius: radius.pill },
   square: { width: SQUARE_SIZE, height: SQUARE_SIZE, borderRadius: radius.small },
-  checked: { alignItems: 'center', justifyContent: 'center' },
-  unchecked: { borderWidth: 1.5 },
+  checked: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  unchecked: { borderWidth: 1.5, pointerEvents: 'none' },
 }));

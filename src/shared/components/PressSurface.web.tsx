@@ -104,4 +104,6 @@ export function PressSurface({
   );
 }
 
-const styles = StyleSheet.create({ enabled: { cursor: 'pointer', touchAction: 'manipulation' } });
+const styles = StyleSheet.create({
+  enabled: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },
+});
