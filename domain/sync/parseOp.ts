@@ -120,13 +120,14 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   const changed = parsedOp.value.changed ?? undefined;
   const base_hashes = parsedOp.value.base_hashes ?? undefined;
   const import_id = parsedOp.value.import_id ?? undefined;
+  // Spread it last: V8 gives each object that starts with a spread and then grows its own shape.
   const header = { id: getOpId(input), table, row_id, base_hashes, import_id };
 
   if (op === 'delete') {
     if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
     const parsedPayload = parseFields(deletePayloadSchema, payload);
     if (!parsedPayload.ok) return rejectFields(parsedPayload.errors);
-    return { ok: true, value: { ...header, op, payload: parsedPayload.value } };
+    return { ok: true, value: { op, payload: parsedPayload.value, ...header } };
   }
 
   const parsedRow = parseRow(table, 'id' in payload ? payload : { ...payload, id: row_id });
@@ -140,5 +141,5 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
     ? expandFieldGroups(table, changed)
     : listCarriedFields(payload, base_hashes?.length === 0);
   const fields = listWritableFields(table, row, namedFields);
-  return { ok: true, value: { ...header, op, payload: row, changed, fields } };
+  return { ok: true, value: { op, payload: row, changed, fields, ...header } };
 }
