@@ -26,13 +26,6 @@ export function addCheck(
   return [putRow('routine_checks', buildRoutineCheck(log.routine.id, date, now))];
 }
 
-export function toggleCheck(
-  log: RoutineLog,
-  date: LocalDate,
-  today: LocalDate,
-  now: Instant,
-): Mutation[] {
-  return isCheckedOn(log, date)
-    ? [deleteRow('routine_checks', deriveId(log.routine.id, date))]
-    : addCheck(log, date, today, now);
+export function removeCheck(routineId: Id, date: LocalDate): Mutation {
+  return deleteRow('routine_checks', deriveId(routineId, date));
 }

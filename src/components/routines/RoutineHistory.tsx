@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
-import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
+import { useSetCheck } from '@/hooks/routines/useSetCheck';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Badge } from '@/shared/components/Badge';
@@ -30,7 +30,7 @@ export function RoutineHistory({ routineId }: RoutineHistoryProps) {
   const weekStart = useAppSelector(selectWeekStart);
   const log = useAppSelector((state) => selectRoutineLog(state, routineId));
   const color = useGoalColor(log?.goal.id ?? null);
-  const toggleCheck = useToggleCheck();
+  const setCheck = useSetCheck();
   if (!log) return null;
 
   const { routine, goal } = log;
@@ -49,7 +49,7 @@ export function RoutineHistory({ routineId }: RoutineHistoryProps) {
               label={routine.title}
               color={color}
               isChecked={isCheckedOn(log, today)}
-              onChange={() => toggleCheck(routineId, today)}
+              onChange={(isChecked) => setCheck(routineId, today, isChecked)}
             />
           )
         }

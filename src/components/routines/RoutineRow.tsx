@@ -3,22 +3,19 @@ import { router } from 'expo-router';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
-import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
-import { Checkbox } from '@/shared/components/Checkbox';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { getEarliestDate, getWeekRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
-import { canCheckOn } from '@domain/routines/checks';
 import { describePeriodCount } from '@domain/routines/dueRule';
 import { listRoutineDays } from '@domain/routines/routineDays';
-import { isCheckedOn } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 import { describeUrgency } from '@domain/routines/urgency';
 
 import { Breadcrumb } from './Breadcrumb';
+import { RoutineCheckbox } from './RoutineCheckbox';
 import { StreakLabel } from './StreakLabel';
 import { WeekDots } from './WeekDots';
 
@@ -26,7 +23,6 @@ type RoutineRowProps = {
   routineId: Id;
   date: LocalDate;
   hasBreadcrumb?: boolean;
-  /** Called just before the check is added or removed. */
   onToggle?: () => void;
 };
 
@@ -36,30 +32,15 @@ export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }:
   const weekStart = useAppSelector(selectWeekStart);
   const log = useAppSelector((state) => selectRoutineLog(state, routineId));
   const color = useGoalColor(log?.goal.id ?? null);
-  const toggleCheck = useToggleCheck();
   if (!log) return null;
 
   const urgency = date === today ? describeUrgency(log, today, weekStart) : null;
   const streak = getCurrentStreak(log, getEarliestDate(date, today), weekStart);
 
-  function handleToggle() {
-    onToggle?.();
-    toggleCheck(routineId, date);
-  }
-
   return (
     <ListRow
       title={log.routine.title}
-      leading={
-        <Checkbox
-          shape="round"
-          label={log.routine.title}
-          color={color}
-          isChecked={isCheckedOn(log, date)}
-          disabled={!canCheckOn(log, date, today)}
-          onChange={handleToggle}
-        />
-      }
+      leading={<RoutineCheckbox log={log} date={date} color={color} onToggle={onToggle} />}
       meta={
         <>
           <WeekDots

@@ -1,7 +1,7 @@
 import Check from '@lucide/icons/icons/check';
 import { View } from 'react-native';
 
-import { useToggleCheck } from '@/hooks/routines/useToggleCheck';
+import { useSetCheck } from '@/hooks/routines/useSetCheck';
 import { useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
@@ -23,7 +23,7 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
   const styles = useStyles();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const toggleCheck = useToggleCheck();
+  const setCheck = useSetCheck();
   const ringStyles = {
     checked: { borderColor: color, backgroundColor: color },
     open: { borderColor: color },
@@ -40,7 +40,7 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
           aria-checked={status === 'checked'}
           disabled={!canCheck}
           haptic="impact"
-          onPress={() => toggleCheck(routineId, date)}
+          onPress={() => setCheck(routineId, date, status !== 'checked')}
           style={styles.day}
         >
           <Text
