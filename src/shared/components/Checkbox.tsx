@@ -61,7 +61,7 @@ export function Checkbox({
           style={[
             styles[shape],
             styles.checked,
-            { backgroundColor: fillColor, boxShadow: `0 0 10px ${applyOpacity(fillColor, 0.4)}` },
+            { backgroundColor: fillColor, boxShadow: `0 0 8px ${applyOpacity(fillColor, 0.4)}` },
           ]}
         >
           <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
@@ -82,6 +82,8 @@ const useStyles = createStyles(({ radius, sizes }) => ({
     justifyContent: 'center',
     marginHorizontal: (ROUND_SIZE - sizes.touchTarget) / 2,
     borderRadius: radius.field,
+    // A browser redraws every row that an unclipped animation might overlap.
+    overflow: 'hidden',
   },
   round: { width: ROUND_SIZE, height: ROUND_SIZE, borderRadius: radius.pill },
   square: { width: SQUARE_SIZE, height: SQUARE_SIZE, borderRadius: radius.small },
