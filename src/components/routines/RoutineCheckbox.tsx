@@ -14,7 +14,7 @@ type RoutineCheckboxProps = {
   date: LocalDate;
   color: string;
   /** Called just before the check is added or removed. */
-  onToggle?: () => void;
+  onToggle?: (date: LocalDate) => void;
 };
 
 export function RoutineCheckbox({ log, date, color, onToggle }: RoutineCheckboxProps) {
@@ -25,7 +25,7 @@ export function RoutineCheckbox({ log, date, color, onToggle }: RoutineCheckboxP
     isChecked: isCheckedOn(log, date),
     delayMs: COMMIT_DELAY_MS,
     onCommit: (nextIsChecked) => {
-      onToggle?.();
+      onToggle?.(date);
       setCheck(log.routine.id, date, nextIsChecked);
     },
   });

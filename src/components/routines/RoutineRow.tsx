@@ -23,7 +23,7 @@ type RoutineRowProps = {
   routineId: Id;
   date: LocalDate;
   hasBreadcrumb?: boolean;
-  onToggle?: () => void;
+  onToggle?: (date: LocalDate) => void;
 };
 
 /** A routine on one day. It subscribes to its own log, so a check re-renders no other row. */

@@ -2,7 +2,6 @@ import { useDeferredValue } from 'react';
 
 import { Card } from '@/shared/components/Card';
 import { CulledView } from '@/shared/components/CulledView';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 
@@ -15,7 +14,7 @@ type RoutineRowsProps = {
   /** Later rows mount and change date in a background render. */
   urgentRowCount: number;
   hasBreadcrumbs: boolean;
-  onToggle: () => void;
+  onToggle: (date: LocalDate) => void;
 };
 
 export function RoutineRows({
@@ -25,11 +24,12 @@ export function RoutineRows({
   hasBreadcrumbs,
   onToggle,
 }: RoutineRowsProps) {
-  const rowLimit = useIsFirstRender() ? urgentRowCount : undefined;
+  const deferredIds = useDeferredValue(routineIds, []);
   const deferredDate = useDeferredValue(date);
+  const shownIds = [...new Set([...routineIds.slice(0, urgentRowCount), ...deferredIds])];
   return (
     <Card variant="list">
-      {routineIds.slice(0, rowLimit).map((routineId, index) => (
+      {shownIds.map((routineId, index) => (
         <CulledView key={routineId} estimatedHeight={MIN_ROW_HEIGHT}>
           <RoutineRow
             routineId={routineId}
