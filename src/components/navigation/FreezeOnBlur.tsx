@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { DeferredThemeScope } from '@/theme/ThemeProvider';
+
 import { PausableStoreProvider } from './PausableStoreProvider';
 import { ScreenContainer, useIsScreenHidden } from './ScreenContainer';
 
@@ -10,7 +12,9 @@ export function FreezeOnBlur({ children }: FreezeOnBlurProps) {
   const isHidden = useIsScreenHidden();
   return (
     <ScreenContainer>
-      <PausableStoreProvider isPaused={isHidden}>{children}</PausableStoreProvider>
+      <PausableStoreProvider isPaused={isHidden}>
+        <DeferredThemeScope isDeferred={isHidden}>{children}</DeferredThemeScope>
+      </PausableStoreProvider>
     </ScreenContainer>
   );
 }
