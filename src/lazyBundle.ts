@@ -2,6 +2,7 @@
 // their libraries form a second script. It has this one entry point, because Expo loads every
 // module that two dynamic imports share before the first screen.
 
+export { LibraryPreloader } from './components/navigation/LibraryPreloader';
 export { DragHandle } from './components/todos/list/DragHandle';
 export { QuickAddSheet } from './components/todos/quickAdd/QuickAddSheet';
 export { AboutScreen } from './screens/AboutScreen';

@@ -1,11 +1,14 @@
 /** Leaves the screen's first frames to rendering. */
-const START_DELAY_MS = 200;
+const DEFAULT_DELAY_MS = 200;
 const TICK_DURATION_MS = 8;
 
 /** Runs `tasks` in order, in short ticks, and returns the function that cancels the remaining ones. */
-export function scheduleIdleTasks(tasks: readonly (() => void)[]): () => void {
+export function scheduleIdleTasks(
+  tasks: readonly (() => void)[],
+  delayMs = DEFAULT_DELAY_MS,
+): () => void {
   const queue = [...tasks];
-  let timer = setTimeout(runTick, START_DELAY_MS);
+  let timer = setTimeout(runTick, delayMs);
 
   function runTick() {
     const deadline = performance.now() + TICK_DURATION_MS;

@@ -1,10 +1,9 @@
 import { getLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { selectWeekStart } from '@/db/selectors/rows';
 import { getNow, useCurrentTime, useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
-import { useHasSettled } from '@/shared/useHasSettled';
 import { putRow } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
 import { parseRow } from '@domain/records/validation';
@@ -38,12 +37,6 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   const [overrides, setOverrides] = useState<Partial<QuickAddOptions>>({});
   const [isParsingDates, setIsParsingDates] = useState(true);
   const [error, setError] = useState<string | null>(null);
-  const hasSettled = useHasSettled();
-
-  // The first validation loads and builds the schemas, which must not delay the first save.
-  useEffect(() => {
-    if (hasSettled) parseRow('todos', {});
-  }, [hasSettled]);
 
   const options: QuickAddOptions = { ...defaults, priority: 'none', ...overrides };
   const context = { today, currentTime, weekStart, isDayFirst: IS_DAY_FIRST };
