@@ -9,7 +9,7 @@ import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigation';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Screen } from '@/shared/components/Screen';
-import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { useIsPreloading } from '@/shared/useIsPreloading';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
 import { getMonth } from '@domain/dates/localDate';
@@ -23,9 +23,9 @@ export function CalendarScreen() {
   const weekStart = use(WeekStartContext);
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
-  const hasBeenFocused = useHasBeenFocused();
+  const isPreloading = useIsPreloading();
   // The summary is below the fold, so it is not preloaded and follows in a background render.
-  const summaryMonth = useDeferredValue(hasBeenFocused ? getMonth(selectedDate) : null, null);
+  const summaryMonth = useDeferredValue(isPreloading ? null : getMonth(selectedDate), null);
 
   const grid = (
     <CalendarGrid

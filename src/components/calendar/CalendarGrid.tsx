@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
-import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { useIsPreloading } from '@/shared/useIsPreloading';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
 import {
@@ -36,12 +36,12 @@ export function CalendarGrid({
 }: CalendarGridProps) {
   const weekStart = use(WeekStartContext);
   const fullHeight = useFullMonthHeight();
-  const hasBeenFocused = useHasBeenFocused();
+  const isPreloading = useIsPreloading();
   const height = { week: WEEK_HEIGHT, month: MONTH_HEIGHT, full: fullHeight }[view];
   const currentStart = getPageStart(selectedDate, view, weekStart);
 
   // The pages on both sides mount and change in a background render.
-  const deferredStart = useDeferredValue(hasBeenFocused ? currentStart : null, null);
+  const deferredStart = useDeferredValue(isPreloading ? null : currentStart, null);
   const deferredLayers = useDeferredValue(hiddenLayers);
   const surroundingStarts = deferredStart ? listSurroundingPages(deferredStart, view) : [];
   const pageStarts = [...new Set([currentStart, ...surroundingStarts])].sort();

@@ -12,7 +12,7 @@ import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { formatLongDate } from '@/shared/format';
-import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { useIsPreloading } from '@/shared/useIsPreloading';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 
@@ -29,9 +29,9 @@ export function DayList({ date }: DayListProps) {
   const { colors } = useTheme();
   const today = useToday();
   const items = useDayItems(date);
-  const hasBeenFocused = useHasBeenFocused();
+  const isPreloading = useIsPreloading();
   const deferredDate = useDeferredValue(date);
-  const deferredItems = useDeferredValue(hasBeenFocused ? items : null, null);
+  const deferredItems = useDeferredValue(isPreloading ? null : items, null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
   const openMenu = () => setOpenSheet('menu');
   const closeSheet = () => setOpenSheet(null);

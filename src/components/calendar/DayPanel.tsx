@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectHasEvents } from '@/db/selectors/events';
 import { useAppSelector } from '@/hooks/store';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
-import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { useIsPreloading } from '@/shared/useIsPreloading';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 
@@ -17,9 +17,9 @@ type DayPanelProps = { date: LocalDate };
 
 export function DayPanel({ date }: DayPanelProps) {
   const hasEvents = useAppSelector(selectHasEvents);
-  const hasBeenFocused = useHasBeenFocused();
+  const isPreloading = useIsPreloading();
   // The routines are many and mostly below the fold, so they follow in a background render.
-  const routinesDate = useDeferredValue(hasBeenFocused ? date : null, null);
+  const routinesDate = useDeferredValue(isPreloading ? null : date, null);
   return (
     <>
       <DayList date={date} />

@@ -15,10 +15,14 @@ type DayRowsProps = {
 
 /** A slice of a day's list. Keys are indexes, so that another day updates rows in place. */
 export function DayRows({ date, items, startIndex = 0, endIndex }: DayRowsProps) {
-  return items.slice(startIndex, endIndex).map((item, index) => (
-    <Fragment key={index}>
-      {startIndex + index > 0 && <Divider isInset />}
-      <CalendarItemRow item={item} contextDate={date} />
-    </Fragment>
-  ));
+  return (
+    <>
+      {items.slice(startIndex, endIndex).map((item, index) => (
+        <Fragment key={index}>
+          {startIndex + index > 0 && <Divider isInset />}
+          <CalendarItemRow item={item} contextDate={date} />
+        </Fragment>
+      ))}
+    </>
+  );
 }

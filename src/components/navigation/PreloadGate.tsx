@@ -1,9 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
 
 import { selectHasAllRows } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
 import { LazyBundleContext } from '@/shared/createLazyComponent';
-import { useHasBeenFocused } from '@/shared/useHasBeenFocused';
+import { IsPreloadingContext } from '@/shared/useIsPreloading';
 
 type PreloadGateProps = {
   /** Counts from the moment when the rows and the lazy bundle have both loaded. */
@@ -13,7 +14,10 @@ type PreloadGateProps = {
 
 /** Renders a tab that has `lazy: false` in an interruptible background render, or when it opens. */
 export function PreloadGate({ delayMs, children }: PreloadGateProps) {
-  const hasBeenFocused = useHasBeenFocused();
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+
   const hasAllRows = useAppSelector(selectHasAllRows);
   const isBundleLoaded = use(LazyBundleContext) !== undefined;
   const canPreload = hasAllRows && isBundleLoaded && !hasBeenFocused;
@@ -25,5 +29,6 @@ export function PreloadGate({ delayMs, children }: PreloadGateProps) {
     return () => clearTimeout(timer);
   }, [canPreload, delayMs]);
 
-  return hasBeenFocused || isPreloaded ? children : null;
+  if (!hasBeenFocused && !isPreloaded) return null;
+  return <IsPreloadingContext value={!hasBeenFocused}>{children}</IsPreloadingContext>;
 }

@@ -11,7 +11,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { useHasBeenFocused } from '../useHasBeenFocused';
+import { useIsPreloading } from '../useIsPreloading';
 import { useHasSettled } from '../useHasSettled';
 import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
@@ -92,8 +92,8 @@ export function CardList<Item>({
   const containerRef = useRef<View>(null);
   const listRef = useRef<CardListRef<Item>>(null);
   const appliedResetKeyRef = useRef(scrollResetKey);
-  const hasBeenFocused = useHasBeenFocused();
-  const hasSettled = useHasSettled(`${hasBeenFocused}/${scrollResetKey}`);
+  const isPreloading = useIsPreloading();
+  const hasSettled = useHasSettled(`${isPreloading}/${scrollResetKey}`);
   useListTabOrder(containerRef);
   useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
     ref,
@@ -138,7 +138,7 @@ export function CardList<Item>({
           }
           CellRendererComponent={CardListCell}
           overrideProps={SINGLE_BATCH}
-          {...(hasBeenFocused && hasSettled ? BUFFERED_ROWS : VISIBLE_ROWS_ONLY)}
+          {...(hasSettled && !isPreloading ? BUFFERED_ROWS : VISIBLE_ROWS_ONLY)}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={empty}
