@@ -37,11 +37,18 @@ async function seedMonth({ client, user }) {
 
 const getMonthHeading = (page, name) => page.getByRole('heading', { level: 1, name });
 
-async function swipeGrid(page, distance) {
+const getAdjacentMonth = (page, name) =>
+  page.getByRole('radiogroup', { name, includeHidden: true });
+
+async function dragGrid(page, distance) {
   const { x, y, width, height } = await getGrid(page).boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+}
+
+async function swipeGrid(page, distance) {
+  await dragGrid(page, distance);
   await page.mouse.up();
 }
 
@@ -132,6 +139,17 @@ test.describe('with a month of records', () => {
     await expectEventDays(page, [7, 15, 16, 17, 18]);
   });
 
+  test('a month that was rendered ahead shows a later change', async ({ page }) => {
+    await getAdjacentMonth(page, 'February 2027').waitFor();
+    await getButton(page, 'Actions for Physio appointment').click();
+    await chooseOption(page, 'Physio appointment', 'Move to another day');
+    await getButton(page.getByRole('dialog'), 'Next month').click();
+    await chooseOption(page, 'Move to', '12 February 2027');
+    await getButton(page, 'Next month').click();
+
+    await expectEventDays(page, [12]);
+  });
+
   test('the agenda lists what is coming, and search narrows it', async ({ page }) => {
     await getButton(page, 'Agenda').click();
     const dayHeadings = page.getByRole('heading', { level: 2 });
@@ -167,6 +185,32 @@ test('arrows, swipes and the jump turn the month at a constant height', async ({
   await getButton(page, 'Back to today').click();
   await expect(getMonthHeading(page, 'January 2027')).toBeVisible();
   await expect(getDayCell(page, '7 January')).toBeChecked();
+});
+
+test('a drag reveals the next month', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await dragGrid(page, -120);
+
+  await expect(getAdjacentMonth(page, 'February 2027')).toBeInViewport({ ratio: 0.25 });
+});
+
+test('a short drag returns to the same month', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  const expectedBox = await getGrid(page).boundingBox();
+  await swipeGrid(page, -30);
+
+  await expect.poll(() => getGrid(page).boundingBox()).toEqual(expectedBox);
+  await expect(getDayCell(page, '7 January')).toBeChecked();
+});
+
+test('an arrow after a swipe puts its month in the same position', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  const expectedBox = await getGrid(page).boundingBox();
+  await swipeGrid(page, -120);
+  await getButton(page, 'Next month').click();
+
+  await expect(getGrid(page)).toHaveAccessibleName('March 2027');
+  await expect.poll(() => getGrid(page).boundingBox()).toEqual(expectedBox);
 });
 
 test('the grid folds to the selected week and turns by weeks', async ({ page, openApp }) => {

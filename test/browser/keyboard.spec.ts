@@ -19,6 +19,14 @@ test('returns the focus to the control that opened a screen', async ({ page, ope
   await expect(addButton).toBeFocused();
 });
 
+test('has no tab stop under a screen that covers the tabs', async ({ page, openApp }) => {
+  await openApp();
+  await page.getByRole('button', { name: 'Add event' }).click();
+  await page.getByRole('button', { name: 'Back' }).press('Shift+Tab');
+
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+});
+
 test('has no tab stop in a dropdown but its options', async ({ page, account, openApp }) => {
   await seedRoutines(account, [{}]);
   await openApp('/routines/new');

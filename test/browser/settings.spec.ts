@@ -34,6 +34,15 @@ test.describe('display', () => {
     await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT_PAGE_COLOR);
   });
 
+  test('applies the chosen theme to a tab that was hidden', async ({ page, openApp }) => {
+    await openApp();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await page.getByRole('radio', { name: 'Light' }).click();
+    await page.getByRole('tab', { name: 'Today' }).click();
+
+    await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT_PAGE_COLOR);
+  });
+
   test('follows the system color scheme', async ({ page, openApp }) => {
     await openApp('/settings');
     await page.getByRole('radio', { name: 'System' }).click();

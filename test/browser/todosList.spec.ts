@@ -4,6 +4,7 @@ import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton, getCheckbox } from './support/locators';
 import {
+  addTodo,
   dragBy,
   expectList,
   expectServerTodos,
@@ -276,6 +277,17 @@ test('holding a dragged row at the edge scrolls the list', async ({ page, accoun
 
   await startDrag(getButton(page, 'Actions for Item 0'), { y: 520 });
   await expect(getCheckbox(page, 'Item 19')).toBeInViewport();
+});
+
+test('a scrolled list shows the same rows after Back', async ({ page, account, openApp }) => {
+  const titles = Array.from({ length: 60 }, (_, index) => `Item ${index}`);
+  await account.client.pushRows({ todos: buildDueTodos(titles) });
+  await openApp('/todos');
+  await addTodo(page, 'Last item');
+  await getRow(page, 'Last item').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getCheckbox(page, 'Last item')).toBeInViewport();
 });
 
 test('a checklist is ticked in place', async ({ page, account, openApp }) => {

@@ -84,6 +84,16 @@ test('every screen renders the sample account', async () => {
   }
 });
 
+test('the calendar offers only the current month to a screen reader', async () => {
+  await renderAccount();
+  await openPath('/calendar?date=2026-03-15');
+  await pressButton('Next month');
+
+  const cells = screen.getAllByRole('radio', { name: /\b15\b/ });
+  expect(cells).toHaveLength(1);
+  expect(cells[0]).toHaveAccessibleName(/April/);
+});
+
 test('Settings points to the system settings after a denial', async () => {
   notifeeModule.promptResult = 'denied';
   await renderAccount([

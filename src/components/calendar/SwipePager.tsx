@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SwipeSurface } from '@/shared/components/SwipeSurface';
 import { playHaptic } from '@/shared/haptics';
@@ -66,7 +66,10 @@ export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
   );
 }
 
+// A browser scrolls a `hidden` box to reveal a focused or found element, which would shift the pages.
+const WEB_CLIP: object = { overflow: 'clip' };
+
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden' },
+  viewport: Platform.OS === 'web' ? WEB_CLIP : { overflow: 'hidden' },
   page: { position: 'absolute', width: '100%' },
 });
