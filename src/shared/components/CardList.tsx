@@ -52,10 +52,7 @@ type CardListProps<Item> = Pick<
 };
 
 /** FlashList's default on the web renders more than a second screen of rows on every change. */
-const BUFFERED_ROWS = { drawDistance: Platform.select({ web: 150, default: 250 }) };
-
-/** New content paints before the rows around the viewport are rendered. */
-const VISIBLE_ROWS_ONLY = { drawDistance: 0, maxItemsInRecyclePool: 0 };
+const DRAW_DISTANCE = Platform.select({ web: 150, default: 250 });
 
 /** By default FlashList mounts two rows at a time, and forces a layout after each pair. */
 const SINGLE_BATCH = { initialDrawBatchSize: 30 };
@@ -138,7 +135,9 @@ export function CardList<Item>({
           }
           CellRendererComponent={CardListCell}
           overrideProps={SINGLE_BATCH}
-          {...(hasSettled && !isPreloading ? BUFFERED_ROWS : VISIBLE_ROWS_ONLY)}
+          // New content paints before any row outside the viewport is rendered.
+          drawDistance={hasSettled && !isPreloading ? DRAW_DISTANCE : 0}
+          maxItemsInRecyclePool={0}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={empty}
