@@ -71,7 +71,7 @@ test('a new user signs up, plans a routine and checks it off', async () => {
   await userEvent.press(await screen.findByRole('checkbox', { name: 'Practise knots' }));
 
   expect(screen.getByRole('checkbox', { name: 'Practise knots' })).toBeChecked();
-  expect(selectRows(store.getState(), 'routine_checks')).toHaveLength(1);
+  await waitFor(() => expect(selectRows(store.getState(), 'routine_checks')).toHaveLength(1));
 });
 
 test('every screen renders the sample account', async () => {

@@ -11,8 +11,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { useIsPreloading } from '../useIsPreloading';
 import { useHasSettled } from '../useHasSettled';
+import { useIsPreloading } from '../useIsPreloading';
 import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
 import { CardListRow } from './CardListRow';
