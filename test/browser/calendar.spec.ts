@@ -187,6 +187,15 @@ test('arrows, swipes and the jump turn the month at a constant height', async ({
   await expect(getDayCell(page, '7 January')).toBeChecked();
 });
 
+for (const view of ['Week', 'Month', 'Full']) {
+  test(`the ${view} view shows its whole page`, async ({ page, openApp }) => {
+    await openApp('/calendar');
+    await page.getByRole('radio', { name: view, exact: true }).click();
+
+    await expect(getGrid(page)).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('a drag reveals the next month', async ({ page, openApp }) => {
   await openApp('/calendar');
   await dragGrid(page, -120);
