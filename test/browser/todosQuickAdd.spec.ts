@@ -110,6 +110,25 @@ test('a new to-do is revealed below rows whose heights were misestimated', async
   await expect(getCheckbox(page, 'Newest')).toBeInViewport();
 });
 
+test('the list jumps to a distant new to-do without an animation', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todos = Array.from({ length: 170 }, () => buildTodo({ due_date: '2027-01-05' }));
+  await account.client.pushRows({ todos });
+  await openApp('/todos');
+  const scrollEvents = await page.evaluateHandle(() => {
+    const events = [];
+    document.addEventListener('scroll', (event) => events.push(event), true);
+    return events;
+  });
+  await addTodo(page, 'Newest');
+  await expect(getCheckbox(page, 'Newest')).toBeInViewport();
+
+  expect(await scrollEvents.evaluate((events) => events.length)).toBeLessThan(10);
+});
+
 test('pasted lines are offered as one to-do each', async ({ page, openApp }) => {
   await openApp('/todos');
   await getQuickAdd(page).fill('- Milk\n- Eggs\n\n- Bread');

@@ -50,6 +50,7 @@ export function revealRow(list: ListHandle | null, todoId: Id, jumpCount = 0): v
   void list
     .scrollToIndex({
       index: findRowIndex(list, todoId),
+      animated: false,
       viewPosition: overflow > 0 ? 1 : 0,
       viewOffset: Math.sign(overflow) * EDGE_MARGIN,
     })
