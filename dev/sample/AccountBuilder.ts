@@ -1,6 +1,7 @@
 import { resolveInstant, type Instant } from '@domain/dates/instant';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import { deriveId, type Id } from '@domain/records/ids';
+import { mapTables } from '@domain/records/tables';
 import type { Row, RowInput, TableName } from '@domain/records/types';
 import { buildRow } from '@domain/records/validation';
 
@@ -11,17 +12,7 @@ export type AccountOptions = { userId: Id; today: LocalDate; seed: number };
 /** Collects valid rows for one generated account. */
 export class AccountBuilder {
   readonly random: SeededRandom;
-  readonly rows: { [Table in TableName]: Row<Table>[] } = {
-    users: [],
-    visions: [],
-    vision_reviews: [],
-    goals: [],
-    routines: [],
-    routine_checks: [],
-    events: [],
-    todos: [],
-    diary_entries: [],
-  };
+  readonly rows: { [Table in TableName]: Row<Table>[] } = mapTables(() => []);
 
   private readonly options: AccountOptions;
   private nextCreationMs: number;

@@ -1,4 +1,4 @@
-import { formatKey, getParentKey, toChange } from '@domain/sync/syncRecord';
+import { formatKey, listParentKeys, toChange } from '@domain/sync/syncRecord';
 
 import {
   EMPTY_HEAD,
@@ -41,10 +41,9 @@ export function createMemoryRecords(): MemoryRecords {
 
     async readChildren(parents) {
       const parentKeys = new Set(parents.map(formatKey));
-      return [...storedRecords.values()].filter(({ table, row }) => {
-        const parentKey = getParentKey(table, row);
-        return parentKey && parentKeys.has(formatKey(parentKey));
-      });
+      return [...storedRecords.values()].filter(({ table, row }) =>
+        listParentKeys(table, row).some((key) => parentKeys.has(formatKey(key))),
+      );
     },
 
     async readChanges(version, { maxRows, maxBytes }) {

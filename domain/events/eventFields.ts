@@ -21,6 +21,9 @@ export function createEventFields(date: LocalDate, today: LocalDate, now: LocalT
     note: null,
     location: null,
     remind_min: null,
+    second_remind_min: null,
+    color: null,
+    goal_id: null,
     rrule: null,
   };
 }

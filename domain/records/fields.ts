@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { MAX_REMINDER_MINUTES } from './constants';
+import { MAX_AMOUNT, MAX_REMINDER_MINUTES, MAX_UNIT_LENGTH } from './constants';
 import { toInstant, type Instant } from '../dates/instant';
 import { isValidDate } from '../dates/localDate';
 import { isValidTime } from '../dates/localTime';
@@ -12,6 +12,9 @@ const DATE_MESSAGE = 'Choose a date.';
 const TIME_MESSAGE = 'Choose a time.';
 const TITLE_MESSAGE = 'Give it a title.';
 const INSTANT_MESSAGE = 'This is not a valid date and time.';
+
+const MAX_COLOR_LENGTH = 32;
+const MAX_SORT_KEY_LENGTH = 1000;
 
 /** Accepts null or an absent value; both become null. */
 export function makeOptional<Schema extends z.ZodMiniType>(schema: Schema) {
@@ -35,6 +38,10 @@ function limitLength(maxLength: number) {
 
 export function createTextField(maxLength: number) {
   return z.string('This must be text.').check(z.overwrite(sanitizeText), limitLength(maxLength));
+}
+
+export function createTrimmedField(maxLength: number) {
+  return z.pipe(z.string('This must be text.').check(z.trim()), createTextField(maxLength));
 }
 
 /** Skips the costly round trip through `Date` for a value that is in the `Instant` format. */
@@ -67,6 +74,21 @@ export const titleField = z
   );
 
 export const longTextField = createTextField(MAX_TEXT_LENGTH);
+
+/** One of `VISION_COLORS`. Any other value is stored as it is and drawn as gold. */
+export const colorField = createTextField(MAX_COLOR_LENGTH);
+
+/** A fractional index that holds a manual order. */
+export const sortKeyField = createTextField(MAX_SORT_KEY_LENGTH);
+
+export const unitField = createTrimmedField(MAX_UNIT_LENGTH);
+
+export const amountField = z.number('Enter a number.').check(
+  z.refine((amount) => Math.abs(amount) <= MAX_AMOUNT, 'That number is too large.'),
+  z.refine((amount) => Number(amount.toFixed(2)) === amount, 'Use at most two decimals.'),
+);
+
+export const positiveAmountField = amountField.check(z.positive('Enter a number above zero.'));
 
 export const reminderMinutesField = createIntegerField(
   0,

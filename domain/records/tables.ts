@@ -1,20 +1,13 @@
 import { dequal } from 'dequal/lite';
 
 import type { Id } from './ids';
+import { TABLES, type TableDefinition } from './registry';
 import type { Row, TableName } from './types';
 
+const DEFINITIONS: { [Table in TableName]: TableDefinition<Row<Table>, TableName> } = TABLES;
+
 /** Parents precede their children. */
-export const TABLE_NAMES = [
-  'users',
-  'visions',
-  'vision_reviews',
-  'goals',
-  'routines',
-  'routine_checks',
-  'events',
-  'todos',
-  'diary_entries',
-] as const satisfies readonly TableName[];
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 
 export type ForeignKey = {
   field: string;
@@ -22,34 +15,41 @@ export type ForeignKey = {
   onDelete: 'cascade' | 'unlink';
 };
 
-export const FOREIGN_KEYS: Partial<Record<TableName, ForeignKey>> = {
-  vision_reviews: { field: 'vision_id', parentTable: 'visions', onDelete: 'cascade' },
-  goals: { field: 'vision_id', parentTable: 'visions', onDelete: 'cascade' },
-  routines: { field: 'goal_id', parentTable: 'goals', onDelete: 'cascade' },
-  routine_checks: { field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' },
-  events: { field: 'series_id', parentTable: 'events', onDelete: 'cascade' },
-  todos: { field: 'goal_id', parentTable: 'goals', onDelete: 'unlink' },
-};
+export function getTableDefinition<Table extends TableName>(
+  table: Table,
+): TableDefinition<Row<Table>, TableName> {
+  return DEFINITIONS[table];
+}
 
-/** Fields that are valid only together, and therefore change and merge as one unit. */
-const FIELD_GROUPS: Partial<Record<TableName, readonly (readonly string[])[]>> = {
-  goals: [
-    ['start_date', 'deadline'],
-    ['status', 'completed_at', 'completed_on'],
-  ],
-  routines: [
-    ['freq_type', 'freq_count', 'weekdays'],
-    ['start_date', 'end_date'],
-  ],
-  events: [
-    ['date', 'end_date', 'all_day', 'start_time', 'end_time'],
-    ['series_id', 'original_date'],
-  ],
-  todos: [
-    ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'],
-    ['done', 'done_at'],
-  ],
-} satisfies { [Table in TableName]?: (keyof Row<Table>)[][] };
+/** An object with one value for each table. */
+export function mapTables<Value>(getValue: (table: TableName) => Value): Record<TableName, Value> {
+  const entries = TABLE_NAMES.map((table) => [table, getValue(table)]);
+  return Object.fromEntries(entries) as Record<TableName, Value>;
+}
+
+export function listForeignKeys(table: TableName): readonly ForeignKey[] {
+  return DEFINITIONS[table].foreignKeys ?? [];
+}
+
+/** The foreign keys that are set in `row`, each with the id that it holds. */
+export function listParentLinks(
+  table: TableName,
+  row: Record<string, unknown>,
+): (ForeignKey & { parentId: Id })[] {
+  return listForeignKeys(table).flatMap((foreignKey) => {
+    const parentId = getParentId(row, foreignKey);
+    return parentId ? [{ ...foreignKey, parentId }] : [];
+  });
+}
+
+/** The foreign keys that refer to `parentTable`, each with the table that has it. */
+export function listChildLinks(parentTable: TableName): (ForeignKey & { table: TableName })[] {
+  return TABLE_NAMES.flatMap((table) =>
+    listForeignKeys(table)
+      .filter((foreignKey) => foreignKey.parentTable === parentTable)
+      .map((foreignKey) => ({ ...foreignKey, table })),
+  );
+}
 
 export function getParentId(row: Record<string, unknown>, foreignKey: ForeignKey): Id | null {
   const parentId = row[foreignKey.field];
@@ -58,9 +58,8 @@ export function getParentId(row: Record<string, unknown>, foreignKey: ForeignKey
 
 /** Adds the remaining members of every field group that `fields` touches. */
 export function expandFieldGroups(table: TableName, fields: readonly string[]): string[] {
-  const touchedGroups = (FIELD_GROUPS[table] ?? []).filter((group) =>
-    group.some((field) => fields.includes(field)),
-  );
+  const groups: readonly (readonly string[])[] = DEFINITIONS[table].fieldGroups ?? [];
+  const touchedGroups = groups.filter((group) => group.some((field) => fields.includes(field)));
   return [...new Set([...fields, ...touchedGroups.flat()])];
 }
 

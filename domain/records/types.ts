@@ -1,26 +1,10 @@
 import type * as z from 'zod/mini';
 
-import type { diaryEntrySchema } from './schemas/diaryEntry';
-import type { eventSchema } from './schemas/event';
-import type { goalSchema } from './schemas/goal';
-import type { routineCheckSchema, routineSchema } from './schemas/routine';
-import type { todoSchema } from './schemas/todo';
-import type { userSchema } from './schemas/user';
-import type { visionReviewSchema, visionSchema } from './schemas/vision';
+import type { TABLES } from './registry';
 
-type Schemas = {
-  users: typeof userSchema;
-  visions: typeof visionSchema;
-  vision_reviews: typeof visionReviewSchema;
-  goals: typeof goalSchema;
-  routines: typeof routineSchema;
-  routine_checks: typeof routineCheckSchema;
-  events: typeof eventSchema;
-  todos: typeof todoSchema;
-  diary_entries: typeof diaryEntrySchema;
-};
+export type TableName = keyof typeof TABLES;
 
-export type TableName = keyof Schemas;
+type Schemas = { [Table in TableName]: (typeof TABLES)[Table]['schema'] };
 
 type Rows = { [Table in TableName]: z.output<Schemas[Table]> };
 
@@ -38,8 +22,12 @@ export type RowsByTable = { [Table in TableName]: readonly Row<Table>[] };
 export type User = Row<'users'>;
 export type Vision = Row<'visions'>;
 export type Goal = Row<'goals'>;
+export type GoalEntry = Row<'goal_entries'>;
 export type Routine = Row<'routines'>;
 export type RoutineCheck = Row<'routine_checks'>;
+export type RoutineDayRow = Row<'routine_days'>;
+export type Break = Row<'breaks'>;
 export type CalendarEvent = Row<'events'>;
+export type TodoListRow = Row<'todo_lists'>;
 export type Todo = Row<'todos'>;
 export type DiaryEntry = Row<'diary_entries'>;

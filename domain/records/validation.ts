@@ -1,26 +1,8 @@
 import type * as z from 'zod/mini';
 
-import type { Instant } from '../dates/instant';
-import { diaryEntrySchema } from './schemas/diaryEntry';
-import { eventSchema } from './schemas/event';
-import { goalSchema } from './schemas/goal';
-import { routineCheckSchema, routineSchema } from './schemas/routine';
-import { todoSchema } from './schemas/todo';
-import { userSchema } from './schemas/user';
-import { visionReviewSchema, visionSchema } from './schemas/vision';
+import { getTableDefinition } from './tables';
 import type { Row, RowInput, TableName } from './types';
-
-const SCHEMAS: { [Table in TableName]: z.ZodMiniType<Row<Table>> } = {
-  users: userSchema,
-  visions: visionSchema,
-  vision_reviews: visionReviewSchema,
-  goals: goalSchema,
-  routines: routineSchema,
-  routine_checks: routineCheckSchema,
-  events: eventSchema,
-  todos: todoSchema,
-  diary_entries: diaryEntrySchema,
-};
+import type { Instant } from '../dates/instant';
 
 /** The first message for each invalid top-level field. */
 export type FieldErrors = Record<string, string>;
@@ -47,7 +29,7 @@ export function parseRow<Table extends TableName>(
   table: Table,
   input: Record<string, unknown>,
 ): ParseResult<Row<Table>> {
-  return parseFields(SCHEMAS[table], {
+  return parseFields(getTableDefinition(table).schema, {
     ...input,
     created_at: input.created_at ?? input.updated_at,
   });

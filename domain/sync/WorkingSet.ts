@@ -1,4 +1,4 @@
-import { formatKey, getParentKey, type RecordKey, type SyncRecord } from './syncRecord';
+import { formatKey, listParentKeys, type RecordKey, type SyncRecord } from './syncRecord';
 
 /** The records that one batch of ops reads and writes, indexed by key and by parent. */
 export class WorkingSet {
@@ -30,18 +30,16 @@ export class WorkingSet {
 
   private indexRecord(key: string, record: SyncRecord): void {
     const previous = this.records.get(key);
-    if (previous) this.getSiblings(previous)?.delete(previous);
-    this.getSiblings(record)?.add(record);
+    if (previous) this.listSiblingSets(previous).forEach((siblings) => siblings.delete(previous));
+    this.listSiblingSets(record).forEach((siblings) => siblings.add(record));
     this.records.set(key, record);
   }
 
-  private getSiblings(record: SyncRecord): Set<SyncRecord> | undefined {
-    const parent = getParentKey(record.table, record.row);
-    if (!parent) return undefined;
-
-    const parentKey = formatKey(parent);
-    const siblings = this.childrenByParent.get(parentKey) ?? new Set();
-    this.childrenByParent.set(parentKey, siblings);
-    return siblings;
+  private listSiblingSets(record: SyncRecord): Set<SyncRecord>[] {
+    return listParentKeys(record.table, record.row).map((parent) => {
+      const siblings = this.childrenByParent.get(formatKey(parent)) ?? new Set();
+      this.childrenByParent.set(formatKey(parent), siblings);
+      return siblings;
+    });
   }
 }

@@ -5,14 +5,15 @@ import { MAX_PUSH_OPS, type Rejection } from './protocol';
 import { getNextStamp } from './stamps';
 import {
   formatKey,
-  getParentKey,
   getUpdatedAt,
+  listParentKeys,
   type RecordKey,
   type SyncRecord,
 } from './syncRecord';
 import { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
-import { FOREIGN_KEYS, TABLE_NAMES } from '../records/tables';
+import { getParentId, listParentLinks, TABLE_NAMES } from '../records/tables';
+import type { Row, TableName } from '../records/types';
 
 type MergeContext = {
   now: Instant;
@@ -30,13 +31,24 @@ function getOpKey(op: ValidOp): RecordKey {
   return { table: op.table, id: op.row_id };
 }
 
-function getOpParentKey(op: ValidOp): RecordKey | undefined {
-  return op.op === 'upsert' ? getParentKey(op.table, op.payload) : undefined;
+function listOpParentKeys(op: ValidOp): RecordKey[] {
+  return op.op === 'upsert' ? listParentKeys(op.table, op.payload) : [];
+}
+
+/** The parents that `after` has and `before` had not. */
+function listNewParentKeys(
+  table: TableName,
+  before: Row | null | undefined,
+  after: Row,
+): RecordKey[] {
+  return listParentLinks(table, after)
+    .filter((link) => !before || getParentId(before, link) !== link.parentId)
+    .map(({ parentTable, parentId }) => ({ table: parentTable, id: parentId }));
 }
 
 /** The distinct keys of the rows that `ops` write and of the parents that they name. */
 export function listNamedKeys(ops: readonly ValidOp[]): RecordKey[] {
-  const keys = [...ops.map(getOpKey), ...ops.flatMap((op) => getOpParentKey(op) ?? [])];
+  const keys = [...ops.map(getOpKey), ...ops.flatMap(listOpParentKeys)];
   return [...new Map(keys.map((key) => [formatKey(key), key])).values()];
 }
 
@@ -50,7 +62,7 @@ export function listCascadeRoots(
     .filter((op) => {
       const row = rows.get(formatKey(getOpKey(op)));
       if (!row) return false;
-      return op.op === 'delete' || getOpParentKey(op)?.id !== getParentKey(op.table, row)?.id;
+      return op.op === 'delete' || listNewParentKeys(op.table, row, op.payload).length > 0;
     })
     .map(getOpKey);
 }
@@ -77,8 +89,7 @@ export function mergeBatch(
 
   // A child that precedes its parent in the batch waits until the rest has been applied.
   for (const op of ops) {
-    const parentKey = getOpParentKey(op);
-    if (parentKey && !workingSet.getRecord(parentKey)) deferredOps.push(op);
+    if (listOpParentKeys(op).some((key) => !workingSet.getRecord(key))) deferredOps.push(op);
     else applyOp(op);
   }
   deferredOps
@@ -102,8 +113,7 @@ function resolveOp(
   if (!merged.ok) return merged;
 
   let after = merged.value;
-  const parentKey = getParentKey(op.table, after.row);
-  if (parentKey && parentKey.id !== getParentKey(op.table, before?.row)?.id) {
+  for (const parentKey of after.row ? listNewParentKeys(op.table, before?.row, after.row) : []) {
     const parent = workingSet.getRecord(parentKey);
     if (!parent) return rejectOp('What this belongs to could not be found.');
     if (nestsSeries(workingSet, after, parent)) {
@@ -124,7 +134,8 @@ function resolveOp(
 function nestsSeries(workingSet: WorkingSet, child: SyncRecord, parent: SyncRecord): boolean {
   if (child.table !== parent.table) return false;
   return (
-    Boolean(getParentKey(parent.table, parent.row)) || workingSet.listChildren(child).length > 0
+    listParentKeys(parent.table, parent.row).some(({ table }) => table === parent.table) ||
+    workingSet.listChildren(child).length > 0
   );
 }
 
@@ -141,8 +152,11 @@ function writeSubtree(workingSet: WorkingSet, record: SyncRecord): void {
 
 /** A cascade carries the stamp of the parent's delete, so that a later Undo wins over it. */
 function cascadeFromParent(child: SyncRecord, parent: SyncRecord): SyncRecord {
-  const foreignKey = FOREIGN_KEYS[child.table];
-  if (parent.row || !child.row || !foreignKey) return child;
+  if (parent.row || !child.row) return child;
+  const foreignKey = listParentLinks(child.table, child.row).find(
+    ({ parentTable, parentId }) => parentTable === parent.table && parentId === parent.id,
+  );
+  if (!foreignKey) return child;
   if (foreignKey.onDelete === 'cascade') return buildTombstone(child, parent.state.stamp);
 
   // Unlinking is no edit: with a later `updated_at` the child would survive its own older delete.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { listTexts } from './diaryVersions';
-import { getParentKey } from './syncRecord';
+import { listParentKeys } from './syncRecord';
 import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import { buildDelete, buildEdit, buildLinkedRows, buildPut } from '../../test/support/ops';
 import { buildDiaryEntry, buildVision } from '../../test/support/rows';
@@ -99,8 +99,9 @@ test('no history leaves an orphan', () => {
     fc.property(historyArbitrary, (ops) => {
       const account = new MergedAccount([...initialOps, ...ops]);
       for (const { table, row } of account.records.values()) {
-        const parentKey = getParentKey(table, row);
-        if (parentKey) expect(account.getRow(parentKey.table, parentKey)).toBeTruthy();
+        for (const key of listParentKeys(table, row)) {
+          expect(account.getRow(key.table, key)).toBeTruthy();
+        }
       }
     }),
     PARAMETERS,

@@ -3,8 +3,8 @@ import * as z from 'zod/mini';
 import type { DeleteOp, UpsertOp } from './protocol';
 import type { RecordKey } from './syncRecord';
 import { idField, instantField } from '../records/fields';
-import { deriveId, type Id } from '../records/ids';
-import { expandFieldGroups, TABLE_NAMES } from '../records/tables';
+import type { Id } from '../records/ids';
+import { expandFieldGroups, getTableDefinition, TABLE_NAMES } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseFields, parseRow, type FieldErrors } from '../records/validation';
 
@@ -77,18 +77,6 @@ export function rejectFields(errors: FieldErrors): OpResult<never> {
   return rejectOp(Object.values(errors)[0] ?? MALFORMED_MESSAGE);
 }
 
-/** The id that `row` must have. Rows that exist once per parent and date have derived ids. */
-function getExpectedId(row: Row, userId: Id): Id {
-  if ('email' in row) return userId;
-  if ('other_versions' in row) return deriveId(userId, row.date);
-  if ('routine_id' in row) return deriveId(row.routine_id, row.date);
-  if ('vision_id' in row && 'date' in row) return deriveId(row.vision_id, row.date);
-  if ('series_id' in row && row.series_id && row.original_date) {
-    return deriveId(row.series_id, row.original_date);
-  }
-  return row.id;
-}
-
 /** What a new diary entry leaves blank must not erase what another device wrote for that day. */
 function listCarriedFields(payload: Record<string, unknown>, isNewDiaryEntry: boolean): string[] {
   const fields = Object.keys(payload);
@@ -120,26 +108,26 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   const changed = parsedOp.value.changed ?? undefined;
   const base_hashes = parsedOp.value.base_hashes ?? undefined;
   const import_id = parsedOp.value.import_id ?? undefined;
-  // Spread it last: V8 gives each object that starts with a spread and then grows its own shape.
   const header = { id: getOpId(input), table, row_id, base_hashes, import_id };
 
   if (op === 'delete') {
     if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
     const parsedPayload = parseFields(deletePayloadSchema, payload);
     if (!parsedPayload.ok) return rejectFields(parsedPayload.errors);
-    return { ok: true, value: { op, payload: parsedPayload.value, ...header } };
+    return { ok: true, value: { ...header, op, payload: parsedPayload.value } };
   }
 
   const parsedRow = parseRow(table, 'id' in payload ? payload : { ...payload, id: row_id });
   if (!parsedRow.ok) return rejectFields(parsedRow.errors);
 
   const row = parsedRow.value;
-  if (row.id !== row_id || getExpectedId(row, userId) !== row_id) {
+  const requiredId = getTableDefinition(table).getRequiredId?.(row, userId) ?? row_id;
+  if (row.id !== row_id || requiredId !== row_id) {
     return rejectOp('This change does not belong to the record that it names.');
   }
   const namedFields = changed
     ? expandFieldGroups(table, changed)
     : listCarriedFields(payload, base_hashes?.length === 0);
   const fields = listWritableFields(table, row, namedFields);
-  return { ok: true, value: { op, payload: row, changed, fields, ...header } };
+  return { ok: true, value: { ...header, op, payload: row, changed, fields } };
 }

@@ -1,7 +1,7 @@
 import type { Change } from './protocol';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
-import { FOREIGN_KEYS, getParentId } from '../records/tables';
+import { listParentLinks } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 
 export type RecordKey = { table: TableName; id: Id };
@@ -31,10 +31,9 @@ export function getUpdatedAt(record: SyncRecord): Instant {
   return record.row?.updated_at ?? record.state.stamp;
 }
 
-export function getParentKey(table: TableName, row: Row | null | undefined): RecordKey | undefined {
-  const foreignKey = FOREIGN_KEYS[table];
-  const id = foreignKey && row && getParentId(row, foreignKey);
-  return id ? { table: foreignKey.parentTable, id } : undefined;
+export function listParentKeys(table: TableName, row: Row | null | undefined): RecordKey[] {
+  const links = row ? listParentLinks(table, row) : [];
+  return links.map(({ parentTable, parentId }) => ({ table: parentTable, id: parentId }));
 }
 
 export function toChange({ table, id, row, state }: SyncRecord): Change {

@@ -103,6 +103,9 @@ export function buildTodoRows(
   return drafts.map((draft, index) => ({
     ...draft,
     id: createId(),
+    list_id: null,
+    duration_min: null,
+    lead_days: null,
     checklist: [],
     sort_key: sortKeys[index] ?? null,
     done: false,

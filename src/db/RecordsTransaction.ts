@@ -1,10 +1,15 @@
 import { dequal } from 'dequal/lite';
 
 import type { Id } from '@domain/records/ids';
-import { FOREIGN_KEYS, getParentId } from '@domain/records/tables';
+import {
+  getParentId,
+  getTableDefinition,
+  listParentLinks,
+  type ForeignKey,
+} from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 
-import { findRow, getBucketKey, hasFixedBuckets, type Records } from './buckets';
+import { findRow, getBucketKey, type Records } from './buckets';
 
 type MutableRecords = Record<TableName, Record<string, Record<Id, Row>>>;
 
@@ -39,15 +44,15 @@ export class RecordsTransaction {
     return this.rowIndexes[table].get(id);
   }
 
-  /** The rows of `table` whose foreign key is `parentId`. */
-  listChildren(table: TableName, parentId: Id): Row[] {
+  /** The rows of `table` whose `foreignKey` is `parentId`. */
+  listChildren(table: TableName, foreignKey: ForeignKey, parentId: Id): Row[] {
     if (!this.childIndexes[table]) {
       this.childIndexes[table] = new Map();
       for (const row of this.listRows(table)) this.indexChild(table, row);
     }
     return [...(this.childIndexes[table].get(parentId) ?? [])].flatMap((id) => {
       const row = this.getRow(table, id);
-      return row && findParentId(table, row) === parentId ? [row] : [];
+      return row && getParentId(row, foreignKey) === parentId ? [row] : [];
     });
   }
 
@@ -57,7 +62,7 @@ export class RecordsTransaction {
     const storedRow = this.tables[table][key]?.[row.id];
     if (dequal(storedRow, row)) return;
 
-    const mayHaveMoved = !hasFixedBuckets(table) && !storedRow;
+    const mayHaveMoved = !getTableDefinition(table).hasFixedBuckets && !storedRow;
     if (mayHaveMoved) this.deleteRow(table, row.id);
     this.copyBucket(table, key)[row.id] = row;
     this.rowIndexes[table]?.set(row.id, row);
@@ -83,8 +88,10 @@ export class RecordsTransaction {
 
   private indexChild(table: TableName, row: Row): void {
     const index = this.childIndexes[table];
-    const parentId = index && findParentId(table, row);
-    if (parentId) index.set(parentId, (index.get(parentId) ?? new Set<Id>()).add(row.id));
+    if (!index) return;
+    for (const { parentId } of listParentLinks(table, row)) {
+      index.set(parentId, (index.get(parentId) ?? new Set<Id>()).add(row.id));
+    }
   }
 
   private copyBucket(table: TableName, key: string): Record<Id, Row> {
@@ -99,9 +106,4 @@ export class RecordsTransaction {
     this.copies.add(copy);
     return copy;
   }
-}
-
-function findParentId(table: TableName, row: Row): Id | null {
-  const foreignKey = FOREIGN_KEYS[table];
-  return foreignKey ? getParentId(row, foreignKey) : null;
 }

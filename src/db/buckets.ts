@@ -1,5 +1,6 @@
-import { getMonth } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
+import { SINGLE_BUCKET } from '@domain/records/registry';
+import { getTableDefinition, mapTables } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 
 /**
@@ -14,49 +15,10 @@ export type TableBuckets<Table extends TableName = TableName> = Readonly<
 
 export type Records = { readonly [Table in TableName]: TableBuckets<Table> };
 
-/** The only bucket of a small table. */
-export const SINGLE_BUCKET = 'all';
-
-export const OPEN_TODOS_BUCKET = 'open';
-
-/** Events that affect more than one date: series, their exceptions, and multi-day events. */
-export const MULTI_DATE_EVENTS_BUCKET = 'multi-date';
-
-export const EMPTY_RECORDS: Records = {
-  users: {},
-  visions: {},
-  vision_reviews: {},
-  goals: {},
-  routines: {},
-  routine_checks: {},
-  events: {},
-  todos: {},
-  diary_entries: {},
-};
-
-const BUCKET_KEY_GETTERS: { [Table in TableName]: (row: Row<Table>) => string } = {
-  users: () => SINGLE_BUCKET,
-  visions: () => SINGLE_BUCKET,
-  vision_reviews: (review) => getMonth(review.date),
-  goals: () => SINGLE_BUCKET,
-  routines: () => SINGLE_BUCKET,
-  routine_checks: (check) => check.routine_id,
-  events: (event) =>
-    event.rrule !== null || event.series_id !== null || event.end_date !== null
-      ? MULTI_DATE_EVENTS_BUCKET
-      : getMonth(event.date),
-  // The month of `done_at` is its UTC month, so that the key is the same in every time zone.
-  todos: (todo) => (todo.done_at === null ? OPEN_TODOS_BUCKET : getMonth(todo.done_at)),
-  diary_entries: (entry) => getMonth(entry.date),
-};
+export const EMPTY_RECORDS: Records = mapTables(() => ({}));
 
 export function getBucketKey<Table extends TableName>(table: Table, row: Row<Table>): string {
-  return BUCKET_KEY_GETTERS[table](row);
-}
-
-/** Whether the fields that give a row's bucket also give its id, so that it can never move. */
-export function hasFixedBuckets(table: TableName): boolean {
-  return table === 'routine_checks' || table === 'vision_reviews' || table === 'diary_entries';
+  return getTableDefinition(table).getBucketKey?.(row) ?? SINGLE_BUCKET;
 }
 
 export function findRow<Table extends TableName>(

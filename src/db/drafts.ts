@@ -1,5 +1,5 @@
 import { putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { FOREIGN_KEYS, getParentId, listChangedFields, pickFields } from '@domain/records/tables';
+import { listChangedFields, listParentLinks, pickFields } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 import { parseRow, type ParseResult } from '@domain/records/validation';
 
@@ -15,19 +15,14 @@ export function parseDraft<Table extends TableName>(
   const fields = Object.fromEntries(
     Object.entries(draft).map(([name, value]) => [name, value === '' ? null : value]),
   );
-  const foreignKey = FOREIGN_KEYS[table];
-  const parentId = foreignKey && getParentId(fields, foreignKey);
-  if (!parentId || selectRow(state, foreignKey.parentTable, parentId)) {
-    return parseRow(table, fields);
+  for (const { field, parentTable, parentId, onDelete } of listParentLinks(table, fields)) {
+    if (selectRow(state, parentTable, parentId)) continue;
+    if (onDelete === 'cascade') {
+      return { ok: false, errors: { [field]: 'That one has been deleted. Choose another.' } };
+    }
+    fields[field] = null;
   }
-
-  if (foreignKey.onDelete === 'unlink') {
-    return parseRow(table, { ...fields, [foreignKey.field]: null });
-  }
-  return {
-    ok: false,
-    errors: { [foreignKey.field]: 'That one has been deleted. Choose another.' },
-  };
+  return parseRow(table, fields);
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { FOREIGN_KEYS, listChangedFields, pickFields, TABLE_NAMES } from '@domain/records/tables';
+import { listChangedFields, listChildLinks, pickFields } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 import { getNextStamp } from '@domain/sync/stamps';
 
@@ -62,18 +62,15 @@ function listCascades(
   parentTable: TableName,
   parentId: Id,
 ): Mutation[] {
-  return TABLE_NAMES.flatMap((table) => {
-    const foreignKey = FOREIGN_KEYS[table];
-    if (foreignKey?.parentTable !== parentTable) return [];
-
-    return transaction
-      .listChildren(table, parentId)
+  return listChildLinks(parentTable).flatMap((link) =>
+    transaction
+      .listChildren(link.table, link, parentId)
       .map((row) =>
-        foreignKey.onDelete === 'cascade'
-          ? deleteRow(table, row.id)
-          : updateRow(table, row.id, { [foreignKey.field]: null }),
-      );
-  });
+        link.onDelete === 'cascade'
+          ? deleteRow(link.table, row.id)
+          : updateRow(link.table, row.id, { [link.field]: null }),
+      ),
+  );
 }
 
 /** The mutations that revert `changes`. Fields that `changes` did not touch are left alone. */

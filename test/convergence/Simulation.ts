@@ -8,7 +8,7 @@ import { changesCommitted } from '@/db/replica/actions';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { createApi } from '@/services/api/createApi';
 import { MS_PER_DAY, MS_PER_HOUR } from '@domain/dates/units';
-import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { listChildLinks, TABLE_NAMES } from '@domain/records/tables';
 import { INITIAL_CURSOR } from '@domain/sync/protocol';
 
 import { buildInitialMutations, createEditContext, EDITS } from './edits';
@@ -247,7 +247,7 @@ export class Simulation {
       assert.deepEqual(device.getAllRows(), rows);
       assert.deepEqual(device.listUnsentOps(), []);
     }
-    for (const [table, { field, parentTable }] of Object.entries(FOREIGN_KEYS)) {
+    for (const { table, field, parentTable } of TABLE_NAMES.flatMap(listChildLinks)) {
       const parentIds = [null, ...rows[parentTable].map(({ id }) => id)];
       for (const row of rows[table])
         assert(parentIds.includes(row[field]), `A ${table} row is an orphan`);

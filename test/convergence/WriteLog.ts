@@ -2,7 +2,7 @@ import assert from 'node:assert';
 
 import { dequal } from 'dequal';
 
-import { FOREIGN_KEYS, listChangedFields } from '@domain/records/tables';
+import { listChangedFields, listForeignKeys } from '@domain/records/tables';
 
 /** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
 const STAMP_TOLERANCE_MS = 500;
@@ -60,7 +60,7 @@ export class WriteLog {
   /** Whether a delete named the row or any parent that it ever had. */
   mayHaveBeenDeleted(id) {
     return this.listWrites(id).some(({ table, after }) => {
-      const foreignKey = FOREIGN_KEYS[table];
+      const foreignKey = listForeignKeys(table)[0];
       return (
         !after ||
         (foreignKey?.onDelete === 'cascade' && this.mayHaveBeenDeleted(after[foreignKey.field]))
@@ -80,7 +80,7 @@ export class WriteLog {
       if (isFinalDelete && upserts.every((upsert) => isCertainlyLater(write, upsert))) {
         assert(!row, `A deleted ${table} row came back`);
       }
-      const hasNoOwner = FOREIGN_KEYS[table]?.onDelete !== 'cascade';
+      const hasNoOwner = listForeignKeys(table)[0]?.onDelete !== 'cascade';
       if (
         write.isCreate &&
         hasNoOwner &&
@@ -101,7 +101,7 @@ export class WriteLog {
     const expectedValues = writes
       .filter((write) => !writes.some((other) => isCertainlyLater(other, write)))
       .map(({ after }) => after[field]);
-    const isForeignKey = FOREIGN_KEYS[table]?.field === field;
+    const isForeignKey = listForeignKeys(table)[0]?.field === field;
     if (isForeignKey && expectedValues.some((id) => this.mayHaveBeenDeleted(id)))
       expectedValues.push(null);
 

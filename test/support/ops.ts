@@ -4,13 +4,17 @@ import { deriveId } from '@domain/records/ids';
 import { buildDeleteOp, buildUpsertOp } from '@domain/sync/ops';
 
 import {
+  buildBreak,
   buildCheck,
   buildDiaryEntry,
   buildEvent,
   buildGoal,
+  buildGoalEntry,
   buildReview,
   buildRoutine,
+  buildRoutineDay,
   buildTodo,
+  buildTodoList,
   buildVision,
 } from './rows';
 
@@ -42,15 +46,20 @@ export function buildLinkedRows(userId) {
   const vision = buildVision();
   const goal = buildGoal({ vision_id: vision.id });
   const routine = buildRoutine({ goal_id: goal.id });
-  const series = buildEvent({ rrule: 'FREQ=WEEKLY' });
+  const series = buildEvent({ rrule: 'FREQ=WEEKLY', goal_id: goal.id });
+  const list = buildTodoList();
   return {
     visions: [vision],
     vision_reviews: [buildReview(vision, '2027-01-07')],
     goals: [goal],
+    goal_entries: [buildGoalEntry({ goal_id: goal.id })],
     routines: [routine],
     routine_checks: [buildCheck(routine, '2027-01-07')],
+    routine_days: [buildRoutineDay(routine, '2027-01-07', { amount: 5 })],
+    breaks: [buildBreak({ routine_id: routine.id })],
     events: [series, buildException(series, '2027-01-14')],
-    todos: [buildTodo({ goal_id: goal.id })],
+    todo_lists: [list],
+    todos: [buildTodo({ goal_id: goal.id, list_id: list.id })],
     diary_entries: [buildDiaryEntry(userId, { date: '2027-01-07', body: 'A quiet day' })],
   };
 }

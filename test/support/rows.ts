@@ -39,6 +39,21 @@ export const buildEvent = createBuilder('events', () => ({
 
 export const buildTodo = createBuilder('todos', () => ({ title: 'Buy running socks' }));
 
+export const buildTodoList = createBuilder('todo_lists', () => ({ title: 'Shopping' }));
+
+export const buildBreak = createBuilder('breaks', () => ({ start_date: '2027-01-07' }));
+
+export const buildGoalEntry = createBuilder('goal_entries', () => ({
+  goal_id: randomUUID(),
+  date: '2027-01-07',
+  amount: 12.5,
+}));
+
+export function buildRoutineDay(routine, date, fields = {}) {
+  const key = { id: deriveId(routine.id, date), routine_id: routine.id, date };
+  return buildRow('routine_days', { ...key, ...fields }, CREATED_AT);
+}
+
 export function buildCheck(routine, date) {
   const fields = { id: deriveId(routine.id, date), routine_id: routine.id, date };
   return buildRow('routine_checks', fields, CREATED_AT);

@@ -1,13 +1,7 @@
 import { getExcerpt } from '../../diary/body';
 import { deriveId, type Id } from '../../records/ids';
 import { putRow } from '../../records/mutations';
-import {
-  FOREIGN_KEYS,
-  getParentId,
-  listChangedFields,
-  pickFields,
-  TABLE_NAMES,
-} from '../../records/tables';
+import { listChangedFields, listParentLinks, pickFields, TABLE_NAMES } from '../../records/tables';
 import type { DiaryEntry, Row, TableName } from '../../records/types';
 import { isDiaryEntry, listTexts, listVersions } from '../../sync/diaryVersions';
 import { memoize } from '../memoize';
@@ -96,19 +90,19 @@ export function* planRestore(text: string, context: ImportContext): Task<ImportP
   function planRow(saved: BackupRow): PlanItem {
     const { table } = saved;
     let row = backup.userId === userId ? saved.row : transferRow(saved, userId, mapId);
-    const foreignKey = FOREIGN_KEYS[table];
-    const parentId = foreignKey && getParentId(row, foreignKey);
-    const parent = parentId ? findRow(parentId) : undefined;
+    const links = listParentLinks(table, row);
+    const parent = links[0] && findRow(links[0].parentId);
     const label = { table, title: getTitle(row, parent), date: 'date' in row ? row.date : null };
-    if (parentId && !parent) {
-      if (foreignKey.onDelete === 'cascade') {
+    for (const { field, onDelete } of links.filter(({ parentId }) => !findRow(parentId))) {
+      if (onDelete === 'cascade') {
         return skipItem(label, 'What it belongs to is missing from the backup.');
       }
-      row = { ...row, [foreignKey.field]: null };
+      row = { ...row, [field]: null };
     }
 
     const existing = findRow(row.id);
-    if (existing) return planExistingRow(label, row, existing, addedRows.has(parentId ?? ''));
+    const isParentRestored = links.some(({ parentId }) => addedRows.has(parentId));
+    if (existing) return planExistingRow(label, row, existing, isParentRestored);
     addedRows.set(row.id, row);
     return {
       ...label,

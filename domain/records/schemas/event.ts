@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { MAX_LOCATION_LENGTH } from '../constants';
 import {
   baseFields,
+  colorField,
   createTextField,
   dateField,
   idField,
@@ -32,6 +33,9 @@ export const eventSchema = z
     note: makeOptional(longTextField),
     location: makeOptional(createTextField(MAX_LOCATION_LENGTH)),
     remind_min: makeOptional(reminderMinutesField),
+    second_remind_min: makeOptional(reminderMinutesField),
+    color: makeOptional(colorField),
+    goal_id: makeOptional(idField),
     rrule: makeOptional(rruleField),
     series_id: makeOptional(idField),
     original_date: makeOptional(dateField),

@@ -1,14 +1,17 @@
 import * as z from 'zod/mini';
 
-import { GOAL_STATUSES } from '../constants';
+import { GOAL_MEASURES, GOAL_STATUSES } from '../constants';
 import {
+  amountField,
   baseFields,
   createIdField,
   dateField,
+  idField,
   instantField,
   longTextField,
   makeOptional,
   titleField,
+  unitField,
 } from '../fields';
 
 export const goalSchema = z
@@ -23,6 +26,11 @@ export const goalSchema = z
     /** The local date of completion, which travel does not shift. */
     completed_on: makeOptional(dateField),
     closing_note: makeOptional(longTextField),
+    /** Null for a goal without a number, which ignores the next three fields. */
+    target_amount: makeOptional(amountField),
+    start_amount: z._default(amountField, 0),
+    unit: makeOptional(unitField),
+    measure: z._default(z.enum(GOAL_MEASURES, 'Choose how it is measured.'), 'total'),
   })
   .check(
     z.overwrite((goal) => {
@@ -35,4 +43,16 @@ export const goalSchema = z
       path: ['deadline'],
       error: 'The deadline must be on or after the start date.',
     }),
+    z.refine((goal) => goal.target_amount !== goal.start_amount, {
+      path: ['target_amount'],
+      error: 'The target must be different from the start.',
+    }),
   );
+
+export const goalEntrySchema = z.object({
+  ...baseFields,
+  goal_id: idField,
+  date: dateField,
+  amount: amountField,
+  note: makeOptional(longTextField),
+});

@@ -7,9 +7,13 @@ import {
   createIntegerField,
   dateField,
   idField,
+  longTextField,
   makeOptional,
+  positiveAmountField,
+  sortKeyField,
   timeField,
   titleField,
+  unitField,
 } from '../fields';
 
 function isCountWithin(count: number | null, max: number): boolean {
@@ -27,6 +31,9 @@ export const routineSchema = z
     start_date: dateField,
     end_date: makeOptional(dateField),
     reminder_time: makeOptional(timeField),
+    daily_amount: makeOptional(positiveAmountField),
+    unit: makeOptional(unitField),
+    sort_key: makeOptional(sortKeyField),
     /** The routine that this one replaced after a frequency change. It may have been deleted. */
     predecessor_id: makeOptional(idField),
   })
@@ -61,3 +68,13 @@ export const routineSchema = z
   );
 
 export const routineCheckSchema = z.object({ ...baseFields, routine_id: idField, date: dateField });
+
+export const routineDaySchema = z.object({
+  ...baseFields,
+  routine_id: idField,
+  date: dateField,
+  amount: makeOptional(positiveAmountField),
+  note: makeOptional(longTextField),
+  /** Whether the user chose this day for a session of an N-times routine. */
+  planned: z._default(z.boolean(), false),
+});

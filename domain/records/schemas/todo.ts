@@ -1,26 +1,32 @@
 import * as z from 'zod/mini';
 
-import { MAX_CHECKLIST_LENGTH, PRIORITIES } from '../constants';
+import {
+  MAX_CHECKLIST_LENGTH,
+  MAX_DURATION_MINUTES,
+  MAX_LEAD_DAYS,
+  PRIORITIES,
+} from '../constants';
 import {
   baseFields,
-  createTextField,
+  colorField,
+  createIntegerField,
+  createTrimmedField,
   dateField,
   idField,
   instantField,
   longTextField,
   makeOptional,
   reminderMinutesField,
+  sortKeyField,
   timeField,
   titleField,
 } from '../fields';
 import { rruleField } from './rrule';
 import { MAX_TITLE_LENGTH } from '../../text/text';
 
-const MAX_SORT_KEY_LENGTH = 1000;
-
 const checklistItemSchema = z.object({
   id: idField,
-  title: z.pipe(z.string().check(z.trim()), createTextField(MAX_TITLE_LENGTH)),
+  title: createTrimmedField(MAX_TITLE_LENGTH),
   done: z._default(z.boolean(), false),
 });
 
@@ -29,6 +35,7 @@ export const todoSchema = z
     ...baseFields,
     title: titleField,
     goal_id: makeOptional(idField),
+    list_id: makeOptional(idField),
     note: makeOptional(longTextField),
     priority: z._default(z.enum(PRIORITIES, 'Choose a priority.'), 'none'),
     checklist: z._default(
@@ -44,8 +51,12 @@ export const todoSchema = z
     remind_min: makeOptional(reminderMinutesField),
     rrule: makeOptional(rruleField),
     repeat_from: z._default(z.enum(['due', 'completion']), 'due'),
-    /** A fractional index that holds the manual order. */
-    sort_key: makeOptional(createTextField(MAX_SORT_KEY_LENGTH)),
+    duration_min: makeOptional(
+      createIntegerField(1, MAX_DURATION_MINUTES, 'Choose a length of up to 24 hours.'),
+    ),
+    /** How many days before its due date the to-do appears on Today. */
+    lead_days: makeOptional(createIntegerField(1, MAX_LEAD_DAYS, 'Choose up to a year before.')),
+    sort_key: makeOptional(sortKeyField),
     done: z._default(z.boolean(), false),
     done_at: makeOptional(instantField),
   })
@@ -60,3 +71,10 @@ export const todoSchema = z
       error: 'A time or a repeat needs a due date.',
     }),
   );
+
+export const todoListSchema = z.object({
+  ...baseFields,
+  title: titleField,
+  color: z._default(colorField, 'gold'),
+  sort_key: makeOptional(sortKeyField),
+});

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import {
   baseFields,
-  createTextField,
+  colorField,
   dateField,
   idField,
   longTextField,
@@ -10,14 +10,11 @@ import {
   titleField,
 } from '../fields';
 
-const MAX_COLOR_LENGTH = 32;
-
 export const visionSchema = z.object({
   ...baseFields,
   title: titleField,
   description: makeOptional(longTextField),
-  /** One of `VISION_COLORS`. Any other value is stored as it is and drawn as gold. */
-  color: z._default(createTextField(MAX_COLOR_LENGTH), 'gold'),
+  color: z._default(colorField, 'gold'),
   archived: z._default(z.boolean(), false),
 });
 

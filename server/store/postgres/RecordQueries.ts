@@ -2,7 +2,7 @@ import { DatabaseError, type Pool, type PoolClient } from 'pg';
 
 import { groupBy } from '@domain/collections';
 import type { Id } from '@domain/records/ids';
-import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { listChildLinks } from '@domain/records/tables';
 import type { TableName } from '@domain/records/types';
 import type { RecordKey } from '@domain/sync/syncRecord';
 
@@ -53,13 +53,12 @@ export class RecordQueries {
   }
 
   async readChildren(userId: Id, parents: readonly RecordKey[]): Promise<StoredRecord[]> {
-    const listParentIds = (table: TableName) => listIds(parents, FOREIGN_KEYS[table]?.parentTable);
-    const childTables = TABLE_NAMES.filter((table) => listParentIds(table).length > 0);
-    if (childTables.length === 0) return [];
+    const links = [...new Set(parents.map(({ table }) => table))].flatMap(listChildLinks);
+    if (links.length === 0) return [];
 
     const { rows } = await this.client.query<{ record: StoredRecord }>(
-      buildChildrenSql(this.columns, childTables),
-      [userId, ...childTables.map(listParentIds)],
+      buildChildrenSql(this.columns, links),
+      [userId, ...links.map(({ parentTable }) => listIds(parents, parentTable))],
     );
     return rows.map(({ record }) => record);
   }
@@ -103,7 +102,7 @@ export class RecordQueries {
   }
 }
 
-function listIds(keys: readonly RecordKey[], table: TableName | undefined): Id[] {
+function listIds(keys: readonly RecordKey[], table: TableName): Id[] {
   return keys.filter((key) => key.table === table).map(({ id }) => id);
 }
 

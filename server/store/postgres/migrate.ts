@@ -2,9 +2,13 @@ import { Migrator, type Kysely, type Migration } from 'kysely';
 
 import type { Database } from './Database';
 import * as initial from './migrations/0001_initial';
+import * as planningTables from './migrations/0002_planning_tables';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS: Record<string, Migration> = { '0001_initial': initial };
+const MIGRATIONS: Record<string, Migration> = {
+  '0001_initial': initial,
+  '0002_planning_tables': planningTables,
+};
 
 /**
  * Runs the pending migrations in one transaction under an advisory lock, so concurrent starts

@@ -1,6 +1,6 @@
 import type { ColumnMetadata, TableMetadata } from 'kysely';
 
-import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { TABLE_NAMES } from '@domain/records/tables';
 import type { TableName } from '@domain/records/types';
 
 import { MAX_SNAPSHOT_BYTES } from '../Store';
@@ -88,13 +88,16 @@ export function buildSnapshotsSql(columns: FieldColumns, tables: readonly TableN
     ORDER BY index`;
 }
 
-/** $1: the user. From $2: an array of parent ids for each of `childTables`. */
-export function buildChildrenSql(columns: FieldColumns, childTables: readonly TableName[]): string {
-  return childTables
+/** $1: the user. From $2: an array of parent ids for each of `links`. */
+export function buildChildrenSql(
+  columns: FieldColumns,
+  links: readonly { table: TableName; field: string }[],
+): string {
+  return links
     .map(
-      (table, index) => `
+      ({ table, field }, index) => `
         SELECT ${buildRecordSql(table, 'fields')} AS record FROM ${buildSourceSql(columns, table)}
-        WHERE user_id = $1 AND stored.${FOREIGN_KEYS[table]?.field} = ANY($${index + 2})`,
+        WHERE user_id = $1 AND stored.${field} = ANY($${index + 2})`,
     )
     .join(' UNION ALL ');
 }

@@ -1,12 +1,12 @@
 import { addDays, DAYS_PER_WEEK, listMonths, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
-
 import {
   MULTI_DATE_EVENTS_BUCKET,
   OPEN_TODOS_BUCKET,
   SINGLE_BUCKET,
-  type Records,
-} from '../buckets';
+} from '@domain/records/registry';
+
+import type { Records } from '../buckets';
 import { getPartitionName, joinRecords, RECORDS_PREFIX, type Header } from './partitions';
 import type { LoadResult, PartitionStore } from './PartitionStore';
 

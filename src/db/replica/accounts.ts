@@ -1,6 +1,7 @@
+import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { User } from '@domain/records/types';
 
-import { EMPTY_RECORDS, SINGLE_BUCKET } from '../buckets';
+import { EMPTY_RECORDS } from '../buckets';
 import { EMPTY_REPLICA, updateSync, type Replica } from './Replica';
 
 /** Resumes the replica if `user` owns it. Otherwise starts a new one, and keeps the old queue inactive. */

@@ -18,9 +18,10 @@ import {
 } from '@domain/events/occurrences';
 import { resolveTarget, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
+import { MULTI_DATE_EVENTS_BUCKET } from '@domain/records/registry';
 import type { CalendarEvent } from '@domain/records/types';
 
-import { MULTI_DATE_EVENTS_BUCKET, type TableBuckets } from '../buckets';
+import type { TableBuckets } from '../buckets';
 import type { RootState } from '../store';
 import { selectBucketRows, selectRow, selectRows } from './rows';
 

@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sumBy } from '@domain/collections';
 import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
+import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { Routine } from '@domain/records/types';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
@@ -12,7 +13,7 @@ import { getActiveRange } from '@domain/routines/routineState';
 import { compareStrings } from '@domain/text/text';
 
 import { selectWeekStart } from './rows';
-import { SINGLE_BUCKET, type Bucket, type Records } from '../buckets';
+import type { Bucket, Records } from '../buckets';
 import type { RootState } from '../store';
 
 /** The tables that a `RoutineLog` joins. */

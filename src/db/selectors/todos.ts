@@ -4,11 +4,11 @@ import { groupBy, sumBy } from '@domain/collections';
 import { resolveInstant } from '@domain/dates/instant';
 import { addDays, getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
+import { OPEN_TODOS_BUCKET } from '@domain/records/registry';
 import type { Todo } from '@domain/records/types';
 import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
 import { filterTodos, listDayTodos, type TodoFilter } from '@domain/todos/views';
 
-import { OPEN_TODOS_BUCKET } from '../buckets';
 import type { RootState } from '../store';
 import { selectGoals } from './goals';
 import { selectBucketRows } from './rows';

@@ -55,6 +55,9 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
     start_date: today,
     end_date: null,
     reminder_time: null,
+    daily_amount: null,
+    unit: null,
+    sort_key: null,
     ...defaults,
   };
 

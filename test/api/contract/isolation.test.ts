@@ -1,4 +1,4 @@
-import { FOREIGN_KEYS, TABLE_NAMES } from '@domain/records/tables';
+import { listForeignKeys, TABLE_NAMES } from '@domain/records/tables';
 
 import { signUpUser } from '../../support/ApiClient';
 import { buildDelete, buildLinkedRows, buildPut } from '../../support/ops';
@@ -46,7 +46,9 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     });
   });
 
-  test.each(Object.keys(FOREIGN_KEYS))("%s cannot attach to another user's row", async (table) => {
+  const childTables = TABLE_NAMES.filter((table) => listForeignKeys(table).length > 0);
+
+  test.each(childTables)("%s cannot attach to another user's row", async (table) => {
     await owner.client.pushRows(rows);
     const { status } = await otherUser.client.push([buildPut(table, rows[table].at(-1))]);
     expect(status).toBe(422);

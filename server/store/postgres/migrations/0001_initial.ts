@@ -1,5 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 
+import { ACCOUNT_KEY, createVersionIndex, RECORD_COLUMNS } from '../recordTables';
+
 const RECORD_TABLES = [
   'users',
   'visions',
@@ -12,19 +14,6 @@ const RECORD_TABLES = [
   'diary_entries',
   'tombstones',
 ];
-
-// Every key starts with user_id, so an id can be neither read nor occupied from another account.
-const RECORD_COLUMNS = sql`
-  user_id uuid NOT NULL,
-  id uuid NOT NULL,
-  version bigint NOT NULL,
-  created_at timestamptz NOT NULL,
-  updated_at timestamptz NOT NULL,
-  size integer NOT NULL,
-  merge_state json NOT NULL,
-  PRIMARY KEY (user_id, id)`;
-
-const ACCOUNT_KEY = sql`FOREIGN KEY (user_id) REFERENCES accounts ON DELETE CASCADE`;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
@@ -212,9 +201,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
   `.execute(db);
 
-  // Every version is positive. The predicate reserves these indexes for pulls, which repeat it:
-  // with stale statistics the planner would otherwise scan one to find a row by user_id and id.
-  for (const table of RECORD_TABLES) {
-    await sql`CREATE INDEX ON ${sql.table(table)} (user_id, version) WHERE version > 0`.execute(db);
-  }
+  for (const table of RECORD_TABLES) await createVersionIndex(db, table);
 }

@@ -1,0 +1,153 @@
+import type * as z from 'zod/mini';
+
+import { deriveId, type Id } from './ids';
+import { getMonth } from '../dates/localDate';
+import { breakSchema } from './schemas/break';
+import { diaryEntrySchema } from './schemas/diaryEntry';
+import { eventSchema } from './schemas/event';
+import { goalEntrySchema, goalSchema } from './schemas/goal';
+import { routineCheckSchema, routineDaySchema, routineSchema } from './schemas/routine';
+import { todoListSchema, todoSchema } from './schemas/todo';
+import { userSchema } from './schemas/user';
+import { visionReviewSchema, visionSchema } from './schemas/vision';
+
+/** The only bucket of a small table. */
+export const SINGLE_BUCKET = 'all';
+
+export const OPEN_TODOS_BUCKET = 'open';
+
+/** Events that affect more than one date: series, their exceptions, and multi-day events. */
+export const MULTI_DATE_EVENTS_BUCKET = 'multi-date';
+
+export type TableDefinition<Row, ParentTable extends string> = {
+  schema: z.ZodMiniType<Row>;
+  /** What users call the table's rows. */
+  nouns: readonly [singular: string, plural: string];
+  foreignKeys?: readonly {
+    field: keyof Row & string;
+    parentTable: ParentTable;
+    onDelete: 'cascade' | 'unlink';
+  }[];
+  /** Fields that are valid only together, and therefore change and merge as one unit. */
+  fieldGroups?: readonly (readonly (keyof Row & string)[])[];
+  /** The id that `row` must have, or null if any id is valid. */
+  getRequiredId?: (row: Row, userId: Id) => Id | null;
+  /** The bucket in which a device keeps `row`. The default is `SINGLE_BUCKET`. */
+  getBucketKey?: (row: Row) => string;
+  /** Whether the fields that give a row's bucket also give its id, so that it can never move. */
+  hasFixedBuckets?: boolean;
+};
+
+function defineTable<Schema extends z.ZodMiniType, ParentTable extends string = never>(
+  schema: Schema,
+  definition: Omit<TableDefinition<z.output<Schema>, ParentTable>, 'schema'>,
+) {
+  return { schema, ...definition };
+}
+
+/** Every synced table. Parents precede their children. */
+export const TABLES = {
+  users: defineTable(userSchema, {
+    nouns: ['set of settings', 'sets of settings'],
+    getRequiredId: (_user, userId) => userId,
+  }),
+
+  visions: defineTable(visionSchema, { nouns: ['vision', 'visions'] }),
+
+  vision_reviews: defineTable(visionReviewSchema, {
+    nouns: ['vision review', 'vision reviews'],
+    foreignKeys: [{ field: 'vision_id', parentTable: 'visions', onDelete: 'cascade' }],
+    getRequiredId: (review) => deriveId(review.vision_id, review.date),
+    getBucketKey: (review) => getMonth(review.date),
+    hasFixedBuckets: true,
+  }),
+
+  goals: defineTable(goalSchema, {
+    nouns: ['goal', 'goals'],
+    foreignKeys: [{ field: 'vision_id', parentTable: 'visions', onDelete: 'cascade' }],
+    fieldGroups: [
+      ['start_date', 'deadline'],
+      ['status', 'completed_at', 'completed_on'],
+      ['target_amount', 'start_amount', 'unit', 'measure'],
+    ],
+  }),
+
+  goal_entries: defineTable(goalEntrySchema, {
+    nouns: ['logged entry', 'logged entries'],
+    foreignKeys: [{ field: 'goal_id', parentTable: 'goals', onDelete: 'cascade' }],
+    getBucketKey: (entry) => entry.goal_id,
+  }),
+
+  routines: defineTable(routineSchema, {
+    nouns: ['routine', 'routines'],
+    foreignKeys: [{ field: 'goal_id', parentTable: 'goals', onDelete: 'cascade' }],
+    fieldGroups: [
+      ['freq_type', 'freq_count', 'weekdays'],
+      ['start_date', 'end_date'],
+      ['daily_amount', 'unit'],
+    ],
+  }),
+
+  routine_checks: defineTable(routineCheckSchema, {
+    nouns: ['check-off', 'check-offs'],
+    foreignKeys: [{ field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' }],
+    getRequiredId: (check) => deriveId(check.routine_id, check.date),
+    getBucketKey: (check) => check.routine_id,
+    hasFixedBuckets: true,
+  }),
+
+  routine_days: defineTable(routineDaySchema, {
+    nouns: ['logged day', 'logged days'],
+    foreignKeys: [{ field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' }],
+    getRequiredId: (day) => deriveId(day.routine_id, day.date),
+    getBucketKey: (day) => day.routine_id,
+    hasFixedBuckets: true,
+  }),
+
+  breaks: defineTable(breakSchema, {
+    nouns: ['break', 'breaks'],
+    foreignKeys: [{ field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' }],
+    fieldGroups: [['start_date', 'end_date']],
+  }),
+
+  events: defineTable(eventSchema, {
+    nouns: ['event', 'events'],
+    foreignKeys: [
+      { field: 'series_id', parentTable: 'events', onDelete: 'cascade' },
+      { field: 'goal_id', parentTable: 'goals', onDelete: 'unlink' },
+    ],
+    fieldGroups: [
+      ['date', 'end_date', 'all_day', 'start_time', 'end_time'],
+      ['series_id', 'original_date'],
+    ],
+    getRequiredId: ({ series_id, original_date }) =>
+      series_id && original_date && deriveId(series_id, original_date),
+    getBucketKey: (event) =>
+      event.rrule !== null || event.series_id !== null || event.end_date !== null
+        ? MULTI_DATE_EVENTS_BUCKET
+        : getMonth(event.date),
+  }),
+
+  todo_lists: defineTable(todoListSchema, { nouns: ['list', 'lists'] }),
+
+  todos: defineTable(todoSchema, {
+    nouns: ['to-do', 'to-dos'],
+    foreignKeys: [
+      { field: 'goal_id', parentTable: 'goals', onDelete: 'unlink' },
+      { field: 'list_id', parentTable: 'todo_lists', onDelete: 'unlink' },
+    ],
+    fieldGroups: [
+      ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'],
+      ['done', 'done_at'],
+    ],
+    // The month of `done_at` is its UTC month, so that the key is the same in every time zone.
+    getBucketKey: (todo) => (todo.done_at === null ? OPEN_TODOS_BUCKET : getMonth(todo.done_at)),
+  }),
+
+  diary_entries: defineTable(diaryEntrySchema, {
+    nouns: ['diary entry', 'diary entries'],
+    getRequiredId: (entry, userId) => deriveId(userId, entry.date),
+    getBucketKey: (entry) => getMonth(entry.date),
+    hasFixedBuckets: true,
+  }),
+};

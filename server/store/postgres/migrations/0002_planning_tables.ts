@@ -1,0 +1,77 @@
+import { sql, type Kysely } from 'kysely';
+
+import { ACCOUNT_KEY, createVersionIndex, RECORD_COLUMNS } from '../recordTables';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    ALTER TABLE goals
+      ADD target_amount numeric(14, 2),
+      ADD start_amount numeric(14, 2) NOT NULL DEFAULT 0,
+      ADD unit text,
+      ADD measure text NOT NULL DEFAULT 'total' CHECK (measure IN ('total', 'latest'));
+
+    CREATE TABLE goal_entries (
+      ${RECORD_COLUMNS},
+      goal_id uuid NOT NULL,
+      date date NOT NULL,
+      amount numeric(14, 2) NOT NULL,
+      note varchar(10000),
+      FOREIGN KEY (user_id, goal_id) REFERENCES goals ON DELETE CASCADE
+    );
+    CREATE INDEX ON goal_entries (goal_id, user_id);
+
+    ALTER TABLE routines
+      ADD daily_amount numeric(14, 2) CHECK (daily_amount > 0),
+      ADD unit text,
+      ADD sort_key text;
+
+    CREATE TABLE routine_days (
+      ${RECORD_COLUMNS},
+      routine_id uuid NOT NULL,
+      date date NOT NULL,
+      amount numeric(14, 2) CHECK (amount > 0),
+      note varchar(10000),
+      planned boolean NOT NULL,
+      UNIQUE (routine_id, user_id, date),
+      FOREIGN KEY (user_id, routine_id) REFERENCES routines ON DELETE CASCADE
+    );
+
+    CREATE TABLE breaks (
+      ${RECORD_COLUMNS},
+      routine_id uuid,
+      start_date date NOT NULL,
+      end_date date CHECK (end_date >= start_date),
+      reason varchar(80),
+      FOREIGN KEY (user_id, routine_id) REFERENCES routines ON DELETE CASCADE,
+      ${ACCOUNT_KEY}
+    );
+    CREATE INDEX ON breaks (routine_id, user_id) WHERE routine_id IS NOT NULL;
+
+    CREATE TABLE todo_lists (
+      ${RECORD_COLUMNS},
+      title varchar(80) NOT NULL CHECK (title <> ''),
+      color text NOT NULL,
+      sort_key text,
+      ${ACCOUNT_KEY}
+    );
+
+    -- These keys are deferred, because deleting an account may cascade to the parent first.
+    ALTER TABLE todos
+      ADD list_id uuid,
+      ADD duration_min integer,
+      ADD lead_days integer,
+      ADD FOREIGN KEY (user_id, list_id) REFERENCES todo_lists DEFERRABLE INITIALLY DEFERRED;
+    CREATE INDEX ON todos (list_id, user_id) WHERE list_id IS NOT NULL;
+
+    ALTER TABLE events
+      ADD color text,
+      ADD goal_id uuid,
+      ADD second_remind_min integer,
+      ADD FOREIGN KEY (user_id, goal_id) REFERENCES goals DEFERRABLE INITIALLY DEFERRED;
+    CREATE INDEX ON events (goal_id, user_id) WHERE goal_id IS NOT NULL;
+  `.execute(db);
+
+  for (const table of ['goal_entries', 'routine_days', 'breaks', 'todo_lists']) {
+    await createVersionIndex(db, table);
+  }
+}
