@@ -7,6 +7,7 @@ import type { Row, TableName } from './types';
  */
 export type Mutation =
   | { kind: 'put'; table: TableName; id: Id; row: Row }
+  | { kind: 'insert'; table: TableName; id: Id; row: Row }
   | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row> }
   | { kind: 'delete'; table: TableName; id: Id };
 
@@ -20,6 +21,14 @@ export type CommitOptions = {
 /** Inserts `row`, or replaces the row that has its id. */
 export function putRow<Table extends TableName>(table: Table, row: Row<Table>): Mutation {
   return { kind: 'put', table, id: row.id, row };
+}
+
+/**
+ * Inserts a generated row with a derived id, such as the next round of a to-do. It never overwrites
+ * the row that has that id, here or on the server, nor revives one that another device deleted.
+ */
+export function insertRow<Table extends TableName>(table: Table, row: Row<Table>): Mutation {
+  return { kind: 'insert', table, id: row.id, row };
 }
 
 /** Has no effect if the row no longer exists. The patched row must satisfy its schema. */

@@ -34,7 +34,7 @@ export function resolveMutations(
   function applyMutation(mutation: Mutation, earliestStamp: Instant, cascadedFrom?: Id): void {
     const { table, id } = mutation;
     const before = transaction.getRow(table, id);
-    if (!before && mutation.kind !== 'put') return;
+    if (before ? mutation.kind === 'insert' : !('row' in mutation)) return;
     const stamp = getNextStamp(earliestStamp, before?.updated_at ?? deleteStamps.get(id));
 
     if (mutation.kind === 'delete') {
@@ -45,7 +45,7 @@ export function resolveMutations(
       return;
     }
 
-    const fields = mutation.kind === 'put' ? mutation.row : mutation.patch;
+    const fields = mutation.kind === 'update' ? mutation.patch : mutation.row;
     const after = { ...before, ...fields, updated_at: stamp } as Row;
     if (before && listChangedFields(table, before, after).length === 0) return;
     transaction.putRow(table, after);
