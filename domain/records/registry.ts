@@ -82,7 +82,7 @@ export const TABLES = {
     nouns: ['routine', 'routines'],
     foreignKeys: [{ field: 'goal_id', parentTable: 'goals', onDelete: 'cascade' }],
     fieldGroups: [
-      ['freq_type', 'freq_count', 'weekdays'],
+      ['freq_type', 'freq_count', 'weekdays', 'earlier_frequencies'],
       ['start_date', 'end_date'],
       ['daily_amount', 'unit'],
     ],

@@ -16,18 +16,69 @@ import {
   unitField,
 } from '../fields';
 
+const MAX_EARLIER_FREQUENCY_COUNT = 2000;
+
+const frequencyFields = {
+  freq_type: z.enum(FREQUENCY_TYPES, 'Choose how often.'),
+  freq_count: makeOptional(z.int('Choose a whole number.')),
+  weekdays: makeOptional(z.array(createIntegerField(0, 6, 'Choose days of the week.'))),
+};
+
+type FrequencyFields = z.output<z.ZodMiniObject<typeof frequencyFields>>;
+
 function isCountWithin(count: number | null, max: number): boolean {
   return count !== null && count >= 1 && count <= max;
 }
+
+function createFrequencyChecks<Value extends FrequencyFields>() {
+  return [
+    // Clears the frequency fields that `freq_type` does not use.
+    z.overwrite<Value>((value) => {
+      const hasCount = value.freq_type === 'weekly_n' || value.freq_type === 'monthly_n';
+      return {
+        ...value,
+        freq_count: hasCount ? value.freq_count : null,
+        weekdays: value.freq_type === 'weekdays' ? [...new Set(value.weekdays)].sort() : null,
+      };
+    }),
+    z.refine<Value>(
+      ({ freq_type, freq_count }) =>
+        freq_type !== 'weekly_n' || isCountWithin(freq_count, MAX_WEEKLY_COUNT),
+      { path: ['freq_count'], error: `Choose 1 to ${MAX_WEEKLY_COUNT} times a week.` },
+    ),
+    z.refine<Value>(
+      ({ freq_type, freq_count }) =>
+        freq_type !== 'monthly_n' || isCountWithin(freq_count, MAX_MONTHLY_COUNT),
+      { path: ['freq_count'], error: `Choose 1 to ${MAX_MONTHLY_COUNT} times a month.` },
+    ),
+    z.refine<Value>(({ weekdays }) => weekdays === null || weekdays.length > 0, {
+      path: ['weekdays'],
+      error: 'Choose at least one day.',
+    }),
+  ];
+}
+
+const earlierFrequenciesField = z
+  .array(z.object({ ...frequencyFields, end_date: dateField }).check(...createFrequencyChecks()))
+  .check(
+    z.maxLength(MAX_EARLIER_FREQUENCY_COUNT, 'This routine has too many earlier frequencies.'),
+    z.refine(
+      (frequencies) =>
+        frequencies.every(
+          ({ end_date }, index) => end_date > (frequencies[index - 1]?.end_date ?? ''),
+        ),
+      'Earlier frequencies must be in date order.',
+    ),
+  );
 
 export const routineSchema = z
   .object({
     ...baseFields,
     goal_id: createIdField('Choose a goal.'),
     title: titleField,
-    freq_type: z.enum(FREQUENCY_TYPES, 'Choose how often.'),
-    freq_count: makeOptional(z.int('Choose a whole number.')),
-    weekdays: makeOptional(z.array(createIntegerField(0, 6, 'Choose days of the week.'))),
+    ...frequencyFields,
+    /** Ascending by `end_date`, the last date on which each applied. */
+    earlier_frequencies: z._default(earlierFrequenciesField, []),
     start_date: dateField,
     end_date: makeOptional(dateField),
     reminder_time: makeOptional(timeField),
@@ -38,29 +89,7 @@ export const routineSchema = z
     predecessor_id: makeOptional(idField),
   })
   .check(
-    // Clears the frequency fields that `freq_type` does not use.
-    z.overwrite((routine) => {
-      const hasCount = routine.freq_type === 'weekly_n' || routine.freq_type === 'monthly_n';
-      return {
-        ...routine,
-        freq_count: hasCount ? routine.freq_count : null,
-        weekdays: routine.freq_type === 'weekdays' ? [...new Set(routine.weekdays)].sort() : null,
-      };
-    }),
-    z.refine(
-      ({ freq_type, freq_count }) =>
-        freq_type !== 'weekly_n' || isCountWithin(freq_count, MAX_WEEKLY_COUNT),
-      { path: ['freq_count'], error: `Choose 1 to ${MAX_WEEKLY_COUNT} times a week.` },
-    ),
-    z.refine(
-      ({ freq_type, freq_count }) =>
-        freq_type !== 'monthly_n' || isCountWithin(freq_count, MAX_MONTHLY_COUNT),
-      { path: ['freq_count'], error: `Choose 1 to ${MAX_MONTHLY_COUNT} times a month.` },
-    ),
-    z.refine(({ weekdays }) => weekdays === null || weekdays.length > 0, {
-      path: ['weekdays'],
-      error: 'Choose at least one day.',
-    }),
+    ...createFrequencyChecks(),
     z.refine(({ start_date, end_date }) => end_date === null || end_date >= start_date, {
       path: ['end_date'],
       error: 'The end date must be on or after the start date.',

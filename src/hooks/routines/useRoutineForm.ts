@@ -52,6 +52,7 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
     freq_type: 'daily',
     freq_count: null,
     weekdays: null,
+    earlier_frequencies: [],
     start_date: today,
     end_date: null,
     reminder_time: null,

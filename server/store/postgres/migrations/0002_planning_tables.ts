@@ -21,6 +21,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON goal_entries (goal_id, user_id);
 
     ALTER TABLE routines
+      ADD earlier_frequencies json NOT NULL DEFAULT '[]',
       ADD daily_amount numeric(14, 2) CHECK (daily_amount > 0),
       ADD unit text,
       ADD sort_key text;
