@@ -21,7 +21,6 @@ async function generateServiceWorker(): Promise<void> {
     globPatterns: ['**/*.{css,html,ico,js,woff2}'],
     // The default ignores node_modules, which is part of the fonts' paths.
     globIgnores: [],
-    importScripts: ['serve-scripts.js'],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
     navigateFallback: '/index.html',

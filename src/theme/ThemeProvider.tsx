@@ -1,4 +1,4 @@
-import { createContext, use, useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme, type ThemePreference } from './theme';
@@ -27,15 +27,6 @@ type DarkThemeScopeProps = { children: ReactNode };
 /** Forces the dark palette on content drawn over art, which is dark in both themes. */
 export function DarkThemeScope({ children }: DarkThemeScopeProps) {
   return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
-}
-
-type DeferredThemeScopeProps = { isDeferred: boolean; children: ReactNode };
-
-/** While `isDeferred`, `children` receive a new theme in an interruptible background render. */
-export function DeferredThemeScope({ isDeferred, children }: DeferredThemeScopeProps) {
-  const theme = useTheme();
-  const deferredTheme = useDeferredValue(theme);
-  return <ThemeContext value={isDeferred ? deferredTheme : theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('AboutScreen');
+export { AboutScreen as default } from '@/screens/AboutScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('AgendaScreen');
+export { AgendaScreen as default } from '@/screens/AgendaScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('ChangePasswordScreen');
+export { ChangePasswordScreen as default } from '@/screens/ChangePasswordScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('CompletedGoalsScreen');
+export { CompletedGoalsScreen as default } from '@/screens/CompletedGoalsScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('ExportScreen');
+export { ExportScreen as default } from '@/screens/ExportScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('ImportScreen');
+export { ImportScreen as default } from '@/screens/ImportScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('SearchScreen');
+export { SearchScreen as default } from '@/screens/SearchScreen';

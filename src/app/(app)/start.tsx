@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('StartScreen');
+export { StartScreen as default } from '@/screens/StartScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('SyncScreen');
+export { SyncScreen as default } from '@/screens/SyncScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('VisionListScreen');
+export { VisionListScreen as default } from '@/screens/VisionListScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('YearReviewScreen');
+export { YearReviewScreen as default } from '@/screens/YearReviewScreen';

@@ -5,7 +5,7 @@ import { selectGoalColor } from '@/db/selectors/goals';
 import { useFinalFigures } from '@/hooks/goals/useFinalFigures';
 import { useAppSelector } from '@/hooks/store';
 import { Scene } from '@/shared/art/Scene';
-import { Ornament } from '@/shared/components/Ornament';
+import { StarDivider } from '@/shared/components/StarDivider';
 import { Text } from '@/shared/components/Text';
 import { formatFullDate } from '@/shared/format';
 import { darkColors, darkVisionColors } from '@/theme/colors';
@@ -53,7 +53,7 @@ export function ShareCard({ goal, ref }: ShareCardProps) {
               </View>
             ))}
           </View>
-          <Ornament />
+          <StarDivider />
           <CardText variant="numeral" tone="accent">
             Waylight
           </CardText>

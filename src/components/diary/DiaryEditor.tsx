@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useDiaryEditor } from '@/hooks/diary/useDiaryEditor';
 import { getNow, useToday } from '@/shared/clock';
 import { Notice } from '@/shared/components/Notice';
-import { Ornament } from '@/shared/components/Ornament';
+import { StarDivider } from '@/shared/components/StarDivider';
 import { Screen } from '@/shared/components/Screen';
 import { formatFullDate, formatTime } from '@/shared/format';
 import { useIsFirstRender } from '@/shared/useIsFirstRender';
@@ -61,7 +61,7 @@ export function DiaryEditor({ date }: DiaryEditorProps) {
           <Notice message="This day has another version. It waits below your text." />
         )}
         <MoodPicker date={date} />
-        <Ornament />
+        <StarDivider />
         <DiaryInput
           ref={inputRef}
           value={text}

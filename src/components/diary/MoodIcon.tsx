@@ -1,4 +1,5 @@
-import { Circle, G, Path, Svg } from '@/shared/svg';
+import { Circle, G, Path, Svg } from 'react-native-svg';
+
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 

@@ -2,12 +2,12 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { Path, Svg } from 'react-native-svg';
 
 import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
-import { Path, Svg } from '@/shared/svg';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { DateRange } from '@domain/dates/localDate';

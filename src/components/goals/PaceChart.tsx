@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
-import { Circle, Path, Svg } from '@/shared/svg';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { PacePoint } from '@domain/progress/paceSeries';
 

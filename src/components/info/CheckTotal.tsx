@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectListLength } from '@/db/selectors/info';
 import { useAppSelector } from '@/hooks/store';
-import { Ornament } from '@/shared/components/Ornament';
+import { StarDivider } from '@/shared/components/StarDivider';
 import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
@@ -11,7 +11,7 @@ export function CheckTotal() {
   const checkCount = useAppSelector((state) => selectListLength(state, 'routine_checks'));
   return (
     <View style={styles.container}>
-      <Ornament />
+      <StarDivider />
       <Text variant="quote" tone="secondary" align="center">
         {checkCount > 1
           ? `${formatNumber(checkCount)} check-offs along the way`

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
@@ -10,7 +11,6 @@ import { ToastProvider } from '@/shared/components/toast/ToastProvider';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-import { GestureRoot } from './GestureRoot';
 import { SystemChrome } from './SystemChrome';
 
 type InterfaceProvidersProps = { children: ReactNode };
@@ -21,7 +21,7 @@ export function InterfaceProviders({ children }: InterfaceProvidersProps) {
   const weekStart = useAppSelector(selectWeekStart);
 
   return (
-    <GestureRoot>
+    <GestureHandlerRootView>
       <KeyboardRoot>
         <ThemeProvider preference={themePreference}>
           <SystemChrome>
@@ -35,6 +35,6 @@ export function InterfaceProviders({ children }: InterfaceProvidersProps) {
           </SystemChrome>
         </ThemeProvider>
       </KeyboardRoot>
-    </GestureRoot>
+    </GestureHandlerRootView>
   );
 }

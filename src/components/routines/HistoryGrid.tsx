@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatMonthName } from '@/shared/format';
-import { Path, Svg } from '@/shared/svg';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';

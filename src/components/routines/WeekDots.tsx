@@ -1,4 +1,5 @@
-import { Path, Svg } from '@/shared/svg';
+import { Path, Svg } from 'react-native-svg';
+
 import { useTheme } from '@/theme/ThemeProvider';
 import type { RoutineDay } from '@domain/routines/routineDays';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDayCompletion } from '@/hooks/routines/useDayCompletion';
 import { useChangeAnnouncement } from '@/shared/announcements';
 import { useToday } from '@/shared/clock';
-import { Ornament } from '@/shared/components/Ornament';
+import { StarDivider } from '@/shared/components/StarDivider';
 import { SpringView } from '@/shared/components/SpringView';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
@@ -22,7 +22,7 @@ export function DayCelebration() {
     <View aria-live="polite">
       {isComplete && (
         <SpringView style={styles.celebration}>
-          <Ornament />
+          <StarDivider />
           <Text variant="heading" align="center">
             {HEADING}
           </Text>

@@ -2,12 +2,10 @@ import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { use } from 'react';
 
 import { IconButton } from '@/shared/components/IconButton';
-import { createLazyComponent } from '@/shared/createLazyComponent';
 import type { Todo } from '@domain/records/types';
 
+import { DragHandle } from './list/DragHandle';
 import { TodoListContext } from './list/TodoListContext';
-
-const DragHandle = createLazyComponent('DragHandle');
 
 type TodoMenuButtonProps = { todo: Todo; onPress: () => void };
 

@@ -7,16 +7,14 @@ import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
 import { TextButton } from '@/shared/components/TextButton';
-import { createLazyComponent } from '@/shared/createLazyComponent';
 import { formatNumber } from '@/shared/format';
 import type { Todo } from '@domain/records/types';
 
+import { QuickAddSheet } from './quickAdd/QuickAddSheet';
 import { TodoRow } from './TodoRow';
 import type { TodoContext } from './useTodoMeta';
 
 export const MAX_ROW_COUNT = 5;
-
-const QuickAddSheet = createLazyComponent('QuickAddSheet');
 
 type TodosSectionProps = TodoContext & {
   openTodos: readonly Todo[];

@@ -9,7 +9,6 @@ import { useAppSelector } from '@/hooks/store';
 import { useBrandFonts } from '@/theme/fonts';
 
 import { StorageProblemScreen } from '../StorageProblemScreen';
-import { LazyBundleProvider } from './LazyBundleProvider';
 
 export function RootLayout() {
   const status = useAppSelector(selectSessionStatus);
@@ -25,20 +24,18 @@ export function RootLayout() {
       {status === 'storageFailed' || status === 'storeTooNew' ? (
         <StorageProblemScreen />
       ) : (
-        <LazyBundleProvider>
-          <SyncBanner>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Protected guard={status === 'signedIn'}>
-                <Stack.Screen name="(app)" />
-              </Stack.Protected>
-              <Stack.Protected guard={status === 'signedOut'}>
-                <Stack.Screen name="sign-in" />
-                <Stack.Screen name="sign-up" />
-                <Stack.Screen name="reset-password" />
-              </Stack.Protected>
-            </Stack>
-          </SyncBanner>
-        </LazyBundleProvider>
+        <SyncBanner>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={status === 'signedIn'}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={status === 'signedOut'}>
+              <Stack.Screen name="sign-in" />
+              <Stack.Screen name="sign-up" />
+              <Stack.Screen name="reset-password" />
+            </Stack.Protected>
+          </Stack>
+        </SyncBanner>
       )}
     </InterfaceProviders>
   );

@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 
-import { FreezeOnBlur } from '@/components/navigation/FreezeOnBlur';
 import { HistoryGate } from '@/components/navigation/HistoryGate';
 import { ScreenContainer, STACK_PRESENTATION } from '@/components/navigation/ScreenContainer';
 import { TappedReminderRedirect } from '@/components/reminders/TappedReminderRedirect';
@@ -20,15 +19,11 @@ export function SignedInLayout() {
     <>
       <Stack
         screenOptions={SCREEN_OPTIONS}
-        screenLayout={({ route, children }) =>
-          route.name === '(tabs)' ? (
-            <ScreenContainer>{children}</ScreenContainer>
-          ) : (
-            <FreezeOnBlur>
-              <HistoryGate>{children}</HistoryGate>
-            </FreezeOnBlur>
-          )
-        }
+        screenLayout={({ route, children }) => (
+          <ScreenContainer>
+            {route.name === '(tabs)' ? children : <HistoryGate>{children}</HistoryGate>}
+          </ScreenContainer>
+        )}
       >
         <Stack.Screen name="(tabs)" />
       </Stack>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { Svg } from 'react-native-svg';
 
 import { ART_PALETTES } from '@/theme/artPalettes';
 
-import { Svg } from '../svg';
 import { ShapeLayers } from './ShapeLayers';
 import { VIGNETTE_SIZE, VIGNETTES } from './vignettes';
 

@@ -1,4 +1,5 @@
-import { Svg } from '../svg';
+import { Svg } from 'react-native-svg';
+
 import { getSceneGeometry, type SceneKind } from './sceneGeometry';
 import { SCENE_HEIGHT, SCENE_LEFT } from './scenes/terrain';
 import { ShapeLayers } from './ShapeLayers';

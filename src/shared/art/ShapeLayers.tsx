@@ -1,8 +1,8 @@
 import { useId } from 'react';
+import { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import type { ArtPalette } from '@/theme/artPalettes';
 
-import { Defs, LinearGradient, Path, RadialGradient, Stop } from '../svg';
 import type { Gradient, Shape } from './shapes';
 
 type ShapeLayersProps = { shapes: readonly Shape[]; palette: ArtPalette; strokeScale?: number };

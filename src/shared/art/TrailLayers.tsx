@@ -1,12 +1,9 @@
-import type { PathProps } from 'react-native-svg';
+import { G, Path, type PathProps } from 'react-native-svg';
 
 import type { ArtPalette } from '@/theme/artPalettes';
 
-import { createLazyComponent } from '../createLazyComponent';
-import { G, Path } from '../svg';
+import { AnimatedDash } from './AnimatedDash';
 import { getLitLength, TRAIL_STROKES, type Trail } from './trail';
-
-const AnimatedDash = createLazyComponent('AnimatedDash');
 
 export type TrailLayersProps = {
   trail: Trail;

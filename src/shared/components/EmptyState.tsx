@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 
 import { Button } from './Button';
-import { Ornament } from './Ornament';
+import { StarDivider } from './StarDivider';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -23,7 +23,7 @@ export function EmptyState({ title, message, picture, action, secondaryAction }:
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      {picture ?? <Ornament />}
+      {picture ?? <StarDivider />}
       <Text variant="heading" align="center" headingLevel={2} style={styles.title}>
         {title}
       </Text>

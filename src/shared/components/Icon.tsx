@@ -1,10 +1,10 @@
 import type { LucideIconData } from '@lucide/icons';
+import { Path, Svg } from 'react-native-svg';
 
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { getIconPath } from '../art/iconPath';
-import { Path, Svg } from '../svg';
 
 const VIEW_BOX = '0 0 24 24';
 

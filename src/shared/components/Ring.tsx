@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { Circle, Svg } from '../svg';
 import { Text } from './Text';
 
 const TEXT_SIZE_RATIO = 0.28;

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('CalendarScreen');
+export { CalendarScreen as default } from '@/screens/CalendarScreen';

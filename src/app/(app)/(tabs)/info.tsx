@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('InfoScreen');
+export { InfoScreen as default } from '@/screens/InfoScreen';

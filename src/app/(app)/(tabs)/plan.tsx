@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('PlanScreen');
+export { PlanScreen as default } from '@/screens/PlanScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('SettingsScreen');
+export { SettingsScreen as default } from '@/screens/SettingsScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('DiaryScreen');
+export { DiaryScreen as default } from '@/screens/DiaryScreen';

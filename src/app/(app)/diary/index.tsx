@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('DiaryListScreen');
+export { DiaryListScreen as default } from '@/screens/DiaryListScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('EditEventScreen');
+export { EditEventScreen as default } from '@/screens/EditEventScreen';

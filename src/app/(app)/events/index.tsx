@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('EventListScreen');
+export { EventListScreen as default } from '@/screens/EventListScreen';

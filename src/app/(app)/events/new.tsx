@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('NewEventScreen');
+export { NewEventScreen as default } from '@/screens/NewEventScreen';

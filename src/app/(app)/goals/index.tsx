@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('GoalListScreen');
+export { GoalListScreen as default } from '@/screens/GoalListScreen';

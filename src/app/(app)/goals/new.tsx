@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('NewGoalScreen');
+export { NewGoalScreen as default } from '@/screens/NewGoalScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('EditRoutineScreen');
+export { EditRoutineScreen as default } from '@/screens/EditRoutineScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('RoutinesScreen');
+export { RoutinesScreen as default } from '@/screens/RoutinesScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('NewRoutineScreen');
+export { NewRoutineScreen as default } from '@/screens/NewRoutineScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('EditTodoScreen');
+export { EditTodoScreen as default } from '@/screens/EditTodoScreen';

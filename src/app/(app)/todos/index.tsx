@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('TodosScreen');
+export { TodosScreen as default } from '@/screens/TodosScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('NewTodoScreen');
+export { NewTodoScreen as default } from '@/screens/NewTodoScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('EditGoalScreen');
+export { EditGoalScreen as default } from '@/screens/EditGoalScreen';

@@ -1,3 +1,1 @@
-import { createLazyScreen } from '@/screens/createLazyScreen';
-
-export default createLazyScreen('GoalScreen');
+export { GoalScreen as default } from '@/screens/GoalScreen';

@@ -1,19 +1,19 @@
 import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { Path, Svg } from '../svg';
 import { FadingRule } from './FadingRule';
 
 const STAR_PATH = 'M8 0Q9 7 16 8Q9 9 8 16Q7 9 0 8Q7 7 8 0Z';
 
 /** A four-point star between two thin rules. */
-export function Ornament() {
+export function StarDivider() {
   const { colors, sizes } = useTheme();
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.ornament}>
+    <View aria-hidden style={styles.divider}>
       <FadingRule fadeTo="left" />
       <Svg width={sizes.iconSmall} height={sizes.iconSmall} viewBox="0 0 16 16">
         <Path d={STAR_PATH} fill={colors.accent} />
@@ -24,7 +24,7 @@ export function Ornament() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  ornament: {
+  divider: {
     width: 200,
     flexDirection: 'row',
     alignItems: 'center',
