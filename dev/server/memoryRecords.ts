@@ -4,20 +4,21 @@ import {
   EMPTY_HEAD,
   type AccountRecords,
   type Checkpoint,
+  type LockedRecords,
   type StoredRecord,
 } from '../../server/store/Store';
 
 export type MemoryRecords = {
   records: AccountRecords;
-  lock<Result>(callback: (records: AccountRecords) => Promise<Result>): Promise<Result>;
+  lock<Result>(callback: (records: LockedRecords) => Promise<Result>): Promise<Result>;
   deleteCheckpoints(createdBefore: Date): void;
 };
 
-export const MISSING_ACCOUNT_RECORDS: AccountRecords = {
+export const MISSING_ACCOUNT_RECORDS: LockedRecords = {
   readSnapshot: async () => undefined,
   readChildren: async () => [],
   readChanges: async () => undefined,
-  writeCommit: async () => false,
+  writeCommit: async () => {},
 };
 
 function formatCheckpoint({ version, nonce }: Checkpoint): string {
@@ -32,7 +33,7 @@ export function createMemoryRecords(): MemoryRecords {
   let head = EMPTY_HEAD;
   let lockReleased: Promise<unknown> = Promise.resolve();
 
-  const lockedRecords: AccountRecords = {
+  const records: LockedRecords = {
     readSnapshot: async (keys, checkpoint) => ({
       head,
       hasCheckpoint: !checkpoint || checkpointTimes.has(formatCheckpoint(checkpoint)),
@@ -59,29 +60,24 @@ export function createMemoryRecords(): MemoryRecords {
       return { changesJson: JSON.stringify(page.map(toChange)), lastVersion, head };
     },
 
-    async writeCommit(expected, commit) {
-      if (formatCheckpoint(expected) !== formatCheckpoint(head)) return false;
+    async writeCommit(commit) {
       for (const record of commit.records) {
         storedRecords.delete(formatKey(record));
         storedRecords.set(formatKey(record), record);
       }
       head = commit.head;
       checkpointTimes.set(formatCheckpoint(head), commit.createdAt);
-      return true;
     },
   };
 
   const lock: MemoryRecords['lock'] = (callback) => {
-    const result = lockReleased.then(() => callback(lockedRecords));
+    const result = lockReleased.then(() => callback(records));
     lockReleased = Promise.allSettled([result]);
     return result;
   };
 
   return {
-    records: {
-      ...lockedRecords,
-      writeCommit: (expected, commit) => lock((records) => records.writeCommit(expected, commit)),
-    },
+    records,
     lock,
     deleteCheckpoints(createdBefore) {
       for (const [checkpoint, createdAt] of checkpointTimes) {

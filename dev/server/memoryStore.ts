@@ -3,14 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Id } from '@domain/records/ids';
 
 import { createMemoryRecords, MISSING_ACCOUNT_RECORDS, type MemoryRecords } from './memoryRecords';
-import {
-  EMPTY_HEAD,
-  type Account,
-  type AccountStore,
-  type ResetCode,
-  type Session,
-  type Store,
-} from '../../server/store/Store';
+import type { Account, AccountStore, ResetCode, Session, Store } from '../../server/store/Store';
 
 type StoredResetCode = ResetCode & { attemptCount: number; expiresAt: Date };
 
@@ -40,7 +33,8 @@ export function createMemoryStore(): Store {
       const memoryRecords = createMemoryRecords();
       accountsById.set(account.id, account);
       recordsByUser.set(account.id, memoryRecords);
-      return memoryRecords.records.writeCommit(EMPTY_HEAD, firstCommit);
+      await memoryRecords.lock((records) => records.writeCommit(firstCommit));
+      return true;
     },
 
     findAccount: async (column, value) => findAccount(column, value),

@@ -72,11 +72,11 @@ export type AccountRecords = {
   readChildren(parents: readonly RecordKey[]): Promise<StoredRecord[]>;
   /** The first changes after `version`; at least one, however large, unless there is none. */
   readChanges(version: number, limits: PageLimits): Promise<ChangePage | undefined>;
-  /**
-   * Applies `commit` atomically, or returns false: if the head is no longer `expected` or, outside
-   * `lockRecords`, if another write interfered. Throws `InvalidDataError` for a refused value.
-   */
-  writeCommit(expected: Checkpoint, commit: Commit): Promise<boolean>;
+};
+
+export type LockedRecords = AccountRecords & {
+  /** `commit` has at least one record. */
+  writeCommit(commit: Commit): Promise<void>;
 };
 
 export type RateLimit = { points: number; duration: number };
@@ -87,10 +87,13 @@ export type RetentionCutoffs = { now: Date; lastUsedBefore: Date; checkpointsBef
 export type Store = {
   accounts: AccountStore;
   getRecords(userId: Id): AccountRecords;
-  /** Runs `callback` while no other writer can change the account's head. */
+  /**
+   * Runs `callback` in a transaction that holds the account's write lock. Throws
+   * `InvalidDataError`, having written nothing, if the store refuses a value.
+   */
   lockRecords<Result>(
     userId: Id,
-    callback: (records: AccountRecords) => Promise<Result>,
+    callback: (records: LockedRecords) => Promise<Result>,
   ): Promise<Result>;
   /** All limiters of a store share one key space. `duration` is in seconds. */
   createRateLimiter(limit: RateLimit): RateLimiterAbstract;

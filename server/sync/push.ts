@@ -69,38 +69,27 @@ async function applyStorableOps(context: ServerContext, batch: Batch): Promise<B
   }
 }
 
-/**
- * One user's pushes rarely overlap, so the first attempt locks the account only while it writes,
- * which takes two round trips instead of five. If another push won, the second locks throughout.
- */
-async function applyBatch(context: ServerContext, batch: Batch): Promise<BatchOutcome> {
-  const attempt = (records: AccountRecords) => tryApplyBatch(context, records, batch);
-  const outcome =
-    (await attempt(context.store.getRecords(batch.userId))) ??
-    (await context.store.lockRecords(batch.userId, attempt));
-  if (!outcome) throw new Error('The head of a locked account changed');
-  return outcome;
-}
+function applyBatch(
+  { store, clock, limits }: ServerContext,
+  { userId, ops, cursor }: Batch,
+): Promise<BatchOutcome> {
+  return store.lockRecords(userId, async (records) => {
+    const snapshot = await readVerifiedSnapshot(records, listNamedKeys(ops), cursor);
+    const { head, records: named } = snapshot;
+    const previous = named.concat(await readDescendants(records, listCascadeRoots(named, ops)));
 
-/** Returns undefined, having written nothing, if the head moved between the read and the write. */
-async function tryApplyBatch(
-  { clock, limits }: ServerContext,
-  records: AccountRecords,
-  { ops, cursor }: Batch,
-): Promise<BatchOutcome | undefined> {
-  const { head, records: named } = await readVerifiedSnapshot(records, listNamedKeys(ops), cursor);
-  const previous = named.concat(await readDescendants(records, listCascadeRoots(named, ops)));
+    const now = new Date(clock());
+    const { written, rejected } = mergeBatch(previous, ops, {
+      now: now.toISOString(),
+      isAccountFull:
+        head.rowCount >= limits.account.maxRows || head.byteCount >= limits.account.maxBytes,
+    });
+    if (written.length === 0) return { head, rejected };
 
-  const now = new Date(clock());
-  const { written, rejected } = mergeBatch(previous, ops, {
-    now: now.toISOString(),
-    isAccountFull:
-      head.rowCount >= limits.account.maxRows || head.byteCount >= limits.account.maxBytes,
+    const commit = buildCommit(head, previous, written, now);
+    await records.writeCommit(commit);
+    return { head: commit.head, rejected };
   });
-  if (written.length === 0) return { head, rejected };
-
-  const commit = buildCommit(head, previous, written, now);
-  return (await records.writeCommit(head, commit)) ? { head: commit.head, rejected } : undefined;
 }
 
 async function readDescendants(

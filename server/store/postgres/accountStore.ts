@@ -1,12 +1,11 @@
 import type { Kysely } from 'kysely';
 import type { Pool } from 'pg';
 
-import { bindAccountRecords } from './accountRecords';
-import { batchCalls } from './batchCalls';
+import { createAccountRecords } from './accountRecords';
 import type { Database } from './Database';
 import type { FieldColumns } from './recordSql';
 import { runTransaction } from './transaction';
-import { EMPTY_HEAD, type AccountStore } from '../Store';
+import type { AccountStore } from '../Store';
 
 export function createAccountStore(
   pool: Pool,
@@ -16,11 +15,13 @@ export function createAccountStore(
   return {
     createAccount: ({ id, email, passwordHash }, firstCommit) =>
       runTransaction(pool, async (client) => {
-        await client.query(
+        const { rowCount } = await client.query(
           'INSERT INTO accounts (id, email, password_hash) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
           [id, email, passwordHash],
         );
-        return bindAccountRecords(client, columns)(id).writeCommit(EMPTY_HEAD, firstCommit);
+        if (rowCount === 0) return false;
+        await createAccountRecords(client, columns, id).writeCommit(firstCommit);
+        return true;
       }),
 
     findAccount: (column, value) =>
@@ -72,15 +73,12 @@ export function createAccountStore(
       return inserted !== undefined;
     },
 
-    findSession: batchCalls(async (tokenHashes) => {
-      const sessions = await db
+    findSession: (tokenHash) =>
+      db
         .selectFrom('sessions')
-        .select(['token_hash', 'user_id as userId', 'last_used_at as lastUsedAt'])
-        .where('token_hash', 'in', tokenHashes)
-        .execute();
-      const sessionsByHash = new Map(sessions.map((session) => [session.token_hash, session]));
-      return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
-    }),
+        .select(['user_id as userId', 'last_used_at as lastUsedAt'])
+        .where('token_hash', '=', tokenHash)
+        .executeTakeFirst(),
 
     async touchSession(tokenHash, now) {
       await db

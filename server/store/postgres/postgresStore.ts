@@ -1,19 +1,22 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
+import { DatabaseError, Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
-import { bindAccountRecords } from './accountRecords';
+import { createAccountRecords } from './accountRecords';
 import { createAccountStore } from './accountStore';
 import type { Database } from './Database';
 import { migrateDatabase } from './migrate';
 import { getFieldColumns, type FieldColumns } from './recordSql';
 import { runTransaction } from './transaction';
-import type { RetentionCutoffs, Store } from '../Store';
+import { InvalidDataError, type RetentionCutoffs, type Store } from '../Store';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+/** SQLSTATE classes 22 (data exception) and 23 (integrity constraint violation). */
+const INVALID_DATA_CODE = /^2[23]/;
 
 /** Connects to `databaseUrl` and runs pending migrations. Rejects if either fails. */
 export async function openPostgresStore(databaseUrl: string): Promise<Store> {
@@ -52,13 +55,13 @@ function createStore(pool: Pool, db: Kysely<Database>, columns: FieldColumns): S
   return {
     accounts: createAccountStore(pool, db, columns),
 
-    getRecords: bindAccountRecords(pool, columns),
+    getRecords: (userId) => createAccountRecords(pool, columns, userId),
 
     lockRecords: (userId, callback) =>
       runTransaction(pool, async (client) => {
         await client.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-        return callback(bindAccountRecords(client, columns)(userId));
-      }),
+        return callback(createAccountRecords(client, columns, userId));
+      }).catch(throwStoreError),
 
     createRateLimiter: (limit) =>
       new RateLimiterPostgres({
@@ -79,6 +82,13 @@ function createStore(pool: Pool, db: Kysely<Database>, columns: FieldColumns): S
 
     close: () => db.destroy(),
   };
+}
+
+function throwStoreError(error: unknown): never {
+  if (error instanceof DatabaseError && INVALID_DATA_CODE.test(error.code ?? '')) {
+    throw new InvalidDataError('PostgreSQL refused a record', { cause: error });
+  }
+  throw error;
 }
 
 async function deleteExpired(

@@ -49,16 +49,16 @@ function buildRecordSql(table: TableName, row: 'fields' | 'NULL'): string {
   )`;
 }
 
-/** $1: a JSON array of lookups, each with a user, a checkpoint, and ids for each of `tables`. */
-export function buildSnapshotsSql(columns: FieldColumns, tables: readonly TableName[]): string {
+/** $1: the user. $2, $3: a checkpoint's version and nonce. From $4: ids for each of `tables`. */
+export function buildSnapshotSql(columns: FieldColumns, tables: readonly TableName[]): string {
   const records = tables.map(
-    (table) => `
-      SELECT found.* FROM unnest(lookup.${table}) named(id), LATERAL (
+    (table, index) => `
+      SELECT found.* FROM unnest($${index + 4}::uuid[]) named(id), LATERAL (
         SELECT ${buildRecordSql(table, 'fields')}, size FROM ${buildSourceSql(columns, table)}
-        WHERE (stored.user_id, stored.id) = (lookup.user_id, named.id)
+        WHERE (stored.user_id, stored.id) = ($1, named.id)
         UNION ALL
         SELECT ${buildRecordSql(table, 'NULL')}, size FROM tombstones stored
-        WHERE (stored.user_id, stored.id, table_name) = (lookup.user_id, named.id, '${table}')
+        WHERE (stored.user_id, stored.id, table_name) = ($1, named.id, '${table}')
         LIMIT 1
       ) found`,
   );
@@ -69,23 +69,15 @@ export function buildSnapshotsSql(columns: FieldColumns, tables: readonly TableN
     ) totals
     WHERE preceding_size <= ${MAX_SNAPSHOT_BYTES}`;
   return `
-    SELECT (
-      SELECT json_build_object(
-        'head', json_build_object(
-          'version', version, 'nonce', nonce, 'rowCount', row_count, 'byteCount', byte_count
-        ),
-        'hasCheckpoint', lookup.nonce IS NOT DISTINCT FROM (
-          SELECT nonce FROM checkpoints WHERE (user_id, version) = (lookup.user_id, lookup.version)
-        ),
-        'records', ARRAY(${boundedRecords})
-      )
-      FROM accounts WHERE id = lookup.user_id
-    ) AS snapshot
-    FROM json_to_recordset($1) lookup(
-      ${tables.map((table) => `${table} uuid[], `).join('')}
-      index integer, user_id uuid, version bigint, nonce text
-    )
-    ORDER BY index`;
+    SELECT
+      json_build_object(
+        'version', version, 'nonce', nonce, 'rowCount', row_count, 'byteCount', byte_count
+      ) AS head,
+      $3 IS NOT DISTINCT FROM (
+        SELECT nonce FROM checkpoints WHERE (user_id, version) = ($1, $2)
+      ) AS "hasCheckpoint",
+      to_json(ARRAY(${boundedRecords})) AS records
+    FROM accounts WHERE id = $1`;
 }
 
 /** $1: the user. From $2: an array of parent ids for each of `links`. */
@@ -141,21 +133,14 @@ export function buildChangesSql(columns: FieldColumns): string {
     FROM accounts WHERE id = $1`;
 }
 
-/** A FROM clause for the rows of `table` in `parameter` whose account was updated. */
-function buildWritesSql(table: TableName | 'tombstones', parameter: string): string {
-  return `
-    FROM json_populate_recordset(NULL::${table}, ${parameter})
-    WHERE user_id = ANY(ARRAY(SELECT user_id FROM updated_accounts))`;
-}
-
 function buildUpsertSql(columns: FieldColumns, table: TableName, parameter: string): string {
   const fields = columns[table].filter(({ name }) => name !== 'id').map(({ name }) => `"${name}"`);
   const names = ['version', 'size', 'merge_state', ...fields];
   return `
     written_${table} AS (
       INSERT INTO ${table} (user_id, id, ${names.join(', ')})
-      SELECT user_id, id, ${names.join(', ')}
-      ${buildWritesSql(table, parameter)}
+      SELECT $1, id, ${names.join(', ')}
+      FROM json_populate_recordset(NULL::${table}, ${parameter})
       ON CONFLICT (user_id, id) DO UPDATE
       SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}
       RETURNING user_id, id
@@ -170,8 +155,8 @@ function buildDeleteSql(table: TableName, parameter: string): string {
   return `
     tombstoned_${table} AS (
       INSERT INTO tombstones (user_id, id, table_name, version, size, merge_state)
-      SELECT user_id, id, '${table}', version, size, merge_state
-      ${buildWritesSql('tombstones', parameter)}
+      SELECT $1, id, '${table}', version, size, merge_state
+      FROM json_populate_recordset(NULL::tombstones, ${parameter})
       ON CONFLICT (user_id, id, table_name) DO UPDATE
       SET version = excluded.version, size = excluded.size, merge_state = excluded.merge_state
       RETURNING user_id, id
@@ -183,37 +168,18 @@ function buildDeleteSql(table: TableName, parameter: string): string {
 }
 
 /**
- * One statement, and so one transaction. It locks each account's row until it ends, and writes
- * nothing for an account whose head has moved. It skips accounts that are already locked, so one
- * account never delays the others, and concurrent statements cannot deadlock.
+ * One statement, so that foreign keys are checked after all of its writes.
  *
- * $1: a JSON array of new heads. From $2: a JSON array of table rows for each of `groups`.
+ * $1: the user. $2 to $5: the new head. $6: the time. From $7: JSON rows for each of `groups`.
  */
-export function buildCommitsSql(columns: FieldColumns, groups: readonly WriteGroup[]): string {
+export function buildCommitSql(columns: FieldColumns, groups: readonly WriteGroup[]): string {
   const writes = groups.map(({ table, isDelete }, index) => {
-    const parameter = `$${index + 2}`;
+    const parameter = `$${index + 7}`;
     return isDelete ? buildDeleteSql(table, parameter) : buildUpsertSql(columns, table, parameter);
   });
   return `
-    WITH heads AS (
-      SELECT * FROM json_to_recordset($1) AS heads(
-        user_id uuid, expected_version bigint, expected_nonce text, created_at timestamptz,
-        version bigint, nonce text, "rowCount" integer, "byteCount" bigint
-      )
-    ),
-    updated_accounts AS (
-      UPDATE accounts
-      SET version = heads.version, nonce = heads.nonce,
-        row_count = "rowCount", byte_count = "byteCount"
-      FROM heads
-      WHERE (id, accounts.version, accounts.nonce) = (user_id, expected_version, expected_nonce)
-        AND id = ANY(ARRAY(
-          SELECT id FROM accounts WHERE id = ANY(ARRAY(SELECT user_id FROM heads))
-          FOR NO KEY UPDATE SKIP LOCKED
-        ))
-      RETURNING heads.*
+    WITH updated_head AS (
+      UPDATE accounts SET version = $2, nonce = $3, row_count = $4, byte_count = $5 WHERE id = $1
     ), ${writes.join(', ')}
-    INSERT INTO checkpoints (user_id, version, nonce, created_at)
-    SELECT user_id, version, nonce, created_at FROM updated_accounts
-    RETURNING user_id`;
+    INSERT INTO checkpoints (user_id, version, nonce, created_at) VALUES ($1, $2, $3, $6)`;
 }

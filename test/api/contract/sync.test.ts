@@ -144,10 +144,13 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
         buildDelete('events', rows.events[0], 1),
       ]);
       expect(summarizeChanges(await pullChanges())).toEqual([
+        'delete breaks',
         'delete events',
         'delete events',
+        'delete goal_entries',
         'delete goals',
         'delete routine_checks',
+        'delete routine_days',
         'delete routines',
         'delete vision_reviews',
         'delete visions',
