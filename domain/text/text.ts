@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_TEXT_LENGTH = 10_000;
 
@@ -14,11 +16,21 @@ export function isBlank(text: string): boolean {
   return !/\S/.test(text);
 }
 
-/** The first `maxLength` code points of `text`. Never splits a surrogate pair. */
+/**
+ * The longest run of whole graphemes that starts `text` and has at most `maxLength` code points.
+ * A first grapheme that exceeds `maxLength` by itself is cut, so that the result is never empty.
+ */
 export function truncateText(text: string, maxLength: number): string {
-  return Array.from(text.slice(0, maxLength * 2))
-    .slice(0, maxLength)
-    .join('');
+  if (text.length <= maxLength) return text;
+
+  let prefix = '';
+  let length = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    length += countCodePoints(grapheme);
+    if (length > maxLength) return prefix || Array.from(grapheme).slice(0, maxLength).join('');
+    prefix += grapheme;
+  }
+  return prefix;
 }
 
 /** Removes NUL and replaces lone surrogates with U+FFFD; PostgreSQL can store neither. */
