@@ -137,7 +137,7 @@ export const TABLES = {
       { field: 'list_id', parentTable: 'todo_lists', onDelete: 'unlink' },
     ],
     fieldGroups: [
-      ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'],
+      ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from', 'series_date'],
       ['done', 'done_at'],
     ],
     // The month of `done_at` is its UTC month, so that the key is the same in every time zone.

@@ -3,17 +3,22 @@ import { randomUUID } from 'node:crypto';
 import {
   buildSuccessor,
   completeTodo,
+  hasTouchedSuccessor,
   reopenTodo,
   rescheduleTodo,
+  skipTodo,
   toggleChecklistItem,
 } from './actions';
+import { getStandaloneRule, moveSeries } from './schedule';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
-import { deleteRow, putRow, updateRow } from '../records/mutations';
+import { deleteRow, insertRow, updateRow } from '../records/mutations';
 import { buildRule, createChoices } from '../recurrence/choices';
 
 const getNoon = (date) => resolveInstant(date, '12:00');
 const findNoTodo = () => undefined;
+const applyReschedule = (todo, date) => ({ ...todo, ...rescheduleTodo(todo, date).patch });
+const findNextDate = (todo, completedOn) => buildSuccessor(todo, getNoon(completedOn)).due_date;
 
 const TODAY = '2027-02-10';
 const NOW = getNoon(TODAY);
@@ -41,7 +46,11 @@ describe('completeTodo', () => {
   test('a daily to-do that is five days overdue makes one successor, due tomorrow', () => {
     expect(completeTodo(repeating, NOW, findNoTodo)).toEqual([
       buildCompletion(repeating),
-      putRow('todos', { ...buildSuccessor(repeating, NOW), due_date: '2027-02-11', done: false }),
+      insertRow('todos', {
+        ...buildSuccessor(repeating, NOW),
+        due_date: '2027-02-11',
+        done: false,
+      }),
     ]);
   });
 
@@ -94,6 +103,23 @@ describe('buildSuccessor', () => {
     expect(buildSuccessor(todo, NOW).due_date).toBe(expectedDate);
   });
 
+  test.each([
+    ['FREQ=WEEKLY;BYDAY=MO,FR', '2027-01-15', '2027-01-14', '2027-01-18'],
+    ['FREQ=WEEKLY;BYDAY=FR', '2027-01-08', '2027-01-13', '2027-01-15'],
+    ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,FR', '2027-01-11', '2027-01-11', '2027-01-15'],
+    ['FREQ=MONTHLY;INTERVAL=3;BYDAY=1SU', '2027-04-04', '2027-04-28', '2027-07-04'],
+    ['FREQ=MONTHLY;INTERVAL=3;BYDAY=1SU', '2027-01-03', '2027-04-02', '2027-07-04'],
+    ['FREQ=DAILY', '2027-01-10', '2027-01-09', '2027-01-11'],
+  ])('%s from completion, due %s and done %s, is next due %s', (rrule, due, done, expected) => {
+    const todo = buildTodo({ rrule, due_date: due, repeat_from: 'completion' });
+    expect(findNextDate(todo, done)).toBe(expected);
+  });
+
+  test('a moved round without a series date continues from its due date', () => {
+    const todo = buildTodo({ rrule: 'FREQ=MONTHLY;BYMONTHDAY=1', due_date: '2027-02-20' });
+    expect(findNextDate(todo, '2027-02-20')).toBe('2027-03-01');
+  });
+
   test.each(['due', 'completion'])('a series counted from %s ends with its count', (from) => {
     const todo = buildRepeatingTodo('DAILY', TODAY, { choices: { count: 3 }, repeat_from: from });
     expect(listSuccessorDates(todo, 5)).toEqual(['2027-02-11', '2027-02-12']);
@@ -101,18 +127,30 @@ describe('buildSuccessor', () => {
 });
 
 describe('reopenTodo', () => {
-  const todo = buildRepeatingTodo('DAILY', TODAY);
+  const step = { id: randomUUID(), title: 'Towel', done: false };
+  const todo = buildRepeatingTodo('DAILY', TODAY, { checklist: [step] });
   const doneTodo = { ...todo, done: true, done_at: NOW };
   const successor = buildSuccessor(todo, NOW);
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
 
-  test('an open successor is deleted', () => {
-    const expected = [reopening, deleteRow('todos', successor.id)];
-    expect(reopenTodo(doneTodo, () => successor)).toEqual(expected);
+  test('an untouched successor is deleted', () => {
+    const [, removal] = reopenTodo(doneTodo, () => successor);
+    expect(removal).toMatchObject(deleteRow('todos', successor.id));
   });
 
-  test('a successor with a note of its own is kept', () => {
-    expect(reopenTodo(doneTodo, () => ({ ...successor, note: 'Ask first' }))).toEqual([reopening]);
+  test('a successor is untouched whichever device’s completion date won', () => {
+    const mergedTodo = { ...doneTodo, done_at: getNoon('2027-02-14') };
+    expect(hasTouchedSuccessor(mergedTodo, () => successor)).toBe(false);
+  });
+
+  test.each([
+    { note: 'Ask first' },
+    { priority: 'high' },
+    { due_date: '2027-02-20' },
+    { list_id: randomUUID() },
+    { checklist: [{ ...step, done: true }] },
+  ])('a successor with a changed field is kept (%#)', (changes) => {
+    expect(reopenTodo(doneTodo, () => ({ ...successor, ...changes }))).toEqual([reopening]);
   });
 
   test('a completed successor is kept', () => {
@@ -121,7 +159,6 @@ describe('reopenTodo', () => {
 });
 
 describe('rescheduleTodo', () => {
-  const applyReschedule = (todo, date) => ({ ...todo, ...rescheduleTodo(todo, date).patch });
   const timed = buildRepeatingTodo('MONTHLY', '2027-02-01', { due_time: '18:00', remind_min: 5 });
 
   test('the time and reminder are kept', () => {
@@ -133,9 +170,64 @@ describe('rescheduleTodo', () => {
     expect(buildSuccessor(applyReschedule(timed, TODAY), NOW).due_date).toBe('2027-03-01');
   });
 
+  test.each([
+    ['FREQ=MONTHLY;INTERVAL=3;BYMONTHDAY=-1', '2027-01-31', '2027-02-01', '2027-04-30'],
+    ['FREQ=WEEKLY;INTERVAL=2;BYDAY=SU', '2027-01-10', '2027-01-11', '2027-01-24'],
+    ['FREQ=MONTHLY', '2027-01-15', '2027-01-09', '2027-02-15'],
+  ])('%s from %s, moved to %s and done, is next due %s', (rrule, due, movedTo, expected) => {
+    const moved = applyReschedule(buildTodo({ rrule, due_date: due }), movedTo);
+    expect(findNextDate(moved, movedTo)).toBe(expected);
+  });
+
+  test('a second move keeps the series date', () => {
+    const moved = applyReschedule(applyReschedule(timed, TODAY), '2027-02-12');
+    expect(moved).toMatchObject({ series_date: '2027-02-01', rrule: timed.rrule });
+  });
+
+  test('a move does not use up a counted round', () => {
+    const todo = buildRepeatingTodo('WEEKLY', '2027-02-12', { choices: { count: 3 } });
+    const moved = applyReschedule(todo, TODAY);
+    expect(listSuccessorDates(moved, 5)).toEqual(['2027-02-19', '2027-02-26']);
+  });
+
+  test('a date set in the editor restarts a postponed series', () => {
+    const postponed = applyReschedule(buildRepeatingTodo('MONTHLY', '2027-01-09'), '2027-01-10');
+    const edited = { ...postponed, ...moveSeries(postponed, '2027-01-20') };
+    expect(findNextDate(edited, '2027-01-20')).toBe('2027-02-20');
+  });
+
+  test('the exported rule of a moved round names the day of its series', () => {
+    expect(getStandaloneRule(applyReschedule(timed, TODAY))).toBe('FREQ=MONTHLY;BYMONTHDAY=1');
+  });
+
   test('removing the date clears the fields that depend on it', () => {
     const expected = { due_date: null, due_time: null, remind_min: null, rrule: null };
     expect(applyReschedule(timed, null)).toMatchObject(expected);
+  });
+});
+
+describe('skipTodo', () => {
+  const getSkipPatch = (todo) => skipTodo(todo, TODAY)[0].patch;
+
+  test('the round becomes the next one, and nothing is completed', () => {
+    const todo = applyReschedule(buildRepeatingTodo('WEEKLY', '2027-02-12'), TODAY);
+    const patch = { due_date: '2027-02-19', rrule: todo.rrule, series_date: null, checklist: [] };
+    expect(skipTodo(todo, TODAY)).toEqual([updateRow('todos', todo.id, patch)]);
+  });
+
+  test('a skipped round uses up one of a count', () => {
+    const todo = buildRepeatingTodo('DAILY', TODAY, { choices: { count: 3 } });
+    expect(getSkipPatch(todo).rrule).toBe('FREQ=DAILY;COUNT=2');
+  });
+
+  test('a repeat from completion advances from a future due date', () => {
+    const todo = buildRepeatingTodo('WEEKLY', '2027-02-12', { repeat_from: 'completion' });
+    expect(getSkipPatch(todo).due_date).toBe('2027-02-19');
+  });
+
+  test('the last round cannot be skipped', () => {
+    const todo = buildRepeatingTodo('DAILY', TODAY, { choices: { count: 1 } });
+    expect(skipTodo(todo, TODAY)).toEqual([]);
   });
 });
 

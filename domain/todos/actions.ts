@@ -1,27 +1,37 @@
-import { findNextOccurrence, moveOccurrence } from './schedule';
+import { dequal } from 'dequal';
+
+import { findNextRound, moveRound } from './schedule';
 import { toLocalDate, type Instant } from '../dates/instant';
-import type { LocalDate } from '../dates/localDate';
+import { getLatestDate, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
-import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import { deleteRow, insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
-import { getDetailText } from '../search/matching';
 
 export type FindTodo = (id: Id) => Todo | undefined;
 
-/** Derived, so that devices that complete the same to-do offline write the same successor. */
+/**
+ * Depends on no date, so devices that complete a round on different days, or complete a different
+ * number of rounds, extend the same chain.
+ */
 function getSuccessorId(todo: Todo): Id {
   return deriveId(todo.id, 'successor');
 }
 
-/** The to-do that completing `todo` at `now` creates, or null if it does not repeat again. */
+function resetChecklist(todo: Todo): Todo['checklist'] {
+  return todo.checklist.map((item) => ({ ...item, done: false }));
+}
+
+/** The round that completing `todo` at `now` creates, or null if it does not repeat again. */
 export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
-  const occurrence = findNextOccurrence(todo, toLocalDate(now));
-  if (!occurrence) return null;
+  const nextRound = findNextRound(todo, toLocalDate(now));
+  if (!nextRound) return null;
   return {
     ...todo,
-    ...occurrence,
+    ...nextRound,
     id: getSuccessorId(todo),
-    checklist: todo.checklist.map((item) => ({ ...item, done: false })),
+    checklist: resetChecklist(todo),
+    done: false,
+    done_at: null,
     created_at: now,
     updated_at: now,
   };
@@ -34,26 +44,49 @@ export function completeTodo(todo: Todo, now: Instant, findTodo: FindTodo): Muta
   const completion = updateRow('todos', todo.id, { done: true, done_at: now });
   const successor = buildSuccessor(todo, now);
   if (!successor || findTodo(successor.id)) return [completion];
-  return [completion, putRow('todos', successor)];
+  return [completion, insertRow('todos', successor)];
 }
 
-function hasSameText(left: Todo, right: Todo): boolean {
-  return left.title === right.title && getDetailText(left) === getDetailText(right);
+/** Whether `successor` is still as completing `todo` created it. Manual order does not count. */
+function isUntouched(successor: Todo, todo: Todo): boolean {
+  const { updated_at, sort_key } = successor;
+  return dequal(successor, { ...buildSuccessor(todo, successor.created_at), updated_at, sort_key });
 }
 
-/** Deletes the successor, unless it is done or has text of its own. */
+/** Whether reopening `todo` leaves its successor in place. */
+export function hasTouchedSuccessor(todo: Todo, findTodo: FindTodo): boolean {
+  const successor = findTodo(getSuccessorId(todo));
+  return successor !== undefined && !isUntouched(successor, todo);
+}
+
+/** Deletes the successor, unless it has been edited, moved or completed. */
 export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {
   if (!todo.done) return [];
 
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
-  const successor = todo.rrule === null ? undefined : findTodo(getSuccessorId(todo));
-  if (!successor || successor.done || !hasSameText(todo, successor)) return [reopening];
+  const successor = findTodo(getSuccessorId(todo));
+  if (!successor || !isUntouched(successor, todo)) return [reopening];
   return [reopening, deleteRow('todos', successor.id)];
+}
+
+/** The round that follows if `todo` is skipped, or null if there is none to skip to. */
+export function findRoundAfterSkip(todo: Todo, today: LocalDate) {
+  if (todo.done) return null;
+  // A skipped round has no completion date, so it counts as completed when it was due.
+  const isFromCompletion = todo.repeat_from === 'completion';
+  return findNextRound(todo, isFromCompletion ? getLatestDate(today, todo.due_date) : today);
+}
+
+/** Turns `todo` into its next round, without recording a completion. */
+export function skipTodo(todo: Todo, today: LocalDate): Mutation[] {
+  const nextRound = findRoundAfterSkip(todo, today);
+  if (!nextRound) return [];
+  return [updateRow('todos', todo.id, { ...nextRound, checklist: resetChecklist(todo) })];
 }
 
 /** Keeps the time of day. A null `date` also clears the time, the reminder and the repeat. */
 export function rescheduleTodo(todo: Todo, date: LocalDate | null): Mutation {
-  return updateRow('todos', todo.id, moveOccurrence(todo, date));
+  return updateRow('todos', todo.id, moveRound(todo, date));
 }
 
 export function toggleChecklistItem(todo: Todo, itemId: Id): Mutation {

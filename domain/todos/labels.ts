@@ -1,4 +1,4 @@
-import type { TodoSchedule } from './schedule';
+import { getSeriesDate, type TodoSchedule } from './schedule';
 import type { Priority } from '../records/constants';
 import { describeRule, describeRuleFrequency } from '../recurrence/describe';
 import { parseRule } from '../recurrence/rule';
@@ -11,12 +11,14 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
 };
 
 /** A label short enough for a row: "Monthly", "Every Monday" or "3 days a week". */
-export function summarizeRepeat({ rrule, due_date }: TodoSchedule): string | null {
+export function summarizeRepeat(schedule: TodoSchedule): string | null {
+  const { rrule } = schedule;
+  const seriesDate = getSeriesDate(schedule);
   const rule = rrule && parseRule(rrule);
-  if (!rule || !due_date) return null;
+  if (!rule || !seriesDate) return null;
 
   const hasChosenDays = rule.frequency === 'WEEKLY' && rule.interval === 1 && rule.byDay.length > 0;
   if (!hasChosenDays) return describeRuleFrequency(rrule);
-  const description = describeRule(rrule, due_date);
+  const description = describeRule(rrule, seriesDate);
   return description.includes(' and ') ? `${rule.byDay.length} days a week` : description;
 }

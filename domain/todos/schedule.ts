@@ -1,22 +1,28 @@
 import {
   addDays,
+  fromEpochDay,
   getLatestDate,
   getWeekRange,
+  toEpochDay,
   type LocalDate,
   type WeekStart,
 } from '../dates/localDate';
 import type { Todo } from '../records/types';
-import { makeRuleExplicit } from '../recurrence/anchor';
 import { moveRule } from '../recurrence/choices';
 import { continueRule, findNextOccurrenceDate } from '../recurrence/expand';
+import { addImpliedParts, getPeriodIndex, getPeriodSpan } from '../recurrence/periods';
+import { formatRule, parseRule, type Rule } from '../recurrence/rule';
 
 /** The fields that say when a to-do is due. They are valid only together. */
 export type TodoSchedule = Pick<
   Todo,
-  'due_date' | 'due_time' | 'remind_min' | 'rrule' | 'repeat_from'
+  'due_date' | 'due_time' | 'remind_min' | 'rrule' | 'repeat_from' | 'series_date'
 >;
 
-type TodoOccurrence = { due_date: LocalDate; rrule: string };
+/** The remainder of a series: `start` is its first date, and the rule's COUNT includes it. */
+type Series = { start: LocalDate; rrule: string };
+
+type NextRound = { due_date: LocalDate; rrule: string; series_date: null };
 
 export const EMPTY_SCHEDULE: TodoSchedule = {
   due_date: null,
@@ -24,60 +30,77 @@ export const EMPTY_SCHEDULE: TodoSchedule = {
   remind_min: null,
   rrule: null,
   repeat_from: 'due',
+  series_date: null,
 };
 
 export function getNextWeekStart(today: LocalDate, weekStart: WeekStart): LocalDate {
   return addDays(getWeekRange(today, weekStart).end, 1);
 }
 
-/** Occurrences that were missed up to `completedOn` are skipped. */
-function findNextFromDueDate(
-  current: TodoOccurrence,
-  completedOn: LocalDate,
-): TodoOccurrence | null {
-  const { rrule, due_date: start } = current;
-  const nextDate = findNextOccurrenceDate(rrule, start, getLatestDate(start, completedOn));
-  return nextDate ? { due_date: nextDate, rrule: continueRule(rrule, start, nextDate) } : null;
+/** The date from which the rule of `schedule` is expanded. */
+export function getSeriesDate(schedule: TodoSchedule): LocalDate | null {
+  return schedule.series_date ?? schedule.due_date;
 }
 
-function findNextFromCompletion(
-  current: TodoOccurrence,
-  completedOn: LocalDate,
-): TodoOccurrence | null {
-  const rrule = moveRule(current.rrule, current.due_date, completedOn);
-  return findNextFromDueDate({ due_date: completedOn, rrule }, completedOn);
+/** Dates that were missed up to `completedOn` are skipped. */
+function advanceFromSeriesDate({ rrule, start }: Series, completedOn: LocalDate): Series | null {
+  const nextDate = findNextOccurrenceDate(rrule, start, getLatestDate(start, completedOn));
+  return nextDate ? { start: nextDate, rrule: continueRule(rrule, start, nextDate) } : null;
+}
+
+function getPeriodEnd(rule: Rule, date: LocalDate): LocalDate {
+  const { firstDay, length } = getPeriodSpan(rule, getPeriodIndex(rule, toEpochDay(date)));
+  return fromEpochDay(firstDay + length - 1);
+}
+
+/** Weekdays that the rule names are kept. Any other day follows `completedOn`. */
+function advanceFromCompletion(series: Series, completedOn: LocalDate): Series | null {
+  const namesWeekdays = series.rrule.includes('BYDAY');
+  const rule = parseRule(
+    namesWeekdays ? series.rrule : moveRule(series.rrule, series.start, completedOn),
+  );
+  if (!rule || rule.count === 1) return null;
+
+  const uncountedRule = formatRule({ ...rule, count: null });
+  const findDateAfter = (date: LocalDate) =>
+    findNextOccurrenceDate(uncountedRule, completedOn, date);
+
+  // A completion in another period stands for that whole period, so the full interval follows.
+  const periodEnd = getPeriodEnd(rule, completedOn);
+  const skipsPeriod = rule.interval > 1 && periodEnd !== getPeriodEnd(rule, series.start);
+  const firstDate = findDateAfter(skipsPeriod ? periodEnd : completedOn);
+  const nextDate = firstDate === series.start ? findDateAfter(firstDate) : firstDate;
+  if (!nextDate) return null;
+  return { start: nextDate, rrule: formatRule({ ...rule, count: rule.count && rule.count - 1 }) };
 }
 
 /** Returns null if `schedule` does not repeat or its series has ended. */
-export function findNextOccurrence(
-  { due_date, rrule, repeat_from }: TodoSchedule,
-  completedOn: LocalDate,
-): TodoOccurrence | null {
-  if (due_date === null || rrule === null) return null;
-  const findNext = repeat_from === 'due' ? findNextFromDueDate : findNextFromCompletion;
-  return findNext({ due_date, rrule }, completedOn);
+export function findNextRound(schedule: TodoSchedule, completedOn: LocalDate): NextRound | null {
+  const start = getSeriesDate(schedule);
+  if (start === null || schedule.rrule === null) return null;
+
+  const advance = schedule.repeat_from === 'due' ? advanceFromSeriesDate : advanceFromCompletion;
+  const next = advance({ start, rrule: schedule.rrule }, completedOn);
+  return next && { due_date: next.start, rrule: next.rrule, series_date: null };
 }
 
-/**
- * The fields that move one occurrence to `date`. The day that the rule took from the old due date
- * is written into the rule, so postponing "monthly on the 1st" does not shift later occurrences.
- */
-export function moveOccurrence(
-  schedule: TodoSchedule,
-  date: LocalDate | null,
-): Partial<TodoSchedule> {
+/** The fields that move one round to `date` and leave its series where it is. */
+export function moveRound(schedule: TodoSchedule, date: LocalDate | null): Partial<TodoSchedule> {
   if (date === null) return EMPTY_SCHEDULE;
-
-  const { due_date: start, rrule, repeat_from } = schedule;
-  if (!rrule || !start || start === date || repeat_from !== 'due') return { due_date: date };
-  return { due_date: date, rrule: makeRuleExplicit(rrule, start) };
+  const seriesDate = schedule.rrule === null ? null : getSeriesDate(schedule);
+  return { due_date: date, series_date: seriesDate === date ? null : seriesDate };
 }
 
-/** The fields that move the whole series: "every Tuesday" moved to a Friday is "every Friday". */
-export function moveSeries(
-  { due_date: start, rrule }: TodoSchedule,
-  date: LocalDate | null,
-): Partial<TodoSchedule> {
+/** The fields that restart the series: "every Tuesday" moved to a Friday is "every Friday". */
+export function moveSeries(schedule: TodoSchedule, date: LocalDate | null): Partial<TodoSchedule> {
   if (date === null) return EMPTY_SCHEDULE;
-  return { due_date: date, rrule: rrule && start && moveRule(rrule, start, date) };
+  const start = getSeriesDate(schedule);
+  const rrule = schedule.rrule && start && moveRule(schedule.rrule, start, date);
+  return { due_date: date, rrule, series_date: null };
+}
+
+/** For formats without a series date: the rule of a moved round names the days of its series. */
+export function getStandaloneRule({ rrule, series_date }: TodoSchedule): string | null {
+  const rule = rrule && parseRule(rrule);
+  return rule && series_date ? formatRule(addImpliedParts(rule, toEpochDay(series_date))) : rrule;
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type { RowsByTable } from '../../records/types';
 import { compareStrings } from '../../text/text';
 import { compareManualOrder } from '../../todos/manualOrder';
+import { getStandaloneRule } from '../../todos/schedule';
 import { indexRows } from '../planItem';
 import { mapItems, type Task } from '../task';
 
@@ -36,7 +37,7 @@ export function writeTodos(rows: RowsByTable): Task<string> {
     Note: (todo) => todo.note,
     Checklist: (todo) =>
       todo.checklist.map(({ title, done }) => `[${done ? 'x' : ' '}] ${title}`).join('\n'),
-    Repeat: (todo) => todo.rrule,
+    Repeat: getStandaloneRule,
     'Repeat from': (todo) => todo.rrule && todo.repeat_from,
     'Reminder (minutes)': (todo) => todo.remind_min,
     'Waylight ID': (todo) => todo.id,

@@ -51,6 +51,8 @@ export const todoSchema = z
     remind_min: makeOptional(reminderMinutesField),
     rrule: makeOptional(rruleField),
     repeat_from: z._default(z.enum(['due', 'completion']), 'due'),
+    /** The date of the series that a moved round stands for. Null means `due_date`. */
+    series_date: makeOptional(dateField),
     duration_min: makeOptional(
       createIntegerField(1, MAX_DURATION_MINUTES, 'Choose a length of up to 24 hours.'),
     ),
@@ -64,6 +66,7 @@ export const todoSchema = z
     z.overwrite((todo) => ({
       ...todo,
       remind_min: todo.due_time === null ? null : todo.remind_min,
+      series_date: todo.rrule === null ? null : todo.series_date,
       done_at: todo.done ? (todo.done_at ?? todo.updated_at) : null,
     })),
     z.refine((todo) => todo.due_date !== null || (todo.due_time === null && todo.rrule === null), {

@@ -2,7 +2,12 @@ import { formatNumber, formatRelativeDay } from '@/shared/format';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Todo } from '@domain/records/types';
-import { buildSuccessor, type FindTodo } from '@domain/todos/actions';
+import {
+  buildSuccessor,
+  findRoundAfterSkip,
+  hasTouchedSuccessor,
+  type FindTodo,
+} from '@domain/todos/actions';
 
 /** "tomorrow" or "Thu 14 Jan" */
 export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
@@ -31,6 +36,20 @@ export function describeCompletedTodos(
   const nextDate = successor && !findTodo(successor.id) ? successor.due_date : null;
   if (!nextDate) return `${describeSubject(todos)} completed`;
   return `Completed. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
+}
+
+export function describeReopening(todos: readonly Todo[], findTodo: FindTodo): string {
+  const message = `${describeSubject(todos)} reopened`;
+  if (!todos.some((todo) => hasTouchedSuccessor(todo, findTodo))) return message;
+  return todos.length === 1
+    ? 'Reopened. The next one has your changes, so it stays'
+    : `${message}. Next ones with your changes stay`;
+}
+
+export function describeSkip(todo: Todo, today: LocalDate): string {
+  const nextRound = findRoundAfterSkip(todo, today);
+  if (!nextRound) return 'Skipped';
+  return `Skipped. Next due ${formatDayInSentence(nextRound.due_date, today)}`;
 }
 
 export function describeMove(todos: readonly Todo[], date: LocalDate | null, now: Instant): string {

@@ -1,15 +1,22 @@
 import { selectRow } from '@/db/selectors/rows';
 import { getNow } from '@/shared/clock';
+import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Priority } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import { deleteRow, updateRow, type Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { completeTodo, reopenTodo, rescheduleTodo } from '@domain/todos/actions';
+import { completeTodo, reopenTodo, rescheduleTodo, skipTodo } from '@domain/todos/actions';
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
-import { describeCompletedTodos, describeMove, describeSubject } from './messages';
+import {
+  describeCompletedTodos,
+  describeMove,
+  describeReopening,
+  describeSkip,
+  describeSubject,
+} from './messages';
 
 /** Actions on one to-do or many. Each is a single write with a single Undo. */
 export function useTodoActions() {
@@ -35,7 +42,11 @@ export function useTodoActions() {
       );
     },
     reopenTodos: (todos: readonly Todo[]) => {
-      commitEach(todos, `${describeSubject(todos)} reopened`, (todo) => reopenTodo(todo, findTodo));
+      commitEach(todos, describeReopening(todos, findTodo), (todo) => reopenTodo(todo, findTodo));
+    },
+    skipRound: (round: Todo) => {
+      const today = toLocalDate(getNow());
+      commitEach([round], describeSkip(round, today), (todo) => skipTodo(todo, today));
     },
     rescheduleTodos: (todos: readonly Todo[], date: LocalDate | null) => {
       commitEach(todos, describeMove(todos, date, getNow()), (todo) => rescheduleTodo(todo, date));

@@ -2,12 +2,13 @@ import { selectRow } from '@/db/selectors/rows';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { completeTodo, reopenTodo } from '@domain/todos/actions';
+import { completeTodo, hasTouchedSuccessor, reopenTodo } from '@domain/todos/actions';
 import type { TodoDefaults, TodoDraft } from '@domain/todos/quickAdd';
 import { EMPTY_SCHEDULE } from '@domain/todos/schedule';
 
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
+import { describeReopening } from './messages';
 
 type TodoValues = TodoDraft & Pick<Todo, 'checklist' | 'done'>;
 
@@ -38,6 +39,17 @@ export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
     return [mutation, ...completeTodo(openRow, row.updated_at, findTodo)];
   }
 
+  function getUndoMessage(row: Todo): string | undefined {
+    const keepsSuccessor = todo?.done && !row.done && hasTouchedSuccessor(todo, findTodo);
+    return keepsSuccessor ? describeReopening([todo], findTodo) : undefined;
+  }
+
   const initialValues = getInitialValues(todo, defaults);
-  return useRecordForm({ table: 'todos', row: todo, initialValues, buildMutations });
+  return useRecordForm({
+    table: 'todos',
+    row: todo,
+    initialValues,
+    buildMutations,
+    getUndoMessage,
+  });
 }

@@ -61,6 +61,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ADD list_id uuid,
       ADD duration_min integer,
       ADD lead_days integer,
+      ADD series_date date,
       ADD FOREIGN KEY (user_id, list_id) REFERENCES todo_lists DEFERRABLE INITIALLY DEFERRED;
     CREATE INDEX ON todos (list_id, user_id) WHERE list_id IS NOT NULL;
 

@@ -8,7 +8,7 @@ import { TimeField } from '@/shared/components/fields/TimeField';
 import type { ChipOption } from '@/shared/components/FilterChips';
 import { spacing } from '@/theme/tokens';
 import type { LocalTime } from '@domain/dates/localTime';
-import { moveSeries, type TodoSchedule } from '@domain/todos/schedule';
+import { getSeriesDate, moveSeries, type TodoSchedule } from '@domain/todos/schedule';
 
 import { ReminderField } from '../../events/ReminderField';
 import { RepeatField } from '../../recurrence/RepeatField';
@@ -66,9 +66,11 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
       )}
       <RepeatField
         value={schedule.rrule}
-        startDate={startDate}
+        startDate={getSeriesDate(schedule) ?? today}
         hint={isFromCompletion ? 'The next date is set when you complete this one.' : undefined}
-        onChange={(rrule) => onChange(rrule ? { rrule, due_date: startDate } : { rrule })}
+        onChange={(rrule) =>
+          onChange(rrule ? { rrule, due_date: startDate } : { rrule, series_date: null })
+        }
       />
       {schedule.rrule !== null && (
         <ChoiceField
