@@ -1,12 +1,17 @@
 import fc from 'fast-check';
 
-import { countExpectedChecks } from './expectedChecks';
 import { buildPaceSeries } from './paceSeries';
 import { formatPercent, getGoalProgress, getRoutineProgress } from './progress';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { addDays, countDaysInMonth, getWeekday, listDates } from '../dates/localDate';
+import { countExpectedChecks } from '../routines/expectation';
 
 const listDays = (start, dayCount) => listDates({ start, end: addDays(start, dayCount - 1) });
+
+const LOWERED_FREQUENCY = {
+  ...buildWeekly(1),
+  earlier_frequencies: [{ ...buildWeekly(2), end_date: '2027-01-08' }],
+};
 
 describe('getRoutineProgress', () => {
   test.each([
@@ -14,6 +19,7 @@ describe('getRoutineProgress', () => {
     ['10 a month', buildMonthly(10), '2027-01-20', '2027-02-14', 9, 6, 67],
     ['31 a month in February', buildMonthly(31), '2027-02-01', '2027-02-28', 28, 28, 100],
     ['Mon, Wed, Fri', buildWeekdays(1, 3, 5), '2027-01-04', '2027-01-13', 5, 4, 80],
+    ['2 a week, then 1 a week', LOWERED_FREQUENCY, '2026-12-28', '2027-01-09', 4, 3, 75],
   ])('measures %s', (_, frequency, start, today, expectedCount, checkCount, percent) => {
     const log = buildLog({ ...frequency, start_date: start, checks: listDays(start, checkCount) });
     expect(getRoutineProgress(log, today)).toEqual({ checkCount, expectedCount, percent });
@@ -73,6 +79,9 @@ describe('getGoalProgress', () => {
 });
 
 describe('countExpectedChecks', () => {
+  const countChecks = (frequency, range) =>
+    countExpectedChecks(buildLog({ ...frequency, start_date: range.start }), range);
+
   const rangeArbitrary = fc.tuple(fc.nat(1500), fc.nat(400)).map(([offset, length]) => ({
     start: addDays('2026-01-01', offset),
     end: addDays('2026-01-01', offset + length),
@@ -91,7 +100,7 @@ describe('countExpectedChecks', () => {
             0n,
           );
         const expected = Number((numerator + denominator - 1n) / denominator);
-        expect(countExpectedChecks(buildMonthly(count), range)).toBe(expected);
+        expect(countChecks(buildMonthly(count), range)).toBe(expected);
       },
     );
     fc.assert(property, { seed: 1 });
@@ -101,7 +110,7 @@ describe('countExpectedChecks', () => {
     const weekdaysArbitrary = fc.uniqueArray(fc.nat(6), { minLength: 1 });
     const property = fc.property(rangeArbitrary, weekdaysArbitrary, (range, weekdays) => {
       const matchingDates = listDates(range).filter((date) => weekdays.includes(getWeekday(date)));
-      expect(countExpectedChecks(buildWeekdays(...weekdays), range)).toBe(matchingDates.length);
+      expect(countChecks(buildWeekdays(...weekdays), range)).toBe(matchingDates.length);
     });
     fc.assert(property, { seed: 1 });
   });

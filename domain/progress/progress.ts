@@ -1,6 +1,6 @@
-import { countExpectedChecks } from './expectedChecks';
 import { sumBy } from '../collections';
-import { getEarliestDate, type LocalDate } from '../dates/localDate';
+import type { LocalDate } from '../dates/localDate';
+import { countExpectedChecks } from '../routines/expectation';
 import { listCheckDates, type RoutineLog } from '../routines/routineLog';
 
 export type Progress = {
@@ -23,9 +23,8 @@ function buildProgress(checkCount: number, expectedCount: number): Progress {
 
 /** Covers the routine's active range up to and including `today`. */
 export function getRoutineProgress(log: RoutineLog, today: LocalDate): Progress {
-  const { start, end } = log.activeRange;
-  const range = { start, end: getEarliestDate(today, end) };
-  return buildProgress(listCheckDates(log, range).length, countExpectedChecks(log.routine, range));
+  const range = { start: log.activeRange.start, end: today };
+  return buildProgress(listCheckDates(log, range).length, countExpectedChecks(log, range));
 }
 
 /** `logs` are the goal's routines. The result for a completed goal no longer depends on `today`. */

@@ -1,8 +1,9 @@
 import { isDueOn } from './dueRule';
-import { getPeriodUnit, isQuota, type PeriodUnit } from './frequency';
+import { getExpectation } from './expectation';
+import { getFrequencyOn, getPeriodUnit, type PeriodUnit } from './frequency';
 import { compareByGoal } from './routineFilter';
-import { isCheckedOn, listLineage, type RoutineLog } from './routineLog';
-import { isInRange, type LocalDate, type WeekStart } from '../dates/localDate';
+import { isCheckedOn, type RoutineLog } from './routineLog';
+import { type LocalDate, type WeekStart } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import { compareStrings } from '../text/text';
 
@@ -17,22 +18,21 @@ function getDayGroup(
   today: LocalDate,
   weekStart: WeekStart,
 ): DayGroup | null {
+  const expectation = getExpectation(log, date);
   const isChecked = isCheckedOn(log, date);
   const wasEndedToday = log.goal.status !== 'active' && date >= today;
-  if (!isInRange(date, log.activeRange) || (wasEndedToday && !isChecked)) return null;
+  if (expectation === 'outside' || (wasEndedToday && !isChecked)) return null;
 
   if (isDueOn(log, date, weekStart)) return 'due';
-  if (isQuota(log.routine)) return getPeriodUnit(log.routine);
+  if (expectation === 'quota') return getPeriodUnit(getFrequencyOn(log.routine, date));
   // A check on a day off stays listed, so that it can be removed.
   return isChecked ? 'due' : null;
 }
 
-/** Keeps a goal's routines together. A successor takes the position of its predecessor. */
+/** Keeps a goal's routines together. */
 function compareLogs(left: RoutineLog, right: RoutineLog): number {
-  const getOrigin = (log: RoutineLog) => (listLineage(log).at(-1) ?? log).routine;
   return (
-    compareByGoal(left, right) ||
-    compareStrings(getOrigin(left).created_at, getOrigin(right).created_at)
+    compareByGoal(left, right) || compareStrings(left.routine.created_at, right.routine.created_at)
   );
 }
 

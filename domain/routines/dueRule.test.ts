@@ -1,5 +1,11 @@
 import { getDayCompletion, getPeriodCount, isDueOn, isPendingOn } from './dueRule';
-import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+import {
+  buildLog,
+  buildMonthly,
+  buildWeekdays,
+  buildWeekly,
+  DAILY,
+} from '../../test/support/routineLogs';
 
 // 1 February 2027 is a Monday.
 
@@ -25,11 +31,22 @@ describe('getPeriodCount', () => {
     expect(getPeriodCount(buildLog(buildMonthly(31)), '2027-02-02', 'mon').target).toBe(28);
   });
 
-  test('includes the checks of a predecessor in the same period', () => {
-    const predecessor = buildLog({ end_date: '2027-02-02', checks: ['2027-02-01'] });
-    const log = buildLog({ ...buildWeekly(5), start_date: '2027-02-03', predecessor });
-    expect(getPeriodCount(log, '2027-02-03', 'mon')).toMatchObject({ checkCount: 1, target: 5 });
-  });
+  test.each([
+    ['2 to 3 a week', buildWeekly(2), buildWeekly(3), 2, 3],
+    ['3 to 2 a week', buildWeekly(3), buildWeekly(2), 2, 2],
+    ['daily to 5 a week', DAILY, buildWeekly(5), 5, 5],
+    ['4 a month to 3 a week', buildMonthly(4), buildWeekly(3), 1, 3],
+  ])(
+    'targets the lower frequency in the week of a change from %s',
+    (_, before, after, ...targets) => {
+      const log = buildLog({
+        ...after,
+        earlier_frequencies: [{ ...before, end_date: '2027-02-02' }],
+      });
+      const dates = ['2027-02-03', '2027-02-08'];
+      expect(dates.map((date) => getPeriodCount(log, date, 'mon').target)).toEqual(targets);
+    },
+  );
 });
 
 describe('isDueOn', () => {
@@ -37,6 +54,13 @@ describe('isDueOn', () => {
     const log = buildLog({ start_date: '2027-02-02', end_date: '2027-02-03' });
     const dates = ['2027-02-01', '2027-02-02', '2027-02-03', '2027-02-04'];
     expect(dates.map((date) => isDueOn(log, date, 'mon'))).toEqual([false, true, true, false]);
+  });
+
+  test('follows the frequency in force on each day', () => {
+    const earlier_frequencies = [{ ...DAILY, end_date: '2027-02-02' }];
+    const log = buildLog({ ...buildWeekdays(4), earlier_frequencies });
+    const dates = ['2027-02-02', '2027-02-03', '2027-02-04'];
+    expect(dates.map((date) => isDueOn(log, date, 'mon'))).toEqual([true, false, true]);
   });
 
   test('is false on a day off', () => {

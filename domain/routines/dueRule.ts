@@ -1,16 +1,10 @@
-import {
-  getPeriod,
-  getPeriodTarget,
-  getPeriodUnit,
-  isDayOff,
-  isQuota,
-  type PeriodUnit,
-} from './frequency';
-import { isCheckedOn, listLineageCheckDates, type RoutineLog } from './routineLog';
-import { isInRange, type LocalDate, type WeekStart } from '../dates/localDate';
+import { getExpectation, getPeriodTarget } from './expectation';
+import { getFrequencyOn, getPeriod, getPeriodUnit, type PeriodUnit } from './frequency';
+import { isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
+import { isInRange, type DateRange, type LocalDate, type WeekStart } from '../dates/localDate';
 import { formatCount } from '../text/text';
 
-type PeriodCount = { checkCount: number; target: number; unit: PeriodUnit };
+type PeriodCount = { period: DateRange; unit: PeriodUnit; checkCount: number; target: number };
 
 export type DayCompletion = { doneCount: number; totalCount: number };
 
@@ -20,18 +14,20 @@ export function getPeriodCount(
   date: LocalDate,
   weekStart: WeekStart,
 ): PeriodCount {
-  const { routine } = log;
+  const frequency = getFrequencyOn(log.routine, date);
+  const period = getPeriod(frequency, date, weekStart);
   return {
-    checkCount: listLineageCheckDates(log, getPeriod(routine, date, weekStart)).length,
-    target: getPeriodTarget(routine, date),
-    unit: getPeriodUnit(routine),
+    period,
+    unit: getPeriodUnit(frequency),
+    checkCount: listCheckDates(log, period).length,
+    target: getPeriodTarget(log, frequency, period),
   };
 }
 
 /** A check on `date` does not by itself stop a routine being due; meeting its quota does. */
 export function isDueOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart): boolean {
-  if (!isInRange(date, log.activeRange)) return false;
-  if (!isQuota(log.routine)) return !isDayOff(log.routine, date);
+  const expectation = getExpectation(log, date);
+  if (expectation !== 'quota') return expectation === 'check';
   const { checkCount, target } = getPeriodCount(log, date, weekStart);
   return checkCount < target;
 }
@@ -49,7 +45,7 @@ function countsTowardDay(
   weekStart: WeekStart,
 ): boolean {
   if (isCheckedOn(log, date)) return true;
-  if (date < today) return !isQuota(log.routine) && isDueOn(log, date, weekStart);
+  if (date < today) return getExpectation(log, date) === 'check';
   return isPendingOn(log, date, weekStart);
 }
 
@@ -73,9 +69,8 @@ export function describePeriodCount(
   today: LocalDate,
   weekStart: WeekStart,
 ): string {
-  const { checkCount, target, unit } = getPeriodCount(log, date, weekStart);
-  const isCurrent = isInRange(today, getPeriod(log.routine, date, weekStart));
-  return `${checkCount}/${target} ${isCurrent ? 'this' : 'that'} ${unit}`;
+  const { period, unit, checkCount, target } = getPeriodCount(log, date, weekStart);
+  return `${checkCount}/${target} ${isInRange(today, period) ? 'this' : 'that'} ${unit}`;
 }
 
 export function isDayComplete({ doneCount, totalCount }: DayCompletion): boolean {

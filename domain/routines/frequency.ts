@@ -1,8 +1,7 @@
 import {
-  countDaysInMonth,
-  DAYS_PER_WEEK,
+  addDays,
+  getEarliestDate,
   getMonthRange,
-  getWeekday,
   getWeekRange,
   listWeekdays,
   type DateRange,
@@ -14,6 +13,8 @@ import { MAX_MONTHLY_COUNT, MAX_WEEKLY_COUNT, type FrequencyType } from '../reco
 import type { Routine } from '../records/types';
 
 export type Frequency = Pick<Routine, 'freq_type' | 'freq_count' | 'weekdays'>;
+
+export type FrequencySpan = DateRange & { frequency: Frequency };
 
 /** The span that a count such as 2/3 covers. */
 export type PeriodUnit = 'week' | 'month';
@@ -36,11 +37,6 @@ export function isQuota({ freq_type }: Frequency): boolean {
   return freq_type === 'weekly_n' || freq_type === 'monthly_n';
 }
 
-/** True only for a weekday that a `weekdays` routine leaves out. */
-export function isDayOff({ weekdays }: Frequency, date: LocalDate): boolean {
-  return weekdays !== null && !weekdays.includes(getWeekday(date));
-}
-
 export function getPeriodUnit({ freq_type }: Frequency): PeriodUnit {
   return freq_type === 'monthly_n' ? 'month' : 'week';
 }
@@ -49,18 +45,23 @@ export function getPeriod(frequency: Frequency, date: LocalDate, weekStart: Week
   return getPeriodUnit(frequency) === 'month' ? getMonthRange(date) : getWeekRange(date, weekStart);
 }
 
-/** The number of checks that the whole period containing `date` asks for. */
-export function getPeriodTarget(frequency: Frequency, date: LocalDate): number {
-  switch (frequency.freq_type) {
-    case 'daily':
-      return DAYS_PER_WEEK;
-    case 'weekdays':
-      return frequency.weekdays?.length ?? 0;
-    case 'weekly_n':
-      return frequency.freq_count ?? 0;
-    case 'monthly_n':
-      return Math.min(frequency.freq_count ?? 0, countDaysInMonth(date));
+/** The frequency in force on `date`. */
+export function getFrequencyOn(routine: Routine, date: LocalDate): Frequency {
+  return routine.earlier_frequencies.find(({ end_date }) => date <= end_date) ?? routine;
+}
+
+/** Splits `range` at each change of frequency. Ascending, and empty for an empty `range`. */
+export function listFrequencySpans(routine: Routine, range: DateRange): FrequencySpan[] {
+  const spans: FrequencySpan[] = [];
+  let { start } = range;
+  for (const frequency of [...routine.earlier_frequencies, { ...routine, end_date: range.end }]) {
+    const end = getEarliestDate(frequency.end_date, range.end);
+    if (end < start) continue;
+    spans.push({ start, end, frequency });
+    if (end === range.end) break;
+    start = addDays(end, 1);
   }
+  return spans;
 }
 
 export function isSameFrequency(left: Frequency, right: Frequency): boolean {

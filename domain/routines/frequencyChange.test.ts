@@ -1,85 +1,96 @@
-import { randomUUID } from 'node:crypto';
-
-import { changeFrequencyFromNow, needsFrequencyChoice } from './frequencyChange';
-import { buildRoutineLog } from './routineLog';
+import { changeFrequency, needsFrequencyScope } from './frequencyChange';
 import { buildLog, buildWeekly } from '../../test/support/routineLogs';
-import { buildCheck } from '../../test/support/rows';
-import { addDays } from '../dates/localDate';
-import { getGoalProgress } from '../progress/progress';
+import { getRoutineProgress } from '../progress/progress';
 
-/** Three checks in each of the eight weeks from Monday 4 January to Sunday 28 February. */
-const perfectLog = buildLog({
-  ...buildWeekly(3),
-  start_date: '2027-01-04',
-  checks: [0, 1, 2, 3, 4, 5, 6, 7].flatMap((week) =>
-    [0, 2, 4].map((day) => addDays('2027-01-04', week * 7 + day)),
-  ),
+/** A Saturday. */
+const TODAY = '2027-01-09';
+
+const log = buildLog({
+  ...buildWeekly(2),
+  start_date: '2026-12-28',
+  checks: ['2026-12-28', '2026-12-30', '2027-01-05'],
 });
 
-function stepUp(log, today) {
-  const options = { successorId: randomUUID(), today, now: `${today}T09:00:00.000Z` };
-  const [update, put, ...checkMutations] = changeFrequencyFromNow(
-    log,
-    { ...log.routine, ...buildWeekly(5) },
-    options,
-  );
-  return { ended: { ...log.routine, ...update.patch }, successor: put.row, checkMutations };
+function applyChange({ routine, checkDates }, patch, { scope = 'fromNow', today = TODAY } = {}) {
+  const [mutation] = changeFrequency(routine, patch, scope, today);
+  return buildLog({ ...routine, ...mutation.patch, checks: checkDates });
 }
 
-describe('needsFrequencyChoice', () => {
-  const needsChoice = (log, fields, today = '2027-03-01') =>
-    needsFrequencyChoice(log, { ...log.routine, ...fields }, today);
-
+describe('needsFrequencyScope', () => {
   test('is true for a new frequency on a routine with checks', () => {
-    expect(needsChoice(perfectLog, buildWeekly(5))).toBe(true);
+    expect(needsFrequencyScope(log, buildWeekly(5), TODAY)).toBe(true);
   });
 
   test('is false if the frequency is unchanged', () => {
-    expect(needsChoice(perfectLog, { title: 'Long run' })).toBe(false);
+    expect(needsFrequencyScope(log, { title: 'Long run' }, TODAY)).toBe(false);
   });
 
   test('is false without checks', () => {
-    expect(needsChoice(buildLog(), buildWeekly(5))).toBe(false);
+    expect(needsFrequencyScope(buildLog(), buildWeekly(5), TODAY)).toBe(false);
   });
 
   test('is false on the first day of the routine', () => {
-    expect(needsChoice(perfectLog, buildWeekly(5), '2027-01-04')).toBe(false);
+    expect(needsFrequencyScope(log, buildWeekly(5), '2026-12-28')).toBe(false);
   });
 
   test('is false for an ended routine', () => {
-    expect(needsChoice(perfectLog, { ...buildWeekly(5), end_date: '2027-02-28' })).toBe(false);
+    const patch = { ...buildWeekly(5), end_date: '2027-01-08' };
+    expect(needsFrequencyScope(log, patch, TODAY)).toBe(false);
   });
 });
 
-describe('changeFrequencyFromNow', () => {
-  test('ends the routine yesterday and starts its successor today', () => {
-    const { ended, successor } = stepUp(perfectLog, '2027-03-01');
-    expect(ended).toMatchObject({ freq_count: 3, end_date: '2027-02-28' });
-    expect(successor).toMatchObject({
-      freq_count: 5,
-      start_date: '2027-03-01',
-      predecessor_id: ended.id,
+describe('changeFrequency', () => {
+  test('updates the one routine, and ends its previous frequency yesterday', () => {
+    expect(changeFrequency(log.routine, buildWeekly(3), 'fromNow', TODAY)).toMatchObject([
+      {
+        kind: 'update',
+        id: log.routine.id,
+        patch: { freq_count: 3, earlier_frequencies: [{ freq_count: 2, end_date: '2027-01-08' }] },
+      },
+    ]);
+  });
+
+  test('keeps a routine at 75% when it is made easier', () => {
+    const logs = [log, applyChange(log, buildWeekly(1))];
+    expect(logs.map((entry) => getRoutineProgress(entry, TODAY).percent)).toEqual([75, 75]);
+  });
+
+  test('saves a new start date with the frequency', () => {
+    const patch = { ...buildWeekly(3), start_date: '2026-12-21' };
+    expect(applyChange(log, patch).routine).toMatchObject(patch);
+  });
+
+  test('replaces a change made on the same day', () => {
+    expect(applyChange(applyChange(log, buildWeekly(3)), buildWeekly(4)).routine).toMatchObject({
+      freq_count: 4,
+      earlier_frequencies: [{ freq_count: 2, end_date: '2027-01-08' }],
     });
   });
 
-  test('keeps eight perfect weeks at 100%', () => {
-    const { ended, successor } = stepUp(perfectLog, '2027-02-28');
-    const checks = perfectLog.checkDates.map((date) => buildCheck(ended, date));
-    const logs = [
-      buildRoutineLog(ended, perfectLog.goal, checks),
-      buildRoutineLog(successor, perfectLog.goal, []),
-    ];
-    expect(getGoalProgress(logs, '2027-02-28').percent).toBe(100);
+  test('leaves no earlier frequency after a change that is reverted on the same day', () => {
+    const reverted = applyChange(applyChange(log, buildWeekly(3)), buildWeekly(2));
+    expect(reverted.routine.earlier_frequencies).toEqual([]);
   });
 
-  test("moves today's check to the successor", () => {
-    const { successor, checkMutations } = stepUp(
-      buildLog({ checks: ['2027-02-04'] }),
-      '2027-02-04',
-    );
-    expect(checkMutations).toMatchObject([
-      { kind: 'delete' },
-      { kind: 'put', row: { routine_id: successor.id, date: '2027-02-04' } },
+  test('appends a change made on a later day', () => {
+    const first = applyChange(log, buildWeekly(3));
+    const second = applyChange(first, buildWeekly(4), { today: '2027-01-10' });
+    expect(second.routine.earlier_frequencies).toMatchObject([
+      { freq_count: 2, end_date: '2027-01-08' },
+      { freq_count: 3, end_date: '2027-01-09' },
     ]);
+  });
+
+  test('replaces a change that a device in a later time zone dated tomorrow', () => {
+    const first = applyChange(log, buildWeekly(3), { today: '2027-01-10' });
+    expect(applyChange(first, buildWeekly(4)).routine.earlier_frequencies).toMatchObject([
+      { freq_count: 2, end_date: '2027-01-08' },
+    ]);
+  });
+
+  test('drops every earlier frequency with the history scope', () => {
+    const first = applyChange(log, buildWeekly(3));
+    const corrected = applyChange(first, buildWeekly(4), { scope: 'history' });
+    expect(corrected.routine.earlier_frequencies).toEqual([]);
   });
 });

@@ -1,65 +1,49 @@
-import { buildRoutineCheck } from './checks';
-import { isSameFrequency } from './frequency';
-import { listCheckDates, type RoutineLog } from './routineLog';
+import { getFrequencyOn, isSameFrequency, type Frequency } from './frequency';
+import type { RoutineLog } from './routineLog';
 import { getRoutineState } from './routineState';
-import type { Instant } from '../dates/instant';
-import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
-import { countExpectedChecks } from '../progress/expectedChecks';
-import { getRoutineProgress } from '../progress/progress';
-import { deriveId, type Id } from '../records/ids';
-import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import { addDays, type LocalDate } from '../dates/localDate';
+import { updateRow, type Mutation } from '../records/mutations';
 import type { Routine } from '../records/types';
 
+/** `fromNow` applies a frequency from today on. `history` applies it from the routine's start. */
+type FrequencyScope = 'fromNow' | 'history';
+
 /**
- * Whether saving `edited` must ask "From now on" or "Correct its history". The two differ only
- * for a routine with checks that has both days behind it and days ahead of it.
+ * Whether saving `patch` must ask for a `FrequencyScope`. It matters only for a routine that has
+ * both a history to keep and days ahead of it.
  */
-export function needsFrequencyChoice(log: RoutineLog, edited: Routine, today: LocalDate): boolean {
-  const { routine, goal, checkDates } = log;
+export function needsFrequencyScope(
+  { routine, goal, checkDates }: RoutineLog,
+  patch: Partial<Routine>,
+  today: LocalDate,
+): boolean {
+  const edited = { ...routine, ...patch };
   return (
     !isSameFrequency(routine, edited) &&
-    checkDates.length > 0 &&
+    (checkDates.length > 0 || routine.earlier_frequencies.length > 0) &&
     routine.start_date < today &&
     getRoutineState(edited, goal, today) !== 'ended'
   );
 }
 
-/** Today, or tomorrow if starting today would take a routine below 100%. */
-export function getSuccessorStart(log: RoutineLog, edited: Routine, today: LocalDate): LocalDate {
-  if (edited.start_date > today) return edited.start_date;
-
-  const { checkCount, percent } = getRoutineProgress(log, today);
-  const expectedCount =
-    countExpectedChecks(log.routine, { start: log.routine.start_date, end: addDays(today, -1) }) +
-    countExpectedChecks(edited, { start: today, end: today });
-  const losesFullProgress = percent === 100 && checkCount < expectedCount;
-  return losesFullProgress && edited.end_date !== today ? addDays(today, 1) : today;
+/** The frequencies up to yesterday, so that a second change on one day replaces the first. */
+function listEarlierFrequencies(routine: Routine, next: Frequency, today: LocalDate) {
+  const yesterday = addDays(today, -1);
+  const { freq_type, freq_count, weekdays } = getFrequencyOn(routine, yesterday);
+  const previous = { freq_type, freq_count, weekdays, end_date: yesterday };
+  const older = routine.earlier_frequencies.filter(({ end_date }) => end_date < yesterday);
+  const isChange = routine.start_date < today && !isSameFrequency(previous, next);
+  return isChange ? [...older, previous] : older;
 }
 
-type SuccessorOptions = { successorId: Id; today: LocalDate; now: Instant };
-
-/** "From now on": ends the routine, and continues it as `edited` under `successorId`. */
-export function changeFrequencyFromNow(
-  log: RoutineLog,
-  edited: Routine,
-  { successorId, today, now }: SuccessorOptions,
+/** `patch` holds all three fields of the new `Frequency`, and any other edits of the same save. */
+export function changeFrequency(
+  routine: Routine,
+  patch: Partial<Routine>,
+  scope: FrequencyScope,
+  today: LocalDate,
 ): Mutation[] {
-  const { id, end_date } = log.routine;
-  const start = getSuccessorStart(log, edited, today);
-  const movedDates = listCheckDates(log, { start, end: MAX_DATE });
-
-  return [
-    updateRow('routines', id, { end_date: getEarliestDate(addDays(start, -1), end_date) }),
-    putRow('routines', {
-      ...edited,
-      id: successorId,
-      predecessor_id: id,
-      start_date: start,
-      created_at: now,
-    }),
-    ...movedDates.flatMap((date) => [
-      deleteRow('routine_checks', deriveId(id, date)),
-      putRow('routine_checks', buildRoutineCheck(successorId, date, now)),
-    ]),
-  ];
+  const earlier_frequencies =
+    scope === 'fromNow' ? listEarlierFrequencies(routine, { ...routine, ...patch }, today) : [];
+  return [updateRow('routines', routine.id, { ...patch, earlier_frequencies })];
 }

@@ -9,37 +9,19 @@ export type RoutineLog = {
   activeRange: DateRange;
   /** Ascending. Excludes checks that an edit left outside `activeRange`. */
   checkDates: readonly LocalDate[];
-  /** The routine that this one replaced. Its `activeRange` ends before this one starts. */
-  predecessor?: RoutineLog;
 };
 
 export function buildRoutineLog(
   routine: Routine,
   goal: Goal,
   checks: readonly RoutineCheck[],
-  predecessor?: RoutineLog,
 ): RoutineLog {
   const activeRange = getActiveRange(routine, goal);
   const checkDates = checks
     .map((check) => check.date)
     .filter((date) => isInRange(date, activeRange))
     .sort();
-  return { routine, goal, activeRange, checkDates, predecessor };
-}
-
-/** Routines whose dates overlap are independent. The strict order also rules out cycles. */
-export function endsBefore(predecessor: Routine, successor: Routine): boolean {
-  return predecessor.end_date !== null && predecessor.end_date < successor.start_date;
-}
-
-/** `log` followed by its predecessors, newest first. */
-export function listLineage(log: RoutineLog): RoutineLog[] {
-  return log.predecessor ? [log, ...listLineage(log.predecessor)] : [log];
-}
-
-/** The member of `log`'s lineage that applies on `date`. */
-export function findLogForDate(log: RoutineLog, date: LocalDate): RoutineLog | undefined {
-  return listLineage(log).find((member) => isInRange(date, member.activeRange));
+  return { routine, goal, activeRange, checkDates };
 }
 
 /** Binary search for the index of the first date that is not before `date`. */
@@ -58,28 +40,19 @@ export function isCheckedOn({ checkDates }: RoutineLog, date: LocalDate): boolea
   return checkDates[findLowerBound(checkDates, date)] === date;
 }
 
-/** The latest check before `date`. `lineage` is newest first. */
+/** The latest check before `date`. */
 export function findCheckBefore(
-  lineage: readonly RoutineLog[],
+  { checkDates }: RoutineLog,
   date: LocalDate,
 ): LocalDate | undefined {
-  return lineage
-    .map(({ checkDates }) => checkDates[findLowerBound(checkDates, date) - 1])
-    .find((checkDate) => checkDate !== undefined);
+  return checkDates[findLowerBound(checkDates, date) - 1];
 }
 
-/** The routine's own checks in `range`, ascending. */
+/** Ascending. */
 export function listCheckDates(log: RoutineLog, range: DateRange): LocalDate[] {
   const { checkDates } = log;
   const endIndex = findLowerBound(checkDates, range.end) + Number(isCheckedOn(log, range.end));
   return checkDates.slice(findLowerBound(checkDates, range.start), endIndex);
-}
-
-/** Includes the predecessors' checks, so that a frequency change keeps the period's count. */
-export function listLineageCheckDates(log: RoutineLog, range: DateRange): LocalDate[] {
-  return listLineage(log)
-    .reverse()
-    .flatMap((member) => listCheckDates(member, range));
 }
 
 /** Dates without a check are absent from the result. */

@@ -1,5 +1,11 @@
 import { findLongestStreak, getBestStreak, getCurrentStreak } from './streaks';
-import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+import {
+  buildLog,
+  buildMonthly,
+  buildWeekdays,
+  buildWeekly,
+  DAILY,
+} from '../../test/support/routineLogs';
 
 // 1 February 2027 is a Monday.
 const listFebruaryDates = (...days) => days.map((day) => `2027-02-${String(day).padStart(2, '0')}`);
@@ -42,35 +48,51 @@ describe('getCurrentStreak', () => {
   });
 
   test('continues across a frequency change in mid-week', () => {
-    const predecessor = buildLog({
-      ...buildWeekly(2),
-      end_date: '2027-02-09',
-      checks: listFebruaryDates(1, 2, 8),
+    const log = buildLog({
+      ...buildWeekly(3),
+      earlier_frequencies: [{ ...buildWeekly(2), end_date: '2027-02-09' }],
+      checks: listFebruaryDates(1, 2, 8, 12, 15, 16, 17),
     });
-    const checks = listFebruaryDates(12, 15, 16, 17);
-    const log = buildLog({ ...buildWeekly(3), start_date: '2027-02-10', checks, predecessor });
     expect(getLength(log, '2027-02-18')).toBe(3);
   });
 
+  test('ends at a week with a frequency change that misses both targets', () => {
+    const log = buildLog({
+      ...buildWeekly(3),
+      earlier_frequencies: [{ ...buildWeekly(2), end_date: '2027-02-09' }],
+      checks: listFebruaryDates(1, 2, 8, 15, 16, 17),
+    });
+    expect(getLength(log, '2027-02-18')).toBe(1);
+  });
+
   test('continues from daily to chosen weekdays', () => {
-    const predecessor = buildLog({ end_date: '2027-02-02', checks: listFebruaryDates(1, 2) });
-    const checks = listFebruaryDates(4);
-    const log = buildLog({ ...buildWeekdays(4), start_date: '2027-02-03', checks, predecessor });
+    const log = buildLog({
+      ...buildWeekdays(4),
+      earlier_frequencies: [{ ...DAILY, end_date: '2027-02-02' }],
+      checks: listFebruaryDates(1, 2, 4),
+    });
     expect(getLength(log, '2027-02-06')).toBe(3);
   });
 
   test('restarts when the unit changes', () => {
-    const predecessor = buildLog({
-      ...buildWeekly(1),
-      end_date: '2027-02-02',
-      checks: listFebruaryDates(2),
+    const log = buildLog({
+      earlier_frequencies: [{ ...buildWeekly(1), end_date: '2027-02-02' }],
+      checks: listFebruaryDates(2, 3),
     });
-    const log = buildLog({ start_date: '2027-02-03', checks: listFebruaryDates(3), predecessor });
-    expect(getLength(log, '2027-02-03')).toBe(1);
+    expect(getCurrentStreak(log, '2027-02-03', 'mon')).toEqual({ length: 1, unit: 'day' });
   });
 });
 
 describe('getBestStreak', () => {
+  test('includes a streak in an earlier unit', () => {
+    const log = buildLog({
+      ...buildWeekly(3),
+      earlier_frequencies: [{ ...DAILY, end_date: '2027-02-09' }],
+      checks: listFebruaryDates(6, 7, 8, 9),
+    });
+    expect(getBestStreak(log, '2027-02-20', 'mon')).toEqual({ length: 4, unit: 'day' });
+  });
+
   test('finds the longest run', () => {
     const log = buildLog({ checks: listFebruaryDates(1, 3, 4, 5, 8, 9) });
     expect(getBestStreak(log, '2027-02-09', 'mon').length).toBe(3);

@@ -1,27 +1,27 @@
+import { getPeriodCount } from './dueRule';
+import { getExpectation } from './expectation';
 import {
-  getPeriod,
-  getPeriodTarget,
   getPeriodUnit,
-  isDayOff,
   isQuota,
+  listFrequencySpans,
   type Frequency,
   type PeriodUnit,
 } from './frequency';
+import { findCheckBefore, isCheckedOn, type RoutineLog } from './routineLog';
 import {
-  findCheckBefore,
-  isCheckedOn,
-  listLineage,
-  listLineageCheckDates,
-  type RoutineLog,
-} from './routineLog';
-import { addDays, getEarliestDate, type LocalDate, type WeekStart } from '../dates/localDate';
+  addDays,
+  getEarliestDate,
+  type DateRange,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
 import { formatCount } from '../text/text';
 
 type StreakUnit = 'day' | PeriodUnit;
 
 export type Streak = { length: number; unit: StreakUnit };
 
-type Outcome = 'met' | 'missed';
+type UnitSpan = DateRange & { unit: StreakUnit };
 
 const UNIT_ABBREVIATIONS: Record<StreakUnit, string> = { day: 'd', week: 'wk', month: 'mo' };
 
@@ -31,89 +31,64 @@ function getStreakUnit(frequency: Frequency): StreakUnit {
   return isQuota(frequency) ? getPeriodUnit(frequency) : 'day';
 }
 
-/** The lineage of `log` up to the first member that counts in another unit, newest first. */
-function listStreakLineage(log: RoutineLog): RoutineLog[] {
-  const lineage = listLineage(log);
-  const unit = getStreakUnit(log.routine);
-  const endIndex = lineage.findIndex(({ routine }) => getStreakUnit(routine) !== unit);
-  return endIndex < 0 ? lineage : lineage.slice(0, endIndex);
+/** The active days up to `today`, split wherever the streak unit changes. Newest first. */
+function listUnitSpans({ routine, activeRange }: RoutineLog, today: LocalDate): UnitSpan[] {
+  const range = { start: activeRange.start, end: getEarliestDate(today, activeRange.end) };
+  const spans: UnitSpan[] = [];
+  for (const { start, end, frequency } of listFrequencySpans(routine, range)) {
+    const unit = getStreakUnit(frequency);
+    if (spans[0]?.unit === unit) spans[0].end = end;
+    else spans.unshift({ start, end, unit });
+  }
+  return spans;
 }
 
-function* iterateDayOutcomes(log: RoutineLog, today: LocalDate): Generator<Outcome> {
-  for (const member of listStreakLineage(log)) {
-    let date: LocalDate | undefined = getEarliestDate(today, member.activeRange.end);
-    while (date !== undefined && date >= member.activeRange.start) {
-      const isDue = !isDayOff(member.routine, date);
-      if (isDue && isCheckedOn(member, date)) {
-        yield 'met';
-      } else if (isDue && date !== today) {
-        yield 'missed';
-        date = findCheckBefore([member], date);
-        continue;
-      }
-      date = addDays(date, -1);
-    }
-  }
-}
-
-function* iteratePeriodOutcomes(
-  log: RoutineLog,
-  today: LocalDate,
-  weekStart: WeekStart,
-): Generator<Outcome> {
-  const lineage = listStreakLineage(log);
-  const firstDate = (lineage.at(-1) ?? log).activeRange.start;
-
-  let date: LocalDate | undefined = getEarliestDate(today, log.activeRange.end);
-  while (date !== undefined && date >= firstDate) {
-    const period = getPeriod(log.routine, date, weekStart);
-    const checkCount = listLineageCheckDates(log, period).length;
-    const members = lineage.filter(
-      ({ activeRange }) => activeRange.start <= period.end && activeRange.end >= period.start,
-    );
-    const isWholePeriod = members.some(
-      ({ activeRange }) => activeRange.start <= period.start && activeRange.end >= period.end,
-    );
-
-    // A period that spans a frequency change is met by either quota.
-    if (members.some(({ routine }) => checkCount >= getPeriodTarget(routine, period.start))) {
-      yield 'met';
-    } else if (isWholePeriod && period.end < today) {
-      yield 'missed';
-      date = findCheckBefore(lineage, period.start);
-      continue;
-    }
-    date = addDays(period.start, -1);
-  }
+function getDayCount(log: RoutineLog, date: LocalDate) {
+  return {
+    period: { start: date, end: date },
+    checkCount: Number(isCheckedOn(log, date)),
+    target: Number(getExpectation(log, date) === 'check'),
+  };
 }
 
 /**
- * Newest first. Skips days off, and unmet days and periods that are partial or still running. After
- * a miss it resumes at the previous check, so its cost depends on the checks and not on the dates.
+ * Newest first, starting with the current streak, which may be empty. An unmet period ends a streak
+ * only if it is over and lies wholly within its span. After a miss the search resumes at the
+ * previous check, so its cost depends on the checks and not on the dates.
  */
-function iterateOutcomes(log: RoutineLog, today: LocalDate, weekStart: WeekStart) {
-  return isQuota(log.routine)
-    ? iteratePeriodOutcomes(log, today, weekStart)
-    : iterateDayOutcomes(log, today);
+function* iterateStreaks(
+  log: RoutineLog,
+  today: LocalDate,
+  weekStart: WeekStart,
+): Generator<Streak> {
+  for (const { start, end, unit } of listUnitSpans(log, today)) {
+    let length = 0;
+    let date: LocalDate | undefined = end;
+    while (date !== undefined && date >= start) {
+      const { period, checkCount, target }: ReturnType<typeof getDayCount> =
+        unit === 'day' ? getDayCount(log, date) : getPeriodCount(log, date, weekStart);
+      const canBeMissed = period.start >= start && period.end <= end && period.end < today;
+      if (checkCount < target && canBeMissed) {
+        yield { length, unit };
+        length = 0;
+        date = findCheckBefore(log, period.start);
+      } else {
+        if (target > 0 && checkCount >= target) length += 1;
+        date = addDays(period.start, -1);
+      }
+    }
+    yield { length, unit };
+  }
 }
 
 export function getCurrentStreak(log: RoutineLog, today: LocalDate, weekStart: WeekStart): Streak {
-  let length = 0;
-  for (const outcome of iterateOutcomes(log, today, weekStart)) {
-    if (outcome === 'missed') break;
-    length += 1;
-  }
-  return { length, unit: getStreakUnit(log.routine) };
+  const [streak] = iterateStreaks(log, today, weekStart);
+  return streak ?? { length: 0, unit: getStreakUnit(log.routine) };
 }
 
 export function getBestStreak(log: RoutineLog, today: LocalDate, weekStart: WeekStart): Streak {
-  let bestLength = 0;
-  let runLength = 0;
-  for (const outcome of iterateOutcomes(log, today, weekStart)) {
-    runLength = outcome === 'met' ? runLength + 1 : 0;
-    bestLength = Math.max(bestLength, runLength);
-  }
-  return { length: bestLength, unit: getStreakUnit(log.routine) };
+  const streak = findLongestStreak([...iterateStreaks(log, today, weekStart)]);
+  return streak ?? { length: 0, unit: getStreakUnit(log.routine) };
 }
 
 /** The streak that spans the most days, or null if every streak is empty. */

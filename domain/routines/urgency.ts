@@ -1,7 +1,6 @@
 import { getPeriodCount } from './dueRule';
-import { getPeriod, isQuota } from './frequency';
+import { getExpectation } from './expectation';
 import { isCheckedOn, type RoutineLog } from './routineLog';
-import { getRoutineState } from './routineState';
 import {
   countDaysBetween,
   getEarliestDate,
@@ -19,11 +18,10 @@ export function describeUrgency(
   today: LocalDate,
   weekStart: WeekStart,
 ): string | null {
-  const { routine, goal, activeRange } = log;
-  if (!isQuota(routine) || getRoutineState(routine, goal, today) !== 'in_progress') return null;
+  const { goal, activeRange } = log;
+  if (goal.status !== 'active' || getExpectation(log, today) !== 'quota') return null;
 
-  const period = getPeriod(routine, today, weekStart);
-  const { checkCount, target } = getPeriodCount(log, today, weekStart);
+  const { period, checkCount, target } = getPeriodCount(log, today, weekStart);
   const lastDate = getEarliestDate(period.end, activeRange.end);
   const remainingCheckCount = target - checkCount;
   const remainingDayCount = countDaysBetween(today, lastDate) + (isCheckedOn(log, today) ? 0 : 1);

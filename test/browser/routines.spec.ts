@@ -163,12 +163,12 @@ test.describe('stepping eight perfect weeks up from 3 to 5 a week', () => {
     await getButton(page, 'Save routine').click();
   });
 
-  test('"From now on" keeps 100% and adds a successor', async ({ page }) => {
+  test('"From now on" keeps the earlier weeks in the same routine', async ({ page }) => {
     await getButton(page, 'From now on').waitFor();
     expect(await listAxeViolations(page)).toEqual([]);
     await getButton(page, 'From now on').click();
-    await expect(getButton(page, /5 times a week · starts 8 Jan/)).toBeVisible();
-    await expect(page.getByText('24/24 check-offs · 100%')).toBeVisible();
+    await expect(getButton(page, /5 times a week · 2\/3 this week/)).toBeVisible();
+    await expect(page.getByText('24/25 check-offs · 96%')).toBeVisible();
   });
 
   test('"Correct its history" measures every week again', async ({ page }) => {

@@ -35,7 +35,7 @@ function createFullAccount() {
     visions: [vision],
     vision_reviews: [buildReview(vision, DATE)],
     goals: [goal],
-    routines: [routine, buildRoutine({ goal_id: goal.id, predecessor_id: routine.id })],
+    routines: [routine],
     routine_checks: [buildCheck(routine, DATE)],
     events: [
       buildEvent({ id: deriveId(series.id, DATE), series_id: series.id, original_date: DATE }),
@@ -102,7 +102,7 @@ describe('into another account', () => {
     expect(rows).toMatchObject({
       vision_reviews: [{ id: deriveId(vision.id, DATE), vision_id: vision.id }],
       goals: [{ vision_id: vision.id }],
-      routines: [{ goal_id: goal.id }, { goal_id: goal.id, predecessor_id: routine.id }],
+      routines: [{ goal_id: goal.id }],
       routine_checks: [{ id: deriveId(routine.id, DATE), routine_id: routine.id }],
       events: [{ rrule: 'FREQ=DAILY' }, { id: deriveId(series.id, DATE), series_id: series.id }],
       todos: [{ goal_id: goal.id }],

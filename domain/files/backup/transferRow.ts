@@ -9,8 +9,6 @@ import type { Row } from '../../records/types';
  */
 export function transferRow({ table, row }: BackupRow, userId: Id, mapId: (id: Id) => Id): Row {
   const links = listParentLinks(table, row).map(({ field, parentId }) => [field, mapId(parentId)]);
-  if (table === 'routines' && row.predecessor_id)
-    links.push(['predecessor_id', mapId(row.predecessor_id)]);
   const linkedRow: Row = { ...row, ...Object.fromEntries(links) };
   const id = getTableDefinition(table).getRequiredId?.(linkedRow, userId) ?? mapId(row.id);
   return { ...linkedRow, id };

@@ -85,8 +85,6 @@ export const routineSchema = z
     daily_amount: makeOptional(positiveAmountField),
     unit: makeOptional(unitField),
     sort_key: makeOptional(sortKeyField),
-    /** The routine that this one replaced after a frequency change. It may have been deleted. */
-    predecessor_id: makeOptional(idField),
   })
   .check(
     ...createFrequencyChecks(),

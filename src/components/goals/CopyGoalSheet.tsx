@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { selectGoalLogs } from '@/db/selectors/routines';
+import { selectGoalRoutines } from '@/db/selectors/routines';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
@@ -8,7 +8,7 @@ import { DateField } from '@/shared/components/fields/DateField';
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { Text } from '@/shared/components/Text';
-import { copyGoal, listLatestLogs } from '@domain/goals/copyGoal';
+import { copyGoal } from '@domain/goals/copyGoal';
 import { moveGoalDates } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
@@ -21,12 +21,11 @@ type CopyGoalSheetProps = { goal: Goal; onClose: () => void };
 
 export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
   const today = useToday();
-  const logs = useAppSelector((state) => selectGoalLogs(state, goal.id));
-  const routines = listLatestLogs(logs).map((log) => log.routine);
+  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id));
   const form = useRecordForm({
     table: 'goals',
     initialValues: { vision_id: goal.vision_id, title: goal.title, ...moveGoalDates(goal, today) },
-    buildMutations: (copy) => copyGoal(copy, logs),
+    buildMutations: (copy) => copyGoal(goal, routines, copy),
   });
 
   return (

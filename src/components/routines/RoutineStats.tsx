@@ -10,11 +10,11 @@ import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
 import { MetaItem } from '@/shared/components/MetaItem';
-import { formatDateRange, formatShortDate } from '@/shared/format';
+import { formatDateRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { formatPercent, getRoutineProgress } from '@domain/progress/progress';
 import { getHistoryPage } from '@domain/routines/historyPage';
-import { countChecksByDate, listLineage, type RoutineLog } from '@domain/routines/routineLog';
+import { countChecksByDate, type RoutineLog } from '@domain/routines/routineLog';
 import { getRoutineState } from '@domain/routines/routineState';
 import { formatStreak, getBestStreak, getCurrentStreak } from '@domain/routines/streaks';
 import { formatCount } from '@domain/text/text';
@@ -35,15 +35,11 @@ export function RoutineStats({ log }: RoutineStatsProps) {
   const [pageIndex, setPageIndex] = useState(0);
 
   const isInProgress = getRoutineState(log.routine, log.goal, today) === 'in_progress';
-  // A change of frequency starts a new routine, whose grid continues that of its predecessors.
-  const logs = isInProgress ? listLineage(log) : [log];
-  const activeRange = { ...log.activeRange, start: (logs.at(-1) ?? log).activeRange.start };
+  const { activeRange } = log;
   const range = getHistoryPage(activeRange, { pageIndex, weekCount, today, weekStart });
   const rangeLabel = formatDateRange(range.start, range.end, today);
-  const counts = countChecksByDate(logs, range);
+  const counts = countChecksByDate([log], range);
   const hasEarlierPage = range.start > activeRange.start;
-  const countSuffix =
-    logs.length > 1 ? `since ${formatShortDate(log.activeRange.start, today)}` : 'check-offs';
   const { checkCount, expectedCount, percent } = getRoutineProgress(log, today);
   const streak = getCurrentStreak(log, today, weekStart);
   const bestStreak = getBestStreak(log, today, weekStart);
@@ -60,7 +56,7 @@ export function RoutineStats({ log }: RoutineStatsProps) {
       <View style={styles.footer}>
         <View style={styles.figures}>
           <MetaItem
-            label={`${checkCount}/${expectedCount} ${countSuffix} · ${formatPercent(percent)}`}
+            label={`${checkCount}/${expectedCount} check-offs · ${formatPercent(percent)}`}
           />
           <View style={styles.streaks}>
             {isInProgress && streak.length > 0 && (

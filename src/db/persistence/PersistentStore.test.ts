@@ -180,11 +180,11 @@ describe('a warm start', () => {
     expect(selectIsHistoryLoaded(opened.getState())).toBe(false);
   });
 
-  test('loads the checks of running routines and their predecessors before history', async () => {
+  test('loads the checks of running routines before history', async () => {
     const pastDates = { start_date: '2020-01-01', end_date: '2020-12-31' };
-    const [ended, predecessor] = [buildRoutine(pastDates), buildRoutine(pastDates)];
-    const running = buildRoutine({ predecessor_id: predecessor.id });
-    for (const routine of [ended, predecessor, running]) {
+    const ended = buildRoutine(pastDates);
+    const running = buildRoutine();
+    for (const routine of [ended, running]) {
       device.commit([
         putRow('routines', routine),
         putRow('routine_checks', buildCheck(routine, routine.start_date)),
@@ -193,10 +193,7 @@ describe('a warm start', () => {
 
     const opened = await openFirstScreen();
 
-    expect(Object.keys(opened.getState().records.routine_checks)).toEqual([
-      predecessor.id,
-      running.id,
-    ]);
+    expect(Object.keys(opened.getState().records.routine_checks)).toEqual([running.id]);
   });
 
   test('has every row once history is loaded', async () => {

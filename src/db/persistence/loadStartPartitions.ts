@@ -36,23 +36,12 @@ export async function loadStartPartitions(
   return partitionStore.load((name) => checkNames.has(name) || isNeeded(name));
 }
 
-/** The routines that had not ended before `date`, and the predecessors that their streaks span. */
+/** The routines that had not ended before `date`. */
 function listRoutineIdsSince(records: Records, date: LocalDate): Id[] {
-  const routines = records.routines[SINGLE_BUCKET] ?? {};
   const goals = records.goals[SINGLE_BUCKET] ?? {};
-  const ids = new Set(
-    Object.values(routines)
-      .filter((routine) =>
-        [routine.end_date, goals[routine.goal_id]?.completed_on].every(
-          (end) => !end || end >= date,
-        ),
-      )
-      .map((routine) => routine.id),
-  );
-  // Iterating over a set also visits the ids that are added meanwhile.
-  for (const id of ids) {
-    const predecessorId = routines[id]?.predecessor_id;
-    if (predecessorId) ids.add(predecessorId);
-  }
-  return [...ids];
+  return Object.values(records.routines[SINGLE_BUCKET] ?? {})
+    .filter((routine) =>
+      [routine.end_date, goals[routine.goal_id]?.completed_on].every((end) => !end || end >= date),
+    )
+    .map((routine) => routine.id);
 }

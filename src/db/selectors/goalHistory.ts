@@ -11,7 +11,7 @@ import { getActiveRange } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
-import { selectGoalLogs, selectGoalRoutines } from './routines';
+import { selectGoalRoutines } from './routines';
 import { selectBucketRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
@@ -36,8 +36,8 @@ function selectChecks(state: RootState, routine: Routine): readonly RoutineCheck
 
 /** The logs that the goal would have if the unsaved `draft` replaced it. */
 export function selectDraftLogs(state: RootState, draft: Goal): RoutineLog[] {
-  return selectGoalLogs(state, draft.id).map(({ routine, predecessor }) =>
-    getDraftLog(routine, draft, selectChecks(state, routine), predecessor),
+  return selectGoalRoutines(state, draft.id).map((routine) =>
+    getDraftLog(routine, draft, selectChecks(state, routine)),
   );
 }
 

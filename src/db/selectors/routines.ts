@@ -8,7 +8,7 @@ import type { Routine } from '@domain/records/types';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
 import type { RoutineEntry } from '@domain/routines/routineFilter';
-import { buildRoutineLog, endsBefore, type RoutineLog } from '@domain/routines/routineLog';
+import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import { getActiveRange } from '@domain/routines/routineState';
 import { compareStrings } from '@domain/text/text';
 
@@ -34,26 +34,13 @@ function selectLogTables({ records }: RootState): LogTables {
 }
 
 const getLog = weakMapMemoize(
-  (
-    routine: Routine,
-    goal: RoutineLog['goal'],
-    checks: Bucket<'routine_checks'> | undefined,
-    predecessor: RoutineLog | undefined,
-  ) => buildRoutineLog(routine, goal, Object.values(checks ?? {}), predecessor),
+  (routine: Routine, goal: RoutineLog['goal'], checks: Bucket<'routine_checks'> | undefined) =>
+    buildRoutineLog(routine, goal, Object.values(checks ?? {})),
 );
-
-function findRoutine(tables: LogTables, id: Id | null): Routine | undefined {
-  return id === null ? undefined : tables.routines[SINGLE_BUCKET]?.[id];
-}
 
 function findLog(tables: LogTables, routine: Routine): RoutineLog | undefined {
   const goal = tables.goals[SINGLE_BUCKET]?.[routine.goal_id];
-  if (!goal) return undefined;
-
-  const predecessor = findRoutine(tables, routine.predecessor_id);
-  const predecessorLog =
-    predecessor && endsBefore(predecessor, routine) ? findLog(tables, predecessor) : undefined;
-  return getLog(routine, goal, tables.routine_checks[routine.id], predecessorLog);
+  return goal && getLog(routine, goal, tables.routine_checks[routine.id]);
 }
 
 /** Returns the same array for the same logs, so that a check elsewhere invalidates nothing. */
@@ -82,10 +69,10 @@ const listRoutinesInRange = weakMapMemoize(
     }),
 );
 
-/** Stable until the routine, its goal, its checks or a predecessor changes. */
+/** Stable until the routine, its goal or its checks change. */
 export function selectRoutineLog(state: RootState, routineId: Id): RoutineLog | undefined {
   const tables = selectLogTables(state);
-  const routine = findRoutine(tables, routineId);
+  const routine = tables.routines[SINGLE_BUCKET]?.[routineId];
   return routine && findLog(tables, routine);
 }
 

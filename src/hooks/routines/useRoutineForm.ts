@@ -1,23 +1,15 @@
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { useAppStore } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { getNow, useToday } from '@/shared/clock';
+import { useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
-import { createId } from '@/shared/createId';
-import { formatLongDate } from '@/shared/format';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
+import { pickFields } from '@domain/records/tables';
 import type { Routine } from '@domain/records/types';
-import {
-  changeFrequencyFromNow,
-  getSuccessorStart,
-  needsFrequencyChoice,
-} from '@domain/routines/frequencyChange';
+import { changeFrequency, needsFrequencyScope } from '@domain/routines/frequencyChange';
 
-type RoutineValues = Omit<
-  Routine,
-  'id' | 'goal_id' | 'predecessor_id' | 'created_at' | 'updated_at'
-> & {
+type RoutineValues = Omit<Routine, 'id' | 'goal_id' | 'created_at' | 'updated_at'> & {
   goal_id: Id | null;
 };
 
@@ -29,21 +21,20 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
 
   async function buildMutations(edited: Routine, mutation: Mutation): Promise<Mutation[] | null> {
     const log = selectRoutineLog(store.getState(), edited.id);
-    if (!log || !needsFrequencyChoice(log, edited, today)) return [mutation];
+    if (!log || mutation.kind !== 'update') return [mutation];
+    const patch = pickFields(edited, Object.keys(mutation.patch));
+    if (!needsFrequencyScope(log, patch, today)) return [mutation];
 
-    const start = getSuccessorStart(log, edited, today);
-    const startLabel = start === today ? 'today' : `on ${formatLongDate(start, today)}`;
-    const choice = await choose({
+    const scope = await choose({
       title: 'When does this change apply?',
-      message: `“From now on” keeps your record as it is, and begins ${startLabel}. Correcting its history measures every past day by the new frequency.`,
+      message:
+        '“From now on” keeps your record as it is, and begins today. Correcting its history measures every past day by the new frequency.',
       options: [
         { value: 'fromNow', label: 'From now on' },
         { value: 'history', label: 'Correct its history' },
       ],
     });
-    if (choice === null) return null;
-    if (choice === 'history') return [mutation];
-    return changeFrequencyFromNow(log, edited, { successorId: createId(), today, now: getNow() });
+    return scope && changeFrequency(log.routine, patch, scope, today);
   }
 
   const initialValues: RoutineValues = routine ?? {

@@ -1,3 +1,4 @@
+import type { Frequency } from './frequency';
 import { sumBy } from '../collections';
 import {
   addDays,
@@ -13,7 +14,6 @@ import {
   type Weekday,
 } from '../dates/localDate';
 import { SHORTEST_MONTH_LENGTH } from '../dates/units';
-import { getPeriodTarget, type Frequency } from '../routines/frequency';
 
 /**
  * The least common multiple of 7, 28, 29, 30 and 31. In these units every day's share of a check
@@ -42,9 +42,8 @@ function countLeapYearsThrough(year: number): number {
   return Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
 }
 
-/** The units that a monthly quota accumulates from the year 0 to the end of `date`. */
-function sumMonthlyUnitsThrough(frequency: Frequency, date: LocalDate): number {
-  const count = frequency.freq_count ?? 0;
+/** The units that `count` checks a month accumulate from the year 0 to the end of `date`. */
+function sumMonthlyUnitsThrough(count: number, date: LocalDate): number {
   const sumTargets = (lengths: number[]) => sumBy(lengths, (length) => Math.min(count, length));
   const year = getYear(date);
   const monthIndex = getMonthOfYear(date) - 1;
@@ -54,36 +53,30 @@ function sumMonthlyUnitsThrough(frequency: Frequency, date: LocalDate): number {
     sumTargets(COMMON_YEAR_MONTH_LENGTHS.slice(0, monthIndex)) +
     (count > SHORTEST_MONTH_LENGTH ? leapDayCount : 0);
 
-  const unitsPerDay = (getPeriodTarget(frequency, date) * UNITS_PER_CHECK) / countDaysInMonth(date);
+  const monthLength = countDaysInMonth(date);
+  const unitsPerDay = (Math.min(count, monthLength) * UNITS_PER_CHECK) / monthLength;
   return earlierCheckCount * UNITS_PER_CHECK + getDayOfMonth(date) * unitsPerDay;
 }
 
 /** The unrounded expectation for `range`. It is additive over adjacent ranges. */
 export function sumExpectedUnits(frequency: Frequency, range: DateRange): number {
   if (range.end < range.start) return 0;
+  const count = frequency.freq_count ?? 0;
   switch (frequency.freq_type) {
     case 'daily':
-    case 'weekly_n':
-      return (
-        countDays(range) *
-        getPeriodTarget(frequency, range.start) *
-        (UNITS_PER_CHECK / DAYS_PER_WEEK)
-      );
+      return countDays(range) * UNITS_PER_CHECK;
     case 'weekdays':
       return countMatchingDays(frequency.weekdays ?? [], range) * UNITS_PER_CHECK;
+    case 'weekly_n':
+      return countDays(range) * count * (UNITS_PER_CHECK / DAYS_PER_WEEK);
     case 'monthly_n':
       return (
-        sumMonthlyUnitsThrough(frequency, range.end) -
-        sumMonthlyUnitsThrough(frequency, addDays(range.start, -1))
+        sumMonthlyUnitsThrough(count, range.end) -
+        sumMonthlyUnitsThrough(count, addDays(range.start, -1))
       );
   }
 }
 
 export function roundUpToChecks(units: number): number {
   return Math.ceil(units / UNITS_PER_CHECK);
-}
-
-/** The matching days in `range`, or the sum of each day's share of a quota, rounded up once. */
-export function countExpectedChecks(frequency: Frequency, range: DateRange): number {
-  return roundUpToChecks(sumExpectedUnits(frequency, range));
 }
