@@ -6,10 +6,7 @@ import type { CalendarEvent } from '../records/types';
 import { moveRule } from '../recurrence/choices';
 
 /** What the editor holds. The schema drops the times or the last day according to `all_day`. */
-export type EventFields = Omit<
-  CalendarEvent,
-  'id' | 'created_at' | 'updated_at' | 'series_id' | 'original_date' | 'cancelled'
->;
+export type EventFields = NonNullable<CalendarEvent['inherited']> & Pick<CalendarEvent, 'rrule'>;
 
 export function createEventFields(date: LocalDate, today: LocalDate, now: LocalTime): EventFields {
   return {

@@ -4,7 +4,7 @@ import { deriveId, type Id } from './ids';
 import { getMonth } from '../dates/localDate';
 import { breakSchema } from './schemas/break';
 import { diaryEntrySchema } from './schemas/diaryEntry';
-import { eventSchema } from './schemas/event';
+import { deriveOverrideId, eventSchema } from './schemas/event';
 import { goalEntrySchema, goalSchema } from './schemas/goal';
 import { routineCheckSchema, routineDaySchema, routineSchema } from './schemas/routine';
 import { todoListSchema, todoSchema } from './schemas/todo';
@@ -117,11 +117,13 @@ export const TABLES = {
       { field: 'goal_id', parentTable: 'goals', onDelete: 'unlink' },
     ],
     fieldGroups: [
-      ['date', 'end_date', 'all_day', 'start_time', 'end_time'],
-      ['series_id', 'original_date'],
+      ['date', 'end_date', 'rrule', 'original_schedule'],
+      ['all_day', 'start_time', 'end_time'],
+      ['series_id', 'original_date', 'this_and_following'],
+      ['cancelled', 'sequence'],
     ],
-    getRequiredId: ({ series_id, original_date }) =>
-      series_id && original_date && deriveId(series_id, original_date),
+    getRequiredId: ({ series_id, original_date, this_and_following }) =>
+      series_id && original_date && deriveOverrideId(series_id, original_date, this_and_following),
     getBucketKey: (event) =>
       event.rrule !== null || event.series_id !== null || event.end_date !== null
         ? MULTI_DATE_EVENTS_BUCKET

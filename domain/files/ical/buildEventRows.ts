@@ -19,7 +19,7 @@ import { splitIntoSegments } from './segments';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 
-export type EventInput = Omit<CalendarEvent, 'created_at' | 'updated_at'>;
+export type EventInput = Omit<CalendarEvent, 'created_at' | 'updated_at' | 'sequence'>;
 
 /** How far a series that no local rule can express is written out as single events. */
 const EXPANSION_YEARS = 5;
@@ -50,8 +50,11 @@ function buildSingleRows(
     color: null,
     goal_id: null,
     rrule: null,
+    original_schedule: null,
     series_id: null,
     original_date: null,
+    this_and_following: false,
+    inherited: null,
     cancelled: false,
   }));
 }

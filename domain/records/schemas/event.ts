@@ -1,9 +1,11 @@
 import * as z from 'zod/mini';
 
+import type { LocalDate } from '../../dates/localDate';
 import { MAX_LOCATION_LENGTH } from '../constants';
 import {
   baseFields,
   colorField,
+  createIntegerField,
   createTextField,
   dateField,
   idField,
@@ -13,33 +15,62 @@ import {
   timeField,
   titleField,
 } from '../fields';
+import { deriveId, type Id } from '../ids';
 import { rruleField } from './rrule';
 
+/** The days between the first and the last valid date, rounded up. */
+const MAX_DAY_OFFSET = 9000 * 366;
+
+const MAX_SEQUENCE = 2 ** 31 - 1;
+
+/** The fields that an override can inherit from its series. */
+const inheritableFields = {
+  title: titleField,
+  date: dateField,
+  /** The inclusive last date of an all-day event that spans days; otherwise null. */
+  end_date: makeOptional(dateField),
+  all_day: z._default(z.boolean(), false),
+  start_time: makeOptional(timeField),
+  end_time: makeOptional(timeField),
+  note: makeOptional(longTextField),
+  location: makeOptional(createTextField(MAX_LOCATION_LENGTH)),
+  remind_min: makeOptional(reminderMinutesField),
+  second_remind_min: makeOptional(reminderMinutesField),
+  color: makeOptional(colorField),
+  goal_id: makeOptional(idField),
+};
+
+/** The nth date of this rule, plus `day_offset`, is the original date of the nth occurrence. */
+const originalScheduleField = z.object({
+  date: dateField,
+  rrule: rruleField,
+  day_offset: createIntegerField(-MAX_DAY_OFFSET, MAX_DAY_OFFSET, 'This is not a valid offset.'),
+});
+
 /**
- * A single event, a series (`rrule`), or an exception to a series (`series_id`). An exception
- * replaces or cancels the occurrence on `original_date`, and its id is
- * `deriveId(series_id, original_date)`, so edits to different occurrences never conflict.
+ * A single event, a series (`rrule`), or an override of a series (`series_id`). An override is an
+ * exception, which changes or cancels one occurrence, or a range (`this_and_following`), which does
+ * so from one occurrence on. A range with an `rrule` also replaces the dates.
  */
 export const eventSchema = z
   .object({
     ...baseFields,
-    title: titleField,
-    date: dateField,
-    /** The inclusive last date of an all-day event that spans days; otherwise null. */
-    end_date: makeOptional(dateField),
-    all_day: z._default(z.boolean(), false),
-    start_time: makeOptional(timeField),
-    end_time: makeOptional(timeField),
-    note: makeOptional(longTextField),
-    location: makeOptional(createTextField(MAX_LOCATION_LENGTH)),
-    remind_min: makeOptional(reminderMinutesField),
-    second_remind_min: makeOptional(reminderMinutesField),
-    color: makeOptional(colorField),
-    goal_id: makeOptional(idField),
+    ...inheritableFields,
     rrule: makeOptional(rruleField),
+    /** Null until the dates of `rrule` are moved away from their original dates. */
+    original_schedule: makeOptional(originalScheduleField),
     series_id: makeOptional(idField),
+    /** Identifies an occurrence within its series. No move changes it. */
     original_date: makeOptional(dateField),
+    this_and_following: z._default(z.boolean(), false),
+    /**
+     * The values that an override started from. A field that still equals its value here follows
+     * the series. Null means that the override inherits nothing.
+     */
+    inherited: makeOptional(z.object(inheritableFields)),
     cancelled: z._default(z.boolean(), false),
+    /** Counts an override's direct edits. Grouped with `cancelled`, so a newer edit restores it. */
+    sequence: z._default(createIntegerField(0, MAX_SEQUENCE, 'This is not a valid count.'), 0),
   })
   .check(
     z.overwrite((event) => {
@@ -64,3 +95,8 @@ export const eventSchema = z
       error: 'A changed occurrence needs both its series and its original date.',
     }),
   );
+
+/** Devices that override the same occurrence, or the same range, write the same row. */
+export function deriveOverrideId(seriesId: Id, originalDate: LocalDate, isRange: boolean): Id {
+  return deriveId(seriesId, isRange ? `${originalDate}/following` : originalDate);
+}

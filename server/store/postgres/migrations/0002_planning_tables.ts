@@ -69,8 +69,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ADD color text,
       ADD goal_id uuid,
       ADD second_remind_min integer,
+      ADD original_schedule jsonb,
+      ADD this_and_following boolean NOT NULL DEFAULT false,
+      ADD inherited jsonb,
+      ADD sequence integer NOT NULL DEFAULT 0,
       ADD FOREIGN KEY (user_id, goal_id) REFERENCES goals DEFERRABLE INITIALLY DEFERRED;
     CREATE INDEX ON events (goal_id, user_id) WHERE goal_id IS NOT NULL;
+    DROP INDEX events_series_id_user_id_original_date_idx;
+    CREATE UNIQUE INDEX ON events (series_id, user_id, original_date, this_and_following)
+      WHERE series_id IS NOT NULL;
   `.execute(db);
 
   for (const table of ['goal_entries', 'routine_days', 'breaks', 'todo_lists']) {
