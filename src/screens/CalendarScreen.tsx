@@ -1,4 +1,4 @@
-import { use, useDeferredValue } from 'react';
+import { use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CalendarControls } from '@/components/calendar/CalendarControls';
@@ -9,7 +9,6 @@ import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigation';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Screen } from '@/shared/components/Screen';
-import { useIsPreloading } from '@/shared/useIsPreloading';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
 import { getMonth } from '@domain/dates/localDate';
@@ -23,9 +22,6 @@ export function CalendarScreen() {
   const weekStart = use(WeekStartContext);
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
   const isGridPinned = view === 'week' && !hasTwoColumns;
-  const isPreloading = useIsPreloading();
-  // The summary is below the fold, so it is not preloaded and follows in a background render.
-  const summaryMonth = useDeferredValue(isPreloading ? null : getMonth(selectedDate), null);
 
   const grid = (
     <CalendarGrid
@@ -37,7 +33,7 @@ export function CalendarScreen() {
       onTurn={turnPages}
     />
   );
-  const summary = summaryMonth !== null && <MonthSummary month={summaryMonth} />;
+  const summary = <MonthSummary month={getMonth(selectedDate)} />;
 
   return (
     <Screen

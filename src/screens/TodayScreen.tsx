@@ -1,11 +1,13 @@
 import Sun from '@lucide/icons/icons/sun';
 
+import { DayDiary } from '@/components/diary/DayDiary';
+import { DaySchedule } from '@/components/events/DaySchedule';
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { DayCelebration } from '@/components/today/DayCelebration';
-import { DayDetails } from '@/components/today/DayDetails';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
+import { DayTodos } from '@/components/todos/DayTodos';
 import { useIsDayLoaded } from '@/hooks/today/useIsDayLoaded';
 import { useViewedDate } from '@/hooks/today/useViewedDate';
 import { useToday } from '@/shared/clock';
@@ -34,7 +36,9 @@ export function TodayScreen() {
           <DayVisions date={date} />
           <DayRoutines date={date} />
           {date === today && <DayCelebration />}
-          <DayDetails date={date} />
+          <DaySchedule date={date} />
+          <DayTodos date={date} />
+          <DayDiary date={date} />
         </>
       ) : (
         <LoadingState message="Fetching your day…" />

@@ -18,5 +18,5 @@ export type HapticKind = keyof typeof IOS_PLAYERS;
 
 export function playHaptic(kind: HapticKind): void {
   if (Platform.OS === 'android') void Haptics.performAndroidHapticsAsync(ANDROID_EFFECTS[kind]);
-  else void IOS_PLAYERS[kind]();
+  if (Platform.OS === 'ios') void IOS_PLAYERS[kind]();
 }

@@ -13,21 +13,18 @@ type ColorScheme = 'dark' | 'light';
 export type ThemePreference = ColorScheme | 'system';
 
 /** The colors that text and icons take. */
-export const TONES = [
-  'text',
-  'secondary',
-  'muted',
-  'accent',
-  'danger',
-  'success',
-  'event',
-  'todo',
-  'diary',
-  'onFill',
-  'onGold',
-] as const;
-
-export type Tone = (typeof TONES)[number];
+export type Tone =
+  | 'text'
+  | 'secondary'
+  | 'muted'
+  | 'accent'
+  | 'danger'
+  | 'success'
+  | 'event'
+  | 'todo'
+  | 'diary'
+  | 'onFill'
+  | 'onGold';
 
 function buildTheme(scheme: ColorScheme) {
   const isDark = scheme === 'dark';

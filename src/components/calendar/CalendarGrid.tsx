@@ -1,9 +1,8 @@
-import { use, useDeferredValue } from 'react';
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
-import { useIsPreloading } from '@/shared/useIsPreloading';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
 import {
@@ -36,17 +35,10 @@ export function CalendarGrid({
 }: CalendarGridProps) {
   const weekStart = use(WeekStartContext);
   const fullHeight = useFullMonthHeight();
-  const isPreloading = useIsPreloading();
   const height = { week: WEEK_HEIGHT, month: MONTH_HEIGHT, full: fullHeight }[view];
   const currentStart = getPageStart(selectedDate, view, weekStart);
 
-  // The pages on both sides mount and change in a background render.
-  const deferredStart = useDeferredValue(isPreloading ? null : currentStart, null);
-  const deferredLayers = useDeferredValue(hiddenLayers);
-  const surroundingStarts = deferredStart ? listSurroundingPages(deferredStart, view) : [];
-  const pageStarts = [...new Set([currentStart, ...surroundingStarts])].sort();
-
-  const pages = pageStarts.map((start) => ({
+  const pages = listSurroundingPages(currentStart, view).map((start) => ({
     key: start,
     offset: countPagesBetween(currentStart, start, view),
     content: (
@@ -55,7 +47,7 @@ export function CalendarGrid({
         view={view}
         height={height}
         selectedDate={start === currentStart ? selectedDate : null}
-        hiddenLayers={start === currentStart ? hiddenLayers : deferredLayers}
+        hiddenLayers={hiddenLayers}
         onSelect={onSelect}
       />
     ),

@@ -13,8 +13,7 @@ import { getDayOfMonth, type LocalDate } from '@domain/dates/localDate';
 
 import { CellTitleList } from './CellTitleList';
 import { DayDots } from './DayDots';
-import { DayNumber } from './DayNumber';
-import type { DayNumberVariant } from './dayNumberStyle';
+import { DayNumber, type DayNumberVariant } from './DayNumber';
 import { DeadlineFlag } from './DeadlineFlag';
 import { Dot } from './Dot';
 import { useGridState, type GridState } from './GridContext';

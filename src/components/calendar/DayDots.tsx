@@ -4,10 +4,12 @@ import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import type { DayMarks } from '@domain/calendar/dayMarks';
 
-import { BAND_OPACITY, DOTS_LAYOUT } from './dayDotsStyle';
 import { Dot } from './Dot';
 
-export type DayDotsProps = Pick<DayMarks, 'dots' | 'band'> & { isFaint: boolean };
+const BAND_HEIGHT = 10;
+const BAND_OPACITY = 0.26;
+
+type DayDotsProps = Pick<DayMarks, 'dots' | 'band'> & { isFaint: boolean };
 
 /** The dots, over the band of an event that spans days. */
 export function DayDots({ dots, band, isFaint }: DayDotsProps) {
@@ -30,8 +32,28 @@ export function DayDots({ dots, band, isFaint }: DayDotsProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, opacity }) => ({
-  ...DOTS_LAYOUT,
+const useStyles = createStyles(({ colors, opacity, radius, spacing }) => ({
+  row: {
+    height: BAND_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: spacing.xxs + 1,
+  },
   band: { backgroundColor: applyOpacity(colors.event, BAND_OPACITY) },
+  // The padding on the opposite side keeps the dots centered under the number.
+  bandStart: {
+    marginLeft: spacing.sm,
+    paddingRight: spacing.sm,
+    borderTopLeftRadius: radius.small,
+    borderBottomLeftRadius: radius.small,
+  },
+  bandEnd: {
+    marginRight: spacing.sm,
+    paddingLeft: spacing.sm,
+    borderTopRightRadius: radius.small,
+    borderBottomRightRadius: radius.small,
+  },
   faint: { opacity: opacity.disabled },
 }));

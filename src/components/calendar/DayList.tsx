@@ -3,7 +3,7 @@ import Feather from '@lucide/icons/icons/feather';
 import ListTodo from '@lucide/icons/icons/list-todo';
 import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { useDayItems } from '@/hooks/calendar/useDayItems';
 import { useToday } from '@/shared/clock';
@@ -12,15 +12,12 @@ import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { formatLongDate } from '@/shared/format';
-import { useIsPreloading } from '@/shared/useIsPreloading';
+import { useLingeringRows } from '@/shared/lingeringRows';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 
-import { DayRows } from './DayRows';
+import { CalendarItemRow } from './CalendarItemRow';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
-
-/** The rows that fit under the month on a phone. The rest follow in a background render. */
-const URGENT_ROW_COUNT = 4;
 
 type DayListProps = { date: LocalDate };
 
@@ -28,10 +25,7 @@ type DayListProps = { date: LocalDate };
 export function DayList({ date }: DayListProps) {
   const { colors } = useTheme();
   const today = useToday();
-  const items = useDayItems(date);
-  const isPreloading = useIsPreloading();
-  const deferredDate = useDeferredValue(date);
-  const deferredItems = useDeferredValue(isPreloading ? null : items, null);
+  const items = useLingeringRows(useDayItems(date), date);
   const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
   const openMenu = () => setOpenSheet('menu');
   const closeSheet = () => setOpenSheet(null);
@@ -50,11 +44,10 @@ export function DayList({ date }: DayListProps) {
           onPress={openMenu}
         />
       ) : (
-        <Card variant="flush" role="group" aria-label={title}>
-          <DayRows date={date} items={items} endIndex={URGENT_ROW_COUNT} />
-          {deferredItems && (
-            <DayRows date={deferredDate} items={deferredItems} startIndex={URGENT_ROW_COUNT} />
-          )}
+        <Card variant="list" role="group" aria-label={title}>
+          {items.map((item) => (
+            <CalendarItemRow key={item.key} item={item} contextDate={date} />
+          ))}
         </Card>
       )}
       {openSheet === 'menu' && (

@@ -7,15 +7,30 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
-import {
-  NUMBER_TEXT_VARIANTS,
-  NUMBER_TONES,
-  RING_GAP,
-  RING_OPACITY,
-  RING_WIDTH,
-  type DayNumberProps,
-} from './dayNumberStyle';
 import { DAY_NUMBER_SIZES } from './gridMetrics';
+
+const RING_WIDTH = 2;
+const RING_OPACITY = 0.8;
+
+/** The space between a ring and the selection inside it. */
+const RING_GAP = 1;
+
+const NUMBER_TONES = {
+  selected: 'onGold',
+  today: 'accent',
+  outside: 'muted',
+  plain: 'text',
+} as const;
+const NUMBER_TEXT_VARIANTS = { regular: 'numeral', small: 'label' } as const;
+
+export type DayNumberVariant = keyof typeof NUMBER_TONES;
+
+type DayNumberProps = {
+  day: number;
+  variant: DayNumberVariant;
+  size: keyof typeof DAY_NUMBER_SIZES;
+  ringProgress: number | null;
+};
 
 /** A month has up to 42 rings, so the track is this view's border and only the arc is SVG. */
 export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) {

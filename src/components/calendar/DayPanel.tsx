@@ -1,12 +1,10 @@
 import Import from '@lucide/icons/icons/import';
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectHasEvents } from '@/db/selectors/events';
 import { useAppSelector } from '@/hooks/store';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
-import { useIsPreloading } from '@/shared/useIsPreloading';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 
@@ -17,9 +15,6 @@ type DayPanelProps = { date: LocalDate };
 
 export function DayPanel({ date }: DayPanelProps) {
   const hasEvents = useAppSelector(selectHasEvents);
-  const isPreloading = useIsPreloading();
-  // The routines are many and mostly below the fold, so they follow in a background render.
-  const routinesDate = useDeferredValue(isPreloading ? null : date, null);
   return (
     <>
       <DayList date={date} />
@@ -34,7 +29,7 @@ export function DayPanel({ date }: DayPanelProps) {
           />
         </View>
       )}
-      {routinesDate !== null && <DayRoutinesFold date={routinesDate} />}
+      <DayRoutinesFold date={date} />
     </>
   );
 }

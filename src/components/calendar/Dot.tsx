@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 import type { DotKind } from '@domain/calendar/dayMarks';
 
-import { DOT_SHAPE } from './dayDotsStyle';
+const DOT_SIZE = 6;
 
 type DotProps = { kind: DotKind; style?: StyleProp<ViewStyle> };
 
@@ -12,8 +12,8 @@ export function Dot({ kind, style }: DotProps) {
   return <View testID={`dot-${kind}`} style={[styles.dot, styles[kind], style]} />;
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  dot: DOT_SHAPE,
+const useStyles = createStyles(({ colors, radius }) => ({
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
   event: { backgroundColor: colors.event },
   todo: { backgroundColor: colors.todo },
   diary: { backgroundColor: colors.diary },

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { getFirstWeekday, type LocalDate, type WeekStart } from '@domain/dates/localDate';
@@ -12,8 +12,7 @@ const GRID_THEME = {
     container: {},
     monthView: { flex: 1 },
     week: { flex: 1, flexDirection: 'row' },
-    // A phone flattens this wrapper by itself.
-    dayContainer: Platform.OS === 'web' ? { display: 'contents' } : { flex: 1 },
+    dayContainer: { flex: 1 },
   }),
 };
 

@@ -4,8 +4,6 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SwipeSurface } from '@/shared/components/SwipeSurface';
 import { playHaptic } from '@/shared/haptics';
 
-import { PausableStoreProvider } from '../navigation/PausableStoreProvider';
-
 const TURN_DISTANCE = 48;
 const SLIDE_DURATION_MS = 220;
 
@@ -55,9 +53,7 @@ export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
                 { transform: [{ translateX: `${(swipedPageCount + offset) * 100}%` }] },
               ]}
             >
-              <PausableStoreProvider isPaused={offset !== 0 && !isDragging}>
-                {content}
-              </PausableStoreProvider>
+              {content}
             </View>
           ))}
         </View>

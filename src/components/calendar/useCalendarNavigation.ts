@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSelectedDate } from '@/hooks/calendar/useSelectedDate';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { useToday } from '@/shared/clock';
-import { useReducedMotion } from '@/shared/useReducedMotion';
 import { turnPage, type CalendarView } from '@domain/calendar/pages';
 import type { LocalDate } from '@domain/dates/localDate';
 

@@ -1,7 +1,6 @@
 import { selectCountedCheckTotal } from '@/db/selectors/goalHistory';
 import { useAppSelector } from '@/hooks/store';
 import { formatNumber } from '@/shared/format';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { countOutcomes, type CompletedGoal } from '@domain/goals/completedGoals';
 import { pluralizeNoun } from '@domain/text/text';
 
@@ -10,11 +9,7 @@ import { TotalsBanner } from './TotalsBanner';
 type CompletedTotalsProps = { goals: readonly CompletedGoal[] };
 
 export function CompletedTotals({ goals }: CompletedTotalsProps) {
-  // The total reads every check of every goal, so it waits until the list has painted.
-  const isFirstRender = useIsFirstRender();
-  const checkCount = useAppSelector((state) =>
-    isFirstRender ? 0 : selectCountedCheckTotal(state, goals),
-  );
+  const checkCount = useAppSelector((state) => selectCountedCheckTotal(state, goals));
   const { achieved, onTime } = countOutcomes(goals);
 
   return (

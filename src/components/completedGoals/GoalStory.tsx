@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
 import { TextButton } from '@/shared/components/TextButton';
 import { goBack } from '@/shared/navigation';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
@@ -21,7 +20,6 @@ type GoalStoryProps = { goal: CompletedGoal; onAction: (action: GoalAction) => v
 
 export function GoalStory({ goal, onAction }: GoalStoryProps) {
   const deleteGoal = useDeleteGoal();
-  const isFirstRender = useIsFirstRender();
 
   async function handleDelete() {
     if (await deleteGoal(goal)) goBack('/completed-goals');
@@ -32,21 +30,17 @@ export function GoalStory({ goal, onAction }: GoalStoryProps) {
       <StoryActions goal={goal} onAction={onAction} />
       <StoryNote goal={goal} onEdit={() => onAction({ kind: 'editNote', goal })} />
       <DateComparison goal={goal} />
-      {!isFirstRender && (
-        <>
-          <GoalPace goal={goal} />
-          <GoalRoutines goalId={goal.id} />
-          <StoryTodos goalId={goal.id} />
-          <StoryDiary goal={goal} />
-          <TextButton
-            label="Delete goal"
-            icon={Trash}
-            tone="danger"
-            onPress={handleDelete}
-            style={styles.deleteButton}
-          />
-        </>
-      )}
+      <GoalPace goal={goal} />
+      <GoalRoutines goalId={goal.id} />
+      <StoryTodos goalId={goal.id} />
+      <StoryDiary goal={goal} />
+      <TextButton
+        label="Delete goal"
+        icon={Trash}
+        tone="danger"
+        onPress={handleDelete}
+        style={styles.deleteButton}
+      />
     </>
   );
 }

@@ -7,7 +7,6 @@ import { Notice } from '@/shared/components/Notice';
 import { StarDivider } from '@/shared/components/StarDivider';
 import { Screen } from '@/shared/components/Screen';
 import { formatFullDate, formatTime } from '@/shared/format';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { createStyles } from '@/theme/createStyles';
 import { sizes } from '@/theme/tokens';
 import { toLocalTime } from '@domain/dates/instant';
@@ -33,7 +32,6 @@ type DiaryEditorProps = { date: LocalDate };
 export function DiaryEditor({ date }: DiaryEditorProps) {
   const styles = useStyles();
   const today = useToday();
-  const isFirstRender = useIsFirstRender();
   const hasSideColumn = useWindowDimensions().width >= sizes.contentMaxWidth;
   const { text, otherVersions, changeText, chooseVersion } = useDiaryEditor(date);
   const inputRef = useRef<DiaryInputHandle>(null);
@@ -79,7 +77,7 @@ export function DiaryEditor({ date }: DiaryEditorProps) {
       </View>
       <View style={hasSideColumn && styles.sideColumn}>
         <RecordedDay date={date} />
-        {!isFirstRender && <OnThisDay date={date} />}
+        <OnThisDay date={date} />
       </View>
     </Screen>
   );

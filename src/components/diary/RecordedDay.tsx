@@ -13,13 +13,9 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
 import { formatNumber, formatTime } from '@/shared/format';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import type { LocalDate } from '@domain/dates/localDate';
 
 const MAX_ROW_COUNT = 20;
-
-/** The rows that fit under an empty entry on a phone. The rest follow in a background render. */
-const URGENT_ROW_COUNT = 5;
 
 const KINDS = {
   event: { icon: CalendarDays, tone: 'event' },
@@ -37,7 +33,6 @@ type RecordedDayProps = { date: LocalDate };
 /** The day's events, check-offs and finished to-dos, as a prompt for the writer. */
 export function RecordedDay({ date }: RecordedDayProps) {
   const today = useToday();
-  const isFirstRender = useIsFirstRender();
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const routines = useAppSelector((state) => selectCheckedRoutines(state, date));
   const todos = useAppSelector((state) => selectTodosDoneOn(state, date));
@@ -56,22 +51,20 @@ export function RecordedDay({ date }: RecordedDayProps) {
   return (
     <Section title={getTitle(date, today)}>
       <Card variant="list">
-        {rows
-          .slice(0, isFirstRender ? URGENT_ROW_COUNT : MAX_ROW_COUNT)
-          .map(({ key, kind, title, detail }) => (
-            <ListRow
-              key={key}
-              title={title}
-              titleVariant="subtitle"
-              prefix={<Icon {...kind} />}
-              status={
-                <Text variant="detail" tone="secondary">
-                  {detail}
-                </Text>
-              }
-            />
-          ))}
-        {!isFirstRender && rows.length > MAX_ROW_COUNT && (
+        {rows.slice(0, MAX_ROW_COUNT).map(({ key, kind, title, detail }) => (
+          <ListRow
+            key={key}
+            title={title}
+            titleVariant="subtitle"
+            prefix={<Icon {...kind} />}
+            status={
+              <Text variant="detail" tone="secondary">
+                {detail}
+              </Text>
+            }
+          />
+        ))}
+        {rows.length > MAX_ROW_COUNT && (
           <ListRow
             title={`and ${formatNumber(rows.length - MAX_ROW_COUNT)} more`}
             titleVariant="detail"

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { TextButton } from '@/shared/components/TextButton';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { spacing } from '@/theme/tokens';
 import type { Goal } from '@domain/records/types';
 
@@ -15,25 +14,20 @@ import { GoalTodos } from '../todos/GoalTodos';
 type ActiveGoalSectionsProps = { goal: Goal; onAction: (action: GoalAction) => void };
 
 export function ActiveGoalSections({ goal, onAction }: ActiveGoalSectionsProps) {
-  const isFirstRender = useIsFirstRender();
   return (
     <>
       <GoalPace goal={goal} />
       <GoalRoutines goalId={goal.id} />
-      {!isFirstRender && (
-        <>
-          <GoalTodos goalId={goal.id} />
-          <View style={styles.actions}>
-            <Button label="Mark as achieved" onPress={() => onAction({ kind: 'achieve', goal })} />
-            <TextButton
-              label="Abandon goal"
-              icon={Moon}
-              tone="secondary"
-              onPress={() => onAction({ kind: 'abandon', goal })}
-            />
-          </View>
-        </>
-      )}
+      <GoalTodos goalId={goal.id} />
+      <View style={styles.actions}>
+        <Button label="Mark as achieved" onPress={() => onAction({ kind: 'achieve', goal })} />
+        <TextButton
+          label="Abandon goal"
+          icon={Moon}
+          tone="secondary"
+          onPress={() => onAction({ kind: 'abandon', goal })}
+        />
+      </View>
     </>
   );
 }

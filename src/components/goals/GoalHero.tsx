@@ -13,7 +13,6 @@ import { BackButton } from '@/shared/components/BackButton';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { formatDateRange } from '@/shared/format';
-import { useHasSettled } from '@/shared/useHasSettled';
 import { darkColors, darkVisionColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
@@ -36,8 +35,6 @@ export function GoalHero({ goal }: GoalHeroProps) {
   const vision = useAppSelector((state) => selectGoalVision(state, goal.id));
   const trailShare = getGoalTrailShare(goal, useGoalProgress(goal.id).percent, today);
   const [initialTrailShare] = useState(trailShare);
-  // The first animated trail initializes Reanimated, which must not delay the first frame.
-  const canAnimate = useHasSettled();
   const color = getVisionColor(vision);
 
   return (
@@ -48,7 +45,7 @@ export function GoalHero({ goal }: GoalHeroProps) {
           color={color}
           variant="banner"
           progress={trailShare}
-          animateFrom={canAnimate ? initialTrailShare : undefined}
+          animateFrom={initialTrailShare}
           fadeColor={darkColors.page}
           style={{ height: SCENE_HEIGHT + insets.top, paddingTop: insets.top }}
         >

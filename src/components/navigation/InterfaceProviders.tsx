@@ -8,6 +8,7 @@ import { ClockProvider } from '@/shared/clock';
 import { DialogProvider } from '@/shared/components/dialog/DialogProvider';
 import { KeyboardRoot } from '@/shared/components/keyboard/KeyboardViews';
 import { ToastProvider } from '@/shared/components/toast/ToastProvider';
+import { LingeringRowsProvider } from '@/shared/lingeringRows';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -28,7 +29,9 @@ export function InterfaceProviders({ children }: InterfaceProvidersProps) {
             <ClockProvider>
               <WeekStartContext value={weekStart}>
                 <ToastProvider>
-                  <DialogProvider>{children}</DialogProvider>
+                  <DialogProvider>
+                    <LingeringRowsProvider>{children}</LingeringRowsProvider>
+                  </DialogProvider>
                 </ToastProvider>
               </WeekStartContext>
             </ClockProvider>

@@ -4,10 +4,10 @@ import LibraryBig from '@lucide/icons/icons/library-big';
 import Mountain from '@lucide/icons/icons/mountain';
 import Settings from '@lucide/icons/icons/settings';
 import Sun from '@lucide/icons/icons/sun';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, View } from 'react-native';
 
-import { Gradient } from '@/shared/components/Gradient';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -39,7 +39,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <>
-      <Gradient
+      <LinearGradient
         colors={[applyOpacity(colors.page, 0), colors.page]}
         locations={[0, 0.6]}
         style={[styles.backdrop, { height: offset + sizes.tabBar }]}

@@ -7,15 +7,12 @@ import { selectRow } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
-import { useIsFirstRender } from '@/shared/useIsFirstRender';
 import { createStyles } from '@/theme/createStyles';
 import type { Id } from '@domain/records/ids';
 import { sortByState } from '@domain/routines/routineState';
 
 import { RoutineHistory } from './RoutineHistory';
 import { RoutinesSection } from './RoutinesSection';
-
-const INITIAL_CARD_COUNT = 1;
 
 type GoalRoutinesProps = { goalId: Id };
 
@@ -25,7 +22,6 @@ export function GoalRoutines({ goalId }: GoalRoutinesProps) {
   const today = useToday();
   const goal = useAppSelector((state) => selectRow(state, 'goals', goalId));
   const routines = useAppSelector((state) => selectGoalRoutines(state, goalId));
-  const cardCount = useIsFirstRender() ? INITIAL_CARD_COUNT : routines.length;
   const isActive = goal?.status === 'active';
   if (!goal || (!isActive && routines.length === 0)) return null;
 
@@ -42,11 +38,9 @@ export function GoalRoutines({ goalId }: GoalRoutinesProps) {
         />
       )}
       <View style={styles.cards}>
-        {sortByState(routines, goal, today)
-          .slice(0, cardCount)
-          .map(({ id }) => (
-            <RoutineHistory key={id} routineId={id} />
-          ))}
+        {sortByState(routines, goal, today).map(({ id }) => (
+          <RoutineHistory key={id} routineId={id} />
+        ))}
       </View>
     </RoutinesSection>
   );

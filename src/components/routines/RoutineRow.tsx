@@ -23,11 +23,10 @@ type RoutineRowProps = {
   routineId: Id;
   date: LocalDate;
   hasBreadcrumb?: boolean;
-  onToggle?: (date: LocalDate) => void;
 };
 
 /** A routine on one day. It subscribes to its own log, so a check re-renders no other row. */
-export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }: RoutineRowProps) {
+export function RoutineRow({ routineId, date, hasBreadcrumb = false }: RoutineRowProps) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
   const log = useAppSelector((state) => selectRoutineLog(state, routineId));
@@ -40,7 +39,7 @@ export function RoutineRow({ routineId, date, hasBreadcrumb = false, onToggle }:
   return (
     <ListRow
       title={log.routine.title}
-      leading={<RoutineCheckbox log={log} date={date} color={color} onToggle={onToggle} />}
+      leading={<RoutineCheckbox log={log} date={date} color={color} />}
       meta={
         <>
           <WeekDots

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
 
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { Icon } from '@/shared/components/Icon';
@@ -14,19 +13,16 @@ const MAX_SHOWN_COUNT = 99;
 export function SyncIndicator() {
   const styles = useStyles();
   const { icon, title, unsentCount, unsentText } = useSyncSummary();
-  // Every edit changes both. Deferring them keeps them out of the frame that shows the edit.
-  const shownIcon = useDeferredValue(icon);
-  const shownCount = useDeferredValue(unsentCount);
   return (
     <Touchable
       aria-label={`Sync: ${unsentText ?? title}`}
       style={styles.button}
       onPress={() => router.push('/sync')}
     >
-      <Icon icon={shownIcon} tone="muted" />
-      {shownCount > 0 && (
+      <Icon icon={icon} tone="muted" />
+      {unsentCount > 0 && (
         <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}>
-          {shownCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : shownCount}
+          {unsentCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unsentCount}
         </Text>
       )}
     </Touchable>

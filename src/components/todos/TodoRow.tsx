@@ -7,6 +7,8 @@ import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { selectRow } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import { IconButton } from '@/shared/components/IconButton';
@@ -31,13 +33,22 @@ type TodoRowProps = TodoContext & {
   onLongPress?: (todo: Todo) => void;
 };
 
-export function TodoRow({ todo, contextDate, contextGoalId, terms, onLongPress }: TodoRowProps) {
+export function TodoRow({
+  todo: listedTodo,
+  contextDate,
+  contextGoalId,
+  terms,
+  onLongPress,
+}: TodoRowProps) {
+  const todo = useAppSelector((state) => selectRow(state, 'todos', listedTodo.id)) ?? listedTodo;
+  // A row that lingers after a tick keeps the details that it had, and with them its height.
+  const detailedTodo = todo.done === listedTodo.done ? todo : listedTodo;
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
   const isLargeText = useIsLargeText();
-  const meta = useTodoMeta(todo, { contextDate, contextGoalId });
+  const meta = useTodoMeta(detailedTodo, { contextDate, contextGoalId });
   const [isExpanded, setIsExpanded] = useItemState(todo.id, false);
   const [sheet, setSheet] = useItemState<TodoField | 'menu' | null>(todo.id, null);
-  const hasChecklist = todo.checklist.length > 0 && !todo.done;
+  const hasChecklist = todo.checklist.length > 0 && !detailedTodo.done;
   const closeSheet = () => setSheet(null);
 
   const toggleAction: SwipeAction = todo.done

@@ -8,6 +8,7 @@ import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
 import { TextButton } from '@/shared/components/TextButton';
 import { formatNumber } from '@/shared/format';
+import { useLingeringRows } from '@/shared/lingeringRows';
 import type { Todo } from '@domain/records/types';
 
 import { QuickAddSheet } from './quickAdd/QuickAddSheet';
@@ -35,8 +36,13 @@ export function TodosSection({
   contextGoalId,
 }: TodosSectionProps) {
   const [isAdding, setIsAdding] = useState(false);
-  const visibleTodos = [...openTodos, ...doneTodos].slice(0, MAX_ROW_COUNT);
-  const hiddenCount = openTodos.length - MAX_ROW_COUNT;
+  const { visibleTodos, hiddenCount } = useLingeringRows(
+    {
+      visibleTodos: [...openTodos, ...doneTodos].slice(0, MAX_ROW_COUNT),
+      hiddenCount: openTodos.length - MAX_ROW_COUNT,
+    },
+    `${contextDate}/${contextGoalId}`,
+  );
   const openList = () => router.push(href);
   const startAdding = () => setIsAdding(true);
 

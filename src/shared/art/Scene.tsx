@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -7,7 +8,6 @@ import type { VisionColor } from '@domain/records/constants';
 
 import { SceneDrawing } from './SceneDrawing';
 import { getSceneKind, type SceneKind } from './sceneGeometry';
-import { Gradient } from '../components/Gradient';
 
 const STROKE_SCALES = { cover: 1, banner: 0.8, hero: 0.6 };
 
@@ -47,7 +47,7 @@ export function Scene({
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.shadow }, style]}>
-      <Gradient
+      <LinearGradient
         aria-hidden
         colors={[palette.sky, palette.far, palette.haze, palette.shadow]}
         locations={[0, 0.34, 0.64, 0.92]}
@@ -61,21 +61,22 @@ export function Scene({
           progress={progress}
           animateFrom={animateFrom}
         />
-      </Gradient>
+      </LinearGradient>
       {variant !== 'hero' && (
-        <Gradient
+        <LinearGradient
           colors={[
             applyOpacity(palette.shadow, 0.88),
             applyOpacity(palette.shadow, 0.55),
             applyOpacity(palette.shadow, 0),
           ]}
           locations={variant === 'cover' ? [0, 0.42, 0.74] : [0, 0.3, 0.62]}
-          to="right"
+          start={[0, 0]}
+          end={[1, 0]}
           style={StyleSheet.absoluteFill}
         />
       )}
       {fadeColor !== undefined && (
-        <Gradient
+        <LinearGradient
           colors={[applyOpacity(fadeColor, 0), fadeColor]}
           locations={[0.68, 1]}
           style={StyleSheet.absoluteFill}

@@ -11,8 +11,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { useHasSettled } from '../useHasSettled';
-import { useIsPreloading } from '../useIsPreloading';
+import { useLingeringRows } from '../lingeringRows';
 import { useListTabOrder } from '../useListTabOrder';
 import { CardListCell, HasRowContext } from './CardListCell';
 import { CardListRow } from './CardListRow';
@@ -36,7 +35,7 @@ type CardListProps<Item> = Pick<
   'onEndReached' | 'onScroll' | 'scrollEnabled'
 > & {
   ref?: Ref<CardListRef<Item>>;
-  /** A section without items is omitted. */
+  /** A section without items is omitted. Rows linger after a tick (see `useLingeringRows`). */
   sections: readonly CardListSection<Item>[];
   /** Must be unique within a section. */
   getKey: (item: Item) => string;
@@ -50,12 +49,6 @@ type CardListProps<Item> = Pick<
   footer?: ReactElement;
   empty?: ReactElement;
 };
-
-/** FlashList's default on the web renders more than a second screen of rows on every change. */
-const DRAW_DISTANCE = Platform.select({ web: 150, default: 250 });
-
-/** By default FlashList mounts two rows at a time, and forces a layout after each pair. */
-const SINGLE_BATCH = { initialDrawBatchSize: 30 };
 
 // The web reports every scroll as a drag, including the one that reveals a new row.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -75,8 +68,8 @@ function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<It
 /** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
 export function CardList<Item>({
   ref,
-  sections,
-  scrollResetKey,
+  sections: liveSections,
+  scrollResetKey = '',
   getKey,
   renderItem,
   getItemType,
@@ -89,8 +82,7 @@ export function CardList<Item>({
   const containerRef = useRef<View>(null);
   const listRef = useRef<CardListRef<Item>>(null);
   const appliedResetKeyRef = useRef(scrollResetKey);
-  const isPreloading = useIsPreloading();
-  const hasSettled = useHasSettled(`${isPreloading}/${scrollResetKey}`);
+  const sections = useLingeringRows(liveSections, scrollResetKey);
   useListTabOrder(containerRef);
   useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
     ref,
@@ -134,10 +126,6 @@ export function CardList<Item>({
             entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
           }
           CellRendererComponent={CardListCell}
-          overrideProps={SINGLE_BATCH}
-          // New content paints before any row outside the viewport is rendered.
-          drawDistance={hasSettled && !isPreloading ? DRAW_DISTANCE : 0}
-          maxItemsInRecyclePool={0}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={empty}

@@ -82,8 +82,6 @@ const useStyles = createStyles(({ radius, sizes }) => ({
     justifyContent: 'center',
     marginHorizontal: (ROUND_SIZE - sizes.touchTarget) / 2,
     borderRadius: radius.field,
-    // A browser redraws every row that an unclipped animation might overlap.
-    overflow: 'hidden',
   },
   round: { width: ROUND_SIZE, height: ROUND_SIZE, borderRadius: radius.pill },
   square: { width: SQUARE_SIZE, height: SQUARE_SIZE, borderRadius: radius.small },

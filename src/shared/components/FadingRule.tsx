@@ -1,9 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
-
-import { Gradient } from './Gradient';
 
 type FadingRuleProps = { fadeTo?: 'left' | 'right' };
 
@@ -11,9 +10,10 @@ type FadingRuleProps = { fadeTo?: 'left' | 'right' };
 export function FadingRule({ fadeTo = 'right' }: FadingRuleProps) {
   const { colors } = useTheme();
   return (
-    <Gradient
+    <LinearGradient
       colors={[applyOpacity(colors.accent, 0.3), applyOpacity(colors.accent, 0)]}
-      to={fadeTo}
+      start={[fadeTo === 'right' ? 0 : 1, 0]}
+      end={[fadeTo === 'right' ? 1 : 0, 0]}
       style={styles.rule}
     />
   );

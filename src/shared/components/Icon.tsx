@@ -1,4 +1,5 @@
 import type { LucideIconData } from '@lucide/icons';
+import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import type { Tone } from '@/theme/theme';
@@ -22,7 +23,7 @@ export function Icon({ icon, size, tone = 'accent', color, strokeWidth = 1.75 }:
   const { colors, sizes } = useTheme();
   const sideLength = size ?? sizes.icon;
   return (
-    <Svg aria-hidden width={sideLength} height={sideLength} viewBox={VIEW_BOX} style={FIXED_SIZE}>
+    <Svg aria-hidden width={sideLength} height={sideLength} viewBox={VIEW_BOX} style={styles.icon}>
       <Path
         d={getIconPath(icon)}
         fill="none"
@@ -35,4 +36,4 @@ export function Icon({ icon, size, tone = 'accent', color, strokeWidth = 1.75 }:
   );
 }
 
-const FIXED_SIZE = { flexShrink: 0 };
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

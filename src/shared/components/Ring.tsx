@@ -7,7 +7,6 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { Text } from './Text';
 
 const TEXT_SIZE_RATIO = 0.28;
-const ARC_STYLE = { position: 'absolute' } as const;
 
 type RingProps = {
   /** 0–1. Null draws the track only. */
@@ -42,7 +41,7 @@ export function Ring({
       aria-label={label}
       style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg width={size} height={size} style={ARC_STYLE}>
+      <Svg width={size} height={size} style={styles.arc}>
         <Circle {...circle} stroke={colors.track} />
         {progress !== null && progress > 0 && (
           <Circle
@@ -70,4 +69,5 @@ export function Ring({
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
+  arc: { position: 'absolute' },
 });

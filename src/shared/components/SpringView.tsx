@@ -1,25 +1,16 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, type ViewProps } from 'react-native';
-
-import { useReducedMotion } from '../useReducedMotion';
+import { useEffect } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 const INITIAL_SCALE = 0.6;
+const SPRING = { duration: 240, dampingRatio: 0.55 };
 
 /** A view that springs to its full size when it mounts. */
 export function SpringView({ style, ...props }: ViewProps) {
-  const isMotionReduced = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(isMotionReduced ? 1 : INITIAL_SCALE));
+  const scale = useSharedValue(INITIAL_SCALE);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  useEffect(() => {
-    const animation = Animated.spring(scale, {
-      toValue: 1,
-      speed: 28,
-      bounciness: 12,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [scale]);
+  useEffect(() => scale.set(withSpring(1, SPRING)), [scale]);
 
-  return <Animated.View style={[style, { transform: [{ scale }] }]} {...props} />;
+  return <Animated.View style={[style, scaleStyle]} {...props} />;
 }

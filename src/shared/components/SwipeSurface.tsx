@@ -8,9 +8,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { suppressReleaseClick } from '../suppressReleaseClick';
+
 const ACTIVATION_DISTANCE = 12;
 
-export type SwipeSurfaceProps = {
+type SwipeSurfaceProps = {
   /** Covers whatever lies beneath the surface. */
   backgroundColor?: string;
   minOffset: number;
@@ -42,21 +44,28 @@ export function SwipeSurface({
     if (restOffset !== null) offset.set(withTiming(restOffset, { duration: slideDurationMs }));
   }, [offset, restOffset, slideDurationMs]);
 
+  function handleDragStart() {
+    suppressReleaseClick();
+    onDragStart();
+  }
+
   const pan = Gesture.Pan()
     .enabled(minOffset < maxOffset)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
       startOffset.set(offset.get());
-      scheduleOnRN(onDragStart);
+      scheduleOnRN(handleDragStart);
     })
-    .onChange((event) => offset.set(clamp(offset.get() + event.changeX, minOffset, maxOffset)))
+    .onUpdate((event) =>
+      offset.set(clamp(startOffset.get() + event.translationX, minOffset, maxOffset)),
+    )
     .onEnd((_event, isReleased) =>
       scheduleOnRN(onDragEnd, isReleased ? offset.get() : startOffset.get()),
     );
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={[{ backgroundColor }, slideStyle]}>{children}</Animated.View>
     </GestureDetector>
   );

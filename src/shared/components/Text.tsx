@@ -1,7 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import { TONES, type Tone } from '@/theme/theme';
+import type { Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_FONT_SCALES, type TextVariant } from '@/theme/typography';
 
 type TextProps = NativeTextProps & {
@@ -24,13 +25,13 @@ export function Text({
   ...props
 }: TextProps) {
   const styles = useStyles();
-  const toneStyles = useToneStyles();
+  const { colors } = useTheme();
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[styles[variant], align && styles[align], color ? { color } : toneStyles[tone], style]}
+      style={[styles[variant], align && styles[align], { color: color ?? colors[tone] }, style]}
       {...props}
     />
   );
@@ -41,8 +42,3 @@ const useStyles = createStyles(({ typography }) => ({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));
-
-// Registered styles, because the web resolves an inline style again on each render.
-const useToneStyles = createStyles(({ colors }) =>
-  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
-);

@@ -1,11 +1,17 @@
+import type { Ref } from 'react';
+import { Pressable, type View, type ViewProps } from 'react-native';
+
 import { createStyles } from '@/theme/createStyles';
 
 import { playHaptic, type HapticKind } from '../haptics';
+import { suppressReleaseClick } from '../suppressReleaseClick';
 import { getKeyProps } from './keyboard/getKeyProps';
-import { PressSurface, type PressSurfaceProps } from './PressSurface';
 
-export type TouchableProps = Omit<PressSurfaceProps, 'pressedStyle' | 'onPress'> & {
+export type TouchableProps = ViewProps & {
+  ref?: Ref<View>;
+  disabled?: boolean;
   onPress?: () => void;
+  onLongPress?: () => void;
   haptic?: HapticKind;
 };
 
@@ -13,6 +19,7 @@ export type TouchableProps = Omit<PressSurfaceProps, 'pressedStyle' | 'onPress'>
 export function Touchable({
   role = 'button',
   onPress,
+  onLongPress,
   haptic,
   disabled,
   style,
@@ -26,13 +33,23 @@ export function Touchable({
     onPress?.();
   }
 
+  function handleLongPress() {
+    suppressReleaseClick();
+    onLongPress?.();
+  }
+
   return (
-    <PressSurface
+    <Pressable
       role={role}
       disabled={disabled}
       onPress={handlePress}
-      style={[styles.focusRing, style, disabled && styles.disabled]}
-      pressedStyle={styles.pressed}
+      onLongPress={onLongPress && handleLongPress}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...getKeyProps(role, handlePress)}
       {...props}
     />
@@ -40,7 +57,7 @@ export function Touchable({
 }
 
 const useStyles = createStyles(({ colors, opacity }) => ({
-  focusRing: { outlineColor: colors.accent },
+  control: { outlineColor: colors.accent, userSelect: 'none' },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 }));

@@ -1,11 +1,11 @@
 import GripVertical from '@lucide/icons/icons/grip-vertical';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/shared/components/IconButton';
+import { suppressReleaseClick } from '@/shared/suppressReleaseClick';
 import type { Todo } from '@domain/records/types';
 
 import type { DragControls } from './TodoListContext';
@@ -18,20 +18,13 @@ type DragHandleProps = { todo: Todo; label: string; controls: DragControls; onPr
 /** A button that also drags its row. */
 export function DragHandle({ todo, label, controls, onPress }: DragHandleProps) {
   const { startDrag, endDrag } = controls;
-  const [isDragging, setIsDragging] = useState(false);
   const translation = useSharedValue(0);
   // Window coordinates, because the handle's own row moves during the drag.
   const touchStartY = useSharedValue(0);
 
   function handleStart() {
-    setIsDragging(true);
+    suppressReleaseClick();
     startDrag(todo, translation);
-  }
-
-  function handleEnd(isDropped: boolean) {
-    endDrag(isDropped);
-    // A browser follows the end of a mouse drag with a click, which must not press the button.
-    setTimeout(() => setIsDragging(false));
   }
 
   const pan = Gesture.Pan()
@@ -42,17 +35,12 @@ export function DragHandle({ todo, label, controls, onPress }: DragHandleProps) 
       scheduleOnRN(handleStart);
     })
     .onUpdate((event) => translation.set(event.absoluteY - touchStartY.get()))
-    .onEnd((_event, isDropped) => scheduleOnRN(handleEnd, isDropped));
+    .onEnd((_event, isDropped) => scheduleOnRN(endDrag, isDropped));
 
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>
-        <IconButton
-          icon={GripVertical}
-          label={label}
-          variant="plain"
-          onPress={isDragging ? undefined : onPress}
-        />
+        <IconButton icon={GripVertical} label={label} variant="plain" onPress={onPress} />
       </View>
     </GestureDetector>
   );
