@@ -1,10 +1,14 @@
 import type { Change } from './protocol';
 import type { Instant } from '../dates/instant';
+import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import { listParentLinks } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 
 export type RecordKey = { table: TableName; id: Id };
+
+/** The row that a migration joined a row into, and the first date of the joined row. */
+export type Redirect = { id: Id; date: LocalDate };
 
 /** The merge metadata of a row. It holds no user content. */
 export type MergeState = {
@@ -15,6 +19,8 @@ export type MergeState = {
   receipts?: string[];
   /** The import that created the row. */
   import_id?: Id;
+  /** On the tombstone of a joined successor routine, or of one of its checks. */
+  moved_to?: Redirect;
 };
 
 /** A row with its merge state, or a tombstone if `row` is null. */

@@ -12,6 +12,8 @@ export type DeviceSettings = {
   calendarView: CalendarView;
   hiddenCalendarLayers: CalendarLayer[];
   hasRequestedNotificationPermission: boolean;
+  /** Set when unsent ops were found corrupt, until the user dismisses the notice. */
+  hasCorruptionNotice: boolean;
 };
 
 const initialState: DeviceSettings = {
@@ -20,6 +22,7 @@ const initialState: DeviceSettings = {
   calendarView: 'month',
   hiddenCalendarLayers: [],
   hasRequestedNotificationPermission: false,
+  hasCorruptionNotice: false,
 };
 
 export const settingsSlice = createSlice({

@@ -1,6 +1,7 @@
 import { toInstant, type Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { INITIAL_CURSOR, type Cursor, type SyncOp } from '@domain/sync/protocol';
+import type { Redirect } from '@domain/sync/syncRecord';
 
 import { EMPTY_RECORDS, type Records } from '../buckets';
 import type { OpQueue } from './opQueue';
@@ -29,6 +30,8 @@ export type SyncState = {
   rejectedOps: readonly RejectedOp[];
   /** By user id: the queues of users whose session expired before another user signed in. */
   inactiveQueues: Readonly<Record<Id, OpQueue>>;
+  /** By id: the successor routines that the upgrade from store version 1 joined. */
+  joinedRoutines: Readonly<Record<Id, Redirect>>;
 };
 
 /** This device's copy of one account. Its two parts always change and are stored together. */
@@ -48,6 +51,7 @@ export const EMPTY_REPLICA: Replica = {
     sentDeletes: [],
     rejectedOps: [],
     inactiveQueues: {},
+    joinedRoutines: {},
   },
 };
 

@@ -1,0 +1,110 @@
+import { redirectOps } from './redirectOps';
+import {
+  joinChain,
+  listChains,
+  SCHEDULE_FIELDS,
+  toChainMember,
+  type Chain,
+  type ChainMember,
+} from './routineChains';
+import { upgradeRow } from './upgradeRow';
+import type { Id } from '../records/ids';
+import { listChangedFields } from '../records/tables';
+import type { Routine, TableName } from '../records/types';
+import type { SyncOp } from '../sync/protocol';
+import type { Redirect } from '../sync/syncRecord';
+
+const IDENTITY_FIELDS = ['id', 'created_at'];
+
+const SHARED_HISTORY_MESSAGE =
+  'A routine and the one that followed it may now be one, so this was left as it was.';
+
+/** How the ops of one chain member are sent. */
+type Target = {
+  /** The member and its successors joined, from the latest member that the server knows. */
+  routine: Routine;
+  /** Set if the server does not know the member. */
+  predecessor?: ChainMember;
+};
+
+export function upgradeOp(op: SyncOp): SyncOp {
+  return op.op === 'upsert' ? { ...op, payload: upgradeRow(op.table, op.payload) } : op;
+}
+
+/**
+ * Upgrades a version 1 queue, whose device holds `storedRoutines`.
+ *
+ * The server may know another part of a chain, and so decide otherwise about joining it. An op
+ * therefore keeps naming a routine that the server knows, and the server redirects it if it has
+ * joined that routine. Only a successor that was never sent is folded into its predecessor here.
+ */
+export function upgradeQueue(ops: readonly SyncOp[], storedRoutines: readonly ChainMember[]) {
+  const routineOps = ops.filter((op) => op.table === 'routines');
+  const routines = applyRoutineOps(storedRoutines, routineOps);
+  const unsentIds = new Set(
+    routineOps.filter((op) => op.op === 'upsert' && !op.changed).map((op) => op.row_id),
+  );
+  const chains = listChains(routines);
+  const targets = new Map(chains.flatMap((chain) => listTargets(chain, unsentIds)));
+
+  /** Whether `op` is meant for a predecessor alone, but would also reach a joined successor. */
+  function isAmbiguous(op: SyncOp): boolean {
+    const successor = routines.find(({ predecessor_id }) => predecessor_id === op.row_id);
+    if (!successor) return false;
+    if (op.op === 'delete') return true;
+    const isSeparate = chains.some(([first]) => first === successor);
+    const changesSchedule = SCHEDULE_FIELDS.some((field) => op.changed?.includes(field));
+    return isSeparate && changesSchedule && !unsentIds.has(successor.id);
+  }
+
+  function findRedirect(_table: TableName, id: Id): Redirect | undefined {
+    const { routine, predecessor } = targets.get(id) ?? {};
+    return routine && predecessor && { id: routine.id, date: routine.start_date };
+  }
+
+  const ambiguousOps = new Set(routineOps.filter(isAmbiguous));
+  const upgradedOps = ops
+    .filter((op) => !ambiguousOps.has(op))
+    .map((op) => retargetRoutineOp(upgradeOp(op), targets.get(op.row_id)));
+  return {
+    // No routine op names an unsent successor any more, so this moves only checks.
+    ops: redirectOps(upgradedOps, { findRedirect, findRoutine: () => undefined }),
+    rejectedOps: [...ambiguousOps].map((op) => ({
+      op: upgradeOp(op),
+      message: SHARED_HISTORY_MESSAGE,
+    })),
+  };
+}
+
+/** An inactive queue has no stored rows, and a journal's ops are newer than them. */
+function applyRoutineOps(routines: readonly ChainMember[], ops: readonly SyncOp[]): ChainMember[] {
+  const routinesById = new Map(routines.map((routine) => [routine.id, routine]));
+  for (const op of ops) {
+    if (op.op === 'upsert') routinesById.set(op.row_id, toChainMember(op.payload));
+    else routinesById.delete(op.row_id);
+  }
+  return [...routinesById.values()];
+}
+
+function listTargets(chain: Chain, unsentIds: ReadonlySet<Id>): [memberId: Id, Target][] {
+  let sentIndex = 0;
+  return chain.map((member, index) => {
+    if (!unsentIds.has(member.id)) sentIndex = index;
+    const predecessor = index > sentIndex ? chain[index - 1] : undefined;
+    return [member.id, { routine: joinChain(chain.slice(sentIndex)), predecessor }];
+  });
+}
+
+/** The creation of an unsent successor becomes an edit of the fields in which it differs. */
+function retargetRoutineOp(op: SyncOp, target: Target | undefined): SyncOp {
+  if (!target || op.op === 'delete') return op;
+  const { routine, predecessor } = target;
+  const payload = { ...routine, updated_at: op.payload.updated_at };
+  const retargetedOp = { ...op, row_id: routine.id, payload };
+  if (op.changed || !predecessor) return retargetedOp;
+
+  const editedFields = listChangedFields('routines', predecessor, op.payload).filter(
+    (field) => !IDENTITY_FIELDS.includes(field),
+  );
+  return { ...retargetedOp, changed: [...new Set([...SCHEDULE_FIELDS, ...editedFields])] };
+}
