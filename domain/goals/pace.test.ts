@@ -1,28 +1,42 @@
-import { describePace, getGoalTrailShare, getVisionTrailShare, isOnPace } from './pace';
+import { describeCatchUp, getGoalTrailShare, getPaceStatus, getVisionTrailShare } from './pace';
+import { buildLog } from '../../test/support/routineLogs';
 import { buildGoal } from '../../test/support/rows';
+import { addDays, listDates } from '../dates/localDate';
 
 const goal = buildGoal({ start_date: '2027-01-01', deadline: '2027-01-10' });
 
-describe('isOnPace', () => {
+const TODAY = '2027-01-20';
+
+/** A daily routine from 1 January, checked on the `count` days up to `end`. */
+function buildCheckedLog(count, end = TODAY, fields = {}) {
+  return buildLog({ checks: listDates({ start: addDays(end, 1 - count), end }), ...fields });
+}
+
+describe('getPaceStatus', () => {
   test.each([
-    [null, false],
-    [79, false],
-    [80, true],
-    [100, true],
-  ])('at %s percent is %s', (percent, expected) => {
-    expect(isOnPace({ percent })).toBe(expected);
+    ['at 80%', 'on_pace', [buildCheckedLog(16)]],
+    ['at 75%', 'behind', [buildCheckedLog(15)]],
+    ['at 80% after three missed days', 'slipping', [buildCheckedLog(16, '2027-01-16')]],
+    ['without routines', null, []],
+    ['with only an ended routine', null, [buildCheckedLog(20, TODAY, { end_date: '2027-01-19' })]],
+    ['on an unchecked first day', null, [buildLog({ start_date: TODAY })]],
+    ['after a missed first day', 'behind', [buildLog({ start_date: '2027-01-19' })]],
+  ])('%s is %s', (_, status, logs) => {
+    expect(getPaceStatus(logs, TODAY, 'mon')).toBe(status);
   });
 });
 
-describe('describePace', () => {
+describe('describeCatchUp', () => {
   test.each([
-    [0, 'Ready for a first step'],
-    [6, '4 check-offs to catch up'],
-    [8, 'On pace'],
-  ])('at %d of 10 checks reads "%s"', (checkCount, expected) => {
-    expect(describePace({ checkCount, expectedCount: 10, percent: checkCount * 10 })).toBe(
-      expected,
-    );
+    [0, '2027-12-31', 'Ready for a first step.'],
+    [15, '2027-12-31', 'Keep to your plan today and you’re back on pace.'],
+    [14, '2027-01-25', 'Keep to your plan for 6 days and you’re back on pace.'],
+    [14, '2027-01-24', 'Every check-off from here counts.'],
+    [14, '2027-01-10', 'Every check-off from here counts.'],
+    [2, '2027-12-31', 'Every check-off from here counts.'],
+  ])('at %i of 19 past days with the deadline %s reads "%s"', (count, deadline, expected) => {
+    const logs = [buildCheckedLog(count, '2027-01-19')];
+    expect(describeCatchUp({ ...goal, deadline }, logs, TODAY)).toBe(expected);
   });
 });
 

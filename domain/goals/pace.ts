@@ -1,10 +1,29 @@
 import { sumBy } from '../collections';
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
-import type { Progress } from '../progress/progress';
+import {
+  addDays,
+  countDaysBetween,
+  getEarliestDate,
+  listDates,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
+import { getGoalProgress, getPercent } from '../progress/progress';
 import type { Goal } from '../records/types';
-import { formatCount } from '../text/text';
+import type { RoutineLog } from '../routines/routineLog';
+import { getRoutineState } from '../routines/routineState';
+import { isSlipping } from '../routines/slipping';
+
+export type PaceStatus = 'on_pace' | 'behind' | 'slipping';
+
+export const PACE_STATUS_LABELS: Record<PaceStatus, string> = {
+  on_pace: 'On pace',
+  behind: 'Behind',
+  slipping: 'Slipping',
+};
 
 const ON_PACE_PERCENT = 80;
+
+const MAX_CATCH_UP_DAYS = 28;
 
 /** Only an achieved goal reaches 1. */
 const MAX_ACTIVE_SHARE = 0.85;
@@ -15,15 +34,55 @@ const UNMEASURED_PERCENT = 50;
 /** A vision's share moves in steps, so that most checks do not redraw its scene. */
 const VISION_STEP_COUNT = 20;
 
-export function isOnPace({ percent }: Progress): boolean {
+function isOnPace(percent: number | null): boolean {
   return percent !== null && percent >= ON_PACE_PERCENT;
 }
 
-/** "On pace" or "4 check-offs to catch up". */
-export function describePace(progress: Progress): string {
-  if (isOnPace(progress)) return 'On pace';
-  if (progress.checkCount === 0) return 'Ready for a first step';
-  return `${formatCount(progress.expectedCount - progress.checkCount, 'check-off')} to catch up`;
+/**
+ * `logs` are a goal's routines. Null if none is in progress or nothing is expected yet. A goal
+ * cannot be behind until a day that expected a check is over.
+ */
+export function getPaceStatus(
+  logs: readonly RoutineLog[],
+  today: LocalDate,
+  weekStart: WeekStart,
+): PaceStatus | null {
+  const states = logs.map(({ routine, goal }) => getRoutineState(routine, goal, today));
+  if (!states.includes('in_progress')) return null;
+  if (logs.some((log) => isSlipping(log, today, weekStart))) return 'slipping';
+  if (isOnPace(getGoalProgress(logs, today).percent)) return 'on_pace';
+  return getGoalProgress(logs, addDays(today, -1)).expectedCount > 0 ? 'behind' : null;
+}
+
+/**
+ * The days from `today` on that put the goal on pace if they get their expected checks and no more.
+ * Null if that takes until after the deadline, or more than `MAX_CATCH_UP_DAYS`.
+ */
+function countCatchUpDays(
+  goal: Goal,
+  logs: readonly RoutineLog[],
+  today: LocalDate,
+): number | null {
+  const past = getGoalProgress(logs, addDays(today, -1));
+  const missedCount = past.expectedCount - past.checkCount;
+  const end = getEarliestDate(goal.deadline, addDays(today, MAX_CATCH_UP_DAYS - 1));
+  const index = listDates({ start: today, end }).findIndex((date) => {
+    const { expectedCount } = getGoalProgress(logs, date);
+    return isOnPace(getPercent(expectedCount - missedCount, expectedCount));
+  });
+  return index < 0 ? null : index + 1;
+}
+
+/** Advice for a goal that is behind or slipping. It never asks for more than the plan does. */
+export function describeCatchUp(goal: Goal, logs: readonly RoutineLog[], today: LocalDate): string {
+  const { checkCount, percent } = getGoalProgress(logs, today);
+  if (checkCount === 0) return 'Ready for a first step.';
+  if (isOnPace(percent)) return 'One check-off gets a routine going again.';
+
+  const dayCount = countCatchUpDays(goal, logs, today);
+  if (dayCount === null) return 'Every check-off from here counts.';
+  const duration = dayCount === 1 ? 'today' : `for ${dayCount} days`;
+  return `Keep to your plan ${duration} and you’re back on pace.`;
 }
 
 /** The lit share of a goal's trail, 0–1: the elapsed share of its dates, weighted by progress. */

@@ -11,3 +11,11 @@ export type Id = string;
 export function deriveId(parentId: Id, name: string): Id {
   return v5(name, parentId);
 }
+
+/** The first id of the sequence `name/1`, `name/2`, … under `parentId` that none of `rows` has. */
+export function deriveUnusedId(parentId: Id, name: string, rows: readonly { id: Id }[]): Id {
+  for (let ordinal = 1; ; ordinal += 1) {
+    const id = deriveId(parentId, `${name}/${ordinal}`);
+    if (!rows.some((row) => row.id === id)) return id;
+  }
+}

@@ -5,7 +5,7 @@ import type { LocalTime } from '../dates/localTime';
 import type { Occurrence } from '../events/occurrences';
 import { ALL_DAY_START } from '../events/timing';
 import type { Todo, User } from '../records/types';
-import { isPendingOn } from '../routines/dueRule';
+import { needsReminderOn } from '../routines/dueRule';
 import type { RoutineLog } from '../routines/routineLog';
 
 export type ReminderSources = {
@@ -58,10 +58,14 @@ function listTodoReminders({ openTodos, formatTime }: ReminderSources): Reminder
   });
 }
 
-function listRoutineReminders({ routineLogs, user }: ReminderSources, date: LocalDate): Reminder[] {
+function listRoutineReminders(
+  { routineLogs, user }: ReminderSources,
+  date: LocalDate,
+  today: LocalDate,
+): Reminder[] {
   return routineLogs.flatMap((log) => {
     const { id, title, reminder_time } = log.routine;
-    if (reminder_time === null || !isPendingOn(log, date, user.week_start)) return [];
+    if (reminder_time === null || !needsReminderOn(log, date, today, user.week_start)) return [];
 
     const fireAt = resolveInstant(date, reminder_time);
     const body = `A step towards “${log.goal.title}”.`;
@@ -88,6 +92,10 @@ export function listAppointmentReminders(sources: ReminderSources): Reminder[] {
 }
 
 /** Reminders for routines and the review on `date`, including those whose time has passed. */
-export function listDailyReminders(sources: ReminderSources, date: LocalDate): Reminder[] {
-  return [...listRoutineReminders(sources, date), ...listReviewReminders(sources, date)];
+export function listDailyReminders(
+  sources: ReminderSources,
+  date: LocalDate,
+  today: LocalDate,
+): Reminder[] {
+  return [...listRoutineReminders(sources, date, today), ...listReviewReminders(sources, date)];
 }

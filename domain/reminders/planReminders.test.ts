@@ -4,17 +4,11 @@ import {
   planReminders,
   snoozeReminder,
 } from './planReminders';
-import {
-  buildCheck,
-  buildEvent,
-  buildGoal,
-  buildRoutine,
-  buildTodo,
-} from '../../test/support/rows';
+import { buildLog, buildWeekly } from '../../test/support/routineLogs';
+import { buildEvent, buildTodo } from '../../test/support/rows';
 import { setTimeZone } from '../../test/support/timeZone';
 import { toLocalDate, toLocalTime } from '../dates/instant';
 import { listOccurrences } from '../events/occurrences';
-import { buildRoutineLog } from '../routines/routineLog';
 
 function plan({ now = '2027-02-01T12:00', user = {}, events = [], pending = [], ...sources }) {
   const instant = new Date(now).toISOString();
@@ -30,10 +24,8 @@ function plan({ now = '2027-02-01T12:00', user = {}, events = [], pending = [], 
   return planReminders(allSources, pending, instant);
 }
 
-function buildLog(fields = {}, checkDates = [], goalFields = {}) {
-  const routine = buildRoutine({ reminder_time: '21:00', ...fields });
-  const checks = checkDates.map((date) => buildCheck(routine, date));
-  return buildRoutineLog(routine, buildGoal(goalFields), checks);
+function buildReminderLog(fields = {}, checks = [], goal = {}) {
+  return buildLog({ reminder_time: '21:00', checks, goal, ...fields });
 }
 
 function listLocalTimes(reminders) {
@@ -83,7 +75,7 @@ describe('appointments', () => {
 
 describe('routines and the daily review', () => {
   test('a daily reminder stays at 21:00 across a clock change', () => {
-    const [before, after] = plan({ now: '2027-03-27T12:00', routineLogs: [buildLog()] });
+    const [before, after] = plan({ now: '2027-03-27T12:00', routineLogs: [buildReminderLog()] });
 
     expect([before.fireAt, after.fireAt]).toEqual([
       '2027-03-27T20:00:00.000Z',
@@ -92,19 +84,40 @@ describe('routines and the daily review', () => {
   });
 
   test('a routine checked today is next reminded tomorrow', () => {
-    const routineLogs = [buildLog({}, ['2027-02-01'])];
+    const routineLogs = [buildReminderLog({}, ['2027-02-01'])];
 
     expect(listLocalTimes(plan({ routineLogs }))[0]).toBe('2027-02-02 21:00');
   });
 
   test('a routine whose quota is met is next reminded in the following week', () => {
-    const routineLogs = [buildLog({ freq_type: 'weekly_n', freq_count: 1 }, ['2027-02-01'])];
+    const routineLogs = [
+      buildReminderLog({ freq_type: 'weekly_n', freq_count: 1 }, ['2027-02-01']),
+    ];
 
     expect(listLocalTimes(plan({ routineLogs }))[0]).toBe('2027-02-08 21:00');
   });
 
+  test('a routine is not reminded on a break day', () => {
+    const routineLogs = [buildReminderLog({ breaks: [['2027-02-01', '2027-02-03']] })];
+
+    expect(listLocalTimes(plan({ routineLogs }))[0]).toBe('2027-02-04 21:00');
+  });
+
+  test.each([
+    ['only on its planned days', '2027-02-01', ['02-03', '02-05', '02-08']],
+    ['daily once its planned days have passed', '2027-02-06', ['02-06', '02-07', '02-08']],
+  ])('a week of an unmet quota is reminded %s', (_, today, days) => {
+    const plannedDays = { '2027-02-03': { planned: true }, '2027-02-05': { planned: true } };
+    const routineLogs = [buildReminderLog({ ...buildWeekly(2), days: plannedDays })];
+    const times = listLocalTimes(plan({ now: `${today}T12:00`, routineLogs }));
+
+    expect(times.slice(0, 3)).toEqual(days.map((day) => `2027-${day} 21:00`));
+  });
+
   test('a routine of a completed goal is not reminded', () => {
-    const routineLogs = [buildLog({}, [], { status: 'achieved', completed_on: '2027-02-01' })];
+    const routineLogs = [
+      buildReminderLog({}, [], { status: 'achieved', completed_on: '2027-02-01' }),
+    ];
 
     expect(plan({ routineLogs })).toEqual([]);
   });
@@ -119,7 +132,7 @@ describe('routines and the daily review', () => {
   });
 
   test('nothing is planned while the account has reminders off', () => {
-    expect(plan({ user: { notify: false }, routineLogs: [buildLog()] })).toEqual([]);
+    expect(plan({ user: { notify: false }, routineLogs: [buildReminderLog()] })).toEqual([]);
   });
 });
 
@@ -128,7 +141,7 @@ describe('the system limit', () => {
     const event = buildEvent({ date: '2027-02-10', remind_min: 15 });
     const reminders = plan({
       events: [event],
-      routineLogs: Array.from({ length: 15 }, () => buildLog()),
+      routineLogs: Array.from({ length: 15 }, () => buildReminderLog()),
     });
 
     expect(reminders).toHaveLength(MAX_PENDING_REMINDERS);
@@ -138,14 +151,14 @@ describe('the system limit', () => {
   test('an endless daily event leaves room for tonight’s routine', () => {
     const events = [buildEvent({ remind_min: 15, rrule: 'FREQ=DAILY' })];
 
-    expect(listLocalTimes(plan({ events, routineLogs: [buildLog()] }))).toContain(
+    expect(listLocalTimes(plan({ events, routineLogs: [buildReminderLog()] }))).toContain(
       '2027-02-01 21:00',
     );
   });
 });
 
 describe('undelivered reminders', () => {
-  const log = buildLog();
+  const log = buildReminderLog();
 
   test('an inexact alarm that is running late stays pending', () => {
     const [reminder] = plan({ routineLogs: [log] });
@@ -158,7 +171,7 @@ describe('undelivered reminders', () => {
   test('a snoozed reminder is dropped once its routine is checked', () => {
     const [reminder] = plan({ routineLogs: [log] });
     const snoozed = snoozeReminder(reminder, reminder.fireAt);
-    const routineLogs = [buildLog({ id: log.routine.id }, ['2027-02-01'])];
+    const routineLogs = [buildReminderLog({ id: log.routine.id }, ['2027-02-01'])];
 
     expect(plan({ now: '2027-02-01T21:05', routineLogs, pending: [snoozed] })).not.toContain(
       snoozed,

@@ -69,9 +69,10 @@ export function planReminders(
 ): Reminder[] {
   if (!sources.user.notify) return [];
 
+  const today = toLocalDate(now);
   const appointmentReminders = listAppointmentReminders(sources);
   const dailyReminders = listDates(getRange(now, MAX_PENDING_REMINDERS)).flatMap((date) =>
-    listDailyReminders(sources, date),
+    listDailyReminders(sources, date, today),
   );
   const appointments = splitUpcoming(appointmentReminders, now, NEAR_APPOINTMENT_DAYS);
   const daily = splitUpcoming(dailyReminders, now, NEAR_DAILY_REMINDER_DAYS);

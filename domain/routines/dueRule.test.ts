@@ -1,4 +1,10 @@
-import { getDayCompletion, getPeriodCount, isDueOn, isPendingOn } from './dueRule';
+import {
+  describePeriodCount,
+  getDayCompletion,
+  getPeriodCount,
+  isDueOn,
+  isPendingOn,
+} from './dueRule';
 import {
   buildLog,
   buildMonthly,
@@ -47,6 +53,11 @@ describe('getPeriodCount', () => {
       expect(dates.map((date) => getPeriodCount(log, date, 'mon').target)).toEqual(targets);
     },
   );
+});
+
+test('describePeriodCount has no count for a period before the start', () => {
+  const log = buildLog({ start_date: '2027-02-01' });
+  expect(describePeriodCount(log, '2027-01-28', '2027-02-04', 'mon')).toBe('not started yet');
 });
 
 describe('isDueOn', () => {

@@ -1,7 +1,14 @@
 import { getExpectation, getPeriodTarget } from './expectation';
 import { getFrequencyOn, getPeriod, getPeriodUnit, type PeriodUnit } from './frequency';
 import { isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
-import { isInRange, type DateRange, type LocalDate, type WeekStart } from '../dates/localDate';
+import {
+  getWeekRange,
+  isInRange,
+  listDates,
+  type DateRange,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
 import { formatCount } from '../text/text';
 
 type PeriodCount = { period: DateRange; unit: PeriodUnit; checkCount: number; target: number };
@@ -32,9 +39,24 @@ export function isDueOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart):
   return checkCount < target;
 }
 
-/** Due on `date`, not yet checked, and part of an active goal: the condition for a reminder. */
+/** Due on `date`, not yet checked, and part of an active goal. */
 export function isPendingOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart): boolean {
   return log.goal.status === 'active' && !isCheckedOn(log, date) && isDueOn(log, date, weekStart);
+}
+
+/** A quota with pending planned days in the week of `date` reminds only on those. */
+export function needsReminderOn(
+  log: RoutineLog,
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): boolean {
+  if (!isPendingOn(log, date, weekStart)) return false;
+  if (getExpectation(log, date) !== 'quota') return true;
+  const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
+    (day) => day >= today && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
+  );
+  return plannedDates.length === 0 || plannedDates.includes(date);
 }
 
 /** Whether the routine is part of `date`'s ring. A past rest day from a quota is not. */
@@ -70,7 +92,9 @@ export function describePeriodCount(
   weekStart: WeekStart,
 ): string {
   const { period, unit, checkCount, target } = getPeriodCount(log, date, weekStart);
-  return `${checkCount}/${target} ${isInRange(today, period) ? 'this' : 'that'} ${unit}`;
+  if (period.end < log.activeRange.start) return 'not started yet';
+  const count = checkCount === 0 && target === 0 ? 'on a break' : `${checkCount}/${target}`;
+  return `${count} ${isInRange(today, period) ? 'this' : 'that'} ${unit}`;
 }
 
 export function isDayComplete({ doneCount, totalCount }: DayCompletion): boolean {

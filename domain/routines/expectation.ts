@@ -1,6 +1,7 @@
+import { subtractRanges } from './breakRanges';
 import { roundUpToChecks, sumExpectedUnits } from './expectedUnits';
 import { getFrequencyOn, isQuota, listFrequencySpans, type Frequency } from './frequency';
-import type { RoutineLog } from './routineLog';
+import { isBreakDay, type RoutineLog } from './routineLog';
 import { sumBy } from '../collections';
 import {
   getEarliestDate,
@@ -12,12 +13,13 @@ import {
 
 /**
  * What a routine asks of one day: a `check`, a share of a `quota`, or nothing, because the day is
- * a `rest` day or lies `outside` the active range.
+ * a `rest` day, a `break` day or `outside` the active range.
  */
-type Expectation = 'check' | 'quota' | 'rest' | 'outside';
+type Expectation = 'check' | 'quota' | 'rest' | 'break' | 'outside';
 
 export function getExpectation(log: RoutineLog, date: LocalDate): Expectation {
   if (!isInRange(date, log.activeRange)) return 'outside';
+  if (isBreakDay(log, date)) return 'break';
   const frequency = getFrequencyOn(log.routine, date);
   if (isQuota(frequency)) return 'quota';
   return sumExpectedUnits(frequency, { start: date, end: date }) > 0 ? 'check' : 'rest';
@@ -30,21 +32,25 @@ function listActiveSpans({ routine, activeRange }: RoutineLog, range: DateRange)
   });
 }
 
+function sumUnitsOutsideBreaks(log: RoutineLog, frequency: Frequency, range: DateRange): number {
+  return sumBy(subtractRanges(range, log.breakRanges), (part) => sumExpectedUnits(frequency, part));
+}
+
 /** The sum of each day's share in `range`, by the frequency then in force, rounded up once. */
 export function countExpectedChecks(log: RoutineLog, range: DateRange): number {
   return roundUpToChecks(
-    sumBy(listActiveSpans(log, range), (span) => sumExpectedUnits(span.frequency, span)),
+    sumBy(listActiveSpans(log, range), (span) => sumUnitsOutsideBreaks(log, span.frequency, span)),
   );
 }
 
 /**
- * The checks that `frequency` asks of the whole week or month `period`. A quota that shares its
- * period with other frequencies is met at the lowest of their targets.
+ * The checks that `frequency` asks of the week or month `period`, less its break days. A quota that
+ * shares its period with other frequencies is met at the lowest of their targets.
  */
 export function getPeriodTarget(log: RoutineLog, frequency: Frequency, period: DateRange): number {
   const spans = isQuota(frequency) ? listActiveSpans(log, period) : [];
-  const frequencies = spans.length > 1 ? spans.map((span) => span.frequency) : [frequency];
+  const frequencies = [frequency, ...spans.map((span) => span.frequency)];
   return roundUpToChecks(
-    Math.min(...frequencies.map((candidate) => sumExpectedUnits(candidate, period))),
+    Math.min(...frequencies.map((candidate) => sumUnitsOutsideBreaks(log, candidate, period))),
   );
 }

@@ -1,6 +1,7 @@
+import { listBreakRanges } from './breakRanges';
 import { getActiveRange } from './routineState';
 import { getEarliestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
-import type { Goal, Routine, RoutineCheck } from '../records/types';
+import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
 
 /** A routine joined with everything that its counts, streaks and progress depend on. */
 export type RoutineLog = {
@@ -9,31 +10,59 @@ export type RoutineLog = {
   activeRange: DateRange;
   /** Ascending. Excludes checks that an edit left outside `activeRange`. */
   checkDates: readonly LocalDate[];
+  /** The routine's own breaks, and those for every routine. */
+  breaks: readonly Break[];
+  /** The days of `breaks` that are not checked. Ascending and disjoint. */
+  breakRanges: readonly DateRange[];
+  dayRows: ReadonlyMap<LocalDate, RoutineDayRow>;
 };
 
 export function buildRoutineLog(
   routine: Routine,
   goal: Goal,
   checks: readonly RoutineCheck[],
+  breaks: readonly Break[],
+  dayRows: readonly RoutineDayRow[],
 ): RoutineLog {
   const activeRange = getActiveRange(routine, goal);
   const checkDates = checks
     .map((check) => check.date)
     .filter((date) => isInRange(date, activeRange))
     .sort();
-  return { routine, goal, activeRange, checkDates };
+  return {
+    routine,
+    goal,
+    activeRange,
+    checkDates,
+    breaks,
+    breakRanges: listBreakRanges(breaks, checkDates),
+    dayRows: new Map(dayRows.map((row) => [row.date, row])),
+  };
 }
 
-/** Binary search for the index of the first date that is not before `date`. */
-function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): number {
+/** Binary search for the length of the prefix of `items` that satisfies `isBefore`. */
+function findPartitionPoint<Item>(
+  items: readonly Item[],
+  isBefore: (item: Item) => boolean,
+): number {
   let low = 0;
-  let high = sortedDates.length;
+  let high = items.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if ((sortedDates[middle] ?? date) < date) low = middle + 1;
+    if (isBefore(items[middle] as Item)) low = middle + 1;
     else high = middle;
   }
   return low;
+}
+
+/** The index of the first date that is not before `date`. */
+function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): number {
+  return findPartitionPoint(sortedDates, (candidate) => candidate < date);
+}
+
+export function isBreakDay({ breakRanges }: RoutineLog, date: LocalDate): boolean {
+  const range = breakRanges[findPartitionPoint(breakRanges, ({ end }) => end < date)];
+  return range !== undefined && range.start <= date;
 }
 
 export function isCheckedOn({ checkDates }: RoutineLog, date: LocalDate): boolean {

@@ -8,6 +8,8 @@ describe('describeUrgency', () => {
   test.each([
     [[1], 5, null],
     [[1], 6, '2 to go, 2 days left'],
+    [[], 6, 'Room for 2 more'],
+    [[6], 6, 'Room for 1 more'],
     [[1, 6], 6, '1 to go, 1 day left'],
     [[1, 6, 7], 7, 'Made it just in time'],
     [[1, 7], 7, 'A fresh start tomorrow'],
@@ -22,6 +24,11 @@ describe('describeUrgency', () => {
     expect(describeUrgency(buildLog(buildMonthly(3)), '2027-02-26', 'mon')).toBe(
       '3 to go, 3 days left',
     );
+  });
+
+  test('does not count break days as days left', () => {
+    const log = buildLog({ ...buildWeekly(3), breaks: [[toDate(5), null]] });
+    expect(describeUrgency(log, toDate(3), 'mon')).toBe('2 to go, 2 days left');
   });
 
   test('is null in a first period that is too short for the quota', () => {

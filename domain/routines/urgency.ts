@@ -1,16 +1,13 @@
 import { getPeriodCount } from './dueRule';
 import { getExpectation } from './expectation';
-import { isCheckedOn, type RoutineLog } from './routineLog';
-import {
-  countDaysBetween,
-  getEarliestDate,
-  type LocalDate,
-  type WeekStart,
-} from '../dates/localDate';
+import { getDayStatus } from './routineDays';
+import type { RoutineLog } from './routineLog';
+import { listDates, type LocalDate, type WeekStart } from '../dates/localDate';
 import { formatCount } from '../text/text';
 
 /**
  * "2 to go, 2 days left", or null unless the quota needs every remaining day of its period.
+ * It never asks for more checks than there are days left.
  * Toggling today's check changes the text but never removes it, so a row keeps its height.
  */
 export function describeUrgency(
@@ -22,9 +19,10 @@ export function describeUrgency(
   if (goal.status !== 'active' || getExpectation(log, today) !== 'quota') return null;
 
   const { period, checkCount, target } = getPeriodCount(log, today, weekStart);
-  const lastDate = getEarliestDate(period.end, activeRange.end);
   const remainingCheckCount = target - checkCount;
-  const remainingDayCount = countDaysBetween(today, lastDate) + (isCheckedOn(log, today) ? 0 : 1);
+  const remainingDayCount = listDates({ start: today, end: period.end }).filter(
+    (date) => getDayStatus(log, date, today) === 'future',
+  ).length;
   if (remainingDayCount > remainingCheckCount) return null;
 
   // A routine that starts or ends inside the period is not held to a quota that does not fit.
@@ -33,5 +31,6 @@ export function describeUrgency(
 
   if (remainingCheckCount === 0) return 'Made it just in time';
   if (remainingDayCount === 0) return 'A fresh start tomorrow';
+  if (remainingCheckCount > remainingDayCount) return `Room for ${remainingDayCount} more`;
   return `${remainingCheckCount} to go, ${formatCount(remainingDayCount, 'day')} left`;
 }

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
+import { usePaceLabel } from '@/hooks/goals/usePaceLabel';
 import { useToday } from '@/shared/clock';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
 import { describeTimeLeft, isGoalOverdue } from '@domain/goals/deadline';
-import { isOnPace } from '@domain/goals/pace';
 import type { Goal } from '@domain/records/types';
 
 import { GoalRing } from './GoalRing';
@@ -21,6 +21,7 @@ type ActiveGoalRowProps = { goal: Goal; title?: ReactNode };
 export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
   const today = useToday();
   const progress = useGoalProgress(goal.id);
+  const pace = usePaceLabel(goal.id);
   const isOverdue = isGoalOverdue(goal, today);
 
   return (
@@ -33,9 +34,9 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
           <Text variant="detail" tone={isOverdue ? 'danger' : 'secondary'}>
             {preventLineBreaks(describeTimeLeft(goal.deadline, today))}
           </Text>
-          {!isOverdue && isOnPace(progress) && (
-            <Text variant="detail" tone="success">
-              {` · ${preventLineBreaks('On pace')}`}
+          {!isOverdue && pace && (
+            <Text variant="detail" tone={pace.tone}>
+              {` · ${preventLineBreaks(pace.text)}`}
             </Text>
           )}
         </Text>

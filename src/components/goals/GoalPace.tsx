@@ -1,11 +1,15 @@
 import { selectPaceSeries } from '@/db/selectors/progress';
+import { selectGoalLogs } from '@/db/selectors/routines';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
+import { usePaceLabel } from '@/hooks/goals/usePaceLabel';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { Section } from '@/shared/components/Section';
-import { describePace, isOnPace } from '@domain/goals/pace';
+import { Text } from '@/shared/components/Text';
+import { createStyles } from '@/theme/createStyles';
+import { describeCatchUp } from '@domain/goals/pace';
 import type { Goal } from '@domain/records/types';
 
 import { PaceChart } from './PaceChart';
@@ -14,9 +18,12 @@ type GoalPaceProps = { goal: Goal };
 
 /** Renders nothing for a goal whose routines expect no checks. */
 export function GoalPace({ goal }: GoalPaceProps) {
+  const styles = useStyles();
   const today = useToday();
   const color = useGoalColor(goal.id);
   const progress = useGoalProgress(goal.id);
+  const pace = usePaceLabel(goal.id);
+  const logs = useAppSelector((state) => selectGoalLogs(state, goal.id));
   const series = useAppSelector((state) => selectPaceSeries(state, goal, today));
   if (!series.at(-1)?.expectedCount) return null;
 
@@ -25,18 +32,21 @@ export function GoalPace({ goal }: GoalPaceProps) {
   const markerLabel = isRunning ? `Today: ${counts}` : counts;
 
   return (
-    <Section
-      title="Pace"
-      detail={isRunning ? describePace(progress) : undefined}
-      detailTone={isOnPace(progress) ? 'success' : 'secondary'}
-    >
-      <Card>
+    <Section title="Pace" detail={pace?.text} detailTone={pace?.tone}>
+      <Card style={styles.card}>
         <PaceChart
           series={series}
           color={color}
           markerLabel={progress.percent === null ? 'Not started yet' : markerLabel}
         />
+        {pace && pace.status !== 'on_pace' && (
+          <Text variant="detail" tone="secondary">
+            {describeCatchUp(goal, logs, today)}
+          </Text>
+        )}
       </Card>
     </Section>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ card: { gap: spacing.sm } }));

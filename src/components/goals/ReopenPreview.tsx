@@ -1,8 +1,6 @@
 import ArrowRight from '@lucide/icons/icons/arrow-right';
-import { shallowEqual } from 'react-redux';
 
-import { selectDraftLogs } from '@/db/selectors/goalHistory';
-import { selectGoalRoutines } from '@/db/selectors/routines';
+import { selectDraftLogs, selectGoalRoutines } from '@/db/selectors/routines';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -27,7 +25,7 @@ export function ReopenPreview({ goal }: ReopenPreviewProps) {
   const styles = useStyles();
   const today = useToday();
   const draft = toReopenedGoal(goal);
-  const draftLogs = useAppSelector((state) => selectDraftLogs(state, draft), shallowEqual);
+  const draftLogs = useAppSelector((state) => selectDraftLogs(state, draft));
   const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id));
   const before = useGoalProgress(goal.id);
   const after = getGoalProgress(draftLogs, today);

@@ -83,7 +83,7 @@ export function RoutineWeekRow({ routine, weeksBack, terms, onOpenMenu }: Routin
       {lastActiveDate !== null && (
         <View style={isWide && [styles.column, styles.ringColumn]}>
           <WeekRings
-            title={routine.title}
+            routine={routine}
             days={listRoutineDays(log, getWeekRange(date, weekStart), today)}
             color={color}
           />

@@ -1,19 +1,30 @@
 import { Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeProvider';
-import type { RoutineDay } from '@domain/routines/routineDays';
+import type { DayStatus, RoutineDay } from '@domain/routines/routineDays';
+
+type DayMark = 'checked' | 'open' | 'off';
+
+export const DAY_MARKS: Record<DayStatus, DayMark> = {
+  checked: 'checked',
+  missed: 'open',
+  future: 'open',
+  break: 'off',
+  rest: 'off',
+  outside: 'off',
+};
 
 const DOT_PITCH = 10;
 const DOT_RADII = { checked: 3.5, open: 3, off: 1 };
 
 type WeekDotsProps = { days: readonly RoutineDay[]; color: string };
 
-function buildDotsPath(days: readonly RoutineDay[], status: RoutineDay['status']): string {
-  const radius = DOT_RADII[status];
+function buildDotsPath(days: readonly RoutineDay[], mark: DayMark): string {
+  const radius = DOT_RADII[mark];
   const arc = `a${radius} ${radius} 0 1 0`;
   return days
     .map((day, index) => {
-      if (day.status !== status) return '';
+      if (DAY_MARKS[day.status] !== mark) return '';
       const left = (index + 0.5) * DOT_PITCH - radius;
       return `M${left} ${DOT_PITCH / 2}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
     })

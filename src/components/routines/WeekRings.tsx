@@ -11,15 +11,18 @@ import { createStyles } from '@/theme/createStyles';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { getDayOfMonth, getWeekday } from '@domain/dates/localDate';
+import type { Routine } from '@domain/records/types';
 import type { RoutineDay } from '@domain/routines/routineDays';
+
+import { DAY_MARKS } from './WeekDots';
 
 const RING_SIZE = 32;
 const CHECK_SIZE = 16;
 
-type WeekRingsProps = { title: string; days: readonly RoutineDay[]; color: string };
+type WeekRingsProps = { routine: Routine; days: readonly RoutineDay[]; color: string };
 
 /** One checkbox for each day of a routine's week. */
-export function WeekRings({ title, days, color }: WeekRingsProps) {
+export function WeekRings({ routine, days, color }: WeekRingsProps) {
   const styles = useStyles();
   const today = useToday();
   const isLargeText = useIsLargeText();
@@ -32,15 +35,15 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
 
   return (
     <View style={styles.week}>
-      {days.map(({ date, routineId, status, canCheck }) => (
+      {days.map(({ date, status, canCheck }) => (
         <Touchable
           key={getWeekday(date)}
           role="checkbox"
-          aria-label={`${title}, ${formatLongDate(date, today)}`}
+          aria-label={`${routine.title}, ${formatLongDate(date, today)}`}
           aria-checked={status === 'checked'}
           disabled={!canCheck}
           haptic="impact"
-          onPress={() => setCheck(routineId, date, status !== 'checked')}
+          onPress={() => setCheck(routine.id, date, status !== 'checked')}
           style={styles.day}
         >
           <Text
@@ -53,13 +56,13 @@ export function WeekRings({ title, days, color }: WeekRingsProps) {
               ? 'Today'
               : formatWeekdayName(getWeekday(date), 'short')}
           </Text>
-          <View style={[styles.ring, ringStyles[status]]}>
+          <View style={[styles.ring, ringStyles[DAY_MARKS[status]]]}>
             {status === 'checked' ? (
               <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
             ) : (
               <Text
                 variant="detail"
-                tone={status === 'off' ? 'muted' : 'text'}
+                tone={DAY_MARKS[status] === 'off' ? 'muted' : 'text'}
                 maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               >
                 {getDayOfMonth(date)}

@@ -32,8 +32,13 @@ export async function loadStartPartitions(
   if (corruptNames.length > 0) return partitionStore.load(() => true);
 
   const routineIds = listRoutineIdsSince(joinRecords(partitions), addDays(today, -DAYS_PER_WEEK));
-  const checkNames = new Set(routineIds.map((id) => getPartitionName('routine_checks', id)));
-  return partitionStore.load((name) => checkNames.has(name) || isNeeded(name));
+  const logNames = new Set(
+    routineIds.flatMap((id) => [
+      getPartitionName('routine_checks', id),
+      getPartitionName('routine_days', id),
+    ]),
+  );
+  return partitionStore.load((name) => logNames.has(name) || isNeeded(name));
 }
 
 /** The routines that had not ended before `date`. */

@@ -6,7 +6,6 @@ import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals
 import type { DeletionCounts } from '@domain/goals/deletion';
 import type { Id } from '@domain/records/ids';
 import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
-import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import { getActiveRange } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
@@ -20,8 +19,6 @@ const groupTodosByGoal = weakMapMemoize((todos: readonly Todo[]) =>
   groupBy(todos, (todo) => todo.goal_id),
 );
 
-const getDraftLog = weakMapMemoize(buildRoutineLog);
-
 // Cheaper than a `RoutineLog`, which sorts its checks.
 const countActiveChecks = weakMapMemoize(
   (routine: Routine, goal: Goal, checks: readonly RoutineCheck[]) => {
@@ -32,13 +29,6 @@ const countActiveChecks = weakMapMemoize(
 
 function selectChecks(state: RootState, routine: Routine): readonly RoutineCheck[] {
   return selectBucketRows(state, 'routine_checks', routine.id);
-}
-
-/** The logs that the goal would have if the unsaved `draft` replaced it. */
-export function selectDraftLogs(state: RootState, draft: Goal): RoutineLog[] {
-  return selectGoalRoutines(state, draft.id).map((routine) =>
-    getDraftLog(routine, draft, selectChecks(state, routine)),
-  );
 }
 
 /** The checks that count towards the progress of `goals`. */

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { DateRange, LocalDate, WeekStart } from '@domain/dates/localDate';
+import { getPaceStatus, type PaceStatus } from '@domain/goals/pace';
 import { buildPaceSeries, type PacePoint } from '@domain/progress/paceSeries';
 import { getGoalProgress, type Progress } from '@domain/progress/progress';
 import type { Id } from '@domain/records/ids';
@@ -20,6 +21,8 @@ import type { RootState } from '../store';
 const getMemoizedProgress = weakMapMemoize(getGoalProgress);
 
 const getMemoizedPaceSeries = weakMapMemoize(buildPaceSeries);
+
+const getMemoizedPaceStatus = weakMapMemoize(getPaceStatus);
 
 const findCurrentStreak = weakMapMemoize(
   (logs: readonly RoutineLog[], today: LocalDate, weekStart: WeekStart) =>
@@ -42,6 +45,14 @@ const getCheckCounts = weakMapMemoize(
 
 export function selectGoalProgress(state: RootState, goalId: Id, today: LocalDate): Progress {
   return getMemoizedProgress(selectGoalLogs(state, goalId), today);
+}
+
+export function selectPaceStatus(
+  state: RootState,
+  goalId: Id,
+  today: LocalDate,
+): PaceStatus | null {
+  return getMemoizedPaceStatus(selectGoalLogs(state, goalId), today, selectWeekStart(state));
 }
 
 export function selectPaceSeries(

@@ -2,7 +2,14 @@ import { putRow } from '@domain/records/mutations';
 
 import { selectGoalProgress } from './progress';
 import { selectDayCompletion, selectRoutineLog } from './routines';
-import { buildCheck, buildGoal, buildRoutine, buildTodo } from '../../../test/support/rows';
+import {
+  buildBreak,
+  buildCheck,
+  buildGoal,
+  buildRoutine,
+  buildRoutineDay,
+  buildTodo,
+} from '../../../test/support/rows';
 import { commitMutations } from '../commitMutations';
 import { createAppStore } from '../store';
 
@@ -44,6 +51,20 @@ describe('after a check', () => {
 });
 
 describe('selectRoutineLog', () => {
+  test.each([
+    ['breaks', buildBreak({ routine_id: routine.id })],
+    ['routine_days', buildRoutineDay(routine, TODAY, { note: 'Windy' })],
+  ])('changes only for the routine of a new row in %s', (table, row) => {
+    const { before, after } = applyMutations(putRow(table, row));
+    const hasChanged = ({ id }) => selectRoutineLog(after, id) !== selectRoutineLog(before, id);
+    expect([routine, otherRoutine].map(hasChanged)).toEqual([true, false]);
+  });
+
+  test('joins a break without a routine to every routine', () => {
+    const { after } = applyMutations(putRow('breaks', buildBreak()));
+    expect(selectDayCompletion(after, TODAY, TODAY).totalCount).toBe(0);
+  });
+
   test('is undefined until the goal of the routine has been pulled', () => {
     const orphan = buildRoutine();
     const { after } = applyMutations(putRow('routines', orphan));

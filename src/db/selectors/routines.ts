@@ -4,7 +4,7 @@ import { groupBy, sumBy } from '@domain/collections';
 import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
-import type { Routine } from '@domain/records/types';
+import type { Break, Goal, Routine } from '@domain/records/types';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
 import type { RoutineEntry } from '@domain/routines/routineFilter';
@@ -17,7 +17,7 @@ import type { Bucket, Records } from '../buckets';
 import type { RootState } from '../store';
 
 /** The tables that a `RoutineLog` joins. */
-type LogTables = Pick<Records, 'routines' | 'goals' | 'routine_checks'>;
+type LogTables = Pick<Records, 'routines' | 'goals' | 'routine_checks' | 'breaks' | 'routine_days'>;
 
 const NO_ROUTINES: readonly Routine[] = [];
 
@@ -26,21 +26,59 @@ const getLogTables = weakMapMemoize(
     routines: Records['routines'],
     goals: Records['goals'],
     routine_checks: Records['routine_checks'],
-  ): LogTables => ({ routines, goals, routine_checks }),
+    breaks: Records['breaks'],
+    routine_days: Records['routine_days'],
+  ): LogTables => ({ routines, goals, routine_checks, breaks, routine_days }),
 );
 
 function selectLogTables({ records }: RootState): LogTables {
-  return getLogTables(records.routines, records.goals, records.routine_checks);
+  return getLogTables(
+    records.routines,
+    records.goals,
+    records.routine_checks,
+    records.breaks,
+    records.routine_days,
+  );
 }
 
-const getLog = weakMapMemoize(
-  (routine: Routine, goal: RoutineLog['goal'], checks: Bucket<'routine_checks'> | undefined) =>
-    buildRoutineLog(routine, goal, Object.values(checks ?? {})),
+const groupBreaksByRoutine = weakMapMemoize((breaks: Records['breaks']) =>
+  groupBy(Object.values(breaks[SINGLE_BUCKET] ?? {}), (row) => row.routine_id),
 );
+
+/** Returns the same array for the same rows, so that another routine's break invalidates nothing. */
+const internBreaks = weakMapMemoize((...rows: Break[]): readonly Break[] => rows);
+
+const listRoutineBreaks = weakMapMemoize((breaks: Records['breaks'], routineId: Id) => {
+  const groups = groupBreaksByRoutine(breaks);
+  return internBreaks(...(groups.get(null) ?? []), ...(groups.get(routineId) ?? []));
+});
+
+const getMemoizedLog = weakMapMemoize(
+  (
+    routine: Routine,
+    goal: Goal,
+    checks: Bucket<'routine_checks'> | undefined,
+    breaks: readonly Break[],
+    dayRows: Bucket<'routine_days'> | undefined,
+  ) =>
+    buildRoutineLog(
+      routine,
+      goal,
+      Object.values(checks ?? {}),
+      breaks,
+      Object.values(dayRows ?? {}),
+    ),
+);
+
+function getLog(tables: LogTables, routine: Routine, goal: Goal): RoutineLog {
+  const { id } = routine;
+  const breaks = listRoutineBreaks(tables.breaks, id);
+  return getMemoizedLog(routine, goal, tables.routine_checks[id], breaks, tables.routine_days[id]);
+}
 
 function findLog(tables: LogTables, routine: Routine): RoutineLog | undefined {
   const goal = tables.goals[SINGLE_BUCKET]?.[routine.goal_id];
-  return goal && getLog(routine, goal, tables.routine_checks[routine.id]);
+  return goal && getLog(tables, routine, goal);
 }
 
 /** Returns the same array for the same logs, so that a check elsewhere invalidates nothing. */
@@ -69,7 +107,7 @@ const listRoutinesInRange = weakMapMemoize(
     }),
 );
 
-/** Stable until the routine, its goal or its checks change. */
+/** Stable until the routine, its goal, or its checks, breaks or day rows change. */
 export function selectRoutineLog(state: RootState, routineId: Id): RoutineLog | undefined {
   const tables = selectLogTables(state);
   const routine = tables.routines[SINGLE_BUCKET]?.[routineId];
@@ -84,6 +122,14 @@ export function selectGoalRoutines(state: RootState, goalId: Id): readonly Routi
 /** In order of creation. Stable until one of these logs changes. */
 export function selectGoalLogs(state: RootState, goalId: Id): readonly RoutineLog[] {
   return listLogs(selectLogTables(state), selectGoalRoutines(state, goalId));
+}
+
+/** The logs that the goal would have if the unsaved `draft` replaced it. */
+export function selectDraftLogs(state: RootState, draft: Goal): readonly RoutineLog[] {
+  const tables = selectLogTables(state);
+  return internLogs(
+    ...selectGoalRoutines(state, draft.id).map((routine) => getLog(tables, routine, draft)),
+  );
 }
 
 /** The routines that apply on some day of `range`. The checks of the others are never read. */

@@ -1,0 +1,41 @@
+import { getBreakRange } from './breakRanges';
+import { isBreakDay, isCheckedOn, type RoutineLog } from './routineLog';
+import type { Instant } from '../dates/instant';
+import { addDays, type DateRange, type LocalDate } from '../dates/localDate';
+import { deriveUnusedId } from '../records/ids';
+import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import type { Break, RowInput } from '../records/types';
+import { buildRow } from '../records/validation';
+
+/** `fields` must be valid. Omit `routine_id` for every routine, and `end_date` for an open end. */
+export function startBreak(fields: RowInput<'breaks'>, now: Instant): Mutation[] {
+  return [putRow('breaks', buildRow('breaks', fields, now))];
+}
+
+/** Makes `today` the first day after the break. A break without a day before `today` is deleted. */
+export function endBreak(row: Break, today: LocalDate): Mutation[] {
+  const { start, end } = getBreakRange(row);
+  if (end < today) return [];
+  if (start >= today) return [deleteRow('breaks', row.id)];
+  return [updateRow('breaks', row.id, { end_date: addDays(today, -1) })];
+}
+
+/** A break for one routine, whose id derives from `range.start`, so that two devices make one. */
+export function skipDays(
+  { routine, breaks }: RoutineLog,
+  range: DateRange,
+  now: Instant,
+): Mutation[] {
+  // An earlier skip from the same date keeps its id after an edit moves it to other dates.
+  const id = deriveUnusedId(routine.id, `skip/${range.start}`, breaks);
+  return startBreak(
+    { id, routine_id: routine.id, start_date: range.start, end_date: range.end },
+    now,
+  );
+}
+
+/** Idempotent: returns no mutation if `date` is checked or is already a break day. */
+export function skipDay(log: RoutineLog, date: LocalDate, now: Instant): Mutation[] {
+  if (isCheckedOn(log, date) || isBreakDay(log, date)) return [];
+  return skipDays(log, { start: date, end: date }, now);
+}

@@ -1,0 +1,45 @@
+import { getExpectation, getPeriodTarget } from './expectation';
+import { getFrequencyOn, getPeriod } from './frequency';
+import { isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
+import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
+
+const SLIPPING_MISS_COUNT = 3;
+
+/** Looks back over rest days and breaks, but not into an earlier quota. */
+function hasMissedLastDueDays(log: RoutineLog, today: LocalDate): boolean {
+  let missCount = 0;
+  for (let date = addDays(today, -1); missCount < SLIPPING_MISS_COUNT; date = addDays(date, -1)) {
+    const expectation = getExpectation(log, date);
+    if (expectation === 'rest' || expectation === 'break') continue;
+    if (expectation !== 'check' || isCheckedOn(log, date)) return false;
+    missCount += 1;
+  }
+  return true;
+}
+
+/** True if the last whole period reached under half its target, and this one has no check. */
+function isQuotaSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart): boolean {
+  const frequency = getFrequencyOn(log.routine, today);
+  const period = getPeriod(frequency, today, weekStart);
+  const lastPeriod = getPeriod(frequency, addDays(period.start, -1), weekStart);
+  return (
+    lastPeriod.start >= log.activeRange.start &&
+    listCheckDates(log, period).length === 0 &&
+    listCheckDates(log, lastPeriod).length < getPeriodTarget(log, frequency, lastPeriod) / 2
+  );
+}
+
+/** False for a routine that is not in progress, or is on a break `today`. */
+export function isSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart): boolean {
+  if (log.goal.status !== 'active' || isCheckedOn(log, today)) return false;
+  switch (getExpectation(log, today)) {
+    case 'outside':
+    case 'break':
+      return false;
+    case 'quota':
+      return isQuotaSlipping(log, today, weekStart);
+    case 'check':
+    case 'rest':
+      return hasMissedLastDueDays(log, today);
+  }
+}
