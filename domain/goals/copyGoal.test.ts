@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { copyGoal } from './copyGoal';
+import { copyGoal, getNextCopyId } from './copyGoal';
 import { buildGoal, buildRoutine } from '../../test/support/rows';
 import { addDays } from '../dates/localDate';
 import { parseRow } from '../records/validation';
@@ -17,6 +17,18 @@ const listCopiedRoutines = (routines, target = copy) =>
   copyGoal(source, routines, target)
     .filter(({ table }) => table === 'routines')
     .map(({ row }) => row);
+
+describe('getNextCopyId', () => {
+  const firstId = getNextCopyId(source, [source]);
+
+  test('does not depend on unrelated goals', () => {
+    expect(getNextCopyId(source, [source, buildGoal()])).toBe(firstId);
+  });
+
+  test('differs from the id of an existing copy', () => {
+    expect(getNextCopyId(source, [source, buildGoal({ id: firstId })])).not.toBe(firstId);
+  });
+});
 
 describe('copyGoal', () => {
   test('writes to neither the source goal nor its routines', () => {

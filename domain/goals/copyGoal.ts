@@ -5,8 +5,8 @@ import {
   getLatestDate,
   type LocalDate,
 } from '../dates/localDate';
-import { deriveId } from '../records/ids';
-import { putRow, type Mutation } from '../records/mutations';
+import { deriveId, deriveUnusedId, type Id } from '../records/ids';
+import { insertRow, putRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
 import { restoreVision } from '../visions/archive';
 
@@ -32,11 +32,19 @@ function copyRoutine(routine: Routine, source: Goal, copy: Goal): Routine {
   };
 }
 
-/** Inserts `copy` with the `routines` of `source`, at their last frequency and moved to its dates. */
+/** Derived, so that devices that copy `source` offline write one goal. `goals` are all goals. */
+export function getNextCopyId(source: Goal, goals: readonly Goal[]): Id {
+  return deriveUnusedId(source.id, 'copy', goals);
+}
+
+/**
+ * Writes `copy`, whose id comes from `getNextCopyId`, with the `routines` of `source` at their last
+ * frequency and moved to its dates.
+ */
 export function copyGoal(source: Goal, routines: readonly Routine[], copy: Goal): Mutation[] {
   return [
     ...restoreVision(copy.vision_id),
     putRow('goals', copy),
-    ...routines.map((routine) => putRow('routines', copyRoutine(routine, source, copy))),
+    ...routines.map((routine) => insertRow('routines', copyRoutine(routine, source, copy))),
   ];
 }

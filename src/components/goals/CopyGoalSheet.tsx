@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { selectGoalRoutines } from '@/db/selectors/routines';
+import { selectRows } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
@@ -8,7 +10,7 @@ import { DateField } from '@/shared/components/fields/DateField';
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { Text } from '@/shared/components/Text';
-import { copyGoal } from '@domain/goals/copyGoal';
+import { copyGoal, getNextCopyId } from '@domain/goals/copyGoal';
 import { moveGoalDates } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
@@ -22,10 +24,21 @@ type CopyGoalSheetProps = { goal: Goal; onClose: () => void };
 export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
   const today = useToday();
   const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id));
+  const goals = useAppSelector((state) => selectRows(state, 'goals'));
+  const [copyId] = useState(() => getNextCopyId(goal, goals));
+  const { vision_id, title, target_amount, start_amount, unit, measure } = goal;
   const form = useRecordForm({
     table: 'goals',
-    initialValues: { vision_id: goal.vision_id, title: goal.title, ...moveGoalDates(goal, today) },
-    buildMutations: (copy) => copyGoal(goal, routines, copy),
+    initialValues: {
+      vision_id,
+      title,
+      target_amount,
+      start_amount,
+      unit,
+      measure,
+      ...moveGoalDates(goal, today),
+    },
+    buildMutations: (copy) => copyGoal(goal, routines, { ...copy, id: copyId }),
   });
 
   return (
@@ -33,7 +46,7 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
       title="Go again"
       form={form}
       saveLabel="Start new goal"
-      onSaved={(copy) => router.push(`/goals/${copy.id}`)}
+      onSaved={() => router.push(`/goals/${copyId}`)}
       onClose={onClose}
     >
       <Text variant="subtitle" tone="secondary">
