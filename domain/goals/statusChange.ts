@@ -67,8 +67,11 @@ export function listStatusEffects(
 ): Mutation[] {
   if (!isCompleted(after)) return restoreVision(after.vision_id);
   if (after.completed_on === before.completed_on) return [];
+  if (isCompleted(before)) return alignCompletionInstant(after, now);
   return [
     ...alignCompletionInstant(after, now),
-    ...(isCompleted(before) ? [] : applyTodoAction(openTodos, todoAction, now)),
+    ...applyTodoAction(openTodos, todoAction, now),
+    // Otherwise a vision whose `archived` this goal overrode would leave Plan with it.
+    ...restoreVision(after.vision_id),
   ];
 }

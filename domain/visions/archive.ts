@@ -4,6 +4,14 @@ import { formatCount } from '../text/text';
 
 type ArchiveResult = { ok: true; mutations: Mutation[] } | { ok: false; message: string };
 
+/** An active goal overrides `archived`. Two devices can produce that state between them. */
+export function isVisionArchived(vision: Vision, goals: readonly Goal[]): boolean {
+  return (
+    vision.archived &&
+    !goals.some((goal) => goal.vision_id === vision.id && goal.status === 'active')
+  );
+}
+
 /** Refuses while any of the vision's `goals` is active. `message` is written for users. */
 export function archiveVision(vision: Vision, goals: readonly Goal[]): ArchiveResult {
   const activeCount = goals.filter((goal) => goal.status === 'active').length;

@@ -13,7 +13,7 @@ import { Notice } from '@/shared/components/Notice';
 import { TextButton } from '@/shared/components/TextButton';
 import type { Mutation } from '@domain/records/mutations';
 import type { Vision } from '@domain/records/types';
-import { archiveVision, restoreVision } from '@domain/visions/archive';
+import { archiveVision, isVisionArchived, restoreVision } from '@domain/visions/archive';
 
 type VisionActionsProps = {
   vision: Vision;
@@ -49,7 +49,7 @@ export function VisionActions({ vision, isDirty, onDone }: VisionActionsProps) {
     <>
       {archiveError !== null && <Notice message={archiveError} />}
       <View style={styles.actions}>
-        {vision.archived ? (
+        {isVisionArchived(vision, goals) ? (
           <TextButton
             label="Restore vision"
             icon={ArchiveArrowUp}

@@ -4,22 +4,30 @@ import type { LocalDate } from '@domain/dates/localDate';
 import { getVisionTrailShare } from '@domain/goals/pace';
 import type { Id } from '@domain/records/ids';
 import { compareStrings } from '@domain/text/text';
+import { isVisionArchived } from '@domain/visions/archive';
 
 import type { RootState } from '../store';
-import { selectVisionGoals } from './goals';
+import { selectActiveGoals, selectVisionGoals } from './goals';
 import { selectGoalProgress } from './progress';
 import { selectRows } from './rows';
 
-/** In order of creation, with the archived visions last. */
+/** In order of creation, with the archived visions last. `archived` follows `isVisionArchived`. */
 export const selectVisions = createSelector(
   (state: RootState) => selectRows(state, 'visions'),
-  (visions) =>
-    [...visions].sort(
-      (left, right) =>
-        Number(left.archived) - Number(right.archived) ||
-        compareStrings(left.created_at, right.created_at) ||
-        compareStrings(left.title, right.title),
-    ),
+  selectActiveGoals,
+  (visions, goals) =>
+    visions
+      .map((vision) =>
+        vision.archived && !isVisionArchived(vision, goals)
+          ? { ...vision, archived: false }
+          : vision,
+      )
+      .sort(
+        (left, right) =>
+          Number(left.archived) - Number(right.archived) ||
+          compareStrings(left.created_at, right.created_at) ||
+          compareStrings(left.title, right.title),
+      ),
 );
 
 /** The visions on Today and Plan. */
