@@ -4,7 +4,7 @@ import { formatCount } from '../text/text';
 
 const DEFAULT_MONTH_COUNT = 3;
 
-type GoalDates = Pick<Goal, 'start_date' | 'deadline'>;
+export type GoalDates = Pick<Goal, 'start_date' | 'deadline'>;
 
 /** True from the day after the deadline. A passed deadline never changes the goal's status. */
 export function isGoalOverdue(goal: Goal, today: LocalDate): boolean {

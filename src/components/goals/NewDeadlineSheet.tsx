@@ -1,3 +1,4 @@
+import { useOfferRoutineMoves } from '@/hooks/goals/useOfferRoutineMoves';
 import { useCommit } from '@/hooks/useCommit';
 import { useToday } from '@/shared/clock';
 import { DateSheet } from '@/shared/components/pickers/DateSheet';
@@ -14,9 +15,12 @@ type NewDeadlineSheetProps = { goal: Goal; onClose: () => void };
 export function NewDeadlineSheet({ goal, onClose }: NewDeadlineSheetProps) {
   const today = useToday();
   const commit = useCommit();
+  const offerRoutineMoves = useOfferRoutineMoves();
 
-  function moveDeadline(deadline: LocalDate) {
-    commit([updateRow('goals', goal.id, { deadline })], {
+  async function moveDeadline(deadline: LocalDate) {
+    const routineMutations = await offerRoutineMoves(goal.id, { ...goal, deadline });
+    if (routineMutations === null) return;
+    commit([updateRow('goals', goal.id, { deadline }), ...routineMutations], {
       undoMessage: `Deadline moved to ${formatShortDate(deadline, today)}`,
     });
   }

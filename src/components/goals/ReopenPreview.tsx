@@ -54,7 +54,9 @@ export function ReopenPreview({ goal }: ReopenPreviewProps) {
         />
       ) : (
         <Text variant="subtitle" tone="secondary">
-          It returns to Plan, with no routines to resume.
+          {routines.some((routine) => routine.end_date === goal.deadline)
+            ? 'It returns to Plan. With a new deadline, its routines can carry on.'
+            : 'It returns to Plan, with no routines to resume.'}
         </Text>
       )}
       <ArchivedVisionNotice goalId={goal.id} />

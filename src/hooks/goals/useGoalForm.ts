@@ -9,6 +9,7 @@ import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 
+import { useOfferRoutineMoves } from './useOfferRoutineMoves';
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 
@@ -30,6 +31,7 @@ const STATUS_CHANGE_MESSAGES: Record<GoalStatus, string> = {
 export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValues>) {
   const store = useAppStore();
   const today = useToday();
+  const offerRoutineMoves = useOfferRoutineMoves();
   const [initialGoal] = useState(goal);
   const [todoAction, setTodoAction] = useState<OpenTodoAction>('keep');
 
@@ -46,11 +48,18 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
       closing_note: goal?.closing_note ?? '',
       ...overrides,
     },
-    buildMutations: (after, mutation) => {
+    buildMutations: async (after, mutation) => {
       if (!initialGoal) return [mutation];
+      const hasNewDates =
+        after.start_date !== initialGoal.start_date || after.deadline !== initialGoal.deadline;
+      const routineMutations =
+        hasNewDates && after.status === 'active' ? await offerRoutineMoves(after.id, after) : [];
+      if (routineMutations === null) return null;
+
       const openTodos = selectOpenGoalTodos(store.getState(), after.id);
       return [
         mutation,
+        ...routineMutations,
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
       ];
     },

@@ -1,0 +1,65 @@
+import { selectGoalLogs } from '@/db/selectors/routines';
+import { getNow, useToday } from '@/shared/clock';
+import { useDialog } from '@/shared/components/dialog/DialogProvider';
+import { formatShortDate } from '@/shared/format';
+import { MAX_DATE, type LocalDate } from '@domain/dates/localDate';
+import type { GoalDates } from '@domain/goals/deadline';
+import { listRoutineMoves, moveRoutines, type RoutineMove } from '@domain/goals/routineMoves';
+import type { Id } from '@domain/records/ids';
+import type { Mutation } from '@domain/records/mutations';
+import { formatCount, pluralizeNoun } from '@domain/text/text';
+
+import { useAppStore } from '../store';
+
+const MAX_NAMED_ROUTINE_COUNT = 3;
+
+function isExtension({ log: { routine }, dates }: RoutineMove): boolean {
+  return (
+    dates.start_date === routine.start_date &&
+    (dates.end_date ?? MAX_DATE) > (routine.end_date ?? MAX_DATE)
+  );
+}
+
+function describeMove({ log: { routine }, dates }: RoutineMove, today: LocalDate): string {
+  const { start_date: start, end_date: end } = dates;
+  const from = start === routine.start_date ? '' : ` from ${formatShortDate(start, today)}`;
+  const until = end && end !== routine.end_date ? ` until ${formatShortDate(end, today)}` : '';
+  return `“${routine.title}” would run${from}${until}.`;
+}
+
+function describeMoves(moves: readonly RoutineMove[], today: LocalDate): string {
+  const sentences = moves
+    .slice(0, MAX_NAMED_ROUTINE_COUNT)
+    .map((move) => describeMove(move, today));
+  const unnamedCount = moves.length - MAX_NAMED_ROUTINE_COUNT;
+  if (unnamedCount > 0) sentences.push(`${formatCount(unnamedCount, 'other')} would follow too.`);
+  if (moves.some(({ gap }) => gap)) sentences.push('The days in between count as a break.');
+  return sentences.join(' ');
+}
+
+/**
+ * The returned function asks whether a goal's routines should follow its unsaved `dates`, if any
+ * can. It resolves to the mutations to commit with the goal's own, or to null on cancel.
+ */
+export function useOfferRoutineMoves() {
+  const store = useAppStore();
+  const today = useToday();
+  const { choose } = useDialog();
+
+  return async (goalId: Id, dates: GoalDates): Promise<Mutation[] | null> => {
+    const moves = listRoutineMoves(selectGoalLogs(store.getState(), goalId), dates, today);
+    if (moves.length === 0) return [];
+
+    const verb = moves.every(isExtension) ? 'Extend' : 'Move';
+    const noun = pluralizeNoun(moves.length, 'routine');
+    const acceptedMoves = await choose({
+      title: `${verb} its ${noun} too?`,
+      message: describeMoves(moves, today),
+      options: [
+        { value: moves, label: `${verb} ${noun}` },
+        { value: [], label: 'Only the goal' },
+      ],
+    });
+    return acceptedMoves && moveRoutines(acceptedMoves, getNow());
+  };
+}
