@@ -1,4 +1,4 @@
-import { Migrator, type Kysely, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 
 import type { Database } from './Database';
 import * as initial from './migrations/0001_initial';
@@ -10,12 +10,29 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002_planning_tables': planningTables,
 };
 
+/** The schema on the search path that holds the tables, or in which they will be created. */
+export async function findSchemaName(db: Kysely<Database>): Promise<string> {
+  const existingSchema = sql`(
+    SELECT nspname FROM pg_class JOIN pg_namespace ON pg_namespace.oid = relnamespace
+    WHERE pg_class.oid = to_regclass('tombstones')
+  )`;
+  const { name } = await db
+    .selectNoFrom(sql<string | null>`coalesce(${existingSchema}, current_schema())`.as('name'))
+    .executeTakeFirstOrThrow();
+  if (name === null) throw new Error('search_path names no existing schema');
+  return name;
+}
+
 /**
  * Runs the pending migrations in one transaction under an advisory lock, so concurrent starts
  * migrate once. Throws, and changes nothing, if the database has a migration from a newer server.
  */
-export async function migrateDatabase(db: Kysely<Database>): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+export async function migrateDatabase(db: Kysely<Database>, schemaName: string): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    migrationTableSchema: schemaName,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }

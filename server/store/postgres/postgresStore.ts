@@ -1,57 +1,51 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { DatabaseError, Pool } from 'pg';
+import { DatabaseError, type Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import { createAccountRecords } from './accountRecords';
 import { createAccountStore } from './accountStore';
 import type { Database } from './Database';
-import { migrateDatabase } from './migrate';
+import { findSchemaName, migrateDatabase } from './migrate';
+import {
+  createPool,
+  createRequestPool,
+  DEFAULT_TIMEOUTS,
+  runWithTimeout,
+  type DatabaseTimeouts,
+} from './pool';
 import { getFieldColumns, type FieldColumns } from './recordSql';
 import { runTransaction } from './transaction';
 import { InvalidDataError, type RetentionCutoffs, type Store } from '../Store';
-
-const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5_000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** SQLSTATE classes 22 (data exception) and 23 (integrity constraint violation). */
 const INVALID_DATA_CODE = /^2[23]/;
 
 /** Connects to `databaseUrl` and runs pending migrations. Rejects if either fails. */
-export async function openPostgresStore(databaseUrl: string): Promise<Store> {
-  const pool = createPool(databaseUrl);
-  const db = new Kysely<Database>({ dialect: new PostgresDialect({ pool }) });
-  try {
-    await migrateDatabase(db);
-    return createStore(pool, db, getFieldColumns(await db.introspection.getTables()));
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
+export async function openPostgresStore(
+  databaseUrl: string,
+  timeouts = DEFAULT_TIMEOUTS,
+): Promise<Store> {
+  // A migration may take longer than any request, so it has its own pool.
+  const migrationPool = createPool(databaseUrl, timeouts);
+  const columns = await prepareSchema(createKysely(migrationPool)).finally(() =>
+    migrationPool.end(),
+  );
+  return createStore(createRequestPool(databaseUrl, timeouts), columns, timeouts);
 }
 
-function createPool(databaseUrl: string): Pool {
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    // The planner overestimates the sync statements; compiling one takes longer than running it.
-    options: '-c jit=off',
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
-
-  // A lost connection emits 'error', which would end the process without a listener. The pool
-  // replaces the connection, and a query that was using it rejects and is logged by its request.
-  const ignoreError = () => {};
-  pool.on('error', ignoreError);
-  pool.on('connect', (client) => client.on('error', ignoreError));
-  return pool;
+function createKysely(pool: Pool): Kysely<Database> {
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
-function createStore(pool: Pool, db: Kysely<Database>, columns: FieldColumns): Store {
+async function prepareSchema(db: Kysely<Database>): Promise<FieldColumns> {
+  const schemaName = await findSchemaName(db);
+  await migrateDatabase(db, schemaName);
+  const tables = await db.introspection.getTables();
+  return getFieldColumns(tables.filter(({ schema }) => schema === schemaName));
+}
+
+function createStore(pool: Pool, columns: FieldColumns, timeouts: DatabaseTimeouts): Store {
+  const db = createKysely(pool);
   return {
     accounts: createAccountStore(pool, db, columns),
 
@@ -76,11 +70,9 @@ function createStore(pool: Pool, db: Kysely<Database>, columns: FieldColumns): S
 
     deleteExpired: (cutoffs) => deleteExpired(db, cutoffs),
 
-    async ping() {
-      await pool.query('SELECT');
-    },
+    ping: () => runWithTimeout(pool, 'SELECT', timeouts.roundTripMs),
 
-    close: () => db.destroy(),
+    close: () => pool.end(),
   };
 }
 
