@@ -31,6 +31,10 @@ test.each([
   ['SMTP_URL', '127.0.0.1:25'],
   ['MAIL_FROM', 'Waylight'],
   ['TRUST_PROXY', 'nginx'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['TRUST_PROXY', 'loopback, ::/0'],
+  ['TRUST_PROXY', '192.0.2.0/33'],
+  ['TRUST_PROXY', 'loopback,'],
 ])('%s=%s is refused', (name, value) => {
   expect(() => readSettings({ ...environment, [name]: value })).toThrow(`${name} is not valid`);
 });

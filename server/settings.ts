@@ -34,7 +34,10 @@ const MAX_PORT = 65_535;
 /** Names of address ranges that Fastify's `trustProxy` accepts. */
 const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
-const proxySchema = z.union([z.enum(PRIVATE_RANGES), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+/** A /0 range would let any client choose its own address, and Fastify throws on it. */
+const proxySchema = z
+  .union([z.enum(PRIVATE_RANGES), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .check(z.refine((proxy) => !proxy.endsWith('/0')));
 
 function describeExpected(expected: string) {
   return (issue: { input: unknown }) =>
@@ -68,7 +71,9 @@ const environmentSchema = z.object({
     (value) => /^smtps?:\/\/./.test(value) && URL.canParse(value),
   ),
   MAIL_FROM: createVariable("the sender's e-mail address", (value) => /.@./.test(value)),
-  TRUST_PROXY: z.optional(createVariable("true, or the proxies' addresses", isProxyList)),
+  TRUST_PROXY: z.optional(
+    createVariable("true, or the proxies' addresses or ranges other than /0", isProxyList),
+  ),
 });
 
 function listTransportProblems({

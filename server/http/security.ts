@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { API_PATHS } from '@domain/sync/protocol';
 
@@ -31,13 +31,33 @@ const SECURITY_HEADERS = {
   'x-frame-options': 'DENY',
 };
 
+/** `192.0.2.1:443` or `[2001:db8::1]:443`, as some proxies report an address. */
+const ADDRESS_WITH_PORT = /^(?:([\d.]+)|\[(.+)\])(?::\d+)?$/;
+
+/** Each proxy appends to a forwarding header, so its first value describes the client. */
+function listHeaderValues(request: FastifyRequest, name: string): string[] {
+  return String(request.headers[name] ?? '').match(/[^,\s]+/g) ?? [];
+}
+
+/** With its port, an address would match no trusted proxy, and get a throttle of its own. */
+function removeForwardedPorts(request: FastifyRequest): void {
+  request.raw.headers['x-forwarded-for'] = listHeaderValues(request, 'x-forwarded-for')
+    .map((address) => address.replace(ADDRESS_WITH_PORT, '$1$2'))
+    .join();
+}
+
+/** Refuses what a proxy received without TLS. A load balancer may probe health that way. */
+function requireHttps(request: FastifyRequest): void {
+  const [protocol = 'https'] = listHeaderValues(request, 'x-forwarded-proto');
+  if (protocol.toLowerCase() !== 'https' && request.routeOptions.url !== API_PATHS.health) {
+    throw new ApiError('https_required');
+  }
+}
+
 export function registerSecurity(app: FastifyInstance): void {
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(SECURITY_HEADERS);
-
-    // Refuses what a proxy received without TLS. A load balancer may probe health that way.
-    if (request.headers['x-forwarded-proto'] === 'http' && request.url !== API_PATHS.health) {
-      throw new ApiError('https_required');
-    }
+    removeForwardedPorts(request);
+    requireHttps(request);
   });
 }
