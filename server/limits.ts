@@ -1,3 +1,4 @@
+import type { QueueLimits } from './http/requestQueue';
 import type { PageLimits, RateLimit } from './store/Store';
 
 const SECONDS_PER_MINUTE = 60;
@@ -15,6 +16,8 @@ export type ThrottleLimits = Record<'address' | 'pair' | 'account', RateLimit>;
 export type Limits = {
   account: { maxRows: number; maxBytes: number };
   page: PageLimits;
+  /** One account's concurrent requests on one instance. A device sends one at a time. */
+  queue: QueueLimits;
   throttles: Record<ThrottledAction, ThrottleLimits>;
 };
 
@@ -34,6 +37,7 @@ function buildThrottleLimits(
 export const DEFAULT_LIMITS: Limits = {
   account: { maxRows: 750_000, maxBytes: 1024 * BYTES_PER_MIB },
   page: { maxRows: 5_000, maxBytes: 2 * BYTES_PER_MIB },
+  queue: { maxActive: 2, maxLength: 32 },
   throttles: {
     signUp: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),
     signIn: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),
