@@ -1,36 +1,51 @@
-import { collectReplacedKeys, findRegularOccurrence } from './occurrences';
-import { listFollowingExceptions, toException, type EditScope, type EventTarget } from './target';
-import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
-import type { CalendarEvent } from '../records/types';
-import { endRuleBefore } from '../recurrence/expand';
+import { flattenSeries } from './flatten';
+import { findFirstOccurrence } from './occurrences';
+import { setCancelled } from './overrides';
+import { placeException } from './placeExceptions';
+import type { Slot } from './schedule';
+import {
+  diffSeries,
+  getRange,
+  putOverride,
+  resolveSeries,
+  type Series,
+  type SeriesException,
+} from './series';
+import { findFollowingSlot, type EditScope, type EventTarget } from './target';
+import type { LocalDate } from '../dates/localDate';
+import { deleteRow, type Mutation } from '../records/mutations';
 
-function hasOccurrences(series: CalendarEvent, exceptions: readonly CalendarEvent[]): boolean {
-  return (
-    exceptions.some((exception) => !exception.cancelled) ||
-    findRegularOccurrence(series, collectReplacedKeys(exceptions), series.date) !== null
-  );
+/** Cancels the slots from `from` on. An exception goes by `isRemoved`, wherever its slot is. */
+export function truncateSeries(
+  series: Series,
+  from: Slot | null,
+  isRemoved: (exception: SeriesException) => boolean,
+): Series {
+  const keepsSlot = (originalDate: LocalDate) => !from || originalDate < from.originalDate;
+  const ranges = series.ranges.filter((range) => keepsSlot(range.original_date));
+  if (from) ranges.push(setCancelled(getRange(series, from), true));
+  const truncated = resolveSeries(series.root, ranges);
+
+  const exceptions = series.exceptions.flatMap((exception) => {
+    const { row, event } = exception;
+    if (keepsSlot(row.original_date)) {
+      return isRemoved(exception) && !row.cancelled ? setCancelled(row, true) : row;
+    }
+    return row.cancelled || isRemoved(exception) ? [] : placeException(truncated, row, null, event);
+  });
+  return resolveSeries(series.root, [...ranges, ...exceptions]);
 }
 
 /** A series that would be left without occurrences is deleted whole. */
 export function deleteEvent(target: EventTarget, scope: EditScope): Mutation[] {
-  const { root, exceptions, originalDate, draft } = target;
-  const rootDeletion = [deleteRow('events', root.id)];
-  if (root.rrule === null || scope === 'all') return rootDeletion;
+  const rootDeletion = [deleteRow('events', target.draft.id)];
+  if (!target.series || scope === 'all') return rootDeletion;
 
-  if (scope === 'this') {
-    const cancellation = toException({ ...draft, cancelled: true }, root.id, originalDate);
-    const remaining = [...exceptions.filter(({ id }) => id !== cancellation.id), cancellation];
-    return hasOccurrences(root, remaining) ? [putRow('events', cancellation)] : rootDeletion;
-  }
-
-  const rrule = endRuleBefore(root.rrule, originalDate);
-  const following = listFollowingExceptions(target);
-  const remaining = exceptions.filter((exception) => !following.includes(exception));
-  if (originalDate <= root.date || !hasOccurrences({ ...root, rrule }, remaining)) {
-    return rootDeletion;
-  }
-  return [
-    updateRow('events', root.id, { rrule }),
-    ...following.map(({ id }) => deleteRow('events', id)),
-  ];
+  const { series, exception, draft } = target;
+  const remaining =
+    scope === 'this'
+      ? putOverride(series, setCancelled(exception.row, true))
+      : truncateSeries(series, findFollowingSlot(target), ({ event }) => event.date >= draft.date);
+  const isEmpty = findFirstOccurrence(flattenSeries(remaining)) === undefined;
+  return isEmpty ? rootDeletion : diffSeries(series, remaining);
 }

@@ -1,12 +1,15 @@
-import { setStartDate } from './target';
+import { getEventValues, setStartDate, type EventValues } from './overrides';
+import { getMovedRule, getRuleChanges } from './ruleChanges';
+import type { EventTarget } from './target';
 import { getDefaultTimes } from './timing';
 import type { LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
 import type { CalendarEvent } from '../records/types';
 import { moveRule } from '../recurrence/choices';
+import { getRuleEnd, setRuleEnd } from '../recurrence/rule';
 
 /** What the editor holds. The schema drops the times or the last day according to `all_day`. */
-export type EventFields = NonNullable<CalendarEvent['inherited']> & Pick<CalendarEvent, 'rrule'>;
+export type EventFields = EventValues & Pick<CalendarEvent, 'rrule'>;
 
 export function createEventFields(date: LocalDate, today: LocalDate, now: LocalTime): EventFields {
   return {
@@ -29,19 +32,37 @@ export function createEventFields(date: LocalDate, today: LocalDate, now: LocalT
 export function getLatestReminder(events: readonly CalendarEvent[]): number | null {
   let latest: CalendarEvent | undefined;
   for (const event of events) {
-    if (!event.all_day && (!latest || event.created_at > latest.created_at)) latest = event;
+    if (event.all_day || event.series_id !== null) continue;
+    if (!latest || event.created_at > latest.created_at) latest = event;
   }
   return latest?.remind_min ?? null;
 }
 
 /** An all-day event gets default times, which appear if "All day" is switched off. */
 export function getEventFields(event: CalendarEvent): EventFields {
-  const { id, created_at, updated_at, series_id, original_date, cancelled, ...fields } = event;
+  const fields = { ...getEventValues(event), rrule: event.rrule };
   return event.all_day ? { ...fields, ...getDefaultTimes(null) } : fields;
 }
 
-/** The last day and the repeat follow the start date. */
-export function moveEventFields(fields: EventFields, date: LocalDate): EventFields {
-  const rrule = fields.rrule && moveRule(fields.rrule, fields.date, date);
-  return { ...setStartDate(fields, date), rrule };
+function moveFieldsRule(fields: EventFields, date: LocalDate, target?: EventTarget): string | null {
+  if (fields.rrule === null) return null;
+  const chosenRule = moveRule(fields.rrule, fields.date, date);
+  const seriesRule = target?.series && getMovedRule(target, date);
+  if (!target?.series || !seriesRule) return chosenRule;
+
+  const { changesPattern, changesEnd } = getRuleChanges(target, fields.rrule, fields.date);
+  const end = getRuleEnd(changesEnd ? chosenRule : seriesRule);
+  return setRuleEnd(changesPattern ? chosenRule : seriesRule, end);
+}
+
+/**
+ * The last day and the repeat follow the start date. While they are unedited, the weekdays and the
+ * end are those that the series of `target` would have after the move.
+ */
+export function moveEventFields<Fields extends EventFields>(
+  fields: Fields,
+  date: LocalDate,
+  target?: EventTarget,
+): Fields {
+  return { ...setStartDate(fields, date), rrule: moveFieldsRule(fields, date, target) };
 }

@@ -3,8 +3,8 @@ import {
   listOccurrences,
   listRepresentativeOccurrences,
 } from './occurrences';
-import { toException } from './target';
 import { buildEvent } from '../../test/support/rows';
+import { buildException } from '../../test/support/SeriesCalendar';
 
 const FEBRUARY = { start: '2027-02-01', end: '2027-02-28' };
 const series = buildEvent({ title: 'Choir', date: '2027-01-04', rrule: 'FREQ=WEEKLY' });
@@ -24,7 +24,7 @@ describe('listOccurrences', () => {
   });
 
   test('omits a cancelled occurrence', () => {
-    const cancellation = toException({ ...series, cancelled: true }, series.id, '2027-02-08');
+    const cancellation = buildException(series, '2027-02-08', { cancelled: true });
     expect(getDates(listOccurrences([series, cancellation], FEBRUARY))).toEqual([
       '2027-02-01',
       '2027-02-15',
@@ -33,8 +33,8 @@ describe('listOccurrences', () => {
   });
 
   test('follows occurrences that moved into and out of the range', () => {
-    const movedIn = toException({ ...series, date: '2027-02-02' }, series.id, '2027-01-25');
-    const movedOut = toException({ ...series, date: '2027-03-02' }, series.id, '2027-02-22');
+    const movedIn = buildException(series, '2027-01-25', { date: '2027-02-02' });
+    const movedOut = buildException(series, '2027-02-22', { date: '2027-03-02' });
     expect(getDates(listOccurrences([series, movedIn, movedOut], FEBRUARY))).toEqual([
       '2027-02-01',
       '2027-02-02',
@@ -69,7 +69,7 @@ describe('listRepresentativeOccurrences', () => {
   test('lists what is coming, then the past from latest to earliest', () => {
     const dates = ['2027-01-01', '2027-02-01', '2027-02-03', '2027-03-01'];
     const events = dates.map((date) => buildEvent({ date }));
-    expect(getDates(listRepresentativeOccurrences(events, '2027-02-03'))).toEqual([
+    expect(getDates(listRepresentativeOccurrences(events, '2027-02-03', 'event'))).toEqual([
       '2027-02-03',
       '2027-03-01',
       '2027-02-01',
@@ -78,14 +78,16 @@ describe('listRepresentativeOccurrences', () => {
   });
 
   test('lists a series at its next occurrence that is not cancelled', () => {
-    const cancellation = toException({ ...series, cancelled: true }, series.id, '2027-02-08');
-    expect(getDates(listRepresentativeOccurrences([series, cancellation], '2027-02-03'))).toEqual([
-      '2027-02-15',
-    ]);
+    const cancellation = buildException(series, '2027-02-08', { cancelled: true });
+    expect(
+      getDates(listRepresentativeOccurrences([series, cancellation], '2027-02-03', 'event')),
+    ).toEqual(['2027-02-15']);
   });
 
   test('lists an ended series at its first occurrence', () => {
     const ended = { ...series, rrule: 'FREQ=WEEKLY;COUNT=2' };
-    expect(getDates(listRepresentativeOccurrences([ended], '2027-02-03'))).toEqual(['2027-01-04']);
+    expect(getDates(listRepresentativeOccurrences([ended], '2027-02-03', 'event'))).toEqual([
+      '2027-01-04',
+    ]);
   });
 });

@@ -1,23 +1,25 @@
+import { flattenEvents } from './flatten';
+import { countExtraDays } from './overrides';
+import { groupBy } from '../collections';
 import {
   addDays,
   getEarliestDate,
   getLatestDate,
   listDates,
-  toEpochDay,
   type DateRange,
   type LocalDate,
 } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { CalendarEvent } from '../records/types';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../recurrence/expand';
-import { omitRedundantExceptions } from '../search/matching';
+import { getFoldedText } from '../search/matching';
 import { compareStrings } from '../text/text';
 
 /** One appearance of an event on the calendar. */
 export type Occurrence = {
   /** Unique, and unchanged when an exception replaces the occurrence. */
   key: string;
-  /** The row that holds the details: a single event, a series, or an exception. */
+  /** The flat row that holds the details: a single event, a part of a series, or an exception. */
   event: CalendarEvent;
   date: LocalDate;
   /** Equals `date` unless the event spans days. */
@@ -27,13 +29,8 @@ export type Occurrence = {
 /** Bounds the work for a series whose long occurrences overlap each other. */
 const MAX_LOOKBACK_DAYS = 366;
 
-function getSeriesKey(seriesId: Id, originalDate: LocalDate | null): string {
-  return `${seriesId}/${originalDate}`;
-}
-
-/** The number of days from the first date of `event` to its last. */
-export function countExtraDays({ date, end_date }: Pick<CalendarEvent, 'date' | 'end_date'>) {
-  return end_date === null ? 0 : toEpochDay(end_date) - toEpochDay(date);
+export function getSlotKey(partId: Id, slotDate: LocalDate | null): string {
+  return `${partId}/${slotDate}`;
 }
 
 /** How long before a date an occurrence that covers it can start. */
@@ -44,9 +41,9 @@ function countLookbackDays(series: CalendarEvent): number {
 export function createOccurrence(event: CalendarEvent, date = event.date): Occurrence {
   const lastDate = event.end_date === null ? date : addDays(date, countExtraDays(event));
   if (event.series_id !== null) {
-    return { key: getSeriesKey(event.series_id, event.original_date), event, date, lastDate };
+    return { key: getSlotKey(event.series_id, event.original_date), event, date, lastDate };
   }
-  const key = event.rrule === null ? event.id : getSeriesKey(event.id, date);
+  const key = event.rrule === null ? event.id : getSlotKey(event.id, date);
   return { key, event, date, lastDate };
 }
 
@@ -62,22 +59,24 @@ export function compareOccurrences(left: Occurrence, right: Occurrence): number 
 }
 
 /** The keys of the occurrences that the exceptions among `events` replace or cancel. */
-export function collectReplacedKeys(events: readonly CalendarEvent[]): Set<string> {
+function collectReplacedKeys(events: readonly CalendarEvent[]): Set<string> {
   return new Set(
     events.flatMap(({ series_id, original_date }) =>
-      series_id === null ? [] : getSeriesKey(series_id, original_date),
+      series_id === null ? [] : getSlotKey(series_id, original_date),
     ),
   );
 }
 
-/** The sorted occurrences that touch `range`. `events` must hold each series' exceptions. */
+/** The sorted occurrences that touch `range`. `events` must hold each series' overrides. */
 export function listOccurrences(events: readonly CalendarEvent[], range: DateRange): Occurrence[] {
-  const replacedKeys = collectReplacedKeys(events);
+  const rows = flattenEvents(events).flat();
+  const replacedKeys = collectReplacedKeys(rows);
 
   function expandEvent(event: CalendarEvent): Occurrence[] {
     if (event.cancelled || event.date > range.end) return [];
-    if (event.rrule === null || event.series_id !== null) {
-      return (event.end_date ?? event.date) < range.start ? [] : [createOccurrence(event)];
+    if (event.rrule === null) {
+      const occurrence = createOccurrence(event);
+      return occurrence.lastDate < range.start ? [] : [occurrence];
     }
     const start = addDays(range.start, -countLookbackDays(event));
     return listOccurrenceDates(event.rrule, event.date, { start, end: range.end })
@@ -85,7 +84,7 @@ export function listOccurrences(events: readonly CalendarEvent[], range: DateRan
       .filter(({ key }) => !replacedKeys.has(key));
   }
 
-  return events.flatMap(expandEvent).sort(compareOccurrences);
+  return rows.flatMap(expandEvent).sort(compareOccurrences);
 }
 
 /** Lists each occurrence under every date of `range` that it covers, in the given order. */
@@ -104,46 +103,83 @@ export function groupOccurrencesByDate(
 }
 
 /** The first occurrence of `event` that ends on or after `from` and has no exception. */
-export function findRegularOccurrence(
+function findRegularOccurrence(
   event: CalendarEvent,
   replacedKeys: ReadonlySet<string>,
   from: LocalDate,
 ): Occurrence | null {
   if (event.rrule === null) {
-    return (event.end_date ?? event.date) < from ? null : createOccurrence(event);
+    const occurrence = createOccurrence(event);
+    return occurrence.lastDate < from ? null : occurrence;
   }
   let date: LocalDate | null = addDays(from, -countLookbackDays(event) - 1);
   do {
     date = findNextOccurrenceDate(event.rrule, event.date, date);
-  } while (date !== null && replacedKeys.has(getSeriesKey(event.id, date)));
+  } while (date !== null && replacedKeys.has(getSlotKey(event.id, date)));
   return date === null ? null : createOccurrence(event, date);
 }
 
-/** The occurrence that represents `event` in a list: its next one, or else its first. */
-export function getRepresentativeOccurrence(
-  event: CalendarEvent,
-  replacedKeys: ReadonlySet<string>,
+/** The first occurrence of the flat `rows` that ends on or after `from`, if `from` is given. */
+export function findFirstOccurrence(
+  rows: readonly CalendarEvent[],
+  from: LocalDate | null = null,
+  replacedKeys: ReadonlySet<string> = collectReplacedKeys(rows),
+): Occurrence | undefined {
+  return rows
+    .filter((row) => !row.cancelled)
+    .flatMap((row) => findRegularOccurrence(row, replacedKeys, from ?? row.date) ?? [])
+    .sort(compareOccurrences)[0];
+}
+
+/** A list has one entry for each event, and a search has one for each distinct text of an event. */
+type Granularity = 'event' | 'text';
+
+function splitIntoEntries(rows: readonly CalendarEvent[], granularity: Granularity) {
+  if (granularity === 'event' || rows.length === 1) return [rows];
+  const visibleRows = rows.filter((row) => !row.cancelled);
+  return [...groupBy(visibleRows, getFoldedText).values()];
+}
+
+/** For each entry that the flat `rows` of one event make: its next occurrence, or else its first. */
+export function listRepresentatives(
+  rows: readonly CalendarEvent[],
   today: LocalDate,
-): Occurrence {
-  return (
-    findRegularOccurrence(event, replacedKeys, today) ??
-    findRegularOccurrence(event, replacedKeys, event.date) ??
-    createOccurrence(event)
+  granularity: Granularity,
+): Occurrence[] {
+  const replacedKeys = collectReplacedKeys(rows);
+  return splitIntoEntries(rows, granularity).flatMap(
+    (entryRows) =>
+      findFirstOccurrence(entryRows, today, replacedKeys) ??
+      findFirstOccurrence(entryRows, null, replacedKeys) ??
+      [],
   );
 }
 
-/** One occurrence for each visible row: upcoming ones, soonest first, then the past, latest first. */
+/** The representatives of the stored rows `events`: what is coming, then the past, latest first. */
 export function listRepresentativeOccurrences(
   events: readonly CalendarEvent[],
   today: LocalDate,
+  granularity: Granularity,
 ): Occurrence[] {
-  const replacedKeys = collectReplacedKeys(events);
-  const occurrences = omitRedundantExceptions(events)
-    .filter((event) => !event.cancelled)
-    .map((event) => getRepresentativeOccurrence(event, replacedKeys, today))
+  const occurrences = flattenEvents(events)
+    .flatMap((rows) => listRepresentatives(rows, today, granularity))
     .sort(compareOccurrences);
   return [
     ...occurrences.filter(({ lastDate }) => lastDate >= today),
     ...occurrences.filter(({ lastDate }) => lastDate < today).reverse(),
   ];
+}
+
+/** One flat row for each of `listRepresentativeOccurrences`, whatever the date. */
+export function listEntryRows(
+  events: readonly CalendarEvent[],
+  granularity: Granularity,
+): CalendarEvent[] {
+  return flattenEvents(events).flatMap((rows) => {
+    if (rows.length === 1) return rows.filter((row) => !row.cancelled);
+    const replacedKeys = collectReplacedKeys(rows);
+    return splitIntoEntries(rows, granularity)
+      .filter((entryRows) => findFirstOccurrence(entryRows, null, replacedKeys))
+      .flatMap((entryRows) => entryRows.slice(0, 1));
+  });
 }

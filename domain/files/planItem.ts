@@ -12,14 +12,21 @@ export type ItemLabel = Pick<PlanItem, 'table' | 'title' | 'date' | 'schedule'>;
 export type RowIndex<Table extends TableName> = ReadonlyMap<Id, Row<Table>>;
 
 /** A file that leaves one of these empty does not clear what the user has added since. */
-const PRESERVED_FIELDS = ['note', 'location', 'remind_min', 'goal_id'];
+const PRESERVED_FIELDS = [
+  'note',
+  'location',
+  'remind_min',
+  'second_remind_min',
+  'color',
+  'goal_id',
+];
 
 /** Fields of one group change together, so one label stands for each group. */
 const FIELD_LABELS: Record<string, string> = {
   title: 'title',
-  date: 'date or time',
+  date: 'date or repeat',
+  start_time: 'time',
   due_date: 'date or repeat',
-  rrule: 'repeat',
   cancelled: 'set of dates',
   note: 'note',
   location: 'place',

@@ -1,5 +1,5 @@
 import { addImpliedParts, getPeriodIndex, listPeriodDays } from './periods';
-import { formatRule, parseRule } from './rule';
+import { formatRule, NO_END, parseRule } from './rule';
 import { fromEpochDay, toEpochDay, type LocalDate } from '../dates/localDate';
 
 /** The same series, written so that its days no longer depend on `start`. */
@@ -8,24 +8,32 @@ export function makeRuleExplicit(rrule: string, start: LocalDate): string {
   return rule ? formatRule(addImpliedParts(rule, toEpochDay(start))) : rrule;
 }
 
+/** Equal for two rules that select the same days, however they are written and whenever they end. */
+export function getPatternKey(rrule: string, start: LocalDate): string {
+  const parsedRule = parseRule(rrule);
+  if (!parsedRule) return rrule;
+  const rule = addImpliedParts(parsedRule, toEpochDay(start));
+  const byDay = [...rule.byDay].sort((left, right) => left.weekday - right.weekday);
+  return formatRule({ ...rule, ...NO_END, byDay, firstWeekday: 0 });
+}
+
 /**
  * Extends the pattern of the series that starts on `anchor` in both directions, and returns its
- * date nearest to `target`. Returns null if the pattern selects nothing around `target`.
+ * ascending dates in the period nearest to `target` and in the period on either side.
  */
-export function findNearestPatternDate(
+export function listPatternDatesNear(
   rrule: string,
   anchor: LocalDate,
   target: LocalDate,
-): LocalDate | null {
+): LocalDate[] {
   const parsedRule = parseRule(rrule);
-  if (!parsedRule) return null;
+  if (!parsedRule) return [];
 
-  const targetDay = toEpochDay(target);
   const rule = addImpliedParts(parsedRule, toEpochDay(anchor));
   const anchorIndex = getPeriodIndex(rule, toEpochDay(anchor));
-  const stepCount = Math.round((getPeriodIndex(rule, targetDay) - anchorIndex) / rule.interval);
-  const [nearestDay] = [stepCount + 1, stepCount, stepCount - 1]
+  const targetIndex = getPeriodIndex(rule, toEpochDay(target));
+  const stepCount = Math.round((targetIndex - anchorIndex) / rule.interval);
+  return [stepCount - 1, stepCount, stepCount + 1]
     .flatMap((steps) => listPeriodDays(rule, anchorIndex + steps * rule.interval))
-    .sort((left, right) => Math.abs(left - targetDay) - Math.abs(right - targetDay));
-  return nearestDay === undefined ? null : fromEpochDay(nearestDay);
+    .map(fromEpochDay);
 }

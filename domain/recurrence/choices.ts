@@ -1,4 +1,4 @@
-import { addImpliedParts } from './periods';
+import { getPatternKey } from './anchor';
 import { createRule, formatRule, parseRule, type RuleFrequency, type Rule } from './rule';
 import {
   countDaysInMonth,
@@ -7,7 +7,6 @@ import {
   getFirstWeekday,
   getMonthOfYear,
   getWeekday,
-  toEpochDay,
   type LocalDate,
   type Weekday,
   type WeekStart,
@@ -97,12 +96,6 @@ export function buildRule(choices: RepeatChoices, start: LocalDate, weekStart: W
   return formatRule(toRule(choices, start, getFirstWeekday(weekStart)));
 }
 
-function formatCanonicalRule(rule: Rule, start: LocalDate): string {
-  const explicitRule = addImpliedParts(rule, toEpochDay(start));
-  const byDay = [...explicitRule.byDay].sort((left, right) => left.weekday - right.weekday);
-  return formatRule({ ...explicitRule, byDay, firstWeekday: 0 });
-}
-
 /** The inverse of `buildRule`. Returns null for a rule that the picker cannot express. */
 export function parseChoices(rrule: string, start: LocalDate): RepeatChoices | null {
   const rule = parseRule(rrule);
@@ -110,10 +103,10 @@ export function parseChoices(rrule: string, start: LocalDate): RepeatChoices | n
 
   const { frequency, interval, until, count } = rule;
   const weekdays = frequency === 'WEEKLY' ? rule.byDay.map(({ weekday }) => weekday) : [];
-  const expected = formatCanonicalRule(rule, start);
+  const expected = getPatternKey(rrule, start);
   const choices = listDayPatterns(frequency, start)
     .map((dayPattern) => ({ frequency, interval, weekdays, dayPattern, until, count }))
-    .find((candidate) => formatCanonicalRule(toRule(candidate, start, 0), start) === expected);
+    .find((candidate) => getPatternKey(buildRule(candidate, start, 'sun'), start) === expected);
   return choices ?? null;
 }
 

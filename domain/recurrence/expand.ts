@@ -21,7 +21,11 @@ const MAX_UNMATCHED_DAYS = 41 * 366;
 const MAX_COUNTED_DAYS = 200 * 366;
 
 /** As in RFC 5545, `start` is always the first occurrence, and counts towards COUNT. */
-function* iterateDates(rrule: string, start: LocalDate, range: DateRange): Generator<LocalDate> {
+export function* iterateDates(
+  rrule: string,
+  start: LocalDate,
+  range: DateRange,
+): Generator<LocalDate> {
   if (isInRange(start, range)) yield start;
 
   const parsedRule = parseRule(rrule);
@@ -107,4 +111,9 @@ export function listNextOccurrenceDates(
     if (dates.length === limit) break;
   }
   return dates;
+}
+
+/** The number of occurrences of a rule that has an end. */
+export function countOccurrences(rrule: string, start: LocalDate): number {
+  return listOccurrenceDates(rrule, start, { start, end: MAX_DATE }).length;
 }

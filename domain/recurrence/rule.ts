@@ -153,3 +153,17 @@ export function formatRule(rule: Rule): string {
     .map(([name, value]) => `${name}=${value}`)
     .join(';');
 }
+
+export type RuleEnd = Pick<Rule, 'until' | 'count'>;
+
+export const NO_END: RuleEnd = { until: null, count: null };
+
+export function getRuleEnd(rrule: string): RuleEnd {
+  const { until, count } = parseRule(rrule) ?? NO_END;
+  return { until, count };
+}
+
+export function setRuleEnd(rrule: string, end: RuleEnd): string {
+  const rule = parseRule(rrule);
+  return rule ? formatRule({ ...rule, ...end }) : rrule;
+}

@@ -1,4 +1,3 @@
-import type { Id } from '../records/ids';
 import { foldText, matchesTerms } from '../text/search';
 
 /** The text fields that search reads. A row has only those of its own table. */
@@ -42,17 +41,4 @@ export function getFoldedText(row: SearchableRow): string {
 /** Whether every term occurs in some text field of `row`. */
 export function matchesRow(row: SearchableRow, terms: readonly string[]): boolean {
   return terms.length === 0 || matchesTerms(getFoldedText(row), terms);
-}
-
-/** Omits event exceptions that have the text of their series, which would repeat its match. */
-export function omitRedundantExceptions<
-  Item extends SearchableRow & { id: Id; series_id?: Id | null },
->(rows: readonly Item[]): Item[] {
-  const seriesIds = new Set(rows.map((row) => row.series_id));
-  const seriesTexts = new Map(
-    rows.filter(({ id }) => seriesIds.has(id)).map((row) => [row.id, getFoldedText(row)]),
-  );
-  return rows.filter(
-    (row) => !row.series_id || seriesTexts.get(row.series_id) !== getFoldedText(row),
-  );
 }

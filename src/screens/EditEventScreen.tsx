@@ -1,6 +1,5 @@
 import Copy from '@lucide/icons/icons/copy';
 import Trash from '@lucide/icons/icons/trash';
-import { dequal } from 'dequal/lite';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -16,14 +15,13 @@ import { NotFound } from '@/shared/components/NotFound';
 import { TextButton } from '@/shared/components/TextButton';
 import { goBack } from '@/shared/navigation';
 import { getEventFields } from '@domain/events/eventFields';
-import { createOccurrence } from '@domain/events/occurrences';
-import type { EventTarget } from '@domain/events/target';
+import { getOccurrenceRowId, type EventTarget } from '@domain/events/target';
 
 export function EditEventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
   const date = useDateParam() ?? today;
-  const storedTarget = useAppSelector((state) => selectEventTarget(state, id, date), dequal);
+  const storedTarget = useAppSelector((state) => selectEventTarget(state, id, date));
 
   // The editor keeps the first version that it sees, whatever is pulled or deleted afterwards.
   const [target, setTarget] = useState(storedTarget);
@@ -35,12 +33,12 @@ export function EditEventScreen() {
 type TargetEditorProps = { target: EventTarget };
 
 function TargetEditor({ target }: TargetEditorProps) {
-  const { root, originalDate, draft } = target;
+  const { draft } = target;
   const form = useEventForm(getEventFields(draft), target);
-  const { deleteOccurrence } = useEventActions();
+  const { deleteTarget } = useEventActions();
 
   async function deleteAndLeave() {
-    if (!(await deleteOccurrence(root.id, originalDate))) return;
+    if (!(await deleteTarget(target))) return;
     form.allowLeaving();
     goBack(`/calendar?date=${draft.date}`);
   }
@@ -49,7 +47,7 @@ function TargetEditor({ target }: TargetEditorProps) {
     <EventEditor
       title="Edit event"
       form={form}
-      occurrenceKey={createOccurrence(root, originalDate).key}
+      target={target}
       trailing={
         <IconButton icon={Trash} label="Delete event" tone="danger" onPress={deleteAndLeave} />
       }
@@ -57,7 +55,9 @@ function TargetEditor({ target }: TargetEditorProps) {
       <TextButton
         label="Duplicate"
         icon={Copy}
-        onPress={() => router.replace(`/events/new?copyOf=${root.id}&date=${originalDate}`)}
+        onPress={() =>
+          router.replace(`/events/new?copyOf=${getOccurrenceRowId(target)}&date=${draft.date}`)
+        }
       />
     </EventEditor>
   );

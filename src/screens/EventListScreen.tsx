@@ -2,18 +2,20 @@ import { router } from 'expo-router';
 
 import { EventRow } from '@/components/events/EventRow';
 import { RecordList } from '@/components/info/RecordList';
-import { selectEventList } from '@/db/selectors/events';
+import { selectEventList, selectSearchableOccurrences } from '@/db/selectors/events';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 
 export function EventListScreen() {
   const today = useToday();
   const occurrences = useAppSelector((state) => selectEventList(state, today));
+  const searchableItems = useAppSelector((state) => selectSearchableOccurrences(state, today));
 
   return (
     <RecordList
       title="Events"
       items={occurrences}
+      searchableItems={searchableItems}
       getRow={({ event }) => event}
       getSectionKey={({ lastDate }) => (lastDate >= today ? 'Coming up' : 'Past')}
       renderItem={(occurrence, terms) => <EventRow occurrence={occurrence} terms={terms} />}

@@ -1,4 +1,5 @@
 import { groupBy } from '../../collections';
+import { flattenEvents } from '../../events/flatten';
 import { deriveId, type Id } from '../../records/ids';
 import { deleteRow } from '../../records/mutations';
 import type { CalendarEvent } from '../../records/types';
@@ -22,6 +23,8 @@ import { createZones, toZone, type Zones } from './times';
 type EventContext = ImportContext & {
   zones: Zones;
   existingRows: RowIndex<'events'>;
+  /** The rows that importing the account's own export would give. */
+  exportedRows: RowIndex<'events'>;
   exceptionsBySeries: ReadonlyMap<Id | null, readonly CalendarEvent[]>;
 };
 
@@ -85,6 +88,24 @@ function listObsoleteIds(id: Id, rows: readonly EventInput[], context: EventCont
   );
 }
 
+function indexExportedRows(events: readonly CalendarEvent[]): RowIndex<'events'> {
+  const rows = flattenEvents(events)
+    .flat()
+    .map((row) =>
+      row.series_id && row.original_date
+        ? { ...row, id: deriveId(row.series_id, row.original_date) }
+        : row,
+    );
+  return indexRows<'events'>(rows);
+}
+
+/** Whether the export writes the row `id` with other dates than it stores, as after a series move. */
+function isReshapedByExport(id: Id, { existingRows, exceptionsBySeries }: EventContext): boolean {
+  const row = existingRows.get(id);
+  const hasRanges = exceptionsBySeries.get(id)?.some((override) => override.this_and_following);
+  return Boolean(row?.series_id ?? row?.original_schedule ?? hasRanges);
+}
+
 function planEvent(group: EventGroup, context: EventContext): PlanItem {
   const { zones, existingRows, today } = context;
   const adaptations: Adaptations = new Set();
@@ -113,9 +134,23 @@ function planEvent(group: EventGroup, context: EventContext): PlanItem {
     endTime: mainRow.end_time,
     rrule: mainRow.rrule,
   };
-  // A cancelled occurrence has no content that could differ.
-  const inputs = rows.filter((row) => !(row.cancelled && existingRows.get(row.id)?.cancelled));
-  const item = planItem({ ...label, date: mainRow.date, schedule }, inputs, adaptations, context);
+  const planAgainst = (knownRows: RowIndex<'events'>) =>
+    planItem(
+      { ...label, date: mainRow.date, schedule },
+      // A cancelled occurrence has no content that could differ.
+      rows.filter((row) => !(row.cancelled && knownRows.get(row.id)?.cancelled)),
+      adaptations,
+      { ...context, existingRows: knownRows },
+    );
+  if (id === group.key) {
+    const exportedItem = planAgainst(context.exportedRows);
+    if (exportedItem.outcome === 'unchanged') return exportedItem;
+    if (isReshapedByExport(id, context)) {
+      return skipItem(label, 'Its series has been changed here, so it stays as it is.');
+    }
+  }
+
+  const item = planAgainst(existingRows);
   if (item.outcome !== 'changed' || id === group.key) return item;
 
   const deletions = listObsoleteIds(id, rows, context).map((rowId) => deleteRow('events', rowId));
@@ -146,6 +181,7 @@ export function* planCalendar(text: string, context: ImportContext): Task<Import
     ...context,
     zones,
     existingRows: indexRows<'events'>(context.rows.events),
+    exportedRows: indexExportedRows(context.rows.events),
     exceptionsBySeries: groupBy(context.rows.events, (event) => event.series_id),
   };
   const groups = groupEvents(components.get('vevent') ?? []);

@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 import { groupBy } from '../../collections';
 import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../../dates/localDate';
 import type { LocalTime } from '../../dates/localTime';
+import { flattenEvents } from '../../events/flatten';
 import type { CalendarEvent } from '../../records/types';
 import { compareStrings } from '../../text/text';
 import { mapItems, type Task } from '../task';
@@ -66,12 +67,9 @@ function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): 
 }
 
 function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[]): string[] {
-  const overrides = exceptions.filter(({ cancelled }) => !cancelled);
-  // An override outlives the rule of its series as an event of its own.
-  if (event.rrule === null) {
-    return [event, ...overrides].map((row) => writeEvent({ ...row, series_id: null }, []));
-  }
+  if (event.rrule === null) return [writeEvent(event, [])];
 
+  const overrides = exceptions.filter(({ cancelled }) => !cancelled);
   const buildReference = (name: string, exception: CalendarEvent) =>
     buildTimeProperty(name, exception.original_date ?? exception.date, event.start_time);
   const exclusions = exceptions
@@ -85,10 +83,14 @@ function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[])
   ];
 }
 
+/** Each part of a series is written as a series of its own, since few readers support RANGE. */
 export function* writeCalendar(events: readonly CalendarEvent[]): Task<string> {
-  const sorted = [...events].sort((left, right) => compareStrings(left.date, right.date));
+  const sorted = flattenEvents(events)
+    .flat()
+    .sort((left, right) => compareStrings(left.date, right.date));
   const bySeries = groupBy(sorted, (event) => event.series_id);
-  const blocks = yield* mapItems(bySeries.get(null) ?? [], (event) =>
+  const roots = (bySeries.get(null) ?? []).filter(({ cancelled }) => !cancelled);
+  const blocks = yield* mapItems(roots, (event) =>
     writeSeries(event, bySeries.get(event.id) ?? []),
   );
   return [...HEADER, ...blocks.flat(), 'END:VCALENDAR', ''].join('\r\n');

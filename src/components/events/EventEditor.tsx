@@ -5,7 +5,9 @@ import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TextField } from '@/shared/components/fields/TextField';
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { formatTime } from '@/shared/format';
+import { listNextDates } from '@domain/events/editEvent';
 import type { EventFields } from '@domain/events/eventFields';
+import { canRepeat, getOccurrenceKey, type EventTarget } from '@domain/events/target';
 import { ALL_DAY_START } from '@domain/events/timing';
 import { MAX_LOCATION_LENGTH } from '@domain/records/constants';
 import { MAX_TEXT_LENGTH } from '@domain/text/text';
@@ -19,14 +21,14 @@ type EventEditorProps = {
   title: string;
   form: RecordForm<EventFields>;
   /** The occurrence being edited. A new event has none. */
-  occurrenceKey?: string;
+  target?: EventTarget;
   /** A button at the end of the title bar. */
   trailing?: ReactNode;
   /** Actions below the fields. */
   children?: ReactNode;
 };
 
-export function EventEditor({ title, form, occurrenceKey, trailing, children }: EventEditorProps) {
+export function EventEditor({ title, form, target, trailing, children }: EventEditorProps) {
   const { values } = form;
   return (
     <EditorScreen
@@ -38,12 +40,24 @@ export function EventEditor({ title, form, occurrenceKey, trailing, children }: 
     >
       <TitleField
         placeholder="What’s happening?"
-        autoFocus={occurrenceKey === undefined}
+        autoFocus={target === undefined}
         {...form.getFieldProps('title')}
       />
-      <EventTimingFields form={form} />
-      {!values.all_day && <OverlapNotice event={values} ownKey={occurrenceKey} />}
-      <RepeatField startDate={values.date} {...form.getFieldProps('rrule')} />
+      <EventTimingFields form={form} target={target} />
+      {!values.all_day && (
+        <OverlapNotice event={values} ownKey={target && getOccurrenceKey(target)} />
+      )}
+      {(!target || canRepeat(target)) && (
+        <RepeatField
+          startDate={values.date}
+          listNextDates={
+            target?.series
+              ? (rrule, date, limit) => listNextDates(target, rrule, date, limit)
+              : undefined
+          }
+          {...form.getFieldProps('rrule')}
+        />
+      )}
       <ReminderField
         isAllDay={values.all_day}
         hint={values.all_day ? `Counted back from ${formatTime(ALL_DAY_START)}.` : undefined}

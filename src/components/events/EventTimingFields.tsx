@@ -14,6 +14,7 @@ import {
   type LocalTime,
 } from '@domain/dates/localTime';
 import { moveEventFields, type EventFields } from '@domain/events/eventFields';
+import type { EventTarget } from '@domain/events/target';
 import { getFollowingEndTime } from '@domain/events/timing';
 import { formatCount } from '@domain/text/text';
 
@@ -35,9 +36,9 @@ function listLastDayShortcuts(date: LocalDate) {
   }));
 }
 
-type EventTimingFieldsProps = { form: RecordForm<EventFields> };
+type EventTimingFieldsProps = { form: RecordForm<EventFields>; target?: EventTarget };
 
-export function EventTimingFields({ form }: EventTimingFieldsProps) {
+export function EventTimingFields({ form, target }: EventTimingFieldsProps) {
   const { values } = form;
 
   function changeStartTime(startTime: LocalTime) {
@@ -49,7 +50,7 @@ export function EventTimingFields({ form }: EventTimingFieldsProps) {
       <DateField
         label="Date"
         {...form.getFieldProps('date')}
-        onChange={(date: LocalDate) => form.setFields(moveEventFields(values, date))}
+        onChange={(date: LocalDate) => form.setFields(moveEventFields(values, date, target))}
       />
       <SwitchField label="All day" {...form.getFieldProps('all_day')} style={styles.switch} />
       {values.all_day ? (

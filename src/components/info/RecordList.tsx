@@ -20,6 +20,8 @@ import { NoMatches } from '../search/NoMatches';
 type RecordListProps<Item> = {
   title: string;
   items: readonly Item[];
+  /** What a search filters. Defaults to `items`. */
+  searchableItems?: readonly Item[];
   getRow: (item: Item) => SearchableRow & { id: Id };
   getSectionKey: (item: Item) => string;
   /** Defaults to the section's key. */
@@ -34,6 +36,7 @@ type RecordListProps<Item> = {
 export function RecordList<Item>({
   title,
   items,
+  searchableItems = items,
   getRow,
   getSectionKey,
   getSectionTitle = String,
@@ -45,7 +48,8 @@ export function RecordList<Item>({
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const terms = parseSearchTerms(deferredQuery);
-  const matches = items.filter((item) => matchesRow(getRow(item), terms));
+  const matches =
+    terms.length === 0 ? items : searchableItems.filter((item) => matchesRow(getRow(item), terms));
   const sections = Array.from(groupBy(matches, getSectionKey), ([key, sectionItems]) => ({
     key,
     heading: { title: getSectionTitle(key) },
@@ -90,6 +94,6 @@ export function RecordList<Item>({
 
 function describeCount(matchCount: number, totalCount: number): string | undefined {
   if (totalCount === 0) return undefined;
-  const total = formatNumber(totalCount);
-  return matchCount === totalCount ? `${total} in all` : `${formatNumber(matchCount)} of ${total}`;
+  const count = formatNumber(matchCount);
+  return matchCount >= totalCount ? `${count} in all` : `${count} of ${formatNumber(totalCount)}`;
 }

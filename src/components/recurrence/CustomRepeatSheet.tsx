@@ -20,13 +20,14 @@ import {
 import { FREQUENCIES, MAX_INTERVAL } from '@domain/recurrence/rule';
 import { formatCount } from '@domain/text/text';
 
-import { describeNextDates } from './describeNextDates';
+import { describeNextDates, type ListNextDates } from './describeNextDates';
 
 const FREQUENCY_OPTIONS = FREQUENCIES.map((value) => ({ value, label: FREQUENCY_LABELS[value] }));
 
 type CustomRepeatSheetProps = {
   initialChoices: RepeatChoices;
   startDate: LocalDate;
+  listNextDates?: ListNextDates;
   onSelect: (rrule: string) => void;
   onClose: () => void;
 };
@@ -34,6 +35,7 @@ type CustomRepeatSheetProps = {
 export function CustomRepeatSheet({
   initialChoices,
   startDate,
+  listNextDates,
   onSelect,
   onClose,
 }: CustomRepeatSheetProps) {
@@ -90,7 +92,7 @@ export function CustomRepeatSheet({
       )}
       <Notice
         icon={Repeat}
-        message={`${describeRule(rrule, startDate)}\n${describeNextDates(rrule, startDate, today)}`}
+        message={`${describeRule(rrule, startDate)}\n${describeNextDates(rrule, startDate, today, listNextDates)}`}
       />
     </Sheet>
   );

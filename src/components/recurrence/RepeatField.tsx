@@ -12,7 +12,7 @@ import { describeRule } from '@domain/recurrence/describe';
 import { parseRule } from '@domain/recurrence/rule';
 
 import { CustomRepeatSheet } from './CustomRepeatSheet';
-import { describeNextDates } from './describeNextDates';
+import { describeNextDates, type ListNextDates } from './describeNextDates';
 import { RepeatEndField } from './RepeatEndField';
 
 const NO_REPEAT_LABEL = 'Does not repeat';
@@ -22,6 +22,8 @@ type RepeatFieldProps = Partial<FieldProps> & {
   value: string | null;
   onChange: (value: string | null) => void;
   startDate: LocalDate;
+  /** The previewed dates, where `startDate` is not the start of a plain series. */
+  listNextDates?: ListNextDates;
 };
 
 /** The repeat and, once there is one, its end. Without a `hint`, it previews the next dates. */
@@ -31,6 +33,7 @@ export function RepeatField({
   value,
   onChange,
   startDate,
+  listNextDates,
   ...field
 }: RepeatFieldProps) {
   const today = useToday();
@@ -65,7 +68,9 @@ export function RepeatField({
       <PickerButton
         {...field}
         label={label}
-        hint={hint ?? (value ? describeNextDates(value, startDate, today) : undefined)}
+        hint={
+          hint ?? (value ? describeNextDates(value, startDate, today, listNextDates) : undefined)
+        }
         icon={Repeat}
         text={description}
         placeholder={NO_REPEAT_LABEL}
@@ -81,6 +86,7 @@ export function RepeatField({
               createChoices(rule?.frequency ?? 'WEEKLY', ends)
             }
             startDate={startDate}
+            listNextDates={listNextDates}
             onSelect={onChange}
             onClose={closeSheet}
           />

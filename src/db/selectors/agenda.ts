@@ -4,7 +4,7 @@ import { groupAgendaDays, searchAgenda } from '@domain/calendar/agenda';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import type { RootState } from '../store';
-import { selectOccurrences, selectRepresentativeOccurrences } from './events';
+import { selectOccurrences, selectSearchableOccurrences } from './events';
 import { selectActiveGoals } from './goals';
 import { selectOpenTodos } from './todos';
 
@@ -24,7 +24,7 @@ export const selectAgenda = createSelector(
 
 /** Searches all time. A series appears once, at its next occurrence. */
 export const selectAgendaMatches = createSelector(
-  selectRepresentativeOccurrences,
+  selectSearchableOccurrences,
   selectOpenTodos,
   (state: RootState) => selectActiveGoals(state),
   (_: RootState, today: LocalDate) => today,

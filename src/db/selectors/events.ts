@@ -12,11 +12,13 @@ import {
 import {
   compareOccurrences,
   groupOccurrencesByDate,
+  listEntryRows,
   listOccurrences,
   listRepresentativeOccurrences,
   type Occurrence,
 } from '@domain/events/occurrences';
-import { resolveTarget, type EventTarget } from '@domain/events/target';
+import type { Series } from '@domain/events/series';
+import { findEventTarget, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
 import { MULTI_DATE_EVENTS_BUCKET } from '@domain/records/registry';
 import type { CalendarEvent } from '@domain/records/types';
@@ -62,53 +64,48 @@ export function selectOccurrences(state: RootState, range: DateRange): readonly 
   return expandRange(state.records.events, range.start, range.end);
 }
 
-/** A series is listed and counted once, without its exceptions. */
-function isListed(event: CalendarEvent): boolean {
-  return event.series_id === null && !event.cancelled;
-}
-
 const listRepresentatives = weakMapMemoize(listRepresentativeOccurrences);
-
-/** One occurrence for each event, series and changed occurrence, for search. */
-export function selectRepresentativeOccurrences(
-  state: RootState,
-  today: LocalDate,
-): readonly Occurrence[] {
-  return listRepresentatives(selectRows(state, 'events'), today);
-}
-
-const filterListed = weakMapMemoize((occurrences: readonly Occurrence[]) =>
-  occurrences.filter(({ event }) => isListed(event)),
-);
 
 /** Every event and series once: what is coming, soonest first, then the past, latest first. */
 export function selectEventList(state: RootState, today: LocalDate): readonly Occurrence[] {
-  return filterListed(selectRepresentativeOccurrences(state, today));
+  return listRepresentatives(selectRows(state, 'events'), today, 'event');
 }
 
-const countListed = weakMapMemoize((events: Events) => events.filter(isListed).length);
+/** As `selectEventList`, but a series appears once for each distinct text of its occurrences. */
+export function selectSearchableOccurrences(
+  state: RootState,
+  today: LocalDate,
+): readonly Occurrence[] {
+  return listRepresentatives(selectRows(state, 'events'), today, 'text');
+}
 
-/** The length of `selectEventList`, without expanding or sorting. */
+const countListed = weakMapMemoize((events: Events) => listEntryRows(events, 'event').length);
+
+/** The length of `selectEventList`, without sorting. */
 export function selectEventCount(state: RootState): number {
   return sumBy(Object.keys(state.records.events), (bucketKey) =>
     countListed(selectBucketRows(state, 'events', bucketKey)),
   );
 }
 
-/** The occurrence of the row `id` on or after `date`. Builds a new object on every call. */
+const findTarget = weakMapMemoize(
+  (event: CalendarEvent, multiDateEvents: Events, date: LocalDate) =>
+    findEventTarget(event.rrule || event.series_id ? multiDateEvents : [event], event.id, date),
+);
+
+/** The occurrence of the row `id` on `date`, or else the one that lists show. */
 export function selectEventTarget(
   state: RootState,
   id: Id,
   date: LocalDate,
 ): EventTarget | undefined {
   const event = selectRow(state, 'events', id);
-  if (!event) return undefined;
+  return event && findTarget(event, selectMultiDateEvents(state), date);
+}
 
-  // An exception whose series stopped repeating on another device is edited as a single event.
-  const series = selectRow(state, 'events', event.series_id);
-  const root = series?.rrule ? series : event;
-  const exceptions = selectMultiDateEvents(state).filter((row) => row.series_id === root.id);
-  return resolveTarget(root, exceptions, event.original_date ?? date);
+/** The series of `target` as it is now, or null if it was deleted or no longer repeats. */
+export function selectCurrentSeries(state: RootState, { draft }: EventTarget): Series | null {
+  return selectEventTarget(state, draft.id, draft.date)?.series ?? null;
 }
 
 export function selectHasEvents(state: RootState): boolean {

@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { Row } from '@domain/records/types';
-import { getFoldedText, omitRedundantExceptions } from '@domain/search/matching';
+import { listEntryRows } from '@domain/events/occurrences';
+import type { CalendarEvent, Row } from '@domain/records/types';
+import { getFoldedText } from '@domain/search/matching';
 import { matchesTerms } from '@domain/text/search';
 import { compareStrings } from '@domain/text/text';
 
@@ -25,10 +26,14 @@ function getSortKey(row: Row<ListedTable>): string {
   return 'done_at' in row && row.done_at !== null ? row.done_at : row.created_at;
 }
 
+function listSearchableRows(bucket: Bucket<ListedTable>, table: ListedTable): Row<ListedTable>[] {
+  const rows = Object.values(bucket);
+  return table === 'events' ? listEntryRows(rows as CalendarEvent[], 'text') : rows;
+}
+
 /** The searchable rows of one bucket, newest first. */
 const indexBucket = weakMapMemoize((bucket: Bucket<ListedTable>, table: ListedTable) =>
-  omitRedundantExceptions(Object.values(bucket))
-    .filter((row) => !('cancelled' in row && row.cancelled))
+  listSearchableRows(bucket, table)
     .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
     .map((row) => ({ table, row, foldedText: getFoldedText(row) }) as IndexEntry),
 );

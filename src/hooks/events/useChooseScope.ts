@@ -7,22 +7,24 @@ const SCOPE_LABELS: Record<EditScope, string> = {
   all: 'All events',
 };
 
-const QUESTIONS = {
-  edit: { title: 'Change a repeating event', message: 'Which ones should change?' },
-  delete: { title: 'Delete a repeating event', message: 'Which ones should go?' },
-};
+function getEditMessage(scopes: readonly EditScope[]): string {
+  if (scopes.length === 0)
+    return 'This date and this repeat can’t change together. Try one at a time.';
+  return scopes.every((scope) => scope === 'this')
+    ? 'The others can’t follow it to that day, so only this one can change.'
+    : 'Which ones should change?';
+}
 
-/** Returns a function that asks only if there is a choice, and resolves to null on Cancel. */
+/** Returns a function that asks for one of `scopes`, and resolves to null on Cancel. */
 export function useChooseScope() {
   const { choose } = useDialog();
 
-  return async (
-    action: keyof typeof QUESTIONS,
-    scopes: readonly EditScope[],
-  ): Promise<EditScope | null> => {
-    if (scopes.length <= 1) return scopes[0] ?? null;
+  return (action: 'edit' | 'delete', scopes: readonly EditScope[]): Promise<EditScope | null> => {
     const isDestructive = action === 'delete';
-    const options = scopes.map((value) => ({ value, label: SCOPE_LABELS[value], isDestructive }));
-    return choose({ ...QUESTIONS[action], options });
+    return choose({
+      title: isDestructive ? 'Delete a repeating event' : 'Change a repeating event',
+      message: isDestructive ? 'Which ones should go?' : getEditMessage(scopes),
+      options: scopes.map((value) => ({ value, label: SCOPE_LABELS[value], isDestructive })),
+    });
   };
 }

@@ -1,17 +1,17 @@
-import { selectEventTarget } from '@/db/selectors/events';
+import { selectCurrentSeries, selectEventTarget } from '@/db/selectors/events';
 import { useToday } from '@/shared/clock';
 import { formatWeekdayDate } from '@/shared/format';
 import type { LocalDate } from '@domain/dates/localDate';
 import { deleteEvent } from '@domain/events/deleteEvent';
 import { moveEvent } from '@domain/events/editEvent';
-import { listScopes } from '@domain/events/target';
+import { listScopes, rebaseTarget, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
 import { useChooseScope } from './useChooseScope';
 
-/** Actions on the occurrence of the row `id` on `date`. Each offers Undo. */
+/** Actions on one occurrence, named by its `event.id` and its `date`. Each offers Undo. */
 export function useEventActions() {
   const store = useAppStore();
   const commit = useCommit();
@@ -19,23 +19,28 @@ export function useEventActions() {
   const today = useToday();
 
   /** Asks for the scope if the event repeats. Resolves to false if the user cancels. */
-  async function deleteOccurrence(id: Id, date: LocalDate): Promise<boolean> {
-    const target = selectEventTarget(store.getState(), id, date);
-    if (!target) return true;
-    const scope = await chooseScope('delete', listScopes(target));
+  async function deleteTarget(target: EventTarget): Promise<boolean> {
+    const scope = target.series ? await chooseScope('delete', listScopes(target)) : 'this';
     if (scope === null) return false;
 
-    const isOne = scope === 'this' || target.root.rrule === null;
-    commit(deleteEvent(target, scope), { undoMessage: isOne ? 'Event deleted' : 'Events deleted' });
+    const series = selectCurrentSeries(store.getState(), target);
+    const current = target.series && series ? rebaseTarget(target, series) : target;
+    const undoMessage = scope === 'this' ? 'Event deleted' : 'Events deleted';
+    commit(deleteEvent(current, scope), { undoMessage });
     return true;
+  }
+
+  async function deleteOccurrence(id: Id, date: LocalDate): Promise<void> {
+    const target = selectEventTarget(store.getState(), id, date);
+    if (target) await deleteTarget(target);
   }
 
   function moveOccurrence(id: Id, date: LocalDate, nextDate: LocalDate): void {
     const target = selectEventTarget(store.getState(), id, date);
     if (!target) return;
     const undoMessage = `Moved to ${formatWeekdayDate(nextDate, today)}`;
-    commit(moveEvent(target, nextDate), { undoMessage });
+    commit(moveEvent(target, nextDate, 'this'), { undoMessage });
   }
 
-  return { deleteOccurrence, moveOccurrence };
+  return { deleteTarget, deleteOccurrence, moveOccurrence };
 }

@@ -1,41 +1,87 @@
-import { selectEventTarget } from '@/db/selectors/events';
+import { selectCurrentSeries } from '@/db/selectors/events';
+import { selectRow } from '@/db/selectors/rows';
 import { useToday } from '@/shared/clock';
-import { createId } from '@/shared/createId';
-import { formatRelativeDay } from '@/shared/format';
-import { editEvent, listEditScopes } from '@domain/events/editEvent';
+import { useDialog } from '@/shared/components/dialog/DialogProvider';
+import { formatRelativeDay, formatWeekdayDate } from '@/shared/format';
+import type { LocalDate } from '@domain/dates/localDate';
+import {
+  editEvent,
+  listDroppedOccurrences,
+  listEditScopes,
+  rebaseEdit,
+} from '@domain/events/editEvent';
 import type { EventFields } from '@domain/events/eventFields';
-import type { EventTarget } from '@domain/events/target';
-import type { Mutation } from '@domain/records/mutations';
+import { listOverrides } from '@domain/events/series';
+import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/events/target';
+import { putRow, type Mutation } from '@domain/records/mutations';
 import { listChangedFields } from '@domain/records/tables';
 import type { CalendarEvent } from '@domain/records/types';
+import { formatCount } from '@domain/text/text';
 
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 import { useChooseScope } from './useChooseScope';
+
+const MAX_NAMED_COUNT = 4;
+
+function describeDropped(events: readonly CalendarEvent[], today: LocalDate): string {
+  const lines = events
+    .slice(0, MAX_NAMED_COUNT)
+    .map(({ title, date, note }) =>
+      [formatWeekdayDate(date, today), title, note && 'has a note'].filter(Boolean).join(' · '),
+    );
+  if (events.length > lines.length) lines.push(`and ${events.length - lines.length} more`);
+  return ['The new repeat leaves out:', ...lines].join('\n');
+}
 
 /** Creates an event, or edits `target`. Saving a change to a series asks for its scope. */
 export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   const store = useAppStore();
   const today = useToday();
   const chooseScope = useChooseScope();
+  const { confirm } = useDialog();
 
-  async function buildMutations(edited: CalendarEvent, mutation: Mutation) {
-    if (!target?.root.rrule) return [mutation];
-    const { root, originalDate, draft } = target;
-    if (listChangedFields('events', draft, edited).length === 0) return [];
-
-    const scope = await chooseScope('edit', listEditScopes(target, edited));
-    if (scope === null) return null;
-
-    // A pull may have changed the series or its exceptions since the editor opened.
-    const current = selectEventTarget(store.getState(), root.id, originalDate);
-    if (!current) return [mutation];
-    return editEvent({ ...current, originalDate, draft }, edited, scope, createId());
+  /** A pull may have changed the series since the editor opened. */
+  function getCurrentEdit(openedTarget: SeriesTarget, edited: CalendarEvent) {
+    const series = selectCurrentSeries(store.getState(), openedTarget);
+    return series ? rebaseEdit(openedTarget, edited, series) : { target: openedTarget, edited };
   }
 
-  // The screen that the editor closes to may not show the date of a new event.
-  const getUndoMessage = ({ date }: CalendarEvent) =>
-    target ? undefined : `Event added · ${formatRelativeDay(date, today)}`;
+  /** Saving an edit restores a series that another device deleted meanwhile. */
+  function restoreSeries({ series }: SeriesTarget): Mutation[] {
+    if (selectRow(store.getState(), 'events', series.root.id)) return [];
+    return [series.root, ...listOverrides(series)].map((row) => putRow('events', row));
+  }
+
+  async function buildMutations(row: CalendarEvent, mutation: Mutation) {
+    if (!target?.series) return [mutation];
+    if (listChangedFields('events', target.draft, row).length === 0) return [];
+
+    const { target: current, edited } = getCurrentEdit(target, row);
+    const scopes = listEditScopes(current, edited);
+    // A new repeat on the first occurrence can only mean the whole series.
+    const isImplied = !scopes.includes('this') && isFirstOccurrence(current);
+    const scope = isImplied && scopes[0] ? scopes[0] : await chooseScope('edit', scopes);
+    if (scope === null) return null;
+
+    const dropped = listDroppedOccurrences(current, edited, scope);
+    const isConfirmed =
+      dropped.length === 0 ||
+      (await confirm({
+        title: `Remove ${formatCount(dropped.length, 'event')} you changed?`,
+        message: describeDropped(dropped, today),
+        confirmLabel: 'Remove and save',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    return isConfirmed ? [...restoreSeries(current), ...editEvent(current, edited, scope)] : null;
+  }
+
+  function getUndoMessage({ date }: CalendarEvent): string | undefined {
+    // The screen that the editor closes to may not show the date of a new event.
+    if (!target) return `Event added · ${formatRelativeDay(date, today)}`;
+    return target.series ? 'Repeating event changed' : undefined;
+  }
 
   return useRecordForm({
     table: 'events',

@@ -1,0 +1,139 @@
+import { dequal } from 'dequal/lite';
+
+import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
+import type { Id } from '../records/ids';
+import { deriveOverrideId } from '../records/schemas/event';
+import { pickFields } from '../records/tables';
+import type { CalendarEvent } from '../records/types';
+
+/** A row under a series: an exception or a range. */
+export type Override = CalendarEvent & { series_id: Id; original_date: LocalDate };
+
+/** The fields that an override can inherit. */
+export type EventValues = NonNullable<CalendarEvent['inherited']>;
+
+const DETAIL_FIELDS = [
+  'title',
+  'note',
+  'location',
+  'remind_min',
+  'second_remind_min',
+  'color',
+  'goal_id',
+] as const;
+
+const PROPERTIES = [...DETAIL_FIELDS, 'date', 'timing'] as const;
+
+/** The unit of inheritance. `timing` is the times of day together with the number of days. */
+export type EventProperty = (typeof PROPERTIES)[number];
+
+export function isOverride(event: CalendarEvent): event is Override {
+  return event.series_id !== null;
+}
+
+/** The number of days from the first date of `event` to its last. */
+export function countExtraDays({ date, end_date, all_day }: EventValues): number {
+  return end_date === null || !all_day ? 0 : countDaysBetween(date, end_date);
+}
+
+/** `event` starting on `date`, with the same number of days. */
+export function setStartDate<Event extends EventValues>(event: Event, date: LocalDate): Event {
+  const end_date = event.end_date && addDays(event.end_date, countDaysBetween(event.date, date));
+  return { ...event, date, end_date };
+}
+
+export function getEventValues(event: EventValues): EventValues {
+  const timingFields = ['date', 'end_date', 'all_day', 'start_time', 'end_time'];
+  return pickFields(event, [...DETAIL_FIELDS, ...timingFields]) as EventValues;
+}
+
+function getProperty(event: EventValues, property: EventProperty) {
+  if (property !== 'timing') return event[property];
+  return [event.start_time, event.end_time, countExtraDays(event)];
+}
+
+export function listChangedProperties(before: EventValues, after: EventValues): EventProperty[] {
+  return PROPERTIES.filter(
+    (property) => !dequal(getProperty(before, property), getProperty(after, property)),
+  );
+}
+
+export function copyProperties<Event extends EventValues>(
+  target: Event,
+  source: EventValues,
+  properties: readonly EventProperty[],
+): Event {
+  const getHolder = (property: EventProperty) => (properties.includes(property) ? source : target);
+  const { date, end_date, all_day, start_time, end_time } = setStartDate<EventValues>(
+    getHolder('timing'),
+    getHolder('date').date,
+  );
+  const fields = DETAIL_FIELDS.filter((field) => properties.includes(field));
+  return {
+    ...target,
+    ...pickFields(source, fields),
+    date,
+    end_date,
+    all_day,
+    start_time,
+    end_time,
+  };
+}
+
+export function listOwnProperties(override: Override): readonly EventProperty[] {
+  return override.inherited ? listChangedProperties(override.inherited, override) : PROPERTIES;
+}
+
+/** `base`, which is what the series gives, under the values that `override` holds as its own. */
+export function applyOverride(base: CalendarEvent, override: Override): CalendarEvent {
+  return copyProperties(base, override, listOwnProperties(override));
+}
+
+export function setOriginalDate(override: Override, originalDate: LocalDate): Override {
+  const id = deriveOverrideId(override.series_id, originalDate, override.this_and_following);
+  return { ...override, id, original_date: originalDate };
+}
+
+/** An override that inherits every value of `base`, an occurrence of the series `base.id`. */
+export function createOverride(
+  base: CalendarEvent,
+  originalDate: LocalDate,
+  kind: 'exception' | 'range',
+): Override {
+  return {
+    ...base,
+    id: deriveOverrideId(base.id, originalDate, kind === 'range'),
+    rrule: null,
+    original_schedule: null,
+    series_id: base.id,
+    original_date: originalDate,
+    this_and_following: kind === 'range',
+    inherited: getEventValues(base),
+    cancelled: false,
+    sequence: 0,
+  };
+}
+
+/** `override` with the fewest changes that make it show `values` when it is applied to `base`. */
+export function setOverrideValues(
+  override: Override,
+  base: CalendarEvent,
+  values: EventValues,
+): Override {
+  const changed = listChangedProperties(applyOverride(base, override), values);
+  if (changed.length === 0) return override;
+  if (override.inherited === null) {
+    return { ...copyProperties(override, values, changed), inherited: getEventValues(base) };
+  }
+
+  const own = listChangedProperties(base, values).filter((property) => changed.includes(property));
+  const row = copyProperties(copyProperties(override, override.inherited, changed), values, own);
+  // An own value that equals the recorded one would read as inherited, so the record is renewed.
+  const ambiguous = own.filter((property) => !listOwnProperties(row).includes(property));
+  return { ...row, inherited: copyProperties(override.inherited, base, ambiguous) };
+}
+
+/** Records a direct edit or delete. Between two devices, the newer one decides `cancelled`. */
+export function setCancelled(override: Override, cancelled: boolean): Override {
+  return { ...override, cancelled, sequence: override.sequence + 1 };
+}
