@@ -22,8 +22,13 @@ export function retitleChecklistItem(
   text: string,
   createId: () => Id,
 ): ChecklistItem[] {
-  const [title = '', ...otherTitles] = text.includes('\n') ? splitLines(text) : [text];
-  return [{ ...item, title }, ...otherTitles.map((line) => createChecklistItem(createId(), line))];
+  if (!text.includes('\n')) return [{ ...item, title: text }];
+
+  const [firstLine, ...otherLines] = splitLines(text);
+  return [
+    { ...item, title: firstLine?.text ?? '', done: item.done || firstLine?.isDone === true },
+    ...otherLines.map((line) => ({ id: createId(), title: line.text, done: line.isDone })),
+  ];
 }
 
 /** "2/5" */

@@ -1,84 +1,152 @@
 import { createSortKeys } from './manualOrder';
-import { parseSchedule, type ParsedSchedule, type ScheduleContext } from './phrases/parseSchedule';
+import { findOrCreateList } from './namedLists';
 import { EMPTY_SCHEDULE, type TodoSchedule } from './schedule';
-import { splitLines } from './splitLines';
+import { splitLines, type PastedLine } from './splitLines';
+import { parseTags, type Tag, type TagTargets } from './tags';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
+import { parseSchedule } from '../phrases/parseSchedule';
+import type { Schedule } from '../phrases/resolveSchedule';
+import type { ScheduleContext } from '../phrases/tokens';
 import type { Priority } from '../records/constants';
 import type { Id } from '../records/ids';
-import type { Todo } from '../records/types';
+import { putRow, type Mutation } from '../records/mutations';
+import type { Todo, TodoListRow } from '../records/types';
+import { parseRow, type ParseResult } from '../records/validation';
 import type { TextSpan } from '../text/search';
+import { removeSpans, sortSpans } from '../text/spans';
 import { countCodePoints, MAX_TITLE_LENGTH, truncateText } from '../text/text';
 
-export type TodoDefaults = { date: LocalDate | null; goalId: Id | null };
+/** The date, goal and list of the view that a to-do is added from. */
+export type TodoDefaults = { date: LocalDate | null; goalId: Id | null; listId?: Id | null };
 
-/** What the chips set. A date read from the text takes precedence over `date`. */
-export type QuickAddOptions = TodoDefaults & { priority: Priority };
+/** What the chips set. Whatever is read from the text takes precedence. */
+export type QuickAddOptions = Required<TodoDefaults> & { priority: Priority };
 
-export type TodoDraft = TodoSchedule & Pick<Todo, 'title' | 'note' | 'goal_id' | 'priority'>;
+export type QuickAddContext = ScheduleContext &
+  TagTargets & {
+    /** The texts of the readings that the user dismissed. They stay in the title. */
+    dismissedTexts: readonly string[];
+  };
 
-type QuickAddResult = {
-  /** One for each non-blank line. */
-  drafts: TodoDraft[];
-  /** The schedules that were read from the text, and the spans of their phrases. */
-  schedules: TodoSchedule[];
-  spans: TextSpan[];
-};
+/** A span of the text that sets the field `kind`, and so is left out of the title. */
+export type Reading = TextSpan & { kind: 'date' | Tag['kind'] };
 
-/** `spans` must be sorted. Punctuation that only separated a removed span goes with it. */
-export function removeSpans(text: string, spans: readonly TextSpan[]): string {
-  if (spans.length === 0) return text.trim();
-  return [0, ...spans.map((span) => span.end)]
-    .map((start, index) => text.slice(start, spans[index]?.start))
-    .map((part) => part.replace(/^[\s,.!?:;–-]+(?:\s|$)|[\s,:;–-]+$/g, '').trim())
-    .filter(Boolean)
-    .join(' ');
-}
+export type TodoDraft = TodoSchedule &
+  Pick<Todo, 'title' | 'note' | 'goal_id' | 'list_id' | 'priority' | 'duration_min' | 'done'> & {
+    /** The list to create for this to-do. */
+    newListTitle: string | null;
+    /** Sorted, with offsets into the whole text. */
+    readings: Reading[];
+  };
 
-/** A line that is nothing but a phrase, such as "Tomorrow", is a title. */
-function parseLine(line: string, context: ScheduleContext): ParsedSchedule | null {
-  const parsed = parseSchedule(line, context);
-  return parsed && removeSpans(line, parsed.spans) !== '' ? parsed : null;
-}
+type SaveContext = { lists: readonly TodoListRow[]; userId: Id; now: Instant; createId: () => Id };
 
-function buildDraft(
-  text: string,
-  parsed: ParsedSchedule | null,
-  { date, goalId, priority }: QuickAddOptions,
-): TodoDraft {
+/** A time sets a reminder at that time. Returns null for a range of days, which a to-do cannot hold. */
+export function toTodoFields(
+  schedule: Schedule,
+): (TodoSchedule & Pick<Todo, 'duration_min'>) | null {
+  if (schedule.endDate !== null) return null;
   return {
-    ...(parsed?.schedule ?? { ...EMPTY_SCHEDULE, due_date: date }),
-    title: removeSpans(text, parsed?.spans ?? []),
-    note: null,
-    goal_id: goalId,
-    priority,
+    due_date: schedule.date,
+    due_time: schedule.time,
+    remind_min: schedule.time === null ? null : 0,
+    rrule: schedule.rrule,
+    repeat_from: schedule.isFromCompletion ? 'completion' : 'due',
+    series_date: null,
+    duration_min: schedule.durationMinutes,
   };
 }
 
-/** With a null `context`, no dates are read and each line is a whole title. */
+function getTagFields(tag: Tag): Partial<TodoDraft> {
+  switch (tag.kind) {
+    case 'priority':
+      return { priority: tag.priority };
+    case 'goal':
+      return { goal_id: tag.id };
+    case 'list':
+      return { list_id: tag.id, newListTitle: tag.id === null ? tag.title : null };
+  }
+}
+
+/** The first occurrence of each text that has not grown into a longer word since. */
+function findDismissedSpans(line: string, dismissedTexts: readonly string[]): TextSpan[] {
+  const spans: TextSpan[] = [];
+  for (const text of dismissedTexts) {
+    const isMatch = ({ index }: RegExpExecArray) =>
+      line.startsWith(text, index) &&
+      !/\w/.test(line.charAt(index + text.length)) &&
+      spans.every(({ start }) => start !== index);
+    const start = Array.from(line.matchAll(/(?<!\w)\S/g)).find(isMatch)?.index;
+    if (start !== undefined) spans.push({ start, end: start + text.length });
+  }
+  return spans;
+}
+
+/** A draft that takes every field from `options`. */
+export function buildPlainDraft(title: string, options: QuickAddOptions): TodoDraft {
+  return {
+    ...EMPTY_SCHEDULE,
+    title,
+    note: null,
+    due_date: options.date,
+    duration_min: null,
+    goal_id: options.goalId,
+    list_id: options.listId,
+    priority: options.priority,
+    done: false,
+    newListTitle: null,
+    readings: [],
+  };
+}
+
+function parseLine(
+  line: PastedLine,
+  options: QuickAddOptions,
+  context: QuickAddContext,
+): TodoDraft {
+  const plainDraft = { ...buildPlainDraft(line.text, options), done: line.isDone };
+  const dismissedSpans = findDismissedSpans(line.text, context.dismissedTexts);
+  const tags = parseTags(line.text, context, dismissedSpans);
+  const scheduleContext = { ...context, defaultDate: options.date };
+  const parsed = parseSchedule(line.text, scheduleContext, [...dismissedSpans, ...tags]);
+  const scheduleFields = parsed && toTodoFields(parsed.schedule);
+  const dateSpans = parsed && scheduleFields ? parsed.spans : [];
+  const readings = sortSpans<Reading>([
+    ...tags,
+    ...dateSpans.map((span) => ({ ...span, kind: 'date' as const })),
+  ]);
+
+  // A line that is nothing but a phrase, such as "Tomorrow", is a title.
+  const title = removeSpans(line.text, readings);
+  if (title === '') return plainDraft;
+
+  return {
+    ...tags.reduce((draft, tag) => ({ ...draft, ...getTagFields(tag) }), plainDraft),
+    ...scheduleFields,
+    title,
+    readings: readings.map(({ kind, start, end }) => ({
+      kind,
+      start: line.start + start,
+      end: line.start + end,
+    })),
+  };
+}
+
+/** One draft for each line of `text`. */
 export function parseQuickAdd(
   text: string,
   options: QuickAddOptions,
-  context: ScheduleContext | null,
-): QuickAddResult {
-  const result: QuickAddResult = { drafts: [], schedules: [], spans: [] };
-  let offset = 0;
-  for (const line of splitLines(text)) {
-    offset = text.indexOf(line, offset);
-    const parsed = context && parseLine(line, { ...context, defaultDate: options.date });
-    result.drafts.push(buildDraft(line, parsed, options));
-    if (parsed) result.schedules.push(parsed.schedule);
-    for (const { start, end } of parsed?.spans ?? []) {
-      result.spans.push({ start: offset + start, end: offset + end });
-    }
-    offset += line.length;
-  }
-  return result;
+  context: QuickAddContext,
+): TodoDraft[] {
+  return splitLines(text).map((line) => parseLine(line, options, context));
 }
 
 /** The draft of the first line of `text`, with the remaining lines as its note. */
 export function moveLinesToNote(firstDraft: TodoDraft, text: string): TodoDraft {
-  return { ...firstDraft, note: text.trim().replace(/^.*\s*/, '') || null };
+  const [firstLine] = splitLines(text);
+  const note = firstLine && text.slice(firstLine.start + firstLine.text.length).trim();
+  return { ...firstDraft, done: false, note: note || null };
 }
 
 export function isTitleTooLong(draft: TodoDraft): boolean {
@@ -93,24 +161,28 @@ export function moveOverflowToNote(draft: TodoDraft): TodoDraft {
   return { ...draft, title: `${shortTitle}…`, note };
 }
 
-/** Unvalidated rows that append `drafts` to the manual order. */
-export function buildTodoRows(
+/** Appends `drafts` to the manual order, and creates the lists that they name. All or nothing. */
+export function addTodos(
   drafts: readonly TodoDraft[],
-  now: Instant,
-  createId: () => Id,
-): Todo[] {
+  { userId, now, createId, ...context }: SaveContext,
+): ParseResult<{ todos: Todo[]; mutations: Mutation[] }> {
   const sortKeys = createSortKeys(now, drafts.length);
-  return drafts.map((draft, index) => ({
-    ...draft,
-    id: createId(),
-    list_id: null,
-    duration_min: null,
-    lead_days: null,
-    checklist: [],
-    sort_key: sortKeys[index] ?? null,
-    done: false,
-    done_at: null,
-    created_at: now,
-    updated_at: now,
-  }));
+  const lists = [...context.lists];
+  const todos: Todo[] = [];
+  const mutations: Mutation[] = [];
+
+  for (const [index, draft] of drafts.entries()) {
+    const fields = { ...draft, id: createId(), sort_key: sortKeys[index], updated_at: now };
+    if (draft.newListTitle !== null) {
+      const creation = findOrCreateList(draft.newListTitle, { lists, userId, now });
+      fields.list_id = creation.list.id;
+      lists.push(creation.list);
+      mutations.push(...creation.mutations);
+    }
+    const result = parseRow('todos', fields);
+    if (!result.ok) return result;
+    todos.push(result.value);
+    mutations.push(putRow('todos', result.value));
+  }
+  return { ok: true, value: { todos, mutations } };
 }

@@ -7,7 +7,7 @@ export function getVisionColor(vision: Pick<Vision, 'color'> | undefined): Visio
 }
 
 /** The first color that none of `visions` has, or gold if all are taken. */
-export function suggestVisionColor(visions: readonly Vision[]): VisionColor {
+export function suggestVisionColor(visions: readonly Pick<Vision, 'color'>[]): VisionColor {
   const usedColors = new Set(visions.map(getVisionColor));
   return VISION_COLORS.find((color) => !usedColors.has(color)) ?? 'gold';
 }

@@ -1,10 +1,11 @@
 import { parseDateCell, type DateSettings } from './dateCells';
 import type { WeekStart } from '../../dates/localDate';
 import { fromMinuteOfDay } from '../../dates/localTime';
+import { parseSchedule } from '../../phrases/parseSchedule';
 import type { Goal } from '../../records/types';
 import { formatRule } from '../../recurrence/rule';
-import { parseSchedule } from '../../todos/phrases/parseSchedule';
-import { removeSpans } from '../../todos/quickAdd';
+import { removeSpans } from '../../text/spans';
+import { toTodoFields } from '../../todos/quickAdd';
 import { adaptRule } from '../adaptRule';
 import { keepUnreadValue, type SourceTodo } from '../sourceTodo';
 import { getMinuteOfDay, getWallDate, toWallTime, type TimeZone } from '../timeZones';
@@ -15,33 +16,32 @@ export type ReaderContext = DateSettings & {
   goals: readonly Goal[];
 };
 
-/** Longer text is prose, not a schedule. */
-const MAX_PHRASE_LENGTH = 120;
-
 export function setDueInstant({ fields }: SourceTodo, epochMs: number, zone: TimeZone): void {
   const wallTime = toWallTime(epochMs, zone);
   fields.due_date = getWallDate(wallTime);
   fields.due_time = fromMinuteOfDay(getMinuteOfDay(wallTime));
 }
 
-/** Reads a phrase such as "every tuesday at 8am". Words left unread keep the phrase in the note. */
+/** Reads a phrase such as "every tuesday at 8am". One with any unread word goes to the note. */
 function readPhrase(todo: SourceTodo, label: string, text: string, context: ReaderContext): void {
-  const settings = {
+  const parsed = parseSchedule(text, {
     ...context,
     isDayFirst: context.dateOrder === 'dayFirst',
+    is24HourClock: true,
     defaultDate: todo.fields.due_date,
-  };
-  const parsed = text.length <= MAX_PHRASE_LENGTH ? parseSchedule(text, settings) : null;
-  if (!parsed) return keepUnreadValue(todo, label, text);
+  });
+  const fields = parsed && removeSpans(text, parsed.spans) === '' && toTodoFields(parsed.schedule);
+  if (!fields) return keepUnreadValue(todo, label, text);
 
   // Without a date of its own, the result depends on the day of the import.
   const target = todo.fields.due_date ? todo.fields : todo.initialFields;
-  const { due_time, remind_min, ...schedule } = parsed.schedule;
-  Object.assign(target, schedule, due_time && { due_time, remind_min });
-  if (removeSpans(text, parsed.spans) !== '') {
-    todo.paragraphs.push(`${label}: ${text}`);
-    todo.adaptations.add(`Only part of “${text}” could be read, so all of it is in the note.`);
-  }
+  const { due_time, remind_min, duration_min, ...schedule } = fields;
+  Object.assign(
+    target,
+    schedule,
+    due_time && { due_time, remind_min },
+    duration_min && { duration_min },
+  );
 }
 
 export function readDueDate(todo: SourceTodo, text: string, context: ReaderContext): void {

@@ -1,6 +1,13 @@
-import { formatNumber, formatRelativeDay } from '@/shared/format';
+import {
+  formatDuration,
+  formatNumber,
+  formatRelativeDay,
+  formatTime,
+  formatTimeRange,
+} from '@/shared/format';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
+import { fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from '@domain/dates/localTime';
 import type { Todo } from '@domain/records/types';
 import {
   buildSuccessor,
@@ -13,6 +20,21 @@ import {
 export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
   const label = formatRelativeDay(date, today);
   return /\d/.test(label) ? label : label.toLowerCase();
+}
+
+type TodoTiming = Pick<Todo, 'due_date' | 'due_time' | 'duration_min'>;
+
+function describeTime({ due_time, duration_min }: TodoTiming): string | null {
+  if (due_time === null) return duration_min === null ? null : formatDuration(duration_min);
+  if (duration_min === null) return formatTime(due_time);
+  const endMinute = (toMinuteOfDay(due_time) + duration_min) % MINUTES_PER_DAY;
+  return formatTimeRange(due_time, fromMinuteOfDay(endMinute));
+}
+
+/** "Tomorrow, 15:00", "Fri 12 Feb, 14:00 – 16:00" or "Today, 45 min" */
+export function describeDueDate(todo: TodoTiming, today: LocalDate): string | null {
+  if (todo.due_date === null) return null;
+  return [formatRelativeDay(todo.due_date, today), describeTime(todo)].filter(Boolean).join(', ');
 }
 
 export function describeSubject(todos: readonly Todo[]): string {

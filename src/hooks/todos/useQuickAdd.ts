@@ -1,24 +1,28 @@
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { selectWeekStart } from '@/db/selectors/rows';
+import { selectUserId } from '@/db/selectors/account';
+import { selectActiveGoals } from '@/db/selectors/goals';
+import { selectRow, selectWeekStart } from '@/db/selectors/rows';
+import { selectTodoLists } from '@/db/selectors/todoLists';
 import { getNow, useCurrentTime, useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
-import { putRow } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { parseRow } from '@domain/records/validation';
 import {
-  buildTodoRows,
+  addTodos,
   isTitleTooLong,
   moveLinesToNote,
   moveOverflowToNote,
   parseQuickAdd,
   type QuickAddOptions,
+  type Reading,
   type TodoDefaults,
   type TodoDraft,
 } from '@domain/todos/quickAdd';
+import { suggestTags } from '@domain/todos/tags';
 
-import { useAppSelector } from '../store';
+import { useAppSelector, useAppStore } from '../store';
 import { useCommit } from '../useCommit';
 
 export type QuickAddState = ReturnType<typeof useQuickAdd>;
@@ -27,63 +31,81 @@ const SAMPLE_DATE = new Date(2000, 10, 22).toLocaleDateString(getLocales()[0].la
 /** Also true for a locale with non-Latin digits, in which neither number is found. */
 const IS_DAY_FIRST = SAMPLE_DATE.indexOf('22') <= SAMPLE_DATE.indexOf('11');
 
-/** `defaults` apply until a chip overrides them, and again after each save. */
+/** A chip's choice overrides `defaults` for every later entry, until `defaults` change. */
+function useQuickAddOptions(defaults: TodoDefaults) {
+  const [overrides, setOverrides] = useState<Partial<QuickAddOptions>>({});
+  const [overriddenDefaults, setOverriddenDefaults] = useState(defaults);
+  if (!shallowEqual(defaults, overriddenDefaults)) {
+    setOverriddenDefaults(defaults);
+    setOverrides({});
+  }
+
+  // A chosen list or goal may have been deleted since.
+  const { date, goalId, listId, priority = 'none' } = { ...defaults, ...overrides };
+  const goal = useAppSelector((state) => selectRow(state, 'goals', goalId));
+  const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
+
+  return {
+    options: { date, priority, goalId: goal?.id ?? null, listId: list?.id ?? null },
+    changeOptions: (changes: Partial<QuickAddOptions>) =>
+      setOverrides({ ...overrides, ...changes }),
+  };
+}
+
 export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => void) {
+  const store = useAppStore();
   const commit = useCommit();
   const today = useToday();
   const currentTime = useCurrentTime();
   const weekStart = useAppSelector(selectWeekStart);
+  const lists = useAppSelector(selectTodoLists);
+  const goals = useAppSelector(selectActiveGoals);
+  const { options, changeOptions } = useQuickAddOptions(defaults);
   const [text, setText] = useState('');
-  const [overrides, setOverrides] = useState<Partial<QuickAddOptions>>({});
-  const [isParsingDates, setIsParsingDates] = useState(true);
+  const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
 
-  const options: QuickAddOptions = { ...defaults, priority: 'none', ...overrides };
-  const context = { today, currentTime, weekStart, isDayFirst: IS_DAY_FIRST };
-  const { drafts, schedules, spans } = parseQuickAdd(
-    text,
-    options,
-    isParsingDates ? context : null,
-  );
+  const scheduleContext = { today, currentTime, weekStart, isDayFirst: IS_DAY_FIRST };
+  const drafts = parseQuickAdd(text, options, { ...scheduleContext, lists, goals, dismissedTexts });
+  const readings = drafts.flatMap((draft) => draft.readings);
   const hasLongTitle = drafts.some(isTitleTooLong);
-  const canSubmit = drafts.length > 0 && !hasLongTitle;
 
   function changeText(nextText: string) {
     setText(nextText);
     setError(null);
-    if (nextText === '') setIsParsingDates(true);
+    if (nextText === '') setDismissedTexts([]);
+  }
+
+  function dismissReadings(kind: Reading['kind']) {
+    const texts = readings
+      .filter((reading) => reading.kind === kind)
+      .map(({ start, end }) => text.slice(start, end));
+    setDismissedTexts([...dismissedTexts, ...new Set(texts)]);
   }
 
   function saveDrafts(draftsToSave: readonly TodoDraft[]) {
-    const todos: Todo[] = [];
-    for (const row of buildTodoRows(draftsToSave, getNow(), createId)) {
-      const result = parseRow('todos', row);
-      if (!result.ok) return setError(Object.values(result.errors).join(' '));
-      todos.push(result.value);
-    }
-    commit(todos.map((todo) => putRow('todos', todo)));
+    const userId = selectUserId(store.getState());
+    const result = addTodos(draftsToSave, { lists, userId, now: getNow(), createId });
+    if (!result.ok) return setError(Object.values(result.errors).join(' '));
+    commit(result.value.mutations);
     changeText('');
-    setOverrides({});
-    onAdd(todos);
+    onAdd(result.value.todos);
   }
 
   return {
     text,
     options,
-    schedules,
-    spans,
+    drafts,
+    readings,
+    suggestions: suggestTags(text, { lists, goals }),
     error,
     hasLongTitle,
     lineCount: drafts.length,
     changeText,
-    changeOptions: (changes: Partial<QuickAddOptions>) =>
-      setOverrides({ ...overrides, ...changes }),
-    dismissDates: () => {
-      setIsParsingDates(false);
-      setOverrides({ ...overrides, date: null });
-    },
+    changeOptions,
+    dismissReadings,
     submitLines: () => {
-      if (canSubmit) saveDrafts(drafts);
+      if (drafts.length > 0 && !hasLongTitle) saveDrafts(drafts);
     },
     submitShortened: () => saveDrafts(drafts.map(moveOverflowToNote)),
     submitAsOne: () =>

@@ -3,14 +3,14 @@ import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
 import { completeTodo, hasTouchedSuccessor, reopenTodo } from '@domain/todos/actions';
-import type { TodoDefaults, TodoDraft } from '@domain/todos/quickAdd';
+import type { TodoDefaults } from '@domain/todos/quickAdd';
 import { EMPTY_SCHEDULE } from '@domain/todos/schedule';
 
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 import { describeReopening } from './messages';
 
-type TodoValues = TodoDraft & Pick<Todo, 'checklist' | 'done'>;
+type TodoValues = Omit<Todo, 'id' | 'sort_key' | 'done_at' | 'created_at' | 'updated_at'>;
 
 function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
   if (todo) return { ...todo, note: todo.note ?? '' };
@@ -20,6 +20,9 @@ function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
     note: '',
     due_date: defaults?.date ?? null,
     goal_id: defaults?.goalId ?? null,
+    list_id: defaults?.listId ?? null,
+    duration_min: null,
+    lead_days: null,
     priority: 'none',
     checklist: [],
     done: false,

@@ -16,4 +16,6 @@ export function MarkedText({ text, spans }: MarkedTextProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({ mark: { color: colors.accent } }));
+const useStyles = createStyles(({ colors }) => ({
+  mark: { color: colors.accent, backgroundColor: colors.accentTint },
+}));

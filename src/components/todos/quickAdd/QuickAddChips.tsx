@@ -1,54 +1,60 @@
 import Calendar from '@lucide/icons/icons/calendar';
 import Flag from '@lucide/icons/icons/flag';
+import Hash from '@lucide/icons/icons/hash';
 import Repeat from '@lucide/icons/icons/repeat';
 import Target from '@lucide/icons/icons/target';
 import X from '@lucide/icons/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectRow } from '@/db/selectors/rows';
+import { selectTodoLists } from '@/db/selectors/todoLists';
 import { useAppSelector } from '@/hooks/store';
+import { describeDueDate } from '@/hooks/todos/messages';
 import type { QuickAddState } from '@/hooks/todos/useQuickAdd';
 import { useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
 import { runAfterDismissal } from '@/shared/components/overlay/Overlay';
-import { formatRelativeDay, formatShortDate, formatTime } from '@/shared/format';
+import { Text } from '@/shared/components/Text';
+import { formatShortDate } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
-import type { LocalDate } from '@domain/dates/localDate';
-import { PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
-import type { TodoSchedule } from '@domain/todos/schedule';
+import { describeRule } from '@domain/recurrence/describe';
+import { formatCount } from '@domain/text/text';
+import { PRIORITY_LABELS } from '@domain/todos/labels';
+import { buildPlainDraft, type Reading } from '@domain/todos/quickAdd';
 
+import { ListDot } from '../ListDot';
 import { PRIORITY_TONES } from '../priorityTones';
 import { DueDateSheet } from '../sheets/DueDateSheet';
 import { GoalPickerSheet } from '../sheets/GoalPickerSheet';
+import { ListPickerSheet } from '../sheets/ListPickerSheet';
 import { PrioritySheet } from '../sheets/PrioritySheet';
-import type { TodoField } from '../sheets/TodoFieldSheet';
 
-/** Leaves room for the priority chip beside a long goal title. */
-const GOAL_CHIP_STYLE = { maxWidth: 160 };
+type Field = Reading['kind'];
+
+const FIELD_NAMES: Record<Field, { label: string; plural: string }> = {
+  date: { label: 'Due date', plural: 'dates' },
+  list: { label: 'List', plural: 'lists' },
+  priority: { label: 'Priority', plural: 'priorities' },
+  goal: { label: 'Goal', plural: 'goals' },
+};
 
 type QuickAddChipsProps = { quickAdd: QuickAddState; focusInput: () => void };
 
-/** "Tomorrow, 15:00", "Every Monday, 8 Feb" or "3 dates" */
-function describeSchedules(schedules: readonly TodoSchedule[], today: LocalDate): string {
-  const [schedule] = schedules;
-  if (!schedule?.due_date || schedules.length > 1) return `${schedules.length} dates`;
-  const time = schedule.due_time && formatTime(schedule.due_time);
-  const repeat = summarizeRepeat(schedule);
-  const formatDate = repeat ? formatShortDate : formatRelativeDay;
-  return [repeat, formatDate(schedule.due_date, today), time].filter(Boolean).join(', ');
-}
-
 export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
-  const { options, schedules, changeOptions, dismissDates } = quickAdd;
+  const { options, drafts, readings, changeOptions, dismissReadings } = quickAdd;
+  const draft = (drafts.length === 1 && drafts[0]) || buildPlainDraft('', options);
   const { colors } = useTheme();
   const today = useToday();
   const goals = useAppSelector(selectActiveGoals);
-  const goal = useAppSelector((state) => selectRow(state, 'goals', options.goalId));
-  const [sheet, setSheet] = useState<TodoField | null>(null);
-  const dateLabel = options.date ? formatRelativeDay(options.date, today) : 'No date';
-  const hasPriority = options.priority !== 'none';
+  const lists = useAppSelector(selectTodoLists);
+  const goal = useAppSelector((state) => selectRow(state, 'goals', draft.goal_id));
+  const [sheet, setSheet] = useState<Field | null>(null);
+  const list = lists.find(({ id }) => id === draft.list_id);
+  const listLabel = list?.title ?? (draft.newListTitle && `${draft.newListTitle} (new)`);
+  const hasPriority = draft.priority !== 'none';
 
   const closeSheet = () => setSheet(null);
 
@@ -57,47 +63,65 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
     if (sheet) return () => runAfterDismissal(focusInput);
   }, [focusInput, sheet]);
 
-  function handleDismiss() {
-    dismissDates();
+  function dismissField(field: Field) {
+    dismissReadings(field);
     focusInput();
+  }
+
+  /** A chip dismisses what was read from the text for its field, or else opens its picker. */
+  function getChipProps(field: Field, value: string | null): ComponentProps<typeof Chip> {
+    const { label, plural } = FIELD_NAMES[field];
+    if (readings.some(({ kind }) => kind === field)) {
+      const count = drafts.filter((line) =>
+        line.readings.some(({ kind }) => kind === field),
+      ).length;
+      const summary = drafts.length === 1 && value ? value : formatCount(count, field, plural);
+      return {
+        isSelected: true,
+        label: summary,
+        trailingIcon: X,
+        'aria-label': `Remove ${field}: ${summary}`,
+        onPress: () => dismissField(field),
+      };
+    }
+    const isDate = field === 'date';
+    return {
+      isSelected: value !== null,
+      label: value ?? (isDate ? 'No date' : label),
+      'aria-label': `${label}: ${value ?? (isDate ? 'No date' : 'None')}`,
+      onPress: () => setSheet(field),
+    };
   }
 
   return (
     <>
-      <ChipRow>
-        {schedules.length > 0 ? (
+      {draft.rrule && draft.due_date && (
+        <Text variant="detail" tone="accent">
+          {describeRule(draft.rrule, draft.due_date, (date) => formatShortDate(date, today))}
+        </Text>
+      )}
+      <ChipRow layout="wrap">
+        <Chip
+          icon={draft.rrule ? Repeat : Calendar}
+          {...getChipProps('date', describeDueDate(draft, today))}
+        />
+        {(lists.length > 0 || listLabel) && (
           <Chip
-            isSelected
-            icon={schedules[0]?.rrule ? Repeat : Calendar}
-            trailingIcon={X}
-            label={describeSchedules(schedules, today)}
-            aria-label={`Remove date: ${describeSchedules(schedules, today)}`}
-            onPress={handleDismiss}
-          />
-        ) : (
-          <Chip
-            isSelected={options.date !== null}
-            icon={Calendar}
-            label={dateLabel}
-            aria-label={`Due date: ${dateLabel}`}
-            onPress={() => setSheet('date')}
+            icon={list ? undefined : Hash}
+            leading={list && <ListDot list={list} />}
+            style={styles.namedChip}
+            {...getChipProps('list', listLabel)}
           />
         )}
         <Chip
-          isSelected={goal !== undefined}
-          icon={Target}
-          label={goal?.title ?? 'Goal'}
-          aria-label={`Goal: ${goal?.title ?? 'None'}`}
-          onPress={() => setSheet('goal')}
-          style={GOAL_CHIP_STYLE}
+          icon={Flag}
+          color={hasPriority ? colors[PRIORITY_TONES[draft.priority]] : undefined}
+          {...getChipProps('priority', hasPriority ? PRIORITY_LABELS[draft.priority] : null)}
         />
         <Chip
-          isSelected={hasPriority}
-          icon={Flag}
-          label={hasPriority ? PRIORITY_LABELS[options.priority] : undefined}
-          color={hasPriority ? colors[PRIORITY_TONES[options.priority]] : undefined}
-          aria-label={`Priority: ${PRIORITY_LABELS[options.priority]}`}
-          onPress={() => setSheet('priority')}
+          icon={Target}
+          style={styles.namedChip}
+          {...getChipProps('goal', goal?.title ?? null)}
         />
       </ChipRow>
       {sheet === 'date' && (
@@ -105,6 +129,21 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
           title="Due date"
           value={options.date}
           onSelect={(date) => changeOptions({ date })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'list' && (
+        <ListPickerSheet
+          title="List"
+          value={options.listId}
+          onSelect={(listId) => changeOptions({ listId })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'priority' && (
+        <PrioritySheet
+          value={options.priority}
+          onSelect={(priority) => changeOptions({ priority })}
           onClose={closeSheet}
         />
       )}
@@ -118,13 +157,9 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'priority' && (
-        <PrioritySheet
-          value={options.priority}
-          onSelect={(priority) => changeOptions({ priority })}
-          onClose={closeSheet}
-        />
-      )}
     </>
   );
 }
+
+// A long list or goal title leaves room for another chip on its line.
+const styles = StyleSheet.create({ namedChip: { maxWidth: '60%' } });

@@ -1,8 +1,12 @@
 import ArrowUp from '@lucide/icons/icons/arrow-up';
+import Hash from '@lucide/icons/icons/hash';
+import Target from '@lucide/icons/icons/target';
 import { useState, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { QuickAddState } from '@/hooks/todos/useQuickAdd';
+import { Chip } from '@/shared/components/Chip';
+import { ChipRow } from '@/shared/components/ChipRow';
 import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 import { IconButton } from '@/shared/components/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -11,6 +15,8 @@ import { sizes, spacing } from '@/theme/tokens';
 import { QuickAddChips } from './QuickAddChips';
 import { QuickAddNotice } from './QuickAddNotice';
 import { WrappingInput } from '../input/WrappingInput';
+
+const MAX_SUGGESTION_WIDTH = 220;
 
 type QuickAddFormProps = {
   quickAdd: QuickAddState;
@@ -29,9 +35,29 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
     focusInput();
   }
 
+  function completeTag(completedText: string) {
+    quickAdd.changeText(completedText);
+    focusInput();
+  }
+
   return (
     <View style={styles.form}>
       <QuickAddNotice quickAdd={quickAdd} />
+      {quickAdd.suggestions.length > 0 && (
+        <ChipRow role="group" aria-label="Matches">
+          {quickAdd.suggestions.map(({ id, kind, title, completedText }) => (
+            <Chip
+              key={id}
+              icon={kind === 'list' ? Hash : Target}
+              label={title}
+              color={colors.text}
+              aria-label={`Use ${kind}: ${title}`}
+              onPress={() => completeTag(completedText)}
+              style={styles.suggestion}
+            />
+          ))}
+        </ChipRow>
+      )}
       <QuickAddChips quickAdd={quickAdd} focusInput={focusInput} />
       <View style={styles.inputRow}>
         <View
@@ -52,7 +78,7 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
             enterKeyHint="done"
             autoFocus={autoFocus}
             value={quickAdd.text}
-            spans={quickAdd.spans}
+            spans={quickAdd.readings}
             onChangeText={quickAdd.changeText}
             onSubmit={quickAdd.submitLines}
             onFocus={() => setIsFocused(true)}
@@ -73,6 +99,7 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
 
 const styles = StyleSheet.create({
   form: { gap: spacing.xs + spacing.xxs },
+  suggestion: { maxWidth: MAX_SUGGESTION_WIDTH },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.ms },
   box: { flex: 1 },
   addButton: { marginBottom: (sizes.field - sizes.touchTarget) / 2 },

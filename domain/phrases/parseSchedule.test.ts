@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 
 import { parseSchedule } from './parseSchedule';
-import { buildTodo } from '../../../test/support/rows';
-import { removeSpans } from '../quickAdd';
+import { buildTodo } from '../../test/support/rows';
+import { removeSpans } from '../text/spans';
+import { toTodoFields } from '../todos/quickAdd';
 
 /** Wednesday 3 February 2027 at 10:00. */
 const CONTEXT = { today: '2027-02-03', currentTime: '10:00', weekStart: 'mon', isDayFirst: true };
 
 function parseText(text, overrides = {}) {
   const parsed = parseSchedule(text, { ...CONTEXT, ...overrides });
-  return parsed && { ...parsed.schedule, title: removeSpans(text, parsed.spans) };
+  return parsed && { ...toTodoFields(parsed.schedule), title: removeSpans(text, parsed.spans) };
 }
 
 describe('dates', () => {
@@ -116,6 +117,130 @@ describe('repeats', () => {
   });
 });
 
+describe('on Thursday 7 January at 10:20', () => {
+  const parseOnThursday = (text) => parseText(text, { today: '2027-01-07', currentTime: '10:20' });
+
+  test.each([
+    ['on Monday 1 February', '2027-02-01'],
+    ['by Friday Jan 22', '2027-01-22'],
+    ['Friday the 15th', '2027-01-15'],
+    ['next week Tuesday', '2027-01-12'],
+    ['a week from today', '2027-01-14'],
+    ['a week on Friday', '2027-01-15'],
+    ['2 days before 20 March', '2027-03-18'],
+    ['end of week', '2027-01-08'],
+    ['by the end of next week', '2027-01-15'],
+    ['in a fortnight', '2027-01-21'],
+    ['in a week’s time', '2027-01-14'],
+    ['5th of next month', '2027-02-05'],
+    ['wed', '2027-01-13'],
+    ['sat', '2027-01-09'],
+    ['27/1', '2027-01-27'],
+    ['3/4/27', '2027-04-03'],
+    ['Sept. 5', '2027-09-05'],
+    ['(tomorrow)', '2027-01-08'],
+  ])('reads the date "%s"', (phrase, date) => {
+    const expected = { title: 'Call Sam', due_date: date, due_time: null, rrule: null };
+    expect(parseOnThursday(`Call Sam ${phrase}`)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['Friday 22 January at 10am', '2027-01-22', '10:00'],
+    ['at 8 tonight', '2027-01-07', '20:00'],
+    ['tonight 8:30', '2027-01-07', '20:30'],
+    ['tonight at 1', '2027-01-08', '01:00'],
+    ['tomorrow morning 6:30', '2027-01-08', '06:30'],
+    ['at 6:30 a.m.', '2027-01-08', '06:30'],
+    ['6:45 in the morning', '2027-01-08', '06:45'],
+    ['3 p.m.', '2027-01-07', '15:00'],
+    ['at 8.30', '2027-01-08', '08:30'],
+    ['at half past 3', '2027-01-07', '15:30'],
+    ['at midnight', '2027-01-08', '00:00'],
+    ['by midnight Friday', '2027-01-08', '23:59'],
+    ['Thursday 9am', '2027-01-14', '09:00'],
+  ])('reads the time "%s"', (phrase, date, time) => {
+    const expected = { title: 'Call Sam', due_date: date, due_time: time, duration_min: null };
+    expect(parseOnThursday(`Call Sam ${phrase}`)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['2-3pm', '14:00', 60],
+    ['Friday 1–2pm', '13:00', 60],
+    ['11-1pm', '11:00', 120],
+    ['10pm-1am', '22:00', 180],
+    ['from 2pm to 4pm', '14:00', 120],
+    ['22 Jan 10-11am', '10:00', 60],
+    ['10am until noon', '10:00', 120],
+    ['at 10 for 90 min', '10:00', 90],
+    ['at 3pm for an hour and a half', '15:00', 90],
+    ['tomorrow for 45 minutes', null, 45],
+  ])('reads the length "%s"', (phrase, time, minutes) => {
+    const expected = { title: 'Call Sam', due_time: time, duration_min: minutes };
+    expect(parseOnThursday(`Call Sam ${phrase}`)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['every morning at 7', '2027-01-08', '07:00', 'DAILY'],
+    ['every night at 10', '2027-01-07', '22:00', 'DAILY'],
+    ['everyday', '2027-01-07', null, 'DAILY'],
+    ['each Monday', '2027-01-11', null, 'WEEKLY;BYDAY=MO'],
+    ['on Mondays', '2027-01-11', null, 'WEEKLY;BYDAY=MO'],
+    ['every Monday to Friday', '2027-01-07', null, 'WEEKLY;BYDAY=MO,TU,WE,TH,FR'],
+    ['every five days', '2027-01-07', null, 'DAILY;INTERVAL=5'],
+    ['quarterly', '2027-01-07', null, 'MONTHLY;INTERVAL=3'],
+    ['on the 1st of every month', '2027-02-01', null, 'MONTHLY;BYMONTHDAY=1'],
+    ['every 1st and 15th', '2027-01-15', null, 'MONTHLY;BYMONTHDAY=1,15'],
+    ['every day except Sunday', '2027-01-07', null, 'WEEKLY;BYDAY=MO,TU,WE,TH,FR,SA'],
+    ['every weekday at 9 except Friday', '2027-01-11', '09:00', 'WEEKLY;BYDAY=MO,TU,WE,TH'],
+    ['every day until 20 Jan', '2027-01-07', null, 'DAILY;UNTIL=20270120'],
+    ['every day for 3 weeks', '2027-01-07', null, 'DAILY;UNTIL=20270127'],
+    ['every day from 10 May until 20 May', '2027-05-10', null, 'DAILY;UNTIL=20270520'],
+    ['every day next week', '2027-01-11', null, 'DAILY;UNTIL=20270117'],
+    ['every Friday 5 times', '2027-01-08', null, 'WEEKLY;BYDAY=FR;COUNT=5'],
+  ])('reads the repeat "%s"', (phrase, date, time, rule) => {
+    const expected = { title: 'Call Sam', due_date: date, due_time: time, rrule: `FREQ=${rule}` };
+    expect(parseOnThursday(`Call Sam ${phrase}`)).toMatchObject(expected);
+  });
+
+  test.each([
+    'Monday 2 February',
+    'Monday or Tuesday',
+    'Monday and Wednesday at 3pm',
+    '31 February at 3pm',
+    'tomorrow morning at 8pm',
+    'tomorrow at 25:00',
+    'tomorrow at 3 or 4',
+    'yesterday at 3pm',
+    '5pm EST',
+    'every 3 workdays',
+    'every 3 workdays at 9am',
+    'twice daily at 9am',
+    'every day at 9am and 9pm',
+    'every day except holidays',
+    'every day until Mum is back',
+  ])('reads no part of "%s"', (phrase) => {
+    expect(parseOnThursday(`Call Sam ${phrase}`)).toBeNull();
+  });
+
+  test('the title decides the half of the day', () => {
+    expect(parseOnThursday('Dinner at 8').due_time).toBe('20:00');
+  });
+
+  test('a leading weekday applies to a later time', () => {
+    const expected = { title: 'drinks', due_date: '2027-01-08', due_time: '18:00' };
+    expect(parseOnThursday('Friday drinks at 6pm')).toMatchObject(expected);
+  });
+});
+
+test('a range of days has an end date', () => {
+  const expected = { date: '2027-05-10', endDate: '2027-05-20', rrule: null };
+  expect(parseSchedule('Away from 10 May until 20 May', CONTEXT).schedule).toMatchObject(expected);
+});
+
+test('on the 24-hour clock, 6:30 is in the morning', () => {
+  expect(parseText('Run every weekday at 6:30', { is24HourClock: true }).due_time).toBe('06:30');
+});
+
 describe('ordinary words', () => {
   test.each([
     'Buy sun cream',
@@ -145,6 +270,19 @@ describe('ordinary words', () => {
     'Meet on the 2nd floor',
     'Write end of month report',
     'Do it now',
+    'Type up notes from Monday',
+    'File invoice from 3 January',
+    'Cut recipe by 1/2',
+    'Pay Jan 50',
+    'Call Tom',
+    'Cancel USA Today subscription',
+    'Plan Mum’s 30th',
+    'Move meeting to Friday',
+    'Set alarm for 7am',
+    'Count working days',
+    'Print in 3D',
+    'Read “Tomorrow”',
+    'Open https://example.com/today',
     'Call Sam 31 February',
   ])('"%s" has no date', (text) => {
     expect(parseText(text)).toBeNull();
@@ -153,6 +291,11 @@ describe('ordinary words', () => {
   test.each([
     ['Buy sun cream tomorrow', 'Buy sun cream'],
     ['Get some sun tomorrow', 'Get some sun'],
+    ['Log on tomorrow', 'Log on'],
+    ['Type up notes from Monday tomorrow', 'Type up notes from Monday'],
+    ['Cut recipe by 1/2 tomorrow', 'Cut recipe by 1/2'],
+    ['Meet tomorrow at 10 Downing Street', 'Meet at 10 Downing Street'],
+    ['Ask tomorrow about the party on Friday', 'Ask about the party on Friday'],
     ['Date night tomorrow', 'Date night'],
     ['Tomorrow: ask May', 'ask May'],
     ['Call Sam tomorrow about the flat', 'Call Sam about the flat'],
@@ -169,7 +312,7 @@ test('any combination of phrase words gives a valid schedule or none', () => {
   fc.assert(
     fc.property(phrases, (phrase) => {
       const schedule = parseSchedule(phrase.join(' '), CONTEXT)?.schedule;
-      expect(() => buildTodo({ ...schedule })).not.toThrow();
+      expect(() => buildTodo({ ...(schedule && toTodoFields(schedule)) })).not.toThrow();
     }),
     { seed: 1, numRuns: 2000 },
   );

@@ -1,0 +1,103 @@
+import { DAY_TOKENIZERS } from './dayTokenizers';
+import { joinTokens, mergeParts, type Phrase } from './phrases';
+import { REPEAT_TOKENIZERS } from './repeatTokenizers';
+import { resolveSchedule, type Schedule } from './resolveSchedule';
+import { LENGTH_TOKENIZERS, TIME_TOKENIZERS } from './timeTokenizers';
+import { hasDay, TOKEN_MASK, type ScheduleContext, type ScheduleParts, type Token } from './tokens';
+import { isOrdinaryWord, selectSchedulePhrases } from './vetoes';
+import type { TextSpan } from '../text/search';
+import { maskSpans, sortSpans } from '../text/spans';
+import { toHalfWidth } from '../text/text';
+
+/** `spans` locate the phrases in the text, in order. */
+export type ParsedSchedule = { schedule: Schedule; spans: TextSpan[] };
+
+/** Longer text is prose, and would be slow to read on each keystroke. */
+const MAX_TEXT_LENGTH = 500;
+
+/** Reads as punctuation, so that a phrase beside an excluded span is at the end of a clause. */
+const EXCLUDED_MASK = '|';
+
+/** Quotations, links and e-mail addresses. */
+const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
+
+/** In order of precedence. */
+const TOKENIZERS = [
+  ...REPEAT_TOKENIZERS,
+  ...LENGTH_TOKENIZERS,
+  ...DAY_TOKENIZERS,
+  ...TIME_TOKENIZERS,
+];
+
+/** Offsets are unchanged, which is why only ASCII letters become lowercase. */
+function normalizeText(text: string): string {
+  return toHalfWidth(text)
+    .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
+    .replaceAll('’', "'")
+    .replace(LITERAL_TEXT, (literal) => EXCLUDED_MASK.repeat(literal.length));
+}
+
+function tokenizeText(text: string, context: ScheduleContext): Token[] {
+  const tokens: Token[] = [];
+  let remainingText = text;
+  for (const tokenize of TOKENIZERS) {
+    const foundTokens = tokenize(remainingText, context);
+    remainingText = maskSpans(remainingText, foundTokens, TOKEN_MASK);
+    tokens.push(...foundTokens);
+  }
+  return sortSpans(tokens);
+}
+
+/** "5 times", "for 3 days" and "in March" are title words unless they bound something. */
+function removeUnusedBounds(tokens: readonly Token[]): Token[] {
+  const hasRepeat = tokens.some(({ parts }) => parts.rule);
+  return tokens.filter(({ start, parts }, index) => {
+    const followsToken = start - (tokens[index - 1]?.end ?? -Infinity) <= ' in '.length;
+    if (hasRepeat) return true;
+    if (parts.length || parts.period?.defaultDate === null) return followsToken;
+    return parts.count === undefined;
+  });
+}
+
+function statesSameField(left: ScheduleParts, right: ScheduleParts): boolean {
+  const hasTime = (parts: ScheduleParts) => parts.time !== undefined;
+  const hasRule = (parts: ScheduleParts) => parts.rule !== undefined;
+  return [hasDay, hasTime, hasRule].some((hasField) => hasField(left) && hasField(right));
+}
+
+/** In "Call tomorrow about the party on Friday", the second date belongs to the title. */
+function removeRepeatedFields(phrases: readonly Phrase[]): Phrase[] {
+  const kept: Phrase[] = [];
+  for (const phrase of phrases) {
+    if (!kept.some(({ parts }) => statesSameField(parts, phrase.parts))) kept.push(phrase);
+  }
+  return kept;
+}
+
+/**
+ * Reads one schedule from English `typedText`, such as "Team call every Tuesday at 8am", and ignores
+ * `excludedSpans`. A phrase is read whole or not at all: the result is null if the text has no
+ * schedule, contradicts itself, or states one that cannot be stored.
+ */
+export function parseSchedule(
+  typedText: string,
+  context: ScheduleContext,
+  excludedSpans: readonly TextSpan[] = [],
+): ParsedSchedule | null {
+  if (typedText.length > MAX_TEXT_LENGTH) return null;
+
+  const text = normalizeText(maskSpans(typedText, excludedSpans, EXCLUDED_MASK));
+  const tokens = tokenizeText(text, context).filter(
+    (token) => !isOrdinaryWord(token, text, typedText),
+  );
+  const candidates = joinTokens(removeUnusedBounds(tokens), text);
+  const phrases = removeRepeatedFields(selectSchedulePhrases(candidates, text));
+
+  // A length alone, as in "Run for 30 minutes", schedules nothing.
+  const phraseTokens = phrases.flatMap((phrase) => phrase.tokens);
+  if (phraseTokens.every(({ parts }) => parts.durationMinutes ?? parts.length)) return null;
+
+  const parts = phrases.map((phrase) => phrase.parts).reduce(mergeParts);
+  const schedule = resolveSchedule(parts, text, context);
+  return schedule && { schedule, spans: phrases.map(({ start, end }) => ({ start, end })) };
+}

@@ -1,0 +1,168 @@
+import { createTokenizer, type ScheduleParts, type Tokenizer } from './tokens';
+import {
+  CALENDAR_UNIT,
+  DAY_PART,
+  FULL_WEEKDAY,
+  MONTH,
+  NUMBER,
+  ORDINAL_DAY,
+  parseNumber,
+  parseWeekday,
+  WEEKDAY,
+} from './vocabulary';
+import { DAYS_PER_WEEK, type Weekday } from '../dates/localDate';
+import { buildClampedDayParts, WORKING_WEEKDAYS } from '../recurrence/choices';
+import { createRule, type Rule, type RuleFrequency } from '../recurrence/rule';
+
+type Cycle = { frequency: RuleFrequency; interval: number };
+
+const WEEKEND_WEEKDAYS: readonly Weekday[] = [0, 6];
+const POSITIONS: Record<string, number> = { first: 1, second: 2, third: 3, fourth: 4, last: -1 };
+
+/** The first pattern that matches applies. */
+const CYCLES: readonly [RegExp, Cycle][] = [
+  [/fortnight|bi-?weekly/, { frequency: 'WEEKLY', interval: 2 }],
+  [/week(?!day|end|night)/, { frequency: 'WEEKLY', interval: 1 }],
+  [/month/, { frequency: 'MONTHLY', interval: 1 }],
+  [/quarter/, { frequency: 'MONTHLY', interval: 3 }],
+  [/year|annual/, { frequency: 'YEARLY', interval: 1 }],
+];
+
+function buildListSource(item: string): string {
+  return `${item}(?:(?:,? (?:and|&) |\\s*[,/+]\\s*| )${item})*`;
+}
+
+/** As in Todoist, "every!" counts from completion. */
+const EVERY = '(?:every!?|each)';
+const INTERVAL = `(?:${NUMBER}|other)`;
+const UNIT = `(?:${CALENDAR_UNIT}|quarter|${DAY_PART})`;
+const NTH = '(?:second|third|fourth|2nd|3rd|[4-9]th)';
+const CYCLE = `(?:${EVERY} (?:(?:${INTERVAL}|${NTH}|single) )?${UNIT}s?|once (?:a|per) ${UNIT})`;
+const ADVERB =
+  '(?:everyday|daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|quarterly|yearly|annually)';
+
+const WORKDAY = '(?:week ?day|weeknight|work ?day|working day|business day)';
+const WEEKDAY_RANGE = `${WEEKDAY}s?(?: (?:to|through|thru) | ?[-–] ?)${WEEKDAY}`;
+const WEEKDAY_ITEM = `(?:${WEEKDAY_RANGE}|${WEEKDAY}|${WORKDAY}|weekend)s?\\b`;
+const WEEKDAYS = buildListSource(WEEKDAY_ITEM);
+const EXCEPT = '(?:except(?: for)?|but(?: not)?|apart from|excluding|other than)';
+
+const POSITION = `(?:${ORDINAL_DAY}|${Object.keys(POSITIONS).join('|')})`;
+const POSITION_LIST = buildListSource(`(?:the )?${POSITION}`);
+const MONTH_DAYS = `${POSITION_LIST}(?: (?:${WEEKDAY}|${WORKDAY}|day))?(?! (?:of )?${MONTH}\\b)`;
+const DAYS = `(?:${WEEKDAYS}|${MONTH_DAYS})`;
+const DAY_OF_YEAR = `(?:\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH}\\b|${MONTH} \\d)`;
+
+function listMatches(text: string, source: string): string[] {
+  return text.match(new RegExp(`\\b${source}\\b`, 'g')) ?? [];
+}
+
+function expandWeekdayItem(item: string): readonly Weekday[] {
+  if (item.startsWith('weekend')) return WEEKEND_WEEKDAYS;
+  const [first, last = first] = listMatches(item, `${WEEKDAY}s?`).map(parseWeekday);
+  if (first === undefined || last === undefined) return WORKING_WEEKDAYS;
+  const length = ((last - first + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1;
+  return Array.from({ length }, (_, index) => (first + index) % DAYS_PER_WEEK);
+}
+
+function parseWeekdays(text: string): Weekday[] {
+  return [...new Set(listMatches(text, WEEKDAY_ITEM).flatMap(expandWeekdayItem))].sort();
+}
+
+function parsePosition(word: string): number {
+  return POSITIONS[word] ?? parseNumber(word);
+}
+
+/** Returns null for a position that no month has, such as the 9th Monday. */
+function buildMonthDayParts(positions: number[], weekdays: Weekday[]): Partial<Rule> | null {
+  const [weekday] = weekdays;
+  if (weekday === undefined) {
+    const clampedParts = buildClampedDayParts(Math.max(...positions));
+    const isClamped = positions.length === 1 && clampedParts.byMonthDay.length > 0;
+    return isClamped ? clampedParts : { byMonthDay: positions };
+  }
+  if (Math.max(...positions) > 4 * weekdays.length) return null;
+  if (weekdays.length === 1) return { byDay: positions.map((ordinal) => ({ weekday, ordinal })) };
+  return { byDay: weekdays.map((day) => ({ weekday: day, ordinal: 0 })), bySetPos: positions };
+}
+
+/** Returns null if the cycle and the days do not fit together, as in "weekly on the 15th". */
+function parseRepeatRule(match: string): Rule | null {
+  const [intervalText = ''] = listMatches(
+    match,
+    `(?:${INTERVAL}|alternate|${NTH}(?= ${UNIT}\\b(?! of)))`,
+  );
+  const multiplier = /other|alternate/.test(intervalText) ? 2 : parsePosition(intervalText);
+  const text = match.replace(intervalText, '');
+
+  const [, cycle] = CYCLES.find(([pattern]) => pattern.test(text)) ?? [];
+  const interval = multiplier * (cycle?.interval ?? 1);
+  const weekdays = parseWeekdays(text);
+  const positions = listMatches(text, POSITION).map(parsePosition);
+
+  if (positions.length > 0) {
+    const dayParts = buildMonthDayParts(positions, weekdays);
+    // "The last day of each quarter" means calendar quarters, which an interval does not give.
+    const isMonthly = (!cycle || cycle.frequency === 'MONTHLY') && !/of .*quarter/.test(text);
+    return dayParts && isMonthly ? createRule('MONTHLY', { interval, ...dayParts }) : null;
+  }
+  if (weekdays.length > 0) {
+    // "Every 3 workdays" counts days, and the interval of a weekly rule counts weeks.
+    const countsDays =
+      !cycle && interval > 1 && new RegExp(`\\b(?:${UNIT}|${WORKDAY})s?\\b`).test(text);
+    if (countsDays || (cycle && cycle.frequency !== 'WEEKLY')) return null;
+    const byDay = weekdays.map((weekday) => ({ weekday, ordinal: 0 }));
+    return createRule('WEEKLY', { interval, byDay });
+  }
+  return createRule(cycle?.frequency ?? 'DAILY', { interval });
+}
+
+function parseRepeat(match: string): ScheduleParts {
+  const rule = parseRepeatRule(match);
+  if (!rule) return { isUnsupported: true };
+  const [dayPart] = listMatches(match.replace(/nightly|weeknight/, 'night'), `${DAY_PART}s?`);
+  return {
+    rule,
+    isFromCompletion: match.includes('!'),
+    ...(dayPart && { dayPart: dayPart.replace(/s$/, '') }),
+  };
+}
+
+export const REPEAT_TOKENIZERS: readonly Tokenizer[] = [
+  createTokenizer(
+    [
+      `(?:twice|${NUMBER} times|\\d ?x) (?:(?:a|per|${EVERY}) ${UNIT}|${ADVERB})`,
+      `${EVERY} (?:${INTERVAL} ?|few |half )?(?:hour|hr|minute|min)s?`,
+      `${EVERY} (?:few|0|\\d+ ?(?:[-–.]|or|to) ?\\d+|[a-z]+(?:teen|ty)) ${UNIT}s?`,
+      `${EVERY} (?:spring|summer|autumn|fall|winter|${MONTH}(?! \\d))`,
+    ].join('|'),
+    () => ({ isUnsupported: true }),
+  ),
+  createTokenizer(`${EXCEPT} (?:on |at )?${WEEKDAYS}`, (match) => ({
+    excludedWeekdays: parseWeekdays(match),
+  })),
+  // "Every 21 March" leaves its date to chrono.
+  createTokenizer(`${EVERY}(?= ${DAY_OF_YEAR})`, (match) => parseRepeat(`${match} year`)),
+  createTokenizer(
+    [
+      `${EVERY} ${MONTH_DAYS} (?:of|in) (?:the|${EVERY}) month`,
+      `${MONTH_DAYS} (?:of|in) ${CYCLE}`,
+      `(?<=\\bon )(?<!start\\w* on )${DAYS} ${CYCLE}`,
+      `(?:once )?${CYCLE}(?:,? (?:on |every )?${DAYS})?`,
+      `${ADVERB},? (?:on|every) ${DAYS}`,
+      `(?:${EVERY}(?: ${INTERVAL})?|alternate) ${WEEKDAYS}`,
+      `${EVERY} ${POSITION_LIST} (?:${WEEKDAY}|${WORKDAY}|day)`,
+    ].join('|'),
+    parseRepeat,
+  ),
+  createTokenizer(
+    [
+      `${EVERY} ${buildListSource(ORDINAL_DAY)}`,
+      `${ADVERB}(?:,? ${WEEKDAYS})?`,
+      `${WEEKDAYS} ${DAY_PART}s`,
+      `${WEEKDAYS}(?<=(?:${FULL_WEEKDAY}|week(?:day|night|end)|on ${WORKDAY})s)`,
+    ].join('|'),
+    parseRepeat,
+    { isAmbiguous: true },
+  ),
+];

@@ -1,0 +1,138 @@
+import { resolveDay } from './resolveDay';
+import { resolveTime } from './resolveTime';
+import { hasDay, type ScheduleContext, type ScheduleParts } from './tokens';
+import { addOffset } from './vocabulary';
+import {
+  addDays,
+  getLatestDate,
+  listWeekdays,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
+import {
+  fromMinuteOfDay,
+  MINUTES_PER_DAY,
+  toMinuteOfDay,
+  type LocalTime,
+} from '../dates/localTime';
+import { buildRule, createChoices } from '../recurrence/choices';
+import { findNextOccurrenceDate } from '../recurrence/expand';
+import { formatRule, type Rule } from '../recurrence/rule';
+
+export type Schedule = {
+  /** For a repeat, its first date. */
+  date: LocalDate;
+  /** The last day of a range such as "10–12 May". The end of a repeat is in its rule. */
+  endDate: LocalDate | null;
+  time: LocalTime | null;
+  /** At most a day. It may extend past midnight. */
+  durationMinutes: number | null;
+  rrule: string | null;
+  isFromCompletion: boolean;
+};
+
+function namesDays(rule: Rule): boolean {
+  return rule.byDay.length > 0 || rule.byMonthDay.length > 0;
+}
+
+function findFirstOccurrence(rule: Rule, date: LocalDate): LocalDate | null {
+  if (!namesDays(rule)) return date;
+  const dayBefore = addDays(date, -1);
+  return findNextOccurrenceDate(formatRule({ ...rule, interval: 1 }), dayBefore, dayBefore);
+}
+
+/** The week or month that bounds a repeat: "every day next week". */
+function getRepeatPeriod({ rule, period, weekday, dayOfMonth, date }: ScheduleParts) {
+  return rule && (weekday ?? dayOfMonth ?? date) === undefined ? period : undefined;
+}
+
+/** `earliestDate` is today, or tomorrow if the time has passed. */
+function resolveFirstDate(
+  parts: ScheduleParts,
+  earliestDate: LocalDate,
+  { today, defaultDate }: ScheduleContext,
+): LocalDate | null {
+  const { rule, isLowerBound } = parts;
+  const period = getRepeatPeriod(parts);
+  if (rule && period) return findFirstOccurrence(rule, getLatestDate(period.start, earliestDate));
+
+  if (!hasDay(parts)) {
+    const impliedDate = defaultDate && defaultDate !== today ? defaultDate : earliestDate;
+    return rule ? findFirstOccurrence(rule, impliedDate) : impliedDate;
+  }
+
+  const isWeekdayAlone = parts.dayOfMonth === undefined && parts.offset === undefined;
+  const date = resolveDay(parts, isWeekdayAlone ? earliestDate : today);
+  if (!date || !rule) return date;
+  const firstOccurrence = findFirstOccurrence(rule, date);
+  return isLowerBound || firstOccurrence === date ? firstOccurrence : null;
+}
+
+/** Each end that `parts` state, as a date, or as null if it cannot be resolved. */
+function listEndDates(parts: ScheduleParts, firstDate: LocalDate): (LocalDate | null)[] {
+  const { until, length, isLowerBound, rule } = parts;
+  const period = isLowerBound || rule?.frequency === 'YEARLY' ? undefined : getRepeatPeriod(parts);
+  return [
+    until && resolveDay(until, firstDate),
+    length && addDays(addOffset(firstDate, length), -1),
+    period?.end,
+  ].filter((date) => date !== undefined);
+}
+
+/** A rule that takes its day from `firstDate` is built as the picker would, to clamp at month ends. */
+function formatRepeat(rule: Rule, firstDate: LocalDate, weekStart: WeekStart): string {
+  if (namesDays(rule)) return formatRule(rule);
+  const { frequency, interval, until, count } = rule;
+  return buildRule(createChoices(frequency, { interval, until, count }), firstDate, weekStart);
+}
+
+/** Only a rule that repeats each day, or on named weekdays, can leave some out. */
+function applyExclusions(parts: ScheduleParts): ScheduleParts {
+  const { rule, excludedWeekdays } = parts;
+  if (!excludedWeekdays) return parts;
+
+  const isEveryDay = rule?.frequency === 'DAILY' && rule.interval === 1;
+  const namedWeekdays = rule?.frequency === 'WEEKLY' ? rule.byDay.map((day) => day.weekday) : [];
+  const byDay = (isEveryDay ? listWeekdays('sun') : namedWeekdays)
+    .filter((weekday) => !excludedWeekdays.includes(weekday))
+    .map((weekday) => ({ weekday, ordinal: 0 }));
+  if (!rule || byDay.length === 0) return { ...parts, isUnsupported: true };
+  return { ...parts, rule: { ...rule, frequency: 'WEEKLY', byDay } };
+}
+
+/** Returns null if `statedParts` contradict each other, or state what a schedule cannot hold. */
+export function resolveSchedule(
+  statedParts: ScheduleParts,
+  text: string,
+  context: ScheduleContext,
+): Schedule | null {
+  const { today, currentTime = '00:00', weekStart, is24HourClock } = context;
+  const parts = applyExclusions(statedParts);
+  const { rule, count = null, isFromCompletion = false } = parts;
+  const timing = resolveTime(parts, text, is24HourClock);
+  if (!timing || parts.isUnsupported) return null;
+
+  // Midnight on a named day is its last minute, so that the item stays on that day.
+  const isEndOfDay = timing.startMinute === MINUTES_PER_DAY && (hasDay(parts) || rule);
+  const startMinute = isEndOfDay ? MINUTES_PER_DAY - 1 : timing.startMinute;
+  const isAfterMidnight = startMinute !== null && startMinute >= MINUTES_PER_DAY;
+  const hasPassed = startMinute !== null && startMinute < toMinuteOfDay(currentTime);
+
+  const namedDate = resolveFirstDate(parts, hasPassed ? addDays(today, 1) : today, context);
+  if (!namedDate || (isAfterMidnight && rule && namesDays(rule))) return null;
+  const date = isAfterMidnight ? addDays(namedDate, 1) : namedDate;
+
+  const endDates = listEndDates(parts, date);
+  const [until = null] = endDates;
+  const endCount = endDates.length + (count === null ? 0 : 1);
+  if (endCount > 1 || endDates.some((endDate) => endDate === null || endDate < date)) return null;
+
+  return {
+    date,
+    endDate: rule ? null : until,
+    time: startMinute === null ? null : fromMinuteOfDay(startMinute % MINUTES_PER_DAY),
+    durationMinutes: timing.durationMinutes,
+    rrule: rule ? formatRepeat({ ...rule, until, count }, date, weekStart) : null,
+    isFromCompletion,
+  };
+}

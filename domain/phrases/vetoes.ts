@@ -1,0 +1,128 @@
+import { joinTokens, type Phrase } from './phrases';
+import { hasDay, type Token } from './tokens';
+
+// chrono reads any word that could be a date. These rules decide which ones are meant as a schedule.
+
+/** After one of these words, a phrase names something or lies in the past: "Edge of Tomorrow". */
+const REFERENCE_PREFIX = new RegExp(
+  '(?:\\b(?:an?|the|of|my|our|your|their|about|re|to|since|last|past|previous|not|except|' +
+    'every|each|other|next|usa)\\s+|[^\\s(])$',
+);
+
+/** These words make a name or a position of a weekday: "Black Friday", "first Monday of May". */
+const WEEKDAY_PREFIX =
+  /\b(?:black|good|cyber|easter|ash|palm|shrove|holiday|first|second|third|fourth|\d(?:st|nd|rd|th))\s+$/;
+
+/** After one of these words, digits are a label or a score: "room 3/12". */
+const NUMBER_PREFIX =
+  /(?:\b(?:chapters?|pages?|part|step|episode|room|flat|size|version|scored?|rated?|ratio)\s+|[£$€#])$/;
+
+/** The end of the text or a clause, or a word that cannot be a noun that the phrase describes. */
+const BOUNDARY = new RegExp(
+  '^(?:\\s*(?:$|[^\\w\\s\\u00C0-\\u1FFF%/-]|-\\s)|\\s+(?:with|w/|about|re|at|in|on|to|for|from|by|via|' +
+    'and|then|if|so|before|after|when|please|the|a|my|p[1-4])(?![\\w-]))',
+);
+
+/** The phrase continues in words that were not read: "every day except holidays", "at 3 or 4". */
+const UNREAD_CONTINUATION = new RegExp(
+  '^,?\\s+\\(?(?:except|excluding|but not|apart from|unless|until|till|starting|ending|ago|of|and a half)\\b|' +
+    '^\\s*(?:(?:at|or|to|and|[@–-])\\s*)?\\d[\\d:.]*(?:ish|[aph]|h\\d\\d|st|nd|rd|th)?\\s*(?:$|[|,])',
+);
+
+const STREET_NAME =
+  /^(?:\s+\S+){1,2}\s+(?:street|st|road|rd|avenue|ave|lane|drive|close|place|square|way)\b/;
+
+function isFraction(text: string): boolean {
+  return /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/.test(text);
+}
+
+/** Whether `token` is an ordinary word whatever stands beside it. `typedText` keeps its case. */
+export function isOrdinaryWord(token: Token, text: string, typedText: string): boolean {
+  const before = text.slice(0, token.start);
+  const word = text.slice(token.start, token.end);
+  const after = text.slice(token.end);
+
+  if (after.startsWith("'")) return true;
+  if (/^(?:sun|sat|wed)$/.test(word)) {
+    const isAcronym = typedText.slice(token.start, token.end) === 'SAT';
+    return (
+      isAcronym || /\b(?:some|the|more|no|in|get|gets|winter|he|she|we|they|i)\s+$/.test(before)
+    );
+  }
+  if (!/^\d/.test(word)) return false;
+  if (!token.isAmbiguous) return /^\d+ - /.test(word) && NUMBER_PREFIX.test(before);
+  if (isFraction(word)) {
+    return !/(?:\bon|\bdue|\buntil|day)\s+$/.test(before) && !/^\s+(?:at\s+)?\d/.test(after);
+  }
+  const isVerse = /^\d:\d[^05]$/.test(word) && !/(?:\bat|\bby|@|day|tomorrow)\s*$/.test(before);
+  return isVerse || NUMBER_PREFIX.test(before) || (/^\d+$/.test(word) && STREET_NAME.test(after));
+}
+
+function isReference(
+  { start, end, parts, tokens }: Phrase,
+  text: string,
+  hasRepeat: boolean,
+): boolean {
+  const before = text.slice(0, start);
+  const words = text.slice(start, end);
+  const hasPreposition = /^(?:on|by|at|due|in|every)\b/.test(words);
+  if (!hasPreposition && REFERENCE_PREFIX.test(before)) return true;
+  if (!hasPreposition && tokens[0]?.parts.weekday !== undefined && WEEKDAY_PREFIX.test(before))
+    return true;
+  if (!hasDay(parts) && !parts.rule && /\b(?:yesterday|last night|ago)\s+$/.test(before))
+    return true;
+
+  // "Notes from Monday", "hold until Friday" and "set the alarm for 7am" give no due date.
+  if (/^(?:from|until|till?|through|thru|ending|ends)\b/.test(words)) {
+    const isRange =
+      (parts.time && parts.endTime) ?? (hasDay(parts) && (parts.until ?? parts.length));
+    return !hasRepeat && !isRange;
+  }
+  return (
+    /^for\b/.test(words) && !hasDay(parts) && !parts.rule && !parts.durationMinutes && !parts.length
+  );
+}
+
+/** The part of a reference that is a schedule after all: "notes from Monday by tomorrow". */
+function findTrailingPhrases({ tokens }: Phrase, text: string): Phrase[] {
+  const index = tokens.findIndex((token, position) => {
+    const previous = tokens[position - 1];
+    const words = previous ? text.slice(previous.end, token.end) : '';
+    return /^[\s,]*(?:today|tonight|tomorrow|every|by|due)\b/.test(words);
+  });
+  return index < 0 ? [] : joinTokens(tokens.slice(index), text);
+}
+
+/** Whether `phrase` describes the word that follows it: "Sunday roast", "3/4 inch". */
+function isAttributive({ start, end, tokens, parts }: Phrase, text: string): boolean {
+  const after = text.slice(end);
+  if (/^[/.-]?[\w\u00C0-\u1FFF]/.test(after)) return true;
+  if (!tokens.at(-1)?.isAmbiguous || BOUNDARY.test(after)) return false;
+
+  const hasContext = tokens[0]?.start !== start || (tokens.length > 1 && parts.time !== undefined);
+  if (hasContext && /\d:\d\d$/.test(text.slice(start, end))) return false;
+  return start > 0 || !(hasContext || tokens.some((token) => !token.isAmbiguous));
+}
+
+/**
+ * The phrases that are meant as a schedule. Returns none if reading them would leave a part of that
+ * schedule in the title.
+ */
+export function selectSchedulePhrases(phrases: readonly Phrase[], text: string): Phrase[] {
+  const hasRepeat = phrases.some((phrase) => phrase.parts.rule && !isAttributive(phrase, text));
+  const candidates = phrases.flatMap((phrase) =>
+    isReference(phrase, text, hasRepeat) ? findTrailingPhrases(phrase, text) : phrase,
+  );
+  const selected = candidates.filter((phrase) => !isAttributive(phrase, text));
+  if (selected.some(({ end }) => UNREAD_CONTINUATION.test(text.slice(end)))) return [];
+
+  // A time alone would mean today, which "Friday drinks at 6pm" contradicts.
+  const isTimeOnly =
+    selected.some(({ parts }) => parts.time) &&
+    !selected.some(({ parts }) => hasDay(parts) || parts.rule);
+  const weekdayPhrase = candidates.find(
+    ({ start, end, parts }) => hasDay(parts) && /day|tomorrow/.test(text.slice(start, end)),
+  );
+  if (!isTimeOnly || !weekdayPhrase) return selected;
+  return weekdayPhrase.start === 0 ? [weekdayPhrase, ...selected] : [];
+}
