@@ -38,14 +38,20 @@ async function startDevelopment(): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL;
 
   const store = await openStore(databaseUrl);
-  const server = buildServer({ store, mailer: terminalMailer, clock: Date.now });
+  let isSeeded = false;
+  const mailer: Mailer = {
+    // Seeding confirms the test login, so the code of its sign-up is not worth printing.
+    send: async (message) => (isSeeded ? terminalMailer.send(message) : undefined),
+  };
+  const server = buildServer({ store, mailer, clock: Date.now });
   server.register(cors, {
     origin: [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
     exposedHeaders: ['retry-after'],
   });
   installFaults(server);
   const apiUrl = await server.listen({ host: values.host, port: appPort + 1 });
-  await seedTestLogin(server);
+  await seedTestLogin(server, store);
+  isSeeded = true;
 
   console.log(`
   App       http://localhost:${appPort}

@@ -8,6 +8,7 @@ const DEFAULT_MESSAGES: Record<ErrorCode, string> = {
   invalid_credentials: 'That e-mail and password do not match.',
   unauthorized: 'Please sign in again.',
   wrong_password: 'That password is not right.',
+  reset_refused: 'This password cannot be reset from here.',
   not_found: 'There is nothing at this address.',
   email_taken: 'There is already an account with this e-mail address.',
   cursor_ahead: 'The server is missing changes that this device has.',

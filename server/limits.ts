@@ -5,7 +5,13 @@ const SECONDS_PER_MINUTE = 60;
 const BYTES_PER_MIB = 1024 * 1024;
 
 export type ThrottledAction =
-  'signUp' | 'signIn' | 'requestReset' | 'confirmReset' | 'confirmPassword';
+  | 'signUp'
+  | 'signIn'
+  | 'requestReset'
+  | 'confirmReset'
+  | 'confirmPassword'
+  | 'requestEmailCode'
+  | 'requestEmailChange';
 
 /**
  * `address` counts a network address's attempts on all accounts, `pair` its attempts on one
@@ -44,5 +50,7 @@ export const DEFAULT_LIMITS: Limits = {
     requestReset: buildThrottleLimits(60, { address: 50, pair: 4, account: 10 }),
     confirmReset: buildThrottleLimits(60, { address: 100, pair: 12, account: 30 }),
     confirmPassword: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),
+    requestEmailCode: buildThrottleLimits(60, { address: 50, pair: 4, account: 10 }),
+    requestEmailChange: buildThrottleLimits(60, { address: 50, pair: 4, account: 10 }),
   },
 };

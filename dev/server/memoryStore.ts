@@ -1,11 +1,23 @@
+import { randomUUID } from 'node:crypto';
+
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import type { Id } from '@domain/records/ids';
 
 import { createMemoryRecords, MISSING_ACCOUNT_RECORDS, type MemoryRecords } from './memoryRecords';
-import type { Account, AccountStore, ResetCode, Session, Store } from '../../server/store/Store';
+import type {
+  Account,
+  AccountStore,
+  CodeStore,
+  EmailCode,
+  ResetCode,
+  Session,
+  Store,
+} from '../../server/store/Store';
 
-type StoredResetCode = ResetCode & { attemptCount: number; expiresAt: Date };
+type StoredResetCode = ResetCode & { expiresAt: Date };
+type StoredEmailCode = EmailCode & { attemptCount: number; expiresAt: Date };
+type AddressUse = { userId: Id; lastUsedAt: Date };
 
 function deleteWhere<Value>(
   map: Map<string, Value>,
@@ -14,24 +26,47 @@ function deleteWhere<Value>(
   for (const [key, value] of map) if (predicate(value, key)) map.delete(key);
 }
 
+function deleteUserEntries(userId: Id, maps: Map<string, { userId: Id }>[]): void {
+  for (const map of maps) deleteWhere(map, (entry) => entry.userId === userId);
+}
+
 /** A stand-in for the PostgreSQL store. Its contents end with the process. */
 export function createMemoryStore(): Store {
   const accountsById = new Map<Id, Account>();
   const recordsByUser = new Map<Id, MemoryRecords>();
   const sessions = new Map<string, Session>();
-  const knownAddresses = new Map<string, { userId: Id; lastUsedAt: Date }>();
-  const resetCodes = new Map<Id, StoredResetCode>();
+  const sessionAddresses = new Map<string, AddressUse>();
+  const knownAddresses = new Map<string, AddressUse>();
+  // Codes are keyed by their hash.
+  const resetCodes = new Map<string, StoredResetCode>();
+  const emailCodes = new Map<string, StoredEmailCode>();
+  const signUpReceipts = new Set<string>();
   const limiters: RateLimiterMemory[] = [];
 
   function findAccount(column: 'id' | 'email', value: string): Account | undefined {
     return [...accountsById.values()].find((account) => account[column] === value);
   }
 
+  function updateAccount(userId: Id, patch: Partial<Account>): void {
+    const account = accountsById.get(userId);
+    if (account) accountsById.set(userId, { ...account, ...patch });
+  }
+
+  async function deleteThrottleRecords(keyPrefix: string): Promise<void> {
+    for (const limiter of limiters) {
+      for (const { key } of limiter.dump().storage) {
+        if (String(key).startsWith(keyPrefix)) await limiter.delete(key);
+      }
+    }
+  }
+
   const accounts: AccountStore = {
     async createAccount(account, firstCommit) {
       if (findAccount('email', account.email)) return false;
       const memoryRecords = createMemoryRecords();
-      accountsById.set(account.id, account);
+      const signUpReceipt = randomUUID();
+      signUpReceipts.add(signUpReceipt);
+      accountsById.set(account.id, { ...account, isEmailConfirmed: false, signUpReceipt });
       recordsByUser.set(account.id, memoryRecords);
       await memoryRecords.lock((records) => records.writeCommit(firstCommit));
       return true;
@@ -39,69 +74,133 @@ export function createMemoryStore(): Store {
 
     findAccount: async (column, value) => findAccount(column, value),
 
+    async readAccountStatus(userId, signUpReceipt) {
+      if (accountsById.has(userId)) return 'active';
+      return signUpReceipts.has(signUpReceipt) ? 'deleted' : 'unknown';
+    },
+
     async setPassword(userId, passwordHash, keptTokenHash) {
-      const account = accountsById.get(userId);
-      if (account) accountsById.set(userId, { ...account, passwordHash });
+      updateAccount(userId, { passwordHash });
       deleteWhere(sessions, (session, hash) => session.userId === userId && hash !== keptTokenHash);
-      resetCodes.delete(userId);
+      deleteWhere(emailCodes, (code) => code.userId === userId && code.purpose === 'change');
+      deleteUserEntries(userId, [resetCodes]);
     },
 
     async deleteAccount(userId, throttleKeyPrefix) {
       accountsById.delete(userId);
       recordsByUser.delete(userId);
-      resetCodes.delete(userId);
-      deleteWhere(sessions, (session) => session.userId === userId);
-      deleteWhere(knownAddresses, (address) => address.userId === userId);
-      for (const limiter of limiters) {
-        for (const { key } of limiter.dump().storage) {
-          if (String(key).startsWith(throttleKeyPrefix)) await limiter.delete(key);
-        }
-      }
+      deleteUserEntries(userId, [
+        sessions,
+        sessionAddresses,
+        knownAddresses,
+        resetCodes,
+        emailCodes,
+      ]);
+      await deleteThrottleRecords(throttleKeyPrefix);
     },
 
     async createSession({ id, passwordHash }, tokenHash, now) {
       if (accountsById.get(id)?.passwordHash !== passwordHash) return false;
-      sessions.set(tokenHash, { userId: id, lastUsedAt: now });
+      sessions.set(tokenHash, { userId: id, lastUsedAt: now, addressHash: null });
       return true;
     },
 
     findSession: async (tokenHash) => sessions.get(tokenHash),
 
-    async touchSession(tokenHash, now) {
+    async touchSession(tokenHash, addressHash, now) {
       const session = sessions.get(tokenHash);
-      if (session) sessions.set(tokenHash, { ...session, lastUsedAt: now });
+      if (!session) return;
+      sessions.set(tokenHash, { ...session, lastUsedAt: now, addressHash });
+      sessionAddresses.set(addressHash, { userId: session.userId, lastUsedAt: now });
     },
 
     async deleteSession(tokenHash) {
       sessions.delete(tokenHash);
     },
 
-    async saveResetCode(email, codeHash, expiresAt) {
-      const userId = findAccount('email', email)?.id;
-      if (userId) resetCodes.set(userId, { userId, codeHash, expiresAt, attemptCount: 0 });
-      return userId !== undefined;
-    },
-
-    async consumeResetAttempt(email, maxAttempts, now) {
-      const account = findAccount('email', email);
-      const code = account && resetCodes.get(account.id);
-      if (!code || code.attemptCount >= maxAttempts || code.expiresAt <= now) return undefined;
-      code.attemptCount += 1;
-      return code;
-    },
-
-    deleteResetCode: async ({ userId, codeHash }) =>
-      resetCodes.get(userId)?.codeHash === codeHash && resetCodes.delete(userId),
+    isSessionAddress: async (addressHash) => sessionAddresses.has(addressHash),
 
     async saveKnownAddress(userId, addressHash, now) {
       knownAddresses.set(addressHash, { userId, lastUsedAt: now });
     },
 
     isKnownAddress: async (addressHash) => knownAddresses.has(addressHash),
+
+    wasUsedSince: async (userId, cutoff) =>
+      [...sessions.values(), ...sessionAddresses.values(), ...knownAddresses.values()].some(
+        (use) => use.userId === userId && use.lastUsedAt > cutoff,
+      ),
+  };
+
+  const codes: CodeStore = {
+    async saveResetCode(email, code) {
+      const userId = findAccount('email', email)?.id;
+      if (!userId) return false;
+      deleteWhere(
+        resetCodes,
+        (other) => other.userId === userId && other.requesterHash === code.requesterHash,
+      );
+      resetCodes.set(code.codeHash, { ...code, userId, attemptHashes: [] });
+      return true;
+    },
+
+    async listResetCodes(email, now) {
+      const userId = findAccount('email', email)?.id;
+      return [...resetCodes.values()]
+        .filter((code) => code.userId === userId && code.expiresAt > now)
+        .reverse();
+    },
+
+    async addResetAttempt({ codeHash, attemptHashes }, addressHash) {
+      const code = resetCodes.get(codeHash);
+      if (code?.attemptHashes.length !== attemptHashes.length) return false;
+      resetCodes.set(codeHash, { ...code, attemptHashes: [...attemptHashes, addressHash] });
+      return true;
+    },
+
+    async redeemResetCode({ userId, codeHash }, passwordHash) {
+      if (!resetCodes.delete(codeHash)) return false;
+      updateAccount(userId, { isEmailConfirmed: true });
+      await accounts.setPassword(userId, passwordHash);
+      return true;
+    },
+
+    async saveEmailCode(code, expiresAt) {
+      deleteWhere(
+        emailCodes,
+        (other) => other.userId === code.userId && other.purpose === code.purpose,
+      );
+      emailCodes.set(code.codeHash, { ...code, expiresAt, attemptCount: 0 });
+    },
+
+    async consumeEmailAttempt(userId, purpose, maxAttempts, now) {
+      const code = [...emailCodes.values()].find(
+        (other) => other.userId === userId && other.purpose === purpose,
+      );
+      if (!code || code.attemptCount >= maxAttempts || code.expiresAt <= now) return undefined;
+      code.attemptCount += 1;
+      return code;
+    },
+
+    async redeemEmailCode({ userId, purpose, email, codeHash }, options) {
+      if (!emailCodes.has(codeHash)) return 'codeGone';
+      const owner = findAccount('email', email);
+      if (owner && owner.id !== userId) return 'emailTaken';
+
+      emailCodes.delete(codeHash);
+      updateAccount(userId, { email, isEmailConfirmed: true });
+      if (purpose === 'change') {
+        deleteUserEntries(userId, [emailCodes, resetCodes, knownAddresses]);
+        await deleteThrottleRecords(options.throttleKeyPrefix);
+      }
+      await recordsByUser.get(userId)?.lock(options.updateRecords);
+      return 'redeemed';
+    },
   };
 
   return {
     accounts,
+    codes,
 
     getRecords: (userId) => recordsByUser.get(userId)?.records ?? MISSING_ACCOUNT_RECORDS,
 
@@ -117,7 +216,9 @@ export function createMemoryStore(): Store {
     async deleteExpired({ now, lastUsedBefore, checkpointsBefore }) {
       deleteWhere(sessions, ({ lastUsedAt }) => lastUsedAt < lastUsedBefore);
       deleteWhere(knownAddresses, ({ lastUsedAt }) => lastUsedAt < lastUsedBefore);
+      deleteWhere(sessionAddresses, ({ lastUsedAt }) => lastUsedAt < lastUsedBefore);
       deleteWhere(resetCodes, ({ expiresAt }) => expiresAt < now);
+      deleteWhere(emailCodes, ({ expiresAt }) => expiresAt < now);
       for (const records of recordsByUser.values()) records.deleteCheckpoints(checkpointsBefore);
     },
 

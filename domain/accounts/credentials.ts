@@ -5,8 +5,13 @@ import { countCodePoints, toHalfWidth } from '../text/text';
 // These messages appear under form fields. Parse with `parseFields` from records/validation.
 
 export const MIN_PASSWORD_LENGTH = 10;
-export const RESET_CODE_LENGTH = 8;
-export const RESET_CODE_LIFETIME_MINUTES = 15;
+export const CODE_LENGTH = 8;
+
+/** For codes that change a credential: the password or the e-mail address. */
+export const CODE_LIFETIME_MINUTES = 15;
+
+/** The code mailed at sign-up must outlast the first day, after which Today asks for it. */
+export const CONFIRMATION_CODE_LIFETIME_DAYS = 7;
 
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
@@ -14,7 +19,7 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
 const PASSWORD_MESSAGE = 'Enter your password.';
 const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
-const CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH}-digit code from the e-mail.`;
+const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the e-mail.`;
 
 const emailField = z.pipe(
   z
@@ -38,9 +43,9 @@ const newPasswordField = z.string(SHORT_PASSWORD_MESSAGE).check(
   ),
 );
 
-const resetCodeField = z.string(CODE_MESSAGE).check(
+const codeField = z.string(CODE_MESSAGE).check(
   z.overwrite((code) => toHalfWidth(code).replace(/\s/g, '')),
-  z.regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), CODE_MESSAGE),
+  z.regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE),
 );
 
 export const signInSchema = z.object({ email: emailField, password: currentPasswordField });
@@ -51,7 +56,7 @@ export const resetRequestSchema = z.object({ email: emailField });
 
 export const resetConfirmationSchema = z.object({
   email: emailField,
-  code: resetCodeField,
+  code: codeField,
   password: newPasswordField,
 });
 
@@ -59,5 +64,9 @@ export const changePasswordSchema = z.object({
   current_password: currentPasswordField,
   new_password: newPasswordField,
 });
+
+export const emailChangeSchema = z.object({ email: emailField, password: currentPasswordField });
+
+export const emailCodeSchema = z.object({ code: codeField });
 
 export const deleteAccountSchema = z.object({ password: currentPasswordField });

@@ -8,6 +8,12 @@ export const API_PATHS = {
   signOut: '/v1/auth/sign-out',
   requestReset: '/v1/auth/reset/request',
   confirmReset: '/v1/auth/reset/confirm',
+  accountStatus: '/v1/auth/account-status',
+  account: '/v1/account',
+  requestEmailConfirmation: '/v1/account/email/request',
+  confirmEmail: '/v1/account/email/confirm',
+  requestEmailChange: '/v1/account/email-change/request',
+  confirmEmailChange: '/v1/account/email-change/confirm',
   changePassword: '/v1/account/password',
   deleteAccount: '/v1/account/delete',
   push: '/v1/sync/push',
@@ -26,6 +32,7 @@ export const ERROR_STATUSES = {
   invalid_credentials: 401,
   unauthorized: 401,
   wrong_password: 403,
+  reset_refused: 403,
   not_found: 404,
   email_taken: 409,
   /** The server's history does not contain the cursor, as after a restore from a backup. */
@@ -45,11 +52,32 @@ export type ErrorResponse = {
 };
 
 export type Credentials = { email: string; password: string };
-export type AuthResponse = { token: string; user: User; server_time: Instant };
 export type ResetRequest = { email: string };
 export type ResetConfirmation = { email: string; code: string; password: string };
 export type ChangePasswordRequest = { current_password: string; new_password: string };
 export type DeleteAccountRequest = { password: string };
+export type EmailChangeRequest = { email: string; password: string };
+export type EmailCodeRequest = { code: string };
+
+export type AccountDetails = {
+  email: string;
+  email_confirmed: boolean;
+  /** Opaque. With it, the server can tell a deleted account from one that it never had. */
+  sign_up_receipt: string;
+};
+
+export type AuthResponse = {
+  token: string;
+  user: User;
+  /** Absent from the response of a first-release server. */
+  account?: AccountDetails;
+  server_time: Instant;
+};
+
+/** `unknown` proves nothing: the server may have been restored to a time before the sign-up. */
+export type AccountStatus = 'active' | 'deleted' | 'unknown';
+export type AccountStatusRequest = { user_id: Id; sign_up_receipt?: string };
+export type AccountStatusResponse = { account_status: AccountStatus };
 
 type SyncOpBase = {
   id: string;

@@ -21,7 +21,7 @@ export function getAccountKeyPrefix(email: string): string {
 }
 
 /** Identifies an address for one account only, so stored hashes do not link accounts. */
-function hashAddress({ email, address }: Attempt): string {
+export function hashAttemptAddress({ email, address }: Omit<Attempt, 'action'>): string {
   return hashKey(`${email} ${getNetwork(address)}`);
 }
 
@@ -30,7 +30,7 @@ function getKey(attempt: Attempt, scope: Scope): string {
     case 'address':
       return `${attempt.action}:${hashKey(getNetwork(attempt.address))}`;
     case 'pair':
-      return `${getAccountKeyPrefix(attempt.email)}:${attempt.action}:${hashAddress(attempt)}`;
+      return `${getAccountKeyPrefix(attempt.email)}:${attempt.action}:${hashAttemptAddress(attempt)}`;
     case 'account':
       return `${getAccountKeyPrefix(attempt.email)}:${attempt.action}`;
   }
@@ -54,7 +54,7 @@ export class Throttle {
   async consumeAttempt(attempt: Attempt): Promise<void> {
     await this.consumePoint(attempt, 'address');
     await this.consumePoint(attempt, 'pair');
-    if (await this.store.accounts.isKnownAddress(hashAddress(attempt))) return;
+    if (await this.store.accounts.isKnownAddress(hashAttemptAddress(attempt))) return;
     await this.consumePoint(attempt, 'account');
   }
 
@@ -69,9 +69,9 @@ export class Throttle {
   }
 
   /** Exempts the attempt's address from the account-wide limits. */
-  trustAddress(userId: Id, attempt: Attempt): Promise<void> {
+  trustAddress(userId: Id, attempt: Omit<Attempt, 'action'>): Promise<void> {
     const now = new Date(this.clock());
-    return this.store.accounts.saveKnownAddress(userId, hashAddress(attempt), now);
+    return this.store.accounts.saveKnownAddress(userId, hashAttemptAddress(attempt), now);
   }
 
   private async consumePoint(attempt: Attempt, scope: Scope): Promise<void> {

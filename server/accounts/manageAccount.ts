@@ -1,5 +1,9 @@
 import type { Id } from '@domain/records/ids';
-import type { ChangePasswordRequest, DeleteAccountRequest } from '@domain/sync/protocol';
+import type {
+  AccountDetails,
+  ChangePasswordRequest,
+  DeleteAccountRequest,
+} from '@domain/sync/protocol';
 
 import { hashSecret, verifySecret } from './hashing';
 import type { AuthenticatedSession } from './sessions';
@@ -7,6 +11,21 @@ import { getAccountKeyPrefix, type Attempt } from './Throttle';
 import { ApiError } from '../ApiError';
 import type { ServerContext } from '../ServerContext';
 import type { Account } from '../store/Store';
+
+/** Throws `unauthorized` if the account was deleted after its session was authenticated. */
+export async function requireAccount({ store }: ServerContext, userId: Id): Promise<Account> {
+  const account = await store.accounts.findAccount('id', userId);
+  if (!account) throw new ApiError('unauthorized');
+  return account;
+}
+
+export function toAccountDetails({
+  email,
+  isEmailConfirmed,
+  signUpReceipt,
+}: Account): AccountDetails {
+  return { email, email_confirmed: isEmailConfirmed, sign_up_receipt: signUpReceipt };
+}
 
 /** Signs out every other device. */
 export async function changePassword(
@@ -35,15 +54,14 @@ export async function deleteAccount(
 }
 
 /** Returns the account, or undefined if `password` is wrong. */
-async function confirmPassword(
-  { store, throttle }: ServerContext,
+export async function confirmPassword(
+  context: ServerContext,
   userId: Id,
   password: string,
   address: string,
 ): Promise<Account | undefined> {
-  const account = await store.accounts.findAccount('id', userId);
-  if (!account) throw new ApiError('unauthorized');
-
+  const { throttle } = context;
+  const account = await requireAccount(context, userId);
   const attempt: Attempt = { action: 'confirmPassword', email: account.email, address };
   await throttle.consumeAttempt(attempt);
   if (!(await verifySecret(password, account.passwordHash))) return undefined;

@@ -1,16 +1,31 @@
-import { randomInt } from 'node:crypto';
-
-import { RESET_CODE_LENGTH, RESET_CODE_LIFETIME_MINUTES } from '@domain/accounts/credentials';
-import { MS_PER_MINUTE } from '@domain/dates/units';
+import { CODE_LIFETIME_MINUTES } from '@domain/accounts/credentials';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@domain/dates/units';
+import type { Id } from '@domain/records/ids';
 import type { ResetConfirmation, ResetRequest } from '@domain/sync/protocol';
 
+import { generateCode, MAX_CODE_ATTEMPTS } from './codes';
 import { hashSecret, verifySecret } from './hashing';
-import type { Attempt } from './Throttle';
+import { hashSessionAddress } from './sessions';
+import { hashAttemptAddress, type Attempt } from './Throttle';
 import { ApiError } from '../ApiError';
-import { buildResetMessage } from '../mail/resetMessage';
+import { buildResetMessage } from '../mail/messages';
 import type { ServerContext } from '../ServerContext';
+import type { ResetCode } from '../store/Store';
 
-const MAX_CODE_ATTEMPTS = 5;
+// A foreign address neither requested the code nor is known to the account. One such address
+// cannot use up the share of the others, and all of them together cannot use up the code.
+const MAX_ATTEMPTS_PER_FOREIGN_ADDRESS = 2;
+const MAX_FOREIGN_ATTEMPTS = 3;
+
+/** An unconfirmed account is protected from resets for this long after its last use. */
+const RECENT_USE_DAYS = 14;
+
+const RESET_REFUSED_MESSAGE = [
+  'The code is right, but this account is in use and its e-mail was never confirmed.',
+  'If it is yours, try from a network where you have used Waylight,',
+  'or confirm the e-mail in Settings on a device that is signed in.',
+  `Otherwise, it can be reset after ${RECENT_USE_DAYS} days without use.`,
+].join(' ');
 
 /** Does the same work for an unknown address, except for the mail, which is sent afterwards. */
 export async function requestReset(
@@ -18,32 +33,84 @@ export async function requestReset(
   { email }: ResetRequest,
   address: string,
 ): Promise<void> {
-  await throttle.consumeAttempt({ action: 'requestReset', email, address });
+  const attempt: Attempt = { action: 'requestReset', email, address };
+  await throttle.consumeAttempt(attempt);
 
-  const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
-  const expiresAt = new Date(clock() + RESET_CODE_LIFETIME_MINUTES * MS_PER_MINUTE);
-  const hasAccount = await store.accounts.saveResetCode(email, await hashSecret(code), expiresAt);
+  const { code, codeHash } = await generateCode();
+  const hasAccount = await store.codes.saveResetCode(email, {
+    codeHash,
+    requesterHash: hashAttemptAddress(attempt),
+    expiresAt: new Date(clock() + CODE_LIFETIME_MINUTES * MS_PER_MINUTE),
+  });
   if (hasAccount) outbox.enqueue(buildResetMessage(email, code));
 }
 
 export async function confirmReset(
-  { store, clock, throttle }: ServerContext,
+  context: ServerContext,
   { email, code, password }: ResetConfirmation,
   address: string,
 ): Promise<void> {
+  const { store, throttle } = context;
   const attempt: Attempt = { action: 'confirmReset', email, address };
   await throttle.consumeAttempt(attempt);
 
-  const now = new Date(clock());
-  const storedCode = await store.accounts.consumeResetAttempt(email, MAX_CODE_ATTEMPTS, now);
-  const isCorrect = await verifySecret(code, storedCode?.codeHash);
-  if (!storedCode || !isCorrect || !(await store.accounts.deleteResetCode(storedCode))) {
+  const isKnownAddress = await store.accounts.isKnownAddress(hashAttemptAddress(attempt));
+  const resetCode = await consumeCodeAttempt(context, attempt, isKnownAddress);
+  const isCorrect = await verifySecret(code, resetCode?.codeHash);
+  if (!resetCode || !isCorrect) throw ApiError.forField('invalid_code', 'code');
+
+  if (!isKnownAddress && !(await canResetFromAddress(context, resetCode.userId, address))) {
+    throw new ApiError('reset_refused', { message: RESET_REFUSED_MESSAGE });
+  }
+  if (!(await store.codes.redeemResetCode(resetCode, await hashSecret(password)))) {
     throw ApiError.forField('invalid_code', 'code');
   }
 
-  await store.accounts.setPassword(storedCode.userId, await hashSecret(password));
-
   // The owner must be able to sign in now, whatever failures preceded the reset.
-  await throttle.trustAddress(storedCode.userId, attempt);
+  await throttle.trustAddress(resetCode.userId, attempt);
   await throttle.clearFailures({ ...attempt, action: 'signIn' });
+}
+
+/**
+ * Counts `attempt` against one code and returns that code: the one requested from the attempt's
+ * address, or else the newest that has an attempt left for it.
+ */
+async function consumeCodeAttempt(
+  context: ServerContext,
+  attempt: Attempt,
+  isKnownAddress: boolean,
+): Promise<ResetCode | undefined> {
+  const { store, clock } = context;
+  const addressHash = hashAttemptAddress(attempt);
+  const resetCodes = await store.codes.listResetCodes(attempt.email, new Date(clock()));
+  const usableCodes = resetCodes.filter((code) => code.attemptHashes.length < MAX_CODE_ATTEMPTS);
+  const resetCode =
+    usableCodes.find((code) => code.requesterHash === addressHash) ??
+    usableCodes.find((code) => isKnownAddress || hasForeignAttemptLeft(code, addressHash));
+  if (!resetCode) return undefined;
+
+  const isCounted = await store.codes.addResetAttempt(resetCode, addressHash);
+  return isCounted ? resetCode : consumeCodeAttempt(context, attempt, isKnownAddress);
+}
+
+function hasForeignAttemptLeft(resetCode: ResetCode, addressHash: string): boolean {
+  const foreignHashes = resetCode.attemptHashes.filter((hash) => hash !== resetCode.requesterHash);
+  return (
+    foreignHashes.length < MAX_FOREIGN_ATTEMPTS &&
+    foreignHashes.filter((hash) => hash === addressHash).length < MAX_ATTEMPTS_PER_FOREIGN_ADDRESS
+  );
+}
+
+/** An unconfirmed e-mail address may be mistyped, so its mailbox alone does not prove ownership. */
+async function canResetFromAddress(
+  { store, clock }: ServerContext,
+  userId: Id,
+  address: string,
+): Promise<boolean> {
+  const account = await store.accounts.findAccount('id', userId);
+  if (account?.isEmailConfirmed) return true;
+  if (await store.accounts.isSessionAddress(hashSessionAddress(userId, address))) return true;
+
+  const recentUseCutoff = new Date(clock() - RECENT_USE_DAYS * MS_PER_DAY);
+  return !(await store.accounts.wasUsedSince(userId, recentUseCutoff));
 }

@@ -6,7 +6,9 @@ import { buildRow } from '@domain/records/validation';
 import type { AuthResponse, Credentials } from '@domain/sync/protocol';
 import { UNWRITTEN_STAMP, type SyncRecord } from '@domain/sync/syncRecord';
 
+import { sendEmailCode } from './emailAddress';
 import { hashSecret, verifySecret } from './hashing';
+import { requireAccount, toAccountDetails } from './manageAccount';
 import { createSession } from './sessions';
 import type { Attempt } from './Throttle';
 import { ApiError } from '../ApiError';
@@ -32,7 +34,8 @@ export async function signUp(
   if (!(await context.store.accounts.createAccount(account, firstCommit))) {
     throw ApiError.forField('email_taken', 'email');
   }
-  return completeSignIn(context, account, attempt);
+  await sendEmailCode(context, { userId: id, purpose: 'confirm', email });
+  return completeSignIn(context, await requireAccount(context, id), attempt);
 }
 
 export async function signIn(
@@ -61,5 +64,10 @@ async function completeSignIn(
   const { records } = await readVerifiedSnapshot(context.store.getRecords(account.id), [
     { table: 'users', id: account.id },
   ]);
-  return { token, user: records[0]?.row as User, server_time: toInstant(context.clock()) };
+  return {
+    token,
+    user: records[0]?.row as User,
+    account: toAccountDetails(account),
+    server_time: toInstant(context.clock()),
+  };
 }

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import * as z from 'zod/mini';
 
 import {
   resetConfirmationSchema,
@@ -6,13 +7,19 @@ import {
   signInSchema,
   signUpSchema,
 } from '@domain/accounts/credentials';
-import { API_PATHS } from '@domain/sync/protocol';
+import { idField } from '@domain/records/fields';
+import { API_PATHS, type AccountStatusResponse } from '@domain/sync/protocol';
 
 import { confirmReset, requestReset } from '../accounts/passwordReset';
 import { signIn, signUp } from '../accounts/signIn';
 import { ApiError } from '../ApiError';
 import { parseInput } from '../http/parseInput';
 import type { ServerContext } from '../ServerContext';
+
+const accountStatusSchema = z.object({
+  user_id: idField,
+  sign_up_receipt: z._default(z.string('The receipt must be a string.'), ''),
+});
 
 export function registerPublicRoutes(app: FastifyInstance, context: ServerContext): void {
   app.post(API_PATHS.signUp, ({ body, ip }) => signUp(context, parseInput(signUpSchema, body), ip));
@@ -27,6 +34,14 @@ export function registerPublicRoutes(app: FastifyInstance, context: ServerContex
   app.post(API_PATHS.confirmReset, async ({ body, ip }, reply) => {
     await confirmReset(context, parseInput(resetConfirmationSchema, body), ip);
     return reply.code(204).send();
+  });
+
+  // Public, because its callers have lost their session. A user id cannot be guessed.
+  app.post(API_PATHS.accountStatus, async ({ body }): Promise<AccountStatusResponse> => {
+    const { user_id, sign_up_receipt } = parseInput(accountStatusSchema, body);
+    return {
+      account_status: await context.store.accounts.readAccountStatus(user_id, sign_up_receipt),
+    };
   });
 
   app.get(API_PATHS.health, async (request) => {

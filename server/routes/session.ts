@@ -7,7 +7,8 @@ import type { ServerContext } from '../ServerContext';
 export function requireSession(app: FastifyInstance, context: ServerContext): void {
   app.decorateRequest('session', null);
   app.addHook('onRequest', async (request) => {
-    request.setDecorator('session', await authenticate(context, request.headers.authorization));
+    const session = await authenticate(context, request.headers.authorization, request.ip);
+    request.setDecorator('session', session);
   });
 }
 

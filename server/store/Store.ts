@@ -1,14 +1,29 @@
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 
 import type { Id } from '@domain/records/ids';
-import { MAX_PUSH_BYTES } from '@domain/sync/protocol';
+import { MAX_PUSH_BYTES, type AccountStatus } from '@domain/sync/protocol';
 import type { RecordKey, SyncRecord } from '@domain/sync/syncRecord';
 
-export type Account = { id: Id; email: string; passwordHash: string };
+export type NewAccount = { id: Id; email: string; passwordHash: string };
 
-export type Session = { userId: Id; lastUsedAt: Date };
+export type Account = NewAccount & { isEmailConfirmed: boolean; signUpReceipt: string };
 
-export type ResetCode = { userId: Id; codeHash: string };
+/** `addressHash` identifies the network address of the last recorded use. */
+export type Session = { userId: Id; lastUsedAt: Date; addressHash: string | null };
+
+export type ResetCode = {
+  userId: Id;
+  codeHash: string;
+  /** Identifies the network address that requested the code. */
+  requesterHash: string;
+  /** Identifies the network address of each attempt so far. */
+  attemptHashes: string[];
+};
+
+/** A `confirm` code goes to the account's address, and a `change` code to its next one. */
+export type EmailCodePurpose = 'confirm' | 'change';
+
+export type EmailCode = { userId: Id; purpose: EmailCodePurpose; email: string; codeHash: string };
 
 /** One point in an account's history. A history that was rewritten has other nonces. */
 export type Checkpoint = { version: number; nonce: string };
@@ -36,9 +51,11 @@ export type ChangePage = { changesJson: string; lastVersion: number; head: Check
 
 export type AccountStore = {
   /** Creates the account with its `users` row. Returns false if the e-mail address is taken. */
-  createAccount(account: Account, firstCommit: Commit): Promise<boolean>;
+  createAccount(account: NewAccount, firstCommit: Commit): Promise<boolean>;
   findAccount(column: 'id' | 'email', value: string): Promise<Account | undefined>;
-  /** Also deletes the reset code and every session except `keptTokenHash`. */
+  /** Returns `deleted` only if the store's present history issued `signUpReceipt`. */
+  readAccountStatus(userId: Id, signUpReceipt: string): Promise<AccountStatus>;
+  /** Also deletes reset codes, the `change` code and every session except `keptTokenHash`. */
   setPassword(userId: Id, passwordHash: string, keptTokenHash?: string): Promise<void>;
   /** Deletes every row of the user, and the throttle records whose keys have the prefix. */
   deleteAccount(userId: Id, throttleKeyPrefix: string): Promise<void>;
@@ -46,22 +63,48 @@ export type AccountStore = {
   /** Returns false if the account was deleted or its password changed since it was read. */
   createSession(account: Account, tokenHash: string, now: Date): Promise<boolean>;
   findSession(tokenHash: string): Promise<Session | undefined>;
-  touchSession(tokenHash: string, now: Date): Promise<void>;
+  /** Also records `addressHash` as a session address, which outlives the session. */
+  touchSession(tokenHash: string, addressHash: string, now: Date): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;
+  isSessionAddress(addressHash: string): Promise<boolean>;
 
-  /** Replaces the account's code and its attempt count. Returns false if `email` is unknown. */
-  saveResetCode(email: string, codeHash: string, expiresAt: Date): Promise<boolean>;
-  /** Counts one attempt, and returns the code unless it has expired or has no attempt left. */
-  consumeResetAttempt(
-    email: string,
-    maxAttempts: number,
-    now: Date,
-  ): Promise<ResetCode | undefined>;
-  /** Returns false if the code was already deleted or replaced. */
-  deleteResetCode(code: ResetCode): Promise<boolean>;
-
+  /** A known address is one from which the owner gave the password or a code. */
   saveKnownAddress(userId: Id, addressHash: string, now: Date): Promise<void>;
   isKnownAddress(addressHash: string): Promise<boolean>;
+  /** Whether a session, a session address or a known address was used after `cutoff`. */
+  wasUsedSince(userId: Id, cutoff: Date): Promise<boolean>;
+};
+
+export type CodeStore = {
+  /** Replaces the account's code of the same requester. Returns false if `email` is unknown. */
+  saveResetCode(
+    email: string,
+    code: { codeHash: string; requesterHash: string; expiresAt: Date },
+  ): Promise<boolean>;
+  /** The codes that have not expired, newest first. */
+  listResetCodes(email: string, now: Date): Promise<ResetCode[]>;
+  /** Returns false if `code` has changed since it was read. */
+  addResetAttempt(code: ResetCode, addressHash: string): Promise<boolean>;
+  /** Atomically does `setPassword` and confirms the address. Returns false if `code` is gone. */
+  redeemResetCode(code: ResetCode, passwordHash: string): Promise<boolean>;
+
+  /** Replaces the account's code of the same purpose. */
+  saveEmailCode(code: EmailCode, expiresAt: Date): Promise<void>;
+  /** Counts one attempt, and returns the code unless it has expired or has no attempt left. */
+  consumeEmailAttempt(
+    userId: Id,
+    purpose: EmailCodePurpose,
+    maxAttempts: number,
+    now: Date,
+  ): Promise<EmailCode | undefined>;
+  /**
+   * Atomically makes `code.email` the confirmed address and runs `updateRecords`. A change also
+   * deletes what belonged to the old address: codes, known addresses and throttle records.
+   */
+  redeemEmailCode(
+    code: EmailCode,
+    options: { throttleKeyPrefix: string; updateRecords(records: LockedRecords): Promise<void> },
+  ): Promise<'redeemed' | 'codeGone' | 'emailTaken'>;
 };
 
 /** The sync data of one account. Reads return undefined if the account does not exist. */
@@ -86,6 +129,7 @@ export type RetentionCutoffs = { now: Date; lastUsedBefore: Date; checkpointsBef
 /** All of the server's state. Instances that share a store are interchangeable. */
 export type Store = {
   accounts: AccountStore;
+  codes: CodeStore;
   getRecords(userId: Id): AccountRecords;
   /**
    * Runs `callback` in a transaction that holds the account's write lock. Throws

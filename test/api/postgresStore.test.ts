@@ -1,9 +1,11 @@
 import { MS_PER_DAY } from '@domain/dates/units';
 import { API_PATHS } from '@domain/sync/protocol';
 
+import { getAccountKeyPrefix } from '../../server/accounts/Throttle';
 import { DEFAULT_LIMITS } from '../../server/limits';
 import { getRetentionCutoffs } from '../../server/retention';
 import { signUpUser } from '../support/ApiClient';
+import { readMailedCode } from '../support/mail';
 import { buildDelete, buildLinkedRows, buildPut } from '../support/ops';
 import { buildTodo } from '../support/rows';
 import { startTestServer } from '../support/server';
@@ -28,24 +30,40 @@ beforeEach(async () => {
   logLines = [];
   server = await startTestServer({ logStream: { write: (line) => logLines.push(line) } });
   account = await createFilledAccount();
-  [resetCode] = /\d{8}/.exec(server.mail[0].text);
+  resetCode = readMailedCode(server, account.email);
 });
 afterEach(() => server.close());
 
 describe('deleting an account', () => {
-  test('leaves only the counters of its network address', async () => {
+  test('leaves only counters that name no account', async () => {
     expect(Object.values(await server.database.readAllTables())).not.toContainEqual([]);
     await deleteAccount(account);
 
-    const { throttles, ...otherTables } = await server.database.readAllTables();
+    const { throttles, sign_up_counters, ...otherTables } = await server.database.readAllTables();
     expect(Object.values(otherTables).flat()).toEqual([]);
+    expect(sign_up_counters).toEqual([{ id: expect.any(String), count: 1 }]);
     for (const { key } of throttles) {
       expect(Object.keys(DEFAULT_LIMITS.throttles)).toContain(key.split(':')[0]);
     }
   });
 
+  test('leaves no throttle record of an earlier e-mail address', async () => {
+    const { client, password } = account;
+    const email = 'new@example.com';
+    await client.http.post(API_PATHS.requestEmailChange, { email, password });
+    await client.http.post(API_PATHS.confirmEmailChange, { code: readMailedCode(server, email) });
+    await deleteAccount(account);
+
+    const contents = JSON.stringify(await server.database.readAllTables());
+    expect(contents).not.toContain(getAccountKeyPrefix(account.email));
+  });
+
   test("leaves other users' rows as they are", async () => {
-    const expected = { ...(await server.database.readAllTables()), throttles: expect.anything() };
+    const expected = {
+      ...(await server.database.readAllTables()),
+      throttles: expect.anything(),
+      sign_up_counters: [expect.anything()],
+    };
     await deleteAccount(await createFilledAccount());
     expect(await server.database.readAllTables()).toEqual(expected);
   });
@@ -118,8 +136,10 @@ describe('the periodic cleanup', () => {
     expect(await server.database.readAllTables()).toEqual({
       ...before,
       checkpoints: before.checkpoints.slice(-1),
+      email_codes: [],
       known_addresses: [],
       reset_codes: [],
+      session_addresses: [],
       sessions: [],
       throttles: [],
     });

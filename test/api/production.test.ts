@@ -64,7 +64,9 @@ describe('with a certificate', () => {
   });
 
   test('a reset code arrives by SMTP over TLS, and works', async () => {
+    const signUpDelivery = smtpServer.waitForMessage();
     const { client, email } = await signUpUser(server);
+    await signUpDelivery;
     const delivery = smtpServer.waitForMessage();
     await client.http.post(API_PATHS.requestReset, { email });
     const message = await delivery;

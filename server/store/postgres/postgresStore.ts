@@ -4,6 +4,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import { createAccountRecords } from './accountRecords';
 import { createAccountStore } from './accountStore';
+import { createCodeStore } from './codeStore';
 import type { Database } from './Database';
 import { findSchemaName, migrateDatabase } from './migrate';
 import {
@@ -48,6 +49,7 @@ function createStore(pool: Pool, columns: FieldColumns, timeouts: DatabaseTimeou
   const db = createKysely(pool);
   return {
     accounts: createAccountStore(pool, db, columns),
+    codes: createCodeStore(pool, db, columns),
 
     getRecords: (userId) => createAccountRecords(pool, columns, userId),
 
@@ -89,6 +91,8 @@ async function deleteExpired(
 ): Promise<void> {
   await db.deleteFrom('sessions').where('last_used_at', '<', lastUsedBefore).execute();
   await db.deleteFrom('known_addresses').where('last_used_at', '<', lastUsedBefore).execute();
+  await db.deleteFrom('session_addresses').where('last_used_at', '<', lastUsedBefore).execute();
+  await db.deleteFrom('email_codes').where('expires_at', '<', now).execute();
   await db.deleteFrom('reset_codes').where('expires_at', '<', now).execute();
   await db.deleteFrom('throttles').where('expire', '<', now.getTime()).execute();
   await db

@@ -2,7 +2,7 @@ import { useConfirmReset } from '@/hooks/account/accountMutations';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { TextField } from '@/shared/components/fields/TextField';
 import { Notice } from '@/shared/components/Notice';
-import { RESET_CODE_LIFETIME_MINUTES, resetConfirmationSchema } from '@domain/accounts/credentials';
+import { CODE_LIFETIME_MINUTES, resetConfirmationSchema } from '@domain/accounts/credentials';
 
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
@@ -23,7 +23,7 @@ export function ResetConfirmationForm({ email, onReset }: ResetConfirmationFormP
   return (
     <>
       <Notice
-        message={`If ${email} has an account, a code is on its way. It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`}
+        message={`If ${email} has an account, a code is on its way. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
       />
       <TextField
         label="Code"

@@ -2,13 +2,10 @@ import { MS_PER_MINUTE } from '@domain/dates/units';
 import { API_PATHS } from '@domain/sync/protocol';
 
 import { ApiClient, signUpUser } from '../../support/ApiClient';
+import { getWrongCode, readMailedCode } from '../../support/mail';
 import { SERVER_VARIANTS } from '../../support/serverVariants';
 
 const NEW_PASSWORD = 'a different password';
-
-function getWrongCode(code) {
-  return code === '00000000' ? '11111111' : '00000000';
-}
 
 describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
   let server;
@@ -28,7 +25,7 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
 
   async function requestCode() {
     await post(API_PATHS.requestReset);
-    return /\d{8}/.exec(server.mail.findLast(({ to }) => to === account.email).text)[0];
+    return readMailedCode(server, account.email);
   }
 
   async function confirmCode(code, password = NEW_PASSWORD) {
