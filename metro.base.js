@@ -4,7 +4,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 exports.createMetroConfig = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  config.resolver.assetExts.push('woff2');
   // Inline requires evaluate each module on first use instead of at startup.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

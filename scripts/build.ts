@@ -10,7 +10,7 @@ import { exportWebApp } from './exportWebApp';
 
 const WEB_DIRECTORY = 'dist/web';
 const MAX_CACHED_FILE_BYTES = 16 * 1024 * 1024;
-const COMPRESSIBLE_FILE = /\.(css|html|js)$/;
+const COMPRESSIBLE_FILE = /\.(css|html|js|ttf)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
 /** The service worker caches the app, so that it opens without a network. */
@@ -18,7 +18,7 @@ async function generateServiceWorker(): Promise<void> {
   await generateSW({
     swDest: path.join(WEB_DIRECTORY, 'service-worker.js'),
     globDirectory: WEB_DIRECTORY,
-    globPatterns: ['**/*.{css,html,ico,js,woff2}'],
+    globPatterns: ['**/*.{css,html,ico,js,ttf}'],
     // The default ignores node_modules, which is part of the fonts' paths.
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,

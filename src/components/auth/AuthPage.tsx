@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Scene } from '@/shared/art/Scene';
-import { useIsKeyboardVisible } from '@/shared/components/keyboard/KeyboardViews';
+import { useIsKeyboardVisible } from '@/shared/components/keyboard/useIsKeyboardVisible';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { ClockProvider } from '@/shared/clock';
 import { DialogProvider } from '@/shared/components/dialog/DialogProvider';
-import { KeyboardRoot } from '@/shared/components/keyboard/KeyboardViews';
 import { ToastProvider } from '@/shared/components/toast/ToastProvider';
 import { LingeringRowsProvider } from '@/shared/lingeringRows';
 import { WeekStartContext } from '@/shared/WeekStartContext';
@@ -23,7 +23,7 @@ export function InterfaceProviders({ children }: InterfaceProvidersProps) {
 
   return (
     <GestureHandlerRootView>
-      <KeyboardRoot>
+      <KeyboardProvider>
         <ThemeProvider preference={themePreference}>
           <SystemChrome>
             <ClockProvider>
@@ -37,7 +37,7 @@ export function InterfaceProviders({ children }: InterfaceProvidersProps) {
             </ClockProvider>
           </SystemChrome>
         </ThemeProvider>
-      </KeyboardRoot>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

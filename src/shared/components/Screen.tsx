@@ -1,5 +1,11 @@
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
@@ -7,12 +13,7 @@ import { sizes, spacing } from '@/theme/tokens';
 
 import { useBottomInset } from '../useBottomInset';
 import { useDocumentTitle } from '../useDocumentTitle';
-import {
-  KeyboardAttachedView,
-  KeyboardSafeView,
-  KeyboardScrollView,
-  useIsKeyboardVisible,
-} from './keyboard/KeyboardViews';
+import { useIsKeyboardVisible } from './keyboard/useIsKeyboardVisible';
 import { StatusBarShade } from './StatusBarShade';
 import { ToastOutlet } from './toast/ToastOutlet';
 
@@ -69,35 +70,43 @@ export function Screen({
 
   // With the keyboard open, a scrollable screen scrolls its input into view. Any other shrinks.
   return (
-    <KeyboardSafeView enabled={!isScrollable} role="main" style={[styles.page, safeArea]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      enabled={!isScrollable}
+      role="main"
+      style={[styles.page, safeArea]}
+    >
       {header ? <View style={styles.column}>{header}</View> : null}
       <View style={styles.fill}>
         {isScrollable ? (
-          <KeyboardScrollView
-            ref={scrollRef}
+          <KeyboardAwareScrollView
+            // The library's ref is a ScrollView with one more method.
+            ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
             bottomOffset={footer ? 2 * sizes.button + spacing.md : sizes.button}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, { paddingBottom: scrollPadding }]}
           >
             {hero ? <View style={[styles.column, styles.hero]}>{hero}</View> : null}
             <View style={[styles.column, styles.grow, contentStyle]}>{children}</View>
-          </KeyboardScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.column, styles.fill, contentStyle]}>
             <ScrollPaddingContext value={scrollPadding}>{children}</ScrollPaddingContext>
           </View>
         )}
-        <KeyboardAttachedView
+        <KeyboardStickyView
           enabled={isScrollable}
           style={[styles.column, styles.overlay, { bottom: contentInset + spacing.ms }]}
         >
           <ToastOutlet />
           {floating ? <View style={styles.floating}>{floating}</View> : null}
-        </KeyboardAttachedView>
+        </KeyboardStickyView>
       </View>
       {hero ? <StatusBarShade /> : null}
       {footer ? (
-        <KeyboardAttachedView
+        <KeyboardStickyView
           enabled={isScrollable}
           style={[
             styles.column,
@@ -106,9 +115,9 @@ export function Screen({
           ]}
         >
           {footer}
-        </KeyboardAttachedView>
+        </KeyboardStickyView>
       ) : null}
-    </KeyboardSafeView>
+    </KeyboardAvoidingView>
   );
 }
 

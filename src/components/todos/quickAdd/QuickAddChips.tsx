@@ -16,7 +16,6 @@ import type { QuickAddState } from '@/hooks/todos/useQuickAdd';
 import { useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
-import { runAfterDismissal } from '@/shared/components/overlay/Overlay';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -60,7 +59,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
 
   // A sheet takes the keyboard away, so typing resumes once it has closed.
   useEffect(() => {
-    if (sheet) return () => runAfterDismissal(focusInput);
+    if (sheet) return focusInput;
   }, [focusInput, sheet]);
 
   function dismissField(field: Field) {

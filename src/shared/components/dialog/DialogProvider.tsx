@@ -9,14 +9,14 @@ import {
   type SetStateAction,
 } from 'react';
 
-import type { DialogOption, DialogRequest, DialogViewProps } from './dialogRequest';
+import type { DialogOption, DialogRequest } from './dialogRequest';
 import { DialogView } from './DialogView';
-import { runAfterDismissal } from '../overlay/Overlay';
+import { createId } from '../../createId';
 
 type OpenDialog = (request: DialogRequest) => Promise<number | null>;
 
 type OutletState = {
-  dialog: DialogViewProps | null;
+  dialog: ReactNode;
   topOutletId: string | undefined;
   setOutletIds: Dispatch<SetStateAction<string[]>>;
 };
@@ -27,23 +27,23 @@ const OutletContext = createContext<OutletState | null>(null);
 type DialogProviderProps = { children: ReactNode };
 
 export function DialogProvider({ children }: DialogProviderProps) {
-  const [dialog, setDialog] = useState<DialogViewProps | null>(null);
+  const [dialog, setDialog] = useState<ReactNode>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
 
   const openDialog: OpenDialog = (request) =>
     new Promise((resolve) => {
       function onResult(optionIndex: number | null) {
         setDialog(null);
-        runAfterDismissal(() => resolve(optionIndex));
+        resolve(optionIndex);
       }
-      setDialog({ request, onResult });
+      setDialog(<DialogView key={createId()} request={request} onResult={onResult} />);
     });
 
   return (
     <OpenDialogContext value={openDialog}>
       <OutletContext value={{ dialog, topOutletId: outletIds.at(-1), setOutletIds }}>
         {children}
-        {dialog && outletIds.length === 0 && <DialogView {...dialog} />}
+        {outletIds.length === 0 && dialog}
       </OutletContext>
     </OpenDialogContext>
   );
@@ -62,12 +62,11 @@ export function DialogOutlet({ isClosing }: DialogOutletProps) {
 
   useEffect(() => {
     setOutletIds?.((ids) => [...ids, outletId]);
-    return () =>
-      runAfterDismissal(() => setOutletIds?.((ids) => ids.filter((id) => id !== outletId)));
+    return () => setOutletIds?.((ids) => ids.filter((id) => id !== outletId));
   }, [outletId, setOutletIds]);
 
   if (isClosing || state?.topOutletId !== outletId) return null;
-  return state.dialog && <DialogView {...state.dialog} />;
+  return state.dialog;
 }
 
 type ConfirmRequest = Omit<DialogRequest, 'options'> & {

@@ -12,28 +12,39 @@ import { useAnnouncement } from '../../announcements';
 /** The dialog does not scroll, so larger text would push its buttons off the screen. */
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
+/** The container passes it, untyped, to its modal. `onHide` precedes the dismissal on iOS. */
+const DISMISS_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onHide';
+
 export function DialogView({ request, onResult }: DialogViewProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  const { password, setPassword, error, isBusy, selectOption, cancelDialog } = useDialogState({
-    request,
-    onResult,
-  });
+  const {
+    isVisible,
+    password,
+    setPassword,
+    error,
+    isBusy,
+    selectOption,
+    cancelDialog,
+    reportResult,
+  } = useDialogState({ request, onResult });
   // The library avoids the keyboard on iOS only, and an edge-to-edge window does not resize.
-  const marginBottom = useKeyboardState(({ isVisible, height }) =>
-    Platform.OS === 'android' && isVisible ? height : undefined,
+  const marginBottom = useKeyboardState((keyboard) =>
+    Platform.OS === 'android' && keyboard.isVisible ? keyboard.height : undefined,
   );
   useAnnouncement(error);
 
   return (
     <Dialog.Container
-      visible
+      visible={isVisible}
+      useNativeDriver
       verticalButtons={request.options.length > 1}
       contentStyle={{ ...styles.surface, marginBottom }}
       blurStyle={styles.surface}
       buttonSeparatorStyle={styles.separator}
       onBackdropPress={cancelDialog}
       onRequestClose={cancelDialog}
+      {...{ [DISMISS_EVENT]: reportResult }}
     >
       <Dialog.Title role="heading" numberOfLines={4} {...TEXT_PROPS} style={styles.title}>
         {request.title}

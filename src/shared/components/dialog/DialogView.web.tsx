@@ -13,12 +13,23 @@ import { useDialogState, type DialogOption, type DialogViewProps } from './dialo
 /** react-native-dialog depends on `PlatformColor`, which browsers lack. */
 export function DialogView({ request, onResult }: DialogViewProps) {
   const styles = useStyles();
-  const { password, setPassword, error, isBusy, selectOption, cancelDialog } = useDialogState({
-    request,
-    onResult,
-  });
+  const {
+    isVisible,
+    password,
+    setPassword,
+    error,
+    isBusy,
+    selectOption,
+    cancelDialog,
+    reportResult,
+  } = useDialogState({ request, onResult });
   return (
-    <Overlay label={request.title} onRequestClose={cancelDialog}>
+    <Overlay
+      label={request.title}
+      isVisible={isVisible}
+      onRequestClose={cancelDialog}
+      onDismiss={reportResult}
+    >
       <View style={styles.root}>
         <Scrim onPress={cancelDialog} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>

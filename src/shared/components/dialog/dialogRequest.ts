@@ -13,7 +13,7 @@ export type DialogRequest = {
 
 export type DialogViewProps = {
   request: DialogRequest;
-  /** Receives the index of the chosen option, or null when the dialog is cancelled. */
+  /** Called once the dialog has left the screen. `optionIndex` is null if it was cancelled. */
   onResult: (optionIndex: number | null) => void;
 };
 
@@ -22,21 +22,35 @@ export function useDialogState({ request, onResult }: DialogViewProps) {
   const [password, setPassword] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
+  const [result, setResult] = useState<{ optionIndex: number | null } | null>(null);
 
   async function selectOption(optionIndex: number) {
-    if (isBusy) return;
-    if (!request.submitPassword) return onResult(optionIndex);
+    if (isBusy || result) return;
+    if (!request.submitPassword) return setResult({ optionIndex });
 
     setIsBusy(true);
     const message = await request.submitPassword(password);
     setIsBusy(false);
     setError(message);
-    if (message === null) onResult(optionIndex);
+    if (message === null) setResult({ optionIndex });
   }
 
   function cancelDialog() {
-    if (!isBusy) onResult(null);
+    if (!isBusy && !result) setResult({ optionIndex: null });
   }
 
-  return { password, setPassword, error, isBusy, selectOption, cancelDialog };
+  function reportResult() {
+    onResult(result?.optionIndex ?? null);
+  }
+
+  return {
+    isVisible: result === null,
+    password,
+    setPassword,
+    error,
+    isBusy,
+    selectOption,
+    cancelDialog,
+    reportResult,
+  };
 }

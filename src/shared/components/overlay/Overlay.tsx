@@ -1,33 +1,36 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { useFocusReturn } from './useFocusReturn';
 import { useBrowserBackHandler } from '../../browserNavigation';
 
-// During a dismissal, iOS cannot present a view controller and Android cannot show the keyboard.
-const DISMISSAL_DELAY_MS = Platform.OS === 'web' ? 0 : 80;
-
 const WEB_DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
-
-/** Defers `action` until an overlay that was just unmounted has left the screen. */
-export function runAfterDismissal(action: () => void): void {
-  setTimeout(action, DISMISSAL_DELAY_MS);
-}
 
 type OverlayProps = {
   /** The accessible name. */
   label: string;
+  isVisible: boolean;
   /** Called for Escape, and for the back button of Android or the browser. */
   onRequestClose: () => void;
+  /** Called once the hidden overlay has left the screen. Until then iOS cannot present another. */
+  onDismiss: () => void;
   children: ReactNode;
 };
 
 /** A modal layer that holds the keyboard focus for as long as it is mounted. */
-export function Overlay({ label, onRequestClose, children }: OverlayProps) {
+export function Overlay({ label, isVisible, onRequestClose, onDismiss, children }: OverlayProps) {
   useFocusReturn();
   useBrowserBackHandler(true, () => onRequestClose());
+  const notifyDismissed = useEffectEvent(onDismiss);
+
+  // Android's modal has no dismiss event. It leaves the screen in the commit that hides it.
+  useEffect(() => {
+    if (!isVisible && Platform.OS === 'android') notifyDismissed();
+  }, [isVisible]);
+
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,6 +39,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
       // A covered modal loses its `role` on the web but keeps `aria-modal`, which is invalid.
       {...(Platform.OS === 'web' && WEB_DIALOG_ROLE)}
       onRequestClose={onRequestClose}
+      onDismiss={onDismiss}
     >
       {children}
     </Modal>

@@ -1,13 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -20,7 +12,7 @@ import { SheetContext } from './SheetContext';
 import { SheetBackground, SheetFooter, SheetHeader } from './SheetParts';
 import { useUnloadPrompt } from '../../browserNavigation';
 import { DialogOutlet, useDialog } from '../dialog/DialogProvider';
-import { Overlay, runAfterDismissal } from '../overlay/Overlay';
+import { Overlay } from '../overlay/Overlay';
 import { Scrim } from '../overlay/Scrim';
 
 const OPEN_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -34,7 +26,7 @@ export type SheetHandle = {
 type SheetProps = {
   ref?: Ref<SheetHandle>;
   title: string;
-  /** Called after the sheet has slid out. The parent must then unmount it. */
+  /** Called once the sheet has left the screen. The parent must then unmount it. */
   onClose: () => void;
   /** While true, the user confirms before the sheet closes. */
   isDirty?: boolean;
@@ -51,14 +43,28 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
   const topInset = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
   const { confirmDiscard } = useDialog();
   const bottomSheetRef = useRef<BottomSheet>(null);
+  const hasOpenedRef = useRef(false);
   const [closing, setClosing] = useState<{ afterClose?: () => void } | null>(null);
+  const [isVisible, setIsVisible] = useState(true);
   const [footerHeight, setFooterHeight] = useState(sizes.button + spacing.lg + insets.bottom);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-  const notifyClosed = useEffectEvent(onClose);
 
   function close(afterClose?: () => void) {
     setClosing((current) => current ?? { afterClose });
+    Keyboard.dismiss();
+    // BottomSheet ignores a close that precedes its first layout.
+    if (hasOpenedRef.current) bottomSheetRef.current?.forceClose(CLOSE_ANIMATION);
+    else setIsVisible(false);
+  }
+
+  function handleIndexChange(index: number) {
+    hasOpenedRef.current = index >= 0;
+  }
+
+  function handleSlideOut() {
+    Keyboard.dismiss();
+    setIsVisible(false);
   }
 
   async function requestClose() {
@@ -68,20 +74,11 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
   useImperativeHandle(ref, () => ({ close }));
   useUnloadPrompt(isDirty && !closing);
 
-  // A timer ends the exit, because BottomSheet ignores a close that precedes its first layout.
-  useEffect(() => {
-    if (!closing) return;
-    Keyboard.dismiss();
-    bottomSheetRef.current?.forceClose(CLOSE_ANIMATION);
-    const timer = setTimeout(() => notifyClosed(), CLOSE_ANIMATION.duration);
-    return () => {
-      clearTimeout(timer);
-      if (closing.afterClose) runAfterDismissal(closing.afterClose);
-    };
-  }, [closing]);
+  // Runs on unmount, because saving can remove the sheet's parent before the slide has ended.
+  useEffect(() => () => closing?.afterClose?.(), [closing]);
 
   return (
-    <Overlay label={title} onRequestClose={requestClose}>
+    <Overlay label={title} isVisible={isVisible} onRequestClose={requestClose} onDismiss={onClose}>
       <GestureHandlerRootView style={styles.root}>
         <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
           <Scrim onPress={requestClose} />
@@ -104,7 +101,8 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
               backgroundComponent={SheetBackground}
               handleComponent={SheetHeader}
               footerComponent={footer ? SheetFooter : undefined}
-              onClose={() => close()}
+              onChange={handleIndexChange}
+              onClose={handleSlideOut}
             >
               <SheetContent bottomInset={footer ? footerHeight : insets.bottom}>
                 {children}
@@ -113,7 +111,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
           </SheetContext>
         </View>
         {closing && <View style={StyleSheet.absoluteFill} />}
-        <DialogOutlet isClosing={closing !== null} />
+        <DialogOutlet isClosing={closing !== null || !isVisible} />
       </GestureHandlerRootView>
     </Overlay>
   );

@@ -12,7 +12,7 @@ import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
-import { useIsKeyboardVisible } from '../keyboard/KeyboardViews';
+import { useIsKeyboardVisible } from '../keyboard/useIsKeyboardVisible';
 import { Text } from '../Text';
 import { SheetContext } from './SheetContext';
 

@@ -1,4 +1,0 @@
-declare module '*.woff2' {
-  const uri: string;
-  export default uri;
-}
