@@ -47,6 +47,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // This rule skips type-only imports, which .dependency-cruiser.js covers.
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
