@@ -3,6 +3,7 @@ import {
   use,
   useEffect,
   useId,
+  useRef,
   useState,
   type Dispatch,
   type ReactNode,
@@ -13,7 +14,11 @@ import type { DialogOption, DialogRequest } from './dialogRequest';
 import { DialogView } from './DialogView';
 import { createId } from '../../createId';
 
-type OpenDialog = (request: DialogRequest) => Promise<number | null>;
+type DialogActions = {
+  openDialog: (request: DialogRequest) => Promise<number | null>;
+  /** Closes the open dialog, if any, as if the user had cancelled it. */
+  cancelDialog: () => void;
+};
 
 type OutletState = {
   dialog: ReactNode;
@@ -21,7 +26,7 @@ type OutletState = {
   setOutletIds: Dispatch<SetStateAction<string[]>>;
 };
 
-const OpenDialogContext = createContext<OpenDialog | null>(null);
+const DialogActionsContext = createContext<DialogActions | null>(null);
 const OutletContext = createContext<OutletState | null>(null);
 
 type DialogProviderProps = { children: ReactNode };
@@ -29,23 +34,32 @@ type DialogProviderProps = { children: ReactNode };
 export function DialogProvider({ children }: DialogProviderProps) {
   const [dialog, setDialog] = useState<ReactNode>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
+  const resolveRef = useRef<(optionIndex: number | null) => void>(null);
 
-  const openDialog: OpenDialog = (request) =>
-    new Promise((resolve) => {
-      function onResult(optionIndex: number | null) {
-        setDialog(null);
-        resolve(optionIndex);
-      }
-      setDialog(<DialogView key={createId()} request={request} onResult={onResult} />);
+  function settleDialog(optionIndex: number | null) {
+    setDialog(null);
+    resolveRef.current?.(optionIndex);
+  }
+
+  function cancelDialog() {
+    settleDialog(null);
+  }
+
+  function openDialog(request: DialogRequest): Promise<number | null> {
+    cancelDialog();
+    setDialog(<DialogView key={createId()} request={request} onResult={settleDialog} />);
+    return new Promise((resolve) => {
+      resolveRef.current = resolve;
     });
+  }
 
   return (
-    <OpenDialogContext value={openDialog}>
+    <DialogActionsContext value={{ openDialog, cancelDialog }}>
       <OutletContext value={{ dialog, topOutletId: outletIds.at(-1), setOutletIds }}>
         {children}
         {outletIds.length === 0 && dialog}
       </OutletContext>
-    </OpenDialogContext>
+    </DialogActionsContext>
   );
 }
 
@@ -78,7 +92,7 @@ type ChoiceRequest<Value> = Omit<DialogRequest, 'options'> & {
   options: readonly (DialogOption & { value: Value })[];
 };
 
-function createDialogControls(openDialog: OpenDialog) {
+function createDialogControls({ openDialog, cancelDialog }: DialogActions) {
   async function confirm({
     confirmLabel,
     isDestructive,
@@ -107,11 +121,11 @@ function createDialogControls(openDialog: OpenDialog) {
     });
   }
 
-  return { confirm, choose, confirmDiscard };
+  return { confirm, choose, confirmDiscard, cancelDialog };
 }
 
 export function useDialog() {
-  const openDialog = use(OpenDialogContext);
-  if (!openDialog) throw new Error('useDialog requires a DialogProvider ancestor.');
-  return createDialogControls(openDialog);
+  const actions = use(DialogActionsContext);
+  if (!actions) throw new Error('useDialog requires a DialogProvider ancestor.');
+  return createDialogControls(actions);
 }
