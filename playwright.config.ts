@@ -6,7 +6,6 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   workers: '100%',
   timeout: 90_000,
   expect: { timeout: 15_000 },

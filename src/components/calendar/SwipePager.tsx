@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SwipeSurface } from '@/shared/components/SwipeSurface';
 import { playHaptic } from '@/shared/haptics';
@@ -12,13 +12,22 @@ type Page = { key: string; offset: number; content: ReactNode };
 
 type SwipePagerProps = { pages: readonly Page[]; height: number; onTurn: (step: number) => void };
 
-/** A row of pages that follows the finger. A turn to a page that is already mounted only moves it. */
+/** A row of pages that follows the finger. The adjacent pages mount with the first drag. */
 export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
-  const [width, setWidth] = useState(0);
+  const windowWidth = useWindowDimensions().width;
+  // The first layout event follows the first paint, and a width of 0 would refuse a drag until then.
+  const [width, setWidth] = useState(windowWidth);
+  const [hasDragged, setHasDragged] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
   // A swipe leaves the pages in place and slides the surface. Any other turn moves the pages.
   const [swipedPageCount, setSwipedPageCount] = useState(0);
   const restOffset = -swipedPageCount * width;
+  const mountedPages = hasDragged ? pages : pages.filter(({ offset }) => offset === 0);
+
+  function startDrag() {
+    setHasDragged(true);
+    setIsDragging(true);
+  }
 
   function endDrag(offset: number) {
     setIsDragging(false);
@@ -40,11 +49,11 @@ export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
         maxOffset={restOffset + width}
         restOffset={isDragging ? null : restOffset}
         slideDurationMs={SLIDE_DURATION_MS}
-        onDragStart={() => setIsDragging(true)}
+        onDragStart={startDrag}
         onDragEnd={endDrag}
       >
         <View style={{ height }}>
-          {pages.map(({ key, offset, content }) => (
+          {mountedPages.map(({ key, offset, content }) => (
             <View
               key={key}
               aria-hidden={offset !== 0}
