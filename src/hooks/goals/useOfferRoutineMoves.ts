@@ -2,6 +2,7 @@ import { selectGoalLogs } from '@/db/selectors/routines';
 import { getNow, useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import { formatShortDate } from '@/shared/format';
+import { groupBy } from '@domain/collections';
 import { MAX_DATE, type LocalDate } from '@domain/dates/localDate';
 import type { GoalDates } from '@domain/goals/deadline';
 import { listRoutineMoves, moveRoutines, type RoutineMove } from '@domain/goals/routineMoves';
@@ -11,8 +12,6 @@ import { formatCount, pluralizeNoun } from '@domain/text/text';
 
 import { useAppStore } from '../store';
 
-const MAX_NAMED_ROUTINE_COUNT = 3;
-
 function isExtension({ log: { routine }, dates }: RoutineMove): boolean {
   return (
     dates.start_date === routine.start_date &&
@@ -20,19 +19,24 @@ function isExtension({ log: { routine }, dates }: RoutineMove): boolean {
   );
 }
 
-function describeMove({ log: { routine }, dates }: RoutineMove, today: LocalDate): string {
+function describeChange({ log: { routine }, dates }: RoutineMove, today: LocalDate): string {
   const { start_date: start, end_date: end } = dates;
   const from = start === routine.start_date ? '' : ` from ${formatShortDate(start, today)}`;
   const until = end && end !== routine.end_date ? ` until ${formatShortDate(end, today)}` : '';
-  return `“${routine.title}” would run${from}${until}.`;
+  return `would run${from}${until}`;
 }
 
+function describeRoutines(moves: readonly RoutineMove[]): string {
+  return moves.length === 1
+    ? `“${moves[0]?.log.routine.title}”`
+    : formatCount(moves.length, 'routine');
+}
+
+/** One sentence for each distinct change, because a dialog does not scroll. */
 function describeMoves(moves: readonly RoutineMove[], today: LocalDate): string {
-  const sentences = moves
-    .slice(0, MAX_NAMED_ROUTINE_COUNT)
-    .map((move) => describeMove(move, today));
-  const unnamedCount = moves.length - MAX_NAMED_ROUTINE_COUNT;
-  if (unnamedCount > 0) sentences.push(`${formatCount(unnamedCount, 'other')} would follow too.`);
+  const sentences = [...groupBy(moves, (move) => describeChange(move, today))].map(
+    ([change, group]) => `${describeRoutines(group)} ${change}.`,
+  );
   if (moves.some(({ gap }) => gap)) sentences.push('The days in between count as a break.');
   return sentences.join(' ');
 }
