@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { use } from 'react';
 
 import type { SearchResult } from '@/db/selectors/search';
+import { selectVisions } from '@/db/selectors/visions';
+import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import { Icon } from '@/shared/components/Icon';
@@ -30,7 +32,13 @@ export function SearchResultRow({ result, terms, onOpenVision }: SearchResultRow
   const weekStart = use(WeekStartContext);
   const { table, row } = result;
   const { icon, color } = LIST_DESCRIPTORS[table];
-  const caption = describeResult(result, today, weekStart);
+  // The stored row's `archived` can differ from the derived one.
+  const vision = useAppSelector((state) => selectVisions(state).find(({ id }) => id === row.id));
+  const caption = describeResult(
+    vision ? { table: 'visions', row: vision } : result,
+    today,
+    weekStart,
+  );
   const excerpt = getMatchExcerpt(getDetailText(row), terms);
 
   function openResult() {
