@@ -18,12 +18,10 @@ export type ReminderSources = {
   formatTime: (time: LocalTime) => string;
 };
 
-function getReminderId({ kind, id, date }: ReminderTarget): string {
-  return `${kind}:${id}:${date}`;
-}
-
-function buildReminder(fields: Omit<Reminder, 'id' | 'isSnoozed'>): Reminder {
-  return { ...fields, id: getReminderId(fields.target), isSnoozed: false };
+/** `index` distinguishes the reminders of one target. */
+function buildReminder(fields: Omit<Reminder, 'id' | 'isSnoozed'>, index = 0): Reminder {
+  const { kind, id, date } = fields.target;
+  return { ...fields, id: `${kind}:${id}:${date}:${index}`, isSnoozed: false };
 }
 
 function describeDayOffset(dayCount: number): string {
@@ -38,13 +36,17 @@ function getReminderTiming(date: LocalDate, time: LocalTime, leadMinutes: number
 
 function listEventReminders({ occurrences, formatTime }: ReminderSources): Reminder[] {
   return occurrences.flatMap(({ event, date }) => {
-    const { id, title, start_time, remind_min, location } = event;
-    if (remind_min === null) return [];
+    const { id, title, start_time, remind_min, second_remind_min, location } = event;
+    const leadTimes = [...new Set([remind_min, second_remind_min])].filter(
+      (minutes) => minutes !== null,
+    );
 
-    const { fireAt, dayLabel } = getReminderTiming(date, start_time ?? ALL_DAY_START, remind_min);
-    const when = start_time === null ? dayLabel : `${dayLabel} at ${formatTime(start_time)}`;
-    const body = location ? `${when} · ${location}` : when;
-    return buildReminder({ target: { kind: 'event', id, date }, fireAt, title, body });
+    return leadTimes.map((minutes, index) => {
+      const { fireAt, dayLabel } = getReminderTiming(date, start_time ?? ALL_DAY_START, minutes);
+      const when = start_time === null ? dayLabel : `${dayLabel} at ${formatTime(start_time)}`;
+      const body = location ? `${when} · ${location}` : when;
+      return buildReminder({ target: { kind: 'event', id, date }, fireAt, title, body }, index);
+    });
   });
 }
 

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import {
   getPlanningRange,
   MAX_PENDING_REMINDERS,
@@ -7,7 +9,8 @@ import {
 import { buildLog, buildWeekly } from '../../test/support/routineLogs';
 import { buildEvent, buildTodo } from '../../test/support/rows';
 import { setTimeZone } from '../../test/support/timeZone';
-import { toLocalDate, toLocalTime } from '../dates/instant';
+import { addMinutes, resolveInstant, toLocalDate, toLocalTime } from '../dates/instant';
+import { listDates } from '../dates/localDate';
 import { listOccurrences } from '../events/occurrences';
 
 function plan({ now = '2027-02-01T12:00', user = {}, events = [], pending = [], ...sources }) {
@@ -54,6 +57,18 @@ describe('appointments', () => {
     const events = [1, 2].map(() => buildEvent({ date: '2027-02-02', remind_min: 15 }));
 
     expect(new Set(plan({ events }).map(({ id }) => id)).size).toBe(2);
+  });
+
+  test.each([
+    [15, 60, ['09:00', '09:45']],
+    [15, 15, ['09:45']],
+    [null, 60, ['09:00']],
+  ])('reminders of %s and %s minutes fire at %j', (remind_min, second_remind_min, times) => {
+    const events = [{ ...buildEvent({ date: '2027-02-02' }), remind_min, second_remind_min }];
+    const reminders = plan({ events });
+
+    expect(listLocalTimes(reminders)).toEqual(times.map((time) => `2027-02-02 ${time}`));
+    expect(new Set(reminders.map(({ id }) => id)).size).toBe(times.length);
   });
 
   test('only a timed to-do with a reminder is planned', () => {
@@ -148,11 +163,132 @@ describe('the system limit', () => {
     expect(reminders.map(({ target }) => target.id)).toContain(event.id);
   });
 
-  test('an endless daily event leaves room for tonight’s routine', () => {
-    const events = [buildEvent({ remind_min: 15, rrule: 'FREQ=DAILY' })];
+  test('four daily events leave room for 48 hours of routine and review reminders', () => {
+    const reminders = plan({
+      user: { review_time: '20:00' },
+      events: [1, 2, 3, 4].map(() => buildEvent({ remind_min: 15, rrule: 'FREQ=DAILY' })),
+      routineLogs: [buildReminderLog()],
+    });
 
-    expect(listLocalTimes(plan({ events, routineLogs: [buildReminderLog()] }))).toContain(
+    expect(listLocalTimes(reminders.filter(({ target }) => target.kind !== 'event'))).toEqual([
+      '2027-02-01 20:00',
       '2027-02-01 21:00',
+      '2027-02-02 20:00',
+      '2027-02-02 21:00',
+    ]);
+  });
+});
+
+describe('the prompt to open the app', () => {
+  function listPromptTimes(sources) {
+    return listLocalTimes(plan(sources).filter(({ body }) => body.includes('Open Waylight')));
+  }
+
+  test('is absent when every reminder is pending', () => {
+    const events = [buildEvent({ date: '2027-02-10', remind_min: 0 })];
+
+    expect(listPromptTimes({ events })).toEqual([]);
+  });
+
+  test('is on the last reminder that fits', () => {
+    expect(listPromptTimes({ routineLogs: [buildReminderLog()] })).toEqual(['2027-03-22 21:00']);
+  });
+
+  test('starts before the first omitted reminder, although a later event is pending', () => {
+    const events = [buildEvent({ date: '2027-02-14', remind_min: 0 })];
+    const routineLogs = [13, 14, 15, 16, 17, 18, 19].map((hour) =>
+      buildReminderLog({ reminder_time: `${hour}:00` }),
+    );
+
+    expect(listPromptTimes({ events, routineLogs })).toEqual([
+      '2027-02-07 19:00',
+      '2027-02-14 10:00',
+    ]);
+  });
+
+  test('is on the last planned occurrence of a series that outlasts the planning range', () => {
+    const events = [buildEvent({ date: '2027-02-10', remind_min: 0, rrule: 'FREQ=MONTHLY' })];
+
+    expect(listPromptTimes({ events })).toEqual(['2027-05-10 10:00']);
+  });
+});
+
+describe('with the app opened once a day', () => {
+  /** Includes the clock change of 28 March. */
+  const DATES = listDates({ start: '2027-03-22', end: '2027-04-02' });
+  const OPENING_DAY_COUNT = 10;
+
+  const time = fc
+    .integer({ min: 0, max: 94 })
+    .map((quarterHours) => new Date(quarterHours * 15 * 60_000).toISOString().slice(11, 16));
+  const leadTime = fc.constantFrom(0, 15, 60, 1440);
+  const leadTimes = fc.uniqueArray(leadTime, { minLength: 1, maxLength: 2 });
+
+  // At most 23 reminders a day and 3 to-dos, so those between two openings fit the system's limit.
+  const scenarios = fc.record({
+    events: fc.array(fc.record({ time, leadTimes }), { minLength: 3, maxLength: 7 }),
+    todos: fc.array(
+      fc.record({ due_date: fc.constantFrom(...DATES), due_time: time, remind_min: leadTime }),
+      { maxLength: 3 },
+    ),
+    routineTimes: fc.array(time, { maxLength: 8 }),
+    reviewTime: time,
+    openingTimes: fc.array(time, { minLength: OPENING_DAY_COUNT, maxLength: OPENING_DAY_COUNT }),
+  });
+
+  function buildSources({ events, todos, routineTimes, reviewTime }) {
+    const series = { date: DATES[0], end_time: '23:59', rrule: 'FREQ=DAILY;COUNT=30' };
+    return {
+      user: { review_time: reviewTime },
+      events: events.map(({ time: start_time, leadTimes: [remind_min, second_remind_min] }) =>
+        buildEvent({ ...series, start_time, remind_min, second_remind_min }),
+      ),
+      openTodos: todos.map((todo) => buildTodo(todo)),
+      routineLogs: routineTimes.map((reminder_time) => buildReminderLog({ reminder_time })),
+    };
+  }
+
+  function listExpectedInstants({ events, todos, routineTimes, reviewTime }) {
+    const getInstant = (date, time, minutes = 0) =>
+      addMinutes(resolveInstant(date, time), -minutes);
+    return [
+      ...todos.map((todo) => getInstant(todo.due_date, todo.due_time, todo.remind_min)),
+      ...DATES.flatMap((date) => [
+        ...events.flatMap(({ time, leadTimes }) =>
+          leadTimes.map((minutes) => getInstant(date, time, minutes)),
+        ),
+        ...[...routineTimes, reviewTime].map((time) => getInstant(date, time)),
+      ]),
+    ];
+  }
+
+  function listFiredInstants(sources, openings) {
+    const fired = [];
+    let pending = [];
+    for (const now of openings) {
+      fired.push(...pending.filter(({ fireAt }) => fireAt <= now));
+      const planned = plan({
+        ...sources,
+        now,
+        pending: pending.filter(({ fireAt }) => fireAt > now),
+      });
+      // The system keeps one notification for each id.
+      pending = [...new Map(planned.map((reminder) => [reminder.id, reminder])).values()];
+    }
+    return fired.map(({ fireAt }) => fireAt);
+  }
+
+  test('every reminder fires exactly once', () => {
+    fc.assert(
+      fc.property(scenarios, (scenario) => {
+        const openings = scenario.openingTimes.map((time, day) => resolveInstant(DATES[day], time));
+        const expected = listExpectedInstants(scenario).filter(
+          (instant) => instant > openings[0] && instant <= openings.at(-1),
+        );
+
+        expect(listFiredInstants(buildSources(scenario), openings)).toEqual(expected.sort());
+      }),
+      { seed: 1, numRuns: 40 },
     );
   });
 });

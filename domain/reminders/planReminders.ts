@@ -2,7 +2,7 @@ import { listAppointmentReminders, listDailyReminders, type ReminderSources } fr
 import type { Reminder } from './types';
 import { addMinutes, toLocalDate, type Instant } from '../dates/instant';
 import { addDays, listDates, type DateRange } from '../dates/localDate';
-import { MINUTES_PER_DAY } from '../dates/localTime';
+import { MS_PER_DAY } from '../dates/units';
 import { compareStrings } from '../text/text';
 
 /** The lower of the documented limits on pending notifications: 50 on Android, 64 on iOS. */
@@ -13,35 +13,47 @@ const SNOOZE_MINUTES = 10;
 /** An inexact alarm can be delivered this long after its time. */
 const MAX_DELIVERY_DELAY_MINUTES = 120;
 
-const APPOINTMENT_HORIZON_DAYS = 120;
+const IMMINENT_DAYS = 2;
 const NEAR_APPOINTMENT_DAYS = 14;
-const NEAR_DAILY_REMINDER_DAYS = 2;
+const HORIZON_DAYS = 120;
+const MAX_DAYS_PER_MONTH = 31;
 
-// Ranges start yesterday, because a reminder can be snoozed or delayed past midnight.
-function getRange(now: Instant, dayCount: number): DateRange {
-  const today = toLocalDate(now);
-  return { start: addDays(today, -1), end: addDays(today, dayCount) };
-}
+const OPEN_APP_PROMPT = 'Open Waylight to keep your reminders coming.';
 
-/** The dates that `ReminderSources` must cover. */
+/**
+ * The dates that `ReminderSources` must cover. They start yesterday, because a reminder can be
+ * snoozed or delayed past midnight.
+ */
 export function getPlanningRange(now: Instant): DateRange {
-  return getRange(now, APPOINTMENT_HORIZON_DAYS);
+  const today = toLocalDate(now);
+  return { start: addDays(today, -1), end: addDays(today, HORIZON_DAYS) };
 }
 
 export function snoozeReminder(reminder: Reminder, now: Instant): Reminder {
   return { ...reminder, fireAt: addMinutes(now, SNOOZE_MINUTES), isSnoozed: true };
 }
 
-/** Splits the future `reminders`, soonest first, at `nearDayCount` days from now. */
-function splitUpcoming(reminders: readonly Reminder[], now: Instant, nearDayCount: number) {
-  const boundary = addMinutes(now, nearDayCount * MINUTES_PER_DAY);
-  const upcoming = reminders
-    .filter(({ fireAt }) => fireAt > now)
-    .sort((left, right) => compareStrings(left.fireAt, right.fireAt));
-  return {
-    near: upcoming.filter(({ fireAt }) => fireAt <= boundary),
-    far: upcoming.filter(({ fireAt }) => fireAt > boundary),
-  };
+function compareFireTimes(left: Reminder, right: Reminder): number {
+  return compareStrings(left.fireAt, right.fireAt);
+}
+
+/** Stops after the day on which the future reminders exceed what can be pending. */
+function listDailyCandidates(sources: ReminderSources, now: Instant): Reminder[] {
+  const today = toLocalDate(now);
+  const candidates: Reminder[] = [];
+  for (const date of listDates(getPlanningRange(now))) {
+    candidates.push(...listDailyReminders(sources, date, today));
+    if (candidates.filter(({ fireAt }) => fireAt > now).length > MAX_PENDING_REMINDERS) break;
+  }
+  return candidates;
+}
+
+/** Lower is more important: the next 48 hours, then two weeks of appointments, then the rest. */
+function getPriority({ fireAt, target }: Reminder, now: Instant): number {
+  const daysAhead = (Date.parse(fireAt) - Date.parse(now)) / MS_PER_DAY;
+  if (daysAhead <= IMMINENT_DAYS) return 0;
+  const isAppointment = target.kind === 'event' || target.kind === 'todo';
+  return isAppointment && daysAhead <= NEAR_APPOINTMENT_DAYS ? 1 : 2;
 }
 
 /** The snoozed or delayed reminders in `pending` whose records still require a reminder. */
@@ -58,9 +70,26 @@ function listUndelivered(
   );
 }
 
+/** Whether a reminder in the planning range's last month may belong to a series that outlasts it. */
+function mayRepeatPastHorizon({ target }: Reminder, now: Instant): boolean {
+  const lastMonthStart = addDays(getPlanningRange(now).end, -MAX_DAYS_PER_MONTH);
+  return target.kind !== 'todo' && target.date >= lastMonthStart;
+}
+
+/** The last of `planned` that a closed app delivers before it misses one. Both lists are by time. */
+function findLastBeforeGap(
+  planned: readonly Reminder[],
+  [firstOmitted]: readonly Reminder[],
+  now: Instant,
+): Reminder | undefined {
+  return planned.findLast((reminder) =>
+    firstOmitted ? reminder.fireAt <= firstOmitted.fireAt : mayRepeatPastHorizon(reminder, now),
+  );
+}
+
 /**
- * The reminders that should be pending, at most `MAX_PENDING_REMINDERS`. Appointments take
- * priority over daily reminders, except that distant appointments yield to imminent ones.
+ * The reminders that should be pending, at most `MAX_PENDING_REMINDERS`. If others are left out,
+ * the last one before that gap, and every one after it, asks the user to open the app.
  */
 export function planReminders(
   sources: ReminderSources,
@@ -69,19 +98,25 @@ export function planReminders(
 ): Reminder[] {
   if (!sources.user.notify) return [];
 
-  const today = toLocalDate(now);
-  const appointmentReminders = listAppointmentReminders(sources);
-  const dailyReminders = listDates(getRange(now, MAX_PENDING_REMINDERS)).flatMap((date) =>
-    listDailyReminders(sources, date, today),
-  );
-  const appointments = splitUpcoming(appointmentReminders, now, NEAR_APPOINTMENT_DAYS);
-  const daily = splitUpcoming(dailyReminders, now, NEAR_DAILY_REMINDER_DAYS);
+  const candidates = [...listAppointmentReminders(sources), ...listDailyCandidates(sources, now)];
+  const undelivered = listUndelivered(pending, candidates, now);
+  const upcoming = candidates
+    .filter(({ fireAt }) => fireAt > now)
+    .sort(
+      (left, right) =>
+        getPriority(left, now) - getPriority(right, now) || compareFireTimes(left, right),
+    );
 
+  const freeSlotCount = Math.max(0, MAX_PENDING_REMINDERS - undelivered.length);
+  const planned = upcoming.slice(0, freeSlotCount).sort(compareFireTimes);
+  const omitted = upcoming.slice(freeSlotCount).sort(compareFireTimes);
+  const lastBeforeGap = findLastBeforeGap(planned, omitted, now);
   return [
-    ...listUndelivered(pending, [...appointmentReminders, ...dailyReminders], now),
-    ...appointments.near,
-    ...daily.near,
-    ...appointments.far,
-    ...daily.far,
-  ].slice(0, MAX_PENDING_REMINDERS);
+    ...undelivered,
+    ...planned.map((reminder) =>
+      lastBeforeGap && reminder.fireAt >= lastBeforeGap.fireAt
+        ? { ...reminder, body: `${reminder.body}\n${OPEN_APP_PROMPT}` }
+        : reminder,
+    ),
+  ];
 }

@@ -26,6 +26,8 @@ const RECONCILE_DELAY_MS = 600;
 export type ReminderState = {
   /** Undefined until it has been read from the system. */
   permission?: NotificationPermission;
+  /** Whether any reminder is planned, whatever the permission. */
+  hasReminders?: boolean;
   /** The target of a tapped notification, until a screen opens it. */
   tappedTarget?: ReminderTarget;
 };
@@ -93,10 +95,11 @@ export class ReminderEngine {
 
   private async applyPlan(): Promise<void> {
     const permission = await this.notifier.getPermission();
-    this.setState({ permission });
     const pending = await this.notifier.listPending();
     const now = this.getNow();
-    const planned = permission.status === 'granted' ? this.buildPlan(pending, now) : [];
+    const plan = this.buildPlan(pending, now);
+    this.setState({ permission, hasReminders: plan.length > 0 });
+    const planned = permission.status === 'granted' ? plan : [];
 
     // A listed trigger may not be armed after a reboot or a permission change.
     const armed = dequal(permission, this.armedPermission) ? pending : [];

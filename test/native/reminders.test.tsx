@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { startReminders } from '@/reminders/startReminders';
 import { createNotifier } from '@/services/notifier/createNotifier';
+import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { notifeeModule } from './support/notifeeModule';
@@ -238,6 +239,12 @@ describe('responses', () => {
 
     expect(advanceTo('2027-01-08T09:54')).toEqual([]);
     expect(advanceTo('2027-01-08T09:56')).toMatchObject([{ title: 'Physio appointment' }]);
+  });
+
+  test('every iOS button brings the app to the foreground', () => {
+    const actions = IOS_CATEGORIES.flatMap((category) => category.actions);
+
+    expect(new Set(actions.map(({ foreground }) => foreground))).toEqual(new Set([true]));
   });
 
   test('a tap selects the item to open', async () => {

@@ -1,5 +1,6 @@
 import {
   AndroidImportance,
+  AndroidStyle,
   EventType,
   type AndroidChannel,
   type Event,
@@ -30,20 +31,24 @@ export const ANDROID_CHANNEL: AndroidChannel = {
   importance: AndroidImportance.HIGH,
 };
 
+/** JavaScript starts only when a scene connects, so each button must bring the app forward. */
 export const IOS_CATEGORIES: IOSNotificationCategory[] = Object.entries(BUTTONS).map(
-  ([id, actions]) => ({ id, actions }),
+  ([id, buttons]) => ({ id, actions: buttons.map((button) => ({ ...button, foreground: true })) }),
 );
 
 export function toNotification(reminder: Reminder): Notification {
   const { kind } = reminder.target;
+  const body = escapeMarkup(reminder.body);
   return {
     id: reminder.id,
     title: escapeMarkup(reminder.title),
-    body: escapeMarkup(reminder.body),
+    body,
     data: { reminder: JSON.stringify(reminder) },
     android: {
       channelId: ANDROID_CHANNEL.id,
       smallIcon: 'ic_notification',
+      // The default style cuts the body off after one line.
+      style: { type: AndroidStyle.BIGTEXT, text: body },
       // Without this press action, a tap does not open the app.
       pressAction: { id: 'default' },
       actions: BUTTONS[kind].map(({ id, title }) => ({ title, pressAction: { id } })),
@@ -54,7 +59,8 @@ export function toNotification(reminder: Reminder): Notification {
 
 /** Notifee renders titles and bodies as HTML on Android, and as plain text on iOS. */
 function escapeMarkup(text: string): string {
-  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+  if (Platform.OS !== 'android') return text;
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>');
 }
 
 export function toReminder(notification: Notification | undefined): Reminder | undefined {
