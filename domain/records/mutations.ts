@@ -1,4 +1,5 @@
 import type { Id } from './ids';
+import { getMergeKind, listChangedFields, pickFields } from './tables';
 import type { Row, TableName } from './types';
 
 /**
@@ -6,10 +7,10 @@ import type { Row, TableName } from './types';
  * deletes, stamps `updated_at`, queues the sync operations and derives the undo.
  */
 export type Mutation =
-  | { kind: 'put'; table: TableName; id: Id; row: Row }
+  | { kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true }
   | { kind: 'insert'; table: TableName; id: Id; row: Row }
-  | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row> }
-  | { kind: 'delete'; table: TableName; id: Id };
+  | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row>; base?: Partial<Row> }
+  | { kind: 'delete'; table: TableName; id: Id; isRetraction?: true };
 
 export type CommitOptions = {
   /** For a restore and its undo: rows keep their `updated_at`, so that newer edits still win. */
@@ -31,15 +32,37 @@ export function insertRow<Table extends TableName>(table: Table, row: Row<Table>
   return { kind: 'insert', table, id: row.id, row };
 }
 
-/** Has no effect if the row no longer exists. The patched row must satisfy its schema. */
+/**
+ * Has no effect if the row no longer exists. The patched row must satisfy its schema. With `base`,
+ * the values that `patch` was made against, text and checklists merge with changes made since.
+ */
 export function updateRow<Table extends TableName>(
   table: Table,
   id: Id,
   patch: Partial<Row<Table>>,
+  base?: Partial<Row<Table>>,
 ): Mutation {
-  return { kind: 'update', table, id, patch };
+  return { kind: 'update', table, id, patch, base };
+}
+
+/** Applies the difference between `before` and `after` to a row that may have changed since. */
+export function buildEditMutation(table: TableName, before: Row, after: Row): Mutation {
+  const fields = listChangedFields(table, before, after);
+  const mergedFields = fields.filter((field) => getMergeKind(table, field));
+  const base = mergedFields.length > 0 ? pickFields(before, mergedFields) : undefined;
+  return updateRow(table, after.id, pickFields(after, fields), base);
 }
 
 export function deleteRow(table: TableName, id: Id): Mutation {
   return { kind: 'delete', table, id };
+}
+
+/** Takes back an `insertRow`. Unlike after `deleteRow`, any device can insert the row again. */
+export function retractRow(table: TableName, id: Id): Mutation {
+  return { kind: 'delete', table, id, isRetraction: true };
+}
+
+/** Takes back a `deleteRow`. Unlike `putRow`, it overwrites no edit from another device. */
+export function undeleteRow(table: TableName, row: Row): Mutation {
+  return { kind: 'put', table, id: row.id, row, isUndelete: true };
 }

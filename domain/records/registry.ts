@@ -19,8 +19,11 @@ export const OPEN_TODOS_BUCKET = 'open';
 /** Events that affect more than one date: series, their exceptions, and multi-day events. */
 export const MULTI_DATE_EVENTS_BUCKET = 'multi-date';
 
+/** `lines`: text, line by line. `items`: a list of objects with ids, item by item. */
+export type MergeKind = 'lines' | 'items';
+
 export type TableDefinition<Row, ParentTable extends string> = {
-  schema: z.ZodMiniType<Row>;
+  schema: z.ZodMiniType<Row> & { shape: Record<string, z.ZodMiniType> };
   /** What users call the table's rows. */
   nouns: readonly [singular: string, plural: string];
   foreignKeys?: readonly {
@@ -30,6 +33,10 @@ export type TableDefinition<Row, ParentTable extends string> = {
   }[];
   /** Fields that are valid only together, and therefore change and merge as one unit. */
   fieldGroups?: readonly (readonly (keyof Row & string)[])[];
+  /** Fields whose concurrent edits are combined. In any other field the newest edit wins. */
+  mergeKinds?: Partial<Record<keyof Row & string, MergeKind>>;
+  /** The values other than defaults that a new row started from, and that its user did not set. */
+  getInitialValues?: (row: Row) => Partial<Row>;
   /** The id that `row` must have, or null if any id is valid. */
   getRequiredId?: (row: Row, userId: Id) => Id | null;
   /** The bucket in which a device keeps `row`. The default is `SINGLE_BUCKET`. */
@@ -52,7 +59,10 @@ export const TABLES = {
     getRequiredId: (_user, userId) => userId,
   }),
 
-  visions: defineTable(visionSchema, { nouns: ['vision', 'visions'] }),
+  visions: defineTable(visionSchema, {
+    nouns: ['vision', 'visions'],
+    mergeKinds: { description: 'lines' },
+  }),
 
   vision_reviews: defineTable(visionReviewSchema, {
     nouns: ['vision review', 'vision reviews'],
@@ -70,11 +80,13 @@ export const TABLES = {
       ['status', 'completed_at', 'completed_on'],
       ['target_amount', 'start_amount', 'unit', 'measure'],
     ],
+    mergeKinds: { closing_note: 'lines' },
   }),
 
   goal_entries: defineTable(goalEntrySchema, {
     nouns: ['logged entry', 'logged entries'],
     foreignKeys: [{ field: 'goal_id', parentTable: 'goals', onDelete: 'cascade' }],
+    mergeKinds: { note: 'lines' },
     getBucketKey: (entry) => entry.goal_id,
   }),
 
@@ -99,6 +111,7 @@ export const TABLES = {
   routine_days: defineTable(routineDaySchema, {
     nouns: ['logged day', 'logged days'],
     foreignKeys: [{ field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' }],
+    mergeKinds: { note: 'lines' },
     getRequiredId: (day) => deriveId(day.routine_id, day.date),
     getBucketKey: (day) => day.routine_id,
     hasFixedBuckets: true,
@@ -122,6 +135,8 @@ export const TABLES = {
       ['series_id', 'original_date', 'this_and_following'],
       ['cancelled', 'sequence'],
     ],
+    mergeKinds: { note: 'lines' },
+    getInitialValues: ({ inherited }) => ({ ...inherited, inherited }),
     getRequiredId: ({ series_id, original_date, this_and_following }) =>
       series_id && original_date && deriveOverrideId(series_id, original_date, this_and_following),
     getBucketKey: (event) =>
@@ -142,6 +157,7 @@ export const TABLES = {
       ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from', 'series_date'],
       ['done', 'done_at'],
     ],
+    mergeKinds: { note: 'lines', checklist: 'items' },
     // The month of `done_at` is its UTC month, so that the key is the same in every time zone.
     getBucketKey: (todo) => (todo.done_at === null ? OPEN_TODOS_BUCKET : getMonth(todo.done_at)),
   }),

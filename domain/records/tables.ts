@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { Id } from './ids';
-import { TABLES, type TableDefinition } from './registry';
+import { TABLES, type MergeKind, type TableDefinition } from './registry';
 import type { Row, TableName } from './types';
 
 const DEFINITIONS: { [Table in TableName]: TableDefinition<Row<Table>, TableName> } = TABLES;
@@ -54,6 +54,29 @@ export function listChildLinks(parentTable: TableName): (ForeignKey & { table: T
 export function getParentId(row: Record<string, unknown>, foreignKey: ForeignKey): Id | null {
   const parentId = row[foreignKey.field];
   return typeof parentId === 'string' ? parentId : null;
+}
+
+/** Lower for a parent than for its children, also within one table. */
+export function getDependencyRank(table: TableName, row: Record<string, unknown>): number {
+  const hasParentInTable = listParentLinks(table, row).some((link) => link.parentTable === table);
+  return 2 * TABLE_NAMES.indexOf(table) + Number(hasParentInTable);
+}
+
+export function getMergeKind(table: TableName, field: string): MergeKind | undefined {
+  const mergeKinds: Partial<Record<string, MergeKind>> = DEFINITIONS[table].mergeKinds ?? {};
+  return mergeKinds[field];
+}
+
+const defaultValues: Partial<Record<TableName, Record<string, unknown>>> = {};
+
+/** The value that the schema gives to each field that a row may leave out. */
+export function getDefaultValues(table: TableName): Readonly<Record<string, unknown>> {
+  return (defaultValues[table] ??= Object.fromEntries(
+    Object.entries(DEFINITIONS[table].schema.shape).flatMap(([field, schema]) => {
+      const result = schema.safeParse(undefined);
+      return result.success ? [[field, result.data]] : [];
+    }),
+  ));
 }
 
 /** Adds the remaining members of every field group that `fields` touches. */

@@ -1,4 +1,10 @@
-import { formatKey, listParentKeys, type RecordKey, type SyncRecord } from './syncRecord';
+import {
+  formatKey,
+  isOwnedBy,
+  listParentKeys,
+  type RecordKey,
+  type SyncRecord,
+} from './syncRecord';
 
 /** The records that one batch of ops reads and writes, indexed by key and by parent. */
 export class WorkingSet {
@@ -16,6 +22,12 @@ export class WorkingSet {
 
   listChildren(parent: RecordKey): SyncRecord[] {
     return [...(this.childrenByParent.get(formatKey(parent)) ?? [])];
+  }
+
+  /** `root` and the rows that deleting it would delete. */
+  listSubtree(root: SyncRecord): SyncRecord[] {
+    const ownedChildren = this.listChildren(root).filter((child) => isOwnedBy(child, root));
+    return [root].concat(ownedChildren.flatMap((child) => this.listSubtree(child)));
   }
 
   listWrittenRecords(): SyncRecord[] {

@@ -1,6 +1,6 @@
 import { hashText, listTexts } from './diaryVersions';
-import { MAX_OTHER_VERSIONS } from './mergeOp';
-import { buildResendOp } from './ops';
+import { MAX_OTHER_VERSIONS } from './mergeFields';
+import { buildWholeRowOp } from './ops';
 import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import { buildDelete, buildEdit, buildPut, getStamp } from '../../test/support/ops';
 import { buildDiaryEntry } from '../../test/support/rows';
@@ -113,9 +113,17 @@ describe('a delete', () => {
     expect(mergeTexts(phoneEdit, buildDelete(TABLE, entry, 2))).toEqual(['Phone']);
   });
 
-  test('causes text that arrives afterwards to be rejected, so its device keeps it', () => {
-    const account = new MergedAccount([buildPut(TABLE, entry), buildDelete(TABLE, entry, 2)]);
-    expect(account.push([tabletEdit]).rejected).toHaveLength(1);
+  test.each([
+    ['older', phoneEdit],
+    ['newer', tabletEdit],
+  ])('keeps %s text that arrives afterwards', (_age, edit) => {
+    expect(mergeTexts(buildDelete(TABLE, entry, 2), edit)).toEqual([edit.payload.body]);
+  });
+
+  test('wins over an older change of mood that arrives afterwards', () => {
+    const moodEdit = buildEdit(TABLE, entry, { mood: 2 }, 1);
+    const ops = [buildPut(TABLE, entry), buildDelete(TABLE, entry, 2), moodEdit];
+    expect(new MergedAccount(ops).getRow(TABLE, entry)).toBeNull();
   });
 
   test('does not cause a replay of earlier text to be rejected', () => {
@@ -126,7 +134,7 @@ describe('a delete', () => {
 
 describe('an op without base hashes', () => {
   const buildOp = (body, minute) =>
-    buildResendOp(`op-${minute}`, TABLE, { ...entry, body, updated_at: getStamp(minute) });
+    buildWholeRowOp(`op-${minute}`, TABLE, { ...entry, body, updated_at: getStamp(minute) });
 
   test('keeps the text that it replaces', () => {
     expect(mergeTexts(buildOp('Different', 1))).toEqual(['Different', 'Original']);

@@ -1,19 +1,34 @@
+import { linkToParents, listNewParentKeys, writeSubtree } from './cascades';
 import { hashText, includesDiaryText } from './diaryVersions';
-import { buildTombstone, mergeOp } from './mergeOp';
-import { rejectOp, type OpResult, type ValidOp } from './parseOp';
-import { MAX_PUSH_OPS, type Rejection } from './protocol';
-import { getNextStamp } from './stamps';
+import { buildDeletion, getSubtreeWorkStamp, mergeDelete } from './mergeDelete';
+import { isMergedAgainstBase } from './mergeFields';
+import { mergeUpsert } from './mergeUpsert';
+import { getOpKey, isCopy } from './ops';
 import {
+  rejectOp,
+  type OpResult,
+  type ValidDeleteOp,
+  type ValidOp,
+  type ValidUpsertOp,
+} from './parseOp';
+import { MAX_PUSH_OPS, type Rejection, type TableRow } from './protocol';
+import { Revivals } from './Revivals';
+import { squashTextEdits } from './squashTextEdits';
+import { getLaterStamp, getNextStamp, UNWRITTEN_STAMP } from './stamps';
+import {
+  buildTombstone,
   formatKey,
   getUpdatedAt,
+  getWorkStamp,
+  isLive,
+  listOwnerKeys,
   listParentKeys,
   type RecordKey,
   type SyncRecord,
 } from './syncRecord';
 import { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
-import { getParentId, listParentLinks, TABLE_NAMES } from '../records/tables';
-import type { Row, TableName } from '../records/types';
+import { getDependencyRank } from '../records/tables';
 
 type MergeContext = {
   now: Instant;
@@ -27,28 +42,22 @@ type BatchResult = {
   rejected: Rejection[];
 };
 
-function getOpKey(op: ValidOp): RecordKey {
-  return { table: op.table, id: op.row_id };
+function listAncestors(ops: readonly ValidOp[]): TableRow[] {
+  return ops.flatMap((op) => (op.op === 'upsert' && op.ancestors) || []);
 }
 
 function listOpParentKeys(op: ValidOp): RecordKey[] {
-  return op.op === 'upsert' ? listParentKeys(op.table, op.payload) : [];
+  if (op.op === 'delete') return [];
+  return [op.payload, op.base].flatMap((fields) => listParentKeys(op.table, fields));
 }
 
-/** The parents that `after` has and `before` had not. */
-function listNewParentKeys(
-  table: TableName,
-  before: Row | null | undefined,
-  after: Row,
-): RecordKey[] {
-  return listParentLinks(table, after)
-    .filter((link) => !before || getParentId(before, link) !== link.parentId)
-    .map(({ parentTable, parentId }) => ({ table: parentTable, id: parentId }));
-}
-
-/** The distinct keys of the rows that `ops` write and of the parents that they name. */
+/** The distinct keys of the rows that `ops` write or carry, and of the parents that these name. */
 export function listNamedKeys(ops: readonly ValidOp[]): RecordKey[] {
-  const keys = [...ops.map(getOpKey), ...ops.flatMap(listOpParentKeys)];
+  const keys = [
+    ...ops.map(getOpKey),
+    ...ops.flatMap(listOpParentKeys),
+    ...listAncestors(ops).flatMap(({ table, row }) => listParentKeys(table, row)),
+  ];
   return [...new Map(keys.map((key) => [formatKey(key), key])).values()];
 }
 
@@ -77,90 +86,92 @@ export function mergeBatch(
   context: MergeContext,
 ): BatchResult {
   const workingSet = new WorkingSet(records);
+  const revivals = new Revivals(workingSet, listAncestors(ops), context.now);
   const rejected: Rejection[] = [];
-  const deferredOps: ValidOp[] = [];
+  const newOps: ValidOp[] = [];
+  const deferredOps: ValidUpsertOp[] = [];
 
-  function applyOp(op: ValidOp): void {
-    const result = resolveOp(workingSet, op, context);
-    if (!result.ok) rejected.push({ id: op.id, message: result.message });
-    else if (op.op === 'delete' || !result.value.row) writeSubtree(workingSet, result.value);
-    else workingSet.writeRecord(result.value);
+  function handleUpsert(op: ValidUpsertOp): void {
+    if (!context.isAccountFull) revivals.reviveRows(op);
+    const { message } = applyUpsert(workingSet, op, context);
+    if (message) rejected.push({ id: op.id, message });
+  }
+
+  for (const op of ops) {
+    const record = workingSet.getRecord(getOpKey(op));
+    if (record?.state.receipts?.includes(getReceipt(op))) writeSubtree(workingSet, record);
+    else newOps.push(op);
   }
 
   // A child that precedes its parent in the batch waits until the rest has been applied.
-  for (const op of ops) {
-    if (listOpParentKeys(op).some((key) => !workingSet.getRecord(key))) deferredOps.push(op);
-    else applyOp(op);
+  const hasUnknownParent = ({ table, payload }: ValidUpsertOp) =>
+    listParentKeys(table, payload).some((key) => !workingSet.getRecord(key));
+  for (const op of squashTextEdits(newOps)) {
+    if (op.op === 'delete') applyDelete(workingSet, op, context.now);
+    else if (hasUnknownParent(op)) deferredOps.push(op);
+    else handleUpsert(op);
   }
-  deferredOps
-    .sort((left, right) => TABLE_NAMES.indexOf(left.table) - TABLE_NAMES.indexOf(right.table))
-    .forEach(applyOp);
+  const getRank = ({ table, payload }: ValidUpsertOp) => getDependencyRank(table, payload);
+  deferredOps.sort((left, right) => getRank(left) - getRank(right)).forEach(handleUpsert);
 
+  revivals.repeatDeletes();
   return { written: workingSet.listWrittenRecords(), rejected };
 }
 
-/** The state of the op's own record after the op. */
-function resolveOp(
+function applyDelete(workingSet: WorkingSet, op: ValidDeleteOp, now: Instant): void {
+  const key = getOpKey(op);
+  const before = workingSet.getRecord(key) ?? buildTombstone(key, UNWRITTEN_STAMP);
+  const latestStamp = getSubtreeWorkStamp(workingSet, before, true);
+  const clampedOp = clampStamp(op, getNextStamp(now, latestStamp));
+
+  const isFromOtherImport = op.import_id && op.import_id !== before.state.import_id;
+  const after =
+    before.row && isFromOtherImport
+      ? before
+      : mergeDelete(workingSet, before, buildDeletion(before, clampedOp, now));
+
+  // A replay would be clamped to a later stamp, or could outlast the work that this op lost to.
+  const needsReceipt = clampedOp !== op || isLive(after);
+  writeSubtree(workingSet, needsReceipt ? addReceipt(after, op) : after);
+}
+
+function applyUpsert(
   workingSet: WorkingSet,
-  op: ValidOp,
+  op: ValidUpsertOp,
   { now, isAccountFull }: MergeContext,
 ): OpResult<SyncRecord> {
   const before = workingSet.getRecord(getOpKey(op));
-  if (before?.state.receipts?.includes(getReceipt(op))) return { ok: true, value: before };
-
   const clampedOp = clampStamp(op, getNextStamp(now, before && getUpdatedAt(before)));
-  const merged = mergeOp(before, clampedOp);
+  const stamp = clampedOp.payload.updated_at;
+  const merged = mergeUpsert(before, clampedOp, now);
   if (!merged.ok) return merged;
+  const linked = linkToParents(workingSet, merged.value, before?.row);
+  if (!linked.ok) return linked;
 
-  let after = merged.value;
-  for (const parentKey of after.row ? listNewParentKeys(op.table, before?.row, after.row) : []) {
-    const parent = workingSet.getRecord(parentKey);
-    if (!parent) return rejectOp('What this belongs to could not be found.');
-    if (nestsSeries(workingSet, after, parent)) {
-      return rejectOp('A changed occurrence cannot have occurrences of its own.');
-    }
-    after = cascadeFromParent(after, parent);
-  }
-  if (isAccountFull && isLarger(after, before)) {
+  const after = linked.value;
+  if (isAccountFull && isLarger(merged.value, before)) {
     return rejectOp('Your account is full. Delete what you no longer need to make room.');
   }
-
-  // A replay would be clamped to a later stamp, or would offer superseded diary text again.
-  const needsReceipt = clampedOp !== op || writesDiaryText(op);
-  return { ok: true, value: needsReceipt ? addReceipt(after, op) : after };
-}
-
-/** A series and its exceptions are one level deep, which bounds the depth of a cascade. */
-function nestsSeries(workingSet: WorkingSet, child: SyncRecord, parent: SyncRecord): boolean {
-  if (child.table !== parent.table) return false;
-  return (
-    listParentKeys(parent.table, parent.row).some(({ table }) => table === parent.table) ||
-    workingSet.listChildren(child).length > 0
-  );
-}
-
-/** Writes `record` and its descendants: deleted with it, or unchanged if its delete lost. */
-function writeSubtree(workingSet: WorkingSet, record: SyncRecord): void {
-  const queue = [record];
-  for (const parent of queue) {
-    workingSet.writeRecord(parent);
-    for (const child of workingSet.listChildren(parent)) {
-      queue.push(cascadeFromParent(child, parent));
-    }
+  if (op.ancestors && after.state.cascaded_from && stamp > after.state.stamp) {
+    return rejectOp('What this belongs to was deleted on another device.');
   }
+
+  const needsReceipt = clampedOp !== op || changesOnReplay(op, before, after);
+  const record = needsReceipt && !merged.message ? addReceipt(after, op) : after;
+  if (record.row) workingSet.writeRecord(record);
+  else writeSubtree(workingSet, record);
+  stampFormerOwners(workingSet, clampedOp);
+  return merged;
 }
 
-/** A cascade carries the stamp of the parent's delete, so that a later Undo wins over it. */
-function cascadeFromParent(child: SyncRecord, parent: SyncRecord): SyncRecord {
-  if (parent.row || !child.row) return child;
-  const foreignKey = listParentLinks(child.table, child.row).find(
-    ({ parentTable, parentId }) => parentTable === parent.table && parentId === parent.id,
-  );
-  if (!foreignKey) return child;
-  if (foreignKey.onDelete === 'cascade') return buildTombstone(child, parent.state.stamp);
-
-  // Unlinking is no edit: with a later `updated_at` the child would survive its own older delete.
-  return { ...child, row: { ...child.row, [foreignKey.field]: null } };
+/** Moving a row away is work on the row that it was under. */
+function stampFormerOwners(workingSet: WorkingSet, { table, base, payload }: ValidUpsertOp): void {
+  for (const key of listOwnerKeys(table, base)) {
+    const owner = workingSet.getRecord(key);
+    if (!isLive(owner)) continue;
+    const work_stamp = getLaterStamp(getWorkStamp(owner), payload.updated_at);
+    workingSet.writeRecord({ ...owner, state: { ...owner.state, work_stamp } });
+  }
 }
 
 function clampStamp<Op extends ValidOp>(op: Op, maxStamp: Instant): Op {
@@ -168,8 +179,15 @@ function clampStamp<Op extends ValidOp>(op: Op, maxStamp: Instant): Op {
   return { ...op, payload: { ...op.payload, updated_at: maxStamp } };
 }
 
-function writesDiaryText(op: ValidOp): boolean {
-  return op.table === 'diary_entries' && op.op === 'upsert' && includesDiaryText(op.changed);
+/** Whether a replay could add again the text or steps that a later op removed. */
+function changesOnReplay(
+  op: ValidUpsertOp,
+  before: SyncRecord | undefined,
+  after: SyncRecord,
+): boolean {
+  if (isCopy(op)) return isLive(before) && before.row !== after.row;
+  if (op.table === 'diary_entries') return includesDiaryText(op.changed);
+  return op.fields.some((field) => isMergedAgainstBase(op, field));
 }
 
 function getReceipt(op: ValidOp): string {

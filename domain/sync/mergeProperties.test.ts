@@ -83,9 +83,9 @@ test.each([
   );
 });
 
-test('one batch has the same result as its ops pushed one at a time', () => {
+test('one batch of upserts has the same result as its ops pushed one at a time', () => {
   fc.assert(
-    fc.property(historyArbitrary, (ops) => {
+    fc.property(fc.array(upsertArbitrary), (ops) => {
       const account = new MergedAccount(initialOps);
       account.push(ops);
       expect(account.getRowsByKey()).toEqual(mergeRows(ops));

@@ -5,23 +5,46 @@ import {
   listTexts,
   mergeOtherVersions,
 } from './diaryVersions';
+import { rebasePatch } from './mergeValues';
 import type { DeleteOp, SyncOp, UpsertOp } from './protocol';
 import { getLaterStamp } from './stamps';
+import type { RecordKey } from './syncRecord';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
-import { listChangedFields, pickFields } from '../records/tables';
+import {
+  getDefaultValues,
+  getTableDefinition,
+  listChangedFields,
+  pickFields,
+} from '../records/tables';
 import type { Row, TableName } from '../records/types';
 
-/** The op that turns `before` into `after`. Without `before` it creates the row, or undeletes it. */
+export function getOpKey(op: Pick<SyncOp, 'table' | 'row_id'>): RecordKey {
+  return { table: op.table, id: op.row_id };
+}
+
+export function isInsert({ intent }: Pick<UpsertOp, 'intent'>): boolean {
+  return intent === 'insert' || intent === 'reinsert';
+}
+
+export function isCopy({ intent }: Pick<UpsertOp, 'intent'>): boolean {
+  return intent === 'resend' || intent === 'recover';
+}
+
+/** The op that turns `before` into `after`. Without `before` it creates the row. */
 export function buildUpsertOp(id: string, table: TableName, after: Row, before?: Row): UpsertOp {
-  const op = buildResendOp(id, table, after);
-  if (before) op.changed = listChangedFields(table, before, after);
+  const op = buildWholeRowOp(id, table, after);
+  if (before) {
+    op.changed = listChangedFields(table, before, after);
+    // `base_hashes` stands for diary text, which is saved on every keystroke.
+    const baseFields = op.changed.filter((field) => !includesDiaryText([field]));
+    op.base = pickFields(before, [...baseFields, 'updated_at']);
+  }
   if (isDiaryEntry(after) && includesDiaryText(op.changed)) op.base_hashes = hashTexts(before);
   return op;
 }
 
-/** The op that offers a row, as it is, to a server that may have lost it. */
-export function buildResendOp(id: string, table: TableName, row: Row): UpsertOp {
+export function buildWholeRowOp(id: string, table: TableName, row: Row): UpsertOp {
   return { id, table, row_id: row.id, op: 'upsert', payload: row, created_at: row.updated_at };
 }
 
@@ -39,18 +62,39 @@ export function buildDeleteOp(
   return op;
 }
 
-function hashTexts(row: Row | undefined): string[] {
+export function hashTexts(row: Row | undefined): string[] {
   return row && isDiaryEntry(row) ? listTexts(row).map(hashText) : [];
 }
 
+/** The creation of `row` as an edit of the values that it started from. */
+export function getCreationEdit(
+  table: TableName,
+  row: Row,
+): Required<Pick<UpsertOp, 'changed' | 'base'>> {
+  const initialValues = getTableDefinition(table).getInitialValues?.(row);
+  const base = { ...getDefaultValues(table), ...initialValues, created_at: row.created_at };
+  return { base, changed: listChangedFields(table, base, row) };
+}
+
+/** `row` as it was before `ops`, which are its pending ops in queue order. */
+export function revertOps(row: Row, ops: readonly SyncOp[]): Row {
+  return ops.reduceRight(
+    (reverted, op) =>
+      op.op === 'upsert' && op.base ? ({ ...reverted, ...op.base } as Row) : reverted,
+    row,
+  );
+}
+
 /**
- * One op with the effect of two consecutive upserts of one row. `earlier` must never have been
- * sent. Its fields take the stamp of `later`, so combine only edits of the same fields.
+ * One op with the effect of two consecutive edits of one row. `earlier` must never have been
+ * sent, and `later` must change every field that `earlier` changes.
  */
-export function combineUpserts(earlier: UpsertOp, later: UpsertOp): UpsertOp {
-  const changed = earlier.changed &&
-    later.changed && [...new Set([...earlier.changed, ...later.changed])];
-  return { ...later, changed, base_hashes: earlier.base_hashes ?? later.base_hashes };
+export function combineEdits(earlier: UpsertOp, later: UpsertOp): UpsertOp {
+  return {
+    ...later,
+    base: earlier.base && { ...later.base, ...earlier.base },
+    base_hashes: earlier.base_hashes ?? later.base_hashes,
+  };
 }
 
 /** Copies `fields` from the op's payload to `row`. Diary text that either side loses is kept. */
@@ -83,8 +127,16 @@ export function overlayPendingOps(
 ): Row | undefined {
   return ops.reduce((row, op) => {
     if (op.op === 'delete') return undefined;
-    if (!row) return op.changed ? undefined : op.payload;
-    if (op.import_id) return row;
-    return applyFields(row, op, op.changed ?? Object.keys(op.payload));
+    return row ? overlayUpsert(row, op) : op.payload;
   }, pulledRow);
+}
+
+function overlayUpsert(row: Row, op: UpsertOp): Row {
+  if (op.import_id || isInsert(op) || isCopy(op)) return row;
+
+  const creation = op.intent === 'create' ? getCreationEdit(op.table, op.payload) : undefined;
+  const { changed = Object.keys(op.payload), base = {} } = creation ?? op;
+  const versions = { base, current: row, incoming: pickFields(op.payload, changed) };
+  const patch = rebasePatch(op.table, versions, op.payload.updated_at);
+  return applyFields(row, { ...op, payload: { ...op.payload, ...patch } }, changed);
 }

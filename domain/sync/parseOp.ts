@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 
-import type { DeleteOp, UpsertOp } from './protocol';
+import { getCreationEdit } from './ops';
+import { UPSERT_INTENTS, type DeleteOp, type TableRow, type UpsertOp } from './protocol';
 import type { RecordKey } from './syncRecord';
 import { idField, instantField } from '../records/fields';
 import type { Id } from '../records/ids';
-import { expandFieldGroups, getTableDefinition, TABLE_NAMES } from '../records/tables';
+import { expandFieldGroups, getTableDefinition, pickFields, TABLE_NAMES } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseFields, parseRow, type FieldErrors } from '../records/validation';
 
@@ -17,11 +18,13 @@ export type ValidDeleteOp = Omit<DeleteOp, 'created_at'>;
 
 export type ValidOp = ValidUpsertOp | ValidDeleteOp;
 
-/** `message` is written for users. */
-export type OpResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
+/** `message` is written for users. Beside a value, it says why part of the op was left out. */
+export type OpResult<Value> =
+  { ok: true; value: Value; message?: string } | { ok: false; message: string };
 
 /** Above every schema's own limit. It bounds the work spent on validating one op. */
-const MAX_LIST_LENGTH = 200;
+const MAX_LIST_LENGTH = 2500;
+const MAX_ANCESTOR_COUNT = 8;
 const MAX_OP_ID_LENGTH = 200;
 
 const READ_ONLY_FIELDS = ['id', 'updated_at'];
@@ -48,10 +51,17 @@ const deletePayloadSchema = z.object({ updated_at: instantField });
 
 const opIdSchema = z.object({ id: z.string().check(z.maxLength(MAX_OP_ID_LENGTH)) });
 
-const opTargetSchema = z.object({
-  table: z.enum(TABLE_NAMES, 'The server does not know this kind of record.'),
-  row_id: idField,
-});
+const tableField = z.enum(TABLE_NAMES, 'The server does not know this kind of record.');
+
+const opTargetSchema = z.object({ table: tableField, row_id: idField });
+
+const ancestorsField = z.pipe(
+  z.custom<unknown>(
+    (value) => Array.isArray(value) && value.length <= MAX_ANCESTOR_COUNT,
+    MALFORMED_MESSAGE,
+  ),
+  z.array(z.object({ table: tableField, row: payloadField }, MALFORMED_MESSAGE)),
+);
 
 const opSchema = z.object(
   {
@@ -61,9 +71,18 @@ const opSchema = z.object(
     changed: z.nullish(stringListField),
     base_hashes: z.nullish(stringListField),
     import_id: z.nullish(idField),
+    base: z.nullish(payloadField),
+    intent: z.nullish(z.enum(UPSERT_INTENTS, MALFORMED_MESSAGE)),
+    pulled_at: z.nullish(instantField),
+    has_unpulled_push: z.nullish(z.boolean(MALFORMED_MESSAGE)),
+    is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
+    ancestors: z.nullish(ancestorsField),
   },
   MALFORMED_MESSAGE,
 );
+
+type OpInput = z.output<typeof opSchema>;
+type OpHeader = Pick<ValidOp, 'id' | 'table' | 'row_id' | 'base_hashes' | 'import_id'>;
 
 function isLongList(value: unknown): boolean {
   return Array.isArray(value) && value.length > MAX_LIST_LENGTH;
@@ -104,30 +123,77 @@ export function parseOp(input: unknown, userId: Id): OpResult<ValidOp> {
   const parsedOp = parseFields(opSchema, input);
   if (!parsedOp.ok) return rejectFields(parsedOp.errors);
 
-  const { table, row_id, op, payload } = parsedOp.value;
-  const changed = parsedOp.value.changed ?? undefined;
-  const base_hashes = parsedOp.value.base_hashes ?? undefined;
-  const import_id = parsedOp.value.import_id ?? undefined;
-  const header = { id: getOpId(input), table, row_id, base_hashes, import_id };
+  const op = parsedOp.value;
+  const header = {
+    id: getOpId(input),
+    table: op.table,
+    row_id: op.row_id,
+    base_hashes: op.base_hashes ?? undefined,
+    import_id: op.import_id ?? undefined,
+  };
+  return op.op === 'delete' ? parseDelete(header, op) : parseUpsert(header, op, userId);
+}
 
-  if (op === 'delete') {
-    if (table === 'users') return rejectOp('An account can be deleted only in Settings.');
-    const parsedPayload = parseFields(deletePayloadSchema, payload);
-    if (!parsedPayload.ok) return rejectFields(parsedPayload.errors);
-    return { ok: true, value: { ...header, op, payload: parsedPayload.value } };
-  }
+function parseDelete(header: OpHeader, op: OpInput): OpResult<ValidDeleteOp> {
+  if (op.table === 'users') return rejectOp('An account can be deleted only in Settings.');
+  const payload = parseFields(deletePayloadSchema, op.payload);
+  if (!payload.ok) return rejectFields(payload.errors);
 
+  const is_retraction = op.is_retraction ?? undefined;
+  return { ok: true, value: { ...header, op: 'delete', payload: payload.value, is_retraction } };
+}
+
+function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidUpsertOp> {
+  const { table, row_id, payload, changed } = op;
   const parsedRow = parseRow(table, 'id' in payload ? payload : { ...payload, id: row_id });
   if (!parsedRow.ok) return rejectFields(parsedRow.errors);
 
   const row = parsedRow.value;
-  const requiredId = getTableDefinition(table).getRequiredId?.(row, userId) ?? row_id;
-  if (row.id !== row_id || requiredId !== row_id) {
+  if (row.id !== row_id || !hasValidId(table, row, userId)) {
     return rejectOp('This change does not belong to the record that it names.');
   }
+
+  const creation = op.intent === 'create' ? getCreationEdit(table, row) : undefined;
   const namedFields = changed
     ? expandFieldGroups(table, changed)
-    : listCarriedFields(payload, base_hashes?.length === 0);
+    : (creation?.changed ?? listCarriedFields(payload, op.base_hashes?.length === 0));
   const fields = listWritableFields(table, row, namedFields);
-  return { ok: true, value: { ...header, op, payload: row, changed, fields } };
+  const value: ValidUpsertOp = {
+    ...header,
+    op: 'upsert',
+    payload: row,
+    changed: changed ?? undefined,
+    fields,
+    base: op.base ? parseBase(table, row, fields, op.base) : creation?.base,
+    intent: op.intent ?? undefined,
+    pulled_at: op.pulled_at ?? undefined,
+    has_unpulled_push: op.has_unpulled_push ?? undefined,
+    ancestors: op.ancestors?.flatMap((ancestor) => parseAncestor(ancestor, userId) ?? []),
+  };
+  return { ok: true, value };
+}
+
+/** An invalid base is ignored, because the op may be the edit that makes the row valid again. */
+function parseBase(
+  table: TableName,
+  row: Row,
+  fields: readonly string[],
+  base: Record<string, unknown>,
+): Partial<Row> | undefined {
+  const baseFields = [...fields, 'updated_at'].filter((field) => Object.hasOwn(base, field));
+  const before = parseRow(table, { ...row, ...pickFields(base, baseFields) });
+  return before.ok ? pickFields(before.value, baseFields) : undefined;
+}
+
+function parseAncestor(
+  { table, row: input }: { table: TableName; row: Record<string, unknown> },
+  userId: Id,
+): TableRow | undefined {
+  const parsedRow = parseRow(table, input);
+  const isValid = parsedRow.ok && hasValidId(table, parsedRow.value, userId);
+  return isValid ? { table, row: parsedRow.value } : undefined;
+}
+
+function hasValidId(table: TableName, row: Row, userId: Id): boolean {
+  return (getTableDefinition(table).getRequiredId?.(row, userId) ?? row.id) === row.id;
 }

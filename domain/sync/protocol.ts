@@ -93,21 +93,50 @@ type SyncOpBase = {
   import_id?: Id;
 };
 
+/**
+ * What an upsert of a whole row means. Without an intent, it writes every field.
+ * - `create`: the user made the row. Fields that the user left alone overwrite nothing.
+ * - `insert`: the app generated the row. It overwrites no edit, and undoes no unseen delete.
+ * - `reinsert`: an insert by the device that deleted the row.
+ * - `resend`: the device's copy, for a server that was restored from a backup.
+ * - `recover`: the device's copy of a row that a delete removed or unlinked, after that delete lost.
+ */
+export const UPSERT_INTENTS = ['create', 'insert', 'reinsert', 'resend', 'recover'] as const;
+
+export type TableRow = { table: TableName; row: Row };
+
 export type UpsertOp = SyncOpBase & {
   op: 'upsert';
   payload: Row;
   /** The fields that the edit changed. When absent, every field in `payload` counts. */
   changed?: string[];
+  /** The values of `changed` and of `updated_at` on the device before the edit. */
+  base?: Partial<Row>;
+  intent?: (typeof UPSERT_INTENTS)[number];
+  /** For an insert or a copy: the `server_time` of the device's last complete pull. */
+  pulled_at?: Instant;
+  /** For a resend: whether the device has pushed since `pulled_at`. */
+  has_unpulled_push?: boolean;
+  /** The device's copies of the rows that this row is under, in case they were deleted. */
+  ancestors?: TableRow[];
 };
 
-export type DeleteOp = SyncOpBase & { op: 'delete'; payload: { updated_at: Instant } };
+export type DeleteOp = SyncOpBase & {
+  op: 'delete';
+  payload: { updated_at: Instant };
+  /** The op takes back an insert, so a newer insert may replace its tombstone. */
+  is_retraction?: boolean;
+};
 
 export type SyncOp = UpsertOp | DeleteOp;
 
 /** The server's current state of one row. */
 export type Change =
   | { table: TableName; row_id: Id; op: 'upsert'; payload: Row }
-  | { table: TableName; row_id: Id; op: 'delete'; payload: { updated_at: Instant } };
+  | { table: TableName; row_id: Id; op: 'delete'; payload: Tombstone };
+
+/** `cascaded_from` is the parent whose deletion removed the row. */
+type Tombstone = { updated_at: Instant; cascaded_from?: Id };
 
 /** An opaque position in one account's history. */
 export type Cursor = string;

@@ -1,4 +1,6 @@
+import type { ItemStamps } from './mergeValues';
 import type { Change } from './protocol';
+import { getLaterStamp, UNWRITTEN_STAMP } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
@@ -10,24 +12,57 @@ export type RecordKey = { table: TableName; id: Id };
 /** The row that a migration joined a row into, and the first date of the joined row. */
 export type Redirect = { id: Id; date: LocalDate };
 
-/** The merge metadata of a row. It holds no user content. */
-export type MergeState = {
-  /** The stamp of a tombstone, or of every field that `field_stamps` does not list. */
-  stamp: Instant;
+/** The digest of a former value of a field, and the server time at which it was replaced. */
+type ReplacedValue = { digest: string; replaced_at: Instant };
+
+type RowState = {
   field_stamps?: Record<string, Instant>;
-  /** Digests of the latest applied ops whose stamps alone would not make a replay harmless. */
-  receipts?: string[];
+  item_stamps?: ItemStamps;
+  /** The stamp of the `create` or `insert` whose values the unwritten fields hold. */
+  creation_stamp?: Instant;
+  /** By field, oldest first. They tell a value that a copy merely holds from one that it changed. */
+  replaced_values?: Record<string, ReplacedValue[]>;
+  /** The latest resent copy that was merged, and the server time as of which it was current. */
+  copy?: { updated_at: Instant; pulled_at: Instant; current_at: Instant };
+  /** The server time at which a device's copy replaced the tombstone. */
+  revived_at?: Instant;
+  /** By foreign key: the parent whose deletion cleared it. */
+  unlinked_ids?: Record<string, Id>;
   /** The import that created the row. */
   import_id?: Id;
+};
+
+type TombstoneState = {
+  /** The server time at which the delete arrived. */
+  deleted_at?: Instant;
+  /** The parent whose deletion removed the row. */
+  cascaded_from?: Id;
+  is_retracted?: boolean;
   /** On the tombstone of a joined successor routine, or of one of its checks. */
   moved_to?: Redirect;
 };
 
+/** The merge metadata of a row or a tombstone. It holds no user content. */
+export type MergeState = RowState &
+  TombstoneState & {
+    /** The stamp of a tombstone, or of every field that `field_stamps` does not list. */
+    stamp: Instant;
+    /** Digests of the latest applied ops whose stamps alone would not make a replay harmless. */
+    receipts?: string[];
+    /** An `insert` made the row, so its `updated_at` need not stand for a user's work. */
+    is_generated?: boolean;
+    /** The latest work that `updated_at` does not stand for, such as moving a child away. */
+    work_stamp?: Instant;
+  };
+
 /** A row with its merge state, or a tombstone if `row` is null. */
 export type SyncRecord = RecordKey & { row: Row | null; state: MergeState };
 
-/** The stamp of a field that no op has written. It sorts before every instant. */
-export const UNWRITTEN_STAMP: Instant = '';
+export type LiveRecord = SyncRecord & { row: Row };
+
+export function isLive(record: SyncRecord | undefined): record is LiveRecord {
+  return Boolean(record?.row);
+}
 
 export function formatKey({ table, id }: RecordKey): string {
   return `${table}/${id}`;
@@ -37,13 +72,48 @@ export function getUpdatedAt(record: SyncRecord): Instant {
   return record.row?.updated_at ?? record.state.stamp;
 }
 
-export function listParentKeys(table: TableName, row: Row | null | undefined): RecordKey[] {
-  const links = row ? listParentLinks(table, row) : [];
-  return links.map(({ parentTable, parentId }) => ({ table: parentTable, id: parentId }));
+/** The stamp of a user's latest work on the row itself. An older delete loses to it. */
+export function getWorkStamp({ row, state }: SyncRecord): Instant {
+  const workStamp = state.work_stamp ?? UNWRITTEN_STAMP;
+  return row && !state.is_generated ? getLaterStamp(row.updated_at, workStamp) : workStamp;
+}
+
+export function getFieldStamp(state: MergeState, field: string): Instant {
+  return state.field_stamps?.[field] ?? state.stamp;
+}
+
+export function buildTombstone(
+  { table, id, state }: RecordKey & { state?: MergeState },
+  stamp: Instant,
+  details: TombstoneState & Pick<MergeState, 'work_stamp'> = {},
+): SyncRecord {
+  const { receipts, is_generated, moved_to } = state ?? {};
+  return { table, id, row: null, state: { stamp, receipts, is_generated, moved_to, ...details } };
+}
+
+export function listParentKeys(table: TableName, row: Partial<Row> | null = null): RecordKey[] {
+  return listParentLinks(table, row ?? {}).map(toParentKey);
+}
+
+/** The parents that `row` is under: those whose deletion deletes it. */
+export function listOwnerKeys(table: TableName, row: Partial<Row> = {}): RecordKey[] {
+  return listParentLinks(table, row)
+    .filter(({ onDelete }) => onDelete === 'cascade')
+    .map(toParentKey);
+}
+
+export function isOwnedBy({ table, row }: SyncRecord, owner: RecordKey): boolean {
+  return (
+    row !== null && listOwnerKeys(table, row).some((key) => formatKey(key) === formatKey(owner))
+  );
+}
+
+function toParentKey(link: { parentTable: TableName; parentId: Id }): RecordKey {
+  return { table: link.parentTable, id: link.parentId };
 }
 
 export function toChange({ table, id, row, state }: SyncRecord): Change {
-  return row
-    ? { table, row_id: id, op: 'upsert', payload: row }
-    : { table, row_id: id, op: 'delete', payload: { updated_at: state.stamp } };
+  if (row) return { table, row_id: id, op: 'upsert', payload: row };
+  const { stamp, cascaded_from } = state;
+  return { table, row_id: id, op: 'delete', payload: { updated_at: stamp, cascaded_from } };
 }

@@ -4,7 +4,8 @@ import { toInstant } from '@domain/dates/instant';
 import type { User } from '@domain/records/types';
 import { buildRow } from '@domain/records/validation';
 import type { AuthResponse, Credentials } from '@domain/sync/protocol';
-import { UNWRITTEN_STAMP, type SyncRecord } from '@domain/sync/syncRecord';
+import { UNWRITTEN_STAMP } from '@domain/sync/stamps';
+import type { SyncRecord } from '@domain/sync/syncRecord';
 
 import { sendEmailCode } from './emailAddress';
 import { hashSecret, verifySecret } from './hashing';

@@ -1,10 +1,9 @@
 import { toInstant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { listCascadeRoots, listNamedKeys, mergeBatch } from '@domain/sync/mergeBatch';
-import { buildTombstone } from '@domain/sync/mergeOp';
 import { getOpId, parseOp, parseOpKey, type ValidOp } from '@domain/sync/parseOp';
 import type { Change, Cursor, PushResponse, Rejection } from '@domain/sync/protocol';
-import { formatKey, toChange, type RecordKey } from '@domain/sync/syncRecord';
+import { buildTombstone, formatKey, toChange, type RecordKey } from '@domain/sync/syncRecord';
 
 import { buildCommit } from './commit';
 import { formatCursor, parseCursor, type CursorState } from './cursor';

@@ -1,5 +1,5 @@
-import { putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { listChangedFields, listParentLinks, pickFields } from '@domain/records/tables';
+import { buildEditMutation, putRow, type Mutation } from '@domain/records/mutations';
+import { listParentLinks } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 import { parseRow, type ParseResult } from '@domain/records/validation';
 
@@ -26,8 +26,8 @@ export function parseDraft<Table extends TableName>(
 }
 
 /**
- * Writes only the field groups that differ from `initialRow`, which keeps concurrent edits to the
- * other fields. A new row, or one that was deleted meanwhile, is written whole.
+ * Writes only what differs from `initialRow`, which keeps concurrent edits to other fields, lines
+ * and steps. A new row, or one that was deleted meanwhile, is written whole.
  */
 export function buildSaveMutation<Table extends TableName>(
   state: RootState,
@@ -36,5 +36,5 @@ export function buildSaveMutation<Table extends TableName>(
   initialRow: Row<Table> | undefined,
 ): Mutation {
   if (!initialRow || !selectRow(state, table, row.id)) return putRow(table, row);
-  return updateRow(table, row.id, pickFields(row, listChangedFields(table, initialRow, row)));
+  return buildEditMutation(table, initialRow, row);
 }

@@ -1,9 +1,18 @@
 import type { Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
-import { deleteRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { listChangedFields, listChildLinks, pickFields } from '@domain/records/tables';
+import {
+  buildEditMutation,
+  deleteRow,
+  retractRow,
+  undeleteRow,
+  updateRow,
+  type Mutation,
+} from '@domain/records/mutations';
+import { listChangedFields, listChildLinks } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
-import { getNextStamp } from '@domain/sync/stamps';
+import { rebasePatch } from '@domain/sync/mergeValues';
+import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
+import { formatKey } from '@domain/sync/syncRecord';
 
 import type { Records } from './buckets';
 import { RecordsTransaction } from './RecordsTransaction';
@@ -14,7 +23,8 @@ export type RowChange = {
   id: Id;
   before?: Row;
   after?: Row;
-  /** Later than every earlier change to the row. */
+  mutation: Mutation;
+  /** Later than every earlier change to the row and, for a delete, to the rows under it. */
   stamp: Instant;
   /** The parent whose deletion caused this change. */
   cascadedFrom?: Id;
@@ -28,28 +38,41 @@ export function resolveMutations(
   getEarliestStamp: (mutation: Mutation) => Instant,
 ): RowChange[] {
   const transaction = new RecordsTransaction(records);
-  const deleteStamps = new Map<Id, Instant>();
+  const deleteStamps = new Map<string, Instant>();
   const changes: RowChange[] = [];
 
-  function applyMutation(mutation: Mutation, earliestStamp: Instant, cascadedFrom?: Id): void {
+  /** Returns the stamp of the change. */
+  function applyMutation(mutation: Mutation, earliestStamp: Instant, cascadedFrom?: Id): Instant {
     const { table, id } = mutation;
     const before = transaction.getRow(table, id);
-    if (before ? mutation.kind === 'insert' : !('row' in mutation)) return;
-    const stamp = getNextStamp(earliestStamp, before?.updated_at ?? deleteStamps.get(id));
+    const isNoOp = before ? mutation.kind === 'insert' : !('row' in mutation);
+    if (isNoOp) return earliestStamp;
+    const previousStamp = before?.updated_at ?? deleteStamps.get(formatKey(mutation));
+    const stamp = getNextStamp(earliestStamp, previousStamp);
 
     if (mutation.kind === 'delete') {
       transaction.deleteRow(table, id);
-      deleteStamps.set(id, stamp);
-      for (const cascade of listCascades(transaction, table, id)) applyMutation(cascade, stamp, id);
-      changes.push({ table, id, before, stamp, cascadedFrom });
-      return;
+      const deleteStamp = listCascades(transaction, table, id)
+        .map((cascade) => applyMutation(cascade, stamp, id))
+        .reduce(getLaterStamp, stamp);
+      deleteStamps.set(formatKey(mutation), deleteStamp);
+      changes.push({ table, id, before, mutation, stamp: deleteStamp, cascadedFrom });
+      return deleteStamp;
     }
 
-    const fields = mutation.kind === 'update' ? mutation.patch : mutation.row;
+    const fields =
+      mutation.kind === 'update'
+        ? rebasePatch(
+            table,
+            { base: mutation.base ?? {}, current: before ?? {}, incoming: mutation.patch },
+            stamp,
+          )
+        : mutation.row;
     const after = { ...before, ...fields, updated_at: stamp } as Row;
-    if (before && listChangedFields(table, before, after).length === 0) return;
+    if (before && listChangedFields(table, before, after).length === 0) return earliestStamp;
     transaction.putRow(table, after);
-    changes.push({ table, id, before, after, stamp, cascadedFrom });
+    changes.push({ table, id, before, after, mutation, stamp, cascadedFrom });
+    return stamp;
   }
 
   for (const mutation of mutations) applyMutation(mutation, getEarliestStamp(mutation));
@@ -73,13 +96,13 @@ function listCascades(
   );
 }
 
-/** The mutations that revert `changes`. Fields that `changes` did not touch are left alone. */
+/** The mutations that revert `changes`. Other fields, lines and steps are left alone. */
 export function invertChanges(changes: readonly RowChange[]): Mutation[] {
-  return changes
-    .map(({ table, id, before, after }) => {
-      if (!before) return deleteRow(table, id);
-      if (!after) return putRow(table, before);
-      return updateRow(table, id, pickFields(before, listChangedFields(table, before, after)));
-    })
-    .reverse();
+  return changes.map(invertChange).reverse();
+}
+
+function invertChange({ table, id, before, after, mutation }: RowChange): Mutation {
+  if (!before) return mutation.kind === 'insert' ? retractRow(table, id) : deleteRow(table, id);
+  if (!after) return undeleteRow(table, before);
+  return buildEditMutation(table, after, before);
 }

@@ -1,12 +1,9 @@
-import { listFirstOps, type OpQueue } from '@/db/replica/opQueue';
+import { attachAncestors } from '@/db/replica/attachAncestors';
+import { listFirstOps } from '@/db/replica/opQueue';
+import type { Replica } from '@/db/replica/Replica';
 import type { Api } from '@/services/api/Api';
 import { getApiFailure, type ApiFailure } from '@/services/api/ApiError';
-import {
-  MAX_PUSH_OPS,
-  type Cursor,
-  type PushRequest,
-  type PushResponse,
-} from '@domain/sync/protocol';
+import { MAX_PUSH_OPS, type PushRequest, type PushResponse } from '@domain/sync/protocol';
 
 /** Far below the server's limit, so that a slow connection can send a batch before the timeout. */
 const MAX_BATCH_JSON_LENGTH = 500_000;
@@ -25,13 +22,16 @@ export class BatchSender {
   /** A single op that is still refused counts as rejected, so it cannot block the queue. */
   async sendFirstBatch(
     token: string,
-    queue: OpQueue,
-    cursor: Cursor,
+    replica: Replica,
   ): Promise<{ request: PushRequest; response: PushResponse }> {
+    const { queue, cursor } = replica.sync;
     const ops = listFirstOps(queue, this.batchSize, MAX_BATCH_JSON_LENGTH);
     const request = { ops, cursor };
     try {
-      const response = await this.api.pushOps(token, request);
+      const response = await this.api.pushOps(token, {
+        ops: attachAncestors(replica, ops),
+        cursor,
+      });
       this.batchSize = Math.min(Math.ceil(this.batchSize * BATCH_GROWTH_FACTOR), MAX_PUSH_OPS);
       return { request, response };
     } catch (error) {
@@ -40,7 +40,7 @@ export class BatchSender {
       if (message || failure?.kind === 'timeout') this.batchSize = Math.ceil(ops.length / 2);
 
       if (!message) throw error;
-      if (ops.length > 1) return this.sendFirstBatch(token, queue, cursor);
+      if (ops.length > 1) return this.sendFirstBatch(token, replica);
       return { request, response: { rejected: ops.map(({ id }) => ({ id, message })) } };
     }
   }

@@ -73,8 +73,10 @@ export class SyncEngine {
   private async exchangeChanges(userId: Id, token: string): Promise<void> {
     const { store } = this.dependencies;
     try {
-      await this.pushQueue(userId, token);
-      await this.pullPages(userId, token);
+      do {
+        await this.pushQueue(userId, token);
+        await this.pullPages(userId, token);
+      } while (this.isSignedIn(userId) && this.hasRowsToRecover());
     } catch (error) {
       const canResend = this.isSignedIn(userId) && store.getState().sync.cursor !== INITIAL_CURSOR;
       if (getApiFailure(error)?.kind !== 'unknownCursor' || !canResend) throw error;
@@ -89,8 +91,7 @@ export class SyncEngine {
     let remainingCount = selectUnsentCount(store.getState());
     while (remainingCount > 0 && this.isSignedIn(userId)) {
       store.dispatch(pushStarted());
-      const { queue, cursor } = store.getState().sync;
-      const result = await this.batchSender.sendFirstBatch(token, queue, cursor);
+      const result = await this.batchSender.sendFirstBatch(token, store.getState());
       if (!this.isSignedIn(userId)) return;
 
       store.dispatch(pushCompleted(result));
@@ -112,8 +113,7 @@ export class SyncEngine {
       if (!this.isSignedIn(userId) || getCursor() !== cursor) continue;
 
       store.dispatch(pagePulled(page));
-      // Applying a page can reset the cursor, which asks for a full pull.
-      if (!page.more && getCursor() === page.cursor) return;
+      if (!page.more) return;
 
       pulledCount += page.changes.length;
       const pullProgress = pulledCount / (pulledCount + page.remaining);
@@ -135,6 +135,12 @@ export class SyncEngine {
 
     const rest = await this.fetchChanges(token, page.cursor, minCount - page.changes.length);
     return { ...rest, changes: [...page.changes, ...rest.changes] };
+  }
+
+  /** A pull queues them when it shows that a delete has lost. */
+  private hasRowsToRecover(): boolean {
+    const firstOp = this.dependencies.store.getState().sync.queue[0]?.[0];
+    return firstOp?.op === 'upsert' && firstOp.intent === 'recover';
   }
 
   private isSignedIn(userId: Id): boolean {

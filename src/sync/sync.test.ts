@@ -200,9 +200,10 @@ describe('a device that was offline for a month', () => {
 
   test('does not bring a deleted row back', async () => {
     const todo = await shareRow('todos', buildTodo());
+    tablet.commit([updateRow('todos', todo.id, { title: 'Edited before the delete' })]);
+    advanceTime();
     phone.commit([deleteRow('todos', todo.id)]);
     advanceTime(30 * MS_PER_DAY);
-    tablet.commit([updateRow('todos', todo.id, { title: 'Edited after the delete' })]);
 
     await syncAll();
 

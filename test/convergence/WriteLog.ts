@@ -3,6 +3,7 @@ import assert from 'node:assert';
 import { dequal } from 'dequal';
 
 import { listChangedFields, listForeignKeys } from '@domain/records/tables';
+import { listOwnerKeys } from '@domain/sync/syncRecord';
 
 /** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
 const STAMP_TOLERANCE_MS = 500;
@@ -57,6 +58,17 @@ export class WriteLog {
     return this.writes.filter((write) => write.id === id);
   }
 
+  /** The upserts of the row and of every row that was ever under it. */
+  listSubtreeUpserts(id) {
+    const childIds = this.writes
+      .filter(({ table, after }) => listOwnerKeys(table, after).some((owner) => owner.id === id))
+      .map((write) => write.id);
+    return [
+      ...this.listWrites(id).filter(({ after }) => after),
+      ...[...new Set(childIds)].flatMap((childId) => this.listSubtreeUpserts(childId)),
+    ];
+  }
+
   /** Whether a delete named the row or any parent that it ever had. */
   mayHaveBeenDeleted(id) {
     return this.listWrites(id).some(({ table, after }) => {
@@ -72,7 +84,7 @@ export class WriteLog {
     for (const write of this.writes) {
       const { table, id } = write;
       const row = rows[table].find((candidate) => candidate.id === id);
-      const upserts = this.listWrites(id).filter(({ after }) => after);
+      const upserts = this.listSubtreeUpserts(id);
       const deletes = this.listWrites(id).filter(({ after }) => !after);
 
       // A diary entry survives a delete if it holds text that the deleting device never saw.

@@ -13,11 +13,11 @@ const TIMEOUT_PER_RUN_MS = 3000;
 /** Rewrites each op before the server merges it, to break one merge rule. */
 let mockCorruptOp;
 
-jest.mock('@domain/sync/mergeOp', () => {
-  const actual = jest.requireActual('@domain/sync/mergeOp');
-  const mergeOp = (record, op, ...rest) =>
-    actual.mergeOp(record, (record?.row && mockCorruptOp?.(op, record.row)) || op, ...rest);
-  return { ...actual, mergeOp };
+jest.mock('@domain/sync/mergeUpsert', () => {
+  const actual = jest.requireActual('@domain/sync/mergeUpsert');
+  const mergeUpsert = (record, op, ...rest) =>
+    actual.mergeUpsert(record, (record?.row && mockCorruptOp?.(op, record.row)) || op, ...rest);
+  return { ...actual, mergeUpsert };
 });
 
 // Password hashing would take most of the run time.

@@ -113,7 +113,7 @@ export function buildChangesSql(columns: FieldColumns): string {
   const deletes = `
     SELECT concat(
       '{"table":"', table_name, '","row_id":"', id, '","op":"delete","payload":{"updated_at":',
-      merge_state -> 'stamp', '}}'
+      merge_state -> 'stamp', ',"cascaded_from":' || (merge_state -> 'cascaded_from')::text, '}}'
     ) FROM tombstones WHERE ${inPage}`;
   return `
     WITH page AS MATERIALIZED (

@@ -1,15 +1,20 @@
 import { toInstant, type Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
-import { INITIAL_CURSOR, type Cursor, type SyncOp } from '@domain/sync/protocol';
+import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
 import type { Redirect } from '@domain/sync/syncRecord';
 
 import { EMPTY_RECORDS, type Records } from '../buckets';
-import type { OpQueue } from './opQueue';
+import type { Chunks, OpQueue } from './opQueue';
 
 /** The owner of the records and the queue. After a 401 it remains, without a session. */
 export type Account = { userId: Id; email: string; hasSession: boolean };
 
 export type RejectedOp = { op: SyncOp; message: string };
+
+type RemovalCause = 'delete' | 'cascade' | 'unlink';
+
+/** A row as it was before a delete removed or unlinked it, with the device's `pulledAt` of then. */
+export type RemovedRow = TableRow & { cause: RemovalCause; removedAt: Instant; pulledAt: Instant };
 
 export type SyncState = {
   account: Account | null;
@@ -20,13 +25,16 @@ export type SyncState = {
   clockOffsetMs: number;
   /** Every new stamp is later than this one. */
   lastStamp: Instant;
-  /** Locally deleted rows that had children, until a pull has confirmed the deletion. */
-  cascadedParentIds: readonly Id[];
+  /** The server time of the last complete pull that changed anything. */
+  pulledAt: Instant;
+  /** Whether the server has acknowledged a push since `pulledAt`. */
+  hasUnpulledPush: boolean;
   queue: OpQueue;
   /** The last op of `queue`, while no request can have carried it. Not stored. */
   unsentOpId: string | null;
   /** The latest acknowledged deletes, for a server that is restored from a backup. */
   sentDeletes: OpQueue;
+  removedRows: Chunks<RemovedRow>;
   rejectedOps: readonly RejectedOp[];
   /** By user id: the queues of users whose session expired before another user signed in. */
   inactiveQueues: Readonly<Record<Id, OpQueue>>;
@@ -45,10 +53,12 @@ export const EMPTY_REPLICA: Replica = {
     missingRowsCause: null,
     clockOffsetMs: 0,
     lastStamp: toInstant(0),
-    cascadedParentIds: [],
+    pulledAt: toInstant(0),
+    hasUnpulledPush: false,
     queue: [],
     unsentOpId: null,
     sentDeletes: [],
+    removedRows: [],
     rejectedOps: [],
     inactiveQueues: {},
     joinedRoutines: {},

@@ -27,7 +27,7 @@ export const pushStarted = createAction('replica/pushStarted');
 export const pushCompleted = createAction<{ request: PushRequest; response: PushResponse }>(
   'replica/pushCompleted',
 );
-export const pagePulled = createAction<PullResponse>('replica/pagePulled');
+export const pagePulled = createAction('replica/pagePulled', addOpIdPrefix<PullResponse>);
 export const rejectedOpsDismissed = createAction<string[]>('replica/rejectedOpsDismissed');
 
 /** The server may lack changes that are no longer in the queue. */

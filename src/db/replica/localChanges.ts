@@ -1,12 +1,14 @@
-import { deleteRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
+import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
 import { pickFields } from '@domain/records/tables';
-import { buildDeleteOp, buildUpsertOp, combineUpserts } from '@domain/sync/ops';
+import type { Row } from '@domain/records/types';
+import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
 import type { SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { getLaterStamp } from '@domain/sync/stamps';
 
 import { RecordsTransaction } from '../RecordsTransaction';
 import { resolveMutations, type RowChange } from '../resolveMutations';
-import { appendOps, getLastOp, replaceLastOp, type OpQueue } from './opQueue';
+import { appendItems, getLastOp, replaceLastOp, type OpQueue } from './opQueue';
+import { addRemovedRows, listLocalRemovals } from './removedRows';
 import { updateSync, type Replica, type SyncState } from './Replica';
 
 /** Applies `changes` and queues their ops. The server repeats cascades, so they need no ops. */
@@ -17,7 +19,7 @@ export function commitChanges(
 ): Replica {
   const ops = changes
     .filter((change) => !change.cascadedFrom)
-    .map((change, index) => buildOp(`${opIdPrefix}${index}`, change));
+    .map((change, index) => buildOp(`${opIdPrefix}${index}`, change, replica.sync));
   return updateSync(applyChanges(replica, changes), {
     queue: enqueueOps(replica.sync, ops),
     unsentOpId: ops.at(-1)?.id ?? null,
@@ -32,22 +34,20 @@ export function replayOps(replica: Replica, ops: readonly SyncOp[]): Replica {
     [...stamps.keys()],
     (mutation) => stamps.get(mutation) ?? replica.sync.lastStamp,
   );
-  return updateSync(applyChanges(replica, changes), { queue: appendOps(replica.sync.queue, ops) });
+  return updateSync(applyChanges(replica, changes), {
+    queue: appendItems(replica.sync.queue, ops),
+  });
 }
 
 function applyChanges({ records, sync }: Replica, changes: readonly RowChange[]): Replica {
   const transaction = new RecordsTransaction(records);
-  const parentIds = new Set(sync.cascadedParentIds);
   let { lastStamp } = sync;
-  for (const { table, id, after, stamp, cascadedFrom } of changes) {
+  for (const { table, id, after, stamp } of changes) {
     transaction.setRow(table, id, after);
     lastStamp = getLaterStamp(lastStamp, stamp);
-    if (cascadedFrom) parentIds.add(cascadedFrom);
   }
-  return {
-    records: transaction.getRecords(),
-    sync: { ...sync, lastStamp, cascadedParentIds: [...parentIds] },
-  };
+  const removedRows = addRemovedRows(sync, listLocalRemovals(changes));
+  return { records: transaction.getRecords(), sync: { ...sync, lastStamp, removedRows } };
 }
 
 /** Repeated edits of the same fields, as from an autosave, occupy one op until it is sent. */
@@ -60,27 +60,50 @@ function enqueueOps({ queue, unsentOpId }: SyncState, ops: readonly SyncOp[]): O
     later?.op === 'upsert' &&
     isSupersededBy(earlier, later);
   return canCombine
-    ? appendOps(replaceLastOp(queue, combineUpserts(earlier, later)), otherOps)
-    : appendOps(queue, ops);
+    ? appendItems(replaceLastOp(queue, combineEdits(earlier, later)), otherOps)
+    : appendItems(queue, ops);
 }
 
 function isSupersededBy(earlier: UpsertOp, later: UpsertOp): boolean {
   return (
+    earlier.table === later.table &&
     earlier.row_id === later.row_id &&
     earlier.changed !== undefined &&
     earlier.changed.every((field) => later.changed?.includes(field))
   );
 }
 
-function buildOp(opId: string, { table, id, before, after, stamp, importId }: RowChange): SyncOp {
+function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
+  const { table, id, before, after, stamp, mutation, importId } = change;
   const op = after
     ? buildUpsertOp(opId, table, after, before)
     : buildDeleteOp(opId, table, id, stamp, before);
-  return importId ? { ...op, import_id: importId } : op;
+  if (importId) return { ...op, import_id: importId };
+  if (op.op === 'delete') return 'isRetraction' in mutation ? { ...op, is_retraction: true } : op;
+
+  // `base_hashes` already says what a diary entry's creation or undelete adds.
+  if (op.changed || op.base_hashes) return op;
+  if (mutation.kind === 'insert') {
+    const intent = hasDeleted(sync, change) ? 'reinsert' : 'insert';
+    return { ...op, intent, pulled_at: sync.pulledAt };
+  }
+  // An edit that changes nothing revives the row, and overwrites no field if the row survived.
+  if ('isUndelete' in mutation) return buildUpsertOp(opId, table, op.payload, mutation.row);
+  return { ...op, intent: 'create' };
+}
+
+function hasDeleted({ sentDeletes, queue }: SyncState, { table, id }: RowChange): boolean {
+  return [...sentDeletes, ...queue].some((chunk) =>
+    chunk.some(
+      (op) => op.op === 'delete' && !op.is_retraction && op.row_id === id && op.table === table,
+    ),
+  );
 }
 
 function toMutation(op: SyncOp): Mutation {
   if (op.op === 'delete') return deleteRow(op.table, op.row_id);
+  if (isInsert(op) || isCopy(op) || op.changed?.length === 0)
+    return insertRow(op.table, op.payload);
   return op.changed
     ? updateRow(op.table, op.row_id, pickFields(op.payload, op.changed))
     : putRow(op.table, op.payload);

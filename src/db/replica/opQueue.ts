@@ -1,10 +1,12 @@
 import { splitIntoChunks, sumBy } from '@domain/collections';
 import type { SyncOp } from '@domain/sync/protocol';
 
-/** Ops in order, in immutable chunks, so that a write copies and stores only the last chunk. */
-export type OpQueue = readonly (readonly SyncOp[])[];
+/** Items in order, in immutable chunks, so that a write copies and stores only the last chunk. */
+export type Chunks<Item> = readonly (readonly Item[])[];
 
-const CHUNK_SIZE = 100;
+export type OpQueue = Chunks<SyncOp>;
+
+export const CHUNK_SIZE = 100;
 
 export function countOps(queue: OpQueue): number {
   return sumBy(queue, (chunk) => chunk.length);
@@ -28,9 +30,10 @@ export function listFirstOps(queue: OpQueue, maxCount: number, maxJsonLength: nu
   return ops;
 }
 
-export function appendOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {
-  if (ops.length === 0) return queue;
-  return [...queue.slice(0, -1), ...splitIntoChunks([...(queue.at(-1) ?? []), ...ops], CHUNK_SIZE)];
+export function appendItems<Item>(chunks: Chunks<Item>, items: readonly Item[]): Chunks<Item> {
+  if (items.length === 0) return chunks;
+  const lastItems = [...(chunks.at(-1) ?? []), ...items];
+  return [...chunks.slice(0, -1), ...splitIntoChunks(lastItems, CHUNK_SIZE)];
 }
 
 export function prependOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {

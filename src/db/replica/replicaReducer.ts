@@ -43,7 +43,7 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
   if (pushCompleted.match(action)) {
     return applyPushResponse(replica, action.payload.request, action.payload.response);
   }
-  if (pagePulled.match(action)) return applyPage(replica, action.payload);
+  if (pagePulled.match(action)) return applyPage(replica, action.payload, action.meta.opIdPrefix);
   if (resendRequired.match(action)) return enqueueAllRows(replica, action.meta.opIdPrefix);
   if (rejectedOpsDismissed.match(action)) {
     const rejectedOps = replica.sync.rejectedOps.filter(

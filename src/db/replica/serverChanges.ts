@@ -1,30 +1,32 @@
 import { groupBy } from '@domain/collections';
-import { TABLE_NAMES } from '@domain/records/tables';
-import type { Row } from '@domain/records/types';
-import { buildResendOp, overlayPendingOps } from '@domain/sync/ops';
+import { getDependencyRank, TABLE_NAMES } from '@domain/records/tables';
+import { buildWholeRowOp, getOpKey, overlayPendingOps, revertOps } from '@domain/sync/ops';
 import {
   INITIAL_CURSOR,
   type Change,
   type PullResponse,
   type PushRequest,
   type PushResponse,
+  type SyncOp,
+  type UpsertOp,
 } from '@domain/sync/protocol';
 import { getLaterStamp } from '@domain/sync/stamps';
+import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
-import { appendOps, prependOps, removeOps } from './opQueue';
+import { appendItems, prependOps, removeOps, type OpQueue } from './opQueue';
+import { addRemovedRows, listPulledRemovals, recoverRemovedRows } from './removedRows';
 import { updateSync, type RejectedOp, type Replica } from './Replica';
 
 const MAX_SENT_DELETE_CHUNKS = 50;
 const MAX_REJECTED_OPS = 1000;
 
-export function applyPage(replica: Replica, page: PullResponse): Replica {
+export function applyPage(replica: Replica, page: PullResponse, opIdPrefix: string): Replica {
   const { sync } = replica;
   // An idle poll keeps the same state, and so causes no storage write.
-  if (page.changes.length === 0 && page.cursor === sync.cursor && !sync.missingRowsCause) {
-    return replica;
-  }
+  const isIdle = page.changes.length === 0 && page.cursor === sync.cursor;
+  if (isIdle && !sync.missingRowsCause && !sync.hasUnpulledPush) return replica;
 
   const isQueueEmpty = sync.queue.length === 0;
   const serverStamp = page.changes.reduce(
@@ -36,9 +38,13 @@ export function applyPage(replica: Replica, page: PullResponse): Replica {
     missingRowsCause: page.more ? sync.missingRowsCause : null,
     // With nothing pending, a stamp from a clock that ran ahead can be discarded.
     lastStamp: isQueueEmpty ? serverStamp : getLaterStamp(sync.lastStamp, serverStamp),
+    removedRows: addRemovedRows(sync, listPulledRemovals(replica.records, page)),
   });
   const applied = applyServerChanges(advanced, page.changes);
-  return isQueueEmpty && !page.more ? updateSync(applied, { cascadedParentIds: [] }) : applied;
+  if (page.more) return applied;
+
+  const completed = updateSync(applied, { pulledAt: page.server_time, hasUnpulledPush: false });
+  return isQueueEmpty ? recoverRemovedRows(completed, opIdPrefix) : completed;
 }
 
 export function applyPushResponse(
@@ -57,7 +63,8 @@ export function applyPushResponse(
   const acknowledged = updateSync(replica, {
     queue: removeOps(sync.queue, request.ops),
     cursor: sync.cursor === request.cursor ? (response.cursor ?? sync.cursor) : sync.cursor,
-    sentDeletes: appendOps(sync.sentDeletes, deletes).slice(-MAX_SENT_DELETE_CHUNKS),
+    hasUnpulledPush: true,
+    sentDeletes: appendItems(sync.sentDeletes, deletes).slice(-MAX_SENT_DELETE_CHUNKS),
   });
   if (rejectedOps.length === 0) return acknowledged;
 
@@ -70,46 +77,49 @@ export function applyPushResponse(
   });
 }
 
-/** Queues every row and every op of `sentDeletes` with its own stamp, and restarts the pull. */
+/** Queues a copy of every row and every op of `sentDeletes`, and restarts the pull. */
 export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
-  const upserts = TABLE_NAMES.flatMap((table) => {
-    const buckets: TableBuckets = replica.records[table];
+  const { records, sync } = replica;
+  const pendingOps = groupOpsByRow(sync.queue);
+  const copies = TABLE_NAMES.flatMap((table) => {
+    const buckets: TableBuckets = records[table];
     return Object.values(buckets)
       .flatMap((bucket) => Object.values(bucket))
-      .sort((left, right) => Number(isEventException(left)) - Number(isEventException(right)))
-      .map((row) => buildResendOp('', table, row));
+      .map((row) => revertOps(row, pendingOps.get(formatKey({ table, id: row.id })) ?? []))
+      .sort((left, right) => getDependencyRank(table, left) - getDependencyRank(table, right))
+      .map((row): UpsertOp => ({
+        ...buildWholeRowOp('', table, row),
+        intent: 'resend',
+        pulled_at: sync.pulledAt,
+        has_unpulled_push: sync.hasUnpulledPush,
+      }));
   });
-  const ops = [...upserts, ...replica.sync.sentDeletes.flat()].map((op, index) => ({
+  const wasSent = (copy: UpsertOp) =>
+    !pendingOps.get(formatKey(getOpKey(copy)))?.some((op) => op.op === 'upsert' && !op.changed);
+  const ops = [...copies.filter(wasSent), ...sync.sentDeletes.flat()].map((op, index) => ({
     ...op,
     id: `${opIdPrefix}${index}`,
   }));
   return updateSync(replica, {
     cursor: INITIAL_CURSOR,
-    queue: prependOps(replica.sync.queue, ops),
+    queue: prependOps(sync.queue, ops),
     sentDeletes: [],
   });
 }
 
-function isEventException(row: Row): boolean {
-  return 'series_id' in row && row.series_id !== null;
+function groupOpsByRow(queue: OpQueue): Map<string, SyncOp[]> {
+  return groupBy(queue.flat(), (op) => formatKey(getOpKey(op)));
 }
 
 /** Replaces each row with the server's, under the ops that are still pending for it. */
 function applyServerChanges({ records, sync }: Replica, changes: readonly Change[]): Replica {
-  if (changes.length === 0) return { records, sync };
-
   const transaction = new RecordsTransaction(records);
-  const pendingOps = groupBy(sync.queue.flat(), (op) => op.row_id);
-  const cascadedParentIds = new Set(sync.cascadedParentIds);
-  let { cursor } = sync;
+  const pendingOps = groupOpsByRow(sync.queue);
   for (const { table, row_id: id, op, payload } of changes) {
-    const row = overlayPendingOps(op === 'upsert' ? payload : undefined, pendingOps.get(id) ?? []);
-    // The parent survived, for example because another device had moved it. The children that
-    // this device removed with it did not change on the server, so only a full pull returns them.
-    if (row && cascadedParentIds.has(id) && !transaction.getRow(table, id)) cursor = INITIAL_CURSOR;
-    transaction.setRow(table, id, row);
+    const ops = pendingOps.get(formatKey({ table, id })) ?? [];
+    transaction.setRow(table, id, overlayPendingOps(op === 'upsert' ? payload : undefined, ops));
   }
-  return { records: transaction.getRecords(), sync: { ...sync, cursor } };
+  return { records: transaction.getRecords(), sync };
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */

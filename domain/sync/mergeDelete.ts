@@ -1,0 +1,74 @@
+import { hashText, isDiaryEntry, keepUnseenTexts } from './diaryVersions';
+import type { ValidDeleteOp } from './parseOp';
+import { getLaterStamp, raiseStamps } from './stamps';
+import {
+  buildTombstone,
+  getFieldStamp,
+  getUpdatedAt,
+  getWorkStamp,
+  type SyncRecord,
+} from './syncRecord';
+import type { WorkingSet } from './WorkingSet';
+import type { Instant } from '../dates/instant';
+import type { DiaryEntry } from '../records/types';
+
+/** A delete: the tombstone that it leaves if it wins, and the diary texts that its device saw. */
+export type Deletion = { tombstone: SyncRecord; seenHashes?: readonly string[] };
+
+const BLANK_TEXT_HASH = hashText('');
+
+export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instant): Deletion {
+  const details = { deleted_at: now, is_retracted: op.is_retraction };
+  return {
+    tombstone: buildTombstone(record, op.payload.updated_at, details),
+    seenHashes: op.base_hashes,
+  };
+}
+
+/**
+ * The stamp of the latest work on `root` or under it. An insert counts as work on what it is
+ * under, but not against a user's delete of the generated row itself.
+ */
+export function getSubtreeWorkStamp(
+  workingSet: WorkingSet,
+  root: SyncRecord,
+  isRetraction = false,
+): Instant {
+  if (!root.row) return root.state.cascaded_from ? getWorkStamp(root) : root.state.stamp;
+
+  const subtree = workingSet.listSubtree(root);
+  const countsInserts = isRetraction || !root.state.is_generated;
+  return [...subtree.map(getWorkStamp), ...(countsInserts ? subtree.map(getUpdatedAt) : [])].reduce(
+    getLaterStamp,
+  );
+}
+
+/** The state of `record` after the delete, which wins unless there is newer work. */
+export function mergeDelete(
+  workingSet: WorkingSet,
+  record: SyncRecord,
+  { tombstone, seenHashes }: Deletion,
+): SyncRecord {
+  const { stamp, is_retracted } = tombstone.state;
+  const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
+  if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
+
+  if (wins) {
+    const remainder = keepUnseenTexts(record.row, seenHashes);
+    return remainder ? clearMood(record, remainder, stamp) : tombstone;
+  }
+  // Clearing the mood of an entry without text is sent as a delete.
+  const isMoodEdit = seenHashes.every((hash) => hash === BLANK_TEXT_HASH);
+  return isMoodEdit ? clearMood(record, record.row, stamp) : record;
+}
+
+function clearMood(record: SyncRecord, entry: DiaryEntry, stamp: Instant): SyncRecord {
+  if (getFieldStamp(record.state, 'mood') > stamp) return { ...record, row: entry };
+  const field_stamps = raiseStamps(record.state.field_stamps ?? {}, ['mood'], stamp);
+  const updated_at = getLaterStamp(entry.updated_at, stamp);
+  return {
+    ...record,
+    row: { ...entry, mood: null, updated_at },
+    state: { ...record.state, field_stamps },
+  };
+}

@@ -1,0 +1,113 @@
+import { isDiaryEntry } from './diaryVersions';
+import { describeCopy, mergeRecoveredCopy, mergeResentCopy } from './mergeCopy';
+import { mergeFields } from './mergeFields';
+import { isCopy, isInsert } from './ops';
+import type { OpResult, ValidUpsertOp } from './parseOp';
+import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
+import {
+  isLive,
+  listParentKeys,
+  type LiveRecord,
+  type MergeState,
+  type SyncRecord,
+} from './syncRecord';
+import { toInstant, type Instant } from '../dates/instant';
+import { pickFields } from '../records/tables';
+import type { Row } from '../records/types';
+
+/**
+ * Merges an upsert into the record that it names, which is undefined if no op has named it before.
+ * An op that loses returns `record` itself. Parents and children are the concern of `mergeBatch`.
+ */
+export function mergeUpsert(
+  record: SyncRecord | undefined,
+  op: ValidUpsertOp,
+  now: Instant,
+): OpResult<SyncRecord> {
+  if (!isLive(record)) {
+    const staysDeleted = record && !replacesTombstone(record, op);
+    return { ok: true, value: staysDeleted ? record : createRecord(record, op, now) };
+  }
+  if (op.import_id) return mergeImportedRow(record, op, now);
+
+  switch (op.intent) {
+    case 'create':
+      return mergeFields(mergeCreation(record, op), op, now);
+    case 'insert':
+    case 'reinsert':
+      return { ok: true, value: mergeCreation(record, op) };
+    case 'resend':
+      return mergeResentCopy(record, op, now);
+    case 'recover':
+      return mergeRecoveredCopy(record, op, now);
+    case undefined:
+      return mergeFields(record, op, now);
+  }
+}
+
+/** Whether the row was deleted only with one of the parents that `row` has. */
+export function isCascadedFromParent({ table, state }: SyncRecord, row: Row): boolean {
+  return listParentKeys(table, row).some(({ id }) => id === state.cascaded_from);
+}
+
+function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
+  // If that parent is still deleted, `mergeBatch` deletes the row again.
+  if (isCascadedFromParent(tombstone, op.payload)) return true;
+
+  const { stamp, deleted_at = stamp, is_retracted = false } = tombstone.state;
+  if (op.payload.updated_at <= stamp) return false;
+  const hasSeenDelete = deleted_at < (op.pulled_at ?? UNWRITTEN_STAMP);
+  return op.intent !== 'insert' || is_retracted || hasSeenDelete;
+}
+
+/** The fields that the op does not write stay unstamped, so that any other write wins them. */
+function createRecord(
+  tombstone: SyncRecord | undefined,
+  op: ValidUpsertOp,
+  now: Instant,
+): LiveRecord {
+  const stamp = op.payload.updated_at;
+  const state: MergeState = { stamp, receipts: tombstone?.state.receipts, import_id: op.import_id };
+  const isCreation = op.intent === 'create' || isInsert(op);
+
+  if (isCreation || op.changed || op.base_hashes) {
+    state.stamp = UNWRITTEN_STAMP;
+    if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
+  }
+  if (isCreation) state.creation_stamp = stamp;
+  if (isInsert(op)) state.is_generated = true;
+  if (op.intent === 'resend') state.copy = describeCopy(op, now);
+  if (tombstone && isCopy(op)) state.revived_at = now;
+  return { table: op.table, id: op.row_id, row: op.payload, state };
+}
+
+/** Of all creations of one row, the earliest supplies the fields that nobody has written. */
+function mergeCreation(record: LiveRecord, { payload }: ValidUpsertOp): LiveRecord {
+  const { row, state } = record;
+  if (state.creation_stamp === undefined) return record;
+
+  const fields = Object.keys(payload).filter(
+    (field) => field !== 'updated_at' && !state.field_stamps?.[field],
+  );
+  const stored = { stamp: state.creation_stamp, value: pickFields(row, fields) };
+  const incoming = { stamp: payload.updated_at, value: pickFields(payload, fields) };
+  const earliest = isNewerWrite(stored, incoming) ? incoming : stored;
+  const updated_at = getLaterStamp(row.updated_at, payload.updated_at);
+  return {
+    ...record,
+    row: { ...row, ...earliest.value, updated_at } as Row,
+    state: { ...state, creation_stamp: earliest.stamp },
+  };
+}
+
+/** The stored row stays. The text of a diary entry that was begun separately joins its versions. */
+function mergeImportedRow(
+  record: LiveRecord,
+  op: ValidUpsertOp,
+  now: Instant,
+): OpResult<LiveRecord> {
+  const { row } = record;
+  const isSeparateEntry = isDiaryEntry(row) && row.created_at !== op.payload.created_at;
+  if (!isSeparateEntry) return { ok: true, value: record };
+  return mergeFields(record, { ...op, payload: { ...op.payload, updated_at: toInstant(0) } }, now);
+}

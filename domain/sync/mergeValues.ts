@@ -1,0 +1,155 @@
+import { dequal } from 'dequal/lite';
+
+import { mergeSequences, uniteSequences } from './mergeSequences';
+import { isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
+import type { Instant } from '../dates/instant';
+import type { Id } from '../records/ids';
+import { getMergeKind } from '../records/tables';
+import type { TableName } from '../records/types';
+import { compareStrings } from '../text/text';
+
+const MAX_REMOVED_ITEM_STAMPS = 100;
+
+export type Fields = Record<string, unknown>;
+
+type Versions<Value> = {
+  /** What the writer of `incoming` started from. */
+  base: Value;
+  current: Value;
+  incoming: Value;
+};
+
+type Item = Fields & { id: Id };
+
+/** By property. The stamp of `id` is that of the item's addition or removal. */
+type PropertyStamps = Record<string, Instant>;
+
+export type ItemStamps = Record<Id, PropertyStamps>;
+
+type MergeStamps = {
+  incomingStamp: Instant;
+  getCurrentStamp: (field: string) => Instant;
+  itemStamps?: ItemStamps;
+};
+
+/** Merges those of `fields` that have a merge kind and a base value. */
+export function mergeValues(
+  table: TableName,
+  fields: readonly string[],
+  { base, current, incoming }: Versions<Fields>,
+  stamps: MergeStamps,
+): { values: Fields; itemStamps?: ItemStamps } {
+  const values: Fields = {};
+  let { itemStamps } = stamps;
+  for (const field of fields.filter((name) => Object.hasOwn(base, name))) {
+    const versions = { base: base[field], current: current[field], incoming: incoming[field] };
+    const kind = getMergeKind(table, field);
+    if (kind === 'lines') {
+      const isIncomingNewer = isNewerWrite(
+        { stamp: stamps.incomingStamp, value: versions.incoming },
+        { stamp: stamps.getCurrentStamp(field), value: versions.current },
+      );
+      values[field] = mergeLines(versions as Versions<string | null>, isIncomingNewer);
+    } else if (kind === 'items') {
+      const merged = mergeItems(versions as Versions<Item[]>, stamps.incomingStamp, itemStamps);
+      values[field] = merged.items;
+      itemStamps = merged.itemStamps;
+    }
+  }
+  return { values, itemStamps };
+}
+
+/** `patch`, which was made against `base`, as the newest change to `current`. */
+export function rebasePatch(
+  table: TableName,
+  { base, current, incoming: patch }: Versions<Fields>,
+  stamp: Instant,
+): Fields {
+  const { values } = mergeValues(
+    table,
+    Object.keys(patch),
+    { base, current, incoming: patch },
+    { incomingStamp: stamp, getCurrentStamp: () => UNWRITTEN_STAMP },
+  );
+  return { ...patch, ...values };
+}
+
+/** Where both sides changed the same place, both texts stay, the older first. */
+function mergeLines(
+  { base, current, incoming }: Versions<string | null>,
+  isIncomingNewer: boolean,
+): string | null {
+  if (current === base || current === incoming) return incoming;
+  const [older, newer] = isIncomingNewer ? [current, incoming] : [incoming, current];
+  return mergeSequences(splitLines(base), splitLines(older), splitLines(newer)).join('\n') || null;
+}
+
+function splitLines(text: string | null): string[] {
+  return text ? text.split('\n') : [];
+}
+
+function mergeItems(versions: Versions<Item[]>, stamp: Instant, currentStamps?: ItemStamps) {
+  const base = indexItems(versions.base);
+  const current = indexItems(versions.current);
+  const incoming = indexItems(versions.incoming);
+
+  const itemStamps = { ...currentStamps };
+  const items = new Map<Id, Item | undefined>(current);
+  for (const id of new Set([...base.keys(), ...incoming.keys()])) {
+    const item = { base: base.get(id), current: current.get(id), incoming: incoming.get(id) };
+    if (dequal(item.base, item.incoming)) continue;
+    const stamps = itemStamps[id] ?? {};
+    items.set(id, mergeItem(item, stamp, stamps));
+    itemStamps[id] = raiseStamps(stamps, listWrittenProperties(item), stamp);
+  }
+
+  const getAddedAt = (id: Id) => itemStamps[id]?.id ?? UNWRITTEN_STAMP;
+  const orderedIds = mergeSequences(
+    [...base.keys()],
+    [...current.keys()],
+    [...incoming.keys()],
+    (left, right) => interleaveByStamp(left, right, getAddedAt),
+  );
+  // An item that an edit saved from removal has lost its position, and goes last.
+  const ids = new Set([...orderedIds, ...[...items.keys()].sort()]);
+
+  const removedIds = Object.keys(itemStamps).filter((id) => !items.get(id));
+  for (const id of removedIds.slice(0, -MAX_REMOVED_ITEM_STAMPS)) delete itemStamps[id];
+  return { items: [...ids].flatMap((id) => items.get(id) ?? []), itemStamps };
+}
+
+function indexItems(items: readonly Item[]): Map<Id, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+function interleaveByStamp(left: Id[], right: Id[], getStamp: (id: Id) => Instant): Id[] {
+  const ids = uniteSequences(left, right);
+  if (left.length === 0 || right.length === 0) return ids;
+  return ids.sort((first, second) => compareStrings(getStamp(first), getStamp(second)));
+}
+
+/** A new item writes only what it sets, so that an unticked copy of it does not undo a tick. */
+function listWrittenProperties({ base, incoming }: Versions<Item | undefined>): string[] {
+  if (!incoming) return ['id'];
+  return Object.keys(incoming).filter((name) =>
+    base ? base[name] !== incoming[name] : Boolean(incoming[name]),
+  );
+}
+
+/** The newest write wins each property. Between an edit and a removal, the newer wins the item. */
+function mergeItem(
+  versions: Versions<Item | undefined>,
+  stamp: Instant,
+  stamps: PropertyStamps,
+): Item | undefined {
+  const { current, incoming } = versions;
+  if (!incoming) return Object.values(stamps).some((other) => other > stamp) ? current : undefined;
+  if (!current) return stamp > (stamps.id ?? UNWRITTEN_STAMP) ? incoming : undefined;
+
+  const item = { ...current };
+  for (const name of listWrittenProperties(versions)) {
+    const stored = { stamp: stamps[name] ?? UNWRITTEN_STAMP, value: current[name] };
+    if (isNewerWrite({ stamp, value: incoming[name] }, stored)) item[name] = incoming[name];
+  }
+  return item;
+}
