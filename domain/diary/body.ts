@@ -1,3 +1,5 @@
+import { diffIndices } from 'node-diff3';
+
 import type { LocalDate } from '../dates/localDate';
 import {
   countCodePoints,
@@ -8,6 +10,9 @@ import {
 } from '../text/text';
 
 const EXCERPT_LENGTH = 240;
+
+/** A sentence or a line, with the white space that follows it. */
+const SENTENCE = /.*?(?:[.!?…](?=\s)|[。！？\n]|$)\s*/gs;
 
 /** The editor refuses longer text, so that an entry with its overflow still fits one sync op. */
 export const MAX_EDITOR_LENGTH = 5 * MAX_TEXT_LENGTH;
@@ -34,6 +39,19 @@ export function getExcerpt(body: string): string {
 export function appendParagraph(body: string, paragraph: string): string {
   if (isBlank(paragraph)) return body;
   return isBlank(body) ? paragraph : `${body.trimEnd()}\n\n${paragraph}`;
+}
+
+/** Appends the sentences of `version` that `body` lacks. */
+export function appendDifference(body: string, version: string): string {
+  const sentences = splitSentences(version);
+  const trimAll = (texts: string[]) => texts.map((text) => text.trim());
+  return diffIndices(trimAll(splitSentences(body)), trimAll(sentences))
+    .map(({ buffer2: [start, length] }) => sentences.slice(start, start + length).join(''))
+    .reduce((text, passage) => appendParagraph(text, passage.trimEnd()), body);
+}
+
+function splitSentences(text: string): string[] {
+  return text.match(SENTENCE)?.filter((sentence) => !isBlank(sentence)) ?? [];
 }
 
 /** Starts a timed line. `timeLabel` is already formatted for the device's locale. */

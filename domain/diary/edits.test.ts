@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { editText, listOtherVersions, moveEntry, resolveVersion, setMood } from './edits';
+import { editText, listOtherVersions, moveEntry, resolveVersion, setMood, undoMove } from './edits';
 import { buildDiaryEntry } from '../../test/support/rows';
 import { deriveId } from '../records/ids';
 
@@ -69,6 +69,18 @@ test.each([
   });
 });
 
+test.each([
+  ['a line', 'Frost\nRan', 'Frost\nRead', 'Frost\nRan\n\nRead'],
+  ['a sentence', 'Frost. Ran.', 'Frost. Read. Slept.', 'Frost. Ran.\n\nRead. Slept.'],
+  ['a decimal number', 'Ran 3.5 km', 'Ran 3.7 km', 'Ran 3.5 km\n\nRan 3.7 km'],
+  ['two paragraphs', 'Frost', 'Frost\n\nRead\n\nSlept', 'Frost\n\nRead\n\nSlept'],
+  ['a Japanese sentence', '霜。走った。', '霜。読んだ。', '霜。走った。\n\n読んだ。'],
+  ['nothing', 'Frost. Ran.', 'Frost.', 'Frost. Ran.'],
+])('appends only what differs in a version: %s', (_name, editorText, version, expected) => {
+  const day = buildDay({ body: editorText, other_versions: [version] });
+  expect(resolveVersion(day, { editorText, version, choice: 'append' }, NOW).text).toBe(expected);
+});
+
 describe('moveEntry', () => {
   const { entry } = buildDay({ body: 'Frost', mood: 2 });
 
@@ -90,5 +102,44 @@ describe('moveEntry', () => {
   test('loses no text when the target entry is full', () => {
     const [{ patch }] = moveEntry(entry, buildDay({ body: 'a'.repeat(10_000) }, '2027-01-06'), NOW);
     expect(patch.other_versions).toEqual(['\n\nFrost']);
+  });
+});
+
+describe('undoMove', () => {
+  const TARGET_DATE = '2027-01-06';
+  const { entry } = buildDay({ body: 'Frost', mood: 2 });
+
+  function undo({ targetBefore, targetNow, sourceNow }) {
+    const getCurrentDay = (date) => buildDay(date === TARGET_DATE ? targetNow : sourceNow, date);
+    const [source, target] = undoMove(
+      entry,
+      buildDay(targetBefore, TARGET_DATE),
+      getCurrentDay,
+      NOW,
+    );
+    return { source, target };
+  }
+
+  test('moves the entry back from a date that was free', () => {
+    expect(undo({ targetNow: { body: 'Frost', mood: 2 } })).toMatchObject({
+      source: { row: { id: entry.id, body: 'Frost', mood: 2 } },
+      target: { kind: 'delete' },
+    });
+  });
+
+  test('returns an entry on the target date to what it was', () => {
+    const targetNow = { body: 'Rain\n\nFrost', mood: 2 };
+    const { target } = undo({ targetBefore: { body: 'Rain' }, targetNow });
+    expect(target.patch).toEqual({ body: 'Rain', mood: null, other_versions: [] });
+  });
+
+  test('keeps a line that was added on the target date', () => {
+    const targetNow = { body: 'Rain\n\nFrost\nSun', mood: 2 };
+    expect(undo({ targetBefore: { body: 'Rain' }, targetNow }).target.patch.body).toBe('Rain\nSun');
+  });
+
+  test('keeps a new entry on the original date', () => {
+    const { source } = undo({ targetNow: { body: 'Frost', mood: 2 }, sourceNow: { body: 'Fog' } });
+    expect(source.patch.body).toBe('Fog\n\nFrost');
   });
 });

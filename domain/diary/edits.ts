@@ -1,10 +1,11 @@
-import { appendParagraph, splitBody } from './body';
+import { appendDifference, appendParagraph, splitBody } from './body';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry } from '../records/types';
 import { listTexts, listVersions } from '../sync/diaryVersions';
+import { mergeLines } from '../sync/mergeSequences';
 import { isBlank } from '../text/text';
 
 /** One user's diary on one date, whether or not it has an entry. */
@@ -66,23 +67,50 @@ export function resolveVersion(
   { editorText, version, choice }: { editorText: string; version: string; choice: VersionChoice },
   now: Instant,
 ): { text: string; mutation: Mutation } {
-  const text = { keep: version, append: appendParagraph(editorText, version), discard: editorText }[
-    choice
-  ];
+  const text = {
+    keep: version,
+    append: appendDifference(editorText, version),
+    discard: editorText,
+  }[choice];
   const remaining = listOtherVersions(day.entry, editorText).filter((other) => other !== version);
   return { text, mutation: saveContent(day, buildTexts(text, remaining), now) };
 }
 
-/** If `target` has an entry, it keeps its mood and its text, and the moved text follows. */
+/** If `day` has an entry, it keeps its mood and its text, and the text of `entry` follows. */
+function appendEntry(day: DiaryDay, entry: EntryContent): EntryContent {
+  const { body, mood, other_versions } = day.entry ?? EMPTY_CONTENT;
+  const versions = [...other_versions, ...entry.other_versions];
+  return { ...buildTexts(appendParagraph(body, entry.body), versions), mood: mood ?? entry.mood };
+}
+
 export function moveEntry(entry: DiaryEntry, target: DiaryDay, now: Instant): Mutation[] {
   if (entry.date === target.date) return [];
-  const { body, mood, other_versions } = target.entry ?? EMPTY_CONTENT;
-  const texts = buildTexts(appendParagraph(body, entry.body), [
-    ...other_versions,
-    ...entry.other_versions,
-  ]);
   return [
-    saveContent(target, { ...texts, mood: mood ?? entry.mood }, now),
+    saveContent(target, appendEntry(target, entry), now),
     deleteRow('diary_entries', entry.id),
+  ];
+}
+
+/** Reverts `moveEntry(entry, target)`, and keeps whatever has been written on either day since. */
+export function undoMove(
+  entry: DiaryEntry,
+  target: DiaryDay,
+  getCurrentDay: (date: LocalDate) => DiaryDay,
+  now: Instant,
+): Mutation[] {
+  const sourceDay = getCurrentDay(entry.date);
+  const targetDay = getCurrentDay(target.date);
+  const before = target.entry ?? EMPTY_CONTENT;
+  const moved = appendEntry(target, entry);
+  const current = targetDay.entry ?? EMPTY_CONTENT;
+
+  const text = mergeLines(moved.body, before.body, current.body);
+  const versions = current.other_versions.filter(
+    (version) => before.other_versions.includes(version) || !moved.other_versions.includes(version),
+  );
+  const mood = current.mood === moved.mood ? before.mood : current.mood;
+  return [
+    saveContent(sourceDay, appendEntry(sourceDay, entry), now),
+    saveContent(targetDay, { ...buildTexts(text, versions), mood }, now),
   ];
 }

@@ -36,3 +36,7 @@ describe('matchesRow', () => {
     expect(matchesRow({ title }, parseSearchTerms(query))).toBe(true);
   });
 });
+
+test('matches the other versions of a diary entry', () => {
+  expect(matchesRow({ body: 'Frost', other_versions: ['Heavy rain'] }, ['rain'])).toBe(true);
+});

@@ -8,6 +8,7 @@ export type SearchableRow = {
   location?: string | null;
   note?: string | null;
   body?: string;
+  other_versions?: readonly string[];
   checklist?: readonly { title: string }[];
 };
 
@@ -23,6 +24,7 @@ export function getDetailText(row: SearchableRow): string {
     row.location,
     row.note,
     row.body,
+    ...(row.other_versions ?? []),
     ...stepTitles,
   ];
   return texts.filter(Boolean).join(' · ');

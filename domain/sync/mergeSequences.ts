@@ -22,6 +22,15 @@ export function mergeSequences(
   );
 }
 
+/** Where both sides changed the same place, both texts stay, that of `left` first. */
+export function mergeLines(base: string, left: string, right: string): string {
+  return mergeSequences(splitLines(base), splitLines(left), splitLines(right)).join('\n');
+}
+
+function splitLines(text: string): string[] {
+  return text === '' ? [] : text.split('\n');
+}
+
 /** diff3 also reports changes of adjacent elements as a conflict. Here each keeps its position. */
 function mergeConflict(
   base: string[],

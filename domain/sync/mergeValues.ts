@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 
-import { mergeSequences, uniteSequences } from './mergeSequences';
+import { mergeLines, mergeSequences, uniteSequences } from './mergeSequences';
 import { isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
@@ -49,7 +49,7 @@ export function mergeValues(
         { stamp: stamps.incomingStamp, value: versions.incoming },
         { stamp: stamps.getCurrentStamp(field), value: versions.current },
       );
-      values[field] = mergeLines(versions as Versions<string | null>, isIncomingNewer);
+      values[field] = mergeText(versions as Versions<string | null>, isIncomingNewer);
     } else if (kind === 'items') {
       const merged = mergeItems(versions as Versions<Item[]>, stamps.incomingStamp, itemStamps);
       values[field] = merged.items;
@@ -74,18 +74,13 @@ export function rebasePatch(
   return { ...patch, ...values };
 }
 
-/** Where both sides changed the same place, both texts stay, the older first. */
-function mergeLines(
+function mergeText(
   { base, current, incoming }: Versions<string | null>,
   isIncomingNewer: boolean,
 ): string | null {
   if (current === base || current === incoming) return incoming;
   const [older, newer] = isIncomingNewer ? [current, incoming] : [incoming, current];
-  return mergeSequences(splitLines(base), splitLines(older), splitLines(newer)).join('\n') || null;
-}
-
-function splitLines(text: string | null): string[] {
-  return text ? text.split('\n') : [];
+  return mergeLines(base ?? '', older ?? '', newer ?? '') || null;
 }
 
 function mergeItems(versions: Versions<Item[]>, stamp: Instant, currentStamps?: ItemStamps) {

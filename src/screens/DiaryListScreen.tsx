@@ -13,6 +13,7 @@ import { getMonth } from '@domain/dates/localDate';
 import { deleteRow } from '@domain/records/mutations';
 import type { DiaryEntry } from '@domain/records/types';
 import { getMatchExcerpt } from '@domain/search/excerpt';
+import { getDetailText } from '@domain/search/matching';
 
 export function DiaryListScreen() {
   const today = useToday();
@@ -20,7 +21,7 @@ export function DiaryListScreen() {
   const commit = useCommit();
 
   function renderEntry(entry: DiaryEntry, terms: readonly string[]) {
-    const excerpt = getMatchExcerpt(entry.body, terms);
+    const excerpt = getMatchExcerpt(getDetailText(entry), terms);
     return (
       <DeletableRow
         id={entry.id}

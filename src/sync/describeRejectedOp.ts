@@ -3,7 +3,16 @@ import { getRecordLabel } from '@domain/records/labels';
 import type { Row } from '@domain/records/types';
 import type { SyncOp } from '@domain/sync/protocol';
 
-const TEXT_FIELDS = ['title', 'description', 'location', 'note', 'closing_note', 'body'];
+const TYPED_FIELDS = [
+  'title',
+  'description',
+  'location',
+  'note',
+  'closing_note',
+  'reason',
+  'amount',
+  'body',
+];
 
 type OpDescription = {
   recordName: string;
@@ -29,5 +38,8 @@ export function describeRejectedOp(op: SyncOp): OpDescription {
 function listTypedTexts(row: Row): unknown[] {
   const fields: Record<string, unknown> = row;
   const steps = 'checklist' in row ? row.checklist.map((step) => step.title) : [];
-  return [...TEXT_FIELDS.map((field) => fields[field]), steps.join('\n')].filter(Boolean);
+  const versions = 'other_versions' in row ? row.other_versions : [];
+  return [...TYPED_FIELDS.map((field) => fields[field]), steps.join('\n'), ...versions].filter(
+    Boolean,
+  );
 }

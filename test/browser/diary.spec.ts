@@ -111,6 +111,19 @@ test('moving onto a day that has an entry keeps both texts', async ({ page, acco
   await pollEntries(account).toMatchObject([{ date: '2027-01-06', body: 'Rain.\n\nFrost.' }]);
 });
 
+test('Undo of a move restores both days', async ({ page, account, openApp }) => {
+  await seedEntries(account, { body: 'Frost.' }, { date: '2027-01-06', body: 'Rain.' });
+  await openApp(DIARY_PATH);
+  await chooseAction(page, 'Move to another day');
+  await page.getByRole('radio', { name: '6 January 2027', exact: true }).click();
+  await page.getByRole('button', { name: 'Add after it' }).click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(getInput(page)).toHaveValue('Frost.');
+  await waitUntilSynced(page);
+  const entries = await account.client.readRows('diary_entries');
+  expect(entries.map(({ body }) => body).sort()).toEqual(['Frost.', 'Rain.']);
+});
+
 test('Undo brings a deleted entry back', async ({ page, account, openApp }) => {
   await seedEntries(account, { body: 'Frost.', mood: 4 });
   await openApp(DIARY_PATH);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { selectDiaryDay } from '@/db/selectors/diary';
 import { getNow, useToday } from '@/shared/clock';
@@ -7,7 +7,7 @@ import { useToast } from '@/shared/components/toast/ToastProvider';
 import { formatLongDate } from '@/shared/format';
 import { goBack } from '@/shared/navigation';
 import type { LocalDate } from '@domain/dates/localDate';
-import { moveEntry, setMood } from '@domain/diary/edits';
+import { moveEntry, setMood, undoMove } from '@domain/diary/edits';
 import { deleteRow } from '@domain/records/mutations';
 
 import { useAppStore } from '../store';
@@ -17,6 +17,7 @@ import { useCommit } from '../useCommit';
 export function useDiaryActions(date: LocalDate) {
   const store = useAppStore();
   const commit = useCommit();
+  const navigation = useNavigation();
   const today = useToday();
   const { confirm } = useDialog();
   const { showToast } = useToast();
@@ -40,9 +41,16 @@ export function useDiaryActions(date: LocalDate) {
 
     const { entry } = getDay(date);
     if (!entry) return;
-    commit(moveEntry(entry, getDay(targetDate), getNow()));
+    const target = getDay(targetDate);
+    commit(moveEntry(entry, target, getNow()));
     router.setParams({ date: targetDate });
-    showToast({ message: `Moved to ${dateLabel}` });
+
+    const moveBack = () => {
+      commit(undoMove(entry, target, getDay, getNow()));
+      // The toast outlasts the diary page.
+      if (navigation.isFocused()) router.setParams({ date });
+    };
+    showToast({ message: `Moved to ${dateLabel}`, action: { label: 'Undo', onPress: moveBack } });
   }
 
   function deleteEntry(): void {
