@@ -5,6 +5,7 @@ import { deriveId, type Id } from '../records/ids';
 import { expandFieldGroups } from '../records/tables';
 import type { Routine, RoutineCheck } from '../records/types';
 import { getLaterStamp, getNextStamp } from '../sync/stamps';
+import type { Redirect } from '../sync/syncRecord';
 
 // In version 1, a change of frequency ended a routine and began a successor. The device store, the
 // server and the backup reader all join such a chain into one routine under its first member's id.
@@ -13,8 +14,8 @@ export const SCHEDULE_FIELDS = expandFieldGroups('routines', ['freq_type', 'end_
 
 export type ChainMember = Routine & { predecessor_id: Id | null };
 
-/** Oldest first, with at least one member. */
-export type Chain = readonly ChainMember[];
+/** Oldest first. */
+export type Chain = readonly [ChainMember, ...ChainMember[]];
 
 export function toChainMember(row: Record<string, unknown>): ChainMember {
   const predecessor_id = typeof row.predecessor_id === 'string' ? row.predecessor_id : null;
@@ -80,14 +81,16 @@ export function appendSuccessor(routine: Routine, successor: Routine): Routine {
   };
 }
 
-export function joinChain(chain: Chain): Routine {
+export function joinChain(chain: readonly ChainMember[]): Routine {
   return chain.map(({ predecessor_id, ...routine }) => routine).reduce(appendSuccessor);
 }
 
-/** Maps the id of each member to the id of its joined routine. */
-export function mapJoinedIds(chains: readonly Chain[]): Map<Id, Id> {
+/** By the id of each successor in `chains`. */
+export function mapRedirects(chains: readonly Chain[]): Map<Id, Redirect> {
   return new Map(
-    chains.flatMap((chain) => chain.map(({ id }): [Id, Id] => [id, chain[0]?.id ?? id])),
+    chains.flatMap(([first, ...successors]) =>
+      successors.map(({ id, start_date }) => [id, { id: first.id, date: start_date }] as const),
+    ),
   );
 }
 
@@ -108,9 +111,10 @@ export function moveCheck(check: RoutineCheck, routineId = check.routine_id): Ro
 /** Joins every chain in `routines`. A date that several members checked gets one check. */
 export function joinRoutines(routines: readonly ChainMember[], checks: readonly RoutineCheck[]) {
   const chains = listChains(routines);
-  const joinedIds = mapJoinedIds(chains);
-  const movedChecks = checks.map((check) => moveCheck(check, joinedIds.get(check.routine_id)));
+  const redirects = mapRedirects(chains);
+  const movedChecks = checks.map((check) => moveCheck(check, redirects.get(check.routine_id)?.id));
   return {
+    redirects,
     routines: chains.map(joinChain),
     routine_checks: [...new Map(movedChecks.map((check) => [check.id, check])).values()],
   };

@@ -132,7 +132,7 @@ export class ReminderEngine {
         await this.reconcile();
         break;
       case 'done':
-        if (!(await this.runtime.loadHistory())) break;
+        if (!(await this.runtime.openStorage())) break;
         this.runtime.store.dispatch(completeTarget(reminder.target, this.getNow()));
         await this.runtime.flushStorage();
         await Promise.all([this.reconcile(), this.runtime.syncNow()]);

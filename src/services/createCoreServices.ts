@@ -4,9 +4,7 @@ import { createConnectivity } from './connectivity/createConnectivity';
 import { createFileService } from './files/createFileService';
 import type { Services } from './Services';
 import { createKeyValueStorage } from './storage/createKeyValueStorage';
-import { createTabCoordinator } from './tabs/createTabCoordinator';
 import { createTokenStore } from './token/createTokenStore';
-import { createUnloadJournal } from './unloadJournal/createUnloadJournal';
 
 /** The services that every entry point needs. */
 export function createCoreServices(apiUrl: string): Services {
@@ -16,8 +14,6 @@ export function createCoreServices(apiUrl: string): Services {
     connectivity: createConnectivity(),
     files: createFileService(),
     storage: createKeyValueStorage(),
-    tabCoordinator: createTabCoordinator(),
     tokenStore: createTokenStore(),
-    unloadJournal: createUnloadJournal(),
   };
 }

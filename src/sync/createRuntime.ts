@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
 import { QueryClient } from '@tanstack/react-query';
 
+import { BrowserStore } from '@/db/persistence/browser/BrowserStore';
 import { PersistentStore } from '@/db/persistence/PersistentStore';
 import { changesCommitted, otherTabSaved } from '@/db/replica/actions';
 import type { RowChange } from '@/db/resolveMutations';
@@ -27,9 +28,11 @@ export type Runtime = {
   store: AppStore;
   queryClient: QueryClient;
   session: Session;
+  /** Loads the rows that Today needs. */
+  openStorage(): Promise<boolean>;
   /** Loads every stored row. After a failed read, calling it again retries. */
   loadHistory(): Promise<boolean>;
-  /** Stores every change made so far. Changes are also stored automatically, shortly after. */
+  /** Waits until every change so far is stored. After a failed write, calling it retries. */
   flushStorage(): Promise<boolean>;
   /** Discards a store that cannot be read. */
   resetStorage(): Promise<void>;
@@ -43,8 +46,10 @@ export type Runtime = {
 
 /** Starts reading the store at once. A process has one runtime, shared by screens and headless tasks. */
 export function createRuntime(services: Services): Runtime {
-  const { api, clock, connectivity, pushGateway } = services;
-  const persistentStore = new PersistentStore(services);
+  const { api, clock, connectivity, pushGateway, tabCoordinator, unloadJournal } = services;
+  const persistentStore = tabCoordinator
+    ? new BrowserStore(services, tabCoordinator, unloadJournal)
+    : new PersistentStore(services);
   const { store } = persistentStore;
   const session = new Session(services, persistentStore);
   // The scheduler is the only retry layer, and the Redux store is the only cache.
@@ -106,6 +111,7 @@ export function createRuntime(services: Services): Runtime {
     store,
     queryClient,
     session,
+    openStorage: () => persistentStore.open(),
     loadHistory: () => persistentStore.loadHistory(),
     flushStorage: () => persistentStore.save(),
     resetStorage: () => persistentStore.reset(),

@@ -1,8 +1,9 @@
 import { MANIFEST_KEY } from '@/db/persistence/manifest';
 import { ApiError } from '@/services/api/ApiError';
-import { putRow } from '@domain/records/mutations';
+import { deleteRow, putRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
+import { compactLog } from '../../test/support/deviceStorage';
 import { buildEvent, buildTodo } from '../../test/support/rows';
 import { startMemoryServer } from '../../test/support/server';
 import { TestDevice } from '../../test/support/TestDevice';
@@ -26,9 +27,9 @@ function failPushes(getFailure) {
   return batchSizes;
 }
 
-async function corruptPartition(name) {
-  await device.runtime.flushStorage();
-  const { id } = JSON.parse(device.storage.values.get(MANIFEST_KEY)).locations[name];
+async function corruptBucket(name) {
+  await compactLog(device);
+  const { id } = JSON.parse(device.storage.values.get(MANIFEST_KEY)).buckets[name];
   device.storage.values.set(`waylight/chunk/${id}/0`, '{"corrupt');
   await device.killAndRestart();
 }
@@ -112,7 +113,7 @@ test.each([
 ])('a corrupt bucket %s is restored from the server', async (_, table, row, bucketKey) => {
   device.commit([putRow(table, row)]);
   await device.sync();
-  await corruptPartition(`records/${table}/${bucketKey}`);
+  await corruptBucket(`records/${table}/${bucketKey}`);
   expect(device.listRows(table)).toEqual([]);
 
   await device.restart();
@@ -123,20 +124,54 @@ test.each([
 
 test('an unsent row in a corrupt bucket is restored from the queue', async () => {
   addTodos(1);
-  await corruptPartition('records/todos/open');
+  await corruptBucket('records/todos/open');
 
   await device.sync();
 
   expect(device.listRows('todos')).toHaveLength(1);
 });
 
-test('the ops of a corrupt queue chunk are rebuilt from the rows', async () => {
+test('the ops of a corrupt queue bucket are rebuilt from the rows', async () => {
   device.commit([putRow('events', buildEvent({ date: '2020-05-01' }))]);
-  await corruptPartition('queue/0');
+  await corruptBucket('queue/0');
 
   await device.sync();
 
   expect(await client.readRows('events')).toHaveLength(1);
+});
+
+test('the deletes of a corrupt queue bucket still reach the server', async () => {
+  addTodos(1);
+  await device.sync();
+  device.commit([deleteRow('todos', device.listRows('todos')[0].id)]);
+  await corruptBucket('queue/0');
+
+  await device.sync();
+
+  expect(await client.readRows('todos')).toEqual([]);
+});
+
+describe('a corrupt log entry', () => {
+  beforeEach(async () => {
+    for (const title of ['Earlier', 'Later']) {
+      addTodos(1, { title });
+      await device.runtime.flushStorage();
+    }
+    device.storage.values.set(device.storage.findKeys('Earlier')[0], '[{"corrupt');
+    await device.killAndRestart();
+  });
+
+  test('does not lose the entries after it', async () => {
+    await device.sync();
+
+    expect(await client.readRows('todos')).toMatchObject([{ title: 'Later' }]);
+  });
+
+  test('is reported to the user, also after a restart', async () => {
+    await device.restart();
+
+    expect(device.getState().settings.hasCorruptionNotice).toBe(true);
+  });
 });
 
 test('changes reach the server while storage is full', async () => {

@@ -5,21 +5,12 @@ import { settingsChanged } from '@/db/settingsSlice';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
+import { compactLog, createSilentCoordinator } from '../../test/support/deviceStorage';
 import { buildGoal, buildTodo, buildVision } from '../../test/support/rows';
 import { startMemoryServer } from '../../test/support/server';
 import { TestDevice } from '../../test/support/TestDevice';
 
 let server, user, firstTab, secondTab;
-
-/** Delivers no notifications, so a tab sees the other's work only when it next saves. */
-function createSilentCoordinator() {
-  let lastTask = Promise.resolve();
-  return {
-    runExclusive: (task) => (lastTask = lastTask.then(task, task)),
-    notifyOtherTabs: () => {},
-    onNotification: () => {},
-  };
-}
 
 async function flushTabs() {
   for (const tab of [firstTab, secondTab, firstTab]) await tab.runtime.flushStorage();
@@ -75,6 +66,19 @@ test('a delete cascades to a child that the other tab has just stored', async ()
   await flushTabs();
 
   expect(firstTab.listRows('goals')).toEqual([]);
+});
+
+test('an unsaved change survives the other tab’s compaction', async () => {
+  firstTab.commit([putRow('todos', buildTodo())]);
+  await flushTabs();
+  await compactLog(firstTab);
+  secondTab.commit([putRow('todos', buildTodo())]);
+
+  await flushTabs();
+  await firstTab.killAndRestart();
+
+  expect(firstTab.listRows('todos')).toHaveLength(2);
+  expect(firstTab.listUnsentOps()).toHaveLength(2);
 });
 
 test('a setting follows to the other tab', async () => {

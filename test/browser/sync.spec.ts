@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { listAxeViolations } from './support/accessibility';
 import {
   breakStorageMethod,
-  corruptPartition,
+  corruptBucket,
+  isStored,
   readManifest,
   writeManifest,
 } from './support/deviceStorage';
@@ -31,9 +32,9 @@ async function readTitles(account) {
   return (await account.client.readRows('todos')).map(({ title }) => title).sort();
 }
 
-/** Leaves the app for another page of its origin once `partitionName` is stored. */
-async function closeApp(page, partitionName) {
-  await expect.poll(async () => (await readManifest(page)).locations[partitionName]).toBeDefined();
+/** Leaves the app for another page of its origin once `bucketName` is stored. */
+async function closeApp(page, bucketName) {
+  await expect.poll(() => isStored(page, bucketName)).toBe(true);
   await page.goto('/v1/health');
 }
 
@@ -302,7 +303,7 @@ test.describe('device storage', () => {
   });
 
   test('with a corrupt bucket is refilled from the server', async ({ page }) => {
-    await corruptPartition(page, 'records/todos/open');
+    await corruptBucket(page, 'records/todos/open');
 
     await page.goto('/');
 

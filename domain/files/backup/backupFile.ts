@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Instant } from '../../dates/instant';
+import { BACKUP_VERSION, upgradeBackupTables } from '../../migrations/upgradeBackup';
 import { idField } from '../../records/fields';
 import type { Id } from '../../records/ids';
 import { describeRecordCount } from '../../records/labels';
@@ -12,14 +13,16 @@ import { mapItems, runSubtask, type Task } from '../task';
 
 const BACKUP_FORMAT = 'waylight-backup';
 
-/** Raise it when an older app would misread a backup, and convert older files in `readBackup`. */
-const BACKUP_VERSION = 1;
+const INCOMPLETE_MESSAGE = 'This backup is damaged: a part of it is missing.';
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().check(z.positive()),
+});
 
 const bodySchema = z.object({
   user_id: idField,
-  tables: z.record(z.enum(TABLE_NAMES), z.array(z.custom<Record<string, unknown>>(isObject))),
+  tables: z.record(z.string(), z.array(z.custom<Record<string, unknown>>(isObject))),
 });
 
 export type BackupRow = { [Table in TableName]: { table: Table; row: Row<Table> } }[TableName];
@@ -69,11 +72,13 @@ export function* readBackup(text: string): Task<Backup> {
     throw new ImportError('A newer version of Waylight made this backup. Update the app first.');
   }
   const body = bodySchema.safeParse(json);
-  if (!body.success) throw new ImportError('This backup is damaged: a part of it is missing.');
+  if (!body.success) throw new ImportError(INCOMPLETE_MESSAGE);
 
-  const inputs = TABLE_NAMES.flatMap((table) =>
-    body.data.tables[table].map((input) => ({ table, input })),
-  );
+  const tables = upgradeBackupTables(body.data.tables, header.data.version);
+  const inputs = TABLE_NAMES.flatMap((table) => {
+    if (!tables[table]) throw new ImportError(INCOMPLETE_MESSAGE);
+    return tables[table].map((input) => ({ table, input }));
+  });
   const rows = yield* mapItems(inputs, ({ table, input }) => {
     const result = parseRow(table, input);
     if (result.ok) return { table, row: result.value } as BackupRow;

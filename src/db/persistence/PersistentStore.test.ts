@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
 import { addDays } from '@domain/dates/localDate';
-import { putRow, updateRow } from '@domain/records/mutations';
-import { TABLE_NAMES } from '@domain/records/tables';
-import { parseRow } from '@domain/records/validation';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { buildRow } from '@domain/records/validation';
 
-import { MANIFEST_KEY, STORE_VERSION } from './manifest';
+import { MANIFEST_KEY } from './manifest';
+import { STORE_VERSION } from './migrations/upgradeStore';
+import { compactLog, createSilentCoordinator } from '../../../test/support/deviceStorage';
 import { MemoryStorage } from '../../../test/support/MemoryStorage';
 import {
   buildCheck,
   buildDiaryEntry,
   buildEvent,
+  buildGoal,
   buildRoutine,
   buildTodo,
 } from '../../../test/support/rows';
@@ -46,7 +47,7 @@ test('rows, ops and settings survive a restart', async () => {
   expect(device.getState()).toMatchObject({ records, sync: { queue: sync.queue }, settings });
 });
 
-test('a queue of many chunks keeps its order across a restart', async () => {
+test('a queue of many buckets keeps its order across a restart', async () => {
   device.commit(Array.from({ length: 1200 }, () => putRow('todos', buildTodo())));
   const expectedIds = device.listUnsentOps().map(({ id }) => id);
 
@@ -55,28 +56,97 @@ test('a queue of many chunks keeps its order across a restart', async () => {
   expect(device.listUnsentOps().map(({ id }) => id)).toEqual(expectedIds);
 });
 
-test('a commit is stored without an explicit flush', async () => {
+test('a commit is stored without a flush or a timer', async () => {
   await device.runtime.flushStorage();
-  device.commit([putRow('todos', buildTodo())]);
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 
-  await new Promise((resolve) => {
-    storage.beforeChange = (key) => key === MANIFEST_KEY && resolve();
-  });
+  device.commit([putRow('todos', buildTodo())]);
+  await new Promise(setImmediate);
+  jest.useRealTimers();
   await device.killAndRestart();
 
   expect(device.listRows('todos')).toHaveLength(1);
 });
 
-test('a check-off writes one bucket, one queue chunk and the manifest', async () => {
+describe.each([200, 2000])('with %i rows in each bucket', (rowCount) => {
   const routine = buildRoutine();
-  device.commit([putRow('routines', routine), putRow('todos', buildTodo())]);
-  await device.runtime.flushStorage();
-  const setMany = jest.spyOn(storage, 'setMany');
+  const todos = Array.from({ length: rowCount }, () => buildTodo());
+  const entry = buildDiaryEntry(randomUUID(), { date: '2027-01-08', body: 'a'.repeat(5000) });
 
-  device.commit([putRow('routine_checks', buildCheck(routine, '2027-01-08'))]);
-  await device.runtime.flushStorage();
+  async function countStoredCharacters(mutation) {
+    let count = 0;
+    storage.beforeChange = (_key, value = '') => (count += value.length);
+    device.commit([mutation]);
+    await device.runtime.flushStorage();
+    return count;
+  }
 
-  expect(setMany.mock.calls.map(([entries]) => entries.length)).toEqual([2, 1]);
+  beforeEach(async () => {
+    const checks = todos.map((_, index) => buildCheck(routine, addDays('2027-01-07', -index)));
+    device.commit([
+      putRow('routines', routine),
+      putRow('diary_entries', entry),
+      ...checks.map((check) => putRow('routine_checks', check)),
+      ...todos.map((todo) => putRow('todos', todo)),
+    ]);
+    await device.runtime.flushStorage();
+  });
+
+  test.each([
+    ['check-off', putRow('routine_checks', buildCheck(routine, '2027-01-08'))],
+    ['tick', updateRow('todos', todos[0].id, { done: true, done_at: '2027-01-08T12:00:00.000Z' })],
+  ])('a %s stores under 2,000 characters', async (_, mutation) => {
+    expect(await countStoredCharacters(mutation)).toBeLessThan(2000);
+  });
+
+  test('a diary keystroke stores the text once', async () => {
+    const keystroke = updateRow('diary_entries', entry.id, { body: `${entry.body}b` });
+
+    expect(await countStoredCharacters(keystroke)).toBeLessThan(entry.body.length + 1500);
+  });
+});
+
+describe('a compaction', () => {
+  const [keptTodo, deletedTodo] = [buildTodo(), buildTodo()];
+
+  beforeEach(async () => {
+    await device.runtime.flushStorage();
+    device.commit([putRow('todos', keptTodo), putRow('todos', deletedTodo)]);
+    await device.runtime.flushStorage();
+    device.commit([deleteRow('todos', deletedTodo.id)]);
+    await device.restart();
+  });
+
+  test('empties a full log', async () => {
+    await compactLog(device);
+
+    expect([...storage.values.keys()].filter((key) => key.includes('/log/'))).toEqual([]);
+  });
+
+  test.each([...Array(16).keys()])(
+    'that is killed after %i keys stores all of its change or none',
+    async (changeCount) => {
+      device.commit(Array.from({ length: 600 }, () => putRow('events', buildEvent())));
+
+      await device.killDuring(changeCount, device.runtime.flushStorage);
+
+      expect(device.listRows('todos')).toMatchObject([{ id: keptTodo.id }]);
+      expect([0, 600]).toContain(device.listRows('events').length);
+      expect(device.listUnsentOps()).toHaveLength(3 + device.listRows('events').length);
+    },
+  );
+});
+
+test('a log that is longer than one read is loaded whole', async () => {
+  for (let count = 0; count < 120; count += 1) {
+    device.commit([putRow('todos', buildTodo())]);
+    await device.runtime.flushStorage();
+  }
+  const expectedOps = device.listUnsentOps();
+
+  await device.killAndRestart();
+
+  expect(device.listUnsentOps()).toEqual(expectedOps);
 });
 
 test('three years of full-length Korean diary entries load after a restart', async () => {
@@ -95,32 +165,25 @@ test('three years of full-length Korean diary entries load after a restart', asy
   );
 });
 
-describe('a kill between two storage writes', () => {
-  async function killWhileTicking(changeCount) {
-    const todo = buildTodo();
-    device.commit([putRow('todos', todo)]);
-    await device.runtime.flushStorage();
-    device.commit([
-      updateRow('todos', todo.id, { done: true, done_at: '2027-01-08T12:00:00.000Z' }),
-    ]);
-    await device.killDuring(changeCount, device.runtime.flushStorage);
-  }
+test.each([0, 1])('a kill after %i keys leaves a row and its op in step', async (changeCount) => {
+  const todo = buildTodo();
+  device.commit([putRow('todos', todo)]);
+  await device.runtime.flushStorage();
+  device.commit([updateRow('todos', todo.id, { done: true, done_at: '2027-01-08T12:00:00.000Z' })]);
 
-  test.each([0, 1, 2, 3, 4, 5])(
-    'leaves the row and its op in step after %i keys',
-    async (changeCount) => {
-      await killWhileTicking(changeCount);
+  await device.killDuring(changeCount, device.runtime.flushStorage);
 
-      expect(device.listRows('todos')).toEqual([device.listUnsentOps().at(-1).payload]);
-    },
-  );
+  expect(device.listRows('todos')).toEqual([device.listUnsentOps().at(-1).payload]);
+});
 
-  test('leaves no unreferenced chunk after the next start', async () => {
-    await killWhileTicking(2);
-    await device.runtime.flushStorage();
+test('the chunks of an interrupted compaction are removed after the next start', async () => {
+  await device.runtime.flushStorage();
+  device.commit(Array.from({ length: 600 }, () => putRow('events', buildEvent())));
 
-    expect(storage.findKeys('"done":true')).toEqual([]);
-  });
+  await device.killDuring(3, device.runtime.flushStorage);
+  await device.runtime.flushStorage();
+
+  expect(storage.findKeys('Physio appointment')).toEqual([]);
 });
 
 describe('a page that unloads before its write', () => {
@@ -139,7 +202,11 @@ describe('a page that unloads before its write', () => {
       listEntries: () =>
         [...entries].map((value) => ({ value, remove: () => entries.delete(value) })),
     };
-    device = await TestDevice.start('', { clock, unloadJournal });
+    device = await TestDevice.start('', {
+      clock,
+      tabCoordinator: createSilentCoordinator(),
+      unloadJournal,
+    });
     device.commit([putRow('todos', todo), updateRow('todos', todo.id, { note: 'Half a' })]);
     await device.runtime.flushStorage();
     device.commit([updateRow('todos', todo.id, { note: 'Half a sentence' })]);
@@ -194,6 +261,35 @@ describe('a warm start', () => {
     const opened = await openFirstScreen();
 
     expect(Object.keys(opened.getState().records.routine_checks)).toEqual([running.id]);
+  });
+
+  test('loads the entries of active goals and the days of their routines before history', async () => {
+    const goal = buildGoal();
+    const routine = buildRoutine({ goal_id: goal.id });
+    const { date, created_at, id } = buildCheck(routine, '2020-05-01');
+    const entry = buildRow('goal_entries', { id, goal_id: goal.id, date, amount: 1 }, created_at);
+    const day = buildRow('routine_days', { id, routine_id: routine.id, date }, created_at);
+    device.commit([
+      putRow('goals', goal),
+      putRow('routines', routine),
+      putRow('goal_entries', entry),
+      putRow('routine_days', day),
+    ]);
+
+    const opened = await openFirstScreen();
+
+    expect(opened.getAllRows()).toMatchObject({ goal_entries: [{ id }], routine_days: [{ id }] });
+  });
+
+  test('stores a change without loading history', async () => {
+    device.commit([putRow('events', oldEvent)]);
+    const opened = await openFirstScreen();
+
+    opened.commit([putRow('todos', buildTodo({ title: 'Call Sam' }))]);
+    await opened.runtime.flushStorage();
+
+    expect(storage.findKeys('Call Sam')).toHaveLength(1);
+    expect(opened.listRows('events')).toEqual([]);
   });
 
   test('has every row once history is loaded', async () => {
@@ -280,7 +376,7 @@ describe('full storage', () => {
   beforeEach(async () => {
     device.commit([putRow('todos', buildTodo())]);
     await device.runtime.flushStorage();
-    storage.capacityBytes = storage.getUsedBytes() + 1500;
+    storage.capacityBytes = storage.getUsedBytes() + 100;
     device.commit([putRow('todos', buildTodo())]);
     await device.runtime.flushStorage();
   });
@@ -319,29 +415,3 @@ test('a store from a newer app is reported and left untouched', async () => {
   expect(selectSessionStatus(newer.getState())).toBe('storeTooNew');
   expect([...newer.storage.values]).toEqual(entries);
 });
-
-describe.each(Array.from({ length: STORE_VERSION }, (_, index) => index + 1))(
-  'the saved store of version %i',
-  (version) => {
-    beforeEach(async () => {
-      const fixture = JSON.parse(
-        readFileSync(`test/fixtures/device-store-v${version}.json`, 'utf8'),
-      );
-      device = await TestDevice.start('', {
-        clock,
-        storage: new MemoryStorage(Object.entries(fixture)),
-      });
-    });
-
-    test('opens signed in, with its unsent op', () => {
-      expect(selectSessionStatus(device.getState())).toBe('signedIn');
-      expect(device.listUnsentOps()).toMatchObject([{ payload: { title: 'Not sent yet' } }]);
-    });
-
-    test.each(TABLE_NAMES)('yields a row of %s in the current shape', (table) => {
-      const [row] = device.listRows(table);
-
-      expect(parseRow(table, row)).toEqual({ ok: true, value: row });
-    });
-  },
-);

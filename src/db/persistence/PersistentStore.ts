@@ -1,54 +1,43 @@
-import { dequal } from 'dequal/lite';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
 import type { Services } from '@/services/Services';
 import { toInstant, toLocalDate } from '@domain/dates/instant';
 
-import { bucketLost, bucketsLoaded, otherTabSaved, resendRequired } from '../replica/actions';
-import { settingsChanged } from '../settingsSlice';
+import { bucketsLoaded, signedOut } from '../replica/actions';
 import { statusChanged } from '../statusSlice';
 import { createAppStore, rootReducer, type AppStore, type RootState } from '../store';
-import { applyJournalEntry, buildJournalEntry } from './journalEntry';
-import { loadStartPartitions } from './loadStartPartitions';
-import { NewerStoreError } from './manifest';
-import {
-  joinRecords,
-  joinState,
-  QUEUE_PREFIX,
-  RECORDS_PREFIX,
-  splitState,
-  type Header,
-  type StoredState,
-} from './partitions';
-import { PartitionStore } from './PartitionStore';
+import { BucketStore } from './BucketStore';
+import { loadStartBuckets } from './loadStartBuckets';
+import { NewerStoreError } from './migrations/upgradeStore';
+import { joinLoadedState, recoverCorruptData } from './recovery';
+import { joinRecords, joinState, splitState, type StoredState } from './storedState';
 
 const STORED_KEYS: (keyof StoredState)[] = ['records', 'sync', 'settings'];
 
-type StorageServices = Pick<Services, 'clock' | 'storage' | 'tabCoordinator' | 'unloadJournal'>;
+export type StorageServices = Pick<Services, 'clock' | 'storage'>;
 
 /**
- * The Redux store, with a redux-persist storage engine that writes only changed partitions.
+ * The Redux store, with a redux-persist storage engine that writes only what has changed.
  * The persistor starts after a successful read, so a failed read can never save empty state.
  */
 export class PersistentStore {
   readonly store: AppStore;
-  private readonly services: StorageServices;
-  private readonly partitionStore: PartitionStore<Header>;
-  private persistor: Persistor | undefined;
+  protected bucketStore: BucketStore;
+  protected persistor: Persistor | undefined;
   /** The state last read from or written to storage. */
-  private savedState = joinState(undefined, new Map());
+  protected savedState = joinState(new Map());
+  /** The state of the last write that began. */
+  protected writingState = this.savedState;
   /** The state that redux-persist last handed to the engine. */
   private stagedState = this.savedState;
-  /** The state of the last write that began. */
-  private writingState = this.savedState;
-  private isRebaseRequired = false;
+  private readonly services: StorageServices;
   private lastTask: Promise<unknown> = Promise.resolve();
   private queuedSave: Promise<boolean> | undefined;
   private historyLoad: Promise<boolean> | undefined;
 
   constructor(services: StorageServices) {
     this.services = services;
-    this.partitionStore = new PartitionStore(services.storage);
+    this.bucketStore = new BucketStore(services.storage);
 
     const config: PersistConfig<RootState> & { deserialize: boolean } = {
       key: 'root',
@@ -56,54 +45,56 @@ export class PersistentStore {
       serialize: false,
       deserialize: false,
       timeout: 0,
-      // Delays serialization until the frame that shows the change has been painted.
-      throttle: 8,
       storage: {
         getItem: async () => this.savedState,
         setItem: (_key, state: StoredState) => {
           this.stagedState = { ...state };
           return this.save();
         },
-        removeItem: () => this.partitionStore.removeManifest(),
+        removeItem: () => this.bucketStore.removeManifest(),
       },
     };
     const reducer = persistReducer(config, rootReducer) as unknown as typeof rootReducer;
     this.store = createAppStore({ reducer, clock: services.clock });
-    services.tabCoordinator?.onNotification(() => void this.save());
-    services.unloadJournal?.onUnload(() =>
-      buildJournalEntry(this.savedState, this.writingState, this.store.getState()),
-    );
+    this.store.subscribe(() => this.flushChangedState());
   }
 
   /** Loads what the first screen needs, and resolves to whether that succeeded. */
   open(): Promise<boolean> {
-    return this.runRead(() => this.runExclusive(() => this.rehydrate()));
+    return this.runRead(() => this.rehydrateOnce());
   }
 
   /** Loads all remaining buckets, and resolves to whether that succeeded. */
   loadHistory(): Promise<boolean> {
     this.historyLoad ??= this.runRead(async () => {
-      await this.runExclusive(() => this.rehydrate());
-      await this.partitionStore.prefetch();
+      await this.rehydrateOnce();
+      await this.bucketStore.prefetchChunks();
       await this.runExclusive(async () => {
-        await this.rebaseOnStoredState();
-        await this.loadBuckets(this.partitionStore.listUnloadedNames());
+        await this.loadBuckets();
         this.store.dispatch(statusChanged({ storage: 'ready', isHistoryLoaded: true }));
       });
-      void this.removeUnreferencedChunks();
+      void this.removeObsoleteKeys();
     });
     return this.historyLoad;
   }
 
   /** Stores the current state, and resolves to whether that succeeded. */
   save(): Promise<boolean> {
-    this.queuedSave ??= this.runExclusive(() => this.writeState()).catch(async (error) => {
+    this.queuedSave ??= this.runExclusive(async () => {
+      this.queuedSave = undefined;
+      if (!this.persistor) return false;
+      await this.writeState();
+      if (this.store.getState().status.hasSaveFailed) {
+        this.store.dispatch(statusChanged({ hasSaveFailed: false }));
+      }
+      return true;
+    }).catch(async (error) => {
       this.queuedSave = undefined;
       const isTooNew = error instanceof NewerStoreError;
       this.store.dispatch(
         statusChanged(isTooNew ? { storage: 'storeTooNew' } : { hasSaveFailed: true }),
       );
-      await this.removeUnreferencedChunks();
+      await this.removeObsoleteKeys();
       return false;
     });
     return this.queuedSave;
@@ -111,115 +102,93 @@ export class PersistentStore {
 
   /** Replaces a store that cannot be opened with an empty one. */
   async reset(): Promise<void> {
-    const removeManifest = async () => {
-      await this.partitionStore.removeManifest();
-      this.isRebaseRequired = true;
+    const discardState = async () => {
+      await this.bucketStore.removeManifest();
+      this.store.dispatch(signedOut());
     };
-    await this.runRead(() => this.runExclusive(removeManifest));
+    await this.runRead(() => this.enqueueTask(discardState));
     await this.loadHistory();
   }
 
-  private async rehydrate(): Promise<void> {
-    if (this.persistor) return;
-    await this.partitionStore.readManifest();
+  protected async rehydrate(): Promise<void> {
+    // An attempt that failed halfway has consumed its reports of corrupt buckets.
+    this.bucketStore = new BucketStore(this.services.storage);
+    await this.bucketStore.readChanges();
     const today = toLocalDate(toInstant(this.services.clock.getEpochMs()));
-    const journalEntries = this.services.unloadJournal?.listEntries() ?? [];
-    // A journal's ops may name any row.
-    const { partitions, corruptNames } = await (journalEntries.length > 0
-      ? this.partitionStore.load(() => true)
-      : loadStartPartitions(this.partitionStore, today));
+    const result = await loadStartBuckets(this.bucketStore, today);
 
-    this.savedState = joinState(this.partitionStore.getHeader(), partitions);
-    await new Promise<void>((resolve) => {
-      this.persistor = persistStore(this.store, null, resolve);
+    this.savedState = joinLoadedState(result);
+    this.stagedState = this.savedState;
+    this.persistor = await new Promise<Persistor>((resolve) => {
+      const persistor = persistStore(this.store, null, () => resolve(persistor));
     });
-    this.recoverPartitions(corruptNames);
-    for (const { value, remove } of journalEntries) {
-      // Queued first, so that an entry that cannot be parsed is removed too.
-      void this.save().then((isSaved) => isSaved && remove());
-      this.store.dispatch(applyJournalEntry(value));
-    }
-    const isHistoryLoaded = this.partitionStore.listUnloadedNames().length === 0;
-    this.store.dispatch(statusChanged({ storage: 'ready', isHistoryLoaded }));
+    this.store.dispatch(recoverCorruptData(result));
   }
 
-  private async writeState(): Promise<boolean> {
-    if (!this.persistor) {
-      this.queuedSave = undefined;
-      return false;
-    }
-    await this.rebaseOnStoredState();
-
-    const state = this.stageCurrentState();
-    const { header, partitions } = splitState(state);
-    const unloadedNames = this.partitionStore
-      .listUnloadedNames()
-      .filter((name) => partitions.has(name));
-    if (unloadedNames.length > 0) {
-      await this.loadBuckets(unloadedNames);
+  /** Resolves to whether anything was written. */
+  protected async writeState(): Promise<boolean> {
+    const state = this.stagedState;
+    const buckets = splitState(state);
+    const unloadedNames = this.bucketStore.listUnloadedNames();
+    if (unloadedNames.some((name) => buckets.has(name))) {
+      await this.loadBuckets(unloadedNames.filter((name) => buckets.has(name)));
       return this.writeState();
     }
 
-    this.queuedSave = undefined;
     this.writingState = state;
-    const hasWritten = await this.partitionStore.commit(header, partitions);
-    this.savedState = state;
-    if (hasWritten) this.services.tabCoordinator?.notifyOtherTabs();
-    if (this.store.getState().status.hasSaveFailed) {
-      this.store.dispatch(statusChanged({ hasSaveFailed: false }));
+    // Only a compaction removes the previous account's rows from storage.
+    const isSameAccount = state.sync.account?.userId === this.savedState.sync.account?.userId;
+    const outcome = isSameAccount
+      ? await this.bucketStore.appendChanges(buckets)
+      : 'compactionRequired';
+    if (outcome === 'compactionRequired') {
+      await this.loadBuckets();
+      this.writingState = this.stagedState;
+      await this.bucketStore.compactLog(splitState(this.writingState));
     }
-    return true;
+    this.savedState = this.writingState;
+    return outcome !== 'unchanged';
   }
 
-  private stageCurrentState(): StoredState {
+  protected async loadBuckets(names = this.bucketStore.listUnloadedNames()): Promise<void> {
+    if (names.length === 0) return;
+    const requestedNames = new Set(names);
+    const result = await this.bucketStore.loadBuckets((name) => requestedNames.has(name));
+    this.store.dispatch(bucketsLoaded(joinRecords(result.buckets)));
+    this.store.dispatch(recoverCorruptData(result));
+  }
+
+  /** Runs `task` while nothing else uses the storage. */
+  protected runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.enqueueTask(task);
+  }
+
+  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(() => {});
+    return result;
+  }
+
+  private rehydrateOnce(): Promise<void> {
+    return this.runExclusive(async () => {
+      if (this.persistor) return;
+      await this.rehydrate();
+      const isHistoryLoaded = this.bucketStore.listUnloadedNames().length === 0;
+      this.store.dispatch(statusChanged({ storage: 'ready', isHistoryLoaded }));
+    });
+  }
+
+  /** redux-persist would hand the state to the engine on a timer. A flush does so at once. */
+  private flushChangedState(): void {
     const state = this.store.getState();
-    // `flush` stages synchronously. Its promise is the running save, so it cannot be awaited.
     if (STORED_KEYS.some((key) => state[key] !== this.stagedState[key])) {
       void this.persistor?.flush();
     }
-    return this.stagedState;
-  }
-
-  /** Adopts the stored state if another tab or `reset` has replaced it. */
-  private async rebaseOnStoredState(): Promise<void> {
-    // The flag outlives a failed load, after which the manifest no longer appears changed.
-    if (this.services.tabCoordinator && (await this.partitionStore.readManifest())) {
-      this.isRebaseRequired = true;
-    }
-    if (!this.isRebaseRequired) return;
-
-    const { partitions, corruptNames } = await this.partitionStore.load(() => true);
-    const base = this.savedState;
-    const theirs = joinState(this.partitionStore.getHeader(), partitions);
-    if (dequal(this.store.getState().settings, base.settings)) {
-      this.store.dispatch(settingsChanged(theirs.settings));
-    }
-    this.store.dispatch(otherTabSaved({ base, theirs }));
-    this.recoverPartitions(corruptNames);
-    this.savedState = theirs;
-    this.isRebaseRequired = false;
-  }
-
-  private async loadBuckets(names: string[]): Promise<void> {
-    if (names.length === 0) return;
-    const requestedNames = new Set(names);
-    const { partitions, corruptNames } = await this.partitionStore.load((name) =>
-      requestedNames.has(name),
-    );
-    this.store.dispatch(bucketsLoaded(joinRecords(partitions)));
-    this.recoverPartitions(corruptNames);
-  }
-
-  /** The server and the queue together restore a bucket. The rows restore lost ops. */
-  private recoverPartitions(corruptNames: string[]): void {
-    const hasLost = (prefix: string) => corruptNames.some((name) => name.startsWith(prefix));
-    if (hasLost(RECORDS_PREFIX)) this.store.dispatch(bucketLost());
-    if (hasLost(QUEUE_PREFIX)) this.store.dispatch(resendRequired());
   }
 
   /** A failure only wastes space until the next start. */
-  private async removeUnreferencedChunks(): Promise<void> {
-    await this.runExclusive(() => this.partitionStore.removeUnreferencedChunks()).catch(() => {});
+  private async removeObsoleteKeys(): Promise<void> {
+    await this.runExclusive(() => this.bucketStore.removeObsoleteKeys()).catch(() => {});
   }
 
   private async runRead(read: () => Promise<void>): Promise<boolean> {
@@ -232,15 +201,5 @@ export class PersistentStore {
       this.store.dispatch(statusChanged({ storage }));
       return false;
     }
-  }
-
-  /** Runs `task` after this tab's earlier tasks, and while no other tab uses the storage. */
-  private runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
-    const { tabCoordinator } = this.services;
-    const result = this.lastTask.then(() =>
-      tabCoordinator ? tabCoordinator.runExclusive(task) : task(),
-    );
-    this.lastTask = result.catch(() => {});
-    return result;
   }
 }

@@ -1,6 +1,12 @@
 import type { TabCoordinator } from './TabCoordinator';
 
-/** A phone runs one instance of the app, so it has no coordinator. */
-export function createTabCoordinator(): TabCoordinator | undefined {
-  return undefined;
+const RESOURCE_NAME = 'waylight-storage';
+
+export function createTabCoordinator(): TabCoordinator {
+  const channel = new BroadcastChannel(RESOURCE_NAME);
+  return {
+    runExclusive: async (task) => await navigator.locks.request(RESOURCE_NAME, task),
+    notifyOtherTabs: () => channel.postMessage(null),
+    onNotification: (listener) => channel.addEventListener('message', listener),
+  };
 }

@@ -23,9 +23,15 @@ export function writeManifest(page, json) {
   return callStore(page, 'put', json, MANIFEST_KEY);
 }
 
-export async function corruptPartition(page, name) {
-  const { locations } = await readManifest(page);
-  await callStore(page, 'put', '{"corrupt', `waylight/chunk/${locations[name].id}/0`);
+/** Makes the manifest name a chunk that does not exist for the bucket `name`. */
+export async function corruptBucket(page, name) {
+  const manifest = await readManifest(page);
+  manifest.buckets[name] = { id: 'missing', chunkCount: 1, length: 2 };
+  await writeManifest(page, JSON.stringify(manifest));
+}
+
+export async function isStored(page, text) {
+  return (await callStore(page, 'getAll')).some((value) => value.includes(text));
 }
 
 /** Runs in the page: `method` of every object store throws until `window.isStorageBroken` is false. */
