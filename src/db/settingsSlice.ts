@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ThemePreference } from '@/theme/theme';
 import type { CalendarLayer } from '@domain/calendar/dayContents';
 import type { CalendarView } from '@domain/calendar/pages';
+import type { LocalDate } from '@domain/dates/localDate';
 import type { TodoSort } from '@domain/todos/sorting';
 
 /** Belongs to the device: it is never synced, and it survives sign-out. */
@@ -12,6 +13,7 @@ export type DeviceSettings = {
   calendarView: CalendarView;
   hiddenCalendarLayers: CalendarLayer[];
   hasRequestedNotificationPermission: boolean;
+  reminderCardHiddenUntil: LocalDate | null;
   /** Set when unsent ops were found corrupt, until the user dismisses the notice. */
   hasCorruptionNotice: boolean;
 };
@@ -22,6 +24,7 @@ const initialState: DeviceSettings = {
   calendarView: 'month',
   hiddenCalendarLayers: [],
   hasRequestedNotificationPermission: false,
+  reminderCardHiddenUntil: null,
   hasCorruptionNotice: false,
 };
 

@@ -33,7 +33,7 @@ export function spawnServerProcess(environment: Environment, entryPoint = 'serve
     return exitCode;
   }
 
-  return { exitCode, kill, waitForOutput, getOutput: () => output };
+  return { pid: Number(child.pid), exitCode, kill, waitForOutput, getOutput: () => output };
 }
 
 export async function startServerProcess(environment: Environment, entryPoint?: string) {

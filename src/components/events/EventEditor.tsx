@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ReminderDeliveryNotice } from '@/components/reminders/ReminderDeliveryNotice';
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TextField } from '@/shared/components/fields/TextField';
@@ -63,6 +64,7 @@ export function EventEditor({ title, form, target, trailing, children }: EventEd
         hint={values.all_day ? `Counted back from ${formatTime(ALL_DAY_START)}.` : undefined}
         {...form.getFieldProps('remind_min')}
       />
+      {values.remind_min !== null && <ReminderDeliveryNotice />}
       <TextField
         label="Place"
         maxLength={MAX_LOCATION_LENGTH}

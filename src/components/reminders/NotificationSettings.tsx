@@ -1,35 +1,21 @@
-import BellOff from '@lucide/icons/icons/bell-off';
-
 import { selectUser } from '@/db/selectors/rows';
-import { useReminderEngine } from '@/hooks/reminders/useReminderEngine';
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
-import { useServices } from '@/services/ServicesContext';
 import { Card } from '@/shared/components/Card';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TimeField } from '@/shared/components/fields/TimeField';
-import { Notice } from '@/shared/components/Notice';
 import { Section } from '@/shared/components/Section';
 import { createStyles } from '@/theme/createStyles';
 import { updateRow } from '@domain/records/mutations';
 
-import { PermissionNotice } from './PermissionNotice';
+import { ReminderDeliveryNotice } from './ReminderDeliveryNotice';
 
 /** The switch and the review time belong to the account. Permission belongs to this device. */
 export function NotificationSettings() {
   const styles = useStyles();
   const commit = useCommit();
   const user = useAppSelector(selectUser);
-  const engine = useReminderEngine();
-  const { notifier } = useServices();
   if (!user) return null;
-
-  const deviceNotice =
-    engine && notifier ? (
-      <PermissionNotice engine={engine} notifier={notifier} />
-    ) : (
-      <Notice icon={BellOff} message="This browser can’t show reminders. The phone app can." />
-    );
 
   return (
     <Section title="Notifications">
@@ -40,7 +26,7 @@ export function NotificationSettings() {
           value={user.notify}
           onChange={(notify) => commit([updateRow('users', user.id, { notify })])}
         />
-        {user.notify && deviceNotice}
+        {user.notify && <ReminderDeliveryNotice />}
         <TimeField
           label="Daily review time"
           placeholder="No daily reminder"

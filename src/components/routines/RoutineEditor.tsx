@@ -1,5 +1,6 @@
 import Trash from '@lucide/icons/icons/trash';
 
+import { ReminderDeliveryNotice } from '@/components/reminders/ReminderDeliveryNotice';
 import { GoalSelectField } from '@/components/goals/GoalSelectField';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectRow } from '@/db/selectors/rows';
@@ -86,6 +87,7 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
         isClearable
         {...form.getFieldProps('reminder_time')}
       />
+      {form.values.reminder_time !== null && <ReminderDeliveryNotice />}
     </EditorScreen>
   );
 }

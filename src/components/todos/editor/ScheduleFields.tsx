@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderDeliveryNotice } from '@/components/reminders/ReminderDeliveryNotice';
 import { useDueDateShortcuts } from '@/hooks/todos/useDueDateShortcuts';
 import { useToday } from '@/shared/clock';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
@@ -64,6 +65,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
           onChange={(minutes) => onChange({ remind_min: minutes })}
         />
       )}
+      {schedule.remind_min !== null && <ReminderDeliveryNotice />}
       <RepeatField
         value={schedule.rrule}
         startDate={getSeriesDate(schedule) ?? today}
