@@ -1,3 +1,4 @@
+import type { GoalDates } from './deadline';
 import type { Instant } from '../dates/instant';
 import {
   addDays,
@@ -11,7 +12,6 @@ import { updateRow, type Mutation } from '../records/mutations';
 import type { Routine } from '../records/types';
 import { skipDays } from '../routines/breaks';
 import { findCheckBefore, type RoutineLog } from '../routines/routineLog';
-import type { GoalDates } from './deadline';
 
 type RoutineDates = Pick<Routine, 'start_date' | 'end_date'>;
 
