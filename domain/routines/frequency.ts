@@ -14,7 +14,7 @@ import type { Routine } from '../records/types';
 
 export type Frequency = Pick<Routine, 'freq_type' | 'freq_count' | 'weekdays'>;
 
-export type FrequencySpan = DateRange & { frequency: Frequency };
+type FrequencySpan = DateRange & { frequency: Frequency };
 
 /** The span that a count such as 2/3 covers. */
 export type PeriodUnit = 'week' | 'month';
