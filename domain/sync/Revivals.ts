@@ -6,7 +6,7 @@ import { getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
 import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
-import { formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
+import { formatKey, listOwnerKeys, pickLastingState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
@@ -74,14 +74,13 @@ export class Revivals {
     if (!tombstone || tombstone.row) return;
 
     // A copy is no work, so its stamps must not be newer than the delete.
-    const { stamp: deleteStamp, receipts, is_generated } = tombstone.state;
+    const deleteStamp = tombstone.state.stamp;
     const revived = linkToParents(this.workingSet, {
       ...key,
       row: { ...copy.row, updated_at: getEarlierStamp(copy.row.updated_at, deleteStamp) },
       state: {
+        ...pickLastingState(tombstone.state),
         stamp: getEarlierStamp(copy.stamp, deleteStamp),
-        receipts,
-        is_generated,
         revived_at: this.now,
       },
     });

@@ -10,6 +10,8 @@ import {
   expandFieldGroups,
   getDefaultValues,
   getMergeKind,
+  getParentId,
+  listForeignKeys,
   listParentLinks,
   pickFields,
 } from '../records/tables';
@@ -50,9 +52,12 @@ export function mergeRecoveredCopy(
   const relinked = { ...record, row: { ...record.row, ...Object.fromEntries(links) } };
 
   const wasRevived = revived_at !== undefined && revived_at >= (op.pulled_at ?? UNWRITTEN_STAMP);
-  return wasRevived && op.payload.updated_at > stamp
-    ? mergeCopy(relinked, op, now)
-    : { ok: true, value: relinked };
+  if (!wasRevived || op.payload.updated_at <= stamp) return { ok: true, value: relinked };
+
+  // An empty link in the copy may be the effect of another delete that has lost.
+  const emptyLinks = listForeignKeys(op.table).filter((link) => !getParentId(op.payload, link));
+  const fields = op.fields.filter((field) => !emptyLinks.some((link) => link.field === field));
+  return mergeCopy(relinked, { ...op, fields }, now);
 }
 
 /**

@@ -7,6 +7,7 @@ import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './sta
 import {
   isLive,
   listParentKeys,
+  pickLastingState,
   type LiveRecord,
   type MergeState,
   type SyncRecord,
@@ -67,7 +68,11 @@ function createRecord(
   now: Instant,
 ): LiveRecord {
   const stamp = op.payload.updated_at;
-  const state: MergeState = { stamp, receipts: tombstone?.state.receipts, import_id: op.import_id };
+  const state: MergeState = {
+    ...pickLastingState(tombstone?.state),
+    stamp,
+    import_id: op.import_id,
+  };
   const isCreation = op.intent === 'create' || isInsert(op);
 
   if (isCreation || op.changed || op.base_hashes) {
@@ -75,7 +80,7 @@ function createRecord(
     if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
   }
   if (isCreation) state.creation_stamp = stamp;
-  if (isInsert(op)) state.is_generated = true;
+  state.is_generated = isInsert(op) || undefined;
   if (op.intent === 'resend') state.copy = describeCopy(op, now);
   if (tombstone && isCopy(op)) state.revived_at = now;
   return { table: op.table, id: op.row_id, row: op.payload, state };

@@ -26,8 +26,6 @@ type RowState = {
   copy?: { updated_at: Instant; pulled_at: Instant; current_at: Instant };
   /** The server time at which a device's copy replaced the tombstone. */
   revived_at?: Instant;
-  /** By foreign key: the parent whose deletion cleared it. */
-  unlinked_ids?: Record<string, Id>;
   /** The import that created the row. */
   import_id?: Id;
 };
@@ -53,6 +51,8 @@ export type MergeState = RowState &
     is_generated?: boolean;
     /** The latest work that `updated_at` does not stand for, such as moving a child away. */
     work_stamp?: Instant;
+    /** By foreign key: the parent whose deletion cleared it. */
+    unlinked_ids?: Record<string, Id>;
   };
 
 /** A row with its merge state, or a tombstone if `row` is null. */
@@ -87,8 +87,22 @@ export function buildTombstone(
   stamp: Instant,
   details: TombstoneState & Pick<MergeState, 'work_stamp'> = {},
 ): SyncRecord {
-  const { receipts, is_generated, moved_to } = state ?? {};
-  return { table, id, row: null, state: { stamp, receipts, is_generated, moved_to, ...details } };
+  const { moved_to } = state ?? {};
+  return {
+    table,
+    id,
+    row: null,
+    state: { ...pickLastingState(state), stamp, moved_to, ...details },
+  };
+}
+
+/** The part of a state that passes from a row to its tombstone, and back. */
+export function pickLastingState({
+  receipts,
+  is_generated,
+  unlinked_ids,
+}: Partial<MergeState> = {}) {
+  return { receipts, is_generated, unlinked_ids };
 }
 
 export function listParentKeys(table: TableName, row: Partial<Row> | null = null): RecordKey[] {

@@ -12,7 +12,7 @@ import {
 import { getStandaloneRule, moveSeries } from './schedule';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
-import { deleteRow, insertRow, updateRow } from '../records/mutations';
+import { insertRow, retractRow, updateRow } from '../records/mutations';
 import { buildRule, createChoices } from '../recurrence/choices';
 
 const getNoon = (date) => resolveInstant(date, '12:00');
@@ -135,7 +135,7 @@ describe('reopenTodo', () => {
 
   test('an untouched successor is deleted', () => {
     const [, removal] = reopenTodo(doneTodo, () => successor);
-    expect(removal).toMatchObject(deleteRow('todos', successor.id));
+    expect(removal).toMatchObject(retractRow('todos', successor.id));
   });
 
   test('a successor is untouched whichever device’s completion date won', () => {

@@ -4,7 +4,7 @@ import { findNextRound, moveRound } from './schedule';
 import { toLocalDate, type Instant } from '../dates/instant';
 import { getLatestDate, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
-import { deleteRow, insertRow, updateRow, type Mutation } from '../records/mutations';
+import { insertRow, retractRow, updateRow, type Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
 
 export type FindTodo = (id: Id) => Todo | undefined;
@@ -59,14 +59,14 @@ export function hasTouchedSuccessor(todo: Todo, findTodo: FindTodo): boolean {
   return successor !== undefined && !isUntouched(successor, todo);
 }
 
-/** Deletes the successor, unless it has been edited, moved or completed. */
+/** Retracts the successor, unless it has been edited, moved or completed. */
 export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {
   if (!todo.done) return [];
 
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
   const successor = findTodo(getSuccessorId(todo));
   if (!successor || !isUntouched(successor, todo)) return [reopening];
-  return [reopening, deleteRow('todos', successor.id)];
+  return [reopening, retractRow('todos', successor.id)];
 }
 
 /** The round that follows if `todo` is skipped, or null if there is none to skip to. */

@@ -80,7 +80,9 @@ const ACTIONS = {
   ),
   removeStep: createChecklistEdit((steps, step) => replaceItem(steps, step)),
   addRoutine: ({ text, withRow }) =>
-    withRow('goals', ({ id }) => putRow('routines', buildRoutine({ ...identify(text), goal_id: id }))),
+    withRow('goals', ({ id }) =>
+      putRow('routines', buildRoutine({ ...identify(text), goal_id: id })),
+    ),
   toggleCheck: ({ device, pick, withRow }) =>
     withRow('routines', (row) => {
       const check = buildCheck(row, pick(DATES));
@@ -96,7 +98,8 @@ const ACTIONS = {
         ? updateRow('routine_days', day.id, fields)
         : putRow('routine_days', day);
     }),
-  writeDiary: ({ diaryDay, now, text }) => editText(diaryDay, diaryDay.entry?.body ?? '', text, now),
+  writeDiary: ({ diaryDay, now, text }) =>
+    editText(diaryDay, diaryDay.entry?.body ?? '', text, now),
   toggleMood: ({ diaryDay, now }) => setMood(diaryDay, diaryDay.entry?.mood ? null : 4, now),
   deleteVision: createDelete('visions'),
   deleteGoal: createDelete('goals'),

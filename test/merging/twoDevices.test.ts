@@ -78,7 +78,11 @@ describe.each([
       editTodo(phone, { note: notes[0], priority: 'high' });
       editTodo(tablet, { note: notes[1], title: 'Renamed' });
       await reconnect();
-      expect(getTodo()).toMatchObject({ note: notes[order[0]], priority: 'high', title: 'Renamed' });
+      expect(getTodo()).toMatchObject({
+        note: notes[order[0]],
+        priority: 'high',
+        title: 'Renamed',
+      });
       const [{ op }] = group.devices[order[2]].getState().sync.rejectedOps;
       expect(describeRejectedOp(op).text).toContain(notes[order[2]]);
     });
