@@ -61,8 +61,12 @@ function getEditedValues(edit: SeriesEdit, exception: SeriesException, dayShift:
   if (isTarget(edit, exception)) return copyProperties(event, edited, [...properties, 'date']);
   if (event.date < firstDate) return event;
 
-  const ownProperties = listChangedProperties(base, event);
-  const inheritedProperties = properties.filter((property) => !ownProperties.includes(property));
+  // An exception that moved into another part holds the values of that part, which are not its own.
+  const { series } = edit.target;
+  const seriesEvents = [base, ...series.parts.map((part) => getBaseEvent(series, part.firstSlot))];
+  const inheritedProperties = properties.filter((property) =>
+    seriesEvents.some((other) => !listChangedProperties(other, event).includes(property)),
+  );
   const movedEvent = setStartDate(event, addDays(event.date, dayShift));
   return copyProperties(movedEvent, edited, inheritedProperties);
 }

@@ -33,7 +33,7 @@ import {
 import { findFollowingSlot, isFirstOccurrence, type EditScope, type SeriesTarget } from './target';
 import { addDays, getEarliestDate, MIN_DATE, type LocalDate } from '../dates/localDate';
 import type { CalendarEvent } from '../records/types';
-import { listPatternDatesNear } from '../recurrence/anchor';
+import { isPatternDate, listPatternDatesNear } from '../recurrence/anchor';
 import { getRuleEnd, NO_END, setRuleEnd } from '../recurrence/rule';
 import { compareStrings } from '../text/text';
 
@@ -107,8 +107,7 @@ function completePlan(
 
 function planNewPattern(edit: SeriesEdit, from: Slot, rrule: string): EditPlan | null {
   const { target, edited, properties, move, firstDate } = edit;
-  const isOnPattern = (date: LocalDate) =>
-    listPatternDatesNear(rrule, edited.date, date).includes(date);
+  const isOnPattern = (date: LocalDate) => isPatternDate(rrule, edited.date, date);
   const anchorDate =
     [edited.date, addDays(move.from, move.dayCount)].find(isOnPattern) ?? edited.date;
 

@@ -75,7 +75,9 @@ export function setSeriesValues(
   const [firstRow, ...laterRanges] = listRevisedRows(series, from);
   return replaceRevisedRows(series, from, [
     setOwnValues(firstRow),
-    ...laterRanges.map((range) => copyProperties(range, range.inherited ?? values, properties)),
+    ...laterRanges.map((range) =>
+      range.cancelled ? range : copyProperties(range, range.inherited ?? values, properties),
+    ),
   ]);
 }
 

@@ -144,6 +144,14 @@ describe('editing all', () => {
     expect(calendar.listValues('location')).toEqual([null, null, 'Hall', 'Hall']);
   });
 
+  test('reaches an occurrence that moved into a range', () => {
+    const calendar = createCalendar();
+    calendar.move('02-08', '02-18');
+    calendar.edit('02-18', 'following', { title: 'Band' });
+    calendar.edit('02-01', 'all', { title: 'Orchestra' });
+    expect(new Set(calendar.listValues('title'))).toEqual(new Set(['Orchestra']));
+  });
+
   test('moves a range that has its own dates', () => {
     const calendar = createCalendar();
     calendar.move('02-15', '02-17', 'following');

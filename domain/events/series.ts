@@ -42,7 +42,7 @@ export type SeriesException = {
 
 export type Series = {
   root: CalendarEvent;
-  /** Sorted by original date. */
+  /** Sorted by original date, without those that an earlier range has cancelled. */
   ranges: readonly Override[];
   /** Each has at least one slot. */
   parts: readonly SeriesPart[];
@@ -51,6 +51,15 @@ export type Series = {
 
 export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Event & Schedule {
   return row.rrule !== null;
+}
+
+/** A cancelled range also cancels the ranges after it, except those that are newer than it. */
+function omitSupersededRanges(ranges: readonly Override[]): Override[] {
+  return ranges.filter((range, index) =>
+    ranges
+      .slice(0, index)
+      .every((earlier) => !earlier.cancelled || earlier.updated_at <= range.updated_at),
+  );
 }
 
 function listParts(root: CalendarEvent, ranges: readonly Override[]): SeriesPart[] {
@@ -62,7 +71,7 @@ function listParts(root: CalendarEvent, ranges: readonly Override[]): SeriesPart
 
   for (const [index, row] of [root, ...effectiveRanges].entries()) {
     if (hasSchedule(row)) scheduleRow = row;
-    if (row.cancelled || !scheduleRow) break;
+    if (row.cancelled || !scheduleRow) continue;
 
     const nextRange = effectiveRanges[index];
     const firstSlot = findScheduleSlot(scheduleRow, 'originalDate', row.original_date ?? MIN_DATE);
@@ -96,9 +105,9 @@ export function resolveSeries(root: CalendarEvent, overrides: readonly Override[
   const rows = [...overrides].sort((left, right) =>
     compareStrings(left.original_date, right.original_date),
   );
-  const ranges = rows.filter((row) => row.this_and_following);
+  const ranges = omitSupersededRanges(rows.filter((row) => row.this_and_following));
   const exceptionRows = rows.filter((row) => !row.this_and_following);
-  const parts = listParts(root, ranges);
+  const parts = root.cancelled ? [] : listParts(root, ranges);
 
   const originalDates = exceptionRows.map((row) => row.original_date);
   const positions = new Map(

@@ -14,7 +14,7 @@ import { ImportAccount } from '../../test/support/ImportAccount';
 import { SeriesCalendar } from '../../test/support/SeriesCalendar';
 import { addDays, addMonths, getWeekday } from '../dates/localDate';
 
-const PARAMETERS = { seed: 20270109, numRuns: Number(process.env.SERIES_RUNS ?? 40) };
+const PARAMETERS = { seed: 20270109, numRuns: 60 };
 const RANGE = { start: '2026-01-01', end: '2029-12-31' };
 const START = '2027-02-15';
 const LENGTH = 8;
@@ -40,7 +40,7 @@ const steps = fc.array(
     index: fc.nat(LENGTH),
     dayCount: fc.integer({ min: -9, max: 9 }).filter((dayCount) => dayCount !== 0),
   }),
-  { maxLength: 10 },
+  { minLength: 4, maxLength: 10 },
 );
 const history = fc.tuple(fc.constantFrom(...PATTERNS), fc.constantFrom('count', 'until'), steps);
 
@@ -197,6 +197,14 @@ test('another reader expands the export to the same occurrences', () => {
     expect(describeEntries(entries)).toEqual(describeCalendar(calendar));
   });
   fc.assert(property, PARAMETERS);
+});
+
+test('another reader includes and counts a start that the rule does not select', () => {
+  const account = new ImportAccount();
+  const fields = { date: '2027-01-30', rrule: 'FREQ=WEEKLY;BYDAY=MO,WE;COUNT=3' };
+  SeriesCalendar.create(fields, account.store);
+  const dates = expandCalendarFile(account.exportFile('events')).map(({ date }) => date);
+  expect(dates).toEqual(['2027-01-30', '2027-02-01', '2027-02-03']);
 });
 
 test('the export changes nothing in the account that made it', () => {

@@ -12,6 +12,7 @@ import {
 } from '../../test/support/rows';
 import { addDays } from '../dates/localDate';
 import { fromMinuteOfDay } from '../dates/localTime';
+import { listExportedRows } from './ical/writeCalendar';
 import { PRIORITIES } from '../records/constants';
 import { deriveId } from '../records/ids';
 import { buildRule, createChoices } from '../recurrence/choices';
@@ -132,7 +133,9 @@ function listContent({ events, todos }) {
   const serialize = (row) =>
     JSON.stringify(row, (field, value) => (IDENTITY_FIELDS.includes(field) ? undefined : value));
   return [
-    ...events.map((event) => (event.cancelled ? event.original_date : serialize(event))).sort(),
+    ...listExportedRows(events)
+      .map((event) => (event.cancelled ? event.original_date : serialize(event)))
+      .sort(),
     ...todos.map(serialize).sort(),
   ];
 }

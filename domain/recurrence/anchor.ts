@@ -37,3 +37,8 @@ export function listPatternDatesNear(
     .flatMap((steps) => listPeriodDays(rule, anchorIndex + steps * rule.interval))
     .map(fromEpochDay);
 }
+
+/** Whether the pattern of the series that starts on `anchor` selects `date`, whatever its end. */
+export function isPatternDate(rrule: string, anchor: LocalDate, date: LocalDate): boolean {
+  return listPatternDatesNear(rrule, anchor, date).includes(date);
+}

@@ -181,8 +181,47 @@ test.describe('a weekly event', () => {
       await getButton(page, 'Save event').click();
       await chooseOption(page, 'Change a repeating event', scope);
       await expectEventDays(page, expectedDays);
+      await getButton(page, 'Undo').click();
+      await expectEventDays(page, [11, 18, 25]);
     });
   }
+
+  async function renameChoir(page, title, scope) {
+    await getEventRow(page, 'Choir').click();
+    await fillTitle(page, title);
+    await getButton(page, 'Save event').click();
+    await chooseOption(page, 'Change a repeating event', scope);
+    await expect(getEventRow(page, title)).toBeVisible();
+  }
+
+  test('names the changed occurrences that a new repeat would drop', async ({ page }) => {
+    await renameChoir(page, 'Concert', 'This event');
+    await getDayCell(page, '11 January').click();
+    await getEventRow(page, 'Choir').click();
+    await setField(page, 'Repeat', 'Every 2 weeks on Monday');
+    await getButton(page, 'Save event').click();
+    await expect(page.getByText('18 Jan · Concert')).toBeVisible();
+    await getButton(page, 'Remove and save').click();
+    await expectEventDays(page, [11, 25]);
+    await getButton(page, 'Undo').click();
+    await expectEventDays(page, [11, 18, 25]);
+  });
+
+  test('is deleted whole after an edit of this and following', async ({ page }) => {
+    await renameChoir(page, 'Band', 'This and following');
+    await getEventRow(page, 'Band').click();
+    await getButton(page, 'Delete event').click();
+    await chooseOption(page, 'Delete a repeating event', 'All events');
+    await expectEventDays(page, []);
+  });
+
+  test('is found in Events by the title of one occurrence', async ({ page, account }) => {
+    await renameChoir(page, 'Concert', 'This event');
+    await expect.poll(() => account.client.readRows('events')).toHaveLength(2);
+    await page.goto('/events');
+    await page.getByLabel('Search events').fill('concert');
+    await expect(getEventRow(page, 'Concert')).toContainText('18 Jan');
+  });
 
   test('is deleted in each scope, and restored by Undo', async ({ page }) => {
     for (const [scope, expectedDays] of [
@@ -200,10 +239,7 @@ test.describe('a weekly event', () => {
   });
 
   test('shows a changed occurrence on a second device', async ({ page, account, openDevice }) => {
-    await getEventRow(page, 'Choir').click();
-    await fillTitle(page, 'Concert');
-    await getButton(page, 'Save event').click();
-    await chooseOption(page, 'Change a repeating event', 'This event');
+    await renameChoir(page, 'Concert', 'This event');
     await expect.poll(() => account.client.readRows('events')).toHaveLength(2);
 
     const otherPage = await openDevice('/calendar?date=2027-01-18');

@@ -1,5 +1,4 @@
 import { groupBy } from '../../collections';
-import { flattenEvents } from '../../events/flatten';
 import { deriveId, type Id } from '../../records/ids';
 import { deleteRow } from '../../records/mutations';
 import type { CalendarEvent } from '../../records/types';
@@ -19,6 +18,7 @@ import { readTodo } from './readTodo';
 import { MAX_SEGMENT_COUNT } from './segments';
 import { getPartId, readSeries, type EventGroup } from './sourceSeries';
 import { createZones, toZone, type Zones } from './times';
+import { listExportedRows } from './writeCalendar';
 
 type EventContext = ImportContext & {
   zones: Zones;
@@ -89,13 +89,11 @@ function listObsoleteIds(id: Id, rows: readonly EventInput[], context: EventCont
 }
 
 function indexExportedRows(events: readonly CalendarEvent[]): RowIndex<'events'> {
-  const rows = flattenEvents(events)
-    .flat()
-    .map((row) =>
-      row.series_id && row.original_date
-        ? { ...row, id: deriveId(row.series_id, row.original_date) }
-        : row,
-    );
+  const rows = listExportedRows(events).map((row) =>
+    row.series_id && row.original_date
+      ? { ...row, id: deriveId(row.series_id, row.original_date) }
+      : row,
+  );
   return indexRows<'events'>(rows);
 }
 

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import type { LocalDate } from '../../dates/localDate';
 import { deriveId, type Id } from '../../records/ids';
 import { continueRule, endRuleBefore, isOccurrenceDate } from '../../recurrence/expand';
@@ -76,6 +78,7 @@ export function readSeries(
   const rangeOverrides: EventsByDate = new Map();
 
   for (const time of readTimes(main, 'rdate', zones, adaptations)) {
+    if (dequal(time, event.start)) continue;
     const date = getSeriesDate(time, event.start);
     const keepsTime = time.isDate || event.start.isDate;
     series.overrides.set(date, keepsTime ? getOccurrence(series, date) : { ...event, start: time });

@@ -5,6 +5,9 @@ import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../../dates/
 import type { LocalTime } from '../../dates/localTime';
 import { flattenEvents } from '../../events/flatten';
 import type { CalendarEvent } from '../../records/types';
+import { isPatternDate } from '../../recurrence/anchor';
+import { listOccurrenceDates } from '../../recurrence/expand';
+import { getRuleEnd, setRuleEnd } from '../../recurrence/rule';
 import { compareStrings } from '../../text/text';
 import { mapItems, type Task } from '../task';
 import type { RawProperty } from './components';
@@ -66,6 +69,23 @@ function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): 
   return new ICAL.Component(['vevent', properties, buildAlarms(event)]).toString();
 }
 
+/** RFC 5545 leaves it to the reader whether such a start is an occurrence, and whether it counts. */
+function startsOffPattern({ rrule, date }: CalendarEvent): boolean {
+  return rrule !== null && !isPatternDate(rrule, date, date);
+}
+
+function replaceAmbiguousCount(event: CalendarEvent): CalendarEvent {
+  const { rrule, date } = event;
+  if (rrule === null || getRuleEnd(rrule).count === null || !startsOffPattern(event)) return event;
+  const until = listOccurrenceDates(rrule, date, { start: date, end: MAX_DATE }).at(-1) ?? date;
+  return { ...event, rrule: setRuleEnd(rrule, { until, count: null }) };
+}
+
+/** Each part of a series is exported as a series of its own, since few readers support RANGE. */
+export function listExportedRows(events: readonly CalendarEvent[]): CalendarEvent[] {
+  return flattenEvents(events).flat().map(replaceAmbiguousCount);
+}
+
 function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[]): string[] {
   if (event.rrule === null) return [writeEvent(event, [])];
 
@@ -75,19 +95,25 @@ function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[])
   const exclusions = exceptions
     .filter(({ cancelled }) => cancelled)
     .map((exception) => buildReference('exdate', exception));
+  const inclusions = startsOffPattern(event)
+    ? [buildTimeProperty('rdate', event.date, event.start_time)]
+    : [];
   return [
-    writeEvent(event, [buildRuleProperty(event.rrule, event.all_day), ...exclusions]),
+    writeEvent(event, [
+      buildRuleProperty(event.rrule, event.all_day),
+      ...inclusions,
+      ...exclusions,
+    ]),
     ...overrides.map((exception) =>
       writeEvent(exception, [buildReference('recurrence-id', exception)]),
     ),
   ];
 }
 
-/** Each part of a series is written as a series of its own, since few readers support RANGE. */
 export function* writeCalendar(events: readonly CalendarEvent[]): Task<string> {
-  const sorted = flattenEvents(events)
-    .flat()
-    .sort((left, right) => compareStrings(left.date, right.date));
+  const sorted = listExportedRows(events).sort((left, right) =>
+    compareStrings(left.date, right.date),
+  );
   const bySeries = groupBy(sorted, (event) => event.series_id);
   const roots = (bySeries.get(null) ?? []).filter(({ cancelled }) => !cancelled);
   const blocks = yield* mapItems(roots, (event) =>

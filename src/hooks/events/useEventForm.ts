@@ -2,8 +2,7 @@ import { selectCurrentSeries } from '@/db/selectors/events';
 import { selectRow } from '@/db/selectors/rows';
 import { useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
-import { formatRelativeDay, formatWeekdayDate } from '@/shared/format';
-import type { LocalDate } from '@domain/dates/localDate';
+import { formatRelativeDay } from '@/shared/format';
 import {
   editEvent,
   listDroppedOccurrences,
@@ -16,23 +15,11 @@ import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/
 import { putRow, type Mutation } from '@domain/records/mutations';
 import { listChangedFields } from '@domain/records/tables';
 import type { CalendarEvent } from '@domain/records/types';
-import { formatCount } from '@domain/text/text';
 
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
+import { describeDroppedEvents } from './describeDroppedEvents';
 import { useChooseScope } from './useChooseScope';
-
-const MAX_NAMED_COUNT = 4;
-
-function describeDropped(events: readonly CalendarEvent[], today: LocalDate): string {
-  const lines = events
-    .slice(0, MAX_NAMED_COUNT)
-    .map(({ title, date, note }) =>
-      [formatWeekdayDate(date, today), title, note && 'has a note'].filter(Boolean).join(' · '),
-    );
-  if (events.length > lines.length) lines.push(`and ${events.length - lines.length} more`);
-  return ['The new repeat leaves out:', ...lines].join('\n');
-}
 
 /** Creates an event, or edits `target`. Saving a change to a series asks for its scope. */
 export function useEventForm(initialValues: EventFields, target?: EventTarget) {
@@ -68,8 +55,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     const isConfirmed =
       dropped.length === 0 ||
       (await confirm({
-        title: `Remove ${formatCount(dropped.length, 'event')} you changed?`,
-        message: describeDropped(dropped, today),
+        ...describeDroppedEvents(dropped, today),
         confirmLabel: 'Remove and save',
         cancelLabel: 'Keep editing',
         isDestructive: true,

@@ -1,0 +1,25 @@
+import { formatShortDate } from '@/shared/format';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { CalendarEvent } from '@domain/records/types';
+import { formatCount, truncateText } from '@domain/text/text';
+
+// A dialog does not scroll, so its message must fit a small phone.
+const MAX_NAMED_COUNT = 3;
+const MAX_NAME_LENGTH = 18;
+
+function describeEvent({ title, date }: CalendarEvent, today: LocalDate): string {
+  const name = truncateText(title, MAX_NAME_LENGTH);
+  return `${formatShortDate(date, today)} · ${name === title ? name : `${name.trimEnd()}…`}`;
+}
+
+/** The confirmation for an edit that deletes the changed occurrences `events`. */
+export function describeDroppedEvents(events: readonly CalendarEvent[], today: LocalDate) {
+  const lines = events.slice(0, MAX_NAMED_COUNT).map((event) => describeEvent(event, today));
+  if (events.length > lines.length) lines.push(`and ${events.length - lines.length} more`);
+  const subject = events.length === 1 ? 'This one' : 'These';
+  const notes = events.some(({ note }) => note) ? ', notes included' : '';
+  return {
+    title: `Remove ${formatCount(events.length, 'event')} you changed?`,
+    message: [`${subject} would go${notes}:`, ...lines].join('\n'),
+  };
+}

@@ -1,0 +1,201 @@
+import { deleteRow } from '@domain/records/mutations';
+
+import { signUpUser } from '../../test/support/ApiClient';
+import { SeriesCalendar } from '../../test/support/SeriesCalendar';
+import { startTestServer } from '../../test/support/server';
+import { TestDevice } from '../../test/support/TestDevice';
+
+let nowMs = Date.now();
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer({ clock: () => nowMs });
+});
+
+afterAll(() => server.close());
+
+describe.each([
+  ['A', [0, 1, 0]],
+  ['B', [1, 0, 1]],
+])('two devices edit a series offline, and %s reconnects first', (_, syncOrder) => {
+  let devices;
+
+  beforeAll(async () => {
+    const { email, password } = await signUpUser(server);
+    const options = { clock: { getEpochMs: () => nowMs } };
+    devices = await Promise.all([0, 1].map(() => TestDevice.start(server.url, options)));
+    for (const device of devices) await device.signIn({ email, password });
+  });
+
+  async function syncDevices() {
+    for (const index of [...syncOrder, ...syncOrder])
+      expect(await devices[index].sync()).toBe(true);
+  }
+
+  /** Runs `editA`, and later `editB`, on four Mondays from 1 February. Returns the merged calendar. */
+  async function mergeEdits({ fields = {}, prepare = () => {}, editA, editB }) {
+    const [storeA, storeB] = devices.map(({ runtime }) => runtime.store);
+    devices[0].commit(devices[0].listRows('events').map(({ id }) => deleteRow('events', id)));
+    const calendarA = SeriesCalendar.create(fields, storeA);
+    const calendarB = new SeriesCalendar(storeB);
+    prepare(calendarA);
+    await syncDevices();
+
+    nowMs += 1000;
+    editA(calendarA);
+    nowMs += 1000;
+    editB(calendarB);
+    nowMs += 1000;
+    await syncDevices();
+
+    expect(calendarA.listOccurrences()).toEqual(calendarB.listOccurrences());
+    expect(calendarA.rows.filter(({ series_id }) => series_id === null)).toHaveLength(1);
+    return calendarA;
+  }
+
+  function moveOneAndDeleteAnother(calendar) {
+    calendar.move('02-15', '02-19');
+    calendar.delete('02-22', 'this');
+  }
+
+  test('two edits of this and following make one series with both', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.edit('02-15', 'following', { title: 'Band' }),
+      editB: (calendar) => calendar.move('02-15', '02-16', 'following'),
+    });
+    expect(calendar.listDates()).toEqual(['02-01', '02-08', '02-16', '02-23']);
+    expect(calendar.listValues('title')).toEqual(['Choir', 'Choir', 'Band', 'Band']);
+  });
+
+  test('edits of this and following from different dates both apply', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.edit('02-15', 'following', { title: 'Band' }),
+      editB: (calendar) => calendar.move('02-08', '02-07', 'following'),
+    });
+    expect(calendar.listDates()).toEqual(['02-01', '02-07', '02-14', '02-21']);
+    expect(calendar.listValues('title')).toEqual(['Choir', 'Choir', 'Band', 'Band']);
+  });
+
+  test('a moved and a deleted occurrence hold against a rename of the following', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.edit('02-08', 'following', { title: 'Band' }),
+      editB: moveOneAndDeleteAnother,
+    });
+    expect(calendar.listDates()).toEqual(['02-01', '02-08', '02-19']);
+    expect(calendar.listValues('title')).toEqual(['Choir', 'Band', 'Band']);
+  });
+
+  test.each([
+    ['following', ['02-01', '02-09', '02-19']],
+    ['all', ['02-02', '02-09', '02-19']],
+  ])('a moved and a deleted occurrence hold against a move of %s', async (scope, dates) => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.move('02-08', '02-09', scope),
+      editB: moveOneAndDeleteAnother,
+    });
+    expect(calendar.listDates()).toEqual(dates);
+  });
+
+  test('deleted following occurrences stay deleted after a move of all', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.delete('02-15', 'following'),
+      editB: (calendar) => calendar.move('02-01', '02-03', 'all'),
+    });
+    expect(calendar.listDates()).toEqual(['02-03', '02-10']);
+  });
+
+  test('a move of all and a new time for all both apply', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.move('02-01', '02-03', 'all'),
+      editB: (calendar) => calendar.edit('02-01', 'all', { start_time: '07:00' }),
+    });
+    expect(calendar.listOccurrences()[0]).toMatchObject({
+      date: '2027-02-03',
+      event: { start_time: '07:00' },
+    });
+  });
+
+  test.each([{}, { note: 'Warm up', location: 'Hall' }])(
+    'a note and a place for one occurrence are both kept, in a series with %j',
+    async (fields) => {
+      const calendar = await mergeEdits({
+        fields,
+        editA: (calendar) => calendar.edit('02-08', 'this', { note: 'Bring scores' }),
+        editB: (calendar) => calendar.edit('02-08', 'this', { location: 'Church' }),
+      });
+      const { event } = calendar.listOccurrences()[1];
+      expect(event).toMatchObject({ note: 'Bring scores', location: 'Church' });
+    },
+  );
+
+  test('lines added to an inherited note are both kept', async () => {
+    const calendar = await mergeEdits({
+      fields: { note: 'Warm up' },
+      editA: (calendar) => calendar.edit('02-08', 'this', { note: 'Park\nWarm up' }),
+      editB: (calendar) => calendar.edit('02-08', 'this', { note: 'Warm up\nSing' }),
+    });
+    expect(calendar.listValues('note')[1]).toBe('Park\nWarm up\nSing');
+  });
+
+  test('an occurrence that both changed still follows a rename of all', async () => {
+    const calendar = await mergeEdits({
+      editA(calendar) {
+        calendar.edit('02-01', 'all', { title: 'Band' });
+        calendar.edit('02-08', 'this', { note: 'Bring scores' });
+      },
+      editB: (calendar) => calendar.edit('02-08', 'this', { location: 'Church' }),
+    });
+    expect(calendar.listValues('title')).toEqual(['Band', 'Band', 'Band', 'Band']);
+  });
+
+  const addNote = (calendar) => calendar.edit('02-08', 'this', { note: 'Bring scores' });
+  const deleteSecond = (calendar) => calendar.delete('02-08', 'this');
+
+  test.each([
+    ['an unchanged', () => {}],
+    ['a changed', (calendar) => calendar.edit('02-08', 'this', { title: 'Concert' })],
+  ])('a newer note restores %s occurrence that was deleted', async (_, prepare) => {
+    const calendar = await mergeEdits({ prepare, editA: deleteSecond, editB: addNote });
+    expect(calendar.listValues('note')).toEqual([null, 'Bring scores', null, null]);
+  });
+
+  test('a newer delete removes an occurrence that got a note', async () => {
+    const calendar = await mergeEdits({ editA: addNote, editB: deleteSecond });
+    expect(calendar.listDates()).toEqual(['02-01', '02-15', '02-22']);
+  });
+
+  test('a newer note restores a series that was deleted', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.delete('02-01', 'all'),
+      editB: addNote,
+    });
+    expect(calendar.listValues('note')).toEqual([null, 'Bring scores', null, null]);
+  });
+
+  const deleteFromSecond = (calendar) => calendar.delete('02-08', 'following');
+  const renameFromThird = (calendar) => calendar.edit('02-15', 'following', { title: 'Band' });
+
+  test('a newer edit of following occurrences survives their deletion', async () => {
+    const calendar = await mergeEdits({ editA: deleteFromSecond, editB: renameFromThird });
+    expect(calendar.listDates()).toEqual(['02-01', '02-15', '02-22']);
+  });
+
+  test('a newer deletion of following occurrences removes their edit', async () => {
+    const calendar = await mergeEdits({ editA: renameFromThird, editB: deleteFromSecond });
+    expect(calendar.listDates()).toEqual(['02-01']);
+  });
+
+  test.each([null, 'FREQ=WEEKLY;INTERVAL=2;COUNT=4'])(
+    'a note outlives the new rule %s, which leaves out its date',
+    async (rrule) => {
+      const calendar = await mergeEdits({
+        editA: addNote,
+        editB: (calendar) => calendar.edit('02-01', 'all', { rrule }),
+      });
+      expect(calendar.listOccurrences()[1]).toMatchObject({
+        date: '2027-02-08',
+        event: { note: 'Bring scores' },
+      });
+    },
+  );
+});
