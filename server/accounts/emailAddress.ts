@@ -6,6 +6,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@domain/dates/units';
 import type { Id } from '@domain/records/ids';
 import type { User } from '@domain/records/types';
 import type { EmailChangeRequest } from '@domain/sync/protocol';
+import { getNextStamp } from '@domain/sync/stamps';
 
 import { generateCode, MAX_CODE_ATTEMPTS } from './codes';
 import { verifySecret } from './hashing';
@@ -106,7 +107,7 @@ export async function verifyEmailCode(
   await throttle.trustAddress(userId, { email, address });
 }
 
-/** The new version of the `users` row also prompts other devices to read the account again. */
+/** The changed `users` row also prompts other devices to read the account again. */
 async function writeUserEmail(
   records: LockedRecords,
   userId: Id,
@@ -114,9 +115,10 @@ async function writeUserEmail(
   now: Date,
 ): Promise<void> {
   const snapshot = await readVerifiedSnapshot(records, [{ table: 'users', id: userId }]);
-  const written = snapshot.records.map((record) => ({
-    ...record,
-    row: { ...(record.row as User), email },
-  }));
+  const written = snapshot.records.map((record) => {
+    const user = record.row as User;
+    const updated_at = getNextStamp(now.toISOString(), user.updated_at);
+    return { ...record, row: { ...user, email, updated_at } };
+  });
   await records.writeCommit(buildCommit(snapshot.head, snapshot.records, written, now));
 }

@@ -9,6 +9,8 @@ export type Status = {
   hasSaveFailed: boolean;
   /** A new session is shown only once it is stored, so that an immediate restart keeps it. */
   isStoringSession: boolean;
+  /** The last read of the token failed. */
+  isTokenUnreadable: boolean;
   isOnline: boolean;
   /** Why the last sync attempt failed. */
   syncFailure: 'unreachable' | 'unavailable' | null;
@@ -22,6 +24,7 @@ const initialState: Status = {
   isHistoryLoaded: true,
   hasSaveFailed: false,
   isStoringSession: false,
+  isTokenUnreadable: false,
   isOnline: true,
   syncFailure: null,
   lastSyncedAt: null,

@@ -43,6 +43,7 @@ export function useAccountForm<Values extends Record<string, string>>({
     submit() {
       if (!formik.isSubmitting) void formik.submitForm();
     },
+    reset: () => formik.resetForm(),
     getFieldProps: (name: keyof Values & string) => ({
       value: formik.values[name],
       onChange: (value: string) => void formik.setFieldValue(name, value),

@@ -9,6 +9,7 @@ import type { Mutation } from '@domain/records/mutations';
 import type { Row, TableName } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 
+import { useSaveDraftOnExpiry, useStoredDraft } from './account/useEditorDraft';
 import { useAppStore } from './store';
 import { useCommit } from './useCommit';
 
@@ -53,7 +54,10 @@ export type RecordForm<Values, Saved = unknown> = {
   isLeavingAllowed: () => boolean;
 };
 
-/** `row` and `initialValues` are read once, so that a pull never changes an open editor. */
+/**
+ * `row` and `initialValues` are read once, so that a pull never changes an open editor. Changes
+ * that an expired session interrupted return when their owner next opens the editor.
+ */
 export function useRecordForm<Table extends TableName, Values extends DraftValues<Table>>({
   table,
   row,
@@ -63,9 +67,18 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
 }: RecordFormOptions<Table, Values>): RecordForm<Values, Row<Table>> {
   const store = useAppStore();
   const commit = useCommit();
-  const [initial] = useState(() => ({ row, values: initialValues, id: row?.id ?? createId() }));
+  const draft = useStoredDraft({ table, row, values: initialValues });
+  const [initial] = useState(() => ({
+    row: row && { ...row, ...draft?.baseValues },
+    values: initialValues,
+    valuesWithDraft: { ...initialValues, ...draft?.changedValues },
+    id: row?.id ?? createId(),
+  }));
   const statusRef = useRef<'editing' | 'saving' | 'closed'>('editing');
-  const valuesRef = useRef(initial.values);
+  const valuesRef = useRef(initial.valuesWithDraft);
+  useSaveDraftOnExpiry({ table, ...initial }, () =>
+    statusRef.current === 'closed' ? null : valuesRef.current,
+  );
 
   function parseValues(values: Values) {
     return parseDraft(store.getState(), table, {
@@ -93,7 +106,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   }
 
   const { values, errors, dirty, submitCount, setValues, submitForm, validateForm } = useFormik({
-    initialValues: initial.values,
+    initialValues: initial.valuesWithDraft,
     validate: validateValues,
     validateOnChange: false,
     onSubmit: saveValues,
@@ -123,7 +136,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
     values,
     errors: fieldErrors,
     hasErrors: Object.keys(fieldErrors).length > 0,
-    isDirty: dirty,
+    isDirty: dirty || draft !== undefined,
     getFieldProps: (name) => ({
       value: values[name],
       onChange: (value) => setFields({ [name]: value }),

@@ -14,6 +14,7 @@ import type {
 import { formatTime } from '@/shared/format';
 import type { Runtime } from '@/sync/createRuntime';
 import { toInstant, type Instant } from '@domain/dates/instant';
+import type { Id } from '@domain/records/ids';
 import { hasReminder } from '@domain/reminders/hasReminder';
 import { getPlanningRange, planReminders, snoozeReminder } from '@domain/reminders/planReminders';
 import type { Reminder, ReminderTarget } from '@domain/reminders/types';
@@ -41,6 +42,8 @@ export class ReminderEngine {
   private lastTask: Promise<unknown> = Promise.resolve();
   /** The permission under which the pending notifications were scheduled by this process. */
   private armedPermission: NotificationPermission | undefined;
+  /** The user for whom this process last applied a plan. */
+  private plannedUserId: Id | undefined;
 
   constructor(runtime: Runtime, notifier: Notifier) {
     this.runtime = runtime;
@@ -57,13 +60,14 @@ export class ReminderEngine {
       }),
     );
 
-    let lastRecords = this.runtime.store.getState().records;
+    let lastState = this.runtime.store.getState();
     const startTimer = () => setTimeout(() => void this.reconcile(), RECONCILE_DELAY_MS);
     let timer = startTimer();
     this.runtime.store.subscribe(() => {
-      const { records } = this.runtime.store.getState();
-      if (records === lastRecords) return;
-      lastRecords = records;
+      const state = this.runtime.store.getState();
+      if (state.records === lastState.records && state.sync.account === lastState.sync.account)
+        return;
+      lastState = state;
       clearTimeout(timer);
       timer = startTimer();
     });
@@ -112,7 +116,10 @@ export class ReminderEngine {
     this.armedPermission = permission;
 
     // Delivered notifications show titles, which must leave the device with their account.
-    if (!selectUser(this.runtime.store.getState())) await this.notifier.dismissDelivered?.();
+    const userId = selectUser(this.runtime.store.getState())?.id;
+    if (!userId || userId !== (this.plannedUserId ?? userId))
+      await this.notifier.dismissDelivered?.();
+    this.plannedUserId = userId;
   }
 
   private buildPlan(pending: readonly Reminder[], now: Instant): Reminder[] {

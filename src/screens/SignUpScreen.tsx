@@ -1,22 +1,29 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AuthLink } from '@/components/auth/AuthLink';
 import { AuthPage } from '@/components/auth/AuthPage';
 import { EmailField } from '@/components/auth/EmailField';
+import { LocalAccountCard } from '@/components/auth/LocalAccountCard';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { SubmitButton } from '@/components/auth/SubmitButton';
+import { selectAccount } from '@/db/selectors/sync';
 import { useSignUp } from '@/hooks/account/accountMutations';
+import { useLocalAccountActions } from '@/hooks/account/useLocalAccountActions';
+import { useAppSelector } from '@/hooks/store';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { signUpSchema } from '@domain/accounts/credentials';
 
 export function SignUpScreen() {
   const passwordRef = useRef<TextInput>(null);
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const localAccount = useAppSelector(selectAccount);
+  const actions = useLocalAccountActions();
   const form = useAccountForm({
     schema: signUpSchema,
-    initialValues: { email: '', password: '' },
-    onSubmit: useSignUp().mutateAsync,
+    initialValues: { email, password: '' },
+    onSubmit: useSignUp(actions.confirmReplacement).mutateAsync,
   });
 
   return (
@@ -38,6 +45,7 @@ export function SignUpScreen() {
         label="Sign in"
         onPress={() => router.dismissTo('/sign-in')}
       />
+      {localAccount && <LocalAccountCard account={localAccount} actions={actions} />}
     </AuthPage>
   );
 }

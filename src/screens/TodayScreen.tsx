@@ -3,6 +3,7 @@ import Sun from '@lucide/icons/icons/sun';
 import { DayDiary } from '@/components/diary/DayDiary';
 import { DaySchedule } from '@/components/events/DaySchedule';
 import { DayRoutines } from '@/components/routines/DayRoutines';
+import { ConfirmEmailCard } from '@/components/settings/ConfirmEmailCard';
 import { DayCelebration } from '@/components/today/DayCelebration';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
@@ -36,6 +37,7 @@ export function TodayScreen() {
           <DayVisions date={date} />
           <DayRoutines date={date} />
           {date === today && <DayCelebration />}
+          {date === today && <ConfirmEmailCard />}
           <DaySchedule date={date} />
           <DayTodos date={date} />
           <DayDiary date={date} />

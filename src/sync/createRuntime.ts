@@ -20,6 +20,12 @@ const PUSH_DELAY_MS = 250;
 /** The diary commits on every keystroke, and each of its ops carries the whole entry. */
 const DIARY_PUSH_DELAY_MS = 1500;
 
+/**
+ * Short, because mutations hold passwords. Not 0, because the cache polls a pending mutation
+ * at this interval once its screen has unmounted.
+ */
+const MUTATION_GC_TIME_MS = 1000;
+
 const addAppListener = addListener.withTypes<RootState>();
 
 /** The app without its screens. Functions that resolve to a boolean report success, and never reject. */
@@ -53,14 +59,20 @@ export function createRuntime(services: Services): Runtime {
   const { store } = persistentStore;
   const session = new Session(services, persistentStore);
   // The scheduler is the only retry layer, and the Redux store is the only cache.
-  const queryOptions = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+  const queryOptions = { networkMode: 'always', retry: false } as const;
   const queryClient = new QueryClient({
-    defaultOptions: { queries: queryOptions, mutations: queryOptions },
+    defaultOptions: {
+      queries: { ...queryOptions, gcTime: 0 },
+      mutations: { ...queryOptions, gcTime: MUTATION_GC_TIME_MS },
+    },
   });
   const engine = new SyncEngine({ api, clock, queryClient, session, store });
-  const scheduler = new SyncScheduler(async () =>
-    (await persistentStore.loadHistory()) ? engine.sync() : { kind: 'skipped' },
-  );
+  const scheduler = new SyncScheduler(async () => {
+    if (!(await persistentStore.loadHistory())) return { kind: 'skipped' };
+    const result = await engine.sync();
+    await session.refreshAccount({ isSynced: result.kind === 'synced' }).catch(() => {});
+    return result;
+  });
   const requestSync = () => scheduler.requestSync();
 
   function startSync(): () => void {

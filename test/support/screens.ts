@@ -33,6 +33,8 @@ export function listScreens(rows) {
     ['sync', '/sync', /Sync/],
     ['import', '/import', /Import/],
     ['export', '/export', /Export/],
+    ['confirm-email', '/confirm-email', /Confirm e-mail/],
+    ['change-email', '/change-email', /Change e-mail/],
     ['change-password', '/change-password', /password/],
     ['about', '/about', /About|Waylight/],
   ].map(([name, path, heading]) => ({ name, path, heading }));

@@ -13,14 +13,23 @@ const FORM_HEIGHT = 510;
 const MIN_PICTURE_HEIGHT = 120;
 const MAX_PICTURE_HEIGHT = 340;
 
-type AuthPageProps = { title: string; heading: string; subtitle: string; children: ReactNode };
+type AuthPageProps = {
+  title: string;
+  heading: string;
+  subtitle: string;
+  /** Uses the smallest picture, for content that is taller than a two-field form. */
+  isCompact?: boolean;
+  children: ReactNode;
+};
 
-export function AuthPage({ title, heading, subtitle, children }: AuthPageProps) {
+export function AuthPage({ title, heading, subtitle, isCompact = false, children }: AuthPageProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const availableHeight = useIsKeyboardVisible() ? 0 : windowHeight - FORM_HEIGHT;
-  const height = Math.max(MIN_PICTURE_HEIGHT, Math.min(availableHeight, MAX_PICTURE_HEIGHT));
+  const height = isCompact
+    ? MIN_PICTURE_HEIGHT
+    : Math.max(MIN_PICTURE_HEIGHT, Math.min(availableHeight, MAX_PICTURE_HEIGHT));
 
   return (
     <Screen

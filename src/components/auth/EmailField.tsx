@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { TextField } from '@/shared/components/fields/TextField';
 
-type EmailFieldProps = Omit<ComponentProps<typeof TextField>, 'label'>;
+type EmailFieldProps = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };
 
 export function EmailField(props: EmailFieldProps) {
   return (

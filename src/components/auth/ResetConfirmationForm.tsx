@@ -1,37 +1,48 @@
 import { useConfirmReset } from '@/hooks/account/accountMutations';
 import { useAccountForm } from '@/hooks/useAccountForm';
-import { TextField } from '@/shared/components/fields/TextField';
 import { Notice } from '@/shared/components/Notice';
 import { CODE_LIFETIME_MINUTES, resetConfirmationSchema } from '@domain/accounts/credentials';
 
+import { AuthLink } from './AuthLink';
+import { CodeField } from './CodeField';
+import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 
-type ResetConfirmationFormProps = { email: string; onReset: () => void };
+type ResetConfirmationFormProps = {
+  email: string;
+  /** False if the user came with an earlier code, and so may still have to type the address. */
+  isCodeJustSent: boolean;
+  onReset: (email: string) => void;
+  onCodeNeeded: (email: string) => void;
+};
 
-export function ResetConfirmationForm({ email, onReset }: ResetConfirmationFormProps) {
+export function ResetConfirmationForm({
+  email,
+  isCodeJustSent,
+  onReset,
+  onCodeNeeded,
+}: ResetConfirmationFormProps) {
   const confirmReset = useConfirmReset();
   const form = useAccountForm({
     schema: resetConfirmationSchema,
     initialValues: { email, code: '', password: '' },
     async onSubmit(confirmation) {
       await confirmReset.mutateAsync(confirmation);
-      onReset();
+      onReset(confirmation.email);
     },
   });
 
   return (
     <>
-      <Notice
-        message={`If ${email} has an account, a code is on its way. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
-      />
-      <TextField
-        label="Code"
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        {...form.getFieldProps('code')}
-      />
+      {isCodeJustSent ? (
+        <Notice
+          message={`If ${email} has an account, a code is on its way. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+        />
+      ) : (
+        <EmailField autoFocus={email === ''} {...form.getFieldProps('email')} />
+      )}
+      <CodeField autoFocus={email !== ''} {...form.getFieldProps('code')} />
       <PasswordField
         label="New password"
         variant="new"
@@ -39,6 +50,11 @@ export function ResetConfirmationForm({ email, onReset }: ResetConfirmationFormP
         onSubmitEditing={form.submit}
       />
       <SubmitButton label="Save new password" form={form} />
+      <AuthLink
+        question="No code?"
+        label="Send another"
+        onPress={() => onCodeNeeded(form.values.email)}
+      />
     </>
   );
 }

@@ -1,13 +1,19 @@
 import { useRequestReset } from '@/hooks/account/accountMutations';
 import { useAccountForm } from '@/hooks/useAccountForm';
+import { Button } from '@/shared/components/Button';
 import { resetRequestSchema } from '@domain/accounts/credentials';
 
 import { EmailField } from './EmailField';
 import { SubmitButton } from './SubmitButton';
 
-type ResetRequestFormProps = { initialEmail: string; onSent: (email: string) => void };
+type ResetRequestFormProps = {
+  initialEmail: string;
+  onSent: (email: string) => void;
+  /** The user already has a code. `email` has not been validated. */
+  onSkipped: (email: string) => void;
+};
 
-export function ResetRequestForm({ initialEmail, onSent }: ResetRequestFormProps) {
+export function ResetRequestForm({ initialEmail, onSent, onSkipped }: ResetRequestFormProps) {
   const requestReset = useRequestReset();
   const form = useAccountForm({
     schema: resetRequestSchema,
@@ -27,6 +33,11 @@ export function ResetRequestForm({ initialEmail, onSent }: ResetRequestFormProps
         onSubmitEditing={form.submit}
       />
       <SubmitButton label="Send code" form={form} />
+      <Button
+        label="I have a code"
+        variant="secondary"
+        onPress={() => onSkipped(form.values.email)}
+      />
     </>
   );
 }

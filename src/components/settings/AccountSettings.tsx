@@ -1,3 +1,4 @@
+import AtSign from '@lucide/icons/icons/at-sign';
 import KeyRound from '@lucide/icons/icons/key-round';
 import LogOut from '@lucide/icons/icons/log-out';
 import Mail from '@lucide/icons/icons/mail';
@@ -10,19 +11,37 @@ import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
+import { MetaItem } from '@/shared/components/MetaItem';
 import { Section } from '@/shared/components/Section';
 
 import { SyncRow } from './SyncRow';
 
 export function AccountSettings() {
   const email = useAppSelector((state) => selectAccount(state)?.email);
+  const isUnconfirmed = useAppSelector((state) => selectAccount(state)?.isEmailConfirmed === false);
   const { confirmSignOut, confirmAccountDeletion } = useAccountDialogs();
 
   return (
     <Section title="Account">
       <Card variant="list">
-        <ListRow title={email} meta="Signed in" prefix={<Icon icon={Mail} />} />
+        {isUnconfirmed ? (
+          <ListRow
+            title={email}
+            meta={<MetaItem label="Enter your code to confirm" tone="accent" />}
+            prefix={<Icon icon={Mail} />}
+            hasChevron
+            onPress={() => router.push('/confirm-email')}
+          />
+        ) : (
+          <ListRow title={email} meta="Signed in" prefix={<Icon icon={Mail} />} />
+        )}
         <SyncRow />
+        <ListRow
+          title="Change e-mail"
+          prefix={<Icon icon={AtSign} />}
+          hasChevron
+          onPress={() => router.push('/change-email')}
+        />
         <ListRow
           title="Change password"
           prefix={<Icon icon={KeyRound} />}

@@ -38,7 +38,7 @@ function useBanner(): BannerBarProps | undefined {
   const areRowsMissing =
     useAppSelector((state) => state.sync.missingRowsCause !== null) && isSignedIn;
   const rejectedOps = useAppSelector((state) => state.sync.rejectedOps);
-  const { hasSaveFailed, isOnline, pullProgress, syncFailure } = useAppSelector(
+  const { hasSaveFailed, isOnline, isTokenUnreadable, pullProgress, syncFailure } = useAppSelector(
     (state) => state.status,
   );
 
@@ -48,6 +48,15 @@ function useBanner(): BannerBarProps | undefined {
       icon: CircleExclamationPoint,
       message: 'Your latest changes aren’t saved on this device. Its storage may be full.',
       action: { label: 'Try again', onPress: () => void runtime.flushStorage() },
+    };
+  }
+  // A locked keychain also fails to read, so only the user decides that the session is lost.
+  if (isSignedIn && isTokenUnreadable) {
+    return {
+      variant: 'error',
+      icon: CircleExclamationPoint,
+      message: 'This device can’t read its saved sign-in, so it isn’t syncing.',
+      action: { label: 'Sign in again', onPress: () => void runtime.session.expireToken() },
     };
   }
   if (isSignedIn && rejectedOps.length > 0 && pathname !== '/sync') {

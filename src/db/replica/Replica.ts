@@ -1,5 +1,7 @@
 import { toInstant, type Instant } from '@domain/dates/instant';
+import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
+import type { TableName } from '@domain/records/types';
 import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
 import type { Redirect } from '@domain/sync/syncRecord';
 
@@ -7,7 +9,31 @@ import { EMPTY_RECORDS, type Records } from '../buckets';
 import type { Chunks, OpQueue } from './opQueue';
 
 /** The owner of the records and the queue. After a 401 it remains, without a session. */
-export type Account = { userId: Id; email: string; hasSession: boolean };
+export type Account = {
+  userId: Id;
+  email: string;
+  hasSession: boolean;
+  /** This and `signUpReceipt` are undefined until the server has reported them. */
+  isEmailConfirmed?: boolean;
+  signUpReceipt?: string;
+  /** The server lacks the account, and cannot tell whether it was deleted or lost in a restore. */
+  isUnknownToServer?: boolean;
+  emailCardHiddenUntil?: LocalDate;
+};
+
+/** The unsaved changes of an editor that was open when the session of `userId` expired. */
+export type EditorDraft = {
+  id: Id;
+  userId: Id;
+  table: TableName;
+  /** Undefined for a new row. */
+  rowId: Id | undefined;
+  changedValues: Record<string, unknown>;
+  /** What the row held in the changed fields when the editor opened. */
+  baseValues: Record<string, unknown>;
+  /** The editor's route, or that of the screen under its sheet. */
+  href: { pathname: string; params: Record<string, string | string[]> };
+};
 
 export type RejectedOp = { op: SyncOp; message: string };
 
@@ -18,6 +44,8 @@ export type RemovedRow = TableRow & { cause: RemovalCause; removedAt: Instant; p
 
 export type SyncState = {
   account: Account | null;
+  /** The last account left this device because it was deleted. Reset by the next sign-in. */
+  wasAccountDeleted: boolean;
   cursor: Cursor;
   /** Why rows are missing until a pull reaches its last page, or null if none are. */
   missingRowsCause: 'firstSync' | 'lostBucket' | null;
@@ -38,6 +66,9 @@ export type SyncState = {
   rejectedOps: readonly RejectedOp[];
   /** By user id: the queues of users whose session expired before another user signed in. */
   inactiveQueues: Readonly<Record<Id, OpQueue>>;
+  /** The owners of `inactiveQueues`, so that their deletion can be detected. */
+  inactiveAccounts: readonly Pick<Account, 'userId' | 'signUpReceipt'>[];
+  editorDrafts: readonly EditorDraft[];
   /** By id: the successor routines that the upgrade from store version 1 joined. */
   joinedRoutines: Readonly<Record<Id, Redirect>>;
 };
@@ -49,6 +80,7 @@ export const EMPTY_REPLICA: Replica = {
   records: EMPTY_RECORDS,
   sync: {
     account: null,
+    wasAccountDeleted: false,
     cursor: INITIAL_CURSOR,
     missingRowsCause: null,
     clockOffsetMs: 0,
@@ -61,6 +93,8 @@ export const EMPTY_REPLICA: Replica = {
     removedRows: [],
     rejectedOps: [],
     inactiveQueues: {},
+    inactiveAccounts: [],
+    editorDrafts: [],
     joinedRoutines: {},
   },
 };

@@ -1,37 +1,102 @@
+import { dequal } from 'dequal/lite';
+
+import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
-import type { User } from '@domain/records/types';
+import type { AccountDetails } from '@domain/sync/protocol';
 
 import { EMPTY_RECORDS } from '../buckets';
-import { EMPTY_REPLICA, updateSync, type Replica } from './Replica';
+import type { AccountPatch, NewSession } from './actions';
+import { prependOps } from './opQueue';
+import { EMPTY_REPLICA, updateSync, type Account, type Replica, type SyncState } from './Replica';
 
-/** Resumes the replica if `user` owns it. Otherwise starts a new one, and keeps the old queue inactive. */
-export function startSession(replica: Replica, user: User, isNewAccount: boolean): Replica {
-  const { account: previousAccount, queue: previousQueue } = replica.sync;
-  const account = { userId: user.id, email: user.email, hasSession: true };
-  if (previousAccount?.userId === user.id) return updateSync(replica, { account });
+/** The part of the state that outlasts the account: unsent work, each for its own user. */
+type InactiveData = Pick<SyncState, 'inactiveAccounts' | 'inactiveQueues' | 'editorDrafts'>;
 
-  const { [user.id]: queue = [], ...otherQueues } = replica.sync.inactiveQueues;
-  const inactiveQueues =
-    previousAccount && previousQueue.length > 0
-      ? { ...otherQueues, [previousAccount.userId]: previousQueue }
-      : otherQueues;
+export function toAccountFields(details: AccountDetails) {
+  return {
+    email: details.email,
+    isEmailConfirmed: details.email_confirmed,
+    signUpReceipt: details.sign_up_receipt,
+  };
+}
+
+/** Resumes the replica if `user` owns it. Otherwise starts a new one, and keeps unsent work inactive. */
+export function startSession(
+  replica: Replica,
+  { user, details, isNewAccount }: NewSession,
+): Replica {
+  const account: Account = {
+    userId: user.id,
+    email: user.email,
+    hasSession: true,
+    ...(details && toAccountFields(details)),
+  };
+  if (replica.sync.account?.userId === user.id) return updateSync(replica, { account });
+
+  const inactiveData = deactivateAccount(replica.sync);
   return {
     records: { ...EMPTY_RECORDS, users: { [SINGLE_BUCKET]: { [user.id]: user } } },
     sync: {
       ...EMPTY_REPLICA.sync,
+      ...omitUserData(inactiveData, user.id),
       account,
       missingRowsCause: isNewAccount ? null : 'firstSync',
-      queue,
-      inactiveQueues,
+      queue: inactiveData.inactiveQueues[user.id] ?? [],
+      editorDrafts: inactiveData.editorDrafts,
     },
   };
 }
 
-export function expireSession(replica: Replica): Replica {
+/** Ignores a patch for another user, and keeps the state's identity if nothing changes. */
+export function updateAccount(replica: Replica, patch: AccountPatch): Replica {
   const { account } = replica.sync;
-  return updateSync(replica, { account: account && { ...account, hasSession: false } });
+  if (account?.userId !== patch.userId) return replica;
+  const updatedAccount = { ...account, ...patch };
+  return dequal(updatedAccount, account)
+    ? replica
+    : updateSync(replica, { account: updatedAccount });
 }
 
-export function clearAccount({ sync }: Replica): Replica {
-  return updateSync(EMPTY_REPLICA, { inactiveQueues: sync.inactiveQueues });
+export function expireSession(replica: Replica): Replica {
+  const { account } = replica.sync;
+  return account ? updateSync(replica, { account: { ...account, hasSession: false } }) : replica;
+}
+
+export function clearAccount(replica: Replica): Replica {
+  const { account } = replica.sync;
+  return account ? updateSync(EMPTY_REPLICA, omitUserData(replica.sync, account.userId)) : replica;
+}
+
+/** Removes all data of `userId`, whose account may be the replica's or an inactive one. */
+export function removeDeletedAccount(replica: Replica, userId: Id): Replica {
+  return replica.sync.account?.userId === userId
+    ? updateSync(clearAccount(replica), { wasAccountDeleted: true })
+    : updateSync(replica, omitUserData(replica.sync, userId));
+}
+
+function deactivateAccount(sync: SyncState): InactiveData {
+  const { account, editorDrafts } = sync;
+  // Rejected ops are sent again, so their text is either saved or shown again.
+  const queue = prependOps(
+    sync.queue,
+    sync.rejectedOps.map(({ op }) => op),
+  );
+  const hasDraft = editorDrafts.some((draft) => draft.userId === account?.userId);
+  if (!account || (queue.length === 0 && !hasDraft)) return sync;
+
+  const { userId, signUpReceipt } = account;
+  return {
+    inactiveAccounts: [...sync.inactiveAccounts, { userId, signUpReceipt }],
+    inactiveQueues: { ...sync.inactiveQueues, [userId]: queue },
+    editorDrafts,
+  };
+}
+
+function omitUserData(data: InactiveData, userId: Id): InactiveData {
+  const { [userId]: omittedQueue, ...inactiveQueues } = data.inactiveQueues;
+  return {
+    inactiveAccounts: data.inactiveAccounts.filter((account) => account.userId !== userId),
+    inactiveQueues,
+    editorDrafts: data.editorDrafts.filter((draft) => draft.userId !== userId),
+  };
 }

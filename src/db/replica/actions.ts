@@ -1,11 +1,16 @@
 import { createAction, nanoid } from '@reduxjs/toolkit';
 
 import type { User } from '@domain/records/types';
-import type { PullResponse, PushRequest, PushResponse } from '@domain/sync/protocol';
+import type {
+  AccountDetails,
+  PullResponse,
+  PushRequest,
+  PushResponse,
+} from '@domain/sync/protocol';
 
 import type { Records } from '../buckets';
 import type { RowChange } from '../resolveMutations';
-import type { Replica } from './Replica';
+import type { Account, EditorDraft, Replica } from './Replica';
 import type { QueueDiff } from './storedChanges';
 
 /** Reducers are pure, so an action that creates ops carries the random prefix of their ids. */
@@ -18,9 +23,17 @@ export const changesCommitted = createAction(
   addOpIdPrefix<RowChange[]>,
 );
 
-export const signedIn = createAction<{ user: User; isNewAccount: boolean }>('replica/signedIn');
+export type NewSession = { user: User; details?: AccountDetails; isNewAccount: boolean };
+export type AccountPatch = Partial<Account> & Pick<Account, 'userId'>;
+
+export const signedIn = createAction<NewSession>('replica/signedIn');
 export const sessionExpired = createAction('replica/sessionExpired');
 export const signedOut = createAction('replica/signedOut');
+export const accountUpdated = createAction<AccountPatch>('replica/accountUpdated');
+export const accountDeleted = createAction<Account['userId']>('replica/accountDeleted');
+
+export const editorDraftSaved = createAction<EditorDraft>('replica/editorDraftSaved');
+export const editorDraftOpened = createAction<EditorDraft['id']>('replica/editorDraftOpened');
 
 export const clockOffsetMeasured = createAction<number>('replica/clockOffsetMeasured');
 export const pushStarted = createAction('replica/pushStarted');

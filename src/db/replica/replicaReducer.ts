@@ -2,12 +2,22 @@ import type { Action } from '@reduxjs/toolkit';
 
 import { INITIAL_CURSOR } from '@domain/sync/protocol';
 
-import { clearAccount, expireSession, startSession } from './accounts';
 import {
+  clearAccount,
+  expireSession,
+  removeDeletedAccount,
+  startSession,
+  updateAccount,
+} from './accounts';
+import {
+  accountDeleted,
+  accountUpdated,
   bucketLost,
   bucketsLoaded,
   changesCommitted,
   clockOffsetMeasured,
+  editorDraftOpened,
+  editorDraftSaved,
   otherTabSaved,
   pagePulled,
   pushCompleted,
@@ -30,11 +40,19 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
     return commitChanges(replica, action.payload, action.meta.opIdPrefix);
   }
 
-  if (signedIn.match(action)) {
-    return startSession(replica, action.payload.user, action.payload.isNewAccount);
-  }
+  if (signedIn.match(action)) return startSession(replica, action.payload);
   if (sessionExpired.match(action)) return expireSession(replica);
   if (signedOut.match(action)) return clearAccount(replica);
+  if (accountUpdated.match(action)) return updateAccount(replica, action.payload);
+  if (accountDeleted.match(action)) return removeDeletedAccount(replica, action.payload);
+
+  if (editorDraftSaved.match(action)) {
+    return updateSync(replica, { editorDrafts: [...replica.sync.editorDrafts, action.payload] });
+  }
+  if (editorDraftOpened.match(action)) {
+    const editorDrafts = replica.sync.editorDrafts.filter(({ id }) => id !== action.payload);
+    return updateSync(replica, { editorDrafts });
+  }
 
   if (clockOffsetMeasured.match(action)) {
     return updateSync(replica, { clockOffsetMs: action.payload });

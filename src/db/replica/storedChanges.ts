@@ -29,11 +29,11 @@ export function addLoadedBuckets({ records, sync }: Replica, loadedRecords: Reco
  * has made since `base`. Unsaved pulls and acknowledgements are dropped, because sync repeats them.
  */
 export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Replica {
-  const hasChangedAccount = !dequal(ours.sync.account, base.sync.account);
   if (ours.sync.account?.userId !== theirs.sync.account?.userId) {
-    return hasChangedAccount ? ours : theirs;
+    return hasChangedSession(base, ours) ? ours : theirs;
   }
 
+  const hasChangedAccount = !dequal(ours.sync.account, base.sync.account);
   const knownIds = collectOpIds([base, theirs]);
   const unsavedRejections = ours.sync.rejectedOps.filter(({ op }) => !knownIds.has(op.id));
   const { account } = (hasChangedAccount ? ours : theirs).sync;
@@ -41,6 +41,12 @@ export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Re
   let { rejectedOps } = theirs.sync;
   if (unsavedRejections.length > 0) rejectedOps = [...rejectedOps, ...unsavedRejections];
   return applyQueueDiff(updateSync(theirs, { account, rejectedOps }), diffQueues(base, ours));
+}
+
+/** A sign-in or sign-out. A lesser change must not bring back an account that another tab removed. */
+function hasChangedSession({ sync: base }: Replica, { sync: current }: Replica): boolean {
+  const hasSignedIn = current.account?.hasSession === true && !base.account?.hasSession;
+  return hasSignedIn || current.account?.userId !== base.account?.userId;
 }
 
 export type QueueDiff = { addedOps: SyncOp[]; removedOps: SyncOp[] };

@@ -9,13 +9,13 @@ import { selectOpenTodos } from './todos';
 import { selectReviewedVisionCount } from './visionReviews';
 import { selectActiveVisions } from './visions';
 
-/** Undefined while no account is on the device. */
+/** Undefined while the device has no account, or one that may have been deleted. */
 export function selectReminderSources(
   state: RootState,
   range: DateRange,
 ): Omit<ReminderSources, 'formatTime'> | undefined {
   const user = selectUser(state);
-  if (!user) return undefined;
+  if (!user || state.sync.account?.isUnknownToServer) return undefined;
 
   const visionCount = selectActiveVisions(state).length;
   return {

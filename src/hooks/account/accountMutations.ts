@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { Runtime } from '@/sync/createRuntime';
+import type { ConfirmReplacement } from '@/sync/Session';
 import type {
   ChangePasswordRequest,
   Credentials,
   DeleteAccountRequest,
+  EmailChangeRequest,
+  EmailCodeRequest,
   ResetConfirmation,
   ResetRequest,
 } from '@domain/sync/protocol';
@@ -18,12 +21,16 @@ function useAccountMutation<Request = void>(
   return useMutation({ mutationFn: (request: Request) => send(runtime, request) });
 }
 
-export function useSignIn() {
-  return useAccountMutation<Credentials>(({ session }, request) => session.signIn(request));
+export function useSignIn(confirmReplacement: ConfirmReplacement) {
+  return useAccountMutation<Credentials>(({ session }, request) =>
+    session.signIn(request, confirmReplacement),
+  );
 }
 
-export function useSignUp() {
-  return useAccountMutation<Credentials>(({ session }, request) => session.signUp(request));
+export function useSignUp(confirmReplacement: ConfirmReplacement) {
+  return useAccountMutation<Credentials>(({ session }, request) =>
+    session.signUp(request, confirmReplacement),
+  );
 }
 
 export function useRequestReset() {
@@ -38,13 +45,37 @@ export function useConfirmReset() {
   );
 }
 
+export function useRequestEmailConfirmation() {
+  return useAccountMutation(({ services, session }) =>
+    session.sendAuthorized((token) => services.api.requestEmailConfirmation(token)),
+  );
+}
+
+export function useConfirmEmail() {
+  return useAccountMutation<EmailCodeRequest>(({ services, session }, request) =>
+    session.updateAccount((token) => services.api.confirmEmail(token, request)),
+  );
+}
+
+export function useRequestEmailChange() {
+  return useAccountMutation<EmailChangeRequest>(({ services, session }, request) =>
+    session.sendAuthorized((token) => services.api.requestEmailChange(token, request)),
+  );
+}
+
+export function useConfirmEmailChange() {
+  return useAccountMutation<EmailCodeRequest>(({ services, session }, request) =>
+    session.updateAccount((token) => services.api.confirmEmailChange(token, request)),
+  );
+}
+
 export function useChangePassword() {
   return useAccountMutation<ChangePasswordRequest>(({ session }, request) =>
     session.changePassword(request),
   );
 }
 
-/** Discards unsent changes, so the caller first warns about them. */
+/** Discards unsent and rejected changes, so the caller first warns about them. */
 export function useSignOut() {
   return useAccountMutation(({ session }) => session.signOut());
 }

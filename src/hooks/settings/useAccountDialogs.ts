@@ -1,23 +1,52 @@
+import { selectEditorDrafts } from '@/db/selectors/session';
 import { selectUnsentCount } from '@/db/selectors/sync';
+import type { RootState } from '@/db/store';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import { useToast } from '@/shared/components/toast/ToastProvider';
 import { deleteAccountSchema } from '@domain/accounts/credentials';
 import { parseFields } from '@domain/records/validation';
-import { formatCount } from '@domain/text/text';
+import { formatCount, formatList } from '@domain/text/text';
 
 import { useDeleteAccount, useSignOut } from '../account/accountMutations';
 import { describeAccountError } from '../account/describeAccountError';
 import { useAppStore } from '../store';
 
-function describeSignOut(unsentCount: number) {
-  if (unsentCount === 0) {
+/** Each kind of work that exists only on this device, with the way to keep it. */
+function listUnsavedWork(state: RootState) {
+  const unsentCount = selectUnsentCount(state);
+  const rejectedCount = state.sync.rejectedOps.length;
+  const draftCount = selectEditorDrafts(state).length;
+  return [
+    {
+      count: unsentCount,
+      description: formatCount(unsentCount, 'unsent change'),
+      remedy: 'connect and sync',
+    },
+    {
+      count: rejectedCount,
+      description: `${formatCount(rejectedCount, 'change')} that couldn’t be saved`,
+      remedy: 'copy your text from the Sync page',
+    },
+    {
+      count: draftCount,
+      description: formatCount(draftCount, 'unsaved draft'),
+      remedy: 'save what you were editing',
+    },
+  ].filter(({ count }) => count > 0);
+}
+
+function describeSignOut(state: RootState) {
+  const unsavedWork = listUnsavedWork(state);
+  if (unsavedWork.length === 0) {
     return {
       message: 'Everything stays in your account, and comes back when you sign in.',
       confirmLabel: 'Sign out',
     };
   }
+  const losses = formatList(unsavedWork.map(({ description }) => description));
+  const remedies = formatList(unsavedWork.map(({ remedy }) => remedy));
   return {
-    message: `You would lose ${formatCount(unsentCount, 'unsent change')}. To keep everything, connect and sync first.`,
+    message: `You would lose ${losses}. To keep everything, ${remedies} first.`,
     confirmLabel: 'Sign out anyway',
     isDestructive: true,
   };
@@ -29,13 +58,10 @@ export function useAccountDialogs() {
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   const { confirm } = useDialog();
-  const { showToast, hideToast } = useToast();
+  const { showToast } = useToast();
 
   async function confirmSignOut(): Promise<void> {
-    const unsentCount = selectUnsentCount(store.getState());
-    if (!(await confirm({ title: 'Sign out?', ...describeSignOut(unsentCount) }))) return;
-    // A pending Undo must not outlive its account.
-    hideToast();
+    if (!(await confirm({ title: 'Sign out?', ...describeSignOut(store.getState()) }))) return;
     signOut.mutate(undefined, {
       onError: (error) => showToast({ message: describeAccountError(error).message }),
     });
@@ -53,7 +79,7 @@ export function useAccountDialogs() {
   }
 
   async function confirmAccountDeletion(): Promise<void> {
-    const isDeleted = await confirm({
+    await confirm({
       title: 'Delete your account?',
       message:
         'All your plans and your diary will be removed, here and on our server. This can’t be undone.',
@@ -61,7 +87,6 @@ export function useAccountDialogs() {
       isDestructive: true,
       submitPassword,
     });
-    if (isDeleted) showToast({ message: 'Your account has been deleted.' });
   }
 
   return { confirmSignOut, confirmAccountDeletion };

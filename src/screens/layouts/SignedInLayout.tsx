@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { HistoryGate } from '@/components/navigation/HistoryGate';
 import { ScreenContainer, STACK_PRESENTATION } from '@/components/navigation/ScreenContainer';
 import { TappedReminderRedirect } from '@/components/reminders/TappedReminderRedirect';
+import { useSessionOverlays } from '@/hooks/account/useSessionOverlays';
 import { useReminderEngine } from '@/hooks/reminders/useReminderEngine';
 
 const SCREEN_OPTIONS = {
@@ -15,6 +16,7 @@ const SCREEN_OPTIONS = {
 
 export function SignedInLayout() {
   const reminderEngine = useReminderEngine();
+  useSessionOverlays();
   return (
     <>
       <Stack

@@ -19,6 +19,8 @@ type ResponseCheck = (response: AxiosResponse) => boolean;
 
 const isEmptySuccess: ResponseCheck = ({ status }) => status === 202 || status === 204;
 const isAuthResponse: ResponseCheck = ({ data }) => typeof data?.token === 'string';
+const isAccountDetails: ResponseCheck = ({ data }) => typeof data?.email_confirmed === 'boolean';
+const isAccountStatus: ResponseCheck = ({ data }) => typeof data?.account_status === 'string';
 const isPushResponse: ResponseCheck = ({ data }) => Array.isArray(data?.rejected);
 const isPullResponse: ResponseCheck = ({ data }) =>
   Array.isArray(data?.changes) && typeof data.cursor === 'string';
@@ -53,6 +55,18 @@ export function createApi(baseUrl: string, defaults?: CreateAxiosDefaults): Api 
     signOut: (token) => sendRequest({ url: API_PATHS.signOut, token, data: {} }, isEmptySuccess),
     requestReset: (data) => sendRequest({ url: API_PATHS.requestReset, data }, isEmptySuccess),
     confirmReset: (data) => sendRequest({ url: API_PATHS.confirmReset, data }, isEmptySuccess),
+    getAccountStatus: (data) =>
+      sendRequest({ url: API_PATHS.accountStatus, data }, isAccountStatus),
+    getAccount: (token) =>
+      sendRequest({ method: 'get', url: API_PATHS.account, token }, isAccountDetails),
+    requestEmailConfirmation: (token) =>
+      sendRequest({ url: API_PATHS.requestEmailConfirmation, token, data: {} }, isEmptySuccess),
+    confirmEmail: (token, data) =>
+      sendRequest({ url: API_PATHS.confirmEmail, token, data }, isAccountDetails),
+    requestEmailChange: (token, data) =>
+      sendRequest({ url: API_PATHS.requestEmailChange, token, data }, isEmptySuccess),
+    confirmEmailChange: (token, data) =>
+      sendRequest({ url: API_PATHS.confirmEmailChange, token, data }, isAccountDetails),
     changePassword: (token, data) =>
       sendRequest({ url: API_PATHS.changePassword, token, data }, isEmptySuccess),
     deleteAccount: (token, data) =>

@@ -13,6 +13,8 @@ export const offlineApi = {
     return { token: 'test-token', user, server_time: now };
   },
   signOut: rejectAsUnreachable,
+  getAccount: rejectAsUnreachable,
+  getAccountStatus: rejectAsUnreachable,
   pushOps: rejectAsUnreachable,
   pullChanges: rejectAsUnreachable,
 };
