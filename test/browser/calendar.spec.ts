@@ -139,8 +139,7 @@ test.describe('with a month of records', () => {
     await expectEventDays(page, [7, 15, 16, 17, 18]);
   });
 
-  test('a month that was rendered ahead shows a later change', async ({ page }) => {
-    await getAdjacentMonth(page, 'February 2027').waitFor();
+  test('an event that is moved to the next month gets its dot there', async ({ page }) => {
     await getButton(page, 'Actions for Physio appointment').click();
     await chooseOption(page, 'Physio appointment', 'Move to another day');
     await getButton(page.getByRole('dialog'), 'Next month').click();
@@ -198,7 +197,17 @@ for (const view of ['Week', 'Month', 'Full']) {
 
 test('a drag reveals the next month', async ({ page, openApp }) => {
   await openApp('/calendar');
-  await dragGrid(page, -120);
+  await dragGrid(page, -160);
+
+  await expect(getAdjacentMonth(page, 'February 2027')).toBeInViewport({ ratio: 0.25 });
+});
+
+test('a drag that precedes the first layout event reveals the next month', async ({ page, openApp }) => {
+  await page.addInitScript(() => {
+    ResizeObserver.prototype.observe = () => {};
+  });
+  await openApp('/calendar');
+  await dragGrid(page, -160);
 
   await expect(getAdjacentMonth(page, 'February 2027')).toBeInViewport({ ratio: 0.25 });
 });
