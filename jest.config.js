@@ -28,17 +28,24 @@ const NATIVE_PACKAGES = [
 const BABEL_PACKAGES = ['react-native', '@react-native[\\w-]*', '@?expo(?!-router)[\\w-]*'];
 const SWC_PATH = `^(?!.*/node_modules/(${BABEL_PACKAGES.join('|')})/).*`;
 
+/** Babel transforms the app's source with React Compiler, as it does for a release. */
+const APP_SOURCE_PATH = '^(?!.*/node_modules/).*/src/.*\\.tsx?$';
+
 /** `*.test.tsx` files run once for each phone platform. */
 function createNativeProject(platform) {
   const transform = { react: { runtime: 'automatic' } };
   const parser = { syntax: 'ecmascript', jsx: true };
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+    // The in-process server needs these to answer.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     transform: {
+      [APP_SOURCE_PATH]: ['babel-jest', { caller }],
       [`${SWC_PATH}\\.tsx?$`]: ['@swc/jest', { jsc: { transform } }],
       [`${SWC_PATH}\\.m?js$`]: ['@swc/jest', { jsc: { transform, parser } }],
     },

@@ -4,16 +4,14 @@ import { reloadAppAsync } from 'expo';
 import { router } from 'expo-router';
 import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 
-import { commitMutations } from '@/db/commitMutations';
-import { selectRows, selectUser } from '@/db/selectors/rows';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { toNotification } from '@/services/notifier/notifeeMapping';
-import { toLocalDate } from '@domain/dates/instant';
 import { putRow } from '@domain/records/mutations';
-import { TABLE_NAMES } from '@domain/records/tables';
 
+import { answerDialog, openPath, pressButton } from './support/actions';
 import { notifeeModule } from './support/notifeeModule';
-import { renderApp } from './support/renderApp';
+import { testOnIos } from './support/phone';
+import { CREDENTIALS, renderApp, renderSignedOutApp, TODAY } from './support/renderApp';
 import { buildSampleAccount } from '../../dev/sample/buildSampleAccount';
 import { buildDiaryEntry, buildTodo } from '../support/rows';
 import { listScreens } from '../support/screens';
@@ -23,39 +21,8 @@ jest.mock('@/hooks/sync/useSyncSummary', () => ({
   useSyncSummary: jest.fn(jest.requireActual('@/hooks/sync/useSyncSummary').useSyncSummary),
 }));
 
-// With a cold cache, the first tests also transform the modules that they load.
-jest.setTimeout(180_000);
-
-const testOnIos = Platform.OS === 'ios' ? test : () => {};
-
-const CREDENTIALS = { email: 'user@example.com', password: 'correct horse battery' };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function openPath(path) {
-  await act(async () => router.navigate(path));
-}
-
-async function renderAccount(mutations = [], services = {}) {
-  const { session, store } = await renderApp(services);
-  await act(() => session.signUp(CREDENTIALS));
-  await act(async () => store.dispatch(commitMutations(mutations)));
-  return store;
-}
-
-async function renderSampleAccount() {
-  const store = await renderAccount();
-  const today = toLocalDate(new Date().toISOString());
-  const rows = buildSampleAccount(selectUser(store.getState()).id, today);
-  const mutations = TABLE_NAMES.flatMap((table) => rows[table].map((row) => putRow(table, row)));
-  await act(async () => store.dispatch(commitMutations(mutations)));
-  return rows;
-}
-
 test('a new user signs up, plans a routine and checks it off', async () => {
-  const { store } = await renderApp();
+  const app = await renderSignedOutApp();
   await pressButton('Create an account');
   await userEvent.paste(screen.getByLabelText('E-mail'), CREDENTIALS.email);
   await userEvent.paste(screen.getByLabelText('Password'), CREDENTIALS.password);
@@ -71,11 +38,12 @@ test('a new user signs up, plans a routine and checks it off', async () => {
   await userEvent.press(await screen.findByRole('checkbox', { name: 'Practise knots' }));
 
   expect(screen.getByRole('checkbox', { name: 'Practise knots' })).toBeChecked();
-  await waitFor(() => expect(selectRows(store.getState(), 'routine_checks')).toHaveLength(1));
+  expect(app.listRows('routine_checks')).toHaveLength(1);
 });
 
 test('every screen renders the sample account', async () => {
-  const rows = await renderSampleAccount();
+  let rows;
+  await renderApp({ rows: (userId) => (rows = buildSampleAccount(userId, TODAY)) });
 
   for (const { path, heading } of listScreens(rows)) {
     await openPath(path);
@@ -85,7 +53,7 @@ test('every screen renders the sample account', async () => {
 });
 
 test('the calendar offers only the current month to a screen reader', async () => {
-  await renderAccount();
+  await renderApp();
   await openPath('/calendar?date=2026-03-15');
   await pressButton('Next month');
 
@@ -96,9 +64,8 @@ test('the calendar offers only the current month to a screen reader', async () =
 
 test('Settings points to the system settings after a denial', async () => {
   notifeeModule.promptResult = 'denied';
-  await renderAccount([
-    putRow('todos', buildTodo({ due_date: '2099-01-01', due_time: '09:00', remind_min: 0 })),
-  ]);
+  const app = await renderApp();
+ await app.commit([putRow('todos', buildTodo({ due_date: '2099-01-01', due_time: '09:00', remind_min: 0 }))]);
   await openPath('/settings');
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
@@ -106,9 +73,9 @@ test('Settings points to the system settings after a denial', async () => {
 
 test('a tapped reminder opens Today without fixing its date', async () => {
   const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
-  const target = { kind: 'review', id: 'user', date: toLocalDate(new Date().toISOString()) };
+  const target = { kind: 'review', id: 'user', date: TODAY };
   const notification = toNotification({ id: 'review', title: 'Review', body: '', target });
-  await renderAccount();
+  await renderApp();
   await openPath('/?date=2026-03-02');
   const [handleEvent] = onBackgroundEvent.mock.lastCall;
   await act(() => handleEvent({ type: EventType.PRESS, detail: { notification } }));
@@ -117,26 +84,26 @@ test('a tapped reminder opens Today without fixing its date', async () => {
 });
 
 test('a change of time zone reloads the app', async () => {
-  await renderAccount([], { timeZoneMonitor: { hasChanged: () => true } });
+  await renderApp({ services: { timeZoneMonitor: { hasChanged: () => true } } });
 
   await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
 });
 
 describe('overlays', () => {
   test('the quick add sheet saves a to-do', async () => {
-    const store = await renderAccount();
+    const app = await renderApp();
     await pressButton('Add to-do');
     fireEvent.changeText(await screen.findByLabelText('New to-do'), 'Call Sam 3pm');
     await pressButton('Save to-do');
 
-    expect(selectRows(store.getState(), 'todos')).toMatchObject([
+    expect(app.listRows('todos')).toMatchObject([
       { title: 'Call Sam', due_time: '15:00' },
     ]);
   });
 
   test('the system time picker sets a time', async () => {
     const timestamp = Date.parse('2024-01-10T16:45');
-    await renderAccount();
+    await renderApp();
     await openPath('/todos/new');
     await pressButton('Time: No time');
     if (Platform.OS === 'android') {
@@ -156,7 +123,7 @@ describe('overlays', () => {
 
   testOnIos('a select field offers its options to VoiceOver', async () => {
     AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
-    await renderAccount();
+    await renderApp();
     await openPath('/todos/new');
     await pressButton('Goal: No goal');
 
@@ -164,12 +131,8 @@ describe('overlays', () => {
   });
 
   test('a dialog waits for the sheet that requested it to close', async () => {
-    const store = await renderAccount();
-    const userId = selectUser(store.getState()).id;
-    const mutations = ['2026-03-02', '2026-03-03'].map((date) =>
-      putRow('diary_entries', buildDiaryEntry(userId, { date, body: 'A calm day' })),
-    );
-    await act(async () => store.dispatch(commitMutations(mutations)));
+    const dates = ['2026-03-02', '2026-03-03'];
+    await renderApp({ rows: (userId) => ({ diary_entries: dates.map((date) => buildDiaryEntry(userId, { date, body: 'A calm day' })) }) });
     await openPath('/diary/2026-03-02');
     await pressButton('More actions');
     await pressButton('Move to another day');
@@ -182,17 +145,17 @@ describe('overlays', () => {
 
 describe('editors', () => {
   test('going back asks before it discards changes', async () => {
-    await renderAccount();
+    await renderApp();
     await openPath('/todos/new');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Call Sam');
     await act(async () => router.back());
-    await userEvent.press(await screen.findByText('Discard'));
+    await answerDialog('Discard');
 
     expect(await screen.findByText(/^Good /)).toBeOnTheScreen();
   });
 
   test('a validation error is announced', async () => {
-    await renderAccount();
+    await renderApp();
     await openPath('/todos/new');
     await pressButton('Save to-do');
 
@@ -214,7 +177,7 @@ describe('a screen that always crashes', () => {
     useSyncSummary.mockImplementation(() => {
       throw error;
     });
-    await renderAccount([], { crashReporter });
+    await renderApp({ services: { crashReporter } });
   });
 
   afterEach(() => useSyncSummary.mockImplementation(workingHook));

@@ -3,15 +3,25 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NativeModules, Platform } from 'react-native';
 
 import { notifeeModule } from './notifeeModule';
+import { resetPlatformModules } from './platformModules';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-// Expo Router installs Reanimated's mock, which lacks parts that the bottom sheet uses.
+// Expo Router installs Reanimated's mock, which lacks parts and resets shared values on each render.
 jest.mock('react-native-reanimated/mock', () => {
   const mock = jest.requireActual('react-native-reanimated/mock');
-  return { ...mock, makeMutable: mock.useSharedValue, useReducedMotion: () => false };
+  const { useState } = require('react');
+  const makeMutable = mock.useSharedValue;
+  return {
+    ...mock,
+    makeMutable,
+    useSharedValue: (value) => useState(() => makeMutable(value))[0],
+    useReducedMotion: () => false,
+    clamp: (value, min, max) => Math.min(Math.max(value, min), max),
+  };
 });
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -20,8 +30,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+  require('./platformModules').netInfoModule);
+jest.mock('expo-secure-store', () => require('./platformModules').secureStoreModule);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: require('./platformModules').appStateModule }));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({ default: require('./Modal').Modal }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: require('node:crypto').randomBytes,
@@ -39,6 +51,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true, timeZone: 'UTC' }],
 }));
 
+// With a cold cache, a file's first test also transforms the modules that it loads.
+jest.setTimeout(300_000);
+
 // Expo Router reads this constant, which only Expo's Babel preset inlines.
 process.env.EXPO_OS = Platform.OS;
 
@@ -52,7 +67,9 @@ const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
 
 let consoleMessages;
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  resetPlatformModules();
   notifeeModule.reset();
   consoleMessages = [];
   for (const level of ['error', 'warn']) {
