@@ -1,6 +1,6 @@
 import { getExpectation, getPeriodTarget } from './expectation';
 import { getFrequencyOn, getPeriod, getPeriodUnit, type PeriodUnit } from './frequency';
-import { isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
+import { isCheckedOn, listBreaksOn, listCheckDates, type RoutineLog } from './routineLog';
 import {
   getWeekRange,
   isInRange,
@@ -82,6 +82,18 @@ export function getDayCompletion(
     doneCount: counted.filter((log) => isCheckedOn(log, date)).length,
     totalCount: counted.length,
   };
+}
+
+/** Whether `date` as a whole is marked as a break: breaks cover every routine that applies. */
+export function isWholeDayBreak(logs: readonly RoutineLog[], date: LocalDate): boolean {
+  const expectations = logs
+    .filter((log) => !isCheckedOn(log, date) || listBreaksOn(log, date).length === 0)
+    .map((log) => getExpectation(log, date));
+  return (
+    expectations.includes('break') &&
+    !expectations.includes('check') &&
+    !expectations.includes('quota')
+  );
 }
 
 /** "2/3 this week", or "2/3 that week" if `today` is in another period than `date`. */

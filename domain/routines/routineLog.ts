@@ -1,4 +1,4 @@
-import { listBreakRanges } from './breakRanges';
+import { getBreakRange, listBreakRanges } from './breakRanges';
 import { getActiveRange } from './routineState';
 import { getEarliestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
@@ -63,6 +63,11 @@ function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): num
 export function isBreakDay({ breakRanges }: RoutineLog, date: LocalDate): boolean {
   const range = breakRanges[findPartitionPoint(breakRanges, ({ end }) => end < date)];
   return range !== undefined && range.start <= date;
+}
+
+/** The breaks whose dates include `date`, whether or not it is checked. */
+export function listBreaksOn({ breaks }: RoutineLog, date: LocalDate): Break[] {
+  return breaks.filter((row) => isInRange(date, getBreakRange(row)));
 }
 
 export function isCheckedOn({ checkDates }: RoutineLog, date: LocalDate): boolean {

@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { formatLocaleAmount, formatLocaleAmountOfTarget } from '@domain/amounts/amounts';
 import {
   addDays,
   getYear,
@@ -23,7 +24,7 @@ const RELATIVE_DAY_NAMES = new Map([
   [1, 'Tomorrow'],
 ]);
 
-const locale = getLocales()[0].languageTag;
+export const locale = getLocales()[0].languageTag;
 const hourCycle = getHourCycle();
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 const numberFormatter = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
@@ -138,4 +139,14 @@ export function formatDuration(totalMinutes: number): string {
 /** "10,000" */
 export function formatNumber(value: number): string {
   return numberFormatter.format(value);
+}
+
+/** "2,140 pages" or "£2,350" */
+export function formatAmount(amount: number, unit: string | null = null): string {
+  return formatLocaleAmount(amount, unit, locale);
+}
+
+/** "5 of 8 glasses" or "£2,350 of £5,000" */
+export function formatAmountOfTarget(amount: number, target: number, unit: string | null): string {
+  return formatLocaleAmountOfTarget(amount, target, unit, locale);
 }

@@ -6,7 +6,7 @@ import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { Break, Goal, Routine } from '@domain/records/types';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
-import { getDayCompletion, type DayCompletion } from '@domain/routines/dueRule';
+import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
 import type { RoutineEntry } from '@domain/routines/routineFilter';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import { getActiveRange } from '@domain/routines/routineState';
@@ -167,6 +167,12 @@ export function selectDayCompletion(
     selectWeekStart(state),
   );
   return internCompletion(doneCount, totalCount);
+}
+
+const isMemoizedWholeDayBreak = weakMapMemoize(isWholeDayBreak);
+
+export function selectIsWholeDayBreak(state: RootState, date: LocalDate): boolean {
+  return isMemoizedWholeDayBreak(selectMonthLogs(state, date), date);
 }
 
 const getMemoizedGroups = weakMapMemoize(groupDayRoutines);

@@ -1,0 +1,95 @@
+import { sumBy } from '../collections';
+import { toHalfWidth } from '../text/text';
+
+const HUNDREDTHS_PER_UNIT = 100;
+
+/** "£", "€" or "R$". */
+const CURRENCY_SIGN_PATTERN = /^[A-Z]{0,2}\p{Sc}$/u;
+
+/** The zeros of the Arabic-Indic, Persian, Devanagari and Bengali digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+
+/** A grouped integer, such as "12,500" or "1,25,000", and an optional fraction. By decimal sign. */
+const GROUPED_NUMBER_PATTERNS = {
+  '.': /^(-?[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.(\d*))?$/,
+  ',': /^(-?[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d*))?$/,
+};
+
+const UNGROUPED_NUMBER_PATTERN = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
+
+const formatters = new Map<string, Intl.NumberFormat>();
+
+function formatInLocale(value: number, locale: string, options: Intl.NumberFormatOptions): string {
+  const key = JSON.stringify([locale, options]);
+  const formatter = formatters.get(key) ?? new Intl.NumberFormat(locale, options);
+  formatters.set(key, formatter);
+  return formatter.format(value);
+}
+
+/** Exact, because it adds whole hundredths. Negate an amount to subtract it. */
+export function sumAmounts(amounts: readonly number[]): number {
+  return sumBy(amounts, (amount) => Math.round(amount * HUNDREDTHS_PER_UNIT)) / HUNDREDTHS_PER_UNIT;
+}
+
+function toAsciiDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+  return zero === undefined ? character : String(codePoint - zero);
+}
+
+function normalizeNumberText(text: string): string {
+  return toHalfWidth(text)
+    .trim()
+    .replace(/\D/g, toAsciiDigit)
+    .replace(/[\s’٬]/g, ' ')
+    .replace('٫', '.')
+    .replace(/^[-−–] ?/, '-')
+    .replace(/^\+ ?/, '');
+}
+
+/**
+ * Null for a blank `text`, and NaN if it is not a number. The locale's group separator is read as a
+ * decimal sign where it cannot be grouping, because some keyboards offer only one of the two.
+ */
+export function parseAmount(text: string, locale: string): number | null {
+  const normalized = normalizeNumberText(text);
+  if (normalized === '') return null;
+
+  const decimalSign = formatInLocale(0.5, locale, {}).includes(',') ? ',' : '.';
+  const [, integer, fraction = ''] = GROUPED_NUMBER_PATTERNS[decimalSign].exec(normalized) ?? [];
+  if (integer !== undefined) return Number(`${integer.replace(/[^-\d]/g, '')}.${fraction}`);
+  return UNGROUPED_NUMBER_PATTERN.test(normalized) ? Number(normalized.replace(',', '.')) : NaN;
+}
+
+/** The text of an input that holds `amount`: "2140.5". */
+export function formatAmountInput(amount: number, locale: string): string {
+  return formatInLocale(amount, locale, { useGrouping: false, maximumFractionDigits: 2 });
+}
+
+/** "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. */
+export function formatLocaleAmount(amount: number, unit: string | null, locale: string): string {
+  if (unit && CURRENCY_SIGN_PATTERN.test(unit)) {
+    const digitCount = Number.isInteger(amount) ? 0 : 2;
+    // A sign does not identify one currency, so it is substituted into the locale's euro format.
+    return formatInLocale(amount, locale, {
+      style: 'currency',
+      currency: 'EUR',
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }).replace(/€|EUR/, () => unit);
+  }
+  const number = formatInLocale(amount, locale, { maximumFractionDigits: 2 });
+  return unit ? `${number} ${unit}` : number;
+}
+
+/** "5 of 8 glasses" or "£2,350 of £5,000". */
+export function formatLocaleAmountOfTarget(
+  amount: number,
+  target: number,
+  unit: string | null,
+  locale: string,
+): string {
+  const leadingUnit = unit && CURRENCY_SIGN_PATTERN.test(unit) ? unit : null;
+  return `${formatLocaleAmount(amount, leadingUnit, locale)} of ${formatLocaleAmount(target, unit, locale)}`;
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { locale } from '@/shared/format';
+import { formatAmountInput, parseAmount } from '@domain/amounts/amounts';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+/** The numeric keypads of iOS have no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+type AmountFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
+  value: number | null | undefined;
+  /** Emits null for a blank, and NaN, which every amount schema rejects, for other text. */
+  onChange: (value: number | null) => void;
+  /** Offers a keyboard with a minus sign. */
+  isSigned?: boolean;
+};
+
+/** A number in the locale's notation. The text stays as it was typed, also while it is invalid. */
+export function AmountField({
+  value = null,
+  onChange,
+  isSigned = false,
+  ...fieldProps
+}: AmountFieldProps) {
+  const [typedText, setTypedText] = useState('');
+  const isValueTyped = Object.is(parseAmount(typedText, locale), value);
+  const valueText = value === null || Number.isNaN(value) ? '' : formatAmountInput(value, locale);
+
+  function handleChange(text: string) {
+    setTypedText(text);
+    onChange(parseAmount(text, locale));
+  }
+
+  return (
+    <TextField
+      keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      autoCorrect={false}
+      value={isValueTyped ? typedText : valueText}
+      onChange={handleChange}
+      {...fieldProps}
+    />
+  );
+}
