@@ -136,9 +136,11 @@ export class PersistentStore {
     }
 
     this.writingState = state;
-    // Only a compaction removes the previous account's rows from storage.
-    const isSameAccount = state.sync.account?.userId === this.savedState.sync.account?.userId;
-    const outcome = isSameAccount
+    // Only a compaction removes the data of a previous or inactive account from storage.
+    const hasSameAccounts =
+      state.sync.account?.userId === this.savedState.sync.account?.userId &&
+      state.sync.inactiveAccounts.length === this.savedState.sync.inactiveAccounts.length;
+    const outcome = hasSameAccounts
       ? await this.bucketStore.appendChanges(buckets)
       : 'compactionRequired';
     if (outcome === 'compactionRequired') {
