@@ -107,7 +107,7 @@ const tokenizeNamedDates = createChronoTokenizer({
     const hasYear = /20\d\d/.test(match);
     return { ...getDayParts(start, hasYear), ...(end && { until: getDayParts(end, hasYear) }) };
   },
-  isAmbiguous: (match) => /^\d+ may$|^\D+\d\d?$/.test(match),
+  isAmbiguous: (match) => /^\d+ ma[ry]$|^\D+\d\d?$/.test(match),
 });
 
 const tokenizeCasualDays = createChronoTokenizer({

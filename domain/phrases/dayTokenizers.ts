@@ -2,6 +2,7 @@ import { CHRONO_DAY_TOKENIZERS } from './chronoTokenizers';
 import {
   AFTER_TOKEN,
   BEFORE_TOKEN,
+  createAmbiguousTokenizer,
   createTokenizer,
   TOKEN_MASK,
   type DayParts,
@@ -82,58 +83,53 @@ function parseWeekend(text: string, { today }: ScheduleContext): DayParts {
   return { period: { start, end, defaultDate: getLatestDate(start, today) } };
 }
 
-/** Days that chrono does not know, or reads without regard to the week start. */
-const RELATIVE_DAY_TOKENIZERS = [
-  createTokenizer(
-    `(?:end|last day) of (?:(?:the |this |next )?(?:week|month|year)|${MONTH})|(?:month|year)[-\\s]end`,
-    (match, context) => ({ date: parsePeriodEnd(match.replace('last day', ''), context) }),
-    { isAmbiguous: true },
-  ),
-  createTokenizer(
-    `(?:start|beginning|first(?: day)?) of (?:${RELATIVE_PERIOD}|${MONTH})`,
-    (match, context) => {
-      const { start } = parsePeriodRange(match.replace('day', ''), context);
-      return match.includes('next')
-        ? { date: start }
-        : { month: getMonthOfYear(start), dayOfMonth: 1 };
-    },
-    { isAmbiguous: true },
-  ),
-  createTokenizer(`this (?:week|month)|${RELATIVE_PERIOD}`, parsePeriod),
-  createTokenizer('(?:this|next|(?:at|on|over) the) weekend', parseWeekend),
-  createTokenizer(
-    `(?:with)?in ${CALENDAR_OFFSET}(?:'?s? time)?|${CALENDAR_OFFSET} from now`,
-    (match) => ({ offset: parseCalendarOffset(match) }),
-  ),
-  createTokenizer('tomorow|tommorr?ow|tomoz', (_match, { today }) => ({
-    date: addDays(today, 1),
-  })),
-];
+function parsePeriodStart(text: string, context: ScheduleContext): DayParts {
+  const { start } = parsePeriodRange(text, context);
+  return text.includes('next') ? { date: start } : { month: getMonthOfYear(start), dayOfMonth: 1 };
+}
 
-/** Words that have a meaning only beside a date or a preposition. */
-const DEPENDENT_DAY_TOKENIZERS = [
-  createTokenizer(
-    `(?:(?:${CALENDAR_OFFSET}|(?:the )?(?:day|week)) (?:after|before)|${CALENDAR_OFFSET} from|` +
-      `(?:${NUMBER}|a) (?:week|fortnight)s?(?: on)?)${BEFORE_TOKEN}`,
-    (match) => ({ offset: parseCalendarOffset(match, match.endsWith('before') ? -1 : 1) }),
-  ),
-  createTokenizer(`${AFTER_TOKEN}week`, (match) => ({ offset: parseCalendarOffset(match) }), {
-    isAmbiguous: true,
-  }),
-  createTokenizer(
-    `(?:(?<=\\b(?:the|on|by|due|until|from) )|${AFTER_TOKEN})${ORDINAL_DAY}(?: of the month)?|` +
-      `${ORDINAL_DAY}(?= of ${TOKEN_MASK})`,
-    (match) => ({ dayOfMonth: parseNumber(match) }),
-    { isAmbiguous: true },
-  ),
-  createTokenizer(`(?<=\\b(?:in|during|from|starting) )${MONTH}`, parsePeriod, {
-    isAmbiguous: true,
-  }),
-];
+function parseOffset(text: string): DayParts {
+  return { offset: parseCalendarOffset(text, text.endsWith('before') ? -1 : 1) };
+}
+
+function getPeriodName(text: string): string {
+  return text.replace(/.* of /, '');
+}
 
 export const DAY_TOKENIZERS: readonly Tokenizer[] = [
-  ...RELATIVE_DAY_TOKENIZERS,
+  // chrono does not know these, or reads them without regard to the week start.
+  createAmbiguousTokenizer(
+    [`(?:end|last day) of (?:(?:the |this |next )?(?:week|month|year)|${MONTH})`, '(?:month|year)[-\\s]end'],
+    (match, context) => ({ date: parsePeriodEnd(getPeriodName(match), context) }),
+  ),
+  createAmbiguousTokenizer(
+    [`(?:start|beginning|first(?: day)?) of (?:${RELATIVE_PERIOD}|${MONTH})`],
+    (match, context) => parsePeriodStart(getPeriodName(match), context),
+  ),
+  createTokenizer(['this (?:week|month)', RELATIVE_PERIOD], parsePeriod),
+  createTokenizer(['(?:this|next|(?:at|on|over) the) weekend'], parseWeekend),
+  createTokenizer([`(?:with)?in ${CALENDAR_OFFSET}(?:'?s? time)?`, `${CALENDAR_OFFSET} from now`], parseOffset),
+  createTokenizer(['tomorow', 'tommorr?ow'], (_match, { today }) => ({ date: addDays(today, 1) })),
+
   ...CHRONO_DAY_TOKENIZERS,
-  createTokenizer(WEEKDAY, (match) => ({ weekday: parseWeekday(match) }), { isAmbiguous: true }),
-  ...DEPENDENT_DAY_TOKENIZERS,
+  createAmbiguousTokenizer([WEEKDAY], (match) => ({ weekday: parseWeekday(match) })),
+
+  // These have a meaning only beside a date or a preposition.
+  createTokenizer(
+    [
+      `(?:${CALENDAR_OFFSET}|(?:the )?(?:day|week)) (?:after|before)${BEFORE_TOKEN}`,
+      `${CALENDAR_OFFSET} from${BEFORE_TOKEN}`,
+      `(?:${NUMBER}|a) (?:week|fortnight)s?(?: on)?${BEFORE_TOKEN}`,
+    ],
+    parseOffset,
+  ),
+  createAmbiguousTokenizer([`${AFTER_TOKEN}week`], parseOffset),
+  createAmbiguousTokenizer(
+    [
+      `(?:(?<=\\b(?:the|on|by|due|until|from) )|${AFTER_TOKEN})${ORDINAL_DAY}(?: of the month)?`,
+      `${ORDINAL_DAY}(?= of ${TOKEN_MASK})`,
+    ],
+    (match) => ({ dayOfMonth: parseNumber(match) }),
+  ),
+  createAmbiguousTokenizer([`(?<=\\b(?:in|during|from|starting) )${MONTH}`], parsePeriod),
 ];

@@ -128,6 +128,7 @@ describe('on Thursday 7 January at 10:20', () => {
     ['a week from today', '2027-01-14'],
     ['a week on Friday', '2027-01-15'],
     ['2 days before 20 March', '2027-03-18'],
+    ['by end of today', '2027-01-07'],
     ['end of week', '2027-01-08'],
     ['by the end of next week', '2027-01-15'],
     ['in a fortnight', '2027-01-21'],
@@ -155,6 +156,9 @@ describe('on Thursday 7 January at 10:20', () => {
     ['3 p.m.', '2027-01-07', '15:00'],
     ['at 8.30', '2027-01-08', '08:30'],
     ['at half past 3', '2027-01-07', '15:30'],
+    ['tomorrow around 11ish', '2027-01-08', '11:00'],
+    ['tomorrow 14.30', '2027-01-08', '14:30'],
+    ['by 5 tomorrow', '2027-01-08', '17:00'],
     ['at midnight', '2027-01-08', '00:00'],
     ['by midnight Friday', '2027-01-08', '23:59'],
     ['Thursday 9am', '2027-01-14', '09:00'],
@@ -171,6 +175,8 @@ describe('on Thursday 7 January at 10:20', () => {
     ['from 2pm to 4pm', '14:00', 120],
     ['22 Jan 10-11am', '10:00', 60],
     ['10am until noon', '10:00', 120],
+    ['tomorrow between 9 and 10', '09:00', 60],
+    ['9-11 tomorrow', '09:00', 120],
     ['at 10 for 90 min', '10:00', 90],
     ['at 3pm for an hour and a half', '15:00', 90],
     ['tomorrow for 45 minutes', null, 45],
@@ -189,6 +195,8 @@ describe('on Thursday 7 January at 10:20', () => {
     ['every five days', '2027-01-07', null, 'DAILY;INTERVAL=5'],
     ['quarterly', '2027-01-07', null, 'MONTHLY;INTERVAL=3'],
     ['on the 1st of every month', '2027-02-01', null, 'MONTHLY;BYMONTHDAY=1'],
+    ['first Thursday of the month', '2027-01-07', null, 'MONTHLY;BYDAY=1TH'],
+    ['Mon, Wed, Fri every week', '2027-01-08', null, 'WEEKLY;BYDAY=MO,WE,FR'],
     ['every 1st and 15th', '2027-01-15', null, 'MONTHLY;BYMONTHDAY=1,15'],
     ['every day except Sunday', '2027-01-07', null, 'WEEKLY;BYDAY=MO,TU,WE,TH,FR,SA'],
     ['every weekday at 9 except Friday', '2027-01-11', '09:00', 'WEEKLY;BYDAY=MO,TU,WE,TH'],
@@ -212,6 +220,9 @@ describe('on Thursday 7 January at 10:20', () => {
     'tomorrow at 3 or 4',
     'yesterday at 3pm',
     '5pm EST',
+    '10 min before 3pm',
+    'Friday after next',
+    'every morning and evening',
     'every 3 workdays',
     'every 3 workdays at 9am',
     'twice daily at 9am',
@@ -281,6 +292,8 @@ describe('ordinary words', () => {
     'Set alarm for 7am',
     'Count working days',
     'Print in 3D',
+    'Watch High Noon',
+    'Good Friday service at 10am',
     'Read “Tomorrow”',
     'Open https://example.com/today',
     'Call Sam 31 February',
@@ -291,6 +304,9 @@ describe('ordinary words', () => {
   test.each([
     ['Buy sun cream tomorrow', 'Buy sun cream'],
     ['Get some sun tomorrow', 'Get some sun'],
+    ['Do questions 1-5 tomorrow', 'Do questions 1-5'],
+    ['Pay 12.50 tomorrow', 'Pay 12.50'],
+    ['Pay Sam 12.50 tomorrow', 'Pay Sam 12.50'],
     ['Log on tomorrow', 'Log on'],
     ['Type up notes from Monday tomorrow', 'Type up notes from Monday'],
     ['Cut recipe by 1/2 tomorrow', 'Cut recipe by 1/2'],
@@ -303,6 +319,10 @@ describe('ordinary words', () => {
   ])('"%s" loses only its date', (text, expectedTitle) => {
     expect(parseText(text)).toMatchObject({ title: expectedTitle, due_date: '2027-02-04' });
   });
+});
+
+test('a long list of short weekday names is parsed without exponential backtracking', () => {
+  expect(parseText(`Gym ${'tues-thurs '.repeat(40)}`)).toBeNull();
 });
 
 test('any combination of phrase words gives a valid schedule or none', () => {

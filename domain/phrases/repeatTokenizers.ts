@@ -1,4 +1,4 @@
-import { createTokenizer, type ScheduleParts, type Tokenizer } from './tokens';
+import { createAmbiguousTokenizer, createTokenizer, type ScheduleParts, type Tokenizer } from './tokens';
 import {
   CALENDAR_UNIT,
   DAY_PART,
@@ -42,8 +42,10 @@ const ADVERB =
   '(?:everyday|daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|quarterly|yearly|annually)';
 
 const WORKDAY = '(?:week ?day|weeknight|work ?day|working day|business day)';
-const WEEKDAY_RANGE = `${WEEKDAY}s?(?: (?:to|through|thru) | ?[-–] ?)${WEEKDAY}`;
-const WEEKDAY_ITEM = `(?:${WEEKDAY_RANGE}|${WEEKDAY}|${WORKDAY}|weekend)s?\\b`;
+/** Only a full name is plural: with two ways to match "tues", a list would backtrack exponentially. */
+const WEEKDAY_NAME = `(?:${FULL_WEEKDAY}s|${WEEKDAY})`;
+const RANGE_END = `(?: (?:to|through|thru) | ?[-–] ?)${WEEKDAY_NAME}`;
+const WEEKDAY_ITEM = `(?:${WEEKDAY_NAME}(?:${RANGE_END})?|(?:${WORKDAY}|weekend)s?)\\b`;
 const WEEKDAYS = buildListSource(WEEKDAY_ITEM);
 const EXCEPT = '(?:except(?: for)?|but(?: not)?|apart from|excluding|other than)';
 
@@ -59,7 +61,7 @@ function listMatches(text: string, source: string): string[] {
 
 function expandWeekdayItem(item: string): readonly Weekday[] {
   if (item.startsWith('weekend')) return WEEKEND_WEEKDAYS;
-  const [first, last = first] = listMatches(item, `${WEEKDAY}s?`).map(parseWeekday);
+  const [first, last = first] = listMatches(item, WEEKDAY_NAME).map(parseWeekday);
   if (first === undefined || last === undefined) return WORKING_WEEKDAYS;
   const length = ((last - first + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1;
   return Array.from({ length }, (_, index) => (first + index) % DAYS_PER_WEEK);
@@ -135,34 +137,35 @@ export const REPEAT_TOKENIZERS: readonly Tokenizer[] = [
       `${EVERY} (?:${INTERVAL} ?|few |half )?(?:hour|hr|minute|min)s?`,
       `${EVERY} (?:few|0|\\d+ ?(?:[-–.]|or|to) ?\\d+|[a-z]+(?:teen|ty)) ${UNIT}s?`,
       `${EVERY} (?:spring|summer|autumn|fall|winter|${MONTH}(?! \\d))`,
-    ].join('|'),
+    ],
     () => ({ isUnsupported: true }),
   ),
-  createTokenizer(`${EXCEPT} (?:on |at )?${WEEKDAYS}`, (match) => ({
+  createTokenizer([`${EXCEPT} (?:on |at )?${WEEKDAYS}`], (match) => ({
     excludedWeekdays: parseWeekdays(match),
   })),
   // "Every 21 March" leaves its date to chrono.
-  createTokenizer(`${EVERY}(?= ${DAY_OF_YEAR})`, (match) => parseRepeat(`${match} year`)),
+  createTokenizer([`${EVERY}(?= ${DAY_OF_YEAR})`], (match) => parseRepeat(`${match} year`)),
   createTokenizer(
     [
       `${EVERY} ${MONTH_DAYS} (?:of|in) (?:the|${EVERY}) month`,
       `${MONTH_DAYS} (?:of|in) ${CYCLE}`,
       `(?<=\\bon )(?<!start\\w* on )${DAYS} ${CYCLE}`,
+      `${WEEKDAY}[,/\\s]+(?:and )?${WEEKDAYS} ${EVERY} (?:${INTERVAL} )?weeks?`,
       `(?:once )?${CYCLE}(?:,? (?:on |every )?${DAYS})?`,
       `${ADVERB},? (?:on|every) ${DAYS}`,
       `(?:${EVERY}(?: ${INTERVAL})?|alternate) ${WEEKDAYS}`,
       `${EVERY} ${POSITION_LIST} (?:${WEEKDAY}|${WORKDAY}|day)`,
-    ].join('|'),
+    ],
     parseRepeat,
   ),
-  createTokenizer(
+  createAmbiguousTokenizer(
     [
       `${EVERY} ${buildListSource(ORDINAL_DAY)}`,
+      `${POSITION_LIST} ${WEEKDAY} of the month`,
       `${ADVERB}(?:,? ${WEEKDAYS})?`,
       `${WEEKDAYS} ${DAY_PART}s`,
       `${WEEKDAYS}(?<=(?:${FULL_WEEKDAY}|week(?:day|night|end)|on ${WORKDAY})s)`,
-    ].join('|'),
+    ],
     parseRepeat,
-    { isAmbiguous: true },
   ),
 ];

@@ -2,6 +2,7 @@ import { tokenizeClockTimes } from './chronoTokenizers';
 import {
   AFTER_TOKEN,
   BEFORE_TOKEN,
+  createAmbiguousTokenizer,
   createTokenizer,
   TOKEN_MASK,
   type ClockTime,
@@ -28,7 +29,14 @@ const SPOKEN_MINUTES: Record<string, number> = {
   half: 30,
 };
 
+const DAY_PART_ALIASES: Record<string, string> = { am: 'morning', pm: 'afternoon', eve: 'evening' };
+
+const BEFORE_DATE = `(?= (?:on )?${TOKEN_MASK})`;
 const HOUR = `(?:1[0-2]|[1-9]|${NUMBER_WORD})`;
+const CLOCK_HOUR = '(?:2[0-3]|[01]?\\d)';
+const DOTTED_TIME = `${CLOCK_HOUR}\\.[0-5][05]`;
+const BARE_TIME = `(?:${DOTTED_TIME}|${CLOCK_HOUR}|${NUMBER_WORD})`;
+const BARE_RANGE = `${BARE_TIME} ?(?:[-–]|to|till?|until) ?${BARE_TIME}`;
 const HOURS = `(?:\\d\\d?(?:\\.\\d+)? ?|(?:${NUMBER}|an)(?: and a half)? )(?:hours?|hrs?|h)`;
 const MINUTES = `${NUMBER} ?(?:minutes?|mins?)`;
 const DURATION = `half an hour|${HOURS}(?: and a half|(?: and)? ?${MINUTES}| ?\\d\\dm|\\d\\d)?|${MINUTES}`;
@@ -45,86 +53,101 @@ function parseDuration(text: string): ScheduleParts {
 
 /** Parses "seven", "8.30", "half past 3" or "quarter to five pm". */
 function parseSpokenTime(text: string): ClockTime {
-  const words = text.replace(/^a | ?(?:[ap]m|o'?clock)$/g, '').split(' ');
+  const words = text.replace(/^a | ?(?:[ap]m|o'?clock|-?ish)$/g, '').split(' ');
   const [hourText = '', minuteText = '0'] = words.at(-1)?.split('.') ?? [];
   const minutes = words.length > 1 ? (SPOKEN_MINUTES[words[0] ?? ''] ?? 0) : Number(minuteText);
   const hourStart = parseNumber(hourText) * MINUTES_PER_HOUR;
   const minuteOffset = words.includes('to') ? -minutes : minutes;
-  if (!/[ap]m$/.test(text)) return { minuteOfDay: hourStart + minuteOffset, isTwelveHour: true };
+  const isTwelveHour = hourStart <= NOON && !hourText.startsWith('0');
+  if (!/[ap]m$/.test(text)) return { minuteOfDay: hourStart + minuteOffset, isTwelveHour };
 
   const minuteOfDay = (hourStart % NOON) + (text.endsWith('pm') ? NOON : 0) + minuteOffset;
   return { minuteOfDay: (minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY, isTwelveHour: false };
 }
 
 function parseHourRange(text: string): ScheduleParts {
-  const [time, endTime] = text.split(/ ?(?:[-–]|to) ?/).map(parseSpokenTime);
+  const [time, endTime] = text.match(new RegExp(BARE_TIME, 'g'))?.map(parseSpokenTime) ?? [];
   return { time, endTime };
+}
+
+function parseDayPart(text: string): ScheduleParts {
+  const word = text.replace(/.* |s$/g, '');
+  return { dayPart: DAY_PART_ALIASES[word] ?? word };
+}
+
+function parseNamedTime(text: string): ScheduleParts {
+  const minuteOfDay = text.endsWith('midnight') ? MINUTES_PER_DAY : NOON;
+  return { time: { minuteOfDay, isTwelveHour: false } };
 }
 
 /** These run before any date is read, because chrono takes "for 90 min" to be a point in time. */
 export const LENGTH_TOKENIZERS: readonly Tokenizer[] = [
-  createTokenizer(`for (?:about )?(?:${DURATION})`, parseDuration, { isAmbiguous: true }),
-  createTokenizer(
-    `for (?:(?:the next )?${CALENDAR_OFFSET}|the next (?:week|fortnight|month|year))`,
+  createAmbiguousTokenizer([`for (?:about )?(?:${DURATION})`], parseDuration),
+  createAmbiguousTokenizer(
+    [`for (?:the next )?${CALENDAR_OFFSET}`, 'for the next (?:week|fortnight|month|year)'],
     (match) => ({ length: parseCalendarOffset(match) }),
-    { isAmbiguous: true },
   ),
 ];
 
 /** These run after the dates are read, because many times are recognizable only beside one. */
 export const TIME_TOKENIZERS: readonly Tokenizer[] = [
-  createTokenizer(`tonight|this ${DAY_PART}`, (match, { today }) => ({
+  createTokenizer(['tonight', `this ${DAY_PART}`], (match, { today }) => ({
     date: today,
-    dayPart: match.replace('this ', ''),
+    ...parseDayPart(match),
   })),
-  createTokenizer(
-    `(?:(?:first thing )?in the |at |${AFTER_TOKEN})${DAY_PART}s?`,
-    (match) => ({ dayPart: match.replace(/.* |s$/g, '') }),
-    { isAmbiguous: true },
+  createAmbiguousTokenizer(
+    [`(?:(?:first thing )?in the|at) ${DAY_PART}s?`, `${AFTER_TOKEN}(?:(?:early |late )?${DAY_PART}s?|eve)`],
+    parseDayPart,
   ),
-  createTokenizer(
-    `(?:(?:(?:a )?quarter|five|ten|twenty) (?:past|to) |half (?:past )?)${HOUR}(?: ?[ap]m)?|` +
-      `${NUMBER_WORD} (?:[ap]m|o'?clock)|(?<=\\bat )${NUMBER_WORD}`,
+  createAmbiguousTokenizer(
+    [
+      `(?:(?:a )?quarter|five|ten|twenty|half) (?:past|to) ${HOUR}(?: ?[ap]m)?`,
+      `(?:(?<=\\bat )|${AFTER_TOKEN})half ${HOUR}`,
+      `${NUMBER_WORD} (?:[ap]m|o'?clock)`,
+      `(?<=\\bat )${NUMBER_WORD}`,
+    ],
     (match) => ({ time: parseSpokenTime(match) }),
-    { isAmbiguous: true },
   ),
-  createTokenizer(
-    '(?:12 ?)?(?:noon|midday|midnight)',
-    (match) => {
-      const minuteOfDay = match.endsWith('night') ? MINUTES_PER_DAY : NOON;
-      return { time: { minuteOfDay, isTwelveHour: false } };
-    },
-    { isAmbiguous: true },
-  ),
+  createAmbiguousTokenizer(['(?:12 ?)?(?:noon|midday|midnight)'], parseNamedTime),
   tokenizeClockTimes,
-  createTokenizer(`${AFTER_TOKEN}${HOUR} ?(?:[-–]|to) ?${HOUR}`, parseHourRange, {
-    isAmbiguous: true,
-  }),
-  createTokenizer(
-    `${AFTER_TOKEN}${HOUR}\\.[0-5][05]|(?<=@ ?|${TOKEN_MASK} (?:by|around|before|until|till) )${HOUR}`,
+  createAmbiguousTokenizer(
+    [
+      `${AFTER_TOKEN}(?:from )?${BARE_RANGE}`,
+      `${AFTER_TOKEN}between ${BARE_TIME} and ${BARE_TIME}`,
+      `${BARE_RANGE}${BEFORE_DATE}`,
+    ],
+    parseHourRange,
+  ),
+  createAmbiguousTokenizer(
+    [
+      `(?:${AFTER_TOKEN}|(?<=\\b(?:at|around) ))${BARE_TIME}-?ish`,
+      `${AFTER_TOKEN}${DOTTED_TIME}`,
+      `(?:${DOTTED_TIME}|(?<=\\b(?:by|around) )${HOUR})${BEFORE_DATE}`,
+      `(?<=@ ?|\\bat (?:about|around) )${BARE_TIME}`,
+      `(?<=${TOKEN_MASK} (?:by|around|before|after|until|till) )${BARE_TIME}`,
+    ],
     (match) => ({ time: parseSpokenTime(match) }),
-    { isAmbiguous: true },
   ),
-  createTokenizer(`${AFTER_TOKEN}(?:${DURATION}|for \\d\\dm)`, parseDuration, {
-    isAmbiguous: true,
-  }),
   createTokenizer(
-    `${AFTER_TOKEN}[ap]m`,
-    (match) => ({ dayPart: match === 'am' ? 'morning' : 'afternoon' }),
-    { isAmbiguous: true },
+    [
+      `(?:${DURATION}) (?:before|after)${BEFORE_TOKEN}`,
+      // Times are floating, so one in another zone cannot be stored.
+      `${AFTER_TOKEN}(?:utc|gmt|bst|ces?t|[ecmp][sd]t|[ep]t|eastern|pacific)`,
+    ],
+    () => ({ isUnsupported: true }),
   ),
-  createTokenizer(`${AFTER_TOKEN}(?:for )?${NUMBER} times`, (match) => ({
-    count: parseNumber(match),
-  })),
-  // Times are floating, so one in another zone cannot be stored.
-  createTokenizer(`${AFTER_TOKEN}(?:utc|gmt|bst|ces?t|[ecmp][sd]t|[ep]t|eastern|pacific)`, () => ({
-    isUnsupported: true,
-  })),
+  // "14h30" is more likely a time than a length.
+  createAmbiguousTokenizer([`${AFTER_TOKEN}(?!\\d\\dh)(?:${DURATION}|for \\d\\dm)`], parseDuration),
+  createAmbiguousTokenizer([`${AFTER_TOKEN}[ap]m`], parseDayPart),
+  createTokenizer([`${AFTER_TOKEN}(?:for )?${NUMBER} times`], (match) => ({ count: parseNumber(match) })),
   // These belong to a phrase, and add nothing to it.
-  createTokenizer(
-    `${AFTER_TOKEN}(?:sharp|at the latest|first thing|onwards?)|first thing(?: on)?${BEFORE_TOKEN}|` +
+  createAmbiguousTokenizer(
+    [
+      `${AFTER_TOKEN}(?:sharp|at the latest|first thing|onwards?)`,
+      `(?<=${TOKEN_MASK}[-\\s])ish`,
+      `(?:first thing(?: on)?|(?<=\\bby )(?:the )?end of)${BEFORE_TOKEN}`,
       '(?<=\\bby )(?:eod|(?:the )?end of (?:the )?day)',
+    ],
     () => ({}),
-    { isAmbiguous: true },
   ),
 ];

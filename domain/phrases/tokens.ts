@@ -69,20 +69,24 @@ export const TOKEN_MASK = '\uFFFC';
 export const AFTER_TOKEN = `(?<=${TOKEN_MASK},? )`;
 export const BEFORE_TOKEN = `(?= ${TOKEN_MASK})`;
 
-/** `source` matches whole words only, and a space in it stands for any whitespace. */
-export function createTokenizer(
-  source: string,
-  parseMatch: (match: string, context: ScheduleContext) => ScheduleParts,
-  { isAmbiguous = false } = {},
-): Tokenizer {
-  const pattern = new RegExp(`(?<![\\w'])(?:${source.replaceAll(' ', '(?:\\s+)')})(?![\\w'])`, 'g');
+type MatchParser = (match: string, context: ScheduleContext) => ScheduleParts;
+
+/** Each of the regular expression `sources` matches whole words. A space stands for any whitespace. */
+export function createTokenizer(sources: readonly string[], parseMatch: MatchParser): Tokenizer {
+  const source = sources.join('|').replaceAll(' ', '(?:\\s+)');
+  const pattern = new RegExp(`(?<![\\w'])(?:${source})(?![\\w'])`, 'g');
   return (text, context) =>
     Array.from(text.matchAll(pattern), ({ 0: match, index }) => ({
       start: index,
       end: index + match.length,
       parts: parseMatch(match.replace(/\s+/g, ' '), context),
-      isAmbiguous,
+      isAmbiguous: false,
     }));
+}
+
+export function createAmbiguousTokenizer(sources: readonly string[], parseMatch: MatchParser): Tokenizer {
+  const tokenize = createTokenizer(sources, parseMatch);
+  return (text, context) => tokenize(text, context).map((token) => ({ ...token, isAmbiguous: true }));
 }
 
 export function hasDay(parts: DayParts): boolean {

@@ -13,9 +13,9 @@ const REFERENCE_PREFIX = new RegExp(
 const WEEKDAY_PREFIX =
   /\b(?:black|good|cyber|easter|ash|palm|shrove|holiday|first|second|third|fourth|\d(?:st|nd|rd|th))\s+$/;
 
-/** After one of these words, digits are a label or a score: "room 3/12". */
+/** After one of these words, a number is a label or an amount: "room 3/12". */
 const NUMBER_PREFIX =
-  /(?:\b(?:chapters?|pages?|part|step|episode|room|flat|size|version|scored?|rated?|ratio)\s+|[£$€#])$/;
+  /(?:\b(?:chapters?|pages?|part|step|episode|room|flat|size|version|scored?|rated?|ratio|look at)\s+|[£$€#])$/;
 
 /** The end of the text or a clause, or a word that cannot be a noun that the phrase describes. */
 const BOUNDARY = new RegExp(
@@ -24,38 +24,51 @@ const BOUNDARY = new RegExp(
 );
 
 /** The phrase continues in words that were not read: "every day except holidays", "at 3 or 4". */
-const UNREAD_CONTINUATION = new RegExp(
-  '^,?\\s+\\(?(?:except|excluding|but not|apart from|unless|until|till|starting|ending|ago|of|and a half)\\b|' +
-    '^\\s*(?:(?:at|or|to|and|[@–-])\\s*)?\\d[\\d:.]*(?:ish|[aph]|h\\d\\d|st|nd|rd|th)?\\s*(?:$|[|,])',
-);
+const UNREAD_CONTINUATIONS = [
+  /^,?\s+\(?(?:except|excluding|but not|apart from|unless|until|till|starting|ending|ago|of)\b/,
+  /^\s+(?:after next|(?:and|or) (?:a half|morning|afternoon|evening|night|\d+ (?:day|hour|min)))/,
+  /^\s*(?:(?:at|around|by|from|or|to|and|[@–-])\s*)?\d[\d:.]*(?:[ap]|h\d*|st|nd|rd|th)?\s*(?:$|[|,])/,
+];
+
+/** A plural noun that a range of numbers counts: "questions 1-5". */
+const PLURAL_NOUN_PREFIX = /(?<!day|end|ing|noon|night|tue|thur|s)s\s+$/;
 
 const STREET_NAME =
   /^(?:\s+\S+){1,2}\s+(?:street|st|road|rd|avenue|ave|lane|drive|close|place|square|way)\b/;
 
-function isFraction(text: string): boolean {
-  return /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/.test(text);
+const PAYMENT_PREFIX = /\b(?:pay|owe|send|give|transfer|refund)\s+(?:(?!at\b)\S+\s+){0,2}$/;
+
+const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/;
+
+/** A token's own text, and the text on either side of it. */
+type Surroundings = { before: string; word: string; after: string };
+
+function isOrdinaryNumber({ before, word, after }: Surroundings): boolean {
+  if (FRACTION.test(word)) {
+    return !/(?:\bon|\bdue|\buntil|day)\s+$/.test(before) && !/^\s+(?:at\s+)?\d/.test(after);
+  }
+  const isVerse = /^\d:\d[^05]$/.test(word) && !/(?:\bat|\bby|@|day|tomorrow)\s*$/.test(before);
+  const isNumberRange = /^\d+[-–]\d+$/.test(word) && PLURAL_NOUN_PREFIX.test(before);
+  const isHouseNumber = /^\d+$/.test(word) && STREET_NAME.test(after);
+  const isAmount = /^\d+\.\d\d$/.test(word) && PAYMENT_PREFIX.test(before);
+  return isVerse || isAmount || isNumberRange || isHouseNumber || NUMBER_PREFIX.test(before);
 }
 
-/** Whether `token` is an ordinary word whatever stands beside it. `typedText` keeps its case. */
+/** Whether `token` is an ordinary word, even beside another token. `typedText` keeps its case. */
 export function isOrdinaryWord(token: Token, text: string, typedText: string): boolean {
   const before = text.slice(0, token.start);
   const word = text.slice(token.start, token.end);
   const after = text.slice(token.end);
+  const typedPrefix = typedText.slice(0, token.end);
 
-  if (after.startsWith("'")) return true;
+  const isName = /(?:SAT|[A-Z]\w+ (?:Noon|Midnight)|Day After Tomorrow)$/.test(typedPrefix);
+  if (isName || after.startsWith("'")) return true;
   if (/^(?:sun|sat|wed)$/.test(word)) {
-    const isAcronym = typedText.slice(token.start, token.end) === 'SAT';
-    return (
-      isAcronym || /\b(?:some|the|more|no|in|get|gets|winter|he|she|we|they|i)\s+$/.test(before)
-    );
+    return /\b(?:some|the|more|no|in|gets?|winter|he|she|we|they|i)\s+$/.test(before);
   }
-  if (!/^\d/.test(word)) return false;
-  if (!token.isAmbiguous) return /^\d+ - /.test(word) && NUMBER_PREFIX.test(before);
-  if (isFraction(word)) {
-    return !/(?:\bon|\bdue|\buntil|day)\s+$/.test(before) && !/^\s+(?:at\s+)?\d/.test(after);
-  }
-  const isVerse = /^\d:\d[^05]$/.test(word) && !/(?:\bat|\bby|@|day|tomorrow)\s*$/.test(before);
-  return isVerse || NUMBER_PREFIX.test(before) || (/^\d+$/.test(word) && STREET_NAME.test(after));
+  // chrono takes "room 12 - 3pm" for a range of times.
+  const isBareNumber = (token.isAmbiguous && /^(?:\d|one$)/.test(word)) || /^\d+ - /.test(word);
+  return isBareNumber && isOrdinaryNumber({ before, word, after });
 }
 
 function isReference(
@@ -114,15 +127,15 @@ export function selectSchedulePhrases(phrases: readonly Phrase[], text: string):
     isReference(phrase, text, hasRepeat) ? findTrailingPhrases(phrase, text) : phrase,
   );
   const selected = candidates.filter((phrase) => !isAttributive(phrase, text));
-  if (selected.some(({ end }) => UNREAD_CONTINUATION.test(text.slice(end)))) return [];
+  if (selected.some(({ end }) => UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(end))))) return [];
 
   // A time alone would mean today, which "Friday drinks at 6pm" contradicts.
   const isTimeOnly =
     selected.some(({ parts }) => parts.time) &&
     !selected.some(({ parts }) => hasDay(parts) || parts.rule);
-  const weekdayPhrase = candidates.find(
+  const weekdayPhrase = phrases.find(
     ({ start, end, parts }) => hasDay(parts) && /day|tomorrow/.test(text.slice(start, end)),
   );
   if (!isTimeOnly || !weekdayPhrase) return selected;
-  return weekdayPhrase.start === 0 ? [weekdayPhrase, ...selected] : [];
+  return weekdayPhrase.tokens[0]?.start === 0 ? [weekdayPhrase, ...selected] : [];
 }
