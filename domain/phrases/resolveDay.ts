@@ -1,7 +1,7 @@
 import type { DayParts } from './tokens';
 import { addOffset } from './vocabulary';
 import {
-  addMonths,
+  addDays,
   getDayOfMonth,
   getMonthOfYear,
   getWeekday,
@@ -10,7 +10,9 @@ import {
   listDates,
   type LocalDate,
 } from '../dates/localDate';
-import { MONTHS_PER_YEAR } from '../dates/units';
+
+/** Four years, which include a 29 February. */
+const MAX_SEARCH_DAYS = 4 * 366;
 
 function matchesMonthDay({ month, dayOfMonth }: DayParts, date: LocalDate): boolean {
   return (
@@ -40,8 +42,11 @@ function findCandidate(parts: DayParts, earliestDate: LocalDate): LocalDate | nu
 
   // Beside a day of the month, a weekday only confirms the date, so a wrong one selects nothing.
   const isMatch = dayOfMonth === undefined ? matchesParts : matchesMonthDay;
-  const nextYear = { start: earliestDate, end: addMonths(earliestDate, MONTHS_PER_YEAR) };
-  return listDates(nextYear).find((candidate) => isMatch(parts, candidate));
+  for (let dayCount = 0; dayCount < MAX_SEARCH_DAYS; dayCount += 1) {
+    const candidate = addDays(earliestDate, dayCount);
+    if (isMatch(parts, candidate)) return candidate;
+  }
+  return null;
 }
 
 /**

@@ -47,16 +47,53 @@ test('ordinary words stay in the title, and a blank title saves nothing', async 
   );
 });
 
-test('dismissing the date chip keeps the whole title', async ({ page, account, openApp }) => {
+test('dismissing the date chip keeps the whole title and the view’s date', async ({ page, account, openApp }) => {
   await openApp('/todos');
   await getQuickAdd(page).fill('Archive mail before 20 March');
   await page.getByRole('button', { name: 'Remove date' }).click();
   await page.keyboard.press('Enter');
 
-  await expectServerTodos(account, [{ title: 'Archive mail before 20 March', due_date: null }]);
+  await expectServerTodos(account, [{ title: 'Archive mail before 20 March', due_date: TODAY }]);
 });
 
-test('chips set the date, goal and priority', async ({ page, account, openApp }) => {
+test('tags set a new list, a goal and the priority', async ({ page, account, openApp }) => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id, title: 'Run a marathon' });
+  await account.client.pushRows({ visions: [vision], goals: [goal] });
+  await openApp('/todos');
+
+  await getQuickAdd(page).fill('Draft pitch Friday 2-4pm #work p1 @marathon');
+  await expect(getButton(page, 'Remove list: Work (new)')).toBeVisible();
+  await expect(getButton(page, 'Remove goal: Run a marathon')).toBeVisible();
+  await page.keyboard.press('Enter');
+
+  await expectServerTodos(account, [
+    {
+      title: 'Draft pitch',
+      due_date: '2027-01-08',
+      due_time: '14:00',
+      duration_min: 120,
+      list_id: expect.any(String),
+      goal_id: goal.id,
+      priority: 'high',
+    },
+  ]);
+  expect(await account.client.readRows('todo_lists')).toMatchObject([{ title: 'Work' }]);
+});
+
+test('a partly typed list is completed from its matches', async ({ page, openApp }) => {
+  await openApp('/todos');
+  await addTodo(page, 'Lemons #shopping');
+
+  await getQuickAdd(page).fill('Oat milk #sh');
+  await getButton(page, 'Use list: Shopping').click();
+  await page.keyboard.type('p2');
+
+  await expect(getQuickAdd(page)).toHaveValue('Oat milk #Shopping p2');
+  await expect(getButton(page, 'Remove list: Shopping')).toBeVisible();
+});
+
+test('chips set the date, goal and priority, and stay for the next entry', async ({ page, account, openApp }) => {
   const vision = buildVision();
   const goal = buildGoal({ vision_id: vision.id });
   await account.client.pushRows({ visions: [vision], goals: [goal] });
@@ -71,10 +108,10 @@ test('chips set the date, goal and priority', async ({ page, account, openApp })
   await chooseOption(page, 'Priority', 'High');
   await expect(getQuickAdd(page)).toBeFocused();
   await getButton(page, 'Save to-do').click();
+  await addTodo(page, 'Pay the fee');
 
-  await expectServerTodos(account, [
-    { due_date: '2027-01-11', goal_id: goal.id, priority: 'high' },
-  ]);
+  const expected = { due_date: '2027-01-11', goal_id: goal.id, priority: 'high' };
+  await expectServerTodos(account, [expected, expected]);
 });
 
 test('a long list scrolls to the new to-do', async ({ page, account, openApp }) => {
