@@ -33,11 +33,12 @@ import { PrioritySheet } from '../sheets/PrioritySheet';
 
 type Field = Reading['kind'];
 
-const FIELD_NAMES: Record<Field, { label: string; plural: string }> = {
-  date: { label: 'Due date', plural: 'dates' },
-  list: { label: 'List', plural: 'lists' },
-  priority: { label: 'Priority', plural: 'priorities' },
-  goal: { label: 'Goal', plural: 'goals' },
+/** `emptyLabel` is shown while the field has no value. Without one, the chip is only its icon. */
+const FIELD_NAMES: Record<Field, { name: string; plural: string; emptyLabel?: string }> = {
+  date: { name: 'Due date', plural: 'dates' },
+  list: { name: 'List', plural: 'lists', emptyLabel: 'List' },
+  priority: { name: 'Priority', plural: 'priorities' },
+  goal: { name: 'Goal', plural: 'goals', emptyLabel: 'Goal' },
 };
 
 type QuickAddChipsProps = { quickAdd: QuickAddState; focusInput: () => void };
@@ -69,7 +70,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
 
   /** A chip dismisses what was read from the text for its field, or else opens its picker. */
   function getChipProps(field: Field, value: string | null): ComponentProps<typeof Chip> {
-    const { label, plural } = FIELD_NAMES[field];
+    const { name, plural, emptyLabel } = FIELD_NAMES[field];
     if (readings.some(({ kind }) => kind === field)) {
       const count = drafts.filter((line) =>
         line.readings.some(({ kind }) => kind === field),
@@ -83,11 +84,10 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
         onPress: () => dismissField(field),
       };
     }
-    const isDate = field === 'date';
     return {
-      isSelected: value !== null,
-      label: value ?? (isDate ? 'No date' : label),
-      'aria-label': `${label}: ${value ?? (isDate ? 'No date' : 'None')}`,
+      isSelected: field === 'date' ? options.date !== null : value !== null,
+      label: value ?? emptyLabel,
+      'aria-label': `${name}: ${value ?? 'None'}`,
       onPress: () => setSheet(field),
     };
   }
@@ -102,7 +102,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
       <ChipRow layout="wrap">
         <Chip
           icon={draft.rrule ? Repeat : Calendar}
-          {...getChipProps('date', describeDueDate(draft, today))}
+          {...getChipProps('date', describeDueDate(draft, today) ?? 'No date')}
         />
         {(lists.length > 0 || listLabel) && (
           <Chip
@@ -161,4 +161,4 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
 }
 
 // A long list or goal title leaves room for another chip on its line.
-const styles = StyleSheet.create({ namedChip: { maxWidth: '60%' } });
+const styles = StyleSheet.create({ namedChip: { maxWidth: '48%' } });

@@ -7,6 +7,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { QuickAddState } from '@/hooks/todos/useQuickAdd';
 import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
+import { Divider } from '@/shared/components/Divider';
 import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 import { IconButton } from '@/shared/components/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -28,6 +29,7 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
   const { colors, scheme } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const hasSuggestions = quickAdd.suggestions.length > 0;
   const focusInput = () => inputRef.current?.focus();
 
   function handleAddPress() {
@@ -43,7 +45,7 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
   return (
     <View style={styles.form}>
       <QuickAddNotice quickAdd={quickAdd} />
-      {quickAdd.suggestions.length > 0 && (
+      {hasSuggestions && (
         <ChipRow role="group" aria-label="Matches">
           {quickAdd.suggestions.map(({ id, kind, title, completedText }) => (
             <Chip
@@ -58,6 +60,7 @@ export function QuickAddForm({ quickAdd, inputRef, autoFocus }: QuickAddFormProp
           ))}
         </ChipRow>
       )}
+      {hasSuggestions && <Divider />}
       <QuickAddChips quickAdd={quickAdd} focusInput={focusInput} />
       <View style={styles.inputRow}>
         <View

@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+
+import { resolveInstant } from '@domain/dates/instant';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { completeTodo, reopenTodo, skipTodo } from '@domain/todos/actions';
+import { addTodos, buildPlainDraft } from '@domain/todos/quickAdd';
+
+import { signUpUser } from '../../test/support/ApiClient';
+import { buildTodo } from '../../test/support/rows';
+import { startTestServer } from '../../test/support/server';
+import { TestDevice } from '../../test/support/TestDevice';
+
+const NO_OPTIONS = { date: null, goalId: null, listId: null, priority: 'none' };
+
+let nowMs = Date.parse('2027-01-09T12:00:00Z');
+const clock = { getEpochMs: () => nowMs };
+let server, devices;
+
+function commitLater(device, mutations) {
+  nowMs += 1000;
+  device.commit(mutations);
+}
+
+const listOpenTodos = (device) => device.listRows('todos').filter((todo) => !todo.done);
+
+function completeOpenRound(device, date) {
+  const [round] = listOpenTodos(device);
+  const findTodo = (id) => device.getRow('todos', id);
+  commitLater(device, completeTodo(round, resolveInstant(date, '12:00'), findTodo));
+}
+
+function reopenDoneRound(device) {
+  const round = device.listRows('todos').find((todo) => todo.done);
+  commitLater(device, reopenTodo(round, (id) => device.getRow('todos', id)));
+}
+
+function addToNamedList(device, newListTitle) {
+  const context = {
+    lists: device.listRows('todo_lists'),
+    userId: device.getUserId(),
+    now: new Date(nowMs).toISOString(),
+    createId: randomUUID,
+  };
+  const draft = { ...buildPlainDraft('Weed', NO_OPTIONS), newListTitle };
+  commitLater(device, addTodos([draft], context).value.mutations);
+}
+
+beforeAll(async () => {
+  server = await startTestServer({ getNow: () => nowMs });
+});
+
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  const user = await signUpUser(server.url);
+  devices = [];
+  for (let count = 0; count < 2; count += 1) {
+    const device = await TestDevice.start(server.url, { clock });
+    await device.signIn(user);
+    devices.push(device);
+  }
+});
+
+describe.each([
+  ['A', [0, 1, 0, 1]],
+  ['B', [1, 0, 1, 0]],
+])('when device %s reconnects first', (_name, syncOrder) => {
+  let deviceA, deviceB;
+
+  async function syncDevices() {
+    for (const index of syncOrder) {
+      nowMs += 1000;
+      expect(await devices[index].sync()).toBe(true);
+    }
+    expect(deviceB.getAllRows()).toEqual(deviceA.getAllRows());
+  }
+
+  beforeEach(() => {
+    [deviceA, deviceB] = devices;
+  });
+
+  describe('a daily to-do', () => {
+    beforeEach(async () => {
+      commitLater(deviceA, [putRow('todos', buildTodo({ due_date: '2027-01-04', rrule: 'FREQ=DAILY' }))]);
+      await syncDevices();
+    });
+
+    test('completed on different days has one open round', async () => {
+      completeOpenRound(deviceA, '2027-01-04');
+      completeOpenRound(deviceB, '2027-01-07');
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toHaveLength(1);
+    });
+
+    test('completed twice and edited on A, and once on B, has one open round, as edited', async () => {
+      completeOpenRound(deviceA, '2027-01-04');
+      completeOpenRound(deviceA, '2027-01-05');
+      commitLater(deviceA, [updateRow('todos', listOpenTodos(deviceA)[0].id, { title: 'Edited' })]);
+      completeOpenRound(deviceB, '2027-01-06');
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ title: 'Edited', due_date: '2027-01-06' }]);
+    });
+
+    test('whose next round A deleted is not revived by a completion on B', async () => {
+      completeOpenRound(deviceA, '2027-01-04');
+      commitLater(deviceA, [deleteRow('todos', listOpenTodos(deviceA)[0].id)]);
+      completeOpenRound(deviceB, '2027-01-04');
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toEqual([]);
+    });
+
+    test('completed and reopened on A, then completed on B, continues', async () => {
+      completeOpenRound(deviceA, '2027-01-04');
+      reopenDoneRound(deviceA);
+      completeOpenRound(deviceB, '2027-01-04');
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ due_date: '2027-01-05' }]);
+    });
+
+    test('completed on B, then completed and reopened on A, has one open round', async () => {
+      completeOpenRound(deviceB, '2027-01-04');
+      completeOpenRound(deviceA, '2027-01-04');
+      reopenDoneRound(deviceA);
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ due_date: '2027-01-04' }]);
+    });
+
+    test('completed on both loses its untouched next round when reopened', async () => {
+      completeOpenRound(deviceA, '2027-01-04');
+      completeOpenRound(deviceB, '2027-01-07');
+      await syncDevices();
+      reopenDoneRound(deviceA);
+      expect(listOpenTodos(deviceA)).toMatchObject([{ due_date: '2027-01-04' }]);
+    });
+
+    test('skipped on A and completed on B has one open round', async () => {
+      commitLater(deviceA, skipTodo(listOpenTodos(deviceA)[0], '2027-01-04'));
+      completeOpenRound(deviceB, '2027-01-04');
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ due_date: '2027-01-05' }]);
+    });
+  });
+
+  describe('a list created by name', () => {
+    const getListId = (device) => device.listRows('todo_lists')[0].id;
+
+    test('on both devices is one list with both to-dos', async () => {
+      addToNamedList(deviceA, 'Garden');
+      addToNamedList(deviceB, 'GARDEN');
+      await syncDevices();
+      expect(deviceA.listRows('todo_lists')).toHaveLength(1);
+      const expected = { list_id: getListId(deviceA) };
+      expect(listOpenTodos(deviceA)).toMatchObject([expected, expected]);
+    });
+
+    test('and renamed on A keeps its new name when B creates it too', async () => {
+      addToNamedList(deviceA, 'Garden');
+      commitLater(deviceA, [updateRow('todo_lists', getListId(deviceA), { title: 'Allotment' })]);
+      addToNamedList(deviceB, 'Garden');
+      await syncDevices();
+      expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'Allotment' }]);
+    });
+
+    test('and deleted can be created again, without its former to-dos', async () => {
+      addToNamedList(deviceA, 'Garden');
+      await syncDevices();
+      commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+      await syncDevices();
+      addToNamedList(deviceB, 'Garden');
+      await syncDevices();
+      const listedTodos = listOpenTodos(deviceA).filter((todo) => todo.list_id === getListId(deviceA));
+      expect(listedTodos).toHaveLength(1);
+    });
+  });
+});
