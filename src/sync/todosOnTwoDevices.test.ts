@@ -46,17 +46,17 @@ function addToNamedList(device, newListTitle) {
 }
 
 beforeAll(async () => {
-  server = await startTestServer({ getNow: () => nowMs });
+  server = await startTestServer({ clock: clock.getEpochMs });
 });
 
-afterAll(() => server.stop());
+afterAll(() => server.close());
 
 beforeEach(async () => {
-  const user = await signUpUser(server.url);
+  const { email, password } = await signUpUser(server);
   devices = [];
   for (let count = 0; count < 2; count += 1) {
     const device = await TestDevice.start(server.url, { clock });
-    await device.signIn(user);
+    await device.signIn({ email, password });
     devices.push(device);
   }
 });
