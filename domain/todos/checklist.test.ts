@@ -16,6 +16,11 @@ test('pasted lines become one item each', () => {
   expect(items.map((item) => item.title)).toEqual(['Towel', 'Charger']);
 });
 
+test('a pasted line marked [x] is a done item', () => {
+  const items = retitleChecklistItem(buildItem(''), '[x] Towel\n[ ] Charger', randomUUID);
+  expect(items.map((item) => item.done)).toEqual([true, false]);
+});
+
 test('the schema drops blank items', () => {
   const item = buildItem('Towel');
   expect(buildTodo({ checklist: [item, buildItem('  ')] }).checklist).toEqual([item]);

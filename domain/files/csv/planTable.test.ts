@@ -154,6 +154,16 @@ describe('a Todoist export', () => {
     ]);
   });
 
+  test('reads a time without am or pm on the 24-hour clock', () => {
+    const { todos } = importLines([HEADER, 'task,Run,,4,1,every weekday at 6:30']);
+    expect(todos).toMatchObject([{ due_time: '06:30' }]);
+  });
+
+  test('keeps a phrase that it cannot read whole in the note', () => {
+    const { todos } = importLines([HEADER, 'task,Run,,4,1,every 3 workdays at 9am']);
+    expect(todos).toMatchObject([{ due_date: null, note: 'Date: every 3 workdays at 9am' }]);
+  });
+
   test('keeps the date of a subtask in the note', () => {
     const { todos } = importLines([
       HEADER,
