@@ -99,7 +99,10 @@ function getPeriodName(text: string): string {
 export const DAY_TOKENIZERS: readonly Tokenizer[] = [
   // chrono does not know these, or reads them without regard to the week start.
   createAmbiguousTokenizer(
-    [`(?:end|last day) of (?:(?:the |this |next )?(?:week|month|year)|${MONTH})`, '(?:month|year)[-\\s]end'],
+    [
+      `(?:end|last day) of (?:(?:the |this |next )?(?:week|month|year)|${MONTH})`,
+      '(?:month|year)[-\\s]end',
+    ],
     (match, context) => ({ date: parsePeriodEnd(getPeriodName(match), context) }),
   ),
   createAmbiguousTokenizer(
@@ -108,7 +111,10 @@ export const DAY_TOKENIZERS: readonly Tokenizer[] = [
   ),
   createTokenizer(['this (?:week|month)', RELATIVE_PERIOD], parsePeriod),
   createTokenizer(['(?:this|next|(?:at|on|over) the) weekend'], parseWeekend),
-  createTokenizer([`(?:with)?in ${CALENDAR_OFFSET}(?:'?s? time)?`, `${CALENDAR_OFFSET} from now`], parseOffset),
+  createTokenizer(
+    [`(?:with)?in ${CALENDAR_OFFSET}(?:'?s? time)?`, `${CALENDAR_OFFSET} from now`],
+    parseOffset,
+  ),
   createTokenizer(['tomorow', 'tommorr?ow'], (_match, { today }) => ({ date: addDays(today, 1) })),
 
   ...CHRONO_DAY_TOKENIZERS,

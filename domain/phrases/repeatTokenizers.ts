@@ -1,4 +1,9 @@
-import { createAmbiguousTokenizer, createTokenizer, type ScheduleParts, type Tokenizer } from './tokens';
+import {
+  createAmbiguousTokenizer,
+  createTokenizer,
+  type ScheduleParts,
+  type Tokenizer,
+} from './tokens';
 import {
   CALENDAR_UNIT,
   DAY_PART,

@@ -96,7 +96,10 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
     ...parseDayPart(match),
   })),
   createAmbiguousTokenizer(
-    [`(?:(?:first thing )?in the|at) ${DAY_PART}s?`, `${AFTER_TOKEN}(?:(?:early |late )?${DAY_PART}s?|eve)`],
+    [
+      `(?:(?:first thing )?in the|at) ${DAY_PART}s?`,
+      `${AFTER_TOKEN}(?:(?:early |late )?${DAY_PART}s?|eve)`,
+    ],
     parseDayPart,
   ),
   createAmbiguousTokenizer(
@@ -139,7 +142,9 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
   // "14h30" is more likely a time than a length.
   createAmbiguousTokenizer([`${AFTER_TOKEN}(?!\\d\\dh)(?:${DURATION}|for \\d\\dm)`], parseDuration),
   createAmbiguousTokenizer([`${AFTER_TOKEN}[ap]m`], parseDayPart),
-  createTokenizer([`${AFTER_TOKEN}(?:for )?${NUMBER} times`], (match) => ({ count: parseNumber(match) })),
+  createTokenizer([`${AFTER_TOKEN}(?:for )?${NUMBER} times`], (match) => ({
+    count: parseNumber(match),
+  })),
   // These belong to a phrase, and add nothing to it.
   createAmbiguousTokenizer(
     [

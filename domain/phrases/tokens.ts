@@ -84,9 +84,13 @@ export function createTokenizer(sources: readonly string[], parseMatch: MatchPar
     }));
 }
 
-export function createAmbiguousTokenizer(sources: readonly string[], parseMatch: MatchParser): Tokenizer {
+export function createAmbiguousTokenizer(
+  sources: readonly string[],
+  parseMatch: MatchParser,
+): Tokenizer {
   const tokenize = createTokenizer(sources, parseMatch);
-  return (text, context) => tokenize(text, context).map((token) => ({ ...token, isAmbiguous: true }));
+  return (text, context) =>
+    tokenize(text, context).map((token) => ({ ...token, isAmbiguous: true }));
 }
 
 export function hasDay(parts: DayParts): boolean {

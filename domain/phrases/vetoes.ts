@@ -127,7 +127,12 @@ export function selectSchedulePhrases(phrases: readonly Phrase[], text: string):
     isReference(phrase, text, hasRepeat) ? findTrailingPhrases(phrase, text) : phrase,
   );
   const selected = candidates.filter((phrase) => !isAttributive(phrase, text));
-  if (selected.some(({ end }) => UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(end))))) return [];
+  if (
+    selected.some(({ end }) =>
+      UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(end))),
+    )
+  )
+    return [];
 
   // A time alone would mean today, which "Friday drinks at 6pm" contradicts.
   const isTimeOnly =

@@ -31,7 +31,10 @@ function completeOpenRound(device, date) {
 
 function reopenDoneRound(device) {
   const round = device.listRows('todos').find((todo) => todo.done);
-  commitLater(device, reopenTodo(round, (id) => device.getRow('todos', id)));
+  commitLater(
+    device,
+    reopenTodo(round, (id) => device.getRow('todos', id)),
+  );
 }
 
 function addToNamedList(device, newListTitle) {
@@ -81,7 +84,9 @@ describe.each([
 
   describe('a daily to-do', () => {
     beforeEach(async () => {
-      commitLater(deviceA, [putRow('todos', buildTodo({ due_date: '2027-01-04', rrule: 'FREQ=DAILY' }))]);
+      commitLater(deviceA, [
+        putRow('todos', buildTodo({ due_date: '2027-01-04', rrule: 'FREQ=DAILY' })),
+      ]);
       await syncDevices();
     });
 
@@ -168,7 +173,9 @@ describe.each([
       await syncDevices();
       addToNamedList(deviceB, 'Garden');
       await syncDevices();
-      const listedTodos = listOpenTodos(deviceA).filter((todo) => todo.list_id === getListId(deviceA));
+      const listedTodos = listOpenTodos(deviceA).filter(
+        (todo) => todo.list_id === getListId(deviceA),
+      );
       expect(listedTodos).toHaveLength(1);
     });
   });

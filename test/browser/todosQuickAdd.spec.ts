@@ -47,7 +47,11 @@ test('ordinary words stay in the title, and a blank title saves nothing', async 
   );
 });
 
-test('dismissing the date chip keeps the whole title and the view’s date', async ({ page, account, openApp }) => {
+test('dismissing the date chip keeps the whole title and the view’s date', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await openApp('/todos');
   await getQuickAdd(page).fill('Archive mail before 20 March');
   await page.getByRole('button', { name: 'Remove date' }).click();
@@ -93,7 +97,11 @@ test('a partly typed list is completed from its matches', async ({ page, openApp
   await expect(getButton(page, 'Remove list: Shopping')).toBeVisible();
 });
 
-test('chips set the date, goal and priority, and stay for the next entry', async ({ page, account, openApp }) => {
+test('chips set the date, goal and priority, and stay for the next entry', async ({
+  page,
+  account,
+  openApp,
+}) => {
   const vision = buildVision();
   const goal = buildGoal({ vision_id: vision.id });
   await account.client.pushRows({ visions: [vision], goals: [goal] });

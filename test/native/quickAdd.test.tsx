@@ -13,11 +13,20 @@ test('quick add saves a typed time range, list and priority', async () => {
   await act(() => session.signUp({ email: 'user@example.com', password: 'correct horse battery' }));
   await act(async () => router.navigate('/todos'));
 
-  fireEvent.changeText(await screen.findByLabelText('New to-do'), 'Draft pitch tomorrow 2-4pm #work p1');
+  fireEvent.changeText(
+    await screen.findByLabelText('New to-do'),
+    'Draft pitch tomorrow 2-4pm #work p1',
+  );
   await userEvent.press(screen.getByRole('button', { name: 'Save to-do' }));
 
   const [list] = selectRows(store.getState(), 'todo_lists');
   expect(selectRows(store.getState(), 'todos')).toMatchObject([
-    { title: 'Draft pitch', due_time: '14:00', duration_min: 120, list_id: list.id, priority: 'high' },
+    {
+      title: 'Draft pitch',
+      due_time: '14:00',
+      duration_min: 120,
+      list_id: list.id,
+      priority: 'high',
+    },
   ]);
 });
