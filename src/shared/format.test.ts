@@ -34,6 +34,22 @@ describe('dates', () => {
     expect(loadFormat('th-TH').formatMonthYear('2027-01')).toContain('2027');
   });
 
+  test.each(['th-TH', 'en-US-u-ca-buddhist'])(
+    'keeps the Gregorian year in %s where the calendar option is ignored',
+    (languageTag) => {
+      const { DateTimeFormat } = Intl;
+      const spy = jest
+        .spyOn(Intl, 'DateTimeFormat')
+        .mockImplementation(
+          (locale, options) => new DateTimeFormat(locale, { ...options, calendar: undefined }),
+        );
+      const text = loadFormat(languageTag).formatMonthYear('2027-01');
+      spy.mockRestore();
+
+      expect(text).toContain('2027');
+    },
+  );
+
   test('names weekday 0 Sunday', () => {
     expect(loadFormat().formatWeekdayName(0)).toBe('Sunday');
   });

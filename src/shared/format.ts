@@ -25,6 +25,8 @@ const RELATIVE_DAY_NAMES = new Map([
 ]);
 
 export const locale = getLocales()[0].languageTag;
+// Hermes on iOS ignores the `calendar` option. The device's tag may name a calendar of its own.
+const gregorianLocale = `${locale.split('-u-')[0]}-u-ca-gregory`;
 const hourCycle = getHourCycle();
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 const numberFormatter = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
@@ -41,7 +43,7 @@ function formatIsoString(isoString: string, options: Intl.DateTimeFormatOptions)
   const key = JSON.stringify(options);
   const formatter =
     dateFormatters.get(key) ??
-    new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+    new Intl.DateTimeFormat(gregorianLocale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
   dateFormatters.set(key, formatter);
   return formatter.format(Date.parse(isoString));
 }

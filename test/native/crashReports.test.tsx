@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createCrashReporter } from '@/services/crashReporter/createCrashReporter';
 
@@ -7,6 +8,7 @@ const USER_ID = '6ba7b810-9dad-41d1-80b4-00c04fd430c8';
 const DIARY_TEXT = 'Met the solicitor\n    at the harbour (10:30:00)\nsolicitor@harbour:10:30';
 
 jest.mock('expo-secure-store', () => ({ getItem: () => null, setItem: () => {} }));
+jest.mock('expo-application', () => ({ nativeBuildVersion: '42' }));
 
 const fetchMock = (globalThis.fetch = jest.fn(async () => ({ ok: true, text: async () => '' })));
 let reporter;
@@ -34,6 +36,13 @@ test('a report holds the error type, its stack and the user id', async () => {
   expect(event.user).toEqual({ id: USER_ID });
   expect(event.exceptions[0].errorClass).toBe('TypeError');
   expect(event.exceptions[0].stacktrace[0].file).toContain('crashReports.test.tsx');
+});
+
+test('a report names the platform and the build number', async () => {
+  const { app } = await sendReport(new Error('Failed'));
+
+  const buildField = Platform.select({ android: 'versionCode', ios: 'bundleVersion' });
+  expect(app).toMatchObject({ type: Platform.OS, [buildField]: '42' });
 });
 
 test.each([

@@ -41,7 +41,9 @@ function scrubEvent(event: Event, userId: Id | undefined): void {
   // Bugsnag substitutes a persistent device id for a missing user id.
   event.setUser(userId);
   event.device = {};
-  event.app = { version: event.app.version, releaseStage: event.app.releaseStage };
+  // `type` is the platform. With the version and the build number, it selects the source map.
+  const { type, version, versionCode, bundleVersion, releaseStage } = event.app;
+  event.app = { type, version, versionCode, bundleVersion, releaseStage };
   DEFAULT_METADATA_SECTIONS.forEach((section) => event.clearMetadata(section));
 
   for (const error of event.errors) {

@@ -83,6 +83,12 @@ export function DialogOutlet({ isClosing }: DialogOutletProps) {
   return state.dialog;
 }
 
+/** True while a dialog or a sheet is open. Every sheet mounts a `DialogOutlet`. */
+export function useIsModalOpen(): boolean {
+  const state = use(OutletContext);
+  return state !== null && (state.dialog !== null || state.topOutletId !== undefined);
+}
+
 type ConfirmRequest = Omit<DialogRequest, 'options'> & {
   confirmLabel: string;
   isDestructive?: boolean;

@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import Dialog from 'react-native-dialog';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -8,6 +7,7 @@ import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { useDialogState, type DialogViewProps } from './dialogRequest';
 import { useAnnouncement } from '../../announcements';
+import { useModalAutoFocus, useModalKeyboardMargin } from '../keyboard/modalKeyboard';
 
 /** The dialog does not scroll, so larger text would push its buttons off the screen. */
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
@@ -28,10 +28,8 @@ export function DialogView({ request, onResult }: DialogViewProps) {
     cancelDialog,
     reportResult,
   } = useDialogState({ request, onResult });
-  // The library avoids the keyboard on iOS only, and an edge-to-edge window does not resize.
-  const marginBottom = useKeyboardState((keyboard) =>
-    Platform.OS === 'android' && keyboard.isVisible ? keyboard.height : undefined,
-  );
+  const marginBottom = useModalKeyboardMargin();
+  const passwordRef = useModalAutoFocus(request.submitPassword !== undefined);
   useAnnouncement(error);
 
   return (
@@ -66,7 +64,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
           placeholderTextColor={colors.muted}
           underlineColorAndroid={colors.accent}
           keyboardAppearance={scheme}
-          autoFocus
+          textInputRef={passwordRef}
           secureTextEntry
           autoCapitalize="none"
           autoComplete="current-password"

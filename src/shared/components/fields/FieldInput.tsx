@@ -1,31 +1,25 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useEffect, useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useImperativeHandle, type ComponentType, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
+import { useModalAutoFocus } from '../keyboard/modalKeyboard';
 import { SheetContext } from '../sheet/SheetContext';
-
-/** Outlasts the opening of a sheet. Android shows no keyboard until its window has the focus. */
-const AUTO_FOCUS_DELAY_MS = 300;
 
 type FieldInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-// The library types its ref as the gesture handler's wrapper, but forwards the native input.
-const SheetTextInput = BottomSheetTextInput as ComponentType<FieldInputProps>;
+// The library's input makes the sheet rise above the keyboard. On Android, `Sheet` does that itself.
+// Its ref is typed as the gesture handler's wrapper, but is the native input.
+const SheetTextInput = (
+  Platform.OS === 'android' ? TextInput : BottomSheetTextInput
+) as ComponentType<FieldInputProps>;
 
 export function FieldInput(props: FieldInputProps) {
   return use(SheetContext) ? <SheetFieldInput {...props} /> : <TextInput {...props} />;
 }
 
-/** Reports its focus, so that the sheet rises above the keyboard. */
-function SheetFieldInput({ ref, autoFocus, ...props }: FieldInputProps) {
-  const inputRef = useRef<TextInput>(null);
+function SheetFieldInput({ ref, autoFocus = false, ...props }: FieldInputProps) {
+  const inputRef = useModalAutoFocus(autoFocus);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
-
-  useEffect(() => {
-    if (!autoFocus) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [autoFocus]);
 
   return <SheetTextInput ref={inputRef} {...props} />;
 }

@@ -4,13 +4,12 @@ import { getCalendars } from 'expo-localization';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
-import { resolveInstant } from '@domain/dates/instant';
 import { buildTime, type LocalTime } from '@domain/dates/localTime';
 
 import { formatTime } from '../../format';
 import { Button } from '../Button';
 
-/** A date with no daylight saving transition, on which every time of day exists. */
+/** The picker works in UTC, because Hermes and the system can disagree on a past local offset. */
 const REFERENCE_DATE = '2024-01-10';
 
 export type TimePickerProps = { value: LocalTime; onChange: (time: LocalTime) => void };
@@ -20,9 +19,10 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
   const { colors, scheme } = useTheme();
   const pickerProps = {
     mode: 'time',
-    value: new Date(resolveInstant(REFERENCE_DATE, value)),
+    timeZoneName: 'UTC',
+    value: new Date(`${REFERENCE_DATE}T${value}:00Z`),
     onValueChange: (_event: unknown, date: Date) =>
-      onChange(buildTime(date.getHours(), date.getMinutes())),
+      onChange(buildTime(date.getUTCHours(), date.getUTCMinutes())),
   } as const;
 
   if (Platform.OS === 'android') {

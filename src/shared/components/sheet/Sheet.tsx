@@ -12,6 +12,7 @@ import { SheetContext } from './SheetContext';
 import { SheetBackground, SheetFooter, SheetHeader } from './SheetParts';
 import { useUnloadPrompt } from '../../browserNavigation';
 import { DialogOutlet, useDialog } from '../dialog/DialogProvider';
+import { useModalKeyboardMargin } from '../keyboard/modalKeyboard';
 import { Overlay } from '../overlay/Overlay';
 import { Scrim } from '../overlay/Scrim';
 
@@ -22,6 +23,8 @@ export type SheetHandle = {
   /** Slides the sheet out without asking. `afterClose` runs once the sheet has unmounted. */
   close: (afterClose?: () => void) => void;
 };
+
+type Closing = { afterClose?: () => void; keyboardMargin: number | undefined };
 
 type SheetProps = {
   ref?: Ref<SheetHandle>;
@@ -41,17 +44,21 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
   const insets = useSafeAreaInsets();
   // A banner above the screen takes its top inset, but a sheet covers the whole window.
   const topInset = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
+  const keyboardMargin = useModalKeyboardMargin();
   const { confirmDiscard } = useDialog();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const hasOpenedRef = useRef(false);
-  const [closing, setClosing] = useState<{ afterClose?: () => void } | null>(null);
+  const [closing, setClosing] = useState<Closing | null>(null);
   const [isVisible, setIsVisible] = useState(true);
   const [footerHeight, setFooterHeight] = useState(sizes.button + spacing.lg + insets.bottom);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
+  // BottomSheet does not retarget a forced close when its container resizes.
+  const marginBottom = closing ? closing.keyboardMargin : keyboardMargin;
+
   function close(afterClose?: () => void) {
-    setClosing((current) => current ?? { afterClose });
+    setClosing((current) => current ?? { afterClose, keyboardMargin });
     Keyboard.dismiss();
     // BottomSheet ignores a close that precedes its first layout.
     if (hasOpenedRef.current) bottomSheetRef.current?.forceClose(CLOSE_ANIMATION);
@@ -83,7 +90,7 @@ export function Sheet({ ref, title, onClose, isDirty = false, footer, children }
         <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
           <Scrim onPress={requestClose} />
         </Animated.View>
-        <View style={styles.column} onAccessibilityEscape={requestClose}>
+        <View style={[styles.column, { marginBottom }]} onAccessibilityEscape={requestClose}>
           <SheetContext value={{ title, footer, requestClose, setFooterHeight }}>
             <BottomSheet
               ref={bottomSheetRef}
