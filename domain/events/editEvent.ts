@@ -13,9 +13,9 @@ import {
   type SeriesTarget,
 } from './target';
 import { addDays, type LocalDate } from '../dates/localDate';
-import { updateRow, type Mutation } from '../records/mutations';
-import { listChangedFields, pickFields } from '../records/tables';
+import { buildEditMutation, type Mutation } from '../records/mutations';
 import type { CalendarEvent } from '../records/types';
+import { mergeLines } from '../sync/mergeSequences';
 
 // In this module `edited` is a valid edit of `target.draft`, whose date changes only through
 // `moveEventFields`.
@@ -40,10 +40,7 @@ export function editEvent(
   edited: CalendarEvent,
   scope: EditScope,
 ): Mutation[] {
-  if (!target.series) {
-    const fields = listChangedFields('events', target.draft, edited);
-    return [updateRow('events', target.draft.id, pickFields(edited, fields))];
-  }
+  if (!target.series) return [buildEditMutation('events', target.draft, edited)];
   const plan = planEdit(target, edited, scope);
   if (!plan) throw new RangeError(`The scope "${scope}" is not available for this edit.`);
   return diffSeries(target.series, plan.series);
@@ -66,7 +63,8 @@ export function rebaseEdit(target: SeriesTarget, edited: CalendarEvent, series: 
   const changes = edited.rrule && getRuleChanges(target, edited.rrule, edited.date);
   const keepsRule = changes && !changes.changesPattern && !changes.changesEnd;
   const rrule = keepsRule ? getMovedRule(current, event.date) : edited.rrule;
-  return { target: current, edited: { ...event, rrule } };
+  const note = mergeLines(target.draft.note ?? '', current.draft.note ?? '', edited.note ?? '');
+  return { target: current, edited: { ...event, rrule, note: note || null } };
 }
 
 /** Up to `limit` dates that would follow the target once it has `rrule` and `date`. */

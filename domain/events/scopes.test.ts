@@ -401,3 +401,15 @@ test('an edit that is rebased on a moved and renamed series changes only its own
     event: { title: 'Band', note: 'Bring scores' },
   });
 });
+
+test('a rebased edit keeps a line that the note gained meanwhile', () => {
+  const calendar = createCalendar({ note: 'Warm up' });
+  const openedTarget = calendar.getTarget('02-08');
+  calendar.edit('02-08', 'this', { note: 'Park\nWarm up' });
+  const { edited } = rebaseEdit(
+    openedTarget,
+    { ...openedTarget.draft, note: 'Warm up\nSing' },
+    calendar.getTarget('02-08').series,
+  );
+  expect(edited.note).toBe('Park\nWarm up\nSing');
+});

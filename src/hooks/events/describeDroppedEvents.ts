@@ -1,15 +1,15 @@
 import { formatShortDate } from '@/shared/format';
 import type { LocalDate } from '@domain/dates/localDate';
+import { shortenText } from '@domain/files/fitText';
 import type { CalendarEvent } from '@domain/records/types';
-import { formatCount, truncateText } from '@domain/text/text';
+import { formatCount } from '@domain/text/text';
 
 // A dialog does not scroll, so its message must fit a small phone.
 const MAX_NAMED_COUNT = 3;
 const MAX_NAME_LENGTH = 18;
 
 function describeEvent({ title, date }: CalendarEvent, today: LocalDate): string {
-  const name = truncateText(title, MAX_NAME_LENGTH);
-  return `${formatShortDate(date, today)} · ${name === title ? name : `${name.trimEnd()}…`}`;
+  return `${formatShortDate(date, today)} · ${shortenText(title, MAX_NAME_LENGTH)}`;
 }
 
 /** The confirmation for an edit that deletes the changed occurrences `events`. */

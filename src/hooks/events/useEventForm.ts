@@ -12,7 +12,7 @@ import {
 import type { EventFields } from '@domain/events/eventFields';
 import { listOverrides } from '@domain/events/series';
 import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/events/target';
-import { putRow, type Mutation } from '@domain/records/mutations';
+import { undeleteRow, type Mutation } from '@domain/records/mutations';
 import { listChangedFields } from '@domain/records/tables';
 import type { CalendarEvent } from '@domain/records/types';
 
@@ -37,7 +37,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   /** Saving an edit restores a series that another device deleted meanwhile. */
   function restoreSeries({ series }: SeriesTarget): Mutation[] {
     if (selectRow(store.getState(), 'events', series.root.id)) return [];
-    return [series.root, ...listOverrides(series)].map((row) => putRow('events', row));
+    return [series.root, ...listOverrides(series)].map((row) => undeleteRow('events', row));
   }
 
   async function buildMutations(row: CalendarEvent, mutation: Mutation) {
