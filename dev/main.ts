@@ -3,6 +3,8 @@ import { parseArgs } from 'node:util';
 
 import cors from '@fastify/cors';
 
+import { FORMAT_HEADER } from '@domain/sync/protocol';
+
 import { installFaults } from './server/faults';
 import { createMemoryStore } from './server/memoryStore';
 import { seedTestLogin, TEST_LOGIN } from './testLogin';
@@ -46,7 +48,7 @@ async function startDevelopment(): Promise<void> {
   const server = buildServer({ store, mailer, clock: Date.now });
   server.register(cors, {
     origin: [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
-    exposedHeaders: ['retry-after'],
+    exposedHeaders: ['retry-after', FORMAT_HEADER],
   });
   installFaults(server);
   const apiUrl = await server.listen({ host: values.host, port: appPort + 1 });

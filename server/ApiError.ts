@@ -12,6 +12,8 @@ const DEFAULT_MESSAGES: Record<ErrorCode, string> = {
   not_found: 'There is nothing at this address.',
   email_taken: 'There is already an account with this e-mail address.',
   cursor_ahead: 'The server is missing changes that this device has.',
+  app_outdated: 'Update Waylight to carry on syncing.',
+  server_outdated: 'The server needs updating before this version of Waylight can sync.',
   payload_too_large: 'That is too much to send at once.',
   unsupported_media_type: 'Send the request as JSON.',
   rate_limited: 'Too many tries. Please wait a little and try again.',

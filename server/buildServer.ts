@@ -18,6 +18,7 @@ import { registerSyncRoutes } from './routes/syncRoutes';
 import { isPageRequest, registerWebRoutes } from './routes/webRoutes';
 import type { ServerContext } from './ServerContext';
 import type { Store } from './store/Store';
+import { requireCurrentFormat } from './sync/formatVersion';
 
 /** The limit of every route except push. */
 const MAX_BODY_BYTES = 16 * 1024;
@@ -90,6 +91,9 @@ function registerApi(app: FastifyInstance, context: ServerContext): void {
   app.register(async (authenticated) => {
     requireSession(authenticated, context);
     registerAccountRoutes(authenticated, context);
-    registerSyncRoutes(authenticated, context);
+    authenticated.register(async (sync) => {
+      requireCurrentFormat(sync);
+      registerSyncRoutes(sync, context);
+    });
   });
 }

@@ -2,15 +2,18 @@ import { redirectOps } from './redirectOps';
 import {
   joinChain,
   listChains,
+  mapRedirects,
   SCHEDULE_FIELDS,
   toChainMember,
   type Chain,
   type ChainMember,
 } from './routineChains';
 import { upgradeRow } from './upgradeRow';
-import type { Id } from '../records/ids';
+import { toInstant } from '../dates/instant';
+import { deriveId, type Id } from '../records/ids';
 import { listChangedFields } from '../records/tables';
-import type { Routine, TableName } from '../records/types';
+import type { Routine, RoutineCheck, TableName } from '../records/types';
+import { buildDeleteOp } from '../sync/ops';
 import type { SyncOp } from '../sync/protocol';
 import type { Redirect } from '../sync/syncRecord';
 
@@ -66,14 +69,30 @@ export function upgradeQueue(ops: readonly SyncOp[], storedRoutines: readonly Ch
   const upgradedOps = ops
     .filter((op) => !ambiguousOps.has(op))
     .map((op) => retargetRoutineOp(upgradeOp(op), targets.get(op.row_id)));
+  // No routine op names an unsent successor any more, so this moves only checks.
+  const redirectedOps = redirectOps(upgradedOps, { findRedirect, findRoutine: () => undefined });
   return {
-    // No routine op names an unsent successor any more, so this moves only checks.
-    ops: redirectOps(upgradedOps, { findRedirect, findRoutine: () => undefined }),
+    ops: [...redirectedOps, ...buildRedeliveryOps(redirectedOps, chains)],
     rejectedOps: [...ambiguousOps].map((op) => ({
       op: upgradeOp(op),
       message: SHARED_HISTORY_MESSAGE,
     })),
   };
+}
+
+/**
+ * The device has moved each queued check to its joined routine, which the server may not do. A
+ * delete that is older than any row changes nothing, and makes the server deliver that id's state.
+ */
+function buildRedeliveryOps(ops: readonly SyncOp[], chains: readonly Chain[]): SyncOp[] {
+  const redirects = mapRedirects(chains);
+  return ops.flatMap((op) => {
+    if (op.table !== 'routine_checks' || op.op !== 'upsert') return [];
+    const { routine_id, date } = op.payload as RoutineCheck;
+    const redirect = redirects.get(routine_id);
+    if (!redirect) return [];
+    return buildDeleteOp(`${op.id}-moved`, op.table, deriveId(redirect.id, date), toInstant(0));
+  });
 }
 
 /** An inactive queue has no stored rows, and a journal's ops are newer than them. */

@@ -21,6 +21,15 @@ export const API_PATHS = {
   health: '/v1/health',
 } as const;
 
+/** Raise it when an app of the previous format would misread a row or send a harmful op. */
+export const FORMAT_VERSION = 2;
+
+/** Carries `FORMAT_VERSION` in every request of the app, and in the responses to push and pull. */
+export const FORMAT_HEADER = 'waylight-format';
+
+/** JSON. A format 1 server ignores `FORMAT_HEADER`, but refuses this type without applying an op. */
+export const PUSH_MEDIA_TYPE = 'application/vnd.waylight+json';
+
 export const MAX_PUSH_OPS = 500;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
@@ -37,6 +46,8 @@ export const ERROR_STATUSES = {
   email_taken: 409,
   /** The server's history does not contain the cursor, as after a restore from a backup. */
   cursor_ahead: 409,
+  app_outdated: 409,
+  server_outdated: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -10,10 +10,17 @@ export type CursorState = {
   checkpoint?: Checkpoint;
 };
 
-const CURSOR_PATTERN = /^(\d{1,15})\.(\d{1,15})\.([0-9a-f]{12})$/;
+/** Cursors of format 1 lack it. They stay valid, because an upgraded device continues from one. */
+const CURSOR_PREFIX = 'v2.';
+
+const CURSOR_PATTERN = /^(?:v2\.)?(\d{1,15})\.(\d{1,15})\.([0-9a-f]{12})$/;
 
 export function formatCursor(pulledVersion: number, { version, nonce }: Checkpoint): Cursor {
-  return `${pulledVersion}.${version}.${nonce}`;
+  return `${CURSOR_PREFIX}${pulledVersion}.${version}.${nonce}`;
+}
+
+export function isVersion1Cursor(cursor: Cursor): boolean {
+  return parseCursor(cursor).checkpoint !== undefined && !cursor.startsWith(CURSOR_PREFIX);
 }
 
 export function parseCursor(cursor: Cursor = INITIAL_CURSOR): CursorState {

@@ -7,6 +7,7 @@ import { buildTombstone, formatKey, toChange, type RecordKey } from '@domain/syn
 
 import { buildCommit } from './commit';
 import { formatCursor, parseCursor, type CursorState } from './cursor';
+import { followRedirects } from './followRedirects';
 import { readVerifiedSnapshot } from './snapshot';
 import type { ServerContext } from '../ServerContext';
 import {
@@ -68,13 +69,14 @@ async function applyStorableOps(context: ServerContext, batch: Batch): Promise<B
   }
 }
 
-function applyBatch(
-  { store, clock, limits }: ServerContext,
-  { userId, ops, cursor }: Batch,
-): Promise<BatchOutcome> {
-  return store.lockRecords(userId, async (records) => {
-    const snapshot = await readVerifiedSnapshot(records, listNamedKeys(ops), cursor);
-    const { head, records: named } = snapshot;
+function applyBatch({ store, clock, limits }: ServerContext, batch: Batch): Promise<BatchOutcome> {
+  return store.lockRecords(batch.userId, async (records) => {
+    const snapshot = await readVerifiedSnapshot(records, listNamedKeys(batch.ops), batch.cursor);
+    const redirectedOps = await followRedirects(records, snapshot.records, batch);
+    const ops = redirectedOps ?? batch.ops;
+    const { head, records: named } = redirectedOps
+      ? await readVerifiedSnapshot(records, listNamedKeys(ops))
+      : snapshot;
     const previous = named.concat(await readDescendants(records, listCascadeRoots(named, ops)));
 
     const now = new Date(clock());

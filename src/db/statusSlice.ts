@@ -2,6 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Instant } from '@domain/dates/instant';
 
+export type SyncFailure =
+  'unreachable' | 'unavailable' | 'appOutdated' | 'serverOutdated' | 'internalError';
+
 /** The condition of storage and sync in this process. It is never stored. */
 export type Status = {
   storage: 'loading' | 'ready' | 'storageFailed' | 'storeTooNew';
@@ -13,7 +16,7 @@ export type Status = {
   isTokenUnreadable: boolean;
   isOnline: boolean;
   /** Why the last sync attempt failed. */
-  syncFailure: 'unreachable' | 'unavailable' | null;
+  syncFailure: SyncFailure | null;
   lastSyncedAt: Instant | null;
   /** The share of the running pull that has arrived, from 0 to 1. */
   pullProgress: number;

@@ -2,9 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { pagePulled, pushCompleted, pushStarted, resendRequired } from '@/db/replica/actions';
 import { selectAccount, selectUnsentCount } from '@/db/selectors/sync';
-import { statusChanged } from '@/db/statusSlice';
+import { statusChanged, type SyncFailure } from '@/db/statusSlice';
 import type { AppStore } from '@/db/store';
-import { getApiFailure } from '@/services/api/ApiError';
+import { getApiFailure, type ApiFailure } from '@/services/api/ApiError';
 import type { Services } from '@/services/Services';
 import { toInstant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
@@ -22,7 +22,7 @@ const PULL_GROWTH_RATE = 0.2;
 
 export type SyncResult = { kind: 'synced' | 'skipped' } | { kind: 'failed'; retryAfterMs: number };
 
-type Dependencies = Pick<Services, 'api' | 'clock'> & {
+type Dependencies = Pick<Services, 'api' | 'clock' | 'crashReporter'> & {
   queryClient: QueryClient;
   session: Session;
   store: AppStore;
@@ -56,17 +56,22 @@ export class SyncEngine {
       store.dispatch(statusChanged({ pullProgress: 0, syncFailure: null, lastSyncedAt }));
       return { kind: 'synced' };
     } catch (error) {
-      const failure = getApiFailure(error);
-      const isServerBusy = failure?.kind === 'unavailable' || failure?.kind === 'rateLimited';
-      const syncFailure = isServerBusy ? 'unavailable' : 'unreachable';
-      store.dispatch(
-        statusChanged({
-          pullProgress: 0,
-          syncFailure: this.getSessionUserId() ? syncFailure : null,
-        }),
-      );
-      return { kind: 'failed', retryAfterMs: isServerBusy ? failure.retryAfterMs : 0 };
+      return this.handleFailure(error);
     }
+  }
+
+  private handleFailure(error: unknown): SyncResult {
+    const { crashReporter, store } = this.dependencies;
+    const failure = getApiFailure(error);
+    const { syncFailure: previousFailure, isTokenUnreadable } = store.getState().status;
+    // A defect fails every retry, so only the first failure is reported.
+    if (!failure && !isTokenUnreadable && previousFailure !== 'internalError') {
+      crashReporter?.reportError(error as Error);
+    }
+    const syncFailure = this.getSessionUserId() ? toSyncFailure(failure) : null;
+    store.dispatch(statusChanged({ pullProgress: 0, syncFailure }));
+    const retryAfterMs = failure && 'retryAfterMs' in failure ? failure.retryAfterMs : 0;
+    return { kind: 'failed', retryAfterMs };
   }
 
   /** The pull comes last, because it returns the merged state of every pushed row. */
@@ -150,5 +155,20 @@ export class SyncEngine {
   private getSessionUserId(): Id | undefined {
     const account = selectAccount(this.dependencies.store.getState());
     return account?.hasSession ? account.userId : undefined;
+  }
+}
+
+function toSyncFailure(failure: ApiFailure | undefined): SyncFailure {
+  switch (failure?.kind) {
+    case undefined:
+      return 'internalError';
+    case 'appOutdated':
+    case 'serverOutdated':
+      return failure.kind;
+    case 'unavailable':
+    case 'rateLimited':
+      return 'unavailable';
+    default:
+      return 'unreachable';
   }
 }

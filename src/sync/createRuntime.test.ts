@@ -59,3 +59,26 @@ test('a push message starts a sync', async () => {
 
   expect(device.listRows('todos')).toEqual([todo]);
 });
+
+describe('a sync failure that is not the API’s', () => {
+  const error = new TypeError('A defect');
+  let crashReporter, faultyDevice;
+
+  beforeEach(async () => {
+    crashReporter = { reportError: jest.fn() };
+    faultyDevice = await TestDevice.start(server.url, { crashReporter });
+    await faultyDevice.signIn({ email: user.email, password: user.password });
+    faultyDevice.api.pullChanges = () => Promise.reject(error);
+    await faultyDevice.sync();
+  });
+
+  test('is not shown as a lost connection', () => {
+    expect(faultyDevice.getState().status.syncFailure).toBe('internalError');
+  });
+
+  test('is reported once, however often it repeats', async () => {
+    await faultyDevice.sync();
+
+    expect(crashReporter.reportError.mock.calls).toEqual([[error]]);
+  });
+});

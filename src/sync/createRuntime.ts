@@ -52,7 +52,8 @@ export type Runtime = {
 
 /** Starts reading the store at once. A process has one runtime, shared by screens and headless tasks. */
 export function createRuntime(services: Services): Runtime {
-  const { api, clock, connectivity, pushGateway, tabCoordinator, unloadJournal } = services;
+  const { api, clock, connectivity, crashReporter, pushGateway, tabCoordinator, unloadJournal } =
+    services;
   const persistentStore = tabCoordinator
     ? new BrowserStore(services, tabCoordinator, unloadJournal)
     : new PersistentStore(services);
@@ -66,7 +67,7 @@ export function createRuntime(services: Services): Runtime {
       mutations: { ...queryOptions, gcTime: MUTATION_GC_TIME_MS },
     },
   });
-  const engine = new SyncEngine({ api, clock, queryClient, session, store });
+  const engine = new SyncEngine({ api, clock, crashReporter, queryClient, session, store });
   const scheduler = new SyncScheduler(async () => {
     if (!(await persistentStore.loadHistory())) return { kind: 'skipped' };
     const result = await engine.sync();

@@ -4,12 +4,14 @@ import type { Database } from './Database';
 import * as initial from './migrations/0001_initial';
 import * as planningTables from './migrations/0002_planning_tables';
 import * as emailConfirmation from './migrations/0003_email_confirmation';
+import * as joinRoutines from './migrations/0004_join_routines';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001_initial': initial,
   '0002_planning_tables': planningTables,
   '0003_email_confirmation': emailConfirmation,
+  '0004_join_routines': joinRoutines,
 };
 
 /** The schema on the search path that holds the tables, or in which they will be created. */

@@ -1,3 +1,4 @@
+import CircleArrowUp from '@lucide/icons/icons/circle-arrow-up';
 import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
 import CloudDownload from '@lucide/icons/icons/cloud-download';
 import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
@@ -9,11 +10,17 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import type { RejectedOp } from '@/db/replica/Replica';
 import { selectSessionStatus } from '@/db/selectors/sync';
-import { useAppSelector } from '@/hooks/store';
+import { settingsChanged } from '@/db/settingsSlice';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeRejectedOp } from '@/sync/describeRejectedOp';
 
 import { BannerBar, type BannerBarProps } from './BannerBar';
+
+const UPDATE_MESSAGES = {
+  appOutdated: 'Update Waylight to carry on syncing. Your changes are kept here.',
+  serverOutdated: 'Sync is paused until the server is updated. Your changes are kept here.',
+};
 
 type SyncBannerProps = { children: ReactNode };
 
@@ -33,11 +40,13 @@ export function SyncBanner({ children }: SyncBannerProps) {
 
 function useBanner(): BannerBarProps | undefined {
   const runtime = useRuntime();
+  const dispatch = useAppDispatch();
   const pathname = usePathname();
   const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
   const areRowsMissing =
     useAppSelector((state) => state.sync.missingRowsCause !== null) && isSignedIn;
   const rejectedOps = useAppSelector((state) => state.sync.rejectedOps);
+  const hasCorruptionNotice = useAppSelector((state) => state.settings.hasCorruptionNotice);
   const { hasSaveFailed, isOnline, isTokenUnreadable, pullProgress, syncFailure } = useAppSelector(
     (state) => state.status,
   );
@@ -59,6 +68,15 @@ function useBanner(): BannerBarProps | undefined {
       action: { label: 'Sign in again', onPress: () => void runtime.session.expireToken() },
     };
   }
+  if (hasCorruptionNotice) {
+    const dismissNotice = () => dispatch(settingsChanged({ hasCorruptionNotice: false }));
+    return {
+      variant: 'error',
+      icon: CircleExclamationPoint,
+      message: 'Part of this device’s storage was damaged, so a recent change may be missing.',
+      action: { label: 'Got it', onPress: dismissNotice },
+    };
+  }
   if (isSignedIn && rejectedOps.length > 0 && pathname !== '/sync') {
     return {
       variant: 'error',
@@ -70,6 +88,9 @@ function useBanner(): BannerBarProps | undefined {
   if (!isOnline) {
     const advice = isSignedIn ? 'Changes will sync when you’re back.' : 'Connect to sign in.';
     return { icon: CloudOff, message: `You’re offline. ${advice}` };
+  }
+  if (isSignedIn && (syncFailure === 'appOutdated' || syncFailure === 'serverOutdated')) {
+    return { icon: CircleArrowUp, message: UPDATE_MESSAGES[syncFailure] };
   }
   if (areRowsMissing && syncFailure) {
     return {

@@ -22,6 +22,11 @@ const EXPLANATIONS: Record<SyncPhase, string> = {
   offline: 'Carry on as usual. Everything is kept on this device and sent once you’re connected.',
   unreachable: 'Everything is kept on this device, and we’ll keep trying.',
   unavailable: 'Everything is kept on this device, and we’ll try again shortly.',
+  appOutdated: 'Carry on as usual. Everything is kept on this device and sent once you update.',
+  serverOutdated:
+    'Carry on as usual. Everything is kept on this device and sent once the server is updated.',
+  internalError:
+    'The fault is in the app, not your connection. Everything is kept on this device, and we’ll keep trying.',
   receiving: 'This only takes a while the first time.',
   sending: 'They’re already kept on this device.',
   checking: 'Looking for anything new from your other devices.',

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { Id } from '@domain/records/ids';
+import { upgradeRow } from '@domain/migrations/upgradeRow';
 import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { AccountDetails } from '@domain/sync/protocol';
 
@@ -35,7 +36,11 @@ export function startSession(
 
   const inactiveData = deactivateAccount(replica.sync);
   return {
-    records: { ...EMPTY_RECORDS, users: { [SINGLE_BUCKET]: { [user.id]: user } } },
+    // An outdated server still signs users in, with a row that lacks the newer fields.
+    records: {
+      ...EMPTY_RECORDS,
+      users: { [SINGLE_BUCKET]: { [user.id]: upgradeRow('users', user) } },
+    },
     sync: {
       ...EMPTY_REPLICA.sync,
       ...omitUserData(inactiveData, user.id),

@@ -1,5 +1,6 @@
 import { countOps } from '../replica/opQueue';
 import type { Account } from '../replica/Replica';
+import type { SyncFailure } from '../statusSlice';
 import type { RootState } from '../store';
 
 export type SessionStatus = 'loading' | 'storageFailed' | 'storeTooNew' | 'signedOut' | 'signedIn';
@@ -27,8 +28,7 @@ export function selectUnsentCount(state: RootState): number {
   return countOps(state.sync.queue);
 }
 
-export type SyncPhase =
-  'offline' | 'unreachable' | 'unavailable' | 'receiving' | 'sending' | 'checking' | 'synced';
+export type SyncPhase = 'offline' | SyncFailure | 'receiving' | 'sending' | 'checking' | 'synced';
 
 export function selectSyncPhase({ status, sync }: RootState): SyncPhase {
   if (!status.isOnline) return 'offline';

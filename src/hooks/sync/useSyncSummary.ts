@@ -1,4 +1,5 @@
 import type { LucideIconData } from '@lucide/icons';
+import CircleArrowUp from '@lucide/icons/icons/circle-arrow-up';
 import Cloud from '@lucide/icons/icons/cloud';
 import CloudCheck from '@lucide/icons/icons/cloud-check';
 import CloudDownload from '@lucide/icons/icons/cloud-download';
@@ -16,6 +17,9 @@ const PHASES: Record<SyncPhase, { title: string; icon: LucideIconData; tone: Ton
   offline: { title: 'No connection', icon: CloudOff, tone: 'accent' },
   unreachable: { title: 'Can’t reach Waylight', icon: CloudExclamationPoint, tone: 'accent' },
   unavailable: { title: 'Waylight is busy', icon: CloudExclamationPoint, tone: 'accent' },
+  appOutdated: { title: 'This app needs updating', icon: CircleArrowUp, tone: 'accent' },
+  serverOutdated: { title: 'The server needs updating', icon: CircleArrowUp, tone: 'accent' },
+  internalError: { title: 'Sync ran into a problem', icon: CloudExclamationPoint, tone: 'accent' },
   receiving: { title: 'Bringing in your plans', icon: CloudDownload, tone: 'accent' },
   sending: { title: 'Sending your changes', icon: CloudUpload, tone: 'accent' },
   checking: { title: 'Checking for changes', icon: Cloud, tone: 'accent' },

@@ -8,6 +8,7 @@ export type ApiFailure =
   | { kind: 'rateLimited'; retryAfterMs: number }
   | { kind: 'unauthorized' }
   | { kind: 'tooLarge' }
+  | { kind: 'appOutdated' | 'serverOutdated' }
   /** The server's history does not contain the cursor, as after a restore from a backup. */
   | { kind: 'unknownCursor' }
   | ({ kind: 'refused'; status: number } & ErrorResponse['error']);

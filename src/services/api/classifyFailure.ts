@@ -1,11 +1,18 @@
 import type { AxiosResponse } from 'axios';
 
-import type { ErrorResponse } from '@domain/sync/protocol';
+import { FORMAT_HEADER, type ErrorResponse } from '@domain/sync/protocol';
 
 import type { ApiFailure } from './ApiError';
 
 /** `data` is a string when the body is not JSON. */
 type FailedResponse = AxiosResponse<Partial<ErrorResponse> | string | null>;
+
+/** A format 1 server sends no `FORMAT_HEADER`. It serves a pull, and refuses a push's media type. */
+export function isFromFormat1Server({ headers, data }: AxiosResponse): boolean {
+  const isSyncResponse =
+    Array.isArray(data?.changes) || data?.error?.code === 'unsupported_media_type';
+  return isSyncResponse && headers[FORMAT_HEADER] === undefined;
+}
 
 export function classifyFailure({ status, headers, data }: FailedResponse): ApiFailure {
   const retryAfterMs = parseRetryAfter(String(headers['retry-after'] ?? ''));
@@ -17,6 +24,8 @@ export function classifyFailure({ status, headers, data }: FailedResponse): ApiF
   const error = typeof data === 'string' ? undefined : data?.error;
   if (status === 401 && error?.code !== 'invalid_credentials') return { kind: 'unauthorized' };
   if (typeof error?.message !== 'string') return { kind: 'unreachable' };
+  if (error.code === 'app_outdated') return { kind: 'appOutdated' };
+  if (error.code === 'server_outdated') return { kind: 'serverOutdated' };
   if (error.code === 'cursor_ahead' || error.fields?.cursor) return { kind: 'unknownCursor' };
   return { kind: 'refused', status, ...error };
 }

@@ -42,7 +42,10 @@ test.each([
   [401, buildErrorBody('invalid_credentials'), 'refused'],
   [408, '', 'unavailable'],
   [409, buildErrorBody('cursor_ahead'), 'unknownCursor'],
+  [409, buildErrorBody('app_outdated'), 'appOutdated'],
+  [409, buildErrorBody('server_outdated'), 'serverOutdated'],
   [413, PORTAL_PAGE, 'tooLarge'],
+  [415, buildErrorBody('unsupported_media_type'), 'serverOutdated'],
   [429, buildErrorBody('rate_limited'), 'rateLimited'],
   [502, PORTAL_PAGE, 'unavailable'],
 ])('status %i with body %s is %s', async (status, body, kind) => {
@@ -85,4 +88,12 @@ test('a request times out after 15 seconds', async () => {
   jest.advanceTimersByTime(15_000);
 
   expect(await failure).toEqual({ kind: 'timeout' });
+});
+
+test('a page without a format version comes from an outdated server', async () => {
+  reply = { status: 200, body: JSON.stringify({ changes: [], cursor: '' }) };
+
+  await expect(api.pullChanges('token', '')).rejects.toMatchObject({
+    failure: { kind: 'serverOutdated' },
+  });
 });

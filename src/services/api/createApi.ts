@@ -6,11 +6,11 @@ import {
   type CreateAxiosDefaults,
 } from 'axios';
 
-import { API_PATHS } from '@domain/sync/protocol';
+import { API_PATHS, FORMAT_HEADER, FORMAT_VERSION, PUSH_MEDIA_TYPE } from '@domain/sync/protocol';
 
 import type { Api } from './Api';
 import { ApiError } from './ApiError';
-import { classifyFailure } from './classifyFailure';
+import { classifyFailure, isFromFormat1Server } from './classifyFailure';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -37,7 +37,11 @@ export function createApi(baseUrl: string, defaults?: CreateAxiosDefaults): Api 
     // On iOS the `timeout` option limits idle time only, so the deadline is an abort.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const headers = {
+      ...config.headers,
+      ...(token && { Authorization: `Bearer ${token}` }),
+      [FORMAT_HEADER]: FORMAT_VERSION,
+    };
     const response = await client
       .request({ ...config, headers, signal: controller.signal })
       .catch(() => {
@@ -45,6 +49,7 @@ export function createApi(baseUrl: string, defaults?: CreateAxiosDefaults): Api 
       })
       .finally(() => clearTimeout(timer));
 
+    if (isFromFormat1Server(response)) throw new ApiError({ kind: 'serverOutdated' });
     if (!isSuccess(response)) throw new ApiError(classifyFailure(response));
     return response.data;
   }
@@ -71,7 +76,11 @@ export function createApi(baseUrl: string, defaults?: CreateAxiosDefaults): Api 
       sendRequest({ url: API_PATHS.changePassword, token, data }, isEmptySuccess),
     deleteAccount: (token, data) =>
       sendRequest({ url: API_PATHS.deleteAccount, token, data }, isEmptySuccess),
-    pushOps: (token, data) => sendRequest({ url: API_PATHS.push, token, data }, isPushResponse),
+    pushOps: (token, data) =>
+      sendRequest(
+        { url: API_PATHS.push, token, data, headers: { 'Content-Type': PUSH_MEDIA_TYPE } },
+        isPushResponse,
+      ),
     pullChanges: (token, cursor) =>
       sendRequest(
         { method: 'get', url: API_PATHS.pull, token, params: { cursor } },
