@@ -2,11 +2,11 @@ import { linkToParents, writeSubtree } from './cascades';
 import { isDiaryEntry } from './diaryVersions';
 import { mergeDelete, type Deletion } from './mergeDelete';
 import { isCascadedFromParent } from './mergeUpsert';
-import { getOpKey, hashTexts } from './ops';
+import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
 import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
-import { formatKey, listOwnerKeys, pickLastingState, type RecordKey } from './syncRecord';
+import { formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
@@ -42,7 +42,7 @@ export class Revivals {
     this.reviveOwners(op.table, op.payload);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
-    const row = { ...op.payload, ...op.base } as Row;
+    const row = getBaseRow(op);
     const seenHashes = isDiaryEntry(row) ? (op.base_hashes ?? hashTexts(row)) : undefined;
     const stamp = op.base?.updated_at ?? UNWRITTEN_STAMP;
     this.reviveOwners(op.table, row);
@@ -74,13 +74,14 @@ export class Revivals {
     if (!tombstone || tombstone.row) return;
 
     // A copy is no work, so its stamps must not be newer than the delete.
-    const deleteStamp = tombstone.state.stamp;
+    const { stamp: deleteStamp, receipts, is_generated } = tombstone.state;
     const revived = linkToParents(this.workingSet, {
       ...key,
       row: { ...copy.row, updated_at: getEarlierStamp(copy.row.updated_at, deleteStamp) },
       state: {
-        ...pickLastingState(tombstone.state),
         stamp: getEarlierStamp(copy.stamp, deleteStamp),
+        receipts,
+        is_generated,
         revived_at: this.now,
       },
     });

@@ -54,12 +54,18 @@ describe('cascades', () => {
     expect(account.getRow('events', exception)).toBeNull();
   });
 
-  test('a child that arrives after its parent was deleted is deleted, not rejected', () => {
+  test('a child that arrives without `ancestors` after its parent was deleted is deleted', () => {
     const lateCheck = buildCheck(routine, '2027-01-08');
     account.push([buildDelete('goals', goal, 1)]);
     const { rejected } = account.push([buildPut('routine_checks', lateCheck, 2)]);
     expect(rejected).toEqual([]);
     expect(account.getRow('routine_checks', lateCheck)).toBeNull();
+  });
+
+  test('a newer child is rejected if its `ancestors` cannot revive its parent', () => {
+    const op = { ...buildPut('routine_checks', buildCheck(routine, '2027-01-08'), 2), ancestors: [] };
+    account.push([buildDelete('goals', goal, 1)]);
+    expect(account.push([op]).rejected).toMatchObject([{ id: op.id }]);
   });
 
   test('a to-do that arrives after its goal was deleted survives unlinked', () => {

@@ -160,7 +160,7 @@ function applyUpsert(
   const record = needsReceipt && !merged.message ? addReceipt(after, op) : after;
   if (record.row) workingSet.writeRecord(record);
   else writeSubtree(workingSet, record);
-  stampFormerOwners(workingSet, clampedOp);
+  if (op.changed) stampFormerOwners(workingSet, clampedOp);
   return merged;
 }
 

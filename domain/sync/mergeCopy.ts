@@ -1,8 +1,10 @@
 import { dequal } from 'dequal/lite';
 
-import { getGroupStamp, hashValue, writeFields } from './mergeFields';
+import { getGroupStamp, mergeFields, writeFields } from './mergeFields';
 import type { Fields } from './mergeValues';
+import { getBaseRow, getCreationEdit } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
+import { hashValue, MAX_REPLACED_VALUES, rebuildValue } from './replacedValues';
 import { UNWRITTEN_STAMP } from './stamps';
 import type { LiveRecord, MergeState } from './syncRecord';
 import type { Instant } from '../dates/instant';
@@ -39,70 +41,98 @@ export function mergeResentCopy(
   return { ...result, value: { ...result.value, state: { ...result.value.state, copy } } };
 }
 
-/** Restores the links that a delete cleared, and the edits that the reviving copy lacked. */
+/** The recovered copy as its device had pulled it. */
+export function omitOwnEdits(op: ValidUpsertOp): ValidUpsertOp {
+  return { ...op, payload: getBaseRow(op), base: undefined };
+}
+
+/** Restores the links that a delete cleared, and the edits that the reviving device lacked. */
 export function mergeRecoveredCopy(
   record: LiveRecord,
   op: ValidUpsertOp,
   now: Instant,
 ): OpResult<LiveRecord> {
-  const { stamp, revived_at, unlinked_ids } = record.state;
-  const links = listParentLinks(op.table, op.payload)
-    .filter(({ field, parentId }) => unlinked_ids?.[field] === parentId)
-    .map(({ field, parentId }) => [field, parentId]);
-  const relinked = { ...record, row: { ...record.row, ...Object.fromEntries(links) } };
-
+  const { stamp, revived_at, creation_stamp } = record.state;
   const wasRevived = revived_at !== undefined && revived_at >= (op.pulled_at ?? UNWRITTEN_STAMP);
+  const relinked = restoreLinks(record, op, wasRevived);
+  // After an Undo, the reviving copy is this one.
   if (!wasRevived || op.payload.updated_at <= stamp) return { ok: true, value: relinked };
 
   // An empty link in the copy may be the effect of another delete that has lost.
   const emptyLinks = listForeignKeys(op.table).filter((link) => !getParentId(op.payload, link));
   const fields = op.fields.filter((field) => !emptyLinks.some((link) => link.field === field));
-  return mergeCopy(relinked, { ...op, fields }, now);
+
+  if (creation_stamp) {
+    const { base, changed } = getCreationEdit(op.table, op.payload);
+    const setFields = fields.filter((field) => changed.includes(field));
+    return mergeFields(relinked, { ...op, base, fields: setFields }, now);
+  }
+
+  const pulledCopy = omitOwnEdits({ ...op, fields });
+  const isLaterCopy = pulledCopy.payload.updated_at > stamp;
+  const merged: OpResult<LiveRecord> = isLaterCopy
+    ? mergeCopy(relinked, pulledCopy, now)
+    : { ok: true, value: relinked };
+  if (!merged.ok) return merged;
+  const editedFields = fields.filter((field) => Object.hasOwn(op.base ?? {}, field));
+  return mergeFields(merged.value, { ...op, fields: editedFields }, now);
+}
+
+function restoreLinks(record: LiveRecord, op: ValidUpsertOp, wasRevived: boolean): LiveRecord {
+  const { unlinked_ids, field_stamps } = record.state;
+  const links = listParentLinks(op.table, op.payload)
+    .filter((link) => getParentId(record.row, link) === null)
+    .filter(
+      ({ field, parentId }) =>
+        unlinked_ids?.[field] === parentId || (wasRevived && !field_stamps?.[field]),
+    )
+    .map(({ field, parentId }) => [field, parentId]);
+  if (links.length === 0) return record;
+  return { ...record, row: { ...record.row, ...Object.fromEntries(links) } };
 }
 
 /**
  * A copy does not say which fields changed. A value that the server replaced after the device's
  * last pull is one that the device merely held; any other difference is a change.
  */
-function mergeCopy(
-  record: LiveRecord,
-  op: ValidUpsertOp,
-  writtenAt: Instant,
-): OpResult<LiveRecord> {
+function mergeCopy(record: LiveRecord, op: ValidUpsertOp, writtenAt: Instant): OpResult<LiveRecord> {
   const { table, state } = record;
   const { pulled_at: pulledAt = UNWRITTEN_STAMP } = op;
   const stored: Fields = record.row;
   const copied: Fields = op.payload;
   const defaults = getDefaultValues(table);
 
-  // The server knows no former values of a row that it got from another device's copy.
-  const isFromUnseenCopy = (field: string) =>
-    state.copy !== undefined && state.copy.current_at > pulledAt && !state.field_stamps?.[field];
-  const listUnseenDigests = (field: string) =>
-    (state.replaced_values?.[field] ?? [])
-      .filter(({ replaced_at }) => replaced_at > pulledAt)
-      .map(({ digest }) => digest);
+  // The server knows no former values of what it got from another device's copy.
+  const hasUnseenCopy = state.copy !== undefined && state.copy.current_at > pulledAt;
+  const isFromUnseenCopy = (field: string) => hasUnseenCopy && !state.field_stamps?.[field];
+  const listUnseenValues = (field: string) =>
+    state.replaced_values?.[field]?.filter(({ replaced_at }) => replaced_at > pulledAt) ?? [];
 
   function isChanged(field: string): boolean {
     if (dequal(copied[field], stored[field])) return false;
     if (isFromUnseenCopy(field) && dequal(copied[field], defaults[field])) return false;
-    return !listUnseenDigests(field).includes(hashValue(copied[field]));
+    const digest = hashValue(copied[field]);
+    return !listUnseenValues(field).some((value) => value.digest === digest);
   }
   const changed = expandFieldGroups(table, op.fields.filter(isChanged));
   if (changed.length === 0 && op.payload.updated_at <= record.row.updated_at) {
     return { ok: true, value: record };
   }
 
-  // With their defaults as the base, texts and checklists that both sides changed are united.
-  const unitedFields = changed.filter(
-    (field) => getMergeKind(table, field) && listUnseenDigests(field).length > 0,
-  );
+  const base: Fields = {};
+  for (const field of changed.filter((name) => getMergeKind(table, name))) {
+    const unseenValues = listUnseenValues(field);
+    if (unseenValues.length === 0) continue;
+    const isBaseKnown = !hasUnseenCopy && unseenValues.length < MAX_REPLACED_VALUES;
+    const digests = isBaseKnown && unseenValues[0]?.part_digests;
+    // With the default as its base, a merge keeps every line or step of both sides.
+    base[field] = digests ? rebuildValue(digests, [stored[field], copied[field]]) : defaults[field];
+  }
   const fields = changed.filter(
     (field) =>
-      unitedFields.includes(field) ||
+      field in base ||
       op.payload.updated_at >= getGroupStamp(record, field) ||
       (isFromUnseenCopy(field) && isChanged(field) && dequal(stored[field], defaults[field])),
   );
-  const edit = { ...op, changed, base: pickFields(defaults, unitedFields) };
-  return writeFields(record, edit, expandFieldGroups(table, fields), writtenAt);
+  return writeFields(record, { ...op, changed, base }, expandFieldGroups(table, fields), writtenAt);
 }

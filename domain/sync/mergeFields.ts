@@ -1,9 +1,10 @@
 import { dequal } from 'dequal/lite';
 
-import { hashText, isDiaryEntry } from './diaryVersions';
+import { isDiaryEntry } from './diaryVersions';
 import { mergeValues, type Fields } from './mergeValues';
 import { applyFields } from './ops';
 import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './parseOp';
+import { addReplacedValues } from './replacedValues';
 import { getLaterStamp, isNewerWrite, raiseStamps } from './stamps';
 import { getFieldStamp, getWorkStamp, type LiveRecord, type MergeState } from './syncRecord';
 import type { Instant } from '../dates/instant';
@@ -12,12 +13,6 @@ import type { DiaryEntry, Row } from '../records/types';
 import { parseRow, type ParseResult } from '../records/validation';
 
 export const MAX_OTHER_VERSIONS = 50;
-
-const MAX_REPLACED_VALUES = 10;
-
-export function hashValue(value: unknown): string {
-  return hashText(JSON.stringify(value));
-}
 
 export function getGroupStamp({ table, state }: LiveRecord, field: string): Instant {
   return expandFieldGroups(table, [field])
@@ -87,11 +82,12 @@ export function writeFields(
   if (!row.ok) return row;
 
   const { field_stamps = {}, is_generated, work_stamp, unlinked_ids } = record.state;
+  const change = { table: op.table, before: record.row, after: row.value };
   const state: MergeState = {
     ...record.state,
     field_stamps: raiseStamps(field_stamps, fields, stamp),
     item_stamps: itemStamps,
-    replaced_values: addReplacedValues(record, row.value, writtenAt),
+    replaced_values: addReplacedValues(record.state.replaced_values, change, writtenAt),
     work_stamp: is_generated ? getLaterStamp(getWorkStamp(record), stamp) : work_stamp,
     unlinked_ids: unlinked_ids && omitKeys(unlinked_ids, fields),
   };
@@ -113,16 +109,6 @@ function applyValidFields(
   if (parsed.ok) return parsed;
   const groupFields = expandFieldGroups(op.table, fields);
   return parseRow(op.table, { ...applyFields(row, op, groupFields), ...mergedValues });
-}
-
-function addReplacedValues({ row, state }: LiveRecord, after: Fields, replaced_at: Instant) {
-  const replacedValues = { ...state.replaced_values };
-  for (const [field, value] of Object.entries(row)) {
-    if (field === 'updated_at' || dequal(value, after[field])) continue;
-    const values = [...(replacedValues[field] ?? []), { digest: hashValue(value), replaced_at }];
-    replacedValues[field] = values.slice(-MAX_REPLACED_VALUES);
-  }
-  return replacedValues;
 }
 
 function omitKeys<Value>(source: Record<string, Value>, keys: readonly string[]) {

@@ -27,7 +27,7 @@ export function mergeLines(base: string, left: string, right: string): string {
   return mergeSequences(splitLines(base), splitLines(left), splitLines(right)).join('\n');
 }
 
-function splitLines(text: string): string[] {
+export function splitLines(text: string): string[] {
   return text === '' ? [] : text.split('\n');
 }
 

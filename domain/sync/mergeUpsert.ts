@@ -1,13 +1,12 @@
 import { isDiaryEntry } from './diaryVersions';
-import { describeCopy, mergeRecoveredCopy, mergeResentCopy } from './mergeCopy';
+import { describeCopy, mergeRecoveredCopy, mergeResentCopy, omitOwnEdits } from './mergeCopy';
 import { mergeFields } from './mergeFields';
-import { isCopy, isInsert } from './ops';
+import { isInsert } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
 import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
 import {
   isLive,
   listParentKeys,
-  pickLastingState,
   type LiveRecord,
   type MergeState,
   type SyncRecord,
@@ -26,8 +25,9 @@ export function mergeUpsert(
   now: Instant,
 ): OpResult<SyncRecord> {
   if (!isLive(record)) {
-    const staysDeleted = record && !replacesTombstone(record, op);
-    return { ok: true, value: staysDeleted ? record : createRecord(record, op, now) };
+    if (record && !replacesTombstone(record, op)) return { ok: true, value: record };
+    if (op.intent !== 'recover') return { ok: true, value: createRecord(record, op, now) };
+    return mergeRecoveredCopy(createRecord(record, omitOwnEdits(op), now), op, now);
   }
   if (op.import_id) return mergeImportedRow(record, op, now);
 
@@ -68,9 +68,7 @@ function createRecord(
   now: Instant,
 ): LiveRecord {
   const stamp = op.payload.updated_at;
-  const state: MergeState = {
-    ...pickLastingState(tombstone?.state),
-    stamp,
+  const state: MergeState = { stamp, receipts: tombstone?.state.receipts,
     import_id: op.import_id,
   };
   const isCreation = op.intent === 'create' || isInsert(op);
@@ -80,9 +78,9 @@ function createRecord(
     if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
   }
   if (isCreation) state.creation_stamp = stamp;
-  state.is_generated = isInsert(op) || undefined;
+  if (isInsert(op)) state.is_generated = true;
   if (op.intent === 'resend') state.copy = describeCopy(op, now);
-  if (tombstone && isCopy(op)) state.revived_at = now;
+  if (op.intent === 'recover' || tombstone?.state.cascaded_from) state.revived_at = now;
   return { table: op.table, id: op.row_id, row: op.payload, state };
 }
 

@@ -76,13 +76,9 @@ export function getCreationEdit(
   return { base, changed: listChangedFields(table, base, row) };
 }
 
-/** `row` as it was before `ops`, which are its pending ops in queue order. */
-export function revertOps(row: Row, ops: readonly SyncOp[]): Row {
-  return ops.reduceRight(
-    (reverted, op) =>
-      op.op === 'upsert' && op.base ? ({ ...reverted, ...op.base } as Row) : reverted,
-    row,
-  );
+/** The op's row as it was on the device before the edit. */
+export function getBaseRow({ payload, base }: Pick<UpsertOp, 'payload' | 'base'>): Row {
+  return { ...payload, ...base } as Row;
 }
 
 /**

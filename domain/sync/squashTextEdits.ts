@@ -1,6 +1,6 @@
 import { isMergedAgainstBase } from './mergeFields';
 import type { Fields } from './mergeValues';
-import { getOpKey } from './ops';
+import { getOpKey, isCopy } from './ops';
 import type { ValidOp } from './parseOp';
 import { formatKey } from './syncRecord';
 import { getMergeKind } from '../records/tables';
@@ -26,7 +26,7 @@ export function squashTextEdits(ops: readonly ValidOp[]): ValidOp[] {
   return ops.map((op) => {
     // The Undo of a delete brings back the text as it was then.
     if (op.op === 'delete') lastEdits.clear();
-    if (op.op === 'delete' || !op.base) return op;
+    if (op.op === 'delete' || !op.base || isCopy(op)) return op;
 
     const copy = { ...op, payload: { ...op.payload }, base: { ...op.base } };
     for (const field of op.fields) {

@@ -1,5 +1,6 @@
 import type { ItemStamps } from './mergeValues';
 import type { Change } from './protocol';
+import type { ReplacedValues } from './replacedValues';
 import { getLaterStamp, UNWRITTEN_STAMP } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
@@ -12,20 +13,19 @@ export type RecordKey = { table: TableName; id: Id };
 /** The row that a migration joined a row into, and the first date of the joined row. */
 export type Redirect = { id: Id; date: LocalDate };
 
-/** The digest of a former value of a field, and the server time at which it was replaced. */
-type ReplacedValue = { digest: string; replaced_at: Instant };
-
 type RowState = {
   field_stamps?: Record<string, Instant>;
   item_stamps?: ItemStamps;
   /** The stamp of the `create` or `insert` whose values the unwritten fields hold. */
   creation_stamp?: Instant;
-  /** By field, oldest first. They tell a value that a copy merely holds from one that it changed. */
-  replaced_values?: Record<string, ReplacedValue[]>;
+  /** They tell a value that a device's copy merely holds from one that it changed. */
+  replaced_values?: ReplacedValues;
   /** The latest resent copy that was merged, and the server time as of which it was current. */
   copy?: { updated_at: Instant; pulled_at: Instant; current_at: Instant };
   /** The server time at which a device's copy replaced the tombstone. */
   revived_at?: Instant;
+  /** By foreign key: the parent whose deletion cleared it. */
+  unlinked_ids?: Record<string, Id>;
   /** The import that created the row. */
   import_id?: Id;
 };
@@ -51,8 +51,6 @@ export type MergeState = RowState &
     is_generated?: boolean;
     /** The latest work that `updated_at` does not stand for, such as moving a child away. */
     work_stamp?: Instant;
-    /** By foreign key: the parent whose deletion cleared it. */
-    unlinked_ids?: Record<string, Id>;
   };
 
 /** A row with its merge state, or a tombstone if `row` is null. */
@@ -87,22 +85,8 @@ export function buildTombstone(
   stamp: Instant,
   details: TombstoneState & Pick<MergeState, 'work_stamp'> = {},
 ): SyncRecord {
-  const { moved_to } = state ?? {};
-  return {
-    table,
-    id,
-    row: null,
-    state: { ...pickLastingState(state), stamp, moved_to, ...details },
-  };
-}
-
-/** The part of a state that passes from a row to its tombstone, and back. */
-export function pickLastingState({
-  receipts,
-  is_generated,
-  unlinked_ids,
-}: Partial<MergeState> = {}) {
-  return { receipts, is_generated, unlinked_ids };
+  const { receipts, is_generated, moved_to } = state ?? {};
+  return { table, id, row: null, state: { stamp, receipts, is_generated, moved_to, ...details } };
 }
 
 export function listParentKeys(table: TableName, row: Partial<Row> | null = null): RecordKey[] {

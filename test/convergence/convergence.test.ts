@@ -21,10 +21,7 @@ jest.mock('@domain/sync/mergeUpsert', () => {
 });
 
 // Password hashing would take most of the run time.
-jest.mock('@node-rs/argon2', () => ({
-  hash: async (password) => password,
-  verify: async (hash, password) => hash === password,
-}));
+jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
 
 let server;
 

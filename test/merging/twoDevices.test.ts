@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildSaveMutation } from '@/db/drafts';
 import { selectDiaryDay } from '@/db/selectors/diary';
 import { describeRejectedOp } from '@/sync/describeRejectedOp';
 import { addDays } from '@domain/dates/localDate';
@@ -107,6 +108,31 @@ describe.each([
       group.commit(phone, deleteRow('todos', todo.id));
       await reconnect();
       expect(getTodo()).toBeUndefined();
+    });
+
+    test('does not repeat an edit that preceded its undone delete', async () => {
+      editTodo(phone, { note: 'Market' });
+      group.commit(phone, group.commit(phone, deleteRow('todos', todo.id)));
+      editTodo(phone, { note: 'Bakery' });
+      await reconnect();
+      expect(getTodo().note).toBe('Bakery');
+    });
+
+    test('keeps a pulled tick when another tick is undone', async () => {
+      const undoMutations = toggleStep(phone, milk);
+      toggleStep(tablet, bread);
+      await reconnect();
+      group.commit(phone, undoMutations);
+      expect(getTodo().checklist).toMatchObject([{ done: false }, { done: true }]);
+    });
+
+    test('keeps a line that was pulled while its editor was open', async () => {
+      const initialRow = getTodo();
+      editTodo(tablet, { note: 'Corner shop\nShuts at six' });
+      await reconnect();
+      const draft = { ...initialRow, note: 'Market' };
+      group.commit(phone, buildSaveMutation(phone.getState(), 'todos', draft, initialRow));
+      expect(getTodo().note).toBe('Market\nShuts at six');
     });
 
     test('keeps an unseen edit when its delete is undone', async () => {

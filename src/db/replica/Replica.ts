@@ -1,6 +1,7 @@
 import { toInstant, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
+import type { Row } from '@domain/records/types';
 import type { TableName } from '@domain/records/types';
 import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
 import type { Redirect } from '@domain/sync/syncRecord';
@@ -39,8 +40,15 @@ export type RejectedOp = { op: SyncOp; message: string };
 
 type RemovalCause = 'delete' | 'cascade' | 'unlink';
 
-/** A row as it was before a delete removed or unlinked it, with the device's `pulledAt` of then. */
-export type RemovedRow = TableRow & { cause: RemovalCause; removedAt: Instant; pulledAt: Instant };
+/** A row as it was before a delete removed or unlinked it. */
+export type RemovedRow = TableRow & {
+  /** Its values before the edits that were pending then. */
+  base?: Partial<Row>;
+  cause: RemovalCause;
+  removedAt: Instant;
+  /** The value that `SyncState.pulledAt` had then. */
+  pulledAt: Instant;
+};
 
 export type SyncState = {
   account: Account | null;

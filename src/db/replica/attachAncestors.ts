@@ -1,10 +1,10 @@
-import { groupBy } from '@domain/collections';
 import type { Row, TableName } from '@domain/records/types';
-import { getOpKey, revertOps } from '@domain/sync/ops';
+import { getBaseRow } from '@domain/sync/ops';
 import type { SyncOp, TableRow } from '@domain/sync/protocol';
 import { formatKey, listOwnerKeys, type RecordKey } from '@domain/sync/syncRecord';
 
 import { findRow } from '../buckets';
+import { indexPendingBases } from './opQueue';
 import type { Replica } from './Replica';
 
 /**
@@ -12,10 +12,7 @@ import type { Replica } from './Replica';
  * edits. From these the server rebuilds rows that another device deleted before this work was done.
  */
 export function attachAncestors({ records, sync }: Replica, ops: readonly SyncOp[]): SyncOp[] {
-  const pendingEdits = groupBy(
-    sync.queue.flatMap((chunk) => chunk.filter((op) => 'base' in op)),
-    (op) => formatKey(getOpKey(op)),
-  );
+  const pendingBases = indexPendingBases(sync.queue);
   const visitedKeys = new Set<string>();
 
   function findCopy({ table, id }: RecordKey): Row | undefined {
@@ -31,7 +28,7 @@ export function attachAncestors({ records, sync }: Replica, ops: readonly SyncOp
       visitedKeys.add(formatKey(key));
       const copy = findCopy(key);
       if (!copy) return [];
-      const row = revertOps(copy, pendingEdits.get(formatKey(key)) ?? []);
+      const row = getBaseRow({ payload: copy, base: pendingBases.get(formatKey(key)) });
       return [{ table: key.table, row }, ...collectAncestors(key.table, row)];
     });
   }

@@ -1,5 +1,8 @@
 import { splitIntoChunks, sumBy } from '@domain/collections';
+import type { Row } from '@domain/records/types';
+import { getOpKey } from '@domain/sync/ops';
 import type { SyncOp } from '@domain/sync/protocol';
+import { formatKey } from '@domain/sync/syncRecord';
 
 /** Items in order, in immutable chunks, so that a write copies and stores only the last chunk. */
 export type Chunks<Item> = readonly (readonly Item[])[];
@@ -28,6 +31,17 @@ export function listFirstOps(queue: OpQueue, maxCount: number, maxJsonLength: nu
     }
   }
   return ops;
+}
+
+/** By record key: the values that each edited row had before its pending edits. */
+export function indexPendingBases(queue: OpQueue): Map<string, Partial<Row>> {
+  const bases = new Map<string, Partial<Row>>();
+  for (const op of queue.flat()) {
+    if (op.op === 'delete' || !op.base) continue;
+    const key = formatKey(getOpKey(op));
+    bases.set(key, { ...op.base, ...bases.get(key) });
+  }
+  return bases;
 }
 
 export function appendItems<Item>(chunks: Chunks<Item>, items: readonly Item[]): Chunks<Item> {

@@ -11,12 +11,12 @@ import {
 import type { Row } from '@domain/records/types';
 import { buildWholeRowOp } from '@domain/sync/ops';
 import type { PullResponse, UpsertOp } from '@domain/sync/protocol';
-import { listOwnerKeys, listParentKeys } from '@domain/sync/syncRecord';
+import { formatKey, listOwnerKeys, listParentKeys } from '@domain/sync/syncRecord';
 
 import { findRow, getBucketKey, type Records, type TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import type { RowChange } from '../resolveMutations';
-import { appendItems, CHUNK_SIZE } from './opQueue';
+import { appendItems, CHUNK_SIZE, indexPendingBases, type Chunks } from './opQueue';
 import type { RemovedRow, Replica, SyncState } from './Replica';
 
 // The server keeps no content of deleted rows. If a delete later loses to newer work from a device
@@ -25,18 +25,23 @@ import type { RemovedRow, Replica, SyncState } from './Replica';
 const RETENTION_MS = 90 * MS_PER_DAY;
 const MAX_CHUNK_COUNT = 50;
 
-type Removal = Omit<RemovedRow, 'pulledAt'>;
+type Removal = Omit<RemovedRow, 'base' | 'pulledAt'>;
 
 type Resolution = 'keep' | 'send' | 'drop';
 
 /** Diary text is left out: an entry returns only with the text that its deleter never saw. */
 export function addRemovedRows(
-  { removedRows, pulledAt }: SyncState,
+  { removedRows, pulledAt, queue }: SyncState,
   removals: readonly Removal[],
-): SyncState['removedRows'] {
+): Chunks<RemovedRow> {
+  if (removals.length === 0) return removedRows;
+  const pendingBases = indexPendingBases(queue);
   const entries = removals
     .filter(({ table }) => table !== 'diary_entries')
-    .map((removal) => ({ ...removal, pulledAt }));
+    .map((removal) => {
+      const base = pendingBases.get(formatKey({ table: removal.table, id: removal.row.id }));
+      return { ...removal, base, pulledAt };
+    });
   return appendItems(removedRows, entries);
 }
 
@@ -79,7 +84,7 @@ export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replic
   const ops: UpsertOp[] = [];
 
   for (const entry of sortParentsFirst(sync.removedRows.flat())) {
-    const { table, row, pulledAt } = entry;
+    const { table, row, base, pulledAt } = entry;
     const current = findCurrentRow(transaction.getRecords(), entry);
     const resolution = resolveEntry(transaction.getRecords(), entry, current);
     if (resolution !== 'keep' || entry.removedAt < expiry) resolvedEntries.add(entry);
@@ -87,7 +92,7 @@ export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replic
 
     if (!current) transaction.putRow(table, row);
     const op = buildWholeRowOp(`${opIdPrefix}${ops.length}`, table, row);
-    ops.push({ ...op, intent: 'recover', pulled_at: pulledAt });
+    ops.push({ ...op, intent: 'recover', base, pulled_at: pulledAt });
   }
   if (resolvedEntries.size === 0 && sync.removedRows.length <= MAX_CHUNK_COUNT) return replica;
 
@@ -104,8 +109,8 @@ function resolveEntry(records: Records, entry: RemovedRow, current: Row | undefi
 
   const parentKeys = cause === 'unlink' ? listParentKeys(table, row) : listOwnerKeys(table, row);
   const parents = parentKeys.map((key) => findRow<typeof key.table>(records[key.table], key.id));
-  const isAnotherRowWithSameId = (other?: Row) => other && other.created_at > removedAt;
-  if ([current, ...parents].some(isAnotherRowWithSameId)) return 'drop';
+  // A derived id can be used again, for a parent that starts without the old children.
+  if (parents.some((parent) => parent && parent.created_at > removedAt)) return 'drop';
   if (parents.includes(undefined)) return 'keep';
   return !current || listChangedFields(table, current, row).length > 0 ? 'send' : 'drop';
 }
@@ -124,7 +129,7 @@ function sortParentsFirst(entries: readonly RemovedRow[]): RemovedRow[] {
 }
 
 /** Chunks before the first omitted entry keep their references, and so are not stored again. */
-function omitEntries(chunks: SyncState['removedRows'], omitted: Set<RemovedRow>) {
+function omitEntries(chunks: Chunks<RemovedRow>, omitted: Set<RemovedRow>) {
   const start = chunks.findIndex((chunk) => chunk.some((entry) => omitted.has(entry)));
   if (start === -1) return chunks;
   const rest = chunks.slice(start).flatMap((chunk) => chunk.filter((entry) => !omitted.has(entry)));

@@ -1,13 +1,13 @@
 import { groupBy } from '@domain/collections';
 import { getDependencyRank, TABLE_NAMES } from '@domain/records/tables';
-import { buildWholeRowOp, getOpKey, overlayPendingOps, revertOps } from '@domain/sync/ops';
+import type { Row } from '@domain/records/types';
+import { buildWholeRowOp, getBaseRow, getOpKey, overlayPendingOps } from '@domain/sync/ops';
 import {
   INITIAL_CURSOR,
   type Change,
   type PullResponse,
   type PushRequest,
   type PushResponse,
-  type SyncOp,
   type UpsertOp,
 } from '@domain/sync/protocol';
 import { getLaterStamp } from '@domain/sync/stamps';
@@ -15,7 +15,7 @@ import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
-import { appendItems, prependOps, removeOps, type OpQueue } from './opQueue';
+import { appendItems, indexPendingBases, prependOps, removeOps } from './opQueue';
 import { addRemovedRows, listPulledRemovals, recoverRemovedRows } from './removedRows';
 import { updateSync, type RejectedOp, type Replica } from './Replica';
 
@@ -79,24 +79,8 @@ export function applyPushResponse(
 
 /** Queues a copy of every row and every op of `sentDeletes`, and restarts the pull. */
 export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
-  const { records, sync } = replica;
-  const pendingOps = groupOpsByRow(sync.queue);
-  const copies = TABLE_NAMES.flatMap((table) => {
-    const buckets: TableBuckets = records[table];
-    return Object.values(buckets)
-      .flatMap((bucket) => Object.values(bucket))
-      .map((row) => revertOps(row, pendingOps.get(formatKey({ table, id: row.id })) ?? []))
-      .sort((left, right) => getDependencyRank(table, left) - getDependencyRank(table, right))
-      .map((row): UpsertOp => ({
-        ...buildWholeRowOp('', table, row),
-        intent: 'resend',
-        pulled_at: sync.pulledAt,
-        has_unpulled_push: sync.hasUnpulledPush,
-      }));
-  });
-  const wasSent = (copy: UpsertOp) =>
-    !pendingOps.get(formatKey(getOpKey(copy)))?.some((op) => op.op === 'upsert' && !op.changed);
-  const ops = [...copies.filter(wasSent), ...sync.sentDeletes.flat()].map((op, index) => ({
+  const { sync } = replica;
+  const ops = [...listResendOps(replica), ...sync.sentDeletes.flat()].map((op, index) => ({
     ...op,
     id: `${opIdPrefix}${index}`,
   }));
@@ -107,14 +91,33 @@ export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
   });
 }
 
-function groupOpsByRow(queue: OpQueue): Map<string, SyncOp[]> {
-  return groupBy(queue.flat(), (op) => formatKey(getOpKey(op)));
+/** The rows as the server had them: without pending edits, and without pending new rows. */
+function listResendOps({ records, sync }: Replica): UpsertOp[] {
+  const pendingBases = indexPendingBases(sync.queue);
+  const newRowOps = sync.queue.flat().filter((op) => op.op === 'upsert' && !op.changed);
+  const newRowKeys = new Set(newRowOps.map((op) => formatKey(getOpKey(op))));
+
+  return TABLE_NAMES.flatMap((table) => {
+    const buckets: TableBuckets = records[table];
+    const getKey = ({ id }: Row) => formatKey({ table, id });
+    return Object.values(buckets)
+      .flatMap((bucket) => Object.values(bucket))
+      .filter((row) => !newRowKeys.has(getKey(row)))
+      .map((row) => getBaseRow({ payload: row, base: pendingBases.get(getKey(row)) }))
+      .sort((left, right) => getDependencyRank(table, left) - getDependencyRank(table, right))
+      .map((row): UpsertOp => ({
+        ...buildWholeRowOp('', table, row),
+        intent: 'resend',
+        pulled_at: sync.pulledAt,
+        has_unpulled_push: sync.hasUnpulledPush,
+      }));
+  });
 }
 
 /** Replaces each row with the server's, under the ops that are still pending for it. */
 function applyServerChanges({ records, sync }: Replica, changes: readonly Change[]): Replica {
   const transaction = new RecordsTransaction(records);
-  const pendingOps = groupOpsByRow(sync.queue);
+  const pendingOps = groupBy(sync.queue.flat(), (op) => formatKey(getOpKey(op)));
   for (const { table, row_id: id, op, payload } of changes) {
     const ops = pendingOps.get(formatKey({ table, id })) ?? [];
     transaction.setRow(table, id, overlayPendingOps(op === 'upsert' ? payload : undefined, ops));

@@ -1,0 +1,96 @@
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+
+import { createClock, DeviceGroup } from './DeviceGroup';
+import { restoreBackupAfter } from '../support/databaseFaults';
+import { buildLinkedRows } from '../support/ops';
+import { buildCheck, buildTodo } from '../support/rows';
+import { startTestServer } from '../support/server';
+
+jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
+
+const todo = buildTodo();
+const clock = createClock();
+let server, group, phone, tablet;
+
+beforeAll(async () => {
+  server = await startTestServer({ clock: clock.getEpochMs });
+});
+beforeEach(async () => {
+  group = await DeviceGroup.start(server.url, clock, 2);
+  [phone, tablet] = group.devices;
+});
+afterAll(() => server.close());
+
+const editTodo = (device, patch) => group.commit(device, updateRow('todos', todo.id, patch));
+const getTodo = () => phone.getRow('todos', todo.id);
+
+async function syncEdit(device, patch) {
+  editTodo(device, patch);
+  await group.sync(device);
+}
+
+async function pushWithoutPull(device) {
+  const { pushOps } = device.api;
+  jest.spyOn(device.api, 'pushOps').mockImplementationOnce((token, request) => {
+    device.network = 'offline';
+    return pushOps(token, request);
+  });
+  await device.sync();
+  device.network = 'online';
+}
+
+describe.each([
+  ['the phone reconnects first', [0, 1]],
+  ['the tablet reconnects first', [1, 0]],
+])('after a restore, when %s', (_name, order) => {
+  const shareTodo = () => group.shareRows({ todos: [todo] });
+  const noteAndTick = () => syncEdit(phone, { note: 'Wool', done: true, done_at: group.getNow() });
+  const setPriority = () => editTodo(tablet, { priority: 'high' });
+  const pushPriority = () => pushWithoutPull(tablet);
+
+  test.each([
+    ['is newer', [shareTodo], [noteAndTick, setPriority]],
+    ['is older', [shareTodo], [setPriority, noteAndTick]],
+    ['was pushed', [shareTodo], [setPriority, noteAndTick, pushPriority]],
+    ['is on a row that the backup lacks', [], [shareTodo, setPriority, noteAndTick]],
+    ['was pushed to such a row', [], [shareTodo, noteAndTick, setPriority, pushPriority]],
+  ])('a note and a tick join a priority that %s', async (_case, keptSteps, lostSteps) => {
+    for (const step of keptSteps) await step();
+    await restoreBackupAfter(server.database, async () => {
+      for (const step of lostSteps) await step();
+    });
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ note: 'Wool', done: true, priority: 'high' });
+  });
+
+  test('the later of two copies wins, also where it equals the backup', async () => {
+    await shareTodo();
+    await restoreBackupAfter(server.database, async () => {
+      await syncEdit(phone, { note: 'Draft', priority: 'high' });
+      await group.sync(tablet);
+      await syncEdit(phone, { note: 'Final', priority: 'none' });
+    });
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ note: 'Final', priority: 'none' });
+  });
+
+  test('a lost edit of a note merges with a pending one', async () => {
+    await group.shareRows({ todos: [{ ...todo, note: 'One\nTwo' }] });
+    await restoreBackupAfter(server.database, () => syncEdit(phone, { note: 'First\nTwo' }));
+    editTodo(tablet, { note: 'One\nTwo\nThree' });
+    await group.reconnect(order);
+    expect(getTodo().note).toBe('First\nTwo\nThree');
+  });
+
+  test('a delete that had lost to a newer check loses again', async () => {
+    const rows = buildLinkedRows(phone.getUserId());
+    await group.shareRows(rows);
+    await restoreBackupAfter(server.database, async () => {
+      group.commit(phone, deleteRow('goals', rows.goals[0].id));
+      group.commit(tablet, putRow('routine_checks', buildCheck(rows.routines[0], '2027-01-09')));
+      await group.reconnect(order);
+    });
+    await group.reconnect(order);
+    expect(phone.listRows('routine_checks')).toHaveLength(2);
+  });
+});
