@@ -63,7 +63,10 @@ describe('cascades', () => {
   });
 
   test('a newer child is rejected if its `ancestors` cannot revive its parent', () => {
-    const op = { ...buildPut('routine_checks', buildCheck(routine, '2027-01-08'), 2), ancestors: [] };
+    const op = {
+      ...buildPut('routine_checks', buildCheck(routine, '2027-01-08'), 2),
+      ancestors: [],
+    };
     account.push([buildDelete('goals', goal, 1)]);
     expect(account.push([op]).rejected).toMatchObject([{ id: op.id }]);
   });

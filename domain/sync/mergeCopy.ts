@@ -95,7 +95,11 @@ function restoreLinks(record: LiveRecord, op: ValidUpsertOp, wasRevived: boolean
  * A copy does not say which fields changed. A value that the server replaced after the device's
  * last pull is one that the device merely held; any other difference is a change.
  */
-function mergeCopy(record: LiveRecord, op: ValidUpsertOp, writtenAt: Instant): OpResult<LiveRecord> {
+function mergeCopy(
+  record: LiveRecord,
+  op: ValidUpsertOp,
+  writtenAt: Instant,
+): OpResult<LiveRecord> {
   const { table, state } = record;
   const { pulled_at: pulledAt = UNWRITTEN_STAMP } = op;
   const stored: Fields = record.row;

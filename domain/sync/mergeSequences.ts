@@ -1,5 +1,8 @@
 import { diff3Merge, diffComm, diffIndices, type IDiffIndicesResult } from 'node-diff3';
 
+/** A diff of many repeated lines takes quadratic time: a second for 5,000. */
+const MAX_DIFFED_LINES = 500;
+
 type Hunk = IDiffIndicesResult<string>;
 
 /** Orders the elements that the two sides inserted at one position. */
@@ -24,7 +27,9 @@ export function mergeSequences(
 
 /** Where both sides changed the same place, both texts stay, that of `left` first. */
 export function mergeLines(base: string, left: string, right: string): string {
-  return mergeSequences(splitLines(base), splitLines(left), splitLines(right)).join('\n');
+  const isTooLong = [base, left, right].some((text) => splitLines(text).length > MAX_DIFFED_LINES);
+  const splitText = (text: string) => (isTooLong && text !== '' ? [text] : splitLines(text));
+  return mergeSequences(splitText(base), splitText(left), splitText(right)).join('\n');
 }
 
 export function splitLines(text: string): string[] {

@@ -68,9 +68,7 @@ function createRecord(
   now: Instant,
 ): LiveRecord {
   const stamp = op.payload.updated_at;
-  const state: MergeState = { stamp, receipts: tombstone?.state.receipts,
-    import_id: op.import_id,
-  };
+  const state: MergeState = { stamp, receipts: tombstone?.state.receipts, import_id: op.import_id };
   const isCreation = op.intent === 'create' || isInsert(op);
 
   if (isCreation || op.changed || op.base_hashes) {
