@@ -5,15 +5,14 @@ import { InsecureAddressScreen } from '@/screens/InsecureAddressScreen';
 import { cacheAppFiles } from '@/services/cacheAppFiles';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createPlatformServices } from '@/services/createPlatformServices';
-import { parseApiUrl } from '@/services/parseApiUrl';
 import { startApp } from '@/startApp';
 
-const pageOrigin = Platform.OS === 'web' ? location.origin : undefined;
+// metro.config.js refuses to bundle a phone release unless the variable is an https URL.
+const apiUrl = Platform.OS === 'web' ? location.origin : String(process.env.EXPO_PUBLIC_API_URL);
 
-if (pageOrigin?.startsWith('http:')) {
+if (Platform.OS === 'web' && location.protocol !== 'https:') {
   registerRootComponent(InsecureAddressScreen);
 } else {
-  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL || pageOrigin);
   startApp({ ...createCoreServices(apiUrl), ...createPlatformServices() });
   cacheAppFiles();
 }

@@ -69,6 +69,17 @@ describe('iOS', () => {
     expect(readInfoPlist()).toContain('com.expo.modules.backgroundtask.processing');
   });
 
+  test('adopts the scene life cycle', () => {
+    expect(readInfoPlist()).toMatch(/UIApplicationSceneManifest[^]*UISceneDelegateClassName/);
+  });
+
+  test('has a privacy manifest that declares its data and no tracking', () => {
+    const manifest = readOutput('ios/Waylight/PrivacyInfo.xcprivacy');
+
+    expect(manifest).toContain('NSPrivacyCollectedDataTypeOtherUserContent');
+    expect(manifest).toMatch(/NSPrivacyTracking<\/key>\s*<false\/>/);
+  });
+
   test('does not request Face ID', () => {
     expect(readInfoPlist()).not.toContain('NSFaceIDUsageDescription');
   });
