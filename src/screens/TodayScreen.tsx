@@ -2,6 +2,7 @@ import Sun from '@lucide/icons/icons/sun';
 
 import { DayDiary } from '@/components/diary/DayDiary';
 import { DaySchedule } from '@/components/events/DaySchedule';
+import { ReminderDeliveryCard } from '@/components/reminders/ReminderDeliveryCard';
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { ConfirmEmailCard } from '@/components/settings/ConfirmEmailCard';
 import { DayCelebration } from '@/components/today/DayCelebration';
@@ -37,6 +38,7 @@ export function TodayScreen() {
           <DayVisions date={date} />
           <DayRoutines date={date} />
           {date === today && <DayCelebration />}
+          {date === today && <ReminderDeliveryCard />}
           {date === today && <ConfirmEmailCard />}
           <DaySchedule date={date} />
           <DayTodos date={date} />

@@ -102,7 +102,7 @@ describe('overlays', () => {
   });
 
   test('the system time picker sets a time', async () => {
-    const timestamp = Date.parse('2024-01-10T16:45');
+    const timestamp = Date.parse('2024-01-10T16:45Z');
     await renderApp();
     await openPath('/todos/new');
     await pressButton('Time: No time');
