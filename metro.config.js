@@ -10,7 +10,9 @@ config.transformer.getTransformOptions = async (entryFiles, options) => {
   const isPhone = options.platform === 'ios' || options.platform === 'android';
   const isValidUrl = /^https:\/\/\S+$/.test(apiUrl) && URL.canParse(apiUrl);
   if (isPhone && !isValidUrl) {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an https URL, but is "${apiUrl}". Set it in .env.production.`);
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https URL, but is "${apiUrl}". Set it in .env.production.`,
+    );
   }
   return getTransformOptions(entryFiles, options);
 };

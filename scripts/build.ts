@@ -6,6 +6,8 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
+import { PAGE_PATHS } from '@domain/accounts/privacyPolicy';
+
 import { exportWebApp } from './exportWebApp';
 
 const WEB_DIRECTORY = 'dist/web';
@@ -24,7 +26,9 @@ async function generateServiceWorker(): Promise<void> {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/v1\//],
+    navigateFallbackDenylist: ['/v1/', ...Object.values(PAGE_PATHS)].map(
+      (prefix) => new RegExp(`^${prefix}`),
+    ),
     inlineWorkboxRuntime: true,
     skipWaiting: true,
     clientsClaim: true,

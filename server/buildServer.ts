@@ -10,8 +10,10 @@ import { registerSecurity } from './http/security';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import type { Mailer } from './mail/Mailer';
 import { Outbox } from './mail/Outbox';
+import type { Operator } from './pages/pages';
 import { scheduleCleanup } from './retention';
 import { registerAccountRoutes } from './routes/accountRoutes';
+import { registerPageRoutes } from './routes/pageRoutes';
 import { registerPublicRoutes } from './routes/publicRoutes';
 import { requireSession } from './routes/session';
 import { registerSyncRoutes } from './routes/syncRoutes';
@@ -29,6 +31,8 @@ export type ServerOptions = {
   store: Store;
   mailer: Mailer;
   clock: Clock;
+  /** The contact on the privacy and deletion pages. */
+  operator?: Operator;
   /** PEM. Without it the server serves plain HTTP. */
   tls?: { cert: string; key: string };
   /** Comma-separated addresses or ranges whose X-Forwarded-For header is trusted. */
@@ -74,6 +78,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   scheduleCleanup(app, context);
   registerSecurity(app);
   app.register(async (api) => registerApi(api, context));
+  app.register(async (pages) => registerPageRoutes(pages, context, options.operator));
   if (webDirectory) registerWebRoutes(app, webDirectory);
   app.setNotFoundHandler((request, reply) => {
     if (!webDirectory || !isPageRequest(request)) throw new ApiError('not_found');

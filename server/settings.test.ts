@@ -16,6 +16,16 @@ test('a complete environment is accepted', () => {
   });
 });
 
+test.each([
+  [{}, { email: 'hello@example.com' }],
+  [
+    { OPERATOR_NAME: 'Example Ltd', OPERATOR_EMAIL: 'privacy@example.com' },
+    { name: 'Example Ltd', email: 'privacy@example.com' },
+  ],
+])('with %j the operator is %j', (variables, expected) => {
+  expect(readSettings({ ...environment, ...variables }).operator).toEqual(expected);
+});
+
 test('every missing variable is named at once', () => {
   expect(() => readSettings({})).toThrow(/DATABASE_URL.*HOST.*PORT.*SMTP_URL.*MAIL_FROM/);
 });
@@ -30,6 +40,7 @@ test.each([
   ['PORT', 'https'],
   ['SMTP_URL', '127.0.0.1:25'],
   ['MAIL_FROM', 'Waylight'],
+  ['OPERATOR_EMAIL', 'https://example.com'],
   ['TRUST_PROXY', 'nginx'],
   ['TRUST_PROXY', '0.0.0.0/0'],
   ['TRUST_PROXY', 'loopback, ::/0'],

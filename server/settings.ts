@@ -8,7 +8,10 @@ import { parseFields } from '@domain/records/validation';
 
 import type { ServerOptions } from './buildServer';
 
-export type Settings = Pick<ServerOptions, 'tls' | 'trustedProxies' | 'webDirectory'> & {
+export type Settings = Pick<
+  ServerOptions,
+  'operator' | 'tls' | 'trustedProxies' | 'webDirectory'
+> & {
   databaseUrl: string;
   host: string;
   port: number;
@@ -59,6 +62,11 @@ function isProxyList(value: string): boolean {
   return proxies.every((proxy) => proxySchema.safeParse(proxy.trim()).success);
 }
 
+/** The address in a mailbox such as `Name <address>`. */
+function extractAddress(mailbox: string): string | undefined {
+  return mailbox.match(/[^\s<>]+@[^\s<>]+/g)?.at(-1);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: createVariable('a postgres:// URL', (value) => /^postgres(ql)?:\/\//.test(value)),
   HOST: createVariable('the address to listen on'),
@@ -71,6 +79,9 @@ const environmentSchema = z.object({
     (value) => /^smtps?:\/\/./.test(value) && URL.canParse(value),
   ),
   MAIL_FROM: createVariable("the sender's e-mail address", (value) => /.@./.test(value)),
+  OPERATOR_EMAIL: z.optional(
+    createVariable('an e-mail address', (value) => extractAddress(value) === value),
+  ),
   TRUST_PROXY: z.optional(
     createVariable("true, or the proxies' addresses or ranges other than /0", isProxyList),
   ),
@@ -125,12 +136,14 @@ export function readSettings(processEnvironment: Environment): Settings {
   const webDirectory = environment.WEB_DIR;
   if (webDirectory) readSettingFile('WEB_DIR', path.join(webDirectory, 'index.html'));
 
+  const email = parsed.value.OPERATOR_EMAIL ?? extractAddress(parsed.value.MAIL_FROM);
   return {
     databaseUrl: parsed.value.DATABASE_URL,
     host: parsed.value.HOST,
     port: Number(parsed.value.PORT),
     smtpUrl: parsed.value.SMTP_URL,
     mailFrom: parsed.value.MAIL_FROM,
+    operator: email ? { name: environment.OPERATOR_NAME, email } : undefined,
     tls: readTls(environment),
     trustedProxies: resolveTrustedProxies(parsed.value.TRUST_PROXY),
     webDirectory,

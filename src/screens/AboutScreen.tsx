@@ -1,7 +1,17 @@
+import Archive from '@lucide/icons/icons/archive';
+import Bug from '@lucide/icons/icons/bug';
+import Cloud from '@lucide/icons/icons/cloud';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Lock from '@lucide/icons/icons/lock';
+import Mail from '@lucide/icons/icons/mail';
+import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
+import Smartphone from '@lucide/icons/icons/smartphone';
+import Trash from '@lucide/icons/icons/trash';
 import Upload from '@lucide/icons/icons/upload';
 import { router } from 'expo-router';
 
-import { PRIVACY_SECTIONS } from '@/components/settings/privacySections';
+import { ServerPageLink } from '@/components/settings/ServerPageLink';
 import { VERSION_LABEL } from '@/components/settings/version';
 import { Scene } from '@/shared/art/Scene';
 import { Card } from '@/shared/components/Card';
@@ -14,6 +24,20 @@ import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
+import { PAGE_PATHS, PRIVACY_SECTIONS } from '@domain/accounts/privacyPolicy';
+
+const FACT_ICONS = {
+  device: Smartphone,
+  account: Cloud,
+  security: ShieldCheck,
+  sync: Lock,
+  mail: Mail,
+  crashReports: Bug,
+  tracking: EyeOff,
+  deletion: Trash,
+  otherDevices: MonitorSmartphone,
+  backups: Archive,
+};
 
 export function AboutScreen() {
   const styles = useStyles();
@@ -44,7 +68,7 @@ export function AboutScreen() {
                     {fact.text}
                   </Text>
                 }
-                prefix={<Icon icon={fact.icon} />}
+                prefix={<Icon icon={FACT_ICONS[fact.id]} />}
               />
             ))}
           </Card>
@@ -56,6 +80,8 @@ export function AboutScreen() {
         onPress={() => router.push('/export')}
         style={styles.link}
       />
+      <ServerPageLink label="Privacy policy and contact" path={PAGE_PATHS.privacy} />
+      <ServerPageLink label="Delete your account online" path={PAGE_PATHS.deleteAccount} />
     </Screen>
   );
 }

@@ -18,6 +18,8 @@ export type Services = {
   clock: Clock;
   connectivity: Connectivity;
   files: FileService;
+  /** Without a trailing slash. */
+  serverUrl: string;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   backgroundTask?: BackgroundTask;

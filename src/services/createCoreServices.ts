@@ -13,6 +13,7 @@ export function createCoreServices(apiUrl: string): Services {
     clock: systemClock,
     connectivity: createConnectivity(),
     files: createFileService(),
+    serverUrl: apiUrl.replace(/\/$/, ''),
     storage: createKeyValueStorage(),
     tokenStore: createTokenStore(),
   };

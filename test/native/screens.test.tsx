@@ -65,7 +65,9 @@ test('the calendar offers only the current month to a screen reader', async () =
 test('Settings points to the system settings after a denial', async () => {
   notifeeModule.promptResult = 'denied';
   const app = await renderApp();
- await app.commit([putRow('todos', buildTodo({ due_date: '2099-01-01', due_time: '09:00', remind_min: 0 }))]);
+  await app.commit([
+    putRow('todos', buildTodo({ due_date: '2099-01-01', due_time: '09:00', remind_min: 0 })),
+  ]);
   await openPath('/settings');
 
   expect(await screen.findByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
@@ -96,9 +98,7 @@ describe('overlays', () => {
     fireEvent.changeText(await screen.findByLabelText('New to-do'), 'Call Sam 3pm');
     await pressButton('Save to-do');
 
-    expect(app.listRows('todos')).toMatchObject([
-      { title: 'Call Sam', due_time: '15:00' },
-    ]);
+    expect(app.listRows('todos')).toMatchObject([{ title: 'Call Sam', due_time: '15:00' }]);
   });
 
   test('the system time picker sets a time', async () => {
@@ -132,7 +132,11 @@ describe('overlays', () => {
 
   test('a dialog waits for the sheet that requested it to close', async () => {
     const dates = ['2026-03-02', '2026-03-03'];
-    await renderApp({ rows: (userId) => ({ diary_entries: dates.map((date) => buildDiaryEntry(userId, { date, body: 'A calm day' })) }) });
+    await renderApp({
+      rows: (userId) => ({
+        diary_entries: dates.map((date) => buildDiaryEntry(userId, { date, body: 'A calm day' })),
+      }),
+    });
     await openPath('/diary/2026-03-02');
     await pressButton('More actions');
     await pressButton('Move to another day');
