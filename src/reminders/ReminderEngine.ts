@@ -65,8 +65,8 @@ export class ReminderEngine {
     let timer = startTimer();
     this.runtime.store.subscribe(() => {
       const state = this.runtime.store.getState();
-      if (state.records === lastState.records && state.sync.account === lastState.sync.account)
-        return;
+      const isSameAccount = state.sync.account === lastState.sync.account;
+      if (isSameAccount && state.records === lastState.records) return;
       lastState = state;
       clearTimeout(timer);
       timer = startTimer();
@@ -117,8 +117,8 @@ export class ReminderEngine {
 
     // Delivered notifications show titles, which must leave the device with their account.
     const userId = selectUser(this.runtime.store.getState())?.id;
-    if (!userId || userId !== (this.plannedUserId ?? userId))
-      await this.notifier.dismissDelivered?.();
+    const hasUserChanged = this.plannedUserId !== undefined && this.plannedUserId !== userId;
+    if (!userId || hasUserChanged) await this.notifier.dismissDelivered?.();
     this.plannedUserId = userId;
   }
 

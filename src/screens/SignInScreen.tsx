@@ -54,8 +54,8 @@ export function SignInScreen() {
       {notice}
       {localAccount?.isUnknownToServer && accountCard}
       <SignInForm
-        // Each reset discards the error and the password of the attempt that led to it.
-        key={resetAt}
+        // A reset discards the failed attempt, and removing the account discards its address.
+        key={`${resetAt} ${localAccount?.userId}`}
         initialEmail={email ?? localAccount?.email ?? ''}
         onSubmit={signIn.mutateAsync}
       />

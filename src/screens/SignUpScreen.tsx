@@ -27,7 +27,12 @@ export function SignUpScreen() {
   });
 
   return (
-    <AuthPage title="Create an account" heading="Welcome" subtitle="Your path starts here.">
+    <AuthPage
+      title="Create an account"
+      heading="Welcome"
+      subtitle="Your path starts here."
+      isCompact={localAccount !== null}
+    >
       <EmailField
         {...form.getFieldProps('email')}
         onSubmitEditing={() => passwordRef.current?.focus()}

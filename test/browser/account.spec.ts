@@ -1,7 +1,18 @@
+import { API_PATHS } from '@domain/sync/protocol';
+
 import { expect, test } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
 import { seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp } from './support/session';
+import { readMailedCode } from '../support/mail';
+
+const NEW_PASSWORD = 'a brand new password';
+
+async function submitReset(page, code) {
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
+  await getButton(page, 'Save new password').click();
+}
 
 test('shows each sign-up error under its field', async ({ page }) => {
   await page.goto('/sign-up');
@@ -38,19 +49,47 @@ test('reveals the password on request', async ({ page }) => {
   await expect(passwordInput).not.toHaveAttribute('type', 'password');
 });
 
-test('resets a password with the mailed code', async ({ page, server, account }) => {
-  const password = 'a brand new password';
-  const findMail = () => server.mail.find(({ to }) => to === account.email);
+test('carries the address from sign-in to the reset', async ({ page }) => {
+  const email = 'ada+plans@example.com';
   await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await getButton(page, 'Forgot password?').click();
   await getButton(page, 'Send code').waitFor();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
+
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(email);
+});
+
+test('returns from a reset to a sign-in without the failed attempt', async ({
+  page,
+  server,
+  account,
+}) => {
+  await page.goto('/sign-in');
+  await submitSignIn(page, { ...account, password: 'not the password' });
+  await page.getByRole('alert').waitFor();
+  await getButton(page, 'Forgot password?').click();
   await getButton(page, 'Send code').click();
-  await expect.poll(findMail).toBeDefined();
-  await page.getByRole('textbox', { name: 'Code' }).fill(findMail().text.match(/\d{8}/)[0]);
-  await page.getByRole('textbox', { name: 'New password' }).fill(password);
-  await getButton(page, 'Save new password').click();
-  await submitSignIn(page, { email: account.email, password });
+  await getButton(page, 'Save new password').waitFor();
+  await submitReset(page, readMailedCode(server, account.email));
+
+  await expect(page.getByText('Password changed.')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(account.email);
+  await expect(page.getByRole('textbox', { name: 'Password' })).toHaveValue('');
+});
+
+test('resets a password with a code that was requested before a restart', async ({
+  page,
+  server,
+  account,
+}) => {
+  const { client, email } = account;
+  await client.http.post(API_PATHS.requestReset, { email });
+  await page.goto('/reset-password');
+  await getButton(page, 'I have a code').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await submitReset(page, readMailedCode(server, email));
+  await submitSignIn(page, { email, password: NEW_PASSWORD });
 
   await expect(page.getByRole('heading', { name: 'Good morning' })).toBeVisible();
 });

@@ -67,9 +67,8 @@ export function expireSession(replica: Replica): Replica {
   return account ? updateSync(replica, { account: { ...account, hasSession: false } }) : replica;
 }
 
-export function clearAccount(replica: Replica): Replica {
-  const { account } = replica.sync;
-  return account ? updateSync(EMPTY_REPLICA, omitUserData(replica.sync, account.userId)) : replica;
+export function clearAccount({ sync }: Replica): Replica {
+  return updateSync(EMPTY_REPLICA, omitUserData(sync, sync.account?.userId ?? ''));
 }
 
 /** Removes all data of `userId`, whose account may be the replica's or an inactive one. */

@@ -4,6 +4,7 @@ import { API_PATHS } from '@domain/sync/protocol';
 
 import { DEFAULT_LIMITS } from '../../../server/limits';
 import { ApiClient, signUpUser, TEST_PASSWORD } from '../../support/ApiClient';
+import { readMailedCode } from '../../support/mail';
 import { SERVER_VARIANTS } from '../../support/serverVariants';
 
 const WINDOW_SECONDS = 600;
@@ -157,11 +158,14 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
 
   test('a password reset admits the owner from an address that was throttled', async () => {
     const account = await createAccount();
+    await post(API_PATHS.confirmEmail, account, account.address, {
+      code: readMailedCode(server, account.email),
+    });
     const address = createAddress();
     await exhaustSignIn(account, () => address);
     await exhaustSignIn(account, createAddress);
     await post(API_PATHS.requestReset, account, address);
-    const [code] = /\d{8}/.exec(server.mail.at(-1).text);
+    const code = readMailedCode(server, account.email);
     await post(API_PATHS.confirmReset, account, address, { code, password: TEST_PASSWORD });
     expect((await signIn(account, address)).status).toBe(200);
   });

@@ -1,8 +1,11 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
+import { API_PATHS } from '@domain/sync/protocol';
+
 import { installSession } from './installSession';
 import { signIn, waitUntilSynced } from './session';
 import { signUpUser } from '../../support/ApiClient';
+import { readMailedCode } from '../../support/mail';
 import { startTestServer, type TestServer } from '../../support/server';
 
 export { expect };
@@ -13,7 +16,7 @@ export const TODAY = '2027-01-07';
 type Fixtures = {
   /** The instant at which the browser's clock starts. Change it with `page.clock`. */
   now: string;
-  /** A new user, with an API client for seeding and reading rows. */
+  /** A new user with a confirmed address, and an API client for seeding and reading rows. */
   account: Awaited<ReturnType<typeof signUpUser>>;
   /** Loads `path` in `page`, as a device that is signed in to `account` and has synced. */
   openApp: (path?: string) => Promise<void>;
@@ -59,7 +62,13 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     await provide(context);
   },
 
-  account: async ({ server }, provide) => provide(await signUpUser(server)),
+  account: async ({ server }, provide) => {
+    const account = await signUpUser(server);
+    // Otherwise Today would ask for the code or not, depending on the server's real date.
+    const code = readMailedCode(server, account.email);
+    await account.client.http.post(API_PATHS.confirmEmail, { code });
+    await provide(account);
+  },
 
   openApp: ({ page, server, account }, provide) =>
     provide(async (path = '/') => {

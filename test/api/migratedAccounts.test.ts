@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { API_PATHS } from '@domain/sync/protocol';
+
+import { ApiClient, TEST_PASSWORD } from '../support/ApiClient';
+import { createTestDatabase } from '../support/database';
+import { startTestServer } from '../support/server';
+
+const DUMP = readFileSync(path.join(__dirname, 'fixtures/0001_initial.sql'), 'utf8');
+const CREDENTIALS = { email: 'fixture@example.com', password: TEST_PASSWORD };
+
+const servers = [];
+
+/** Migrates a new copy of a first-release database, and signs in to its account. */
+async function startMigratedServer() {
+  const database = await createTestDatabase();
+  await database.query(DUMP);
+  const server = await startTestServer({ database });
+  servers.push(server);
+  const { data } = await new ApiClient(server).http.post(API_PATHS.signIn, CREDENTIALS);
+  return { ...data, http: new ApiClient(server, data.token).http };
+}
+
+async function deleteAndReadStatus({ http, user }, sign_up_receipt) {
+  await http.post(API_PATHS.deleteAccount, CREDENTIALS);
+  const { data } = await http.post(API_PATHS.accountStatus, { user_id: user.id, sign_up_receipt });
+  return data.account_status;
+}
+
+afterEach(async () => {
+  for (const server of servers.splice(0)) {
+    await server.close();
+    await server.database.drop();
+  }
+});
+
+test('an existing account is unconfirmed', async () => {
+  expect((await startMigratedServer()).account.email_confirmed).toBe(false);
+});
+
+test("an existing account's receipt proves its deletion", async () => {
+  const server = await startMigratedServer();
+  expect(await deleteAndReadStatus(server, server.account.sign_up_receipt)).toBe('deleted');
+});
+
+test('a receipt proves nothing to a second migration of the same dump', async () => {
+  const { account } = await startMigratedServer();
+  const restoredServer = await startMigratedServer();
+  expect(await deleteAndReadStatus(restoredServer, account.sign_up_receipt)).toBe('unknown');
+});

@@ -1,0 +1,210 @@
+import { readFile } from 'node:fs/promises';
+
+import { API_PATHS } from '@domain/sync/protocol';
+
+import { listAxeViolations } from './support/accessibility';
+import { expect, test, TODAY } from './support/fixtures';
+import { getButton, getCheckbox } from './support/locators';
+import { submitSignIn, submitSignUp, waitUntilSynced } from './support/session';
+import { signUpUser } from '../support/ApiClient';
+import { buildTodo } from '../support/rows';
+
+const todo = buildTodo({ title: 'Private errand', due_date: TODAY });
+
+const getTitleField = (page) => page.getByRole('textbox', { name: 'Title' });
+
+/** Reconnecting prompts the sync that finds the session gone. */
+async function syncUntilSignedOut(page) {
+  await page.context().setOffline(true);
+  await page.getByText(/You’re offline/).waitFor({ state: 'attached' });
+  await page.context().setOffline(false);
+  await getButton(page, 'Sign in').waitFor();
+}
+
+/** A password change on another device revokes this device's token. */
+async function forceSignOut(page, { client, password }) {
+  await client.http.post(API_PATHS.changePassword, {
+    current_password: password,
+    new_password: password,
+  });
+  await syncUntilSignedOut(page);
+}
+
+async function signInReplacingAccount(page, account) {
+  await submitSignIn(page, account);
+  await getButton(page, 'Replace').click();
+  await waitUntilSynced(page);
+}
+
+async function saveBackup(page, scope = page) {
+  const download = page.waitForEvent('download');
+  await getButton(scope, 'Save a backup').click();
+  return (await download).path();
+}
+
+test.describe('a forced sign-out', () => {
+  test("keeps an editor's text for its owner across a restart", async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    await account.client.pushRows({ todos: [todo] });
+    await openApp(`/todos/${todo.id}`);
+    await getTitleField(page).fill('Half a thought');
+    await forceSignOut(page, account);
+    await submitSignIn(page, account);
+    await waitUntilSynced(page);
+    await page.reload();
+
+    await getButton(page, 'Go there').click();
+    await getButton(page, 'Save to-do').click();
+
+    await expect
+      .poll(() => account.client.readRows('todos'))
+      .toMatchObject([{ title: 'Half a thought' }]);
+  });
+
+  test("keeps a sheet's text for its owner", async ({ page, account, openApp }) => {
+    await openApp('/plan');
+    await getButton(page, 'Write your first vision').click();
+    await getTitleField(page).fill('A quieter mind');
+    await forceSignOut(page, account);
+    await submitSignIn(page, account);
+
+    await page.getByRole('tab', { name: 'Plan' }).click();
+    await getButton(page, 'Write your first vision').click();
+
+    await expect(getTitleField(page)).toHaveValue('A quieter mind');
+  });
+
+  test('keeps unsent diary text for its owner', async ({ page, context, account, openApp }) => {
+    await openApp(`/diary/${TODAY}`);
+    await context.setOffline(true);
+    await page.getByRole('textbox', { name: 'Diary entry' }).fill('Rain all day');
+    await forceSignOut(page, account);
+
+    await submitSignIn(page, account);
+
+    await expect
+      .poll(() => account.client.readRows('diary_entries'))
+      .toMatchObject([{ body: 'Rain all day' }]);
+  });
+
+  test("hides the draft from the next user, and keeps it past that user's visit", async ({
+    page,
+    server,
+    account,
+    openApp,
+  }) => {
+    await openApp('/events/new');
+    await getTitleField(page).fill('Book club');
+    await forceSignOut(page, account);
+    await signInReplacingAccount(page, await signUpUser(server));
+    await page.goto('/events/new');
+    await expect(getTitleField(page)).toHaveValue('');
+
+    await page.goto('/settings');
+    await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
+    await submitSignIn(page, account);
+    await getButton(page, 'Go there').click();
+
+    await expect(getTitleField(page)).toHaveValue('Book club');
+  });
+
+  test('removes the Undo toast', async ({ page, account, openApp }) => {
+    await account.client.pushRows({ todos: [todo] });
+    await openApp();
+    await getCheckbox(page, todo.title).click();
+    await getButton(page, 'Undo').waitFor();
+
+    await forceSignOut(page, account);
+
+    // Not retried: the toast would also disappear by timing out.
+    expect(await getButton(page, 'Undo').count()).toBe(0);
+  });
+
+  test('closes an open dialog', async ({ page, account, openApp }) => {
+    await openApp('/settings');
+    await getButton(page, 'Delete account').click();
+    await page.getByRole('dialog').waitFor();
+
+    await forceSignOut(page, account);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+});
+
+test.describe('a device with rows', () => {
+  test.beforeEach(async ({ account, openApp }) => {
+    await account.client.pushRows({ todos: [todo] });
+    await openApp();
+  });
+
+  test('saves a backup without a session', async ({ page, account }) => {
+    await forceSignOut(page, account);
+
+    expect(await readFile(await saveBackup(page), 'utf8')).toContain(todo.title);
+  });
+
+  test('removes them without a session', async ({ page, account }) => {
+    await forceSignOut(page, account);
+
+    await getButton(page, 'Remove from this device').click();
+    await getButton(page, 'Remove').click();
+
+    await expect(page.getByText(account.email)).toHaveCount(0);
+    await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('');
+  });
+
+  test('says that the account was deleted on another device', async ({ page, account }) => {
+    await account.client.http.post(API_PATHS.deleteAccount, { password: account.password });
+
+    await syncUntilSignedOut(page);
+
+    await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+    await expect(getButton(page, 'Save a backup')).toBeHidden();
+  });
+
+  test('moves them to a new account after the server has lost the old one', async ({
+    page,
+    server,
+    account,
+  }) => {
+    // The state of a database that was restored to a time before the sign-up.
+    await server.database.query('DELETE FROM sign_up_counters');
+    await server.database.query('DELETE FROM accounts WHERE id = $1', [account.user.id]);
+    await syncUntilSignedOut(page);
+    await page.getByRole('heading', { name: 'Did you delete your account?' }).waitFor();
+    expect(await listAxeViolations(page)).toEqual([]);
+
+    await getButton(page, 'Create an account').click();
+    await submitSignUp(page, account);
+    const backupPath = await saveBackup(page, page.getByRole('dialog'));
+    await getButton(page, 'Replace').click();
+    await waitUntilSynced(page);
+    await page.goto('/import');
+    const chooser = page.waitForEvent('filechooser');
+    await getButton(page, 'Choose a file').click();
+    await (await chooser).setFiles(backupPath);
+
+    await expect(page.getByText(/1 to-do/).first()).toBeVisible();
+  });
+
+  test('warns at sign-out about a change that could not be saved', async ({ page }) => {
+    await page.route(`**${API_PATHS.push}`, (route) => {
+      const rejected = route
+        .request()
+        .postDataJSON()
+        .ops.map(({ id }) => ({ id, message: 'The account is full.' }));
+      return route.fulfill({ status: 422, json: { rejected } });
+    });
+    await getCheckbox(page, todo.title).click();
+    await getButton(page, 'Review').waitFor();
+
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await getButton(page, 'Sign out').click();
+
+    await expect(page.getByRole('dialog')).toContainText('lose 1 change that couldn’t be saved');
+  });
+});
