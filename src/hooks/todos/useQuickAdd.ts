@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { selectUserId } from '@/db/selectors/account';
@@ -64,6 +64,8 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   const [text, setText] = useState('');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
+  // The second tap of a double tap can precede the render that clears the text.
+  const isTextSavedRef = useRef(false);
 
   const scheduleContext = { today, currentTime, weekStart, isDayFirst: IS_DAY_FIRST };
   const drafts = parseQuickAdd(text, options, { ...scheduleContext, lists, goals, dismissedTexts });
@@ -71,6 +73,7 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   const hasLongTitle = drafts.some(isTitleTooLong);
 
   function changeText(nextText: string) {
+    isTextSavedRef.current = false;
     setText(nextText);
     setError(null);
     if (nextText === '') setDismissedTexts([]);
@@ -84,11 +87,13 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   }
 
   function saveDrafts(draftsToSave: readonly TodoDraft[]) {
+    if (isTextSavedRef.current) return;
     const userId = selectUserId(store.getState());
     const result = addTodos(draftsToSave, { lists, userId, now: getNow(), createId });
     if (!result.ok) return setError(Object.values(result.errors).join(' '));
     commit(result.value.mutations);
     changeText('');
+    isTextSavedRef.current = true;
     onAdd(result.value.todos);
   }
 
