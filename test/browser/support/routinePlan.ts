@@ -1,20 +1,10 @@
-import { buildCheck, buildGoal, buildRoutine, buildVision } from '../../support/rows';
+import { buildRoutineRows } from '../../support/routineRows';
 
 /** Pushes one vision and one goal, with a routine for each entry of `routineFields`. */
 export async function seedRoutines(account, routineFields, goalFields = {}) {
-  const vision = buildVision();
-  const goal = buildGoal({ vision_id: vision.id, ...goalFields });
-  const routines = routineFields.map((fields) => buildRoutine({ goal_id: goal.id, ...fields }));
-  const checks = routineFields.flatMap(({ checks: dates = [] }, index) =>
-    dates.map((date) => buildCheck(routines[index], date)),
-  );
-  await account.client.pushRows({
-    visions: [vision],
-    goals: [goal],
-    routines,
-    routine_checks: checks,
-  });
-  return { vision, goal, routines };
+  const rows = buildRoutineRows(routineFields, goalFields);
+  await account.client.pushRows(rows);
+  return { vision: rows.visions[0], goal: rows.goals[0], routines: rows.routines };
 }
 
 export async function readCheckDates(account) {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
@@ -10,15 +10,22 @@ const DIALOG_EXIT_MS = 400;
 
 export async function pressRole(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
 }
 
 export function pressButton(name) {
   return pressRole('button', name);
 }
 
+export async function pressTab(label) {
+  const tabBar = screen.UNSAFE_getByProps({ role: 'tablist' });
+  await userEvent.press(within(tabBar).getByText(label));
+}
+
 /** Presses a button of the open dialog, and waits until the dialog has reported the result. */
 export async function answerDialog(label) {
   await userEvent.press((await screen.findAllByText(label)).at(-1));
+  await advanceTime(0);
   await advanceTime(DIALOG_EXIT_MS);
 }
 

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import axios from 'axios';
 
 import { createApi } from '@/services/api/createApi';
@@ -6,6 +8,14 @@ import { createMemoryStore } from '../../../dev/server/memoryStore';
 import { buildServer } from '../../../server/buildServer';
 
 export const API_URL = 'https://api.example.com';
+
+let pendingRequestCount = 0;
+
+/** Resolves once a turn of the event loop ends with no request in flight. */
+export async function waitForRequests() {
+  do await setImmediate();
+  while (pendingRequestCount > 0);
+}
 
 /** The real routes over the in-memory store, called without a socket. It follows the fake clock. */
 export async function startInProcessServer() {
@@ -19,12 +29,13 @@ export async function startInProcessServer() {
   function connectApi(isConnected = () => true) {
     async function injectRequest(config) {
       if (!isConnected()) throw new Error('The device has no connection');
+      pendingRequestCount += 1;
       const { statusCode, headers, body } = await app.inject({
         method: config.method,
         url: axios.getUri(config),
         headers: config.headers.toJSON(),
         payload: config.data,
-      });
+      }).finally(() => (pendingRequestCount -= 1));
       return { status: statusCode, headers, data: body, config };
     }
     return createApi(API_URL, { adapter: injectRequest });

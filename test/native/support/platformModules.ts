@@ -18,6 +18,9 @@ export const appStateModule = {
 export const netInfoModule = {
   isConnected: true,
   configure() {},
+  async fetch() {
+    return { isConnected: this.isConnected };
+  },
   addEventListener(listener) {
     networkListeners.add(listener);
     listener({ isConnected: this.isConnected });
@@ -35,6 +38,16 @@ export const secureStoreModule = {
   getItemAsync: async (key) => secureStoreItems.get(key) ?? null,
   setItemAsync: async (key, value) => void secureStoreItems.set(key, value),
   deleteItemAsync: async (key) => void secureStoreItems.delete(key),
+};
+
+export const LIST_ROW_HEIGHT = 60;
+
+const LIST_FRAME = { x: 0, y: 0, width: 400, height: 600 };
+
+export const listLayoutModule = {
+  measureParentSize: () => LIST_FRAME,
+  measureFirstChildLayout: () => LIST_FRAME,
+  measureItemLayout: () => ({ ...LIST_FRAME, height: LIST_ROW_HEIGHT }),
 };
 
 export function resetPlatformModules() {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { useState } from 'react';
 
 import { RuntimeProvider } from '@/components/sync/RuntimeProvider';
 import { commitMutations } from '@/db/commitMutations';
@@ -22,6 +23,21 @@ export const TODAY = '2027-01-07';
 
 export const CREDENTIALS = { email: 'user@example.com', password: 'correct horse battery' };
 
+function createPhoneServices(server) {
+  const api = server.connectApi(() => netInfoModule.isConnected);
+  return { ...createCoreServices(API_URL), api };
+}
+
+/** Starts the process during the render, because `renderRouter` discards every earlier timer. */
+function ProcessProvider({ startProcess, children }) {
+  const [{ runtime, reminderEngine }] = useState(startProcess);
+  return (
+    <RuntimeProvider runtime={runtime}>
+      <ReminderEngineContext value={reminderEngine}>{children}</ReminderEngineContext>
+    </RuntimeProvider>
+  );
+}
+
 /** The app on one phone: its real screens and adapters, over doubles of the native modules. */
 class TestApp {
   constructor(server, services) {
@@ -29,28 +45,19 @@ class TestApp {
     this.services = services;
   }
 
-  async startRuntime() {
-    this.runtime = createRuntime({
-      ...createCoreServices(API_URL),
-      api: this.server.connectApi(() => netInfoModule.isConnected),
-      notifier: createNotifier(),
-      ...this.services,
-    });
-    await this.runtime.loadHistory();
+  /** Starts a process from the phone's storage, as `startApp` does. */
+  startProcess() {
+    this.runtime = createRuntime({ ...createPhoneServices(this.server), notifier: createNotifier(), ...this.services });
+    return { runtime: this.runtime, reminderEngine: startReminders(this.runtime) };
   }
 
-  async renderScreens(path) {
-    const { runtime } = this;
-    const reminderEngine = startReminders(runtime);
+  async launch(path) {
     renderRouter('src/app', {
       initialUrl: path,
-      wrapper: ({ children }) => (
-        <RuntimeProvider runtime={runtime}>
-          <ReminderEngineContext value={reminderEngine}>{children}</ReminderEngineContext>
-        </RuntimeProvider>
-      ),
+      wrapper: (props) => <ProcessProvider startProcess={() => this.startProcess()} {...props} />,
     });
     await advanceTime(0);
+    await this.sync();
   }
 
   getUserId() {
@@ -74,9 +81,7 @@ class TestApp {
   async restart(path = '/') {
     await act(() => this.runtime.flushStorage());
     screen.unmount();
-    jest.clearAllTimers();
-    await this.startRuntime();
-    await this.renderScreens(path);
+    await this.launch(path);
   }
 
   /** A `TestDevice` without screens that is signed in to the same account and has synced. */
@@ -91,17 +96,27 @@ class TestApp {
   }
 }
 
-async function startApp({ now = `${TODAY}T09:20`, services }) {
+async function createTestApp({ now = `${TODAY}T09:20`, services }) {
   jest.useFakeTimers({ now: new Date(now) });
-  const app = new TestApp(await startInProcessServer(), services);
-  await app.startRuntime();
-  return app;
+  return new TestApp(await startInProcessServer(), services);
+}
+
+/** Leaves the phone signed in, with `rows` in its storage and on the server. */
+async function seedAccount(server, rows) {
+  const { store, session, ...runtime } = createRuntime(createPhoneServices(server));
+  await runtime.loadHistory();
+  await session.signUp(CREDENTIALS);
+  const rowsByTable = typeof rows === 'function' ? rows(selectUser(store.getState()).id) : rows;
+  const mutations = TABLE_NAMES.flatMap((table) => (rowsByTable[table] ?? []).map((row) => putRow(table, row)));
+  store.dispatch(commitMutations(mutations));
+  await runtime.syncNow();
+  await runtime.flushStorage();
 }
 
 /** A first launch, with no account on the phone or the server. */
 export async function renderSignedOutApp(options = {}) {
-  const app = await startApp(options);
-  await app.renderScreens('/');
+  const app = await createTestApp(options);
+  await app.launch('/');
   return app;
 }
 
@@ -110,13 +125,8 @@ export async function renderSignedOutApp(options = {}) {
  * function from the user's id to that. `now` is a local date and time, and `services` are overrides.
  */
 export async function renderApp({ rows = {}, path = '/', ...options } = {}) {
-  const app = await startApp(options);
-  await app.runtime.session.signUp(CREDENTIALS);
-  const rowsByTable = typeof rows === 'function' ? rows(app.getUserId()) : rows;
-  await app.commit(
-    TABLE_NAMES.flatMap((table) => (rowsByTable[table] ?? []).map((row) => putRow(table, row))),
-  );
-  await app.renderScreens(path);
-  await app.sync();
+  const app = await createTestApp(options);
+  await seedAccount(app.server, rows);
+  await app.launch(path);
   return app;
 }

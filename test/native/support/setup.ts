@@ -42,9 +42,7 @@ jest.mock('expo-haptics');
 // The package's own jestSetup.js also replaces FlashList with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 400 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 400 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 200 }),
+  ...require('./platformModules').listLayoutModule,
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
