@@ -82,6 +82,7 @@ test('reveals Delete with a swipe that does not open the row', async ({
   await row.dragTo(row, {
     sourcePosition: { x: 200, y: 20 },
     targetPosition: { x: 80, y: 20 },
+    steps: 10,
     force: true,
   });
   await getButton(page, 'Delete').click();

@@ -1,6 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { answerDialog, fillField, openPath, pressButton, pressRole, pressTab } from './support/actions';
+import {
+  answerDialog,
+  fillField,
+  openPath,
+  pressButton,
+  pressRole,
+  pressTab,
+} from './support/actions';
 import { notifeeModule } from './support/notifeeModule';
 import { advanceTime, setAirplaneMode } from './support/phone';
 import { CREDENTIALS, renderApp, renderSignedOutApp, TODAY } from './support/renderApp';
@@ -19,7 +26,13 @@ test('1. a new account shows five empty prompts on Today', async () => {
   await pressButton('Create an account');
   await submitCredentials('Create account');
 
-  for (const name of [/first vision/, /first routine/, /Plan an event/, /Add a to-do/, /How is your day/]) {
+  for (const name of [
+    /first vision/,
+    /first routine/,
+    /Plan an event/,
+    /Add a to-do/,
+    /How is your day/,
+  ]) {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   }
 });
@@ -59,7 +72,9 @@ test('4. a weekly routine checked three times shows 3/3 and is not due', async (
 });
 
 test('5. a second tap removes a check and lowers the count', async () => {
-  const app = await renderApp({ rows: buildRoutineRows([{ ...buildWeekly(3), checks: ['2027-01-04'] }]) });
+  const app = await renderApp({
+    rows: buildRoutineRows([{ ...buildWeekly(3), checks: ['2027-01-04'] }]),
+  });
   await pressRole('checkbox', 'Easy run');
   expect(screen.getByText('2/3 this week')).toBeOnTheScreen();
   await pressRole('checkbox', 'Easy run');
@@ -85,7 +100,9 @@ test('7. an achieved goal is listed as completed, and its routines as Ended', as
   await pressButton('Back');
   await pressButton('Completed goals');
 
-  expect(screen.getByRole('button', { name: /Finish a half marathon/ })).toHaveTextContent(/Achieved 7 Jan/);
+  expect(screen.getByRole('button', { name: /Finish a half marathon/ })).toHaveTextContent(
+    /Achieved 7 Jan/,
+  );
   await openPath('/routines');
   await pressRole('radio', /^Ended/);
   expect(screen.getByText('Easy run')).toBeOnTheScreen();
@@ -122,7 +139,9 @@ test('9. a to-do added in airplane mode reaches a second device', async () => {
 
 test('10. Write today opens the existing entry', async () => {
   const body = 'A bright, cold morning.';
-  await renderApp({ rows: (userId) => ({ diary_entries: [buildDiaryEntry(userId, { date: TODAY, body })] }) });
+  await renderApp({
+    rows: (userId) => ({ diary_entries: [buildDiaryEntry(userId, { date: TODAY, body })] }),
+  });
   await pressButton(/Write today/);
 
   expect(screen.getByLabelText('Diary entry')).toHaveDisplayValue(body);

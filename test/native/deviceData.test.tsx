@@ -71,7 +71,11 @@ describe('the file picker', () => {
 
 describe('the share sheet', () => {
   async function shareGoalPicture() {
-    const rows = buildRoutineRows([], { status: 'achieved', completed_on: TODAY, completed_at: `${TODAY}T08:00:00.000Z` });
+    const rows = buildRoutineRows([], {
+      status: 'achieved',
+      completed_on: TODAY,
+      completed_at: `${TODAY}T08:00:00.000Z`,
+    });
     await renderApp({ rows, path: `/goals/${rows.goals[0].id}` });
     await pressButton('Share');
     await pressButton('Share picture');

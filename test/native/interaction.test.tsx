@@ -3,7 +3,15 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { CardListCell } from '@/shared/components/CardListCell';
 import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
 
-import { answerDialog, dragElement, fillField, openPath, pressButton, pressRole, pressTab } from './support/actions';
+import {
+  answerDialog,
+  dragElement,
+  fillField,
+  openPath,
+  pressButton,
+  pressRole,
+  pressTab,
+} from './support/actions';
 import { advanceTime, pressAndroidBack, suspendAppUntil, testOnAndroid } from './support/phone';
 import { LIST_ROW_HEIGHT } from './support/platformModules';
 import { renderApp, TODAY } from './support/renderApp';
@@ -16,7 +24,12 @@ const TITLES = ['Book a physio', 'Call Sam', 'Pay the rent'];
 /** Renders `path` with three to-dos that are due today. */
 function renderTodos(path) {
   const todos = TITLES.map((title, index) =>
-    buildTodo({ title, due_date: TODAY, sort_key: `a${index}`, created_at: `2027-01-0${index + 1}T00:00:00.000Z` }),
+    buildTodo({
+      title,
+      due_date: TODAY,
+      sort_key: `a${index}`,
+      created_at: `2027-01-0${index + 1}T00:00:00.000Z`,
+    }),
   );
   return renderApp({ rows: { todos }, path });
 }
@@ -39,7 +52,10 @@ function listCheckboxLabels() {
 }
 
 function listDoneTitles(app) {
-  return app.listRows('todos').filter(({ done }) => done).map(({ title }) => title);
+  return app
+    .listRows('todos')
+    .filter(({ done }) => done)
+    .map(({ title }) => title);
 }
 
 describe('a tick', () => {
@@ -50,15 +66,18 @@ describe('a tick', () => {
     expect(listDoneTitles(app)).toEqual(['Call Sam']);
   });
 
-  test.each(['/', '/todos', '/agenda'])('leaves its row in place for a moment at %s', async (path) => {
-    await renderTodos(path);
-    await pressRole('checkbox', 'Book a physio');
+  test.each(['/', '/todos', '/agenda'])(
+    'leaves its row in place for a moment at %s',
+    async (path) => {
+      await renderTodos(path);
+      await pressRole('checkbox', 'Book a physio');
 
-    expect(listCheckboxLabels()).toEqual(TITLES);
-    expect(screen.getByRole('checkbox', { name: 'Book a physio' })).toBeChecked();
-    await advanceTime(LINGER_DURATION_MS);
-    expect(listCheckboxLabels()[0]).toBe('Call Sam');
-  });
+      expect(listCheckboxLabels()).toEqual(TITLES);
+      expect(screen.getByRole('checkbox', { name: 'Book a physio' })).toBeChecked();
+      await advanceTime(LINGER_DURATION_MS);
+      expect(listCheckboxLabels()[0]).toBe('Call Sam');
+    },
+  );
 
   test('extends the time for which earlier rows linger', async () => {
     await renderTodos('/todos');
@@ -121,7 +140,10 @@ describe('a drag of a row’s handle', () => {
     const app = await renderTodos('/todos');
     await pressButton(/^Sort/);
     await pressRole('radio', /^My order/);
-    await dragElement(screen.getByLabelText('Actions for Book a physio'), { y: LIST_ROW_HEIGHT, ...options });
+    await dragElement(screen.getByLabelText('Actions for Book a physio'), {
+      y: LIST_ROW_HEIGHT,
+      ...options,
+    });
     return app;
   }
 
@@ -148,7 +170,9 @@ describe('a swipe on the days', () => {
     await renderApp({ path: '/calendar' });
     await dragElement(screen.getByRole('radio', { name: /15 January/ }), { x });
 
-    expect(screen.getByRole('radio', { name: /\b15\b/ })).toHaveAccessibleName(month, { exact: false });
+    expect(screen.getByRole('radio', { name: /\b15\b/ })).toHaveAccessibleName(month, {
+      exact: false,
+    });
   });
 
   test('turns Today’s week', async () => {

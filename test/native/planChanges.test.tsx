@@ -15,7 +15,7 @@ test('a new deadline extends a routine that ended on the old one', async () => {
     end_date: goal.deadline,
   });
   const rows = { visions: [vision], goals: [goal], routines: [routine] };
- const app = await renderApp({ rows, path: '/plan' });
+  const app = await renderApp({ rows, path: '/plan' });
   await pressButton('New deadline');
   await pressButton('In a month');
   await answerDialog(/^Extend routine$/i);

@@ -19,6 +19,10 @@ export async function readManifest(page) {
   return JSON.parse(await callStore(page, 'get', MANIFEST_KEY));
 }
 
+export async function readStoredText(page) {
+  return (await callStore(page, 'getAll')).join('');
+}
+
 export function writeManifest(page, json) {
   return callStore(page, 'put', json, MANIFEST_KEY);
 }

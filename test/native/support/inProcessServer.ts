@@ -30,12 +30,14 @@ export async function startInProcessServer() {
     async function injectRequest(config) {
       if (!isConnected()) throw new Error('The device has no connection');
       pendingRequestCount += 1;
-      const { statusCode, headers, body } = await app.inject({
-        method: config.method,
-        url: axios.getUri(config),
-        headers: config.headers.toJSON(),
-        payload: config.data,
-      }).finally(() => (pendingRequestCount -= 1));
+      const { statusCode, headers, body } = await app
+        .inject({
+          method: config.method,
+          url: axios.getUri(config),
+          headers: config.headers.toJSON(),
+          payload: config.data,
+        })
+        .finally(() => (pendingRequestCount -= 1));
       return { status: statusCode, headers, data: body, config };
     }
     return createApi(API_URL, { adapter: injectRequest });

@@ -10,9 +10,9 @@ export const testOnAndroid = Platform.OS === 'android' ? test : () => {};
 /** Runs the timers that fall due, and waits for the server's answers, which take real time. */
 export async function advanceTime(durationMs) {
   await act(async () => {
- await jest.advanceTimersByTimeAsync(durationMs);
- await waitForRequests();
- });
+    await jest.advanceTimersByTimeAsync(durationMs);
+    await waitForRequests();
+  });
 }
 
 export async function setAirplaneMode(isEnabled) {

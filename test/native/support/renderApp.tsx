@@ -47,7 +47,11 @@ class TestApp {
 
   /** Starts a process from the phone's storage, as `startApp` does. */
   startProcess() {
-    this.runtime = createRuntime({ ...createPhoneServices(this.server), notifier: createNotifier(), ...this.services });
+    this.runtime = createRuntime({
+      ...createPhoneServices(this.server),
+      notifier: createNotifier(),
+      ...this.services,
+    });
     return { runtime: this.runtime, reminderEngine: startReminders(this.runtime) };
   }
 
@@ -107,7 +111,9 @@ async function seedAccount(server, rows) {
   await runtime.loadHistory();
   await session.signUp(CREDENTIALS);
   const rowsByTable = typeof rows === 'function' ? rows(selectUser(store.getState()).id) : rows;
-  const mutations = TABLE_NAMES.flatMap((table) => (rowsByTable[table] ?? []).map((row) => putRow(table, row)));
+  const mutations = TABLE_NAMES.flatMap((table) =>
+    (rowsByTable[table] ?? []).map((row) => putRow(table, row)),
+  );
   store.dispatch(commitMutations(mutations));
   await runtime.syncNow();
   await runtime.flushStorage();

@@ -29,10 +29,11 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('./platformModules').netInfoModule);
+jest.mock('@react-native-community/netinfo', () => require('./platformModules').netInfoModule);
 jest.mock('expo-secure-store', () => require('./platformModules').secureStoreModule);
-jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: require('./platformModules').appStateModule }));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: require('./platformModules').appStateModule,
+}));
 jest.mock('react-native/Libraries/Modal/Modal', () => ({ default: require('./Modal').Modal }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
