@@ -1,32 +1,49 @@
+import type { LaterRound } from './laterRounds';
+import type { Session } from './sessions';
 import type { LocalDate } from '../dates/localDate';
 import type { Occurrence } from '../events/occurrences';
-import type { DiaryEntry, Goal, Todo } from '../records/types';
+import type { CalendarEvent, DiaryEntry, Goal, Todo } from '../records/types';
 import type { DayCompletion } from '../routines/dueRule';
 import { sortTodos } from '../todos/sorting';
 
 export const CALENDAR_LAYERS = ['event', 'todo', 'diary', 'routine', 'deadline'] as const;
 export type CalendarLayer = (typeof CALENDAR_LAYERS)[number];
 
+/**
+ * A read-only event of one of the device's own calendars. An all-day event has null times and may
+ * span days. A timed one lies within `date`, so one that passes midnight is one of these per day.
+ */
+export type DeviceOccurrence = Omit<Occurrence, 'event'> & {
+  event: Pick<CalendarEvent, 'title' | 'start_time' | 'end_time' | 'location'>;
+  calendarTitle: string;
+};
+
 /** Everything that the calendar shows for one date. */
 export type DayContents = {
   date: LocalDate;
   occurrences: readonly Occurrence[];
+  deviceOccurrences: readonly DeviceOccurrence[];
   todos: readonly Todo[];
+  laterRounds: readonly LaterRound[];
+  sessions: readonly Session[];
   deadlines: readonly Goal[];
+  achievements: readonly Goal[];
   diaryEntry: DiaryEntry | null;
   /** Null for a future date, and for one without routines. */
   completion: DayCompletion | null;
+  isBreak: boolean;
+};
+
+const EMPTY_LAYERS: Record<CalendarLayer, Partial<DayContents>> = {
+  event: { occurrences: [], deviceOccurrences: [] },
+  todo: { todos: [], laterRounds: [] },
+  diary: { diaryEntry: null },
+  routine: { sessions: [], completion: null, isBreak: false },
+  deadline: { deadlines: [] },
 };
 
 export function removeLayers(day: DayContents, layers: readonly CalendarLayer[]): DayContents {
-  return {
-    date: day.date,
-    occurrences: layers.includes('event') ? [] : day.occurrences,
-    todos: layers.includes('todo') ? [] : day.todos,
-    deadlines: layers.includes('deadline') ? [] : day.deadlines,
-    diaryEntry: layers.includes('diary') ? null : day.diaryEntry,
-    completion: layers.includes('routine') ? null : day.completion,
-  };
+  return layers.reduce((contents, layer) => ({ ...contents, ...EMPTY_LAYERS[layer] }), day);
 }
 
 /**

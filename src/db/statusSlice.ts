@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { DeviceOccurrence } from '@domain/calendar/dayContents';
 import type { Instant } from '@domain/dates/instant';
 
 export type SyncFailure =
   'unreachable' | 'unavailable' | 'appOutdated' | 'serverOutdated' | 'internalError';
 
-/** The condition of storage and sync in this process. It is never stored. */
+/** State that belongs to this process. It is never stored. */
 export type Status = {
   storage: 'loading' | 'ready' | 'storageFailed' | 'storeTooNew';
   isHistoryLoaded: boolean;
@@ -20,6 +21,8 @@ export type Status = {
   lastSyncedAt: Instant | null;
   /** The share of the running pull that has arrived, from 0 to 1. */
   pullProgress: number;
+  /** The events last read from the device's own calendars. */
+  deviceOccurrences: DeviceOccurrence[];
 };
 
 const initialState: Status = {
@@ -32,6 +35,7 @@ const initialState: Status = {
   syncFailure: null,
   lastSyncedAt: null,
   pullProgress: 0,
+  deviceOccurrences: [],
 };
 
 export const statusSlice = createSlice({

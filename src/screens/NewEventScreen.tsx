@@ -9,19 +9,26 @@ import { useEventForm } from '@/hooks/events/useEventForm';
 import { useAppStore } from '@/hooks/store';
 import { getNow, useToday } from '@/shared/clock';
 import { toLocalTime } from '@domain/dates/instant';
+import { isValidTime } from '@domain/dates/localTime';
 import { createEventFields, getEventFields, getLatestReminder } from '@domain/events/eventFields';
 
-/** With `copyOf`, the form starts as a copy of that event's occurrence on `date`. */
+type NewEventParams = { copyOf?: string; start?: string; end?: string };
+
+/**
+ * With `copyOf`, the form starts as a copy of that event's occurrence on `date`. `start` and `end`
+ * replace the default times.
+ */
 export function NewEventScreen() {
   const store = useAppStore();
   const today = useToday();
   const date = useDateParam() ?? today;
-  const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
+  const { copyOf, start = '', end = '' } = useLocalSearchParams<NewEventParams>();
   const [initialValues] = useState(() => {
     const original = copyOf && selectEventTarget(store.getState(), copyOf, date);
     if (original) return getEventFields(original.draft);
     return {
       ...createEventFields(date, today, toLocalTime(getNow())),
+      ...(isValidTime(start) && isValidTime(end) && { start_time: start, end_time: end }),
       remind_min: getLatestReminder(selectRows(store.getState(), 'events')),
     };
   });

@@ -3,8 +3,20 @@ import { createOccurrence } from '@domain/events/occurrences';
 import { buildEvent } from './rows';
 
 export function buildDayContents(date, contents = {}) {
-  const empty = { occurrences: [], todos: [], deadlines: [], diaryEntry: null, completion: null };
-  return { date, ...empty, ...contents };
+  return {
+    date,
+    occurrences: [],
+    deviceOccurrences: [],
+    todos: [],
+    laterRounds: [],
+    sessions: [],
+    deadlines: [],
+    achievements: [],
+    diaryEntry: null,
+    completion: null,
+    isBreak: false,
+    ...contents,
+  };
 }
 
 export function buildOccurrence(fields) {
@@ -13,4 +25,8 @@ export function buildOccurrence(fields) {
 
 export function buildSpan(title, date, end_date) {
   return buildOccurrence({ title, date, end_date, all_day: true });
+}
+
+export function buildDeviceOccurrence(fields) {
+  return { ...buildOccurrence(fields), calendarTitle: 'Work' };
 }

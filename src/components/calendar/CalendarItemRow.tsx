@@ -3,6 +3,7 @@ import type { LocalDate } from '@domain/dates/localDate';
 
 import { DeadlineRow } from './DeadlineRow';
 import { DiaryRow } from '../diary/DiaryRow';
+import { DeviceEventRow } from '../events/DeviceEventRow';
 import { EventRow } from '../events/EventRow';
 import { TodoRow } from '../todos/TodoRow';
 
@@ -17,6 +18,10 @@ export function CalendarItemRow({ item, contextDate, terms }: CalendarItemRowPro
   switch (item.kind) {
     case 'event':
       return <EventRow occurrence={item.occurrence} contextDate={contextDate} terms={terms} />;
+    case 'deviceEvent':
+      return (
+        <DeviceEventRow occurrence={item.occurrence} contextDate={contextDate} terms={terms} />
+      );
     case 'deadline':
       return <DeadlineRow goal={item.goal} terms={terms} />;
     case 'diary':

@@ -1,4 +1,5 @@
 import CalendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import Copy from '@lucide/icons/icons/copy';
 import Ellipsis from '@lucide/icons/icons/ellipsis';
 import Trash from '@lucide/icons/icons/trash';
@@ -6,6 +7,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useEventActions } from '@/hooks/events/useEventActions';
+import { useEventColor } from '@/hooks/events/useEventColor';
 import { useToday } from '@/shared/clock';
 import { Badge } from '@/shared/components/Badge';
 import { HighlightedText } from '@/shared/components/HighlightedText';
@@ -21,6 +23,7 @@ import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
 
+import { CopyToDaysSheet } from './CopyToDaysSheet';
 import { describeCountdown, describeEventTimes, listEventFacts } from './eventLabels';
 import { EventTimes } from './EventTimes';
 
@@ -37,8 +40,9 @@ type EventRowProps = {
 export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: EventRowProps) {
   const { key, event, date } = occurrence;
   const today = useToday();
+  const color = useEventColor(event);
   const { deleteOccurrence, moveOccurrence } = useEventActions();
-  const [sheet, setSheet] = useItemState<'menu' | 'move' | null>(key, null);
+  const [sheet, setSheet] = useItemState<'menu' | 'move' | 'copy' | null>(key, null);
   const closeSheet = () => setSheet(null);
   const timeFacts = useIsLargeText() ? [{ label: describeEventTimes(event) }] : [];
   const facts = [...timeFacts, ...listEventFacts(occurrence, contextDate, today)];
@@ -71,7 +75,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
         <ListRow
           title={terms ? <HighlightedText text={event.title} terms={terms} /> : event.title}
           meta={facts.length > 0 && facts.map((fact, index) => <MetaItem key={index} {...fact} />)}
-          prefix={<EventTimes event={event} />}
+          prefix={<EventTimes event={event} color={color} />}
           status={
             minutesUntilStart !== undefined && (
               <Badge label={describeCountdown(minutesUntilStart)} />
@@ -96,6 +100,7 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
           title={event.title}
           items={[
             { ...moveAction, label: 'Move to another day' },
+            { label: 'Copy to days…', icon: CalendarDays, onPress: () => setSheet('copy') },
             duplicateAction,
             { ...deleteAction, isDestructive: true },
           ]}
@@ -106,10 +111,11 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
         <DateSheet
           title="Move to"
           value={date}
-          onSelect={(nextDate) => moveOccurrence(event.id, date, nextDate)}
+          onSelect={(nextDate) => void moveOccurrence(event.id, date, nextDate)}
           onClose={closeSheet}
         />
       )}
+      {sheet === 'copy' && <CopyToDaysSheet occurrence={occurrence} onClose={closeSheet} />}
     </>
   );
 }

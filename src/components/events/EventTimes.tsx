@@ -4,41 +4,43 @@ import { Text } from '@/shared/components/Text';
 import { formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { useIsLargeText } from '@/theme/ThemeProvider';
+import type { LocalTime } from '@domain/dates/localTime';
 import type { CalendarEvent } from '@domain/records/types';
 
 // The column is as wide as the locale's longest time, so that the bars of all rows line up.
-const COLUMN_WIDTH = formatTime('22:00').length > '22:00'.length ? 62 : 44;
+export const TIME_COLUMN_WIDTH = formatTime('22:00').length > '22:00'.length ? 62 : 44;
 
-type EventTimesProps = { event: CalendarEvent };
+type TimeColumnProps = { start: LocalTime | null; end: LocalTime | null };
+
+export function TimeColumn({ start, end }: TimeColumnProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.times}>
+      <Text variant="label">{start ? formatTime(start) : 'All day'}</Text>
+      {end !== null && (
+        <Text variant="detail" tone="secondary">
+          {formatTime(end)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type EventTimesProps = { event: Pick<CalendarEvent, 'start_time' | 'end_time'>; color: string };
 
 /** The colored bar that marks a row as an event, after its times if there is room for them. */
-export function EventTimes({ event: { start_time, end_time } }: EventTimesProps) {
+export function EventTimes({ event, color }: EventTimesProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
     <>
-      {!isLargeText && (
-        <View style={styles.times}>
-          <Text variant="label">{start_time ? formatTime(start_time) : 'All day'}</Text>
-          {end_time !== null && (
-            <Text variant="detail" tone="secondary">
-              {formatTime(end_time)}
-            </Text>
-          )}
-        </View>
-      )}
-      <View style={styles.bar} />
+      {!isLargeText && <TimeColumn start={event.start_time} end={event.end_time} />}
+      <View style={[styles.bar, { backgroundColor: color }]} />
     </>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  times: { minWidth: COLUMN_WIDTH, marginRight: -spacing.xs },
-  bar: {
-    width: 3,
-    alignSelf: 'stretch',
-    marginVertical: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.event,
-  },
+const useStyles = createStyles(({ radius, spacing }) => ({
+  times: { minWidth: TIME_COLUMN_WIDTH, marginRight: -spacing.xs },
+  bar: { width: 3, alignSelf: 'stretch', marginVertical: spacing.xs, borderRadius: radius.pill },
 }));

@@ -39,7 +39,10 @@ function getDateFact(
 }
 
 /** Replaces the times column when the text is large. */
-export function describeEventTimes({ start_time, end_time }: CalendarEvent): string {
+export function describeEventTimes({
+  start_time,
+  end_time,
+}: Pick<CalendarEvent, 'start_time' | 'end_time'>): string {
   return start_time && end_time ? formatTimeRange(start_time, end_time) : 'All day';
 }
 

@@ -1,10 +1,17 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { assignLanes } from '@domain/calendar/cellTitles';
-import { listCalendarTodos, type DayContents } from '@domain/calendar/dayContents';
+import {
+  listCalendarTodos,
+  type DayContents,
+  type DeviceOccurrence,
+} from '@domain/calendar/dayContents';
+import { listLaterRounds } from '@domain/calendar/laterRounds';
+import { listSessions } from '@domain/calendar/sessions';
 import { groupBy, sumBy } from '@domain/collections';
 import {
   getEarliestDate,
+  getMonth,
   getMonthRange,
   listDates,
   type DateRange,
@@ -12,16 +19,16 @@ import {
   type Month,
 } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
-import type { Goal } from '@domain/records/types';
+import type { Todo } from '@domain/records/types';
 
 import type { RootState } from '../store';
 import { selectDiaryEntry, selectMonthDiaryEntries } from './diary';
 import { selectDayOccurrences } from './events';
 import { selectGoals } from './goals';
-import { selectDayCompletion } from './routines';
-import { selectTodosDoneOn, selectTodosDueOn } from './todos';
+import { selectDayCompletion, selectIsWholeDayBreak, selectMonthLogs } from './routines';
+import { selectOpenTodos, selectTodosDoneOn, selectTodosDueOn } from './todos';
 
-const NO_GOALS: readonly Goal[] = [];
+const NO_ITEMS: readonly never[] = [];
 
 /** A completed goal keeps its deadline on the calendar only if that day came while it was active. */
 const selectGoalsByDeadline = createSelector(selectGoals, (goals) =>
@@ -31,7 +38,35 @@ const selectGoalsByDeadline = createSelector(selectGoals, (goals) =>
   ),
 );
 
+const selectGoalsByAchievementDate = createSelector(selectGoals, (goals) =>
+  groupBy(
+    goals.filter((goal) => goal.status === 'achieved'),
+    (goal) => goal.completed_on,
+  ),
+);
+
+export function selectDeviceOccurrences(state: RootState): readonly DeviceOccurrence[] {
+  return state.status.deviceOccurrences;
+}
+
+const filterByDate = weakMapMemoize((occurrences: readonly DeviceOccurrence[], day: LocalDate) =>
+  occurrences.filter(({ date, lastDate }) => date <= day && day <= lastDate),
+);
+
+export function selectDayDeviceOccurrences(
+  state: RootState,
+  date: LocalDate,
+): readonly DeviceOccurrence[] {
+  return filterByDate(selectDeviceOccurrences(state), date);
+}
+
+const groupLaterRounds = weakMapMemoize((todos: readonly Todo[], month: Month, today: LocalDate) =>
+  groupBy(listLaterRounds(todos, getMonthRange(`${month}-01`), today), ({ date }) => date),
+);
+
 const getCalendarTodos = weakMapMemoize(listCalendarTodos);
+
+const getSessions = weakMapMemoize(listSessions);
 
 /** The object is new on each call, but its fields are stable: use `shallowEqual`. */
 export function selectDayContents(
@@ -43,15 +78,21 @@ export function selectDayContents(
   return {
     date,
     occurrences: selectDayOccurrences(state, date),
+    deviceOccurrences: selectDayDeviceOccurrences(state, date),
     todos: getCalendarTodos(
       selectTodosDueOn(state, date),
       selectTodosDoneOn(state, date),
       selectTodosDoneOn(state, today),
       date,
     ),
-    deadlines: selectGoalsByDeadline(state).get(date) ?? NO_GOALS,
+    laterRounds:
+      groupLaterRounds(selectOpenTodos(state), getMonth(date), today).get(date) ?? NO_ITEMS,
+    sessions: getSessions(selectMonthLogs(state, date), date),
+    deadlines: selectGoalsByDeadline(state).get(date) ?? NO_ITEMS,
+    achievements: selectGoalsByAchievementDate(state).get(date) ?? NO_ITEMS,
     diaryEntry: selectDiaryEntry(state, date) ?? null,
     completion: completion?.totalCount ? completion : null,
+    isBreak: selectIsWholeDayBreak(state, date),
   };
 }
 

@@ -4,7 +4,7 @@ import { groupBy } from '@domain/collections';
 import { listCompletedGoals } from '@domain/goals/completedGoals';
 import type { VisionColor } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
-import type { Goal, Vision } from '@domain/records/types';
+import type { CalendarEvent, Goal, Vision } from '@domain/records/types';
 import { compareStrings } from '@domain/text/text';
 import { getVisionColor } from '@domain/visions/visionColor';
 
@@ -51,4 +51,13 @@ export function selectGoalVision(state: RootState, goalId: Id | null): Vision | 
 /** The color of the goal's vision. */
 export function selectGoalColor(state: RootState, goalId: Id | null): VisionColor {
   return getVisionColor(selectGoalVision(state, goalId));
+}
+
+/** The event's own color, or else that of its goal, or else the blue of the event dot. */
+export function selectEventColor(
+  state: RootState,
+  { color, goal_id }: Pick<CalendarEvent, 'color' | 'goal_id'>,
+): VisionColor {
+  if (color !== null) return getVisionColor({ color });
+  return selectRow(state, 'goals', goal_id) ? selectGoalColor(state, goal_id) : 'sky';
 }

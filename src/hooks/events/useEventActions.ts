@@ -3,7 +3,7 @@ import { useToday } from '@/shared/clock';
 import { formatWeekdayDate } from '@/shared/format';
 import type { LocalDate } from '@domain/dates/localDate';
 import { deleteEvent } from '@domain/events/deleteEvent';
-import { moveEvent } from '@domain/events/editEvent';
+import { listMoveScopes, moveEvent } from '@domain/events/editEvent';
 import { listScopes, rebaseTarget, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
 
@@ -18,15 +18,19 @@ export function useEventActions() {
   const chooseScope = useChooseScope();
   const today = useToday();
 
+  /** A sync can change the series while the scope dialog is open. */
+  function refreshTarget(target: EventTarget): EventTarget {
+    const series = selectCurrentSeries(store.getState(), target);
+    return target.series && series ? rebaseTarget(target, series) : target;
+  }
+
   /** Asks for the scope if the event repeats. Resolves to false if the user cancels. */
   async function deleteTarget(target: EventTarget): Promise<boolean> {
     const scope = target.series ? await chooseScope('delete', listScopes(target)) : 'this';
     if (scope === null) return false;
 
-    const series = selectCurrentSeries(store.getState(), target);
-    const current = target.series && series ? rebaseTarget(target, series) : target;
     const undoMessage = scope === 'this' ? 'Event deleted' : 'Events deleted';
-    commit(deleteEvent(current, scope), { undoMessage });
+    commit(deleteEvent(refreshTarget(target), scope), { undoMessage });
     return true;
   }
 
@@ -35,11 +39,18 @@ export function useEventActions() {
     if (target) await deleteTarget(target);
   }
 
-  function moveOccurrence(id: Id, date: LocalDate, nextDate: LocalDate): void {
+  /** Asks for the scope if the event repeats. */
+  async function moveOccurrence(id: Id, date: LocalDate, nextDate: LocalDate): Promise<void> {
     const target = selectEventTarget(store.getState(), id, date);
-    if (!target) return;
+    if (!target || nextDate === date) return;
+    const scope = target.series
+      ? await chooseScope('edit', listMoveScopes(target, nextDate))
+      : 'this';
+
+    const current = refreshTarget(target);
+    if (scope === null || !listMoveScopes(current, nextDate).includes(scope)) return;
     const undoMessage = `Moved to ${formatWeekdayDate(nextDate, today)}`;
-    commit(moveEvent(target, nextDate, 'this'), { undoMessage });
+    commit(moveEvent(current, nextDate, scope), { undoMessage });
   }
 
   return { deleteTarget, deleteOccurrence, moveOccurrence };

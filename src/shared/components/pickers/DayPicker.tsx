@@ -30,6 +30,8 @@ const CELL_COUNT = 6 * DAYS_PER_WEEK;
 
 export type DayPickerProps = {
   value: LocalDate | null | undefined;
+  /** Makes the picker a multiple choice among the dates other than `value`. */
+  selectedDates?: readonly LocalDate[];
   minDate?: LocalDate;
   maxDate?: LocalDate;
   onSelect: (date: LocalDate) => void;
@@ -37,6 +39,7 @@ export type DayPickerProps = {
 
 export function DayPicker({
   value,
+  selectedDates,
   minDate = MIN_DATE,
   maxDate = MAX_DATE,
   onSelect,
@@ -68,9 +71,10 @@ export function DayPicker({
       <PickerCell
         text={String(getDayOfMonth(date))}
         label={formatFullDate(date)}
-        isSelected={date === value}
+        role={selectedDates ? 'checkbox' : 'radio'}
+        isSelected={selectedDates?.includes(date) ?? date === value}
         isCurrent={date === today}
-        disabled={date < minDate || date > maxDate}
+        disabled={date < minDate || date > maxDate || (selectedDates && date === value)}
         onPress={() => onSelect(date)}
         style={styles.day}
       />
@@ -86,6 +90,7 @@ export function DayPicker({
     >
       <WeekdayNames />
       <PickerGrid
+        role={selectedDates ? 'group' : 'radiogroup'}
         label="Day"
         columnCount={DAYS_PER_WEEK}
         cells={listDates({ start, end: addDays(start, CELL_COUNT - 1) }).map(renderDay)}

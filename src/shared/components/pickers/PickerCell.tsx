@@ -12,6 +12,7 @@ type PickerCellProps = {
   text: string;
   /** The accessible name, where `text` is abbreviated. */
   label?: string;
+  role?: 'radio' | 'checkbox';
   isSelected: boolean;
   /** Outlines today, this month or this year. */
   isCurrent?: boolean;
@@ -23,6 +24,7 @@ type PickerCellProps = {
 export function PickerCell({
   text,
   label,
+  role = 'radio',
   isSelected,
   isCurrent = false,
   style,
@@ -31,7 +33,7 @@ export function PickerCell({
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       haptic="selection"

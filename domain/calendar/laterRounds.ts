@@ -1,0 +1,20 @@
+import { getLatestDate, type DateRange, type LocalDate } from '../dates/localDate';
+import type { Todo } from '../records/types';
+import { listOccurrenceDates } from '../recurrence/expand';
+import { findNextRound } from '../todos/schedule';
+
+/** A round of a repeating to-do that has no row yet. `todo` is the open round that precedes it. */
+export type LaterRound = { todo: Todo; date: LocalDate };
+
+/** Assumes that each round is completed on its due date, and an overdue one today. */
+export function listLaterRounds(
+  openTodos: readonly Todo[],
+  range: DateRange,
+  today: LocalDate,
+): LaterRound[] {
+  return openTodos.flatMap((todo) => {
+    const next = findNextRound(todo, getLatestDate(today, todo.due_date));
+    if (!next) return [];
+    return listOccurrenceDates(next.rrule, next.due_date, range).map((date) => ({ todo, date }));
+  });
+}

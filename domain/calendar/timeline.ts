@@ -1,0 +1,124 @@
+import { getItemTitle, isEventItem, isItemDone, type CalendarItem } from './items';
+import { sumBy } from '../collections';
+import type { LocalDate } from '../dates/localDate';
+import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
+
+/** In minutes of the day. `end` equals `start` for an item that has a time and no duration. */
+export type Interval = { start: number; end: number };
+
+export type ItemEntry = {
+  kind: 'item';
+  key: string;
+  item: CalendarItem;
+  interval: Interval | null;
+  /** The titles of the items that overlap this one. */
+  clashTitles: string[];
+};
+
+export type TimelineEntry = ItemEntry | { kind: 'gap'; key: string; interval: Interval };
+
+const MIN_GAP_MINUTES = 30;
+const GAP_START_STEP_MINUTES = 5;
+
+function createInterval(time: LocalTime | null, durationMinutes: number | null): Interval | null {
+  if (time === null) return null;
+  const start = toMinuteOfDay(time);
+  return { start, end: Math.min(start + (durationMinutes ?? 0), MINUTES_PER_DAY) };
+}
+
+/** Null for an item without a time on `date`. The time of a session is that of its reminder. */
+export function getItemInterval(item: CalendarItem, date: LocalDate): Interval | null {
+  switch (item.kind) {
+    case 'event':
+    case 'deviceEvent': {
+      const { start_time, end_time } = item.occurrence.event;
+      if (start_time === null || end_time === null) return null;
+      return { start: toMinuteOfDay(start_time), end: toMinuteOfDay(end_time) };
+    }
+    case 'todo':
+      if (item.todo.due_date !== date) return null;
+      return createInterval(item.todo.due_time, item.todo.duration_min);
+    case 'laterRound':
+      return createInterval(item.todo.due_time, item.todo.duration_min);
+    case 'session':
+      return createInterval(item.routine.reminder_time, null);
+    default:
+      return null;
+  }
+}
+
+/** What concerns the whole day comes first, then the timed items, then the untimed tasks. */
+export function sortByTime(items: readonly CalendarItem[], date: LocalDate): CalendarItem[] {
+  function getSortMinute(item: CalendarItem): number {
+    const isAboutWholeDay = isEventItem(item) || 'goal' in item;
+    return getItemInterval(item, date)?.start ?? (isAboutWholeDay ? -1 : MINUTES_PER_DAY);
+  }
+  return [...items].sort((left, right) => getSortMinute(left) - getSortMinute(right));
+}
+
+/** Minutes that several items cover count once. */
+export function countBookedMinutes(items: readonly CalendarItem[], date: LocalDate): number {
+  const unions: Interval[] = [];
+  for (const interval of sortByTime(items, date).flatMap(
+    (item) => getItemInterval(item, date) ?? [],
+  )) {
+    const last = unions.at(-1);
+    if (last && interval.start <= last.end) last.end = Math.max(last.end, interval.end);
+    else unions.push(interval);
+  }
+  return sumBy(unions, ({ start, end }) => end - start);
+}
+
+function containsMinute({ start, end }: Interval, minute: number): boolean {
+  return start <= minute && minute < end;
+}
+
+/** Touching is no clash, and neither are two items without a duration at the same time. */
+function isClash(left: ItemEntry, right: ItemEntry): boolean {
+  if (!left.interval || !right.interval || isItemDone(left.item) || isItemDone(right.item)) {
+    return false;
+  }
+  return (
+    containsMinute(left.interval, right.interval.start) ||
+    containsMinute(right.interval, left.interval.start)
+  );
+}
+
+function listItemEntries(items: readonly CalendarItem[], date: LocalDate): ItemEntry[] {
+  const entries = sortByTime(items, date).map((item): ItemEntry => {
+    const interval = getItemInterval(item, date);
+    return { kind: 'item', key: item.key, item, interval, clashTitles: [] };
+  });
+  return entries.map((entry) => {
+    const clashes = entries.filter((other) => other !== entry && isClash(entry, other));
+    return { ...entry, clashTitles: clashes.map(({ item }) => getItemTitle(item)) };
+  });
+}
+
+/** The first minute of `date` that has not passed, rounded up to a time that people would choose. */
+export function getFirstFreeMinute(date: LocalDate, today: LocalDate, now: LocalTime): number {
+  if (date !== today) return date < today ? MINUTES_PER_DAY : 0;
+  return Math.ceil(toMinuteOfDay(now) / GAP_START_STEP_MINUTES) * GAP_START_STEP_MINUTES;
+}
+
+/** The items of `date` in time order, with the gaps between them from `firstFreeMinute` on. */
+export function buildTimeline(
+  items: readonly CalendarItem[],
+  date: LocalDate,
+  firstFreeMinute: number,
+): TimelineEntry[] {
+  const timeline: TimelineEntry[] = [];
+  let bookedUntil: number | null = null;
+  for (const entry of listItemEntries(items, date)) {
+    if (entry.interval) {
+      const end = entry.interval.start;
+      const start = Math.max(bookedUntil ?? end, firstFreeMinute);
+      if (end - start >= MIN_GAP_MINUTES) {
+        timeline.push({ kind: 'gap', key: `${entry.key}/gap`, interval: { start, end } });
+      }
+      bookedUntil = Math.max(bookedUntil ?? 0, entry.interval.end);
+    }
+    timeline.push(entry);
+  }
+  return timeline;
+}

@@ -1,0 +1,42 @@
+import MapPin from '@lucide/icons/icons/map-pin';
+
+import { useToday } from '@/shared/clock';
+import { HighlightedText } from '@/shared/components/HighlightedText';
+import { ListRow } from '@/shared/components/ListRow';
+import { MetaItem } from '@/shared/components/MetaItem';
+import { formatDateRange } from '@/shared/format';
+import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
+import type { DeviceOccurrence } from '@domain/calendar/dayContents';
+import type { LocalDate } from '@domain/dates/localDate';
+
+import { describeEventTimes } from './eventLabels';
+import { EventTimes } from './EventTimes';
+
+type DeviceEventRowProps = {
+  occurrence: DeviceOccurrence;
+  /** The day whose list holds the row. Without it, the row shows its own date. */
+  contextDate?: LocalDate;
+  /** Search terms to highlight. */
+  terms?: readonly string[];
+};
+
+export function DeviceEventRow({ occurrence, contextDate, terms }: DeviceEventRowProps) {
+  const { event, date, lastDate, calendarTitle } = occurrence;
+  const { colors } = useTheme();
+  const today = useToday();
+  const isLargeText = useIsLargeText();
+  return (
+    <ListRow
+      title={terms ? <HighlightedText text={event.title} terms={terms} /> : event.title}
+      prefix={<EventTimes event={event} color={colors.muted} />}
+      meta={
+        <>
+          {isLargeText && <MetaItem label={describeEventTimes(event)} />}
+          {!contextDate && <MetaItem label={formatDateRange(date, lastDate, today)} />}
+          <MetaItem label={`${calendarTitle} · from this phone’s calendar`} />
+          {event.location ? <MetaItem icon={MapPin} label={event.location} /> : null}
+        </>
+      }
+    />
+  );
+}
