@@ -111,7 +111,7 @@ export const TABLES = {
   routine_days: defineTable(routineDaySchema, {
     nouns: ['logged day', 'logged days'],
     foreignKeys: [{ field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' }],
-    mergeKinds: { note: 'lines' },
+    mergeKinds: { note: 'lines', increments: 'items' },
     getRequiredId: (day) => deriveId(day.routine_id, day.date),
     getBucketKey: (day) => day.routine_id,
     hasFixedBuckets: true,

@@ -1,11 +1,15 @@
 import { getBreakRange } from './breakRanges';
-import { isBreakDay, isCheckedOn, type RoutineLog } from './routineLog';
+import { getExpectation } from './expectation';
+import { isBreakDay, isCheckedOn, listBreaksOn, type RoutineLog } from './routineLog';
 import type { Instant } from '../dates/instant';
 import { addDays, type DateRange, type LocalDate } from '../dates/localDate';
 import { deriveUnusedId } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { Break, RowInput } from '../records/types';
 import { buildRow } from '../records/validation';
+import { compareStrings } from '../text/text';
+
+export type BreakState = 'current' | 'upcoming' | 'past';
 
 /** `fields` must be valid. Omit `routine_id` for every routine, and `end_date` for an open end. */
 export function startBreak(fields: RowInput<'breaks'>, now: Instant): Mutation[] {
@@ -38,4 +42,37 @@ export function skipDays(
 export function skipDay(log: RoutineLog, date: LocalDate, now: Instant): Mutation[] {
   if (isCheckedOn(log, date) || isBreakDay(log, date)) return [];
   return skipDays(log, { start: date, end: date }, now);
+}
+
+/** Whether `date` is unchecked and expects something that a skip would take away. */
+export function canSkipOn(log: RoutineLog, date: LocalDate): boolean {
+  const expectation = getExpectation(log, date);
+  return (expectation === 'check' || expectation === 'quota') && !isCheckedOn(log, date);
+}
+
+/** A skip is a break of one day for one routine. */
+export function isSkip({ routine_id, start_date, end_date }: Break): boolean {
+  return routine_id !== null && start_date === end_date;
+}
+
+export function listSkips(log: RoutineLog, date: LocalDate): Break[] {
+  return listBreaksOn(log, date).filter(isSkip);
+}
+
+/** Leaves longer breaks, and breaks from every routine, as they are. */
+export function unskipDay(log: RoutineLog, date: LocalDate): Mutation[] {
+  return listSkips(log, date).map(({ id }) => deleteRow('breaks', id));
+}
+
+export function getBreakState(row: Break, today: LocalDate): BreakState {
+  const { start, end } = getBreakRange(row);
+  if (end < today) return 'past';
+  return start > today ? 'upcoming' : 'current';
+}
+
+/** The breaks that have a day in `range`, earliest first. */
+export function listBreaksInRange(breaks: readonly Break[], range: DateRange): Break[] {
+  return breaks
+    .filter((row) => row.start_date <= range.end && getBreakRange(row).end >= range.start)
+    .sort((left, right) => compareStrings(left.start_date, right.start_date));
 }

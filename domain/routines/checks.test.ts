@@ -30,9 +30,5 @@ test('removeCheck deletes the row that addCheck wrote', () => {
   const log = buildLog();
   const [{ id }] = addCheck(log, TODAY, TODAY, NOW);
 
-  expect(removeCheck(log.routine.id, TODAY)).toEqual({
-    kind: 'delete',
-    table: 'routine_checks',
-    id,
-  });
+  expect(removeCheck(log, TODAY)).toEqual([{ kind: 'delete', table: 'routine_checks', id }]);
 });

@@ -1,8 +1,12 @@
-import { isCheckedOn, type RoutineLog } from './routineLog';
+import { buildAmountFields, getAmountStep, getDayAmount, listSteps } from './dayAmounts';
+import { writeRoutineDay } from './routineDays';
+import { canCheckOn, isCheckedOn, type RoutineLog } from './routineLog';
+import { sumAmounts } from '../amounts/amounts';
 import type { Instant } from '../dates/instant';
-import { isInRange, type LocalDate } from '../dates/localDate';
+import type { LocalDate } from '../dates/localDate';
+import { MAX_AMOUNT } from '../records/constants';
 import { deriveId, type Id } from '../records/ids';
-import { deleteRow, putRow, type Mutation } from '../records/mutations';
+import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { RoutineCheck } from '../records/types';
 
 export function buildRoutineCheck(routineId: Id, date: LocalDate, now: Instant): RoutineCheck {
@@ -10,12 +14,22 @@ export function buildRoutineCheck(routineId: Id, date: LocalDate, now: Instant):
   return { id, routine_id: routineId, date, created_at: now, updated_at: now };
 }
 
-/** Any day of the active range up to `today` can be checked, including a day off. */
-export function canCheckOn(log: RoutineLog, date: LocalDate, today: LocalDate): boolean {
-  return date <= today && isInRange(date, log.activeRange);
+/** Writes the check alone, and leaves the day's amount as it is. */
+export function writeCheck(
+  log: RoutineLog,
+  date: LocalDate,
+  isChecked: boolean,
+  now: Instant,
+): Mutation[] {
+  if (isChecked === isCheckedOn(log, date)) return [];
+  const check = buildRoutineCheck(log.routine.id, date, now);
+  return [isChecked ? putRow('routine_checks', check) : deleteRow('routine_checks', check.id)];
 }
 
-/** Idempotent: returns no mutation if `date` is already checked or cannot be checked. */
+/**
+ * Also raises the day's amount to the daily amount. Idempotent: returns no mutation if `date` is
+ * already checked or cannot be checked.
+ */
 export function addCheck(
   log: RoutineLog,
   date: LocalDate,
@@ -23,9 +37,35 @@ export function addCheck(
   now: Instant,
 ): Mutation[] {
   if (isCheckedOn(log, date) || !canCheckOn(log, date, today)) return [];
-  return [putRow('routine_checks', buildRoutineCheck(log.routine.id, date, now))];
+  const checkMutations = writeCheck(log, date, true, now);
+  const { daily_amount } = log.routine;
+  if (daily_amount === null || getDayAmount(log, date) >= daily_amount) return checkMutations;
+  const fields = buildAmountFields(log, daily_amount, listSteps(log, date));
+  return [...checkMutations, ...writeRoutineDay(log, date, fields, now)];
 }
 
-export function removeCheck(routineId: Id, date: LocalDate): Mutation {
-  return deleteRow('routine_checks', deriveId(routineId, date));
+/** Also clears the day's amount. */
+export function removeCheck(log: RoutineLog, date: LocalDate): Mutation[] {
+  const id = deriveId(log.routine.id, date);
+  const deletion = deleteRow('routine_checks', id);
+  if (getDayAmount(log, date) === 0) return [deletion];
+  return [deletion, updateRow('routine_days', id, buildAmountFields(log, null))];
+}
+
+/** Logs one step with the new id `stepId`, and checks the day once it reaches the daily amount. */
+export function addAmountStep(
+  log: RoutineLog,
+  { date, stepId }: { date: LocalDate; stepId: Id },
+  today: LocalDate,
+  now: Instant,
+): Mutation[] {
+  const { daily_amount } = log.routine;
+  if (daily_amount === null || !canCheckOn(log, date, today)) return [];
+  const step = { id: stepId, amount: getAmountStep(daily_amount) };
+  const amount = sumAmounts([getDayAmount(log, date), step.amount]);
+  if (amount > MAX_AMOUNT) return [];
+
+  const fields = buildAmountFields(log, amount, [...listSteps(log, date), step]);
+  const checkMutations = amount >= daily_amount ? writeCheck(log, date, true, now) : [];
+  return [...checkMutations, ...writeRoutineDay(log, date, fields, now)];
 }

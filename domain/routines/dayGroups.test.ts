@@ -1,4 +1,5 @@
 import { groupDayRoutines } from './dayGroups';
+import { isWholeDayBreak } from './dueRule';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 
 /** A Thursday. */
@@ -24,9 +25,28 @@ describe('groupDayRoutines', () => {
     expect(findGroup(buildLog({ ...buildWeekdays(1), checks: [TODAY] }))).toBe('due');
   });
 
+  test('lists a routine on a break apart, except on its days off', () => {
+    const breaks = [[TODAY, null]];
+    expect(findGroup(buildLog({ breaks }))).toBe('break');
+    expect(findGroup(buildLog({ ...buildWeekdays(1), breaks }))).toBeUndefined();
+  });
+
   test('drops the routine of a goal completed today, but not from earlier days', () => {
     const log = buildLog({ goal: { status: 'achieved', completed_on: TODAY } });
     expect(findGroup(log)).toBeUndefined();
     expect(findGroup(log, '2027-02-03')).toBe('due');
+  });
+});
+
+describe('isWholeDayBreak', () => {
+  const breaks = [[TODAY, TODAY]];
+
+  test('is false while another routine is due', () => {
+    expect(isWholeDayBreak([buildLog({ breaks }), buildLog()], TODAY)).toBe(false);
+  });
+
+  test('stays true when one routine is checked during the break', () => {
+    const logs = [buildLog({ breaks }), buildLog({ breaks, checks: [TODAY] })];
+    expect(isWholeDayBreak(logs, TODAY)).toBe(true);
   });
 });

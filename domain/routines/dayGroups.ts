@@ -1,14 +1,13 @@
 import { isDueOn } from './dueRule';
-import { getExpectation } from './expectation';
+import { getExpectation, isRestDay } from './expectation';
 import { getFrequencyOn, getPeriodUnit, type PeriodUnit } from './frequency';
-import { compareByGoal } from './routineFilter';
 import { isCheckedOn, type RoutineLog } from './routineLog';
+import { compareRoutineOrder } from './routineOrder';
 import { type LocalDate, type WeekStart } from '../dates/localDate';
 import type { Id } from '../records/ids';
-import { compareStrings } from '../text/text';
 
 /** `week` and `month` hold the routines whose quota for that period is met. */
-type DayGroup = 'due' | PeriodUnit;
+type DayGroup = 'due' | PeriodUnit | 'break';
 
 export type DayGroups = Record<DayGroup, Id[]>;
 
@@ -23,17 +22,11 @@ function getDayGroup(
   const wasEndedToday = log.goal.status !== 'active' && date >= today;
   if (expectation === 'outside' || (wasEndedToday && !isChecked)) return null;
 
+  if (expectation === 'break') return isRestDay(log, date) ? null : 'break';
   if (isDueOn(log, date, weekStart)) return 'due';
   if (expectation === 'quota') return getPeriodUnit(getFrequencyOn(log.routine, date));
   // A check on a day off stays listed, so that it can be removed.
   return isChecked ? 'due' : null;
-}
-
-/** Keeps a goal's routines together. */
-function compareLogs(left: RoutineLog, right: RoutineLog): number {
-  return (
-    compareByGoal(left, right) || compareStrings(left.routine.created_at, right.routine.created_at)
-  );
 }
 
 /** The routines that a day lists, in display order. */
@@ -43,8 +36,8 @@ export function groupDayRoutines(
   today: LocalDate,
   weekStart: WeekStart,
 ): DayGroups {
-  const groups: DayGroups = { due: [], week: [], month: [] };
-  for (const log of [...logs].sort(compareLogs)) {
+  const groups: DayGroups = { due: [], week: [], month: [], break: [] };
+  for (const log of [...logs].sort(compareRoutineOrder)) {
     const group = getDayGroup(log, date, today, weekStart);
     if (group) groups[group].push(log.routine.id);
   }

@@ -17,12 +17,16 @@ import {
  */
 type Expectation = 'check' | 'quota' | 'rest' | 'break' | 'outside';
 
+/** Whether `date` is not one of the routine's chosen weekdays, regardless of breaks. */
+export function isRestDay({ routine }: RoutineLog, date: LocalDate): boolean {
+  return sumExpectedUnits(getFrequencyOn(routine, date), { start: date, end: date }) === 0;
+}
+
 export function getExpectation(log: RoutineLog, date: LocalDate): Expectation {
   if (!isInRange(date, log.activeRange)) return 'outside';
   if (isBreakDay(log, date)) return 'break';
-  const frequency = getFrequencyOn(log.routine, date);
-  if (isQuota(frequency)) return 'quota';
-  return sumExpectedUnits(frequency, { start: date, end: date }) > 0 ? 'check' : 'rest';
+  if (isQuota(getFrequencyOn(log.routine, date))) return 'quota';
+  return isRestDay(log, date) ? 'rest' : 'check';
 }
 
 function listActiveSpans({ routine, activeRange }: RoutineLog, range: DateRange) {

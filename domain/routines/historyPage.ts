@@ -12,19 +12,21 @@ import {
 type PageOptions = { pageIndex: number; weekCount: number; today: LocalDate; weekStart: WeekStart };
 
 /**
- * `weekCount` whole weeks of a routine's history. Page 0 holds the latest week, and no page starts
- * before the routine's first week.
+ * Up to `weekCount` weeks of a routine's history. Page 0 holds the latest week, and no page reaches
+ * outside `activeRange` or past `today`, which must not precede its start.
  */
 export function getHistoryPage(
   activeRange: DateRange,
   { pageIndex, weekCount, today, weekStart }: PageOptions,
 ): DateRange {
   const dayCount = weekCount * DAYS_PER_WEEK;
-  const firstWeek = getWeekRange(activeRange.start, weekStart);
-  const lastWeek = getWeekRange(getEarliestDate(today, activeRange.end), weekStart);
+  const lastDate = getEarliestDate(today, activeRange.end);
   const start = getLatestDate(
-    firstWeek.start,
-    addDays(lastWeek.end, 1 - (pageIndex + 1) * dayCount),
+    getWeekRange(activeRange.start, weekStart).start,
+    addDays(getWeekRange(lastDate, weekStart).end, 1 - (pageIndex + 1) * dayCount),
   );
-  return { start, end: addDays(start, dayCount - 1) };
+  return {
+    start: getLatestDate(start, activeRange.start),
+    end: getEarliestDate(addDays(start, dayCount - 1), lastDate),
+  };
 }

@@ -1,19 +1,20 @@
-import { canCheckOn } from './checks';
+import { getAmountShare } from './dayAmounts';
 import { getExpectation } from './expectation';
-import { isCheckedOn, type RoutineLog } from './routineLog';
+import { canCheckOn, isCheckedOn, type RoutineLog } from './routineLog';
 import type { Instant } from '../dates/instant';
 import { listDates, type DateRange, type LocalDate } from '../dates/localDate';
 import { deriveId } from '../records/ids';
 import { putRow, updateRow, type Mutation } from '../records/mutations';
 import type { RoutineDayRow } from '../records/types';
 import { buildRow } from '../records/validation';
+import { compareStrings } from '../text/text';
 
 /** `future` includes an unchecked today. `rest` includes a past day that a quota did not use. */
 export type DayStatus = 'checked' | 'missed' | 'break' | 'rest' | 'future' | 'outside';
 
-export type RoutineDay = { date: LocalDate; status: DayStatus; canCheck: boolean };
+export type RoutineDay = { date: LocalDate; status: DayStatus; canCheck: boolean; amountShare: number };
 
-type DayFields = Partial<Pick<RoutineDayRow, 'amount' | 'note' | 'planned'>>;
+type DayFields = Partial<Pick<RoutineDayRow, 'amount' | 'increments' | 'note' | 'planned'>>;
 
 export function getDayStatus(log: RoutineLog, date: LocalDate, today: LocalDate): DayStatus {
   if (isCheckedOn(log, date)) return 'checked';
@@ -28,7 +29,15 @@ export function listRoutineDays(log: RoutineLog, range: DateRange, today: LocalD
     date,
     status: getDayStatus(log, date, today),
     canCheck: canCheckOn(log, date, today),
+    amountShare: getAmountShare(log, date),
   }));
+}
+
+/** Newest first. */
+export function listNotedDays({ dayRows }: RoutineLog): RoutineDayRow[] {
+  return [...dayRows.values()]
+    .filter(({ note }) => note)
+    .sort((left, right) => compareStrings(right.date, left.date));
 }
 
 /**
@@ -43,7 +52,7 @@ export function writeRoutineDay(
 ): Mutation[] {
   const id = deriveId(routine.id, date);
   if (dayRows.has(date)) return [updateRow('routine_days', id, fields)];
-  if (!Object.values(fields).some(Boolean)) return [];
+  if (!fields.amount && !fields.note && !fields.planned) return [];
   const row = buildRow('routine_days', { ...fields, id, routine_id: routine.id, date }, now);
   return [putRow('routine_days', row)];
 }

@@ -74,6 +74,11 @@ export function isCheckedOn({ checkDates }: RoutineLog, date: LocalDate): boolea
   return checkDates[findLowerBound(checkDates, date)] === date;
 }
 
+/** Any day of the active range up to `today` can be checked, including a day off. */
+export function canCheckOn(log: RoutineLog, date: LocalDate, today: LocalDate): boolean {
+  return date <= today && isInRange(date, log.activeRange);
+}
+
 /** The latest check before `date`. */
 export function findCheckBefore(
   { checkDates }: RoutineLog,

@@ -1,3 +1,4 @@
+import { compareRoutineOrder } from './routineOrder';
 import { getEarliestDate, MAX_DATE, type DateRange, type LocalDate } from '../dates/localDate';
 import type { Goal, Routine } from '../records/types';
 
@@ -30,9 +31,12 @@ export function getActiveRange(routine: Routine, goal: Goal): DateRange {
   };
 }
 
-/** In progress, then scheduled, then ended. Keeps the order of `routines` within each state. */
+/** In progress, then scheduled, then ended. Each state is in the user's order. */
 export function sortByState(routines: readonly Routine[], goal: Goal, today: LocalDate): Routine[] {
+  const ordered = [...routines].sort((left, right) =>
+    compareRoutineOrder({ routine: left, goal }, { routine: right, goal }),
+  );
   return STATES_BY_RELEVANCE.flatMap((state) =>
-    routines.filter((routine) => getRoutineState(routine, goal, today) === state),
+    ordered.filter((routine) => getRoutineState(routine, goal, today) === state),
   );
 }

@@ -1,5 +1,6 @@
 import { linkToParents, listNewParentKeys, writeSubtree } from './cascades';
 import { hashText, includesDiaryText } from './diaryVersions';
+import { buildImpliedCheckOps, listImpliedCheckKeys } from './impliedChecks';
 import { buildDeletion, getSubtreeWorkStamp, mergeDelete } from './mergeDelete';
 import { isMergedAgainstBase } from './mergeFields';
 import { mergeUpsert } from './mergeUpsert';
@@ -56,6 +57,7 @@ export function listNamedKeys(ops: readonly ValidOp[]): RecordKey[] {
   const keys = [
     ...ops.map(getOpKey),
     ...ops.flatMap(listOpParentKeys),
+    ...listImpliedCheckKeys(ops),
     ...listAncestors(ops).flatMap(({ table, row }) => listParentKeys(table, row)),
   ];
   return [...new Map(keys.map((key) => [formatKey(key), key])).values()];
@@ -113,6 +115,7 @@ export function mergeBatch(
   }
   const getRank = ({ table, payload }: ValidUpsertOp) => getDependencyRank(table, payload);
   deferredOps.sort((left, right) => getRank(left) - getRank(right)).forEach(handleUpsert);
+  for (const op of buildImpliedCheckOps(workingSet, newOps)) applyUpsert(workingSet, op, context);
 
   revivals.repeatDeletes();
   return { written: workingSet.listWrittenRecords(), rejected };

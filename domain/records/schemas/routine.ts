@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import { FREQUENCY_TYPES, MAX_MONTHLY_COUNT, MAX_WEEKLY_COUNT } from '../constants';
+import { sumAmounts } from '../../amounts/amounts';
+import { FREQUENCY_TYPES, MAX_AMOUNT, MAX_MONTHLY_COUNT, MAX_WEEKLY_COUNT } from '../constants';
 import {
   baseFields,
   createIdField,
@@ -17,6 +18,7 @@ import {
 } from '../fields';
 
 const MAX_EARLIER_FREQUENCY_COUNT = 2000;
+const MAX_INCREMENT_COUNT = 1000;
 
 const frequencyFields = {
   freq_type: z.enum(FREQUENCY_TYPES, 'Choose how often.'),
@@ -96,12 +98,27 @@ export const routineSchema = z
 
 export const routineCheckSchema = z.object({ ...baseFields, routine_id: idField, date: dateField });
 
-export const routineDaySchema = z.object({
-  ...baseFields,
-  routine_id: idField,
-  date: dateField,
-  amount: makeOptional(positiveAmountField),
-  note: makeOptional(longTextField),
-  /** Whether the user chose this day for a session of an N-times routine. */
-  planned: z._default(z.boolean(), false),
-});
+const incrementsField = z
+  .array(z.object({ id: idField, amount: positiveAmountField }))
+  .check(z.maxLength(MAX_INCREMENT_COUNT, 'This day has too many steps. Type its amount instead.'));
+
+export const routineDaySchema = z
+  .object({
+    ...baseFields,
+    routine_id: idField,
+    date: dateField,
+    /** The sum of `increments`, unless that list is empty. */
+    amount: makeOptional(positiveAmountField),
+    /** The parts of `amount`. They merge by id, so that the steps of two devices add up. */
+    increments: z._default(incrementsField, () => []),
+    note: makeOptional(longTextField),
+    /** Whether the user chose this day for a session of an N-times routine. */
+    planned: z._default(z.boolean(), false),
+  })
+  .check(
+    z.overwrite((day) => {
+      if (day.increments.length === 0) return day;
+      const sum = sumAmounts(day.increments.map(({ amount }) => amount));
+      return { ...day, amount: Math.min(sum, MAX_AMOUNT) };
+    }),
+  );

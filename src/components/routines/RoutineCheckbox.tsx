@@ -3,8 +3,8 @@ import { useToday } from '@/shared/clock';
 import { Checkbox } from '@/shared/components/Checkbox';
 import { useHoldRows } from '@/shared/lingeringRows';
 import type { LocalDate } from '@domain/dates/localDate';
-import { canCheckOn } from '@domain/routines/checks';
-import { isCheckedOn, type RoutineLog } from '@domain/routines/routineLog';
+import { getAmountShare } from '@domain/routines/dayAmounts';
+import { canCheckOn, isCheckedOn, type RoutineLog } from '@domain/routines/routineLog';
 
 type RoutineCheckboxProps = {
   log: RoutineLog;
@@ -28,6 +28,7 @@ export function RoutineCheckbox({ log, date, color }: RoutineCheckboxProps) {
       label={log.routine.title}
       color={color}
       isChecked={isCheckedOn(log, date)}
+      progress={getAmountShare(log, date)}
       disabled={!canCheckOn(log, date, today)}
       onChange={handleChange}
     />

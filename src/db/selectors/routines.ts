@@ -7,8 +7,8 @@ import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { Break, Goal, Routine } from '@domain/records/types';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
-import type { RoutineEntry } from '@domain/routines/routineFilter';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
+import type { RoutineEntry } from '@domain/routines/routineOrder';
 import { getActiveRange } from '@domain/routines/routineState';
 import { compareStrings } from '@domain/text/text';
 

@@ -7,6 +7,7 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Icon } from './Icon';
+import { Ring } from './Ring';
 import { SpringView } from './SpringView';
 import { Touchable } from './Touchable';
 
@@ -22,6 +23,8 @@ type CheckboxProps = {
   shape?: 'round' | 'square';
   /** The color of the outline and of the fill. */
   color?: string;
+  /** 0–1. A round checkbox draws a value above zero as an arc while it is unchecked. */
+  progress?: number;
   disabled?: boolean;
 };
 
@@ -31,6 +34,7 @@ export function Checkbox({
   onChange,
   shape = 'square',
   color,
+  progress = 0,
   disabled,
 }: CheckboxProps) {
   const { colors } = useTheme();
@@ -40,6 +44,13 @@ export function Checkbox({
   const CheckedBox = wasPressed ? SpringView : View;
   const fillColor = color ?? colors.accent;
   const borderColor = color ?? (shape === 'round' ? colors.accent : colors.muted);
+
+  const uncheckedBox =
+    progress > 0 ? (
+      <Ring progress={progress} size={ROUND_SIZE} color={fillColor} />
+    ) : (
+      <View style={[styles[shape], styles.unchecked, { borderColor }]} />
+    );
 
   function handlePress() {
     setWasPressed(true);
@@ -67,7 +78,7 @@ export function Checkbox({
           <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
         </CheckedBox>
       ) : (
-        <View style={[styles[shape], styles.unchecked, { borderColor }]} />
+        uncheckedBox
       )}
     </Touchable>
   );

@@ -31,6 +31,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       routine_id uuid NOT NULL,
       date date NOT NULL,
       amount numeric(14, 2) CHECK (amount > 0),
+      increments json NOT NULL,
       note varchar(10000),
       planned boolean NOT NULL,
       UNIQUE (routine_id, user_id, date),

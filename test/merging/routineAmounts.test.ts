@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+
+import { selectRoutineLog } from '@/db/selectors/routines';
+import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
+import { editRoutineDay, getAmountPatch, getDayDraft } from '@domain/routines/dayDraft';
+
+import { createClock, DeviceGroup } from './DeviceGroup';
+import { buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { startTestServer } from '../support/server';
+
+// Password hashing would take most of the run time.
+jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
+
+const DATE = '2027-01-07';
+const NOW = `${DATE}T09:00:00.000Z`;
+
+const vision = buildVision();
+const goal = buildGoal({ vision_id: vision.id });
+const routine = buildRoutine({ goal_id: goal.id, daily_amount: 8, unit: 'glasses' });
+
+const clock = createClock();
+let server, group, phone, tablet;
+
+const getLog = (device) => selectRoutineLog(device.getState(), routine.id);
+const checkDay = (device) => group.commit(device, addCheck(getLog(device), DATE, DATE, NOW));
+const uncheckDay = (device) => group.commit(device, removeCheck(getLog(device), DATE));
+
+function addSteps(device, count) {
+  for (let index = 0; index < count; index += 1) {
+    const step = { date: DATE, stepId: randomUUID() };
+    group.commit(device, addAmountStep(getLog(device), step, DATE, NOW));
+  }
+}
+
+function editDay(device, patch) {
+  const before = getDayDraft(getLog(device), DATE);
+  const after = { ...before, ...patch };
+  group.commit(device, editRoutineDay(getLog(device), DATE, { before, after }, NOW));
+}
+
+function expectDay(fields) {
+  for (const device of group.devices) {
+    expect(getDayDraft(getLog(device), DATE)).toMatchObject(fields);
+  }
+}
+
+beforeAll(async () => {
+  server = await startTestServer({ clock: clock.getEpochMs });
+});
+beforeEach(async () => {
+  group = await DeviceGroup.start(server.url, clock, 2);
+  [phone, tablet] = group.devices;
+  await group.shareRows({ visions: [vision], goals: [goal], routines: [routine] });
+});
+afterAll(() => server.close());
+
+describe.each([
+  ['the phone reconnects first', [0, 1]],
+  ['the tablet reconnects first', [1, 0]],
+])('when %s', (_name, order) => {
+  const reconnect = () => group.reconnect(order);
+
+  test('the steps of both devices add up', async () => {
+    addSteps(phone, 3);
+    addSteps(tablet, 2);
+    await reconnect();
+    expectDay({ amount: 5, isChecked: false });
+  });
+
+  test('an amount that both devices had seen counts once', async () => {
+    editDay(phone, getAmountPatch(8, 2.5));
+    await reconnect();
+    addSteps(phone, 1);
+    addSteps(tablet, 2);
+    await reconnect();
+    expectDay({ amount: 5.5 });
+  });
+
+  test('steps that reach the daily amount only together make the check', async () => {
+    addSteps(phone, 5);
+    addSteps(tablet, 3);
+    await reconnect();
+    expectDay({ amount: 8, isChecked: true });
+  });
+
+  test('the check of a merged sum can be removed', async () => {
+    addSteps(phone, 5);
+    addSteps(tablet, 3);
+    await reconnect();
+    uncheckDay(phone);
+    await reconnect();
+    expectDay({ amount: null, isChecked: false });
+  });
+
+  test('a check on both devices is one daily amount', async () => {
+    checkDay(phone);
+    checkDay(tablet);
+    await reconnect();
+    expectDay({ amount: 8, isChecked: true });
+  });
+
+  test('the newer of two typed amounts wins', async () => {
+    editDay(phone, getAmountPatch(8, 5));
+    editDay(tablet, getAmountPatch(8, 4));
+    await reconnect();
+    expectDay({ amount: 4 });
+  });
+
+  test('unchecking keeps a step that the device had not seen', async () => {
+    checkDay(phone);
+    await reconnect();
+    addSteps(tablet, 1);
+    uncheckDay(phone);
+    await reconnect();
+    expectDay({ amount: 1, isChecked: false });
+  });
+
+  test('a note on one device keeps the steps of the other', async () => {
+    addSteps(phone, 3);
+    editDay(tablet, { note: 'Hot day' });
+    await reconnect();
+    expectDay({ amount: 3, note: 'Hot day' });
+  });
+});
+
+test('the amount stays exact beyond the number of steps that a row keeps', async () => {
+  addSteps(phone, 120);
+  await group.reconnect([0, 1]);
+  expectDay({ amount: 120, isChecked: true });
+});
