@@ -28,7 +28,10 @@ export function getCheckPatch(
   isChecked: boolean,
 ): Partial<DayDraft> {
   if (!isChecked) return { isChecked, amount: null };
-  return { isChecked, amount: daily_amount === null ? amount : Math.max(amount || 0, daily_amount) };
+  return {
+    isChecked,
+    amount: daily_amount === null ? amount : Math.max(amount || 0, daily_amount),
+  };
 }
 
 /** An amount is a check exactly if it reaches the daily amount. */

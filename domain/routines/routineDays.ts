@@ -12,7 +12,12 @@ import { compareStrings } from '../text/text';
 /** `future` includes an unchecked today. `rest` includes a past day that a quota did not use. */
 export type DayStatus = 'checked' | 'missed' | 'break' | 'rest' | 'future' | 'outside';
 
-export type RoutineDay = { date: LocalDate; status: DayStatus; canCheck: boolean; amountShare: number };
+export type RoutineDay = {
+  date: LocalDate;
+  status: DayStatus;
+  canCheck: boolean;
+  amountShare: number;
+};
 
 type DayFields = Partial<Pick<RoutineDayRow, 'amount' | 'increments' | 'note' | 'planned'>>;
 

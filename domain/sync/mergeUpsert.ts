@@ -1,6 +1,7 @@
 import { isDiaryEntry } from './diaryVersions';
 import { describeCopy, mergeRecoveredCopy, mergeResentCopy, omitOwnEdits } from './mergeCopy';
 import { mergeFields } from './mergeFields';
+import { mergeValues } from './mergeValues';
 import { isInsert } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
 import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
@@ -76,10 +77,17 @@ function createRecord(
     if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
   }
   if (isCreation) state.creation_stamp = stamp;
+  if (op.intent === 'create') state.item_stamps = stampCreatedItems(op);
   if (isInsert(op)) state.is_generated = true;
   if (op.intent === 'resend') state.copy = describeCopy(op, now);
   if (op.intent === 'recover' || tombstone?.state.cascaded_from) state.revived_at = now;
   return { table: op.table, id: op.row_id, row: op.payload, state };
+}
+
+/** Lets the newer value win an item that two devices created with the same id. */
+function stampCreatedItems({ table, fields, base = {}, payload }: ValidUpsertOp) {
+  const stamps = { incomingStamp: payload.updated_at, getCurrentStamp: () => UNWRITTEN_STAMP };
+  return mergeValues(table, fields, { base, current: base, incoming: payload }, stamps).itemStamps;
 }
 
 /** Of all creations of one row, the earliest supplies the fields that nobody has written. */
