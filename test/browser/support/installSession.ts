@@ -28,16 +28,19 @@ export async function installSession(page, server, { email, password }) {
   await device.signIn({ email, password });
   await device.sync();
   await device.runtime.flushStorage();
+  await installStorage(page, [...device.storage.values], await device.tokenStore.readToken());
+}
 
+export async function installStorage(page, entries, sessionToken) {
   await page.goto('/v1/health');
   await page.evaluate(writeEntries, {
     databaseName: 'waylight',
     storeName: 'store',
-    entries: [...device.storage.values],
+    entries,
   });
   await page.evaluate(writeEntries, {
     databaseName: 'waylight-session',
     storeName: 'session',
-    entries: [['session-token', await device.tokenStore.readToken()]],
+    entries: [['session-token', sessionToken]],
   });
 }
