@@ -1,5 +1,5 @@
 import { joinTokens, type Phrase } from './phrases';
-import { hasDay, type Token } from './tokens';
+import { hasDay, type ScheduleParts, type Token } from './tokens';
 
 // chrono reads any word that could be a date. These rules decide which ones are meant as a schedule.
 
@@ -71,29 +71,28 @@ export function isOrdinaryWord(token: Token, text: string, typedText: string): b
   return isBareNumber && isOrdinaryNumber({ before, word, after });
 }
 
-function isReference(
-  { start, end, parts, tokens }: Phrase,
-  text: string,
-  hasRepeat: boolean,
-): boolean {
-  const before = text.slice(0, start);
-  const words = text.slice(start, end);
-  const hasPreposition = /^(?:on|by|at|due|in|every)\b/.test(words);
-  if (!hasPreposition && REFERENCE_PREFIX.test(before)) return true;
-  if (!hasPreposition && tokens[0]?.parts.weekday !== undefined && WEEKDAY_PREFIX.test(before))
-    return true;
-  if (!hasDay(parts) && !parts.rule && /\b(?:yesterday|last night|ago)\s+$/.test(before))
-    return true;
+function statesDay(parts: ScheduleParts): boolean {
+  return hasDay(parts) || parts.rule !== undefined;
+}
 
-  // "Notes from Monday", "hold until Friday" and "set the alarm for 7am" give no due date.
-  if (/^(?:from|until|till?|through|thru|ending|ends)\b/.test(words)) {
-    const isRange =
-      (parts.time && parts.endTime) ?? (hasDay(parts) && (parts.until ?? parts.length));
-    return !hasRepeat && !isRange;
-  }
-  return (
-    /^for\b/.test(words) && !hasDay(parts) && !parts.rule && !parts.durationMinutes && !parts.length
-  );
+/** Whether the word before `phrase` makes it a name, or puts it in the past. */
+function hasReferencePrefix({ start, end, parts, tokens }: Phrase, text: string): boolean {
+  const before = text.slice(0, start);
+  if (!statesDay(parts) && /\b(?:yesterday|last night|ago)\s+$/.test(before)) return true;
+
+  const hasOwnPreposition = /^(?:on|by|at|due|in|every)\b/.test(text.slice(start, end));
+  const isNamedWeekday = tokens[0]?.parts.weekday !== undefined && WEEKDAY_PREFIX.test(before);
+  return !hasOwnPreposition && (isNamedWeekday || REFERENCE_PREFIX.test(before));
+}
+
+/** "Notes from Monday", "hold until Friday" and "set the alarm for 7am" give no due date. */
+function hasReferencePreposition(phrase: Phrase, text: string, hasRepeat: boolean): boolean {
+  const words = text.slice(phrase.start, phrase.end);
+  const { time, endTime, until, length, durationMinutes } = phrase.parts;
+  if (/^for\b/.test(words)) return !statesDay(phrase.parts) && !durationMinutes && !length;
+
+  const isRange = (time && endTime) ?? (hasDay(phrase.parts) && (until ?? length));
+  return /^(?:from|until|till?|through|thru|ending|ends)\b/.test(words) && !hasRepeat && !isRange;
 }
 
 /** The part of a reference that is a schedule after all: "notes from Monday by tomorrow". */
@@ -117,6 +116,10 @@ function isAttributive({ start, end, tokens, parts }: Phrase, text: string): boo
   return start > 0 || !(hasContext || tokens.some((token) => !token.isAmbiguous));
 }
 
+function hasUnreadContinuation(phrase: Phrase, text: string): boolean {
+  return UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(phrase.end)));
+}
+
 /**
  * The phrases that are meant as a schedule. Returns none if reading them would leave a part of that
  * schedule in the title.
@@ -124,20 +127,16 @@ function isAttributive({ start, end, tokens, parts }: Phrase, text: string): boo
 export function selectSchedulePhrases(phrases: readonly Phrase[], text: string): Phrase[] {
   const hasRepeat = phrases.some((phrase) => phrase.parts.rule && !isAttributive(phrase, text));
   const candidates = phrases.flatMap((phrase) =>
-    isReference(phrase, text, hasRepeat) ? findTrailingPhrases(phrase, text) : phrase,
+    hasReferencePrefix(phrase, text) || hasReferencePreposition(phrase, text, hasRepeat)
+      ? findTrailingPhrases(phrase, text)
+      : phrase,
   );
   const selected = candidates.filter((phrase) => !isAttributive(phrase, text));
-  if (
-    selected.some(({ end }) =>
-      UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(end))),
-    )
-  )
-    return [];
+  if (selected.some((phrase) => hasUnreadContinuation(phrase, text))) return [];
 
   // A time alone would mean today, which "Friday drinks at 6pm" contradicts.
   const isTimeOnly =
-    selected.some(({ parts }) => parts.time) &&
-    !selected.some(({ parts }) => hasDay(parts) || parts.rule);
+    selected.some(({ parts }) => parts.time) && !selected.some(({ parts }) => statesDay(parts));
   const weekdayPhrase = phrases.find(
     ({ start, end, parts }) => hasDay(parts) && /day|tomorrow/.test(text.slice(start, end)),
   );

@@ -6,7 +6,7 @@ import { maskSpans } from '../text/spans';
 import { countCodePoints, MAX_TITLE_LENGTH, sanitizeText, toHalfWidth } from '../text/text';
 
 /** A list or a goal. */
-export type TagTarget = { id: Id; title: string };
+type TagTarget = { id: Id; title: string };
 
 export type TagTargets = { lists: readonly TagTarget[]; goals: readonly TagTarget[] };
 
