@@ -61,6 +61,10 @@ export function parseAmount(text: string, locale: string): number | null {
   return UNGROUPED_NUMBER_PATTERN.test(normalized) ? Number(normalized.replace(',', '.')) : NaN;
 }
 
+export function isCurrencySign(unit: string): boolean {
+  return CURRENCY_SIGN_PATTERN.test(unit);
+}
+
 /** The text of an input that holds `amount`: "2140.5". */
 export function formatAmountInput(amount: number, locale: string): string {
   return formatInLocale(amount, locale, { useGrouping: false, maximumFractionDigits: 2 });
@@ -68,7 +72,7 @@ export function formatAmountInput(amount: number, locale: string): string {
 
 /** "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. */
 export function formatLocaleAmount(amount: number, unit: string | null, locale: string): string {
-  if (unit && CURRENCY_SIGN_PATTERN.test(unit)) {
+  if (unit && isCurrencySign(unit)) {
     const digitCount = Number.isInteger(amount) ? 0 : 2;
     // A sign does not identify one currency, so it is substituted into the locale's euro format.
     return formatInLocale(amount, locale, {
@@ -90,6 +94,6 @@ export function formatLocaleAmountOfTarget(
   unit: string | null,
   locale: string,
 ): string {
-  const leadingUnit = unit && CURRENCY_SIGN_PATTERN.test(unit) ? unit : null;
+  const leadingUnit = unit && isCurrencySign(unit) ? unit : null;
   return `${formatLocaleAmount(amount, leadingUnit, locale)} of ${formatLocaleAmount(target, unit, locale)}`;
 }

@@ -59,6 +59,13 @@ export function listSkips(log: RoutineLog, date: LocalDate): Break[] {
   return listBreaksOn(log, date).filter(isSkip);
 }
 
+/** The routine's own break that makes `date` a break day. A longer break precedes a skip. */
+export function findOwnBreak(log: RoutineLog, date: LocalDate): Break | undefined {
+  if (!isBreakDay(log, date)) return undefined;
+  const ownBreaks = listBreaksOn(log, date).filter(({ routine_id }) => routine_id !== null);
+  return ownBreaks.find((row) => !isSkip(row)) ?? ownBreaks[0];
+}
+
 /** Leaves longer breaks, and breaks from every routine, as they are. */
 export function unskipDay(log: RoutineLog, date: LocalDate): Mutation[] {
   return listSkips(log, date).map(({ id }) => deleteRow('breaks', id));

@@ -1,4 +1,4 @@
-import { groupDayRoutines } from './dayGroups';
+import { describeDayGroup, groupDayRoutines } from './dayGroups';
 import { isWholeDayBreak } from './dueRule';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 
@@ -49,4 +49,13 @@ describe('isWholeDayBreak', () => {
     const logs = [buildLog({ breaks }), buildLog({ breaks, checks: [TODAY] })];
     expect(isWholeDayBreak(logs, TODAY)).toBe(true);
   });
+});
+
+test.each([
+  ['week', '2027-02-01', 'Done this week'],
+  ['week', '2027-01-31', 'Done that week'],
+  ['month', '2027-02-28', 'Done this month'],
+  ['month', '2027-01-31', 'Done that month'],
+])('the %s group of %s is headed "%s"', (group, date, heading) => {
+  expect(describeDayGroup(group, date, TODAY, 'mon')).toBe(heading);
 });

@@ -3,11 +3,17 @@ import { getExpectation, isRestDay } from './expectation';
 import { getFrequencyOn, getPeriodUnit, type PeriodUnit } from './frequency';
 import { isCheckedOn, type RoutineLog } from './routineLog';
 import { compareRoutineOrder } from './routineOrder';
-import { type LocalDate, type WeekStart } from '../dates/localDate';
+import {
+  getMonthRange,
+  getWeekRange,
+  isInRange,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
 import type { Id } from '../records/ids';
 
 /** `week` and `month` hold the routines whose quota for that period is met. */
-type DayGroup = 'due' | PeriodUnit | 'break';
+export type DayGroup = 'due' | PeriodUnit | 'break';
 
 export type DayGroups = Record<DayGroup, Id[]>;
 
@@ -42,4 +48,17 @@ export function groupDayRoutines(
     if (group) groups[group].push(log.routine.id);
   }
   return groups;
+}
+
+/** "Done this week", or "Done that week" if `today` is in another period than `date`. */
+export function describeDayGroup(
+  group: DayGroup,
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): string {
+  if (group === 'due') return 'Due routines';
+  if (group === 'break') return 'On a break';
+  const period = group === 'month' ? getMonthRange(date) : getWeekRange(date, weekStart);
+  return `Done ${isInRange(today, period) ? 'this' : 'that'} ${group}`;
 }

@@ -30,6 +30,7 @@ type RecordFormOptions<Table extends TableName, Values> = {
   buildMutations?: (
     row: Row<Table>,
     mutation: Mutation,
+    values: Values,
   ) => Promise<Mutation[] | null> | Mutation[] | null;
   /** Returns a message when saving `row` should offer Undo. */
   getUndoMessage?: (row: Row<Table>) => string | undefined;
@@ -99,7 +100,9 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
     if (!result.ok) return null;
 
     const mutation = buildSaveMutation(store.getState(), table, result.value, initial.row);
-    const mutations = buildMutations ? await buildMutations(result.value, mutation) : [mutation];
+    const mutations = buildMutations
+      ? await buildMutations(result.value, mutation, values)
+      : [mutation];
     if (mutations === null) return null;
     commit(mutations, { undoMessage: getUndoMessage?.(result.value) });
     return result.value;

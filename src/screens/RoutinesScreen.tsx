@@ -1,8 +1,13 @@
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
+import CalendarRange from '@lucide/icons/icons/calendar-range';
+import Coffee from '@lucide/icons/icons/coffee';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import Plus from '@lucide/icons/icons/plus';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { BreakSheet } from '@/components/breaks/BreakSheet';
 import { GoalFilterButton } from '@/components/routines/GoalFilterButton';
 import { RoutineList } from '@/components/routines/RoutineList';
 import { RoutineListEmpty } from '@/components/routines/RoutineListEmpty';
@@ -13,6 +18,7 @@ import { FilterChips } from '@/shared/components/FilterChips';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
+import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { createStyles } from '@/theme/createStyles';
 import { sumBy } from '@domain/collections';
@@ -29,6 +35,7 @@ export function RoutinesScreen() {
   const goalId = goal?.id ?? null;
   const [query, setQuery] = useState('');
   const [stateFilter, setStateFilter] = useState<RoutineState | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'break' | null>(null);
   const { terms, routinesByState } = useRoutineList(query, goalId);
 
   const stateOptions = ROUTINE_STATES.map((state) => ({
@@ -64,6 +71,7 @@ export function RoutinesScreen() {
           goalId={goalId}
           onChange={(id) => router.setParams({ goalId: id ?? undefined })}
         />
+        <IconButton icon={Ellipsis} label="Breaks and order" onPress={() => setSheet('menu')} />
       </View>
       <FilterChips
         label="Show routines"
@@ -83,6 +91,26 @@ export function RoutinesScreen() {
           />
         }
       />
+      {sheet === 'menu' && (
+        <MenuSheet
+          title="All routines"
+          items={[
+            { label: 'Take a break', icon: Coffee, onPress: () => setSheet('break') },
+            {
+              label: 'See your breaks',
+              icon: CalendarRange,
+              onPress: () => router.push('/breaks'),
+            },
+            {
+              label: 'Reorder routines',
+              icon: ArrowUpDown,
+              onPress: () => router.push('/routines/order'),
+            },
+          ]}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'break' && <BreakSheet onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -3,12 +3,16 @@ import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';
 import type { Goal } from '@domain/records/types';
 
+/** "Vision / goal": what a routine is for. */
+export function useBreadcrumb(goal: Goal): string {
+  const vision = useAppSelector((state) => selectRow(state, 'visions', goal.vision_id));
+  return vision ? `${vision.title} / ${goal.title}` : goal.title;
+}
+
 type BreadcrumbProps = { goal: Goal };
 
-/** "Vision / goal": what a routine is for. */
 export function Breadcrumb({ goal }: BreadcrumbProps) {
-  const vision = useAppSelector((state) => selectRow(state, 'visions', goal.vision_id));
-  const label = vision ? `${vision.title} / ${goal.title}` : goal.title;
+  const label = useBreadcrumb(goal);
   return (
     <Text variant="detail" tone="muted" numberOfLines={2}>
       {label}

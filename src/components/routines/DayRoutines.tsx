@@ -1,7 +1,9 @@
 import { dequal } from 'dequal/lite';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { selectDayGroups } from '@/db/selectors/routines';
+import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
@@ -11,30 +13,35 @@ import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
 import { sumBy } from '@domain/collections';
 import type { LocalDate } from '@domain/dates/localDate';
+import { describeDayGroup, type DayGroup } from '@domain/routines/dayGroups';
 
+import { DayBreaks } from './DayBreaks';
 import { NoRoutinesPrompt } from './NoRoutinesPrompt';
 import { RoutineRow } from './RoutineRow';
+import { RoutineSheet } from './RoutineSheet';
 import { RoutinesSection } from './RoutinesSection';
+import type { SheetRequest } from './sheetRequest';
 
 /** On a phone the breadcrumb takes a line of its own, which only a short list has room for. */
 const MAX_TALL_ROW_COUNT = 3;
 
-const GROUPS = [
-  { key: 'due', label: 'Due routines' },
-  { key: 'week', label: 'Done this week' },
-  { key: 'month', label: 'Done this month' },
-] as const;
+const GROUPS: DayGroup[] = ['due', 'week', 'month', 'break'];
 
 type DayRoutinesProps = { date: LocalDate };
 
-/** The Routines section of a day: what is due, then the quotas that are already met. */
+/** The Routines section of a day: what is due, the quotas that are already met, and breaks. */
 export function DayRoutines({ date }: DayRoutinesProps) {
   const styles = useStyles();
   const today = useToday();
   const liveGroups = useAppSelector((state) => selectDayGroups(state, date, today), dequal);
   const groups = useLingeringRows(liveGroups, date);
   const isWide = useIsWideWindow();
-  const visibleGroups = GROUPS.filter(({ key }) => groups[key].length > 0);
+  const weekStart = useAppSelector(selectWeekStart);
+  const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  const visibleGroups = GROUPS.filter((key) => groups[key].length > 0).map((key) => ({
+    key,
+    label: describeDayGroup(key, date, today, weekStart),
+  }));
   const rowCount = sumBy(visibleGroups, ({ key }) => groups[key].length);
   const hasBreadcrumbs = isWide || rowCount <= MAX_TALL_ROW_COUNT;
 
@@ -45,23 +52,29 @@ export function DayRoutines({ date }: DayRoutinesProps) {
         {visibleGroups.map(({ key, label }) => (
           <View key={key} role="group" aria-label={label} style={styles.group}>
             {key !== 'due' && (
-              <Text variant="label" tone="success" headingLevel={3}>
+              <Text variant="label" tone={key === 'break' ? 'muted' : 'success'} headingLevel={3}>
                 {label}
               </Text>
             )}
-            <Card variant="list">
-              {groups[key].map((routineId) => (
-                <RoutineRow
-                  key={routineId}
-                  routineId={routineId}
-                  date={date}
-                  hasBreadcrumb={hasBreadcrumbs}
-                />
-              ))}
-            </Card>
+            {key === 'break' ? (
+              <DayBreaks date={date} routineIds={groups.break} onOpenSheet={setSheet} />
+            ) : (
+              <Card variant="list">
+                {groups[key].map((routineId) => (
+                  <RoutineRow
+                    key={routineId}
+                    routineId={routineId}
+                    date={date}
+                    hasBreadcrumb={hasBreadcrumbs}
+                    onOpenSheet={setSheet}
+                  />
+                ))}
+              </Card>
+            )}
           </View>
         ))}
       </View>
+      {sheet && <RoutineSheet request={sheet} onChange={setSheet} />}
     </RoutinesSection>
   );
 }

@@ -8,7 +8,6 @@ import { useDeleteRoutine } from '@/hooks/routines/useDeleteRoutine';
 import { useRoutineForm } from '@/hooks/routines/useRoutineForm';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
-import { Card } from '@/shared/components/Card';
 import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TimeField } from '@/shared/components/fields/TimeField';
 import { TitleField } from '@/shared/components/fields/TitleField';
@@ -17,10 +16,11 @@ import { Notice } from '@/shared/components/Notice';
 import { goBack } from '@/shared/navigation';
 import { getLatestDate } from '@domain/dates/localDate';
 import type { Goal, Routine } from '@domain/records/types';
+import { sumDayAmounts } from '@domain/routines/dayAmounts';
 
+import { AmountFields } from './AmountFields';
 import { FrequencyFields } from './FrequencyFields';
 import { RoutineDateFields } from './RoutineDateFields';
-import { RoutineStats } from './RoutineStats';
 
 type RoutineEditorProps = {
   /** Omit it to create a routine. */
@@ -62,11 +62,6 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
       {goal && goal.status !== 'active' && (
         <Notice message="This routine ended when its goal was completed. Reopen the goal to carry on." />
       )}
-      {log && log.checkDates.length > 0 && (
-        <Card>
-          <RoutineStats log={log} />
-        </Card>
-      )}
       <TitleField
         placeholder="What will you do?"
         autoFocus={!routine}
@@ -88,6 +83,12 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
         {...form.getFieldProps('reminder_time')}
       />
       {form.values.reminder_time !== null && <ReminderDeliveryNotice />}
+      <AmountFields
+        value={form.values}
+        errors={form.errors}
+        logged={log && sumDayAmounts(log) > 0 ? routine : undefined}
+        onChange={form.setFields}
+      />
     </EditorScreen>
   );
 }

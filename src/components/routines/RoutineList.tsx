@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { useToday } from '@/shared/clock';
 import { CardList } from '@/shared/components/CardList';
-import type { Id } from '@domain/records/ids';
 import type { Routine } from '@domain/records/types';
 import {
   ROUTINE_STATE_LABELS,
@@ -9,8 +9,9 @@ import {
   type RoutineState,
 } from '@domain/routines/routineState';
 
-import { RoutineMenu } from './RoutineMenu';
+import { RoutineSheet } from './RoutineSheet';
 import { RoutineWeekRow } from './RoutineWeekRow';
+import type { SheetRequest } from './sheetRequest';
 import { WeekPager } from './WeekPager';
 
 type RoutineListProps = {
@@ -23,7 +24,8 @@ type RoutineListProps = {
 
 export function RoutineList({ routinesByState, stateFilter, terms, empty }: RoutineListProps) {
   const [weeksBack, setWeeksBack] = useState({ scheduled: 0, in_progress: 0, ended: 0 });
-  const [menuRoutineId, setMenuRoutineId] = useState<Id | null>(null);
+  const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  const today = useToday();
 
   const sections = (stateFilter ? [stateFilter] : STATES_BY_RELEVANCE).map((state) => ({
     key: state,
@@ -51,14 +53,12 @@ export function RoutineList({ routinesByState, stateFilter, terms, empty }: Rout
             routine={routine}
             weeksBack={weeksBack[state]}
             terms={terms}
-            onOpenMenu={setMenuRoutineId}
+            onOpenMenu={(routineId) => setSheet({ kind: 'menu', routineId, date: today })}
           />
         )}
         empty={empty}
       />
-      {menuRoutineId !== null && (
-        <RoutineMenu routineId={menuRoutineId} onClose={() => setMenuRoutineId(null)} />
-      )}
+      {sheet && <RoutineSheet request={sheet} onChange={setSheet} />}
     </>
   );
 }

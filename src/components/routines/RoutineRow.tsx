@@ -1,21 +1,36 @@
+import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
 
+import { EndBreakButton } from '@/components/breaks/BreakRow';
+import { describeBreak } from '@/components/breaks/describeBreak';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { useBreakActions } from '@/hooks/routines/useBreakActions';
+import { useAddAmountStep } from '@/hooks/routines/useSetCheck';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
+import { Chip } from '@/shared/components/Chip';
+import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
+import { formatAmount, formatAmountOfTarget } from '@/shared/format';
+import { useHoldRows } from '@/shared/lingeringRows';
+import { isPlannedOn } from '@domain/calendar/sessions';
 import { getEarliestDate, getWeekRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
+import { findOwnBreak, isSkip } from '@domain/routines/breaks';
+import { getAmountStep, getDayAmount } from '@domain/routines/dayAmounts';
 import { describePeriodCount } from '@domain/routines/dueRule';
+import { getFrequencyOn, getPeriodUnit } from '@domain/routines/frequency';
 import { listRoutineDays } from '@domain/routines/routineDays';
+import { canCheckOn, isCheckedOn, type RoutineLog } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 import { describeUrgency } from '@domain/routines/urgency';
 
 import { Breadcrumb } from './Breadcrumb';
 import { RoutineCheckbox } from './RoutineCheckbox';
+import type { OpenSheet } from './sheetRequest';
 import { StreakLabel } from './StreakLabel';
 import { WeekDots } from './WeekDots';
 
@@ -23,42 +38,122 @@ type RoutineRowProps = {
   routineId: Id;
   date: LocalDate;
   hasBreadcrumb?: boolean;
+  onOpenSheet: OpenSheet;
 };
 
 /** A routine on one day. It subscribes to its own log, so a check re-renders no other row. */
-export function RoutineRow({ routineId, date, hasBreadcrumb = false }: RoutineRowProps) {
+export function RoutineRow({ routineId, date, hasBreadcrumb, onOpenSheet }: RoutineRowProps) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
   const log = useAppSelector((state) => selectRoutineLog(state, routineId));
   const color = useGoalColor(log?.goal.id ?? null);
   if (!log) return null;
 
-  const urgency = date === today ? describeUrgency(log, today, weekStart) : null;
-  const streak = getCurrentStreak(log, getEarliestDate(date, today), weekStart);
+  const { daily_amount: dailyAmount } = log.routine;
+  const ownBreak = findOwnBreak(log, date);
+  const breakButton =
+    ownBreak &&
+    (isSkip(ownBreak) ? <UnskipButton log={log} date={date} /> : <EndBreakButton row={ownBreak} />);
+  const stepButton = dailyAmount !== null && (
+    <StepButton log={log} date={date} step={getAmountStep(dailyAmount)} onOpenSheet={onOpenSheet} />
+  );
+  const trailing = breakButton ?? stepButton;
 
   return (
     <ListRow
       title={log.routine.title}
       leading={<RoutineCheckbox log={log} date={date} color={color} />}
       meta={
-        <>
-          <WeekDots
-            days={listRoutineDays(log, getWeekRange(date, weekStart), today)}
+        ownBreak ? (
+          <Text variant="detail" tone="secondary">
+            {isSkip(ownBreak) && !ownBreak.reason ? 'Skipped' : describeBreak(ownBreak, today)}
+          </Text>
+        ) : (
+          <>
+            <DayCounts log={log} date={date} color={color} />
+            {hasBreadcrumb && <Breadcrumb goal={log.goal} />}
+          </>
+        )
+      }
+      status={
+        !trailing && (
+          <StreakLabel
+            streak={getCurrentStreak(log, getEarliestDate(date, today), weekStart)}
             color={color}
           />
-          <Text variant="detail" tone="secondary">
-            {describePeriodCount(log, date, today, weekStart)}
-          </Text>
-          {urgency !== null && (
-            <Text variant="detail" tone="accent">
-              {urgency}
-            </Text>
-          )}
-          {hasBreadcrumb && <Breadcrumb goal={log.goal} />}
-        </>
+        )
       }
-      status={<StreakLabel streak={streak} color={color} />}
+      trailing={trailing}
       onPress={() => router.push(`/routines/${routineId}`)}
+      onLongPress={() => onOpenSheet({ kind: 'menu', routineId, date })}
+    />
+  );
+}
+
+type DayProps = { log: RoutineLog; date: LocalDate };
+
+function DayCounts({ log, date, color }: DayProps & { color: string }) {
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const { daily_amount: dailyAmount, unit } = log.routine;
+  const amount = getDayAmount(log, date);
+  // A day that was checked before the routine had a daily amount has none to show.
+  const hasAmount = dailyAmount !== null && (amount > 0 || !isCheckedOn(log, date));
+  const hasDots = !hasAmount && getPeriodUnit(getFrequencyOn(log.routine, date)) === 'week';
+  const urgency = date === today ? describeUrgency(log, today, weekStart) : null;
+  const plannedLabel = date === today ? 'Planned for today' : 'Planned';
+  const highlight = urgency ?? (date >= today && isPlannedOn(log, date) ? plannedLabel : null);
+
+  return (
+    <>
+      {hasDots && (
+        <WeekDots days={listRoutineDays(log, getWeekRange(date, weekStart), today)} color={color} />
+      )}
+      <Text variant="detail" tone="secondary">
+        {hasAmount && `${formatAmountOfTarget(amount, dailyAmount, unit)} · `}
+        {describePeriodCount(log, date, today, weekStart)}
+      </Text>
+      {highlight !== null && (
+        <Text variant="detail" tone="accent">
+          {highlight}
+        </Text>
+      )}
+    </>
+  );
+}
+
+type StepButtonProps = DayProps & { step: number; onOpenSheet: OpenSheet };
+
+function StepButton({ log, date, step, onOpenSheet }: StepButtonProps) {
+  const today = useToday();
+  const addAmountStep = useAddAmountStep();
+  const holdRows = useHoldRows();
+  const { id: routineId, title } = log.routine;
+
+  function handlePress() {
+    holdRows();
+    addAmountStep(routineId, date);
+  }
+
+  return (
+    <IconButton
+      icon={Plus}
+      label={`Add ${formatAmount(step)} to ${title}`}
+      haptic="impact"
+      disabled={!canCheckOn(log, date, today)}
+      onPress={handlePress}
+      onLongPress={() => onOpenSheet({ kind: 'day', routineId, date, focus: 'amount' })}
+    />
+  );
+}
+
+function UnskipButton({ log, date }: DayProps) {
+  const { unskipDay } = useBreakActions();
+  return (
+    <Chip
+      label="Unskip"
+      aria-label={`Unskip ${log.routine.title}`}
+      onPress={() => unskipDay(log, date)}
     />
   );
 }

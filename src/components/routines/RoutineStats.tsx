@@ -14,7 +14,7 @@ import { formatDateRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { formatPercent, getRoutineProgress } from '@domain/progress/progress';
 import { getHistoryPage } from '@domain/routines/historyPage';
-import { countChecksByDate, type RoutineLog } from '@domain/routines/routineLog';
+import { countChecksByDate, isBreakDay, type RoutineLog } from '@domain/routines/routineLog';
 import { getRoutineState } from '@domain/routines/routineState';
 import { formatStreak, getBestStreak, getCurrentStreak } from '@domain/routines/streaks';
 import { formatCount } from '@domain/text/text';
@@ -48,7 +48,7 @@ export function RoutineStats({ log }: RoutineStatsProps) {
     <View style={styles.stats}>
       <HistoryGrid
         range={range}
-        activeRange={activeRange}
+        isBreakDay={(date) => isBreakDay(log, date)}
         counts={counts}
         color={color}
         label={`${log.routine.title}: ${formatCount(counts.size, 'check-off')}, ${rangeLabel}`}

@@ -3,19 +3,19 @@ import { Path, Svg } from 'react-native-svg';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { DayStatus, RoutineDay } from '@domain/routines/routineDays';
 
-type DayMark = 'checked' | 'open' | 'off';
+type DayMark = 'checked' | 'open' | 'off' | 'break';
 
 export const DAY_MARKS: Record<DayStatus, DayMark> = {
   checked: 'checked',
   missed: 'open',
   future: 'open',
-  break: 'off',
+  break: 'break',
   rest: 'off',
   outside: 'off',
 };
 
 const DOT_PITCH = 10;
-const DOT_RADII = { checked: 3.5, open: 3, off: 1 };
+const DOT_RADII = { checked: 3.5, open: 3, off: 1, break: 2.5 };
 
 type WeekDotsProps = { days: readonly RoutineDay[]; color: string };
 
@@ -26,6 +26,8 @@ function buildDotsPath(days: readonly RoutineDay[], mark: DayMark): string {
     .map((day, index) => {
       if (DAY_MARKS[day.status] !== mark) return '';
       const left = (index + 0.5) * DOT_PITCH - radius;
+      if (mark === 'break')
+        return `M${left} ${DOT_PITCH / 2 + radius}l${2 * radius} ${-2 * radius}`;
       return `M${left} ${DOT_PITCH / 2}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
     })
     .join('');
@@ -39,6 +41,7 @@ export function WeekDots({ days, color }: WeekDotsProps) {
       <Path d={buildDotsPath(days, 'checked')} fill={color} />
       <Path d={buildDotsPath(days, 'open')} fill="none" stroke={colors.muted} strokeOpacity={0.7} />
       <Path d={buildDotsPath(days, 'off')} fill={colors.controlBorder} />
+      <Path d={buildDotsPath(days, 'break')} stroke={colors.muted} strokeLinecap="round" />
     </Svg>
   );
 }

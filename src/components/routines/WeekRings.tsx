@@ -1,9 +1,11 @@
 import Check from '@lucide/icons/icons/check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BreakMark } from '@/components/breaks/BreakMark';
 import { useSetCheck } from '@/hooks/routines/useSetCheck';
 import { useToday } from '@/shared/clock';
 import { Icon } from '@/shared/components/Icon';
+import { Ring } from '@/shared/components/Ring';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayName } from '@/shared/format';
@@ -31,15 +33,16 @@ export function WeekRings({ routine, days, color }: WeekRingsProps) {
     checked: { borderColor: color, backgroundColor: color },
     open: { borderColor: color },
     off: styles.off,
+    break: styles.borderless,
   };
 
   return (
     <View style={styles.week}>
-      {days.map(({ date, status, canCheck }) => (
+      {days.map(({ date, status, canCheck, amountShare }) => (
         <Touchable
           key={getWeekday(date)}
           role="checkbox"
-          aria-label={`${routine.title}, ${formatLongDate(date, today)}`}
+          aria-label={`${routine.title}, ${formatLongDate(date, today)}${status === 'break' ? ', on a break' : ''}`}
           aria-checked={status === 'checked'}
           disabled={!canCheck}
           haptic="impact"
@@ -56,7 +59,19 @@ export function WeekRings({ routine, days, color }: WeekRingsProps) {
               ? 'Today'
               : formatWeekdayName(getWeekday(date), 'short')}
           </Text>
-          <View style={[styles.ring, ringStyles[DAY_MARKS[status]]]}>
+          <View
+            style={[
+              styles.ring,
+              ringStyles[DAY_MARKS[status]],
+              amountShare > 0 && styles.borderless,
+            ]}
+          >
+            {status === 'break' && <BreakMark />}
+            {status !== 'checked' && amountShare > 0 && (
+              <View style={StyleSheet.absoluteFill}>
+                <Ring size={RING_SIZE} strokeWidth={2} progress={amountShare} color={color} />
+              </View>
+            )}
             {status === 'checked' ? (
               <Icon icon={Check} tone="onFill" size={CHECK_SIZE} strokeWidth={3} />
             ) : (
@@ -86,5 +101,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
+  borderless: { borderWidth: 0 },
   off: { borderStyle: 'dashed', borderColor: colors.controlBorder },
 }));

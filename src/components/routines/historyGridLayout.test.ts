@@ -18,6 +18,15 @@ describe('buildGridBands', () => {
     expect(path.match(/M/g)).toHaveLength(365);
   });
 
+  test('lays a short range out in rows, with one cell for each day', () => {
+    const [band] = buildGridBands(
+      { start: '2027-01-01', end: '2027-01-25' },
+      { weekStart: 'mon', maxColumnCount: 29, getCellColor: () => 'gold' },
+    );
+    expect(band.rowCount).toBe(2);
+    expect(band.pathsByColor.get('gold').match(/M/g)).toHaveLength(25);
+  });
+
   test('labels each month of a single band once', () => {
     expect(buildYear(60)[0].monthLabels).toHaveLength(12);
   });

@@ -1,4 +1,7 @@
+import { BreakMark } from '@/components/breaks/BreakMark';
+import { selectIsWholeDayBreak } from '@/db/selectors/routines';
 import { useDayCompletion } from '@/hooks/routines/useDayCompletion';
+import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Ring } from '@/shared/components/Ring';
 import { Text } from '@/shared/components/Text';
@@ -22,10 +25,12 @@ export function WeekStripDay({ date, isSelected, onSelect }: WeekStripDayProps) 
   const styles = useStyles();
   const today = useToday();
   const completion = useDayCompletion(date);
+  const isBreak = useAppSelector((state) => selectIsWholeDayBreak(state, date));
   const isToday = date === today;
   const labelParts = [
     formatLongDate(date, today),
     isToday && 'today',
+    isBreak && 'on a break',
     date <= today && completion.totalCount > 0 && describeCompletion(completion),
   ];
 
@@ -46,6 +51,7 @@ export function WeekStripDay({ date, isSelected, onSelect }: WeekStripDayProps) 
         {formatWeekdayName(getWeekday(date), 'narrow')}
       </Text>
       <Ring size={RING_SIZE} strokeWidth={STROKE_WIDTH} progress={getCompletionShare(completion)}>
+        {isBreak && <BreakMark />}
         <Text
           variant="numeral"
           tone={isToday && !isSelected ? 'accent' : 'text'}

@@ -5,6 +5,7 @@ import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/loc
 import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { Break, Goal, Routine } from '@domain/records/types';
+import { listBreaksInRange } from '@domain/routines/breaks';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
@@ -173,6 +174,12 @@ const isMemoizedWholeDayBreak = weakMapMemoize(isWholeDayBreak);
 
 export function selectIsWholeDayBreak(state: RootState, date: LocalDate): boolean {
   return isMemoizedWholeDayBreak(selectMonthLogs(state, date), date);
+}
+
+/** The breaks from every routine that include `date`. Subscribe with `shallowEqual`. */
+export function selectSharedBreaks({ records }: RootState, date: LocalDate): Break[] {
+  const sharedBreaks = groupBreaksByRoutine(records.breaks).get(null) ?? [];
+  return listBreaksInRange(sharedBreaks, { start: date, end: date });
 }
 
 const getMemoizedGroups = weakMapMemoize(groupDayRoutines);

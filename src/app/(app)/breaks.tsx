@@ -1,0 +1,1 @@
+export { BreaksScreen as default } from '@/screens/BreaksScreen';

@@ -1,0 +1,1 @@
+export { RoutineOrderScreen as default } from '@/screens/RoutineOrderScreen';

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AmountField } from '@/shared/components/fields/AmountField';
+import { SwitchField } from '@/shared/components/fields/SwitchField';
+import { TextField } from '@/shared/components/fields/TextField';
+import { Notice } from '@/shared/components/Notice';
+import { formatAmount } from '@/shared/format';
+import { spacing } from '@/theme/tokens';
+import { MAX_UNIT_LENGTH } from '@domain/records/constants';
+import { positiveAmountField } from '@domain/records/fields';
+import type { Routine } from '@domain/records/types';
+import type { FieldErrors } from '@domain/records/validation';
+import { getAmountStep } from '@domain/routines/dayAmounts';
+
+type DailyAmount = Pick<Routine, 'daily_amount' | 'unit'>;
+
+/** Null turns the amount off, so a blank field holds NaN, which fails validation. */
+const BLANK_AMOUNT = NaN;
+
+function describeStep({ daily_amount, unit }: DailyAmount): string {
+  const { data: amount } = positiveAmountField.safeParse(daily_amount);
+  return amount === undefined
+    ? 'Such as 8 glasses, 5 km or 20 pages.'
+    : `On Today, + adds ${formatAmount(getAmountStep(amount))} towards ${formatAmount(amount, unit)}.`;
+}
+
+type AmountFieldsProps = {
+  value: DailyAmount;
+  errors: FieldErrors;
+  /** The saved routine, if it has logged amounts. */
+  logged?: DailyAmount;
+  onChange: (patch: Partial<DailyAmount>) => void;
+};
+
+export function AmountFields({ value, errors, logged, onChange }: AmountFieldsProps) {
+  const hasAmount = value.daily_amount !== null;
+
+  function toggleAmount(isOn: boolean) {
+    if (!isOn) onChange({ daily_amount: null, unit: logged?.unit ?? null });
+    else onChange({ daily_amount: logged?.daily_amount ?? BLANK_AMOUNT });
+  }
+
+  return (
+    <>
+      <SwitchField
+        label="Count an amount"
+        hint={describeStep(value)}
+        value={hasAmount}
+        onChange={toggleAmount}
+      />
+      {hasAmount && (
+        <View style={styles.row}>
+          <AmountField
+            label="Amount a day"
+            placeholder="8"
+            value={value.daily_amount}
+            error={errors.daily_amount}
+            onChange={(amount) => onChange({ daily_amount: amount ?? BLANK_AMOUNT })}
+            style={styles.field}
+          />
+          <TextField
+            label="Unit"
+            placeholder="glasses"
+            autoCapitalize="none"
+            maxLength={MAX_UNIT_LENGTH}
+            value={value.unit}
+            error={errors.unit}
+            onChange={(unit) => onChange({ unit })}
+            style={styles.field}
+          />
+        </View>
+      )}
+      {logged && (value.daily_amount !== logged.daily_amount || value.unit !== logged.unit) && (
+        <Notice message="Days you have already logged keep their numbers and their check-offs." />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.ms },
+  field: { flex: 1 },
+});
