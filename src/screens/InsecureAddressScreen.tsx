@@ -19,7 +19,7 @@ export function InsecureAddressScreen() {
       <EmptyState
         picture={<EmptyArt kind="files" />}
         title="This address isn’t secure"
-        message="Waylight opens only at an address that starts with https://, so that your diary and password stay private. If you run this server, set up TLS for it."
+        message="Waylight opens only at an address that starts with https://, so that your diary and password stay private. If you run this server, set up TLS."
         action={{ label: 'Try the secure address', onPress: openSecureAddress }}
       />
     </ScrollView>

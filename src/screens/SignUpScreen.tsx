@@ -8,12 +8,14 @@ import { EmailField } from '@/components/auth/EmailField';
 import { LocalAccountCard } from '@/components/auth/LocalAccountCard';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { SubmitButton } from '@/components/auth/SubmitButton';
+import { ServerPageLink } from '@/components/settings/ServerPageLink';
 import { selectAccount } from '@/db/selectors/sync';
 import { useSignUp } from '@/hooks/account/accountMutations';
 import { useLocalAccountActions } from '@/hooks/account/useLocalAccountActions';
 import { useAppSelector } from '@/hooks/store';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { signUpSchema } from '@domain/accounts/credentials';
+import { PAGE_PATHS } from '@domain/accounts/privacyPolicy';
 
 export function SignUpScreen() {
   const passwordRef = useRef<TextInput>(null);
@@ -50,6 +52,7 @@ export function SignUpScreen() {
         label="Sign in"
         onPress={() => router.dismissTo('/sign-in')}
       />
+      <ServerPageLink label="Privacy policy" path={PAGE_PATHS.privacy} size="small" tone="secondary" />
       {localAccount && <LocalAccountCard account={localAccount} actions={actions} />}
     </AuthPage>
   );
