@@ -4,7 +4,7 @@ import { getTableDefinition, mapTables } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 
 /**
- * Rows are partitioned into immutable buckets. A write copies only the buckets that it touches, so
+ * Rows are grouped into immutable buckets. A write copies only the buckets that it touches, so
  * selectors and storage both detect a change by comparing bucket references.
  */
 export type Bucket<Table extends TableName = TableName> = Readonly<Record<Id, Row<Table>>>;
