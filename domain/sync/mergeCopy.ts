@@ -15,7 +15,6 @@ import {
   getParentId,
   listForeignKeys,
   listParentLinks,
-  pickFields,
 } from '../records/tables';
 
 /** A copy that includes pushes which its device never pulled is news to every other device. */

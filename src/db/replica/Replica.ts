@@ -1,8 +1,7 @@
 import { toInstant, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
-import type { Row } from '@domain/records/types';
-import type { TableName } from '@domain/records/types';
+import type { Row, TableName } from '@domain/records/types';
 import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
 import type { Redirect } from '@domain/sync/syncRecord';
 

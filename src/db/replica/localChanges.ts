@@ -1,6 +1,5 @@
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
 import { pickFields } from '@domain/records/tables';
-import type { Row } from '@domain/records/types';
 import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
 import type { SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { getLaterStamp } from '@domain/sync/stamps';

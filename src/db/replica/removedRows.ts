@@ -1,5 +1,5 @@
 import { groupBy, splitIntoChunks } from '@domain/collections';
-import { toInstant, type Instant } from '@domain/dates/instant';
+import { toInstant } from '@domain/dates/instant';
 import { MS_PER_DAY } from '@domain/dates/units';
 import {
   getDependencyRank,
