@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import { addListener } from '@reduxjs/toolkit';
+import { dequal } from 'dequal';
 import fc from 'fast-check';
 
 import { changesCommitted } from '@/db/replica/actions';
@@ -181,7 +182,8 @@ export class Simulation {
   }
 
   async killDuringEdit(device, step) {
-    const takeSnapshot = () => JSON.stringify([device.getAllRows(), device.listUnsentOps()]);
+    const takeSnapshot = () =>
+      JSON.parse(JSON.stringify([device.getAllRows(), device.listUnsentOps()]));
     const before = takeSnapshot();
     const changes = this.commitEdit(device, step);
     const after = takeSnapshot();
@@ -189,8 +191,9 @@ export class Simulation {
     await device.killDuring(step.changeCount, () => device.runtime.flushStorage());
 
     this.undoMutations.delete(device);
-    assert([before, after].includes(takeSnapshot()), 'An edit was stored in part');
-    if (takeSnapshot() === after) this.log.recordChanges(device, changes, this.clock.nowMs);
+    const isStored = dequal(takeSnapshot(), after);
+    assert(isStored || dequal(takeSnapshot(), before), 'An edit was stored in part');
+    if (isStored) this.log.recordChanges(device, changes, this.clock.nowMs);
   }
 
   async killDuringSync(device, { changeCount }) {
