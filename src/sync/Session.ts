@@ -16,7 +16,6 @@ import { ApiError, getApiFailure } from '@/services/api/ApiError';
 import type { Services } from '@/services/Services';
 import { addMemoryFallback } from '@/services/token/addMemoryFallback';
 import type { TokenStore } from '@/services/token/TokenStore';
-import type { Id } from '@domain/records/ids';
 import type { User } from '@domain/records/types';
 import type {
   AccountDetails,

@@ -44,6 +44,7 @@ describe('a scheduled reminder', () => {
   let app;
 
   beforeEach(async () => {
+    notifeeModule.permission = 'granted';
     const event = buildEvent({ date: TODAY, start_time: '10:00', remind_min: 15 });
     app = await renderApp({ rows: { events: [event] } });
     await advanceTime(MS_PER_SECOND);

@@ -31,7 +31,8 @@ export type EditorDraft = {
   changedValues: Record<string, unknown>;
   /** What the row held in the changed fields when the editor opened. */
   baseValues: Record<string, unknown>;
-  /** The editor's route, or that of the screen under its sheet. */
+  /** The editor's route, or that under its sheet. It tells apart the editors of one row. */
+  routeName: string;
   href: { pathname: string; params: Record<string, string | string[]> };
 };
 

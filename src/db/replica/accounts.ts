@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
-import type { Id } from '@domain/records/ids';
 import { upgradeRow } from '@domain/migrations/upgradeRow';
+import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { AccountDetails } from '@domain/sync/protocol';
 

@@ -1,6 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 import { dequal } from 'dequal/lite';
-import { useGlobalSearchParams, useSegments } from 'expo-router';
+import { useGlobalSearchParams, useRoute, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { editorDraftOpened, editorDraftSaved } from '@/db/replica/actions';
@@ -38,9 +38,11 @@ function useSessionExpiry(onExpired: () => void): void {
 /** Returns the stored draft that belongs to `editor` as it opens, and removes it from the store. */
 export function useStoredDraft({ table, row, values }: Editor): EditorDraft | undefined {
   const store = useAppStore();
+  const routeName = useRoute().name;
   const [storedDraft] = useState(() =>
     selectEditorDrafts(store.getState()).findLast(
       (draft) =>
+        draft.routeName === routeName &&
         draft.table === table &&
         draft.rowId === row?.id &&
         Object.keys(draft.changedValues).every((field) => field in values),
@@ -59,6 +61,7 @@ export function useSaveDraftOnExpiry(
   getUnsavedValues: () => FieldValues | null,
 ): void {
   const store = useAppStore();
+  const routeName = useRoute().name;
   const href = { pathname: `/${useSegments().join('/')}`, params: useGlobalSearchParams() };
 
   useSessionExpiry(() => {
@@ -81,6 +84,7 @@ export function useSaveDraftOnExpiry(
         rowId: row?.id,
         changedValues,
         baseValues,
+        routeName,
         href,
       }),
     );
