@@ -43,7 +43,7 @@ function buildThrottleLimits(
 export const DEFAULT_LIMITS: Limits = {
   account: { maxRows: 750_000, maxBytes: 1024 * BYTES_PER_MIB },
   page: { maxRows: 5_000, maxBytes: 2 * BYTES_PER_MIB },
-  queue: { maxActive: 2, maxLength: 32 },
+  queue: { maxLength: 32 },
   throttles: {
     signUp: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),
     signIn: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),

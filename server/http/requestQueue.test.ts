@@ -18,7 +18,7 @@ beforeEach(async () => {
     socket.once('close', () => events.emit(`closed ${params.name}`));
     events.emit(`received ${params.name}`);
   });
-  queueRequests(app, { maxActive: 1, maxLength: 3 }, ({ params }) => params.key);
+  queueRequests(app, { maxLength: 3 }, ({ params }) => params.key);
   app.addHook('preParsing', async ({ params }) => void parsedNames.push(params.name));
   app.post('/:key/:name', async ({ params }) => {
     events.emit(`handling ${params.name}`);

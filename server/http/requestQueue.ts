@@ -1,18 +1,37 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../ApiError';
 
-/** `maxLength` includes the active requests. */
-export type QueueLimits = { maxActive: number; maxLength: number };
+/** `maxLength` includes the active request. */
+export type QueueLimits = { maxLength: number };
 
 type RequestQueue = {
   /** Removes a request early. Otherwise it leaves when its response ends. */
   dequeueRequest(request: FastifyRequest): void;
 };
 
-type QueueEntry = { request: FastifyRequest; resume(): void };
+type QueueEntry = { request: FastifyRequest; resume(): void; resumedAt?: number };
 
 const RETRY_AFTER_SECONDS = 5;
+const MAX_PAUSE_MS = 250;
+
+function resumeRequest(entry: QueueEntry): void {
+  entry.resumedAt = performance.now();
+  entry.resume();
+}
+
+/** Pauses for as long as the previous request took, so a backlog leaves others half of the time. */
+async function scheduleNextRequest(
+  queue: readonly QueueEntry[],
+  previousResumedAt = performance.now(),
+): Promise<void> {
+  const [next] = queue;
+  await sleep(Math.min(performance.now() - previousResumedAt, MAX_PAUSE_MS));
+  // If `next` disconnected during the pause, its removal has scheduled its successor.
+  if (next && queue[0] === next) resumeRequest(next);
+}
 
 /**
  * Gives the requests of the plugin scope `app` one FIFO queue for each key. A request waits before
@@ -20,10 +39,10 @@ const RETRY_AFTER_SECONDS = 5;
  */
 export function queueRequests(
   app: FastifyInstance,
-  { maxActive, maxLength }: QueueLimits,
+  { maxLength }: QueueLimits,
   getKey: (request: FastifyRequest) => string,
 ): RequestQueue {
-  /** The first `maxActive` entries of a queue are active. */
+  /** Only the first entry of a queue can be active. */
   const queues = new Map<string, QueueEntry[]>();
   const requestsInHandler = new WeakSet<FastifyRequest>();
 
@@ -35,7 +54,7 @@ export function queueRequests(
     }
     queue.push(entry);
     queues.set(key, queue);
-    if (queue.length <= maxActive) entry.resume();
+    if (queue.length === 1) resumeRequest(entry);
   }
 
   function dequeueRequest(request: FastifyRequest): void {
@@ -44,9 +63,9 @@ export function queueRequests(
     const index = queue.findIndex((entry) => entry.request === request);
     if (index === -1) return;
 
-    queue.splice(index, 1);
+    const [entry] = queue.splice(index, 1);
     if (queue.length === 0) queues.delete(key);
-    if (index < maxActive) queue[maxActive - 1]?.resume();
+    else if (index === 0) void scheduleNextRequest(queue, entry?.resumedAt);
   }
 
   app.addHook('onRequest', (request, reply, resume) => {
