@@ -1,6 +1,7 @@
 const { createMetroConfig } = require('./metro.base');
 
-const { EXPO_PUBLIC_API_URL: apiUrl = '', EXPO_PUBLIC_BUGSNAG_API_KEY: apiKey = '' } = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY ?? '';
 
 const config = createMetroConfig(__dirname);
 const { getTransformOptions } = config.transformer;

@@ -1,4 +1,4 @@
-import type { Reminder, ReminderTarget } from './types';
+import type { Reminder } from './types';
 import { addMinutes, resolveInstant, toLocalDate } from '../dates/instant';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';

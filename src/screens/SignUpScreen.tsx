@@ -52,7 +52,12 @@ export function SignUpScreen() {
         label="Sign in"
         onPress={() => router.dismissTo('/sign-in')}
       />
-      <ServerPageLink label="Privacy policy" path={PAGE_PATHS.privacy} size="small" tone="secondary" />
+      <ServerPageLink
+        label="Privacy policy"
+        path={PAGE_PATHS.privacy}
+        size="small"
+        tone="secondary"
+      />
       {localAccount && <LocalAccountCard account={localAccount} actions={actions} />}
     </AuthPage>
   );

@@ -1,7 +1,7 @@
 import Trash from '@lucide/icons/icons/trash';
 
-import { ReminderDeliveryNotice } from '@/components/reminders/ReminderDeliveryNotice';
 import { GoalSelectField } from '@/components/goals/GoalSelectField';
+import { ReminderDeliveryNotice } from '@/components/reminders/ReminderDeliveryNotice';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectRow } from '@/db/selectors/rows';
 import { useDeleteRoutine } from '@/hooks/routines/useDeleteRoutine';
