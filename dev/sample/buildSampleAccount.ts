@@ -6,6 +6,7 @@ import { AccountBuilder } from './AccountBuilder';
 import { addSampleDiary } from './addSampleDiary';
 import { addSampleEvents } from './addSampleEvents';
 import { addSamplePlan } from './addSamplePlan';
+import { addSampleRoutineDays } from './addSampleRoutineDays';
 import { addSampleTodos } from './addSampleTodos';
 
 const SAMPLE_SEED = 7;
@@ -17,5 +18,6 @@ export function buildSampleAccount(userId: Id, today: LocalDate): RowsByTable {
   addSampleTodos(builder);
   addSampleEvents(builder);
   addSampleDiary(builder);
+  addSampleRoutineDays(builder);
   return builder.rows;
 }

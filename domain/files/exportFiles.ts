@@ -3,6 +3,7 @@ import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { RowsByTable } from '../records/types';
 import { writeBackup } from './backup/backupFile';
+import { writeBreaks, writeRoutineDays } from './csv/writeRoutineTables';
 import { writeChecks, writeTodos } from './csv/writeTables';
 import { writeCalendar } from './ical/writeCalendar';
 import type { Task } from './task';
@@ -30,6 +31,12 @@ const EXPORTERS: Record<ExportKind, Exporter> = {
   },
   'to-dos': { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeTodos(rows) },
   'check-offs': { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeChecks(rows) },
+  'amounts-and-notes': {
+    extension: 'csv',
+    mimeType: 'text/csv',
+    write: ({ rows }) => writeRoutineDays(rows),
+  },
+  breaks: { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeBreaks(rows) },
   diary: {
     extension: 'md',
     mimeType: 'text/markdown',

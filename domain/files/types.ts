@@ -9,7 +9,8 @@ export type ImportFile = { name: string; bytes: Uint8Array };
 
 export type ImportFormat = 'icalendar' | 'todoist' | 'ticktick' | 'spreadsheet' | 'backup';
 
-export type ExportKind = 'backup' | 'events' | 'to-dos' | 'check-offs' | 'diary';
+export type ExportKind =
+  'backup' | 'events' | 'to-dos' | 'check-offs' | 'amounts-and-notes' | 'breaks' | 'diary';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

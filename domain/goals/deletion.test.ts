@@ -9,6 +9,7 @@ describe('describeDeletion', () => {
       'This also deletes 2 goals, 5 routines and 214 check-offs.',
     ],
     [{ routineCount: 1 }, 'This also deletes 1 routine.'],
+    [{ loggedDayCount: 3, breakCount: 1 }, 'This also deletes 3 logged days and 1 break.'],
     [{}, 'Nothing else is deleted with it.'],
     [
       { goalCount: 1, todoCount: 2 },

@@ -5,6 +5,9 @@ export type DeletionCounts = {
   goalCount: number;
   routineCount: number;
   checkCount: number;
+  /** Days of a routine that have an amount or a note. */
+  loggedDayCount: number;
+  breakCount: number;
   todoCount: number;
 };
 
@@ -13,12 +16,16 @@ export function describeDeletion({
   goalCount,
   routineCount,
   checkCount,
+  loggedDayCount,
+  breakCount,
   todoCount,
 }: DeletionCounts): string {
   const deleted = Object.entries({
     goal: goalCount,
     routine: routineCount,
     'check-off': checkCount,
+    'logged day': loggedDayCount,
+    break: breakCount,
   })
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun));

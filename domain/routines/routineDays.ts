@@ -38,6 +38,11 @@ export function listRoutineDays(log: RoutineLog, range: DateRange, today: LocalD
   }));
 }
 
+/** False for a row that is only planned, or was emptied. */
+export function isLoggedDay({ amount, note }: RoutineDayRow): boolean {
+  return amount !== null || Boolean(note);
+}
+
 /** Newest first. */
 export function listNotedDays({ dayRows }: RoutineLog): RoutineDayRow[] {
   return [...dayRows.values()]

@@ -7,6 +7,9 @@ export type SearchableRow = {
   closing_note?: string | null;
   location?: string | null;
   note?: string | null;
+  reason?: string | null;
+  unit?: string | null;
+  amount?: number | null;
   body?: string;
   other_versions?: readonly string[];
   checklist?: readonly { title: string }[];
@@ -23,6 +26,7 @@ export function getDetailText(row: SearchableRow): string {
     row.closing_note,
     row.location,
     row.note,
+    row.reason,
     row.body,
     ...(row.other_versions ?? []),
     ...stepTitles,
@@ -35,7 +39,9 @@ export function getFoldedText(row: SearchableRow): string {
   const cachedText = foldedTexts.get(row);
   if (cachedText !== undefined) return cachedText;
 
-  const text = foldText(`${row.title ?? ''} ${getDetailText(row)}`);
+  const text = foldText(
+    `${row.title ?? ''} ${getDetailText(row)} ${row.amount ?? ''} ${row.unit ?? ''}`,
+  );
   foldedTexts.set(row, text);
   return text;
 }

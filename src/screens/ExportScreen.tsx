@@ -15,7 +15,14 @@ import { TitleBar } from '@/shared/components/TitleBar';
 import { createStyles } from '@/theme/createStyles';
 import type { ExportKind } from '@domain/files/types';
 
-const PORTABLE_KINDS = ['events', 'to-dos', 'check-offs', 'diary'] as const;
+const PORTABLE_KINDS = [
+  'events',
+  'to-dos',
+  'check-offs',
+  'amounts-and-notes',
+  'breaks',
+  'diary',
+] as const;
 
 export function ExportScreen() {
   const styles = useStyles();

@@ -25,7 +25,7 @@ test('saves a new frequency and a new start date together', async ({ page, accou
   const { routines } = await seedRoutines(account, [
     { ...buildWeekly(2), start_date: '2027-01-04', checks: ['2027-01-05'] },
   ]);
-  await openApp(`/routines/${routines[0].id}`);
+  await openApp(`/routines/${routines[0].id}/edit`);
   await getButton(page, 'Increase').click();
   await getButton(page, /^Start date/).click();
   await chooseOption(page, 'Start date', /^2 January/);

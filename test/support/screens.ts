@@ -2,6 +2,7 @@
 export function listScreens(rows) {
   const activeGoal = rows.goals.find(({ status }) => status === 'active');
   const achievedGoal = rows.goals.find(({ status }) => status === 'achieved');
+  const routine = rows.routines.find(({ daily_amount }) => daily_amount !== null);
   return [
     ['today', '/', /^Good /],
     ['plan', '/plan', /^Plan$/],
@@ -17,7 +18,10 @@ export function listScreens(rows) {
     ['year-in-review', '/year-in-review', /in review/i],
     ['routines', '/routines', /Routines/],
     ['new-routine', '/routines/new', /New routine/],
-    ['edit-routine', `/routines/${rows.routines[0].id}`, /routine/i],
+    ['routine', `/routines/${routine.id}`, routine.title],
+    ['edit-routine', `/routines/${routine.id}/edit`, /routine/i],
+    ['routine-order', '/routines/order', /Reorder routines/],
+    ['breaks', '/breaks', /Breaks/],
     ['todos', '/todos', /To-dos/],
     ['new-todo', '/todos/new', /New to-do/],
     ['edit-todo', `/todos/${rows.todos[1].id}`, /to-do/i],

@@ -15,7 +15,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that already starts with apostrophes is escaped too, so that an import can reverse it. */
 const FORMULA_START = /^'*[=+\-@\t\r]/;
 
-function* writeTable<Item>(items: readonly Item[], columns: Columns<Item>): Task<string> {
+export function* writeTable<Item>(items: readonly Item[], columns: Columns<Item>): Task<string> {
   const writeLine = (cells: unknown[]) => Papa.unparse([cells], { escapeFormulae: FORMULA_START });
   const getters = Object.values(columns);
   const lines = yield* mapItems(items, (item) =>

@@ -1,6 +1,8 @@
 import BookOpen from '@lucide/icons/icons/book-open';
 import CalendarDays from '@lucide/icons/icons/calendar-days';
 import CircleCheck from '@lucide/icons/icons/circle-check';
+import Coffee from '@lucide/icons/icons/coffee';
+import Feather from '@lucide/icons/icons/feather';
 import ListChecks from '@lucide/icons/icons/list-checks';
 import Upload from '@lucide/icons/icons/upload';
 import { ActivityIndicator } from 'react-native';
@@ -13,6 +15,7 @@ import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
 import { useTheme } from '@/theme/ThemeProvider';
 import { describeRecordCount } from '@domain/records/labels';
+import { isLoggedDay } from '@domain/routines/routineDays';
 
 const EXPORTS = {
   events: {
@@ -30,6 +33,14 @@ const EXPORTS = {
     icon: CircleCheck,
     tone: 'success',
   },
+  'amounts-and-notes': {
+    title: 'Amounts and notes',
+    format: 'CSV',
+    table: 'routine_days',
+    icon: Feather,
+    tone: 'success',
+  },
+  breaks: { title: 'Breaks', format: 'CSV', table: 'breaks', icon: Coffee, tone: 'muted' },
   diary: {
     title: 'Diary',
     format: 'Markdown',
@@ -49,9 +60,11 @@ type ExportRowProps = {
 export function ExportRow({ kind, isBusy, disabled, onPress }: ExportRowProps) {
   const { colors, sizes } = useTheme();
   const { title, format, table, icon, tone } = EXPORTS[kind];
-  const count = useAppSelector((state) =>
-    table === 'events' ? selectEventCount(state) : selectRows(state, table).length,
-  );
+  const count = useAppSelector((state) => {
+    if (table === 'events') return selectEventCount(state);
+    if (table === 'routine_days') return selectRows(state, table).filter(isLoggedDay).length;
+    return selectRows(state, table).length;
+  });
   return (
     <ListRow
       title={title}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { use } from 'react';
 
+import { selectRow } from '@/db/selectors/rows';
 import type { SearchResult } from '@/db/selectors/search';
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
@@ -13,36 +14,50 @@ import { formatLongDate } from '@/shared/format';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
+import type { Break } from '@domain/records/types';
 import { getMatchExcerpt } from '@domain/search/excerpt';
 import { getDetailText } from '@domain/search/matching';
 
 import { describeResult } from './describeResult';
-import { LIST_DESCRIPTORS } from '../info/listDescriptors';
+import { RESULT_KINDS } from './resultKinds';
 
 type SearchResultRowProps = {
   result: SearchResult;
   terms: readonly string[];
-  /** A vision opens in a sheet, which must outlive this recycled row. */
+  /** A vision or a break opens in a sheet, which must outlive this recycled row. */
   onOpenVision: (visionId: Id) => void;
+  onOpenBreak: (row: Break) => void;
 };
 
-export function SearchResultRow({ result, terms, onOpenVision }: SearchResultRowProps) {
+export function SearchResultRow({
+  result,
+  terms,
+  onOpenVision,
+  onOpenBreak,
+}: SearchResultRowProps) {
   const { visionColors } = useTheme();
   const today = useToday();
   const weekStart = use(WeekStartContext);
   const { table, row } = result;
-  const { icon, color } = LIST_DESCRIPTORS[table];
+  const { icon, color } = RESULT_KINDS[table];
   // The stored row's `archived` can differ from the derived one.
   const vision = useAppSelector((state) => selectVisions(state).find(({ id }) => id === row.id));
+  const routine = useAppSelector((state) =>
+    selectRow(state, 'routines', 'routine_id' in row ? row.routine_id : null),
+  );
+  const title = 'title' in row ? row.title : (routine?.title ?? 'All routines');
   const caption = describeResult(
     vision ? { table: 'visions', row: vision } : result,
     today,
     weekStart,
+    routine?.unit,
   );
   const excerpt = getMatchExcerpt(getDetailText(row), terms);
 
   function openResult() {
     if (table === 'visions') onOpenVision(row.id);
+    else if (table === 'breaks') onOpenBreak(row);
+    else if (table === 'routine_days') router.push(`/routines/${row.routine_id}?date=${row.date}`);
     else if (table === 'diary_entries') router.push(`/diary/${row.date}`);
     else router.push(`/${table}/${row.id}`);
   }
@@ -53,7 +68,7 @@ export function SearchResultRow({ result, terms, onOpenVision }: SearchResultRow
         table === 'diary_entries' ? (
           formatLongDate(row.date, today)
         ) : (
-          <HighlightedText text={row.title} terms={terms} />
+          <HighlightedText text={title} terms={terms} />
         )
       }
       meta={

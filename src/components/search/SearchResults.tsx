@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { searchRecords, type ListedTable } from '@/db/selectors/search';
+import { searchRecords, type SearchedTable } from '@/db/selectors/search';
 import { useAppSelector } from '@/hooks/store';
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { CardList } from '@/shared/components/CardList';
@@ -11,11 +11,13 @@ import { formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { sumBy } from '@domain/collections';
 import type { Id } from '@domain/records/ids';
+import type { Break } from '@domain/records/types';
 import { parseSearchTerms } from '@domain/text/search';
 
 import { NoMatches } from './NoMatches';
+import { RESULT_KINDS } from './resultKinds';
 import { SearchResultRow } from './SearchResultRow';
-import { LIST_DESCRIPTORS } from '../info/listDescriptors';
+import { BreakSheet } from '../breaks/BreakSheet';
 import { VisionSheet } from '../visions/VisionSheet';
 
 /** The results shown for each kind while several kinds are listed. */
@@ -25,8 +27,9 @@ type SearchResultsProps = { query: string };
 
 export function SearchResults({ query }: SearchResultsProps) {
   const records = useAppSelector((state) => state.records);
-  const [chosenTable, setChosenTable] = useState<ListedTable | null>(null);
+  const [chosenTable, setChosenTable] = useState<SearchedTable | null>(null);
   const [openVisionId, setOpenVisionId] = useState<Id | null>(null);
+  const [openBreak, setOpenBreak] = useState<Break | null>(null);
   const terms = parseSearchTerms(query);
   const groups = searchRecords(records, terms);
   const chosenGroup = groups.find(({ table }) => table === chosenTable);
@@ -41,7 +44,7 @@ export function SearchResults({ query }: SearchResultsProps) {
     return {
       key: table,
       heading: {
-        title: LIST_DESCRIPTORS[table].label,
+        title: RESULT_KINDS[table].label,
         action: isTruncated ? seeAllAction : undefined,
       },
       items: isTruncated ? results.slice(0, PREVIEW_COUNT) : results,
@@ -51,7 +54,7 @@ export function SearchResults({ query }: SearchResultsProps) {
     { value: null, label: 'All', count: sumBy(groups, ({ results }) => results.length) },
     ...groups.map(({ table, results }) => ({
       value: table,
-      label: LIST_DESCRIPTORS[table].label,
+      label: RESULT_KINDS[table].label,
       count: results.length,
     })),
   ];
@@ -72,13 +75,19 @@ export function SearchResults({ query }: SearchResultsProps) {
         scrollResetKey={`${chosenTable}/${query}`}
         getKey={({ row }) => row.id}
         renderItem={(result) => (
-          <SearchResultRow result={result} terms={terms} onOpenVision={setOpenVisionId} />
+          <SearchResultRow
+            result={result}
+            terms={terms}
+            onOpenVision={setOpenVisionId}
+            onOpenBreak={setOpenBreak}
+          />
         )}
         empty={terms.length > 0 ? <NoMatches /> : <SearchPrompt />}
       />
       {openVisionId !== null && (
         <VisionSheet visionId={openVisionId} onClose={() => setOpenVisionId(null)} />
       )}
+      {openBreak && <BreakSheet row={openBreak} onClose={() => setOpenBreak(null)} />}
     </>
   );
 }

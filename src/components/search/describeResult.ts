@@ -1,5 +1,5 @@
 import type { SearchResult } from '@/db/selectors/search';
-import { formatShortDate, formatWeekdayDate } from '@/shared/format';
+import { formatAmount, formatShortDate, formatWeekdayDate } from '@/shared/format';
 import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getMoodLabel } from '@domain/diary/moods';
@@ -8,11 +8,14 @@ import { describeTimeLeft } from '@domain/goals/deadline';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
 import { describeFrequency } from '@domain/routines/frequency';
 
+import { describeBreakDates } from '../breaks/describeBreak';
+
 /** The date or state that tells a result apart from others with the same title. */
 export function describeResult(
   { table, row }: SearchResult,
   today: LocalDate,
   weekStart: WeekStart,
+  amountUnit?: string | null,
 ): string {
   switch (table) {
     case 'visions':
@@ -27,6 +30,11 @@ export function describeResult(
     case 'todos':
       if (row.done_at) return `Done ${formatShortDate(toLocalDate(row.done_at), today)}`;
       return row.due_date ? `Due ${formatShortDate(row.due_date, today)}` : 'Anytime';
+    case 'routine_days':
+      if (row.amount === null) return formatWeekdayDate(row.date, today);
+      return `${formatWeekdayDate(row.date, today)} · ${formatAmount(row.amount, amountUnit)}`;
+    case 'breaks':
+      return describeBreakDates(row, today);
     case 'diary_entries':
       return getMoodLabel(row.mood) ?? '';
   }

@@ -6,12 +6,13 @@ import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals
 import type { DeletionCounts } from '@domain/goals/deletion';
 import type { Id } from '@domain/records/ids';
 import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
+import { isLoggedDay } from '@domain/routines/routineDays';
 import { getActiveRange } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
 import { selectGoalRoutines } from './routines';
-import { selectBucketRows } from './rows';
+import { selectBucketRows, selectRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
 
@@ -52,13 +53,26 @@ export function selectGoalDiaryEntries(state: RootState, goal: CompletedGoal): D
   return selectRangeDiaryEntries(state, getActualRange(goal)).reverse();
 }
 
+/** Counts the rows that depend on `routines`. */
+export function selectRoutineHistoryCounts(state: RootState, routines: readonly Routine[]) {
+  const dayRows = routines.flatMap(({ id }) => selectBucketRows(state, 'routine_days', id));
+  const breaks = selectRows(state, 'breaks').filter(({ routine_id }) =>
+    routines.some(({ id }) => id === routine_id),
+  );
+  return {
+    checkCount: sumBy(routines, (routine) => selectChecks(state, routine).length),
+    loggedDayCount: dayRows.filter(isLoggedDay).length,
+    breakCount: breaks.length,
+  };
+}
+
 /** Counts `goals` themselves and every row that depends on them. */
 export function selectDeletionCounts(state: RootState, goals: readonly Goal[]): DeletionCounts {
   const routines = goals.flatMap((goal) => selectGoalRoutines(state, goal.id));
   return {
     goalCount: goals.length,
     routineCount: routines.length,
-    checkCount: sumBy(routines, (routine) => selectChecks(state, routine).length),
+    ...selectRoutineHistoryCounts(state, routines),
     todoCount: sumBy(goals, (goal) => selectLinkedTodos(state, goal.id).length),
   };
 }

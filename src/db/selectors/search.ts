@@ -8,39 +8,46 @@ import { compareStrings } from '@domain/text/text';
 
 import type { Bucket, Records, TableBuckets } from '../buckets';
 
-/** The tables that Info lists and that search covers, in display order. */
+/** The tables that Info lists, in display order. */
 const LISTED_TABLES = ['visions', 'goals', 'routines', 'events', 'todos', 'diary_entries'] as const;
 
 export type ListedTable = (typeof LISTED_TABLES)[number];
 
-export type SearchResult = {
-  [Table in ListedTable]: { table: Table; row: Row<Table> };
-}[ListedTable];
+const SEARCHED_TABLES = [...LISTED_TABLES, 'routine_days', 'breaks'] as const;
 
-type SearchGroup = { table: ListedTable; results: SearchResult[] };
+export type SearchedTable = (typeof SEARCHED_TABLES)[number];
+
+export type SearchResult = {
+  [Table in SearchedTable]: { table: Table; row: Row<Table> };
+}[SearchedTable];
+
+type SearchGroup = { table: SearchedTable; results: SearchResult[] };
 
 type IndexEntry = SearchResult & { foldedText: string };
 
-function getSortKey(row: Row<ListedTable>): string {
+function getSortKey(row: Row<SearchedTable>): string {
   if ('date' in row) return row.date;
   return 'done_at' in row && row.done_at !== null ? row.done_at : row.created_at;
 }
 
-function listSearchableRows(bucket: Bucket<ListedTable>, table: ListedTable): Row<ListedTable>[] {
+function listSearchableRows(
+  bucket: Bucket<SearchedTable>,
+  table: SearchedTable,
+): Row<SearchedTable>[] {
   const rows = Object.values(bucket);
   return table === 'events' ? listEntryRows(rows as CalendarEvent[], 'text') : rows;
 }
 
 /** The searchable rows of one bucket, newest first. */
-const indexBucket = weakMapMemoize((bucket: Bucket<ListedTable>, table: ListedTable) =>
+const indexBucket = weakMapMemoize((bucket: Bucket<SearchedTable>, table: SearchedTable) =>
   listSearchableRows(bucket, table)
     .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
     .map((row) => ({ table, row, foldedText: getFoldedText(row) }) as IndexEntry),
 );
 
 /** Descending keys put open to-dos and repeating events first, and then the newest month. */
-function listBuckets(records: Records, table: ListedTable): Bucket<ListedTable>[] {
-  const buckets: TableBuckets<ListedTable> = records[table];
+function listBuckets(records: Records, table: SearchedTable): Bucket<SearchedTable>[] {
+  const buckets: TableBuckets<SearchedTable> = records[table];
   return Object.entries(buckets)
     .sort(([leftKey], [rightKey]) => compareStrings(rightKey, leftKey))
     .map(([, bucket]) => bucket);
@@ -49,7 +56,7 @@ function listBuckets(records: Records, table: ListedTable): Bucket<ListedTable>[
 /** One group for each table that has a match. */
 export function searchRecords(records: Records, terms: readonly string[]): SearchGroup[] {
   if (terms.length === 0) return [];
-  const groups = LISTED_TABLES.map((table) => ({
+  const groups = SEARCHED_TABLES.map((table) => ({
     table,
     results: listBuckets(records, table).flatMap((bucket) =>
       indexBucket(bucket, table).filter(({ foldedText }) => matchesTerms(foldedText, terms)),
@@ -59,8 +66,8 @@ export function searchRecords(records: Records, terms: readonly string[]): Searc
 }
 
 /** Short tasks, one for each bucket, that fill the caches which `searchRecords` reads. */
-export function listIndexingTasks(records: Records, onlyTable?: ListedTable): (() => void)[] {
-  return (onlyTable ? [onlyTable] : LISTED_TABLES).flatMap((table) =>
+export function listIndexingTasks(records: Records, onlyTable?: SearchedTable): (() => void)[] {
+  return (onlyTable ? [onlyTable] : SEARCHED_TABLES).flatMap((table) =>
     listBuckets(records, table).map((bucket) => () => indexBucket(bucket, table)),
   );
 }

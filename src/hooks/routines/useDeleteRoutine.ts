@@ -1,18 +1,19 @@
-import { selectBucketRows } from '@/db/selectors/rows';
+import { selectRoutineHistoryCounts } from '@/db/selectors/goalHistory';
 import { useAppStore } from '@/hooks/store';
+import { describeDeletion } from '@domain/goals/deletion';
 import type { Routine } from '@domain/records/types';
-import { formatCount } from '@domain/text/text';
 
 import { useConfirmedDelete } from '../useConfirmedDelete';
 
-/** The returned function asks first if the routine has checks, and resolves to false on cancel. */
+/** The returned function asks first if the routine has history, and resolves to false on cancel. */
 export function useDeleteRoutine() {
   const store = useAppStore();
   const deleteRoutine = useConfirmedDelete('routines');
 
   return (routine: Routine): Promise<boolean> => {
-    const checkCount = selectBucketRows(store.getState(), 'routine_checks', routine.id).length;
-    const message = `This also deletes ${formatCount(checkCount, 'check-off')}. An ended routine keeps its history.`;
-    return deleteRoutine(routine, checkCount > 0 ? message : null);
+    const counts = selectRoutineHistoryCounts(store.getState(), [routine]);
+    if (Object.values(counts).every((count) => count === 0)) return deleteRoutine(routine, null);
+    const summary = describeDeletion({ ...counts, goalCount: 0, routineCount: 0, todoCount: 0 });
+    return deleteRoutine(routine, `${summary} An ended routine keeps its history.`);
   };
 }

@@ -94,7 +94,7 @@ function MoodRow({ checked, unchecked }: MoodFinding) {
   return (
     <ListRow
       title={describeMoodDifference(checked.meanMood - unchecked.meanMood)}
-      meta={`${formatNumber(checked.meanMood)} on ${checked.dayCount} days with, ${formatNumber(unchecked.meanMood)} on ${unchecked.dayCount} without`}
+      meta={`Mood ${formatNumber(checked.meanMood)} on ${checked.dayCount} days with, ${formatNumber(unchecked.meanMood)} on ${unchecked.dayCount} without`}
       prefix={<MoodIcon mood={Math.round(checked.meanMood)} size={MOOD_ICON_SIZE} />}
     />
   );

@@ -1,0 +1,44 @@
+import { ImportAccount } from '../../../test/support/ImportAccount';
+import {
+  buildBreak,
+  buildGoal,
+  buildRoutine,
+  buildRoutineDay,
+  buildVision,
+} from '../../../test/support/rows';
+
+const vision = buildVision();
+const goal = buildGoal({ vision_id: vision.id });
+const routine = buildRoutine({ goal_id: goal.id, daily_amount: 5, unit: 'km' });
+const rows = {
+  visions: [vision],
+  goals: [goal],
+  routines: [routine],
+  routine_days: [
+    buildRoutineDay(routine, '2027-01-06', { note: '=tired' }),
+    buildRoutineDay(routine, '2027-01-05', { amount: 5.25 }),
+    buildRoutineDay(routine, '2027-01-09', { planned: true }),
+  ],
+  breaks: [buildBreak({ start_date: '2027-01-10', end_date: null, reason: 'Flu' })],
+};
+
+const exportFile = (kind) => new ImportAccount().addRows(rows).exportFile(kind);
+
+test('exports the days that have an amount or a note, as text', () => {
+  expect(exportFile('amounts-and-notes').trim().split('\r\n')).toEqual([
+    'Date,Routine,Amount,Unit,Note',
+    '2027-01-05,Easy run,5.25,km,',
+    `2027-01-06,Easy run,,,"'=tired"`,
+  ]);
+});
+
+test('exports an open break from every routine', () => {
+  expect(exportFile('breaks')).toContain('2027-01-10,,All routines,Flu');
+});
+
+test('a backup holds every day row and break whole', () => {
+  const backup = JSON.stringify(JSON.parse(exportFile('backup')));
+  for (const row of [...rows.routine_days, ...rows.breaks]) {
+    expect(backup).toContain(JSON.stringify(row));
+  }
+});

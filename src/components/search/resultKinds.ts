@@ -1,0 +1,11 @@
+import Coffee from '@lucide/icons/icons/coffee';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+
+import { LIST_DESCRIPTORS } from '../info/listDescriptors';
+
+/** The heading, icon and color of each searched table. */
+export const RESULT_KINDS = {
+  ...LIST_DESCRIPTORS,
+  routine_days: { label: 'Logged days', icon: NotebookPen, color: 'teal' },
+  breaks: { label: 'Breaks', icon: Coffee, color: 'teal' },
+} as const;
