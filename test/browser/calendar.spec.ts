@@ -202,7 +202,10 @@ test('a drag reveals the next month', async ({ page, openApp }) => {
   await expect(getAdjacentMonth(page, 'February 2027')).toBeInViewport({ ratio: 0.25 });
 });
 
-test('a drag that precedes the first layout event reveals the next month', async ({ page, openApp }) => {
+test('a drag that precedes the first layout event reveals the next month', async ({
+  page,
+  openApp,
+}) => {
   await page.addInitScript(() => {
     ResizeObserver.prototype.observe = () => {};
   });

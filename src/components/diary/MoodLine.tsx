@@ -1,8 +1,8 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { Path, Svg } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
 
 import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
