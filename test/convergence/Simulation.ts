@@ -218,8 +218,9 @@ export class Simulation {
     if (stored) await device.api.signOut(stored.token).catch(() => {});
   }
 
+  /** In the second round, devices send the rows and links that a lost delete had taken. */
   async syncAllDevices() {
-    for (const device of [...this.devices, ...this.devices.slice(0, -1)]) {
+    for (const device of [...this.devices, ...this.devices, ...this.devices]) {
       this.clock.nowMs += STEP_MS;
       device.network = 'online';
       await this.sync(device);
