@@ -22,6 +22,8 @@ export type CardListSection<Item> = {
   key: string;
   heading?: SectionProps;
   items: readonly Item[];
+  /** Shows only the heading. */
+  isCollapsed?: boolean;
 };
 
 type Entry<Item> =
@@ -60,6 +62,7 @@ function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<It
   const entries: Entry<Item>[] = [];
   for (const section of sections) {
     if (section.items.length > 0) entries.push({ type: 'heading', section });
+    if (section.isCollapsed) continue;
     section.items.forEach((item, index) => entries.push({ type: 'row', section, item, index }));
   }
   return entries;

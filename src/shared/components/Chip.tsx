@@ -16,6 +16,7 @@ type ChipProps = Omit<TouchableProps, 'children' | 'role'> & {
   isSelected?: boolean;
   icon?: LucideIconData;
   leading?: ReactNode;
+  trailing?: ReactNode;
   trailingIcon?: LucideIconData;
   /** Overrides the color of the label and icons. */
   color?: string;
@@ -27,6 +28,7 @@ export function Chip({
   isSelected = false,
   icon,
   leading,
+  trailing,
   trailingIcon,
   color,
   style,
@@ -51,6 +53,7 @@ export function Chip({
             {label}
           </Text>
         )}
+        {trailing}
         {trailingIcon && <Icon icon={trailingIcon} color={contentColor} size={sizes.iconSmall} />}
       </View>
     </Touchable>

@@ -1,3 +1,5 @@
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -6,15 +8,21 @@ import type { Tone } from '@/theme/theme';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 
 import { FadingRule } from './FadingRule';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
+import { Touchable } from './Touchable';
 
 export type SectionProps = {
   title: string;
   tone?: Tone;
+  /** Overrides `tone`, for vision colors. */
+  color?: string;
   /** Static text at the end of the heading. */
   detail?: string;
   detailTone?: Tone;
+  /** Makes the heading a button that expands and collapses the section. */
+  disclosure?: { isExpanded: boolean; onToggle: () => void };
   action?: TextButtonProps;
   /** Further controls, placed before `action`. */
   trailing?: ReactNode;
@@ -25,8 +33,10 @@ export type SectionProps = {
 export function Section({
   title,
   tone = 'accent',
+  color,
   detail,
   detailTone = 'secondary',
+  disclosure,
   action,
   trailing,
   style,
@@ -34,17 +44,34 @@ export function Section({
 }: SectionProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const label = (
+    <>
+      <Text variant="capitals" tone={tone} color={color} headingLevel={2} style={styles.text}>
+        {title}
+      </Text>
+      <FadingRule />
+      {detail !== undefined && (
+        <Text variant="detail" tone={detailTone} style={styles.text}>
+          {detail}
+        </Text>
+      )}
+    </>
+  );
   return (
     <View style={style}>
       <View style={[styles.heading, isLargeText && styles.wrapping]}>
-        <Text variant="capitals" tone={tone} headingLevel={2} style={styles.text}>
-          {title}
-        </Text>
-        <FadingRule />
-        {detail !== undefined && (
-          <Text variant="detail" tone={detailTone} style={styles.text}>
-            {detail}
-          </Text>
+        {disclosure ? (
+          <Touchable
+            aria-expanded={disclosure.isExpanded}
+            haptic="selection"
+            onPress={disclosure.onToggle}
+            style={styles.disclosure}
+          >
+            {label}
+            <Icon icon={disclosure.isExpanded ? ChevronDown : ChevronRight} tone="secondary" />
+          </Touchable>
+        ) : (
+          label
         )}
         {trailing}
         {action && <TextButton size="small" tone="secondary" {...action} />}
@@ -63,5 +90,13 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     marginTop: spacing.xs,
   },
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, marginTop: spacing.ms },
+  disclosure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+  },
   text: { flexShrink: 1 },
 }));

@@ -12,7 +12,9 @@ import { DateSheet, type DateSheetProps } from '../pickers/DateSheet';
 
 type DateFieldProps = FieldProps &
   ClearableProps<LocalDate> &
-  Pick<DateSheetProps, 'value' | 'shortcuts' | 'minDate' | 'maxDate'> & { placeholder?: string };
+  Pick<DateSheetProps, 'value' | 'shortcuts' | 'minDate' | 'maxDate' | 'DayCell'> & {
+    placeholder?: string;
+  };
 
 export function DateField(props: DateFieldProps) {
   const {
@@ -25,6 +27,7 @@ export function DateField(props: DateFieldProps) {
     shortcuts,
     minDate,
     maxDate,
+    DayCell,
     placeholder = 'No date',
   } = props;
   const today = useToday();
@@ -48,6 +51,7 @@ export function DateField(props: DateFieldProps) {
           shortcuts={shortcuts}
           minDate={minDate}
           maxDate={maxDate}
+          DayCell={DayCell}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -39,6 +39,7 @@ export function DateSheet({
   shortcuts,
   minDate = MIN_DATE,
   maxDate = MAX_DATE,
+  DayCell,
   onSelect,
   onClear,
   onClose,
@@ -62,7 +63,13 @@ export function DateSheet({
   return (
     <Sheet ref={sheetRef} title={title} onClose={onClose}>
       <ShortcutChips shortcuts={allowedShortcuts} value={value} onSelect={selectDate} />
-      <DayPicker value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
+      <DayPicker
+        value={value}
+        minDate={minDate}
+        maxDate={maxDate}
+        DayCell={DayCell}
+        onSelect={selectDate}
+      />
       {onClear && <TextButton label="No date" icon={CalendarOff} onPress={clearDate} />}
     </Sheet>
   );

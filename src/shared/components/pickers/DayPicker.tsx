@@ -1,4 +1,4 @@
-import { use, useState } from 'react';
+import { use, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '@/theme/tokens';
@@ -18,7 +18,7 @@ import {
 } from '@domain/dates/localDate';
 
 import { MonthPicker } from './MonthPicker';
-import { PickerCell } from './PickerCell';
+import { PickerCell, type PickerCellProps } from './PickerCell';
 import { PickerGrid } from './PickerGrid';
 import { PickerPager } from './PickerPager';
 import { WeekdayNames } from './WeekdayNames';
@@ -28,20 +28,29 @@ import { WeekStartContext } from '../../WeekStartContext';
 
 const CELL_COUNT = 6 * DAYS_PER_WEEK;
 
+export type DayCellProps = PickerCellProps & { date: LocalDate };
+
 export type DayPickerProps = {
   value: LocalDate | null | undefined;
   /** Makes the picker a multiple choice among the dates other than `value`. */
   selectedDates?: readonly LocalDate[];
   minDate?: LocalDate;
   maxDate?: LocalDate;
+  /** Replaces the plain cell, to show what each day holds. */
+  DayCell?: ComponentType<DayCellProps>;
   onSelect: (date: LocalDate) => void;
 };
+
+function PlainDayCell({ date: _date, ...cellProps }: DayCellProps) {
+  return <PickerCell {...cellProps} />;
+}
 
 export function DayPicker({
   value,
   selectedDates,
   minDate = MIN_DATE,
   maxDate = MAX_DATE,
+  DayCell = PlainDayCell,
   onSelect,
 }: DayPickerProps) {
   const today = useToday();
@@ -68,7 +77,8 @@ export function DayPicker({
   function renderDay(date: LocalDate) {
     if (getMonth(date) !== month) return null;
     return (
-      <PickerCell
+      <DayCell
+        date={date}
         text={String(getDayOfMonth(date))}
         label={formatFullDate(date)}
         role={selectedDates ? 'checkbox' : 'radio'}
