@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { editText, listOtherVersions, moveEntry, resolveVersion, setMood, undoMove } from './edits';
+import {
+  appendLine,
+  editText,
+  listOtherVersions,
+  moveEntry,
+  resolveVersion,
+  setMood,
+  undoMove,
+} from './edits';
 import { buildDiaryEntry } from '../../test/support/rows';
 import { deriveId } from '../records/ids';
 
@@ -22,6 +30,21 @@ describe('setMood', () => {
 
   test('deletes an entry that has nothing left', () => {
     expect(setMood(buildDay({ mood: 4 }), null, NOW).kind).toBe('delete');
+  });
+});
+
+describe('appendLine', () => {
+  test('creates an entry for a day that has none', () => {
+    expect(appendLine(buildDay(), 'A heron', NOW).row).toMatchObject({ body: 'A heron' });
+  });
+
+  test('writes only the body, and keeps its text', () => {
+    const day = buildDay({ body: 'Frost.', mood: 4, other_versions: ['Snow.'] });
+    expect(appendLine(day, 'A heron', NOW).patch).toEqual({ body: 'Frost.\n\nA heron' });
+  });
+
+  test('refuses a line that takes the entry past its length limit', () => {
+    expect(appendLine(buildDay({ body: 'a'.repeat(9995) }), 'A heron', NOW)).toBeNull();
   });
 });
 

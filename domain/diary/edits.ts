@@ -83,6 +83,12 @@ function appendEntry(day: DiaryDay, entry: EntryContent): EntryContent {
   return { ...buildTexts(appendParagraph(body, entry.body), versions), mood: mood ?? entry.mood };
 }
 
+/** Adds `line` after the text of `day`. Returns null if that would exceed the length limit. */
+export function appendLine(day: DiaryDay, line: string, now: Instant): Mutation | null {
+  const [body = '', ...overflow] = splitBody(appendParagraph(day.entry?.body ?? '', line));
+  return overflow.length > 0 ? null : saveContent(day, { body }, now);
+}
+
 export function moveEntry(entry: DiaryEntry, target: DiaryDay, now: Instant): Mutation[] {
   if (entry.date === target.date) return [];
   return [

@@ -1,6 +1,7 @@
 import { splitLines } from './splitLines';
 import type { Id } from '../records/ids';
 import type { Todo } from '../records/types';
+import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
 
 export type ChecklistItem = Todo['checklist'][number];
 
@@ -29,6 +30,11 @@ export function retitleChecklistItem(
     { ...item, title: firstLine?.text ?? '', done: item.done || firstLine?.isDone === true },
     ...otherLines.map((line) => ({ id: createId(), title: line.text, done: line.isDone })),
   ];
+}
+
+/** The number of code points by which the title of `item` exceeds its limit, or 0. */
+export function countExcessCharacters(item: ChecklistItem): number {
+  return Math.max(countCodePoints(item.title.trim()) - MAX_TITLE_LENGTH, 0);
 }
 
 /** "2/5" */

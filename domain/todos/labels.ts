@@ -1,4 +1,5 @@
 import { getSeriesDate, type TodoSchedule } from './schedule';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Priority } from '../records/constants';
 import { describeRule, describeRuleFrequency } from '../recurrence/describe';
 import { parseRule } from '../recurrence/rule';
@@ -9,6 +10,12 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   medium: 'Medium',
   high: 'High',
 };
+
+/** "Due tomorrow" or "Due in 5 days". `dueDate` must be after `today`. */
+export function describeDaysUntilDue(dueDate: LocalDate, today: LocalDate): string {
+  const dayCount = countDaysBetween(today, dueDate);
+  return dayCount === 1 ? 'Due tomorrow' : `Due in ${dayCount} days`;
+}
 
 /** A label short enough for a row: "Monthly", "Every Monday" or "3 days a week". */
 export function summarizeRepeat(schedule: TodoSchedule): string | null {

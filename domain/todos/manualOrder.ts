@@ -2,7 +2,7 @@ import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
 import type { Instant } from '../dates/instant';
 import { updateRow, type Mutation } from '../records/mutations';
-import type { Todo } from '../records/types';
+import type { Todo, TodoListRow } from '../records/types';
 import { compareStrings } from '../text/text';
 
 /** The upper bound leaves room for the id suffix within the schema's length limit. */
@@ -11,7 +11,9 @@ const SORT_KEY_PATTERN = /^[0-9A-Za-z]{2,900}$/;
 /** In a fractional index, the head `q` declares an integer part of 17 digits, as in an instant. */
 const INSTANT_KEY_HEAD = 'q';
 
-const positionCache = new WeakMap<Todo, string>();
+type OrderedRow = Todo | TodoListRow;
+
+const positionCache = new WeakMap<OrderedRow, string>();
 
 function isValidSortKey(sortKey: string): boolean {
   if (!SORT_KEY_PATTERN.test(sortKey)) return false;
@@ -29,22 +31,22 @@ function toInstantKey(instant: Instant): string {
 }
 
 /**
- * A valid fractional index that is unique to `todo`. A null or malformed `sort_key` falls back to
+ * A valid fractional index that is unique to `row`. A null or malformed `sort_key` falls back to
  * `created_at`, and the id suffix separates duplicates, so there is a gap between any two rows.
  */
-function getPosition(todo: Todo): string {
-  const cached = positionCache.get(todo);
+function getPosition(row: OrderedRow): string {
+  const cached = positionCache.get(row);
   if (cached) return cached;
 
-  const { sort_key: sortKey } = todo;
-  const base = sortKey && isValidSortKey(sortKey) ? sortKey : toInstantKey(todo.created_at);
+  const { sort_key: sortKey } = row;
+  const base = sortKey && isValidSortKey(sortKey) ? sortKey : toInstantKey(row.created_at);
   // Leading zeros keep the suffix least significant; an index must not end in a zero.
-  const position = `${base}000${todo.id.replaceAll('-', '')}1`;
-  positionCache.set(todo, position);
+  const position = `${base}000${row.id.replaceAll('-', '')}1`;
+  positionCache.set(row, position);
   return position;
 }
 
-export function compareManualOrder(left: Todo, right: Todo): number {
+export function compareManualOrder(left: OrderedRow, right: OrderedRow): number {
   return compareStrings(getPosition(left), getPosition(right));
 }
 
@@ -53,7 +55,10 @@ export function createSortKeys(now: Instant, count: number): string[] {
   return generateNKeysBetween(toInstantKey(now), null, count);
 }
 
-function createSortKeyBetween(previous: Todo | undefined, next: Todo | undefined): string {
+function createSortKeyBetween(
+  previous: OrderedRow | undefined,
+  next: OrderedRow | undefined,
+): string {
   const upperBound = next ? getPosition(next) : null;
   let sortKey = generateKeyBetween(previous ? getPosition(previous) : null, upperBound);
   // A prefix of `upperBound` could exceed it once the id suffix is appended.
@@ -61,16 +66,25 @@ function createSortKeyBetween(previous: Todo | undefined, next: Todo | undefined
   return sortKey;
 }
 
-/** Moves one of `todos`, which must be in manual order, and writes only that row. */
-export function reorderTodo(
-  todos: readonly Todo[],
+/** Moves one of `rows`, which must be in manual order, and writes only that row. */
+function reorderRow(
+  table: 'todos' | 'todo_lists',
+  rows: readonly OrderedRow[],
   fromIndex: number,
   toIndex: number,
 ): Mutation[] {
-  const moved = todos[fromIndex];
-  if (!moved || !todos[toIndex] || fromIndex === toIndex) return [];
+  const moved = rows[fromIndex];
+  if (!moved || !rows[toIndex] || fromIndex === toIndex) return [];
 
-  const others = todos.filter((todo) => todo !== moved);
+  const others = rows.filter((row) => row !== moved);
   const sortKey = createSortKeyBetween(others[toIndex - 1], others[toIndex]);
-  return [updateRow('todos', moved.id, { sort_key: sortKey })];
+  return [updateRow(table, moved.id, { sort_key: sortKey })];
+}
+
+export function reorderTodo(todos: readonly Todo[], fromIndex: number, toIndex: number) {
+  return reorderRow('todos', todos, fromIndex, toIndex);
+}
+
+export function reorderList(lists: readonly TodoListRow[], fromIndex: number, toIndex: number) {
+  return reorderRow('todo_lists', lists, fromIndex, toIndex);
 }

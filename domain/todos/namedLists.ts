@@ -14,6 +14,13 @@ export function getNameKey(name: string): string {
   return foldText(name).replace(/[\s_-]/g, '');
 }
 
+export function findListByName(
+  lists: readonly TodoListRow[],
+  name: string,
+): TodoListRow | undefined {
+  return lists.find((list) => getNameKey(list.title) === getNameKey(name));
+}
+
 /**
  * Derived from the name, so that devices that create the same list offline write one row. A list
  * that was created under this name and renamed since still holds its id, so the next one is used.
@@ -29,17 +36,14 @@ function deriveListId(name: string, { lists, userId }: ListContext): Id {
 export function findOrCreateList(
   title: string,
   context: ListContext,
+  color: string = suggestVisionColor(context.lists),
 ): { list: TodoListRow; mutations: Mutation[] } {
   const { lists, now } = context;
-  const existingList = lists.find((list) => getNameKey(list.title) === getNameKey(title));
+  const existingList = findListByName(lists, title);
   if (existingList) return { list: existingList, mutations: [] };
 
   const [sortKey] = createSortKeys(now, 1);
   const id = deriveListId(title, context);
-  const list = buildRow(
-    'todo_lists',
-    { id, title, color: suggestVisionColor(lists), sort_key: sortKey },
-    now,
-  );
+  const list = buildRow('todo_lists', { id, title, color, sort_key: sortKey }, now);
   return { list, mutations: [insertRow('todo_lists', list)] };
 }

@@ -84,6 +84,11 @@ export function findNextRound(schedule: TodoSchedule, completedOn: LocalDate): N
   return next && { due_date: next.start, rrule: next.rrule, series_date: null };
 }
 
+/** Whether removing the due date would also remove a time or a repeat. */
+export function hasTimeOrRepeat({ due_time, rrule }: TodoSchedule): boolean {
+  return due_time !== null || rrule !== null;
+}
+
 /** The fields that move one round to `date` and leave its series where it is. */
 export function moveRound(schedule: TodoSchedule, date: LocalDate | null): Partial<TodoSchedule> {
   if (date === null) return EMPTY_SCHEDULE;

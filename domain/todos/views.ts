@@ -1,9 +1,9 @@
 import { sortTodos, type TodoSort } from './sorting';
 import { groupBy } from '../collections';
 import { toLocalDate } from '../dates/instant';
-import { addDays, type LocalDate } from '../dates/localDate';
+import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
-import type { Todo } from '../records/types';
+import type { Todo, TodoListRow } from '../records/types';
 import { matchesRow } from '../search/matching';
 import { parseSearchTerms } from '../text/search';
 import { compareStrings } from '../text/text';
@@ -12,22 +12,44 @@ export const TODO_VIEWS = ['today', 'upcoming', 'anytime', 'done', 'all'] as con
 export type TodoView = (typeof TODO_VIEWS)[number];
 type OpenTodoView = Exclude<TodoView, 'done' | 'all'>;
 
+/** A `list` section holds the undated to-dos of one list, or with a null `list` those of none. */
 export type TodoSection = { todos: readonly Todo[] } & (
-  { kind: 'overdue' | 'undated' } | { kind: 'due' | 'done'; date: LocalDate }
+  | { kind: 'overdue' | 'early' | 'undated' }
+  | { kind: 'due' | 'done'; date: LocalDate }
+  | { kind: 'list'; list: TodoListRow | null; isCollapsed: boolean }
 );
 
-/** A blank `query` and a null `goalId` match every to-do. */
-export type TodoFilter = { query: string; goalId: Id | null };
+/** A blank `query` and null ids match every to-do. */
+export type TodoFilter = { query: string; goalId: Id | null; listId: Id | null };
 
-export function filterTodos(todos: readonly Todo[], { query, goalId }: TodoFilter): Todo[] {
+export const EMPTY_FILTER: TodoFilter = { query: '', goalId: null, listId: null };
+
+/** A search term also matches the to-dos of each of `lists` whose title contains it. */
+export function filterTodos(
+  todos: readonly Todo[],
+  { query, goalId, listId }: TodoFilter,
+  lists: readonly TodoListRow[] = [],
+): Todo[] {
   const terms = parseSearchTerms(query);
+  const remainingTermsByListId = new Map<Id | null, string[]>(
+    lists.map((list) => [list.id, terms.filter((term) => !matchesRow(list, [term]))]),
+  );
   return todos.filter(
-    (todo) => (goalId === null || todo.goal_id === goalId) && matchesRow(todo, terms),
+    (todo) =>
+      (goalId === null || todo.goal_id === goalId) &&
+      (listId === null || todo.list_id === listId) &&
+      matchesRow(todo, remainingTermsByListId.get(todo.list_id) ?? terms),
   );
 }
 
 export function isOverdue(todo: Todo, today: LocalDate): boolean {
   return !todo.done && todo.due_date !== null && todo.due_date < today;
+}
+
+/** Whether `todo` is due after `today`, but within its `lead_days`. */
+export function isShownEarly({ done, due_date, lead_days }: Todo, today: LocalDate): boolean {
+  if (done || due_date === null || lead_days === null) return false;
+  return due_date > today && countDaysBetween(today, due_date) <= lead_days;
 }
 
 /** The view that lists an open to-do with this due date. */
@@ -36,9 +58,13 @@ export function getViewForDate(dueDate: LocalDate | null, today: LocalDate): Ope
   return dueDate > today ? 'upcoming' : 'today';
 }
 
+/** A to-do that is shown early is in Today as well as in Upcoming. */
 export function filterByView(openTodos: readonly Todo[], view: TodoView, today: LocalDate): Todo[] {
   return openTodos.filter(
-    (todo) => view === 'all' || getViewForDate(todo.due_date, today) === view,
+    (todo) =>
+      view === 'all' ||
+      view === getViewForDate(todo.due_date, today) ||
+      (view === 'today' && isShownEarly(todo, today)),
   );
 }
 
@@ -52,29 +78,64 @@ export function countByView(
   openTodos: readonly Todo[],
   today: LocalDate,
 ): Record<OpenTodoView, number> {
-  const counts = { today: 0, upcoming: 0, anytime: 0 };
-  for (const todo of openTodos) counts[getViewForDate(todo.due_date, today)] += 1;
-  return counts;
+  const countTodos = (view: OpenTodoView) => filterByView(openTodos, view, today).length;
+  return {
+    today: countTodos('today'),
+    upcoming: countTodos('upcoming'),
+    anytime: countTodos('anytime'),
+  };
 }
 
-/** Overdue to-dos, one section for each due date, then undated to-dos. No section is empty. */
+/**
+ * The open to-dos of `view`: overdue ones, one section for each due date, those that Today shows
+ * early, then undated ones. No section is empty.
+ */
 export function groupOpenTodos(
   openTodos: readonly Todo[],
+  view: TodoView,
   sort: TodoSort,
   today: LocalDate,
 ): TodoSection[] {
-  const groups = groupBy(sortTodos(openTodos, sort), (todo) =>
-    isOverdue(todo, today) ? 'overdue' : (todo.due_date ?? 'undated'),
-  );
-  const { overdue = [], undated = [], ...todosByDate } = Object.fromEntries(groups);
+  const groups = groupBy(sortTodos(filterByView(openTodos, view, today), sort), (todo) => {
+    if (isOverdue(todo, today)) return 'overdue';
+    return view === 'today' && isShownEarly(todo, today) ? 'early' : (todo.due_date ?? 'undated');
+  });
+  const { overdue = [], early = [], undated = [], ...todosByDate } = Object.fromEntries(groups);
   const sections: TodoSection[] = [
     { kind: 'overdue', todos: overdue },
     ...Object.entries(todosByDate)
       .sort(([leftDate], [rightDate]) => compareStrings(leftDate, rightDate))
       .map(([date, todos]) => ({ kind: 'due' as const, date, todos })),
+    { kind: 'early', todos: early },
     { kind: 'undated', todos: undated },
   ];
   return sections.filter((section) => section.todos.length > 0);
+}
+
+/**
+ * Splits `section` into its to-dos without a list and those of each of `lists`, unless none has a
+ * list. In `collapsedListIds`, null stands for the to-dos without a list.
+ */
+export function splitSectionByList(
+  section: TodoSection,
+  lists: readonly TodoListRow[],
+  collapsedListIds: readonly (Id | null)[],
+): TodoSection[] {
+  const groups = groupBy(
+    section.todos,
+    (todo) => lists.find(({ id }) => id === todo.list_id) ?? null,
+  );
+  if (!lists.some((list) => groups.has(list))) return [section];
+
+  return [null, ...lists].flatMap((list) => {
+    const todos = groups.get(list);
+    const isCollapsed = collapsedListIds.includes(list?.id ?? null);
+    return todos ? { kind: 'list' as const, list, isCollapsed, todos } : [];
+  });
+}
+
+export function isSectionCollapsed(section: TodoSection): boolean {
+  return section.kind === 'list' && section.isCollapsed;
 }
 
 /** One section for each local date of completion, in the order of `doneTodos`. */
@@ -88,17 +149,15 @@ export function findSectionTodos(sections: readonly TodoSection[], todoId: Id): 
   return sections.find(({ todos }) => todos.some(({ id }) => id === todoId))?.todos ?? [];
 }
 
-/**
- * The open to-dos that the dashboard lists for `date`. Overdue and undated to-dos belong to today
- * only; any other date lists what is due on it.
- */
-export function listDayTodos(
+/** The sections of the dashboard for `today`: the Today view, with undated to-dos before done ones. */
+export function groupDashboardTodos(
   openTodos: readonly Todo[],
-  date: LocalDate,
+  doneToday: readonly Todo[],
   today: LocalDate,
-): Todo[] {
-  const todos = openTodos.filter((todo) =>
-    date === today ? getViewForDate(todo.due_date, today) !== 'upcoming' : todo.due_date === date,
-  );
-  return sortTodos(todos, 'date');
+): TodoSection[] {
+  return [
+    ...groupOpenTodos(openTodos, 'today', 'date', today),
+    ...groupOpenTodos(openTodos, 'anytime', 'date', today),
+    ...groupDoneTodos(doneToday),
+  ];
 }

@@ -4,12 +4,18 @@ import type { ThemePreference } from '@/theme/theme';
 import type { CalendarLayer } from '@domain/calendar/dayContents';
 import type { CalendarView } from '@domain/calendar/pages';
 import type { LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
 import type { TodoSort } from '@domain/todos/sorting';
+import type { TodoView } from '@domain/todos/views';
 
 /** Belongs to the device: it is never synced, and it survives sign-out. */
 export type DeviceSettings = {
   themePreference: ThemePreference;
   todoSort: TodoSort;
+  lastTodoView: TodoView;
+  lastTodoListId: Id | null;
+  /** The collapsed groups of the Anytime view. Null stands for the to-dos without a list. */
+  collapsedTodoListIds: (Id | null)[];
   calendarView: CalendarView;
   hiddenCalendarLayers: CalendarLayer[];
   hasRequestedNotificationPermission: boolean;
@@ -21,6 +27,9 @@ export type DeviceSettings = {
 const initialState: DeviceSettings = {
   themePreference: 'dark',
   todoSort: 'date',
+  lastTodoView: 'today',
+  lastTodoListId: null,
+  collapsedTodoListIds: [],
   calendarView: 'month',
   hiddenCalendarLayers: [],
   hasRequestedNotificationPermission: false,

@@ -6,6 +6,7 @@ import { ReminderDeliveryCard } from '@/components/reminders/ReminderDeliveryCar
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { ConfirmEmailCard } from '@/components/settings/ConfirmEmailCard';
 import { DayCelebration } from '@/components/today/DayCelebration';
+import { DaySummary } from '@/components/today/DaySummary';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
@@ -35,6 +36,7 @@ export function TodayScreen() {
       {isLoaded ? (
         <>
           <WeekStrip date={date} onSelect={viewDate} />
+          <DaySummary date={date} />
           <DayVisions date={date} />
           <DayRoutines date={date} />
           {date === today && <DayCelebration />}

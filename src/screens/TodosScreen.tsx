@@ -7,27 +7,36 @@ import { TodoList } from '@/components/todos/list/TodoList';
 import { TodoListFooter } from '@/components/todos/list/TodoListFooter';
 import { TodoListHeader } from '@/components/todos/list/TodoListHeader';
 import { useListKeys } from '@/components/todos/list/useListKeys';
+import { ListSheet } from '@/components/todos/namedLists/ListSheet';
+import { ManageListsSheet } from '@/components/todos/namedLists/ManageListsSheet';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import type { TodoRouteParams } from '@/hooks/todos/useTodoFilter';
 import { useTodoList } from '@/hooks/todos/useTodoList';
 import { useTodoSelection } from '@/hooks/todos/useTodoSelection';
 import { Screen } from '@/shared/components/Screen';
 import type { Id } from '@domain/records/ids';
-import { TODO_VIEWS } from '@domain/todos/views';
+import type { Todo } from '@domain/records/types';
+import { isSectionCollapsed } from '@domain/todos/views';
 
 export function TodosScreen() {
-  const params = useLocalSearchParams<{ view?: string; goalId?: string }>();
-  const initialView = TODO_VIEWS.find((view) => view === params.view) ?? 'today';
-  const list = useTodoList(initialView, params.goalId ?? null);
-  const selection = useTodoSelection(list.sections);
+  const list = useTodoList(useLocalSearchParams<TodoRouteParams>());
+  const selection = useTodoSelection(list);
   const { deleteTodos } = useTodoActions();
   const listRef = useRef<ListHandle>(null);
   const inputRef = useRef<TextInput>(null);
   const [scrollTarget, setScrollTarget] = useState<{ id: Id } | null>(null);
+  const [sheet, setSheet] = useState<'newList' | 'manageLists' | null>(null);
+  const closeSheet = () => setSheet(null);
 
   // In an effect, because a new row has no layout until the list has rendered it.
   useEffect(() => {
     if (scrollTarget) revealRow(listRef.current, scrollTarget.id);
   }, [scrollTarget]);
+
+  function revealTodo({ id, due_date, list_id }: Todo) {
+    if (due_date === null) list.setListCollapsed(list_id, false);
+    setScrollTarget({ id });
+  }
 
   function dismissMode(): boolean {
     if (selection.isActive) selection.endSelection();
@@ -36,7 +45,7 @@ export function TodosScreen() {
   }
 
   useListKeys({
-    todos: list.sections.flatMap((section) => section.todos),
+    todos: list.sections.flatMap((section) => (isSectionCollapsed(section) ? [] : section.todos)),
     dismissMode,
     openSearch: () => list.setQuery(list.query ?? ''),
     focusQuickAdd: () => inputRef.current?.focus(),
@@ -51,18 +60,29 @@ export function TodosScreen() {
     <Screen
       title="To-dos"
       isScrollable={false}
-      header={<TodoListHeader list={list} selection={selection} />}
+      header={
+        <TodoListHeader list={list} selection={selection} onAddList={() => setSheet('newList')} />
+      }
       footerVariant={list.query === null || selection.isActive ? 'panel' : 'plain'}
       footer={
         <TodoListFooter
           list={list}
           selection={selection}
           inputRef={inputRef}
-          onReveal={(id) => setScrollTarget({ id })}
+          onReveal={revealTodo}
         />
       }
     >
-      <TodoList list={list} selection={selection} listRef={listRef} />
+      <TodoList
+        list={list}
+        selection={selection}
+        listRef={listRef}
+        onEditLists={() => setSheet(list.namedLists.length > 0 ? 'manageLists' : 'newList')}
+      />
+      {sheet === 'newList' && (
+        <ListSheet onCreate={({ id }) => list.setListId(id)} onClose={closeSheet} />
+      )}
+      {sheet === 'manageLists' && <ManageListsSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -166,6 +166,22 @@ describe.each([
       expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'Allotment' }]);
     });
 
+    test.each(['before', 'after'])(
+      'and deleted on A %s B adds to it offline loses no to-do',
+      async (order) => {
+        addToNamedList(deviceA, 'Garden');
+        await syncDevices();
+        if (order === 'after') addToNamedList(deviceB, 'Garden');
+        commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+        if (order === 'before') addToNamedList(deviceB, 'Garden');
+        await syncDevices();
+
+        const hasValidList = ({ list_id }) =>
+          list_id === null || deviceA.getRow('todo_lists', list_id) !== undefined;
+        expect(listOpenTodos(deviceA).map(hasValidList)).toEqual([true, true]);
+      },
+    );
+
     test('and deleted can be created again, without its former to-dos', async () => {
       addToNamedList(deviceA, 'Garden');
       await syncDevices();

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton, getCheckbox } from './support/locators';
 import { expectList, expectServerTodos, getRow } from './support/todos';
-import { buildGoal, buildTodo, buildVision } from '../support/rows';
+import { buildGoal, buildTodo, buildTodoList, buildVision } from '../support/rows';
 
 const buildDailyTodo = (fields) =>
   buildTodo({ title: 'Stretch', due_date: TODAY, rrule: 'FREQ=DAILY', ...fields });
@@ -11,7 +11,8 @@ const buildDailyTodo = (fields) =>
 test('the editor saves every field', async ({ page, account, openApp }) => {
   const vision = buildVision();
   const goal = buildGoal({ vision_id: vision.id });
-  await account.client.pushRows({ visions: [vision], goals: [goal] });
+  const list = buildTodoList();
+  await account.client.pushRows({ visions: [vision], goals: [goal], todo_lists: [list] });
   await openApp('/todos/new?date=2027-01-12');
 
   await page.getByRole('textbox', { name: 'Title' }).fill(' Service the bike ');
@@ -23,6 +24,14 @@ test('the editor saves every field', async ({ page, account, openApp }) => {
   await chooseOption(page, 'Repeat', 'Every month on the 12th');
   await page.getByRole('radio', { name: 'The day I complete it' }).click();
   await page.getByRole('radio', { name: 'Medium' }).click();
+  await getButton(page, 'List: No list').click();
+  await chooseOption(page, 'List', list.title);
+  await getButton(page, 'Length: Not set').click();
+  await chooseOption(page, 'Length', 'Custom…');
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('50');
+  await chooseOption(page, 'Length', 'Done');
+  await getButton(page, 'Show it early: No').click();
+  await chooseOption(page, 'Show it early', '5 days before');
   await getButton(page, 'Goal: No goal').click();
   await page.getByRole('radio', { name: goal.title }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('The shop closes at seven.');
@@ -40,6 +49,9 @@ test('the editor saves every field', async ({ page, account, openApp }) => {
       repeat_from: 'completion',
       priority: 'medium',
       goal_id: goal.id,
+      list_id: list.id,
+      duration_min: 50,
+      lead_days: 5,
       note: 'The shop closes at seven.',
       checklist: [{ title: 'Chain' }, { title: 'Brakes' }],
     },
@@ -59,6 +71,24 @@ test('the editor accepts a title of 1 to 80 code points', async ({ page, account
   await titleField.press('Enter');
 
   await expectServerTodos(account, [{ title: longestTitle }]);
+});
+
+test('an overlong step is marked, and each failed save scrolls to it', async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/todos/new');
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+  await getButton(page, 'Add a step').click();
+  await page.keyboard.insertText([...Array(9).fill('Short'), 'a'.repeat(92)].join('\n'));
+
+  for (const title of ['Pack', 'Pack again']) {
+    await titleField.fill(title);
+    await titleField.scrollIntoViewIfNeeded();
+    await getButton(page, 'Save to-do').click();
+    await expect(page.getByRole('textbox', { name: 'Step 10' })).toBeFocused();
+    await expect(page.getByText('Step 10 is 12 characters too long.')).toBeInViewport();
+  }
 });
 
 test('the editor’s Done switch makes and takes back the next to-do', async ({
@@ -96,7 +126,7 @@ test('missed repeats make one fresh successor, which Undo takes back', async ({
   await openApp('/todos');
 
   await getCheckbox(page, 'Stretch').click();
-  await expect(page.getByText('Completed. Next due tomorrow')).toBeVisible();
+  await expect(page.getByText('“Stretch” completed. Next due tomorrow')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expectList(page, ['Overdue', 'Stretch']);
   await expect(page.getByText('1 open · 0 done today')).toBeVisible();

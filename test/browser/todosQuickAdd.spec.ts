@@ -193,7 +193,7 @@ test('an overlong title is never cut silently', async ({ page, account, openApp 
   await expectServerTodos(account, [{ title: expect.stringMatching(/^Ask.*…$/), note: text }]);
 });
 
-test('Today adds to its day, and folds a long tail behind See all', async ({
+test('Today adds to its day, and See all opens the full list', async ({
   page,
   account,
   openApp,
@@ -212,9 +212,16 @@ test('Today adds to its day, and folds a long tail behind See all', async ({
   await getButton(page, 'Close').click();
 
   const rows = page.getByRole('button', { name: /^(Late|First|Second|Undated)/ });
-  await expect(rows).toContainText(['Late', 'First', 'Second', 'Undated 1', 'Undated 2']);
-  await expect(rows).toHaveCount(5);
-  await expect(getButton(page, '2 more')).toBeVisible();
+  await expect(rows).toContainText([
+    'Late',
+    'First',
+    'Second',
+    'Undated 1',
+    'Undated 2',
+    'Undated 3',
+  ]);
+  await expect(rows).toHaveCount(6);
+  await expect(getButton(page, '1 more')).toBeVisible();
   await getButton(page, 'See all to-dos').click();
   await expect(page.getByText('8 open · 0 done today')).toBeVisible();
 });

@@ -1,26 +1,125 @@
-import { selectDayTodos, selectTodosDoneOn } from '@/db/selectors/todos';
-import { useAppSelector } from '@/hooks/store';
-import { useToday } from '@/shared/clock';
-import type { LocalDate } from '@domain/dates/localDate';
-import { getViewForDate } from '@domain/todos/views';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { selectDaySections } from '@/db/selectors/todos';
+import { useAppSelector } from '@/hooks/store';
+import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import { useToday } from '@/shared/clock';
+import { Card } from '@/shared/components/Card';
+import { Text } from '@/shared/components/Text';
+import { TextButton } from '@/shared/components/TextButton';
+import { formatNumber } from '@/shared/format';
+import { useLingeringRows } from '@/shared/lingeringRows';
+import { sizes, spacing } from '@/theme/tokens';
+import type { LocalDate } from '@domain/dates/localDate';
+import type { TodoSection, TodoView } from '@domain/todos/views';
+
+import { getSectionHeading, getSectionKey } from './list/sectionHeadings';
+import { TodoRow } from './TodoRow';
 import { TodosSection } from './TodosSection';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+/** The dashboard is not virtualized, so further rows are left to the full list. */
+const EXPANDED_ROW_COUNT = 25;
+
+/** The sections that collapse, each with the view that lists all of its rows. */
+const COLLAPSIBLE_SECTION_VIEWS: Partial<Record<TodoSection['kind'], TodoView>> = {
+  overdue: 'today',
+  undated: 'anytime',
+  done: 'done',
+};
 
 type DayTodosProps = { date: LocalDate };
 
 export function DayTodos({ date }: DayTodosProps) {
   const today = useToday();
-  const openTodos = useAppSelector((state) => selectDayTodos(state, date, today));
-  const doneTodos = useAppSelector((state) => selectTodosDoneOn(state, date));
-  const [firstTodo] = openTodos;
-  const view = getViewForDate(firstTodo ? firstTodo.due_date : date, today);
+  const liveSections = useAppSelector((state) => selectDaySections(state, date, today));
+  const sections = useLingeringRows(liveSections, date);
   return (
     <TodosSection
-      openTodos={openTodos}
-      doneTodos={doneTodos}
-      contextDate={date}
+      defaults={{ date, goalId: null }}
+      isEmpty={sections.length === 0}
       emptyMessage={date === today ? 'Get it out of your head.' : 'Nothing is due on this day.'}
-      href={{ pathname: '/todos', params: { view } }}
-    />
+      href="/todos"
+    >
+      <View style={styles.cards}>
+        {sections.map((section) => (
+          <SectionCard
+            key={getSectionKey(section)}
+            section={section}
+            date={date}
+            hasHeading={sections.length > 1 || section.kind !== 'due'}
+          />
+        ))}
+      </View>
+    </TodosSection>
   );
 }
+
+type SectionCardProps = { section: TodoSection; date: LocalDate; hasHeading: boolean };
+
+function SectionCard({ section, date, hasHeading }: SectionCardProps) {
+  const { kind, todos } = section;
+  const today = useToday();
+  const { rescheduleTodos } = useTodoActions();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { title, tone = 'secondary' } = getSectionHeading(section, today);
+  const fullView = COLLAPSIBLE_SECTION_VIEWS[kind];
+  const rowLimit = isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT;
+  const visibleTodos = fullView ? todos.slice(0, rowLimit) : todos;
+  const moreLabel = `${formatNumber(todos.length - visibleTodos.length)} more`;
+
+  return (
+    <Card variant="list" role="group" aria-label={`To-dos: ${title}`}>
+      {hasHeading && (
+        <View style={styles.heading}>
+          <Text variant="label" tone={tone} headingLevel={3}>
+            {title}
+          </Text>
+          {kind === 'overdue' && (
+            <TextButton
+              label="Move to today"
+              size="small"
+              onPress={() => rescheduleTodos(todos, today)}
+            />
+          )}
+        </View>
+      )}
+      {visibleTodos.map((todo) => (
+        <TodoRow key={todo.id} todo={todo} contextDate={date} />
+      ))}
+      {isExpanded && todos.length > EXPANDED_ROW_COUNT && (
+        <TextButton
+          label={`${moreLabel} in the full list`}
+          size="small"
+          onPress={() => router.push({ pathname: '/todos', params: { view: fullView } })}
+        />
+      )}
+      {fullView && todos.length > COLLAPSED_ROW_COUNT && (
+        <TextButton
+          label={isExpanded ? 'Show fewer' : moreLabel}
+          aria-expanded={isExpanded}
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          size="small"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.sm },
+  heading: {
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+  },
+});

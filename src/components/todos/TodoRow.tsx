@@ -33,19 +33,13 @@ type TodoRowProps = TodoContext & {
   onLongPress?: (todo: Todo) => void;
 };
 
-export function TodoRow({
-  todo: listedTodo,
-  contextDate,
-  contextGoalId,
-  terms,
-  onLongPress,
-}: TodoRowProps) {
+export function TodoRow({ todo: listedTodo, terms, onLongPress, ...context }: TodoRowProps) {
   const todo = useAppSelector((state) => selectRow(state, 'todos', listedTodo.id)) ?? listedTodo;
   // A row that lingers after a tick keeps the details that it had, and with them its height.
   const detailedTodo = todo.done === listedTodo.done ? todo : listedTodo;
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
   const isLargeText = useIsLargeText();
-  const meta = useTodoMeta(detailedTodo, { contextDate, contextGoalId });
+  const meta = useTodoMeta(detailedTodo, context);
   const [isExpanded, setIsExpanded] = useItemState(todo.id, false);
   const [sheet, setSheet] = useItemState<TodoField | 'menu' | null>(todo.id, null);
   const hasChecklist = todo.checklist.length > 0 && !detailedTodo.done;

@@ -2,6 +2,7 @@ import Bell from '@lucide/icons/icons/bell';
 import Calendar from '@lucide/icons/icons/calendar';
 import Clock from '@lucide/icons/icons/clock';
 import Flag from '@lucide/icons/icons/flag';
+import Hash from '@lucide/icons/icons/hash';
 import ListChecks from '@lucide/icons/icons/list-checks';
 import Repeat from '@lucide/icons/icons/repeat';
 import StickyNote from '@lucide/icons/icons/sticky-note';
@@ -11,25 +12,38 @@ import type { ReactNode } from 'react';
 import { selectRow } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useAppSelector } from '@/hooks/store';
+import { describeTime } from '@/hooks/todos/messages';
 import { useToday } from '@/shared/clock';
 import { MetaItem } from '@/shared/components/MetaItem';
-import { formatRelativeDay, formatTime } from '@/shared/format';
+import { formatRelativeDay } from '@/shared/format';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
 import { formatChecklistProgress } from '@domain/todos/checklist';
-import { PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
-import { isOverdue } from '@domain/todos/views';
+import { describeDaysUntilDue, PRIORITY_LABELS, summarizeRepeat } from '@domain/todos/labels';
+import { isOverdue, isShownEarly } from '@domain/todos/views';
+import { getVisionColor } from '@domain/visions/visionColor';
 
 import { PRIORITY_TONES } from './priorityTones';
 
-/** The date and goal that a row's surroundings already show, and that the row therefore omits. */
-export type TodoContext = { contextDate?: LocalDate; contextGoalId?: Id | null };
+/** What a row's surroundings already show, and the row therefore omits. */
+export type TodoContext = {
+  contextDate?: LocalDate;
+  contextGoalId?: Id | null;
+  contextListId?: Id | null;
+};
 
 /** The `meta` of a to-do's `ListRow`, or null if there is nothing to show. */
-export function useTodoMeta(todo: Todo, { contextDate, contextGoalId }: TodoContext): ReactNode {
+export function useTodoMeta(
+  todo: Todo,
+  { contextDate, contextGoalId, contextListId }: TodoContext,
+): ReactNode {
   const today = useToday();
   const items = todo.done ? [] : renderOpenItems(todo, today, contextDate);
+  if (todo.list_id && todo.list_id !== contextListId) {
+    items.push(<ListItem key="list" listId={todo.list_id} />);
+  }
   if (todo.goal_id && todo.goal_id !== contextGoalId) {
     items.push(<GoalItem key="goal" goalId={todo.goal_id} />);
   }
@@ -37,16 +51,18 @@ export function useTodoMeta(todo: Todo, { contextDate, contextGoalId }: TodoCont
 }
 
 function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate): ReactNode[] {
-  const { due_date: date, due_time: time, priority } = todo;
+  const { due_date: date, priority } = todo;
+  const time = describeTime(todo);
+  const describeDate = isShownEarly(todo, today) ? describeDaysUntilDue : formatRelativeDay;
   const dueTone = isOverdue(todo, today) ? 'danger' : 'secondary';
   const timeIcon = todo.remind_min === null ? Clock : Bell;
   const priorityTone = PRIORITY_TONES[priority];
   const repeat = summarizeRepeat(todo);
   return [
     date && date !== contextDate && (
-      <MetaItem key="date" icon={Calendar} tone={dueTone} label={formatRelativeDay(date, today)} />
+      <MetaItem key="date" icon={Calendar} tone={dueTone} label={describeDate(date, today)} />
     ),
-    time && <MetaItem key="time" icon={timeIcon} tone={dueTone} label={formatTime(time)} />,
+    time && <MetaItem key="time" icon={timeIcon} tone={dueTone} label={time} />,
     repeat && <MetaItem key="repeat" icon={Repeat} label={repeat} />,
     priority !== 'none' && (
       <MetaItem key="priority" icon={Flag} tone={priorityTone} label={PRIORITY_LABELS[priority]} />
@@ -56,6 +72,13 @@ function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate):
     ),
     todo.note && <MetaItem key="note" icon={StickyNote} label="Note" />,
   ].filter(Boolean);
+}
+
+function ListItem({ listId }: { listId: Id }) {
+  const { visionColors } = useTheme();
+  const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
+  if (!list) return null;
+  return <MetaItem icon={Hash} color={visionColors[getVisionColor(list)]} label={list.title} />;
 }
 
 function GoalItem({ goalId }: { goalId: Id }) {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { compareStrings } from '@domain/text/text';
+import { compareManualOrder } from '@domain/todos/manualOrder';
 
 import type { RootState } from '../store';
 import { selectRows } from './rows';
@@ -8,10 +8,5 @@ import { selectRows } from './rows';
 /** In manual order. */
 export const selectTodoLists = createSelector(
   (state: RootState) => selectRows(state, 'todo_lists'),
-  (lists) =>
-    [...lists].sort(
-      (left, right) =>
-        compareStrings(left.sort_key ?? '', right.sort_key ?? '') ||
-        compareStrings(left.id, right.id),
-    ),
+  (lists) => [...lists].sort(compareManualOrder),
 );

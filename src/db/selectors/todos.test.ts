@@ -1,7 +1,14 @@
 import { resolveInstant } from '@domain/dates/instant';
 import { putRow } from '@domain/records/mutations';
+import { EMPTY_FILTER } from '@domain/todos/views';
 
-import { selectDoneTodos, selectFilterGoals, selectTodosDoneOn } from './todos';
+import {
+  selectDaySections,
+  selectDoneDays,
+  selectDoneTodos,
+  selectFilterGoals,
+  selectTodosDoneOn,
+} from './todos';
 import { buildGoal, buildTodo } from '../../../test/support/rows';
 import { commitMutations } from '../commitMutations';
 import { createAppStore } from '../store';
@@ -46,8 +53,40 @@ test('selectDoneTodos returns the latest matches across months, up to the limit'
     buildDoneTodo('Gas April', '2027-04-10T12:00:00Z'),
     buildTodo({ title: 'Rent May' }),
   ]);
-  const todos = selectDoneTodos(state, { query: 'rent', goalId: null }, 2);
+  const todos = selectDoneTodos(state, { ...EMPTY_FILTER, query: 'rent' }, 2);
   expect(listTitles(todos)).toEqual(['Rent March', 'Rent January']);
+});
+
+test('selectDoneDays extends past the limit to the end of a day', () => {
+  const state = insertRows(createAppStore(), 'todos', [
+    buildDoneTodo('Evening', resolveInstant('2027-01-10', '20:00')),
+    buildDoneTodo('Morning', resolveInstant('2027-01-10', '08:00')),
+    buildDoneTodo('Day before', resolveInstant('2027-01-09', '20:00')),
+  ]);
+  expect(listTitles(selectDoneDays(state, EMPTY_FILTER, 1))).toEqual(['Evening', 'Morning']);
+});
+
+describe('selectDaySections for tomorrow', () => {
+  function listTomorrowTitles(todos) {
+    const state = insertRows(createAppStore(), 'todos', todos);
+    return selectDaySections(state, '2027-01-08', '2027-01-07').flatMap((section) =>
+      listTitles(section.todos),
+    );
+  }
+
+  test('lists only what is due on that date', () => {
+    const todos = [
+      buildTodo({ title: 'Tomorrow', due_date: '2027-01-08' }),
+      buildTodo({ title: 'Overdue', due_date: '2027-01-02' }),
+      buildTodo({ title: 'Undated' }),
+    ];
+    expect(listTomorrowTitles(todos)).toEqual(['Tomorrow']);
+  });
+
+  test('keeps a to-do that was completed today', () => {
+    const todo = buildDoneTodo('Ticked', resolveInstant('2027-01-07', '09:00'));
+    expect(listTomorrowTitles([{ ...todo, due_date: '2027-01-08' }])).toEqual(['Ticked']);
+  });
 });
 
 test('selectFilterGoals includes a completed goal only while it has open to-dos', () => {

@@ -1,28 +1,45 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { listCalendarTodos } from '@domain/calendar/dayContents';
 import { groupBy, sumBy } from '@domain/collections';
-import { resolveInstant } from '@domain/dates/instant';
+import { resolveInstant, toLocalDate } from '@domain/dates/instant';
 import { addDays, getMonth, type LocalDate, type Month } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import { OPEN_TODOS_BUCKET } from '@domain/records/registry';
-import type { Todo } from '@domain/records/types';
+import type { Todo, TodoListRow } from '@domain/records/types';
 import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
-import { filterTodos, listDayTodos, type TodoFilter } from '@domain/todos/views';
+import {
+  EMPTY_FILTER,
+  filterByView,
+  filterTodos,
+  groupDashboardTodos,
+  type TodoFilter,
+  type TodoSection,
+} from '@domain/todos/views';
 
 import type { RootState } from '../store';
 import { selectGoals } from './goals';
 import { selectBucketRows } from './rows';
+import { selectTodoLists } from './todoLists';
 
 const NO_TODOS: readonly Todo[] = [];
 
-const getDayTodos = weakMapMemoize(listDayTodos);
+const getViewTodos = weakMapMemoize(filterByView);
+
+const getTodaySections = weakMapMemoize(groupDashboardTodos);
+
+const getCalendarTodos = weakMapMemoize(listCalendarTodos);
+
+const getDateSections = weakMapMemoize((todos: readonly Todo[], date: LocalDate): TodoSection[] =>
+  todos.length > 0 ? [{ kind: 'due', date, todos }] : [],
+);
 
 const groupByDueDate = weakMapMemoize((todos: readonly Todo[]) =>
   groupBy(sortTodos(todos, 'date'), (todo) => todo.due_date),
 );
 
 const listGoalTodos = weakMapMemoize((todos: readonly Todo[], goalId: Id) =>
-  sortTodos(filterTodos(todos, { query: '', goalId }), 'date'),
+  sortTodos(filterTodos(todos, { ...EMPTY_FILTER, goalId }), 'date'),
 );
 
 /** The instants at which the local day `date` starts (inclusive) and ends (exclusive). */
@@ -38,8 +55,14 @@ const listDoneBetween = weakMapMemoize(
   },
 );
 
-const listDoneMatches = weakMapMemoize((todos: readonly Todo[], query: string, goalId: Id | null) =>
-  sortByCompletion(filterTodos(todos, { query, goalId })),
+const listDoneMatches = weakMapMemoize(
+  (
+    todos: readonly Todo[],
+    query: string,
+    goalId: Id | null,
+    listId: Id | null,
+    lists: readonly TodoListRow[],
+  ) => sortByCompletion(filterTodos(todos, { query, goalId, listId }, lists)),
 );
 
 /** The keys of the buckets of completed to-dos, newest first. */
@@ -63,12 +86,27 @@ export const selectFilterGoals = createSelector(selectGoals, selectOpenTodos, (g
   return goals.filter((goal) => goal.status === 'active' || linkedGoalIds.has(goal.id));
 });
 
-export function selectDayTodos(
+/** What the dashboard lists for `date`. Overdue, early and undated to-dos belong to today only. */
+export function selectDaySections(
+  state: RootState,
+  date: LocalDate,
+  today: LocalDate,
+): readonly TodoSection[] {
+  const doneToday = selectTodosDoneOn(state, today);
+  if (date === today) return getTodaySections(selectOpenTodos(state), doneToday, today);
+  const dueOnDate = selectTodosDueOn(state, date);
+  const todos = getCalendarTodos(dueOnDate, selectTodosDoneOn(state, date), doneToday, date);
+  return getDateSections(todos, date);
+}
+
+/** The open to-dos that the dashboard's summary counts for `date`. Undated ones are excluded. */
+export function selectSummaryTodos(
   state: RootState,
   date: LocalDate,
   today: LocalDate,
 ): readonly Todo[] {
-  return getDayTodos(selectOpenTodos(state), date, today);
+  if (date !== today) return selectTodosDueOn(state, date);
+  return getViewTodos(selectOpenTodos(state), 'today', today);
 }
 
 /** The open to-dos that are due on `date`, by time and then priority. */
@@ -93,11 +131,22 @@ export function selectOpenGoalTodos(state: RootState, goalId: Id): readonly Todo
  * new on each call: use `shallowEqual`.
  */
 export function selectDoneTodos(state: RootState, filter: TodoFilter, limit: number): Todo[] {
+  const { query, goalId, listId } = filter;
+  const lists = selectTodoLists(state);
   let todos: Todo[] = [];
   for (const month of listDoneMonths(state)) {
     if (todos.length >= limit) break;
     const monthTodos = selectBucketRows(state, 'todos', month);
-    todos = todos.concat(listDoneMatches(monthTodos, filter.query, filter.goalId));
+    todos = todos.concat(listDoneMatches(monthTodos, query, goalId, listId, lists));
   }
   return todos.slice(0, limit);
+}
+
+/** Like `selectDoneTodos`, but extends past `limit` to the end of the last to-do's local day. */
+export function selectDoneDays(state: RootState, filter: TodoFilter, limit: number): Todo[] {
+  const todos = selectDoneTodos(state, filter, limit);
+  const lastDoneAt = todos.at(-1)?.done_at;
+  if (!lastDoneAt) return todos;
+  const lastDayTodos = selectTodosDoneOn(state, toLocalDate(lastDoneAt));
+  return [...new Set([...todos, ...filterTodos(lastDayTodos, filter, selectTodoLists(state))])];
 }

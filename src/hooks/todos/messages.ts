@@ -9,12 +9,16 @@ import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import { fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from '@domain/dates/localTime';
 import type { Todo } from '@domain/records/types';
+import { truncateText } from '@domain/text/text';
 import {
   buildSuccessor,
   findRoundAfterSkip,
   hasTouchedSuccessor,
   type FindTodo,
 } from '@domain/todos/actions';
+
+/** Leaves room in a toast for what happened to the to-do. */
+const MAX_SUBJECT_LENGTH = 32;
 
 /** "tomorrow" or "Thu 14 Jan" */
 export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
@@ -24,7 +28,8 @@ export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
 
 type TodoTiming = Pick<Todo, 'due_date' | 'due_time' | 'duration_min'>;
 
-function describeTime({ due_time, duration_min }: TodoTiming): string | null {
+/** "15:00", "14:00 – 16:00" or "45 min" */
+export function describeTime({ due_time, duration_min }: TodoTiming): string | null {
   if (due_time === null) return duration_min === null ? null : formatDuration(duration_min);
   if (duration_min === null) return formatTime(due_time);
   const endMinute = (toMinuteOfDay(due_time) + duration_min) % MINUTES_PER_DAY;
@@ -37,8 +42,12 @@ export function describeDueDate(todo: TodoTiming, today: LocalDate): string | nu
   return [formatRelativeDay(todo.due_date, today), describeTime(todo)].filter(Boolean).join(', ');
 }
 
+/** "“Call Sam”" or "3 to-dos" */
 export function describeSubject(todos: readonly Todo[]): string {
-  return todos.length === 1 ? 'To-do' : `${formatNumber(todos.length)} to-dos`;
+  const [todo] = todos;
+  if (!todo || todos.length > 1) return `${formatNumber(todos.length)} to-dos`;
+  const title = truncateText(todo.title, MAX_SUBJECT_LENGTH);
+  return title === todo.title ? `“${title}”` : `“${title.trimEnd()}…”`;
 }
 
 export function describeAddition(todos: readonly Todo[], today: LocalDate): string {
@@ -56,22 +65,24 @@ export function describeCompletedTodos(
   const [todo] = todos;
   const successor = todo && todos.length === 1 ? buildSuccessor(todo, now) : null;
   const nextDate = successor && !findTodo(successor.id) ? successor.due_date : null;
-  if (!nextDate) return `${describeSubject(todos)} completed`;
-  return `Completed. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
+  const message = `${describeSubject(todos)} completed`;
+  if (!nextDate) return message;
+  return `${message}. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
 }
 
 export function describeReopening(todos: readonly Todo[], findTodo: FindTodo): string {
   const message = `${describeSubject(todos)} reopened`;
   if (!todos.some((todo) => hasTouchedSuccessor(todo, findTodo))) return message;
   return todos.length === 1
-    ? 'Reopened. The next one has your changes, so it stays'
+    ? `${message}. The next one has your changes, so it stays`
     : `${message}. Next ones with your changes stay`;
 }
 
 export function describeSkip(todo: Todo, today: LocalDate): string {
   const nextRound = findRoundAfterSkip(todo, today);
-  if (!nextRound) return 'Skipped';
-  return `Skipped. Next due ${formatDayInSentence(nextRound.due_date, today)}`;
+  const message = `${describeSubject([todo])} skipped`;
+  if (!nextRound) return message;
+  return `${message}. Next due ${formatDayInSentence(nextRound.due_date, today)}`;
 }
 
 export function describeMove(todos: readonly Todo[], date: LocalDate | null, now: Instant): string {

@@ -17,11 +17,13 @@ import {
   describeSkip,
   describeSubject,
 } from './messages';
+import { useConfirmDateRemoval } from './useConfirmDateRemoval';
 
 /** Actions on one to-do or many. Each is a single write with a single Undo. */
 export function useTodoActions() {
   const store = useAppStore();
   const commit = useCommit();
+  const confirmDateRemoval = useConfirmDateRemoval();
   const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
 
   /** Reads each row again, because a sync may have changed it since it was rendered. */
@@ -48,8 +50,21 @@ export function useTodoActions() {
       const today = toLocalDate(getNow());
       commitEach([round], describeSkip(round, today), (todo) => skipTodo(todo, today));
     },
-    rescheduleTodos: (todos: readonly Todo[], date: LocalDate | null) => {
+    rescheduleTodos: (todos: readonly Todo[], date: LocalDate) => {
       commitEach(todos, describeMove(todos, date, getNow()), (todo) => rescheduleTodo(todo, date));
+    },
+    /** Resolves to false if the user chose to keep a time or a repeat. */
+    clearDueDates: async (todos: readonly Todo[]): Promise<boolean> => {
+      if (!(await confirmDateRemoval(todos))) return false;
+      commitEach(todos, describeMove(todos, null, getNow()), (todo) => rescheduleTodo(todo, null));
+      return true;
+    },
+    moveToList: (todos: readonly Todo[], listId: Id | null) => {
+      const list = selectRow(store.getState(), 'todo_lists', listId);
+      const outcome = list ? `moved to ${list.title}` : 'no longer in a list';
+      commitEach(todos, `${describeSubject(todos)} ${outcome}`, (todo) =>
+        updateRow('todos', todo.id, { list_id: list?.id ?? null }),
+      );
     },
     linkTodos: (todos: readonly Todo[], goalId: Id | null) => {
       commitEach(todos, `${describeSubject(todos)} ${goalId ? 'linked' : 'unlinked'}`, (todo) =>

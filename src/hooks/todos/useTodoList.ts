@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { selectRow } from '@/db/selectors/rows';
-import { selectDoneTodos, selectOpenTodos, selectTodosDoneOn } from '@/db/selectors/todos';
+import { selectTodoLists } from '@/db/selectors/todoLists';
+import { selectDoneDays, selectOpenTodos, selectTodosDoneOn } from '@/db/selectors/todos';
 import { useToday } from '@/shared/clock';
 import { useItemState } from '@/shared/useItemState';
 import type { Id } from '@domain/records/ids';
@@ -17,63 +16,75 @@ import {
   getViewForDate,
   groupDoneTodos,
   groupOpenTodos,
-  type TodoView,
+  splitSectionByList,
 } from '@domain/todos/views';
 
-import { useAppSelector } from '../store';
+import { useAppSelector, useAppStore } from '../store';
 import { useCommit } from '../useCommit';
 import { useDeviceSetting } from '../useDeviceSetting';
+import { useTodoFilter, type TodoRouteParams } from './useTodoFilter';
 
 const DONE_PAGE_SIZE = 60;
 
 export type TodoListState = ReturnType<typeof useTodoList>;
 
 /** The list's view, search, filter and sort, and the sections that they produce. */
-export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
+export function useTodoList(params: TodoRouteParams) {
+  const store = useAppStore();
   const today = useToday();
   const commit = useCommit();
   const [sort, setSort] = useDeviceSetting('todoSort');
-  const [chosenView, setView] = useState(initialView);
-  const [chosenGoalId, setGoalId] = useState(initialGoalId);
-  // Null while the search field is closed.
-  const [query, setQuery] = useState<string | null>(null);
-  const goal = useAppSelector((state) => selectRow(state, 'goals', chosenGoalId));
+  const [collapsedListIds, setCollapsedListIds] = useDeviceSetting('collapsedTodoListIds');
+  const namedLists = useAppSelector(selectTodoLists);
+  const filterState = useTodoFilter(params);
+  const { view, filter, setView, setQuery, setGoalId, setListId } = filterState;
 
-  const view: TodoView = query === null ? chosenView : 'all';
-  const goalId = goal?.id ?? null;
-  const filter = { query: query ?? '', goalId };
-
-  const listKey = `${view}/${goalId}/${filter.query}`;
+  const listKey = `${view}/${filter.goalId}/${filter.listId}/${filter.query}`;
   const listsHistory = view === 'done' || view === 'all';
   const [doneLimit, setDoneLimit] = useItemState(listKey, listsHistory ? DONE_PAGE_SIZE : 0);
-  const history = useAppSelector(
-    (state) => selectDoneTodos(state, filter, doneLimit),
-    shallowEqual,
-  );
+  const history = useAppSelector((state) => selectDoneDays(state, filter, doneLimit), shallowEqual);
   const allOpenTodos = useAppSelector(selectOpenTodos);
   const allDoneToday = useAppSelector((state) => selectTodosDoneOn(state, today));
 
-  const openTodos = filterTodos(allOpenTodos, filter);
-  const doneToday = filterTodos(allDoneToday, filter);
+  const openTodos = filterTodos(allOpenTodos, filter, namedLists);
+  const doneToday = filterTodos(allDoneToday, filter, namedLists);
+  const doneTodos = view === 'today' ? doneToday : history;
+  const isGroupedByList = view === 'anytime' && filter.listId === null;
   const sections = [
-    ...groupOpenTodos(filterByView(openTodos, view, today), sort, today),
-    ...groupDoneTodos(view === 'today' ? doneToday : history),
+    ...groupOpenTodos(openTodos, view, sort, today).flatMap((section) =>
+      isGroupedByList ? splitSectionByList(section, namedLists, collapsedListIds) : section,
+    ),
+    ...groupDoneTodos(doneTodos),
   ];
 
-  const hasMore = listsHistory && history.length === doneLimit;
+  const hasMore = listsHistory && history.length >= doneLimit;
 
   function loadMore() {
-    if (hasMore) setDoneLimit(doneLimit + DONE_PAGE_SIZE);
+    if (hasMore) setDoneLimit(history.length + DONE_PAGE_SIZE);
+  }
+
+  /** Loads every remaining page, and returns all the completed to-dos of the view. */
+  function loadAllDoneTodos(): readonly Todo[] {
+    if (!hasMore) return doneTodos;
+    setDoneLimit(Infinity);
+    return selectDoneDays(store.getState(), filter, Infinity);
+  }
+
+  function setListCollapsed(listId: Id | null, isCollapsed: boolean) {
+    if (collapsedListIds.includes(listId) === isCollapsed) return;
+    const otherIds = collapsedListIds.filter((id) => id !== listId);
+    setCollapsedListIds(isCollapsed ? [...otherIds, listId] : otherIds);
   }
 
   function matchesList(todo: Todo): boolean {
-    return filterByView(filterTodos([todo], filter), view, today).length > 0;
+    return filterByView(filterTodos([todo], filter, namedLists), view, today).length > 0;
   }
 
   function showViewOf(todo: Todo) {
     setView(getViewForDate(todo.due_date, today));
     setQuery(null);
-    if (todo.goal_id !== goalId) setGoalId(null);
+    if (todo.goal_id !== filter.goalId) setGoalId(null);
+    if (todo.list_id !== filter.listId) setListId(null);
   }
 
   /** Empty unless the list is in manual order and `offset` stays within the section. */
@@ -85,11 +96,8 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
   }
 
   return {
-    view,
-    /** A fifth chip does not fit a phone, so All is offered only to links that ask for it. */
-    hasAllView: initialView === 'all' || chosenView === 'all',
-    query,
-    goal,
+    ...filterState,
+    namedLists,
     sort,
     /** Changes when the list shows a different set of to-dos. */
     listKey,
@@ -101,11 +109,10 @@ export function useTodoList(initialView: TodoView, initialGoalId: Id | null) {
       loaded: openTodos.length + history.length,
     },
     hasMore,
-    setView,
-    setQuery,
-    setGoalId,
     setSort,
+    setListCollapsed,
     loadMore,
+    loadAllDoneTodos,
     matchesList,
     showViewOf,
     canMoveTodo: (todo: Todo, offset: number) => buildMove(todo, offset).length > 0,

@@ -1,7 +1,7 @@
 import Plus from '@lucide/icons/icons/plus';
 import X from '@lucide/icons/icons/x';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useState, type Ref } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { Checkbox } from '@/shared/components/Checkbox';
 import { FieldFrame } from '@/shared/components/fields/FieldFrame';
@@ -14,7 +14,9 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_CHECKLIST_LENGTH } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
+import { formatCount } from '@domain/text/text';
 import {
+  countExcessCharacters,
   createChecklistItem,
   formatChecklistProgress,
   replaceChecklistItem,
@@ -28,14 +30,22 @@ type ChecklistFieldProps = {
   value: ChecklistItem[];
   onChange: (value: ChecklistItem[]) => void;
   error?: string;
+  /** Attached to the input of the first step that is too long. */
+  invalidStepRef: Ref<TextInput>;
 };
 
-export function ChecklistField({ value: items, onChange, error }: ChecklistFieldProps) {
+export function ChecklistField({
+  value: items,
+  onChange,
+  error,
+  invalidStepRef,
+}: ChecklistFieldProps) {
   const { scheme } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [focusedId, setFocusedId] = useState<Id | null>(null);
   const canAddItem = items.length < MAX_CHECKLIST_LENGTH;
+  const invalidItems = items.filter((item) => countExcessCharacters(item) > 0);
 
   function replaceItem(item: ChecklistItem, replacements: ChecklistItem[]) {
     onChange(replaceChecklistItem(items, item.id, replacements));
@@ -69,30 +79,41 @@ export function ChecklistField({ value: items, onChange, error }: ChecklistField
       >
         {items.map((item, index) => (
           <View key={item.id} style={styles.item}>
-            <Checkbox
-              label={`Step ${index + 1} done`}
-              isChecked={item.done}
-              onChange={(done) => replaceItem(item, [{ ...item, done }])}
-            />
-            <WrappingInput
-              aria-label={`Step ${index + 1}`}
-              keyboardAppearance={scheme}
-              enterKeyHint="next"
-              autoFocus={item.id === focusedId}
-              value={item.title}
-              onChangeText={(text) => replaceItem(item, retitleChecklistItem(item, text, createId))}
-              onSubmit={() => {
-                if (canAddItem && item.title.trim() !== '') insertItem(index + 1);
-              }}
-              onFocus={() => setFocusedId(item.id)}
-              onBlur={() => setFocusedId((id) => (id === item.id ? null : id))}
-            />
-            <IconButton
-              icon={X}
-              label={`Remove step ${index + 1}`}
-              variant="plain"
-              onPress={() => replaceItem(item, [])}
-            />
+            {invalidItems.includes(item) && (
+              <Text variant="detail" tone="danger" style={styles.itemError}>
+                {`Step ${index + 1} is ${formatCount(countExcessCharacters(item), 'character')} too long.`}
+              </Text>
+            )}
+            <View style={styles.controls}>
+              <Checkbox
+                label={`Step ${index + 1} done`}
+                isChecked={item.done}
+                onChange={(done) => replaceItem(item, [{ ...item, done }])}
+              />
+              <WrappingInput
+                ref={item === invalidItems[0] ? invalidStepRef : undefined}
+                aria-label={`Step ${index + 1}`}
+                aria-invalid={invalidItems.includes(item)}
+                keyboardAppearance={scheme}
+                enterKeyHint="next"
+                autoFocus={item.id === focusedId}
+                value={item.title}
+                onChangeText={(text) =>
+                  replaceItem(item, retitleChecklistItem(item, text, createId))
+                }
+                onSubmit={() => {
+                  if (canAddItem && item.title.trim() !== '') insertItem(index + 1);
+                }}
+                onFocus={() => setFocusedId(item.id)}
+                onBlur={() => setFocusedId((id) => (id === item.id ? null : id))}
+              />
+              <IconButton
+                icon={X}
+                label={`Remove step ${index + 1}`}
+                variant="plain"
+                onPress={() => replaceItem(item, [])}
+              />
+            </View>
           </View>
         ))}
         <TextButton
@@ -109,12 +130,8 @@ export function ChecklistField({ value: items, onChange, error }: ChecklistField
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   list: { flexDirection: 'column', alignItems: 'stretch' },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.ms,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-  },
+  item: { borderBottomWidth: 1, borderColor: colors.divider },
+  itemError: { paddingTop: spacing.sm, paddingHorizontal: spacing.ms },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.ms },
   addButton: { minHeight: sizes.field, justifyContent: 'flex-start', paddingLeft: spacing.md },
 }));

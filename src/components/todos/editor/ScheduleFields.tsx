@@ -1,38 +1,58 @@
+import Eye from '@lucide/icons/icons/eye';
+import Hourglass from '@lucide/icons/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
 
 import { ReminderDeliveryNotice } from '@/components/reminders/ReminderDeliveryNotice';
+import { useConfirmDateRemoval } from '@/hooks/todos/useConfirmDateRemoval';
 import { useDueDateShortcuts } from '@/hooks/todos/useDueDateShortcuts';
 import { useToday } from '@/shared/clock';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { DateField } from '@/shared/components/fields/DateField';
 import { TimeField } from '@/shared/components/fields/TimeField';
 import type { ChipOption } from '@/shared/components/FilterChips';
+import { formatDuration } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
+import type { LocalDate } from '@domain/dates/localDate';
 import type { LocalTime } from '@domain/dates/localTime';
+import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS } from '@domain/records/constants';
+import type { Todo } from '@domain/records/types';
+import { formatCount } from '@domain/text/text';
 import { getSeriesDate, moveSeries, type TodoSchedule } from '@domain/todos/schedule';
 
+import { PresetNumberField } from './PresetNumberField';
 import { ReminderField } from '../../events/ReminderField';
 import { RepeatField } from '../../recurrence/RepeatField';
+import { BusyDayCell } from '../sheets/BusyDayCell';
 
-/** Below this width for each, the date and the time stack. */
+/** Below this width for each, a pair of fields stacks. */
 const MIN_PICKER_WIDTH = 165;
+
+const DURATION_PRESETS = [15, 30, 45, 60, 90, 120] as const;
+const LEAD_DAY_PRESETS = [1, 2, 3, 5, 7, 14] as const;
 
 const REPEAT_FROM_OPTIONS: ChipOption<TodoSchedule['repeat_from']>[] = [
   { value: 'due', label: 'The due date' },
   { value: 'completion', label: 'The day I complete it' },
 ];
 
+type ScheduleValues = TodoSchedule & Pick<Todo, 'duration_min' | 'lead_days'>;
+
 type ScheduleFieldsProps = {
-  schedule: TodoSchedule;
-  onChange: (patch: Partial<TodoSchedule>) => void;
+  schedule: ScheduleValues;
+  onChange: (patch: Partial<ScheduleValues>) => void;
 };
 
-/** A time or a repeat needs a due date, so choosing either without one makes the to-do due today. */
-export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
+/** A time needs a due date, so choosing one without it makes the to-do due today. */
+export function DueFields({ schedule, onChange }: ScheduleFieldsProps) {
   const today = useToday();
   const shortcuts = useDueDateShortcuts();
+  const confirmDateRemoval = useConfirmDateRemoval();
   const startDate = schedule.due_date ?? today;
-  const isFromCompletion = schedule.rrule !== null && schedule.repeat_from === 'completion';
+
+  async function changeDate(date: LocalDate | null) {
+    if (date !== null || (await confirmDateRemoval([schedule])))
+      onChange(moveSeries(schedule, date));
+  }
 
   function changeTime(time: LocalTime | null) {
     if (time === null) return onChange({ due_time: null, remind_min: null });
@@ -48,15 +68,16 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
           label="Due date"
           shortcuts={shortcuts}
           value={schedule.due_date}
-          onChange={(date) => onChange(moveSeries(schedule, date))}
-          style={styles.date}
+          DayCell={BusyDayCell}
+          onChange={changeDate}
+          style={styles.widePicker}
         />
         <TimeField
           isClearable
           label="Time"
           value={schedule.due_time}
           onChange={changeTime}
-          style={styles.time}
+          style={styles.picker}
         />
       </View>
       {schedule.due_time !== null && (
@@ -66,6 +87,46 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
         />
       )}
       {schedule.remind_min !== null && <ReminderDeliveryNotice />}
+    </>
+  );
+}
+
+/** Length, lead time and repeat. Choosing a repeat without a due date makes the to-do due today. */
+export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
+  const today = useToday();
+  const startDate = schedule.due_date ?? today;
+  const isFromCompletion = schedule.rrule !== null && schedule.repeat_from === 'completion';
+
+  return (
+    <>
+      <View style={styles.pickers}>
+        <PresetNumberField
+          label="Length"
+          icon={Hourglass}
+          placeholder="Not set"
+          presets={DURATION_PRESETS}
+          unitLabel="Minutes"
+          max={MAX_DURATION_MINUTES}
+          formatValue={formatDuration}
+          value={schedule.duration_min}
+          onChange={(minutes) => onChange({ duration_min: minutes })}
+          style={styles.picker}
+        />
+        {schedule.due_date !== null && (
+          <PresetNumberField
+            label="Show it early"
+            icon={Eye}
+            placeholder="No"
+            presets={LEAD_DAY_PRESETS}
+            unitLabel="Days before it is due"
+            max={MAX_LEAD_DAYS}
+            formatValue={(dayCount) => `${formatCount(dayCount, 'day')} before`}
+            value={schedule.lead_days}
+            onChange={(dayCount) => onChange({ lead_days: dayCount })}
+            style={styles.widePicker}
+          />
+        )}
+      </View>
       <RepeatField
         value={schedule.rrule}
         startDate={getSeriesDate(schedule) ?? today}
@@ -88,6 +149,6 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
 
 const styles = StyleSheet.create({
   pickers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  date: { flexGrow: 3, flexBasis: MIN_PICKER_WIDTH },
-  time: { flexGrow: 1, flexBasis: MIN_PICKER_WIDTH },
+  widePicker: { flexGrow: 3, flexBasis: MIN_PICKER_WIDTH },
+  picker: { flexGrow: 1, flexBasis: MIN_PICKER_WIDTH },
 });

@@ -21,11 +21,10 @@ export function SelectableTodoRow({
   todo,
   isSelected,
   onToggle,
-  contextDate,
-  contextGoalId,
+  ...context
 }: SelectableTodoRowProps) {
   const styles = useStyles();
-  const meta = useTodoMeta(todo, { contextDate, contextGoalId });
+  const meta = useTodoMeta(todo, context);
   return (
     <ListRow
       role="checkbox"

@@ -1,12 +1,15 @@
 import Calendar from '@lucide/icons/icons/calendar';
 import Check from '@lucide/icons/icons/check';
 import Flag from '@lucide/icons/icons/flag';
+import Hash from '@lucide/icons/icons/hash';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Target from '@lucide/icons/icons/target';
 import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { selectTodoLists } from '@/db/selectors/todoLists';
+import { useAppSelector } from '@/hooks/store';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { Icon } from '@/shared/components/Icon';
 import type { SwipeAction } from '@/shared/components/SwipeRow';
@@ -23,6 +26,7 @@ type SelectionBarProps = { todos: readonly Todo[]; onFinish: () => void };
 export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
   const styles = useStyles();
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
+  const hasLists = useAppSelector(selectTodoLists).length > 0;
   const [field, setField] = useState<TodoField | null>(null);
   const isAllDone = todos.length > 0 && todos.every((todo) => todo.done);
 
@@ -31,6 +35,12 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
     onFinish();
   }
 
+  const listAction: SwipeAction = {
+    label: 'List',
+    icon: Hash,
+    tone: 'accent',
+    onPress: () => setField('list'),
+  };
   const actions: SwipeAction[] = [
     isAllDone
       ? { label: 'Reopen', icon: RotateCcw, tone: 'accent', onPress: () => runAction(reopenTodos) }
@@ -41,6 +51,7 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
           onPress: () => runAction(completeTodos),
         },
     { label: 'Move', icon: Calendar, tone: 'accent', onPress: () => setField('date') },
+    ...(hasLists ? [listAction] : []),
     { label: 'Link', icon: Target, tone: 'accent', onPress: () => setField('goal') },
     { label: 'Priority', icon: Flag, tone: 'accent', onPress: () => setField('priority') },
     { label: 'Delete', icon: Trash, tone: 'danger', onPress: () => runAction(deleteTodos) },

@@ -8,11 +8,15 @@ import type { TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { useToday } from '@/shared/clock';
 import { CardList, type CardListSection } from '@/shared/components/CardList';
+import type { SectionProps } from '@/shared/components/Section';
 import type { MenuItem } from '@/shared/components/sheet/MenuSheet';
+import { formatNumber } from '@/shared/format';
+import { useTheme } from '@/theme/ThemeProvider';
 import { getLatestDate } from '@domain/dates/localDate';
 import type { Todo } from '@domain/records/types';
 import { parseSearchTerms } from '@domain/text/search';
-import type { TodoSection } from '@domain/todos/views';
+import { isSectionCollapsed, type TodoSection } from '@domain/todos/views';
+import { getVisionColor } from '@domain/visions/visionColor';
 
 import { TodoRow } from '../TodoRow';
 import type { TodoContext } from '../useTodoMeta';
@@ -36,23 +40,53 @@ type TodoListProps = {
   list: TodoListState;
   selection: TodoSelection;
   listRef: RefObject<ListHandle | null>;
+  onEditLists: () => void;
 };
 
-export function TodoList({ list, selection, listRef }: TodoListProps) {
-  const { goal, sort, query, listKey, canMoveTodo, moveTodo, loadMore } = list;
-  const { selectedIds, toggleTodo } = selection;
-  const terms = parseSearchTerms(query ?? '');
+export function TodoList({ list, selection, listRef, onEditLists }: TodoListProps) {
+  const { view, filter, sort, listKey, setListCollapsed, canMoveTodo, moveTodo, loadMore } = list;
+  const { selectedIds, toggleTodo, toggleTodos } = selection;
+  const terms = parseSearchTerms(filter.query);
+  const { visionColors } = useTheme();
   const today = useToday();
   const { rescheduleTodos } = useTodoActions();
   const { drag, sections, controls } = useRowDrag(listRef, list.sections, moveTodo);
 
+  function getSectionAction({ kind, todos }: TodoSection, title: string): SectionProps['action'] {
+    if (selectedIds) {
+      const label = todos.every(({ id }) => selectedIds.has(id)) ? 'Deselect' : 'Select';
+      return {
+        label,
+        'aria-label': `${label} section ${title}`,
+        onPress: () => toggleTodos(todos),
+      };
+    }
+    if (kind !== 'overdue') return undefined;
+    return { label: 'Move to today', onPress: () => rescheduleTodos(todos, today) };
+  }
+
+  function buildHeading(section: TodoSection): SectionProps {
+    const { title, tone } = getSectionHeading(section, today);
+    const heading = { title, tone, action: getSectionAction(section, title) };
+    if (section.kind !== 'list') return heading;
+    return {
+      ...heading,
+      color: section.list ? visionColors[getVisionColor(section.list)] : undefined,
+      detail: formatNumber(section.todos.length),
+      disclosure: {
+        isExpanded: !section.isCollapsed,
+        onToggle: () => setListCollapsed(section.list?.id ?? null, !section.isCollapsed),
+      },
+    };
+  }
+
   function buildSection(section: TodoSection): CardListSection<Todo> {
-    const action =
-      section.kind === 'overdue'
-        ? { label: 'Move to today', onPress: () => rescheduleTodos(section.todos, today) }
-        : undefined;
-    const heading = { ...getSectionHeading(section, today), action };
-    return { key: getSectionKey(section), heading, items: section.todos };
+    return {
+      key: getSectionKey(section),
+      heading: buildHeading(section),
+      items: section.todos,
+      isCollapsed: isSectionCollapsed(section),
+    };
   }
 
   function listMenuItems(todo: Todo): MenuItem[] {
@@ -62,9 +96,13 @@ export function TodoList({ list, selection, listRef }: TodoListProps) {
     }));
   }
 
-  /** A section's heading shows every due date except an overdue one. */
+  /** The headings show every due date except an overdue or early one, and in Anytime the list. */
   function getRowContext(todo: Todo): TodoContext {
-    return { contextDate: getLatestDate(today, todo.due_date), contextGoalId: goal?.id };
+    return {
+      contextDate: view === 'today' ? today : getLatestDate(today, todo.due_date),
+      contextGoalId: filter.goalId,
+      contextListId: view === 'anytime' ? todo.list_id : filter.listId,
+    };
   }
 
   function renderRow(todo: Todo) {
@@ -92,7 +130,7 @@ export function TodoList({ list, selection, listRef }: TodoListProps) {
           sections={sections.map(buildSection)}
           getKey={(todo) => todo.id}
           renderItem={renderRow}
-          header={<TodoListToolbar list={list} selection={selection} />}
+          header={<TodoListToolbar list={list} selection={selection} onEditLists={onEditLists} />}
           footer={<ShortcutLegend />}
           empty={<TodoListEmpty list={list} />}
           scrollResetKey={listKey}

@@ -29,7 +29,7 @@ const IMPORT_ACTION = {
 type TodoListEmptyProps = { list: TodoListState };
 
 export function TodoListEmpty({ list }: TodoListEmptyProps) {
-  const { view, query, goal, counts, setGoalId } = list;
+  const { view, query, goal, namedList, counts, setGoalId, setListId, setView } = list;
   const clearFilterAction = goal && { label: 'Show all goals', onPress: () => setGoalId(null) };
   if (query !== null) {
     return (
@@ -38,6 +38,18 @@ export function TodoListEmpty({ list }: TodoListEmptyProps) {
         title="Nothing found"
         message="Try another word from a title, note or checklist."
         secondaryAction={clearFilterAction}
+      />
+    );
+  }
+  if (namedList && !goal) {
+    const anytimeAction = { label: 'Show its undated to-dos', onPress: () => setView('anytime') };
+    const allListsAction = { label: 'Show all lists', onPress: () => setListId(null) };
+    return (
+      <EmptyState
+        picture={<EmptyArt kind="todos" />}
+        title={`Nothing here in ${namedList.title}`}
+        message="What you add below goes into this list."
+        secondaryAction={counts.anytime > 0 ? anytimeAction : allListsAction}
       />
     );
   }

@@ -8,7 +8,6 @@ import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { useToday } from '@/shared/clock';
 import { useToast } from '@/shared/components/toast/ToastProvider';
 import { useDiscardGuard } from '@/shared/useDiscardGuard';
-import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
 import { getDefaultDueDate } from '@domain/todos/views';
 
@@ -19,24 +18,25 @@ type TodoListFooterProps = {
   list: TodoListState;
   selection: TodoSelection;
   inputRef: RefObject<TextInput | null>;
-  onReveal: (todoId: Id) => void;
+  onReveal: (todo: Todo) => void;
 };
 
 /** Holds the quick-add draft, so that typing does not re-render the list and other modes keep it. */
 export function TodoListFooter({ list, selection, inputRef, onReveal }: TodoListFooterProps) {
   const today = useToday();
   const { showToast } = useToast();
-  const defaults = { date: getDefaultDueDate(list.view, today), goalId: list.goal?.id ?? null };
+  const { goalId, listId } = list.filter;
+  const defaults = { date: getDefaultDueDate(list.view, today), goalId, listId };
 
   function showTodo(todo: Todo) {
     list.showViewOf(todo);
-    onReveal(todo.id);
+    onReveal(todo);
   }
 
   const quickAdd = useQuickAdd(defaults, (todos) => {
     const unlistedTodo = todos.find((todo) => !list.matchesList(todo));
     const lastTodo = todos.at(-1);
-    if (lastTodo) onReveal(lastTodo.id);
+    if (lastTodo) onReveal(lastTodo);
     if (!unlistedTodo) return;
     const action = { label: 'Show', onPress: () => showTodo(unlistedTodo) };
     showToast({ message: describeAddition(todos, today), action });

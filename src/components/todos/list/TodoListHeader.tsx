@@ -15,10 +15,12 @@ import { TitleBar } from '@/shared/components/TitleBar';
 import { formatNumber } from '@/shared/format';
 import type { TodoView } from '@domain/todos/views';
 
-type TodoListHeaderProps = { list: TodoListState; selection: TodoSelection };
+import { ListTabs } from '../namedLists/ListTabs';
 
-export function TodoListHeader({ list, selection }: TodoListHeaderProps) {
-  const { view, hasAllView, query, counts, setView } = list;
+type TodoListHeaderProps = { list: TodoListState; selection: TodoSelection; onAddList: () => void };
+
+export function TodoListHeader({ list, selection, onAddList }: TodoListHeaderProps) {
+  const { view, hasAllView, query, filter, namedLists, counts, setView, setListId } = list;
   const options: ChipOption<TodoView>[] = [
     { value: 'today', label: 'Today', count: counts.today },
     { value: 'upcoming', label: 'Upcoming', count: counts.upcoming },
@@ -34,13 +36,16 @@ export function TodoListHeader({ list, selection }: TodoListHeaderProps) {
       ) : (
         <ListSearch onSearch={list.setQuery} />
       )}
+      {query === null && namedLists.length > 0 && (
+        <ListTabs lists={namedLists} value={filter.listId} onChange={setListId} onAdd={onAddList} />
+      )}
     </>
   );
 }
 
 function ListTitle({ list }: Pick<TodoListHeaderProps, 'list'>) {
-  const { view, query, goal, counts, hasMore, setQuery } = list;
-  const isUnfiltered = view === 'all' && !query && !goal;
+  const { view, query, goal, namedList, counts, hasMore, setQuery } = list;
+  const isUnfiltered = view === 'all' && !query && !goal && !namedList;
   const doneLabel = useAppSelector((state) =>
     isUnfiltered
       ? `${formatNumber(selectDoneTodoCount(state))} done`

@@ -25,10 +25,14 @@ const SORT_OPTIONS = {
   manual: { label: 'My order', detail: 'Drag rows by their handles', icon: GripVertical },
 };
 
-type TodoListToolbarProps = { list: TodoListState; selection: TodoSelection };
+type TodoListToolbarProps = {
+  list: TodoListState;
+  selection: TodoSelection;
+  onEditLists: () => void;
+};
 
-export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
-  const { view, goal, sort, sections, setGoalId, setSort } = list;
+export function TodoListToolbar({ list, selection, onEditLists }: TodoListToolbarProps) {
+  const { view, goal, sort, sections, namedLists, setGoalId, setSort } = list;
   const goals = useAppSelector(selectFilterGoals);
   const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
   const isLargeText = useIsLargeText();
@@ -40,7 +44,7 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
     icon: Target,
     onPress: () => setSheet('goal'),
   };
-  if (sections.length === 0 && !goal) return null;
+  if (sections.length === 0 && namedLists.length === 0 && !goal) return null;
 
   return (
     <View style={[styles.toolbar, isLargeText && styles.wrapping]}>
@@ -60,6 +64,7 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
           <TextButton size="small" tone="secondary" {...filterButtonProps} />
         )}
       </View>
+      <TextButton label="Lists" size="small" tone="secondary" onPress={onEditLists} />
       <TextButton
         label={selection.isActive ? 'Cancel' : 'Select'}
         size="small"
@@ -92,7 +97,7 @@ export function TodoListToolbar({ list, selection }: TodoListToolbarProps) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.ms },
   wrapping: { flexWrap: 'wrap' },
   filter: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });

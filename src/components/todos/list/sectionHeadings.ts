@@ -10,6 +10,7 @@ function formatDay(date: LocalDate, today: LocalDate): string {
 }
 
 export function getSectionKey(section: TodoSection): string {
+  if (section.kind === 'list') return `list/${section.list?.id ?? 'none'}`;
   return 'date' in section ? `${section.kind}/${section.date}` : section.kind;
 }
 
@@ -17,6 +18,10 @@ export function getSectionHeading(section: TodoSection, today: LocalDate): Secti
   switch (section.kind) {
     case 'overdue':
       return { title: 'Overdue', tone: 'danger' };
+    case 'early':
+      return { title: 'Due soon' };
+    case 'list':
+      return { title: section.list?.title ?? 'No list' };
     case 'undated':
       return { title: 'Anytime' };
     case 'due':

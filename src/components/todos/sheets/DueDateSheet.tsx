@@ -2,6 +2,8 @@ import { useDueDateShortcuts } from '@/hooks/todos/useDueDateShortcuts';
 import { DateSheet } from '@/shared/components/pickers/DateSheet';
 import type { LocalDate } from '@domain/dates/localDate';
 
+import { BusyDayCell } from './BusyDayCell';
+
 type DueDateSheetProps = {
   title: string;
   value: LocalDate | null;
@@ -14,6 +16,7 @@ export function DueDateSheet({ onSelect, ...props }: DueDateSheetProps) {
   return (
     <DateSheet
       shortcuts={shortcuts}
+      DayCell={BusyDayCell}
       onSelect={onSelect}
       onClear={() => onSelect(null)}
       {...props}

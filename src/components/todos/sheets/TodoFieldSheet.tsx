@@ -1,13 +1,15 @@
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { useAppSelector } from '@/hooks/store';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
+import type { LocalDate } from '@domain/dates/localDate';
 import type { Todo } from '@domain/records/types';
 
 import { DueDateSheet } from './DueDateSheet';
 import { GoalPickerSheet } from './GoalPickerSheet';
+import { ListPickerSheet } from './ListPickerSheet';
 import { PrioritySheet } from './PrioritySheet';
 
-export type TodoField = 'date' | 'goal' | 'priority';
+export type TodoField = 'date' | 'list' | 'goal' | 'priority';
 
 type TodoFieldSheetProps = {
   field: TodoField;
@@ -18,7 +20,7 @@ type TodoFieldSheetProps = {
 
 /** Picks a value for one field, and writes it to all of `todos`. */
 export function TodoFieldSheet({ field, todos, onChanged, onClose }: TodoFieldSheetProps) {
-  const { rescheduleTodos, linkTodos, setPriority } = useTodoActions();
+  const { rescheduleTodos, clearDueDates, moveToList, linkTodos, setPriority } = useTodoActions();
   const goals = useAppSelector(selectActiveGoals);
   const onlyTodo = todos.length === 1 ? todos[0] : undefined;
 
@@ -29,13 +31,27 @@ export function TodoFieldSheet({ field, todos, onChanged, onClose }: TodoFieldSh
     };
   }
 
+  async function changeDate(date: LocalDate | null) {
+    if (date !== null) bindAction(rescheduleTodos)(date);
+    else if (await clearDueDates(todos)) onChanged?.();
+  }
+
   switch (field) {
     case 'date':
       return (
         <DueDateSheet
           title="Move to"
           value={onlyTodo?.due_date ?? null}
-          onSelect={bindAction(rescheduleTodos)}
+          onSelect={changeDate}
+          onClose={onClose}
+        />
+      );
+    case 'list':
+      return (
+        <ListPickerSheet
+          title="Move to a list"
+          value={onlyTodo?.list_id}
+          onSelect={bindAction(moveToList)}
           onClose={onClose}
         />
       );

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { selectUserId } from '@/db/selectors/account';
+import { selectTodoLists } from '@/db/selectors/todoLists';
+import type { Mutation } from '@domain/records/mutations';
+import type { TodoListRow } from '@domain/records/types';
+import { findListByName, findOrCreateList } from '@domain/todos/namedLists';
+import { suggestVisionColor } from '@domain/visions/visionColor';
+
+import { useAppSelector, useAppStore } from '../store';
+import { useRecordForm } from '../useRecordForm';
+
+/** Refuses the name of another list, because `#name` in quick add must identify one list. */
+export function useListForm(list: TodoListRow | undefined, onCreate?: (list: TodoListRow) => void) {
+  const store = useAppStore();
+  const lists = useAppSelector(selectTodoLists);
+  const [duplicateTitle, setDuplicateTitle] = useState<string | null>(null);
+
+  function buildMutations(row: TodoListRow, mutation: Mutation): Mutation[] | null {
+    const otherLists = lists.filter(({ id }) => id !== row.id);
+    if (row.title !== list?.title && findListByName(otherLists, row.title)) {
+      setDuplicateTitle(row.title);
+      return null;
+    }
+    if (list) return [mutation];
+
+    const context = { lists, userId: selectUserId(store.getState()), now: row.updated_at };
+    const creation = findOrCreateList(row.title, context, row.color);
+    onCreate?.(creation.list);
+    return creation.mutations;
+  }
+
+  const form = useRecordForm({
+    table: 'todo_lists',
+    row: list,
+    initialValues: { title: list?.title ?? '', color: list?.color ?? suggestVisionColor(lists) },
+    buildMutations,
+  });
+  const isDuplicate = form.values.title.trim() === duplicateTitle;
+  return {
+    ...form,
+    titleError: isDuplicate ? 'You already have a list with this name.' : form.errors.title,
+  };
+}
