@@ -2,8 +2,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { DateRange, LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getPaceStatus, type PaceStatus } from '@domain/goals/pace';
+import { getAmountProgress, type AmountProgress } from '@domain/progress/amountProgress';
 import { buildPaceSeries, type PacePoint } from '@domain/progress/paceSeries';
 import { getGoalProgress, type Progress } from '@domain/progress/progress';
+import { getTodoProgress, type TodoProgress } from '@domain/progress/todoProgress';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 import { countChecksByDate, type RoutineLog } from '@domain/routines/routineLog';
@@ -14,11 +16,14 @@ import {
   type Streak,
 } from '@domain/routines/streaks';
 
+import { selectLinkedTodos } from './goalHistory';
 import { selectGoalLogs, selectLogsInRange } from './routines';
-import { selectWeekStart } from './rows';
+import { selectBucketRows, selectWeekStart } from './rows';
 import type { RootState } from '../store';
 
 const getMemoizedProgress = weakMapMemoize(getGoalProgress);
+
+const getMemoizedAmountProgress = weakMapMemoize(getAmountProgress);
 
 const getMemoizedPaceSeries = weakMapMemoize(buildPaceSeries);
 
@@ -45,6 +50,18 @@ const getCheckCounts = weakMapMemoize(
 
 export function selectGoalProgress(state: RootState, goalId: Id, today: LocalDate): Progress {
   return getMemoizedProgress(selectGoalLogs(state, goalId), today);
+}
+
+/** Null for a goal without a target. */
+export function selectAmountProgress(state: RootState, goal: Goal): AmountProgress | null {
+  if (goal.target_amount === null) return null;
+  const entries = selectBucketRows(state, 'goal_entries', goal.id);
+  return getMemoizedAmountProgress(goal, entries, selectGoalLogs(state, goal.id));
+}
+
+/** Null for a goal without to-dos. Subscribe with `shallowEqual`. */
+export function selectTodoProgress(state: RootState, goalId: Id): TodoProgress | null {
+  return getTodoProgress(selectLinkedTodos(state, goalId));
 }
 
 export function selectPaceStatus(
