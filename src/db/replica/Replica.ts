@@ -6,7 +6,7 @@ import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain
 import type { Redirect } from '@domain/sync/syncRecord';
 
 import { EMPTY_RECORDS, type Records } from '../buckets';
-import type { Chunks, OpQueue } from './opQueue';
+import type { BucketList, OpQueue } from './opQueue';
 
 /** The owner of the records and the queue. After a 401 it remains, without a session. */
 export type Account = {
@@ -70,7 +70,7 @@ export type SyncState = {
   unsentOpId: string | null;
   /** The latest acknowledged deletes, for a server that is restored from a backup. */
   sentDeletes: OpQueue;
-  removedRows: Chunks<RemovedRow>;
+  removedRows: BucketList<RemovedRow>;
   rejectedOps: readonly RejectedOp[];
   /** By user id: the queues of users whose session expired before another user signed in. */
   inactiveQueues: Readonly<Record<Id, OpQueue>>;

@@ -92,8 +92,8 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
 }
 
 function hasDeleted({ sentDeletes, queue }: SyncState, { table, id }: RowChange): boolean {
-  return [...sentDeletes, ...queue].some((chunk) =>
-    chunk.some(
+  return [...sentDeletes, ...queue].some((bucket) =>
+    bucket.some(
       (op) => op.op === 'delete' && !op.is_retraction && op.row_id === id && op.table === table,
     ),
   );

@@ -4,15 +4,15 @@ import { getOpKey } from '@domain/sync/ops';
 import type { SyncOp } from '@domain/sync/protocol';
 import { formatKey } from '@domain/sync/syncRecord';
 
-/** Items in order, in immutable chunks, so that a write copies and stores only the last chunk. */
-export type Chunks<Item> = readonly (readonly Item[])[];
+/** Items in order, in immutable buckets, so that a write copies only the last bucket. */
+export type BucketList<Item> = readonly (readonly Item[])[];
 
-export type OpQueue = Chunks<SyncOp>;
+export type OpQueue = BucketList<SyncOp>;
 
-export const CHUNK_SIZE = 100;
+export const BUCKET_SIZE = 100;
 
 export function countOps(queue: OpQueue): number {
-  return sumBy(queue, (chunk) => chunk.length);
+  return sumBy(queue, (bucket) => bucket.length);
 }
 
 export function getLastOp(queue: OpQueue): SyncOp | undefined {
@@ -23,8 +23,8 @@ export function getLastOp(queue: OpQueue): SyncOp | undefined {
 export function listFirstOps(queue: OpQueue, maxCount: number, maxJsonLength: number): SyncOp[] {
   const ops: SyncOp[] = [];
   let jsonLength = 0;
-  for (const chunk of queue) {
-    for (const op of chunk) {
+  for (const bucket of queue) {
+    for (const op of bucket) {
       ops.push(op);
       jsonLength += JSON.stringify(op).length;
       if (ops.length >= maxCount || jsonLength >= maxJsonLength) return ops;
@@ -44,14 +44,17 @@ export function indexPendingBases(queue: OpQueue): Map<string, Partial<Row>> {
   return bases;
 }
 
-export function appendItems<Item>(chunks: Chunks<Item>, items: readonly Item[]): Chunks<Item> {
-  if (items.length === 0) return chunks;
-  const lastItems = [...(chunks.at(-1) ?? []), ...items];
-  return [...chunks.slice(0, -1), ...splitIntoChunks(lastItems, CHUNK_SIZE)];
+export function appendItems<Item>(
+  buckets: BucketList<Item>,
+  items: readonly Item[],
+): BucketList<Item> {
+  if (items.length === 0) return buckets;
+  const lastItems = [...(buckets.at(-1) ?? []), ...items];
+  return [...buckets.slice(0, -1), ...splitIntoChunks(lastItems, BUCKET_SIZE)];
 }
 
 export function prependOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {
-  return [...splitIntoChunks(ops, CHUNK_SIZE), ...queue];
+  return [...splitIntoChunks(ops, BUCKET_SIZE), ...queue];
 }
 
 export function replaceLastOp(queue: OpQueue, op: SyncOp): OpQueue {
@@ -61,10 +64,10 @@ export function replaceLastOp(queue: OpQueue, op: SyncOp): OpQueue {
 export function removeOps(queue: OpQueue, ops: readonly SyncOp[]): OpQueue {
   const remainingIds = new Set(ops.map((op) => op.id));
   return queue
-    .map((chunk) => {
-      if (remainingIds.size === 0) return chunk;
-      const keptOps = chunk.filter((op) => !remainingIds.delete(op.id));
-      return keptOps.length === chunk.length ? chunk : keptOps;
+    .map((bucket) => {
+      if (remainingIds.size === 0) return bucket;
+      const keptOps = bucket.filter((op) => !remainingIds.delete(op.id));
+      return keptOps.length === bucket.length ? bucket : keptOps;
     })
-    .filter((chunk) => chunk.length > 0);
+    .filter((bucket) => bucket.length > 0);
 }

@@ -16,14 +16,14 @@ import { formatKey, listOwnerKeys, listParentKeys } from '@domain/sync/syncRecor
 import { findRow, getBucketKey, type Records, type TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import type { RowChange } from '../resolveMutations';
-import { appendItems, CHUNK_SIZE, indexPendingBases, type Chunks } from './opQueue';
+import { appendItems, BUCKET_SIZE, indexPendingBases, type BucketList } from './opQueue';
 import type { RemovedRow, Replica, SyncState } from './Replica';
 
 // The server keeps no content of deleted rows. If a delete later loses to newer work from a device
 // that was offline, the rows and links that it took return from the copies that are kept here.
 
 const RETENTION_MS = 90 * MS_PER_DAY;
-const MAX_CHUNK_COUNT = 50;
+const MAX_BUCKET_COUNT = 50;
 
 type Removal = Omit<RemovedRow, 'base' | 'pulledAt'>;
 
@@ -33,7 +33,7 @@ type Resolution = 'keep' | 'send' | 'drop';
 export function addRemovedRows(
   { removedRows, pulledAt, queue }: SyncState,
   removals: readonly Removal[],
-): Chunks<RemovedRow> {
+): BucketList<RemovedRow> {
   if (removals.length === 0) return removedRows;
   const pendingBases = indexPendingBases(queue);
   const entries = removals
@@ -94,9 +94,9 @@ export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replic
     const op = buildWholeRowOp(`${opIdPrefix}${ops.length}`, table, row);
     ops.push({ ...op, intent: 'recover', base, pulled_at: pulledAt });
   }
-  if (resolvedEntries.size === 0 && sync.removedRows.length <= MAX_CHUNK_COUNT) return replica;
+  if (resolvedEntries.size === 0 && sync.removedRows.length <= MAX_BUCKET_COUNT) return replica;
 
-  const removedRows = omitEntries(sync.removedRows, resolvedEntries).slice(-MAX_CHUNK_COUNT);
+  const removedRows = omitEntries(sync.removedRows, resolvedEntries).slice(-MAX_BUCKET_COUNT);
   return {
     records: transaction.getRecords(),
     sync: { ...sync, removedRows, queue: appendItems(sync.queue, ops) },
@@ -128,10 +128,12 @@ function sortParentsFirst(entries: readonly RemovedRow[]): RemovedRow[] {
     .flatMap(([, group]) => group);
 }
 
-/** Chunks before the first omitted entry keep their references, and so are not stored again. */
-function omitEntries(chunks: Chunks<RemovedRow>, omitted: Set<RemovedRow>) {
-  const start = chunks.findIndex((chunk) => chunk.some((entry) => omitted.has(entry)));
-  if (start === -1) return chunks;
-  const rest = chunks.slice(start).flatMap((chunk) => chunk.filter((entry) => !omitted.has(entry)));
-  return [...chunks.slice(0, start), ...splitIntoChunks(rest, CHUNK_SIZE)];
+/** Buckets before the first omitted entry keep their references, and so are not stored again. */
+function omitEntries(buckets: BucketList<RemovedRow>, omitted: Set<RemovedRow>) {
+  const start = buckets.findIndex((bucket) => bucket.some((entry) => omitted.has(entry)));
+  if (start === -1) return buckets;
+  const rest = buckets
+    .slice(start)
+    .flatMap((bucket) => bucket.filter((entry) => !omitted.has(entry)));
+  return [...buckets.slice(0, start), ...splitIntoChunks(rest, BUCKET_SIZE)];
 }

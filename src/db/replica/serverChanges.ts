@@ -19,7 +19,7 @@ import { appendItems, indexPendingBases, prependOps, removeOps } from './opQueue
 import { addRemovedRows, listPulledRemovals, recoverRemovedRows } from './removedRows';
 import { updateSync, type RejectedOp, type Replica } from './Replica';
 
-const MAX_SENT_DELETE_CHUNKS = 50;
+const MAX_SENT_DELETE_BUCKETS = 50;
 const MAX_REJECTED_OPS = 1000;
 
 export function applyPage(replica: Replica, page: PullResponse, opIdPrefix: string): Replica {
@@ -64,7 +64,7 @@ export function applyPushResponse(
     queue: removeOps(sync.queue, request.ops),
     cursor: sync.cursor === request.cursor ? (response.cursor ?? sync.cursor) : sync.cursor,
     hasUnpulledPush: true,
-    sentDeletes: appendItems(sync.sentDeletes, deletes).slice(-MAX_SENT_DELETE_CHUNKS),
+    sentDeletes: appendItems(sync.sentDeletes, deletes).slice(-MAX_SENT_DELETE_BUCKETS),
   });
   if (rejectedOps.length === 0) return acknowledged;
 
