@@ -35,6 +35,11 @@ export const PRIVACY_SECTIONS = [
         text: 'A copy of everything you plan and write, so that Waylight works offline. Signing out removes it.',
       },
       {
+        id: 'deviceCalendars',
+        title: 'Your phone’s calendars',
+        text: 'If you choose to show them, your phone remembers which. Their events are only read: never changed, copied or sent anywhere.',
+      },
+      {
         id: 'account',
         title: 'In your account',
         text: 'Your e-mail address, settings, plans and diary, until you delete them. You can change or export them at any time. Your password is kept only in a form that can’t be read back.',

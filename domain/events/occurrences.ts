@@ -26,6 +26,11 @@ export type Occurrence = {
   lastDate: LocalDate;
 };
 
+/** What an `Occurrence` has in common with an event of a device calendar. */
+export type OccurrenceSummary = Omit<Occurrence, 'event'> & {
+  event: Pick<CalendarEvent, 'title' | 'start_time' | 'end_time'>;
+};
+
 /** Bounds the work for a series whose long occurrences overlap each other. */
 const MAX_LOOKBACK_DAYS = 366;
 
@@ -48,7 +53,7 @@ export function createOccurrence(event: CalendarEvent, date = event.date): Occur
 }
 
 /** Chronological, with all-day events first on their date. */
-export function compareOccurrences(left: Occurrence, right: Occurrence): number {
+export function compareOccurrences(left: OccurrenceSummary, right: OccurrenceSummary): number {
   return (
     compareStrings(left.date, right.date) ||
     compareStrings(left.event.start_time ?? '', right.event.start_time ?? '') ||

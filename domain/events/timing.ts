@@ -1,4 +1,4 @@
-import type { Occurrence } from './occurrences';
+import type { OccurrenceSummary } from './occurrences';
 import {
   fromMinuteOfDay,
   MINUTES_PER_DAY,
@@ -12,6 +12,9 @@ type EventTimes = Pick<CalendarEvent, 'start_time' | 'end_time'>;
 
 /** The time that the reminder of an all-day event counts back from. */
 export const ALL_DAY_START: LocalTime = '09:00';
+
+export const START_OF_DAY: LocalTime = '00:00';
+export const END_OF_DAY: LocalTime = '23:59';
 
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION_MINUTES = MINUTES_PER_HOUR;
@@ -45,8 +48,8 @@ export function getFollowingEndTime(times: EventTimes, nextStart: LocalTime): Lo
 /** The timed occurrences of one day that share a minute with `times`. Touching is no overlap. */
 export function listOverlaps(
   { start_time, end_time }: EventTimes,
-  occurrences: readonly Occurrence[],
-): Occurrence[] {
+  occurrences: readonly OccurrenceSummary[],
+): OccurrenceSummary[] {
   if (start_time === null || end_time === null || end_time <= start_time) return [];
   return occurrences.filter(
     ({ event }) =>
@@ -61,7 +64,7 @@ export function listOverlaps(
  * Minutes until the start, by occurrence key, for today's sorted `occurrences`: 0 for those in
  * progress, and a positive number for the next to start. The others have no entry.
  */
-export function getCountdowns(occurrences: readonly Occurrence[], now: LocalTime) {
+export function getCountdowns(occurrences: readonly OccurrenceSummary[], now: LocalTime) {
   const countdowns = new Map<string, number>();
   for (const { key, event } of occurrences) {
     if (event.start_time === null || event.end_time === null || event.end_time <= now) continue;

@@ -18,6 +18,8 @@ export type DeviceSettings = {
   collapsedTodoListIds: (Id | null)[];
   calendarView: CalendarView;
   hiddenCalendarLayers: CalendarLayer[];
+  /** The device calendars to show. Null while the feature is switched off. */
+  deviceCalendarIds: string[] | null;
   hasRequestedNotificationPermission: boolean;
   reminderCardHiddenUntil: LocalDate | null;
   /** Set when unsent ops were found corrupt, until the user dismisses the notice. */
@@ -32,6 +34,7 @@ const initialState: DeviceSettings = {
   collapsedTodoListIds: [],
   calendarView: 'month',
   hiddenCalendarLayers: [],
+  deviceCalendarIds: null,
   hasRequestedNotificationPermission: false,
   reminderCardHiddenUntil: null,
   hasCorruptionNotice: false,

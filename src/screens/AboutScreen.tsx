@@ -1,5 +1,6 @@
 import Archive from '@lucide/icons/icons/archive';
 import Bug from '@lucide/icons/icons/bug';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import Cloud from '@lucide/icons/icons/cloud';
 import EyeOff from '@lucide/icons/icons/eye-off';
 import Lock from '@lucide/icons/icons/lock';
@@ -28,6 +29,7 @@ import { PAGE_PATHS, PRIVACY_SECTIONS } from '@domain/accounts/privacyPolicy';
 
 const FACT_ICONS = {
   device: Smartphone,
+  deviceCalendars: CalendarDays,
   account: Cloud,
   security: ShieldCheck,
   sync: Lock,

@@ -2,6 +2,7 @@ import { DataSettings } from '@/components/files/DataSettings';
 import { NotificationSettings } from '@/components/reminders/NotificationSettings';
 import { AboutSettings } from '@/components/settings/AboutSettings';
 import { AccountSettings } from '@/components/settings/AccountSettings';
+import { DeviceCalendarSettings } from '@/components/settings/DeviceCalendarSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <AccountSettings />
       <NotificationSettings />
       <DisplaySettings />
+      <DeviceCalendarSettings />
       <DataSettings />
       <AboutSettings />
     </Screen>

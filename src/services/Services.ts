@@ -3,6 +3,7 @@ import type { BackgroundTask } from './backgroundTask/BackgroundTask';
 import type { Clock } from './Clock';
 import type { Connectivity } from './connectivity/Connectivity';
 import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { DeviceCalendars } from './deviceCalendars/DeviceCalendars';
 import type { FileService } from './files/FileService';
 import type { Notifier } from './notifier/Notifier';
 import type { PushGateway } from './PushGateway';
@@ -24,6 +25,7 @@ export type Services = {
   tokenStore: TokenStore;
   backgroundTask?: BackgroundTask;
   crashReporter?: CrashReporter;
+  deviceCalendars?: DeviceCalendars;
   notifier?: Notifier;
   pushGateway?: PushGateway;
   tabCoordinator?: TabCoordinator;

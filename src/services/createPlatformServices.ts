@@ -1,5 +1,6 @@
 import { createBackgroundTask } from './backgroundTask/createBackgroundTask';
 import { createCrashReporter } from './crashReporter/createCrashReporter';
+import { createDeviceCalendars } from './deviceCalendars/createDeviceCalendars';
 import { createNotifier } from './notifier/createNotifier';
 import type { Services } from './Services';
 import { createTimeZoneMonitor } from './timeZone/createTimeZoneMonitor';
@@ -10,6 +11,7 @@ export function createPlatformServices(): Partial<Services> {
   return {
     backgroundTask: createBackgroundTask(),
     crashReporter: bugsnagApiKey ? createCrashReporter(bugsnagApiKey) : undefined,
+    deviceCalendars: createDeviceCalendars(),
     notifier: createNotifier(),
     timeZoneMonitor: createTimeZoneMonitor(),
   };

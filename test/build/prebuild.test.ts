@@ -45,6 +45,7 @@ describe('Android', () => {
     expect(requested.sort()).toEqual([
       'INTERNET',
       'POST_NOTIFICATIONS',
+      'READ_CALENDAR',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
@@ -78,6 +79,16 @@ describe('iOS', () => {
 
     expect(manifest).toContain('NSPrivacyCollectedDataTypeOtherUserContent');
     expect(manifest).toMatch(/NSPrivacyTracking<\/key>\s*<false\/>/);
+  });
+
+  test('explains its access to calendars', () => {
+    expect(readInfoPlist()).toMatch(
+      /NSCalendarsFullAccessUsageDescription<\/key>\s*<string>Waylight shows/,
+    );
+  });
+
+  test('does not request access to Reminders', () => {
+    expect(readInfoPlist()).not.toContain('NSReminders');
   });
 
   test('does not request Face ID', () => {

@@ -2,15 +2,19 @@ import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
 
 import { DeadlineRow } from '@/components/calendar/DeadlineRow';
+import { selectDayDeviceOccurrences } from '@/db/selectors/calendar';
 import { selectDayOccurrences } from '@/db/selectors/events';
 import { selectActiveGoals } from '@/db/selectors/goals';
+import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { Section } from '@/shared/components/Section';
-import type { LocalDate } from '@domain/dates/localDate';
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '@domain/dates/localDate';
+import { compareOccurrences } from '@domain/events/occurrences';
 import { getCountdowns } from '@domain/events/timing';
 
+import { DeviceEventRow } from './DeviceEventRow';
 import { EventRow } from './EventRow';
 import { NoEventsPrompt } from './NoEventsPrompt';
 
@@ -20,7 +24,10 @@ type DayScheduleProps = { date: LocalDate };
 export function DaySchedule({ date }: DayScheduleProps) {
   const today = useToday();
   const now = useCurrentTime();
-  const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
+  useLoadDeviceEvents(date, addDays(date, DAYS_PER_WEEK));
+  const ownOccurrences = useAppSelector((state) => selectDayOccurrences(state, date));
+  const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
+  const occurrences = [...ownOccurrences, ...deviceOccurrences].sort(compareOccurrences);
   const dueGoals = useAppSelector(selectActiveGoals).filter((goal) => goal.deadline === date);
   const countdowns = date === today ? getCountdowns(occurrences, now) : undefined;
   const addEvent = () => router.push(`/events/new?date=${date}`);
@@ -34,14 +41,15 @@ export function DaySchedule({ date }: DayScheduleProps) {
         <NoEventsPrompt date={date} onPress={addEvent} />
       ) : (
         <Card variant="list">
-          {occurrences.map((occurrence) => (
-            <EventRow
-              key={occurrence.key}
-              occurrence={occurrence}
-              contextDate={date}
-              minutesUntilStart={countdowns?.get(occurrence.key)}
-            />
-          ))}
+          {occurrences.map((occurrence) => {
+            const { key } = occurrence;
+            const rowProps = { contextDate: date, minutesUntilStart: countdowns?.get(key) };
+            return 'calendarTitle' in occurrence ? (
+              <DeviceEventRow key={key} occurrence={occurrence} {...rowProps} />
+            ) : (
+              <EventRow key={key} occurrence={occurrence} {...rowProps} />
+            );
+          })}
           {dueGoals.map((goal) => (
             <DeadlineRow key={goal.id} goal={goal} />
           ))}

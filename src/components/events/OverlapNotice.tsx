@@ -1,4 +1,6 @@
+import { selectDayDeviceOccurrences } from '@/db/selectors/calendar';
 import { selectDayOccurrences } from '@/db/selectors/events';
+import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { Notice } from '@/shared/components/Notice';
 import { formatTimeRange } from '@/shared/format';
@@ -13,8 +15,12 @@ type OverlapNoticeProps = {
 };
 
 export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {
-  const occurrences = useAppSelector((state) => selectDayOccurrences(state, event.date));
-  const [first, ...rest] = listOverlaps(event, occurrences).filter(({ key }) => key !== ownKey);
+  const { date } = event;
+  useLoadDeviceEvents(date, date);
+  const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
+  const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
+  const overlaps = listOverlaps(event, [...occurrences, ...deviceOccurrences]);
+  const [first, ...rest] = overlaps.filter(({ key }) => key !== ownKey);
   if (!first?.event.start_time || !first.event.end_time) return null;
 
   const times = formatTimeRange(first.event.start_time, first.event.end_time);
