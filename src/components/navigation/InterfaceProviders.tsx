@@ -8,6 +8,7 @@ import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { ClockProvider } from '@/shared/clock';
 import { DialogProvider } from '@/shared/components/dialog/DialogProvider';
 import { ToastProvider } from '@/shared/components/toast/ToastProvider';
+import { DoubleTapGuard } from '@/shared/doubleTap/DoubleTapGuard';
 import { LingeringRowsProvider } from '@/shared/lingeringRows';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -29,9 +30,11 @@ export function InterfaceProviders({ children }: InterfaceProvidersProps) {
             <ClockProvider>
               <WeekStartContext value={weekStart}>
                 <ToastProvider>
-                  <DialogProvider>
-                    <LingeringRowsProvider>{children}</LingeringRowsProvider>
-                  </DialogProvider>
+                  <DoubleTapGuard>
+                    <DialogProvider>
+                      <LingeringRowsProvider>{children}</LingeringRowsProvider>
+                    </DialogProvider>
+                  </DoubleTapGuard>
                 </ToastProvider>
               </WeekStartContext>
             </ClockProvider>

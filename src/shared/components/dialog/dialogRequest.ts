@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useDoubleTapGuard } from '../../doubleTap/DoubleTapGuard';
+
 export type DialogOption = { label: string; isDestructive?: boolean };
 
 export type DialogRequest = {
@@ -23,6 +25,7 @@ export function useDialogState({ request, onResult }: DialogViewProps) {
   const [error, setError] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   const [result, setResult] = useState<{ optionIndex: number | null } | null>(null);
+  useDoubleTapGuard(result ? 'hidden' : 'visible');
 
   async function selectOption(optionIndex: number) {
     if (isBusy || result) return;

@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { FieldProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 import { SelectionContext, SelectOptionCell, type SelectOption } from './SelectOptionCell';
+import { useReportViewChange } from '../../doubleTap/DoubleTapGuard';
 import { MenuSheet } from '../sheet/MenuSheet';
 
 type SelectFieldProps<Value> = FieldProps & {
@@ -32,6 +33,7 @@ export function SelectField<Value>({
   const styles = useStyles();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const reportViewChange = useReportViewChange();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const selectedOption = options[selectedIndex];
 
@@ -70,6 +72,8 @@ export function SelectField<Value>({
             // A tablet's list can open upwards, and an inverted list would mirror the custom cells.
             inverted={false}
             onChange={(option: SelectOption<Value>) => onChange(option.value)}
+            onFocus={reportViewChange}
+            onBlur={reportViewChange}
             backgroundColor={colors.scrim}
             containerStyle={styles.list}
             flatListProps={{

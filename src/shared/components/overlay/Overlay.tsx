@@ -3,6 +3,7 @@ import { Modal, Platform } from 'react-native';
 
 import { useFocusReturn } from './useFocusReturn';
 import { useBrowserBackHandler } from '../../browserNavigation';
+import { useDoubleTapGuard } from '../../doubleTap/DoubleTapGuard';
 
 const WEB_DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
 
@@ -20,6 +21,7 @@ type OverlayProps = {
 /** A modal layer that holds the keyboard focus for as long as it is mounted. */
 export function Overlay({ label, isVisible, onRequestClose, onDismiss, children }: OverlayProps) {
   useFocusReturn();
+  useDoubleTapGuard(isVisible ? 'visible' : 'hidden');
   useBrowserBackHandler(true, () => onRequestClose());
   const notifyDismissed = useEffectEvent(onDismiss);
 
