@@ -4,6 +4,12 @@ import { ACCOUNT_KEY, createVersionIndex, RECORD_COLUMNS } from '../recordTables
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    ALTER TABLE users
+      ADD absence_dismissed_on date,
+      ADD slip_dismissed_on date,
+      ADD deadline_dismissed_on date,
+      ADD reviewed_week_end date;
+
     ALTER TABLE goals
       ADD target_amount numeric(14, 2),
       ADD start_amount numeric(14, 2) NOT NULL DEFAULT 0,
