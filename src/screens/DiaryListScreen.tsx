@@ -1,14 +1,15 @@
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
 
 import { DiaryRow } from '@/components/diary/DiaryRow';
-import { DeletableRow } from '@/components/info/DeletableRow';
 import { RecordList } from '@/components/info/RecordList';
 import { selectDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { useToday } from '@/shared/clock';
 import { HighlightedText } from '@/shared/components/HighlightedText';
-import { formatFullDate, formatMonthYear } from '@/shared/format';
+import { SwipeRow } from '@/shared/components/SwipeRow';
+import { formatMonthYear } from '@/shared/format';
 import { getMonth } from '@domain/dates/localDate';
 import { deleteRow } from '@domain/records/mutations';
 import type { DiaryEntry } from '@domain/records/types';
@@ -22,19 +23,18 @@ export function DiaryListScreen() {
 
   function renderEntry(entry: DiaryEntry, terms: readonly string[]) {
     const excerpt = getMatchExcerpt(getDetailText(entry), terms);
+    const deleteEntry = () =>
+      commit([deleteRow('diary_entries', entry.id)], { undoMessage: 'Entry deleted' });
     return (
-      <DeletableRow
-        id={entry.id}
-        name={`the entry for ${formatFullDate(entry.date)}`}
-        onDelete={() =>
-          commit([deleteRow('diary_entries', entry.id)], { undoMessage: 'Entry deleted' })
-        }
+      <SwipeRow
+        itemKey={entry.id}
+        rightActions={[{ label: 'Delete', icon: Trash, tone: 'danger', onPress: deleteEntry }]}
       >
         <DiaryRow
           entry={entry}
           title={excerpt === null ? undefined : <HighlightedText text={excerpt} terms={terms} />}
         />
-      </DeletableRow>
+      </SwipeRow>
     );
   }
 

@@ -28,10 +28,21 @@ export type Tone =
 
 function buildTheme(scheme: ColorScheme) {
   const isDark = scheme === 'dark';
+  const colors = isDark ? darkColors : lightColors;
+  const visionColors = isDark ? darkVisionColors : lightVisionColors;
+  const moodColors: Record<number, string> = {
+    1: visionColors.violet,
+    2: visionColors.sky,
+    3: colors.muted,
+    4: visionColors.teal,
+    5: visionColors.gold,
+  };
   return {
     scheme,
-    colors: isDark ? darkColors : lightColors,
-    visionColors: isDark ? darkVisionColors : lightVisionColors,
+    colors,
+    visionColors,
+    /** An entry without a mood has the diary's color. */
+    getMoodColor: (mood: number | null) => moodColors[mood ?? 0] ?? colors.diary,
     /** Values for the `boxShadow` style. */
     shadows: {
       floating: `0 6px 22px ${isDark ? applyOpacity('#000000', 0.55) : applyOpacity('#4A3510', 0.2)}`,

@@ -64,7 +64,9 @@ test('undoes the deletion of a diary entry with Ctrl+Z', async ({ page, account,
     diary_entries: [buildDiaryEntry(account.user.id, { date: TODAY, body: 'Frost on the path.' })],
   });
   await openApp('/diary');
-  await page.getByRole('button', { name: 'Delete the entry for 7 January 2027' }).click();
+  await page.getByRole('button', { name: /Frost on the path/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Delete entry' }).click();
   await expect(page.getByText('No entries yet')).toBeVisible();
   await page.keyboard.press('ControlOrMeta+z');
 

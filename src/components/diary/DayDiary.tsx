@@ -6,12 +6,15 @@ import { selectDiaryEntry } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
-import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { IconCircle } from '@/shared/components/IconCircle';
+import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
+import { sizes } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getWritingPrompt } from '@domain/diary/body';
 
 import { DiaryRow } from './DiaryRow';
+import { MoodPicker } from './MoodPicker';
 
 type DayDiaryProps = { date: LocalDate };
 
@@ -28,19 +31,20 @@ export function DayDiary({ date }: DayDiaryProps) {
         onPress: openEntry,
       }}
     >
-      {entry ? (
-        <Card variant="flush">
+      <Card variant="list">
+        {date <= today && <MoodPicker date={date} />}
+        {entry ? (
           <DiaryRow entry={entry} />
-        </Card>
-      ) : (
-        <EmptyPrompt
-          icon={Feather}
-          tone="diary"
-          title={getWritingPrompt(date, today)}
-          message="A line or a mood is enough."
-          onPress={openEntry}
-        />
-      )}
+        ) : (
+          <ListRow
+            title={getWritingPrompt(date, today)}
+            meta="A line or a mood is enough."
+            prefix={<IconCircle icon={Feather} tone="diary" size={sizes.chip} />}
+            hasChevron
+            onPress={openEntry}
+          />
+        )}
+      </Card>
     </Section>
   );
 }

@@ -1,6 +1,5 @@
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
-import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 
 /** Paths in a 32-unit square. `strokes` are outlined and `fills` are solid. */
@@ -33,11 +32,13 @@ const FACES: Record<number, Face> = {
 /** Lines of writing, for an entry that has no mood. */
 const NO_MOOD: Face = { strokes: 'M10.5 11.5h11M10.5 16h11M10.5 20.5h6.5' };
 
-type MoodIconProps = { mood: number | null; size?: number; tone?: Tone };
+type MoodIconProps = { mood: number | null; size?: number; isFilled?: boolean };
 
 /** Decorative: the text beside it names the mood. */
-export function MoodIcon({ mood, size = 28, tone = 'diary' }: MoodIconProps) {
-  const color = useTheme().colors[tone];
+export function MoodIcon({ mood, size = 28, isFilled = false }: MoodIconProps) {
+  const { colors, getMoodColor } = useTheme();
+  const color = getMoodColor(mood);
+  const faceColor = isFilled ? colors.onFill : color;
   const { strokes, fills } = FACES[mood ?? 0] ?? NO_MOOD;
   return (
     <Svg width={size} height={size} viewBox="0 0 32 32" aria-hidden>
@@ -47,10 +48,10 @@ export function MoodIcon({ mood, size = 28, tone = 'diary' }: MoodIconProps) {
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <Circle cx={16} cy={16} r={14.5} fill={color} fillOpacity={0.1} />
-        <Path d={strokes} fill="none" />
+        <Circle cx={16} cy={16} r={14.5} fill={color} fillOpacity={isFilled ? 1 : 0.1} />
+        <Path d={strokes} fill="none" stroke={faceColor} />
       </G>
-      {fills && <Path d={fills} fill={color} />}
+      {fills && <Path d={fills} fill={faceColor} />}
     </Svg>
   );
 }

@@ -23,7 +23,7 @@ const AXIS_MOODS = [5, 3, 1];
 type MoodLineProps = { range: DateRange };
 
 export function MoodLine({ range }: MoodLineProps) {
-  const { colors } = useTheme();
+  const { colors, getMoodColor } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const entries = useAppSelector((state) => selectRangeDiaryEntries(state, range), shallowEqual);
@@ -43,14 +43,18 @@ export function MoodLine({ range }: MoodLineProps) {
   const gridPath = AXIS_MOODS.map((mood) => `M0 ${getY({ mood })}H${width}`).join('');
   const areaPath = area(getX, HEIGHT, getY).curve(curveMonotoneX)(points) ?? '';
   const linePath = line(getX, getY).curve(curveMonotoneX)(points) ?? '';
-  // A very short stroke with round caps draws as a dot, so all dots share one path.
-  const dotsPath = points.map((point) => `M${getX(point)} ${getY(point)}h.01`).join('');
+  // A very short stroke with round caps draws as a dot, so the dots of one mood share one path.
+  const getDotsPath = (mood: number) =>
+    points
+      .filter((point) => Math.round(point.mood) === mood)
+      .map((point) => `M${getX(point)} ${getY(point)}h.01`)
+      .join('');
 
   return (
     <View accessible role="img" aria-label={description} style={styles.chart}>
       <View style={styles.axis}>
         {AXIS_MOODS.map((mood) => (
-          <MoodIcon key={mood} mood={mood} size={ICON_SIZE} tone="muted" />
+          <MoodIcon key={mood} mood={mood} size={ICON_SIZE} />
         ))}
       </View>
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -58,7 +62,15 @@ export function MoodLine({ range }: MoodLineProps) {
           <Path d={gridPath} stroke={colors.divider} />
           <Path d={areaPath} fill={colors.diary} fillOpacity={0.08} />
           <Path d={linePath} fill="none" stroke={colors.diary} strokeWidth={1.75} />
-          <Path d={dotsPath} stroke={colors.diary} strokeWidth={5.5} strokeLinecap="round" />
+          {MOODS.map((mood) => (
+            <Path
+              key={mood}
+              d={getDotsPath(mood)}
+              stroke={getMoodColor(mood)}
+              strokeWidth={7}
+              strokeLinecap="round"
+            />
+          ))}
         </Svg>
         <View style={styles.dates}>
           <Text variant="caption" tone="muted">

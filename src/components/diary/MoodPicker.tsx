@@ -7,6 +7,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getMoodLabel, MOODS } from '@domain/diary/moods';
@@ -20,13 +21,15 @@ type MoodPickerProps = { date: LocalDate };
 /** Pressing the chosen mood again clears it. */
 export function MoodPicker({ date }: MoodPickerProps) {
   const styles = useStyles();
+  const { getMoodColor } = useTheme();
   const selectedMood = useAppSelector((state) => selectDiaryEntry(state, date)?.mood);
   const { changeMood } = useDiaryActions(date);
   return (
     <View role="radiogroup" aria-label="Mood" style={styles.row}>
       {MOODS.map((mood) => {
         const isSelected = mood === selectedMood;
-        const tone = isSelected ? 'diary' : 'muted';
+        const color = getMoodColor(mood);
+        const boxShadow = `0 0 12px ${applyOpacity(color, 0.4)}`;
         return (
           <Touchable
             key={mood}
@@ -36,12 +39,13 @@ export function MoodPicker({ date }: MoodPickerProps) {
             style={styles.option}
             onPress={() => changeMood(isSelected ? null : mood)}
           >
-            <View style={isSelected && styles.selectedIcon}>
-              <MoodIcon mood={mood} size={ICON_SIZE} tone={tone} />
+            <View style={isSelected && [styles.selectedIcon, { boxShadow }]}>
+              <MoodIcon mood={mood} size={ICON_SIZE} isFilled={isSelected} />
             </View>
             <Text
               variant="caption"
-              tone={tone}
+              tone="muted"
+              color={isSelected ? color : undefined}
               style={styles.label}
               maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
             >
@@ -54,7 +58,7 @@ export function MoodPicker({ date }: MoodPickerProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+const useStyles = createStyles(({ radius, sizes, spacing }) => ({
   row: { width: '100%', maxWidth: sizes.dialogMaxWidth, alignSelf: 'center', flexDirection: 'row' },
   option: {
     flex: 1,
@@ -65,10 +69,5 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   },
   // The longest label may be wider than its column.
   label: { marginHorizontal: -spacing.sm },
-  selectedIcon: {
-    borderRadius: radius.pill,
-    backgroundColor: applyOpacity(colors.diary, 0.14),
-    boxShadow: `0 0 12px ${applyOpacity(colors.diary, 0.4)}`,
-    transform: [{ scale: 1.12 }],
-  },
+  selectedIcon: { borderRadius: radius.pill, transform: [{ scale: 1.12 }] },
 }));
