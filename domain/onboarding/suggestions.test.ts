@@ -1,4 +1,9 @@
-import { findDefaultGoal, listGoalSuggestions, VISION_SUGGESTIONS } from './suggestions';
+import {
+  findDefaultGoal,
+  isGoalOutdated,
+  listGoalSuggestions,
+  VISION_SUGGESTIONS,
+} from './suggestions';
 import { buildLog } from '../../test/support/routineLogs';
 import { listDates } from '../dates/localDate';
 import { isDueOn } from '../routines/dueRule';
@@ -16,5 +21,19 @@ describe('suggestions', () => {
 
   test('have no default goal for a vision that the user wrote', () => {
     expect(findDefaultGoal('My own vision')).toBeUndefined();
+  });
+});
+
+describe('isGoalOutdated', () => {
+  const [first, second] = VISION_SUGGESTIONS.map(({ title }) => title);
+  const suggestedGoal = findDefaultGoal(first).title;
+
+  test.each([
+    ['the vision is unchanged', suggestedGoal, first, first, false],
+    ['another suggested vision is picked', 'My own goal', first, second, true],
+    ['a typed vision replaces the one that suggested the goal', suggestedGoal, first, 'Sail', true],
+    ['a typed vision is reworded', 'My own goal', 'Sail the word', 'Sail the world', false],
+  ])('when %s', (_, goalTitle, previousTitle, title, expected) => {
+    expect(isGoalOutdated(goalTitle, previousTitle, title)).toBe(expected);
   });
 });

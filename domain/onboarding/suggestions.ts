@@ -162,6 +162,22 @@ export function findDefaultGoal(visionTitle: string): GoalSuggestion | undefined
   return findGoals(visionTitle)?.[0];
 }
 
+/**
+ * Whether the goal of a vision that was retitled belongs to the earlier title only. A reworded
+ * vision keeps a goal that the user wrote.
+ */
+export function isGoalOutdated(
+  goalTitle: string,
+  previousVisionTitle: string,
+  visionTitle: string,
+): boolean {
+  if (visionTitle === previousVisionTitle) return false;
+  const previousGoals = findGoals(previousVisionTitle) ?? [];
+  return (
+    findGoals(visionTitle) !== undefined || previousGoals.some(({ title }) => title === goalTitle)
+  );
+}
+
 /** Only a suggested goal has a default routine. */
 export function findDefaultRoutine(goalTitle: string): RoutineSuggestion | undefined {
   return findRoutines(goalTitle)?.[0];

@@ -9,7 +9,7 @@ import { CompletedGoalsButton } from '@/components/plan/CompletedGoalsButton';
 import { PlanList } from '@/components/plan/PlanList';
 import { VisionSheet } from '@/components/visions/VisionSheet';
 import { selectActiveGoals } from '@/db/selectors/goals';
-import { selectActiveVisions } from '@/db/selectors/visions';
+import { selectActiveVisions, selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -23,6 +23,8 @@ import { formatCount } from '@domain/text/text';
 export function PlanScreen() {
   const visions = useAppSelector(selectActiveVisions);
   const goals = useAppSelector(selectActiveGoals);
+  const hasAnyVision = useAppSelector((state) => selectVisions(state).length > 0);
+  const [addedVisionId, setAddedVisionId] = useState<Id>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [visionSheet, setVisionSheet] = useState<{ visionId?: Id } | null>(null);
   const [goalAction, setGoalAction] = useState<GoalAction | null>(null);
@@ -52,6 +54,7 @@ export function PlanScreen() {
       <PlanList
         visions={visions}
         goals={goals}
+        revealedVisionId={addedVisionId}
         onEditVision={(vision) => setVisionSheet({ visionId: vision.id })}
         onGoalAction={setGoalAction}
         empty={
@@ -59,7 +62,10 @@ export function PlanScreen() {
             picture={<EmptyArt kind="visions" size={148} />}
             title="Where would you like to go?"
             message="Write down a vision, then set the goals that lead there. The path lights up as you go."
-            action={{ label: 'Write your first vision', onPress: addVision }}
+            action={{
+              label: hasAnyVision ? 'Write your next vision' : 'Write your first vision',
+              onPress: addVision,
+            }}
           />
         }
       />
@@ -83,7 +89,13 @@ export function PlanScreen() {
           onClose={() => setIsMenuOpen(false)}
         />
       )}
-      {visionSheet && <VisionSheet {...visionSheet} onClose={() => setVisionSheet(null)} />}
+      {visionSheet && (
+        <VisionSheet
+          {...visionSheet}
+          onSaved={visionSheet.visionId ? undefined : ({ id }) => setAddedVisionId(id)}
+          onClose={() => setVisionSheet(null)}
+        />
+      )}
       {goalAction && <GoalActionSheet {...goalAction} onClose={() => setGoalAction(null)} />}
     </Screen>
   );

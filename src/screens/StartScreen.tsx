@@ -4,17 +4,25 @@ import { useState } from 'react';
 import { GoalStep } from '@/components/onboarding/GoalStep';
 import { RoutineStep } from '@/components/onboarding/RoutineStep';
 import { VisionStep } from '@/components/onboarding/VisionStep';
+import { useCommit } from '@/hooks/useCommit';
+import { isGoalOutdated } from '@domain/onboarding/suggestions';
+import { deleteRow } from '@domain/records/mutations';
 import type { Goal, Vision } from '@domain/records/types';
 
 type Step = 'vision' | 'goal' | 'routine';
 
 /** The guided first run. Each step saves its own row, so skipping keeps the earlier steps. */
 export function StartScreen() {
+  const commit = useCommit();
   const [step, setStep] = useState<Step>('vision');
   const [vision, setVision] = useState<Vision>();
   const [goal, setGoal] = useState<Goal>();
 
   function handleVisionSaved(savedVision: Vision) {
+    if (vision && goal && isGoalOutdated(goal.title, vision.title, savedVision.title)) {
+      commit([deleteRow('goals', goal.id)]);
+      setGoal(undefined);
+    }
     setVision(savedVision);
     setStep('goal');
   }

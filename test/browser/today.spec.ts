@@ -1,9 +1,9 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
-import { getCheckbox } from './support/locators';
+import { getButton, getCheckbox } from './support/locators';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
-import { buildReview, buildVision } from '../support/rows';
+import { buildGoal, buildReview, buildVision } from '../support/rows';
 
 test.describe('first run', () => {
   test('reaches the first check-off in six taps', async ({ page, account, openApp }) => {
@@ -41,6 +41,32 @@ test.describe('first run', () => {
       .poll(() => account.client.readRows('visions'))
       .toMatchObject([{ title: 'Sail the world' }]);
     expect(await account.client.readRows('goals')).toEqual([]);
+  });
+
+  test('drops the goal of a vision that was replaced', async ({ page, account, openApp }) => {
+    await openApp('/start');
+    await getButton(page, 'Feel fit and strong').click();
+    await getButton(page, 'Continue').click();
+    await page.getByRole('textbox', { name: 'Goal title' }).waitFor();
+    await getButton(page, 'Continue').click();
+    await page.getByRole('textbox', { name: 'Routine title' }).waitFor();
+    await getButton(page, 'Back').click();
+    await page.getByRole('textbox', { name: 'Goal title' }).waitFor();
+    await getButton(page, 'Back').click();
+    await page.getByRole('textbox', { name: 'Vision title' }).fill('Sail the world');
+    await getButton(page, 'Continue').click();
+
+    await expect(page.getByRole('textbox', { name: 'Goal title' })).toHaveValue('');
+    await expect
+      .poll(() => account.client.readRows('visions'))
+      .toMatchObject([{ title: 'Sail the world' }]);
+    expect(await account.client.readRows('goals')).toEqual([]);
+  });
+
+  test('is not called the first when a vision is archived', async ({ page, account, openApp }) => {
+    await account.client.pushRows({ visions: [buildVision({ archived: true })] });
+    await openApp();
+    await expect(page.getByRole('button', { name: 'Add your next vision' })).toBeVisible();
   });
 
   test('leads from the routine prompt to a vision', async ({ page, openApp }) => {
@@ -121,6 +147,29 @@ test.describe('visions', () => {
     await expect(card).toContainText(/Tap to review.*1 of the last 30 days/);
   });
 
+  test('a card shows the description and the nearest goal', async ({ page, account, openApp }) => {
+    const vision = buildVision({ description: 'Finish strong.' });
+    const goals = [
+      buildGoal({ vision_id: vision.id }),
+      buildGoal({ vision_id: vision.id, title: 'Run 10 km', deadline: '2027-03-01' }),
+    ];
+    await account.client.pushRows({ visions: [vision], goals });
+    await openApp();
+    await expect(page.getByRole('button', { name: vision.title })).toContainText(
+      /Finish strong.*Run 10 km/,
+    );
+  });
+
+  test('a long Plan scrolls to a new vision', async ({ page, account, openApp }) => {
+    await account.client.pushRows({ visions: Array.from({ length: 12 }, () => buildVision()) });
+    await openApp('/plan');
+    await getButton(page, 'Add a vision or goal').click();
+    await page.getByRole('button', { name: 'New vision' }).click();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Sail the world');
+    await getButton(page, 'Save vision').click();
+    await expect(getButton(page, 'Add a goal to Sail the world')).toBeInViewport();
+  });
+
   test('ten visions leave the first routines in view', async ({ page, account, openApp }) => {
     await seedRoutines(account, [{}, { title: 'Stretch' }]);
     await account.client.pushRows({ visions: Array.from({ length: 9 }, () => buildVision()) });
@@ -128,6 +177,14 @@ test.describe('visions', () => {
     await expect(page.getByText('0 of 10 reviewed')).toBeVisible();
     await expect(getCheckbox(page, 'Stretch')).toBeInViewport({ ratio: 1 });
   });
+});
+
+test('a mood is saved in one tap', async ({ page, account, openApp }) => {
+  await openApp();
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await expect
+    .poll(() => account.client.readRows('diary_entries'))
+    .toMatchObject([{ date: TODAY, mood: 4 }]);
 });
 
 test.describe('other days', () => {
@@ -181,5 +238,14 @@ test.describe('at midnight', () => {
     await expect(page.getByRole('radio', { name: 'Friday 8 January, today' })).toBeChecked();
     await getCheckbox(page, 'Easy run').click();
     await expect.poll(() => readCheckDates(account)).toEqual(['2027-01-08']);
+  });
+
+  test('a viewed tomorrow follows the clock once it is today', async ({ page, openApp }) => {
+    await openApp();
+    await page.getByRole('radio', { name: 'Friday 8 January' }).click();
+    await page.clock.fastForward('07:00');
+    await expect(page.getByRole('radio', { name: 'Friday 8 January, today' })).toBeChecked();
+    await page.clock.fastForward('24:00:00');
+    await expect(page.getByRole('radio', { name: 'Saturday 9 January, today' })).toBeChecked();
   });
 });

@@ -1,14 +1,15 @@
 import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/shared/clock';
-import { CardList, type CardListSection } from '@/shared/components/CardList';
+import { CardList, type CardListRef, type CardListSection } from '@/shared/components/CardList';
 import { TextButton } from '@/shared/components/TextButton';
 import { spacing } from '@/theme/tokens';
 import { groupBy } from '@domain/collections';
 import { isGoalOverdue } from '@domain/goals/deadline';
+import type { Id } from '@domain/records/ids';
 import type { Goal, Vision } from '@domain/records/types';
 
 import { OverdueChoices } from './OverdueChoices';
@@ -36,14 +37,30 @@ function buildSections(
 type PlanListProps = {
   visions: readonly Vision[];
   goals: readonly Goal[];
+  /** The list scrolls to this vision when the id changes. */
+  revealedVisionId: Id | undefined;
   empty: ReactElement;
   onEditVision: (vision: Vision) => void;
   onGoalAction: (action: GoalAction) => void;
 };
 
 /** One card for each vision. Goals are virtualized individually, so a vision can have any number. */
-export function PlanList({ visions, goals, empty, onEditVision, onGoalAction }: PlanListProps) {
+export function PlanList({
+  visions,
+  goals,
+  revealedVisionId,
+  empty,
+  onEditVision,
+  onGoalAction,
+}: PlanListProps) {
   const today = useToday();
+  const listRef = useRef<CardListRef<PlanItem>>(null);
+
+  useEffect(() => {
+    const list = listRef.current;
+    const index = list?.props.data?.findIndex(({ section }) => section.key === revealedVisionId);
+    if (index !== undefined && index >= 0) void list?.scrollToIndex({ index });
+  }, [revealedVisionId]);
 
   function renderItem(item: PlanItem) {
     switch (item.type) {
@@ -75,6 +92,7 @@ export function PlanList({ visions, goals, empty, onEditVision, onGoalAction }: 
 
   return (
     <CardList
+      ref={listRef}
       sections={buildSections(visions, goals)}
       getKey={(item) => (item.type === 'goal' ? item.goal.id : item.type)}
       getItemType={(item) => item.type}

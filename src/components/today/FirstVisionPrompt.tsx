@@ -2,6 +2,8 @@ import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { selectVisions } from '@/db/selectors/visions';
+import { useAppSelector } from '@/hooks/store';
 import { Scene } from '@/shared/art/Scene';
 import { GoldFill } from '@/shared/components/GoldFill';
 import { Icon } from '@/shared/components/Icon';
@@ -11,18 +13,19 @@ import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
-/** Opens the guided first run. */
+/** Opens the guided first run, for an account without an active vision. */
 export function FirstVisionPrompt() {
   const styles = useStyles();
+  const hasArchivedVision = useAppSelector((state) => selectVisions(state).length > 0);
   return (
     <Touchable onPress={() => router.push('/start')} style={styles.card}>
       <Scene seed="first-vision" kind="summit" color="gold" style={styles.scene}>
         <DarkThemeScope>
           <Text variant="heading" style={styles.text}>
-            Add your first vision
+            {hasArchivedVision ? 'Add your next vision' : 'Add your first vision'}
           </Text>
           <Text variant="detail" tone="secondary" style={styles.text}>
-            From a dream to today’s step.
+            {hasArchivedVision ? 'Archived visions wait in Info.' : 'From a dream to today’s step.'}
           </Text>
           <View style={styles.action}>
             <GoldFill />

@@ -1,7 +1,9 @@
 import Check from '@lucide/icons/icons/check';
+import Flag from '@lucide/icons/icons/flag';
 import { View } from 'react-native';
 
 import { VisionCover } from '@/components/visions/VisionCover';
+import { selectVisionGoals } from '@/db/selectors/goals';
 import { selectIsReviewed, selectRecentReviewCount } from '@/db/selectors/visionReviews';
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
@@ -12,6 +14,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { darkVisionColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { getEarliestDate, type LocalDate } from '@domain/dates/localDate';
+import { getExcerpt } from '@domain/diary/body';
 import type { Vision } from '@domain/records/types';
 import { addReview, removeReview, REVIEW_WINDOW_DAYS } from '@domain/visions/reviews';
 import { getVisionColor } from '@domain/visions/visionColor';
@@ -27,6 +30,10 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
   const reviewCount = useAppSelector((state) =>
     selectRecentReviewCount(state, vision.id, getEarliestDate(date, today)),
   );
+  const nearestGoal = useAppSelector((state) =>
+    selectVisionGoals(state, vision.id).find(({ status }) => status === 'active'),
+  );
+  const description = getExcerpt(vision.description ?? '');
   const canReview = date <= today;
   const color = darkVisionColors[getVisionColor(vision)];
 
@@ -35,6 +42,12 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
 
   const cover = (
     <VisionCover vision={vision} style={styles.cover}>
+      {description !== '' && (
+        <Text variant="quote" numberOfLines={2} style={styles.description}>
+          {description}
+        </Text>
+      )}
+      {nearestGoal && <MetaItem icon={Flag} label={nearestGoal.title} tone="text" />}
       {isReviewed && (
         <MetaItem
           icon={Check}
@@ -57,7 +70,7 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
   card: {
     overflow: 'hidden',
     borderRadius: radius.card,
@@ -65,5 +78,6 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderColor: colors.cardBorder,
     outlineOffset: -1,
   },
-  cover: { flexGrow: 1 },
+  cover: { flexGrow: 1, paddingVertical: spacing.ms },
+  description: { marginBottom: spacing.xs, fontSize: 14, lineHeight: 19 },
 }));
