@@ -18,7 +18,7 @@ describe('groupAgendaDays', () => {
     };
     expect(summarizeDays(groupAgendaDays(sources, RANGE))).toEqual([
       ['2027-01-08', 'todo'],
-      ['2027-01-20', 'event', 'deadline'],
+      ['2027-01-20', 'deadline', 'event'],
     ]);
   });
 
@@ -27,6 +27,13 @@ describe('groupAgendaDays', () => {
     expect(summarizeDays(groupAgendaDays({ ...NO_SOURCES, occurrences }, RANGE))).toEqual([
       [TODAY, 'event'],
     ]);
+  });
+
+  test('lists a later round at its time among the events of its day', () => {
+    const date = '2027-01-20';
+    const todo = buildTodo({ due_date: '2027-01-13', due_time: '08:30', rrule: 'FREQ=WEEKLY' });
+    const sources = { occurrences: [buildOccurrence({ date })], laterRounds: [{ todo, date }] };
+    expect(summarizeDays(groupAgendaDays(sources, RANGE))).toEqual([[date, 'laterRound', 'event']]);
   });
 
   test('omits to-dos that are undated or due outside the range', () => {

@@ -1,5 +1,7 @@
 import { assignLanes, layOutTitles } from './cellTitles';
+import { getItemTitle } from './items';
 import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
+import { buildTodo } from '../../test/support/rows';
 
 const WEEK = { start: '2027-02-01', end: '2027-02-07' };
 const course = buildSpan('Course', '2027-01-30', '2027-02-02');
@@ -7,11 +9,13 @@ const visit = buildSpan('Visit', '2027-02-02', '2027-02-04');
 const trip = buildSpan('Trip', '2027-02-04', '2027-02-10');
 const lanes = assignLanes([course, visit, trip]);
 
-function layOutDay(date, occurrences, maxLineCount = 4) {
-  return layOutTitles(buildDayContents(date, { occurrences }), WEEK, lanes, maxLineCount);
+function layOutDay(date, contents, maxLineCount = 4) {
+  return layOutTitles(buildDayContents(date, contents), WEEK, lanes, maxLineCount);
 }
 
-const buildMeetings = (length) => Array.from({ length }, () => buildOccurrence({}));
+const listTitles = ({ lines }) => lines.map((line) => line && getItemTitle(line.item));
+
+const buildMeetings = (length) => Array.from({ length }, () => buildOccurrence({ title: 'Call' }));
 
 describe('assignLanes', () => {
   test('separates overlapping spans and reuses a free lane', () => {
@@ -21,29 +25,45 @@ describe('assignLanes', () => {
 
 describe('layOutTitles', () => {
   test('restarts a bar on the first day of the week', () => {
-    expect(layOutDay('2027-02-01', [course]).titles).toMatchObject([
-      { text: 'Course', columnCount: 2 },
-    ]);
+    expect(layOutDay('2027-02-01', { occurrences: [course] }).lines[0].columnCount).toBe(2);
   });
 
   test('ends a bar on the last day of the week', () => {
-    expect(layOutDay('2027-02-04', [visit, trip]).titles[0]).toMatchObject({
-      text: 'Trip',
-      columnCount: 4,
-    });
+    expect(layOutDay('2027-02-04', { occurrences: [visit, trip] }).lines[0].columnCount).toBe(4);
   });
 
-  test('leaves room for a bar that an earlier cell draws', () => {
-    const { titles } = layOutDay('2027-02-03', [visit, ...buildMeetings(1)]);
-    expect(titles.map(({ kind }) => kind)).toEqual(['spacer', 'spacer', 'event']);
+  test('keeps the lane of a bar that an earlier cell draws', () => {
+    const { lines } = layOutDay('2027-02-03', { occurrences: [visit] });
+    expect(lines).toMatchObject([null, { columnCount: 0 }]);
   });
 
-  test('wraps titles while lines are unused', () => {
-    const { titles } = layOutDay('2027-02-03', buildMeetings(3));
-    expect(titles.map(({ lineCount }) => lineCount)).toEqual([2, 1, 1]);
+  test('fills a free lane before it hides a title', () => {
+    const layout = layOutDay('2027-02-03', { occurrences: [visit, ...buildMeetings(3)] });
+    expect(listTitles(layout)).toEqual(['Call', 'Visit', 'Call', 'Call']);
+    expect(layout.hiddenCount).toBe(0);
   });
 
-  test('counts the titles that do not fit', () => {
-    expect(layOutDay('2027-02-02', [course, visit, ...buildMeetings(2)], 2).hiddenCount).toBe(3);
+  test('leaves only the last line for the count of hidden titles', () => {
+    const layout = layOutDay('2027-02-03', { occurrences: [visit, ...buildMeetings(4)] });
+    expect(listTitles(layout)).toEqual(['Call', 'Visit', 'Call']);
+    expect(layout.hiddenCount).toBe(2);
+  });
+
+  test('writes a span in its own cell if its lane does not fit', () => {
+    const { lines } = layOutDay('2027-02-03', { occurrences: [visit] }, 2);
+    expect(lines).toMatchObject([{ columnCount: 1 }]);
+  });
+
+  test('puts a one-off event before an earlier repeating one', () => {
+    const occurrences = [
+      buildOccurrence({ title: 'Stand-up', start_time: '09:00', rrule: 'FREQ=DAILY' }),
+      buildOccurrence({ title: 'Dentist', start_time: '10:00' }),
+    ];
+    expect(listTitles(layOutDay('2027-02-03', { occurrences }))).toEqual(['Dentist', 'Stand-up']);
+  });
+
+  test('omits completed to-dos', () => {
+    const todos = [buildTodo({ done: true }), buildTodo({ title: 'Pack' })];
+    expect(listTitles(layOutDay('2027-02-03', { todos }))).toEqual(['Pack']);
   });
 });

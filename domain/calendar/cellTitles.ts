@@ -1,38 +1,32 @@
 import type { DayContents } from './dayContents';
+import { isEventItem, isItemDone, listItems, type CalendarItem, type ItemOfKind } from './items';
+import { sortByTime } from './timeline';
 import {
   countDaysBetween,
   getEarliestDate,
   getLatestDate,
   type DateRange,
+  type LocalDate,
 } from '../dates/localDate';
 import type { Occurrence } from '../events/occurrences';
 
-/** A title in a cell of the full-height month. A `spacer` reserves a line for a bar or a gap. */
-type CellTitle = {
-  kind: 'event' | 'todo' | 'deadline' | 'spacer';
-  text: string;
-  /** The number of columns that the title covers, starting at its cell. */
-  columnCount: number;
-  lineCount: number;
-  isDone: boolean;
-};
+/**
+ * A line in a cell of the full-height month. It covers `columnCount` columns from its cell on. Zero
+ * means that an earlier cell draws the bar of `item` over this one.
+ */
+export type CellTitle = { item: CalendarItem; columnCount: number };
 
-type CellTitles = { titles: CellTitle[]; hiddenCount: number };
+/** A null line is empty, which happens only above a bar and only if nothing is hidden. */
+type CellLayout = { lines: (CellTitle | null)[]; hiddenCount: number };
 
-function createTitle(kind: CellTitle['kind'], text: string, fields?: Partial<CellTitle>) {
-  return { kind, text, columnCount: 1, lineCount: 1, isDone: false, ...fields };
-}
-
-function isSpan({ date, lastDate }: Occurrence): boolean {
-  return lastDate > date;
-}
+export type OccurrenceDates = Pick<Occurrence, 'key' | 'date' | 'lastDate'>;
 
 /** The line of each multi-day event among a week's sorted `occurrences`, by occurrence key. */
-export function assignLanes(occurrences: readonly Occurrence[]): Map<string, number> {
+export function assignLanes(occurrences: readonly OccurrenceDates[]): Map<string, number> {
   const lanes = new Map<string, number>();
   const laneEnds: string[] = [];
-  for (const { key, date, lastDate } of occurrences.filter(isSpan)) {
-    if (lanes.has(key)) continue;
+  for (const { key, date, lastDate } of occurrences) {
+    if (lastDate === date || lanes.has(key)) continue;
     const freeLane = laneEnds.findIndex((laneEnd) => laneEnd < date);
     const lane = freeLane < 0 ? laneEnds.length : freeLane;
     laneEnds[lane] = lastDate;
@@ -42,47 +36,47 @@ export function assignLanes(occurrences: readonly Occurrence[]): Map<string, num
 }
 
 /** A bar is drawn once a week, by the first cell that it covers. */
-function createLaneTitle(span: Occurrence | undefined, day: DayContents, week: DateRange) {
-  if (!span || getLatestDate(span.date, week.start) !== day.date) return createTitle('spacer', '');
-  const columnCount = countDaysBetween(day.date, getEarliestDate(span.lastDate, week.end)) + 1;
-  return createTitle('event', span.event.title, { columnCount });
+function createBar(item: ItemOfKind<'event' | 'deviceEvent'>, date: LocalDate, week: DateRange) {
+  const isFirstCell = getLatestDate(item.occurrence.date, week.start) === date;
+  const lastDate = getEarliestDate(item.occurrence.lastDate, week.end);
+  return { item, columnCount: isFirstCell ? countDaysBetween(date, lastDate) + 1 : 0 };
 }
 
-/**
- * Fills `maxLineCount` lines. Titles wrap onto a second line while lines are unused. If
- * any title is hidden, the last line is left free for their count.
- */
+/** Goals and one-off events, then one-off to-dos, then repeats, which a full cell hides first. */
+function getTitleRank(item: CalendarItem): number {
+  if ('todo' in item) return item.todo.rrule === null ? 1 : 3;
+  if (item.kind !== 'event') return 0;
+  const { rrule, series_id } = item.occurrence.event;
+  return rrule === null && series_id === null ? 0 : 2;
+}
+
+function listTitleItems(day: DayContents): CalendarItem[] {
+  const items = listItems({ ...day, sessions: [], diaryEntry: null });
+  return sortByTime(items, day.date)
+    .filter((item) => !isItemDone(item))
+    .sort((left, right) => getTitleRank(left) - getTitleRank(right));
+}
+
+/** Fills up to `maxLineCount` lines. If any title is hidden, the last line is left for their count. */
 export function layOutTitles(
   day: DayContents,
   week: DateRange,
   lanes: ReadonlyMap<string, number>,
   maxLineCount: number,
-): CellTitles {
-  const getLane = ({ key }: Occurrence) => lanes.get(key) ?? 0;
-  const spans = day.occurrences.filter(isSpan);
-  const visibleSpans = spans.filter((span) => getLane(span) < maxLineCount - 1);
-  const laneCount = Math.max(-1, ...visibleSpans.map(getLane)) + 1;
-  const laneTitles = Array.from({ length: laneCount }, (_, lane) => {
-    const span = visibleSpans.find((candidate) => getLane(candidate) === lane);
-    return createLaneTitle(span, day, week);
-  });
+): CellLayout {
+  const bars = new Map<number, CellTitle>();
+  const queue: CellTitle[] = [];
+  for (const item of listTitleItems(day)) {
+    // No bar uses the last line, which any of its cells may need for the count.
+    const lane = lanes.get(item.key) ?? Infinity;
+    if (isEventItem(item) && lane < maxLineCount - 1)
+      bars.set(lane, createBar(item, day.date, week));
+    else queue.push({ item, columnCount: 1 });
+  }
 
-  const singleDayEvents = day.occurrences.filter((occurrence) => !isSpan(occurrence));
-  const dayTitles = [
-    ...singleDayEvents.map(({ event }) => createTitle('event', event.title)),
-    ...day.deadlines.map((goal) => createTitle('deadline', goal.title)),
-    ...day.todos.map((todo) => createTitle('todo', todo.title, { isDone: todo.done })),
-  ];
-  const overflows =
-    visibleSpans.length < spans.length || laneCount + dayTitles.length > maxLineCount;
-  const freeLineCount = maxLineCount - laneCount - (overflows ? 1 : 0);
-  const unusedLineCount = freeLineCount - dayTitles.length;
-  const visibleTitles = dayTitles
-    .slice(0, freeLineCount)
-    .map((title, index) => (index < unusedLineCount ? { ...title, lineCount: 2 } : title));
-
-  return {
-    titles: [...laneTitles, ...visibleTitles],
-    hiddenCount: spans.length - visibleSpans.length + dayTitles.length - visibleTitles.length,
-  };
+  const titleCount = bars.size + queue.length;
+  const usedLineCount = Math.max(titleCount, ...Array.from(bars.keys(), (lane) => lane + 1));
+  const length = titleCount > maxLineCount ? maxLineCount - 1 : usedLineCount;
+  const lines = Array.from({ length }, (_, lane) => bars.get(lane) ?? queue.shift() ?? null);
+  return { lines, hiddenCount: queue.length };
 }

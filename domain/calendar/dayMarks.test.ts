@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { CALENDAR_LAYERS, removeLayers } from './dayContents';
 import { getDayMarks } from './dayMarks';
-import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
+import {
+  buildDayContents,
+  buildDeviceOccurrence,
+  buildOccurrence,
+  buildSpan,
+} from '../../test/support/dayContents';
 import { buildDiaryEntry, buildGoal, buildTodo } from '../../test/support/rows';
 
 const date = '2027-01-07';
 const fullDay = buildDayContents(date, {
   occurrences: [buildOccurrence({ date }), buildOccurrence({ date })],
   todos: [buildTodo({ due_date: date })],
+  laterRounds: [{ todo: buildTodo(), date }],
   deadlines: [buildGoal({ deadline: date })],
   diaryEntry: buildDiaryEntry(randomUUID(), { date, mood: 4 }),
   completion: { doneCount: 1, totalCount: 4 },
@@ -25,7 +31,7 @@ describe('getDayMarks', () => {
 
   test('describes every mark', () => {
     expect(getDayMarks(fullDay).descriptions.join(', ')).toBe(
-      '2 events, 1 to-do, diary entry, 1 of 4 routines done, 1 goal deadline',
+      '2 events, 1 to-do, 1 repeating to-do, diary entry, 1 of 4 routines done, 1 goal deadline',
     );
   });
 
@@ -33,6 +39,34 @@ describe('getDayMarks', () => {
     expect(getDayMarks(removeLayers(fullDay, CALENDAR_LAYERS))).toEqual(
       getDayMarks(buildDayContents(date)),
     );
+  });
+
+  test.each([
+    ['08:45', 0],
+    ['11:00', 2 / 7],
+    ['16:00', 1],
+    ['22:00', 1],
+  ])('an event from 08:00 to %s gives a busyness of %d', (end_time, expected) => {
+    const occurrences = [buildOccurrence({ start_time: '08:00', end_time })];
+    expect(getDayMarks(buildDayContents(date, { occurrences })).busyness).toBe(expected);
+  });
+
+  test('gives an event of a device calendar the event dot', () => {
+    const deviceOccurrences = [buildDeviceOccurrence({})];
+    expect(getDayMarks(buildDayContents(date, { deviceOccurrences })).dots).toEqual(['event']);
+  });
+
+  test('gives a later round its own dot on a day without to-dos', () => {
+    expect(getDayMarks({ ...fullDay, todos: [] }).dots).toEqual(['event', 'laterRound', 'diary']);
+  });
+
+  test('names an achieved goal, and adds no dot for it', () => {
+    const achievements = [buildGoal({ title: 'Swim a mile' })];
+    expect(getDayMarks(buildDayContents(date, { achievements }))).toMatchObject({
+      dots: [],
+      hasAchievement: true,
+      descriptions: ['achieved Swim a mile'],
+    });
   });
 
   test.each([

@@ -2,7 +2,6 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
-  countMonthsBetween,
   DAYS_PER_WEEK,
   getMonth,
   getMonthRange,
@@ -16,7 +15,8 @@ import {
 } from '../dates/localDate';
 
 /** `full` is the full-height month with titles. */
-export type CalendarView = 'week' | 'month' | 'full';
+export const CALENDAR_VIEWS = ['week', 'month', 'full'] as const;
+export type CalendarView = (typeof CALENDAR_VIEWS)[number];
 
 /** A page also shows days of the adjacent months, and those must be valid dates too. */
 const BROWSABLE_RANGE: DateRange = { start: '1001-01-01', end: '9998-12-31' };
@@ -30,7 +30,7 @@ export function getOpeningDate(month: Month, today: LocalDate): LocalDate {
   return month === getMonth(today) ? today : `${month}-01`;
 }
 
-function addPages(date: LocalDate, view: CalendarView, pageCount: number): LocalDate {
+export function addPages(date: LocalDate, view: CalendarView, pageCount: number): LocalDate {
   return view === 'week' ? addDays(date, pageCount * DAYS_PER_WEEK) : addMonths(date, pageCount);
 }
 
@@ -49,18 +49,6 @@ export function turnPage(
 /** The first date of the week or month that contains `date`. It identifies the page. */
 export function getPageStart(date: LocalDate, view: CalendarView, weekStart: WeekStart): LocalDate {
   return view === 'week' ? getWeekRange(date, weekStart).start : getMonthRange(date).start;
-}
-
-/** `from` and `to` are page starts. Negative when `to` precedes `from`. */
-export function countPagesBetween(from: LocalDate, to: LocalDate, view: CalendarView): number {
-  return view === 'week'
-    ? countDaysBetween(from, to) / DAYS_PER_WEEK
-    : countMonthsBetween(from, to);
-}
-
-/** The starts of the previous page, of the page at `pageStart`, and of the next page. */
-export function listSurroundingPages(pageStart: LocalDate, view: CalendarView): LocalDate[] {
-  return [-1, 0, 1].map((step) => addPages(pageStart, view, step));
 }
 
 export function countWeekRows(month: Month, weekStart: WeekStart): number {

@@ -1,9 +1,10 @@
 import { getItemTitle, isItemDone, type CalendarItem, type ItemOfKind } from './items';
-import { listOpenQuotas, type WeekContext } from './sessions';
+import { canPlanOn, listOpenQuotas, type WeekContext } from './sessions';
 import type { Interval } from './timeline';
 import { sumBy } from '../collections';
 import type { LocalDate } from '../dates/localDate';
 import { fromMinuteOfDay } from '../dates/localTime';
+import type { Id } from '../records/ids';
 import { updateRow, type Mutation } from '../records/mutations';
 import type { Routine, Todo } from '../records/types';
 import type { RoutineLog } from '../routines/routineLog';
@@ -17,7 +18,10 @@ type QuotaItem = { kind: 'quota'; key: string; routine: Routine; count: number }
 export type TrayItem = QuotaItem | ItemOfKind<'todo'>;
 
 /** What can be dropped on a day. */
-export type MovableItem = QuotaItem | ItemOfKind<'event' | 'todo' | 'session'>;
+type MovableItem = QuotaItem | ItemOfKind<'event' | 'todo' | 'session'>;
+
+/** An item that is dragged or selected. `sourceDate` is null for an item of the tray. */
+export type PendingMove = { item: MovableItem; sourceDate: LocalDate | null };
 
 export function isMovable(item: CalendarItem | TrayItem): item is MovableItem {
   if (item.kind === 'quota' || item.kind === 'event') return true;
@@ -26,6 +30,20 @@ export function isMovable(item: CalendarItem | TrayItem): item is MovableItem {
 
 export function getMovableTitle(item: MovableItem): string {
   return item.kind === 'quota' ? item.routine.title : getItemTitle(item);
+}
+
+/** Only an event can move into the past. */
+export function canMoveTo(
+  { item, sourceDate }: PendingMove,
+  date: LocalDate,
+  today: LocalDate,
+  findLog: (routineId: Id) => RoutineLog | undefined,
+): boolean {
+  if (date === sourceDate) return false;
+  if (item.kind === 'event') return true;
+  if (item.kind === 'todo') return date >= today;
+  const log = findLog(item.routine.id);
+  return log !== undefined && canPlanOn(log, date, today);
 }
 
 function isUnplaced(todo: Todo, today: LocalDate): boolean {

@@ -10,20 +10,25 @@ import type { RoutineLog } from '../routines/routineLog';
 const ASSUMED_SESSION_MINUTES = 60;
 const ASSUMED_TODO_MINUTES = 15;
 
+/** For each day of an event that spans days, such as a trip. A single all-day event takes none. */
+const ASSUMED_SPAN_MINUTES = 240;
+
 /** Two sessions of a routine that are `dayCount` days apart cost as much as `minutes` of load. */
 const PROXIMITY_COSTS = [
-  { dayCount: 1, minutes: 240 },
+  { dayCount: 1, minutes: 360 },
   { dayCount: 2, minutes: 20 },
 ];
 
 /** The minutes that the events, open to-dos and open sessions among `items` take on `date`. */
 export function estimateLoad(items: readonly CalendarItem[], date: LocalDate): number {
-  const taskMinutes = sumBy(items, (item) => {
+  const assumedMinutes = sumBy(items, (item) => {
     if (isItemDone(item)) return 0;
     if ('todo' in item) return item.todo.duration_min ?? ASSUMED_TODO_MINUTES;
-    return item.kind === 'session' ? ASSUMED_SESSION_MINUTES : 0;
+    if (item.kind === 'session') return ASSUMED_SESSION_MINUTES;
+    const isSpan = isEventItem(item) && item.occurrence.lastDate > item.occurrence.date;
+    return isSpan ? ASSUMED_SPAN_MINUTES : 0;
   });
-  return countBookedMinutes(items.filter(isEventItem), date) + taskMinutes;
+  return countBookedMinutes(items.filter(isEventItem), date) + assumedMinutes;
 }
 
 /** In lexicographic order. */

@@ -1,12 +1,14 @@
-import { use } from 'react';
+import { use, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CalendarControls } from '@/components/calendar/CalendarControls';
-import { CalendarGrid } from '@/components/calendar/CalendarGrid';
+import { CalendarGrid, type CalendarGridProps } from '@/components/calendar/CalendarGrid';
 import { DayPanel } from '@/components/calendar/DayPanel';
+import { DragProvider } from '@/components/calendar/drag/DragProvider';
 import { LayerLegend } from '@/components/calendar/LayerLegend';
 import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigation';
+import { WeekPlanner } from '@/components/calendar/week/WeekPlanner';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Screen } from '@/shared/components/Screen';
 import { WeekStartContext } from '@/shared/WeekStartContext';
@@ -16,32 +18,16 @@ import { getMonth } from '@domain/dates/localDate';
 const TWO_COLUMN_MIN_WIDTH = 720;
 
 export function CalendarScreen() {
-  const { selectedDate, view, scrollRef, pickDate, jumpToDate, turnPages, changeView } =
+  const { selectedDate, view, scrollRef, pickDate, jumpToDate, openDay, turnPages, changeView } =
     useCalendarNavigation();
-  const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
-  const weekStart = use(WeekStartContext);
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view !== 'full';
-  const isGridPinned = view === 'week' && !hasTwoColumns;
-
-  const grid = (
-    <CalendarGrid
-      key={`${view}/${weekStart}`}
-      view={view}
-      selectedDate={selectedDate}
-      hiddenLayers={hiddenLayers}
-      onSelect={pickDate}
-      onTurn={turnPages}
-    />
-  );
-  const summary = <MonthSummary month={getMonth(selectedDate)} />;
+  const contentRef = useRef<View>(null);
 
   return (
-    <Screen
-      title="Calendar"
-      scrollRef={scrollRef}
-      contentStyle={hasTwoColumns && styles.columns}
-      header={
-        <>
+    <DragProvider scrollRef={scrollRef} contentRef={contentRef}>
+      <Screen
+        title="Calendar"
+        scrollRef={scrollRef}
+        header={
           <CalendarControls
             selectedDate={selectedDate}
             view={view}
@@ -49,12 +35,36 @@ export function CalendarScreen() {
             onTurn={turnPages}
             onViewChange={changeView}
           />
-          {isGridPinned && grid}
-        </>
-      }
-    >
+        }
+      >
+        <View ref={contentRef} collapsable={false}>
+          {view === 'week' ? (
+            <WeekPlanner selectedDate={selectedDate} onOpenDay={openDay} onTurn={turnPages} />
+          ) : (
+            <MonthAndDay
+              view={view}
+              selectedDate={selectedDate}
+              onSelect={pickDate}
+              onTurn={turnPages}
+            />
+          )}
+        </View>
+      </Screen>
+    </DragProvider>
+  );
+}
+
+function MonthAndDay(gridProps: Omit<CalendarGridProps, 'hiddenLayers'>) {
+  const { view, selectedDate } = gridProps;
+  const [hiddenLayers, setHiddenLayers] = useDeviceSetting('hiddenCalendarLayers');
+  const weekStart = use(WeekStartContext);
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH && view === 'month';
+  const summary = <MonthSummary month={getMonth(selectedDate)} />;
+
+  return (
+    <View style={hasTwoColumns && styles.columns}>
       <View style={hasTwoColumns && styles.column}>
-        {!isGridPinned && grid}
+        <CalendarGrid key={`${view}/${weekStart}`} hiddenLayers={hiddenLayers} {...gridProps} />
         <LayerLegend
           layout={hasTwoColumns ? 'wrap' : 'scroll'}
           hiddenLayers={hiddenLayers}
@@ -66,7 +76,7 @@ export function CalendarScreen() {
         <DayPanel date={selectedDate} />
         {!hasTwoColumns && summary}
       </View>
-    </Screen>
+    </View>
   );
 }
 

@@ -10,9 +10,9 @@ import { IconButton } from '@/shared/components/IconButton';
 import { TextButton } from '@/shared/components/TextButton';
 import { spacing } from '@/theme/tokens';
 import { getOpeningDate, type CalendarView } from '@domain/calendar/pages';
-import { getMonth, type LocalDate } from '@domain/dates/localDate';
+import type { LocalDate } from '@domain/dates/localDate';
 
-import { MonthTitle } from './MonthTitle';
+import { PageTitle } from './PageTitle';
 import { ViewSwitch } from './ViewSwitch';
 
 /** Below this window width, the second row fits on one line only without its icons. */
@@ -39,8 +39,9 @@ export function CalendarControls({
   return (
     <>
       <View style={styles.titleRow}>
-        <MonthTitle
-          month={getMonth(selectedDate)}
+        <PageTitle
+          view={view}
+          date={selectedDate}
           onChange={(month) => onSelect(getOpeningDate(month, today))}
         />
         <IconButton icon={ChevronLeft} label={`Previous ${pageName}`} onPress={() => onTurn(-1)} />

@@ -1,68 +1,69 @@
 import { use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
+import { formatMonthYear } from '@/shared/format';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
-import {
-  countPagesBetween,
-  getPageStart,
-  listSurroundingPages,
-  type CalendarView,
-} from '@domain/calendar/pages';
-import type { LocalDate } from '@domain/dates/localDate';
+import { countWeekRows, type CalendarView } from '@domain/calendar/pages';
+import { getMonth, type LocalDate } from '@domain/dates/localDate';
 
-import { CalendarPage } from './CalendarPage';
-import type { GridState } from './GridContext';
-import { MONTH_HEIGHT, WEEK_HEIGHT, WEEKDAY_ROW_HEIGHT } from './gridMetrics';
+import { GridContext, type GridState } from './GridContext';
+import { countTitleLines, MONTH_HEIGHT, WEEKDAY_ROW_HEIGHT } from './gridMetrics';
+import { MonthGrid } from './MonthGrid';
 import { SwipePager } from './SwipePager';
 import { useFullMonthHeight } from './useFullMonthHeight';
 
-type CalendarGridProps = Pick<GridState, 'hiddenLayers' | 'onSelect'> & {
-  view: CalendarView;
+type PageProps = Pick<GridState, 'hiddenLayers' | 'onSelect'> & {
+  view: Exclude<CalendarView, 'week'>;
   selectedDate: LocalDate;
-  onTurn: (step: number) => void;
 };
 
+export type CalendarGridProps = PageProps & { onTurn: (step: number) => void };
+
 /** Its mounted pages depend on `view` and the week start, so its `key` must include both. */
-export function CalendarGrid({
-  view,
-  selectedDate,
-  hiddenLayers,
-  onSelect,
-  onTurn,
-}: CalendarGridProps) {
-  const weekStart = use(WeekStartContext);
-  const fullHeight = useFullMonthHeight();
-  const height = { week: WEEK_HEIGHT, month: MONTH_HEIGHT, full: fullHeight }[view];
-  const currentStart = getPageStart(selectedDate, view, weekStart);
-
-  const pages = listSurroundingPages(currentStart, view).map((start) => ({
-    key: start,
-    offset: countPagesBetween(currentStart, start, view),
-    content: (
-      <CalendarPage
-        start={start}
-        view={view}
-        height={height}
-        selectedDate={start === currentStart ? selectedDate : null}
-        hiddenLayers={hiddenLayers}
-        onSelect={onSelect}
-      />
-    ),
-  }));
-
+export function CalendarGrid({ onTurn, ...pageProps }: CalendarGridProps) {
+  const { view, selectedDate } = pageProps;
   return (
-    <Card variant="flush" style={view === 'full' ? styles.full : styles.compact}>
+    <Card variant="flush" style={styles[view]}>
       <WeekdayNames height={WEEKDAY_ROW_HEIGHT} />
-      <SwipePager pages={pages} height={height} onTurn={onTurn} />
+      <SwipePager
+        view={view}
+        selectedDate={selectedDate}
+        renderPage={(start) => <MonthPage start={start} {...pageProps} />}
+        onTurn={onTurn}
+      />
     </Card>
   );
 }
 
+type MonthPageProps = PageProps & { start: LocalDate };
+
+function MonthPage({ start, view, selectedDate, hiddenLayers, onSelect }: MonthPageProps) {
+  const weekStart = use(WeekStartContext);
+  const fullHeight = useFullMonthHeight();
+  const month = getMonth(start);
+  const height = view === 'full' ? fullHeight : MONTH_HEIGHT;
+  const gridState: GridState = {
+    selectedDate: getMonth(selectedDate) === month ? selectedDate : null,
+    hiddenLayers,
+    titleLineCount:
+      view === 'full' ? countTitleLines(height / countWeekRows(month, weekStart)) : null,
+    onSelect,
+  };
+
+  return (
+    <View role="radiogroup" aria-label={formatMonthYear(month)}>
+      <GridContext value={gridState}>
+        <MonthGrid start={start} weekStart={weekStart} height={height} />
+      </GridContext>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  compact: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs },
+  month: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs },
   // Titles need the width of the screen's side padding too.
   full: { marginHorizontal: -spacing.ms },
 });

@@ -1,20 +1,24 @@
 import { dequal } from 'dequal/lite';
-import { Platform, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
 
 import { selectDayContents, selectWeekLanes } from '@/db/selectors/calendar';
 import { selectWeekStart } from '@/db/selectors/rows';
+import { useItemColor } from '@/hooks/calendar/useItemColor';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
-import { layOutTitles } from '@domain/calendar/cellTitles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { layOutTitles, type CellTitle } from '@domain/calendar/cellTitles';
 import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
+import { getItemTitle } from '@domain/calendar/items';
 import { getWeekRange, type LocalDate } from '@domain/dates/localDate';
 
+import { Draggable } from './drag/Draggable';
 import { TITLE_GAP, TITLE_LINE_HEIGHT } from './gridMetrics';
-
-const TINT_OPACITY = 0.2;
+import { getItemSurfaceStyle } from './itemSurface';
 
 type CellTitleListProps = {
   date: LocalDate;
@@ -25,7 +29,7 @@ type CellTitleListProps = {
 export function CellTitleList({ date, hiddenLayers, lineCount }: CellTitleListProps) {
   const styles = useStyles();
   const today = useToday();
-  const { titles, hiddenCount } = useAppSelector((state) => {
+  const { lines, hiddenCount } = useAppSelector((state) => {
     const week = getWeekRange(date, selectWeekStart(state));
     const day = removeLayers(selectDayContents(state, date, today), hiddenLayers);
     return layOutTitles(day, week, selectWeekLanes(state, week), lineCount);
@@ -33,21 +37,15 @@ export function CellTitleList({ date, hiddenLayers, lineCount }: CellTitleListPr
 
   return (
     <>
-      {titles.map((title, index) => (
-        <View key={index} style={[styles.line, { width: `${title.columnCount * 100}%` }]}>
-          {title.kind !== 'spacer' && (
-            <Text
-              variant="caption"
-              numberOfLines={title.lineCount}
-              ellipsizeMode="clip"
-              allowFontScaling={false}
-              style={[styles.title, styles[title.kind], title.isDone && styles.done]}
-            >
-              {title.text}
-            </Text>
-          )}
-        </View>
-      ))}
+      {lines.map((title, index) =>
+        title ? (
+          <Draggable key={title.item.key} item={title.item} sourceDate={date} style={styles.line}>
+            {title.columnCount > 0 && <CellTitleBar {...title} />}
+          </Draggable>
+        ) : (
+          <View key={index} style={styles.line} />
+        ),
+      )}
       {hiddenCount > 0 && (
         <Text variant="caption" tone="secondary" allowFontScaling={false} numberOfLines={1}>
           +{hiddenCount}
@@ -57,22 +55,42 @@ export function CellTitleList({ date, hiddenLayers, lineCount }: CellTitleListPr
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, visionColors }) => ({
-  line: {
-    minHeight: TITLE_LINE_HEIGHT,
-    alignSelf: 'flex-start',
-    paddingHorizontal: TITLE_GAP,
-    pointerEvents: 'none',
-  },
-  // Titles are clipped, because an ellipsis would take a quarter of a phone's cell.
-  title: {
-    paddingLeft: spacing.xxs,
-    borderRadius: spacing.xs,
-    letterSpacing: -0.3,
-    ...(Platform.OS === 'web' && { textOverflow: 'clip' }),
-  },
-  event: { backgroundColor: applyOpacity(colors.event, TINT_OPACITY) },
-  todo: { backgroundColor: applyOpacity(colors.todo, TINT_OPACITY) },
-  deadline: { backgroundColor: applyOpacity(visionColors.violet, TINT_OPACITY) },
-  done: { textDecorationLine: 'line-through' },
+/** The text fades at its end, because an ellipsis would take a quarter of a phone's cell. */
+function CellTitleBar({ item, columnCount }: CellTitle) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = useItemColor(item);
+  return (
+    <View style={[styles.frame, { width: `${columnCount * 100}%` }]}>
+      <View testID="cell-title" style={styles.bar}>
+        <Text
+          variant="caption"
+          tone={item.kind === 'laterRound' ? 'muted' : 'text'}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.title}
+        >
+          {getItemTitle(item)}
+        </Text>
+        <LinearGradient
+          colors={[applyOpacity(colors.card, 0), colors.card]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          locations={[0, 0.85]}
+          style={styles.fade}
+        />
+        <View style={[styles.surface, getItemSurfaceStyle(item, color)]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  line: { height: TITLE_LINE_HEIGHT, alignSelf: 'stretch' },
+  frame: { flex: 1, paddingHorizontal: TITLE_GAP / 2, pointerEvents: 'none' },
+  bar: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: spacing.xs },
+  // Wider than any bar, so that no platform wraps or shortens the text.
+  title: { minWidth: sizes.contentMaxWidth, paddingLeft: spacing.xs - 1, letterSpacing: -0.3 },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: spacing.ms },
+  surface: { position: 'absolute', inset: 0, borderRadius: spacing.xs },
 }));

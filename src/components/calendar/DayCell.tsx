@@ -1,26 +1,26 @@
-import { dequal } from 'dequal/lite';
 import { Platform, View } from 'react-native';
 
-import { selectDayContents } from '@/db/selectors/calendar';
-import { useAppSelector } from '@/hooks/store';
+import { useDayMarks } from '@/hooks/calendar/useDayMarks';
 import { useToday } from '@/shared/clock';
 import { Touchable } from '@/shared/components/Touchable';
-import { formatLongDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
-import { removeLayers } from '@domain/calendar/dayContents';
-import { getDayMarks } from '@domain/calendar/dayMarks';
+import { spacing } from '@/theme/tokens';
 import { getDayOfMonth, type LocalDate } from '@domain/dates/localDate';
 
+import { AchievementStar } from './AchievementStar';
 import { CellTitleList } from './CellTitleList';
 import { DayDots } from './DayDots';
 import { DayNumber, type DayNumberVariant } from './DayNumber';
 import { DeadlineFlag } from './DeadlineFlag';
 import { Dot } from './Dot';
+import { DropTarget } from './drag/DropTarget';
 import { useGridState, type GridState } from './GridContext';
 import { DAY_NUMBER_SIZES, TITLE_GAP } from './gridMetrics';
 
-/** In a browser, arrow keys reach the other days, and Tab must not enter a hidden page. */
+/** In a browser, arrow keys reach the other days. */
 const UNSELECTED_TAB_INDEX = Platform.OS === 'web' ? -1 : 0;
+
+const STAR_SIZE = 14;
 
 type DayCellProps = { date: LocalDate; isOutsideMonth?: boolean };
 
@@ -58,10 +58,7 @@ function DayButton({
 }: DayButtonProps) {
   const styles = useStyles();
   const today = useToday();
-  const marks = useAppSelector(
-    (state) => getDayMarks(removeLayers(selectDayContents(state, date, today), hiddenLayers)),
-    dequal,
-  );
+  const { marks, label } = useDayMarks(date, hiddenLayers);
   const hasTitles = titleLineCount !== null;
   const numberSize = hasTitles ? 'small' : 'regular';
 
@@ -70,35 +67,44 @@ function DayButton({
       role="radio"
       aria-checked={isSelected}
       aria-current={date === today ? 'date' : undefined}
-      aria-label={[formatLongDate(date, today), ...marks.descriptions].join(', ')}
+      aria-label={label}
       tabIndex={isSelected ? 0 : UNSELECTED_TAB_INDEX}
       haptic="selection"
       onPress={() => onSelect(date)}
       style={[styles.cell, hasTitles && styles.ruled]}
     >
+      <DropTarget date={date} />
       <DayNumber
         day={getDayOfMonth(date)}
         variant={getVariant(isSelected, date === today, isOutsideMonth)}
         size={numberSize}
         ringProgress={marks.ringProgress}
+        isBreak={marks.isBreak}
       />
       {hasTitles && (
         <CellTitleList date={date} hiddenLayers={hiddenLayers} lineCount={titleLineCount} />
       )}
       {hasTitles && marks.dots.includes('diary') && <Dot kind="diary" style={styles.diaryDot} />}
       {!hasTitles && marks.dots.length > 0 && (
-        <DayDots dots={marks.dots} band={marks.band} isFaint={isOutsideMonth} />
+        <DayDots
+          dots={marks.dots}
+          busyness={marks.busyness}
+          band={marks.band}
+          isFaint={isOutsideMonth}
+        />
       )}
-      {marks.hasDeadline && (
-        <View style={[styles.flag, { marginLeft: DAY_NUMBER_SIZES[numberSize] / 2 - 2 }]}>
-          <DeadlineFlag />
+      {(marks.hasAchievement || marks.hasDeadline) && (
+        <View
+          style={[styles.goalMark, { maxWidth: DAY_NUMBER_SIZES[numberSize] / 2 + spacing.ms }]}
+        >
+          {marks.hasAchievement ? <AchievementStar size={STAR_SIZE} /> : <DeadlineFlag />}
         </View>
       )}
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
@@ -107,7 +113,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     outlineOffset: -2,
   },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
-  flag: { position: 'absolute', top: 1, left: '50%' },
+  goalMark: { position: 'absolute', top: 0, left: '50%', width: '50%', alignItems: 'flex-end' },
   diaryDot: {
     position: 'absolute',
     top: spacing.ms,

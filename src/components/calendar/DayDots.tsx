@@ -9,10 +9,10 @@ import { Dot } from './Dot';
 const BAND_HEIGHT = 10;
 const BAND_OPACITY = 0.26;
 
-type DayDotsProps = Pick<DayMarks, 'dots' | 'band'> & { isFaint: boolean };
+type DayDotsProps = Pick<DayMarks, 'dots' | 'busyness' | 'band'> & { isFaint: boolean };
 
 /** The dots, over the band of an event that spans days. */
-export function DayDots({ dots, band, isFaint }: DayDotsProps) {
+export function DayDots({ dots, busyness, band, isFaint }: DayDotsProps) {
   const styles = useStyles();
   return (
     <View
@@ -26,7 +26,7 @@ export function DayDots({ dots, band, isFaint }: DayDotsProps) {
       ]}
     >
       {dots.map((kind) => (
-        <Dot key={kind} kind={kind} />
+        <Dot key={kind} kind={kind} elongation={kind === 'event' ? busyness : 0} />
       ))}
     </View>
   );

@@ -1,34 +1,34 @@
 import CalendarPlus from '@lucide/icons/icons/calendar-plus';
-import Feather from '@lucide/icons/icons/feather';
-import ListTodo from '@lucide/icons/icons/list-todo';
 import Plus from '@lucide/icons/icons/plus';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useDayItems } from '@/hooks/calendar/useDayItems';
-import { useToday } from '@/shared/clock';
+import { useCurrentTime, useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
-import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { formatLongDate } from '@/shared/format';
 import { useLingeringRows } from '@/shared/lingeringRows';
-import { useTheme } from '@/theme/ThemeProvider';
+import { buildTimeline, getFirstFreeMinute, type Interval } from '@domain/calendar/timeline';
 import type { LocalDate } from '@domain/dates/localDate';
 
-import { CalendarItemRow } from './CalendarItemRow';
-import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
+import { AddToDaySheet, type AddStep } from './AddToDaySheet';
+import { GapRow, GapSheet } from './Gap';
+import { TimelineRow } from './TimelineRow';
 
 type DayListProps = { date: LocalDate };
 
-/** The selected day's events, deadlines, to-dos and diary entry. The legend never filters it. */
+/** The selected day's items in time order, with the gaps between them. No legend filters it. */
 export function DayList({ date }: DayListProps) {
-  const { colors } = useTheme();
   const today = useToday();
-  const items = useLingeringRows(useDayItems(date), date);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'todo' | null>(null);
-  const openMenu = () => setOpenSheet('menu');
-  const closeSheet = () => setOpenSheet(null);
+  const firstFreeMinute = getFirstFreeMinute(date, today, useCurrentTime());
+  // The Routines section lists the sessions that the user did not plan.
+  const items = useLingeringRows(useDayItems(date), date).filter(
+    (item) => item.kind !== 'session' || item.isPlanned,
+  );
+  const [addStep, setAddStep] = useState<AddStep | null>(null);
+  const [openGap, setOpenGap] = useState<Interval | null>(null);
+  const openMenu = () => setAddStep('menu');
   const title = formatLongDate(date, today);
 
   return (
@@ -45,35 +45,17 @@ export function DayList({ date }: DayListProps) {
         />
       ) : (
         <Card variant="list" role="group" aria-label={title}>
-          {items.map((item) => (
-            <CalendarItemRow key={item.key} item={item} contextDate={date} />
-          ))}
+          {buildTimeline(items, date, firstFreeMinute).map((entry) =>
+            entry.kind === 'gap' ? (
+              <GapRow key={entry.key} gap={entry.interval} onPress={setOpenGap} />
+            ) : (
+              <TimelineRow key={entry.key} entry={entry} date={date} />
+            ),
+          )}
         </Card>
       )}
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={title}
-          items={[
-            {
-              label: 'Event',
-              icon: CalendarPlus,
-              iconColor: colors.event,
-              onPress: () => router.push(`/events/new?date=${date}`),
-            },
-            { label: 'To-do', icon: ListTodo, onPress: () => setOpenSheet('todo') },
-            {
-              label: 'Diary entry',
-              icon: Feather,
-              iconColor: colors.diary,
-              onPress: () => router.push(`/diary/${date}`),
-            },
-          ]}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'todo' && (
-        <QuickAddSheet defaults={{ date, goalId: null }} onClose={closeSheet} />
-      )}
+      {addStep && <AddToDaySheet date={date} step={addStep} onStepChange={setAddStep} />}
+      {openGap && <GapSheet date={date} gap={openGap} onClose={() => setOpenGap(null)} />}
     </Section>
   );
 }

@@ -7,13 +7,15 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
+import { BreakMark } from '../breaks/BreakMark';
 import { DAY_NUMBER_SIZES } from './gridMetrics';
 
-const RING_WIDTH = 2;
-const RING_OPACITY = 0.8;
+const TRACK_WIDTH = 1;
+const RING_WIDTH = 1.25;
+const RING_OPACITY = 0.9;
 
 /** The space between a ring and the selection inside it. */
-const RING_GAP = 1;
+const RING_GAP = 2;
 
 const NUMBER_TONES = {
   selected: 'onGold',
@@ -30,10 +32,11 @@ type DayNumberProps = {
   variant: DayNumberVariant;
   size: keyof typeof DAY_NUMBER_SIZES;
   ringProgress: number | null;
+  isBreak: boolean;
 };
 
 /** A month has up to 42 rings, so the track is this view's border and only the arc is SVG. */
-export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) {
+export function DayNumber({ day, variant, size, ringProgress, isBreak }: DayNumberProps) {
   const { colors, opacity } = useTheme();
   const styles = useStyles();
   const hasRing = ringProgress !== null;
@@ -48,6 +51,7 @@ export function DayNumber({ day, variant, size, ringProgress }: DayNumberProps) 
         variant === 'today' && styles.today,
       ]}
     >
+      {isBreak && <BreakMark />}
       {hasRing && ringProgress > 0 && (
         <Svg width={diameter} height={diameter} style={styles.arc}>
           <Circle
@@ -84,17 +88,17 @@ const useStyles = createStyles(({ colors, radius, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
-    borderWidth: RING_WIDTH,
+    borderWidth: TRACK_WIDTH,
     borderColor: 'transparent',
   },
   regular: { width: DAY_NUMBER_SIZES.regular, height: DAY_NUMBER_SIZES.regular },
   small: { width: DAY_NUMBER_SIZES.small, height: DAY_NUMBER_SIZES.small },
   track: { borderColor: colors.track },
   today: { backgroundColor: colors.accentTint },
-  arc: { position: 'absolute', top: -RING_WIDTH, left: -RING_WIDTH },
+  arc: { position: 'absolute', top: -TRACK_WIDTH, left: -TRACK_WIDTH },
   selection: {
     position: 'absolute',
-    inset: -RING_WIDTH,
+    inset: -TRACK_WIDTH,
     borderRadius: radius.pill,
     boxShadow: shadows.glow,
   },

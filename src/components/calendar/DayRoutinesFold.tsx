@@ -1,7 +1,8 @@
 import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useState } from 'react';
 
-import { selectDayRoutineCount } from '@/db/selectors/routines';
+import { selectDayGroups } from '@/db/selectors/routines';
+import { useDayItems } from '@/hooks/calendar/useDayItems';
 import { useDayCompletion } from '@/hooks/routines/useDayCompletion';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -20,16 +21,22 @@ const MAX_UNFOLDED_COUNT = 6;
 
 type DayRoutinesFoldProps = { date: LocalDate };
 
-/** The day's routines, if it has any. A long list starts as one row. */
+/** The day's routines, apart from the planned ones in `DayList`. A long list starts as one row. */
 export function DayRoutinesFold({ date }: DayRoutinesFoldProps) {
   const today = useToday();
   const completion = useDayCompletion(date);
-  const routineCount = useAppSelector((state) => selectDayRoutineCount(state, date, today));
+  const plannedIds = useDayItems(date).flatMap((item) =>
+    item.kind === 'session' && item.isPlanned ? item.routine.id : [],
+  );
+  const groups = useAppSelector((state) => selectDayGroups(state, date, today));
+  const routineCount = Object.values(groups)
+    .flat()
+    .filter((id) => !plannedIds.includes(id)).length;
   const [unfoldedDate, setUnfoldedDate] = useState<LocalDate | null>(null);
 
   if (routineCount === 0) return null;
   if (routineCount <= MAX_UNFOLDED_COUNT || unfoldedDate === date) {
-    return <DayRoutines date={date} />;
+    return <DayRoutines date={date} excludedIds={plannedIds} />;
   }
   return (
     <Section title="Routines">

@@ -1,36 +1,45 @@
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SwipeSurface } from '@/shared/components/SwipeSurface';
 import { playHaptic } from '@/shared/haptics';
+import { WeekStartContext } from '@/shared/WeekStartContext';
+import { addPages, getPageStart, type CalendarView } from '@domain/calendar/pages';
+import type { LocalDate } from '@domain/dates/localDate';
+
+import { DragStateContext } from './drag/DragContext';
 
 const TURN_DISTANCE = 48;
 const SLIDE_DURATION_MS = 220;
 
-/** `offset` is the number of pages by which this one follows the current page. */
-type Page = { key: string; offset: number; content: ReactNode };
+type SwipePagerProps = {
+  view: CalendarView;
+  selectedDate: LocalDate;
+  /** Receives the first date of a week or month. */
+  renderPage: (start: LocalDate) => ReactNode;
+  onTurn: (step: number) => void;
+};
 
-type SwipePagerProps = { pages: readonly Page[]; height: number; onTurn: (step: number) => void };
-
-/** A row of pages that follows the finger. The adjacent pages mount with the first drag. */
-export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
+/** A row of pages that follows the finger. Adjacent pages are mounted only while it moves. */
+export function SwipePager({ view, selectedDate, renderPage, onTurn }: SwipePagerProps) {
+  const currentStart = getPageStart(selectedDate, view, use(WeekStartContext));
   const windowWidth = useWindowDimensions().width;
   // The first layout event follows the first paint, and a width of 0 would refuse a drag until then.
   const [width, setWidth] = useState(windowWidth);
-  const [hasDragged, setHasDragged] = useState(false);
-  const [isDragging, setIsDragging] = useState(false);
+  const [phase, setPhase] = useState<'idle' | 'dragging' | 'settling'>('idle');
   // A swipe leaves the pages in place and slides the surface. Any other turn moves the pages.
   const [swipedPageCount, setSwipedPageCount] = useState(0);
   const restOffset = -swipedPageCount * width;
-  const mountedPages = hasDragged ? pages : pages.filter(({ offset }) => offset === 0);
+  const pageOffsets = phase === 'idle' ? [0] : [-1, 0, 1];
 
-  function startDrag() {
-    setHasDragged(true);
-    setIsDragging(true);
-  }
+  useEffect(() => {
+    if (phase !== 'settling') return;
+    const timer = setTimeout(() => setPhase('idle'), SLIDE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
 
   function endDrag(offset: number) {
-    setIsDragging(false);
+    setPhase('settling');
     const distance = offset - restOffset;
     if (Math.abs(distance) < TURN_DISTANCE) return;
     const step = -Math.sign(distance);
@@ -47,26 +56,35 @@ export function SwipePager({ pages, height, onTurn }: SwipePagerProps) {
       <SwipeSurface
         minOffset={restOffset - width}
         maxOffset={restOffset + width}
-        restOffset={isDragging ? null : restOffset}
+        restOffset={phase === 'dragging' ? null : restOffset}
         slideDurationMs={SLIDE_DURATION_MS}
-        onDragStart={startDrag}
+        onDragStart={() => setPhase('dragging')}
         onDragEnd={endDrag}
       >
-        <View style={{ height }}>
-          {mountedPages.map(({ key, offset, content }) => (
-            <View
-              key={key}
-              aria-hidden={offset !== 0}
-              style={[
-                styles.page,
-                { transform: [{ translateX: `${(swipedPageCount + offset) * 100}%` }] },
-              ]}
-            >
-              {content}
-            </View>
-          ))}
-        </View>
+        {pageOffsets.map((offset) => {
+          const start = addPages(currentStart, view, offset);
+          return (
+            <Page key={start} position={swipedPageCount + offset} isCurrent={offset === 0}>
+              {renderPage(start)}
+            </Page>
+          );
+        })}
       </SwipeSurface>
+    </View>
+  );
+}
+
+type PageProps = { position: number; isCurrent: boolean; children: ReactNode };
+
+/** The current page sets the pager's height. The others are clipped, so they accept no drop. */
+function Page({ position, isCurrent, children }: PageProps) {
+  const drag = use(DragStateContext);
+  return (
+    <View
+      aria-hidden={!isCurrent}
+      style={[!isCurrent && styles.adjacent, { transform: [{ translateX: `${position * 100}%` }] }]}
+    >
+      <DragStateContext value={isCurrent ? drag : null}>{children}</DragStateContext>
     </View>
   );
 }
@@ -76,5 +94,5 @@ const WEB_CLIP: object = { overflow: 'clip' };
 
 const styles = StyleSheet.create({
   viewport: Platform.OS === 'web' ? WEB_CLIP : { overflow: 'hidden' },
-  page: { position: 'absolute', width: '100%' },
+  adjacent: { position: 'absolute', top: 0, width: '100%' },
 });

@@ -1,22 +1,20 @@
 import { sizes, spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 
-export const DAY_NUMBER_SIZES = { regular: 34, small: 26 } as const;
+export const DAY_NUMBER_SIZES = { regular: 34, small: 24 } as const;
 
 /** Two rows of controls, at the default text size. */
 export const HEADER_HEIGHT = spacing.md + 2 * sizes.touchTarget;
 
-export const WEEKDAY_ROW_HEIGHT = 34;
-
-export const WEEK_HEIGHT = 50;
+export const WEEKDAY_ROW_HEIGHT = 32;
 
 /** Months of four, five and six weeks share this height, so nothing below the grid moves. */
-export const MONTH_HEIGHT = 288;
+export const MONTH_HEIGHT = 312;
 
 export const MIN_FULL_MONTH_HEIGHT = 480;
 
-export const TITLE_GAP = 1;
-export const TITLE_LINE_HEIGHT = typography.caption.lineHeight;
+export const TITLE_GAP = 2;
+export const TITLE_LINE_HEIGHT = typography.caption.lineHeight + 1;
 
 export function countTitleLines(cellHeight: number): number {
   const freeHeight = cellHeight - DAY_NUMBER_SIZES.small - spacing.xs;

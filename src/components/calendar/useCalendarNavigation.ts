@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useCalendarView } from '@/hooks/calendar/useCalendarView';
 import { useSelectedDate } from '@/hooks/calendar/useSelectedDate';
-import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { useToday } from '@/shared/clock';
 import { turnPage, type CalendarView } from '@domain/calendar/pages';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -17,7 +17,7 @@ const REVEAL_SHARE = 0.6;
 export function useCalendarNavigation() {
   const today = useToday();
   const [selectedDate, setSelectedDate] = useSelectedDate();
-  const [view, setView] = useDeviceSetting('calendarView');
+  const [view, setView] = useCalendarView();
   const fullHeight = useFullMonthHeight();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -29,7 +29,6 @@ export function useCalendarNavigation() {
   function pickDate(date: LocalDate) {
     setSelectedDate(date);
     if (view === 'full') scrollToOffset(fullHeight * REVEAL_SHARE);
-    if (view === 'week') scrollToOffset(0);
   }
 
   function jumpToDate(date: LocalDate) {
@@ -42,7 +41,12 @@ export function useCalendarNavigation() {
     scrollToOffset(0);
   }
 
+  function openDay(date: LocalDate) {
+    setSelectedDate(date);
+    changeView('month');
+  }
+
   const turnPages = (step: number) => jumpToDate(turnPage(selectedDate, view, step, today));
 
-  return { selectedDate, view, scrollRef, pickDate, jumpToDate, turnPages, changeView };
+  return { selectedDate, view, scrollRef, pickDate, jumpToDate, openDay, turnPages, changeView };
 }

@@ -13,6 +13,7 @@ import { useIsWideWindow } from '@/shared/useIsWideWindow';
 import { createStyles } from '@/theme/createStyles';
 import { sumBy } from '@domain/collections';
 import type { LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
 import { describeDayGroup, type DayGroup } from '@domain/routines/dayGroups';
 
 import { DayBreaks } from './DayBreaks';
@@ -27,10 +28,14 @@ const MAX_TALL_ROW_COUNT = 3;
 
 const GROUPS: DayGroup[] = ['due', 'week', 'month', 'break'];
 
-type DayRoutinesProps = { date: LocalDate };
+type DayRoutinesProps = {
+  date: LocalDate;
+  /** The routines that the screen lists elsewhere. */
+  excludedIds?: readonly Id[];
+};
 
 /** The Routines section of a day: what is due, the quotas that are already met, and breaks. */
-export function DayRoutines({ date }: DayRoutinesProps) {
+export function DayRoutines({ date, excludedIds = [] }: DayRoutinesProps) {
   const styles = useStyles();
   const today = useToday();
   const liveGroups = useAppSelector((state) => selectDayGroups(state, date, today), dequal);
@@ -38,18 +43,19 @@ export function DayRoutines({ date }: DayRoutinesProps) {
   const isWide = useIsWideWindow();
   const weekStart = useAppSelector(selectWeekStart);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
-  const visibleGroups = GROUPS.filter((key) => groups[key].length > 0).map((key) => ({
+  const visibleGroups = GROUPS.map((key) => ({
     key,
     label: describeDayGroup(key, date, today, weekStart),
-  }));
-  const rowCount = sumBy(visibleGroups, ({ key }) => groups[key].length);
+    routineIds: groups[key].filter((id) => !excludedIds.includes(id)),
+  })).filter(({ routineIds }) => routineIds.length > 0);
+  const rowCount = sumBy(visibleGroups, ({ routineIds }) => routineIds.length);
   const hasBreadcrumbs = isWide || rowCount <= MAX_TALL_ROW_COUNT;
 
   return (
     <RoutinesSection isEmpty={rowCount === 0}>
       {rowCount === 0 && <NoRoutinesPrompt />}
       <View style={styles.groups}>
-        {visibleGroups.map(({ key, label }) => (
+        {visibleGroups.map(({ key, label, routineIds }) => (
           <View key={key} role="group" aria-label={label} style={styles.group}>
             {key !== 'due' && (
               <Text variant="label" tone={key === 'break' ? 'muted' : 'success'} headingLevel={3}>
@@ -57,10 +63,10 @@ export function DayRoutines({ date }: DayRoutinesProps) {
               </Text>
             )}
             {key === 'break' ? (
-              <DayBreaks date={date} routineIds={groups.break} onOpenSheet={setSheet} />
+              <DayBreaks date={date} routineIds={routineIds} onOpenSheet={setSheet} />
             ) : (
               <Card variant="list">
-                {groups[key].map((routineId) => (
+                {routineIds.map((routineId) => (
                   <RoutineRow
                     key={routineId}
                     routineId={routineId}

@@ -5,6 +5,7 @@ import ChevronUp from '@lucide/icons/icons/chevron-up';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectRow } from '@/db/selectors/rows';
@@ -26,20 +27,30 @@ import { TodoChecklist } from './TodoChecklist';
 import { TodoMenuButton } from './TodoMenuButton';
 import { useTodoMeta, type TodoContext } from './useTodoMeta';
 
+const NO_TIMES = { due_time: null, duration_min: null };
+
 type TodoRowProps = TodoContext & {
   todo: Todo;
   /** Search terms to highlight in the title. */
   terms?: readonly string[];
+  /** Shown before the checkbox, in place of the time on the meta line. */
+  timeColumn?: ReactNode;
   onLongPress?: (todo: Todo) => void;
 };
 
-export function TodoRow({ todo: listedTodo, terms, onLongPress, ...context }: TodoRowProps) {
+export function TodoRow({
+  todo: listedTodo,
+  terms,
+  timeColumn,
+  onLongPress,
+  ...context
+}: TodoRowProps) {
   const todo = useAppSelector((state) => selectRow(state, 'todos', listedTodo.id)) ?? listedTodo;
   // A row that lingers after a tick keeps the details that it had, and with them its height.
   const detailedTodo = todo.done === listedTodo.done ? todo : listedTodo;
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
   const isLargeText = useIsLargeText();
-  const meta = useTodoMeta(detailedTodo, context);
+  const meta = useTodoMeta(timeColumn ? { ...detailedTodo, ...NO_TIMES } : detailedTodo, context);
   const [isExpanded, setIsExpanded] = useItemState(todo.id, false);
   const [sheet, setSheet] = useItemState<TodoField | 'menu' | null>(todo.id, null);
   const hasChecklist = todo.checklist.length > 0 && !detailedTodo.done;
@@ -73,7 +84,12 @@ export function TodoRow({ todo: listedTodo, terms, onLongPress, ...context }: To
           titleLineCount={3}
           isDone={todo.done}
           meta={meta}
-          leading={<TodoCheckbox todo={todo} />}
+          leading={
+            <>
+              {timeColumn}
+              <TodoCheckbox todo={todo} />
+            </>
+          }
           trailing={
             <View style={[styles.buttons, isLargeText && styles.stacked]}>
               {hasChecklist && (

@@ -1,11 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { assignLanes } from '@domain/calendar/cellTitles';
+import { assignLanes, type OccurrenceDates } from '@domain/calendar/cellTitles';
 import {
   listCalendarTodos,
   type DayContents,
   type DeviceOccurrence,
 } from '@domain/calendar/dayContents';
+import type { CalendarItem } from '@domain/calendar/items';
 import { listLaterRounds } from '@domain/calendar/laterRounds';
 import { listSessions } from '@domain/calendar/sessions';
 import { groupBy, sumBy } from '@domain/collections';
@@ -18,13 +19,13 @@ import {
   type LocalDate,
   type Month,
 } from '@domain/dates/localDate';
-import type { Occurrence } from '@domain/events/occurrences';
+import type { VisionColor } from '@domain/records/constants';
 import type { Todo } from '@domain/records/types';
 
 import type { RootState } from '../store';
 import { selectDiaryEntry, selectMonthDiaryEntries } from './diary';
 import { selectDayOccurrences } from './events';
-import { selectGoals } from './goals';
+import { selectEventColor, selectGoalColor, selectGoals } from './goals';
 import { selectDayCompletion, selectIsWholeDayBreak, selectMonthLogs } from './routines';
 import { selectOpenTodos, selectTodosDoneOn, selectTodosDueOn } from './todos';
 
@@ -96,10 +97,35 @@ export function selectDayContents(
   };
 }
 
-const getLanes = weakMapMemoize((...days: (readonly Occurrence[])[]) => assignLanes(days.flat()));
+const getLanes = weakMapMemoize((...days: (readonly OccurrenceDates[])[]) =>
+  assignLanes(days.flat()),
+);
 
 export function selectWeekLanes(state: RootState, week: DateRange): ReadonlyMap<string, number> {
-  return getLanes(...listDates(week).map((date) => selectDayOccurrences(state, date)));
+  return getLanes(
+    ...listDates(week).flatMap((date) => [
+      selectDayOccurrences(state, date),
+      selectDayDeviceOccurrences(state, date),
+    ]),
+  );
+}
+
+/** Null is neutral. */
+export function selectItemColor(state: RootState, item: CalendarItem): VisionColor | null {
+  switch (item.kind) {
+    case 'event':
+      return selectEventColor(state, item.occurrence.event);
+    case 'session':
+      return selectGoalColor(state, item.routine.goal_id);
+    case 'achievement':
+      return 'gold';
+    case 'deadline':
+      return 'violet';
+    case 'diary':
+      return 'rose';
+    default:
+      return null;
+  }
 }
 
 /** The totals of `month` up to `today`. The object is new on each call: use `shallowEqual`. */

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { groupBy, sumBy } from '@domain/collections';
+import { groupBy } from '@domain/collections';
 import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
@@ -186,10 +186,6 @@ const getMemoizedGroups = weakMapMemoize(groupDayRoutines);
 
 export function selectDayGroups(state: RootState, date: LocalDate, today: LocalDate): DayGroups {
   return getMemoizedGroups(selectMonthLogs(state, date), date, today, selectWeekStart(state));
-}
-
-export function selectDayRoutineCount(state: RootState, date: LocalDate, today: LocalDate): number {
-  return sumBy(Object.values(selectDayGroups(state, date, today)), (ids) => ids.length);
 }
 
 const listEntries = weakMapMemoize((routines: Records['routines'], goals: Records['goals']) =>

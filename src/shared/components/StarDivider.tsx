@@ -6,7 +6,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { FadingRule } from './FadingRule';
 
-const STAR_PATH = 'M8 0Q9 7 16 8Q9 9 8 16Q7 9 0 8Q7 7 8 0Z';
+/** Drawn in a box of 16 by 16. */
+export const STAR_PATH = 'M8 0Q9 7 16 8Q9 9 8 16Q7 9 0 8Q7 7 8 0Z';
 
 /** A four-point star between two thin rules. */
 export function StarDivider() {

@@ -1,0 +1,132 @@
+import Plus from '@lucide/icons/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { BreakMark } from '@/components/breaks/BreakMark';
+import { selectCanMoveTo } from '@/db/selectors/calendarPlanning';
+import { useDayItems } from '@/hooks/calendar/useDayItems';
+import { useDayMarks } from '@/hooks/calendar/useDayMarks';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Divider } from '@/shared/components/Divider';
+import { Text } from '@/shared/components/Text';
+import { TextButton } from '@/shared/components/TextButton';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatLongDate, formatWeekdayName } from '@/shared/format';
+import { createStyles } from '@/theme/createStyles';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
+import type { PendingMove } from '@domain/calendar/placement';
+import { sortByTime } from '@domain/calendar/timeline';
+import { getDayOfMonth, getWeekday, type LocalDate } from '@domain/dates/localDate';
+
+import { AddToDaySheet, type AddStep } from '../AddToDaySheet';
+import { DropTarget } from '../drag/DropTarget';
+import { PlaceholderChip, WeekChip } from './WeekChip';
+
+type WeekDayRowProps = {
+  date: LocalDate;
+  hasDivider: boolean;
+  /** The move of the tray's selected item. */
+  pendingMove: PendingMove | null;
+  onPlace: (move: PendingMove, date: LocalDate) => void;
+  onOpenDay: (date: LocalDate) => void;
+};
+
+export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }: WeekDayRowProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const items = sortByTime(useDayItems(date), date);
+  const { marks, label } = useDayMarks(date);
+  const acceptedMove = useAppSelector((state) =>
+    pendingMove && selectCanMoveTo(state, pendingMove, date, today) ? pendingMove : null,
+  );
+  const [addStep, setAddStep] = useState<AddStep | null>(null);
+  const isToday = date === today;
+  const emptyLabel = marks.isBreak ? 'On a break' : 'Free day';
+
+  return (
+    <>
+      {hasDivider && <Divider isInset />}
+      <View role="group" aria-label={formatLongDate(date, today)} style={styles.row}>
+        <DropTarget date={date} />
+        <Touchable
+          aria-label={label}
+          aria-current={isToday ? 'date' : undefined}
+          onPress={() => onOpenDay(date)}
+          style={[styles.day, isToday && styles.today]}
+        >
+          {marks.isBreak && <BreakMark style={styles.breakMark} />}
+          <Text
+            variant="caption"
+            tone={isToday ? 'accent' : 'secondary'}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          >
+            {formatWeekdayName(getWeekday(date), 'short')}
+          </Text>
+          <Text
+            variant="button"
+            tone={getNumberTone(date, today)}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          >
+            {getDayOfMonth(date)}
+          </Text>
+        </Touchable>
+        <View style={styles.chips}>
+          {items.map((item) => (
+            <WeekChip key={item.key} item={item} date={date} onOpenDay={onOpenDay} />
+          ))}
+          {acceptedMove && (
+            <PlaceholderChip
+              label={items.length > 0 ? 'Place here' : `${emptyLabel} · place here`}
+            />
+          )}
+          {!acceptedMove && items.length === 0 && (
+            <TextButton
+              label={emptyLabel}
+              aria-label={`${emptyLabel}: add to ${formatLongDate(date, today)}`}
+              icon={Plus}
+              size="small"
+              tone="muted"
+              onPress={() => setAddStep('menu')}
+            />
+          )}
+        </View>
+        {acceptedMove && (
+          <Touchable
+            aria-label={`Place on ${label}`}
+            haptic="impact"
+            onPress={() => onPlace(acceptedMove, date)}
+            style={styles.placeButton}
+          />
+        )}
+      </View>
+      {addStep && <AddToDaySheet date={date} step={addStep} onStepChange={setAddStep} />}
+    </>
+  );
+}
+
+function getNumberTone(date: LocalDate, today: LocalDate) {
+  if (date === today) return 'accent';
+  return date < today ? 'muted' : 'text';
+}
+
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs + spacing.xxs,
+  },
+  day: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+  },
+  today: { backgroundColor: colors.accentTint },
+  breakMark: { borderRadius: radius.field },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + spacing.xxs },
+  placeButton: { position: 'absolute', inset: 0, borderRadius: radius.field, outlineOffset: -2 },
+}));

@@ -1,0 +1,85 @@
+import { use, useState } from 'react';
+import { View } from 'react-native';
+
+import { selectTrayItems } from '@/db/selectors/calendarPlanning';
+import { useMoveItem } from '@/hooks/calendar/useMoveItem';
+import { useSessionActions } from '@/hooks/calendar/useSessionActions';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
+import { Card } from '@/shared/components/Card';
+import { formatDateRange } from '@/shared/format';
+import { WeekStartContext } from '@/shared/WeekStartContext';
+import type { PendingMove } from '@domain/calendar/placement';
+import { getWeekRange, listDates, type LocalDate } from '@domain/dates/localDate';
+
+import { SwipePager } from '../SwipePager';
+import { Tray } from './Tray';
+import { WeekDayRow } from './WeekDayRow';
+
+type WeekPlannerProps = {
+  selectedDate: LocalDate;
+  onOpenDay: (date: LocalDate) => void;
+  onTurn: (step: number) => void;
+};
+
+/** The seven days of a week, above the tray of what is still to be placed on them. */
+export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProps) {
+  const today = useToday();
+  const weekStart = use(WeekStartContext);
+  const moveItem = useMoveItem();
+  const { suggestDays } = useSessionActions();
+  const trayItems = useAppSelector((state) => selectTrayItems(state, selectedDate, today));
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const selectedItem = trayItems.find(({ key }) => key === selectedKey);
+  const pendingMove = selectedItem ? { item: selectedItem, sourceDate: null } : null;
+
+  function placeItem(move: PendingMove, date: LocalDate) {
+    const hasMoreSessions = move.item.kind === 'quota' && move.item.count > 1;
+    if (!hasMoreSessions) setSelectedKey(null);
+    moveItem(move, date);
+  }
+
+  function handleSuggest() {
+    setSelectedKey(null);
+    suggestDays(selectedDate);
+  }
+
+  function renderWeek(start: LocalDate) {
+    const week = getWeekRange(start, weekStart);
+    return (
+      <View role="group" aria-label={`Week of ${formatDateRange(week.start, week.end, today)}`}>
+        {listDates(week).map((date) => (
+          <WeekDayRow
+            key={date}
+            date={date}
+            hasDivider={date !== week.start}
+            pendingMove={pendingMove}
+            onPlace={placeItem}
+            onOpenDay={onOpenDay}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <Card variant="flush">
+        <SwipePager
+          view="week"
+          selectedDate={selectedDate}
+          renderPage={renderWeek}
+          onTurn={onTurn}
+        />
+      </Card>
+      {getWeekRange(selectedDate, weekStart).end >= today && (
+        <Tray
+          items={trayItems}
+          selectedKey={selectedItem?.key ?? null}
+          onSelect={setSelectedKey}
+          onSuggest={handleSuggest}
+        />
+      )}
+    </>
+  );
+}
