@@ -20,6 +20,9 @@ export function addSampleTodos(builder: AccountBuilder): void {
   const findGoalId = (title: string) => builder.rows.goals.find((goal) => goal.title === title)?.id;
   const halfMarathonId = findGoalId('Finish a half marathon');
   const today = builder.getDate(0);
+  const workId = builder.addRow('todo_lists', { title: 'Work', color: 'sky' }).id;
+  const homeId = builder.addRow('todo_lists', { title: 'Home', color: 'teal' }).id;
+  const shoppingId = builder.addRow('todo_lists', { title: 'Shopping', color: 'ember' }).id;
 
   const todos: Omit<RowInput<'todos'>, 'id'>[] = [
     {
@@ -47,15 +50,32 @@ export function addSampleTodos(builder: AccountBuilder): void {
       goal_id: findGoalId('Save the deposit'),
     },
     { title: 'Call the dentist', due_date: builder.getDate(3), due_time: '15:00' },
-    { title: 'Put the recycling out', due_date: builder.getDate(4), rrule: 'FREQ=WEEKLY' },
+    {
+      title: 'Put the recycling out',
+      due_date: builder.getDate(4),
+      rrule: 'FREQ=WEEKLY',
+      list_id: homeId,
+    },
     {
       title: 'Book the B1 exam',
       due_date: builder.getDate(12),
       goal_id: findGoalId('Reach B1 in Portuguese'),
     },
     { title: 'Renew passport', due_date: builder.getDate(20), priority: 'low' },
-    { title: 'Buy running socks', goal_id: halfMarathonId },
-    { title: 'Frame the harbour print' },
+    { title: 'Buy running socks', goal_id: halfMarathonId, list_id: shoppingId },
+    { title: 'Frame the harbour print', list_id: homeId },
+    { title: 'Bleed the radiators', duration_min: 30, list_id: homeId },
+    {
+      title: 'Send the quarterly figures',
+      due_date: builder.getDate(5),
+      lead_days: 7,
+      duration_min: 90,
+      note: 'The template is at https://example.com/figures',
+      list_id: workId,
+    },
+    { title: 'Update the price sheet', priority: 'high', duration_min: 45, list_id: workId },
+    { title: 'File last year’s receipts', list_id: workId },
+    ...['Olive oil', 'Limes', 'Washing-up liquid'].map((title) => ({ title, list_id: shoppingId })),
     {
       title: 'Map a flat 10 km route',
       done: true,

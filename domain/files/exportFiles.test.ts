@@ -8,6 +8,7 @@ import {
   buildGoal,
   buildRoutine,
   buildTodo,
+  buildTodoList,
   buildVision,
 } from '../../test/support/rows';
 import { addDays } from '../dates/localDate';
@@ -168,6 +169,16 @@ describe.each(['events', 'to-dos'])('an export of %s', (kind) => {
 test('keeps a title that looks like a formula as text', () => {
   const account = new ImportAccount().addRows({ todos: [buildTodo({ title: '=1+1' })] });
   expect(account.exportFile('to-dos')).toContain('\r\n"\'=1+1",');
+});
+
+test('writes a to-do with its list, length and lead days', () => {
+  const list = buildTodoList({ title: 'Work' });
+  const todo = buildTodo({ list_id: list.id, duration_min: 45, lead_days: 5 });
+  const account = new ImportAccount().addRows({ todo_lists: [list], todos: [todo] });
+  const [header, line] = account.exportFile('to-dos').split('\r\n');
+
+  expect(header).toMatch(/,List,Length \(minutes\),Show early \(days\)$/);
+  expect(line).toMatch(/,Work,45,5$/);
 });
 
 test('writes a check-off with its routine, goal and vision', () => {

@@ -7,6 +7,7 @@ import {
   buildReview,
   buildRoutine,
   buildTodo,
+  buildTodoList,
   buildVision,
 } from '../../../test/support/rows';
 import { deriveId } from '../../records/ids';
@@ -30,6 +31,7 @@ function createFullAccount() {
   const vision = buildVision();
   const goal = buildGoal({ vision_id: vision.id });
   const routine = buildRoutine({ goal_id: goal.id });
+  const list = buildTodoList();
   const series = buildEvent({ date: DATE, rrule: 'FREQ=DAILY' });
   return account.addRows({
     visions: [vision],
@@ -41,7 +43,8 @@ function createFullAccount() {
       buildEvent({ id: deriveId(series.id, DATE), series_id: series.id, original_date: DATE }),
       series,
     ],
-    todos: [buildTodo({ goal_id: goal.id })],
+    todo_lists: [list],
+    todos: [buildTodo({ goal_id: goal.id, list_id: list.id, duration_min: 45, lead_days: 5 })],
     diary_entries: [buildDiaryEntry(account.userId, { date: DATE, body: 'Frost.' })],
   });
 }

@@ -26,6 +26,7 @@ export function* writeTable<Item>(items: readonly Item[], columns: Columns<Item>
 
 export function writeTodos(rows: RowsByTable): Task<string> {
   const goals = indexRows<'goals'>(rows.goals);
+  const lists = indexRows<'todo_lists'>(rows.todo_lists);
   return writeTable([...rows.todos].sort(compareManualOrder), {
     Title: (todo) => todo.title,
     'Due date': (todo) => todo.due_date,
@@ -41,6 +42,9 @@ export function writeTodos(rows: RowsByTable): Task<string> {
     'Repeat from': (todo) => todo.rrule && todo.repeat_from,
     'Reminder (minutes)': (todo) => todo.remind_min,
     'Waylight ID': (todo) => todo.id,
+    List: (todo) => lists.get(todo.list_id ?? '')?.title,
+    'Length (minutes)': (todo) => todo.duration_min,
+    'Show early (days)': (todo) => todo.lead_days,
   });
 }
 

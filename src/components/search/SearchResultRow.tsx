@@ -52,6 +52,8 @@ export function SearchResultRow({
     weekStart,
     routine?.unit,
   );
+  const listId = table === 'todos' ? row.list_id : null;
+  const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
   const excerpt = getMatchExcerpt(getDetailText(row), terms);
 
   function openResult() {
@@ -59,6 +61,7 @@ export function SearchResultRow({
     else if (table === 'breaks') onOpenBreak(row);
     else if (table === 'routine_days') router.push(`/routines/${row.routine_id}?date=${row.date}`);
     else if (table === 'diary_entries') router.push(`/diary/${row.date}`);
+    else if (table === 'todo_lists') router.push(`/todos?view=all&listId=${row.id}`);
     else router.push(`/${table}/${row.id}`);
   }
 
@@ -74,6 +77,7 @@ export function SearchResultRow({
       meta={
         <Text variant="detail" tone="secondary" numberOfLines={2}>
           {caption}
+          {list && ` · ${list.title}`}
           {caption && excerpt ? ' · ' : null}
           {excerpt !== null && <HighlightedText text={excerpt} terms={terms} />}
         </Text>

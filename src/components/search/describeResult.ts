@@ -1,14 +1,26 @@
 import type { SearchResult } from '@/db/selectors/search';
-import { formatAmount, formatShortDate, formatWeekdayDate } from '@/shared/format';
+import { formatAmount, formatDuration, formatShortDate, formatWeekdayDate } from '@/shared/format';
 import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getMoodLabel } from '@domain/diary/moods';
 import { GOAL_STATUS_LABELS, isCompleted } from '@domain/goals/completedGoals';
 import { describeTimeLeft } from '@domain/goals/deadline';
+import type { Todo } from '@domain/records/types';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
 import { describeFrequency } from '@domain/routines/frequency';
+import { formatCount } from '@domain/text/text';
 
 import { describeBreakDates } from '../breaks/describeBreak';
+
+function describeTodo({ done_at, due_date, duration_min, lead_days }: Todo, today: LocalDate) {
+  if (done_at) return `Done ${formatShortDate(toLocalDate(done_at), today)}`;
+  const parts = [
+    due_date ? `Due ${formatShortDate(due_date, today)}` : 'Anytime',
+    due_date && lead_days && `shown ${formatCount(lead_days, 'day')} early`,
+    duration_min && formatDuration(duration_min),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
 
 /** The date or state that tells a result apart from others with the same title. */
 export function describeResult(
@@ -27,9 +39,10 @@ export function describeResult(
       return `${describeFrequency(row, weekStart)} · from ${formatShortDate(row.start_date, today)}`;
     case 'events':
       return row.rrule ? describeRuleFrequency(row.rrule) : formatWeekdayDate(row.date, today);
+    case 'todo_lists':
+      return 'To-do list';
     case 'todos':
-      if (row.done_at) return `Done ${formatShortDate(toLocalDate(row.done_at), today)}`;
-      return row.due_date ? `Due ${formatShortDate(row.due_date, today)}` : 'Anytime';
+      return describeTodo(row, today);
     case 'routine_days':
       if (row.amount === null) return formatWeekdayDate(row.date, today);
       return `${formatWeekdayDate(row.date, today)} · ${formatAmount(row.amount, amountUnit)}`;

@@ -1,4 +1,5 @@
 import Coffee from '@lucide/icons/icons/coffee';
+import Hash from '@lucide/icons/icons/hash';
 import NotebookPen from '@lucide/icons/icons/notebook-pen';
 
 import { LIST_DESCRIPTORS } from '../info/listDescriptors';
@@ -6,6 +7,7 @@ import { LIST_DESCRIPTORS } from '../info/listDescriptors';
 /** The heading, icon and color of each searched table. */
 export const RESULT_KINDS = {
   ...LIST_DESCRIPTORS,
+  todo_lists: { label: 'Lists', icon: Hash, color: 'gold' },
   routine_days: { label: 'Logged days', icon: NotebookPen, color: 'teal' },
   breaks: { label: 'Breaks', icon: Coffee, color: 'teal' },
 } as const;
