@@ -304,3 +304,55 @@ test('a step is ticked in place by its text', async ({ page, account, openApp })
   await expectServerTodos(account, [{ checklist: [{ done: false }, { done: true }] }]);
   expect(await listAxeViolations(page)).toEqual([]);
 });
+
+test('Select all in Done includes the pages that are not loaded yet', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todos = Array.from({ length: 301 }, (_, index) =>
+    buildTodo({ done: true, done_at: new Date(Date.UTC(2026, 0, 1 + index, 12)).toISOString() }),
+  );
+  await account.client.pushRows({ todos });
+  await openApp('/todos?view=all');
+  await expect(page.getByText('0 open · 301 done')).toBeVisible();
+  await openView(page, 'Done');
+  await getButton(page, 'Select').click();
+  await getButton(page, 'Select all').click();
+
+  await expect(page.getByRole('heading', { name: '301 selected' })).toBeVisible();
+});
+
+test.describe('a weekly to-do with a time', () => {
+  const SCHEDULE = { due_date: TODAY, due_time: '18:00', rrule: 'FREQ=WEEKLY' };
+
+  test.beforeEach(async ({ page, account, openApp }) => {
+    await account.client.pushRows({ todos: [buildTodo({ title: 'Bins', ...SCHEDULE })] });
+    await openApp('/todos');
+    await getButton(page, 'Actions for Bins').click();
+  });
+
+  test('is skipped to its next round without a completion', async ({ page, account }) => {
+    await chooseOption(page, 'Bins', 'Skip this one');
+    await expectServerTodos(account, [{ ...SCHEDULE, due_date: '2027-01-14', done: false }]);
+  });
+
+  test('marks its later rounds as busy in the date picker', async ({ page }) => {
+    await chooseOption(page, 'Bins', 'Reschedule');
+    await expect(page.getByRole('radio', { name: /, 1 to-do$/ })).toHaveText([
+      '7',
+      '14',
+      '21',
+      '28',
+    ]);
+  });
+
+  test('moves to No date after a confirmation', async ({ page, account }) => {
+    await chooseOption(page, 'Bins', 'Reschedule');
+    await chooseOption(page, 'Move to', 'No date');
+    await expect(page.getByText('Remove the repeat and time too?')).toBeVisible();
+    await getButton(page, 'Remove').click();
+
+    await expectServerTodos(account, [{ due_date: null, due_time: null, rrule: null }]);
+  });
+});

@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.chip,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.md,

@@ -55,6 +55,7 @@ function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate):
   const time = describeTime(todo);
   const describeDate = isShownEarly(todo, today) ? describeDaysUntilDue : formatRelativeDay;
   const dueTone = isOverdue(todo, today) ? 'danger' : 'secondary';
+  const timeTone = todo.due_time === null ? 'secondary' : dueTone;
   const timeIcon = todo.remind_min === null ? Clock : Bell;
   const priorityTone = PRIORITY_TONES[priority];
   const repeat = summarizeRepeat(todo);
@@ -62,7 +63,7 @@ function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate):
     date && date !== contextDate && (
       <MetaItem key="date" icon={Calendar} tone={dueTone} label={describeDate(date, today)} />
     ),
-    time && <MetaItem key="time" icon={timeIcon} tone={dueTone} label={time} />,
+    time && <MetaItem key="time" icon={timeIcon} tone={timeTone} label={time} />,
     repeat && <MetaItem key="repeat" icon={Repeat} label={repeat} />,
     priority !== 'none' && (
       <MetaItem key="priority" icon={Flag} tone={priorityTone} label={PRIORITY_LABELS[priority]} />

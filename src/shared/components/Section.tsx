@@ -46,7 +46,14 @@ export function Section({
   const isLargeText = useIsLargeText();
   const label = (
     <>
-      <Text variant="capitals" tone={tone} color={color} headingLevel={2} style={styles.text}>
+      <Text
+        variant="capitals"
+        tone={tone}
+        color={color}
+        headingLevel={2}
+        numberOfLines={disclosure && 2}
+        style={styles.text}
+      >
         {title}
       </Text>
       <FadingRule />

@@ -86,7 +86,7 @@ function SelectionTitle({ selection }: Pick<TodoListHeaderProps, 'selection'>) {
   return (
     <TitleBar
       title={`${formatNumber(todos.length)} selected`}
-      subtitle="Choose to-dos, then an action"
+      subtitle="Then choose an action"
       leading={<IconButton icon={X} label="Cancel selection" onPress={endSelection} />}
       trailing={
         <TextButton

@@ -13,6 +13,7 @@ import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { Chip } from '@/shared/components/Chip';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TextButton } from '@/shared/components/TextButton';
+import { useLingeringRows } from '@/shared/lingeringRows';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { TODO_SORTS } from '@domain/todos/sorting';
@@ -32,7 +33,9 @@ type TodoListToolbarProps = {
 };
 
 export function TodoListToolbar({ list, selection, onEditLists }: TodoListToolbarProps) {
-  const { view, goal, sort, sections, namedLists, setGoalId, setSort } = list;
+  const { view, goal, sort, namedLists, setGoalId, setSort } = list;
+  // Removing the toolbar after the last tick would move the rows that still linger.
+  const sections = useLingeringRows(list.sections, list.listKey);
   const goals = useAppSelector(selectFilterGoals);
   const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
   const isLargeText = useIsLargeText();

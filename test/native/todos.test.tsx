@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
+import { deleteRow } from '@domain/records/mutations';
+
+import { answerDialog, fillField, openPath, pressButton, pressRole } from './support/actions';
+import { advanceTime, suspendAppUntil } from './support/phone';
+import { renderApp, TODAY } from './support/renderApp';
+import { buildGoal, buildTodo, buildTodoList, buildVision } from '../support/rows';
+
+const shopping = buildTodoList({ title: 'Shopping' });
+const milk = buildTodo({ title: 'Milk', list_id: shopping.id });
+
+test('the to-do screen restarts on the view and list where it was left', async () => {
+  const rows = { todo_lists: [shopping], todos: [milk, buildTodo({ title: 'Juggle' })] };
+  const app = await renderApp({ rows, path: '/todos' });
+  await pressRole('radio', /^Anytime/);
+  await pressRole('radio', 'Shopping');
+  await app.restart('/todos');
+
+  expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeTruthy();
+  expect(screen.queryByRole('checkbox', { name: 'Juggle' })).toBeNull();
+});
+
+test('an open editor saves its to-do after another device deleted the list', async () => {
+  const app = await renderApp({ rows: { todo_lists: [shopping], todos: [milk] }, path: '/todos' });
+  const secondDevice = await app.startSecondDevice();
+  await openPath(`/todos/${milk.id}`);
+  await fillField('Title', 'Oat milk');
+
+  await advanceTime(1000);
+  secondDevice.commit([deleteRow('todo_lists', shopping.id)]);
+  await act(() => secondDevice.sync());
+  await app.sync();
+  await pressButton('Save to-do');
+  await app.sync();
+  await act(() => secondDevice.sync());
+
+  expect(secondDevice.listRows('todos')).toMatchObject([{ title: 'Oat milk', list_id: null }]);
+  expect(secondDevice.listRows('todo_lists')).toEqual([]);
+});
+
+test('cancelling the No date confirmation keeps the repeat', async () => {
+  const schedule = { due_date: TODAY, rrule: 'FREQ=WEEKLY' };
+  const rows = { todos: [buildTodo({ title: 'Bins', ...schedule })] };
+  const app = await renderApp({ rows, path: '/todos' });
+  await pressButton('Actions for Bins');
+  await pressButton('Reschedule');
+  await pressButton('No date');
+  await answerDialog('Cancel');
+
+  expect(app.listRows('todos')).toMatchObject([schedule]);
+});
+
+test('a link in a note opens through the system', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const todo = buildTodo({ note: 'Book at https://example.com/slots.' });
+  await renderApp({ rows: { todos: [todo] }, path: `/todos/${todo.id}` });
+  await pressButton('Open example.com/slots');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/slots');
+});
+
+test('an early to-do appears on Today at the midnight that starts its lead days', async () => {
+  await renderApp({ rows: { todos: [buildTodo({ due_date: '2027-01-13', lead_days: 5 })] } });
+  expect(screen.queryByText(/^Due in/)).toBeNull();
+  await suspendAppUntil('2027-01-08T00:01');
+
+  expect(await screen.findByText('Due in 5 days')).toBeTruthy();
+});
+
+describe('a ticked to-do', () => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const listLabels = () =>
+    screen
+      .getAllByRole('checkbox', { name: /First|Second/ })
+      .map(({ props }) => props.accessibilityLabel);
+
+  test.each([
+    ['a goal’s page', `/goals/${goal.id}`, null],
+    ['a group of Anytime', '/todos?view=anytime', null],
+    ['Upcoming', '/todos?view=upcoming', '2027-01-09'],
+    ['Today’s overdue group', '/', '2027-01-02'],
+    ['the calendar', '/calendar', TODAY],
+  ])('lingers in %s, and the toast names it', async (_name, path, due_date) => {
+    const todos = ['First', 'Second'].map((title, index) =>
+      buildTodo({ title, due_date, goal_id: goal.id, list_id: shopping.id, sort_key: `a${index}` }),
+    );
+    await renderApp({
+      rows: { visions: [vision], goals: [goal], todo_lists: [shopping], todos },
+      path,
+    });
+    await pressRole('checkbox', 'First');
+    await advanceTime(LINGER_DURATION_MS / 2);
+
+    expect(listLabels()).toEqual(['First', 'Second']);
+    expect(screen.getByText('“First” completed')).toBeTruthy();
+  });
+});
