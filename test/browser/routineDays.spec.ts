@@ -25,7 +25,7 @@ test('+ fills the day, and Undo restores a cleared amount', async ({ page, accou
 test('a bad amount gets an error and loses nothing', async ({ page, account, openApp }) => {
   const { routines } = await seedRoutines(account, [WATER]);
   await openApp(`/routines/${routines[0].id}`);
-  await getButton(page, 'Tuesday 5 January').click();
+  await getButton(page, 'Tuesday 5 January, not done').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Hot day');
   const amountField = page.getByRole('textbox', { name: 'Amount' });
   for (const [text, message] of [
