@@ -4,6 +4,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
 import { selectAgenda, selectAgendaMatches } from '@/db/selectors/agenda';
+import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { useToday } from '@/shared/clock';
@@ -31,6 +32,7 @@ export function AgendaScreen() {
   const terms = parseSearchTerms(deferredQuery);
   const isSearching = terms.length > 0;
   const { end } = getMonthRange(addMonths(today, monthCount));
+  useLoadDeviceEvents(today, end);
   const { days, earlierItems } = useAppSelector((state) =>
     isSearching
       ? selectAgendaMatches(state, today, deferredQuery)

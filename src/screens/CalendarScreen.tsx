@@ -9,11 +9,12 @@ import { LayerLegend } from '@/components/calendar/LayerLegend';
 import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { useCalendarNavigation } from '@/components/calendar/useCalendarNavigation';
 import { WeekPlanner } from '@/components/calendar/week/WeekPlanner';
+import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { Screen } from '@/shared/components/Screen';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
-import { getMonth } from '@domain/dates/localDate';
+import { addMonths, getMonth } from '@domain/dates/localDate';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
 
@@ -21,6 +22,7 @@ export function CalendarScreen() {
   const { selectedDate, view, scrollRef, pickDate, jumpToDate, openDay, turnPages, changeView } =
     useCalendarNavigation();
   const contentRef = useRef<View>(null);
+  useLoadDeviceEvents(addMonths(selectedDate, -1), addMonths(selectedDate, 1));
 
   return (
     <DragProvider scrollRef={scrollRef} contentRef={contentRef}>

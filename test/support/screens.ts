@@ -7,6 +7,8 @@ export function listScreens(rows) {
     ['today', '/', /^Good /],
     ['plan', '/plan', /^Plan$/],
     ['calendar', '/calendar', /\d{4}/],
+    ['calendar-week', '/calendar?view=week', /Jan/],
+    ['calendar-full', '/calendar?view=full', /\d{4}/],
     ['info', '/info', /^Info$/],
     ['settings', '/settings', /^Settings$/],
     ['start', '/start', /dream/],
