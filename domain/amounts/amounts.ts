@@ -26,9 +26,13 @@ function formatInLocale(value: number, locale: string, options: Intl.NumberForma
   return formatter.format(value);
 }
 
+export function toHundredths(amount: number): number {
+  return Math.round(amount * HUNDREDTHS_PER_UNIT);
+}
+
 /** Exact, because it adds whole hundredths. Negate an amount to subtract it. */
 export function sumAmounts(amounts: readonly number[]): number {
-  return sumBy(amounts, (amount) => Math.round(amount * HUNDREDTHS_PER_UNIT)) / HUNDREDTHS_PER_UNIT;
+  return sumBy(amounts, toHundredths) / HUNDREDTHS_PER_UNIT;
 }
 
 function toAsciiDigit(character: string): string {

@@ -5,6 +5,7 @@ import {
   getLatestDate,
   type LocalDate,
 } from '../dates/localDate';
+import { getGoalTarget, type AmountProgress, type GoalTarget } from '../progress/amountProgress';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
 import { insertRow, putRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
@@ -30,6 +31,16 @@ function copyRoutine(routine: Routine, source: Goal, copy: Goal): Routine {
     end_date: routine.end_date && getLatestDate(startDate, mapDate(routine.end_date, source, copy)),
     created_at: copy.created_at,
   };
+}
+
+/**
+ * A `latest` goal restarts from its last reading, unless that reached the target: as a start, it
+ * would equal the target or reverse the goal's direction.
+ */
+export function getCopyTarget(source: Goal, progress: AmountProgress | null): GoalTarget {
+  const target = getGoalTarget(source);
+  if (source.measure === 'total' || !progress || progress.remainingAmount === 0) return target;
+  return { ...target, start_amount: progress.amount };
 }
 
 /** Derived, so that devices that copy `source` offline write one goal. `goals` are all goals. */

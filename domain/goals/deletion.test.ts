@@ -10,6 +10,7 @@ describe('describeDeletion', () => {
     ],
     [{ routineCount: 1 }, 'This also deletes 1 routine.'],
     [{ loggedDayCount: 3, breakCount: 1 }, 'This also deletes 3 logged days and 1 break.'],
+    [{ entryCount: 6 }, 'This also deletes 6 logged entries.'],
     [{}, 'Nothing else is deleted with it.'],
     [
       { goalCount: 1, todoCount: 2 },

@@ -1,8 +1,11 @@
+import { describeRecordCount } from '../records/labels';
+import type { TableName } from '../records/types';
 import { formatCount, formatList } from '../text/text';
 
 /** The rows that a delete cascades to. To-dos are unlinked, not deleted. */
 export type DeletionCounts = {
   goalCount: number;
+  entryCount: number;
   routineCount: number;
   checkCount: number;
   /** Days of a routine that have an amount or a note. */
@@ -14,21 +17,24 @@ export type DeletionCounts = {
 /** The body of a delete confirmation, for users. */
 export function describeDeletion({
   goalCount,
+  entryCount,
   routineCount,
   checkCount,
   loggedDayCount,
   breakCount,
   todoCount,
 }: DeletionCounts): string {
-  const deleted = Object.entries({
-    goal: goalCount,
-    routine: routineCount,
-    'check-off': checkCount,
-    'logged day': loggedDayCount,
-    break: breakCount,
-  })
+  const counts: [TableName, number][] = [
+    ['goals', goalCount],
+    ['goal_entries', entryCount],
+    ['routines', routineCount],
+    ['routine_checks', checkCount],
+    ['routine_days', loggedDayCount],
+    ['breaks', breakCount],
+  ];
+  const deleted = counts
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun));
+    .map(([table, count]) => describeRecordCount(table, count));
   const summary =
     deleted.length > 0
       ? `This also deletes ${formatList(deleted)}.`

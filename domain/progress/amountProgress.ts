@@ -22,6 +22,8 @@ type AmountRecord = {
 export type AmountHistoryItem = AmountRecord & {
   /** The goal's amount after this item. */
   goalAmount: number;
+  /** The difference that this item made to the goal's amount. */
+  change: number;
 };
 
 export type AmountProgress = {
@@ -37,15 +39,20 @@ export type AmountProgress = {
   history: readonly AmountHistoryItem[];
 };
 
+/** The target fields of `goal`, or those of a goal without a target. */
+export function getGoalTarget(goal?: Partial<GoalTarget>): GoalTarget {
+  const { target_amount = null, start_amount = 0, unit = null, measure = 'total' } = goal ?? {};
+  return { target_amount, start_amount, unit, measure };
+}
+
 /** Ignores case and accents. A blank unit matches nothing. */
-export function isSameUnit(left: string | null, right: string | null): boolean {
+function isSameUnit(left: string | null, right: string | null): boolean {
   const folded = foldText(left?.trim() ?? '');
   return folded !== '' && folded === foldText(right?.trim() ?? '');
 }
 
-/** Whether the amounts of `routine` are added to its goal. */
-export function isRoutineCounted(target: GoalTarget, routine: Routine): boolean {
-  return target.measure === 'total' && isSameUnit(target.unit, routine.unit);
+function isRoutineCounted(goal: Goal, routine: Routine): boolean {
+  return goal.measure === 'total' && isSameUnit(goal.unit, routine.unit);
 }
 
 /** In order of creation, which is the same on every device. */
@@ -64,7 +71,8 @@ function listRoutineRecords({ routine, dayRows, activeRange }: RoutineLog): Amou
   );
 }
 
-function buildHistory(
+/** Oldest first. `entries` and `logs` are those of `goal`. */
+export function buildAmountHistory(
   goal: Goal,
   entries: readonly GoalEntry[],
   logs: readonly RoutineLog[],
@@ -76,8 +84,9 @@ function buildHistory(
 
   let goalAmount = goal.start_amount;
   return records.map((record) => {
+    const previousAmount = goalAmount;
     goalAmount = goal.measure === 'total' ? sumAmounts([goalAmount, record.amount]) : record.amount;
-    return { ...record, goalAmount };
+    return { ...record, goalAmount, change: sumAmounts([goalAmount, -previousAmount]) };
   });
 }
 
@@ -90,7 +99,7 @@ export function getAmountProgress(
   const { start_amount: startAmount, target_amount: targetAmount } = goal;
   if (targetAmount === null) return null;
 
-  const history = buildHistory(goal, entries, logs);
+  const history = buildAmountHistory(goal, entries, logs);
   const amount = history.at(-1)?.goalAmount ?? startAmount;
   const measureDistance = (from: number, to: number) =>
     sumAmounts(targetAmount > startAmount ? [to, -from] : [from, -to]);

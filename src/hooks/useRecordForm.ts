@@ -23,6 +23,8 @@ type RecordFormOptions<Table extends TableName, Values> = {
   /** The row being edited, from `useRetainedRow`. Omit it to create a row. */
   row?: Row<Table>;
   initialValues: Values;
+  /** Rules that the table's schema cannot check. */
+  validate?: (values: Values) => FieldErrors;
   /**
    * Returns the mutations to commit in place of `mutation`, or null to cancel the save. It runs
    * after validation and may ask the user a question.
@@ -63,6 +65,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   table,
   row,
   initialValues,
+  validate,
   buildMutations,
   getUndoMessage,
 }: RecordFormOptions<Table, Values>): RecordForm<Values, Row<Table>> {
@@ -92,7 +95,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
 
   function validateValues(values: Values): FieldErrors {
     const result = parseValues(values);
-    return result.ok ? {} : result.errors;
+    return { ...validate?.(values), ...(!result.ok && result.errors) };
   }
 
   async function saveValues(values: Values): Promise<Row<Table> | null> {

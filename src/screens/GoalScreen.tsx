@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { GoalStory } from '@/components/completedGoals/GoalStory';
 import { ActiveGoalSections } from '@/components/goals/ActiveGoalSections';
+import { AmountCard } from '@/components/goals/amounts/AmountCard';
 import { GoalActionSheet, type GoalAction } from '@/components/goals/GoalActionSheet';
 import { GoalHero } from '@/components/goals/GoalHero';
 import { GoalSummary } from '@/components/goals/GoalSummary';
@@ -33,6 +34,7 @@ export function GoalScreen() {
 
   return (
     <Screen title={goal.title} scrollRef={scrollRef} hero={<GoalHero goal={goal} />}>
+      <AmountCard goal={goal} onAction={setAction} />
       <GoalSummary goal={goal} />
       {isCompleted(goal) ? (
         <GoalStory goal={goal} onAction={setAction} />

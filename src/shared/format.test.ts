@@ -15,10 +15,13 @@ describe('dates', () => {
     expect(loadFormat(languageTag).formatShortDate('2027-03-21', '2027-01-07')).toBe(expected);
   });
 
-  test('adds the year to a date in another year', () => {
-    expect(loadFormat().formatDateRange('2026-10-05', '2027-03-21', '2027-01-07')).toBe(
-      '5 Oct 2026 – 21 Mar',
-    );
+  test.each([
+    ['2027-01-05', '2027-03-21', '5 Jan – 21 Mar'],
+    ['2026-10-05', '2027-03-21', '5 Oct 2026 – 21 Mar 2027'],
+    ['2027-01-05', '2028-01-05', '5 Jan 2027 – 5 Jan 2028'],
+    ['2026-01-05', '2026-03-21', '5 Jan 2026 – 21 Mar 2026'],
+  ])('formats the range from %s to %s as %s in 2027', (start, end, expected) => {
+    expect(loadFormat().formatDateRange(start, end, '2027-01-07')).toBe(expected);
   });
 
   test.each([

@@ -78,9 +78,12 @@ export function formatFullDate(date: LocalDate): string {
   return formatIsoString(date, { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
-/** "5 Oct – 21 Mar" */
+/** "5 Jan – 21 Mar". With `today`, a range across years names both: "5 Oct 2026 – 21 Mar 2027". */
 export function formatDateRange(start: LocalDate, end: LocalDate, today?: LocalDate): string {
   if (start === end) return formatShortDate(start, today);
+  if (today && getYear(start) !== getYear(end)) {
+    return `${formatShortDate(start, end)} – ${formatShortDate(end, start)}`;
+  }
   return `${formatShortDate(start, today)} – ${formatShortDate(end, today)}`;
 }
 

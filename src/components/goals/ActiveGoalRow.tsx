@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
 import { usePaceLabel } from '@/hooks/goals/usePaceLabel';
@@ -7,10 +8,15 @@ import { useToday } from '@/shared/clock';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
+import { spacing } from '@/theme/tokens';
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 import { describeTimeLeft, isGoalOverdue } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 
 import { GoalRing } from './GoalRing';
+
+/** Fits the caption, so that rings with and without one line up. */
+const PROGRESS_COLUMN_WIDTH = 72;
 
 function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
@@ -41,8 +47,25 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
           )}
         </Text>
       }
-      suffix={<GoalRing goalId={goal.id} percent={progress.percent} />}
+      suffix={
+        <View style={styles.progress}>
+          <GoalRing goalId={goal.id} percent={progress.percent} />
+          {progress.percent !== null && (
+            <Text
+              variant="caption"
+              tone="secondary"
+              maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
+            >
+              of plan so far
+            </Text>
+          )}
+        </View>
+      }
       onPress={() => router.push(`/goals/${goal.id}`)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { minWidth: PROGRESS_COLUMN_WIDTH, alignItems: 'center', gap: spacing.xxs },
+});

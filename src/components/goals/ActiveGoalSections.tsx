@@ -1,11 +1,13 @@
 import Moon from '@lucide/icons/icons/moon';
 import { StyleSheet, View } from 'react-native';
 
+import { useAmountProgress } from '@/hooks/goals/useGoalProgress';
 import { Button } from '@/shared/components/Button';
 import { TextButton } from '@/shared/components/TextButton';
 import { spacing } from '@/theme/tokens';
 import type { Goal } from '@domain/records/types';
 
+import { RecentEntries } from './amounts/RecentEntries';
 import type { GoalAction } from './GoalActionSheet';
 import { GoalPace } from './GoalPace';
 import { GoalRoutines } from '../routines/GoalRoutines';
@@ -14,13 +16,20 @@ import { GoalTodos } from '../todos/GoalTodos';
 type ActiveGoalSectionsProps = { goal: Goal; onAction: (action: GoalAction) => void };
 
 export function ActiveGoalSections({ goal, onAction }: ActiveGoalSectionsProps) {
+  const amountProgress = useAmountProgress(goal);
+  // `AmountCard` has the button once the target is reached.
+  const isTargetReached = amountProgress?.remainingAmount === 0;
+
   return (
     <>
+      {amountProgress && <RecentEntries goal={goal} history={amountProgress.history} />}
       <GoalPace goal={goal} />
       <GoalRoutines goalId={goal.id} />
       <GoalTodos goalId={goal.id} />
       <View style={styles.actions}>
-        <Button label="Mark as achieved" onPress={() => onAction({ kind: 'achieve', goal })} />
+        {!isTargetReached && (
+          <Button label="Mark as achieved" onPress={() => onAction({ kind: 'achieve', goal })} />
+        )}
         <TextButton
           label="Abandon goal"
           icon={Moon}

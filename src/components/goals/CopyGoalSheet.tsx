@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { selectGoalRoutines } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
+import { useAmountProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useToday } from '@/shared/clock';
@@ -10,11 +11,12 @@ import { DateField } from '@/shared/components/fields/DateField';
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { Text } from '@/shared/components/Text';
-import { copyGoal, getNextCopyId } from '@domain/goals/copyGoal';
+import { copyGoal, getCopyTarget, getNextCopyId } from '@domain/goals/copyGoal';
 import { moveGoalDates } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
 
+import { TargetRangeFields } from './amounts/TargetFields';
 import { ArchivedVisionNotice } from './ArchivedVisionNotice';
 import { listDeadlineShortcuts } from './deadlineShortcuts';
 import { RoutineNames } from './RoutineNames';
@@ -26,16 +28,13 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
   const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id));
   const goals = useAppSelector((state) => selectRows(state, 'goals'));
   const [copyId] = useState(() => getNextCopyId(goal, goals));
-  const { vision_id, title, target_amount, start_amount, unit, measure } = goal;
+  const amountProgress = useAmountProgress(goal);
   const form = useRecordForm({
     table: 'goals',
     initialValues: {
-      vision_id,
-      title,
-      target_amount,
-      start_amount,
-      unit,
-      measure,
+      vision_id: goal.vision_id,
+      title: goal.title,
+      ...getCopyTarget(goal, amountProgress),
       ...moveGoalDates(goal, today),
     },
     buildMutations: (copy) => copyGoal(goal, routines, { ...copy, id: copyId }),
@@ -64,6 +63,9 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
         shortcuts={listDeadlineShortcuts(today)}
         {...form.getFieldProps('deadline')}
       />
+      {amountProgress && (
+        <TargetRangeFields value={form.values} errors={form.errors} onChange={form.setFields} />
+      )}
       <RoutineNames
         label={`${formatCount(routines.length, 'routine comes', 'routines come')} along`}
         routines={routines}

@@ -2,6 +2,7 @@ import { selectRow } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import type { Goal } from '@domain/records/types';
 
+import { EntrySheet } from './amounts/EntrySheet';
 import { CloseGoalSheet } from './CloseGoalSheet';
 import { ClosingNoteSheet } from './ClosingNoteSheet';
 import { CopyGoalSheet } from './CopyGoalSheet';
@@ -9,7 +10,7 @@ import { NewDeadlineSheet } from './NewDeadlineSheet';
 import { ReopenGoalSheet } from './ReopenGoalSheet';
 
 export type GoalAction = {
-  kind: 'achieve' | 'abandon' | 'reschedule' | 'reopen' | 'copy' | 'editNote';
+  kind: 'log' | 'achieve' | 'abandon' | 'reschedule' | 'reopen' | 'copy' | 'editNote';
   /** A snapshot, so that the sheet keeps its content while it slides out after the save. */
   goal: Goal;
 };
@@ -22,6 +23,8 @@ export function GoalActionSheet({ kind, ...props }: GoalActionSheetProps) {
   if (isDeleted) return null;
 
   switch (kind) {
+    case 'log':
+      return <EntrySheet {...props} />;
     case 'achieve':
       return <CloseGoalSheet outcome="achieved" {...props} />;
     case 'abandon':

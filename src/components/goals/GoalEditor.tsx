@@ -15,6 +15,7 @@ import { GOAL_STATUSES } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 
+import { TargetFields } from './amounts/TargetFields';
 import { ClosingFields } from './ClosingFields';
 import { listDeadlineShortcuts } from './deadlineShortcuts';
 import { ReopenPreview } from './ReopenPreview';
@@ -69,6 +70,12 @@ export function GoalEditor({ goal, initialVisionId }: GoalEditorProps) {
         hint={status === 'active' ? deadlineHint : undefined}
         shortcuts={listDeadlineShortcuts(today)}
         {...form.getFieldProps('deadline')}
+      />
+      <TargetFields
+        savedGoal={initialGoal}
+        value={form.values}
+        errors={form.errors}
+        onChange={form.setFields}
       />
       {initialGoal && (
         <>

@@ -16,7 +16,7 @@ import { PaceChart } from './PaceChart';
 
 type GoalPaceProps = { goal: Goal };
 
-/** Renders nothing for a goal whose routines expect no checks. */
+/** Renders nothing for a goal whose routines have expected no checks yet. */
 export function GoalPace({ goal }: GoalPaceProps) {
   const styles = useStyles();
   const today = useToday();
@@ -27,18 +27,13 @@ export function GoalPace({ goal }: GoalPaceProps) {
   const series = useAppSelector((state) => selectPaceSeries(state, goal, today));
   if (!series.at(-1)?.expectedCount) return null;
 
-  const isRunning = goal.status === 'active' && progress.percent !== null;
   const counts = `${progress.checkCount} of ${progress.expectedCount} expected`;
-  const markerLabel = isRunning ? `Today: ${counts}` : counts;
+  const markerLabel = goal.status === 'active' ? `Today: ${counts}` : counts;
 
   return (
     <Section title="Pace" detail={pace?.text} detailTone={pace?.tone}>
       <Card style={styles.card}>
-        <PaceChart
-          series={series}
-          color={color}
-          markerLabel={progress.percent === null ? 'Not started yet' : markerLabel}
-        />
+        <PaceChart series={series} color={color} markerLabel={markerLabel} />
         {pace && pace.status !== 'on_pace' && (
           <Text variant="detail" tone="secondary">
             {describeCatchUp(goal, logs, today)}

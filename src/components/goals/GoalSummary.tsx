@@ -2,14 +2,17 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectGoalBestStreak, selectGoalStreak } from '@/db/selectors/progress';
-import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
+import { useGoalProgress, useHasRoutines, useTodoProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { Stat } from '@/shared/components/Stat';
+import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/format';
+import { spacing } from '@/theme/tokens';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import { countDaysSpent, isCompleted } from '@domain/goals/completedGoals';
+import { formatPercent } from '@domain/progress/progress';
 import type { Goal } from '@domain/records/types';
 import { formatStreak } from '@domain/routines/streaks';
 import { pluralizeNoun } from '@domain/text/text';
@@ -22,34 +25,51 @@ const MIN_SINGLE_ROW_WIDTH = 375;
 
 type GoalSummaryProps = { goal: Goal };
 
-/** Progress, time, check-offs and streak. The figures of a completed goal are final. */
+/** Progress and time, then check-offs and streak, or the to-dos of a goal without routines. */
 export function GoalSummary({ goal }: GoalSummaryProps) {
   const today = useToday();
   const isActive = goal.status === 'active';
   const { percent, checkCount, expectedCount } = useGoalProgress(goal.id);
+  const hasRoutines = useHasRoutines(goal.id);
+  const todos = useTodoProgress(goal.id);
   const selectStreak = isActive ? selectGoalStreak : selectGoalBestStreak;
   const streak = useAppSelector((state) => selectStreak(state, goal.id, today));
   const { width, fontScale } = useWindowDimensions();
-  const figureStyle = width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.half;
+  const figureStyle = hasRoutines && width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.half;
 
   return (
-    <Card>
-      <StatRow>
+    <Card style={styles.card}>
+      <StatRow style={!hasRoutines && styles.compactRow}>
         <View style={figureStyle}>
           <GoalRing goalId={goal.id} percent={percent} size="large" />
         </View>
         <Stat {...getTimeFigure(goal, today)} style={figureStyle} />
-        <Stat
-          value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
-          label="check-offs"
-          style={figureStyle}
-        />
-        <Stat
-          value={streak ? formatStreak(streak) : '–'}
-          label={isActive ? 'streak' : 'best streak'}
-          style={figureStyle}
-        />
+        {hasRoutines && (
+          <>
+            <Stat
+              value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
+              label="check-offs"
+              style={figureStyle}
+            />
+            <Stat
+              value={streak ? formatStreak(streak) : '–'}
+              label={isActive ? 'streak' : 'best streak'}
+              style={figureStyle}
+            />
+          </>
+        )}
+        {!hasRoutines && todos && (
+          <Stat
+            value={`${todos.doneCount} of ${todos.totalCount}`}
+            label={pluralizeNoun(todos.totalCount, 'to-do')}
+          />
+        )}
       </StatRow>
+      {percent !== null && (
+        <Text variant="detail" tone="secondary">
+          {`${formatPercent(percent)} of your plan kept${isActive ? ' so far' : ''}`}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -68,4 +88,8 @@ function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat
   return { value: formatNumber(dayCount), label: pluralizeNoun(dayCount, 'day left', 'days left') };
 }
 
-const styles = StyleSheet.create({ half: { minWidth: '48%' } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  compactRow: { justifyContent: 'flex-start', columnGap: spacing.lg },
+  half: { minWidth: '48%' },
+});

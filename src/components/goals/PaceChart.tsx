@@ -15,11 +15,10 @@ const CHART_HEIGHT = 104;
 type PaceChartProps = {
   series: readonly PacePoint[];
   color: string;
-  /** Shown above the last recorded day. */
+  /** Shown above the last point. */
   markerLabel: string;
 };
 
-/** The marker's label and the date labels are in separate flex rows, so they cannot overlap. */
 export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
   const { colors } = useTheme();
   const today = useToday();
@@ -34,13 +33,9 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
 
   return (
     <View accessible role="img" aria-label={`Check-offs against the expected pace. ${markerLabel}`}>
-      <View style={styles.labels}>
-        <View style={{ flexGrow: Math.max(markerX, 0) }} />
-        <Text variant="label" style={styles.label}>
-          {markerLabel}
-        </Text>
-        <View style={{ flexGrow: Math.max(width - markerX, 0) }} />
-      </View>
+      <Text variant="label" style={styles.markerLabel}>
+        {markerLabel}
+      </Text>
       <Svg
         width="100%"
         height={CHART_HEIGHT}
@@ -74,5 +69,6 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  markerLabel: { alignSelf: 'flex-end' },
   label: { flexShrink: 1 },
 });

@@ -26,16 +26,15 @@ export function buildPaceChartGeometry(
   const dayCount = Math.max(...epochDays) - originDay;
   const maxCount = Math.max(
     1,
-    ...series.map((point) => Math.max(point.expectedCount, point.checkCount ?? 0)),
+    ...series.map((point) => Math.max(point.expectedCount, point.checkCount)),
   );
   const origin: ChartPoint = [CHART_INSET, height - CHART_INSET];
 
   function plotCounts(field: 'expectedCount' | 'checkCount'): ChartPoint[] {
-    const points = series.flatMap(({ date, [field]: count }): ChartPoint[] => {
-      if (count === null) return [];
+    const points = series.map(({ date, [field]: count }): ChartPoint => {
       const x = ((toEpochDay(date) - originDay) / dayCount) * (width - 2 * CHART_INSET);
       const y = (count / maxCount) * (height - 2 * CHART_INSET);
-      return [[origin[0] + x, origin[1] - y]];
+      return [origin[0] + x, origin[1] - y];
     });
     return [origin, ...points];
   }

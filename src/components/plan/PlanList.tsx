@@ -12,6 +12,7 @@ import { isGoalOverdue } from '@domain/goals/deadline';
 import type { Id } from '@domain/records/ids';
 import type { Goal, Vision } from '@domain/records/types';
 
+import { GoalMeasure } from './GoalMeasure';
 import { OverdueChoices } from './OverdueChoices';
 import { PlanCover } from './PlanCover';
 import { ActiveGoalRow } from '../goals/ActiveGoalRow';
@@ -70,6 +71,7 @@ export function PlanList({
         return (
           <>
             <ActiveGoalRow goal={item.goal} />
+            <GoalMeasure goal={item.goal} onAction={onGoalAction} />
             {isGoalOverdue(item.goal, today) && (
               <OverdueChoices goal={item.goal} onAction={onGoalAction} />
             )}

@@ -71,6 +71,7 @@ export function selectDeletionCounts(state: RootState, goals: readonly Goal[]): 
   const routines = goals.flatMap((goal) => selectGoalRoutines(state, goal.id));
   return {
     goalCount: goals.length,
+    entryCount: sumBy(goals, (goal) => selectBucketRows(state, 'goal_entries', goal.id).length),
     routineCount: routines.length,
     ...selectRoutineHistoryCounts(state, routines),
     todoCount: sumBy(goals, (goal) => selectLinkedTodos(state, goal.id).length),

@@ -2,7 +2,12 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { DateRange, LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getPaceStatus, type PaceStatus } from '@domain/goals/pace';
-import { getAmountProgress, type AmountProgress } from '@domain/progress/amountProgress';
+import {
+  buildAmountHistory,
+  getAmountProgress,
+  type AmountHistoryItem,
+  type AmountProgress,
+} from '@domain/progress/amountProgress';
 import { buildPaceSeries, type PacePoint } from '@domain/progress/paceSeries';
 import { getGoalProgress, type Progress } from '@domain/progress/progress';
 import { getTodoProgress, type TodoProgress } from '@domain/progress/todoProgress';
@@ -24,6 +29,8 @@ import type { RootState } from '../store';
 const getMemoizedProgress = weakMapMemoize(getGoalProgress);
 
 const getMemoizedAmountProgress = weakMapMemoize(getAmountProgress);
+
+const getMemoizedAmountHistory = weakMapMemoize(buildAmountHistory);
 
 const getMemoizedPaceSeries = weakMapMemoize(buildPaceSeries);
 
@@ -57,6 +64,12 @@ export function selectAmountProgress(state: RootState, goal: Goal): AmountProgre
   if (goal.target_amount === null) return null;
   const entries = selectBucketRows(state, 'goal_entries', goal.id);
   return getMemoizedAmountProgress(goal, entries, selectGoalLogs(state, goal.id));
+}
+
+/** Also covers a goal whose target was removed, which keeps its entries. */
+export function selectAmountHistory(state: RootState, goal: Goal): readonly AmountHistoryItem[] {
+  const entries = selectBucketRows(state, 'goal_entries', goal.id);
+  return getMemoizedAmountHistory(goal, entries, selectGoalLogs(state, goal.id));
 }
 
 /** Null for a goal without to-dos. Subscribe with `shallowEqual`. */

@@ -5,6 +5,7 @@ import { getNow, useToday } from '@/shared/clock';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getDefaultDeadline } from '@domain/goals/deadline';
 import { listStatusEffects, type OpenTodoAction } from '@domain/goals/statusChange';
+import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress';
 import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
@@ -13,11 +14,12 @@ import { useOfferRoutineMoves } from './useOfferRoutineMoves';
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 
-type GoalValues = Pick<Goal, 'title' | 'start_date' | 'deadline' | 'status' | 'closing_note'> & {
-  vision_id: Id | null;
-  /** The schema discards it while `status` is active. */
-  completed_on: LocalDate;
-};
+type GoalValues = Pick<Goal, 'title' | 'start_date' | 'deadline' | 'status' | 'closing_note'> &
+  GoalTarget & {
+    vision_id: Id | null;
+    /** The schema discards it while `status` is active. */
+    completed_on: LocalDate;
+  };
 
 export type GoalForm = ReturnType<typeof useGoalForm>;
 
@@ -46,6 +48,7 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
       status: goal?.status ?? 'active',
       completed_on: goal?.completed_on ?? today,
       closing_note: goal?.closing_note ?? '',
+      ...getGoalTarget(goal),
       ...overrides,
     },
     buildMutations: async (after, mutation) => {

@@ -5,6 +5,7 @@ import {
   selectGoalProgress,
   selectTodoProgress,
 } from '@/db/selectors/progress';
+import { selectGoalRoutines } from '@/db/selectors/routines';
 import { useToday } from '@/shared/clock';
 import type { AmountProgress } from '@domain/progress/amountProgress';
 import type { Progress } from '@domain/progress/progress';
@@ -17,6 +18,10 @@ import { useAppSelector } from '../store';
 export function useGoalProgress(goalId: Id): Progress {
   const today = useToday();
   return useAppSelector((state) => selectGoalProgress(state, goalId, today));
+}
+
+export function useHasRoutines(goalId: Id): boolean {
+  return useAppSelector((state) => selectGoalRoutines(state, goalId).length > 0);
 }
 
 /** Null for a goal without a target. */

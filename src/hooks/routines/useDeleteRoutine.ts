@@ -13,7 +13,13 @@ export function useDeleteRoutine() {
   return (routine: Routine): Promise<boolean> => {
     const counts = selectRoutineHistoryCounts(store.getState(), [routine]);
     if (Object.values(counts).every((count) => count === 0)) return deleteRoutine(routine, null);
-    const summary = describeDeletion({ ...counts, goalCount: 0, routineCount: 0, todoCount: 0 });
+    const summary = describeDeletion({
+      ...counts,
+      goalCount: 0,
+      entryCount: 0,
+      routineCount: 0,
+      todoCount: 0,
+    });
     return deleteRoutine(routine, `${summary} An ended routine keeps its history.`);
   };
 }

@@ -1,0 +1,1 @@
+export { GoalEntriesScreen as default } from '@/screens/GoalEntriesScreen';
