@@ -252,6 +252,17 @@ test.describe('the week', () => {
     await expect(getDayGroup(page, '24 January')).toContainText('Free day');
   });
 
+  test('a swipe turns the week, and leaves no hidden control focusable', async ({ page }) => {
+    const { x, y } = await getCenter(getDayGroup(page, '14 January'));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x - 120, y, { steps: 8 });
+    await page.mouse.up();
+
+    await expect(getDayGroup(page, '21 January')).toBeInViewport({ ratio: 1 });
+    expect(await listAxeViolations(page)).toEqual([]);
+  });
+
   test('a day opens under the month', async ({ page }) => {
     await page.getByRole('button', { name: /^Tuesday,? 12 January/ }).click();
 

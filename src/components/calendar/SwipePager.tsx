@@ -1,4 +1,4 @@
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SwipeSurface } from '@/shared/components/SwipeSurface';
@@ -12,6 +12,9 @@ import { DragStateContext } from './drag/DragContext';
 const TURN_DISTANCE = 48;
 const SLIDE_DURATION_MS = 220;
 
+/** In a browser, `inert` keeps Tab from entering the page. */
+const HIDDEN_PAGE_PROPS = { 'aria-hidden': true, ...(Platform.OS === 'web' && { inert: true }) };
+
 type SwipePagerProps = {
   view: CalendarView;
   selectedDate: LocalDate;
@@ -20,26 +23,26 @@ type SwipePagerProps = {
   onTurn: (step: number) => void;
 };
 
-/** A row of pages that follows the finger. Adjacent pages are mounted only while it moves. */
+/** A row of pages that follows the finger. The adjacent pages mount with the first drag. */
 export function SwipePager({ view, selectedDate, renderPage, onTurn }: SwipePagerProps) {
   const currentStart = getPageStart(selectedDate, view, use(WeekStartContext));
   const windowWidth = useWindowDimensions().width;
   // The first layout event follows the first paint, and a width of 0 would refuse a drag until then.
   const [width, setWidth] = useState(windowWidth);
-  const [phase, setPhase] = useState<'idle' | 'dragging' | 'settling'>('idle');
+  const [hasDragged, setHasDragged] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
   // A swipe leaves the pages in place and slides the surface. Any other turn moves the pages.
   const [swipedPageCount, setSwipedPageCount] = useState(0);
   const restOffset = -swipedPageCount * width;
-  const pageOffsets = phase === 'idle' ? [0] : [-1, 0, 1];
+  const pageOffsets = hasDragged ? [-1, 0, 1] : [0];
 
-  useEffect(() => {
-    if (phase !== 'settling') return;
-    const timer = setTimeout(() => setPhase('idle'), SLIDE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [phase]);
+  function startDrag() {
+    setHasDragged(true);
+    setIsDragging(true);
+  }
 
   function endDrag(offset: number) {
-    setPhase('settling');
+    setIsDragging(false);
     const distance = offset - restOffset;
     if (Math.abs(distance) < TURN_DISTANCE) return;
     const step = -Math.sign(distance);
@@ -56,9 +59,9 @@ export function SwipePager({ view, selectedDate, renderPage, onTurn }: SwipePage
       <SwipeSurface
         minOffset={restOffset - width}
         maxOffset={restOffset + width}
-        restOffset={phase === 'dragging' ? null : restOffset}
+        restOffset={isDragging ? null : restOffset}
         slideDurationMs={SLIDE_DURATION_MS}
-        onDragStart={() => setPhase('dragging')}
+        onDragStart={startDrag}
         onDragEnd={endDrag}
       >
         {pageOffsets.map((offset) => {
@@ -81,7 +84,7 @@ function Page({ position, isCurrent, children }: PageProps) {
   const drag = use(DragStateContext);
   return (
     <View
-      aria-hidden={!isCurrent}
+      {...(!isCurrent && HIDDEN_PAGE_PROPS)}
       style={[!isCurrent && styles.adjacent, { transform: [{ translateX: `${position * 100}%` }] }]}
     >
       <DragStateContext value={isCurrent ? drag : null}>{children}</DragStateContext>
