@@ -20,7 +20,12 @@ function getViewRect() {
 
 async function dragToDay(title, dayOfMonth, options = {}) {
   const [element] = await screen.findAllByText(title);
-  await dragElement(element, { x: 100, y: dayOfMonth * TARGET_HEIGHT, ...options });
+  await dragElement(element, {
+    x: 100,
+    y: dayOfMonth * TARGET_HEIGHT,
+    isLongPress: true,
+    ...options,
+  });
 }
 
 function buildRoutineRows() {

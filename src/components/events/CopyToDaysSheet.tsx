@@ -13,6 +13,7 @@ import type { Occurrence } from '@domain/events/occurrences';
 import { formatCount } from '@domain/text/text';
 
 import { describeEventTimes } from './eventLabels';
+import { BusyDayCell } from '../todos/sheets/BusyDayCell';
 
 type CopyToDaysSheetProps = { occurrence: Occurrence; onClose: () => void };
 
@@ -48,7 +49,12 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
       <Text variant="detail" tone="secondary" numberOfLines={2}>
         {describeEventTimes(event)} · {event.title}
       </Text>
-      <DayPicker value={occurrence.date} selectedDates={dates} onSelect={toggleDate} />
+      <DayPicker
+        value={occurrence.date}
+        selectedDates={dates}
+        DayCell={BusyDayCell}
+        onSelect={toggleDate}
+      />
     </Sheet>
   );
 }

@@ -38,17 +38,22 @@ export async function openPath(path) {
   await act(async () => router.navigate(path));
 }
 
-function findGesture(element) {
-  if (!element) throw new Error('The element has no GestureDetector ancestor');
-  return element.type === GestureDetector ? element.props.gesture : findGesture(element.parent);
+function findGesture(element, isLongPress) {
+  if (!element) throw new Error(`No ancestor has a gesture for isLongPress = ${isLongPress}`);
+  const gesture = element.type === GestureDetector && element.props.gesture;
+  const isMatch = gesture && Boolean(gesture.config.activateAfterLongPress) === isLongPress;
+  return isMatch ? gesture : findGesture(element.parent, isLongPress);
 }
 
 /**
  * Drags a finger from `element` by `x` and `y` points, and lifts it unless `isCancelled`. Unlike
  * with `fireGestureHandler`, React renders between the events, as it does on a phone.
  */
-export async function dragElement(element, { x = 0, y = 0, isCancelled = false }) {
-  const { handlerTag, config } = findGesture(element);
+export async function dragElement(
+  element,
+  { x = 0, y = 0, isLongPress = false, isCancelled = false },
+) {
+  const { handlerTag, config } = findGesture(element, isLongPress);
   if (config.enabled === false) return;
 
   const start = { handlerTag, translationX: 0, translationY: 0, absoluteX: 0, absoluteY: 0 };
