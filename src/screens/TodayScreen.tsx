@@ -2,9 +2,8 @@ import Sun from '@lucide/icons/icons/sun';
 
 import { DayDiary } from '@/components/diary/DayDiary';
 import { DaySchedule } from '@/components/events/DaySchedule';
-import { ReminderDeliveryCard } from '@/components/reminders/ReminderDeliveryCard';
+import { TodayPrompt } from '@/components/followThrough/TodayPrompt';
 import { DayRoutines } from '@/components/routines/DayRoutines';
-import { ConfirmEmailCard } from '@/components/settings/ConfirmEmailCard';
 import { DayCelebration } from '@/components/today/DayCelebration';
 import { DaySummary } from '@/components/today/DaySummary';
 import { DayVisions } from '@/components/today/DayVisions';
@@ -40,8 +39,7 @@ export function TodayScreen() {
           <DayVisions date={date} />
           <DayRoutines date={date} />
           {date === today && <DayCelebration />}
-          {date === today && <ReminderDeliveryCard />}
-          {date === today && <ConfirmEmailCard />}
+          {date === today && <TodayPrompt />}
           <DaySchedule date={date} />
           <DayTodos date={date} />
           <DayDiary date={date} />

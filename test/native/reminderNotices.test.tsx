@@ -6,13 +6,16 @@ import { openPath, pressButton } from './support/actions';
 import { notifeeModule } from './support/notifeeModule';
 import { advanceTime, suspendAppUntil, testOnAndroid } from './support/phone';
 import { renderApp } from './support/renderApp';
-import { buildTodo } from '../support/rows';
+import { buildTodo, buildVision } from '../support/rows';
 
 const PERMISSION_TITLE = /Reminders need your permission/;
 
+/** Today shows no card to a new account. */
+const ESTABLISHED_ACCOUNT = { visions: [buildVision()] };
+
 /** A phone whose only reminder was set on another device. */
 async function renderSecondPhone() {
-  const app = await renderApp();
+  const app = await renderApp({ rows: ESTABLISHED_ACCOUNT });
   const firstPhone = await app.startSecondDevice();
   firstPhone.commit([updateRow('users', app.getUserId(), { review_time: '20:00' })]);
   await firstPhone.sync();
@@ -22,7 +25,7 @@ async function renderSecondPhone() {
 }
 
 test('Today does not mention the permission while there is no reminder', async () => {
-  await renderApp();
+  await renderApp({ rows: ESTABLISHED_ACCOUNT });
   await advanceTime(1000);
 
   expect(screen.queryByText(PERMISSION_TITLE)).toBeNull();

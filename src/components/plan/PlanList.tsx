@@ -1,3 +1,4 @@
+import CalendarCheck from '@lucide/icons/icons/calendar-check';
 import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/shared/clock';
 import { CardList, type CardListRef, type CardListSection } from '@/shared/components/CardList';
+import { Chip } from '@/shared/components/Chip';
 import { TextButton } from '@/shared/components/TextButton';
 import { spacing } from '@/theme/tokens';
 import { groupBy } from '@domain/collections';
@@ -99,12 +101,21 @@ export function PlanList({
       getKey={(item) => (item.type === 'goal' ? item.goal.id : item.type)}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      header={
+        <Chip
+          label="Week in review"
+          icon={CalendarCheck}
+          onPress={() => router.push('/week-in-review')}
+          style={styles.weekReview}
+        />
+      }
       empty={empty}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  weekReview: { alignSelf: 'flex-start' },
   addGoal: {
     justifyContent: 'flex-start',
     paddingHorizontal: spacing.md,

@@ -1,0 +1,117 @@
+import { dismissSlip, listEasierFrequencies } from './slips';
+import { groupBy, sumBy } from '../collections';
+import type { Instant } from '../dates/instant';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getEarliestDate,
+  getLatestDate,
+  getWeekRange,
+  type DateRange,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
+import { updateRow, type Mutation } from '../records/mutations';
+import type { DiaryEntry, Goal, User } from '../records/types';
+import { skipDays } from '../routines/breaks';
+import { getImmediateEndDate } from '../routines/endRoutine';
+import { countExpectedChecks } from '../routines/expectation';
+import { changeFrequency } from '../routines/frequencyChange';
+import { listCheckDates, type RoutineLog } from '../routines/routineLog';
+
+export type CheckTotals = { keptCount: number; plannedCount: number };
+
+export type GoalWeek = { goal: Goal; totals: CheckTotals; previousTotals: CheckTotals };
+
+export type SlipDecision = 'keep' | 'ease' | 'break' | 'end';
+
+/** The latest week whose last day is not after `today`. */
+export function getReviewWeek(today: LocalDate, weekStart: WeekStart): DateRange {
+  return getWeekRange(addDays(today, 1 - DAYS_PER_WEEK), weekStart);
+}
+
+export function getPreviousWeek({ start }: DateRange): DateRange {
+  return { start: addDays(start, -DAYS_PER_WEEK), end: addDays(start, -1) };
+}
+
+/** True on the last day of a week and the day after it, until that week has been reviewed. */
+export function isReviewDue(user: User, today: LocalDate): boolean {
+  const { end } = getReviewWeek(today, user.week_start);
+  return today <= addDays(end, 1) && (user.reviewed_week_end ?? '') < end;
+}
+
+/** Counts as goal progress does, over the days of `week` up to `today`. */
+export function sumChecks(
+  logs: readonly RoutineLog[],
+  week: DateRange,
+  today: LocalDate,
+): CheckTotals {
+  const range = { start: week.start, end: getEarliestDate(week.end, today) };
+  return {
+    keptCount: sumBy(logs, (log) => listCheckDates(log, range).length),
+    plannedCount: sumBy(logs, (log) => countExpectedChecks(log, range)),
+  };
+}
+
+/** The goals with anything planned or kept in `week`. `logs` must also cover the week before. */
+export function listGoalWeeks(
+  logs: readonly RoutineLog[],
+  week: DateRange,
+  today: LocalDate,
+): GoalWeek[] {
+  return [...groupBy(logs, ({ goal }) => goal)]
+    .map(([goal, goalLogs]) => ({
+      goal,
+      totals: sumChecks(goalLogs, week, today),
+      previousTotals: sumChecks(goalLogs, getPreviousWeek(week), today),
+    }))
+    .filter(({ totals }) => totals.plannedCount > 0 || totals.keptCount > 0);
+}
+
+/** The mean of the moods in `entries`, rounded to a mood. Null if they have none. */
+export function getMeanMood(entries: readonly DiaryEntry[]): number | null {
+  const moods = entries.flatMap(({ mood }) => mood ?? []);
+  return moods.length === 0 ? null : Math.round(sumBy(moods, (mood) => mood) / moods.length);
+}
+
+/** Has no effect before the last day of `week`, so that the whole week is still offered then. */
+export function markWeekReviewed(user: User, week: DateRange, today: LocalDate): Mutation[] {
+  if (today < week.end) return [];
+  const reviewed_week_end = getLatestDate(week.end, user.reviewed_week_end);
+  return [updateRow('users', user.id, { reviewed_week_end })];
+}
+
+function applyDecision(
+  log: RoutineLog,
+  decision: SlipDecision,
+  today: LocalDate,
+  now: Instant,
+): Mutation[] {
+  switch (decision) {
+    case 'keep':
+      return [];
+    case 'ease': {
+      const [frequency] = listEasierFrequencies(log.routine);
+      return frequency ? changeFrequency(log.routine, frequency, 'fromNow', today) : [];
+    }
+    case 'break':
+      return skipDays(log, { start: today, end: addDays(today, DAYS_PER_WEEK - 1) }, now);
+    case 'end':
+      return [updateRow('routines', log.routine.id, { end_date: getImmediateEndDate(log, today) })];
+  }
+}
+
+/** Deciding about the slipping routines also answers Today's prompt about them. */
+export function finishReview(
+  user: User,
+  week: DateRange,
+  decisions: readonly { log: RoutineLog; decision: SlipDecision }[],
+  today: LocalDate,
+  now: Instant,
+): Mutation[] {
+  return [
+    ...markWeekReviewed(user, week, today),
+    ...(decisions.length > 0 ? [dismissSlip(user.id, today)] : []),
+    ...decisions.flatMap(({ log, decision }) => applyDecision(log, decision, today, now)),
+  ];
+}

@@ -1,0 +1,1 @@
+export { WeekReviewScreen as default } from '@/screens/WeekReviewScreen';

@@ -1,0 +1,55 @@
+import Feather from '@lucide/icons/icons/feather';
+import Pencil from '@lucide/icons/icons/pencil';
+import Repeat from '@lucide/icons/icons/repeat';
+import { router } from 'expo-router';
+
+import { selectRow } from '@/db/selectors/rows';
+import { useAppSelector } from '@/hooks/store';
+import { useCommit } from '@/hooks/useCommit';
+import { useToday } from '@/shared/clock';
+import { MenuSheet, type MenuItem } from '@/shared/components/sheet/MenuSheet';
+import { formatAmount } from '@/shared/format';
+import { dismissSlip, findEasierAmount, listEasierFrequencies } from '@domain/followThrough/slips';
+import type { Id } from '@domain/records/ids';
+import { updateRow, type Mutation } from '@domain/records/mutations';
+import type { User } from '@domain/records/types';
+import { describeFrequency } from '@domain/routines/frequency';
+import { changeFrequency } from '@domain/routines/frequencyChange';
+
+type EaseRoutineSheetProps = { user: User; routineId: Id; onClose: () => void };
+
+/** An eased routine is still slipping until its next check, so a choice also dismisses the card. */
+export function EaseRoutineSheet({ user, routineId, onClose }: EaseRoutineSheetProps) {
+  const today = useToday();
+  const commit = useCommit();
+  const routine = useAppSelector((state) => selectRow(state, 'routines', routineId));
+  if (!routine) return null;
+
+  const buildItem = (label: string, icon: MenuItem['icon'], mutations: Mutation[]): MenuItem => ({
+    label,
+    icon,
+    onPress: () =>
+      commit([...mutations, dismissSlip(user.id, today)], { undoMessage: `${label} from now on` }),
+  });
+
+  const items = listEasierFrequencies(routine).map((frequency) =>
+    buildItem(
+      describeFrequency(frequency, user.week_start),
+      Repeat,
+      changeFrequency(routine, frequency, 'fromNow', today),
+    ),
+  );
+  const amount = findEasierAmount(routine);
+  if (amount !== null) {
+    const mutation = updateRow('routines', routineId, { daily_amount: amount });
+    items.unshift(buildItem(`${formatAmount(amount, routine.unit)} a day`, Feather, [mutation]));
+  }
+  items.push({
+    label: 'Something else',
+    detail: `Now: ${describeFrequency(routine, user.week_start)}`,
+    icon: Pencil,
+    onPress: () => router.push(`/routines/${routineId}/edit`),
+  });
+
+  return <MenuSheet title={`Make “${routine.title}” easier`} items={items} onClose={onClose} />;
+}

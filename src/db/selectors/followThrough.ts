@@ -1,0 +1,106 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { sumBy } from '@domain/collections';
+import { toLocalDate } from '@domain/dates/instant';
+import { listDates, type DateRange, type LocalDate } from '@domain/dates/localDate';
+import {
+  findInactiveRange,
+  hasMissedDay,
+  hasMissedDueDate,
+  listActivityDates,
+} from '@domain/followThrough/absence';
+import {
+  choosePrompt,
+  isNewAccount,
+  isSlipSnoozed,
+  listDueGoals,
+  type PromptKind,
+} from '@domain/followThrough/prompts';
+import { listSlippingLogs } from '@domain/followThrough/slips';
+import { getReviewWeek, isReviewDue, sumChecks } from '@domain/followThrough/weekReview';
+import { TABLE_NAMES } from '@domain/records/tables';
+import type { TableName, User } from '@domain/records/types';
+import type { RoutineLog } from '@domain/routines/routineLog';
+
+import type { Bucket, Records } from '../buckets';
+import type { RootState } from '../store';
+import { selectActiveGoals } from './goals';
+import { selectLogsInRange, selectMonthLogs } from './routines';
+import { selectRows, selectUser, selectWeekStart } from './rows';
+import { selectAccount, selectHasAllRows } from './sync';
+import { selectOpenTodos, selectTodosDoneOn } from './todos';
+
+const listBucketActivity = weakMapMemoize((bucket: Bucket, table: TableName, today: LocalDate) =>
+  listActivityDates(table, Object.values(bucket), today),
+);
+
+const internRange = weakMapMemoize((start: LocalDate, end: LocalDate) => ({ start, end }));
+
+const findAccountInactiveRange = weakMapMemoize((records: Records, today: LocalDate) => {
+  const dates = TABLE_NAMES.flatMap((table) =>
+    Object.values<Bucket>(records[table]).flatMap((rows) => listBucketActivity(rows, table, today)),
+  );
+  const range = findInactiveRange(dates, today);
+  return range && internRange(range.start, range.end);
+});
+
+const hasMemoizedMissedDay = weakMapMemoize(hasMissedDay);
+const listMemoizedSlippingLogs = weakMapMemoize(listSlippingLogs);
+
+/** The recent days without activity, if something was missed and the user has not answered. */
+export function selectAbsence(state: RootState, today: LocalDate): DateRange | null {
+  const range = findAccountInactiveRange(state.records, today);
+  if (!range || range.end < (selectUser(state)?.absence_dismissed_on ?? '')) return null;
+
+  const weekStart = selectWeekStart(state);
+  const hasMiss =
+    hasMissedDueDate(selectOpenTodos(state), selectActiveGoals(state), range) ||
+    selectLogsInRange(state, range).some((log) =>
+      hasMemoizedMissedDay(log, range, today, weekStart),
+    );
+  return hasMiss ? range : null;
+}
+
+export function selectSlippingLogs(state: RootState, today: LocalDate): readonly RoutineLog[] {
+  return listMemoizedSlippingLogs(selectMonthLogs(state, today), today, selectWeekStart(state));
+}
+
+export function selectRangeDoneTodoCount(state: RootState, range: DateRange): number {
+  return sumBy(listDates(range), (date) => selectTodosDoneOn(state, date).length);
+}
+
+function selectIsReviewOffered(state: RootState, user: User, today: LocalDate): boolean {
+  if (!isReviewDue(user, today)) return false;
+  const week = getReviewWeek(today, user.week_start);
+  const { plannedCount } = sumChecks(selectLogsInRange(state, week), week, today);
+  return plannedCount > 0 || selectRangeDoneTodoCount(state, week) > 0;
+}
+
+/**
+ * The one card that Today shows. It waits for the day's first sync, which may bring another
+ * device's answers. If that sync fails, the prompts that infer from missing rows are left out.
+ */
+export function selectTodayPrompt(
+  state: RootState,
+  today: LocalDate,
+  due: { reminders: boolean; email: boolean },
+): PromptKind | undefined {
+  const { isOnline, syncFailure, lastSyncedAt } = state.status;
+  const hasSynced = lastSyncedAt !== null && toLocalDate(lastSyncedAt) >= today;
+  const isAwaitingSync = !hasSynced && isOnline && syncFailure === null;
+  const user = selectUser(state);
+  if (!user || isAwaitingSync || !selectHasAllRows(state)) return undefined;
+  if (isNewAccount(user, selectRows(state, 'visions'), today)) return undefined;
+
+  return choosePrompt(
+    {
+      ...due,
+      absence: hasSynced ? selectAbsence(state, today) : null,
+      weekReview: selectIsReviewOffered(state, user, today),
+      slip: hasSynced && !isSlipSnoozed(user, today) && selectSlippingLogs(state, today).length > 0,
+      deadline: listDueGoals(selectActiveGoals(state), user, today).length > 0,
+    },
+    selectAccount(state)?.promptDates ?? {},
+    today,
+  );
+}
