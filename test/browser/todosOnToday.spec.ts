@@ -1,6 +1,6 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
-import { chooseOption, getButton, getCheckbox } from './support/locators';
+import { chooseOption, getButton } from './support/locators';
 import { addTodo, expectServerTodos, getRow } from './support/todos';
 import { buildDiaryEntry, buildEvent, buildTodo } from '../support/rows';
 
