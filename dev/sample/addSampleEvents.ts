@@ -12,6 +12,7 @@ const OUTINGS = [
 ];
 
 export function addSampleEvents(builder: AccountBuilder): void {
+  const halfMarathon = builder.rows.goals.find(({ title }) => title === 'Finish a half marathon');
   const events: Omit<RowInput<'events'>, 'id'>[] = [
     {
       title: 'Physio appointment',
@@ -19,6 +20,9 @@ export function addSampleEvents(builder: AccountBuilder): void {
       start_time: '10:00',
       end_time: '10:45',
       remind_min: 15,
+      second_remind_min: 1440,
+      goal_id: halfMarathon?.id,
+      note: 'Bring running shoes. The exercises are at https://example.com/knee',
     },
     {
       title: 'Book club',
@@ -27,6 +31,7 @@ export function addSampleEvents(builder: AccountBuilder): void {
       end_time: '22:00',
       location: 'The library café',
       rrule: 'FREQ=MONTHLY',
+      color: 'violet',
     },
     {
       title: 'Yoga class',
@@ -34,6 +39,7 @@ export function addSampleEvents(builder: AccountBuilder): void {
       start_time: '18:30',
       end_time: '19:30',
       rrule: 'FREQ=WEEKLY',
+      color: 'teal',
     },
     {
       title: 'Trip to the coast',
@@ -41,7 +47,7 @@ export function addSampleEvents(builder: AccountBuilder): void {
       end_date: builder.getDate(9),
       all_day: true,
     },
-    { title: 'Mum’s birthday', date: builder.getDate(18), all_day: true, rrule: 'FREQ=YEARLY' },
+    { title: 'Mum’s birthday', date: builder.getDate(18), all_day: true, rrule: 'FREQ=YEARLY', color: 'rose' },
   ];
   for (const event of events) builder.addRow('events', event);
 

@@ -4,12 +4,15 @@ import type { EventTarget } from './target';
 import { getDefaultTimes } from './timing';
 import type { LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
+import type { Id } from '../records/ids';
 import type { CalendarEvent } from '../records/types';
 import { moveRule } from '../recurrence/choices';
 import { getRuleEnd, setRuleEnd } from '../recurrence/rule';
 
 /** What the editor holds. The schema drops the times or the last day according to `all_day`. */
 export type EventFields = EventValues & Pick<CalendarEvent, 'rrule'>;
+
+type Reminders = Pick<CalendarEvent, 'remind_min' | 'second_remind_min'>;
 
 export function createEventFields(date: LocalDate, today: LocalDate, now: LocalTime): EventFields {
   return {
@@ -36,6 +39,27 @@ export function getLatestReminder(events: readonly CalendarEvent[]): number | nu
     if (!latest || event.created_at > latest.created_at) latest = event;
   }
   return latest?.remind_min ?? null;
+}
+
+/** The distinct lead times of the reminders of an event. */
+export function listReminderMinutes({ remind_min, second_remind_min }: Reminders): number[] {
+  return [...new Set([remind_min, second_remind_min])].filter((minutes) => minutes !== null);
+}
+
+/** A duplicate reminder is dropped, and a second without a first becomes the first. */
+export function setReminders<Fields extends EventFields>(
+  fields: Fields,
+  remind_min: number | null,
+  second_remind_min: number | null,
+): Fields {
+  const [first = null, second = null] = listReminderMinutes({ remind_min, second_remind_min });
+  return { ...fields, remind_min: first, second_remind_min: second };
+}
+
+/** Choosing a goal clears the event's own color, so that it takes that of the goal. */
+export function setGoal<Fields extends EventFields>(fields: Fields, goal_id: Id | null): Fields {
+  const isNewGoal = goal_id !== null && goal_id !== fields.goal_id;
+  return { ...fields, goal_id, color: isNewGoal ? null : fields.color };
 }
 
 /** An all-day event gets default times, which appear if "All day" is switched off. */

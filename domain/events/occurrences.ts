@@ -145,6 +145,16 @@ function splitIntoEntries(rows: readonly CalendarEvent[], granularity: Granulari
   return [...groupBy(visibleRows, getFoldedText).values()];
 }
 
+function findRepresentative(
+  rows: readonly CalendarEvent[],
+  today: LocalDate,
+  replacedKeys: ReadonlySet<string>,
+): Occurrence | undefined {
+  return (
+    findFirstOccurrence(rows, today, replacedKeys) ?? findFirstOccurrence(rows, null, replacedKeys)
+  );
+}
+
 /** For each entry that the flat `rows` of one event make: its next occurrence, or else its first. */
 export function listRepresentatives(
   rows: readonly CalendarEvent[],
@@ -153,11 +163,16 @@ export function listRepresentatives(
 ): Occurrence[] {
   const replacedKeys = collectReplacedKeys(rows);
   return splitIntoEntries(rows, granularity).flatMap(
-    (entryRows) =>
-      findFirstOccurrence(entryRows, today, replacedKeys) ??
-      findFirstOccurrence(entryRows, null, replacedKeys) ??
-      [],
+    (entryRows) => findRepresentative(entryRows, today, replacedKeys) ?? [],
   );
+}
+
+function sortUpcomingFirst(occurrences: Occurrence[], today: LocalDate): Occurrence[] {
+  const sorted = [...occurrences].sort(compareOccurrences);
+  return [
+    ...sorted.filter(({ lastDate }) => lastDate >= today),
+    ...sorted.filter(({ lastDate }) => lastDate < today).reverse(),
+  ];
 }
 
 /** The representatives of the stored rows `events`: what is coming, then the past, latest first. */
@@ -166,13 +181,24 @@ export function listRepresentativeOccurrences(
   today: LocalDate,
   granularity: Granularity,
 ): Occurrence[] {
-  const occurrences = flattenEvents(events)
-    .flatMap((rows) => listRepresentatives(rows, today, granularity))
-    .sort(compareOccurrences);
-  return [
-    ...occurrences.filter(({ lastDate }) => lastDate >= today),
-    ...occurrences.filter(({ lastDate }) => lastDate < today).reverse(),
-  ];
+  const occurrences = flattenEvents(events).flatMap((rows) =>
+    listRepresentatives(rows, today, granularity),
+  );
+  return sortUpcomingFirst(occurrences, today);
+}
+
+/** As `listRepresentativeOccurrences`, among the occurrences that belong to the goal `goalId`. */
+export function listGoalOccurrences(
+  events: readonly CalendarEvent[],
+  goalId: Id,
+  today: LocalDate,
+): Occurrence[] {
+  const occurrences = flattenEvents(events).flatMap((rows) => {
+    const goalRows = rows.filter((row) => row.goal_id === goalId);
+    if (goalRows.length === 0) return [];
+    return findRepresentative(goalRows, today, collectReplacedKeys(rows)) ?? [];
+  });
+  return sortUpcomingFirst(occurrences, today);
 }
 
 /** One flat row for each of `listRepresentativeOccurrences`, whatever the date. */

@@ -19,6 +19,9 @@ export const END_OF_DAY: LocalTime = '23:59';
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION_MINUTES = MINUTES_PER_HOUR;
 
+/** An end before the start that implies a longer duration is taken for an unfinished edit. */
+const MAX_OVERNIGHT_MINUTES = 16 * MINUTES_PER_HOUR;
+
 function getNextHourMinute(time: LocalTime): number {
   const nextHour = Math.floor(toMinuteOfDay(time) / MINUTES_PER_HOUR) + 1;
   return Math.min(nextHour * MINUTES_PER_HOUR, MINUTES_PER_DAY - MINUTES_PER_HOUR);
@@ -33,16 +36,29 @@ export function getDefaultTimes(now: LocalTime | null) {
   };
 }
 
-/** Null for an all-day event, and while the end is not after the start. */
-function getDurationMinutes({ start_time, end_time }: EventTimes): number | null {
-  if (start_time === null || end_time === null || end_time <= start_time) return null;
-  return toMinuteOfDay(end_time) - toMinuteOfDay(start_time);
+/** An `end` that is not after `start` is on the next day, and `END_OF_DAY` counts as midnight. */
+export function countMinutesUntil(start: LocalTime, end: LocalTime): number {
+  const endMinute = end === END_OF_DAY ? MINUTES_PER_DAY : toMinuteOfDay(end);
+  const difference = endMinute - toMinuteOfDay(start);
+  return difference > 0 ? difference : difference + MINUTES_PER_DAY;
 }
 
-/** The end that keeps the duration of `times` when the start moves to `nextStart`. */
+/** The inverse of `countMinutesUntil`: wraps past midnight, and gives `END_OF_DAY` for midnight. */
+export function addMinutesToTime(start: LocalTime, minuteCount: number): LocalTime {
+  const endMinute = toMinuteOfDay(start) + minuteCount;
+  return fromMinuteOfDay(endMinute > MINUTES_PER_DAY ? endMinute - MINUTES_PER_DAY : endMinute);
+}
+
+function getDurationMinutes({ start_time, end_time }: EventTimes): number {
+  if (start_time === null || end_time === null) return DEFAULT_DURATION_MINUTES;
+  const duration = countMinutesUntil(start_time, end_time);
+  const isPlausible = end_time > start_time || duration <= MAX_OVERNIGHT_MINUTES;
+  return isPlausible ? duration : DEFAULT_DURATION_MINUTES;
+}
+
+/** The end that keeps the duration of `times` from `nextStart`. It may be past midnight. */
 export function getFollowingEndTime(times: EventTimes, nextStart: LocalTime): LocalTime {
-  const duration = getDurationMinutes(times) ?? DEFAULT_DURATION_MINUTES;
-  return fromMinuteOfDay(toMinuteOfDay(nextStart) + duration);
+  return addMinutesToTime(nextStart, getDurationMinutes(times));
 }
 
 /** The timed occurrences of one day that share a minute with `times`. Touching is no overlap. */

@@ -84,19 +84,24 @@ function describeDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string 
   return [weekdays, ...numbers].filter(Boolean).join(' ');
 }
 
+/** Whether `rule` selects the same named weekdays in every week. */
+function repeatsOnWeekdays({ interval, byDay, byMonthDay, byYearDay, bySetPos }: Rule): boolean {
+  return (
+    interval === 1 &&
+    byDay.length > 0 &&
+    byDay.every(({ ordinal }) => ordinal === 0) &&
+    byMonthDay.length + byYearDay.length + bySetPos.length === 0
+  );
+}
+
 function describePattern(rule: Rule): string {
-  const { frequency, interval, byDay, byMonthDay, byYearDay, byWeekNo, bySetPos } = rule;
+  const { frequency, interval, byDay, byWeekNo } = rule;
   const months = formatList(rule.byMonth.map((month) => MONTH_NAMES[month - 1] ?? ''));
   const weeks =
     byWeekNo.length > 0 ? ` in the ${formatList(byWeekNo.map(describePosition))} week` : '';
   const limits = `${months && ` ${frequency === 'YEARLY' ? 'of' : 'in'} ${months}`}${weeks}`;
 
-  const isEachWeek =
-    interval === 1 &&
-    byDay.length > 0 &&
-    byDay.every(({ ordinal }) => ordinal === 0) &&
-    byMonthDay.length + byYearDay.length + bySetPos.length === 0;
-  if (isEachWeek) return `Every ${findWeekdaySetName(byDay) ?? describeWeekdays(byDay)}${limits}`;
+  if (repeatsOnWeekdays(rule)) return `Every ${findWeekdaySetName(byDay) ?? describeWeekdays(byDay)}${limits}`;
 
   const unit = FREQUENCY_UNITS[frequency];
   const days = describeDays(rule);
@@ -122,13 +127,17 @@ export function describeRule(
   return `${pattern}, ${rule.count === 1 ? 'once' : `${rule.count} times`}`;
 }
 
-/** The short form for a list row: "Monthly" or "Every 2 weeks". */
+/** The short form for a list row: "Monthly", "Every 2 weeks", "Every weekday" or "3 days a week". */
 export function describeRuleFrequency(rrule: string): string {
   const rule = parseRule(rrule);
   if (!rule) return 'Does not repeat';
-  return rule.interval === 1
-    ? FREQUENCY_LABELS[rule.frequency]
-    : `Every ${rule.interval} ${FREQUENCY_UNITS[rule.frequency]}s`;
+
+  const { frequency, interval, byDay } = rule;
+  if (interval > 1) return `Every ${interval} ${FREQUENCY_UNITS[frequency]}s`;
+  if (!repeatsOnWeekdays(rule)) return FREQUENCY_LABELS[frequency];
+  if (byDay.length === 1) return FREQUENCY_LABELS.WEEKLY;
+  const setName = findWeekdaySetName(byDay);
+  return setName ? `Every ${setName}` : `${byDay.length} days a week`;
 }
 
 /** Only the days of `rrule`, such as "the last Friday". */

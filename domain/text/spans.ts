@@ -24,3 +24,17 @@ export function removeSpans(text: string, spans: readonly TextSpan[]): string {
     .replace(/ ?\( \)| (?=\))|(?<=\() /g, '')
     .trim();
 }
+
+/** The first occurrence of each text that has not grown into a longer word since. */
+export function findDismissedSpans(line: string, dismissedTexts: readonly string[]): TextSpan[] {
+  const spans: TextSpan[] = [];
+  for (const text of dismissedTexts) {
+    const isMatch = ({ index }: RegExpExecArray) =>
+      line.startsWith(text, index) &&
+      !/\w/.test(line.charAt(index + text.length)) &&
+      spans.every(({ start }) => start !== index);
+    const start = Array.from(line.matchAll(/(?<!\w)\S/g)).find(isMatch)?.index;
+    if (start !== undefined) spans.push({ start, end: start + text.length });
+  }
+  return spans;
+}

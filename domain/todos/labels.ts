@@ -24,8 +24,6 @@ export function summarizeRepeat(schedule: TodoSchedule): string | null {
   const rule = rrule && parseRule(rrule);
   if (!rule || !seriesDate) return null;
 
-  const hasChosenDays = rule.frequency === 'WEEKLY' && rule.interval === 1 && rule.byDay.length > 0;
-  if (!hasChosenDays) return describeRuleFrequency(rrule);
-  const description = describeRule(rrule, seriesDate);
-  return description.includes(' and ') ? `${rule.byDay.length} days a week` : description;
+  const hasOneWeekday = rule.frequency === 'WEEKLY' && rule.interval === 1 && rule.byDay.length === 1;
+  return hasOneWeekday ? describeRule(rrule, seriesDate) : describeRuleFrequency(rrule);
 }

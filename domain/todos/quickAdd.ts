@@ -14,7 +14,7 @@ import { putRow, type Mutation } from '../records/mutations';
 import type { Todo, TodoListRow } from '../records/types';
 import { parseRow, type ParseResult } from '../records/validation';
 import type { TextSpan } from '../text/search';
-import { removeSpans, sortSpans } from '../text/spans';
+import { findDismissedSpans, removeSpans, sortSpans } from '../text/spans';
 import { countCodePoints, MAX_TITLE_LENGTH, truncateText } from '../text/text';
 
 /** The date, goal and list of the view that a to-do is added from. */
@@ -67,20 +67,6 @@ function getTagFields(tag: Tag): Partial<TodoDraft> {
     case 'list':
       return { list_id: tag.id, newListTitle: tag.id === null ? tag.title : null };
   }
-}
-
-/** The first occurrence of each text that has not grown into a longer word since. */
-function findDismissedSpans(line: string, dismissedTexts: readonly string[]): TextSpan[] {
-  const spans: TextSpan[] = [];
-  for (const text of dismissedTexts) {
-    const isMatch = ({ index }: RegExpExecArray) =>
-      line.startsWith(text, index) &&
-      !/\w/.test(line.charAt(index + text.length)) &&
-      spans.every(({ start }) => start !== index);
-    const start = Array.from(line.matchAll(/(?<!\w)\S/g)).find(isMatch)?.index;
-    if (start !== undefined) spans.push({ start, end: start + text.length });
-  }
-  return spans;
 }
 
 /** A draft that takes every field from `options`. */

@@ -2,37 +2,36 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { EventEditor } from '@/components/events/EventEditor';
-import { selectEventTarget } from '@/db/selectors/events';
-import { selectRows } from '@/db/selectors/rows';
+import { selectEventTarget, selectLatestReminder } from '@/db/selectors/events';
 import { useDateParam } from '@/hooks/calendar/useDateParam';
+import { parseNewEventParams } from '@/hooks/events/newEventParams';
 import { useEventForm } from '@/hooks/events/useEventForm';
 import { useAppStore } from '@/hooks/store';
 import { getNow, useToday } from '@/shared/clock';
 import { toLocalTime } from '@domain/dates/instant';
-import { isValidTime } from '@domain/dates/localTime';
-import { createEventFields, getEventFields, getLatestReminder } from '@domain/events/eventFields';
+import { createEventFields, getEventFields } from '@domain/events/eventFields';
 
-type NewEventParams = { copyOf?: string; start?: string; end?: string };
-
-/**
- * With `copyOf`, the form starts as a copy of that event's occurrence on `date`. `start` and `end`
- * replace the default times.
- */
+/** With `copyOf`, the form starts as a copy of that event's occurrence on `date`. */
 export function NewEventScreen() {
   const store = useAppStore();
   const today = useToday();
   const date = useDateParam() ?? today;
-  const { copyOf, start = '', end = '' } = useLocalSearchParams<NewEventParams>();
+  const { copyOf, ...params } = useLocalSearchParams<{ copyOf?: string; title?: string }>();
   const [initialValues] = useState(() => {
     const original = copyOf && selectEventTarget(store.getState(), copyOf, date);
     if (original) return getEventFields(original.draft);
+    const fields = parseNewEventParams(params);
     return {
       ...createEventFields(date, today, toLocalTime(getNow())),
-      ...(isValidTime(start) && isValidTime(end) && { start_time: start, end_time: end }),
-      remind_min: getLatestReminder(selectRows(store.getState(), 'events')),
+      ...fields,
+      remind_min: fields.all_day ? null : selectLatestReminder(store.getState()),
     };
   });
   const form = useEventForm(initialValues);
+  // A title parameter is unsaved text from quick add.
+  const isDirty = form.isDirty || Boolean(params.title);
 
-  return <EventEditor title={copyOf ? 'Duplicate event' : 'New event'} form={form} />;
+  return (
+    <EventEditor title={copyOf ? 'Duplicate event' : 'New event'} form={{ ...form, isDirty }} />
+  );
 }

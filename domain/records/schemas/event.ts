@@ -18,6 +18,8 @@ import {
 import { deriveId, type Id } from '../ids';
 import { rruleField } from './rrule';
 
+export const END_TIME_ERROR = 'The end must be after the start, on the same day.';
+
 /** The days between the first and the last valid date, rounded up. */
 const MAX_DAY_OFFSET = 9000 * 366;
 
@@ -84,7 +86,7 @@ export const eventSchema = z
     }),
     z.refine((event) => event.all_day || (event.end_time ?? '') > (event.start_time ?? ''), {
       path: ['end_time'],
-      error: 'The end must be after the start, on the same day.',
+      error: END_TIME_ERROR,
     }),
     z.refine((event) => event.end_date === null || event.end_date > event.date, {
       path: ['end_date'],

@@ -2,12 +2,16 @@ import CalendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
 import CalendarDays from '@lucide/icons/icons/calendar-days';
 import Copy from '@lucide/icons/icons/copy';
 import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Target from '@lucide/icons/icons/target';
 import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { selectRow } from '@/db/selectors/rows';
 import { useEventActions } from '@/hooks/events/useEventActions';
 import { useEventColor } from '@/hooks/events/useEventColor';
+import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Badge } from '@/shared/components/Badge';
 import { HighlightedText } from '@/shared/components/HighlightedText';
@@ -22,6 +26,7 @@ import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Occurrence } from '@domain/events/occurrences';
+import type { Id } from '@domain/records/ids';
 
 import { CopyToDaysSheet } from './CopyToDaysSheet';
 import { describeCountdown, describeEventTimes, listEventFacts } from './eventLabels';
@@ -31,13 +36,15 @@ type EventRowProps = {
   occurrence: Occurrence;
   /** The day whose list holds the row. Without it, the row shows its own date. */
   contextDate?: LocalDate;
+  /** The goal whose page holds the row, which the row then omits. */
+  contextGoalId?: Id;
   /** Shows a countdown in place of the menu button. */
   minutesUntilStart?: number;
   /** Search terms to highlight. */
   terms?: readonly string[];
 };
 
-export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: EventRowProps) {
+export function EventRow({ occurrence, contextDate, contextGoalId, minutesUntilStart, terms }: EventRowProps) {
   const { key, event, date } = occurrence;
   const today = useToday();
   const color = useEventColor(event);
@@ -45,7 +52,11 @@ export function EventRow({ occurrence, contextDate, minutesUntilStart, terms }: 
   const [sheet, setSheet] = useItemState<'menu' | 'move' | 'copy' | null>(key, null);
   const closeSheet = () => setSheet(null);
   const timeFacts = useIsLargeText() ? [{ label: describeEventTimes(event) }] : [];
-  const facts = [...timeFacts, ...listEventFacts(occurrence, contextDate, today)];
+  const goal = useAppSelector((state) => selectRow(state, 'goals', event.goal_id));
+  const goalColor = useGoalColor(event.goal_id);
+  const goalFacts =
+    goal && goal.id !== contextGoalId ? [{ icon: Target, label: goal.title, color: goalColor }] : [];
+  const facts = [...timeFacts, ...listEventFacts(occurrence, contextDate, today), ...goalFacts];
 
   const moveAction = {
     label: 'Move',

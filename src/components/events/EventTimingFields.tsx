@@ -13,10 +13,12 @@ import {
   toMinuteOfDay,
   type LocalTime,
 } from '@domain/dates/localTime';
-import { moveEventFields, type EventFields } from '@domain/events/eventFields';
+import { moveEventFields } from '@domain/events/eventFields';
+import { endsPastMidnight, setStartTime, type EventDraft } from '@domain/events/overnight';
 import type { EventTarget } from '@domain/events/target';
-import { getFollowingEndTime } from '@domain/events/timing';
 import { formatCount } from '@domain/text/text';
+
+import { ContinuationNotice, SplitOffer } from './OvernightNotices';
 
 const SHORTCUT_MINUTE_COUNTS = [15, 30, 60, 120];
 const SHORTCUT_DAY_COUNTS = [2, 3, 7];
@@ -36,15 +38,10 @@ function listLastDayShortcuts(date: LocalDate) {
   }));
 }
 
-type EventTimingFieldsProps = { form: RecordForm<EventFields>; target?: EventTarget };
+type EventTimingFieldsProps = { form: RecordForm<EventDraft>; target?: EventTarget };
 
 export function EventTimingFields({ form, target }: EventTimingFieldsProps) {
   const { values } = form;
-
-  function changeStartTime(startTime: LocalTime) {
-    form.setFields({ start_time: startTime, end_time: getFollowingEndTime(values, startTime) });
-  }
-
   return (
     <>
       <DateField
@@ -63,21 +60,39 @@ export function EventTimingFields({ form, target }: EventTimingFieldsProps) {
           {...form.getFieldProps('end_date')}
         />
       ) : (
-        <View style={styles.times}>
-          <TimeField
-            label="Start"
-            {...form.getFieldProps('start_time')}
-            onChange={changeStartTime}
-            style={styles.time}
-          />
-          <TimeField
-            label="End"
-            shortcuts={values.start_time ? listEndTimeShortcuts(values.start_time) : undefined}
-            {...form.getFieldProps('end_time')}
-            style={styles.time}
-          />
-        </View>
+        <TimeFields form={form} target={target} />
       )}
+    </>
+  );
+}
+
+function TimeFields({ form, target }: EventTimingFieldsProps) {
+  const { values } = form;
+  return (
+    <>
+      <View style={styles.times}>
+        <TimeField
+          label="Start"
+          {...form.getFieldProps('start_time')}
+          onChange={(time: LocalTime) => form.setFields(setStartTime(values, time))}
+          style={styles.time}
+        />
+        <TimeField
+          label="End"
+          shortcuts={values.start_time ? listEndTimeShortcuts(values.start_time) : undefined}
+          value={values.end_time}
+          onChange={(end_time: LocalTime) =>
+            form.setFields({ end_time, continuation_end_time: null })
+          }
+          style={styles.time}
+        />
+      </View>
+      {endsPastMidnight(values) && <SplitOffer draft={values} onAccept={form.setFields} />}
+      <ContinuationNotice
+        draft={values}
+        canRepeat={!target?.series}
+        onRemove={() => form.setFields({ continuation_end_time: null })}
+      />
     </>
   );
 }

@@ -11,7 +11,9 @@ import {
   formatTimeRange,
 } from '@/shared/format';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
+import { listReminderMinutes } from '@domain/events/eventFields';
 import type { Occurrence } from '@domain/events/occurrences';
+import type { EventTemplate } from '@domain/events/templates';
 import type { CalendarEvent } from '@domain/records/types';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
 
@@ -46,18 +48,34 @@ export function describeEventTimes({
   return start_time && end_time ? formatTimeRange(start_time, end_time) : 'All day';
 }
 
+/** Includes the part after midnight. */
+export function describeDraftTimes(draft: EventTemplate): string {
+  const { all_day, start_time = null, end_time = null, continuation_end_time } = draft;
+  return describeEventTimes({
+    start_time: all_day ? null : start_time,
+    end_time: continuation_end_time ?? end_time,
+  });
+}
+
+function getReminderFact(event: CalendarEvent) {
+  const [first, second] = listReminderMinutes(event);
+  if (first === undefined) return null;
+  const label = second === undefined ? describeReminder(first, event.all_day) : '2 reminders';
+  return { icon: Bell, label };
+}
+
 /** The meta line of an event's row. */
 export function listEventFacts(
   occurrence: Occurrence,
   contextDate: LocalDate | undefined,
   today: LocalDate,
 ) {
-  const { all_day, location, remind_min, rrule, series_id } = occurrence.event;
+  const { location, rrule, series_id } = occurrence.event;
   return [
     getDateFact(occurrence, contextDate, today),
     rrule === null ? null : { icon: Repeat, label: describeRuleFrequency(rrule) },
     series_id === null ? null : { icon: Repeat, label: 'Changed this time' },
-    remind_min === null ? null : { icon: Bell, label: describeReminder(remind_min, all_day) },
+    getReminderFact(occurrence.event),
     location ? { icon: MapPin, label: location } : null,
   ].filter((fact) => fact !== null);
 }

@@ -9,22 +9,26 @@ import {
   type LocalDate,
   type Month,
 } from '@domain/dates/localDate';
+import { getLatestReminder } from '@domain/events/eventFields';
 import {
   compareOccurrences,
   groupOccurrencesByDate,
   listEntryRows,
+  listGoalOccurrences,
   listOccurrences,
   listRepresentativeOccurrences,
   type Occurrence,
 } from '@domain/events/occurrences';
 import type { Series } from '@domain/events/series';
-import { findEventTarget, type EventTarget } from '@domain/events/target';
+import { findEventTarget, getOccurrenceRowId, rebaseTarget, type EventTarget } from '@domain/events/target';
+import { buildEventTemplates, type EventTemplates } from '@domain/events/templates';
 import type { Id } from '@domain/records/ids';
 import { MULTI_DATE_EVENTS_BUCKET } from '@domain/records/registry';
 import type { CalendarEvent } from '@domain/records/types';
 
 import type { TableBuckets } from '../buckets';
 import type { RootState } from '../store';
+import { selectActiveGoals } from './goals';
 import { selectBucketRows, selectRow, selectRows } from './rows';
 
 type Events = readonly CalendarEvent[];
@@ -79,6 +83,28 @@ export function selectSearchableOccurrences(
   return listRepresentatives(selectRows(state, 'events'), today, 'text');
 }
 
+const getGoalOccurrences = weakMapMemoize(listGoalOccurrences);
+
+export function selectGoalOccurrences(
+  state: RootState,
+  goalId: Id,
+  today: LocalDate,
+): readonly Occurrence[] {
+  return getGoalOccurrences(selectRows(state, 'events'), goalId, today);
+}
+
+const getTemplates = weakMapMemoize(buildEventTemplates);
+
+export function selectEventTemplates(state: RootState): EventTemplates {
+  return getTemplates(selectRows(state, 'events'), selectActiveGoals(state));
+}
+
+const findLatestReminder = weakMapMemoize(getLatestReminder);
+
+export function selectLatestReminder(state: RootState): number | null {
+  return findLatestReminder(selectRows(state, 'events'));
+}
+
 const countListed = weakMapMemoize((events: Events) => listEntryRows(events, 'event').length);
 
 /** The length of `selectEventList`, without sorting. */
@@ -106,6 +132,17 @@ export function selectEventTarget(
 /** The series of `target` as it is now, or null if it was deleted or no longer repeats. */
 export function selectCurrentSeries(state: RootState, { draft }: EventTarget): Series | null {
   return selectEventTarget(state, draft.id, draft.date)?.series ?? null;
+}
+
+/** The occurrence of `target` as it is now, or else the one that lists show. */
+export function selectCurrentTarget(
+  state: RootState,
+  target: EventTarget,
+): EventTarget | undefined {
+  const series = selectCurrentSeries(state, target);
+  if (!target.series || !series) return selectEventTarget(state, target.draft.id, target.draft.date);
+  const rebased = rebaseTarget(target, series);
+  return selectEventTarget(state, getOccurrenceRowId(rebased), rebased.draft.date);
 }
 
 export function selectHasEvents(state: RootState): boolean {

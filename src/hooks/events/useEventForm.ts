@@ -2,6 +2,7 @@ import { selectCurrentSeries } from '@/db/selectors/events';
 import { selectRow } from '@/db/selectors/rows';
 import { useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
+import { createId } from '@/shared/createId';
 import { formatRelativeDay } from '@/shared/format';
 import {
   editEvent,
@@ -10,6 +11,7 @@ import {
   rebaseEdit,
 } from '@domain/events/editEvent';
 import type { EventFields } from '@domain/events/eventFields';
+import { addContinuation, type EventDraft } from '@domain/events/overnight';
 import { listOverrides } from '@domain/events/series';
 import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/events/target';
 import { undeleteRow, type Mutation } from '@domain/records/mutations';
@@ -22,7 +24,7 @@ import { describeDroppedEvents } from './describeDroppedEvents';
 import { useChooseScope } from './useChooseScope';
 
 /** Creates an event, or edits `target`. Saving a change to a series asks for its scope. */
-export function useEventForm(initialValues: EventFields, target?: EventTarget) {
+export function useEventForm(initialFields: EventFields, target?: EventTarget) {
   const store = useAppStore();
   const today = useToday();
   const chooseScope = useChooseScope();
@@ -40,7 +42,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     return [series.root, ...listOverrides(series)].map((row) => undeleteRow('events', row));
   }
 
-  async function buildMutations(row: CalendarEvent, mutation: Mutation) {
+  async function buildEventMutations(row: CalendarEvent, mutation: Mutation) {
     if (!target?.series) return [mutation];
     if (listChangedFields('events', target.draft, row).length === 0) return [];
 
@@ -63,12 +65,22 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     return isConfirmed ? [...restoreSeries(current), ...editEvent(current, edited, scope)] : null;
   }
 
+  async function buildMutations(row: CalendarEvent, mutation: Mutation, draft: EventDraft) {
+    const mutations = await buildEventMutations(row, mutation);
+    // The rule of a stored series does not give its dates from this occurrence on.
+    const event = target?.series ? { ...row, rrule: null } : row;
+    return (
+      mutations && [...mutations, ...addContinuation(event, draft.continuation_end_time, createId)]
+    );
+  }
+
   function getUndoMessage({ date }: CalendarEvent): string | undefined {
     // The screen that the editor closes to may not show the date of a new event.
     if (!target) return `Event added · ${formatRelativeDay(date, today)}`;
     return target.series ? 'Repeating event changed' : undefined;
   }
 
+  const initialValues: EventDraft = { continuation_end_time: null, ...initialFields };
   return useRecordForm({
     table: 'events',
     row: target?.draft,

@@ -1,12 +1,11 @@
-import { getLocales } from 'expo-localization';
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { selectUserId } from '@/db/selectors/account';
 import { selectActiveGoals } from '@/db/selectors/goals';
-import { selectRow, selectWeekStart } from '@/db/selectors/rows';
+import { selectRow } from '@/db/selectors/rows';
 import { selectTodoLists } from '@/db/selectors/todoLists';
-import { getNow, useCurrentTime, useToday } from '@/shared/clock';
+import { getNow } from '@/shared/clock';
 import { createId } from '@/shared/createId';
 import type { Todo } from '@domain/records/types';
 import {
@@ -24,12 +23,9 @@ import { suggestTags } from '@domain/todos/tags';
 
 import { useAppSelector, useAppStore } from '../store';
 import { useCommit } from '../useCommit';
+import { useScheduleContext } from '../useScheduleContext';
 
 export type QuickAddState = ReturnType<typeof useQuickAdd>;
-
-const SAMPLE_DATE = new Date(2000, 10, 22).toLocaleDateString(getLocales()[0].languageTag);
-/** Also true for a locale with non-Latin digits, in which neither number is found. */
-const IS_DAY_FIRST = SAMPLE_DATE.indexOf('22') <= SAMPLE_DATE.indexOf('11');
 
 /** A chip's choice overrides `defaults` for every later entry, until `defaults` change. */
 function useQuickAddOptions(defaults: TodoDefaults) {
@@ -55,9 +51,7 @@ function useQuickAddOptions(defaults: TodoDefaults) {
 export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => void) {
   const store = useAppStore();
   const commit = useCommit();
-  const today = useToday();
-  const currentTime = useCurrentTime();
-  const weekStart = useAppSelector(selectWeekStart);
+  const scheduleContext = useScheduleContext();
   const lists = useAppSelector(selectTodoLists);
   const goals = useAppSelector(selectActiveGoals);
   const { options, changeOptions } = useQuickAddOptions(defaults);
@@ -67,7 +61,6 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   // The second tap of a double tap can precede the render that clears the text.
   const isTextSavedRef = useRef(false);
 
-  const scheduleContext = { today, currentTime, weekStart, isDayFirst: IS_DAY_FIRST };
   const drafts = parseQuickAdd(text, options, { ...scheduleContext, lists, goals, dismissedTexts });
   const readings = drafts.flatMap((draft) => draft.readings);
   const hasLongTitle = drafts.some(isTitleTooLong);

@@ -1,14 +1,13 @@
 import ExternalLink from '@lucide/icons/icons/external-link';
 import Mail from '@lucide/icons/icons/mail';
 import Phone from '@lucide/icons/icons/phone';
-import { Linking } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 import { findLinks } from '@domain/text/links';
 
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
-import { useToast } from './toast/ToastProvider';
+import { useOpenLink } from '../useOpenLink';
 
 const SCHEME_ACTIONS = {
   http: { verb: 'Open', icon: ExternalLink },
@@ -22,13 +21,9 @@ type NoteLinksProps = { text: string | null };
 /** One button for each web, mail or phone link in `text`. Place it under the note. */
 export function NoteLinks({ text }: NoteLinksProps) {
   const { colors } = useTheme();
-  const { showToast } = useToast();
+  const openLink = useOpenLink();
   const links = findLinks(text ?? '');
   if (links.length === 0) return null;
-
-  function openLink(href: string) {
-    Linking.openURL(href).catch(() => showToast({ message: 'No app here can open that link' }));
-  }
 
   return (
     <ChipRow role="group" aria-label="Links" layout="wrap">

@@ -3,8 +3,7 @@ import Flag from '@lucide/icons/icons/flag';
 import Hash from '@lucide/icons/icons/hash';
 import Repeat from '@lucide/icons/icons/repeat';
 import Target from '@lucide/icons/icons/target';
-import X from '@lucide/icons/icons/x';
-import { useEffect, useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { selectActiveGoals } from '@/db/selectors/goals';
@@ -24,6 +23,7 @@ import { formatCount } from '@domain/text/text';
 import { PRIORITY_LABELS } from '@domain/todos/labels';
 import { buildPlainDraft, type Reading } from '@domain/todos/quickAdd';
 
+import { getRemovableChipProps, useChipSheet } from './chipBehavior';
 import { ListDot } from '../ListDot';
 import { PRIORITY_TONES } from '../priorityTones';
 import { DueDateSheet } from '../sheets/DueDateSheet';
@@ -51,17 +51,10 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
   const goals = useAppSelector(selectActiveGoals);
   const lists = useAppSelector(selectTodoLists);
   const goal = useAppSelector((state) => selectRow(state, 'goals', draft.goal_id));
-  const [sheet, setSheet] = useState<Field | null>(null);
+  const { sheet, setSheet, closeSheet } = useChipSheet<Field>(focusInput);
   const list = lists.find(({ id }) => id === draft.list_id);
   const listLabel = list?.title ?? (draft.newListTitle && `${draft.newListTitle} (new)`);
   const hasPriority = draft.priority !== 'none';
-
-  const closeSheet = () => setSheet(null);
-
-  // A sheet takes the keyboard away, so typing resumes once it has closed.
-  useEffect(() => {
-    if (sheet) return focusInput;
-  }, [focusInput, sheet]);
 
   function dismissField(field: Field) {
     dismissReadings(field);
@@ -76,13 +69,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
         line.readings.some(({ kind }) => kind === field),
       ).length;
       const summary = drafts.length === 1 && value ? value : formatCount(count, field, plural);
-      return {
-        isSelected: true,
-        label: summary,
-        trailingIcon: X,
-        'aria-label': `Remove ${field}: ${summary}`,
-        onPress: () => dismissField(field),
-      };
+      return getRemovableChipProps(field, summary, () => dismissField(field));
     }
     return {
       isSelected: field === 'date' ? options.date !== null : value !== null,

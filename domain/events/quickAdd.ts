@@ -1,0 +1,66 @@
+import { addContinuation, setStartTime, type EventDraft } from './overnight';
+import { addMinutesToTime } from './timing';
+import type { Instant } from '../dates/instant';
+import { parseSchedule } from '../phrases/parseSchedule';
+import type { Schedule } from '../phrases/resolveSchedule';
+import type { ScheduleContext } from '../phrases/tokens';
+import type { Id } from '../records/ids';
+import { putRow, type Mutation } from '../records/mutations';
+import { parseRow, type ParseResult } from '../records/validation';
+import { createRule, formatRule } from '../recurrence/rule';
+import type { TextSpan } from '../text/search';
+import { findDismissedSpans, removeSpans } from '../text/spans';
+
+type ParsedEventText = {
+  draft: EventDraft;
+  /** The phrases that set the schedule, which are left out of the title. */
+  spans: TextSpan[];
+  hasTypedTime: boolean;
+};
+
+function applySchedule(defaults: EventDraft, schedule: Schedule): EventDraft {
+  const { date, endDate, time, durationMinutes, rrule } = schedule;
+  const startTime = time ?? defaults.start_time;
+  const isTimed = time !== null || durationMinutes !== null || !defaults.all_day;
+  if (!isTimed || startTime === null) return { ...defaults, date, end_date: endDate, rrule };
+
+  // A timed event cannot span days, so it repeats on each day of a range.
+  const rangeRule = endDate && formatRule(createRule('DAILY', { until: endDate }));
+  const draft = { ...defaults, date, all_day: false, rrule: rrule ?? rangeRule };
+  if (durationMinutes === null) return setStartTime(draft, startTime);
+
+  const end_time = addMinutesToTime(startTime, durationMinutes);
+  return { ...draft, start_time: startTime, end_time, continuation_end_time: null };
+}
+
+/** Reads "Lunch with Sam Friday 1–2pm". What `text` states takes precedence over `defaults`. */
+export function parseEventText(
+  text: string,
+  defaults: EventDraft,
+  context: ScheduleContext,
+  dismissedTexts: readonly string[] = [],
+): ParsedEventText {
+  const dismissedSpans = findDismissedSpans(text, dismissedTexts);
+  const parsed = parseSchedule(text, { ...context, defaultDate: defaults.date }, dismissedSpans);
+  const title = parsed && removeSpans(text, parsed.spans);
+
+  // Text that is nothing but a phrase is a title, and an event has no completion to repeat from.
+  if (!parsed || !title || parsed.schedule.isFromCompletion) {
+    return { draft: { ...defaults, title: text.trim() }, spans: [], hasTypedTime: false };
+  }
+  const { schedule, spans } = parsed;
+  const hasTypedTime = schedule.time !== null || schedule.durationMinutes !== null;
+  return { draft: { ...applySchedule(defaults, schedule), title }, spans, hasTypedTime };
+}
+
+/** Validates `draft`, and adds it together with its continuation. */
+export function addEvent(
+  draft: EventDraft,
+  now: Instant,
+  createId: () => Id,
+): ParseResult<Mutation[]> {
+  const result = parseRow('events', { ...draft, id: createId(), updated_at: now });
+  if (!result.ok) return result;
+  const continuation = addContinuation(result.value, draft.continuation_end_time, createId);
+  return { ok: true, value: [putRow('events', result.value), ...continuation] };
+}

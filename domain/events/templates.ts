@@ -1,0 +1,85 @@
+import { flattenEvents } from './flatten';
+import type { EventDraft } from './overnight';
+import { END_OF_DAY, START_OF_DAY } from './timing';
+import { groupBy } from '../collections';
+import { addDays } from '../dates/localDate';
+import type { CalendarEvent, Goal } from '../records/types';
+import { foldText } from '../text/search';
+import { compareStrings } from '../text/text';
+
+/** What a title that was used before offers again. An all-day template has no times. */
+export type EventTemplate = Pick<
+  EventDraft,
+  'title' | 'color' | 'goal_id' | 'location' | 'all_day' | 'continuation_end_time'
+> &
+  Partial<Pick<EventDraft, 'start_time' | 'end_time'>>;
+
+/** Keyed by folded title, with the most recently used title first. */
+export type EventTemplates = ReadonlyMap<string, EventTemplate>;
+
+const MIN_QUERY_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 2;
+
+function isContinuation(event: CalendarEvent, previous: CalendarEvent): boolean {
+  return (
+    previous.end_time === END_OF_DAY &&
+    event.start_time === START_OF_DAY &&
+    event.date === addDays(previous.date, 1)
+  );
+}
+
+function createTemplate(
+  event: CalendarEvent,
+  continuation: CalendarEvent | undefined,
+  activeGoals: readonly Goal[],
+): EventTemplate {
+  const { title, color, location, all_day, start_time, end_time } = event;
+  return {
+    title,
+    color,
+    location,
+    all_day,
+    goal_id: activeGoals.find(({ id }) => id === event.goal_id)?.id ?? null,
+    continuation_end_time: continuation?.end_time ?? null,
+    ...(!all_day && { start_time, end_time }),
+  };
+}
+
+/** One template for each title among the stored rows `events`, from the event created last. */
+export function buildEventTemplates(
+  events: readonly CalendarEvent[],
+  activeGoals: readonly Goal[],
+): EventTemplates {
+  const newestFirst = flattenEvents(events)
+    .flat()
+    .filter(({ series_id, cancelled }) => series_id === null && !cancelled)
+    .sort(
+      (left, right) =>
+        compareStrings(right.created_at, left.created_at) || compareStrings(right.date, left.date),
+    );
+
+  const templates = new Map<string, EventTemplate>();
+  for (const [foldedTitle, group] of groupBy(newestFirst, ({ title }) => foldText(title))) {
+    const [newest] = group;
+    if (!newest) continue;
+    const event = group.find((other) => isContinuation(newest, other)) ?? newest;
+    const continuation = group.find((other) => isContinuation(other, event));
+    templates.set(foldedTitle, createTemplate(event, continuation, activeGoals));
+  }
+  return templates;
+}
+
+function isApplied(template: EventTemplate, draft: EventDraft): boolean {
+  const fields = Object.keys(template) as (keyof EventTemplate)[];
+  return fields.every((field) => template[field] === draft[field]);
+}
+
+/** The templates with a word that starts with the title of `draft`, except those it already has. */
+export function suggestTemplates(templates: EventTemplates, draft: EventDraft): EventTemplate[] {
+  const query = foldText(draft.title.trim());
+  if (query.length < MIN_QUERY_LENGTH) return [];
+  return [...templates]
+    .filter(([title, template]) => ` ${title}`.includes(` ${query}`) && !isApplied(template, draft))
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(([, template]) => template);
+}
