@@ -47,7 +47,13 @@ export function addSampleEvents(builder: AccountBuilder): void {
       end_date: builder.getDate(9),
       all_day: true,
     },
-    { title: 'Mum’s birthday', date: builder.getDate(18), all_day: true, rrule: 'FREQ=YEARLY', color: 'rose' },
+    {
+      title: 'Mum’s birthday',
+      date: builder.getDate(18),
+      all_day: true,
+      rrule: 'FREQ=YEARLY',
+      color: 'rose',
+    },
   ];
   for (const event of events) builder.addRow('events', event);
 

@@ -12,7 +12,7 @@ import { getRuleEnd, setRuleEnd } from '../recurrence/rule';
 /** What the editor holds. The schema drops the times or the last day according to `all_day`. */
 export type EventFields = EventValues & Pick<CalendarEvent, 'rrule'>;
 
-type Reminders = Pick<CalendarEvent, 'remind_min' | 'second_remind_min'>;
+export type EventReminders = Pick<CalendarEvent, 'remind_min' | 'second_remind_min'>;
 
 export function createEventFields(date: LocalDate, today: LocalDate, now: LocalTime): EventFields {
   return {
@@ -42,7 +42,7 @@ export function getLatestReminder(events: readonly CalendarEvent[]): number | nu
 }
 
 /** The distinct lead times of the reminders of an event. */
-export function listReminderMinutes({ remind_min, second_remind_min }: Reminders): number[] {
+export function listReminderMinutes({ remind_min, second_remind_min }: EventReminders): number[] {
   return [...new Set([remind_min, second_remind_min])].filter((minutes) => minutes !== null);
 }
 

@@ -61,7 +61,9 @@ export function getNextDayRule(rrule: string, start: LocalDate): string | null {
   });
   const isExact = dequal(
     listNextOccurrenceDates(candidate, addDays(start, 1), VERIFIED_OCCURRENCE_COUNT),
-    listNextOccurrenceDates(rrule, start, VERIFIED_OCCURRENCE_COUNT).map((date) => addDays(date, 1)),
+    listNextOccurrenceDates(rrule, start, VERIFIED_OCCURRENCE_COUNT).map((date) =>
+      addDays(date, 1),
+    ),
   );
   return isExact ? candidate : null;
 }

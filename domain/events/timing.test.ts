@@ -22,8 +22,12 @@ describe('getFollowingEndTime', () => {
     expect(getFollowingEndTime(morning.event, '14:30')).toBe('15:15');
   });
 
-  test('stops at the end of the day', () => {
-    expect(getFollowingEndTime(evening.event, '23:00')).toBe('23:59');
+  test('wraps past midnight', () => {
+    expect(getFollowingEndTime(evening.event, '23:00')).toBe('01:30');
+  });
+
+  test('gives 23:59 for an end at midnight', () => {
+    expect(getFollowingEndTime(evening.event, '21:30')).toBe('23:59');
   });
 
   test('uses one hour when the previous end was not after the start', () => {

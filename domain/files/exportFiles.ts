@@ -27,7 +27,7 @@ const EXPORTERS: Record<ExportKind, Exporter> = {
   events: {
     extension: 'ics',
     mimeType: 'text/calendar',
-    write: ({ rows }) => writeCalendar(rows.events),
+    write: ({ rows }) => writeCalendar(rows.events, rows.goals),
   },
   'to-dos': { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeTodos(rows) },
   'check-offs': { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeChecks(rows) },

@@ -31,6 +31,7 @@ const FIELD_LABELS: Record<string, string> = {
   note: 'note',
   location: 'place',
   remind_min: 'reminder',
+  second_remind_min: 'second reminder',
   priority: 'priority',
   checklist: 'checklist',
   goal_id: 'goal',

@@ -101,7 +101,8 @@ function describePattern(rule: Rule): string {
     byWeekNo.length > 0 ? ` in the ${formatList(byWeekNo.map(describePosition))} week` : '';
   const limits = `${months && ` ${frequency === 'YEARLY' ? 'of' : 'in'} ${months}`}${weeks}`;
 
-  if (repeatsOnWeekdays(rule)) return `Every ${findWeekdaySetName(byDay) ?? describeWeekdays(byDay)}${limits}`;
+  if (repeatsOnWeekdays(rule))
+    return `Every ${findWeekdaySetName(byDay) ?? describeWeekdays(byDay)}${limits}`;
 
   const unit = FREQUENCY_UNITS[frequency];
   const days = describeDays(rule);

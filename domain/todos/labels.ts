@@ -24,6 +24,7 @@ export function summarizeRepeat(schedule: TodoSchedule): string | null {
   const rule = rrule && parseRule(rrule);
   if (!rule || !seriesDate) return null;
 
-  const hasOneWeekday = rule.frequency === 'WEEKLY' && rule.interval === 1 && rule.byDay.length === 1;
+  const hasOneWeekday =
+    rule.frequency === 'WEEKLY' && rule.interval === 1 && rule.byDay.length === 1;
   return hasOneWeekday ? describeRule(rrule, seriesDate) : describeRuleFrequency(rrule);
 }

@@ -72,7 +72,7 @@ test('leaves the editor when the browser Back is confirmed', async ({ page, open
 test('merges a save with a remote edit to another field', async ({ page, account, openApp }) => {
   const event = buildEvent();
   await account.client.pushRows({ events: [event] });
-  await openApp(`/events/${event.id}`);
+  await openApp(`/events/${event.id}/edit`);
   await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
   const remoteEvent = { ...event, note: 'Second floor', updated_at: new Date().toISOString() };
   await applyRemoteOp(page, account, buildUpsertOp(randomUUID(), 'events', remoteEvent, event));
@@ -90,7 +90,7 @@ test('saves the typed text of a row that was deleted remotely', async ({
 }) => {
   const event = buildEvent();
   await account.client.pushRows({ events: [event] });
-  await openApp(`/events/${event.id}`);
+  await openApp(`/events/${event.id}/edit`);
   await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
   await applyRemoteOp(
     page,

@@ -18,6 +18,16 @@ async function setTime(page, label, time) {
   await chooseOption(page, label, 'Done');
 }
 
+async function openEditor(page, title) {
+  await getEventRow(page, title).click();
+  await getButton(page, 'Edit event').click();
+}
+
+async function closeEventPage(page) {
+  await expect(getButton(page, 'Edit event')).toBeVisible();
+  await getButton(page, 'Back').click();
+}
+
 test('an event is added on the selected day, and its end follows its start', async ({
   page,
   account,
@@ -27,7 +37,8 @@ test('an event is added on the selected day, and its end follows its start', asy
   await getDayCell(page, '12 January').click();
   await getButton(page, 'Add to this day').click();
   await chooseOption(page, 'Tuesday 12 January', 'Event');
-  await fillTitle(page, 'Dentist');
+  await page.getByRole('textbox', { name: 'New event' }).fill('Dentist 9am');
+  await getButton(page, 'More details').click();
   await setTime(page, 'Start', '14:30');
   await setField(page, 'Reminder', '15 min before');
   await page.getByRole('textbox', { name: 'Note' }).fill('Bring the form');
@@ -68,7 +79,7 @@ test('an end at the start shows an error and saves nothing', async ({ page, open
   await fillTitle(page, 'Dentist');
   await setTime(page, 'End', '09:00');
   await getButton(page, 'Save event').click();
-  await expect(page.getByRole('alert')).toHaveText(
+  await expect(page.getByRole('alert')).toContainText(
     'The end must be after the start, on the same day.',
   );
 
@@ -111,7 +122,7 @@ test('a duplicate notes its overlap with the original, and still saves', async (
   await account.client.pushRows({ events: [buildEvent()] });
   await openApp('/calendar');
   await getEventRow(page, 'Physio appointment').click();
-  await expect(page.getByRole('heading', { name: 'Edit event' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Physio appointment' })).toBeVisible();
   await expect(page.getByText('This overlaps')).toBeHidden();
 
   await getButton(page, 'Duplicate').click();
@@ -176,10 +187,12 @@ test.describe('a weekly event', () => {
     ['All events', [13, 20, 27]],
   ]) {
     test(`moves to another day with the scope "${scope}"`, async ({ page }) => {
-      await getEventRow(page, 'Choir').click();
+      await openEditor(page, 'Choir');
       await setField(page, 'Date', '20 January 2027');
       await getButton(page, 'Save event').click();
       await chooseOption(page, 'Change a repeating event', scope);
+      await expect(page.getByText(/^Wednesday,? 20 January$/)).toBeVisible();
+      await closeEventPage(page);
       await expectEventDays(page, expectedDays);
       await getButton(page, 'Undo').click();
       await expectEventDays(page, [11, 18, 25]);
@@ -187,21 +200,24 @@ test.describe('a weekly event', () => {
   }
 
   async function renameChoir(page, title, scope) {
-    await getEventRow(page, 'Choir').click();
+    await openEditor(page, 'Choir');
     await fillTitle(page, title);
     await getButton(page, 'Save event').click();
     await chooseOption(page, 'Change a repeating event', scope);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await closeEventPage(page);
     await expect(getEventRow(page, title)).toBeVisible();
   }
 
   test('names the changed occurrences that a new repeat would drop', async ({ page }) => {
     await renameChoir(page, 'Concert', 'This event');
     await getDayCell(page, '11 January').click();
-    await getEventRow(page, 'Choir').click();
+    await openEditor(page, 'Choir');
     await setField(page, 'Repeat', 'Every 2 weeks on Monday');
     await getButton(page, 'Save event').click();
     await expect(page.getByText('18 Jan · Concert')).toBeVisible();
     await getButton(page, 'Remove and save').click();
+    await closeEventPage(page);
     await expectEventDays(page, [11, 25]);
     await getButton(page, 'Undo').click();
     await expectEventDays(page, [11, 18, 25]);

@@ -20,7 +20,7 @@ test('a tap on a notification opens its event', async ({ page, account, openApp 
   await page.clock.fastForward('26:00');
   await page.evaluate(() => window.shownNotifications[0].onclick());
 
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Physio appointment');
+  await expect(page.getByRole('heading', { name: 'Physio appointment' })).toBeVisible();
 });
 
 test('a denial shows the hint, and nothing fires', async ({ page, account, openApp }) => {

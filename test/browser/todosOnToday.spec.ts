@@ -80,7 +80,7 @@ test.describe('the add button', () => {
   test('starts an event on the day', async ({ page, openApp }) => {
     await openApp();
     await startAdding(page, 'Event');
-    await expect(page).toHaveURL(`/events/new?date=${TODAY}`);
+    await expect(getButton(page, 'Date: Today')).toBeVisible();
   });
 
   test('appends a timed line to the diary, once on a double tap', async ({

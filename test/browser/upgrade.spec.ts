@@ -217,7 +217,7 @@ test('8. a 15-minute reminder for 10:00 tomorrow fires at 09:45', async ({
   await recordNotifications(page);
   const event = buildEvent({ date: '2027-01-08', start_time: '10:00' });
   await account.client.pushRows({ events: [event] });
-  await openApp(`/events/${event.id}`);
+  await openApp(`/events/${event.id}/edit`);
   await getButton(page, /^Reminder/).click();
   await chooseOption(page, 'Reminder', '15 min before');
   await getButton(page, 'Save event').click();

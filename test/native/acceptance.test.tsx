@@ -110,7 +110,7 @@ test('7. an achieved goal is listed as completed, and its routines as Ended', as
 
 test('8. a 15-minute reminder for 10:00 tomorrow fires at 09:45', async () => {
   const event = buildEvent({ date: '2027-01-08', start_time: '10:00' });
-  await renderApp({ rows: { events: [event] }, path: `/events/${event.id}` });
+  await renderApp({ rows: { events: [event] }, path: `/events/${event.id}/edit` });
   await pressButton(/^Reminder/);
   await pressRole('radio', '15 min before');
   await pressButton('Save event');

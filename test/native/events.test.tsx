@@ -8,7 +8,7 @@ test('the editor renames an occurrence and those that follow it', async () => {
   const { store } = (await renderApp()).runtime;
   const calendar = await act(async () => SeriesCalendar.create({}, store));
 
-  await openPath(`/events/${calendar.rows[0].id}?date=2027-02-15`);
+  await openPath(`/events/${calendar.rows[0].id}/edit?date=2027-02-15`);
   await fillField('Title', 'Band');
   await pressButton('Save event');
   await answerDialog('This and following');

@@ -29,7 +29,7 @@ export function getSegmentId(id: Id, index: number): Id {
   return index === 0 ? id : deriveId(id, `segment:${index}`);
 }
 
-/** One row for each local segment of `event`. Only the first keeps the reminder. */
+/** One row for each local segment of `event`. Only the first keeps the reminders. */
 function buildSingleRows(
   id: Id,
   { start, duration, details }: SourceEvent,
@@ -46,7 +46,7 @@ function buildSingleRows(
     ...details,
     ...segment,
     remind_min: index === 0 ? details.remind_min : null,
-    second_remind_min: null,
+    second_remind_min: index === 0 ? details.second_remind_min : null,
     color: null,
     goal_id: null,
     rrule: null,

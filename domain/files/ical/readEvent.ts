@@ -9,7 +9,7 @@ import { adaptRule } from '../adaptRule';
 import { fitTitleAndNote, shortenText, type Adaptations } from '../fitText';
 import { getMinuteOfDay, getWallDate, inferMidnightDate, UTC_ZONE } from '../timeZones';
 import { getText, listProperties, parseDurationSeconds, type Component } from './components';
-import { readReminder } from './reminders';
+import { readReminders } from './reminders';
 import {
   getSeriesDate,
   parseTime,
@@ -24,7 +24,7 @@ export type SourceEvent = {
   start: CalendarTime;
   /** Wall-clock milliseconds in the zone of `start`. */
   duration: number;
-  details: Pick<CalendarEvent, 'title' | 'note' | 'location' | 'remind_min'>;
+  details: Pick<CalendarEvent, 'title' | 'note' | 'location' | 'remind_min' | 'second_remind_min'>;
 };
 
 const MAX_DURATION_MS = Date.parse(MAX_DATE) - Date.parse(MIN_DATE);
@@ -74,7 +74,7 @@ export function readEvent(
   const details = {
     ...fitTitleAndNote(readText('summary'), paragraphs, adaptations),
     location: location || null,
-    remind_min: readReminder(component, interval, zones, adaptations),
+    ...readReminders(component, interval, zones, adaptations),
   };
   return { start, duration, details };
 }

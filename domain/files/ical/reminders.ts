@@ -1,5 +1,6 @@
 import { toMinuteOfDay } from '../../dates/localTime';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../dates/units';
+import type { EventReminders } from '../../events/eventFields';
 import { ALL_DAY_START } from '../../events/timing';
 import { MAX_REMINDER_MINUTES } from '../../records/constants';
 import type { Adaptations } from '../fitText';
@@ -26,6 +27,12 @@ function getAlarmTime(alarm: Component, interval: Interval, zones: Zones): WallT
   return (related === 'END' ? interval.end : interval.start) + seconds * MS_PER_SECOND;
 }
 
+function clampReminder(minutes: number, adaptations: Adaptations): number {
+  if (minutes < 0) adaptations.add('Its reminder came after the start, so it is now at the start.');
+  if (minutes > MAX_REMINDER_MINUTES) adaptations.add('Its reminder is now four weeks before.');
+  return Math.min(Math.max(minutes, 0), MAX_REMINDER_MINUTES);
+}
+
 /** Picks one reminder from `leadMinutes`: the latest that does not come after the start. */
 export function chooseReminder(
   leadMinutes: readonly number[],
@@ -36,21 +43,33 @@ export function chooseReminder(
   if (chosen === undefined) return null;
 
   if (candidates.length > 1) adaptations.add('It had several reminders; the nearest is kept.');
-  if (chosen < 0) adaptations.add('Its reminder came after the start, so it is now at the start.');
-  if (chosen > MAX_REMINDER_MINUTES) adaptations.add('Its reminder is now four weeks before.');
-  return Math.min(Math.max(chosen, 0), MAX_REMINDER_MINUTES);
+  return clampReminder(chosen, adaptations);
 }
 
-export function readReminder(
+/** The two latest alarms that do not come after the start, in the order of the file. */
+export function readReminders(
   component: Component,
   interval: Interval,
   zones: Zones,
   adaptations: Adaptations,
-): number | null {
+): EventReminders {
   const anchor = interval.start + (interval.isAllDay ? ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE : 0);
   const leadMinutes = component
     .getAllSubcomponents('valarm')
     .flatMap((alarm) => getAlarmTime(alarm, interval, zones) ?? [])
     .map((alarmTime) => Math.round((anchor - alarmTime) / MS_PER_MINUTE));
-  return chooseReminder(leadMinutes, adaptations);
+
+  const candidates = [...new Set(leadMinutes)].filter((minutes) => minutes >= 0);
+  const nearest = [...candidates].sort((left, right) => left - right).slice(0, 2);
+  const [first, second] = candidates.filter((minutes) => nearest.includes(minutes));
+  if (first === undefined || second === undefined) {
+    return { remind_min: chooseReminder(leadMinutes, adaptations), second_remind_min: null };
+  }
+  if (new Set(leadMinutes).size > nearest.length) {
+    adaptations.add('It had several reminders; the nearest two are kept.');
+  }
+  return {
+    remind_min: clampReminder(first, adaptations),
+    second_remind_min: clampReminder(second, adaptations),
+  };
 }

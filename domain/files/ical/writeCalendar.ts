@@ -3,12 +3,15 @@ import ICAL from 'ical.js';
 import { groupBy } from '../../collections';
 import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../../dates/localDate';
 import type { LocalTime } from '../../dates/localTime';
+import { listReminderMinutes } from '../../events/eventFields';
 import { flattenEvents } from '../../events/flatten';
-import type { CalendarEvent } from '../../records/types';
+import type { VisionColor } from '../../records/constants';
+import type { CalendarEvent, Goal } from '../../records/types';
 import { isPatternDate } from '../../recurrence/anchor';
 import { listOccurrenceDates } from '../../recurrence/expand';
 import { getRuleEnd, setRuleEnd } from '../../recurrence/rule';
 import { compareStrings } from '../../text/text';
+import { getVisionColor } from '../../visions/visionColor';
 import { mapItems, type Task } from '../task';
 import type { RawProperty } from './components';
 import { ALL_DAY_ANCHOR_MINUTES } from './reminders';
@@ -19,6 +22,16 @@ const HEADER = [
   'PRODID:-//Waylight//EN',
   'X-WR-CALNAME:Waylight',
 ];
+
+/** The COLOR property of RFC 7986 takes a CSS color name. */
+const CSS_COLOR_NAMES: Record<VisionColor, string> = {
+  gold: 'gold',
+  violet: 'mediumpurple',
+  rose: 'hotpink',
+  teal: 'turquoise',
+  sky: 'cornflowerblue',
+  ember: 'coral',
+};
 
 /** Times are written as floating, which is how they are stored. */
 function buildTimeProperty(name: string, date: LocalDate, time: LocalTime | null): RawProperty {
@@ -37,9 +50,8 @@ function buildRuleProperty(rrule: string, isAllDay: boolean): RawProperty {
   return ['rrule', {}, 'recur', ICAL.Recur.fromString(text).toJSON()];
 }
 
-function buildAlarms({ remind_min, all_day, title }: CalendarEvent) {
-  if (remind_min === null) return [];
-  const offsetMinutes = (all_day ? ALL_DAY_ANCHOR_MINUTES : 0) - remind_min;
+function buildAlarm({ all_day, title }: CalendarEvent, leadMinutes: number) {
+  const offsetMinutes = (all_day ? ALL_DAY_ANCHOR_MINUTES : 0) - leadMinutes;
   const trigger = [
     'trigger',
     {},
@@ -47,11 +59,17 @@ function buildAlarms({ remind_min, all_day, title }: CalendarEvent) {
     ICAL.Duration.fromSeconds(offsetMinutes * 60).toString(),
   ];
   return [
-    ['valarm', [...buildTextProperties({ action: 'DISPLAY', description: title }), trigger], []],
+    'valarm',
+    [...buildTextProperties({ action: 'DISPLAY', description: title }), trigger],
+    [],
   ];
 }
 
-function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): string {
+function writeEvent(
+  event: CalendarEvent,
+  goals: readonly Goal[],
+  recurrenceProperties: RawProperty[],
+): string {
   const stamp = `${event.updated_at.slice(0, 19)}Z`;
   const lastDate = getEarliestDate(event.end_date ?? event.date, addDays(MAX_DATE, -1));
   const properties = [
@@ -63,10 +81,13 @@ function writeEvent(event: CalendarEvent, recurrenceProperties: RawProperty[]): 
       summary: event.title,
       description: event.note,
       location: event.location,
+      color: event.color && CSS_COLOR_NAMES[getVisionColor({ color: event.color })],
+      categories: goals.find(({ id }) => id === event.goal_id)?.title ?? null,
     }),
     ...recurrenceProperties,
   ];
-  return new ICAL.Component(['vevent', properties, buildAlarms(event)]).toString();
+  const alarms = listReminderMinutes(event).map((minutes) => buildAlarm(event, minutes));
+  return new ICAL.Component(['vevent', properties, alarms]).toString();
 }
 
 /** RFC 5545 leaves it to the reader whether such a start is an occurrence, and whether it counts. */
@@ -86,8 +107,12 @@ export function listExportedRows(events: readonly CalendarEvent[]): CalendarEven
   return flattenEvents(events).flat().map(replaceAmbiguousCount);
 }
 
-function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[]): string[] {
-  if (event.rrule === null) return [writeEvent(event, [])];
+function writeSeries(
+  event: CalendarEvent,
+  exceptions: readonly CalendarEvent[],
+  goals: readonly Goal[],
+): string[] {
+  if (event.rrule === null) return [writeEvent(event, goals, [])];
 
   const overrides = exceptions.filter(({ cancelled }) => !cancelled);
   const buildReference = (name: string, exception: CalendarEvent) =>
@@ -99,25 +124,28 @@ function writeSeries(event: CalendarEvent, exceptions: readonly CalendarEvent[])
     ? [buildTimeProperty('rdate', event.date, event.start_time)]
     : [];
   return [
-    writeEvent(event, [
+    writeEvent(event, goals, [
       buildRuleProperty(event.rrule, event.all_day),
       ...inclusions,
       ...exclusions,
     ]),
     ...overrides.map((exception) =>
-      writeEvent(exception, [buildReference('recurrence-id', exception)]),
+      writeEvent(exception, goals, [buildReference('recurrence-id', exception)]),
     ),
   ];
 }
 
-export function* writeCalendar(events: readonly CalendarEvent[]): Task<string> {
+export function* writeCalendar(
+  events: readonly CalendarEvent[],
+  goals: readonly Goal[],
+): Task<string> {
   const sorted = listExportedRows(events).sort((left, right) =>
     compareStrings(left.date, right.date),
   );
   const bySeries = groupBy(sorted, (event) => event.series_id);
   const roots = (bySeries.get(null) ?? []).filter(({ cancelled }) => !cancelled);
   const blocks = yield* mapItems(roots, (event) =>
-    writeSeries(event, bySeries.get(event.id) ?? []),
+    writeSeries(event, bySeries.get(event.id) ?? [], goals),
   );
   return [...HEADER, ...blocks.flat(), 'END:VCALENDAR', ''].join('\r\n');
 }

@@ -9,9 +9,10 @@ import { formatLongDate } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 
+import { EventQuickAddSheet } from '../events/quickAdd/EventQuickAddSheet';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
 
-export type AddStep = 'menu' | 'todo';
+export type AddStep = 'menu' | 'event' | 'todo';
 
 type AddToDaySheetProps = {
   date: LocalDate;
@@ -25,6 +26,7 @@ export function AddToDaySheet({ date, step, onStepChange }: AddToDaySheetProps) 
   const today = useToday();
   const closeSheet = () => onStepChange(null);
 
+  if (step === 'event') return <EventQuickAddSheet date={date} onClose={closeSheet} />;
   if (step === 'todo') {
     return <QuickAddSheet defaults={{ date, goalId: null }} onClose={closeSheet} />;
   }
@@ -36,7 +38,7 @@ export function AddToDaySheet({ date, step, onStepChange }: AddToDaySheetProps) 
           label: 'Event',
           icon: CalendarPlus,
           iconColor: colors.event,
-          onPress: () => router.push(`/events/new?date=${date}`),
+          onPress: () => onStepChange('event'),
         },
         { label: 'To-do', icon: ListTodo, onPress: () => onStepChange('todo') },
         {

@@ -47,7 +47,9 @@ export function EventHeading({ event }: EventHeadingProps) {
         <Text variant="title" role="heading" aria-level={2} selectable style={styles.title}>
           {event.title}
         </Text>
-        <Text variant="rowTitle">{dates.map((date) => formatLongDate(date, today)).join(' – ')}</Text>
+        <Text variant="rowTitle">
+          {dates.map((date) => formatLongDate(date, today)).join(' – ')}
+        </Text>
         <Text tone="secondary">
           {[describeEventTimes(event), describeLength(event)].filter(Boolean).join(' · ')}
         </Text>

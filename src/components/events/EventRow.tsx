@@ -44,7 +44,13 @@ type EventRowProps = {
   terms?: readonly string[];
 };
 
-export function EventRow({ occurrence, contextDate, contextGoalId, minutesUntilStart, terms }: EventRowProps) {
+export function EventRow({
+  occurrence,
+  contextDate,
+  contextGoalId,
+  minutesUntilStart,
+  terms,
+}: EventRowProps) {
   const { key, event, date } = occurrence;
   const today = useToday();
   const color = useEventColor(event);
@@ -55,7 +61,9 @@ export function EventRow({ occurrence, contextDate, contextGoalId, minutesUntilS
   const goal = useAppSelector((state) => selectRow(state, 'goals', event.goal_id));
   const goalColor = useGoalColor(event.goal_id);
   const goalFacts =
-    goal && goal.id !== contextGoalId ? [{ icon: Target, label: goal.title, color: goalColor }] : [];
+    goal && goal.id !== contextGoalId
+      ? [{ icon: Target, label: goal.title, color: goalColor }]
+      : [];
   const facts = [...timeFacts, ...listEventFacts(occurrence, contextDate, today), ...goalFacts];
 
   const moveAction = {

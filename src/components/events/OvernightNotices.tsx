@@ -4,7 +4,12 @@ import { useToday } from '@/shared/clock';
 import { Notice } from '@/shared/components/Notice';
 import { formatTime, formatWeekdayDate } from '@/shared/format';
 import { addDays } from '@domain/dates/localDate';
-import { endsPastMidnight, getNextDayRule, splitAtMidnight, type EventDraft } from '@domain/events/overnight';
+import {
+  endsPastMidnight,
+  getNextDayRule,
+  splitAtMidnight,
+  type EventDraft,
+} from '@domain/events/overnight';
 import { END_OF_DAY } from '@domain/events/timing';
 import { END_TIME_ERROR } from '@domain/records/schemas/event';
 

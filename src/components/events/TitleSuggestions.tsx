@@ -24,7 +24,11 @@ export function TitleSuggestions({ draft, onSelect }: TitleSuggestionsProps) {
   return (
     <Card variant="list" role="group" aria-label="Used before">
       {suggestions.map((template) => (
-        <SuggestionRow key={template.title} template={template} onPress={() => onSelect(template)} />
+        <SuggestionRow
+          key={template.title}
+          template={template}
+          onPress={() => onSelect(template)}
+        />
       ))}
     </Card>
   );

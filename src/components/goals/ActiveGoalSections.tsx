@@ -10,6 +10,7 @@ import type { Goal } from '@domain/records/types';
 import { RecentEntries } from './amounts/RecentEntries';
 import type { GoalAction } from './GoalActionSheet';
 import { GoalPace } from './GoalPace';
+import { GoalEvents } from '../events/GoalEvents';
 import { GoalRoutines } from '../routines/GoalRoutines';
 import { GoalTodos } from '../todos/GoalTodos';
 
@@ -26,6 +27,7 @@ export function ActiveGoalSections({ goal, onAction }: ActiveGoalSectionsProps) 
       <GoalPace goal={goal} />
       <GoalRoutines goalId={goal.id} />
       <GoalTodos goalId={goal.id} />
+      <GoalEvents goal={goal} />
       <View style={styles.actions}>
         {!isTargetReached && (
           <Button label="Mark as achieved" onPress={() => onAction({ kind: 'achieve', goal })} />

@@ -27,6 +27,7 @@ import { findNextOccurrence } from '@domain/today/nextEvent';
 import { isOverdue } from '@domain/todos/views';
 
 import { DiaryLineSheet } from '../diary/DiaryLineSheet';
+import { EventQuickAddSheet } from '../events/quickAdd/EventQuickAddSheet';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
 
 /** With less room than this beside the to-dos, the event moves to a line of its own. */
@@ -105,7 +106,7 @@ function NextEventChip({ date }: DaySummaryProps) {
 
 function AddButton({ date }: DaySummaryProps) {
   const { colors } = useTheme();
-  const [sheet, setSheet] = useState<'menu' | 'todo' | 'diary' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'todo' | 'event' | 'diary' | null>(null);
   const closeSheet = () => setSheet(null);
   const items = [
     { label: 'To-do', icon: ListChecks, iconColor: colors.todo, onPress: () => setSheet('todo') },
@@ -113,7 +114,7 @@ function AddButton({ date }: DaySummaryProps) {
       label: 'Event',
       icon: CalendarPlus,
       iconColor: colors.event,
-      onPress: () => router.push(`/events/new?date=${date}`),
+      onPress: () => setSheet('event'),
     },
     {
       label: 'Diary line',
@@ -132,6 +133,7 @@ function AddButton({ date }: DaySummaryProps) {
       />
       {sheet === 'menu' && <MenuSheet title="Add to your day" items={items} onClose={closeSheet} />}
       {sheet === 'todo' && <QuickAddSheet defaults={{ date, goalId: null }} onClose={closeSheet} />}
+      {sheet === 'event' && <EventQuickAddSheet date={date} onClose={closeSheet} />}
       {sheet === 'diary' && <DiaryLineSheet date={date} onClose={closeSheet} />}
     </>
   );

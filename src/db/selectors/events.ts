@@ -20,7 +20,12 @@ import {
   type Occurrence,
 } from '@domain/events/occurrences';
 import type { Series } from '@domain/events/series';
-import { findEventTarget, getOccurrenceRowId, rebaseTarget, type EventTarget } from '@domain/events/target';
+import {
+  findEventTarget,
+  getOccurrenceRowId,
+  rebaseTarget,
+  type EventTarget,
+} from '@domain/events/target';
 import { buildEventTemplates, type EventTemplates } from '@domain/events/templates';
 import type { Id } from '@domain/records/ids';
 import { MULTI_DATE_EVENTS_BUCKET } from '@domain/records/registry';
@@ -140,7 +145,8 @@ export function selectCurrentTarget(
   target: EventTarget,
 ): EventTarget | undefined {
   const series = selectCurrentSeries(state, target);
-  if (!target.series || !series) return selectEventTarget(state, target.draft.id, target.draft.date);
+  if (!target.series || !series)
+    return selectEventTarget(state, target.draft.id, target.draft.date);
   const rebased = rebaseTarget(target, series);
   return selectEventTarget(state, getOccurrenceRowId(rebased), rebased.draft.date);
 }

@@ -92,7 +92,12 @@ export function EventQuickAddChips({
             onPress={() => setSheet('goal')}
           />
         )}
-        <Chip icon={SlidersHorizontal} label="More" aria-label="More details" onPress={onOpenEditor} />
+        <Chip
+          icon={SlidersHorizontal}
+          label="More"
+          aria-label="More details"
+          onPress={onOpenEditor}
+        />
       </ChipRow>
       {sheet === 'date' && (
         <DateSheet
