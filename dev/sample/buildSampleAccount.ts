@@ -3,6 +3,7 @@ import type { Id } from '@domain/records/ids';
 import type { RowsByTable } from '@domain/records/types';
 
 import { AccountBuilder } from './AccountBuilder';
+import { addSampleAchievements } from './addSampleAchievements';
 import { addSampleDiary } from './addSampleDiary';
 import { addSampleEvents } from './addSampleEvents';
 import { addSamplePlan } from './addSamplePlan';
@@ -19,5 +20,6 @@ export function buildSampleAccount(userId: Id, today: LocalDate): RowsByTable {
   addSampleEvents(builder);
   addSampleDiary(builder);
   addSampleRoutineDays(builder);
+  addSampleAchievements(builder);
   return builder.rows;
 }

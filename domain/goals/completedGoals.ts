@@ -23,7 +23,7 @@ export type CompletedGoal = Goal & {
 /** A null `visionId` matches every vision. `terms` come from `parseSearchTerms`. */
 type GoalFilter = { visionId: Id | null; terms: readonly string[] };
 
-type OutcomeCounts = Record<GoalOutcome | 'onTime', number>;
+type OutcomeCounts = Record<GoalOutcome, number>;
 
 export const GOAL_STATUS_LABELS: Record<GoalStatus, string> = {
   active: 'Active',
@@ -63,14 +63,13 @@ export function filterCompletedGoals(
   );
 }
 
-/** `onTime` counts the goals achieved on or before their deadline. */
+export function filterAchievedGoals(goals: readonly CompletedGoal[]): CompletedGoal[] {
+  return goals.filter((goal) => goal.status === 'achieved');
+}
+
 export function countOutcomes(goals: readonly CompletedGoal[]): OutcomeCounts {
-  const achieved = goals.filter((goal) => goal.status === 'achieved');
-  return {
-    achieved: achieved.length,
-    abandoned: goals.length - achieved.length,
-    onTime: achieved.filter((goal) => countDaysEarly(goal) >= 0).length,
-  };
+  const achieved = filterAchievedGoals(goals).length;
+  return { achieved, abandoned: goals.length - achieved };
 }
 
 /** Negative for a goal completed after its deadline. */

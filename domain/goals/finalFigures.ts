@@ -1,22 +1,61 @@
 import { countDaysSpent, type CompletedGoal } from './completedGoals';
+import { sumAmounts } from '../amounts/amounts';
 import type { WeekStart } from '../dates/localDate';
+import { getAmountProgress, isSameUnit } from '../progress/amountProgress';
 import { getGoalProgress, type Progress } from '../progress/progress';
+import { getTodoProgress, type TodoProgress } from '../progress/todoProgress';
+import type { GoalEntry, Todo } from '../records/types';
+import { sumDayAmounts } from '../routines/dayAmounts';
 import type { RoutineLog } from '../routines/routineLog';
-import { findLongestStreak, getBestStreak, type Streak } from '../routines/streaks';
+import { findLongestStreak, listStreaks, type DatedStreak } from '../routines/streaks';
 
-export type FinalFigures = { progress: Progress; bestStreak: Streak | null; dayCount: number };
+/** A completed goal with the rows that belong to it. */
+export type GoalHistory = {
+  goal: CompletedGoal;
+  logs: readonly RoutineLog[];
+  entries: readonly GoalEntry[];
+  todos: readonly Todo[];
+};
 
-/** The figures as of the day on which `goal` was completed. */
-export function getFinalFigures(
-  goal: CompletedGoal,
-  logs: readonly RoutineLog[],
+export type Quantity = { amount: number; unit: string | null };
+
+/** A figure that the goal did not use is null. */
+export type FinalFigures = {
+  quantity: Quantity | null;
+  progress: Progress | null;
+  bestStreak: DatedStreak | null;
+  todoProgress: TodoProgress | null;
+  dayCount: number;
+};
+
+/** A goal without a target reports its routines' total, in the first unit that has one. */
+function getFinalQuantity({ goal, logs, entries }: GoalHistory): Quantity | null {
+  const progress = getAmountProgress(goal, entries, logs);
+  if (progress) {
+    return progress.coveredAmount === 0 ? null : { amount: progress.amount, unit: goal.unit };
+  }
+  const unit = logs.find((log) => log.routine.unit && sumDayAmounts(log) > 0)?.routine.unit;
+  if (!unit) return null;
+  const unitLogs = logs.filter((log) => isSameUnit(unit, log.routine.unit));
+  return { amount: sumAmounts(unitLogs.map((log) => sumDayAmounts(log))), unit };
+}
+
+export function findBestGoalStreak(
+  { goal, logs }: GoalHistory,
   weekStart: WeekStart,
-): FinalFigures {
+): DatedStreak | null {
+  return findLongestStreak(logs.flatMap((log) => listStreaks(log, goal.completed_on, weekStart)));
+}
+
+/** The figures as of the day on which the goal was completed. */
+export function getFinalFigures(history: GoalHistory, weekStart: WeekStart): FinalFigures {
+  const progress = getGoalProgress(history.logs, history.goal.completed_on);
+  const todoProgress = getTodoProgress(history.todos);
   return {
-    progress: getGoalProgress(logs, goal.completed_on),
-    bestStreak: findLongestStreak(
-      logs.map((log) => getBestStreak(log, goal.completed_on, weekStart)),
-    ),
-    dayCount: countDaysSpent(goal),
+    quantity: getFinalQuantity(history),
+    progress: progress.checkCount > 0 ? progress : null,
+    bestStreak: findBestGoalStreak(history, weekStart),
+    todoProgress: todoProgress?.doneCount ? todoProgress : null,
+    dayCount: countDaysSpent(history.goal),
   };
 }

@@ -3,6 +3,8 @@ import { resolveInstant, toLocalDate, toLocalTime, type Instant } from '../dates
 import { getEarliestDate, type DateRange, type LocalDate } from '../dates/localDate';
 import { deleteRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine, Todo } from '../records/types';
+import type { FieldErrors } from '../records/validation';
+import type { RoutineLog } from '../routines/routineLog';
 import { getRoutineState } from '../routines/routineState';
 import { restoreVision } from '../visions/archive';
 
@@ -19,6 +21,29 @@ type StatusChange = {
 /** The dates on which `goal` can be recorded as completed. */
 export function getClosingRange(goal: Goal, today: LocalDate): DateRange {
   return { start: getEarliestDate(goal.start_date, today), end: today };
+}
+
+/** The checks that closing on `date` leaves outside the goal of `logs`. */
+export function countChecksAfter(logs: readonly RoutineLog[], date: LocalDate): number {
+  return logs.flatMap((log) => log.checkDates).filter((checkDate) => checkDate > date).length;
+}
+
+/** Refuses a start that the user moved past the closing day. */
+export function validateStartDate(
+  before: Goal,
+  after: Pick<Goal, 'status' | 'start_date'> & { completed_on: LocalDate },
+): FieldErrors {
+  const isMovedPastClosing =
+    after.status !== 'active' &&
+    after.start_date > after.completed_on &&
+    after.start_date !== before.start_date;
+  return isMovedPastClosing
+    ? { start_date: `The start must be on or before the day it was ${after.status}.` }
+    : {};
+}
+
+export function isNewlyAchieved(before: Goal, after: Goal): after is CompletedGoal {
+  return after.status === 'achieved' && before.status !== 'achieved';
 }
 
 export function toReopenedGoal(goal: Goal): Goal {
@@ -45,6 +70,11 @@ function alignCompletionInstant(goal: CompletedGoal, now: Instant): Mutation[] {
   ];
 }
 
+/** A goal that is closed before its planned start begins on its closing day. */
+function alignStartDate({ id, start_date, completed_on }: CompletedGoal): Mutation[] {
+  return start_date > completed_on ? [updateRow('goals', id, { start_date: completed_on })] : [];
+}
+
 /** Completing a repeating to-do here ends its series. */
 function applyTodoAction(todos: readonly Todo[], action: OpenTodoAction, now: Instant): Mutation[] {
   switch (action) {
@@ -67,9 +97,10 @@ export function listStatusEffects(
 ): Mutation[] {
   if (!isCompleted(after)) return restoreVision(after.vision_id);
   if (after.completed_on === before.completed_on) return [];
-  if (isCompleted(before)) return alignCompletionInstant(after, now);
+  const dateMutations = [...alignCompletionInstant(after, now), ...alignStartDate(after)];
+  if (isCompleted(before)) return dateMutations;
   return [
-    ...alignCompletionInstant(after, now),
+    ...dateMutations,
     ...applyTodoAction(openTodos, todoAction, now),
     // Otherwise a vision whose `archived` this goal overrode would leave Plan with it.
     ...restoreVision(after.vision_id),

@@ -16,7 +16,7 @@ import { compareStrings } from '../text/text';
 export type MonthGoals = { month: Month; goals: CompletedGoal[] };
 export type VisionGoals = { visionId: Id; goals: CompletedGoal[] };
 
-type YearReview = {
+export type YearReview = {
   goals: CompletedGoal[];
   /** All twelve months, in order. */
   byMonth: MonthGoals[];

@@ -46,12 +46,12 @@ export function getGoalTarget(goal?: Partial<GoalTarget>): GoalTarget {
 }
 
 /** Ignores case and accents. A blank unit matches nothing. */
-function isSameUnit(left: string | null, right: string | null): boolean {
+export function isSameUnit(left: string | null, right: string | null): boolean {
   const folded = foldText(left?.trim() ?? '');
   return folded !== '' && folded === foldText(right?.trim() ?? '');
 }
 
-function isRoutineCounted(goal: Goal, routine: Routine): boolean {
+export function isRoutineCounted(goal: Goal, routine: Routine): boolean {
   return goal.measure === 'total' && isSameUnit(goal.unit, routine.unit);
 }
 

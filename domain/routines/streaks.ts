@@ -11,6 +11,7 @@ import { findCheckBefore, isCheckedOn, type RoutineLog } from './routineLog';
 import {
   addDays,
   getEarliestDate,
+  getLatestDate,
   type DateRange,
   type LocalDate,
   type WeekStart,
@@ -20,6 +21,9 @@ import { formatCount } from '../text/text';
 type StreakUnit = 'day' | PeriodUnit;
 
 export type Streak = { length: number; unit: StreakUnit };
+
+/** The dates are those of its first and last period, within the routine's own. */
+export type DatedStreak = Streak & DateRange;
 
 type UnitSpan = DateRange & { unit: StreakUnit };
 
@@ -52,33 +56,46 @@ function getDayCount(log: RoutineLog, date: LocalDate) {
 }
 
 /**
- * Newest first, starting with the current streak, which may be empty. An unmet period ends a streak
- * only if it is over and lies wholly within its span. After a miss the search resumes at the
+ * Newest first, starting with the current streak. An empty streak is null. An unmet period ends a
+ * streak only if it is over and lies wholly within its span. After a miss the search resumes at the
  * previous check, so its cost depends on the checks and not on the dates.
  */
 function* iterateStreaks(
   log: RoutineLog,
   today: LocalDate,
   weekStart: WeekStart,
-): Generator<Streak> {
+): Generator<DatedStreak | null> {
   for (const { start, end, unit } of listUnitSpans(log, today)) {
-    let length = 0;
+    let streak: DatedStreak | null = null;
     let date: LocalDate | undefined = end;
     while (date !== undefined && date >= start) {
       const { period, checkCount, target }: ReturnType<typeof getDayCount> =
         unit === 'day' ? getDayCount(log, date) : getPeriodCount(log, date, weekStart);
       const canBeMissed = period.start >= start && period.end <= end && period.end < today;
       if (checkCount < target && canBeMissed) {
-        yield { length, unit };
-        length = 0;
+        yield streak;
+        streak = null;
         date = findCheckBefore(log, period.start);
       } else {
-        if (target > 0 && checkCount >= target) length += 1;
+        if (target > 0 && checkCount >= target) {
+          streak ??= { length: 0, unit, start, end: getEarliestDate(period.end, end) };
+          streak.length += 1;
+          streak.start = getLatestDate(period.start, start);
+        }
         date = addDays(period.start, -1);
       }
     }
-    yield { length, unit };
+    yield streak;
   }
+}
+
+/** Newest first, and without empty streaks. */
+export function listStreaks(
+  log: RoutineLog,
+  today: LocalDate,
+  weekStart: WeekStart,
+): DatedStreak[] {
+  return [...iterateStreaks(log, today, weekStart)].filter((streak) => streak !== null);
 }
 
 export function getCurrentStreak(log: RoutineLog, today: LocalDate, weekStart: WeekStart): Streak {
@@ -87,16 +104,19 @@ export function getCurrentStreak(log: RoutineLog, today: LocalDate, weekStart: W
 }
 
 export function getBestStreak(log: RoutineLog, today: LocalDate, weekStart: WeekStart): Streak {
-  const streak = findLongestStreak([...iterateStreaks(log, today, weekStart)]);
+  const streak = findLongestStreak(listStreaks(log, today, weekStart));
   return streak ?? { length: 0, unit: getStreakUnit(log.routine) };
 }
 
+/** An approximation, for comparing streaks of different units. */
+export function countStreakDays(streak: Streak | null): number {
+  return streak ? streak.length * APPROXIMATE_UNIT_DAYS[streak.unit] : 0;
+}
+
 /** The streak that spans the most days, or null if every streak is empty. */
-export function findLongestStreak(streaks: readonly Streak[]): Streak | null {
-  const countDays = (streak: Streak | null) =>
-    streak ? streak.length * APPROXIMATE_UNIT_DAYS[streak.unit] : 0;
-  return streaks.reduce<Streak | null>(
-    (longest, streak) => (countDays(streak) > countDays(longest) ? streak : longest),
+export function findLongestStreak<Item extends Streak>(streaks: readonly Item[]): Item | null {
+  return streaks.reduce<Item | null>(
+    (longest, streak) => (countStreakDays(streak) > countStreakDays(longest) ? streak : longest),
     null,
   );
 }

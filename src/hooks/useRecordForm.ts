@@ -36,6 +36,8 @@ type RecordFormOptions<Table extends TableName, Values> = {
   ) => Promise<Mutation[] | null> | Mutation[] | null;
   /** Returns a message when saving `row` should offer Undo. */
   getUndoMessage?: (row: Row<Table>) => string | undefined;
+  /** Called once `row` is saved, with a function that reverts the whole save. */
+  onCommitted?: (row: Row<Table>, undo: () => void) => void;
 };
 
 export type RecordForm<Values, Saved = unknown> = {
@@ -68,6 +70,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   validate,
   buildMutations,
   getUndoMessage,
+  onCommitted,
 }: RecordFormOptions<Table, Values>): RecordForm<Values, Row<Table>> {
   const store = useAppStore();
   const commit = useCommit();
@@ -107,7 +110,8 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
       ? await buildMutations(result.value, mutation, values)
       : [mutation];
     if (mutations === null) return null;
-    commit(mutations, { undoMessage: getUndoMessage?.(result.value) });
+    const inverseMutations = commit(mutations, { undoMessage: getUndoMessage?.(result.value) });
+    onCommitted?.(result.value, () => commit(inverseMutations));
     return result.value;
   }
 

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CompletedGoalsList } from '@/components/completedGoals/CompletedGoalsList';
+import { describeStarCount, GoalSky } from '@/components/completedGoals/GoalSky';
 import { GoalActionSheet, type GoalAction } from '@/components/goals/GoalActionSheet';
 import { useCompletedGoalsFilter } from '@/hooks/goals/useCompletedGoalsFilter';
-import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
@@ -19,6 +19,7 @@ export function CompletedGoalsScreen() {
   const filter = useCompletedGoalsFilter();
   const [isSearching, setIsSearching] = useState(false);
   const [action, setAction] = useState<GoalAction | null>(null);
+  const starCount = filter.achievedGoals.length;
 
   function toggleSearch() {
     setIsSearching(!isSearching);
@@ -38,10 +39,11 @@ export function CompletedGoalsScreen() {
       <Screen
         title="Completed goals"
         isScrollable={!filter.hasGoals}
+        headerVariant="night"
         header={
           <TitleBar
             title="Completed goals"
-            subtitle="What you saw through"
+            subtitle={starCount > 0 ? describeStarCount(starCount) : 'A sky of your own'}
             fallbackHref="/plan"
             trailing={filter.hasGoals && searchButton}
           />
@@ -62,16 +64,18 @@ export function CompletedGoalsScreen() {
             <CompletedGoalsList filter={filter} isSearching={isSearching} onAction={setAction} />
           </>
         ) : (
-          <EmptyState
-            picture={<EmptyArt kind="completed" size={148} />}
-            title="Your finished goals will gather here"
-            message="When you mark a goal as achieved, or let one go, it moves here with its whole story: the dates, the check-offs and what you learnt."
-            action={{ label: 'Back to Plan', onPress: () => router.dismissTo('/plan') }}
-            secondaryAction={{
-              label: 'Year in review',
-              onPress: () => router.push('/year-in-review'),
-            }}
-          />
+          <>
+            <GoalSky goals={filter.achievedGoals} />
+            <EmptyState
+              title="Your finished goals will gather here"
+              message="Every goal you achieve becomes a star, with the whole story of how you got there."
+              action={{ label: 'Back to Plan', onPress: () => router.dismissTo('/plan') }}
+              secondaryAction={{
+                label: 'Year in review',
+                onPress: () => router.push('/year-in-review'),
+              }}
+            />
+          </>
         )}
       </Screen>
       {action && <GoalActionSheet {...action} onClose={() => setAction(null)} />}
@@ -79,4 +83,4 @@ export function CompletedGoalsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ search: { marginVertical: spacing.sm } });

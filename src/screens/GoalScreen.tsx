@@ -34,12 +34,14 @@ export function GoalScreen() {
 
   return (
     <Screen title={goal.title} scrollRef={scrollRef} hero={<GoalHero goal={goal} />}>
-      <AmountCard goal={goal} onAction={setAction} />
-      <GoalSummary goal={goal} />
       {isCompleted(goal) ? (
         <GoalStory goal={goal} onAction={setAction} />
       ) : (
-        <ActiveGoalSections goal={goal} onAction={setAction} />
+        <>
+          <AmountCard goal={goal} onAction={setAction} />
+          <GoalSummary goal={goal} />
+          <ActiveGoalSections goal={goal} onAction={setAction} />
+        </>
       )}
       {action && <GoalActionSheet {...action} onClose={() => setAction(null)} />}
     </Screen>

@@ -1,16 +1,25 @@
+import Share from '@lucide/icons/icons/share';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { GoalSky } from '@/components/completedGoals/GoalSky';
+import { listYearFigures } from '@/components/completedGoals/YearHighlights';
+import { YearShareSheet } from '@/components/completedGoals/YearShareSheet';
 import { YearSummary } from '@/components/completedGoals/YearSummary';
+import { selectCompletedGoals } from '@/db/selectors/goals';
 import { selectRows } from '@/db/selectors/rows';
+import { useYearActivity } from '@/hooks/goals/useYearActivity';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { FilterChips } from '@/shared/components/FilterChips';
+import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { spacing } from '@/theme/tokens';
 import { getYear } from '@domain/dates/localDate';
-import { listReviewYears } from '@domain/goals/yearReview';
+import { filterAchievedGoals } from '@domain/goals/completedGoals';
+import { buildYearReview, listReviewYears } from '@domain/goals/yearReview';
 
 export function YearReviewScreen() {
   const params = useLocalSearchParams<{ year?: string }>();
@@ -19,18 +28,34 @@ export function YearReviewScreen() {
   const routines = useAppSelector((state) => selectRows(state, 'routines'));
   const years = listReviewYears(goals, routines, today);
   const year = years.find((value) => value === Number(params.year)) ?? getYear(today);
+  const isCurrentYear = year === getYear(today);
+  const review = buildYearReview(useAppSelector(selectCompletedGoals), year);
+  const achievedGoals = filterAchievedGoals(review.goals);
+  const activity = useYearActivity(year);
+  const canShare = achievedGoals.length > 0 || listYearFigures(activity).length > 0;
+  const [isSharing, setIsSharing] = useState(false);
 
   return (
     <Screen
       title="Year in review"
+      headerVariant="night"
       header={
         <TitleBar
           title="Year in review"
-          subtitle={year === getYear(today) ? `${year} so far` : `Looking back on ${year}`}
+          subtitle={isCurrentYear ? `${year} so far` : `Looking back on ${year}`}
           fallbackHref="/completed-goals"
+          trailing={
+            canShare && (
+              <IconButton icon={Share} label="Share this year" onPress={() => setIsSharing(true)} />
+            )
+          }
         />
       }
     >
+      <GoalSky
+        goals={achievedGoals}
+        emptyMessage={isCurrentYear ? 'This year’s first star will rise here' : 'A year on the way'}
+      />
       {years.length > 1 && (
         <FilterChips
           label="Year"
@@ -40,7 +65,15 @@ export function YearReviewScreen() {
           style={styles.years}
         />
       )}
-      <YearSummary year={year} />
+      <YearSummary key={year} year={year} review={review} activity={activity} />
+      {isSharing && (
+        <YearShareSheet
+          year={year}
+          achievedGoals={achievedGoals}
+          activity={activity}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { VisionColor } from '@domain/records/constants';
 
-import { darkVisionColors } from './colors';
+import { darkColors, darkVisionColors } from './colors';
 
 /** From the brightest to the darkest. Distant layers take the brighter tones. */
 export type ArtTone = 'light' | 'tint' | 'haze' | 'far' | 'middle' | 'near' | 'sky' | 'shadow';
@@ -65,4 +65,16 @@ export const ART_PALETTES: Record<VisionColor, ArtPalette> = {
     middle: '#321731',
     near: '#1B0E24',
   },
+};
+
+/** For the sky of achieved goals. Its `shadow` blends into the dark page. */
+export const NIGHT_SKY_PALETTE: ArtPalette = {
+  light: '#FFF4D6',
+  tint: darkVisionColors.violet,
+  haze: '#A85A4A',
+  far: '#40244F',
+  middle: '#231636',
+  near: '#0E0C20',
+  sky: '#1A1745',
+  shadow: darkColors.page,
 };

@@ -1,21 +1,17 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import type { CompletedGoalsFilter } from '@/hooks/goals/useCompletedGoalsFilter';
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { CardList, type CardListSection } from '@/shared/components/CardList';
-import { Chip } from '@/shared/components/Chip';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { HighlightedText } from '@/shared/components/HighlightedText';
-import { spacing } from '@/theme/tokens';
 import { groupBy } from '@domain/collections';
 import { getYear } from '@domain/dates/localDate';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
 import { CompletedFilters } from './CompletedFilters';
-import { CompletedTotals } from './CompletedTotals';
-import { FeaturedGoal } from './FeaturedGoal';
-import { CompletedGoalRow } from '../goals/CompletedGoalRow';
+import { AbandonedGoalCard, AchievedGoalCard } from './CompletedGoalCards';
+import { GoalSky } from './GoalSky';
 import type { GoalAction } from '../goals/GoalActionSheet';
 
 function buildYearSections(goals: readonly CompletedGoal[]): CardListSection<CompletedGoal>[] {
@@ -35,32 +31,23 @@ function buildYearSections(goals: readonly CompletedGoal[]): CardListSection<Com
 
 type CompletedGoalsListProps = {
   filter: CompletedGoalsFilter;
-  /** Hides the totals and the featured goal, to keep the results above the keyboard. */
+  /** Hides the sky, to keep the results above the keyboard. */
   isSearching: boolean;
   onAction: (action: GoalAction) => void;
 };
 
 export function CompletedGoalsList({ filter, isSearching, onAction }: CompletedGoalsListProps) {
-  const { matchingGoals, visibleGoals, terms } = filter;
+  const { achievedGoals, visibleGoals, terms } = filter;
 
   function renderGoal(goal: CompletedGoal) {
-    if (!isSearching && goal === visibleGoals[0] && goal.status === 'achieved') {
-      return <FeaturedGoal goal={goal} />;
-    }
-    return (
-      <CompletedGoalRow
+    const title = <HighlightedText text={goal.title} terms={terms} />;
+    return goal.status === 'achieved' ? (
+      <AchievedGoalCard goal={goal} title={title} />
+    ) : (
+      <AbandonedGoalCard
         goal={goal}
-        title={<HighlightedText text={goal.title} terms={terms} />}
-        isYearHidden
-        trailing={
-          goal.status === 'abandoned' && (
-            <Chip
-              label="Reopen"
-              aria-label={`Reopen ${goal.title}`}
-              onPress={() => onAction({ kind: 'reopen', goal })}
-            />
-          )
-        }
+        title={title}
+        onReopen={() => onAction({ kind: 'reopen', goal })}
       />
     );
   }
@@ -69,13 +56,15 @@ export function CompletedGoalsList({ filter, isSearching, onAction }: CompletedG
     <CardList
       sections={buildYearSections(visibleGoals)}
       getKey={(goal) => goal.id}
+      variant="separate"
+      getItemType={(goal) => goal.status}
       scrollResetKey={filter.query}
       renderItem={renderGoal}
       header={
-        <View style={styles.header}>
-          {!isSearching && <CompletedTotals goals={matchingGoals} />}
+        <>
+          {!isSearching && <GoalSky goals={achievedGoals} />}
           <CompletedFilters filter={filter} />
-        </View>
+        </>
       }
       empty={
         <EmptyState
@@ -88,5 +77,3 @@ export function CompletedGoalsList({ filter, isSearching, onAction }: CompletedG
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.sm } });

@@ -2,17 +2,22 @@ import Trash from '@lucide/icons/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
+import { useFinalFigures } from '@/hooks/goals/useFinalFigures';
+import { Card } from '@/shared/components/Card';
+import { Section } from '@/shared/components/Section';
 import { TextButton } from '@/shared/components/TextButton';
 import { goBack } from '@/shared/navigation';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
 import { DateComparison } from './DateComparison';
+import { GoalTimeline } from './GoalTimeline';
 import { StoryActions } from './StoryActions';
 import { StoryDiary } from './StoryDiary';
-import { StoryNote } from './StoryNote';
 import { StoryTodos } from './StoryTodos';
+import { AmountCard } from '../goals/amounts/AmountCard';
 import type { GoalAction } from '../goals/GoalActionSheet';
+import { GoalFigures } from '../goals/GoalFigures';
 import { GoalPace } from '../goals/GoalPace';
 import { GoalRoutines } from '../routines/GoalRoutines';
 
@@ -20,6 +25,7 @@ type GoalStoryProps = { goal: CompletedGoal; onAction: (action: GoalAction) => v
 
 export function GoalStory({ goal, onAction }: GoalStoryProps) {
   const deleteGoal = useDeleteGoal();
+  const figures = useFinalFigures(goal);
 
   async function handleDelete() {
     if (await deleteGoal(goal)) goBack('/completed-goals');
@@ -27,8 +33,16 @@ export function GoalStory({ goal, onAction }: GoalStoryProps) {
 
   return (
     <>
+      <Card>
+        <GoalFigures figures={figures} />
+      </Card>
       <StoryActions goal={goal} onAction={onAction} />
-      <StoryNote goal={goal} onEdit={() => onAction({ kind: 'editNote', goal })} />
+      <GoalTimeline goal={goal} onEditNote={() => onAction({ kind: 'editNote', goal })} />
+      {goal.target_amount !== null && (
+        <Section title="Your number">
+          <AmountCard goal={goal} onAction={onAction} />
+        </Section>
+      )}
       <DateComparison goal={goal} />
       <GoalPace goal={goal} />
       <GoalRoutines goalId={goal.id} />

@@ -1,51 +1,49 @@
-import type { ComponentProps, Ref } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectGoalColor } from '@/db/selectors/goals';
-import { useFinalFigures } from '@/hooks/goals/useFinalFigures';
-import { useAppSelector } from '@/hooks/store';
-import { Scene } from '@/shared/art/Scene';
 import { StarDivider } from '@/shared/components/StarDivider';
 import { Text } from '@/shared/components/Text';
-import { formatFullDate } from '@/shared/format';
 import { darkColors, darkVisionColors } from '@/theme/colors';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
-import { countDaysEarly, describeTiming, type CompletedGoal } from '@domain/goals/completedGoals';
+import type { VisionColor } from '@domain/records/constants';
 
-import { listFigures } from '../goals/GoalFigures';
+import type { Figure } from '../goals/GoalFigures';
 
-type ShareCardProps = { goal: CompletedGoal; ref: Ref<View> };
+export const SHARE_ART_HEIGHT = 232;
 
-/** The picture that leaves the app. It must never contain diary text or the closing note. */
-export function ShareCard({ goal, ref }: ShareCardProps) {
-  const color = useAppSelector((state) => selectGoalColor(state, goal.id));
-  const figures = useFinalFigures(goal);
+const MAX_FIGURE_COUNT = 3;
 
+/** It leaves the app, so it must never contain a note or diary text. */
+export type ShareContent = {
+  /** `SHARE_ART_HEIGHT` high. */
+  art: ReactNode;
+  color: VisionColor;
+  overline: string;
+  title: string;
+  detail: string;
+  figures: readonly Figure[];
+};
+
+type ShareCardProps = ShareContent & { ref: Ref<View> };
+
+export function ShareCard({ art, color, overline, title, detail, figures, ref }: ShareCardProps) {
   return (
     // Android can capture only a view that is not flattened into its parent.
     <View ref={ref} collapsable={false} style={styles.card}>
       <DarkThemeScope>
-        <Scene
-          seed={goal.vision_id}
-          color={color}
-          variant="hero"
-          progress={1}
-          fadeColor={darkColors.page}
-          style={styles.scene}
-        />
+        {art}
         <View style={styles.body}>
           <CardText variant="capitals" color={darkVisionColors[color]}>
-            Goal achieved
+            {overline}
           </CardText>
-          <CardText variant="title">{goal.title}</CardText>
+          <CardText variant="title">{title}</CardText>
           <CardText variant="detail" tone="secondary">
-            {formatFullDate(goal.completed_on)}
-            {countDaysEarly(goal) > 0 && ` · ${describeTiming(goal)}`}
+            {detail}
           </CardText>
           <View style={styles.figures}>
-            {listFigures(figures).map(({ value, label }) => (
-              <View key={label} accessible style={styles.figure}>
+            {figures.slice(0, MAX_FIGURE_COUNT).map(({ value, label }, index) => (
+              <View key={index} accessible style={styles.figure}>
                 <CardText variant="heading">{value}</CardText>
                 <CardText variant="caption" tone="secondary">
                   {label}
@@ -70,7 +68,6 @@ function CardText(props: ComponentProps<typeof Text>) {
 
 const styles = StyleSheet.create({
   card: { backgroundColor: darkColors.page },
-  scene: { height: 216 },
   // The overlap hides the seam that subpixel positions leave in a capture.
   body: {
     gap: spacing.xs,

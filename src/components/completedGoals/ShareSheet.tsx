@@ -10,18 +10,29 @@ import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/sheet/Sheet';
 import { Text } from '@/shared/components/Text';
-import type { CompletedGoal } from '@domain/goals/completedGoals';
+import { useContentWidth } from '@/shared/useContentWidth';
 
-import { ShareCard } from './ShareCard';
+import { ShareCard, type ShareContent } from './ShareCard';
 
 const SHARE_BUTTON = Platform.select({
   web: { label: 'Download picture', icon: Download },
   default: { label: 'Share picture', icon: Share },
 });
 
-type ShareSheetProps = { goal: CompletedGoal; onClose: () => void };
+const MAX_CARD_WIDTH = 340;
 
-export function ShareSheet({ goal, onClose }: ShareSheetProps) {
+export function useShareCardWidth(): number {
+  return Math.min(useContentWidth(), MAX_CARD_WIDTH);
+}
+
+type ShareSheetProps = {
+  title: string;
+  fileName: string;
+  content: ShareContent;
+  onClose: () => void;
+};
+
+export function ShareSheet({ title, fileName, content, onClose }: ShareSheetProps) {
   const { files } = useServices();
   const cardRef = useRef<View>(null);
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
@@ -31,7 +42,7 @@ export function ShareSheet({ goal, onClose }: ShareSheetProps) {
     setStatus('busy');
     try {
       const uri = await captureView(cardRef.current);
-      await files.sharePicture({ name: `waylight-goal-${goal.completed_on}.png`, uri });
+      await files.sharePicture({ name: fileName, uri });
       setStatus('idle');
     } catch {
       setStatus('failed');
@@ -40,7 +51,7 @@ export function ShareSheet({ goal, onClose }: ShareSheetProps) {
 
   return (
     <Sheet
-      title="Share this goal"
+      title={title}
       footer={<Button {...SHARE_BUTTON} isBusy={status === 'busy'} onPress={sharePicture} />}
       onClose={onClose}
     >
@@ -48,15 +59,15 @@ export function ShareSheet({ goal, onClose }: ShareSheetProps) {
         <Notice variant="error" message="The picture couldn’t be shared. Please try again." />
       )}
       <Card variant="flush" style={styles.preview}>
-        <ShareCard ref={cardRef} goal={goal} />
+        <ShareCard ref={cardRef} {...content} />
       </Card>
       <Text variant="detail" tone="muted" align="center">
-        Your note and your diary stay private.
+        Your notes and your diary stay private.
       </Text>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', maxWidth: 340, alignSelf: 'center' },
+  preview: { width: '100%', maxWidth: MAX_CARD_WIDTH, alignSelf: 'center' },
 });

@@ -8,7 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
-import { ShareSheet } from './ShareSheet';
+import { GoalShareSheet } from './GoalShareSheet';
 import type { GoalAction } from '../goals/GoalActionSheet';
 
 type StoryActionsProps = { goal: CompletedGoal; onAction: (action: GoalAction) => void };
@@ -44,7 +44,7 @@ export function StoryActions({ goal, onAction }: StoryActionsProps) {
           style={styles.button}
         />
       </View>
-      {isSharing && <ShareSheet goal={goal} onClose={() => setIsSharing(false)} />}
+      {isSharing && <GoalShareSheet goal={goal} onClose={() => setIsSharing(false)} />}
     </>
   );
 }

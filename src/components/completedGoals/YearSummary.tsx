@@ -1,60 +1,85 @@
 import Repeat from '@lucide/icons/icons/repeat';
+import Trophy from '@lucide/icons/icons/trophy';
 import { StyleSheet } from 'react-native';
 
-import { selectCompletedGoals } from '@/db/selectors/goals';
-import { selectCheckCountsByDate } from '@/db/selectors/progress';
+import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
-import { EmptyArt } from '@/shared/art/EmptyArt';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { Section } from '@/shared/components/Section';
 import { Stat } from '@/shared/components/Stat';
 import { formatMonthName, formatNumber } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
-import { countOutcomes } from '@domain/goals/completedGoals';
-import { buildYearReview, getYearRange, summarizeChecks } from '@domain/goals/yearReview';
+import type { YearActivity } from '@domain/goals/yearActivity';
+import { getYearRange, summarizeChecks, type YearReview } from '@domain/goals/yearReview';
 import { formatCount, pluralizeNoun } from '@domain/text/text';
 
 import { ExpandableCard } from './ExpandableCard';
 import { MonthBars } from './MonthBars';
-import { TotalsBanner } from './TotalsBanner';
 import { VisionOutcomeBar } from './VisionOutcomeBar';
+import { listYearFigures, YearHighlights } from './YearHighlights';
+import { MoodLine } from '../diary/MoodLine';
 import { CompletedGoalRow } from '../goals/CompletedGoalRow';
+import { FigureGrid } from '../goals/GoalFigures';
 import { StatRow } from '../goals/StatRow';
 import { HistoryGrid } from '../routines/HistoryGrid';
 
-type YearSummaryProps = { year: number };
+type YearSummaryProps = { year: number; review: YearReview; activity: YearActivity };
 
-export function YearSummary({ year }: YearSummaryProps) {
-  const { goals, byMonth, byVision } = buildYearReview(useAppSelector(selectCompletedGoals), year);
+export function YearSummary({ year, review, activity }: YearSummaryProps) {
+  const figures = listYearFigures(activity);
+  const range = getYearRange(year);
+  const hasMoods = useAppSelector((state) =>
+    selectRangeDiaryEntries(state, range).some((entry) => entry.mood !== null),
+  );
+
+  return (
+    <>
+      {figures.length > 0 && (
+        <Card>
+          <FigureGrid figures={figures} />
+        </Card>
+      )}
+      <YearGoals year={year} review={review} />
+      <YearHighlights activity={activity} />
+      <YearChecks year={year} counts={activity.checkCounts} />
+      {hasMoods && (
+        <Section title="Moods">
+          <Card>
+            <MoodLine range={range} />
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function YearGoals({ year, review }: { year: number; review: YearReview }) {
+  const { goals, byMonth, byVision } = review;
   const maxCount = Math.max(...byVision.map((entry) => entry.goals.length));
-  const facts = [
-    `${formatCount(goals.length, 'goal')} closed`,
-    `across ${formatCount(byVision.length, 'vision')}`,
-  ];
 
   if (goals.length === 0) {
     return (
-      <>
-        <EmptyState
-          picture={<EmptyArt kind="completed" />}
+      <Section title="The goals">
+        <EmptyPrompt
+          icon={Trophy}
           title={`No goals closed in ${year}`}
           message="Goals you achieve or let go appear here, by month and by vision."
         />
-        <YearChecks year={year} />
-      </>
+      </Section>
     );
   }
 
   return (
     <>
-      <TotalsBanner
-        seed={String(year)}
-        achievedCount={countOutcomes(goals).achieved}
-        facts={facts}
-      />
+      <Section title="The goals" detail={`${formatCount(goals.length, 'goal')} closed`}>
+        <ExpandableCard
+          items={goals}
+          expandLabel="Show more goals"
+          renderItem={(goal) => <CompletedGoalRow key={goal.id} goal={goal} isYearHidden />}
+        />
+      </Section>
       <Section title="By month">
         <MonthBars months={byMonth} />
       </Section>
@@ -67,22 +92,13 @@ export function YearSummary({ year }: YearSummaryProps) {
           )}
         />
       </Section>
-      <YearChecks year={year} />
-      <Section title="The goals">
-        <ExpandableCard
-          items={goals}
-          expandLabel="Show more goals"
-          renderItem={(goal) => <CompletedGoalRow key={goal.id} goal={goal} isYearHidden />}
-        />
-      </Section>
     </>
   );
 }
 
-function YearChecks({ year }: YearSummaryProps) {
+function YearChecks({ year, counts }: { year: number; counts: YearActivity['checkCounts'] }) {
   const { colors } = useTheme();
   const range = getYearRange(year);
-  const counts = useAppSelector((state) => selectCheckCountsByDate(state, range));
   const { checkCount, activeDayCount, busiestMonth } = summarizeChecks(counts);
 
   return (

@@ -27,8 +27,7 @@ export function ClosingBanner({ draft }: ClosingBannerProps) {
       <Scene
         seed={draft.vision_id}
         color={color}
-        progress={getGoalTrailShare(draft, figures.progress.percent, draft.completed_on)}
-        animateFrom={isAchieved ? 0 : undefined}
+        progress={getGoalTrailShare(draft, figures.progress?.percent ?? null, draft.completed_on)}
         style={styles.scene}
       >
         <DarkThemeScope>

@@ -1,3 +1,4 @@
+import { selectReopenedLogs } from '@/db/selectors/goalHistory';
 import { selectGoalRoutines } from '@/db/selectors/routines';
 import { selectOpenGoalTodos } from '@/db/selectors/todos';
 import type { GoalForm } from '@/hooks/goals/useGoalForm';
@@ -13,6 +14,7 @@ import {
   type GoalOutcome,
 } from '@domain/goals/completedGoals';
 import {
+  countChecksAfter,
   getClosingRange,
   listUnendedRoutines,
   type OpenTodoAction,
@@ -22,13 +24,20 @@ import { formatCount } from '@domain/text/text';
 
 import { ClosingBanner } from './ClosingBanner';
 import { ClosingNoteField } from './ClosingNoteField';
-import { RoutineNames } from './RoutineNames';
+import { EndingRoutines } from './EndingRoutines';
 
 const TODO_OPTIONS: ChipOption<OpenTodoAction>[] = [
   { value: 'keep', label: 'Keep open' },
   { value: 'complete', label: 'Mark done' },
   { value: 'delete', label: 'Delete' },
 ];
+
+function describeLaterChecks(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count === 1
+    ? '1 later check-off falls outside this goal. It still counts in your year.'
+    : `${count} later check-offs fall outside this goal. They still count in your year.`;
+}
 
 type ClosingFieldsProps = { goal: Goal; outcome: GoalOutcome; form: GoalForm };
 
@@ -47,17 +56,14 @@ export function ClosingFields({ goal, outcome, form }: ClosingFieldsProps) {
   };
   const range = getClosingRange(draft, today);
   const endingRoutines = listUnendedRoutines(goal, routines, completed_on);
+  const logs = useAppSelector((state) => selectReopenedLogs(state, goal));
+  const laterCheckCount = countChecksAfter(logs, completed_on);
   const isClosing = goal.status === 'active';
 
   return (
     <>
       {isClosing && <ClosingBanner draft={draft} />}
-      {isClosing && (
-        <RoutineNames
-          label={`${formatCount(endingRoutines.length, 'routine ends', 'routines end')} with it`}
-          routines={endingRoutines}
-        />
-      )}
+      {isClosing && <EndingRoutines routines={endingRoutines} form={form} />}
       {isClosing && openTodos.length > 0 && (
         <ChoiceField
           label={`What about its ${formatCount(openTodos.length, 'open to-do')}?`}
@@ -68,6 +74,7 @@ export function ClosingFields({ goal, outcome, form }: ClosingFieldsProps) {
       )}
       <DateField
         label={`${GOAL_STATUS_LABELS[outcome]} on`}
+        hint={describeLaterChecks(laterCheckCount)}
         minDate={range.start}
         maxDate={range.end}
         shortcuts={[

@@ -33,7 +33,7 @@ export function CompletedGoalRow({
   return (
     <ListRow
       title={title ?? goal.title}
-      meta={visionTitle && !rowProps.trailing ? `${outcome} · ${visionTitle}` : outcome}
+      meta={visionTitle ? `${outcome} · ${visionTitle}` : outcome}
       prefix={
         goal.status === 'achieved' ? (
           <IconCircle icon={Trophy} color={color} />
@@ -41,7 +41,7 @@ export function CompletedGoalRow({
           <IconCircle icon={Moon} tone="muted" />
         )
       }
-      hasChevron={!rowProps.trailing}
+      hasChevron
       onPress={() => router.push(`/goals/${goal.id}`)}
       {...rowProps}
     />

@@ -9,8 +9,10 @@ import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { DateField } from '@/shared/components/fields/DateField';
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { IconButton } from '@/shared/components/IconButton';
+import { goBack } from '@/shared/navigation';
 import { GOAL_STATUS_LABELS } from '@domain/goals/completedGoals';
 import { describeTimeLeft } from '@domain/goals/deadline';
+import { isNewlyAchieved } from '@domain/goals/statusChange';
 import { GOAL_STATUSES } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
@@ -19,6 +21,7 @@ import { TargetFields } from './amounts/TargetFields';
 import { ClosingFields } from './ClosingFields';
 import { listDeadlineShortcuts } from './deadlineShortcuts';
 import { ReopenPreview } from './ReopenPreview';
+import { Celebration } from '../completedGoals/Celebration';
 import { VisionSelectField } from '../visions/VisionSelectField';
 
 const STATUS_OPTIONS = GOAL_STATUSES.map((value) => ({ value, label: GOAL_STATUS_LABELS[value] }));
@@ -33,12 +36,19 @@ export function GoalEditor({ goal, initialVisionId }: GoalEditorProps) {
   const today = useToday();
   const deleteGoal = useDeleteGoal();
   const form = useGoalForm(goal, { vision_id: initialVisionId });
-  const { initialGoal } = form;
+  const { initialGoal, achievement } = form;
+  const fallbackHref = goal ? (`/goals/${goal.id}` as const) : '/plan';
   const { status, deadline } = form.values;
   const deadlineHint =
     deadline < today
       ? 'This date has passed. Would a new one help?'
       : describeTimeLeft(deadline, today);
+
+  function handleSaved(saved: Goal) {
+    // A new goal's page is where its first routine is added.
+    if (!initialGoal) router.replace(`/goals/${saved.id}`);
+    else if (!isNewlyAchieved(initialGoal, saved)) goBack(fallbackHref);
+  }
 
   async function handleDelete() {
     if (!goal || !(await deleteGoal(goal))) return;
@@ -51,9 +61,8 @@ export function GoalEditor({ goal, initialVisionId }: GoalEditorProps) {
       title={goal ? 'Edit goal' : 'New goal'}
       form={form}
       saveLabel="Save goal"
-      fallbackHref={goal ? `/goals/${goal.id}` : '/plan'}
-      // A new goal's page is where its first routine is added.
-      onSaved={goal ? undefined : (saved) => router.replace(`/goals/${saved.id}`)}
+      fallbackHref={fallbackHref}
+      onSaved={handleSaved}
       trailing={
         goal && <IconButton icon={Trash} label="Delete goal" tone="danger" onPress={handleDelete} />
       }
@@ -79,12 +88,20 @@ export function GoalEditor({ goal, initialVisionId }: GoalEditorProps) {
       />
       {initialGoal && (
         <>
-          <ChoiceField label="Status" options={STATUS_OPTIONS} {...form.getFieldProps('status')} />
+          <ChoiceField
+            label="Status"
+            options={STATUS_OPTIONS}
+            {...form.getFieldProps('status')}
+            onChange={form.setStatus}
+          />
           {status !== 'active' && <ClosingFields goal={initialGoal} outcome={status} form={form} />}
           {status === 'active' && initialGoal.status !== 'active' && (
             <ReopenPreview goal={initialGoal} />
           )}
         </>
+      )}
+      {achievement && (
+        <Celebration achievement={achievement} onClose={() => goBack(fallbackHref)} />
       )}
     </EditorScreen>
   );

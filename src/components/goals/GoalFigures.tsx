@@ -1,40 +1,89 @@
 import { StyleSheet } from 'react-native';
 
 import { Stat } from '@/shared/components/Stat';
-import { formatNumber } from '@/shared/format';
-import type { FinalFigures } from '@domain/goals/finalFigures';
+import { formatAmount, formatNumber } from '@/shared/format';
+import { isCurrencySign } from '@domain/amounts/amounts';
+import type { FinalFigures, Quantity } from '@domain/goals/finalFigures';
 import { formatPercent } from '@domain/progress/progress';
-import { formatStreak } from '@domain/routines/streaks';
+import { describeTodoProgress } from '@domain/progress/todoProgress';
+import { formatStreak, type Streak } from '@domain/routines/streaks';
 import { pluralizeNoun } from '@domain/text/text';
 
 import { StatRow } from './StatRow';
 
-type Figure = { value: string; label: string };
+export type Figure = { value: string; label: string };
 
-/** A goal without check-offs has only its duration to show. */
-export function listFigures({ progress, bestStreak, dayCount }: FinalFigures): Figure[] {
-  const duration = { value: formatNumber(dayCount), label: pluralizeNoun(dayCount, 'day') };
-  if (progress.checkCount === 0) return [{ ...duration, label: `${duration.label} on the path` }];
-  return [
-    { value: formatPercent(progress.percent), label: 'progress' },
-    {
-      value: formatNumber(progress.checkCount),
-      label: pluralizeNoun(progress.checkCount, 'check-off'),
-    },
-    bestStreak ? { value: formatStreak(bestStreak), label: 'best streak' } : duration,
-  ];
+const MAX_SINGLE_ROW_COUNT = 4;
+const SUMMARY_FIGURE_COUNT = 2;
+
+/** Null for a `count` of zero. */
+export function buildCountFigure(count: number, singular: string, plural?: string): Figure | null {
+  if (count === 0) return null;
+  return { value: formatNumber(count), label: pluralizeNoun(count, singular, plural) };
 }
 
-type GoalFiguresProps = { figures: FinalFigures };
+export function buildStreakFigure(streak: Streak): Figure {
+  return { value: formatStreak(streak), label: 'best streak' };
+}
 
-export function GoalFigures({ figures }: GoalFiguresProps) {
+function buildQuantityFigure({ amount, unit }: Quantity): Figure {
+  return unit && !isCurrencySign(unit)
+    ? { value: formatAmount(amount), label: unit }
+    : { value: formatAmount(amount, unit), label: 'reached' };
+}
+
+/** The figures that the goal used, most specific first. */
+export function listFigures(figures: FinalFigures): Figure[] {
+  const { quantity, progress, bestStreak, todoProgress, dayCount } = figures;
+  return [
+    quantity && buildQuantityFigure(quantity),
+    progress && buildCountFigure(progress.checkCount, 'check-off'),
+    bestStreak && buildStreakFigure(bestStreak),
+    todoProgress && {
+      value: `${todoProgress.doneCount} of ${todoProgress.totalCount}`,
+      label: pluralizeNoun(todoProgress.totalCount, 'to-do'),
+    },
+    buildCountFigure(dayCount, 'day'),
+  ].filter((figure) => figure !== null);
+}
+
+/** "412 km · 52 check-offs" or "12 of 12 to-dos · 21 days". */
+export function summarizeFigures(figures: FinalFigures): string {
+  const { quantity, progress, bestStreak, todoProgress, dayCount } = figures;
+  const describeCount = (count: number, noun: string) =>
+    `${formatNumber(count)} ${pluralizeNoun(count, noun)}`;
+  return [
+    quantity && formatAmount(quantity.amount, quantity.unit),
+    progress && describeCount(progress.checkCount, 'check-off'),
+    bestStreak && `${bestStreak.length}-${bestStreak.unit} streak`,
+    todoProgress && describeTodoProgress(todoProgress),
+    describeCount(dayCount, 'day'),
+  ]
+    .filter((part) => part !== null)
+    .slice(0, SUMMARY_FIGURE_COUNT)
+    .join(' · ');
+}
+
+/** One row, or three columns if there are too many figures for that. */
+export function FigureGrid({ figures }: { figures: readonly Figure[] }) {
+  const isGrid = figures.length > MAX_SINGLE_ROW_COUNT;
   return (
-    <StatRow>
-      {listFigures(figures).map((figure) => (
-        <Stat key={figure.label} {...figure} style={styles.figure} />
+    <StatRow style={styles.row}>
+      {figures.map((figure, index) => (
+        <Stat key={index} {...figure} style={isGrid ? styles.gridCell : styles.rowCell} />
       ))}
     </StatRow>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+export function GoalFigures({ figures }: { figures: FinalFigures }) {
+  const percent = figures.progress?.percent;
+  const progressFigures = percent ? [{ value: formatPercent(percent), label: 'progress' }] : [];
+  return <FigureGrid figures={[...listFigures(figures), ...progressFigures]} />;
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-start' },
+  rowCell: { flexGrow: 1 },
+  gridCell: { minWidth: '30%' },
+});

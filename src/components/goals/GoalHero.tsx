@@ -41,7 +41,8 @@ export function GoalHero({ goal }: GoalHeroProps) {
     <View style={styles.hero}>
       <DarkThemeScope>
         <Scene
-          seed={goal.vision_id}
+          // An achieved goal has a landscape of its own.
+          seed={goal.status === 'achieved' ? goal.id : goal.vision_id}
           color={color}
           variant="banner"
           progress={trailShare}

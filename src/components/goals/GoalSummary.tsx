@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { selectGoalBestStreak, selectGoalStreak } from '@/db/selectors/progress';
+import { selectGoalStreak } from '@/db/selectors/progress';
 import { useGoalProgress, useHasRoutines, useTodoProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -11,7 +11,6 @@ import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
-import { countDaysSpent, isCompleted } from '@domain/goals/completedGoals';
 import { formatPercent } from '@domain/progress/progress';
 import type { Goal } from '@domain/records/types';
 import { formatStreak } from '@domain/routines/streaks';
@@ -28,12 +27,10 @@ type GoalSummaryProps = { goal: Goal };
 /** Progress and time, then check-offs and streak, or the to-dos of a goal without routines. */
 export function GoalSummary({ goal }: GoalSummaryProps) {
   const today = useToday();
-  const isActive = goal.status === 'active';
   const { percent, checkCount, expectedCount } = useGoalProgress(goal.id);
   const hasRoutines = useHasRoutines(goal.id);
   const todos = useTodoProgress(goal.id);
-  const selectStreak = isActive ? selectGoalStreak : selectGoalBestStreak;
-  const streak = useAppSelector((state) => selectStreak(state, goal.id, today));
+  const streak = useAppSelector((state) => selectGoalStreak(state, goal.id, today));
   const { width, fontScale } = useWindowDimensions();
   const figureStyle = hasRoutines && width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.half;
 
@@ -51,11 +48,7 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
               label="check-offs"
               style={figureStyle}
             />
-            <Stat
-              value={streak ? formatStreak(streak) : '–'}
-              label={isActive ? 'streak' : 'best streak'}
-              style={figureStyle}
-            />
+            <Stat value={streak ? formatStreak(streak) : '–'} label="streak" style={figureStyle} />
           </>
         )}
         {!hasRoutines && todos && (
@@ -67,7 +60,7 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
       </StatRow>
       {percent !== null && (
         <Text variant="detail" tone="secondary">
-          {`${formatPercent(percent)} of your plan kept${isActive ? ' so far' : ''}`}
+          {`${formatPercent(percent)} of your plan kept so far`}
         </Text>
       )}
     </Card>
@@ -75,11 +68,6 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
 }
 
 function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat> {
-  if (isCompleted(goal)) {
-    const spentCount = countDaysSpent(goal);
-    return { value: formatNumber(spentCount), label: pluralizeNoun(spentCount, 'day') };
-  }
-
   const dayCount = countDaysBetween(today, goal.deadline);
   if (dayCount === 0) return { value: 'Due', label: 'today', tone: 'accent' };
   if (dayCount < 0) {

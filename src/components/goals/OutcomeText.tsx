@@ -8,14 +8,19 @@ import {
   type CompletedGoal,
 } from '@domain/goals/completedGoals';
 
-type OutcomeTextProps = { goal: CompletedGoal };
+type OutcomeTextProps = {
+  goal: CompletedGoal;
+  /** For text under a heading that names the year. */
+  isYearHidden?: boolean;
+};
 
 /** "Achieved 3 Jan · 12 days early". A late finish is not pointed out here. */
-export function OutcomeText({ goal }: OutcomeTextProps) {
+export function OutcomeText({ goal, isYearHidden = false }: OutcomeTextProps) {
   const today = useToday();
   return (
     <Text variant="detail" tone="secondary">
-      {GOAL_STATUS_LABELS[goal.status]} {formatShortDate(goal.completed_on, today)}
+      {GOAL_STATUS_LABELS[goal.status]}{' '}
+      {formatShortDate(goal.completed_on, isYearHidden ? undefined : today)}
       {goal.status === 'achieved' && countDaysEarly(goal) >= 0 && (
         <Text variant="detail" tone="success">
           {` · ${describeTiming(goal)}`}

@@ -1,18 +1,20 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { groupBy, sumBy } from '@domain/collections';
-import { isInRange } from '@domain/dates/localDate';
-import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
+import { isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
+import { getActualRange, isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
+import { getContinuationId } from '@domain/goals/continueRoutine';
 import type { DeletionCounts } from '@domain/goals/deletion';
+import { toReopenedGoal } from '@domain/goals/statusChange';
 import type { Id } from '@domain/records/ids';
 import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
 import { isLoggedDay } from '@domain/routines/routineDays';
-import { getActiveRange } from '@domain/routines/routineState';
+import type { RoutineLog } from '@domain/routines/routineLog';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
-import { selectGoalRoutines } from './routines';
-import { selectBucketRows, selectRows } from './rows';
+import { selectDraftLogs, selectGoalRoutines, selectRoutineLog } from './routines';
+import { selectBucketRows, selectRow, selectRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
 
@@ -20,25 +22,46 @@ const groupTodosByGoal = weakMapMemoize((todos: readonly Todo[]) =>
   groupBy(todos, (todo) => todo.goal_id),
 );
 
-// Cheaper than a `RoutineLog`, which sorts its checks.
-const countActiveChecks = weakMapMemoize(
-  (routine: Routine, goal: Goal, checks: readonly RoutineCheck[]) => {
-    const range = getActiveRange(routine, goal);
-    return sumBy(checks, (check) => Number(isInRange(check.date, range)));
-  },
+const getReopenedGoal = weakMapMemoize(toReopenedGoal);
+
+const getMemoizedContinuationId = weakMapMemoize(getContinuationId);
+
+const hasRowBetween = weakMapMemoize(
+  (rows: readonly { date: LocalDate }[], start: LocalDate, end: LocalDate) =>
+    rows.some(({ date }) => isInRange(date, { start, end })),
 );
 
 function selectChecks(state: RootState, routine: Routine): readonly RoutineCheck[] {
   return selectBucketRows(state, 'routine_checks', routine.id);
 }
 
-/** The checks that count towards the progress of `goals`. */
-export function selectCountedCheckTotal(state: RootState, goals: readonly CompletedGoal[]): number {
-  return sumBy(goals, (goal) =>
-    sumBy(selectGoalRoutines(state, goal.id), (routine) =>
-      countActiveChecks(routine, goal, selectChecks(state, routine)),
-    ),
-  );
+/** The logs of `goal` as if it were active, which include the checks after its closing day. */
+export function selectReopenedLogs(state: RootState, goal: Goal): readonly RoutineLog[] {
+  return selectDraftLogs(state, isCompleted(goal) ? getReopenedGoal(goal) : goal);
+}
+
+/** The routine that continues `routine` under another goal. */
+export function selectContinuation(state: RootState, routine: Routine): Routine | undefined {
+  return selectRow(state, 'routines', getMemoizedContinuationId(routine));
+}
+
+/**
+ * The logs of the goals with activity in `range`. They include the days after a closing day, unless
+ * a continuation holds copies of those.
+ */
+export function selectReviewLogs(state: RootState, { start, end }: DateRange): RoutineLog[] {
+  const hasActivity = (routine: Routine) =>
+    hasRowBetween(selectChecks(state, routine), start, end) ||
+    hasRowBetween(selectBucketRows(state, 'routine_days', routine.id), start, end);
+
+  return selectRows(state, 'goals')
+    .filter((goal) => selectGoalRoutines(state, goal.id).some(hasActivity))
+    .flatMap((goal) => selectReopenedLogs(state, goal))
+    .flatMap((log) =>
+      selectContinuation(state, log.routine)
+        ? (selectRoutineLog(state, log.routine.id) ?? [])
+        : log,
+    );
 }
 
 /** Open and done, unordered. */

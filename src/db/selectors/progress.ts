@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { DateRange, LocalDate, WeekStart } from '@domain/dates/localDate';
+import type { LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getPaceStatus, type PaceStatus } from '@domain/goals/pace';
 import {
   buildAmountHistory,
@@ -13,16 +13,11 @@ import { getGoalProgress, type Progress } from '@domain/progress/progress';
 import { getTodoProgress, type TodoProgress } from '@domain/progress/todoProgress';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
-import { countChecksByDate, type RoutineLog } from '@domain/routines/routineLog';
-import {
-  findLongestStreak,
-  getBestStreak,
-  getCurrentStreak,
-  type Streak,
-} from '@domain/routines/streaks';
+import type { RoutineLog } from '@domain/routines/routineLog';
+import { findLongestStreak, getCurrentStreak, type Streak } from '@domain/routines/streaks';
 
 import { selectLinkedTodos } from './goalHistory';
-import { selectGoalLogs, selectLogsInRange } from './routines';
+import { selectGoalLogs } from './routines';
 import { selectBucketRows, selectWeekStart } from './rows';
 import type { RootState } from '../store';
 
@@ -43,16 +38,6 @@ const findCurrentStreak = weakMapMemoize(
         .filter((log) => log.activeRange.end >= today)
         .map((log) => getCurrentStreak(log, today, weekStart)),
     ),
-);
-
-const findBestStreak = weakMapMemoize(
-  (logs: readonly RoutineLog[], today: LocalDate, weekStart: WeekStart) =>
-    findLongestStreak(logs.map((log) => getBestStreak(log, today, weekStart))),
-);
-
-const getCheckCounts = weakMapMemoize(
-  (logs: readonly RoutineLog[], start: LocalDate, end: LocalDate) =>
-    countChecksByDate(logs, { start, end }),
 );
 
 export function selectGoalProgress(state: RootState, goalId: Id, today: LocalDate): Progress {
@@ -96,21 +81,4 @@ export function selectPaceSeries(
 /** The longest running streak among the goal's unended routines. */
 export function selectGoalStreak(state: RootState, goalId: Id, today: LocalDate): Streak | null {
   return findCurrentStreak(selectGoalLogs(state, goalId), today, selectWeekStart(state));
-}
-
-/** The longest streak that any of the goal's routines has had. */
-export function selectGoalBestStreak(
-  state: RootState,
-  goalId: Id,
-  today: LocalDate,
-): Streak | null {
-  return findBestStreak(selectGoalLogs(state, goalId), today, selectWeekStart(state));
-}
-
-/** The number of checks of all routines on each date of `range` that has any. */
-export function selectCheckCountsByDate(
-  state: RootState,
-  range: DateRange,
-): ReadonlyMap<LocalDate, number> {
-  return getCheckCounts(selectLogsInRange(state, range), range.start, range.end);
 }

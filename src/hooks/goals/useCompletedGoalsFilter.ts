@@ -2,7 +2,11 @@ import { useState } from 'react';
 
 import { selectCompletedGoals } from '@/db/selectors/goals';
 import { selectVisions } from '@/db/selectors/visions';
-import { filterCompletedGoals, type GoalOutcome } from '@domain/goals/completedGoals';
+import {
+  filterAchievedGoals,
+  filterCompletedGoals,
+  type GoalOutcome,
+} from '@domain/goals/completedGoals';
 import type { Id } from '@domain/records/ids';
 import { parseSearchTerms } from '@domain/text/search';
 
@@ -29,6 +33,8 @@ export function useCompletedGoalsFilter() {
 
   return {
     hasGoals: allGoals.length > 0,
+    /** Unaffected by the filter. */
+    achievedGoals: filterAchievedGoals(allGoals),
     /** The goals that match the vision and the query, of either outcome. */
     matchingGoals,
     visibleGoals: matchingGoals.filter((goal) => outcome === null || goal.status === outcome),

@@ -1,10 +1,19 @@
 import { useState } from 'react';
 
+import { selectRow } from '@/db/selectors/rows';
+import { selectGoalLogs } from '@/db/selectors/routines';
 import { selectOpenGoalTodos } from '@/db/selectors/todos';
 import { getNow, useToday } from '@/shared/clock';
 import type { LocalDate } from '@domain/dates/localDate';
+import { isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
+import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getDefaultDeadline } from '@domain/goals/deadline';
-import { listStatusEffects, type OpenTodoAction } from '@domain/goals/statusChange';
+import {
+  isNewlyAchieved,
+  listStatusEffects,
+  validateStartDate,
+  type OpenTodoAction,
+} from '@domain/goals/statusChange';
 import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress';
 import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
@@ -23,9 +32,12 @@ type GoalValues = Pick<Goal, 'title' | 'start_date' | 'deadline' | 'status' | 'c
 
 export type GoalForm = ReturnType<typeof useGoalForm>;
 
-const STATUS_CHANGE_MESSAGES: Record<GoalStatus, string> = {
+/** A save that made `goal` achieved. */
+export type Achievement = { goal: CompletedGoal; undo: () => void };
+
+/** An achievement has no toast, because its celebration offers Undo. */
+const STATUS_CHANGE_MESSAGES: Partial<Record<GoalStatus, string>> = {
   active: 'Goal reopened',
-  achieved: 'Goal achieved. Well done.',
   abandoned: 'Goal set aside',
 };
 
@@ -36,6 +48,17 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
   const offerRoutineMoves = useOfferRoutineMoves();
   const [initialGoal] = useState(goal);
   const [todoAction, setTodoAction] = useState<OpenTodoAction>('keep');
+  /** By routine id, the goal under which it continues. */
+  const [continuationGoalIds, setContinuationGoalIds] = useState<Record<Id, Id | null>>({});
+  const [achievement, setAchievement] = useState<Achievement | null>(null);
+
+  function listContinuationMutations({ id, completed_on: closingDate }: CompletedGoal) {
+    const state = store.getState();
+    return selectGoalLogs(state, id).flatMap((log) => {
+      const targetGoal = selectRow(state, 'goals', continuationGoalIds[log.routine.id]);
+      return targetGoal ? continueRoutine({ log, closingDate, targetGoal }, getNow()) : [];
+    });
+  }
 
   const form = useRecordForm<'goals', GoalValues>({
     table: 'goals',
@@ -51,6 +74,7 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
       ...getGoalTarget(goal),
       ...overrides,
     },
+    validate: (values) => (initialGoal ? validateStartDate(initialGoal, values) : {}),
     buildMutations: async (after, mutation) => {
       if (!initialGoal) return [mutation];
       const hasNewDates =
@@ -64,11 +88,37 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
         mutation,
         ...routineMutations,
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
+        ...(isCompleted(after) ? listContinuationMutations(after) : []),
       ];
     },
     getUndoMessage: ({ status }) =>
       initialGoal && status !== initialGoal.status ? STATUS_CHANGE_MESSAGES[status] : undefined,
+    onCommitted: (saved, undo) => {
+      if (initialGoal && isNewlyAchieved(initialGoal, saved)) setAchievement({ goal: saved, undo });
+    },
   });
 
-  return { ...form, initialGoal, todoAction, setTodoAction };
+  /** The stored note answers the question of the stored outcome, so another outcome omits it. */
+  function setStatus(status: GoalStatus) {
+    const storedNote = initialGoal?.closing_note ?? '';
+    const { closing_note: note } = form.values;
+    const isNoteEdited = note !== '' && note !== storedNote;
+    const defaultNote = status === 'active' || status === initialGoal?.status ? storedNote : '';
+    form.setFields({ status, closing_note: isNoteEdited ? note : defaultNote });
+  }
+
+  function setContinuationGoalId(routineId: Id, goalId: Id | null) {
+    setContinuationGoalIds((current) => ({ ...current, [routineId]: goalId }));
+  }
+
+  return {
+    ...form,
+    initialGoal,
+    setStatus,
+    todoAction,
+    setTodoAction,
+    continuationGoalIds,
+    setContinuationGoalId,
+    achievement,
+  };
 }

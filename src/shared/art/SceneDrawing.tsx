@@ -5,7 +5,7 @@ import { SCENE_HEIGHT, SCENE_LEFT } from './scenes/terrain';
 import { ShapeLayers } from './ShapeLayers';
 import { TrailLayers, type TrailLayersProps } from './TrailLayers';
 
-const VIEW_BOX = `${SCENE_LEFT} 0 ${-2 * SCENE_LEFT} ${SCENE_HEIGHT}`;
+export const SCENE_VIEW_BOX = `${SCENE_LEFT} 0 ${-2 * SCENE_LEFT} ${SCENE_HEIGHT}`;
 
 type SceneDrawingProps = Omit<TrailLayersProps, 'trail'> & { seed: string; kind: SceneKind };
 
@@ -13,7 +13,7 @@ type SceneDrawingProps = Omit<TrailLayersProps, 'trail'> & { seed: string; kind:
 export function SceneDrawing({ seed, kind, ...trailProps }: SceneDrawingProps) {
   const { shapes, trail } = getSceneGeometry(seed, kind);
   return (
-    <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid slice">
+    <Svg width="100%" height="100%" viewBox={SCENE_VIEW_BOX} preserveAspectRatio="xMidYMid slice">
       <ShapeLayers
         shapes={shapes}
         palette={trailProps.palette}

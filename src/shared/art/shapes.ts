@@ -78,13 +78,17 @@ export function createFadeOut(top: number, bottom: number, tone: ArtTone): Gradi
   };
 }
 
+export const GLOW_STOPS: readonly GradientStop[] = [
+  [0, 'tint', 0.95],
+  [0.16, 'tint', 0.6],
+  [0.38, 'tint', 0.26],
+  [0.68, 'tint', 0.07],
+  [1, 'tint', 0],
+];
+
 export function createGlow(center: Point, radius: number): Shape {
-  const stops: GradientStop[] = [
-    [0, 'tint', 0.95],
-    [0.16, 'tint', 0.6],
-    [0.38, 'tint', 0.26],
-    [0.68, 'tint', 0.07],
-    [1, 'tint', 0],
-  ];
-  return { path: traceEllipse(center, radius), fill: { kind: 'radial', center, radius, stops } };
+  return {
+    path: traceEllipse(center, radius),
+    fill: { kind: 'radial', center, radius, stops: GLOW_STOPS },
+  };
 }

@@ -39,6 +39,8 @@ type CardListProps<Item> = Pick<
   ref?: Ref<CardListRef<Item>>;
   /** A section without items is omitted. Rows linger after a tick (see `useLingeringRows`). */
   sections: readonly CardListSection<Item>[];
+  /** `separate` is for items that each render their own card. */
+  variant?: 'joined' | 'separate';
   /** Must be unique within a section. */
   getKey: (item: Item) => string;
   /** Rows are recycled, so a row must not keep state that belongs to its item. */
@@ -72,6 +74,7 @@ function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<It
 export function CardList<Item>({
   ref,
   sections: liveSections,
+  variant = 'joined',
   scrollResetKey = '',
   getKey,
   renderItem,
@@ -102,6 +105,9 @@ export function CardList<Item>({
     const { heading, items } = entry.section;
     if (entry.type === 'heading') {
       return <View style={styles.heading}>{heading && <Section {...heading} />}</View>;
+    }
+    if (variant === 'separate') {
+      return <View style={styles.separateRow}>{renderItem(entry.item, entry.section.key)}</View>;
     }
 
     return (
@@ -145,5 +151,6 @@ export function CardList<Item>({
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -spacing.md },
+  separateRow: { paddingBottom: spacing.ms },
   heading: { minHeight: spacing.ms },
 });

@@ -8,7 +8,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { darkColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { useBottomInset } from '../useBottomInset';
@@ -29,6 +31,8 @@ type ScreenProps = {
   title: string;
   /** Fixed above the content. */
   header?: ReactNode;
+  /** `night` is dark in both themes, for content that begins with a night sky. */
+  headerVariant?: 'plain' | 'night';
   /** Art above the content. It has no side padding and extends under the status bar. */
   hero?: ReactNode;
   /** Fixed below the content and above the keyboard. */
@@ -46,6 +50,7 @@ type ScreenProps = {
 export function Screen({
   title,
   header,
+  headerVariant = 'plain',
   hero,
   footer,
   footerVariant = 'plain',
@@ -61,8 +66,11 @@ export function Screen({
   const bottomInset = useIsKeyboardVisible() ? 0 : windowInset;
   const contentInset = footer ? 0 : bottomInset;
   const scrollPadding = contentInset + spacing.lg + (floating ? sizes.button : 0);
+  const isNightHeader = headerVariant === 'night';
+  const coversStatusBar = Boolean(hero) || isNightHeader;
+  const headerColumn = header ? <View style={styles.column}>{header}</View> : null;
   const safeArea = {
-    paddingTop: hero ? 0 : insets.top,
+    paddingTop: coversStatusBar ? 0 : insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -77,7 +85,13 @@ export function Screen({
       role="main"
       style={[styles.page, safeArea]}
     >
-      {header ? <View style={styles.column}>{header}</View> : null}
+      {isNightHeader ? (
+        <View style={[styles.nightHeader, { paddingTop: insets.top }]}>
+          <DarkThemeScope>{headerColumn}</DarkThemeScope>
+        </View>
+      ) : (
+        headerColumn
+      )}
       <View style={styles.fill}>
         {isScrollable ? (
           <KeyboardAwareScrollView
@@ -104,7 +118,7 @@ export function Screen({
           {floating ? <View style={styles.floating}>{floating}</View> : null}
         </KeyboardStickyView>
       </View>
-      {hero ? <StatusBarShade /> : null}
+      {coversStatusBar && <StatusBarShade />}
       {footer ? (
         <KeyboardStickyView
           enabled={isScrollable}
@@ -131,6 +145,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
   },
+  nightHeader: { backgroundColor: darkColors.page },
   hero: { paddingHorizontal: 0 },
   overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
   floating: { alignSelf: 'flex-end' },

@@ -4,6 +4,8 @@ import { getBellHeight, sampleProfile, traceRidge, type Landscape } from './terr
 
 const PEAK_Y = 29;
 
+export const SUMMIT_STAR_Y = PEAK_Y - 7;
+
 /** A lit face that hangs from the skyline between `fromX` and `toX`. */
 function traceFace(random: Random, getY: (x: number) => number, fromX: number, toX: number) {
   const skyline = sampleProfile(getY, Math.min(fromX, toX), Math.max(fromX, toX));
@@ -32,7 +34,7 @@ export function buildSummit(random: Random): Landscape {
   }
 
   return {
-    starY: PEAK_Y - 7,
+    starY: SUMMIT_STAR_Y,
     trailEndY: PEAK_Y + 1,
     shapes: [
       {

@@ -1,0 +1,194 @@
+import { groupBy } from '../collections';
+import { intersectRanges, isMultiDayRange, listComebacks } from './comebacks';
+import { countDaysSpent, getActualRange } from './completedGoals';
+import { findBestGoalStreak, type GoalHistory, type Quantity } from './finalFigures';
+import { toLocalDate } from '../dates/instant';
+import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
+import { getExcerpt } from '../diary/body';
+import type { Occurrence } from '../events/occurrences';
+import { getAmountProgress } from '../progress/amountProgress';
+import { getGoalProgress } from '../progress/progress';
+import type { DiaryEntry } from '../records/types';
+import { getBreakRange } from '../routines/breakRanges';
+import { getDayAmount } from '../routines/dayAmounts';
+import { listFrequencySpans, type Frequency } from '../routines/frequency';
+import type { DatedStreak } from '../routines/streaks';
+import { compareStrings } from '../text/text';
+
+export type Milestone = { date: LocalDate } & (
+  | { kind: 'start' | 'finish' }
+  | { kind: 'firstStep'; routineTitle: string | null; quantity: Quantity | null }
+  | { kind: 'bestStreak'; streak: DatedStreak }
+  | { kind: 'break'; endDate: LocalDate; reason: string | null }
+  | { kind: 'comeback'; gapDayCount: number }
+  | { kind: 'frequencyChange'; routineTitle: string; frequency: Frequency }
+  | { kind: 'halfAmount'; quantity: Quantity }
+  | { kind: 'halfTime'; checkCount: number }
+  | { kind: 'todo' | 'event'; title: string; repeatCount: number }
+);
+
+const MAX_HIGHLIGHT_COUNT = 8;
+const MIN_STREAK_LENGTH = 2;
+const MIN_DAYS_FOR_HALF_TIME = 7;
+
+const KINDS_BY_IMPORTANCE: readonly Milestone['kind'][] = [
+  'finish',
+  'start',
+  'firstStep',
+  'bestStreak',
+  'halfAmount',
+  'comeback',
+  'break',
+  'frequencyChange',
+  'halfTime',
+  'event',
+  'todo',
+];
+
+function sortByDate<Item extends { date: LocalDate }>(items: readonly Item[]): Item[] {
+  return [...items].sort((left, right) => compareStrings(left.date, right.date));
+}
+
+function findFirstStep({ goal, logs, entries }: GoalHistory): Milestone | null {
+  const firstChecks = logs.flatMap((log) =>
+    log.checkDates.slice(0, 1).map((date) => {
+      const { title, unit } = log.routine;
+      const amount = getDayAmount(log, date);
+      return { date, routineTitle: title, quantity: amount > 0 ? { amount, unit } : null };
+    }),
+  );
+  const entrySteps = entries.map(({ date, amount }) => ({
+    date,
+    routineTitle: null,
+    quantity: { amount, unit: goal.unit },
+  }));
+  const [step] = sortByDate([...firstChecks, ...entrySteps]);
+  return step ? { kind: 'firstStep', ...step } : null;
+}
+
+function findBestStreak(history: GoalHistory, weekStart: WeekStart): Milestone | null {
+  const streak = findBestGoalStreak(history, weekStart);
+  if (!streak || streak.length < MIN_STREAK_LENGTH) return null;
+  return { kind: 'bestStreak', date: streak.start, streak };
+}
+
+/** Null if one step went from below the midpoint to the target. */
+function findHalfAmount({ goal, logs, entries }: GoalHistory): Milestone | null {
+  const progress = getAmountProgress(goal, entries, logs);
+  if (!progress) return null;
+  const getShare = (amount: number) =>
+    (amount - goal.start_amount) / (progress.targetAmount - goal.start_amount);
+  const item = progress.history.find(({ goalAmount }) => getShare(goalAmount) >= 0.5);
+  if (!item || getShare(item.goalAmount) >= 1) return null;
+  const quantity = { amount: item.goalAmount, unit: goal.unit };
+  return { kind: 'halfAmount', date: item.date, quantity };
+}
+
+function findHalfTime({ goal, logs }: GoalHistory): Milestone | null {
+  const dayCount = countDaysSpent(goal);
+  const date = addDays(goal.completed_on, -Math.floor(dayCount / 2));
+  const { checkCount } = getGoalProgress(logs, date);
+  if (dayCount < MIN_DAYS_FOR_HALF_TIME || checkCount === 0) return null;
+  return { kind: 'halfTime', date, checkCount };
+}
+
+/** Breaks of several routines that start on the same day are listed once. */
+function listBreaks({ logs }: GoalHistory): Milestone[] {
+  const breaksByStart = new Map<LocalDate, Milestone>();
+  for (const log of logs) {
+    for (const row of log.breaks) {
+      const range = intersectRanges(getBreakRange(row), log.activeRange);
+      if (!isMultiDayRange(range)) continue;
+      const { start: date, end: endDate } = range;
+      breaksByStart.set(date, { kind: 'break', date, endDate, reason: row.reason });
+    }
+  }
+  return [...breaksByStart.values()];
+}
+
+function listFrequencyChanges({ logs }: GoalHistory): Milestone[] {
+  return logs.flatMap(({ routine, activeRange }) =>
+    listFrequencySpans(routine, activeRange)
+      .slice(1)
+      .map(({ start, frequency }) => ({
+        kind: 'frequencyChange',
+        date: start,
+        routineTitle: routine.title,
+        frequency,
+      })),
+  );
+}
+
+/** Items that share a title, as those of a series do, make one milestone on their first date. */
+function groupRepeats(
+  kind: 'todo' | 'event',
+  items: readonly { date: LocalDate; title: string }[],
+): Milestone[] {
+  return [...groupBy(sortByDate(items), (item) => item.title).values()].flatMap((group) =>
+    group.slice(0, 1).map((first) => ({ kind, ...first, repeatCount: group.length })),
+  );
+}
+
+/** Ascending, and ending with the finish. `occurrences` may include those of other goals. */
+export function listMilestones(
+  history: GoalHistory,
+  occurrences: readonly Occurrence[],
+  weekStart: WeekStart,
+): Milestone[] {
+  const { goal, logs, todos } = history;
+  const { start, end } = getActualRange(goal);
+  const doneTodos = todos.flatMap(({ title, done_at }) =>
+    done_at ? [{ title, date: toLocalDate(done_at) }] : [],
+  );
+  const events = occurrences
+    .filter(({ event }) => event.goal_id === goal.id)
+    .map(({ event, date }) => ({ title: event.title, date }));
+
+  const steps = sortByDate(
+    [
+      findFirstStep(history),
+      ...listComebacks(logs).map((comeback): Milestone => ({ kind: 'comeback', ...comeback })),
+      ...listFrequencyChanges(history),
+      findBestStreak(history, weekStart),
+      findHalfAmount(history) ?? findHalfTime(history),
+      ...groupRepeats('todo', doneTodos),
+      ...groupRepeats('event', events),
+      ...listBreaks(history),
+    ].filter((step) => step !== null),
+  ).filter(({ date }) => date <= end);
+
+  const milestones: Milestone[] = [...steps, { kind: 'finish', date: end }];
+  const hasOpening = steps[0]?.kind === 'firstStep' || milestones.some(({ date }) => date <= start);
+  return hasOpening ? milestones : [{ kind: 'start', date: start }, ...milestones];
+}
+
+/** At most eight of `milestones`, in order. Every kind gets one before any kind gets a second. */
+export function listHighlights(milestones: readonly Milestone[]): Milestone[] {
+  const highlights = KINDS_BY_IMPORTANCE.flatMap((kind) =>
+    milestones
+      .filter((milestone) => milestone.kind === kind)
+      .map((milestone, indexInKind) => ({ milestone, indexInKind })),
+  )
+    .sort((left, right) => left.indexInKind - right.indexInKind)
+    .slice(0, MAX_HIGHLIGHT_COUNT)
+    .map(({ milestone }) => milestone);
+  return milestones.filter((milestone) => highlights.includes(milestone));
+}
+
+/** The whole closing note for the finish, or else the first line of that day's note or diary. */
+export function findMilestoneNote(
+  { kind, date }: Milestone,
+  { goal, logs, entries }: GoalHistory,
+  diaryEntries: readonly DiaryEntry[],
+): string | null {
+  const closingNote = goal.closing_note?.trim();
+  if (kind === 'finish' && closingNote) return closingNote;
+
+  const text = [
+    ...logs.map((log) => log.dayRows.get(date)?.note),
+    ...entries.filter((entry) => entry.date === date).map((entry) => entry.note),
+    diaryEntries.find((entry) => entry.date === date)?.body,
+  ].find((candidate) => candidate?.trim());
+  const firstLine = text?.trim().split('\n')[0];
+  return firstLine ? getExcerpt(firstLine) : null;
+}

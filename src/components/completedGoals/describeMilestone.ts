@@ -1,0 +1,103 @@
+import type { LucideIconData } from '@lucide/icons';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Check from '@lucide/icons/icons/check';
+import Coffee from '@lucide/icons/icons/coffee';
+import Compass from '@lucide/icons/icons/compass';
+import Flag from '@lucide/icons/icons/flag';
+import Flame from '@lucide/icons/icons/flame';
+import Footprints from '@lucide/icons/icons/footprints';
+import Moon from '@lucide/icons/icons/moon';
+import Repeat from '@lucide/icons/icons/repeat';
+import TrendingUp from '@lucide/icons/icons/trending-up';
+import Trophy from '@lucide/icons/icons/trophy';
+
+import { formatAmount, formatDateRange, formatShortDate } from '@/shared/format';
+import type { Tone } from '@/theme/theme';
+import type { LocalDate, WeekStart } from '@domain/dates/localDate';
+import { countDaysEarly, describeTiming, type CompletedGoal } from '@domain/goals/completedGoals';
+import type { Quantity } from '@domain/goals/finalFigures';
+import type { Milestone } from '@domain/goals/milestones';
+import { describeFrequency } from '@domain/routines/frequency';
+import { describeStreak } from '@domain/routines/streaks';
+import { formatCount } from '@domain/text/text';
+
+type MilestoneDescription = {
+  icon: LucideIconData;
+  /** Absent for the goal's color. */
+  tone?: Tone;
+  title: string;
+  detail: string;
+};
+
+function formatQuantity({ amount, unit }: Quantity): string {
+  return formatAmount(amount, unit);
+}
+
+export function describeMilestone(
+  milestone: Milestone,
+  goal: CompletedGoal,
+  today: LocalDate,
+  weekStart: WeekStart,
+): MilestoneDescription {
+  const formatDetail = (...parts: (string | false | null)[]) =>
+    [formatShortDate(milestone.date, today), ...parts].filter(Boolean).join(' · ');
+
+  switch (milestone.kind) {
+    case 'start':
+      return { icon: Compass, title: 'You set out', detail: formatDetail() };
+    case 'firstStep': {
+      const { routineTitle, quantity } = milestone;
+      const detail = formatDetail(routineTitle, quantity && formatQuantity(quantity));
+      return { icon: Footprints, title: 'First step', detail };
+    }
+    case 'bestStreak':
+      return {
+        icon: Flame,
+        title: `Best streak: ${describeStreak(milestone.streak)}`,
+        detail: formatDateRange(milestone.date, milestone.streak.end, today),
+      };
+    case 'break':
+      return {
+        icon: Coffee,
+        tone: 'muted',
+        title: milestone.reason ? `A break: ${milestone.reason}` : 'A break',
+        detail: formatDateRange(milestone.date, milestone.endDate, today),
+      };
+    case 'comeback':
+      return {
+        icon: TrendingUp,
+        tone: 'success',
+        title: 'Back on the path',
+        detail: formatDetail(`after ${formatCount(milestone.gapDayCount, 'day')}`),
+      };
+    case 'frequencyChange':
+      return {
+        icon: Repeat,
+        title: `A new pace: ${describeFrequency(milestone.frequency, weekStart)}`,
+        detail: formatDetail(milestone.routineTitle),
+      };
+    case 'halfAmount': {
+      const title = `Halfway: ${formatQuantity(milestone.quantity)}`;
+      return { icon: Flag, title, detail: formatDetail() };
+    }
+    case 'halfTime': {
+      const title = `Halfway: ${formatCount(milestone.checkCount, 'check-off')}`;
+      return { icon: Flag, title, detail: formatDetail() };
+    }
+    case 'todo':
+    case 'event': {
+      const { kind, title, repeatCount } = milestone;
+      const detail = formatDetail(repeatCount > 1 && `the first of ${repeatCount}`);
+      return { icon: kind === 'todo' ? Check : CalendarDays, tone: kind, title, detail };
+    }
+    case 'finish':
+      if (goal.status === 'abandoned') {
+        return { icon: Moon, tone: 'muted', title: 'Set aside', detail: formatDetail() };
+      }
+      return {
+        icon: Trophy,
+        title: 'Achieved',
+        detail: formatDetail(countDaysEarly(goal) >= 0 && describeTiming(goal)),
+      };
+  }
+}

@@ -1,0 +1,41 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { selectRows } from '@/db/selectors/rows';
+import { createRandom } from '@/shared/art/random';
+import type { Star } from '@/shared/art/sky/Constellations';
+import { placeStars } from '@/shared/art/sky/starLayout';
+import type { Goal } from '@domain/records/types';
+import { getVisionColor } from '@domain/visions/visionColor';
+
+import { useAppSelector } from '../store';
+
+/** The area that holds the centers of the stars, in points. */
+type StarBounds = { left: number; top: number; right: number; bottom: number };
+
+const MIN_RADIUS = 3;
+const MAX_RADIUS = 12;
+const NEWEST_RADIUS_INCREASE = 8;
+
+const getPositions = weakMapMemoize(placeStars);
+
+/** `goals` are newest first. The first gets the largest star, and more stars are smaller ones. */
+export function useStars(goals: readonly Goal[], { left, top, right, bottom }: StarBounds): Star[] {
+  const positions = useAppSelector((state) => getPositions(selectRows(state, 'goals')));
+  const visions = useAppSelector((state) => selectRows(state, 'visions'));
+  const meanSpacing = Math.sqrt(((right - left) * (bottom - top)) / goals.length);
+  const radius = Math.min(Math.max(meanSpacing / 5.5, MIN_RADIUS), MAX_RADIUS);
+
+  return goals.flatMap((goal, index): Star[] => {
+    const position = positions.get(goal.id);
+    if (!position) return [];
+    const scale = createRandom(`radius:${goal.id}`)(0.7, 1.15);
+    return [
+      {
+        goal,
+        color: getVisionColor(visions.find(({ id }) => id === goal.vision_id)),
+        center: [left + position[0] * (right - left), top + position[1] * (bottom - top)],
+        radius: index === 0 ? radius + NEWEST_RADIUS_INCREASE : radius * scale,
+      },
+    ];
+  });
+}

@@ -1,0 +1,87 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Defs, G, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
+
+import { ART_PALETTES } from '@/theme/artPalettes';
+import { groupBy } from '@domain/collections';
+import type { VisionColor } from '@domain/records/constants';
+import type { Goal } from '@domain/records/types';
+
+import { connectPoints, getDistance } from './starLayout';
+import { GLOW_STOPS, traceLine, traceStar, type Point } from '../shapes';
+
+/** `center` and `radius` are in points. */
+export type Star = { goal: Goal; color: VisionColor; center: Point; radius: number };
+
+export const GLOW_RADIUS_RATIO = 3.4;
+
+/** Leaves `gap` free at both ends, and nothing of an edge that is too short for that. */
+function traceEdge([from, to]: [Point, Point], gap: number): string {
+  const gapShare = gap / getDistance(from, to);
+  const interpolate = (share: number): Point => [
+    from[0] + (to[0] - from[0]) * share,
+    from[1] + (to[1] - from[1]) * share,
+  ];
+  return gapShare < 0.5 ? traceLine([interpolate(gapShare), interpolate(1 - gapShare)]) : '';
+}
+
+/** Visions may share a color, so lines join the stars of each vision separately. */
+function traceConstellations(stars: readonly Star[]): string {
+  const gap = Math.min(...stars.map(({ radius }) => radius));
+  return [...groupBy(stars, ({ goal }) => goal.vision_id).values()]
+    .flatMap((visionStars) => connectPoints(visionStars.map(({ center }) => center)))
+    .map((edge) => traceEdge(edge, gap))
+    .join('');
+}
+
+type ConstellationsProps = { stars: readonly Star[] };
+
+/** Fills its parent, whose top left corner is the origin of `stars`. */
+export function Constellations({ stars }: ConstellationsProps) {
+  const idPrefix = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        {[...groupBy(stars, (star) => star.color)].map(([color, colorStars]) => {
+          const palette = ART_PALETTES[color];
+          return (
+            <G key={color}>
+              <Defs>
+                <RadialGradient id={`${idPrefix}-${color}`}>
+                  {GLOW_STOPS.map(([offset, tone, opacity]) => (
+                    <Stop
+                      key={offset}
+                      offset={offset}
+                      stopColor={palette[tone]}
+                      stopOpacity={opacity}
+                    />
+                  ))}
+                </RadialGradient>
+              </Defs>
+              <Path
+                d={traceConstellations(colorStars)}
+                stroke={palette.tint}
+                strokeOpacity={0.55}
+                strokeWidth={0.9}
+                strokeLinecap="round"
+              />
+              {colorStars.map(({ goal, center: [x, y], radius }) => (
+                <Circle
+                  key={goal.id}
+                  cx={x}
+                  cy={y}
+                  r={radius * GLOW_RADIUS_RATIO}
+                  fill={`url(#${idPrefix}-${color})`}
+                />
+              ))}
+              <Path
+                d={colorStars.map(({ center, radius }) => traceStar(center, radius)).join('')}
+                fill={palette.light}
+              />
+            </G>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}
