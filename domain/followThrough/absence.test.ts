@@ -1,0 +1,52 @@
+import { findInactiveRange, hasMissedDay, listActivityDates } from './absence';
+import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+import { buildRoutine, buildRoutineDay, buildTodo } from '../../test/support/rows';
+import { resolveInstant } from '../dates/instant';
+
+const TODAY = '2027-01-15';
+
+describe('findInactiveRange', () => {
+  test.each([
+    ['three inactive days', ['01-11'], null],
+    ['four inactive days', ['01-10'], { start: '2027-01-11', end: '2027-01-14' }],
+    ['activity today', ['01-10', '01-15'], { start: '2027-01-11', end: '2027-01-14' }],
+    ['a future entry', ['01-10', '01-20'], { start: '2027-01-11', end: '2027-01-14' }],
+    ['the third day back', ['01-08', '01-13', '01-14'], { start: '2027-01-09', end: '2027-01-12' }],
+    ['the fourth day back', ['01-07', '01-12'], null],
+    ['no earlier activity', ['01-15'], null],
+  ])('with %s', (_, days, expected) => {
+    const dates = days.map((day) => `2027-${day}`);
+    expect(findInactiveRange(dates, TODAY)).toEqual(expected);
+  });
+});
+
+describe('listActivityDates', () => {
+  test('counts the days on which a to-do was added and completed', () => {
+    const todo = buildTodo({
+      created_at: resolveInstant('2027-01-03', '23:30'),
+      done: true,
+      done_at: resolveInstant('2027-01-09', '00:30'),
+    });
+    expect(listActivityDates('todos', [todo], TODAY)).toEqual(['2027-01-09', '2027-01-03']);
+  });
+
+  test('does not count a day that was only planned', () => {
+    const day = buildRoutineDay(buildRoutine(), '2027-01-12', { planned: true });
+    expect(listActivityDates('routine_days', [day], TODAY)).toEqual([]);
+  });
+});
+
+describe('hasMissedDay from Monday to Thursday', () => {
+  test.each([
+    ['a daily routine', {}, true],
+    ['a daily routine on a break', { breaks: [['2027-01-11', null]] }, false],
+    ['a weekend routine', buildWeekdays(0, 6), false],
+    ['a weekly quota that can still be met', buildWeekly(3), false],
+    ['a weekly quota that can no longer be met', buildWeekly(4), true],
+    ['a monthly quota', buildMonthly(2), false],
+    ['an achieved goal', { goal: { status: 'achieved', completed_on: TODAY } }, false],
+  ])('for %s', (_, fields, expected) => {
+    const range = { start: '2027-01-11', end: '2027-01-14' };
+    expect(hasMissedDay(buildLog(fields), range, TODAY, 'mon')).toBe(expected);
+  });
+});

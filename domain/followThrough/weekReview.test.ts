@@ -1,0 +1,66 @@
+import {
+  finishReview,
+  getMeanMood,
+  isReviewDue,
+  listGoalWeeks,
+  markWeekReviewed,
+  sumChecks,
+} from './weekReview';
+import { buildLog, buildWeekly } from '../../test/support/routineLogs';
+import { listDates } from '../dates/localDate';
+
+const week = { start: '2027-01-11', end: '2027-01-17' };
+const user = { id: 'user', week_start: 'mon', reviewed_week_end: null };
+
+describe('isReviewDue', () => {
+  const listDueDates = (fields) =>
+    listDates({ start: '2027-01-13', end: '2027-01-21' }).filter((date) =>
+      isReviewDue({ ...user, ...fields }, date),
+    );
+
+  test.each([
+    ['mon', ['2027-01-17', '2027-01-18']],
+    ['sun', ['2027-01-16', '2027-01-17']],
+  ])('holds on the last and first day of weeks that start on %s', (week_start, dates) => {
+    expect(listDueDates({ week_start })).toEqual(dates);
+  });
+
+  test('is false once the week is reviewed', () => {
+    expect(listDueDates({ reviewed_week_end: week.end })).toEqual([]);
+  });
+});
+
+test('listGoalWeeks compares kept with planned for the week and the week before', () => {
+  const log = buildLog({ ...buildWeekly(3), checks: ['2027-01-05', '2027-01-11', '2027-01-16'] });
+  expect(listGoalWeeks([log], week, '2027-01-18')).toEqual([
+    {
+      goal: log.goal,
+      totals: { keptCount: 2, plannedCount: 3 },
+      previousTotals: { keptCount: 1, plannedCount: 3 },
+    },
+  ]);
+});
+
+test('sumChecks plans nothing for break days or future days', () => {
+  const log = buildLog({ breaks: [['2027-01-11', '2027-01-12']] });
+  expect(sumChecks([log], week, '2027-01-15').plannedCount).toBe(3);
+});
+
+test('getMeanMood ignores entries without a mood', () => {
+  expect(getMeanMood([{ mood: 5 }, { mood: null }, { mood: 3 }])).toBe(4);
+});
+
+test('markWeekReviewed leaves a week that has days to go', () => {
+  expect(markWeekReviewed(user, week, '2027-01-16')).toEqual([]);
+});
+
+test.each([
+  ['keep', []],
+  ['ease', [{ table: 'routines', patch: { freq_type: 'weekly_n', freq_count: 5 } }]],
+  ['break', [{ table: 'breaks', row: { start_date: '2027-01-18', end_date: '2027-01-24' } }]],
+  ['end', [{ table: 'routines', patch: { end_date: '2027-01-17' } }]],
+])('finishReview applies the decision "%s"', (decision, expected) => {
+  const decisions = [{ log: buildLog(), decision }];
+  const mutations = finishReview(user, week, decisions, '2027-01-18', '2027-01-18T09:00:00Z');
+  expect(mutations.filter(({ table }) => table !== 'users')).toMatchObject(expected);
+});
