@@ -63,7 +63,9 @@ test.each([
 });
 
 describe('listDueGoals', () => {
-  const goals = ['2027-01-10', '2027-01-22', '2027-01-23'].map((deadline) => buildGoal({ deadline }));
+  const goals = ['2027-01-10', '2027-01-22', '2027-01-23'].map((deadline) =>
+    buildGoal({ deadline }),
+  );
   const [overdue, dueInWeek] = goals;
 
   test('lists the goals that are overdue or due within a week', () => {

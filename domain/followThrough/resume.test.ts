@@ -16,7 +16,11 @@ const absence = { start: '2027-01-30', end: '2027-02-10' };
 
 function listPatches(table, choices) {
   const defaults = { isBreak: false, checks: [], todosToSpread: [], goalsToPostpone: [] };
-  return resumeAfterAbsence({ userId, absence, ...defaults, ...choices }, TODAY, `${TODAY}T09:00:00Z`)
+  return resumeAfterAbsence(
+    { userId, absence, ...defaults, ...choices },
+    TODAY,
+    `${TODAY}T09:00:00Z`,
+  )
     .filter((mutation) => mutation.table === table)
     .map(({ id, patch }) => ({ id, ...patch }));
 }
@@ -53,7 +57,11 @@ describe('spreading late to-dos', () => {
 describe('postponing a goal', () => {
   test.each([
     ['by the 12 days of the absence', { deadline: '2027-02-20' }, '2027-03-04'],
-    ['by the days since its start', { start_date: '2027-02-08', deadline: '2027-02-20' }, '2027-02-23'],
+    [
+      'by the days since its start',
+      { start_date: '2027-02-08', deadline: '2027-02-20' },
+      '2027-02-23',
+    ],
     ['to at least a week from today', { deadline: '2027-01-10' }, '2027-02-18'],
   ])('moves the deadline %s', (_, fields, expected) => {
     expect(getPostponedDeadline(buildGoal(fields), absence, TODAY)).toBe(expected);
@@ -62,7 +70,9 @@ describe('postponing a goal', () => {
   test('extends a routine that ended on the deadline', () => {
     const log = buildLog({ end_date: '2027-02-08', goal: { deadline: '2027-02-08' } });
     const goalsToPostpone = [{ goal: log.goal, logs: [log] }];
-    expect(listPatches('routines', { goalsToPostpone })).toMatchObject([{ end_date: '2027-02-20' }]);
+    expect(listPatches('routines', { goalsToPostpone })).toMatchObject([
+      { end_date: '2027-02-20' },
+    ]);
   });
 });
 

@@ -88,7 +88,9 @@ test.describe('a slipping routine', () => {
 });
 
 test('an overdue goal gets a new deadline from Today', async ({ page, account, openApp }) => {
-  await seedRoutines(account, [{ checks: ['2027-01-03', '2027-01-06'] }], { deadline: '2027-01-06' });
+  await seedRoutines(account, [{ checks: ['2027-01-03', '2027-01-06'] }], {
+    deadline: '2027-01-06',
+  });
   await openApp();
   await expect(getHeading(page, '“Finish a half marathon” was due yesterday')).toBeVisible();
   await getButton(page, 'New deadline').click();
@@ -100,7 +102,11 @@ test('an overdue goal gets a new deadline from Today', async ({ page, account, o
 test.describe('on the last day of the week', () => {
   test.use({ now: '2027-01-10T18:00:00Z' });
 
-  test('the review saves its answers and opens the next week', async ({ page, account, openApp }) => {
+  test('the review saves its answers and opens the next week', async ({
+    page,
+    account,
+    openApp,
+  }) => {
     await seedRoutines(account, [
       { checks: ['2027-01-04'] },
       { title: 'Stretch', checks: ['2027-01-02', '2027-01-06', '2027-01-09'] },

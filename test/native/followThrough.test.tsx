@@ -8,7 +8,9 @@ test('an absence becomes a break', async () => {
   const app = await renderApp({ rows: buildRoutineRows([{ checks: ['2027-01-01'] }]) });
   await pressButton('Pick up from here');
   await pressButton('Start again today');
-  expect(app.listRows('breaks')).toMatchObject([{ start_date: '2027-01-02', end_date: '2027-01-06' }]);
+  expect(app.listRows('breaks')).toMatchObject([
+    { start_date: '2027-01-02', end_date: '2027-01-06' },
+  ]);
 });
 
 test('a dismissed slip stays hidden after a restart', async () => {
@@ -38,7 +40,9 @@ describe('the double tap guard', () => {
 
   /** Returns whether the guard captures `touch`. `userEvent` has no capture phase. */
   function startTouch(touch) {
-    const [guard] = screen.UNSAFE_root.findAll(({ props }) => props.onStartShouldSetResponderCapture);
+    const [guard] = screen.UNSAFE_root.findAll(
+      ({ props }) => props.onStartShouldSetResponderCapture,
+    );
     return guard.props.onStartShouldSetResponderCapture({ nativeEvent: touch });
   }
 

@@ -18,6 +18,7 @@ export function listScreens(rows) {
     ['edit-goal', `/goals/${activeGoal.id}/edit`, /Edit goal/],
     ['completed-goals', '/completed-goals', /Completed goals/],
     ['year-in-review', '/year-in-review', /in review/i],
+    ['week-in-review', '/week-in-review', /Week in review/],
     ['routines', '/routines', /Routines/],
     ['new-routine', '/routines/new', /New routine/],
     ['routine', `/routines/${routine.id}`, routine.title],

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { BreakSheet } from '@/components/breaks/BreakSheet';
@@ -22,16 +23,17 @@ import { WelcomeBackSheet } from './WelcomeBackSheet';
 function useTodayPrompt(): PromptKind | undefined {
   const dispatch = useAppDispatch();
   const today = useToday();
+  const isFocused = useIsFocused();
   const account = useAppSelector(selectAccount);
   const reminders = useIsReminderCardDue();
   const email = useAppSelector((state) => selectIsConfirmEmailCardDue(state, today));
   const kind = useAppSelector((state) => selectTodayPrompt(state, today, { reminders, email }));
 
   useEffect(() => {
-    if (!kind || !account || (account.promptDates?.[kind] ?? '') >= today) return;
+    if (!isFocused || !kind || !account || (account.promptDates?.[kind] ?? '') >= today) return;
     const promptDates = { ...account.promptDates, [kind]: today };
     dispatch(accountUpdated({ userId: account.userId, promptDates }));
-  }, [account, dispatch, kind, today]);
+  }, [account, dispatch, isFocused, kind, today]);
 
   return kind;
 }

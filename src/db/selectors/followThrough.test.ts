@@ -33,7 +33,7 @@ function resumeWithBreak(device) {
 }
 
 beforeAll(async () => {
-  server = await startMemoryServer({ clock });
+  server = await startMemoryServer({ clock: clock.getEpochMs });
 });
 
 afterAll(() => server.close());
@@ -89,7 +89,9 @@ describe('an absence', () => {
 });
 
 describe('a slip', () => {
-  beforeEach(() => group.shareRows({ vision_reviews: [buildReview(rows.visions[0], '2027-01-06')] }));
+  beforeEach(() =>
+    group.shareRows({ vision_reviews: [buildReview(rows.visions[0], '2027-01-06')] }),
+  );
 
   test('is reported when another device recorded something meanwhile', () => {
     expect(getPrompt(deviceB)).toBe('slip');
