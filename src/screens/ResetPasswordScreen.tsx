@@ -5,12 +5,14 @@ import { AuthLink } from '@/components/auth/AuthLink';
 import { AuthPage } from '@/components/auth/AuthPage';
 import { ResetConfirmationForm } from '@/components/auth/ResetConfirmationForm';
 import { ResetRequestForm } from '@/components/auth/ResetRequestForm';
+import { useDoubleTapGuard } from '@/shared/doubleTap/DoubleTapGuard';
 
 type Step = { name: 'request' | 'codeSent' | 'requestSkipped'; email: string };
 
 export function ResetPasswordScreen() {
   const params = useLocalSearchParams<{ email?: string }>();
   const [step, setStep] = useState<Step>({ name: 'request', email: params.email ?? '' });
+  useDoubleTapGuard(step.name);
 
   function returnToSignIn(email: string) {
     router.dismissTo({ pathname: '/sign-in', params: { email, resetAt: Date.now() } });

@@ -16,11 +16,18 @@ import { useToday } from '@/shared/clock';
 import { Button } from '@/shared/components/Button';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { Screen } from '@/shared/components/Screen';
+import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
 
 export function TodayScreen() {
   const today = useToday();
   const { date, viewDate } = useViewedDate();
   const isLoaded = useIsDayLoaded(date);
+  const reportViewChange = useReportViewChange();
+
+  function returnToToday() {
+    reportViewChange();
+    viewDate(today);
+  }
 
   return (
     <Screen
@@ -28,7 +35,7 @@ export function TodayScreen() {
       header={<TodayHeader date={date} isLoaded={isLoaded} onSelectDate={viewDate} />}
       floating={
         date !== today && (
-          <Button label="Back to today" icon={Sun} size="small" onPress={() => viewDate(today)} />
+          <Button label="Back to today" icon={Sun} size="small" onPress={returnToToday} />
         )
       }
     >

@@ -13,7 +13,6 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
-import { useDoubleTapGuard } from '@/shared/doubleTap/DoubleTapGuard';
 import { useAndroidBackHandler } from '@/shared/useAndroidBackHandler';
 import { useDiscardGuard } from '@/shared/useDiscardGuard';
 import { createStyles } from '@/theme/createStyles';
@@ -53,7 +52,6 @@ export function StepScreen<Saved>({
   const insets = useSafeAreaInsets();
   const { confirmDiscard } = useDialog();
   useDiscardGuard(form);
-  useDoubleTapGuard(stepName);
 
   async function saveStep() {
     const saved = await form.submit();

@@ -13,6 +13,7 @@ import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
+import { useDoubleTapGuard } from '../doubleTap/DoubleTapGuard';
 import { useBottomInset } from '../useBottomInset';
 import { useDocumentTitle } from '../useDocumentTitle';
 import { useIsKeyboardVisible } from './keyboard/useIsKeyboardVisible';
@@ -75,6 +76,7 @@ export function Screen({
     paddingRight: insets.right,
   };
   useDocumentTitle(title);
+  useDoubleTapGuard();
 
   // With the keyboard open, a scrollable screen scrolls its input into view. Any other shrinks.
   return (

@@ -9,6 +9,7 @@ import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { useCurrentToast, useToast, type Toast } from './ToastProvider';
 import { useUndoShortcut } from './useUndoShortcut';
+import { useReportViewChange } from '../../doubleTap/DoubleTapGuard';
 
 /** The live region of one screen. It stays mounted, because only its changes are announced. */
 export function ToastOutlet() {
@@ -25,9 +26,15 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }) {
   const styles = useStyles();
   const { hideToast } = useToast();
   const isFocused = useIsFocused();
+  const reportViewChange = useReportViewChange();
+
+  function dismissToast() {
+    reportViewChange();
+    hideToast();
+  }
 
   function handleAction() {
-    hideToast();
+    dismissToast();
     action?.onPress();
   }
 
@@ -40,7 +47,7 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }) {
         {message}
       </Text>
       {action && <TextButton label={action.label} onPress={handleAction} />}
-      <IconButton icon={X} label="Dismiss" variant="plain" onPress={hideToast} />
+      <IconButton icon={X} label="Dismiss" variant="plain" onPress={dismissToast} />
     </View>
   );
 }
