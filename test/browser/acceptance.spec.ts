@@ -109,6 +109,7 @@ test('7. an achieved goal is listed as completed, and its routines as Ended', as
   await getButton(page, /^Finish a half marathon/).click();
   await getButton(page, 'Mark as achieved').click();
   await getButton(page, 'Save as achieved').click();
+  await getButton(page, 'Done').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, 'Back').click();
 

@@ -137,6 +137,7 @@ test.describe('closing a goal', () => {
     await expect(sheet.getByText('100%')).toBeVisible();
     await page.getByRole('textbox', { name: 'What made it work?' }).fill('Early nights');
     await getButton(page, 'Save as achieved').click();
+    await getButton(page, 'Done').click();
 
     await expect(page.getByText('Achieved 6 Jan · 74 days early')).toBeVisible();
     await expect
@@ -155,6 +156,7 @@ test.describe('closing a goal', () => {
     await getButton(page, /^Finish a half marathon/).click();
     await getButton(page, 'Mark as achieved').click();
     await getButton(page, 'Save as achieved').click();
+    await getButton(page, 'Done').click();
     await getButton(page, 'Back').click();
 
     await expect(getButton(page, 'Completed goals')).toContainText('1');
@@ -209,6 +211,7 @@ test.describe('closing a goal', () => {
 
     await getButton(page, 'Mark as achieved').click();
     await getButton(page, 'Save as achieved').click();
+    await getButton(page, 'Done').click();
     await expect.poll(() => readGoal(account, goal)).toMatchObject({ status: 'achieved' });
     await getButton(tablet, 'Save goal').click();
     await expect(getButton(tablet, 'Mark as achieved')).toBeVisible();

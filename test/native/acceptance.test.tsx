@@ -97,6 +97,7 @@ test('7. an achieved goal is listed as completed, and its routines as Ended', as
   await pressButton(/^Finish a half marathon/);
   await pressButton('Mark as achieved');
   await pressButton('Save as achieved');
+  await pressButton('Done');
   await pressButton('Back');
   await pressButton('Completed goals');
 
