@@ -6,6 +6,7 @@ import { AccountBuilder } from './AccountBuilder';
 import { addSampleAchievements } from './addSampleAchievements';
 import { addSampleDiary } from './addSampleDiary';
 import { addSampleEvents } from './addSampleEvents';
+import { addSampleGoalMeasures } from './addSampleGoalMeasures';
 import { addSamplePlan } from './addSamplePlan';
 import { addSampleRoutineDays } from './addSampleRoutineDays';
 import { addSampleTodos } from './addSampleTodos';
@@ -21,5 +22,6 @@ export function buildSampleAccount(userId: Id, today: LocalDate): RowsByTable {
   addSampleDiary(builder);
   addSampleRoutineDays(builder);
   addSampleAchievements(builder);
+  addSampleGoalMeasures(builder);
   return builder.rows;
 }

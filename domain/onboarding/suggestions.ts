@@ -1,25 +1,38 @@
 import { addMonths, type LocalDate } from '../dates/localDate';
 import { getDefaultDeadline } from '../goals/deadline';
+import { getGoalTarget, type GoalTarget } from '../progress/amountProgress';
 import type { VisionColor } from '../records/constants';
+import type { Routine } from '../records/types';
 import type { Frequency } from '../routines/frequency';
 
 /** No suggestion uses chosen weekdays, so a new routine is always due on its first day. */
-type RoutineSuggestion = { title: string } & Frequency;
+type RoutineSuggestion = Pick<Routine, 'title' | 'daily_amount' | 'unit'> & Frequency;
 
-type GoalSuggestion = { title: string; monthCount: number; routines: RoutineSuggestion[] };
+type GoalSuggestion = {
+  title: string;
+  monthCount: number;
+  target?: Partial<GoalTarget>;
+  routines: RoutineSuggestion[];
+  /** Offered in place of `routines`. */
+  todoTitles?: string[];
+};
 
 type VisionSuggestion = { title: string; color: VisionColor; goals: GoalSuggestion[] };
 
-function buildDaily(title: string): RoutineSuggestion {
-  return { title, freq_type: 'daily', freq_count: null, weekdays: null };
+function buildDaily(
+  title: string,
+  daily_amount: number | null = null,
+  unit: string | null = null,
+): RoutineSuggestion {
+  return { title, freq_type: 'daily', freq_count: null, weekdays: null, daily_amount, unit };
 }
 
 function buildWeekly(title: string, count: number): RoutineSuggestion {
-  return { title, freq_type: 'weekly_n', freq_count: count, weekdays: null };
+  return { ...buildDaily(title), freq_type: 'weekly_n', freq_count: count };
 }
 
 function buildMonthly(title: string, count: number): RoutineSuggestion {
-  return { title, freq_type: 'monthly_n', freq_count: count, weekdays: null };
+  return { ...buildDaily(title), freq_type: 'monthly_n', freq_count: count };
 }
 
 export const VISION_SUGGESTIONS: VisionSuggestion[] = [
@@ -30,17 +43,20 @@ export const VISION_SUGGESTIONS: VisionSuggestion[] = [
       {
         title: 'Run 5 km without stopping',
         monthCount: 3,
+        target: { measure: 'latest', target_amount: 5, unit: 'km' },
         routines: [buildWeekly('Easy run', 3), buildDaily('Stretch for 10 minutes')],
       },
       {
         title: 'Do 20 press-ups in a row',
         monthCount: 3,
+        target: { measure: 'latest', target_amount: 20, unit: 'press-ups' },
         routines: [buildWeekly('Strength workout', 3), buildDaily('One set of press-ups')],
       },
       {
         title: 'Walk 200 km',
         monthCount: 3,
-        routines: [buildDaily('Walk for 30 minutes'), buildMonthly('A long walk', 2)],
+        target: { target_amount: 200, unit: 'km' },
+        routines: [buildDaily('Walk for 30 minutes', 2.5, 'km'), buildMonthly('A long walk', 2)],
       },
     ],
   },
@@ -72,7 +88,11 @@ export const VISION_SUGGESTIONS: VisionSuggestion[] = [
       {
         title: 'Learn my first 500 words',
         monthCount: 3,
-        routines: [buildDaily('Learn six new words'), buildWeekly('Listen to a podcast', 3)],
+        target: { target_amount: 500, unit: 'words' },
+        routines: [
+          buildDaily('Learn six new words', 6, 'words'),
+          buildWeekly('Listen to a podcast', 3),
+        ],
       },
     ],
   },
@@ -99,12 +119,17 @@ export const VISION_SUGGESTIONS: VisionSuggestion[] = [
       {
         title: 'Finish a first draft',
         monthCount: 6,
-        routines: [buildDaily('Write 300 words'), buildWeekly('An hour of writing', 4)],
+        target: { target_amount: 50_000, unit: 'words' },
+        routines: [
+          buildDaily('Write 300 words', 300, 'words'),
+          buildWeekly('An hour of writing', 4),
+        ],
       },
       {
         title: 'Read twelve great books',
         monthCount: 12,
-        routines: [buildDaily('Read 10 pages'), buildWeekly('Take reading notes', 2)],
+        target: { target_amount: 12, unit: 'books' },
+        routines: [buildDaily('Read 10 pages', 10, 'pages'), buildWeekly('Take reading notes', 2)],
       },
     ],
   },
@@ -115,12 +140,19 @@ export const VISION_SUGGESTIONS: VisionSuggestion[] = [
       {
         title: 'Catch up with five old friends',
         monthCount: 3,
+        target: { target_amount: 5, unit: 'friends' },
         routines: [buildWeekly('Message a friend', 3), buildMonthly('Meet for a coffee', 2)],
       },
       {
         title: 'Make more time for family',
         monthCount: 3,
         routines: [buildWeekly('Call home', 2), buildWeekly('Dinner without phones', 5)],
+      },
+      {
+        title: 'Plan a weekend together',
+        monthCount: 2,
+        routines: [],
+        todoTitles: ['Agree on a date', 'Book a place to stay', 'Sort out the journey'],
       },
     ],
   },
@@ -142,9 +174,9 @@ function findGoals(visionTitle: string): GoalSuggestion[] | undefined {
   return VISION_SUGGESTIONS.find(({ title }) => title === visionTitle)?.goals;
 }
 
-function findRoutines(goalTitle: string): RoutineSuggestion[] | undefined {
+function findGoal(goalTitle: string): GoalSuggestion | undefined {
   const goals = VISION_SUGGESTIONS.flatMap((vision) => vision.goals);
-  return goals.find(({ title }) => title === goalTitle)?.routines;
+  return goals.find(({ title }) => title === goalTitle);
 }
 
 /** Returns general suggestions for a title that the user wrote. */
@@ -154,7 +186,7 @@ export function listGoalSuggestions(visionTitle: string): GoalSuggestion[] {
 
 /** Returns general suggestions for a title that the user wrote. */
 export function listRoutineSuggestions(goalTitle: string): RoutineSuggestion[] {
-  return findRoutines(goalTitle) ?? GENERAL_ROUTINES;
+  return findGoal(goalTitle)?.routines ?? GENERAL_ROUTINES;
 }
 
 /** Only a suggested vision has a default goal. */
@@ -180,7 +212,12 @@ export function isGoalOutdated(
 
 /** Only a suggested goal has a default routine. */
 export function findDefaultRoutine(goalTitle: string): RoutineSuggestion | undefined {
-  return findRoutines(goalTitle)?.[0];
+  return findGoal(goalTitle)?.routines[0];
+}
+
+/** Only a suggested goal that is made of to-dos has any. */
+export function findTodoTitles(goalTitle: string): string[] | undefined {
+  return findGoal(goalTitle)?.todoTitles;
 }
 
 /** The form values for `suggestion`, or for a blank goal. */
@@ -188,5 +225,6 @@ export function getGoalValues(suggestion: GoalSuggestion | undefined, today: Loc
   return {
     title: suggestion?.title ?? '',
     deadline: suggestion ? addMonths(today, suggestion.monthCount) : getDefaultDeadline(today),
+    ...getGoalTarget(suggestion?.target),
   };
 }

@@ -3,9 +3,10 @@ import { useState } from 'react';
 
 import { GoalStep } from '@/components/onboarding/GoalStep';
 import { RoutineStep } from '@/components/onboarding/RoutineStep';
+import { TodosStep } from '@/components/onboarding/TodosStep';
 import { VisionStep } from '@/components/onboarding/VisionStep';
 import { useCommit } from '@/hooks/useCommit';
-import { isGoalOutdated } from '@domain/onboarding/suggestions';
+import { findTodoTitles, isGoalOutdated } from '@domain/onboarding/suggestions';
 import { deleteRow } from '@domain/records/mutations';
 import type { Goal, Vision } from '@domain/records/types';
 
@@ -45,12 +46,14 @@ export function StartScreen() {
       />
     );
   }
-  return (
-    <RoutineStep
-      vision={vision}
-      goal={goal}
-      onSaved={() => router.dismissTo('/')}
-      onBack={() => setStep('goal')}
-    />
-  );
+
+  const lastStepProps = {
+    vision,
+    goal,
+    onSaved: () => router.dismissTo('/'),
+    onBack: () => setStep('goal'),
+  };
+  const todoTitles = findTodoTitles(goal.title);
+  if (todoTitles) return <TodosStep {...lastStepProps} titles={todoTitles} />;
+  return <RoutineStep {...lastStepProps} />;
 }

@@ -8,6 +8,7 @@ import { createStyles } from '@/theme/createStyles';
 type SuggestedTitleFieldProps<Suggestion> = {
   label: string;
   value: string;
+  hint?: string;
   error: string | undefined;
   suggestions: readonly Suggestion[];
   onChange: (title: string) => void;
