@@ -3,6 +3,7 @@ import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { RowsByTable } from '../records/types';
 import { writeBackup } from './backup/backupFile';
+import { writeGoalEntries } from './csv/writeGoalEntries';
 import { writeBreaks, writeRoutineDays } from './csv/writeRoutineTables';
 import { writeChecks, writeTodos } from './csv/writeTables';
 import { writeCalendar } from './ical/writeCalendar';
@@ -35,6 +36,11 @@ const EXPORTERS: Record<ExportKind, Exporter> = {
     extension: 'csv',
     mimeType: 'text/csv',
     write: ({ rows }) => writeRoutineDays(rows),
+  },
+  'goal-entries': {
+    extension: 'csv',
+    mimeType: 'text/csv',
+    write: ({ rows }) => writeGoalEntries(rows),
   },
   breaks: { extension: 'csv', mimeType: 'text/csv', write: ({ rows }) => writeBreaks(rows) },
   diary: {

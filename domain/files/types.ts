@@ -10,7 +10,14 @@ export type ImportFile = { name: string; bytes: Uint8Array };
 export type ImportFormat = 'icalendar' | 'todoist' | 'ticktick' | 'spreadsheet' | 'backup';
 
 export type ExportKind =
-  'backup' | 'events' | 'to-dos' | 'check-offs' | 'amounts-and-notes' | 'breaks' | 'diary';
+  | 'backup'
+  | 'events'
+  | 'to-dos'
+  | 'check-offs'
+  | 'amounts-and-notes'
+  | 'goal-entries'
+  | 'breaks'
+  | 'diary';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

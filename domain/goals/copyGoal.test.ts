@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { copyGoal, getNextCopyId } from './copyGoal';
-import { buildGoal, buildRoutine } from '../../test/support/rows';
+import { copyGoal, getCopyTarget, getNextCopyId } from './copyGoal';
+import { buildGoal, buildGoalEntry, buildRoutine } from '../../test/support/rows';
 import { addDays } from '../dates/localDate';
+import { getAmountProgress } from '../progress/amountProgress';
 import { parseRow } from '../records/validation';
 
 const source = buildGoal({
@@ -17,6 +18,20 @@ const listCopiedRoutines = (routines, target = copy) =>
   copyGoal(source, routines, target)
     .filter(({ table }) => table === 'routines')
     .map(({ row }) => row);
+
+describe('getCopyTarget', () => {
+  test.each([
+    ['a total from its own start', 'total', -1.5, 82],
+    ['a reading from the last one', 'latest', 80.5, 80.5],
+    ['a reading that met its target from its own start', 'latest', 76, 82],
+    ['a reading that passed its target from its own start', 'latest', 75, 82],
+  ])('restarts %s', (_name, measure, amount, start_amount) => {
+    const target = { measure, start_amount: 82, target_amount: 76, unit: 'kg' };
+    const goal = buildGoal(target);
+    const progress = getAmountProgress(goal, [buildGoalEntry({ amount })], []);
+    expect(getCopyTarget(goal, progress)).toEqual({ ...target, start_amount });
+  });
+});
 
 describe('getNextCopyId', () => {
   const firstId = getNextCopyId(source, [source]);

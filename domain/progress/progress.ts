@@ -10,7 +10,7 @@ export type Progress = {
   percent: number | null;
 };
 
-/** Rounds to the nearest whole percent, and reaches 100 only when nothing is missing. */
+/** Rounds to the nearest whole percent, but never up to 100. */
 export function getPercent(checkCount: number, expectedCount: number): number | null {
   if (expectedCount === 0) return null;
   if (checkCount >= expectedCount) return 100;

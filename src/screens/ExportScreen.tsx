@@ -20,6 +20,7 @@ const PORTABLE_KINDS = [
   'to-dos',
   'check-offs',
   'amounts-and-notes',
+  'goal-entries',
   'breaks',
   'diary',
 ] as const;

@@ -23,12 +23,12 @@ import { getMonth } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 
-/** Everything that was logged for a goal, by month. The parameter `entryId` opens that entry. */
+/** Everything that was logged for a goal, by month. The parameter `entry` is the id of one to edit. */
 export function GoalEntriesScreen() {
-  const { id, entryId } = useLocalSearchParams<{ id: string; entryId?: string }>();
+  const { id, entry } = useLocalSearchParams<{ id: string; entry?: string }>();
   const goal = useAppSelector((state) => selectRow(state, 'goals', id));
   if (!goal) return <NotFound subject="goal" />;
-  return <GoalEntries goal={goal} initialEntryId={entryId ?? null} />;
+  return <GoalEntries goal={goal} initialEntryId={entry ?? null} />;
 }
 
 function GoalEntries({ goal, initialEntryId }: { goal: Goal; initialEntryId: Id | null }) {

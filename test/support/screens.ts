@@ -14,6 +14,7 @@ export function listScreens(rows) {
     ['start', '/start', /dream/],
     ['goal', `/goals/${activeGoal.id}`, activeGoal.title],
     ['goal-story', `/goals/${achievedGoal.id}`, achievedGoal.title],
+    ['goal-entries', `/goals/${rows.goal_entries[0].goal_id}/entries`, /Logged/],
     ['new-goal', '/goals/new', /New goal/],
     ['edit-goal', `/goals/${activeGoal.id}/edit`, /Edit goal/],
     ['completed-goals', '/completed-goals', /Completed goals/],

@@ -4,6 +4,7 @@ import CircleCheck from '@lucide/icons/icons/circle-check';
 import Coffee from '@lucide/icons/icons/coffee';
 import Feather from '@lucide/icons/icons/feather';
 import ListChecks from '@lucide/icons/icons/list-checks';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import Upload from '@lucide/icons/icons/upload';
 import { ActivityIndicator } from 'react-native';
 
@@ -39,6 +40,13 @@ const EXPORTS = {
     table: 'routine_days',
     icon: Feather,
     tone: 'success',
+  },
+  'goal-entries': {
+    title: 'Goal entries',
+    format: 'CSV',
+    table: 'goal_entries',
+    icon: TrendingUp,
+    tone: 'accent',
   },
   breaks: { title: 'Breaks', format: 'CSV', table: 'breaks', icon: Coffee, tone: 'muted' },
   diary: {

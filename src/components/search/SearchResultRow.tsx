@@ -42,15 +42,17 @@ export function SearchResultRow({
   const { icon, color } = RESULT_KINDS[table];
   // The stored row's `archived` can differ from the derived one.
   const vision = useAppSelector((state) => selectVisions(state).find(({ id }) => id === row.id));
-  const routine = useAppSelector((state) =>
-    selectRow(state, 'routines', 'routine_id' in row ? row.routine_id : null),
+  const parent = useAppSelector((state) =>
+    table === 'goal_entries'
+      ? selectRow(state, 'goals', row.goal_id)
+      : selectRow(state, 'routines', 'routine_id' in row ? row.routine_id : null),
   );
-  const title = 'title' in row ? row.title : (routine?.title ?? 'All routines');
+  const title = 'title' in row ? row.title : (parent?.title ?? 'All routines');
   const caption = describeResult(
     vision ? { table: 'visions', row: vision } : result,
     today,
     weekStart,
-    routine?.unit,
+    parent?.unit,
   );
   const listId = table === 'todos' ? row.list_id : null;
   const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
@@ -59,6 +61,7 @@ export function SearchResultRow({
   function openResult() {
     if (table === 'visions') onOpenVision(row.id);
     else if (table === 'breaks') onOpenBreak(row);
+    else if (table === 'goal_entries') router.push(`/goals/${row.goal_id}/entries?entry=${row.id}`);
     else if (table === 'routine_days') router.push(`/routines/${row.routine_id}?date=${row.date}`);
     else if (table === 'diary_entries') router.push(`/diary/${row.date}`);
     else if (table === 'todo_lists') router.push(`/todos?view=all&listId=${row.id}`);

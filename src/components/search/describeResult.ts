@@ -43,6 +43,7 @@ export function describeResult(
       return 'To-do list';
     case 'todos':
       return describeTodo(row, today);
+    case 'goal_entries':
     case 'routine_days':
       if (row.amount === null) return formatWeekdayDate(row.date, today);
       return `${formatWeekdayDate(row.date, today)} · ${formatAmount(row.amount, amountUnit)}`;

@@ -13,7 +13,13 @@ const LISTED_TABLES = ['visions', 'goals', 'routines', 'events', 'todos', 'diary
 
 export type ListedTable = (typeof LISTED_TABLES)[number];
 
-const SEARCHED_TABLES = ['todo_lists', ...LISTED_TABLES, 'routine_days', 'breaks'] as const;
+const SEARCHED_TABLES = [
+  'todo_lists',
+  ...LISTED_TABLES,
+  'goal_entries',
+  'routine_days',
+  'breaks',
+] as const;
 
 export type SearchedTable = (typeof SEARCHED_TABLES)[number];
 

@@ -1,0 +1,154 @@
+import { listAxeViolations } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { getButton, getCheckbox, getVisibleText } from './support/locators';
+import { buildGoal, buildGoalEntry, buildTodo, buildVision } from '../support/rows';
+
+const SAVINGS = { title: 'Save for the trip', target_amount: 5000, unit: '£' };
+const WEIGHT = { measure: 'latest', start_amount: 82, target_amount: 76, unit: 'kg' };
+
+const getField = (page, name) => page.getByRole('textbox', { name });
+
+async function seedGoal(account, fields, entries = []) {
+  const vision = buildVision();
+  const dates = { start_date: '2026-12-09', deadline: '2027-04-30' };
+  const goal = buildGoal({ vision_id: vision.id, ...dates, ...fields });
+  await account.client.pushRows({
+    visions: [vision],
+    goals: [goal],
+    goal_entries: entries.map((entry) => buildGoalEntry({ goal_id: goal.id, ...entry })),
+  });
+  return goal;
+}
+
+test.describe('the goal editor', () => {
+  test('adds a number once its start and target are valid', async ({ page, account, openApp }) => {
+    const goal = await seedGoal(account, {});
+    await openApp(`/goals/${goal.id}/edit`);
+    await page.getByRole('switch', { name: 'Track a number' }).click();
+    await page.getByRole('radio', { name: 'The latest reading' }).click();
+    await getField(page, 'Unit').fill('kg');
+    await getField(page, 'Target').fill('less');
+    await getButton(page, 'Save goal').click();
+    await expect(page.getByText('Enter a number.')).toHaveCount(2);
+
+    await getField(page, 'Starting at').fill('82');
+    await getField(page, 'Target').fill('82');
+    await expect(page.getByText('The target must be different from the start.')).toBeVisible();
+    await getField(page, 'Target').fill('76');
+    await getButton(page, 'Save goal').click();
+    await expect(getVisibleText(page, 'aiming for 76 kg')).toBeVisible();
+  });
+
+  test('says what a new measure does to the entries', async ({ page, account, openApp }) => {
+    const entries = [{ date: '2027-01-02', amount: 500 }, { amount: 750 }];
+    const goal = await seedGoal(account, SAVINGS, entries);
+    await openApp(`/goals/${goal.id}/edit`);
+    await page.getByRole('radio', { name: 'The latest reading' }).click();
+    await expect(page.getByText('latest one counts. The goal will stand at £750.')).toBeVisible();
+  });
+});
+
+test.describe('entries', () => {
+  test('logging shows the forecast and the weekly amount', async ({ page, account, openApp }) => {
+    const goal = await seedGoal(account, SAVINGS);
+    await openApp(`/goals/${goal.id}`);
+    await getButton(page, 'Log').click();
+    await expect(getField(page, 'Amount')).toBeFocused();
+    await page.keyboard.type('1,250');
+    expect(await listAxeViolations(page)).toEqual([]);
+    await getButton(page, 'Save entry').click();
+
+    await expect(page.getByText('At this rate: 7 Apr, 23 days early')).toBeVisible();
+    await expect(page.getByText('£3,750 to go · £231 a week gets you there')).toBeVisible();
+  });
+
+  test('Undo restores a deleted entry', async ({ page, account, openApp }) => {
+    const goal = await seedGoal(account, SAVINGS, [{ amount: 500 }]);
+    await openApp(`/goals/${goal.id}`);
+    await getButton(page, /^\+ £500/).click();
+    await getButton(page, 'Delete entry').click();
+    await expect(page.getByText('£5,000 to go')).toBeVisible();
+    await getButton(page, 'Undo').click();
+    await expect(page.getByText('£4,500 to go')).toBeVisible();
+  });
+
+  test('search opens an entry for editing', async ({ page, account, openApp }) => {
+    await seedGoal(account, SAVINGS, [{ amount: 500, note: 'Sold the old bike' }]);
+    await openApp('/search');
+    await page.getByRole('searchbox').fill('bike');
+    await getButton(page, /^Save for the trip/).click();
+    await getField(page, 'Amount').fill('450');
+    await getButton(page, 'Save entry').click();
+    await expect(getButton(page, /^\+ £450/)).toBeVisible();
+  });
+
+  test('deleting the goal counts them', async ({ page, account, openApp }) => {
+    const goal = await seedGoal(account, SAVINGS, [{}, {}]);
+    await openApp(`/goals/${goal.id}/edit`);
+    await getButton(page, 'Delete goal').click();
+    await expect(page.getByText('This also deletes 2 logged entries.')).toBeVisible();
+  });
+});
+
+test('Plan offers to achieve a goal that reaches its target', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await seedGoal(account, SAVINGS, [{ amount: 4900 }]);
+  await openApp('/plan');
+  await getButton(page, /^Log progress/).click();
+  await getField(page, 'Amount').fill('100');
+  await getButton(page, 'Save entry').click();
+  await expect(page.getByText('£5,000 of £5,000')).toBeVisible();
+
+  await getButton(page, /^Mark as achieved/).click();
+  await expect(page.getByRole('dialog', { name: 'Goal achieved' })).toBeVisible();
+});
+
+test('Plan counts the to-dos of a goal without routines', async ({ page, account, openApp }) => {
+  const goal = await seedGoal(account, {});
+  const todos = [true, true, true, false].map((done) => buildTodo({ goal_id: goal.id, done }));
+  await account.client.pushRows({ todos });
+  await openApp('/plan');
+  await expect(page.getByText('3 of 4 to-dos')).toBeVisible();
+});
+
+test('Go again starts from the last reading', async ({ page, account, openApp }) => {
+  const goal = await seedGoal(
+    account,
+    { ...WEIGHT, status: 'abandoned', completed_on: '2027-01-07' },
+    [{ amount: 80.5 }],
+  );
+  await openApp(`/goals/${goal.id}`);
+  await getButton(page, 'Go again').click();
+  await getButton(page, 'Start new goal').click();
+  await expect
+    .poll(() => account.client.readRows('goals'))
+    .toContainEqual(expect.objectContaining({ start_amount: 80.5, target_amount: 76 }));
+});
+
+test.describe('the first-run guide', () => {
+  async function startSuggestedGoal(page, visionTitle, goalTitle) {
+    for (const title of [visionTitle, goalTitle]) {
+      await getButton(page, title).click();
+      await getButton(page, 'Continue').click();
+    }
+    await getButton(page, 'Start today').click();
+  }
+
+  test('sets up a routine whose amount moves its goal', async ({ page, openApp }) => {
+    await openApp('/start');
+    await startSuggestedGoal(page, 'Feel fit and strong', 'Walk 200 km');
+    await getCheckbox(page, /^Walk for 30 minutes/).click();
+    await page.getByRole('tab', { name: 'Plan' }).click();
+    await expect(page.getByText('2.5 of 200 km')).toBeVisible();
+  });
+
+  test('sets up a goal made of to-dos', async ({ page, openApp }) => {
+    await openApp('/start');
+    await startSuggestedGoal(page, 'Stay close to my people', 'Plan a weekend together');
+    await page.getByRole('tab', { name: 'Plan' }).click();
+    await expect(page.getByText('0 of 3 to-dos')).toBeVisible();
+  });
+});
