@@ -13,6 +13,8 @@ const SINGLE_EVENT_FIELDS = {
   series_id: null,
   original_date: null,
   inherited: null,
+  series_properties: null,
+  detached: false,
 };
 
 function toFlatRow(event: CalendarEvent, row: CalendarEvent): CalendarEvent {

@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
-import { deriveOverrideId } from '../records/schemas/event';
+import { deriveOverrideId, EVENT_DETAIL_FIELDS, EVENT_PROPERTIES } from '../records/schemas/event';
 import { pickFields } from '../records/tables';
 import type { CalendarEvent } from '../records/types';
 
@@ -12,20 +12,7 @@ export type Override = CalendarEvent & { series_id: Id; original_date: LocalDate
 /** The fields that an override can inherit. */
 export type EventValues = NonNullable<CalendarEvent['inherited']>;
 
-const DETAIL_FIELDS = [
-  'title',
-  'note',
-  'location',
-  'remind_min',
-  'second_remind_min',
-  'color',
-  'goal_id',
-] as const;
-
-const PROPERTIES = [...DETAIL_FIELDS, 'date', 'timing'] as const;
-
-/** The unit of inheritance. `timing` is the times of day together with the number of days. */
-export type EventProperty = (typeof PROPERTIES)[number];
+export type EventProperty = (typeof EVENT_PROPERTIES)[number];
 
 export function isOverride(event: CalendarEvent): event is Override {
   return event.series_id !== null;
@@ -44,7 +31,7 @@ export function setStartDate<Event extends EventValues>(event: Event, date: Loca
 
 export function getEventValues(event: EventValues): EventValues {
   const timingFields = ['date', 'end_date', 'all_day', 'start_time', 'end_time'];
-  return pickFields(event, [...DETAIL_FIELDS, ...timingFields]) as EventValues;
+  return pickFields(event, [...EVENT_DETAIL_FIELDS, ...timingFields]) as EventValues;
 }
 
 function getProperty(event: EventValues, property: EventProperty) {
@@ -53,7 +40,7 @@ function getProperty(event: EventValues, property: EventProperty) {
 }
 
 export function listChangedProperties(before: EventValues, after: EventValues): EventProperty[] {
-  return PROPERTIES.filter(
+  return EVENT_PROPERTIES.filter(
     (property) => !dequal(getProperty(before, property), getProperty(after, property)),
   );
 }
@@ -68,7 +55,7 @@ export function copyProperties<Event extends EventValues>(
     getHolder('timing'),
     getHolder('date').date,
   );
-  const fields = DETAIL_FIELDS.filter((field) => properties.includes(field));
+  const fields = EVENT_DETAIL_FIELDS.filter((field) => properties.includes(field));
   return {
     ...target,
     ...pickFields(source, fields),
@@ -81,7 +68,9 @@ export function copyProperties<Event extends EventValues>(
 }
 
 export function listOwnProperties(override: Override): readonly EventProperty[] {
-  return override.inherited ? listChangedProperties(override.inherited, override) : PROPERTIES;
+  return override.inherited
+    ? listChangedProperties(override.inherited, override)
+    : EVENT_PROPERTIES;
 }
 
 /** `base`, which is what the series gives, under the values that `override` holds as its own. */
@@ -131,6 +120,25 @@ export function setOverrideValues(
   // An own value that equals the recorded one would read as inherited, so the record is renewed.
   const ambiguous = own.filter((property) => !listOwnProperties(row).includes(property));
   return { ...row, inherited: copyProperties(override.inherited, base, ambiguous) };
+}
+
+/** As `setOverrideValues`, and records whether the edit was of the series or of the occurrence. */
+export function setExceptionValues(
+  exception: Override,
+  base: CalendarEvent,
+  values: EventValues,
+  source: 'series' | 'occurrence',
+): Override {
+  const changed = listChangedProperties(applyOverride(base, exception), values);
+  if (changed.length === 0) return exception;
+
+  const row = setOverrideValues(exception, base, values);
+  const properties = listOwnProperties(row)
+    .filter((property) => property !== 'date')
+    .filter((property) =>
+      changed.includes(property) ? source === 'series' : row.series_properties?.includes(property),
+    );
+  return { ...row, series_properties: properties.length > 0 ? properties : null };
 }
 
 /** Records a direct edit or delete. Between two devices, the newer one decides `cancelled`. */

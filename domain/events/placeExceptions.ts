@@ -2,8 +2,8 @@ import {
   copyProperties,
   listChangedProperties,
   setCancelled,
+  setExceptionValues,
   setOriginalDate,
-  setOverrideValues,
   setStartDate,
   type EventProperty,
   type EventValues,
@@ -45,9 +45,10 @@ export function placeException(
   values: EventValues,
 ): Override {
   const { date, originalDate } = slot ?? getDetachedSlot(row);
-  const placedRow = setOriginalDate(row, originalDate);
+  const placedRow = { ...setOriginalDate(row, originalDate), detached: slot === null };
   if (row.cancelled) return placedRow;
-  return setOverrideValues(placedRow, getBaseEvent(series, { date, originalDate }), values);
+  const base = getBaseEvent(series, { date, originalDate });
+  return setExceptionValues(placedRow, base, values, 'series');
 }
 
 function isTarget({ target }: SeriesEdit, { row }: SeriesException): boolean {
@@ -57,15 +58,13 @@ function isTarget({ target }: SeriesEdit, { row }: SeriesException): boolean {
 /** The target takes every edited value. Another exception keeps the values that set it apart. */
 function getEditedValues(edit: SeriesEdit, exception: SeriesException, dayShift: number) {
   const { edited, firstDate, properties } = edit;
-  const { base, event } = exception;
+  const { row, base, event } = exception;
   if (isTarget(edit, exception)) return copyProperties(event, edited, [...properties, 'date']);
   if (event.date < firstDate) return event;
 
-  // An exception that moved into another part holds the values of that part, which are not its own.
-  const { series } = edit.target;
-  const seriesEvents = [base, ...series.parts.map((part) => getBaseEvent(series, part.firstSlot))];
-  const inheritedProperties = properties.filter((property) =>
-    seriesEvents.some((other) => !listChangedProperties(other, event).includes(property)),
+  const ownProperties = listChangedProperties(base, event);
+  const inheritedProperties = properties.filter(
+    (property) => !ownProperties.includes(property) || row.series_properties?.includes(property),
   );
   const movedEvent = setStartDate(event, addDays(event.date, dayShift));
   return copyProperties(movedEvent, edited, inheritedProperties);
@@ -98,7 +97,8 @@ export function placeByOriginalDate(
     const values = getEditedValues(edit, exception, slotShift || ruleShift);
 
     const isBeforeEnd = until !== null && values.date <= until && !row.cancelled;
-    if (slot || !part || isBeforeEnd) rows.push(placeException(revised, row, slot, values));
+    const staysDetached = !part && !row.cancelled;
+    if (slot || staysDetached || isBeforeEnd) rows.push(placeException(revised, row, slot, values));
     else dropped.push(exception);
   }
   return { rows, dropped };
@@ -138,7 +138,8 @@ export function placeByDate(
   const keepsOriginalDate = ({ row, event }: SeriesException) =>
     row.original_date < from.originalDate || (event.date < edit.firstDate && !row.cancelled);
   for (const exception of others.filter(keepsOriginalDate)) {
-    place(exception, findExactSlot(revised, 'originalDate', exception.row.original_date), 0);
+    const slot = findExactSlot(revised, 'originalDate', exception.row.original_date);
+    if (slot || !exception.row.cancelled) place(exception, slot, 0);
   }
 
   const target = series.exceptions.find((exception) => isTarget(edit, exception));

@@ -5,7 +5,7 @@ import {
   listChangedProperties,
   listOwnProperties,
   setCancelled,
-  setOverrideValues,
+  setExceptionValues,
 } from './overrides';
 import {
   placeByDate,
@@ -30,7 +30,13 @@ import {
   type Series,
   type SeriesException,
 } from './series';
-import { findFollowingSlot, isFirstOccurrence, type EditScope, type SeriesTarget } from './target';
+import {
+  findFollowingSlot,
+  getSlot,
+  isFirstOccurrence,
+  type EditScope,
+  type SeriesTarget,
+} from './target';
 import { addDays, getEarliestDate, MIN_DATE, type LocalDate } from '../dates/localDate';
 import type { CalendarEvent } from '../records/types';
 import { isPatternDate, listPatternDatesNear } from '../recurrence/anchor';
@@ -65,7 +71,7 @@ function listDropped(
 }
 
 function editOccurrence({ series, exception }: SeriesTarget, edited: CalendarEvent): Series {
-  const row = setOverrideValues(exception.row, exception.base, edited);
+  const row = setExceptionValues(exception.row, exception.base, edited, 'occurrence');
   return row === exception.row ? series : putOverride(series, setCancelled(row, false));
 }
 
@@ -120,7 +126,10 @@ function planNewPattern(edit: SeriesEdit, from: Slot, rrule: string): EditPlan |
   const start = getEarliestDate(anchorDate, ...earlierDates);
 
   const withValues = setSeriesValues(target.series, from, edited, properties);
-  const withPattern = setSeriesPattern(withValues, from, start, setRuleEnd(rrule, NO_END));
+  const withPattern = setSeriesPattern(withValues, from, getSlot(target.exception), {
+    date: start,
+    rrule: setRuleEnd(rrule, NO_END),
+  });
   const revised = setSeriesEnd(withPattern, getRuleEnd(rrule));
   const requiredDate = move.dayCount === 0 ? start : anchorDate;
   if (findSlot(revised, 'date', requiredDate)?.date !== requiredDate) return null;

@@ -103,19 +103,21 @@ export function moveSeries(series: Series, from: Slot, move: SeriesMove): Series
 }
 
 /**
- * Replaces the dates with those of the endless `rrule` from `start`. The offset between a date and
- * its original date carries on, so that an occurrence that stays on its date keeps its identity.
+ * Replaces the dates with those of the endless `rrule` from `start`. The offset between the date
+ * and the original date of `targetSlot` carries on, because the new pattern passes through its part.
+ * An occurrence of that part which stays on its date therefore keeps its identity.
  */
 export function setSeriesPattern(
   series: Series,
   from: Slot,
-  start: LocalDate,
-  rrule: string,
+  targetSlot: Slot,
+  { date: start, rrule }: Pick<Schedule, 'date' | 'rrule'>,
 ): Series {
   const [firstRow, ...laterRanges] = listRevisedRows(series, from);
   // A range covers no original date before its own.
-  const offsetDate = isOverride(firstRow) ? getEarliestDate(start, from.date) : from.date;
-  const day_offset = countDaysBetween(offsetDate, from.originalDate);
+  const day_offset = isOverride(firstRow)
+    ? countDaysBetween(getEarliestDate(start, from.date), from.originalDate)
+    : countDaysBetween(targetSlot.date, targetSlot.originalDate);
   const original_schedule = day_offset === 0 ? null : { date: start, rrule, day_offset };
 
   function removeSchedule(range: Override): Override {

@@ -152,6 +152,16 @@ describe('editing all', () => {
     expect(new Set(calendar.listValues('title'))).toEqual(new Set(['Orchestra']));
   });
 
+  test('reaches an occurrence that an earlier rename left out', () => {
+    const calendar = createCalendar();
+    calendar.edit('02-15', 'following', { title: 'Band' });
+    calendar.move('02-22', '02-10');
+    calendar.edit('02-15', 'following', { title: 'Quartet' });
+    calendar.move('02-10', '02-22');
+    calendar.edit('02-01', 'all', { title: 'Orchestra' });
+    expect(new Set(calendar.listValues('title'))).toEqual(new Set(['Orchestra']));
+  });
+
   test('moves a range that has its own dates', () => {
     const calendar = createCalendar();
     calendar.move('02-15', '02-17', 'following');

@@ -49,6 +49,8 @@ export type Series = {
   exceptions: readonly SeriesException[];
 };
 
+type SeriesSlots = Omit<Series, 'exceptions'>;
+
 export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Event & Schedule {
   return row.rrule !== null;
 }
@@ -117,16 +119,53 @@ export function resolveSeries(root: CalendarEvent, overrides: readonly Override[
       ),
     ),
   );
+  const series = { root, ranges, parts };
+  const usedDates = new Set(originalDates);
   const exceptions = exceptionRows.map((row) => {
     const position = positions.get(row.original_date);
-    const base = getBaseEvent({ root, ranges }, position?.slot ?? getDetachedSlot(row));
-    return { row, part: position?.part ?? null, base, event: applyOverride(base, row) };
+    if (position || row.detached) return buildException(series, row, position);
+    const orphan = resolveOrphan(series, row, usedDates);
+    usedDates.add(orphan.row.original_date);
+    return orphan;
   });
-  return { root, ranges, parts, exceptions };
+  return { ...series, exceptions };
+}
+
+function buildException(
+  series: SeriesSlots,
+  row: Override,
+  position?: { part: SeriesPart; slot: Slot },
+): SeriesException {
+  const base = getBaseEvent(series, position?.slot ?? getDetachedSlot(row));
+  return { row, part: position?.part ?? null, base, event: applyOverride(base, row) };
+}
+
+/**
+ * An orphan has lost its slot to an edit from a device that had not seen it. A newer cancelled range
+ * cancels it too. Otherwise it takes the slot on the date for which it was made, if that is free.
+ */
+function resolveOrphan(
+  series: SeriesSlots,
+  row: Override,
+  usedDates: ReadonlySet<LocalDate>,
+): SeriesException {
+  const hasNewerCancellation = series.ranges.some(
+    ({ cancelled, original_date, updated_at }) =>
+      cancelled && original_date <= row.original_date && updated_at > row.updated_at,
+  );
+  if (hasNewerCancellation) return buildException(series, { ...row, cancelled: true });
+
+  const { date } = getDetachedSlot(row);
+  const slot = findSlot(series, 'date', date);
+  const isFree = slot?.date === date && !usedDates.has(slot.originalDate);
+  const part = isFree && findPart(series, slot.originalDate);
+  return part
+    ? buildException(series, { ...row, original_date: slot.originalDate }, { part, slot })
+    : buildException(series, row);
 }
 
 /** The first slot whose `field` is on or after `from`. */
-export function findSlot(series: Series, field: keyof Slot, from: LocalDate): Slot | null {
+export function findSlot(series: SeriesSlots, field: keyof Slot, from: LocalDate): Slot | null {
   for (const { schedule } of series.parts) {
     const slot = findScheduleSlot(schedule, field, from);
     if (slot) return slot;
@@ -135,7 +174,7 @@ export function findSlot(series: Series, field: keyof Slot, from: LocalDate): Sl
 }
 
 /** The part that covers `originalDate`, or else the nearest one. */
-export function findPart({ parts }: Series, originalDate: LocalDate): SeriesPart | undefined {
+export function findPart({ parts }: SeriesSlots, originalDate: LocalDate): SeriesPart | undefined {
   return parts.findLast(({ firstSlot }) => firstSlot.originalDate <= originalDate) ?? parts[0];
 }
 

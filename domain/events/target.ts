@@ -45,7 +45,7 @@ export function getDraftRule(
   return setRuleEnd(pattern, getSeriesEnd(series));
 }
 
-function getSlot({ row, base }: SeriesException): Slot {
+export function getSlot({ row, base }: SeriesException): Slot {
   return { date: base.date, originalDate: row.original_date };
 }
 

@@ -185,6 +185,42 @@ describe.each([
     expect(calendar.listDates()).toEqual(['02-01']);
   });
 
+  const noteThird = (calendar) => calendar.edit('02-15', 'this', { note: 'Bring scores' });
+
+  test('a newer deletion of following occurrences removes one that got a note', async () => {
+    const calendar = await mergeEdits({ editA: noteThird, editB: deleteFromSecond });
+    expect(calendar.listDates()).toEqual(['02-01']);
+  });
+
+  test('a newer note keeps its occurrence from a deletion of the following', async () => {
+    const calendar = await mergeEdits({ editA: deleteFromSecond, editB: noteThird });
+    expect(calendar.listDates()).toEqual(['02-01', '02-15']);
+  });
+
+  test('an undone move of an occurrence leaves the note from the other device', async () => {
+    const calendar = await mergeEdits({
+      editA: addNote,
+      editB: (calendar) => calendar.commit(calendar.move('02-08', '02-09')),
+    });
+    expect(calendar.listOccurrences()[1]).toMatchObject({
+      date: '2027-02-08',
+      event: { note: 'Bring scores' },
+    });
+  });
+
+  test.each([
+    ['02-16', 'FREQ=WEEKLY;INTERVAL=2;COUNT=3', ['02-02', '02-16', '03-02']],
+    ['02-01', 'FREQ=DAILY;INTERVAL=15;COUNT=3', ['02-01', '02-16', '03-03']],
+  ])('a note stays on a moved occurrence when %s gets the rule %s', async (date, rrule, dates) => {
+    const calendar = await mergeEdits({
+      prepare: (calendar) => calendar.move('02-15', '02-16', 'following'),
+      editA: (calendar) => calendar.edit('02-16', 'this', { note: 'Bring scores' }),
+      editB: (calendar) => calendar.edit(date, 'all', { rrule }),
+    });
+    expect(calendar.listDates()).toEqual(dates);
+    expect(calendar.listValues('note')).toEqual([null, 'Bring scores', null]);
+  });
+
   test.each([null, 'FREQ=WEEKLY;INTERVAL=2;COUNT=4'])(
     'a note outlives the new rule %s, which leaves out its date',
     async (rrule) => {

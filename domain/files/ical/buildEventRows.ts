@@ -55,6 +55,8 @@ function buildSingleRows(
     original_date: null,
     this_and_following: false,
     inherited: null,
+    series_properties: null,
+    detached: false,
     cancelled: false,
   }));
 }

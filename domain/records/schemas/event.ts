@@ -42,6 +42,23 @@ const inheritableFields = {
   goal_id: makeOptional(idField),
 };
 
+export const EVENT_DETAIL_FIELDS = [
+  'title',
+  'note',
+  'location',
+  'remind_min',
+  'second_remind_min',
+  'color',
+  'goal_id',
+] as const;
+
+/** The units of inheritance. `timing` is the times of day together with the number of days. */
+export const EVENT_PROPERTIES = [...EVENT_DETAIL_FIELDS, 'date', 'timing'] as const;
+
+const propertiesField = z
+  .array(z.enum(EVENT_PROPERTIES))
+  .check(z.maxLength(EVENT_PROPERTIES.length));
+
 /** The nth date of this rule, plus `day_offset`, is the original date of the nth occurrence. */
 const originalScheduleField = z.object({
   date: dateField,
@@ -70,6 +87,10 @@ export const eventSchema = z
      * the series. Null means that the override inherits nothing.
      */
     inherited: makeOptional(z.object(inheritableFields)),
+    /** The own values of an exception that came from an edit of its series, and follow the next. */
+    series_properties: makeOptional(propertiesField),
+    /** Whether an edit of the series removed the exception's slot and kept the exception. */
+    detached: z._default(z.boolean(), false),
     cancelled: z._default(z.boolean(), false),
     /** Counts an override's direct edits. Grouped with `cancelled`, so a newer edit restores it. */
     sequence: z._default(createIntegerField(0, MAX_SEQUENCE, 'This is not a valid count.'), 0),

@@ -69,6 +69,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ADD duration_min integer,
       ADD lead_days integer,
       ADD series_date date,
+      ADD generated_hash text,
       ADD FOREIGN KEY (user_id, list_id) REFERENCES todo_lists DEFERRABLE INITIALLY DEFERRED;
     CREATE INDEX ON todos (list_id, user_id) WHERE list_id IS NOT NULL;
 
@@ -79,6 +80,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ADD original_schedule jsonb,
       ADD this_and_following boolean NOT NULL DEFAULT false,
       ADD inherited jsonb,
+      ADD series_properties jsonb,
+      ADD detached boolean NOT NULL DEFAULT false,
       ADD sequence integer NOT NULL DEFAULT 0,
       ADD FOREIGN KEY (user_id, goal_id) REFERENCES goals DEFERRABLE INITIALLY DEFERRED;
     CREATE INDEX ON events (goal_id, user_id) WHERE goal_id IS NOT NULL;
