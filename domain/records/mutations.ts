@@ -57,7 +57,10 @@ export function deleteRow(table: TableName, id: Id): Mutation {
   return { kind: 'delete', table, id };
 }
 
-/** Takes back an `insertRow`. Unlike after `deleteRow`, any device can insert the row again. */
+/**
+ * Takes back the creation of a row with a derived id. Unlike `deleteRow`, it leaves a row that holds
+ * a user's work, and any device can create the row again.
+ */
 export function retractRow(table: TableName, id: Id): Mutation {
   return { kind: 'delete', table, id, isRetraction: true };
 }

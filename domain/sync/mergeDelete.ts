@@ -1,5 +1,6 @@
 import { hashText, isDiaryEntry, keepUnseenTexts } from './diaryVersions';
 import type { ValidDeleteOp } from './parseOp';
+import { canRetract } from './retractions';
 import { getLaterStamp, raiseStamps } from './stamps';
 import {
   buildTombstone,
@@ -50,6 +51,8 @@ export function mergeDelete(
   { tombstone, seenHashes }: Deletion,
 ): SyncRecord {
   const { stamp, is_retracted } = tombstone.state;
+  if (is_retracted && record.row && !canRetract(record.table, record.row)) return record;
+
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
 

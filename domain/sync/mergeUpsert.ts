@@ -57,6 +57,7 @@ function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
   if (isCascadedFromParent(tombstone, op.payload)) return true;
 
   const { stamp, deleted_at = stamp, is_retracted = false } = tombstone.state;
+  if (is_retracted && op.intent === 'create') return true;
   if (op.payload.updated_at <= stamp) return false;
   const hasSeenDelete = deleted_at < (op.pulled_at ?? UNWRITTEN_STAMP);
   return op.intent !== 'insert' || is_retracted || hasSeenDelete;

@@ -135,15 +135,15 @@ export type UpsertOp = SyncOpBase & {
 export type DeleteOp = SyncOpBase & {
   op: 'delete';
   payload: { updated_at: Instant };
-  /** The op takes back an insert, so a newer insert may replace its tombstone. */
+  /** The op takes back a creation. It removes no user's work, and blocks no other creation. */
   is_retraction?: boolean;
 };
 
 export type SyncOp = UpsertOp | DeleteOp;
 
-/** The server's current state of one row. */
+/** The server's state of one row. `revived_at` is when one device's copy replaced its tombstone. */
 export type Change =
-  | { table: TableName; row_id: Id; op: 'upsert'; payload: Row }
+  | { table: TableName; row_id: Id; op: 'upsert'; payload: Row; revived_at?: Instant }
   | { table: TableName; row_id: Id; op: 'delete'; payload: Tombstone };
 
 /** `cascaded_from` is the parent whose deletion removed the row. */

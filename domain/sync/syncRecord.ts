@@ -111,7 +111,7 @@ function toParentKey(link: { parentTable: TableName; parentId: Id }): RecordKey 
 }
 
 export function toChange({ table, id, row, state }: SyncRecord): Change {
-  if (row) return { table, row_id: id, op: 'upsert', payload: row };
-  const { stamp, cascaded_from } = state;
+  const { stamp, cascaded_from, revived_at } = state;
+  if (row) return { table, row_id: id, op: 'upsert', payload: row, revived_at };
   return { table, row_id: id, op: 'delete', payload: { updated_at: stamp, cascaded_from } };
 }

@@ -153,6 +153,15 @@ describe('reopenTodo', () => {
     expect(reopenTodo(doneTodo, () => ({ ...successor, ...changes }))).toEqual([reopening]);
   });
 
+  test('a successor is untouched after an edit of the done round', () => {
+    expect(hasTouchedSuccessor({ ...doneTodo, title: 'Edited' }, () => successor)).toBe(false);
+  });
+
+  test('a successor without a hash is compared with the done round', () => {
+    const releasedSuccessor = { ...successor, generated_hash: null };
+    expect(hasTouchedSuccessor(doneTodo, () => releasedSuccessor)).toBe(false);
+  });
+
   test('a completed successor is kept', () => {
     expect(reopenTodo(doneTodo, () => ({ ...successor, done: true }))).toEqual([reopening]);
   });

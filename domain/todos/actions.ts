@@ -1,11 +1,10 @@
-import { dequal } from 'dequal';
-
 import { findNextRound, moveRound } from './schedule';
 import { toLocalDate, type Instant } from '../dates/instant';
 import { getLatestDate, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { insertRow, retractRow, updateRow, type Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
+import { hashRound } from '../sync/retractions';
 
 export type FindTodo = (id: Id) => Todo | undefined;
 
@@ -25,7 +24,7 @@ function resetChecklist(todo: Todo): Todo['checklist'] {
 export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
   const nextRound = findNextRound(todo, toLocalDate(now));
   if (!nextRound) return null;
-  return {
+  const successor = {
     ...todo,
     ...nextRound,
     id: getSuccessorId(todo),
@@ -35,6 +34,7 @@ export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
     created_at: now,
     updated_at: now,
   };
+  return { ...successor, generated_hash: hashRound(successor) };
 }
 
 /** Idempotent. A successor that already exists is left as it is. */
@@ -49,8 +49,11 @@ export function completeTodo(todo: Todo, now: Instant, findTodo: FindTodo): Muta
 
 /** Whether `successor` is still as completing `todo` created it. Manual order does not count. */
 function isUntouched(successor: Todo, todo: Todo): boolean {
-  const { updated_at, sort_key } = successor;
-  return dequal(successor, { ...buildSuccessor(todo, successor.created_at), updated_at, sort_key });
+  // A round from store version 1 has no hash.
+  const generated = successor.generated_hash
+    ? successor
+    : buildSuccessor(todo, successor.created_at);
+  return hashRound(successor) === generated?.generated_hash;
 }
 
 /** Whether reopening `todo` leaves its successor in place. */

@@ -11,6 +11,7 @@ import {
 import { listChangedFields, listChildLinks } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 import { rebasePatch } from '@domain/sync/mergeValues';
+import { buildBlankRow, canRetract } from '@domain/sync/retractions';
 import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
@@ -45,8 +46,7 @@ export function resolveMutations(
   function applyMutation(mutation: Mutation, earliestStamp: Instant, cascadedFrom?: Id): Instant {
     const { table, id } = mutation;
     const before = transaction.getRow(table, id);
-    const isNoOp = before ? mutation.kind === 'insert' : !('row' in mutation);
-    if (isNoOp) return earliestStamp;
+    if (isNoOp(mutation, before)) return earliestStamp;
     const previousStamp = before?.updated_at ?? deleteStamps.get(formatKey(mutation));
     const stamp = getNextStamp(earliestStamp, previousStamp);
 
@@ -79,6 +79,11 @@ export function resolveMutations(
   return changes;
 }
 
+function isNoOp(mutation: Mutation, row: Row | undefined): boolean {
+  if (!row) return !('row' in mutation);
+  return 'isRetraction' in mutation ? !canRetract(mutation.table, row) : mutation.kind === 'insert';
+}
+
 /** The mutations that deleting `parentId` causes in its direct children. */
 function listCascades(
   transaction: RecordsTransaction,
@@ -98,11 +103,15 @@ function listCascades(
 
 /** The mutations that revert `changes`. Other fields, lines and steps are left alone. */
 export function invertChanges(changes: readonly RowChange[]): Mutation[] {
-  return changes.map(invertChange).reverse();
+  return [...changes].reverse().flatMap(invertChange);
 }
 
-function invertChange({ table, id, before, after, mutation }: RowChange): Mutation {
-  if (!before) return mutation.kind === 'insert' ? retractRow(table, id) : deleteRow(table, id);
-  if (!after) return undeleteRow(table, before);
-  return buildEditMutation(table, after, before);
+function invertChange({ table, id, before, after, mutation, importId }: RowChange): Mutation[] {
+  if (before) return [after ? buildEditMutation(table, after, before) : undeleteRow(table, before)];
+  if (mutation.kind === 'insert') return [retractRow(table, id)];
+
+  const blankRow = after && !importId && buildBlankRow(table, after);
+  return blankRow
+    ? [buildEditMutation(table, after, blankRow), retractRow(table, id)]
+    : [deleteRow(table, id)];
 }

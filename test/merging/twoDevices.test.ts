@@ -185,6 +185,15 @@ describe.each([
       expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-18' }]);
     });
 
+    test('keeps a round that the other device edited before it was reopened', async () => {
+      tick(phone);
+      await reconnect();
+      group.commit(tablet, updateRow('todos', listOpenRounds()[0].id, { note: 'Edited' }));
+      reopenFirst(phone);
+      await reconnect();
+      expect(listOpenRounds().map(({ note }) => note)).toContain('Edited');
+    });
+
     test('has one open round after both tick it and one undoes that', async () => {
       tick(tablet);
       group.commit(phone, tick(phone));

@@ -107,7 +107,7 @@ export function buildChangesSql(columns: FieldColumns): string {
     (table) => `
       SELECT concat(
         '{"table":"${table}","row_id":"', stored.id, '","op":"upsert","payload":',
-        row_to_json(fields), '}'
+        row_to_json(fields), ',"revived_at":' || (stored.merge_state -> 'revived_at')::text, '}'
       ) FROM ${buildSourceSql(columns, table)} WHERE ${inPage}`,
   );
   const deletes = `

@@ -25,6 +25,7 @@ function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
     lead_days: null,
     priority: 'none',
     checklist: [],
+    generated_hash: null,
     done: false,
   };
 }
