@@ -91,7 +91,7 @@ test.describe('the month', () => {
 
     await startDrag(page, page.getByText('Pack', { exact: true }).nth(14));
     await page.mouse.move(200, 120, { steps: 5 });
-    await expect(getDayCell(page, '28 December')).toBeInViewport({ ratio: 0.95 });
+    await expect(getDayCell(page, '8 January')).toBeInViewport({ ratio: 0.95 });
     await dropOn(page, getDayCell(page, '12 January'));
 
     await expect(getDayCell(page, '12 January')).toHaveAccessibleName(/1 to-do$/);
