@@ -108,11 +108,11 @@ const useStyles = createStyles(({ colors }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
-    gap: TITLE_GAP,
+    gap: 1,
     paddingTop: spacing.xxs,
     outlineOffset: -2,
   },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
+  ruled: { gap: TITLE_GAP, borderTopWidth: 1, borderTopColor: colors.divider },
   goalMark: { position: 'absolute', top: 0, left: '50%', width: '50%', alignItems: 'flex-end' },
   diaryDot: {
     position: 'absolute',

@@ -7,8 +7,8 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
-import { BreakMark } from '../breaks/BreakMark';
 import { DAY_NUMBER_SIZES } from './gridMetrics';
+import { BreakMark } from '../breaks/BreakMark';
 
 const TRACK_WIDTH = 1;
 const RING_WIDTH = 1.25;

@@ -27,17 +27,19 @@ const MAX_FONT_SCALE = 1.1;
 
 /** The window width that the side padding and the arrows take. */
 const RESERVED_WIDTH = 156;
-const YEAR_WIDTH = 60;
-const LETTER_WIDTH_RATIO = 0.58;
+const LETTER_WIDTH_EM = 0.58;
+const YEAR_WIDTH_EM = 1.875;
+const YEAR_FONT_SIZE_EM = 0.72;
 
-/** The font size at which `text` fills `width`, or the heading's own size if that is smaller. */
-function getFittingFontSize(text: string, width: number): number {
-  return Math.min(width / (text.length * LETTER_WIDTH_RATIO), typography.display.fontSize);
+/** The font size at which the title fills `width`, or the heading's own size if that is smaller. */
+function getFittingFontSize(name: string, hasYear: boolean, width: number): number {
+  const widthEm = name.length * LETTER_WIDTH_EM + (hasYear ? YEAR_WIDTH_EM : 0);
+  return Math.min(width / widthEm, typography.display.fontSize);
 }
 
 function describeMonth(month: Month, width: number) {
   const longName = formatMonthName(month);
-  const isTooLong = getFittingFontSize(longName, width - YEAR_WIDTH) < typography.display.fontSize;
+  const isTooLong = getFittingFontSize(longName, true, width) < typography.display.fontSize;
   const name = isTooLong ? formatMonthName(month, 'short') : longName;
   return { name, year: getYear(month), label: formatMonthYear(month) };
 }
@@ -55,18 +57,18 @@ type PageTitleProps = { view: CalendarView; date: LocalDate; onChange: (month: M
 
 /** The screen's heading, which opens the month-and-year picker. */
 export function PageTitle({ view, date, onChange }: PageTitleProps) {
-  const window = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const today = useToday();
   const weekStart = use(WeekStartContext);
   const sheetRef = useRef<SheetHandle>(null);
   const [isPicking, setIsPicking] = useState(false);
   const month = getMonth(date);
-  const width = window.width / Math.min(window.fontScale, MAX_FONT_SCALE) - RESERVED_WIDTH;
+  const width = windowWidth / Math.min(fontScale, MAX_FONT_SCALE) - RESERVED_WIDTH;
   const { name, year, label } =
     view === 'week'
       ? describeWeek(getWeekRange(date, weekStart), today)
       : describeMonth(month, width);
-  const fontSize = getFittingFontSize(name, year === null ? width : width - YEAR_WIDTH);
+  const fontSize = getFittingFontSize(name, year !== null, width);
 
   function selectMonth(nextMonth: Month) {
     onChange(nextMonth);
@@ -90,7 +92,7 @@ export function PageTitle({ view, date, onChange }: PageTitleProps) {
           >
             {name}
             {year !== null && (
-              <Text variant="title" tone="muted">
+              <Text variant="title" tone="muted" style={{ fontSize: fontSize * YEAR_FONT_SIZE_EM }}>
                 {` ${year}`}
               </Text>
             )}

@@ -1,7 +1,7 @@
 import { sizes, spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 
-export const DAY_NUMBER_SIZES = { regular: 34, small: 24 } as const;
+export const DAY_NUMBER_SIZES = { regular: 32, small: 24 } as const;
 
 /** Two rows of controls, at the default text size. */
 export const HEADER_HEIGHT = spacing.md + 2 * sizes.touchTarget;

@@ -20,8 +20,8 @@ import { sortByTime } from '@domain/calendar/timeline';
 import { getDayOfMonth, getWeekday, type LocalDate } from '@domain/dates/localDate';
 
 import { AddToDaySheet, type AddStep } from '../AddToDaySheet';
-import { DropTarget } from '../drag/DropTarget';
 import { PlaceholderChip, WeekChip } from './WeekChip';
+import { DropTarget } from '../drag/DropTarget';
 
 type WeekDayRowProps = {
   date: LocalDate;
