@@ -1,4 +1,4 @@
-import { getLatestReminder } from './eventFields';
+import { getLatestReminder, setGoal, setReminders } from './eventFields';
 import { buildEvent } from '../../test/support/rows';
 
 const EARLIER = '2027-01-01T00:00:00.000Z';
@@ -23,5 +23,25 @@ describe('getLatestReminder', () => {
       buildEvent({ created_at: LATER, all_day: true, remind_min: 1440 }),
     ];
     expect(getLatestReminder(events)).toBe(15);
+  });
+});
+
+describe('setReminders', () => {
+  test.each([
+    [1440, 15, { remind_min: 1440, second_remind_min: 15 }],
+    [null, 15, { remind_min: 15, second_remind_min: null }],
+    [15, 15, { remind_min: 15, second_remind_min: null }],
+  ])('stores %p and %p as %j', (first, second, expected) => {
+    expect(setReminders(buildEvent(), first, second)).toMatchObject(expected);
+  });
+});
+
+describe('setGoal', () => {
+  test('clears the color when a goal is chosen', () => {
+    expect(setGoal(buildEvent({ color: 'rose' }), 'goal').color).toBeNull();
+  });
+
+  test('keeps the color when the goal is removed', () => {
+    expect(setGoal(buildEvent({ color: 'rose' }), null).color).toBe('rose');
   });
 });

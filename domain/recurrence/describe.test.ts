@@ -1,4 +1,4 @@
-import { describeRule } from './describe';
+import { describeRule, describeRuleFrequency } from './describe';
 
 const THURSDAY = '2027-01-07';
 
@@ -25,5 +25,18 @@ describe('describeRule', () => {
 
   test('omits the end of the series without a date formatter', () => {
     expect(describeRule('FREQ=DAILY;COUNT=5', THURSDAY)).toBe('Every day');
+  });
+});
+
+describe('describeRuleFrequency', () => {
+  test.each([
+    ['FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', 'Every weekday'],
+    ['FREQ=DAILY;BYDAY=MO,TU,WE,TH,FR', 'Every weekday'],
+    ['FREQ=WEEKLY;BYDAY=MO,WE,FR', '3 days a week'],
+    ['FREQ=WEEKLY;BYDAY=MO', 'Weekly'],
+    ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,TU', 'Every 2 weeks'],
+    ['FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1', 'Monthly'],
+  ])('labels %s "%s"', (rrule, expected) => {
+    expect(describeRuleFrequency(rrule)).toBe(expected);
   });
 });

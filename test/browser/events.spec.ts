@@ -4,6 +4,8 @@ import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton } from './support/locators';
 import { buildEvent } from '../support/rows';
 
+const SPLIT_LABEL = 'End at 23:59 and add the rest to the next day';
+
 const getField = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}:`) });
 const fillTitle = (page, title) => page.getByRole('textbox', { name: 'Title' }).fill(title);
 
@@ -16,6 +18,12 @@ async function setTime(page, label, time) {
   await getField(page, label).click();
   await page.getByLabel('Exact time').fill(time);
   await chooseOption(page, label, 'Done');
+}
+
+async function typeEvent(page, text) {
+  await getButton(page, 'Add to this day').click();
+  await getButton(page, 'Event').click();
+  await page.getByRole('textbox', { name: 'New event' }).fill(text);
 }
 
 async function openEditor(page, title) {
@@ -35,9 +43,7 @@ test('an event is added on the selected day, and its end follows its start', asy
 }) => {
   await openApp('/calendar');
   await getDayCell(page, '12 January').click();
-  await getButton(page, 'Add to this day').click();
-  await chooseOption(page, 'Tuesday 12 January', 'Event');
-  await page.getByRole('textbox', { name: 'New event' }).fill('Dentist 9am');
+  await typeEvent(page, 'Dentist 9am');
   await getButton(page, 'More details').click();
   await setTime(page, 'Start', '14:30');
   await setField(page, 'Reminder', '15 min before');
@@ -86,6 +92,82 @@ test('an end at the start shows an error and saves nothing', async ({ page, open
   await getButton(page, 'Back').click();
   await chooseOption(page, 'Discard changes?', 'Discard');
   await expectEventDays(page, []);
+});
+
+test('a typed event is added in three taps, and Undo removes it', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await typeEvent(page, 'Lunch with Sam Friday 1–2pm');
+  await expect(getButton(page, 'Remove date: Tomorrow, 13:00 – 14:00')).toBeVisible();
+  await getButton(page, 'Save event').click();
+  await expectEventDays(page, [8]);
+  await getButton(page, 'Undo').click();
+  await expectEventDays(page, []);
+});
+
+test('a title used before brings back its color, times and place', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const shift = {
+    title: 'Day shift',
+    start_time: '07:30',
+    end_time: '20:00',
+    location: 'Ward 4',
+    color: 'teal',
+  };
+  await account.client.pushRows({ events: [buildEvent({ ...shift, date: '2027-01-04' })] });
+  await openApp('/calendar');
+  await typeEvent(page, 'day sh tomorrow');
+  await getButton(page, /^Use again: Day shift/).click();
+  await getButton(page, 'Save event').click();
+
+  await expect
+    .poll(() => account.client.readRows('events'))
+    .toContainEqual(expect.objectContaining({ ...shift, date: '2027-01-08' }));
+});
+
+test('a typed night shift is split at midnight on request', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await typeEvent(page, 'Night shift every Monday 10pm-6am');
+  await getButton(page, SPLIT_LABEL).click();
+  await expectEventDays(page, [11, 12, 18, 19, 25, 26]);
+});
+
+test('the editor splits an end past midnight, with one Undo', async ({ page, openApp }) => {
+  await openApp('/events/new?date=2027-01-12');
+  await fillTitle(page, 'Night bus');
+  await setTime(page, 'Start', '23:30');
+  await expect(page.getByRole('alert')).toContainText('The end must be after the start');
+  await getButton(page, SPLIT_LABEL).click();
+  await getButton(page, 'Save event').click();
+  await expectEventDays(page, [12, 13]);
+  await getButton(page, 'Undo').click();
+  await expectEventDays(page, []);
+});
+
+test('an event takes a second reminder', async ({ page, account, openApp }) => {
+  const event = buildEvent({ date: '2027-01-12', remind_min: 15 });
+  await account.client.pushRows({ events: [event] });
+  await openApp(`/events/${event.id}`);
+  await getButton(page, 'Edit event').click();
+  await setField(page, 'Second reminder', '1 day before');
+  await getButton(page, 'Save event').click();
+  await expect(page.getByText('1 day before · 15 min before')).toBeVisible();
+});
+
+test('an event with a goal is listed on the page of that goal', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const event = buildEvent({ goal_id: goal.id });
+  await account.client.pushRows({ visions: [vision], goals: [goal], events: [event] });
+  await openApp(`/events/${event.id}`);
+  await getButton(page, new RegExp(`^${goal.title}`)).click();
+  await expect(getEventRow(page, event.title)).toBeVisible();
 });
 
 test('a custom reminder takes any number of minutes up to four weeks', async ({

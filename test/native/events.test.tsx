@@ -1,7 +1,9 @@
 import { act } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import { answerDialog, fillField, openPath, pressButton } from './support/actions';
 import { renderApp } from './support/renderApp';
+import { buildEvent } from '../support/rows';
 import { SeriesCalendar } from '../support/SeriesCalendar';
 
 test('the editor renames an occurrence and those that follow it', async () => {
@@ -14,4 +16,28 @@ test('the editor renames an occurrence and those that follow it', async () => {
   await answerDialog('This and following');
 
   expect(calendar.listValues('title')).toEqual(['Choir', 'Choir', 'Band', 'Band']);
+});
+
+test('a typed event is added from the month in three taps', async () => {
+  const app = await renderApp({ path: '/calendar' });
+  await pressButton('Add to this day');
+  await pressButton('Event');
+  await fillField('New event', 'Lunch with Sam Friday 1–2pm');
+  await pressButton('Save event');
+
+  expect(app.listRows('events')).toMatchObject([
+    { title: 'Lunch with Sam', date: '2027-01-08', start_time: '13:00', end_time: '14:00' },
+  ]);
+});
+
+test.each([
+  ['Rose & Crown', `${Platform.OS === 'ios' ? 'maps:' : 'geo:0,0'}?q=Rose%20%26%20Crown`],
+  ['Online, https://example.com/call', 'https://example.com/call'],
+])('the place "%s" opens %s', async (location, url) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const event = buildEvent({ location });
+  await renderApp({ rows: { events: [event] }, path: `/events/${event.id}` });
+  await pressButton(new RegExp(location));
+
+  expect(openUrl).toHaveBeenLastCalledWith(url);
 });

@@ -1,0 +1,191 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import * as Calendar from 'expo-calendar';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { createDeviceCalendars } from '@/services/deviceCalendars/createDeviceCalendars';
+
+import { openPath, pressButton, pressRole } from './support/actions';
+import { advanceTime, suspendAppUntil, testOnAndroid } from './support/phone';
+import { renderApp } from './support/renderApp';
+import { setTimeZone } from '../support/timeZone';
+
+jest.mock('expo-calendar', () => ({
+  EntityTypes: { EVENT: 'event' },
+  EventStatus: { CANCELED: 'canceled' },
+  getCalendarPermissions: jest.fn(),
+  requestCalendarPermissions: jest.fn(),
+  getCalendars: jest.fn(),
+  listEvents: jest.fn(),
+}));
+
+const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
+
+let phone;
+
+/** `start` and `end` are local unless they end in "Z". */
+function buildNativeEvent(title, start, end, fields = {}) {
+  const dates = { startDate: new Date(start).toISOString(), endDate: new Date(end).toISOString() };
+  return { id: title, calendarId: 'work', title, location: null, ...dates, ...fields };
+}
+
+/** 1 and 2 January. Android counts in UTC to an exclusive end, and iOS locally to the last second. */
+function buildAllDayEvent() {
+  const [start, end] = Platform.select({
+    android: ['2027-01-01T00:00Z', '2027-01-03T00:00Z'],
+    ios: ['2027-01-01T00:00', '2027-01-02T23:59:59'],
+  });
+  return buildNativeEvent('Holiday', start, end, { allDay: true });
+}
+
+function answerPermissionPrompt() {
+  phone.promptCount += 1;
+  phone.isGranted = phone.willGrant;
+  return phone.isGranted;
+}
+
+beforeEach(() => {
+  phone = {
+    isGranted: false,
+    willGrant: true,
+    promptCount: 0,
+    events: [
+      buildNativeEvent('Design review', '2027-01-07T14:00', '2027-01-07T15:00'),
+      buildNativeEvent('Market', '2027-01-07T11:00', '2027-01-07T12:00', { calendarId: 'home' }),
+    ],
+  };
+  jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async () => phone.isGranted);
+  jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockImplementation(async () => (answerPermissionPrompt() ? 'granted' : 'denied'));
+  Calendar.getCalendarPermissions.mockImplementation(async () => ({ granted: phone.isGranted }));
+  Calendar.requestCalendarPermissions.mockImplementation(async () => ({
+    granted: answerPermissionPrompt(),
+  }));
+  Calendar.getCalendars.mockResolvedValue([
+    { id: 'work', title: 'Work', source: { name: 'Office' } },
+    { id: 'home', title: 'Home', source: { name: 'Phone' } },
+  ]);
+  Calendar.listEvents.mockImplementation(async (ids, start, end) =>
+    phone.events.filter(
+      ({ calendarId, startDate, endDate }) =>
+        (ids.length === 0 || ids.includes(calendarId)) &&
+        new Date(startDate) < end &&
+        new Date(endDate) > start,
+    ),
+  );
+});
+
+describe('the adapter', () => {
+  const service = createDeviceCalendars();
+
+  test.each(['Pacific/Auckland', 'Europe/London', 'America/Los_Angeles'])(
+    'keeps the dates of an all-day event in %s',
+    async (timeZone) => {
+      setTimeZone(timeZone);
+      phone.events = [buildAllDayEvent()];
+      expect(await service.listEvents(['work'], JANUARY)).toMatchObject([
+        { dates: { start: '2027-01-01', end: '2027-01-02' } },
+      ]);
+    },
+  );
+
+  test('omits a cancelled event', async () => {
+    phone.events[0].status = 'canceled';
+    expect(await service.listEvents(['work'], JANUARY)).toEqual([]);
+  });
+
+  test('lists nothing for an empty choice of calendars', async () => {
+    expect(await service.listEvents([], JANUARY)).toEqual([]);
+  });
+
+  testOnAndroid('requests READ_CALENDAR alone', async () => {
+    await service.requestPermission();
+    expect(PermissionsAndroid.request).toHaveBeenCalledWith('android.permission.READ_CALENDAR');
+    expect(Calendar.requestCalendarPermissions).not.toHaveBeenCalled();
+  });
+});
+
+describe('the app', () => {
+  const renderWithService = () =>
+    renderApp({ services: { deviceCalendars: createDeviceCalendars() } });
+  const queryWorkEvent = () => screen.queryByText('Work · from this phone’s calendar');
+
+  async function toggleFeature() {
+    await openPath('/phone-calendars');
+    await pressRole('switch', 'Show phone calendars');
+  }
+
+  async function renderWithWorkCalendar() {
+    const app = await renderWithService();
+    await toggleFeature();
+    await pressRole('switch', 'Work');
+    await pressButton('Back');
+    return app;
+  }
+
+  test('asks for no permission before the feature is switched on', async () => {
+    await renderWithService();
+    await openPath('/settings');
+    await pressButton(/^Phone calendars/);
+
+    expect(screen.getByRole('switch', { name: 'Show phone calendars' })).not.toBeChecked();
+    expect(phone.promptCount).toBe(0);
+  });
+
+  test('shows only the chosen calendar in the schedule and summary of Today', async () => {
+    await renderWithWorkCalendar();
+
+    expect(queryWorkEvent()).toBeOnTheScreen();
+    expect(screen.getByLabelText('Next event: Design review, 14:00')).toBeOnTheScreen();
+    expect(screen.queryByText('Market')).not.toBeOnTheScreen();
+  });
+
+  test('stores the choice and none of the events', async () => {
+    const app = await renderWithWorkCalendar();
+    await app.restart();
+
+    expect(queryWorkEvent()).toBeOnTheScreen();
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).not.toContain('Design review');
+  });
+
+  test('reads a distant month when the calendar shows it', async () => {
+    phone.events = [buildNativeEvent('Audit', '2030-06-03T09:00', '2030-06-03T10:00')];
+    await renderWithWorkCalendar();
+    await openPath('/calendar?date=2030-06-03');
+
+    expect(await screen.findByText('Audit')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['deleted on the phone', { events: [] }],
+    ['no longer permitted', { isGranted: false }],
+  ])('on returning, removes an event that is %s', async (_cause, changes) => {
+    await renderWithWorkCalendar();
+    Object.assign(phone, changes);
+    await suspendAppUntil('2027-01-07T09:30');
+
+    expect(queryWorkEvent()).not.toBeOnTheScreen();
+  });
+
+  test('removes the events when the feature is switched off', async () => {
+    await renderWithWorkCalendar();
+    await toggleFeature();
+    await pressButton('Back');
+
+    expect(screen.getByText('Plan an event')).toBeOnTheScreen();
+  });
+
+  test('explains a refusal, and recovers once permission is granted', async () => {
+    phone.willGrant = false;
+    await renderWithService();
+    await toggleFeature();
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+
+    phone.isGranted = true;
+    await suspendAppUntil('2027-01-07T09:30');
+    await advanceTime(1);
+    expect(await screen.findByRole('switch', { name: 'Work' })).toBeOnTheScreen();
+  });
+});
