@@ -44,6 +44,11 @@ function buildTextProperties(texts: Record<string, string | null>): RawProperty[
   );
 }
 
+/** ical.js does not know COLOR, and would add a VALUE parameter for any other value type. */
+function buildColorProperties({ color }: CalendarEvent): RawProperty[] {
+  return color ? [['color', {}, 'unknown', CSS_COLOR_NAMES[getVisionColor({ color })]]] : [];
+}
+
 function buildRuleProperty(rrule: string, isAllDay: boolean): RawProperty {
   // UNTIL must have the same value type as DTSTART.
   const text = rrule.replace(/(UNTIL=\d{8})[^;]*/, isAllDay ? '$1' : '$1T235959');
@@ -81,9 +86,9 @@ function writeEvent(
       summary: event.title,
       description: event.note,
       location: event.location,
-      color: event.color && CSS_COLOR_NAMES[getVisionColor({ color: event.color })],
       categories: goals.find(({ id }) => id === event.goal_id)?.title ?? null,
     }),
+    ...buildColorProperties(event),
     ...recurrenceProperties,
   ];
   const alarms = listReminderMinutes(event).map((minutes) => buildAlarm(event, minutes));

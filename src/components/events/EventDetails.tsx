@@ -32,6 +32,8 @@ const MAP_SEARCH_URL = Platform.select({
   default: 'https://www.openstreetmap.org/search?query=',
 });
 
+const UNLIMITED_LINE_COUNT = 0;
+
 type EventDetailsProps = { target: EventTarget };
 
 export function EventDetails({ target }: EventDetailsProps) {
@@ -63,6 +65,7 @@ function PlaceRow({ location }: { location: string }) {
   return (
     <ListRow
       title={location}
+      titleLineCount={UNLIMITED_LINE_COUNT}
       meta={link ? 'Open the link' : 'Open in maps'}
       prefix={<Icon icon={MapPin} />}
       suffix={<Icon icon={ExternalLink} tone="secondary" />}
@@ -77,6 +80,7 @@ function RepeatRow({ target, rrule }: { target: SeriesTarget; rrule: string }) {
   return (
     <ListRow
       title={describeRule(rrule, date, (until) => formatShortDate(until, today))}
+      titleLineCount={UNLIMITED_LINE_COUNT}
       meta={describeNextDates(rrule, date, today, (...args) => listNextDates(target, ...args))}
       prefix={<Icon icon={Repeat} />}
     />

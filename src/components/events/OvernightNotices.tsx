@@ -18,13 +18,22 @@ type SplitOfferProps = { draft: EventDraft; onAccept: (splitDraft: EventDraft) =
 /** The error for an end past midnight, with the offer that resolves it. */
 export function SplitOffer({ draft, onAccept }: SplitOfferProps) {
   const splitDraft = splitAtMidnight(draft);
-  const rest = splitDraft.continuation_end_time ? ' and add the rest to the next day' : '';
-  const label = `End at ${formatTime(END_OF_DAY)}${rest}`;
   // No split is valid for a start at the last minute of the day.
-  const action = endsPastMidnight(splitDraft)
-    ? undefined
-    : { label, onPress: () => onAccept(splitDraft) };
-  return <Notice variant="error" message={END_TIME_ERROR} action={action} />;
+  if (endsPastMidnight(splitDraft)) return <Notice variant="error" message={END_TIME_ERROR} />;
+
+  const endTime = formatTime(END_OF_DAY);
+  const hasContinuation = splitDraft.continuation_end_time !== null;
+  const offer = `You can end at ${endTime} and add the rest to the next day.`;
+  return (
+    <Notice
+      variant="error"
+      message={hasContinuation ? `${END_TIME_ERROR} ${offer}` : END_TIME_ERROR}
+      action={{
+        label: hasContinuation ? 'Split at midnight' : `End at ${endTime}`,
+        onPress: () => onAccept(splitDraft),
+      }}
+    />
+  );
 }
 
 type ContinuationNoticeProps = {
@@ -42,7 +51,7 @@ export function ContinuationNotice({ draft, canRepeat, onRemove }: ContinuationN
 
   const repeats = canRepeat && rrule !== null && getNextDayRule(rrule, date) !== null;
   const nextDate = `${formatWeekdayDate(addDays(date, 1), today)}${rrule ? ' only' : ''}`;
-  const days = repeats ? 'each next day' : nextDate;
+  const days = repeats ? 'the next day each time' : nextDate;
   return (
     <Notice
       icon={Moon}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { selectLatestReminder } from '@/db/selectors/events';
+import { selectRow } from '@/db/selectors/rows';
 import { getNow, useCurrentTime, useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -29,6 +30,8 @@ export function useEventQuickAdd(date: LocalDate) {
     all_day: true,
     continuation_end_time: null,
   });
+  // The chosen goal may have been deleted since.
+  const goal = useAppSelector((state) => selectRow(state, 'goals', defaults.goal_id));
 
   const { draft, spans, hasTypedTime } = parseEventText(text, defaults, context, dismissedTexts);
   const phrases = spans.map(({ start, end }) => text.slice(start, end));
@@ -63,7 +66,7 @@ export function useEventQuickAdd(date: LocalDate) {
     spans,
     hasTypedTime,
     defaults,
-    draft: { ...draft, remind_min: draft.all_day ? null : latestReminder },
+    draft: { ...draft, goal_id: goal?.id ?? null, remind_min: draft.all_day ? null : latestReminder },
     error,
     changeText,
     changeDefaults,
