@@ -2,6 +2,7 @@ import type { Reminder } from './types';
 import { addMinutes, resolveInstant, toLocalDate } from '../dates/instant';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
+import { listReminderMinutes } from '../events/eventFields';
 import type { Occurrence } from '../events/occurrences';
 import { ALL_DAY_START } from '../events/timing';
 import type { Todo, User } from '../records/types';
@@ -36,12 +37,8 @@ function getReminderTiming(date: LocalDate, time: LocalTime, leadMinutes: number
 
 function listEventReminders({ occurrences, formatTime }: ReminderSources): Reminder[] {
   return occurrences.flatMap(({ event, date }) => {
-    const { id, title, start_time, remind_min, second_remind_min, location } = event;
-    const leadTimes = [...new Set([remind_min, second_remind_min])].filter(
-      (minutes) => minutes !== null,
-    );
-
-    return leadTimes.map((minutes, index) => {
+    const { id, title, start_time, location } = event;
+    return listReminderMinutes(event).map((minutes, index) => {
       const { fireAt, dayLabel } = getReminderTiming(date, start_time ?? ALL_DAY_START, minutes);
       const when = start_time === null ? dayLabel : `${dayLabel} at ${formatTime(start_time)}`;
       const body = location ? `${when} · ${location}` : when;

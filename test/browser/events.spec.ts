@@ -2,9 +2,7 @@ import { listAxeViolations } from './support/accessibility';
 import { expectEventDays, getDayCell, getEventRow } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton } from './support/locators';
-import { buildEvent } from '../support/rows';
-
-const SPLIT_LABEL = 'End at 23:59 and add the rest to the next day';
+import { buildEvent, buildGoal, buildVision } from '../support/rows';
 
 const getField = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}:`) });
 const fillTitle = (page, title) => page.getByRole('textbox', { name: 'Title' }).fill(title);
@@ -130,7 +128,7 @@ test('a title used before brings back its color, times and place', async ({
 test('a typed night shift is split at midnight on request', async ({ page, openApp }) => {
   await openApp('/calendar');
   await typeEvent(page, 'Night shift every Monday 10pm-6am');
-  await getButton(page, SPLIT_LABEL).click();
+  await getButton(page, 'Split at midnight').click();
   await expectEventDays(page, [11, 12, 18, 19, 25, 26]);
 });
 
@@ -139,7 +137,7 @@ test('the editor splits an end past midnight, with one Undo', async ({ page, ope
   await fillTitle(page, 'Night bus');
   await setTime(page, 'Start', '23:30');
   await expect(page.getByRole('alert')).toContainText('The end must be after the start');
-  await getButton(page, SPLIT_LABEL).click();
+  await getButton(page, 'Split at midnight').click();
   await getButton(page, 'Save event').click();
   await expectEventDays(page, [12, 13]);
   await getButton(page, 'Undo').click();

@@ -16,6 +16,7 @@ import { StoryActions } from './StoryActions';
 import { StoryDiary } from './StoryDiary';
 import { StoryTodos } from './StoryTodos';
 import { AmountCard } from '../goals/amounts/AmountCard';
+import { GoalEvents } from '../events/GoalEvents';
 import type { GoalAction } from '../goals/GoalActionSheet';
 import { GoalFigures } from '../goals/GoalFigures';
 import { GoalPace } from '../goals/GoalPace';
@@ -47,6 +48,7 @@ export function GoalStory({ goal, onAction }: GoalStoryProps) {
       <GoalPace goal={goal} />
       <GoalRoutines goalId={goal.id} />
       <StoryTodos goalId={goal.id} />
+      <GoalEvents goal={goal} />
       <StoryDiary goal={goal} />
       <TextButton
         label="Delete goal"

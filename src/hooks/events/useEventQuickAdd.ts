@@ -66,7 +66,11 @@ export function useEventQuickAdd(date: LocalDate) {
     spans,
     hasTypedTime,
     defaults,
-    draft: { ...draft, goal_id: goal?.id ?? null, remind_min: draft.all_day ? null : latestReminder },
+    draft: {
+      ...draft,
+      goal_id: goal?.id ?? null,
+      remind_min: draft.all_day ? null : latestReminder,
+    },
     error,
     changeText,
     changeDefaults,
