@@ -26,7 +26,7 @@ import { TextButton } from '@/shared/components/TextButton';
 import { formatDateRange, formatNumber, formatShortDate } from '@/shared/format';
 import { DarkThemeScope, useTheme } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
-import { countDaysBetween, type DateRange, type LocalDate } from '@domain/dates/localDate';
+import type { DateRange, LocalDate } from '@domain/dates/localDate';
 import { findQuote } from '@domain/followThrough/quotes';
 import {
   countKeptStreaks,
@@ -48,8 +48,7 @@ function describeBreak(keptStreakCount: number): string {
 
 function describePostponement(goal: Goal, absence: DateRange, today: LocalDate): string {
   const deadline = getPostponedDeadline(goal, absence, today);
-  const days = formatCount(countDaysBetween(goal.deadline, deadline), 'day');
-  return `Move the deadline by ${days}, to ${formatShortDate(deadline, today)}`;
+  return `Move the deadline to ${formatShortDate(deadline, today)}`;
 }
 
 type WelcomeBackSheetProps = { user: User; absence: DateRange; onClose: () => void };
