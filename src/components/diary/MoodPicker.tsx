@@ -59,7 +59,13 @@ export function MoodPicker({ date }: MoodPickerProps) {
 }
 
 const useStyles = createStyles(({ radius, sizes, spacing }) => ({
-  row: { width: '100%', maxWidth: sizes.dialogMaxWidth, alignSelf: 'center', flexDirection: 'row', paddingHorizontal: spacing.sm },
+  row: {
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+  },
   option: {
     flex: 1,
     alignItems: 'center',

@@ -45,11 +45,11 @@ export function EaseRoutineSheet({ user, routineId, onClose }: EaseRoutineSheetP
     items.unshift(buildItem(`${formatAmount(amount, routine.unit)} a day`, Feather, [mutation]));
   }
   items.push({
-    label: 'Something else',
-    detail: `Now: ${describeFrequency(routine, user.week_start)}`,
+    label: 'Edit the routine',
+    detail: `${routine.title} · ${describeFrequency(routine, user.week_start)}`,
     icon: Pencil,
     onPress: () => router.push(`/routines/${routineId}/edit`),
   });
 
-  return <MenuSheet title={`Make “${routine.title}” easier`} items={items} onClose={onClose} />;
+  return <MenuSheet title="Make it easier" items={items} onClose={onClose} />;
 }
