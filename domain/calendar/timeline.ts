@@ -15,7 +15,7 @@ export type ItemEntry = {
   clashTitles: string[];
 };
 
-export type TimelineEntry = ItemEntry | { kind: 'gap'; key: string; interval: Interval };
+type TimelineEntry = ItemEntry | { kind: 'gap'; key: string; interval: Interval };
 
 const MIN_GAP_MINUTES = 30;
 const GAP_START_STEP_MINUTES = 5;
