@@ -61,9 +61,12 @@ function addRunningHistory(builder: AccountBuilder): void {
   );
 
   const checks = rows.routine_checks.filter(({ routine_id }) => routine_id === routine.id);
-  const comebackDate = checks.find(({ date }) => date > flu.end)?.date;
+  const notes = new Map([
+    [checks[0]?.date, 'Walked half of it. Still counts.'],
+    [checks.find(({ date }) => date > flu.end)?.date, 'Heavy legs, but the park was all mine.'],
+  ]);
   checks.forEach(({ date }, index) => {
-    const note = date === comebackDate ? 'Heavy legs, but the park was all mine.' : null;
+    const note = notes.get(date);
     const fields = { routine_id: routine.id, date, amount: 3 + Math.floor(index / 7), note };
     builder.addRow('routine_days', fields, deriveId(routine.id, date));
   });
@@ -95,11 +98,23 @@ function addSavingsGoal(builder: AccountBuilder): void {
   }
 }
 
+function addWalkingGoal(builder: AccountBuilder): void {
+  const goal = addAchievedGoal(builder, 'Run a marathon', [-345, -290, -290], {
+    title: 'Walk the coast path',
+    target_amount: 96,
+    unit: 'km',
+  });
+  [14, 18, 21, 19, 24].forEach((amount, index) => {
+    const date = builder.getDate(-342 + index * 13);
+    builder.addRow('goal_entries', { goal_id: goal.id, date, amount });
+  });
+}
+
 /** Completes the sample plan's achievements, so that there is one with each kind of figure. */
 export function addSampleAchievements(builder: AccountBuilder): void {
   addRunningHistory(builder);
   addTripProject(builder);
   addSavingsGoal(builder);
   addAchievedGoal(builder, 'Run a marathon', [-280, -218, -210], { title: 'Run my first 5 km' });
-  addAchievedGoal(builder, 'Run a marathon', [-345, -290, -290], { title: 'Walk the coast path' });
+  addWalkingGoal(builder);
 }

@@ -55,7 +55,7 @@ describe('filterCompletedGoals', () => {
 });
 
 describe('countOutcomes', () => {
-  test('counts only goals achieved by their deadline as on time', () => {
+  test('counts each outcome', () => {
     const goals = [
       buildCompletedGoal('2027-03-21'),
       buildCompletedGoal('2027-03-22'),

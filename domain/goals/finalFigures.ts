@@ -1,6 +1,6 @@
 import { countDaysSpent, type CompletedGoal } from './completedGoals';
 import { sumAmounts } from '../amounts/amounts';
-import type { WeekStart } from '../dates/localDate';
+import type { LocalDate, WeekStart } from '../dates/localDate';
 import { getAmountProgress, isSameUnit } from '../progress/amountProgress';
 import { getGoalProgress, type Progress } from '../progress/progress';
 import { getTodoProgress, type TodoProgress } from '../progress/todoProgress';
@@ -28,6 +28,8 @@ export type FinalFigures = {
   dayCount: number;
 };
 
+const MIN_STREAK_LENGTH = 2;
+
 /** A goal without a target reports its routines' total, in the first unit that has one. */
 function getFinalQuantity({ goal, logs, entries }: GoalHistory): Quantity | null {
   const progress = getAmountProgress(goal, entries, logs);
@@ -40,11 +42,14 @@ function getFinalQuantity({ goal, logs, entries }: GoalHistory): Quantity | null
   return { amount: sumAmounts(unitLogs.map((log) => sumDayAmounts(log))), unit };
 }
 
-export function findBestGoalStreak(
-  { goal, logs }: GoalHistory,
+/** The longest streak of `logs` up to `date`. One day or period alone is not reported. */
+export function findNotableStreak(
+  logs: readonly RoutineLog[],
+  date: LocalDate,
   weekStart: WeekStart,
 ): DatedStreak | null {
-  return findLongestStreak(logs.flatMap((log) => listStreaks(log, goal.completed_on, weekStart)));
+  const streaks = logs.flatMap((log) => listStreaks(log, date, weekStart));
+  return findLongestStreak(streaks.filter(({ length }) => length >= MIN_STREAK_LENGTH));
 }
 
 /** The figures as of the day on which the goal was completed. */
@@ -54,7 +59,7 @@ export function getFinalFigures(history: GoalHistory, weekStart: WeekStart): Fin
   return {
     quantity: getFinalQuantity(history),
     progress: progress.checkCount > 0 ? progress : null,
-    bestStreak: findBestGoalStreak(history, weekStart),
+    bestStreak: findNotableStreak(history.logs, history.goal.completed_on, weekStart),
     todoProgress: todoProgress?.doneCount ? todoProgress : null,
     dayCount: countDaysSpent(history.goal),
   };

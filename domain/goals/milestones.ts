@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { intersectRanges, isMultiDayRange, listComebacks } from './comebacks';
 import { countDaysSpent, getActualRange } from './completedGoals';
-import { findBestGoalStreak, type GoalHistory, type Quantity } from './finalFigures';
+import { findNotableStreak, type GoalHistory, type Quantity } from './finalFigures';
 import { toLocalDate } from '../dates/instant';
 import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
 import { getExcerpt } from '../diary/body';
@@ -28,7 +28,6 @@ export type Milestone = { date: LocalDate } & (
 );
 
 const MAX_HIGHLIGHT_COUNT = 8;
-const MIN_STREAK_LENGTH = 2;
 const MIN_DAYS_FOR_HALF_TIME = 7;
 
 const KINDS_BY_IMPORTANCE: readonly Milestone['kind'][] = [
@@ -66,10 +65,9 @@ function findFirstStep({ goal, logs, entries }: GoalHistory): Milestone | null {
   return step ? { kind: 'firstStep', ...step } : null;
 }
 
-function findBestStreak(history: GoalHistory, weekStart: WeekStart): Milestone | null {
-  const streak = findBestGoalStreak(history, weekStart);
-  if (!streak || streak.length < MIN_STREAK_LENGTH) return null;
-  return { kind: 'bestStreak', date: streak.start, streak };
+function findBestStreak({ goal, logs }: GoalHistory, weekStart: WeekStart): Milestone | null {
+  const streak = findNotableStreak(logs, goal.completed_on, weekStart);
+  return streak && { kind: 'bestStreak', date: streak.start, streak };
 }
 
 /** Null if one step went from below the midpoint to the target. */

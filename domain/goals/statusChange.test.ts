@@ -1,4 +1,9 @@
-import { getClosingRange, listStatusEffects, listUnendedRoutines } from './statusChange';
+import {
+  getClosingRange,
+  listStatusEffects,
+  listUnendedRoutines,
+  validateStartDate,
+} from './statusChange';
 import { buildGoal, buildRoutine, buildTodo } from '../../test/support/rows';
 import { resolveInstant, toLocalDate } from '../dates/instant';
 import { deleteRow, updateRow } from '../records/mutations';
@@ -30,6 +35,19 @@ describe('listUnendedRoutines', () => {
   );
 });
 
+describe('validateStartDate', () => {
+  const achieved = buildGoal({ status: 'achieved', completed_on: '2027-02-10' });
+
+  test('refuses a start after the closing day', () => {
+    const errors = validateStartDate(achieved, { ...achieved, start_date: '2027-02-11' });
+    expect(errors).toEqual({ start_date: expect.stringContaining('on or before') });
+  });
+
+  test('accepts a start on the closing day', () => {
+    expect(validateStartDate(achieved, { ...achieved, start_date: '2027-02-10' })).toEqual({});
+  });
+});
+
 describe('listStatusEffects', () => {
   const todo = buildTodo();
   const achieved = { ...goal, status: 'achieved', completed_at: NOW, completed_on: '2027-02-10' };
@@ -52,6 +70,13 @@ describe('listStatusEffects', () => {
   test('gives a backdated goal an instant on that date', () => {
     const [{ patch }] = listEffects(goal, { ...achieved, completed_on: '2027-01-20' });
     expect(toLocalDate(patch.completed_at)).toBe('2027-01-20');
+  });
+
+  test('moves a future start to the closing day', () => {
+    const dates = { start_date: '2027-03-01' };
+    expect(listEffects({ ...goal, ...dates }, { ...achieved, ...dates })).toContainEqual(
+      updateRow('goals', goal.id, { start_date: '2027-02-10' }),
+    );
   });
 
   test('keeps the instant of a goal that was completed in another time zone', () => {

@@ -1,7 +1,7 @@
 import { sumAmounts } from '../amounts/amounts';
 import { groupBy } from '../collections';
 import { intersectRanges, listComebacks, type Comeback } from './comebacks';
-import type { Quantity } from './finalFigures';
+import { findNotableStreak, type Quantity } from './finalFigures';
 import { getYearRange } from './yearReview';
 import { resolveInstant } from '../dates/instant';
 import {
@@ -16,12 +16,7 @@ import type { Id } from '../records/ids';
 import type { Goal, GoalEntry, Routine, Todo } from '../records/types';
 import { sumDayAmounts } from '../routines/dayAmounts';
 import { countChecksByDate, type RoutineLog } from '../routines/routineLog';
-import {
-  countStreakDays,
-  findLongestStreak,
-  listStreaks,
-  type DatedStreak,
-} from '../routines/streaks';
+import { countStreakDays, type DatedStreak } from '../routines/streaks';
 
 type AccountHistory = {
   goals: readonly Goal[];
@@ -97,8 +92,8 @@ export function getYearActivity(
   const range = getYearRange(year);
   const bestStreaks = logs.flatMap((log) => {
     const yearLog = { ...log, activeRange: intersectRanges(log.activeRange, range) };
-    const streak = findLongestStreak(listStreaks(yearLog, today, weekStart));
-    return streak && streak.length > 1 ? [{ ...streak, routine: log.routine }] : [];
+    const streak = findNotableStreak([yearLog], today, weekStart);
+    return streak ? [{ ...streak, routine: log.routine }] : [];
   });
   const comebacks = goals.flatMap((goal) =>
     listComebacks(logs.filter((log) => log.goal.id === goal.id))

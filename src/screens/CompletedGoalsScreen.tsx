@@ -67,7 +67,7 @@ export function CompletedGoalsScreen() {
           <>
             <GoalSky goals={filter.achievedGoals} />
             <EmptyState
-              title="Your finished goals will gather here"
+              title="Finished goals gather here"
               message="Every goal you achieve becomes a star, with the whole story of how you got there."
               action={{ label: 'Back to Plan', onPress: () => router.dismissTo('/plan') }}
               secondaryAction={{

@@ -29,9 +29,10 @@ import { GoalShareSheet } from './GoalShareSheet';
 import { summarizeFigures } from '../goals/GoalFigures';
 
 /** The room that the text and the buttons need under the scene. */
-const CONTENT_HEIGHT = 330;
+const CONTENT_HEIGHT = 345;
 const MIN_SCENE_HEIGHT = 250;
 const MAX_SCENE_HEIGHT = 620;
+const MAX_DISPLAY_TITLE_LENGTH = 30;
 
 type CelebrationProps = {
   achievement: Achievement;
@@ -106,7 +107,11 @@ export function Celebration({ achievement: { goal, undo }, onClose }: Celebratio
             <Text variant="capitals" align="center" color={darkVisionColors[color]}>
               {goals.length === 1 ? 'Your first star' : describeStarCount(goals.length)}
             </Text>
-            <Text variant="display" align="center" headingLevel={1} numberOfLines={2}>
+            <Text
+              variant={goal.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+              align="center"
+              headingLevel={1}
+            >
               {goal.title}
             </Text>
             <Text variant="subtitle" tone="secondary" align="center">

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStars } from '@/hooks/goals/useStars';
-import { Constellations, GLOW_RADIUS_RATIO, type Star } from '@/shared/art/sky/Constellations';
+import { Constellations, getGlowRadius, type Star } from '@/shared/art/sky/Constellations';
 import { NightSky } from '@/shared/art/sky/NightSky';
 import { Summit, SUMMIT_STAR_SHARE } from '@/shared/art/sky/Summit';
 import type { Point } from '@/shared/art/shapes';
@@ -76,7 +76,7 @@ type RisingStarProps = { star: Star; stars: readonly Star[]; origin: Point; onEn
 function RisingStar({ star, stars, origin: [fromX, fromY], onEnd }: RisingStarProps) {
   const progress = useSharedValue(0);
   const [toX, toY] = star.center;
-  const glowRadius = star.radius * GLOW_RADIUS_RATIO;
+  const glowRadius = getGlowRadius(star);
 
   useEffect(() => {
     const rise = withTiming(1, RISE_TIMING, (isFinished) => {

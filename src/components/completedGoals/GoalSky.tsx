@@ -1,4 +1,3 @@
-import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,12 +9,10 @@ import { traceStar, type Point } from '@/shared/art/shapes';
 import { Constellations, type Star } from '@/shared/art/sky/Constellations';
 import { HORIZON_HEIGHT, NightSky } from '@/shared/art/sky/NightSky';
 import { getDistance } from '@/shared/art/sky/starLayout';
-import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
 import { playHaptic } from '@/shared/haptics';
 import { useContentWidth } from '@/shared/useContentWidth';
-import { applyOpacity, darkColors, darkVisionColors } from '@/theme/colors';
+import { darkColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
@@ -24,11 +21,11 @@ import type { CompletedGoal } from '@domain/goals/completedGoals';
 import type { Id } from '@domain/records/ids';
 import { formatCount } from '@domain/text/text';
 
+import { StarLabel } from './StarLabel';
+
 const MIN_HEIGHT = 190;
 const MAX_HEIGHT = 320;
 const WINDOW_HEIGHT_SHARE = 0.37;
-const MIN_LABEL_WIDTH = 130;
-const MAX_LABEL_WIDTH = 190;
 const PLACEHOLDER_RADIUS = 34;
 
 /** "7 stars in your sky" */
@@ -62,9 +59,9 @@ export function GoalSky({ goals, emptyMessage = 'Your first star will rise here'
   const preferredHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
   const height = Math.min(Math.max(preferredHeight, MIN_HEIGHT), MAX_HEIGHT);
   const stars = useStars(goals, {
-    left: spacing.xl,
+    left: spacing.lg,
     top: spacing.xl + spacing.sm,
-    right: width - spacing.xl,
+    right: width - spacing.lg,
     bottom: height - HORIZON_HEIGHT - spacing.md,
   });
   const [namedGoalId, setNamedGoalId] = useState<Id | null>(null);
@@ -74,7 +71,6 @@ export function GoalSky({ goals, emptyMessage = 'Your first star will rise here'
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(spacing.ms)
-    .withTestId('sky-tap')
     .onStart(({ x, y }) => {
       const star = findTappedStar(stars, [x, y]);
       if (!star) return;
@@ -98,62 +94,18 @@ export function GoalSky({ goals, emptyMessage = 'Your first star will rise here'
                 <Constellations stars={stars} />
               </View>
             </GestureDetector>
-            <StarLabel star={namedStar} stars={stars} skyWidth={width} />
+            <StarLabel
+              star={namedStar}
+              stars={stars}
+              skyWidth={width}
+              onPress={() => openStory(namedStar)}
+            />
           </>
         ) : (
           <StarPlaceholder message={emptyMessage} />
         )}
       </DarkThemeScope>
     </NightSky>
-  );
-}
-
-type StarLabelProps = { star: Star; stars: readonly Star[]; skyWidth: number };
-
-/** Of the sides of `star` with enough room, takes the one on which the label covers fewer stars. */
-function placeLabel({ star, stars, skyWidth }: StarLabelProps) {
-  const [x, y] = star.center;
-  const gap = star.radius + spacing.xs;
-
-  function measureSide(direction: 1 | -1) {
-    const room = (direction > 0 ? skyWidth - x : x) - gap - spacing.sm;
-    const maxWidth = Math.min(room, MAX_LABEL_WIDTH);
-    const coveredStars = stars.filter(({ center }) => {
-      const offset = (center[0] - x) * direction;
-      return offset > 0 && offset < gap + maxWidth && Math.abs(center[1] - y) < spacing.xl;
-    });
-    return { maxWidth, cost: room < MIN_LABEL_WIDTH ? Infinity : coveredStars.length };
-  }
-
-  const leftSide = measureSide(-1);
-  const rightSide = measureSide(1);
-  const top = y - sizes.touchTarget / 2;
-  return leftSide.cost < rightSide.cost
-    ? { top, right: skyWidth - x + gap, maxWidth: leftSide.maxWidth }
-    : { top, left: x + gap, maxWidth: rightSide.maxWidth };
-}
-
-function StarLabel(props: StarLabelProps) {
-  const styles = useStyles();
-  const { star } = props;
-  return (
-    <Touchable
-      aria-label={`Star: ${star.goal.title}`}
-      onPress={() => openStory(star)}
-      style={[styles.label, placeLabel(props)]}
-    >
-      <View style={styles.labelPlate}>
-        <Text
-          variant="quote"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          style={styles.labelText}
-        >
-          {star.goal.title}
-        </Text>
-        <Icon icon={ChevronRight} size={sizes.iconSmall} color={darkVisionColors[star.color]} />
-      </View>
-    </Touchable>
   );
 }
 
@@ -200,17 +152,6 @@ const useStyles = createStyles(({ radius, scheme }) => ({
     borderBottomLeftRadius: scheme === 'dark' ? 0 : radius.sheet,
     borderBottomRightRadius: scheme === 'dark' ? 0 : radius.sheet,
   },
-  label: { position: 'absolute', minHeight: sizes.touchTarget, justifyContent: 'center' },
-  labelPlate: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxs,
-    padding: spacing.xs,
-    paddingLeft: spacing.sm,
-    borderRadius: radius.field,
-    backgroundColor: applyOpacity(darkColors.page, 0.5),
-  },
-  labelText: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
   placeholder: {
     flex: 1,
     alignItems: 'center',

@@ -24,6 +24,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import type { LocalDate } from '@domain/dates/localDate';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import {
   findMilestoneNote,
@@ -42,6 +43,7 @@ type GoalTimelineProps = { goal: CompletedGoal; onEditNote: () => void };
 
 export function GoalTimeline({ goal, onEditNote }: GoalTimelineProps) {
   const styles = useStyles();
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const history = useGoalHistory(goal);
   const weekStart = useAppSelector(selectWeekStart);
@@ -69,6 +71,7 @@ export function GoalTimeline({ goal, onEditNote }: GoalTimelineProps) {
             key={milestones.indexOf(milestone)}
             goal={goal}
             milestone={milestone}
+            referenceDate={visibleMilestones[index - 1]?.date ?? today}
             // Milestones of one day share a note, which the last of them shows.
             note={notes[index] === notes[index + 1] ? null : notes[index]}
           />
@@ -85,15 +88,24 @@ export function GoalTimeline({ goal, onEditNote }: GoalTimelineProps) {
   );
 }
 
-type MilestoneRowProps = { goal: CompletedGoal; milestone: Milestone; note?: string | null };
+type MilestoneRowProps = {
+  goal: CompletedGoal;
+  milestone: Milestone;
+  referenceDate: LocalDate;
+  note?: string | null;
+};
 
-function MilestoneRow({ goal, milestone, note }: MilestoneRowProps) {
+function MilestoneRow({ goal, milestone, referenceDate, note }: MilestoneRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
   const color = useGoalColor(goal.id);
-  const { icon, tone, title, detail } = describeMilestone(milestone, goal, today, weekStart);
+  const { icon, tone, title, detail } = describeMilestone(
+    milestone,
+    goal,
+    referenceDate,
+    weekStart,
+  );
   const isFinish = milestone.kind === 'finish';
   const litStyle = {
     backgroundColor: color,
@@ -121,7 +133,11 @@ function MilestoneRow({ goal, milestone, note }: MilestoneRowProps) {
         <Text variant="detail" tone="secondary">
           {detail}
         </Text>
-        {note ? <Text variant="quote">“{note}”</Text> : null}
+        {note ? (
+          <Text variant="quote" numberOfLines={isFinish ? undefined : 3}>
+            “{note}”
+          </Text>
+        ) : null}
       </View>
       <Icon icon={ChevronRight} tone="muted" />
     </Touchable>

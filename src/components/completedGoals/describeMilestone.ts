@@ -33,35 +33,36 @@ function formatQuantity({ amount, unit }: Quantity): string {
   return formatAmount(amount, unit);
 }
 
+/** Dates name their year if it is not that of `referenceDate`. */
 export function describeMilestone(
   milestone: Milestone,
   goal: CompletedGoal,
-  today: LocalDate,
+  referenceDate: LocalDate,
   weekStart: WeekStart,
 ): MilestoneDescription {
   const formatDetail = (...parts: (string | false | null)[]) =>
-    [formatShortDate(milestone.date, today), ...parts].filter(Boolean).join(' · ');
+    [formatShortDate(milestone.date, referenceDate), ...parts].filter(Boolean).join(' · ');
 
   switch (milestone.kind) {
     case 'start':
       return { icon: Compass, title: 'You set out', detail: formatDetail() };
     case 'firstStep': {
       const { routineTitle, quantity } = milestone;
-      const detail = formatDetail(routineTitle, quantity && formatQuantity(quantity));
+      const detail = formatDetail(quantity && formatQuantity(quantity), routineTitle);
       return { icon: Footprints, title: 'First step', detail };
     }
     case 'bestStreak':
       return {
         icon: Flame,
         title: `Best streak: ${describeStreak(milestone.streak)}`,
-        detail: formatDateRange(milestone.date, milestone.streak.end, today),
+        detail: formatDateRange(milestone.date, milestone.streak.end, referenceDate),
       };
     case 'break':
       return {
         icon: Coffee,
         tone: 'muted',
         title: milestone.reason ? `A break: ${milestone.reason}` : 'A break',
-        detail: formatDateRange(milestone.date, milestone.endDate, today),
+        detail: formatDateRange(milestone.date, milestone.endDate, referenceDate),
       };
     case 'comeback':
       return {
@@ -81,8 +82,8 @@ export function describeMilestone(
       return { icon: Flag, title, detail: formatDetail() };
     }
     case 'halfTime': {
-      const title = `Halfway: ${formatCount(milestone.checkCount, 'check-off')}`;
-      return { icon: Flag, title, detail: formatDetail() };
+      const detail = formatDetail(`${formatCount(milestone.checkCount, 'check-off')} so far`);
+      return { icon: Flag, title: 'Halfway', detail };
     }
     case 'todo':
     case 'event': {

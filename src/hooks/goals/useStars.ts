@@ -12,9 +12,10 @@ import { useAppSelector } from '../store';
 /** The area that holds the centers of the stars, in points. */
 type StarBounds = { left: number; top: number; right: number; bottom: number };
 
-const MIN_RADIUS = 3;
-const MAX_RADIUS = 12;
-const NEWEST_RADIUS_INCREASE = 8;
+const MIN_RADIUS = 2;
+const MAX_RADIUS = 9;
+const MAX_RADIUS_INCREASE = 4.5;
+const NEWEST_RADIUS_INCREASE = 11;
 
 const getPositions = weakMapMemoize(placeStars);
 
@@ -23,18 +24,19 @@ export function useStars(goals: readonly Goal[], { left, top, right, bottom }: S
   const positions = useAppSelector((state) => getPositions(selectRows(state, 'goals')));
   const visions = useAppSelector((state) => selectRows(state, 'visions'));
   const meanSpacing = Math.sqrt(((right - left) * (bottom - top)) / goals.length);
-  const radius = Math.min(Math.max(meanSpacing / 5.5, MIN_RADIUS), MAX_RADIUS);
+  const radius = Math.min(Math.max(meanSpacing / 8.5, MIN_RADIUS), MAX_RADIUS);
 
   return goals.flatMap((goal, index): Star[] => {
     const position = positions.get(goal.id);
     if (!position) return [];
-    const scale = createRandom(`radius:${goal.id}`)(0.7, 1.15);
+    // Cubed, so that most stars are small and a few stand out.
+    const brightness = createRandom(`radius:${goal.id}`)() ** 3;
     return [
       {
         goal,
         color: getVisionColor(visions.find(({ id }) => id === goal.vision_id)),
         center: [left + position[0] * (right - left), top + position[1] * (bottom - top)],
-        radius: index === 0 ? radius + NEWEST_RADIUS_INCREASE : radius * scale,
+        radius: radius + (index === 0 ? NEWEST_RADIUS_INCREASE : brightness * MAX_RADIUS_INCREASE),
       },
     ];
   });

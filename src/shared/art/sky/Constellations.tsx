@@ -13,7 +13,15 @@ import { GLOW_STOPS, traceLine, traceStar, type Point } from '../shapes';
 /** `center` and `radius` are in points. */
 export type Star = { goal: Goal; color: VisionColor; center: Point; radius: number };
 
-export const GLOW_RADIUS_RATIO = 3.4;
+const GLOW_RADIUS_RATIO = 3.4;
+const MAX_GLOW_RADIUS = 54;
+
+/** A sky with more stars than this draws fainter lines. */
+const SPARSE_STAR_COUNT = 40;
+
+export function getGlowRadius({ radius }: Star): number {
+  return Math.min(radius * GLOW_RADIUS_RATIO, MAX_GLOW_RADIUS);
+}
 
 /** Leaves `gap` free at both ends, and nothing of an edge that is too short for that. */
 function traceEdge([from, to]: [Point, Point], gap: number): string {
@@ -61,16 +69,16 @@ export function Constellations({ stars }: ConstellationsProps) {
               <Path
                 d={traceConstellations(colorStars)}
                 stroke={palette.tint}
-                strokeOpacity={0.55}
+                strokeOpacity={stars.length > SPARSE_STAR_COUNT ? 0.3 : 0.6}
                 strokeWidth={0.9}
                 strokeLinecap="round"
               />
-              {colorStars.map(({ goal, center: [x, y], radius }) => (
+              {colorStars.map((star) => (
                 <Circle
-                  key={goal.id}
-                  cx={x}
-                  cy={y}
-                  r={radius * GLOW_RADIUS_RATIO}
+                  key={star.goal.id}
+                  cx={star.center[0]}
+                  cy={star.center[1]}
+                  r={getGlowRadius(star)}
                   fill={`url(#${idPrefix}-${color})`}
                 />
               ))}

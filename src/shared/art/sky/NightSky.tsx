@@ -17,7 +17,7 @@ const VIEW_BOX = `${-HALF_WIDTH} ${-HEIGHT} ${2 * HALF_WIDTH} ${HEIGHT}`;
 
 const RIDGE_STEP = 3;
 
-/** The height of the tallest ridge. */
+/** The approximate height of the farthest ridge. */
 export const HORIZON_HEIGHT = 66;
 
 function traceRidge(getHeight: (x: number) => number): string {
@@ -49,8 +49,9 @@ function traceGalaxyDots(random: Random, length: number): string {
 
 const getShapes = weakMapMemoize((): Shape[] => {
   const random = createRandom('night-sky');
-  const farNoise = createNoise(random, 120);
-  const middleNoise = createNoise(random, 130);
+  const farNoise = createNoise(random, 70);
+  const middleNoise = createNoise(random, 90);
+  const crestNoise = createNoise(random, 34);
   const nearNoise = createNoise(random, 150);
   return [
     ...[-150, -60, 30, 120].map((x) => ({ ...createGlow([x, getGalaxyY(x)], 120), opacity: 0.13 })),
@@ -58,12 +59,12 @@ const getShapes = weakMapMemoize((): Shape[] => {
     { path: traceScatteredDots(random, 560), stroke: 'light', strokeWidth: 0.9, opacity: 0.36 },
     { path: traceScatteredDots(random, 130), stroke: 'light', strokeWidth: 1.5, opacity: 0.6 },
     {
-      path: traceRidge((x) => HORIZON_HEIGHT - 58 * Math.abs(farNoise(x))),
-      fill: createFade(-HORIZON_HEIGHT, 20, 'far', 'haze'),
+      path: traceRidge((x) => 60 + 20 * farNoise(x) - 16 * Math.abs(crestNoise(x))),
+      fill: createFade(-HORIZON_HEIGHT, 30, 'far', 'haze'),
     },
     {
-      path: traceRidge((x) => 44 - 40 * Math.abs(middleNoise(x))),
-      fill: createFade(-44, 10, 'middle', 'far'),
+      path: traceRidge((x) => 38 + 18 * middleNoise(x) - 9 * Math.abs(crestNoise(-x))),
+      fill: createFade(-44, 30, 'middle', 'far'),
     },
     {
       path: traceRidge((x) => 17 + 16 * nearNoise(x)),

@@ -9,7 +9,7 @@ import type { Point } from '../shapes';
 const FIELD_WIDTH = 330;
 const FIELD_HEIGHT = 180;
 
-const MAX_ATTEMPTS = 160;
+const MAX_ATTEMPTS = 300;
 
 /** Exact in IEEE 754, unlike `Math.hypot`, so that every engine computes the same layout. */
 export function getDistance([fromX, fromY]: Point, [toX, toY]: Point): number {
@@ -20,15 +20,25 @@ function isClearOf(points: readonly Point[], candidate: Point, clearance: number
   return points.every((point) => getDistance(point, candidate) >= clearance);
 }
 
+/** A superellipse, so that a full sky has no corners. */
+function isInField([x, y]: Point): boolean {
+  const offsetX = Math.abs((2 * x) / FIELD_WIDTH - 1);
+  const offsetY = Math.abs((2 * y) / FIELD_HEIGHT - 1);
+  return offsetX * offsetX * offsetX + offsetY * offsetY * offsetY <= 1;
+}
+
 function placeCenter(visionId: Id, centers: readonly Point[]): Point {
   const random = createRandom(visionId);
   for (let clearance = 150; ; clearance -= 2) {
-    const candidate: Point = [random(0.12, 0.88) * FIELD_WIDTH, random(0.2, 0.8) * FIELD_HEIGHT];
+    const candidate: Point = [random(0.15, 0.85) * FIELD_WIDTH, random(0.2, 0.8) * FIELD_HEIGHT];
     if (isClearOf(centers, candidate, clearance)) return candidate;
   }
 }
 
-/** Each attempt searches further from `center`, and accepts closer neighbors. */
+/**
+ * Finds a free point that is nearer to `center` than to any other of `centers`. Each attempt
+ * searches further out, and accepts closer neighbors.
+ */
 function placeStar(
   goalId: Id,
   center: Point,
@@ -37,17 +47,19 @@ function placeStar(
 ): Point {
   const random = createRandom(goalId);
   const [x, y] = center;
+  const initialClearance = random(44, 72);
   for (let attempt = 0; ; attempt++) {
     const reach = Math.min(30 + attempt * 3, 130);
-    const clearance = 62 / (1 + attempt / 30);
+    const clearance = initialClearance / (1 + attempt / 30);
     const candidate: Point = [
       random(Math.max(x - reach, 0), Math.min(x + reach, FIELD_WIDTH)),
       random(Math.max(y - reach, 0), Math.min(y + reach, FIELD_HEIGHT)),
     ];
-    const isInOwnRegion = isClearOf(centers, candidate, getDistance(center, candidate));
-    if (attempt === MAX_ATTEMPTS || (isInOwnRegion && isClearOf(stars, candidate, clearance))) {
-      return candidate;
-    }
+    const isAcceptable =
+      isInField(candidate) &&
+      isClearOf(centers, candidate, getDistance(center, candidate)) &&
+      isClearOf(stars, candidate, clearance);
+    if (isAcceptable || attempt === MAX_ATTEMPTS) return candidate;
   }
 }
 

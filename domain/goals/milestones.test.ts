@@ -1,0 +1,122 @@
+import { findMilestoneNote, listHighlights, listMilestones } from './milestones';
+import { buildGoalHistory } from '../../test/support/goalHistory';
+import { buildMonthly, buildWeekly } from '../../test/support/routineLogs';
+import { buildEvent, buildGoalEntry, buildTodo } from '../../test/support/rows';
+import { resolveInstant } from '../dates/instant';
+import { listDates } from '../dates/localDate';
+import { listOccurrences } from '../events/occurrences';
+
+const JANUARY = { start: '2027-01-01', end: '2027-01-31' };
+
+const listAll = (fields) => listMilestones(buildGoalHistory(fields), [], 'mon');
+const listOfKind = (kind, fields) => listAll(fields).filter((item) => item.kind === kind);
+const buildDoneTodo = (date) =>
+  buildTodo({ title: date, done: true, done_at: resolveInstant(date, '12:00') });
+
+const HISTORY_WITH_BREAK = {
+  checks: [
+    ...listDates({ start: '2027-01-02', end: '2027-01-06' }),
+    ...listDates({ start: '2027-01-12', end: '2027-01-13' }),
+  ],
+  breaks: [['2027-01-07', '2027-01-10']],
+};
+
+describe('listMilestones', () => {
+  test('has only the start and the finish when nothing was recorded', () => {
+    expect(listAll()).toEqual([
+      { kind: 'start', date: '2027-01-01' },
+      { kind: 'finish', date: '2027-01-31' },
+    ]);
+  });
+
+  test('lists the history of a routine in date order', () => {
+    expect(listAll(HISTORY_WITH_BREAK)).toMatchObject([
+      { kind: 'firstStep', date: '2027-01-02' },
+      { kind: 'bestStreak', streak: { length: 5, end: '2027-01-06' } },
+      { kind: 'break', date: '2027-01-07', endDate: '2027-01-10' },
+      { kind: 'comeback', date: '2027-01-12', gapDayCount: 5 },
+      { kind: 'halfTime', date: '2027-01-16', checkCount: 7 },
+      { kind: 'finish' },
+    ]);
+  });
+
+  test('omits a skip of one day', () => {
+    expect(listOfKind('break', { breaks: [['2027-01-07', '2027-01-07']] })).toEqual([]);
+  });
+
+  test('ends an open break on the closing day', () => {
+    const [{ endDate }] = listOfKind('break', { breaks: [['2027-01-20', null]] });
+    expect(endDate).toBe('2027-01-31');
+  });
+
+  test.each([
+    ['7 missed days', {}, '2027-01-09', 1],
+    ['6 missed days', {}, '2027-01-08', 0],
+    ['a gap that the frequency allows', buildMonthly(2), '2027-01-20', 0],
+  ])('counts the comebacks after %s', (_name, frequency, date, count) => {
+    const checks = ['2027-01-01', date];
+    expect(listOfKind('comeback', { ...frequency, checks })).toHaveLength(count);
+  });
+
+  test('dates a change of frequency by its first day', () => {
+    const earlier_frequencies = [{ freq_type: 'daily', end_date: '2027-01-10' }];
+    expect(listOfKind('frequencyChange', { ...buildWeekly(3), earlier_frequencies })).toMatchObject(
+      [{ date: '2027-01-11', frequency: { freq_count: 3 } }],
+    );
+  });
+
+  test('finds the midpoint of a falling measurement', () => {
+    const goal = { measure: 'latest', start_amount: 82, target_amount: 76 };
+    const entries = [
+      buildGoalEntry({ date: '2027-01-05', amount: 80 }),
+      buildGoalEntry({ date: '2027-01-12', amount: 79 }),
+    ];
+    expect(listOfKind('halfAmount', { goal, entries })).toMatchObject([{ date: '2027-01-12' }]);
+  });
+
+  test('lists a linked series once, and no other event', () => {
+    const history = buildGoalHistory();
+    const series = buildEvent({
+      title: 'Club run',
+      goal_id: history.goal.id,
+      rrule: 'FREQ=WEEKLY',
+    });
+    const occurrences = listOccurrences([series, buildEvent()], JANUARY);
+    expect(listMilestones(history, occurrences, 'mon').slice(1, -1)).toEqual([
+      { kind: 'event', title: 'Club run', date: '2027-01-07', repeatCount: 4 },
+    ]);
+  });
+
+  test('omits a to-do that was done after the finish', () => {
+    expect(listOfKind('todo', { todos: [buildDoneTodo('2027-02-01')] })).toEqual([]);
+  });
+});
+
+describe('listHighlights', () => {
+  test('keeps eight milestones, with one of every kind', () => {
+    const milestones = listAll({
+      ...HISTORY_WITH_BREAK,
+      todos: listDates(JANUARY).map(buildDoneTodo),
+    });
+    const highlights = listHighlights(milestones);
+    const getKinds = (items) => new Set(items.map(({ kind }) => kind));
+    expect(highlights).toHaveLength(8);
+    expect(getKinds(highlights)).toEqual(getKinds(milestones));
+  });
+});
+
+describe('findMilestoneNote', () => {
+  const date = '2027-01-31';
+  const days = { [date]: { note: 'Windy' } };
+
+  test.each([
+    ['the closing note', { days, goal: { closing_note: 'Early nights' } }, 'Early nights'],
+    ["the day's note", { days }, 'Windy'],
+    ["the diary's first line", {}, 'Frost'],
+  ])('returns %s if there is nothing more specific', (_name, fields, expected) => {
+    const diary = [{ date, body: 'Frost\nThen sun' }];
+    expect(findMilestoneNote({ kind: 'finish', date }, buildGoalHistory(fields), diary)).toBe(
+      expected,
+    );
+  });
+});

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressRole } from './support/actions';
+import { renderApp } from './support/renderApp';
+import { buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+
+const vision = buildVision();
+const goal = buildGoal({ vision_id: vision.id, closing_note: 'Lost interest' });
+const nextGoal = buildGoal({ vision_id: vision.id, title: 'Finish a marathon' });
+const routine = buildRoutine({ goal_id: goal.id });
+const rows = { visions: [vision], goals: [goal, nextGoal], routines: [routine] };
+
+const buildClosedGoal = (status) => buildGoal({ ...goal, status, completed_on: '2027-01-05' });
+
+async function achieveWithContinuation() {
+  await pressButton('Mark as achieved');
+  await pressButton('Carry on Easy run');
+  await pressRole('radio', 'Finish a marathon');
+  await pressButton('Save as achieved');
+}
+
+test('Undo in the celebration reverts the closing and the continuation', async () => {
+  const app = await renderApp({ rows, path: `/goals/${goal.id}` });
+  await achieveWithContinuation();
+  expect(app.listRows('routines')).toHaveLength(2);
+  await pressButton('Undo');
+
+  expect(app.listRows('routines')).toMatchObject([{ id: routine.id }]);
+  expect(screen.getByRole('button', { name: 'Mark as achieved' })).toBeOnTheScreen();
+});
+
+test('a routine can be carried on again after a synced Undo', async () => {
+  const app = await renderApp({ rows, path: `/goals/${goal.id}` });
+  await achieveWithContinuation();
+  await app.sync();
+  await pressButton('Undo');
+  await app.sync();
+  await achieveWithContinuation();
+  await app.sync();
+  expect(app.listRows('routines')).toHaveLength(2);
+});
+
+test('the closing sheet omits the note of an earlier closing', async () => {
+  await renderApp({ rows, path: `/goals/${goal.id}` });
+  await pressButton('Mark as achieved');
+  expect(screen.getByLabelText('What made it work?')).toHaveDisplayValue('');
+});
+
+test('the editor omits the note of another outcome', async () => {
+  const goals = [buildClosedGoal('abandoned')];
+  await renderApp({ rows: { ...rows, goals }, path: `/goals/${goal.id}/edit` });
+  await pressRole('radio', 'Achieved');
+  expect(screen.getByLabelText('What made it work?')).toHaveDisplayValue('');
+});
+
+test('a finished project is listed with its to-dos', async () => {
+  const goals = [buildClosedGoal('achieved')];
+  const todos = [1, 2].map(() => buildTodo({ goal_id: goal.id, done: true }));
+  await renderApp({ rows: { visions: [vision], goals, todos }, path: '/completed-goals' });
+  expect(screen.getByText('2 of 2 to-dos · 5 days')).toBeOnTheScreen();
+});
