@@ -6,7 +6,17 @@ const moduleNameMapper = {
 };
 
 /** Dependencies that publish only ES modules, which Jest must transform. */
-const ESM_PACKAGES = ['uuid', 'fractional-indexing', 'd3-shape', 'd3-path', 'cookie', 'node-diff3'];
+const ESM_PACKAGES = [
+  'uuid',
+  'fractional-indexing',
+  'd3-shape',
+  'd3-path',
+  'cookie',
+  'node-diff3',
+  'htmlparser2',
+  'entities',
+  'dom(handler|utils|elementtype|-serializer)',
+];
 
 /** Dependencies whose React Native entry points must be transformed. */
 const NATIVE_PACKAGES = [

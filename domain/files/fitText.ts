@@ -1,10 +1,4 @@
-import {
-  countCodePoints,
-  isBlank,
-  MAX_TEXT_LENGTH,
-  MAX_TITLE_LENGTH,
-  truncateText,
-} from '../text/text';
+import { countCodePoints, isBlank, MAX_TITLE_LENGTH, truncateText } from '../text/text';
 
 /** Collects the ways in which one item was adapted. A set, so that a repeated remark shows once. */
 export type Adaptations = Set<string>;
@@ -19,7 +13,7 @@ export function shortenText(text: string, maxLength: number): string {
   return `${truncateText(text, maxLength - 1).trimEnd()}…`;
 }
 
-/** Fits a title and the paragraphs of a note to their limits. A long title opens the note. */
+/** A long title is shortened, and opens the note in full. The note is never cut. */
 export function fitTitleAndNote(
   rawTitle: string,
   paragraphs: readonly string[],
@@ -30,12 +24,8 @@ export function fitTitleAndNote(
   if (title === '') adaptations.add('It had no title, so it is called “Untitled”.');
   if (title !== fullTitle) adaptations.add('The title was too long, so all of it is in the note.');
 
-  const fullNote = [title === fullTitle ? '' : fullTitle, ...paragraphs]
+  const note = [title === fullTitle ? '' : fullTitle, ...paragraphs]
     .filter((paragraph) => !isBlank(paragraph))
     .join('\n\n');
-  const note = shortenText(fullNote, MAX_TEXT_LENGTH);
-  if (note !== fullNote) {
-    adaptations.add(`The note was cut at ${MAX_TEXT_LENGTH.toLocaleString('en')} characters.`);
-  }
   return { title: title || 'Untitled', note: note || null };
 }

@@ -1,15 +1,24 @@
 import type { ImportOutcome, PlanItem } from './types';
 import { describeRecords } from '../records/labels';
 
-/** `adapted` holds the added items that were altered to fit, and `added` holds the rest. */
-export type PlanGroups = Record<ImportOutcome | 'adapted', PlanItem[]>;
+/** `adapted` takes the added items that were altered to fit, and `removed` some changed ones. */
+export type PlanGroups = Record<ImportOutcome | 'adapted' | 'removed', PlanItem[]>;
+
+function getGroupName({ outcome, adaptations, isRemoval }: PlanItem): keyof PlanGroups {
+  if (isRemoval) return 'removed';
+  return outcome === 'added' && adaptations.length > 0 ? 'adapted' : outcome;
+}
 
 export function groupPlanItems(items: readonly PlanItem[]): PlanGroups {
-  const groups: PlanGroups = { added: [], adapted: [], changed: [], unchanged: [], skipped: [] };
-  for (const item of items) {
-    const isAdapted = item.outcome === 'added' && item.adaptations.length > 0;
-    groups[isAdapted ? 'adapted' : item.outcome].push(item);
-  }
+  const groups: PlanGroups = {
+    added: [],
+    adapted: [],
+    changed: [],
+    removed: [],
+    unchanged: [],
+    skipped: [],
+  };
+  for (const item of items) groups[getGroupName(item)].push(item);
   return groups;
 }
 
@@ -21,7 +30,9 @@ export function listItemsToWrite(items: readonly PlanItem[], appliesChanges: boo
 
 /** "Added 12 events. Changed 1 to-do." */
 export function describeWrittenItems(items: readonly PlanItem[]): string {
-  const added = describeRecords(items.filter(({ outcome }) => outcome === 'added'));
-  const changed = describeRecords(items.filter(({ outcome }) => outcome === 'changed'));
-  return [added && `Added ${added}.`, changed && `Changed ${changed}.`].filter(Boolean).join(' ');
+  const { added, adapted, changed, removed } = groupPlanItems(items);
+  return Object.entries({ Added: [...added, ...adapted], Changed: changed, Removed: removed })
+    .filter(([, group]) => group.length > 0)
+    .map(([verb, group]) => `${verb} ${describeRecords(group)}.`)
+    .join(' ');
 }

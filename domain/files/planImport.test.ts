@@ -13,7 +13,7 @@ test.each([
   ['an empty calendar', 'BEGIN:VCALENDAR\nEND:VCALENDAR', 'no events'],
   ['truncated JSON', '{"format":"waylight-backup","ver', 'cut short'],
   ['unrelated JSON', '{"name":"other"}', 'isn’t a Waylight backup'],
-  ['a newer backup', '{"format":"waylight-backup","version":2}', 'Update the app'],
+  ['a newer backup', '{"format":"waylight-backup","version":999}', 'Update the app'],
   ['a backup without tables', '{"format":"waylight-backup","version":1}', 'is damaged'],
 ])('rejects %s and names the cause', (_, content, message) => {
   expect(() => new ImportAccount().planFile(content)).toThrow(message);

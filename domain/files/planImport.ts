@@ -1,3 +1,4 @@
+import { AccountIndex } from './AccountIndex';
 import { planRestore } from './backup/planRestore';
 import { planTable } from './csv/planTable';
 import { planCalendar } from './ical/planCalendar';
@@ -40,7 +41,8 @@ function readText(bytes: Uint8Array): string {
 }
 
 /** Plans the import of `file` without writing. Throws `ImportError`. */
-export function* planImport(file: ImportFile, context: ImportContext): Task<ImportPlan> {
+export function* planImport(file: ImportFile, importContext: ImportContext): Task<ImportPlan> {
+  const context = { ...importContext, account: new AccountIndex(importContext) };
   const advice = WRONG_FILE_ADVICE.find(([pattern]) => pattern.test(file.name))?.[1];
   if (advice) throw new ImportError(advice);
 

@@ -1,41 +1,65 @@
+import { describeMerge, ROW_SET_FIELD } from './describeMerge';
 import type { Adaptations } from './fitText';
-import type { PlanItem } from './types';
+import { saveSource } from './importSources';
+import {
+  createSnapshot,
+  listContentFields,
+  matchesSnapshot,
+  mergeRow,
+  type Snapshot,
+} from './snapshots';
+import type { PlanContext, PlanItem } from './types';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
-import { putRow, updateRow, type Mutation } from '../records/mutations';
-import { listChangedFields, pickFields } from '../records/tables';
+import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import { listChangedFields, listParentLinks, pickFields } from '../records/tables';
 import type { Row, RowInput, TableName } from '../records/types';
-import { parseRow } from '../records/validation';
+import { parseRow, type FieldErrors } from '../records/validation';
+import type { Fields } from '../sync/mergeValues';
+import { MAX_TEXT_LENGTH } from '../text/text';
 
 export type ItemLabel = Pick<PlanItem, 'table' | 'title' | 'date' | 'schedule'>;
 
-export type RowIndex<Table extends TableName> = ReadonlyMap<Id, Row<Table>>;
+type RowIndex<Table extends TableName> = ReadonlyMap<Id, Row<Table>>;
 
-/** A file that leaves one of these empty does not clear what the user has added since. */
-const PRESERVED_FIELDS = [
-  'note',
-  'location',
-  'remind_min',
-  'second_remind_min',
-  'color',
-  'goal_id',
-];
+export type SourceRow = {
+  [Table in TableName]: {
+    table: Table;
+    /** What the file says. A field that it does not carry stays undefined, and is never reset. */
+    fields: Partial<RowInput<Table>> & { id: Id };
+    /** What only a new row takes, such as the date that "tomorrow" means today. */
+    initialFields?: Partial<RowInput<Table>>;
+  };
+}[TableName];
 
-/** Fields of one group change together, so one label stands for each group. */
-const FIELD_LABELS: Record<string, string> = {
-  title: 'title',
-  date: 'date or repeat',
-  start_time: 'time',
-  due_date: 'date or repeat',
-  cancelled: 'set of dates',
-  note: 'note',
-  location: 'place',
-  remind_min: 'reminder',
-  second_remind_min: 'second reminder',
-  priority: 'priority',
-  checklist: 'checklist',
-  goal_id: 'goal',
-  done: 'status',
+/** One entry of a file, as the rows that hold it. */
+export type SourceItem = {
+  /** Identifies the item across files and accounts. Unique within a file. */
+  key: string;
+  /** The id of the main row, from `AccountIndex.claimItemId`. */
+  id: Id;
+  label: ItemLabel;
+  /** Parents precede their children. A row that an earlier import had and this lacks is removed. */
+  rows: readonly SourceRow[];
+  adaptations: Adaptations;
+  modifiedAt?: Instant | null;
+  /** Set if the file holds only a part of the item: the only rows that it can remove. */
+  scopeIds?: readonly Id[];
+  /** A row that the user began separately, such as a diary entry, gains the file's values. */
+  isAdditive?: boolean;
+  /** What the rows that `rows` lacks are presumed to have been, if no import recorded them. */
+  presumedSnapshots?: Record<Id, Snapshot>;
+};
+
+/** `row` is whole, and `incoming` is the part of it that the file carries. */
+type ParsedRow = { table: TableName; row: Row; incoming: Fields };
+
+/** What merging does to one row. `conflictFields` are those that the user changed too. */
+type RowMerge = {
+  mutations?: Mutation[];
+  changedFields?: string[];
+  conflictFields?: string[];
+  errors?: FieldErrors;
 };
 
 export function indexRows<Table extends TableName>(rows: readonly Row<Table>[]): RowIndex<Table> {
@@ -46,51 +70,164 @@ export function skipItem(label: ItemLabel, reason: string): PlanItem {
   return { ...label, outcome: 'skipped', reason, adaptations: [], mutations: [] };
 }
 
-function mergeFields(existing: Record<string, unknown> | undefined, input: object) {
-  if (!existing) return input;
-  const carried = Object.entries(input).filter(
-    ([field, value]) =>
-      value !== undefined && (value !== null || !PRESERVED_FIELDS.includes(field)),
+function describeErrors(errors: FieldErrors): string {
+  return 'note' in errors || 'body' in errors
+    ? `Its text would be over ${MAX_TEXT_LENGTH.toLocaleString('en')} characters. Shorten it, then import again.`
+    : `It can’t be saved. ${Object.values(errors).join(' ')}`;
+}
+
+function mergeStoredRow(
+  { table, incoming }: ParsedRow,
+  current: Row,
+  base: Snapshot | undefined,
+  { now, prefersFile }: PlanContext,
+): RowMerge {
+  const { patch, conflicts } = mergeRow(table, { base, current, incoming });
+  const conflictFields = Object.keys(conflicts);
+  const changes = { ...patch, ...(prefersFile && conflicts) };
+  if (Object.keys(changes).length === 0) return { conflictFields };
+
+  const merged = parseRow(table, { ...current, ...changes, updated_at: now });
+  if (!merged.ok) return { errors: merged.errors };
+  const changedFields = listChangedFields(table, current, merged.value);
+  if (changedFields.length === 0) return { conflictFields };
+  const mutations = [updateRow(table, current.id, pickFields(merged.value, changedFields))];
+  return { mutations, changedFields, conflictFields };
+}
+
+/** An addition or a removal. In a conflict it needs the user's consent. */
+function changeRowSet(mutations: Mutation[], isConflict: boolean, context: PlanContext): RowMerge {
+  const conflictFields = isConflict ? [ROW_SET_FIELD] : [];
+  if (isConflict && !context.prefersFile) return { conflictFields };
+  return { mutations, changedFields: [ROW_SET_FIELD], conflictFields };
+}
+
+function isEdited(table: TableName, row: Row, snapshot: Snapshot | undefined): boolean {
+  // The snapshot of a cancelled occurrence holds nothing else.
+  if (snapshot?.cancelled && 'cancelled' in row) return !row.cancelled;
+  return !matchesSnapshot(table, row, snapshot);
+}
+
+/** Removes a row that the file no longer has. The user's work on it or under it is a conflict. */
+function removeRow(id: Id, snapshots: Record<Id, Snapshot>, context: PlanContext): RowMerge {
+  const { account } = context;
+  const table = account.findTable(id);
+  const row = table && account.findRow(table, id);
+  if (!row) return {};
+
+  const rows = [...account.listChildren(id).filter(({ isOwned }) => isOwned), { table, row }];
+  return changeRowSet(
+    rows.map((entry) => deleteRow(entry.table, entry.row.id)),
+    rows.some((entry) => isEdited(entry.table, entry.row, snapshots[entry.row.id])),
+    context,
   );
-  return { ...existing, ...Object.fromEntries(carried) };
 }
 
-function describeChanges(fields: ReadonlySet<string>): string {
-  const labels = Object.keys(FIELD_LABELS)
-    .filter((field) => fields.has(field) && !(field === 'remind_min' && fields.has('due_date')))
-    .map((field) => FIELD_LABELS[field]);
-  return `The file has a different ${labels.join(', ') || 'set of dates'}.`;
-}
+/** Merges an item of which the account has at least one row. */
+function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: PlanContext) {
+  const { account } = context;
+  const snapshots = account.findSource(item.key)?.snapshots;
+  const merges = new Map<Id, RowMerge>();
 
-/** Validates the rows of one item and compares them with the account. The first row is its main one. */
-export function planItem<Table extends 'events' | 'todos'>(
-  label: ItemLabel & { table: Table },
-  inputs: readonly (RowInput<Table> & { id: Id })[],
-  adaptations: Adaptations,
-  { existingRows, now }: { existingRows: RowIndex<Table>; now: Instant },
-): PlanItem {
-  const { table } = label;
-  const mutations: Mutation[] = [];
-  const changedFields = new Set<string>();
+  function addRow({ table, row }: ParsedRow): RowMerge {
+    const parentIds = listParentLinks(table, row)
+      .map(({ parentId }) => parentId)
+      .filter((id) => merges.has(id));
+    const isAbsent = (id: Id) => !account.findTable(id) && !merges.get(id)?.mutations;
+    if (snapshots?.[row.id] || parentIds.some(isAbsent)) return {};
 
-  for (const input of inputs) {
-    const existing = existingRows.get(input.id);
-    const result = parseRow<Table>(table, { ...mergeFields(existing, input), updated_at: now });
-    if (!result.ok) {
-      return skipItem(label, `It can’t be saved. ${Object.values(result.errors).join(' ')}`);
-    }
-    if (!existing) {
-      mutations.push(putRow<Table>(table, result.value));
-      continue;
-    }
-    const fields = listChangedFields(table, existing, result.value);
-    if (fields.length === 0) continue;
-    fields.forEach((field) => changedFields.add(field));
-    mutations.push(updateRow<Table>(table, existing.id, pickFields(result.value, fields)));
+    // Without snapshots the user may have deleted the row, or moved it with its parent.
+    const hasConflict = (id: Id) => Boolean(merges.get(id)?.conflictFields?.length);
+    const isKnownToBeNew = snapshots !== undefined || item.isAdditive || item.scopeIds;
+    const isConflict = !isKnownToBeNew && (parentIds.length === 0 || parentIds.some(hasConflict));
+    return changeRowSet([putRow(table, row)], isConflict, context);
   }
 
-  const item = { ...label, reason: null, adaptations: [...adaptations], mutations };
-  if (mutations.length === 0) return { ...item, outcome: 'unchanged', adaptations: [] };
-  if (!inputs.some((input) => existingRows.has(input.id))) return { ...item, outcome: 'added' };
-  return { ...item, outcome: 'changed', reason: describeChanges(changedFields) };
+  for (const parsed of rows) {
+    const { id } = parsed.row;
+    const current = account.findRow(parsed.table, id);
+    const base = snapshots?.[id] ?? (item.isAdditive ? {} : undefined);
+    merges.set(id, current ? mergeStoredRow(parsed, current, base, context) : addRow(parsed));
+  }
+  const formerSnapshots = { ...item.presumedSnapshots, ...snapshots };
+  for (const id of item.scopeIds ?? Object.keys(formerSnapshots)) {
+    if (!merges.has(id)) merges.set(id, removeRow(id, formerSnapshots, context));
+  }
+  return [...merges.values()];
+}
+
+function planStoredItem(item: SourceItem, rows: ParsedRow[], context: PlanContext): PlanItem {
+  const merges = mergeStoredItem(item, rows, context);
+  const errors = merges.find((merge) => merge.errors)?.errors;
+  if (errors) return skipItem(item.label, describeErrors(errors));
+
+  const mutations = merges.flatMap((merge) => merge.mutations ?? []);
+  const conflictFields = merges.flatMap((merge) => merge.conflictFields ?? []);
+  const changedFields = merges.flatMap((merge) => merge.changedFields ?? []);
+  const reason = describeMerge(changedFields, context.prefersFile ? [] : conflictFields) || null;
+  const isConflict = conflictFields.length > 0;
+  const planned = { ...item.label, reason, isConflict, adaptations: [], mutations };
+  if (mutations.length === 0) return { ...planned, outcome: isConflict ? 'skipped' : 'unchanged' };
+  return { ...planned, outcome: 'changed', adaptations: [...item.adaptations] };
+}
+
+function planRows(item: SourceItem, rows: ParsedRow[], context: PlanContext): PlanItem {
+  const { account, prefersFile } = context;
+  const formerIds = Object.keys(account.findSource(item.key)?.snapshots ?? {});
+  const isStored =
+    rows.some(({ table, row }) => account.findRow(table, row.id)) ||
+    [item.id, ...formerIds].some((id) => account.findRow(item.label.table, id));
+  if (isStored || rows.length === 0) return planStoredItem(item, rows, context);
+
+  const isConflict = formerIds.length > 0;
+  if (isConflict && !prefersFile) {
+    return { ...skipItem(item.label, 'You deleted it, so it stays deleted.'), isConflict };
+  }
+  return {
+    ...item.label,
+    outcome: 'added',
+    reason: isConflict ? 'You deleted it, and it comes back.' : null,
+    isConflict,
+    adaptations: [...item.adaptations],
+    mutations: rows.map(({ table, row }) => putRow(table, row)),
+  };
+}
+
+/**
+ * Plans what the file changed in `item` since an import last read it, and leaves what the user did.
+ * The mutations also record this reading.
+ */
+export function planItem(item: SourceItem, context: PlanContext): PlanItem {
+  const { account, now, prefersFile } = context;
+  const rows: ParsedRow[] = [];
+  for (const { table, fields, initialFields } of item.rows) {
+    const carriedFields = ['id', ...listContentFields(fields)];
+    const input = { ...initialFields, ...pickFields<Fields>(fields, carriedFields) };
+    const parsed = parseRow(table, { ...input, updated_at: now });
+    if (!parsed.ok) return skipItem(item.label, describeErrors(parsed.errors));
+    rows.push({ table, row: parsed.value, incoming: pickFields(parsed.value, carriedFields) });
+  }
+
+  const planned = planRows(item, rows, context);
+  if (planned.outcome === 'skipped' && !planned.isConflict) return planned;
+
+  const stored = account.findSource(item.key);
+  const { modifiedAt = null } = item;
+  if (modifiedAt && stored?.modified_at && modifiedAt < stored.modified_at) {
+    if (planned.mutations.length === 0) return planned;
+    const reason = 'You have imported a newer version of it.';
+    if (!prefersFile) return { ...skipItem(item.label, reason), isConflict: true };
+    planned.isConflict = true;
+  }
+
+  const snapshots = { ...(item.scopeIds && stored?.snapshots) };
+  for (const id of item.scopeIds ?? []) delete snapshots[id];
+  for (const { table, row, incoming } of rows) snapshots[row.id] = createSnapshot(table, incoming);
+  const source = { id: account.getSourceId(item.key), kind: 'item' as const, target_id: item.id };
+  const sourceMutations = saveSource(
+    { ...source, snapshots, modified_at: modifiedAt },
+    stored,
+    now,
+  );
+  return { ...planned, mutations: [...planned.mutations, ...sourceMutations] };
 }

@@ -1,17 +1,30 @@
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
-import { indexRows, planItem, skipItem } from './planItem';
+import { planItem, skipItem } from './planItem';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, type Task } from './task';
-import type { ImportContext, PlanItem } from './types';
+import type { PlanContext, PlanItem } from './types';
 import { MAX_CHECKLIST_LENGTH } from '../records/constants';
-import { deriveId, type Id } from '../records/ids';
+import { deriveId, deriveUnusedId, type Id } from '../records/ids';
 import type { Todo } from '../records/types';
 import { MAX_TITLE_LENGTH } from '../text/text';
 import { createSortKeys } from '../todos/manualOrder';
 
+type Checklist = Todo['checklist'];
+
+/** A step keeps the id that it has here, so that the merge follows it through the user's edits. */
+function getStepId(todoId: Id, title: string, earlierSteps: Checklist, storedSteps: Checklist): Id {
+  const ordinal = earlierSteps.filter((step) => step.title === title).length;
+  const id = deriveId(todoId, `step:${ordinal}:${title}`);
+  const isFree = (stepId: Id) => !earlierSteps.some((step) => step.id === stepId);
+  const storedStep =
+    storedSteps.find((step) => step.id === id && isFree(id)) ??
+    storedSteps.find((step) => step.title === title && isFree(step.id));
+  return storedStep?.id ?? (isFree(id) ? id : deriveUnusedId(id, 'step', earlierSteps));
+}
+
 /** A step holds only a short title, so whatever else a subtask has goes into `paragraphs`. */
-function fitSteps({ steps, adaptations }: SourceTodo, id: Id, existing: Todo | undefined) {
-  const checklist: Todo['checklist'] = [];
+function fitSteps({ steps, adaptations }: SourceTodo, id: Id, storedSteps: Checklist) {
+  const checklist: Checklist = [];
   const paragraphs: string[] = [];
   for (const [index, step] of steps.entries()) {
     const fullTitle = toSingleLine(step.title) || 'Untitled';
@@ -21,57 +34,49 @@ function fitSteps({ steps, adaptations }: SourceTodo, id: Id, existing: Todo | u
       text.trim(),
     );
     if (index < MAX_CHECKLIST_LENGTH) {
-      checklist.push({ id: deriveId(id, `step:${index}:${title}`), title, done });
+      checklist.push({ id: getStepId(id, title, checklist, storedSteps), title, done });
     }
     if (index >= MAX_CHECKLIST_LENGTH || title !== fullTitle || details.length > 0) {
       paragraphs.push([fullTitle, ...details].join('\n'));
       adaptations.add('What didn’t fit its checklist is in the note.');
     }
   }
-
-  // An existing checklist only gains steps, so it keeps the user's ticks and additions.
-  const knownSteps = existing?.checklist ?? [];
-  const newSteps = checklist.filter(
-    (step) => !knownSteps.some((known) => known.id === step.id || known.title === step.title),
-  );
-  return { checklist: [...knownSteps, ...newSteps].slice(0, MAX_CHECKLIST_LENGTH), paragraphs };
+  return { checklist, paragraphs };
 }
 
-export function* planTodos(todos: readonly SourceTodo[], context: ImportContext): Task<PlanItem[]> {
-  const { userId, now } = context;
-  const existingRows = indexRows<'todos'>(context.rows.todos);
+export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): Task<PlanItem[]> {
+  const { account, now } = context;
   const sortKeys = createSortKeys(now, todos.length);
   const keyCounts = new Map<string, number>();
 
-  function getId(key: string): Id {
-    const ordinal = keyCounts.get(key) ?? 0;
-    keyCounts.set(key, ordinal + 1);
-    // An export from this account uses row ids as keys.
-    if (ordinal === 0 && existingRows.has(key)) return key;
-    return deriveId(userId, `todo:${ordinal}:${key}`);
-  }
-
   return yield* mapItems(todos, (todo, index) => {
+    const { adaptations } = todo;
+    const values = { ...todo.initialFields, ...todo.fields };
+    const { due_date = null, due_time = null, rrule = null } = values;
     if (![todo.title, ...todo.paragraphs].some((text) => text.trim()) && todo.steps.length === 0) {
-      const date = todo.fields.due_date ?? null;
-      return skipItem({ table: 'todos', title: 'Untitled', date }, 'It has no title or note.');
+      const label = { table: 'todos' as const, title: 'Untitled', date: due_date };
+      return skipItem(label, 'It has no title or note.');
     }
 
-    const id = getId(todo.key);
-    const existing = existingRows.get(id);
-    const { checklist, paragraphs } = fitSteps(todo, id, existing);
-    const input = {
-      ...(!existing && { ...todo.initialFields, sort_key: sortKeys[index] }),
-      ...todo.fields,
-      ...fitTitleAndNote(todo.title, [...todo.paragraphs, ...paragraphs], todo.adaptations),
-      // An import never reopens a to-do.
-      ...(existing?.done && { done: true, done_at: existing.done_at }),
-      id,
-      checklist,
-    };
-    const { title, due_date = null, due_time = null, rrule = null } = input;
+    const ordinal = keyCounts.get(todo.key) ?? 0;
+    keyCounts.set(todo.key, ordinal + 1);
+    const key = `todo:${ordinal}:${todo.key}`;
+    const { title } = fitTitleAndNote(todo.title, [], adaptations);
+    // Waylight's own export uses row ids as keys.
+    const isOwnExport = ordinal === 0 && account.findRow('todos', todo.key) !== undefined;
+    const id = isOwnExport ? todo.key : account.claimItemId('todos', key, { title, due_date });
+
+    const stored = account.findRow('todos', id);
+    const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
+    const { note } = fitTitleAndNote(todo.title, [...todo.paragraphs, ...paragraphs], adaptations);
+    const fields = { ...todo.fields, id, title, note, checklist };
+    // A completed round has a successor here, so the file's later date is not this round's.
+    if (stored?.done && stored.rrule !== null) fields.due_date = undefined;
+
+    const initialFields = { ...todo.initialFields, due_date, sort_key: sortKeys[index] };
     const schedule = { startTime: due_time, endTime: null, rrule };
     const label = { table: 'todos' as const, title, date: due_date, schedule };
-    return planItem(label, [input], todo.adaptations, { existingRows, now });
+    const rows = [{ table: 'todos' as const, fields, initialFields }];
+    return planItem({ key, id, label, rows, adaptations }, context);
   });
 }

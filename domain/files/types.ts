@@ -1,3 +1,4 @@
+import type { AccountIndex } from './AccountIndex';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
@@ -21,17 +22,29 @@ export type ExportKind =
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export type ImportContext = {
+export type AccountContext = {
   userId: Id;
   /** What the account holds now. */
   rows: RowsByTable;
   now: Instant;
-  today: LocalDate;
-  /** The device's IANA time zone. */
-  timeZone: string;
-  /** The user's answer to `ImportPlan.ambiguousDate`. */
-  dateOrder: DateOrder | null;
 };
+
+/** What the user has chosen in the preview. A new answer plans the file again. */
+export type ImportAnswers = {
+  /** The answer to `ImportPlan.ambiguousDate`. */
+  dateOrder: DateOrder | null;
+  /** Whether the file's version wins in the items that have `isConflict`. */
+  prefersFile: boolean;
+};
+
+export type ImportContext = AccountContext &
+  ImportAnswers & {
+    today: LocalDate;
+    /** The device's IANA time zone. */
+    timeZone: string;
+  };
+
+export type PlanContext = ImportContext & { account: AccountIndex };
 
 export type ImportOutcome = 'added' | 'changed' | 'unchanged' | 'skipped';
 
@@ -44,8 +57,13 @@ export type PlanItem = {
   outcome: ImportOutcome;
   /** Why the item is changed or skipped, in the user's words. */
   reason: string | null;
+  /** Whether the file contradicts what the user changed or deleted. */
+  isConflict?: boolean;
+  /** Whether the change is the removal of the whole item. */
+  isRemoval?: boolean;
   /** How the item was altered to satisfy its schema, in the user's words. */
   adaptations: readonly string[];
+  /** Those of an unchanged or skipped item only record what was read. */
   mutations: readonly Mutation[];
 };
 
@@ -55,6 +73,8 @@ export type AmbiguousDate = { text: string } & Record<DateOrder, LocalDate>;
 export type ImportPlan = {
   format: ImportFormat;
   items: PlanItem[];
+  /** Written after the items, whichever of them the user accepts. */
+  mutations?: readonly Mutation[];
   /** Remarks on the file as a whole, in the user's words. */
   notices: string[];
   /** Set when the file does not show whether the day or the month comes first. */

@@ -39,6 +39,8 @@ const ACTIVITY_DATE_GETTERS: DateGetters = {
   todo_lists: getCreationDate,
   todos: (todo) => [...getCreationDate(todo), todo.done_at && toLocalDate(todo.done_at)],
   diary_entries: getOwnDate,
+  import_sources: () => [],
+  import_logs: () => [],
 };
 
 function listLatestDates(dates: readonly (LocalDate | null)[], today: LocalDate): LocalDate[] {

@@ -19,7 +19,14 @@ export function upgradeBackupTables(tables: BackupTables, version: number): Back
 
 /** Whatever is missing or invalid is passed on unchanged, for validation to report. */
 function migrateVersion1Backup(tables: BackupTables): BackupTables {
-  const upgraded = { goal_entries: [], routine_days: [], breaks: [], todo_lists: [], ...tables };
+  const upgraded = {
+    goal_entries: [],
+    routine_days: [],
+    breaks: [],
+    todo_lists: [],
+    import_sources: [],
+    ...tables,
+  };
   const { routines, routine_checks: checks } = tables;
   if (!routines?.every((row) => parseRow('routines', row).ok) || !checks?.every(isMovableCheck)) {
     return upgraded;

@@ -6,6 +6,7 @@ import { breakSchema } from './schemas/break';
 import { diaryEntrySchema } from './schemas/diaryEntry';
 import { deriveOverrideId, eventSchema } from './schemas/event';
 import { goalEntrySchema, goalSchema } from './schemas/goal';
+import { importLogSchema, importSourceSchema } from './schemas/import';
 import { routineCheckSchema, routineDaySchema, routineSchema } from './schemas/routine';
 import { todoListSchema, todoSchema } from './schemas/todo';
 import { userSchema } from './schemas/user';
@@ -167,5 +168,17 @@ export const TABLES = {
     getRequiredId: (entry, userId) => deriveId(userId, entry.date),
     getBucketKey: (entry) => getMonth(entry.date),
     hasFixedBuckets: true,
+  }),
+
+  import_sources: defineTable(importSourceSchema, {
+    nouns: ['note of an import', 'notes of an import'],
+    fieldGroups: [['target_id', 'snapshots', 'modified_at']],
+    getBucketKey: (source) => source.id.charAt(0),
+    hasFixedBuckets: true,
+  }),
+
+  import_logs: defineTable(importLogSchema, {
+    nouns: ['recent import', 'recent imports'],
+    getBucketKey: (log) => log.import_id,
   }),
 };

@@ -5,13 +5,18 @@ import { ImportProgress } from '@/components/files/ImportProgress';
 import { useImport } from '@/hooks/files/useImport';
 
 export function ImportScreen() {
-  const { state, chooseFile, chooseDateOrder, cancelReading, importPreview, undoImport } =
+  const { state, chooseFile, changeAnswers, cancelReading, importPreview, undoImport } =
     useImport();
 
   switch (state.step) {
     case 'choose':
       return (
-        <ImportChooser error={state.error} wasUndone={state.wasUndone} onChooseFile={chooseFile} />
+        <ImportChooser
+          error={state.error}
+          undoResult={state.undoResult}
+          onChooseFile={chooseFile}
+          onUndo={undoImport}
+        />
       );
     case 'progress':
       return (
@@ -26,7 +31,7 @@ export function ImportScreen() {
         <ImportPreview
           preview={state.preview}
           onChooseFile={chooseFile}
-          onChooseDateOrder={(dateOrder) => chooseDateOrder(state.preview, dateOrder)}
+          onAnswer={(changes) => changeAnswers(state.preview, changes)}
           onImport={(appliesChanges) => importPreview(state.preview, appliesChanges)}
         />
       );
@@ -34,7 +39,7 @@ export function ImportScreen() {
       return (
         <ImportDone
           result={state.result}
-          onUndo={() => undoImport(state.result)}
+          onUndo={() => undoImport(state.result.importId)}
           onChooseFile={chooseFile}
         />
       );

@@ -6,6 +6,7 @@ import { createAppStore } from '@/db/store';
 import { listBatches } from '@domain/files/batches';
 import { buildExportFile } from '@domain/files/exportFiles';
 import { planImport } from '@domain/files/planImport';
+import { planUndo } from '@domain/files/planUndo';
 import { putRow } from '@domain/records/mutations';
 
 const NOW = '2027-01-08T12:00:00.000Z';
@@ -44,17 +45,26 @@ export class ImportAccount {
     return { userId, rows, timeZone, now: NOW, today: NOW.slice(0, 10) };
   }
 
-  planFile(content, { name = 'file', dateOrder = null } = {}) {
+  planFile(content, { name = 'file', dateOrder = null, prefersFile = false } = {}) {
     const file = { name, bytes: Buffer.from(content) };
-    return finishTask(planImport(file, { ...this.getContext(), dateOrder }));
+    return finishTask(planImport(file, { ...this.getContext(), dateOrder, prefersFile }));
   }
 
-  importFile(content, options) {
+  importFile(content, { appliesChanges = true, ...options } = {}) {
     const plan = this.planFile(content, options);
-    for (const batch of listBatches(plan.format, plan.items, randomUUID())) {
-      this.commit(batch.mutations, batch.options);
-    }
-    return { ...plan, ...this.rows };
+    const request = { importId: randomUUID(), fileName: options.name ?? 'file', appliesChanges };
+    this.commitBatches(finishTask(listBatches(plan, request, this.getContext())));
+    return { ...plan, ...this.rows, importId: request.importId };
+  }
+
+  undoImport(importId) {
+    const { batches, keepsEdits } = finishTask(planUndo(importId, this.getContext()));
+    this.commitBatches(batches);
+    return { ...this.rows, keepsEdits };
+  }
+
+  commitBatches(batches) {
+    for (const { mutations, options } of batches) this.commit(mutations, options);
   }
 
   exportFile(kind) {

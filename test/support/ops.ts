@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { deriveId } from '@domain/records/ids';
+import { buildRow } from '@domain/records/validation';
 import { buildDeleteOp, buildUpsertOp } from '@domain/sync/ops';
 
 import {
@@ -48,6 +49,9 @@ export function buildLinkedRows(userId) {
   const routine = buildRoutine({ goal_id: goal.id });
   const series = buildEvent({ rrule: 'FREQ=WEEKLY', goal_id: goal.id });
   const list = buildTodoList();
+  const snapshots = { [series.id]: { date: series.date } };
+  const source = { kind: 'item', target_id: series.id, snapshots };
+  const log = { import_id: randomUUID(), file_name: 'club.ics', summary: '', changes: '[]' };
   return {
     visions: [vision],
     vision_reviews: [buildReview(vision, '2027-01-07')],
@@ -61,5 +65,9 @@ export function buildLinkedRows(userId) {
     todo_lists: [list],
     todos: [buildTodo({ goal_id: goal.id, list_id: list.id })],
     diary_entries: [buildDiaryEntry(userId, { date: '2027-01-07', body: 'A quiet day' })],
+    import_sources: [
+      buildRow('import_sources', { id: randomUUID(), ...source }, series.created_at),
+    ],
+    import_logs: [buildRow('import_logs', { id: randomUUID(), ...log }, series.created_at)],
   };
 }

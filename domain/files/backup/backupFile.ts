@@ -5,7 +5,7 @@ import { BACKUP_VERSION, upgradeBackupTables } from '../../migrations/upgradeBac
 import { idField } from '../../records/fields';
 import type { Id } from '../../records/ids';
 import { describeRecordCount } from '../../records/labels';
-import { TABLE_NAMES } from '../../records/tables';
+import { mapTables, TABLE_NAMES } from '../../records/tables';
 import type { Row, RowsByTable, TableName } from '../../records/types';
 import { parseRow } from '../../records/validation';
 import { ImportError } from '../ImportError';
@@ -25,10 +25,10 @@ const bodySchema = z.object({
   tables: z.record(z.string(), z.array(z.custom<Record<string, unknown>>(isObject))),
 });
 
-export type BackupRow = { [Table in TableName]: { table: Table; row: Row<Table> } }[TableName];
+/** A log serves only the Undo of an import into its own account. */
+export const BACKUP_TABLES = TABLE_NAMES.filter((table) => table !== 'import_logs');
 
-/** Parents precede their children in `rows`. */
-export type Backup = { userId: Id; rows: BackupRow[] };
+export type Backup = { userId: Id; rows: RowsByTable };
 
 function isObject(value: unknown): boolean {
   return typeof value === 'object' && value !== null;
@@ -43,11 +43,11 @@ export function* writeBackup(rows: RowsByTable, userId: Id, now: Instant): Task<
     user_id: userId,
   };
   const tables: string[] = [];
-  for (const [index, table] of TABLE_NAMES.entries()) {
+  for (const [index, table] of BACKUP_TABLES.entries()) {
     const task = mapItems<Row, string>(rows[table], (row) => `\n${JSON.stringify(row)}`);
     const lines = yield* runSubtask(
-      index / TABLE_NAMES.length,
-      (index + 1) / TABLE_NAMES.length,
+      index / BACKUP_TABLES.length,
+      (index + 1) / BACKUP_TABLES.length,
       task,
     );
     tables.push(`\n"${table}":[${lines.join()}]`);
@@ -75,21 +75,17 @@ export function* readBackup(text: string): Task<Backup> {
   if (!body.success) throw new ImportError(INCOMPLETE_MESSAGE);
 
   const tables = upgradeBackupTables(body.data.tables, header.data.version);
-  const inputs = TABLE_NAMES.flatMap((table) => {
+  const inputs = BACKUP_TABLES.flatMap((table) => {
     if (!tables[table]) throw new ImportError(INCOMPLETE_MESSAGE);
     return tables[table].map((input) => ({ table, input }));
   });
-  const rows = yield* mapItems(inputs, ({ table, input }) => {
+  const rows = mapTables((): Row[] => []);
+  yield* mapItems(inputs, ({ table, input }) => {
     const result = parseRow(table, input);
-    if (result.ok) return { table, row: result.value } as BackupRow;
+    if (result.ok) return rows[table].push(result.value);
     throw new ImportError(
       `This backup is damaged: ${describeRecordCount(table, 1)} can’t be read.`,
     );
   });
-
-  const isException = ({ table, row }: BackupRow) => table === 'events' && row.series_id !== null;
-  return {
-    userId: body.data.user_id,
-    rows: [...rows.filter((row) => !isException(row)), ...rows.filter(isException)],
-  };
+  return { userId: body.data.user_id, rows: rows as RowsByTable };
 }

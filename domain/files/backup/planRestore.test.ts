@@ -49,7 +49,7 @@ function createFullAccount() {
   });
 }
 
-function omitStamps(rowsByTable) {
+function omitStamps({ import_sources, import_logs, ...rowsByTable }) {
   return new Set(
     Object.values(rowsByTable)
       .flat()

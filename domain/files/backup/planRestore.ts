@@ -1,119 +1,200 @@
 import { getExcerpt } from '../../diary/body';
-import { deriveId, type Id } from '../../records/ids';
-import { putRow } from '../../records/mutations';
-import { listChangedFields, listParentLinks, pickFields, TABLE_NAMES } from '../../records/tables';
-import type { DiaryEntry, Row, TableName } from '../../records/types';
-import { isDiaryEntry, listTexts, listVersions } from '../../sync/diaryVersions';
-import { memoize } from '../memoize';
-import { indexRows, skipItem, type ItemLabel } from '../planItem';
+import type { Id } from '../../records/ids';
+import { deleteRow, putRow, type Mutation } from '../../records/mutations';
+import { listChangedFields, listParentLinks, pickFields } from '../../records/tables';
+import type { Row, TableName } from '../../records/types';
+import { isDiaryEntry } from '../../sync/diaryVersions';
+import { UNWRITTEN_STAMP } from '../../sync/stamps';
+import { AccountIndex } from '../AccountIndex';
+import { saveSource } from '../importSources';
+import { skipItem, type ItemLabel } from '../planItem';
+import { listContentFields } from '../snapshots';
 import { mapItems, runSubtask, type Task } from '../task';
-import type { ImportContext, ImportPlan, PlanItem } from '../types';
-import { readBackup, type BackupRow } from './backupFile';
-import { transferRow } from './transferRow';
+import type { ImportPlan, PlanContext, PlanItem } from '../types';
+import { BACKUP_TABLES, readBackup, type Backup } from './backupFile';
+import { mergeRestoredRow, type RecordSide } from './mergeRestoredRow';
+import { matchRowIds, transferRow, type IdMap, type IndexedRows } from './rowIds';
+import { findRowVersion, getContentStamp, recordRowVersion } from './rowVersions';
 
-/** These belong to the account that holds the row, not to its content. */
-const IGNORED_FIELDS = ['created_at', 'email'];
+type RestoreContext = PlanContext & {
+  backup: Backup & IndexedRows;
+  idMap: IdMap;
+  /** The rows that the plan has added so far. */
+  addedRows: Map<Id, Row>;
+};
 
 function getTitle(row: Row, parent: Row | undefined): string {
   if ('title' in row) return row.title;
   if (isDiaryEntry(row)) return getExcerpt(row.body) || 'A mood, without words';
-  return parent && 'title' in parent ? parent.title : 'Your settings';
+  if (parent && 'title' in parent) return parent.title;
+  return 'email' in row ? 'Your settings' : 'All routines';
 }
 
-/** Entries begun separately are not edits of each other, so the older text is kept as a version. */
-function combineEntries(newer: DiaryEntry, older: DiaryEntry): DiaryEntry {
-  const body = newer.body || older.body;
-  const other_versions = listVersions(body, [...newer.other_versions, ...listTexts(older)]);
-  return { ...newer, body, other_versions, mood: newer.mood ?? older.mood };
+function listDifferences(table: TableName, stored: Row, other: Row): string[] {
+  return listChangedFields(table, stored, pickFields(other, listContentFields(other)));
 }
 
-/** The row that `existing` becomes, and the reason that the preview gives if that is a change. */
-function mergeRows(table: TableName, saved: Row, existing: Row, isParentRestored: boolean) {
-  // A new account's settings are newer than any backup, although nobody has edited them.
-  const hasDefaults = table === 'users' && existing.updated_at === existing.created_at;
-  const isBackupNewer = hasDefaults || saved.updated_at > existing.updated_at;
-  const [newer, older] = isBackupNewer ? [saved, existing] : [existing, saved];
-
-  if (isDiaryEntry(newer) && isDiaryEntry(older) && saved.created_at !== existing.created_at) {
-    return {
-      row: combineEntries(newer, older),
-      reason: 'This day already has an entry, so both texts are kept.',
-    };
-  }
-  // Deleting a goal unlinks its to-dos, which is no edit of the user's.
-  if (!isBackupNewer && isParentRestored && 'checklist' in saved && 'checklist' in existing) {
-    return {
-      row: { ...existing, goal_id: existing.goal_id ?? saved.goal_id },
-      reason: 'It is linked to its goal again.',
-    };
-  }
-  return {
-    row: newer,
-    reason: hasDefaults ? 'They come from the backup.' : 'The backup has a newer version.',
-  };
+function getSide(table: TableName, row: Row, account: AccountIndex): RecordSide {
+  const restored = findRowVersion('restore', row.id, account);
+  return { row, stamp: getContentStamp(table, row, account), restored };
 }
 
-function planExistingRow(
+function describeChange(table: TableName, mergedFields: readonly string[]): string {
+  if (table === 'users') return 'They come from the backup.';
+  if (mergedFields.length === 0) return 'It is linked to its goal or list again.';
+  return mergedFields.includes('other_versions')
+    ? 'This day already has an entry, so both texts are kept.'
+    : 'The backup has a newer version.';
+}
+
+function planStoredRow(
   label: ItemLabel,
-  saved: Row,
-  existing: Row,
-  isParentRestored: boolean,
+  stored: Row,
+  saved: RecordSide,
+  context: RestoreContext,
 ): PlanItem {
   const { table } = label;
-  const { row, reason } = mergeRows(table, saved, existing, isParentRestored);
-  const listDifferences = (other: Row) =>
-    listChangedFields(table, existing, other).filter((field) => !IGNORED_FIELDS.includes(field));
+  const { account, addedRows, backup, userId, prefersFile } = context;
+  const item = { ...label, reason: null, adaptations: [], mutations: [] };
+  if (listDifferences(table, stored, saved.row).length === 0) {
+    return { ...item, outcome: 'unchanged' };
+  }
 
-  const fields = listDifferences(row);
-  if (fields.length > 0) {
-    // The commit keeps this stamp, so an edit that has not reached this device still wins.
-    const restoredRow = { ...existing, ...pickFields(row, [...fields, 'updated_at']) } as Row;
+  const options = { isSameAccount: backup.userId === userId, prefersFile };
+  const storedSide = getSide(table, stored, account);
+  const { row, isConflict } = mergeRestoredRow(table, storedSide, saved, options);
+  const mergedFields = listDifferences(table, stored, row);
+  // Deleting a goal or a list unlinks its to-dos and events, which is no edit of the user's.
+  const linkedFields = listParentLinks(table, row).map(({ field }) => field);
+  const relinkedFields = listParentLinks(table, saved.row)
+    .filter(({ field, parentId }) => addedRows.has(parentId) && !linkedFields.includes(field))
+    .map(({ field }) => field);
+
+  if (mergedFields.length + relinkedFields.length > 0) {
+    // The commit keeps `updated_at`, so an edit that has not reached this device still wins.
+    const savedValues = pickFields(saved.row, [...relinkedFields, 'updated_at']);
+    const restoredRow = { ...stored, ...pickFields(row, mergedFields), ...savedValues } as Row;
+    const reason = describeChange(table, mergedFields);
     const mutations = [putRow(table, restoredRow)];
-    return { ...label, outcome: 'changed', reason, adaptations: [], mutations };
+    return { ...item, outcome: 'changed', reason, isConflict, mutations };
   }
-  if (listDifferences(saved).length > 0) {
-    return skipItem(label, 'You have changed it since, so your version stays.');
-  }
-  return { ...label, outcome: 'unchanged', reason: null, adaptations: [], mutations: [] };
+  if (!isConflict) return { ...item, outcome: 'unchanged' };
+  return { ...skipItem(label, 'You have changed it since, so your version stays.'), isConflict };
 }
 
-export function* planRestore(text: string, context: ImportContext): Task<ImportPlan> {
-  const { userId } = context;
-  const backup = yield* runSubtask(0, 0.5, readBackup(text));
-  const mapId = memoize((id: Id) => deriveId(userId, id));
-  const existingRows = indexRows(
-    TABLE_NAMES.flatMap((table): readonly Row[] => context.rows[table]),
-  );
-  const addedRows = new Map<Id, Row>();
-  const findRow = (id: Id) => existingRows.get(id) ?? addedRows.get(id);
+function planRow(table: TableName, savedRow: Row, context: RestoreContext): PlanItem {
+  const { account, addedRows, backup, idMap, userId } = context;
+  const findRow = (rowTable: TableName, id: Id) =>
+    account.findRow(rowTable, id) ?? addedRows.get(id);
+  let row = transferRow(table, savedRow, userId, idMap);
+  if (row.id !== savedRow.id) idMap.aliases.set(savedRow.id, row.id);
 
-  function planRow(saved: BackupRow): PlanItem {
-    const { table } = saved;
-    let row = backup.userId === userId ? saved.row : transferRow(saved, userId, mapId);
-    const links = listParentLinks(table, row);
-    const parent = links[0] && findRow(links[0].parentId);
-    const label = { table, title: getTitle(row, parent), date: 'date' in row ? row.date : null };
-    for (const { field, onDelete } of links.filter(({ parentId }) => !findRow(parentId))) {
-      if (onDelete === 'cascade') {
-        return skipItem(label, 'What it belongs to is missing from the backup.');
-      }
-      row = { ...row, [field]: null };
+  const links = listParentLinks(table, row);
+  const parent = links[0] && findRow(links[0].parentTable, links[0].parentId);
+  const label = { table, title: getTitle(row, parent), date: 'date' in row ? row.date : null };
+  for (const { field, onDelete, parentTable, parentId } of links) {
+    if (findRow(parentTable, parentId)) continue;
+    if (onDelete === 'cascade') {
+      return skipItem(label, 'What it belongs to is missing from the backup.');
     }
-
-    const existing = findRow(row.id);
-    const isParentRestored = links.some(({ parentId }) => addedRows.has(parentId));
-    if (existing) return planExistingRow(label, row, existing, isParentRestored);
-    addedRows.set(row.id, row);
-    return {
-      ...label,
-      outcome: 'added',
-      reason: null,
-      adaptations: [],
-      mutations: [putRow(table, row)],
-    };
+    row = { ...row, [field]: null };
   }
 
-  const items = yield* runSubtask(0.5, 1, mapItems(backup.rows, planRow));
+  const saved = { ...getSide(table, savedRow, backup.account), row };
+  if (idMap.restampedIds.has(savedRow.id) && !saved.restored) saved.stamp = UNWRITTEN_STAMP;
+  const recordVersion = () =>
+    recordRowVersion('restore', table, { ...row, updated_at: saved.stamp }, context);
+
+  const stored = findRow(table, row.id);
+  if (stored) {
+    const item = planStoredRow(label, stored, saved, context);
+    if (item.outcome !== 'changed') return item;
+    return { ...item, mutations: [...item.mutations, ...recordVersion()] };
+  }
+  addedRows.set(row.id, row);
+  const mutations = [putRow(table, row), ...recordVersion()];
+  return { ...label, outcome: 'added', reason: null, adaptations: [], mutations };
+}
+
+/** The overrides that an older backup brought, and that edits of the series have removed since. */
+function listObsoleteOverrides(series: Row, savedOverrides: Row[], context: RestoreContext): Id[] {
+  const { account, backup, idMap } = context;
+  const mapId = ({ id }: Row) => idMap.aliases.get(id) ?? id;
+  const savedIds = new Set(savedOverrides.map(mapId));
+  const savedStamps = [series, ...savedOverrides].map((row) =>
+    getContentStamp('events', row, backup.account),
+  );
+  return account.listChildren(mapId(series)).flatMap(({ row }) => {
+    if (savedIds.has(row.id)) return [];
+    const { stamp, restored } = getSide('events', row, account);
+    const isUnedited = stamp === restored?.modifiedAt;
+    return isUnedited && savedStamps.some((savedStamp) => savedStamp > stamp) ? row.id : [];
+  });
+}
+
+/** A series with its overrides is one item, as it is one event everywhere else. */
+function planEvent(event: Row, context: RestoreContext): PlanItem {
+  const item = planRow('events', event, context);
+  const overrides = context.backup.account.listChildren(event.id).map(({ row }) => row);
+  const parts = [item, ...overrides.map((override) => planRow('events', override, context))];
+  const mutations = [
+    ...parts.flatMap((part) => part.mutations),
+    ...listObsoleteOverrides(event, overrides, context).map((id) => deleteRow('events', id)),
+  ];
+  if (item.mutations.length === 0 && mutations.length > 0) {
+    const isConflict = parts.some((part) => part.isConflict);
+    const reason = 'The backup has other changes to its dates.';
+    return { ...item, outcome: 'changed', reason, isConflict, mutations };
+  }
+  if (mutations.length > 0) return { ...item, mutations };
+  return parts.find(({ outcome }) => outcome === 'skipped') ?? item;
+}
+
+/** Carries over what imports of other files read, and which accounts the rows have been in. */
+function restoreSources(items: readonly PlanItem[], context: RestoreContext): Mutation[] {
+  const { account, backup, idMap, now } = context;
+  const mapId = (id: Id) => idMap.aliases.get(id) ?? id;
+  const writtenIds = new Set(items.flatMap(({ mutations }) => mutations.map(({ id }) => id)));
+
+  const itemMutations = backup.rows.import_sources.flatMap((source) => {
+    if (source.kind !== 'item') return [];
+    const entries = Object.entries(source.snapshots).map(
+      ([id, snapshot]) => [mapId(id), snapshot] as const,
+    );
+    const stored = account.findRow('import_sources', source.id);
+    if (stored && !entries.some(([id]) => writtenIds.has(id))) return [];
+    const snapshots = Object.fromEntries(entries);
+    return saveSource({ ...source, target_id: mapId(source.target_id), snapshots }, stored, now);
+  });
+  const accountMutations = backup.account.userIds
+    .filter((userId) => !account.userIds.includes(userId))
+    .flatMap((userId) => {
+      const source = { id: account.getSourceId(`account:${userId}`), target_id: userId };
+      return saveSource(
+        { ...source, kind: 'account', snapshots: {}, modified_at: null },
+        undefined,
+        now,
+      );
+    });
+  return [...itemMutations, ...accountMutations];
+}
+
+export function* planRestore(text: string, planContext: PlanContext): Task<ImportPlan> {
+  const file = yield* runSubtask(0, 0.4, readBackup(text));
+  const backup = { ...file, account: new AccountIndex(file) };
+  const idMap = yield* runSubtask(0.4, 0.5, matchRowIds(backup, planContext));
+  const context = { ...planContext, backup, idMap, addedRows: new Map<Id, Row>() };
+
+  const hasSeries = (row: Row) =>
+    'series_id' in row && row.series_id !== null && backup.account.findRow('events', row.series_id);
+  const entries = BACKUP_TABLES.filter((table) => table !== 'import_sources').flatMap((table) =>
+    backup.rows[table].flatMap((row) => (hasSeries(row) ? [] : { table, row })),
+  );
+  const planning = mapItems(entries, ({ table, row }) =>
+    table === 'events' ? planEvent(row, context) : planRow(table, row, context),
+  );
+  const items = yield* runSubtask(0.5, 1, planning);
   const notices = ['Whatever is missing comes back. Nothing is deleted, and newer edits stay.'];
-  return { format: 'backup', items, notices, ambiguousDate: null };
+  const mutations = restoreSources(items, context);
+  return { format: 'backup', items, mutations, notices, ambiguousDate: null };
 }

@@ -3,7 +3,7 @@ import { planTodos } from '../planTodos';
 import type { SourceTodo } from '../sourceTodo';
 import { mapItems, runSubtask, type Task } from '../task';
 import { getDeviceZone } from '../timeZones';
-import type { ImportContext, ImportPlan } from '../types';
+import type { PlanContext, ImportPlan } from '../types';
 import { inferDateOrder } from './dateCells';
 import type { ReaderContext } from './readSchedule';
 import { readSpreadsheetRow, SPREADSHEET_COLUMNS } from './readSpreadsheet';
@@ -60,7 +60,7 @@ function detectDialect({ headers, rows }: Table): keyof typeof DIALECTS {
     : 'spreadsheet';
 }
 
-export function* planTable(text: string, context: ImportContext): Task<ImportPlan> {
+export function* planTable(text: string, context: PlanContext): Task<ImportPlan> {
   const table = readTable(text);
   const format = detectDialect(table);
   const dialect = DIALECTS[format];

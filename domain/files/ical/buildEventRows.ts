@@ -12,10 +12,10 @@ import { isOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule, type Rule } from '../../recurrence/rule';
 import { shiftRule } from '../adaptRule';
 import type { Adaptations } from '../fitText';
-import type { TimeZone } from '../timeZones';
+import type { TimeZone, WallTime } from '../timeZones';
 import { groupDatesByLocalTime, type LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
-import { splitIntoSegments } from './segments';
+import { MAX_SEGMENT_COUNT, splitIntoSegments } from './segments';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 
@@ -25,12 +25,22 @@ export type EventInput = Omit<CalendarEvent, 'created_at' | 'updated_at' | 'sequ
 const EXPANSION_YEARS = 5;
 const MAX_EXPANDED_COUNT = 1000;
 
-export function getSegmentId(id: Id, index: number): Id {
+function getSegmentId(id: Id, index: number): Id {
   return index === 0 ? id : deriveId(id, `segment:${index}`);
 }
 
+/** The ids that the segments of the event `id` can have. */
+export function listSegmentIds(id: Id): Id[] {
+  return Array.from({ length: MAX_SEGMENT_COUNT }, (_, index) => getSegmentId(id, index));
+}
+
+/** The id of an occurrence of the series `id` that is stored as an event of its own. */
+export function getSingleId(id: Id, occurrenceKey: LocalDate | WallTime): Id {
+  return deriveId(id, `single:${occurrenceKey}`);
+}
+
 /** One row for each local segment of `event`. Only the first keeps the reminders. */
-function buildSingleRows(
+export function buildSingleRows(
   id: Id,
   { start, duration, details }: SourceEvent,
   deviceZone: TimeZone,
@@ -91,7 +101,7 @@ function buildLocalSeries(
   return series.every((entry) => entry !== null) ? series : null;
 }
 
-function buildException(
+export function buildException(
   { row, dayShift }: LocalSeries,
   date: LocalDate,
   replacement?: EventInput,
@@ -108,6 +118,7 @@ function buildException(
     ...fields,
     id: deriveId(row.id, original_date),
     rrule: null,
+    original_schedule: null,
     series_id: row.id,
     original_date,
   };
@@ -135,13 +146,12 @@ function listDateRows(
     ...overrides,
   ]);
   return [...events].map(([date, event]) => {
-    const rowId = !rule && date === startDate ? id : deriveId(id, `single:${date}`);
+    const rowId = !rule && date === startDate ? id : getSingleId(id, date);
     return { date, rows: event ? buildSingleRows(rowId, event, deviceZone, adaptations) : [] };
   });
 }
 
-/** The rows that hold `source` in the device's local time. Series precede their exceptions. */
-export function buildEventRows(
+function buildRuleRows(
   source: SourceSeries,
   calendar: LocalCalendar,
   adaptations: Adaptations,
@@ -177,4 +187,18 @@ export function buildEventRows(
     },
   );
   return [...localSeries.map(({ row }) => row), ...exceptions];
+}
+
+/** The rows that hold `source` in the device's local time. Series precede their exceptions. */
+export function buildEventRows(
+  source: SourceSeries,
+  calendar: LocalCalendar,
+  adaptations: Adaptations,
+): EventInput[] {
+  const extraRows = [...source.extras].flatMap(([wallTime, event]) =>
+    event
+      ? buildSingleRows(getSingleId(source.id, wallTime), event, calendar.deviceZone, adaptations)
+      : [],
+  );
+  return [...buildRuleRows(source, calendar, adaptations), ...extraRows];
 }

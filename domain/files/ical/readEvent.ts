@@ -29,6 +29,10 @@ export type SourceEvent = {
 
 const MAX_DURATION_MS = Date.parse(MAX_DATE) - Date.parse(MIN_DATE);
 
+export function isValidDuration(duration: number): boolean {
+  return Math.abs(duration) <= MAX_DURATION_MS;
+}
+
 export function isCancelled(component: Component): boolean {
   return getText(component, 'status')?.toUpperCase() === 'CANCELLED';
 }
@@ -54,7 +58,7 @@ export function readEvent(
   const duration = end
     ? toZone(end, start.zone) - start.wallTime
     : (parseDurationSeconds(getText(component, 'duration') ?? 'PT0S') ?? 0) * MS_PER_SECOND;
-  if (Math.abs(duration) > MAX_DURATION_MS) return null;
+  if (!isValidDuration(duration)) return null;
 
   const defaults = getText(component, 'summary') === undefined ? series : undefined;
   const readText = (name: string) =>

@@ -1,21 +1,15 @@
-import ICAL from 'ical.js';
-
 import { isValidDate, type LocalDate } from '../../dates/localDate';
-import { MS_PER_DAY, MS_PER_SECOND } from '../../dates/units';
+import { MS_PER_SECOND } from '../../dates/units';
 import type { Adaptations } from '../fitText';
-import { memoize } from '../memoize';
 import {
   convertWallTime,
-  findNamedZone,
-  getDeviceZone,
-  getEpochDay,
   getWallDate,
   inferMidnightDate,
   UTC_ZONE,
   type TimeZone,
   type WallTime,
 } from '../timeZones';
-import { getText, listProperties, type Component } from './components';
+import { listProperties, parseDurationSeconds, type Component } from './components';
 
 /** A DATE or DATE-TIME value. Dates and floating times carry the device's zone. */
 export type CalendarTime = { wallTime: WallTime; zone: TimeZone; isDate: boolean };
@@ -23,50 +17,6 @@ export type CalendarTime = { wallTime: WallTime; zone: TimeZone; isDate: boolean
 export type Zones = { device: TimeZone; findZone(tzid: string): TimeZone | null };
 
 const TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):(\d\d)?(Z)?|T::)?$/;
-
-/** ical.js expands a VTIMEZONE up to the year that it is asked for. */
-const LATEST_LOOKUP_MS = Date.UTC(2100, 0);
-
-/** Any other rule could make ical.js compute millions of transitions. */
-function hasYearlyRules(definition: Component): boolean {
-  return definition
-    .getAllSubcomponents()
-    .flatMap((observance) => observance.getAllProperties('rrule'))
-    .map((property) => property.toICALString())
-    .every((rule) => rule.includes('FREQ=YEARLY') && !/BY(HOUR|MINUTE|SECOND)=\d+,/.test(rule));
-}
-
-function createDefinedZone(definition: Component): TimeZone | null {
-  const timezone = new ICAL.Timezone(definition);
-  const getWallOffset = (wallTime: WallTime) => {
-    const time = ICAL.Time.fromJSDate(new Date(Math.min(wallTime, LATEST_LOOKUP_MS)), true);
-    return timezone.utcOffset(time) * MS_PER_SECOND;
-  };
-  try {
-    if (!hasYearlyRules(definition)) return null;
-    getWallOffset(LATEST_LOOKUP_MS);
-  } catch {
-    return null;
-  }
-
-  const getDayOffset = memoize((epochDay: number) => getWallOffset(epochDay * MS_PER_DAY));
-  return (epochMs) => {
-    const offset = getDayOffset(getEpochDay(epochMs) - 1);
-    const nextOffset = getDayOffset(getEpochDay(epochMs) + 2);
-    // ical.js places a transition at the earlier of its two wall times.
-    return offset === nextOffset ? offset : getWallOffset(epochMs + Math.min(offset, nextOffset));
-  };
-}
-
-/** The platform's rules win for an IANA name, because files often define only the current ones. */
-export function createZones(definitions: readonly Component[], deviceZoneName: string): Zones {
-  const findZone = memoize((tzid: string) => {
-    const definition = definitions.find((candidate) => getText(candidate, 'tzid') === tzid);
-    const namedZone = tzid.includes('/') || !definition ? findNamedZone(tzid) : null;
-    return namedZone ?? (definition ? createDefinedZone(definition) : null);
-  });
-  return { device: getDeviceZone(deviceZoneName), findZone };
-}
 
 /** Parses a jCal date or date-time. `zone` applies unless the value is in UTC. */
 export function parseTime(value: unknown, zone: TimeZone): CalendarTime | null {
@@ -76,19 +26,29 @@ export function parseTime(value: unknown, zone: TimeZone): CalendarTime | null {
   return { wallTime, zone: utcMarker ? UTC_ZONE : zone, isDate: time === undefined };
 }
 
-/** Every valid value of the property `name`. A PERIOD gives its start. */
+/** A PERIOD has a duration, in wall-clock milliseconds. */
+type CalendarPeriod = CalendarTime & { duration?: number };
+
+function parsePeriod(value: unknown, zone: TimeZone): CalendarPeriod | null {
+  if (!Array.isArray(value)) return parseTime(value, zone);
+  const [start, end] = value.map((part) => parseTime(part, zone));
+  if (!start) return null;
+  if (end) return { ...start, duration: toZone(end, start.zone) - start.wallTime };
+  const seconds = parseDurationSeconds(String(value[1]));
+  return seconds === null ? start : { ...start, duration: seconds * MS_PER_SECOND };
+}
+
+/** Every valid value of the property `name`. */
 export function readTimes(
   component: Component,
   name: string,
   zones: Zones,
   adaptations: Adaptations,
-): CalendarTime[] {
+): CalendarPeriod[] {
   return listProperties(component, name).flatMap(([, { tzid }, type, ...values]) => {
     const zone = tzid && type !== 'date' ? zones.findZone(tzid) : zones.device;
     if (!zone) adaptations.add(`Its time zone, ${tzid}, is unknown, so its times are as written.`);
-    return values.flatMap(
-      (value) => parseTime(Array.isArray(value) ? value[0] : value, zone ?? zones.device) ?? [],
-    );
+    return values.flatMap((value) => parsePeriod(value, zone ?? zones.device) ?? []);
   });
 }
 

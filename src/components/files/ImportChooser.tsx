@@ -4,6 +4,7 @@ import FolderOpen from '@lucide/icons/icons/folder-open';
 import ListChecks from '@lucide/icons/icons/list-checks';
 
 import { selectIsAccountLoaded } from '@/db/selectors/account';
+import type { UndoResult } from '@/hooks/files/useImport';
 import { useAppSelector } from '@/hooks/store';
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { Button } from '@/shared/components/Button';
@@ -17,6 +18,9 @@ import { Section } from '@/shared/components/Section';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { sizes } from '@/theme/tokens';
 import { MAX_FILE_MEGABYTES } from '@domain/files/limits';
+import type { Id } from '@domain/records/ids';
+
+import { RecentImports } from './RecentImports';
 
 const SOURCES = [
   {
@@ -39,15 +43,26 @@ const SOURCES = [
   },
 ] as const;
 
-type ImportChooserProps = { error?: string; wasUndone?: boolean; onChooseFile: () => void };
+type ImportChooserProps = {
+  error?: string;
+  undoResult?: UndoResult;
+  onChooseFile: () => void;
+  onUndo: (importId: Id) => void;
+};
 
-export function ImportChooser({ error, wasUndone, onChooseFile }: ImportChooserProps) {
+function describeUndo({ keepsEdits }: UndoResult): string {
+  return keepsEdits
+    ? 'Undone. What you have changed since is still here.'
+    : 'Undone. Everything is as it was before.';
+}
+
+export function ImportChooser({ error, undoResult, onChooseFile, onUndo }: ImportChooserProps) {
   // A plan made against part of the account would take existing rows for new ones.
   const isAccountLoaded = useAppSelector(selectIsAccountLoaded);
   const footer = (
     <>
       {error !== undefined && <Notice variant="error" message={`${error} Nothing was changed.`} />}
-      {wasUndone && <Notice variant="success" message="Undone. Everything is as it was before." />}
+      {undoResult && <Notice variant="success" message={describeUndo(undoResult)} />}
       {!isAccountLoaded && <Notice message="You can import once your account has loaded." />}
       <Button
         label="Choose a file"
@@ -68,6 +83,7 @@ export function ImportChooser({ error, wasUndone, onChooseFile }: ImportChooserP
         title="Bring it all with you"
         message="You see a preview before anything is added."
       />
+      {isAccountLoaded && <RecentImports onUndo={onUndo} />}
       <Section title="What you can bring" detail={`Up to ${MAX_FILE_MEGABYTES} MB`}>
         <Card variant="list">
           {SOURCES.map(({ title, meta, ...icon }) => (

@@ -10,7 +10,7 @@ import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { formatNumber } from '@/shared/format';
 import { groupPlanItems, listItemsToWrite } from '@domain/files/planGroups';
-import type { DateOrder } from '@domain/files/types';
+import type { ImportAnswers } from '@domain/files/types';
 import { describeRecords } from '@domain/records/labels';
 
 import { PlanItemRow } from './PlanItemRow';
@@ -19,6 +19,7 @@ import { PreviewSummary } from './PreviewSummary';
 /** What needs the user's attention comes first. */
 const SECTIONS = [
   { key: 'skipped', title: 'Left out', tone: 'danger' },
+  { key: 'removed', title: 'Removed', tone: 'danger' },
   { key: 'changed', title: 'Changed', tone: 'accent' },
   { key: 'adapted', title: 'Adapted to fit', tone: 'accent' },
   { key: 'added', title: 'New', tone: 'accent' },
@@ -27,18 +28,13 @@ const SECTIONS = [
 type ImportPreviewProps = {
   preview: Preview;
   onChooseFile: () => void;
-  onChooseDateOrder: (dateOrder: DateOrder) => void;
+  onAnswer: (changes: Partial<ImportAnswers>) => void;
   onImport: (appliesChanges: boolean) => void;
 };
 
-export function ImportPreview({
-  preview,
-  onChooseFile,
-  onChooseDateOrder,
-  onImport,
-}: ImportPreviewProps) {
+export function ImportPreview({ preview, onChooseFile, onAnswer, onImport }: ImportPreviewProps) {
   const [appliesChanges, setAppliesChanges] = useState(true);
-  const { plan, dateOrder } = preview;
+  const { plan, answers } = preview;
   const isRestore = plan.format === 'backup';
   const groups = groupPlanItems(plan.items);
   const itemsToWrite = listItemsToWrite(plan.items, appliesChanges);
@@ -59,7 +55,9 @@ export function ImportPreview({
       )}
       <Button
         label={isRestore ? 'Restore' : 'Import'}
-        disabled={itemsToWrite.length === 0 || (plan.ambiguousDate !== null && dateOrder === null)}
+        disabled={
+          itemsToWrite.length === 0 || (plan.ambiguousDate !== null && answers.dateOrder === null)
+        }
         onPress={() => onImport(appliesChanges)}
       />
       <TextButton label="Choose another file" onPress={onChooseFile} />
@@ -79,9 +77,7 @@ export function ImportPreview({
         sections={sections}
         getKey={({ key }) => key}
         renderItem={({ item }) => <PlanItemRow item={item} />}
-        header={
-          <PreviewSummary preview={preview} groups={groups} onChooseDateOrder={onChooseDateOrder} />
-        }
+        header={<PreviewSummary preview={preview} groups={groups} onAnswer={onAnswer} />}
         empty={
           <EmptyState
             title="Nothing new"

@@ -12,7 +12,7 @@ import { Text } from '@/shared/components/Text';
 import { formatFullDate, formatNumber } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import type { PlanGroups } from '@domain/files/planGroups';
-import type { DateOrder, ImportFormat } from '@domain/files/types';
+import type { DateOrder, ImportAnswers, ImportFormat } from '@domain/files/types';
 import { describeRecords } from '@domain/records/labels';
 
 const FORMAT_LABELS: Record<ImportFormat, string> = {
@@ -26,15 +26,16 @@ const FORMAT_LABELS: Record<ImportFormat, string> = {
 type PreviewSummaryProps = {
   preview: Preview;
   groups: PlanGroups;
-  onChooseDateOrder: (dateOrder: DateOrder) => void;
+  onAnswer: (changes: Partial<ImportAnswers>) => void;
 };
 
-export function PreviewSummary({ preview, groups, onChooseDateOrder }: PreviewSummaryProps) {
+export function PreviewSummary({ preview, groups, onAnswer }: PreviewSummaryProps) {
   const styles = useStyles();
-  const { format, notices, ambiguousDate } = preview.plan;
+  const { format, items, notices, ambiguousDate } = preview.plan;
+  const conflicts = items.filter(({ isConflict }) => isConflict);
   const counts = [
     { label: 'to add', count: groups.added.length + groups.adapted.length },
-    { label: 'to change', count: groups.changed.length },
+    { label: 'to change', count: groups.changed.length + groups.removed.length },
     { label: 'left out', count: groups.skipped.length },
   ];
   return (
@@ -73,8 +74,28 @@ export function PreviewSummary({ preview, groups, onChooseDateOrder }: PreviewSu
               { value: 'dayFirst', label: formatFullDate(ambiguousDate.dayFirst) },
               { value: 'monthFirst', label: formatFullDate(ambiguousDate.monthFirst) },
             ]}
-            value={preview.dateOrder}
-            onChange={(dateOrder) => dateOrder && onChooseDateOrder(dateOrder)}
+            value={preview.answers.dateOrder}
+            onChange={(dateOrder) => dateOrder && onAnswer({ dateOrder })}
+          />
+        </Card>
+      )}
+      {conflicts.length > 0 && (
+        <Card style={styles.question}>
+          <Text variant="heading" headingLevel={2}>
+            Which version should stay?
+          </Text>
+          <Text variant="detail" tone="secondary">
+            Waylight and this file disagree about {describeRecords(conflicts)}.
+          </Text>
+          <FilterChips
+            label="Version to keep"
+            layout="wrap"
+            options={[
+              { value: 'mine', label: 'Keep mine' },
+              { value: 'file', label: 'Use the file’s' },
+            ]}
+            value={preview.answers.prefersFile ? 'file' : 'mine'}
+            onChange={(version) => onAnswer({ prefersFile: version === 'file' })}
           />
         </Card>
       )}

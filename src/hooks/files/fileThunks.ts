@@ -6,11 +6,13 @@ import type { AppThunk, RootState } from '@/db/store';
 import type { TextFile } from '@/services/files/FileService';
 import { getNow } from '@/shared/clock';
 import { toLocalDate } from '@domain/dates/instant';
-import type { Batch } from '@domain/files/batches';
+import { listBatches, type Batch, type ImportRequest } from '@domain/files/batches';
 import { buildExportFile } from '@domain/files/exportFiles';
 import { planImport } from '@domain/files/planImport';
-import { mapItems } from '@domain/files/task';
-import type { DateOrder, ExportKind, ImportFile, ImportPlan } from '@domain/files/types';
+import { planUndo } from '@domain/files/planUndo';
+import { mapItems, runSubtask } from '@domain/files/task';
+import type { ExportKind, ImportAnswers, ImportFile, ImportPlan } from '@domain/files/types';
+import type { Id } from '@domain/records/ids';
 
 import { runTask, type RunOptions } from './runTask';
 
@@ -28,29 +30,49 @@ function getAccountContext(state: RootState) {
 
 export function planFile(
   file: ImportFile,
-  dateOrder: DateOrder | null,
+  answers: ImportAnswers,
   options: RunOptions,
 ): AppThunk<Promise<ImportPlan>> {
   return (_, getState) => {
     const timeZone = getCalendars()[0].timeZone ?? '';
     return runTask(
-      planImport(file, { ...getAccountContext(getState()), timeZone, dateOrder }),
+      planImport(file, { ...getAccountContext(getState()), timeZone, ...answers }),
       options,
     );
   };
 }
 
-/** Resolves to the batches that undo `batches`. */
-export function commitBatches(
-  batches: readonly Batch[],
-  runOptions: RunOptions,
-): AppThunk<Promise<Batch[]>> {
+/** The share of a write's progress that passes before its first commit. */
+const PREPARATION_SHARE = 0.4;
+
+function commitBatches(batches: readonly Batch[], runOptions: RunOptions): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const task = mapItems(batches, ({ mutations, options }) => ({
-      mutations: dispatch(commitMutations(mutations, options)),
-      options,
-    }));
-    return (await runTask(task, runOptions)).reverse();
+    const task = mapItems(batches, ({ mutations, options }) => {
+      dispatch(commitMutations(mutations, options));
+    });
+    await runTask(runSubtask(PREPARATION_SHARE, 1, task), runOptions);
+  };
+}
+
+export function commitPlan(
+  plan: ImportPlan,
+  request: ImportRequest,
+  options: RunOptions,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const task = listBatches(plan, request, getAccountContext(getState()));
+    const batches = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
+    await dispatch(commitBatches(batches, options));
+  };
+}
+
+/** Resolves to whether a part of the import stays, because it has been edited since. */
+export function revertImport(importId: Id, options: RunOptions): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const task = planUndo(importId, getAccountContext(getState()));
+    const { batches, keepsEdits } = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
+    await dispatch(commitBatches(batches, options));
+    return keepsEdits;
   };
 }
 

@@ -4,32 +4,36 @@ import type { Records } from '@/db/buckets';
 import { useServices } from '@/services/ServicesContext';
 import { createId } from '@/shared/createId';
 import { playHaptic } from '@/shared/haptics';
-import { listBatches, type Batch } from '@domain/files/batches';
 import { ImportError } from '@domain/files/ImportError';
 import { assertFileSize } from '@domain/files/limits';
 import { listItemsToWrite } from '@domain/files/planGroups';
-import type { DateOrder, ImportFile, ImportPlan, PlanItem } from '@domain/files/types';
+import type { ImportAnswers, ImportFile, ImportPlan, PlanItem } from '@domain/files/types';
+import type { Id } from '@domain/records/ids';
 
 import { useAppStore } from '../store';
-import { commitBatches, planFile } from './fileThunks';
+import { commitPlan, planFile, revertImport } from './fileThunks';
 
 export type Preview = {
   file: ImportFile;
   plan: ImportPlan;
-  dateOrder: DateOrder | null;
+  answers: ImportAnswers;
   /** The records against which `plan` was made. */
   records: Records;
 };
 
-export type ImportResult = { isRestore: boolean; items: PlanItem[]; undoBatches: Batch[] };
+export type ImportResult = { importId: Id; isRestore: boolean; items: PlanItem[] };
+
+export type UndoResult = { keepsEdits: boolean };
 
 export type ImportActivity = 'reading' | 'importing' | 'undoing';
 
 type ImportState =
-  | { step: 'choose'; error?: string; wasUndone?: boolean }
+  | { step: 'choose'; error?: string; undoResult?: UndoResult }
   | { step: 'progress'; activity: ImportActivity; progress: number }
   | { step: 'preview'; preview: Preview }
   | { step: 'done'; result: ImportResult };
+
+const DEFAULT_ANSWERS: ImportAnswers = { dateOrder: null, prefersFile: false };
 
 const READ_FAILURE_MESSAGE = 'This file couldn’t be read. Try again, or choose another copy of it.';
 
@@ -48,10 +52,7 @@ export function useImport() {
     return { onProgress };
   }
 
-  async function showPreview(
-    readFile: () => Promise<ImportFile | null>,
-    dateOrder: DateOrder | null,
-  ) {
+  async function showPreview(readFile: () => Promise<ImportFile | null>, answers: ImportAnswers) {
     const controller = new AbortController();
     readingRef.current = controller;
     const { signal } = controller;
@@ -60,9 +61,9 @@ export function useImport() {
       if (!file) return;
       const { records } = store.getState();
       const plan = await store.dispatch(
-        planFile(file, dateOrder, { ...startActivity('reading'), signal }),
+        planFile(file, answers, { ...startActivity('reading'), signal }),
       );
-      setState({ step: 'preview', preview: { file, plan, dateOrder, records } });
+      setState({ step: 'preview', preview: { file, plan, answers, records } });
     } catch (error) {
       if (signal.aborted) return;
       setState({
@@ -89,26 +90,26 @@ export function useImport() {
     // A pull during the preview may have brought edits that the plan would overwrite.
     const isStale = store.getState().records !== preview.records;
     const plan = isStale
-      ? await store.dispatch(planFile(preview.file, preview.dateOrder, {}))
+      ? await store.dispatch(planFile(preview.file, preview.answers, {}))
       : preview.plan;
     const items = listItemsToWrite(plan.items, appliesChanges);
-    const undoBatches = await store.dispatch(
-      commitBatches(listBatches(plan.format, items, createId()), options),
-    );
+    const importId = createId();
+    const request = { importId, fileName: preview.file.name, appliesChanges };
+    await store.dispatch(commitPlan(plan, request, options));
     playHaptic('success');
-    setState({ step: 'done', result: { isRestore: plan.format === 'backup', items, undoBatches } });
+    setState({ step: 'done', result: { importId, isRestore: plan.format === 'backup', items } });
   }
 
-  async function undoImport({ undoBatches }: ImportResult) {
-    await store.dispatch(commitBatches(undoBatches, startActivity('undoing')));
-    setState({ step: 'choose', wasUndone: true });
+  async function undoImport(importId: Id) {
+    const keepsEdits = await store.dispatch(revertImport(importId, startActivity('undoing')));
+    setState({ step: 'choose', undoResult: { keepsEdits } });
   }
 
   return {
     state,
-    chooseFile: () => showPreview(pickFile, null),
-    chooseDateOrder: ({ file }: Preview, dateOrder: DateOrder) =>
-      showPreview(async () => file, dateOrder),
+    chooseFile: () => showPreview(pickFile, DEFAULT_ANSWERS),
+    changeAnswers: ({ file, answers }: Preview, changes: Partial<ImportAnswers>) =>
+      showPreview(async () => file, { ...answers, ...changes }),
     cancelReading,
     importPreview,
     undoImport,

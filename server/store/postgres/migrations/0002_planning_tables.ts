@@ -88,9 +88,35 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     DROP INDEX events_series_id_user_id_original_date_idx;
     CREATE UNIQUE INDEX ON events (series_id, user_id, original_date, this_and_following)
       WHERE series_id IS NOT NULL;
+
+    CREATE TABLE import_sources (
+      ${RECORD_COLUMNS},
+      kind text NOT NULL,
+      target_id uuid NOT NULL,
+      snapshots json NOT NULL,
+      modified_at timestamptz,
+      ${ACCOUNT_KEY}
+    );
+
+    CREATE TABLE import_logs (
+      ${RECORD_COLUMNS},
+      import_id uuid NOT NULL,
+      file_name text NOT NULL,
+      summary text NOT NULL,
+      changes text NOT NULL,
+      ${ACCOUNT_KEY}
+    );
   `.execute(db);
 
-  for (const table of ['goal_entries', 'routine_days', 'breaks', 'todo_lists']) {
+  const tables = [
+    'goal_entries',
+    'routine_days',
+    'breaks',
+    'todo_lists',
+    'import_sources',
+    'import_logs',
+  ];
+  for (const table of tables) {
     await createVersionIndex(db, table);
   }
 }

@@ -1,0 +1,224 @@
+import { deriveId, type Id } from '../../records/ids';
+import type { CalendarEvent } from '../../records/types';
+import { toSingleLine, type Adaptations } from '../fitText';
+import { planItem, skipItem, type ItemLabel, type SourceItem } from '../planItem';
+import { createSnapshot, mergeRow } from '../snapshots';
+import { getWallDate } from '../timeZones';
+import type { PlanContext, PlanItem } from '../types';
+import { buildEventRows, buildSingleRows, type EventInput } from './buildEventRows';
+import { getText, listProperties } from './components';
+import { getModifiedAt, toOccurrenceGroup, type EventGroup } from './eventGroups';
+import { isCancelled, readEvent, type SourceEvent } from './readEvent';
+import { readSeries } from './sourceSeries';
+import { buildOccurrenceRows, fitNewExceptions, listStoredParts } from './storedSeries';
+import { readTimes, toZone, type Zones } from './times';
+import { listExportedRows } from './writeCalendar';
+
+type EventContext = PlanContext & {
+  zones: Zones;
+  /** The rows that importing the account's own export would give. */
+  exportedRows: ReadonlyMap<Id, CalendarEvent>;
+};
+
+type EventItem = Omit<SourceItem, 'rows'> & { rows: readonly EventInput[] };
+
+export function indexExportedRows(events: readonly CalendarEvent[]): Map<Id, CalendarEvent> {
+  return new Map(
+    listExportedRows(events).map((row) => [
+      row.series_id && row.original_date ? deriveId(row.series_id, row.original_date) : row.id,
+      row,
+    ]),
+  );
+}
+
+function getSourceKey(groupKey: string): string {
+  return `event:${groupKey}`;
+}
+
+function getLabel({ title, date, start_time, end_time, rrule }: EventInput): ItemLabel {
+  const schedule = { startTime: start_time, endTime: end_time, rrule };
+  return { table: 'events', title, date, schedule };
+}
+
+/** Waylight's own export uses row ids as UIDs. */
+function findStoredId(uid: string, { account }: EventContext): Id | undefined {
+  return account.findRow('events', uid)?.id ?? account.findItemId('events', getSourceKey(uid));
+}
+
+/** A cancelled occurrence has no content that could differ. */
+function getCarriedFields(row: EventInput) {
+  return row.cancelled ? { id: row.id, cancelled: true } : row;
+}
+
+function planRows(item: EventItem, context: EventContext): PlanItem {
+  const { account } = context;
+  const rows = item.rows.map((row) => ({
+    table: 'events' as const,
+    fields: getCarriedFields(row),
+    initialFields: row,
+  }));
+  const planned = planItem({ ...item, rows }, context);
+  if (planned.outcome !== 'changed') return planned;
+
+  const snapshots = account.findSource(item.key)?.snapshots ?? {};
+  const mutations = fitNewExceptions(planned.mutations, item.rows, snapshots, account);
+  if (mutations.some(({ table }) => table === 'events')) return { ...planned, mutations };
+  return { ...planned, outcome: 'unchanged', reason: null, adaptations: [], mutations };
+}
+
+/** Removes what an import added for `group`. Undefined if nothing of it is here. */
+function planRemoval(
+  group: EventGroup,
+  cause: string,
+  context: EventContext,
+): PlanItem | undefined {
+  const { account, zones, today } = context;
+  const id = findStoredId(group.key, context);
+  if (!id) return undefined;
+
+  const key = getSourceKey(group.key);
+  const formerIds = [id, ...Object.keys(account.findSource(key)?.snapshots ?? {})];
+  const [stored] = formerIds.flatMap((rowId) => account.findRow('events', rowId) ?? []);
+  if (!stored) return undefined;
+
+  // A row without a snapshot counts as unedited if it is as the file describes it.
+  const adaptations: Adaptations = new Set();
+  const event = readEvent(group.main, zones, adaptations);
+  const presumedSnapshots = presumeEdited(id, context);
+  for (const series of event ? readSeries(id, group, event, zones, adaptations) : []) {
+    for (const row of buildEventRows(series, { deviceZone: zones.device, today }, adaptations)) {
+      presumedSnapshots[row.id] = createSnapshot('events', getCarriedFields(row));
+    }
+  }
+
+  const item = { key, id, label: getLabel(stored), modifiedAt: getModifiedAt([group.main]) };
+  const planned = planRows(
+    { ...item, rows: [], adaptations: new Set(), presumedSnapshots },
+    context,
+  );
+  return planned.outcome === 'changed'
+    ? { ...planned, reason: `${cause}, so it is removed.`, isRemoval: true }
+    : { ...planned, reason: `${cause}, but it has changed here, so it stays.` };
+}
+
+/** No row matches an empty snapshot, so none of the event `id` is removed without consent. */
+function presumeEdited(id: Id, { account }: EventContext) {
+  const rows = listStoredParts(id, account).flat();
+  return Object.fromEntries(rows.map((row) => [row.id, {}]));
+}
+
+/** Applies an occurrence that came without its series to the series `id`, which is already here. */
+function planOccurrence(
+  id: Id,
+  { main, seriesUid = '' }: EventGroup,
+  label: ItemLabel,
+  context: EventContext,
+): PlanItem {
+  const { account, zones } = context;
+  const adaptations: Adaptations = new Set();
+  const [recurrenceId] = readTimes(main, 'recurrence-id', zones, adaptations);
+  if (!recurrenceId) return skipItem(label, 'The date that it changes can’t be read.');
+  if (listProperties(main, 'recurrence-id')[0]?.[1].range) {
+    adaptations.add('To change the dates after this one too, import the whole calendar.');
+  }
+
+  const event = isCancelled(main) ? null : readEvent(main, zones, adaptations);
+  const series = account.findRow('events', id);
+  if (series && getText(main, 'summary') === undefined) {
+    const { title, note, location } = series;
+    if (event) event.details = { ...event.details, title, note, location };
+    label = { ...label, title };
+    adaptations.clear();
+  }
+
+  const calendar = { account, deviceZone: zones.device };
+  const built = buildOccurrenceRows(id, { recurrenceId, event }, calendar, adaptations);
+  const item = { key: getSourceKey(seriesUid), id, label, modifiedAt: getModifiedAt([main]) };
+  const planned = planRows({ ...item, ...built, adaptations }, context);
+  if (planned.outcome !== 'changed') return planned;
+
+  const isMoved = event && toZone(event.start, zones.device) !== toZone(recurrenceId, zones.device);
+  const change = event ? (isMoved ? 'moved' : 'changed') : 'cancelled';
+  return { ...planned, reason: `One of its dates is ${change}.` };
+}
+
+/** The item for the account's own export of a series that it stores in another shape, if it is one. */
+function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: EventContext) {
+  const { account, exportedRows } = context;
+  const isCurrent = rows.every((row) => {
+    const current = exportedRows.get(row.id);
+    const versions = current && { base: undefined, current, incoming: getCarriedFields(row) };
+    return versions && Object.keys(mergeRow('events', versions).conflicts).length === 0;
+  });
+  if (isCurrent) return { ...skipItem(label, ''), outcome: 'unchanged' as const, reason: null };
+
+  const row = account.findRow('events', id);
+  const hasRanges = account
+    .listChildren(id)
+    .some((child) => 'this_and_following' in child.row && child.row.this_and_following);
+  return (row?.series_id ?? row?.original_schedule ?? hasRanges)
+    ? skipItem(label, 'Its series has been changed here, so it stays as it is.')
+    : undefined;
+}
+
+function planWholeEvent(
+  group: EventGroup,
+  event: SourceEvent,
+  adaptations: Adaptations,
+  context: EventContext,
+): PlanItem | undefined {
+  const { account, zones, today } = context;
+  const key = getSourceKey(group.key);
+  const isOwnExport = account.findRow('events', group.key) !== undefined;
+  const [content = {}] = buildSingleRows(context.userId, event, zones.device, new Set());
+  const id = isOwnExport
+    ? group.key
+    : account.claimItemId('events', key, content, getSourceKey(group.releasedKey ?? group.key));
+
+  const rows = readSeries(id, group, event, zones, adaptations).flatMap((series) =>
+    buildEventRows(series, { deviceZone: zones.device, today }, adaptations),
+  );
+  if (!rows[0]) return undefined;
+
+  const label = getLabel(rows[0]);
+  const ownItem = isOwnExport ? planOwnExport(id, label, rows, context) : undefined;
+  if (ownItem) return ownItem;
+
+  const modifiedAt = getModifiedAt([group.main, ...group.overrides]);
+  const presumedSnapshots = account.findSource(key) ? {} : presumeEdited(id, context);
+  return planRows({ key, id, label, rows, adaptations, modifiedAt, presumedSnapshots }, context);
+}
+
+export function planEvent(group: EventGroup, context: EventContext): PlanItem[] {
+  const { zones } = context;
+  const adaptations: Adaptations = new Set();
+  const event = readEvent(group.main, zones, adaptations);
+  const label = {
+    table: 'events' as const,
+    title:
+      event?.details.title ?? (toSingleLine(getText(group.main, 'summary') ?? '') || 'Untitled'),
+    date: event && getWallDate(toZone(event.start, zones.device)),
+  };
+  const isWithdrawn = isCancelled(group.main);
+  if (!event && !isWithdrawn) {
+    return [skipItem(label, 'It has no start date or length that can be read.')];
+  }
+
+  const seriesId = group.seriesUid && findStoredId(group.seriesUid, context);
+  if (seriesId) return [planOccurrence(seriesId, group, label, context)];
+
+  const item = event && !isWithdrawn && planWholeEvent(group, event, adaptations, context);
+  if (!item) {
+    return [
+      planRemoval(group, 'It was cancelled', context) ?? skipItem(label, 'It was cancelled.'),
+    ];
+  }
+  if (item.outcome === 'skipped') return [item];
+
+  // An occurrence that came before its series was added as an event of its own.
+  const removals = group.overrides.flatMap(
+    (override) =>
+      planRemoval(toOccurrenceGroup(group.key, override), 'Its series now has it', context) ?? [],
+  );
+  return [item, ...removals];
+}

@@ -1,0 +1,125 @@
+import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
+import {
+  copyProperties,
+  isOverride,
+  listChangedProperties,
+  setStartDate,
+} from '../../events/overrides';
+import { findSlot, getBaseEvent, resolveSeries, type Series } from '../../events/series';
+import type { Id } from '../../records/ids';
+import { putRow, type Mutation } from '../../records/mutations';
+import type { CalendarEvent } from '../../records/types';
+import type { AccountIndex } from '../AccountIndex';
+import type { Adaptations } from '../fitText';
+import { memoize } from '../memoize';
+import { matchesSnapshot, type Snapshot } from '../snapshots';
+import { getWallDate, type TimeZone } from '../timeZones';
+import {
+  buildException,
+  buildSingleRows,
+  getSingleId,
+  listSegmentIds,
+  type EventInput,
+} from './buildEventRows';
+import type { SourceEvent } from './readEvent';
+import { getPartId } from './sourceSeries';
+import { getSeriesDate, type CalendarTime } from './times';
+
+function resolveStoredSeries(root: CalendarEvent, account: AccountIndex): Series {
+  const ranges = account
+    .listChildren(root.id)
+    .flatMap(({ row }) => account.findRow('events', row.id) ?? [])
+    .filter(isOverride)
+    .filter((override) => override.this_and_following);
+  return resolveSeries(root, ranges);
+}
+
+function findExactSlot(series: Series, originalDate: LocalDate) {
+  const slot = findSlot(series, 'originalDate', originalDate);
+  return slot?.originalDate === originalDate ? slot : null;
+}
+
+/** The stored segments of each part of the imported event `id`. */
+export function listStoredParts(id: Id, account: AccountIndex): CalendarEvent[][] {
+  const parts: CalendarEvent[][] = [];
+  for (let partId = id; account.findRow('events', partId); partId = getPartId(id, parts.length)) {
+    parts.push(listSegmentIds(partId).flatMap((rowId) => account.findRow('events', rowId) ?? []));
+  }
+  return parts;
+}
+
+type Occurrence = {
+  recurrenceId: CalendarTime;
+  /** Null if the occurrence is cancelled. */
+  event: SourceEvent | null;
+};
+
+/**
+ * The rows that an import of the whole series `id` would give for one of its occurrences, and the
+ * ids of all the rows that can hold that occurrence.
+ */
+export function buildOccurrenceRows(
+  id: Id,
+  { recurrenceId, event }: Occurrence,
+  { account, deviceZone }: { account: AccountIndex; deviceZone: TimeZone },
+  adaptations: Adaptations,
+): { rows: EventInput[]; scopeIds: Id[] } {
+  const main = account.findRow('events', id);
+  const localStart = { wallTime: 0, zone: deviceZone, isDate: main?.all_day ?? false };
+  const localDate = getSeriesDate(recurrenceId, localStart);
+  const isMain = main?.rrule === null && main.date === localDate;
+  const singleId = isMain ? id : getSingleId(id, getWallDate(recurrenceId.wallTime));
+  const rows = event ? buildSingleRows(singleId, event, deviceZone, adaptations) : [];
+  const scopeIds = listSegmentIds(singleId);
+
+  // Daylight saving can move an occurrence across midnight, away from the date of its slot.
+  const parts = listStoredParts(id, account);
+  for (const date of [localDate, addDays(localDate, 1), addDays(localDate, -1)]) {
+    for (const [root, ...laterSegments] of parts) {
+      if (!root || !findExactSlot(resolveStoredSeries(root, account), date)) continue;
+      const exceptions = [root, ...laterSegments].map((row, index) =>
+        buildException({ row, dayShift: countDaysBetween(root.date, row.date) }, date, rows[index]),
+      );
+      return { rows: [...exceptions, ...rows.slice(exceptions.length)], scopeIds };
+    }
+  }
+  return { rows, scopeIds };
+}
+
+/**
+ * Fits the exceptions that `mutations` add to what the user has made of their series. One whose
+ * occurrence the user has removed is dropped, since it would show as an event of its own. Any other
+ * takes the user's values wherever it merely repeats its series in `fileRows`.
+ */
+export function fitNewExceptions(
+  mutations: readonly Mutation[],
+  fileRows: readonly EventInput[],
+  snapshots: Record<Id, Snapshot>,
+  account: AccountIndex,
+): Mutation[] {
+  const findEditedSeries = memoize((id: Id) => {
+    const root = account.findRow('events', id);
+    if (!root) return null;
+    const update = mutations.find((mutation) => mutation.id === id);
+    const patch = update?.kind === 'update' && (update.patch as Partial<CalendarEvent>);
+    const series = resolveStoredSeries({ ...root, ...patch }, account);
+    const isEdited = series.ranges.length > 0 || !matchesSnapshot('events', root, snapshots[id]);
+    return isEdited ? series : null;
+  });
+
+  return mutations.flatMap((mutation) => {
+    if (mutation.kind !== 'put' || !('series_id' in mutation.row)) return mutation;
+    const { row } = mutation;
+    if (!isOverride(row)) return mutation;
+    const series = findEditedSeries(row.series_id);
+    if (!series) return mutation;
+
+    const slot = findExactSlot(series, row.original_date);
+    if (!slot) return [];
+    const fileSeries = fileRows.find(({ id }) => id === row.series_id);
+    if (!fileSeries) return mutation;
+    const ownProperties = listChangedProperties(setStartDate(fileSeries, row.original_date), row);
+    const values = copyProperties(getBaseEvent(series, slot), row, ownProperties);
+    return putRow('events', copyProperties(row, values, listChangedProperties(row, values)));
+  });
+}

@@ -1,0 +1,112 @@
+import * as z from 'zod/mini';
+
+import type { AccountIndex } from './AccountIndex';
+import { shortenText } from './fitText';
+import { listContentFields, sortKeys } from './snapshots';
+import { groupBy } from '../collections';
+import { toLocalDate, type Instant } from '../dates/instant';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { idField } from '../records/fields';
+import { deriveId, type Id } from '../records/ids';
+import { deleteRow, putRow, type Mutation } from '../records/mutations';
+import { MAX_LOG_LABEL_LENGTH } from '../records/schemas/import';
+import { listChangedFields, pickFields, TABLE_NAMES } from '../records/tables';
+import type { Row } from '../records/types';
+import type { Fields } from '../sync/mergeValues';
+import { hashValue } from '../sync/replacedValues';
+import { compareStrings } from '../text/text';
+
+export type ImportLog = Row<'import_logs'>;
+
+const MAX_RECENT_IMPORT_COUNT = 5;
+const MAX_RECENT_IMPORT_AGE_DAYS = 30;
+
+/** Keeps a log row far below the size of a sync page. */
+const PART_LENGTH = 100_000;
+
+const fieldsSchema = z.record(z.string(), z.unknown());
+
+/** An addition has `digest`, a removal has the whole row in `before`, and an edit has all three. */
+const loggedChangeSchema = z.object({
+  table: z.enum(TABLE_NAMES),
+  id: idField,
+  /** Of the row as the import left it. */
+  digest: z.optional(z.string()),
+  before: z.optional(fieldsSchema),
+  after: z.optional(fieldsSchema),
+});
+
+export type LoggedChange = z.output<typeof loggedChangeSchema>;
+
+/** Manual order does not count as content. */
+export function digestRow(row: Fields): string {
+  const fields = listContentFields(row).filter((field) => field !== 'sort_key');
+  return hashValue(sortKeys(pickFields(row, fields)));
+}
+
+/** Undefined if `mutation` will have no effect on `account`. */
+export function toLoggedChange(
+  mutation: Mutation,
+  account: AccountIndex,
+): LoggedChange | undefined {
+  const { table, id } = mutation;
+  const stored = account.findRow(table, id);
+  if (!stored)
+    return 'row' in mutation ? { table, id, digest: digestRow(mutation.row) } : undefined;
+  if (mutation.kind === 'insert') return undefined;
+  if (mutation.kind === 'delete') return { table, id, before: stored };
+
+  const row = { ...stored, ...(mutation.kind === 'put' ? mutation.row : mutation.patch) };
+  const fields = listChangedFields(table, stored, row);
+  const before = pickFields(stored, [...fields, 'updated_at']);
+  return { table, id, digest: digestRow(row), before, after: pickFields(row, fields) };
+}
+
+/** The first part of the log of each import that can be undone, newest first. */
+export function listRecentImports(logs: readonly ImportLog[], today: LocalDate): ImportLog[] {
+  return [...groupBy(logs, (log) => log.import_id).values()]
+    .flatMap((parts) => parts.slice(0, 1))
+    .filter(
+      (log) => countDaysBetween(toLocalDate(log.created_at), today) <= MAX_RECENT_IMPORT_AGE_DAYS,
+    )
+    .sort((left, right) => compareStrings(right.updated_at, left.updated_at));
+}
+
+function serializeInParts(changes: readonly LoggedChange[]): string[] {
+  let offset = 0;
+  const parts = groupBy(
+    changes.map((change) => JSON.stringify(change)),
+    (json) => Math.floor((offset += json.length) / PART_LENGTH),
+  );
+  return [...parts.values()].map((part) => `[${part.join()}]`);
+}
+
+/** Stores the log of a new import, and deletes those of `storedLogs` that are no longer recent. */
+export function writeLog(
+  header: Pick<ImportLog, 'import_id' | 'file_name' | 'summary'>,
+  changes: readonly LoggedChange[],
+  storedLogs: readonly ImportLog[],
+  now: Instant,
+): Mutation[] {
+  const keptIds = listRecentImports(storedLogs, toLocalDate(now))
+    .slice(0, MAX_RECENT_IMPORT_COUNT - 1)
+    .map((log) => log.import_id);
+  const parts = serializeInParts(changes).map((part, index) => ({
+    ...header,
+    id: deriveId(header.import_id, `part:${index}`),
+    file_name: shortenText(header.file_name, MAX_LOG_LABEL_LENGTH),
+    changes: part,
+    created_at: now,
+    updated_at: now,
+  }));
+  return [
+    ...parts.map((part) => putRow('import_logs', part)),
+    ...storedLogs
+      .filter((log) => !keptIds.includes(log.import_id))
+      .map((log) => deleteRow('import_logs', log.id)),
+  ];
+}
+
+export function readLoggedChanges(log: ImportLog): LoggedChange[] {
+  return z.array(loggedChangeSchema).parse(JSON.parse(log.changes));
+}

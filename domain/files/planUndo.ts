@@ -1,0 +1,135 @@
+import { AccountIndex } from './AccountIndex';
+import { toBatches, type Batch } from './batches';
+import { digestRow, readLoggedChanges, type LoggedChange } from './importLog';
+import { createSnapshot, mergeRow } from './snapshots';
+import { mapItems, runSubtask, type Task } from './task';
+import type { AccountContext } from './types';
+import { recordRowVersion } from './backup/rowVersions';
+import type { Instant } from '../dates/instant';
+import type { Id } from '../records/ids';
+import { deleteRow, undeleteRow, updateRow, type Mutation } from '../records/mutations';
+import { getDependencyRank, listParentLinks } from '../records/tables';
+import type { Row, TableName } from '../records/types';
+import { parseRow } from '../records/validation';
+import type { Fields } from '../sync/mergeValues';
+
+export type UndoPlan = {
+  batches: Batch[];
+  /** Whether a part of the import stays, because it has been edited since. */
+  keepsEdits: boolean;
+};
+
+/** A logged change, with its row as it is now. */
+type Change = LoggedChange & { row: Row | undefined; isEdited: boolean };
+
+/**
+ * The added rows that stay. A row that was edited, or has gained a child, stays whole: with its
+ * descendants and the rest of its item. The rows that those refer to stay too.
+ */
+function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id> {
+  const changesById = new Map(changes.map((change) => [change.id, change]));
+  const additions = changes.filter(({ before, row }) => !before && row);
+  const sources = additions.flatMap(({ id }) => account.findRow('import_sources', id) ?? []);
+  const itemIdsByEvent = new Map<Id, Id[]>();
+  for (const { snapshots } of sources.filter(({ kind }) => kind === 'item')) {
+    const eventIds = Object.keys(snapshots).filter((id) => account.findRow('events', id));
+    for (const id of eventIds)
+      itemIdsByEvent.set(id, id === eventIds[0] ? eventIds : eventIds.slice(0, 1));
+  }
+
+  const isUserWork = (id: Id) => changesById.get(id)?.isEdited ?? true;
+  const keptIds = new Set<Id>();
+  const linkedIds: Id[] = [];
+  for (const { id, isEdited } of additions) {
+    const children = account.listChildren(id);
+    if (isEdited || children.some(({ row, isOwned }) => isOwned && !changesById.has(row.id))) {
+      keptIds.add(id);
+    }
+    if (children.some(({ row }) => isUserWork(row.id))) linkedIds.push(id);
+  }
+
+  // Iterating over a set also visits the ids that are added meanwhile.
+  const addedIds = new Set(additions.map(({ id }) => id));
+  const keepRows = (ids: readonly Id[]) => ids.forEach((id) => addedIds.has(id) && keptIds.add(id));
+  for (const id of keptIds) {
+    keepRows(account.listChildren(id).flatMap(({ row, isOwned }) => (isOwned ? row.id : [])));
+    keepRows(itemIdsByEvent.get(id) ?? [account.findRow('events', id)?.series_id ?? id]);
+  }
+  keepRows(linkedIds);
+  for (const id of keptIds) {
+    const { table, row } = changesById.get(id) ?? {};
+    if (table && row) keepRows(listParentLinks(table, row).map(({ parentId }) => parentId));
+  }
+  keepRows(sources.filter(({ target_id }) => keptIds.has(target_id)).map(({ id }) => id));
+  return keptIds;
+}
+
+/** `fields` as a valid row without links to missing rows, or undefined if its owner is missing. */
+function toLinkedRow(table: TableName, fields: Fields, isPresent: (id: Id) => boolean) {
+  const brokenLinks = listParentLinks(table, fields).filter(({ parentId }) => !isPresent(parentId));
+  if (brokenLinks.some(({ onDelete }) => onDelete === 'cascade')) return undefined;
+  const clearedLinks = Object.fromEntries(brokenLinks.map(({ field }) => [field, null]));
+  const parsed = parseRow(table, { ...fields, ...clearedLinks });
+  return parsed.ok ? parsed.value : undefined;
+}
+
+function revertRemovals(changes: readonly Change[], account: AccountIndex): Mutation[] {
+  const removals = changes.filter(({ digest, row }) => !digest && !row);
+  const removedIds = new Set(removals.map(({ id }) => id));
+  const isPresent = (id: Id) => removedIds.has(id) || account.findTable(id) !== undefined;
+  return removals.flatMap(({ table, before = {} }) => {
+    const row = toLinkedRow(table, before, isPresent);
+    return row ? undeleteRow(table, row) : [];
+  });
+}
+
+function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutation[] {
+  const { table, id, before, after, row, isEdited } = change;
+  if (!before || !after || !row) return [];
+
+  const base = createSnapshot(table, after);
+  const { patch } = mergeRow(table, { base, current: row, incoming: before });
+  const fields = { ...row, ...patch, updated_at: before.updated_at };
+  const reverted = toLinkedRow(table, fields, (parentId) => Boolean(account.findTable(parentId)));
+  if (!reverted) return [];
+
+  const update = updateRow(table, id, reverted);
+  if (isEdited || table === 'import_sources') return [update];
+  return [update, ...recordRowVersion('reversion', table, reverted, { account, now })];
+}
+
+/** Takes back what the import `importId` wrote, except for what has been edited since. */
+export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan> {
+  const account = new AccountIndex(context);
+  const logs = context.rows.import_logs.filter((log) => log.import_id === importId);
+  const loggedChanges = yield* runSubtask(0, 0.2, mapItems(logs, readLoggedChanges));
+  const comparison = mapItems(loggedChanges.flat(), (change) => {
+    const row = account.findRow(change.table, change.id);
+    const rank = getDependencyRank(change.table, row ?? change.before ?? {});
+    return {
+      ...change,
+      row,
+      rank,
+      isEdited: row !== undefined && digestRow(row) !== change.digest,
+    };
+  });
+  const changes = yield* runSubtask(0.2, 1, comparison);
+  changes.sort((left, right) => left.rank - right.rank);
+
+  const keptIds = findKeptIds(changes, account);
+  const deletions = changes
+    .filter(({ id, before, row }) => !before && row && !keptIds.has(id))
+    .map(({ table, id }) => deleteRow(table, id))
+    .reverse();
+  const reversions = changes.flatMap((change) => revertEdit(change, account, context.now));
+  return {
+    // With kept stamps, an edit that has not reached this device still wins.
+    batches: [
+      ...toBatches(revertRemovals(changes, account)),
+      ...toBatches(reversions, { keepStamps: true }),
+      ...toBatches(deletions, { keepStamps: true, importId }),
+      ...toBatches(logs.map(({ id }) => deleteRow('import_logs', id))),
+    ],
+    keepsEdits: keptIds.size > 0 || changes.some(({ isEdited }) => isEdited),
+  };
+}
