@@ -27,7 +27,7 @@ const TARGETS: { title: string; target: Partial<GoalTarget>; entries: SampleEntr
       [-61, 7.5],
       [-47, 7, 'Sore calf, so I turned back early.'],
       [-26, 9.5],
-      [-4, 13, 'Walked the hill and ran the rest.'],
+      [-2, 14.5, 'Walked the hill and ran the rest.'],
     ],
   },
   // The minutes of its daily routine move this goal.

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
@@ -7,6 +7,7 @@ import { formatShortDate } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { PacePoint } from '@domain/progress/paceSeries';
 
+import { ChartCanvas } from './ChartCanvas';
 import { buildPaceChartGeometry, CHART_INSET } from './paceChartGeometry';
 import { useGridWidth } from '../routines/useGridWidth';
 
@@ -28,7 +29,7 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
     width,
     CHART_HEIGHT,
   );
-  const [markerX, markerY] = marker;
+  const [markerX] = marker;
   const baselineY = CHART_HEIGHT - CHART_INSET;
 
   return (
@@ -36,26 +37,12 @@ export function PaceChart({ series, color, markerLabel }: PaceChartProps) {
       <Text variant="label" style={styles.markerLabel}>
         {markerLabel}
       </Text>
-      <Svg
-        width="100%"
-        height={CHART_HEIGHT}
-        viewBox={`0 0 ${width} ${CHART_HEIGHT}`}
-        preserveAspectRatio="none"
-        fill="none"
-      >
+      <ChartCanvas width={width} height={CHART_HEIGHT} marker={marker} color={color}>
         <Path d={`M0 ${baselineY}H${width}M${markerX} 2V${baselineY}`} stroke={colors.track} />
         <Path d={checkArea} fill={color} fillOpacity={0.14} />
         <Path d={expectedPath} stroke={colors.muted} strokeWidth={1.25} strokeDasharray="3 4" />
         <Path d={checkPath} stroke={color} strokeWidth={2.25} strokeLinecap="round" />
-        <Circle
-          cx={markerX}
-          cy={markerY}
-          r={4}
-          fill={colors.card}
-          stroke={color}
-          strokeWidth={2.25}
-        />
-      </Svg>
+      </ChartCanvas>
       <View style={styles.labels}>
         {[series.at(0), series.at(-1)].map((point, index) => (
           <Text key={index} variant="detail" tone="secondary" style={styles.label}>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { selectRow } from '@/db/selectors/rows';
 import { selectGoalLogs } from '@/db/selectors/routines';
+import { selectRow } from '@/db/selectors/rows';
 import { selectOpenGoalTodos } from '@/db/selectors/todos';
 import { getNow, useToday } from '@/shared/clock';
 import type { LocalDate } from '@domain/dates/localDate';

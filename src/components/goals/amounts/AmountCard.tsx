@@ -21,6 +21,9 @@ import { AmountChart } from './AmountChart';
 import { describeForecast, describeRemainder } from './amountLabels';
 import type { GoalAction } from '../GoalActionSheet';
 
+/** A longer amount does not fit beside the Log button in the display size. */
+const MAX_DISPLAY_LENGTH = 9;
+
 type AmountCardProps = { goal: Goal; onAction: (action: GoalAction) => void };
 
 /** Renders nothing for a goal without a target. */
@@ -69,10 +72,12 @@ type AmountPartProps = { goal: Goal; progress: AmountProgress };
 
 function AmountFigure({ goal: { measure, unit }, progress }: AmountPartProps) {
   const hasOwnUnit = measure === 'latest' || isCurrencySign(unit ?? '');
+  const amountText = formatAmount(progress.amount, hasOwnUnit ? unit : null);
+  const variant = amountText.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display';
   return (
     <View accessible style={styles.figure}>
-      <Text variant="display" style={styles.figureText}>
-        {formatAmount(progress.amount, hasOwnUnit ? unit : null)}
+      <Text variant={variant} style={styles.figureText}>
+        {amountText}
       </Text>
       <Text variant="subtitle" tone="secondary" style={styles.figureText}>
         {`${measure === 'total' ? 'of' : 'aiming for'} ${formatAmount(progress.targetAmount, unit)}`}
@@ -116,6 +121,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  figureText: { flexShrink: 1 },
+  figureText: { maxWidth: '100%' },
   link: { marginVertical: -spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 
 import { useGridWidth } from '@/components/routines/useGridWidth';
 import { traceStar } from '@/shared/art/shapes';
@@ -7,15 +7,18 @@ import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatAmount, formatShortDate } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import type { AmountProgress } from '@domain/progress/amountProgress';
 import { buildAmountSeries } from '@domain/progress/amountSeries';
 import type { Goal } from '@domain/records/types';
 
 import { buildAmountChartGeometry, STAR_RADIUS } from './amountChartGeometry';
+import { ChartCanvas } from '../ChartCanvas';
 
 const CHART_HEIGHT = 120;
 const TODAY_LABEL_WIDTH = 56;
+const LEGEND_LINE_WIDTH = 17;
 
 /** "Today" is omitted closer than this to an edge, where it would overlap a date. */
 const MIN_TODAY_INSET = 96;
@@ -34,8 +37,9 @@ export function AmountChart({ goal, progress, color }: AmountChartProps) {
   const width = useGridWidth();
   const series = buildAmountSeries(goal, progress, today);
   const chart = buildAmountChartGeometry(series, goal.measure, { width, height: CHART_HEIGHT });
-  const [markerX, markerY] = chart.marker;
+  const [markerX] = chart.marker;
   const hasTodayLabel = Math.min(markerX, width - markerX) >= MIN_TODAY_INSET;
+  const plannedStroke = { stroke: colors.muted, strokeWidth: 1.25, strokeDasharray: '3 4' };
   const movement = `${formatAmount(goal.start_amount, goal.unit)} to ${formatAmount(progress.amount, goal.unit)}`;
 
   return (
@@ -44,22 +48,11 @@ export function AmountChart({ goal, progress, color }: AmountChartProps) {
       role="img"
       aria-label={`From ${movement}, against a straight line to the deadline`}
     >
-      <Svg
-        width="100%"
-        height={CHART_HEIGHT}
-        viewBox={`0 0 ${width} ${CHART_HEIGHT}`}
-        preserveAspectRatio="none"
-        fill="none"
-      >
+      <ChartCanvas width={width} height={CHART_HEIGHT} marker={chart.marker} color={color}>
         <Path d={`M0 ${chart.baselineY}H${width}`} stroke={colors.track} />
         {chart.star && <Path d={`M0 ${chart.star[1]}H${width}`} stroke={colors.track} />}
         <Path d={chart.recordedArea} fill={color} fillOpacity={0.14} />
-        <Path
-          d={chart.plannedPath}
-          stroke={colors.muted}
-          strokeWidth={1.25}
-          strokeDasharray="3 4"
-        />
+        <Path d={chart.plannedPath} {...plannedStroke} />
         <Path
           d={chart.forecastPath}
           stroke={color}
@@ -68,16 +61,7 @@ export function AmountChart({ goal, progress, color }: AmountChartProps) {
           strokeDasharray="0.5 5"
         />
         <Path d={chart.recordedPath} stroke={color} strokeWidth={2.25} strokeLinejoin="round" />
-        <Circle
-          cx={markerX}
-          cy={markerY}
-          r={4}
-          fill={colors.card}
-          stroke={color}
-          strokeWidth={2.25}
-        />
-        {chart.star && <Path d={traceStar(chart.star, STAR_RADIUS)} fill={colors.accent} />}
-      </Svg>
+      </ChartCanvas>
       <View style={styles.labels}>
         <Text {...LABEL_PROPS}>{formatShortDate(series.range.start, today)}</Text>
         {hasTodayLabel && (
@@ -91,11 +75,21 @@ export function AmountChart({ goal, progress, color }: AmountChartProps) {
         )}
         <Text {...LABEL_PROPS}>{formatShortDate(series.range.end, today)}</Text>
       </View>
+      <View style={styles.legend}>
+        <Svg width={LEGEND_LINE_WIDTH} height={2}>
+          <Path d={`M0 1H${LEGEND_LINE_WIDTH}`} {...plannedStroke} />
+        </Svg>
+        <Text variant="caption" tone="secondary" style={styles.legendText}>
+          {`A steady pace to ${formatShortDate(goal.deadline, today)}`}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  legendText: { flexShrink: 1 },
   today: { position: 'absolute', width: TODAY_LABEL_WIDTH },
 });

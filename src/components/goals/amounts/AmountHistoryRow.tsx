@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/shared/clock';
 import { ListRow } from '@/shared/components/ListRow';
@@ -33,8 +34,8 @@ export function AmountHistoryRow({ goal, item, onEditEntry }: AmountHistoryRowPr
     <ListRow
       title={isTotal ? change : goalAmount}
       meta={[formatRelativeDay(date, today), routine?.title, note].filter(Boolean).join(' · ')}
-      status={
-        <Text variant="detail" tone="secondary">
+      suffix={
+        <Text variant="detail" tone="secondary" style={styles.suffix}>
           {isTotal ? goalAmount : change}
         </Text>
       }
@@ -42,3 +43,5 @@ export function AmountHistoryRow({ goal, item, onEditEntry }: AmountHistoryRowPr
     />
   );
 }
+
+const styles = StyleSheet.create({ suffix: { maxWidth: '40%', textAlign: 'right' } });
