@@ -5,6 +5,12 @@ test.each([
   ['an empty file', ' \n', 'is empty'],
   ['Windows-1252 text', Buffer.from('Title\nCafé', 'latin1'), 'CSV UTF-8'],
   ['UTF-16 text', Buffer.from('\uFEFFTitle\nCall', 'utf16le'), 'CSV UTF-8'],
+  ['a JPEG photo', Buffer.from('ffd8ffe000104a464946000101', 'hex'), 'isn’t a kind of file'],
+  [
+    'a PNG picture',
+    Buffer.from('89504e470d0a1a0a0000000d4948445200000001', 'hex'),
+    'isn’t a kind of file',
+  ],
   ['prose', 'Dear diary, it rained.', 'a column called “Title”'],
   ['a header without rows', 'Title,Date\n', 'no to-dos'],
   ['an unclosed quote', 'Title,Note\nCall,"about the', 'Row 2'],
@@ -20,14 +26,26 @@ test.each([
 });
 
 test.each([
-  ['calendars.ZIP', 'Unzip it'],
+  ['backup_2027_01_07.daylio', 'as CSV'],
+  ['Loop Habits Backup 2027-01-07.db', 'Export as CSV'],
   ['tasks.xlsx', 'workbook'],
 ])('explains what to do with %s', (name, message) => {
   expect(() => new ImportAccount().planFile('PK', { name })).toThrow(message);
 });
 
 test('states the size and the limit of an oversized file', () => {
-  expect(() => assertFileSize(250_000_000)).toThrow('250 MB, and the limit is 200 MB');
+  expect(() => assertFileSize(250_000_000)).toThrow('250 MB, and the limit is 64 MB');
+});
+
+test('no character, line ending or quoted cell is split between the chunks of a large file', () => {
+  const notes = Array.from(
+    { length: 300 },
+    (_, index) => `${index}, "${'달\n'.repeat(index * 3)}😀`,
+  );
+  const lines = notes.map((note) => `Call,"${note.replaceAll('"', '""')}"`);
+  const text = ['Title,Note', ...lines].join('\n').replaceAll('\n', '\r\n');
+  const { todos } = new ImportAccount().importFile(text);
+  expect(todos.map(({ note }) => note)).toEqual(notes);
 });
 
 describe('a table as a Windows tool saves it', () => {

@@ -1,54 +1,70 @@
 import { AccountIndex } from './AccountIndex';
+import { isZip, listZipEntries, readZipTexts } from './archive/zip';
 import { planRestore } from './backup/planRestore';
 import { planTable } from './csv/planTable';
+import { readText, UNSUPPORTED_FILE_MESSAGE } from './fileText';
 import { planCalendar } from './ical/planCalendar';
 import { ImportError } from './ImportError';
-import type { Task } from './task';
-import type { ImportContext, ImportFile, ImportPlan } from './types';
+import { planLoop } from './loop/planLoop';
+import { LOOP_FILE_PATH, LOOP_HABITS_PATH } from './loop/readLoop';
+import { runSubtask, type Task } from './task';
+import type { ImportContext, ImportFile, ImportPlan, PlanContext } from './types';
 import { isBlank } from '../text/text';
 
-/** Unsupported file types, each with the message that names the supported alternative. */
+/** Unsupported files, by their name or by a path within them, and the supported alternative. */
 const WRONG_FILE_ADVICE: [pattern: RegExp, advice: string][] = [
-  [/\.zip$/i, 'This is a zip archive. Unzip it, then choose the .ics or .csv file inside.'],
   [
-    /\.(xlsx?|ods|numbers)$/i,
+    /\.(xlsx?|ods|numbers)$|^xl\/workbook\./i,
     'This is a workbook. Save or export it as “CSV UTF-8”, then choose that file.',
   ],
+  [/\.daylio$/i, 'This is Daylio’s own backup. In Daylio, export your entries as CSV instead.'],
+  [/^Loop .*\.db$/i, 'This is Loop’s own backup. In Loop’s settings, choose “Export as CSV”.'],
 ];
 
-const ENCODING_MESSAGE =
-  'This file isn’t UTF-8 text. In a spreadsheet, choose Save As and “CSV UTF-8”; in a text editor, save it with UTF-8 encoding.';
+/** The share of the progress that unpacking and decoding take. */
+const DECODING_SHARE = 0.15;
 
-/** UTF-16 without a byte order mark can be valid UTF-8, in which NUL separates the letters. */
-const UTF_16_PATTERN = /\0[^\0]\0/;
-
-/** NUL padding, and the end-of-file mark that `copy` appends on Windows. */
-const PADDING = /\0|\cZ$/g;
-
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new ImportError(ENCODING_MESSAGE);
-  }
+function findAdvice(paths: readonly string[]): string | undefined {
+  return WRONG_FILE_ADVICE.find(([pattern]) => paths.some((path) => pattern.test(path)))?.[1];
 }
 
-/** The text of a file, with LF line endings. */
-function readText(bytes: Uint8Array): string {
-  const text = decodeUtf8(bytes);
-  if (UTF_16_PATTERN.test(text)) throw new ImportError(ENCODING_MESSAGE);
-  return text.replace(PADDING, '').replace(/\r+\n?/g, '\n');
+function planText(text: string, context: PlanContext): Task<ImportPlan> {
+  if (isBlank(text)) throw new ImportError('This file is empty.');
+  if (/^\s*BEGIN:VCALENDAR/i.test(text)) return planCalendar(text, context);
+  return /^\s*\{/.test(text) ? planRestore(text, context) : planTable(text, context);
+}
+
+function* planZip(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
+  const entries = listZipEntries(bytes);
+  const filterEntries = (pattern: RegExp) => entries.filter(({ path }) => pattern.test(path));
+
+  if (filterEntries(LOOP_HABITS_PATH).length > 0) {
+    const reading = readZipTexts(bytes, filterEntries(LOOP_FILE_PATH));
+    const files = yield* runSubtask(0, DECODING_SHARE, reading);
+    return yield* runSubtask(DECODING_SHARE, 1, planLoop(files, context));
+  }
+
+  const calendars = filterEntries(/\.ics$/i);
+  const chosenEntries = calendars.length > 0 ? calendars : filterEntries(/\.(csv|json)$/i);
+  if (chosenEntries.length === 0) {
+    throw new ImportError(findAdvice(entries.map(({ path }) => path)) ?? UNSUPPORTED_FILE_MESSAGE);
+  }
+  if (calendars.length === 0 && chosenEntries.length > 1) {
+    throw new ImportError('This zip holds several files. Unzip it, then choose one at a time.');
+  }
+  const files = yield* runSubtask(0, DECODING_SHARE, readZipTexts(bytes, chosenEntries));
+  // Calendars are planned as one text, so that an event that is in two of them is added once.
+  const text = files.map((file) => file.text).join('\n');
+  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
 }
 
 /** Plans the import of `file` without writing. Throws `ImportError`. */
 export function* planImport(file: ImportFile, importContext: ImportContext): Task<ImportPlan> {
-  const context = { ...importContext, account: new AccountIndex(importContext) };
-  const advice = WRONG_FILE_ADVICE.find(([pattern]) => pattern.test(file.name))?.[1];
+  const advice = findAdvice([file.name]);
   if (advice) throw new ImportError(advice);
 
-  const text = readText(file.bytes);
-  if (isBlank(text)) throw new ImportError('This file is empty.');
-  if (/^\s*BEGIN:VCALENDAR/i.test(text)) return yield* planCalendar(text, context);
-  if (/^\s*\{/.test(text)) return yield* planRestore(text, context);
-  return yield* planTable(text, context);
+  const context = { ...importContext, account: new AccountIndex(importContext) };
+  if (isZip(file.bytes)) return yield* planZip(file.bytes, context);
+  const text = yield* runSubtask(0, DECODING_SHARE, readText(file.bytes));
+  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
 }

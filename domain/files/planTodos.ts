@@ -1,3 +1,5 @@
+import { generateKeyBetween } from 'fractional-indexing';
+
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
 import { planItem, skipItem } from './planItem';
 import type { SourceTodo } from './sourceTodo';
@@ -46,10 +48,10 @@ function fitSteps({ steps, adaptations }: SourceTodo, id: Id, storedSteps: Check
 
 export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): Task<PlanItem[]> {
   const { account, now } = context;
-  const sortKeys = createSortKeys(now, todos.length);
+  let [sortKey] = createSortKeys(now, 1);
   const keyCounts = new Map<string, number>();
 
-  return yield* mapItems(todos, (todo, index) => {
+  return yield* mapItems(todos, (todo) => {
     const { adaptations } = todo;
     const values = { ...todo.initialFields, ...todo.fields };
     const { due_date = null, due_time = null, rrule = null } = values;
@@ -73,7 +75,8 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     // A completed round has a successor here, so the file's later date is not this round's.
     if (stored?.done && stored.rrule !== null) fields.due_date = undefined;
 
-    const initialFields = { ...todo.initialFields, due_date, sort_key: sortKeys[index] };
+    sortKey = generateKeyBetween(sortKey, null);
+    const initialFields = { ...todo.initialFields, due_date, sort_key: sortKey };
     const schedule = { startTime: due_time, endTime: null, rrule };
     const label = { table: 'todos' as const, title, date: due_date, schedule };
     const rows = [{ table: 'todos' as const, fields, initialFields }];

@@ -19,6 +19,10 @@ export type SourceTodo = {
   fields: TodoFields;
   /** Fields that only a new to-do takes, such as the date that "tomorrow" means today. */
   initialFields: TodoFields;
+  /** Whether the file gives `fields.due_date` without a year. */
+  isYearInferred?: boolean;
+  /** Empty for no list, and undefined if the file has no lists. */
+  listName?: string;
   adaptations: Adaptations;
 };
 

@@ -23,3 +23,16 @@ export function* runSubtask<Result>(from: number, to: number, task: Task<Result>
     yield from + step.value * (to - from);
   }
 }
+
+/** Runs a task for each item in turn. Each takes an equal share of the progress. */
+export function* mapTasks<Item, Result>(
+  items: readonly Item[],
+  createTask: (item: Item, index: number) => Task<Result>,
+): Task<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    const task = createTask(item, index);
+    results.push(yield* runSubtask(index / items.length, (index + 1) / items.length, task));
+  }
+  return results;
+}

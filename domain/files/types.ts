@@ -8,7 +8,15 @@ import type { RowsByTable, TableName } from '../records/types';
 
 export type ImportFile = { name: string; bytes: Uint8Array };
 
-export type ImportFormat = 'icalendar' | 'todoist' | 'ticktick' | 'spreadsheet' | 'backup';
+export type ImportFormat =
+  | 'icalendar'
+  | 'todoist'
+  | 'ticktick'
+  | 'spreadsheet'
+  | 'eventTable'
+  | 'loop'
+  | 'daylio'
+  | 'backup';
 
 export type ExportKind =
   | 'backup'
@@ -35,6 +43,10 @@ export type ImportAnswers = {
   dateOrder: DateOrder | null;
   /** Whether the file's version wins in the items that have `isConflict`. */
   prefersFile: boolean;
+  /** The answer to `ImportPlan.goalQuestion`. Null asks for a new goal. */
+  goalId?: Id | null;
+  /** The answers to `ImportPlan.moodQuestions`, by `MoodQuestion.key`. */
+  moods?: ReadonlyMap<string, number>;
 };
 
 export type ImportContext = AccountContext &
@@ -54,6 +66,8 @@ export type PlanItem = {
   title: string;
   date: LocalDate | null;
   schedule?: { startTime: LocalTime | null; endTime: LocalTime | null; rrule: string | null };
+  /** What the preview shows in place of `date` and `schedule`, in the user's words. */
+  facts?: readonly string[];
   outcome: ImportOutcome;
   /** Why the item is changed or skipped, in the user's words. */
   reason: string | null;
@@ -70,6 +84,9 @@ export type PlanItem = {
 /** A date from the file, and what it means in each order. */
 export type AmbiguousDate = { text: string } & Record<DateOrder, LocalDate>;
 
+/** A mood name that the file uses `count` times, and the mood that it stands for, if known. */
+export type MoodQuestion = { key: string; name: string; count: number; mood: number | null };
+
 export type ImportPlan = {
   format: ImportFormat;
   items: PlanItem[];
@@ -79,4 +96,7 @@ export type ImportPlan = {
   notices: string[];
   /** Set when the file does not show whether the day or the month comes first. */
   ambiguousDate: AmbiguousDate | null;
+  /** Set when the plan adds routines. `goalId` is their goal, or null for a new one. */
+  goalQuestion?: { goalId: Id | null };
+  moodQuestions?: readonly MoodQuestion[];
 };

@@ -3,7 +3,7 @@ import { getExpectation } from './expectation';
 import { isBreakDay, isCheckedOn, listBreaksOn, type RoutineLog } from './routineLog';
 import type { Instant } from '../dates/instant';
 import { addDays, type DateRange, type LocalDate } from '../dates/localDate';
-import { deriveUnusedId } from '../records/ids';
+import { deriveUnusedId, type Id } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { Break, RowInput } from '../records/types';
 import { buildRow } from '../records/validation';
@@ -24,14 +24,18 @@ export function endBreak(row: Break, today: LocalDate): Mutation[] {
   return [updateRow('breaks', row.id, { end_date: addDays(today, -1) })];
 }
 
+/** An earlier skip from the same date keeps its id after an edit moves it to other dates. */
+export function deriveSkipId(routineId: Id, start: LocalDate, breaks: readonly Break[]): Id {
+  return deriveUnusedId(routineId, `skip/${start}`, breaks);
+}
+
 /** A break for one routine, whose id derives from `range.start`, so that two devices make one. */
 export function skipDays(
   { routine, breaks }: RoutineLog,
   range: DateRange,
   now: Instant,
 ): Mutation[] {
-  // An earlier skip from the same date keeps its id after an edit moves it to other dates.
-  const id = deriveUnusedId(routine.id, `skip/${range.start}`, breaks);
+  const id = deriveSkipId(routine.id, range.start, breaks);
   return startBreak(
     { id, routine_id: routine.id, start_date: range.start, end_date: range.end },
     now,

@@ -15,6 +15,8 @@ import type { RoutineDayRow } from '../records/types';
 
 type AmountFields = Pick<RoutineDayRow, 'amount' | 'increments'>;
 
+type AmountOwner = { routine: { id: Id } };
+
 type PeriodTotal = { period: DateRange; amount: number };
 
 const MAX_STEPS_TO_DAILY_AMOUNT = 12;
@@ -43,7 +45,7 @@ export function getAmountShare(log: RoutineLog, date: LocalDate): number {
 }
 
 /** The same on every device, so that an amount that two devices typed or checked counts once. */
-function getRemainderId({ routine }: RoutineLog): Id {
+function getRemainderId({ routine }: AmountOwner): Id {
   return deriveId(routine.id, 'remainder');
 }
 
@@ -57,7 +59,7 @@ export function listSteps(log: RoutineLog, date: LocalDate): RoutineDayRow['incr
 
 /** Stores `amount` as `steps`, whose sum must not exceed it, and one increment for the remainder. */
 export function buildAmountFields(
-  log: RoutineLog,
+  log: AmountOwner,
   amount: number | null,
   steps: RoutineDayRow['increments'] = [],
 ): AmountFields {

@@ -45,9 +45,11 @@ export class ImportAccount {
     return { userId, rows, timeZone, now: NOW, today: NOW.slice(0, 10) };
   }
 
-  planFile(content, { name = 'file', dateOrder = null, prefersFile = false } = {}) {
+  planFile(content, { name = 'file', dateOrder = null, prefersFile = false, ...answers } = {}) {
     const file = { name, bytes: Buffer.from(content) };
-    return finishTask(planImport(file, { ...this.getContext(), dateOrder, prefersFile }));
+    return finishTask(
+      planImport(file, { ...this.getContext(), dateOrder, prefersFile, ...answers }),
+    );
   }
 
   importFile(content, { appliesChanges = true, ...options } = {}) {

@@ -1,4 +1,5 @@
 import { ImportAccount } from '../../../test/support/ImportAccount';
+import { buildGoal, buildVision } from '../../../test/support/rows';
 import { updateRow } from '../../records/mutations';
 import { compareManualOrder } from '../../todos/manualOrder';
 
@@ -99,6 +100,56 @@ describe('a spreadsheet', () => {
     );
   });
 
+  test.each([
+    ['20-Nov', '2027-11-20'],
+    ['15 Aug', '2027-08-15'],
+    ['11/20', '2027-11-20'],
+    ['20 Dec', '2026-12-20'],
+    ['12/20', '2026-12-20'],
+    ['December 7', '2027-12-07'],
+    ['29/2', '2028-02-29'],
+  ])('in January 2027, reads %s of an open to-do as %s', (text, date) => {
+    expect(importLines(['Title,Due', `Call,${text}`]).todos[0].due_date).toBe(date);
+  });
+
+  test.each(['20-Nov', '11/20'])('reads %s of a finished to-do as the last such date', (text) => {
+    expect(importLines(['Title,Due,Done', `Call,${text},${text}`]).todos).toMatchObject([
+      { due_date: '2026-11-20', done_at: '2026-11-20T11:00:00.000Z' },
+    ]);
+  });
+
+  test('changes nothing when a date without a year is imported again months later', () => {
+    const account = new ImportAccount();
+    account.importFile('Title,Due\nCall,20 Jan 18:00');
+    const { items } = account.planFile('Title,Due\nCall,20 Jan 18:00', { today: '2027-06-01' });
+    expect(items).toMatchObject([{ outcome: 'unchanged' }]);
+  });
+
+  test('leaves out a row whose note is too long, with the reason', () => {
+    const { items } = importLines(['Title,Note', `Essay,"${'a, '.repeat(20_000)}"`, 'Call,']);
+    expect(items).toMatchObject([
+      { outcome: 'skipped', reason: expect.stringContaining('10,000 characters') },
+      { outcome: 'added' },
+    ]);
+  });
+
+  test('links the active one of two goals with the same title', () => {
+    const vision = buildVision();
+    const goals = ['achieved', 'active', 'abandoned'].map((status) =>
+      buildGoal({ vision_id: vision.id, title: 'Run 10 km', status }),
+    );
+    const account = new ImportAccount().addRows({ visions: [vision], goals });
+    expect(account.importFile('Title,Goal\nBuy shoes,run 10 km').todos[0].goal_id).toBe(
+      goals[1].id,
+    );
+  });
+
+  test('keeps a length that is out of range in the note', () => {
+    expect(importLines(['Title,Length (minutes)', 'Call,5000']).todos).toMatchObject([
+      { duration_min: null, note: 'Length: 5000' },
+    ]);
+  });
+
   test('keeps identical rows as separate to-dos', () => {
     expect(importLines(['Title', 'Call', 'Call']).todos).toHaveLength(2);
   });
@@ -171,6 +222,11 @@ describe('a Todoist export', () => {
       'task,Order soil,,4,2,2027-04-01',
     ]);
     expect(todos[0].note).toBe('Order soil\nDue 2027-04-01');
+  });
+
+  test('reads a duration in minutes', () => {
+    const { todos } = importLines(['TYPE,CONTENT,DURATION,DURATION_UNIT', 'task,Run,40,minute']);
+    expect(todos[0].duration_min).toBe(40);
   });
 
   test('reads an older file without DESCRIPTION', () => {

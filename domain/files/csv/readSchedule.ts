@@ -53,8 +53,39 @@ export function readDueDate(todo: SourceTodo, text: string, context: ReaderConte
   }
 
   todo.fields.due_date = cell.date;
+  todo.isYearInferred = cell.isYearInferred;
   // Spreadsheets append midnight to a plain date.
   if (cell.time && cell.time !== '00:00') todo.fields.due_time = cell.time;
+}
+
+/**
+ * Keys `todo` by its title and date. An inferred year depends on the day of the import, so it is no
+ * part of the key, and only a new to-do takes it.
+ */
+export function identifyByDate(todo: SourceTodo, dateText: string): SourceTodo {
+  const { due_date, ...otherFields } = todo.fields;
+  if (!due_date || !todo.isYearInferred) {
+    return { ...todo, key: `${todo.title}/${due_date ?? dateText}` };
+  }
+  return {
+    ...todo,
+    key: `${todo.title}/${due_date.slice('YYYY-'.length)}`,
+    fields: otherFields,
+    initialFields: { ...todo.initialFields, due_date },
+  };
+}
+
+/** A whole number from 1 to `max`, or null. Text that is neither that nor blank goes to the note. */
+export function readCount(
+  todo: SourceTodo,
+  label: string,
+  text: string,
+  max: number,
+): number | null {
+  const count = Number(text);
+  if (Number.isInteger(count) && count >= 0 && count <= max) return count || null;
+  keepUnreadValue(todo, label, text);
+  return null;
 }
 
 /** `text` is an RRULE value or an English phrase. */

@@ -1,11 +1,18 @@
 import { toInstant, type Instant } from '../../dates/instant';
-import type { Priority } from '../../records/constants';
+import { addMonths } from '../../dates/localDate';
+import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS, type Priority } from '../../records/constants';
 import { foldText } from '../../text/search';
 import { chooseReminder } from '../ical/reminders';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
 import { toEpochMs } from '../timeZones';
 import { parseDateCell, parseTimeCell, type DateCell } from './dateCells';
-import { readDueDate, readRepeat, type ReaderContext } from './readSchedule';
+import {
+  identifyByDate,
+  readCount,
+  readDueDate,
+  readRepeat,
+  type ReaderContext,
+} from './readSchedule';
 import type { Column, TableRow } from './table';
 
 export const SPREADSHEET_COLUMNS: readonly Column[] = [
@@ -22,6 +29,9 @@ export const SPREADSHEET_COLUMNS: readonly Column[] = [
   'repeatFrom',
   'reminderMinutes',
   'waylightId',
+  'listName',
+  'durationMinutes',
+  'leadDays',
 ];
 
 const DONE_WORDS =
@@ -43,22 +53,25 @@ function resolveCell({ date, time, epochMs }: DateCell, { deviceZone }: ReaderCo
 function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
   const status = row.done ?? '';
   // A "Completed" column often holds the date of completion.
-  const cell = parseDateCell(row.doneAt || (/\d\d/.test(status) ? status : ''), context);
+  const dateText = row.doneAt || (/\d\d/.test(status) ? status : '');
+  const cell = parseDateCell(dateText, { ...context, latestDate: context.today });
   todo.fields.done =
     DONE_WORDS.test(status) || (cell !== null && (status === '' || !OPEN_WORDS.test(status)));
   if (!todo.fields.done && !OPEN_WORDS.test(status)) keepUnreadValue(todo, 'Status', status);
 
-  const { due_date } = todo.fields;
-  if (cell) todo.fields.done_at = resolveCell(cell, context);
-  // Otherwise everything that was finished long ago would count as done today.
-  else if (due_date && due_date < context.today) {
-    todo.initialFields.done_at = resolveCell({ date: due_date, time: null }, context);
-  }
+  const target = cell?.isYearInferred ? todo.initialFields : todo.fields;
+  if (cell) target.done_at = resolveCell(cell, context);
 }
 
+/** Must follow `readCompletion`, because the date of a finished to-do is not far ahead. */
 function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
   const { fields, initialFields } = todo;
-  readDueDate(todo, row.date ?? '', context);
+  const latestDate = fields.done ? addMonths(context.today, 1) : undefined;
+  readDueDate(todo, row.date ?? '', { ...context, latestDate });
+  // Otherwise everything that was finished long ago would count as done today.
+  if (fields.done && fields.due_date && fields.due_date < context.today) {
+    initialFields.done_at ??= resolveCell({ date: fields.due_date, time: null }, context);
+  }
   readRepeat(todo, row.repeat ?? '', context);
   if (row.repeatFrom) fields.repeat_from = /complet/i.test(row.repeatFrom) ? 'completion' : 'due';
 
@@ -72,7 +85,8 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
 }
 
 function readGoal(todo: SourceTodo, title: string, { goals }: ReaderContext): void {
-  const goal = goals.find((candidate) => foldText(candidate.title) === foldText(title));
+  const matches = goals.filter((candidate) => foldText(candidate.title) === foldText(title));
+  const goal = matches.find(({ status }) => status === 'active') ?? matches[0];
   // Titles are not unique, so a to-do that already exists keeps its link.
   if (goal) todo.initialFields.goal_id = goal.id;
   else {
@@ -86,11 +100,18 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
   const { title = '', note = '' } = row;
   const todo = createSourceTodo(title, title);
   todo.paragraphs.push(note);
-  readSchedule(todo, row, context);
+  todo.listName = row.listName;
   readCompletion(todo, row, context);
+  readSchedule(todo, row, context);
   if (row.goal) readGoal(todo, row.goal, context);
 
-  const { priority } = row;
+  const { priority, durationMinutes, leadDays } = row;
+  if (durationMinutes !== undefined) {
+    todo.fields.duration_min = readCount(todo, 'Length', durationMinutes, MAX_DURATION_MINUTES);
+  }
+  if (leadDays !== undefined) {
+    todo.fields.lead_days = readCount(todo, 'Show early', leadDays, MAX_LEAD_DAYS);
+  }
   if (priority !== undefined) {
     todo.fields.priority = PRIORITY_WORDS.find(([, pattern]) => pattern.test(priority))?.[0];
     if (!todo.fields.priority) keepUnreadValue(todo, 'Priority', priority);
@@ -104,5 +125,5 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
       'Its row has more cells than there are headings; the rest is in the note.',
     );
   }
-  return { ...todo, key: row.waylightId || `${title}/${todo.fields.due_date ?? row.date ?? ''}` };
+  return row.waylightId ? { ...todo, key: row.waylightId } : identifyByDate(todo, row.date ?? '');
 }

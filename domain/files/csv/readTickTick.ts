@@ -6,16 +6,15 @@ import { createSourceTodo, keepUnreadValue, shiftTodoRule, type SourceTodo } fro
 import { findNamedZone, getWallDate, inferMidnightDate, toWallTime } from '../timeZones';
 import { parseDateCell, type DateCell } from './dateCells';
 import { readRepeat, setDueInstant, type ReaderContext } from './readSchedule';
-import type { TableRow } from './table';
+import { isTrue, type TableRow } from './table';
 
 const PRIORITIES: Record<number, Priority> = { 1: 'low', 3: 'medium', 5: 'high' };
 const WONT_DO_STATUS = -1;
 const MAX_DEPTH = 20;
 const CHECKLIST_LINE = /^([▫▪])(.*)\n?/gm;
 
-function isTrue(cell: string | undefined): boolean {
-  return /^(true|y|yes|1)$/i.test(cell ?? '');
-}
+/** Where TickTick keeps the tasks that are in no list. */
+const INBOX_NAME = /^inbox$/i;
 
 /** TickTick writes every time in UTC, with or without the offset. */
 function getEpochMs({ date, time, epochMs }: DateCell): number {
@@ -72,6 +71,7 @@ export function readTickTickRow(row: TableRow, context: ReaderContext): SourceTo
   }
   todo.paragraphs.push(hasChecklist ? note.replace(CHECKLIST_LINE, '').trim() : note);
   if (row.tags) todo.paragraphs.push(`Tags: ${row.tags}`);
+  todo.listName = row.listName?.replace(INBOX_NAME, '');
   readSchedule(todo, row, context);
   return todo;
 }

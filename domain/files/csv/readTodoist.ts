@@ -1,6 +1,6 @@
-import type { Priority } from '../../records/constants';
+import { MAX_DURATION_MINUTES, type Priority } from '../../records/constants';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
-import { readDueDate, type ReaderContext } from './readSchedule';
+import { identifyByDate, readCount, readDueDate, type ReaderContext } from './readSchedule';
 import type { TableRow } from './table';
 
 const PRIORITIES: Record<number, Priority> = {
@@ -23,21 +23,27 @@ export function readTodoistRow(row: TableRow, context: ReaderContext): SourceTod
     todo.paragraphs.push(`Deadline: ${deadline}`);
     todo.adaptations.add('It had both a date and a deadline, so the deadline is in the note.');
   }
-  return { ...todo, key: `${title}/${todo.fields.due_date ?? date}` };
+  if (row.duration && /^minute/i.test(row.durationUnit ?? '')) {
+    todo.fields.duration_min = readCount(todo, 'Length', row.duration, MAX_DURATION_MINUTES);
+  }
+  return identifyByDate(todo, date);
 }
 
-/** `todos[index]` was read from `rows[index]`. Comments and subtasks follow their task. */
+/** `todos[index]` was read from `rows[index]`. Rows follow the section or task that holds them. */
 export function nestTodoistRows(
   todos: readonly SourceTodo[],
   rows: readonly TableRow[],
 ): SourceTodo[] {
   const roots: SourceTodo[] = [];
   let previousTask: SourceTodo | undefined;
+  let sectionName = '';
   for (const [index, todo] of todos.entries()) {
     const type = rows[index]?.type?.toLowerCase() ?? '';
+    if (type === 'section') sectionName = todo.title;
     if (type === 'note') previousTask?.paragraphs.push(todo.title);
     if (NON_TASK_TYPES.includes(type) || (type !== 'task' && todo.title === '')) continue;
 
+    todo.listName = sectionName;
     const parent = Number(rows[index]?.indent) > 1 ? roots.at(-1) : undefined;
     (parent?.steps ?? roots).push(todo);
     previousTask = todo;

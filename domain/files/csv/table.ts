@@ -4,6 +4,8 @@ import Papa from 'papaparse';
 import { foldText } from '../../text/search';
 import { ImportError } from '../ImportError';
 import { assertItemCount } from '../limits';
+import { mapItems, runSubtask, type Task } from '../task';
+import { parseCsv } from './parseCsv';
 
 /** The names by which each column is known, in lowercase, letters only, and in order of preference. */
 const COLUMN_NAMES = {
@@ -20,11 +22,15 @@ const COLUMN_NAMES = {
   repeat: 'repeat repeats recurrence',
   repeatFrom: 'repeatfrom',
   reminderMinutes: 'reminderminutes',
+  durationMinutes: 'lengthminutes durationminutes',
+  leadDays: 'showearlydays',
   waylightId: 'waylightid',
   type: 'type',
   indent: 'indent',
   deadline: 'deadline',
-  listName: 'listname',
+  duration: 'duration',
+  durationUnit: 'durationunit',
+  listName: 'listname list project',
   tags: 'tags',
   isChecklist: 'ischecklist',
   startDate: 'startdate',
@@ -35,6 +41,19 @@ const COLUMN_NAMES = {
   isFloating: 'isfloating',
   taskId: 'taskid',
   parentId: 'parentid',
+  startTime: 'starttime',
+  endDate: 'enddate',
+  endTime: 'endtime',
+  isAllDayEvent: 'alldayevent allday',
+  location: 'location place',
+  hasReminder: 'reminderonoff',
+  reminderDate: 'reminderdate',
+  reminderTime: 'remindertime',
+  fullDate: 'fulldate',
+  mood: 'mood',
+  activities: 'activities',
+  scales: 'scales',
+  noteTitle: 'notetitle',
 };
 
 export type Column = keyof typeof COLUMN_NAMES;
@@ -51,10 +70,22 @@ type Header = { text: string; column: Column | undefined };
 export type Table = { headers: Header[]; rows: TableRow[] };
 
 const COLUMNS = Object.keys(COLUMN_NAMES) as Column[];
-const TEXT_COLUMNS: readonly Column[] = ['title', 'goal', 'checklist', 'listName', 'tags'];
+const TEXT_COLUMNS: readonly Column[] = [
+  'title',
+  'goal',
+  'checklist',
+  'listName',
+  'tags',
+  'location',
+  'mood',
+  'activities',
+  'scales',
+  'noteTitle',
+];
 const DELIMITERS = [',', ';', '\t', '|'];
 const INVISIBLE_MARK = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const DASH = /[\u2010-\u2015\u2212]/g;
+const TRUE_WORDS = /^(true|y|yes|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
 
 /** The header is searched for within this many characters, below any title or preamble. */
 const PREVIEW_LENGTH = 50_000;
@@ -69,9 +100,37 @@ function normalizeValue(cell: string): string {
   return cell.normalize('NFKC').replace(INVISIBLE_MARK, '').replace(DASH, '-').trim();
 }
 
+/** "Due date" becomes "duedate". */
+export function toColumnName(heading: string): string {
+  return foldText(normalizeValue(heading)).replace(/[^a-z]/g, '');
+}
+
+export function isTrue(cell: string | undefined): boolean {
+  return TRUE_WORDS.test(cell ?? '');
+}
+
+export function hasColumns({ headers }: Pick<Table, 'headers'>, ...columns: Column[]): boolean {
+  return columns.every((column) => headers.some((header) => header.column === column));
+}
+
+export function hasHeading({ headers }: Table, pattern: RegExp): boolean {
+  return headers.some(({ text }) => pattern.test(text));
+}
+
+/** A notice that names the headings outside `readColumns`, if there are any. */
+export function describeUnreadColumns(
+  { headers }: Table,
+  readColumns: readonly Column[],
+): string[] {
+  const names = headers
+    .filter(({ text, column }) => text && !(column && readColumns.includes(column)))
+    .map(({ text }) => text);
+  return names.length > 0 ? [`Columns left out: ${names.join(', ')}.`] : [];
+}
+
 function matchHeaders(cells: readonly string[]): Header[] {
   const headers: Header[] = cells.map((cell) => ({ text: cell.trim(), column: undefined }));
-  const names = cells.map((cell) => foldText(normalizeValue(cell)).replace(/[^a-z]/g, ''));
+  const names = cells.map(toColumnName);
   for (const column of COLUMNS) {
     const header = COLUMN_NAMES[column]
       .split(' ')
@@ -82,20 +141,25 @@ function matchHeaders(cells: readonly string[]): Header[] {
   return headers;
 }
 
-/** The delimiter and row that name the most known columns. Rows of even width break a tie. */
-function findHeaderRow(text: string) {
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const preview = text.slice(0, PREVIEW_LENGTH);
-    const { data } = Papa.parse<string[]>(preview, { delimiter, preview: PREVIEW_ROW_COUNT });
-    return data.flatMap((cells, rowIndex) => {
-      const headers = matchHeaders(cells);
-      if (!headers.some(({ column }) => column === 'title')) return [];
-      const evenness = data.filter((row) => row.length === cells.length).length / (data.length + 1);
-      const score = headers.filter(({ column }) => column).length + evenness;
-      return { delimiter, rowIndex, headers, score, isPadded: cells[1]?.startsWith(' ') };
-    });
+/** A row scores for each known column that it names. Rows of even width break a tie. */
+function listHeaderCandidates(preview: string, delimiter: string) {
+  const { data } = Papa.parse<string[]>(preview, { delimiter, preview: PREVIEW_ROW_COUNT });
+  return data.flatMap((cells, rowIndex) => {
+    const headers = matchHeaders(cells);
+    if (!hasColumns({ headers }, 'title') && !hasColumns({ headers }, 'fullDate', 'mood'))
+      return [];
+    const evenness = data.filter((row) => row.length === cells.length).length / (data.length + 1);
+    const score = headers.filter(({ column }) => column).length + evenness;
+    return { delimiter, rowIndex, headers, score, isPadded: cells[1]?.startsWith(' ') };
   });
-  return candidates.sort((left, right) => right.score - left.score)[0];
+}
+
+function* findHeaderRow(text: string) {
+  const preview = text.slice(0, PREVIEW_LENGTH);
+  const candidates = yield* mapItems(DELIMITERS, (delimiter) =>
+    listHeaderCandidates(preview, delimiter),
+  );
+  return candidates.flat().sort((left, right) => right.score - left.score)[0];
 }
 
 /** Removes spaces after `delimiter` outside quotes. Papa Parse sees no quote that follows a space. */
@@ -122,8 +186,8 @@ function buildRow(cells: readonly string[], headers: readonly Header[]): TableRo
   return row;
 }
 
-export function readTable(text: string): Table {
-  const headerRow = findHeaderRow(text);
+export function* readTable(text: string): Task<Table> {
+  const headerRow = yield* runSubtask(0, 0.05, findHeaderRow(text));
   if (!headerRow) {
     throw new ImportError(
       'This isn’t a calendar, a Waylight backup or a table of to-dos. A table needs a heading row with a column called “Title” or “Task”.',
@@ -131,21 +195,15 @@ export function readTable(text: string): Table {
   }
 
   const { delimiter, rowIndex, headers, isPadded } = headerRow;
-  const { data, errors } = Papa.parse<string[]>(isPadded ? removePadding(text, delimiter) : text, {
-    delimiter,
-  });
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError) {
-    throw new ImportError(
-      `Row ${(quoteError.row ?? 0) + 1} has a quotation mark that isn’t closed, so the file may be cut short. Save or export it again.`,
-    );
-  }
+  const parsing = parseCsv(isPadded ? removePadding(text, delimiter) : text, delimiter);
+  const data = yield* runSubtask(0.05, 0.4, parsing);
 
   // Concatenated files repeat their header. A single column's name could also be a title.
   const isHeader = (cells: string[]) => cells.length > 1 && dequal(cells, data[rowIndex]);
-  const filledRows = data
-    .slice(rowIndex + 1)
-    .filter((cells) => cells.some(isFilled) && !isHeader(cells));
-  assertItemCount(filledRows.length);
-  return { headers, rows: filledRows.map((cells) => buildRow(cells, headers)) };
+  const building = mapItems(data.slice(rowIndex + 1), (cells) =>
+    cells.some(isFilled) && !isHeader(cells) ? buildRow(cells, headers) : null,
+  );
+  const rows = (yield* runSubtask(0.4, 1, building)).filter((row) => row !== null);
+  assertItemCount(rows.length);
+  return { headers, rows };
 }

@@ -14,18 +14,33 @@ import { getMoodLabel, MOODS } from '@domain/diary/moods';
 
 import { MoodIcon } from './MoodIcon';
 
-const ICON_SIZE = 44;
+type MoodOptionsProps = {
+  label: string;
+  selectedMood: number | null | undefined;
+  iconSize?: number;
+  onSelect: (mood: number) => void;
+};
 
 type MoodPickerProps = { date: LocalDate };
 
 /** Pressing the chosen mood again clears it. */
 export function MoodPicker({ date }: MoodPickerProps) {
-  const styles = useStyles();
-  const { getMoodColor } = useTheme();
   const selectedMood = useAppSelector((state) => selectDiaryEntry(state, date)?.mood);
   const { changeMood } = useDiaryActions(date);
   return (
-    <View role="radiogroup" aria-label="Mood" style={styles.row}>
+    <MoodOptions
+      label="Mood"
+      selectedMood={selectedMood}
+      onSelect={(mood) => changeMood(mood === selectedMood ? null : mood)}
+    />
+  );
+}
+
+export function MoodOptions({ label, selectedMood, iconSize = 44, onSelect }: MoodOptionsProps) {
+  const styles = useStyles();
+  const { getMoodColor } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
       {MOODS.map((mood) => {
         const isSelected = mood === selectedMood;
         const color = getMoodColor(mood);
@@ -37,10 +52,10 @@ export function MoodPicker({ date }: MoodPickerProps) {
             aria-checked={isSelected}
             haptic="selection"
             style={styles.option}
-            onPress={() => changeMood(isSelected ? null : mood)}
+            onPress={() => onSelect(mood)}
           >
             <View style={isSelected && [styles.selectedIcon, { boxShadow }]}>
-              <MoodIcon mood={mood} size={ICON_SIZE} isFilled={isSelected} />
+              <MoodIcon mood={mood} size={iconSize} isFilled={isSelected} />
             </View>
             <Text
               variant="caption"

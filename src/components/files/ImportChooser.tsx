@@ -1,7 +1,9 @@
 import ArchiveArrowUp from '@lucide/icons/icons/archive-arrow-up';
+import BookOpen from '@lucide/icons/icons/book-open';
 import CalendarDays from '@lucide/icons/icons/calendar-days';
 import FolderOpen from '@lucide/icons/icons/folder-open';
 import ListChecks from '@lucide/icons/icons/list-checks';
+import Repeat from '@lucide/icons/icons/repeat';
 
 import { selectIsAccountLoaded } from '@/db/selectors/account';
 import type { UndoResult } from '@/hooks/files/useImport';
@@ -25,7 +27,7 @@ import { RecentImports } from './RecentImports';
 const SOURCES = [
   {
     title: 'A calendar',
-    meta: 'An .ics file from Google, Apple, Outlook or Thunderbird',
+    meta: 'Any .ics file, Google Calendar’s .zip or Outlook’s .csv',
     icon: CalendarDays,
     tone: 'event',
   },
@@ -36,10 +38,22 @@ const SOURCES = [
     tone: 'todo',
   },
   {
+    title: 'Habits and their history',
+    meta: 'The .zip from Loop Habit Tracker’s “Export as CSV”',
+    icon: Repeat,
+    tone: 'accent',
+  },
+  {
+    title: 'A diary and its moods',
+    meta: 'A .csv file from Daylio',
+    icon: BookOpen,
+    tone: 'diary',
+  },
+  {
     title: 'A Waylight backup',
     meta: 'A .json file from this account or another',
     icon: ArchiveArrowUp,
-    tone: 'diary',
+    tone: 'secondary',
   },
 ] as const;
 

@@ -10,11 +10,20 @@ import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { describeWrittenItems } from '@domain/files/planGroups';
 
+const TODAY_DESTINATION = { label: 'Open Today', href: '/' } as const;
+
+/** In order of preference. */
+const DESTINATIONS = [
+  { table: 'events', label: 'Open the calendar', href: '/calendar' },
+  { table: 'todos', label: 'Open to-dos', href: '/todos?view=all' },
+  { table: 'routines', label: 'Open routines', href: '/routines' },
+  { table: 'diary_entries', label: 'Open the diary', href: '/diary' },
+] as const;
+
 function getNextAction({ isRestore, items }: ImportResult) {
-  if (isRestore) return { label: 'Open Today', onPress: () => router.dismissTo('/') };
-  return items.some(({ table }) => table === 'events')
-    ? { label: 'Open the calendar', onPress: () => router.dismissTo('/calendar') }
-    : { label: 'Open to-dos', onPress: () => router.dismissTo('/todos?view=all') };
+  const destination = DESTINATIONS.find(({ table }) => items.some((item) => item.table === table));
+  const { label, href } = (!isRestore && destination) || TODAY_DESTINATION;
+  return { label, onPress: () => router.dismissTo(href) };
 }
 
 type ImportDoneProps = { result: ImportResult; onUndo: () => void; onChooseFile: () => void };

@@ -55,6 +55,7 @@ export function ImportPreview({ preview, onChooseFile, onAnswer, onImport }: Imp
       )}
       <Button
         label={isRestore ? 'Restore' : 'Import'}
+        isBusy={preview.isUpdating}
         disabled={
           itemsToWrite.length === 0 || (plan.ambiguousDate !== null && answers.dateOrder === null)
         }

@@ -10,15 +10,14 @@ import type { PlanItem } from '@domain/files/types';
 import { getRecordLabel } from '@domain/records/labels';
 import { describeRule } from '@domain/recurrence/describe';
 
-function describeSchedule({ table, date, schedule }: PlanItem, today: LocalDate): string {
+function describeSchedule({ table, date, schedule, facts }: PlanItem, today: LocalDate): string {
   const { startTime, endTime, rrule } = schedule ?? {};
-  const facts = [
-    getRecordLabel(table),
+  const scheduleFacts = [
     date && formatShortDate(date, today),
     startTime && (endTime ? formatTimeRange(startTime, endTime) : formatTime(startTime)),
     date && rrule && describeRule(rrule, date),
   ];
-  return facts.filter(Boolean).join(' · ');
+  return [getRecordLabel(table), ...(facts ?? scheduleFacts)].filter(Boolean).join(' · ');
 }
 
 type PlanItemRowProps = { item: PlanItem };

@@ -3,23 +3,26 @@ import { View } from 'react-native';
 
 import type { Preview } from '@/hooks/files/useImport';
 import { Card } from '@/shared/components/Card';
-import { FilterChips } from '@/shared/components/FilterChips';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { Stat } from '@/shared/components/Stat';
-import { Text } from '@/shared/components/Text';
-import { formatFullDate, formatNumber } from '@/shared/format';
+import { formatNumber } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import type { PlanGroups } from '@domain/files/planGroups';
-import type { DateOrder, ImportAnswers, ImportFormat } from '@domain/files/types';
+import type { ImportAnswers, ImportFormat } from '@domain/files/types';
 import { describeRecords } from '@domain/records/labels';
+
+import { PreviewQuestions } from './PreviewQuestions';
 
 const FORMAT_LABELS: Record<ImportFormat, string> = {
   icalendar: 'Calendar',
   todoist: 'Todoist export',
   ticktick: 'TickTick backup',
   spreadsheet: 'Spreadsheet',
+  eventTable: 'Calendar table',
+  loop: 'Loop Habit Tracker export',
+  daylio: 'Daylio export',
   backup: 'Waylight backup',
 };
 
@@ -31,8 +34,7 @@ type PreviewSummaryProps = {
 
 export function PreviewSummary({ preview, groups, onAnswer }: PreviewSummaryProps) {
   const styles = useStyles();
-  const { format, items, notices, ambiguousDate } = preview.plan;
-  const conflicts = items.filter(({ isConflict }) => isConflict);
+  const { format, notices } = preview.plan;
   const counts = [
     { label: 'to add', count: groups.added.length + groups.adapted.length },
     { label: 'to change', count: groups.changed.length + groups.removed.length },
@@ -59,46 +61,7 @@ export function PreviewSummary({ preview, groups, onAnswer }: PreviewSummaryProp
           ))}
         </View>
       </Card>
-      {ambiguousDate && (
-        <Card isHighlighted style={styles.question}>
-          <Text variant="heading" headingLevel={2}>
-            Which date is {ambiguousDate.text}?
-          </Text>
-          <Text variant="detail" tone="secondary">
-            The other dates are read the same way round.
-          </Text>
-          <FilterChips<DateOrder | null>
-            label="Day or month first"
-            layout="wrap"
-            options={[
-              { value: 'dayFirst', label: formatFullDate(ambiguousDate.dayFirst) },
-              { value: 'monthFirst', label: formatFullDate(ambiguousDate.monthFirst) },
-            ]}
-            value={preview.answers.dateOrder}
-            onChange={(dateOrder) => dateOrder && onAnswer({ dateOrder })}
-          />
-        </Card>
-      )}
-      {conflicts.length > 0 && (
-        <Card style={styles.question}>
-          <Text variant="heading" headingLevel={2}>
-            Which version should stay?
-          </Text>
-          <Text variant="detail" tone="secondary">
-            Waylight and this file disagree about {describeRecords(conflicts)}.
-          </Text>
-          <FilterChips
-            label="Version to keep"
-            layout="wrap"
-            options={[
-              { value: 'mine', label: 'Keep mine' },
-              { value: 'file', label: 'Use the file’s' },
-            ]}
-            value={preview.answers.prefersFile ? 'file' : 'mine'}
-            onChange={(version) => onAnswer({ prefersFile: version === 'file' })}
-          />
-        </Card>
-      )}
+      <PreviewQuestions preview={preview} onAnswer={onAnswer} />
       {format === 'backup' && groups.added.length > 0 && (
         <Notice message={`To add: ${describeRecords(groups.added)}.`} />
       )}
@@ -116,5 +79,4 @@ const useStyles = createStyles(({ spacing }) => ({
   summary: { gap: spacing.ms },
   counts: { flexDirection: 'row', padding: spacing.ms },
   count: { flex: 1 },
-  question: { gap: spacing.xs },
 }));

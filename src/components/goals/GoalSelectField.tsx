@@ -4,6 +4,7 @@ import { selectGoals } from '@/db/selectors/goals';
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { SelectField } from '@/shared/components/fields/SelectField';
+import type { SelectOption } from '@/shared/components/fields/SelectOptionCell';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
 import { getVisionColor } from '@domain/visions/visionColor';
@@ -14,12 +15,17 @@ type GoalSelectFieldProps = {
   value: Id | null | undefined;
   onChange: (value: Id | null) => void;
   error?: string;
-  /** Adds a "No goal" option, whose value is null. */
+  /** Adds `nullOption`, which by default is "No goal". */
   isOptional?: boolean;
+  nullOption?: SelectOption<null>;
 };
 
 /** Offers the active goals and the current one, in the order of their visions. */
-export function GoalSelectField({ isOptional = false, ...fieldProps }: GoalSelectFieldProps) {
+export function GoalSelectField({
+  isOptional = false,
+  nullOption = NO_GOAL_OPTION,
+  ...fieldProps
+}: GoalSelectFieldProps) {
   const { visionColors } = useTheme();
   const visions = useAppSelector(selectVisions);
   const goals = useAppSelector(selectGoals).filter(
@@ -41,7 +47,7 @@ export function GoalSelectField({ isOptional = false, ...fieldProps }: GoalSelec
     <SelectField<Id | null>
       label="Goal"
       placeholder="Choose a goal"
-      options={isOptional ? [NO_GOAL_OPTION, ...options] : options}
+      options={isOptional ? [nullOption, ...options] : options}
       {...fieldProps}
     />
   );

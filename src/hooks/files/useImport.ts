@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Records } from '@/db/buckets';
+import type { PickedFile } from '@/services/files/FileService';
 import { useServices } from '@/services/ServicesContext';
 import { createId } from '@/shared/createId';
 import { playHaptic } from '@/shared/haptics';
@@ -19,6 +20,8 @@ export type Preview = {
   answers: ImportAnswers;
   /** The records against which `plan` was made. */
   records: Records;
+  /** Set while `plan` is being made again for changed `answers`. */
+  isUpdating?: boolean;
 };
 
 export type ImportResult = { importId: Id; isRestore: boolean; items: PlanItem[] };
@@ -37,6 +40,16 @@ const DEFAULT_ANSWERS: ImportAnswers = { dateOrder: null, prefersFile: false };
 
 const READ_FAILURE_MESSAGE = 'This file couldn’t be read. Try again, or choose another copy of it.';
 
+/** Refuses an oversized file before it reads any of it. */
+async function readPickedFile(file: PickedFile): Promise<ImportFile> {
+  try {
+    assertFileSize(file.size);
+    return { name: file.name, bytes: await file.readBytes() };
+  } finally {
+    file.removeCopy?.();
+  }
+}
+
 export function useImport() {
   const { files } = useServices();
   const store = useAppStore();
@@ -52,17 +65,19 @@ export function useImport() {
     return { onProgress };
   }
 
-  async function showPreview(readFile: () => Promise<ImportFile | null>, answers: ImportAnswers) {
-    const controller = new AbortController();
-    readingRef.current = controller;
-    const { signal } = controller;
+  async function showPreview(
+    readFile: () => Promise<ImportFile | null>,
+    answers: ImportAnswers,
+    onProgress?: (progress: number) => void,
+  ) {
+    readingRef.current?.abort();
+    readingRef.current = new AbortController();
+    const { signal } = readingRef.current;
     try {
       const file = await readFile();
       if (!file) return;
       const { records } = store.getState();
-      const plan = await store.dispatch(
-        planFile(file, answers, { ...startActivity('reading'), signal }),
-      );
+      const plan = await store.dispatch(planFile(file, answers, { onProgress, signal }));
       setState({ step: 'preview', preview: { file, plan, answers, records } });
     } catch (error) {
       if (signal.aborted) return;
@@ -73,11 +88,22 @@ export function useImport() {
     }
   }
 
+  function showReadingProgress(progress: number) {
+    setState({ step: 'progress', activity: 'reading', progress });
+  }
+
   async function pickFile(): Promise<ImportFile | null> {
     const pickedFile = await files.pickFile();
     if (!pickedFile) return null;
-    assertFileSize(pickedFile.size);
-    return { name: pickedFile.name, bytes: await pickedFile.readBytes() };
+    showReadingProgress(0);
+    return readPickedFile(pickedFile);
+  }
+
+  /** The preview stays on screen meanwhile, so that the next question keeps its place. */
+  function changeAnswers(preview: Preview, changes: Partial<ImportAnswers>) {
+    const answers = { ...preview.answers, ...changes };
+    setState({ step: 'preview', preview: { ...preview, answers, isUpdating: true } });
+    return showPreview(async () => preview.file, answers);
   }
 
   function cancelReading() {
@@ -107,9 +133,8 @@ export function useImport() {
 
   return {
     state,
-    chooseFile: () => showPreview(pickFile, DEFAULT_ANSWERS),
-    changeAnswers: ({ file, answers }: Preview, changes: Partial<ImportAnswers>) =>
-      showPreview(async () => file, { ...answers, ...changes }),
+    chooseFile: () => showPreview(pickFile, DEFAULT_ANSWERS, showReadingProgress),
+    changeAnswers,
     cancelReading,
     importPreview,
     undoImport,

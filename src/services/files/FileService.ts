@@ -1,8 +1,10 @@
-type PickedFile = {
+export type PickedFile = {
   name: string;
   /** In bytes. It is known before the file is read, so an oversized file is never loaded. */
   size: number;
   readBytes(): Promise<Uint8Array>;
+  /** Deletes the copy that picking has made. Absent where it makes none. */
+  removeCopy?(): void;
 };
 
 export type TextFile = { name: string; mimeType: string; text: string };

@@ -23,8 +23,12 @@ export function createFileService(): FileService {
       const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
       if (!asset) return null;
       const copy = new File(asset.uri);
-      const readBytes = () => copy.bytes().finally(() => copy.delete());
-      return { name: asset.name, size: copy.size, readBytes };
+      return {
+        name: asset.name,
+        size: copy.size,
+        readBytes: () => copy.bytes(),
+        removeCopy: () => copy.delete(),
+      };
     },
     shareText: ({ name, mimeType, text }) => shareContent(name, mimeType, text),
     sharePicture: async ({ name, uri }) =>

@@ -1,0 +1,109 @@
+import ICAL from 'ical.js';
+
+import { addDays } from '../../dates/localDate';
+import { toSingleLine } from '../fitText';
+import type { RawProperty } from '../ical/components';
+import { planCalendar } from '../ical/planCalendar';
+import { ImportError } from '../ImportError';
+import { skipItem } from '../planItem';
+import { mapItems, runSubtask, type Task } from '../task';
+import type { ImportPlan, PlanContext, PlanItem } from '../types';
+import { parseDateCell, parseTimeCell, type DateCell, type DateSettings } from './dateCells';
+import { describeUnreadColumns, isTrue, type Column, type Table, type TableRow } from './table';
+
+const EVENT_COLUMNS: readonly Column[] = [
+  'title',
+  'note',
+  'location',
+  'startDate',
+  'startTime',
+  'endDate',
+  'endTime',
+  'isAllDayEvent',
+  'hasReminder',
+  'reminderDate',
+  'reminderTime',
+];
+
+/** Null if either text cannot be read. */
+function parseDateAndTime(dateText = '', timeText = '', settings: DateSettings): DateCell | null {
+  const cell = parseDateCell(dateText, settings);
+  if (!cell || timeText === '') return cell;
+  const time = parseTimeCell(timeText);
+  return time === null ? null : { date: cell.date, time };
+}
+
+function toTimeProperty(name: string, { date, time }: DateCell): RawProperty {
+  return time ? [name, {}, 'date-time', `${date}T${time}:00`] : [name, {}, 'date', date];
+}
+
+/** DTSTART and the exclusive DTEND. */
+function listTimeProperties(start: DateCell, end: DateCell, row: TableRow): RawProperty[] {
+  if (start.time === null || isTrue(row.isAllDayEvent)) {
+    // Outlook ends an all-day event at the next midnight, whereas people type its last day.
+    const isExclusive = end.time === '00:00' && end.date > start.date;
+    return [
+      ['dtstart', {}, 'date', start.date],
+      ['dtend', {}, 'date', isExclusive ? end.date : addDays(end.date, 1)],
+    ];
+  }
+  const time = end.time ?? start.time;
+  const isOvernight = end.date === start.date && time < start.time;
+  const date = isOvernight ? addDays(end.date, 1) : end.date;
+  return [toTimeProperty('dtstart', start), toTimeProperty('dtend', { date, time })];
+}
+
+function listAlarms(row: TableRow, settings: DateSettings) {
+  const trigger =
+    isTrue(row.hasReminder) && parseDateAndTime(row.reminderDate, row.reminderTime, settings);
+  return trigger && trigger.time ? [['valarm', [toTimeProperty('trigger', trigger)], []]] : [];
+}
+
+/** The row as the text of a VEVENT, or null if its start or end cannot be read. */
+function writeVevent(
+  row: TableRow,
+  settings: DateSettings,
+  keyCounts: Map<string, number>,
+): string | null {
+  const { title = '', note = '', location = '', startDate, endDate } = row;
+  const start = parseDateAndTime(startDate, row.startTime, settings);
+  const end = parseDateAndTime(endDate || startDate, row.endTime, settings);
+  if (!start || !end) return null;
+
+  const times = listTimeProperties(start, end, row);
+  const key = `${times[0]?.[3]}/${toSingleLine(title)}`;
+  const ordinal = keyCounts.get(key) ?? 0;
+  keyCounts.set(key, ordinal + 1);
+
+  const description = [note, row.surplus.join(', ')].join('\n\n').trim();
+  const texts = { uid: `table:${ordinal}:${key}`, summary: title, description, location };
+  const properties = Object.entries(texts).map(([name, text]) => [name, {}, 'text', text]);
+  const component = ['vevent', [...properties, ...times], listAlarms(row, settings)];
+  return new ICAL.Component(component).toString().replaceAll('\r\n', '\n');
+}
+
+function skipRow({ title, startDate, startTime, endDate, endTime }: TableRow): PlanItem {
+  const text = [startDate, startTime, endDate, endTime].filter(Boolean).join(' ');
+  const reason = text ? `Its start or end, “${text}”, can’t be read.` : 'It has no start date.';
+  return skipItem({ table: 'events', title: title || 'Untitled', date: null }, reason);
+}
+
+/** Plans Outlook's calendar CSV by way of iCalendar, so that its events are fitted the same way. */
+export function* planEventTable(
+  table: Table,
+  settings: DateSettings,
+  context: PlanContext,
+): Task<ImportPlan> {
+  const keyCounts = new Map<string, number>();
+  const writing = mapItems(table.rows, (row) => writeVevent(row, settings, keyCounts));
+  const vevents = yield* runSubtask(0, 0.2, writing);
+  const skippedItems = table.rows.filter((_, index) => !vevents[index]).map(skipRow);
+  if (skippedItems.length === table.rows.length) {
+    throw new ImportError('This file has no event whose start and end can be read.');
+  }
+
+  const text = ['BEGIN:VCALENDAR', ...vevents, 'END:VCALENDAR'].join('\n');
+  const plan = yield* runSubtask(0.2, 1, planCalendar(text, context));
+  const notices = describeUnreadColumns(table, EVENT_COLUMNS);
+  return { ...plan, format: 'eventTable', items: [...plan.items, ...skippedItems], notices };
+}

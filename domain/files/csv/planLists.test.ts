@@ -1,0 +1,52 @@
+import { ImportAccount } from '../../../test/support/ImportAccount';
+import { buildTodo, buildTodoList } from '../../../test/support/rows';
+import { deleteRow, updateRow } from '../../records/mutations';
+
+const TABLE = 'Title,List\nCall,\nWeed,Garden\nMow,garden';
+
+function getListTitles({ todos, todo_lists }) {
+  const findTitle = (listId) => todo_lists.find(({ id }) => id === listId)?.title ?? null;
+  return Object.fromEntries(todos.map(({ title, list_id }) => [title, findTitle(list_id)]));
+}
+
+test.each([
+  ['a spreadsheet’s List column', TABLE],
+  ['Todoist’s sections', 'TYPE,CONTENT\ntask,Call\nsection,Garden\ntask,Weed\ntask,Mow'],
+  ['TickTick’s lists', 'List Name,Title,Is All Day\nInbox,Call,\nGarden,Weed,\nGarden,Mow,'],
+])('lists come from %s', (_, text) => {
+  const result = new ImportAccount().importFile(text);
+  expect(getListTitles(result)).toEqual({ Call: null, Weed: 'Garden', Mow: 'Garden' });
+  expect(result.todo_lists).toHaveLength(1);
+});
+
+test('an existing list with that name is used', () => {
+  const account = new ImportAccount().addRows({ todo_lists: [buildTodoList({ title: 'GARDEN' })] });
+  expect(getListTitles(account.importFile(TABLE)).Weed).toBe('GARDEN');
+});
+
+test.each([
+  ['renamed', (id) => updateRow('todo_lists', id, { title: 'Outside' })],
+  ['deleted', (id) => deleteRow('todo_lists', id)],
+])('the same file changes nothing after its list was %s', (_, createMutation) => {
+  const account = new ImportAccount();
+  account.commit([createMutation(account.importFile(TABLE).todo_lists[0].id)]);
+  expect(account.planFile(TABLE).items.flatMap(({ mutations }) => mutations)).toEqual([]);
+});
+
+test('a newer file moves a to-do to a new list', () => {
+  const account = new ImportAccount();
+  account.importFile(TABLE);
+  expect(getListTitles(account.importFile(TABLE.replace('Call,', 'Call,Phone'))).Call).toBe(
+    'Phone',
+  );
+});
+
+test('the to-do export brings its list, length and lead days to another account', () => {
+  const list = buildTodoList({ title: '=Work' });
+  const todo = buildTodo({ title: 'Report', list_id: list.id, duration_min: 45, lead_days: 5 });
+  const source = new ImportAccount().addRows({ todo_lists: [list], todos: [todo] });
+  const result = new ImportAccount().importFile(source.exportFile('to-dos'));
+
+  expect(result).toMatchObject({ todos: [{ duration_min: 45, lead_days: 5 }], notices: [] });
+  expect(getListTitles(result)).toEqual({ Report: '=Work' });
+});

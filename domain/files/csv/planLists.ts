@@ -1,0 +1,67 @@
+import type { Mutation } from '../../records/mutations';
+import type { TodoListRow } from '../../records/types';
+import type { Fields } from '../../sync/mergeValues';
+import { MAX_TITLE_LENGTH } from '../../text/text';
+import { findOrCreateList, getNameKey } from '../../todos/namedLists';
+import { suggestVisionColor } from '../../visions/visionColor';
+import { shortenText, toSingleLine } from '../fitText';
+import { saveSource } from '../importSources';
+import { planAddition } from '../planAddition';
+import type { SourceTodo } from '../sourceTodo';
+import { mapItems, type Task } from '../task';
+import type { PlanContext, PlanItem } from '../types';
+
+/** The lists that a file names, stored or not, by the key of their import source. */
+type ListsByKey = Map<string, TodoListRow>;
+
+/** A name keeps the id that an earlier import gave it, even if that list was renamed or deleted. */
+function resolveList(key: string, title: string, resolved: ListsByKey, context: PlanContext) {
+  const { account, rows, userId, now } = context;
+  const color = suggestVisionColor([...rows.todo_lists, ...resolved.values()]);
+  const { list } = findOrCreateList(title, { lists: rows.todo_lists, userId, now }, color);
+  const formerId = account.findSource(key)?.target_id ?? list.id;
+  const storedList =
+    account.findRow('todo_lists', formerId) ?? account.findRow('todo_lists', list.id);
+  return storedList ?? { ...list, id: formerId };
+}
+
+/** Sets `list_id` in each of `todos` that has a `listName`. */
+export function* assignLists(todos: readonly SourceTodo[], context: PlanContext): Task<ListsByKey> {
+  const lists: ListsByKey = new Map();
+  yield* mapItems(todos, ({ listName, fields }) => {
+    if (listName === undefined) return;
+    const title = shortenText(toSingleLine(listName), MAX_TITLE_LENGTH);
+    const nameKey = getNameKey(title);
+    const key = `list:${nameKey}`;
+    if (nameKey && !lists.has(key)) lists.set(key, resolveList(key, title, lists, context));
+    fields.list_id = lists.get(key)?.id ?? null;
+  });
+  return lists;
+}
+
+function getWrittenFields(mutation: Mutation): Fields {
+  if (mutation.kind === 'delete') return {};
+  return mutation.kind === 'update' ? mutation.patch : mutation.row;
+}
+
+/** Adds and records only the lists into which `todoItems` put a to-do. */
+export function* planLists(
+  lists: ListsByKey,
+  todoItems: readonly PlanItem[],
+  { account, now }: PlanContext,
+): Task<{ items: PlanItem[]; mutations: Mutation[] }> {
+  const usedIds = new Set<unknown>();
+  yield* mapItems(todoItems, ({ mutations }) =>
+    mutations.forEach((mutation) => usedIds.add(getWrittenFields(mutation).list_id)),
+  );
+  const usedLists = [...lists].filter(([, list]) => usedIds.has(list.id));
+
+  const items = usedLists
+    .filter(([, list]) => !account.findRow('todo_lists', list.id))
+    .map(([, list]) => planAddition('todo_lists', list));
+  const mutations = usedLists.flatMap(([key, { id }]) => {
+    const source = { id: account.getSourceId(key), target_id: id, snapshots: { [id]: {} } };
+    return saveSource({ ...source, kind: 'item', modified_at: null }, account.findSource(key), now);
+  });
+  return { items, mutations };
+}

@@ -1,0 +1,43 @@
+import { strToU8, zipSync } from 'fflate';
+
+const LOOP_HEADER =
+  'Position,Name,Type,Question,Description,FrequencyNumerator,FrequencyDenominator,Color,Unit,Target Type,Target Value,Archived?';
+
+const DAYLIO_HEADER = 'full_date,date,weekday,time,mood,activities,note_title,note';
+
+export function buildZip(textsByPath) {
+  const entries = Object.entries(textsByPath).map(([path, text]) => [path, strToU8(text)]);
+  return zipSync(Object.fromEntries(entries));
+}
+
+/** A habit's `entries` are lines of `Date,Value,Notes`, and its `target` is `Unit,Type,Value`. */
+export function buildLoopFiles(habits, exportDate = '2027-01-07') {
+  const files = { 'Habits.csv': LOOP_HEADER, 'Checkmarks.csv': `Date,\n${exportDate},\n` };
+  habits.forEach(({ name, frequency = '1,1', target, isArchived = false, entries }, index) => {
+    const position = String(index + 1).padStart(3, '0');
+    const type = target ? 'NUMERICAL' : 'YES_NO';
+    files['Habits.csv'] +=
+      `\n${position},"${name}",${type},,,${frequency},#00897B,${target ?? ',,'},${isArchived}`;
+    const directory = `${position} ${name.replace(/[^ \w.-]/g, '')}`.trim();
+    if (entries) files[`${directory}/Checkmarks.csv`] = ['Date,Value,Notes', ...entries].join('\n');
+  });
+  return files;
+}
+
+export function buildLoopZip(habits, exportDate) {
+  return buildZip(buildLoopFiles(habits, exportDate));
+}
+
+export function buildDaylioText(moments) {
+  const lines = moments.map(
+    ({
+      date = '2026-11-03',
+      time = '09:15',
+      mood = 'good',
+      activities = '',
+      title = '',
+      note = '',
+    }) => `${date},November 3,Tuesday,${time},${mood},"${activities}","${title}","${note}"`,
+  );
+  return [DAYLIO_HEADER, ...lines].join('\n');
+}
