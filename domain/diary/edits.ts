@@ -2,7 +2,7 @@ import { appendDifference, appendParagraph, splitBody } from './body';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
-import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import { putRow, retractRow, updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry } from '../records/types';
 import { listTexts, listVersions } from '../sync/diaryVersions';
 import { mergeLines } from '../sync/mergeSequences';
@@ -26,7 +26,7 @@ function saveContent(
   const id = deriveId(userId, date);
   const content = { ...EMPTY_CONTENT, ...entry, ...patch };
   if (content.mood === null && [content.body, ...content.other_versions].every(isBlank)) {
-    return deleteRow('diary_entries', id);
+    return retractRow('diary_entries', id);
   }
   return entry
     ? updateRow('diary_entries', id, patch)
@@ -93,7 +93,7 @@ export function moveEntry(entry: DiaryEntry, target: DiaryDay, now: Instant): Mu
   if (entry.date === target.date) return [];
   return [
     saveContent(target, appendEntry(target, entry), now),
-    deleteRow('diary_entries', entry.id),
+    retractRow('diary_entries', entry.id),
   ];
 }
 

@@ -3,7 +3,7 @@ import { groupBy } from '../collections';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { expandFieldGroups } from '../records/tables';
-import type { Routine, RoutineCheck } from '../records/types';
+import type { Routine, RoutineCheck, Row } from '../records/types';
 import { getLaterStamp, getNextStamp } from '../sync/stamps';
 import type { Redirect } from '../sync/syncRecord';
 
@@ -11,6 +11,9 @@ import type { Redirect } from '../sync/syncRecord';
 // server and the backup reader all join such a chain into one routine under its first member's id.
 
 export const SCHEDULE_FIELDS = expandFieldGroups('routines', ['freq_type', 'end_date']);
+
+export const JOINED_ROUTINE_MESSAGE =
+  'A routine and the one that followed it may now be one, so this was left as it was.';
 
 export type ChainMember = Routine & { predecessor_id: Id | null };
 
@@ -20,6 +23,10 @@ export type Chain = readonly [ChainMember, ...ChainMember[]];
 export function toChainMember(row: Record<string, unknown>): ChainMember {
   const predecessor_id = typeof row.predecessor_id === 'string' ? row.predecessor_id : null;
   return { ...upgradeRow('routines', row), predecessor_id };
+}
+
+export function mayBeJoined(row: Row): boolean {
+  return 'earlier_frequencies' in row && row.earlier_frequencies.length > 0;
 }
 
 /** One routine has one goal and one range of dates, without gaps or overlaps. */

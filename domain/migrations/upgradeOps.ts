@@ -1,6 +1,7 @@
 import { redirectOps } from './redirectOps';
 import {
   joinChain,
+  JOINED_ROUTINE_MESSAGE,
   listChains,
   mapRedirects,
   SCHEDULE_FIELDS,
@@ -18,9 +19,6 @@ import type { SyncOp } from '../sync/protocol';
 import type { Redirect } from '../sync/syncRecord';
 
 const IDENTITY_FIELDS = ['id', 'created_at'];
-
-const SHARED_HISTORY_MESSAGE =
-  'A routine and the one that followed it may now be one, so this was left as it was.';
 
 /** How the ops of one chain member are sent. */
 type Target = {
@@ -75,9 +73,16 @@ export function upgradeQueue(ops: readonly SyncOp[], storedRoutines: readonly Ch
     ops: [...redirectedOps, ...buildRedeliveryOps(redirectedOps, chains)],
     rejectedOps: [...ambiguousOps].map((op) => ({
       op: upgradeOp(op),
-      message: SHARED_HISTORY_MESSAGE,
+      message: JOINED_ROUTINE_MESSAGE,
     })),
   };
+}
+
+/** For a queue whose device no longer holds the chains. The server then judges each delete. */
+export function upgradeQueueWithoutRows(ops: readonly SyncOp[]): SyncOp[] {
+  return upgradeQueue(ops, []).ops.map((op) =>
+    op.table === 'routines' && op.op === 'delete' ? { ...op, may_be_partial: true } : op,
+  );
 }
 
 /**

@@ -6,7 +6,7 @@ import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
 import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
-import { formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
+import { describeRevival, formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
@@ -15,6 +15,7 @@ type Copy = {
   row: Row;
   /** The stamp of the copy's fields. */
   stamp: Instant;
+  pulledAt?: Instant;
   /** The diary texts that the entry held before the device edited it. */
   seenHashes?: readonly string[];
 };
@@ -39,14 +40,15 @@ export class Revivals {
 
   /** Revives the rows that the op's row is under and, for an edit, the row as it was before. */
   reviveRows(op: ValidUpsertOp): void {
-    this.reviveOwners(op.table, op.payload);
+    const { pulled_at: pulledAt } = op;
+    this.reviveOwners(op.table, op.payload, pulledAt);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
     const row = getBaseRow(op);
     const seenHashes = isDiaryEntry(row) ? (op.base_hashes ?? hashTexts(row)) : undefined;
     const stamp = op.base?.updated_at ?? UNWRITTEN_STAMP;
-    this.reviveOwners(op.table, row);
-    this.reviveRow(getOpKey(op), { row, stamp, seenHashes });
+    this.reviveOwners(op.table, row, pulledAt);
+    this.reviveRow(getOpKey(op), { row, stamp, pulledAt, seenHashes });
   }
 
   /** Deletes again each revived row that has no newer work on it or under it. */
@@ -60,12 +62,12 @@ export class Revivals {
     }
   }
 
-  private reviveOwners(table: TableName, row: Row): void {
+  private reviveOwners(table: TableName, row: Row, pulledAt: Instant | undefined): void {
     for (const key of listOwnerKeys(table, row)) {
       const owner = this.ancestors.get(formatKey(key));
       if (!owner || this.workingSet.getRecord(key)?.row) continue;
-      if (key.table !== table) this.reviveOwners(key.table, owner);
-      this.reviveRow(key, { row: owner, stamp: owner.updated_at });
+      if (key.table !== table) this.reviveOwners(key.table, owner, pulledAt);
+      this.reviveRow(key, { row: owner, stamp: owner.updated_at, pulledAt });
     }
   }
 
@@ -82,7 +84,7 @@ export class Revivals {
         stamp: getEarlierStamp(copy.stamp, deleteStamp),
         receipts,
         is_generated,
-        revived_at: this.now,
+        ...describeRevival(tombstone, this.now, copy.pulledAt),
       },
     });
     if (!revived.ok || !revived.value.row) return;

@@ -14,7 +14,7 @@ import {
 } from './parseOp';
 import { MAX_PUSH_OPS, type Rejection, type TableRow } from './protocol';
 import { Revivals } from './Revivals';
-import { squashTextEdits } from './squashTextEdits';
+import { squashOps } from './squashOps';
 import { getLaterStamp, getNextStamp, UNWRITTEN_STAMP } from './stamps';
 import {
   buildTombstone,
@@ -29,6 +29,7 @@ import {
 } from './syncRecord';
 import { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
+import { JOINED_ROUTINE_MESSAGE, mayBeJoined } from '../migrations/routineChains';
 import { getDependencyRank } from '../records/tables';
 
 type MergeContext = {
@@ -99,6 +100,16 @@ export function mergeBatch(
     if (message) rejected.push({ id: op.id, message });
   }
 
+  function handleDelete(op: ValidDeleteOp): void {
+    const record = workingSet.getRecord(getOpKey(op));
+    if (op.may_be_partial && isLive(record) && mayBeJoined(record.row)) {
+      rejected.push({ id: op.id, message: JOINED_ROUTINE_MESSAGE });
+      writeSubtree(workingSet, record);
+    } else {
+      applyDelete(workingSet, op, context.now);
+    }
+  }
+
   for (const op of ops) {
     const record = workingSet.getRecord(getOpKey(op));
     if (record?.state.receipts?.includes(getReceipt(op))) writeSubtree(workingSet, record);
@@ -108,8 +119,8 @@ export function mergeBatch(
   // A child that precedes its parent in the batch waits until the rest has been applied.
   const hasUnknownParent = ({ table, payload }: ValidUpsertOp) =>
     listParentKeys(table, payload).some((key) => !workingSet.getRecord(key));
-  for (const op of squashTextEdits(newOps)) {
-    if (op.op === 'delete') applyDelete(workingSet, op, context.now);
+  for (const op of squashOps(newOps)) {
+    if (op.op === 'delete') handleDelete(op);
     else if (hasUnknownParent(op)) deferredOps.push(op);
     else handleUpsert(op);
   }
@@ -133,8 +144,9 @@ function applyDelete(workingSet: WorkingSet, op: ValidDeleteOp, now: Instant): v
       ? before
       : mergeDelete(workingSet, before, buildDeletion(before, clampedOp, now));
 
-  // A replay would be clamped to a later stamp, or could outlast the work that this op lost to.
-  const needsReceipt = clampedOp !== op || isLive(after);
+  // A replay would be clamped to a later stamp, could outlast the work that this op lost to, or
+  // could remove diary text that has been put back.
+  const needsReceipt = clampedOp !== op || isLive(after) || (op.is_retraction && op.base_hashes);
   writeSubtree(workingSet, needsReceipt ? addReceipt(after, op) : after);
 }
 

@@ -51,18 +51,24 @@ export function mergeDelete(
   { tombstone, seenHashes }: Deletion,
 ): SyncRecord {
   const { stamp, is_retracted } = tombstone.state;
-  if (is_retracted && record.row && !canRetract(record.table, record.row)) return record;
+  const linkedRow = record.row && { ...record.row, ...record.state.unlinked_ids };
+  if (is_retracted && linkedRow && !canRetract(record.table, linkedRow)) return record;
 
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
 
-  if (wins) {
-    const remainder = keepUnseenTexts(record.row, seenHashes);
-    return remainder ? clearMood(record, remainder, stamp) : tombstone;
-  }
-  // Clearing the mood of an entry without text is sent as a delete.
-  const isMoodEdit = seenHashes.every((hash) => hash === BLANK_TEXT_HASH);
-  return isMoodEdit ? clearMood(record, record.row, stamp) : record;
+  const remainder = keepUnseenTexts(record.row, seenHashes);
+  if (wins) return remainder ? clearMood(record, remainder, stamp) : tombstone;
+
+  // Emptying or moving an entry is an edit of what its device saw, although it is sent as a delete.
+  const isEdit = is_retracted || seenHashes.every((hash) => hash === BLANK_TEXT_HASH);
+  if (!isEdit) return record;
+  const edited = clearMood(
+    record,
+    remainder ?? { ...record.row, body: '', other_versions: [] },
+    stamp,
+  );
+  return remainder || (edited.row as DiaryEntry).mood !== null ? edited : tombstone;
 }
 
 function clearMood(record: SyncRecord, entry: DiaryEntry, stamp: Instant): SyncRecord {

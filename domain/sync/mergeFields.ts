@@ -41,8 +41,9 @@ function winsField(record: LiveRecord, op: ValidUpsertOp, field: string): boolea
   const group = expandFieldGroups(op.table, [field]).sort();
   const pickGroup = (source: Fields) => pickFields(source, group);
 
-  // The stamp of a resent copy is only an upper bound for each field that the copy merely held.
-  const isMerelyHeld = state.copy && group.every((member) => !state.field_stamps?.[member]);
+  // The stamp of a copy is only an upper bound for each field that the copy merely held.
+  const isFromCopy = state.copy ?? state.revived_at;
+  const isMerelyHeld = isFromCopy && group.every((member) => !state.field_stamps?.[member]);
   if (isMerelyHeld && op.base && dequal(pickGroup(op.base), pickGroup(row))) return true;
 
   return isNewerWrite(
@@ -59,7 +60,7 @@ export function writeFields(
   writtenAt: Instant,
 ): OpResult<LiveRecord> {
   const stamp = op.payload.updated_at;
-  const { values, itemStamps } = mergeValues(
+  const { values, itemStamps, lineStamps } = mergeValues(
     op.table,
     fields,
     { base: op.base ?? {}, current: record.row, incoming: op.payload },
@@ -67,6 +68,7 @@ export function writeFields(
       incomingStamp: stamp,
       getCurrentStamp: (field) => getFieldStamp(record.state, field),
       itemStamps: record.state.item_stamps,
+      lineStamps: record.state.line_stamps,
     },
   );
 
@@ -87,6 +89,7 @@ export function writeFields(
     ...record.state,
     field_stamps: raiseStamps(field_stamps, fields, stamp),
     item_stamps: itemStamps,
+    line_stamps: lineStamps,
     replaced_values: addReplacedValues(record.state.replaced_values, change, writtenAt),
     work_stamp: is_generated ? getLaterStamp(getWorkStamp(record), stamp) : work_stamp,
     unlinked_ids: unlinked_ids && omitKeys(unlinked_ids, fields),

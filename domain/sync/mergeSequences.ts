@@ -26,10 +26,17 @@ export function mergeSequences(
 }
 
 /** Where both sides changed the same place, both texts stay, that of `left` first. */
-export function mergeLines(base: string, left: string, right: string): string {
+export function mergeLines(
+  base: string,
+  left: string,
+  right: string,
+  joinInsertions?: InsertionJoiner,
+): string {
   const isTooLong = [base, left, right].some((text) => splitLines(text).length > MAX_DIFFED_LINES);
   const splitText = (text: string) => (isTooLong && text !== '' ? [text] : splitLines(text));
-  return mergeSequences(splitText(base), splitText(left), splitText(right)).join('\n');
+  return mergeSequences(splitText(base), splitText(left), splitText(right), joinInsertions).join(
+    '\n',
+  );
 }
 
 export function splitLines(text: string): string[] {

@@ -1,11 +1,13 @@
 import { isDiaryEntry } from './diaryVersions';
-import { describeCopy, mergeRecoveredCopy, mergeResentCopy, omitOwnEdits } from './mergeCopy';
+import { describeCopy, mergeResentCopy } from './mergeResentCopy';
 import { mergeFields } from './mergeFields';
-import { mergeValues } from './mergeValues';
-import { isInsert } from './ops';
+import { mergeRecoveredCopy, omitOwnEdits } from './mergeRecoveredCopy';
+import { mergeValues, rebasePatch } from './mergeValues';
+import { getCreationEdit, isInsert } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
 import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
 import {
+  describeRevival,
   isLive,
   listParentKeys,
   type LiveRecord,
@@ -13,7 +15,7 @@ import {
   type SyncRecord,
 } from './syncRecord';
 import { toInstant, type Instant } from '../dates/instant';
-import { pickFields } from '../records/tables';
+import { getMergeKind, pickFields } from '../records/tables';
 import type { Row } from '../records/types';
 
 /**
@@ -78,21 +80,24 @@ function createRecord(
     if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
   }
   if (isCreation) state.creation_stamp = stamp;
-  if (op.intent === 'create') state.item_stamps = stampCreatedItems(op);
+  if (op.intent === 'create') Object.assign(state, stampCreatedParts(op));
   if (isInsert(op)) state.is_generated = true;
   if (op.intent === 'resend') state.copy = describeCopy(op, now);
-  if (op.intent === 'recover' || tombstone?.state.cascaded_from) state.revived_at = now;
+  if (op.intent === 'recover' || tombstone?.state.cascaded_from) {
+    Object.assign(state, describeRevival(tombstone, now, isCreation ? undefined : op.pulled_at));
+  }
   return { table: op.table, id: op.row_id, row: op.payload, state };
 }
 
-/** Lets the newer value win an item that two devices created with the same id. */
-function stampCreatedItems({ table, fields, base = {}, payload }: ValidUpsertOp) {
+/** Lets the lines and items of several creations of one row merge by their age. */
+function stampCreatedParts({ table, fields, base = {}, payload }: ValidUpsertOp) {
   const stamps = { incomingStamp: payload.updated_at, getCurrentStamp: () => UNWRITTEN_STAMP };
-  return mergeValues(table, fields, { base, current: base, incoming: payload }, stamps).itemStamps;
+  const merged = mergeValues(table, fields, { base, current: base, incoming: payload }, stamps);
+  return { item_stamps: merged.itemStamps, line_stamps: merged.lineStamps };
 }
 
 /** Of all creations of one row, the earliest supplies the fields that nobody has written. */
-function mergeCreation(record: LiveRecord, { payload }: ValidUpsertOp): LiveRecord {
+function mergeCreation(record: LiveRecord, { table, payload }: ValidUpsertOp): LiveRecord {
   const { row, state } = record;
   if (state.creation_stamp === undefined) return record;
 
@@ -103,9 +108,21 @@ function mergeCreation(record: LiveRecord, { payload }: ValidUpsertOp): LiveReco
   const incoming = { stamp: payload.updated_at, value: pickFields(payload, fields) };
   const earliest = isNewerWrite(stored, incoming) ? incoming : stored;
   const updated_at = getLaterStamp(row.updated_at, payload.updated_at);
+  const merged = { ...row, ...earliest.value, updated_at } as Row;
+
+  // A text that has been written keeps its edits, on the earliest creation's initial lines.
+  const getInitialValues = (source: Row) => getCreationEdit(table, source).base;
+  const writtenTexts = Object.keys(state.field_stamps ?? {}).filter(
+    (field) => getMergeKind(table, field) === 'lines',
+  );
+  const versions = {
+    base: getInitialValues(row),
+    current: row,
+    incoming: pickFields(getInitialValues(merged), writtenTexts),
+  };
   return {
     ...record,
-    row: { ...row, ...earliest.value, updated_at } as Row,
+    row: { ...merged, ...rebasePatch(table, versions, updated_at) },
     state: { ...state, creation_stamp: earliest.stamp },
   };
 }

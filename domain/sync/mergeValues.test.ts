@@ -40,6 +40,14 @@ describe('a note', () => {
     expect(mergeInBothOrders('note', base, older, newer)).toBe(expected);
   });
 
+  test.each(['012', '021', '102', '120', '201', '210'])(
+    'has the lines of three devices oldest first when they arrive in the order %s',
+    (order) => {
+      const { edits, merge } = buildConcurrentEdits('note', 'a', ['a\nz', 'a\ny\nx', 'a\nw']);
+      expect(merge([...order].map((index) => edits[index]))).toBe('a\nz\ny\nx\nw');
+    },
+  );
+
   test('is replaced by an op without `base`', () => {
     const { edits, merge } = buildConcurrentEdits('note', 'a', ['a\nb', 'a\nc']);
     expect(merge(edits.map((op) => ({ ...op, base: undefined })))).toBe('a\nc');

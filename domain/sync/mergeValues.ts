@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
-import { mergeLines, mergeSequences, uniteSequences } from './mergeSequences';
+import { hashText } from './diaryVersions';
+import { mergeLines, mergeSequences, splitLines, uniteSequences } from './mergeSequences';
 import { isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
@@ -9,6 +10,7 @@ import type { TableName } from '../records/types';
 import { compareStrings } from '../text/text';
 
 const MAX_REMOVED_ITEM_STAMPS = 100;
+const MAX_LINE_STAMPS = 100;
 
 export type Fields = Record<string, unknown>;
 
@@ -26,10 +28,14 @@ type PropertyStamps = Record<string, Instant>;
 
 export type ItemStamps = Record<Id, PropertyStamps>;
 
+/** By digest: the stamps of the lines that were added last. */
+export type LineStamps = Record<string, Instant>;
+
 type MergeStamps = {
   incomingStamp: Instant;
   getCurrentStamp: (field: string) => Instant;
   itemStamps?: ItemStamps;
+  lineStamps?: LineStamps;
 };
 
 /** Merges those of `fields` that have a merge kind and a base value. */
@@ -38,25 +44,23 @@ export function mergeValues(
   fields: readonly string[],
   { base, current, incoming }: Versions<Fields>,
   stamps: MergeStamps,
-): { values: Fields; itemStamps?: ItemStamps } {
+): { values: Fields; itemStamps?: ItemStamps; lineStamps?: LineStamps } {
   const values: Fields = {};
-  let { itemStamps } = stamps;
+  let { itemStamps, lineStamps } = stamps;
   for (const field of fields.filter((name) => Object.hasOwn(base, name))) {
     const versions = { base: base[field], current: current[field], incoming: incoming[field] };
     const kind = getMergeKind(table, field);
     if (kind === 'lines') {
-      const isIncomingNewer = isNewerWrite(
-        { stamp: stamps.incomingStamp, value: versions.incoming },
-        { stamp: stamps.getCurrentStamp(field), value: versions.current },
-      );
-      values[field] = mergeText(versions as Versions<string | null>, isIncomingNewer);
+      const texts = versions as Versions<string | null>;
+      values[field] = mergeText(texts, stamps.getCurrentStamp(field), stamps);
+      lineStamps = stampAddedLines(texts, stamps.incomingStamp, lineStamps);
     } else if (kind === 'items') {
       const merged = mergeItems(versions as Versions<Item[]>, stamps.incomingStamp, itemStamps);
       values[field] = merged.items;
       itemStamps = merged.itemStamps;
     }
   }
-  return { values, itemStamps };
+  return { values, itemStamps, lineStamps };
 }
 
 /** `patch`, which was made against `base`, as the newest change to `current`. */
@@ -74,13 +78,41 @@ export function rebasePatch(
   return { ...patch, ...values };
 }
 
+/** Lines that several devices added in one place go oldest first. */
 function mergeText(
   { base, current, incoming }: Versions<string | null>,
-  isIncomingNewer: boolean,
+  currentStamp: Instant,
+  { incomingStamp, lineStamps }: MergeStamps,
 ): string | null {
   if (current === base || current === incoming) return incoming;
-  const [older, newer] = isIncomingNewer ? [current, incoming] : [incoming, current];
-  return mergeLines(base ?? '', older ?? '', newer ?? '') || null;
+  if (incoming === base) return current;
+  const isIncomingNewer = isNewerWrite(
+    { stamp: incomingStamp, value: incoming },
+    { stamp: currentStamp, value: current },
+  );
+  if (isIncomingNewer) return mergeLines(base ?? '', current ?? '', incoming ?? '') || null;
+
+  const isOlder = (line: string) => (lineStamps?.[hashText(line)] ?? currentStamp) < incomingStamp;
+  function insertAfterOlderLines(added: string[], stored: string[]): string[] {
+    const olderLines = stored.slice(0, stored.findLastIndex(isOlder) + 1);
+    return uniteSequences(uniteSequences(olderLines, added), stored);
+  }
+  return mergeLines(base ?? '', incoming ?? '', current ?? '', insertAfterOlderLines) || null;
+}
+
+function stampAddedLines(
+  { base, incoming }: Versions<string | null>,
+  stamp: Instant,
+  lineStamps: LineStamps = {},
+): LineStamps {
+  const baseLines = new Set(splitLines(base ?? ''));
+  const addedEntries = splitLines(incoming ?? '')
+    .filter((line) => line !== '' && !baseLines.has(line))
+    .slice(-MAX_LINE_STAMPS)
+    .map((line) => [hashText(line), stamp]);
+  return Object.fromEntries(
+    [...Object.entries(lineStamps), ...addedEntries].slice(-MAX_LINE_STAMPS),
+  );
 }
 
 function mergeItems(versions: Versions<Item[]>, stamp: Instant, currentStamps?: ItemStamps) {

@@ -75,7 +75,9 @@ const opSchema = z.object(
     intent: z.nullish(z.enum(UPSERT_INTENTS, MALFORMED_MESSAGE)),
     pulled_at: z.nullish(instantField),
     has_unpulled_push: z.nullish(z.boolean(MALFORMED_MESSAGE)),
+    precedes_restore: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
+    may_be_partial: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     ancestors: z.nullish(ancestorsField),
   },
   MALFORMED_MESSAGE,
@@ -139,8 +141,11 @@ function parseDelete(header: OpHeader, op: OpInput): OpResult<ValidDeleteOp> {
   const payload = parseFields(deletePayloadSchema, op.payload);
   if (!payload.ok) return rejectFields(payload.errors);
 
-  const is_retraction = op.is_retraction ?? undefined;
-  return { ok: true, value: { ...header, op: 'delete', payload: payload.value, is_retraction } };
+  const flags = {
+    is_retraction: op.is_retraction ?? undefined,
+    may_be_partial: op.may_be_partial ?? undefined,
+  };
+  return { ok: true, value: { ...header, op: 'delete', payload: payload.value, ...flags } };
 }
 
 function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidUpsertOp> {
@@ -168,6 +173,7 @@ function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidU
     intent: op.intent ?? undefined,
     pulled_at: op.pulled_at ?? undefined,
     has_unpulled_push: op.has_unpulled_push ?? undefined,
+    precedes_restore: op.precedes_restore ?? undefined,
     ancestors: op.ancestors?.flatMap((ancestor) => parseAncestor(ancestor, userId) ?? []),
   };
   return { ok: true, value };

@@ -124,10 +124,12 @@ export type UpsertOp = SyncOpBase & {
   /** The values of `changed` and of `updated_at` on the device before the edit. */
   base?: Partial<Row>;
   intent?: (typeof UPSERT_INTENTS)[number];
-  /** For an insert or a copy: the `server_time` of the device's last complete pull. */
+  /** The `server_time` of the last complete pull that the device's copies of these rows reflect. */
   pulled_at?: Instant;
   /** For a resend: whether the device has pushed since `pulled_at`. */
   has_unpulled_push?: boolean;
+  /** For a recovery: whether the server has been restored from a backup since the removal. */
+  precedes_restore?: boolean;
   /** The device's copies of the rows that this row is under, in case they were deleted. */
   ancestors?: TableRow[];
 };
@@ -137,6 +139,8 @@ export type DeleteOp = SyncOpBase & {
   payload: { updated_at: Instant };
   /** The op takes back a creation. It removes no user's work, and blocks no other creation. */
   is_retraction?: boolean;
+  /** Queued by store version 1, for a routine that may be only the earlier part of a joined one. */
+  may_be_partial?: boolean;
 };
 
 export type SyncOp = UpsertOp | DeleteOp;

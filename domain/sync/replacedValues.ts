@@ -27,9 +27,32 @@ export function hashValue(value: unknown): string {
   return hashText(JSON.stringify(value));
 }
 
-function listParts(value: unknown): unknown[] {
+/** The lines of a text, or the items of a list. */
+export function listParts(value: unknown): unknown[] {
   if (Array.isArray(value)) return value;
   return typeof value === 'string' ? splitLines(value) : [];
+}
+
+export function filterParts(value: unknown, isKept: (part: unknown) => boolean): unknown {
+  const parts = listParts(value).filter(isKept);
+  return Array.isArray(value) ? parts : parts.join('\n') || null;
+}
+
+export function getPartId(part: unknown): unknown {
+  return typeof part === 'string' ? part : (part as Fields).id;
+}
+
+/** The digests of the parts that `field` has or is known to have had, except blank lines. */
+export function collectKnownDigests(
+  { row, state }: { row: Fields; state: { replaced_values?: ReplacedValues } },
+  field: string,
+): Set<string> {
+  const digests = new Set([
+    ...listParts(row[field]).map(hashValue),
+    ...(state.replaced_values?.[field] ?? []).flatMap((value) => value.part_digests ?? []),
+  ]);
+  digests.delete(hashValue(''));
+  return digests;
 }
 
 export function addReplacedValues(

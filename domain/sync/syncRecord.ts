@@ -1,7 +1,7 @@
-import type { ItemStamps } from './mergeValues';
+import type { ItemStamps, LineStamps } from './mergeValues';
 import type { Change } from './protocol';
 import type { ReplacedValues } from './replacedValues';
-import { getLaterStamp, UNWRITTEN_STAMP } from './stamps';
+import { getEarlierStamp, getLaterStamp, UNWRITTEN_STAMP } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
@@ -16,6 +16,7 @@ export type Redirect = { id: Id; date: LocalDate };
 type RowState = {
   field_stamps?: Record<string, Instant>;
   item_stamps?: ItemStamps;
+  line_stamps?: LineStamps;
   /** The stamp of the `create` or `insert` whose values the unwritten fields hold. */
   creation_stamp?: Instant;
   /** They tell a value that a device's copy merely holds from one that it changed. */
@@ -51,6 +52,8 @@ export type MergeState = RowState &
     is_generated?: boolean;
     /** The latest work that `updated_at` does not stand for, such as moving a child away. */
     work_stamp?: Instant;
+    /** The row was revived from a copy that lacks what other devices pushed after this time. */
+    missing_since?: Instant;
   };
 
 /** A row with its merge state, or a tombstone if `row` is null. */
@@ -85,8 +88,19 @@ export function buildTombstone(
   stamp: Instant,
   details: TombstoneState & Pick<MergeState, 'work_stamp'> = {},
 ): SyncRecord {
-  const { receipts, is_generated, moved_to } = state ?? {};
-  return { table, id, row: null, state: { stamp, receipts, is_generated, moved_to, ...details } };
+  const { receipts, is_generated, missing_since, moved_to } = state ?? {};
+  const keptState = { receipts, is_generated, missing_since, moved_to };
+  return { table, id, row: null, state: { stamp, ...keptState, ...details } };
+}
+
+/** The state of a row that replaces `tombstone`, from a copy that was current at `pulledAt`. */
+export function describeRevival(
+  tombstone: SyncRecord | undefined,
+  now: Instant,
+  pulledAt = UNWRITTEN_STAMP,
+): Pick<MergeState, 'revived_at' | 'missing_since'> {
+  const missing_since = getEarlierStamp(tombstone?.state.missing_since ?? pulledAt, pulledAt);
+  return { revived_at: now, missing_since };
 }
 
 export function listParentKeys(table: TableName, row: Partial<Row> | null = null): RecordKey[] {

@@ -10,7 +10,7 @@ import { BucketStore } from './BucketStore';
 import { loadStartBuckets } from './loadStartBuckets';
 import { NewerStoreError } from './migrations/upgradeStore';
 import { joinLoadedState, recoverCorruptData } from './recovery';
-import { joinRecords, joinState, splitState, type StoredState } from './storedState';
+import { isRemovedRowsName, joinState, splitState, type StoredState } from './storedState';
 
 const STORED_KEYS: (keyof StoredState)[] = ['records', 'sync', 'settings'];
 
@@ -155,8 +155,13 @@ export class PersistentStore {
   protected async loadBuckets(names = this.bucketStore.listUnloadedNames()): Promise<void> {
     if (names.length === 0) return;
     const requestedNames = new Set(names);
-    const result = await this.bucketStore.loadBuckets((name) => requestedNames.has(name));
-    this.store.dispatch(bucketsLoaded(joinRecords(result.buckets)));
+    // The buckets of a list are named by their index, so they load together.
+    const needsRemovedRows = names.some(isRemovedRowsName);
+    const result = await this.bucketStore.loadBuckets((name) =>
+      isRemovedRowsName(name) ? needsRemovedRows : requestedNames.has(name),
+    );
+    const { records, sync } = joinState(result.buckets);
+    this.store.dispatch(bucketsLoaded({ records, removedRows: sync.removedRows }));
     this.store.dispatch(recoverCorruptData(result));
   }
 

@@ -7,7 +7,7 @@ import {
 
 import type { Records } from '../buckets';
 import type { BucketStore, LoadResult } from './BucketStore';
-import { joinRecords, RECORDS_PREFIX } from './storedState';
+import { isRemovedRowsName, joinRecords, RECORDS_PREFIX } from './storedState';
 
 /** Today shows any day of this week, and counts the reviews of the 30 days up to that day. */
 const PAST_DAY_COUNT = DAYS_PER_WEEK + 30;
@@ -24,7 +24,9 @@ export async function loadStartBuckets(
     ...listMonths({ start: addDays(today, -PAST_DAY_COUNT), end: addDays(today, DAYS_PER_WEEK) }),
   ]);
   const isNeeded = (name: string) =>
-    !name.startsWith(RECORDS_PREFIX) || bucketKeys.has(name.slice(name.lastIndexOf('/') + 1));
+    name.startsWith(RECORDS_PREFIX)
+      ? bucketKeys.has(name.slice(name.lastIndexOf('/') + 1))
+      : !isRemovedRowsName(name);
 
   const first = await bucketStore.loadBuckets(isNeeded);
   const weekAgo = addDays(today, -DAYS_PER_WEEK);

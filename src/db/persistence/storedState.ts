@@ -79,6 +79,10 @@ export function joinState(buckets: Buckets): StoredState {
   return { records: joinRecords(buckets), sync, settings };
 }
 
+export function isRemovedRowsName(bucketName: string): boolean {
+  return bucketName.startsWith(LIST_PREFIXES.removedRows);
+}
+
 export function joinRecords(buckets: Buckets): Records {
   return mapTables((table) =>
     Object.fromEntries(listByPrefix(buckets, getBucketName(table, ''))),

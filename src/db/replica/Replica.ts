@@ -4,10 +4,10 @@ import type { PromptDates } from '@domain/followThrough/prompts';
 import type { Id } from '@domain/records/ids';
 import type { Row, TableName } from '@domain/records/types';
 import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
-import type { Redirect } from '@domain/sync/syncRecord';
+import type { RecordKey, Redirect } from '@domain/sync/syncRecord';
 
 import { EMPTY_RECORDS, type Records } from '../buckets';
-import type { BucketList, OpQueue } from './opQueue';
+import type { BucketList, EditBase, OpQueue } from './opQueue';
 
 /** The owner of the records and the queue. After a 401 it remains, without a session. */
 export type Account = {
@@ -40,13 +40,14 @@ export type EditorDraft = {
 
 export type RejectedOp = { op: SyncOp; message: string };
 
-type RemovalCause = 'delete' | 'cascade' | 'unlink';
-
 /** A row as it was before a delete removed or unlinked it. */
 export type RemovedRow = TableRow & {
-  /** Its values before the edits that were pending then. */
+  /** Its values before this device's edits since `pulledAt`. */
   base?: Partial<Row>;
-  cause: RemovalCause;
+  /** The parent whose deletion caused the removal. */
+  parent?: RecordKey & { createdAt?: Instant };
+  isUnlink?: true;
+  precedesRestore?: true;
   removedAt: Instant;
   /** The value that `SyncState.pulledAt` had then. */
   pulledAt: Instant;
@@ -67,12 +68,16 @@ export type SyncState = {
   pulledAt: Instant;
   /** Whether the server has acknowledged a push since `pulledAt`. */
   hasUnpulledPush: boolean;
+  /** The latest edits among those pushes. */
+  unpulledEdits: readonly EditBase[];
   queue: OpQueue;
   /** The last op of `queue`, while no request can have carried it. Not stored. */
   unsentOpId: string | null;
   /** The latest acknowledged deletes, for a server that is restored from a backup. */
   sentDeletes: OpQueue;
   removedRows: BucketList<RemovedRow>;
+  /** Whether a pull may have shown that the delete of one of `removedRows` has lost. */
+  isRecoveryDue: boolean;
   rejectedOps: readonly RejectedOp[];
   /** By user id: the queues of users whose session expired before another user signed in. */
   inactiveQueues: Readonly<Record<Id, OpQueue>>;
@@ -97,10 +102,12 @@ export const EMPTY_REPLICA: Replica = {
     lastStamp: toInstant(0),
     pulledAt: toInstant(0),
     hasUnpulledPush: false,
+    unpulledEdits: [],
     queue: [],
     unsentOpId: null,
     sentDeletes: [],
     removedRows: [],
+    isRecoveryDue: false,
     rejectedOps: [],
     inactiveQueues: {},
     inactiveAccounts: [],

@@ -8,10 +8,9 @@ import type {
   PushResponse,
 } from '@domain/sync/protocol';
 
-import type { Records } from '../buckets';
 import type { RowChange } from '../resolveMutations';
 import type { Account, EditorDraft, Replica } from './Replica';
-import type { QueueDiff } from './storedChanges';
+import type { LoadedBuckets, QueueDiff } from './storedChanges';
 
 /** Reducers are pure, so an action that creates ops carries the random prefix of their ids. */
 function addOpIdPrefix<Payload>(payload: Payload) {
@@ -46,7 +45,7 @@ export const rejectedOpsDismissed = createAction<string[]>('replica/rejectedOpsD
 /** The server may lack changes that are no longer in the queue. */
 export const resendRequired = createAction('replica/resendRequired', () => addOpIdPrefix(null));
 
-export const bucketsLoaded = createAction<Records>('replica/bucketsLoaded');
+export const bucketsLoaded = createAction<LoadedBuckets>('replica/bucketsLoaded');
 export const bucketLost = createAction('replica/bucketLost');
 export const unsavedOpsRecovered = createAction<QueueDiff>('replica/unsavedOpsRecovered');
 

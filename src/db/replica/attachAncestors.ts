@@ -1,32 +1,28 @@
 import type { Row, TableName } from '@domain/records/types';
-import { getBaseRow } from '@domain/sync/ops';
+import { getBaseRow, getOpKey } from '@domain/sync/ops';
 import type { SyncOp, TableRow } from '@domain/sync/protocol';
-import { formatKey, listOwnerKeys, type RecordKey } from '@domain/sync/syncRecord';
+import { getEarlierStamp } from '@domain/sync/stamps';
+import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
-import { findRow } from '../buckets';
-import { indexPendingBases } from './opQueue';
+import { indexBases, listEditBases } from './opQueue';
+import { findRemovedRow, findRowCopy } from './removedRows';
 import type { Replica } from './Replica';
 
 /**
  * Adds to the upserts of one batch the rows that they are under, each once and without its pending
- * edits. From these the server rebuilds rows that another device deleted before this work was done.
+ * edits, and the time as of which these copies are current. From them the server rebuilds rows that
+ * another device deleted before this work was done.
  */
-export function attachAncestors({ records, sync }: Replica, ops: readonly SyncOp[]): SyncOp[] {
-  const pendingBases = indexPendingBases(sync.queue);
+export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncOp[] {
+  const { queue, pulledAt } = replica.sync;
+  const pendingBases = indexBases(listEditBases(queue.flat()));
   const visitedKeys = new Set<string>();
-
-  function findCopy({ table, id }: RecordKey): Row | undefined {
-    return (
-      findRow<TableName>(records[table], id) ??
-      sync.removedRows.flat().findLast((entry) => entry.table === table && entry.row.id === id)?.row
-    );
-  }
 
   function collectAncestors(table: TableName, fields: Partial<Row> | undefined): TableRow[] {
     return listOwnerKeys(table, fields).flatMap((key) => {
       if (visitedKeys.has(formatKey(key))) return [];
       visitedKeys.add(formatKey(key));
-      const copy = findCopy(key);
+      const copy = findRowCopy(replica, key);
       if (!copy) return [];
       const row = getBaseRow({ payload: copy, base: pendingBases.get(formatKey(key)) });
       return [{ table: key.table, row }, ...collectAncestors(key.table, row)];
@@ -35,8 +31,13 @@ export function attachAncestors({ records, sync }: Replica, ops: readonly SyncOp
 
   return ops.map((op) => {
     if (op.op === 'delete' || op.intent === 'recover') return op;
-    if (listOwnerKeys(op.table, op.payload).length === 0) return op;
+    const hasOwner = listOwnerKeys(op.table, op.payload).length > 0;
+    if (!hasOwner && !op.changed) return op;
+
     const ancestors = [op.payload, op.base].flatMap((fields) => collectAncestors(op.table, fields));
-    return { ...op, ancestors };
+    const pulled_at = [getOpKey(op), ...ancestors.map(({ table, row }) => ({ table, id: row.id }))]
+      .map((key) => findRemovedRow(replica, key)?.pulledAt ?? pulledAt)
+      .reduce(getEarlierStamp);
+    return { pulled_at, ...op, ...(hasOwner && { ancestors }) };
   });
 }

@@ -38,15 +38,15 @@ export function replayOps(replica: Replica, ops: readonly SyncOp[]): Replica {
   });
 }
 
-function applyChanges({ records, sync }: Replica, changes: readonly RowChange[]): Replica {
+function applyChanges(replica: Replica, changes: readonly RowChange[]): Replica {
+  const { records, sync } = addRemovedRows(replica, listLocalRemovals(changes));
   const transaction = new RecordsTransaction(records);
   let { lastStamp } = sync;
   for (const { table, id, after, stamp } of changes) {
     transaction.setRow(table, id, after);
     lastStamp = getLaterStamp(lastStamp, stamp);
   }
-  const removedRows = addRemovedRows(sync, listLocalRemovals(changes));
-  return { records: transaction.getRecords(), sync: { ...sync, lastStamp, removedRows } };
+  return { records: transaction.getRecords(), sync: { ...sync, lastStamp } };
 }
 
 /** Repeated edits of the same fields, as from an autosave, occupy one op until it is sent. */

@@ -1,4 +1,6 @@
-import { groupBy, splitIntoChunks } from '@domain/collections';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { groupBy, sumBy } from '@domain/collections';
 import { toInstant } from '@domain/dates/instant';
 import { MS_PER_DAY } from '@domain/dates/units';
 import {
@@ -7,42 +9,70 @@ import {
   getTableDefinition,
   listChangedFields,
   listForeignKeys,
+  listParentLinks,
 } from '@domain/records/tables';
-import type { Row } from '@domain/records/types';
+import type { Id } from '@domain/records/ids';
+import type { Row, TableName } from '@domain/records/types';
 import { buildWholeRowOp } from '@domain/sync/ops';
-import type { PullResponse, UpsertOp } from '@domain/sync/protocol';
-import { formatKey, listOwnerKeys, listParentKeys } from '@domain/sync/syncRecord';
+import type { Change, PullResponse, UpsertOp } from '@domain/sync/protocol';
+import { formatKey, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
 
 import { findRow, getBucketKey, type Records, type TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import type { RowChange } from '../resolveMutations';
-import { appendItems, BUCKET_SIZE, indexPendingBases, type BucketList } from './opQueue';
-import type { RemovedRow, Replica, SyncState } from './Replica';
+import { appendItems, indexBases, listEditBases, type BucketList } from './opQueue';
+import { updateSync, type RemovedRow, type Replica } from './Replica';
 
 // The server keeps no content of deleted rows. If a delete later loses to newer work from a device
 // that was offline, the rows and links that it took return from the copies that are kept here.
 
 const RETENTION_MS = 90 * MS_PER_DAY;
-const MAX_BUCKET_COUNT = 50;
+const MAX_ENTRY_COUNT = 5000;
 
-type Removal = Omit<RemovedRow, 'base' | 'pulledAt'>;
+/** `parentId` is the parent whose deletion caused the removal. */
+type Removal = Pick<RemovedRow, 'table' | 'row' | 'removedAt' | 'isUnlink'> & { parentId?: Id };
 
 type Resolution = 'keep' | 'send' | 'drop';
 
-/** Diary text is left out: an entry returns only with the text that its deleter never saw. */
-export function addRemovedRows(
-  { removedRows, pulledAt, queue }: SyncState,
-  removals: readonly Removal[],
-): BucketList<RemovedRow> {
-  if (removals.length === 0) return removedRows;
-  const pendingBases = indexPendingBases(queue);
-  const entries = removals
-    .filter(({ table }) => table !== 'diary_entries')
-    .map((removal) => {
-      const base = pendingBases.get(formatKey({ table: removal.table, id: removal.row.id }));
-      return { ...removal, base, pulledAt };
-    });
-  return appendItems(removedRows, entries);
+function getEntryKey({ table, row }: Removal): string {
+  return formatKey({ table, id: row.id });
+}
+
+/** Buckets are immutable, so each is indexed once. */
+const indexBucket = weakMapMemoize((bucket: readonly RemovedRow[]) => ({
+  entriesByKey: new Map(bucket.map((entry) => [getEntryKey(entry), entry])),
+  parentKeys: new Set(bucket.flatMap(({ parent }) => (parent ? formatKey(parent) : []))),
+}));
+
+export function findRemovedRow({ sync }: Replica, key: RecordKey): RemovedRow | undefined {
+  const entryKey = formatKey(key);
+  const bucket = sync.removedRows.findLast((rows) => indexBucket(rows).entriesByKey.has(entryKey));
+  return bucket && indexBucket(bucket).entriesByKey.get(entryKey);
+}
+
+/** The row that has `key`, or else its last removed version. */
+export function findRowCopy(replica: Replica, key: RecordKey): Row | undefined {
+  return (
+    findRow<TableName>(replica.records[key.table], key.id) ?? findRemovedRow(replica, key)?.row
+  );
+}
+
+/**
+ * `replica` must still hold the rows. Diary text is left out: an entry returns only with the text
+ * that its deleter never saw.
+ */
+export function addRemovedRows(replica: Replica, removals: readonly Removal[]): Replica {
+  const keptRemovals = removals.filter(({ table }) => table !== 'diary_entries');
+  if (keptRemovals.length === 0) return replica;
+
+  const { removedRows, pulledAt, queue, unpulledEdits } = replica.sync;
+  const bases = indexBases([...unpulledEdits, ...listEditBases(queue.flat())]);
+  const entries = keptRemovals.map(({ parentId, ...removal }): RemovedRow => {
+    const key = listParentKeys(removal.table, removal.row).find(({ id }) => id === parentId);
+    const parent = key && { ...key, createdAt: findRowCopy(replica, key)?.created_at };
+    return { ...removal, parent, base: bases.get(getEntryKey(removal)), pulledAt };
+  });
+  return updateSync(replica, { removedRows: appendItems(removedRows, entries) });
 }
 
 /** The Undo of an import is left out, because it can remove any number of rows. */
@@ -50,76 +80,99 @@ export function listLocalRemovals(changes: readonly RowChange[]): Removal[] {
   return changes.flatMap(({ table, before, after, stamp, cascadedFrom, importId }): Removal[] => {
     if (!before) return [];
     const removal = { table, row: before, removedAt: stamp };
-    if (cascadedFrom) return [{ ...removal, cause: after ? 'unlink' : 'cascade' }];
-    return after || importId ? [] : [{ ...removal, cause: 'delete' }];
+    if (cascadedFrom) return [{ ...removal, parentId: cascadedFrom, isUnlink: after && true }];
+    return after || importId ? [] : [removal];
   });
 }
 
-export function listPulledRemovals(records: Records, page: PullResponse): Removal[] {
+export function listPulledRemovals({ records, sync }: Replica, page: PullResponse): Removal[] {
   const transaction = new RecordsTransaction(records);
-  return page.changes.flatMap(({ table, row_id, op, payload }): Removal[] => {
+  return page.changes.flatMap((change): Removal[] => {
+    const { table, row_id, op, payload } = change;
     const emptyLinks = listForeignKeys(table).filter(
       (link) => link.onDelete === 'unlink' && getParentId(payload, link) === null,
     );
-    const row = (op === 'delete' || emptyLinks.length > 0) && transaction.getRow(table, row_id);
+    const wasRevived = op === 'upsert' && (change.revived_at ?? '') >= sync.pulledAt;
+    const mayRemove = op === 'delete' || wasRevived || emptyLinks.length > 0;
+    const row = mayRemove && transaction.getRow(table, row_id);
     if (!row) return [];
 
     const removal = { table, row, removedAt: page.server_time };
-    if (op === 'delete') {
-      const isCascade = listOwnerKeys(table, row).some(({ id }) => id === payload.cascaded_from);
-      return [{ ...removal, cause: isCascade ? 'cascade' : 'delete' }];
-    }
+    if (op === 'delete') return [{ ...removal, parentId: payload.cascaded_from }];
     // The server ignores the copy if it was a user who cleared the link.
-    const isUnlinked = emptyLinks.some((link) => getParentId(row, link) !== null);
-    return isUnlinked ? [{ ...removal, cause: 'unlink' }] : [];
+    const unlinks = listParentLinks(table, row)
+      .filter(({ field }) => emptyLinks.some((link) => link.field === field))
+      .map(({ parentId }): Removal => ({ ...removal, parentId, isUnlink: true }));
+    // A delete and a revival can both fall between two pulls.
+    return wasRevived ? [removal, ...unlinks] : unlinks;
+  });
+}
+
+/** Whether `changes` bring back a removed row or its parent, or cascade from a parent that is back. */
+export function mayUndoRemoval(replica: Replica, changes: readonly Change[]): boolean {
+  const indexes = replica.sync.removedRows.map((bucket) => indexBucket(bucket));
+  return changes.some(({ table, row_id, op, payload }) => {
+    if (op === 'delete') return payload.cascaded_from !== undefined;
+    const key = formatKey({ table, id: row_id });
+    return indexes.some(
+      ({ entriesByKey, parentKeys }) => entriesByKey.has(key) || parentKeys.has(key),
+    );
   });
 }
 
 /** Queues the copies whose delete has lost. The replica must be up to date with the server. */
-export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replica {
-  const { sync } = replica;
-  const transaction = new RecordsTransaction(replica.records);
-  const expiry = toInstant(Date.parse(sync.pulledAt) - RETENTION_MS);
+export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: string): Replica {
+  const transaction = new RecordsTransaction(records);
   const resolvedEntries = new Set<RemovedRow>();
   const ops: UpsertOp[] = [];
 
   for (const entry of sortParentsFirst(sync.removedRows.flat())) {
-    const { table, row, base, pulledAt } = entry;
-    const current = findCurrentRow(transaction.getRecords(), entry);
+    const { table, row, base, pulledAt: pulled_at, precedesRestore: precedes_restore } = entry;
+    const current = findCurrentRow(transaction, entry);
     const resolution = resolveEntry(transaction.getRecords(), entry, current);
-    if (resolution !== 'keep' || entry.removedAt < expiry) resolvedEntries.add(entry);
+    if (resolution !== 'keep') resolvedEntries.add(entry);
     if (resolution !== 'send') continue;
 
     if (!current) transaction.putRow(table, row);
     const op = buildWholeRowOp(`${opIdPrefix}${ops.length}`, table, row);
-    ops.push({ ...op, intent: 'recover', base, pulled_at: pulledAt });
+    ops.push({ ...op, intent: 'recover', base, pulled_at, precedes_restore });
   }
-  if (resolvedEntries.size === 0 && sync.removedRows.length <= MAX_BUCKET_COUNT) return replica;
 
-  const removedRows = omitEntries(sync.removedRows, resolvedEntries).slice(-MAX_BUCKET_COUNT);
+  const removedRows = filterEntries(sync.removedRows, (entry) => !resolvedEntries.has(entry));
   return {
     records: transaction.getRecords(),
-    sync: { ...sync, removedRows, queue: appendItems(sync.queue, ops) },
+    sync: { ...sync, removedRows, isRecoveryDue: false, queue: appendItems(sync.queue, ops) },
   };
 }
 
-function resolveEntry(records: Records, entry: RemovedRow, current: Row | undefined): Resolution {
-  const { table, row, cause, removedAt } = entry;
-  if (!current && cause !== 'cascade') return 'keep';
+/** Drops the oldest entries, once they exceed `RETENTION_MS` or `MAX_ENTRY_COUNT`. */
+export function pruneRemovedRows(replica: Replica): Replica {
+  const { removedRows, pulledAt } = replica.sync;
+  const expiry = toInstant(Date.parse(pulledAt) - RETENTION_MS);
+  let excessCount = sumBy(removedRows, (bucket) => bucket.length) - MAX_ENTRY_COUNT;
+  const isExpired = (entry: RemovedRow) => entry.removedAt < expiry;
+  if (excessCount <= 0 && !removedRows[0]?.some(isExpired)) return replica;
 
-  const parentKeys = cause === 'unlink' ? listParentKeys(table, row) : listOwnerKeys(table, row);
-  const parents = parentKeys.map((key) => findRow<typeof key.table>(records[key.table], key.id));
-  // A derived id can be used again, for a parent that starts without the old children.
-  if (parents.some((parent) => parent && parent.created_at > removedAt)) return 'drop';
-  if (parents.includes(undefined)) return 'keep';
-  return !current || listChangedFields(table, current, row).length > 0 ? 'send' : 'drop';
+  const isKept = (entry: RemovedRow) => excessCount-- <= 0 && !isExpired(entry);
+  return updateSync(replica, { removedRows: filterEntries(removedRows, isKept) });
 }
 
-function findCurrentRow(records: Records, { table, row }: RemovedRow): Row | undefined {
-  const buckets: TableBuckets = records[table];
+function resolveEntry(records: Records, entry: RemovedRow, current: Row | undefined): Resolution {
+  const { table, row, parent, isUnlink } = entry;
+  const parentRow = parent && findRow<TableName>(records[parent.table], parent.id);
+  // A derived id can be used again, for a parent that starts without the old children.
+  if (parentRow && parent.createdAt && parentRow.created_at > parent.createdAt) return 'drop';
+
+  if (!current) return parentRow && !isUnlink ? 'send' : 'keep';
+  if (isUnlink && !parentRow) return 'keep';
+  return listChangedFields(table, current, row).length > 0 ? 'send' : 'drop';
+}
+
+function findCurrentRow(transaction: RecordsTransaction, { table, row }: RemovedRow) {
+  const buckets: TableBuckets = transaction.getRecords()[table];
   return getTableDefinition(table).hasFixedBuckets
     ? buckets[getBucketKey(table, row)]?.[row.id]
-    : findRow(buckets, row.id);
+    : transaction.getRow(table, row.id);
 }
 
 function sortParentsFirst(entries: readonly RemovedRow[]): RemovedRow[] {
@@ -128,12 +181,12 @@ function sortParentsFirst(entries: readonly RemovedRow[]): RemovedRow[] {
     .flatMap(([, group]) => group);
 }
 
-/** Buckets before the first omitted entry keep their references, and so are not stored again. */
-function omitEntries(buckets: BucketList<RemovedRow>, omitted: Set<RemovedRow>) {
-  const start = buckets.findIndex((bucket) => bucket.some((entry) => omitted.has(entry)));
-  if (start === -1) return buckets;
-  const rest = buckets
-    .slice(start)
-    .flatMap((bucket) => bucket.filter((entry) => !omitted.has(entry)));
-  return [...buckets.slice(0, start), ...splitIntoChunks(rest, BUCKET_SIZE)];
+/** A bucket that keeps all its entries keeps its reference, and so is not stored again. */
+function filterEntries(buckets: BucketList<RemovedRow>, isKept: (entry: RemovedRow) => boolean) {
+  return buckets
+    .map((bucket) => {
+      const keptEntries = bucket.filter(isKept);
+      return keptEntries.length === bucket.length ? bucket : keptEntries;
+    })
+    .filter((bucket) => bucket.length > 0);
 }

@@ -1,9 +1,11 @@
 import { groupBy } from '@domain/collections';
+import type { Instant } from '@domain/dates/instant';
 import { getDependencyRank, TABLE_NAMES } from '@domain/records/tables';
 import type { Row } from '@domain/records/types';
 import { buildWholeRowOp, getBaseRow, getOpKey, overlayPendingOps } from '@domain/sync/ops';
 import {
   INITIAL_CURSOR,
+  MAX_PUSH_OPS,
   type Change,
   type PullResponse,
   type PushRequest,
@@ -15,8 +17,21 @@ import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
-import { appendItems, indexPendingBases, prependOps, removeOps } from './opQueue';
-import { addRemovedRows, listPulledRemovals, recoverRemovedRows } from './removedRows';
+import {
+  appendItems,
+  indexBases,
+  listEditBases,
+  prependOps,
+  removeOps,
+  type OpQueue,
+} from './opQueue';
+import {
+  addRemovedRows,
+  listPulledRemovals,
+  mayUndoRemoval,
+  pruneRemovedRows,
+  recoverRemovedRows,
+} from './removedRows';
 import { updateSync, type RejectedOp, type Replica } from './Replica';
 
 const MAX_SENT_DELETE_BUCKETS = 50;
@@ -33,18 +48,38 @@ export function applyPage(replica: Replica, page: PullResponse, opIdPrefix: stri
     (stamp, change) => getLaterStamp(stamp, change.payload.updated_at),
     page.server_time,
   );
-  const advanced = updateSync(replica, {
+  const withRemovals = addRemovedRows(replica, listPulledRemovals(replica, page));
+  const advanced = updateSync(withRemovals, {
     cursor: page.cursor,
     missingRowsCause: page.more ? sync.missingRowsCause : null,
     // With nothing pending, a stamp from a clock that ran ahead can be discarded.
     lastStamp: isQueueEmpty ? serverStamp : getLaterStamp(sync.lastStamp, serverStamp),
-    removedRows: addRemovedRows(sync, listPulledRemovals(replica.records, page)),
+    sentDeletes:
+      sync.lastStamp > serverStamp ? clampStamps(sync.sentDeletes, serverStamp) : sync.sentDeletes,
+    isRecoveryDue: sync.isRecoveryDue || mayUndoRemoval(withRemovals, page.changes),
   });
   const applied = applyServerChanges(advanced, page.changes);
   if (page.more) return applied;
 
-  const completed = updateSync(applied, { pulledAt: page.server_time, hasUnpulledPush: false });
-  return isQueueEmpty ? recoverRemovedRows(completed, opIdPrefix) : completed;
+  const completed = updateSync(applied, {
+    pulledAt: page.server_time,
+    hasUnpulledPush: false,
+    unpulledEdits: [],
+  });
+  if (!isQueueEmpty) return completed;
+  const { isRecoveryDue } = completed.sync;
+  return pruneRemovedRows(isRecoveryDue ? recoverRemovedRows(completed, opIdPrefix) : completed);
+}
+
+/** Sent again with its stamp from the future, a delete would remove work that came after it. */
+function clampStamps(deletes: OpQueue, updated_at: Instant): OpQueue {
+  return deletes.map((bucket) =>
+    bucket.map((op) =>
+      op.op === 'delete' && op.payload.updated_at > updated_at
+        ? { ...op, payload: { updated_at } }
+        : op,
+    ),
+  );
 }
 
 export function applyPushResponse(
@@ -58,12 +93,14 @@ export function applyPushResponse(
     const message = messages.get(op.id);
     return message === undefined ? [] : [{ op, message }];
   });
-  const deletes = request.ops.filter((op) => op.op === 'delete' && !messages.has(op.id));
+  const acceptedOps = request.ops.filter((op) => !messages.has(op.id));
+  const deletes = acceptedOps.filter((op) => op.op === 'delete');
 
   const acknowledged = updateSync(replica, {
     queue: removeOps(sync.queue, request.ops),
     cursor: sync.cursor === request.cursor ? (response.cursor ?? sync.cursor) : sync.cursor,
     hasUnpulledPush: true,
+    unpulledEdits: [...sync.unpulledEdits, ...listEditBases(acceptedOps)].slice(-MAX_PUSH_OPS),
     sentDeletes: appendItems(sync.sentDeletes, deletes).slice(-MAX_SENT_DELETE_BUCKETS),
   });
   if (rejectedOps.length === 0) return acknowledged;
@@ -77,10 +114,12 @@ export function applyPushResponse(
   });
 }
 
-/** Queues a copy of every row and every op of `sentDeletes`, and restarts the pull. */
+/** Queues a copy of every row and each of `sentDeletes` that won, and restarts the pull. */
 export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
   const { sync } = replica;
-  const ops = [...listResendOps(replica), ...sync.sentDeletes.flat()].map((op, index) => ({
+  const transaction = new RecordsTransaction(replica.records);
+  const deletes = sync.sentDeletes.flat().filter((op) => !transaction.getRow(op.table, op.row_id));
+  const ops = [...listResendOps(replica), ...deletes].map((op, index) => ({
     ...op,
     id: `${opIdPrefix}${index}`,
   }));
@@ -88,12 +127,15 @@ export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
     cursor: INITIAL_CURSOR,
     queue: prependOps(sync.queue, ops),
     sentDeletes: [],
+    removedRows: sync.removedRows.map((bucket) =>
+      bucket.map((entry) => ({ ...entry, precedesRestore: true })),
+    ),
   });
 }
 
 /** The rows as the server had them: without pending edits, and without pending new rows. */
 function listResendOps({ records, sync }: Replica): UpsertOp[] {
-  const pendingBases = indexPendingBases(sync.queue);
+  const pendingBases = indexBases(listEditBases(sync.queue.flat()));
   const newRowOps = sync.queue.flat().filter((op) => op.op === 'upsert' && !op.changed);
   const newRowKeys = new Set(newRowOps.map((op) => formatKey(getOpKey(op))));
 

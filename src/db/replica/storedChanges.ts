@@ -6,13 +6,15 @@ import type { SyncOp } from '@domain/sync/protocol';
 import type { Records, TableBuckets } from '../buckets';
 import { replayOps } from './localChanges';
 import { removeOps } from './opQueue';
-import { updateSync, type Replica } from './Replica';
+import { updateSync, type Replica, type SyncState } from './Replica';
+
+export type LoadedBuckets = { records: Records } & Pick<SyncState, 'removedRows'>;
 
 /** Adds buckets that were loaded after the start. A row that was written meanwhile is newer. */
-export function addLoadedBuckets({ records, sync }: Replica, loadedRecords: Records): Replica {
+export function addLoadedBuckets({ records, sync }: Replica, loaded: LoadedBuckets): Replica {
   const tables = TABLE_NAMES.map((table) => {
     const buckets: TableBuckets = records[table];
-    const loadedBuckets = Object.entries<object>(loadedRecords[table]).map(([key, bucket]) => [
+    const loadedBuckets = Object.entries<object>(loaded.records[table]).map(([key, bucket]) => [
       key,
       buckets[key] ? { ...bucket, ...buckets[key] } : bucket,
     ]);
@@ -21,7 +23,9 @@ export function addLoadedBuckets({ records, sync }: Replica, loadedRecords: Reco
       loadedBuckets.length > 0 ? { ...buckets, ...Object.fromEntries(loadedBuckets) } : buckets,
     ];
   });
-  return { records: Object.fromEntries(tables), sync };
+  const replica = { records: Object.fromEntries(tables), sync };
+  if (loaded.removedRows.length === 0) return replica;
+  return updateSync(replica, { removedRows: [...loaded.removedRows, ...sync.removedRows] });
 }
 
 /**

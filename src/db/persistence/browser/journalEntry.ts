@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import { redirectOps } from '@domain/migrations/redirectOps';
-import { upgradeQueue } from '@domain/migrations/upgradeOps';
+import { upgradeQueueWithoutRows } from '@domain/migrations/upgradeOps';
 import type { Id } from '@domain/records/ids';
 import type { SyncOp } from '@domain/sync/protocol';
 
@@ -49,7 +49,7 @@ export function applyJournalEntry(json: string): AppThunk {
 
 /** The store is upgraded before the journal is read, so its routines are already joined. */
 function upgradeVersion1Ops(ops: readonly SyncOp[], { records, sync }: Replica): SyncOp[] {
-  return redirectOps(upgradeQueue(ops, []).ops, {
+  return redirectOps(upgradeQueueWithoutRows(ops), {
     findRedirect: (_table, id) => sync.joinedRoutines[id],
     findRoutine: (id) => findRow<'routines'>(records.routines, id),
   });

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { joinRoutines, toChainMember, type ChainMember } from '@domain/migrations/routineChains';
-import { upgradeOp, upgradeQueue } from '@domain/migrations/upgradeOps';
+import { upgradeOp, upgradeQueue, upgradeQueueWithoutRows } from '@domain/migrations/upgradeOps';
 import { upgradeRow } from '@domain/migrations/upgradeRow';
 import type { Id } from '@domain/records/ids';
 import { mapTables } from '@domain/records/tables';
@@ -86,7 +86,7 @@ function upgradeStoredOps(sync: SyncState, routines: readonly ChainMember[]): Sy
   const { ops, rejectedOps } = upgradeQueue(sync.queue.flat(), routines);
   const inactiveQueues = Object.entries(sync.inactiveQueues).map(([userId, queue]) => [
     userId,
-    appendItems([], upgradeQueue(queue.flat(), []).ops),
+    appendItems([], upgradeQueueWithoutRows(queue.flat())),
   ]);
   return {
     ...sync,

@@ -1,21 +1,13 @@
 import { dequal } from 'dequal/lite';
 
-import { getGroupStamp, mergeFields, writeFields } from './mergeFields';
+import { getGroupStamp, writeFields } from './mergeFields';
 import type { Fields } from './mergeValues';
-import { getBaseRow, getCreationEdit } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
 import { hashValue, MAX_REPLACED_VALUES, rebuildValue } from './replacedValues';
 import { UNWRITTEN_STAMP } from './stamps';
 import type { LiveRecord, MergeState } from './syncRecord';
 import type { Instant } from '../dates/instant';
-import {
-  expandFieldGroups,
-  getDefaultValues,
-  getMergeKind,
-  getParentId,
-  listForeignKeys,
-  listParentLinks,
-} from '../records/tables';
+import { expandFieldGroups, getDefaultValues, getMergeKind } from '../records/tables';
 
 /** A copy that includes pushes which its device never pulled is news to every other device. */
 export function describeCopy(op: ValidUpsertOp, now: Instant): NonNullable<MergeState['copy']> {
@@ -38,56 +30,6 @@ export function mergeResentCopy(
   const result = mergeCopy(record, op, copy.current_at);
   if (!result.ok) return result;
   return { ...result, value: { ...result.value, state: { ...result.value.state, copy } } };
-}
-
-/** The recovered copy as its device had pulled it. */
-export function omitOwnEdits(op: ValidUpsertOp): ValidUpsertOp {
-  return { ...op, payload: getBaseRow(op), base: undefined };
-}
-
-/** Restores the links that a delete cleared, and the edits that the reviving device lacked. */
-export function mergeRecoveredCopy(
-  record: LiveRecord,
-  op: ValidUpsertOp,
-  now: Instant,
-): OpResult<LiveRecord> {
-  const { stamp, revived_at, creation_stamp } = record.state;
-  const wasRevived = revived_at !== undefined && revived_at >= (op.pulled_at ?? UNWRITTEN_STAMP);
-  const relinked = restoreLinks(record, op, wasRevived);
-  // After an Undo, the reviving copy is this one.
-  if (!wasRevived || op.payload.updated_at <= stamp) return { ok: true, value: relinked };
-
-  // An empty link in the copy may be the effect of another delete that has lost.
-  const emptyLinks = listForeignKeys(op.table).filter((link) => !getParentId(op.payload, link));
-  const fields = op.fields.filter((field) => !emptyLinks.some((link) => link.field === field));
-
-  if (creation_stamp) {
-    const { base, changed } = getCreationEdit(op.table, op.payload);
-    const setFields = fields.filter((field) => changed.includes(field));
-    return mergeFields(relinked, { ...op, base, fields: setFields }, now);
-  }
-
-  const pulledCopy = omitOwnEdits({ ...op, fields });
-  const isLaterCopy = pulledCopy.payload.updated_at > stamp;
-  const merged: OpResult<LiveRecord> = isLaterCopy
-    ? mergeCopy(relinked, pulledCopy, now)
-    : { ok: true, value: relinked };
-  if (!merged.ok) return merged;
-  const editedFields = fields.filter((field) => Object.hasOwn(op.base ?? {}, field));
-  return mergeFields(merged.value, { ...op, fields: editedFields }, now);
-}
-
-function restoreLinks(record: LiveRecord, op: ValidUpsertOp, wasRevived: boolean): LiveRecord {
-  const { unlinked_ids, field_stamps } = record.state;
-  const links = listParentLinks(op.table, op.payload)
-    .filter((link) => getParentId(record.row, link) === null)
-    .filter(
-      ({ field, parentId }) =>
-        unlinked_ids?.[field] === parentId || (wasRevived && !field_stamps?.[field]),
-    )
-    .map(({ field, parentId }) => [field, parentId]);
-  if (links.length === 0) return record;
-  return { ...record, row: { ...record.row, ...Object.fromEntries(links) } };
 }
 
 /**

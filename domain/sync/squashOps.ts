@@ -7,11 +7,30 @@ import { getMergeKind } from '../records/tables';
 
 type TextEdit = { payload: Fields; base: Fields };
 
+/** Rewrites one device's ops so that they merge by their combined effect. */
+export function squashOps(ops: readonly ValidOp[]): ValidOp[] {
+  return squashTextEdits(omitUndoneDeletes(ops));
+}
+
+/** The Undo of a delete is an edit that changes no field. */
+function omitUndoneDeletes(ops: readonly ValidOp[]): ValidOp[] {
+  const lastOps = new Map<string, ValidOp>();
+  const undoneDeletes = new Set<ValidOp>();
+  for (const op of ops) {
+    const key = formatKey(getOpKey(op));
+    const previous = lastOps.get(key);
+    const isUndo = op.op === 'upsert' && op.changed?.length === 0;
+    if (isUndo && previous?.op === 'delete') undoneDeletes.add(previous);
+    lastOps.set(key, op);
+  }
+  return ops.filter((op) => !undoneDeletes.has(op));
+}
+
 /**
  * Moves successive edits of one text into the last of them. A device's lines then merge as one
  * block, in the same order whichever device pushes first.
  */
-export function squashTextEdits(ops: readonly ValidOp[]): ValidOp[] {
+function squashTextEdits(ops: readonly ValidOp[]): ValidOp[] {
   const lastEdits = new Map<string, TextEdit>();
 
   function takeOverEarlierEdit(key: string, field: string, edit: TextEdit): void {
@@ -24,7 +43,7 @@ export function squashTextEdits(ops: readonly ValidOp[]): ValidOp[] {
   }
 
   return ops.map((op) => {
-    // The Undo of a delete brings back the text as it was then.
+    // A delete must remove the text as it was then.
     if (op.op === 'delete') lastEdits.clear();
     if (op.op === 'delete' || !op.base || isCopy(op)) return op;
 
