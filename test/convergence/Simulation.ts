@@ -1,142 +1,113 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
-import { addListener } from '@reduxjs/toolkit';
 import { dequal } from 'dequal';
-import fc from 'fast-check';
 
-import { changesCommitted } from '@/db/replica/actions';
 import { selectSessionStatus } from '@/db/selectors/sync';
-import { createApi } from '@/services/api/createApi';
-import { MS_PER_DAY, MS_PER_HOUR } from '@domain/dates/units';
-import { listChildLinks, TABLE_NAMES } from '@domain/records/tables';
+import { toInstant } from '@domain/dates/instant';
+import { MS_PER_DAY } from '@domain/dates/units';
+import { listChildLinks, mapTables, TABLE_NAMES } from '@domain/records/tables';
 import { INITIAL_CURSOR } from '@domain/sync/protocol';
 
-import { buildInitialMutations, createEditContext, EDITS } from './edits';
-import { WriteLog } from './WriteLog';
+import { createActionContext } from './ActionContext';
+import { ActionLog } from './ActionLog';
+import { ACTIONS, buildInitialMutations, DEVICE_COUNT } from './history';
 import { TEST_PASSWORD } from '../support/ApiClient';
+import { MemoryStorage } from '../support/MemoryStorage';
 import { TestDevice } from '../support/TestDevice';
 
-const DEVICE_COUNT = 3;
+const START_MS = Date.parse('2027-01-08T12:00:00Z');
 const STEP_MS = 10_000;
-
-function createStepArbitrary(weight, kind, fields = {}) {
-  const arbitrary = fc.record({
-    kind: fc.constant(kind),
-    deviceIndex: fc.nat(DEVICE_COUNT - 1),
-    ...fields,
-  });
-  return { weight, arbitrary };
-}
-
-const editFields = {
-  editName: fc.constantFrom(...Object.keys(EDITS), 'writeDiary', 'removeRow'),
-  choice: fc.nat(719),
-};
-const killFields = { changeCount: fc.nat(4) };
-const clockErrors = fc.constantFrom(
-  0,
-  MS_PER_HOUR,
-  -MS_PER_HOUR,
-  365 * MS_PER_DAY,
-  -365 * MS_PER_DAY,
-);
-
-export const historyArbitrary = fc.noBias(
-  fc.array(
-    fc.oneof(
-      createStepArbitrary(30, 'edit', editFields),
-      createStepArbitrary(8, 'sync'),
-      createStepArbitrary(2, 'loseResponse'),
-      createStepArbitrary(2, 'replayPush'),
-      createStepArbitrary(2, 'killDuringEdit', { ...editFields, ...killFields }),
-      createStepArbitrary(2, 'killDuringSync', killFields),
-      createStepArbitrary(2, 'editDuringSync', editFields),
-      createStepArbitrary(1, 'toggleNetwork'),
-      createStepArbitrary(1, 'skipMonth'),
-      createStepArbitrary(1, 'setClock', { errorMs: clockErrors }),
-      createStepArbitrary(1, 'revokeToken'),
-    ),
-    { maxLength: 60, size: 'max' },
-  ),
-);
+const MAX_FINAL_SYNC_COUNT = 30;
 
 /** One account on three devices. The server and the devices read `clock.nowMs`. */
 export class Simulation {
-  log = new WriteLog();
+  log = new ActionLog();
   devices = [];
+  /** The server's state before each step. */
+  backups = [];
   lastPushes = new Map();
   undoMutations = new Map();
-  editCount = 0;
+  actionCount = 0;
   credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
 
   constructor(server) {
     this.server = server;
     this.clock = server.clock;
-    this.clock.nowMs = Date.parse('2027-01-08T00:00:00Z');
+    this.clock.nowMs = START_MS;
   }
 
   async runHistory(steps) {
     await this.setUpAccount();
-    for (const step of steps) {
-      this.clock.nowMs += STEP_MS;
-      await this[step.kind](this.devices[step.deviceIndex], step);
+    try {
+      for (const step of steps) {
+        this.clock.nowMs += STEP_MS;
+        this.backups.push(this.server.store.takeBackup());
+        await this[step.kind](this.devices[step.deviceIndex], step);
+      }
+      if (this.canCompareOrders()) await this.reconnectInBothOrders();
+      else await this.reconnectDevices(this.devices);
+    } finally {
+      await this.restoreBackup([]);
     }
-    await this.syncAllDevices();
-    await this.assertConverged();
   }
 
   async setUpAccount() {
     for (let index = 0; index < DEVICE_COUNT; index += 1) {
       const device = await this.startDevice();
       await (index === 0 ? device.signUp(this.credentials) : device.signIn(this.credentials));
+      if (index === 0) this.log.recordAction(this.commit(device, 'setUp', buildInitialMutations()));
+      await this.sync(device);
       this.devices.push(device);
     }
-
-    const [firstDevice] = this.devices;
-    const changes = this.commit(firstDevice, buildInitialMutations(firstDevice.getUserId()));
-    this.log.recordChanges(firstDevice, changes, this.clock.nowMs);
     this.undoMutations.clear();
-    for (const device of this.devices) await this.sync(device);
   }
 
-  async startDevice() {
-    const api = createApi('', { adapter: this.server.adapter });
+  async startDevice(storage) {
+    const { api } = this.server;
     const pushOps = (token, request) => {
       this.lastPushes.set(device, () => api.pushOps(token, request));
       return api.pushOps(token, request);
     };
-    const device = await TestDevice.start('', { api: { ...api, pushOps }, clock: this.clock });
+    const options = { api: { ...api, pushOps }, clock: this.clock, storage };
+    const device = await TestDevice.start('', options);
     return device;
   }
 
-  /** Returns the row changes that `mutations` resolved to. */
-  commit(device, mutations) {
-    let changes = [];
-    const removeListener = device.runtime.store.dispatch(
-      addListener({
-        actionCreator: changesCommitted,
-        effect: ({ payload }) => void (changes = payload),
-      }),
-    );
-    this.undoMutations.set(device, device.commit(mutations));
-    removeListener();
-    return changes;
+  async cloneDevice(device) {
+    await device.runtime.flushStorage();
+    const clone = await this.startDevice(new MemoryStorage(device.storage.values));
+    await clone.tokenStore.writeToken(await device.tokenStore.readToken());
+    clone.clockErrorMs = device.clockErrorMs;
+    return clone;
   }
 
-  commitEdit(device, { editName, choice }) {
-    this.editCount += 1;
-    const context = createEditContext(
-      device,
+  restoreBackup(backup) {
+    return this.server.store.restoreBackup(this.devices[0].getUserId(), backup);
+  }
+
+  /** Returns the argument for `ActionLog.recordAction`. */
+  commit(device, name, mutations) {
+    const before = device.getState();
+    const undoMutations = device.commit(mutations);
+    this.undoMutations.set(device, name === 'undo' ? [] : undoMutations);
+    return { name, device, mutations, before, after: device.getState(), nowMs: this.clock.nowMs };
+  }
+
+  commitAction(device, { action, choice }) {
+    this.actionCount += 1;
+    const context = createActionContext({
+      state: device.getState(),
+      now: toInstant(this.clock.nowMs + device.clockErrorMs),
       choice,
-      `<${this.editCount}>`,
-      this.undoMutations.get(device),
-    );
-    return this.commit(device, [EDITS[editName](context) ?? []].flat());
+      text: `<${this.actionCount}>`,
+      undoMutations: this.undoMutations.get(device),
+    });
+    return this.commit(device, action, ACTIONS[action](context));
   }
 
-  async edit(device, step) {
-    this.log.recordChanges(device, this.commitEdit(device, step), this.clock.nowMs);
+  async runAction(device, step) {
+    this.log.recordAction(this.commitAction(device, step));
     await device.runtime.flushStorage();
   }
 
@@ -146,11 +117,7 @@ export class Simulation {
       await device.signIn(this.credentials);
       isSynced = await device.sync();
     }
-    assert.equal(
-      isSynced,
-      device.network === 'online',
-      'A sync failed although the device is online',
-    );
+    assert.equal(isSynced, device.network === 'online', 'A sync failed on an online device');
     if (isSynced) this.log.recordAcknowledgement(device, this.clock.nowMs);
     await device.runtime.flushStorage();
   }
@@ -169,11 +136,11 @@ export class Simulation {
       .catch(() => {});
   }
 
-  async editDuringSync(device, step) {
+  async runActionDuringSync(device, step) {
     const { pullChanges } = device.api;
     device.api.pullChanges = async (token, cursor) => {
       device.api.pullChanges = pullChanges;
-      await this.edit(device, step);
+      await this.runAction(device, step);
       return pullChanges(token, cursor);
     };
     await device.sync();
@@ -181,24 +148,25 @@ export class Simulation {
     await device.runtime.flushStorage();
   }
 
-  async killDuringEdit(device, step) {
+  async killDuringAction(device, step) {
     const takeSnapshot = () =>
       JSON.parse(JSON.stringify([device.getAllRows(), device.listUnsentOps()]));
     const before = takeSnapshot();
-    const changes = this.commitEdit(device, step);
+    const action = this.commitAction(device, step);
     const after = takeSnapshot();
 
     await device.killDuring(step.changeCount, () => device.runtime.flushStorage());
 
     this.undoMutations.delete(device);
     const isStored = dequal(takeSnapshot(), after);
-    assert(isStored || dequal(takeSnapshot(), before), 'An edit was stored in part');
-    if (isStored) this.log.recordChanges(device, changes, this.clock.nowMs);
+    assert(isStored || dequal(takeSnapshot(), before), 'An action was stored in part');
+    if (isStored) this.log.recordAction(action);
   }
 
   async killDuringSync(device, { changeCount }) {
     const { runtime } = device;
     await device.killDuring(changeCount, () => runtime.syncNow().then(runtime.flushStorage));
+    this.undoMutations.delete(device);
   }
 
   toggleNetwork(device) {
@@ -218,17 +186,61 @@ export class Simulation {
     if (stored) await device.api.signOut(stored.token).catch(() => {});
   }
 
-  /** In the second round, devices send the rows and links that a lost delete had taken. */
-  async syncAllDevices() {
-    for (const device of [...this.devices, ...this.devices, ...this.devices]) {
+  /** Returns the server to its state of `stepCount` steps ago, at most once in a history. */
+  async restoreServer(_device, { stepCount }) {
+    if (this.log.hasServerRestore) return;
+    this.log.hasServerRestore = true;
+    await this.restoreBackup(this.backups.at(-1 - stepCount) ?? this.backups[0]);
+  }
+
+  /** The server replaces a stamp from the future with the time of its arrival. */
+  canCompareOrders() {
+    const queues = this.devices.map((device) => device.listUnsentOps());
+    const isFromFuture = (op) => Date.parse(op.payload.updated_at) > this.clock.nowMs + STEP_MS;
+    return queues.filter((ops) => ops.length > 0).length > 1 && !queues.flat().some(isFromFuture);
+  }
+
+  async reconnectInBothOrders() {
+    const { nowMs } = this.clock;
+    const backup = this.server.store.takeBackup();
+    const clones = await Promise.all(this.devices.map((device) => this.cloneDevice(device)));
+    const entries = await this.reconnectDevices(this.devices);
+
+    await this.restoreBackup(backup);
+    this.clock.nowMs = nowMs;
+    const otherEntries = await this.reconnectDevices(clones.reverse());
+    const listMissing = (left, right) => left.filter((entry) => !right.includes(entry));
+    assert(
+      dequal(entries, otherEntries),
+      `The order of reconnecting changed ${listMissing(entries, otherEntries)} to ${listMissing(otherEntries, entries)}`,
+    );
+  }
+
+  /** Checks and describes the state on which `devices` converge. */
+  async reconnectDevices(devices) {
+    await this.syncUntilIdle(devices);
+    await this.assertConverged(devices);
+    const state = devices[0].getState();
+    this.log.assertExpectedState(state);
+    return this.log.describeState(state);
+  }
+
+  /** Syncs `devices` in turn until all have an empty queue and the cursor of the latest sync. */
+  async syncUntilIdle(devices) {
+    let latestCursor;
+    const isIdle = (device) =>
+      device.getState().sync.cursor === latestCursor && device.listUnsentOps().length === 0;
+    for (let count = 0; count < devices.length || !devices.every(isIdle); count += 1) {
+      assert(count < MAX_FINAL_SYNC_COUNT, `Rows still change after ${count} syncs`);
+      const device = devices[count % devices.length];
       this.clock.nowMs += STEP_MS;
       device.network = 'online';
       await this.sync(device);
+      latestCursor = device.getState().sync.cursor;
     }
   }
 
-  async readServerRows() {
-    const [{ api, tokenStore }] = this.devices;
+  async readServerRows({ api, tokenStore }) {
     const { token } = await tokenStore.readToken();
     const changes = [];
     for (let page = { cursor: INITIAL_CURSOR, more: true }; page.more;) {
@@ -237,29 +249,22 @@ export class Simulation {
     }
     const upserts = changes.filter(({ op }) => op === 'upsert');
     upserts.sort((left, right) => (left.row_id < right.row_id ? -1 : 1));
-    return Object.fromEntries(
-      TABLE_NAMES.map((table) => [
-        table,
-        upserts.filter((change) => change.table === table).map(({ payload }) => payload),
-      ]),
+    return mapTables((table) =>
+      upserts.filter((change) => change.table === table).map(({ payload }) => payload),
     );
   }
 
-  async assertConverged() {
-    const rows = await this.readServerRows();
-    for (const device of this.devices) {
+  async assertConverged(devices) {
+    const rows = await this.readServerRows(devices[0]);
+    for (const device of devices) {
       assert.deepEqual(device.getAllRows(), rows);
-      assert.deepEqual(device.listUnsentOps(), []);
+      assert.deepEqual(device.getState().sync.rejectedOps, []);
     }
     for (const { table, field, parentTable } of TABLE_NAMES.flatMap(listChildLinks)) {
       const parentIds = [null, ...rows[parentTable].map(({ id }) => id)];
-      for (const row of rows[table])
+      for (const row of rows[table]) {
         assert(parentIds.includes(row[field]), `A ${table} row is an orphan`);
+      }
     }
-    this.log.assertNoLostWrites(rows);
-    this.log.assertNoLostDiaryText(
-      rows,
-      this.devices.flatMap((device) => device.getState().sync.rejectedOps),
-    );
   }
 }

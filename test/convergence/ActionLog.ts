@@ -1,0 +1,266 @@
+import assert from 'node:assert';
+
+import { dequal } from 'dequal';
+
+import { selectRows } from '@/db/selectors/rows';
+import { groupBy } from '@domain/collections';
+import { TABLE_NAMES } from '@domain/records/tables';
+
+import { countByIdentity, indexFacts, listCalendarEntries, splitLines } from './facts';
+
+/** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
+const STAMP_TOLERANCE_MS = 500;
+
+const OCCURRENCE_REMOVALS = ['deleteEvent', 'changeRepeat'];
+
+function isCertainlyLater({ action }, other) {
+  return action.earliestMs > other.action.latestMs + STAMP_TOLERANCE_MS;
+}
+
+/**
+ * Records the facts that each action changed on its device, and checks a final state against them
+ * without using the merge code. A write is a fact with the action that added, changed or removed it.
+ */
+export class ActionLog {
+  actions = [];
+  writesByKey = new Map();
+  /** By key: every owner that the fact has had on any device. */
+  ownerKeys = new Map();
+  /** By identity: the highest count on a device just after its own action. */
+  maxCounts = new Map();
+  /** By the id of a later round of a repeating to-do. */
+  firstRoundIds = new Map();
+  hasServerRestore = false;
+
+  /** An action from a clock that runs ahead counts from some time up to its acknowledgement. */
+  recordAction({ name, device, mutations, before, after, nowMs }) {
+    if (before.records === after.records) return;
+    const stampMs = Date.parse(after.sync.lastStamp);
+    const isRetraction = mutations.some((mutation) => mutation.isRetraction);
+    const action = {
+      name,
+      device,
+      isRetraction,
+      earliestMs: Math.min(stampMs, nowMs),
+      latestMs: stampMs,
+    };
+    this.actions.push(action);
+
+    const insertions = mutations.filter(({ kind }) => kind === 'insert');
+    const generatedKeys = insertions.map(({ table, id }) => `${table}/${id}`);
+    this.recordWrites(action, indexFacts(before), indexFacts(after), generatedKeys);
+
+    for (const [identity, count] of countByIdentity(after)) {
+      this.maxCounts.set(identity, Math.max(this.maxCounts.get(identity) ?? 0, count));
+    }
+    for (const { id } of insertions.filter(({ table }) => table === 'todos')) {
+      this.firstRoundIds.set(id, this.getFirstRoundId(mutations[0].id));
+    }
+  }
+
+  recordAcknowledgement(device, nowMs) {
+    for (const action of this.actions) {
+      if (action.device === device) action.latestMs = Math.min(action.latestMs, nowMs);
+    }
+  }
+
+  /** Leaves out the removals and cleared links that only follow from the delete of a row. */
+  recordWrites(action, before, after, generatedKeys) {
+    const isRemoved = (key) => before.has(key) && !after.has(key);
+    for (const fact of before.values()) {
+      if (isRemoved(fact.key) && (action.isRetraction || !isRemoved(fact.ownerKey))) {
+        this.addWrite({ ...fact, action, isRemoval: true });
+      }
+    }
+    for (const fact of after.values()) {
+      const previous = before.get(fact.key);
+      if (fact.ownerKey !== previous?.ownerKey) this.addOwner(fact);
+      if (dequal(previous?.value, fact.value) || isRemoved(previous?.linkedKey)) continue;
+      const isGenerated = generatedKeys.some((key) => fact.key.startsWith(key));
+      this.addWrite({ ...fact, action, isAddition: !previous, isGenerated });
+    }
+  }
+
+  addWrite(write) {
+    this.writesByKey.set(write.key, [...this.listWrites(write.key), write]);
+  }
+
+  addOwner({ key, ownerKey }) {
+    this.ownerKeys.set(key, new Set(this.ownerKeys.get(key)).add(ownerKey));
+  }
+
+  listWrites(key) {
+    return this.writesByKey.get(key) ?? [];
+  }
+
+  listRemovals(key) {
+    return this.listWrites(key).filter(({ isRemoval }) => isRemoval);
+  }
+
+  listAncestorKeys(key) {
+    return [...(this.ownerKeys.get(key) ?? [])].flatMap((ownerKey) => [
+      ownerKey,
+      ...this.listAncestorKeys(ownerKey),
+    ]);
+  }
+
+  /** The removals of a fact that is gone, or whose derived id a later action used for a new one. */
+  listFinalRemovals(key, facts) {
+    const additions = this.listWrites(key).filter(
+      ({ isAddition, action }) => isAddition && action.name !== 'undo',
+    );
+    return this.listRemovals(key).filter(
+      (removal) => !facts.has(key) || additions.some((write) => !isCertainlyLater(removal, write)),
+    );
+  }
+
+  hasRemovedAncestor(key) {
+    return this.listAncestorKeys(key).some(
+      (ancestorKey) => this.listRemovals(ancestorKey).length > 0,
+    );
+  }
+
+  /**
+   * Whether the fact's row may combine several devices' whole copies: after a restore, a delete that
+   * lost, or two inserts. A copy has one stamp for all its fields, and no record of removed lines.
+   */
+  mayCombineCopies(key) {
+    const wasInsertedTwice = (rowKey) =>
+      this.listWrites(rowKey).filter(({ isGenerated }) => isGenerated).length > 1;
+    return (
+      this.hasServerRestore ||
+      this.hasRemovedAncestor(key) ||
+      this.listAncestorKeys(key).some(wasInsertedTwice)
+    );
+  }
+
+  /** The facts and occurrences that must not depend on the order of reconnecting, as sorted text. */
+  describeState(state) {
+    const facts = [...indexFacts(state).values()]
+      .filter(
+        ({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.mayCombineCopies(key)),
+      )
+      .filter(({ key }) => !key.startsWith('diary') || this.listRemovals(key).length === 0)
+      .map(({ key, value }) => [key, value]);
+    const occurrences = listCalendarEntries(state)
+      .filter(({ rootId }) => !this.mayCombineCopies(`events/${rootId}.updated_at`))
+      .map((entry) => ({ ...entry, note: splitLines(entry.note).sort() }));
+    return [...facts, ...occurrences].map((entry) => JSON.stringify(entry)).sort();
+  }
+
+  getFirstRoundId(id) {
+    return this.firstRoundIds.get(id) ?? id;
+  }
+
+  assertExpectedState(state) {
+    const facts = indexFacts(state);
+    for (const [key, [{ kind }]] of this.writesByKey) {
+      if (kind === 'stamp') continue;
+      if (kind === 'line' && this.isHiddenEventLine(key, state)) continue;
+      if (!facts.has(key)) this.assertRemovedByUser(key, facts);
+      else if (kind === 'value') this.assertNewestValue(key, facts);
+      else if (kind === 'row') this.assertNotDeleted(key);
+    }
+    this.assertNoDuplicates(state);
+    this.assertOneOpenRound(state);
+  }
+
+  /**
+   * A line of an event can be gone with its occurrence. A line for several occurrences shows on
+   * none if each of them has a note of its own.
+   */
+  isHiddenEventLine(key, state) {
+    if (!key.startsWith('events/')) return false;
+    const [write] = this.listWrites(key);
+    const hasNewerRemoval = this.actions.some(
+      (action) => OCCURRENCE_REMOVALS.includes(action.name) && !isCertainlyLater(write, { action }),
+    );
+    const seriesLines = selectRows(state, 'events')
+      .filter((row) => row.rrule !== null || row.this_and_following)
+      .flatMap(({ note }) => splitLines(note));
+    return hasNewerRemoval || seriesLines.some((line) => key.endsWith(line));
+  }
+
+  assertRemovedByUser(key, facts) {
+    const writes = this.listWrites(key).filter(({ isRemoval }) => !isRemoval);
+    const isPart = (partKey) => ['line', 'item'].includes(this.listWrites(partKey)[0]?.kind);
+    const keys = [key, ...this.listAncestorKeys(key)];
+    // Each line and step is unique, so whoever removed it had seen it.
+    if (keys.some((partKey) => isPart(partKey) && this.listRemovals(partKey).length > 0)) return;
+
+    const removals = keys.flatMap((removedKey) => this.listFinalRemovals(removedKey, facts));
+    for (const write of writes) {
+      const isCopied = write.isGenerated || (write.isAddition && write.action.name === 'undo');
+      if (write.kind === 'row' ? write.isGenerated && removals.length > 0 : isCopied) continue;
+      const hasNewerRemoval = removals.some((removal) => !isCertainlyLater(write, removal));
+      assert(hasNewerRemoval, `${key} from ${write.action.name} was lost`);
+    }
+  }
+
+  assertNewestValue(key, facts) {
+    const writes = this.listWrites(key);
+    if (writes.some(({ isRemoval }) => isRemoval)) return;
+    const edits = writes.filter(({ isAddition }) => !isAddition);
+    if (edits.length !== 1 && this.mayCombineCopies(key)) return;
+    const expectedValues = writes
+      .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))
+      .flatMap(({ value, linkedKey }) =>
+        this.listFinalRemovals(linkedKey, facts).length > 0 || (linkedKey && !facts.has(linkedKey))
+          ? [value, [null]]
+          : [value],
+      );
+    const { value } = facts.get(key);
+    assert(
+      expectedValues.some((expected) => dequal(expected, value)),
+      `${key} is ${JSON.stringify(value)}, not one of ${JSON.stringify(expectedValues)}`,
+    );
+  }
+
+  assertNotDeleted(key) {
+    const removals = this.listRemovals(key).filter(({ action }) => !action.isRetraction);
+    if (removals.length === 0) return;
+    // Steps from two devices can add up to a check.
+    const workKeys = [key, key.replace('routine_checks', 'routine_days')];
+    const work = [...this.writesByKey]
+      .filter(([other]) =>
+        [other, ...this.listAncestorKeys(other)].some((name) => workKeys.includes(name)),
+      )
+      .flatMap(([, writes]) => writes.filter(({ isRemoval }) => !isRemoval));
+    for (const removal of removals) {
+      const hasNewerWork = work.some((write) => !isCertainlyLater(removal, write));
+      assert(hasNewerWork, `${key} came back after ${removal.action.name}`);
+    }
+  }
+
+  assertNoDuplicates(state) {
+    // An occurrence that one device edited outlives another device's new repeat.
+    const hasNewRepeat = this.actions.some(({ name }) => name === 'changeRepeat');
+    for (const [identity, count] of countByIdentity(state)) {
+      if (hasNewRepeat && identity.startsWith('occurrence')) continue;
+      assert(count <= (this.maxCounts.get(identity) ?? 1), `The ${identity} exists ${count} times`);
+    }
+    for (const row of TABLE_NAMES.flatMap((table) => selectRows(state, table))) {
+      const lines = splitLines(row.note ?? row.description);
+      assert(new Set(lines).size === lines.length, `A line exists twice in ${lines}`);
+    }
+  }
+
+  assertOneOpenRound(state) {
+    const rounds = selectRows(state, 'todos').filter(({ rrule }) => rrule !== null);
+    for (const [firstId, todos] of groupBy(rounds, ({ id }) => this.getFirstRoundId(id))) {
+      const keys = [firstId, ...this.firstRoundIds.keys()]
+        .filter((id) => this.getFirstRoundId(id) === firstId)
+        .map((id) => `todos/${id}`);
+      const reopenings = keys
+        .flatMap((key) => this.listWrites(`${key}.done`))
+        .filter(({ isAddition, value }) => !isAddition && !value[0]);
+      const wasDeleted = keys
+        .flatMap((key) => this.listRemovals(key))
+        .some(({ action }) => !action.isRetraction);
+
+      const openCount = todos.filter(({ done }) => !done).length;
+      const isExpected = openCount === 0 ? wasDeleted : openCount === 1 || reopenings.length > 0;
+      assert(isExpected, `The repeat of todos/${firstId} has ${openCount} open rounds`);
+    }
+  }
+}

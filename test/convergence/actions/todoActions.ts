@@ -1,0 +1,65 @@
+import { selectRows } from '@/db/selectors/rows';
+import { addDays } from '@domain/dates/localDate';
+import { updateRow } from '@domain/records/mutations';
+import {
+  completeTodo,
+  reopenTodo,
+  rescheduleTodo,
+  skipTodo,
+  toggleChecklistItem,
+} from '@domain/todos/actions';
+import { createChecklistItem, replaceChecklistItem } from '@domain/todos/checklist';
+import { findOrCreateList } from '@domain/todos/namedLists';
+
+import {
+  createDeleteAction,
+  createLinkAction,
+  createRenameAction,
+  createTextAction,
+} from './rowActions';
+
+const isOpen = (todo) => !todo.done;
+const isDone = (todo) => todo.done;
+const hasSteps = (todo) => todo.checklist.length > 0;
+
+export const TODO_ACTIONS = {
+  addTodo: ({ saveDraft, text }) => saveDraft('todos', { title: text }),
+  renameTodo: createRenameAction('todos'),
+  noteTodo: createTextAction('todos', 'note'),
+  linkTodo: createLinkAction('todos', 'goal_id', 'goals'),
+  deleteTodo: createDeleteAction('todos'),
+
+  completeTodo: ({ now, findTodo, withRow }) =>
+    withRow('todos', (todo) => completeTodo(todo, now, findTodo), isOpen),
+
+  reopenTodo: ({ findTodo, withRow }) =>
+    withRow('todos', (todo) => reopenTodo(todo, findTodo), isDone),
+
+  skipTodo: ({ today, withRow }) => withRow('todos', (todo) => skipTodo(todo, today), isOpen),
+
+  rescheduleTodo: ({ today, pickItem, withRow }) =>
+    withRow('todos', (todo) => [rescheduleTodo(todo, addDays(today, pickItem([1, 2])))], isOpen),
+
+  addStep: ({ text, createId, editRow }) =>
+    editRow('todos', ({ checklist }) => ({
+      checklist: [...checklist, createChecklistItem(createId(), text)],
+    })),
+
+  toggleStep: ({ pickItem, withRow }) =>
+    withRow('todos', (todo) => [toggleChecklistItem(todo, pickItem(todo.checklist).id)], hasSteps),
+
+  removeStep: ({ editRow, pickItem }) =>
+    editRow('todos', ({ checklist }) => ({
+      checklist: replaceChecklistItem(checklist, pickItem(checklist)?.id, []),
+    })),
+
+  moveToList: ({ state, now, pickItem, withRow }) =>
+    withRow('todos', ({ id }) => {
+      const lists = selectRows(state, 'todo_lists');
+      const context = { lists, userId: state.sync.account.userId, now };
+      const { list, mutations } = findOrCreateList(pickItem(['Shopping', 'House']), context);
+      return [...mutations, updateRow('todos', id, { list_id: list.id })];
+    }),
+  renameList: createRenameAction('todo_lists'),
+  deleteList: createDeleteAction('todo_lists'),
+};
