@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { copyEventToDates } from './copyEvent';
 import { createEventFields } from './eventFields';
 import {
   addContinuation,
@@ -78,4 +79,13 @@ describe('addContinuation', () => {
   test('adds nothing to an event that became all-day', () => {
     expect(addContinuation(buildEvent({ all_day: true }), '06:00', randomUUID)).toEqual([]);
   });
+});
+
+test('a copy of a split event has both parts', () => {
+  const event = buildEvent({ start_time: '22:00', end_time: '23:59' });
+  const mutations = copyEventToDates(event, '06:00', [FRIDAY], event.updated_at, randomUUID);
+  expect(mutations.map(({ row }) => [row.date, row.end_time])).toEqual([
+    [FRIDAY, '23:59'],
+    ['2027-01-30', '06:00'],
+  ]);
 });

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { EventFields } from './eventFields';
+import type { Occurrence } from './occurrences';
 import { getEventValues } from './overrides';
 import {
   addMinutesToTime,
@@ -45,6 +46,17 @@ export function setStartTime(draft: EventDraft, start_time: LocalTime): EventDra
   const duration = countMinutesUntil(draft.start_time, draft.continuation_end_time);
   const end_time = addMinutesToTime(start_time, duration);
   return splitAtMidnight({ ...draft, start_time, end_time, continuation_end_time: null });
+}
+
+/** Whether `occurrence` is the part of `previous` after midnight. No stored field links the two. */
+export function isContinuation({ event, date }: Occurrence, previous: Occurrence): boolean {
+  return (
+    previous.event.start_time !== START_OF_DAY &&
+    previous.event.end_time === END_OF_DAY &&
+    event.start_time === START_OF_DAY &&
+    event.title === previous.event.title &&
+    date === addDays(previous.date, 1)
+  );
 }
 
 /** The rule for the day after each date of `rrule`. Null if none exists, as for "the last Friday". */

@@ -1,8 +1,7 @@
 import { flattenEvents } from './flatten';
-import type { EventDraft } from './overnight';
-import { END_OF_DAY, START_OF_DAY } from './timing';
+import { createOccurrence } from './occurrences';
+import { isContinuation, type EventDraft } from './overnight';
 import { groupBy } from '../collections';
-import { addDays } from '../dates/localDate';
 import type { CalendarEvent, Goal } from '../records/types';
 import { foldText } from '../text/search';
 import { compareStrings } from '../text/text';
@@ -19,14 +18,6 @@ export type EventTemplates = ReadonlyMap<string, EventTemplate>;
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 2;
-
-function isContinuation(event: CalendarEvent, previous: CalendarEvent): boolean {
-  return (
-    previous.end_time === END_OF_DAY &&
-    event.start_time === START_OF_DAY &&
-    event.date === addDays(previous.date, 1)
-  );
-}
 
 function createTemplate(
   event: CalendarEvent,
@@ -56,15 +47,16 @@ export function buildEventTemplates(
     .sort(
       (left, right) =>
         compareStrings(right.created_at, left.created_at) || compareStrings(right.date, left.date),
-    );
+    )
+    .map((event) => createOccurrence(event));
 
   const templates = new Map<string, EventTemplate>();
-  for (const [foldedTitle, group] of groupBy(newestFirst, ({ title }) => foldText(title))) {
+  for (const [foldedTitle, group] of groupBy(newestFirst, ({ event }) => foldText(event.title))) {
     const [newest] = group;
     if (!newest) continue;
-    const event = group.find((other) => isContinuation(newest, other)) ?? newest;
-    const continuation = group.find((other) => isContinuation(other, event));
-    templates.set(foldedTitle, createTemplate(event, continuation, activeGoals));
+    const first = group.find((other) => isContinuation(newest, other)) ?? newest;
+    const continuation = group.find((other) => isContinuation(other, first));
+    templates.set(foldedTitle, createTemplate(first.event, continuation?.event, activeGoals));
   }
   return templates;
 }

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { selectDayOccurrences } from '@/db/selectors/events';
+import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow } from '@/shared/clock';
 import { Button } from '@/shared/components/Button';
@@ -7,9 +9,10 @@ import { DayPicker } from '@/shared/components/pickers/DayPicker';
 import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { Text } from '@/shared/components/Text';
 import { createId } from '@/shared/createId';
-import type { LocalDate } from '@domain/dates/localDate';
+import { addDays, type LocalDate } from '@domain/dates/localDate';
 import { copyEventToDates } from '@domain/events/copyEvent';
 import type { Occurrence } from '@domain/events/occurrences';
+import { isContinuation } from '@domain/events/overnight';
 import { formatCount } from '@domain/text/text';
 
 import { describeEventTimes } from './eventLabels';
@@ -23,6 +26,11 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const [dates, setDates] = useState<LocalDate[]>([]);
   const dayCount = formatCount(dates.length, 'day');
+  const continuation = useAppSelector((state) =>
+    selectDayOccurrences(state, addDays(occurrence.date, 1)),
+  ).find((other) => isContinuation(other, occurrence));
+  const continuationEndTime = continuation?.event.end_time ?? null;
+  const times = describeEventTimes({ ...event, end_time: continuationEndTime ?? event.end_time });
 
   function toggleDate(date: LocalDate) {
     setDates(dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date]);
@@ -30,7 +38,8 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
 
   function commitCopies() {
     const undoMessage = `Copied to ${dayCount}`;
-    commit(copyEventToDates(event, dates, getNow(), createId), { undoMessage });
+    const mutations = copyEventToDates(event, continuationEndTime, dates, getNow(), createId);
+    commit(mutations, { undoMessage });
   }
 
   return (
@@ -47,7 +56,7 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
       }
     >
       <Text variant="detail" tone="secondary" numberOfLines={2}>
-        {describeEventTimes(event)} · {event.title}
+        {times} · {event.title}
       </Text>
       <DayPicker
         value={occurrence.date}
