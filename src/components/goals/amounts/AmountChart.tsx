@@ -61,6 +61,7 @@ export function AmountChart({ goal, progress, color }: AmountChartProps) {
           strokeDasharray="0.5 5"
         />
         <Path d={chart.recordedPath} stroke={color} strokeWidth={2.25} strokeLinejoin="round" />
+        {chart.star && <Path d={traceStar(chart.star, STAR_RADIUS)} fill={colors.accent} />}
       </ChartCanvas>
       <View style={styles.labels}>
         <Text {...LABEL_PROPS}>{formatShortDate(series.range.start, today)}</Text>
