@@ -13,6 +13,7 @@ import {
   filterByView,
   filterTodos,
   groupDashboardTodos,
+  groupDoneTodos,
   type TodoFilter,
   type TodoSection,
 } from '@domain/todos/views';
@@ -28,10 +29,12 @@ const getViewTodos = weakMapMemoize(filterByView);
 
 const getTodaySections = weakMapMemoize(groupDashboardTodos);
 
-const getCalendarTodos = weakMapMemoize(listCalendarTodos);
-
-const getDateSections = weakMapMemoize((todos: readonly Todo[], date: LocalDate): TodoSection[] =>
-  todos.length > 0 ? [{ kind: 'due', date, todos }] : [],
+const getDateSections = weakMapMemoize(
+  (openOnDate: readonly Todo[], doneOnDate: readonly Todo[], doneToday: readonly Todo[], date: LocalDate): TodoSection[] => {
+    const todos = listCalendarTodos(openOnDate, NO_TODOS, doneToday, date);
+    const doneSections = groupDoneTodos(doneOnDate);
+    return todos.length > 0 ? [{ kind: 'due', date, todos }, ...doneSections] : doneSections;
+  },
 );
 
 const groupByDueDate = weakMapMemoize((todos: readonly Todo[]) =>
@@ -94,9 +97,8 @@ export function selectDaySections(
 ): readonly TodoSection[] {
   const doneToday = selectTodosDoneOn(state, today);
   if (date === today) return getTodaySections(selectOpenTodos(state), doneToday, today);
-  const dueOnDate = selectTodosDueOn(state, date);
-  const todos = getCalendarTodos(dueOnDate, selectTodosDoneOn(state, date), doneToday, date);
-  return getDateSections(todos, date);
+  const openOnDate = selectTodosDueOn(state, date);
+  return getDateSections(openOnDate, selectTodosDoneOn(state, date), doneToday, date);
 }
 
 /** The open to-dos that the dashboard's summary counts for `date`. Undated ones are excluded. */
