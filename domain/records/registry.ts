@@ -146,7 +146,11 @@ export const TABLES = {
         : getMonth(event.date),
   }),
 
-  todo_lists: defineTable(todoListSchema, { nouns: ['list', 'lists'] }),
+  todo_lists: defineTable(todoListSchema, {
+    nouns: ['list', 'lists'],
+    // A second device's creation of the same list must not revert a rename or a reorder.
+    getInitialValues: ({ title, sort_key }) => ({ title, sort_key }),
+  }),
 
   todos: defineTable(todoSchema, {
     nouns: ['to-do', 'to-dos'],

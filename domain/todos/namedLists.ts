@@ -1,13 +1,17 @@
 import { createSortKeys } from './manualOrder';
 import type { Instant } from '../dates/instant';
 import { deriveId, type Id } from '../records/ids';
-import { insertRow, type Mutation } from '../records/mutations';
+import { putRow, type Mutation } from '../records/mutations';
 import type { TodoListRow } from '../records/types';
 import { buildRow } from '../records/validation';
 import { foldText } from '../text/search';
 import { suggestVisionColor } from '../visions/visionColor';
 
 type ListContext = { lists: readonly TodoListRow[]; userId: Id; now: Instant };
+
+type ListFields = Pick<TodoListRow, 'title' | 'color'>;
+
+type ListCreation = { list: TodoListRow; mutations: Mutation[] };
 
 /** Equal for names that differ only in case, accents and separators: "Side project", "side-project". */
 export function getNameKey(name: string): string {
@@ -32,18 +36,24 @@ function deriveListId(name: string, { lists, userId }: ListContext): Id {
   }
 }
 
+/**
+ * Creates a list from valid fields. It is a put, because an insert would lose to an earlier deletion
+ * of a list with the same name that this device has not pulled.
+ */
+export function createList({ title, color }: ListFields, context: ListContext): ListCreation {
+  const [sortKey] = createSortKeys(context.now, 1);
+  const id = deriveListId(title, context);
+  const list = buildRow('todo_lists', { id, title, color, sort_key: sortKey }, context.now);
+  return { list, mutations: [putRow('todo_lists', list)] };
+}
+
 /** The list called `title`, which must be valid, and the mutations that create it if it is new. */
 export function findOrCreateList(
   title: string,
   context: ListContext,
   color: string = suggestVisionColor(context.lists),
-): { list: TodoListRow; mutations: Mutation[] } {
-  const { lists, now } = context;
-  const existingList = findListByName(lists, title);
+): ListCreation {
+  const existingList = findListByName(context.lists, title);
   if (existingList) return { list: existingList, mutations: [] };
-
-  const [sortKey] = createSortKeys(now, 1);
-  const id = deriveListId(title, context);
-  const list = buildRow('todo_lists', { id, title, color, sort_key: sortKey }, now);
-  return { list, mutations: [insertRow('todo_lists', list)] };
+  return createList({ title, color }, context);
 }

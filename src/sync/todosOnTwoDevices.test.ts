@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { resolveInstant } from '@domain/dates/instant';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, reopenTodo, skipTodo } from '@domain/todos/actions';
+import { createList } from '@domain/todos/namedLists';
 import { addTodos, buildPlainDraft } from '@domain/todos/quickAdd';
 
 import { signUpUser } from '../../test/support/ApiClient';
@@ -14,7 +15,13 @@ const NO_OPTIONS = { date: null, goalId: null, listId: null, priority: 'none' };
 
 let nowMs = Date.parse('2027-01-09T12:00:00Z');
 const clock = { getEpochMs: () => nowMs };
-let server, devices;
+let server, credentials, devices;
+
+async function startDevice() {
+  const device = await TestDevice.start(server.url, { clock });
+  await device.signIn(credentials);
+  return device;
+}
 
 function commitLater(device, mutations) {
   nowMs += 1000;
@@ -37,15 +44,22 @@ function reopenDoneRound(device) {
   );
 }
 
-function addToNamedList(device, newListTitle) {
-  const context = {
+function getListContext(device) {
+  return {
     lists: device.listRows('todo_lists'),
     userId: device.getUserId(),
     now: new Date(nowMs).toISOString(),
     createId: randomUUID,
   };
+}
+
+function createEmptyList(device, title, color) {
+  commitLater(device, createList({ title, color }, getListContext(device)).mutations);
+}
+
+function addToNamedList(device, newListTitle) {
   const draft = { ...buildPlainDraft('Weed', NO_OPTIONS), newListTitle };
-  commitLater(device, addTodos([draft], context).value.mutations);
+  commitLater(device, addTodos([draft], getListContext(device)).value.mutations);
 }
 
 beforeAll(async () => {
@@ -56,12 +70,8 @@ afterAll(() => server.close());
 
 beforeEach(async () => {
   const { email, password } = await signUpUser(server);
-  devices = [];
-  for (let count = 0; count < 2; count += 1) {
-    const device = await TestDevice.start(server.url, { clock });
-    await device.signIn({ email, password });
-    devices.push(device);
-  }
+  credentials = { email, password };
+  devices = [await startDevice(), await startDevice()];
 });
 
 describe.each([
@@ -166,21 +176,61 @@ describe.each([
       expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'Allotment' }]);
     });
 
-    test.each(['before', 'after'])(
-      'and deleted on A %s B adds to it offline loses no to-do',
-      async (order) => {
-        addToNamedList(deviceA, 'Garden');
-        await syncDevices();
-        if (order === 'after') addToNamedList(deviceB, 'Garden');
-        commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
-        if (order === 'before') addToNamedList(deviceB, 'Garden');
-        await syncDevices();
+    test('and deleted on A leaves unlisted what B adds later while offline', async () => {
+      createEmptyList(deviceA, 'Garden', 'teal');
+      await syncDevices();
+      commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+      addToNamedList(deviceB, 'Garden');
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ list_id: null }]);
+    });
 
-        const hasValidList = ({ list_id }) =>
-          list_id === null || deviceA.getRow('todo_lists', list_id) !== undefined;
-        expect(listOpenTodos(deviceA).map(hasValidList)).toEqual([true, true]);
+    test('and deleted on A leaves unlisted what B added earlier while offline', async () => {
+      createEmptyList(deviceA, 'Garden', 'teal');
+      await syncDevices();
+      addToNamedList(deviceB, 'Garden');
+      commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ list_id: null }]);
+    });
+
+    test.each([
+      ['A', 0],
+      ['B', 1],
+    ])(
+      'and deleted on A can be created again on %s, empty and in another color',
+      async (_name, index) => {
+        createEmptyList(deviceA, 'Garden', 'teal');
+        await syncDevices();
+        commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+        await syncDevices();
+        createEmptyList(devices[index], 'GARDEN', 'gold');
+        await syncDevices();
+        expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'GARDEN', color: 'gold' }]);
       },
     );
+
+    test('and deleted on A survives on B, which created it later without having synced', async () => {
+      createEmptyList(deviceA, 'Garden', 'teal');
+      await deviceA.sync();
+      commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+      createEmptyList(deviceB, 'Garden', 'rose');
+      await syncDevices();
+      expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'Garden', color: 'rose' }]);
+    });
+
+    test('and deleted can be named again on a device that signed in afterwards', async () => {
+      createEmptyList(deviceA, 'Garden', 'teal');
+      await deviceA.sync();
+      commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+      await deviceA.sync();
+      const newDevice = await startDevice();
+      await newDevice.sync();
+      addToNamedList(newDevice, 'Garden');
+      await newDevice.sync();
+      await syncDevices();
+      expect(listOpenTodos(deviceA)).toMatchObject([{ list_id: getListId(deviceA) }]);
+    });
 
     test('and deleted can be created again, without its former to-dos', async () => {
       addToNamedList(deviceA, 'Garden');

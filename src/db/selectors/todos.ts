@@ -30,7 +30,12 @@ const getViewTodos = weakMapMemoize(filterByView);
 const getTodaySections = weakMapMemoize(groupDashboardTodos);
 
 const getDateSections = weakMapMemoize(
-  (openOnDate: readonly Todo[], doneOnDate: readonly Todo[], doneToday: readonly Todo[], date: LocalDate): TodoSection[] => {
+  (
+    openOnDate: readonly Todo[],
+    doneOnDate: readonly Todo[],
+    doneToday: readonly Todo[],
+    date: LocalDate,
+  ): TodoSection[] => {
     const todos = listCalendarTodos(openOnDate, NO_TODOS, doneToday, date);
     const doneSections = groupDoneTodos(doneOnDate);
     return todos.length > 0 ? [{ kind: 'due', date, todos }, ...doneSections] : doneSections;

@@ -4,7 +4,7 @@ import { selectUserId } from '@/db/selectors/account';
 import { selectTodoLists } from '@/db/selectors/todoLists';
 import type { Mutation } from '@domain/records/mutations';
 import type { TodoListRow } from '@domain/records/types';
-import { findListByName, findOrCreateList } from '@domain/todos/namedLists';
+import { createList, findListByName } from '@domain/todos/namedLists';
 import { suggestVisionColor } from '@domain/visions/visionColor';
 
 import { useAppSelector, useAppStore } from '../store';
@@ -25,7 +25,7 @@ export function useListForm(list: TodoListRow | undefined, onCreate?: (list: Tod
     if (list) return [mutation];
 
     const context = { lists, userId: selectUserId(store.getState()), now: row.updated_at };
-    const creation = findOrCreateList(row.title, context, row.color);
+    const creation = createList(row, context);
     onCreate?.(creation.list);
     return creation.mutations;
   }
