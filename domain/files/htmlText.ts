@@ -5,7 +5,7 @@ const HTML_MARKUP =
   /<(br|hr)\s*\/?>|<\/(a|b|i|u|p|em|strong|span|div|font|[ou]l|li|h[1-6]|td|html(-blob)?|body)>/i;
 
 /** An address in angle brackets, which the parser would take for a tag. */
-const BRACKETED_ADDRESS = /<(?=[^\s<>]*(@|:\/\/)[^\s<>]*>)/g;
+const BRACKETED_ADDRESS = /<(?=[^\s<>@:]*(@|:\/\/)[^\s<>]*>)/g;
 
 const BLOCK_TAG = /^(p|div|[ou]l|li|h[1-6]|hr|tr|table|blockquote|pre)$/;
 const HIDDEN_TAG = /^(style|script|title)$/;
@@ -38,8 +38,9 @@ export function convertHtmlToText(source: string): string {
       if (name === 'a') link = { address: attributes.href ?? '', start: text.length };
     },
     ontext(content) {
-      if (hiddenDepth > 0 || (text.endsWith('\n') && content.trim() === '')) return;
-      text += isDocument ? content.replace(/\s+/g, ' ') : content;
+      if (hiddenDepth > 0) return;
+      const run = isDocument ? content.replace(/\s+/g, ' ') : content;
+      text += text.endsWith('\n') ? run.replace(/^[ \n\t]+/, '') : run;
     },
     onclosetag(name) {
       if (HIDDEN_TAG.test(name)) hiddenDepth -= 1;

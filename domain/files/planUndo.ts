@@ -1,10 +1,12 @@
 import { AccountIndex } from './AccountIndex';
 import { toBatches, type Batch } from './batches';
-import { digestRow, readLoggedChanges, type LoggedChange } from './importLog';
+import { digestRow, readLoggedChanges, type ImportLog, type LoggedChange } from './importLog';
+import type { ImportSource } from './importSources';
 import { createSnapshot, mergeRow } from './snapshots';
 import { mapItems, runSubtask, type Task } from './task';
 import type { AccountContext } from './types';
 import { recordRowVersion } from './backup/rowVersions';
+import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
 import { deleteRow, undeleteRow, updateRow, type Mutation } from '../records/mutations';
@@ -20,42 +22,49 @@ export type UndoPlan = {
 };
 
 /** A logged change, with its row as it is now. */
-type Change = LoggedChange & { row: Row | undefined; isEdited: boolean };
+type Change = LoggedChange & { row: Row | undefined; rank: number; isEdited: boolean };
+
+/**
+ * Links each event row to those without which it would be incomplete: the first row of its item to
+ * all the others, and each of those to the first.
+ */
+function linkEventRows(sources: readonly ImportSource[], account: AccountIndex): Map<Id, Id[]> {
+  const links = new Map<Id, Id[]>();
+  for (const { snapshots } of sources.filter(({ kind }) => kind === 'item')) {
+    const [firstId, ...otherIds] = Object.keys(snapshots);
+    if (!firstId || !account.findRow('events', firstId)) continue;
+    links.set(firstId, otherIds);
+    for (const id of otherIds) links.set(id, [firstId]);
+  }
+  return links;
+}
 
 /**
  * The added rows that stay. A row that was edited, or has gained a child, stays whole: with its
- * descendants and the rest of its item. The rows that those refer to stay too.
+ * descendants and the rest of its event. So does any row that the user's work refers to.
  */
 function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id> {
   const changesById = new Map(changes.map((change) => [change.id, change]));
-  const additions = changes.filter(({ before, row }) => !before && row);
-  const sources = additions.flatMap(({ id }) => account.findRow('import_sources', id) ?? []);
-  const itemIdsByEvent = new Map<Id, Id[]>();
-  for (const { snapshots } of sources.filter(({ kind }) => kind === 'item')) {
-    const eventIds = Object.keys(snapshots).filter((id) => account.findRow('events', id));
-    for (const id of eventIds)
-      itemIdsByEvent.set(id, id === eventIds[0] ? eventIds : eventIds.slice(0, 1));
-  }
+  const addedIds = new Set(changes.filter(({ before, row }) => !before && row).map(({ id }) => id));
+  const sources = [...addedIds].flatMap((id) => account.findRow('import_sources', id) ?? []);
+  const eventLinks = linkEventRows(sources, account);
 
   const isUserWork = (id: Id) => changesById.get(id)?.isEdited ?? true;
-  const keptIds = new Set<Id>();
-  const linkedIds: Id[] = [];
-  for (const { id, isEdited } of additions) {
-    const children = account.listChildren(id);
-    if (isEdited || children.some(({ row, isOwned }) => isOwned && !changesById.has(row.id))) {
-      keptIds.add(id);
-    }
-    if (children.some(({ row }) => isUserWork(row.id))) linkedIds.push(id);
-  }
+  const listOwnedIds = (id: Id) =>
+    account.listChildren(id).flatMap(({ row, isOwned }) => (isOwned ? row.id : []));
+  const hasNewChild = (id: Id) => listOwnedIds(id).some((childId) => !changesById.has(childId));
+  const isReferenced = (id: Id) => account.listChildren(id).some(({ row }) => isUserWork(row.id));
 
-  // Iterating over a set also visits the ids that are added meanwhile.
-  const addedIds = new Set(additions.map(({ id }) => id));
-  const keepRows = (ids: readonly Id[]) => ids.forEach((id) => addedIds.has(id) && keptIds.add(id));
-  for (const id of keptIds) {
-    keepRows(account.listChildren(id).flatMap(({ row, isOwned }) => (isOwned ? row.id : [])));
-    keepRows(itemIdsByEvent.get(id) ?? [account.findRow('events', id)?.series_id ?? id]);
+  const keptIds = new Set([...addedIds].filter((id) => isUserWork(id) || hasNewChild(id)));
+  function keepRows(ids: readonly Id[]): void {
+    for (const id of ids) if (addedIds.has(id)) keptIds.add(id);
   }
-  keepRows(linkedIds);
+  // Iterating over a set also visits the ids that are added meanwhile.
+  for (const id of keptIds) {
+    const seriesId = account.findRow('events', id)?.series_id ?? id;
+    keepRows([seriesId, ...listOwnedIds(id), ...(eventLinks.get(id) ?? [])]);
+  }
+  keepRows([...addedIds].filter(isReferenced));
   for (const id of keptIds) {
     const { table, row } = changesById.get(id) ?? {};
     if (table && row) keepRows(listParentLinks(table, row).map(({ parentId }) => parentId));
@@ -73,13 +82,29 @@ function toLinkedRow(table: TableName, fields: Fields, isPresent: (id: Id) => bo
   return parsed.ok ? parsed.value : undefined;
 }
 
-function revertRemovals(changes: readonly Change[], account: AccountIndex): Mutation[] {
+/** A row comes back under the id of the import that added it, whose Undo can then remove it. */
+function revertRemovals(
+  changes: readonly Change[],
+  otherLogs: readonly ImportLog[],
+  account: AccountIndex,
+): Batch[] {
   const removals = changes.filter(({ digest, row }) => !digest && !row);
+  if (removals.length === 0) return [];
+
   const removedIds = new Set(removals.map(({ id }) => id));
   const isPresent = (id: Id) => removedIds.has(id) || account.findTable(id) !== undefined;
-  return removals.flatMap(({ table, before = {} }) => {
-    const row = toLinkedRow(table, before, isPresent);
-    return row ? undeleteRow(table, row) : [];
+  const importIds = new Map(
+    otherLogs.flatMap((log) =>
+      readLoggedChanges(log).flatMap(({ id, before }) => (before ? [] : [[id, log.import_id] as const])),
+    ),
+  );
+  const groups = groupBy(removals, ({ id, rank }) => `${rank}/${importIds.get(id)}`);
+  return [...groups.values()].flatMap((group) => {
+    const mutations = group.flatMap(({ table, before = {} }) => {
+      const row = toLinkedRow(table, before, isPresent);
+      return row ? undeleteRow(table, row) : [];
+    });
+    return toBatches(mutations, { importId: group[0] && importIds.get(group[0].id) });
   });
 }
 
@@ -102,6 +127,7 @@ function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutati
 export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan> {
   const account = new AccountIndex(context);
   const logs = context.rows.import_logs.filter((log) => log.import_id === importId);
+  const otherLogs = context.rows.import_logs.filter((log) => log.import_id !== importId);
   const loggedChanges = yield* runSubtask(0, 0.2, mapItems(logs, readLoggedChanges));
   const comparison = mapItems(loggedChanges.flat(), (change) => {
     const row = account.findRow(change.table, change.id);
@@ -125,7 +151,7 @@ export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan>
   return {
     // With kept stamps, an edit that has not reached this device still wins.
     batches: [
-      ...toBatches(revertRemovals(changes, account)),
+      ...revertRemovals(changes, otherLogs, account),
       ...toBatches(reversions, { keepStamps: true }),
       ...toBatches(deletions, { keepStamps: true, importId }),
       ...toBatches(logs.map(({ id }) => deleteRow('import_logs', id))),

@@ -1,7 +1,7 @@
 import { getExcerpt } from '../../diary/body';
 import type { Id } from '../../records/ids';
 import { deleteRow, putRow, type Mutation } from '../../records/mutations';
-import { listChangedFields, listParentLinks, pickFields } from '../../records/tables';
+import { getDependencyRank, listChangedFields, listParentLinks, pickFields } from '../../records/tables';
 import type { Row, TableName } from '../../records/types';
 import { isDiaryEntry } from '../../sync/diaryVersions';
 import { UNWRITTEN_STAMP } from '../../sync/stamps';
@@ -79,7 +79,7 @@ function planStoredRow(
     return { ...item, outcome: 'changed', reason, isConflict, mutations };
   }
   if (!isConflict) return { ...item, outcome: 'unchanged' };
-  return { ...skipItem(label, 'You have changed it since, so your version stays.'), isConflict };
+  return { ...skipItem(label, 'The version here is newer, so it stays.'), isConflict };
 }
 
 function planRow(table: TableName, savedRow: Row, context: RestoreContext): PlanItem {
@@ -100,12 +100,14 @@ function planRow(table: TableName, savedRow: Row, context: RestoreContext): Plan
     row = { ...row, [field]: null };
   }
 
+  const stored = findRow(table, row.id);
   const saved = { ...getSide(table, savedRow, backup.account), row };
-  if (idMap.restampedIds.has(savedRow.id) && !saved.restored) saved.stamp = UNWRITTEN_STAMP;
+  // A row whose id derives from its parent or user was restamped by the same restore.
+  const isRestamped = idMap.hasRestampedRows && row.id !== savedRow.id && !saved.restored;
+  if (isRestamped && stored) saved.stamp = UNWRITTEN_STAMP;
   const recordVersion = () =>
     recordRowVersion('restore', table, { ...row, updated_at: saved.stamp }, context);
 
-  const stored = findRow(table, row.id);
   if (stored) {
     const item = planStoredRow(label, stored, saved, context);
     if (item.outcome !== 'changed') return item;
@@ -132,11 +134,23 @@ function listObsoleteOverrides(series: Row, savedOverrides: Row[], context: Rest
   });
 }
 
+/** An exception whose series has lost its rule shows as an event of its own. */
+function isPartOfSeries(row: Row, backup: AccountIndex): boolean {
+  if (!('series_id' in row) || row.series_id === null) return false;
+  const series = backup.findRow('events', row.series_id);
+  return series !== undefined && (series.rrule !== null || row.cancelled || row.this_and_following);
+}
+
 /** A series with its overrides is one item, as it is one event everywhere else. */
 function planEvent(event: Row, context: RestoreContext): PlanItem {
   const item = planRow('events', event, context);
   const overrides = context.backup.account.listChildren(event.id).map(({ row }) => row);
-  const parts = [item, ...overrides.map((override) => planRow('events', override, context))];
+  const parts = [
+    item,
+    ...overrides
+      .filter((override) => isPartOfSeries(override, context.backup.account))
+      .map((override) => planRow('events', override, context)),
+  ];
   const mutations = [
     ...parts.flatMap((part) => part.mutations),
     ...listObsoleteOverrides(event, overrides, context).map((id) => deleteRow('events', id)),
@@ -185,11 +199,10 @@ export function* planRestore(text: string, planContext: PlanContext): Task<Impor
   const idMap = yield* runSubtask(0.4, 0.5, matchRowIds(backup, planContext));
   const context = { ...planContext, backup, idMap, addedRows: new Map<Id, Row>() };
 
-  const hasSeries = (row: Row) =>
-    'series_id' in row && row.series_id !== null && backup.account.findRow('events', row.series_id);
   const entries = BACKUP_TABLES.filter((table) => table !== 'import_sources').flatMap((table) =>
-    backup.rows[table].flatMap((row) => (hasSeries(row) ? [] : { table, row })),
+    backup.rows[table].flatMap((row) => (isPartOfSeries(row, backup.account) ? [] : { table, row, rank: getDependencyRank(table, row) })),
   );
+  entries.sort((left, right) => left.rank - right.rank);
   const planning = mapItems(entries, ({ table, row }) =>
     table === 'events' ? planEvent(row, context) : planRow(table, row, context),
   );

@@ -15,8 +15,8 @@ export type IndexedRows = { rows: RowsByTable; account: AccountIndex };
 export type IdMap = {
   /** By the id in the backup: the other id that the same record has in the account. */
   aliases: Map<Id, Id>;
-  /** The rows of the backup that release 1.0.0 copied, under the stamp of that restore. */
-  restampedIds: Set<Id>;
+  /** Whether release 1.0.0 copied rows of the account into the backup's, under new stamps. */
+  hasRestampedRows: boolean;
 };
 
 /** A restore by release 1.0.0 derived these rows' ids from the user's id and their former ones. */
@@ -82,7 +82,7 @@ export function* matchRowIds(backup: IndexedRows, stored: IndexedRows): Task<IdM
     if (namesake && !stored.account.findRow('todo_lists', id)) aliases.set(id, namesake.id);
   }
   aliasLaterRounds(aliases, backup.account);
-  return { aliases, restampedIds: new Set(savedCopies.map(([, copyId]) => copyId)) };
+  return { aliases, hasRestampedRows: savedCopies.length > 0 };
 }
 
 /** Gives a row of a backup the id and the links that it has in the account `userId`. */

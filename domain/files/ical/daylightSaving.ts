@@ -1,13 +1,5 @@
 import { groupBy } from '../../collections';
-import {
-  addDays,
-  buildDate,
-  DAYS_PER_WEEK,
-  getYear,
-  MAX_DATE,
-  type LocalDate,
-} from '../../dates/localDate';
-import { MS_PER_DAY } from '../../dates/units';
+import { addDays, buildDate, getLatestDate, getYear, MAX_DATE, type LocalDate } from '../../dates/localDate';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import type { Adaptations } from '../fitText';
 import type { TimeZone } from '../timeZones';
@@ -23,20 +15,13 @@ type LocalTimeDates = {
   deviatingDates: LocalDate[];
 };
 
-/** Exceptions cover these numbers of years around the year of a series' next date. */
-const PAST_YEAR_COUNT = 1;
-const FUTURE_YEAR_COUNT = 3;
+/** The time zone database is reliable from this date on. */
+const FIRST_EXCEPTION_DATE = '1970-01-01';
+const EXCEPTION_YEAR_COUNT = 10;
 
-const MAX_WEEKS_PER_YEAR = 53;
-
-/** Whether the difference between the two zones changes in the year after `date`. */
-function hasVaryingOffset(zone: TimeZone, deviceZone: TimeZone, date: LocalDate): boolean {
-  const differences = Array.from({ length: MAX_WEEKS_PER_YEAR }, (_, weekIndex) => {
-    const epochMs = Date.parse(date) + weekIndex * DAYS_PER_WEEK * MS_PER_DAY;
-    return zone(epochMs) - deviceZone(epochMs);
-  });
-  return new Set(differences).size > 1;
-}
+/** A series takes the local time that is most frequent in these years around its next date. */
+const PAST_SAMPLE_YEAR_COUNT = 1;
+const FUTURE_SAMPLE_YEAR_COUNT = 3;
 
 /**
  * A stored series has one floating time, but a series from a zone with other daylight saving rules
@@ -52,27 +37,34 @@ export function groupDatesByLocalTime(
   const { zone, isDate } = series.event.start;
   if (isDate || zone === deviceZone) return { referenceDate: startDate, deviatingDates: [] };
 
-  const nextDate = findNextOccurrenceDate(rrule, startDate, addDays(today, -1)) ?? startDate;
-  if (!hasVaryingOffset(zone, deviceZone, nextDate)) {
-    return { referenceDate: nextDate, deviatingDates: [] };
-  }
-
-  const lastYear = Math.min(getYear(nextDate) + FUTURE_YEAR_COUNT, getYear(MAX_DATE));
-  const range = {
-    start: buildDate(getYear(nextDate) - PAST_YEAR_COUNT, 1, 1),
-    end: buildDate(lastYear, 12, 31),
-  };
-  const datesByOffset = groupBy(listOccurrenceDates(rrule, startDate, range), (date) => {
+  const lastYear = Math.min(
+    getYear(getLatestDate(today, startDate)) + EXCEPTION_YEAR_COUNT,
+    getYear(MAX_DATE),
+  );
+  const range = { start: FIRST_EXCEPTION_DATE, end: buildDate(lastYear, 12, 31) };
+  const occurrences = listOccurrenceDates(rrule, startDate, range).map((date) => {
     const { start } = getOccurrence(series, date);
-    return toZone(start, deviceZone) - start.wallTime;
+    return { date, offset: toZone(start, deviceZone) - start.wallTime };
   });
-  const [regularDates = [], ...otherGroups] = [...datesByOffset.values()].sort(
+
+  const nextDate = findNextOccurrenceDate(rrule, startDate, addDays(today, -1)) ?? startDate;
+  const sample = occurrences.filter(({ date }) => {
+    const yearCount = getYear(date) - getYear(nextDate);
+    return yearCount >= -PAST_SAMPLE_YEAR_COUNT && yearCount <= FUTURE_SAMPLE_YEAR_COUNT;
+  });
+  const sampleGroups = [...groupBy(sample, ({ offset }) => offset).values()].sort(
     (left, right) => right.length - left.length,
   );
-  if (otherGroups.length > 0 && findNextOccurrenceDate(rrule, startDate, range.end)) {
+  const reference = sampleGroups[0]?.[0] ?? occurrences[0];
+  if (sampleGroups.length > 1 && findNextOccurrenceDate(rrule, startDate, range.end)) {
     adaptations.add(
       `Its time zone’s clocks change differently from yours. Its time follows them until the end of ${lastYear}.`,
     );
   }
-  return { referenceDate: regularDates[0] ?? nextDate, deviatingDates: otherGroups.flat() };
+  return {
+    referenceDate: reference?.date ?? nextDate,
+    deviatingDates: occurrences
+      .filter(({ offset }) => offset !== reference?.offset)
+      .map(({ date }) => date),
+  };
 }

@@ -45,6 +45,12 @@ function findStoredId(uid: string, { account }: EventContext): Id | undefined {
   return account.findRow('events', uid)?.id ?? account.findItemId('events', getSourceKey(uid));
 }
 
+/** The first remaining row of the event `id`, which may be stored as several single events. */
+function findStoredRow(id: Id, uid: string, { account }: EventContext): CalendarEvent | undefined {
+  const rowIds = [id, ...Object.keys(account.findSource(getSourceKey(uid))?.snapshots ?? {})];
+  return rowIds.flatMap((rowId) => account.findRow('events', rowId) ?? [])[0];
+}
+
 /** A cancelled occurrence has no content that could differ. */
 function getCarriedFields(row: EventInput) {
   return row.cancelled ? { id: row.id, cancelled: true } : row;
@@ -72,13 +78,12 @@ function planRemoval(
   cause: string,
   context: EventContext,
 ): PlanItem | undefined {
-  const { account, zones, today } = context;
+  const { zones, today } = context;
   const id = findStoredId(group.key, context);
   if (!id) return undefined;
 
   const key = getSourceKey(group.key);
-  const formerIds = [id, ...Object.keys(account.findSource(key)?.snapshots ?? {})];
-  const [stored] = formerIds.flatMap((rowId) => account.findRow('events', rowId) ?? []);
+  const stored = findStoredRow(id, group.key, context);
   if (!stored) return undefined;
 
   // A row without a snapshot counts as unedited if it is as the file describes it.
@@ -205,6 +210,9 @@ export function planEvent(group: EventGroup, context: EventContext): PlanItem[] 
   }
 
   const seriesId = group.seriesUid && findStoredId(group.seriesUid, context);
+  if (seriesId && !findStoredRow(seriesId, group.seriesUid ?? '', context)) {
+    return [skipItem(label, 'Its series is no longer in your calendar.')];
+  }
   if (seriesId) return [planOccurrence(seriesId, group, label, context)];
 
   const item = event && !isWithdrawn && planWholeEvent(group, event, adaptations, context);

@@ -13,7 +13,7 @@ export const ALL_DAY_ANCHOR_MINUTES = toMinuteOfDay(ALL_DAY_START);
 
 type Interval = { start: WallTime; end: WallTime; isAllDay: boolean };
 
-function getAlarmTime(alarm: Component, interval: Interval, zones: Zones): WallTime | null {
+function getAlarmTime(alarm: Component, interval: Interval | null, zones: Zones): WallTime | null {
   const [trigger] = listProperties(alarm, 'trigger');
   // Apple writes ACTION:NONE to switch off an account's default alarm.
   if (!trigger || getText(alarm, 'action') === 'NONE') return null;
@@ -23,8 +23,15 @@ function getAlarmTime(alarm: Component, interval: Interval, zones: Zones): WallT
   if (time) return toZone(time, zones.device);
 
   const seconds = parseDurationSeconds(String(value));
-  if (seconds === null) return null;
+  if (seconds === null || !interval) return null;
   return (related === 'END' ? interval.end : interval.start) + seconds * MS_PER_SECOND;
+}
+
+/** The local times of the alarms of `component`. Without `interval`, only absolute ones. */
+export function listAlarmTimes(component: Component, interval: Interval | null, zones: Zones): WallTime[] {
+  return component
+    .getAllSubcomponents('valarm')
+    .flatMap((alarm) => getAlarmTime(alarm, interval, zones) ?? []);
 }
 
 function clampReminder(minutes: number, adaptations: Adaptations): number {
@@ -54,10 +61,7 @@ export function readReminders(
   adaptations: Adaptations,
 ): EventReminders {
   const anchor = interval.start + (interval.isAllDay ? ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE : 0);
-  const leadMinutes = component
-    .getAllSubcomponents('valarm')
-    .flatMap((alarm) => getAlarmTime(alarm, interval, zones) ?? [])
-    .map((alarmTime) => Math.round((anchor - alarmTime) / MS_PER_MINUTE));
+  const leadMinutes = listAlarmTimes(component, interval, zones).map((alarmTime) => Math.round((anchor - alarmTime) / MS_PER_MINUTE));
 
   const candidates = [...new Set(leadMinutes)].filter((minutes) => minutes >= 0);
   const nearest = [...candidates].sort((left, right) => left - right).slice(0, 2);

@@ -12,7 +12,7 @@ import type { CalendarEvent } from '../../records/types';
 import type { AccountIndex } from '../AccountIndex';
 import type { Adaptations } from '../fitText';
 import { memoize } from '../memoize';
-import { matchesSnapshot, type Snapshot } from '../snapshots';
+import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
 import { getWallDate, type TimeZone } from '../timeZones';
 import {
   buildException,
@@ -86,10 +86,17 @@ export function buildOccurrenceRows(
   return { rows, scopeIds };
 }
 
+function repeatsSeries(exception: Override, property: EventProperty, series: Snapshot): boolean {
+  if (property === 'date') return exception.date === exception.original_date;
+  const fields = property === 'timing' ? ['start_time', 'end_time', 'end_date'] : [property];
+  const snapshot = createSnapshot('events', exception);
+  return fields.every((field) => snapshot[field] === series[field]);
+}
+
 /**
  * Fits the exceptions that `mutations` add to what the user has made of their series. One whose
  * occurrence the user has removed is dropped, since it would show as an event of its own. Any other
- * takes the user's values wherever it merely repeats its series in `fileRows`.
+ * takes the user's values wherever it merely repeats its series as the file has it.
  */
 export function fitNewExceptions(
   mutations: readonly Mutation[],
@@ -116,10 +123,12 @@ export function fitNewExceptions(
 
     const slot = findExactSlot(series, row.original_date);
     if (!slot) return [];
-    const fileSeries = fileRows.find(({ id }) => id === row.series_id);
-    if (!fileSeries) return mutation;
-    const ownProperties = listChangedProperties(setStartDate(fileSeries, row.original_date), row);
-    const values = copyProperties(getBaseEvent(series, slot), row, ownProperties);
-    return putRow('events', copyProperties(row, values, listChangedProperties(row, values)));
+    const fileRow = fileRows.find(({ id }) => id === row.series_id);
+    const fileSeries = fileRow ? createSnapshot('events', fileRow) : snapshots[row.series_id];
+    const base = getBaseEvent(series, slot);
+    const inheritedProperties = listChangedProperties(base, row).filter(
+      (property) => fileSeries && repeatsSeries(row, property, fileSeries),
+    );
+    return putRow('events', copyProperties(row, base, inheritedProperties));
   });
 }

@@ -1,10 +1,10 @@
 import { findIana } from 'windows-iana';
 
-import { MS_PER_MINUTE } from '../../dates/units';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../dates/units';
 import { listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule } from '../../recurrence/rule';
 import { memoize } from '../memoize';
-import { findNamedZone, getDeviceZone, getWallDate, toEpochMs, type TimeZone } from '../timeZones';
+import { findNamedZone, getDeviceZone, getEpochDay, getWallDate, toEpochMs, type TimeZone } from '../timeZones';
 import { getText, type Component } from './components';
 import { readRule } from './readEvent';
 import { readTimes, type Zones } from './times';
@@ -56,9 +56,15 @@ function createDefinedZone(definition: Component): TimeZone | null {
   const transitions = observances.flat().sort((left, right) => left.epochMs - right.epochMs);
   const [first] = transitions;
   if (!first) return null;
-  return (epochMs) =>
+
+  const getOffset: TimeZone = (epochMs) =>
     transitions.findLast((transition) => transition.epochMs <= epochMs)?.offsetAfter ??
     first.offsetBefore;
+  const getDayOffset = memoize((epochDay: number) => getOffset(epochDay * MS_PER_DAY));
+  return (epochMs) => {
+    const offset = getDayOffset(getEpochDay(epochMs));
+    return offset === getDayOffset(getEpochDay(epochMs) + 1) ? offset : getOffset(epochMs);
+  };
 }
 
 function findWindowsZone(name: string): TimeZone | null {
