@@ -10,7 +10,7 @@ import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
 import { deleteRow, undeleteRow, updateRow, type Mutation } from '../records/mutations';
-import { getDependencyRank, listParentLinks } from '../records/tables';
+import { getDependencyRank, listChangedFields, listParentLinks, pickFields } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
 import type { Fields } from '../sync/mergeValues';
@@ -118,7 +118,7 @@ function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutati
   const reverted = toLinkedRow(table, fields, (parentId) => Boolean(account.findTable(parentId)));
   if (!reverted) return [];
 
-  const update = updateRow(table, id, reverted);
+  const update = updateRow(table, id, pickFields(reverted, listChangedFields(table, row, reverted)));
   if (isEdited || table === 'import_sources') return [update];
   return [update, ...recordRowVersion('reversion', table, reverted, { account, now })];
 }

@@ -4,7 +4,7 @@ import type { Instant } from '../../dates/instant';
 import type { DiaryEntry, Row, TableName } from '../../records/types';
 import { parseRow } from '../../records/validation';
 import { isDiaryEntry, listTexts, listVersions } from '../../sync/diaryVersions';
-import { matchesSnapshot, mergeRow } from '../snapshots';
+import { matchesSnapshot, mergeRow, type Snapshot } from '../snapshots';
 import type { RowVersion } from './rowVersions';
 
 /** A record as the account, or the backup, has it. */
@@ -29,12 +29,48 @@ function combineEntries(newer: DiaryEntry, older: DiaryEntry): DiaryEntry {
   return { ...newer, body, other_versions, mood: newer.mood ?? older.mood };
 }
 
-/** The version from which both sides descend, if a restore in either direction recorded it. */
-function findCommonVersion(stored: RecordSide, saved: RecordSide): RowVersion | undefined {
-  const [version, descendant] = stored.restored
-    ? [stored.restored, saved]
-    : [saved.restored, stored];
-  return version && version.modifiedAt <= descendant.stamp ? version : undefined;
+/** How the two sides of a record are related. */
+type Lineage = {
+  /** The version from which both descend, if a restore in either direction recorded it. */
+  base?: Snapshot;
+  /** Whether one side descends from the other, so that the newer one supersedes the older. */
+  isLinear: boolean;
+  isSavedNewer: boolean;
+};
+
+function getLineage(stored: RecordSide, saved: RecordSide, isSameAccount: boolean): Lineage {
+  // Within one account, a restore that both sides have seen is merely part of their history.
+  if (isSameAccount && stored.restored && dequal(stored.restored, saved.restored)) {
+    const isEditedBack = stored.stamp === stored.restored.modifiedAt;
+    const storedStamp = isEditedBack ? stored.row.updated_at : stored.stamp;
+    return { isLinear: true, isSavedNewer: saved.stamp > storedStamp };
+  }
+
+  const isSavedNewer = saved.stamp > stored.stamp;
+  if (stored.restored) {
+    return saved.stamp < stored.restored.modifiedAt
+      ? { isLinear: true, isSavedNewer }
+      : { base: stored.restored.snapshot, isLinear: false, isSavedNewer };
+  }
+  return saved.restored && saved.restored.modifiedAt <= stored.stamp
+    ? { base: saved.restored.snapshot, isLinear: false, isSavedNewer }
+    : { isLinear: isSameAccount, isSavedNewer };
+}
+
+/** A text goes only if the other side is known to be an edit of it. */
+function mergeEntries(
+  stored: DiaryEntry,
+  saved: DiaryEntry,
+  { base, isLinear, isSavedNewer }: Lineage,
+  prefersFile: boolean,
+): RestoreMerge {
+  const isSameEntry = stored.created_at === saved.created_at;
+  if (isSameEntry && isLinear && !isSavedNewer) {
+    return { row: prefersFile ? combineEntries(saved, stored) : stored, isConflict: true };
+  }
+  const [newer, older] = isSavedNewer ? [saved, stored] : [stored, saved];
+  const isSuperseded = isSameEntry && (isLinear || matchesSnapshot('diary_entries', older, base));
+  return { row: isSuperseded ? newer : combineEntries(newer, older), isConflict: false };
 }
 
 /** The row that a restore of `saved` makes of `stored`. */
@@ -44,32 +80,20 @@ export function mergeRestoredRow(
   saved: RecordSide,
   { isSameAccount, prefersFile }: MergeOptions,
 ): RestoreMerge {
-  // Within one account, a restore that both sides have seen is merely part of their history.
-  const hasSameHistory =
-    isSameAccount && stored.restored && dequal(stored.restored, saved.restored);
-  const base = hasSameHistory ? undefined : findCommonVersion(stored, saved)?.snapshot;
-  const isEditedBack = hasSameHistory && stored.stamp === stored.restored?.modifiedAt;
   // A new account's settings are newer than any backup, although nobody has edited them.
   const hasDefaults = table === 'users' && stored.stamp === stored.row.created_at;
-  const isSavedNewer =
-    hasDefaults || saved.stamp > (isEditedBack ? stored.row.updated_at : stored.stamp);
-  const takesSaved = isSavedNewer || prefersFile;
+  if (hasDefaults) return { row: saved.row, isConflict: false };
 
-  const isAlreadyRead =
-    !hasSameHistory && matchesSnapshot(table, saved.row, stored.restored?.snapshot);
+  const lineage = getLineage(stored, saved, isSameAccount);
+  const { base, isLinear, isSavedNewer } = lineage;
+  const isAlreadyRead = stored.restored && matchesSnapshot(table, saved.row, base);
   if (isAlreadyRead) return { row: stored.row, isConflict: false };
-
   if (isDiaryEntry(stored.row) && isDiaryEntry(saved.row)) {
-    const [newer, older] = takesSaved ? [saved.row, stored.row] : [stored.row, saved.row];
-    const isSameEntry = stored.row.created_at === saved.row.created_at;
-    const isConflict = isSameEntry && isSameAccount && !base && !isSavedNewer;
-    const isSuperseded =
-      isSameEntry && (base ? matchesSnapshot(table, older, base) : isSameAccount);
-    const keepsOlder = !isSuperseded || (isConflict && prefersFile);
-    return { row: keepsOlder ? combineEntries(newer, older) : newer, isConflict };
+    return mergeEntries(stored.row, saved.row, lineage, prefersFile);
   }
 
-  if (!base && (isSameAccount || hasDefaults || !isSavedNewer)) {
+  const takesSaved = isSavedNewer || prefersFile;
+  if (isLinear || (!base && !isSavedNewer)) {
     return { row: takesSaved ? saved.row : stored.row, isConflict: !isSavedNewer };
   }
   // Against an empty base, the lines and steps of both sides stay.
