@@ -11,7 +11,12 @@ import { completeTodo } from '../todos/actions';
 
 const SINGLE = ['SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DTEND:20270301T110000'];
 const WEEKLY = [...SINGLE, 'RRULE:FREQ=WEEKLY;COUNT=3'];
-const MOVE = ['RECURRENCE-ID:20270315T100000', 'SUMMARY:Pottery', 'DTSTART:20270316T140000', 'DURATION:PT1H'];
+const MOVE = [
+  'RECURRENCE-ID:20270315T100000',
+  'SUMMARY:Pottery',
+  'DTSTART:20270316T140000',
+  'DURATION:PT1H',
+];
 
 const buildFile = (...events) => buildCalendarText(...events.map((lines) => buildVevent(...lines)));
 const buildTodoFile = (...lines) =>
@@ -28,7 +33,9 @@ function listMarch() {
 }
 
 function listSchedule() {
-  return listMarch().map(({ date, event }) => `${date.slice(8)} ${event.start_time} ${event.title}`);
+  return listMarch().map(
+    ({ date, event }) => `${date.slice(8)} ${event.start_time} ${event.title}`,
+  );
 }
 
 function findTarget(date) {
@@ -125,7 +132,9 @@ describe('a newer file', () => {
   ])('with prefersFile %s resolves a field that both changed to %s', (prefersFile, location) => {
     account.importFile(buildFile(SINGLE));
     editOnlyRow('events', { location: 'Shed' });
-    expect(account.importFile(buildFile([...SINGLE, 'LOCATION:Hall']), { prefersFile })).toMatchObject({
+    expect(
+      account.importFile(buildFile([...SINGLE, 'LOCATION:Hall']), { prefersFile }),
+    ).toMatchObject({
       items: [{ isConflict: true }],
       events: [{ location }],
     });
@@ -139,7 +148,9 @@ describe('a newer file', () => {
   });
 
   test('does not move a round that the user has completed', () => {
-    const { todos } = account.importFile(buildTodoFile('DUE;VALUE=DATE:20270301', 'RRULE:FREQ=WEEKLY'));
+    const { todos } = account.importFile(
+      buildTodoFile('DUE;VALUE=DATE:20270301', 'RRULE:FREQ=WEEKLY'),
+    );
     account.commit(completeTodo(todos[0], account.getContext().now, () => undefined));
     const file = buildTodoFile('DUE;VALUE=DATE:20270308', 'RRULE:FREQ=WEEKLY');
     expect(account.planFile(file).items).toMatchObject([{ outcome: 'unchanged' }]);
@@ -209,7 +220,9 @@ describe('a file with one occurrence', () => {
 
   test('finds it on another local date, in both parts of a night', () => {
     const start = 'DTSTART;TZID=Asia/Seoul:20270302T070000';
-    account.importFile(buildFile(['SUMMARY:Call', start, 'DURATION:PT2H', 'RRULE:FREQ=WEEKLY;COUNT=2']));
+    account.importFile(
+      buildFile(['SUMMARY:Call', start, 'DURATION:PT2H', 'RRULE:FREQ=WEEKLY;COUNT=2']),
+    );
     const reference = 'RECURRENCE-ID;TZID=Asia/Seoul:20270309T070000';
     account.importFile(buildFile([reference, 'DTSTART:20270310T120000', 'DURATION:PT2H']));
     expect(listSchedule()).toEqual(['01 23:00 Call', '02 00:00 Call', '10 12:00 Call']);
@@ -262,14 +275,18 @@ describe('rows of release 1.0.0', () => {
     const edits = { title: 'Glaze the bowls', note: null, priority: 'high' };
     const todo = buildTodo({ id: deriveId(account.userId, 'todo:0:todo-1'), ...edits });
     account.addRows({ todos: [todo] }).importFile(buildTodoFile('DESCRIPTION:Blue'));
-    const { todos } = account.importFile(buildTodoFile('DESCRIPTION:Blue', 'DUE;VALUE=DATE:20270301'));
+    const { todos } = account.importFile(
+      buildTodoFile('DESCRIPTION:Blue', 'DUE;VALUE=DATE:20270301'),
+    );
     expect(todos).toMatchObject([{ ...edits, due_date: '2027-03-01' }]);
   });
 
   test('an event that a restore gave another id is found by its content', () => {
     const id = deriveId(account.userId, 'an id from another account');
     account.addRows({ events: [buildReleasedEvent({ id, note: 'Bring an apron' })] });
-    expect(account.importFile(buildFile(SINGLE)).events).toMatchObject([{ id, note: 'Bring an apron' }]);
+    expect(account.importFile(buildFile(SINGLE)).events).toMatchObject([
+      { id, note: 'Bring an apron' },
+    ]);
   });
 });
 

@@ -45,9 +45,13 @@ test('keeps a series and its excluded dates if the user changed an occurrence', 
 
 test('takes back a change around a later edit', () => {
   account.importFile(buildFile([...POTTERY, 'DESCRIPTION:Clay']));
-  const { importId, events } = account.importFile(buildFile([...POTTERY, 'DESCRIPTION:Porcelain', 'LOCATION:Hall']));
+  const { importId, events } = account.importFile(
+    buildFile([...POTTERY, 'DESCRIPTION:Porcelain', 'LOCATION:Hall']),
+  );
   account.commit([updateRow('events', events[0].id, { note: 'Porcelain\nApron' })]);
-  expect(account.undoImport(importId).events).toMatchObject([{ note: 'Clay\nApron', location: null }]);
+  expect(account.undoImport(importId).events).toMatchObject([
+    { note: 'Clay\nApron', location: null },
+  ]);
 });
 
 test('offers an undone change again', () => {
@@ -60,7 +64,10 @@ test('offers an undone change again', () => {
 test('brings back a removed series with its exceptions', () => {
   account.importFile(buildFile([...POTTERY, 'RRULE:FREQ=WEEKLY', 'EXDATE:20270308T100000']));
   const { importId } = account.importFile(buildFile([...POTTERY, 'STATUS:CANCELLED']));
-  expect(account.undoImport(importId).events).toMatchObject([{ cancelled: false }, { cancelled: true }]);
+  expect(account.undoImport(importId).events).toMatchObject([
+    { cancelled: false },
+    { cancelled: true },
+  ]);
 });
 
 test('keeps a restored routine that was checked since, with its history, goal and vision', () => {

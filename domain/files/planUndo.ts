@@ -10,7 +10,12 @@ import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
 import { deleteRow, undeleteRow, updateRow, type Mutation } from '../records/mutations';
-import { getDependencyRank, listChangedFields, listParentLinks, pickFields } from '../records/tables';
+import {
+  getDependencyRank,
+  listChangedFields,
+  listParentLinks,
+  pickFields,
+} from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
 import type { Fields } from '../sync/mergeValues';
@@ -95,7 +100,9 @@ function revertRemovals(
   const isPresent = (id: Id) => removedIds.has(id) || account.findTable(id) !== undefined;
   const importIds = new Map(
     otherLogs.flatMap((log) =>
-      readLoggedChanges(log).flatMap(({ id, before }) => (before ? [] : [[id, log.import_id] as const])),
+      readLoggedChanges(log).flatMap(({ id, before }) =>
+        before ? [] : [[id, log.import_id] as const],
+      ),
     ),
   );
   const groups = groupBy(removals, ({ id, rank }) => `${rank}/${importIds.get(id)}`);
@@ -118,7 +125,11 @@ function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutati
   const reverted = toLinkedRow(table, fields, (parentId) => Boolean(account.findTable(parentId)));
   if (!reverted) return [];
 
-  const update = updateRow(table, id, pickFields(reverted, listChangedFields(table, row, reverted)));
+  const update = updateRow(
+    table,
+    id,
+    pickFields(reverted, listChangedFields(table, row, reverted)),
+  );
   if (isEdited || table === 'import_sources') return [update];
   return [update, ...recordRowVersion('reversion', table, reverted, { account, now })];
 }

@@ -116,6 +116,50 @@ test('Undo removes an import from the server', async ({ page, account, openApp }
   await pollRows(account, 'events').toEqual([]);
 });
 
+test('Undo outlasts a visit to the calendar and a restart', async ({ page, account, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await getImportButton(page).click();
+  await getButton(page, 'Open the calendar').click();
+  await pollRows(account, 'events').toHaveLength(3);
+
+  await page.goto('/import');
+  await expect(getButton(page, 'Undo home.ics')).toBeVisible();
+  expect(await listAxeViolations(page)).toEqual([]);
+  await getButton(page, 'Undo home.ics').click();
+  await getButton(page, 'Undo import').click();
+  await pollRows(account, 'events').toEqual([]);
+});
+
+test('a newer file removes the event that it cancels', async ({ page, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'home.ics', CALENDAR);
+  await getImportButton(page).click();
+  await chooseFile(page, 'home.ics', CALENDAR.replace('UID:1', 'UID:1\r\nSTATUS:CANCELLED'));
+  await expect(page.getByText('It was cancelled, so it is removed.')).toBeVisible();
+  await getImportButton(page).click();
+  await expect(page.getByText('Removed 1 event.')).toBeVisible();
+});
+
+test('the user decides between their version and the file’s', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const event = buildEvent({ title: 'Raku' });
+  await account.client.pushRows({ events: [event] });
+  await openApp('/import');
+  await chooseFile(
+    page,
+    'home.ics',
+    buildCalendarText(POTTERY).replace('UID:1', `UID:${event.id}`),
+  );
+  await expect(getImportButton(page)).toBeDisabled();
+  await page.getByRole('radio', { name: 'Use the file’s' }).click();
+  await getImportButton(page).click();
+  await pollRows(account, 'events').toMatchObject([{ title: 'Pottery' }]);
+});
+
 test('the same file adds nothing the second time', async ({ page, openApp }) => {
   await openApp('/import');
   await chooseFile(page, 'home.ics', CALENDAR);

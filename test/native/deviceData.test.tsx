@@ -52,6 +52,20 @@ describe('the file picker', () => {
     expect(app.listRows('todos')).toMatchObject([{ title: 'Call Zoë', due_date: '2027-01-09' }]);
   });
 
+  test('gives an import that can be undone after a restart', async () => {
+    const app = await renderApp({ path: '/import' });
+    await pickTodoFile();
+    await pressButton('Import');
+    await screen.findByRole('button', { name: 'Undo' });
+    await app.restart();
+    await openPath('/import');
+    await pressButton('Undo tasks.csv');
+    await answerDialog('Undo import');
+    await screen.findByText(/^Undone/);
+
+    expect(app.listRows('todos')).toEqual([]);
+  });
+
   test('leaves no copy of the file in the cache', async () => {
     await renderApp({ path: '/import' });
     const file = await pickTodoFile();

@@ -1,7 +1,12 @@
 import { getExcerpt } from '../../diary/body';
 import type { Id } from '../../records/ids';
 import { deleteRow, putRow, type Mutation } from '../../records/mutations';
-import { getDependencyRank, listChangedFields, listParentLinks, pickFields } from '../../records/tables';
+import {
+  getDependencyRank,
+  listChangedFields,
+  listParentLinks,
+  pickFields,
+} from '../../records/tables';
 import type { Row, TableName } from '../../records/types';
 import { isDiaryEntry } from '../../sync/diaryVersions';
 import { UNWRITTEN_STAMP } from '../../sync/stamps';
@@ -200,7 +205,11 @@ export function* planRestore(text: string, planContext: PlanContext): Task<Impor
   const context = { ...planContext, backup, idMap, addedRows: new Map<Id, Row>() };
 
   const entries = BACKUP_TABLES.filter((table) => table !== 'import_sources').flatMap((table) =>
-    backup.rows[table].flatMap((row) => (isPartOfSeries(row, backup.account) ? [] : { table, row, rank: getDependencyRank(table, row) })),
+    backup.rows[table].flatMap((row) =>
+      isPartOfSeries(row, backup.account)
+        ? []
+        : { table, row, rank: getDependencyRank(table, row) },
+    ),
   );
   entries.sort((left, right) => left.rank - right.rank);
   const planning = mapItems(entries, ({ table, row }) =>

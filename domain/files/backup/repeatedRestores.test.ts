@@ -1,3 +1,4 @@
+import { createAppStore } from '../../../src/db/store';
 import { buildCalendarText, buildVevent } from '../../../test/support/calendarFiles';
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildException, buildLinkedRows } from '../../../test/support/ops';
@@ -9,7 +10,9 @@ import { listTexts } from '../../sync/diaryVersions';
 import { completeTodo, reopenTodo } from '../../todos/actions';
 
 const DATE = '2027-01-07';
-const CALENDAR = buildCalendarText(buildVevent('SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DURATION:PT1H'));
+const CALENDAR = buildCalendarText(
+  buildVevent('SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DURATION:PT1H'),
+);
 
 let accountA;
 let accountB;
@@ -18,8 +21,9 @@ let accountB;
 beforeEach(() => {
   let epochMs = Date.parse('2027-01-08T12:00:00Z');
   const clock = { getEpochMs: () => (epochMs += 1000) };
-  accountA = new ImportAccount({ clock });
-  accountB = new ImportAccount({ clock });
+  accountA = new ImportAccount();
+  accountB = new ImportAccount();
+  for (const account of [accountA, accountB]) account.store = createAppStore({ clock });
 });
 
 function restoreInto(target, source) {
@@ -40,7 +44,10 @@ describe('an account with every kind of record', () => {
   });
 
   describe('and two backups of it', () => {
-    const NEWER = { goals: [{ title: 'Finish a marathon' }], diary_entries: [{ body: 'Thaw', other_versions: [] }] };
+    const NEWER = {
+      goals: [{ title: 'Finish a marathon' }],
+      diary_entries: [{ body: 'Thaw', other_versions: [] }],
+    };
     let olderBackup;
     let newerBackup;
 
@@ -58,7 +65,10 @@ describe('an account with every kind of record', () => {
 
     test('the newer arrives after the older in the same account', () => {
       const { visions, diary_entries } = accountA.rows;
-      accountA.commit([deleteRow('visions', visions[0].id), deleteRow('diary_entries', diary_entries[0].id)]);
+      accountA.commit([
+        deleteRow('visions', visions[0].id),
+        deleteRow('diary_entries', diary_entries[0].id),
+      ]);
       accountA.importFile(olderBackup);
       expect(accountA.importFile(newerBackup)).toMatchObject(NEWER);
     });
@@ -71,7 +81,9 @@ describe('an account with every kind of record', () => {
     test('the newer arrives around an edit of another field', () => {
       accountB.importFile(olderBackup);
       editFirstRow(accountB, 'goals', { deadline: '2028-01-31' });
-      expect(accountB.importFile(newerBackup).goals).toMatchObject([{ ...NEWER.goals[0], deadline: '2028-01-31' }]);
+      expect(accountB.importFile(newerBackup).goals).toMatchObject([
+        { ...NEWER.goals[0], deadline: '2028-01-31' },
+      ]);
     });
 
     test('the newer arrives again after its Undo', () => {
@@ -81,7 +93,9 @@ describe('an account with every kind of record', () => {
     });
 
     test('the newer arrives again after its Undo, on rows that no restore added', () => {
-      const staleDevice = new ImportAccount({ userId: accountA.userId }).addRows(JSON.parse(olderBackup).tables);
+      const staleDevice = new ImportAccount({ userId: accountA.userId }).addRows(
+        JSON.parse(olderBackup).tables,
+      );
       staleDevice.undoImport(staleDevice.importFile(newerBackup).importId);
       expect(staleDevice.importFile(newerBackup)).toMatchObject(NEWER);
     });
@@ -110,7 +124,10 @@ describe('an account with every kind of record', () => {
     test('keeps the diary texts that both accounts wrote', () => {
       editFirstRow(accountA, 'diary_entries', { body: 'Frost' });
       editFirstRow(accountB, 'diary_entries', { body: 'Thaw' });
-      expect(listTexts(restoreInto(accountA, accountB).diary_entries[0])).toEqual(['Thaw', 'Frost']);
+      expect(listTexts(restoreInto(accountA, accountB).diary_entries[0])).toEqual([
+        'Thaw',
+        'Frost',
+      ]);
     });
 
     test('keeps the note lines that both accounts wrote', () => {
@@ -131,7 +148,10 @@ describe('an account with every kind of record', () => {
   test('an override that an edit of its series removed goes with the newer backup', () => {
     restoreInto(accountB, accountA);
     const [series, exception] = accountA.rows.events;
-    accountA.commit([updateRow('events', series.id, { rrule: 'FREQ=MONTHLY' }), deleteRow('events', exception.id)]);
+    accountA.commit([
+      updateRow('events', series.id, { rrule: 'FREQ=MONTHLY' }),
+      deleteRow('events', exception.id),
+    ]);
     expect(restoreInto(accountB, accountA).events).toMatchObject([{ rrule: 'FREQ=MONTHLY' }]);
   });
 });
@@ -161,11 +181,18 @@ test('an imported event that was deleted stays deleted in another account', () =
 
 test('reopening a restored round retracts its successor', () => {
   const todo = buildTodo({ due_date: DATE, rrule: 'FREQ=WEEKLY' });
-  accountA.addRows({ todos: [todo] }).commit(completeTodo(todo, accountA.getContext().now, () => undefined));
+  accountA
+    .addRows({ todos: [todo] })
+    .commit(completeTodo(todo, accountA.getContext().now, () => undefined));
   const { todos } = restoreInto(accountB, accountA);
 
   const findTodo = (id) => todos.find((row) => row.id === id);
-  accountB.commit(reopenTodo(todos.find(({ done }) => done), findTodo));
+  accountB.commit(
+    reopenTodo(
+      todos.find(({ done }) => done),
+      findTodo,
+    ),
+  );
   expect(accountB.rows.todos).toMatchObject([{ due_date: DATE, done: false }]);
 });
 
@@ -181,7 +208,12 @@ test('a restored list joins the list that has its name', () => {
 test('a restore counts events as the export does', () => {
   const series = buildEvent({ rrule: 'FREQ=WEEKLY' });
   const formerSeries = buildEvent();
-  const events = [series, buildException(series, '2027-01-14'), formerSeries, buildException(formerSeries, '2027-01-14')];
+  const events = [
+    series,
+    buildException(series, '2027-01-14'),
+    formerSeries,
+    buildException(formerSeries, '2027-01-14'),
+  ];
   const { items } = restoreInto(accountB, accountA.addRows({ events }));
   expect(items).toHaveLength(listEntryRows(events, 'event').length);
 });
@@ -214,7 +246,9 @@ describe('rows of release 1.0.0', () => {
 
   describe('that it imported', () => {
     beforeEach(() => {
-      accountA.addRows({ events: [buildEvent({ id: deriveId(accountA.userId, 'event:event-1') })] });
+      accountA.addRows({
+        events: [buildEvent({ id: deriveId(accountA.userId, 'event:event-1') })],
+      });
     });
 
     test('are not doubled by an import after two restores', () => {

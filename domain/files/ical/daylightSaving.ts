@@ -1,5 +1,12 @@
 import { groupBy } from '../../collections';
-import { addDays, buildDate, getLatestDate, getYear, MAX_DATE, type LocalDate } from '../../dates/localDate';
+import {
+  addDays,
+  buildDate,
+  getLatestDate,
+  getYear,
+  MAX_DATE,
+  type LocalDate,
+} from '../../dates/localDate';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import type { Adaptations } from '../fitText';
 import type { TimeZone } from '../timeZones';

@@ -27,7 +27,10 @@ function listSchedule({ events }, start = '1990-01-01', end = '2027-12-31') {
 
 describe('descriptions', () => {
   test('HTML becomes text', () => {
-    const { events } = importEvent(...MORNING, 'DESCRIPTION:Bring <b>ID</b> &amp\\; forms<br>Room 4');
+    const { events } = importEvent(
+      ...MORNING,
+      'DESCRIPTION:Bring <b>ID</b> &amp\\; forms<br>Room 4',
+    );
     expect(events[0].note).toBe('Bring ID & forms\nRoom 4');
   });
 
@@ -64,7 +67,11 @@ describe('a VTODO', () => {
   test.each([
     [['DUE:20270301T100000'], 'TRIGGER;RELATED=END:-PT30M', ['2027-03-01', '10:00', 30]],
     [['DUE:20270301T100000'], 'TRIGGER:-PT5M', ['2027-03-01', '10:00', 5]],
-    [['DTSTART:20270301T080000', 'DUE:20270301T100000'], 'TRIGGER:-PT5M', ['2027-03-01', '10:00', 125]],
+    [
+      ['DTSTART:20270301T080000', 'DUE:20270301T100000'],
+      'TRIGGER:-PT5M',
+      ['2027-03-01', '10:00', 125],
+    ],
     [['DUE;VALUE=DATE:20270301'], 'TRIGGER;RELATED=END:PT14H', ['2027-03-01', '14:00', 0]],
     [['DUE;VALUE=DATE:20270301'], 'TRIGGER;RELATED=END:-PT6H', ['2027-03-01', '09:00', 900]],
     [[], 'TRIGGER;VALUE=DATE-TIME:20270301T170030Z', ['2027-03-01', '18:00', 0]],
@@ -95,12 +102,21 @@ describe('RDATE', () => {
   test.each([
     [['RDATE:20270301T150000'], ['03-01 10:00-11:00', '03-01 15:00-16:00']],
     [['RDATE:20270301T090000Z'], ['03-01 10:00-11:00']],
-    [['RDATE:20270302T080000,20270302T150000'], ['03-01 10:00-11:00', '03-02 08:00-09:00', '03-02 15:00-16:00']],
-    [['RRULE:FREQ=DAILY;COUNT=2', 'RDATE:20270302T150000'], ['03-01 10:00-11:00', '03-02 10:00-11:00', '03-02 15:00-16:00']],
+    [
+      ['RDATE:20270302T080000,20270302T150000'],
+      ['03-01 10:00-11:00', '03-02 08:00-09:00', '03-02 15:00-16:00'],
+    ],
+    [
+      ['RRULE:FREQ=DAILY;COUNT=2', 'RDATE:20270302T150000'],
+      ['03-01 10:00-11:00', '03-02 10:00-11:00', '03-02 15:00-16:00'],
+    ],
     [['RDATE:20270301T150000', 'EXDATE:20270301T100000'], ['03-01 15:00-16:00']],
     [['RDATE:20270301T150000', 'EXDATE:20270301T150000'], ['03-01 10:00-11:00']],
     [['RDATE;VALUE=PERIOD:20270302T150000/PT3H'], ['03-01 10:00-11:00', '03-02 15:00-18:00']],
-    [['RDATE;VALUE=PERIOD:20270302T140000Z/20270302T142000Z'], ['03-01 10:00-11:00', '03-02 15:00-15:20']],
+    [
+      ['RDATE;VALUE=PERIOD:20270302T140000Z/20270302T142000Z'],
+      ['03-01 10:00-11:00', '03-02 15:00-15:20'],
+    ],
   ])('%j gives %j', (lines, expected) => {
     expect(listSchedule(importEvent(...MORNING, ...lines))).toEqual(
       expected.map((entry) => `2027-${entry}`),
@@ -138,7 +154,12 @@ test.each([
 ])('an override at SEQUENCE %d of a date excluded at SEQUENCE 2 gives %j', (sequence, expected) => {
   const result = importCalendar([
     buildVevent(...MORNING, 'SEQUENCE:2', 'RRULE:FREQ=WEEKLY;COUNT=2', 'EXDATE:20270308T100000'),
-    buildVevent(`SEQUENCE:${sequence}`, 'RECURRENCE-ID:20270308T100000', 'DTSTART:20270309T100000', 'DURATION:PT1H'),
+    buildVevent(
+      `SEQUENCE:${sequence}`,
+      'RECURRENCE-ID:20270308T100000',
+      'DTSTART:20270309T100000',
+      'DURATION:PT1H',
+    ),
   ]);
   expect(listSchedule(result, '2027-03-02')).toEqual(expected);
 });
@@ -156,7 +177,10 @@ test.each(['America/New_York', 'Australia/Sydney', 'Europe/Istanbul', 'Asia/Jeru
   'a series from %s has its right time from its start to ten years ahead',
   (timeZone) => {
     const start = `DTSTART;TZID=${timeZone}:20120107T150000`;
-    const result = importCalendar([buildVevent(start, 'DURATION:PT1H', 'RRULE:FREQ=WEEKLY')], 'UTC');
+    const result = importCalendar(
+      [buildVevent(start, 'DURATION:PT1H', 'RRULE:FREQ=WEEKLY')],
+      'UTC',
+    );
     const format = new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' });
     const sourceTimes = listSchedule(result, '2012-01-01', '2037-12-31').map((entry) =>
       format.format(new Date(`${entry.slice(0, 16)}Z`)),
@@ -176,8 +200,20 @@ describe('a zone that the file defines', () => {
   const ZONE = [
     'BEGIN:VTIMEZONE',
     'TZID:Island',
-    ...buildObservance('DAYLIGHT', '+0330', '+0430', 'DTSTART:20200301T020000', 'RDATE:20210301T020000,20220301T020000'),
-    ...buildObservance('STANDARD', '+0430', '+0330', 'DTSTART:20201001T030000', 'RRULE:FREQ=YEARLY;UNTIL=20220930T223000Z'),
+    ...buildObservance(
+      'DAYLIGHT',
+      '+0330',
+      '+0430',
+      'DTSTART:20200301T020000',
+      'RDATE:20210301T020000,20220301T020000',
+    ),
+    ...buildObservance(
+      'STANDARD',
+      '+0430',
+      '+0330',
+      'DTSTART:20201001T030000',
+      'RRULE:FREQ=YEARLY;UNTIL=20220930T223000Z',
+    ),
     'END:VTIMEZONE',
   ];
 
@@ -195,9 +231,12 @@ describe('a zone that the file defines', () => {
 test('another reader finds three dates in an exported COUNT=3 that starts off its pattern', () => {
   const series = buildEvent({ date: '2027-03-01', rrule: 'FREQ=WEEKLY;BYDAY=WE;COUNT=3' });
   const text = new ImportAccount().addRows({ events: [series] }).exportFile('events');
-  const iterator = new ICAL.Event(ICAL.Component.fromString(text).getFirstSubcomponent('vevent')).iterator();
+  const iterator = new ICAL.Event(
+    ICAL.Component.fromString(text).getFirstSubcomponent('vevent'),
+  ).iterator();
 
   const dates = new Set();
-  for (let time = iterator.next(); time; time = iterator.next()) dates.add(time.toString().slice(0, 10));
+  for (let time = iterator.next(); time; time = iterator.next())
+    dates.add(time.toString().slice(0, 10));
   expect([...dates]).toEqual(['2027-03-01', '2027-03-03', '2027-03-10']);
 });

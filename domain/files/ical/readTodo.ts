@@ -30,13 +30,17 @@ function setReminder(todo: SourceTodo, alarmTimes: readonly WallTime[]): void {
   if (alarmTimes.length === 0) return;
 
   if (!due_time) {
-    const alarmTime = alarmTimes.find((time) => !due_date || getEpochDay(time) === toEpochDay(due_date));
+    const alarmTime = alarmTimes.find(
+      (time) => !due_date || getEpochDay(time) === toEpochDay(due_date),
+    );
     const morning = Date.parse(due_date ?? '') + ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE;
     setDueTime(todo, alarmTime ?? morning);
     adaptations.add('A reminder needs a due time, so it now has one.');
   }
   const dueTime = Date.parse(`${fields.due_date}T${fields.due_time}Z`);
-  const leadMinutes = alarmTimes.map((time) => Math.floor(dueTime / MS_PER_MINUTE) - Math.floor(time / MS_PER_MINUTE));
+  const leadMinutes = alarmTimes.map(
+    (time) => Math.floor(dueTime / MS_PER_MINUTE) - Math.floor(time / MS_PER_MINUTE),
+  );
   fields.remind_min = chooseReminder(leadMinutes, adaptations);
 }
 
@@ -44,8 +48,10 @@ function setReminder(todo: SourceTodo, alarmTimes: readonly WallTime[]): void {
 function readSchedule(todo: SourceTodo, component: Component, zones: Zones): void {
   const { fields, adaptations } = todo;
   const [start] = readTimes(component, 'dtstart', zones, adaptations);
-  const duration = (parseDurationSeconds(getText(component, 'duration') ?? '') ?? 0) * MS_PER_SECOND;
-  const end = start && isValidDuration(duration) ? { ...start, wallTime: start.wallTime + duration } : start;
+  const duration =
+    (parseDurationSeconds(getText(component, 'duration') ?? '') ?? 0) * MS_PER_SECOND;
+  const end =
+    start && isValidDuration(duration) ? { ...start, wallTime: start.wallTime + duration } : start;
   const [due = end] = readTimes(component, 'due', zones, adaptations);
   if (!due) return setReminder(todo, listAlarmTimes(component, null, zones));
 

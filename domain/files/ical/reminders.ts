@@ -28,7 +28,11 @@ function getAlarmTime(alarm: Component, interval: Interval | null, zones: Zones)
 }
 
 /** The local times of the alarms of `component`. Without `interval`, only absolute ones. */
-export function listAlarmTimes(component: Component, interval: Interval | null, zones: Zones): WallTime[] {
+export function listAlarmTimes(
+  component: Component,
+  interval: Interval | null,
+  zones: Zones,
+): WallTime[] {
   return component
     .getAllSubcomponents('valarm')
     .flatMap((alarm) => getAlarmTime(alarm, interval, zones) ?? []);
@@ -61,7 +65,9 @@ export function readReminders(
   adaptations: Adaptations,
 ): EventReminders {
   const anchor = interval.start + (interval.isAllDay ? ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE : 0);
-  const leadMinutes = listAlarmTimes(component, interval, zones).map((alarmTime) => Math.round((anchor - alarmTime) / MS_PER_MINUTE));
+  const leadMinutes = listAlarmTimes(component, interval, zones).map((alarmTime) =>
+    Math.round((anchor - alarmTime) / MS_PER_MINUTE),
+  );
 
   const candidates = [...new Set(leadMinutes)].filter((minutes) => minutes >= 0);
   const nearest = [...candidates].sort((left, right) => left - right).slice(0, 2);

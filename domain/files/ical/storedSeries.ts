@@ -3,7 +3,9 @@ import {
   copyProperties,
   isOverride,
   listChangedProperties,
-  type EventProperty, type Override } from '../../events/overrides';
+  type EventProperty,
+  type Override,
+} from '../../events/overrides';
 import { findSlot, getBaseEvent, resolveSeries, type Series } from '../../events/series';
 import type { Id } from '../../records/ids';
 import { putRow, type Mutation } from '../../records/mutations';

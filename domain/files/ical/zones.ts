@@ -4,7 +4,14 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '../../dates/units';
 import { listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule } from '../../recurrence/rule';
 import { memoize } from '../memoize';
-import { findNamedZone, getDeviceZone, getEpochDay, getWallDate, toEpochMs, type TimeZone } from '../timeZones';
+import {
+  findNamedZone,
+  getDeviceZone,
+  getEpochDay,
+  getWallDate,
+  toEpochMs,
+  type TimeZone,
+} from '../timeZones';
 import { getText, type Component } from './components';
 import { readRule } from './readEvent';
 import { readTimes, type Zones } from './times';
