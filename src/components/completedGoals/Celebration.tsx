@@ -24,8 +24,8 @@ import { sizes, spacing } from '@/theme/tokens';
 import { filterAchievedGoals } from '@domain/goals/completedGoals';
 
 import { CelebrationScene } from './CelebrationScene';
-import { describeStarCount } from './GoalSky';
 import { GoalShareSheet } from './GoalShareSheet';
+import { describeStarCount } from './GoalSky';
 import { summarizeFigures } from '../goals/GoalFigures';
 
 /** The room that the text and the buttons need under the scene. */

@@ -12,10 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStars } from '@/hooks/goals/useStars';
+import type { Point } from '@/shared/art/shapes';
 import { Constellations, getGlowRadius, type Star } from '@/shared/art/sky/Constellations';
 import { NightSky } from '@/shared/art/sky/NightSky';
 import { Summit, SUMMIT_STAR_SHARE } from '@/shared/art/sky/Summit';
-import type { Point } from '@/shared/art/shapes';
 import { useContentWidth } from '@/shared/useContentWidth';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
