@@ -1,4 +1,4 @@
-import { choosePrompt, isNewAccount, isSlipSnoozed, listDueGoals } from './prompts';
+import { choosePrompt, isNewAccount, isSlipSnoozed, listDueGoals, recordPrompt } from './prompts';
 import { buildGoal, buildVision } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { listDates } from '../dates/localDate';
@@ -14,33 +14,43 @@ const buildUser = (fields) => ({
 });
 
 describe('choosePrompt', () => {
+  const NOTHING_DUE = { absence: null, weekReview: false };
+
+  /** The kinds that Today shows on `dates` while the user answers none of them. */
+  function listShownKinds(due, dates, initialHistory = []) {
+    let history = initialHistory;
+    return dates.map((date) => {
+      const prompt = choosePrompt({ ...NOTHING_DUE, ...due }, history, date);
+      history = recordPrompt(history, prompt);
+      return prompt.kind;
+    });
+  }
+
   test('returns undefined when nothing is due', () => {
-    expect(choosePrompt({ absence: null, slip: false }, {}, TODAY)).toBeUndefined();
+    expect(choosePrompt(NOTHING_DUE, [], TODAY)).toBeUndefined();
   });
 
   test('gives every unanswered prompt a day in turn', () => {
     const due = { absence, reminders: true, slip: true, deadline: true, email: true };
-    const shownDates = {};
-    const kinds = listDates({ start: TODAY, end: '2027-01-20' }).map((date) => {
-      const kind = choosePrompt(due, shownDates, date);
-      shownDates[kind] = date;
-      return kind;
-    });
+    const kinds = listShownKinds(due, listDates({ start: TODAY, end: '2027-01-20' }));
     expect(kinds).toEqual(['absence', 'reminders', 'slip', 'deadline', 'email', 'absence']);
   });
 
   test('keeps the prompt that was shown today', () => {
-    expect(choosePrompt({ slip: true, email: true }, { email: TODAY }, TODAY)).toBe('email');
+    const history = [{ kind: 'email', date: TODAY }];
+    expect(listShownKinds({ slip: true, email: true }, [TODAY], history)).toEqual(['email']);
   });
 
   test('puts a new absence first', () => {
     const due = { absence, weekReview: true, slip: true };
-    expect(choosePrompt(due, { absence: '2027-01-04' }, TODAY)).toBe('absence');
+    const history = [{ kind: 'absence', date: '2027-01-04' }];
+    expect(listShownKinds(due, [TODAY], history)).toEqual(['absence']);
   });
 
-  test('offers the week review on its second day too', () => {
-    const due = { weekReview: true, slip: true };
-    expect(choosePrompt(due, { weekReview: '2027-01-14' }, TODAY)).toBe('weekReview');
+  test('gives another prompt a turn if the app is opened only on review days', () => {
+    const dates = ['2027-01-10', '2027-01-11', '2027-01-17', '2027-01-18', '2027-01-24'];
+    const kinds = listShownKinds({ weekReview: true, email: true }, dates);
+    expect(kinds).toEqual(['weekReview', 'weekReview', 'weekReview', 'weekReview', 'email']);
   });
 });
 

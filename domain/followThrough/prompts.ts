@@ -11,8 +11,13 @@ const PROMPT_KINDS = ['absence', 'weekReview', 'reminders', 'slip', 'deadline', 
 
 export type PromptKind = (typeof PROMPT_KINDS)[number];
 
-/** The last date on which a device showed each prompt. */
-export type PromptDates = Partial<Record<PromptKind, LocalDate>>;
+/** Enough for every kind to have had a turn, with the most preemptions between the turns. */
+const MAX_HISTORY_LENGTH = 30;
+
+const MAX_CONSECUTIVE_PREEMPTIONS = 3;
+
+/** `isPreempting` is true if it was another prompt's turn. */
+export type ShownPrompt = { kind: PromptKind; date: LocalDate; isPreempting: boolean };
 
 type DuePrompts = Record<Exclude<PromptKind, 'absence'>, boolean> & {
   absence: DateRange | null;
@@ -24,25 +29,44 @@ export function isNewAccount(user: User, visions: readonly Vision[], today: Loca
 }
 
 /**
- * An absence comes first on the day that it is first shown, and then the week review on its two
- * days. Otherwise the least recently shown prompt gets the day, so that none starves another.
+ * Prompts take turns by day, least recently shown first. An absence on its first day and the week
+ * review preempt the turn, but at most three times in a row, so that no prompt starves.
  */
 export function choosePrompt(
   due: DuePrompts,
-  shownDates: PromptDates,
+  history: readonly ShownPrompt[],
   today: LocalDate,
-): PromptKind | undefined {
-  const getShownDate = (kind: PromptKind) => shownDates[kind] ?? '';
-  const isShownToday = (kind: PromptKind) => getShownDate(kind) === today;
-  if (due.absence && (getShownDate('absence') < due.absence.start || isShownToday('absence'))) {
-    return 'absence';
-  }
-  if (due.weekReview) return 'weekReview';
-
-  const kinds = PROMPT_KINDS.filter((kind) => due[kind]).sort((left, right) =>
-    compareStrings(getShownDate(left), getShownDate(right)),
+): ShownPrompt | undefined {
+  const earlier = history.filter(({ date }) => date < today);
+  const lastDates = new Map(earlier.map(({ kind, date }) => [kind, date]));
+  const getLastDate = (kind: PromptKind) => lastDates.get(kind) ?? '';
+  const queue = PROMPT_KINDS.filter((kind) => due[kind]).sort((left, right) =>
+    compareStrings(getLastDate(left), getLastDate(right)),
   );
-  return kinds.find(isShownToday) ?? kinds[0];
+  const nextKind = queue.find((kind) => wasShownOn(history, kind, today)) ?? queue[0];
+  if (!nextKind) return undefined;
+
+  const isNewAbsence = due.absence !== null && getLastDate('absence') < due.absence.start;
+  const urgentKind = (isNewAbsence && 'absence') || (due.weekReview && 'weekReview');
+  const preemptions = earlier
+    .slice(-MAX_CONSECUTIVE_PREEMPTIONS)
+    .filter((shown) => shown.isPreempting);
+  const kind =
+    urgentKind && preemptions.length < MAX_CONSECUTIVE_PREEMPTIONS ? urgentKind : nextKind;
+  return { kind, date: today, isPreempting: kind !== nextKind };
+}
+
+function wasShownOn(history: readonly ShownPrompt[], kind: PromptKind, date: LocalDate): boolean {
+  return history.some((shown) => shown.kind === kind && shown.date === date);
+}
+
+/** Returns `history` itself if it already has that kind on that date. */
+export function recordPrompt(
+  history: readonly ShownPrompt[],
+  prompt: ShownPrompt,
+): readonly ShownPrompt[] {
+  if (wasShownOn(history, prompt.kind, prompt.date)) return history;
+  return [...history, prompt].slice(-MAX_HISTORY_LENGTH);
 }
 
 function isWithinDays(date: LocalDate | null, dayCount: number, today: LocalDate): boolean {

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { BreakSheet } from '@/components/breaks/BreakSheet';
 import { GoalActionSheet } from '@/components/goals/GoalActionSheet';
@@ -13,7 +14,7 @@ import { selectAccount } from '@/db/selectors/sync';
 import { useIsReminderCardDue } from '@/hooks/reminders/useDeliveryProblem';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
-import type { PromptKind } from '@domain/followThrough/prompts';
+import { recordPrompt, type PromptKind } from '@domain/followThrough/prompts';
 
 import { EaseRoutineSheet } from './EaseRoutineSheet';
 import { AbsenceCard, DeadlineCard, SlipCard, WeekReviewCard } from './promptCards';
@@ -27,15 +28,19 @@ function useTodayPrompt(): PromptKind | undefined {
   const account = useAppSelector(selectAccount);
   const reminders = useIsReminderCardDue();
   const email = useAppSelector((state) => selectIsConfirmEmailCardDue(state, today));
-  const kind = useAppSelector((state) => selectTodayPrompt(state, today, { reminders, email }));
+  const prompt = useAppSelector(
+    (state) => selectTodayPrompt(state, today, { reminders, email }),
+    shallowEqual,
+  );
 
   useEffect(() => {
-    if (!isFocused || !kind || !account || (account.promptDates?.[kind] ?? '') >= today) return;
-    const promptDates = { ...account.promptDates, [kind]: today };
-    dispatch(accountUpdated({ userId: account.userId, promptDates }));
-  }, [account, dispatch, isFocused, kind, today]);
+    if (!isFocused || !prompt || !account) return;
+    const promptHistory = recordPrompt(account.promptHistory ?? [], prompt);
+    if (promptHistory === account.promptHistory) return;
+    dispatch(accountUpdated({ userId: account.userId, promptHistory }));
+  }, [account, dispatch, isFocused, prompt]);
 
-  return kind;
+  return prompt?.kind;
 }
 
 /**

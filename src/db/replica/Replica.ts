@@ -1,6 +1,6 @@
 import { toInstant, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
-import type { PromptDates } from '@domain/followThrough/prompts';
+import type { ShownPrompt } from '@domain/followThrough/prompts';
 import type { Id } from '@domain/records/ids';
 import type { Row, TableName } from '@domain/records/types';
 import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
@@ -20,7 +20,7 @@ export type Account = {
   /** The server lacks the account, and cannot tell whether it was deleted or lost in a restore. */
   isUnknownToServer?: boolean;
   emailCardHiddenUntil?: LocalDate;
-  promptDates?: PromptDates;
+  promptHistory?: readonly ShownPrompt[];
 };
 
 /** The unsaved changes of an editor that was open when the session of `userId` expired. */

@@ -17,7 +17,7 @@ const [routine] = rows.routines;
 let server, group, deviceA, deviceB;
 
 const getPrompt = (device) =>
-  selectTodayPrompt(device.getState(), TODAY, { reminders: false, email: false });
+  selectTodayPrompt(device.getState(), TODAY, { reminders: false, email: false })?.kind;
 
 /** Returns the mutations that undo it. */
 function resumeWithBreak(device) {

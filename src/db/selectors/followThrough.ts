@@ -14,7 +14,7 @@ import {
   isNewAccount,
   isSlipSnoozed,
   listDueGoals,
-  type PromptKind,
+  type ShownPrompt,
 } from '@domain/followThrough/prompts';
 import { listSlippingLogs } from '@domain/followThrough/slips';
 import { getReviewWeek, isReviewDue, sumChecks } from '@domain/followThrough/weekReview';
@@ -79,12 +79,13 @@ function selectIsReviewOffered(state: RootState, user: User, today: LocalDate): 
 /**
  * The one card that Today shows. It waits for the day's first sync, which may bring another
  * device's answers. If that sync fails, the prompts that infer from missing rows are left out.
+ * Compare the result with `shallowEqual`.
  */
 export function selectTodayPrompt(
   state: RootState,
   today: LocalDate,
   due: { reminders: boolean; email: boolean },
-): PromptKind | undefined {
+): ShownPrompt | undefined {
   const { isOnline, syncFailure, lastSyncedAt } = state.status;
   const hasSynced = lastSyncedAt !== null && toLocalDate(lastSyncedAt) >= today;
   const isAwaitingSync = !hasSynced && isOnline && syncFailure === null;
@@ -100,7 +101,7 @@ export function selectTodayPrompt(
       slip: hasSynced && !isSlipSnoozed(user, today) && selectSlippingLogs(state, today).length > 0,
       deadline: listDueGoals(selectActiveGoals(state), user, today).length > 0,
     },
-    selectAccount(state)?.promptDates ?? {},
+    selectAccount(state)?.promptHistory ?? [],
     today,
   );
 }
