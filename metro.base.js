@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-/** The Metro configuration shared by the app and the projects in dev/ and bench/. */
+/** The Metro configuration shared by the app and the project in dev/. */
 exports.createMetroConfig = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];

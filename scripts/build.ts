@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -8,12 +9,18 @@ import { generateSW } from 'workbox-build';
 
 import { PAGE_PATHS } from '@domain/accounts/privacyPolicy';
 
-import { exportWebApp } from './exportWebApp';
-
 const WEB_DIRECTORY = 'dist/web';
 const MAX_CACHED_FILE_BYTES = 16 * 1024 * 1024;
 const COMPRESSIBLE_FILE = /\.(css|html|js|ttf)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+
+function exportWebApp(): void {
+  const args = ['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+  });
+}
 
 /** The service worker caches the app, so that it opens without a network. */
 async function generateServiceWorker(): Promise<void> {
@@ -62,5 +69,5 @@ async function bundleServer(): Promise<void> {
   });
 }
 
-exportWebApp('.');
+exportWebApp();
 void Promise.all([generateServiceWorker().then(compressWebFiles), bundleServer()]);
