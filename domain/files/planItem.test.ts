@@ -1,6 +1,9 @@
 import { buildCalendarText, buildVevent } from '../../test/support/calendarFiles';
 import { ImportAccount } from '../../test/support/ImportAccount';
+import { buildLinkedRows } from '../../test/support/ops';
 import { buildEvent, buildTodo } from '../../test/support/rows';
+import { AccountIndex } from './AccountIndex';
+import { planItem } from './planItem';
 import { deleteEvent } from '../events/deleteEvent';
 import { editEvent, moveEvent } from '../events/editEvent';
 import { listOccurrences } from '../events/occurrences';
@@ -288,6 +291,20 @@ describe('rows of release 1.0.0', () => {
       { id, note: 'Bring an apron' },
     ]);
   });
+});
+
+test('a check that is gone is removed without the logged day that shares its id', () => {
+  const { routines, routine_checks, routine_days } = buildLinkedRows(account.userId);
+  function importRows(rowsByTable) {
+    const context = account.getContext();
+    const rows = Object.entries(rowsByTable).map(([table, [fields]]) => ({ table, fields }));
+    const item = { key: 'run', id: routines[0].id, label: { table: 'routines' }, rows, adaptations: [] };
+    account.commit(planItem(item, { ...context, account: new AccountIndex(context) }).mutations);
+  }
+
+  importRows({ routines, routine_checks, routine_days });
+  importRows({ routines, routine_days });
+  expect(account.rows).toMatchObject({ routine_checks: [], routine_days: [{ amount: 5 }] });
 });
 
 test('an outdated export of the account reverts no edit', () => {

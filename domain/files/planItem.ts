@@ -1,6 +1,7 @@
 import { describeMerge, ROW_SET_FIELD } from './describeMerge';
 import type { Adaptations } from './fitText';
 import { saveSource } from './importSources';
+import { findRowByKey, getRowKey } from './rowKeys';
 import {
   createSnapshot,
   listContentFields,
@@ -109,16 +110,15 @@ function isEdited(table: TableName, row: Row, snapshot: Snapshot | undefined): b
 }
 
 /** Removes a row that the file no longer has. The user's work on it or under it is a conflict. */
-function removeRow(id: Id, snapshots: Record<Id, Snapshot>, context: PlanContext): RowMerge {
+function removeRow(key: string, snapshots: Record<string, Snapshot>, context: PlanContext): RowMerge {
   const { account } = context;
-  const table = account.findTable(id);
-  const row = table && account.findRow(table, id);
-  if (!row) return {};
+  const stored = findRowByKey(key, account);
+  if (!stored) return {};
 
-  const rows = [...account.listChildren(id).filter(({ isOwned }) => isOwned), { table, row }];
+  const rows = [...account.listChildren(key).filter(({ isOwned }) => isOwned), stored];
   return changeRowSet(
-    rows.map((entry) => deleteRow(entry.table, entry.row.id)),
-    rows.some((entry) => isEdited(entry.table, entry.row, snapshots[entry.row.id])),
+    rows.map(({ table, row }) => deleteRow(table, row.id)),
+    rows.some(({ table, row }) => isEdited(table, row, snapshots[getRowKey(table, row.id)])),
     context,
   );
 }
@@ -127,14 +127,14 @@ function removeRow(id: Id, snapshots: Record<Id, Snapshot>, context: PlanContext
 function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: PlanContext) {
   const { account } = context;
   const snapshots = account.findSource(item.key)?.snapshots;
-  const merges = new Map<Id, RowMerge>();
+  const merges = new Map<string, RowMerge>();
 
   function addRow({ table, row }: ParsedRow): RowMerge {
     const parentIds = listParentLinks(table, row)
       .map(({ parentId }) => parentId)
       .filter((id) => merges.has(id));
     const isAbsent = (id: Id) => !account.findTable(id) && !merges.get(id)?.mutations;
-    if (snapshots?.[row.id] || parentIds.some(isAbsent)) return {};
+    if (snapshots?.[getRowKey(table, row.id)] || parentIds.some(isAbsent)) return {};
 
     // Without snapshots the user may have deleted the row, or moved it with its parent.
     const hasConflict = (id: Id) => Boolean(merges.get(id)?.conflictFields?.length);
@@ -144,14 +144,14 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
   }
 
   for (const parsed of rows) {
-    const { id } = parsed.row;
-    const current = account.findRow(parsed.table, id);
-    const base = snapshots?.[id] ?? (item.isAdditive ? {} : undefined);
-    merges.set(id, current ? mergeStoredRow(parsed, current, base, context) : addRow(parsed));
+    const key = getRowKey(parsed.table, parsed.row.id);
+    const current = account.findRow(parsed.table, parsed.row.id);
+    const base = snapshots?.[key] ?? (item.isAdditive ? {} : undefined);
+    merges.set(key, current ? mergeStoredRow(parsed, current, base, context) : addRow(parsed));
   }
   const formerSnapshots = { ...item.presumedSnapshots, ...snapshots };
-  for (const id of item.scopeIds ?? Object.keys(formerSnapshots)) {
-    if (!merges.has(id)) merges.set(id, removeRow(id, formerSnapshots, context));
+  for (const key of item.scopeIds ?? Object.keys(formerSnapshots)) {
+    if (!merges.has(key)) merges.set(key, removeRow(key, formerSnapshots, context));
   }
   return [...merges.values()];
 }
@@ -222,7 +222,9 @@ export function planItem(item: SourceItem, context: PlanContext): PlanItem {
 
   const snapshots = { ...(item.scopeIds && stored?.snapshots) };
   for (const id of item.scopeIds ?? []) delete snapshots[id];
-  for (const { table, row, incoming } of rows) snapshots[row.id] = createSnapshot(table, incoming);
+  for (const { table, row, incoming } of rows) {
+    snapshots[getRowKey(table, row.id)] = createSnapshot(table, incoming);
+  }
   const source = { id: account.getSourceId(item.key), kind: 'item' as const, target_id: item.id };
   const sourceMutations = saveSource(
     { ...source, snapshots, modified_at: modifiedAt },

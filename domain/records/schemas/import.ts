@@ -15,8 +15,8 @@ export const importSourceSchema = z.object({
   kind: z.enum(['item', 'restore', 'reversion', 'account']),
   /** The item's main row, the written row, or the account. No foreign key: it outlives the row. */
   target_id: idField,
-  /** By row id and field: the digest of each value that is not the field's default. */
-  snapshots: z._default(z.record(idField, z.record(asciiField, asciiField)), () => ({})),
+  /** By row key and field: the digest of each value that is not the field's default. */
+  snapshots: z._default(z.record(asciiField, z.record(asciiField, asciiField)), () => ({})),
   /** When the source was last modified, if its file says so. */
   modified_at: makeOptional(instantField),
 });
