@@ -298,7 +298,13 @@ test('a check that is gone is removed without the logged day that shares its id'
   function importRows(rowsByTable) {
     const context = account.getContext();
     const rows = Object.entries(rowsByTable).map(([table, [fields]]) => ({ table, fields }));
-    const item = { key: 'run', id: routines[0].id, label: { table: 'routines' }, rows, adaptations: [] };
+    const item = {
+      key: 'run',
+      id: routines[0].id,
+      label: { table: 'routines' },
+      rows,
+      adaptations: [],
+    };
     account.commit(planItem(item, { ...context, account: new AccountIndex(context) }).mutations);
   }
 

@@ -110,7 +110,11 @@ function isEdited(table: TableName, row: Row, snapshot: Snapshot | undefined): b
 }
 
 /** Removes a row that the file no longer has. The user's work on it or under it is a conflict. */
-function removeRow(key: string, snapshots: Record<string, Snapshot>, context: PlanContext): RowMerge {
+function removeRow(
+  key: string,
+  snapshots: Record<string, Snapshot>,
+  context: PlanContext,
+): RowMerge {
   const { account } = context;
   const stored = findRowByKey(key, account);
   if (!stored) return {};

@@ -79,6 +79,8 @@ function createRecord(
     state.stamp = UNWRITTEN_STAMP;
     if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
   }
+  // A file's values are no edit, so they yield to an earlier edit of the same imported row.
+  if (op.import_id) state.stamp = UNWRITTEN_STAMP;
   if (isCreation) state.creation_stamp = stamp;
   if (op.intent === 'create') Object.assign(state, stampCreatedParts(op));
   if (isInsert(op)) state.is_generated = true;
