@@ -1,9 +1,13 @@
 import { joinRoutines } from './routineChains';
-import { upgradeQueue } from './upgradeOps';
-import { buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
+import { upgradeQueue, upgradeQueueWithoutRows } from './upgradeOps';
+import { MergedAccount } from '../../test/support/MergedAccount';
+import { buildPut, getStamp } from '../../test/support/ops';
+import { buildCheck, buildGoal, buildRoutine, buildVision } from '../../test/support/rows';
 import { buildDeleteOp } from '../sync/ops';
 
-const { id: goal_id } = buildGoal();
+const vision = buildVision();
+const goal = buildGoal({ vision_id: vision.id });
+const { id: goal_id } = goal;
 
 function buildMember(predecessor, fields) {
   return { ...buildRoutine({ goal_id, ...fields }), predecessor_id: predecessor?.id ?? null };
@@ -89,5 +93,30 @@ describe('upgradeQueue', () => {
     const op = buildReleasedOp('routines', edited, ['start_date', 'end_date']);
 
     expect(upgradeQueue([op], [edited, second]).ops).toEqual([]);
+  });
+});
+
+describe('a delete from a queue without rows', () => {
+  function pushDelete(chain) {
+    const [routine] = joinRoutines(chain, []).routines;
+    const account = new MergedAccount([
+      buildPut('visions', vision),
+      buildPut('goals', goal),
+      buildPut('routines', routine),
+    ]);
+    const op = buildDeleteOp('op-1', 'routines', first.id, getStamp(100));
+    const { rejected } = account.push(upgradeQueueWithoutRows([op]));
+    return { rejected, row: account.getRow('routines', first) };
+  }
+
+  test('is rejected if the server has joined the routine with a successor', () => {
+    expect(pushDelete([first, second])).toMatchObject({
+      rejected: [{ id: 'op-1' }],
+      row: { end_date: second.end_date },
+    });
+  });
+
+  test('removes a routine that was never split', () => {
+    expect(pushDelete([first])).toEqual({ rejected: [], row: null });
   });
 });

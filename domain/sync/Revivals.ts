@@ -42,6 +42,7 @@ export class Revivals {
   reviveRows(op: ValidUpsertOp): void {
     const { pulled_at: pulledAt } = op;
     this.reviveOwners(op.table, op.payload, pulledAt);
+    if (op.intent === 'resend') this.reviveResentDiaryEntry(op);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
     const row = getBaseRow(op);
@@ -60,6 +61,12 @@ export class Revivals {
       const state = { ...merged.state, receipts: record.state.receipts };
       writeSubtree(this.workingSet, { ...merged, state });
     }
+  }
+
+  private reviveResentDiaryEntry(op: ValidUpsertOp): void {
+    const key = getOpKey(op);
+    const seenHashes = this.workingSet.getRecord(key)?.state.seen_hashes;
+    if (seenHashes) this.reviveRow(key, { row: op.payload, stamp: UNWRITTEN_STAMP, seenHashes });
   }
 
   private reviveOwners(table: TableName, row: Row, pulledAt: Instant | undefined): void {

@@ -13,6 +13,7 @@ import {
   type ValidUpsertOp,
 } from './parseOp';
 import { MAX_PUSH_OPS, type Rejection, type TableRow } from './protocol';
+import { buildBlankRow } from './retractions';
 import { Revivals } from './Revivals';
 import { squashOps } from './squashOps';
 import { getLaterStamp, getNextStamp, UNWRITTEN_STAMP } from './stamps';
@@ -167,7 +168,7 @@ function applyUpsert(
   if (isAccountFull && isLarger(merged.value, before)) {
     return rejectOp('Your account is full. Delete what you no longer need to make room.');
   }
-  if (op.ancestors && after.state.cascaded_from && stamp > after.state.stamp) {
+  if (op.ancestors && !isCopy(op) && after.state.cascaded_from && stamp > after.state.stamp) {
     return rejectOp('What this belongs to was deleted on another device.');
   }
 
@@ -194,13 +195,14 @@ function clampStamp<Op extends ValidOp>(op: Op, maxStamp: Instant): Op {
   return { ...op, payload: { ...op.payload, updated_at: maxStamp } };
 }
 
-/** Whether a replay could add again the text or steps that a later op removed. */
+/** Whether a replay could add again what a later op removed. */
 function changesOnReplay(
   op: ValidUpsertOp,
   before: SyncRecord | undefined,
   after: SyncRecord,
 ): boolean {
   if (isCopy(op)) return isLive(before) && before.row !== after.row;
+  if (op.intent === 'create' && buildBlankRow(op.table, op.payload)) return true;
   if (op.table === 'diary_entries') return includesDiaryText(op.changed);
   return op.fields.some((field) => isMergedAgainstBase(op, field));
 }

@@ -19,7 +19,7 @@ export type Deletion = { tombstone: SyncRecord; seenHashes?: readonly string[] }
 const BLANK_TEXT_HASH = hashText('');
 
 export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instant): Deletion {
-  const details = { deleted_at: now, is_retracted: op.is_retraction };
+  const details = { deleted_at: now, is_retracted: op.is_retraction, seen_hashes: op.base_hashes };
   return {
     tombstone: buildTombstone(record, op.payload.updated_at, details),
     seenHashes: op.base_hashes,
@@ -51,8 +51,7 @@ export function mergeDelete(
   { tombstone, seenHashes }: Deletion,
 ): SyncRecord {
   const { stamp, is_retracted } = tombstone.state;
-  const linkedRow = record.row && { ...record.row, ...record.state.unlinked_ids };
-  if (is_retracted && linkedRow && !canRetract(record.table, linkedRow)) return record;
+  if (is_retracted && mayHoldWork(record)) return record;
 
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
@@ -69,6 +68,11 @@ export function mergeDelete(
     stamp,
   );
   return remainder || (edited.row as DiaryEntry).mood !== null ? edited : tombstone;
+}
+
+function mayHoldWork({ table, row, state }: SyncRecord): boolean {
+  if (!row) return state.cascaded_from !== undefined;
+  return !canRetract(table, { ...row, ...state.unlinked_ids });
 }
 
 function clearMood(record: SyncRecord, entry: DiaryEntry, stamp: Instant): SyncRecord {

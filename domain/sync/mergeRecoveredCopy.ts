@@ -20,6 +20,7 @@ import {
   getParentId,
   listForeignKeys,
   listParentLinks,
+  pickFields,
 } from '../records/tables';
 
 // A recovered copy is a row as its device had pulled it at `pulled_at`, under the device's own edits
@@ -90,7 +91,9 @@ function buildPulledEdit(record: LiveRecord, op: ValidUpsertOp): ValidUpsertOp {
     .filter((field) => getMergeKind(table, field) ?? !Object.hasOwn(op.base ?? {}, field));
   const fields = listNewFields(record, payload, candidates);
 
-  const base: Fields = {};
+  // With the stored values as its base, it wins every field that nobody has written since.
+  const isLaterCopy = payload.updated_at >= record.state.stamp;
+  const base: Fields = isLaterCopy ? pickFields(record.row, fields) : {};
   for (const field of fields.filter((name) => getMergeKind(table, name))) {
     const knownDigests = collectKnownDigests(record, field);
     base[field] = filterParts(pulled[field], (part) => knownDigests.has(hashValue(part)));

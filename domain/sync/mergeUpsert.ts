@@ -5,6 +5,8 @@ import { mergeRecoveredCopy, omitOwnEdits } from './mergeRecoveredCopy';
 import { mergeValues, rebasePatch } from './mergeValues';
 import { getCreationEdit, isInsert } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
+import { addReplacedValues } from './replacedValues';
+import { buildBlankRow, canRetract } from './retractions';
 import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
 import {
   describeRevival,
@@ -59,7 +61,8 @@ function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
   if (isCascadedFromParent(tombstone, op.payload)) return true;
 
   const { stamp, deleted_at = stamp, is_retracted = false } = tombstone.state;
-  if (is_retracted && op.intent === 'create') return true;
+  const bringsWork = op.intent === 'create' || !canRetract(op.table, op.payload);
+  if (is_retracted && bringsWork) return true;
   if (op.payload.updated_at <= stamp) return false;
   const hasSeenDelete = deleted_at < (op.pulled_at ?? UNWRITTEN_STAMP);
   return op.intent !== 'insert' || is_retracted || hasSeenDelete;
@@ -83,9 +86,16 @@ function createRecord(
   if (op.import_id) state.stamp = UNWRITTEN_STAMP;
   if (isCreation) state.creation_stamp = stamp;
   if (op.intent === 'create') Object.assign(state, stampCreatedParts(op));
+  const blankRow = op.intent === 'create' && buildBlankRow(op.table, op.payload);
+  if (blankRow) {
+    const change = { table: op.table, before: blankRow, after: op.payload };
+    state.replaced_values = addReplacedValues(undefined, change, now);
+  }
   if (isInsert(op)) state.is_generated = true;
   if (op.intent === 'resend') state.copy = describeCopy(op, now);
-  if (op.intent === 'recover' || tombstone?.state.cascaded_from) {
+  const { cascaded_from, is_retracted, missing_since } = tombstone?.state ?? {};
+  const lacksWork = is_retracted && missing_since !== undefined;
+  if (op.intent === 'recover' || cascaded_from || lacksWork) {
     Object.assign(state, describeRevival(tombstone, now, isCreation ? undefined : op.pulled_at));
   }
   return { table: op.table, id: op.row_id, row: op.payload, state };

@@ -37,6 +37,8 @@ type TombstoneState = {
   /** The parent whose deletion removed the row. */
   cascaded_from?: Id;
   is_retracted?: boolean;
+  /** For a diary entry: the `base_hashes` of the delete. */
+  seen_hashes?: string[];
   /** On the tombstone of a joined successor routine, or of one of its checks. */
   moved_to?: Redirect;
 };

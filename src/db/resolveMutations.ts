@@ -68,7 +68,9 @@ export function resolveMutations(
             stamp,
           )
         : mutation.row;
-    const after = { ...before, ...fields, updated_at: stamp } as Row;
+    // As on the server, clearing the link to a deleted parent is no edit.
+    const updated_at = before && cascadedFrom ? before.updated_at : stamp;
+    const after = { ...before, ...fields, updated_at } as Row;
     if (before && listChangedFields(table, before, after).length === 0) return earliestStamp;
     transaction.putRow(table, after);
     changes.push({ table, id, before, after, mutation, stamp, cascadedFrom });

@@ -103,6 +103,25 @@ describe.each([
       expect(getTodo()).toMatchObject({ title: 'Renamed', note: 'Still needed' });
     });
 
+    test('survives with an edit whose device missed both the delete and the revival', async () => {
+      editTodo(laptop, { title: 'Renamed', note: 'Corner shop\nTake a bag' });
+      await group.sync(laptop);
+      group.commit(phone, deleteRow('todos', todo.id));
+      editTodo(tablet, { priority: 'high' });
+      await group.sync(phone, tablet);
+      await reconnect();
+      expect(getTodo()).toMatchObject({ title: 'Renamed', note: 'Corner shop\nTake a bag' });
+    });
+
+    test('survives with an edit that had lost to the delete', async () => {
+      editTodo(laptop, { note: 'Corner shop\nTake a bag' });
+      group.commit(phone, deleteRow('todos', todo.id));
+      await group.sync(tablet, phone, laptop);
+      editTodo(tablet, { priority: 'high' });
+      await reconnect();
+      expect(getTodo().note).toBe('Corner shop\nTake a bag');
+    });
+
     test('stays deleted if its note is older than the delete', async () => {
       editTodo(tablet, { note: 'Too early' });
       group.commit(phone, deleteRow('todos', todo.id));

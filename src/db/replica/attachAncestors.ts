@@ -30,7 +30,7 @@ export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncO
   }
 
   return ops.map((op) => {
-    if (op.op === 'delete' || op.intent === 'recover') return op;
+    if (op.op === 'delete') return op;
     const hasOwner = listOwnerKeys(op.table, op.payload).length > 0;
     if (!hasOwner && !op.changed) return op;
 

@@ -19,10 +19,8 @@ export function commitChanges(
   const ops = changes
     .filter((change) => !change.cascadedFrom)
     .map((change, index) => buildOp(`${opIdPrefix}${index}`, change, replica.sync));
-  return updateSync(applyChanges(replica, changes), {
-    queue: enqueueOps(replica.sync, ops),
-    unsentOpId: ops.at(-1)?.id ?? null,
-  });
+  const queue = enqueueOps(replica.sync, ops);
+  return applyChanges(updateSync(replica, { queue, unsentOpId: ops.at(-1)?.id ?? null }), changes);
 }
 
 /** Applies and queues `ops`, which were made against another state of the same account. */

@@ -124,12 +124,16 @@ export function mayUndoRemoval(replica: Replica, changes: readonly Change[]): bo
 export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: string): Replica {
   const transaction = new RecordsTransaction(records);
   const resolvedEntries = new Set<RemovedRow>();
+  const reuseByKey = new Map<string, boolean>();
   const ops: UpsertOp[] = [];
 
   for (const entry of sortParentsFirst(sync.removedRows.flat())) {
     const { table, row, base, pulledAt: pulled_at, precedesRestore: precedes_restore } = entry;
     const current = findCurrentRow(transaction, entry);
-    const resolution = resolveEntry(transaction.getRecords(), entry, current);
+    const parentRow = entry.parent && transaction.getRow(entry.parent.table, entry.parent.id);
+    const isReused = isParentIdReused(entry, parentRow, reuseByKey);
+    if (entry.parent && !entry.isUnlink) reuseByKey.set(getEntryKey(entry), isReused);
+    const resolution = isReused ? 'drop' : resolveEntry(entry, current, parentRow);
     if (resolution !== 'keep') resolvedEntries.add(entry);
     if (resolution !== 'send') continue;
 
@@ -157,12 +161,26 @@ export function pruneRemovedRows(replica: Replica): Replica {
   return updateSync(replica, { removedRows: filterEntries(removedRows, isKept) });
 }
 
-function resolveEntry(records: Records, entry: RemovedRow, current: Row | undefined): Resolution {
-  const { table, row, parent, isUnlink } = entry;
-  const parentRow = parent && findRow<TableName>(records[parent.table], parent.id);
-  // A derived id can be used again, for a parent that starts without the old children.
-  if (parentRow && parent.createdAt && parentRow.created_at > parent.createdAt) return 'drop';
+/**
+ * A derived id can be used again, for a parent that starts without the old children. A parent that
+ * was itself removed by a cascade, and so is in `reuseByKey`, is new only if its own parent is.
+ */
+function isParentIdReused(
+  { parent }: RemovedRow,
+  parentRow: Row | undefined,
+  reuseByKey: ReadonlyMap<string, boolean>,
+): boolean {
+  if (!parent) return false;
+  const { createdAt } = parent;
+  const isNewer = Boolean(parentRow && createdAt && parentRow.created_at > createdAt);
+  return reuseByKey.get(formatKey(parent)) ?? isNewer;
+}
 
+function resolveEntry(
+  { table, row, isUnlink }: RemovedRow,
+  current: Row | undefined,
+  parentRow: Row | undefined,
+): Resolution {
   if (!current) return parentRow && !isUnlink ? 'send' : 'keep';
   if (isUnlink && !parentRow) return 'keep';
   return listChangedFields(table, current, row).length > 0 ? 'send' : 'drop';
