@@ -9,8 +9,8 @@ import { deriveId } from '@domain/records/ids';
 import { compareStrings } from '@domain/text/text';
 
 /** Ids that derive from the user's id are random, so they cannot order a seeded choice. */
-function getSortKey({ title, date, id }) {
-  return `${title} ${date} ${id}`;
+function getSortKey({ title, date, start_date, reason, routine_id, id }) {
+  return [title, date, start_date, reason, routine_id, id].join(' ');
 }
 
 /**

@@ -156,6 +156,8 @@ export class ActionLog {
     const facts = indexFacts(state);
     for (const [key, [{ kind }]] of this.writesByKey) {
       if (kind === 'stamp') continue;
+      // A resent copy of a revived row cannot tell what it lacks from what a user removed.
+      if (kind !== 'row' && this.hasServerRestore && this.hasRemovedAncestor(key)) continue;
       if (kind === 'line' && this.isHiddenEventLine(key, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
@@ -201,7 +203,8 @@ export class ActionLog {
     const writes = this.listWrites(key);
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    if (edits.length !== 1 && this.mayCombineCopies(key)) return;
+    const isUncontested = edits.length === 1 && this.listRemovals(edits[0].linkedKey).length === 0;
+    if (!isUncontested && this.mayCombineCopies(key)) return;
     const expectedValues = writes
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))
       .flatMap(({ value, linkedKey }) =>

@@ -8,7 +8,6 @@ import {
   listParentLinks,
   TABLE_NAMES,
 } from '@domain/records/tables';
-import { isSkip } from '@domain/routines/breaks';
 import { listOwnerKeys } from '@domain/sync/syncRecord';
 
 // A fact is one thing that a user can see: `{ kind, key, value, ownerKey }`. Its owner is the fact
@@ -105,8 +104,8 @@ export function countByIdentity(state) {
     ...selectRows(state, 'goals').map(({ title }) => `goal "${title}"`),
     ...selectRows(state, 'todo_lists').map(({ title }) => `list "${title}"`),
     ...selectRows(state, 'breaks')
-      .filter((row) => isSkip(row) && row.reason === null)
-      .map(({ routine_id, start_date }) => `skip of ${routine_id} on ${start_date}`),
+      .filter((row) => row.reason === null)
+      .map(({ routine_id, start_date }) => `break of ${routine_id} from ${start_date}`),
     ...['routine_checks', 'routine_days', 'vision_reviews', 'diary_entries'].flatMap((table) =>
       selectRows(state, table).map(
         (row) => `${table} row of ${row.routine_id ?? row.vision_id} on ${row.date}`,

@@ -37,7 +37,14 @@ export const ACTIONS = {
 const ACTION_NAME_LISTS = [
   Object.keys(ACTIONS),
   [...Object.keys(GOAL_ACTIONS), 'addRoutine', 'moveRoutine', 'toggleCheck', 'linkTodo'],
-  [...Object.keys(ROUTINE_ACTIONS), 'toggleCheck', 'addAmountStep', 'deleteGoal'],
+  [
+    ...Object.keys(ROUTINE_ACTIONS),
+    'toggleCheck',
+    'addAmountStep',
+    'deleteGoal',
+    'continueRoutine',
+    'resumeAfterAbsence',
+  ],
   [...Object.keys(TODO_ACTIONS), 'completeTodo', 'noteTodo', 'deleteGoal', 'renameGoal'],
   [...Object.keys(EVENT_ACTIONS), 'moveEvent', 'noteEvent', 'deleteGoal'],
   [...Object.keys(EVENT_ACTIONS), 'moveEvent', 'noteEvent', 'changeRepeat'],

@@ -1,6 +1,13 @@
+import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectGoalLogs, selectGoalRoutines } from '@/db/selectors/routines';
 import { selectRow, selectRows } from '@/db/selectors/rows';
 import { addDays } from '@domain/dates/localDate';
+import {
+  listCheckableDates,
+  listPostponableGoals,
+  resumeAfterAbsence,
+} from '@domain/followThrough/resume';
+import { continueRoutine } from '@domain/goals/continueRoutine';
 import { copyGoal, getNextCopyId } from '@domain/goals/copyGoal';
 import { listRoutineMoves, moveRoutines } from '@domain/goals/routineMoves';
 import { listStatusEffects, toReopenedGoal } from '@domain/goals/statusChange';
@@ -67,6 +74,35 @@ export const GOAL_ACTIONS = {
         created_at: now,
       };
       return copyGoal(source, selectGoalRoutines(state, source.id), copy);
+    }),
+
+  continueRoutine: ({ state, today, now, saveDraft, withRoutineLog, withRow }) =>
+    withRoutineLog((log) => {
+      if (log.goal.status !== 'active' || selectContinuation(state, log.routine)) return [];
+      const closingDate = addDays(today, -2);
+      const completion = { status: 'achieved', completed_at: now, completed_on: closingDate };
+      const closeAndContinue = (targetGoal) => [
+        ...saveDraft('goals', completion, log.goal),
+        ...continueRoutine({ log, closingDate, targetGoal }, now),
+      ];
+      return withRow('goals', closeAndContinue, ({ id }) => id !== log.goal.id);
+    }),
+
+  resumeAfterAbsence: ({ state, today, now, pickItem, withRoutineLog }) =>
+    withRoutineLog((log) => {
+      const absence = { start: addDays(today, -5), end: addDays(today, -1) };
+      const resumption = {
+        userId: state.sync.account.userId,
+        absence,
+        isBreak: pickItem([true, false]),
+        checks: [{ log, dates: listCheckableDates(log, absence).slice(-2) }],
+        todosToSpread: selectRows(state, 'todos').filter(({ done }) => !done),
+        goalsToPostpone: listPostponableGoals([log.goal], absence, today).map((goal) => ({
+          goal,
+          logs: selectGoalLogs(state, goal.id),
+        })),
+      };
+      return resumeAfterAbsence(resumption, today, now);
     }),
 
   addGoalEntry: ({ saveDraft, text, today, withRow }) =>
