@@ -2,9 +2,9 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeLastCheck } from '@/components/followThrough/messages';
+import { useToday } from '@/shared/clock';
 import { FilterChips, type ChipOption } from '@/shared/components/FilterChips';
 import { Text } from '@/shared/components/Text';
-import { useToday } from '@/shared/clock';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
 import { listEasierFrequencies } from '@domain/followThrough/slips';
