@@ -73,7 +73,7 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 
 /** Negative when `to` precedes `from`. */
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return toMoment(to).diff(toMoment(from), 'days');
+  return toEpochDay(to) - toEpochDay(from);
 }
 
 /** Ignores the days. Negative when the month of `to` precedes that of `from`. */

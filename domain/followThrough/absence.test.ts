@@ -1,4 +1,4 @@
-import { findInactiveRange, hasMissedDay, listActivityDates } from './absence';
+import { excludesInactiveRange, findInactiveRange, hasMissedDay, listActivityDates } from './absence';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildRoutine, buildRoutineDay, buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
@@ -20,7 +20,25 @@ describe('findInactiveRange', () => {
   });
 });
 
+test.each([
+  [['01-11'], true],
+  [['01-12', '01-13', '01-14'], true],
+  [['01-10'], false],
+  [['01-13', '01-14'], false],
+  [[], false],
+])('excludesInactiveRange of %j is %s', (days, expected) => {
+  const dates = days.map((day) => `2027-${day}`);
+  expect(excludesInactiveRange(dates, TODAY)).toBe(expected);
+});
+
 describe('listActivityDates', () => {
+  test('returns the three latest distinct dates before today', () => {
+    const todos = ['02', '09', '15', '09', '14', '05'].map((day) =>
+      buildTodo({ created_at: resolveInstant(`2027-01-${day}`, '00:00') }),
+    );
+    expect(listActivityDates('todos', todos, TODAY)).toEqual(['2027-01-14', '2027-01-09', '2027-01-05']);
+  });
+
   test('counts the days on which a to-do was added and completed', () => {
     const todo = buildTodo({
       created_at: resolveInstant('2027-01-03', '23:30'),

@@ -1,9 +1,10 @@
-import { toLocalDate, type Instant } from '../dates/instant';
+import { resolveInstant, toLocalDate, type Instant } from '../dates/instant';
 import {
   addDays,
   countDaysBetween,
   getLatestDate,
   isInRange,
+  MIN_DATE,
   type DateRange,
   type LocalDate,
   type WeekStart,
@@ -19,26 +20,56 @@ const MIN_ABSENCE_DAY_COUNT = 4;
 /** An absence is reported on the day of the return and the two days after it. */
 export const RETURN_DAY_COUNT = 3;
 
-type DateGetters = { [Table in TableName]: (row: Row<Table>) => (LocalDate | null)[] };
+type DateGetters = {
+  [Table in TableName]: (rows: readonly Row<Table>[], today: LocalDate) => (LocalDate | null)[];
+};
 
-const getOwnDate = ({ date }: { date: LocalDate }) => [date];
-const getCreationDate = ({ created_at }: { created_at: Instant }) => [toLocalDate(created_at)];
+/** Converts one instant for each returned date, because `toLocalDate` is slow for a whole table. */
+function listLatestLocalDates(instants: (Instant | null)[], today: LocalDate): LocalDate[] {
+  const dates: LocalDate[] = [];
+  let bound = resolveInstant(today, '00:00');
+  for (const instant of instants.sort().reverse()) {
+    if (instant === null || instant >= bound) continue;
+    const date = toLocalDate(instant);
+    dates.push(date);
+    if (dates.length === RETURN_DAY_COUNT) break;
+    bound = resolveInstant(date, '00:00');
+  }
+  return dates;
+}
 
-/** The dates for which a row shows that the user recorded something. */
+function listOwnDates(rows: readonly { date: LocalDate }[]): LocalDate[] {
+  return rows.map(({ date }) => date);
+}
+
+function listCreationDates(rows: readonly { created_at: Instant }[], today: LocalDate) {
+  const instants = rows.map(({ created_at }) => created_at);
+  return listLatestLocalDates(instants, today);
+}
+
+function listDoneDates(todos: readonly Todo[], today: LocalDate) {
+  const instants = todos.map(({ done_at }) => done_at);
+  return listLatestLocalDates(instants, today);
+}
+
+/** The dates for which rows show that the user recorded something, or at least the latest ones. */
 const ACTIVITY_DATE_GETTERS: DateGetters = {
-  users: (user) => [user.absence_dismissed_on],
-  visions: getCreationDate,
-  vision_reviews: getOwnDate,
-  goals: (goal) => [...getCreationDate(goal), goal.completed_on],
-  goal_entries: getOwnDate,
-  routines: getCreationDate,
-  routine_checks: getOwnDate,
-  routine_days: (day) => (isLoggedDay(day) ? [day.date] : []),
-  breaks: getCreationDate,
-  events: getCreationDate,
-  todo_lists: getCreationDate,
-  todos: (todo) => [...getCreationDate(todo), todo.done_at && toLocalDate(todo.done_at)],
-  diary_entries: getOwnDate,
+  users: (users) => users.map((user) => user.absence_dismissed_on),
+  visions: listCreationDates,
+  vision_reviews: listOwnDates,
+  goals: (goals, today) => [
+    ...listCreationDates(goals, today),
+    ...goals.map((goal) => goal.completed_on),
+  ],
+  goal_entries: listOwnDates,
+  routines: listCreationDates,
+  routine_checks: listOwnDates,
+  routine_days: (days) => listOwnDates(days.filter(isLoggedDay)),
+  breaks: listCreationDates,
+  events: listCreationDates,
+  todo_lists: listCreationDates,
+  todos: (todos, today) => [...listCreationDates(todos, today), ...listDoneDates(todos, today)],
+  diary_entries: listOwnDates,
   import_sources: () => [],
   import_logs: () => [],
 };
@@ -54,7 +85,7 @@ export function listActivityDates<Table extends TableName>(
   rows: readonly Row<Table>[],
   today: LocalDate,
 ): LocalDate[] {
-  return listLatestDates(rows.flatMap(ACTIVITY_DATE_GETTERS[table]), today);
+  return listLatestDates(ACTIVITY_DATE_GETTERS[table](rows, today), today);
 }
 
 /**
@@ -74,6 +105,14 @@ export function findInactiveRange(
     returnDate = date;
   }
   return null;
+}
+
+/** Whether `findInactiveRange` is null for `activityDates` together with any further dates. */
+export function excludesInactiveRange(
+  activityDates: readonly LocalDate[],
+  today: LocalDate,
+): boolean {
+  return findInactiveRange([MIN_DATE, ...activityDates], today) === null;
 }
 
 /** A quota's day is missed if the days that remain of its whole period cannot meet the target. */

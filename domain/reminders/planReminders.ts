@@ -102,10 +102,12 @@ export function planReminders(
   const undelivered = listUndelivered(pending, candidates, now);
   const upcoming = candidates
     .filter(({ fireAt }) => fireAt > now)
+    .map((reminder) => ({ reminder, priority: getPriority(reminder, now) }))
     .sort(
       (left, right) =>
-        getPriority(left, now) - getPriority(right, now) || compareFireTimes(left, right),
-    );
+        left.priority - right.priority || compareFireTimes(left.reminder, right.reminder),
+    )
+    .map(({ reminder }) => reminder);
 
   const freeSlotCount = Math.max(0, MAX_PENDING_REMINDERS - undelivered.length);
   const planned = upcoming.slice(0, freeSlotCount).sort(compareFireTimes);

@@ -106,7 +106,9 @@ export class BucketStore {
    * still takes entries while buckets are unloaded, because a compaction would have to load them.
    */
   async appendChanges(buckets: Buckets): Promise<'unchanged' | 'appended' | 'compactionRequired'> {
-    const isCompactionDue = this.log?.isFull() && this.unloadedNames.size === 0;
+    const isCompactionDue =
+      this.unloadedNames.size === 0 &&
+      this.log?.isCompactionDue((name) => this.manifest?.buckets[name]?.length ?? 0);
     if (!this.log || this.isCompactionRequired || isCompactionDue) return 'compactionRequired';
 
     const changes = diffBuckets(this.loadedBuckets, buckets);

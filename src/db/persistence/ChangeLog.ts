@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { sumBy } from '@domain/collections';
 
 import { MAX_VALUE_LENGTH, parseJson, type Buckets, type StoredBucket } from './chunks';
 
@@ -9,6 +10,12 @@ export const LOG_KEY_PREFIX = 'waylight/log/';
 /** Every start reads the whole log, so it is compacted once it reaches either limit. */
 const MAX_ENTRY_COUNT = 500;
 const MAX_LOG_LENGTH = 500_000;
+
+/**
+ * The most characters that a compaction may rewrite for each one in the log. The log outgrows its
+ * limits until that holds, so the mean cost of a save is independent of the buckets' sizes.
+ */
+const MAX_WRITE_AMPLIFICATION = 10;
 
 /** Bounds the work spent on an entry that would exceed `MAX_VALUE_LENGTH` anyway. */
 const MAX_CHANGES_PER_ENTRY = 1000;
@@ -41,8 +48,10 @@ export class ChangeLog {
     this.id = id;
   }
 
-  isFull(): boolean {
-    return this.entryCount >= MAX_ENTRY_COUNT || this.length >= MAX_LOG_LENGTH;
+  /** `getStoredLength` returns the JSON length of a bucket's chunks. */
+  isCompactionDue(getStoredLength: (bucketName: string) => number): boolean {
+    if (this.entryCount < MAX_ENTRY_COUNT && this.length < MAX_LOG_LENGTH) return false;
+    return sumBy(this.listBucketNames(), getStoredLength) <= MAX_WRITE_AMPLIFICATION * this.length;
   }
 
   listBucketNames(): string[] {

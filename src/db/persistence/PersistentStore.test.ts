@@ -123,6 +123,20 @@ describe('a compaction', () => {
     expect([...storage.values.keys()].filter((key) => key.includes('/log/'))).toEqual([]);
   });
 
+  test('waits while it would rewrite over ten times the length of the log', async () => {
+    const note = 'a'.repeat(10_000);
+    device.commit(Array.from({ length: 1000 }, () => putRow('todos', buildTodo({ note }))));
+    await device.runtime.flushStorage();
+    const manifestJson = storage.values.get(MANIFEST_KEY);
+
+    for (let index = 0; index < 510; index += 1) {
+      device.commit([updateRow('todos', keptTodo.id, { title: `Title ${index}` })]);
+      await device.runtime.flushStorage();
+    }
+
+    expect(storage.values.get(MANIFEST_KEY)).toBe(manifestJson);
+  });
+
   test.each([...Array(16).keys()])(
     'that is killed after %i keys stores all of its change or none',
     async (changeCount) => {

@@ -4,10 +4,12 @@ import { sumBy } from '@domain/collections';
 import { toLocalDate } from '@domain/dates/instant';
 import { listDates, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import {
+  excludesInactiveRange,
   findInactiveRange,
   hasMissedDay,
   hasMissedDueDate,
   listActivityDates,
+  RETURN_DAY_COUNT,
 } from '@domain/followThrough/absence';
 import {
   choosePrompt,
@@ -22,7 +24,7 @@ import { TABLE_NAMES } from '@domain/records/tables';
 import type { TableName, User } from '@domain/records/types';
 import type { RoutineLog } from '@domain/routines/routineLog';
 
-import type { Bucket, Records } from '../buckets';
+import type { Bucket, Records, TableBuckets } from '../buckets';
 import type { RootState } from '../store';
 import { selectActiveGoals } from './goals';
 import { selectLogsInRange, selectMonthLogs } from './routines';
@@ -34,14 +36,23 @@ const listBucketActivity = weakMapMemoize((bucket: Bucket, table: TableName, tod
   listActivityDates(table, Object.values(bucket), today),
 );
 
+const listTableActivity = weakMapMemoize(
+  (buckets: TableBuckets, table: TableName, today: LocalDate) => [
+    ...new Set(Object.values(buckets).flatMap((rows) => listBucketActivity(rows, table, today))),
+  ],
+);
+
 const internRange = weakMapMemoize((start: LocalDate, end: LocalDate) => ({ start, end }));
 
 const findAccountInactiveRange = weakMapMemoize((records: Records, today: LocalDate) => {
-  const dates = TABLE_NAMES.flatMap((table) =>
-    Object.values<Bucket>(records[table]).flatMap((rows) => listBucketActivity(rows, table, today)),
-  );
+  const dates = TABLE_NAMES.flatMap((table) => listTableActivity(records[table], table, today));
   const range = findInactiveRange(dates, today);
   return range && internRange(range.start, range.end);
+});
+
+const hasRecentChecks = weakMapMemoize((logs: readonly RoutineLog[], today: LocalDate) => {
+  const dates = logs.flatMap(({ checkDates }) => checkDates.slice(-RETURN_DAY_COUNT - 1));
+  return excludesInactiveRange(dates, today);
 });
 
 const hasMemoizedMissedDay = weakMapMemoize(hasMissedDay);
@@ -49,6 +60,8 @@ const listMemoizedSlippingLogs = weakMapMemoize(listSlippingLogs);
 
 /** The recent days without activity, if something was missed and the user has not answered. */
 export function selectAbsence(state: RootState, today: LocalDate): DateRange | null {
+  // On most days the current routines' checks decide, which avoids reading every row.
+  if (hasRecentChecks(selectMonthLogs(state, today), today)) return null;
   const range = findAccountInactiveRange(state.records, today);
   if (!range || range.end < (selectUser(state)?.absence_dismissed_on ?? '')) return null;
 
