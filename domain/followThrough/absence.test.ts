@@ -1,4 +1,9 @@
-import { excludesInactiveRange, findInactiveRange, hasMissedDay, listActivityDates } from './absence';
+import {
+  excludesInactiveRange,
+  findInactiveRange,
+  hasMissedDay,
+  listActivityDates,
+} from './absence';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildRoutine, buildRoutineDay, buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
@@ -36,7 +41,11 @@ describe('listActivityDates', () => {
     const todos = ['02', '09', '15', '09', '14', '05'].map((day) =>
       buildTodo({ created_at: resolveInstant(`2027-01-${day}`, '00:00') }),
     );
-    expect(listActivityDates('todos', todos, TODAY)).toEqual(['2027-01-14', '2027-01-09', '2027-01-05']);
+    expect(listActivityDates('todos', todos, TODAY)).toEqual([
+      '2027-01-14',
+      '2027-01-09',
+      '2027-01-05',
+    ]);
   });
 
   test('counts the days on which a to-do was added and completed', () => {

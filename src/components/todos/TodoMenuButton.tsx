@@ -5,13 +5,13 @@ import { IconButton } from '@/shared/components/IconButton';
 import type { Todo } from '@domain/records/types';
 
 import { DragHandle } from './list/DragHandle';
-import { TodoListContext } from './list/TodoListContext';
+import { DragControlsContext } from './list/TodoListContext';
 
 type TodoMenuButtonProps = { todo: Todo; onPress: () => void };
 
 /** Opens the row's menu. In a list in manual order it is also the drag handle. */
 export function TodoMenuButton({ todo, onPress }: TodoMenuButtonProps) {
-  const dragControls = use(TodoListContext)?.dragControls;
+  const dragControls = use(DragControlsContext);
   const label = `Actions for ${todo.title}`;
   if (dragControls && !todo.done) {
     return <DragHandle todo={todo} label={label} controls={dragControls} onPress={onPress} />;

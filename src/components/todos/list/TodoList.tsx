@@ -26,7 +26,7 @@ import type { ListHandle } from './listLayout';
 import { getSectionHeading, getSectionKey } from './sectionHeadings';
 import { SelectableTodoRow } from './SelectableTodoRow';
 import { ShortcutLegend } from './ShortcutLegend';
-import { TodoListContext } from './TodoListContext';
+import { DragControlsContext, MenuItemsContext } from './TodoListContext';
 import { TodoListEmpty } from './TodoListEmpty';
 import { TodoListToolbar } from './TodoListToolbar';
 import { useRowDrag } from './useRowDrag';
@@ -124,19 +124,21 @@ export function TodoList({ list, selection, listRef, onEditLists }: TodoListProp
 
   return (
     <View style={styles.container}>
-      <TodoListContext value={{ listMenuItems, dragControls: sort === 'manual' ? controls : null }}>
-        <CardList
-          ref={listRef}
-          sections={sections.map(buildSection)}
-          getKey={(todo) => todo.id}
-          renderItem={renderRow}
-          header={<TodoListToolbar list={list} selection={selection} onEditLists={onEditLists} />}
-          footer={<ShortcutLegend />}
-          empty={<TodoListEmpty list={list} />}
-          scrollResetKey={listKey}
-          onEndReached={loadMore}
-        />
-      </TodoListContext>
+      <MenuItemsContext value={listMenuItems}>
+        <DragControlsContext value={sort === 'manual' ? controls : null}>
+          <CardList
+            ref={listRef}
+            sections={sections.map(buildSection)}
+            getKey={(todo) => todo.id}
+            renderItem={renderRow}
+            header={<TodoListToolbar list={list} selection={selection} onEditLists={onEditLists} />}
+            footer={<ShortcutLegend />}
+            empty={<TodoListEmpty list={list} />}
+            scrollResetKey={listKey}
+            onEndReached={loadMore}
+          />
+        </DragControlsContext>
+      </MenuItemsContext>
       {drag && <DragPreview drag={drag} {...getRowContext(drag.todo)} />}
     </View>
   );

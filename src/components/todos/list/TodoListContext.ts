@@ -10,11 +10,8 @@ export type DragControls = {
   endDrag: (isDropped: boolean) => void;
 };
 
-type TodoListContextValue = {
-  listMenuItems: (todo: Todo) => MenuItem[];
-  /** Null unless the list is in manual order. */
-  dragControls: DragControls | null;
-};
+/** What the full list adds to a row's menu. It changes with every to-do, so rows must not read it. */
+export const MenuItemsContext = createContext<(todo: Todo) => MenuItem[]>(() => []);
 
-/** What the full list adds to its rows. Null for a row on any other screen. */
-export const TodoListContext = createContext<TodoListContextValue | null>(null);
+/** Null unless the row is in the full list, and that list is in manual order. */
+export const DragControlsContext = createContext<DragControls | null>(null);

@@ -18,13 +18,13 @@ import type { Todo } from '@domain/records/types';
 import { findRoundAfterSkip } from '@domain/todos/actions';
 
 import type { TodoField } from './TodoFieldSheet';
-import { TodoListContext } from '../list/TodoListContext';
+import { MenuItemsContext } from '../list/TodoListContext';
 
 type TodoMenuProps = { todo: Todo; onEditField: (field: TodoField) => void; onClose: () => void };
 
 export function TodoMenu({ todo, onEditField, onClose }: TodoMenuProps) {
   const today = useToday();
-  const list = use(TodoListContext);
+  const listMenuItems = use(MenuItemsContext);
   const hasLists = useAppSelector(selectTodoLists).length > 0;
   const { rescheduleTodos, skipRound, deleteTodos } = useTodoActions();
 
@@ -44,7 +44,7 @@ export function TodoMenu({ todo, onEditField, onClose }: TodoMenuProps) {
     ...(todo.done ? [] : openTodoItems),
     ...(hasLists ? [listItem] : []),
     { label: 'Link to a goal', icon: Target, onPress: () => onEditField('goal') },
-    ...(list?.listMenuItems(todo) ?? []),
+    ...listMenuItems(todo),
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deleteTodos([todo]) },
   ];
   return <MenuSheet title={todo.title} items={items} onClose={onClose} />;
