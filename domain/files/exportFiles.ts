@@ -2,7 +2,7 @@ import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import type { RowsByTable } from '../records/types';
-import { writeBackup } from './backup/backupFile';
+import { writeBackupParts } from './backup/backupParts';
 import { writeGoalEntries } from './csv/writeGoalEntries';
 import { writeBreaks, writeRoutineDays } from './csv/writeRoutineTables';
 import { writeChecks, writeTodos } from './csv/writeTables';
@@ -16,14 +16,15 @@ type ExportContext = { userId: Id; rows: RowsByTable; now: Instant; today: Local
 type Exporter = {
   extension: string;
   mimeType: string;
-  write(context: ExportContext): Task<string>;
+  /** The text of the file, or of each of its parts. */
+  write(context: ExportContext): Task<string | string[]>;
 };
 
 const EXPORTERS: Record<ExportKind, Exporter> = {
   backup: {
     extension: 'json',
     mimeType: 'application/json',
-    write: ({ rows, userId, now }) => writeBackup(rows, userId, now),
+    write: writeBackupParts,
   },
   events: {
     extension: 'ics',
@@ -50,14 +51,14 @@ const EXPORTERS: Record<ExportKind, Exporter> = {
   },
 };
 
-export function* buildExportFile(
+export function* buildExportFiles(
   kind: ExportKind,
   context: ExportContext,
-): Task<{ name: string; mimeType: string; text: string }> {
+): Task<{ name: string; mimeType: string; text: string }[]> {
   const { extension, mimeType, write } = EXPORTERS[kind];
-  return {
-    name: `waylight-${kind}-${context.today}.${extension}`,
-    mimeType,
-    text: yield* write(context),
-  };
+  const texts = [yield* write(context)].flat();
+  return texts.map((text, index) => {
+    const suffix = texts.length > 1 ? `-part-${index + 1}-of-${texts.length}` : '';
+    return { name: `waylight-${kind}-${context.today}${suffix}.${extension}`, mimeType, text };
+  });
 }

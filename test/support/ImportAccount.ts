@@ -4,14 +4,14 @@ import { commitMutations } from '@/db/commitMutations';
 import { selectRowsByTable } from '@/db/selectors/account';
 import { createAppStore } from '@/db/store';
 import { listBatches } from '@domain/files/batches';
-import { buildExportFile } from '@domain/files/exportFiles';
+import { buildExportFiles } from '@domain/files/exportFiles';
 import { planImport } from '@domain/files/planImport';
 import { planUndo } from '@domain/files/planUndo';
 import { putRow } from '@domain/records/mutations';
 
 const NOW = '2027-01-08T12:00:00.000Z';
 
-function finishTask(task) {
+export function finishTask(task) {
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value;
@@ -70,6 +70,6 @@ export class ImportAccount {
   }
 
   exportFile(kind) {
-    return finishTask(buildExportFile(kind, this.getContext())).text;
+    return finishTask(buildExportFiles(kind, this.getContext()))[0].text;
   }
 }

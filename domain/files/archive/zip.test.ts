@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
 
 import { buildCalendarText, buildVevent } from '../../../test/support/calendarFiles';
 import { ImportAccount } from '../../../test/support/ImportAccount';
@@ -20,8 +20,8 @@ function importTitles(content) {
     .sort();
 }
 
-function buildZipWithDeclaredSize(size) {
-  const zip = Buffer.from(buildZip({ 'home.ics': buildCalendar('Choir') }));
+function buildZipWithDeclaredSize(size, level = 6) {
+  const zip = Buffer.from(zipSync({ 'home.ics': strToU8(buildCalendar('Choir')) }, { level }));
   zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + SIZE_OFFSET);
   return zip;
 }
@@ -53,7 +53,7 @@ test('reads a zip that holds one table', () => {
 
 test.each([
   ['a truncated zip', buildZip({ 'home.ics': buildCalendar('Choir') }).slice(0, 90), 'cut short'],
-  ['an entry above the limit', buildZipWithDeclaredSize(9e8), 'Unzipped, this file is 900 MB'],
+  ['an entry above the limit', buildZipWithDeclaredSize(9e8, 0), 'Unzipped, this file is 900 MB'],
   ['an entry that understates its size', buildZipWithDeclaredSize(20), 'damaged'],
   ['an entry that overstates its size', buildZipWithDeclaredSize(9000), 'damaged'],
   ['a zip of several tables', buildZip({ 'a.csv': 'Title', 'b.csv': 'Title' }), 'one at a time'],

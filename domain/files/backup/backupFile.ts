@@ -9,7 +9,8 @@ import { mapTables, TABLE_NAMES } from '../../records/tables';
 import type { Row, RowsByTable, TableName } from '../../records/types';
 import { parseRow } from '../../records/validation';
 import { ImportError } from '../ImportError';
-import { mapItems, runSubtask, type Task } from '../task';
+import { mapItems, mapTasks, runSubtask, type Task } from '../task';
+import { parseBackupJson } from './parseBackupJson';
 
 const BACKUP_FORMAT = 'waylight-backup';
 
@@ -22,17 +23,13 @@ const headerSchema = z.object({
 
 const bodySchema = z.object({
   user_id: idField,
-  tables: z.record(z.string(), z.array(z.custom<Record<string, unknown>>(isObject))),
+  tables: z.record(z.string(), z.custom<number[]>(Array.isArray)),
 });
 
 /** A log serves only the Undo of an import into its own account. */
 export const BACKUP_TABLES = TABLE_NAMES.filter((table) => table !== 'import_logs');
 
 export type Backup = { userId: Id; rows: RowsByTable };
-
-function isObject(value: unknown): boolean {
-  return typeof value === 'object' && value !== null;
-}
 
 /** One row a line, which keeps each step short and the file easy to search and compare. */
 export function* writeBackup(rows: RowsByTable, userId: Id, now: Instant): Task<string> {
@@ -55,37 +52,32 @@ export function* writeBackup(rows: RowsByTable, userId: Id, now: Instant): Task<
   return `${JSON.stringify(header).slice(0, -1)},"tables":{${tables.join()}}}\n`;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new ImportError('This backup is damaged or cut short. Try another copy of it.');
-  }
+function parseBackupRow(table: TableName, input: Record<string, unknown>): Row {
+  const result = parseRow(table, input);
+  if (result.ok) return result.value;
+  throw new ImportError(`This backup is damaged: ${describeRecordCount(table, 1)} can’t be read.`);
 }
 
 /** Validates every row. One invalid row means that the file was altered, so none is restored. */
 export function* readBackup(text: string): Task<Backup> {
-  const json = parseJson(text);
-  const header = headerSchema.safeParse(json);
+  const json = yield* runSubtask(0, 0.25, parseBackupJson(text));
+  const header = headerSchema.safeParse(json.outline);
   if (!header.success) throw new ImportError('This JSON file isn’t a Waylight backup.');
   if (header.data.version > BACKUP_VERSION) {
     throw new ImportError('A newer version of Waylight made this backup. Update the app first.');
   }
-  const body = bodySchema.safeParse(json);
+  const body = bodySchema.safeParse(json.outline);
   if (!body.success) throw new ImportError(INCOMPLETE_MESSAGE);
 
-  const tables = upgradeBackupTables(body.data.tables, header.data.version);
-  const inputs = BACKUP_TABLES.flatMap((table) => {
-    if (!tables[table]) throw new ImportError(INCOMPLETE_MESSAGE);
-    return tables[table].map((input) => ({ table, input }));
-  });
+  const savedTables = Object.entries(body.data.tables).map(
+    ([table, indexes]) => [table, indexes.map((index) => json.rows[index] ?? {})] as const,
+  );
+  const tables = upgradeBackupTables(Object.fromEntries(savedTables), header.data.version);
   const rows = mapTables((): Row[] => []);
-  yield* mapItems(inputs, ({ table, input }) => {
-    const result = parseRow(table, input);
-    if (result.ok) return rows[table].push(result.value);
-    throw new ImportError(
-      `This backup is damaged: ${describeRecordCount(table, 1)} can’t be read.`,
-    );
+  const validation = mapTasks(BACKUP_TABLES, function* (table) {
+    if (!tables[table]) throw new ImportError(INCOMPLETE_MESSAGE);
+    rows[table] = yield* mapItems(tables[table], (input) => parseBackupRow(table, input));
   });
+  yield* runSubtask(0.25, 1, validation);
   return { userId: body.data.user_id, rows: rows as RowsByTable };
 }

@@ -7,7 +7,7 @@ import type { TextFile } from '@/services/files/FileService';
 import { getNow } from '@/shared/clock';
 import { toLocalDate } from '@domain/dates/instant';
 import { listBatches, type Batch, type ImportRequest } from '@domain/files/batches';
-import { buildExportFile } from '@domain/files/exportFiles';
+import { buildExportFiles } from '@domain/files/exportFiles';
 import { planImport } from '@domain/files/planImport';
 import { planUndo } from '@domain/files/planUndo';
 import { mapItems, runSubtask } from '@domain/files/task';
@@ -76,6 +76,6 @@ export function revertImport(importId: Id, options: RunOptions): AppThunk<Promis
   };
 }
 
-export function createExportFile(kind: ExportKind): AppThunk<Promise<TextFile>> {
-  return (_, getState) => runTask(buildExportFile(kind, getAccountContext(getState())));
+export function createExportFiles(kind: ExportKind): AppThunk<Promise<TextFile[]>> {
+  return (_, getState) => runTask(buildExportFiles(kind, getAccountContext(getState())));
 }

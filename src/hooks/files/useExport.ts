@@ -2,19 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/services/ServicesContext';
 import type { ExportKind } from '@domain/files/types';
+import { formatList } from '@domain/text/text';
 
 import { useAppDispatch } from '../store';
-import { createExportFile } from './fileThunks';
+import { createExportFiles } from './fileThunks';
 
-/** A mutation that builds one export, hands it to the system and resolves to its file name. */
+/** A mutation that builds one export, hands it to the system and resolves to its file names. */
 export function useExport() {
   const { files } = useServices();
   const dispatch = useAppDispatch();
 
   async function shareExport(kind: ExportKind): Promise<string> {
-    const file = await dispatch(createExportFile(kind));
-    await files.shareText(file);
-    return file.name;
+    const parts = await dispatch(createExportFiles(kind));
+    for (const part of parts) await files.shareText(part);
+    return formatList(parts.map(({ name }) => name));
   }
 
   return useMutation({ mutationFn: shareExport });
