@@ -2,13 +2,13 @@ import { version as getUuidVersion } from 'uuid';
 
 import { groupBy } from '../collections';
 import { deriveId, type Id } from '../records/ids';
-import { listParentLinks, TABLE_NAMES } from '../records/tables';
+import { getParentId, listChildLinks, TABLE_NAMES } from '../records/tables';
 import type { Row, RowsByTable, TableName } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
 import { deriveSourceId, type ImportSource } from './importSources';
 import { memoize } from './memoize';
 
-type ChildRow = { table: TableName; row: Row; parentId: Id; isOwned: boolean };
+type ChildRow = { table: TableName; row: Row; isOwned: boolean };
 
 function getContentKey({ title, date, due_date, start_time, location }: Fields): string {
   return [title, date, due_date, start_time, location].join('\n');
@@ -23,8 +23,6 @@ export class AccountIndex {
 
   /** The rows that belong to an imported item. */
   private readonly claimedIds: Set<Id>;
-
-  private childrenByParent?: Map<Id, ChildRow[]>;
 
   constructor({ rows, userId }: { rows: RowsByTable; userId: Id }) {
     const sources = groupBy(rows.import_sources, ({ kind }) => kind);
@@ -54,6 +52,15 @@ export class AccountIndex {
     );
   });
 
+  /** For each foreign key that refers to `parentTable`: its table's rows, by parent id. */
+  private readonly indexChildren = memoize((parentTable: TableName) =>
+    listChildLinks(parentTable).map((link) => ({
+      table: link.table,
+      isOwned: link.onDelete === 'cascade',
+      rowsByParent: groupBy(this.rows[link.table], (row: Row) => getParentId(row, link)),
+    })),
+  );
+
   findRow<Table extends TableName>(table: Table, id: Id): Row<Table> | undefined {
     return this.indexTable(table).get(id) as Row<Table> | undefined;
   }
@@ -75,20 +82,11 @@ export class AccountIndex {
 
   /** The rows that refer to `parentId`. */
   listChildren(parentId: Id): readonly ChildRow[] {
-    this.childrenByParent ??= groupBy(
-      TABLE_NAMES.flatMap((table) =>
-        this.rows[table].flatMap((row) =>
-          listParentLinks(table, row).map(({ parentId, onDelete }) => ({
-            table,
-            row,
-            parentId,
-            isOwned: onDelete === 'cascade',
-          })),
-        ),
-      ),
-      (child) => child.parentId,
+    const parentTable = this.findTable(parentId);
+    return (parentTable ? this.indexChildren(parentTable) : []).flatMap(
+      ({ rowsByParent, ...link }) =>
+        (rowsByParent.get(parentId) ?? []).map((row) => ({ ...link, row })),
     );
-    return this.childrenByParent.get(parentId) ?? [];
   }
 
   /**

@@ -3,23 +3,27 @@ import { toLoggedChange, writeLog } from './importLog';
 import { describeWrittenItems } from './planGroups';
 import { mapItems, type Task } from './task';
 import type { AccountContext, ImportPlan } from './types';
-import { splitIntoChunks } from '../collections';
+import { groupBy, splitIntoChunks } from '../collections';
 import type { Id } from '../records/ids';
 import type { CommitOptions, Mutation } from '../records/mutations';
 
-/** Small enough to commit within a frame or two on a slow phone. */
-const MIN_BATCH_SIZE = 500;
-
-/** Each commit indexes its table, so the total time is linear only if commits are few. */
-const MAX_BATCH_COUNT = 10;
+/** Small enough to commit within a few frames on a phone. */
+const BATCH_SIZE = 125;
 
 export type Batch = { mutations: Mutation[]; options: CommitOptions };
 
 export type ImportRequest = { importId: Id; fileName: string; appliesChanges: boolean };
 
 export function toBatches(mutations: readonly Mutation[], options: CommitOptions = {}): Batch[] {
-  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(mutations.length / MAX_BATCH_COUNT));
-  return splitIntoChunks(mutations, batchSize).map((chunk) => ({ mutations: chunk, options }));
+  return splitIntoChunks(mutations, BATCH_SIZE).map((chunk) => ({ mutations: chunk, options }));
+}
+
+/** Sources come last, grouped by the id prefix that is their bucket, so a batch rewrites few. */
+function orderAdditions(additions: readonly Mutation[]): Mutation[] {
+  const groups = groupBy(additions, ({ table, id }) =>
+    table === 'import_sources' ? id.charAt(0) : '',
+  );
+  return [...groups.keys()].sort().flatMap((idPrefix) => groups.get(idPrefix) ?? []);
 }
 
 /**
@@ -34,15 +38,20 @@ export function* listBatches(
   const account = new AccountIndex(context);
   const items = plan.items.filter(({ outcome }) => appliesChanges || outcome !== 'changed');
   const mutations = [...items, plan].flatMap((entry) => entry.mutations ?? []);
-  const changes = yield* mapItems(mutations, (mutation) => toLoggedChange(mutation, account) ?? []);
+  const loggedChanges: string[] = [];
+  const additions: Mutation[] = [];
+  const edits: Mutation[] = [];
+  yield* mapItems(mutations, (mutation) => {
+    const change = toLoggedChange(mutation, account);
+    if (change) loggedChanges.push(JSON.stringify(change));
+    (account.findRow(mutation.table, mutation.id) ? edits : additions).push(mutation);
+  });
 
   const header = { import_id: importId, file_name: fileName, summary: describeWrittenItems(items) };
-  const isChange = ({ table, id }: Mutation) => account.findRow(table, id) !== undefined;
-  const additions = mutations.filter((mutation) => !isChange(mutation));
   return [
-    ...toBatches(writeLog(header, changes.flat(), context.rows.import_logs, context.now)),
+    ...toBatches(writeLog(header, loggedChanges, context.rows.import_logs, context.now)),
     // An added row needs a fresh stamp, or the tombstone of its deletion would win.
-    ...toBatches(additions, { importId }),
-    ...toBatches(mutations.filter(isChange), { keepStamps: plan.format === 'backup' }),
+    ...toBatches(orderAdditions(additions), { importId }),
+    ...toBatches(edits, { keepStamps: plan.format === 'backup' }),
   ];
 }

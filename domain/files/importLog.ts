@@ -72,26 +72,23 @@ export function listRecentImports(logs: readonly ImportLog[], today: LocalDate):
     .sort((left, right) => compareStrings(right.updated_at, left.updated_at));
 }
 
-function serializeInParts(changes: readonly LoggedChange[]): string[] {
+function joinInParts(jsonChanges: readonly string[]): string[] {
   let offset = 0;
-  const parts = groupBy(
-    changes.map((change) => JSON.stringify(change)),
-    (json) => Math.floor((offset += json.length) / PART_LENGTH),
-  );
+  const parts = groupBy(jsonChanges, (json) => Math.floor((offset += json.length) / PART_LENGTH));
   return [...parts.values()].map((part) => `[${part.join()}]`);
 }
 
 /** Stores the log of a new import, and deletes those of `storedLogs` that are no longer recent. */
 export function writeLog(
   header: Pick<ImportLog, 'import_id' | 'file_name' | 'summary'>,
-  changes: readonly LoggedChange[],
+  jsonChanges: readonly string[],
   storedLogs: readonly ImportLog[],
   now: Instant,
 ): Mutation[] {
   const keptIds = listRecentImports(storedLogs, toLocalDate(now))
     .slice(0, MAX_RECENT_IMPORT_COUNT - 1)
     .map((log) => log.import_id);
-  const parts = serializeInParts(changes).map((part, index) => ({
+  const parts = joinInParts(jsonChanges).map((part, index) => ({
     ...header,
     id: deriveId(header.import_id, `part:${index}`),
     file_name: shortenText(header.file_name, MAX_LOG_LABEL_LENGTH),

@@ -2,7 +2,7 @@ import { ImportError } from './ImportError';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-/** Ten years of heavy use make a backup of about 30 MB, or 50 MB with their import sources. */
+/** Ten years of heavy use make a backup of about 35 MB, or 48 MB with their import sources. */
 export const MAX_FILE_MEGABYTES = 64;
 
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;

@@ -19,6 +19,7 @@ import {
 import type { Row, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
 import type { Fields } from '../sync/mergeValues';
+import { formatKey } from '../sync/syncRecord';
 
 export type UndoPlan = {
   batches: Batch[];
@@ -54,13 +55,19 @@ function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id>
   const sources = [...addedIds].flatMap((id) => account.findRow('import_sources', id) ?? []);
   const eventLinks = linkEventRows(sources, account);
 
-  const isUserWork = (id: Id) => changesById.get(id)?.isEdited ?? true;
+  // A check and a logged day share their id, so a child is identified by its table too.
+  const changesByKey = new Map(changes.map((change) => [formatKey(change), change]));
+  const findChange = (table: TableName, { id }: Row) => changesByKey.get(formatKey({ table, id }));
   const listOwnedIds = (id: Id) =>
     account.listChildren(id).flatMap(({ row, isOwned }) => (isOwned ? row.id : []));
-  const hasNewChild = (id: Id) => listOwnedIds(id).some((childId) => !changesById.has(childId));
-  const isReferenced = (id: Id) => account.listChildren(id).some(({ row }) => isUserWork(row.id));
+  const hasNewChild = (id: Id) =>
+    account.listChildren(id).some(({ table, row, isOwned }) => isOwned && !findChange(table, row));
+  const isReferenced = (id: Id) =>
+    account.listChildren(id).some(({ table, row }) => findChange(table, row)?.isEdited ?? true);
 
-  const keptIds = new Set([...addedIds].filter((id) => isUserWork(id) || hasNewChild(id)));
+  const keptIds = new Set(
+    [...addedIds].filter((id) => changesById.get(id)?.isEdited || hasNewChild(id)),
+  );
   function keepRows(ids: readonly Id[]): void {
     for (const id of ids) if (addedIds.has(id)) keptIds.add(id);
   }

@@ -14,7 +14,7 @@ import { findRow, getBucketKey, type Records } from './buckets';
 type MutableRecords = Record<TableName, Record<string, Record<Id, Row>>>;
 
 /** A lookup by id probes every bucket. After this many, indexing the table is cheaper. */
-const MAX_UNINDEXED_LOOKUPS = 50;
+const MAX_UNINDEXED_LOOKUPS = 250;
 
 /**
  * A copy-on-write view of `Records`: each table and bucket is copied at most once. Indexes are

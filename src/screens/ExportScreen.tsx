@@ -28,7 +28,7 @@ const PORTABLE_KINDS = [
 export function ExportScreen() {
   const styles = useStyles();
   const isAccountLoaded = useAppSelector(selectIsAccountLoaded);
-  const { mutate, variables: exportedKind, data: fileName, isPending, isError } = useExport();
+  const { mutate, variables: exportedKind, data: fileNames, isPending, isError } = useExport();
 
   const getControlProps = (kind: ExportKind) => ({
     isBusy: isPending && exportedKind === kind,
@@ -47,7 +47,12 @@ export function ExportScreen() {
           message="The file couldn’t be made. Check that there is free space, then try again."
         />
       );
-    return fileName ? <Notice variant="success" message={`${fileName} is ready.`} /> : null;
+    if (!fileNames) return null;
+    const message =
+      fileNames.length > 1
+        ? `Your backup is ready, in ${fileNames.length} parts. Keep them all, and restore each in turn.`
+        : `${fileNames[0]} is ready.`;
+    return <Notice variant="success" message={message} />;
   }
 
   return (

@@ -14,7 +14,7 @@ import { AccountIndex } from '../AccountIndex';
 import { saveSource } from '../importSources';
 import { skipItem, type ItemLabel } from '../planItem';
 import { listContentFields } from '../snapshots';
-import { mapItems, runSubtask, type Task } from '../task';
+import { mapItems, mapTasks, runSubtask, type Task } from '../task';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
 import { BACKUP_TABLES, readBackup, type Backup } from './backupFile';
 import { mergeRestoredRow, type RecordSide } from './mergeRestoredRow';
@@ -89,23 +89,23 @@ function planStoredRow(
 
 function planRow(table: TableName, savedRow: Row, context: RestoreContext): PlanItem {
   const { account, addedRows, backup, idMap, userId } = context;
-  const findRow = (rowTable: TableName, id: Id) =>
+  const findParent = (rowTable: TableName, id: Id) =>
     account.findRow(rowTable, id) ?? addedRows.get(id);
   let row = transferRow(table, savedRow, userId, idMap);
   if (row.id !== savedRow.id) idMap.aliases.set(savedRow.id, row.id);
 
   const links = listParentLinks(table, row);
-  const parent = links[0] && findRow(links[0].parentTable, links[0].parentId);
+  const parent = links[0] && findParent(links[0].parentTable, links[0].parentId);
   const label = { table, title: getTitle(row, parent), date: 'date' in row ? row.date : null };
   for (const { field, onDelete, parentTable, parentId } of links) {
-    if (findRow(parentTable, parentId)) continue;
+    if (findParent(parentTable, parentId)) continue;
     if (onDelete === 'cascade') {
       return skipItem(label, 'What it belongs to is missing from the backup.');
     }
     row = { ...row, [field]: null };
   }
 
-  const stored = findRow(table, row.id);
+  const stored = account.findRow(table, row.id);
   const saved = { ...getSide(table, savedRow, backup.account), row };
   // A row whose id derives from its parent or user was restamped by the same restore.
   const isRestamped = idMap.hasRestampedRows && row.id !== savedRow.id && !saved.restored;
@@ -170,12 +170,16 @@ function planEvent(event: Row, context: RestoreContext): PlanItem {
 }
 
 /** Carries over what imports of other files read, and which accounts the rows have been in. */
-function restoreSources(items: readonly PlanItem[], context: RestoreContext): Mutation[] {
+function* restoreSources(items: readonly PlanItem[], context: RestoreContext): Task<Mutation[]> {
   const { account, backup, idMap, now } = context;
   const mapId = (id: Id) => idMap.aliases.get(id) ?? id;
-  const writtenIds = new Set(items.flatMap(({ mutations }) => mutations.map(({ id }) => id)));
+  const writtenIds = new Set<Id>();
+  const collecting = mapItems(items, (item) =>
+    item.mutations.forEach(({ id }) => writtenIds.add(id)),
+  );
+  yield* runSubtask(0, 0.5, collecting);
 
-  const itemMutations = backup.rows.import_sources.flatMap((source) => {
+  const copying = mapItems(backup.rows.import_sources, (source) => {
     if (source.kind !== 'item') return [];
     const entries = Object.entries(source.snapshots).map(
       ([id, snapshot]) => [mapId(id), snapshot] as const,
@@ -185,6 +189,7 @@ function restoreSources(items: readonly PlanItem[], context: RestoreContext): Mu
     const snapshots = Object.fromEntries(entries);
     return saveSource({ ...source, target_id: mapId(source.target_id), snapshots }, stored, now);
   });
+  const itemMutations = (yield* runSubtask(0.5, 1, copying)).flat();
   const accountMutations = backup.account.userIds
     .filter((userId) => !account.userIds.includes(userId))
     .flatMap((userId) => {
@@ -204,19 +209,22 @@ export function* planRestore(text: string, planContext: PlanContext): Task<Impor
   const idMap = yield* runSubtask(0.4, 0.5, matchRowIds(backup, planContext));
   const context = { ...planContext, backup, idMap, addedRows: new Map<Id, Row>() };
 
-  const entries = BACKUP_TABLES.filter((table) => table !== 'import_sources').flatMap((table) =>
-    backup.rows[table].flatMap((row) =>
-      isPartOfSeries(row, backup.account)
-        ? []
-        : { table, row, rank: getDependencyRank(table, row) },
-    ),
+  const ranking = mapTasks(
+    BACKUP_TABLES.filter((table) => table !== 'import_sources'),
+    (table) =>
+      mapItems(backup.rows[table], (row: Row) =>
+        isPartOfSeries(row, backup.account)
+          ? []
+          : { table, row, rank: getDependencyRank(table, row) },
+      ),
   );
+  const entries = (yield* runSubtask(0.5, 0.52, ranking)).flat(2);
   entries.sort((left, right) => left.rank - right.rank);
   const planning = mapItems(entries, ({ table, row }) =>
     table === 'events' ? planEvent(row, context) : planRow(table, row, context),
   );
-  const items = yield* runSubtask(0.5, 1, planning);
+  const items = yield* runSubtask(0.52, 0.97, planning);
   const notices = ['Whatever is missing comes back. Nothing is deleted, and newer edits stay.'];
-  const mutations = restoreSources(items, context);
+  const mutations = yield* runSubtask(0.97, 1, restoreSources(items, context));
   return { format: 'backup', items, mutations, notices, ambiguousDate: null };
 }

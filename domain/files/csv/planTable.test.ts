@@ -30,6 +30,7 @@ describe('a spreadsheet', () => {
     ['CR line ends', [LINES.join('\r')]],
     ['headings in capitals', [LINES[0].toUpperCase(), ...LINES.slice(1)]],
     ['a title above the header', ['Tasks', '', ...LINES]],
+    ['a Markdown code fence', ['```csv', ...LINES, '```']],
     ['empty rows', [LINES[0], ',,,', LINES[1], '  ', LINES[2], '']],
   ])('gives the same to-dos with %s', (_, lines) => {
     expect(importLines(lines).todos).toMatchObject(EXPECTED);

@@ -85,6 +85,10 @@ const TEXT_COLUMNS: readonly Column[] = [
 const DELIMITERS = [',', ';', '\t', '|'];
 const INVISIBLE_MARK = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const DASH = /[\u2010-\u2015\u2212]/g;
+
+/** Surrounds a table that was copied from Markdown. */
+const CODE_FENCE = /^```\w*$/;
+
 const TRUE_WORDS = /^(true|y|yes|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
 
 /** The header is searched for within this many characters, below any title or preamble. */
@@ -200,8 +204,9 @@ export function* readTable(text: string): Task<Table> {
 
   // Concatenated files repeat their header. A single column's name could also be a title.
   const isHeader = (cells: string[]) => cells.length > 1 && dequal(cells, data[rowIndex]);
+  const isFence = (cells: string[]) => cells.length === 1 && CODE_FENCE.test(cells[0] ?? '');
   const building = mapItems(data.slice(rowIndex + 1), (cells) =>
-    cells.some(isFilled) && !isHeader(cells) ? buildRow(cells, headers) : null,
+    cells.some(isFilled) && !isHeader(cells) && !isFence(cells) ? buildRow(cells, headers) : null,
   );
   const rows = (yield* runSubtask(0.4, 1, building)).filter((row) => row !== null);
   assertItemCount(rows.length);

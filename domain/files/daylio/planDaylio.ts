@@ -68,8 +68,9 @@ function planDay(
     },
     context,
   );
-  const joinsEntry = item.outcome === 'changed' && !context.account.findSource(key);
-  return joinsEntry ? { ...item, reason: 'It is added to the entry that this day has.' } : item;
+  if (item.outcome !== 'changed' || context.account.findSource(key)) return item;
+  const moodRemark = item.isConflict ? ' Their moods differ.' : '';
+  return { ...item, reason: `It is added to the entry that this day has.${moodRemark}` };
 }
 
 function skipRow(row: TableRow): PlanItem {

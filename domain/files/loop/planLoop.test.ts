@@ -2,6 +2,7 @@ import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildCheck, buildGoal, buildVision } from '../../../test/support/rows';
 import { buildLoopFiles, buildLoopZip, buildZip } from '../../../test/support/trackerFiles';
 import { deleteRow, putRow, updateRow } from '../../records/mutations';
+import { buildRow } from '../../records/validation';
 import { buildAmountFields } from '../../routines/dayAmounts';
 
 const STRETCH = {
@@ -255,6 +256,18 @@ describe('after a first import', () => {
     const otherAccount = new ImportAccount();
     otherAccount.importFile(account.exportFile('backup'));
     expect(listOutcomes(otherAccount.planFile(FILE))).toEqual(['unchanged', 'unchanged']);
+  });
+
+  test('its backup restores the amount of a checked day', () => {
+    const result = new ImportAccount().importFile(account.exportFile('backup'));
+    expect(result.routine_days).toHaveLength(account.rows.routine_days.length);
+  });
+
+  test('Undo keeps a note that the user added to an imported check', () => {
+    const { id, routine_id, date, created_at } = buildCheck(stretch, '2026-12-30');
+    const day = buildRow('routine_days', { id, routine_id, date, note: 'Mine' }, created_at);
+    account.commit([putRow('routine_days', day)]);
+    expect(findDay(account.undoImport(importId), date).note).toBe('Mine');
   });
 
   test('Undo empties the account', () => {

@@ -168,5 +168,5 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   moodName: { flex: 1 },
   // Reaches into the card's padding, so that five options stay 44 points wide on a small phone.
-  moodOptions: { marginHorizontal: -spacing.ms, marginBottom: -spacing.ms },
+  moodOptions: { marginHorizontal: -spacing.sm, marginBottom: -spacing.ms },
 }));

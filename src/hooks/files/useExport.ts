@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/services/ServicesContext';
 import type { ExportKind } from '@domain/files/types';
-import { formatList } from '@domain/text/text';
 
 import { useAppDispatch } from '../store';
 import { createExportFiles } from './fileThunks';
@@ -12,10 +11,10 @@ export function useExport() {
   const { files } = useServices();
   const dispatch = useAppDispatch();
 
-  async function shareExport(kind: ExportKind): Promise<string> {
+  async function shareExport(kind: ExportKind): Promise<string[]> {
     const parts = await dispatch(createExportFiles(kind));
     for (const part of parts) await files.shareText(part);
-    return formatList(parts.map(({ name }) => name));
+    return parts.map(({ name }) => name);
   }
 
   return useMutation({ mutationFn: shareExport });
