@@ -159,6 +159,12 @@ describe('on Thursday 7 January at 10:20', () => {
     ['tomorrow around 11ish', '2027-01-08', '11:00'],
     ['tomorrow 14.30', '2027-01-08', '14:30'],
     ['by 5 tomorrow', '2027-01-08', '17:00'],
+    ['before 5 on Friday', '2027-01-08', '17:00'],
+    ['at 0700 tomorrow', '2027-01-08', '07:00'],
+    ['tomorrow at 1430', '2027-01-08', '14:30'],
+    ['tomorrow 14h30', '2027-01-08', '14:30'],
+    ['at 10 past 6 tomorrow', '2027-01-08', '18:10'],
+    ['at twenty five to 6 tomorrow', '2027-01-08', '17:35'],
     ['at midnight', '2027-01-08', '00:00'],
     ['by midnight Friday', '2027-01-08', '23:59'],
     ['Thursday 9am', '2027-01-14', '09:00'],
@@ -176,6 +182,9 @@ describe('on Thursday 7 January at 10:20', () => {
     ['22 Jan 10-11am', '10:00', 60],
     ['10am until noon', '10:00', 120],
     ['tomorrow between 9 and 10', '09:00', 60],
+    ['between 8 and 12 on Monday', '08:00', 240],
+    ['Monday 0700-1500', '07:00', 480],
+    ['2200-0600 Monday', '22:00', 480],
     ['9-11 tomorrow', '09:00', 120],
     ['at 10 for 90 min', '10:00', 90],
     ['at 3pm for an hour and a half', '15:00', 90],
@@ -218,6 +227,12 @@ describe('on Thursday 7 January at 10:20', () => {
     'tomorrow morning at 8pm',
     'tomorrow at 25:00',
     'tomorrow at 3 or 4',
+    'at 3 or 4 tomorrow',
+    'at 25:00 tomorrow',
+    'at 930 tomorrow',
+    'on 12, 13 and 14 Jan',
+    '12th or 13th Jan',
+    'late next week',
     'yesterday at 3pm',
     '5pm EST',
     '10 min before 3pm',
@@ -235,6 +250,19 @@ describe('on Thursday 7 January at 10:20', () => {
 
   test('the title decides the half of the day', () => {
     expect(parseOnThursday('Dinner at 8').due_time).toBe('20:00');
+  });
+
+  test.each([
+    ['Shift Monday 6-2', '06:00', 480],
+    ['Shift Monday 7:30-3:30', '07:30', 480],
+    ['Long day Sat 7-7', '07:00', 720],
+    ['Early shift Monday 6-10', '06:00', 240],
+    ['Shift Monday 2-10', '14:00', 480],
+    ['Late shift Monday 5-1', '17:00', 480],
+    ['Nights Sat 10-6', '22:00', 480],
+    ['Quiz Saturday 7-9', '19:00', 120],
+  ])('the range in "%s" starts at %s', (text, due_time, duration_min) => {
+    expect(parseOnThursday(text)).toMatchObject({ due_time, duration_min });
   });
 
   test('a leading weekday applies to a later time', () => {
@@ -307,6 +335,11 @@ describe('ordinary words', () => {
     ['Do questions 1-5 tomorrow', 'Do questions 1-5'],
     ['Pay 12.50 tomorrow', 'Pay 12.50'],
     ['Pay Sam 12.50 tomorrow', 'Pay Sam 12.50'],
+    ['Pay invoice 1430 tomorrow', 'Pay invoice 1430'],
+    ['Sell shares at 1500 tomorrow', 'Sell shares at 1500'],
+    ['Archive 2010-2015 tomorrow', 'Archive 2010-2015'],
+    ['Read pages 12 and 13 tomorrow', 'Read pages 12 and 13'],
+    ['Work late tomorrow', 'Work late'],
     ['Log on tomorrow', 'Log on'],
     ['Type up notes from Monday tomorrow', 'Type up notes from Monday'],
     ['Cut recipe by 1/2 tomorrow', 'Cut recipe by 1/2'],

@@ -8,6 +8,7 @@ type HourRange = { firstHour: number; endHour: number; defaultHour?: number };
 type Timing = { startMinute: number | null; durationMinutes: number | null };
 
 const HALF_DAY = MINUTES_PER_DAY / 2;
+const MIN_WORKDAY_MINUTES = 7 * MINUTES_PER_HOUR;
 
 const DAY_PART_HOURS: Record<string, HourRange> = {
   morning: { firstHour: 0, endHour: 12, defaultHour: 9 },
@@ -24,10 +25,20 @@ function findMinuteFrom(firstMinute: number, time: ClockTime): number {
   return firstMinute + ((time.minuteOfDay - firstMinute + 2 * MINUTES_PER_DAY) % cycle);
 }
 
-/** A twelve-hour time is between 08:00 and 19:59, unless the title says otherwise. */
-function inferFirstHour(text: string): number {
-  if (/\b(?:breakfast|wake|get up|morning|sunrise)\b/.test(text)) return 3;
-  return /\b(?:dinner|supper|drinks|pub|evening|night|bedtime|to bed)\b/.test(text) ? 12 : 8;
+function countRangeMinutes(startMinute: number, endTime: ClockTime): number {
+  return findMinuteFrom(startMinute + 1, endTime) - startMinute;
+}
+
+/**
+ * A twelve-hour time is between 08:00 and 19:59, unless the title says otherwise. A range as long as
+ * a working day, such as "6-2", starts between 05:00 and 16:59.
+ */
+function inferFirstHour(text: string, time: ClockTime, endTime?: ClockTime): number {
+  if (/\b(?:breakfast|wake|get up|morning|sunrise|early shift)\b/.test(text)) return 3;
+  if (/^nights\b|\b(?:dinner|supper|drinks|pub|evening|night|bedtime|to bed)\b/.test(text))
+    return 12;
+  const isWorkday = endTime && countRangeMinutes(time.minuteOfDay, endTime) >= MIN_WORKDAY_MINUTES;
+  return isWorkday && !/\b(?:late|party)\b/.test(text) ? 5 : 8;
 }
 
 function findStartMinute(
@@ -43,7 +54,7 @@ function findStartMinute(
   // In "7:00-15:00", the end shows which clock the start uses.
   if (!time.isTwelveHour || is24HourClock || endTime?.isTwelveHour === false)
     return time.minuteOfDay;
-  return findMinuteFrom(inferFirstHour(text) * MINUTES_PER_HOUR, time);
+  return findMinuteFrom(inferFirstHour(text, time, endTime) * MINUTES_PER_HOUR, time);
 }
 
 /** Returns null if `parts` contradict each other, as in "tomorrow morning at 8pm". */
@@ -60,6 +71,5 @@ export function resolveTime(
   if (!endTime) return { startMinute, durationMinutes };
 
   if (!time || startMinute === null || durationMinutes !== null) return null;
-  const rangeMinutes = findMinuteFrom(startMinute + 1, endTime) - startMinute;
-  return { startMinute, durationMinutes: rangeMinutes };
+  return { startMinute, durationMinutes: countRangeMinutes(startMinute, endTime) };
 }

@@ -22,10 +22,9 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates/localTime';
 const NOON = MINUTES_PER_DAY / 2;
 
 const SPOKEN_MINUTES: Record<string, number> = {
-  five: 5,
-  ten: 10,
   quarter: 15,
   twenty: 20,
+  'twenty-five': 25,
   half: 30,
 };
 
@@ -36,7 +35,11 @@ const HOUR = `(?:1[0-2]|[1-9]|${NUMBER_WORD})`;
 const CLOCK_HOUR = '(?:2[0-3]|[01]?\\d)';
 const DOTTED_TIME = `${CLOCK_HOUR}\\.[0-5][05]`;
 const BARE_TIME = `(?:${DOTTED_TIME}|${CLOCK_HOUR}|${NUMBER_WORD})`;
-const BARE_RANGE = `${BARE_TIME} ?(?:[-–]|to|till?|until) ?${BARE_TIME}`;
+const RANGE_SEPARATOR = ' ?(?:[-–]|to|till?|until) ?';
+const BARE_RANGE = `(?:${BARE_TIME}${RANGE_SEPARATOR}|between ${BARE_TIME} and )${BARE_TIME}`;
+const COMPACT_TIME = '(?:[01]\\d|2[0-3])h?[0-5][05]';
+const YEAR_RANGE = `(?:19|20)\\d\\d${RANGE_SEPARATOR}20\\d\\d`;
+const COMPACT_RANGE = `(?!${YEAR_RANGE})${COMPACT_TIME}${RANGE_SEPARATOR}${COMPACT_TIME}`;
 const HOURS = `(?:\\d\\d?(?:\\.\\d+)? ?|(?:${NUMBER}|an)(?: and a half)? )(?:hours?|hrs?|h)`;
 const MINUTES = `${NUMBER} ?(?:minutes?|mins?)`;
 const DURATION = `half an hour|${HOURS}(?: and a half|(?: and)? ?${MINUTES}| ?\\d\\dm|\\d\\d)?|${MINUTES}`;
@@ -53,9 +56,14 @@ function parseDuration(text: string): ScheduleParts {
 
 /** Parses "seven", "8.30", "half past 3" or "quarter to five pm". */
 function parseSpokenTime(text: string): ClockTime {
-  const words = text.replace(/^a | ?(?:[ap]m|o'?clock|-?ish)$/g, '').split(' ');
+  const words = text
+    .replace(/^a | ?(?:[ap]m|o'?clock|-?ish)$/g, '')
+    .replace('twenty five', 'twenty-five')
+    .split(' ');
+  const [firstWord = ''] = words;
   const [hourText = '', minuteText = '0'] = words.at(-1)?.split('.') ?? [];
-  const minutes = words.length > 1 ? (SPOKEN_MINUTES[words[0] ?? ''] ?? 0) : Number(minuteText);
+  const minutes =
+    words.length > 1 ? (SPOKEN_MINUTES[firstWord] ?? parseNumber(firstWord)) : Number(minuteText);
   const hourStart = parseNumber(hourText) * MINUTES_PER_HOUR;
   const minuteOffset = words.includes('to') ? -minutes : minutes;
   const isTwelveHour = hourStart <= NOON && !hourText.startsWith('0');
@@ -68,6 +76,15 @@ function parseSpokenTime(text: string): ClockTime {
 function parseHourRange(text: string): ScheduleParts {
   const [time, endTime] = text.match(new RegExp(BARE_TIME, 'g'))?.map(parseSpokenTime) ?? [];
   return { time, endTime };
+}
+
+/** Parses "0700", "14h30" or "1400-2200", which use the 24-hour clock. */
+function parseCompactTimes(text: string): ScheduleParts {
+  const [time, endTime] = Array.from(text.matchAll(/(\d\d)h?(\d\d)/g), ([, hour, minute]) => ({
+    minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
+    isTwelveHour: false,
+  }));
+  return endTime ? { time, endTime } : { time };
 }
 
 function parseDayPart(text: string): ScheduleParts {
@@ -104,7 +121,8 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
   ),
   createAmbiguousTokenizer(
     [
-      `(?:(?:a )?quarter|five|ten|twenty|half) (?:past|to) ${HOUR}(?: ?[ap]m)?`,
+      `(?:(?:a )?quarter|five|ten|twenty(?:[-\\s]five)?|half) (?:past|to) ${HOUR}(?: ?[ap]m)?`,
+      `(?:5|10|20|25) past ${HOUR}(?: ?[ap]m)?`,
       `(?:(?<=\\bat )|${AFTER_TOKEN})half ${HOUR}`,
       `${NUMBER_WORD} (?:[ap]m|o'?clock)`,
       `(?<=\\bat )${NUMBER_WORD}`,
@@ -112,20 +130,26 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
     (match) => ({ time: parseSpokenTime(match) }),
   ),
   createAmbiguousTokenizer(['(?:12 ?)?(?:noon|midday|midnight)'], parseNamedTime),
-  tokenizeClockTimes,
   createAmbiguousTokenizer(
     [
-      `${AFTER_TOKEN}(?:from )?${BARE_RANGE}`,
-      `${AFTER_TOKEN}between ${BARE_TIME} and ${BARE_TIME}`,
-      `${BARE_RANGE}${BEFORE_DATE}`,
+      `(?:${AFTER_TOKEN}|(?<=\\b(?:at|from) ))${COMPACT_RANGE}`,
+      `${COMPACT_RANGE}${BEFORE_DATE}`,
+      `(?<=\\bat )${COMPACT_TIME}`,
+      // Without "at", only a leading zero or an "h" distinguishes a time from a number.
+      `${AFTER_TOKEN}(?=0|\\d\\dh)${COMPACT_TIME}`,
     ],
+    parseCompactTimes,
+  ),
+  tokenizeClockTimes,
+  createAmbiguousTokenizer(
+    [`${AFTER_TOKEN}(?:from )?${BARE_RANGE}`, `${BARE_RANGE}${BEFORE_DATE}`],
     parseHourRange,
   ),
   createAmbiguousTokenizer(
     [
       `(?:${AFTER_TOKEN}|(?<=\\b(?:at|around) ))${BARE_TIME}-?ish`,
       `${AFTER_TOKEN}${DOTTED_TIME}`,
-      `(?:${DOTTED_TIME}|(?<=\\b(?:by|around) )${HOUR})${BEFORE_DATE}`,
+      `(?:${DOTTED_TIME}|(?<=\\b(?:by|around|before|after) )${HOUR})${BEFORE_DATE}`,
       `(?<=@ ?|\\bat (?:about|around) )${BARE_TIME}`,
       `(?<=${TOKEN_MASK} (?:by|around|before|after|until|till) )${BARE_TIME}`,
     ],
@@ -139,7 +163,7 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
     ],
     () => ({ isUnsupported: true }),
   ),
-  // "14h30" is more likely a time than a length.
+  // "14h" is more likely a time than a length.
   createAmbiguousTokenizer([`${AFTER_TOKEN}(?!\\d\\dh)(?:${DURATION}|for \\d\\dm)`], parseDuration),
   createAmbiguousTokenizer([`${AFTER_TOKEN}[ap]m`], parseDayPart),
   createTokenizer([`${AFTER_TOKEN}(?:for )?${NUMBER} times`], (match) => ({

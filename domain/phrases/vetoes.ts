@@ -30,6 +30,17 @@ const UNREAD_CONTINUATIONS = [
   /^\s*(?:(?:at|around|by|from|or|to|and|[@–-])\s*)?\d[\d:.]*(?:[ap]|h\d*|st|nd|rd|th)?\s*(?:$|[|,])/,
 ];
 
+/** The phrase begins with words that were not read: "at 3 or 4 tomorrow", "12 and 13 May". */
+const UNREAD_BEGINNINGS = [
+  {
+    before:
+      /\b(?:at|between)\s+(?:\d\d?(?::\d\d)?[aph]?|\d(?:15|30|45))(?:\s+(?:or|and)\s+[\d:]+)?\s+$/,
+    words: /^/,
+  },
+  { before: /(?<!\S)\d\d?(?:st|nd|rd|th)?,?\s+(?:and|or|&)\s+$/, words: /^(?:the\s+)?\d/ },
+  { before: /\b(?:late|mid)\s+$/, words: /^(?:this|next)\s+(?:week|month|year)\b/ },
+];
+
 /** A plural noun that a range of numbers counts: "questions 1-5". */
 const PLURAL_NOUN_PREFIX = /(?<!day|end|ing|noon|night|tue|thur|s)s\s+$/;
 
@@ -37,6 +48,8 @@ const STREET_NAME =
   /^(?:\s+\S+){1,2}\s+(?:street|st|road|rd|avenue|ave|lane|drive|close|place|square|way)\b/;
 
 const PAYMENT_PREFIX = /\b(?:pay|owe|send|give|transfer|refund)\s+(?:(?!at\b)\S+\s+){0,2}$/;
+
+const PRICE_VERB = /\b(?:sell|price|bid|cap)\b/;
 
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/;
 
@@ -51,7 +64,10 @@ function isOrdinaryNumber({ before, word, after }: Surroundings): boolean {
   const isNumberRange = /^\d+[-–]\d+$/.test(word) && PLURAL_NOUN_PREFIX.test(before);
   const isHouseNumber = /^\d+$/.test(word) && STREET_NAME.test(after);
   const isAmount = /^\d+\.\d\d$/.test(word) && PAYMENT_PREFIX.test(before);
-  return isVerse || isAmount || isNumberRange || isHouseNumber || NUMBER_PREFIX.test(before);
+  const isPrice = /^[12]\d{3}$/.test(word) && PRICE_VERB.test(before);
+  return (
+    isVerse || isAmount || isPrice || isNumberRange || isHouseNumber || NUMBER_PREFIX.test(before)
+  );
 }
 
 /** Whether `token` is an ordinary word, even beside another token. `typedText` keeps its case. */
@@ -116,8 +132,14 @@ function isAttributive({ start, end, tokens, parts }: Phrase, text: string): boo
   return start > 0 || !(hasContext || tokens.some((token) => !token.isAmbiguous));
 }
 
-function hasUnreadContinuation(phrase: Phrase, text: string): boolean {
-  return UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(phrase.end)));
+function isPartlyRead({ start, end }: Phrase, text: string): boolean {
+  return (
+    UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(end))) ||
+    UNREAD_BEGINNINGS.some(
+      ({ before, words }) =>
+        before.test(text.slice(0, start)) && words.test(text.slice(start, end)),
+    )
+  );
 }
 
 /**
@@ -132,7 +154,7 @@ export function selectSchedulePhrases(phrases: readonly Phrase[], text: string):
       : phrase,
   );
   const selected = candidates.filter((phrase) => !isAttributive(phrase, text));
-  if (selected.some((phrase) => hasUnreadContinuation(phrase, text))) return [];
+  if (selected.some((phrase) => isPartlyRead(phrase, text))) return [];
 
   // A time alone would mean today, which "Friday drinks at 6pm" contradicts.
   const isTimeOnly =
