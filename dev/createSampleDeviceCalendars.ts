@@ -14,15 +14,15 @@ const WEEKLY_EVENTS = [
   { calendarId: 'home', weekday: 2, title: 'Recycling collection' },
   { calendarId: 'work', weekday: 3, title: 'Client call', time: '11:00' },
   { calendarId: 'work', weekday: 4, title: 'Design review', time: '14:00' },
-  { calendarId: 'home', weekday: 6, title: 'Market', time: '11:00', location: 'Town square' },
+  { calendarId: 'home', weekday: 6, title: 'Market', time: '11:00', isFree: true },
 ];
 
 const DURATION_MINUTES = 60;
 
 function listDayEvents(date: LocalDate): DeviceEvent[] {
   return WEEKLY_EVENTS.filter(({ weekday }) => weekday === getWeekday(date)).map(
-    ({ calendarId, title, time, location = null }) => {
-      const details = { id: title, calendarId, title, location };
+    ({ calendarId, title, time, location = null, isFree = false }) => {
+      const details = { id: title, calendarId, title, location, isFree };
       if (!time) return { ...details, isAllDay: true, dates: { start: date, end: date } };
       const start = resolveInstant(date, time);
       return { ...details, isAllDay: false, start, end: addMinutes(start, DURATION_MINUTES) };

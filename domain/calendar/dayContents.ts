@@ -16,6 +16,8 @@ export type CalendarLayer = (typeof CALENDAR_LAYERS)[number];
 export type DeviceOccurrence = Omit<Occurrence, 'event'> & {
   event: Pick<CalendarEvent, 'title' | 'start_time' | 'end_time' | 'location'>;
   calendarTitle: string;
+  /** Its availability is "free", so it books no time. */
+  isFree: boolean;
 };
 
 /** Everything that the calendar shows for one date. */

@@ -18,6 +18,7 @@ export type DeviceEvent = {
   calendarId: string;
   title: string | null;
   location: string | null;
+  isFree: boolean;
 } & ({ isAllDay: true; dates: DateRange } | { isAllDay: false; start: Instant; end: Instant });
 
 /** The dates from `start` up to the exclusive `end`, in the time zone that `toDate` applies. */
@@ -64,10 +65,10 @@ export function listDeviceOccurrences(
     if (!calendar) continue;
 
     const details = { title: event.title?.trim() || 'Busy', location: event.location || null };
+    const source = { calendarTitle: calendar.title, isFree: event.isFree };
     for (const { date, lastDate, ...times } of listSegments(event, range)) {
       const key = ['device', calendar.id, event.id, date, times.start_time].join('/');
-      const calendarTitle = calendar.title;
-      occurrences.set(key, { key, date, lastDate, calendarTitle, event: { ...details, ...times } });
+      occurrences.set(key, { key, date, lastDate, ...source, event: { ...details, ...times } });
     }
   }
   return [...occurrences.values()].filter((occurrence) => overlapsRange(occurrence, range));

@@ -65,6 +65,10 @@ export function isEventItem(item: CalendarItem): item is ItemOfKind<'event' | 'd
   return item.kind === 'event' || item.kind === 'deviceEvent';
 }
 
+export function isFreeEvent(item: CalendarItem): boolean {
+  return item.kind === 'deviceEvent' && item.occurrence.isFree;
+}
+
 export function isItemDone(item: CalendarItem): boolean {
   return (item.kind === 'todo' && item.todo.done) || (item.kind === 'session' && item.isChecked);
 }

@@ -1,4 +1,4 @@
-import { isEventItem, isItemDone, type CalendarItem } from './items';
+import { isEventItem, isFreeEvent, isItemDone, type CalendarItem } from './items';
 import { hasSessionOn, listOpenQuotas, moveSession, type WeekContext } from './sessions';
 import { countBookedMinutes } from './timeline';
 import { sumBy } from '../collections';
@@ -22,7 +22,7 @@ const PROXIMITY_COSTS = [
 /** The minutes that the events, open to-dos and open sessions among `items` take on `date`. */
 export function estimateLoad(items: readonly CalendarItem[], date: LocalDate): number {
   const assumedMinutes = sumBy(items, (item) => {
-    if (isItemDone(item)) return 0;
+    if (isItemDone(item) || isFreeEvent(item)) return 0;
     if ('todo' in item) return item.todo.duration_min ?? ASSUMED_TODO_MINUTES;
     if (item.kind === 'session') return ASSUMED_SESSION_MINUTES;
     const isSpan = isEventItem(item) && item.occurrence.lastDate > item.occurrence.date;

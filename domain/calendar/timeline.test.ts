@@ -125,3 +125,32 @@ test('countBookedMinutes counts overlapping minutes once', () => {
   ];
   expect(countBookedMinutes(listItems({ occurrences }), date)).toBe(330);
 });
+
+describe('a device event that is marked as free', () => {
+  const sources = {
+    occurrences: [
+      buildTimedEvent('Physio', '10:00', '11:00'),
+      buildTimedEvent('Review', '14:00', '15:00'),
+    ],
+    deviceOccurrences: [
+      buildDeviceOccurrence({
+        title: 'On call',
+        start_time: '08:00',
+        end_time: '18:00',
+        isFree: true,
+      }),
+    ],
+  };
+
+  test('is listed, and closes no gap', () => {
+    expect(describeTimeline(sources)).toEqual(['On call', 'Physio', '11:00–14:00', 'Review']);
+  });
+
+  test('clashes with nothing', () => {
+    expect(listClashes(sources)).toEqual([]);
+  });
+
+  test('adds no booked minutes', () => {
+    expect(countBookedMinutes(listItems(sources), date)).toBe(120);
+  });
+});

@@ -1,4 +1,4 @@
-import { getItemTitle, isEventItem, isItemDone, type CalendarItem } from './items';
+import { getItemTitle, isEventItem, isFreeEvent, isItemDone, type CalendarItem } from './items';
 import { sumBy } from '../collections';
 import type { LocalDate } from '../dates/localDate';
 import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
@@ -58,10 +58,11 @@ export function sortByTime(items: readonly CalendarItem[], date: LocalDate): Cal
 
 /** Minutes that several items cover count once. */
 export function countBookedMinutes(items: readonly CalendarItem[], date: LocalDate): number {
+  const intervals = sortByTime(items, date)
+    .filter((item) => !isFreeEvent(item))
+    .flatMap((item) => getItemInterval(item, date) ?? []);
   const unions: Interval[] = [];
-  for (const interval of sortByTime(items, date).flatMap(
-    (item) => getItemInterval(item, date) ?? [],
-  )) {
+  for (const interval of intervals) {
     const last = unions.at(-1);
     if (last && interval.start <= last.end) last.end = Math.max(last.end, interval.end);
     else unions.push(interval);
@@ -75,9 +76,8 @@ function containsMinute({ start, end }: Interval, minute: number): boolean {
 
 /** Touching is no clash, and neither are two items without a duration at the same time. */
 function isClash(left: ItemEntry, right: ItemEntry): boolean {
-  if (!left.interval || !right.interval || isItemDone(left.item) || isItemDone(right.item)) {
-    return false;
-  }
+  if (!left.interval || !right.interval) return false;
+  if ([left.item, right.item].some((item) => isItemDone(item) || isFreeEvent(item))) return false;
   return (
     containsMinute(left.interval, right.interval.start) ||
     containsMinute(right.interval, left.interval.start)
@@ -110,7 +110,7 @@ export function buildTimeline(
   const timeline: TimelineEntry[] = [];
   let bookedUntil: number | null = null;
   for (const entry of listItemEntries(items, date)) {
-    if (entry.interval) {
+    if (entry.interval && !isFreeEvent(entry.item)) {
       const end = entry.interval.start;
       const start = Math.max(bookedUntil ?? end, firstFreeMinute);
       if (end - start >= MIN_GAP_MINUTES) {

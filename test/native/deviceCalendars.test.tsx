@@ -11,6 +11,7 @@ import { renderApp } from './support/renderApp';
 import { setTimeZone } from '../support/timeZone';
 
 jest.mock('expo-calendar', () => ({
+  Availability: { FREE: 'free' },
   EntityTypes: { EVENT: 'event' },
   EventStatus: { CANCELED: 'canceled' },
   getCalendarPermissions: jest.fn(),
@@ -93,6 +94,16 @@ describe('the adapter', () => {
   test('omits a cancelled event', async () => {
     phone.events[0].status = 'canceled';
     expect(await service.listEvents(['work'], JANUARY)).toEqual([]);
+  });
+
+  test.each([
+    ['free', true],
+    ['busy', false],
+    ['tentative', false],
+    ['notSupported', false],
+  ])('maps the availability "%s" to isFree %s', async (availability, isFree) => {
+    phone.events[0].availability = availability;
+    expect(await service.listEvents(['work'], JANUARY)).toMatchObject([{ isFree }]);
   });
 
   test('lists nothing for an empty choice of calendars', async () => {

@@ -27,6 +27,6 @@ export function buildSpan(title, date, end_date) {
   return buildOccurrence({ title, date, end_date, all_day: true });
 }
 
-export function buildDeviceOccurrence(fields) {
-  return { ...buildOccurrence(fields), calendarTitle: 'Work' };
+export function buildDeviceOccurrence({ isFree = false, ...fields } = {}) {
+  return { ...buildOccurrence(fields), calendarTitle: 'Work', isFree };
 }

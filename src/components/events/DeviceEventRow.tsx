@@ -29,7 +29,7 @@ export function DeviceEventRow({
   minutesUntilStart,
   terms,
 }: DeviceEventRowProps) {
-  const { event, date, lastDate, calendarTitle } = occurrence;
+  const { event, date, lastDate, calendarTitle, isFree } = occurrence;
   const { colors } = useTheme();
   const today = useToday();
   const isLargeText = useIsLargeText();
@@ -45,6 +45,7 @@ export function DeviceEventRow({
           {isLargeText && <MetaItem label={describeEventTimes(event)} />}
           {!contextDate && <MetaItem label={formatDateRange(date, lastDate, today)} />}
           <MetaItem label={`${calendarTitle} · from this phone’s calendar`} />
+          {isFree && <MetaItem label="Marked as free" />}
           {event.location ? <MetaItem icon={MapPin} label={event.location} /> : null}
         </>
       }

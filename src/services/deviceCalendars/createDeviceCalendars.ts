@@ -1,4 +1,5 @@
 import {
+  Availability,
   EntityTypes,
   EventStatus,
   getCalendarPermissions,
@@ -40,8 +41,8 @@ function queryEvents(calendarIds: readonly string[], { start, end }: DateRange) 
 }
 
 function toDeviceEvent(event: ExpoCalendarEvent): DeviceEvent {
-  const { id, calendarId, title, location } = event;
-  const details = { id, calendarId, title, location };
+  const { id, calendarId, title, location, availability } = event;
+  const details = { id, calendarId, title, location, isFree: availability === Availability.FREE };
   const start = new Date(event.startDate).toISOString();
   const end = new Date(event.endDate).toISOString();
   return event.allDay
