@@ -1,5 +1,4 @@
 import Copy from '@lucide/icons/icons/copy';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { ChipRow } from '@/shared/components/ChipRow';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
-import { useToast } from '@/shared/components/toast/ToastProvider';
+import { useCopyText } from '@/shared/useCopyText';
 import { createStyles } from '@/theme/createStyles';
 import { getExcerpt } from '@domain/diary/body';
 import type { VersionChoice } from '@domain/diary/edits';
@@ -18,14 +17,10 @@ type OtherVersionCardProps = { version: string; onChoose: (choice: VersionChoice
 
 export function OtherVersionCard({ version, onChoose }: OtherVersionCardProps) {
   const styles = useStyles();
-  const { showToast } = useToast();
+  const copyText = useCopyText();
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = getExcerpt(version);
   const isCollapsed = !isExpanded && excerpt.endsWith('…');
-
-  async function copyVersion() {
-    if (await setStringAsync(version)) showToast({ message: 'Copied' });
-  }
 
   return (
     <Card role="group" aria-label="Other version" isHighlighted style={styles.card}>
@@ -38,7 +33,12 @@ export function OtherVersionCard({ version, onChoose }: OtherVersionCardProps) {
             Written on another device, or more than the entry could hold.
           </Text>
         </View>
-        <IconButton variant="plain" icon={Copy} label="Copy this version" onPress={copyVersion} />
+        <IconButton
+          variant="plain"
+          icon={Copy}
+          label="Copy this version"
+          onPress={() => copyText(version)}
+        />
       </View>
       <Text variant="quote" selectable style={styles.quote}>
         {isCollapsed ? excerpt : version}

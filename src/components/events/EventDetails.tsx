@@ -1,4 +1,5 @@
 import Bell from '@lucide/icons/icons/bell';
+import Copy from '@lucide/icons/icons/copy';
 import ExternalLink from '@lucide/icons/icons/external-link';
 import MapPin from '@lucide/icons/icons/map-pin';
 import Repeat from '@lucide/icons/icons/repeat';
@@ -14,6 +15,7 @@ import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatShortDate } from '@/shared/format';
+import { useCopyText } from '@/shared/useCopyText';
 import { useOpenLink } from '@/shared/useOpenLink';
 import { listNextDates } from '@domain/events/editEvent';
 import { listReminderMinutes } from '@domain/events/eventFields';
@@ -26,11 +28,8 @@ import { pluralizeNoun } from '@domain/text/text';
 import { describeReminder } from './eventLabels';
 import { describeNextDates } from '../recurrence/describeNextDates';
 
-const MAP_SEARCH_URL = Platform.select({
-  ios: 'maps:?q=',
-  android: 'geo:0,0?q=',
-  default: 'https://www.openstreetmap.org/search?query=',
-});
+/** Undefined on the web, which has no maps app. */
+const MAP_SEARCH_URL = Platform.select({ ios: 'maps:?q=', android: 'geo:0,0?q=' });
 
 const UNLIMITED_LINE_COUNT = 0;
 
@@ -61,15 +60,18 @@ export function EventDetails({ target }: EventDetailsProps) {
 /** A place that contains a link, such as that of a video call, opens the link and not a map. */
 function PlaceRow({ location }: { location: string }) {
   const openLink = useOpenLink();
+  const copyText = useCopyText();
   const [link] = findLinks(location);
+  const href = link?.href ?? (MAP_SEARCH_URL && MAP_SEARCH_URL + encodeURIComponent(location));
+  const openLabel = link ? 'Open the link' : 'Open in maps';
   return (
     <ListRow
       title={location}
       titleLineCount={UNLIMITED_LINE_COUNT}
-      meta={link ? 'Open the link' : 'Open in maps'}
+      meta={href ? openLabel : 'Copy the place'}
       prefix={<Icon icon={MapPin} />}
-      suffix={<Icon icon={ExternalLink} tone="secondary" />}
-      onPress={() => openLink(link?.href ?? MAP_SEARCH_URL + encodeURIComponent(location))}
+      suffix={<Icon icon={href ? ExternalLink : Copy} tone="secondary" />}
+      onPress={() => (href ? openLink(href) : copyText(location))}
     />
   );
 }
