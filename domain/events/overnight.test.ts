@@ -10,6 +10,7 @@ import {
   splitAtMidnight,
 } from './overnight';
 import { buildEvent } from '../../test/support/rows';
+import { listNextOccurrenceDates } from '../recurrence/expand';
 
 const FRIDAY = '2027-01-29';
 
@@ -55,9 +56,19 @@ describe('getNextDayRule', () => {
     ['FREQ=WEEKLY;UNTIL=20270212', 'FREQ=WEEKLY;UNTIL=20270213'],
     ['FREQ=WEEKLY;BYDAY=MO,FR', 'FREQ=WEEKLY;BYDAY=TU,SA'],
     ['FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,FR', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,SA;WKST=TU'],
-    ['FREQ=MONTHLY;BYDAY=-1FR', null],
+    ['FREQ=MONTHLY;BYMONTHDAY=28,29;BYSETPOS=-1', null],
   ])('of %s is %s', (rrule, expected) => {
     expect(getNextDayRule(rrule, FRIDAY)).toBe(expected);
+  });
+
+  test.each([
+    ['BYMONTHDAY=15', '2027-01-15', ['2027-01-16', '2027-02-16', '2027-03-16']],
+    ['BYMONTHDAY=-1', '2027-01-31', ['2027-02-01', '2027-03-01', '2027-04-01']],
+    ['BYDAY=1FR', '2027-03-05', ['2027-03-06', '2027-04-03', '2027-05-08']],
+    ['BYDAY=-1FR', '2027-03-26', ['2027-03-27', '2027-05-01', '2027-05-29']],
+  ])('of a monthly rule with %s from %s gives the following days', (days, start, dates) => {
+    const rrule = getNextDayRule(`FREQ=MONTHLY;${days}`, start);
+    expect(listNextOccurrenceDates(rrule, start, 3)).toEqual(dates);
   });
 });
 

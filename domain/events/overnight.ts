@@ -17,7 +17,7 @@ import { putRow, type Mutation } from '../records/mutations';
 import type { CalendarEvent } from '../records/types';
 import { buildRow } from '../records/validation';
 import { listNextOccurrenceDates } from '../recurrence/expand';
-import { formatRule, parseRule } from '../recurrence/rule';
+import { formatRule, parseRule, type Rule } from '../recurrence/rule';
 
 /** A timed event ends on its own day, so the part after midnight is a second event. */
 export type EventDraft = EventFields & {
@@ -59,7 +59,17 @@ export function isContinuation({ event, date }: Occurrence, previous: Occurrence
   );
 }
 
-/** The rule for the day after each date of `rrule`. Null if none exists, as for "the last Friday". */
+/** The days of the month on which `rule` can fall: 1–7 for "the first Friday". Negative from its end. */
+function listMonthDays({ byDay, byMonthDay }: Rule): readonly number[] {
+  const ordinalDays = byDay.flatMap(({ ordinal }) => {
+    if (ordinal === 0) return [];
+    const firstDay = ordinal > 0 ? (ordinal - 1) * DAYS_PER_WEEK + 1 : ordinal * DAYS_PER_WEEK;
+    return Array.from({ length: DAYS_PER_WEEK }, (_, index) => firstDay + index);
+  });
+  return [...byMonthDay, ...ordinalDays];
+}
+
+/** The rule for the day after each date of `rrule`. Null if none exists, as for "the 30th". */
 export function getNextDayRule(rrule: string, start: LocalDate): string | null {
   const rule = parseRule(rrule);
   if (!rule) return null;
@@ -67,7 +77,8 @@ export function getNextDayRule(rrule: string, start: LocalDate): string | null {
   const getNextWeekday = (weekday: number) => (weekday + 1) % DAYS_PER_WEEK;
   const candidate = formatRule({
     ...rule,
-    byDay: rule.byDay.map((day) => ({ ...day, weekday: getNextWeekday(day.weekday) })),
+    byDay: rule.byDay.map(({ weekday }) => ({ weekday: getNextWeekday(weekday), ordinal: 0 })),
+    byMonthDay: listMonthDays(rule).map((day) => (day === -1 ? 1 : day + 1)),
     firstWeekday: rule.interval > 1 ? getNextWeekday(rule.firstWeekday) : rule.firstWeekday,
     until: rule.until && addDays(rule.until, 1),
   });

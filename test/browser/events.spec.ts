@@ -132,6 +132,44 @@ test('a typed night shift is split at midnight on request', async ({ page, openA
   await expectEventDays(page, [11, 12, 18, 19, 25, 26]);
 });
 
+test('a split that cannot repeat names its one date', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await typeEvent(page, 'Stocktake monthly on the 30th 10pm-6am');
+  await expect(page.getByRole('alert')).toContainText(/add the rest to Sun,? 31 Jan only/);
+});
+
+test('a split event is moved and deleted whole', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await typeEvent(page, 'Night shift 10pm-6am');
+  await getButton(page, 'Split at midnight').click();
+  await getEventRow(page, 'Night shift').click();
+  await getButton(page, 'Move').click();
+  await chooseOption(page, 'Move to', 'Tomorrow');
+  await getButton(page, 'Back').click();
+  await expectEventDays(page, [8, 9]);
+
+  await getDayCell(page, '8 January').click();
+  await getEventRow(page, 'Night shift').click();
+  await getButton(page, 'Delete event').click();
+  await expectEventDays(page, []);
+});
+
+test('a place is copied, since a browser has no maps app', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  const event = buildEvent({ location: 'Rose & Crown' });
+  await account.client.pushRows({ events: [event] });
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(`/events/${event.id}`);
+  await page.getByRole('button', { name: 'Copy the place' }).click();
+
+  await expect(page.getByText('Text copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Rose & Crown');
+});
+
 test('the editor splits an end past midnight, with one Undo', async ({ page, openApp }) => {
   await openApp('/events/new?date=2027-01-12');
   await fillTitle(page, 'Night bus');

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { selectDayOccurrences } from '@/db/selectors/events';
+import { selectEventContinuation } from '@/db/selectors/events';
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow } from '@/shared/clock';
@@ -9,10 +9,9 @@ import { DayPicker } from '@/shared/components/pickers/DayPicker';
 import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { Text } from '@/shared/components/Text';
 import { createId } from '@/shared/createId';
-import { addDays, type LocalDate } from '@domain/dates/localDate';
+import type { LocalDate } from '@domain/dates/localDate';
 import { copyEventToDates } from '@domain/events/copyEvent';
 import type { Occurrence } from '@domain/events/occurrences';
-import { isContinuation } from '@domain/events/overnight';
 import { formatCount } from '@domain/text/text';
 
 import { describeEventTimes } from './eventLabels';
@@ -26,9 +25,7 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const [dates, setDates] = useState<LocalDate[]>([]);
   const dayCount = formatCount(dates.length, 'day');
-  const continuation = useAppSelector((state) =>
-    selectDayOccurrences(state, addDays(occurrence.date, 1)),
-  ).find((other) => isContinuation(other, occurrence));
+  const continuation = useAppSelector((state) => selectEventContinuation(state, occurrence));
   const continuationEndTime = continuation?.event.end_time ?? null;
   const times = describeEventTimes({ ...event, end_time: continuationEndTime ?? event.end_time });
 

@@ -87,7 +87,9 @@ function TimeFields({ form, target }: EventTimingFieldsProps) {
           style={styles.time}
         />
       </View>
-      {endsPastMidnight(values) && <SplitOffer draft={values} onAccept={form.setFields} />}
+      {endsPastMidnight(values) && (
+        <SplitOffer draft={values} canRepeat={!target?.series} onAccept={form.setFields} />
+      )}
       <ContinuationNotice
         draft={values}
         canRepeat={!target?.series}

@@ -1,9 +1,9 @@
-import { selectCurrentSeries, selectEventTarget } from '@/db/selectors/events';
+import { selectCurrentSeries, selectEventParts, selectEventTarget } from '@/db/selectors/events';
 import { useToday } from '@/shared/clock';
 import { formatWeekdayDate } from '@/shared/format';
-import type { LocalDate } from '@domain/dates/localDate';
+import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import { deleteEvent } from '@domain/events/deleteEvent';
-import { listMoveScopes, moveEvent } from '@domain/events/editEvent';
+import { listPartMoveScopes, moveEventParts } from '@domain/events/splitEvent';
 import { listScopes, rebaseTarget, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
 
@@ -19,9 +19,10 @@ export function useEventActions() {
   const today = useToday();
 
   /** A sync can change the series while the scope dialog is open. */
-  function refreshTarget(target: EventTarget): EventTarget {
+  function listCurrentParts(target: EventTarget): EventTarget[] {
     const series = selectCurrentSeries(store.getState(), target);
-    return target.series && series ? rebaseTarget(target, series) : target;
+    const current = target.series && series ? rebaseTarget(target, series) : target;
+    return selectEventParts(store.getState(), current);
   }
 
   /** Asks for the scope if the event repeats. Resolves to false if the user cancels. */
@@ -30,7 +31,13 @@ export function useEventActions() {
     if (scope === null) return false;
 
     const undoMessage = scope === 'this' ? 'Event deleted' : 'Events deleted';
-    commit(deleteEvent(refreshTarget(target), scope), { undoMessage });
+    // Deleting the part after midnight keeps the part before it.
+    const parts = listCurrentParts(target);
+    const deletedParts = parts.slice(parts.findIndex(({ draft }) => draft.id === target.draft.id));
+    commit(
+      deletedParts.flatMap((part) => deleteEvent(part, scope)),
+      { undoMessage },
+    );
     return true;
   }
 
@@ -43,14 +50,15 @@ export function useEventActions() {
   async function moveOccurrence(id: Id, date: LocalDate, nextDate: LocalDate): Promise<void> {
     const target = selectEventTarget(store.getState(), id, date);
     if (!target || nextDate === date) return;
+    const dayOffset = countDaysBetween(target.draft.date, nextDate);
     const scope = target.series
-      ? await chooseScope('edit', listMoveScopes(target, nextDate))
+      ? await chooseScope('edit', listPartMoveScopes(listCurrentParts(target), dayOffset))
       : 'this';
 
-    const current = refreshTarget(target);
-    if (scope === null || !listMoveScopes(current, nextDate).includes(scope)) return;
+    const parts = listCurrentParts(target);
+    if (scope === null || !listPartMoveScopes(parts, dayOffset).includes(scope)) return;
     const undoMessage = `Moved to ${formatWeekdayDate(nextDate, today)}`;
-    commit(moveEvent(current, nextDate, scope), { undoMessage });
+    commit(moveEventParts(parts, dayOffset, scope), { undoMessage });
   }
 
   return { deleteTarget, deleteOccurrence, moveOccurrence };

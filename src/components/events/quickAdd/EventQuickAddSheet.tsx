@@ -47,7 +47,7 @@ export function EventQuickAddSheet({ date, onClose }: EventQuickAddSheetProps) {
     <Sheet ref={sheetRef} title="Add an event" isDirty={draft.title !== ''} onClose={onClose}>
       <View style={styles.form}>
         {error !== null && <Notice variant="error" message={error} />}
-        {needsSplit && <SplitOffer draft={draft} onAccept={saveDraft} />}
+        {needsSplit && <SplitOffer draft={draft} canRepeat onAccept={saveDraft} />}
         <TitleSuggestions
           draft={{ ...quickAdd.defaults, title: draft.title }}
           onSelect={(template) => {
