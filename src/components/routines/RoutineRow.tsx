@@ -102,7 +102,8 @@ function DayCounts({ log, date, color }: DayProps & { color: string }) {
   const hasDots = !hasAmount && getPeriodUnit(getFrequencyOn(log.routine, date)) === 'week';
   const urgency = date === today ? describeUrgency(log, today, weekStart) : null;
   const plannedLabel = date === today ? 'Planned for today' : 'Planned';
-  const highlight = urgency ?? (date >= today && isPlannedOn(log, date) ? plannedLabel : null);
+  const isPlanned = date >= today && isPlannedOn(log, date);
+  const highlight = [isPlanned && plannedLabel, urgency].filter(Boolean).join(' · ');
 
   return (
     <>
@@ -113,7 +114,7 @@ function DayCounts({ log, date, color }: DayProps & { color: string }) {
         {hasAmount && `${formatAmountOfTarget(amount, dailyAmount, unit)} · `}
         {describePeriodCount(log, date, today, weekStart)}
       </Text>
-      {highlight !== null && (
+      {highlight !== '' && (
         <Text variant="detail" tone="accent">
           {highlight}
         </Text>
