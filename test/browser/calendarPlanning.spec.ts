@@ -231,6 +231,16 @@ test.describe('the day', () => {
   });
 });
 
+test('Today marks a planned routine that is also urgent', async ({ page, account, openApp }) => {
+  const rows = buildRoutineRows();
+  const routine = { ...rows.routines[0], freq_count: 4 };
+  const routine_days = [buildRoutineDay(routine, TODAY, { planned: true })];
+  await account.client.pushRows({ ...rows, routines: [routine], routine_days });
+  await openApp('/');
+
+  await expect(page.getByText('Planned for today · 4 to go, 4 days left')).toBeVisible();
+});
+
 test.describe('the week', () => {
   const getSessionDays = (page) =>
     getDayGroup(page, '\\d+ January').filter({ hasText: 'Easy run' });
@@ -275,6 +285,16 @@ test.describe('the week', () => {
 
     await expect(getDayGroup(page, '14 January')).toContainText('Renew passport');
     await expect(page.getByRole('group', { name: 'Still to place' })).toHaveText('Easy run × 2');
+  });
+
+  test('the days are offered below the selected item, except one that it has', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Place Easy run × 2' }).click();
+    const dayPicker = page.getByRole('group', { name: 'Days for Easy run' });
+    const wednesday = dayPicker.getByRole('button', { name: 'Wednesday' });
+    await wednesday.click();
+
+    await expect(getSessionDays(page)).toHaveText([/^Wed13/]);
+    await expect(wednesday).toBeDisabled();
   });
 
   test('Suggest days avoids the shifts, with one Undo', async ({ page }) => {

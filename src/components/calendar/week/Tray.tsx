@@ -1,6 +1,6 @@
 import ClockExclamation from '@lucide/icons/icons/clock-exclamation-point';
 import Sparkles from '@lucide/icons/icons/sparkles';
-import { useState } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
@@ -24,6 +24,8 @@ const TODOS_PER_PAGE = 8;
 type TrayProps = {
   items: readonly TrayItem[];
   selectedKey: string | null;
+  /** Rendered below the selected item. */
+  dayPicker: ReactNode;
   onSelect: (key: string | null) => void;
   onSuggest: () => void;
 };
@@ -33,7 +35,7 @@ function getHint(itemCount: number, hasSelection: boolean): string {
   return hasSelection ? 'Now tap a day.' : 'Tap one, then a day. Or hold it and drag.';
 }
 
-export function Tray({ items, selectedKey, onSelect, onSuggest }: TrayProps) {
+export function Tray({ items, selectedKey, dayPicker, onSelect, onSuggest }: TrayProps) {
   const styles = useStyles();
   const [todoLimit, setTodoLimit] = useState(TODOS_PER_PAGE);
   const quotaCount = items.filter(({ kind }) => kind === 'quota').length;
@@ -50,9 +52,12 @@ export function Tray({ items, selectedKey, onSelect, onSuggest }: TrayProps) {
     <Section title="Still to place" action={quotaCount > 0 ? suggestAction : undefined}>
       <ChipRow layout="wrap" role="group" aria-label="Still to place">
         {visibleItems.map((item) => (
-          <Draggable key={item.key} item={item} sourceDate={null} style={styles.chip}>
-            <TrayChip item={item} isSelected={item.key === selectedKey} onSelect={onSelect} />
-          </Draggable>
+          <Fragment key={item.key}>
+            <Draggable item={item} sourceDate={null} style={styles.chip}>
+              <TrayChip item={item} isSelected={item.key === selectedKey} onSelect={onSelect} />
+            </Draggable>
+            {item.key === selectedKey && dayPicker}
+          </Fragment>
         ))}
         {hiddenCount > 0 && (
           <TextButton

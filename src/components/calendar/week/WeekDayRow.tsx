@@ -9,18 +9,17 @@ import { useDayMarks } from '@/hooks/calendar/useDayMarks';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Divider } from '@/shared/components/Divider';
-import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { Touchable } from '@/shared/components/Touchable';
-import { formatLongDate, formatWeekdayName } from '@/shared/format';
+import { formatLongDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
-import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import type { PendingMove } from '@domain/calendar/placement';
 import { sortByTime } from '@domain/calendar/timeline';
-import { getDayOfMonth, getWeekday, type LocalDate } from '@domain/dates/localDate';
+import type { LocalDate } from '@domain/dates/localDate';
 
 import { AddToDaySheet, type AddStep } from '../AddToDaySheet';
 import { PlaceholderChip, WeekChip } from './WeekChip';
+import { WeekDayLabel } from './WeekDayLabel';
 import { DropTarget } from '../drag/DropTarget';
 
 type WeekDayRowProps = {
@@ -56,20 +55,7 @@ export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }
           style={[styles.day, isToday && styles.today]}
         >
           {marks.isBreak && <BreakMark style={styles.breakMark} />}
-          <Text
-            variant="caption"
-            tone={isToday ? 'accent' : 'secondary'}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          >
-            {formatWeekdayName(getWeekday(date), 'short')}
-          </Text>
-          <Text
-            variant="button"
-            tone={getNumberTone(date, today)}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          >
-            {getDayOfMonth(date)}
-          </Text>
+          <WeekDayLabel date={date} />
         </Touchable>
         <View style={styles.chips}>
           {items.map((item) => (
@@ -103,11 +89,6 @@ export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }
       {addStep && <AddToDaySheet date={date} step={addStep} onStepChange={setAddStep} />}
     </>
   );
-}
-
-function getNumberTone(date: LocalDate, today: LocalDate) {
-  if (date === today) return 'accent';
-  return date < today ? 'muted' : 'text';
 }
 
 const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({

@@ -14,6 +14,7 @@ import { getWeekRange, listDates, type LocalDate } from '@domain/dates/localDate
 
 import { SwipePager } from '../SwipePager';
 import { Tray } from './Tray';
+import { TrayDayPicker } from './TrayDayPicker';
 import { WeekDayRow } from './WeekDayRow';
 
 type WeekPlannerProps = {
@@ -26,6 +27,7 @@ type WeekPlannerProps = {
 export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProps) {
   const today = useToday();
   const weekStart = use(WeekStartContext);
+  const selectedWeek = getWeekRange(selectedDate, weekStart);
   const moveItem = useMoveItem();
   const { suggestDays } = useSessionActions();
   const trayItems = useAppSelector((state) => selectTrayItems(state, selectedDate, today));
@@ -72,10 +74,19 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
           onTurn={onTurn}
         />
       </Card>
-      {getWeekRange(selectedDate, weekStart).end >= today && (
+      {selectedWeek.end >= today && (
         <Tray
           items={trayItems}
           selectedKey={selectedItem?.key ?? null}
+          dayPicker={
+            pendingMove && (
+              <TrayDayPicker
+                dates={listDates(selectedWeek)}
+                move={pendingMove}
+                onPlace={placeItem}
+              />
+            )
+          }
           onSelect={setSelectedKey}
           onSuggest={handleSuggest}
         />
