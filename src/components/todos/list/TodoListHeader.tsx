@@ -16,15 +16,17 @@ import { formatNumber } from '@/shared/format';
 import type { TodoView } from '@domain/todos/views';
 
 import { ListTabs } from '../namedLists/ListTabs';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 type TodoListHeaderProps = { list: TodoListState; selection: TodoSelection; onAddList: () => void };
 
 export function TodoListHeader({ list, selection, onAddList }: TodoListHeaderProps) {
   const { view, hasAllView, query, filter, namedLists, counts, setView, setListId } = list;
+  const chipCounts = useIsNarrowWindow() ? undefined : counts;
   const options: ChipOption<TodoView>[] = [
-    { value: 'today', label: 'Today', count: counts.today },
-    { value: 'upcoming', label: 'Upcoming', count: counts.upcoming },
-    { value: 'anytime', label: 'Anytime', count: counts.anytime },
+    { value: 'today', label: 'Today', count: chipCounts?.today },
+    { value: 'upcoming', label: 'Upcoming', count: chipCounts?.upcoming },
+    { value: 'anytime', label: 'Anytime', count: chipCounts?.anytime },
     { value: 'done', label: 'Done' },
   ];
   if (hasAllView) options.unshift({ value: 'all', label: 'All' });

@@ -30,6 +30,7 @@ import { DueDateSheet } from '../sheets/DueDateSheet';
 import { GoalPickerSheet } from '../sheets/GoalPickerSheet';
 import { ListPickerSheet } from '../sheets/ListPickerSheet';
 import { PrioritySheet } from '../sheets/PrioritySheet';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 type Field = Reading['kind'];
 
@@ -48,6 +49,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
   const draft = (drafts.length === 1 && drafts[0]) || buildPlainDraft('', options);
   const { colors } = useTheme();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const goals = useAppSelector(selectActiveGoals);
   const lists = useAppSelector(selectTodoLists);
   const goal = useAppSelector((state) => selectRow(state, 'goals', draft.goal_id));
@@ -73,7 +75,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
     }
     return {
       isSelected: field === 'date' ? options.date !== null : value !== null,
-      label: value ?? emptyLabel,
+      label: value ?? (isNarrow ? undefined : emptyLabel),
       'aria-label': `${name}: ${value ?? 'None'}`,
       onPress: () => setSheet(field),
     };
