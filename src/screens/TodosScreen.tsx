@@ -80,7 +80,7 @@ export function TodosScreen() {
         onEditLists={() => setSheet(list.namedLists.length > 0 ? 'manageLists' : 'newList')}
       />
       {sheet === 'newList' && (
-        <ListSheet onCreate={({ id }) => list.setListId(id)} onClose={closeSheet} />
+        <ListSheet onCreated={({ id }) => list.setListId(id)} onClose={closeSheet} />
       )}
       {sheet === 'manageLists' && <ManageListsSheet onClose={closeSheet} />}
     </Screen>

@@ -58,6 +58,25 @@ test('the editor saves every field', async ({ page, account, openApp }) => {
   ]);
 });
 
+test('the editor asks before it clears the date of a repeat', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todo = buildDailyTodo({ due_time: '18:00' });
+  await account.client.pushRows({ todos: [todo] });
+  await openApp(`/todos/${todo.id}`);
+
+  await getButton(page, 'Clear due date').click();
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Time: 18:00')).toBeVisible();
+
+  await getButton(page, 'Clear due date').click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Save to-do').click();
+  await expectServerTodos(account, [{ due_date: null, due_time: null, rrule: null }]);
+});
+
 test('the editor accepts a title of 1 to 80 code points', async ({ page, account, openApp }) => {
   const longestTitle = `${'a'.repeat(79)}😀`;
   await openApp('/todos/new');

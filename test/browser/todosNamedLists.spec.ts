@@ -99,6 +99,16 @@ test.describe('with two lists', () => {
     await expectList(page, ANYTIME_LINES);
   });
 
+  test('the picker creates a list and moves the to-do to it', async ({ page }) => {
+    await getButton(page, 'Actions for Juggle').click();
+    await chooseOption(page, 'Juggle', 'Move to a list');
+    await getButton(page.getByRole('dialog', { name: 'Move to a list' }), 'New list').click();
+    await getNameField(page).fill('Circus');
+    await chooseOption(page, 'New list', 'Save list');
+
+    await expectList(page, [...ANYTIME_LINES.slice(2), 'Circus', 'Juggle']);
+  });
+
   test('a list is renamed, recolored and reordered', async ({ page }) => {
     await editList(page, 'Shopping');
     await getNameField(page).fill('Groceries');

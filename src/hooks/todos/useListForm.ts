@@ -11,7 +11,7 @@ import { useAppSelector, useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 
 /** Refuses the name of another list, because `#name` in quick add must identify one list. */
-export function useListForm(list: TodoListRow | undefined, onCreate?: (list: TodoListRow) => void) {
+export function useListForm(list: TodoListRow | undefined) {
   const store = useAppStore();
   const lists = useAppSelector(selectTodoLists);
   const [duplicateTitle, setDuplicateTitle] = useState<string | null>(null);
@@ -25,9 +25,7 @@ export function useListForm(list: TodoListRow | undefined, onCreate?: (list: Tod
     if (list) return [mutation];
 
     const context = { lists, userId: selectUserId(store.getState()), now: row.updated_at };
-    const creation = createList(row, context);
-    onCreate?.(creation.list);
-    return creation.mutations;
+    return createList(row, context).mutations;
   }
 
   const form = useRecordForm({
@@ -36,9 +34,17 @@ export function useListForm(list: TodoListRow | undefined, onCreate?: (list: Tod
     initialValues: { title: list?.title ?? '', color: list?.color ?? suggestVisionColor(lists) },
     buildMutations,
   });
+
+  /** Resolves to the stored list, or to undefined if the form was not saved. */
+  async function saveList(): Promise<TodoListRow | undefined> {
+    const row = await form.submit();
+    return row ? findListByName(selectTodoLists(store.getState()), row.title) : undefined;
+  }
+
   const isDuplicate = form.values.title.trim() === duplicateTitle;
   return {
     ...form,
+    saveList,
     titleError: isDuplicate ? 'You already have a list with this name.' : form.errors.title,
   };
 }

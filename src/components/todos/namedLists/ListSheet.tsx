@@ -15,19 +15,21 @@ import { VisionColorField } from '../../visions/VisionColorField';
 type ListSheetProps = {
   /** Omit it to create a list. */
   list?: TodoListRow;
-  onCreate?: (list: TodoListRow) => void;
+  /** Runs after the sheet has closed. */
+  onCreated?: (list: TodoListRow) => void;
   /** Runs after the sheet has closed. */
   onDeleted?: () => void;
   onClose: () => void;
 };
 
-export function ListSheet({ list, onCreate, onDeleted, onClose }: ListSheetProps) {
+export function ListSheet({ list, onCreated, onDeleted, onClose }: ListSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
-  const form = useListForm(list, onCreate);
+  const form = useListForm(list);
   const deleteList = useConfirmedDelete('todo_lists');
 
   async function saveAndClose() {
-    if (await form.submit()) sheetRef.current?.close();
+    const savedList = await form.saveList();
+    if (savedList) sheetRef.current?.close(list ? undefined : () => onCreated?.(savedList));
   }
 
   async function deleteAndClose(savedList: TodoListRow) {

@@ -1,6 +1,6 @@
 import type { LucideIconData } from '@lucide/icons';
 import Check from '@lucide/icons/icons/check';
-import { useRef } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -21,10 +21,18 @@ export type MenuItem = {
   onPress: () => void;
 };
 
-type MenuSheetProps = { title: string; items: readonly MenuItem[]; onClose: () => void };
+type MenuSheetProps = {
+  ref?: Ref<SheetHandle>;
+  title: string;
+  items: readonly MenuItem[];
+  onClose: () => void;
+  /** Rendered below the items. */
+  children?: ReactNode;
+};
 
-export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
+export function MenuSheet({ ref, title, items, onClose, children }: MenuSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
+  useImperativeHandle(ref, () => ({ close: (afterClose) => sheetRef.current?.close(afterClose) }));
   const isChoice = items.every((item) => item.isSelected !== undefined);
   return (
     <Sheet ref={sheetRef} title={title} onClose={onClose}>
@@ -51,6 +59,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
           />
         ))}
       </View>
+      {children}
     </Sheet>
   );
 }
