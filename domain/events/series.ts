@@ -17,6 +17,7 @@ import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutation
 import { listChangedFields, pickFields } from '../records/tables';
 import type { CalendarEvent } from '../records/types';
 import { endRuleBefore } from '../recurrence/expand';
+import { getEarlierStamp } from '../sync/stamps';
 import { compareStrings } from '../text/text';
 
 /** The slots from the start of a series, or from one of its ranges, up to the next range. */
@@ -55,12 +56,17 @@ export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Eve
   return row.rrule !== null;
 }
 
+/** The server clamps only `updated_at`, which therefore bounds a stamp from the future. */
+function isCancelledAfter({ cancelled, cancelled_at, updated_at }: Override, other: Override): boolean {
+  return cancelled && getEarlierStamp(cancelled_at ?? updated_at, updated_at) > other.updated_at;
+}
+
 /** A cancelled range also cancels the ranges after it, except those that are newer than it. */
 function omitSupersededRanges(ranges: readonly Override[]): Override[] {
   return ranges.filter((range, index) =>
     ranges
       .slice(0, index)
-      .every((earlier) => !earlier.cancelled || earlier.updated_at <= range.updated_at),
+      .every((earlier) => !isCancelledAfter(earlier, range)),
   );
 }
 
@@ -150,8 +156,7 @@ function resolveOrphan(
   usedDates: ReadonlySet<LocalDate>,
 ): SeriesException {
   const hasNewerCancellation = series.ranges.some(
-    ({ cancelled, original_date, updated_at }) =>
-      cancelled && original_date <= row.original_date && updated_at > row.updated_at,
+    (range) => range.original_date <= row.original_date && isCancelledAfter(range, row),
   );
   if (hasNewerCancellation) return buildException(series, { ...row, cancelled: true });
 

@@ -38,6 +38,8 @@ export type TableDefinition<Row, ParentTable extends string> = {
   mergeKinds?: Partial<Record<keyof Row & string, MergeKind>>;
   /** The values other than defaults that a new row started from, and that its user did not set. */
   getInitialValues?: (row: Row) => Partial<Row>;
+  /** The fields that take their value from `updated_at` when a device writes `row`. */
+  getStampedValues?: (row: Row) => Partial<Row>;
   /** The id that `row` must have, or null if any id is valid. */
   getRequiredId?: (row: Row, userId: Id) => Id | null;
   /** The bucket in which a device keeps `row`. The default is `SINGLE_BUCKET`. */
@@ -134,10 +136,13 @@ export const TABLES = {
       ['date', 'end_date', 'rrule', 'original_schedule'],
       ['all_day', 'start_time', 'end_time'],
       ['series_id', 'original_date', 'this_and_following'],
-      ['cancelled', 'sequence'],
+      ['cancelled', 'cancelled_at', 'sequence'],
     ],
     mergeKinds: { note: 'lines' },
     getInitialValues: ({ inherited }) => ({ ...inherited, inherited }),
+    getStampedValues: ({ cancelled, this_and_following, cancelled_at, updated_at }) => ({
+      cancelled_at: cancelled && this_and_following ? (cancelled_at ?? updated_at) : null,
+    }),
     getRequiredId: ({ series_id, original_date, this_and_following }) =>
       series_id && original_date && deriveOverrideId(series_id, original_date, this_and_following),
     getBucketKey: (event) =>

@@ -3,7 +3,7 @@ import { dequal } from 'dequal/lite';
 import { getGroupStamp, writeFields } from './mergeFields';
 import type { Fields } from './mergeValues';
 import type { OpResult, ValidUpsertOp } from './parseOp';
-import { hashValue, MAX_REPLACED_VALUES, rebuildValue } from './replacedValues';
+import { collectKnownDigests, filterParts, hashValue, MAX_REPLACED_VALUES, rebuildValue } from './replacedValues';
 import { UNWRITTEN_STAMP } from './stamps';
 import type { LiveRecord, MergeState } from './syncRecord';
 import type { Instant } from '../dates/instant';
@@ -67,7 +67,14 @@ function mergeCopy(
   const base: Fields = {};
   for (const field of changed.filter((name) => getMergeKind(table, name))) {
     const unseenValues = listUnseenValues(field);
-    if (unseenValues.length === 0) continue;
+    if (unseenValues.length === 0) {
+      // Edits that cancel each other raise the stamp and replace no value.
+      if ((state.field_stamps?.[field] ?? UNWRITTEN_STAMP) > op.payload.updated_at) {
+        const knownDigests = collectKnownDigests(record, field);
+        base[field] = filterParts(copied[field], (part) => knownDigests.has(hashValue(part)));
+      }
+      continue;
+    }
     const isBaseKnown = !hasUnseenCopy && unseenValues.length < MAX_REPLACED_VALUES;
     const digests = isBaseKnown && unseenValues[0]?.part_digests;
     // With the default as its base, a merge keeps every line or step of both sides.

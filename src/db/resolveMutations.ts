@@ -8,7 +8,7 @@ import {
   updateRow,
   type Mutation,
 } from '@domain/records/mutations';
-import { listChangedFields, listChildLinks } from '@domain/records/tables';
+import { getTableDefinition, listChangedFields, listChildLinks } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
 import { rebasePatch } from '@domain/sync/mergeValues';
 import { buildBlankRow, canRetract } from '@domain/sync/retractions';
@@ -70,7 +70,8 @@ export function resolveMutations(
         : mutation.row;
     // As on the server, clearing the link to a deleted parent is no edit.
     const updated_at = before && cascadedFrom ? before.updated_at : stamp;
-    const after = { ...before, ...fields, updated_at } as Row;
+    const row = { ...before, ...fields, updated_at } as Row;
+    const after = { ...row, ...getTableDefinition(table).getStampedValues?.(row) } as Row;
     if (before && listChangedFields(table, before, after).length === 0) return earliestStamp;
     transaction.putRow(table, after);
     changes.push({ table, id, before, after, mutation, stamp, cascadedFrom });

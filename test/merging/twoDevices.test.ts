@@ -411,6 +411,19 @@ describe.each([
     });
   });
 
+  test('a later move of a series does not make its deletion newer than a note', async () => {
+    const calendar = SeriesCalendar.create({}, phone.runtime.store);
+    calendar.move('02-08', '02-09', 'following');
+    await reconnect();
+    calendar.delete('02-09', 'following');
+    clock.nowMs += 1000;
+    new SeriesCalendar(tablet.runtime.store).edit('02-16', 'this', { note: 'Wear black' });
+    clock.nowMs += 1000;
+    new SeriesCalendar(laptop.runtime.store).move('02-01', '02-02', 'all');
+    await reconnect();
+    expect(calendar.listValues('note')).toEqual([null, 'Wear black']);
+  });
+
   describe('diary text', () => {
     const getDay = (device, date = '2027-01-09') => selectDiaryDay(device.getState(), date);
     const tapMood = (device, mood) =>

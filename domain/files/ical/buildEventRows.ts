@@ -68,6 +68,7 @@ export function buildSingleRows(
     series_properties: null,
     detached: false,
     cancelled: false,
+    cancelled_at: null,
   }));
 }
 

@@ -9,6 +9,7 @@ import {
   createTextField,
   dateField,
   idField,
+  instantField,
   longTextField,
   makeOptional,
   reminderMinutesField,
@@ -92,6 +93,8 @@ export const eventSchema = z
     /** Whether an edit of the series removed the exception's slot and kept the exception. */
     detached: z._default(z.boolean(), false),
     cancelled: z._default(z.boolean(), false),
+    /** For a cancelled range: the stamp of that delete. Other edits can raise `updated_at`. */
+    cancelled_at: makeOptional(instantField),
     /** Counts an override's direct edits. Grouped with `cancelled`, so a newer edit restores it. */
     sequence: z._default(createIntegerField(0, MAX_SEQUENCE, 'This is not a valid count.'), 0),
   })

@@ -82,6 +82,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ADD inherited jsonb,
       ADD series_properties jsonb,
       ADD detached boolean NOT NULL DEFAULT false,
+      ADD cancelled_at timestamptz,
       ADD sequence integer NOT NULL DEFAULT 0,
       ADD FOREIGN KEY (user_id, goal_id) REFERENCES goals DEFERRABLE INITIALLY DEFERRED;
     CREATE INDEX ON events (goal_id, user_id) WHERE goal_id IS NOT NULL;
