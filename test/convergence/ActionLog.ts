@@ -114,10 +114,19 @@ export class ActionLog {
     );
   }
 
-  hasRemovedAncestor(key) {
-    return this.listAncestorKeys(key).some(
-      (ancestorKey) => this.listRemovals(ancestorKey).length > 0,
-    );
+  countAncestorRemovals(key) {
+    return this.listAncestorKeys(key).flatMap((ancestorKey) => this.listRemovals(ancestorKey)).length;
+  }
+
+  /**
+   * A delete loses to the work that is under its row when it arrives. The outcome depends on that
+   * moment if the work is itself deleted or moved.
+   */
+  hasTransientWorkUnderDelete() {
+    return [...this.writesByKey].some(([key, [{ kind }]]) => {
+      const isTransient = this.listRemovals(key).length > 0 || this.ownerKeys.get(key)?.size > 1;
+      return ['row', 'stamp'].includes(kind) && isTransient && this.countAncestorRemovals(key) > 0;
+    });
   }
 
   /**
@@ -129,7 +138,7 @@ export class ActionLog {
       this.listWrites(rowKey).filter(({ isGenerated }) => isGenerated).length > 1;
     return (
       this.hasServerRestore ||
-      this.hasRemovedAncestor(key) ||
+      this.countAncestorRemovals(key) > 0 ||
       this.listAncestorKeys(key).some(wasInsertedTwice)
     );
   }
@@ -157,7 +166,7 @@ export class ActionLog {
     for (const [key, [{ kind }]] of this.writesByKey) {
       if (kind === 'stamp') continue;
       // A resent copy of a revived row cannot tell what it lacks from what a user removed.
-      if (kind !== 'row' && this.hasServerRestore && this.hasRemovedAncestor(key)) continue;
+      if (kind !== 'row' && this.hasServerRestore && this.countAncestorRemovals(key) > 0) continue;
       if (kind === 'line' && this.isHiddenEventLine(key, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
@@ -203,7 +212,7 @@ export class ActionLog {
     const writes = this.listWrites(key);
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    const isUncontested = edits.length === 1 && this.listRemovals(edits[0].linkedKey).length === 0;
+    const isUncontested = edits.length === 1 && this.countAncestorRemovals(key) <= 1 && this.listRemovals(edits[0].linkedKey).length === 0;
     if (!isUncontested && this.mayCombineCopies(key)) return;
     const expectedValues = writes
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))

@@ -195,6 +195,7 @@ export class Simulation {
 
   /** The server replaces a stamp from the future with the time of its arrival. */
   canCompareOrders() {
+    if (this.log.hasTransientWorkUnderDelete()) return false;
     const queues = this.devices.map((device) => device.listUnsentOps());
     const isFromFuture = (op) => Date.parse(op.payload.updated_at) > this.clock.nowMs + STEP_MS;
     return queues.filter((ops) => ops.length > 0).length > 1 && !queues.flat().some(isFromFuture);
