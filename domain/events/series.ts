@@ -57,16 +57,17 @@ export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Eve
 }
 
 /** The server clamps only `updated_at`, which therefore bounds a stamp from the future. */
-function isCancelledAfter({ cancelled, cancelled_at, updated_at }: Override, other: Override): boolean {
+function isCancelledAfter(
+  { cancelled, cancelled_at, updated_at }: Override,
+  other: Override,
+): boolean {
   return cancelled && getEarlierStamp(cancelled_at ?? updated_at, updated_at) > other.updated_at;
 }
 
 /** A cancelled range also cancels the ranges after it, except those that are newer than it. */
 function omitSupersededRanges(ranges: readonly Override[]): Override[] {
   return ranges.filter((range, index) =>
-    ranges
-      .slice(0, index)
-      .every((earlier) => !isCancelledAfter(earlier, range)),
+    ranges.slice(0, index).every((earlier) => !isCancelledAfter(earlier, range)),
   );
 }
 

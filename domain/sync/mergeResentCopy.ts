@@ -3,7 +3,13 @@ import { dequal } from 'dequal/lite';
 import { getGroupStamp, writeFields } from './mergeFields';
 import type { Fields } from './mergeValues';
 import type { OpResult, ValidUpsertOp } from './parseOp';
-import { collectKnownDigests, filterParts, hashValue, MAX_REPLACED_VALUES, rebuildValue } from './replacedValues';
+import {
+  collectKnownDigests,
+  filterParts,
+  hashValue,
+  MAX_REPLACED_VALUES,
+  rebuildValue,
+} from './replacedValues';
 import { UNWRITTEN_STAMP } from './stamps';
 import type { LiveRecord, MergeState } from './syncRecord';
 import type { Instant } from '../dates/instant';

@@ -115,7 +115,8 @@ export class ActionLog {
   }
 
   countAncestorRemovals(key) {
-    return this.listAncestorKeys(key).flatMap((ancestorKey) => this.listRemovals(ancestorKey)).length;
+    return this.listAncestorKeys(key).flatMap((ancestorKey) => this.listRemovals(ancestorKey))
+      .length;
   }
 
   /**
@@ -212,7 +213,10 @@ export class ActionLog {
     const writes = this.listWrites(key);
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    const isUncontested = edits.length === 1 && this.countAncestorRemovals(key) <= 1 && this.listRemovals(edits[0].linkedKey).length === 0;
+    const isUncontested =
+      edits.length === 1 &&
+      this.countAncestorRemovals(key) <= 1 &&
+      this.listRemovals(edits[0].linkedKey).length === 0;
     if (!isUncontested && this.mayCombineCopies(key)) return;
     const expectedValues = writes
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))
