@@ -53,7 +53,6 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     trustProxy: options.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    // A client that stops reading its response would otherwise stay in its account's queue.
     connectionTimeout: REQUEST_TIMEOUT_MS,
     forceCloseConnections: true,
     // This timeout also applies to the hook in `drainBeforeClose`. The entry point sets its own.

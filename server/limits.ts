@@ -24,6 +24,8 @@ export type Limits = {
   page: PageLimits;
   /** One account's concurrent requests on one instance. A device sends one at a time. */
   queue: QueueLimits;
+  /** Below the app's 15-second request deadline, so a request behind a stalled one is served. */
+  stallTimeoutMs: number;
   throttles: Record<ThrottledAction, ThrottleLimits>;
 };
 
@@ -44,6 +46,7 @@ export const DEFAULT_LIMITS: Limits = {
   account: { maxRows: 750_000, maxBytes: 1024 * BYTES_PER_MIB },
   page: { maxRows: 5_000, maxBytes: 2 * BYTES_PER_MIB },
   queue: { maxLength: 32 },
+  stallTimeoutMs: 10_000,
   throttles: {
     signUp: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),
     signIn: buildThrottleLimits(15, { address: 100, pair: 8, account: 20 }),

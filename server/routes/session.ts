@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { authenticate, type AuthenticatedSession } from '../accounts/sessions';
 import { queueRequests } from '../http/requestQueue';
+import { disconnectStalledClients } from '../http/stalledClients';
 import type { ServerContext } from '../ServerContext';
 
 /**
@@ -20,6 +21,7 @@ export function requireSession(app: FastifyInstance, context: ServerContext): vo
     tokenQueue.dequeueRequest(request);
   });
   queueRequests(app, context.limits.queue, (request) => getSession(request).userId);
+  disconnectStalledClients(app, context.limits.stallTimeoutMs);
 }
 
 export function getSession(request: FastifyRequest): AuthenticatedSession {

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request as sendHttpRequest } from 'node:http';
+
 import { API_PATHS } from '@domain/sync/protocol';
 
 import { DEFAULT_LIMITS } from '../../server/limits';
@@ -48,4 +51,21 @@ test("another account is served while one account's queue is full", async () => 
   await runWithFullQueue(async () => {
     expect((await pushTodo(client)).status).toBe(200);
   });
+});
+
+test("a stalled upload is disconnected, which frees its account's queue", async () => {
+  const strictServer = await startTestServer({ limits: { stallTimeoutMs: 1000 } });
+  try {
+    const { client, token } = await signUpUser(strictServer);
+    const upload = sendHttpRequest(strictServer.url + API_PATHS.push, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    });
+    upload.write('{');
+
+    expect(await once(upload, 'error')).toMatchObject([{ code: 'ECONNRESET' }]);
+    expect((await client.pull()).status).toBe(200);
+  } finally {
+    await strictServer.close();
+  }
 });
