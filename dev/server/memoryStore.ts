@@ -151,10 +151,10 @@ export function createMemoryStore(): Store {
         .reverse();
     },
 
-    async addResetAttempt({ codeHash, attemptHashes }, addressHash) {
+    async addResetAttempt({ codeHash, attemptHashes }, attemptHash) {
       const code = resetCodes.get(codeHash);
       if (code?.attemptHashes.length !== attemptHashes.length) return false;
-      resetCodes.set(codeHash, { ...code, attemptHashes: [...attemptHashes, addressHash] });
+      resetCodes.set(codeHash, { ...code, attemptHashes: [...attemptHashes, attemptHash] });
       return true;
     },
 

@@ -63,8 +63,9 @@ export type ErrorResponse = {
 };
 
 export type Credentials = { email: string; password: string };
-export type ResetRequest = { email: string };
-export type ResetConfirmation = { email: string; code: string; password: string };
+/** `requester_id` is a secret UUID that reserves the code's attempts for the client that sent it. */
+export type ResetRequest = { email: string; requester_id?: Id };
+export type ResetConfirmation = ResetRequest & { code: string; password: string };
 export type ChangePasswordRequest = { current_password: string; new_password: string };
 export type DeleteAccountRequest = { password: string };
 export type EmailChangeRequest = { email: string; password: string };

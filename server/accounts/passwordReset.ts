@@ -4,7 +4,7 @@ import type { Id } from '@domain/records/ids';
 import type { ResetConfirmation, ResetRequest } from '@domain/sync/protocol';
 
 import { generateCode, MAX_CODE_ATTEMPTS } from './codes';
-import { hashSecret, verifySecret } from './hashing';
+import { hashKey, hashSecret, verifySecret } from './hashing';
 import { hashSessionAddress } from './sessions';
 import { hashAttemptAddress, type Attempt } from './Throttle';
 import { ApiError } from '../ApiError';
@@ -12,8 +12,8 @@ import { buildResetMessage } from '../mail/messages';
 import type { ServerContext } from '../ServerContext';
 import type { ResetCode } from '../store/Store';
 
-// A foreign address neither requested the code nor is known to the account. One such address
-// cannot use up the share of the others, and all of them together cannot use up the code.
+// A foreign attempt comes from any client but the code's requester. One address cannot use up the
+// share of the others, and all of them together cannot use up the code.
 const MAX_ATTEMPTS_PER_FOREIGN_ADDRESS = 2;
 const MAX_FOREIGN_ATTEMPTS = 3;
 
@@ -30,7 +30,7 @@ const RESET_REFUSED_MESSAGE = [
 /** Does the same work for an unknown address, except for the mail, which is sent afterwards. */
 export async function requestReset(
   { store, clock, throttle, outbox }: ServerContext,
-  { email }: ResetRequest,
+  { email, requester_id }: ResetRequest,
   address: string,
 ): Promise<void> {
   const attempt: Attempt = { action: 'requestReset', email, address };
@@ -39,7 +39,7 @@ export async function requestReset(
   const { code, codeHash } = await generateCode();
   const hasAccount = await store.codes.saveResetCode(email, {
     codeHash,
-    requesterHash: hashAttemptAddress(attempt),
+    requesterHash: hashRequester(attempt, requester_id),
     expiresAt: new Date(clock() + CODE_LIFETIME_MINUTES * MS_PER_MINUTE),
   });
   if (hasAccount) outbox.enqueue(buildResetMessage(email, code));
@@ -47,19 +47,18 @@ export async function requestReset(
 
 export async function confirmReset(
   context: ServerContext,
-  { email, code, password }: ResetConfirmation,
+  { email, code, password, requester_id }: ResetConfirmation,
   address: string,
 ): Promise<void> {
   const { store, throttle } = context;
   const attempt: Attempt = { action: 'confirmReset', email, address };
   await throttle.consumeAttempt(attempt);
 
-  const isKnownAddress = await store.accounts.isKnownAddress(hashAttemptAddress(attempt));
-  const resetCode = await consumeCodeAttempt(context, attempt, isKnownAddress);
+  const resetCode = await consumeCodeAttempt(context, attempt, requester_id);
   const isCorrect = await verifySecret(code, resetCode?.codeHash);
   if (!resetCode || !isCorrect) throw ApiError.forField('invalid_code', 'code');
 
-  if (!isKnownAddress && !(await canResetFromAddress(context, resetCode.userId, address))) {
+  if (!(await canResetFromAddress(context, resetCode.userId, attempt))) {
     throw new ApiError('reset_refused', { message: RESET_REFUSED_MESSAGE });
   }
   if (!(await store.codes.redeemResetCode(resetCode, await hashSecret(password)))) {
@@ -71,26 +70,32 @@ export async function confirmReset(
   await throttle.clearFailures({ ...attempt, action: 'signIn' });
 }
 
+/** A client that sends no `requesterId` is identified by its network address. */
+function hashRequester(attempt: Attempt, requesterId: Id | undefined): string {
+  return requesterId ? hashKey(`${attempt.email} ${requesterId}`) : hashAttemptAddress(attempt);
+}
+
 /**
- * Counts `attempt` against one code and returns that code: the one requested from the attempt's
- * address, or else the newest that has an attempt left for it.
+ * Counts `attempt` against one code and returns that code: the one that its client requested, or
+ * else the newest that has a foreign attempt left for its address.
  */
 async function consumeCodeAttempt(
   context: ServerContext,
   attempt: Attempt,
-  isKnownAddress: boolean,
+  requesterId: Id | undefined,
 ): Promise<ResetCode | undefined> {
   const { store, clock } = context;
   const addressHash = hashAttemptAddress(attempt);
+  const requesterHash = hashRequester(attempt, requesterId);
   const resetCodes = await store.codes.listResetCodes(attempt.email, new Date(clock()));
   const usableCodes = resetCodes.filter((code) => code.attemptHashes.length < MAX_CODE_ATTEMPTS);
-  const resetCode =
-    usableCodes.find((code) => code.requesterHash === addressHash) ??
-    usableCodes.find((code) => isKnownAddress || hasForeignAttemptLeft(code, addressHash));
+  const ownCode = usableCodes.find((code) => code.requesterHash === requesterHash);
+  const resetCode = ownCode ?? usableCodes.find((code) => hasForeignAttemptLeft(code, addressHash));
   if (!resetCode) return undefined;
 
-  const isCounted = await store.codes.addResetAttempt(resetCode, addressHash);
-  return isCounted ? resetCode : consumeCodeAttempt(context, attempt, isKnownAddress);
+  const attemptHash = ownCode ? requesterHash : addressHash;
+  const isCounted = await store.codes.addResetAttempt(resetCode, attemptHash);
+  return isCounted ? resetCode : consumeCodeAttempt(context, attempt, requesterId);
 }
 
 function hasForeignAttemptLeft(resetCode: ResetCode, addressHash: string): boolean {
@@ -105,10 +110,11 @@ function hasForeignAttemptLeft(resetCode: ResetCode, addressHash: string): boole
 async function canResetFromAddress(
   { store, clock }: ServerContext,
   userId: Id,
-  address: string,
+  { email, address }: Attempt,
 ): Promise<boolean> {
   const account = await store.accounts.findAccount('id', userId);
   if (account?.isEmailConfirmed) return true;
+  if (await store.accounts.isKnownAddress(hashAttemptAddress({ email, address }))) return true;
   if (await store.accounts.isSessionAddress(hashSessionAddress(userId, address))) return true;
 
   const recentUseCutoff = new Date(clock() - RECENT_USE_DAYS * MS_PER_DAY);

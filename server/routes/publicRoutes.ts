@@ -16,6 +16,10 @@ import { ApiError } from '../ApiError';
 import { parseInput } from '../http/parseInput';
 import type { ServerContext } from '../ServerContext';
 
+const requesterFields = { requester_id: z.optional(idField) };
+const resetRequestBodySchema = z.extend(resetRequestSchema, requesterFields);
+const resetConfirmationBodySchema = z.extend(resetConfirmationSchema, requesterFields);
+
 const accountStatusSchema = z.object({
   user_id: idField,
   sign_up_receipt: z._default(z.string('The receipt must be a string.'), ''),
@@ -27,12 +31,12 @@ export function registerPublicRoutes(app: FastifyInstance, context: ServerContex
   app.post(API_PATHS.signIn, ({ body, ip }) => signIn(context, parseInput(signInSchema, body), ip));
 
   app.post(API_PATHS.requestReset, async ({ body, ip }, reply) => {
-    await requestReset(context, parseInput(resetRequestSchema, body), ip);
+    await requestReset(context, parseInput(resetRequestBodySchema, body), ip);
     return reply.code(202).send();
   });
 
   app.post(API_PATHS.confirmReset, async ({ body, ip }, reply) => {
-    await confirmReset(context, parseInput(resetConfirmationSchema, body), ip);
+    await confirmReset(context, parseInput(resetConfirmationBodySchema, body), ip);
     return reply.code(204).send();
   });
 

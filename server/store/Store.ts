@@ -14,9 +14,9 @@ export type Session = { userId: Id; lastUsedAt: Date; addressHash: string | null
 export type ResetCode = {
   userId: Id;
   codeHash: string;
-  /** Identifies the network address that requested the code. */
+  /** Identifies the client that requested the code. */
   requesterHash: string;
-  /** Identifies the network address of each attempt so far. */
+  /** For each attempt so far: `requesterHash`, or the address hash of another client. */
   attemptHashes: string[];
 };
 
@@ -84,7 +84,7 @@ export type CodeStore = {
   /** The codes that have not expired, newest first. */
   listResetCodes(email: string, now: Date): Promise<ResetCode[]>;
   /** Returns false if `code` has changed since it was read. */
-  addResetAttempt(code: ResetCode, addressHash: string): Promise<boolean>;
+  addResetAttempt(code: ResetCode, attemptHash: string): Promise<boolean>;
   /** Atomically does `setPassword` and confirms the address. Returns false if `code` is gone. */
   redeemResetCode(code: ResetCode, passwordHash: string): Promise<boolean>;
 

@@ -22,6 +22,8 @@ export type DeviceSettings = {
   deviceCalendarIds: string[] | null;
   hasRequestedNotificationPermission: boolean;
   reminderCardHiddenUntil: LocalDate | null;
+  /** Sent with a password reset until it completes, so that it outlasts a restart. */
+  resetRequesterId: Id | null;
   /** Set when unsent ops were found corrupt, until the user dismisses the notice. */
   hasCorruptionNotice: boolean;
 };
@@ -37,6 +39,7 @@ const initialState: DeviceSettings = {
   deviceCalendarIds: null,
   hasRequestedNotificationPermission: false,
   reminderCardHiddenUntil: null,
+  resetRequesterId: null,
   hasCorruptionNotice: false,
 };
 

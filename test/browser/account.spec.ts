@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
 import { seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp } from './support/session';
-import { readMailedCode } from '../support/mail';
+import { getWrongCode, readMailedCode } from '../support/mail';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -92,6 +92,28 @@ test('resets a password with a code that was requested before a restart', async 
   await submitSignIn(page, { email, password: NEW_PASSWORD });
 
   await expect(page.getByRole('heading', { name: 'Good morning' })).toBeVisible();
+});
+
+test('accepts its code after a restart and five wrong codes from the same network', async ({
+  page,
+  server,
+  account,
+}) => {
+  const { client, email } = account;
+  await page.goto(`/reset-password?email=${email}`);
+  await getButton(page, 'Send code').click();
+  await getButton(page, 'Save new password').waitFor();
+  const code = readMailedCode(server, email);
+  const wrongConfirmation = { email, code: getWrongCode(code), password: NEW_PASSWORD };
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await client.http.post(API_PATHS.confirmReset, wrongConfirmation);
+  }
+
+  await page.reload();
+  await getButton(page, 'I have a code').click();
+  await submitReset(page, code);
+
+  await expect(page.getByText('Password changed.')).toBeVisible();
 });
 
 test.describe('with the service worker', () => {

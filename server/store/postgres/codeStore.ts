@@ -58,10 +58,10 @@ export function createCodeStore(
         .orderBy('expires_at', 'desc')
         .execute(),
 
-    async addResetAttempt({ userId, codeHash, attemptHashes }, addressHash) {
+    async addResetAttempt({ userId, codeHash, attemptHashes }, attemptHash) {
       const { numUpdatedRows } = await db
         .updateTable('reset_codes')
-        .set({ attempt_hashes: [...attemptHashes, addressHash] })
+        .set({ attempt_hashes: [...attemptHashes, attemptHash] })
         .where('user_id', '=', userId)
         .where('code_hash', '=', codeHash)
         .where(sql`cardinality(attempt_hashes)`, '=', attemptHashes.length)

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { settingsChanged } from '@/db/settingsSlice';
+import { createId } from '@/shared/createId';
 import type { Runtime } from '@/sync/createRuntime';
 import type { ConfirmReplacement } from '@/sync/Session';
 import type {
@@ -34,15 +36,19 @@ export function useSignUp(confirmReplacement: ConfirmReplacement) {
 }
 
 export function useRequestReset() {
-  return useAccountMutation<ResetRequest>(({ services }, request) =>
-    services.api.requestReset(request),
-  );
+  return useAccountMutation<ResetRequest>(({ services, store }, request) => {
+    const resetRequesterId = store.getState().settings.resetRequesterId ?? createId();
+    store.dispatch(settingsChanged({ resetRequesterId }));
+    return services.api.requestReset({ ...request, requester_id: resetRequesterId });
+  });
 }
 
 export function useConfirmReset() {
-  return useAccountMutation<ResetConfirmation>(({ services }, request) =>
-    services.api.confirmReset(request),
-  );
+  return useAccountMutation<ResetConfirmation>(async ({ services, store }, request) => {
+    const { resetRequesterId } = store.getState().settings;
+    await services.api.confirmReset({ ...request, requester_id: resetRequesterId ?? undefined });
+    store.dispatch(settingsChanged({ resetRequesterId: null }));
+  });
 }
 
 export function useRequestEmailConfirmation() {

@@ -34,13 +34,13 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     return new ApiClient(server, token).http.post(path, body, { headers });
   }
 
-  async function requestCode(address) {
-    await post(API_PATHS.requestReset, address);
+  async function requestCode(address, requester_id) {
+    await post(API_PATHS.requestReset, address, { requester_id });
     return readMailedCode(server, email);
   }
 
-  const confirmReset = (address, code) =>
-    post(API_PATHS.confirmReset, address, { code, password: NEW_PASSWORD });
+  const confirmReset = (address, code, requester_id) =>
+    post(API_PATHS.confirmReset, address, { code, password: NEW_PASSWORD, requester_id });
 
   const resetPassword = async (address) => confirmReset(address, await requestCode(address));
 
@@ -146,6 +146,42 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       const code = await requestCode(NEW_ADDRESS);
       await sendWrongCodes(Array(5).fill(FOREIGN_ADDRESS), await requestCode(FOREIGN_ADDRESS));
       expect((await confirmReset(NEW_ADDRESS, code)).status).toBe(204);
+    });
+
+    describe('and a requester id', () => {
+      const requesterId = randomUUID();
+
+      test("wrong codes from the requester's own address do not use up the code", async () => {
+        const code = await requestCode(SIGN_UP_ADDRESS, requesterId);
+        await sendWrongCodes([...Array(5).fill(SIGN_UP_ADDRESS), ...foreignAddresses], code);
+        expect((await confirmReset(SIGN_UP_ADDRESS, code, requesterId)).status).toBe(204);
+      });
+
+      test('another client at the same address does not replace the code', async () => {
+        const code = await requestCode(SIGN_UP_ADDRESS, requesterId);
+        await requestCode(SIGN_UP_ADDRESS, randomUUID());
+        expect((await confirmReset(SIGN_UP_ADDRESS, code, requesterId)).status).toBe(204);
+      });
+
+      test('the requester keeps its attempts at another address', async () => {
+        const code = await requestCode(NEW_ADDRESS, requesterId);
+        await sendWrongCodes(foreignAddresses, code);
+        expect((await confirmReset(SECOND_NEW_ADDRESS, code, requesterId)).status).toBe(204);
+      });
+
+      test('the requester and all other clients together get five attempts', async () => {
+        const code = await requestCode(NEW_ADDRESS, requesterId);
+        await sendWrongCodes(foreignAddresses, code);
+        await confirmReset(NEW_ADDRESS, getWrongCode(code), requesterId);
+        await confirmReset(NEW_ADDRESS, getWrongCode(code), requesterId);
+        expect((await confirmReset(NEW_ADDRESS, code, requesterId)).status).toBe(400);
+      });
+
+      test('an attempt is compared with one code only', async () => {
+        await requestCode(NEW_ADDRESS, requesterId);
+        const otherCode = await requestCode(NEW_ADDRESS, randomUUID());
+        expect((await confirmReset(NEW_ADDRESS, otherCode, requesterId)).status).toBe(400);
+      });
     });
 
     test('a completed reset revokes the codes of other requesters', async () => {
