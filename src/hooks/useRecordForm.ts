@@ -1,3 +1,4 @@
+import { useRoute } from 'expo-router';
 import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 
@@ -23,6 +24,8 @@ type RecordFormOptions<Table extends TableName, Values> = {
   /** The row being edited, from `useRetainedRow`. Omit it to create a row. */
   row?: Row<Table>;
   initialValues: Values;
+  /** Without `row`: identifies what the form is for, if the user cannot change that in the form. */
+  draftKey?: string;
   /** Rules that the table's schema cannot check. */
   validate?: (values: Values) => FieldErrors;
   /**
@@ -67,6 +70,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   table,
   row,
   initialValues,
+  draftKey = 'new',
   validate,
   buildMutations,
   getUndoMessage,
@@ -74,7 +78,8 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
 }: RecordFormOptions<Table, Values>): RecordForm<Values, Row<Table>> {
   const store = useAppStore();
   const commit = useCommit();
-  const draft = useStoredDraft({ table, row, values: initialValues });
+  const editorKey = `${useRoute().name} ${row?.id ?? draftKey}`;
+  const draft = useStoredDraft({ table, editorKey, values: initialValues });
   const [initial] = useState(() => ({
     row: row && { ...row, ...draft?.baseValues },
     values: initialValues,
@@ -83,7 +88,7 @@ export function useRecordForm<Table extends TableName, Values extends DraftValue
   }));
   const statusRef = useRef<'editing' | 'saving' | 'closed'>('editing');
   const valuesRef = useRef(initial.valuesWithDraft);
-  useSaveDraftOnExpiry({ table, ...initial }, () =>
+  useSaveDraftOnExpiry({ table, editorKey, ...initial }, () =>
     statusRef.current === 'closed' ? null : valuesRef.current,
   );
 

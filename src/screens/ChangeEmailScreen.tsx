@@ -16,6 +16,7 @@ import { Screen } from '@/shared/components/Screen';
 import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { useToast } from '@/shared/components/toast/ToastProvider';
+import { useDoubleTapGuard } from '@/shared/doubleTap/DoubleTapGuard';
 import { goBack } from '@/shared/navigation';
 import { spacing } from '@/theme/tokens';
 import {
@@ -31,6 +32,7 @@ type StepProps = { newEmail: string; onStepChange: (step: Step) => void };
 
 export function ChangeEmailScreen() {
   const [step, setStep] = useState<Step>({ name: 'request', newEmail: '' });
+  useDoubleTapGuard(step.name);
   return step.name === 'request' ? (
     <RequestStep newEmail={step.newEmail} onStepChange={setStep} />
   ) : (

@@ -7,6 +7,7 @@ import { WeekFigures } from '@/components/weekReview/WeekFigures';
 import { selectDiaryDay } from '@/db/selectors/diary';
 import { selectSlippingLogs } from '@/db/selectors/followThrough';
 import { selectUser } from '@/db/selectors/rows';
+import { useDraftText } from '@/hooks/account/useEditorDraft';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow, useToday } from '@/shared/clock';
@@ -38,7 +39,7 @@ export function WeekReviewScreen() {
   const slippingLogs = useAppSelector((state) => selectSlippingLogs(state, today));
   const [weekEnd, setWeekEnd] = useState(getReviewWeek(today, weekStart).end);
   const [decisions, setDecisions] = useState<Record<Id, SlipDecision>>({});
-  const [diaryLine, setDiaryLine] = useState('');
+  const [diaryLine, setDiaryLine] = useDraftText('diary_entries', 'weekReview');
   const isFinishedRef = useRef(false);
 
   const week = getWeekRange(weekEnd, weekStart);

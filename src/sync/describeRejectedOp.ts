@@ -1,6 +1,6 @@
 import type { LocalDate } from '@domain/dates/localDate';
 import { getRecordLabel } from '@domain/records/labels';
-import type { Row } from '@domain/records/types';
+import type { DiaryEntry, Todo } from '@domain/records/types';
 import type { SyncOp } from '@domain/sync/protocol';
 
 const TYPED_FIELDS = [
@@ -31,15 +31,15 @@ export function describeRejectedOp(op: SyncOp): OpDescription {
     recordName,
     title: 'title' in row ? row.title : undefined,
     date: 'date' in row ? row.date : undefined,
-    text: listTypedTexts(row).join('\n\n'),
+    text: joinTypedText(row),
   };
 }
 
-function listTypedTexts(row: Row): unknown[] {
-  const fields: Record<string, unknown> = row;
-  const steps = 'checklist' in row ? row.checklist.map((step) => step.title) : [];
-  const versions = 'other_versions' in row ? row.other_versions : [];
-  return [...TYPED_FIELDS.map((field) => fields[field]), steps.join('\n'), ...versions].filter(
-    Boolean,
-  );
+/** Joins everything that the user typed into `fields`, which may be part of a row. */
+export function joinTypedText(fields: Record<string, unknown>): string {
+  const { checklist = [], other_versions = [] } = fields as Partial<Todo & DiaryEntry>;
+  const steps = checklist.map((step) => step.title).join('\n');
+  return [...TYPED_FIELDS.map((field) => fields[field]), steps, ...other_versions]
+    .filter(Boolean)
+    .join('\n\n');
 }

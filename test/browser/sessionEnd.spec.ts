@@ -5,8 +5,10 @@ import { API_PATHS } from '@domain/sync/protocol';
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
+import { seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp, waitUntilSynced } from './support/session';
 import { signUpUser } from '../support/ApiClient';
+import { buildDelete } from '../support/ops';
 import { buildTodo } from '../support/rows';
 
 const todo = buildTodo({ title: 'Private errand', due_date: TODAY });
@@ -36,6 +38,11 @@ async function signInReplacingAccount(page, account) {
   await waitUntilSynced(page);
 }
 
+async function goToDraft(page) {
+  await getButton(page, 'Show').click();
+  await getButton(page, 'Go there').click();
+}
+
 async function saveBackup(page, scope = page) {
   const download = page.waitForEvent('download');
   await getButton(scope, 'Save a backup').click();
@@ -56,7 +63,7 @@ test.describe('a forced sign-out', () => {
     await waitUntilSynced(page);
     await page.reload();
 
-    await getButton(page, 'Go there').click();
+    await goToDraft(page);
     await getButton(page, 'Save to-do').click();
 
     await expect
@@ -75,6 +82,85 @@ test.describe('a forced sign-out', () => {
     await getButton(page, 'Write your first vision').click();
 
     await expect(getTitleField(page)).toHaveValue('A quieter mind');
+  });
+
+  for (const [path, fieldName] of [
+    ['/todos', 'New to-do'],
+    ['/week-in-review', 'A line for today’s diary'],
+  ]) {
+    test(`keeps the text typed on ${path}`, async ({ page, account, openApp }) => {
+      const field = page.getByRole('textbox', { name: fieldName });
+      await openApp(path);
+      await field.fill('Half a thought');
+      await forceSignOut(page, account);
+      await submitSignIn(page, account);
+
+      await goToDraft(page);
+
+      await expect(field).toHaveValue('Half a thought');
+    });
+  }
+
+  for (const [menuItem, fieldName] of [
+    ['To-do', 'New to-do'],
+    ['Event', 'New event'],
+    ['Diary line', 'Diary line'],
+  ]) {
+    test(`keeps the text of Today's ${menuItem} sheet`, async ({ page, account, openApp }) => {
+      const field = page.getByRole('textbox', { name: fieldName });
+      async function openSheet() {
+        await getButton(page, 'Add to your day').click();
+        await getButton(page, menuItem).click();
+      }
+      await account.client.pushRows({ todos: [todo] });
+      await openApp();
+      await openSheet();
+      await field.fill('Half a thought');
+      await forceSignOut(page, account);
+      await submitSignIn(page, account);
+
+      await goToDraft(page);
+      await openSheet();
+
+      await expect(field).toHaveValue('Half a thought');
+    });
+  }
+
+  test("returns a routine's note only to its own day", async ({ page, account, openApp }) => {
+    const noteField = page.getByRole('textbox', { name: 'Note' });
+    const { routines } = await seedRoutines(account, [{}]);
+    await openApp(`/routines/${routines[0].id}`);
+    await getButton(page, /^Tuesday 5 January/).click();
+    await noteField.fill('Hot day');
+    await forceSignOut(page, account);
+    await submitSignIn(page, account);
+    await goToDraft(page);
+
+    await getButton(page, /^Monday 4 January/).click();
+    await expect(noteField).toHaveValue('');
+    await getButton(page.getByRole('dialog'), 'Close').click();
+    await getButton(page, /^Tuesday 5 January/).click();
+    await expect(noteField).toHaveValue('Hot day');
+  });
+
+  test('shows the draft of a deleted row until it is dismissed', async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    await account.client.pushRows({ todos: [todo] });
+    await openApp(`/todos/${todo.id}`);
+    await getTitleField(page).fill('Half a thought');
+    await forceSignOut(page, account);
+    await account.client.push([buildDelete('todos', todo, 1)]);
+    await submitSignIn(page, account);
+    await getButton(page, 'Show').click();
+    await expect(page.getByText('Half a thought')).toBeVisible();
+
+    await getButton(page, 'Dismiss').click();
+    await getButton(page.getByRole('dialog'), 'Dismiss').click();
+
+    await expect(page.getByText('Half a thought')).toBeHidden();
   });
 
   test('keeps unsent diary text for its owner', async ({ page, context, account, openApp }) => {
@@ -107,7 +193,7 @@ test.describe('a forced sign-out', () => {
     await getButton(page, 'Sign out').click();
     await getButton(page.getByRole('dialog'), 'Sign out').click();
     await submitSignIn(page, account);
-    await getButton(page, 'Go there').click();
+    await goToDraft(page);
 
     await expect(getTitleField(page)).toHaveValue('Book club');
   });

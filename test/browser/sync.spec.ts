@@ -200,6 +200,7 @@ test.describe('after a 401', () => {
     const otherAccount = await signUpUser(server);
 
     await submitSignIn(page, otherAccount);
+    await getButton(page, 'Replace').click();
     await waitUntilSynced(page);
 
     await expect(getTodo(page, 'Buy milk')).toBeHidden();

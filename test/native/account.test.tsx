@@ -35,6 +35,7 @@ test("an editor's text returns after a forced sign-out and a restart", async () 
 
   await fillField('Password', password);
   await pressButton('Sign in');
+  await pressButton('Show');
   await pressButton('Go there');
 
   expect(await screen.findByDisplayValue('Book club')).toBeOnTheScreen();

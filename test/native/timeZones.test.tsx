@@ -4,12 +4,14 @@ import { NativeModules } from 'react-native';
 
 import { TimePicker } from '@/shared/components/pickers/TimePicker';
 
-import { pressButton } from './support/actions';
+import { fillField, openPath, pressButton } from './support/actions';
 import { advanceTime, suspendAppUntil, testOnAndroid, testOnIos } from './support/phone';
 import { renderApp, TODAY } from './support/renderApp';
 import { setTimeZone } from '../support/timeZone';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+beforeEach(() => void reloadAppAsync.mockClear());
 
 describe('the time picker, in a zone whose standard offset has changed', () => {
   const PICKED_TIMESTAMP = Date.parse('2024-01-10T21:15Z');
@@ -55,4 +57,17 @@ test('a change of time zone reloads the app only once its sheet has closed', asy
   await pressButton('Close');
   await advanceTime(1000);
   expect(reloadAppAsync).toHaveBeenCalled();
+});
+
+test("a change of time zone does not reload the app over quick add's text", async () => {
+  const hasChanged = jest.fn(() => false);
+  await renderApp({ services: { timeZoneMonitor: { hasChanged } } });
+  await openPath('/todos');
+  await fillField('New to-do', 'Half a thought');
+
+  hasChanged.mockReturnValue(true);
+  await suspendAppUntil(`${TODAY}T18:00`);
+  await advanceTime(1000);
+
+  expect(reloadAppAsync).not.toHaveBeenCalled();
 });

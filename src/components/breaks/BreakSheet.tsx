@@ -49,6 +49,7 @@ export function BreakSheet({ row, routineId, onClose }: BreakSheetProps) {
   const form = useRecordForm({
     table: 'breaks',
     row,
+    draftKey: routineId,
     initialValues,
     getUndoMessage: () => 'Break saved',
   });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { selectDiaryDay } from '@/db/selectors/diary';
+import { useDraftText } from '@/hooks/account/useEditorDraft';
 import { useAppStore } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow, useCurrentTime, useToday } from '@/shared/clock';
@@ -26,7 +27,7 @@ export function DiaryLineSheet({ date, onClose }: DiaryLineSheetProps) {
   const { showToast } = useToast();
   const sheetRef = useRef<SheetHandle>(null);
   const isSavedRef = useRef(false);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraftText('diary_entries', 'diaryLine');
   const [error, setError] = useState<string>();
 
   function changeText(nextText: string) {

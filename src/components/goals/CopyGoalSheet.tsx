@@ -31,6 +31,7 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
   const amountProgress = useAmountProgress(goal);
   const form = useRecordForm({
     table: 'goals',
+    draftKey: `copy of ${goal.id}`,
     initialValues: {
       vision_id: goal.vision_id,
       title: goal.title,

@@ -28,13 +28,12 @@ export type EditorDraft = {
   id: Id;
   userId: Id;
   table: TableName;
-  /** Undefined for a new row. */
-  rowId: Id | undefined;
+  /** Identifies, among the editors of `table`, the one that the draft returns to. */
+  editorKey: string;
   changedValues: Record<string, unknown>;
   /** What the row held in the changed fields when the editor opened. */
   baseValues: Record<string, unknown>;
-  /** The editor's route, or that under its sheet. It tells apart the editors of one row. */
-  routeName: string;
+  /** The editor's screen, or the screen under its sheet. */
   href: { pathname: string; params: Record<string, string | string[]> };
 };
 

@@ -32,7 +32,7 @@ export const accountUpdated = createAction<AccountPatch>('replica/accountUpdated
 export const accountDeleted = createAction<Account['userId']>('replica/accountDeleted');
 
 export const editorDraftSaved = createAction<EditorDraft>('replica/editorDraftSaved');
-export const editorDraftOpened = createAction<EditorDraft['id']>('replica/editorDraftOpened');
+export const editorDraftRemoved = createAction<EditorDraft['id']>('replica/editorDraftRemoved');
 
 export const clockOffsetMeasured = createAction<number>('replica/clockOffsetMeasured');
 export const pushStarted = createAction('replica/pushStarted');

@@ -16,7 +16,7 @@ import {
   bucketsLoaded,
   changesCommitted,
   clockOffsetMeasured,
-  editorDraftOpened,
+  editorDraftRemoved,
   editorDraftSaved,
   otherTabSaved,
   pagePulled,
@@ -49,7 +49,7 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
   if (editorDraftSaved.match(action)) {
     return updateSync(replica, { editorDrafts: [...replica.sync.editorDrafts, action.payload] });
   }
-  if (editorDraftOpened.match(action)) {
+  if (editorDraftRemoved.match(action)) {
     const editorDrafts = replica.sync.editorDrafts.filter(({ id }) => id !== action.payload);
     return updateSync(replica, { editorDrafts });
   }

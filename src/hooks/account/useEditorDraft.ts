@@ -1,20 +1,21 @@
 import { addListener } from '@reduxjs/toolkit';
 import { dequal } from 'dequal/lite';
-import { useGlobalSearchParams, useRoute, useSegments } from 'expo-router';
+import { useGlobalSearchParams, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { editorDraftOpened, editorDraftSaved } from '@/db/replica/actions';
+import { editorDraftRemoved, editorDraftSaved } from '@/db/replica/actions';
 import type { EditorDraft } from '@/db/replica/Replica';
 import { selectEditorDrafts } from '@/db/selectors/session';
 import type { RootState } from '@/db/store';
 import { createId } from '@/shared/createId';
 import type { Row, TableName } from '@domain/records/types';
+import { isBlank } from '@domain/text/text';
 
 import { useAppStore } from '../store';
 
 type FieldValues = Record<string, unknown>;
 
-type Editor = { table: TableName; row: Row | undefined; values: FieldValues };
+type Editor = { table: TableName; editorKey: string; row?: Row; values: FieldValues };
 
 /** Calls `onExpired` as the session ends without a sign-out, before the screens unmount. */
 function useSessionExpiry(onExpired: () => void): void {
@@ -36,32 +37,29 @@ function useSessionExpiry(onExpired: () => void): void {
 }
 
 /** Returns the stored draft that belongs to `editor` as it opens, and removes it from the store. */
-export function useStoredDraft({ table, row, values }: Editor): EditorDraft | undefined {
+export function useStoredDraft({ table, editorKey, values }: Editor): EditorDraft | undefined {
   const store = useAppStore();
-  const routeName = useRoute().name;
   const [storedDraft] = useState(() =>
     selectEditorDrafts(store.getState()).findLast(
       (draft) =>
-        draft.routeName === routeName &&
         draft.table === table &&
-        draft.rowId === row?.id &&
+        draft.editorKey === editorKey &&
         Object.keys(draft.changedValues).every((field) => field in values),
     ),
   );
 
   useEffect(() => {
-    if (storedDraft) store.dispatch(editorDraftOpened(storedDraft.id));
+    if (storedDraft) store.dispatch(editorDraftRemoved(storedDraft.id));
   }, [store, storedDraft]);
   return storedDraft;
 }
 
 /** Stores the changes of `editor` if the session expires. `getUnsavedValues` is null after a save. */
 export function useSaveDraftOnExpiry(
-  { table, row, values: initialValues }: Editor,
+  { table, editorKey, row, values: initialValues }: Editor,
   getUnsavedValues: () => FieldValues | null,
 ): void {
   const store = useAppStore();
-  const routeName = useRoute().name;
   const href = { pathname: `/${useSegments().join('/')}`, params: useGlobalSearchParams() };
 
   useSessionExpiry(() => {
@@ -81,12 +79,20 @@ export function useSaveDraftOnExpiry(
         id: createId(),
         userId,
         table,
-        rowId: row?.id,
+        editorKey,
         changedValues,
         baseValues,
-        routeName,
         href,
       }),
     );
   });
+}
+
+/** `useState` for the text of an input outside `useRecordForm`. It outlasts an expired session. */
+export function useDraftText(table: TableName, editorKey: string) {
+  const editor = { table, editorKey, values: { body: '' } };
+  const storedDraft = useStoredDraft(editor);
+  const [text, setText] = useState(String(storedDraft?.changedValues.body ?? ''));
+  useSaveDraftOnExpiry(editor, () => (isBlank(text) ? null : { body: text }));
+  return [text, setText] as const;
 }

@@ -11,6 +11,7 @@ import { addEvent, parseEventText } from '@domain/events/quickAdd';
 import type { EventTemplate } from '@domain/events/templates';
 import type { Mutation } from '@domain/records/mutations';
 
+import { useDraftText } from '../account/useEditorDraft';
 import { useAppSelector } from '../store';
 import { useScheduleContext } from '../useScheduleContext';
 
@@ -22,7 +23,7 @@ export function useEventQuickAdd(date: LocalDate) {
   const currentTime = useCurrentTime();
   const context = useScheduleContext();
   const latestReminder = useAppSelector(selectLatestReminder);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraftText('events', 'quickAdd');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
   const [defaults, setDefaults] = useState<EventDraft>({

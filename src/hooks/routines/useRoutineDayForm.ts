@@ -13,6 +13,7 @@ export function useRoutineDayForm(log: RoutineLog, date: LocalDate) {
 
   return useRecordForm({
     table: 'routine_days',
+    draftKey: `${log.routine.id} ${date}`,
     initialValues,
     buildMutations: ({ amount, note }, _mutation, values) =>
       editRoutineDay(log, date, { before, after: { ...values, amount, note } }, getNow()),

@@ -30,7 +30,7 @@ function listUnsavedWork(state: RootState) {
     {
       count: draftCount,
       description: formatCount(draftCount, 'unsaved draft'),
-      remedy: 'save what you were editing',
+      remedy: 'copy your text from the Sync page',
     },
   ].filter(({ count }) => count > 0);
 }
@@ -44,7 +44,7 @@ function describeSignOut(state: RootState) {
     };
   }
   const losses = formatList(unsavedWork.map(({ description }) => description));
-  const remedies = formatList(unsavedWork.map(({ remedy }) => remedy));
+  const remedies = formatList([...new Set(unsavedWork.map(({ remedy }) => remedy))]);
   return {
     message: `You would lose ${losses}. To keep everything, ${remedies} first.`,
     confirmLabel: 'Sign out anyway',

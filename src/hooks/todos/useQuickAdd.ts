@@ -21,6 +21,7 @@ import {
 } from '@domain/todos/quickAdd';
 import { suggestTags } from '@domain/todos/tags';
 
+import { useDraftText } from '../account/useEditorDraft';
 import { useAppSelector, useAppStore } from '../store';
 import { useCommit } from '../useCommit';
 import { useScheduleContext } from '../useScheduleContext';
@@ -55,7 +56,7 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   const lists = useAppSelector(selectTodoLists);
   const goals = useAppSelector(selectActiveGoals);
   const { options, changeOptions } = useQuickAddOptions(defaults);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraftText('todos', 'quickAdd');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
   // The second tap of a double tap can precede the render that clears the text.

@@ -36,6 +36,7 @@ export function EntrySheet({ goal, entry, onClose }: EntrySheetProps) {
   const form = useRecordForm({
     table: 'goal_entries',
     row: entry,
+    draftKey: goal.id,
     initialValues: {
       goal_id: goal.id,
       date: entry?.date ?? today,

@@ -1,21 +1,30 @@
 import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';
+import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
 
-import type { RejectedOp } from '@/db/replica/Replica';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { useToast } from '@/shared/components/toast/ToastProvider';
-import { formatFullDate } from '@/shared/format';
-import { describeRejectedOp } from '@/sync/describeRejectedOp';
 import { createStyles } from '@/theme/createStyles';
 
-type RejectedOpRowProps = { rejectedOp: RejectedOp; onDismiss: () => void };
+/** A rejected op or an editor's draft. */
+export type UnsavedText = {
+  kind: 'rejectedOp' | 'draft';
+  id: string;
+  title: string;
+  message: string;
+  text: string;
+  /** The screen where it can be edited. */
+  href?: Href;
+};
 
-export function RejectedOpRow({ rejectedOp, onDismiss }: RejectedOpRowProps) {
+type UnsavedTextRowProps = { item: UnsavedText; onDismiss: () => void };
+
+export function UnsavedTextRow({ item, onDismiss }: UnsavedTextRowProps) {
   const styles = useStyles();
   const { showToast } = useToast();
-  const { recordName, date, text } = describeRejectedOp(rejectedOp.op);
+  const { kind, title, message, text, href } = item;
 
   async function copyText() {
     const isCopied = await setStringAsync(text);
@@ -24,11 +33,9 @@ export function RejectedOpRow({ rejectedOp, onDismiss }: RejectedOpRowProps) {
 
   return (
     <View style={styles.row}>
-      <Text variant="rowTitle">
-        {date ? `${recordName} · ${formatFullDate(date)}` : recordName}
-      </Text>
-      <Text variant="detail" tone="danger">
-        {rejectedOp.message}
+      <Text variant="rowTitle">{title}</Text>
+      <Text variant="detail" tone={kind === 'draft' ? 'secondary' : 'danger'}>
+        {message}
       </Text>
       {text !== '' && (
         <View style={styles.quote}>
@@ -38,6 +45,7 @@ export function RejectedOpRow({ rejectedOp, onDismiss }: RejectedOpRowProps) {
         </View>
       )}
       <View style={styles.actions}>
+        {href && <TextButton label="Go there" onPress={() => router.dismissTo(href)} />}
         {text !== '' && (
           <TextButton label="Copy text" icon={Copy} onPress={() => void copyText()} />
         )}
