@@ -36,12 +36,18 @@ function buildDotsPath(days: readonly RoutineDay[], mark: DayMark): string {
 /** Decorative: the count beside it carries the value. */
 export function WeekDots({ days, color }: WeekDotsProps) {
   const { colors } = useTheme();
+  const paints = {
+    checked: { fill: color },
+    open: { fill: 'none', stroke: colors.muted, strokeOpacity: 0.7 },
+    off: { fill: colors.controlBorder },
+    break: { stroke: colors.muted, strokeLinecap: 'round' },
+  } as const;
+  const marks = [...new Set(days.map(({ status }) => DAY_MARKS[status]))];
   return (
     <Svg aria-hidden width={days.length * DOT_PITCH} height={DOT_PITCH}>
-      <Path d={buildDotsPath(days, 'checked')} fill={color} />
-      <Path d={buildDotsPath(days, 'open')} fill="none" stroke={colors.muted} strokeOpacity={0.7} />
-      <Path d={buildDotsPath(days, 'off')} fill={colors.controlBorder} />
-      <Path d={buildDotsPath(days, 'break')} stroke={colors.muted} strokeLinecap="round" />
+      {marks.map((mark) => (
+        <Path key={mark} d={buildDotsPath(days, mark)} {...paints[mark]} />
+      ))}
     </Svg>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -39,9 +39,14 @@ export function SwipeSurface({
   const offset = useSharedValue(0);
   const startOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const isMountedRef = useRef(false);
 
   useEffect(() => {
-    if (restOffset !== null) offset.set(withTiming(restOffset, { duration: slideDurationMs }));
+    // Otherwise every row of a list would start an animation from 0 to 0 when it mounts.
+    const isAtRest = !isMountedRef.current && restOffset === 0;
+    isMountedRef.current = true;
+    if (restOffset === null || isAtRest) return;
+    offset.set(withTiming(restOffset, { duration: slideDurationMs }));
   }, [offset, restOffset, slideDurationMs]);
 
   function handleDragStart() {
