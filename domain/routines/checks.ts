@@ -69,3 +69,18 @@ export function addAmountStep(
   const checkMutations = amount >= daily_amount ? writeCheck(log, date, true, now) : [];
   return [...checkMutations, ...writeRoutineDay(log, date, fields, now)];
 }
+
+/** Removes the last step of `date`, and the check if the amount falls below the daily amount. */
+export function removeAmountStep(log: RoutineLog, date: LocalDate, now: Instant): Mutation[] {
+  const { daily_amount } = log.routine;
+  const steps = listSteps(log, date);
+  const lastStep = steps.at(-1);
+  if (daily_amount === null || !lastStep) return [];
+
+  const previousAmount = getDayAmount(log, date);
+  const amount = sumAmounts([previousAmount, -lastStep.amount]);
+  const fields = buildAmountFields(log, amount > 0 ? amount : null, steps.slice(0, -1));
+  const losesCheck = previousAmount >= daily_amount && amount < daily_amount;
+  const checkMutations = losesCheck ? writeCheck(log, date, false, now) : [];
+  return [...checkMutations, ...writeRoutineDay(log, date, fields, now)];
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addAmountStep, addCheck, removeCheck } from './checks';
+import { addAmountStep, addCheck, removeAmountStep, removeCheck } from './checks';
 import { getAmountShare, getAmountStep, listPeriodTotals, sumDayAmounts } from './dayAmounts';
 import { buildLog } from '../../test/support/routineLogs';
 import { getRoutineProgress } from '../progress/progress';
@@ -59,6 +59,33 @@ describe('addAmountStep', () => {
 
   test('rejects a future date', () => {
     expect(addStep(buildWaterLog(1), '2027-02-05')).toEqual([]);
+  });
+});
+
+describe('removeAmountStep', () => {
+  function removeStep(stepCount, fields = {}) {
+    const increments = Array.from({ length: stepCount }, () => ({ id: randomUUID(), amount: 1 }));
+    const days = { [TODAY]: { amount: stepCount, increments } };
+    return removeAmountStep(buildLog({ daily_amount: 8, days, ...fields }), TODAY, NOW);
+  }
+
+  test('clears the amount with the only step', () => {
+    expect(removeStep(1)).toMatchObject([{ patch: { amount: null, increments: [] } }]);
+  });
+
+  test('removes the check that the step made', () => {
+    expect(removeStep(8, { checks: [TODAY] })).toMatchObject([
+      { kind: 'delete', table: 'routine_checks' },
+      { patch: { amount: 7 } },
+    ]);
+  });
+
+  test('keeps the check at the daily amount', () => {
+    expect(removeStep(9, { checks: [TODAY] })).toMatchObject([{ patch: { amount: 8 } }]);
+  });
+
+  test('leaves a typed amount unchanged', () => {
+    expect(removeAmountStep(buildWaterLog(5), TODAY, NOW)).toEqual([]);
   });
 });
 

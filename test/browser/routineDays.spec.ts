@@ -22,6 +22,25 @@ test('+ fills the day, and Undo restores a cleared amount', async ({ page, accou
   await expect(page.getByText('3 of 2 glasses · 1/7 this week')).toBeVisible();
 });
 
+test('− removes a step, and the check that it made', async ({ page, account, openApp }) => {
+  await seedRoutines(account, [WATER]);
+  await openApp();
+  await getButton(page, 'Add 1 to Water').dblclick();
+  await getButton(page, 'Take 1 from Water').click();
+  await expect(page.getByText('1 of 2 glasses · 0/7 this week')).toBeVisible();
+});
+
+test('a new amount withdraws the Undo of a cleared one', async ({ page, account, openApp }) => {
+  await seedRoutines(account, [WATER]);
+  await openApp();
+  await getButton(page, 'Add 1 to Water').dblclick();
+  await getCheckbox(page, 'Water').click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await getCheckbox(page, 'Water').click();
+  await expect(page.getByText('2 of 2 glasses')).toBeVisible();
+  expect(await getButton(page, 'Undo').count()).toBe(0);
+});
+
 test('a bad amount gets an error and loses nothing', async ({ page, account, openApp }) => {
   const { routines } = await seedRoutines(account, [WATER]);
   await openApp(`/routines/${routines[0].id}`);

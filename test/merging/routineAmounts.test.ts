@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
-import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
+import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { editRoutineDay, getAmountPatch, getDayDraft } from '@domain/routines/dayDraft';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
@@ -65,6 +65,15 @@ describe.each([
     addSteps(tablet, 2);
     await reconnect();
     expectDay({ amount: 5, isChecked: false });
+  });
+
+  test('a removed step leaves the steps of the other device', async () => {
+    addSteps(phone, 1);
+    await reconnect();
+    addSteps(tablet, 2);
+    group.commit(phone, removeAmountStep(getLog(phone), DATE, NOW));
+    await reconnect();
+    expectDay({ amount: 2 });
   });
 
   test('an amount that both devices had seen counts once', async () => {

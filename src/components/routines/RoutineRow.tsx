@@ -1,4 +1,3 @@
-import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
 
 import { EndBreakButton } from '@/components/breaks/BreakRow';
@@ -7,15 +6,12 @@ import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useBreakActions } from '@/hooks/routines/useBreakActions';
-import { useAddAmountStep } from '@/hooks/routines/useSetCheck';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
-import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
-import { formatAmount, formatAmountOfTarget } from '@/shared/format';
-import { useHoldRows } from '@/shared/lingeringRows';
+import { formatAmountOfTarget } from '@/shared/format';
 import { isPlannedOn } from '@domain/calendar/sessions';
 import { getEarliestDate, getWeekRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
@@ -24,13 +20,14 @@ import { getAmountStep, getDayAmount } from '@domain/routines/dayAmounts';
 import { describePeriodCount } from '@domain/routines/dueRule';
 import { getFrequencyOn, getPeriodUnit } from '@domain/routines/frequency';
 import { listRoutineDays } from '@domain/routines/routineDays';
-import { canCheckOn, isCheckedOn, type RoutineLog } from '@domain/routines/routineLog';
+import { isCheckedOn, type RoutineLog } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 import { describeUrgency } from '@domain/routines/urgency';
 
 import { Breadcrumb } from './Breadcrumb';
 import { RoutineCheckbox } from './RoutineCheckbox';
 import type { OpenSheet } from './sheetRequest';
+import { StepButtons } from './StepButtons';
 import { StreakLabel } from './StreakLabel';
 import { WeekDots } from './WeekDots';
 
@@ -54,10 +51,10 @@ export function RoutineRow({ routineId, date, hasBreadcrumb, onOpenSheet }: Rout
   const breakButton =
     ownBreak &&
     (isSkip(ownBreak) ? <UnskipButton log={log} date={date} /> : <EndBreakButton row={ownBreak} />);
-  const stepButton = dailyAmount !== null && (
-    <StepButton log={log} date={date} step={getAmountStep(dailyAmount)} onOpenSheet={onOpenSheet} />
+  const stepButtons = dailyAmount !== null && (
+    <StepButtons log={log} date={date} step={getAmountStep(dailyAmount)} onOpenSheet={onOpenSheet} />
   );
-  const trailing = breakButton ?? stepButton;
+  const trailing = breakButton ?? stepButtons;
 
   return (
     <ListRow
@@ -120,31 +117,6 @@ function DayCounts({ log, date, color }: DayProps & { color: string }) {
         </Text>
       )}
     </>
-  );
-}
-
-type StepButtonProps = DayProps & { step: number; onOpenSheet: OpenSheet };
-
-function StepButton({ log, date, step, onOpenSheet }: StepButtonProps) {
-  const today = useToday();
-  const addAmountStep = useAddAmountStep();
-  const holdRows = useHoldRows();
-  const { id: routineId, title } = log.routine;
-
-  function handlePress() {
-    holdRows();
-    addAmountStep(routineId, date);
-  }
-
-  return (
-    <IconButton
-      icon={Plus}
-      label={`Add ${formatAmount(step)} to ${title}`}
-      haptic="impact"
-      disabled={!canCheckOn(log, date, today)}
-      onPress={handlePress}
-      onLongPress={() => onOpenSheet({ kind: 'day', routineId, date, focus: 'amount' })}
-    />
   );
 }
 

@@ -2,13 +2,14 @@ import { selectDayCompletion, selectRoutineLog } from '@/db/selectors/routines';
 import { useAppStore } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow, useToday } from '@/shared/clock';
+import { useToast } from '@/shared/components/toast/ToastProvider';
 import { createId } from '@/shared/createId';
 import { formatAmount } from '@/shared/format';
 import { playHaptic } from '@/shared/haptics';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
-import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
+import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
 import { isDayComplete } from '@domain/routines/dueRule';
 import type { RoutineLog } from '@domain/routines/routineLog';
@@ -17,6 +18,7 @@ import type { RoutineLog } from '@domain/routines/routineLog';
 function useCommitToLog() {
   const store = useAppStore();
   const commit = useCommit();
+  const { hideToast } = useToast();
   const today = useToday();
 
   const isTodayComplete = () => isDayComplete(selectDayCompletion(store.getState(), today, today));
@@ -30,6 +32,8 @@ function useCommitToLog() {
 
     const wasComplete = isTodayComplete();
     const { mutations, undoMessage } = buildChange(log);
+    // An earlier Undo would restore its increments on top of the new ones.
+    if (log.routine.daily_amount !== null) hideToast();
     commit(mutations, { undoMessage });
     if (!wasComplete && isTodayComplete()) playHaptic('success');
   };
@@ -51,13 +55,16 @@ export function useSetCheck() {
     });
 }
 
-/** Returns a function that logs one step of a routine's amount on a date. */
-export function useAddAmountStep() {
+export function useAmountSteps(routineId: Id, date: LocalDate) {
   const commitToLog = useCommitToLog();
   const today = useToday();
 
-  return (routineId: Id, date: LocalDate): void =>
-    commitToLog(routineId, (log) => ({
-      mutations: addAmountStep(log, { date, stepId: createId() }, today, getNow()),
-    }));
+  return {
+    addStep: () =>
+      commitToLog(routineId, (log) => ({
+        mutations: addAmountStep(log, { date, stepId: createId() }, today, getNow()),
+      })),
+    removeStep: () =>
+      commitToLog(routineId, (log) => ({ mutations: removeAmountStep(log, date, getNow()) })),
+  };
 }

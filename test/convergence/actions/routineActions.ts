@@ -2,7 +2,7 @@ import { selectRoutineEntries } from '@/db/selectors/routines';
 import { canPlanOn, isPlannedOn, moveSession } from '@domain/calendar/sessions';
 import { addDays } from '@domain/dates/localDate';
 import { endBreak, listSkips, skipDay, startBreak, unskipDay } from '@domain/routines/breaks';
-import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
+import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { editRoutineDay, getAmountPatch, getDayDraft } from '@domain/routines/dayDraft';
 import { getImmediateEndDate } from '@domain/routines/endRoutine';
 import { changeFrequency } from '@domain/routines/frequencyChange';
@@ -59,6 +59,9 @@ export const ROUTINE_ACTIONS = {
 
   addAmountStep: ({ today, now, createId, withRoutineLog }) =>
     withRoutineLog((log, date) => addAmountStep(log, { date, stepId: createId() }, today, now)),
+
+  removeAmountStep: ({ now, withRoutineLog }) =>
+    withRoutineLog((log, date) => removeAmountStep(log, date, now)),
 
   typeAmount: createDayAction((_draft, { daily_amount }, { pickItem }) =>
     daily_amount === null ? {} : getAmountPatch(daily_amount, pickItem([1, 5, 0])),
