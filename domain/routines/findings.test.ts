@@ -16,7 +16,7 @@ describe('findWeekdayFinding', () => {
   test('names the hardest weekday with its counts', () => {
     expect(findFinding({ checks })).toMatchObject({
       kind: 'hardest',
-      outlier: { weekday: 5, checkCount: 2, dayCount: 4 },
+      outliers: [{ weekday: 5, checkCount: 2, dayCount: 4 }],
     });
   });
 
@@ -28,20 +28,25 @@ describe('findWeekdayFinding', () => {
     expect(findFinding({ checks, breaks: [['2027-01-08', '2027-01-08']] })).toBeNull();
   });
 
-  test('names no weekday in a tie, and does not count an unchecked today', () => {
-    expect(findFinding({ checks: FOUR_WEEKS }).outlier).toBeNull();
+  test('names no weekday if all tie, and does not count an unchecked today', () => {
+    expect(findFinding({ checks: FOUR_WEEKS }).outliers).toEqual([]);
+  });
+
+  test('names the weekdays that tie for hardest', () => {
+    const workdays = FOUR_WEEKS.filter((date) => ![6, 0].includes(getWeekday(date)));
+    expect(findFinding({ checks: workdays }).outliers).toMatchObject([{ weekday: 6 }, { weekday: 0 }]);
   });
 
   test('never names a rest day', () => {
     const keptDates = checks.filter((date) => [1, 5].includes(getWeekday(date)));
-    expect(findFinding({ ...buildWeekdays(1, 5), checks: keptDates }).outlier.weekday).toBe(5);
+    expect(findFinding({ ...buildWeekdays(1, 5), checks: keptDates }).outliers).toMatchObject([{ weekday: 5 }]);
   });
 
   test('names the usual weekday of a quota', () => {
     const quotaChecks = ['2027-01-05', '2027-01-12', '2027-01-14'];
     expect(findFinding({ ...buildWeekly(2), checks: quotaChecks })).toMatchObject({
       kind: 'usual',
-      outlier: { weekday: 2, checkCount: 2 },
+      outliers: [{ weekday: 2, checkCount: 2 }],
     });
   });
 

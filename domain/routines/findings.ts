@@ -18,6 +18,7 @@ import type { DiaryEntry } from '../records/types';
 const MIN_WEEK_COUNT = 4;
 const MAX_WEEK_COUNT = 52;
 const MIN_MOOD_DAY_COUNT = 7;
+const MAX_OUTLIER_COUNT = 3;
 
 type WeekdayCount = { weekday: Weekday; checkCount: number; dayCount: number; share: number };
 
@@ -26,8 +27,8 @@ export type WeekdayFinding = {
   counts: WeekdayCount[];
   /** A quota cannot miss a day, so it has a `usual` weekday in place of a `hardest` one. */
   kind: 'hardest' | 'usual';
-  /** Null if several weekdays tie. */
-  outlier: WeekdayCount | null;
+  /** The weekdays that tie for `kind`. Empty if all of them do, or more than three. */
+  outliers: WeekdayCount[];
 };
 
 type MoodSample = { dayCount: number; meanMood: number };
@@ -70,11 +71,15 @@ export function findWeekdayFinding(
 
   const kind = latestExpectation === 'quota' ? 'usual' : 'hardest';
   const direction = kind === 'usual' ? -1 : 1;
-  const [first, second] = counts
+  const ranked = counts
     .filter(({ dayCount }) => dayCount >= MIN_WEEK_COUNT)
     .sort((left, right) => direction * (left.share - right.share));
+  const [first, second] = ranked;
   if (!first || !second || counts.every(({ checkCount }) => checkCount === 0)) return null;
-  return { counts, kind, outlier: first.share === second.share ? null : first };
+
+  const tied = ranked.filter(({ share }) => share === first.share);
+  const isDistinct = tied.length < ranked.length && tied.length <= MAX_OUTLIER_COUNT;
+  return { counts, kind, outliers: isDistinct ? tied : [] };
 }
 
 /** Mean moods are rounded to one decimal, so that they compare as they are shown. */

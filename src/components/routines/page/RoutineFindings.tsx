@@ -13,6 +13,7 @@ import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
 import { formatNumber, formatWeekdayName } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { sumBy } from '@domain/collections';
 import {
   findMoodFinding,
   findSampleRange,
@@ -21,6 +22,7 @@ import {
   type WeekdayFinding,
 } from '@domain/routines/findings';
 import type { RoutineLog } from '@domain/routines/routineLog';
+import { formatList, pluralizeNoun } from '@domain/text/text';
 
 const BAR_WIDTH = 22;
 const MAX_BAR_HEIGHT = 48;
@@ -51,18 +53,21 @@ export function RoutineFindings({ log, color }: RoutineFindingsProps) {
   );
 }
 
-function describeWeekdayFinding({ kind, outlier }: WeekdayFinding): string {
-  if (!outlier) return 'No one day of the week stands out.';
-  const name = formatWeekdayName(outlier.weekday);
-  const count = `${outlier.checkCount} of ${outlier.dayCount}`;
+function describeWeekdayFinding({ kind, outliers }: WeekdayFinding): string {
+  if (outliers.length === 0) return 'No one day of the week stands out.';
+  const names = formatList(outliers.map(({ weekday }) => formatWeekdayName(weekday)));
+  const subject = `${names} ${outliers.length === 1 ? 'is' : 'are'}`;
+  const checkCount = sumBy(outliers, (outlier) => outlier.checkCount);
+  const dayCount = sumBy(outliers, (outlier) => outlier.dayCount);
   return kind === 'hardest'
-    ? `${name} is hardest: ${count} kept.`
-    : `${name} is your usual day: ${count} weeks.`;
+    ? `${subject} hardest: ${checkCount} of ${dayCount} kept.`
+    : `${subject} your usual ${pluralizeNoun(outliers.length, 'day')}: ${checkCount} of ${dayCount}.`;
 }
 
 function WeekdayBars({ finding, color }: { finding: WeekdayFinding; color: string }) {
   const styles = useStyles();
-  const { counts, kind, outlier } = finding;
+  const { counts, kind, outliers } = finding;
+  const hardestWeekdays = kind === 'hardest' ? outliers.map(({ weekday }) => weekday) : [];
   return (
     <View style={styles.chart}>
       <View aria-hidden style={styles.bars}>
@@ -72,7 +77,7 @@ function WeekdayBars({ finding, color }: { finding: WeekdayFinding; color: strin
             style={[
               styles.bar,
               share > 0 && { height: share * MAX_BAR_HEIGHT, backgroundColor: color },
-              kind === 'hardest' && weekday === outlier?.weekday && styles.hardest,
+              hardestWeekdays.includes(weekday) && styles.hardest,
             ]}
           />
         ))}
