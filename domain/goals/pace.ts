@@ -15,7 +15,7 @@ import { isSlipping } from '../routines/slipping';
 
 export type PaceStatus = 'on_pace' | 'behind' | 'slipping';
 
-export const PACE_STATUS_LABELS: Record<PaceStatus, string> = {
+const PACE_STATUS_LABELS: Record<PaceStatus, string> = {
   on_pace: 'On pace',
   behind: 'Behind',
   slipping: 'Slipping',
@@ -40,7 +40,7 @@ function isOnPace(percent: number | null): boolean {
 
 /**
  * `logs` are a goal's routines. Null if none is in progress or nothing is expected yet. A goal
- * cannot be behind until a day that expected a check is over.
+ * cannot be behind while only the checks of `today` are missing.
  */
 export function getPaceStatus(
   logs: readonly RoutineLog[],
@@ -51,7 +51,14 @@ export function getPaceStatus(
   if (!states.includes('in_progress')) return null;
   if (logs.some((log) => isSlipping(log, today, weekStart))) return 'slipping';
   if (isOnPace(getGoalProgress(logs, today).percent)) return 'on_pace';
-  return getGoalProgress(logs, addDays(today, -1)).expectedCount > 0 ? 'behind' : null;
+  const past = getGoalProgress(logs, addDays(today, -1));
+  return past.checkCount < past.expectedCount ? 'behind' : null;
+}
+
+/** Names the routines for a goal with a target, whose forecast can disagree with `status`. */
+export function describePaceStatus(goal: Goal, status: PaceStatus): string {
+  const label = PACE_STATUS_LABELS[status];
+  return goal.target_amount === null ? label : `Routines ${label.toLowerCase()}`;
 }
 
 /**

@@ -27,7 +27,7 @@ type ActiveGoalRowProps = { goal: Goal; title?: ReactNode };
 export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
   const today = useToday();
   const progress = useGoalProgress(goal.id);
-  const pace = usePaceLabel(goal.id);
+  const pace = usePaceLabel(goal);
   const isOverdue = isGoalOverdue(goal, today);
 
   return (
@@ -42,7 +42,8 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
           </Text>
           {!isOverdue && pace && (
             <Text variant="detail" tone={pace.tone}>
-              {` · ${preventLineBreaks(pace.text)}`}
+              {goal.target_amount === null ? ' · ' : '\n'}
+              {preventLineBreaks(pace.text)}
             </Text>
           )}
         </Text>

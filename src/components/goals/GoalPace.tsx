@@ -22,7 +22,7 @@ export function GoalPace({ goal }: GoalPaceProps) {
   const today = useToday();
   const color = useGoalColor(goal.id);
   const progress = useGoalProgress(goal.id);
-  const pace = usePaceLabel(goal.id);
+  const pace = usePaceLabel(goal);
   const logs = useAppSelector((state) => selectGoalLogs(state, goal.id));
   const series = useAppSelector((state) => selectPaceSeries(state, goal, today));
   if (!series.at(-1)?.expectedCount) return null;

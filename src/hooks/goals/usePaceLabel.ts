@@ -1,8 +1,8 @@
 import { selectPaceStatus } from '@/db/selectors/progress';
 import { useToday } from '@/shared/clock';
 import type { Tone } from '@/theme/theme';
-import { PACE_STATUS_LABELS, type PaceStatus } from '@domain/goals/pace';
-import type { Id } from '@domain/records/ids';
+import { describePaceStatus, type PaceStatus } from '@domain/goals/pace';
+import type { Goal } from '@domain/records/types';
 
 import { useAppSelector } from '../store';
 
@@ -13,8 +13,8 @@ const TONES: Record<PaceStatus, Tone> = {
 };
 
 /** Null for a goal without a pace status. */
-export function usePaceLabel(goalId: Id) {
+export function usePaceLabel(goal: Goal) {
   const today = useToday();
-  const status = useAppSelector((state) => selectPaceStatus(state, goalId, today));
-  return status && { status, text: PACE_STATUS_LABELS[status], tone: TONES[status] };
+  const status = useAppSelector((state) => selectPaceStatus(state, goal.id, today));
+  return status && { status, text: describePaceStatus(goal, status), tone: TONES[status] };
 }
