@@ -10,6 +10,7 @@ import { GoalHero } from '@/components/goals/GoalHero';
 import { GoalSummary } from '@/components/goals/GoalSummary';
 import { selectRow } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
+import { useLeaveWhenDeleted } from '@/hooks/useLeaveWhenDeleted';
 import { NotFound } from '@/shared/components/NotFound';
 import { Screen } from '@/shared/components/Screen';
 import { isCompleted } from '@domain/goals/completedGoals';
@@ -18,6 +19,7 @@ import { isCompleted } from '@domain/goals/completedGoals';
 export function GoalScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const goal = useAppSelector((state) => selectRow(state, 'goals', id));
+  const wasDeleted = useLeaveWhenDeleted('goals', id, '/completed-goals');
   const [action, setAction] = useState<GoalAction | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const status = goal?.status;
@@ -30,6 +32,7 @@ export function GoalScreen() {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [status]);
 
+  if (wasDeleted) return null;
   if (!goal) return <NotFound subject="goal" />;
 
   return (

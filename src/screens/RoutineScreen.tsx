@@ -1,6 +1,6 @@
 import Pencil from '@lucide/icons/icons/pencil';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { useBreadcrumb } from '@/components/routines/Breadcrumb';
 import { EarlierFrequencies } from '@/components/routines/page/EarlierFrequencies';
@@ -15,13 +15,12 @@ import type { SheetRequest } from '@/components/routines/sheetRequest';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useAppSelector } from '@/hooks/store';
-import { useRetainedRow } from '@/hooks/useRetainedRow';
+import { useLeaveWhenDeleted } from '@/hooks/useLeaveWhenDeleted';
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
 import { NotFound } from '@/shared/components/NotFound';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
-import { goBack } from '@/shared/navigation';
 import { isValidDate, type LocalDate } from '@domain/dates/localDate';
 import type { RoutineLog } from '@domain/routines/routineLog';
 import { getRoutineState } from '@domain/routines/routineState';
@@ -30,14 +29,7 @@ import { getRoutineState } from '@domain/routines/routineState';
 export function RoutineScreen() {
   const { id, date } = useLocalSearchParams<{ id: string; date?: string }>();
   const log = useAppSelector((state) => selectRoutineLog(state, id));
-  const wasDeleted = useRetainedRow('routines', id) !== undefined && !log;
-
-  // The editor returns here after a delete.
-  useFocusEffect(
-    useCallback(() => {
-      if (wasDeleted) goBack('/routines');
-    }, [wasDeleted]),
-  );
+  const wasDeleted = useLeaveWhenDeleted('routines', id, '/routines');
 
   if (wasDeleted) return null;
   if (!log) return <NotFound subject="routine" />;

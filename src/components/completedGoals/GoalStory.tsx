@@ -6,7 +6,6 @@ import { useFinalFigures } from '@/hooks/goals/useFinalFigures';
 import { Card } from '@/shared/components/Card';
 import { Section } from '@/shared/components/Section';
 import { TextButton } from '@/shared/components/TextButton';
-import { goBack } from '@/shared/navigation';
 import { spacing } from '@/theme/tokens';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
@@ -27,10 +26,6 @@ type GoalStoryProps = { goal: CompletedGoal; onAction: (action: GoalAction) => v
 export function GoalStory({ goal, onAction }: GoalStoryProps) {
   const deleteGoal = useDeleteGoal();
   const figures = useFinalFigures(goal);
-
-  async function handleDelete() {
-    if (await deleteGoal(goal)) goBack('/completed-goals');
-  }
 
   return (
     <>
@@ -54,7 +49,7 @@ export function GoalStory({ goal, onAction }: GoalStoryProps) {
         label="Delete goal"
         icon={Trash}
         tone="danger"
-        onPress={handleDelete}
+        onPress={() => deleteGoal(goal)}
         style={styles.deleteButton}
       />
     </>

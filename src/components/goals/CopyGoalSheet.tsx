@@ -39,6 +39,7 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
       ...moveGoalDates(goal, today),
     },
     buildMutations: (copy) => copyGoal(goal, routines, { ...copy, id: copyId }),
+    getUndoMessage: () => 'New goal started',
   });
 
   return (
