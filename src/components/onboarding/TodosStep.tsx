@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useCommit } from '@/hooks/useCommit';
-import { getNow } from '@/shared/clock';
+import { getNow, useToday } from '@/shared/clock';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { addSuggestedTodos } from '@domain/onboarding/suggestedTodos';
 import type { Goal, Vision } from '@domain/records/types';
@@ -20,6 +20,7 @@ type TodosStepProps = {
 /** Replaces `RoutineStep` for a suggested goal that is made of to-dos. */
 export function TodosStep({ vision, goal, titles, onSaved, onBack }: TodosStepProps) {
   const commit = useCommit();
+  const today = useToday();
   const [chosenTitles, setChosenTitles] = useState(titles);
 
   function toggleTitle(title: string, isChosen: boolean) {
@@ -29,7 +30,7 @@ export function TodosStep({ vision, goal, titles, onSaved, onBack }: TodosStepPr
   }
 
   function saveTodos() {
-    commit(addSuggestedTodos(goal.id, chosenTitles, getNow()));
+    commit(addSuggestedTodos(goal.id, chosenTitles, today, getNow()));
     return Promise.resolve(chosenTitles);
   }
 
