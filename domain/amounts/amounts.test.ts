@@ -64,6 +64,9 @@ describe('formatLocaleAmount', () => {
   it.each([
     ['en-GB', 2140, 'pages', '2,140 pages'],
     ['en-GB', 2.25, null, '2.25'],
+    ['en-GB', 1, 'kg', '1 kg'],
+    ['en-GB', 1, 'glass', '1 glass'],
+    ['en-GB', 1, 'glasses', '1'],
     ['en-GB', 2350, '£', '£2,350'],
     ['en-GB', -12.5, '$', '-$12.50'],
     ['de-DE', 80.5, 'kg', '80,5 kg'],

@@ -6,6 +6,9 @@ const HUNDREDTHS_PER_UNIT = 100;
 /** "£", "€" or "R$". */
 const CURRENCY_SIGN_PATTERN = /^[A-Z]{0,2}\p{Sc}$/u;
 
+/** "books" or "glasses", but not "glass". */
+const PLURAL_UNIT_PATTERN = /[^s]s$/i;
+
 /** The zeros of the Arabic-Indic, Persian, Devanagari and Bengali digits. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
 
@@ -74,7 +77,10 @@ export function formatAmountInput(amount: number, locale: string): string {
   return formatInLocale(amount, locale, { useGrouping: false, maximumFractionDigits: 2 });
 }
 
-/** "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. */
+/**
+ * "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. A plural
+ * `unit` is omitted after 1, because free text has no known singular.
+ */
 export function formatLocaleAmount(amount: number, unit: string | null, locale: string): string {
   if (unit && isCurrencySign(unit)) {
     const digitCount = Number.isInteger(amount) ? 0 : 2;
@@ -88,7 +94,8 @@ export function formatLocaleAmount(amount: number, unit: string | null, locale: 
     }).replace(/€|EUR/, () => unit);
   }
   const number = formatInLocale(amount, locale, { maximumFractionDigits: 2 });
-  return unit ? `${number} ${unit}` : number;
+  if (!unit || (Math.abs(amount) === 1 && PLURAL_UNIT_PATTERN.test(unit))) return number;
+  return `${number} ${unit}`;
 }
 
 /** "5 of 8 glasses" or "£2,350 of £5,000". */

@@ -1,7 +1,7 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getButton, getCheckbox, getVisibleText } from './support/locators';
-import { buildGoal, buildGoalEntry, buildTodo, buildVision } from '../support/rows';
+import { buildGoal, buildGoalEntry, buildRoutine, buildTodo, buildVision } from '../support/rows';
 
 const SAVINGS = { title: 'Save for the trip', target_amount: 5000, unit: '£' };
 const WEIGHT = { measure: 'latest', start_amount: 82, target_amount: 76, unit: 'kg' };
@@ -128,6 +128,44 @@ test('Go again starts from the last reading', async ({ page, account, openApp })
     .toContainEqual(expect.objectContaining({ start_amount: 80.5, target_amount: 76 }));
 });
 
+test('Go again can be undone, and then repeated', async ({ page, account, openApp }) => {
+  const goal = await seedGoal(account, { status: 'achieved', completed_on: '2027-01-07' });
+  await account.client.pushRows({ routines: [buildRoutine({ goal_id: goal.id })] });
+  await openApp(`/goals/${goal.id}`);
+  await getButton(page, 'Go again').click();
+  await getButton(page, 'Start new goal').click();
+  await expect(getButton(page, 'Mark as achieved')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect.poll(() => account.client.readRows('goals')).toHaveLength(1);
+
+  await getButton(page, 'Go again').click();
+  await getButton(page, 'Start new goal').click();
+  await expect.poll(() => account.client.readRows('routines')).toHaveLength(2);
+});
+
+test('the routine editor says which unit moves the goal', async ({ page, account, openApp }) => {
+  const goal = await seedGoal(account, SAVINGS);
+  const routine = buildRoutine({ goal_id: goal.id, daily_amount: 5, unit: 'pounds' });
+  await account.client.pushRows({ routines: [routine] });
+  await openApp(`/routines/${routine.id}/edit`);
+  await expect(page.getByText('Only amounts in £ add to “Save for the trip”.')).toBeVisible();
+  await getField(page, 'Unit').fill('£');
+  await expect(page.getByText('These amounts add to “Save for the trip”.')).toBeVisible();
+});
+
+test.describe('in a locale with a decimal comma', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a reading is typed and shown with a comma', async ({ page, account, openApp }) => {
+    await seedGoal(account, WEIGHT);
+    await openApp('/plan');
+    await getButton(page, /^Log progress/).click();
+    await getField(page, 'Reading').fill('80,5');
+    await getButton(page, 'Save entry').click();
+    await expect(page.getByText('80,5 kg, aiming for 76 kg')).toBeVisible();
+  });
+});
+
 test.describe('the first-run guide', () => {
   async function startSuggestedGoal(page, visionTitle, goalTitle) {
     for (const title of [visionTitle, goalTitle]) {
@@ -148,6 +186,7 @@ test.describe('the first-run guide', () => {
   test('sets up a goal made of to-dos', async ({ page, openApp }) => {
     await openApp('/start');
     await startSuggestedGoal(page, 'Stay close to my people', 'Plan a weekend together');
+    await expect(getButton(page, '1 to-do')).toBeVisible();
     await page.getByRole('tab', { name: 'Plan' }).click();
     await expect(page.getByText('0 of 3 to-dos')).toBeVisible();
   });

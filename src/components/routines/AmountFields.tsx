@@ -1,21 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AmountField } from '@/shared/components/fields/AmountField';
+import { AmountField, BLANK_AMOUNT } from '@/shared/components/fields/AmountField';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TextField } from '@/shared/components/fields/TextField';
 import { Notice } from '@/shared/components/Notice';
+import { Text } from '@/shared/components/Text';
 import { formatAmount } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
+import { isSameUnit } from '@domain/progress/amountProgress';
 import { MAX_UNIT_LENGTH } from '@domain/records/constants';
 import { positiveAmountField } from '@domain/records/fields';
-import type { Routine } from '@domain/records/types';
+import type { Goal, Routine } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 import { getAmountStep } from '@domain/routines/dayAmounts';
 
 type DailyAmount = Pick<Routine, 'daily_amount' | 'unit'>;
-
-/** Null turns the amount off, so a blank field holds NaN, which fails validation. */
-const BLANK_AMOUNT = NaN;
 
 function describeStep({ daily_amount, unit }: DailyAmount): string {
   const { data: amount } = positiveAmountField.safeParse(daily_amount);
@@ -24,7 +23,16 @@ function describeStep({ daily_amount, unit }: DailyAmount): string {
     : `On Today, + adds ${formatAmount(getAmountStep(amount))} towards ${formatAmount(amount, unit)}.`;
 }
 
+/** Null unless amounts in some unit add to `goal`. */
+function describeGoalEffect(goal: Goal, unit: string | null): string | null {
+  if (goal.target_amount === null || goal.measure !== 'total' || !goal.unit) return null;
+  return isSameUnit(goal.unit, unit)
+    ? `These amounts add to “${goal.title}”.`
+    : `Only amounts in ${goal.unit} add to “${goal.title}”.`;
+}
+
 type AmountFieldsProps = {
+  goal: Goal | undefined;
   value: DailyAmount;
   errors: FieldErrors;
   /** The saved routine, if it has logged amounts. */
@@ -32,8 +40,9 @@ type AmountFieldsProps = {
   onChange: (patch: Partial<DailyAmount>) => void;
 };
 
-export function AmountFields({ value, errors, logged, onChange }: AmountFieldsProps) {
+export function AmountFields({ goal, value, errors, logged, onChange }: AmountFieldsProps) {
   const hasAmount = value.daily_amount !== null;
+  const goalEffect = goal && hasAmount ? describeGoalEffect(goal, value.unit) : null;
 
   function toggleAmount(isOn: boolean) {
     if (!isOn) onChange({ daily_amount: null, unit: logged?.unit ?? null });
@@ -69,6 +78,11 @@ export function AmountFields({ value, errors, logged, onChange }: AmountFieldsPr
             style={styles.field}
           />
         </View>
+      )}
+      {goalEffect !== null && (
+        <Text variant="detail" tone="secondary">
+          {goalEffect}
+        </Text>
       )}
       {logged && (value.daily_amount !== logged.daily_amount || value.unit !== logged.unit) && (
         <Notice message="Days you have already logged keep their numbers and their check-offs." />

@@ -84,6 +84,7 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
       />
       {form.values.reminder_time !== null && <ReminderDeliveryNotice />}
       <AmountFields
+        goal={goal}
         value={form.values}
         errors={form.errors}
         logged={log && sumDayAmounts(log) > 0 ? routine : undefined}

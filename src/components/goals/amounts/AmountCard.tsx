@@ -12,13 +12,14 @@ import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { formatAmount } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { isCurrencySign } from '@domain/amounts/amounts';
 import type { AmountProgress } from '@domain/progress/amountProgress';
 import { getForecastDate } from '@domain/progress/forecast';
 import type { Goal } from '@domain/records/types';
 
 import { AmountChart } from './AmountChart';
-import { describeForecast, describeRemainder } from './amountLabels';
+import { describeForecast, describeRemainder, isLongAmount } from './amountLabels';
 import type { GoalAction } from '../GoalActionSheet';
 
 /** A longer amount does not fit beside the Log button in the display size. */
@@ -30,14 +31,16 @@ type AmountCardProps = { goal: Goal; onAction: (action: GoalAction) => void };
 export function AmountCard({ goal, onAction }: AmountCardProps) {
   const color = useGoalColor(goal.id);
   const progress = useAmountProgress(goal);
+  const isLargeText = useIsLargeText();
   if (!progress) return null;
 
   const isActive = goal.status === 'active';
   const hasHistory = progress.history.length > 0;
+  const isStacked = isLargeText || [progress.amount, progress.targetAmount].some(isLongAmount);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={isStacked ? styles.stackedHeader : styles.header}>
         <AmountFigure goal={goal} progress={progress} />
         {isActive && (
           <Button
@@ -114,8 +117,10 @@ function AmountOutlook({ goal, progress }: AmountPartProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.ms, marginBottom: spacing.ms },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  stackedHeader: { gap: spacing.ms },
   figure: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '@/shared/clock';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
-import { formatRelativeDay } from '@/shared/format';
+import { formatAmount, formatRelativeDay } from '@/shared/format';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { AmountHistoryItem } from '@domain/progress/amountProgress';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 
-import { formatAmountChange, formatQuantity } from './amountLabels';
+import { formatAmountChange, isLongAmount } from './amountLabels';
 
 type AmountHistoryRowProps = {
   goal: Goal;
@@ -22,8 +23,11 @@ export function AmountHistoryRow({ goal, item, onEditEntry }: AmountHistoryRowPr
   const today = useToday();
   const { id, date, note, routine } = item;
   const change = formatAmountChange(item.change, goal.unit);
-  const goalAmount = formatQuantity(item.goalAmount, goal.unit);
+  const goalAmount = formatAmount(item.goalAmount, goal.unit);
   const isTotal = goal.measure === 'total';
+  const secondaryFigure = isTotal ? goalAmount : change;
+  const isStacked = useIsLargeText() || [item.change, item.goalAmount].some(isLongAmount);
+  const details = [isStacked && secondaryFigure, formatRelativeDay(date, today), routine?.title, note];
 
   function openItem() {
     if (routine) router.push(`/routines/${routine.id}?date=${date}`);
@@ -33,11 +37,13 @@ export function AmountHistoryRow({ goal, item, onEditEntry }: AmountHistoryRowPr
   return (
     <ListRow
       title={isTotal ? change : goalAmount}
-      meta={[formatRelativeDay(date, today), routine?.title, note].filter(Boolean).join(' · ')}
+      meta={details.filter(Boolean).join(' · ')}
       suffix={
-        <Text variant="detail" tone="secondary" style={styles.suffix}>
-          {isTotal ? goalAmount : change}
-        </Text>
+        !isStacked && (
+          <Text variant="detail" tone="secondary" style={styles.suffix}>
+            {secondaryFigure}
+          </Text>
+        )
       }
       onPress={openItem}
     />

@@ -9,13 +9,12 @@ import { TextField } from '@/shared/components/fields/TextField';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
+import { formatAmount } from '@/shared/format';
 import { addDays } from '@domain/dates/localDate';
 import { validateEntry } from '@domain/goals/entries';
 import { deleteRow } from '@domain/records/mutations';
 import type { Goal, GoalEntry } from '@domain/records/types';
 import { MAX_TEXT_LENGTH } from '@domain/text/text';
-
-import { formatQuantity } from './amountLabels';
 
 const AMOUNT_TEXTS = {
   total: { label: 'Amount', hint: 'It is added to your total. A minus sign takes it away.' },
@@ -45,7 +44,7 @@ export function EntrySheet({ goal, entry, onClose }: EntrySheetProps) {
     },
     validate: (values) => validateEntry(goal, values, today),
     getUndoMessage: ({ amount }) =>
-      entry ? 'Entry changed' : `Logged ${formatQuantity(amount, goal.unit)}`,
+      entry ? 'Entry changed' : `Logged ${formatAmount(amount, goal.unit)}`,
   });
 
   function deleteEntry() {

@@ -2,21 +2,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectAmountHistory } from '@/db/selectors/progress';
 import { useAppSelector } from '@/hooks/store';
-import { AmountField } from '@/shared/components/fields/AmountField';
+import { AmountField, BLANK_AMOUNT } from '@/shared/components/fields/AmountField';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TextField } from '@/shared/components/fields/TextField';
 import { Notice } from '@/shared/components/Notice';
+import { formatAmount } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress';
 import { MAX_UNIT_LENGTH } from '@domain/records/constants';
 import type { Goal } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 
-import { describeTargetChange, formatQuantity } from './amountLabels';
-
-/** A null target turns the number off, so a blank field holds NaN, which fails validation. */
-const BLANK_AMOUNT = NaN;
+import { describeTargetChange } from './amountLabels';
 
 const MEASURE_OPTIONS = [
   { value: 'total', label: 'Adding up' },
@@ -132,7 +130,7 @@ function TargetChangeNotice({ goal, target }: { goal: Goal; target: GoalTarget }
   if (!hasHistory || change === null) return null;
 
   if (target.target_amount === null || Number.isNaN(amount)) return <Notice message={change} />;
-  const result = `The goal will stand at ${formatQuantity(amount, target.unit?.trim() ?? null)}.`;
+  const result = `The goal will stand at ${formatAmount(amount, target.unit?.trim() ?? null)}.`;
   return <Notice message={`${change} ${result}`} />;
 }
 

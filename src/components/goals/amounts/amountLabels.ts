@@ -1,21 +1,21 @@
 import { formatAmount, formatAmountOfTarget, formatShortDate } from '@/shared/format';
-import { isCurrencySign } from '@domain/amounts/amounts';
 import { addMonths, countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import type { AmountProgress, GoalTarget } from '@domain/progress/amountProgress';
 import { getRequiredWeeklyAmount } from '@domain/progress/forecast';
 import type { Goal } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
 
-/** Omits a word unit after 1, because free text has no known singular. */
-export function formatQuantity(amount: number, unit: string | null): string {
-  const needsSingular = Math.abs(amount) === 1 && !isCurrencySign(unit ?? '');
-  return formatAmount(amount, needsSingular ? null : unit);
+/** "999,999,999". A longer number does not fit beside another element on a narrow phone. */
+const MAX_INLINE_NUMBER_LENGTH = 11;
+
+export function isLongAmount(amount: number): boolean {
+  return formatAmount(amount).length > MAX_INLINE_NUMBER_LENGTH;
 }
 
 /** "+ £500" or "− 0.5 kg" */
 export function formatAmountChange(change: number, unit: string | null): string {
   if (change === 0) return 'No change';
-  return `${change > 0 ? '+' : '−'} ${formatQuantity(Math.abs(change), unit)}`;
+  return `${change > 0 ? '+' : '−'} ${formatAmount(Math.abs(change), unit)}`;
 }
 
 /** "6 of 24 books", or "80.5 kg, aiming for 76 kg" for a reading. */
@@ -40,10 +40,10 @@ export function describeForecast(date: LocalDate, deadline: LocalDate, today: Lo
 
 /** "£2,650 to go · £133 a week gets you there" */
 export function describeRemainder(goal: Goal, progress: AmountProgress, today: LocalDate): string {
-  const remainder = `${formatQuantity(progress.remainingAmount, goal.unit)} to go`;
+  const remainder = `${formatAmount(progress.remainingAmount, goal.unit)} to go`;
   const weeklyAmount = getRequiredWeeklyAmount(goal, progress, today);
   if (weeklyAmount === null) return remainder;
-  return `${remainder} · ${formatQuantity(weeklyAmount, goal.unit)} a week gets you there`;
+  return `${remainder} · ${formatAmount(weeklyAmount, goal.unit)} a week gets you there`;
 }
 
 /** What an edit from `before` to `after` means for existing entries. Null if it means nothing. */

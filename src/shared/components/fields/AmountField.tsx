@@ -9,6 +9,9 @@ import { TextField, type TextFieldProps } from './TextField';
 /** The numeric keypads of iOS have no minus sign. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** A blank required amount, for forms in which null turns the amount off. It fails validation. */
+export const BLANK_AMOUNT = NaN;
+
 type AmountFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
   value: number | null | undefined;
   /** Emits null for a blank, and NaN, which every amount schema rejects, for other text. */
