@@ -87,6 +87,13 @@ describe('listDueGoals', () => {
     expect(listDueGoals(goals, user, TODAY)).toEqual([dueInWeek]);
   });
 
+  test.each([
+    [TODAY, 0],
+    ['2027-01-14', 2],
+  ])('after an answer about an absence on %s lists %i goals', (absence_dismissed_on, count) => {
+    expect(listDueGoals(goals, buildUser({ absence_dismissed_on }), TODAY)).toHaveLength(count);
+  });
+
   test('lists a dismissed goal again after a week', () => {
     const user = buildUser({ deadline_dismissed_on: '2027-01-08' });
     expect(listDueGoals(goals, user, TODAY)).toEqual([overdue, dueInWeek]);

@@ -85,8 +85,12 @@ function isDueWithinWeek({ deadline }: Goal, date: LocalDate | null): boolean {
   return date !== null && deadline <= addDays(date, DAYS_PER_WEEK);
 }
 
-/** The goals that are overdue or due within a week. A dismissal hides those it saw for a week. */
+/**
+ * The goals that are overdue or due within a week. A dismissal hides those it saw for a week. Empty
+ * on the day of an answer about an absence, whose sheet offers to move the same deadlines.
+ */
 export function listDueGoals(activeGoals: readonly Goal[], user: User, today: LocalDate): Goal[] {
+  if (user.absence_dismissed_on === today) return [];
   const { deadline_dismissed_on: dismissedOn } = user;
   const isSnoozed = isWithinDays(dismissedOn, DAYS_PER_WEEK, today);
   return activeGoals.filter(

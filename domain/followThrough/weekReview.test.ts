@@ -35,15 +35,15 @@ test('listGoalWeeks compares kept with planned for the week and the week before'
   expect(listGoalWeeks([log], week, '2027-01-18')).toEqual([
     {
       goal: log.goal,
-      totals: { keptCount: 2, plannedCount: 3 },
-      previousTotals: { keptCount: 1, plannedCount: 3 },
+      totals: { keptCount: 2, plannedCount: 3, hasBreak: false },
+      previousTotals: { keptCount: 1, plannedCount: 3, hasBreak: false },
     },
   ]);
 });
 
 test('sumChecks plans nothing for break days or future days', () => {
   const log = buildLog({ breaks: [['2027-01-11', '2027-01-12']] });
-  expect(sumChecks([log], week, '2027-01-15').plannedCount).toBe(3);
+  expect(sumChecks([log], week, '2027-01-15')).toMatchObject({ plannedCount: 3, hasBreak: true });
 });
 
 test('getMeanMood ignores entries without a mood', () => {

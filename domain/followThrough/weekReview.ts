@@ -7,6 +7,7 @@ import {
   getEarliestDate,
   getLatestDate,
   getWeekRange,
+  listDates,
   type DateRange,
   type LocalDate,
   type WeekStart,
@@ -14,12 +15,13 @@ import {
 import { updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry, Goal, User } from '../records/types';
 import { skipDays } from '../routines/breaks';
+import { isWholeDayBreak } from '../routines/dueRule';
 import { getImmediateEndDate } from '../routines/endRoutine';
 import { countExpectedChecks } from '../routines/expectation';
 import { changeFrequency } from '../routines/frequencyChange';
 import { listCheckDates, type RoutineLog } from '../routines/routineLog';
 
-export type CheckTotals = { keptCount: number; plannedCount: number };
+export type CheckTotals = { keptCount: number; plannedCount: number; hasBreak: boolean };
 
 export type GoalWeek = { goal: Goal; totals: CheckTotals; previousTotals: CheckTotals };
 
@@ -50,6 +52,7 @@ export function sumChecks(
   return {
     keptCount: sumBy(logs, (log) => listCheckDates(log, range).length),
     plannedCount: sumBy(logs, (log) => countExpectedChecks(log, range)),
+    hasBreak: listDates(range).some((date) => isWholeDayBreak(logs, date)),
   };
 }
 

@@ -32,9 +32,10 @@ import { formatCount } from '@domain/text/text';
 
 const MOOD_ICON_SIZE = 32;
 
-function describeTotals({ keptCount, plannedCount }: CheckTotals): string {
+function describeTotals({ keptCount, plannedCount, hasBreak }: CheckTotals): string {
   if (plannedCount > 0) return `${keptCount} of ${plannedCount} kept`;
-  return keptCount > 0 ? formatCount(keptCount, 'check-off') : 'Nothing planned';
+  if (keptCount > 0) return formatCount(keptCount, 'check-off');
+  return hasBreak ? 'On a break' : 'Nothing planned';
 }
 
 function getKeptShare({ keptCount, plannedCount }: CheckTotals): number {
