@@ -20,7 +20,7 @@ function describeStep({ daily_amount, unit }: DailyAmount): string {
   const { data: amount } = positiveAmountField.safeParse(daily_amount);
   return amount === undefined
     ? 'Such as 8 glasses, 5 km or 20 pages.'
-    : `On Today, + adds ${formatAmount(getAmountStep(amount))} towards ${formatAmount(amount, unit)}.`;
+    : `On Today, + adds ${formatAmount(getAmountStep(amount), unit)} towards ${formatAmount(amount, unit)}.`;
 }
 
 /** Null unless amounts in some unit add to `goal`. */
