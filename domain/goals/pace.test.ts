@@ -1,4 +1,10 @@
-import { describeCatchUp, describePaceStatus, getGoalTrailShare, getPaceStatus, getVisionTrailShare } from './pace';
+import {
+  describeCatchUp,
+  describePaceStatus,
+  getGoalTrailShare,
+  getPaceStatus,
+  getVisionTrailShare,
+} from './pace';
 import { buildLog } from '../../test/support/routineLogs';
 import { buildGoal } from '../../test/support/rows';
 import { addDays, listDates } from '../dates/localDate';
@@ -20,7 +26,11 @@ describe('getPaceStatus', () => {
     ['without routines', null, []],
     ['with only an ended routine', null, [buildCheckedLog(20, TODAY, { end_date: '2027-01-19' })]],
     ['on an unchecked first day', null, [buildLog({ start_date: TODAY })]],
-    ['at 50% without a missed day', null, [buildLog({ start_date: '2027-01-19', checks: ['2027-01-19'] })]],
+    [
+      'at 50% without a missed day',
+      null,
+      [buildLog({ start_date: '2027-01-19', checks: ['2027-01-19'] })],
+    ],
     ['after a missed first day', 'behind', [buildLog({ start_date: '2027-01-19' })]],
   ])('%s is %s', (_, status, logs) => {
     expect(getPaceStatus(logs, TODAY, 'mon')).toBe(status);

@@ -6,7 +6,12 @@ import { buildRow } from '../records/validation';
 import { createSortKeys } from '../todos/manualOrder';
 
 /** The first is due `today`. The ids are derived, so a repeated call adds nothing. */
-export function addSuggestedTodos(goalId: Id, titles: readonly string[], today: LocalDate, now: Instant): Mutation[] {
+export function addSuggestedTodos(
+  goalId: Id,
+  titles: readonly string[],
+  today: LocalDate,
+  now: Instant,
+): Mutation[] {
   const sortKeys = createSortKeys(now, titles.length);
   return titles.map((title, index) => {
     const due_date = index === 0 ? today : null;

@@ -34,12 +34,17 @@ describe('findWeekdayFinding', () => {
 
   test('names the weekdays that tie for hardest', () => {
     const workdays = FOUR_WEEKS.filter((date) => ![6, 0].includes(getWeekday(date)));
-    expect(findFinding({ checks: workdays }).outliers).toMatchObject([{ weekday: 6 }, { weekday: 0 }]);
+    expect(findFinding({ checks: workdays }).outliers).toMatchObject([
+      { weekday: 6 },
+      { weekday: 0 },
+    ]);
   });
 
   test('never names a rest day', () => {
     const keptDates = checks.filter((date) => [1, 5].includes(getWeekday(date)));
-    expect(findFinding({ ...buildWeekdays(1, 5), checks: keptDates }).outliers).toMatchObject([{ weekday: 5 }]);
+    expect(findFinding({ ...buildWeekdays(1, 5), checks: keptDates }).outliers).toMatchObject([
+      { weekday: 5 },
+    ]);
   });
 
   test('names the usual weekday of a quota', () => {

@@ -1,9 +1,10 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
-import { chooseOption, getButton } from './support/locators';
+import { chooseOption, getButton, getCheckbox } from './support/locators';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
 import { waitUntilSynced } from './support/session';
-import { buildTodo } from '../support/rows';
+import { buildRoutineRows } from '../support/routineRows';
+import { buildEvent, buildTodo } from '../support/rows';
 
 const getHeading = (page, name) => page.getByRole('heading', { name });
 const pollRows = (account, table) => expect.poll(() => account.client.readRows(table));
@@ -129,4 +130,29 @@ test('Plan opens the review of the last week on any day', async ({ page, openApp
   await openApp('/plan');
   await getButton(page, 'Week in review').click();
   await expect(page.getByText(/^28 Dec 2026 – 3 Jan/)).toBeVisible();
+});
+
+test('a small phone shows the first routine above the tab bar', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const rows = buildRoutineRows([{}]);
+  const vision = {
+    ...rows.visions[0],
+    title: 'See Japan with the kids',
+    description: 'Two weeks in spring, before they are too old to want to.',
+  };
+  await account.client.pushRows({
+    ...rows,
+    visions: [vision],
+    events: [buildEvent()],
+    todos: [buildTodo({ due_date: '2027-01-03' })],
+  });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp();
+
+  const checkbox = await getCheckbox(page, 'Easy run').boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(checkbox.y + checkbox.height).toBeLessThan(tabBar.y);
 });

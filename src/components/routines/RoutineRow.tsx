@@ -52,7 +52,12 @@ export function RoutineRow({ routineId, date, hasBreadcrumb, onOpenSheet }: Rout
     ownBreak &&
     (isSkip(ownBreak) ? <UnskipButton log={log} date={date} /> : <EndBreakButton row={ownBreak} />);
   const stepButtons = dailyAmount !== null && (
-    <StepButtons log={log} date={date} step={getAmountStep(dailyAmount)} onOpenSheet={onOpenSheet} />
+    <StepButtons
+      log={log}
+      date={date}
+      step={getAmountStep(dailyAmount)}
+      onOpenSheet={onOpenSheet}
+    />
   );
   const trailing = breakButton ?? stepButtons;
 

@@ -11,6 +11,7 @@ import { selectDayDeviceOccurrences } from '@/db/selectors/calendar';
 import { selectDayOccurrences } from '@/db/selectors/events';
 import { selectSummaryTodos } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
+import { useIsSmallWindow } from '@/hooks/today/useIsSmallWindow';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
 import { Icon } from '@/shared/components/Icon';
@@ -37,11 +38,12 @@ type DaySummaryProps = { date: LocalDate };
 
 /** What `date` holds, and a button that adds to it. */
 export function DaySummary({ date }: DaySummaryProps) {
+  const isSmallWindow = useIsSmallWindow();
   return (
     <View style={styles.row}>
       <View style={styles.chips}>
         <TodoCountChip date={date} />
-        <NextEventChip date={date} />
+        {!isSmallWindow && <NextEventChip date={date} />}
       </View>
       <AddButton date={date} />
     </View>

@@ -6,6 +6,7 @@ import { VisionCover } from '@/components/visions/VisionCover';
 import { selectVisionGoals } from '@/db/selectors/goals';
 import { selectIsReviewed, selectRecentReviewCount } from '@/db/selectors/visionReviews';
 import { useAppSelector } from '@/hooks/store';
+import { useIsSmallWindow } from '@/hooks/today/useIsSmallWindow';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow, useToday } from '@/shared/clock';
 import { MetaItem } from '@/shared/components/MetaItem';
@@ -26,6 +27,7 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
   const styles = useStyles();
   const today = useToday();
   const commit = useCommit();
+  const isSmallWindow = useIsSmallWindow();
   const isReviewed = useAppSelector((state) => selectIsReviewed(state, vision.id, date));
   const reviewCount = useAppSelector((state) =>
     selectRecentReviewCount(state, vision.id, getEarliestDate(date, today)),
@@ -43,7 +45,7 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
   const cover = (
     <VisionCover vision={vision} style={styles.cover}>
       {description !== '' && (
-        <Text variant="quote" numberOfLines={2} style={styles.description}>
+        <Text variant="quote" numberOfLines={isSmallWindow ? 1 : 2} style={styles.description}>
           {description}
         </Text>
       )}

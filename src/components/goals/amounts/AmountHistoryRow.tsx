@@ -27,7 +27,12 @@ export function AmountHistoryRow({ goal, item, onEditEntry }: AmountHistoryRowPr
   const isTotal = goal.measure === 'total';
   const secondaryFigure = isTotal ? goalAmount : change;
   const isStacked = useIsLargeText() || [item.change, item.goalAmount].some(isLongAmount);
-  const details = [isStacked && secondaryFigure, formatRelativeDay(date, today), routine?.title, note];
+  const details = [
+    isStacked && secondaryFigure,
+    formatRelativeDay(date, today),
+    routine?.title,
+    note,
+  ];
 
   function openItem() {
     if (routine) router.push(`/routines/${routine.id}?date=${date}`);
