@@ -84,6 +84,18 @@ test('keeps a restored routine that was checked since, with its history, goal an
   });
 });
 
+test('keeps the checks of a restored routine that has an edited day', () => {
+  const source = new ImportAccount();
+  source.addRows(buildLinkedRows(source.userId));
+  source.addRows({ routine_checks: [buildCheck(source.rows.routines[0], '2027-01-06')] });
+  const { importId, routine_days } = account.importFile(source.exportFile('backup'));
+  account.commit([updateRow('routine_days', routine_days[0].id, { note: 'Windy' })]);
+  expect(account.undoImport(importId)).toMatchObject({
+    routine_checks: [{}, {}],
+    routine_days: [{ note: 'Windy' }],
+  });
+});
+
 describe('recent imports', () => {
   const listNames = (today) =>
     listRecentImports(account.rows.import_logs, today).map((log) => log.file_name);

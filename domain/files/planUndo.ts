@@ -21,7 +21,7 @@ import { parseRow } from '../records/validation';
 import type { Fields } from '../sync/mergeValues';
 import { formatKey } from '../sync/syncRecord';
 
-export type UndoPlan = {
+type UndoPlan = {
   batches: Batch[];
   /** Whether a part of the import stays, because it has been edited since. */
   keepsEdits: boolean;
@@ -47,7 +47,7 @@ function linkEventRows(sources: readonly ImportSource[], account: AccountIndex):
 
 /**
  * The added rows that stay. A row that was edited, or has gained a child, stays whole: with its
- * descendants and the rest of its event. So does any row that the user's work refers to.
+ * descendants and the rest of its event or routine. A row that the user's work refers to stays too.
  */
 function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id> {
   const changesById = new Map(changes.map((change) => [change.id, change]));
@@ -73,15 +73,20 @@ function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id>
   }
   // Iterating over a set also visits the ids that are added meanwhile.
   for (const id of keptIds) {
-    const seriesId = account.findRow('events', id)?.series_id ?? id;
-    keepRows([seriesId, ...listOwnedIds(id), ...(eventLinks.get(id) ?? [])]);
+    const ownerId =
+      account.findRow('events', id)?.series_id ?? account.findRow('routine_days', id)?.routine_id;
+    keepRows([ownerId ?? id, ...listOwnedIds(id), ...(eventLinks.get(id) ?? [])]);
   }
   keepRows([...addedIds].filter(isReferenced));
   for (const id of keptIds) {
     const { table, row } = changesById.get(id) ?? {};
     if (table && row) keepRows(listParentLinks(table, row).map(({ parentId }) => parentId));
   }
-  keepRows(sources.filter(({ target_id }) => keptIds.has(target_id)).map(({ id }) => id));
+  // Beside its source, a row that Undo has removed would pass for one that the user deleted.
+  const isRemoved = (id: Id) => addedIds.has(id) && !keptIds.has(id);
+  for (const { id, target_id, snapshots } of sources) {
+    if (keptIds.has(target_id) && !Object.keys(snapshots).some(isRemoved)) keptIds.add(id);
+  }
   return keptIds;
 }
 
