@@ -173,8 +173,9 @@ export class Simulation {
     device.network = device.network === 'online' ? 'offline' : 'online';
   }
 
+  /** A history ends within the 90 days for which devices keep removed rows. */
   skipMonth() {
-    this.clock.nowMs += 30 * MS_PER_DAY;
+    if (this.clock.nowMs < START_MS + 60 * MS_PER_DAY) this.clock.nowMs += 30 * MS_PER_DAY;
   }
 
   setClock(device, { errorMs }) {
