@@ -50,8 +50,8 @@ type GoalSkyProps = {
 };
 
 /**
- * Extends over the side padding of a screen with a night header. A tap names the nearest star, and
- * a tap on the named star opens its story.
+ * Extends over the side padding of a screen with a night header. A tap opens the story of the
+ * nearest star, which keeps the label afterwards.
  */
 export function GoalSky({ goals, emptyMessage = 'Your first star will rise here' }: GoalSkyProps) {
   const styles = useStyles();
@@ -75,8 +75,8 @@ export function GoalSky({ goals, emptyMessage = 'Your first star will rise here'
       const star = findTappedStar(stars, [x, y]);
       if (!star) return;
       playHaptic('selection');
-      if (star === namedStar) openStory(star);
-      else setNamedGoalId(star.goal.id);
+      setNamedGoalId(star.goal.id);
+      openStory(star);
     });
 
   return (
