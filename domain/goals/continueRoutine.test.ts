@@ -1,13 +1,14 @@
 import { continueRoutine } from './continueRoutine';
 import { buildLog } from '../../test/support/routineLogs';
 import { buildBreak, buildGoal } from '../../test/support/rows';
+import { updateRow } from '../records/mutations';
 
 const NOW = '2027-01-12T09:00:00.000Z';
 const targetGoal = buildGoal({ deadline: '2028-06-30' });
 
 function listRows(log, table, closingDate = '2027-01-10') {
   return continueRoutine({ log, closingDate, targetGoal }, NOW)
-    .filter((mutation) => mutation.table === table)
+    .filter((mutation) => mutation.kind === 'insert' && mutation.table === table)
     .map(({ row }) => row);
 }
 
@@ -17,9 +18,19 @@ test('starts under the target goal on the next day', () => {
   ]);
 });
 
-test('keeps the start of a scheduled routine', () => {
-  const [routine] = listRows(buildLog({ start_date: '2027-03-01' }), 'routines');
-  expect(routine.start_date).toBe('2027-03-01');
+test('ends the original on the closing day', () => {
+  const log = buildLog();
+  expect(continueRoutine({ log, closingDate: '2027-01-10', targetGoal }, NOW)).toContainEqual(
+    updateRow('routines', log.routine.id, { end_date: '2027-01-10' }),
+  );
+});
+
+test('moves a scheduled routine and keeps its dates', () => {
+  const dates = { start_date: '2027-03-01', end_date: '2027-04-01' };
+  const log = buildLog(dates);
+  expect(continueRoutine({ log, closingDate: '2027-01-10', targetGoal }, NOW)).toEqual([
+    updateRow('routines', log.routine.id, { ...dates, goal_id: targetGoal.id }),
+  ]);
 });
 
 test.each([

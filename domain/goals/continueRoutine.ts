@@ -1,7 +1,7 @@
 import type { Instant } from '../dates/instant';
-import { addDays, getLatestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
+import { addDays, getEarliestDate, getLatestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
-import { insertRow, type Mutation } from '../records/mutations';
+import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
 import { getBreakRange } from '../routines/breakRanges';
 import type { RoutineLog } from '../routines/routineLog';
@@ -31,12 +31,21 @@ function getEndDate({ log, targetGoal }: Continuation, start: LocalDate): LocalD
 
 /**
  * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks, day rows and
- * breaks from that day on. The closed goal's rows do not change.
+ * breaks from that day on. The original gets `closingDate` as its end, so that reopening or redating
+ * its goal cannot make the two overlap. A routine that has not started is moved instead.
  */
 export function continueRoutine(continuation: Continuation, now: Instant): Mutation[] {
-  const { routine, checkDates, dayRows, breaks } = continuation.log;
+  const { log, closingDate, targetGoal } = continuation;
+  const { routine, checkDates, dayRows, breaks } = log;
+  const start = getContinuationStart(routine, closingDate);
+  const continuedFields = {
+    goal_id: targetGoal.id,
+    start_date: start,
+    end_date: getEndDate(continuation, start),
+  };
+  if (routine.start_date > closingDate) return [updateRow('routines', routine.id, continuedFields)];
+
   const id = getContinuationId(routine);
-  const start = getContinuationStart(routine, continuation.closingDate);
   const stamps = { created_at: now, updated_at: now };
   const buildChildFields = (name: string) => ({
     ...stamps,
@@ -45,14 +54,13 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
   });
 
   return [
+    updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
     insertRow('routines', {
       ...routine,
       ...stamps,
+      ...continuedFields,
       id,
-      goal_id: continuation.targetGoal.id,
       earlier_frequencies: routine.earlier_frequencies.filter(({ end_date }) => end_date >= start),
-      start_date: start,
-      end_date: getEndDate(continuation, start),
     }),
     ...checkDates
       .filter((date) => date >= start)

@@ -46,6 +46,11 @@ describe('getNextCopyId', () => {
 });
 
 describe('copyGoal', () => {
+  test('maps an end on the closing day to the deadline', () => {
+    const routines = [buildRoutine({ end_date: source.completed_on })];
+    expect(listCopiedRoutines(routines)).toMatchObject([{ end_date: copy.deadline }]);
+  });
+
   test('writes to neither the source goal nor its routines', () => {
     const routine = buildRoutine();
     const writtenIds = copyGoal(source, [routine], copy).map(({ id }) => id);

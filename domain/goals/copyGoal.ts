@@ -18,6 +18,11 @@ function mapDate(date: LocalDate, source: Goal, copy: Goal): LocalDate {
   return getEarliestDate(addDays(copy.start_date, offset), copy.deadline);
 }
 
+/** A routine that ended with its goal, as a continued one does, lasts as long as `copy`. */
+function mapEndDate(date: LocalDate, source: Goal, copy: Goal): LocalDate {
+  return date === source.completed_on ? copy.deadline : mapDate(date, source, copy);
+}
+
 function copyRoutine(routine: Routine, source: Goal, copy: Goal): Routine {
   const mappedStart = mapDate(routine.start_date, source, copy);
   const startDate = mappedStart < copy.deadline ? mappedStart : copy.start_date;
@@ -28,7 +33,7 @@ function copyRoutine(routine: Routine, source: Goal, copy: Goal): Routine {
     goal_id: copy.id,
     earlier_frequencies: [],
     start_date: startDate,
-    end_date: routine.end_date && getLatestDate(startDate, mapDate(routine.end_date, source, copy)),
+    end_date: routine.end_date && getLatestDate(startDate, mapEndDate(routine.end_date, source, copy)),
     created_at: copy.created_at,
   };
 }

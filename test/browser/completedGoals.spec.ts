@@ -122,7 +122,7 @@ test('shows the first goal on the first screen of a small phone', async ({
   await expect(getGoalRows(page).first()).toBeInViewport({ ratio: 1 });
 });
 
-test('a tap names a star, and its name opens the story', async ({ page, account, openApp }) => {
+test('a tap on a star opens its story and labels it', async ({ page, account, openApp }) => {
   await seedGoals(account);
   await openApp('/completed-goals');
   await expect(getButton(page, 'Star: Run 10 km')).toBeVisible();
@@ -130,8 +130,9 @@ test('a tap names a star, and its name opens the story', async ({ page, account,
   const { x, y, width, height } = await sky.locator('circle').last().boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
 
-  await getButton(page, 'Star: Open a café').click();
   await expect(page.getByRole('heading', { name: 'Open a café' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Star: Open a café')).toBeVisible();
 });
 
 test('a milestone opens its day, and going back returns to the story', async ({
@@ -393,15 +394,34 @@ test.describe('achieving a goal', () => {
     await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
   });
 
-  test('carries a routine on, and counts its checks once', async ({ page, account, openApp }) => {
-    const goal = await seedActiveGoal(account);
-    await openApp(`/goals/${goal.id}`);
+  async function achieveYesterdayWithContinuation(page) {
     await getButton(page, 'Mark as achieved').click();
     await getButton(page, 'Carry on Easy run').click();
     await page.getByRole('radio', { name: 'Finish a marathon' }).click();
     await getButton(page, 'Achieved on: Today').click();
     await getButton(page, 'Yesterday').click();
     await getButton(page, 'Save as achieved').click();
+  }
+
+  test('reopening does not resume a continued routine', async ({ page, account, openApp }) => {
+    const goal = await seedActiveGoal(account);
+    await openApp(`/goals/${goal.id}`);
+    await achieveYesterdayWithContinuation(page);
+    await getButton(page, 'Done').click();
+    await expect.poll(() => readGoal(account, goal)).toMatchObject({ status: 'achieved' });
+    await getButton(page, 'Reopen').click();
+    await expect(page.getByText('1 routine carries on under another goal')).toBeVisible();
+    await getButton(page, 'Reopen goal').click();
+    await expect.poll(() => readGoal(account, goal)).toMatchObject({ status: 'active' });
+
+    await page.goto('/year-in-review');
+    await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
+  });
+
+  test('carries a routine on, and counts its checks once', async ({ page, account, openApp }) => {
+    const goal = await seedActiveGoal(account);
+    await openApp(`/goals/${goal.id}`);
+    await achieveYesterdayWithContinuation(page);
     await expect
       .poll(() => account.client.readRows('routines'))
       .toContainEqual(expect.objectContaining({ title: 'Easy run', start_date: TODAY }));

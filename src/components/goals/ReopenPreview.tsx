@@ -1,5 +1,7 @@
 import ArrowRight from '@lucide/icons/icons/arrow-right';
+import { shallowEqual } from 'react-redux';
 
+import { selectContinuedRoutines } from '@/db/selectors/goalHistory';
 import { selectDraftLogs, selectGoalRoutines } from '@/db/selectors/routines';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
@@ -26,7 +28,13 @@ export function ReopenPreview({ goal }: ReopenPreviewProps) {
   const today = useToday();
   const draft = toReopenedGoal(goal);
   const draftLogs = useAppSelector((state) => selectDraftLogs(state, draft));
-  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id));
+  const continuedRoutines = useAppSelector(
+    (state) => selectContinuedRoutines(state, goal.id),
+    shallowEqual,
+  );
+  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id)).filter(
+    (routine) => !continuedRoutines.includes(routine),
+  );
   const before = useGoalProgress(goal.id);
   const after = getGoalProgress(draftLogs, today);
   const resumingRoutines = listUnendedRoutines(goal, routines, today);
@@ -59,6 +67,10 @@ export function ReopenPreview({ goal }: ReopenPreviewProps) {
             : 'It returns to Plan, with no routines to resume.'}
         </Text>
       )}
+      <RoutineNames
+        label={`${formatCount(continuedRoutines.length, 'routine carries', 'routines carry')} on under another goal`}
+        routines={continuedRoutines}
+      />
       <ArchivedVisionNotice goalId={goal.id} />
     </>
   );

@@ -13,7 +13,7 @@ import type { RoutineLog } from '@domain/routines/routineLog';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
-import { selectDraftLogs, selectGoalRoutines, selectRoutineLog } from './routines';
+import { selectDraftLogs, selectGoalRoutines } from './routines';
 import { selectBucketRows, selectRow, selectRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
@@ -45,10 +45,11 @@ export function selectContinuation(state: RootState, routine: Routine): Routine 
   return selectRow(state, 'routines', getMemoizedContinuationId(routine));
 }
 
-/**
- * The logs of the goals with activity in `range`. They include the days after a closing day, unless
- * a continuation holds copies of those.
- */
+export function selectContinuedRoutines(state: RootState, goalId: Id): Routine[] {
+  return selectGoalRoutines(state, goalId).filter((routine) => selectContinuation(state, routine));
+}
+
+/** The logs of the goals with activity in `range`, including the days after a closing day. */
 export function selectReviewLogs(state: RootState, { start, end }: DateRange): RoutineLog[] {
   const hasActivity = (routine: Routine) =>
     hasRowBetween(selectChecks(state, routine), start, end) ||
@@ -56,12 +57,7 @@ export function selectReviewLogs(state: RootState, { start, end }: DateRange): R
 
   return selectRows(state, 'goals')
     .filter((goal) => selectGoalRoutines(state, goal.id).some(hasActivity))
-    .flatMap((goal) => selectReopenedLogs(state, goal))
-    .flatMap((log) =>
-      selectContinuation(state, log.routine)
-        ? (selectRoutineLog(state, log.routine.id) ?? [])
-        : log,
-    );
+    .flatMap((goal) => selectReopenedLogs(state, goal));
 }
 
 /** Open and done, unordered. */

@@ -1,3 +1,4 @@
+import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectGoalLogs } from '@/db/selectors/routines';
 import { getNow, useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
@@ -51,7 +52,10 @@ export function useOfferRoutineMoves() {
   const { choose } = useDialog();
 
   return async (goalId: Id, dates: GoalDates): Promise<Mutation[] | null> => {
-    const moves = listRoutineMoves(selectGoalLogs(store.getState(), goalId), dates, today);
+    const state = store.getState();
+    // Extending a continued routine would overlap its continuation.
+    const logs = selectGoalLogs(state, goalId).filter((log) => !selectContinuation(state, log.routine));
+    const moves = listRoutineMoves(logs, dates, today);
     if (moves.length === 0) return [];
 
     const verb = moves.every(isExtension) ? 'Extend' : 'Move';
