@@ -40,6 +40,16 @@ test('a routine can be carried on again after a synced Undo', async () => {
   expect(app.listRows('routines')).toHaveLength(2);
 });
 
+test('achieving a goal stores the position of its star', async () => {
+  const app = await renderApp({ rows: { ...rows, goals: [goal] }, path: `/goals/${goal.id}` });
+  await pressButton('Mark as achieved');
+  await pressButton('Save as achieved');
+  await app.sync();
+  expect(app.listRows('goals')).toMatchObject([
+    { status: 'achieved', star_position: [expect.any(Number), expect.any(Number)] },
+  ]);
+});
+
 test('the closing sheet omits the note of an earlier closing', async () => {
   await renderApp({ rows, path: `/goals/${goal.id}` });
   await pressButton('Mark as achieved');

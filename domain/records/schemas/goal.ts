@@ -14,6 +14,8 @@ import {
   unitField,
 } from '../fields';
 
+const coordinateField = z.number().check(z.gte(0), z.lte(1));
+
 export const goalSchema = z
   .object({
     ...baseFields,
@@ -26,6 +28,8 @@ export const goalSchema = z
     /** The local date of completion, which travel does not shift. */
     completed_on: makeOptional(dateField),
     closing_note: makeOptional(longTextField),
+    /** The place of an achieved goal's star, as shares of the sky's width and height. */
+    star_position: makeOptional(z.tuple([coordinateField, coordinateField])),
     /** Null for a goal without a number, which ignores the next three fields. */
     target_amount: makeOptional(amountField),
     start_amount: z._default(amountField, 0),

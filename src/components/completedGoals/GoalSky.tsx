@@ -8,7 +8,6 @@ import { useStars } from '@/hooks/goals/useStars';
 import { traceStar, type Point } from '@/shared/art/shapes';
 import { Constellations, type Star } from '@/shared/art/sky/Constellations';
 import { HORIZON_HEIGHT, NightSky } from '@/shared/art/sky/NightSky';
-import { getDistance } from '@/shared/art/sky/starLayout';
 import { Text } from '@/shared/components/Text';
 import { playHaptic } from '@/shared/haptics';
 import { useContentWidth } from '@/shared/useContentWidth';
@@ -18,6 +17,7 @@ import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
+import { getDistance } from '@domain/goals/starPositions';
 import type { Id } from '@domain/records/ids';
 import { formatCount } from '@domain/text/text';
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { selectGoalLogs } from '@/db/selectors/routines';
-import { selectRow } from '@/db/selectors/rows';
+import { selectRow, selectRows } from '@/db/selectors/rows';
 import { selectOpenGoalTodos } from '@/db/selectors/todos';
 import { getNow, useToday } from '@/shared/clock';
 import type { LocalDate } from '@domain/dates/localDate';
 import { isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
 import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getDefaultDeadline } from '@domain/goals/deadline';
+import { assignStarPosition } from '@domain/goals/starPositions';
 import {
   isNewlyAchieved,
   listStatusEffects,
@@ -84,11 +85,13 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
       if (routineMutations === null) return null;
 
       const openTodos = selectOpenGoalTodos(store.getState(), after.id);
+      const goals = selectRows(store.getState(), 'goals');
       return [
         mutation,
         ...routineMutations,
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
         ...(isCompleted(after) ? listContinuationMutations(after) : []),
+        ...(isNewlyAchieved(initialGoal, after) ? [assignStarPosition(after, goals)] : []),
       ];
     },
     getUndoMessage: ({ status }) =>

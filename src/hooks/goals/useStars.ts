@@ -1,9 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectRows } from '@/db/selectors/rows';
-import { createRandom } from '@/shared/art/random';
+import { createRandom } from '@domain/random';
 import type { Star } from '@/shared/art/sky/Constellations';
-import { placeStars } from '@/shared/art/sky/starLayout';
+import { placeStars } from '@domain/goals/starPositions';
 import type { Goal } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 
@@ -17,7 +17,9 @@ const MAX_RADIUS = 9;
 const MAX_RADIUS_INCREASE = 4.5;
 const NEWEST_RADIUS_INCREASE = 11;
 
-const getPositions = weakMapMemoize(placeStars);
+const getPositions = weakMapMemoize(
+  (goals: readonly Goal[]) => new Map(placeStars(goals).map(({ goal, position }) => [goal.id, position])),
+);
 
 /** `goals` are newest first. The first gets the largest star, and more stars are smaller ones. */
 export function useStars(goals: readonly Goal[], { left, top, right, bottom }: StarBounds): Star[] {

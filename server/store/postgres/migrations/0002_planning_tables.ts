@@ -11,6 +11,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ADD reviewed_week_end date;
 
     ALTER TABLE goals
+      ADD star_position json,
       ADD target_amount numeric(14, 2),
       ADD start_amount numeric(14, 2) NOT NULL DEFAULT 0,
       ADD unit text,

@@ -1,4 +1,5 @@
-import { createNoise, type Random } from '../random';
+import type { Random } from '@domain/random';
+import { createNoise } from '../noise';
 import { createFade, createFadeOut, tracePolygon, type Point } from '../shapes';
 import { getBellHeight, sampleProfile, traceRidge, type Landscape } from './terrain';
 

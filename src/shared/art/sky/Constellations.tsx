@@ -4,10 +4,11 @@ import { Circle, Defs, G, Path, RadialGradient, Stop, Svg } from 'react-native-s
 
 import { ART_PALETTES } from '@/theme/artPalettes';
 import { groupBy } from '@domain/collections';
+import { getDistance } from '@domain/goals/starPositions';
 import type { VisionColor } from '@domain/records/constants';
 import type { Goal } from '@domain/records/types';
 
-import { connectPoints, getDistance } from './starLayout';
+import { connectPoints } from './connectPoints';
 import { GLOW_STOPS, traceLine, traceStar, type Point } from '../shapes';
 
 /** `center` and `radius` are in points. */

@@ -6,7 +6,7 @@ import { ART_PALETTES, NIGHT_SKY_PALETTE } from '@/theme/artPalettes';
 import { applyOpacity } from '@/theme/colors';
 import type { VisionColor } from '@domain/records/constants';
 
-import { createRandom } from '../random';
+import { createRandom } from '@domain/random';
 import { SCENE_VIEW_BOX } from '../SceneDrawing';
 import { buildSummit, SUMMIT_STAR_Y } from '../scenes/summit';
 import { SCENE_HEIGHT } from '../scenes/terrain';

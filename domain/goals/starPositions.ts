@@ -1,15 +1,20 @@
-import type { Id } from '@domain/records/ids';
-import type { Goal } from '@domain/records/types';
-import { compareStrings } from '@domain/text/text';
-
+import { filterAchievedGoals, listCompletedGoals } from './completedGoals';
 import { createRandom } from '../random';
-import type { Point } from '../shapes';
+import type { Id } from '../records/ids';
+import { updateRow, type Mutation } from '../records/mutations';
+import type { Goal } from '../records/types';
+
+type Point = readonly [x: number, y: number];
+
+/** Both coordinates of `position` are in 0–1. */
+type PlacedStar = { goal: Goal; position: [x: number, y: number] };
 
 // The layout's own units, which are about one point each on a phone.
 const FIELD_WIDTH = 330;
 const FIELD_HEIGHT = 180;
 
 const MAX_ATTEMPTS = 300;
+const POSITION_DECIMALS = 4;
 
 /** Exact in IEEE 754, unlike `Math.hypot`, so that every engine computes the same layout. */
 export function getDistance([fromX, fromY]: Point, [toX, toY]: Point): number {
@@ -39,7 +44,7 @@ function placeCenter(visionId: Id, centers: readonly Point[]): Point {
  * Finds a free point that is nearer to `center` than to any other of `centers`. Each attempt
  * searches further out, and accepts closer neighbors.
  */
-function placeStar(
+function findFreePoint(
   goalId: Id,
   center: Point,
   centers: readonly Point[],
@@ -63,40 +68,40 @@ function placeStar(
   }
 }
 
-/**
- * The position of each goal's star, with both coordinates in 0–1. `goals` are all goals, of any
- * status. They are placed in order of creation, so neither a new goal nor an achievement, whatever
- * its date, moves another star.
- */
-export function placeStars(goals: readonly Goal[]): ReadonlyMap<Id, Point> {
+/** A position for `goal` that avoids `stars`. A vision's first star is its center. */
+function placeStar(goal: Goal, stars: readonly PlacedStar[]): PlacedStar {
+  const points: Point[] = [];
   const centers = new Map<Id, Point>();
-  const stars = new Map<Id, Point>();
-  const orderedGoals = [...goals].sort(
-    (left, right) =>
-      compareStrings(left.created_at, right.created_at) || compareStrings(left.id, right.id),
-  );
-  for (const { id, vision_id } of orderedGoals) {
-    const center = centers.get(vision_id) ?? placeCenter(vision_id, [...centers.values()]);
-    centers.set(vision_id, center);
-    stars.set(id, placeStar(id, center, [...centers.values()], [...stars.values()]));
+  for (const { goal: { vision_id }, position: [x, y] } of stars) {
+    const point: Point = [x * FIELD_WIDTH, y * FIELD_HEIGHT];
+    points.push(point);
+    if (!centers.has(vision_id)) centers.set(vision_id, point);
   }
-  return new Map([...stars].map(([id, [x, y]]) => [id, [x / FIELD_WIDTH, y / FIELD_HEIGHT]]));
+  const center = centers.get(goal.vision_id) ?? placeCenter(goal.vision_id, [...centers.values()]);
+  const [x, y] = findFreePoint(goal.id, center, [...centers.values()], points);
+  const roundShare = (share: number) => Number(share.toFixed(POSITION_DECIMALS));
+  return { goal, position: [roundShare(x / FIELD_WIDTH), roundShare(y / FIELD_HEIGHT)] };
 }
 
-/** The edges of the minimum spanning tree of `points` (Prim), which never cross one another. */
-export function connectPoints([first, ...others]: readonly Point[]): [Point, Point][] {
-  if (!first) return [];
-  const edges: [Point, Point][] = [];
-  let candidates = others.map((point): [Point, Point] => [first, point]);
-  while (candidates.length > 0) {
-    const shortest = candidates.reduce((best, edge) =>
-      getDistance(...edge) < getDistance(...best) ? edge : best,
-    );
-    const [, added] = shortest;
-    edges.push(shortest);
-    candidates = candidates
-      .filter((edge) => edge !== shortest)
-      .map(([from, to]) => [getDistance(added, to) < getDistance(from, to) ? added : from, to]);
+/**
+ * The stars of the achieved ones of `goals`. Those without a `star_position` are placed oldest
+ * first and among themselves only, so that a stored position never moves them.
+ */
+export function placeStars(goals: readonly Goal[]): PlacedStar[] {
+  const derivedStars: PlacedStar[] = [];
+  const storedStars: PlacedStar[] = [];
+  for (const goal of filterAchievedGoals(listCompletedGoals(goals)).reverse()) {
+    if (goal.star_position) storedStars.push({ goal, position: goal.star_position });
+    else derivedStars.push(placeStar(goal, derivedStars));
   }
-  return edges;
+  return [...derivedStars, ...storedStars];
+}
+
+/**
+ * Stores a free position for the newly achieved `goal`. It writes to no other of `goals`, because
+ * that would revive one that another device has deleted.
+ */
+export function assignStarPosition(goal: Goal, goals: readonly Goal[]): Mutation {
+  const otherStars = placeStars(goals.filter(({ id }) => id !== goal.id));
+  return updateRow('goals', goal.id, { star_position: placeStar(goal, otherStars).position });
 }
