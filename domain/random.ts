@@ -15,4 +15,3 @@ export function createRandom(seed: string): Random {
     return min + (((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32) * (max - min);
   };
 }
-

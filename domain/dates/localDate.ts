@@ -134,6 +134,14 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.start && date <= range.end;
 }
 
+/** The result ends before it starts if the ranges are disjoint. */
+export function intersectRanges(left: DateRange, right: DateRange): DateRange {
+  return {
+    start: getLatestDate(left.start, right.start),
+    end: getEarliestDate(left.end, right.end),
+  };
+}
+
 export function listDates(range: DateRange): LocalDate[] {
   const firstDay = toEpochDay(range.start);
   const length = toEpochDay(range.end) - firstDay + 1;

@@ -2,8 +2,7 @@ import { sumBy } from '../collections';
 import {
   addDays,
   countDaysBetween,
-  getEarliestDate,
-  getLatestDate,
+  intersectRanges,
   type DateRange,
   type LocalDate,
 } from '../dates/localDate';
@@ -15,14 +14,6 @@ export type Comeback = { date: LocalDate; gapDayCount: number };
 
 const MIN_LAPSE_DAYS = 7;
 const MIN_LAPSE_MISSES = 3;
-
-/** The result ends before it starts if the ranges are disjoint. */
-export function intersectRanges(left: DateRange, right: DateRange): DateRange {
-  return {
-    start: getLatestDate(left.start, right.start),
-    end: getEarliestDate(left.end, right.end),
-  };
-}
 
 /** Tells a break from a skip, which lasts one day. */
 export function isMultiDayRange({ start, end }: DateRange): boolean {

@@ -1,5 +1,11 @@
 import type { Instant } from '../dates/instant';
-import { addDays, getEarliestDate, getLatestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
+import {
+  addDays,
+  getEarliestDate,
+  getLatestDate,
+  MAX_DATE,
+  type LocalDate,
+} from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';

@@ -33,7 +33,8 @@ function copyRoutine(routine: Routine, source: Goal, copy: Goal): Routine {
     goal_id: copy.id,
     earlier_frequencies: [],
     start_date: startDate,
-    end_date: routine.end_date && getLatestDate(startDate, mapEndDate(routine.end_date, source, copy)),
+    end_date:
+      routine.end_date && getLatestDate(startDate, mapEndDate(routine.end_date, source, copy)),
     created_at: copy.created_at,
   };
 }

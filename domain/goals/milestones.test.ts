@@ -1,4 +1,4 @@
-import { findMilestoneNote, listHighlights, listMilestones } from './milestones';
+import { listHighlights, listMilestoneNotes, listMilestones } from './milestones';
 import { buildGoalHistory } from '../../test/support/goalHistory';
 import { buildMonthly, buildWeekly } from '../../test/support/routineLogs';
 import { buildEvent, buildGoalEntry, buildTodo } from '../../test/support/rows';
@@ -105,7 +105,7 @@ describe('listHighlights', () => {
   });
 });
 
-describe('findMilestoneNote', () => {
+describe('listMilestoneNotes', () => {
   const date = '2027-01-31';
   const days = { [date]: { note: 'Windy' } };
 
@@ -115,8 +115,19 @@ describe('findMilestoneNote', () => {
     ["the diary's first line", {}, 'Frost'],
   ])('returns %s if there is nothing more specific', (_name, fields, expected) => {
     const diary = [{ date, body: 'Frost\nThen sun' }];
-    expect(findMilestoneNote({ kind: 'finish', date }, buildGoalHistory(fields), diary)).toBe(
-      expected,
-    );
+    const notes = listMilestoneNotes([{ kind: 'finish', date }], buildGoalHistory(fields), diary);
+    expect(notes).toEqual([expected]);
+  });
+
+  test.each([
+    ['once for one day', date, [null, 'Windy']],
+    ['for each of two days', '2027-01-30', ['Windy', 'Windy']],
+  ])('returns an identical note %s', (_name, startDate, expected) => {
+    const history = buildGoalHistory({ days: { ...days, [startDate]: { note: 'Windy' } } });
+    const milestones = [
+      { kind: 'start', date: startDate },
+      { kind: 'finish', date },
+    ];
+    expect(listMilestoneNotes(milestones, history, [])).toEqual(expected);
   });
 });

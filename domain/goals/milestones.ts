@@ -1,9 +1,9 @@
 import { groupBy } from '../collections';
-import { intersectRanges, isMultiDayRange, listComebacks } from './comebacks';
+import { isMultiDayRange, listComebacks } from './comebacks';
 import { countDaysSpent, getActualRange } from './completedGoals';
 import { findNotableStreak, type GoalHistory, type Quantity } from './finalFigures';
 import { toLocalDate } from '../dates/instant';
-import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
+import { addDays, intersectRanges, type LocalDate, type WeekStart } from '../dates/localDate';
 import { getExcerpt } from '../diary/body';
 import type { Occurrence } from '../events/occurrences';
 import { getAmountProgress } from '../progress/amountProgress';
@@ -174,7 +174,7 @@ export function listHighlights(milestones: readonly Milestone[]): Milestone[] {
 }
 
 /** The whole closing note for the finish, or else the first line of that day's note or diary. */
-export function findMilestoneNote(
+function findMilestoneNote(
   { kind, date }: Milestone,
   { goal, logs, entries }: GoalHistory,
   diaryEntries: readonly DiaryEntry[],
@@ -189,4 +189,17 @@ export function findMilestoneNote(
   ].find((candidate) => candidate?.trim());
   const firstLine = text?.trim().split('\n')[0];
   return firstLine ? getExcerpt(firstLine) : null;
+}
+
+/** One item for each of `milestones`. Those of one day share a note, which the last of them gets. */
+export function listMilestoneNotes(
+  milestones: readonly Milestone[],
+  history: GoalHistory,
+  diaryEntries: readonly DiaryEntry[],
+): (string | null)[] {
+  const notes = milestones.map((milestone) => findMilestoneNote(milestone, history, diaryEntries));
+  return notes.map((note, index) => {
+    const isSameDayAsNext = milestones[index]?.date === milestones[index + 1]?.date;
+    return isSameDayAsNext && note === notes[index + 1] ? null : note;
+  });
 }

@@ -10,7 +10,10 @@ function buildGoals(length, visionCount = 4) {
   }));
 }
 
-const addAchievement = (goals, goal) => [...goals, { ...goal, ...assignStarPosition(goal, goals).patch }];
+const addAchievement = (goals, goal) => [
+  ...goals,
+  { ...goal, ...assignStarPosition(goal, goals).patch },
+];
 
 const buildPositionedGoals = (length, visionCount) =>
   buildGoals(length, visionCount).reduce(addAchievement, []);

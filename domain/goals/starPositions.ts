@@ -72,7 +72,10 @@ function findFreePoint(
 function placeStar(goal: Goal, stars: readonly PlacedStar[]): PlacedStar {
   const points: Point[] = [];
   const centers = new Map<Id, Point>();
-  for (const { goal: { vision_id }, position: [x, y] } of stars) {
+  for (const {
+    goal: { vision_id },
+    position: [x, y],
+  } of stars) {
     const point: Point = [x * FIELD_WIDTH, y * FIELD_HEIGHT];
     points.push(point);
     if (!centers.has(vision_id)) centers.set(vision_id, point);

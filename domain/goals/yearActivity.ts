@@ -1,11 +1,12 @@
 import { sumAmounts } from '../amounts/amounts';
 import { groupBy } from '../collections';
-import { intersectRanges, listComebacks, type Comeback } from './comebacks';
+import { listComebacks, type Comeback } from './comebacks';
 import { findNotableStreak, type Quantity } from './finalFigures';
 import { getYearRange } from './yearReview';
 import { resolveInstant } from '../dates/instant';
 import {
   addDays,
+  intersectRanges,
   isInRange,
   type DateRange,
   type LocalDate,

@@ -3,13 +3,7 @@ import { roundUpToChecks, sumExpectedUnits } from './expectedUnits';
 import { getFrequencyOn, isQuota, listFrequencySpans, type Frequency } from './frequency';
 import { isBreakDay, type RoutineLog } from './routineLog';
 import { sumBy } from '../collections';
-import {
-  getEarliestDate,
-  getLatestDate,
-  isInRange,
-  type DateRange,
-  type LocalDate,
-} from '../dates/localDate';
+import { intersectRanges, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
 
 /**
  * What a routine asks of one day: a `check`, a share of a `quota`, or nothing, because the day is
@@ -30,10 +24,7 @@ export function getExpectation(log: RoutineLog, date: LocalDate): Expectation {
 }
 
 function listActiveSpans({ routine, activeRange }: RoutineLog, range: DateRange) {
-  return listFrequencySpans(routine, {
-    start: getLatestDate(range.start, activeRange.start),
-    end: getEarliestDate(range.end, activeRange.end),
-  });
+  return listFrequencySpans(routine, intersectRanges(range, activeRange));
 }
 
 function sumUnitsOutsideBreaks(log: RoutineLog, frequency: Frequency, range: DateRange): number {

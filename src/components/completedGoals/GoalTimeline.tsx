@@ -27,8 +27,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import {
-  findMilestoneNote,
   listHighlights,
+  listMilestoneNotes,
   listMilestones,
   type Milestone,
 } from '@domain/goals/milestones';
@@ -53,7 +53,7 @@ export function GoalTimeline({ goal, onEditNote }: GoalTimelineProps) {
   const milestones = listMilestones(history, occurrences, weekStart);
   const highlights = listHighlights(milestones);
   const visibleMilestones = isExpanded ? milestones : highlights;
-  const notes = visibleMilestones.map((item) => findMilestoneNote(item, history, diaryEntries));
+  const notes = listMilestoneNotes(visibleMilestones, history, diaryEntries);
   const expandAction = {
     label: isExpanded ? 'See less' : `See all ${milestones.length}`,
     icon: isExpanded ? ChevronUp : ChevronDown,
@@ -72,8 +72,7 @@ export function GoalTimeline({ goal, onEditNote }: GoalTimelineProps) {
             goal={goal}
             milestone={milestone}
             referenceDate={visibleMilestones[index - 1]?.date ?? today}
-            // Milestones of one day share a note, which the last of them shows.
-            note={notes[index] === notes[index + 1] ? null : notes[index]}
+            note={notes[index]}
           />
         ))}
         <TextButton

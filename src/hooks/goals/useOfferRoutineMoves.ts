@@ -54,7 +54,9 @@ export function useOfferRoutineMoves() {
   return async (goalId: Id, dates: GoalDates): Promise<Mutation[] | null> => {
     const state = store.getState();
     // Extending a continued routine would overlap its continuation.
-    const logs = selectGoalLogs(state, goalId).filter((log) => !selectContinuation(state, log.routine));
+    const logs = selectGoalLogs(state, goalId).filter(
+      (log) => !selectContinuation(state, log.routine),
+    );
     const moves = listRoutineMoves(logs, dates, today);
     if (moves.length === 0) return [];
 

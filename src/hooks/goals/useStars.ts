@@ -18,7 +18,8 @@ const MAX_RADIUS_INCREASE = 4.5;
 const NEWEST_RADIUS_INCREASE = 11;
 
 const getPositions = weakMapMemoize(
-  (goals: readonly Goal[]) => new Map(placeStars(goals).map(({ goal, position }) => [goal.id, position])),
+  (goals: readonly Goal[]) =>
+    new Map(placeStars(goals).map(({ goal, position }) => [goal.id, position])),
 );
 
 /** `goals` are newest first. The first gets the largest star, and more stars are smaller ones. */
