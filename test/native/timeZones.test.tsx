@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { NativeModules } from 'react-native';
 
@@ -36,7 +36,7 @@ describe('the time picker, in a zone whose standard offset has changed', () => {
   testOnAndroid('exchanges UTC times with the system', async () => {
     const { open } = NativeModules.RNCTimePicker;
     open.mockResolvedValue({ action: 'timeSetAction', timestamp: PICKED_TIMESTAMP });
-    await pressButton('07:30');
+    await userEvent.press(screen.getByRole('button', { name: '07:30' }));
 
     expect(open.mock.lastCall).toMatchObject([
       { timeZoneName: 'UTC', value: Date.parse('2024-01-10T07:30Z') },
