@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { FORMAT_HEADER, FORMAT_VERSION } from '@domain/sync/protocol';
+
 import { listAxeViolations } from './support/accessibility';
 import {
   breakStorageMethod,
@@ -118,10 +120,11 @@ test.describe("another device's change", () => {
 
 test('a long first sync shows its progress', async ({ page, account }) => {
   const { data: firstPage } = await account.client.pull();
+  const headers = { [FORMAT_HEADER]: String(FORMAT_VERSION) };
   await page.route(PULL_URL, () => {});
   await page.route(
     PULL_URL,
-    (route) => route.fulfill({ json: { ...firstPage, more: true, remaining: 3 } }),
+    (route) => route.fulfill({ headers, json: { ...firstPage, more: true, remaining: 3 } }),
     { times: 1 },
   );
   await page.goto('/sign-in');
