@@ -15,6 +15,7 @@ import {
 } from '../support/rows';
 import { signIn } from './support/session';
 import { signUpUser } from '../support/ApiClient';
+import { buildDaylioText, buildLoopZip } from '../support/trackerFiles';
 
 const POTTERY = buildVevent(
   'UID:1',
@@ -193,6 +194,45 @@ test('an ambiguous date waits for the user’s answer', async ({ page, account, 
   await pollRows(account, 'todos').toMatchObject([
     { title: 'Oil the gate', due_date: '2027-03-04' },
   ]);
+});
+
+test('Loop’s habits reach the server under the chosen goal', async ({ page, account, openApp }) => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const habit = { name: 'Walk', target: 'km,AT_LEAST,3.0', entries: ['2027-01-05,4500,Sleet'] };
+  await account.client.pushRows({ visions: [vision], goals: [goal] });
+  await openApp('/import');
+  await chooseFile(page, 'loop.zip', buildLoopZip([habit]));
+  await page.getByRole('button', { name: /A new goal/ }).click();
+  await page.getByRole('radio', { name: goal.title }).click();
+  await expect(page.getByText('1 routine', { exact: true })).toBeVisible();
+  await getImportButton(page).click();
+
+  await pollRows(account, 'routines').toMatchObject([{ title: 'Walk', goal_id: goal.id }]);
+  await pollRows(account, 'routine_days').toMatchObject([{ amount: 4.5, note: 'Sleet' }]);
+  await pollRows(account, 'routine_checks').toMatchObject([{ date: '2027-01-05' }]);
+});
+
+test('the preview asks about a Daylio mood of the user’s own', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openApp('/import');
+  await chooseFile(page, 'daylio.csv', buildDaylioText([{ mood: 'cosy' }]));
+  const question = page.getByRole('radiogroup', { name: 'Mood for cosy' });
+  await question.getByRole('radio', { name: 'Wonderful' }).click();
+  await expect(getImportButton(page)).not.toHaveAttribute('aria-busy', 'true');
+  expect(await listAxeViolations(page)).toEqual([]);
+  await getImportButton(page).click();
+  await pollRows(account, 'diary_entries').toMatchObject([{ mood: 5, body: '09:15 – cosy' }]);
+});
+
+test('Cancel stops the reading of a large file', async ({ page, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'tasks.csv', `Task,Due\n${'Call,19 March 2027\n'.repeat(100_000)}`);
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Choose a file')).toBeVisible();
 });
 
 test('a file that is not UTF-8 gets advice on saving it', async ({ page, openApp }) => {

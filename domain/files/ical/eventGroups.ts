@@ -1,5 +1,6 @@
 import { groupBy } from '../../collections';
 import { toInstant, type Instant } from '../../dates/instant';
+import { mapItems, type Task } from '../task';
 import { UTC_ZONE } from '../timeZones';
 import { getText, type Component } from './components';
 import { parseTime } from './times';
@@ -95,9 +96,10 @@ function groupByContent(events: readonly Component[]): EventGroup[] {
   );
 }
 
-export function groupEvents(components: readonly Component[]): EventGroup[] {
+export function* groupEvents(components: readonly Component[]): Task<EventGroup[]> {
   const byUid = groupBy(components, (event) => getText(event, 'uid') ?? '');
-  return [...byUid].flatMap(([uid, events]) =>
+  const groups = yield* mapItems([...byUid], ([uid, events]) =>
     uid === '' ? groupByContent(events) : groupByUid(uid, events),
   );
+  return groups.flat();
 }

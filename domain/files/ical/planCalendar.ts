@@ -55,9 +55,9 @@ export function* planCalendar(text: string, context: PlanContext): Task<ImportPl
 
   const zones = createZones(components.get('vtimezone') ?? [], context.timeZone);
   const eventContext = { ...context, zones, exportedRows: indexExportedRows(context.rows.events) };
-  const groups = groupEvents(components.get('vevent') ?? []);
+  const groups = yield* runSubtask(0.35, 0.38, groupEvents(components.get('vevent') ?? []));
   const eventItems = yield* runSubtask(
-    0.35,
+    0.38,
     0.96,
     mapItems(groups, (group) => planEvent(group, eventContext)),
   );

@@ -57,7 +57,9 @@ export function ImportPreview({ preview, onChooseFile, onAnswer, onImport }: Imp
         label={isRestore ? 'Restore' : 'Import'}
         isBusy={preview.isUpdating}
         disabled={
-          itemsToWrite.length === 0 || (plan.ambiguousDate !== null && answers.dateOrder === null)
+          preview.isUpdating ||
+          itemsToWrite.length === 0 ||
+          (plan.ambiguousDate !== null && answers.dateOrder === null)
         }
         onPress={() => onImport(appliesChanges)}
       />

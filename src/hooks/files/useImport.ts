@@ -13,6 +13,7 @@ import type { Id } from '@domain/records/ids';
 
 import { useAppStore } from '../store';
 import { commitPlan, planFile, revertImport } from './fileThunks';
+import type { RunOptions } from './runTask';
 
 export type Preview = {
   file: ImportFile;
@@ -65,45 +66,40 @@ export function useImport() {
     return { onProgress };
   }
 
+  function showError(error: unknown) {
+    const message = error instanceof ImportError ? error.message : READ_FAILURE_MESSAGE;
+    setState({ step: 'choose', error: message });
+  }
+
   async function showPreview(
-    readFile: () => Promise<ImportFile | null>,
+    pendingFile: ImportFile | Promise<ImportFile>,
     answers: ImportAnswers,
-    onProgress?: (progress: number) => void,
+    options: RunOptions,
   ) {
     readingRef.current?.abort();
     readingRef.current = new AbortController();
     const { signal } = readingRef.current;
     try {
-      const file = await readFile();
-      if (!file) return;
+      const file = await pendingFile;
       const { records } = store.getState();
-      const plan = await store.dispatch(planFile(file, answers, { onProgress, signal }));
+      const plan = await store.dispatch(planFile(file, answers, { ...options, signal }));
       setState({ step: 'preview', preview: { file, plan, answers, records } });
     } catch (error) {
-      if (signal.aborted) return;
-      setState({
-        step: 'choose',
-        error: error instanceof ImportError ? error.message : READ_FAILURE_MESSAGE,
-      });
+      if (!signal.aborted) showError(error);
     }
   }
 
-  function showReadingProgress(progress: number) {
-    setState({ step: 'progress', activity: 'reading', progress });
-  }
-
-  async function pickFile(): Promise<ImportFile | null> {
-    const pickedFile = await files.pickFile();
-    if (!pickedFile) return null;
-    showReadingProgress(0);
-    return readPickedFile(pickedFile);
+  async function chooseFile() {
+    const pickedFile = await files.pickFile().catch(showError);
+    if (!pickedFile) return;
+    await showPreview(readPickedFile(pickedFile), DEFAULT_ANSWERS, startActivity('reading'));
   }
 
   /** The preview stays on screen meanwhile, so that the next question keeps its place. */
   function changeAnswers(preview: Preview, changes: Partial<ImportAnswers>) {
     const answers = { ...preview.answers, ...changes };
     setState({ step: 'preview', preview: { ...preview, answers, isUpdating: true } });
-    return showPreview(async () => preview.file, answers);
+    return showPreview(preview.file, answers, {});
   }
 
   function cancelReading() {
@@ -116,7 +112,7 @@ export function useImport() {
     // A pull during the preview may have brought edits that the plan would overwrite.
     const isStale = store.getState().records !== preview.records;
     const plan = isStale
-      ? await store.dispatch(planFile(preview.file, preview.answers, {}))
+      ? await store.dispatch(planFile(preview.file, preview.answers, options))
       : preview.plan;
     const items = listItemsToWrite(plan.items, appliesChanges);
     const importId = createId();
@@ -133,7 +129,7 @@ export function useImport() {
 
   return {
     state,
-    chooseFile: () => showPreview(pickFile, DEFAULT_ANSWERS, showReadingProgress),
+    chooseFile,
     changeAnswers,
     cancelReading,
     importPreview,
