@@ -119,10 +119,11 @@ export class ChangeLog {
 /** Stops early once the changes are too many for one log entry. */
 export function diffBuckets(before: Buckets, after: Buckets): BucketChange[] {
   const changes: BucketChange[] = [];
-  for (const bucket of new Set([...after.keys(), ...before.keys()])) {
+  const changedNames = [...after.keys()].filter((name) => after.get(name) !== before.get(name));
+  const removedNames = [...before.keys()].filter((name) => !after.has(name));
+  for (const bucket of [...changedNames, ...removedNames]) {
     const oldEntries = (before.get(bucket) ?? {}) as Entries;
     const newEntries = (after.get(bucket) ?? {}) as Entries;
-    if (oldEntries === newEntries) continue;
     for (const key of new Set([...Object.keys(newEntries), ...Object.keys(oldEntries)])) {
       const value = newEntries[key];
       if (!dequal(value, oldEntries[key])) changes.push({ bucket, key, value });

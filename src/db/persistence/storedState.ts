@@ -4,7 +4,7 @@ import { mapTables, TABLE_NAMES } from '@domain/records/tables';
 import type { TableName } from '@domain/records/types';
 import type { SyncOp } from '@domain/sync/protocol';
 
-import type { Records } from '../buckets';
+import type { Records, TableBuckets } from '../buckets';
 import { EMPTY_REPLICA, type Replica, type SyncState } from '../replica/Replica';
 import { settingsSlice, type DeviceSettings } from '../settingsSlice';
 import type { Buckets, StoredBucket } from './chunks';
@@ -35,6 +35,11 @@ export function getBucketName(table: TableName, bucketKey: string): string {
   return `${RECORDS_PREFIX}${table}/${bucketKey}`;
 }
 
+/** Memoized, so that a save builds and hashes no names for the tables that it leaves unchanged. */
+const listNamedBuckets = weakMapMemoize((buckets: TableBuckets, table: TableName) =>
+  Object.entries(buckets).map(([key, bucket]) => [getBucketName(table, key), bucket] as const),
+);
+
 /** The rows can rebuild the upserts of a corrupt queue bucket, but its deletes need a copy. */
 export function getDeletesCopyName(queueBucketName: string): string {
   return `deletes-of-${queueBucketName}`;
@@ -58,9 +63,7 @@ export function splitState({ records, sync, settings }: StoredState): Buckets {
     if (deletes.length > 0) buckets.set(copyName, deletes);
   });
   for (const table of TABLE_NAMES) {
-    for (const [key, bucket] of Object.entries<StoredBucket>(records[table])) {
-      buckets.set(getBucketName(table, key), bucket);
-    }
+    for (const [name, bucket] of listNamedBuckets(records[table], table)) buckets.set(name, bucket);
   }
   return buckets;
 }
