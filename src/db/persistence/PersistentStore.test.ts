@@ -123,7 +123,7 @@ describe('a compaction', () => {
     expect([...storage.values.keys()].filter((key) => key.includes('/log/'))).toEqual([]);
   });
 
-  test('waits while it would rewrite over ten times the length of the log', async () => {
+  test('waits while it would rewrite many times the length of the log', async () => {
     const note = 'a'.repeat(10_000);
     device.commit(Array.from({ length: 1000 }, () => putRow('todos', buildTodo({ note }))));
     await device.runtime.flushStorage();
