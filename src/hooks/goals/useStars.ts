@@ -1,9 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectRows } from '@/db/selectors/rows';
-import { createRandom } from '@domain/random';
 import type { Star } from '@/shared/art/sky/Constellations';
 import { placeStars } from '@domain/goals/starPositions';
+import { createRandom } from '@domain/random';
 import type { Goal } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 

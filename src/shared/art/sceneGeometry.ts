@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createRandom, type Random } from '@domain/random';
+
 import { buildDunes } from './scenes/dunes';
 import { buildForest } from './scenes/forest';
 import { buildSea } from './scenes/sea';

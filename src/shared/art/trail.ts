@@ -1,4 +1,5 @@
 import type { Random } from '@domain/random';
+
 import { SCENE_HEIGHT } from './scenes/terrain';
 import { traceLine, type Point } from './shapes';
 

@@ -1,4 +1,5 @@
 import type { Random } from '@domain/random';
+
 import { createFade, createFadeOut, formatPoint, type Point } from '../shapes';
 import { SCENE_HEIGHT, SCENE_LEFT, SCENE_RIGHT, type Landscape } from './terrain';
 

@@ -1,4 +1,5 @@
 import type { Random } from '@domain/random';
+
 import { createNoise } from '../noise';
 import { createFade, formatPoint, traceDots, type Point } from '../shapes';
 import { getBellHeight, SCENE_LEFT, SCENE_RIGHT, traceRidge, type Landscape } from './terrain';

@@ -1,4 +1,5 @@
 import type { Random } from '@domain/random';
+
 import { createNoise } from '../noise';
 import { createFade, formatPoint, traceEllipse, tracePolygon, type Gradient } from '../shapes';
 import {

@@ -1,4 +1,5 @@
 import type { Random } from '@domain/random';
+
 import { createNoise } from '../noise';
 import { createFade, createFadeOut, tracePolygon, type Point } from '../shapes';
 import { getBellHeight, sampleProfile, traceRidge, type Landscape } from './terrain';

@@ -5,8 +5,8 @@ import { Svg } from 'react-native-svg';
 
 import { NIGHT_SKY_PALETTE } from '@/theme/artPalettes';
 import { sizes } from '@/theme/tokens';
-
 import { createRandom, type Random } from '@domain/random';
+
 import { createNoise } from '../noise';
 import { ShapeLayers } from '../ShapeLayers';
 import { createFade, createGlow, traceDots, tracePolygon, type Point, type Shape } from '../shapes';

@@ -4,9 +4,9 @@ import { Svg } from 'react-native-svg';
 
 import { ART_PALETTES, NIGHT_SKY_PALETTE } from '@/theme/artPalettes';
 import { applyOpacity } from '@/theme/colors';
+import { createRandom } from '@domain/random';
 import type { VisionColor } from '@domain/records/constants';
 
-import { createRandom } from '@domain/random';
 import { SCENE_VIEW_BOX } from '../SceneDrawing';
 import { buildSummit, SUMMIT_STAR_Y } from '../scenes/summit';
 import { SCENE_HEIGHT } from '../scenes/terrain';
