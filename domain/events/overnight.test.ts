@@ -57,6 +57,7 @@ describe('getNextDayRule', () => {
     ['FREQ=WEEKLY;BYDAY=MO,FR', 'FREQ=WEEKLY;BYDAY=TU,SA'],
     ['FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,FR', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,SA;WKST=TU'],
     ['FREQ=MONTHLY;BYMONTHDAY=28,29;BYSETPOS=-1', null],
+    ['FREQ=MONTHLY;BYMONTHDAY=29,31;COUNT=1', null],
   ])('of %s is %s', (rrule, expected) => {
     expect(getNextDayRule(rrule, FRIDAY)).toBe(expected);
   });

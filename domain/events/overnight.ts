@@ -88,7 +88,7 @@ export function getNextDayRule(rrule: string, start: LocalDate): string | null {
       addDays(date, 1),
     ),
   );
-  return isExact ? candidate : null;
+  return isExact && parseRule(candidate) ? candidate : null;
 }
 
 /**
