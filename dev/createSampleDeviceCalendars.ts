@@ -22,7 +22,7 @@ const DURATION_MINUTES = 60;
 function listDayEvents(date: LocalDate): DeviceEvent[] {
   return WEEKLY_EVENTS.filter(({ weekday }) => weekday === getWeekday(date)).map(
     ({ calendarId, title, time, location = null, isFree = false }) => {
-      const details = { id: title, calendarId, title, location, isFree };
+      const details = { id: title, calendarId, title, location, isFree, isRepeating: true };
       if (!time) return { ...details, isAllDay: true, dates: { start: date, end: date } };
       const start = resolveInstant(date, time);
       return { ...details, isAllDay: false, start, end: addMinutes(start, DURATION_MINUTES) };

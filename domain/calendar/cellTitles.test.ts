@@ -1,6 +1,11 @@
 import { assignLanes, layOutTitles } from './cellTitles';
 import { getItemTitle } from './items';
-import { buildDayContents, buildOccurrence, buildSpan } from '../../test/support/dayContents';
+import {
+  buildDayContents,
+  buildDeviceOccurrence,
+  buildOccurrence,
+  buildSpan,
+} from '../../test/support/dayContents';
 import { buildTodo } from '../../test/support/rows';
 
 const WEEK = { start: '2027-02-01', end: '2027-02-07' };
@@ -26,6 +31,15 @@ describe('assignLanes', () => {
 describe('layOutTitles', () => {
   test('restarts a bar on the first day of the week', () => {
     expect(layOutDay('2027-02-01', { occurrences: [course] }).lines[0].columnCount).toBe(2);
+  });
+
+  test('puts a repeating device event after one-off events', () => {
+    const standUp = {
+      ...buildDeviceOccurrence({ title: 'Stand-up', start_time: '08:00' }),
+      isRepeating: true,
+    };
+    const contents = { occurrences: buildMeetings(1), deviceOccurrences: [standUp] };
+    expect(listTitles(layOutDay('2027-02-03', contents))).toEqual(['Call', 'Stand-up']);
   });
 
   test('ends a bar on the last day of the week', () => {

@@ -45,6 +45,7 @@ function createBar(item: ItemOfKind<'event' | 'deviceEvent'>, date: LocalDate, w
 /** Goals and one-off events, then one-off to-dos, then repeats, which a full cell hides first. */
 function getTitleRank(item: CalendarItem): number {
   if ('todo' in item) return item.todo.rrule === null ? 1 : 3;
+  if (item.kind === 'deviceEvent') return item.occurrence.isRepeating ? 2 : 0;
   if (item.kind !== 'event') return 0;
   const { rrule, series_id } = item.occurrence.event;
   return rrule === null && series_id === null ? 0 : 2;

@@ -18,6 +18,7 @@ export type DeviceOccurrence = Omit<Occurrence, 'event'> & {
   calendarTitle: string;
   /** Its availability is "free", so it books no time. */
   isFree: boolean;
+  isRepeating: boolean;
 };
 
 /** Everything that the calendar shows for one date. */

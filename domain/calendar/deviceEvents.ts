@@ -19,6 +19,7 @@ export type DeviceEvent = {
   title: string | null;
   location: string | null;
   isFree: boolean;
+  isRepeating: boolean;
 } & ({ isAllDay: true; dates: DateRange } | { isAllDay: false; start: Instant; end: Instant });
 
 /** The dates from `start` up to the exclusive `end`, in the time zone that `toDate` applies. */
@@ -65,7 +66,8 @@ export function listDeviceOccurrences(
     if (!calendar) continue;
 
     const details = { title: event.title?.trim() || 'Busy', location: event.location || null };
-    const source = { calendarTitle: calendar.title, isFree: event.isFree };
+    const { isFree, isRepeating } = event;
+    const source = { calendarTitle: calendar.title, isFree, isRepeating };
     for (const { date, lastDate, ...times } of listSegments(event, range)) {
       const key = ['device', calendar.id, event.id, date, times.start_time].join('/');
       occurrences.set(key, { key, date, lastDate, ...source, event: { ...details, ...times } });

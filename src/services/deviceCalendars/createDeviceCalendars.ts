@@ -41,8 +41,10 @@ function queryEvents(calendarIds: readonly string[], { start, end }: DateRange) 
 }
 
 function toDeviceEvent(event: ExpoCalendarEvent): DeviceEvent {
-  const { id, calendarId, title, location, availability } = event;
-  const details = { id, calendarId, title, location, isFree: availability === Availability.FREE };
+  const { id, calendarId, title, location } = event;
+  const isFree = event.availability === Availability.FREE;
+  const isRepeating = Boolean(event.recurrenceRule);
+  const details = { id, calendarId, title, location, isFree, isRepeating };
   const start = new Date(event.startDate).toISOString();
   const end = new Date(event.endDate).toISOString();
   return event.allDay
