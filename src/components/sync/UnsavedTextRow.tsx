@@ -1,11 +1,10 @@
 import Copy from '@lucide/icons/icons/copy';
-import { setStringAsync } from 'expo-clipboard';
 import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
 
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
-import { useToast } from '@/shared/components/toast/ToastProvider';
+import { useCopyText } from '@/shared/useCopyText';
 import { createStyles } from '@/theme/createStyles';
 
 /** A rejected op or an editor's draft. */
@@ -23,13 +22,8 @@ type UnsavedTextRowProps = { item: UnsavedText; onDismiss: () => void };
 
 export function UnsavedTextRow({ item, onDismiss }: UnsavedTextRowProps) {
   const styles = useStyles();
-  const { showToast } = useToast();
+  const copyText = useCopyText();
   const { kind, title, message, text, href } = item;
-
-  async function copyText() {
-    const isCopied = await setStringAsync(text);
-    showToast({ message: isCopied ? 'Text copied' : 'Select the text to copy it' });
-  }
 
   return (
     <View style={styles.row}>
@@ -47,7 +41,7 @@ export function UnsavedTextRow({ item, onDismiss }: UnsavedTextRowProps) {
       <View style={styles.actions}>
         {href && <TextButton label="Go there" onPress={() => router.dismissTo(href)} />}
         {text !== '' && (
-          <TextButton label="Copy text" icon={Copy} onPress={() => void copyText()} />
+          <TextButton label="Copy text" icon={Copy} onPress={() => void copyText(text)} />
         )}
         <TextButton label="Dismiss" tone="secondary" onPress={onDismiss} />
       </View>
