@@ -15,7 +15,7 @@ import type { Id } from '@domain/records/ids';
 import type { Row, TableName } from '@domain/records/types';
 import { buildWholeRowOp } from '@domain/sync/ops';
 import type { Change, PullResponse, UpsertOp } from '@domain/sync/protocol';
-import { formatKey, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
+import { formatKey, listOwnerKeys, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
 
 import { findRow, getBucketKey, type Records, type TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
@@ -104,7 +104,8 @@ export function listPulledRemovals({ records, sync }: Replica, page: PullRespons
       .filter(({ field }) => emptyLinks.some((link) => link.field === field))
       .map(({ parentId }): Removal => ({ ...removal, parentId, isUnlink: true }));
     // A delete and a revival can both fall between two pulls.
-    return wasRevived ? [removal, ...unlinks] : unlinks;
+    const [owner] = listOwnerKeys(table, row);
+    return wasRevived ? [{ ...removal, parentId: owner?.id }, ...unlinks] : unlinks;
   });
 }
 
