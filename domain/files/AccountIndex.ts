@@ -1,18 +1,16 @@
 import { version as getUuidVersion } from 'uuid';
 
 import { groupBy } from '../collections';
+import type { Instant } from '../dates/instant';
 import { deriveId, type Id } from '../records/ids';
 import { getParentId, listChildLinks, TABLE_NAMES } from '../records/tables';
 import type { Row, RowsByTable, TableName } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
+import { getContentKey, pairEditedRows, type UnmatchedItem } from './contentMatching';
 import { deriveSourceId, type ImportSource } from './importSources';
 import { memoize } from './memoize';
 
 type ChildRow = { table: TableName; row: Row; isOwned: boolean };
-
-function getContentKey({ title, date, due_date, start_time, location }: Fields): string {
-  return [title, date, due_date, start_time, location].join('\n');
-}
 
 /** Lookups in an account for the duration of one plan. Each index is built on first use. */
 export class AccountIndex {
@@ -24,13 +22,26 @@ export class AccountIndex {
   /** The rows that belong to an imported item. */
   private readonly claimedIds: Set<Id>;
 
-  constructor({ rows, userId }: { rows: RowsByTable; userId: Id }) {
+  /** By item key: the rows that `matchEditedRows` found after an earlier plan. */
+  private readonly matchedIds: ReadonlyMap<string, Id>;
+
+  /** The `created_at` of the rows claimed by content. All rows of one import share that stamp. */
+  private readonly importStamps = new Set<Instant>();
+
+  private readonly unmatchedItems: (UnmatchedItem & { table: TableName })[] = [];
+
+  constructor(
+    { rows, userId }: { rows: RowsByTable; userId: Id },
+    matchedIds: ReadonlyMap<string, Id> = new Map(),
+  ) {
     const sources = groupBy(rows.import_sources, ({ kind }) => kind);
     this.rows = rows;
     this.userIds = [userId, ...(sources.get('account') ?? []).map(({ target_id }) => target_id)];
-    this.claimedIds = new Set(
-      sources.get('item')?.flatMap(({ snapshots }) => Object.keys(snapshots)),
-    );
+    this.matchedIds = matchedIds;
+    this.claimedIds = new Set([
+      ...(sources.get('item') ?? []).flatMap(({ snapshots }) => Object.keys(snapshots)),
+      ...matchedIds.values(),
+    ]);
   }
 
   private readonly indexTable = memoize(
@@ -48,7 +59,7 @@ export class AccountIndex {
     const isOverride = (row: Row) => 'series_id' in row && row.series_id !== null;
     return groupBy(
       rows.filter((row) => getUuidVersion(row.id) === 5 && !isOverride(row)),
-      getContentKey,
+      (row) => getContentKey(row),
     );
   });
 
@@ -91,29 +102,61 @@ export class AccountIndex {
 
   /**
    * The id that the main row of the item `key` has or had here. Release 1.0.0 recorded no sources:
-   * it derived that id from the user's id and `releasedKey`.
+   * it derived that id from the user's id and one of `releasedKeys`.
    */
-  findItemId(table: TableName, key: string, releasedKey = key): Id | undefined {
-    const source = this.findSource(key);
-    if (source || this.rows[table].length === 0) return source?.target_id;
-    return [this.deriveItemId(key), ...this.userIds.map((id) => deriveId(id, releasedKey))].find(
+  findItemId(table: TableName, key: string, releasedKeys = [key]): Id | undefined {
+    const knownId = this.findSource(key)?.target_id ?? this.matchedIds.get(key);
+    if (knownId || this.rows[table].length === 0) return knownId;
+    const releasedIds = releasedKeys.flatMap((releasedKey) => this.listReleasedIds(releasedKey));
+    return [this.deriveItemId(key), ...releasedIds].find(
       (id) => this.findRow(table, id) && !this.claimedIds.has(id),
     );
   }
 
-  /**
-   * The id for the main row of the item `key`, whose title, date, time and place are in `content`.
-   * A restore by release 1.0.0 replaced ids, so such a row is found only by its content.
-   */
-  claimItemId(table: TableName, key: string, content: Fields, releasedKey = key): Id {
-    const id =
-      this.findItemId(table, key, releasedKey) ??
-      this.groupDerivedRows(table)
-        .get(getContentKey(content))
-        ?.find((row) => !this.claimedIds.has(row.id))?.id ??
-      this.deriveItemId(key);
+  /** The id for the main row of the item `key`, whose title, date, time and place are in `content`. */
+  claimItemId(table: TableName, key: string, content: Fields, releasedKeys?: string[]): Id {
+    const storedId =
+      this.findItemId(table, key, releasedKeys) ?? this.claimRowByContent(table, content)?.id;
+    if (!storedId) this.unmatchedItems.push({ table, key, content });
+    const id = storedId ?? this.deriveItemId(key);
     this.claimedIds.add(id);
     return id;
+  }
+
+  /** An unclaimed row with the title, date, time and place in `content`. */
+  claimRowByContent(table: TableName, content: Fields): Row | undefined {
+    const row = this.groupDerivedRows(table)
+      .get(getContentKey(content))
+      ?.find(({ id }) => !this.claimedIds.has(id));
+    if (!row) return undefined;
+    this.claimedIds.add(row.id);
+    this.importStamps.add(row.created_at);
+    return row;
+  }
+
+  /**
+   * The `matchedIds` for another plan of the same file. Only rows that were imported together with
+   * one that was claimed by its content are candidates, so every item must have been claimed.
+   */
+  matchEditedRows(): Map<string, Id> {
+    if (this.importStamps.size === 0) return new Map();
+    const itemsByTable = groupBy(this.unmatchedItems, ({ table }) => table);
+    const pairs = [...itemsByTable].flatMap(([table, items]) => {
+      const candidates = [...this.groupDerivedRows(table).values()]
+        .flat()
+        .filter((row) => this.importStamps.has(row.created_at) && !this.claimedIds.has(row.id));
+      return [...pairEditedRows(items, candidates)];
+    });
+    return new Map(pairs);
+  }
+
+  /** A restore by release 1.0.0 derived the id once more, from the other account's. */
+  private listReleasedIds(releasedKey: string): Id[] {
+    return this.userIds.flatMap((importerId) => {
+      const id = deriveId(importerId, releasedKey);
+      const otherUserIds = this.userIds.filter((userId) => userId !== importerId);
+      return [id, ...otherUserIds.map((userId) => deriveId(userId, id))];
+    });
   }
 
   private deriveItemId(key: string): Id {

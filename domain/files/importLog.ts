@@ -62,13 +62,19 @@ export function toLoggedChange(
   return { table, id, digest: digestRow(row), before, after: pickFields(row, fields) };
 }
 
+function isExpired({ created_at }: ImportLog, today: LocalDate): boolean {
+  return countDaysBetween(toLocalDate(created_at), today) > MAX_RECENT_IMPORT_AGE_DAYS;
+}
+
+export function deleteExpiredLogs(logs: readonly ImportLog[], today: LocalDate): Mutation[] {
+  return logs.filter((log) => isExpired(log, today)).map(({ id }) => deleteRow('import_logs', id));
+}
+
 /** The first part of the log of each import that can be undone, newest first. */
 export function listRecentImports(logs: readonly ImportLog[], today: LocalDate): ImportLog[] {
   return [...groupBy(logs, (log) => log.import_id).values()]
     .flatMap((parts) => parts.slice(0, 1))
-    .filter(
-      (log) => countDaysBetween(toLocalDate(log.created_at), today) <= MAX_RECENT_IMPORT_AGE_DAYS,
-    )
+    .filter((log) => !isExpired(log, today))
     .sort((left, right) => compareStrings(right.updated_at, left.updated_at));
 }
 

@@ -58,13 +58,23 @@ function* planZip(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
   return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
 }
 
+function* planBytes(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
+  if (isZip(bytes)) return yield* planZip(bytes, context);
+  const text = yield* runSubtask(0, DECODING_SHARE, readText(bytes));
+  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
+}
+
 /** Plans the import of `file` without writing. Throws `ImportError`. */
-export function* planImport(file: ImportFile, importContext: ImportContext): Task<ImportPlan> {
+export function* planImport(file: ImportFile, context: ImportContext): Task<ImportPlan> {
   const advice = findAdvice([file.name]);
   if (advice) throw new ImportError(advice);
 
-  const context = { ...importContext, account: new AccountIndex(importContext) };
-  if (isZip(file.bytes)) return yield* planZip(file.bytes, context);
-  const text = yield* runSubtask(0, DECODING_SHARE, readText(file.bytes));
-  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
+  const account = new AccountIndex(context);
+  const plan = yield* planBytes(file.bytes, { ...context, account });
+  const matchedIds = account.matchEditedRows();
+  if (matchedIds.size === 0) return plan;
+  return yield* planBytes(file.bytes, {
+    ...context,
+    account: new AccountIndex(context, matchedIds),
+  });
 }

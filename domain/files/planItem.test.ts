@@ -265,13 +265,87 @@ describe('rows of release 1.0.0', () => {
     expect(account.importFile(buildFile([...SINGLE, 'STATUS:CANCELLED'])).events).toEqual([]);
   });
 
-  test('a series that was split in two is not doubled', () => {
-    const events = [
-      buildReleasedEvent({ rrule: 'FREQ=WEEKLY;UNTIL=20270307' }),
-      buildEvent({ ...FIELDS, title: 'Raku', date: '2027-03-08', rrule: 'FREQ=WEEKLY;COUNT=2' }),
-    ];
-    account.addRows({ events }).importFile(buildFile(WEEKLY, MOVE));
-    expect(listSchedule()).toEqual(['01 10:00 Pottery', '08 10:00 Raku', '15 10:00 Raku']);
+  describe('a series that was split in two', () => {
+    const SCHEDULE = ['01 10:00 Pottery', '08 10:00 Raku', '15 10:00 Raku'];
+
+    beforeEach(() => {
+      const secondHalf = { title: 'Raku', date: '2027-03-08', rrule: 'FREQ=WEEKLY;COUNT=2' };
+      const events = [
+        buildReleasedEvent({ rrule: 'FREQ=WEEKLY;UNTIL=20270307' }),
+        buildEvent({ ...FIELDS, ...secondHalf, created_at: account.getContext().now }),
+      ];
+      account.addRows({ events });
+    });
+
+    test.each([false, true])('is not doubled with prefersFile %s', (prefersFile) => {
+      account.importFile(buildFile(WEEKLY, MOVE), { prefersFile });
+      expect(listSchedule()).toEqual(SCHEDULE);
+    });
+
+    test('is not doubled by a newer rule', () => {
+      account.importFile(buildFile(WEEKLY));
+      account.importFile(buildFile([...SINGLE, 'RRULE:FREQ=WEEKLY']), { prefersFile: true });
+      expect(listSchedule()).toEqual(SCHEDULE);
+    });
+
+    test.each([
+      ['with its series', buildFile(WEEKLY, MOVE)],
+      ['alone', buildFile(MOVE)],
+    ])('skips a move in its second half that comes %s, with the reason', (_, file) => {
+      account.importFile(buildFile(WEEKLY));
+      expect(account.planFile(file).items).toMatchObject([
+        { outcome: 'skipped', reason: expect.stringContaining('Its later dates') },
+      ]);
+    });
+  });
+
+  test('a series that was only shortened regains its dates if the user prefers the file', () => {
+    account.addRows({ events: [buildReleasedEvent({ rrule: 'FREQ=WEEKLY;UNTIL=20270307' })] });
+    account.importFile(buildFile(WEEKLY), { prefersFile: true });
+    expect(listSchedule()).toHaveLength(3);
+  });
+
+  test('a to-do whose date got another year is not doubled', () => {
+    const id = deriveId(account.userId, 'todo:0:Glaze/2026-11-20');
+    account.addRows({ todos: [buildTodo({ id, title: 'Glaze', due_date: '2026-11-20' })] });
+    expect(account.importFile('Title,Due\nGlaze,20-Nov').todos).toHaveLength(1);
+  });
+
+  describe('that a restore gave other ids', () => {
+    const CHOIR = ['UID:2', 'SUMMARY:Choir', 'DTSTART:20270320T100000', 'DURATION:PT1H'];
+    const buildRestoredEvent = (fields) =>
+      buildReleasedEvent({ id: deriveId(account.userId, JSON.stringify(fields)), ...fields });
+
+    beforeEach(() => {
+      account.addRows({ events: [buildRestoredEvent({ title: 'Choir', date: '2027-03-20' })] });
+    });
+
+    test.each([
+      { title: 'Raku' },
+      { date: '2027-03-02' },
+      { start_time: '09:00' },
+      { location: 'Shed' },
+    ])('are not doubled after the edit %j', (edit) => {
+      account.addRows({ events: [buildRestoredEvent(edit)] });
+      expect(account.importFile(buildFile(SINGLE, CHOIR)).events).toMatchObject([{}, edit]);
+    });
+
+    test('do not absorb a similar event if another import created them', () => {
+      const created_at = '2026-06-01T12:00:00.000Z';
+      account.addRows({ events: [buildRestoredEvent({ date: '2027-03-02', created_at })] });
+      expect(account.importFile(buildFile(SINGLE, CHOIR)).events).toHaveLength(3);
+    });
+
+    test('are already here in both parts of a night', () => {
+      const night = ['SUMMARY:Pottery', 'DTSTART:20270301T220000', 'DURATION:PT4H'];
+      const { events } = new ImportAccount().importFile(buildFile(night));
+      account.addRows({
+        events: events.map((row) => ({ ...row, id: deriveId(account.userId, row.id) })),
+      });
+      expect(account.planFile(buildFile(night), { prefersFile: true }).items).toMatchObject([
+        { outcome: 'unchanged' },
+      ]);
+    });
   });
 
   test('an edited to-do keeps its edits and takes later changes of the file', () => {

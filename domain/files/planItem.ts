@@ -143,6 +143,9 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
     // Without snapshots the user may have deleted the row, or moved it with its parent.
     const hasConflict = (id: Id) => Boolean(merges.get(id)?.conflictFields?.length);
     const isKnownToBeNew = snapshots !== undefined || item.isAdditive || item.scopeIds;
+    const hasOtherId =
+      !isKnownToBeNew && parentIds.length === 0 && account.claimRowByContent(table, row);
+    if (hasOtherId) return {};
     const isConflict = !isKnownToBeNew && (parentIds.length === 0 || parentIds.some(hasConflict));
     return changeRowSet([putRow(table, row)], isConflict, context);
   }

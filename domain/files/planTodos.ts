@@ -62,11 +62,19 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
 
     const ordinal = keyCounts.get(todo.key) ?? 0;
     keyCounts.set(todo.key, ordinal + 1);
-    const key = `todo:${ordinal}:${todo.key}`;
+    const getSourceKey = (todoKey: string) => `todo:${ordinal}:${todoKey}`;
+    const key = getSourceKey(todo.key);
     const { title } = fitTitleAndNote(todo.title, [], adaptations);
     // Waylight's own export uses row ids as keys.
     const isOwnExport = ordinal === 0 && account.findRow('todos', todo.key) !== undefined;
-    const id = isOwnExport ? todo.key : account.claimItemId('todos', key, { title, due_date });
+    const id = isOwnExport
+      ? todo.key
+      : account.claimItemId(
+          'todos',
+          key,
+          { title, due_date },
+          todo.releasedKeys?.map(getSourceKey),
+        );
 
     const stored = account.findRow('todos', id);
     const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);

@@ -2,7 +2,7 @@ import { buildCalendarText, buildVevent } from '../../test/support/calendarFiles
 import { ImportAccount } from '../../test/support/ImportAccount';
 import { buildException, buildLinkedRows } from '../../test/support/ops';
 import { buildCheck } from '../../test/support/rows';
-import { listRecentImports } from './importLog';
+import { deleteExpiredLogs, listRecentImports } from './importLog';
 import { updateRow } from '../records/mutations';
 
 const POTTERY = ['SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DURATION:PT1H'];
@@ -103,6 +103,15 @@ describe('recent imports', () => {
   test('are the last five, newest first', () => {
     for (const name of 'abcdef') account.importFile(`Title\n${name}`, { name });
     expect(listNames('2027-01-08')).toEqual([...'fedcb']);
+  });
+
+  test.each([
+    ['2027-02-05', 1],
+    ['2027-02-10', 0],
+  ])('on %s leave %d logs in the account', (today, count) => {
+    const { import_logs } = account.importFile(buildFile(POTTERY));
+    account.commit(deleteExpiredLogs(import_logs, today));
+    expect(account.rows.import_logs).toHaveLength(count);
   });
 
   test('are at most 30 days old', () => {

@@ -73,8 +73,8 @@ function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id>
   }
   // Iterating over a set also visits the ids that are added meanwhile.
   for (const id of keptIds) {
-    const ownerId =
-      account.findRow('events', id)?.series_id ?? account.findRow('routine_days', id)?.routine_id;
+    const routineChild = account.findRow('routine_days', id) ?? account.findRow('breaks', id);
+    const ownerId = account.findRow('events', id)?.series_id ?? routineChild?.routine_id;
     keepRows([ownerId ?? id, ...listOwnedIds(id), ...(eventLinks.get(id) ?? [])]);
   }
   keepRows([...addedIds].filter(isReferenced));

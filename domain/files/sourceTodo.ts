@@ -10,6 +10,8 @@ type TodoFields = Partial<Omit<Todo, 'id' | 'title' | 'note' | 'checklist'>>;
 export type SourceTodo = {
   /** Identifies the to-do across imports. It need not be unique within the file. */
   key: string;
+  /** The keys that release 1.0.0 can have used, if they differ. */
+  releasedKeys?: string[];
   title: string;
   /** The paragraphs of the note. Blank ones are dropped. */
   paragraphs: string[];

@@ -1,4 +1,5 @@
 import { getExcerpt } from '../../diary/body';
+import { listEntryRows } from '../../events/occurrences';
 import type { Id } from '../../records/ids';
 import { deleteRow, putRow, type Mutation } from '../../records/mutations';
 import {
@@ -146,6 +147,16 @@ function isPartOfSeries(row: Row, backup: AccountIndex): boolean {
   return series !== undefined && (series.rrule !== null || row.cancelled || row.this_and_following);
 }
 
+/** Such a series shows nowhere, so the preview does not count it, although it is restored. */
+function hasNoDates({ id }: Row, backup: AccountIndex): boolean {
+  const series = backup.findRow('events', id);
+  if (!series?.rrule || series.series_id !== null) return false;
+  const overrides = backup
+    .listChildren(id)
+    .flatMap(({ row }) => backup.findRow('events', row.id) ?? []);
+  return listEntryRows([series, ...overrides], 'event').length === 0;
+}
+
 /** A series with its overrides is one item, as it is one event everywhere else. */
 function planEvent(event: Row, context: RestoreContext): PlanItem {
   const item = planRow('events', event, context);
@@ -220,11 +231,22 @@ export function* planRestore(text: string, planContext: PlanContext): Task<Impor
   );
   const entries = (yield* runSubtask(0.5, 0.52, ranking)).flat(2);
   entries.sort((left, right) => left.rank - right.rank);
-  const planning = mapItems(entries, ({ table, row }) =>
-    table === 'events' ? planEvent(row, context) : planRow(table, row, context),
-  );
+  const hiddenItems = new Set<PlanItem>();
+  const planning = mapItems(entries, ({ table, row }) => {
+    if (table !== 'events') return planRow(table, row, context);
+    const item = planEvent(row, context);
+    const differs = item.outcome === 'changed' || item.outcome === 'skipped';
+    if (!differs && hasNoDates(row, backup.account)) hiddenItems.add(item);
+    return item;
+  });
   const items = yield* runSubtask(0.52, 0.97, planning);
   const notices = ['Whatever is missing comes back. Nothing is deleted, and newer edits stay.'];
-  const mutations = yield* runSubtask(0.97, 1, restoreSources(items, context));
-  return { format: 'backup', items, mutations, notices, ambiguousDate: null };
+  const sourceMutations = yield* runSubtask(0.97, 1, restoreSources(items, context));
+  return {
+    format: 'backup',
+    items: items.filter((item) => !hiddenItems.has(item)),
+    mutations: [...[...hiddenItems].flatMap((item) => item.mutations), ...sourceMutations],
+    notices,
+    ambiguousDate: null,
+  };
 }

@@ -218,6 +218,15 @@ test('a restore counts events as the export does', () => {
   expect(items).toHaveLength(listEntryRows(events, 'event').length);
 });
 
+test('a series without any date left is restored but not counted', () => {
+  const series = buildEvent({ date: DATE, rrule: 'FREQ=WEEKLY;COUNT=1' });
+  const events = [series, { ...buildException(series, DATE), cancelled: true }];
+  expect(restoreInto(accountB, accountA.addRows({ events }))).toMatchObject({
+    items: [],
+    events: [{}, {}],
+  });
+});
+
 describe('rows of release 1.0.0', () => {
   describe('that it restored into another account', () => {
     beforeEach(() => {
@@ -256,6 +265,12 @@ describe('rows of release 1.0.0', () => {
       restoreInto(accountB, accountA);
       restoreInto(accountC, accountB);
       expect(accountC.importFile(CALENDAR).events).toHaveLength(1);
+    });
+
+    test('and restored are found whatever was edited, once their first account is known', () => {
+      const id = deriveId(accountB.userId, accountA.rows.events[0].id);
+      restoreInto(accountB.addRows({ events: [buildEvent({ id })] }), accountA);
+      expect(accountB.importFile(CALENDAR).events).toHaveLength(1);
     });
 
     test('are not doubled by a restore into an account that imported the same file', () => {

@@ -67,9 +67,12 @@ export function identifyByDate(todo: SourceTodo, dateText: string): SourceTodo {
   if (!due_date || !todo.isYearInferred) {
     return { ...todo, key: `${todo.title}/${due_date ?? dateText}` };
   }
+  const year = Number.parseInt(due_date, 10);
+  const monthAndDay = due_date.slice('YYYY-'.length);
   return {
     ...todo,
-    key: `${todo.title}/${due_date.slice('YYYY-'.length)}`,
+    key: `${todo.title}/${monthAndDay}`,
+    releasedKeys: [0, -1, 1].map((offset) => `${todo.title}/${year + offset}-${monthAndDay}`),
     fields: otherFields,
     initialFields: { ...todo.initialFields, due_date },
   };

@@ -10,7 +10,12 @@ import { getText, listProperties } from './components';
 import { getModifiedAt, toOccurrenceGroup, type EventGroup } from './eventGroups';
 import { isCancelled, readEvent, type SourceEvent } from './readEvent';
 import { readSeries } from './sourceSeries';
-import { buildOccurrenceRows, fitNewExceptions, listStoredParts } from './storedSeries';
+import {
+  buildOccurrenceRows,
+  findSplitDate,
+  fitNewExceptions,
+  listStoredParts,
+} from './storedSeries';
 import { readTimes, toZone, type Zones } from './times';
 import { listExportedRows } from './writeCalendar';
 
@@ -21,6 +26,8 @@ type EventContext = PlanContext & {
 };
 
 type EventItem = Omit<SourceItem, 'rows'> & { rows: readonly EventInput[] };
+
+const SPLIT_REASON = 'Its later dates are an event of their own here, so they stay as they are.';
 
 export function indexExportedRows(events: readonly CalendarEvent[]): Map<Id, CalendarEvent> {
   return new Map(
@@ -129,6 +136,10 @@ function planOccurrence(
 
   const event = isCancelled(main) ? null : readEvent(main, zones, adaptations);
   const series = account.findRow('events', id);
+  const splitDate = findSplitDate(series, context.rows.events, account);
+  if (splitDate && getWallDate(toZone(recurrenceId, zones.device)) > splitDate) {
+    return skipItem(label, SPLIT_REASON);
+  }
   if (series && getText(main, 'summary') === undefined) {
     const { title, note, location } = series;
     if (event) event.details = { ...event.details, title, note, location };
@@ -166,6 +177,19 @@ function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: Ev
     : undefined;
 }
 
+/** The file's rule would repeat the dates of the second half, so it is never offered. */
+function planSplitSeries(item: EventItem, context: EventContext): PlanItem {
+  const planned = planRows(item, { ...context, prefersFile: false });
+  if (!planned.isConflict && planned.mutations.length === 0) return planned;
+  const isChanged = planned.outcome === 'changed';
+  return {
+    ...planned,
+    outcome: isChanged ? 'changed' : 'skipped',
+    reason: isChanged ? `${planned.reason} ${SPLIT_REASON}` : SPLIT_REASON,
+    isConflict: false,
+  };
+}
+
 function planWholeEvent(
   group: EventGroup,
   event: SourceEvent,
@@ -178,7 +202,7 @@ function planWholeEvent(
   const [content = {}] = buildSingleRows(context.userId, event, zones.device, new Set());
   const id = isOwnExport
     ? group.key
-    : account.claimItemId('events', key, content, getSourceKey(group.releasedKey ?? group.key));
+    : account.claimItemId('events', key, content, [getSourceKey(group.releasedKey ?? group.key)]);
 
   const rows = readSeries(id, group, event, zones, adaptations).flatMap((series) =>
     buildEventRows(series, { deviceZone: zones.device, today }, adaptations),
@@ -191,7 +215,11 @@ function planWholeEvent(
 
   const modifiedAt = getModifiedAt([group.main, ...group.overrides]);
   const presumedSnapshots = account.findSource(key) ? {} : presumeEdited(id, context);
-  return planRows({ key, id, label, rows, adaptations, modifiedAt, presumedSnapshots }, context);
+  const item = { key, id, label, rows, adaptations, modifiedAt, presumedSnapshots };
+  const root = account.findRow('events', id);
+  const isSplit =
+    root?.rrule !== rows[0].rrule && findSplitDate(root, context.rows.events, account);
+  return isSplit ? planSplitSeries(item, context) : planRows(item, context);
 }
 
 export function planEvent(group: EventGroup, context: EventContext): PlanItem[] {

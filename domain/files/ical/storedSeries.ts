@@ -10,6 +10,7 @@ import { findSlot, getBaseEvent, resolveSeries, type Series } from '../../events
 import type { Id } from '../../records/ids';
 import { putRow, type Mutation } from '../../records/mutations';
 import type { CalendarEvent } from '../../records/types';
+import { getRuleEnd } from '../../recurrence/rule';
 import type { AccountIndex } from '../AccountIndex';
 import type { Adaptations } from '../fitText';
 import { memoize } from '../memoize';
@@ -47,6 +48,29 @@ export function listStoredParts(id: Id, account: AccountIndex): CalendarEvent[][
     parts.push(listSegmentIds(partId).flatMap((rowId) => account.findRow('events', rowId) ?? []));
   }
   return parts;
+}
+
+/**
+ * The last date of the series `root`, if another of `events` continues it. That is how release 1.0.0
+ * stored an edit of "This and following", and no field links the two.
+ */
+export function findSplitDate(
+  root: CalendarEvent | undefined,
+  events: readonly CalendarEvent[],
+  account: AccountIndex,
+): LocalDate | null {
+  const until = root?.rrule && getRuleEnd(root.rrule).until;
+  if (!until) return null;
+  const snapshot = account.findSourceByTarget('item', root.id)?.snapshots[root.id];
+  if (snapshot?.rrule === createSnapshot('events', root).rrule) return null;
+
+  const nextDate = addDays(until, 1);
+  const isContinuation = (event: CalendarEvent) =>
+    event.series_id === null &&
+    event.created_at > root.created_at &&
+    (event.date === nextDate || event.title === root.title) &&
+    !account.findSourceByTarget('item', event.id);
+  return events.some(isContinuation) ? until : null;
 }
 
 type Occurrence = {

@@ -7,6 +7,7 @@ import { deriveSkipId } from '../../routines/breaks';
 import { buildAmountFields } from '../../routines/dayAmounts';
 import { AccountIndex } from '../AccountIndex';
 import { planItem, type SourceItem, type SourceRow } from '../planItem';
+import { findRowByKey } from '../rowKeys';
 import type { Snapshot } from '../snapshots';
 import { mapItems, type Task } from '../task';
 import type { PlanContext, PlanItem } from '../types';
@@ -93,7 +94,7 @@ export function* planHistory(
     const key = `${routineItem.key}:${table}:${month}`;
     const snapshots = account.findSource(key)?.snapshots ?? {};
     const rows = listRows({ routineId, days: daysByMonth.get(month) ?? [], snapshots });
-    const scopeIds = Object.keys(snapshots).filter((id) => account.findRow(table, id));
+    const scopeIds = Object.keys(snapshots).filter((rowKey) => findRowByKey(rowKey, account));
     if (rows.length === 0 && scopeIds.length === 0) return [];
 
     const item = planItem({ ...routineItem, key, rows, scopeIds, isAdditive: true }, context);

@@ -270,6 +270,14 @@ describe('after a first import', () => {
     expect(findDay(account.undoImport(importId), date).note).toBe('Mine');
   });
 
+  test('Undo keeps the checks of a routine whose skipped day was edited', () => {
+    const dates = listStretchChecks();
+    const skip = account.rows.breaks.find(({ routine_id }) => routine_id === stretch.id);
+    account.commit([updateRow('breaks', skip.id, { end_date: '2027-01-07' })]);
+    account.undoImport(importId);
+    expect(listStretchChecks()).toEqual(dates);
+  });
+
   test('Undo empties the account', () => {
     account.undoImport(importId);
     expect(Object.values(account.rows).flat()).toEqual([]);

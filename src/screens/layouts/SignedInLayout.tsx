@@ -4,6 +4,7 @@ import { HistoryGate } from '@/components/navigation/HistoryGate';
 import { ScreenContainer, STACK_PRESENTATION } from '@/components/navigation/ScreenContainer';
 import { TappedReminderRedirect } from '@/components/reminders/TappedReminderRedirect';
 import { useSessionOverlays } from '@/hooks/account/useSessionOverlays';
+import { useImportLogExpiry } from '@/hooks/files/useImportLogExpiry';
 import { useReminderEngine } from '@/hooks/reminders/useReminderEngine';
 
 const SCREEN_OPTIONS = {
@@ -17,6 +18,7 @@ const SCREEN_OPTIONS = {
 export function SignedInLayout() {
   const reminderEngine = useReminderEngine();
   useSessionOverlays();
+  useImportLogExpiry();
   return (
     <>
       <Stack
