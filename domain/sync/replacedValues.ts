@@ -12,7 +12,7 @@ export const MAX_REPLACED_VALUES = 10;
 const MAX_PART_COUNT = 200;
 
 /** A former value of a field. It is kept as digests, so that text which a user removed is gone. */
-export type ReplacedValue = {
+type ReplacedValue = {
   digest: string;
   /** For a text or a checklist: the digest of each line or step. */
   part_digests?: string[];

@@ -4,7 +4,7 @@ import type { Id } from '@domain/records/ids';
 import { MAX_PUSH_BYTES, type AccountStatus } from '@domain/sync/protocol';
 import type { RecordKey, SyncRecord } from '@domain/sync/syncRecord';
 
-export type NewAccount = { id: Id; email: string; passwordHash: string };
+type NewAccount = { id: Id; email: string; passwordHash: string };
 
 export type Account = NewAccount & { isEmailConfirmed: boolean; signUpReceipt: string };
 

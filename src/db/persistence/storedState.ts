@@ -14,7 +14,7 @@ export type StoredState = Replica & { settings: DeviceSettings };
 export const SETTINGS_NAME = 'settings';
 /** The small fields of `SyncState`, such as the account and the cursor. */
 export const SYNC_NAME = 'sync';
-export const REJECTED_OPS_NAME = 'rejected-ops';
+const REJECTED_OPS_NAME = 'rejected-ops';
 export const INACTIVE_QUEUES_NAME = 'inactive-queues';
 export const RECORDS_PREFIX = 'records/';
 
@@ -31,7 +31,7 @@ const listDeletes = weakMapMemoize((ops: readonly SyncOp[]) =>
   ops.filter((op) => op.op === 'delete'),
 );
 
-export function getBucketName(table: TableName, bucketKey: string): string {
+function getBucketName(table: TableName, bucketKey: string): string {
   return `${RECORDS_PREFIX}${table}/${bucketKey}`;
 }
 
