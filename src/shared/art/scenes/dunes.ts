@@ -4,7 +4,7 @@ import { createFade, createFadeOut, formatPoint, type Point } from '../shapes';
 import { SCENE_HEIGHT, SCENE_LEFT, SCENE_RIGHT, type Landscape } from './terrain';
 
 const CREST_Y = 47;
-const MOON_PATH = 'M-34 33a6 6 0 1 0 6.5 8.2a5.2 5.2 0 0 1 -6.5 -8.2Z';
+const MOON_PATH = 'M20 33a6 6 0 1 0 6.5 8.2a5.2 5.2 0 0 1 -6.5 -8.2Z';
 
 /** The tips of a palm's fronds, relative to its crown, for a palm of height 1. */
 const FROND_TIPS: Point[] = [
