@@ -15,7 +15,7 @@ const MAX_LOG_LENGTH = 500_000;
  * The most characters that a compaction may rewrite for each one in the log. The log outgrows its
  * limits until that holds, so the mean cost of a save is independent of the buckets' sizes.
  */
-const MAX_WRITE_AMPLIFICATION = 4;
+const MAX_WRITE_AMPLIFICATION = 3;
 
 /** Bounds the work spent on an entry that would exceed `MAX_VALUE_LENGTH` anyway. */
 const MAX_CHANGES_PER_ENTRY = 1000;
