@@ -1,14 +1,14 @@
 import { version as getUuidVersion } from 'uuid';
 
 import { groupBy } from '../collections';
+import { getContentKey, pairEditedRows, type UnmatchedItem } from './contentMatching';
+import { deriveSourceId, type ImportSource } from './importSources';
+import { memoize } from './memoize';
 import type { Instant } from '../dates/instant';
 import { deriveId, type Id } from '../records/ids';
 import { getParentId, listChildLinks, TABLE_NAMES } from '../records/tables';
 import type { Row, RowsByTable, TableName } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
-import { getContentKey, pairEditedRows, type UnmatchedItem } from './contentMatching';
-import { deriveSourceId, type ImportSource } from './importSources';
-import { memoize } from './memoize';
 
 type ChildRow = { table: TableName; row: Row; isOwned: boolean };
 
@@ -117,10 +117,15 @@ export class AccountIndex {
   claimItemId(table: TableName, key: string, content: Fields, releasedKeys?: string[]): Id {
     const storedId =
       this.findItemId(table, key, releasedKeys) ?? this.claimRowByContent(table, content)?.id;
-    if (!storedId) this.unmatchedItems.push({ table, key, content });
+    if (!storedId) this.addUnmatchedItem(table, key, content);
     const id = storedId ?? this.deriveItemId(key);
     this.claimedIds.add(id);
     return id;
+  }
+
+  /** Leaves the item `key` to `matchEditedRows`. */
+  addUnmatchedItem(table: TableName, key: string, content: Fields): void {
+    this.unmatchedItems.push({ table, key, content });
   }
 
   /** An unclaimed row with the title, date, time and place in `content`. */

@@ -16,7 +16,7 @@ export function getContentKey(content: Fields, ignoredField?: string): string {
   );
 }
 
-/** Pairs an item's key with a row's id if they differ in one field, and the match is unique. */
+/** Pairs an item's key with a row's id if at most one field differs and the match is unique. */
 export function pairEditedRows(items: readonly UnmatchedItem[], rows: readonly Row[]) {
   const idsByKey = new Map<string, Id>();
   const pairedIds = new Set<Id>();

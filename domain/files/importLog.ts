@@ -7,7 +7,7 @@ import { groupBy } from '../collections';
 import { toLocalDate, type Instant } from '../dates/instant';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import { idField } from '../records/fields';
-import { deriveId, type Id } from '../records/ids';
+import { deriveId } from '../records/ids';
 import { deleteRow, putRow, type Mutation } from '../records/mutations';
 import { MAX_LOG_LABEL_LENGTH } from '../records/schemas/import';
 import { listChangedFields, pickFields, TABLE_NAMES } from '../records/tables';

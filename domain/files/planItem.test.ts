@@ -1,9 +1,9 @@
+import { AccountIndex } from './AccountIndex';
+import { planItem } from './planItem';
 import { buildCalendarText, buildVevent } from '../../test/support/calendarFiles';
 import { ImportAccount } from '../../test/support/ImportAccount';
 import { buildLinkedRows } from '../../test/support/ops';
 import { buildEvent, buildTodo } from '../../test/support/rows';
-import { AccountIndex } from './AccountIndex';
-import { planItem } from './planItem';
 import { deleteEvent } from '../events/deleteEvent';
 import { editEvent, moveEvent } from '../events/editEvent';
 import { listOccurrences } from '../events/occurrences';
@@ -328,6 +328,15 @@ describe('rows of release 1.0.0', () => {
     ])('are not doubled after the edit %j', (edit) => {
       account.addRows({ events: [buildRestoredEvent(edit)] });
       expect(account.importFile(buildFile(SINGLE, CHOIR)).events).toMatchObject([{}, edit]);
+    });
+
+    test.each([
+      ['lose an event that the file cancels', [], 1],
+      ['keep a cancelled event that an identical one replaces', [['UID:3', ...SINGLE]], 2],
+    ])('%s', (_, replacements, count) => {
+      account.addRows({ events: [buildRestoredEvent({})] });
+      const file = buildFile([...SINGLE, 'STATUS:CANCELLED'], CHOIR, ...replacements);
+      expect(account.importFile(file).events).toHaveLength(count);
     });
 
     test('do not absorb a similar event if another import created them', () => {

@@ -1,8 +1,8 @@
+import { deleteExpiredLogs, listRecentImports } from './importLog';
 import { buildCalendarText, buildVevent } from '../../test/support/calendarFiles';
 import { ImportAccount } from '../../test/support/ImportAccount';
 import { buildException, buildLinkedRows } from '../../test/support/ops';
 import { buildCheck } from '../../test/support/rows';
-import { deleteExpiredLogs, listRecentImports } from './importLog';
 import { updateRow } from '../records/mutations';
 
 const POTTERY = ['SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DURATION:PT1H'];

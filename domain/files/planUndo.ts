@@ -1,11 +1,11 @@
 import { AccountIndex } from './AccountIndex';
+import { recordRowVersion } from './backup/rowVersions';
 import { toBatches, type Batch } from './batches';
 import { digestRow, readLoggedChanges, type ImportLog, type LoggedChange } from './importLog';
 import type { ImportSource } from './importSources';
 import { createSnapshot, mergeRow } from './snapshots';
 import { mapItems, runSubtask, type Task } from './task';
 import type { AccountContext } from './types';
-import { recordRowVersion } from './backup/rowVersions';
 import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';

@@ -47,6 +47,11 @@ function getLabel({ title, date, start_time, end_time, rrule }: EventInput): Ite
   return { table: 'events', title, date, schedule };
 }
 
+/** The fields by which a row is matched to `event` if its id is unknown. */
+function getContent(event: SourceEvent, { userId, zones }: EventContext) {
+  return buildSingleRows(userId, event, zones.device, new Set())[0] ?? {};
+}
+
 /** Waylight's own export uses row ids as UIDs. */
 function findStoredId(uid: string, { account }: EventContext): Id | undefined {
   return account.findRow('events', uid)?.id ?? account.findItemId('events', getSourceKey(uid));
@@ -152,10 +157,10 @@ function planOccurrence(
   const item = { key: getSourceKey(seriesUid), id, label, modifiedAt: getModifiedAt([main]) };
   const planned = planRows({ ...item, ...built, adaptations }, context);
   if (planned.outcome !== 'changed') return planned;
+  if (!event) return { ...planned, reason: 'One of its dates is cancelled.' };
 
-  const isMoved = event && toZone(event.start, zones.device) !== toZone(recurrenceId, zones.device);
-  const change = event ? (isMoved ? 'moved' : 'changed') : 'cancelled';
-  return { ...planned, reason: `One of its dates is ${change}.` };
+  const isMoved = toZone(event.start, zones.device) !== toZone(recurrenceId, zones.device);
+  return { ...planned, reason: `One of its dates is ${isMoved ? 'moved' : 'changed'}.` };
 }
 
 /** The item for the account's own export of a series that it stores in another shape, if it is one. */
@@ -199,7 +204,7 @@ function planWholeEvent(
   const { account, zones, today } = context;
   const key = getSourceKey(group.key);
   const isOwnExport = account.findRow('events', group.key) !== undefined;
-  const [content = {}] = buildSingleRows(context.userId, event, zones.device, new Set());
+  const content = getContent(event, context);
   const id = isOwnExport
     ? group.key
     : account.claimItemId('events', key, content, [getSourceKey(group.releasedKey ?? group.key)]);
@@ -220,6 +225,19 @@ function planWholeEvent(
   const isSplit =
     root?.rrule !== rows[0].rrule && findSplitDate(root, context.rows.events, account);
   return isSplit ? planSplitSeries(item, context) : planRows(item, context);
+}
+
+function planCancellation(
+  group: EventGroup,
+  event: SourceEvent | null,
+  label: ItemLabel,
+  context: EventContext,
+): PlanItem {
+  // A claim by content could take the row of an identical event that replaces this one.
+  if (event && !findStoredId(group.key, context)) {
+    context.account.addUnmatchedItem('events', getSourceKey(group.key), getContent(event, context));
+  }
+  return planRemoval(group, 'It was cancelled', context) ?? skipItem(label, 'It was cancelled.');
 }
 
 export function planEvent(group: EventGroup, context: EventContext): PlanItem[] {
@@ -244,11 +262,7 @@ export function planEvent(group: EventGroup, context: EventContext): PlanItem[] 
   if (seriesId) return [planOccurrence(seriesId, group, label, context)];
 
   const item = event && !isWithdrawn && planWholeEvent(group, event, adaptations, context);
-  if (!item) {
-    return [
-      planRemoval(group, 'It was cancelled', context) ?? skipItem(label, 'It was cancelled.'),
-    ];
-  }
+  if (!item) return [planCancellation(group, event, label, context)];
   if (item.outcome === 'skipped') return [item];
 
   // An occurrence that came before its series was added as an event of its own.
