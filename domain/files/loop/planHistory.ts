@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import { groupBy } from '../../collections';
 import { getMonth, listMonths, type DateRange } from '../../dates/localDate';
 import { deriveId, type Id } from '../../records/ids';
@@ -55,6 +57,29 @@ const ROW_LISTERS: [TableName, (source: MonthSource) => SourceRow[]][] = [
   ['breaks', listSkipRows],
 ];
 
+/** By the routine's id, which outlasts a change of the habit's name. */
+function getHistoryKey(routineId: Id, table: TableName, month: string): string {
+  return `loop-history:${routineId}:${table}:${month}`;
+}
+
+/** Whether an import read the same checks for `routineId` as `days` has in its first checked month. */
+export function hasSameFirstChecks(
+  routineId: Id,
+  days: readonly HabitDay[],
+  account: AccountIndex,
+): boolean {
+  const checkedDates = days.filter(({ isChecked }) => isChecked).map(({ date }) => date);
+  if (!checkedDates[0]) return false;
+
+  const month = getMonth(checkedDates[0]);
+  const source = account.findSource(getHistoryKey(routineId, 'routine_checks', month));
+  const readDates = Object.values(source?.snapshots ?? {}).map(({ date }) => date);
+  return dequal(
+    readDates.sort(),
+    checkedDates.filter((date) => getMonth(date) === month),
+  );
+}
+
 /** A view of the account in which a day's amount merges as one value, not as a list of steps. */
 export function* omitIncrements(context: PlanContext): Task<PlanContext> {
   const days = yield* mapItems(context.rows.routine_days, (day) => ({ ...day, increments: [] }));
@@ -91,7 +116,7 @@ export function* planHistory(
   );
 
   const items = yield* mapItems(parts, ({ month, table, listRows }) => {
-    const key = `${routineItem.key}:${table}:${month}`;
+    const key = getHistoryKey(routineId, table, month);
     const snapshots = account.findSource(key)?.snapshots ?? {};
     const rows = listRows({ routineId, days: daysByMonth.get(month) ?? [], snapshots });
     const scopeIds = Object.keys(snapshots).filter((rowKey) => findRowByKey(rowKey, account));

@@ -252,6 +252,36 @@ describe('after a first import', () => {
     expect(listStretchChecks()).toEqual([]);
   });
 
+  describe('a habit that was renamed in Loop', () => {
+    const YOGA = {
+      ...STRETCH,
+      name: 'Yoga',
+      entries: ['2027-01-06,YES_MANUAL,', ...STRETCH.entries],
+    };
+
+    test('continues its routine', () => {
+      expect(account.importFile(buildLoopZip([YOGA, WATER])).routines).toHaveLength(2);
+      expect(listStretchChecks()).toContain('2027-01-06');
+    });
+
+    test('is not doubled by the older file', () => {
+      account.importFile(buildLoopZip([YOGA, WATER]));
+      expect(account.importFile(FILE).routines).toHaveLength(2);
+    });
+
+    test('is already here under its former name after Undo', () => {
+      account.undoImport(account.importFile(buildLoopZip([YOGA, WATER])).importId);
+      expect(listOutcomes(account.planFile(FILE))).toEqual(['unchanged', 'unchanged']);
+    });
+
+    test('stays apart from a new habit with its former name', () => {
+      account.importFile(buildLoopZip([YOGA, WATER]));
+      const newHabit = { name: 'Stretch', entries: ['2027-01-07,YES_MANUAL,'] };
+      expect(account.importFile(buildLoopZip([YOGA, WATER, newHabit])).routines).toHaveLength(3);
+      expect(listStretchChecks()).not.toContain('2027-01-07');
+    });
+  });
+
   test('an account restored from its backup already has the file', () => {
     const otherAccount = new ImportAccount();
     otherAccount.importFile(account.exportFile('backup'));

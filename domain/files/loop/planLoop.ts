@@ -8,18 +8,20 @@ import {
 import { MONTHS_PER_YEAR } from '../../dates/units';
 import { deriveUnusedId, type Id } from '../../records/ids';
 import { describeRecords } from '../../records/labels';
+import { deleteRow } from '../../records/mutations';
 import { buildRow } from '../../records/validation';
 import { describeFrequency } from '../../routines/frequency';
 import { createSortKeys } from '../../todos/manualOrder';
 import { suggestVisionColor } from '../../visions/visionColor';
 import type { UnpackedText } from '../archive/zip';
 import type { Adaptations } from '../fitText';
+import type { ImportSource } from '../importSources';
 import { planAddition } from '../planAddition';
 import { planItem, skipItem, type SourceItem } from '../planItem';
 import { mapItems, mapTasks, runSubtask, type Task } from '../task';
 import type { ImportOutcome, ImportPlan, PlanContext, PlanItem } from '../types';
-import { adaptEntry, adaptHabit } from './adaptHabit';
-import { omitIncrements, planHistory } from './planHistory';
+import { adaptEntry, adaptHabit, type HabitDay } from './adaptHabit';
+import { hasSameFirstChecks, omitIncrements, planHistory } from './planHistory';
 import { readLoop, type LoopHabit } from './readLoop';
 
 export const NEW_GOAL_TITLE = 'Keep up my habits';
@@ -28,7 +30,12 @@ const NEW_VISION_TITLE = 'Live by good habits';
 
 const DESCRIPTION_NOTICE = 'A routine has no question or description, so those stay in Loop.';
 
-type LoopContext = PlanContext & { targetGoalId: Id; exportDate: LocalDate };
+type LoopContext = PlanContext & {
+  targetGoalId: Id;
+  exportDate: LocalDate;
+  /** The sources of imported habits whose names the file lacks, until a habit claims them. */
+  unclaimedSources: Set<ImportSource>;
+};
 
 type SourceHabit = LoopHabit & { key: string; sortKey: string | undefined };
 
@@ -39,6 +46,35 @@ function identifyHabits(habits: readonly LoopHabit[], { now }: PlanContext): Sou
     const ordinal = habits.slice(0, index).filter(({ name }) => name === habit.name).length;
     return { ...habit, key: `loop:${ordinal}:${habit.name}`, sortKey: sortKeys[index] };
   });
+}
+
+function listUnclaimedSources(habits: readonly SourceHabit[], { account, rows }: PlanContext) {
+  const claimedIds = habits.map(({ key }) => account.findSource(key)?.target_id);
+  return rows.import_sources.filter(
+    ({ kind, target_id, snapshots }) =>
+      kind === 'item' &&
+      target_id in snapshots &&
+      account.findRow('routines', target_id) &&
+      !claimedIds.includes(target_id),
+  );
+}
+
+/** The source of a habit that was renamed in Loop, if exactly one has the start of its history. */
+function claimFormerSource(days: readonly HabitDay[], { account, unclaimedSources }: LoopContext) {
+  const [source, ...otherSources] = [...unclaimedSources].filter(
+    ({ target_id, snapshots }) =>
+      snapshots[target_id]?.start_date === days[0]?.date &&
+      hasSameFirstChecks(target_id, days, account),
+  );
+  if (!source || otherSources.length > 0) return undefined;
+  unclaimedSources.delete(source);
+  return source;
+}
+
+/** The id that derives from `key` may belong to a habit that had this name before. */
+function deriveRoutineId(key: string, { account, rows }: PlanContext): Id {
+  const id = account.claimItemId('routines', key, {});
+  return account.findRow('routines', id) ? deriveUnusedId(id, 'routine', rows.routines) : id;
 }
 
 /** Joins the items of a routine and of its history into one entry of the preview. */
@@ -72,7 +108,9 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
 
   const adapting = mapItems(entries, (entry) => adaptEntry(entry, habit, adaptations));
   const days = (yield* runSubtask(0, 0.1, adapting)).filter((day) => day !== null);
-  const id = account.claimItemId('routines', key, {});
+  const storedId = account.findItemId('routines', key);
+  const formerSource = storedId ? undefined : claimFormerSource(days, context);
+  const id = storedId ?? formerSource?.target_id ?? deriveRoutineId(key, context);
   // The start never moves later, which would leave out the days that were checked here since.
   const formerStart = account.findSource(key)?.snapshots[id]?.start_date ?? null;
   const firstDate = days[0]?.date ?? (isArchived ? addDays(exportDate, -1) : exportDate);
@@ -91,6 +129,12 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
   };
   const routineItem = planItem(source, context);
   if (routineItem.outcome === 'skipped' && !account.findRow('routines', id)) return routineItem;
+  if (formerSource && routineItem.mutations.length > 0) {
+    routineItem.mutations = [
+      ...routineItem.mutations,
+      deleteRow('import_sources', formerSource.id),
+    ];
+  }
 
   const range = { start, end: getLatestDate(exportDate, lastDate) };
   const historyItems = yield* runSubtask(0.1, 1, planHistory(source, { days, range }, context));
@@ -140,6 +184,7 @@ export function* planLoop(texts: readonly UnpackedText[], context: PlanContext):
     ...(yield* runSubtask(0.15, 0.2, omitIncrements(context))),
     targetGoalId: goalId ?? deriveUnusedId(context.userId, 'loop/goal', context.rows.goals),
     exportDate: file.exportDate ?? context.today,
+    unclaimedSources: new Set(listUnclaimedSources(habits, context)),
   };
 
   const planning = mapTasks(habits, (habit) => planHabit(habit, loopContext));
