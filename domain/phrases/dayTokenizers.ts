@@ -115,7 +115,7 @@ export const DAY_TOKENIZERS: readonly Tokenizer[] = [
     [`(?:with)?in ${CALENDAR_OFFSET}(?:'?s? time)?`, `${CALENDAR_OFFSET} from now`],
     parseOffset,
   ),
-  createTokenizer(['tomorow', 'tommorr?ow'], (_match, { today }) => ({ date: addDays(today, 1) })),
+  createTokenizer(['tomorow', 'tommorr?ow', 'tmw', 'tmro'], (_match, { today }) => ({ date: addDays(today, 1) })),
 
   ...CHRONO_DAY_TOKENIZERS,
   createAmbiguousTokenizer([WEEKDAY], (match) => ({ weekday: parseWeekday(match) })),
@@ -134,6 +134,8 @@ export const DAY_TOKENIZERS: readonly Tokenizer[] = [
     [
       `(?:(?<=\\b(?:the|on|by|due|until|from) )|${AFTER_TOKEN})${ORDINAL_DAY}(?: of the month)?`,
       `${ORDINAL_DAY}(?= of ${TOKEN_MASK})`,
+      // After a possessive, it is a birthday: "Mum's 30th at 7pm".
+      `(?<!(?:s|\\bmy|\\bour|\\bher) )${ORDINAL_DAY}(?=,? (?:at \\d|@\\s*\\d|[\\d:.]+[ap]m))`,
     ],
     (match) => ({ dayOfMonth: parseNumber(match) }),
   ),

@@ -21,6 +21,9 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
+/** These words introduce something that may have a date of its own. */
+const NEW_SUBJECT = /\b(?:about|re|for|to|if|that|whether)\b/;
+
 /** In order of precedence. */
 const TOKENIZERS = [
   ...REPEAT_TOKENIZERS,
@@ -66,10 +69,14 @@ function statesSameField(left: ScheduleParts, right: ScheduleParts): boolean {
 }
 
 /** In "Call tomorrow about the party on Friday", the second date belongs to the title. */
-function removeRepeatedFields(phrases: readonly Phrase[]): Phrase[] {
+function removeRepeatedFields(phrases: readonly Phrase[], text: string): Phrase[] {
   const kept: Phrase[] = [];
   for (const phrase of phrases) {
-    if (!kept.some(({ parts }) => statesSameField(parts, phrase.parts))) kept.push(phrase);
+    const isInTitle = kept.some(
+      ({ end, parts }) =>
+        statesSameField(parts, phrase.parts) && NEW_SUBJECT.test(text.slice(end, phrase.start)),
+    );
+    if (!isInTitle) kept.push(phrase);
   }
   return kept;
 }
@@ -91,7 +98,7 @@ export function parseSchedule(
     (token) => !isOrdinaryWord(token, text, typedText),
   );
   const candidates = joinTokens(removeUnusedBounds(tokens), text);
-  const phrases = removeRepeatedFields(selectSchedulePhrases(candidates, text));
+  const phrases = removeRepeatedFields(selectSchedulePhrases(candidates, text), text);
 
   // A length alone, as in "Run for 30 minutes", schedules nothing.
   const phraseTokens = phrases.flatMap((phrase) => phrase.tokens);

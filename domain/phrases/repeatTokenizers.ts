@@ -1,6 +1,7 @@
 import {
   createAmbiguousTokenizer,
   createTokenizer,
+  TOKEN_MASK,
   type ScheduleParts,
   type Tokenizer,
 } from './tokens';
@@ -33,8 +34,10 @@ const CYCLES: readonly [RegExp, Cycle][] = [
   [/year|annual/, { frequency: 'YEARLY', interval: 1 }],
 ];
 
+const LIST_SEPARATOR = '(?:,? (?:and|&) |\\s*[,/+]\\s*| )';
+
 function buildListSource(item: string): string {
-  return `${item}(?:(?:,? (?:and|&) |\\s*[,/+]\\s*| )${item})*`;
+  return `${item}(?:${LIST_SEPARATOR}${item})*`;
 }
 
 /** As in Todoist, "every!" counts from completion. */
@@ -52,6 +55,7 @@ const WEEKDAY_NAME = `(?:${FULL_WEEKDAY}s|${WEEKDAY})`;
 const RANGE_END = `(?: (?:to|through|thru) | ?[-–] ?)${WEEKDAY_NAME}`;
 const WEEKDAY_ITEM = `(?:${WEEKDAY_NAME}(?:${RANGE_END})?|(?:${WORKDAY}|weekend)s?)\\b`;
 const WEEKDAYS = buildListSource(WEEKDAY_ITEM);
+const SEVERAL_WEEKDAYS = `(?<!\\bfrom )${WEEKDAY}(?:${RANGE_END}|${LIST_SEPARATOR}${WEEKDAYS})`;
 const EXCEPT = '(?:except(?: for)?|but(?: not)?|apart from|excluding|other than)';
 
 const POSITION = `(?:${ORDINAL_DAY}|${Object.keys(POSITIONS).join('|')})`;
@@ -155,7 +159,6 @@ export const REPEAT_TOKENIZERS: readonly Tokenizer[] = [
       `${EVERY} ${MONTH_DAYS} (?:of|in) (?:the|${EVERY}) month`,
       `${MONTH_DAYS} (?:of|in) ${CYCLE}`,
       `(?<=\\bon )(?<!start\\w* on )${DAYS} ${CYCLE}`,
-      `${WEEKDAY}[,/\\s]+(?:and )?${WEEKDAYS} ${EVERY} (?:${INTERVAL} )?weeks?`,
       `(?:once )?${CYCLE}(?:,? (?:on |every )?${DAYS})?`,
       `${ADVERB},? (?:on|every) ${DAYS}`,
       `(?:${EVERY}(?: ${INTERVAL})?|alternate) ${WEEKDAYS}`,
@@ -172,5 +175,10 @@ export const REPEAT_TOKENIZERS: readonly Tokenizer[] = [
       `${WEEKDAYS}(?<=(?:${FULL_WEEKDAY}|week(?:day|night|end)|on ${WORKDAY})s)`,
     ],
     parseRepeat,
+  ),
+  // Only repeats are masked so far, so these match if the text has one elsewhere.
+  createAmbiguousTokenizer(
+    [`${SEVERAL_WEEKDAYS}(?:(?=.*${TOKEN_MASK})|(?<=${TOKEN_MASK}.*))`],
+    (match) => ({ includedWeekdays: parseWeekdays(match) }),
   ),
 ];

@@ -35,6 +35,10 @@ function namesDays(rule: Rule): boolean {
   return rule.byDay.length > 0 || rule.byMonthDay.length > 0;
 }
 
+function isEveryDay(rule?: Rule): boolean {
+  return rule?.frequency === 'DAILY' && rule.interval === 1;
+}
+
 function findFirstOccurrence(rule: Rule, date: LocalDate): LocalDate | null {
   if (!namesDays(rule)) return date;
   const dayBefore = addDays(date, -1);
@@ -86,14 +90,24 @@ function formatRepeat(rule: Rule, firstDate: LocalDate, weekStart: WeekStart): s
   return buildRule(createChoices(frequency, { interval, until, count }), firstDate, weekStart);
 }
 
+/** Only a rule that repeats each day, or by weeks on no named day, can take a list of weekdays. */
+function applyInclusions(parts: ScheduleParts): ScheduleParts {
+  const { rule, includedWeekdays } = parts;
+  if (!includedWeekdays) return parts;
+
+  const takesWeekdays = rule?.frequency === 'WEEKLY' ? !namesDays(rule) : isEveryDay(rule);
+  if (!rule || !takesWeekdays) return { ...parts, isUnsupported: true };
+  const byDay = includedWeekdays.map((weekday) => ({ weekday, ordinal: 0 }));
+  return { ...parts, rule: { ...rule, frequency: 'WEEKLY', byDay } };
+}
+
 /** Only a rule that repeats each day, or on named weekdays, can leave some out. */
 function applyExclusions(parts: ScheduleParts): ScheduleParts {
   const { rule, excludedWeekdays } = parts;
   if (!excludedWeekdays) return parts;
 
-  const isEveryDay = rule?.frequency === 'DAILY' && rule.interval === 1;
   const namedWeekdays = rule?.frequency === 'WEEKLY' ? rule.byDay.map((day) => day.weekday) : [];
-  const byDay = (isEveryDay ? listWeekdays('sun') : namedWeekdays)
+  const byDay = (isEveryDay(rule) ? listWeekdays('sun') : namedWeekdays)
     .filter((weekday) => !excludedWeekdays.includes(weekday))
     .map((weekday) => ({ weekday, ordinal: 0 }));
   if (!rule || byDay.length === 0) return { ...parts, isUnsupported: true };
@@ -107,7 +121,7 @@ export function resolveSchedule(
   context: ScheduleContext,
 ): Schedule | null {
   const { today, currentTime = '00:00', weekStart, is24HourClock } = context;
-  const parts = applyExclusions(statedParts);
+  const parts = applyExclusions(applyInclusions(statedParts));
   const { rule, count = null, isFromCompletion = false } = parts;
   const timing = resolveTime(parts, text, is24HourClock);
   if (!timing || parts.isUnsupported) return null;

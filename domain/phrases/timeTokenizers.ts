@@ -12,6 +12,7 @@ import {
 import {
   CALENDAR_OFFSET,
   DAY_PART,
+  HOUR,
   NUMBER,
   NUMBER_WORD,
   parseCalendarOffset,
@@ -31,12 +32,12 @@ const SPOKEN_MINUTES: Record<string, number> = {
 const DAY_PART_ALIASES: Record<string, string> = { am: 'morning', pm: 'afternoon', eve: 'evening' };
 
 const BEFORE_DATE = `(?= (?:on )?${TOKEN_MASK})`;
-const HOUR = `(?:1[0-2]|[1-9]|${NUMBER_WORD})`;
 const CLOCK_HOUR = '(?:2[0-3]|[01]?\\d)';
 const DOTTED_TIME = `${CLOCK_HOUR}\\.[0-5][05]`;
 const BARE_TIME = `(?:${DOTTED_TIME}|${CLOCK_HOUR}|${NUMBER_WORD})`;
 const RANGE_SEPARATOR = ' ?(?:[-–]|to|till?|until) ?';
 const BARE_RANGE = `(?:${BARE_TIME}${RANGE_SEPARATOR}|between ${BARE_TIME} and )${BARE_TIME}`;
+const MINUTES_TO_HOUR = `(?:5|10|20|25) to ${HOUR}`;
 const COMPACT_TIME = '(?:[01]\\d|2[0-3])h?[0-5][05]';
 const YEAR_RANGE = `(?:19|20)\\d\\d${RANGE_SEPARATOR}20\\d\\d`;
 const COMPACT_RANGE = `(?!${YEAR_RANGE})${COMPACT_TIME}${RANGE_SEPARATOR}${COMPACT_TIME}`;
@@ -78,9 +79,9 @@ function parseHourRange(text: string): ScheduleParts {
   return { time, endTime };
 }
 
-/** Parses "0700", "14h30" or "1400-2200", which use the 24-hour clock. */
+/** Parses "0700", "14h", "14h30" or "1400-2200", which use the 24-hour clock. */
 function parseCompactTimes(text: string): ScheduleParts {
-  const [time, endTime] = Array.from(text.matchAll(/(\d\d)h?(\d\d)/g), ([, hour, minute]) => ({
+  const [time, endTime] = Array.from(text.matchAll(/(\d\d)h?(\d\d)?/g), ([, hour, minute = 0]) => ({
     minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
     isTwelveHour: false,
   }));
@@ -124,19 +125,29 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
       `(?:(?:a )?quarter|five|ten|twenty(?:[-\\s]five)?|half) (?:past|to) ${HOUR}(?: ?[ap]m)?`,
       `(?:5|10|20|25) past ${HOUR}(?: ?[ap]m)?`,
       `(?:(?<=\\bat )|${AFTER_TOKEN})half ${HOUR}`,
+      `half ${HOUR}${BEFORE_DATE}`,
       `${NUMBER_WORD} (?:[ap]m|o'?clock)`,
       `(?<=\\bat )${NUMBER_WORD}`,
     ],
     (match) => ({ time: parseSpokenTime(match) }),
+  ),
+  // "10 to 6" is either 5:50 or a range.
+  createAmbiguousTokenizer(
+    [
+      `(?<=\\bat )${MINUTES_TO_HOUR} ?[ap]m`,
+      `(?<!\\bfrom |[:.])${MINUTES_TO_HOUR}(?![:.]\\d| [ap]\\.?m)`,
+    ],
+    () => ({ isUnsupported: true }),
   ),
   createAmbiguousTokenizer(['(?:12 ?)?(?:noon|midday|midnight)'], parseNamedTime),
   createAmbiguousTokenizer(
     [
       `(?:${AFTER_TOKEN}|(?<=\\b(?:at|from) ))${COMPACT_RANGE}`,
       `${COMPACT_RANGE}${BEFORE_DATE}`,
-      `(?<=\\bat )${COMPACT_TIME}`,
+      `(?<=\\bat )(?:${COMPACT_TIME}(?: ?hrs)?|(?:[01]\\d|2[0-3])h)`,
       // Without "at", only a leading zero or an "h" distinguishes a time from a number.
       `${AFTER_TOKEN}(?=0|\\d\\dh)${COMPACT_TIME}`,
+      `(?=0|\\d\\dh)${COMPACT_TIME}${BEFORE_DATE}`,
     ],
     parseCompactTimes,
   ),
@@ -148,6 +159,7 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
   createAmbiguousTokenizer(
     [
       `(?:${AFTER_TOKEN}|(?<=\\b(?:at|around) ))${BARE_TIME}-?ish`,
+      `${BARE_TIME}-?ish${BEFORE_DATE}`,
       `${AFTER_TOKEN}${DOTTED_TIME}`,
       `(?:${DOTTED_TIME}|(?<=\\b(?:by|around|before|after) )${HOUR})${BEFORE_DATE}`,
       `(?<=@ ?|\\bat (?:about|around) )${BARE_TIME}`,
@@ -164,7 +176,7 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
     () => ({ isUnsupported: true }),
   ),
   // "14h" is more likely a time than a length.
-  createAmbiguousTokenizer([`${AFTER_TOKEN}(?!\\d\\dh)(?:${DURATION}|for \\d\\dm)`], parseDuration),
+  createAmbiguousTokenizer([`${AFTER_TOKEN}(?!\\d\\dh|[6-9]h(?![or]))(?:${DURATION}|for \\d\\dm)`], parseDuration),
   createAmbiguousTokenizer([`${AFTER_TOKEN}[ap]m`], parseDayPart),
   createTokenizer([`${AFTER_TOKEN}(?:for )?${NUMBER} times`], (match) => ({
     count: parseNumber(match),
@@ -172,9 +184,9 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
   // These belong to a phrase, and add nothing to it.
   createAmbiguousTokenizer(
     [
-      `${AFTER_TOKEN}(?:sharp|at the latest|first thing|onwards?)`,
+      `${AFTER_TOKEN}(?:sharp|at the latest|first thing|onwards?|eod|cob)`,
       `(?<=${TOKEN_MASK}[-\\s])ish`,
-      `(?:first thing(?: on)?|(?<=\\bby )(?:the )?end of)${BEFORE_TOKEN}`,
+      `(?:first thing(?: on)?|eod|cob|(?<=\\bby )(?:the )?end of)${BEFORE_TOKEN}`,
       '(?<=\\bby )(?:eod|(?:the )?end of (?:the )?day)',
     ],
     () => ({}),

@@ -41,6 +41,8 @@ export type ScheduleParts = DayParts & {
   dayPart?: string;
   durationMinutes?: number;
   rule?: Rule;
+  /** The weekdays of a rule that another token states: "Mon, Wed at 6am every week". */
+  includedWeekdays?: readonly Weekday[];
   excludedWeekdays?: readonly Weekday[];
   isFromCompletion?: boolean;
   /** The day is where a repeat starts ("from Monday"), and need not be one of its dates. */
@@ -97,4 +99,9 @@ export function hasDay(parts: DayParts): boolean {
   return (
     (parts.date ?? parts.dayOfMonth ?? parts.weekday ?? parts.period ?? parts.offset) !== undefined
   );
+}
+
+/** Whether `parts` select a day, by a date or by a repeat. */
+export function statesDay(parts: ScheduleParts): boolean {
+  return hasDay(parts) || parts.rule !== undefined;
 }

@@ -1,5 +1,7 @@
 import { joinTokens, type Phrase } from './phrases';
-import { hasDay, type ScheduleParts, type Token } from './tokens';
+import { hasUnreadRemainder } from './remainders';
+import { hasDay, statesDay, type Token } from './tokens';
+import { hasPriceVerb, MONTH, WEEKDAY } from './vocabulary';
 
 // chrono reads any word that could be a date. These rules decide which ones are meant as a schedule.
 
@@ -14,32 +16,14 @@ const WEEKDAY_PREFIX =
   /\b(?:black|good|cyber|easter|ash|palm|shrove|holiday|first|second|third|fourth|\d(?:st|nd|rd|th))\s+$/;
 
 /** After one of these words, a number is a label or an amount: "room 3/12". */
-const NUMBER_PREFIX =
+const NUMBER_PREFIX = 
   /(?:\b(?:chapters?|pages?|part|step|episode|room|flat|size|version|scored?|rated?|ratio|look at)\s+|[£$€#])$/;
 
 /** The end of the text or a clause, or a word that cannot be a noun that the phrase describes. */
 const BOUNDARY = new RegExp(
   '^(?:\\s*(?:$|[^\\w\\s\\u00C0-\\u1FFF%/-]|-\\s)|\\s+(?:with|w/|about|re|at|in|on|to|for|from|by|via|' +
-    'and|then|if|so|before|after|when|please|the|a|my|p[1-4])(?![\\w-]))',
+    'outside|near|over|online|and|then|if|so|before|after|when|please|bring|the|a|my|p[1-4])(?![\\w-]))',
 );
-
-/** The phrase continues in words that were not read: "every day except holidays", "at 3 or 4". */
-const UNREAD_CONTINUATIONS = [
-  /^,?\s+\(?(?:except|excluding|but not|apart from|unless|until|till|starting|ending|ago|of)\b/,
-  /^\s+(?:after next|(?:and|or) (?:a half|morning|afternoon|evening|night|\d+ (?:day|hour|min)))/,
-  /^\s*(?:(?:at|around|by|from|or|to|and|[@–-])\s*)?\d[\d:.]*(?:[ap]|h\d*|st|nd|rd|th)?\s*(?:$|[|,])/,
-];
-
-/** The phrase begins with words that were not read: "at 3 or 4 tomorrow", "12 and 13 May". */
-const UNREAD_BEGINNINGS = [
-  {
-    before:
-      /\b(?:at|between)\s+(?:\d\d?(?::\d\d)?[aph]?|\d(?:15|30|45))(?:\s+(?:or|and)\s+[\d:]+)?\s+$/,
-    words: /^/,
-  },
-  { before: /(?<!\S)\d\d?(?:st|nd|rd|th)?,?\s+(?:and|or|&)\s+$/, words: /^(?:the\s+)?\d/ },
-  { before: /\b(?:late|mid)\s+$/, words: /^(?:this|next)\s+(?:week|month|year)\b/ },
-];
 
 /** A plural noun that a range of numbers counts: "questions 1-5". */
 const PLURAL_NOUN_PREFIX = /(?<!day|end|ing|noon|night|tue|thur|s)s\s+$/;
@@ -49,9 +33,10 @@ const STREET_NAME =
 
 const PAYMENT_PREFIX = /\b(?:pay|owe|send|give|transfer|refund)\s+(?:(?!at\b)\S+\s+){0,2}$/;
 
-const PRICE_VERB = /\b(?:sell|price|bid|cap)\b/;
-
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/;
+
+/** Excludes the words that often describe a noun: "sun cream", "2nd floor". */
+const DAY_NAME = new RegExp(`day|tomorrow|\\d/\\d|\\b(?!sun\\b)(?:${WEEKDAY}|${MONTH})\\b`);
 
 /** A token's own text, and the text on either side of it. */
 type Surroundings = { before: string; word: string; after: string };
@@ -61,10 +46,10 @@ function isOrdinaryNumber({ before, word, after }: Surroundings): boolean {
     return !/(?:\bon|\bdue|\buntil|day)\s+$/.test(before) && !/^\s+(?:at\s+)?\d/.test(after);
   }
   const isVerse = /^\d:\d[^05]$/.test(word) && !/(?:\bat|\bby|@|day|tomorrow)\s*$/.test(before);
-  const isNumberRange = /^\d+[-–]\d+$/.test(word) && PLURAL_NOUN_PREFIX.test(before);
+  const isNumberRange = /^\d+(?:[-–]| to )\d+$/.test(word) && PLURAL_NOUN_PREFIX.test(before);
   const isHouseNumber = /^\d+$/.test(word) && STREET_NAME.test(after);
   const isAmount = /^\d+\.\d\d$/.test(word) && PAYMENT_PREFIX.test(before);
-  const isPrice = /^[12]\d{3}$/.test(word) && PRICE_VERB.test(before);
+  const isPrice = /^[12]\d{3}$/.test(word) && hasPriceVerb(before);
   return (
     isVerse || isAmount || isPrice || isNumberRange || isHouseNumber || NUMBER_PREFIX.test(before)
   );
@@ -85,10 +70,6 @@ export function isOrdinaryWord(token: Token, text: string, typedText: string): b
   // chrono takes "room 12 - 3pm" for a range of times.
   const isBareNumber = (token.isAmbiguous && /^(?:\d|one$)/.test(word)) || /^\d+ - /.test(word);
   return isBareNumber && isOrdinaryNumber({ before, word, after });
-}
-
-function statesDay(parts: ScheduleParts): boolean {
-  return hasDay(parts) || parts.rule !== undefined;
 }
 
 /** Whether the word before `phrase` makes it a name, or puts it in the past. */
@@ -128,18 +109,19 @@ function isAttributive({ start, end, tokens, parts }: Phrase, text: string): boo
   if (!tokens.at(-1)?.isAmbiguous || BOUNDARY.test(after)) return false;
 
   const hasContext = tokens[0]?.start !== start || (tokens.length > 1 && parts.time !== undefined);
-  if (hasContext && /\d:\d\d$/.test(text.slice(start, end))) return false;
+  if ((hasContext || start === 0) && /\d:\d\d$/.test(text.slice(start, end))) return false;
   return start > 0 || !(hasContext || tokens.some((token) => !token.isAmbiguous));
 }
 
-function isPartlyRead({ start, end }: Phrase, text: string): boolean {
-  return (
-    UNREAD_CONTINUATIONS.some((pattern) => pattern.test(text.slice(end))) ||
-    UNREAD_BEGINNINGS.some(
-      ({ before, words }) =>
-        before.test(text.slice(0, start)) && words.test(text.slice(start, end)),
-    )
+/** A time alone would mean today, which "Friday drinks at 6pm" contradicts. */
+function reconcileUnselectedDay(selected: Phrase[], phrases: readonly Phrase[], text: string): Phrase[] {
+  const isTimeOnly =
+    selected.some(({ parts }) => parts.time) && !selected.some(({ parts }) => statesDay(parts));
+  const dayPhrase = phrases.find(
+    ({ start, end, parts }) => hasDay(parts) && DAY_NAME.test(text.slice(start, end)),
   );
+  if (!isTimeOnly || !dayPhrase) return selected;
+  return dayPhrase.tokens[0]?.start === 0 ? [dayPhrase, ...selected] : [];
 }
 
 /**
@@ -153,15 +135,12 @@ export function selectSchedulePhrases(phrases: readonly Phrase[], text: string):
       ? findTrailingPhrases(phrase, text)
       : phrase,
   );
-  const selected = candidates.filter((phrase) => !isAttributive(phrase, text));
-  if (selected.some((phrase) => isPartlyRead(phrase, text))) return [];
+  const standalone = candidates.filter((phrase) => !isAttributive(phrase, text));
 
-  // A time alone would mean today, which "Friday drinks at 6pm" contradicts.
-  const isTimeOnly =
-    selected.some(({ parts }) => parts.time) && !selected.some(({ parts }) => statesDay(parts));
-  const weekdayPhrase = phrases.find(
-    ({ start, end, parts }) => hasDay(parts) && /day|tomorrow/.test(text.slice(start, end)),
-  );
-  if (!isTimeOnly || !weekdayPhrase) return selected;
-  return weekdayPhrase.tokens[0]?.start === 0 ? [weekdayPhrase, ...selected] : [];
+  // In "Lunch at 1 Pizza Express tomorrow", the attributive phrase may be the time after all.
+  const hasTime = ({ parts }: Phrase) => parts.time !== undefined;
+  if (candidates.some(hasTime) && !standalone.some(hasTime)) return [];
+
+  const selected = reconcileUnselectedDay(standalone, phrases, text);
+  return hasUnreadRemainder(selected, text) ? [] : selected;
 }

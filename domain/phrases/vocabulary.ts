@@ -31,6 +31,7 @@ export const MONTH =
 export const ORDINAL_DAY = '(?:[12]\\d|3[01]|[1-9])(?:st|nd|rd|th)';
 export const DAY_PART = '(?:morning|lunchtime|afternoon|evening|night)';
 export const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
+export const HOUR = `(?:1[0-2]|[1-9]|${NUMBER_WORD})`;
 export const NUMBER = `(?:[1-9]\\d{0,2}|${NUMBER_WORD}|(?:a )?couple of)`;
 export const CALENDAR_UNIT = `(?:${Object.keys(UNIT_OFFSETS).join('|')})`;
 export const CALENDAR_OFFSET = `(?:${NUMBER}|a) ${CALENDAR_UNIT}s?`;
@@ -41,6 +42,11 @@ export function parseNumber(text: string): number {
     new RegExp(`\\d+(?:\\.\\d+)?|\\b${NUMBER_WORD}\\b|couple`).exec(text) ?? [];
   if (word === 'couple') return 2;
   return NUMBER_WORDS.includes(word) ? NUMBER_WORDS.indexOf(word) + 1 : Number(word);
+}
+
+/** Whether a number after `text` may be a price: "Sell shares at 1500". */
+export function hasPriceVerb(text: string): boolean {
+  return /\b(?:sell|price|bid|cap)\b/.test(text);
 }
 
 export function parseWeekday(name: string): Weekday {
