@@ -115,7 +115,9 @@ export const DAY_TOKENIZERS: readonly Tokenizer[] = [
     [`(?:with)?in ${CALENDAR_OFFSET}(?:'?s? time)?`, `${CALENDAR_OFFSET} from now`],
     parseOffset,
   ),
-  createTokenizer(['tomorow', 'tommorr?ow', 'tmw', 'tmro'], (_match, { today }) => ({ date: addDays(today, 1) })),
+  createTokenizer(['tomorow', 'tommorr?ow', 'tmw', 'tmro'], (_match, { today }) => ({
+    date: addDays(today, 1),
+  })),
 
   ...CHRONO_DAY_TOKENIZERS,
   createAmbiguousTokenizer([WEEKDAY], (match) => ({ weekday: parseWeekday(match) })),

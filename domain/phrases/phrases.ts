@@ -8,11 +8,12 @@ export type Phrase = TextSpan & { tokens: Token[]; parts: ScheduleParts };
 
 const START_WORD = '(?:from|start(?:ing|s)|beginning)';
 const END_WORD = '(?:until|till?|through|thru|end(?:ing|s))';
-const MODIFIER = '(?:this(?: coming)?|early|later|sometime|around)';
+const MODIFIER =
+  '(?:this(?: coming)?|early|later|(?:some|any) ?time|around|approx|roughly|between)';
 
 const LEADING_WORDS = new RegExp(
   `(?<=^|[\\s(])(?:(?:due|repeat(?:s|ing)?|${START_WORD}|${END_WORD}):?\\s+)?` +
-    `(?:(?:on|by|at(?: about)?|before|after|from|for|during)\\s+|@\\s*)?` +
+    `(?:(?:on|by|no later than|at(?: about)?|before|after|from|for|during)\\s+|@\\s*)?` +
     `(?:${MODIFIER}\\s+)?$`,
 );
 
@@ -22,7 +23,7 @@ const VERB_PARTICLE =
 
 /** What may separate two tokens of one phrase. */
 const GAP = new RegExp(
-  `^(?:[\\s,.@&/–—-]|\\b(?:on|by|at|about|before|after|for|in|during|of|the|due|and|or|to|then|` +
+  `^(?:[\\s,.@&/–—-]|\\b(?:on|by|no later than|at|about|before|after|for|in|during|of|the|due|and|or|to|then|` +
     `repeat(?:s|ing)?|start|${START_WORD}|${END_WORD}|${MODIFIER})\\b)*$`,
 );
 

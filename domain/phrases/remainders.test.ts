@@ -37,12 +37,14 @@ test.each([
   expect(parseSchedule(text, CONTEXT)).toBeNull();
 });
 
-test.each(['Gym Monday 6am every wk', 'Gym MWF 6am', 'Check oven hourly tomorrow', 'Bins every 2 wks on Friday'])(
-  'an unread repeat cancels the schedule in "%s"',
-  (text) => {
-    expect(parseSchedule(text, CONTEXT)).toBeNull();
-  },
-);
+test.each([
+  'Gym Monday 6am every wk',
+  'Gym MWF 6am',
+  'Check oven hourly tomorrow',
+  'Bins every 2 wks on Friday',
+])('an unread repeat cancels the schedule in "%s"', (text) => {
+  expect(parseSchedule(text, CONTEXT)).toBeNull();
+});
 
 test.each([
   'Buy 2 lemons',
@@ -60,6 +62,7 @@ test.each([
   'Plan Mum’s 30th',
   'Check every window',
   'Parents evening',
+  'Electrician coming',
 ])('the title "%s" does not cancel a date', (title) => {
   const text = `${title} tomorrow`;
   expect(removeSpans(text, parseSchedule(text, CONTEXT).spans)).toBe(title);

@@ -19,7 +19,7 @@ import { maskSpans } from '../text/spans';
 /** The phrase continues in words that were not read: "every day except holidays", "at 3 or 4". */
 const UNREAD_CONTINUATIONS = [
   /^,?\s+\(?(?:except|excluding|but not|apart from|unless|until|till?|starting|ending|ago|of)\b/,
-  /^\s+(?:after next|(?:and|or) (?:a half|morning|afternoon|evening|night|\d+ (?:day|hour|min)))/,
+  /^\s+(?:after next|(?:and|or) (?:a half|so|earlier|later|morning|afternoon|evening|night|\d+ (?:day|hour|min)))/,
   /^,?\s*(?:(?:at|around|about|by|from|or|to|and|[@~–-])\s*)?\d[\d:.]*(?:[ap]|h\d*|st|nd|rd|th)?\s*(?:$|[|,])/,
 ];
 
@@ -27,6 +27,7 @@ const UNREAD_CONTINUATIONS = [
 const UNREAD_BEGINNINGS = [
   { before: /\b(?:at|between)\s+\d\d?(?::\d\d)?[aph]?(?:\s+(?:or|and)\s+[\d:]+)?\s+$/, words: /^/ },
   { before: /(?<!\S)\d\d?(?:st|nd|rd|th)?,?\s+(?:and|or|&)\s+$/, words: /^(?:the\s+)?\d/ },
+  { before: /\b(?:between|btwn?|until|till?|than|w\/[bc]|on or)\s+$/, words: /^/ },
   { before: /\b(?:late|mid|end)\s+$/, words: /^(?:this|next)\s+(?:week|month|year)\b/ },
 ];
 
@@ -72,7 +73,7 @@ const ADJACENT_TIME_FRAGMENTS = createWordPattern([
   '(?:[01]?\\d|2[0-3])[.,:][0-5]\\d',
   // "2026" is a year, but "2030" may be a time.
   '(?!(?:19|20)\\d[^05])(?:[01]?\\d|2[0-3])[0-5]\\d',
-  `(?<!\\bi )[ap]m|afternoon|arvo|(?:lunch|tea)time|(?:mid|early|late)[- ](?:morning|evening)`,
+  `(?<!\\bi )[ap]m|afternoon|arvo|(?:lunch|tea)time|(?:mid|early|late)[- ](?:morning|afternoon|evening)`,
 ]);
 
 /** Beside a phrase that has no day, these may be its day. Months that are also names are omitted. */
@@ -124,7 +125,8 @@ function hasAmbiguousTime(remainder: string): boolean {
   return findFragments(remainder, ADJACENT_TIME_FRAGMENTS).some((fragment) => {
     const { before, after } = fragment;
     const hasPreposition = TIME_PREPOSITION.test(before) && CLAUSE_END.test(after);
-    const isQuantity = LABEL_PREFIX.test(before) || QUANTITY_PREFIX.test(before) || hasPriceVerb(before);
+    const isQuantity =
+      LABEL_PREFIX.test(before) || QUANTITY_PREFIX.test(before) || hasPriceVerb(before);
     return (hasPreposition || isBesidePhrase(fragment)) && !isQuantity;
   });
 }

@@ -176,7 +176,10 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
     () => ({ isUnsupported: true }),
   ),
   // "14h" is more likely a time than a length.
-  createAmbiguousTokenizer([`${AFTER_TOKEN}(?!\\d\\dh|[6-9]h(?![or]))(?:${DURATION}|for \\d\\dm)`], parseDuration),
+  createAmbiguousTokenizer(
+    [`${AFTER_TOKEN}(?!\\d\\dh|[6-9]h(?![or]))(?:${DURATION}|for \\d\\dm)`],
+    parseDuration,
+  ),
   createAmbiguousTokenizer([`${AFTER_TOKEN}[ap]m`], parseDayPart),
   createTokenizer([`${AFTER_TOKEN}(?:for )?${NUMBER} times`], (match) => ({
     count: parseNumber(match),
@@ -184,9 +187,9 @@ export const TIME_TOKENIZERS: readonly Tokenizer[] = [
   // These belong to a phrase, and add nothing to it.
   createAmbiguousTokenizer(
     [
-      `${AFTER_TOKEN}(?:sharp|at the latest|first thing|onwards?|eod|cob)`,
+      `${AFTER_TOKEN}(?:sharp|(?:at the )?latest|all[-\\s]day|first thing|onwards?|eod|cob)`,
       `(?<=${TOKEN_MASK}[-\\s])ish`,
-      `(?:first thing(?: on)?|eod|cob|(?<=\\bby )(?:the )?end of)${BEFORE_TOKEN}`,
+      `(?:first thing(?: on)?|all[-\\s]day(?: on)?|eod|cob|(?<=\\bby )(?:the )?end of)${BEFORE_TOKEN}`,
       '(?<=\\bby )(?:eod|(?:the )?end of (?:the )?day)',
     ],
     () => ({}),

@@ -16,7 +16,7 @@ const WEEKDAY_PREFIX =
   /\b(?:black|good|cyber|easter|ash|palm|shrove|holiday|first|second|third|fourth|\d(?:st|nd|rd|th))\s+$/;
 
 /** After one of these words, a number is a label or an amount: "room 3/12". */
-const NUMBER_PREFIX = 
+const NUMBER_PREFIX =
   /(?:\b(?:chapters?|pages?|part|step|episode|room|flat|size|version|scored?|rated?|ratio|look at)\s+|[£$€#])$/;
 
 /** The end of the text or a clause, or a word that cannot be a noun that the phrase describes. */
@@ -114,7 +114,11 @@ function isAttributive({ start, end, tokens, parts }: Phrase, text: string): boo
 }
 
 /** A time alone would mean today, which "Friday drinks at 6pm" contradicts. */
-function reconcileUnselectedDay(selected: Phrase[], phrases: readonly Phrase[], text: string): Phrase[] {
+function reconcileUnselectedDay(
+  selected: Phrase[],
+  phrases: readonly Phrase[],
+  text: string,
+): Phrase[] {
   const isTimeOnly =
     selected.some(({ parts }) => parts.time) && !selected.some(({ parts }) => statesDay(parts));
   const dayPhrase = phrases.find(
