@@ -1,6 +1,6 @@
 import { AccountIndex } from './AccountIndex';
 import { toLoggedChange, writeLog } from './importLog';
-import { describeWrittenItems } from './planGroups';
+import { describeWrittenItems, listAcceptedItems } from './planGroups';
 import { mapItems, type Task } from './task';
 import type { AccountContext, ImportPlan } from './types';
 import { groupBy, splitIntoChunks } from '../collections';
@@ -36,7 +36,7 @@ export function* listBatches(
   context: AccountContext,
 ): Task<Batch[]> {
   const account = new AccountIndex(context);
-  const items = plan.items.filter(({ outcome }) => appliesChanges || outcome !== 'changed');
+  const items = listAcceptedItems(plan.items, appliesChanges);
   const mutations = [...items, plan].flatMap((entry) => entry.mutations ?? []);
   const loggedChanges: string[] = [];
   const additions: Mutation[] = [];

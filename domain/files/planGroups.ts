@@ -22,9 +22,16 @@ export function groupPlanItems(items: readonly PlanItem[]): PlanGroups {
   return groups;
 }
 
-export function listItemsToWrite(items: readonly PlanItem[], appliesChanges: boolean): PlanItem[] {
+export function listAcceptedItems(items: readonly PlanItem[], appliesChanges: boolean): PlanItem[] {
   return items.filter(
-    ({ outcome }) => outcome === 'added' || (appliesChanges && outcome === 'changed'),
+    ({ outcome, isOnlyForChanges }) =>
+      appliesChanges || (outcome !== 'changed' && !isOnlyForChanges),
+  );
+}
+
+export function listItemsToWrite(items: readonly PlanItem[], appliesChanges: boolean): PlanItem[] {
+  return listAcceptedItems(items, appliesChanges).filter(
+    ({ outcome }) => outcome === 'added' || outcome === 'changed',
   );
 }
 

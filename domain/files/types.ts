@@ -75,6 +75,8 @@ export type PlanItem = {
   isConflict?: boolean;
   /** Whether the change is the removal of the whole item. */
   isRemoval?: boolean;
+  /** Whether only changed items need this added one, so that it is declined with them. */
+  isOnlyForChanges?: boolean;
   /** How the item was altered to satisfy its schema, in the user's words. */
   adaptations: readonly string[];
   /** Those of an unchanged or skipped item only record what was read. */

@@ -41,6 +41,22 @@ test('a newer file moves a to-do to a new list', () => {
   );
 });
 
+test('declining the changes adds no list that only they use', () => {
+  const account = new ImportAccount();
+  account.importFile(TABLE);
+  const newerTable = TABLE.replace('Call,', 'Call,Phone');
+  const { todo_lists } = account.importFile(newerTable, { appliesChanges: false });
+  expect(todo_lists).toMatchObject([{ title: 'Garden' }]);
+});
+
+test('declining the changes still adds the list of an added to-do', () => {
+  const account = new ImportAccount();
+  account.importFile(TABLE);
+  const newerTable = TABLE.replace('Call,', 'Call,Phone\nText,Phone');
+  const result = account.importFile(newerTable, { appliesChanges: false });
+  expect(getListTitles(result)).toMatchObject({ Call: null, Text: 'Phone' });
+});
+
 test('the to-do export brings its list, length and lead days to another account', () => {
   const list = buildTodoList({ title: '=Work' });
   const todo = buildTodo({ title: 'Report', list_id: list.id, duration_min: 45, lead_days: 5 });

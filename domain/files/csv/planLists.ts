@@ -51,17 +51,32 @@ export function* planLists(
   { account, now }: PlanContext,
 ): Task<{ items: PlanItem[]; mutations: Mutation[] }> {
   const usedIds = new Set<unknown>();
-  yield* mapItems(todoItems, ({ mutations }) =>
-    mutations.forEach((mutation) => usedIds.add(getWrittenFields(mutation).list_id)),
-  );
+  const idsUsedByAdditions = new Set<unknown>();
+  yield* mapItems(todoItems, ({ outcome, mutations }) => {
+    for (const { list_id } of mutations.map(getWrittenFields)) {
+      usedIds.add(list_id);
+      if (outcome === 'added') idsUsedByAdditions.add(list_id);
+    }
+  });
   const usedLists = [...lists].filter(([, list]) => usedIds.has(list.id));
 
-  const items = usedLists
-    .filter(([, list]) => !account.findRow('todo_lists', list.id))
-    .map(([, list]) => planAddition('todo_lists', list));
-  const mutations = usedLists.flatMap(([key, { id }]) => {
+  const items: PlanItem[] = [];
+  const mutations: Mutation[] = [];
+  for (const [key, list] of usedLists) {
+    const { id } = list;
     const source = { id: account.getSourceId(key), target_id: id, snapshots: { [id]: {} } };
-    return saveSource({ ...source, kind: 'item', modified_at: null }, account.findSource(key), now);
-  });
+    const stored = account.findSource(key);
+    const sourceMutations = saveSource({ ...source, kind: 'item', modified_at: null }, stored, now);
+    if (account.findRow('todo_lists', id)) {
+      mutations.push(...sourceMutations);
+      continue;
+    }
+    const addition = planAddition('todo_lists', list);
+    items.push({
+      ...addition,
+      isOnlyForChanges: !idsUsedByAdditions.has(id),
+      mutations: [...addition.mutations, ...sourceMutations],
+    });
+  }
   return { items, mutations };
 }
