@@ -17,6 +17,9 @@ export class AccountIndex {
   /** The account's own id, and those of the accounts whose backups it has received. */
   readonly userIds: Id[];
 
+  /** The `created_at` for new sources, if the file is a later copy of an imported one. */
+  earlierImportStamp?: Instant;
+
   private readonly rows: RowsByTable;
 
   /** The rows that belong to an imported item. */
@@ -29,6 +32,9 @@ export class AccountIndex {
   private readonly importStamps = new Set<Instant>();
 
   private readonly unmatchedItems: (UnmatchedItem & { table: TableName })[] = [];
+
+  /** By item key: the source that was recorded under the item's former key. */
+  private readonly reassignedSources = new Map<string, ImportSource>();
 
   constructor(
     { rows, userId }: { rows: RowsByTable; userId: Id },
@@ -84,7 +90,15 @@ export class AccountIndex {
   readonly getSourceId = memoize(deriveSourceId);
 
   findSource(key: string): ImportSource | undefined {
-    return this.findRow('import_sources', this.getSourceId(key));
+    return this.findRow('import_sources', this.getSourceId(key)) ?? this.reassignedSources.get(key);
+  }
+
+  reassignSource(source: ImportSource, key: string): void {
+    this.reassignedSources.set(key, source);
+  }
+
+  hasReassignedSource(key: string): boolean {
+    return this.reassignedSources.has(key);
   }
 
   findSourceByTarget(kind: ImportSource['kind'], targetId: Id): ImportSource | undefined {
@@ -118,7 +132,7 @@ export class AccountIndex {
     const storedId =
       this.findItemId(table, key, releasedKeys) ?? this.claimRowByContent(table, content)?.id;
     if (!storedId) this.addUnmatchedItem(table, key, content);
-    const id = storedId ?? this.deriveItemId(key);
+    const id = storedId ?? this.deriveUnclaimedId(key);
     this.claimedIds.add(id);
     return id;
   }
@@ -162,6 +176,13 @@ export class AccountIndex {
       const otherUserIds = this.userIds.filter((userId) => userId !== importerId);
       return [id, ...otherUserIds.map((userId) => deriveId(userId, id))];
     });
+  }
+
+  /** The id that derives from `key` may belong to an item that had this key before. */
+  private deriveUnclaimedId(key: string): Id {
+    let id = this.deriveItemId(key);
+    while (this.claimedIds.has(id)) id = deriveId(id, 'row');
+    return id;
   }
 
   private deriveItemId(key: string): Id {

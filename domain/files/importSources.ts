@@ -14,13 +14,13 @@ export function deriveSourceId(key: string): Id {
   return deriveId(SOURCE_NAMESPACE, key);
 }
 
-/** Returns no mutation if `stored` already holds the same snapshots. */
+/** Returns no mutation if `stored` already has the same id and snapshots. */
 export function saveSource(
-  fields: Omit<ImportSource, 'created_at' | 'updated_at'>,
+  fields: Omit<ImportSource, 'created_at' | 'updated_at'> & { created_at?: Instant },
   stored: ImportSource | undefined,
   now: Instant,
 ): Mutation[] {
-  if (stored && dequal(stored.snapshots, fields.snapshots)) return [];
-  const created_at = stored?.created_at ?? now;
+  if (stored?.id === fields.id && dequal(stored.snapshots, fields.snapshots)) return [];
+  const created_at = stored?.created_at ?? fields.created_at ?? now;
   return [putRow('import_sources', { ...fields, created_at, updated_at: now })];
 }

@@ -50,6 +50,8 @@ export type SourceItem = {
   isAdditive?: boolean;
   /** What the rows that `rows` lacks are presumed to have been, if no import recorded them. */
   presumedSnapshots?: Record<Id, Snapshot>;
+  /** Digests of the main row's `initialFields` that are recorded with those of its `fields`. */
+  initialSnapshot?: Snapshot;
 };
 
 /** `row` is whole, and `incoming` is the part of it that the file carries. */
@@ -230,13 +232,20 @@ export function planItem(item: SourceItem, context: PlanContext): PlanItem {
   const snapshots = { ...(item.scopeIds && stored?.snapshots) };
   for (const id of item.scopeIds ?? []) delete snapshots[id];
   for (const { table, row, incoming } of rows) {
-    snapshots[getRowKey(table, row.id)] = createSnapshot(table, incoming);
+    const initial = row.id === item.id && item.initialSnapshot;
+    snapshots[getRowKey(table, row.id)] = { ...initial, ...createSnapshot(table, incoming) };
   }
   const source = { id: account.getSourceId(item.key), kind: 'item' as const, target_id: item.id };
   const sourceMutations = saveSource(
-    { ...source, snapshots, modified_at: modifiedAt },
+    { ...source, snapshots, modified_at: modifiedAt, created_at: account.earlierImportStamp },
     stored,
     now,
   );
-  return { ...planned, mutations: [...planned.mutations, ...sourceMutations] };
+  const mutations = [...planned.mutations, ...sourceMutations];
+  if (!stored || !account.hasReassignedSource(item.key)) return { ...planned, mutations };
+  return {
+    ...planned,
+    reason: planned.reason && `It was rescheduled since the last import. ${planned.reason}`,
+    mutations: [...mutations, deleteRow('import_sources', stored.id)],
+  };
 }

@@ -1,17 +1,24 @@
 import { generateKeyBetween } from 'fractional-indexing';
 
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
+import type { ImportSource } from './importSources';
 import { planItem, skipItem } from './planItem';
+import { matchRescheduledItems, type FileItem } from './rescheduledItems';
+import { createSnapshot, type Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
-import { mapItems, type Task } from './task';
+import { mapItems, runSubtask, type Task } from './task';
 import type { PlanContext, PlanItem } from './types';
 import { MAX_CHECKLIST_LENGTH } from '../records/constants';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
+import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
+import type { Fields } from '../sync/mergeValues';
 import { MAX_TITLE_LENGTH } from '../text/text';
 import { createSortKeys } from '../todos/manualOrder';
 
 type Checklist = Todo['checklist'];
+
+const SCHEDULE_FIELDS = ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'];
 
 /** A step keeps the id that it has here, so that the merge follows it through the user's edits. */
 function getStepId(todoId: Id, title: string, earlierSteps: Checklist, storedSteps: Checklist): Id {
@@ -46,6 +53,55 @@ function fitSteps({ steps, adaptations }: SourceTodo, id: Id, storedSteps: Check
   return { checklist, paragraphs };
 }
 
+/** Null for a blank to-do. `keyCounts` numbers the to-dos of a file that have the same key. */
+function identifyTodo(todo: SourceTodo, keyCounts: Map<string, number>): FileItem | null {
+  const hasText = [todo.title, ...todo.paragraphs].some((text) => text.trim());
+  if (!hasText && todo.steps.length === 0) return null;
+
+  const ordinal = keyCounts.get(todo.key) ?? 0;
+  keyCounts.set(todo.key, ordinal + 1);
+  const getSourceKey = (todoKey: string) => `todo:${ordinal}:${todoKey}`;
+  return {
+    key: getSourceKey(todo.key),
+    title: fitTitleAndNote(todo.title, [], todo.adaptations).title,
+    releasedKeys: todo.releasedKeys?.map(getSourceKey),
+  };
+}
+
+/** The file's schedule, inferred values included. A value that only `snapshot` has is reset. */
+function getRescheduledFields(todo: SourceTodo, snapshot: Snapshot): Fields {
+  const values: Fields = { ...todo.initialFields, ...todo.fields };
+  const defaults = getDefaultValues('todos');
+  const fields = SCHEDULE_FIELDS.filter(
+    (field) => values[field] !== undefined || field in snapshot || !values.due_date,
+  );
+  return Object.fromEntries(fields.map((field) => [field, values[field] ?? defaults[field]]));
+}
+
+/**
+ * The digests of an inferred schedule, such as the date that "tomorrow" meant when it was first
+ * read. They show whether the user has changed that schedule by the time a file does.
+ */
+function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | undefined): Snapshot {
+  const fields = SCHEDULE_FIELDS.filter((field) => field in initialFields);
+  if (!stored) return createSnapshot('todos', pickFields<Fields>(initialFields, fields));
+  return Object.fromEntries(Object.entries(stored).filter(([field]) => fields.includes(field)));
+}
+
+/** For a file whose keys include the date. Must precede `planTodos`. */
+export function* matchRescheduledTodos(
+  todos: readonly SourceTodo[],
+  context: PlanContext,
+): Task<void> {
+  const keyCounts = new Map<string, number>();
+  const identifying = mapItems(todos, (todo) => identifyTodo(todo, keyCounts) ?? []);
+  const items = (yield* runSubtask(0, 0.3, identifying)).flat();
+  const canReschedule = ({ target_id }: ImportSource) =>
+    context.account.findRow('todos', target_id)?.done === false;
+  const matching = matchRescheduledItems({ table: 'todos', items, canReschedule }, context);
+  yield* runSubtask(0.3, 1, matching);
+}
+
 export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): Task<PlanItem[]> {
   const { account, now } = context;
   let [sortKey] = createSortKeys(now, 1);
@@ -55,31 +111,27 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const { adaptations } = todo;
     const values = { ...todo.initialFields, ...todo.fields };
     const { due_date = null, due_time = null, rrule = null } = values;
-    if (![todo.title, ...todo.paragraphs].some((text) => text.trim()) && todo.steps.length === 0) {
+    const identity = identifyTodo(todo, keyCounts);
+    if (!identity) {
       const label = { table: 'todos' as const, title: 'Untitled', date: due_date };
       return skipItem(label, 'It has no title or note.');
     }
 
-    const ordinal = keyCounts.get(todo.key) ?? 0;
-    keyCounts.set(todo.key, ordinal + 1);
-    const getSourceKey = (todoKey: string) => `todo:${ordinal}:${todoKey}`;
-    const key = getSourceKey(todo.key);
-    const { title } = fitTitleAndNote(todo.title, [], adaptations);
+    const { key, title, releasedKeys } = identity;
     // Waylight's own export uses row ids as keys.
-    const isOwnExport = ordinal === 0 && account.findRow('todos', todo.key) !== undefined;
+    const isOwnExport = keyCounts.get(todo.key) === 1 && account.findRow('todos', todo.key);
     const id = isOwnExport
       ? todo.key
-      : account.claimItemId(
-          'todos',
-          key,
-          { title, due_date },
-          todo.releasedKeys?.map(getSourceKey),
-        );
+      : account.claimItemId('todos', key, { title, due_date }, releasedKeys);
 
     const stored = account.findRow('todos', id);
     const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
     const { note } = fitTitleAndNote(todo.title, [...todo.paragraphs, ...paragraphs], adaptations);
-    const fields = { ...todo.fields, id, title, note, checklist };
+    const snapshot = account.findSource(key)?.snapshots[id];
+    const isRescheduled = snapshot !== undefined && account.hasReassignedSource(key);
+    const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
+    const initialSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
+    const fields = { ...todo.fields, ...rescheduledFields, id, title, note, checklist };
     // A completed round has a successor here, so the file's later date is not this round's.
     if (stored?.done && stored.rrule !== null) fields.due_date = undefined;
 
@@ -88,6 +140,6 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const schedule = { startTime: due_time, endTime: null, rrule };
     const label = { table: 'todos' as const, title, date: due_date, schedule };
     const rows = [{ table: 'todos' as const, fields, initialFields }];
-    return planItem({ key, id, label, rows, adaptations }, context);
+    return planItem({ key, id, label, rows, adaptations, initialSnapshot }, context);
   });
 }

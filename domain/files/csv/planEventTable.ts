@@ -1,15 +1,20 @@
 import ICAL from 'ical.js';
 
-import { addDays } from '../../dates/localDate';
-import { toSingleLine } from '../fitText';
+import { addDays, type LocalDate } from '../../dates/localDate';
+import { fitTitleAndNote, toSingleLine } from '../fitText';
 import type { RawProperty } from '../ical/components';
 import { planCalendar } from '../ical/planCalendar';
+import { getSourceKey } from '../ical/planEvent';
 import { ImportError } from '../ImportError';
+import type { ImportSource } from '../importSources';
 import { skipItem } from '../planItem';
+import { matchRescheduledItems, type FileItem } from '../rescheduledItems';
 import { mapItems, runSubtask, type Task } from '../task';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
 import { parseDateCell, parseTimeCell, type DateCell, type DateSettings } from './dateCells';
 import { describeUnreadColumns, isTrue, type Column, type Table, type TableRow } from './table';
+
+type TableEvent = FileItem & { date: LocalDate; vevent: string };
 
 const EVENT_COLUMNS: readonly Column[] = [
   'title',
@@ -59,12 +64,12 @@ function listAlarms(row: TableRow, settings: DateSettings) {
   return trigger && trigger.time ? [['valarm', [toTimeProperty('trigger', trigger)], []]] : [];
 }
 
-/** The row as the text of a VEVENT, or null if its start or end cannot be read. */
-function writeVevent(
+/** The row with the text of its VEVENT, or null if its start or end cannot be read. */
+function readEventRow(
   row: TableRow,
   settings: DateSettings,
   keyCounts: Map<string, number>,
-): string | null {
+): TableEvent | null {
   const { title = '', note = '', location = '', startDate, endDate } = row;
   const start = parseDateAndTime(startDate, row.startTime, settings);
   const end = parseDateAndTime(endDate || startDate, row.endTime, settings);
@@ -79,7 +84,23 @@ function writeVevent(
   const texts = { uid: `table:${ordinal}:${key}`, summary: title, description, location };
   const properties = Object.entries(texts).map(([name, text]) => [name, {}, 'text', text]);
   const component = ['vevent', [...properties, ...times], listAlarms(row, settings)];
-  return new ICAL.Component(component).toString().replaceAll('\r\n', '\n');
+  return {
+    key: getSourceKey(texts.uid),
+    title: fitTitleAndNote(title, [], new Set()).title,
+    date: start.date,
+    vevent: new ICAL.Component(component).toString().replaceAll('\r\n', '\n'),
+  };
+}
+
+/** An export covers a date range, so the absence of an event outside that range is no evidence. */
+function matchRescheduledEvents(items: readonly TableEvent[], context: PlanContext): Task<void> {
+  const dates = [...new Set(items.map(({ date }) => date))];
+  function canReschedule({ target_id, snapshots }: ImportSource): boolean {
+    const formerDate = snapshots[target_id]?.date;
+    if (!formerDate || !context.account.findRow('events', target_id)) return false;
+    return dates.some((date) => date <= formerDate) && dates.some((date) => date >= formerDate);
+  }
+  return matchRescheduledItems({ table: 'events', items, canReschedule }, context);
 }
 
 function skipRow({ title, startDate, startTime, endDate, endTime }: TableRow): PlanItem {
@@ -95,15 +116,18 @@ export function* planEventTable(
   context: PlanContext,
 ): Task<ImportPlan> {
   const keyCounts = new Map<string, number>();
-  const writing = mapItems(table.rows, (row) => writeVevent(row, settings, keyCounts));
-  const vevents = yield* runSubtask(0, 0.2, writing);
-  const skippedItems = table.rows.filter((_, index) => !vevents[index]).map(skipRow);
+  const reading = mapItems(table.rows, (row) => readEventRow(row, settings, keyCounts));
+  const rowEvents = yield* runSubtask(0, 0.2, reading);
+  const skippedItems = table.rows.filter((_, index) => !rowEvents[index]).map(skipRow);
   if (skippedItems.length === table.rows.length) {
     throw new ImportError('This file has no event whose start and end can be read.');
   }
 
+  const events = rowEvents.filter((event) => event !== null);
+  yield* runSubtask(0.2, 0.25, matchRescheduledEvents(events, context));
+  const vevents = events.map(({ vevent }) => vevent);
   const text = ['BEGIN:VCALENDAR', ...vevents, 'END:VCALENDAR'].join('\n');
-  const plan = yield* runSubtask(0.2, 1, planCalendar(text, context));
+  const plan = yield* runSubtask(0.25, 1, planCalendar(text, context));
   const notices = describeUnreadColumns(table, EVENT_COLUMNS);
   return { ...plan, format: 'eventTable', items: [...plan.items, ...skippedItems], notices };
 }

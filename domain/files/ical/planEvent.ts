@@ -38,7 +38,7 @@ export function indexExportedRows(events: readonly CalendarEvent[]): Map<Id, Cal
   );
 }
 
-function getSourceKey(groupKey: string): string {
+export function getSourceKey(groupKey: string): string {
   return `event:${groupKey}`;
 }
 

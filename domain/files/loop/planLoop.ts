@@ -71,12 +71,6 @@ function claimFormerSource(days: readonly HabitDay[], { account, unclaimedSource
   return source;
 }
 
-/** The id that derives from `key` may belong to a habit that had this name before. */
-function deriveRoutineId(key: string, { account, rows }: PlanContext): Id {
-  const id = account.claimItemId('routines', key, {});
-  return account.findRow('routines', id) ? deriveUnusedId(id, 'routine', rows.routines) : id;
-}
-
 /** Joins the items of a routine and of its history into one entry of the preview. */
 function combineItems(routineItem: PlanItem, historyItems: readonly PlanItem[]): PlanItem {
   const items = [routineItem, ...historyItems];
@@ -110,7 +104,7 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
   const days = (yield* runSubtask(0, 0.1, adapting)).filter((day) => day !== null);
   const storedId = account.findItemId('routines', key);
   const formerSource = storedId ? undefined : claimFormerSource(days, context);
-  const id = storedId ?? formerSource?.target_id ?? deriveRoutineId(key, context);
+  const id = storedId ?? formerSource?.target_id ?? account.claimItemId('routines', key, {});
   // The start never moves later, which would leave out the days that were checked here since.
   const formerStart = account.findSource(key)?.snapshots[id]?.start_date ?? null;
   const firstDate = days[0]?.date ?? (isArchived ? addDays(exportDate, -1) : exportDate);
