@@ -6,7 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // Each worker runs a server and Chromium's several processes.
+  workers: '50%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
