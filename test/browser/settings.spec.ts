@@ -138,5 +138,6 @@ test('explains what is stored and sent', async ({ page, openApp }) => {
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'What is stored',
     'What is sent',
+    'When you delete your account',
   ]);
 });
