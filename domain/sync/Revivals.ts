@@ -6,7 +6,14 @@ import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
 import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
-import { describeRevival, formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
+import {
+  describeRevival,
+  findFormerStamps,
+  formatKey,
+  listOwnerKeys,
+  type RecordKey,
+  type SyncRecord,
+} from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
@@ -19,6 +26,19 @@ type Copy = {
   /** The diary texts that the entry held before the device edited it. */
   seenHashes?: readonly string[];
 };
+
+/** The stamps of a copy that replaces `tombstone`. None is later than `maxStamp`. */
+function getCopyStamps(tombstone: SyncRecord, maxStamp: Instant, pulledAt: Instant | undefined) {
+  const formerStamps = findFormerStamps(tombstone.state, pulledAt);
+  if (!formerStamps) return { stamp: maxStamp };
+  const fieldStamps = Object.entries(formerStamps.field_stamps ?? {}).map(
+    ([field, stamp]) => [field, getEarlierStamp(stamp, maxStamp)] as const,
+  );
+  return {
+    stamp: getEarlierStamp(formerStamps.stamp, maxStamp),
+    field_stamps: Object.fromEntries(fieldStamps),
+  };
+}
 
 /**
  * Makes a delete that arrived before a batch act as if it had arrived after it: the deleted rows
@@ -88,7 +108,7 @@ export class Revivals {
       ...key,
       row: { ...copy.row, updated_at: getEarlierStamp(copy.row.updated_at, deleteStamp) },
       state: {
-        stamp: getEarlierStamp(copy.stamp, deleteStamp),
+        ...getCopyStamps(tombstone, getEarlierStamp(copy.stamp, deleteStamp), copy.pulledAt),
         receipts,
         is_generated,
         ...describeRevival(tombstone, this.now, copy.pulledAt),

@@ -10,6 +10,10 @@ export function hashText(text: string): string {
   return v5(sanitizeText(text), NIL).slice(-HASH_LENGTH);
 }
 
+export function isHash(text: string): boolean {
+  return text.length === HASH_LENGTH && /^[\da-f]+$/.test(text);
+}
+
 export function isDiaryEntry(row: Row): row is DiaryEntry {
   return 'other_versions' in row;
 }

@@ -12,7 +12,7 @@ import {
   listParts,
 } from './replacedValues';
 import { UNWRITTEN_STAMP } from './stamps';
-import type { LiveRecord } from './syncRecord';
+import { findFormerStamps, getFieldStamp, type LiveRecord } from './syncRecord';
 import type { Instant } from '../dates/instant';
 import {
   expandFieldGroups,
@@ -78,6 +78,13 @@ function listNewFields(record: LiveRecord, copied: Fields, fields: readonly stri
   return expandFieldGroups(table, fields.filter(isNew));
 }
 
+/** Whether the copy has `field` from an earlier reviving copy that is older than the record's. */
+function isFromOlderCopy({ state }: LiveRecord, op: ValidUpsertOp, field: string): boolean {
+  const formerStamps = findFormerStamps(state, op.pulled_at);
+  if (!formerStamps || formerStamps.field_stamps?.[field]) return false;
+  return formerStamps.stamp < getFieldStamp(state, field);
+}
+
 /** It removes no line or step, because the reviving copy may have held edits that no pull had. */
 function buildPulledEdit(record: LiveRecord, op: ValidUpsertOp): ValidUpsertOp {
   const { table } = op;
@@ -88,7 +95,8 @@ function buildPulledEdit(record: LiveRecord, op: ValidUpsertOp): ValidUpsertOp {
     : op.fields;
   const candidates = op.fields
     .filter((field) => setFields.includes(field))
-    .filter((field) => getMergeKind(table, field) ?? !Object.hasOwn(op.base ?? {}, field));
+    .filter((field) => getMergeKind(table, field) ?? !Object.hasOwn(op.base ?? {}, field))
+    .filter((field) => getMergeKind(table, field) ?? !isFromOlderCopy(record, op, field));
   const fields = listNewFields(record, payload, candidates);
 
   // With the stored values as its base, it wins every field that nobody has written since.

@@ -7,9 +7,11 @@ import {
   collectKnownDigests,
   filterParts,
   hashValue,
+  listValuesReplacedSince,
   MAX_REPLACED_VALUES,
   rebuildValue,
 } from './replacedValues';
+import { retainParts } from './retainedParts';
 import { UNWRITTEN_STAMP } from './stamps';
 import type { LiveRecord, MergeState } from './syncRecord';
 import type { Instant } from '../dates/instant';
@@ -31,11 +33,12 @@ export function mergeResentCopy(
   const merged = record.state.copy;
   const isSuperseded =
     merged && copy.current_at < merged.pulled_at && copy.updated_at <= merged.updated_at;
-  if (isSuperseded) return { ok: true, value: record };
+  if (isSuperseded) return { ok: true, value: retainParts(record, record, op) };
 
   const result = mergeCopy(record, op, copy.current_at);
   if (!result.ok) return result;
-  return { ...result, value: { ...result.value, state: { ...result.value.state, copy } } };
+  const value = retainParts(record, result.value, op);
+  return { ...result, value: { ...value, state: { ...value.state, copy } } };
 }
 
 /**
@@ -57,7 +60,7 @@ function mergeCopy(
   const hasUnseenCopy = state.copy !== undefined && state.copy.current_at > pulledAt;
   const isFromUnseenCopy = (field: string) => hasUnseenCopy && !state.field_stamps?.[field];
   const listUnseenValues = (field: string) =>
-    state.replaced_values?.[field]?.filter(({ replaced_at }) => replaced_at > pulledAt) ?? [];
+    listValuesReplacedSince(state.replaced_values, field, pulledAt);
 
   function isChanged(field: string): boolean {
     if (dequal(copied[field], stored[field])) return false;

@@ -1,7 +1,7 @@
 import { isDiaryEntry } from './diaryVersions';
-import { describeCopy, mergeResentCopy } from './mergeResentCopy';
 import { mergeFields } from './mergeFields';
 import { mergeRecoveredCopy, omitOwnEdits } from './mergeRecoveredCopy';
+import { describeCopy, mergeResentCopy } from './mergeResentCopy';
 import { mergeValues, rebasePatch } from './mergeValues';
 import { getCreationEdit, isInsert } from './ops';
 import type { OpResult, ValidUpsertOp } from './parseOp';
@@ -92,10 +92,16 @@ function createRecord(
     state.replaced_values = addReplacedValues(undefined, change, now);
   }
   if (isInsert(op)) state.is_generated = true;
-  if (op.intent === 'resend') state.copy = describeCopy(op, now);
+  if (op.intent === 'resend') {
+    state.copy = describeCopy(op, now);
+    state.removed_hashes = op.removed_hashes;
+  }
   const { cascaded_from, is_retracted, missing_since } = tombstone?.state ?? {};
   const lacksWork = is_retracted && missing_since !== undefined;
-  if (op.intent === 'recover' || cascaded_from || lacksWork) {
+  if (op.intent === 'resend' && tombstone) {
+    // The restore has erased the revival that the copy comes from, and what that revival lacked.
+    Object.assign(state, describeRevival(tombstone, now));
+  } else if (op.intent === 'recover' || cascaded_from || lacksWork) {
     Object.assign(state, describeRevival(tombstone, now, isCreation ? undefined : op.pulled_at));
   }
   return { table: op.table, id: op.row_id, row: op.payload, state };

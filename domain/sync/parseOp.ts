@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { isHash } from './diaryVersions';
 import { getCreationEdit } from './ops';
 import { UPSERT_INTENTS, type DeleteOp, type TableRow, type UpsertOp } from './protocol';
 import type { RecordKey } from './syncRecord';
@@ -75,6 +76,7 @@ const opSchema = z.object(
     intent: z.nullish(z.enum(UPSERT_INTENTS, MALFORMED_MESSAGE)),
     pulled_at: z.nullish(instantField),
     has_unpulled_push: z.nullish(z.boolean(MALFORMED_MESSAGE)),
+    removed_hashes: z.nullish(stringListField),
     precedes_restore: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     may_be_partial: z.nullish(z.boolean(MALFORMED_MESSAGE)),
@@ -173,6 +175,7 @@ function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidU
     intent: op.intent ?? undefined,
     pulled_at: op.pulled_at ?? undefined,
     has_unpulled_push: op.has_unpulled_push ?? undefined,
+    removed_hashes: op.removed_hashes?.filter(isHash),
     precedes_restore: op.precedes_restore ?? undefined,
     ancestors: op.ancestors?.flatMap((ancestor) => parseAncestor(ancestor, userId) ?? []),
   };

@@ -3,6 +3,7 @@ import { dequal } from 'dequal/lite';
 import { hashText } from './diaryVersions';
 import { splitLines } from './mergeSequences';
 import type { Fields } from './mergeValues';
+import { UNWRITTEN_STAMP } from './stamps';
 import type { Instant } from '../dates/instant';
 import { getMergeKind } from '../records/tables';
 import type { TableName } from '../records/types';
@@ -53,6 +54,14 @@ export function collectKnownDigests(
   ]);
   digests.delete(hashValue(''));
   return digests;
+}
+
+export function listValuesReplacedSince(
+  replacedValues: ReplacedValues | undefined,
+  field: string,
+  since = UNWRITTEN_STAMP,
+): ReplacedValue[] {
+  return replacedValues?.[field]?.filter(({ replaced_at }) => replaced_at > since) ?? [];
 }
 
 export function addReplacedValues(

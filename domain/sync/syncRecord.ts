@@ -23,6 +23,10 @@ type RowState = {
   replaced_values?: ReplacedValues;
   /** The latest resent copy that was merged, and the server time as of which it was current. */
   copy?: { updated_at: Instant; pulled_at: Instant; current_at: Instant };
+  /** The lines and steps that resends have reported as removed. */
+  removed_hashes?: string[];
+  /** The lines and steps that the row keeps only because no removal of them is known. */
+  retained_hashes?: string[];
   /** The server time at which a device's copy replaced the tombstone. */
   revived_at?: Instant;
   /** By foreign key: the parent whose deletion cleared it. */
@@ -30,6 +34,8 @@ type RowState = {
   /** The import that created the row. */
   import_id?: Id;
 };
+
+type FieldStamps = Pick<RowState, 'field_stamps'> & { stamp: Instant };
 
 type TombstoneState = {
   /** The server time at which the delete arrived. */
@@ -56,6 +62,8 @@ export type MergeState = RowState &
     work_stamp?: Instant;
     /** The row was revived from a copy that lacks what other devices pushed after this time. */
     missing_since?: Instant;
+    /** The stamps that the row had when it was deleted again after a revival. */
+    former_revival?: FieldStamps & { revived_at: Instant };
   };
 
 /** A row with its merge state, or a tombstone if `row` is null. */
@@ -91,8 +99,25 @@ export function buildTombstone(
   details: TombstoneState & Pick<MergeState, 'work_stamp'> = {},
 ): SyncRecord {
   const { receipts, is_generated, missing_since, moved_to } = state ?? {};
-  const keptState = { receipts, is_generated, missing_since, moved_to };
+  const former_revival = state && describeFormerRevival(state);
+  const keptState = { receipts, is_generated, missing_since, moved_to, former_revival };
   return { table, id, row: null, state: { stamp, ...keptState, ...details } };
+}
+
+function describeFormerRevival(state: MergeState): MergeState['former_revival'] {
+  const { revived_at, stamp, field_stamps } = state;
+  return revived_at ? { revived_at, stamp, field_stamps } : state.former_revival;
+}
+
+/**
+ * The field stamps of a copy that was pulled after an earlier revival, or else undefined. Such a
+ * copy's `updated_at` says nothing about the fields that it has from the reviving copy.
+ */
+export function findFormerStamps(
+  { former_revival }: MergeState,
+  pulledAt = UNWRITTEN_STAMP,
+): FieldStamps | undefined {
+  return former_revival && pulledAt >= former_revival.revived_at ? former_revival : undefined;
 }
 
 /** The state of a row that replaces `tombstone`, from a copy that was current at `pulledAt`. */
@@ -100,9 +125,9 @@ export function describeRevival(
   tombstone: SyncRecord | undefined,
   now: Instant,
   pulledAt = UNWRITTEN_STAMP,
-): Pick<MergeState, 'revived_at' | 'missing_since'> {
+): Pick<MergeState, 'revived_at' | 'missing_since' | 'former_revival'> {
   const missing_since = getEarlierStamp(tombstone?.state.missing_since ?? pulledAt, pulledAt);
-  return { revived_at: now, missing_since };
+  return { revived_at: now, missing_since, former_revival: tombstone?.state.former_revival };
 }
 
 export function listParentKeys(table: TableName, row: Partial<Row> | null = null): RecordKey[] {

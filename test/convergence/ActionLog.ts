@@ -30,7 +30,7 @@ export class ActionLog {
   maxCounts = new Map();
   /** By the id of a later round of a repeating to-do. */
   firstRoundIds = new Map();
-  hasServerRestore = false;
+  restoreCount = 0;
 
   /** An action from a clock that runs ahead counts from some time up to its acknowledgement. */
   recordAction({ name, device, mutations, before, after, nowMs }) {
@@ -138,10 +138,18 @@ export class ActionLog {
     const wasInsertedTwice = (rowKey) =>
       this.listWrites(rowKey).filter(({ isGenerated }) => isGenerated).length > 1;
     return (
-      this.hasServerRestore ||
+      this.restoreCount > 0 ||
       this.countAncestorRemovals(key) > 0 ||
       this.listAncestorKeys(key).some(wasInsertedTwice)
     );
+  }
+
+  /**
+   * A revival or an earlier restore can leave a device's copy without an edit. Resent, that copy
+   * overwrites the edit unless it is a line or a checklist step.
+   */
+  mayResendIncompleteCopy(key) {
+    return this.restoreCount > 1 || (this.restoreCount > 0 && this.countAncestorRemovals(key) > 0);
   }
 
   /** The facts and occurrences that must not depend on the order of reconnecting, as sorted text. */
@@ -166,8 +174,8 @@ export class ActionLog {
     const facts = indexFacts(state);
     for (const [key, [{ kind }]] of this.writesByKey) {
       if (kind === 'stamp') continue;
-      // A resent copy of a revived row cannot tell what it lacks from what a user removed.
-      if (kind !== 'row' && this.hasServerRestore && this.countAncestorRemovals(key) > 0) continue;
+      const isValue = kind === 'value' || key.includes('.increments/');
+      if (isValue && this.mayResendIncompleteCopy(key)) continue;
       if (kind === 'line' && this.isHiddenEventLine(key, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
@@ -213,10 +221,7 @@ export class ActionLog {
     const writes = this.listWrites(key);
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    const isUncontested =
-      edits.length === 1 &&
-      this.countAncestorRemovals(key) <= 1 &&
-      this.listRemovals(edits[0].linkedKey).length === 0;
+    const isUncontested = edits.length === 1 && this.listRemovals(edits[0].linkedKey).length === 0;
     if (!isUncontested && this.mayCombineCopies(key)) return;
     const expectedValues = writes
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
@@ -22,6 +24,7 @@ beforeEach(async () => {
 afterAll(() => server.close());
 
 const editTodo = (device, patch) => group.commit(device, updateRow('todos', todo.id, patch));
+const buildStep = (title) => ({ id: randomUUID(), title, done: false });
 const getTodo = () => phone.getRow('todos', todo.id);
 
 async function syncEdit(device, patch) {
@@ -38,6 +41,18 @@ async function pushWithoutPull(device) {
   await device.sync();
   device.network = 'online';
 }
+
+test('after a restore, a device that only pulled the removal of a line repeats it', async () => {
+  await group.shareRows({ todos: [{ ...todo, note: 'Draft' }] });
+  await restoreBackupAfter(server.database, async () => {
+    await syncEdit(tablet, { note: 'Final' });
+    await group.sync(phone);
+  });
+  await phone.runtime.flushStorage();
+  await phone.restart();
+  await group.sync(phone);
+  expect(getTodo().note).toBe('Final');
+});
 
 describe.each([
   ['the phone reconnects first', [0, 1]],
@@ -80,6 +95,53 @@ describe.each([
     editTodo(tablet, { note: 'One\nTwo\nThree' });
     await group.reconnect(order);
     expect(getTodo().note).toBe('First\nTwo\nThree');
+  });
+
+  test('a line survives a copy that was revived without it', async () => {
+    await shareTodo();
+    await syncEdit(phone, { note: 'Wool' });
+    await restoreBackupAfter(server.database, async () => {
+      group.commit(phone, deleteRow('todos', todo.id));
+      await group.sync(phone);
+      await syncEdit(tablet, { priority: 'high' });
+    });
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ note: 'Wool', priority: 'high' });
+  });
+
+  test('a line returns when a copy that lacks it replaces the backup’s tombstone', async () => {
+    await shareTodo();
+    await syncEdit(phone, { note: 'Wool' });
+    group.commit(phone, deleteRow('todos', todo.id));
+    await group.sync(phone);
+    await restoreBackupAfter(server.database, () => syncEdit(tablet, { priority: 'high' }));
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ note: 'Wool', priority: 'high' });
+  });
+
+  test('lines and steps from before and after an earlier restore all survive', async () => {
+    const [milk, bread] = ['Milk', 'Bread'].map(buildStep);
+    await shareTodo();
+    await restoreBackupAfter(server.database, () =>
+      syncEdit(phone, { note: 'Wool', checklist: [milk] }),
+    );
+    await restoreBackupAfter(server.database, () =>
+      syncEdit(tablet, { note: 'Silk', checklist: [bread] }),
+    );
+    await group.reconnect(order);
+    expect(getTodo().note.split('\n').sort()).toEqual(['Silk', 'Wool']);
+    expect(new Set(getTodo().checklist)).toEqual(new Set([milk, bread]));
+  });
+
+  test('a line and a step stay removed although the later copy never held them', async () => {
+    await shareTodo();
+    await syncEdit(phone, { note: 'Draft', checklist: [buildStep('Milk')] });
+    await restoreBackupAfter(server.database, async () => {
+      await syncEdit(phone, { note: 'Final', checklist: [] });
+      await group.sync(tablet);
+    });
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ note: 'Final', checklist: [] });
   });
 
   test('a delete that had lost to a newer check loses again', async () => {

@@ -8,6 +8,7 @@ import type { RecordKey, Redirect } from '@domain/sync/syncRecord';
 
 import { EMPTY_RECORDS, type Records } from '../buckets';
 import type { BucketList, EditBase, OpQueue } from './opQueue';
+import type { RemovedPart } from './removedParts';
 
 /** The owner of the records and the queue. After a 401 it remains, without a session. */
 export type Account = {
@@ -74,6 +75,8 @@ export type SyncState = {
   unsentOpId: string | null;
   /** The latest acknowledged deletes, for a server that is restored from a backup. */
   sentDeletes: OpQueue;
+  /** They tell such a server what a resent row lacks because a user removed it. */
+  removedParts: BucketList<RemovedPart>;
   removedRows: BucketList<RemovedRow>;
   /** Whether a pull may have shown that the delete of one of `removedRows` has lost. */
   isRecoveryDue: boolean;
@@ -105,6 +108,7 @@ export const EMPTY_REPLICA: Replica = {
     queue: [],
     unsentOpId: null,
     sentDeletes: [],
+    removedParts: [],
     removedRows: [],
     isRecoveryDue: false,
     rejectedOps: [],

@@ -7,6 +7,7 @@ import { getLaterStamp } from '@domain/sync/stamps';
 import { RecordsTransaction } from '../RecordsTransaction';
 import { resolveMutations, type RowChange } from '../resolveMutations';
 import { appendItems, getLastOp, replaceLastOp, type OpQueue } from './opQueue';
+import { addRemovedParts } from './removedParts';
 import { addRemovedRows, listLocalRemovals } from './removedRows';
 import { updateSync, type Replica, type SyncState } from './Replica';
 
@@ -44,7 +45,8 @@ function applyChanges(replica: Replica, changes: readonly RowChange[]): Replica 
     transaction.setRow(table, id, after);
     lastStamp = getLaterStamp(lastStamp, stamp);
   }
-  return { records: transaction.getRecords(), sync: { ...sync, lastStamp } };
+  const removedParts = addRemovedParts(sync.removedParts, changes);
+  return { records: transaction.getRecords(), sync: { ...sync, lastStamp, removedParts } };
 }
 
 /** Repeated edits of the same fields, as from an autosave, occupy one op until it is sent. */

@@ -14,7 +14,7 @@ export type OpQueue = BucketList<SyncOp>;
 /** The values that one edit replaced in the record with `key`. */
 export type EditBase = { key: string; base: Partial<Row> };
 
-const BUCKET_SIZE = 100;
+export const BUCKET_SIZE = 100;
 
 export function countOps(queue: OpQueue): number {
   return sumBy(queue, (bucket) => bucket.length);

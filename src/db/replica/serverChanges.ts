@@ -12,6 +12,7 @@ import {
   type PushResponse,
   type UpsertOp,
 } from '@domain/sync/protocol';
+import { listTextFields } from '@domain/sync/retainedParts';
 import { getLaterStamp } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
@@ -25,6 +26,7 @@ import {
   removeOps,
   type OpQueue,
 } from './opQueue';
+import { addRemovedParts, type RowVersions } from './removedParts';
 import {
   addRemovedRows,
   listPulledRemovals,
@@ -138,6 +140,7 @@ function listResendOps({ records, sync }: Replica): UpsertOp[] {
   const pendingBases = indexBases(listEditBases(sync.queue.flat()));
   const newRowOps = sync.queue.flat().filter((op) => op.op === 'upsert' && !op.changed);
   const newRowKeys = new Set(newRowOps.map((op) => formatKey(getOpKey(op))));
+  const removedParts = groupBy(sync.removedParts.flat(), ({ key }) => key);
 
   return TABLE_NAMES.flatMap((table) => {
     const buckets: TableBuckets = records[table];
@@ -152,6 +155,7 @@ function listResendOps({ records, sync }: Replica): UpsertOp[] {
         intent: 'resend',
         pulled_at: sync.pulledAt,
         has_unpulled_push: sync.hasUnpulledPush,
+        removed_hashes: removedParts.get(getKey(row))?.map(({ hash }) => hash),
       }));
   });
 }
@@ -160,11 +164,17 @@ function listResendOps({ records, sync }: Replica): UpsertOp[] {
 function applyServerChanges({ records, sync }: Replica, changes: readonly Change[]): Replica {
   const transaction = new RecordsTransaction(records);
   const pendingOps = groupBy(sync.queue.flat(), (op) => formatKey(getOpKey(op)));
+  const textChanges: RowVersions[] = [];
   for (const { table, row_id: id, op, payload } of changes) {
     const ops = pendingOps.get(formatKey({ table, id })) ?? [];
-    transaction.setRow(table, id, overlayPendingOps(op === 'upsert' ? payload : undefined, ops));
+    const after = overlayPendingOps(op === 'upsert' ? payload : undefined, ops);
+    if (listTextFields(table).length > 0) {
+      textChanges.push({ table, before: transaction.getRow(table, id), after });
+    }
+    transaction.setRow(table, id, after);
   }
-  return { records: transaction.getRecords(), sync };
+  const removedParts = addRemovedParts(sync.removedParts, textChanges);
+  return { records: transaction.getRecords(), sync: { ...sync, removedParts } };
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */
