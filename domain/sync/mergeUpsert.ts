@@ -68,6 +68,13 @@ function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
   return op.intent !== 'insert' || is_retracted || hasSeenDelete;
 }
 
+/** Whether the op's device wrote the row without knowing that a user had deleted it. */
+function hasMissedDelete({ state }: SyncRecord, op: ValidUpsertOp): boolean {
+  const { stamp, deleted_at = stamp, is_retracted } = state;
+  if (is_retracted || op.follows_delete) return false;
+  return op.pulled_at !== undefined && op.pulled_at <= deleted_at;
+}
+
 /** The fields that the op does not write stay unstamped, so that any other write wins them. */
 function createRecord(
   tombstone: SyncRecord | undefined,
@@ -98,10 +105,12 @@ function createRecord(
   }
   const { cascaded_from, is_retracted, missing_since } = tombstone?.state ?? {};
   const lacksWork = is_retracted && missing_since !== undefined;
+  // This creation edits a blank row, so it restores the deleted values as any newer edit does.
+  const overridesDelete = blankRow && tombstone && hasMissedDelete(tombstone, op);
   if (op.intent === 'resend' && tombstone) {
     // The restore has erased the revival that the copy comes from, and what that revival lacked.
     Object.assign(state, describeRevival(tombstone, now));
-  } else if (op.intent === 'recover' || cascaded_from || lacksWork) {
+  } else if (op.intent === 'recover' || cascaded_from || lacksWork || overridesDelete) {
     Object.assign(state, describeRevival(tombstone, now, isCreation ? undefined : op.pulled_at));
   }
   return { table: op.table, id: op.row_id, row: op.payload, state };

@@ -127,6 +127,8 @@ export type UpsertOp = SyncOpBase & {
   intent?: (typeof UPSERT_INTENTS)[number];
   /** The `server_time` of the last complete pull that the device's copies of these rows reflect. */
   pulled_at?: Instant;
+  /** For a `create`: whether the device has seen the delete of an earlier row with this id. */
+  follows_delete?: boolean;
   /** For a resend: whether the device has pushed since `pulled_at`. */
   has_unpulled_push?: boolean;
   /** For a resend: the hashes of the lines and steps that the device saw removed from the row. */

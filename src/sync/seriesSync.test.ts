@@ -197,6 +197,34 @@ describe.each([
     expect(calendar.listDates()).toEqual(['02-01', '02-15']);
   });
 
+  test.each(['this', 'following'])(
+    'a newer note for %s restores the deleted color that its device never saw',
+    async (scope) => {
+      const calendar = await mergeEdits({
+        editA(calendar) {
+          calendar.edit('02-15', scope, { color: 'teal' });
+          deleteFromSecond(calendar);
+        },
+        editB: (calendar) => calendar.edit('02-15', scope, { note: 'Bring scores' }),
+      });
+      const { event } = calendar.listOccurrences()[1];
+      expect(event).toMatchObject({ note: 'Bring scores', color: 'teal' });
+    },
+  );
+
+  test('an occurrence that one device deleted and added again has no earlier color', async () => {
+    const calendar = await mergeEdits({
+      prepare: (calendar) => calendar.edit('02-15', 'this', { color: 'teal' }),
+      editA(calendar) {
+        deleteFromSecond(calendar);
+        calendar.edit('02-01', 'all', { rrule: 'FREQ=WEEKLY;COUNT=3' });
+        noteThird(calendar);
+      },
+      editB: () => {},
+    });
+    expect(calendar.listValues('color')).toEqual([null, null, null]);
+  });
+
   test('an undone move of an occurrence leaves the note from the other device', async () => {
     const calendar = await mergeEdits({
       editA: addNote,

@@ -38,6 +38,12 @@ export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncO
     const pulled_at = [getOpKey(op), ...ancestors.map(({ table, row }) => ({ table, id: row.id }))]
       .map((key) => findRemovedRow(replica, key)?.pulledAt ?? pulledAt)
       .reduce(getEarlierStamp);
-    return { pulled_at, ...op, ...(hasOwner && { ancestors }) };
+    const followsDelete = op.intent === 'create' && Boolean(findRemovedRow(replica, getOpKey(op)));
+    return {
+      pulled_at,
+      ...op,
+      ...(hasOwner && { ancestors }),
+      ...(followsDelete && { follows_delete: true }),
+    };
   });
 }
