@@ -62,6 +62,8 @@ export type MergeState = RowState &
     work_stamp?: Instant;
     /** The row was revived from a copy that lacks what other devices pushed after this time. */
     missing_since?: Instant;
+    /** A copy that was pulled before this server time has no value from a reviving copy. */
+    first_revived_at?: Instant;
     /** The stamps that the row had when it was deleted again after a revival. */
     former_revival?: FieldStamps & { revived_at: Instant };
   };
@@ -98,10 +100,10 @@ export function buildTombstone(
   stamp: Instant,
   details: TombstoneState & Pick<MergeState, 'work_stamp'> = {},
 ): SyncRecord {
-  const { receipts, is_generated, missing_since, moved_to } = state ?? {};
+  const { receipts, is_generated, missing_since, first_revived_at, moved_to } = state ?? {};
   const former_revival = state && describeFormerRevival(state);
-  const keptState = { receipts, is_generated, missing_since, moved_to, former_revival };
-  return { table, id, row: null, state: { stamp, ...keptState, ...details } };
+  const keptState = { receipts, is_generated, missing_since, first_revived_at, moved_to };
+  return { table, id, row: null, state: { stamp, ...keptState, former_revival, ...details } };
 }
 
 function describeFormerRevival(state: MergeState): MergeState['former_revival'] {
@@ -120,14 +122,25 @@ export function findFormerStamps(
   return former_revival && pulledAt >= former_revival.revived_at ? former_revival : undefined;
 }
 
-/** The state of a row that replaces `tombstone`, from a copy that was current at `pulledAt`. */
+/**
+ * The state of a row that replaces `tombstone`, from a copy that was current at `pulledAt`. A copy
+ * that was pulled after an earlier revival also lacks what that revival lacked. Without `pulledAt`,
+ * the copy may come from a revival of any age.
+ */
 export function describeRevival(
   tombstone: SyncRecord | undefined,
   now: Instant,
   pulledAt = UNWRITTEN_STAMP,
-): Pick<MergeState, 'revived_at' | 'missing_since' | 'former_revival'> {
-  const missing_since = getEarlierStamp(tombstone?.state.missing_since ?? pulledAt, pulledAt);
-  return { revived_at: now, missing_since, former_revival: tombstone?.state.former_revival };
+): Pick<MergeState, 'revived_at' | 'missing_since' | 'first_revived_at' | 'former_revival'> {
+  const state: Partial<MergeState> = tombstone?.state ?? {};
+  const { missing_since = pulledAt, first_revived_at = now, former_revival } = state;
+  const followsRevival = pulledAt >= first_revived_at;
+  return {
+    revived_at: now,
+    missing_since: followsRevival ? getEarlierStamp(missing_since, pulledAt) : pulledAt,
+    first_revived_at: pulledAt === UNWRITTEN_STAMP ? UNWRITTEN_STAMP : first_revived_at,
+    former_revival,
+  };
 }
 
 export function listParentKeys(table: TableName, row: Partial<Row> | null = null): RecordKey[] {

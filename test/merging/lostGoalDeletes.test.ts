@@ -1,0 +1,34 @@
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+
+import { createClock, DeviceGroup } from './DeviceGroup';
+import { buildCheck, buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { startTestServer } from '../support/server';
+
+jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
+
+const vision = buildVision();
+const goal = buildGoal({ vision_id: vision.id });
+const routine = buildRoutine({ goal_id: goal.id });
+const clock = createClock();
+let server, group, phone, tablet, laptop;
+
+beforeAll(async () => {
+  server = await startTestServer({ clock: clock.getEpochMs });
+});
+beforeEach(async () => {
+  group = await DeviceGroup.start(server.url, clock, 3);
+  [phone, tablet, laptop] = group.devices;
+  await group.shareRows({ visions: [vision], goals: [goal], routines: [routine] });
+});
+afterAll(() => server.close());
+
+test('a reorder survives an older copy after a goal is revived, deleted again and revived', async () => {
+  group.commit(laptop, updateRow('routines', routine.id, { sort_key: 'a5' }));
+  group.commit(phone, updateRow('routines', routine.id, { title: 'Swim' }));
+  await group.sync(phone, laptop);
+  group.commit(tablet, putRow('routine_checks', buildCheck(routine, '2027-01-08')));
+  group.commit(phone, deleteRow('goals', goal.id));
+  group.commit(laptop, putRow('routines', buildRoutine({ goal_id: goal.id })));
+  await group.reconnect([0, 1, 2]);
+  expect(phone.getRow('routines', routine.id)).toMatchObject({ title: 'Swim', sort_key: 'a5' });
+});
