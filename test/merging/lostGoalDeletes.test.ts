@@ -1,7 +1,7 @@
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildCheck, buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { buildCheck, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -31,4 +31,17 @@ test('a reorder survives an older copy after a goal is revived, deleted again an
   group.commit(laptop, putRow('routines', buildRoutine({ goal_id: goal.id })));
   await group.reconnect([0, 1, 2]);
   expect(phone.getRow('routines', routine.id)).toMatchObject({ title: 'Swim', sort_key: 'a5' });
+});
+
+test('a to-do keeps its goal when the goal’s delete loses after the vision’s', async () => {
+  const linkedGoal = buildGoal({ vision_id: vision.id });
+  const todo = buildTodo();
+  await group.shareRows({ goals: [linkedGoal], todos: [todo] });
+  group.commit(laptop, updateRow('todos', todo.id, { goal_id: linkedGoal.id }));
+  group.commit(phone, updateRow('routines', routine.id, { goal_id: linkedGoal.id }));
+  group.commit(phone, deleteRow('goals', linkedGoal.id));
+  group.commit(laptop, deleteRow('visions', vision.id));
+  group.commit(tablet, updateRow('routines', routine.id, { title: 'Swim' }));
+  await group.reconnect([0, 1, 2]);
+  expect(phone.getRow('todos', todo.id).goal_id).toBe(linkedGoal.id);
 });

@@ -124,6 +124,7 @@ export function mayUndoRemoval(replica: Replica, changes: readonly Change[]): bo
 /** Queues the copies whose delete has lost. The replica must be up to date with the server. */
 export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: string): Replica {
   const transaction = new RecordsTransaction(records);
+  const pulledRecords = new RecordsTransaction(records);
   const resolvedEntries = new Set<RemovedRow>();
   const reuseByKey = new Map<string, boolean>();
   const ops: UpsertOp[] = [];
@@ -131,7 +132,9 @@ export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: strin
   for (const entry of sortParentsFirst(sync.removedRows.flat())) {
     const { table, row, base, pulledAt: pulled_at, precedesRestore: precedes_restore } = entry;
     const current = findCurrentRow(transaction, entry);
-    const parentRow = entry.parent && transaction.getRow(entry.parent.table, entry.parent.id);
+    // The server may keep a recovered parent deleted, so a link waits until its parent is pulled.
+    const parentSource = entry.isUnlink ? pulledRecords : transaction;
+    const parentRow = entry.parent && parentSource.getRow(entry.parent.table, entry.parent.id);
     const isReused = isParentIdReused(entry, parentRow, reuseByKey);
     if (entry.parent && !entry.isUnlink) reuseByKey.set(getEntryKey(entry), isReused);
     const resolution = isReused ? 'drop' : resolveEntry(entry, current, parentRow);
