@@ -85,16 +85,26 @@ export function writeFields(
 
   const { field_stamps = {}, is_generated, work_stamp, unlinked_ids } = record.state;
   const change = { table: op.table, before: record.row, after: row.value };
+  const replacedValues = addReplacedLinks(record, fields, writtenAt);
   const state: MergeState = {
     ...record.state,
     field_stamps: raiseStamps(field_stamps, fields, stamp),
     item_stamps: itemStamps,
     line_stamps: lineStamps,
-    replaced_values: addReplacedValues(record.state.replaced_values, change, writtenAt),
+    replaced_values: addReplacedValues(replacedValues, change, writtenAt),
     work_stamp: is_generated ? getLaterStamp(getWorkStamp(record), stamp) : work_stamp,
     unlinked_ids: unlinked_ids && omitKeys(unlinked_ids, fields),
   };
   return { ok: true, value: { ...record, row: row.value, state } };
+}
+
+/** Writing a foreign key that a delete cleared also replaces the link that it held before. */
+function addReplacedLinks(record: LiveRecord, fields: readonly string[], writtenAt: Instant) {
+  const { table, row, state } = record;
+  const links = Object.entries(state.unlinked_ids ?? {}).filter(([key]) => fields.includes(key));
+  if (links.length === 0) return state.replaced_values;
+  const change = { table, before: { ...row, ...Object.fromEntries(links) }, after: row };
+  return addReplacedValues(state.replaced_values, change, writtenAt);
 }
 
 function applyValidFields(

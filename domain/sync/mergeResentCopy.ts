@@ -54,6 +54,7 @@ function mergeCopy(
   const { pulled_at: pulledAt = UNWRITTEN_STAMP } = op;
   const stored: Fields = record.row;
   const copied: Fields = op.payload;
+  const unlinkedIds: Fields = op.unlinked_ids ?? {};
   const defaults = getDefaultValues(table);
 
   // The server knows no former values of what it got from another device's copy.
@@ -62,11 +63,17 @@ function mergeCopy(
   const listUnseenValues = (field: string) =>
     listValuesReplacedSince(state.replaced_values, field, pulledAt);
 
+  function isKnownValue(field: string, value: unknown): boolean {
+    if (dequal(value, stored[field])) return true;
+    const digest = hashValue(value);
+    return listUnseenValues(field).some((unseen) => unseen.digest === digest);
+  }
+
   function isChanged(field: string): boolean {
-    if (dequal(copied[field], stored[field])) return false;
+    if (isKnownValue(field, copied[field])) return false;
     if (isFromUnseenCopy(field) && dequal(copied[field], defaults[field])) return false;
-    const digest = hashValue(copied[field]);
-    return !listUnseenValues(field).some((value) => value.digest === digest);
+    // Unlinking is no edit. The parent's delete clears the link again if it still wins.
+    return !(field in unlinkedIds && isKnownValue(field, unlinkedIds[field]));
   }
   const changed = expandFieldGroups(table, op.fields.filter(isChanged));
   if (changed.length === 0 && op.payload.updated_at <= record.row.updated_at) {

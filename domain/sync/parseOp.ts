@@ -78,6 +78,7 @@ const opSchema = z.object(
     follows_delete: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     has_unpulled_push: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     removed_hashes: z.nullish(stringListField),
+    unlinked_ids: z.nullish(payloadField),
     precedes_restore: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     may_be_partial: z.nullish(z.boolean(MALFORMED_MESSAGE)),
@@ -178,6 +179,7 @@ function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidU
     follows_delete: op.follows_delete ?? undefined,
     has_unpulled_push: op.has_unpulled_push ?? undefined,
     removed_hashes: op.removed_hashes?.filter(isHash),
+    unlinked_ids: op.unlinked_ids ? parseBase(table, row, fields, op.unlinked_ids) : undefined,
     precedes_restore: op.precedes_restore ?? undefined,
     ancestors: op.ancestors?.flatMap((ancestor) => parseAncestor(ancestor, userId) ?? []),
   };

@@ -133,6 +133,8 @@ export type UpsertOp = SyncOpBase & {
   has_unpulled_push?: boolean;
   /** For a resend: the hashes of the lines and steps that the device saw removed from the row. */
   removed_hashes?: string[];
+  /** For a resend, by foreign key: the parent whose deletion cleared it. */
+  unlinked_ids?: Partial<Row>;
   /** For a recovery: whether the server has been restored from a backup since the removal. */
   precedes_restore?: boolean;
   /** The device's copies of the rows that this row is under, in case they were deleted. */

@@ -5,7 +5,7 @@ import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { restoreBackupAfter } from '../support/databaseFaults';
 import { buildLinkedRows } from '../support/ops';
-import { buildCheck, buildTodo } from '../support/rows';
+import { buildCheck, buildGoal, buildTodo, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -142,6 +142,35 @@ describe.each([
     });
     await group.reconnect(order);
     expect(getTodo()).toMatchObject({ note: 'Final', checklist: [] });
+  });
+
+  describe('a pending link to another goal survives', () => {
+    const vision = buildVision();
+    const formerGoal = buildGoal({ vision_id: vision.id });
+    const linkedGoal = buildGoal({ vision_id: vision.id });
+
+    beforeEach(async () => {
+      await group.shareRows({
+        visions: [vision],
+        goals: [formerGoal, linkedGoal],
+        todos: [{ ...todo, goal_id: formerGoal.id }],
+      });
+      editTodo(tablet, { goal_id: linkedGoal.id });
+      await restoreBackupAfter(server.database, () => syncEdit(phone, { note: 'Wool' }));
+    });
+
+    test('the delete of the former goal', async () => {
+      group.commit(phone, deleteRow('goals', formerGoal.id));
+      await group.reconnect(order);
+      expect(getTodo()).toMatchObject({ note: 'Wool', goal_id: linkedGoal.id });
+    });
+
+    test('a delete of the vision that loses', async () => {
+      group.commit(phone, deleteRow('visions', vision.id));
+      group.commit(tablet, updateRow('goals', formerGoal.id, { title: 'Swim a mile' }));
+      await group.reconnect(order);
+      expect(getTodo()).toMatchObject({ note: 'Wool', goal_id: linkedGoal.id });
+    });
   });
 
   test('a delete that had lost to a newer check loses again', async () => {

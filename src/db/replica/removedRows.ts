@@ -57,6 +57,22 @@ export function findRowCopy(replica: Replica, key: RecordKey): Row | undefined {
   );
 }
 
+/** By record key and foreign key: the deleted parent whose deletion left that link empty. */
+export function indexUnlinkedIds({ records, sync }: Replica): Map<string, Partial<Row>> {
+  const transaction = new RecordsTransaction(records);
+  const idsByKey = new Map<string, Partial<Row>>();
+  for (const entry of sync.removedRows.flat()) {
+    const { table, row, parent, isUnlink } = entry;
+    if (!isUnlink || !parent || transaction.getRow(parent.table, parent.id)) continue;
+    const link = listParentLinks(table, row).find(({ parentId }) => parentId === parent.id);
+    const current = findCurrentRow(transaction, entry);
+    if (!link || !current || getParentId(current, link) !== null) continue;
+    const key = getEntryKey(entry);
+    idsByKey.set(key, { ...idsByKey.get(key), [link.field]: parent.id });
+  }
+  return idsByKey;
+}
+
 /**
  * `replica` must still hold the rows. Diary text is left out: an entry returns only with the text
  * that its deleter never saw.

@@ -29,6 +29,7 @@ import {
 import { addRemovedParts, type RowVersions } from './removedParts';
 import {
   addRemovedRows,
+  indexUnlinkedIds,
   listPulledRemovals,
   mayUndoRemoval,
   pruneRemovedRows,
@@ -141,6 +142,7 @@ function listResendOps({ records, sync }: Replica): UpsertOp[] {
   const newRowOps = sync.queue.flat().filter((op) => op.op === 'upsert' && !op.changed);
   const newRowKeys = new Set(newRowOps.map((op) => formatKey(getOpKey(op))));
   const removedParts = groupBy(sync.removedParts.flat(), ({ key }) => key);
+  const unlinkedIds = indexUnlinkedIds({ records, sync });
 
   return TABLE_NAMES.flatMap((table) => {
     const buckets: TableBuckets = records[table];
@@ -156,6 +158,7 @@ function listResendOps({ records, sync }: Replica): UpsertOp[] {
         pulled_at: sync.pulledAt,
         has_unpulled_push: sync.hasUnpulledPush,
         removed_hashes: removedParts.get(getKey(row))?.map(({ hash }) => hash),
+        unlinked_ids: unlinkedIds.get(getKey(row)),
       }));
   });
 }
