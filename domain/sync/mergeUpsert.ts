@@ -17,7 +17,7 @@ import {
   type SyncRecord,
 } from './syncRecord';
 import { toInstant, type Instant } from '../dates/instant';
-import { getMergeKind, pickFields } from '../records/tables';
+import { getMergeKind, getTableDefinition, listChangedFields, pickFields } from '../records/tables';
 import type { Row } from '../records/types';
 
 /**
@@ -91,7 +91,7 @@ function createRecord(
   }
   // A file's values are no edit, so they yield to an earlier edit of the same imported row.
   if (op.import_id) state.stamp = UNWRITTEN_STAMP;
-  if (isCreation) state.creation_stamp = stamp;
+  if (isCreation) Object.assign(state, describeCreation(op));
   if (op.intent === 'create') Object.assign(state, stampCreatedParts(op));
   const blankRow = op.intent === 'create' && buildBlankRow(op.table, op.payload);
   if (blankRow) {
@@ -123,8 +123,20 @@ function stampCreatedParts({ table, fields, base = {}, payload }: ValidUpsertOp)
   return { item_stamps: merged.itemStamps, line_stamps: merged.lineStamps };
 }
 
-/** Of all creations of one row, the earliest supplies the fields that nobody has written. */
-function mergeCreation(record: LiveRecord, { table, payload }: ValidUpsertOp): LiveRecord {
+function describeCreation({ table, payload }: ValidUpsertOp) {
+  const initialRow = { ...payload, ...getTableDefinition(table).getInitialValues?.(payload) };
+  const editsText = listChangedFields(table, initialRow, payload).some(
+    (field) => getMergeKind(table, field) === 'lines',
+  );
+  return { creation_stamp: payload.updated_at, creation_edits_text: editsText || undefined };
+}
+
+/**
+ * Of all creations of one row, the earliest supplies the fields that nobody has written. Those that
+ * edit an inherited text take precedence, so that it keeps the lines that its writer saw.
+ */
+function mergeCreation(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
+  const { table, payload } = op;
   const { row, state } = record;
   if (state.creation_stamp === undefined) return record;
 
@@ -133,11 +145,15 @@ function mergeCreation(record: LiveRecord, { table, payload }: ValidUpsertOp): L
   );
   const stored = { stamp: state.creation_stamp, value: pickFields(row, fields) };
   const incoming = { stamp: payload.updated_at, value: pickFields(payload, fields) };
-  const earliest = isNewerWrite(stored, incoming) ? incoming : stored;
+  const creation = describeCreation(op);
+  const takesPrecedence =
+    creation.creation_edits_text === state.creation_edits_text
+      ? isNewerWrite(stored, incoming)
+      : creation.creation_edits_text;
   const updated_at = getLaterStamp(row.updated_at, payload.updated_at);
-  const merged = { ...row, ...earliest.value, updated_at } as Row;
+  const merged = { ...row, ...(takesPrecedence && incoming.value), updated_at } as Row;
 
-  // A text that has been written keeps its edits, on the earliest creation's initial lines.
+  // A text that has been written keeps its edits, on the initial lines of that creation.
   const getInitialValues = (source: Row) => getCreationEdit(table, source).base;
   const writtenTexts = Object.keys(state.field_stamps ?? {}).filter(
     (field) => getMergeKind(table, field) === 'lines',
@@ -150,7 +166,7 @@ function mergeCreation(record: LiveRecord, { table, payload }: ValidUpsertOp): L
   return {
     ...record,
     row: { ...merged, ...rebasePatch(table, versions, updated_at) },
-    state: { ...state, creation_stamp: earliest.stamp },
+    state: { ...state, ...(takesPrecedence && creation) },
   };
 }
 

@@ -19,6 +19,8 @@ type RowState = {
   line_stamps?: LineStamps;
   /** The stamp of the `create` or `insert` whose values the unwritten fields hold. */
   creation_stamp?: Instant;
+  /** Whether that creation edited a text among its initial values. */
+  creation_edits_text?: boolean;
   /** They tell a value that a device's copy merely holds from one that it changed. */
   replaced_values?: ReplacedValues;
   /** The latest resent copy that was merged, and the server time as of which it was current. */

@@ -137,6 +137,19 @@ describe.each([
     expect(calendar.listValues('note')[1]).toBe('Park\nWarm up\nSing');
   });
 
+  test('an edited note keeps an inherited line that the other device never saw', async () => {
+    const calendar = await mergeEdits({
+      fields: { note: 'Warm up' },
+      editA: (calendar) => calendar.edit('02-15', 'this', { color: 'teal' }),
+      editB(calendar) {
+        calendar.edit('02-08', 'following', { note: 'Sing' });
+        calendar.edit('02-15', 'this', { note: 'Park\nSing' });
+      },
+    });
+    const { event } = calendar.listOccurrences()[2];
+    expect(event).toMatchObject({ note: 'Park\nSing', color: 'teal' });
+  });
+
   test('an occurrence that both changed still follows a rename of all', async () => {
     const calendar = await mergeEdits({
       editA(calendar) {
