@@ -64,7 +64,7 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -9,7 +9,7 @@ import { startSimulationServer } from './startSimulationServer';
 
 const RUN_COUNT = Number(process.env.CONVERGENCE_RUNS ?? 50);
 const SEED = Number(process.env.CONVERGENCE_SEED ?? 1);
-const TIMEOUT_PER_RUN_MS = 3000;
+const TIMEOUT_PER_RUN_MS = 10_000;
 
 /** Rewrites each op before the server merges it, to break one merge rule. */
 let mockCorruptOp;

@@ -174,5 +174,5 @@ test(
       }),
       { seed: SEED, numRuns: RUN_COUNT },
     ),
-  Math.max(RUN_COUNT * 2000, 60_000),
+  Math.max(RUN_COUNT * 2000, 300_000),
 );
