@@ -22,7 +22,7 @@ import {
   type SeriesPart,
 } from './series';
 import { sumBy } from '../collections';
-import { addDays, countDaysBetween, getEarliestDate, type LocalDate } from '../dates/localDate';
+import { addDays, countDaysBetween, getEarliestDate } from '../dates/localDate';
 import type { CalendarEvent } from '../records/types';
 import { countOccurrences } from '../recurrence/expand';
 import { moveRecurrence, type SeriesMove } from '../recurrence/move';

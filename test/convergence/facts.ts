@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { selectRow, selectRows } from '@/db/selectors/rows';
 import { selectOccurrences } from '@/db/selectors/events';
+import { selectRow, selectRows } from '@/db/selectors/rows';
 import {
   expandFieldGroups,
   getMergeKind,

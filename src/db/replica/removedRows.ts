@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sumBy } from '@domain/collections';
 import { toInstant } from '@domain/dates/instant';
 import { MS_PER_DAY } from '@domain/dates/units';
+import type { Id } from '@domain/records/ids';
 import {
   getDependencyRank,
   getParentId,
@@ -11,13 +12,12 @@ import {
   listForeignKeys,
   listParentLinks,
 } from '@domain/records/tables';
-import type { Id } from '@domain/records/ids';
 import type { Row, TableName } from '@domain/records/types';
 import { buildWholeRowOp } from '@domain/sync/ops';
 import type { Change, PullResponse, UpsertOp } from '@domain/sync/protocol';
 import { formatKey, listOwnerKeys, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
 
-import { findRow, getBucketKey, type Records, type TableBuckets } from '../buckets';
+import { findRow, getBucketKey, type TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import type { RowChange } from '../resolveMutations';
 import { appendItems, indexBases, listEditBases, type BucketList } from './opQueue';
