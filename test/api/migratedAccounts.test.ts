@@ -1,29 +1,24 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { API_PATHS } from '@domain/sync/protocol';
 
-import { ApiClient, TEST_PASSWORD } from '../support/ApiClient';
+import { ApiClient } from '../support/ApiClient';
 import { createTestDatabase } from '../support/database';
+import { FIRST_USER, loadReleasedDatabase } from '../support/release';
 import { startTestServer } from '../support/server';
-
-const DUMP = readFileSync(path.join(__dirname, 'fixtures/0001_initial.sql'), 'utf8');
-const CREDENTIALS = { email: 'fixture@example.com', password: TEST_PASSWORD };
 
 const servers = [];
 
 /** Migrates a new copy of a first-release database, and signs in to its account. */
 async function startMigratedServer() {
   const database = await createTestDatabase();
-  await database.query(DUMP);
+  await loadReleasedDatabase(database);
   const server = await startTestServer({ database });
   servers.push(server);
-  const { data } = await new ApiClient(server).http.post(API_PATHS.signIn, CREDENTIALS);
+  const { data } = await new ApiClient(server).http.post(API_PATHS.signIn, FIRST_USER);
   return { ...data, http: new ApiClient(server, data.token).http };
 }
 
 async function deleteAndReadStatus({ http, user }, sign_up_receipt) {
-  await http.post(API_PATHS.deleteAccount, CREDENTIALS);
+  await http.post(API_PATHS.deleteAccount, FIRST_USER);
   const { data } = await http.post(API_PATHS.accountStatus, { user_id: user.id, sign_up_receipt });
   return data.account_status;
 }
