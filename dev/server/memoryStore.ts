@@ -140,7 +140,7 @@ export function createMemoryStore(): Store {
         resetCodes,
         (other) => other.userId === userId && other.requesterHash === code.requesterHash,
       );
-      resetCodes.set(code.codeHash, { ...code, userId, attemptHashes: [] });
+      resetCodes.set(code.codeHash, { ...code, userId, attemptHashes: [], isRedeemed: false });
       return true;
     },
 
@@ -158,10 +158,15 @@ export function createMemoryStore(): Store {
       return true;
     },
 
-    async redeemResetCode({ userId, codeHash }, passwordHash) {
-      if (!resetCodes.delete(codeHash)) return false;
+    async redeemResetCode({ userId, codeHash, requesterHash }, passwordHash, redeemerHash) {
+      const code = resetCodes.get(codeHash);
+      if (code?.requesterHash !== requesterHash) return false;
       updateAccount(userId, { isEmailConfirmed: true });
       await accounts.setPassword(userId, passwordHash);
+      if (redeemerHash) {
+        const fields = { requesterHash: redeemerHash, attemptHashes: [], isRedeemed: true };
+        resetCodes.set(codeHash, { ...code, ...fields });
+      }
       return true;
     },
 
@@ -183,14 +188,16 @@ export function createMemoryStore(): Store {
     },
 
     async redeemEmailCode({ userId, purpose, email, codeHash }, options) {
-      if (!emailCodes.has(codeHash)) return 'codeGone';
+      const code = emailCodes.get(codeHash);
+      if (!code) return 'codeGone';
       const owner = findAccount('email', email);
       if (owner && owner.id !== userId) return 'emailTaken';
 
-      emailCodes.delete(codeHash);
+      code.attemptCount = 0;
       updateAccount(userId, { email, isEmailConfirmed: true });
       if (purpose === 'change') {
-        deleteUserEntries(userId, [emailCodes, resetCodes, knownAddresses]);
+        deleteWhere(emailCodes, (other) => other.userId === userId && other !== code);
+        deleteUserEntries(userId, [resetCodes, knownAddresses]);
         await deleteThrottleRecords(options.throttleKeyPrefix);
       }
       await recordsByUser.get(userId)?.lock(options.updateRecords);

@@ -62,9 +62,10 @@ export type ErrorResponse = {
   error: { code: ErrorCode; message: string; fields?: Record<string, string> };
 };
 
-export type Credentials = { email: string; password: string };
+/** With `device_key`, from `deriveDeviceKey`, others on the network cannot use up every attempt. */
+export type Credentials = { email: string; password: string; device_key?: Id };
 /** `requester_id` is a secret UUID that reserves the code's attempts for the client that sent it. */
-export type ResetRequest = { email: string; requester_id?: Id };
+export type ResetRequest = { email: string; requester_id?: Id; device_key?: Id };
 export type ResetConfirmation = ResetRequest & { code: string; password: string };
 export type ChangePasswordRequest = { current_password: string; new_password: string };
 export type DeleteAccountRequest = { password: string };

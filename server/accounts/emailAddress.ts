@@ -95,6 +95,9 @@ export async function verifyEmailCode(
   }
 
   const { email } = emailCode;
+  const isRetry = email === account.email && account.isEmailConfirmed;
+  if (isRetry) return;
+
   const result = await store.codes.redeemEmailCode(emailCode, {
     throttleKeyPrefix: getAccountKeyPrefix(account.email),
     updateRecords: (records) => writeUserEmail(records, userId, email, now),

@@ -30,10 +30,10 @@ const RESET_REFUSED_MESSAGE = [
 /** Does the same work for an unknown address, except for the mail, which is sent afterwards. */
 export async function requestReset(
   { store, clock, throttle, outbox }: ServerContext,
-  { email, requester_id }: ResetRequest,
+  { email, requester_id, device_key }: ResetRequest,
   address: string,
 ): Promise<void> {
-  const attempt: Attempt = { action: 'requestReset', email, address };
+  const attempt: Attempt = { action: 'requestReset', email, address, deviceKey: device_key };
   await throttle.consumeAttempt(attempt);
 
   const { code, codeHash } = await generateCode();
@@ -47,11 +47,11 @@ export async function requestReset(
 
 export async function confirmReset(
   context: ServerContext,
-  { email, code, password, requester_id }: ResetConfirmation,
+  { email, code, password, requester_id, device_key }: ResetConfirmation,
   address: string,
 ): Promise<void> {
   const { store, throttle } = context;
-  const attempt: Attempt = { action: 'confirmReset', email, address };
+  const attempt: Attempt = { action: 'confirmReset', email, address, deviceKey: device_key };
   await throttle.consumeAttempt(attempt);
 
   const resetCode = await consumeCodeAttempt(context, attempt, requester_id);
@@ -61,7 +61,9 @@ export async function confirmReset(
   if (!(await canResetFromAddress(context, resetCode.userId, attempt))) {
     throw new ApiError('reset_refused', { message: RESET_REFUSED_MESSAGE });
   }
-  if (!(await store.codes.redeemResetCode(resetCode, await hashSecret(password)))) {
+  // A client whose response is lost repeats the request. Only a secret id proves it to be the same.
+  const redeemerHash = requester_id && hashRequester(attempt, requester_id);
+  if (!(await store.codes.redeemResetCode(resetCode, await hashSecret(password), redeemerHash))) {
     throw ApiError.forField('invalid_code', 'code');
   }
 
@@ -101,6 +103,7 @@ async function consumeCodeAttempt(
 function hasForeignAttemptLeft(resetCode: ResetCode, addressHash: string): boolean {
   const foreignHashes = resetCode.attemptHashes.filter((hash) => hash !== resetCode.requesterHash);
   return (
+    !resetCode.isRedeemed &&
     foreignHashes.length < MAX_FOREIGN_ATTEMPTS &&
     foreignHashes.filter((hash) => hash === addressHash).length < MAX_ATTEMPTS_PER_FOREIGN_ADDRESS
   );

@@ -41,10 +41,10 @@ export async function signUp(
 
 export async function signIn(
   context: ServerContext,
-  { email, password }: Credentials,
+  { email, password, device_key }: Credentials,
   address: string,
 ): Promise<AuthResponse> {
-  const attempt: Attempt = { action: 'signIn', email, address };
+  const attempt: Attempt = { action: 'signIn', email, address, deviceKey: device_key };
   await context.throttle.consumeAttempt(attempt);
 
   const account = await context.store.accounts.findAccount('email', email);

@@ -16,7 +16,9 @@ import { ApiError } from '../ApiError';
 import { parseInput } from '../http/parseInput';
 import type { ServerContext } from '../ServerContext';
 
-const requesterFields = { requester_id: z.optional(idField) };
+const deviceFields = { device_key: z.optional(idField) };
+const requesterFields = { ...deviceFields, requester_id: z.optional(idField) };
+const signInBodySchema = z.extend(signInSchema, deviceFields);
 const resetRequestBodySchema = z.extend(resetRequestSchema, requesterFields);
 const resetConfirmationBodySchema = z.extend(resetConfirmationSchema, requesterFields);
 
@@ -28,7 +30,9 @@ const accountStatusSchema = z.object({
 export function registerPublicRoutes(app: FastifyInstance, context: ServerContext): void {
   app.post(API_PATHS.signUp, ({ body, ip }) => signUp(context, parseInput(signUpSchema, body), ip));
 
-  app.post(API_PATHS.signIn, ({ body, ip }) => signIn(context, parseInput(signInSchema, body), ip));
+  app.post(API_PATHS.signIn, ({ body, ip }) =>
+    signIn(context, parseInput(signInBodySchema, body), ip),
+  );
 
   app.post(API_PATHS.requestReset, async ({ body, ip }, reply) => {
     await requestReset(context, parseInput(resetRequestBodySchema, body), ip);

@@ -18,6 +18,8 @@ export type ResetCode = {
   requesterHash: string;
   /** For each attempt so far: `requesterHash`, or the address hash of another client. */
   attemptHashes: string[];
+  /** Only the client that redeemed the code, now `requesterHash`, may use it again. */
+  isRedeemed: boolean;
 };
 
 /** A `confirm` code goes to the account's address, and a `change` code to its next one. */
@@ -85,8 +87,11 @@ export type CodeStore = {
   listResetCodes(email: string, now: Date): Promise<ResetCode[]>;
   /** Returns false if `code` has changed since it was read. */
   addResetAttempt(code: ResetCode, attemptHash: string): Promise<boolean>;
-  /** Atomically does `setPassword` and confirms the address. Returns false if `code` is gone. */
-  redeemResetCode(code: ResetCode, passwordHash: string): Promise<boolean>;
+  /**
+   * Atomically does `setPassword` and confirms the address. With `redeemerHash`, the code stays for
+   * that client until it expires. Returns false if `code` is gone.
+   */
+  redeemResetCode(code: ResetCode, passwordHash: string, redeemerHash?: string): Promise<boolean>;
 
   /** Replaces the account's code of the same purpose. */
   saveEmailCode(code: EmailCode, expiresAt: Date): Promise<void>;
@@ -99,7 +104,8 @@ export type CodeStore = {
   ): Promise<EmailCode | undefined>;
   /**
    * Atomically makes `code.email` the confirmed address and runs `updateRecords`. A change also
-   * deletes what belonged to the old address: codes, known addresses and throttle records.
+   * deletes what belonged to the old address: other codes, known addresses and throttle records.
+   * `code` stays, with all its attempts, so that a retry is recognized.
    */
   redeemEmailCode(
     code: EmailCode,

@@ -24,6 +24,8 @@ export type DeviceSettings = {
   reminderCardHiddenUntil: LocalDate | null;
   /** Sent with a password reset until it completes, so that it outlasts a restart. */
   resetRequesterId: Id | null;
+  /** The device key of the account that signed out, until the next sign-in. */
+  lastDeviceKey: Id | null;
   /** Set when unsent ops were found corrupt, until the user dismisses the notice. */
   hasCorruptionNotice: boolean;
 };
@@ -40,6 +42,7 @@ const initialState: DeviceSettings = {
   hasRequestedNotificationPermission: false,
   reminderCardHiddenUntil: null,
   resetRequesterId: null,
+  lastDeviceKey: null,
   hasCorruptionNotice: false,
 };
 

@@ -1,39 +1,17 @@
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
-import { UnsavedTextRow, type UnsavedText } from '@/components/sync/UnsavedTextRow';
+import { UnsavedTextRow } from '@/components/sync/UnsavedTextRow';
 import { editorDraftRemoved, rejectedOpsDismissed } from '@/db/replica/actions';
-import type { EditorDraft, RejectedOp } from '@/db/replica/Replica';
-import { selectEditorDrafts } from '@/db/selectors/session';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useUnsavedTexts, type UnsavedText } from '@/hooks/account/useUnsavedTexts';
+import { useAppDispatch } from '@/hooks/store';
 import { CardList } from '@/shared/components/CardList';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
-import { formatFullDate } from '@/shared/format';
-import { describeRejectedOp, joinTypedText } from '@/sync/describeRejectedOp';
-import { getRecordLabel } from '@domain/records/labels';
-
-function buildRejectedItem({ op, message }: RejectedOp): UnsavedText {
-  const { recordName, date, text } = describeRejectedOp(op);
-  const title = date ? `${recordName} · ${formatFullDate(date)}` : recordName;
-  return { kind: 'rejectedOp', id: op.id, title, message, text };
-}
-
-function buildDraftItem({ id, table, changedValues, href }: EditorDraft): UnsavedText {
-  return {
-    kind: 'draft',
-    id,
-    title: getRecordLabel(table),
-    message: 'Open the same form again, and it will be filled in.',
-    text: joinTypedText(changedValues),
-    href,
-  };
-}
 
 export function SyncScreen() {
   const dispatch = useAppDispatch();
   const { confirm } = useDialog();
-  const rejectedItems = useAppSelector((state) => state.sync.rejectedOps).map(buildRejectedItem);
-  const draftItems = useAppSelector(selectEditorDrafts).map(buildDraftItem);
+  const { rejectedItems, draftItems } = useUnsavedTexts();
 
   async function confirmDismissal(items: readonly UnsavedText[]): Promise<boolean> {
     if (items.every(({ text }) => text === '')) return true;

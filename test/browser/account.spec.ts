@@ -14,6 +14,17 @@ async function submitReset(page, code) {
   await getButton(page, 'Save new password').click();
 }
 
+/** The server handles the next request to `path`, and its response never arrives. */
+function dropNextResponse(page, path) {
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  return page.route(`**${path}`, dropResponse, { times: 1 });
+}
+
+async function retryAfterFailure(page, buttonName) {
+  await page.getByText(/We can’t reach Waylight/).waitFor();
+  await getButton(page, buttonName).click();
+}
+
 test('shows each sign-up error under its field', async ({ page }) => {
   await page.goto('/sign-up');
   await submitSignUp(page, { email: 'not an address', password: 'too short' });
@@ -114,6 +125,65 @@ test('accepts its code after a restart and five wrong codes from the same networ
   await submitReset(page, code);
 
   await expect(page.getByText('Password changed.')).toBeVisible();
+});
+
+test('resets a password after a stranger on the same network has exhausted the requests', async ({
+  page,
+  server,
+  account,
+  openApp,
+}) => {
+  const { client, email } = account;
+  await openApp('/settings');
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  const requestCode = async () =>
+    (await client.http.post(API_PATHS.requestReset, { email })).status;
+  await expect.poll(requestCode, { intervals: [0] }).toBe(429);
+
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, 'Send code').click();
+  await getButton(page, 'Save new password').waitFor();
+  await submitReset(page, readMailedCode(server, email));
+
+  await expect(page.getByText('Password changed.')).toBeVisible();
+});
+
+test.describe('a retry after a lost response', () => {
+  test('completes a password reset', async ({ page, server, account }) => {
+    await page.goto(`/reset-password?email=${account.email}`);
+    await getButton(page, 'Send code').click();
+    await getButton(page, 'Save new password').waitFor();
+    await dropNextResponse(page, API_PATHS.confirmReset);
+    await submitReset(page, readMailedCode(server, account.email));
+
+    await retryAfterFailure(page, 'Save new password');
+
+    await expect(page.getByText('Password changed.')).toBeVisible();
+  });
+
+  test('completes a sign-up', async ({ page, account }) => {
+    await page.goto('/sign-up');
+    await dropNextResponse(page, API_PATHS.signUp);
+    await submitSignUp(page, { ...account, email: `new.${account.email}` });
+
+    await retryAfterFailure(page, /^Create/);
+
+    await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  });
+
+  test('completes a password change', async ({ page, account, openApp }) => {
+    await openApp('/change-password');
+    await page.getByRole('textbox', { name: 'Current password' }).fill(account.password);
+    await page.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
+    await dropNextResponse(page, API_PATHS.changePassword);
+    await getButton(page, 'Save new password').click();
+
+    await retryAfterFailure(page, 'Save new password');
+
+    await expect(page.getByText(/^Password changed/)).toBeVisible();
+  });
 });
 
 test.describe('with the service worker', () => {

@@ -32,6 +32,13 @@ async function forceSignOut(page, { client, password }) {
   await syncUntilSignedOut(page);
 }
 
+/** Leaves the state of a database that was restored to a time before the sign-up. */
+async function loseAccount(page, server, { user }) {
+  await server.database.query('DELETE FROM sign_up_counters');
+  await server.database.query('DELETE FROM accounts WHERE id = $1', [user.id]);
+  await syncUntilSignedOut(page);
+}
+
 async function signInReplacingAccount(page, account) {
   await submitSignIn(page, account);
   await getButton(page, 'Replace').click();
@@ -221,6 +228,24 @@ test.describe('a forced sign-out', () => {
   });
 });
 
+test('a backup includes the draft of an account that the server has lost', async ({
+  page,
+  server,
+  account,
+  openApp,
+}) => {
+  await openApp('/events/new');
+  await getTitleField(page).fill('Book club');
+  await loseAccount(page, server, account);
+
+  const download = page.waitForEvent('download', (file) =>
+    /unsaved/.test(file.suggestedFilename()),
+  );
+  await getButton(page, /^Save a backup/).click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toBe('## Event\n\nBook club\n');
+});
+
 test.describe('a device with rows', () => {
   test.beforeEach(async ({ account, openApp }) => {
     await account.client.pushRows({ todos: [todo] });
@@ -257,10 +282,7 @@ test.describe('a device with rows', () => {
     server,
     account,
   }) => {
-    // The state of a database that was restored to a time before the sign-up.
-    await server.database.query('DELETE FROM sign_up_counters');
-    await server.database.query('DELETE FROM accounts WHERE id = $1', [account.user.id]);
-    await syncUntilSignedOut(page);
+    await loseAccount(page, server, account);
     await page.getByRole('heading', { name: 'Did you delete your account?' }).waitFor();
     expect(await listAxeViolations(page)).toEqual([]);
 

@@ -20,6 +20,7 @@ export type Database = {
     requester_hash: string;
     code_hash: string;
     attempt_hashes: string[];
+    redeemed: Generated<boolean>;
     expires_at: Date;
   };
   email_codes: {

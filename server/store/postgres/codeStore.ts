@@ -36,7 +36,12 @@ export function createCodeStore(
         .onConflict((conflict) =>
           conflict
             .columns(['user_id', 'requester_hash'])
-            .doUpdateSet({ code_hash: codeHash, expires_at: expiresAt, attempt_hashes: [] }),
+            .doUpdateSet({
+              code_hash: codeHash,
+              expires_at: expiresAt,
+              attempt_hashes: [],
+              redeemed: false,
+            }),
         )
         .returning('user_id')
         .executeTakeFirst();
@@ -52,6 +57,7 @@ export function createCodeStore(
           'code_hash as codeHash',
           'requester_hash as requesterHash',
           'attempt_hashes as attemptHashes',
+          'redeemed as isRedeemed',
         ])
         .where('email', '=', email)
         .where('expires_at', '>', now)
@@ -69,15 +75,17 @@ export function createCodeStore(
       return numUpdatedRows > 0;
     },
 
-    redeemResetCode: ({ userId, codeHash }, passwordHash) =>
+    redeemResetCode: ({ userId, codeHash, requesterHash }, passwordHash, redeemerHash) =>
       db.transaction().execute(async (transaction) => {
         await sql`SELECT FROM accounts WHERE id = ${userId} FOR NO KEY UPDATE`.execute(transaction);
-        const { numDeletedRows } = await transaction
+        const code = await transaction
           .deleteFrom('reset_codes')
           .where('user_id', '=', userId)
           .where('code_hash', '=', codeHash)
+          .where('requester_hash', '=', requesterHash)
+          .returning(['user_id', 'code_hash', 'expires_at'])
           .executeTakeFirst();
-        if (Number(numDeletedRows) === 0) return false;
+        if (!code) return false;
 
         await replacePassword(transaction, userId, passwordHash);
         await transaction
@@ -85,6 +93,12 @@ export function createCodeStore(
           .set({ email_confirmed: true })
           .where('id', '=', userId)
           .execute();
+        if (redeemerHash) {
+          await transaction
+            .insertInto('reset_codes')
+            .values({ ...code, requester_hash: redeemerHash, attempt_hashes: [], redeemed: true })
+            .execute();
+        }
         return true;
       }),
 
@@ -129,7 +143,7 @@ export function createCodeStore(
         return await runTransaction(pool, async (client) => {
           await client.query('SELECT FROM accounts WHERE id = $1 FOR UPDATE', [userId]);
           const { rowCount } = await client.query(
-            'DELETE FROM email_codes WHERE user_id = $1 AND code_hash = $2',
+            'UPDATE email_codes SET attempt_count = 0 WHERE user_id = $1 AND code_hash = $2',
             [userId, codeHash],
           );
           if (rowCount === 0) return 'codeGone';
@@ -139,7 +153,11 @@ export function createCodeStore(
             [userId, email],
           );
           if (purpose === 'change') {
-            for (const table of ['email_codes', 'reset_codes', 'known_addresses']) {
+            await client.query('DELETE FROM email_codes WHERE user_id = $1 AND code_hash <> $2', [
+              userId,
+              codeHash,
+            ]);
+            for (const table of ['reset_codes', 'known_addresses']) {
               await client.query(`DELETE FROM ${table} WHERE user_id = $1`, [userId]);
             }
             await client.query('DELETE FROM throttles WHERE key LIKE $1', [

@@ -5,6 +5,7 @@ import * as initial from './migrations/0001_initial';
 import * as planningTables from './migrations/0002_planning_tables';
 import * as emailConfirmation from './migrations/0003_email_confirmation';
 import * as joinRoutines from './migrations/0004_join_routines';
+import * as redeemedResetCodes from './migrations/0006_redeemed_reset_codes';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002_planning_tables': planningTables,
   '0003_email_confirmation': emailConfirmation,
   '0004_join_routines': joinRoutines,
+  '0006_redeemed_reset_codes': redeemedResetCodes,
 };
 
 /** The schema on the search path that holds the tables, or in which they will be created. */

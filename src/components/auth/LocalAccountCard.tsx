@@ -49,6 +49,7 @@ export function LocalAccountCard({ account, actions }: LocalAccountCardProps) {
       </View>
       <ListRow
         title={isSaving ? 'Preparing the backup…' : 'Save a backup'}
+        meta={actions.hasUnsavedText ? 'Unsaved text comes in a second file' : undefined}
         prefix={<Icon icon={Download} />}
         disabled={isSaving}
         onPress={() => void actions.saveBackup()}

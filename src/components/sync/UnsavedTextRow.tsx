@@ -1,22 +1,12 @@
 import Copy from '@lucide/icons/icons/copy';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import type { UnsavedText } from '@/hooks/account/useUnsavedTexts';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { useCopyText } from '@/shared/useCopyText';
 import { createStyles } from '@/theme/createStyles';
-
-/** A rejected op or an editor's draft. */
-export type UnsavedText = {
-  kind: 'rejectedOp' | 'draft';
-  id: string;
-  title: string;
-  message: string;
-  text: string;
-  /** The screen where it can be edited. */
-  href?: Href;
-};
 
 type UnsavedTextRowProps = { item: UnsavedText; onDismiss: () => void };
 

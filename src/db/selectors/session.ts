@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { deriveDeviceKey } from '@domain/accounts/deviceKey';
 import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
+import type { Id } from '@domain/records/ids';
 
 import type { RootState } from '../store';
 import { selectUser } from './rows';
@@ -13,6 +15,13 @@ export function selectIsConfirmEmailCardDue(state: RootState, today: LocalDate):
   const user = selectUser(state);
   if (!user || account?.isEmailConfirmed !== false) return false;
   return toLocalDate(user.created_at) < today && (account.emailCardHiddenUntil ?? today) <= today;
+}
+
+/** The key of the account that this device holds, or else held last. */
+export function selectDeviceKey({ settings, sync }: RootState): Id | undefined {
+  return sync.account
+    ? deriveDeviceKey(sync.account.userId)
+    : (settings.lastDeviceKey ?? undefined);
 }
 
 /** The drafts of the stored account only. */

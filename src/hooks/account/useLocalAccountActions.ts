@@ -1,9 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+
 import type { Account } from '@/db/replica/Replica';
+import type { TextFile } from '@/services/files/FileService';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 
 import { useSignOut } from './accountMutations';
+import { useUnsavedTexts, type UnsavedText } from './useUnsavedTexts';
 import { useExport } from '../files/useExport';
 import { useRuntime } from '../useRuntime';
+
+function buildUnsavedTextFile(items: readonly UnsavedText[]): TextFile {
+  const text = items.map((item) => `## ${item.title}\n\n${item.text}\n`).join('\n');
+  return { name: 'waylight-unsaved-text.md', mimeType: 'text/markdown', text };
+}
 
 /** What a signed-out device can do with the account data that it still stores. */
 export function useLocalAccountActions() {
@@ -11,11 +20,23 @@ export function useLocalAccountActions() {
   const exportFile = useExport();
   const signOut = useSignOut();
   const { choose, confirm } = useDialog();
+  const { rejectedItems, draftItems } = useUnsavedTexts();
+  const unsavedItems = [...rejectedItems, ...draftItems].filter(({ text }) => text !== '');
+  const hasUnsavedText = unsavedItems.length > 0;
 
-  /** Resolves to whether the file was handed to the system. */
+  // A backup holds only rows, and the Sync screen, which shows unsaved text, needs a session.
+  const backup = useMutation({
+    async mutationFn() {
+      await exportFile.mutateAsync('backup');
+      if (hasUnsavedText)
+        await runtime.services.files.shareText(buildUnsavedTextFile(unsavedItems));
+    },
+  });
+
+  /** Resolves to whether the files were handed to the system. */
   async function saveBackup(): Promise<boolean> {
     if (!(await runtime.loadHistory())) return false;
-    const [{ status }] = await Promise.allSettled([exportFile.mutateAsync('backup')]);
+    const [{ status }] = await Promise.allSettled([backup.mutateAsync()]);
     return status === 'fulfilled';
   }
 
@@ -45,7 +66,13 @@ export function useLocalAccountActions() {
     return choice === 'replace';
   }
 
-  return { backupStatus: exportFile.status, saveBackup, confirmRemoval, confirmReplacement };
+  return {
+    backupStatus: backup.status,
+    hasUnsavedText,
+    saveBackup,
+    confirmRemoval,
+    confirmReplacement,
+  };
 }
 
 export type LocalAccountActions = ReturnType<typeof useLocalAccountActions>;

@@ -78,6 +78,11 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       expect((await confirmEmail()).status).toBe(expectedStatus);
     });
 
+    test('a retry with the redeemed code succeeds', async () => {
+      await confirmEmail();
+      expect((await confirmEmail()).data.email_confirmed).toBe(true);
+    });
+
     test('a requested code replaces the previous one', async () => {
       const previousCode = readMailedCode(server, account.email);
       await post(API_PATHS.requestEmailConfirmation);
@@ -100,6 +105,26 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
   describe('changing the address', () => {
     test('the new address is confirmed', async () => {
       expect((await changeEmail()).data).toMatchObject({ email: newEmail, email_confirmed: true });
+    });
+
+    test('a retry with the redeemed code succeeds', async () => {
+      await changeEmail();
+      expect((await confirmChange()).data.email).toBe(newEmail);
+    });
+
+    test('a redeemed code cannot revert a later change', async () => {
+      await changeEmail();
+      const code = readMailedCode(server, newEmail);
+      newEmail = `${randomUUID()}@example.com`;
+      await changeEmail();
+      expect((await confirmChange(code)).status).toBe(400);
+    });
+
+    test("the old address's redeemed code cannot revert the change", async () => {
+      const code = readMailedCode(server, account.email);
+      await confirmEmail(code);
+      await changeEmail();
+      expect((await confirmEmail(code)).status).toBe(400);
     });
 
     test('only the new address signs in', async () => {

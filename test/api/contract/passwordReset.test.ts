@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { MS_PER_MINUTE } from '@domain/dates/units';
 import { API_PATHS } from '@domain/sync/protocol';
 
@@ -91,5 +93,45 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     const code = await requestCode();
     expect(await confirmCode(code, 'short')).toBe(400);
     expect(await confirmCode(code)).toBe(204);
+  });
+
+  describe('a code that a client with a requester id has redeemed', () => {
+    let confirmation;
+
+    const repeatConfirmation = async (fields) =>
+      (await post(API_PATHS.confirmReset, { ...confirmation, ...fields })).status;
+
+    beforeEach(async () => {
+      const code = await requestCode();
+      confirmation = { code, password: NEW_PASSWORD, requester_id: randomUUID() };
+      await post(API_PATHS.confirmReset, confirmation);
+    });
+
+    test("sets the password of that client's retry", async () => {
+      const password = 'a third password';
+      expect(await repeatConfirmation({ password })).toBe(204);
+      expect((await post(API_PATHS.signIn, { password })).status).toBe(200);
+    });
+
+    test.each([
+      ['another id', randomUUID()],
+      ['no id', undefined],
+    ])('is refused to a client with %s', async (_, requester_id) => {
+      expect(await repeatConfirmation({ requester_id })).toBe(400);
+    });
+
+    test('keeps its expiry through a retry', async () => {
+      nowMs += 10 * MS_PER_MINUTE;
+      await repeatConfirmation();
+      nowMs += 5 * MS_PER_MINUTE;
+      expect(await repeatConfirmation()).toBe(400);
+    });
+
+    test('is revoked by a password change', async () => {
+      const { token } = (await post(API_PATHS.signIn, { password: NEW_PASSWORD })).data;
+      const change = { current_password: NEW_PASSWORD, new_password: account.password };
+      await new ApiClient(server, token).http.post(API_PATHS.changePassword, change);
+      expect(await repeatConfirmation()).toBe(400);
+    });
   });
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { deriveDeviceKey } from '@domain/accounts/deviceKey';
 import { API_PATHS } from '@domain/sync/protocol';
 
 import { DEFAULT_LIMITS } from '../../../server/limits';
@@ -81,7 +82,7 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
 
   async function createAccount(address = createAddress()) {
     const { user, token } = (await signUp(address)).data;
-    return { email: user.email, token, address };
+    return { email: user.email, token, address, deviceKey: deriveDeviceKey(user.id) };
   }
 
   const signIn = (account, address) =>
@@ -109,6 +110,29 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
       expect(await countAllowedRequests(sendRequest)).toBe(ADDRESS_LIMIT);
     });
   });
+
+  describe.each([API_PATHS.signIn, API_PATHS.requestReset, API_PATHS.confirmReset])(
+    "%s, once another client has exhausted the owner's address",
+    (path) => {
+      let account;
+
+      const countRequestsWithKey = (device_key) =>
+        countAllowedRequests(() => post(path, account, account.address, { device_key }));
+
+      beforeEach(async () => {
+        account = await createAccount();
+        await countRequestsWithKey(undefined);
+      });
+
+      test("gives the account's device key a limit of its own", async () => {
+        expect(await countRequestsWithKey(account.deviceKey)).toBe(PAIR_LIMIT);
+      });
+
+      test("ignores another account's device key", async () => {
+        expect(await countRequestsWithKey((await createAccount()).deviceKey)).toBe(0);
+      });
+    },
+  );
 
   test('sign-up is limited by address', async () => {
     const address = createAddress();
