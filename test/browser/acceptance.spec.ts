@@ -1,6 +1,12 @@
+import {
+  achieveGoal,
+  deleteAccount,
+  saveEventWithReminder,
+  saveGoalWithPastDeadline,
+} from './support/acceptanceSteps';
 import { getDayCell } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
-import { chooseOption, getButton, getCheckbox, getVisibleText } from './support/locators';
+import { getButton, getCheckbox, getVisibleText } from './support/locators';
 import { readNotifications, recordNotifications } from './support/notifications';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp } from './support/session';
@@ -43,14 +49,7 @@ test('3. a deadline before the start shows an error and saves nothing', async ({
 }) => {
   await account.client.pushRows({ visions: [buildVision()] });
   await openApp('/goals/new');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Finish a half marathon');
-  await getButton(page, /^Deadline/).click();
-  for (const month of ['March', 'February', 'January']) {
-    await getButton(page, 'Previous month').click();
-    await expect(page.getByRole('dialog').getByText(`${month} 2027`)).toBeVisible();
-  }
-  await chooseOption(page, 'Deadline', /^6 January 2027/);
-  await getButton(page, 'Save goal').click();
+  await saveGoalWithPastDeadline(page);
 
   await expect(page.getByText('The deadline must be on or after the start date.')).toBeVisible();
   await getButton(page, 'Back').click();
@@ -106,12 +105,7 @@ test('7. an achieved goal is listed as completed, and its routines as Ended', as
 }) => {
   await seedRoutines(account, [{}]);
   await openApp('/plan');
-  await getButton(page, /^Finish a half marathon/).click();
-  await getButton(page, 'Mark as achieved').click();
-  await getButton(page, 'Save as achieved').click();
-  await getButton(page, 'Done').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await getButton(page, 'Back').click();
+  await achieveGoal(page, /^Finish a half marathon/);
 
   await getButton(page, 'Completed goals').click();
   await expect(getButton(page, /Finish a half marathon.*Achieved 7 Jan/)).toBeVisible();
@@ -131,9 +125,7 @@ test('8. a 15-minute reminder for 10:00 tomorrow fires at 09:45', async ({
   const event = buildEvent({ date: '2027-01-08', start_time: '10:00' });
   await account.client.pushRows({ events: [event] });
   await openApp(`/events/${event.id}/edit`);
-  await getButton(page, /^Reminder/).click();
-  await chooseOption(page, 'Reminder', '15 min before');
-  await getButton(page, 'Save event').click();
+  await saveEventWithReminder(page, '15 min before');
   await expect.poll(() => account.client.readRows('events')).toMatchObject([{ remind_min: 15 }]);
 
   await page.clock.pauseAt('2027-01-08T09:44:58Z');
@@ -196,10 +188,7 @@ test('12. a deleted account cannot sign in and leaves no rows', async ({
 }) => {
   await account.client.pushRows(buildSampleAccount(account.user.id, TODAY));
   await openApp('/settings');
-  await getButton(page, /^Delete account/).click();
-  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
-  await getButton(page.getByRole('dialog'), 'Delete account').click();
-  await expect(page).toHaveURL('/sign-in');
+  await deleteAccount(page, account);
 
   const databaseDump = JSON.stringify(await server.database.readAllTables());
   expect([account.user.id, account.email].filter((text) => databaseDump.includes(text))).toEqual(

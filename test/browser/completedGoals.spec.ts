@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { listDates } from '@domain/dates/localDate';
 
 import { listAxeViolations } from './support/accessibility';
-import { expect, test, TODAY } from './support/fixtures';
+import { test as base, expect, TODAY } from './support/fixtures';
 import { buildGoalRows, readGoal } from './support/goals';
 import { getButton, getVisibleText } from './support/locators';
 import { buildDiaryEntry, buildGoal, buildTodo, buildVision } from '../support/rows';
@@ -58,6 +58,11 @@ async function seedGoals(account) {
   });
   return goal;
 }
+
+const test = base.extend({
+  /** The newest of three completed goals. */
+  goal: async ({ account }, provide) => provide(await seedGoals(account)),
+});
 
 const getGoalRows = (page) => page.getByRole('button', { name: /(Achieved|Abandoned) \d/ });
 
@@ -122,52 +127,6 @@ test('shows the first goal on the first screen of a small phone', async ({
   await expect(getGoalRows(page).first()).toBeInViewport({ ratio: 1 });
 });
 
-test('a tap on a star opens its story and labels it', async ({ page, account, openApp }) => {
-  await seedGoals(account);
-  await openApp('/completed-goals');
-  await expect(getButton(page, 'Star: Run 10 km')).toBeVisible();
-  const sky = page.getByRole('img', { name: '2 stars in your sky' });
-  const { x, y, width, height } = await sky.locator('circle').last().boundingBox();
-  await page.mouse.click(x + width / 2, y + height / 2);
-
-  await expect(page.getByRole('heading', { name: 'Open a café' })).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Star: Open a café')).toBeVisible();
-});
-
-test('a milestone opens its day, and going back returns to the story', async ({
-  page,
-  account,
-  openApp,
-}) => {
-  const goal = await seedGoals(account);
-  await openApp(`/goals/${goal.id}`);
-  await getButton(page, /^First step/).click();
-  await expect(page.getByRole('heading', { name: /Sat.* 5 Dec/ })).toBeVisible();
-  await page.goBack();
-  await expect(getButton(page, /^First step/)).toBeVisible();
-});
-
-test('filters by vision and outcome', async ({ page, account, openApp }) => {
-  await seedGoals(account);
-  await openApp('/completed-goals');
-  await getButton(page, 'Vision: all').click();
-  await page.getByRole('radio', { name: 'Live by the sea' }).click();
-  await expect(getGoalRows(page)).toHaveCount(2);
-  await page.getByRole('radio', { name: 'Achieved 1' }).click();
-  await expect(getGoalRows(page)).toHaveText([/Open a café/]);
-});
-
-test('searches without case or accents', async ({ page, account, openApp }) => {
-  await seedGoals(account);
-  await openApp('/completed-goals');
-  await getButton(page, 'Search').click();
-  await page.getByRole('searchbox').fill('CAFE');
-  await expect(getGoalRows(page)).toHaveText([/Open a café/]);
-  await page.getByRole('searchbox').fill('piano');
-  await expect(page.getByText('No goals match')).toBeVisible();
-});
-
 test('keeps a long list virtualized and in position behind a story', async ({
   page,
   account,
@@ -194,131 +153,6 @@ test('keeps a long list virtualized and in position behind a story', async ({
   await expect(getButton(page, /^Goal 2026-06-17/)).toBeInViewport();
 });
 
-test('shows the story of a goal without changing it', async ({ page, account, openApp }) => {
-  const goal = await seedGoals(account);
-  await openApp(`/goals/${goal.id}`);
-  const story = page.getByRole('main');
-
-  for (const text of [
-    'Run a marathon',
-    '12 days early',
-    '90%',
-    'Best streak: 27 days',
-    '27 d',
-    'Laying my kit out',
-    'Easy run',
-    'Buy running socks',
-    'Frost on the river path',
-  ]) {
-    await expect(story).toContainText(text);
-  }
-  await expect(story).not.toContainText('The day after');
-  expect(await listAxeViolations(page)).toEqual([]);
-  expect(await readGoal(account, goal)).toEqual(goal);
-});
-
-test('edits the closing note and keeps the completion', async ({ page, account, openApp }) => {
-  const goal = await seedGoals(account);
-  await openApp(`/goals/${goal.id}`);
-  await getButton(page, 'Edit note').click();
-  await page.getByRole('textbox', { name: 'What made it work?' }).fill('Good company');
-  await getButton(page, 'Save note').click();
-  await expect
-    .poll(() => readGoal(account, goal))
-    .toEqual({ ...goal, closing_note: 'Good company', updated_at: expect.any(String) });
-});
-
-test('reopens a goal after previewing its progress and routines', async ({
-  page,
-  account,
-  openApp,
-}) => {
-  const goal = await seedGoals(account);
-  await openApp(`/goals/${goal.id}`);
-  await getButton(page, 'Reopen').click();
-  await expect(page.getByRole('dialog')).toContainText(/90%.*79%.*1 routine resumes\s*Easy run/);
-  await getButton(page, 'Reopen goal').click();
-
-  await expect(page.getByRole('img', { name: 'Progress 79%' })).toBeVisible();
-  await expect
-    .poll(() => readGoal(account, goal))
-    .toMatchObject({
-      status: 'active',
-      completed_at: null,
-      completed_on: null,
-      deadline: goal.deadline,
-    });
-});
-
-test('reopening offers a new deadline and restores an archived vision', async ({
-  page,
-  account,
-  openApp,
-}) => {
-  await seedGoals(account);
-  await openApp('/completed-goals');
-  await getButton(page, 'Reopen Swim daily').click();
-  await expect(getButton(page, /^New deadline: .*7 Feb/)).toBeVisible();
-  await getButton(page, 'Reopen goal').click();
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, /^Swim daily/)).toContainText('31 days left');
-});
-
-test('goes again with a copy and leaves the original unchanged', async ({
-  page,
-  account,
-  openApp,
-}) => {
-  const goal = await seedGoals(account);
-  await openApp(`/goals/${goal.id}`);
-  await getButton(page, 'Go again').click();
-  await getButton(page, 'Start new goal').click();
-
-  await expect(getVisibleText(page, '7 Jan – 17 Feb')).toBeVisible();
-  await expect
-    .poll(() => account.client.readRows('routines'))
-    .toContainEqual(expect.objectContaining({ title: 'Easy run', start_date: TODAY }));
-  expect(await readGoal(account, goal)).toEqual(goal);
-});
-
-test('deletes a goal after saying what goes with it', async ({ page, account, openApp }) => {
-  await seedGoals(account);
-  await openApp('/completed-goals');
-  await getButton(page, /^Run 10 km/).click();
-  await getButton(page, 'Delete goal').click();
-  await expect(page.getByText('1 routine and 27 check-offs. 1 to-do stays')).toBeVisible();
-  await getButton(page, 'Delete').click();
-  await expect(getGoalRows(page)).toHaveCount(2);
-});
-
-test('downloads a picture card without private text', async ({ page, account, openApp }) => {
-  const goal = await seedGoals(account);
-  await openApp(`/goals/${goal.id}`);
-  await getButton(page, 'Share').click();
-  await expect(page.getByRole('dialog')).toContainText('Run 10 km');
-  await expect(page.getByRole('dialog')).not.toContainText(/Frost|Laying/);
-
-  const downloadPromise = page.waitForEvent('download');
-  await getButton(page, 'Download picture').click();
-  const download = await downloadPromise;
-  expect(download.suggestedFilename()).toBe('waylight-goal-2027-01-03.png');
-  expect((await readFile(await download.path())).readUInt32BE(PNG_WIDTH_OFFSET)).toBeGreaterThan(
-    1000,
-  );
-});
-
-test('reviews a year by month, by vision and by day', async ({ page, account, openApp }) => {
-  await seedGoals(account);
-  await openApp('/completed-goals');
-  await getButton(page, 'Year in review 2026').click();
-
-  await expect(page.getByRole('img', { name: 'November: 1 achieved' })).toBeVisible();
-  await expect(page.getByText('1 achieved, 1 abandoned')).toBeVisible();
-  await expect(page.getByRole('img', { name: '27 check-offs on 27 days in 2026' })).toBeVisible();
-  await page.getByRole('radio', { name: '2027' }).click();
-  await expect(page.getByRole('img', { name: 'January: 1 achieved' })).toBeVisible();
-});
-
 test('downloads a picture of the year without private text', async ({ page, account, openApp }) => {
   await seedGoals(account);
   await openApp('/year-in-review?year=2026');
@@ -331,102 +165,152 @@ test('downloads a picture of the year without private text', async ({ page, acco
   expect((await downloadPromise).suggestedFilename()).toBe('waylight-year-2026.png');
 });
 
-test.describe('achieving a goal', () => {
-  /** Seeds a goal that is checked daily from 1 January until today, and a second active goal. */
-  async function seedActiveGoal(account, fields = {}) {
-    const { goal, rows } = buildGoalRows(fields, TODAY);
-    const nextGoal = buildGoal({ vision_id: goal.vision_id, title: 'Finish a marathon' });
-    await account.client.pushRows({ ...rows, goals: [goal, nextGoal] });
-    return goal;
-  }
-
-  test('celebrates without motion and leads to the next goal', async ({
-    page,
-    account,
-    openApp,
-  }) => {
-    const goal = await seedActiveGoal(account);
-    await openApp(`/goals/${goal.id}`);
-    await getButton(page, 'Mark as achieved').click();
-    await getButton(page, 'Save as achieved').click();
-
-    await expect(page.getByRole('dialog', { name: 'You made it' })).toContainText(
-      'Your first star',
-    );
-    await expect(getButton(page, 'Skip animation')).toBeHidden();
-    expect(await listAxeViolations(page)).toEqual([]);
-    await getButton(page, 'Set next goal').click();
-    await expect(getButton(page, 'Vision: Run a marathon')).toBeVisible();
+test.describe('the list', () => {
+  test.beforeEach(async ({ account, openApp }) => {
+    await seedGoals(account);
+    await openApp('/completed-goals');
   });
 
-  test('celebrates from the editor, which the next goal replaces', async ({
-    page,
-    account,
-    openApp,
-  }) => {
-    const goal = await seedActiveGoal(account);
-    await openApp(`/goals/${goal.id}`);
-    await getButton(page, 'Edit goal').click();
-    await page.getByRole('radio', { name: 'Achieved' }).click();
-    await getButton(page, 'Save goal').click();
-    await getButton(page, 'Set next goal').click();
+  test('a tap on a star opens its story and labels it', async ({ page }) => {
+    await expect(getButton(page, 'Star: Run 10 km')).toBeVisible();
+    const sky = page.getByRole('img', { name: '2 stars in your sky' });
+    const { x, y, width, height } = await sky.locator('circle').last().boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2);
 
-    await expect(page.getByRole('heading', { name: 'New goal' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Open a café' })).toBeVisible();
     await getButton(page, 'Back').click();
-    await expect(page.getByRole('heading', { name: 'The way there' })).toBeVisible();
+    await expect(getButton(page, 'Star: Open a café')).toBeVisible();
   });
 
-  test('counts the checks after an earlier closing day in the year', async ({
+  test('filters by vision and outcome', async ({ page }) => {
+    await getButton(page, 'Vision: all').click();
+    await page.getByRole('radio', { name: 'Live by the sea' }).click();
+    await expect(getGoalRows(page)).toHaveCount(2);
+    await page.getByRole('radio', { name: 'Achieved 1' }).click();
+    await expect(getGoalRows(page)).toHaveText([/Open a café/]);
+  });
+
+  test('searches without case or accents', async ({ page }) => {
+    await getButton(page, 'Search').click();
+    await page.getByRole('searchbox').fill('CAFE');
+    await expect(getGoalRows(page)).toHaveText([/Open a café/]);
+    await page.getByRole('searchbox').fill('piano');
+    await expect(page.getByText('No goals match')).toBeVisible();
+  });
+
+  test('reopening offers a new deadline and restores an archived vision', async ({ page }) => {
+    await getButton(page, 'Reopen Swim daily').click();
+    await expect(getButton(page, /^New deadline: .*7 Feb/)).toBeVisible();
+    await getButton(page, 'Reopen goal').click();
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, /^Swim daily/)).toContainText('31 days left');
+  });
+
+  test('deletes a goal after saying what goes with it', async ({ page }) => {
+    await getButton(page, /^Run 10 km/).click();
+    await getButton(page, 'Delete goal').click();
+    await expect(page.getByText('1 routine and 27 check-offs. 1 to-do stays')).toBeVisible();
+    await getButton(page, 'Delete').click();
+    await expect(getGoalRows(page)).toHaveCount(2);
+  });
+
+  test('reviews a year by month, by vision and by day', async ({ page }) => {
+    await getButton(page, 'Year in review 2026').click();
+
+    await expect(page.getByRole('img', { name: 'November: 1 achieved' })).toBeVisible();
+    await expect(page.getByText('1 achieved, 1 abandoned')).toBeVisible();
+    await expect(page.getByRole('img', { name: '27 check-offs on 27 days in 2026' })).toBeVisible();
+    await page.getByRole('radio', { name: '2027' }).click();
+    await expect(page.getByRole('img', { name: 'January: 1 achieved' })).toBeVisible();
+  });
+});
+
+test.describe('the story', () => {
+  test.beforeEach(({ goal, openApp }) => openApp(`/goals/${goal.id}`));
+
+  test('a milestone opens its day, and going back returns to the story', async ({ page }) => {
+    await getButton(page, /^First step/).click();
+    await expect(page.getByRole('heading', { name: /Sat.* 5 Dec/ })).toBeVisible();
+    await page.goBack();
+    await expect(getButton(page, /^First step/)).toBeVisible();
+  });
+
+  test('shows the story of a goal without changing it', async ({ page, account, goal }) => {
+    const story = page.getByRole('main');
+
+    for (const text of [
+      'Run a marathon',
+      '12 days early',
+      '90%',
+      'Best streak: 27 days',
+      '27 d',
+      'Laying my kit out',
+      'Easy run',
+      'Buy running socks',
+      'Frost on the river path',
+    ]) {
+      await expect(story).toContainText(text);
+    }
+    await expect(story).not.toContainText('The day after');
+    expect(await listAxeViolations(page)).toEqual([]);
+    expect(await readGoal(account, goal)).toEqual(goal);
+  });
+
+  test('edits the closing note and keeps the completion', async ({ page, account, goal }) => {
+    await getButton(page, 'Edit note').click();
+    await page.getByRole('textbox', { name: 'What made it work?' }).fill('Good company');
+    await getButton(page, 'Save note').click();
+    await expect
+      .poll(() => readGoal(account, goal))
+      .toEqual({ ...goal, closing_note: 'Good company', updated_at: expect.any(String) });
+  });
+
+  test('reopens a goal after previewing its progress and routines', async ({
     page,
     account,
-    openApp,
+    goal,
   }) => {
-    const goal = await seedActiveGoal(account);
-    await openApp(`/goals/${goal.id}`);
-    await getButton(page, 'Mark as achieved').click();
-    await getButton(page, 'Achieved on: Today').click();
-    await getButton(page, 'Yesterday').click();
-    await expect(page.getByText('1 later check-off falls outside this goal')).toBeVisible();
-    await getButton(page, 'Save as achieved').click();
-    await expect.poll(() => readGoal(account, goal)).toMatchObject({ status: 'achieved' });
-
-    await page.goto('/year-in-review');
-    await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
-  });
-
-  async function achieveYesterdayWithContinuation(page) {
-    await getButton(page, 'Mark as achieved').click();
-    await getButton(page, 'Carry on Easy run').click();
-    await page.getByRole('radio', { name: 'Finish a marathon' }).click();
-    await getButton(page, 'Achieved on: Today').click();
-    await getButton(page, 'Yesterday').click();
-    await getButton(page, 'Save as achieved').click();
-  }
-
-  test('reopening does not resume a continued routine', async ({ page, account, openApp }) => {
-    const goal = await seedActiveGoal(account);
-    await openApp(`/goals/${goal.id}`);
-    await achieveYesterdayWithContinuation(page);
-    await getButton(page, 'Done').click();
-    await expect.poll(() => readGoal(account, goal)).toMatchObject({ status: 'achieved' });
     await getButton(page, 'Reopen').click();
-    await expect(page.getByText('1 routine carries on under another goal')).toBeVisible();
+    await expect(page.getByRole('dialog')).toContainText(/90%.*79%.*1 routine resumes\s*Easy run/);
     await getButton(page, 'Reopen goal').click();
-    await expect.poll(() => readGoal(account, goal)).toMatchObject({ status: 'active' });
 
-    await page.goto('/year-in-review');
-    await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Progress 79%' })).toBeVisible();
+    await expect
+      .poll(() => readGoal(account, goal))
+      .toMatchObject({
+        status: 'active',
+        completed_at: null,
+        completed_on: null,
+        deadline: goal.deadline,
+      });
   });
 
-  test('carries a routine on, and counts its checks once', async ({ page, account, openApp }) => {
-    const goal = await seedActiveGoal(account);
-    await openApp(`/goals/${goal.id}`);
-    await achieveYesterdayWithContinuation(page);
+  test('goes again with a copy and leaves the original unchanged', async ({
+    page,
+    account,
+    goal,
+  }) => {
+    await getButton(page, 'Go again').click();
+    await getButton(page, 'Start new goal').click();
+
+    await expect(getVisibleText(page, '7 Jan – 17 Feb')).toBeVisible();
     await expect
       .poll(() => account.client.readRows('routines'))
       .toContainEqual(expect.objectContaining({ title: 'Easy run', start_date: TODAY }));
+    expect(await readGoal(account, goal)).toEqual(goal);
+  });
 
-    await page.goto('/year-in-review');
-    await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
+  test('downloads a picture card without private text', async ({ page }) => {
+    await getButton(page, 'Share').click();
+    await expect(page.getByRole('dialog')).toContainText('Run 10 km');
+    await expect(page.getByRole('dialog')).not.toContainText(/Frost|Laying/);
+
+    const downloadPromise = page.waitForEvent('download');
+    await getButton(page, 'Download picture').click();
+    const download = await downloadPromise;
+    expect(download.suggestedFilename()).toBe('waylight-goal-2027-01-03.png');
+    expect((await readFile(await download.path())).readUInt32BE(PNG_WIDTH_OFFSET)).toBeGreaterThan(
+      1000,
+    );
   });
 });

@@ -1,7 +1,13 @@
+import {
+  achieveGoal,
+  deleteAccount,
+  saveEventWithReminder,
+  saveGoalWithPastDeadline,
+} from './support/acceptanceSteps';
 import { getDayCell } from './support/calendar';
 import { test as base, expect } from './support/fixtures';
 import { installStorage } from './support/installSession';
-import { chooseOption, getButton, getCheckbox, getVisibleText } from './support/locators';
+import { getButton, getCheckbox, getVisibleText } from './support/locators';
 import { readNotifications, recordNotifications } from './support/notifications';
 import { submitSignIn, waitUntilSynced } from './support/session';
 import { addTodo, getQuickAdd } from './support/todos';
@@ -136,14 +142,7 @@ test('3. a deadline before the start shows an error and saves nothing', async ({
   openApp,
 }) => {
   await openApp('/goals/new');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Run a 10k');
-  await getButton(page, /^Deadline/).click();
-  for (const month of ['March', 'February', 'January']) {
-    await getButton(page, 'Previous month').click();
-    await expect(page.getByRole('dialog').getByText(`${month} 2027`)).toBeVisible();
-  }
-  await chooseOption(page, 'Deadline', /^6 January 2027/);
-  await getButton(page, 'Save goal').click();
+  await saveGoalWithPastDeadline(page);
 
   await expect(page.getByText('The deadline must be on or after the start date.')).toBeVisible();
   expect(await account.client.readRows('goals')).toHaveLength(2);
@@ -196,12 +195,7 @@ test('7. an achieved goal is listed as completed, and its joined routine once as
   openApp,
 }) => {
   await openApp('/plan');
-  await getButton(page, /^Finish a half marathon/).click();
-  await getButton(page, 'Mark as achieved').click();
-  await getButton(page, 'Save as achieved').click();
-  await getButton(page, 'Done').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await getButton(page, 'Back').click();
+  await achieveGoal(page, /^Finish a half marathon/);
 
   await getButton(page, 'Completed goals').click();
   await expect(getButton(page, /Finish a half marathon.*Achieved 7 Jan/)).toBeVisible();
@@ -219,9 +213,7 @@ test('8. a 15-minute reminder for 10:00 tomorrow fires at 09:45', async ({
   const event = buildEvent({ date: '2027-01-08', start_time: '10:00' });
   await account.client.pushRows({ events: [event] });
   await openApp(`/events/${event.id}/edit`);
-  await getButton(page, /^Reminder/).click();
-  await chooseOption(page, 'Reminder', '15 min before');
-  await getButton(page, 'Save event').click();
+  await saveEventWithReminder(page, '15 min before');
   await expect
     .poll(() => account.client.readRows('events'))
     .toContainEqual(expect.objectContaining({ remind_min: 15 }));
@@ -277,10 +269,7 @@ test('12. a deleted account cannot sign in and leaves no rows', async ({
   upgradedServer,
 }) => {
   await openApp('/settings');
-  await getButton(page, /^Delete account/).click();
-  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
-  await getButton(page.getByRole('dialog'), 'Delete account').click();
-  await expect(page).toHaveURL('/sign-in');
+  await deleteAccount(page, account);
 
   const databaseDump = JSON.stringify(await upgradedServer.database.readAllTables());
   expect(databaseDump).not.toContain(RELEASED_DEVICE.sessionToken.userId);
