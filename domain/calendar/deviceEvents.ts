@@ -7,8 +7,8 @@ import {
   type DateRange,
   type LocalDate,
 } from '../dates/localDate';
+import { END_OF_DAY, START_OF_DAY } from '../dates/localTime';
 import { compareOccurrences } from '../events/occurrences';
-import { END_OF_DAY, START_OF_DAY } from '../events/timing';
 
 export type DeviceCalendar = { id: string; title: string; accountName: string };
 

@@ -4,6 +4,9 @@ export type LocalTime = string;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 
+export const START_OF_DAY: LocalTime = '00:00';
+export const END_OF_DAY: LocalTime = '23:59';
+
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 export function isValidTime(value: string): boolean {

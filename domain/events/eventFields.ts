@@ -21,6 +21,7 @@ export function createEventFields(date: LocalDate, today: LocalDate, now: LocalT
     end_date: null,
     all_day: false,
     ...getDefaultTimes(date === today ? now : null),
+    continuation_end_time: null,
     note: null,
     location: null,
     remind_min: null,

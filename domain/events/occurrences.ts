@@ -6,9 +6,11 @@ import {
   getEarliestDate,
   getLatestDate,
   listDates,
+  MAX_DATE,
   type DateRange,
   type LocalDate,
 } from '../dates/localDate';
+import { START_OF_DAY } from '../dates/localTime';
 import type { Id } from '../records/ids';
 import type { CalendarEvent } from '../records/types';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../recurrence/expand';
@@ -24,10 +26,12 @@ export type Occurrence = {
   date: LocalDate;
   /** Equals `date` unless the event spans days. */
   lastDate: LocalDate;
+  /** Set on a continuation, whose `event` has the times after midnight and no reminders. */
+  firstPart?: Occurrence;
 };
 
 /** What an `Occurrence` has in common with an event of a device calendar. */
-export type OccurrenceSummary = Omit<Occurrence, 'event'> & {
+export type OccurrenceSummary = Omit<Occurrence, 'event' | 'firstPart'> & {
   event: Pick<CalendarEvent, 'title' | 'start_time' | 'end_time'>;
 };
 
@@ -50,6 +54,29 @@ export function createOccurrence(event: CalendarEvent, date = event.date): Occur
   }
   const key = event.rrule === null ? event.id : getSlotKey(event.id, date);
   return { key, event, date, lastDate };
+}
+
+/** `occurrence`, and its continuation if it has one. */
+function listParts(occurrence: Occurrence): Occurrence[] {
+  const { continuation_end_time } = occurrence.event;
+  if (!continuation_end_time || occurrence.date === MAX_DATE) return [occurrence];
+
+  const date = addDays(occurrence.date, 1);
+  const event = {
+    ...occurrence.event,
+    start_time: START_OF_DAY,
+    end_time: continuation_end_time,
+    continuation_end_time: null,
+    remind_min: null,
+    second_remind_min: null,
+  };
+  const key = `${occurrence.key}/continuation`;
+  return [occurrence, { key, event, date, lastDate: date, firstPart: occurrence }];
+}
+
+/** The part that identifies `occurrence` for opening, moving, copying and deleting it. */
+export function getFirstPart(occurrence: Occurrence): Occurrence {
+  return occurrence.firstPart ?? occurrence;
 }
 
 /** Chronological, with all-day events first on their date. */
@@ -79,17 +106,21 @@ export function listOccurrences(events: readonly CalendarEvent[], range: DateRan
 
   function expandEvent(event: CalendarEvent): Occurrence[] {
     if (event.cancelled || event.date > range.end) return [];
-    if (event.rrule === null) {
-      const occurrence = createOccurrence(event);
-      return occurrence.lastDate < range.start ? [] : [occurrence];
-    }
-    const start = addDays(range.start, -countLookbackDays(event));
+    if (event.rrule === null) return [createOccurrence(event)];
+    const start = addDays(
+      range.start,
+      event.continuation_end_time ? -1 : -countLookbackDays(event),
+    );
     return listOccurrenceDates(event.rrule, event.date, { start, end: range.end })
       .map((date) => createOccurrence(event, date))
       .filter(({ key }) => !replacedKeys.has(key));
   }
 
-  return rows.flatMap(expandEvent).sort(compareOccurrences);
+  return rows
+    .flatMap(expandEvent)
+    .flatMap(listParts)
+    .filter(({ date, lastDate }) => lastDate >= range.start && date <= range.end)
+    .sort(compareOccurrences);
 }
 
 /** Lists each occurrence under every date of `range` that it covers, in the given order. */

@@ -29,14 +29,19 @@ export function setStartDate<Event extends EventValues>(event: Event, date: Loca
   return { ...event, date, end_date };
 }
 
+function getTimingFields(event: EventValues) {
+  const { date, end_date, all_day, start_time, end_time, continuation_end_time = null } = event;
+  return { date, end_date, all_day, start_time, end_time, continuation_end_time };
+}
+
 export function getEventValues(event: EventValues): EventValues {
-  const timingFields = ['date', 'end_date', 'all_day', 'start_time', 'end_time'];
-  return pickFields(event, [...EVENT_DETAIL_FIELDS, ...timingFields]) as EventValues;
+  return { ...pickFields(event, EVENT_DETAIL_FIELDS), ...getTimingFields(event) } as EventValues;
 }
 
 function getProperty(event: EventValues, property: EventProperty) {
   if (property !== 'timing') return event[property];
-  return [event.start_time, event.end_time, countExtraDays(event)];
+  const { start_time, end_time, continuation_end_time } = getTimingFields(event);
+  return [start_time, end_time, continuation_end_time, countExtraDays(event)];
 }
 
 export function listChangedProperties(before: EventValues, after: EventValues): EventProperty[] {
@@ -51,20 +56,9 @@ export function copyProperties<Event extends EventValues>(
   properties: readonly EventProperty[],
 ): Event {
   const getHolder = (property: EventProperty) => (properties.includes(property) ? source : target);
-  const { date, end_date, all_day, start_time, end_time } = setStartDate<EventValues>(
-    getHolder('timing'),
-    getHolder('date').date,
-  );
+  const timing = setStartDate<EventValues>(getHolder('timing'), getHolder('date').date);
   const fields = EVENT_DETAIL_FIELDS.filter((field) => properties.includes(field));
-  return {
-    ...target,
-    ...pickFields(source, fields),
-    date,
-    end_date,
-    all_day,
-    start_time,
-    end_time,
-  };
+  return { ...target, ...pickFields(source, fields), ...getTimingFields(timing) };
 }
 
 export function listOwnProperties(override: Override): readonly EventProperty[] {

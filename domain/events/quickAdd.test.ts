@@ -72,11 +72,9 @@ describe('addEvent', () => {
     expect(addEvent(nightShift, NOW, randomUUID).errors).toEqual({ end_time: END_TIME_ERROR });
   });
 
-  test('adds two events once the split is accepted', () => {
-    const { value } = addEvent(splitAtMidnight(nightShift), NOW, randomUUID);
-    expect(value.map(({ row }) => `${row.date} ${row.start_time}-${row.end_time}`)).toEqual([
-      '2027-01-12 22:00-23:59',
-      '2027-01-13 00:00-06:00',
+  test('adds a continuation once the split is accepted', () => {
+    expect(addEvent(splitAtMidnight(nightShift), NOW, randomUUID).value).toMatchObject([
+      { row: { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' } },
     ]);
   });
 });

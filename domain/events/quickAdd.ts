@@ -1,4 +1,5 @@
-import { addContinuation, setStartTime, type EventDraft } from './overnight';
+import type { EventFields } from './eventFields';
+import { setStartTime } from './overnight';
 import { addMinutesToTime } from './timing';
 import type { Instant } from '../dates/instant';
 import { parseSchedule } from '../phrases/parseSchedule';
@@ -12,13 +13,13 @@ import type { TextSpan } from '../text/search';
 import { findDismissedSpans, removeSpans } from '../text/spans';
 
 type ParsedEventText = {
-  draft: EventDraft;
+  draft: EventFields;
   /** The phrases that set the schedule, which are left out of the title. */
   spans: TextSpan[];
   hasTypedTime: boolean;
 };
 
-function applySchedule(defaults: EventDraft, schedule: Schedule): EventDraft {
+function applySchedule(defaults: EventFields, schedule: Schedule): EventFields {
   const { date, endDate, time, durationMinutes, rrule } = schedule;
   const startTime = time ?? defaults.start_time;
   const isTimed = time !== null || durationMinutes !== null || !defaults.all_day;
@@ -36,7 +37,7 @@ function applySchedule(defaults: EventDraft, schedule: Schedule): EventDraft {
 /** Reads "Lunch with Sam Friday 1–2pm". What `text` states takes precedence over `defaults`. */
 export function parseEventText(
   text: string,
-  defaults: EventDraft,
+  defaults: EventFields,
   context: ScheduleContext,
   dismissedTexts: readonly string[] = [],
 ): ParsedEventText {
@@ -53,14 +54,12 @@ export function parseEventText(
   return { draft: { ...applySchedule(defaults, schedule), title }, spans, hasTypedTime };
 }
 
-/** Validates `draft`, and adds it together with its continuation. */
+/** Validates `draft`, and adds it. */
 export function addEvent(
-  draft: EventDraft,
+  draft: EventFields,
   now: Instant,
   createId: () => Id,
 ): ParseResult<Mutation[]> {
   const result = parseRow('events', { ...draft, id: createId(), updated_at: now });
-  if (!result.ok) return result;
-  const continuation = addContinuation(result.value, draft.continuation_end_time, createId);
-  return { ok: true, value: [putRow('events', result.value), ...continuation] };
+  return result.ok ? { ok: true, value: [putRow('events', result.value)] } : result;
 }

@@ -2,10 +2,7 @@ import { createEventFields } from './eventFields';
 import { buildEventTemplates, suggestTemplates } from './templates';
 import { buildEvent, buildGoal } from '../../test/support/rows';
 
-const EMPTY_DRAFT = {
-  ...createEventFields('2027-02-01', '2027-01-07', '09:00'),
-  continuation_end_time: null,
-};
+const EMPTY_DRAFT = createEventFields('2027-02-01', '2027-01-07', '09:00');
 const DAY_SHIFT = {
   title: 'Day shift',
   start_time: '07:30',
@@ -43,13 +40,9 @@ test('a template that the draft already has is not offered', () => {
 });
 
 test('an event that was split at midnight is offered whole', () => {
-  const events = [
-    { title: 'Night shift', date: '2027-01-04', start_time: '22:00', end_time: '23:59' },
-    { title: 'Night shift', date: '2027-01-05', start_time: '00:00', end_time: '06:00' },
-  ];
-  expect(listSuggestions(events, { title: 'night' })).toMatchObject([
-    { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' },
-  ]);
+  const times = { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' };
+  const events = [{ title: 'Night shift', ...times }];
+  expect(listSuggestions(events, { title: 'night' })).toMatchObject([times]);
 });
 
 test('a goal is offered only while it is active', () => {

@@ -1,17 +1,15 @@
+import type { EventFields } from './eventFields';
 import { flattenEvents } from './flatten';
-import { createOccurrence } from './occurrences';
-import { isContinuation, type EventDraft } from './overnight';
-import { groupBy } from '../collections';
 import type { CalendarEvent, Goal } from '../records/types';
 import { foldText } from '../text/search';
 import { compareStrings } from '../text/text';
 
 /** What a title that was used before offers again. An all-day template has no times. */
 export type EventTemplate = Pick<
-  EventDraft,
+  EventFields,
   'title' | 'color' | 'goal_id' | 'location' | 'all_day' | 'continuation_end_time'
 > &
-  Partial<Pick<EventDraft, 'start_time' | 'end_time'>>;
+  Partial<Pick<EventFields, 'start_time' | 'end_time'>>;
 
 /** Keyed by folded title, with the most recently used title first. */
 export type EventTemplates = ReadonlyMap<string, EventTemplate>;
@@ -19,11 +17,7 @@ export type EventTemplates = ReadonlyMap<string, EventTemplate>;
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 2;
 
-function createTemplate(
-  event: CalendarEvent,
-  continuation: CalendarEvent | undefined,
-  activeGoals: readonly Goal[],
-): EventTemplate {
+function createTemplate(event: CalendarEvent, activeGoals: readonly Goal[]): EventTemplate {
   const { title, color, location, all_day, start_time, end_time } = event;
   return {
     title,
@@ -31,7 +25,7 @@ function createTemplate(
     location,
     all_day,
     goal_id: activeGoals.find(({ id }) => id === event.goal_id)?.id ?? null,
-    continuation_end_time: continuation?.end_time ?? null,
+    continuation_end_time: event.continuation_end_time ?? null,
     ...(!all_day && { start_time, end_time }),
   };
 }
@@ -47,27 +41,23 @@ export function buildEventTemplates(
     .sort(
       (left, right) =>
         compareStrings(right.created_at, left.created_at) || compareStrings(right.date, left.date),
-    )
-    .map((event) => createOccurrence(event));
+    );
 
   const templates = new Map<string, EventTemplate>();
-  for (const [foldedTitle, group] of groupBy(newestFirst, ({ event }) => foldText(event.title))) {
-    const [newest] = group;
-    if (!newest) continue;
-    const first = group.find((other) => isContinuation(newest, other)) ?? newest;
-    const continuation = group.find((other) => isContinuation(other, first));
-    templates.set(foldedTitle, createTemplate(first.event, continuation?.event, activeGoals));
+  for (const event of newestFirst) {
+    const foldedTitle = foldText(event.title);
+    if (!templates.has(foldedTitle)) templates.set(foldedTitle, createTemplate(event, activeGoals));
   }
   return templates;
 }
 
-function isApplied(template: EventTemplate, draft: EventDraft): boolean {
+function isApplied(template: EventTemplate, draft: EventFields): boolean {
   const fields = Object.keys(template) as (keyof EventTemplate)[];
   return fields.every((field) => template[field] === draft[field]);
 }
 
 /** The templates with a word that starts with the title of `draft`, except those it already has. */
-export function suggestTemplates(templates: EventTemplates, draft: EventDraft): EventTemplate[] {
+export function suggestTemplates(templates: EventTemplates, draft: EventFields): EventTemplate[] {
   const query = foldText(draft.title.trim());
   if (query.length < MIN_QUERY_LENGTH) return [];
   return [...templates]

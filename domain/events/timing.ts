@@ -1,5 +1,6 @@
 import type { OccurrenceSummary } from './occurrences';
 import {
+  END_OF_DAY,
   fromMinuteOfDay,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
@@ -12,9 +13,6 @@ type EventTimes = Pick<CalendarEvent, 'start_time' | 'end_time'>;
 
 /** The time that the reminder of an all-day event counts back from. */
 export const ALL_DAY_START: LocalTime = '09:00';
-
-export const START_OF_DAY: LocalTime = '00:00';
-export const END_OF_DAY: LocalTime = '23:59';
 
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION_MINUTES = MINUTES_PER_HOUR;

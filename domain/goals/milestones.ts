@@ -139,7 +139,7 @@ export function listMilestones(
     done_at ? [{ title, date: toLocalDate(done_at) }] : [],
   );
   const events = occurrences
-    .filter(({ event }) => event.goal_id === goal.id)
+    .filter(({ event, firstPart }) => event.goal_id === goal.id && !firstPart)
     .map(({ event, date }) => ({ title: event.title, date }));
 
   const steps = sortByDate(

@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 
 import { deriveId, type Id } from './ids';
-import { getMonth } from '../dates/localDate';
+import { getMonth, getMonthRange } from '../dates/localDate';
 import { breakSchema } from './schemas/break';
 import { diaryEntrySchema } from './schemas/diaryEntry';
 import { deriveOverrideId, eventSchema } from './schemas/event';
@@ -17,7 +17,7 @@ export const SINGLE_BUCKET = 'all';
 
 export const OPEN_TODOS_BUCKET = 'open';
 
-/** Events that affect more than one date: series, their exceptions, and multi-day events. */
+/** Series, their exceptions, multi-day events, and events that continue into the next month. */
 export const MULTI_DATE_EVENTS_BUCKET = 'multi-date';
 
 /** `lines`: text, line by line. `items`: a list of objects with ids, item by item. */
@@ -134,7 +134,7 @@ export const TABLES = {
     ],
     fieldGroups: [
       ['date', 'end_date', 'rrule', 'original_schedule'],
-      ['all_day', 'start_time', 'end_time'],
+      ['all_day', 'start_time', 'end_time', 'continuation_end_time'],
       ['series_id', 'original_date', 'this_and_following'],
       ['cancelled', 'cancelled_at', 'sequence'],
     ],
@@ -146,7 +146,10 @@ export const TABLES = {
     getRequiredId: ({ series_id, original_date, this_and_following }) =>
       series_id && original_date && deriveOverrideId(series_id, original_date, this_and_following),
     getBucketKey: (event) =>
-      event.rrule !== null || event.series_id !== null || event.end_date !== null
+      event.rrule !== null ||
+      event.series_id !== null ||
+      event.end_date !== null ||
+      (event.continuation_end_time && event.date === getMonthRange(event.date).end)
         ? MULTI_DATE_EVENTS_BUCKET
         : getMonth(event.date),
   }),

@@ -132,10 +132,16 @@ test('a typed night shift is split at midnight on request', async ({ page, openA
   await expectEventDays(page, [11, 12, 18, 19, 25, 26]);
 });
 
-test('a split that cannot repeat names its one date', async ({ page, openApp }) => {
+test('a split event is edited whole from its second day', async ({ page, openApp }) => {
   await openApp('/calendar');
-  await typeEvent(page, 'Stocktake monthly on the 30th 10pm-6am');
-  await expect(page.getByRole('alert')).toContainText(/add the rest to Sun,? 31 Jan only/);
+  await typeEvent(page, 'Night shift 10pm-6am');
+  await getButton(page, 'Split at midnight').click();
+  await getDayCell(page, '8 January').click();
+  await getEventRow(page, 'Night shift').click();
+  await getButton(page, 'Edit event').click();
+  await setTime(page, 'End', '07:00');
+  await getButton(page, 'Save event').click();
+  await expect(page.getByText(/22:00.+07:00 · 9 h/)).toBeVisible();
 });
 
 test('a split event is moved and deleted whole', async ({ page, openApp }) => {

@@ -12,10 +12,10 @@ import { isOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule, type Rule } from '../../recurrence/rule';
 import { shiftRule } from '../adaptRule';
 import type { Adaptations } from '../fitText';
-import type { TimeZone, WallTime } from '../timeZones';
+import type { WallTime } from '../timeZones';
 import { groupDatesByLocalTime, type LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
-import { MAX_SEGMENT_COUNT, splitIntoSegments } from './segments';
+import { joinOvernightSegments, MAX_SEGMENT_COUNT, splitIntoSegments } from './segments';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 
@@ -43,7 +43,7 @@ export function getSingleId(id: Id, occurrenceKey: LocalDate | WallTime): Id {
 export function buildSingleRows(
   id: Id,
   { start, duration, details }: SourceEvent,
-  deviceZone: TimeZone,
+  { deviceZone, hasSegmentRows }: LocalCalendar,
   adaptations: Adaptations,
 ): EventInput[] {
   const interval = {
@@ -51,7 +51,8 @@ export function buildSingleRows(
     end: toZone({ ...start, wallTime: start.wallTime + duration }, deviceZone),
     isAllDay: start.isDate,
   };
-  return splitIntoSegments(interval, adaptations).map((segment, index) => ({
+  const segments = splitIntoSegments(interval, adaptations);
+  return (hasSegmentRows ? segments : joinOvernightSegments(segments)).map((segment, index) => ({
     id: getSegmentId(id, index),
     ...details,
     ...segment,
@@ -83,11 +84,11 @@ function buildLocalSeries(
   source: SourceSeries,
   rule: Rule,
   referenceDate: LocalDate,
-  deviceZone: TimeZone,
+  calendar: LocalCalendar,
   adaptations: Adaptations,
 ): LocalSeries[] | null {
   const { id, startDate } = source;
-  const rows = buildSingleRows(id, getOccurrence(source, referenceDate), deviceZone, adaptations);
+  const rows = buildSingleRows(id, getOccurrence(source, referenceDate), calendar, adaptations);
   const toFirstOccurrence = (date: LocalDate) =>
     addDays(startDate, countDaysBetween(referenceDate, date));
   const series = rows.map((row) => {
@@ -138,7 +139,7 @@ function listExpandedDates(rule: Rule, start: LocalDate, today: LocalDate): Loca
 function listDateRows(
   source: SourceSeries,
   dates: readonly LocalDate[],
-  deviceZone: TimeZone,
+  calendar: LocalCalendar,
   adaptations: Adaptations,
 ): { date: LocalDate; rows: EventInput[] }[] {
   const { id, startDate, rule, overrides } = source;
@@ -148,7 +149,7 @@ function listDateRows(
   ]);
   return [...events].map(([date, event]) => {
     const rowId = !rule && date === startDate ? id : getSingleId(id, date);
-    return { date, rows: event ? buildSingleRows(rowId, event, deviceZone, adaptations) : [] };
+    return { date, rows: event ? buildSingleRows(rowId, event, calendar, adaptations) : [] };
   });
 }
 
@@ -158,9 +159,8 @@ function buildRuleRows(
   adaptations: Adaptations,
 ): EventInput[] {
   const { startDate, rule } = source;
-  const { deviceZone, today } = calendar;
   const buildSingleEvents = (dates: readonly LocalDate[]) =>
-    listDateRows(source, dates, deviceZone, adaptations).flatMap(({ rows }) => rows);
+    listDateRows(source, dates, calendar, adaptations).flatMap(({ rows }) => rows);
   if (!rule) return buildSingleEvents([startDate]);
 
   const rrule = formatRule(rule);
@@ -170,15 +170,15 @@ function buildRuleRows(
     calendar,
     adaptations,
   );
-  const localSeries = buildLocalSeries(source, rule, referenceDate, deviceZone, adaptations);
+  const localSeries = buildLocalSeries(source, rule, referenceDate, calendar, adaptations);
   if (!localSeries) {
     adaptations.add(
       `Its repeat can’t be said in local dates, so it comes in as single events, up to ${EXPANSION_YEARS} years ahead.`,
     );
-    return buildSingleEvents(listExpandedDates(rule, startDate, today));
+    return buildSingleEvents(listExpandedDates(rule, startDate, calendar.today));
   }
 
-  const exceptions = listDateRows(source, deviatingDates, deviceZone, adaptations).flatMap(
+  const exceptions = listDateRows(source, deviatingDates, calendar, adaptations).flatMap(
     ({ date, rows }) => {
       if (!isOccurrenceDate(rrule, startDate, date)) return rows;
       return [
@@ -197,9 +197,7 @@ export function buildEventRows(
   adaptations: Adaptations,
 ): EventInput[] {
   const extraRows = [...source.extras].flatMap(([wallTime, event]) =>
-    event
-      ? buildSingleRows(getSingleId(source.id, wallTime), event, calendar.deviceZone, adaptations)
-      : [],
+    event ? buildSingleRows(getSingleId(source.id, wallTime), event, calendar, adaptations) : [],
   );
   return [...buildRuleRows(source, calendar, adaptations), ...extraRows];
 }

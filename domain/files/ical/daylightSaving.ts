@@ -13,7 +13,12 @@ import type { TimeZone } from '../timeZones';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 
-export type LocalCalendar = { deviceZone: TimeZone; today: LocalDate };
+export type LocalCalendar = {
+  deviceZone: TimeZone;
+  today: LocalDate;
+  /** Whether the event is already stored with a row for each of its days, and stays so. */
+  hasSegmentRows?: boolean;
+};
 
 type LocalTimeDates = {
   /** A date whose local time the series takes. */

@@ -323,7 +323,7 @@ describe('a second import', () => {
     account.importFile(overnightText);
     const result = account.importFile(buildCalendarText(buildVevent(...MORNING)));
     expect(result.items).toMatchObject([
-      { outcome: 'changed', reason: 'The file has a different time and set of dates.' },
+      { outcome: 'changed', reason: 'The file has a different time.' },
     ]);
     expect(listSchedule(result)).toEqual(['2027-02-01 10:00-11:00']);
   });

@@ -7,6 +7,7 @@ import { getWallDate } from '../timeZones';
 import type { PlanContext, PlanItem } from '../types';
 import { buildEventRows, buildSingleRows, type EventInput } from './buildEventRows';
 import { getText, listProperties } from './components';
+import type { LocalCalendar } from './daylightSaving';
 import { getModifiedAt, toOccurrenceGroup, type EventGroup } from './eventGroups';
 import { isCancelled, readEvent, type SourceEvent } from './readEvent';
 import { readSeries } from './sourceSeries';
@@ -42,14 +43,21 @@ export function getSourceKey(groupKey: string): string {
   return `event:${groupKey}`;
 }
 
-function getLabel({ title, date, start_time, end_time, rrule }: EventInput): ItemLabel {
-  const schedule = { startTime: start_time, endTime: end_time, rrule };
+function getLabel(event: EventInput): ItemLabel {
+  const { title, date, start_time, end_time, continuation_end_time, rrule } = event;
+  const schedule = { startTime: start_time, endTime: continuation_end_time ?? end_time, rrule };
   return { table: 'events', title, date, schedule };
 }
 
+/** Release 1.0.0 imported the part of the event `id` after midnight as a second row. */
+function getCalendar(id: Id, { account, zones, today }: EventContext): LocalCalendar {
+  const hasSegmentRows = listStoredParts(id, account).some((segments) => segments.length > 1);
+  return { deviceZone: zones.device, today, hasSegmentRows };
+}
+
 /** The fields by which a row is matched to `event` if its id is unknown. */
-function getContent(event: SourceEvent, { userId, zones }: EventContext) {
-  return buildSingleRows(userId, event, zones.device, new Set())[0] ?? {};
+function getContent(event: SourceEvent, { userId, zones, today }: EventContext) {
+  return buildSingleRows(userId, event, { deviceZone: zones.device, today }, new Set())[0] ?? {};
 }
 
 /** Waylight's own export uses row ids as UIDs. */
@@ -90,7 +98,7 @@ function planRemoval(
   cause: string,
   context: EventContext,
 ): PlanItem | undefined {
-  const { zones, today } = context;
+  const { zones } = context;
   const id = findStoredId(group.key, context);
   if (!id) return undefined;
 
@@ -103,7 +111,7 @@ function planRemoval(
   const event = readEvent(group.main, zones, adaptations);
   const presumedSnapshots = presumeEdited(id, context);
   for (const series of event ? readSeries(id, group, event, zones, adaptations) : []) {
-    for (const row of buildEventRows(series, { deviceZone: zones.device, today }, adaptations)) {
+    for (const row of buildEventRows(series, getCalendar(id, context), adaptations)) {
       presumedSnapshots[row.id] = createSnapshot('events', getCarriedFields(row));
     }
   }
@@ -152,8 +160,8 @@ function planOccurrence(
     adaptations.clear();
   }
 
-  const calendar = { account, deviceZone: zones.device };
-  const built = buildOccurrenceRows(id, { recurrenceId, event }, calendar, adaptations);
+  const destination = { account, calendar: getCalendar(id, context) };
+  const built = buildOccurrenceRows(id, { recurrenceId, event }, destination, adaptations);
   const item = { key: getSourceKey(seriesUid), id, label, modifiedAt: getModifiedAt([main]) };
   const planned = planRows({ ...item, ...built, adaptations }, context);
   if (planned.outcome !== 'changed') return planned;
@@ -201,7 +209,7 @@ function planWholeEvent(
   adaptations: Adaptations,
   context: EventContext,
 ): PlanItem | undefined {
-  const { account, zones, today } = context;
+  const { account, zones } = context;
   const key = getSourceKey(group.key);
   const isOwnExport = account.findRow('events', group.key) !== undefined;
   const content = getContent(event, context);
@@ -210,7 +218,7 @@ function planWholeEvent(
     : account.claimItemId('events', key, content, [getSourceKey(group.releasedKey ?? group.key)]);
 
   const rows = readSeries(id, group, event, zones, adaptations).flatMap((series) =>
-    buildEventRows(series, { deviceZone: zones.device, today }, adaptations),
+    buildEventRows(series, getCalendar(id, context), adaptations),
   );
   if (!rows[0]) return undefined;
 

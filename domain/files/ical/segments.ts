@@ -8,7 +8,7 @@ import { getEpochDay, getMinuteOfDay, type WallTime } from '../timeZones';
 /** An interval that one event row can hold. */
 export type Segment = Pick<
   CalendarEvent,
-  'date' | 'end_date' | 'all_day' | 'start_time' | 'end_time'
+  'date' | 'end_date' | 'all_day' | 'start_time' | 'end_time' | 'continuation_end_time'
 >;
 
 /** A first day, the whole days between, and a last day. */
@@ -25,6 +25,7 @@ function buildAllDaySegment(firstDay: number, lastDay: number): Segment {
     all_day: true,
     start_time: null,
     end_time: null,
+    continuation_end_time: null,
   };
 }
 
@@ -35,6 +36,7 @@ function buildTimedSegment(epochDay: number, startMinute: number, endMinute: num
     all_day: false,
     start_time: fromMinuteOfDay(Math.min(startMinute, LATEST_START_MINUTE)),
     end_time: fromMinuteOfDay(endMinute),
+    continuation_end_time: null,
   };
 }
 
@@ -65,4 +67,11 @@ export function splitIntoSegments(
       : 'It ended at midnight, so it ends a minute before.',
   );
   return segments;
+}
+
+/** Joins an evening and the next morning into one segment with a continuation. */
+export function joinOvernightSegments(segments: Segment[]): Segment[] {
+  const [first, second] = segments;
+  if (!first || !second || second.all_day) return segments;
+  return [{ ...first, continuation_end_time: second.end_time }];
 }

@@ -15,7 +15,7 @@ import type { AccountIndex } from '../AccountIndex';
 import type { Adaptations } from '../fitText';
 import { memoize } from '../memoize';
 import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
-import { getWallDate, type TimeZone } from '../timeZones';
+import { getWallDate } from '../timeZones';
 import {
   buildException,
   buildSingleRows,
@@ -23,6 +23,7 @@ import {
   listSegmentIds,
   type EventInput,
 } from './buildEventRows';
+import type { LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
 import { getPartId } from './sourceSeries';
 import { getSeriesDate, type CalendarTime } from './times';
@@ -86,15 +87,15 @@ type Occurrence = {
 export function buildOccurrenceRows(
   id: Id,
   { recurrenceId, event }: Occurrence,
-  { account, deviceZone }: { account: AccountIndex; deviceZone: TimeZone },
+  { account, calendar }: { account: AccountIndex; calendar: LocalCalendar },
   adaptations: Adaptations,
 ): { rows: EventInput[]; scopeIds: Id[] } {
   const main = account.findRow('events', id);
-  const localStart = { wallTime: 0, zone: deviceZone, isDate: main?.all_day ?? false };
+  const localStart = { wallTime: 0, zone: calendar.deviceZone, isDate: main?.all_day ?? false };
   const localDate = getSeriesDate(recurrenceId, localStart);
   const isMain = main?.rrule === null && main.date === localDate;
   const singleId = isMain ? id : getSingleId(id, getWallDate(recurrenceId.wallTime));
-  const rows = event ? buildSingleRows(singleId, event, deviceZone, adaptations) : [];
+  const rows = event ? buildSingleRows(singleId, event, calendar, adaptations) : [];
   const scopeIds = listSegmentIds(singleId);
 
   // Daylight saving can move an occurrence across midnight, away from the date of its slot.
@@ -113,7 +114,8 @@ export function buildOccurrenceRows(
 
 function repeatsSeries(exception: Override, property: EventProperty, series: Snapshot): boolean {
   if (property === 'date') return exception.date === exception.original_date;
-  const fields = property === 'timing' ? ['start_time', 'end_time', 'end_date'] : [property];
+  const timingFields = ['start_time', 'end_time', 'continuation_end_time', 'end_date'];
+  const fields = property === 'timing' ? timingFields : [property];
   const snapshot = createSnapshot('events', exception);
   return fields.every((field) => snapshot[field] === series[field]);
 }

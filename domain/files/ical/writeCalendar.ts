@@ -77,11 +77,12 @@ function writeEvent(
 ): string {
   const stamp = `${event.updated_at.slice(0, 19)}Z`;
   const lastDate = getEarliestDate(event.end_date ?? event.date, addDays(MAX_DATE, -1));
+  const endDate = event.all_day || event.continuation_end_time ? addDays(lastDate, 1) : event.date;
   const properties = [
     ['uid', {}, 'text', event.series_id ?? event.id],
     ['dtstamp', {}, 'date-time', stamp],
     buildTimeProperty('dtstart', event.date, event.start_time),
-    buildTimeProperty('dtend', event.all_day ? addDays(lastDate, 1) : event.date, event.end_time),
+    buildTimeProperty('dtend', endDate, event.continuation_end_time ?? event.end_time),
     ...buildTextProperties({
       summary: event.title,
       description: event.note,

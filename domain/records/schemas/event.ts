@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { LocalDate } from '../../dates/localDate';
+import { END_OF_DAY, START_OF_DAY } from '../../dates/localTime';
 import { MAX_LOCATION_LENGTH } from '../constants';
 import {
   baseFields,
@@ -35,6 +36,8 @@ const inheritableFields = {
   all_day: z._default(z.boolean(), false),
   start_time: makeOptional(timeField),
   end_time: makeOptional(timeField),
+  /** For an event that ends at `END_OF_DAY`: the end of its continuation on the next day. */
+  continuation_end_time: makeOptional(timeField),
   note: makeOptional(longTextField),
   location: makeOptional(createTextField(MAX_LOCATION_LENGTH)),
   remind_min: makeOptional(reminderMinutesField),
@@ -103,6 +106,11 @@ export const eventSchema = z
       if (!event.all_day) return { ...event, end_date: null };
       const end_date = event.end_date === event.date ? null : event.end_date;
       return { ...event, end_date, start_time: null, end_time: null };
+    }),
+    z.overwrite((event) => {
+      const canContinue =
+        event.end_time === END_OF_DAY && event.continuation_end_time !== START_OF_DAY;
+      return canContinue ? event : { ...event, continuation_end_time: null };
     }),
     z.refine((event) => event.all_day || event.start_time !== null, {
       path: ['start_time'],

@@ -5,6 +5,7 @@ import * as initial from './migrations/0001_initial';
 import * as planningTables from './migrations/0002_planning_tables';
 import * as emailConfirmation from './migrations/0003_email_confirmation';
 import * as joinRoutines from './migrations/0004_join_routines';
+import * as overnightEvents from './migrations/0005_overnight_events';
 import * as redeemedResetCodes from './migrations/0006_redeemed_reset_codes';
 
 /** Append only: a released migration never changes. */
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002_planning_tables': planningTables,
   '0003_email_confirmation': emailConfirmation,
   '0004_join_routines': joinRoutines,
+  '0005_overnight_events': overnightEvents,
   '0006_redeemed_reset_codes': redeemedResetCodes,
 };
 

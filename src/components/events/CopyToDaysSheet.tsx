@@ -1,7 +1,5 @@
 import { useRef, useState } from 'react';
 
-import { selectEventContinuation } from '@/db/selectors/events';
-import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow } from '@/shared/clock';
 import { Button } from '@/shared/components/Button';
@@ -25,9 +23,6 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const [dates, setDates] = useState<LocalDate[]>([]);
   const dayCount = formatCount(dates.length, 'day');
-  const continuation = useAppSelector((state) => selectEventContinuation(state, occurrence));
-  const continuationEndTime = continuation?.event.end_time ?? null;
-  const times = describeEventTimes({ ...event, end_time: continuationEndTime ?? event.end_time });
 
   function toggleDate(date: LocalDate) {
     setDates(dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date]);
@@ -35,7 +30,7 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
 
   function commitCopies() {
     const undoMessage = `Copied to ${dayCount}`;
-    const mutations = copyEventToDates(event, continuationEndTime, dates, getNow(), createId);
+    const mutations = copyEventToDates(event, dates, getNow(), createId);
     commit(mutations, { undoMessage });
   }
 
@@ -53,7 +48,7 @@ export function CopyToDaysSheet({ occurrence, onClose }: CopyToDaysSheetProps) {
       }
     >
       <Text variant="detail" tone="secondary" numberOfLines={2}>
-        {times} · {event.title}
+        {describeEventTimes(event)} · {event.title}
       </Text>
       <DayPicker
         value={occurrence.date}

@@ -3,7 +3,7 @@ import { EditorScreen } from '@/shared/components/EditorScreen';
 import { TextField } from '@/shared/components/fields/TextField';
 import { TitleField } from '@/shared/components/fields/TitleField';
 import { listNextDates } from '@domain/events/editEvent';
-import type { EventDraft } from '@domain/events/overnight';
+import type { EventFields } from '@domain/events/eventFields';
 import { canRepeat, getOccurrenceKey, type EventTarget } from '@domain/events/target';
 import { MAX_LOCATION_LENGTH } from '@domain/records/constants';
 import { MAX_TEXT_LENGTH } from '@domain/text/text';
@@ -16,7 +16,7 @@ import { RepeatField } from '../recurrence/RepeatField';
 
 type EventEditorProps = {
   title: string;
-  form: RecordForm<EventDraft>;
+  form: RecordForm<EventFields>;
   /** The occurrence being edited. A new event has none. */
   target?: EventTarget;
 };

@@ -2,8 +2,7 @@ import { selectActiveGoals, selectEventColor } from '@/db/selectors/goals';
 import { useAppSelector } from '@/hooks/store';
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { formatTime } from '@/shared/format';
-import { setGoal, setReminders } from '@domain/events/eventFields';
-import type { EventDraft } from '@domain/events/overnight';
+import { setGoal, setReminders, type EventFields } from '@domain/events/eventFields';
 import { ALL_DAY_START } from '@domain/events/timing';
 
 import { ReminderField } from './ReminderField';
@@ -11,7 +10,7 @@ import { GoalSelectField } from '../goals/GoalSelectField';
 import { ReminderDeliveryNotice } from '../reminders/ReminderDeliveryNotice';
 import { VisionColorField } from '../visions/VisionColorField';
 
-type FieldsProps = { form: RecordForm<EventDraft> };
+type FieldsProps = { form: RecordForm<EventFields> };
 
 /** The second reminder is offered once there is a first. */
 export function ReminderFields({ form }: FieldsProps) {

@@ -8,8 +8,8 @@ import { formatDuration, formatLongDate } from '@/shared/format';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
+import { countEventMinutes } from '@domain/events/overnight';
 import { countExtraDays } from '@domain/events/overrides';
-import { countMinutesUntil } from '@domain/events/timing';
 import type { CalendarEvent } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
 
@@ -24,9 +24,9 @@ function describeDistance({ date, end_date }: CalendarEvent, today: LocalDate): 
 }
 
 function describeLength(event: CalendarEvent): string | null {
-  const { start_time, end_time, end_date } = event;
-  if (start_time && end_time) return formatDuration(countMinutesUntil(start_time, end_time));
-  return end_date && formatCount(countExtraDays(event) + 1, 'day');
+  const minuteCount = countEventMinutes(event);
+  if (minuteCount !== null) return formatDuration(minuteCount);
+  return event.end_date && formatCount(countExtraDays(event) + 1, 'day');
 }
 
 type EventHeadingProps = { event: CalendarEvent };

@@ -25,11 +25,11 @@ import { useItemState } from '@/shared/useItemState';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
-import type { Occurrence } from '@domain/events/occurrences';
+import { getFirstPart, type Occurrence } from '@domain/events/occurrences';
 import type { Id } from '@domain/records/ids';
 
 import { CopyToDaysSheet } from './CopyToDaysSheet';
-import { describeCountdown, describeEventTimes, listEventFacts } from './eventLabels';
+import { describeCountdown, describeEventTimes, getEventHref, listEventFacts } from './eventLabels';
 import { EventTimes } from './EventTimes';
 
 type EventRowProps = {
@@ -51,7 +51,9 @@ export function EventRow({
   minutesUntilStart,
   terms,
 }: EventRowProps) {
-  const { key, event, date } = occurrence;
+  const { key, event } = occurrence;
+  const firstPart = getFirstPart(occurrence);
+  const { date } = firstPart;
   const today = useToday();
   const color = useEventColor(event);
   const { deleteOccurrence, moveOccurrence } = useEventActions();
@@ -111,7 +113,7 @@ export function EventRow({
               />
             )
           }
-          onPress={() => router.push(`/events/${event.id}?date=${date}`)}
+          onPress={() => router.push(getEventHref(occurrence))}
         />
       </SwipeRow>
       {sheet === 'menu' && (
@@ -134,7 +136,7 @@ export function EventRow({
           onClose={closeSheet}
         />
       )}
-      {sheet === 'copy' && <CopyToDaysSheet occurrence={occurrence} onClose={closeSheet} />}
+      {sheet === 'copy' && <CopyToDaysSheet occurrence={firstPart} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,10 +1,12 @@
+import Moon from '@lucide/icons/icons/moon';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecordForm } from '@/hooks/useRecordForm';
 import { DateField } from '@/shared/components/fields/DateField';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TimeField } from '@/shared/components/fields/TimeField';
-import { formatDuration } from '@/shared/format';
+import { Notice } from '@/shared/components/Notice';
+import { formatDuration, formatTime } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import {
@@ -13,12 +15,12 @@ import {
   toMinuteOfDay,
   type LocalTime,
 } from '@domain/dates/localTime';
-import { moveEventFields } from '@domain/events/eventFields';
-import { endsPastMidnight, setStartTime, type EventDraft } from '@domain/events/overnight';
+import { moveEventFields, type EventFields } from '@domain/events/eventFields';
+import { endsPastMidnight, setEndTime, setStartTime } from '@domain/events/overnight';
 import type { EventTarget } from '@domain/events/target';
 import { formatCount } from '@domain/text/text';
 
-import { ContinuationNotice, SplitOffer } from './OvernightNotices';
+import { SplitOffer } from './SplitOffer';
 
 const SHORTCUT_MINUTE_COUNTS = [15, 30, 60, 120];
 const SHORTCUT_DAY_COUNTS = [2, 3, 7];
@@ -38,7 +40,7 @@ function listLastDayShortcuts(date: LocalDate) {
   }));
 }
 
-type EventTimingFieldsProps = { form: RecordForm<EventDraft>; target?: EventTarget };
+type EventTimingFieldsProps = { form: RecordForm<EventFields>; target?: EventTarget };
 
 export function EventTimingFields({ form, target }: EventTimingFieldsProps) {
   const { values } = form;
@@ -60,13 +62,13 @@ export function EventTimingFields({ form, target }: EventTimingFieldsProps) {
           {...form.getFieldProps('end_date')}
         />
       ) : (
-        <TimeFields form={form} target={target} />
+        <TimeFields form={form} />
       )}
     </>
   );
 }
 
-function TimeFields({ form, target }: EventTimingFieldsProps) {
+function TimeFields({ form }: Pick<EventTimingFieldsProps, 'form'>) {
   const { values } = form;
   return (
     <>
@@ -80,21 +82,22 @@ function TimeFields({ form, target }: EventTimingFieldsProps) {
         <TimeField
           label="End"
           shortcuts={values.start_time ? listEndTimeShortcuts(values.start_time) : undefined}
-          value={values.end_time}
-          onChange={(end_time: LocalTime) =>
-            form.setFields({ end_time, continuation_end_time: null })
-          }
+          value={values.continuation_end_time ?? values.end_time}
+          onChange={(time: LocalTime) => form.setFields(setEndTime(values, time))}
           style={styles.time}
         />
       </View>
-      {endsPastMidnight(values) && (
-        <SplitOffer draft={values} canRepeat={!target?.series} onAccept={form.setFields} />
+      {endsPastMidnight(values) && <SplitOffer draft={values} onAccept={form.setFields} />}
+      {values.continuation_end_time !== null && (
+        <Notice
+          icon={Moon}
+          message={`Split at midnight. The rest, until ${formatTime(values.continuation_end_time)}, is on the next day.`}
+          action={{
+            label: 'Leave it out',
+            onPress: () => form.setFields({ continuation_end_time: null }),
+          }}
+        />
       )}
-      <ContinuationNotice
-        draft={values}
-        canRepeat={!target?.series}
-        onRemove={() => form.setFields({ continuation_end_time: null })}
-      />
     </>
   );
 }

@@ -4,23 +4,35 @@ import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents
 import { useAppSelector } from '@/hooks/store';
 import { Notice } from '@/shared/components/Notice';
 import { formatTimeRange } from '@/shared/format';
+import { addDays, type LocalDate } from '@domain/dates/localDate';
+import { START_OF_DAY } from '@domain/dates/localTime';
 import { listOverlaps } from '@domain/events/timing';
 import type { CalendarEvent } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
 
 type OverlapNoticeProps = {
-  event: Pick<CalendarEvent, 'date' | 'start_time' | 'end_time'>;
-  /** The key of the occurrence being edited, which cannot overlap itself. */
+  event: Pick<CalendarEvent, 'date' | 'start_time' | 'end_time' | 'continuation_end_time'>;
+  /** The key of the occurrence being edited. It is a prefix of its continuation's key. */
   ownKey: string | undefined;
 };
 
-export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {
-  const { date } = event;
-  useLoadDeviceEvents(date, date);
+function useDayOccurrences(date: LocalDate) {
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
-  const overlaps = listOverlaps(event, [...occurrences, ...deviceOccurrences]);
-  const [first, ...rest] = overlaps.filter(({ key }) => key !== ownKey);
+  return [...occurrences, ...deviceOccurrences];
+}
+
+export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {
+  const nextDate = addDays(event.date, 1);
+  useLoadDeviceEvents(event.date, nextDate);
+  const continuation = { start_time: START_OF_DAY, end_time: event.continuation_end_time };
+  const [first, ...rest] = [
+    ...listOverlaps(event, useDayOccurrences(event.date)),
+    // The first part of another continuation overlaps too, and is already listed.
+    ...listOverlaps(continuation, useDayOccurrences(nextDate)).filter(
+      (other) => !('firstPart' in other),
+    ),
+  ].filter(({ key }) => ownKey === undefined || !key.startsWith(ownKey));
   if (!first?.event.start_time || !first.event.end_time) return null;
 
   const times = formatTimeRange(first.event.start_time, first.event.end_time);

@@ -6,14 +6,14 @@ import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
-import type { EventDraft } from '@domain/events/overnight';
+import type { EventFields } from '@domain/events/eventFields';
 import { suggestTemplates, type EventTemplate } from '@domain/events/templates';
 
-import { describeDraftTimes } from './eventLabels';
+import { describeEventTimes } from './eventLabels';
 
 const ICON_CIRCLE_SIZE = 32;
 
-type TitleSuggestionsProps = { draft: EventDraft; onSelect: (template: EventTemplate) => void };
+type TitleSuggestionsProps = { draft: EventFields; onSelect: (template: EventTemplate) => void };
 
 /** Earlier events whose title matches that of `draft`, with their color, times and place. */
 export function TitleSuggestions({ draft, onSelect }: TitleSuggestionsProps) {
@@ -38,7 +38,7 @@ type SuggestionRowProps = { template: EventTemplate; onPress: () => void };
 
 function SuggestionRow({ template, onPress }: SuggestionRowProps) {
   const color = useEventColor(template);
-  const details = [describeDraftTimes(template), template.location].filter(Boolean).join(' · ');
+  const details = [describeEventTimes(template), template.location].filter(Boolean).join(' · ');
   return (
     <ListRow
       title={template.title}

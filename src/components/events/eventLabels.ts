@@ -2,20 +2,26 @@ import Bell from '@lucide/icons/icons/bell';
 import Calendar from '@lucide/icons/icons/calendar';
 import CalendarRange from '@lucide/icons/icons/calendar-range';
 import MapPin from '@lucide/icons/icons/map-pin';
+import Moon from '@lucide/icons/icons/moon';
 import Repeat from '@lucide/icons/icons/repeat';
 
 import {
   formatDateRange,
   formatDuration,
   formatRelativeDay,
+  formatTime,
   formatTimeRange,
 } from '@/shared/format';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
-import { listReminderMinutes } from '@domain/events/eventFields';
-import type { Occurrence } from '@domain/events/occurrences';
-import type { EventTemplate } from '@domain/events/templates';
+import { listReminderMinutes, type EventFields } from '@domain/events/eventFields';
+import { getFirstPart, type Occurrence } from '@domain/events/occurrences';
 import type { CalendarEvent } from '@domain/records/types';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
+
+export function getEventHref(occurrence: Occurrence) {
+  const { event, date } = getFirstPart(occurrence);
+  return `/events/${event.id}?date=${date}` as const;
+}
 
 export function describeReminder(minutesBefore: number, isAllDay = false): string {
   if (minutesBefore > 0) return `${formatDuration(minutesBefore)} before`;
@@ -40,21 +46,18 @@ function getDateFact(
   return { icon: CalendarRange, label };
 }
 
-/** Replaces the times column when the text is large. */
-export function describeEventTimes({
-  start_time,
-  end_time,
-}: Pick<CalendarEvent, 'start_time' | 'end_time'>): string {
-  return start_time && end_time ? formatTimeRange(start_time, end_time) : 'All day';
+/** Includes the part after midnight. */
+export function describeEventTimes(event: Partial<EventFields>): string {
+  const { all_day, start_time, end_time, continuation_end_time } = event;
+  if (all_day || !start_time || !end_time) return 'All day';
+  return formatTimeRange(start_time, continuation_end_time ?? end_time);
 }
 
-/** Includes the part after midnight. */
-export function describeDraftTimes(draft: EventTemplate): string {
-  const { all_day, start_time = null, end_time = null, continuation_end_time } = draft;
-  return describeEventTimes({
-    start_time: all_day ? null : start_time,
-    end_time: continuation_end_time ?? end_time,
-  });
+function getOvernightFact({ event, firstPart }: Occurrence) {
+  const startTime = firstPart?.event.start_time;
+  if (startTime) return { icon: Moon, label: `From ${formatTime(startTime)}` };
+  const endTime = event.continuation_end_time;
+  return endTime ? { icon: Moon, label: `Until ${formatTime(endTime)}` } : null;
 }
 
 function getReminderFact(event: CalendarEvent) {
@@ -73,6 +76,7 @@ export function listEventFacts(
   const { location, rrule, series_id } = occurrence.event;
   return [
     getDateFact(occurrence, contextDate, today),
+    getOvernightFact(occurrence),
     rrule === null ? null : { icon: Repeat, label: describeRuleFrequency(rrule) },
     series_id === null ? null : { icon: Repeat, label: 'Changed this time' },
     getReminderFact(occurrence.event),

@@ -28,6 +28,7 @@ import { findNextOccurrence } from '@domain/today/nextEvent';
 import { isOverdue } from '@domain/todos/views';
 
 import { DiaryLineSheet } from '../diary/DiaryLineSheet';
+import { getEventHref } from '../events/eventLabels';
 import { EventQuickAddSheet } from '../events/quickAdd/EventQuickAddSheet';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
 
@@ -81,12 +82,14 @@ function NextEventChip({ date }: DaySummaryProps) {
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
   const fromTime = date === today ? currentTime : '00:00';
-  const event = findNextOccurrence([...occurrences, ...deviceOccurrences], fromTime)?.event;
-  if (!event || date < today) return null;
+  const occurrence = findNextOccurrence([...occurrences, ...deviceOccurrences], fromTime);
+  if (!occurrence || date < today) return null;
 
+  const { event } = occurrence;
   const time = event.start_time && formatTime(event.start_time);
   // An event of a device calendar has no page of its own.
-  const href: Href = 'id' in event ? `/events/${event.id}?date=${date}` : `/calendar?date=${date}`;
+  const href: Href =
+    'calendarTitle' in occurrence ? `/calendar?date=${date}` : getEventHref(occurrence);
   return (
     <View style={styles.event}>
       <Chip

@@ -2,7 +2,6 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { sumBy } from '@domain/collections';
 import {
-  addDays,
   getMonth,
   getMonthRange,
   listMonths,
@@ -13,7 +12,6 @@ import {
 import { getLatestReminder } from '@domain/events/eventFields';
 import {
   compareOccurrences,
-  createOccurrence,
   groupOccurrencesByDate,
   listEntryRows,
   listGoalOccurrences,
@@ -21,7 +19,6 @@ import {
   listRepresentativeOccurrences,
   type Occurrence,
 } from '@domain/events/occurrences';
-import { isContinuation } from '@domain/events/overnight';
 import type { Series } from '@domain/events/series';
 import {
   findEventTarget,
@@ -152,27 +149,6 @@ export function selectCurrentTarget(
     return selectEventTarget(state, target.draft.id, target.draft.date);
   const rebased = rebaseTarget(target, series);
   return selectEventTarget(state, getOccurrenceRowId(rebased), rebased.draft.date);
-}
-
-/** The part of `occurrence` after midnight, if it is split. */
-export function selectEventContinuation(
-  state: RootState,
-  occurrence: Occurrence,
-): Occurrence | undefined {
-  const nextDayOccurrences = selectDayOccurrences(state, addDays(occurrence.date, 1));
-  return nextDayOccurrences.find((other) => isContinuation(other, occurrence));
-}
-
-/** `target`, and its other part if it is split at midnight, in time order. */
-export function selectEventParts(state: RootState, target: EventTarget): EventTarget[] {
-  const occurrence = createOccurrence(target.draft);
-  const previousDayOccurrences = selectDayOccurrences(state, addDays(occurrence.date, -1));
-  const firstPart = previousDayOccurrences.find((other) => isContinuation(occurrence, other));
-  const other = firstPart ?? selectEventContinuation(state, occurrence);
-  const otherTarget = other && selectEventTarget(state, other.event.id, other.date);
-  // Two edits of one series cannot be computed from the same state.
-  if (!otherTarget || otherTarget.draft.id === target.draft.id) return [target];
-  return firstPart ? [otherTarget, target] : [target, otherTarget];
 }
 
 export function selectHasEvents(state: RootState): boolean {

@@ -1,5 +1,6 @@
 import type { PendingMove } from '@domain/calendar/placement';
 import { addDays, countDaysBetween, type LocalDate } from '@domain/dates/localDate';
+import { getFirstPart } from '@domain/events/occurrences';
 
 import { useSessionActions } from './useSessionActions';
 import { useEventActions } from '../events/useEventActions';
@@ -16,8 +17,8 @@ export function useMoveItem() {
       rescheduleTodos([item.todo], date);
     } else if (item.kind === 'event') {
       // An event that spans days can be picked up on any of them.
-      const { event, date: startDate } = item.occurrence;
-      const dayOffset = countDaysBetween(sourceDate ?? startDate, date);
+      const { event, date: startDate } = getFirstPart(item.occurrence);
+      const dayOffset = countDaysBetween(sourceDate ?? item.occurrence.date, date);
       void moveOccurrence(event.id, startDate, addDays(startDate, dayOffset));
     } else {
       planSession(item.routine.id, sourceDate, date);

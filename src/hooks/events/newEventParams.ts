@@ -1,6 +1,6 @@
 import { isValidDate } from '@domain/dates/localDate';
 import { isValidTime } from '@domain/dates/localTime';
-import type { EventDraft } from '@domain/events/overnight';
+import type { EventFields } from '@domain/events/eventFields';
 import { VISION_COLORS } from '@domain/records/constants';
 import { parseRule } from '@domain/recurrence/rule';
 
@@ -23,7 +23,7 @@ const FIELD_PARAMS = [
   { name: 'goalId', field: 'goal_id', isValid: isPresent },
 ] as const;
 
-export function buildNewEventParams(draft: EventDraft): Record<string, string> {
+export function buildNewEventParams(draft: EventFields): Record<string, string> {
   const params: Record<string, string> = { date: draft.date, allDay: String(draft.all_day) };
   for (const { name, field } of FIELD_PARAMS) {
     if (draft[field]) params[name] = draft[field];
@@ -32,8 +32,8 @@ export function buildNewEventParams(draft: EventDraft): Record<string, string> {
 }
 
 /** Ignores invalid parameters. `date` is read by `useDateParam`. */
-export function parseNewEventParams(params: Record<string, unknown>): Partial<EventDraft> {
-  const fields: Partial<EventDraft> = { all_day: params.allDay === 'true' };
+export function parseNewEventParams(params: Record<string, unknown>): Partial<EventFields> {
+  const fields: Partial<EventFields> = { all_day: params.allDay === 'true' };
   for (const { name, field, isValid } of FIELD_PARAMS) {
     const value = params[name];
     if (typeof value === 'string' && isValid(value)) fields[field] = value;

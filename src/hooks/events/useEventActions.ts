@@ -1,9 +1,9 @@
-import { selectCurrentSeries, selectEventParts, selectEventTarget } from '@/db/selectors/events';
+import { selectCurrentSeries, selectEventTarget } from '@/db/selectors/events';
 import { useToday } from '@/shared/clock';
 import { formatWeekdayDate } from '@/shared/format';
-import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
+import type { LocalDate } from '@domain/dates/localDate';
 import { deleteEvent } from '@domain/events/deleteEvent';
-import { listPartMoveScopes, moveEventParts } from '@domain/events/splitEvent';
+import { listMoveScopes, moveEvent } from '@domain/events/editEvent';
 import { listScopes, rebaseTarget, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
 
@@ -19,10 +19,9 @@ export function useEventActions() {
   const today = useToday();
 
   /** A sync can change the series while the scope dialog is open. */
-  function listCurrentParts(target: EventTarget): EventTarget[] {
+  function getCurrentTarget(target: EventTarget): EventTarget {
     const series = selectCurrentSeries(store.getState(), target);
-    const current = target.series && series ? rebaseTarget(target, series) : target;
-    return selectEventParts(store.getState(), current);
+    return target.series && series ? rebaseTarget(target, series) : target;
   }
 
   /** Asks for the scope if the event repeats. Resolves to false if the user cancels. */
@@ -31,13 +30,7 @@ export function useEventActions() {
     if (scope === null) return false;
 
     const undoMessage = scope === 'this' ? 'Event deleted' : 'Events deleted';
-    // Deleting the part after midnight keeps the part before it.
-    const parts = listCurrentParts(target);
-    const deletedParts = parts.slice(parts.findIndex(({ draft }) => draft.id === target.draft.id));
-    commit(
-      deletedParts.flatMap((part) => deleteEvent(part, scope)),
-      { undoMessage },
-    );
+    commit(deleteEvent(getCurrentTarget(target), scope), { undoMessage });
     return true;
   }
 
@@ -50,15 +43,14 @@ export function useEventActions() {
   async function moveOccurrence(id: Id, date: LocalDate, nextDate: LocalDate): Promise<void> {
     const target = selectEventTarget(store.getState(), id, date);
     if (!target || nextDate === date) return;
-    const dayOffset = countDaysBetween(target.draft.date, nextDate);
     const scope = target.series
-      ? await chooseScope('edit', listPartMoveScopes(listCurrentParts(target), dayOffset))
+      ? await chooseScope('edit', listMoveScopes(target, nextDate))
       : 'this';
 
-    const parts = listCurrentParts(target);
-    if (scope === null || !listPartMoveScopes(parts, dayOffset).includes(scope)) return;
+    const current = getCurrentTarget(target);
+    if (scope === null || !listMoveScopes(current, nextDate).includes(scope)) return;
     const undoMessage = `Moved to ${formatWeekdayDate(nextDate, today)}`;
-    commit(moveEventParts(parts, dayOffset, scope), { undoMessage });
+    commit(moveEvent(current, nextDate, scope), { undoMessage });
   }
 
   return { deleteTarget, deleteOccurrence, moveOccurrence };

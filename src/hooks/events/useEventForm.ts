@@ -11,7 +11,6 @@ import {
   rebaseEdit,
 } from '@domain/events/editEvent';
 import type { EventFields } from '@domain/events/eventFields';
-import { addContinuation, type EventDraft } from '@domain/events/overnight';
 import { listOverrides } from '@domain/events/series';
 import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/events/target';
 import { undeleteRow, type Mutation } from '@domain/records/mutations';
@@ -24,7 +23,7 @@ import { describeDroppedEvents } from './describeDroppedEvents';
 import { useChooseScope } from './useChooseScope';
 
 /** Creates an event, or edits `target`. Saving a change to a series asks for its scope. */
-export function useEventForm(initialFields: EventFields, target?: EventTarget) {
+export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   const store = useAppStore();
   const today = useToday();
   const chooseScope = useChooseScope();
@@ -42,7 +41,7 @@ export function useEventForm(initialFields: EventFields, target?: EventTarget) {
     return [series.root, ...listOverrides(series)].map((row) => undeleteRow('events', row));
   }
 
-  async function buildEventMutations(row: CalendarEvent, mutation: Mutation) {
+  async function buildMutations(row: CalendarEvent, mutation: Mutation) {
     if (!target?.series) return [mutation];
     if (listChangedFields('events', target.draft, row).length === 0) return [];
 
@@ -65,22 +64,12 @@ export function useEventForm(initialFields: EventFields, target?: EventTarget) {
     return isConfirmed ? [...restoreSeries(current), ...editEvent(current, edited, scope)] : null;
   }
 
-  async function buildMutations(row: CalendarEvent, mutation: Mutation, draft: EventDraft) {
-    const mutations = await buildEventMutations(row, mutation);
-    // The rule of a stored series does not give its dates from this occurrence on.
-    const event = target?.series ? { ...row, rrule: null } : row;
-    return (
-      mutations && [...mutations, ...addContinuation(event, draft.continuation_end_time, createId)]
-    );
-  }
-
   function getUndoMessage({ date }: CalendarEvent): string | undefined {
     // The screen that the editor closes to may not show the date of a new event.
     if (!target) return `Event added · ${formatRelativeDay(date, today)}`;
     return target.series ? 'Repeating event changed' : undefined;
   }
 
-  const initialValues: EventDraft = { continuation_end_time: null, ...initialFields };
   return useRecordForm({
     table: 'events',
     row: target?.draft,

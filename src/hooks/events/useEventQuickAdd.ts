@@ -5,8 +5,7 @@ import { selectRow } from '@/db/selectors/rows';
 import { getNow, useCurrentTime, useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
 import type { LocalDate } from '@domain/dates/localDate';
-import { createEventFields } from '@domain/events/eventFields';
-import type { EventDraft } from '@domain/events/overnight';
+import { createEventFields, type EventFields } from '@domain/events/eventFields';
 import { addEvent, parseEventText } from '@domain/events/quickAdd';
 import type { EventTemplate } from '@domain/events/templates';
 import type { Mutation } from '@domain/records/mutations';
@@ -26,10 +25,9 @@ export function useEventQuickAdd(date: LocalDate) {
   const [text, setText] = useDraftText('events', 'quickAdd');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
-  const [defaults, setDefaults] = useState<EventDraft>({
+  const [defaults, setDefaults] = useState<EventFields>({
     ...createEventFields(date, today, currentTime),
     all_day: true,
-    continuation_end_time: null,
   });
   // The chosen goal may have been deleted since.
   const goal = useAppSelector((state) => selectRow(state, 'goals', defaults.goal_id));
@@ -43,7 +41,7 @@ export function useEventQuickAdd(date: LocalDate) {
     if (nextText === '') setDismissedTexts([]);
   }
 
-  function changeDefaults(changes: Partial<EventDraft>) {
+  function changeDefaults(changes: Partial<EventFields>) {
     setDefaults({ ...defaults, ...changes });
     setError(null);
   }
@@ -56,7 +54,7 @@ export function useEventQuickAdd(date: LocalDate) {
   }
 
   /** Returns null, and sets `error`, if `finalDraft` is invalid. */
-  function buildMutations(finalDraft: EventDraft): Mutation[] | null {
+  function buildMutations(finalDraft: EventFields): Mutation[] | null {
     const result = addEvent(finalDraft, getNow(), createId);
     setError(result.ok ? null : Object.values(result.errors).join(' '));
     return result.ok ? result.value : null;

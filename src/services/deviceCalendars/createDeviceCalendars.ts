@@ -13,7 +13,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { getCoveredDates, type DeviceEvent } from '@domain/calendar/deviceEvents';
 import { resolveInstant, toLocalDate, type Instant } from '@domain/dates/instant';
 import { addDays, addMonths, type DateRange, type LocalDate } from '@domain/dates/localDate';
-import { END_OF_DAY, START_OF_DAY } from '@domain/events/timing';
+import { END_OF_DAY, START_OF_DAY } from '@domain/dates/localTime';
 
 import type { DeviceCalendars } from './DeviceCalendars';
 

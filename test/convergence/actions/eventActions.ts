@@ -48,7 +48,7 @@ export const EVENT_ACTIONS = {
   }),
 
   copyEvent: createOccurrenceAction(({ draft }, { now, createId }) =>
-    copyEventToDates(draft, null, [addDays(draft.date, 3)], now, createId),
+    copyEventToDates(draft, [addDays(draft.date, 3)], now, createId),
   ),
 
   deleteEvent: createOccurrenceAction((target, { pickItem }) =>

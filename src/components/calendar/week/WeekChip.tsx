@@ -10,6 +10,7 @@ import Sparkle from '@lucide/icons/icons/sparkle';
 import Square from '@lucide/icons/icons/square';
 import SquareCheck from '@lucide/icons/icons/square-check';
 import { router } from 'expo-router';
+import { getEventHref } from '@/components/events/eventLabels';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -69,7 +70,7 @@ export function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
   function openItem() {
     switch (item.kind) {
       case 'event':
-        return router.push(`/events/${item.occurrence.event.id}?date=${item.occurrence.date}`);
+        return router.push(getEventHref(item.occurrence));
       case 'deviceEvent':
         return onOpenDay(date);
       case 'achievement':

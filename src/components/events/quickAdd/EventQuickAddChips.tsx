@@ -16,13 +16,13 @@ import { DateSheet } from '@/shared/components/pickers/DateSheet';
 import { TimeSheet } from '@/shared/components/pickers/TimeSheet';
 import { Text } from '@/shared/components/Text';
 import { formatDateRange, formatRelativeDay, formatShortDate } from '@/shared/format';
-import { setGoal } from '@domain/events/eventFields';
-import { setStartTime, type EventDraft } from '@domain/events/overnight';
+import { setGoal, type EventFields } from '@domain/events/eventFields';
+import { setStartTime } from '@domain/events/overnight';
 import { describeRule } from '@domain/recurrence/describe';
 
 import { getRemovableChipProps, useChipSheet } from '../../todos/quickAdd/chipBehavior';
 import { GoalPickerSheet } from '../../todos/sheets/GoalPickerSheet';
-import { describeDraftTimes } from '../eventLabels';
+import { describeEventTimes } from '../eventLabels';
 
 type EventQuickAddChipsProps = {
   quickAdd: EventQuickAddState;
@@ -40,7 +40,7 @@ export function EventQuickAddChips({
   const goals = useAppSelector(selectActiveGoals);
   const { sheet, setSheet, closeSheet } = useChipSheet<'date' | 'time' | 'goal'>(focusInput);
   const goal = goals.find(({ id }) => id === draft.goal_id);
-  const times = describeDraftTimes(draft);
+  const times = describeEventTimes(draft);
   const dates = draft.end_date
     ? formatDateRange(draft.date, draft.end_date, today)
     : formatRelativeDay(draft.date, today);
@@ -50,7 +50,7 @@ export function EventQuickAddChips({
     focusInput();
   }
 
-  function resetDefaults(changes: Partial<EventDraft>) {
+  function resetDefaults(changes: Partial<EventFields>) {
     changeDefaults(changes);
     focusInput();
   }

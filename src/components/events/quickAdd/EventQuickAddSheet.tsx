@@ -11,11 +11,12 @@ import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { formatRelativeDay } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
-import { endsPastMidnight, type EventDraft } from '@domain/events/overnight';
+import { endsPastMidnight } from '@domain/events/overnight';
+import type { EventFields } from '@domain/events/eventFields';
 
 import { EventQuickAddChips } from './EventQuickAddChips';
 import { QuickAddInput } from '../../todos/quickAdd/QuickAddInput';
-import { SplitOffer } from '../OvernightNotices';
+import { SplitOffer } from '../SplitOffer';
 import { TitleSuggestions } from '../TitleSuggestions';
 
 type EventQuickAddSheetProps = { date: LocalDate; onClose: () => void };
@@ -30,7 +31,7 @@ export function EventQuickAddSheet({ date, onClose }: EventQuickAddSheetProps) {
   const needsSplit = endsPastMidnight(draft);
   const focusInput = () => inputRef.current?.focus();
 
-  function saveDraft(finalDraft: EventDraft) {
+  function saveDraft(finalDraft: EventFields) {
     if (endsPastMidnight(finalDraft)) return;
     const mutations = quickAdd.buildMutations(finalDraft);
     if (!mutations) return;
@@ -47,7 +48,7 @@ export function EventQuickAddSheet({ date, onClose }: EventQuickAddSheetProps) {
     <Sheet ref={sheetRef} title="Add an event" isDirty={draft.title !== ''} onClose={onClose}>
       <View style={styles.form}>
         {error !== null && <Notice variant="error" message={error} />}
-        {needsSplit && <SplitOffer draft={draft} canRepeat onAccept={saveDraft} />}
+        {needsSplit && <SplitOffer draft={draft} onAccept={saveDraft} />}
         <TitleSuggestions
           draft={{ ...quickAdd.defaults, title: draft.title }}
           onSelect={(template) => {
