@@ -49,7 +49,7 @@ export function AboutScreen() {
         <Scene seed="waylight" kind="summit" color="gold" progress={1} style={styles.banner}>
           <DarkThemeScope>
             <Text variant="display">Waylight</Text>
-            <Text variant="subtitle" tone="accent" style={styles.tagline}>
+            <Text variant="subtitle" tone="accent">
               From the dream to the day.
             </Text>
             <Text variant="detail" tone="secondary" style={styles.version}>
@@ -90,7 +90,6 @@ export function AboutScreen() {
 
 const useStyles = createStyles(({ spacing }) => ({
   banner: { padding: spacing.md },
-  tagline: { maxWidth: '64%' },
   version: { marginTop: spacing.xl },
   link: { marginTop: spacing.md },
 }));

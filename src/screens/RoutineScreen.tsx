@@ -57,6 +57,7 @@ function RoutinePage({ log, initialDate }: RoutinePageProps) {
         <TitleBar
           title={routine.title}
           subtitle={breadcrumb}
+          subtitleColor={color}
           fallbackHref="/routines"
           trailing={<IconButton icon={Pencil} label="Edit routine" onPress={openEditor} />}
         />

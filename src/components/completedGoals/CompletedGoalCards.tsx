@@ -19,6 +19,7 @@ import type { CompletedGoal } from '@domain/goals/completedGoals';
 
 import { summarizeFigures } from '../goals/GoalFigures';
 import { OutcomeText } from '../goals/OutcomeText';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 // Both cards omit the year, which the list's headings name.
 
@@ -39,9 +40,7 @@ export function AchievedGoalCard({ goal, title }: GoalCardProps) {
             </Text>
             <OutcomeText goal={goal} isYearHidden />
           </View>
-          <Text variant="label" style={styles.text}>
-            {summarizeFigures(figures)}
-          </Text>
+          <Text variant="label">{summarizeFigures(figures)}</Text>
         </DarkThemeScope>
       </Scene>
     </Touchable>
@@ -56,6 +55,8 @@ export function AbandonedGoalCard({
   const styles = useStyles();
   const figures = useFinalFigures(goal);
 
+  const isLargeText = useIsLargeText();
+  const reopenChip = <Chip label="Reopen" aria-label={`Reopen ${goal.title}`} onPress={onReopen} />;
   return (
     <Card variant="flush">
       <ListRow
@@ -68,10 +69,11 @@ export function AbandonedGoalCard({
             </Text>
           </View>
         }
-        prefix={<Icon icon={Moon} tone="muted" />}
-        trailing={<Chip label="Reopen" aria-label={`Reopen ${goal.title}`} onPress={onReopen} />}
+        prefix={!isLargeText && <Icon icon={Moon} tone="muted" />}
+        trailing={!isLargeText && reopenChip}
         onPress={() => router.push(`/goals/${goal.id}`)}
       />
+      {isLargeText && <View style={styles.actions}>{reopenChip}</View>}
     </Card>
   );
 }
@@ -88,5 +90,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.cardBorder,
   },
   meta: { flex: 1 },
-  text: { maxWidth: '74%', gap: spacing.xxs },
+  text: { gap: spacing.xxs },
+  actions: { alignItems: 'flex-start', paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
 }));

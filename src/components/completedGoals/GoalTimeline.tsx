@@ -23,7 +23,7 @@ import { TextButton } from '@/shared/components/TextButton';
 import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import {
@@ -99,6 +99,7 @@ function MilestoneRow({ goal, milestone, referenceDate, note }: MilestoneRowProp
   const styles = useStyles();
   const weekStart = useAppSelector(selectWeekStart);
   const color = useGoalColor(goal.id);
+  const isLargeText = useIsLargeText();
   const { icon, tone, title, detail } = describeMilestone(
     milestone,
     goal,
@@ -106,6 +107,7 @@ function MilestoneRow({ goal, milestone, referenceDate, note }: MilestoneRowProp
     weekStart,
   );
   const isFinish = milestone.kind === 'finish';
+  const noteLineCount = isLargeText ? 6 : 3;
   const litStyle = {
     backgroundColor: color,
     boxShadow: `0 0 10px 1px ${applyOpacity(color, 0.5)}`,
@@ -133,12 +135,12 @@ function MilestoneRow({ goal, milestone, referenceDate, note }: MilestoneRowProp
           {detail}
         </Text>
         {note ? (
-          <Text variant="quote" numberOfLines={isFinish ? undefined : 3}>
+          <Text variant="quote" numberOfLines={isFinish ? undefined : noteLineCount}>
             “{note}”
           </Text>
         ) : null}
       </View>
-      <Icon icon={ChevronRight} tone="muted" />
+      {!isLargeText && <Icon icon={ChevronRight} tone="muted" />}
     </Touchable>
   );
 }

@@ -100,6 +100,7 @@ function HighlightRow({ goalId, icon, ...text }: HighlightRowProps) {
     <ListRow
       {...text}
       titleVariant="button"
+      titleLineCount={4}
       prefix={<IconCircle icon={icon} color={color} />}
       hasChevron
       onPress={() => router.push(`/goals/${goalId}`)}

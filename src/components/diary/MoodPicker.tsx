@@ -7,7 +7,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
 import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getMoodLabel, MOODS } from '@domain/diary/moods';
@@ -39,6 +39,7 @@ export function MoodPicker({ date }: MoodPickerProps) {
 export function MoodOptions({ label, selectedMood, iconSize = 44, onSelect }: MoodOptionsProps) {
   const styles = useStyles();
   const { getMoodColor } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {MOODS.map((mood) => {
@@ -51,7 +52,7 @@ export function MoodOptions({ label, selectedMood, iconSize = 44, onSelect }: Mo
             role="radio"
             aria-checked={isSelected}
             haptic="selection"
-            style={styles.option}
+            style={[styles.option, !isLargeText && styles.equalWidth]}
             onPress={() => onSelect(mood)}
           >
             <View style={isSelected && [styles.selectedIcon, { boxShadow }]}>
@@ -61,7 +62,7 @@ export function MoodOptions({ label, selectedMood, iconSize = 44, onSelect }: Mo
               variant="caption"
               tone="muted"
               color={isSelected ? color : undefined}
-              style={styles.label}
+              style={!isLargeText && styles.label}
               maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
             >
               {getMoodLabel(mood)}
@@ -82,12 +83,14 @@ const useStyles = createStyles(({ radius, sizes, spacing }) => ({
     paddingHorizontal: spacing.sm,
   },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.ms,
     borderRadius: radius.field,
   },
+  equalWidth: { flexBasis: 0 },
   // The longest label may be wider than its column.
   label: { marginHorizontal: -spacing.sm },
   selectedIcon: { borderRadius: radius.pill, transform: [{ scale: 1.12 }] },

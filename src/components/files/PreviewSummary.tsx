@@ -77,6 +77,11 @@ export function PreviewSummary({ preview, groups, onAnswer }: PreviewSummaryProp
 
 const useStyles = createStyles(({ spacing }) => ({
   summary: { gap: spacing.ms },
-  counts: { flexDirection: 'row', padding: spacing.ms },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.ms,
+  },
   count: { flex: 1 },
 }));

@@ -170,9 +170,7 @@ function WelcomeBanner() {
           : 'Everything is where you left it.'}
       </Text>
       <Scene seed="welcome-back" kind="summit" color="gold" progress={0.4} style={styles.scene}>
-        <DarkThemeScope>
-          <View style={styles.quote}>{quote && <QuoteBlock quote={quote} />}</View>
-        </DarkThemeScope>
+        <DarkThemeScope>{quote && <QuoteBlock quote={quote} />}</DarkThemeScope>
       </Scene>
     </>
   );
@@ -201,7 +199,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.card,
   },
-  quote: { maxWidth: '70%' },
   switchRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,13 +14,10 @@ import { describeTimeLeft, isGoalOverdue } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 
 import { GoalRing } from './GoalRing';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 /** Fits the caption, so that rings with and without one line up. */
 const PROGRESS_COLUMN_WIDTH = 72;
-
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
 
 type ActiveGoalRowProps = { goal: Goal; title?: ReactNode };
 
@@ -29,6 +26,9 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
   const progress = useGoalProgress(goal.id);
   const pace = usePaceLabel(goal);
   const isOverdue = isGoalOverdue(goal, today);
+  const isLargeText = useIsLargeText();
+  // A phrase in large text can be wider than the row, so it must be free to wrap.
+  const joinPhrase = (text: string) => (isLargeText ? text : text.replaceAll(' ', '\u00A0'));
 
   return (
     <ListRow
@@ -38,24 +38,25 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
           {formatShortDate(goal.deadline, today)}
           {' · '}
           <Text variant="detail" tone={isOverdue ? 'danger' : 'secondary'}>
-            {preventLineBreaks(describeTimeLeft(goal.deadline, today))}
+            {joinPhrase(describeTimeLeft(goal.deadline, today))}
           </Text>
           {!isOverdue && pace && (
             <Text variant="detail" tone={pace.tone}>
               {goal.target_amount === null ? ' · ' : '\n'}
-              {preventLineBreaks(pace.text)}
+              {joinPhrase(pace.text)}
             </Text>
           )}
         </Text>
       }
-      suffix={
-        <View style={styles.progress}>
+      status={
+        <View style={isLargeText ? styles.progressRow : styles.progressColumn}>
           <GoalRing goalId={goal.id} percent={progress.percent} />
           {progress.percent !== null && (
             <Text
               variant="caption"
               tone="secondary"
-              maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={isLargeText ? undefined : MAX_ICON_LABEL_FONT_SCALE}
+              style={styles.caption}
             >
               of plan so far
             </Text>
@@ -68,5 +69,13 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
 }
 
 const styles = StyleSheet.create({
-  progress: { minWidth: PROGRESS_COLUMN_WIDTH, alignItems: 'center', gap: spacing.xxs },
+  progressRow: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
+  caption: { flexShrink: 1 },
+  progressColumn: { minWidth: PROGRESS_COLUMN_WIDTH, alignItems: 'center', gap: spacing.xxs },
 });

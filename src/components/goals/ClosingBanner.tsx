@@ -31,10 +31,8 @@ export function ClosingBanner({ draft }: ClosingBannerProps) {
         style={styles.scene}
       >
         <DarkThemeScope>
-          <Text variant="title" style={styles.text}>
-            {isAchieved ? 'You made it' : 'Paths change'}
-          </Text>
-          <Text variant="detail" tone="secondary" numberOfLines={2} style={styles.text}>
+          <Text variant="title">{isAchieved ? 'You made it' : 'Paths change'}</Text>
+          <Text variant="detail" tone="secondary" numberOfLines={2}>
             {draft.title}
           </Text>
         </DarkThemeScope>
@@ -55,6 +53,5 @@ export function ClosingBanner({ draft }: ClosingBannerProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   scene: { minHeight: 136, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.md },
-  text: { maxWidth: '66%' },
   body: { paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
 }));

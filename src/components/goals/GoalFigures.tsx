@@ -10,11 +10,15 @@ import { formatStreak, type Streak } from '@domain/routines/streaks';
 import { pluralizeNoun } from '@domain/text/text';
 
 import { StatRow } from './StatRow';
+import { spacing } from '@/theme/tokens';
 
 export type Figure = { value: string; label: string };
 
 const MAX_SINGLE_ROW_COUNT = 4;
 const SUMMARY_FIGURE_COUNT = 2;
+
+/** The characters that fit in one column of the grid. */
+const MAX_CELL_LENGTHS = { value: 8, label: 12 };
 
 /** Null for a `count` of zero. */
 export function buildCountFigure(count: number, singular: string, plural?: string): Figure | null {
@@ -64,13 +68,18 @@ export function summarizeFigures(figures: FinalFigures): string {
     .join(' · ');
 }
 
+function getGridCellStyle({ value, label }: Figure) {
+  const isWide = value.length > MAX_CELL_LENGTHS.value || label.length > MAX_CELL_LENGTHS.label;
+  return isWide ? styles.wideGridCell : styles.gridCell;
+}
+
 /** One row, or three columns if there are too many figures for that. */
 export function FigureGrid({ figures }: { figures: readonly Figure[] }) {
   const isGrid = figures.length > MAX_SINGLE_ROW_COUNT;
   return (
     <StatRow style={styles.row}>
       {figures.map((figure, index) => (
-        <Stat key={index} {...figure} style={isGrid ? styles.gridCell : styles.rowCell} />
+        <Stat key={index} {...figure} style={isGrid ? getGridCellStyle(figure) : styles.rowCell} />
       ))}
     </StatRow>
   );
@@ -83,7 +92,8 @@ export function GoalFigures({ figures }: { figures: FinalFigures }) {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-start' },
-  rowCell: { flexGrow: 1 },
-  gridCell: { minWidth: '30%' },
+  row: { justifyContent: 'flex-start', columnGap: 0, marginRight: -spacing.ms },
+  rowCell: { flexGrow: 1, paddingRight: spacing.ms },
+  gridCell: { minWidth: '32%', paddingRight: spacing.ms },
+  wideGridCell: { minWidth: '64%', paddingRight: spacing.ms },
 });

@@ -9,8 +9,6 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
 import { getVisionColor } from '@domain/visions/visionColor';
 
-const NO_GOAL_OPTION = { value: null, label: 'No goal' };
-
 type GoalSelectFieldProps = {
   value: Id | null | undefined;
   onChange: (value: Id | null) => void;
@@ -23,10 +21,11 @@ type GoalSelectFieldProps = {
 /** Offers the active goals and the current one, in the order of their visions. */
 export function GoalSelectField({
   isOptional = false,
-  nullOption = NO_GOAL_OPTION,
+  nullOption,
   ...fieldProps
 }: GoalSelectFieldProps) {
-  const { visionColors } = useTheme();
+  const { colors, visionColors } = useTheme();
+  const noGoalOption = { value: null, label: 'No goal', icon: Target, color: colors.muted };
   const visions = useAppSelector(selectVisions);
   const goals = useAppSelector(selectGoals).filter(
     (goal) => goal.status === 'active' || goal.id === fieldProps.value,
@@ -47,7 +46,7 @@ export function GoalSelectField({
     <SelectField<Id | null>
       label="Goal"
       placeholder="Choose a goal"
-      options={isOptional ? [nullOption, ...options] : options}
+      options={isOptional ? [nullOption ?? noGoalOption, ...options] : options}
       {...fieldProps}
     />
   );

@@ -19,12 +19,14 @@ import { formatCount } from '@domain/text/text';
 import { ArchivedVisionNotice } from './ArchivedVisionNotice';
 import { RoutineNames } from './RoutineNames';
 import { StatRow } from './StatRow';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 type ReopenPreviewProps = { goal: Goal };
 
 /** What reopening the completed `goal` does to its progress and its routines. */
 export function ReopenPreview({ goal }: ReopenPreviewProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const draft = toReopenedGoal(goal);
   const draftLogs = useAppSelector((state) => selectDraftLogs(state, draft));
@@ -45,7 +47,7 @@ export function ReopenPreview({ goal }: ReopenPreviewProps) {
         <Card style={styles.card}>
           <StatRow>
             <Stat value={formatPercent(before.percent)} label="progress now" />
-            <Icon icon={ArrowRight} tone="muted" />
+            {!isLargeText && <Icon icon={ArrowRight} tone="muted" />}
             <Stat value={formatPercent(after.percent)} label="once reopened" tone="accent" />
           </StatRow>
           {after.expectedCount > before.expectedCount && (

@@ -9,6 +9,7 @@ import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/format';
 import { darkColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 
 export function CompletedGoalsButton() {
   const styles = useStyles();
@@ -27,6 +28,7 @@ export function CompletedGoalsButton() {
           variant="label"
           color={darkColors.text}
           align="center"
+          maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
           style={styles.count}
         >
           {formatNumber(count)}

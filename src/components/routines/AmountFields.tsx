@@ -13,6 +13,9 @@ import { positiveAmountField } from '@domain/records/fields';
 import type { Goal, Routine } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 import { getAmountStep } from '@domain/routines/dayAmounts';
+import { useColumnStyle } from '@/shared/useColumnStyle';
+
+const MIN_FIELD_WIDTH = 125;
 
 type DailyAmount = Pick<Routine, 'daily_amount' | 'unit'>;
 
@@ -41,6 +44,7 @@ type AmountFieldsProps = {
 };
 
 export function AmountFields({ goal, value, errors, logged, onChange }: AmountFieldsProps) {
+  const columnStyle = useColumnStyle(MIN_FIELD_WIDTH);
   const hasAmount = value.daily_amount !== null;
   const goalEffect = goal && hasAmount ? describeGoalEffect(goal, value.unit) : null;
 
@@ -65,7 +69,7 @@ export function AmountFields({ goal, value, errors, logged, onChange }: AmountFi
             value={value.daily_amount}
             error={errors.daily_amount}
             onChange={(amount) => onChange({ daily_amount: amount ?? BLANK_AMOUNT })}
-            style={styles.field}
+            style={columnStyle}
           />
           <TextField
             label="Unit"
@@ -75,7 +79,7 @@ export function AmountFields({ goal, value, errors, logged, onChange }: AmountFi
             value={value.unit}
             error={errors.unit}
             onChange={(unit) => onChange({ unit })}
-            style={styles.field}
+            style={columnStyle}
           />
         </View>
       )}
@@ -92,6 +96,5 @@ export function AmountFields({ goal, value, errors, logged, onChange }: AmountFi
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.ms },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
 });

@@ -1,5 +1,5 @@
 import GripVertical from '@lucide/icons/icons/grip-vertical';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -15,12 +15,18 @@ import { MetaItem } from '@/shared/components/MetaItem';
 import { suppressReleaseClick } from '@/shared/suppressReleaseClick';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { RoutineEntry } from '@domain/routines/routineOrder';
+import { spacing } from '@/theme/tokens';
 
 /** Below the scroll view's threshold, so that the drag wins. */
 const ACTIVATION_DISTANCE = 4;
 
-/** `position` is the fractional index at which the dragged row is drawn. */
-export type OrderDrag = { fromIndex: number; position: number };
+export type OrderDrag = {
+  fromIndex: number;
+  /** The fractional index at which the dragged row is drawn. */
+  position: number;
+  /** The height of the dragged row, by which it displaces rows of any height. */
+  rowHeight: number;
+};
 
 type OrderRowProps = RoutineEntry & {
   index: number;
@@ -30,17 +36,16 @@ type OrderRowProps = RoutineEntry & {
   onOpenMenu: () => void;
 };
 
-/** The number of rows by which the row at `index` is displaced during `drag`. */
+/** The distance by which the row at `index` is displaced during `drag`. */
 function getRowOffset(index: number, drag: OrderDrag | null): number {
   'worklet';
   if (!drag) return 0;
-  const { fromIndex, position } = drag;
-  if (index === fromIndex) return position - fromIndex;
-  if (index > fromIndex) return index <= Math.round(position) ? -1 : 0;
-  return index >= Math.round(position) ? 1 : 0;
+  const { fromIndex, position, rowHeight } = drag;
+  if (index === fromIndex) return (position - fromIndex) * rowHeight;
+  if (index > fromIndex) return index <= Math.round(position) ? -rowHeight : 0;
+  return index >= Math.round(position) ? rowHeight : 0;
 }
 
-/** Every row has one line of each text, because a drag is measured in equal row heights. */
 export function OrderRow({
   routine,
   goal,
@@ -61,7 +66,11 @@ export function OrderRow({
     .onStart(() => scheduleOnRN(suppressReleaseClick))
     .onUpdate(({ absoluteY }) => {
       const position = index + (absoluteY - touchStartY.get()) / rowHeight.get();
-      drag.set({ fromIndex: index, position: clamp(position, 0, rowCount - 1) });
+      drag.set({
+        fromIndex: index,
+        position: clamp(position, 0, rowCount - 1),
+        rowHeight: rowHeight.get(),
+      });
     })
     .onEnd((_event, isDropped) => {
       const toIndex = isDropped ? Math.round(drag.get()?.position ?? index) : index;
@@ -73,7 +82,7 @@ export function OrderRow({
     return {
       zIndex: isDragged ? 1 : 0,
       backgroundColor: isDragged ? raised : card,
-      transform: [{ translateY: getRowOffset(index, drag.get()) * rowHeight.get() }],
+      transform: [{ translateY: getRowOffset(index, drag.get()) }],
     };
   });
 
@@ -88,7 +97,7 @@ export function OrderRow({
         meta={<MetaItem label={goal.title} />}
         trailing={
           <GestureDetector gesture={pan}>
-            <View collapsable={false}>
+            <View collapsable={false} style={styles.handle}>
               <IconButton
                 icon={GripVertical}
                 label={`Move ${routine.title}`}
@@ -102,3 +111,5 @@ export function OrderRow({
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ handle: { marginHorizontal: -spacing.ms } });

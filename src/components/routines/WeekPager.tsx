@@ -66,7 +66,12 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  pager: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.ms },
+  pager: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -spacing.ms,
+  },
   // A minimum width keeps the arrows in place from one week to the next.
-  label: { minWidth: 104 },
+  label: { minWidth: 96, flexShrink: 1 },
 }));

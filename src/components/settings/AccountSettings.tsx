@@ -27,13 +27,19 @@ export function AccountSettings() {
         {isUnconfirmed ? (
           <ListRow
             title={email}
+            titleLineCount={3}
             meta={<MetaItem label="Enter your code to confirm" tone="accent" />}
             prefix={<Icon icon={Mail} />}
             hasChevron
             onPress={() => router.push('/confirm-email')}
           />
         ) : (
-          <ListRow title={email} meta="Signed in" prefix={<Icon icon={Mail} />} />
+          <ListRow
+            title={email}
+            titleLineCount={3}
+            meta="Signed in"
+            prefix={<Icon icon={Mail} />}
+          />
         )}
         <SyncRow />
         <ListRow

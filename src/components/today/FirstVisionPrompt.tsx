@@ -21,10 +21,10 @@ export function FirstVisionPrompt() {
     <Touchable onPress={() => router.push('/start')} style={styles.card}>
       <Scene seed="first-vision" kind="summit" color="gold" style={styles.scene}>
         <DarkThemeScope>
-          <Text variant="heading" style={styles.text}>
+          <Text variant="heading">
             {hasArchivedVision ? 'Add your next vision' : 'Add your first vision'}
           </Text>
-          <Text variant="detail" tone="secondary" style={styles.text}>
+          <Text variant="detail" tone="secondary">
             {hasArchivedVision ? 'Archived visions wait in Info.' : 'From a dream to today’s step.'}
           </Text>
           <View style={styles.action}>
@@ -48,7 +48,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.cardBorder,
   },
   scene: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.md },
-  text: { maxWidth: '64%' },
   action: {
     minHeight: sizes.chip,
     flexDirection: 'row',

@@ -39,14 +39,10 @@ export function VisionCover({ vision, style, children }: VisionCoverProps) {
       style={[styles.cover, style]}
     >
       <DarkThemeScope>
-        <Text
-          variant={isLongTitle ? 'numeral' : 'heading'}
-          numberOfLines={MAX_TITLE_LINES}
-          style={styles.title}
-        >
+        <Text variant={isLongTitle ? 'numeral' : 'heading'} numberOfLines={MAX_TITLE_LINES}>
           {vision.title}
         </Text>
-        <View style={styles.footer}>{children}</View>
+        <View>{children}</View>
       </DarkThemeScope>
     </Scene>
   );
@@ -54,6 +50,4 @@ export function VisionCover({ vision, style, children }: VisionCoverProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   cover: { minHeight: 128, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.md },
-  title: { maxWidth: '70%' },
-  footer: { maxWidth: '66%' },
 }));

@@ -62,11 +62,11 @@ export function WeekFigures({ week }: WeekProps) {
     <>
       <Scene seed={week.start} color="teal" progress={getKeptShare(totals)} style={styles.scene}>
         <DarkThemeScope>
-          <View accessible style={styles.figure}>
+          <View accessible>
             <Text variant="display">{describeTotals(totals)}</Text>
             <Comparison value={describeTotals(sumChecks(logs, previousWeek, today))} />
           </View>
-          <View accessible style={styles.figure}>
+          <View accessible>
             <Text variant="heading">{`${formatCount(todoCount, 'to-do')} done`}</Text>
             <Comparison value={String(previousTodoCount)} />
           </View>
@@ -153,8 +153,7 @@ function DayMood({ date, mood }: { date: LocalDate; mood: number | null }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { gap: spacing.ms, padding: spacing.md, borderRadius: radius.card },
-  figure: { maxWidth: '75%' },
+  scene: { gap: spacing.ms, marginTop: spacing.xs, padding: spacing.md, borderRadius: radius.card },
   goal: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
   comparisonRow: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,6 +36,7 @@ export function Chip({
 }: ChipProps) {
   const { colors, sizes } = useTheme();
   const styles = useStyles();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const contentColor = color ?? (isSelected ? colors.accent : colors.secondary);
   return (
     <Touchable
@@ -49,7 +50,7 @@ export function Chip({
         {leading}
         {icon && <Icon icon={icon} color={contentColor} size={sizes.iconSmall} />}
         {label !== undefined && (
-          <Text variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
+          <Text variant="label" color={contentColor} numberOfLines={lineCount} style={styles.label}>
             {label}
           </Text>
         )}
@@ -66,6 +67,7 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     outlineOffset: -2,
   },
@@ -76,7 +78,7 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.ms,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.track,
   },

@@ -51,7 +51,7 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const lineFactor = isLargeText ? 2 : 1;
+  const lineFactor = isLargeText ? 3 : 1;
   const content = (
     <>
       {prefix}

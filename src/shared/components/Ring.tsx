@@ -6,7 +6,11 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { Text } from './Text';
 
-const TEXT_SIZE_RATIO = 0.28;
+const MAX_TEXT_SIZE_RATIO = 0.28;
+
+function getFontSize(text: string, ringSize: number): number {
+  return Math.round(ringSize * Math.min(MAX_TEXT_SIZE_RATIO, 1 / text.length));
+}
 
 type RingProps = {
   /** 0–1. Null draws the track only. */
@@ -57,7 +61,7 @@ export function Ring({
         <Text
           variant="numeral"
           allowFontScaling={false}
-          style={{ fontSize: Math.round(size * TEXT_SIZE_RATIO), lineHeight: center }}
+          style={{ fontSize: getFontSize(text, size), lineHeight: center }}
         >
           {text}
         </Text>

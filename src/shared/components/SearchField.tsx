@@ -10,6 +10,7 @@ import { FieldInput } from './fields/FieldInput';
 import { useFieldStyles } from './fields/fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 type SearchFieldProps = {
   /** The accessible name and the placeholder. */
@@ -37,6 +38,7 @@ export function SearchField({ label, value, onChange, autoFocus, style }: Search
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus={autoFocus}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         value={value}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

@@ -44,6 +44,7 @@ export function Section({
 }: SectionProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const hasControls = Boolean(action || trailing || (detail && !disclosure));
   const label = (
     <>
       <Text
@@ -57,31 +58,37 @@ export function Section({
         {title}
       </Text>
       <FadingRule />
-      {detail !== undefined && (
-        <Text variant="detail" tone={detailTone} style={styles.text}>
-          {detail}
-        </Text>
-      )}
     </>
+  );
+  const detailText = detail !== undefined && (
+    <Text variant="detail" tone={detailTone} style={styles.text}>
+      {detail}
+    </Text>
   );
   return (
     <View style={style}>
-      <View style={[styles.heading, isLargeText && styles.wrapping]}>
+      <View style={[styles.heading, isLargeText && [styles.wrapping, styles.spaced]]}>
         {disclosure ? (
           <Touchable
             aria-expanded={disclosure.isExpanded}
             haptic="selection"
             onPress={disclosure.onToggle}
-            style={styles.disclosure}
+            style={[styles.label, styles.disclosure]}
           >
             {label}
+            {detailText}
             <Icon icon={disclosure.isExpanded ? ChevronDown : ChevronRight} tone="secondary" />
           </Touchable>
         ) : (
-          label
+          <View style={styles.label}>{label}</View>
         )}
-        {trailing}
-        {action && <TextButton size="small" tone="secondary" {...action} />}
+        {hasControls && (
+          <View style={[styles.controls, isLargeText && styles.wrapping]}>
+            {!disclosure && detailText}
+            {trailing}
+            {action && <TextButton size="small" tone="secondary" {...action} />}
+          </View>
+        )}
       </View>
       {children}
     </View>
@@ -96,14 +103,16 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.ms,
     marginTop: spacing.xs,
   },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, marginTop: spacing.ms },
-  disclosure: {
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  spaced: { marginTop: spacing.ms, paddingVertical: spacing.xs },
+  label: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
   },
+  disclosure: { minHeight: sizes.touchTarget },
+  controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   text: { flexShrink: 1 },
 }));

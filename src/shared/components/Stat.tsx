@@ -1,8 +1,10 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/theme/theme';
 
 import { Text } from './Text';
+import { useIsLargeText } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
 
 type StatProps = {
   value: string;
@@ -12,9 +14,11 @@ type StatProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** A figure above its label. With large text, the two take a line of their own. */
 export function Stat({ value, label, tone, align, style }: StatProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={style}>
+    <View accessible style={isLargeText ? styles.line : style}>
       <Text variant="title" tone={tone} align={align}>
         {value}
       </Text>
@@ -24,3 +28,13 @@ export function Stat({ value, label, tone, align, style }: StatProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

@@ -8,9 +8,14 @@ import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { BackButton } from './BackButton';
 import { Text } from './Text';
 
+/** A centered title has only the room between two buttons. */
+const MAX_CENTERED_FONT_SCALE = 1.15;
+
 type TitleBarProps = {
   title: ReactNode;
   subtitle?: string;
+  /** For vision colors. */
+  subtitleColor?: string;
   /** `large` heads a tab. `centered` heads a pushed screen and has a Back button. */
   variant?: 'large' | 'centered';
   /** Where Back leads when there is no history. */
@@ -23,6 +28,7 @@ type TitleBarProps = {
 export function TitleBar({
   title,
   subtitle,
+  subtitleColor,
   variant = 'centered',
   fallbackHref,
   leading,
@@ -30,6 +36,7 @@ export function TitleBar({
 }: TitleBarProps) {
   const styles = useStyles();
   const isLarge = variant === 'large';
+  const maxFontScale = isLarge ? MAX_BAR_FONT_SCALE : MAX_CENTERED_FONT_SCALE;
   const align = isLarge ? undefined : 'center';
   return (
     <View style={styles.bar}>
@@ -40,7 +47,7 @@ export function TitleBar({
           align={align}
           headingLevel={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {title}
         </Text>
@@ -48,9 +55,10 @@ export function TitleBar({
           <Text
             variant={isLarge ? 'subtitle' : 'detail'}
             tone={isLarge ? 'accent' : 'secondary'}
+            color={subtitleColor}
             align={align}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {subtitle}
           </Text>

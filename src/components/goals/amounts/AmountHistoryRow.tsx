@@ -10,7 +10,10 @@ import type { AmountHistoryItem } from '@domain/progress/amountProgress';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 
-import { formatAmountChange, isLongAmount } from './amountLabels';
+import { formatAmountChange } from './amountLabels';
+
+/** A longer figure moves under the title. */
+const MAX_SUFFIX_LENGTH = 12;
 
 type AmountHistoryRowProps = {
   goal: Goal;
@@ -26,7 +29,7 @@ export function AmountHistoryRow({ goal, item, onEditEntry }: AmountHistoryRowPr
   const goalAmount = formatAmount(item.goalAmount, goal.unit);
   const isTotal = goal.measure === 'total';
   const secondaryFigure = isTotal ? goalAmount : change;
-  const isStacked = useIsLargeText() || [item.change, item.goalAmount].some(isLongAmount);
+  const isStacked = useIsLargeText() || secondaryFigure.length > MAX_SUFFIX_LENGTH;
   const details = [
     isStacked && secondaryFigure,
     formatRelativeDay(date, today),

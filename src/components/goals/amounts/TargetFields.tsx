@@ -15,6 +15,9 @@ import type { Goal } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 
 import { describeTargetChange } from './amountLabels';
+import { useColumnStyle } from '@/shared/useColumnStyle';
+
+const MIN_FIELD_WIDTH = 125;
 
 const MEASURE_OPTIONS = [
   { value: 'total', label: 'Adding up' },
@@ -39,6 +42,7 @@ type TargetRangeFieldsProps = {
 };
 
 export function TargetRangeFields({ value, errors, onChange }: TargetRangeFieldsProps) {
+  const columnStyle = useColumnStyle(MIN_FIELD_WIDTH);
   const unitSuffix = value.unit?.trim() ? ` (${value.unit.trim()})` : '';
   return (
     <View style={styles.row}>
@@ -49,7 +53,7 @@ export function TargetRangeFields({ value, errors, onChange }: TargetRangeFields
         value={value.start_amount}
         error={errors.start_amount}
         onChange={(amount) => onChange({ start_amount: amount ?? BLANK_AMOUNT })}
-        style={styles.field}
+        style={columnStyle}
       />
       <AmountField
         label={`Target${unitSuffix}`}
@@ -58,7 +62,7 @@ export function TargetRangeFields({ value, errors, onChange }: TargetRangeFields
         value={value.target_amount}
         error={errors.target_amount}
         onChange={(amount) => onChange({ target_amount: amount ?? BLANK_AMOUNT })}
-        style={styles.field}
+        style={columnStyle}
       />
     </View>
   );
@@ -135,6 +139,5 @@ function TargetChangeNotice({ goal, target }: { goal: Goal; target: GoalTarget }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.ms },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
 });

@@ -18,8 +18,10 @@ import { formatStreak, getBestStreak, getCurrentStreak } from '@domain/routines/
 import { pluralizeNoun } from '@domain/text/text';
 
 import { describeSchedule } from '../describeSchedule';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const RING_SIZE = 64;
+const MIN_STATS_WIDTH = 110;
 
 type RoutineFiguresProps = { log: RoutineLog; color: string };
 
@@ -27,6 +29,7 @@ export function RoutineFigures({ log, color }: RoutineFiguresProps) {
   const styles = useStyles();
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
+  const columnStyle = useColumnStyle(MIN_STATS_WIDTH);
   const { routine, goal } = log;
   const { checkCount, expectedCount, percent } = getRoutineProgress(log, today);
 
@@ -51,7 +54,7 @@ export function RoutineFigures({ log, color }: RoutineFiguresProps) {
           text={formatPercent(percent)}
           label={`${checkCount} of ${expectedCount} check-offs so far`}
         />
-        <View style={styles.stats}>
+        <View style={[styles.stats, columnStyle]}>
           {getRoutineState(routine, goal, today) !== 'ended' && (
             <Stat value={formatStreak(getCurrentStreak(log, today, weekStart))} label="streak" />
           )}
@@ -68,12 +71,11 @@ export function RoutineFigures({ log, color }: RoutineFiguresProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.ms },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
   stats: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
-    columnGap: spacing.sm,
+    columnGap: spacing.ms,
   },
 }));

@@ -23,6 +23,7 @@ import { PresetNumberField } from './PresetNumberField';
 import { ReminderField } from '../../events/ReminderField';
 import { RepeatField } from '../../recurrence/RepeatField';
 import { BusyDayCell } from '../sheets/BusyDayCell';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 
 /** Below this width for each, a pair of fields stacks. */
 const MIN_PICKER_WIDTH = 165;
@@ -44,6 +45,7 @@ type ScheduleFieldsProps = {
 
 /** A time needs a due date, so choosing one without it makes the to-do due today. */
 export function DueFields({ schedule, onChange }: ScheduleFieldsProps) {
+  const columnStyle = useColumnStyle(MIN_PICKER_WIDTH);
   const today = useToday();
   const shortcuts = useDueDateShortcuts();
   const confirmDateRemoval = useConfirmDateRemoval();
@@ -70,14 +72,14 @@ export function DueFields({ schedule, onChange }: ScheduleFieldsProps) {
           value={schedule.due_date}
           DayCell={BusyDayCell}
           onChange={changeDate}
-          style={styles.widePicker}
+          style={[columnStyle, styles.widePicker]}
         />
         <TimeField
           isClearable
           label="Time"
           value={schedule.due_time}
           onChange={changeTime}
-          style={styles.picker}
+          style={columnStyle}
         />
       </View>
       {schedule.due_time !== null && (
@@ -93,6 +95,7 @@ export function DueFields({ schedule, onChange }: ScheduleFieldsProps) {
 
 /** Length, lead time and repeat. Choosing a repeat without a due date makes the to-do due today. */
 export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
+  const columnStyle = useColumnStyle(MIN_PICKER_WIDTH);
   const today = useToday();
   const startDate = schedule.due_date ?? today;
   const isFromCompletion = schedule.rrule !== null && schedule.repeat_from === 'completion';
@@ -110,7 +113,7 @@ export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
           formatValue={formatDuration}
           value={schedule.duration_min}
           onChange={(minutes) => onChange({ duration_min: minutes })}
-          style={styles.picker}
+          style={columnStyle}
         />
         {schedule.due_date !== null && (
           <PresetNumberField
@@ -123,7 +126,7 @@ export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
             formatValue={(dayCount) => `${formatCount(dayCount, 'day')} before`}
             value={schedule.lead_days}
             onChange={(dayCount) => onChange({ lead_days: dayCount })}
-            style={styles.widePicker}
+            style={[columnStyle, styles.widePicker]}
           />
         )}
       </View>
@@ -149,6 +152,5 @@ export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
 
 const styles = StyleSheet.create({
   pickers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  widePicker: { flexGrow: 3, flexBasis: MIN_PICKER_WIDTH },
-  picker: { flexGrow: 1, flexBasis: MIN_PICKER_WIDTH },
+  widePicker: { flexGrow: 3 },
 });

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import { createStyles } from '@/theme/createStyles';
@@ -28,6 +28,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
     cancelDialog,
     reportResult,
   } = useDialogState({ request, onResult });
+  const { fontScale } = useWindowDimensions();
   const marginBottom = useModalKeyboardMargin();
   const passwordRef = useModalAutoFocus(request.submitPassword !== undefined);
   useAnnouncement(error);
@@ -36,7 +37,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
     <Dialog.Container
       visible={isVisible}
       useNativeDriver
-      verticalButtons={request.options.length > 1}
+      verticalButtons={request.options.length > 1 || fontScale > 1}
       contentStyle={{ ...styles.surface, marginBottom }}
       blurStyle={styles.surface}
       buttonSeparatorStyle={styles.separator}
@@ -71,6 +72,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
           value={password}
           onChangeText={setPassword}
           onSubmitEditing={() => selectOption(0)}
+          {...TEXT_PROPS}
           wrapperStyle={styles.inputWrapper}
           style={styles.input}
         />
@@ -79,6 +81,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
         label={request.cancelLabel ?? 'Cancel'}
         disabled={isBusy}
         onPress={cancelDialog}
+        {...TEXT_PROPS}
         style={styles.cancel}
       />
       {request.options.map((option, index) => (
@@ -88,6 +91,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
           label={option.label}
           disabled={isBusy}
           onPress={() => selectOption(index)}
+          {...TEXT_PROPS}
           style={[option.isDestructive ? styles.danger : styles.option, isBusy && styles.disabled]}
         />
       ))}

@@ -12,6 +12,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldStyles } from './fieldStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 type PickerButtonProps = FieldProps & {
   /** The formatted value, or null when the field is empty. */
@@ -39,6 +40,7 @@ export function PickerButton({
 }: PickerButtonProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
+  const lineCount = useIsLargeText() ? 4 : 2;
   const canClear = onClear !== undefined && text !== null;
 
   function handlePress() {
@@ -56,7 +58,11 @@ export function PickerButton({
           style={[styles.button, canClear && styles.beforeClear]}
         >
           {icon && <Icon icon={icon} tone={text === null ? 'muted' : 'accent'} color={iconColor} />}
-          <Text tone={text === null ? 'muted' : 'text'} numberOfLines={2} style={styles.text}>
+          <Text
+            tone={text === null ? 'muted' : 'text'}
+            numberOfLines={lineCount}
+            style={styles.text}
+          >
             {text ?? placeholder}
           </Text>
           {!canClear && <Icon icon={ChevronDown} tone="muted" />}
