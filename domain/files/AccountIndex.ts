@@ -10,6 +10,9 @@ import { getParentId, listChildLinks, TABLE_NAMES } from '../records/tables';
 import type { Row, RowsByTable, TableName } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
 
+/** The part of an item's key that a file without ids has changed. */
+type KeyChange = 'rescheduled' | 'renamed';
+
 type ChildRow = { table: TableName; row: Row; isOwned: boolean };
 
 /** Lookups in an account for the duration of one plan. Each index is built on first use. */
@@ -34,7 +37,10 @@ export class AccountIndex {
   private readonly unmatchedItems: (UnmatchedItem & { table: TableName })[] = [];
 
   /** By item key: the source that was recorded under the item's former key. */
-  private readonly reassignedSources = new Map<string, ImportSource>();
+  private readonly reassignedSources = new Map<
+    string,
+    { source: ImportSource; change: KeyChange }
+  >();
 
   constructor(
     { rows, userId }: { rows: RowsByTable; userId: Id },
@@ -90,15 +96,18 @@ export class AccountIndex {
   readonly getSourceId = memoize(deriveSourceId);
 
   findSource(key: string): ImportSource | undefined {
-    return this.findRow('import_sources', this.getSourceId(key)) ?? this.reassignedSources.get(key);
+    return (
+      this.findRow('import_sources', this.getSourceId(key)) ??
+      this.reassignedSources.get(key)?.source
+    );
   }
 
-  reassignSource(source: ImportSource, key: string): void {
-    this.reassignedSources.set(key, source);
+  reassignSource(source: ImportSource, key: string, change: KeyChange): void {
+    this.reassignedSources.set(key, { source, change });
   }
 
-  hasReassignedSource(key: string): boolean {
-    return this.reassignedSources.has(key);
+  findKeyChange(key: string): KeyChange | undefined {
+    return this.reassignedSources.get(key)?.change;
   }
 
   findSourceByTarget(kind: ImportSource['kind'], targetId: Id): ImportSource | undefined {

@@ -1,9 +1,10 @@
 import { AccountIndex } from './AccountIndex';
-import { toLoggedChange, writeLog } from './importLog';
+import { deleteDisplacedLogs, toLoggedChange, writeLog } from './importLog';
 import { describeWrittenItems, listAcceptedItems } from './planGroups';
 import { mapItems, type Task } from './task';
 import type { AccountContext, ImportPlan } from './types';
 import { groupBy, splitIntoChunks } from '../collections';
+import { toLocalDate } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { CommitOptions, Mutation } from '../records/mutations';
 
@@ -28,7 +29,7 @@ function orderAdditions(additions: readonly Mutation[]): Mutation[] {
 
 /**
  * The log comes first, so that an interrupted import can be undone. Additions come next, because a
- * changed row may refer to an added one.
+ * changed row may refer to an added one. Older logs go last, so that a cancelled import keeps them.
  */
 export function* listBatches(
   plan: ImportPlan,
@@ -49,9 +50,10 @@ export function* listBatches(
 
   const header = { import_id: importId, file_name: fileName, summary: describeWrittenItems(items) };
   return [
-    ...toBatches(writeLog(header, loggedChanges, context.rows.import_logs, context.now)),
+    ...toBatches(writeLog(header, loggedChanges, context.now)),
     // An added row needs a fresh stamp, or the tombstone of its deletion would win.
     ...toBatches(orderAdditions(additions), { importId }),
     ...toBatches(edits, { keepStamps: plan.format === 'backup' }),
+    ...toBatches(deleteDisplacedLogs(context.rows.import_logs, toLocalDate(context.now))),
   ];
 }

@@ -28,9 +28,8 @@ function createDecodingError(bytes: Uint8Array): ImportError {
 }
 
 /** Decodes UTF-8, and converts line endings to LF. */
-export function* readText(bytes: Uint8Array): Task<string> {
+export function* decodeChunks(bytes: Uint8Array): Generator<{ text: string; progress: number }> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const chunks: string[] = [];
   let pendingReturn = '';
 
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
@@ -47,8 +46,15 @@ export function* readText(bytes: Uint8Array): Task<string> {
     // A CRLF can span two chunks.
     pendingReturn = hasMore && text.endsWith('\r') ? '\r' : '';
     const chunk = text.replace(PADDING, '').replace(/\r+\n?/g, '\n');
-    chunks.push(pendingReturn ? chunk.slice(0, -1) : chunk);
-    yield offset / bytes.length;
+    yield { text: pendingReturn ? chunk.slice(0, -1) : chunk, progress: offset / bytes.length };
+  }
+}
+
+export function* readText(bytes: Uint8Array): Task<string> {
+  const chunks: string[] = [];
+  for (const { text, progress } of decodeChunks(bytes)) {
+    chunks.push(text);
+    yield progress;
   }
   return chunks.join('');
 }

@@ -84,30 +84,34 @@ function joinInParts(jsonChanges: readonly string[]): string[] {
   return [...parts.values()].map((part) => `[${part.join()}]`);
 }
 
-/** Stores the log of a new import, and deletes those of `storedLogs` that are no longer recent. */
+/** Deletes those of `storedLogs` that one more import makes no longer recent. */
+export function deleteDisplacedLogs(
+  storedLogs: readonly ImportLog[],
+  today: LocalDate,
+): Mutation[] {
+  const keptIds = listRecentImports(storedLogs, today)
+    .slice(0, MAX_RECENT_IMPORT_COUNT - 1)
+    .map((log) => log.import_id);
+  return storedLogs
+    .filter((log) => !keptIds.includes(log.import_id))
+    .map((log) => deleteRow('import_logs', log.id));
+}
+
 export function writeLog(
   header: Pick<ImportLog, 'import_id' | 'file_name' | 'summary'>,
   jsonChanges: readonly string[],
-  storedLogs: readonly ImportLog[],
   now: Instant,
 ): Mutation[] {
-  const keptIds = listRecentImports(storedLogs, toLocalDate(now))
-    .slice(0, MAX_RECENT_IMPORT_COUNT - 1)
-    .map((log) => log.import_id);
-  const parts = joinInParts(jsonChanges).map((part, index) => ({
-    ...header,
-    id: deriveId(header.import_id, `part:${index}`),
-    file_name: shortenText(header.file_name, MAX_LOG_LABEL_LENGTH),
-    changes: part,
-    created_at: now,
-    updated_at: now,
-  }));
-  return [
-    ...parts.map((part) => putRow('import_logs', part)),
-    ...storedLogs
-      .filter((log) => !keptIds.includes(log.import_id))
-      .map((log) => deleteRow('import_logs', log.id)),
-  ];
+  return joinInParts(jsonChanges).map((part, index) =>
+    putRow('import_logs', {
+      ...header,
+      id: deriveId(header.import_id, `part:${index}`),
+      file_name: shortenText(header.file_name, MAX_LOG_LABEL_LENGTH),
+      changes: part,
+      created_at: now,
+      updated_at: now,
+    }),
+  );
 }
 
 export function readLoggedChanges(log: ImportLog): LoggedChange[] {

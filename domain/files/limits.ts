@@ -7,23 +7,26 @@ export const MAX_FILE_MEGABYTES = 64;
 
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 
+/** Release 1.0.0 wrote a backup of any size as one file, and restored one of up to this size. */
+const MAX_BACKUP_MEGABYTES = 200;
+
 /** The number of events or to-dos in one iCalendar or CSV file. */
 export const MAX_ITEM_COUNT = 100_000;
 
-function assertSize(subject: string, byteCount: number): void {
-  if (byteCount <= MAX_FILE_BYTES) return;
+function assertSize(subject: string, byteCount: number, maxMegabytes: number): void {
   const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
+  if (megabytes <= maxMegabytes) return;
   throw new ImportError(
-    `${subject} is ${megabytes} MB, and the limit is ${MAX_FILE_MEGABYTES} MB. Export it in smaller parts.`,
+    `${subject} is ${megabytes} MB, and the limit is ${maxMegabytes} MB. Export it in smaller parts.`,
   );
 }
 
-export function assertFileSize(byteCount: number): void {
-  assertSize('This file', byteCount);
+export function assertFileSize(byteCount: number, { isBackup = false } = {}): void {
+  assertSize('This file', byteCount, isBackup ? MAX_BACKUP_MEGABYTES : MAX_FILE_MEGABYTES);
 }
 
 export function assertUnpackedSize(byteCount: number): void {
-  assertSize('Unzipped, this file', byteCount);
+  assertSize('Unzipped, this file', byteCount, MAX_FILE_MEGABYTES);
 }
 
 export function assertItemCount(itemCount: number): void {

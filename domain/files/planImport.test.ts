@@ -1,5 +1,8 @@
-import { assertFileSize, MAX_ITEM_COUNT } from './limits';
+import { readFileSync } from 'node:fs';
+
+import { assertFileSize, MAX_FILE_BYTES, MAX_ITEM_COUNT } from './limits';
 import { ImportAccount } from '../../test/support/ImportAccount';
+import { buildTodo } from '../../test/support/rows';
 
 test.each([
   ['an empty file', ' \n', 'is empty'],
@@ -18,6 +21,7 @@ test.each([
   ['a truncated calendar', 'BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Pot', 'stops before its end'],
   ['an empty calendar', 'BEGIN:VCALENDAR\nEND:VCALENDAR', 'no events'],
   ['truncated JSON', '{"format":"waylight-backup","ver', 'cut short'],
+  ['JSON with an unclosed string', `{"format":"${'a'.repeat(5_000_000)}`, 'cut short'],
   ['unrelated JSON', '{"name":"other"}', 'isn’t a Waylight backup'],
   ['a newer backup', '{"format":"waylight-backup","version":999}', 'Update the app'],
   ['a backup without tables', '{"format":"waylight-backup","version":1}', 'is damaged'],
@@ -35,6 +39,25 @@ test.each([
 
 test('states the size and the limit of an oversized file', () => {
   expect(() => assertFileSize(250_000_000)).toThrow('250 MB, and the limit is 64 MB');
+});
+
+describe('a file above 64 MB', () => {
+  test('is restored if it is a backup', () => {
+    const note = `{"${'달'.repeat(9990)}\\}`;
+    const todos = Array.from({ length: 2200 }, () => buildTodo({ note }));
+    const backup = JSON.parse(readFileSync('test/fixtures/release-1.0.0/backup.json', 'utf8'));
+    const bytes = Buffer.from(JSON.stringify({ ...backup, tables: { ...backup.tables, todos } }));
+    expect(bytes.length).toBeGreaterThan(MAX_FILE_BYTES);
+
+    const restoredTodos = new ImportAccount().importFile(bytes).todos;
+
+    expect(restoredTodos.filter((todo) => todo.note === note)).toHaveLength(todos.length);
+  });
+
+  test('is refused if only its name is that of a backup', () => {
+    const bytes = Buffer.alloc(MAX_FILE_BYTES + 1, 'Title\n');
+    expect(() => new ImportAccount().planFile(bytes, { name: 'backup.json' })).toThrow('64 MB');
+  });
 });
 
 test('no character, line ending or quoted cell is split between the chunks of a large file', () => {

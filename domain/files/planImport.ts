@@ -1,10 +1,11 @@
 import { AccountIndex } from './AccountIndex';
-import { isZip, listZipEntries, readZipTexts } from './archive/zip';
+import { isZip, listZipEntries, readZipTexts, unpackEntries } from './archive/zip';
 import { planRestore } from './backup/planRestore';
 import { planTable } from './csv/planTable';
-import { readText, UNSUPPORTED_FILE_MESSAGE } from './fileText';
+import { decodeChunks, readText, UNSUPPORTED_FILE_MESSAGE } from './fileText';
 import { planCalendar } from './ical/planCalendar';
 import { ImportError } from './ImportError';
+import { assertFileSize } from './limits';
 import { planLoop } from './loop/planLoop';
 import { LOOP_FILE_PATH, LOOP_HABITS_PATH } from './loop/readLoop';
 import { runSubtask, type Task } from './task';
@@ -30,8 +31,17 @@ function findAdvice(paths: readonly string[]): string | undefined {
 
 function planText(text: string, context: PlanContext): Task<ImportPlan> {
   if (isBlank(text)) throw new ImportError('This file is empty.');
-  if (/^\s*BEGIN:VCALENDAR/i.test(text)) return planCalendar(text, context);
-  return /^\s*\{/.test(text) ? planRestore(text, context) : planTable(text, context);
+  const isCalendar = /^\s*BEGIN:VCALENDAR/i.test(text);
+  return isCalendar ? planCalendar(text, context) : planTable(text, context);
+}
+
+function* planUnzippedFile(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
+  const [firstChunk] = decodeChunks(bytes);
+  if (firstChunk?.text.trimStart().startsWith('{')) return yield* planRestore(bytes, context);
+
+  assertFileSize(bytes.length);
+  const text = yield* runSubtask(0, DECODING_SHARE, readText(bytes));
+  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
 }
 
 function* planZip(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
@@ -45,23 +55,26 @@ function* planZip(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
   }
 
   const calendars = filterEntries(/\.ics$/i);
-  const chosenEntries = calendars.length > 0 ? calendars : filterEntries(/\.(csv|json)$/i);
-  if (chosenEntries.length === 0) {
-    throw new ImportError(findAdvice(entries.map(({ path }) => path)) ?? UNSUPPORTED_FILE_MESSAGE);
+  if (calendars.length > 0) {
+    const files = yield* runSubtask(0, DECODING_SHARE, readZipTexts(bytes, calendars));
+    // Calendars are planned as one text, so that an event that is in two of them is added once.
+    const text = files.map((file) => file.text).join('\n');
+    return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
   }
-  if (calendars.length === 0 && chosenEntries.length > 1) {
+
+  const dataEntries = filterEntries(/\.(csv|json)$/i);
+  if (dataEntries.length > 1) {
     throw new ImportError('This zip holds several files. Unzip it, then choose one at a time.');
   }
-  const files = yield* runSubtask(0, DECODING_SHARE, readZipTexts(bytes, chosenEntries));
-  // Calendars are planned as one text, so that an event that is in two of them is added once.
-  const text = files.map((file) => file.text).join('\n');
-  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
+  const [file] = yield* runSubtask(0, DECODING_SHARE, unpackEntries(bytes, dataEntries));
+  if (!file) {
+    throw new ImportError(findAdvice(entries.map(({ path }) => path)) ?? UNSUPPORTED_FILE_MESSAGE);
+  }
+  return yield* runSubtask(DECODING_SHARE, 1, planUnzippedFile(file.buffer, context));
 }
 
-function* planBytes(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
-  if (isZip(bytes)) return yield* planZip(bytes, context);
-  const text = yield* runSubtask(0, DECODING_SHARE, readText(bytes));
-  return yield* runSubtask(DECODING_SHARE, 1, planText(text, context));
+function planBytes(bytes: Uint8Array, context: PlanContext): Task<ImportPlan> {
+  return isZip(bytes) ? planZip(bytes, context) : planUnzippedFile(bytes, context);
 }
 
 /** Plans the import of `file` without writing. Throws `ImportError`. */

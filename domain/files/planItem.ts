@@ -242,10 +242,11 @@ export function planItem(item: SourceItem, context: PlanContext): PlanItem {
     now,
   );
   const mutations = [...planned.mutations, ...sourceMutations];
-  if (!stored || !account.hasReassignedSource(item.key)) return { ...planned, mutations };
+  const keyChange = account.findKeyChange(item.key);
+  if (!stored || !keyChange) return { ...planned, mutations };
   return {
     ...planned,
-    reason: planned.reason && `It was rescheduled since the last import. ${planned.reason}`,
+    reason: planned.reason && `It was ${keyChange} since the last import. ${planned.reason}`,
     mutations: [...mutations, deleteRow('import_sources', stored.id)],
   };
 }

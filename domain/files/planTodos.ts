@@ -1,9 +1,9 @@
 import { generateKeyBetween } from 'fractional-indexing';
 
+import { matchEditedItems, type FileItem } from './editedItems';
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
 import type { ImportSource } from './importSources';
 import { planItem, skipItem } from './planItem';
-import { matchRescheduledItems, type FileItem } from './rescheduledItems';
 import { createSnapshot, type Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, runSubtask, type Task } from './task';
@@ -61,9 +61,11 @@ function identifyTodo(todo: SourceTodo, keyCounts: Map<string, number>): FileIte
   const ordinal = keyCounts.get(todo.key) ?? 0;
   keyCounts.set(todo.key, ordinal + 1);
   const getSourceKey = (todoKey: string) => `todo:${ordinal}:${todoKey}`;
+  const { title, note } = fitTitleAndNote(todo.title, todo.paragraphs, todo.adaptations);
   return {
     key: getSourceKey(todo.key),
-    title: fitTitleAndNote(todo.title, [], todo.adaptations).title,
+    title,
+    fields: { ...todo.initialFields, ...todo.fields, note },
     releasedKeys: todo.releasedKeys?.map(getSourceKey),
   };
 }
@@ -89,16 +91,13 @@ function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | un
 }
 
 /** For a file whose keys include the date. Must precede `planTodos`. */
-export function* matchRescheduledTodos(
-  todos: readonly SourceTodo[],
-  context: PlanContext,
-): Task<void> {
+export function* matchEditedTodos(todos: readonly SourceTodo[], context: PlanContext): Task<void> {
   const keyCounts = new Map<string, number>();
   const identifying = mapItems(todos, (todo) => identifyTodo(todo, keyCounts) ?? []);
   const items = (yield* runSubtask(0, 0.3, identifying)).flat();
   const canReschedule = ({ target_id }: ImportSource) =>
     context.account.findRow('todos', target_id)?.done === false;
-  const matching = matchRescheduledItems({ table: 'todos', items, canReschedule }, context);
+  const matching = matchEditedItems({ table: 'todos', items, canReschedule }, context);
   yield* runSubtask(0.3, 1, matching);
 }
 
@@ -128,7 +127,7 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
     const { note } = fitTitleAndNote(todo.title, [...todo.paragraphs, ...paragraphs], adaptations);
     const snapshot = account.findSource(key)?.snapshots[id];
-    const isRescheduled = snapshot !== undefined && account.hasReassignedSource(key);
+    const isRescheduled = snapshot !== undefined && account.findKeyChange(key) === 'rescheduled';
     const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
     const initialSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
     const fields = { ...todo.fields, ...rescheduledFields, id, title, note, checklist };

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { listBatches } from './batches';
 import { deleteExpiredLogs, listRecentImports } from './importLog';
 import { buildCalendarText, buildVevent } from '../../test/support/calendarFiles';
-import { ImportAccount } from '../../test/support/ImportAccount';
+import { finishTask, ImportAccount } from '../../test/support/ImportAccount';
 import { buildException, buildLinkedRows } from '../../test/support/ops';
 import { buildCheck } from '../../test/support/rows';
 import { updateRow } from '../records/mutations';
@@ -20,6 +23,26 @@ test('leaves no row of an unedited import', () => {
   const { importId } = account.importFile(buildFile(POTTERY, NIGHT_TRAIN));
   account.undoImport(importId);
   expect(Object.values(account.rows).flat()).toEqual([]);
+});
+
+test('reverts an import that was cancelled before any of its batches', () => {
+  const buildTable = (length, note) =>
+    ['Title,Note', ...Array.from({ length }, (_, index) => `Task ${index},${note}`)].join('\n');
+  const listContent = ({ todos, import_logs }) => [
+    ...todos.map(({ title, note }) => `${title} ${note}`),
+    ...import_logs.map(({ id }) => id),
+  ];
+  for (const length of [30, 60, 90, 120, 150]) account.importFile(buildTable(length, 'Old'));
+  const expectedContent = listContent(account.rows);
+
+  for (let batchCount = 0; ; batchCount += 1) {
+    const request = { importId: randomUUID(), fileName: 'file', appliesChanges: true };
+    const plan = account.planFile(buildTable(300, 'New'));
+    const batches = finishTask(listBatches(plan, request, account.getContext()));
+    if (batchCount >= batches.length) break;
+    account.commitBatches(batches.slice(0, batchCount));
+    expect(listContent(account.undoImport(request.importId))).toEqual(expectedContent);
+  }
 });
 
 test('lets the same file be imported again', () => {

@@ -5,8 +5,15 @@ import { ImportProgress } from '@/components/files/ImportProgress';
 import { useImport } from '@/hooks/files/useImport';
 
 export function ImportScreen() {
-  const { state, chooseFile, changeAnswers, cancelReading, importPreview, undoImport } =
-    useImport();
+  const {
+    state,
+    chooseFile,
+    changeAnswers,
+    cancelReading,
+    cancelWriting,
+    importPreview,
+    undoImport,
+  } = useImport();
 
   switch (state.step) {
     case 'choose':
@@ -23,7 +30,7 @@ export function ImportScreen() {
         <ImportProgress
           activity={state.activity}
           progress={state.progress}
-          onCancel={cancelReading}
+          onCancel={state.activity === 'reading' ? cancelReading : cancelWriting}
         />
       );
     case 'preview':

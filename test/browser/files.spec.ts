@@ -13,7 +13,7 @@ import {
   buildTodo,
   buildVision,
 } from '../support/rows';
-import { signIn } from './support/session';
+import { signIn, waitUntilSynced } from './support/session';
 import { signUpUser } from '../support/ApiClient';
 import { buildDaylioText, buildLoopZip } from '../support/trackerFiles';
 
@@ -233,6 +233,26 @@ test('Cancel stops the reading of a large file', async ({ page, openApp }) => {
   await chooseFile(page, 'tasks.csv', `Task,Due\n${'Call,19 March 2027\n'.repeat(100_000)}`);
   await getButton(page, 'Cancel').click();
   await expect(getButton(page, 'Choose a file')).toBeVisible();
+});
+
+test('Cancel takes back what an import has written', async ({ page, account, openApp }) => {
+  await openApp('/import');
+  await chooseFile(page, 'tasks.csv', `Task\n${'Call\n'.repeat(3000)}`);
+  await getImportButton(page).waitFor();
+  // Runs in the page, because the import could end before a click from the test arrives.
+  const cancellation = page.waitForFunction(() => {
+    const percent = Number(document.querySelector('[role=progressbar]')?.ariaValueNow);
+    const buttons = [...document.querySelectorAll('[role=button]')];
+    if (percent > 40) buttons.find(({ textContent }) => textContent === 'Cancel').click();
+    return percent > 40;
+  });
+  await getImportButton(page).click();
+  await cancellation;
+
+  await expect(page.getByText('Cancelled. Everything is as it was before.')).toBeVisible();
+  await page.goto('/');
+  await waitUntilSynced(page);
+  expect(await account.client.readRows('todos')).toEqual([]);
 });
 
 test('a file that is not UTF-8 gets advice on saving it', async ({ page, openApp }) => {

@@ -34,3 +34,14 @@ test('an oversized file is refused unread, and its copy is deleted', async () =>
   expect(file.readBytes).not.toHaveBeenCalled();
   expect(file.removeCopy).toHaveBeenCalled();
 });
+
+test.each([
+  [200, 1],
+  [201, 0],
+])('a backup of %i MB is read %i times', async (megabytes, readCount) => {
+  const readBytes = jest.fn(async () => new Uint8Array());
+  await chooseFile({ name: 'backup.json', size: megabytes * 1_000_000, readBytes });
+  await screen.findByText(/Nothing was changed/);
+
+  expect(readBytes).toHaveBeenCalledTimes(readCount);
+});

@@ -10,14 +10,18 @@ export function buildZip(textsByPath) {
   return zipSync(Object.fromEntries(entries));
 }
 
-/** A habit's `entries` are lines of `Date,Value,Notes`, and its `target` is `Unit,Type,Value`. */
+/**
+ * A habit's `entries` are lines of `Date,Value,Notes`, its `texts` are `Question,Description`, and
+ * its `target` is `Unit,Type,Value`.
+ */
 export function buildLoopFiles(habits, exportDate = '2027-01-07') {
   const files = { 'Habits.csv': LOOP_HEADER, 'Checkmarks.csv': `Date,\n${exportDate},\n` };
-  habits.forEach(({ name, frequency = '1,1', target, isArchived = false, entries }, index) => {
+  habits.forEach((habit, index) => {
+    const { name, texts = ',', frequency = '1,1', target, isArchived = false, entries } = habit;
     const position = String(index + 1).padStart(3, '0');
     const type = target ? 'NUMERICAL' : 'YES_NO';
     files['Habits.csv'] +=
-      `\n${position},"${name}",${type},,,${frequency},#00897B,${target ?? ',,'},${isArchived}`;
+      `\n${position},"${name}",${type},${texts},${frequency},#00897B,${target ?? ',,'},${isArchived}`;
     const directory = `${position} ${name.replace(/[^ \w.-]/g, '')}`.trim();
     if (entries) files[`${directory}/Checkmarks.csv`] = ['Date,Value,Notes', ...entries].join('\n');
   });

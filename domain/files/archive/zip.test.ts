@@ -51,6 +51,18 @@ test('reads a zip that holds one table', () => {
   expect(todos).toMatchObject([{ title: 'Call' }]);
 });
 
+test.each([0, 6])('no flipped bit in a zip of level %i changes what is imported', (level) => {
+  const zip = zipSync({ 'home.ics': strToU8(buildCalendar('Choir')) }, { level });
+  const outcomes = [...zip.keys()].map((index) => {
+    try {
+      return importTitles(zip.with(index, zip[index] ^ 1)).join();
+    } catch (error) {
+      return error.constructor.name;
+    }
+  });
+  expect(new Set(outcomes)).toEqual(new Set(['Choir', 'ImportError']));
+});
+
 test.each([
   ['a truncated zip', buildZip({ 'home.ics': buildCalendar('Choir') }).slice(0, 90), 'cut short'],
   ['an entry above the limit', buildZipWithDeclaredSize(9e8, 0), 'Unzipped, this file is 900 MB'],

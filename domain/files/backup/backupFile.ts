@@ -59,8 +59,8 @@ function parseBackupRow(table: TableName, input: Record<string, unknown>): Row {
 }
 
 /** Validates every row. One invalid row means that the file was altered, so none is restored. */
-export function* readBackup(text: string): Task<Backup> {
-  const json = yield* runSubtask(0, 0.25, parseBackupJson(text));
+export function* readBackup(bytes: Uint8Array): Task<Backup> {
+  const json = yield* runSubtask(0, 0.25, parseBackupJson(bytes));
   const header = headerSchema.safeParse(json.outline);
   if (!header.success) throw new ImportError('This JSON file isn’t a Waylight backup.');
   if (header.data.version > BACKUP_VERSION) {

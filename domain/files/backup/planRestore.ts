@@ -214,8 +214,8 @@ function* restoreSources(items: readonly PlanItem[], context: RestoreContext): T
   return [...itemMutations, ...accountMutations];
 }
 
-export function* planRestore(text: string, planContext: PlanContext): Task<ImportPlan> {
-  const file = yield* runSubtask(0, 0.4, readBackup(text));
+export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<ImportPlan> {
+  const file = yield* runSubtask(0, 0.4, readBackup(bytes));
   const backup = { ...file, account: new AccountIndex(file) };
   const idMap = yield* runSubtask(0.4, 0.5, matchRowIds(backup, planContext));
   const context = { ...planContext, backup, idMap, addedRows: new Map<Id, Row>() };

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
 import { addDays, type LocalDate } from '../../dates/localDate';
+import { matchEditedItems, type FileItem } from '../editedItems';
 import { fitTitleAndNote, toSingleLine } from '../fitText';
 import type { RawProperty } from '../ical/components';
 import { planCalendar } from '../ical/planCalendar';
@@ -8,7 +9,6 @@ import { getSourceKey } from '../ical/planEvent';
 import { ImportError } from '../ImportError';
 import type { ImportSource } from '../importSources';
 import { skipItem } from '../planItem';
-import { matchRescheduledItems, type FileItem } from '../rescheduledItems';
 import { mapItems, runSubtask, type Task } from '../task';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
 import { parseDateCell, parseTimeCell, type DateCell, type DateSettings } from './dateCells';
@@ -88,19 +88,24 @@ function readEventRow(
     key: getSourceKey(texts.uid),
     title: fitTitleAndNote(title, [], new Set()).title,
     date: start.date,
+    fields: {
+      date: start.date,
+      start_time: isTrue(row.isAllDayEvent) ? null : start.time,
+      note: description || null,
+    },
     vevent: new ICAL.Component(component).toString().replaceAll('\r\n', '\n'),
   };
 }
 
 /** An export covers a date range, so the absence of an event outside that range is no evidence. */
-function matchRescheduledEvents(items: readonly TableEvent[], context: PlanContext): Task<void> {
+function matchEditedEvents(items: readonly TableEvent[], context: PlanContext): Task<void> {
   const dates = [...new Set(items.map(({ date }) => date))];
   function canReschedule({ target_id, snapshots }: ImportSource): boolean {
     const formerDate = snapshots[target_id]?.date;
     if (!formerDate || !context.account.findRow('events', target_id)) return false;
     return dates.some((date) => date <= formerDate) && dates.some((date) => date >= formerDate);
   }
-  return matchRescheduledItems({ table: 'events', items, canReschedule }, context);
+  return matchEditedItems({ table: 'events', items, canReschedule }, context);
 }
 
 function skipRow({ title, startDate, startTime, endDate, endTime }: TableRow): PlanItem {
@@ -124,7 +129,7 @@ export function* planEventTable(
   }
 
   const events = rowEvents.filter((event) => event !== null);
-  yield* runSubtask(0.2, 0.25, matchRescheduledEvents(events, context));
+  yield* runSubtask(0.2, 0.25, matchEditedEvents(events, context));
   const vevents = events.map(({ vevent }) => vevent);
   const text = ['BEGIN:VCALENDAR', ...vevents, 'END:VCALENDAR'].join('\n');
   const plan = yield* runSubtask(0.25, 1, planCalendar(text, context));

@@ -19,6 +19,12 @@ test.each([
   expect(result.todo_lists).toHaveLength(1);
 });
 
+test('a name that is too long for a list is whole in the note', () => {
+  const listName = 'Garden '.repeat(12).trim();
+  const { todos } = new ImportAccount().importFile(`Title,List\nWeed,${listName}`);
+  expect(todos).toMatchObject([{ note: `List: ${listName}` }]);
+});
+
 test('an existing list with that name is used', () => {
   const account = new ImportAccount().addRows({ todo_lists: [buildTodoList({ title: 'GARDEN' })] });
   expect(getListTitles(account.importFile(TABLE)).Weed).toBe('GARDEN');

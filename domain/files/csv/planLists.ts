@@ -28,9 +28,14 @@ function resolveList(key: string, title: string, resolved: ListsByKey, context: 
 /** Sets `list_id` in each of `todos` that has a `listName`. */
 export function* assignLists(todos: readonly SourceTodo[], context: PlanContext): Task<ListsByKey> {
   const lists: ListsByKey = new Map();
-  yield* mapItems(todos, ({ listName, fields }) => {
+  yield* mapItems(todos, ({ listName, fields, paragraphs, adaptations }) => {
     if (listName === undefined) return;
-    const title = shortenText(toSingleLine(listName), MAX_TITLE_LENGTH);
+    const fullTitle = toSingleLine(listName);
+    const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
+    if (title !== fullTitle) {
+      paragraphs.push(`List: ${fullTitle}`);
+      adaptations.add('Its list’s name was too long, so all of it is in the note.');
+    }
     const nameKey = getNameKey(title);
     const key = `list:${nameKey}`;
     if (nameKey && !lists.has(key)) lists.set(key, resolveList(key, title, lists, context));

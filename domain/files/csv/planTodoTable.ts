@@ -1,5 +1,5 @@
 import { ImportError } from '../ImportError';
-import { matchRescheduledTodos, planTodos } from '../planTodos';
+import { matchEditedTodos, planTodos } from '../planTodos';
 import type { SourceTodo } from '../sourceTodo';
 import { mapItems, runSubtask, type Task } from '../task';
 import { getDeviceZone } from '../timeZones';
@@ -56,7 +56,7 @@ export function* planTodoTable(
 
   const lists = yield* runSubtask(0.3, 0.35, assignLists(todos, context));
   const hasStableKeys = format === 'ticktick' || hasColumns(table, 'waylightId');
-  if (!hasStableKeys) yield* runSubtask(0.35, 0.45, matchRescheduledTodos(todos, context));
+  if (!hasStableKeys) yield* runSubtask(0.35, 0.45, matchEditedTodos(todos, context));
   const todoItems = yield* runSubtask(0.45, 0.98, planTodos(todos, context));
   const { items, mutations } = yield* runSubtask(0.98, 1, planLists(lists, todoItems, context));
   const notices = format === 'spreadsheet' ? describeUnreadColumns(table, SPREADSHEET_COLUMNS) : [];

@@ -3,7 +3,13 @@ import { DAYS_PER_WEEK, type LocalDate } from '../../dates/localDate';
 import { MAX_UNIT_LENGTH } from '../../records/constants';
 import type { Routine } from '../../records/types';
 import { describeFrequency, type Frequency } from '../../routines/frequency';
-import { countCodePoints, formatCount, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../text/text';
+import {
+  countCodePoints,
+  formatCount,
+  formatList,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../text/text';
 import { shortenText, toSingleLine, type Adaptations } from '../fitText';
 import { ENTRY_VALUES, type LoopEntry, type LoopHabit } from './readLoop';
 
@@ -77,20 +83,42 @@ function adaptTarget({ target, dayCount }: LoopHabit, adaptations: Adaptations):
   return roundAmount(target.amount, adaptations);
 }
 
-function fitLabel(text: string, maxLength: number, noun: string, adaptations: Adaptations): string {
-  const fullLabel = toSingleLine(text);
-  const label = shortenText(fullLabel, maxLength);
-  if (label !== fullLabel) adaptations.add(`Its ${noun} is shortened to ${maxLength} characters.`);
-  return label;
-}
-
-export function adaptHabit(habit: LoopHabit, adaptations: Adaptations): HabitFields {
+/** `note` is the habit's text for which a routine has no field, or none that is long enough. */
+export function adaptHabit(
+  habit: LoopHabit,
+  adaptations: Adaptations,
+): HabitFields & { note: string } {
+  const [fullTitle, fullUnit] = [toSingleLine(habit.name), toSingleLine(habit.target?.unit ?? '')];
+  const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
+  const unit = shortenText(fullUnit, MAX_UNIT_LENGTH);
+  const texts = Object.entries({
+    'full name': title !== fullTitle && fullTitle,
+    'full unit': unit !== fullUnit && `Unit: ${fullUnit}`,
+    question: habit.question,
+    description: habit.description,
+  }).filter(([, text]) => text);
+  if (texts.length > 0) {
+    adaptations.add(
+      `The note of its first day has its ${formatList(texts.map(([noun]) => noun))}.`,
+    );
+  }
   return {
-    title: fitLabel(habit.name, MAX_TITLE_LENGTH, 'name', adaptations) || 'Untitled',
+    title: title || 'Untitled',
     ...adaptFrequency(habit, adaptations),
     daily_amount: adaptTarget(habit, adaptations),
-    unit: fitLabel(habit.target?.unit ?? '', MAX_UNIT_LENGTH, 'unit', adaptations) || null,
+    unit: unit || null,
+    note: texts.map(([, text]) => text).join('\n'),
   };
+}
+
+/** Opens the note of the day `start` with `note`. No day of `days` may precede `start`. */
+export function prependNote(days: readonly HabitDay[], start: LocalDate, note: string): HabitDay[] {
+  const blankDay = { date: start, isChecked: false, isSkipped: false, amount: null, note: null };
+  const firstDay = days[0]?.date === start ? days[0] : blankDay;
+  return [
+    { ...firstDay, note: [note, firstDay.note].filter(Boolean).join('\n\n') || null },
+    ...days.filter((day) => day !== firstDay),
+  ];
 }
 
 function isCheck(value: number, { target, dayCount }: LoopHabit): boolean {

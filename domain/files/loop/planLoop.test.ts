@@ -105,6 +105,32 @@ test.each([
   expect(items.at(-1).adaptations).toHaveLength(isAdapted ? 1 : 0);
 });
 
+describe('the note of a habit’s first day', () => {
+  const LONG_TEXT = 'Stretch '.repeat(11).trim();
+
+  test.each([
+    [
+      'its question and description',
+      { texts: 'Stretched?,Ten minutes' },
+      'Stretched?\nTen minutes',
+    ],
+    ['a name that is too long', { name: LONG_TEXT }, LONG_TEXT],
+    ['a unit that is too long', { target: `${LONG_TEXT},AT_LEAST,1` }, `Unit: ${LONG_TEXT}`],
+  ])('keeps %s before the day’s own note', (_, fields, text) => {
+    const habit = { name: 'Stretch', entries: ['2027-01-03,NO,Forgot'], ...fields };
+    expect(importHabits(habit).routine_days).toMatchObject([{ note: `${text}\n\nForgot` }]);
+  });
+
+  test('is not added again by a later export of a habit without entries', () => {
+    const account = new ImportAccount();
+    const habits = [{ name: 'Stretch', texts: 'Stretched?,', entries: [] }];
+    account.importFile(buildLoopZip(habits, '2027-01-03'));
+    expect(account.importFile(buildLoopZip(habits, '2027-01-07')).routine_days).toMatchObject([
+      { date: '2027-01-03', note: 'Stretched?' },
+    ]);
+  });
+});
+
 describe('the archive', () => {
   const OLD_HABITS =
     'Position,Name,Question,Description,NumRepetitions,Interval,Color\n001,Swim,,,2,7,#00897B';

@@ -20,15 +20,13 @@ import { planAddition } from '../planAddition';
 import { planItem, skipItem, type SourceItem } from '../planItem';
 import { mapItems, mapTasks, runSubtask, type Task } from '../task';
 import type { ImportOutcome, ImportPlan, PlanContext, PlanItem } from '../types';
-import { adaptEntry, adaptHabit, type HabitDay } from './adaptHabit';
+import { adaptEntry, adaptHabit, prependNote, type HabitDay } from './adaptHabit';
 import { hasSameFirstChecks, omitIncrements, planHistory } from './planHistory';
 import { readLoop, type LoopHabit } from './readLoop';
 
 export const NEW_GOAL_TITLE = 'Keep up my habits';
 
 const NEW_VISION_TITLE = 'Live by good habits';
-
-const DESCRIPTION_NOTICE = 'A routine has no question or description, so those stay in Loop.';
 
 type LoopContext = PlanContext & {
   targetGoalId: Id;
@@ -96,7 +94,7 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
   const { account, exportDate, rows } = context;
   const { key, entries, isArchived } = habit;
   const adaptations: Adaptations = new Set();
-  const habitFields = adaptHabit(habit, adaptations);
+  const { note, ...habitFields } = adaptHabit(habit, adaptations);
   const label = { table: 'routines' as const, title: habitFields.title, date: null };
   if (!entries) return skipItem(label, 'Its history isn’t in this file.');
 
@@ -131,7 +129,8 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
   }
 
   const range = { start, end: getLatestDate(exportDate, lastDate) };
-  const historyItems = yield* runSubtask(0.1, 1, planHistory(source, { days, range }, context));
+  const history = { days: prependNote(days, start, note), range };
+  const historyItems = yield* runSubtask(0.1, 1, planHistory(source, history, context));
   const item = combineItems(routineItem, historyItems);
   const addedHistory = item.mutations.filter(
     ({ kind, table }) => kind === 'put' && table !== 'routines' && table !== 'import_sources',
@@ -189,7 +188,7 @@ export function* planLoop(texts: readonly UnpackedText[], context: PlanContext):
   return {
     format: 'loop',
     items: [...goalItems, ...habitItems],
-    notices: needsGoal && habits.some((habit) => habit.hasDescription) ? [DESCRIPTION_NOTICE] : [],
+    notices: [],
     ambiguousDate: null,
     goalQuestion: needsGoal ? { goalId } : undefined,
   };

@@ -23,7 +23,8 @@ export type LoopHabit = {
   /** Null for a yes-or-no habit. `amount` covers `dayCount` days, and older exports omit it. */
   target: { amount: number | null; unit: string; isMaximum: boolean } | null;
   isArchived: boolean;
-  hasDescription: boolean;
+  question: string;
+  description: string;
   /** Oldest first. Null in the export of another single habit, which still lists this one. */
   entries: LoopEntry[] | null;
 };
@@ -80,7 +81,8 @@ function buildHabit(row: HabitRow, entries: LoopEntry[] | null): LoopHabit {
     dayCount: Number(row.frequencydenominator ?? row.interval) || 1,
     target: isNumerical ? target : null,
     isArchived: isTrue(row.archived),
-    hasDescription: Boolean(row.question || row.description),
+    question: row.question ?? '',
+    description: row.description ?? '',
     entries,
   };
 }

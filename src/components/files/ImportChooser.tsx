@@ -64,11 +64,11 @@ type ImportChooserProps = {
   onUndo: (importId: Id) => void;
 };
 
-function describeUndo({ keepsEdits }: UndoResult): string {
-  return keepsEdits
-    ? 'Undone. What you have changed since is still here.'
-    : 'Undone. Everything is as it was before.';
-}
+const UNDO_MESSAGES: Record<UndoResult, string> = {
+  undone: 'Undone. Everything is as it was before.',
+  undoneExceptEdits: 'Undone. What you have changed since is still here.',
+  cancelled: 'Cancelled. Everything is as it was before.',
+};
 
 export function ImportChooser({ error, undoResult, onChooseFile, onUndo }: ImportChooserProps) {
   // A plan made against part of the account would take existing rows for new ones.
@@ -76,7 +76,7 @@ export function ImportChooser({ error, undoResult, onChooseFile, onUndo }: Impor
   const footer = (
     <>
       {error !== undefined && <Notice variant="error" message={`${error} Nothing was changed.`} />}
-      {undoResult && <Notice variant="success" message={describeUndo(undoResult)} />}
+      {undoResult && <Notice variant="success" message={UNDO_MESSAGES[undoResult]} />}
       {!isAccountLoaded && <Notice message="You can import once your account has loaded." />}
       <Button
         label="Choose a file"

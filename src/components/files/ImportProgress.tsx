@@ -29,7 +29,7 @@ export function ImportProgress({ activity, progress, onCancel }: ImportProgressP
         <Text variant="subtitle" tone="secondary" align="center">
           {label}…
         </Text>
-        {activity === 'reading' && <TextButton label="Cancel" onPress={onCancel} />}
+        {activity !== 'undoing' && <TextButton label="Cancel" onPress={onCancel} />}
       </View>
     </Screen>
   );

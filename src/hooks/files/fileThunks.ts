@@ -54,6 +54,7 @@ function commitBatches(batches: readonly Batch[], runOptions: RunOptions): AppTh
   };
 }
 
+/** If `options.signal` aborts, the batches committed so far stay until `revertImport`. */
 export function commitPlan(
   plan: ImportPlan,
   request: ImportRequest,

@@ -5,6 +5,7 @@ import type { PickedFile } from '@/services/files/FileService';
 import { useServices } from '@/services/ServicesContext';
 import { createId } from '@/shared/createId';
 import { playHaptic } from '@/shared/haptics';
+import type { ImportRequest } from '@domain/files/batches';
 import { ImportError } from '@domain/files/ImportError';
 import { assertFileSize } from '@domain/files/limits';
 import { listItemsToWrite } from '@domain/files/planGroups';
@@ -27,7 +28,7 @@ export type Preview = {
 
 export type ImportResult = { importId: Id; isRestore: boolean; items: PlanItem[] };
 
-export type UndoResult = { keepsEdits: boolean };
+export type UndoResult = 'undone' | 'undoneExceptEdits' | 'cancelled';
 
 export type ImportActivity = 'reading' | 'importing' | 'undoing';
 
@@ -44,7 +45,7 @@ const READ_FAILURE_MESSAGE = 'This file couldn’t be read. Try again, or choose
 /** Refuses an oversized file before it reads any of it. */
 async function readPickedFile(file: PickedFile): Promise<ImportFile> {
   try {
-    assertFileSize(file.size);
+    assertFileSize(file.size, { isBackup: /\.json$/i.test(file.name) });
     return { name: file.name, bytes: await file.readBytes() };
   } finally {
     file.removeCopy?.();
@@ -56,6 +57,7 @@ export function useImport() {
   const store = useAppStore();
   const [state, setState] = useState<ImportState>({ step: 'choose' });
   const readingRef = useRef<AbortController>(null);
+  const writingRef = useRef<AbortController>(null);
 
   // Leaving the screen stops a read. A write runs to its end, so that no file is half imported.
   useEffect(() => () => readingRef.current?.abort(), []);
@@ -107,24 +109,37 @@ export function useImport() {
     setState({ step: 'choose' });
   }
 
-  async function importPreview(preview: Preview, appliesChanges: boolean) {
-    const options = startActivity('importing');
+  async function writeImport(preview: Preview, request: ImportRequest, signal: AbortSignal) {
+    const options = { ...startActivity('importing'), signal };
     // A pull during the preview may have brought edits that the plan would overwrite.
     const isStale = store.getState().records !== preview.records;
     const plan = isStale
       ? await store.dispatch(planFile(preview.file, preview.answers, options))
       : preview.plan;
-    const items = listItemsToWrite(plan.items, appliesChanges);
+    await store.dispatch(commitPlan(plan, request, options));
+    return plan;
+  }
+
+  async function importPreview(preview: Preview, appliesChanges: boolean) {
+    writingRef.current = new AbortController();
+    const { signal } = writingRef.current;
     const importId = createId();
     const request = { importId, fileName: preview.file.name, appliesChanges };
-    await store.dispatch(commitPlan(plan, request, options));
-    playHaptic('success');
-    setState({ step: 'done', result: { importId, isRestore: plan.format === 'backup', items } });
+    try {
+      const plan = await writeImport(preview, request, signal);
+      const items = listItemsToWrite(plan.items, appliesChanges);
+      playHaptic('success');
+      setState({ step: 'done', result: { importId, isRestore: plan.format === 'backup', items } });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      await store.dispatch(revertImport(importId, startActivity('undoing')));
+      setState({ step: 'choose', undoResult: 'cancelled' });
+    }
   }
 
   async function undoImport(importId: Id) {
     const keepsEdits = await store.dispatch(revertImport(importId, startActivity('undoing')));
-    setState({ step: 'choose', undoResult: { keepsEdits } });
+    setState({ step: 'choose', undoResult: keepsEdits ? 'undoneExceptEdits' : 'undone' });
   }
 
   return {
@@ -132,6 +147,7 @@ export function useImport() {
     chooseFile,
     changeAnswers,
     cancelReading,
+    cancelWriting: () => writingRef.current?.abort(),
     importPreview,
     undoImport,
   };

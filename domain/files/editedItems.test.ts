@@ -135,3 +135,58 @@ describe('an Outlook event with another start in a newer file', () => {
     expect(listCallDates(result)).toEqual(['2027-02-19', '2027-04-22']);
   });
 });
+
+describe('a row with another title in a newer file', () => {
+  const buildTable = (...lines) => ['Title,Due,Note', 'Weed', 'Mow', ...lines].join('\n');
+
+  function importTables(formerLines, lines, options) {
+    const account = new ImportAccount();
+    account.importFile(buildTable(...formerLines));
+    return account.importFile(buildTable(...lines), options);
+  }
+
+  test.each([
+    ['more words', 'Call Sam,2027-03-19', 'Call Sam back,2027-03-19'],
+    ['fewer words', 'Call Sam back', 'Call Sam'],
+    ['other accents and punctuation', 'cafe', 'Café!'],
+    ['the same note', 'Call Sam,19 Mar,About the roof', 'Ring the roofer,19 Mar,About the roof'],
+  ])('is renamed if it has %s', (_, formerLine, line) => {
+    const { todos, items } = importTables([formerLine], [line]);
+    expect(todos.map(({ title }) => title)).toEqual(['Weed', 'Mow', line.split(',')[0]]);
+    expect(items.at(-1).reason).toContain('It was renamed');
+  });
+
+  test.each([
+    ['only its date is the same', ['Call Sam,19 Mar'], ['Buy milk,19 Mar']],
+    ['only one word is the same', ['Call,19 Mar'], ['Call the bank,19 Mar']],
+    ['a word is replaced', ['Read chapter 1'], ['Read chapter 12']],
+    ['its words are reordered', ['Fly Rome to Oslo'], ['Fly Oslo to Rome']],
+    ['its date differs too', ['Call Sam,19 Mar'], ['Call Sam back,20 Mar']],
+    ['two stored rows match', ['Call,,Home', 'Write,,Home'], ['Visit,,Home']],
+    ['two new rows match', ['Call Sam'], ['Call Sam back', 'Call Sam again']],
+  ])('is added if %s', (_, formerLines, lines) => {
+    expect(importTables(formerLines, lines).items[2].outcome).toBe('added');
+  });
+
+  test('keeps the date that its repeat had at the first import', () => {
+    const lines = [['Water plants,every tuesday'], ['Water the plants,every tuesday']];
+    expect(importTables(...lines, { today: '2027-06-01' }).todos.slice(2)).toMatchObject([
+      { title: 'Water the plants', due_date: '2027-01-12' },
+    ]);
+  });
+
+  test('has no mutations when it is imported again', () => {
+    const account = new ImportAccount();
+    account.importFile(buildTable('Call Sam'));
+    account.importFile(buildTable('Call Sam back'));
+    const { items } = account.planFile(buildTable('Call Sam back'));
+    expect(items.flatMap(({ mutations }) => mutations)).toEqual([]);
+  });
+
+  test('is renamed in an Outlook calendar', () => {
+    const account = new ImportAccount();
+    account.importFile(buildOutlook('Fair,3/15/2027', 'Team lunch,3/19/2027,12:30'));
+    const text = buildOutlook('Fair,3/15/2027', 'Team lunch at Rosa’s,3/19/2027,12:30');
+    expect(account.importFile(text).events).toMatchObject([{}, { title: 'Team lunch at Rosa’s' }]);
+  });
+});
