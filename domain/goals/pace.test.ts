@@ -25,10 +25,10 @@ describe('getPaceStatus', () => {
     ['at 80% after three missed days', 'slipping', [buildCheckedLog(16, '2027-01-16')]],
     ['without routines', null, []],
     ['with only an ended routine', null, [buildCheckedLog(20, TODAY, { end_date: '2027-01-19' })]],
-    ['on an unchecked first day', null, [buildLog({ start_date: TODAY })]],
+    ['with nothing expected yet', null, [buildLog({ breaks: [['2027-01-01', null]] })]],
     [
       'at 50% without a missed day',
-      null,
+      'behind',
       [buildLog({ start_date: '2027-01-19', checks: ['2027-01-19'] })],
     ],
     ['after a missed first day', 'behind', [buildLog({ start_date: '2027-01-19' })]],

@@ -38,10 +38,7 @@ function isOnPace(percent: number | null): boolean {
   return percent !== null && percent >= ON_PACE_PERCENT;
 }
 
-/**
- * `logs` are a goal's routines. Null if none is in progress or nothing is expected yet. A goal
- * cannot be behind while only the checks of `today` are missing.
- */
+/** `logs` are a goal's routines. Null if none is in progress or nothing is expected yet. */
 export function getPaceStatus(
   logs: readonly RoutineLog[],
   today: LocalDate,
@@ -50,9 +47,9 @@ export function getPaceStatus(
   const states = logs.map(({ routine, goal }) => getRoutineState(routine, goal, today));
   if (!states.includes('in_progress')) return null;
   if (logs.some((log) => isSlipping(log, today, weekStart))) return 'slipping';
-  if (isOnPace(getGoalProgress(logs, today).percent)) return 'on_pace';
-  const past = getGoalProgress(logs, addDays(today, -1));
-  return past.checkCount < past.expectedCount ? 'behind' : null;
+  const { percent } = getGoalProgress(logs, today);
+  if (percent === null) return null;
+  return isOnPace(percent) ? 'on_pace' : 'behind';
 }
 
 /** Names the routines for a goal with a target, whose forecast can disagree with `status`. */
