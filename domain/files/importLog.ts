@@ -38,9 +38,11 @@ const loggedChangeSchema = z.object({
 
 export type LoggedChange = z.output<typeof loggedChangeSchema>;
 
-/** Manual order does not count as content. */
+const POSITION_FIELDS = ['sort_key', 'star_position'];
+
+/** `POSITION_FIELDS` do not count as content. */
 export function digestRow(row: Fields): string {
-  const fields = listContentFields(row).filter((field) => field !== 'sort_key');
+  const fields = listContentFields(row).filter((field) => !POSITION_FIELDS.includes(field));
   return hashValue(sortKeys(pickFields(row, fields)));
 }
 

@@ -1,4 +1,4 @@
-import { assignStarPosition, getDistance, placeStars } from './starPositions';
+import { assignStarPosition, getDistance, placeStars, storeMissingPositions } from './starPositions';
 
 function buildGoals(length, visionCount = 4) {
   return Array.from({ length }, (_, index) => ({
@@ -21,10 +21,15 @@ const buildPositionedGoals = (length, visionCount) =>
 const getPositions = (goals) =>
   Object.fromEntries(placeStars(goals).map(({ goal, position }) => [goal.id, position]));
 
+function buildUpgradedGoals(length, visionCount) {
+  const goals = buildGoals(length, visionCount);
+  return storeMissingPositions(goals).map(({ patch }, index) => ({ ...goals[index], ...patch }));
+}
+
 describe.each([
-  ['stored', buildPositionedGoals],
-  ['derived', buildGoals],
-])('%s positions', (_name, build) => {
+  ['one by one', buildPositionedGoals],
+  ['after an upgrade', buildUpgradedGoals],
+])('positions that are stored %s', (_name, build) => {
   test('do not depend on the order of the rows', () => {
     expect(getPositions(build(30).reverse())).toEqual(getPositions(build(30)));
   });
@@ -68,4 +73,12 @@ test('moving an older achievement to another vision changes no stored position',
 
 test('later achievements without a position change no derived position', () => {
   expect(getPositions(buildGoals(100))).toMatchObject(getPositions(buildGoals(7)));
+});
+
+test('storing the missing positions moves no star', () => {
+  expect(getPositions(buildUpgradedGoals(30))).toEqual(getPositions(buildGoals(30)));
+});
+
+test('a stored position is not stored again', () => {
+  expect(storeMissingPositions(buildUpgradedGoals(3))).toEqual([]);
 });

@@ -86,25 +86,33 @@ function placeStar(goal: Goal, stars: readonly PlacedStar[]): PlacedStar {
   return { goal, position: [roundShare(x / FIELD_WIDTH), roundShare(y / FIELD_HEIGHT)] };
 }
 
-/**
- * The stars of the achieved ones of `goals`. Those without a `star_position` are placed oldest
- * first and among themselves only, so that a stored position never moves them.
- */
+/** The stars of the achieved ones of `goals`. Those without a `star_position` are placed last. */
 export function placeStars(goals: readonly Goal[]): PlacedStar[] {
-  const derivedStars: PlacedStar[] = [];
-  const storedStars: PlacedStar[] = [];
-  for (const goal of filterAchievedGoals(listCompletedGoals(goals)).reverse()) {
-    if (goal.star_position) storedStars.push({ goal, position: goal.star_position });
-    else derivedStars.push(placeStar(goal, derivedStars));
+  const achievedGoals = filterAchievedGoals(listCompletedGoals(goals)).reverse();
+  const stars = achievedGoals.flatMap((goal): PlacedStar[] =>
+    goal.star_position ? [{ goal, position: goal.star_position }] : [],
+  );
+  for (const goal of achievedGoals) {
+    if (!goal.star_position) stars.push(placeStar(goal, stars));
   }
-  return [...derivedStars, ...storedStars];
+  return stars;
+}
+
+function storeStar({ goal, position }: PlacedStar): Mutation {
+  return updateRow('goals', goal.id, { star_position: position });
+}
+
+/** Stores a free position for the newly achieved `goal`. */
+export function assignStarPosition(goal: Goal, goals: readonly Goal[]): Mutation {
+  return storeStar(placeStar(goal, placeStars(goals.filter(({ id }) => id !== goal.id))));
 }
 
 /**
- * Stores a free position for the newly achieved `goal`. It writes to no other of `goals`, because
- * that would revive one that another device has deleted.
+ * Stores the positions that `placeStars` derives for goals from release 1.0.0 or from the API.
+ * Commit the result with `keepStamps`, or it would revive a goal that another device has deleted.
  */
-export function assignStarPosition(goal: Goal, goals: readonly Goal[]): Mutation {
-  const otherStars = placeStars(goals.filter(({ id }) => id !== goal.id));
-  return updateRow('goals', goal.id, { star_position: placeStar(goal, otherStars).position });
+export function storeMissingPositions(goals: readonly Goal[]): Mutation[] {
+  return placeStars(goals)
+    .filter(({ goal }) => !goal.star_position)
+    .map(storeStar);
 }

@@ -1,13 +1,15 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
 
+import { commitMutations } from '@/db/commitMutations';
 import { selectRows } from '@/db/selectors/rows';
 import type { Star } from '@/shared/art/sky/Constellations';
-import { placeStars } from '@domain/goals/starPositions';
+import { placeStars, storeMissingPositions } from '@domain/goals/starPositions';
 import { createRandom } from '@domain/random';
 import type { Goal } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 
-import { useAppSelector } from '../store';
+import { useAppDispatch, useAppSelector } from '../store';
 
 /** The area that holds the centers of the stars, in points. */
 type StarBounds = { left: number; top: number; right: number; bottom: number };
@@ -22,9 +24,19 @@ const getPositions = weakMapMemoize(
     new Map(placeStars(goals).map(({ goal, position }) => [goal.id, position])),
 );
 
+/** Stores a derived position when it is first shown, so that no later change moves its star. */
+function useStarPositions() {
+  const dispatch = useAppDispatch();
+  const goals = useAppSelector((state) => selectRows(state, 'goals'));
+  useEffect(() => {
+    dispatch(commitMutations(storeMissingPositions(goals), { keepStamps: true }));
+  }, [dispatch, goals]);
+  return getPositions(goals);
+}
+
 /** `goals` are newest first. The first gets the largest star, and more stars are smaller ones. */
 export function useStars(goals: readonly Goal[], { left, top, right, bottom }: StarBounds): Star[] {
-  const positions = useAppSelector((state) => getPositions(selectRows(state, 'goals')));
+  const positions = useStarPositions();
   const visions = useAppSelector((state) => selectRows(state, 'visions'));
   const meanSpacing = Math.sqrt(((right - left) * (bottom - top)) / goals.length);
   const radius = Math.min(Math.max(meanSpacing / 8.5, MIN_RADIUS), MAX_RADIUS);
