@@ -90,8 +90,8 @@ function selectIsReviewOffered(state: RootState, user: User, today: LocalDate): 
 }
 
 /**
- * The one card that Today shows. It waits for the day's first sync, which may bring another
- * device's answers. If that sync fails, the prompts that infer from missing rows are left out.
+ * The one card that Today shows. It waits for the day's first attempt to sync, which may bring
+ * another device's rows and answers. Without a connection, this device's rows decide.
  * Compare the result with `shallowEqual`.
  */
 export function selectTodayPrompt(
@@ -109,9 +109,9 @@ export function selectTodayPrompt(
   return choosePrompt(
     {
       ...due,
-      absence: hasSynced ? selectAbsence(state, today) : null,
+      absence: selectAbsence(state, today),
       weekReview: selectIsReviewOffered(state, user, today),
-      slip: hasSynced && !isSlipSnoozed(user, today) && selectSlippingLogs(state, today).length > 0,
+      slip: !isSlipSnoozed(user, today) && selectSlippingLogs(state, today).length > 0,
       deadline: listDueGoals(selectActiveGoals(state), user, today).length > 0,
     },
     selectAccount(state)?.promptHistory ?? [],
