@@ -17,7 +17,7 @@ import { buildRow } from '../records/validation';
 import { listBreakRanges } from '../routines/breakRanges';
 import { canSkipOn } from '../routines/breaks';
 import { addCheck } from '../routines/checks';
-import type { RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, type RoutineLog } from '../routines/routineLog';
 import { getCurrentStreak } from '../routines/streaks';
 import { rescheduleTodo } from '../todos/actions';
 import { sortTodos } from '../todos/sorting';
@@ -51,7 +51,7 @@ export function countKeptStreaks(
   const returnDate = addDays(absence.end, 1);
   const row = buildAbsenceBreak(userId, absence, resolveInstant(returnDate, '00:00'));
   const getLength = (log: RoutineLog) => getCurrentStreak(log, returnDate, weekStart).length;
-  return logs.filter((log) => {
+  return logs.map(getLifetimeLog).filter((log) => {
     const breakRanges = listBreakRanges([...log.breaks, row], log.checkDates);
     return getLength({ ...log, breakRanges }) > getLength(log);
   }).length;

@@ -10,6 +10,7 @@ import { deriveId, type Id } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
 import { getBreakRange } from '../routines/breakRanges';
+import { getContinuationId } from '../routines/lineage';
 import type { RoutineLog } from '../routines/routineLog';
 
 type Continuation = {
@@ -18,11 +19,6 @@ type Continuation = {
   closingDate: LocalDate;
   targetGoal: Goal;
 };
-
-/** Derived, so that devices that continue `routine` offline write one row. */
-export function getContinuationId(routine: Routine): Id {
-  return deriveId(routine.id, 'continuation');
-}
 
 export function getContinuationStart(routine: Routine, closingDate: LocalDate): LocalDate {
   return getLatestDate(addDays(closingDate, 1), routine.start_date);
@@ -75,7 +71,11 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
       .filter(({ date }) => date >= start)
       .map((row) => insertRow('routine_days', { ...row, ...buildChildFields(row.date) })),
     ...breaks
-      .filter((row) => row.routine_id === routine.id && getBreakRange(row).end >= start)
-      .map((row) => insertRow('breaks', { ...row, ...buildChildFields(row.id) })),
+      .filter((row) => row.routine_id !== null && getBreakRange(row).end >= start)
+      .map((row) =>
+        row.start_date < start
+          ? insertRow('breaks', { ...row, ...buildChildFields(row.id) })
+          : updateRow('breaks', row.id, { routine_id: id }),
+      ),
   ];
 }

@@ -1,4 +1,9 @@
-import { assignStarPosition, getDistance, placeStars, storeMissingPositions } from './starPositions';
+import {
+  assignStarPosition,
+  getDistance,
+  placeStars,
+  storeMissingPositions,
+} from './starPositions';
 
 function buildGoals(length, visionCount = 4) {
   return Array.from({ length }, (_, index) => ({

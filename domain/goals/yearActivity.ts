@@ -16,7 +16,7 @@ import { getAmountProgress, isRoutineCounted } from '../progress/amountProgress'
 import type { Id } from '../records/ids';
 import type { Goal, GoalEntry, Routine, Todo } from '../records/types';
 import { sumDayAmounts } from '../routines/dayAmounts';
-import { countChecksByDate, type RoutineLog } from '../routines/routineLog';
+import { countChecksByDate, getLifetimeLog, type RoutineLog } from '../routines/routineLog';
 import { countStreakDays, type DatedStreak } from '../routines/streaks';
 
 type AccountHistory = {
@@ -91,7 +91,9 @@ export function getYearActivity(
 ): YearActivity {
   const { goals, logs } = history;
   const range = getYearRange(year);
-  const bestStreaks = logs.flatMap((log) => {
+  const predecessors = new Set(logs.flatMap(({ lineage }) => lineage?.predecessors ?? []));
+  const lifetimeLogs = logs.filter(({ routine }) => !predecessors.has(routine)).map(getLifetimeLog);
+  const bestStreaks = lifetimeLogs.flatMap((log) => {
     const yearLog = { ...log, activeRange: intersectRanges(log.activeRange, range) };
     const streak = findNotableStreak([yearLog], today, weekStart);
     return streak ? [{ ...streak, routine: log.routine }] : [];

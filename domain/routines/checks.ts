@@ -1,17 +1,21 @@
 import { buildAmountFields, getAmountStep, getDayAmount, listSteps } from './dayAmounts';
-import { writeRoutineDay } from './routineDays';
-import { canCheckOn, isCheckedOn, type RoutineLog } from './routineLog';
+import { updateRoutineDay, writeRoutineDay } from './routineDays';
+import { canCheckOn, isCheckedOn, listDayIds, type RoutineLog } from './routineLog';
 import { sumAmounts } from '../amounts/amounts';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { MAX_AMOUNT } from '../records/constants';
 import { deriveId, type Id } from '../records/ids';
-import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
+import { deleteRow, putRow, type Mutation } from '../records/mutations';
 import type { RoutineCheck } from '../records/types';
 
 export function buildRoutineCheck(routineId: Id, date: LocalDate, now: Instant): RoutineCheck {
   const id = deriveId(routineId, date);
   return { id, routine_id: routineId, date, created_at: now, updated_at: now };
+}
+
+function deleteChecks(log: RoutineLog, date: LocalDate): Mutation[] {
+  return listDayIds(log, date).map((id) => deleteRow('routine_checks', id));
 }
 
 /** Writes the check alone, and leaves the day's amount as it is. */
@@ -22,8 +26,8 @@ export function writeCheck(
   now: Instant,
 ): Mutation[] {
   if (isChecked === isCheckedOn(log, date)) return [];
-  const check = buildRoutineCheck(log.routine.id, date, now);
-  return [isChecked ? putRow('routine_checks', check) : deleteRow('routine_checks', check.id)];
+  if (!isChecked) return deleteChecks(log, date);
+  return [putRow('routine_checks', buildRoutineCheck(log.routine.id, date, now))];
 }
 
 /**
@@ -46,10 +50,9 @@ export function addCheck(
 
 /** Also clears the day's amount. */
 export function removeCheck(log: RoutineLog, date: LocalDate): Mutation[] {
-  const id = deriveId(log.routine.id, date);
-  const deletion = deleteRow('routine_checks', id);
-  if (getDayAmount(log, date) === 0) return [deletion];
-  return [deletion, updateRow('routine_days', id, buildAmountFields(log, null))];
+  const deletions = deleteChecks(log, date);
+  if (getDayAmount(log, date) === 0) return deletions;
+  return [...deletions, ...updateRoutineDay(log, date, buildAmountFields(log, null))];
 }
 
 /** Logs one step with the new id `stepId`, and checks the day once it reaches the daily amount. */

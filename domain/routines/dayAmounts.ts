@@ -45,7 +45,7 @@ export function getAmountShare(log: RoutineLog, date: LocalDate): number {
 }
 
 /** The same on every device, so that an amount that two devices typed or checked counts once. */
-function getRemainderId({ routine }: AmountOwner): Id {
+export function getRemainderId({ routine }: AmountOwner): Id {
   return deriveId(routine.id, 'remainder');
 }
 

@@ -1,6 +1,12 @@
 import { getExpectation, getPeriodTarget } from './expectation';
 import { getFrequencyOn, getPeriod, getPeriodUnit, type PeriodUnit } from './frequency';
-import { isCheckedOn, listBreaksOn, listCheckDates, type RoutineLog } from './routineLog';
+import {
+  getLifetimeLog,
+  isCheckedOn,
+  listBreaksOn,
+  listCheckDates,
+  type RoutineLog,
+} from './routineLog';
 import {
   getWeekRange,
   isInRange,
@@ -21,13 +27,14 @@ export function getPeriodCount(
   date: LocalDate,
   weekStart: WeekStart,
 ): PeriodCount {
-  const frequency = getFrequencyOn(log.routine, date);
+  const lifetimeLog = getLifetimeLog(log);
+  const frequency = getFrequencyOn(lifetimeLog.routine, date);
   const period = getPeriod(frequency, date, weekStart);
   return {
     period,
     unit: getPeriodUnit(frequency),
-    checkCount: listCheckDates(log, period).length,
-    target: getPeriodTarget(log, frequency, period),
+    checkCount: listCheckDates(lifetimeLog, period).length,
+    target: getPeriodTarget(lifetimeLog, frequency, period),
   };
 }
 
@@ -104,7 +111,7 @@ export function describePeriodCount(
   weekStart: WeekStart,
 ): string {
   const { period, unit, checkCount, target } = getPeriodCount(log, date, weekStart);
-  if (period.end < log.activeRange.start) return 'not started yet';
+  if (period.end < getLifetimeLog(log).activeRange.start) return 'not started yet';
   const count = checkCount === 0 && target === 0 ? 'on a break' : `${checkCount}/${target}`;
   return `${count} ${isInRange(today, period) ? 'this' : 'that'} ${unit}`;
 }

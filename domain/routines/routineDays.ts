@@ -1,6 +1,6 @@
 import { getAmountShare } from './dayAmounts';
 import { getExpectation } from './expectation';
-import { canCheckOn, isCheckedOn, type RoutineLog } from './routineLog';
+import { canCheckOn, getLifetimeLog, isCheckedOn, listDayIds, type RoutineLog } from './routineLog';
 import type { Instant } from '../dates/instant';
 import { listDates, type DateRange, type LocalDate } from '../dates/localDate';
 import { deriveId } from '../records/ids';
@@ -22,8 +22,9 @@ export type RoutineDay = {
 type DayFields = Partial<Pick<RoutineDayRow, 'amount' | 'increments' | 'note' | 'planned'>>;
 
 export function getDayStatus(log: RoutineLog, date: LocalDate, today: LocalDate): DayStatus {
-  if (isCheckedOn(log, date)) return 'checked';
-  const expectation = getExpectation(log, date);
+  const lifetimeLog = getLifetimeLog(log);
+  if (isCheckedOn(lifetimeLog, date)) return 'checked';
+  const expectation = getExpectation(lifetimeLog, date);
   if (expectation !== 'check' && expectation !== 'quota') return expectation;
   if (date >= today) return 'future';
   return expectation === 'check' ? 'missed' : 'rest';
@@ -50,19 +51,24 @@ export function listNotedDays({ dayRows }: RoutineLog): RoutineDayRow[] {
     .sort((left, right) => compareStrings(right.date, left.date));
 }
 
+export function updateRoutineDay(log: RoutineLog, date: LocalDate, fields: DayFields): Mutation[] {
+  return listDayIds(log, date).map((id) => updateRow('routine_days', id, fields));
+}
+
 /**
  * Writes valid `fields` to the routine's row for `date`, and keeps its other fields. An emptied row
  * is not deleted, because the delete could remove a field that another device wrote.
  */
 export function writeRoutineDay(
-  { routine, dayRows }: RoutineLog,
+  log: RoutineLog,
   date: LocalDate,
   fields: DayFields,
   now: Instant,
 ): Mutation[] {
-  const id = deriveId(routine.id, date);
-  if (dayRows.has(date)) return [updateRow('routine_days', id, fields)];
+  const { routine, dayRows } = log;
+  if (dayRows.has(date)) return updateRoutineDay(log, date, fields);
   if (!fields.amount && !fields.note && !fields.planned) return [];
+  const id = deriveId(routine.id, date);
   const row = buildRow('routine_days', { ...fields, id, routine_id: routine.id, date }, now);
   return [putRow('routine_days', row)];
 }

@@ -1,6 +1,7 @@
 import { getBreakRange, listBreakRanges } from './breakRanges';
 import { getActiveRange } from './routineState';
 import { getEarliestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
+import { deriveId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
 
 /** A routine joined with everything that its counts, streaks and progress depend on. */
@@ -15,6 +16,8 @@ export type RoutineLog = {
   /** The days of `breaks` that are not checked. Ascending and disjoint. */
   breakRanges: readonly DateRange[];
   dayRows: ReadonlyMap<LocalDate, RoutineDayRow>;
+  /** Set for a routine that was carried on from other goals. */
+  lineage?: { predecessors: readonly Routine[]; lifetimeLog: RoutineLog };
 };
 
 export function buildRoutineLog(
@@ -38,6 +41,19 @@ export function buildRoutineLog(
     breakRanges: listBreakRanges(breaks, checkDates),
     dayRows: new Map(dayRows.map((row) => [row.date, row])),
   };
+}
+
+/** The routine and its predecessors as one log. Streaks and period counts read it; progress does not. */
+export function getLifetimeLog(log: RoutineLog): RoutineLog {
+  return log.lineage?.lifetimeLog ?? log;
+}
+
+/** The ids that a check or a day row for `date` can have: its own, and those under predecessors. */
+export function listDayIds({ routine, lineage }: RoutineLog, date: LocalDate): Id[] {
+  const endedPredecessors = lineage?.predecessors.filter(
+    ({ end_date }) => (end_date ?? date) < date,
+  );
+  return [routine, ...(endedPredecessors ?? [])].map(({ id }) => deriveId(id, date));
 }
 
 /** Binary search for the length of the prefix of `items` that satisfies `isBefore`. */

@@ -1,6 +1,6 @@
 import { getExpectation, getPeriodTarget } from './expectation';
 import { getFrequencyOn, getPeriod } from './frequency';
-import { isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
+import { getLifetimeLog, isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
 import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
 
 const SLIPPING_MISS_COUNT = 3;
@@ -37,9 +37,9 @@ export function isSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekSta
     case 'break':
       return false;
     case 'quota':
-      return isQuotaSlipping(log, today, weekStart);
+      return isQuotaSlipping(getLifetimeLog(log), today, weekStart);
     case 'check':
     case 'rest':
-      return hasMissedLastDueDays(log, today);
+      return hasMissedLastDueDays(getLifetimeLog(log), today);
   }
 }

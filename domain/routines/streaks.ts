@@ -7,7 +7,7 @@ import {
   type Frequency,
   type PeriodUnit,
 } from './frequency';
-import { findCheckBefore, isCheckedOn, type RoutineLog } from './routineLog';
+import { findCheckBefore, getLifetimeLog, isCheckedOn, type RoutineLog } from './routineLog';
 import {
   addDays,
   getEarliestDate,
@@ -89,7 +89,7 @@ function* iterateStreaks(
   }
 }
 
-/** Newest first, and without empty streaks. */
+/** Within the routine's own dates. Newest first, and without empty streaks. */
 export function listStreaks(
   log: RoutineLog,
   today: LocalDate,
@@ -99,12 +99,12 @@ export function listStreaks(
 }
 
 export function getCurrentStreak(log: RoutineLog, today: LocalDate, weekStart: WeekStart): Streak {
-  const [streak] = iterateStreaks(log, today, weekStart);
+  const [streak] = iterateStreaks(getLifetimeLog(log), today, weekStart);
   return streak ?? { length: 0, unit: getStreakUnit(log.routine) };
 }
 
 export function getBestStreak(log: RoutineLog, today: LocalDate, weekStart: WeekStart): Streak {
-  const streak = findLongestStreak(listStreaks(log, today, weekStart));
+  const streak = findLongestStreak(listStreaks(getLifetimeLog(log), today, weekStart));
   return streak ?? { length: 0, unit: getStreakUnit(log.routine) };
 }
 

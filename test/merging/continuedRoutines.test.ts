@@ -1,6 +1,13 @@
-import { selectRoutineLog } from '@/db/selectors/routines';
+import { randomUUID } from 'node:crypto';
+
+import { selectGoalLogs, selectRoutineLog } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
 import { continueRoutine } from '@domain/goals/continueRoutine';
+import { getGoalProgress } from '@domain/progress/progress';
+import { skipDay, unskipDay } from '@domain/routines/breaks';
+import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
+import { getDayAmount } from '@domain/routines/dayAmounts';
+import { isBreakDay } from '@domain/routines/routineLog';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildGoal, buildRoutine, buildVision } from '../support/rows';
@@ -14,7 +21,7 @@ const NOW = '2027-01-07T09:00:00.000Z';
 const vision = buildVision();
 const goal = buildGoal({ vision_id: vision.id });
 const targetGoal = buildGoal({ vision_id: vision.id });
-const routine = buildRoutine({ goal_id: goal.id });
+const routine = buildRoutine({ goal_id: goal.id, daily_amount: 8 });
 
 const clock = createClock();
 let server;
@@ -36,4 +43,65 @@ test('two devices that continue a routine offline make one routine', async () =>
   for (const device of group.devices) {
     expect(selectRows(device.getState(), 'routines')).toHaveLength(2);
   }
+});
+
+describe('after another device has continued a routine', () => {
+  const DATE = '2027-01-08';
+  const checkDay = (log) => addCheck(log, DATE, DATE, NOW);
+  const addStep = (log) => addAmountStep(log, { date: DATE, stepId: randomUUID() }, DATE, NOW);
+  let group;
+
+  const getContinuedLog = () => selectGoalLogs(group.devices[0].getState(), targetGoal.id)[0];
+
+  function editContinuation(buildMutations) {
+    group.commit(group.devices[0], buildMutations(getContinuedLog()));
+  }
+
+  async function editOriginalOffline(buildMutations) {
+    const device = group.devices[1];
+    group.commit(device, buildMutations(selectRoutineLog(device.getState(), routine.id)));
+    await group.reconnect([0, 1]);
+  }
+
+  beforeEach(async () => {
+    group = await DeviceGroup.start(server.url, clock, 2);
+    await group.shareRows({ visions: [vision], goals: [goal, targetGoal], routines: [routine] });
+    const [device] = group.devices;
+    const log = selectRoutineLog(device.getState(), routine.id);
+    group.commit(device, continueRoutine({ log, closingDate: '2027-01-07', targetGoal }, NOW));
+  });
+
+  test('a check on the original counts for the new goal', async () => {
+    await editOriginalOffline(checkDay);
+    expect(getGoalProgress([getContinuedLog()], DATE).percent).toBe(100);
+  });
+
+  test('a check on both counts once', async () => {
+    editContinuation(checkDay);
+    await editOriginalOffline(checkDay);
+    const log = getContinuedLog();
+    expect([log.checkDates, getDayAmount(log, DATE)]).toEqual([[DATE], 8]);
+  });
+
+  test('a check on both is removed with one tap', async () => {
+    editContinuation(checkDay);
+    await editOriginalOffline(checkDay);
+    editContinuation((log) => removeCheck(log, DATE));
+    const log = getContinuedLog();
+    expect([log.checkDates, getDayAmount(log, DATE)]).toEqual([[], 0]);
+  });
+
+  test('steps on both add up, also with a later step', async () => {
+    editContinuation(addStep);
+    await editOriginalOffline(addStep);
+    editContinuation(addStep);
+    expect(getDayAmount(getContinuedLog(), DATE)).toBe(3);
+  });
+
+  test('a skip on the original applies until it is removed', async () => {
+    await editOriginalOffline((log) => skipDay(log, DATE, NOW));
+    expect(isBreakDay(getContinuedLog(), DATE)).toBe(true);
+    editContinuation((log) => unskipDay(log, DATE));
+    expect(isBreakDay(getContinuedLog(), DATE)).toBe(false);
+  });
 });

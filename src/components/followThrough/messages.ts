@@ -6,7 +6,7 @@ import {
   type LocalDate,
 } from '@domain/dates/localDate';
 import type { Goal } from '@domain/records/types';
-import { findCheckBefore, type RoutineLog } from '@domain/routines/routineLog';
+import { findCheckBefore, getLifetimeLog, type RoutineLog } from '@domain/routines/routineLog';
 
 const MAX_NAMED_GOAL_COUNT = 2;
 
@@ -24,7 +24,7 @@ function describeDay(date: LocalDate, today: LocalDate): string {
 }
 
 export function describeLastCheck(log: RoutineLog, today: LocalDate): string {
-  const date = findCheckBefore(log, today);
+  const date = findCheckBefore(getLifetimeLog(log), today);
   return date
     ? `You last did “${log.routine.title}” ${describeDay(date, today)}`
     : `“${log.routine.title}” is ready when you are`;

@@ -3,11 +3,11 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sumBy } from '@domain/collections';
 import { isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { getActualRange, isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
-import { getContinuationId } from '@domain/goals/continueRoutine';
 import type { DeletionCounts } from '@domain/goals/deletion';
 import { toReopenedGoal } from '@domain/goals/statusChange';
 import type { Id } from '@domain/records/ids';
 import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
+import { getContinuationId } from '@domain/routines/lineage';
 import { isLoggedDay } from '@domain/routines/routineDays';
 import type { RoutineLog } from '@domain/routines/routineLog';
 

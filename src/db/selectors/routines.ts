@@ -8,6 +8,7 @@ import type { Break, Goal, Routine } from '@domain/records/types';
 import { listBreaksInRange } from '@domain/routines/breaks';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
+import { buildContinuedLog, mapPredecessors, type RoutineRows } from '@domain/routines/lineage';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import type { RoutineEntry } from '@domain/routines/routineOrder';
 import { getActiveRange } from '@domain/routines/routineState';
@@ -54,27 +55,47 @@ const listRoutineBreaks = weakMapMemoize((breaks: Records['breaks'], routineId: 
   return internBreaks(...(groups.get(null) ?? []), ...(groups.get(routineId) ?? []));
 });
 
-const getMemoizedLog = weakMapMemoize(
+const getMemoizedRows = weakMapMemoize(
   (
     routine: Routine,
-    goal: Goal,
     checks: Bucket<'routine_checks'> | undefined,
     breaks: readonly Break[],
     dayRows: Bucket<'routine_days'> | undefined,
-  ) =>
-    buildRoutineLog(
-      routine,
-      goal,
-      Object.values(checks ?? {}),
-      breaks,
-      Object.values(dayRows ?? {}),
-    ),
+  ): RoutineRows => ({
+    routine,
+    checks: Object.values(checks ?? {}),
+    breaks,
+    dayRows: Object.values(dayRows ?? {}),
+  }),
+);
+
+const getPredecessors = weakMapMemoize((routines: Records['routines']) =>
+  mapPredecessors(routines[SINGLE_BUCKET] ?? {}),
+);
+
+function getRoutineRows(tables: LogTables, routine: Routine): RoutineRows {
+  const { id } = routine;
+  const breaks = listRoutineBreaks(tables.breaks, id);
+  return getMemoizedRows(routine, tables.routine_checks[id], breaks, tables.routine_days[id]);
+}
+
+/** Oldest first. */
+function listPredecessorRows(tables: LogTables, { id }: Routine): RoutineRows[] {
+  const predecessor = getPredecessors(tables.routines).get(id);
+  if (!predecessor) return [];
+  return [...listPredecessorRows(tables, predecessor), getRoutineRows(tables, predecessor)];
+}
+
+const getMemoizedLog = weakMapMemoize(
+  (own: RoutineRows, goal: Goal, ...predecessors: RoutineRows[]) =>
+    predecessors.length > 0
+      ? buildContinuedLog(own, predecessors, goal)
+      : buildRoutineLog(own.routine, goal, own.checks, own.breaks, own.dayRows),
 );
 
 function getLog(tables: LogTables, routine: Routine, goal: Goal): RoutineLog {
-  const { id } = routine;
-  const breaks = listRoutineBreaks(tables.breaks, id);
-  return getMemoizedLog(routine, goal, tables.routine_checks[id], breaks, tables.routine_days[id]);
+  const predecessors = listPredecessorRows(tables, routine);
+  return getMemoizedLog(getRoutineRows(tables, routine), goal, ...predecessors);
 }
 
 function findLog(tables: LogTables, routine: Routine): RoutineLog | undefined {

@@ -1,0 +1,71 @@
+import { describePeriodCount } from './dueRule';
+import { buildContinuedLog } from './lineage';
+import { getCurrentStreak } from './streaks';
+import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
+import { getGoalProgress } from '../progress/progress';
+
+const toDate = (day) => day && `2027-01-${String(day).padStart(2, '0')}`;
+
+/** The dates are days of January 2027, whose 4th is a Monday. */
+function buildRows([start, end], checkedDays, { breaks = [], ...fields } = {}) {
+  const routine = buildRoutine({ start_date: toDate(start), end_date: toDate(end), ...fields });
+  return {
+    routine,
+    checks: checkedDays.map((day) => buildCheck(routine, toDate(day))),
+    breaks: breaks.map(([first, last]) =>
+      buildBreak({ routine_id: routine.id, start_date: toDate(first), end_date: toDate(last) }),
+    ),
+    dayRows: [],
+  };
+}
+
+const buildLog = (...lineage) =>
+  buildContinuedLog(lineage.at(-1), lineage.slice(0, -1), buildGoal());
+
+test.each([
+  ['before its first check', 3, 7, [buildRows([4, 6], [4, 5, 6]), buildRows([7, null], [])]],
+  ['before its start', 3, 6, [buildRows([4, 6], [4, 5, 6]), buildRows([7, null], [])]],
+  ['after a missed closing day', 1, 7, [buildRows([4, 6], [4, 5]), buildRows([7, null], [7])]],
+  [
+    'under a third goal',
+    3,
+    6,
+    [buildRows([4, 4], [4]), buildRows([5, 5], [5]), buildRows([6, null], [6])],
+  ],
+  [
+    'across a break of its predecessor',
+    2,
+    7,
+    [buildRows([4, 6], [4], { breaks: [[5, null]] }), buildRows([7, null], [7])],
+  ],
+  [
+    'after its copy of that break was removed',
+    1,
+    8,
+    [buildRows([4, 6], [4], { breaks: [[5, null]] }), buildRows([7, null], [8])],
+  ],
+  [
+    'with a corrected frequency',
+    3,
+    7,
+    [buildRows([4, 6], [4, 6], buildWeekdays(1, 3)), buildRows([7, null], [7])],
+  ],
+])('the streak of a continuation %s is %i', (_name, expected, day, lineage) => {
+  expect(getCurrentStreak(buildLog(...lineage), toDate(day), 'mon').length).toBe(expected);
+});
+
+describe('in the week of the closing day', () => {
+  const log = buildLog(
+    buildRows([4, 6], [4, 5], buildWeekly(3)),
+    buildRows([7, null], [], buildWeekly(3)),
+  );
+
+  test('the count includes the checks of the predecessor', () => {
+    expect(describePeriodCount(log, toDate(7), toDate(7), 'mon')).toBe('2/3 this week');
+  });
+
+  test('the progress of the new goal excludes them', () => {
+    expect(getGoalProgress([log], toDate(7))).toMatchObject({ checkCount: 0, expectedCount: 1 });
+  });
+});

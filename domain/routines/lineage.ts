@@ -1,0 +1,119 @@
+import { getBreakRange } from './breakRanges';
+import { buildAmountFields, getRemainderId } from './dayAmounts';
+import { listFrequencySpans } from './frequency';
+import { buildRoutineLog, type RoutineLog } from './routineLog';
+import { sumAmounts } from '../amounts/amounts';
+import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
+import { deriveId, type Id } from '../records/ids';
+import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
+
+// A routine that is carried on under another goal gets a continuation. A device that has not pulled
+// it still writes to the predecessor, so the continuation also reads the rows after that one's end.
+
+/** A routine with its rows. `breaks` includes those for every routine. */
+export type RoutineRows = {
+  routine: Routine;
+  checks: readonly RoutineCheck[];
+  breaks: readonly Break[];
+  dayRows: readonly RoutineDayRow[];
+};
+
+/** Derived, so that devices that continue `routine` offline write one row. */
+export function getContinuationId(routine: Routine): Id {
+  return deriveId(routine.id, 'continuation');
+}
+
+/** The routine that each continuation among `routines` continues, by the continuation's id. */
+export function mapPredecessors(routines: Readonly<Record<Id, Routine>>): Map<Id, Routine> {
+  const predecessors = new Map<Id, Routine>();
+  for (const routine of Object.values(routines)) {
+    const continuation =
+      routine.end_date === null ? undefined : routines[getContinuationId(routine)];
+    if (continuation && continuation.start_date > routine.start_date) {
+      predecessors.set(continuation.id, routine);
+    }
+  }
+  return predecessors;
+}
+
+function joinRoutines(earlier: Routine, later: Routine): Routine {
+  const range = { start: earlier.start_date, end: addDays(later.start_date, -1) };
+  const earlier_frequencies = [
+    ...listFrequencySpans(earlier, range).map(({ frequency, end }) => ({
+      ...frequency,
+      end_date: end,
+    })),
+    ...later.earlier_frequencies.filter(({ end_date }) => end_date > range.end),
+  ];
+  return { ...later, start_date: range.start, earlier_frequencies };
+}
+
+/** As between two devices, steps add up, and an amount that was typed or checked counts once. */
+function joinDayRows(earlier: RoutineRows, later: RoutineRows): RoutineDayRow[] {
+  const [earlierRemainderId, remainderId] = [getRemainderId(earlier), getRemainderId(later)];
+  const listIncrements = ({ amount, increments }: RoutineDayRow) =>
+    increments.length === 0
+      ? buildAmountFields(later, amount).increments
+      : increments.map((item) =>
+          item.id === earlierRemainderId ? { ...item, id: remainderId } : item,
+        );
+
+  const rows = new Map(later.dayRows.map((row) => [row.date, row]));
+  for (const row of earlier.dayRows.filter(({ date }) => date >= later.routine.start_date)) {
+    const versions = [row, rows.get(row.date) ?? row];
+    const incrementsById = new Map(versions.flatMap(listIncrements).map((item) => [item.id, item]));
+    const increments = [...incrementsById.values()];
+    rows.set(row.date, {
+      ...row,
+      increments,
+      amount: sumAmounts(increments.map(({ amount }) => amount)) || null,
+      note: [...new Set(versions.flatMap(({ note }) => note || []))].join('\n') || null,
+      planned: versions.some(({ planned }) => planned),
+    });
+  }
+  return [...rows.values()];
+}
+
+function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
+  const { start_date: start } = later.routine;
+  // An edit can make the two overlap. Each then keeps its own rows for those dates.
+  const isInherited = ({ date }: { date: LocalDate }) =>
+    date < start || date > (earlier.routine.end_date ?? MAX_DATE);
+  const checks = [...earlier.checks.filter(isInherited), ...later.checks];
+  // `continueRoutine` has copied the rest of a break that began before `start`.
+  const earlierBreaks = earlier.breaks
+    .filter(
+      ({ routine_id, start_date }) => routine_id !== null && isInherited({ date: start_date }),
+    )
+    .map((row) =>
+      row.start_date < start
+        ? { ...row, end_date: getEarliestDate(getBreakRange(row).end, addDays(start, -1)) }
+        : row,
+    );
+
+  return {
+    routine: joinRoutines(earlier.routine, later.routine),
+    checks: [...new Map(checks.map((check) => [check.date, check])).values()],
+    breaks: [...earlierBreaks, ...later.breaks],
+    dayRows: joinDayRows({ ...earlier, dayRows: earlier.dayRows.filter(isInherited) }, later),
+  };
+}
+
+/** The log of the continuation `own.routine`. `predecessors` are oldest first. */
+export function buildContinuedLog(
+  own: RoutineRows,
+  predecessors: readonly RoutineRows[],
+  goal: Goal,
+): RoutineLog {
+  const { routine, checks, breaks, dayRows } = [...predecessors, own].reduce(joinRows);
+  const currentBreaks = breaks.filter(
+    (row) => own.breaks.includes(row) || row.start_date >= own.routine.start_date,
+  );
+  return {
+    ...buildRoutineLog(own.routine, goal, checks, currentBreaks, dayRows),
+    lineage: {
+      predecessors: predecessors.map((predecessor) => predecessor.routine),
+      lifetimeLog: buildRoutineLog(routine, goal, checks, breaks, []),
+    },
+  };
+}
