@@ -14,12 +14,11 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
-import { DarkThemeScope } from '@/theme/ThemeProvider';
+import { DarkThemeScope, useIsLargeText } from '@/theme/ThemeProvider';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
 import { summarizeFigures } from '../goals/GoalFigures';
 import { OutcomeText } from '../goals/OutcomeText';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 // Both cards omit the year, which the list's headings name.
 

@@ -8,13 +8,13 @@ import { useToday } from '@/shared/clock';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 import { describeTimeLeft, isGoalOverdue } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
 
 import { GoalRing } from './GoalRing';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 /** Fits the caption, so that rings with and without one line up. */
 const PROGRESS_COLUMN_WIDTH = 72;

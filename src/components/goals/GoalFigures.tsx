@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Stat } from '@/shared/components/Stat';
 import { formatAmount, formatNumber } from '@/shared/format';
+import { spacing } from '@/theme/tokens';
 import { isCurrencySign } from '@domain/amounts/amounts';
 import type { FinalFigures, Quantity } from '@domain/goals/finalFigures';
 import { formatPercent } from '@domain/progress/progress';
@@ -10,7 +11,6 @@ import { formatStreak, type Streak } from '@domain/routines/streaks';
 import { pluralizeNoun } from '@domain/text/text';
 
 import { StatRow } from './StatRow';
-import { spacing } from '@/theme/tokens';
 
 export type Figure = { value: string; label: string };
 

@@ -11,6 +11,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { listUnendedRoutines, toReopenedGoal } from '@domain/goals/statusChange';
 import { formatPercent, getGoalProgress } from '@domain/progress/progress';
 import type { Goal } from '@domain/records/types';
@@ -19,7 +20,6 @@ import { formatCount } from '@domain/text/text';
 import { ArchivedVisionNotice } from './ArchivedVisionNotice';
 import { RoutineNames } from './RoutineNames';
 import { StatRow } from './StatRow';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 type ReopenPreviewProps = { goal: Goal };
 

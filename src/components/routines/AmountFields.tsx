@@ -6,6 +6,7 @@ import { TextField } from '@/shared/components/fields/TextField';
 import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
 import { formatAmount } from '@/shared/format';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { spacing } from '@/theme/tokens';
 import { isSameUnit } from '@domain/progress/amountProgress';
 import { MAX_UNIT_LENGTH } from '@domain/records/constants';
@@ -13,7 +14,6 @@ import { positiveAmountField } from '@domain/records/fields';
 import type { Goal, Routine } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 import { getAmountStep } from '@domain/routines/dayAmounts';
-import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const MIN_FIELD_WIDTH = 125;
 

@@ -14,8 +14,8 @@ import { ListRow } from '@/shared/components/ListRow';
 import { MetaItem } from '@/shared/components/MetaItem';
 import { suppressReleaseClick } from '@/shared/suppressReleaseClick';
 import { useTheme } from '@/theme/ThemeProvider';
-import type { RoutineEntry } from '@domain/routines/routineOrder';
 import { spacing } from '@/theme/tokens';
+import type { RoutineEntry } from '@domain/routines/routineOrder';
 
 /** Below the scroll view's threshold, so that the drag wins. */
 const ACTIVATION_DISTANCE = 4;

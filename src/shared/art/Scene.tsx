@@ -4,11 +4,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ART_PALETTES } from '@/theme/artPalettes';
 import { applyOpacity } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { VisionColor } from '@domain/records/constants';
 
 import { SceneDrawing } from './SceneDrawing';
 import { getSceneKind, type SceneKind } from './sceneGeometry';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 const STROKE_SCALES = { cover: 1, banner: 0.8, hero: 0.6 };
 

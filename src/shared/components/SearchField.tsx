@@ -5,12 +5,12 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { FieldInput } from './fields/FieldInput';
 import { useFieldStyles } from './fields/fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 type SearchFieldProps = {
   /** The accessible name and the placeholder. */

@@ -1,10 +1,10 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/theme/theme';
-
-import { Text } from './Text';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
+
+import { Text } from './Text';
 
 type StatProps = {
   value: string;

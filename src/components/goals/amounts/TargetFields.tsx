@@ -8,6 +8,7 @@ import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TextField } from '@/shared/components/fields/TextField';
 import { Notice } from '@/shared/components/Notice';
 import { formatAmount } from '@/shared/format';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { spacing } from '@/theme/tokens';
 import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress';
 import { MAX_UNIT_LENGTH } from '@domain/records/constants';
@@ -15,7 +16,6 @@ import type { Goal } from '@domain/records/types';
 import type { FieldErrors } from '@domain/records/validation';
 
 import { describeTargetChange } from './amountLabels';
-import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const MIN_FIELD_WIDTH = 125;
 

@@ -8,6 +8,7 @@ import { Ring } from '@/shared/components/Ring';
 import { Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
 import { formatAmount, formatNumber } from '@/shared/format';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { createStyles } from '@/theme/createStyles';
 import { isCurrencySign } from '@domain/amounts/amounts';
 import { formatPercent, getRoutineProgress } from '@domain/progress/progress';
@@ -18,7 +19,6 @@ import { formatStreak, getBestStreak, getCurrentStreak } from '@domain/routines/
 import { pluralizeNoun } from '@domain/text/text';
 
 import { describeSchedule } from '../describeSchedule';
-import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const RING_SIZE = 64;
 const MIN_STATS_WIDTH = 110;

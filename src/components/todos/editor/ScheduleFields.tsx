@@ -11,6 +11,7 @@ import { DateField } from '@/shared/components/fields/DateField';
 import { TimeField } from '@/shared/components/fields/TimeField';
 import type { ChipOption } from '@/shared/components/FilterChips';
 import { formatDuration } from '@/shared/format';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { LocalTime } from '@domain/dates/localTime';
@@ -23,7 +24,6 @@ import { PresetNumberField } from './PresetNumberField';
 import { ReminderField } from '../../events/ReminderField';
 import { RepeatField } from '../../recurrence/RepeatField';
 import { BusyDayCell } from '../sheets/BusyDayCell';
-import { useColumnStyle } from '@/shared/useColumnStyle';
 
 /** Below this width for each, a pair of fields stacks. */
 const MIN_PICKER_WIDTH = 165;

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -12,7 +13,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldStyles } from './fieldStyles';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 type PickerButtonProps = FieldProps & {
   /** The formatted value, or null when the field is empty. */
