@@ -22,3 +22,18 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Binary search for the length of the prefix of `items` that satisfies `isBefore`. */
+export function findPartitionPoint<Item>(
+  items: readonly Item[],
+  isBefore: (item: Item) => boolean,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isBefore(items[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

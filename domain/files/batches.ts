@@ -1,12 +1,13 @@
 import { AccountIndex } from './AccountIndex';
 import { deleteDisplacedLogs, toLoggedChange, writeLog } from './importLog';
 import { describeWrittenItems, listAcceptedItems } from './planGroups';
-import { mapItems, type Task } from './task';
+import { mapItems, runSubtask, type Task } from './task';
 import type { AccountContext, ImportPlan } from './types';
 import { groupBy, splitIntoChunks } from '../collections';
 import { toLocalDate } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { CommitOptions, Mutation } from '../records/mutations';
+import { getTableDefinition, TABLE_NAMES } from '../records/tables';
 
 /** Small enough to commit within a few frames on a phone. */
 const BATCH_SIZE = 125;
@@ -19,12 +20,19 @@ export function toBatches(mutations: readonly Mutation[], options: CommitOptions
   return splitIntoChunks(mutations, BATCH_SIZE).map((chunk) => ({ mutations: chunk, options }));
 }
 
-/** Sources come last, grouped by the id prefix that is their bucket, so a batch rewrites few. */
-function orderAdditions(additions: readonly Mutation[]): Mutation[] {
-  const groups = groupBy(additions, ({ table, id }) =>
-    table === 'import_sources' ? id.charAt(0) : '',
-  );
-  return [...groups.keys()].sort().flatMap((idPrefix) => groups.get(idPrefix) ?? []);
+/** A commit copies each bucket that it touches, so rows of one bucket are added together. */
+function getGroupKey(mutation: Mutation): string {
+  const { table } = mutation;
+  return `${table}/${'row' in mutation ? getTableDefinition(table).getBucketKey?.(mutation.row) : ''}`;
+}
+
+/** Parents precede their children, and sources come last. */
+function* orderAdditions(additions: readonly Mutation[]): Task<Mutation[]> {
+  const additionsByTable = groupBy(additions, ({ table }) => table);
+  const groups = yield* mapItems(TABLE_NAMES, (table) => [
+    ...groupBy(additionsByTable.get(table) ?? [], getGroupKey).values(),
+  ]);
+  return groups.flat(2);
 }
 
 /**
@@ -42,17 +50,19 @@ export function* listBatches(
   const loggedChanges: string[] = [];
   const additions: Mutation[] = [];
   const edits: Mutation[] = [];
-  yield* mapItems(mutations, (mutation) => {
+  const logging = mapItems(mutations, (mutation) => {
     const change = toLoggedChange(mutation, account);
     if (change) loggedChanges.push(JSON.stringify(change));
     (account.findRow(mutation.table, mutation.id) ? edits : additions).push(mutation);
   });
+  yield* runSubtask(0, 0.98, logging);
+  const orderedAdditions = yield* runSubtask(0.98, 1, orderAdditions(additions));
 
   const header = { import_id: importId, file_name: fileName, summary: describeWrittenItems(items) };
   return [
     ...toBatches(writeLog(header, loggedChanges, context.now)),
     // An added row needs a fresh stamp, or the tombstone of its deletion would win.
-    ...toBatches(orderAdditions(additions), { importId }),
+    ...toBatches(orderedAdditions, { importId }),
     ...toBatches(edits, { keepStamps: plan.format === 'backup' }),
     ...toBatches(deleteDisplacedLogs(context.rows.import_logs, toLocalDate(context.now))),
   ];

@@ -1,8 +1,13 @@
-import { addDays, MAX_DATE, MIN_DATE, type DateRange, type LocalDate } from '../dates/localDate';
+import { findPartitionPoint } from '../collections';
+import {
+  addDays,
+  countDaysBetween,
+  MAX_DATE,
+  type DateRange,
+  type LocalDate,
+} from '../dates/localDate';
 import type { Break } from '../records/types';
 import { compareStrings } from '../text/text';
-
-const ALL_DATES: DateRange = { start: MIN_DATE, end: MAX_DATE };
 
 /** An open end is `MAX_DATE`. */
 export function getBreakRange({ start_date, end_date }: Break): DateRange {
@@ -23,8 +28,16 @@ export function subtractRanges(range: DateRange, exclusions: readonly DateRange[
   return [...parts, { start, end: range.end }];
 }
 
-function sortByStart(ranges: DateRange[]): DateRange[] {
-  return ranges.sort((left, right) => compareStrings(left.start, right.start));
+/** The union of `breaks`, as ascending ranges that neither overlap nor touch. */
+function uniteBreaks(breaks: readonly Break[]): DateRange[] {
+  const ranges = breaks.map(getBreakRange);
+  const union: DateRange[] = [];
+  for (const range of ranges.sort((left, right) => compareStrings(left.start, right.start))) {
+    const last = union.at(-1);
+    if (!last || countDaysBetween(last.end, range.start) > 1) union.push(range);
+    else if (range.end > last.end) last.end = range.end;
+  }
+  return union;
 }
 
 /** The union of `breaks` without `checkDates`, as ascending, disjoint ranges. */
@@ -32,8 +45,14 @@ export function listBreakRanges(
   breaks: readonly Break[],
   checkDates: readonly LocalDate[],
 ): DateRange[] {
-  if (breaks.length === 0) return [];
-  const uncoveredRanges = subtractRanges(ALL_DATES, sortByStart(breaks.map(getBreakRange)));
-  const checkedRanges = checkDates.map((date) => ({ start: date, end: date }));
-  return subtractRanges(ALL_DATES, sortByStart([...uncoveredRanges, ...checkedRanges]));
+  return uniteBreaks(breaks).flatMap((range) => {
+    const startIndex = findPartitionPoint(checkDates, (date) => date < range.start);
+    const endIndex = findPartitionPoint(checkDates, (date) => date <= range.end);
+    if (startIndex === endIndex) return range;
+    const checkedDates = checkDates.slice(startIndex, endIndex);
+    return subtractRanges(
+      range,
+      checkedDates.map((date) => ({ start: date, end: date })),
+    );
+  });
 }

@@ -1,6 +1,7 @@
 import { isDueOn } from './dueRule';
 import { getExpectation, isRestDay } from './expectation';
 import { getFrequencyOn, getPeriodUnit, type PeriodUnit } from './frequency';
+import { memoizeByLog } from './memoizeByLog';
 import { isCheckedOn, type RoutineLog } from './routineLog';
 import { compareRoutineOrder } from './routineOrder';
 import {
@@ -35,6 +36,8 @@ function getDayGroup(
   return isChecked ? 'due' : null;
 }
 
+const getMemoizedDayGroup = memoizeByLog(getDayGroup);
+
 /** The routines that a day lists, in display order. */
 export function groupDayRoutines(
   logs: readonly RoutineLog[],
@@ -44,7 +47,7 @@ export function groupDayRoutines(
 ): DayGroups {
   const groups: DayGroups = { due: [], week: [], month: [], break: [] };
   for (const log of [...logs].sort(compareRoutineOrder)) {
-    const group = getDayGroup(log, date, today, weekStart);
+    const group = getMemoizedDayGroup(log, date, today, weekStart);
     if (group) groups[group].push(log.routine.id);
   }
   return groups;

@@ -1,5 +1,6 @@
 import { getExpectation, getPeriodTarget } from './expectation';
 import { getFrequencyOn, getPeriod, getPeriodUnit, type PeriodUnit } from './frequency';
+import { memoizeByLog } from './memoizeByLog';
 import {
   getLifetimeLog,
   isCheckedOn,
@@ -52,31 +53,24 @@ export function isPendingOn(log: RoutineLog, date: LocalDate, weekStart: WeekSta
 }
 
 /** A quota with pending planned days in the week of `date` reminds only on those. */
-export function needsReminderOn(
-  log: RoutineLog,
-  date: LocalDate,
-  today: LocalDate,
-  weekStart: WeekStart,
-): boolean {
-  if (!isPendingOn(log, date, weekStart)) return false;
-  if (getExpectation(log, date) !== 'quota') return true;
-  const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
-    (day) => day >= today && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
-  );
-  return plannedDates.length === 0 || plannedDates.includes(date);
-}
+export const needsReminderOn = memoizeByLog(
+  (log, date: LocalDate, today: LocalDate, weekStart: WeekStart) => {
+    if (!isPendingOn(log, date, weekStart)) return false;
+    if (getExpectation(log, date) !== 'quota') return true;
+    const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
+      (day) => day >= today && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
+    );
+    return plannedDates.length === 0 || plannedDates.includes(date);
+  },
+);
 
-/** Whether the routine is part of `date`'s ring. A past rest day from a quota is not. */
-function countsTowardDay(
-  log: RoutineLog,
-  date: LocalDate,
-  today: LocalDate,
-  weekStart: WeekStart,
-): boolean {
-  if (isCheckedOn(log, date)) return true;
-  if (date < today) return getExpectation(log, date) === 'check';
-  return isPendingOn(log, date, weekStart);
-}
+/** The routine's part in `date`'s ring, if any. A past rest day from a quota has none. */
+const getRingPart = memoizeByLog((log, date: LocalDate, today: LocalDate, weekStart: WeekStart) => {
+  if (isCheckedOn(log, date)) return 'done';
+  const isOpen =
+    date < today ? getExpectation(log, date) === 'check' : isPendingOn(log, date, weekStart);
+  return isOpen ? 'open' : null;
+});
 
 export function getDayCompletion(
   logs: readonly RoutineLog[],
@@ -84,23 +78,19 @@ export function getDayCompletion(
   today: LocalDate,
   weekStart: WeekStart,
 ): DayCompletion {
-  const counted = logs.filter((log) => countsTowardDay(log, date, today, weekStart));
+  const parts = logs.map((log) => getRingPart(log, date, today, weekStart));
   return {
-    doneCount: counted.filter((log) => isCheckedOn(log, date)).length,
-    totalCount: counted.length,
+    doneCount: parts.filter((part) => part === 'done').length,
+    totalCount: parts.filter((part) => part !== null).length,
   };
 }
 
 /** Whether `date` as a whole is marked as a break: breaks cover every routine that applies. */
 export function isWholeDayBreak(logs: readonly RoutineLog[], date: LocalDate): boolean {
-  const expectations = logs
-    .filter((log) => !isCheckedOn(log, date) || listBreaksOn(log, date).length === 0)
-    .map((log) => getExpectation(log, date));
-  return (
-    expectations.includes('break') &&
-    !expectations.includes('check') &&
-    !expectations.includes('quota')
-  );
+  const isExpected = (log: RoutineLog) =>
+    ['check', 'quota'].includes(getExpectation(log, date)) &&
+    (!isCheckedOn(log, date) || listBreaksOn(log, date).length === 0);
+  return !logs.some(isExpected) && logs.some((log) => getExpectation(log, date) === 'break');
 }
 
 /** "2/3 this week", or "2/3 that week" if `today` is in another period than `date`. */

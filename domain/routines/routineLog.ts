@@ -1,5 +1,6 @@
 import { getBreakRange, listBreakRanges } from './breakRanges';
 import { getActiveRange } from './routineState';
+import { findPartitionPoint } from '../collections';
 import { getEarliestDate, isInRange, type DateRange, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
@@ -54,21 +55,6 @@ export function listDayIds({ routine, lineage }: RoutineLog, date: LocalDate): I
     ({ end_date }) => (end_date ?? date) < date,
   );
   return [routine, ...(endedPredecessors ?? [])].map(({ id }) => deriveId(id, date));
-}
-
-/** Binary search for the length of the prefix of `items` that satisfies `isBefore`. */
-function findPartitionPoint<Item>(
-  items: readonly Item[],
-  isBefore: (item: Item) => boolean,
-): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (isBefore(items[middle] as Item)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** The index of the first date that is not before `date`. */

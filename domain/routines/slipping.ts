@@ -1,5 +1,6 @@
 import { getExpectation, getPeriodTarget } from './expectation';
 import { getFrequencyOn, getPeriod } from './frequency';
+import { memoizeByLog } from './memoizeByLog';
 import { getLifetimeLog, isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
 import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
 
@@ -30,7 +31,7 @@ function isQuotaSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart
 }
 
 /** False for a routine that is not in progress, or is on a break `today`. */
-export function isSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart): boolean {
+export const isSlipping = memoizeByLog((log, today: LocalDate, weekStart: WeekStart): boolean => {
   if (log.goal.status !== 'active' || isCheckedOn(log, today)) return false;
   switch (getExpectation(log, today)) {
     case 'outside':
@@ -42,4 +43,4 @@ export function isSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekSta
     case 'rest':
       return hasMissedLastDueDays(getLifetimeLog(log), today);
   }
-}
+});

@@ -21,14 +21,17 @@ const MAX_UNINDEXED_LOOKUPS = 250;
  * built on demand, so a single write reads no history and a bulk write stays linear.
  */
 export class RecordsTransaction {
+  private readonly initialRecords: Records;
   private tables: MutableRecords;
   private readonly copies = new Set<object>();
-  private readonly lookupCounts: Partial<Record<TableName, number>> = {};
-  private readonly rowIndexes: Partial<Record<TableName, Map<Id, Row>>> = {};
+  /** The rows that were read or written. Undefined marks an id that has no row. */
+  private readonly rowIndexes: Partial<Record<TableName, Map<Id, Row | undefined>>> = {};
+  private readonly fullyIndexedTables = new Set<TableName>();
   /** Child ids by parent id. Entries are only added, so readers must verify them. */
   private readonly childIndexes: Partial<Record<TableName, Map<Id, Set<Id>>>> = {};
 
   constructor(records: Records) {
+    this.initialRecords = records;
     this.tables = records;
   }
 
@@ -37,11 +40,16 @@ export class RecordsTransaction {
   }
 
   getRow(table: TableName, id: Id): Row | undefined {
-    const lookupCount = (this.lookupCounts[table] = (this.lookupCounts[table] ?? 0) + 1);
-    if (lookupCount <= MAX_UNINDEXED_LOOKUPS) return findRow(this.tables[table], id);
+    const index = this.getRowIndex(table);
+    if (index.has(id) || this.fullyIndexedTables.has(table)) return index.get(id);
 
-    this.rowIndexes[table] ??= new Map(this.listRows(table).map((row) => [row.id, row]));
-    return this.rowIndexes[table].get(id);
+    if (index.size < MAX_UNINDEXED_LOOKUPS) {
+      index.set(id, findRow<TableName>(this.initialRecords[table], id));
+    } else {
+      for (const row of this.listRows(table)) index.set(row.id, row);
+      this.fullyIndexedTables.add(table);
+    }
+    return index.get(id);
   }
 
   /** The rows of `table` whose `foreignKey` is `parentId`. */
@@ -65,7 +73,7 @@ export class RecordsTransaction {
     const mayHaveMoved = !getTableDefinition(table).hasFixedBuckets && !storedRow;
     if (mayHaveMoved) this.deleteRow(table, row.id);
     this.copyBucket(table, key)[row.id] = row;
-    this.rowIndexes[table]?.set(row.id, row);
+    this.getRowIndex(table).set(row.id, row);
     this.indexChild(table, row);
   }
 
@@ -73,13 +81,17 @@ export class RecordsTransaction {
     const row = this.getRow(table, id);
     if (!row) return;
     delete this.copyBucket(table, getBucketKey(table, row))[id];
-    this.rowIndexes[table]?.delete(id);
+    this.getRowIndex(table).set(id, undefined);
   }
 
   /** Puts `row`, or deletes the row with `id` if `row` is undefined. */
   setRow(table: TableName, id: Id, row: Row | undefined): void {
     if (row) this.putRow(table, row);
     else this.deleteRow(table, id);
+  }
+
+  private getRowIndex(table: TableName): Map<Id, Row | undefined> {
+    return (this.rowIndexes[table] ??= new Map());
   }
 
   private listRows(table: TableName): Row[] {

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
 import { getTableDefinition, mapTables } from '@domain/records/tables';
@@ -21,9 +23,12 @@ export function getBucketKey<Table extends TableName>(table: Table, row: Row<Tab
   return getTableDefinition(table).getBucketKey?.(row) ?? SINGLE_BUCKET;
 }
 
+const listBuckets = weakMapMemoize((buckets: TableBuckets) => Object.values(buckets));
+
 export function findRow<Table extends TableName>(
   buckets: TableBuckets<Table>,
   id: Id,
 ): Row<Table> | undefined {
-  return Object.values(buckets).find((bucket) => Object.hasOwn(bucket, id))?.[id];
+  const bucket = listBuckets(buckets).find((candidate) => Object.hasOwn(candidate, id));
+  return bucket?.[id] as Row<Table> | undefined;
 }

@@ -116,18 +116,23 @@ export class ChangeLog {
   }
 }
 
+function diffBucket(bucket: string, before: Entries = {}, after: Entries = {}): BucketChange[] {
+  const changedKeys = Object.keys(after).filter((key) => !dequal(after[key], before[key]));
+  const removedKeys = Object.keys(before).filter((key) => !(key in after));
+  return [...changedKeys, ...removedKeys].map((key) => ({ bucket, key, value: after[key] }));
+}
+
 /** Stops early once the changes are too many for one log entry. */
 export function diffBuckets(before: Buckets, after: Buckets): BucketChange[] {
-  const changes: BucketChange[] = [];
-  const changedNames = [...after.keys()].filter((name) => after.get(name) !== before.get(name));
-  const removedNames = [...before.keys()].filter((name) => !after.has(name));
-  for (const bucket of [...changedNames, ...removedNames]) {
-    const oldEntries = (before.get(bucket) ?? {}) as Entries;
-    const newEntries = (after.get(bucket) ?? {}) as Entries;
-    for (const key of new Set([...Object.keys(newEntries), ...Object.keys(oldEntries)])) {
-      const value = newEntries[key];
-      if (!dequal(value, oldEntries[key])) changes.push({ bucket, key, value });
-    }
+  const names: string[] = [];
+  after.forEach((bucket, name) => bucket !== before.get(name) && names.push(name));
+  before.forEach((_, name) => !after.has(name) && names.push(name));
+
+  let changes: BucketChange[] = [];
+  for (const name of names) {
+    changes = changes.concat(
+      diffBucket(name, before.get(name) as Entries, after.get(name) as Entries),
+    );
     if (changes.length > MAX_CHANGES_PER_ENTRY) break;
   }
   return changes;

@@ -5,7 +5,7 @@ import type { TableName } from '@domain/records/types';
 import type { SyncOp } from '@domain/sync/protocol';
 
 import type { Records, TableBuckets } from '../buckets';
-import { EMPTY_REPLICA, type Replica, type SyncState } from '../replica/Replica';
+import { EMPTY_REPLICA, type RemovedRow, type Replica, type SyncState } from '../replica/Replica';
 import { settingsSlice, type DeviceSettings } from '../settingsSlice';
 import type { Buckets, StoredBucket } from './chunks';
 
@@ -32,13 +32,23 @@ const listDeletes = weakMapMemoize((ops: readonly SyncOp[]) =>
   ops.filter((op) => op.op === 'delete'),
 );
 
+/** Entries leave from any index, and the log would store an array's later items again. */
+const keyRemovedRows = weakMapMemoize((entries: readonly RemovedRow[]) =>
+  Object.fromEntries(
+    entries.map((entry) => {
+      const { table, row, removedAt, parent, isUnlink } = entry;
+      return [[table, row.id, removedAt, isUnlink && parent?.id].join(), entry];
+    }),
+  ),
+);
+
 function getBucketName(table: TableName, bucketKey: string): string {
   return `${RECORDS_PREFIX}${table}/${bucketKey}`;
 }
 
 /** Memoized, so that a save builds and hashes no names for the tables that it leaves unchanged. */
 const listNamedBuckets = weakMapMemoize((buckets: TableBuckets, table: TableName) =>
-  Object.entries(buckets).map(([key, bucket]) => [getBucketName(table, key), bucket] as const),
+  Object.entries(buckets).map(([key, bucket]) => ({ name: getBucketName(table, key), bucket })),
 );
 
 /** The rows can rebuild the upserts of a corrupt queue bucket, but its deletes need a copy. */
@@ -56,7 +66,11 @@ export function splitState({ records, sync, settings }: StoredState): Buckets {
     [INACTIVE_QUEUES_NAME, inactiveQueues],
   ]);
   for (const field of LIST_FIELDS) {
-    sync[field].forEach((bucket, index) => buckets.set(`${LIST_PREFIXES[field]}${index}`, bucket));
+    const list =
+      field === 'removedRows'
+        ? sync.removedRows.map((entries) => keyRemovedRows(entries))
+        : sync[field];
+    list.forEach((bucket, index) => buckets.set(`${LIST_PREFIXES[field]}${index}`, bucket));
   }
   sync.queue.forEach((ops, index) => {
     const deletes = listDeletes(ops);
@@ -64,7 +78,9 @@ export function splitState({ records, sync, settings }: StoredState): Buckets {
     if (deletes.length > 0) buckets.set(copyName, deletes);
   });
   for (const table of TABLE_NAMES) {
-    for (const [name, bucket] of listNamedBuckets(records[table], table)) buckets.set(name, bucket);
+    listNamedBuckets(records[table], table).forEach(({ name, bucket }) =>
+      buckets.set(name, bucket),
+    );
   }
   return buckets;
 }

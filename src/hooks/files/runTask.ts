@@ -1,6 +1,6 @@
 import type { Task } from '@domain/files/task';
 
-const SLICE_DURATION_MS = 40;
+const SLICE_DURATION_MS = 25;
 
 export type RunOptions = { onProgress?: (progress: number) => void; signal?: AbortSignal };
 
