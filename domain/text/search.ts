@@ -19,17 +19,22 @@ const LETTER_FOLDS: Record<string, string> = {
   ł: 'l',
   ı: 'i',
   ς: 'σ',
-  '’': "'",
 };
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
-/** Removes case, accents and full width. Apply it to both the query and the searched text. */
+/**
+ * Removes case, accents, full width and the style of quotes and dashes. Apply it to both the query
+ * and the searched text.
+ */
 export function foldText(text: string): string {
   const lowercase = text.toLowerCase();
   if (!NON_ASCII.test(lowercase)) return lowercase;
   return toHalfWidth(lowercase)
     .normalize('NFD')
     .replace(ACCENTS, '')
+    .replace(/[‘’‚‹›ʼ]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[‐-―−]/g, '-')
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
