@@ -322,6 +322,13 @@ describe('ordinary words', () => {
     'Run for 30 minutes',
     'Look at 3 flats',
     'Read John 3:16',
+    'Read John 3:15 tomorrow',
+    'Memorise Romans 8:30 by Friday',
+    'Print plan at 1:50 scale tomorrow',
+    'Cancel 3pm meeting',
+    'Cancel tomorrow’s 3pm meeting',
+    'Cancel 12 March booking',
+    'Book tomorrow 3pm haircut',
     'Pay 12.50',
     'Write weekly report',
     'Check every 3rd row',
@@ -358,6 +365,10 @@ describe('ordinary words', () => {
     ['Sell shares at 1500 tomorrow', 'Sell shares at 1500'],
     ['Archive 2010-2015 tomorrow', 'Archive 2010-2015'],
     ['Read pages 12 and 13 tomorrow', 'Read pages 12 and 13'],
+    ['Cancel 3pm meeting tomorrow', 'Cancel 3pm meeting'],
+    ['Confirm 12 March booking tomorrow', 'Confirm 12 March booking'],
+    ['Bill Acme for 3 hours tomorrow', 'Bill Acme for 3 hours'],
+    ['Review draft 2 tomorrow', 'Review draft 2'],
     ['Work late tomorrow', 'Work late'],
     ['Log on tomorrow', 'Log on'],
     ['Type up notes from Monday tomorrow', 'Type up notes from Monday'],
@@ -370,6 +381,15 @@ describe('ordinary words', () => {
     ['Read 1984, tomorrow.', 'Read 1984'],
   ])('"%s" loses only its date', (text, expectedTitle) => {
     expect(parseText(text)).toMatchObject({ title: expectedTitle, due_date: '2027-02-04' });
+  });
+
+  test.each([
+    ['Call John 3:15 tomorrow', 'Call John'],
+    ['Read with Sam 3:15 tomorrow', 'Read with Sam'],
+    ['Dentist 3:15pm Harley Street tomorrow', 'Dentist Harley Street'],
+    ['Cancel 5pm meeting tomorrow at 3:15pm', 'Cancel 5pm meeting'],
+  ])('"%s" has a time', (text, expectedTitle) => {
+    expect(parseText(text)).toMatchObject({ title: expectedTitle, due_time: '15:15' });
   });
 });
 

@@ -47,6 +47,28 @@ test.each([
 });
 
 test.each([
+  'Call Sam 3pm todya',
+  'Call Sam tomrorow 3pm',
+  'Call Sam Mondya at 3pm',
+  'Call Sam 3pm Fruday',
+  'Call Sam 3pm nxet Friday',
+  'Call Sam nest week Friday',
+  'Call Sam 3pm 12 Febuary',
+  'Call Sam 12 Mrach at 3pm',
+  'Call Sam tonigth at 8',
+  'Call Sam tomorrow mornign at 7',
+  'Call Sam in 2 weks at 3pm',
+  'Gym evrey Monday 6pm',
+  'Gym dialy at 6pm',
+])('a typing error cancels the schedule in "%s"', (text) => {
+  expect(parseSchedule(text, CONTEXT)).toBeNull();
+});
+
+test.each([
+  'Buy dairy',
+  'Call Frida',
+  'Order moth traps',
+  'Watch match',
   'Buy 2 lemons',
   'Call room 14',
   'Call room 4',

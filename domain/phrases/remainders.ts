@@ -1,3 +1,4 @@
+import { MISSPELT_WORD } from './misspellings';
 import type { Phrase } from './phrases';
 import { statesDay, TOKEN_MASK } from './tokens';
 import {
@@ -6,6 +7,7 @@ import {
   FULL_WEEKDAY,
   hasPriceVerb,
   HOUR,
+  introducesAttribute,
   MONTH,
   NUMBER,
   ORDINAL_DAY,
@@ -52,6 +54,7 @@ const DAY_FRAGMENTS = createWordPattern([
   `(?!${FULL_WEEKDAY}|weekday)(?:mo|tu|te|we|th|fr|fi|sa|su)[a-z]{1,5}day`,
   '(?!tomorrow)(?:to?m+[oa]?r+[oa]?w?|2m[or]+w?|tomoz|2day|(?:to|2)nite)',
   `${MONTH}\\d\\d?`,
+  MISSPELT_WORD,
 ]);
 
 const REPEAT_FRAGMENTS = createWordPattern([
@@ -63,7 +66,7 @@ const REPEAT_FRAGMENTS = createWordPattern([
 /** These are ordinary words, except directly beside a phrase. */
 const ADJACENT_FRAGMENTS = createWordPattern([
   'every|twice|hourly|alternate|alternating|(?:bi|semi)-?(?:monthly|annually)|recurring',
-  'nxt|wks?|eo[wm]',
+  'nxt|nex|ever|(?:nest|net) (?:week|month)|we?ks?|eo[wm]',
   `(?<!s )${ORDINAL_DAY}`,
 ]);
 
@@ -97,7 +100,8 @@ const DETERMINER_PREFIX = /\b(?:an?|the|my|our|your|his|their)\s+$/;
 const LABEL_PREFIX = new RegExp(
   '\\b(?:(?:chapter|page|question|section|unit|module|item|slide|step|episode)s?|ch|part|season|' +
     'level|phase|stage|sprint|grade|week|year|room|flat|floor|gate|platform|terminal|ward|route|' +
-    'number|invoice|ticket|issue|form|size|version)\\s+(?:\\d+(?:,| and| to| &)\\s+)*$',
+    'number|invoice|ticket|issue|form|size|version|draft|revision|milestone|batch)' +
+    '\\s+(?:\\d+(?:,| and| to| &)\\s+)*$',
 );
 
 /** A number at the end of this text counts or identifies something: "Watch Dune 2", "table for 4". */
@@ -109,11 +113,16 @@ const QUANTITY_PREFIX = new RegExp(
 /** The remainder on either side of a fragment. */
 type Fragment = { before: string; after: string };
 
+function namesSomething({ before, after }: Fragment): boolean {
+  const precedesNoun = /^\s+[a-z]/.test(after) && !CLAUSE_END.test(after);
+  return DETERMINER_PREFIX.test(before) || (precedesNoun && introducesAttribute(before));
+}
+
 function findFragments(remainder: string, pattern: RegExp): Fragment[] {
   return Array.from(remainder.matchAll(pattern), ({ 0: match, index }) => ({
     before: remainder.slice(0, index),
     after: remainder.slice(index + match.length),
-  })).filter(({ before }) => !DETERMINER_PREFIX.test(before));
+  })).filter((fragment) => !namesSomething(fragment));
 }
 
 /** In "tomorrow 2 lemons", the fragment belongs to the noun after it. */

@@ -1,7 +1,7 @@
 import { joinTokens, type Phrase } from './phrases';
 import { hasUnreadRemainder } from './remainders';
 import { hasDay, statesDay, type Token } from './tokens';
-import { hasPriceVerb, MONTH, WEEKDAY } from './vocabulary';
+import { hasPriceVerb, introducesAttribute, MONTH, WEEKDAY } from './vocabulary';
 
 // chrono reads any word that could be a date. These rules decide which ones are meant as a schedule.
 
@@ -32,6 +32,12 @@ const STREET_NAME =
   /^(?:\s+\S+){1,2}\s+(?:street|st|road|rd|avenue|ave|lane|drive|close|place|square|way)\b/;
 
 const PAYMENT_PREFIX = /\b(?:pay|owe|send|give|transfer|refund)\s+(?:(?!at\b)\S+\s+){0,2}$/;
+
+const BILLING_PREFIX = /^(?:bill|invoice|charge|quote)\b/;
+
+/** A book whose chapter and verse may follow. It is matched against the text as typed. */
+const BOOK_PREFIX =
+  /(?:\b(?:[Rr]e(?:re)?ad|[Ss]tudy|[Mm]emori[sz]e|[Rr]ecite)\s+(?:[123] )?[A-Z]\w+|\b(?:[Pp]salms?|[Vv]erses?|[Ss]urah?))\s+$/;
 
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/;
 
@@ -64,6 +70,10 @@ export function isOrdinaryWord(token: Token, text: string, typedText: string): b
 
   const isName = /(?:SAT|[A-Z]\w+ (?:Noon|Midnight)|Day After Tomorrow)$/.test(typedPrefix);
   if (isName || after.startsWith("'")) return true;
+  if (token.parts.durationMinutes && BILLING_PREFIX.test(before)) return true;
+  const isVerseOrRatio =
+    BOOK_PREFIX.test(typedText.slice(0, token.start)) || /^\s+(?:scale|ratio)\b/.test(after);
+  if (isVerseOrRatio && /^\d+:\d+$/.test(word)) return true;
   if (/^(?:sun|sat|wed)$/.test(word)) {
     return /\b(?:some|the|more|no|in|gets?|winter|he|she|we|they|i)\s+$/.test(before);
   }
@@ -76,6 +86,9 @@ export function isOrdinaryWord(token: Token, text: string, typedText: string): b
 function hasReferencePrefix({ start, end, parts, tokens }: Phrase, text: string): boolean {
   const before = text.slice(0, start);
   if (!statesDay(parts) && /\b(?:yesterday|last night|ago)\s+$/.test(before)) return true;
+
+  const isBare = tokens[0]?.start === start;
+  if (isBare && introducesAttribute(before) && !BOUNDARY.test(text.slice(end))) return true;
 
   const hasOwnPreposition = /^(?:on|by|at|due|in|every)\b/.test(text.slice(start, end));
   const isNamedWeekday = tokens[0]?.parts.weekday !== undefined && WEEKDAY_PREFIX.test(before);

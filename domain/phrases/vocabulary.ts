@@ -36,6 +36,13 @@ export const NUMBER = `(?:[1-9]\\d{0,2}|${NUMBER_WORD}|(?:a )?couple of)`;
 export const CALENDAR_UNIT = `(?:${Object.keys(UNIT_OFFSETS).join('|')})`;
 export const CALENDAR_OFFSET = `(?:${NUMBER}|a) ${CALENDAR_UNIT}s?`;
 
+/** Between this text and a noun, a date or time describes the noun: "Cancel 3pm meeting". */
+export function introducesAttribute(text: string): boolean {
+  return /(?:'s|\b(?:cancel|confirm|book|rebook|reserve|reschedule|rearrange|postpone|move|change|decline|skip|prep|prepare|plan))\s+$/.test(
+    text,
+  );
+}
+
 /** The first number in `text`, in digits or as a word. Without one, as in "a week", it is 1. */
 export function parseNumber(text: string): number {
   const [word = 'one'] =

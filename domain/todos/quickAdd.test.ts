@@ -119,6 +119,7 @@ describe('tags', () => {
 
   test.each([
     'Fix bug #412',
+    'Change the button to #ff6600',
     'Mail ann@example.com',
     'Thank @maria',
     'Ask @run',

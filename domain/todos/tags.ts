@@ -34,8 +34,8 @@ const PRIORITY_TAGS: Record<string, Priority> = {
 const WORD = /[^\s,;]*[^\s,;.:!?]/g;
 const TAG_START = /(?<!\S)[#@!p]\S/gi;
 
-/** Starts with a letter, so that "#412" is a number and not a new list. */
-const NEW_LIST_NAME = /^[a-z\u00C0-\uFFFF]/i;
+/** Excludes a number, such as "#412", and a color, such as "#ff6600". */
+const NEW_LIST_NAME = /^(?![\da-f]{6}$)[a-z\u00C0-\uFFFF]/i;
 
 function listTitleWords({ title }: TagTarget): string[] {
   return foldText(title).match(WORD) ?? [];
