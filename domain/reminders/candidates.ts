@@ -1,6 +1,6 @@
 import type { Reminder } from './types';
-import { addMinutes, resolveInstant, toLocalDate } from '../dates/instant';
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { addMinutes, resolveInstant, toLocalDate, type Instant } from '../dates/instant';
+import { countDaysBetween, listDates, type DateRange, type LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
 import { listReminderMinutes } from '../events/eventFields';
 import type { Occurrence } from '../events/occurrences';
@@ -8,6 +8,8 @@ import { ALL_DAY_START } from '../events/timing';
 import type { Todo, User } from '../records/types';
 import { needsReminderOn } from '../routines/dueRule';
 import type { RoutineLog } from '../routines/routineLog';
+import { listFollowingDates } from '../todos/schedule';
+import { groupBy } from '../collections';
 
 export type ReminderSources = {
   user: User;
@@ -25,14 +27,24 @@ function buildReminder(fields: Omit<Reminder, 'id' | 'isSnoozed'>, index = 0): R
   return { ...fields, id: `${kind}:${id}:${date}:${index}`, isSnoozed: false };
 }
 
-function describeDayOffset(dayCount: number): string {
-  return ['Today', 'Tomorrow'][dayCount] ?? `In ${dayCount} days`;
+/** How a reminder that fires at `fireAt` names `date`. */
+function describeDay(date: LocalDate, fireAt: Instant): string {
+  const dayCount = countDaysBetween(toLocalDate(fireAt), date);
+  if (dayCount < -1) return `${-dayCount} days ago`;
+  return ['Yesterday', 'Today', 'Tomorrow'][dayCount + 1] ?? `In ${dayCount} days`;
+}
+
+/** Moves `reminder` to `fireAt`, and updates the relative day that starts an appointment's body. */
+export function delayReminder(reminder: Reminder, fireAt: Instant): Reminder {
+  const { date } = reminder.target;
+  const dayLabel = new RegExp(`^${describeDay(date, reminder.fireAt)}`);
+  return { ...reminder, fireAt, body: reminder.body.replace(dayLabel, describeDay(date, fireAt)) };
 }
 
 /** When a reminder fires, and how it names the appointment's date at that moment. */
 function getReminderTiming(date: LocalDate, time: LocalTime, leadMinutes: number) {
   const fireAt = addMinutes(resolveInstant(date, time), -leadMinutes);
-  return { fireAt, dayLabel: describeDayOffset(countDaysBetween(toLocalDate(fireAt), date)) };
+  return { fireAt, dayLabel: describeDay(date, fireAt) };
 }
 
 function listEventReminders({ occurrences, formatTime }: ReminderSources): Reminder[] {
@@ -47,14 +59,19 @@ function listEventReminders({ occurrences, formatTime }: ReminderSources): Remin
   });
 }
 
-function listTodoReminders({ openTodos, formatTime }: ReminderSources): Reminder[] {
-  return openTodos.flatMap(({ id, title, due_date, due_time, remind_min }) => {
-    if (due_date === null || due_time === null || remind_min === null) return [];
+function listRoundReminders(
+  { id, title, due_time, remind_min }: Todo,
+  date: LocalDate | null,
+  { formatTime }: ReminderSources,
+): Reminder[] {
+  if (date === null || due_time === null || remind_min === null) return [];
+  const { fireAt, dayLabel } = getReminderTiming(date, due_time, remind_min);
+  const body = `${dayLabel} at ${formatTime(due_time)}`;
+  return [buildReminder({ target: { kind: 'todo', id, date }, fireAt, title, body })];
+}
 
-    const { fireAt, dayLabel } = getReminderTiming(due_date, due_time, remind_min);
-    const body = `${dayLabel} at ${formatTime(due_time)}`;
-    return buildReminder({ target: { kind: 'todo', id, date: due_date }, fireAt, title, body });
-  });
+function listTodoReminders(sources: ReminderSources): Reminder[] {
+  return sources.openTodos.flatMap((todo) => listRoundReminders(todo, todo.due_date, sources));
 }
 
 function listRoutineReminders(
@@ -90,11 +107,26 @@ export function listAppointmentReminders(sources: ReminderSources): Reminder[] {
   return [...listEventReminders(sources), ...listTodoReminders(sources)];
 }
 
-/** Reminders for routines and the review on `date`, including those whose time has passed. */
-export function listDailyReminders(
+/**
+ * For each date of `range`, the reminders of routines, the review and the later rounds of repeating
+ * to-dos, including those whose time has passed. A missed round therefore silences no later one.
+ */
+export function* iterateDailyReminders(
   sources: ReminderSources,
-  date: LocalDate,
+  range: DateRange,
   today: LocalDate,
-): Reminder[] {
-  return [...listRoutineReminders(sources, date, today), ...listReviewReminders(sources, date)];
+): Generator<Reminder[]> {
+  const rounds = sources.openTodos
+    .filter((todo) => todo.remind_min !== null)
+    .flatMap((todo) => listFollowingDates(todo, range).map((date) => ({ todo, date })));
+  const roundsByDate = groupBy(rounds, ({ date }) => date);
+
+  for (const date of listDates(range)) {
+    const dayRounds = roundsByDate.get(date) ?? [];
+    yield [
+      ...dayRounds.flatMap(({ todo }) => listRoundReminders(todo, date, sources)),
+      ...listRoutineReminders(sources, date, today),
+      ...listReviewReminders(sources, date),
+    ];
+  }
 }

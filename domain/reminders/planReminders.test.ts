@@ -37,12 +37,54 @@ function listLocalTimes(reminders) {
 
 beforeEach(() => setTimeZone('Europe/Berlin'));
 
+describe('a repeating to-do', () => {
+  const FIELDS = { due_date: '2027-01-31', due_time: '18:00', remind_min: 0 };
+
+  test('reminds on its later dates after a missed round', () => {
+    const openTodos = [buildTodo({ ...FIELDS, rrule: 'FREQ=DAILY;COUNT=3' })];
+
+    expect(listLocalTimes(plan({ openTodos }))).toEqual(['2027-02-01 18:00', '2027-02-02 18:00']);
+  });
+
+  test('has no later dates if it repeats from completion', () => {
+    const openTodos = [buildTodo({ ...FIELDS, rrule: 'FREQ=DAILY', repeat_from: 'completion' })];
+
+    expect(plan({ openTodos })).toEqual([]);
+  });
+
+  test('does not remind before the date to which it was moved', () => {
+    const moved = { series_date: '2027-01-31', due_date: '2027-02-03' };
+    const openTodos = [buildTodo({ ...FIELDS, ...moved, rrule: 'FREQ=DAILY;COUNT=5' })];
+
+    expect(listLocalTimes(plan({ openTodos }))).toEqual(['2027-02-03 18:00', '2027-02-04 18:00']);
+  });
+
+  test('does not displace an appointment in the next two weeks', () => {
+    const openTodos = Array.from({ length: 8 }, () => buildTodo({ ...FIELDS, rrule: 'FREQ=DAILY' }));
+    const events = [buildEvent({ title: 'Dentist', date: '2027-02-13', remind_min: 0 })];
+
+    expect(plan({ openTodos, events }).map(({ title }) => title)).toContain('Dentist');
+  });
+});
+
 describe('appointments', () => {
   test('an all-day reminder counts back from 09:00', () => {
     const events = [buildEvent({ date: '2027-02-03', all_day: true, remind_min: 1440 })];
 
     expect(listLocalTimes(plan({ events }))).toEqual(['2027-02-02 09:00']);
     expect(plan({ events })).toMatchObject([{ body: 'Tomorrow' }]);
+  });
+
+  test.each([
+    ['2027-02-02T10:05', 'Tomorrow at 10:00'],
+    ['2027-02-03T08:00', 'Today at 10:00'],
+    ['2027-02-03T23:55', 'Yesterday at 10:00'],
+    ['2027-02-06T08:00', '3 days ago at 10:00'],
+  ])('a reminder snoozed at %s says "%s"', (now, expectedBody) => {
+    const openTodos = [buildTodo({ due_date: '2027-02-03', due_time: '10:00', remind_min: 1440 })];
+    const [reminder] = plan({ openTodos });
+
+    expect(snoozeReminder(reminder, new Date(now).toISOString()).body).toBe(expectedBody);
   });
 
   test('each occurrence of a series gets a reminder', () => {

@@ -1,7 +1,7 @@
-import { listAppointmentReminders, listDailyReminders, type ReminderSources } from './candidates';
+import { delayReminder, listAppointmentReminders, iterateDailyReminders, type ReminderSources } from './candidates';
 import type { Reminder } from './types';
 import { addMinutes, toLocalDate, type Instant } from '../dates/instant';
-import { addDays, listDates, type DateRange } from '../dates/localDate';
+import { addDays, type DateRange } from '../dates/localDate';
 import { MS_PER_DAY } from '../dates/units';
 import { compareStrings } from '../text/text';
 
@@ -30,7 +30,7 @@ export function getPlanningRange(now: Instant): DateRange {
 }
 
 export function snoozeReminder(reminder: Reminder, now: Instant): Reminder {
-  return { ...reminder, fireAt: addMinutes(now, SNOOZE_MINUTES), isSnoozed: true };
+  return { ...delayReminder(reminder, addMinutes(now, SNOOZE_MINUTES)), isSnoozed: true };
 }
 
 function compareFireTimes(left: Reminder, right: Reminder): number {
@@ -41,18 +41,17 @@ function compareFireTimes(left: Reminder, right: Reminder): number {
 function listDailyCandidates(sources: ReminderSources, now: Instant): Reminder[] {
   const today = toLocalDate(now);
   const candidates: Reminder[] = [];
-  for (const date of listDates(getPlanningRange(now))) {
-    candidates.push(...listDailyReminders(sources, date, today));
+  for (const reminders of iterateDailyReminders(sources, getPlanningRange(now), today)) {
+    candidates.push(...reminders);
     if (candidates.filter(({ fireAt }) => fireAt > now).length > MAX_PENDING_REMINDERS) break;
   }
   return candidates;
 }
 
 /** Lower is more important: the next 48 hours, then two weeks of appointments, then the rest. */
-function getPriority({ fireAt, target }: Reminder, now: Instant): number {
+function getPriority({ fireAt }: Reminder, isAppointment: boolean, now: Instant): number {
   const daysAhead = (Date.parse(fireAt) - Date.parse(now)) / MS_PER_DAY;
   if (daysAhead <= IMMINENT_DAYS) return 0;
-  const isAppointment = target.kind === 'event' || target.kind === 'todo';
   return isAppointment && daysAhead <= NEAR_APPOINTMENT_DAYS ? 1 : 2;
 }
 
@@ -71,19 +70,20 @@ function listUndelivered(
 }
 
 /** Whether a reminder in the planning range's last month may belong to a series that outlasts it. */
-function mayRepeatPastHorizon({ target }: Reminder, now: Instant): boolean {
+function mayRepeatPastHorizon({ target }: Reminder, isAppointment: boolean, now: Instant): boolean {
   const lastMonthStart = addDays(getPlanningRange(now).end, -MAX_DAYS_PER_MONTH);
-  return target.kind !== 'todo' && target.date >= lastMonthStart;
+  const isOpenRound = target.kind === 'todo' && isAppointment;
+  return !isOpenRound && target.date >= lastMonthStart;
 }
 
 /** The last of `planned` that a closed app delivers before it misses one. Both lists are by time. */
 function findLastBeforeGap(
   planned: readonly Reminder[],
   [firstOmitted]: readonly Reminder[],
-  now: Instant,
+  mayRepeat: (reminder: Reminder) => boolean,
 ): Reminder | undefined {
   return planned.findLast((reminder) =>
-    firstOmitted ? reminder.fireAt <= firstOmitted.fireAt : mayRepeatPastHorizon(reminder, now),
+    firstOmitted ? reminder.fireAt <= firstOmitted.fireAt : mayRepeat(reminder),
   );
 }
 
@@ -98,11 +98,12 @@ export function planReminders(
 ): Reminder[] {
   if (!sources.user.notify) return [];
 
-  const candidates = [...listAppointmentReminders(sources), ...listDailyCandidates(sources, now)];
+  const appointments = new Set(listAppointmentReminders(sources));
+  const candidates = [...appointments, ...listDailyCandidates(sources, now)];
   const undelivered = listUndelivered(pending, candidates, now);
   const upcoming = candidates
     .filter(({ fireAt }) => fireAt > now)
-    .map((reminder) => ({ reminder, priority: getPriority(reminder, now) }))
+    .map((reminder) => ({ reminder, priority: getPriority(reminder, appointments.has(reminder), now) }))
     .sort(
       (left, right) =>
         left.priority - right.priority || compareFireTimes(left.reminder, right.reminder),
@@ -112,7 +113,7 @@ export function planReminders(
   const freeSlotCount = Math.max(0, MAX_PENDING_REMINDERS - undelivered.length);
   const planned = upcoming.slice(0, freeSlotCount).sort(compareFireTimes);
   const omitted = upcoming.slice(freeSlotCount).sort(compareFireTimes);
-  const lastBeforeGap = findLastBeforeGap(planned, omitted, now);
+  const lastBeforeGap = findLastBeforeGap(planned, omitted, (reminder) => mayRepeatPastHorizon(reminder, appointments.has(reminder), now));
   return [
     ...undelivered,
     ...planned.map((reminder) =>

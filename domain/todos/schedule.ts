@@ -4,12 +4,13 @@ import {
   getLatestDate,
   getWeekRange,
   toEpochDay,
+  type DateRange,
   type LocalDate,
   type WeekStart,
 } from '../dates/localDate';
 import type { Todo } from '../records/types';
 import { moveRule } from '../recurrence/choices';
-import { continueRule, findNextOccurrenceDate } from '../recurrence/expand';
+import { continueRule, findNextOccurrenceDate, listOccurrenceDates } from '../recurrence/expand';
 import { addImpliedParts, getPeriodIndex, getPeriodSpan } from '../recurrence/periods';
 import { formatRule, parseRule, type Rule } from '../recurrence/rule';
 
@@ -40,6 +41,12 @@ export function getNextWeekStart(today: LocalDate, weekStart: WeekStart): LocalD
 /** The date from which the rule of `schedule` is expanded. */
 export function getSeriesDate(schedule: TodoSchedule): LocalDate | null {
   return schedule.series_date ?? schedule.due_date;
+}
+
+/** Whether `schedule` stands for a round after the one that was due on `date`, as after a skip. */
+export function isLaterRound(schedule: TodoSchedule, date: LocalDate): boolean {
+  const { rrule, due_date } = schedule;
+  return rrule !== null && due_date !== date && (getSeriesDate(schedule) ?? date) > date;
 }
 
 /** Dates that were missed up to `completedOn` are skipped. */
@@ -82,6 +89,13 @@ export function findNextRound(schedule: TodoSchedule, completedOn: LocalDate): N
   const advance = schedule.repeat_from === 'due' ? advanceFromSeriesDate : advanceFromCompletion;
   const next = advance({ start, rrule: schedule.rrule }, completedOn);
   return next && { due_date: next.start, rrule: next.rrule, series_date: null };
+}
+
+/** The dates in `range` that follow this round even if it is never completed. */
+export function listFollowingDates(schedule: TodoSchedule, range: DateRange): LocalDate[] {
+  if (schedule.due_date === null || schedule.repeat_from === 'completion') return [];
+  const next = findNextRound(schedule, schedule.due_date);
+  return next ? listOccurrenceDates(next.rrule, next.due_date, range) : [];
 }
 
 /** Whether removing the due date would also remove a time or a repeat. */

@@ -5,6 +5,7 @@ import { startReminders } from '@/reminders/startReminders';
 import { createNotifier } from '@/services/notifier/createNotifier';
 import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { skipTodo } from '@domain/todos/actions';
 
 import { notifeeModule } from './support/notifeeModule';
 import { offlineApi } from './support/offlineApi';
@@ -228,6 +229,17 @@ describe('responses', () => {
     await pressButton(notification, 'Done');
 
     expect(device.getRow('todos', todo.id).done).toBe(true);
+  });
+
+  test('Done on the reminder of a skipped round leaves the next round open', async () => {
+    const schedule = { due_date: '2027-01-07', due_time: '18:00', rrule: 'FREQ=WEEKLY' };
+    const todo = buildTodo({ ...schedule, remind_min: 0 });
+    await commit(putRow('todos', todo));
+    const [notification] = advanceTo('2027-01-07T18:00');
+    await commit(...skipTodo(todo, '2027-01-07'));
+    await pressButton(notification, 'Done');
+
+    expect(device.listRows('todos')).toMatchObject([{ due_date: '2027-01-14', done: false }]);
   });
 
   test('Snooze repeats the notification after ten minutes, also across a restart', async () => {

@@ -1,3 +1,5 @@
+import { toInstant } from '@domain/dates/instant';
+import { delayReminder } from '@domain/reminders/candidates';
 import type { Reminder } from '@domain/reminders/types';
 
 import type { Notifier, ReminderResponse } from './Notifier';
@@ -16,7 +18,8 @@ export function createNotifier(): Notifier | undefined {
   function showNotification(reminder: Reminder): void {
     // The tag makes several open tabs show one notification between them.
     const notification = new Notification(reminder.title, {
-      body: reminder.body,
+      // A computer may have slept past the day that the body names.
+      body: delayReminder(reminder, toInstant(Date.now())).body,
       tag: reminder.id,
     });
     notification.onclick = () => {
