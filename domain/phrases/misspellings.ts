@@ -12,7 +12,9 @@ const SHORT_WORDS = (
 ).split(' ');
 
 /** English words and names that the patterns below would also match. */
-const ORDINARY_WORDS = 'frida sundae sundry toddy mourning moaning eventing moth mach daly'.split(' ');
+const ORDINARY_WORDS = 'frida sundae sundry toddy mourning moaning eventing moth mach daly'.split(
+  ' ',
+);
 
 /** Two adjacent letters are swapped, or an inner letter is missing. */
 function listSwapsAndOmissions(word: string): string[] {

@@ -60,7 +60,9 @@ describe('a repeating to-do', () => {
   });
 
   test('does not displace an appointment in the next two weeks', () => {
-    const openTodos = Array.from({ length: 8 }, () => buildTodo({ ...FIELDS, rrule: 'FREQ=DAILY' }));
+    const openTodos = Array.from({ length: 8 }, () =>
+      buildTodo({ ...FIELDS, rrule: 'FREQ=DAILY' }),
+    );
     const events = [buildEvent({ title: 'Dentist', date: '2027-02-13', remind_min: 0 })];
 
     expect(plan({ openTodos, events }).map(({ title }) => title)).toContain('Dentist');

@@ -1,4 +1,9 @@
-import { delayReminder, listAppointmentReminders, iterateDailyReminders, type ReminderSources } from './candidates';
+import {
+  delayReminder,
+  listAppointmentReminders,
+  iterateDailyReminders,
+  type ReminderSources,
+} from './candidates';
 import type { Reminder } from './types';
 import { addMinutes, toLocalDate, type Instant } from '../dates/instant';
 import { addDays, type DateRange } from '../dates/localDate';
@@ -103,7 +108,10 @@ export function planReminders(
   const undelivered = listUndelivered(pending, candidates, now);
   const upcoming = candidates
     .filter(({ fireAt }) => fireAt > now)
-    .map((reminder) => ({ reminder, priority: getPriority(reminder, appointments.has(reminder), now) }))
+    .map((reminder) => ({
+      reminder,
+      priority: getPriority(reminder, appointments.has(reminder), now),
+    }))
     .sort(
       (left, right) =>
         left.priority - right.priority || compareFireTimes(left.reminder, right.reminder),
@@ -113,7 +121,9 @@ export function planReminders(
   const freeSlotCount = Math.max(0, MAX_PENDING_REMINDERS - undelivered.length);
   const planned = upcoming.slice(0, freeSlotCount).sort(compareFireTimes);
   const omitted = upcoming.slice(freeSlotCount).sort(compareFireTimes);
-  const lastBeforeGap = findLastBeforeGap(planned, omitted, (reminder) => mayRepeatPastHorizon(reminder, appointments.has(reminder), now));
+  const lastBeforeGap = findLastBeforeGap(planned, omitted, (reminder) =>
+    mayRepeatPastHorizon(reminder, appointments.has(reminder), now),
+  );
   return [
     ...undelivered,
     ...planned.map((reminder) =>

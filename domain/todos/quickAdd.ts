@@ -1,5 +1,5 @@
 import { createSortKeys } from './manualOrder';
-import { findOrCreateList } from './namedLists';
+import { findOrCreateList, getNameKey } from './namedLists';
 import { EMPTY_SCHEDULE, type TodoSchedule } from './schedule';
 import { splitLines, type PastedLine } from './splitLines';
 import { parseTags, type Tag, type TagTargets } from './tags';
@@ -126,6 +126,17 @@ export function parseQuickAdd(
   context: QuickAddContext,
 ): TodoDraft[] {
   return splitLines(text).map((line) => parseLine(line, options, context));
+}
+
+/** How many different values of the field `kind` were read from the lines of `drafts`. */
+export function countReadValues(drafts: readonly TodoDraft[], kind: Reading['kind']): number {
+  const values = drafts
+    .filter(({ readings }) => readings.some((reading) => reading.kind === kind))
+    .map(({ due_date, list_id, newListTitle, priority, goal_id }) => {
+      const list = newListTitle === null ? list_id : getNameKey(newListTitle);
+      return { date: due_date, list, priority, goal: goal_id }[kind];
+    });
+  return new Set(values).size;
 }
 
 /** The draft of the first line of `text`, with the remaining lines as its note. */

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { updateRow } from '@domain/records/mutations';
 
 import { fillField, pressButton, pressRole } from './support/actions';
-import { advanceTime } from './support/phone';
-import { renderApp } from './support/renderApp';
+import { advanceTime, suspendAppUntil } from './support/phone';
+import { renderApp, TODAY } from './support/renderApp';
 
 async function addTodo(text) {
   await fillField('New to-do', text);
@@ -25,6 +25,48 @@ test('quick add saves a typed time range, list and priority', async () => {
       priority: 'high',
     },
   ]);
+});
+
+test('the chip of pasted lines counts lists, not lines', async () => {
+  await renderApp({ path: '/todos' });
+  await fillField('New to-do', 'Milk #shopping\nRice #Shopping\nPitch #work');
+
+  expect(await screen.findByText('2 lists')).toBeTruthy();
+});
+
+describe('at midnight', () => {
+  const AFTER_MIDNIGHT = '2027-01-08T00:01';
+
+  test('quick add keeps a chosen priority', async () => {
+    const app = await renderApp({ path: '/todos' });
+    await pressButton('Priority: None');
+    await pressRole('radio', 'High');
+    await suspendAppUntil(AFTER_MIDNIGHT);
+    await addTodo('Call Sam');
+
+    expect(app.listRows('todos')).toMatchObject([{ priority: 'high', due_date: '2027-01-08' }]);
+  });
+
+  test('quick add discards a chosen date that has passed', async () => {
+    const app = await renderApp({ path: '/todos?view=anytime' });
+    await pressButton('Due date: No date');
+    await pressButton('Today');
+    await suspendAppUntil(AFTER_MIDNIGHT);
+    await addTodo('Call Sam');
+
+    expect(app.listRows('todos')).toMatchObject([{ due_date: null }]);
+  });
+
+  test('a diary line keeps the day on which it was begun', async () => {
+    const app = await renderApp();
+    await pressButton('Add to your day');
+    await pressButton('Diary line');
+    await fillField('Diary line', 'A long day.');
+    await suspendAppUntil(AFTER_MIDNIGHT);
+    await pressButton('Add to diary');
+
+    expect(app.listRows('diary_entries')).toMatchObject([{ date: TODAY, body: 'A long day.' }]);
+  });
 });
 
 test('reopening a round keeps a changed next round, and the toast says so', async () => {

@@ -19,7 +19,9 @@ import { isBlank } from '@domain/text/text';
 type DiaryLineSheetProps = { date: LocalDate; onClose: () => void };
 
 /** Appends a line to the entry for `date`. A line for today starts with the time. */
-export function DiaryLineSheet({ date, onClose }: DiaryLineSheetProps) {
+export function DiaryLineSheet({ date: initialDate, onClose }: DiaryLineSheetProps) {
+  // A line begun before midnight belongs to the day on which the sheet was opened.
+  const [date] = useState(initialDate);
   const store = useAppStore();
   const commit = useCommit();
   const today = useToday();

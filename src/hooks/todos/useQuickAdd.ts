@@ -5,7 +5,7 @@ import { selectUserId } from '@/db/selectors/account';
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectRow } from '@/db/selectors/rows';
 import { selectTodoLists } from '@/db/selectors/todoLists';
-import { getNow } from '@/shared/clock';
+import { getNow, useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
 import type { Todo } from '@domain/records/types';
 import {
@@ -28,12 +28,20 @@ import { useScheduleContext } from '../useScheduleContext';
 
 export type QuickAddState = ReturnType<typeof useQuickAdd>;
 
-/** A chip's choice overrides `defaults` for every later entry, until `defaults` change. */
+/**
+ * A chip's choice overrides `defaults` for every later entry, until the user changes `defaults`.
+ * Midnight discards only a chosen date that has passed.
+ */
 function useQuickAddOptions(defaults: TodoDefaults) {
   const [overrides, setOverrides] = useState<Partial<QuickAddOptions>>({});
-  const [overriddenDefaults, setOverriddenDefaults] = useState(defaults);
-  if (!shallowEqual(defaults, overriddenDefaults)) {
-    setOverriddenDefaults(defaults);
+  const today = useToday();
+  const [previous, setPrevious] = useState({ defaults, today });
+  if (today !== previous.today) {
+    const { date: chosenDate, ...otherOverrides } = overrides;
+    setPrevious({ defaults, today });
+    if (chosenDate && chosenDate < today) setOverrides(otherOverrides);
+  } else if (!shallowEqual(defaults, previous.defaults)) {
+    setPrevious({ defaults, today });
     setOverrides({});
   }
 

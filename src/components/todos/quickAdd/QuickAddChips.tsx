@@ -21,7 +21,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { describeRule } from '@domain/recurrence/describe';
 import { formatCount } from '@domain/text/text';
 import { PRIORITY_LABELS } from '@domain/todos/labels';
-import { buildPlainDraft, type Reading } from '@domain/todos/quickAdd';
+import { buildPlainDraft, countReadValues, type Reading } from '@domain/todos/quickAdd';
 
 import { getRemovableChipProps, useChipSheet } from './chipBehavior';
 import { ListDot } from '../ListDot';
@@ -67,9 +67,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
   function getChipProps(field: Field, value: string | null): ComponentProps<typeof Chip> {
     const { name, plural, emptyLabel } = FIELD_NAMES[field];
     if (readings.some(({ kind }) => kind === field)) {
-      const count = drafts.filter((line) =>
-        line.readings.some(({ kind }) => kind === field),
-      ).length;
+      const count = countReadValues(drafts, field);
       const summary = drafts.length === 1 && value ? value : formatCount(count, field, plural);
       return getRemovableChipProps(field, summary, () => dismissField(field));
     }
@@ -93,7 +91,7 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
           icon={draft.rrule ? Repeat : Calendar}
           {...getChipProps('date', describeDueDate(draft, today) ?? 'No date')}
         />
-        {(lists.length > 0 || listLabel) && (
+        {(lists.length > 0 || readings.some(({ kind }) => kind === 'list')) && (
           <Chip
             icon={list ? undefined : Hash}
             leading={list && <ListDot list={list} />}
