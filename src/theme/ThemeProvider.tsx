@@ -6,8 +6,12 @@ import { darkTheme, lightTheme, type Theme, type ThemePreference } from './theme
 /** The window width, divided by the font scale, below which a row has room for one text column. */
 const MIN_SCALED_WIDTH = 280;
 
+/** The same measure, below which a row has no room for optional labels and badges. */
+const MIN_REGULAR_SCALED_WIDTH = 360;
+
 const ThemeContext = createContext(darkTheme);
 const LargeTextContext = createContext(false);
+const NarrowWindowContext = createContext(false);
 
 type ThemeProviderProps = { preference: ThemePreference; children: ReactNode };
 
@@ -17,7 +21,11 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const scheme = preference === 'system' ? systemScheme : preference;
   return (
     <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>
-      <LargeTextContext value={width / fontScale < MIN_SCALED_WIDTH}>{children}</LargeTextContext>
+      <LargeTextContext value={width / fontScale < MIN_SCALED_WIDTH}>
+        <NarrowWindowContext value={width / fontScale < MIN_REGULAR_SCALED_WIDTH}>
+          {children}
+        </NarrowWindowContext>
+      </LargeTextContext>
     </ThemeContext>
   );
 }
@@ -36,4 +44,9 @@ export function useTheme(): Theme {
 /** True when the text is so large for the window that texts side by side should be stacked. */
 export function useIsLargeText(): boolean {
   return use(LargeTextContext);
+}
+
+/** True on a small phone, and on any phone with enlarged text. */
+export function useIsNarrowWindow(): boolean {
+  return use(NarrowWindowContext);
 }

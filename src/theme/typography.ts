@@ -31,8 +31,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** The limit for text in bars that do not scroll, which must leave room for the content. */
-export const MAX_BAR_FONT_SCALE = 1.4;
+/** The limit for text in bars that do not scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** The limit for text in a row of seven or more columns. */
 export const MAX_GRID_FONT_SCALE = 1.3;

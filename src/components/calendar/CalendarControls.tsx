@@ -3,20 +3,19 @@ import ChevronRight from '@lucide/icons/icons/chevron-right';
 import List from '@lucide/icons/icons/list';
 import Undo from '@lucide/icons/icons/undo-2';
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
-import { TextButton } from '@/shared/components/TextButton';
+import { TextButton, type TextButtonProps } from '@/shared/components/TextButton';
 import { spacing } from '@/theme/tokens';
 import { getOpeningDate, type CalendarView } from '@domain/calendar/pages';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { PageTitle } from './PageTitle';
 import { ViewSwitch } from './ViewSwitch';
-
-/** Below this window width, the second row fits on one line only without its icons. */
-const ICONS_MIN_WIDTH = 360;
+import { useIsLargeText, useIsNarrowWindow } from '@/theme/ThemeProvider';
+import type { LucideIconData } from '@lucide/icons';
 
 type CalendarControlsProps = {
   selectedDate: LocalDate;
@@ -34,7 +33,6 @@ export function CalendarControls({
   onViewChange,
 }: CalendarControlsProps) {
   const today = useToday();
-  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WIDTH;
   const pageName = view === 'week' ? 'week' : 'month';
   return (
     <>
@@ -50,19 +48,18 @@ export function CalendarControls({
       <View style={styles.toolRow}>
         <ViewSwitch view={view} onChange={onViewChange} />
         {selectedDate !== today && (
-          <TextButton
+          <ToolButton
             label="Today"
             aria-label="Back to today"
-            size="small"
-            icon={hasIcons ? Undo : undefined}
+            tone="accent"
+            icon={Undo}
             onPress={() => onSelect(today)}
           />
         )}
-        <TextButton
+        <ToolButton
           label="Agenda"
-          size="small"
           tone="secondary"
-          icon={hasIcons ? List : undefined}
+          icon={List}
           onPress={() => router.push('/agenda')}
         />
       </View>
@@ -70,7 +67,21 @@ export function CalendarControls({
   );
 }
 
+type ToolButtonProps = Pick<TextButtonProps, 'label' | 'aria-label' | 'tone' | 'onPress'> & {
+  icon: LucideIconData;
+};
+
+/** Shows as much of its icon and label as keeps the second row on one line. */
+function ToolButton({ icon, ...props }: ToolButtonProps) {
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  if (isLargeText)
+    return <IconButton variant="plain" icon={icon} style={styles.iconButton} {...props} />;
+  return <TextButton size="small" icon={isNarrow ? undefined : icon} {...props} />;
+}
+
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
   toolRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  iconButton: { marginLeft: -spacing.md },
 });

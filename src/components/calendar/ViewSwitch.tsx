@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import type { CalendarView } from '@domain/calendar/pages';
 
 const VIEW_OPTIONS: readonly { value: CalendarView; label: string }[] = [
@@ -29,7 +28,6 @@ export function ViewSwitch({ view, onChange }: ViewSwitchProps) {
         >
           <Text
             variant="label"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             tone={value === view ? 'accent' : 'muted'}
             style={[styles.label, value === view && styles.selected]}
           >

@@ -14,7 +14,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
-import { DarkThemeScope, useIsLargeText } from '@/theme/ThemeProvider';
+import { DarkThemeScope } from '@/theme/ThemeProvider';
 import type { CompletedGoal } from '@domain/goals/completedGoals';
 
 import { summarizeFigures } from '../goals/GoalFigures';
@@ -54,8 +54,6 @@ export function AbandonedGoalCard({
   const styles = useStyles();
   const figures = useFinalFigures(goal);
 
-  const isLargeText = useIsLargeText();
-  const reopenChip = <Chip label="Reopen" aria-label={`Reopen ${goal.title}`} onPress={onReopen} />;
   return (
     <Card variant="flush">
       <ListRow
@@ -68,11 +66,10 @@ export function AbandonedGoalCard({
             </Text>
           </View>
         }
-        prefix={!isLargeText && <Icon icon={Moon} tone="muted" />}
-        trailing={!isLargeText && reopenChip}
+        prefix={<Icon icon={Moon} tone="muted" />}
+        action={<Chip label="Reopen" aria-label={`Reopen ${goal.title}`} onPress={onReopen} />}
         onPress={() => router.push(`/goals/${goal.id}`)}
       />
-      {isLargeText && <View style={styles.actions}>{reopenChip}</View>}
     </Card>
   );
 }
@@ -90,5 +87,4 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   meta: { flex: 1 },
   text: { gap: spacing.xxs },
-  actions: { alignItems: 'flex-start', paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
 }));

@@ -22,7 +22,7 @@ import { DateSheet } from '@/shared/components/pickers/DateSheet';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { SwipeRow } from '@/shared/components/SwipeRow';
 import { useItemState } from '@/shared/useItemState';
-import { useIsLargeText } from '@/theme/ThemeProvider';
+import { useIsLargeText, useIsNarrowWindow } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getFirstPart, type Occurrence } from '@domain/events/occurrences';
@@ -67,6 +67,14 @@ export function EventRow({
       ? [{ icon: Target, label: goal.title, color: goalColor }]
       : [];
   const facts = [...timeFacts, ...listEventFacts(occurrence, contextDate, today), ...goalFacts];
+  const isNarrow = useIsNarrowWindow();
+  const countdown = minutesUntilStart !== undefined && (
+    <Badge key="countdown" label={describeCountdown(minutesUntilStart)} />
+  );
+  const metaItems = [
+    ...facts.map((fact, index) => <MetaItem key={index} {...fact} />),
+    ...(isNarrow && countdown ? [countdown] : []),
+  ];
 
   const moveAction = {
     label: 'Move',
@@ -95,13 +103,9 @@ export function EventRow({
       >
         <ListRow
           title={terms ? <HighlightedText text={event.title} terms={terms} /> : event.title}
-          meta={facts.length > 0 && facts.map((fact, index) => <MetaItem key={index} {...fact} />)}
+          meta={metaItems.length > 0 && metaItems}
           prefix={<EventTimes event={event} color={color} />}
-          status={
-            minutesUntilStart !== undefined && (
-              <Badge label={describeCountdown(minutesUntilStart)} />
-            )
-          }
+          status={!isNarrow && countdown}
           trailing={
             minutesUntilStart === undefined && (
               <IconButton

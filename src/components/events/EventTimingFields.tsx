@@ -21,6 +21,7 @@ import type { EventTarget } from '@domain/events/target';
 import { formatCount } from '@domain/text/text';
 
 import { SplitOffer } from './SplitOffer';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const SHORTCUT_MINUTE_COUNTS = [15, 30, 60, 120];
 const SHORTCUT_DAY_COUNTS = [2, 3, 7];
@@ -69,6 +70,7 @@ export function EventTimingFields({ form, target }: EventTimingFieldsProps) {
 }
 
 function TimeFields({ form }: Pick<EventTimingFieldsProps, 'form'>) {
+  const columnStyle = useColumnStyle(MIN_TIME_FIELD_WIDTH);
   const { values } = form;
   return (
     <>
@@ -77,14 +79,14 @@ function TimeFields({ form }: Pick<EventTimingFieldsProps, 'form'>) {
           label="Start"
           {...form.getFieldProps('start_time')}
           onChange={(time: LocalTime) => form.setFields(setStartTime(values, time))}
-          style={styles.time}
+          style={columnStyle}
         />
         <TimeField
           label="End"
           shortcuts={values.start_time ? listEndTimeShortcuts(values.start_time) : undefined}
           value={values.continuation_end_time ?? values.end_time}
           onChange={(time: LocalTime) => form.setFields(setEndTime(values, time))}
-          style={styles.time}
+          style={columnStyle}
         />
       </View>
       {endsPastMidnight(values) && <SplitOffer draft={values} onAccept={form.setFields} />}
@@ -105,5 +107,4 @@ function TimeFields({ form }: Pick<EventTimingFieldsProps, 'form'>) {
 const styles = StyleSheet.create({
   switch: { marginVertical: -spacing.xs },
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
-  time: { flexGrow: 1, flexBasis: MIN_TIME_FIELD_WIDTH },
 });

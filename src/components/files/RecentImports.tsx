@@ -46,7 +46,7 @@ export function RecentImports({ onUndo }: RecentImportsProps) {
             key={log.import_id}
             title={log.file_name}
             meta={describeImport(log, today)}
-            trailing={
+            action={
               <TextButton
                 label="Undo"
                 aria-label={`Undo ${log.file_name}`}

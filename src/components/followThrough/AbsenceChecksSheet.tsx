@@ -17,6 +17,9 @@ import { getDayOfMonth, getWeekday, type DateRange, type LocalDate } from '@doma
 import { listCheckableDates } from '@domain/followThrough/resume';
 import type { Routine } from '@domain/records/types';
 import type { RoutineLog } from '@domain/routines/routineLog';
+import { useColumnStyle } from '@/shared/useColumnStyle';
+
+const MIN_TITLE_WIDTH = 140;
 
 type AbsenceChecksSheetProps = {
   logs: readonly RoutineLog[];
@@ -65,6 +68,7 @@ type RoutineDatesProps = {
 function RoutineDates({ routine, dates, value, onChange }: RoutineDatesProps) {
   const styles = useStyles();
   const color = useGoalColor(routine.goal_id);
+  const titleStyle = useColumnStyle(MIN_TITLE_WIDTH);
   const isAllChecked = dates.every((date) => value.includes(date));
   const toggleAllLabel = isAllChecked ? 'Clear' : 'Tick all';
 
@@ -103,7 +107,7 @@ function RoutineDates({ routine, dates, value, onChange }: RoutineDatesProps) {
   return (
     <View>
       <View style={styles.heading}>
-        <Text variant="rowTitle" headingLevel={3} style={styles.title}>
+        <Text variant="rowTitle" headingLevel={3} style={titleStyle}>
           {routine.title}
         </Text>
         <TextButton
@@ -119,8 +123,7 @@ function RoutineDates({ routine, dates, value, onChange }: RoutineDatesProps) {
 }
 
 const useStyles = createStyles(({ radius, sizes, spacing }) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.ms },
   dates: { flexDirection: 'row', flexWrap: 'wrap' },
   date: {
     width: '14.28%',

@@ -8,7 +8,7 @@ import { ChipRow } from '@/shared/components/ChipRow';
 import { Text } from '@/shared/components/Text';
 import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
 import { applyOpacity } from '@/theme/colors';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { Quote } from '@domain/followThrough/quotes';
 import type { VisionColor } from '@domain/records/constants';
@@ -62,9 +62,10 @@ export function PromptDetail({ children }: { children: string }) {
 }
 
 export function QuoteBlock({ quote }: { quote: Quote }) {
+  const lineCount = useIsLargeText() ? 8 : 4;
   return (
     <View style={styles.quote}>
-      <Text variant="quote" numberOfLines={4}>{`“${quote.text}”`}</Text>
+      <Text variant="quote" numberOfLines={lineCount}>{`“${quote.text}”`}</Text>
       <PromptDetail>{quote.caption}</PromptDetail>
     </View>
   );

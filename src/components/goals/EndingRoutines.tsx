@@ -60,7 +60,7 @@ function EndingRoutineRow({ routine, form }: { routine: Routine; form: GoalForm 
             : targetGoal && `From ${startDate}: ${targetGoal.title}`
         }
         prefix={<Icon icon={Repeat} tone={targetGoal ? 'accent' : 'muted'} />}
-        trailing={
+        action={
           !isContinued &&
           otherGoals.length > 0 && (
             <Chip

@@ -39,7 +39,7 @@ export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
           style={styles.thumbnail}
         />
       }
-      trailing={
+      action={
         vision.archived && (
           <Chip
             label="Restore"

@@ -11,6 +11,7 @@ import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { sizes, spacing } from '@/theme/tokens';
 import { addDays } from '@domain/dates/localDate';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 const HIDDEN_DAY_COUNT = 7;
 
@@ -19,12 +20,13 @@ export function ReminderDeliveryCard() {
   const isDue = useIsReminderCardDue();
   const problem = useDeliveryProblem();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const [, setHiddenUntil] = useDeviceSetting('reminderCardHiddenUntil');
   if (!isDue || !problem) return null;
 
   return (
     <Card style={styles.card}>
-      <IconCircle icon={problem.icon} size={sizes.chip} />
+      {!isLargeText && <IconCircle icon={problem.icon} size={sizes.chip} />}
       <View style={styles.body}>
         <Text variant="rowTitle" headingLevel={2} style={styles.title}>
           {problem.title}

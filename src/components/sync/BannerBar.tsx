@@ -8,6 +8,7 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
 import { TextButton, type TextButtonProps } from '@/shared/components/TextButton';
 import { createStyles } from '@/theme/createStyles';
+import { BarScope } from '@/theme/BarScope';
 
 export type BannerBarProps = {
   icon: LucideIconData;
@@ -31,16 +32,18 @@ export function BannerBar({ icon, message, variant = 'info', progress, action }:
       aria-live={isError ? 'assertive' : 'polite'}
       style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={styles.row}>
-        <Icon icon={icon} tone={isError ? 'danger' : 'accent'} />
-        <View style={styles.content}>
-          <Text variant="detail" numberOfLines={4}>
-            {message}
-          </Text>
-          {progress !== undefined && <ProgressBar label="First sync" progress={progress} />}
+      <BarScope>
+        <View style={styles.row}>
+          <Icon icon={icon} tone={isError ? 'danger' : 'accent'} />
+          <View style={styles.content}>
+            <Text variant="detail" numberOfLines={4}>
+              {message}
+            </Text>
+            {progress !== undefined && <ProgressBar label="First sync" progress={progress} />}
+          </View>
+          {action && <TextButton {...action} />}
         </View>
-        {action && <TextButton {...action} />}
-      </View>
+      </BarScope>
     </View>
   );
 }

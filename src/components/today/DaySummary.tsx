@@ -31,6 +31,8 @@ import { DiaryLineSheet } from '../diary/DiaryLineSheet';
 import { getEventHref } from '../events/eventLabels';
 import { EventQuickAddSheet } from '../events/quickAdd/EventQuickAddSheet';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
+import { useColumnStyle } from '@/shared/useColumnStyle';
+import { BarScope } from '@/theme/BarScope';
 
 /** With less room than this beside the to-dos, the event moves to a line of its own. */
 const MIN_EVENT_WIDTH = 124;
@@ -43,8 +45,10 @@ export function DaySummary({ date }: DaySummaryProps) {
   return (
     <View style={styles.row}>
       <View style={styles.chips}>
-        <TodoCountChip date={date} />
-        {!isSmallWindow && <NextEventChip date={date} />}
+        <BarScope>
+          <TodoCountChip date={date} />
+          {!isSmallWindow && <NextEventChip date={date} />}
+        </BarScope>
       </View>
       <AddButton date={date} />
     </View>
@@ -79,6 +83,7 @@ function TodoCountChip({ date }: DaySummaryProps) {
 function NextEventChip({ date }: DaySummaryProps) {
   const today = useToday();
   const currentTime = useCurrentTime();
+  const columnStyle = useColumnStyle(MIN_EVENT_WIDTH);
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
   const fromTime = date === today ? currentTime : '00:00';
@@ -91,7 +96,7 @@ function NextEventChip({ date }: DaySummaryProps) {
   const href: Href =
     'calendarTitle' in occurrence ? `/calendar?date=${date}` : getEventHref(occurrence);
   return (
-    <View style={styles.event}>
+    <View style={[columnStyle, styles.event]}>
       <Chip
         label={event.title}
         aria-label={`Next event: ${event.title}, ${time ?? 'all day'}`}
@@ -147,5 +152,5 @@ function AddButton({ date }: DaySummaryProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  event: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_EVENT_WIDTH, alignItems: 'flex-start' },
+  event: { alignItems: 'flex-start' },
 });

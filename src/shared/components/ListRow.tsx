@@ -25,6 +25,8 @@ type ListRowProps = Omit<TouchableProps, 'children'> & {
   /** Controls with their own press handlers. They are siblings of the pressable body. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A wide control at the end of the row. It takes a line of its own when the text is large. */
+  action?: ReactNode;
   /** Static content inside the pressable body, before and after the text. */
   prefix?: ReactNode;
   suffix?: ReactNode;
@@ -42,6 +44,7 @@ export function ListRow({
   meta,
   leading,
   trailing,
+  action,
   prefix,
   suffix,
   status,
@@ -52,6 +55,7 @@ export function ListRow({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const lineFactor = isLargeText ? 3 : 1;
+  const hasActionLine = isLargeText && Boolean(action);
   const content = (
     <>
       {prefix}
@@ -74,7 +78,7 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, hasActionLine && styles.wrapping, style]}>
       {leading}
       {bodyProps.onPress ? (
         <Touchable style={styles.body} {...bodyProps}>
@@ -84,6 +88,7 @@ export function ListRow({
         <View style={styles.body}>{content}</View>
       )}
       {trailing}
+      {hasActionLine ? <View style={styles.actionLine}>{action}</View> : action}
     </View>
   );
 }
@@ -117,6 +122,8 @@ const useStyles = createStyles(({ radius, sizes, spacing }) => ({
     borderRadius: radius.small,
     outlineOffset: -2,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  actionLine: { width: '100%', alignItems: 'flex-end', paddingBottom: spacing.sm },
   text: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
   meta: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

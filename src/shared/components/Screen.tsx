@@ -19,6 +19,7 @@ import { useDocumentTitle } from '../useDocumentTitle';
 import { useIsKeyboardVisible } from './keyboard/useIsKeyboardVisible';
 import { StatusBarShade } from './StatusBarShade';
 import { ToastOutlet } from './toast/ToastOutlet';
+import { BarScope } from '@/theme/BarScope';
 
 const ScrollPaddingContext = createContext(0);
 
@@ -69,7 +70,11 @@ export function Screen({
   const scrollPadding = contentInset + spacing.lg + (floating ? sizes.button : 0);
   const isNightHeader = headerVariant === 'night';
   const coversStatusBar = Boolean(hero) || isNightHeader;
-  const headerColumn = header ? <View style={styles.column}>{header}</View> : null;
+  const headerColumn = header ? (
+    <View style={styles.column}>
+      <BarScope>{header}</BarScope>
+    </View>
+  ) : null;
   const safeArea = {
     paddingTop: coversStatusBar ? 0 : insets.top,
     paddingLeft: insets.left,
@@ -117,7 +122,11 @@ export function Screen({
           style={[styles.column, styles.overlay, { bottom: contentInset + spacing.ms }]}
         >
           <ToastOutlet />
-          {floating ? <View style={styles.floating}>{floating}</View> : null}
+          {floating ? (
+            <View style={styles.floating}>
+              <BarScope>{floating}</BarScope>
+            </View>
+          ) : null}
         </KeyboardStickyView>
       </View>
       {coversStatusBar && <StatusBarShade />}
@@ -130,7 +139,7 @@ export function Screen({
             { paddingBottom: bottomInset + spacing.ms },
           ]}
         >
-          {footer}
+          <BarScope>{footer}</BarScope>
         </KeyboardStickyView>
       ) : null}
     </KeyboardAvoidingView>

@@ -1,9 +1,11 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_FONT_SCALES, type TextVariant } from '@/theme/typography';
+import { MaxFontScaleContext } from '@/theme/BarScope';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -26,11 +28,12 @@ export function Text({
 }: TextProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles[variant], align && styles[align], { color: color ?? colors[tone] }, style]}
       {...props}
     />

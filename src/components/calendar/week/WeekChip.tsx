@@ -32,6 +32,7 @@ import { Draggable } from '../drag/Draggable';
 import { getItemSurfaceStyle } from '../itemSurface';
 import { SessionMenu } from '../SessionMenu';
 import { PlacedTodoMenu } from './PlacedTodoMenu';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 const PILL_HEIGHT = 34;
 
@@ -61,6 +62,7 @@ export function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
   const styles = useStyles();
   const color = useItemColor(item);
   const [sheet, setSheet] = useState<'menu' | 'date' | null>(null);
+  const lineCount = useIsLargeText() ? 3 : 1;
   const closeSheet = () => setSheet(null);
   const isDone = isItemDone(item);
   const marker = KIND_MARKERS[item.kind];
@@ -99,7 +101,7 @@ export function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
             <Text
               variant="label"
               tone={isDone || item.kind === 'laterRound' ? 'muted' : 'text'}
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={styles.text}
             >
               {text}
@@ -146,6 +148,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderRadius: radius.field,
     outlineOffset: -2,
   },

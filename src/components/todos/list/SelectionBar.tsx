@@ -16,7 +16,7 @@ import type { SwipeAction } from '@/shared/components/SwipeRow';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { createStyles } from '@/theme/createStyles';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 import type { Todo } from '@domain/records/types';
 
 import { TodoFieldSheet, type TodoField } from '../sheets/TodoFieldSheet';
@@ -67,7 +67,11 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
           style={styles.action}
         >
           <Icon icon={icon} tone={tone} />
-          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
+          >
             {label}
           </Text>
         </Touchable>
@@ -85,7 +89,7 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
 }
 
 const useStyles = createStyles(({ radius, sizes, spacing }) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
   action: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

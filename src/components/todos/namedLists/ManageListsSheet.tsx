@@ -47,7 +47,7 @@ export function ManageListsSheet({ onClose }: ManageListsSheetProps) {
             meta={`${formatNumber(todosByListId.get(list.id)?.length ?? 0)} open`}
             prefix={<ListDot list={list} />}
             suffix={<Icon icon={Pencil} />}
-            trailing={
+            action={
               <View style={styles.buttons}>
                 {MOVES.map(({ direction, icon, offset }) => (
                   <IconButton

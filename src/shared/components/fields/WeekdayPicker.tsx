@@ -10,6 +10,7 @@ import { GoldFill } from '../GoldFill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
 type WeekdayPickerProps = FieldProps & {
   value: readonly Weekday[] | null | undefined;
@@ -47,7 +48,11 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
               style={[styles.day, !isSelected && styles.unselected]}
             >
               {isSelected && <GoldFill />}
-              <Text variant="rowTitle" tone={isSelected ? 'onGold' : 'secondary'}>
+              <Text
+                variant="rowTitle"
+                tone={isSelected ? 'onGold' : 'secondary'}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              >
                 {formatWeekdayName(weekday, 'narrow')}
               </Text>
             </Touchable>

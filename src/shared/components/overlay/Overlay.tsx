@@ -4,6 +4,7 @@ import { Modal, Platform } from 'react-native';
 import { useFocusReturn } from './useFocusReturn';
 import { useBrowserBackHandler } from '../../browserNavigation';
 import { useDoubleTapGuard } from '../../doubleTap/DoubleTapGuard';
+import { MaxFontScaleContext } from '@/theme/BarScope';
 
 const WEB_DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
 
@@ -43,7 +44,8 @@ export function Overlay({ label, isVisible, onRequestClose, onDismiss, children 
       onRequestClose={onRequestClose}
       onDismiss={onDismiss}
     >
-      {children}
+      {/* An overlay that a bar opens is not part of that bar. */}
+      <MaxFontScaleContext value={null}>{children}</MaxFontScaleContext>
     </Modal>
   );
 }

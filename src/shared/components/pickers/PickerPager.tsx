@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
 /** Fits six weeks, so that the sheet keeps one height for days, months and years. */
 const PAGE_HEIGHT = 344;
@@ -32,7 +33,12 @@ export function PickerPager({ title, unit, onStep, onTitlePress, children }: Pic
     <View style={styles.page}>
       <View style={styles.header}>
         <Touchable onPress={onTitlePress} style={styles.titleButton}>
-          <Text variant="button" aria-live="polite" style={styles.title}>
+          <Text
+            variant="button"
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Icon icon={ChevronDown} />

@@ -1,5 +1,6 @@
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 
 export type Shortcut = { label: string; value: string };
 
@@ -10,9 +11,10 @@ type ShortcutChipsProps = {
 };
 
 export function ShortcutChips({ shortcuts, value, onSelect }: ShortcutChipsProps) {
+  const isLargeText = useIsLargeText();
   if (shortcuts.length === 0) return null;
   return (
-    <ChipRow layout="wrap">
+    <ChipRow layout={isLargeText ? 'scroll' : 'wrap'}>
       {shortcuts.map((shortcut) => (
         <Chip
           key={shortcut.label}

@@ -15,6 +15,7 @@ import { IconButton } from '../IconButton';
 import { useIsKeyboardVisible } from '../keyboard/useIsKeyboardVisible';
 import { Text } from '../Text';
 import { SheetContext } from './SheetContext';
+import { BarScope } from '@/theme/BarScope';
 
 // BottomSheet takes these parts as component types, so their content arrives through context.
 
@@ -30,9 +31,11 @@ export function SheetHeader() {
     <View style={styles.header}>
       <View style={styles.grabber} />
       <View style={styles.titleRow}>
-        <Text variant="title" headingLevel={2} numberOfLines={2} style={styles.title}>
-          {sheet?.title}
-        </Text>
+        <BarScope>
+          <Text variant="title" headingLevel={2} numberOfLines={2} style={styles.title}>
+            {sheet?.title}
+          </Text>
+        </BarScope>
         <IconButton icon={X} label="Close" onPress={sheet?.requestClose} />
       </View>
     </View>
@@ -50,7 +53,7 @@ export function SheetFooter(props: BottomSheetFooterProps) {
         onLayout={({ nativeEvent }) => sheet?.setFooterHeight(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
       >
-        {sheet?.footer}
+        <BarScope>{sheet?.footer}</BarScope>
       </View>
     </BottomSheetFooter>
   );
