@@ -10,7 +10,7 @@ import type { CommitOptions, Mutation } from '../records/mutations';
 import { getTableDefinition, TABLE_NAMES } from '../records/tables';
 
 /** Small enough to commit within a few frames on a phone. */
-const BATCH_SIZE = 125;
+const BATCH_SIZE = 50;
 
 export type Batch = { mutations: Mutation[]; options: CommitOptions };
 

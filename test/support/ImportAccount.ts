@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { commitMutations } from '@/db/commitMutations';
-import { selectRowsByTable } from '@/db/selectors/account';
+import { collectRows } from '@/db/selectors/account';
 import { createAppStore } from '@/db/store';
 import { listBatches } from '@domain/files/batches';
 import { buildExportFiles } from '@domain/files/exportFiles';
@@ -26,7 +26,7 @@ export class ImportAccount {
   }
 
   get rows() {
-    return selectRowsByTable(this.store.getState());
+    return finishTask(collectRows(this.store.getState()));
   }
 
   commit(mutations, options) {

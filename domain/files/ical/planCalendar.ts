@@ -2,6 +2,7 @@ import { groupBy } from '../../collections';
 import { convertHtmlToText } from '../htmlText';
 import { ImportError } from '../ImportError';
 import { assertItemCount } from '../limits';
+import { memoize } from '../memoize';
 import { skipItem } from '../planItem';
 import { planTodos } from '../planTodos';
 import { mapItems, runSubtask, type Task } from '../task';
@@ -54,7 +55,7 @@ export function* planCalendar(text: string, context: PlanContext): Task<ImportPl
     .map(skipBlock);
 
   const zones = createZones(components.get('vtimezone') ?? [], context.timeZone);
-  const eventContext = { ...context, zones, exportedRows: indexExportedRows(context.rows.events) };
+  const eventContext = { ...context, zones, indexExportedRows: memoize(indexExportedRows) };
   const groups = yield* runSubtask(0.35, 0.38, groupEvents(components.get('vevent') ?? []));
   const eventItems = yield* runSubtask(
     0.38,

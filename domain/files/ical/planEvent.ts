@@ -22,14 +22,15 @@ import { listExportedRows } from './writeCalendar';
 
 type EventContext = PlanContext & {
   zones: Zones;
-  /** The rows that importing the account's own export would give. */
-  exportedRows: ReadonlyMap<Id, CalendarEvent>;
+  /** Memoized for the duration of one plan. */
+  indexExportedRows: typeof indexExportedRows;
 };
 
 type EventItem = Omit<SourceItem, 'rows'> & { rows: readonly EventInput[] };
 
 const SPLIT_REASON = 'Its later dates are an event of their own here, so they stay as they are.';
 
+/** The rows that importing the account's own export would give. */
 export function indexExportedRows(events: readonly CalendarEvent[]): Map<Id, CalendarEvent> {
   return new Map(
     listExportedRows(events).map((row) => [
@@ -173,7 +174,8 @@ function planOccurrence(
 
 /** The item for the account's own export of a series that it stores in another shape, if it is one. */
 function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: EventContext) {
-  const { account, exportedRows } = context;
+  const { account } = context;
+  const exportedRows = context.indexExportedRows(context.rows.events);
   const isCurrent = rows.every((row) => {
     const current = exportedRows.get(row.id);
     const versions = current && { base: undefined, current, incoming: getCarriedFields(row) };

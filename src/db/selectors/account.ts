@@ -1,9 +1,10 @@
+import { mapItems, mapTasks, type Task } from '@domain/files/task';
 import type { Id } from '@domain/records/ids';
-import { TABLE_NAMES } from '@domain/records/tables';
-import type { RowsByTable } from '@domain/records/types';
+import { mapTables, TABLE_NAMES } from '@domain/records/tables';
+import type { Row, RowsByTable } from '@domain/records/types';
 
+import type { Bucket } from '../buckets';
 import type { RootState } from '../store';
-import { selectRows } from './rows';
 import { selectAccount, selectIsFirstSyncPending, selectIsHistoryLoaded } from './sync';
 
 /** For event handlers on signed-in screens. */
@@ -18,9 +19,13 @@ export function selectIsAccountLoaded(state: RootState): boolean {
   return selectIsHistoryLoaded(state) && !selectIsFirstSyncPending(state);
 }
 
-/** For event handlers: it builds a new object on every call. */
-export function selectRowsByTable(state: RootState): RowsByTable {
-  return Object.fromEntries(
-    TABLE_NAMES.map((table) => [table, selectRows(state, table)]),
-  ) as RowsByTable;
+/** Lists every row of the account, a bucket at a time. */
+export function* collectRows({ records }: RootState): Task<RowsByTable> {
+  const rows = mapTables((): Row[] => []);
+  yield* mapTasks(TABLE_NAMES, (table) =>
+    mapItems(Object.values<Bucket>(records[table]), (bucket) => {
+      for (const row of Object.values(bucket)) rows[table].push(row);
+    }),
+  );
+  return rows as RowsByTable;
 }

@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
 import { commitMutations } from '@/db/commitMutations';
-import { selectRowsByTable, selectUserId } from '@/db/selectors/account';
+import { collectRows, selectUserId } from '@/db/selectors/account';
 import type { AppThunk, RootState } from '@/db/store';
 import type { TextFile } from '@/services/files/FileService';
 import { getNow } from '@/shared/clock';
@@ -18,11 +18,11 @@ import { runTask, type RunOptions } from './runTask';
 
 // Inline requires evaluate the parsers on first use. A dynamic import would need the network.
 
-function getAccountContext(state: RootState) {
+async function buildAccountContext(state: RootState) {
   const now = getNow();
   return {
     userId: selectUserId(state),
-    rows: selectRowsByTable(state),
+    rows: await runTask(collectRows(state)),
     now,
     today: toLocalDate(now),
   };
@@ -33,10 +33,10 @@ export function planFile(
   answers: ImportAnswers,
   options: RunOptions,
 ): AppThunk<Promise<ImportPlan>> {
-  return (_, getState) => {
+  return async (_, getState) => {
     const timeZone = getCalendars()[0].timeZone ?? '';
     return runTask(
-      planImport(file, { ...getAccountContext(getState()), timeZone, ...answers }),
+      planImport(file, { ...(await buildAccountContext(getState())), timeZone, ...answers }),
       options,
     );
   };
@@ -61,7 +61,7 @@ export function commitPlan(
   options: RunOptions,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const task = listBatches(plan, request, getAccountContext(getState()));
+    const task = listBatches(plan, request, (await buildAccountContext(getState())));
     const batches = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
     await dispatch(commitBatches(batches, options));
   };
@@ -70,7 +70,7 @@ export function commitPlan(
 /** Resolves to whether a part of the import stays, because it has been edited since. */
 export function revertImport(importId: Id, options: RunOptions): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const task = planUndo(importId, getAccountContext(getState()));
+    const task = planUndo(importId, (await buildAccountContext(getState())));
     const { batches, keepsEdits } = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
     await dispatch(commitBatches(batches, options));
     return keepsEdits;
@@ -78,5 +78,5 @@ export function revertImport(importId: Id, options: RunOptions): AppThunk<Promis
 }
 
 export function createExportFiles(kind: ExportKind): AppThunk<Promise<TextFile[]>> {
-  return (_, getState) => runTask(buildExportFiles(kind, getAccountContext(getState())));
+  return async (_, getState) => runTask(buildExportFiles(kind, (await buildAccountContext(getState()))));
 }

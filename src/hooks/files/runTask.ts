@@ -1,6 +1,6 @@
 import type { Task } from '@domain/files/task';
 
-const SLICE_DURATION_MS = 25;
+const SLICE_DURATION_MS = 20;
 
 export type RunOptions = { onProgress?: (progress: number) => void; signal?: AbortSignal };
 
