@@ -5,17 +5,21 @@ const LOOP_HEADER =
 
 const DAYLIO_HEADER = 'full_date,date,weekday,time,mood,activities,note_title,note';
 
-export function buildZip(textsByPath) {
+export function buildZip(textsByPath: Record<string, string>) {
   const entries = Object.entries(textsByPath).map(([path, text]) => [path, strToU8(text)]);
   return zipSync(Object.fromEntries(entries));
 }
 
-/**
- * A habit's `entries` are lines of `Date,Value,Notes`, its `texts` are `Question,Description`, and
- * its `target` is `Unit,Type,Value`.
- */
-export function buildLoopFiles(habits, exportDate = '2027-01-07') {
-  const files = { 'Habits.csv': LOOP_HEADER, 'Checkmarks.csv': `Date,\n${exportDate},\n` };
+/** `texts` is `Question,Description`, `target` is `Unit,Type,Value`, and an entry `Date,Value,Notes`. */
+type Habit = { name: string; isArchived?: boolean; entries?: string[] } & Partial<
+  Record<'texts' | 'frequency' | 'target', string>
+>;
+
+export function buildLoopFiles(habits: Habit[], exportDate = '2027-01-07') {
+  const files: Record<string, string> = {
+    'Habits.csv': LOOP_HEADER,
+    'Checkmarks.csv': `Date,\n${exportDate},\n`,
+  };
   habits.forEach((habit, index) => {
     const { name, texts = ',', frequency = '1,1', target, isArchived = false, entries } = habit;
     const position = String(index + 1).padStart(3, '0');
@@ -28,11 +32,11 @@ export function buildLoopFiles(habits, exportDate = '2027-01-07') {
   return files;
 }
 
-export function buildLoopZip(habits, exportDate) {
+export function buildLoopZip(habits: Habit[], exportDate?: string) {
   return buildZip(buildLoopFiles(habits, exportDate));
 }
 
-export function buildDaylioText(moments) {
+export function buildDaylioText(moments: Partial<Record<string, string>>[]) {
   const lines = moments.map(
     ({
       date = '2026-11-03',

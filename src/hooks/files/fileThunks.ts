@@ -61,7 +61,7 @@ export function commitPlan(
   options: RunOptions,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const task = listBatches(plan, request, (await buildAccountContext(getState())));
+    const task = listBatches(plan, request, await buildAccountContext(getState()));
     const batches = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
     await dispatch(commitBatches(batches, options));
   };
@@ -70,7 +70,7 @@ export function commitPlan(
 /** Resolves to whether a part of the import stays, because it has been edited since. */
 export function revertImport(importId: Id, options: RunOptions): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const task = planUndo(importId, (await buildAccountContext(getState())));
+    const task = planUndo(importId, await buildAccountContext(getState()));
     const { batches, keepsEdits } = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
     await dispatch(commitBatches(batches, options));
     return keepsEdits;
@@ -78,5 +78,6 @@ export function revertImport(importId: Id, options: RunOptions): AppThunk<Promis
 }
 
 export function createExportFiles(kind: ExportKind): AppThunk<Promise<TextFile[]>> {
-  return async (_, getState) => runTask(buildExportFiles(kind, (await buildAccountContext(getState()))));
+  return async (_, getState) =>
+    runTask(buildExportFiles(kind, await buildAccountContext(getState())));
 }
