@@ -6,22 +6,18 @@ import { revealRow, type ListHandle } from '@/components/todos/list/listLayout';
 import { TodoList } from '@/components/todos/list/TodoList';
 import { TodoListFooter } from '@/components/todos/list/TodoListFooter';
 import { TodoListHeader } from '@/components/todos/list/TodoListHeader';
-import { useListKeys } from '@/components/todos/list/useListKeys';
 import { ListSheet } from '@/components/todos/namedLists/ListSheet';
 import { ManageListsSheet } from '@/components/todos/namedLists/ManageListsSheet';
-import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import type { TodoRouteParams } from '@/hooks/todos/useTodoFilter';
 import { useTodoList } from '@/hooks/todos/useTodoList';
 import { useTodoSelection } from '@/hooks/todos/useTodoSelection';
 import { Screen } from '@/shared/components/Screen';
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
-import { isSectionCollapsed } from '@domain/todos/views';
 
 export function TodosScreen() {
   const list = useTodoList(useLocalSearchParams<TodoRouteParams>());
   const selection = useTodoSelection(list);
-  const { deleteTodos } = useTodoActions();
   const listRef = useRef<ListHandle>(null);
   const inputRef = useRef<TextInput>(null);
   const [scrollTarget, setScrollTarget] = useState<{ id: Id } | null>(null);
@@ -37,24 +33,6 @@ export function TodosScreen() {
     if (due_date === null) list.setListCollapsed(list_id, false);
     setScrollTarget({ id });
   }
-
-  function dismissMode(): boolean {
-    if (selection.isActive) selection.endSelection();
-    else list.setQuery(null);
-    return selection.isActive || list.query !== null;
-  }
-
-  useListKeys({
-    todos: list.sections.flatMap((section) => (isSectionCollapsed(section) ? [] : section.todos)),
-    dismissMode,
-    openSearch: () => list.setQuery(list.query ?? ''),
-    focusQuickAdd: () => inputRef.current?.focus(),
-    setView: list.setView,
-    revealTodo: (id) => revealRow(listRef.current, id),
-    moveTodo: list.moveTodo,
-    selectTodo: selection.toggleTodo,
-    deleteTodo: (todo) => deleteTodos([todo]),
-  });
 
   return (
     <Screen
@@ -77,6 +55,7 @@ export function TodosScreen() {
         list={list}
         selection={selection}
         listRef={listRef}
+        onFocusQuickAdd={() => inputRef.current?.focus()}
         onEditLists={() => setSheet(list.namedLists.length > 0 ? 'manageLists' : 'newList')}
       />
       {sheet === 'newList' && (

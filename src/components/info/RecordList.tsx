@@ -33,7 +33,7 @@ type RecordListProps<Item> = {
 };
 
 /** The searchable list that a row of Info opens, as a whole screen. */
-export function RecordList<Item>({
+export function RecordList<Item extends object>({
   title,
   items,
   searchableItems = items,

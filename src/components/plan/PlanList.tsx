@@ -61,7 +61,7 @@ export function PlanList({
 
   useEffect(() => {
     const list = listRef.current;
-    const index = list?.props.data?.findIndex(({ section }) => section.key === revealedVisionId);
+    const index = list?.props.data?.findIndex((entry) => entry.sectionKey === revealedVisionId);
     if (index !== undefined && index >= 0) void list?.scrollToIndex({ index });
   }, [revealedVisionId]);
 

@@ -5,10 +5,10 @@ import ChevronUp from '@lucide/icons/icons/chevron-up';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectRow } from '@/db/selectors/rows';
+import { selectCurrentTodo } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { HighlightedText } from '@/shared/components/HighlightedText';
@@ -38,14 +38,15 @@ type TodoRowProps = TodoContext & {
   onLongPress?: (todo: Todo) => void;
 };
 
-export function TodoRow({
+/** Memoized, because React Compiler does not cache the elements that a loop creates. */
+export const TodoRow = memo(function TodoRow({
   todo: listedTodo,
   terms,
   timeColumn,
   onLongPress,
   ...context
 }: TodoRowProps) {
-  const todo = useAppSelector((state) => selectRow(state, 'todos', listedTodo.id)) ?? listedTodo;
+  const todo = useAppSelector((state) => selectCurrentTodo(state, listedTodo));
   // A row that lingers after a tick keeps the details that it had, and with them its height.
   const detailedTodo = todo.done === listedTodo.done ? todo : listedTodo;
   const { completeTodos, reopenTodos, deleteTodos } = useTodoActions();
@@ -115,7 +116,7 @@ export function TodoRow({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The buttons' empty margins overlap the row's padding, which leaves more width for the title.

@@ -7,10 +7,12 @@ import ListChecks from '@lucide/icons/icons/list-checks';
 import Repeat from '@lucide/icons/icons/repeat';
 import StickyNote from '@lucide/icons/icons/sticky-note';
 import Target from '@lucide/icons/icons/target';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import { selectGoalColor } from '@/db/selectors/goals';
 import { selectRow } from '@/db/selectors/rows';
-import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import type { RootState } from '@/db/store';
 import { useAppSelector } from '@/hooks/store';
 import { describeTime } from '@/hooks/todos/messages';
 import { useToday } from '@/shared/clock';
@@ -34,56 +36,58 @@ export type TodoContext = {
   contextListId?: Id | null;
 };
 
+type Fact = ComponentProps<typeof MetaItem>;
+
+function selectLinks(state: RootState, listId: Id | null, goalId: Id | null) {
+  return {
+    list: selectRow(state, 'todo_lists', listId),
+    goalTitle: selectRow(state, 'goals', goalId)?.title,
+    goalColor: selectGoalColor(state, goalId),
+  };
+}
+
 /** The `meta` of a to-do's `ListRow`, or null if there is nothing to show. */
 export function useTodoMeta(
   todo: Todo,
   { contextDate, contextGoalId, contextListId }: TodoContext,
 ): ReactNode {
   const today = useToday();
-  const items = todo.done ? [] : renderOpenItems(todo, today, contextDate);
-  if (todo.list_id && todo.list_id !== contextListId) {
-    items.push(<ListItem key="list" listId={todo.list_id} />);
-  }
-  if (todo.goal_id && todo.goal_id !== contextGoalId) {
-    items.push(<GoalItem key="goal" goalId={todo.goal_id} />);
-  }
-  return items.length > 0 ? items : null;
+  const { visionColors } = useTheme();
+  const listId = todo.list_id === contextListId ? null : todo.list_id;
+  const goalId = todo.goal_id === contextGoalId ? null : todo.goal_id;
+  const { list, goalTitle, goalColor } = useAppSelector(
+    (state) => selectLinks(state, listId, goalId),
+    shallowEqual,
+  );
+
+  const facts = todo.done ? [] : listOpenFacts(todo, today, contextDate);
+  if (list)
+    facts.push({ icon: Hash, color: visionColors[getVisionColor(list)], label: list.title });
+  if (goalTitle) facts.push({ icon: Target, color: visionColors[goalColor], label: goalTitle });
+  // Keyed by index, so that a recycled row updates its views instead of replacing them.
+  return facts.length > 0 ? facts.map((fact, index) => <MetaItem key={index} {...fact} />) : null;
 }
 
-function renderOpenItems(todo: Todo, today: LocalDate, contextDate?: LocalDate): ReactNode[] {
+function listOpenFacts(todo: Todo, today: LocalDate, contextDate?: LocalDate): Fact[] {
   const { due_date: date, priority } = todo;
   const time = describeTime(todo);
   const describeDate = isShownEarly(todo, today) ? describeDaysUntilDue : formatRelativeDay;
   const dueTone = isOverdue(todo, today) ? 'danger' : 'secondary';
   const timeTone = todo.due_time === null ? 'secondary' : dueTone;
   const timeIcon = todo.remind_min === null ? Clock : Bell;
-  const priorityTone = PRIORITY_TONES[priority];
   const repeat = summarizeRepeat(todo);
-  return [
-    date && date !== contextDate && (
-      <MetaItem key="date" icon={Calendar} tone={dueTone} label={describeDate(date, today)} />
-    ),
-    time && <MetaItem key="time" icon={timeIcon} tone={timeTone} label={time} />,
-    repeat && <MetaItem key="repeat" icon={Repeat} label={repeat} />,
-    priority !== 'none' && (
-      <MetaItem key="priority" icon={Flag} tone={priorityTone} label={PRIORITY_LABELS[priority]} />
-    ),
-    todo.checklist.length > 0 && (
-      <MetaItem key="checklist" icon={ListChecks} label={formatChecklistProgress(todo.checklist)} />
-    ),
-    todo.note && <MetaItem key="note" icon={StickyNote} label="Note" />,
-  ].filter(Boolean);
-}
-
-function ListItem({ listId }: { listId: Id }) {
-  const { visionColors } = useTheme();
-  const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
-  if (!list) return null;
-  return <MetaItem icon={Hash} color={visionColors[getVisionColor(list)]} label={list.title} />;
-}
-
-function GoalItem({ goalId }: { goalId: Id }) {
-  const title = useAppSelector((state) => selectRow(state, 'goals', goalId)?.title);
-  const color = useGoalColor(goalId);
-  return title ? <MetaItem icon={Target} color={color} label={title} /> : null;
+  const facts: Fact[] = [];
+  if (date && date !== contextDate) {
+    facts.push({ icon: Calendar, tone: dueTone, label: describeDate(date, today) });
+  }
+  if (time) facts.push({ icon: timeIcon, tone: timeTone, label: time });
+  if (repeat) facts.push({ icon: Repeat, label: repeat });
+  if (priority !== 'none') {
+    facts.push({ icon: Flag, tone: PRIORITY_TONES[priority], label: PRIORITY_LABELS[priority] });
+  }
+  if (todo.checklist.length > 0) {
+    facts.push({ icon: ListChecks, label: formatChecklistProgress(todo.checklist) });
+  }
+  if (todo.note) facts.push({ icon: StickyNote, label: 'Note' });
+  return facts;
 }

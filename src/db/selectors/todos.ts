@@ -18,9 +18,10 @@ import {
   type TodoSection,
 } from '@domain/todos/views';
 
+import { getBucketKey } from '../buckets';
 import type { RootState } from '../store';
 import { selectGoals } from './goals';
-import { selectBucketRows } from './rows';
+import { selectBucketRows, selectRow } from './rows';
 import { selectTodoLists } from './todoLists';
 
 const NO_TODOS: readonly Todo[] = [];
@@ -82,6 +83,12 @@ function listDoneMonths(state: RootState): Month[] {
 /** Unordered. */
 export function selectOpenTodos(state: RootState): readonly Todo[] {
   return selectBucketRows(state, 'todos', OPEN_TODOS_BUCKET);
+}
+
+/** The stored version of `todo`, or `todo` if it was deleted. It tries `todo`'s own bucket first. */
+export function selectCurrentTodo(state: RootState, todo: Todo): Todo {
+  const bucket = state.records.todos[getBucketKey('todos', todo)];
+  return bucket?.[todo.id] ?? selectRow(state, 'todos', todo.id) ?? todo;
 }
 
 export function selectDoneTodoCount(state: RootState): number {

@@ -1,23 +1,13 @@
-import { shallowEqual } from 'react-redux';
-
+import { selectTodoListing, type TodoListingOptions } from '@/db/selectors/todoListing';
 import { selectTodoLists } from '@/db/selectors/todoLists';
-import { selectDoneDays, selectOpenTodos, selectTodosDoneOn } from '@/db/selectors/todos';
+import { selectDoneDays } from '@/db/selectors/todos';
 import { useToday } from '@/shared/clock';
 import { useItemState } from '@/shared/useItemState';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
 import { reorderTodo } from '@domain/todos/manualOrder';
-import {
-  countByView,
-  filterByView,
-  filterTodos,
-  findSectionTodos,
-  getViewForDate,
-  groupDoneTodos,
-  groupOpenTodos,
-  splitSectionByList,
-} from '@domain/todos/views';
+import { filterByView, filterTodos, findSectionTodos, getViewForDate } from '@domain/todos/views';
 
 import { useAppSelector, useAppStore } from '../store';
 import { useCommit } from '../useCommit';
@@ -28,7 +18,10 @@ const DONE_PAGE_SIZE = 60;
 
 export type TodoListState = ReturnType<typeof useTodoList>;
 
-/** The list's view, search, filter and sort, and the sections that they produce. */
+/**
+ * The list's view, search, filter and sort, and its actions. It subscribes to no to-do, so that a
+ * write renders only the components that call `useTodoListing`.
+ */
 export function useTodoList(params: TodoRouteParams) {
   const store = useAppStore();
   const today = useToday();
@@ -42,29 +35,17 @@ export function useTodoList(params: TodoRouteParams) {
   const listKey = `${view}/${filter.goalId}/${filter.listId}/${filter.query}`;
   const listsHistory = view === 'done' || view === 'all';
   const [doneLimit, setDoneLimit] = useItemState(listKey, listsHistory ? DONE_PAGE_SIZE : 0);
-  const history = useAppSelector((state) => selectDoneDays(state, filter, doneLimit), shallowEqual);
-  const allOpenTodos = useAppSelector(selectOpenTodos);
-  const allDoneToday = useAppSelector((state) => selectTodosDoneOn(state, today));
-
-  const openTodos = filterTodos(allOpenTodos, filter, namedLists);
-  const doneToday = filterTodos(allDoneToday, filter, namedLists);
-  const doneTodos = view === 'today' ? doneToday : history;
-  const isGroupedByList = view === 'anytime' && filter.listId === null;
-  const sections = [
-    ...groupOpenTodos(openTodos, view, sort, today).flatMap((section) =>
-      isGroupedByList ? splitSectionByList(section, namedLists, collapsedListIds) : section,
-    ),
-    ...groupDoneTodos(doneTodos),
-  ];
-
-  const hasMore = listsHistory && history.length >= doneLimit;
+  const options: TodoListingOptions = { view, filter, sort, collapsedListIds, doneLimit, today };
+  const getListing = () => selectTodoListing(store.getState(), options);
 
   function loadMore() {
-    if (hasMore) setDoneLimit(history.length + DONE_PAGE_SIZE);
+    const { doneTodos, hasMore } = getListing();
+    if (hasMore) setDoneLimit(doneTodos.length + DONE_PAGE_SIZE);
   }
 
   /** Loads every remaining page, and returns all the completed to-dos of the view. */
   function loadAllDoneTodos(): readonly Todo[] {
+    const { doneTodos, hasMore } = getListing();
     if (!hasMore) return doneTodos;
     setDoneLimit(Infinity);
     return selectDoneDays(store.getState(), filter, Infinity);
@@ -90,7 +71,7 @@ export function useTodoList(params: TodoRouteParams) {
   /** Empty unless the list is in manual order and `offset` stays within the section. */
   function buildMove(todo: Todo, offset: number): Mutation[] {
     if (sort !== 'manual' || todo.done) return [];
-    const todos = findSectionTodos(sections, todo.id);
+    const todos = findSectionTodos(getListing().sections, todo.id);
     const index = todos.findIndex(({ id }) => id === todo.id);
     return reorderTodo(todos, index, index + offset);
   }
@@ -101,14 +82,7 @@ export function useTodoList(params: TodoRouteParams) {
     sort,
     /** Changes when the list shows a different set of to-dos. */
     listKey,
-    sections,
-    counts: {
-      ...countByView(openTodos, today),
-      open: openTodos.length,
-      doneToday: doneToday.length,
-      loaded: openTodos.length + history.length,
-    },
-    hasMore,
+    options,
     setSort,
     setListCollapsed,
     loadMore,
@@ -118,4 +92,8 @@ export function useTodoList(params: TodoRouteParams) {
     canMoveTodo: (todo: Todo, offset: number) => buildMove(todo, offset).length > 0,
     moveTodo: (todo: Todo, offset: number) => commit(buildMove(todo, offset)),
   };
+}
+
+export function useTodoListing({ options }: TodoListState) {
+  return useAppSelector((state) => selectTodoListing(state, options));
 }

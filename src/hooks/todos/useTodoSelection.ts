@@ -1,21 +1,26 @@
 import { useState } from 'react';
 
+import { selectTodoListing } from '@/db/selectors/todoListing';
 import type { Id } from '@domain/records/ids';
 import type { Todo } from '@domain/records/types';
 
+import { useAppSelector } from '../store';
 import type { TodoListState } from './useTodoList';
 
 export type TodoSelection = ReturnType<typeof useTodoSelection>;
 
-/** Multiple selection. A to-do that is no longer in `sections` is never acted on. */
-export function useTodoSelection({ sections, hasMore, loadAllDoneTodos }: TodoListState) {
+/** Multiple selection. A to-do that is no longer listed is never acted on. */
+export function useTodoSelection({ options, loadAllDoneTodos }: TodoListState) {
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<Id> | null>(null);
+  const listing = useAppSelector((state) => selectedIds && selectTodoListing(state, options));
   const isSelected = (todo: Todo) => selectedIds?.has(todo.id) ?? false;
-  const listedTodos = sections.flatMap((section) => section.todos);
+  const listedTodos = listing?.sections.flatMap((section) => section.todos) ?? [];
   const openTodos = listedTodos.filter((todo) => !todo.done);
   const isAllSelected =
-    openTodos.length > 0 ? openTodos.every(isSelected) : !hasMore && listedTodos.every(isSelected);
+    openTodos.length > 0
+      ? openTodos.every(isSelected)
+      : !listing?.hasMore && listedTodos.every(isSelected);
 
   /** Selects all of `todos`, or deselects them if all are selected. Also enters selection mode. */
   function toggleTodos(todos: readonly Todo[]) {

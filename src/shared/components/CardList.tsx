@@ -8,6 +8,7 @@ import {
   type Ref,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { spacing } from '@/theme/tokens';
 
@@ -26,9 +27,15 @@ export type CardListSection<Item> = {
   isCollapsed?: boolean;
 };
 
-type Entry<Item> =
-  | { type: 'heading'; section: CardListSection<Item> }
-  | { type: 'row'; section: CardListSection<Item>; item: Item; index: number };
+type RowEntry<Item> = {
+  type: 'row';
+  item: Item;
+  sectionKey: string;
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+type Entry<Item> = RowEntry<Item> | { type: 'heading'; sectionKey: string; heading?: SectionProps };
 
 export type CardListRef<Item> = FlashListRef<Entry<Item>>;
 
@@ -60,18 +67,31 @@ const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 // New rows at the top must scroll into view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
-function listEntries<Item>(sections: readonly CardListSection<Item>[]): Entry<Item>[] {
+const lastRowEntries = new WeakMap<object, RowEntry<object>>();
+
+/** Reuses an equal entry of the same item, because FlashList renders the cell of each new entry. */
+function getStableEntry<Item extends object>(entry: RowEntry<Item>): RowEntry<Item> {
+  const lastEntry = lastRowEntries.get(entry.item);
+  if (shallowEqual(lastEntry, entry)) return lastEntry as RowEntry<Item>;
+  lastRowEntries.set(entry.item, entry);
+  return entry;
+}
+
+function listEntries<Item extends object>(sections: readonly CardListSection<Item>[]) {
   const entries: Entry<Item>[] = [];
-  for (const section of sections) {
-    if (section.items.length > 0) entries.push({ type: 'heading', section });
-    if (section.isCollapsed) continue;
-    section.items.forEach((item, index) => entries.push({ type: 'row', section, item, index }));
+  for (const { key: sectionKey, heading, items, isCollapsed } of sections) {
+    if (items.length > 0) entries.push({ type: 'heading', sectionKey, heading });
+    if (isCollapsed) continue;
+    items.forEach((item, index) => {
+      const isLast = index === items.length - 1;
+      entries.push(getStableEntry({ type: 'row', item, sectionKey, isFirst: index === 0, isLast }));
+    });
   }
   return entries;
 }
 
 /** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
-export function CardList<Item>({
+export function CardList<Item extends object>({
   ref,
   sections: liveSections,
   variant = 'joined',
@@ -82,7 +102,9 @@ export function CardList<Item>({
   header,
   footer,
   empty,
-  ...listProps
+  scrollEnabled,
+  onScroll,
+  onEndReached,
 }: CardListProps<Item>) {
   const paddingBottom = useScrollPadding();
   const containerRef = useRef<View>(null);
@@ -102,20 +124,19 @@ export function CardList<Item>({
   }, [scrollResetKey]);
 
   function renderEntry({ item: entry }: { item: Entry<Item> }) {
-    const { heading, items } = entry.section;
     if (entry.type === 'heading') {
-      return <View style={styles.heading}>{heading && <Section {...heading} />}</View>;
+      return <View style={styles.heading}>{entry.heading && <Section {...entry.heading} />}</View>;
     }
     if (variant === 'separate') {
-      return <View style={styles.separateRow}>{renderItem(entry.item, entry.section.key)}</View>;
+      return <View style={styles.separateRow}>{renderItem(entry.item, entry.sectionKey)}</View>;
     }
 
     return (
       <CardListRow
         item={entry.item}
-        sectionKey={entry.section.key}
-        isFirst={entry.index === 0}
-        isLast={entry.index === items.length - 1}
+        sectionKey={entry.sectionKey}
+        isFirst={entry.isFirst}
+        isLast={entry.isLast}
         renderItem={renderItem}
       />
     );
@@ -129,7 +150,7 @@ export function CardList<Item>({
           data={listEntries(sections)}
           renderItem={renderEntry}
           keyExtractor={(entry) =>
-            entry.type === 'row' ? `${entry.section.key}/${getKey(entry.item)}` : entry.section.key
+            entry.type === 'row' ? `${entry.sectionKey}/${getKey(entry.item)}` : entry.sectionKey
           }
           getItemType={(entry) =>
             entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
@@ -142,7 +163,9 @@ export function CardList<Item>({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
-          {...listProps}
+          scrollEnabled={scrollEnabled}
+          onScroll={onScroll}
+          onEndReached={onEndReached}
         />
       </HasRowContext>
     </View>

@@ -31,15 +31,33 @@ export function FilterChips<Value>({
   return (
     <ChipRow role="radiogroup" aria-label={label} {...props}>
       {options.map((option) => (
-        <Chip
+        <FilterChip
           key={String(option.value)}
-          role="radio"
-          label={option.count ? `${option.label} ${formatNumber(option.count)}` : option.label}
-          icon={option.icon}
+          option={option}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onSelect={onChange}
         />
       ))}
     </ChipRow>
+  );
+}
+
+type FilterChipProps<Value> = {
+  option: ChipOption<Value>;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+};
+
+/** Takes `option` apart, so that a new count renders only its own chip. */
+function FilterChip<Value>({ option, isSelected, onSelect }: FilterChipProps<Value>) {
+  const { value, label, count, icon } = option;
+  return (
+    <Chip
+      role="radio"
+      label={count ? `${label} ${formatNumber(count)}` : label}
+      icon={icon}
+      isSelected={isSelected}
+      onPress={() => onSelect(value)}
+    />
   );
 }

@@ -4,13 +4,14 @@ import type { RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
-import type { TodoListState } from '@/hooks/todos/useTodoList';
+import { useTodoListing, type TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { useToday } from '@/shared/clock';
 import { CardList, type CardListSection } from '@/shared/components/CardList';
 import type { SectionProps } from '@/shared/components/Section';
 import type { MenuItem } from '@/shared/components/sheet/MenuSheet';
 import { formatNumber } from '@/shared/format';
+import { useLingeringRows } from '@/shared/lingeringRows';
 import { useTheme } from '@/theme/ThemeProvider';
 import { getLatestDate } from '@domain/dates/localDate';
 import type { Todo } from '@domain/records/types';
@@ -22,13 +23,14 @@ import { TodoRow } from '../TodoRow';
 import type { TodoContext } from '../useTodoMeta';
 import { DragPreview } from './DragPreview';
 import { ROW_ID_PREFIX } from './listKeys';
-import type { ListHandle } from './listLayout';
+import { revealRow, type ListHandle } from './listLayout';
 import { getSectionHeading, getSectionKey } from './sectionHeadings';
 import { SelectableTodoRow } from './SelectableTodoRow';
 import { ShortcutLegend } from './ShortcutLegend';
 import { DragControlsContext, MenuItemsContext } from './TodoListContext';
 import { TodoListEmpty } from './TodoListEmpty';
 import { TodoListToolbar } from './TodoListToolbar';
+import { useListKeys } from './useListKeys';
 import { useRowDrag } from './useRowDrag';
 
 const MOVES = [
@@ -40,17 +42,44 @@ type TodoListProps = {
   list: TodoListState;
   selection: TodoSelection;
   listRef: RefObject<ListHandle | null>;
+  onFocusQuickAdd: () => void;
   onEditLists: () => void;
 };
 
-export function TodoList({ list, selection, listRef, onEditLists }: TodoListProps) {
+export function TodoList({
+  list,
+  selection,
+  listRef,
+  onFocusQuickAdd,
+  onEditLists,
+}: TodoListProps) {
   const { view, filter, sort, listKey, setListCollapsed, canMoveTodo, moveTodo, loadMore } = list;
   const { selectedIds, toggleTodo, toggleTodos } = selection;
   const terms = parseSearchTerms(filter.query);
   const { visionColors } = useTheme();
   const today = useToday();
-  const { rescheduleTodos } = useTodoActions();
-  const { drag, sections, controls } = useRowDrag(listRef, list.sections, moveTodo);
+  const { rescheduleTodos, deleteTodos } = useTodoActions();
+  const liveSections = useTodoListing(list).sections;
+  const shownSections = useLingeringRows(liveSections, listKey);
+  const { drag, sections, controls } = useRowDrag(listRef, shownSections, moveTodo);
+
+  function dismissMode(): boolean {
+    if (selection.isActive) selection.endSelection();
+    else list.setQuery(null);
+    return selection.isActive || list.query !== null;
+  }
+
+  useListKeys({
+    todos: liveSections.flatMap((section) => (isSectionCollapsed(section) ? [] : section.todos)),
+    dismissMode,
+    openSearch: () => list.setQuery(list.query ?? ''),
+    focusQuickAdd: onFocusQuickAdd,
+    setView: list.setView,
+    revealTodo: (id) => revealRow(listRef.current, id),
+    moveTodo,
+    selectTodo: toggleTodo,
+    deleteTodo: (todo) => deleteTodos([todo]),
+  });
 
   function getSectionAction({ kind, todos }: TodoSection, title: string): SectionProps['action'] {
     if (selectedIds) {
@@ -131,7 +160,14 @@ export function TodoList({ list, selection, listRef, onEditLists }: TodoListProp
             sections={sections.map(buildSection)}
             getKey={(todo) => todo.id}
             renderItem={renderRow}
-            header={<TodoListToolbar list={list} selection={selection} onEditLists={onEditLists} />}
+            header={
+              <TodoListToolbar
+                list={list}
+                selection={selection}
+                isListEmpty={sections.length === 0}
+                onEditLists={onEditLists}
+              />
+            }
             footer={<ShortcutLegend />}
             empty={<TodoListEmpty list={list} />}
             scrollResetKey={listKey}

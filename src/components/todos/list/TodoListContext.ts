@@ -10,7 +10,7 @@ export type DragControls = {
   endDrag: (isDropped: boolean) => void;
 };
 
-/** What the full list adds to a row's menu. It changes with every to-do, so rows must not read it. */
+/** What the full list adds to a row's menu. */
 export const MenuItemsContext = createContext<(todo: Todo) => MenuItem[]>(() => []);
 
 /** Null unless the row is in the full list, and that list is in manual order. */

@@ -1,7 +1,7 @@
 import Import from '@lucide/icons/icons/import';
 import { router } from 'expo-router';
 
-import type { TodoListState } from '@/hooks/todos/useTodoList';
+import { useTodoListing, type TodoListState } from '@/hooks/todos/useTodoList';
 import { EmptyArt } from '@/shared/art/EmptyArt';
 import { EmptyState } from '@/shared/components/EmptyState';
 import type { TodoView } from '@domain/todos/views';
@@ -29,7 +29,8 @@ const IMPORT_ACTION = {
 type TodoListEmptyProps = { list: TodoListState };
 
 export function TodoListEmpty({ list }: TodoListEmptyProps) {
-  const { view, query, goal, namedList, counts, setGoalId, setListId, setView } = list;
+  const { view, query, goal, namedList, setGoalId, setListId, setView } = list;
+  const { counts } = useTodoListing(list);
   const clearFilterAction = goal && { label: 'Show all goals', onPress: () => setGoalId(null) };
   if (query !== null) {
     return (

@@ -5,7 +5,7 @@ import { startTransition, useState } from 'react';
 import { selectDoneTodoCount } from '@/db/selectors/todos';
 import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
 import { useAppSelector } from '@/hooks/store';
-import type { TodoListState } from '@/hooks/todos/useTodoList';
+import { useTodoListing, type TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { FilterChips, type ChipOption } from '@/shared/components/FilterChips';
 import { IconButton } from '@/shared/components/IconButton';
@@ -21,7 +21,21 @@ import { useIsNarrowWindow } from '../useIsNarrowWindow';
 type TodoListHeaderProps = { list: TodoListState; selection: TodoSelection; onAddList: () => void };
 
 export function TodoListHeader({ list, selection, onAddList }: TodoListHeaderProps) {
-  const { view, hasAllView, query, filter, namedLists, counts, setView, setListId } = list;
+  const { query, filter, namedLists, setListId } = list;
+  return (
+    <>
+      {selection.isActive ? <SelectionTitle selection={selection} /> : <ListTitle list={list} />}
+      {query === null ? <ViewChips list={list} /> : <ListSearch onSearch={list.setQuery} />}
+      {query === null && namedLists.length > 0 && (
+        <ListTabs lists={namedLists} value={filter.listId} onChange={setListId} onAdd={onAddList} />
+      )}
+    </>
+  );
+}
+
+function ViewChips({ list }: Pick<TodoListHeaderProps, 'list'>) {
+  const { view, hasAllView, setView } = list;
+  const { counts } = useTodoListing(list);
   const chipCounts = useIsNarrowWindow() ? undefined : counts;
   const options: ChipOption<TodoView>[] = [
     { value: 'today', label: 'Today', count: chipCounts?.today },
@@ -30,23 +44,12 @@ export function TodoListHeader({ list, selection, onAddList }: TodoListHeaderPro
     { value: 'done', label: 'Done' },
   ];
   if (hasAllView) options.unshift({ value: 'all', label: 'All' });
-  return (
-    <>
-      {selection.isActive ? <SelectionTitle selection={selection} /> : <ListTitle list={list} />}
-      {query === null ? (
-        <FilterChips label="View" options={options} value={view} onChange={setView} />
-      ) : (
-        <ListSearch onSearch={list.setQuery} />
-      )}
-      {query === null && namedLists.length > 0 && (
-        <ListTabs lists={namedLists} value={filter.listId} onChange={setListId} onAdd={onAddList} />
-      )}
-    </>
-  );
+  return <FilterChips label="View" options={options} value={view} onChange={setView} />;
 }
 
 function ListTitle({ list }: Pick<TodoListHeaderProps, 'list'>) {
-  const { view, query, goal, namedList, counts, hasMore, setQuery } = list;
+  const { view, query, goal, namedList, setQuery } = list;
+  const { counts, hasMore } = useTodoListing(list);
   const isUnfiltered = view === 'all' && !query && !goal && !namedList;
   const doneLabel = useAppSelector((state) =>
     isUnfiltered

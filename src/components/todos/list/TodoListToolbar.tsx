@@ -5,6 +5,7 @@ import GripVertical from '@lucide/icons/icons/grip-vertical';
 import Target from '@lucide/icons/icons/target';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { selectFilterGoals } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
@@ -13,7 +14,6 @@ import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { Chip } from '@/shared/components/Chip';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TextButton } from '@/shared/components/TextButton';
-import { useLingeringRows } from '@/shared/lingeringRows';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { TODO_SORTS } from '@domain/todos/sorting';
@@ -29,14 +29,18 @@ const SORT_OPTIONS = {
 type TodoListToolbarProps = {
   list: TodoListState;
   selection: TodoSelection;
+  isListEmpty: boolean;
   onEditLists: () => void;
 };
 
-export function TodoListToolbar({ list, selection, onEditLists }: TodoListToolbarProps) {
+export function TodoListToolbar({
+  list,
+  selection,
+  isListEmpty,
+  onEditLists,
+}: TodoListToolbarProps) {
   const { view, goal, sort, namedLists, setGoalId, setSort } = list;
-  // Removing the toolbar after the last tick would move the rows that still linger.
-  const sections = useLingeringRows(list.sections, list.listKey);
-  const goals = useAppSelector(selectFilterGoals);
+  const goals = useAppSelector(selectFilterGoals, shallowEqual);
   const [sheet, setSheet] = useState<'goal' | 'sort' | null>(null);
   const isLargeText = useIsLargeText();
   const closeSheet = () => setSheet(null);
@@ -47,7 +51,7 @@ export function TodoListToolbar({ list, selection, onEditLists }: TodoListToolba
     icon: Target,
     onPress: () => setSheet('goal'),
   };
-  if (sections.length === 0 && namedLists.length === 0 && !goal) return null;
+  if (isListEmpty && namedLists.length === 0 && !goal) return null;
 
   return (
     <View style={[styles.toolbar, isLargeText && styles.wrapping]}>

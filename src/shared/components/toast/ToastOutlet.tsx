@@ -14,7 +14,7 @@ import { useReportViewChange } from '../../doubleTap/DoubleTapGuard';
 /** The live region of one screen. It stays mounted, because only its changes are announced. */
 export function ToastOutlet() {
   const styles = useStyles();
-  const toast = useCurrentToast();
+  const toast = useCurrentToast(useIsFocused());
   return (
     <View aria-live="polite" style={styles.region}>
       {toast && <ToastBar toast={toast} />}
@@ -25,7 +25,6 @@ export function ToastOutlet() {
 function ToastBar({ toast: { message, action } }: { toast: Toast }) {
   const styles = useStyles();
   const { hideToast } = useToast();
-  const isFocused = useIsFocused();
   const reportViewChange = useReportViewChange();
 
   function dismissToast() {
@@ -38,8 +37,7 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }) {
     action?.onPress();
   }
 
-  useUndoShortcut(isFocused && action?.label === 'Undo' ? handleAction : null);
-  if (!isFocused) return null;
+  useUndoShortcut(action?.label === 'Undo' ? handleAction : null);
 
   return (
     <View role="status" style={styles.bar}>

@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 
 import { announceMessage } from '../../announcements';
 
@@ -9,43 +16,66 @@ export type Toast = { message: string; action?: { label: string; onPress: () => 
 
 type ToastControls = { showToast: (toast: Toast) => void; hideToast: () => void };
 
-// Two contexts, so that showing a toast does not re-render the components that can show one.
-const CurrentToastContext = createContext<Toast | null>(null);
-const ToastControlsContext = createContext<ToastControls | null>(null);
+type ToastStore = ToastControls & {
+  getToast: () => Toast | null;
+  subscribe: (listener: () => void) => () => void;
+};
+
+// The context's value is constant, because React visits every descendant when a value changes.
+const ToastStoreContext = createContext<ToastStore | null>(null);
+
+function createToastStore(): ToastStore {
+  const listeners = new Set<() => void>();
+  let currentToast: Toast | null = null;
+
+  function setToast(toast: Toast | null) {
+    currentToast = toast;
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    showToast: setToast,
+    hideToast: () => setToast(null),
+    getToast: () => currentToast,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
 
 type ToastProviderProps = { children: ReactNode };
 
 /** Holds one toast at a time. The focused `Screen` displays it. */
 export function ToastProvider({ children }: ToastProviderProps) {
-  const [toast, setToast] = useState<Toast | null>(null);
-  const [controls] = useState<ToastControls>({
-    showToast: setToast,
-    hideToast: () => setToast(null),
-  });
+  const [store] = useState(createToastStore);
+  const toast = useSyncExternalStore(store.subscribe, store.getToast);
 
   useEffect(() => {
     if (!toast) return;
     announceMessage(toast.message);
     const timer = setTimeout(
-      () => setToast(null),
+      store.hideToast,
       toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [store, toast]);
 
-  return (
-    <ToastControlsContext value={controls}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
-    </ToastControlsContext>
-  );
+  return <ToastStoreContext value={store}>{children}</ToastStoreContext>;
+}
+
+function useToastStore(): ToastStore {
+  const store = use(ToastStoreContext);
+  if (!store) throw new Error('useToast requires a ToastProvider ancestor.');
+  return store;
 }
 
 export function useToast(): ToastControls {
-  const controls = use(ToastControlsContext);
-  if (!controls) throw new Error('useToast requires a ToastProvider ancestor.');
-  return controls;
+  return useToastStore();
 }
 
-export function useCurrentToast(): Toast | null {
-  return use(CurrentToastContext);
+/** Null unless `isEnabled`, so that a toast does not render the screens that cannot show it. */
+export function useCurrentToast(isEnabled: boolean): Toast | null {
+  const { subscribe, getToast } = useToastStore();
+  return useSyncExternalStore(subscribe, () => (isEnabled ? getToast() : null));
 }
