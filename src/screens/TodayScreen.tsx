@@ -1,15 +1,18 @@
 import Sun from '@lucide/icons/icons/sun';
+import { StyleSheet } from 'react-native';
 
 import { DayDiary } from '@/components/diary/DayDiary';
 import { DaySchedule } from '@/components/events/DaySchedule';
 import { TodayPrompt } from '@/components/followThrough/TodayPrompt';
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { DayCelebration } from '@/components/today/DayCelebration';
+import { DaySections } from '@/components/today/DaySections';
 import { DaySummary } from '@/components/today/DaySummary';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
 import { DayTodos } from '@/components/todos/DayTodos';
+import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useIsDayLoaded } from '@/hooks/today/useIsDayLoaded';
 import { useViewedDate } from '@/hooks/today/useViewedDate';
 import { useToday } from '@/shared/clock';
@@ -17,12 +20,14 @@ import { Button } from '@/shared/components/Button';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { Screen } from '@/shared/components/Screen';
 import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
+import { addDays, DAYS_PER_WEEK } from '@domain/dates/localDate';
 
 export function TodayScreen() {
   const today = useToday();
   const { date, viewDate } = useViewedDate();
   const isLoaded = useIsDayLoaded(date);
   const reportViewChange = useReportViewChange();
+  useLoadDeviceEvents(date, addDays(date, DAYS_PER_WEEK));
 
   function returnToToday() {
     reportViewChange();
@@ -32,6 +37,8 @@ export function TodayScreen() {
   return (
     <Screen
       title="Today"
+      isScrollable={false}
+      contentStyle={styles.content}
       header={<TodayHeader date={date} isLoaded={isLoaded} onSelectDate={viewDate} />}
       floating={
         date !== today && (
@@ -40,20 +47,25 @@ export function TodayScreen() {
       }
     >
       {isLoaded ? (
-        <>
-          <WeekStrip date={date} onSelect={viewDate} />
-          <DaySummary date={date} />
-          <DayVisions date={date} />
-          <DayRoutines date={date} />
-          {date === today && <DayCelebration />}
-          {date === today && <TodayPrompt />}
+        <DaySections date={date}>
+          <>
+            <WeekStrip date={date} onSelect={viewDate} />
+            <DaySummary date={date} />
+            <DayVisions date={date} />
+            <DayRoutines date={date} isVirtualized />
+            {date === today && <DayCelebration />}
+            {date === today && <TodayPrompt />}
+          </>
           <DaySchedule date={date} />
           <DayTodos date={date} />
           <DayDiary date={date} />
-        </>
+        </DaySections>
       ) : (
         <LoadingState message="Fetching your day…" />
       )}
     </Screen>
   );
 }
+
+// The list scrolls across the whole window, and centers its own content.
+const styles = StyleSheet.create({ content: { maxWidth: '100%', paddingHorizontal: 0 } });

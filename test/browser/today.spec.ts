@@ -2,6 +2,7 @@ import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
+import { scrollDownTo } from './support/scrollDownTo';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
 import { buildGoal, buildReview, buildVision } from '../support/rows';
 
@@ -111,6 +112,27 @@ test.describe('routines', () => {
     await expect(
       getCheckbox(page.getByRole('group', { name: 'Done this week' }), 'Easy run'),
     ).toBeChecked();
+  });
+
+  test('a long day mounts its rows and sections as they scroll into view', async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    const buildRoutines = (title, fields = {}) =>
+      Array.from({ length: 40 }, (_, index) => ({ ...fields, title: `${title} ${index + 10}` }));
+    await seedRoutines(account, [
+      ...buildRoutines('Daily'),
+      ...buildRoutines('Weekly', { ...buildWeekly(1), checks: ['2027-01-05'] }),
+    ]);
+    await openApp();
+    await expect(getCheckbox(page, 'Daily 10')).toBeVisible();
+    await expect(getCheckbox(page, 'Daily 49')).toHaveCount(0);
+    await expect(getButton(page, 'Write today')).toHaveCount(0);
+
+    await scrollDownTo(getCheckbox(page, 'Daily 49'));
+    await scrollDownTo(getCheckbox(page, 'Weekly 49'));
+    await scrollDownTo(getButton(page, 'Write today'));
   });
 
   test('a quota that needs every remaining day says so', async ({ page, account, openApp }) => {
