@@ -13,7 +13,7 @@ import type { RoutineLog } from '@domain/routines/routineLog';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
-import { selectDraftLogs, selectGoalRoutines } from './routines';
+import { selectDraftLogs, selectGoalLogs, selectGoalRoutines } from './routines';
 import { selectBucketRows, selectRow, selectRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
@@ -47,6 +47,11 @@ export function selectContinuation(state: RootState, routine: Routine): Routine 
 
 export function selectContinuedRoutines(state: RootState, goalId: Id): Routine[] {
   return selectGoalRoutines(state, goalId).filter((routine) => selectContinuation(state, routine));
+}
+
+/** The routines that can follow their goal's dates. A continued one would overlap its continuation. */
+export function selectMovableLogs(state: RootState, goalId: Id): RoutineLog[] {
+  return selectGoalLogs(state, goalId).filter(({ routine }) => !selectContinuation(state, routine));
 }
 
 /** The logs of the goals with activity in `range`, including the days after a closing day. */

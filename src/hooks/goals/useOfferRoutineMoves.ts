@@ -1,5 +1,4 @@
-import { selectContinuation } from '@/db/selectors/goalHistory';
-import { selectGoalLogs } from '@/db/selectors/routines';
+import { selectMovableLogs } from '@/db/selectors/goalHistory';
 import { getNow, useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import { formatShortDate } from '@/shared/format';
@@ -52,12 +51,7 @@ export function useOfferRoutineMoves() {
   const { choose } = useDialog();
 
   return async (goalId: Id, dates: GoalDates): Promise<Mutation[] | null> => {
-    const state = store.getState();
-    // Extending a continued routine would overlap its continuation.
-    const logs = selectGoalLogs(state, goalId).filter(
-      (log) => !selectContinuation(state, log.routine),
-    );
-    const moves = listRoutineMoves(logs, dates, today);
+    const moves = listRoutineMoves(selectMovableLogs(store.getState(), goalId), dates, today);
     if (moves.length === 0) return [];
 
     const verb = moves.every(isExtension) ? 'Extend' : 'Move';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
+import { selectMovableLogs } from '@/db/selectors/goalHistory';
 import { selectActiveGoals } from '@/db/selectors/goals';
-import { selectGoalLogs, selectLogsInRange } from '@/db/selectors/routines';
+import { selectLogsInRange } from '@/db/selectors/routines';
 import { selectOpenTodos } from '@/db/selectors/todos';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
@@ -55,7 +56,7 @@ export function useResumeForm(userId: Id, absence: DateRange) {
       todosToSpread: values.spreadsTodos ? lateTodos : [],
       goalsToPostpone: goals
         .filter(({ id }) => values.postponedGoals[id])
-        .map((goal) => ({ goal, logs: selectGoalLogs(store.getState(), goal.id) })),
+        .map((goal) => ({ goal, logs: selectMovableLogs(store.getState(), goal.id) })),
     };
     commit(resumeAfterAbsence(resumption, today, getNow()), { undoMessage: 'Ready for today' });
   }
