@@ -1,4 +1,4 @@
-import { addCheck, removeCheck } from './checks';
+import { addCheck, checkReachedAmount, removeCheck } from './checks';
 import { buildLog } from '../../test/support/routineLogs';
 import { deriveId } from '../records/ids';
 
@@ -31,4 +31,14 @@ test('removeCheck deletes the row that addCheck wrote', () => {
   const [{ id }] = addCheck(log, TODAY, TODAY, NOW);
 
   expect(removeCheck(log, TODAY)).toEqual([{ kind: 'delete', table: 'routine_checks', id }]);
+});
+
+test.each([
+  [4, 1],
+  [5, 1],
+  [6, 0],
+  [null, 0],
+])('with 5 of 8 logged today, a daily amount of %p adds %i checks', (dailyAmount, expected) => {
+  const log = buildLog({ daily_amount: 8, days: { [TODAY]: { amount: 5 } } });
+  expect(checkReachedAmount(log, dailyAmount, TODAY, NOW)).toHaveLength(expected);
 });

@@ -87,3 +87,15 @@ export function removeAmountStep(log: RoutineLog, date: LocalDate, now: Instant)
   const checkMutations = losesCheck ? writeCheck(log, date, false, now) : [];
   return [...checkMutations, ...writeRoutineDay(log, date, fields, now)];
 }
+
+/** Checks `today` if its amount reaches `dailyAmount`, which is about to replace a higher one. */
+export function checkReachedAmount(
+  log: RoutineLog,
+  dailyAmount: number | null,
+  today: LocalDate,
+  now: Instant,
+): Mutation[] {
+  const isLowered = dailyAmount !== null && dailyAmount < (log.routine.daily_amount ?? Infinity);
+  const isReached = isLowered && getDayAmount(log, today) >= dailyAmount;
+  return isReached && canCheckOn(log, today, today) ? writeCheck(log, today, true, now) : [];
+}

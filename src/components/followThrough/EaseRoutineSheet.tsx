@@ -3,16 +3,17 @@ import Pencil from '@lucide/icons/icons/pencil';
 import Repeat from '@lucide/icons/icons/repeat';
 import { router } from 'expo-router';
 
-import { selectRow } from '@/db/selectors/rows';
+import { selectRoutineLog } from '@/db/selectors/routines';
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
-import { useToday } from '@/shared/clock';
+import { getNow, useToday } from '@/shared/clock';
 import { MenuSheet, type MenuItem } from '@/shared/components/sheet/MenuSheet';
 import { formatAmount } from '@/shared/format';
 import { dismissSlip, findEasierAmount, listEasierFrequencies } from '@domain/followThrough/slips';
 import type { Id } from '@domain/records/ids';
 import { updateRow, type Mutation } from '@domain/records/mutations';
 import type { User } from '@domain/records/types';
+import { checkReachedAmount } from '@domain/routines/checks';
 import { describeFrequency } from '@domain/routines/frequency';
 import { changeFrequency } from '@domain/routines/frequencyChange';
 
@@ -22,9 +23,10 @@ type EaseRoutineSheetProps = { user: User; routineId: Id; onClose: () => void };
 export function EaseRoutineSheet({ user, routineId, onClose }: EaseRoutineSheetProps) {
   const today = useToday();
   const commit = useCommit();
-  const routine = useAppSelector((state) => selectRow(state, 'routines', routineId));
-  if (!routine) return null;
+  const log = useAppSelector((state) => selectRoutineLog(state, routineId));
+  if (!log) return null;
 
+  const { routine } = log;
   const buildItem = (label: string, icon: MenuItem['icon'], mutations: Mutation[]): MenuItem => ({
     label,
     icon,
@@ -41,8 +43,8 @@ export function EaseRoutineSheet({ user, routineId, onClose }: EaseRoutineSheetP
   );
   const amount = findEasierAmount(routine);
   if (amount !== null) {
-    const mutation = updateRow('routines', routineId, { daily_amount: amount });
-    items.unshift(buildItem(`${formatAmount(amount, routine.unit)} a day`, Feather, [mutation]));
+    const mutations = [updateRow('routines', routineId, { daily_amount: amount }), ...checkReachedAmount(log, amount, today, getNow())];
+    items.unshift(buildItem(`${formatAmount(amount, routine.unit)} a day`, Feather, mutations));
   }
   items.push({
     label: 'Edit the routine',

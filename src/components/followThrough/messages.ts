@@ -25,8 +25,10 @@ function describeDay(date: LocalDate, today: LocalDate): string {
 
 export function describeLastCheck(log: RoutineLog, today: LocalDate): string {
   const date = findCheckBefore(getLifetimeLog(log), today);
+  // Part of a daily amount may have been logged since.
+  const verb = log.routine.daily_amount === null ? 'did' : 'completed';
   return date
-    ? `You last did “${log.routine.title}” ${describeDay(date, today)}`
+    ? `You last ${verb} “${log.routine.title}” ${describeDay(date, today)}`
     : `“${log.routine.title}” is ready when you are`;
 }
 

@@ -1,12 +1,13 @@
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { useAppStore } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useToday } from '@/shared/clock';
+import { getNow, useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import { pickFields } from '@domain/records/tables';
 import type { Routine } from '@domain/records/types';
+import { checkReachedAmount } from '@domain/routines/checks';
 import { changeFrequency, needsFrequencyScope } from '@domain/routines/frequencyChange';
 
 type RoutineValues = Omit<Routine, 'id' | 'goal_id' | 'created_at' | 'updated_at'> & {
@@ -23,7 +24,8 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
     const log = selectRoutineLog(store.getState(), edited.id);
     if (!log || mutation.kind !== 'update') return [mutation];
     const patch = pickFields(edited, Object.keys(mutation.patch));
-    if (!needsFrequencyScope(log, patch, today)) return [mutation];
+    const checkMutations = checkReachedAmount(log, edited.daily_amount, today, getNow());
+    if (!needsFrequencyScope(log, patch, today)) return [mutation, ...checkMutations];
 
     const scope = await choose({
       title: 'When does this change apply?',
@@ -34,7 +36,7 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
         { value: 'history', label: 'Correct its history' },
       ],
     });
-    return scope && changeFrequency(log.routine, patch, scope, today);
+    return scope && [...changeFrequency(log.routine, patch, scope, today), ...checkMutations];
   }
 
   const initialValues: RoutineValues = routine ?? {
