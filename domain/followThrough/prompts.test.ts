@@ -47,6 +47,11 @@ describe('choosePrompt', () => {
     expect(listShownKinds(due, [TODAY], history)).toEqual(['absence']);
   });
 
+  test('puts an absence first again after a visit in the middle of it', () => {
+    const history = [{ kind: 'absence', date: '2027-01-10' }];
+    expect(listShownKinds({ absence, slip: true }, [TODAY], history)).toEqual(['absence']);
+  });
+
   test('gives another prompt a turn if the app is opened only on review days', () => {
     const dates = ['2027-01-10', '2027-01-11', '2027-01-17', '2027-01-18', '2027-01-24'];
     const kinds = listShownKinds({ weekReview: true, email: true }, dates);

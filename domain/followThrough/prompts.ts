@@ -29,8 +29,8 @@ export function isNewAccount(user: User, visions: readonly Vision[], today: Loca
 }
 
 /**
- * Prompts take turns by day, least recently shown first. An absence on its first day and the week
- * review preempt the turn, but at most three times in a row, so that no prompt starves.
+ * Prompts take turns by day, least recently shown first. An absence on the day of a return and the
+ * week review preempt the turn, but at most three times in a row, so that no prompt starves.
  */
 export function choosePrompt(
   due: DuePrompts,
@@ -46,7 +46,8 @@ export function choosePrompt(
   const nextKind = queue.find((kind) => wasShownOn(history, kind, today)) ?? queue[0];
   if (!nextKind) return undefined;
 
-  const isNewAbsence = due.absence !== null && getLastDate('absence') < due.absence.start;
+  const isNewAbsence =
+    due.absence !== null && getLastDate('absence') <= addDays(today, -RETURN_DAY_COUNT);
   const urgentKind = (isNewAbsence && 'absence') || (due.weekReview && 'weekReview');
   const preemptions = earlier
     .slice(-MAX_CONSECUTIVE_PREEMPTIONS)
