@@ -53,7 +53,10 @@ const KIND_MARKERS: Record<CalendarItem['kind'], KindMarker> = {
 function getChipText(item: CalendarItem, date: LocalDate): string {
   const interval = getItemInterval(item, date);
   const title = getItemTitle(item);
-  return interval ? `${formatTime(fromMinuteOfDay(interval.start))} ${title}` : title;
+  if (!interval) return title;
+  return item.kind === 'event' && item.occurrence.firstPart
+    ? `${title} until ${formatTime(fromMinuteOfDay(interval.end))}`
+    : `${formatTime(fromMinuteOfDay(interval.start))} ${title}`;
 }
 
 type WeekChipProps = { item: CalendarItem; date: LocalDate; onOpenDay: (date: LocalDate) => void };
