@@ -1,5 +1,6 @@
 import { describePeriodCount } from './dueRule';
 import { buildContinuedLog } from './lineage';
+import { listRoutineDays } from './routineDays';
 import { getCurrentStreak } from './streaks';
 import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
@@ -63,6 +64,12 @@ describe('in the week of the closing day', () => {
 
   test('the count includes the checks of the predecessor', () => {
     expect(describePeriodCount(log, toDate(7), toDate(7), 'mon')).toBe('2/3 this week');
+  });
+
+  test('those checks are shown and cannot be changed', () => {
+    expect(listRoutineDays(log, { start: toDate(5), end: toDate(5) }, toDate(7))).toMatchObject([
+      { status: 'checked', canCheck: false },
+    ]);
   });
 
   test('the progress of the new goal excludes them', () => {

@@ -22,18 +22,18 @@ export type RoutineDay = {
 type DayFields = Partial<Pick<RoutineDayRow, 'amount' | 'increments' | 'note' | 'planned'>>;
 
 export function getDayStatus(log: RoutineLog, date: LocalDate, today: LocalDate): DayStatus {
-  const lifetimeLog = getLifetimeLog(log);
-  if (isCheckedOn(lifetimeLog, date)) return 'checked';
-  const expectation = getExpectation(lifetimeLog, date);
+  if (isCheckedOn(log, date)) return 'checked';
+  const expectation = getExpectation(log, date);
   if (expectation !== 'check' && expectation !== 'quota') return expectation;
   if (date >= today) return 'future';
   return expectation === 'check' ? 'missed' : 'rest';
 }
 
+/** The days of a predecessor have their status, as they are in the count, but cannot be checked. */
 export function listRoutineDays(log: RoutineLog, range: DateRange, today: LocalDate): RoutineDay[] {
   return listDates(range).map((date) => ({
     date,
-    status: getDayStatus(log, date, today),
+    status: getDayStatus(getLifetimeLog(log), date, today),
     canCheck: canCheckOn(log, date, today),
     amountShare: getAmountShare(log, date),
   }));

@@ -4,6 +4,7 @@ import {
   OPEN_TODOS_BUCKET,
   SINGLE_BUCKET,
 } from '@domain/records/registry';
+import { mapPredecessors } from '@domain/routines/lineage';
 
 import type { Records } from '../buckets';
 import type { BucketStore, LoadResult } from './BucketStore';
@@ -41,8 +42,8 @@ export async function loadStartBuckets(
 }
 
 /**
- * The goals and routines that had not ended before `date`. Their ids are the bucket keys of their
- * entries, checks and logged days.
+ * The goals and routines that had not ended before `date`, and the routines that those continue.
+ * Their ids are the bucket keys of their entries, checks and logged days.
  */
 function listParentIdsSince(records: Records, date: LocalDate): string[] {
   const isCurrent = (endDate: LocalDate | null | undefined) => !endDate || endDate >= date;
@@ -53,5 +54,9 @@ function listParentIdsSince(records: Records, date: LocalDate): string[] {
     ({ goal_id, end_date, unit }) =>
       isCurrent(goalsById[goal_id]?.completed_on) && (isCurrent(end_date) || unit !== null),
   );
-  return [...goals, ...routines].map(({ id }) => id);
+  const predecessors = mapPredecessors(records.routines[SINGLE_BUCKET] ?? {});
+  const ids = new Set([...goals, ...routines].map(({ id }) => id));
+  // Iterating over a set also visits the ids that are added meanwhile.
+  for (const id of ids) ids.add(predecessors.get(id)?.id ?? id);
+  return [...ids];
 }

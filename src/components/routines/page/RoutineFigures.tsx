@@ -7,7 +7,7 @@ import { Card } from '@/shared/components/Card';
 import { Ring } from '@/shared/components/Ring';
 import { Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
-import { formatAmount, formatNumber } from '@/shared/format';
+import { formatAmount, formatNumber, formatShortDate } from '@/shared/format';
 import { useColumnStyle } from '@/shared/useColumnStyle';
 import { createStyles } from '@/theme/createStyles';
 import { isCurrencySign } from '@domain/amounts/amounts';
@@ -64,6 +64,7 @@ export function RoutineFigures({ log, color }: RoutineFiguresProps) {
       </View>
       <Text variant="detail" tone="secondary">
         {describeSchedule(log, today, today, weekStart)}
+        {log.lineage && ` · carried on from ${formatShortDate(routine.start_date, today)}`}
       </Text>
     </Card>
   );
