@@ -42,6 +42,11 @@ describe('layOutTitles', () => {
     expect(listTitles(layOutDay('2027-02-03', contents))).toEqual(['Call', 'Stand-up']);
   });
 
+  test('names an overnight event on its first day only', () => {
+    const continuation = { ...buildOccurrence(), firstPart: buildOccurrence() };
+    expect(layOutDay('2027-02-03', { occurrences: [continuation] }).lines).toEqual([]);
+  });
+
   test('ends a bar on the last day of the week', () => {
     expect(layOutDay('2027-02-04', { occurrences: [visit, trip] }).lines[0].columnCount).toBe(4);
   });

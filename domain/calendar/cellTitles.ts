@@ -51,8 +51,10 @@ function getTitleRank(item: CalendarItem): number {
   return rrule === null && series_id === null ? 0 : 2;
 }
 
+/** A title has no times, so a continuation would read as one more occurrence. */
 function listTitleItems(day: DayContents): CalendarItem[] {
-  const items = listItems({ ...day, sessions: [], diaryEntry: null });
+  const occurrences = day.occurrences.filter(({ firstPart }) => !firstPart);
+  const items = listItems({ ...day, occurrences, sessions: [], diaryEntry: null });
   return sortByTime(items, day.date)
     .filter((item) => !isItemDone(item))
     .sort((left, right) => getTitleRank(left) - getTitleRank(right));
