@@ -21,6 +21,15 @@ test('finds a comeback from a lapse that began in the previous year', () => {
   expect(comebacks).toMatchObject([{ date: '2027-01-02', gapDayCount: 12 }]);
 });
 
+test('counts a return to two goals on one day as one comeback', () => {
+  const logs = ['2027-01-02', '2027-01-01'].map((date) =>
+    buildLog({ checks: [date, '2027-01-20'] }),
+  );
+  const history = { goals: logs.map(({ goal }) => goal), logs, entries: [], todos: [] };
+  const { comebacks } = getYearActivity(history, 2027, '2027-03-01', 'mon');
+  expect(comebacks).toMatchObject([{ gapDayCount: 18 }]);
+});
+
 test("counts a routine's amounts once when its goal includes them", () => {
   const { amounts } = getActivity({
     goal: { target_amount: 500, unit: 'km' },

@@ -40,7 +40,7 @@ export type YearActivity = {
   amounts: YearAmount[];
   /** One for each routine, longest first. */
   bestStreaks: (DatedStreak & { routine: Routine })[];
-  /** Longest gap first. */
+  /** Longest gap first. A return to several goals on one day is one comeback. */
   comebacks: (Comeback & { goal: Goal })[];
   doneTodoCount: number;
 };
@@ -108,7 +108,9 @@ export function getYearActivity(
     checkCounts: countChecksByDate(logs, range),
     amounts: [...listGoalAmounts(history, range), ...listRoutineAmounts(history, range)],
     bestStreaks: bestStreaks.sort((left, right) => countStreakDays(right) - countStreakDays(left)),
-    comebacks: comebacks.sort((left, right) => right.gapDayCount - left.gapDayCount),
+    comebacks: comebacks
+      .sort((left, right) => right.gapDayCount - left.gapDayCount)
+      .filter(({ date }, index) => comebacks.findIndex((other) => other.date === date) === index),
     doneTodoCount: countDoneTodos(history, range),
   };
 }

@@ -43,7 +43,10 @@ export function EaseRoutineSheet({ user, routineId, onClose }: EaseRoutineSheetP
   );
   const amount = findEasierAmount(routine);
   if (amount !== null) {
-    const mutations = [updateRow('routines', routineId, { daily_amount: amount }), ...checkReachedAmount(log, amount, today, getNow())];
+    const mutations = [
+      updateRow('routines', routineId, { daily_amount: amount }),
+      ...checkReachedAmount(log, amount, today, getNow()),
+    ];
     items.unshift(buildItem(`${formatAmount(amount, routine.unit)} a day`, Feather, mutations));
   }
   items.push({
