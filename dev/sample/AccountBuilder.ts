@@ -44,6 +44,13 @@ export class AccountBuilder {
     return row;
   }
 
+  getRow<Table extends 'visions' | 'goals' | 'routines'>(table: Table, title: string): Row<Table> {
+    const rows: Row<Table>[] = this.rows[table];
+    const row = rows.find((candidate) => candidate.title === title);
+    if (!row) throw new Error(`The table ${table} has no row titled "${title}".`);
+    return row;
+  }
+
   addCheck(routineId: Id, date: LocalDate): void {
     this.addRow('routine_checks', { routine_id: routineId, date }, deriveId(routineId, date));
   }

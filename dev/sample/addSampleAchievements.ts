@@ -12,12 +12,6 @@ const TRIP_TODOS = [
   'Meet an estate agent',
 ];
 
-function getByTitle<Row extends { title: string }>(rows: readonly Row[], title: string): Row {
-  const row = rows.find((candidate) => candidate.title === title);
-  if (!row) throw new Error(`The sample plan has no row titled "${title}".`);
-  return row;
-}
-
 /** `offsets` are the days from today of the goal's start, completion and deadline. */
 function addAchievedGoal(
   builder: AccountBuilder,
@@ -28,7 +22,7 @@ function addAchievedGoal(
   const [start, completion, deadline] = offsets;
   return builder.addRow('goals', {
     ...fields,
-    vision_id: getByTitle(builder.rows.visions, visionTitle).id,
+    vision_id: builder.getRow('visions', visionTitle).id,
     status: 'achieved',
     start_date: builder.getDate(start),
     deadline: builder.getDate(deadline),
@@ -40,7 +34,7 @@ function addAchievedGoal(
 /** Gives the newest achievement distances, a break, a comeback and a change of frequency. */
 function addRunningHistory(builder: AccountBuilder): void {
   const { rows } = builder;
-  const routine = getByTitle(rows.routines, 'Intervals in the park');
+  const routine = builder.getRow('routines', 'Intervals in the park');
   Object.assign(routine, {
     daily_amount: 3,
     unit: 'km',

@@ -1,3 +1,5 @@
+import { getWeekRange } from '@domain/dates/localDate';
+import { END_OF_DAY } from '@domain/dates/localTime';
 import type { RowInput } from '@domain/records/types';
 
 import type { AccountBuilder } from './AccountBuilder';
@@ -12,7 +14,6 @@ const OUTINGS = [
 ];
 
 export function addSampleEvents(builder: AccountBuilder): void {
-  const halfMarathon = builder.rows.goals.find(({ title }) => title === 'Finish a half marathon');
   const events: Omit<RowInput<'events'>, 'id'>[] = [
     {
       title: 'Physio appointment',
@@ -21,7 +22,7 @@ export function addSampleEvents(builder: AccountBuilder): void {
       end_time: '10:45',
       remind_min: 15,
       second_remind_min: 1440,
-      goal_id: halfMarathon?.id,
+      goal_id: builder.getRow('goals', 'Finish a half marathon').id,
       note: 'Bring running shoes. The exercises are at https://example.com/knee',
     },
     {
@@ -41,6 +42,23 @@ export function addSampleEvents(builder: AccountBuilder): void {
       rrule: 'FREQ=WEEKLY',
       color: 'teal',
     },
+    {
+      title: 'Night train',
+      date: builder.getDate(6),
+      start_time: '22:30',
+      end_time: END_OF_DAY,
+      continuation_end_time: '07:10',
+    },
+    {
+      title: 'First-aid course',
+      date: getWeekRange(builder.getDate(21), 'mon').start,
+      start_time: '09:30',
+      end_time: '12:00',
+      rrule: 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR;COUNT=5',
+      color: 'ember',
+    },
+    // It overlaps that week's yoga class.
+    { title: 'Leaving drinks', date: builder.getDate(4), start_time: '18:00', end_time: '20:00' },
     {
       title: 'Trip to the coast',
       date: builder.getDate(7),

@@ -1,5 +1,4 @@
 import type { GoalTarget } from '@domain/progress/amountProgress';
-import type { Goal } from '@domain/records/types';
 
 import type { AccountBuilder } from './AccountBuilder';
 
@@ -41,15 +40,9 @@ const TARGETS: { title: string; target: Partial<GoalTarget>; entries: SampleEntr
 /** Each with the day offset of its completion. */
 const DONE_STEPS = { 'Clear the alcove': -16, 'Paint the wall': -9, 'Find an armchair': -3 };
 
-function findGoal(builder: AccountBuilder, title: string): Goal {
-  const goal = builder.rows.goals.find((candidate) => candidate.title === title);
-  if (!goal) throw new Error(`The sample plan has no goal titled "${title}".`);
-  return goal;
-}
-
 function addTodoGoal(builder: AccountBuilder): void {
   const { id: goal_id } = builder.addRow('goals', {
-    vision_id: findGoal(builder, 'Read twelve novels').vision_id,
+    vision_id: builder.getRow('goals', 'Read twelve novels').vision_id,
     title: 'Make a reading corner',
     start_date: builder.getDate(-20),
     deadline: builder.getDate(25),
@@ -63,7 +56,7 @@ function addTodoGoal(builder: AccountBuilder): void {
 /** Gives goals of the sample plan targets and entries, and adds a goal made of to-dos. */
 export function addSampleGoalMeasures(builder: AccountBuilder): void {
   for (const { title, target, entries } of TARGETS) {
-    const { id: goal_id } = Object.assign(findGoal(builder, title), target);
+    const { id: goal_id } = Object.assign(builder.getRow('goals', title), target);
     for (const [dayOffset, amount, note] of entries) {
       builder.addRow('goal_entries', { goal_id, date: builder.getDate(dayOffset), amount, note });
     }

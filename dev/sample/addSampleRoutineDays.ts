@@ -3,7 +3,6 @@ import { deriveId } from '@domain/records/ids';
 
 import type { AccountBuilder } from './AccountBuilder';
 
-const ROUTINE_TITLE = 'Portuguese, 20 minutes';
 const DAILY_MINUTES = 20;
 const EXTRA_MINUTES = [0, 0, 5, 0, 15, 10];
 
@@ -17,8 +16,7 @@ const CHECKS_PER_NOTE = 9;
 
 /** Gives one routine of the sample plan amounts, notes and a skip, and adds a holiday ahead. */
 export function addSampleRoutineDays(builder: AccountBuilder): void {
-  const routine = builder.rows.routines.find(({ title }) => title === ROUTINE_TITLE);
-  if (!routine) throw new Error(`The sample plan has no routine titled "${ROUTINE_TITLE}".`);
+  const routine = builder.getRow('routines', 'Portuguese, 20 minutes');
   Object.assign(routine, { daily_amount: DAILY_MINUTES, unit: 'minutes' });
 
   const checkDates = builder.rows.routine_checks
@@ -31,6 +29,10 @@ export function addSampleRoutineDays(builder: AccountBuilder): void {
     const fields = { routine_id: routine.id, date, amount, note };
     builder.addRow('routine_days', fields, deriveId(routine.id, date));
   });
+
+  const today = builder.getDate(0);
+  const partialDay = { routine_id: routine.id, date: today, amount: DAILY_MINUTES / 2 };
+  builder.addRow('routine_days', partialDay, deriveId(routine.id, today));
 
   const missedDate = listDates({ start: routine.start_date, end: builder.getDate(-1) }).find(
     (date) => !checkDates.includes(date),

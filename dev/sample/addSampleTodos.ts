@@ -17,7 +17,7 @@ const CHORES = [
 ];
 
 export function addSampleTodos(builder: AccountBuilder): void {
-  const findGoalId = (title: string) => builder.rows.goals.find((goal) => goal.title === title)?.id;
+  const findGoalId = (title: string) => builder.getRow('goals', title).id;
   const halfMarathonId = findGoalId('Finish a half marathon');
   const today = builder.getDate(0);
   const workId = builder.addRow('todo_lists', { title: 'Work', color: 'sky' }).id;
@@ -49,7 +49,14 @@ export function addSampleTodos(builder: AccountBuilder): void {
       priority: 'medium',
       goal_id: findGoalId('Save the deposit'),
     },
-    { title: 'Call the dentist', due_date: builder.getDate(3), due_time: '15:00' },
+    { title: 'Call the dentist', due_date: builder.getDate(3), due_time: '15:00', remind_min: 0 },
+    {
+      title: 'Water the herbs',
+      due_date: builder.getDate(2),
+      rrule: 'FREQ=DAILY;INTERVAL=10',
+      repeat_from: 'completion',
+      list_id: homeId,
+    },
     {
       title: 'Put the recycling out',
       due_date: builder.getDate(4),

@@ -8,6 +8,7 @@ import { addSampleDiary } from './addSampleDiary';
 import { addSampleEvents } from './addSampleEvents';
 import { addSampleGoalMeasures } from './addSampleGoalMeasures';
 import { addSamplePlan } from './addSamplePlan';
+import { addSampleRoutineChanges } from './addSampleRoutineChanges';
 import { addSampleRoutineDays } from './addSampleRoutineDays';
 import { addSampleTodos } from './addSampleTodos';
 
@@ -23,5 +24,6 @@ export function buildSampleAccount(userId: Id, today: LocalDate): RowsByTable {
   addSampleRoutineDays(builder);
   addSampleAchievements(builder);
   addSampleGoalMeasures(builder);
+  addSampleRoutineChanges(builder);
   return builder.rows;
 }
