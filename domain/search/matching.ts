@@ -34,13 +34,21 @@ export function getDetailText(row: SearchableRow): string {
   return texts.filter(Boolean).join(' · ');
 }
 
+/** The amount as people type it and as locales show it: "1200.50 1,200.50 1200,50 1.200,50". */
+function getAmountText({ amount }: SearchableRow): string {
+  if (typeof amount !== 'number') return '';
+  const plain = Number.isInteger(amount) ? String(amount) : amount.toFixed(2);
+  const withPoint = `${plain} ${plain.replace(/\B(?=(?:\d{3})+\b)/g, ',')}`;
+  return `${withPoint} ${withPoint.replace(/[.,]/g, (sign) => (sign === '.' ? ',' : '.'))}`;
+}
+
 /** Computed once for each row. */
 export function getFoldedText(row: SearchableRow): string {
   const cachedText = foldedTexts.get(row);
   if (cachedText !== undefined) return cachedText;
 
   const text = foldText(
-    `${row.title ?? ''} ${getDetailText(row)} ${row.amount ?? ''} ${row.unit ?? ''}`,
+    `${row.title ?? ''} ${getDetailText(row)} ${getAmountText(row)} ${row.unit ?? ''}`,
   );
   foldedTexts.set(row, text);
   return text;
