@@ -6,6 +6,7 @@ import {
   hasTouchedSuccessor,
   reopenTodo,
   rescheduleTodo,
+  reviseSuccessor,
   skipTodo,
   toggleChecklistItem,
 } from './actions';
@@ -244,4 +245,23 @@ test('toggleChecklistItem changes only the given item', () => {
   const checklist = ['Towel', 'Charger'].map((title) => ({ id: randomUUID(), title }));
   const { patch } = toggleChecklistItem(buildTodo({ checklist }), checklist[1].id);
   expect(patch.checklist.map((item) => item.done)).toEqual([false, true]);
+});
+
+describe('reviseSuccessor', () => {
+  const round = buildRepeatingTodo('DAILY', TODAY);
+  const successor = buildSuccessor(round, NOW);
+  const oneOff = { ...round, rrule: null };
+
+  test('gives the next round the date of a changed repeat', () => {
+    const mutations = reviseSuccessor(round, { ...round, rrule: 'FREQ=WEEKLY' }, NOW);
+    expect(mutations).toMatchObject([{ id: successor.id, patch: { due_date: '2027-02-17' } }]);
+  });
+
+  test('retracts the next round of a removed repeat', () => {
+    expect(reviseSuccessor(round, oneOff, NOW)).toEqual([retractRow('todos', successor.id)]);
+  });
+
+  test('creates the next round of an added repeat', () => {
+    expect(reviseSuccessor(oneOff, round, NOW)).toEqual([insertRow('todos', successor)]);
+  });
 });

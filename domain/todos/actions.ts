@@ -2,7 +2,13 @@ import { findNextRound, moveRound } from './schedule';
 import { toLocalDate, type Instant } from '../dates/instant';
 import { getLatestDate, type LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
-import { insertRow, retractRow, updateRow, type Mutation } from '../records/mutations';
+import {
+  buildEditMutation,
+  insertRow,
+  retractRow,
+  updateRow,
+  type Mutation,
+} from '../records/mutations';
 import type { Todo } from '../records/types';
 import { hashRound } from '../sync/retractions';
 
@@ -45,6 +51,19 @@ export function completeTodo(todo: Todo, now: Instant, findTodo: FindTodo): Muta
   const successor = buildSuccessor(todo, now);
   if (!successor || findTodo(successor.id)) return [completion];
   return [completion, insertRow('todos', successor)];
+}
+
+/**
+ * For an edit from `before` to `after` of a round that was completed while its editor was open:
+ * makes the successor what it would be had the edit been saved first.
+ */
+export function reviseSuccessor(before: Todo, after: Todo, doneAt: Instant): Mutation[] {
+  const generated = buildSuccessor(before, doneAt);
+  const revised = buildSuccessor(after, doneAt);
+  if (!generated) return revised ? [insertRow('todos', revised)] : [];
+  if (!revised) return [retractRow('todos', generated.id)];
+  const { generated_hash } = generated;
+  return [buildEditMutation('todos', generated, { ...revised, generated_hash })];
 }
 
 /** Whether `successor` is still as completing `todo` created it. Manual order does not count. */

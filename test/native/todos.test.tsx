@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
 import { deleteRow } from '@domain/records/mutations';
+import { completeTodo } from '@domain/todos/actions';
 
 import { answerDialog, fillField, openPath, pressButton, pressRole } from './support/actions';
 import { advanceTime, suspendAppUntil } from './support/phone';
@@ -21,6 +22,17 @@ test('the to-do screen restarts on the view and list where it was left', async (
 
   expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeTruthy();
   expect(screen.queryByRole('checkbox', { name: 'Juggle' })).toBeNull();
+});
+
+test('an edit reaches the next round of a to-do that was completed under its editor', async () => {
+  const bins = buildTodo({ title: 'Bins', due_date: TODAY, rrule: 'FREQ=WEEKLY' });
+  const app = await renderApp({ rows: { todos: [bins] }, path: `/todos/${bins.id}` });
+  await fillField('Note', 'Blue bin too');
+  await app.commit(completeTodo(bins, new Date().toISOString(), () => undefined));
+  await pressButton('Save to-do');
+
+  const openTodos = app.listRows('todos').filter((todo) => !todo.done);
+  expect(openTodos).toMatchObject([{ due_date: '2027-01-14', note: 'Blue bin too' }]);
 });
 
 test('an open editor saves its to-do after another device deleted the list', async () => {

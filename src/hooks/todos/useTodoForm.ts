@@ -1,8 +1,15 @@
+import { useState } from 'react';
+
 import { selectRow } from '@/db/selectors/rows';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { completeTodo, hasTouchedSuccessor, reopenTodo } from '@domain/todos/actions';
+import {
+  completeTodo,
+  hasTouchedSuccessor,
+  reopenTodo,
+  reviseSuccessor,
+} from '@domain/todos/actions';
 import type { TodoDefaults } from '@domain/todos/quickAdd';
 import { EMPTY_SCHEDULE } from '@domain/todos/schedule';
 
@@ -33,9 +40,13 @@ function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
 /** Switching `done` creates or deletes a successor, just as the row's checkbox does. */
 export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
   const store = useAppStore();
+  const [initialTodo] = useState(todo);
   const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
 
   function buildMutations(row: Todo, mutation: Mutation): Mutation[] {
+    if (initialTodo?.done === false && todo?.done_at) {
+      return [mutation, ...reviseSuccessor(initialTodo, row, todo.done_at)];
+    }
     const changesDone = mutation.kind === 'update' && 'done' in mutation.patch;
     if (!todo || !changesDone) return [mutation];
     if (!row.done) return [mutation, ...reopenTodo(todo, findTodo)];
