@@ -46,6 +46,11 @@ export function useIsLargeText(): boolean {
   return use(LargeTextContext);
 }
 
+/** A `numberOfLines` that shows about as many words with large text as `lineCount` does without. */
+export function useLineCount(lineCount: number): number {
+  return useIsLargeText() ? 2 * lineCount : lineCount;
+}
+
 /** True on a small phone, and on any phone with enlarged text. */
 export function useIsNarrowWindow(): boolean {
   return use(NarrowWindowContext);

@@ -1,3 +1,4 @@
+import type { LucideIconData } from '@lucide/icons';
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import List from '@lucide/icons/icons/list';
@@ -8,14 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/shared/clock';
 import { IconButton } from '@/shared/components/IconButton';
 import { TextButton, type TextButtonProps } from '@/shared/components/TextButton';
+import { useIsLargeText, useIsNarrowWindow } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { getOpeningDate, type CalendarView } from '@domain/calendar/pages';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { PageTitle } from './PageTitle';
 import { ViewSwitch } from './ViewSwitch';
-import { useIsLargeText, useIsNarrowWindow } from '@/theme/ThemeProvider';
-import type { LucideIconData } from '@lucide/icons';
 
 type CalendarControlsProps = {
   selectedDate: LocalDate;

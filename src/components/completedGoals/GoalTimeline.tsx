@@ -23,7 +23,7 @@ import { TextButton } from '@/shared/components/TextButton';
 import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
-import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
+import { useIsLargeText, useLineCount, useTheme } from '@/theme/ThemeProvider';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import {
@@ -107,7 +107,7 @@ function MilestoneRow({ goal, milestone, referenceDate, note }: MilestoneRowProp
     weekStart,
   );
   const isFinish = milestone.kind === 'finish';
-  const noteLineCount = isLargeText ? 6 : 3;
+  const noteLineCount = useLineCount(3);
   const litStyle = {
     backgroundColor: color,
     boxShadow: `0 0 10px 1px ${applyOpacity(color, 0.5)}`,

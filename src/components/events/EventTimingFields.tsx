@@ -7,6 +7,7 @@ import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TimeField } from '@/shared/components/fields/TimeField';
 import { Notice } from '@/shared/components/Notice';
 import { formatDuration, formatTime } from '@/shared/format';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { spacing } from '@/theme/tokens';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import {
@@ -21,7 +22,6 @@ import type { EventTarget } from '@domain/events/target';
 import { formatCount } from '@domain/text/text';
 
 import { SplitOffer } from './SplitOffer';
-import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const SHORTCUT_MINUTE_COUNTS = [15, 30, 60, 120];
 const SHORTCUT_DAY_COUNTS = [2, 3, 7];

@@ -11,13 +11,13 @@ import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayName } from '@/shared/format';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { createStyles } from '@/theme/createStyles';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { getDayOfMonth, getWeekday, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { listCheckableDates } from '@domain/followThrough/resume';
 import type { Routine } from '@domain/records/types';
 import type { RoutineLog } from '@domain/routines/routineLog';
-import { useColumnStyle } from '@/shared/useColumnStyle';
 
 const MIN_TITLE_WIDTH = 140;
 

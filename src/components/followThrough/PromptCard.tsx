@@ -8,7 +8,7 @@ import { ChipRow } from '@/shared/components/ChipRow';
 import { Text } from '@/shared/components/Text';
 import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
 import { applyOpacity } from '@/theme/colors';
-import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
+import { useLineCount, useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { Quote } from '@domain/followThrough/quotes';
 import type { VisionColor } from '@domain/records/constants';
@@ -62,7 +62,7 @@ export function PromptDetail({ children }: { children: string }) {
 }
 
 export function QuoteBlock({ quote }: { quote: Quote }) {
-  const lineCount = useIsLargeText() ? 8 : 4;
+  const lineCount = useLineCount(4);
   return (
     <View style={styles.quote}>
       <Text variant="quote" numberOfLines={lineCount}>{`“${quote.text}”`}</Text>

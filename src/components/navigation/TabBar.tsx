@@ -14,7 +14,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { useTabBarOffset } from '@/shared/useBottomInset';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 
@@ -34,6 +34,7 @@ const TABS: Tab[] = [
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const offset = useTabBarOffset();
   const selectedName = state.routes[state.index]?.name;
 
@@ -45,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         style={[styles.backdrop, { height: offset + sizes.tabBar }]}
       />
       <View role="navigation" style={[styles.container, { bottom: offset }]}>
-        <View role="tablist" style={styles.bar}>
+        <View role="tablist" style={[styles.bar, isLargeText && styles.wideBar]}>
           {TABS.map((tab) => (
             <TabButton
               key={tab.routeName}
@@ -116,6 +117,7 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  wideBar: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.xs },
   tab: {
     flex: 1,
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { darkColors } from '@/theme/colors';
+import { useLineCount } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 import type { Vision } from '@domain/records/types';
 
@@ -13,10 +14,11 @@ import { VisionCover } from '../visions/VisionCover';
 type PlanCoverProps = { vision: Vision; onPress: () => void };
 
 export function PlanCover({ vision, onPress }: PlanCoverProps) {
+  const lineCount = useLineCount(2);
   return (
     <Touchable aria-label={`Edit vision: ${vision.title}`} onPress={onPress} style={styles.cover}>
       <VisionCover vision={vision} style={styles.art}>
-        <Text variant="detail" tone="secondary" numberOfLines={2}>
+        <Text variant="detail" tone="secondary" numberOfLines={lineCount}>
           {vision.description}
         </Text>
       </VisionCover>

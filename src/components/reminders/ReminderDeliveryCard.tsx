@@ -9,9 +9,9 @@ import { IconButton } from '@/shared/components/IconButton';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 import { addDays } from '@domain/dates/localDate';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 const HIDDEN_DAY_COUNT = 7;
 

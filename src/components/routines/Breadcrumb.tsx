@@ -1,6 +1,7 @@
 import { selectRow } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';
+import { useLineCount } from '@/theme/ThemeProvider';
 import type { Goal } from '@domain/records/types';
 
 /** "Vision / goal": what a routine is for. */
@@ -12,9 +13,10 @@ export function useBreadcrumb(goal: Goal): string {
 type BreadcrumbProps = { goal: Goal };
 
 export function Breadcrumb({ goal }: BreadcrumbProps) {
+  const lineCount = useLineCount(2);
   const label = useBreadcrumb(goal);
   return (
-    <Text variant="detail" tone="muted" numberOfLines={2}>
+    <Text variant="detail" tone="muted" numberOfLines={lineCount}>
       {label}
     </Text>
   );

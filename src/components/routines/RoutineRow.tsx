@@ -59,7 +59,7 @@ export function RoutineRow({ routineId, date, hasBreadcrumb, onOpenSheet }: Rout
       onOpenSheet={onOpenSheet}
     />
   );
-  const trailing = breakButton ?? stepButtons;
+  const action = breakButton ?? stepButtons;
 
   return (
     <ListRow
@@ -78,14 +78,14 @@ export function RoutineRow({ routineId, date, hasBreadcrumb, onOpenSheet }: Rout
         )
       }
       status={
-        !trailing && (
+        !action && (
           <StreakLabel
             streak={getCurrentStreak(log, getEarliestDate(date, today), weekStart)}
             color={color}
           />
         )
       }
-      trailing={trailing}
+      action={action}
       onPress={() => router.push(`/routines/${routineId}`)}
       onLongPress={() => onOpenSheet({ kind: 'menu', routineId, date })}
     />

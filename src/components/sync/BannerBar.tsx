@@ -7,8 +7,8 @@ import { Icon } from '@/shared/components/Icon';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
 import { TextButton, type TextButtonProps } from '@/shared/components/TextButton';
-import { createStyles } from '@/theme/createStyles';
 import { BarScope } from '@/theme/BarScope';
+import { createStyles } from '@/theme/createStyles';
 
 export type BannerBarProps = {
   icon: LucideIconData;

@@ -20,6 +20,8 @@ import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { Text } from '@/shared/components/Text';
 import { formatNumber, formatTime } from '@/shared/format';
 import { useLingeringRows } from '@/shared/lingeringRows';
+import { useColumnStyle } from '@/shared/useColumnStyle';
+import { BarScope } from '@/theme/BarScope';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -31,8 +33,6 @@ import { DiaryLineSheet } from '../diary/DiaryLineSheet';
 import { getEventHref } from '../events/eventLabels';
 import { EventQuickAddSheet } from '../events/quickAdd/EventQuickAddSheet';
 import { QuickAddSheet } from '../todos/quickAdd/QuickAddSheet';
-import { useColumnStyle } from '@/shared/useColumnStyle';
-import { BarScope } from '@/theme/BarScope';
 
 /** With less room than this beside the to-dos, the event moves to a line of its own. */
 const MIN_EVENT_WIDTH = 124;

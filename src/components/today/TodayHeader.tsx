@@ -11,7 +11,6 @@ import { Touchable } from '@/shared/components/Touchable';
 import { formatLongDate, formatWeekdayDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { sizes } from '@/theme/tokens';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { addDays, getYear, type LocalDate } from '@domain/dates/localDate';
 import { getDayHeading } from '@domain/today/dayHeading';
 
@@ -40,11 +39,7 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <Text
-          variant={isNarrow ? 'title' : 'display'}
-          headingLevel={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Text variant={isNarrow ? 'title' : 'display'} headingLevel={1}>
           {getDayHeading(date, today, time)}
         </Text>
         <View style={styles.dateLine}>
@@ -53,13 +48,7 @@ export function TodayHeader({ date, isLoaded, onSelectDate }: TodayHeaderProps) 
             onPress={() => setIsPickerOpen(true)}
             style={styles.dateButton}
           >
-            <Text
-              variant="subtitle"
-              tone="accent"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={styles.date}
-            >
+            <Text variant="subtitle" tone="accent" numberOfLines={1} style={styles.date}>
               {dateLabel}
             </Text>
             <Icon icon={ChevronDown} size={sizes.iconSmall} />

@@ -73,7 +73,7 @@ export function Scene({
             animateFrom={animateFrom}
           />
         </LinearGradient>
-        {variant !== 'hero' && (
+        {variant !== 'hero' && !isBand && (
           <LinearGradient
             colors={[
               applyOpacity(palette.shadow, 0.88),

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
+import { useLineCount, useTheme } from '@/theme/ThemeProvider';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,7 +36,7 @@ export function Chip({
 }: ChipProps) {
   const { colors, sizes } = useTheme();
   const styles = useStyles();
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const lineCount = useLineCount(1);
   const contentColor = color ?? (isSelected ? colors.accent : colors.secondary);
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
-import { useIsLargeText } from '@/theme/ThemeProvider';
+import { useLineCount } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ type MetaItemProps = { label: string; icon?: LucideIconData; tone?: Tone; color?
 /** One fact on the meta line of a `ListRow`. */
 export function MetaItem({ label, icon, tone = 'secondary', color }: MetaItemProps) {
   const styles = useStyles();
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const lineCount = useLineCount(1);
   return (
     <View style={styles.item}>
       {icon && <Icon icon={icon} tone={tone} color={color} size={sizes.iconSmall} />}

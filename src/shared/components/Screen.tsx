@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarScope } from '@/theme/BarScope';
 import { darkColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
@@ -19,7 +20,6 @@ import { useDocumentTitle } from '../useDocumentTitle';
 import { useIsKeyboardVisible } from './keyboard/useIsKeyboardVisible';
 import { StatusBarShade } from './StatusBarShade';
 import { ToastOutlet } from './toast/ToastOutlet';
-import { BarScope } from '@/theme/BarScope';
 
 const ScrollPaddingContext = createContext(0);
 

@@ -57,7 +57,7 @@ export function Section({
       >
         {title}
       </Text>
-      <FadingRule />
+      {(disclosure || !isLargeText) && <FadingRule />}
     </>
   );
   const detailText = detail !== undefined && (
@@ -73,14 +73,14 @@ export function Section({
             aria-expanded={disclosure.isExpanded}
             haptic="selection"
             onPress={disclosure.onToggle}
-            style={[styles.label, styles.disclosure]}
+            style={styles.disclosure}
           >
             {label}
             {detailText}
             <Icon icon={disclosure.isExpanded ? ChevronDown : ChevronRight} tone="secondary" />
           </Touchable>
         ) : (
-          <View style={styles.label}>{label}</View>
+          label
         )}
         {hasControls && (
           <View style={[styles.controls, isLargeText && styles.wrapping]}>
@@ -104,15 +104,15 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     marginTop: spacing.xs,
   },
   wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
-  spaced: { marginTop: spacing.ms, paddingVertical: spacing.xs },
-  label: {
+  spaced: { justifyContent: 'space-between', marginTop: spacing.ms, paddingVertical: spacing.xs },
+  disclosure: {
+    minHeight: sizes.touchTarget,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
   },
-  disclosure: { minHeight: sizes.touchTarget },
   controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   text: { flexShrink: 1 },
 }));

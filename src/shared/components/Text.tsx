@@ -1,11 +1,11 @@
 import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/theme/BarScope';
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_FONT_SCALES, type TextVariant } from '@/theme/typography';
-import { MaxFontScaleContext } from '@/theme/BarScope';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;

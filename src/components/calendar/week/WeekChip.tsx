@@ -10,10 +10,10 @@ import Sparkle from '@lucide/icons/icons/sparkle';
 import Square from '@lucide/icons/icons/square';
 import SquareCheck from '@lucide/icons/icons/square-check';
 import { router } from 'expo-router';
-import { getEventHref } from '@/components/events/eventLabels';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { getEventHref } from '@/components/events/eventLabels';
 import { TodoFieldSheet } from '@/components/todos/sheets/TodoFieldSheet';
 import { useItemColor } from '@/hooks/calendar/useItemColor';
 import { Icon } from '@/shared/components/Icon';
@@ -21,6 +21,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { getItemTitle, isItemDone, type CalendarItem } from '@domain/calendar/items';
@@ -32,7 +33,6 @@ import { Draggable } from '../drag/Draggable';
 import { getItemSurfaceStyle } from '../itemSurface';
 import { SessionMenu } from '../SessionMenu';
 import { PlacedTodoMenu } from './PlacedTodoMenu';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 const PILL_HEIGHT = 34;
 

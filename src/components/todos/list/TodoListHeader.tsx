@@ -13,10 +13,10 @@ import { SearchField } from '@/shared/components/SearchField';
 import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { formatNumber } from '@/shared/format';
+import { useIsNarrowWindow } from '@/theme/ThemeProvider';
 import type { TodoView } from '@domain/todos/views';
 
 import { ListTabs } from '../namedLists/ListTabs';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 type TodoListHeaderProps = { list: TodoListState; selection: TodoSelection; onAddList: () => void };
 

@@ -17,7 +17,7 @@ import { Chip } from '@/shared/components/Chip';
 import { ChipRow } from '@/shared/components/ChipRow';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useTheme, useIsNarrowWindow } from '@/theme/ThemeProvider';
 import { describeRule } from '@domain/recurrence/describe';
 import { formatCount } from '@domain/text/text';
 import { PRIORITY_LABELS } from '@domain/todos/labels';
@@ -30,7 +30,6 @@ import { DueDateSheet } from '../sheets/DueDateSheet';
 import { GoalPickerSheet } from '../sheets/GoalPickerSheet';
 import { ListPickerSheet } from '../sheets/ListPickerSheet';
 import { PrioritySheet } from '../sheets/PrioritySheet';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 type Field = Reading['kind'];
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import { useIsLargeText } from '@/theme/ThemeProvider';
+import { useLineCount } from '@/theme/ThemeProvider';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -40,7 +40,7 @@ export function PickerButton({
 }: PickerButtonProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const lineCount = useIsLargeText() ? 4 : 2;
+  const lineCount = useLineCount(2);
   const canClear = onClear !== undefined && text !== null;
 
   function handlePress() {

@@ -2,6 +2,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { listWeekdays, type Weekday } from '@domain/dates/localDate';
 
 import { formatWeekdayName } from '../../format';
@@ -10,7 +11,6 @@ import { GoldFill } from '../GoldFill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
 type WeekdayPickerProps = FieldProps & {
   value: readonly Weekday[] | null | undefined;

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
+import { MaxFontScaleContext } from '@/theme/BarScope';
+
 import { useFocusReturn } from './useFocusReturn';
 import { useBrowserBackHandler } from '../../browserNavigation';
 import { useDoubleTapGuard } from '../../doubleTap/DoubleTapGuard';
-import { MaxFontScaleContext } from '@/theme/BarScope';
 
 const WEB_DIALOG_ROLE: object = { accessibilityRole: 'dialog' };
 

@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
 import { useChangeAnnouncement } from '../../announcements';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
 /** Fits six weeks, so that the sheet keeps one height for days, months and years. */
 const PAGE_HEIGHT = 344;

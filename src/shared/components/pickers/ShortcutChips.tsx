@@ -1,6 +1,7 @@
+import { useIsLargeText } from '@/theme/ThemeProvider';
+
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 
 export type Shortcut = { label: string; value: string };
 

@@ -8,6 +8,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarScope } from '@/theme/BarScope';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
@@ -15,7 +16,6 @@ import { IconButton } from '../IconButton';
 import { useIsKeyboardVisible } from '../keyboard/useIsKeyboardVisible';
 import { Text } from '../Text';
 import { SheetContext } from './SheetContext';
-import { BarScope } from '@/theme/BarScope';
 
 // BottomSheet takes these parts as component types, so their content arrives through context.
 

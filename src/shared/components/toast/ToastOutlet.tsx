@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText, useLineCount } from '@/theme/ThemeProvider';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -25,7 +26,11 @@ export function ToastOutlet() {
 function ToastBar({ toast: { message, action } }: { toast: Toast }) {
   const styles = useStyles();
   const { hideToast } = useToast();
+  const isLargeText = useIsLargeText();
+  const lineCount = useLineCount(3);
   const reportViewChange = useReportViewChange();
+
+  const isStacked = isLargeText && Boolean(action);
 
   function dismissToast() {
     reportViewChange();
@@ -40,8 +45,12 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }) {
   useUndoShortcut(action?.label === 'Undo' ? handleAction : null);
 
   return (
-    <View role="status" style={styles.bar}>
-      <Text variant="subtitle" numberOfLines={3} style={styles.message}>
+    <View role="status" style={[styles.bar, isStacked && styles.stackedBar]}>
+      <Text
+        variant="subtitle"
+        numberOfLines={lineCount}
+        style={isStacked ? styles.stackedMessage : styles.message}
+      >
         {message}
       </Text>
       {action && <TextButton label={action.label} onPress={handleAction} />}
@@ -64,5 +73,7 @@ const useStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) => 
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
+  stackedBar: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  stackedMessage: { width: '100%', paddingTop: spacing.sm, paddingRight: spacing.ms },
   message: { flex: 1, marginVertical: spacing.sm },
 }));
