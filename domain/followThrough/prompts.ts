@@ -1,6 +1,12 @@
 import { RETURN_DAY_COUNT } from './absence';
 import { toLocalDate } from '../dates/instant';
-import { addDays, DAYS_PER_WEEK, type DateRange, type LocalDate } from '../dates/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getEarliestDate,
+  type DateRange,
+  type LocalDate,
+} from '../dates/localDate';
 import type { Id } from '../records/ids';
 import { updateRow, type Mutation } from '../records/mutations';
 import type { Goal, User, Vision } from '../records/types';
@@ -47,7 +53,8 @@ export function choosePrompt(
   if (!nextKind) return undefined;
 
   const isNewAbsence =
-    due.absence !== null && getLastDate('absence') <= addDays(today, -RETURN_DAY_COUNT);
+    due.absence !== null &&
+    getLastDate('absence') <= getEarliestDate(due.absence.end, addDays(today, -RETURN_DAY_COUNT));
   const urgentKind = (isNewAbsence && 'absence') || (due.weekReview && 'weekReview');
   const preemptions = earlier
     .slice(-MAX_CONSECUTIVE_PREEMPTIONS)
