@@ -1,4 +1,5 @@
 import type { Reminder } from './types';
+import { groupBy } from '../collections';
 import { addMinutes, resolveInstant, toLocalDate, type Instant } from '../dates/instant';
 import { countDaysBetween, listDates, type DateRange, type LocalDate } from '../dates/localDate';
 import type { LocalTime } from '../dates/localTime';
@@ -9,7 +10,6 @@ import type { Todo, User } from '../records/types';
 import { needsReminderOn } from '../routines/dueRule';
 import type { RoutineLog } from '../routines/routineLog';
 import { listFollowingDates } from '../todos/schedule';
-import { groupBy } from '../collections';
 
 export type ReminderSources = {
   user: User;

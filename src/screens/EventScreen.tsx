@@ -8,9 +8,10 @@ import { EventActions } from '@/components/events/EventActions';
 import { EventDetails } from '@/components/events/EventDetails';
 import { EventHeading } from '@/components/events/EventHeading';
 import { OverlapNotice } from '@/components/events/OverlapNotice';
+import { selectCurrentTarget, selectEventTarget } from '@/db/selectors/events';
 import { useDateParam } from '@/hooks/calendar/useDateParam';
 import { useEventActions } from '@/hooks/events/useEventActions';
-import { useTrackedTarget } from '@/hooks/events/useTrackedTarget';
+import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -26,6 +27,16 @@ import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getOccurrenceKey, getOccurrenceRowId, type EventTarget } from '@domain/events/target';
 import type { Id } from '@domain/records/ids';
+
+/** The occurrence that `id` and `date` first identified, even after an edit changes either. */
+function useTrackedTarget(id: Id, date: LocalDate): EventTarget | undefined {
+  const [initialTarget, setInitialTarget] = useState<EventTarget>();
+  const target = useAppSelector((state) =>
+    initialTarget ? selectCurrentTarget(state, initialTarget) : selectEventTarget(state, id, date),
+  );
+  if (!initialTarget && target) setInitialTarget(target);
+  return target;
+}
 
 export function EventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { GoalRow } from '@/components/goals/GoalRow';
+import { ActiveGoalRow } from '@/components/goals/ActiveGoalRow';
+import { CompletedGoalRow } from '@/components/goals/CompletedGoalRow';
 import { DeletableRow } from '@/components/info/DeletableRow';
 import { RecordList } from '@/components/info/RecordList';
 import { selectGoals } from '@/db/selectors/goals';
 import { useDeleteGoal } from '@/hooks/goals/useDeleteGoal';
 import { useAppSelector } from '@/hooks/store';
 import { HighlightedText } from '@/shared/components/HighlightedText';
+import { isCompleted } from '@domain/goals/completedGoals';
+import type { Goal } from '@domain/records/types';
 
 export function GoalListScreen() {
   const goals = useAppSelector(selectGoals);
@@ -32,5 +36,20 @@ export function GoalListScreen() {
         actionLabel: 'Add your first goal',
       }}
     />
+  );
+}
+
+type GoalRowProps = {
+  goal: Goal;
+  /** Replaces the plain title, for example to highlight search terms. */
+  title?: ReactNode;
+};
+
+/** A goal of any status. Pressing it opens the goal's page. */
+function GoalRow({ goal, title }: GoalRowProps) {
+  return isCompleted(goal) ? (
+    <CompletedGoalRow goal={goal} title={title} hasChevron={false} />
+  ) : (
+    <ActiveGoalRow goal={goal} title={title} />
   );
 }

@@ -1,11 +1,22 @@
-import { CheckTotal } from '@/components/info/CheckTotal';
+import Search from '@lucide/icons/icons/search';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
 import { InfoRow } from '@/components/info/InfoRow';
-import { SearchLink } from '@/components/search/SearchLink';
+import { selectListLength } from '@/db/selectors/info';
 import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
+import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
+import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
+import { Icon } from '@/shared/components/Icon';
 import { Screen } from '@/shared/components/Screen';
 import { Section } from '@/shared/components/Section';
+import { StarDivider } from '@/shared/components/StarDivider';
+import { Text } from '@/shared/components/Text';
 import { TitleBar } from '@/shared/components/TitleBar';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatNumber } from '@/shared/format';
+import { spacing } from '@/theme/tokens';
 
 export function InfoScreen() {
   useSearchIndexing();
@@ -32,3 +43,33 @@ export function InfoScreen() {
     </Screen>
   );
 }
+
+/** Looks like a search field, and opens the search screen. */
+function SearchLink() {
+  const fieldStyles = useFieldStyles();
+  return (
+    <Touchable onPress={() => router.push('/search')} style={[fieldStyles.box, styles.searchLink]}>
+      <Icon icon={Search} tone="muted" />
+      <Text tone="muted">Search everything</Text>
+    </Touchable>
+  );
+}
+
+function CheckTotal() {
+  const checkCount = useAppSelector((state) => selectListLength(state, 'routine_checks'));
+  return (
+    <View style={styles.checkTotal}>
+      <StarDivider />
+      <Text variant="quote" tone="secondary" align="center">
+        {checkCount > 1
+          ? `${formatNumber(checkCount)} check-offs along the way`
+          : 'Every path starts with one step'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchLink: { gap: spacing.sm, paddingHorizontal: spacing.ms },
+  checkTotal: { marginTop: spacing.md },
+});

@@ -11,9 +11,10 @@ import { BreakSheet } from '@/components/breaks/BreakSheet';
 import { GoalFilterButton } from '@/components/routines/GoalFilterButton';
 import { RoutineList } from '@/components/routines/RoutineList';
 import { RoutineListEmpty } from '@/components/routines/RoutineListEmpty';
+import { selectRoutineEntries } from '@/db/selectors/routines';
 import { selectRow } from '@/db/selectors/rows';
-import { useRoutineList } from '@/hooks/routines/useRoutineList';
 import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
 import { FilterChips } from '@/shared/components/FilterChips';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
@@ -22,11 +23,23 @@ import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { createStyles } from '@/theme/createStyles';
 import { sumBy } from '@domain/collections';
+import type { Id } from '@domain/records/ids';
+import { filterRoutinesByState } from '@domain/routines/routineFilter';
 import {
   ROUTINE_STATE_LABELS,
   ROUTINE_STATES,
   type RoutineState,
 } from '@domain/routines/routineState';
+import { parseSearchTerms } from '@domain/text/search';
+
+/** The routines that match `query` and `goalId`. */
+function useRoutineList(query: string, goalId: Id | null) {
+  const today = useToday();
+  const entries = useAppSelector(selectRoutineEntries);
+  // Not deferred: FlashList drops layouts while rendering, so its render must not be interruptible.
+  const terms = parseSearchTerms(query);
+  return { terms, routinesByState: filterRoutinesByState(entries, { terms, goalId }, today) };
+}
 
 export function RoutinesScreen() {
   const styles = useStyles();

@@ -2,14 +2,15 @@ import Share from '@lucide/icons/icons/share';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { GoalSky } from '@/components/completedGoals/GoalSky';
 import { listYearFigures } from '@/components/completedGoals/YearHighlights';
 import { YearShareSheet } from '@/components/completedGoals/YearShareSheet';
 import { YearSummary } from '@/components/completedGoals/YearSummary';
+import { selectReviewLogs } from '@/db/selectors/goalHistory';
 import { selectCompletedGoals } from '@/db/selectors/goals';
-import { selectRows } from '@/db/selectors/rows';
-import { useYearActivity } from '@/hooks/goals/useYearActivity';
+import { selectRows, selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { FilterChips } from '@/shared/components/FilterChips';
@@ -19,7 +20,18 @@ import { TitleBar } from '@/shared/components/TitleBar';
 import { spacing } from '@/theme/tokens';
 import { getYear } from '@domain/dates/localDate';
 import { filterAchievedGoals } from '@domain/goals/completedGoals';
-import { buildYearReview, listReviewYears } from '@domain/goals/yearReview';
+import { getYearActivity, type YearActivity } from '@domain/goals/yearActivity';
+import { buildYearReview, getYearRange, listReviewYears } from '@domain/goals/yearReview';
+
+function useYearActivity(year: number): YearActivity {
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const goals = useAppSelector((state) => selectRows(state, 'goals'));
+  const entries = useAppSelector((state) => selectRows(state, 'goal_entries'));
+  const todos = useAppSelector((state) => selectRows(state, 'todos'));
+  const logs = useAppSelector((state) => selectReviewLogs(state, getYearRange(year)), shallowEqual);
+  return getYearActivity({ goals, logs, entries, todos }, year, today, weekStart);
+}
 
 export function YearReviewScreen() {
   const params = useLocalSearchParams<{ year?: string }>();

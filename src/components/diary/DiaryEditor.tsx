@@ -1,10 +1,15 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
+import { selectSameDayEntries } from '@/db/selectors/diary';
 import { useDiaryEditor } from '@/hooks/diary/useDiaryEditor';
+import { useAppSelector } from '@/hooks/store';
 import { getNow, useToday } from '@/shared/clock';
+import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
+import { Section } from '@/shared/components/Section';
 import { StarDivider } from '@/shared/components/StarDivider';
 import { formatFullDate, formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
@@ -12,13 +17,14 @@ import { sizes } from '@/theme/tokens';
 import { toLocalTime } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import { appendMoment, getWritingPrompt } from '@domain/diary/body';
+import { listOnThisDay } from '@domain/diary/onThisDay';
 import { countCodePoints } from '@domain/text/text';
 
 import { DiaryHeader } from './DiaryHeader';
 import { DiaryInput, type DiaryInputHandle } from './DiaryInput';
+import { DiaryRow } from './DiaryRow';
 import { DiaryToolbar } from './DiaryToolbar';
 import { MoodPicker } from './MoodPicker';
-import { OnThisDay } from './OnThisDay';
 import { OtherVersionCard } from './OtherVersionCard';
 import { RecordedDay } from './RecordedDay';
 
@@ -80,6 +86,23 @@ export function DiaryEditor({ date }: DiaryEditorProps) {
         <OnThisDay date={date} />
       </View>
     </Screen>
+  );
+}
+
+type OnThisDayProps = { date: LocalDate };
+
+function OnThisDay({ date }: OnThisDayProps) {
+  const entries = useAppSelector((state) => selectSameDayEntries(state, date), shallowEqual);
+  const earlierEntries = listOnThisDay(entries, date);
+  if (earlierEntries.length === 0) return null;
+  return (
+    <Section title="On this day">
+      <Card variant="list">
+        {earlierEntries.map(({ entry, ageLabel }) => (
+          <DiaryRow key={entry.id} entry={entry} caption={ageLabel} />
+        ))}
+      </Card>
+    </Section>
   );
 }
 

@@ -1,10 +1,12 @@
 import { selectRow } from '@/db/selectors/rows';
+import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import { useAppSelector } from '@/hooks/store';
+import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import type { Goal } from '@domain/records/types';
 
 import { EntrySheet } from './amounts/EntrySheet';
 import { CloseGoalSheet } from './CloseGoalSheet';
-import { ClosingNoteSheet } from './ClosingNoteSheet';
+import { ClosingNoteField } from './ClosingNoteField';
 import { CopyGoalSheet } from './CopyGoalSheet';
 import { NewDeadlineSheet } from './NewDeadlineSheet';
 import { ReopenGoalSheet } from './ReopenGoalSheet';
@@ -38,4 +40,15 @@ export function GoalActionSheet({ kind, ...props }: GoalActionSheetProps) {
     case 'editNote':
       return <ClosingNoteSheet {...props} />;
   }
+}
+
+type ClosingNoteSheetProps = { goal: Goal; onClose: () => void };
+
+function ClosingNoteSheet({ goal, onClose }: ClosingNoteSheetProps) {
+  const form = useGoalForm(goal);
+  return (
+    <FormSheet title="Closing note" form={form} saveLabel="Save note" onClose={onClose}>
+      <ClosingNoteField form={form} autoFocus />
+    </FormSheet>
+  );
 }

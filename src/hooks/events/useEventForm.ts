@@ -2,8 +2,8 @@ import { selectCurrentSeries } from '@/db/selectors/events';
 import { selectRow } from '@/db/selectors/rows';
 import { useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
-import { createId } from '@/shared/createId';
-import { formatRelativeDay } from '@/shared/format';
+import { formatRelativeDay, formatShortDate } from '@/shared/format';
+import type { LocalDate } from '@domain/dates/localDate';
 import {
   editEvent,
   listDroppedOccurrences,
@@ -13,14 +13,35 @@ import {
 import type { EventFields } from '@domain/events/eventFields';
 import { listOverrides } from '@domain/events/series';
 import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/events/target';
+import { shortenText } from '@domain/files/fitText';
 import { undeleteRow, type Mutation } from '@domain/records/mutations';
 import { listChangedFields } from '@domain/records/tables';
 import type { CalendarEvent } from '@domain/records/types';
+import { formatCount } from '@domain/text/text';
 
 import { useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
-import { describeDroppedEvents } from './describeDroppedEvents';
 import { useChooseScope } from './useChooseScope';
+
+// A dialog does not scroll, so its message must fit a small phone.
+const MAX_NAMED_COUNT = 3;
+const MAX_NAME_LENGTH = 18;
+
+function describeEvent({ title, date }: CalendarEvent, today: LocalDate): string {
+  return `${formatShortDate(date, today)} · ${shortenText(title, MAX_NAME_LENGTH)}`;
+}
+
+/** The confirmation for an edit that deletes the changed occurrences `events`. */
+function describeDroppedEvents(events: readonly CalendarEvent[], today: LocalDate) {
+  const lines = events.slice(0, MAX_NAMED_COUNT).map((event) => describeEvent(event, today));
+  if (events.length > lines.length) lines.push(`and ${events.length - lines.length} more`);
+  const subject = events.length === 1 ? 'This one' : 'These';
+  const notes = events.some(({ note }) => note) ? ', notes included' : '';
+  return {
+    title: `Remove ${formatCount(events.length, 'event')} you changed?`,
+    message: [`${subject} would go${notes}:`, ...lines].join('\n'),
+  };
+}
 
 /** Creates an event, or edits `target`. Saving a change to a series asks for its scope. */
 export function useEventForm(initialValues: EventFields, target?: EventTarget) {
