@@ -1,5 +1,5 @@
 import type { Adaptations } from './fitText';
-import { addDays, DAYS_PER_WEEK, getDayOfMonth, type LocalDate } from '../dates/localDate';
+import { addDays, DAYS_PER_WEEK, getDayOfMonth, getMonth, type LocalDate } from '../dates/localDate';
 import { SHORTEST_MONTH_LENGTH } from '../dates/units';
 import { parseRule, type Rule } from '../recurrence/rule';
 
@@ -35,31 +35,61 @@ export function adaptRule(text: string, adaptations: Adaptations): Rule | null {
   return rule;
 }
 
+/** The days of the month on which `rule` can fall. Empty if they and its weekdays do not define it. */
+function listMonthDays({ frequency, byMonth, byMonthDay, byDay, bySetPos }: Rule): readonly number[] {
+  const ordinals = new Set(byDay.map(({ ordinal }) => ordinal).filter(Boolean));
+  if (byMonthDay.length > 0) return ordinals.size + bySetPos.length === 0 ? byMonthDay : [];
+
+  const hasOneWeekday = new Set(byDay.map(({ weekday }) => weekday)).size === 1;
+  const countsInMonth = frequency === 'MONTHLY' || byMonth.length === 1;
+  const expectedOrdinalCount = bySetPos.length > 0 ? 0 : byDay.length;
+  if (!hasOneWeekday || !countsInMonth || ordinals.size !== expectedOrdinalCount) return [];
+  return [...ordinals, ...bySetPos].flatMap((ordinal) => {
+    const firstDay = ordinal > 0 ? (ordinal - 1) * DAYS_PER_WEEK + 1 : ordinal * DAYS_PER_WEEK;
+    return Array.from({ length: DAYS_PER_WEEK }, (_, index) => firstDay + index);
+  });
+}
+
+/** There is no day 0: the day before 1 is -1, the last of the previous month. */
+function shiftMonthDay(day: number, dayCount: number): number {
+  const sum = day + dayCount;
+  return day * sum > 0 ? sum : sum + Math.sign(dayCount);
+}
+
 /**
  * The rule whose every date lies `dayCount` days after a date of `rule`, for a series that moves
- * with its `start`. Returns null if no RRULE can express that, as for "the day after the last Friday".
+ * with its `start`. Returns null if no RRULE can express that, as for "the day after the 30th".
  */
 export function shiftRule(rule: Rule, start: LocalDate, dayCount: number): Rule | null {
   if (dayCount === 0) return rule;
-  if (rule.byWeekNo.length + rule.byYearDay.length + rule.bySetPos.length > 0) return null;
+  if (rule.byWeekNo.length + rule.byYearDay.length > 0) return null;
   const until = rule.until && addDays(rule.until, dayCount);
+  const shiftWeekday = (weekday: number) =>
+    (weekday + (dayCount % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekdays = new Set(rule.byDay.map(({ weekday }) => shiftWeekday(weekday)));
+  const byDay = [...weekdays].map((weekday) => ({ weekday, ordinal: 0 }));
 
   if (rule.frequency === 'DAILY' || rule.frequency === 'WEEKLY') {
-    if (rule.byMonth.length + rule.byMonthDay.length > 0) return null;
-    const shiftWeekday = (weekday: number) =>
-      (weekday + (dayCount % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+    if (rule.byMonth.length + rule.byMonthDay.length + rule.bySetPos.length > 0) return null;
     return {
       ...rule,
       until,
-      byDay: rule.byDay.map((day) => ({ ...day, weekday: shiftWeekday(day.weekday) })),
+      byDay,
       firstWeekday: rule.interval > 1 ? shiftWeekday(rule.firstWeekday) : rule.firstWeekday,
     };
   }
 
-  const existsInEveryMonth = (day: number) => day >= 1 && day <= SHORTEST_MONTH_LENGTH;
-  const staysInMonth = [getDayOfMonth(start), ...rule.byMonthDay].every(
-    (day) => existsInEveryMonth(day) && existsInEveryMonth(day + dayCount),
-  );
-  if (rule.byDay.length > 0 || !staysInMonth) return null;
-  return { ...rule, until, byMonthDay: rule.byMonthDay.map((day) => day + dayCount) };
+  const isImplied = rule.byDay.length + rule.byMonthDay.length === 0;
+  const days = isImplied ? [getDayOfMonth(start)] : listMonthDays(rule);
+  const shiftedDays = days.map((day) => shiftMonthDay(day, dayCount));
+  const existsInEveryMonth = (day: number) => Math.abs(day) <= SHORTEST_MONTH_LENGTH;
+  if (days.length === 0 || ![...days, ...shiftedDays].every(existsInEveryMonth)) return null;
+
+  const staysInMonth =
+    days.every((day) => day * (day + dayCount) > 0) &&
+    getMonth(addDays(start, dayCount)) === getMonth(start);
+  const isEveryMonth = rule.frequency === 'MONTHLY' && rule.interval === 1 && !rule.byMonth.length;
+  if (!staysInMonth && !isEveryMonth) return null;
+  const byMonthDay = isImplied && staysInMonth ? [] : shiftedDays;
+  return { ...rule, until, byDay, byMonthDay, bySetPos: [] };
 }

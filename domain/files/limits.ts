@@ -13,6 +13,9 @@ const MAX_BACKUP_MEGABYTES = 200;
 /** The number of events or to-dos in one iCalendar or CSV file. */
 export const MAX_ITEM_COUNT = 100_000;
 
+/** How far ahead an import writes out the dates that no stored rule can express. */
+export const EXPANSION_YEAR_COUNT = 10;
+
 function assertSize(subject: string, byteCount: number, maxMegabytes: number): void {
   const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
   if (megabytes <= maxMegabytes) return;

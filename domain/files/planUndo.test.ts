@@ -9,7 +9,7 @@ import { buildCheck } from '../../test/support/rows';
 import { updateRow } from '../records/mutations';
 
 const POTTERY = ['SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DURATION:PT1H'];
-const NIGHT_TRAIN = ['UID:2', 'SUMMARY:Night train', 'DTSTART:20270305T220000', 'DURATION:PT8H'];
+const NIGHT_TRAIN = ['UID:2', 'SUMMARY:Night train', 'DTSTART:20270305T220000', 'DURATION:PT26H'];
 
 const buildFile = (...events) => buildCalendarText(...events.map((lines) => buildVevent(...lines)));
 

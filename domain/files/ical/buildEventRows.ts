@@ -3,6 +3,7 @@ import {
   addMonths,
   countDaysBetween,
   getLatestDate,
+  getYear,
   type LocalDate,
 } from '../../dates/localDate';
 import { MONTHS_PER_YEAR } from '../../dates/units';
@@ -12,6 +13,7 @@ import { isOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule, type Rule } from '../../recurrence/rule';
 import { shiftRule } from '../adaptRule';
 import type { Adaptations } from '../fitText';
+import { EXPANSION_YEAR_COUNT } from '../limits';
 import type { WallTime } from '../timeZones';
 import { groupDatesByLocalTime, type LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
@@ -21,8 +23,7 @@ import { toZone } from './times';
 
 export type EventInput = Omit<CalendarEvent, 'created_at' | 'updated_at' | 'sequence'>;
 
-/** How far a series that no local rule can express is written out as single events. */
-const EXPANSION_YEARS = 5;
+/** The single events for a series that no local rule can express. */
 const MAX_EXPANDED_COUNT = 1000;
 
 function getSegmentId(id: Id, index: number): Id {
@@ -129,7 +130,7 @@ export function buildException(
 /** At most `MAX_EXPANDED_COUNT`: the next dates take precedence, then the latest past ones. */
 function listExpandedDates(rule: Rule, start: LocalDate, today: LocalDate): LocalDate[] {
   const anchor = getLatestDate(start, today);
-  const range = { start, end: addMonths(anchor, EXPANSION_YEARS * MONTHS_PER_YEAR) };
+  const range = { start, end: addMonths(anchor, EXPANSION_YEAR_COUNT * MONTHS_PER_YEAR) };
   const dates = listOccurrenceDates(formatRule(rule), start, range);
   const pastCount = dates.filter((date) => date < today).length;
   return dates.slice(0, pastCount + MAX_EXPANDED_COUNT).slice(-MAX_EXPANDED_COUNT);
@@ -171,11 +172,12 @@ function buildRuleRows(
     adaptations,
   );
   const localSeries = buildLocalSeries(source, rule, referenceDate, calendar, adaptations);
-  if (!localSeries) {
+  if (!localSeries || (calendar.hasSingleRows && localSeries.some(({ dayShift }) => dayShift !== 0))) {
+    const dates = listExpandedDates(rule, startDate, calendar.today);
     adaptations.add(
-      `Its repeat can’t be said in local dates, so it comes in as single events, up to ${EXPANSION_YEARS} years ahead.`,
+      `Its repeat can’t be said in local dates, so it comes in as single events, until ${getYear(dates.at(-1) ?? startDate)}.`,
     );
-    return buildSingleEvents(listExpandedDates(rule, startDate, calendar.today));
+    return buildSingleEvents(dates);
   }
 
   const exceptions = listDateRows(source, deviatingDates, calendar, adaptations).flatMap(

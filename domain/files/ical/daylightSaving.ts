@@ -9,6 +9,7 @@ import {
 } from '../../dates/localDate';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import type { Adaptations } from '../fitText';
+import { EXPANSION_YEAR_COUNT } from '../limits';
 import type { TimeZone } from '../timeZones';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
@@ -18,6 +19,8 @@ export type LocalCalendar = {
   today: LocalDate;
   /** Whether the event is already stored with a row for each of its days, and stays so. */
   hasSegmentRows?: boolean;
+  /** Whether the series is already stored as single events, and stays so if its days shift. */
+  hasSingleRows?: boolean;
 };
 
 type LocalTimeDates = {
@@ -29,7 +32,6 @@ type LocalTimeDates = {
 
 /** The time zone database is reliable from this date on. */
 const FIRST_EXCEPTION_DATE = '1970-01-01';
-const EXCEPTION_YEAR_COUNT = 10;
 
 /** A series takes the local time that is most frequent in these years around its next date. */
 const PAST_SAMPLE_YEAR_COUNT = 1;
@@ -50,7 +52,7 @@ export function groupDatesByLocalTime(
   if (isDate || zone === deviceZone) return { referenceDate: startDate, deviatingDates: [] };
 
   const lastYear = Math.min(
-    getYear(getLatestDate(today, startDate)) + EXCEPTION_YEAR_COUNT,
+    getYear(getLatestDate(today, startDate)) + EXPANSION_YEAR_COUNT,
     getYear(MAX_DATE),
   );
   const range = { start: FIRST_EXCEPTION_DATE, end: buildDate(lastYear, 12, 31) };

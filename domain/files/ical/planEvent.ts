@@ -50,10 +50,16 @@ function getLabel(event: EventInput): ItemLabel {
   return { table: 'events', title, date, schedule };
 }
 
-/** Release 1.0.0 imported the part of the event `id` after midnight as a second row. */
+/**
+ * Release 1.0.0 imported the part of the event `id` after midnight as a second row, and more series
+ * as single events.
+ */
 function getCalendar(id: Id, { account, zones, today }: EventContext): LocalCalendar {
   const hasSegmentRows = listStoredParts(id, account).some((segments) => segments.length > 1);
-  return { deviceZone: zones.device, today, hasSegmentRows };
+  const hasSingleRows =
+    account.findRow('events', id)?.rrule === null &&
+    !account.findSourceByTarget('item', id)?.snapshots[id];
+  return { deviceZone: zones.device, today, hasSegmentRows, hasSingleRows };
 }
 
 /** The fields by which a row is matched to `event` if its id is unknown. */
@@ -111,7 +117,7 @@ function planRemoval(
   const adaptations: Adaptations = new Set();
   const event = readEvent(group.main, zones, adaptations);
   const presumedSnapshots = presumeEdited(id, context);
-  for (const series of event ? readSeries(id, group, event, zones, adaptations) : []) {
+  for (const series of event ? readSeries(id, group, event, context, adaptations) : []) {
     for (const row of buildEventRows(series, getCalendar(id, context), adaptations)) {
       presumedSnapshots[row.id] = createSnapshot('events', getCarriedFields(row));
     }
@@ -211,7 +217,7 @@ function planWholeEvent(
   adaptations: Adaptations,
   context: EventContext,
 ): PlanItem | undefined {
-  const { account, zones } = context;
+  const { account } = context;
   const key = getSourceKey(group.key);
   const isOwnExport = account.findRow('events', group.key) !== undefined;
   const content = getContent(event, context);
@@ -219,7 +225,7 @@ function planWholeEvent(
     ? group.key
     : account.claimItemId('events', key, content, [getSourceKey(group.releasedKey ?? group.key)]);
 
-  const rows = readSeries(id, group, event, zones, adaptations).flatMap((series) =>
+  const rows = readSeries(id, group, event, context, adaptations).flatMap((series) =>
     buildEventRows(series, getCalendar(id, context), adaptations),
   );
   if (!rows[0]) return undefined;

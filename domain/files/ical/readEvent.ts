@@ -84,7 +84,7 @@ export function readEvent(
 }
 
 /** The last date on which an occurrence can begin at or before `until`. */
-function getLastDate(until: CalendarTime, start: CalendarTime): LocalDate {
+export function getLastDate(until: CalendarTime, start: CalendarTime): LocalDate {
   if (until.isDate) return getWallDate(until.wallTime);
   if (!start.isDate) {
     return getWallDate(toZone(until, start.zone) - getMinuteOfDay(start.wallTime) * MS_PER_MINUTE);

@@ -7,7 +7,8 @@ import type { Adaptations } from '../fitText';
 import { getWallDate, type WallTime } from '../timeZones';
 import { listProperties } from './components';
 import { getSequence, type EventGroup } from './eventGroups';
-import { isCancelled, isValidDuration, readEvent, readRule, type SourceEvent } from './readEvent';
+import { isCancelled, isValidDuration, readEvent, type SourceEvent } from './readEvent';
+import { readRuleSeries } from './ruleSeries';
 import { getSeriesDate, readTimes, toZone, type CalendarTime, type Zones } from './times';
 
 /** By the date that the rule gives. Null cancels that date. */
@@ -32,7 +33,7 @@ export function getOccurrence({ event, startDate }: SourceSeries, date: LocalDat
   return { ...event, start: { ...event.start, wallTime } };
 }
 
-/** The id of one of the consecutive series into which RANGE overrides split the series `id`. */
+/** The id of one of the series into which its rules and RANGE overrides split the event `id`. */
 export function getPartId(id: Id, index: number): Id {
   return index === 0 ? id : deriveId(id, `part:${index}`);
 }
@@ -60,23 +61,24 @@ function splitSeries(
   });
   return parts.map((part, index) => ({
     ...part,
-    id: getPartId(series.id, index),
+    id: series.id,
     extras: index === 0 ? series.extras : new Map(),
   }));
 }
 
+function isRuleDate({ rule, startDate }: SourceSeries, date: LocalDate): boolean {
+  return rule ? isOccurrenceDate(formatRule(rule), startDate, date) : date === startDate;
+}
+
 /** Adds the occurrence of an RDATE, unless `series` has it already. */
 function addOccurrence(series: SourceSeries, time: CalendarTime, duration: number): void {
-  const { startDate, event, rule, overrides, extras } = series;
+  const { event, overrides, extras } = series;
   const date = getSeriesDate(time, event.start);
   const regular = getOccurrence(series, date);
   const keepsTime = time.isDate || event.start.isDate;
   const occurrence = keepsTime ? regular : { ...event, start: time, duration };
 
-  const isRuleDate = rule
-    ? isOccurrenceDate(formatRule(rule), startDate, date)
-    : date === startDate;
-  const sibling = overrides.get(date) ?? (isRuleDate ? regular : null);
+  const sibling = overrides.get(date) ?? (isRuleDate(series, date) ? regular : null);
   const getStart = ({ start }: SourceEvent) => toZone(start, event.start.zone);
   if (sibling && getStart(sibling) !== getStart(occurrence)) {
     extras.set(getStart(occurrence), occurrence);
@@ -97,41 +99,34 @@ function getOccurrenceKey({ event, extras }: SourceSeries, time: CalendarTime) {
   return extras.has(wallTime) ? wallTime : getSeriesDate(time, event.start);
 }
 
-/** `event` was read from `main`. Each RANGE=THISANDFUTURE override begins a further series. */
-export function readSeries(
-  id: Id,
+/**
+ * Applies the RDATEs, EXDATEs and overrides of `group` for which `isOwnTime` holds. Each
+ * RANGE=THISANDFUTURE override begins a further series.
+ */
+function applyExceptions(
+  series: SourceSeries,
   { main, overrides }: EventGroup,
-  event: SourceEvent,
-  zones: Zones,
+  { zones, isOwnTime }: { zones: Zones; isOwnTime: (time: CalendarTime) => boolean },
   adaptations: Adaptations,
 ): SourceSeries[] {
-  const startDate = getWallDate(event.start.wallTime);
-  const rule = readRule(main, event.start, adaptations);
+  const { startDate, event, rule } = series;
   const rrule = rule && formatRule(rule);
-  const series: SourceSeries = {
-    id,
-    startDate,
-    event,
-    rule,
-    overrides: new Map(),
-    extras: new Map(),
-  };
   const rangeOverrides: EventsByDate = new Map();
 
   for (const { duration, ...time } of readTimes(main, 'rdate', zones, adaptations)) {
     const hasOwnDuration = duration !== undefined && isValidDuration(duration);
-    addOccurrence(series, time, hasOwnDuration ? duration : event.duration);
+    if (isOwnTime(time)) addOccurrence(series, time, hasOwnDuration ? duration : event.duration);
   }
-  const excludedTimes = readTimes(main, 'exdate', zones, adaptations);
+  const excludedTimes = readTimes(main, 'exdate', zones, adaptations).filter(
+    (time) => time.isDate || isOwnTime(time),
+  );
   const excludedKeys = new Set(excludedTimes.map((time) => getOccurrenceKey(series, time)));
   for (const time of excludedTimes) replaceOccurrence(series, time, null);
 
   for (const override of overrides) {
     const [time] = readTimes(override, 'recurrence-id', zones, adaptations);
-    if (!time) {
-      adaptations.add('A change to one of its dates couldn’t be read.');
-      continue;
-    }
+    if (!time) adaptations.add('A change to one of its dates couldn’t be read.');
+    if (!time || !isOwnTime(time)) continue;
     const isOutdated = getSequence(override) < getSequence(main);
     if (isOutdated && excludedKeys.has(getOccurrenceKey(series, time))) continue;
 
@@ -145,4 +140,41 @@ export function readSeries(
     else replaceOccurrence(series, time, replacement);
   }
   return rrule && rangeOverrides.size > 0 ? splitSeries(series, rrule, rangeOverrides) : [series];
+}
+
+function hasOccurrenceAt(series: SourceSeries, time: CalendarTime): boolean {
+  const { start } = series.event;
+  const date = getSeriesDate(time, start);
+  return (
+    getOccurrence(series, date).start.wallTime === toZone(time, start.zone) &&
+    isRuleDate(series, date)
+  );
+}
+
+/** `event` was read from the main component of `group`. */
+export function readSeries(
+  id: Id,
+  group: EventGroup,
+  event: SourceEvent,
+  { zones, today }: { zones: Zones; today: LocalDate },
+  adaptations: Adaptations,
+): SourceSeries[] {
+  const allSeries = readRuleSeries(group.main, event.start, today, adaptations).map(
+    ({ rule, wallTime, excludedDates }): SourceSeries => ({
+      id,
+      startDate: getWallDate(wallTime),
+      event: { ...event, start: { ...event.start, wallTime } },
+      rule,
+      overrides: new Map(excludedDates.map((date) => [date, null])),
+      extras: new Map(),
+    }),
+  );
+  const findOwner = (time: CalendarTime) =>
+    (allSeries.length > 1 && allSeries.find((series) => hasOccurrenceAt(series, time))) || allSeries[0];
+  return allSeries
+    .flatMap((series) => {
+      const isOwnTime = (time: CalendarTime) => findOwner(time) === series;
+      return applyExceptions(series, group, { zones, isOwnTime }, adaptations);
+    })
+    .map((series, index) => ({ ...series, id: getPartId(id, index) }));
 }

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
+import { fromMinuteOfDay } from '../../dates/localTime';
 import {
   copyProperties,
   isOverride,
@@ -15,7 +16,7 @@ import type { AccountIndex } from '../AccountIndex';
 import type { Adaptations } from '../fitText';
 import { memoize } from '../memoize';
 import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
-import { getWallDate } from '../timeZones';
+import { getMinuteOfDay, getWallDate, type WallTime } from '../timeZones';
 import {
   buildException,
   buildSingleRows,
@@ -26,7 +27,7 @@ import {
 import type { LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
 import { getPartId } from './sourceSeries';
-import { getSeriesDate, type CalendarTime } from './times';
+import { getSeriesDate, toZone, type CalendarTime } from './times';
 
 function resolveStoredSeries(root: CalendarEvent, account: AccountIndex): Series {
   const ranges = account
@@ -74,6 +75,11 @@ export function findSplitDate(
   return events.some(isContinuation) ? until : null;
 }
 
+/** Several parts have a slot on one date if their event repeats within a day. */
+function startsAt(root: CalendarEvent | undefined, wallTime: WallTime): boolean {
+  return root?.start_time === fromMinuteOfDay(getMinuteOfDay(wallTime));
+}
+
 type Occurrence = {
   recurrenceId: CalendarTime;
   /** Null if the occurrence is cancelled. */
@@ -93,13 +99,16 @@ export function buildOccurrenceRows(
   const main = account.findRow('events', id);
   const localStart = { wallTime: 0, zone: calendar.deviceZone, isDate: main?.all_day ?? false };
   const localDate = getSeriesDate(recurrenceId, localStart);
+  const localTime = toZone(recurrenceId, calendar.deviceZone);
   const isMain = main?.rrule === null && main.date === localDate;
   const singleId = isMain ? id : getSingleId(id, getWallDate(recurrenceId.wallTime));
   const rows = event ? buildSingleRows(singleId, event, calendar, adaptations) : [];
   const scopeIds = listSegmentIds(singleId);
 
   // Daylight saving can move an occurrence across midnight, away from the date of its slot.
-  const parts = listStoredParts(id, account);
+  const parts = listStoredParts(id, account).sort(
+    (left, right) => Number(startsAt(right[0], localTime)) - Number(startsAt(left[0], localTime)),
+  );
   for (const date of [localDate, addDays(localDate, 1), addDays(localDate, -1)]) {
     for (const [root, ...laterSegments] of parts) {
       if (!root || !findExactSlot(resolveStoredSeries(root, account), date)) continue;
