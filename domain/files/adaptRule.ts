@@ -1,5 +1,11 @@
 import type { Adaptations } from './fitText';
-import { addDays, DAYS_PER_WEEK, getDayOfMonth, getMonth, type LocalDate } from '../dates/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getMonth,
+  type LocalDate,
+} from '../dates/localDate';
 import { SHORTEST_MONTH_LENGTH } from '../dates/units';
 import { parseRule, type Rule } from '../recurrence/rule';
 
@@ -36,7 +42,13 @@ export function adaptRule(text: string, adaptations: Adaptations): Rule | null {
 }
 
 /** The days of the month on which `rule` can fall. Empty if they and its weekdays do not define it. */
-function listMonthDays({ frequency, byMonth, byMonthDay, byDay, bySetPos }: Rule): readonly number[] {
+function listMonthDays({
+  frequency,
+  byMonth,
+  byMonthDay,
+  byDay,
+  bySetPos,
+}: Rule): readonly number[] {
   const ordinals = new Set(byDay.map(({ ordinal }) => ordinal).filter(Boolean));
   if (byMonthDay.length > 0) return ordinals.size + bySetPos.length === 0 ? byMonthDay : [];
 

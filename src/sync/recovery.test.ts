@@ -1,6 +1,6 @@
 import { MANIFEST_KEY } from '@/db/persistence/manifest';
 import { ApiError } from '@/services/api/ApiError';
-import { deleteRow, putRow } from '@domain/records/mutations';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { compactLog } from '../../test/support/deviceStorage';
@@ -138,6 +138,18 @@ test('the ops of a corrupt queue bucket are rebuilt from the rows', async () => 
   await device.sync();
 
   expect(await client.readRows('events')).toHaveLength(1);
+});
+
+test('the edits of a corrupt queue bucket still reach the server', async () => {
+  addTodos(1, { note: 'Kept\nRemoved' });
+  await device.sync();
+  const edit = { title: 'Renamed', note: 'Kept\nAdded' };
+  device.commit([updateRow('todos', device.listRows('todos')[0].id, edit)]);
+  await corruptBucket('queue/0');
+
+  await device.sync();
+
+  expect(await client.readRows('todos')).toMatchObject([edit]);
 });
 
 test('the deletes of a corrupt queue bucket still reach the server', async () => {

@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
 import { seedRoutines } from './support/routinePlan';
 import { submitSignIn, submitSignUp } from './support/session';
+import { ApiClient } from '../support/ApiClient';
 import { getWrongCode, readMailedCode } from '../support/mail';
 
 const NEW_PASSWORD = 'a brand new password';
@@ -15,8 +16,13 @@ async function submitReset(page, code) {
 }
 
 /** The server handles the next request to `path`, and its response never arrives. */
-function dropNextResponse(page, path) {
-  const dropResponse = (route) => route.fetch().then(() => route.abort());
+function dropNextResponse(page, server, path) {
+  async function dropResponse(route) {
+    const request = route.request();
+    const token = request.headers().authorization?.replace('Bearer ', '');
+    await new ApiClient(server, token).http.post(path, request.postDataJSON());
+    await route.abort();
+  }
   return page.route(`**${path}`, dropResponse, { times: 1 });
 }
 
@@ -155,7 +161,7 @@ test.describe('a retry after a lost response', () => {
     await page.goto(`/reset-password?email=${account.email}`);
     await getButton(page, 'Send code').click();
     await getButton(page, 'Save new password').waitFor();
-    await dropNextResponse(page, API_PATHS.confirmReset);
+    await dropNextResponse(page, server, API_PATHS.confirmReset);
     await submitReset(page, readMailedCode(server, account.email));
 
     await retryAfterFailure(page, 'Save new password');
@@ -163,9 +169,9 @@ test.describe('a retry after a lost response', () => {
     await expect(page.getByText('Password changed.')).toBeVisible();
   });
 
-  test('completes a sign-up', async ({ page, account }) => {
+  test('completes a sign-up', async ({ page, server, account }) => {
     await page.goto('/sign-up');
-    await dropNextResponse(page, API_PATHS.signUp);
+    await dropNextResponse(page, server, API_PATHS.signUp);
     await submitSignUp(page, { ...account, email: `new.${account.email}` });
 
     await retryAfterFailure(page, /^Create/);
@@ -173,11 +179,11 @@ test.describe('a retry after a lost response', () => {
     await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
   });
 
-  test('completes a password change', async ({ page, account, openApp }) => {
+  test('completes a password change', async ({ page, server, account, openApp }) => {
     await openApp('/change-password');
     await page.getByRole('textbox', { name: 'Current password' }).fill(account.password);
     await page.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
-    await dropNextResponse(page, API_PATHS.changePassword);
+    await dropNextResponse(page, server, API_PATHS.changePassword);
     await getButton(page, 'Save new password').click();
 
     await retryAfterFailure(page, 'Save new password');

@@ -172,7 +172,10 @@ function buildRuleRows(
     adaptations,
   );
   const localSeries = buildLocalSeries(source, rule, referenceDate, calendar, adaptations);
-  if (!localSeries || (calendar.hasSingleRows && localSeries.some(({ dayShift }) => dayShift !== 0))) {
+  if (
+    !localSeries ||
+    (calendar.hasSingleRows && localSeries.some(({ dayShift }) => dayShift !== 0))
+  ) {
     const dates = listExpandedDates(rule, startDate, calendar.today);
     adaptations.add(
       `Its repeat can’t be said in local dates, so it comes in as single events, until ${getYear(dates.at(-1) ?? startDate)}.`,

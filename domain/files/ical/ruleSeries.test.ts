@@ -5,7 +5,11 @@ import { listOccurrences } from '../../events/occurrences';
 /** A Monday. */
 const TABLETS = ['SUMMARY:Tablets', 'DTSTART:20270301T080000', 'DURATION:PT15M'];
 const TWICE_A_DAY = 'RRULE:FREQ=DAILY;BYHOUR=8,20;COUNT=4';
-const MOVED_EVENING = ['RECURRENCE-ID:20270301T200000', 'DTSTART:20270301T210000', 'DURATION:PT15M'];
+const MOVED_EVENING = [
+  'RECURRENCE-ID:20270301T200000',
+  'DTSTART:20270301T210000',
+  'DURATION:PT15M',
+];
 
 const buildFile = (...events) => buildCalendarText(...events.map((lines) => buildVevent(...lines)));
 

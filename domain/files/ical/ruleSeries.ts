@@ -50,7 +50,8 @@ export function readRuleSeries(
   const startOnly = { rule: null, wallTime: start.wallTime, excludedDates: [] };
   const rules = needsSeveralSeries(component) && readTimedRules(component, 'rrule', start);
   const exclusions = rules && readTimedRules(component, 'exrule', start);
-  if (!rules || !exclusions) return [{ ...startOnly, rule: readRule(component, start, adaptations) }];
+  if (!rules || !exclusions)
+    return [{ ...startOnly, rule: readRule(component, start, adaptations) }];
 
   const startDate = getWallDate(start.wallTime);
   const end = addMonths(getLatestDate(startDate, today), EXPANSION_YEAR_COUNT * MONTHS_PER_YEAR);
@@ -61,7 +62,11 @@ export function readRuleSeries(
       .flatMap((other) => {
         const dates = new Set(listDates(timedRule, end));
         const sharedDates = listDates(other, end).filter((date) => dates.has(date));
-        if (sharedDates.length > 0 && continuesAfter(timedRule, end) && continuesAfter(other, end)) {
+        if (
+          sharedDates.length > 0 &&
+          continuesAfter(timedRule, end) &&
+          continuesAfter(other, end)
+        ) {
           adaptations.add(`Its repeat rules overlap, and are combined until ${getYear(end)}.`);
         }
         return sharedDates;
@@ -70,6 +75,8 @@ export function readRuleSeries(
   });
   if (series.length > 1) adaptations.add(`It comes in as ${series.length} repeating events.`);
 
-  const isStartCovered = [...rules, ...exclusions].some(({ wallTime }) => wallTime === start.wallTime);
+  const isStartCovered = [...rules, ...exclusions].some(
+    ({ wallTime }) => wallTime === start.wallTime,
+  );
   return isStartCovered ? series : [startOnly, ...series];
 }

@@ -170,7 +170,8 @@ export function readSeries(
     }),
   );
   const findOwner = (time: CalendarTime) =>
-    (allSeries.length > 1 && allSeries.find((series) => hasOccurrenceAt(series, time))) || allSeries[0];
+    (allSeries.length > 1 && allSeries.find((series) => hasOccurrenceAt(series, time))) ||
+    allSeries[0];
   return allSeries
     .flatMap((series) => {
       const isOwnTime = (time: CalendarTime) => findOwner(time) === series;

@@ -51,7 +51,9 @@ function listCycle(start: WallTime, stepMinutes: number) {
 function applyTimeParts(times: readonly WallTime[], { freq = '', byhour, byminute }: RuleParts) {
   return times.flatMap((time) => {
     const hourShifts = [byhour ?? getHour(time)].flat().map((hour) => hour - getHour(time));
-    const minuteShifts = [byminute ?? getMinute(time)].flat().map((minute) => minute - getMinute(time));
+    const minuteShifts = [byminute ?? getMinute(time)]
+      .flat()
+      .map((minute) => minute - getMinute(time));
     return hourShifts
       .filter((hours) => hours === 0 || !STEP_MINUTES[freq])
       .flatMap((hours) =>
@@ -68,7 +70,9 @@ function findFirstDate({ rule, wallTime }: TimedRule, start: WallTime): LocalDat
   const day = toEpochDay(date);
   const fullRule = addImpliedParts(rule, day);
   const isSelected = listPeriodDays(fullRule, getPeriodIndex(fullRule, day)).includes(day);
-  return isSelected && wallTime >= start ? date : findNextOccurrenceDate(formatRule(rule), date, date);
+  return isSelected && wallTime >= start
+    ? date
+    : findNextOccurrenceDate(formatRule(rule), date, date);
 }
 
 /** Gives each rule its share of the first `count` occurrences of them all. */
