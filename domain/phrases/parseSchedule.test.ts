@@ -385,6 +385,7 @@ describe('ordinary words', () => {
 
   test.each([
     ['Call John 3:15 tomorrow', 'Call John'],
+    ['Oil change Monday 3:15pm Mill Lane', 'Oil change Mill Lane'],
     ['Read with Sam 3:15 tomorrow', 'Read with Sam'],
     ['Dentist 3:15pm Harley Street tomorrow', 'Dentist Harley Street'],
     ['Cancel 5pm meeting tomorrow at 3:15pm', 'Cancel 5pm meeting'],

@@ -58,6 +58,8 @@ test.each([
   'Call Sam tonigth at 8',
   'Call Sam tomorrow mornign at 7',
   'Call Sam in 2 weks at 3pm',
+  'Call Sam tomorrow 3pn',
+  'Call Sam 12 Fbe 3pm',
   'Gym evrey Monday 6pm',
   'Gym dialy at 6pm',
 ])('a typing error cancels the schedule in "%s"', (text) => {

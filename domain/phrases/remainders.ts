@@ -40,6 +40,8 @@ function createWordPattern(sources: readonly string[]): RegExp {
 
 const TIME_FRAGMENTS = createWordPattern([
   '\\d[\\d:.;/]{0,4}(?: ?[ap]\\.?m|[- ]?ish)',
+  // "am" or "pm" with a neighboring key: "3pn".
+  '\\d[\\d:.]{0,4}(?:[ap]n|[os]m)',
   '\\d\\d?[:;h]\\d[05][ap]?',
   // Up to "5h" is a length, as in "Study 2h".
   '(?:[6-9]|[01]\\d|2[0-3]) ?h',
@@ -52,7 +54,7 @@ const TIME_FRAGMENTS = createWordPattern([
 /** Includes misspellings, such as "wensday" and "tomorro". */
 const DAY_FRAGMENTS = createWordPattern([
   `(?!${FULL_WEEKDAY}|weekday)(?:mo|tu|te|we|th|fr|fi|sa|su)[a-z]{1,5}day`,
-  '(?!tomorrow)(?:to?m+[oa]?r+[oa]?w?|2m[or]+w?|tomoz|2day|(?:to|2)nite)',
+  '(?!tomorrow)(?:to?m+[oa]?r+[oa]?w?|2m[or]+w?|tomoz|2day|tdy|fri?dy|(?:to|2)nite)',
   `${MONTH}\\d\\d?`,
   MISSPELT_WORD,
 ]);
@@ -83,6 +85,7 @@ const ADJACENT_TIME_FRAGMENTS = createWordPattern([
 const ADJACENT_DAY_FRAGMENTS = createWordPattern([
   '\\d\\d?[./-]\\d\\d?(?:[./-]\\d{0,4})?',
   '(?:jan|feb)[a-z]+ry|march|july|august|(?:sep|oct|nov|dec)(?:[a-z]+ber)?|feb|aug|sept',
+  '\\d\\d? (?:jna|fbe|mra|arp|mya|jnu|jlu|agu|spe|otc|nvo|dce)|mno|teu|wde|tuh|fir',
   `${NUMBER} ${CALENDAR_UNIT}s?|weekend|payday|easter|halloween|nye`,
   "(?:christmas|xmas|boxing|(?:year|valentine|mother|father)'?s) (?:day|eve)",
 ]);

@@ -33,7 +33,7 @@ const STREET_NAME =
 
 const PAYMENT_PREFIX = /\b(?:pay|owe|send|give|transfer|refund)\s+(?:(?!at\b)\S+\s+){0,2}$/;
 
-const BILLING_PREFIX = /^(?:bill|invoice|charge|quote)\b/;
+const BILLING_PREFIX = /^(?:bill|invoice|quote)\s+\S+\s+$/;
 
 /** A book whose chapter and verse may follow. It is matched against the text as typed. */
 const BOOK_PREFIX =

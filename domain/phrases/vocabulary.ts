@@ -23,6 +23,12 @@ const UNIT_OFFSETS = {
   year: { months: MONTHS_PER_YEAR, days: 0 },
 };
 
+/** Only at the start of a clause, because some are also nouns: "oil change", "business plan". */
+const ARRANGING_VERB = new RegExp(
+  '(?:^|[,:|]|\\b(?:to|and|please) )\\s*(?:cancel|confirm|(?:re)?book|reserve|reschedule|' +
+    'rearrange|postpone|move|change|decline|skip|prep(?:are)?|plan)\\s+$',
+);
+
 export const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 export const WEEKDAY = `(?:${FULL_WEEKDAY}|mon|tues?|weds?|thurs?|thu|fri|sat|sun)`;
 export const MONTH =
@@ -36,13 +42,6 @@ export const NUMBER = `(?:[1-9]\\d{0,2}|${NUMBER_WORD}|(?:a )?couple of)`;
 export const CALENDAR_UNIT = `(?:${Object.keys(UNIT_OFFSETS).join('|')})`;
 export const CALENDAR_OFFSET = `(?:${NUMBER}|a) ${CALENDAR_UNIT}s?`;
 
-/** Between this text and a noun, a date or time describes the noun: "Cancel 3pm meeting". */
-export function introducesAttribute(text: string): boolean {
-  return /(?:'s|\b(?:cancel|confirm|book|rebook|reserve|reschedule|rearrange|postpone|move|change|decline|skip|prep|prepare|plan))\s+$/.test(
-    text,
-  );
-}
-
 /** The first number in `text`, in digits or as a word. Without one, as in "a week", it is 1. */
 export function parseNumber(text: string): number {
   const [word = 'one'] =
@@ -54,6 +53,11 @@ export function parseNumber(text: string): number {
 /** Whether a number after `text` may be a price: "Sell shares at 1500". */
 export function hasPriceVerb(text: string): boolean {
   return /\b(?:sell|price|bid|cap)\b/.test(text);
+}
+
+/** Whether a date or time between `text` and a noun describes that noun: "Cancel 3pm meeting". */
+export function introducesAttribute(text: string): boolean {
+  return /'s\s+$/.test(text) || ARRANGING_VERB.test(text);
 }
 
 export function parseWeekday(name: string): Weekday {
