@@ -45,11 +45,17 @@ export function parseSearchTerms(query: string): string[] {
 
 /** `foldedText` must come from `foldText`, so that callers can cache it. */
 export function matchesTerms(foldedText: string, terms: readonly string[]): boolean {
-  return terms.every((term) => foldedText.includes(term));
+  // A loop, because a callback would be allocated for each searched row.
+  for (const term of terms) {
+    if (!foldedText.includes(term)) return false;
+  }
+  return true;
 }
 
 /** Locates `terms` in the original `text`. The spans are sorted and do not overlap. */
 export function findTermSpans(text: string, terms: readonly string[]): TextSpan[] {
+  if (!NON_ASCII.test(text)) return joinSpans(listMatches(text.toLowerCase(), terms));
+
   // Folding changes lengths, so each folded code unit records the span it came from.
   const sourceSpans: TextSpan[] = [];
   let folded = '';
@@ -60,21 +66,29 @@ export function findTermSpans(text: string, terms: readonly string[]): TextSpan[
     while (sourceSpans.length < folded.length) sourceSpans.push(span);
     offset = span.end;
   }
-
-  const matched = new Set<TextSpan>();
-  for (const term of terms) {
-    for (let index = folded.indexOf(term); index >= 0; index = folded.indexOf(term, index + 1)) {
-      sourceSpans.slice(index, index + term.length).forEach((span) => matched.add(span));
-    }
-  }
-  return joinAdjacentSpans([...matched].sort((left, right) => left.start - right.start));
+  return joinSpans(
+    listMatches(folded, terms).flatMap(({ start, end }) => sourceSpans.slice(start, end)),
+  );
 }
 
-function joinAdjacentSpans(spans: readonly TextSpan[]): TextSpan[] {
+function listMatches(foldedText: string, terms: readonly string[]): TextSpan[] {
+  const matches: TextSpan[] = [];
+  for (const term of terms) {
+    let start = foldedText.indexOf(term);
+    while (start >= 0) {
+      matches.push({ start, end: start + term.length });
+      start = foldedText.indexOf(term, start + 1);
+    }
+  }
+  return matches;
+}
+
+/** Sorts `spans`, and merges those that overlap or touch. */
+function joinSpans(spans: readonly TextSpan[]): TextSpan[] {
   const joined: TextSpan[] = [];
-  for (const span of spans) {
+  for (const span of [...spans].sort((left, right) => left.start - right.start)) {
     const previous = joined.at(-1);
-    if (previous?.end === span.start) previous.end = span.end;
+    if (previous && previous.end >= span.start) previous.end = Math.max(previous.end, span.end);
     else joined.push({ ...span });
   }
   return joined;

@@ -59,14 +59,22 @@ function listBuckets(records: Records, table: SearchedTable): Bucket<SearchedTab
     .map(([, bucket]) => bucket);
 }
 
+function searchTable(records: Records, table: SearchedTable, terms: readonly string[]) {
+  const results: SearchResult[] = [];
+  for (const bucket of listBuckets(records, table)) {
+    for (const entry of indexBucket(bucket, table)) {
+      if (matchesTerms(entry.foldedText, terms)) results.push(entry);
+    }
+  }
+  return results;
+}
+
 /** One group for each table that has a match. */
 export function searchRecords(records: Records, terms: readonly string[]): SearchGroup[] {
   if (terms.length === 0) return [];
   const groups = SEARCHED_TABLES.map((table) => ({
     table,
-    results: listBuckets(records, table).flatMap((bucket) =>
-      indexBucket(bucket, table).filter(({ foldedText }) => matchesTerms(foldedText, terms)),
-    ),
+    results: searchTable(records, table, terms),
   }));
   return groups.filter(({ results }) => results.length > 0);
 }
