@@ -1,7 +1,13 @@
 import { moveEventFields } from './eventFields';
 import { flattenSeries } from './flatten';
 import { findFirstOccurrence } from './occurrences';
-import { copyProperties, listChangedProperties, setStartDate } from './overrides';
+import {
+  copyProperties,
+  isOverride,
+  listChangedProperties,
+  setCancelled,
+  setStartDate,
+} from './overrides';
 import { planEdit } from './planEdit';
 import { getMovedRule, getRuleChanges } from './ruleChanges';
 import { diffSeries, type Series } from './series';
@@ -34,13 +40,19 @@ export function listDroppedOccurrences(
   return (target.series && planEdit(target, edited, scope)?.dropped) ?? [];
 }
 
+/** An exception shows as a single event once its series has no rule. */
+function editSingleEvent(event: CalendarEvent, edited: CalendarEvent): Mutation {
+  const row = isOverride(edited) ? setCancelled(edited, false) : edited;
+  return buildEditMutation('events', event, row);
+}
+
 /** `scope` must be one of `listEditScopes`. */
 export function editEvent(
   target: EventTarget,
   edited: CalendarEvent,
   scope: EditScope,
 ): Mutation[] {
-  if (!target.series) return [buildEditMutation('events', target.draft, edited)];
+  if (!target.series) return [editSingleEvent(target.draft, edited)];
   const plan = planEdit(target, edited, scope);
   if (!plan) throw new RangeError(`The scope "${scope}" is not available for this edit.`);
   return diffSeries(target.series, plan.series);

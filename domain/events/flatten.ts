@@ -1,5 +1,5 @@
 import { isOverride, type Override } from './overrides';
-import { getBaseEvent, resolveSeries, type Series } from './series';
+import { getBaseEvent, isBlankOverride, resolveSeries, type Series } from './series';
 import { groupBy } from '../collections';
 import type { CalendarEvent } from '../records/types';
 
@@ -37,7 +37,7 @@ export function flattenSeries(series: Series): CalendarEvent[] {
 /** An exception outlives the rule of its series, which another device removed, as a single event. */
 function listDetachedEvents(overrides: readonly Override[]): CalendarEvent[][] {
   return overrides
-    .filter((row) => !row.this_and_following && !row.cancelled)
+    .filter((row) => !row.this_and_following && !row.cancelled && !isBlankOverride(row))
     .map((row) => [toFlatRow(row, row)]);
 }
 

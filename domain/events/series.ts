@@ -56,6 +56,11 @@ export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Eve
   return row.rrule !== null;
 }
 
+/** Whether `override` is what the Undo of its creation leaves. It changes nothing. */
+export function isBlankOverride(override: Override): boolean {
+  return override.sequence === 0 && !override.cancelled && listOwnProperties(override).length === 0;
+}
+
 /** The server clamps only `updated_at`, which therefore bounds a stamp from the future. */
 function isCancelledAfter(
   { cancelled, cancelled_at, updated_at }: Override,
@@ -128,8 +133,9 @@ export function resolveSeries(root: CalendarEvent, overrides: readonly Override[
   );
   const series = { root, ranges, parts };
   const usedDates = new Set(originalDates);
-  const exceptions = exceptionRows.map((row) => {
+  const exceptions = exceptionRows.flatMap((row) => {
     const position = positions.get(row.original_date);
+    if (!position && isBlankOverride(row)) return [];
     if (position || row.detached) return buildException(series, row, position);
     const orphan = resolveOrphan(series, row, usedDates);
     usedDates.add(orphan.row.original_date);

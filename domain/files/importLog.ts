@@ -13,7 +13,7 @@ import { MAX_LOG_LABEL_LENGTH } from '../records/schemas/import';
 import { listChangedFields, pickFields, TABLE_NAMES } from '../records/tables';
 import type { Row } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
-import { hashValue } from '../sync/replacedValues';
+import { hashValue } from '../sync/digests';
 import { compareStrings } from '../text/text';
 
 export type ImportLog = Row<'import_logs'>;

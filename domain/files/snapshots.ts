@@ -4,7 +4,7 @@ import { expandFieldGroups, getDefaultValues, getMergeKind, pickFields } from '.
 import type { Row, TableName } from '../records/types';
 import { mergeLines, splitLines } from '../sync/mergeSequences';
 import { rebasePatch, type Fields } from '../sync/mergeValues';
-import { hashValue, rebuildValue } from '../sync/replacedValues';
+import { hashValue, rebuildValue } from '../sync/digests';
 
 /**
  * A row as a file gave it: the digest of each field that is not at its default. It holds no text,

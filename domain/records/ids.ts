@@ -3,6 +3,8 @@ import { v5 } from 'uuid';
 /** A lowercase UUID. */
 export type Id = string;
 
+const UUID_VERSION_INDEX = 14;
+
 /**
  * The standard UUID v5 of `name` in the namespace `parentId`. Devices that derive an id from the
  * same parent and name write the same row. A check, a review, a diary entry and an event
@@ -10,6 +12,10 @@ export type Id = string;
  */
 export function deriveId(parentId: Id, name: string): Id {
   return v5(name, parentId);
+}
+
+export function isDerivedId(id: Id): boolean {
+  return id.charAt(UUID_VERSION_INDEX) === '5';
 }
 
 /** The first id of the sequence `name/1`, `name/2`, … under `parentId` that none of `rows` has. */

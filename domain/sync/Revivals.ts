@@ -6,43 +6,15 @@ import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
 import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
-import {
-  describeRevival,
-  findFormerStamps,
-  formatKey,
-  listOwnerKeys,
-  type RecordKey,
-  type SyncRecord,
-} from './syncRecord';
+import { formatKey, listOwnerKeys, type RecordKey, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
 
-type Copy = {
-  row: Row;
-  /** The stamp of the copy's fields. */
-  stamp: Instant;
-  pulledAt?: Instant;
-  /** The diary texts that the entry held before the device edited it. */
-  seenHashes?: readonly string[];
-};
-
-/** The stamps of a copy that replaces `tombstone`. None is later than `maxStamp`. */
-function getCopyStamps(tombstone: SyncRecord, maxStamp: Instant, pulledAt: Instant | undefined) {
-  const formerStamps = findFormerStamps(tombstone.state, pulledAt);
-  if (!formerStamps) return { stamp: maxStamp };
-  const fieldStamps = Object.entries(formerStamps.field_stamps ?? {}).map(
-    ([field, stamp]) => [field, getEarlierStamp(stamp, maxStamp)] as const,
-  );
-  return {
-    stamp: getEarlierStamp(formerStamps.stamp, maxStamp),
-    field_stamps: Object.fromEntries(fieldStamps),
-  };
-}
-
 /**
  * Makes a delete that arrived before a batch act as if it had arrived after it: the deleted rows
  * that the ops need are rebuilt from the device's copies, and their deletes are repeated at the end.
+ * No field of a rebuilt row counts as written. Devices send their stamped copies once they pull it.
  */
 export class Revivals {
   private readonly workingSet: WorkingSet;
@@ -60,16 +32,14 @@ export class Revivals {
 
   /** Revives the rows that the op's row is under and, for an edit, the row as it was before. */
   reviveRows(op: ValidUpsertOp): void {
-    const { pulled_at: pulledAt } = op;
-    this.reviveOwners(op.table, op.payload, pulledAt);
+    this.reviveOwners(op.table, op.payload);
     if (op.intent === 'resend') this.reviveResentDiaryEntry(op);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
     const row = getBaseRow(op);
     const seenHashes = isDiaryEntry(row) ? (op.base_hashes ?? hashTexts(row)) : undefined;
-    const stamp = op.base?.updated_at ?? UNWRITTEN_STAMP;
-    this.reviveOwners(op.table, row, pulledAt);
-    this.reviveRow(getOpKey(op), { row, stamp, pulledAt, seenHashes });
+    this.reviveOwners(op.table, row);
+    this.reviveRow(getOpKey(op), row, seenHashes);
   }
 
   /** Deletes again each revived row that has no newer work on it or under it. */
@@ -86,39 +56,41 @@ export class Revivals {
   private reviveResentDiaryEntry(op: ValidUpsertOp): void {
     const key = getOpKey(op);
     const seenHashes = this.workingSet.getRecord(key)?.state.seen_hashes;
-    if (seenHashes) this.reviveRow(key, { row: op.payload, stamp: UNWRITTEN_STAMP, seenHashes });
+    if (seenHashes) this.reviveRow(key, op.payload, seenHashes);
   }
 
-  private reviveOwners(table: TableName, row: Row, pulledAt: Instant | undefined): void {
+  private reviveOwners(table: TableName, row: Row): void {
     for (const key of listOwnerKeys(table, row)) {
       const owner = this.ancestors.get(formatKey(key));
       if (!owner || this.workingSet.getRecord(key)?.row) continue;
-      if (key.table !== table) this.reviveOwners(key.table, owner, pulledAt);
-      this.reviveRow(key, { row: owner, stamp: owner.updated_at, pulledAt });
+      if (key.table !== table) this.reviveOwners(key.table, owner);
+      this.reviveRow(key, owner);
     }
   }
 
-  private reviveRow(key: RecordKey, copy: Copy): void {
+  /** `seenHashes` are the diary texts that the entry held before the device edited it. */
+  private reviveRow(key: RecordKey, row: Row, seenHashes?: readonly string[]): void {
     const tombstone = this.workingSet.getRecord(key);
     if (!tombstone || tombstone.row) return;
 
-    // A copy is no work, so its stamps must not be newer than the delete.
+    // A copy is no work, so it must not be newer than the delete.
     const { stamp: deleteStamp, receipts, is_generated } = tombstone.state;
     const revived = linkToParents(this.workingSet, {
       ...key,
-      row: { ...copy.row, updated_at: getEarlierStamp(copy.row.updated_at, deleteStamp) },
+      row: { ...row, updated_at: getEarlierStamp(row.updated_at, deleteStamp) },
       state: {
-        ...getCopyStamps(tombstone, getEarlierStamp(copy.stamp, deleteStamp), copy.pulledAt),
+        stamp: UNWRITTEN_STAMP,
+        has_history: true,
+        revived_at: this.now,
         receipts,
         is_generated,
-        ...describeRevival(tombstone, this.now, copy.pulledAt),
       },
     });
     if (!revived.ok || !revived.value.row) return;
 
     this.workingSet.writeRecord(revived.value);
-    if (!isCascadedFromParent(tombstone, copy.row)) {
-      this.deletions.push({ tombstone, seenHashes: copy.seenHashes });
+    if (!isCascadedFromParent(tombstone, row)) {
+      this.deletions.push({ tombstone, seenHashes });
     }
   }
 }

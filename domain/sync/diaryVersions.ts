@@ -1,17 +1,16 @@
 import { NIL, v5 } from 'uuid';
 
+import { keepLatestStamps, raiseStamps, UNWRITTEN_STAMP, type Stamps } from './stamps';
+import type { Instant } from '../dates/instant';
 import type { DiaryEntry, Row } from '../records/types';
 import { isBlank, sanitizeText } from '../text/text';
 
 const HASH_LENGTH = 12;
+const MAX_TEXT_STAMPS = 20;
 
 /** A 48-bit digest that is equal for a text and its sanitized form. */
 export function hashText(text: string): string {
   return v5(sanitizeText(text), NIL).slice(-HASH_LENGTH);
-}
-
-export function isHash(text: string): boolean {
-  return text.length === HASH_LENGTH && /^[\da-f]+$/.test(text);
 }
 
 export function isDiaryEntry(row: Row): row is DiaryEntry {
@@ -72,4 +71,48 @@ export function keepUnseenTexts(
     (text) => !isBlank(text) && !baseHashes.includes(hashText(text)),
   );
   return body === undefined ? undefined : { ...entry, body, other_versions };
+}
+
+/** The texts of `entry` that `other` lacks. */
+function subtractTexts(entry: DiaryEntry, other: DiaryEntry): string[] {
+  return listTexts(entry).filter((text) => !listTexts(other).includes(text));
+}
+
+/** Stamps the texts that a merge has added to or removed from an entry. */
+export function stampTexts(
+  before: DiaryEntry,
+  after: DiaryEntry,
+  stamp: Instant,
+  textStamps: Stamps = {},
+): Stamps {
+  const hashes = [...subtractTexts(before, after), ...subtractTexts(after, before)].map(hashText);
+  return keepLatestStamps(raiseStamps(textStamps, hashes, stamp), MAX_TEXT_STAMPS);
+}
+
+type DiaryCopy = { entry: DiaryEntry; textStamps?: Stamps };
+
+function listKeptTexts(copy: DiaryCopy, other: DiaryCopy, mergedBody: string): string[] {
+  const getStamp = ({ textStamps }: DiaryCopy, text: string) =>
+    textStamps?.[hashText(text)] ?? UNWRITTEN_STAMP;
+  const replacedTexts = subtractTexts(copy.entry, other.entry).filter(
+    (text) =>
+      getStamp(other, text) > getStamp(copy, text) ||
+      (text === copy.entry.body && mergedBody.includes(text)),
+  );
+  return listTexts(copy.entry).filter((text) => !replacedTexts.includes(text));
+}
+
+/**
+ * The `other_versions` of two merged copies of an entry. A text is left out if the other copy has
+ * removed it, or if it was a body and the body that won contains it.
+ */
+export function mergeVersionsOfCopies(
+  left: DiaryCopy,
+  right: DiaryCopy,
+  mergedBody: string,
+): string[] {
+  return listVersions(mergedBody, [
+    ...listKeptTexts(left, right, mergedBody),
+    ...listKeptTexts(right, left, mergedBody),
+  ]);
 }

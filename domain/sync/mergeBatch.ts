@@ -127,7 +127,10 @@ export function mergeBatch(
   }
   const getRank = ({ table, payload }: ValidUpsertOp) => getDependencyRank(table, payload);
   deferredOps.sort((left, right) => getRank(left) - getRank(right)).forEach(handleUpsert);
-  for (const op of buildImpliedCheckOps(workingSet, newOps)) applyUpsert(workingSet, op, context);
+  for (const op of buildImpliedCheckOps(workingSet, newOps)) {
+    if (op.op === 'delete') applyDelete(workingSet, op, context.now);
+    else applyUpsert(workingSet, op, context);
+  }
 
   revivals.repeatDeletes();
   return { written: workingSet.listWrittenRecords(), rejected };
@@ -172,7 +175,7 @@ function applyUpsert(
     return rejectOp('What this belongs to was deleted on another device.');
   }
 
-  const needsReceipt = clampedOp !== op || changesOnReplay(op, before, after);
+  const needsReceipt = clampedOp !== op || changesOnReplay(op);
   const record = needsReceipt && !merged.message ? addReceipt(after, op) : after;
   if (record.row) workingSet.writeRecord(record);
   else writeSubtree(workingSet, record);
@@ -196,12 +199,8 @@ function clampStamp<Op extends ValidOp>(op: Op, maxStamp: Instant): Op {
 }
 
 /** Whether a replay could add again what a later op removed. */
-function changesOnReplay(
-  op: ValidUpsertOp,
-  before: SyncRecord | undefined,
-  after: SyncRecord,
-): boolean {
-  if (isCopy(op)) return isLive(before) && before.row !== after.row;
+function changesOnReplay(op: ValidUpsertOp): boolean {
+  if (isCopy(op)) return false;
   if (op.intent === 'create' && buildBlankRow(op.table, op.payload)) return true;
   if (op.table === 'diary_entries') return includesDiaryText(op.changed);
   return op.fields.some((field) => isMergedAgainstBase(op, field));

@@ -1,14 +1,8 @@
-import { hashText, isDiaryEntry, keepUnseenTexts } from './diaryVersions';
+import { hashText, isDiaryEntry, keepUnseenTexts, stampTexts } from './diaryVersions';
 import type { ValidDeleteOp } from './parseOp';
 import { canRetract } from './retractions';
-import { getLaterStamp, raiseStamps } from './stamps';
-import {
-  buildTombstone,
-  getFieldStamp,
-  getUpdatedAt,
-  getWorkStamp,
-  type SyncRecord,
-} from './syncRecord';
+import { getFieldStamp, getLaterStamp, raiseStamps } from './stamps';
+import { buildTombstone, getUpdatedAt, getWorkStamp, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { DiaryEntry } from '../records/types';
@@ -57,12 +51,12 @@ export function mergeDelete(
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
 
   const remainder = keepUnseenTexts(record.row, seenHashes);
-  if (wins) return remainder ? clearMood(record, remainder, stamp) : tombstone;
+  if (wins) return remainder ? reduceEntry(record, remainder, stamp) : tombstone;
 
   // Emptying or moving an entry is an edit of what its device saw, although it is sent as a delete.
   const isEdit = is_retracted || seenHashes.every((hash) => hash === BLANK_TEXT_HASH);
   if (!isEdit) return record;
-  const edited = clearMood(
+  const edited = reduceEntry(
     record,
     remainder ?? { ...record.row, body: '', other_versions: [] },
     stamp,
@@ -70,18 +64,21 @@ export function mergeDelete(
   return remainder || (edited.row as DiaryEntry).mood !== null ? edited : tombstone;
 }
 
-function mayHoldWork({ table, row, state }: SyncRecord): boolean {
+function mayHoldWork({ row, state }: SyncRecord): boolean {
   if (!row) return state.cascaded_from !== undefined;
-  return !canRetract(table, { ...row, ...state.unlinked_ids });
+  return !canRetract({ ...row, ...state.unlinked_ids });
 }
 
-function clearMood(record: SyncRecord, entry: DiaryEntry, stamp: Instant): SyncRecord {
-  if (getFieldStamp(record.state, 'mood') > stamp) return { ...record, row: entry };
-  const field_stamps = raiseStamps(record.state.field_stamps ?? {}, ['mood'], stamp);
+/** `record` with only the texts of `entry`, and without its mood unless that is newer than `stamp`. */
+function reduceEntry(record: SyncRecord, entry: DiaryEntry, stamp: Instant): SyncRecord {
+  const line_stamps = stampTexts(record.row as DiaryEntry, entry, stamp, record.state.line_stamps);
+  const state = { ...record.state, line_stamps, has_history: true };
+  if (getFieldStamp(state, 'mood') > stamp) return { ...record, row: entry, state };
+  const field_stamps = raiseStamps(state.field_stamps ?? {}, ['mood'], stamp);
   const updated_at = getLaterStamp(entry.updated_at, stamp);
   return {
     ...record,
     row: { ...entry, mood: null, updated_at },
-    state: { ...record.state, field_stamps },
+    state: { ...state, field_stamps },
   };
 }

@@ -3,6 +3,13 @@ import { diff3Merge, diffComm, diffIndices, type IDiffIndicesResult } from 'node
 /** A diff of many repeated lines takes quadratic time: a second for 5,000. */
 const MAX_DIFFED_LINES = 500;
 
+export type Versions<Value> = {
+  /** What the writer of `incoming` started from. */
+  base: Value;
+  current: Value;
+  incoming: Value;
+};
+
 type Hunk = IDiffIndicesResult<string>;
 
 /** Orders the elements that the two sides inserted at one position. */

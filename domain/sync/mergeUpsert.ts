@@ -1,24 +1,34 @@
+import { dequal } from 'dequal/lite';
+
 import { isDiaryEntry } from './diaryVersions';
+import { mergeCopies, type RowCopy } from './mergeCopies';
 import { mergeFields } from './mergeFields';
-import { mergeRecoveredCopy, omitOwnEdits } from './mergeRecoveredCopy';
-import { describeCopy, mergeResentCopy } from './mergeResentCopy';
-import { mergeValues, rebasePatch } from './mergeValues';
-import { getCreationEdit, isInsert } from './ops';
-import type { OpResult, ValidUpsertOp } from './parseOp';
-import { addReplacedValues } from './replacedValues';
+import type { Fields } from './mergeValues';
+import { getBaseRow, isCopy, isInsert } from './ops';
+import { rejectFields, type OpResult, type ValidUpsertOp } from './parseOp';
 import { buildBlankRow, canRetract } from './retractions';
-import { getLaterStamp, isNewerWrite, raiseStamps, UNWRITTEN_STAMP } from './stamps';
+import { clampRowStamps, inferStamps, stampEdit, stampInsertion } from './rowStamps';
 import {
-  describeRevival,
+  getEarlierStamp,
+  getLaterStamp,
+  getLatestStamp,
+  raiseStamps,
+  UNWRITTEN_STAMP,
+  type RowStamps,
+} from './stamps';
+import {
+  getWorkStamp,
   isLive,
   listParentKeys,
+  pickRowStamps,
   type LiveRecord,
   type MergeState,
   type SyncRecord,
 } from './syncRecord';
 import { toInstant, type Instant } from '../dates/instant';
-import { getMergeKind, getTableDefinition, listChangedFields, pickFields } from '../records/tables';
+import { listParentLinks, pickFields } from '../records/tables';
 import type { Row } from '../records/types';
+import { parseRow } from '../records/validation';
 
 /**
  * Merges an upsert into the record that it names, which is undefined if no op has named it before.
@@ -31,23 +41,24 @@ export function mergeUpsert(
 ): OpResult<SyncRecord> {
   if (!isLive(record)) {
     if (record && !replacesTombstone(record, op)) return { ok: true, value: record };
-    if (op.intent !== 'recover') return { ok: true, value: createRecord(record, op, now) };
-    return mergeRecoveredCopy(createRecord(record, omitOwnEdits(op), now), op, now);
+    return { ok: true, value: createRecord(record, op, now) };
   }
-  if (op.import_id) return mergeImportedRow(record, op, now);
+  if (op.import_id) return mergeImportedRow(record, op);
 
   switch (op.intent) {
     case 'create':
-      return mergeFields(mergeCreation(record, op), op, now);
+      return mergeFields(mergeCreation(record, op), op);
     case 'insert':
     case 'reinsert':
       return { ok: true, value: mergeCreation(record, op) };
     case 'resend':
-      return mergeResentCopy(record, op, now);
+      return mergeCopy(record, op);
     case 'recover':
-      return mergeRecoveredCopy(record, op, now);
+      return mayLackCopy(record, op)
+        ? mergeCopy(record, op)
+        : { ok: true, value: restoreLinks(record, op) };
     case undefined:
-      return mergeFields(record, op, now);
+      return mergeFields(record, op);
   }
 }
 
@@ -61,7 +72,7 @@ function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
   if (isCascadedFromParent(tombstone, op.payload)) return true;
 
   const { stamp, deleted_at = stamp, is_retracted = false } = tombstone.state;
-  const bringsWork = op.intent === 'create' || !canRetract(op.table, op.payload);
+  const bringsWork = op.intent === 'create' || op.intent === 'reinsert' || !canRetract(op.payload);
   if (is_retracted && bringsWork) return true;
   if (op.payload.updated_at <= stamp) return false;
   const hasSeenDelete = deleted_at < (op.pulled_at ?? UNWRITTEN_STAMP);
@@ -76,108 +87,111 @@ function hasMissedDelete({ state }: SyncRecord, op: ValidUpsertOp): boolean {
 }
 
 /** The fields that the op does not write stay unstamped, so that any other write wins them. */
+function stampNewRow(op: ValidUpsertOp): RowStamps {
+  const { table, payload, base = {}, fields } = op;
+  const stamp = payload.updated_at;
+  if (isCopy(op)) return clampRowStamps(op.stamps ?? inferStamps(table, payload), stamp);
+  if (isInsert(op)) return stampInsertion(table, payload);
+
+  const edit = { before: base, after: payload, fields, stamp };
+  if (op.intent === 'create') return stampEdit(table, stampInsertion(table, payload), edit);
+  if (op.changed || op.base_hashes) return stampEdit(table, { stamp: UNWRITTEN_STAMP }, edit);
+  // A file's values are no edit, so they yield to an earlier edit of the same imported row.
+  return { stamp: op.import_id ? UNWRITTEN_STAMP : stamp };
+}
+
+/** Whether the op brings back the deleted row, or starts a new one under its id. */
+function describeReplacement(
+  tombstone: SyncRecord,
+  op: ValidUpsertOp,
+  now: Instant,
+): Partial<MergeState> {
+  const { stamp, cascaded_from, seen_hashes } = tombstone.state;
+  // This creation edits a blank row, so it restores the deleted values as any newer edit does.
+  const editsBlankRow = op.intent === 'create' && buildBlankRow(op.table, op.payload);
+  if (isCopy(op) || cascaded_from || (editsBlankRow && hasMissedDelete(tombstone, op))) {
+    return { revived_at: now };
+  }
+  return isDiaryEntry(op.payload)
+    ? { line_stamps: raiseStamps({}, seen_hashes ?? [], stamp) }
+    : { reset_stamp: getEarlierStamp(stamp, op.payload.updated_at) };
+}
+
 function createRecord(
   tombstone: SyncRecord | undefined,
   op: ValidUpsertOp,
   now: Instant,
 ): LiveRecord {
-  const stamp = op.payload.updated_at;
-  const state: MergeState = { stamp, receipts: tombstone?.state.receipts, import_id: op.import_id };
-  const isCreation = op.intent === 'create' || isInsert(op);
-
-  if (isCreation || op.changed || op.base_hashes) {
-    state.stamp = UNWRITTEN_STAMP;
-    if (!isInsert(op)) state.field_stamps = raiseStamps({}, op.fields, stamp);
-  }
-  // A file's values are no edit, so they yield to an earlier edit of the same imported row.
-  if (op.import_id) state.stamp = UNWRITTEN_STAMP;
-  if (isCreation) Object.assign(state, describeCreation(op));
-  if (op.intent === 'create') Object.assign(state, stampCreatedParts(op));
-  const blankRow = op.intent === 'create' && buildBlankRow(op.table, op.payload);
-  if (blankRow) {
-    const change = { table: op.table, before: blankRow, after: op.payload };
-    state.replaced_values = addReplacedValues(undefined, change, now);
-  }
+  const state: MergeState = {
+    ...stampNewRow(op),
+    ...(tombstone && describeReplacement(tombstone, op, now)),
+    receipts: tombstone?.state.receipts,
+    import_id: op.import_id,
+    is_implied: op.is_implied,
+  };
+  const hasHistory = isCopy(op) ? op.stamps : tombstone || op.changed || isInsert(op);
+  if (hasHistory) state.has_history = true;
   if (isInsert(op)) state.is_generated = true;
-  if (op.intent === 'resend') {
-    state.copy = describeCopy(op, now);
-    state.removed_hashes = op.removed_hashes;
-  }
-  const { cascaded_from, is_retracted, missing_since } = tombstone?.state ?? {};
-  const lacksWork = is_retracted && missing_since !== undefined;
-  // This creation edits a blank row, so it restores the deleted values as any newer edit does.
-  const overridesDelete = blankRow && tombstone && hasMissedDelete(tombstone, op);
-  if (op.intent === 'resend' && tombstone) {
-    // The restore has erased the revival that the copy comes from, and what that revival lacked.
-    Object.assign(state, describeRevival(tombstone, now));
-  } else if (op.intent === 'recover' || cascaded_from || lacksWork || overridesDelete) {
-    Object.assign(state, describeRevival(tombstone, now, isCreation ? undefined : op.pulled_at));
-  }
   return { table: op.table, id: op.row_id, row: op.payload, state };
 }
 
-/** Lets the lines and items of several creations of one row merge by their age. */
-function stampCreatedParts({ table, fields, base = {}, payload }: ValidUpsertOp) {
-  const stamps = { incomingStamp: payload.updated_at, getCurrentStamp: () => UNWRITTEN_STAMP };
-  const merged = mergeValues(table, fields, { base, current: base, incoming: payload }, stamps);
-  return { item_stamps: merged.itemStamps, line_stamps: merged.lineStamps };
+function toCopy({ row, state }: LiveRecord): RowCopy {
+  return { row, stamps: pickRowStamps(state) };
 }
 
-function describeCreation({ table, payload }: ValidUpsertOp) {
-  const initialRow = { ...payload, ...getTableDefinition(table).getInitialValues?.(payload) };
-  const editsText = listChangedFields(table, initialRow, payload).some(
-    (field) => getMergeKind(table, field) === 'lines',
-  );
-  return { creation_stamp: payload.updated_at, creation_edits_text: editsText || undefined };
-}
-
-/**
- * Of all creations of one row, the earliest supplies the fields that nobody has written. Those that
- * edit an inherited text take precedence, so that it keeps the lines that its writer saw.
- */
+/** Merges the initial values of a creation, without those that its user set. */
 function mergeCreation(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
-  const { table, payload } = op;
-  const { row, state } = record;
-  if (state.creation_stamp === undefined) return record;
+  if (record.state.creation_stamp === undefined) return record;
 
-  const fields = Object.keys(payload).filter(
-    (field) => field !== 'updated_at' && !state.field_stamps?.[field],
-  );
-  const stored = { stamp: state.creation_stamp, value: pickFields(row, fields) };
-  const incoming = { stamp: payload.updated_at, value: pickFields(payload, fields) };
-  const creation = describeCreation(op);
-  const takesPrecedence =
-    creation.creation_edits_text === state.creation_edits_text
-      ? isNewerWrite(stored, incoming)
-      : creation.creation_edits_text;
-  const updated_at = getLaterStamp(row.updated_at, payload.updated_at);
-  const merged = { ...row, ...(takesPrecedence && incoming.value), updated_at } as Row;
+  const creation = { row: getBaseRow(op), stamps: stampInsertion(op.table, op.payload) };
+  const { row, stamps } = mergeCopies(op.table, toCopy(record), creation);
+  return { ...record, row, state: { ...record.state, ...stamps, has_history: true } };
+}
 
-  // A text that has been written keeps its edits, on the initial lines of that creation.
-  const getInitialValues = (source: Row) => getCreationEdit(table, source).base;
-  const writtenTexts = Object.keys(state.field_stamps ?? {}).filter(
-    (field) => getMergeKind(table, field) === 'lines',
+function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> {
+  if (!op.stamps && dequal(record.row, op.payload)) return { ok: true, value: record };
+
+  const { unlinked_ids = {} } = record.state;
+  const stored = { ...toCopy(record), row: { ...record.row, ...unlinked_ids } };
+  const merged = mergeCopies(op.table, stored, { row: op.payload, stamps: stampNewRow(op) });
+  const values: Fields = { ...stored.row, ...pickFields(merged.row, [...op.fields, 'updated_at']) };
+
+  // A link that a delete cleared returns only from a copy that has it.
+  const clearedLinks = Object.entries(unlinked_ids).filter(
+    ([field, id]) => values[field] === id && (op.payload as Fields)[field] !== id,
   );
-  const versions = {
-    base: getInitialValues(row),
-    current: row,
-    incoming: pickFields(getInitialValues(merged), writtenTexts),
+  for (const [field] of clearedLinks) values[field] = null;
+  const parsed = parseRow(op.table, values);
+  if (!parsed.ok) return rejectFields(parsed.errors);
+
+  const state: MergeState = {
+    ...record.state,
+    ...merged.stamps,
+    has_history: true,
+    work_stamp: getLaterStamp(getWorkStamp(record), getLatestStamp(merged.stamps.field_stamps)),
+    unlinked_ids: Object.fromEntries(clearedLinks),
   };
-  return {
-    ...record,
-    row: { ...merged, ...rebasePatch(table, versions, updated_at) },
-    state: { ...state, ...(takesPrecedence && creation) },
-  };
+  return { ok: true, value: { ...record, row: parsed.value, state } };
+}
+
+/** False if the server has held the row ever since the device last pulled it. */
+function mayLackCopy({ state }: LiveRecord, op: ValidUpsertOp): boolean {
+  const { pulled_at = UNWRITTEN_STAMP, precedes_restore = false } = op;
+  return precedes_restore || (state.revived_at !== undefined && state.revived_at >= pulled_at);
+}
+
+/** Restores the links of the op's copy that a delete has cleared. */
+function restoreLinks(record: LiveRecord, { table, payload }: ValidUpsertOp): LiveRecord {
+  const fields = listParentLinks(table, payload)
+    .filter(({ field, parentId }) => record.state.unlinked_ids?.[field] === parentId)
+    .map(({ field }) => field);
+  return { ...record, row: { ...record.row, ...pickFields(payload, fields) } as Row };
 }
 
 /** The stored row stays. The text of a diary entry that was begun separately joins its versions. */
-function mergeImportedRow(
-  record: LiveRecord,
-  op: ValidUpsertOp,
-  now: Instant,
-): OpResult<LiveRecord> {
+function mergeImportedRow(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> {
   const { row } = record;
   const isSeparateEntry = isDiaryEntry(row) && row.created_at !== op.payload.created_at;
   if (!isSeparateEntry) return { ok: true, value: record };
-  return mergeFields(record, { ...op, payload: { ...op.payload, updated_at: toInstant(0) } }, now);
+  return mergeFields(record, { ...op, payload: { ...op.payload, updated_at: toInstant(0) } });
 }

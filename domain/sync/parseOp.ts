@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { isHash } from './diaryVersions';
 import { getCreationEdit } from './ops';
 import { UPSERT_INTENTS, type DeleteOp, type TableRow, type UpsertOp } from './protocol';
+import { UNWRITTEN_STAMP } from './stamps';
 import type { RecordKey } from './syncRecord';
 import { idField, instantField } from '../records/fields';
 import type { Id } from '../records/ids';
@@ -13,6 +13,8 @@ import { parseFields, parseRow, type FieldErrors } from '../records/validation';
 export type ValidUpsertOp = Omit<UpsertOp, 'created_at'> & {
   /** The fields that the op writes to an existing row. */
   fields: string[];
+  /** The server made the op; see `buildImpliedCheckOps`. */
+  is_implied?: boolean;
 };
 
 export type ValidDeleteOp = Omit<DeleteOp, 'created_at'>;
@@ -27,6 +29,7 @@ export type OpResult<Value> =
 const MAX_LIST_LENGTH = 2500;
 const MAX_ANCESTOR_COUNT = 8;
 const MAX_OP_ID_LENGTH = 200;
+const MAX_STAMPS_JSON_LENGTH = 200_000;
 
 const READ_ONLY_FIELDS = ['id', 'updated_at'];
 const READ_ONLY_USER_FIELDS = [...READ_ONLY_FIELDS, 'email', 'created_at'];
@@ -64,6 +67,24 @@ const ancestorsField = z.pipe(
   z.array(z.object({ table: tableField, row: payloadField }, MALFORMED_MESSAGE)),
 );
 
+const stampField = z.union([z.literal(UNWRITTEN_STAMP), instantField]);
+
+const stampsField = z.record(z.string(), stampField);
+
+/** Invalid stamps are ignored, so that the copy itself is still saved. */
+const rowStampsSchema = z.pipe(
+  z.custom<unknown>((value) => JSON.stringify(value).length <= MAX_STAMPS_JSON_LENGTH),
+  z.object({
+    stamp: stampField,
+    field_stamps: z.optional(stampsField),
+    item_stamps: z.optional(z.record(idField, stampsField)),
+    line_stamps: z.optional(stampsField),
+    creation_stamp: z.optional(stampField),
+    creation_edits_text: z.optional(z.boolean()),
+    reset_stamp: z.optional(stampField),
+  }),
+);
+
 const opSchema = z.object(
   {
     ...opTargetSchema.shape,
@@ -76,9 +97,7 @@ const opSchema = z.object(
     intent: z.nullish(z.enum(UPSERT_INTENTS, MALFORMED_MESSAGE)),
     pulled_at: z.nullish(instantField),
     follows_delete: z.nullish(z.boolean(MALFORMED_MESSAGE)),
-    has_unpulled_push: z.nullish(z.boolean(MALFORMED_MESSAGE)),
-    removed_hashes: z.nullish(stringListField),
-    unlinked_ids: z.nullish(payloadField),
+    stamps: z.optional(z.unknown()),
     precedes_restore: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     may_be_partial: z.nullish(z.boolean(MALFORMED_MESSAGE)),
@@ -177,9 +196,7 @@ function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidU
     intent: op.intent ?? undefined,
     pulled_at: op.pulled_at ?? undefined,
     follows_delete: op.follows_delete ?? undefined,
-    has_unpulled_push: op.has_unpulled_push ?? undefined,
-    removed_hashes: op.removed_hashes?.filter(isHash),
-    unlinked_ids: op.unlinked_ids ? parseBase(table, row, fields, op.unlinked_ids) : undefined,
+    stamps: op.stamps ? rowStampsSchema.safeParse(op.stamps).data : undefined,
     precedes_restore: op.precedes_restore ?? undefined,
     ancestors: op.ancestors?.flatMap((ancestor) => parseAncestor(ancestor, userId) ?? []),
   };

@@ -1,3 +1,4 @@
+import type { RowStamps } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { Row, TableName, User } from '../records/types';
@@ -126,16 +127,12 @@ export type UpsertOp = SyncOpBase & {
   /** The values of `changed` and of `updated_at` on the device before the edit. */
   base?: Partial<Row>;
   intent?: (typeof UPSERT_INTENTS)[number];
-  /** The `server_time` of the last complete pull that the device's copies of these rows reflect. */
+  /** The `server_time` of the last complete pull that the device's copy of the row reflects. */
   pulled_at?: Instant;
   /** For a `create`: whether the device has seen the delete of an earlier row with this id. */
   follows_delete?: boolean;
-  /** For a resend: whether the device has pushed since `pulled_at`. */
-  has_unpulled_push?: boolean;
-  /** For a resend: the hashes of the lines and steps that the device saw removed from the row. */
-  removed_hashes?: string[];
-  /** For a resend, by foreign key: the parent whose deletion cleared it. */
-  unlinked_ids?: Partial<Row>;
+  /** For a resend or a recovery, unless the copy is as it was created. */
+  stamps?: RowStamps;
   /** For a recovery: whether the server has been restored from a backup since the removal. */
   precedes_restore?: boolean;
   /** The device's copies of the rows that this row is under, in case they were deleted. */
@@ -153,9 +150,19 @@ export type DeleteOp = SyncOpBase & {
 
 export type SyncOp = UpsertOp | DeleteOp;
 
-/** The server's state of one row. `revived_at` is when one device's copy replaced its tombstone. */
+/**
+ * The server's state of one row. `revived_at` is when one device's copy replaced its tombstone.
+ * `stamps` come with a recently changed row, and return with each copy of it.
+ */
 export type Change =
-  | { table: TableName; row_id: Id; op: 'upsert'; payload: Row; revived_at?: Instant }
+  | {
+      table: TableName;
+      row_id: Id;
+      op: 'upsert';
+      payload: Row;
+      revived_at?: Instant;
+      stamps?: RowStamps;
+    }
   | { table: TableName; row_id: Id; op: 'delete'; payload: Tombstone };
 
 /** `cascaded_from` is the parent whose deletion removed the row. */

@@ -1,4 +1,4 @@
-import { hashValue } from './replacedValues';
+import { hashValue } from './digests';
 import { getDefaultValues, listChangedFields } from '../records/tables';
 import type { CalendarEvent, Row, TableName, Todo } from '../records/types';
 
@@ -31,8 +31,7 @@ export function buildBlankRow(table: TableName, row: Row): Row | undefined {
   return inherited ? { ...event, ...defaults, ...inherited, ...identity, inherited } : undefined;
 }
 
-/** False while the row holds a user's work. */
-export function canRetract(table: TableName, row: Row): boolean {
-  if ('generated_hash' in row) return [null, hashRound(row)].includes(row.generated_hash);
-  return listChangedFields(table, buildBlankRow(table, row) ?? row, row).length === 0;
+/** False while a generated round holds a user's work. */
+export function canRetract(row: Row): boolean {
+  return !('generated_hash' in row) || [null, hashRound(row)].includes(row.generated_hash);
 }

@@ -1,11 +1,11 @@
 import { isMergedAgainstBase } from './mergeFields';
-import type { Fields } from './mergeValues';
-import { getOpKey, isCopy } from './ops';
+import { canCombineEdits, type Fields } from './mergeValues';
+import { getOpKey } from './ops';
 import type { ValidOp } from './parseOp';
 import { formatKey } from './syncRecord';
 import { getMergeKind } from '../records/tables';
 
-type TextEdit = { payload: Fields; base: Fields };
+type TextEdit = Pick<ValidOp, 'table' | 'row_id'> & { payload: Fields; base: Fields };
 
 /** Rewrites one device's ops so that they merge by their combined effect. */
 export function squashOps(ops: readonly ValidOp[]): ValidOp[] {
@@ -33,24 +33,27 @@ function omitUndoneDeletes(ops: readonly ValidOp[]): ValidOp[] {
 function squashTextEdits(ops: readonly ValidOp[]): ValidOp[] {
   const lastEdits = new Map<string, TextEdit>();
 
-  function takeOverEarlierEdit(key: string, field: string, edit: TextEdit): void {
+  function takeOverEarlierEdit(field: string, edit: TextEdit): void {
+    const key = `${formatKey(getOpKey(edit))}/${field}`;
     const earlier = lastEdits.get(key);
-    if (earlier && earlier.payload[field] === edit.base[field]) {
-      earlier.payload[field] = earlier.base[field];
-      edit.base[field] = earlier.base[field];
-    }
     lastEdits.set(key, edit);
+    if (!earlier || earlier.payload[field] !== edit.base[field]) return;
+
+    const versions = { base: earlier.base, current: edit.base, incoming: edit.payload };
+    if (!canCombineEdits(edit.table, field, versions)) return;
+    earlier.payload[field] = earlier.base[field];
+    edit.base[field] = earlier.base[field];
   }
 
   return ops.map((op) => {
     // A delete must remove the text as it was then.
     if (op.op === 'delete') lastEdits.clear();
-    if (op.op === 'delete' || !op.base || isCopy(op)) return op;
+    if (op.op === 'delete' || !op.base || op.intent) return op;
 
     const copy = { ...op, payload: { ...op.payload }, base: { ...op.base } };
     for (const field of op.fields) {
       if (getMergeKind(op.table, field) !== 'lines' || !isMergedAgainstBase(op, field)) continue;
-      takeOverEarlierEdit(`${formatKey(getOpKey(op))}/${field}`, field, copy);
+      takeOverEarlierEdit(field, copy);
     }
     return copy;
   });

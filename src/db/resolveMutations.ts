@@ -84,7 +84,7 @@ export function resolveMutations(
 
 function isNoOp(mutation: Mutation, row: Row | undefined): boolean {
   if (!row) return !('row' in mutation);
-  return 'isRetraction' in mutation ? !canRetract(mutation.table, row) : mutation.kind === 'insert';
+  return 'isRetraction' in mutation ? !canRetract(row) : mutation.kind === 'insert';
 }
 
 /** The mutations that deleting `parentId` causes in its direct children. */
@@ -113,8 +113,7 @@ function invertChange({ table, id, before, after, mutation, importId }: RowChang
   if (before) return [after ? buildEditMutation(table, after, before) : undeleteRow(table, before)];
   if (mutation.kind === 'insert') return [retractRow(table, id)];
 
+  // The row stays, because its stamps order this Undo against another device's creation of it.
   const blankRow = after && !importId && buildBlankRow(table, after);
-  return blankRow
-    ? [buildEditMutation(table, after, blankRow), retractRow(table, id)]
-    : [deleteRow(table, id)];
+  return [blankRow ? buildEditMutation(table, after, blankRow) : deleteRow(table, id)];
 }

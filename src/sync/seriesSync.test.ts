@@ -1,4 +1,4 @@
-import { deleteRow } from '@domain/records/mutations';
+import { deleteRow, updateRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { SeriesCalendar } from '../../test/support/SeriesCalendar';
@@ -32,8 +32,8 @@ describe.each([
       expect(await devices[index].sync()).toBe(true);
   }
 
-  /** Runs `editA`, and later `editB`, on four Mondays from 1 February. Returns the merged calendar. */
-  async function mergeEdits({ fields = {}, prepare = () => {}, editA, editB }) {
+  /** Runs `editA`, `editB` and `finishA` on four Mondays from 1 February. Returns the merged calendar. */
+  async function mergeEdits({ fields = {}, prepare = () => {}, editA, editB, finishA }) {
     const [storeA, storeB] = devices.map(({ runtime }) => runtime.store);
     devices[0].commit(devices[0].listRows('events').map(({ id }) => deleteRow('events', id)));
     const calendarA = SeriesCalendar.create(fields, storeA);
@@ -42,9 +42,11 @@ describe.each([
     await syncDevices();
 
     nowMs += 1000;
-    editA(calendarA);
+    const undoMutations = editA(calendarA);
     nowMs += 1000;
     editB(calendarB);
+    nowMs += 1000;
+    finishA?.(calendarA, undoMutations);
     nowMs += 1000;
     await syncDevices();
 
@@ -150,6 +152,27 @@ describe.each([
     expect(event).toMatchObject({ note: 'Park\nSing', color: 'teal' });
   });
 
+  test('two edited notes each keep the inherited line that their writer saw', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.edit('02-15', 'this', { note: 'Warm up' }),
+      editB(calendar) {
+        calendar.edit('02-08', 'following', { note: 'Sing' });
+        calendar.edit('02-15', 'this', { note: 'Park\nSing' });
+      },
+    });
+    const lines = calendar.listValues('note')[2].split('\n');
+    expect(lines.sort()).toEqual(['Park', 'Sing', 'Warm up']);
+  });
+
+  test('a note for all keeps a line that no occurrence had shown', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.edit('02-22', 'following', { note: 'Bring scores' }),
+      editB: (calendar) => calendar.edit('02-22', 'this', { note: 'Park' }),
+    });
+    calendar.edit('02-22', 'all', { note: 'Walk' });
+    expect(calendar.listValues('note')[3]).toBe('Walk\nBring scores');
+  });
+
   test('an occurrence that both changed still follows a rename of all', async () => {
     const calendar = await mergeEdits({
       editA(calendar) {
@@ -247,6 +270,64 @@ describe.each([
       date: '2027-02-08',
       event: { note: 'Bring scores' },
     });
+  });
+
+  test('the Undo of a move is newer than the same move on the other device', async () => {
+    const moveThird = (calendar) => calendar.move('02-15', '02-16', 'following');
+    const calendar = await mergeEdits({
+      editA: moveThird,
+      editB: moveThird,
+      finishA: (calendar, undoMutations) => calendar.commit(undoMutations),
+    });
+    expect(calendar.listDates()).toEqual(['02-01', '02-08', '02-15', '02-22']);
+  });
+
+  test('an undone note still restores the occurrence that was deleted before it', async () => {
+    const calendar = await mergeEdits({
+      editA: deleteSecond,
+      editB: (calendar) => calendar.commit(addNote(calendar)),
+    });
+    expect(calendar.listValues('note')).toEqual([null, null, null, null]);
+  });
+
+  test.each([
+    [null, ['02-01']],
+    ['FREQ=WEEKLY;INTERVAL=2;COUNT=2', ['02-01', '02-15']],
+  ])('an undone note does not keep its occurrence from the new rule %s', async (rrule, dates) => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.commit(addNote(calendar)),
+      editB: (calendar) => calendar.edit('02-01', 'all', { rrule }),
+    });
+    expect(calendar.listDates()).toEqual(dates);
+  });
+
+  test('a revived occurrence inherits from the first of its two creations', async () => {
+    const calendar = await mergeEdits({
+      editA(calendar) {
+        addNote(calendar);
+        calendar.edit('02-01', 'all', { rrule: null });
+      },
+      editB(calendar) {
+        calendar.edit('02-01', 'all', { color: 'teal' });
+        calendar.edit('02-08', 'this', { note: 'Park' });
+      },
+    });
+    const { event } = calendar.listOccurrences()[1];
+    expect(event).toMatchObject({ note: 'Bring scores\nPark', color: null });
+  });
+
+  test('a newer note restores a deleted occurrence whose series has lost its rule', async () => {
+    const calendar = await mergeEdits({
+      prepare: addNote,
+      editA: deleteSecond,
+      editB(calendar) {
+        calendar.commit([
+          updateRow('events', calendar.getTarget('02-01').draft.id, { rrule: null }),
+        ]);
+        calendar.edit('02-08', 'this', { note: 'Park' });
+      },
+    });
+    expect(calendar.listValues('note')).toEqual([null, 'Park']);
   });
 
   test.each([

@@ -6,7 +6,13 @@ import { selectRows } from '@/db/selectors/rows';
 import { groupBy } from '@domain/collections';
 import { TABLE_NAMES } from '@domain/records/tables';
 
-import { countByIdentity, indexFacts, listCalendarEntries, splitLines } from './facts';
+import {
+  countByIdentity,
+  indexFacts,
+  listCalendarEntries,
+  listCalendarFacts,
+  splitLines,
+} from './facts';
 
 /** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
 const STAMP_TOLERANCE_MS = 500;
@@ -15,6 +21,15 @@ const OCCURRENCE_REMOVALS = ['deleteEvent', 'changeRepeat'];
 
 function isCertainlyLater({ action }, other) {
   return action.earliestMs > other.action.latestMs + STAMP_TOLERANCE_MS;
+}
+
+/** Whether `action` removed occurrences that showed the line with `key`, or could not see it. */
+function mayRemoveEventLine({ name, before, after }, key) {
+  if (!OCCURRENCE_REMOVALS.includes(name)) return false;
+  const [beforeCount, afterCount] = [before, after].map(
+    (state) => listCalendarFacts(state).filter((fact) => fact.key === key).length,
+  );
+  return beforeCount === 0 || afterCount < beforeCount;
 }
 
 /**
@@ -30,7 +45,6 @@ export class ActionLog {
   maxCounts = new Map();
   /** By the id of a later round of a repeating to-do. */
   firstRoundIds = new Map();
-  restoreCount = 0;
 
   /** An action from a clock that runs ahead counts from some time up to its acknowledgement. */
   recordAction({ name, device, mutations, before, after, nowMs }) {
@@ -40,6 +54,8 @@ export class ActionLog {
     const action = {
       name,
       device,
+      before,
+      after,
       isRetraction,
       earliestMs: Math.min(stampMs, nowMs),
       latestMs: stampMs,
@@ -47,8 +63,7 @@ export class ActionLog {
     this.actions.push(action);
 
     const insertions = mutations.filter(({ kind }) => kind === 'insert');
-    const generatedKeys = insertions.map(({ table, id }) => `${table}/${id}`);
-    this.recordWrites(action, indexFacts(before), indexFacts(after), generatedKeys);
+    this.recordWrites(action, indexFacts(before), indexFacts(after), mutations);
 
     for (const [identity, count] of countByIdentity(after)) {
       this.maxCounts.set(identity, Math.max(this.maxCounts.get(identity) ?? 0, count));
@@ -65,7 +80,13 @@ export class ActionLog {
   }
 
   /** Leaves out the removals and cleared links that only follow from the delete of a row. */
-  recordWrites(action, before, after, generatedKeys) {
+  recordWrites(action, before, after, mutations) {
+    const generatedKeys = mutations
+      .filter(({ kind }) => kind === 'insert')
+      .map(({ table, id }) => `${table}/${id}`);
+    const patchedKeys = mutations.flatMap(({ table, id, patch = {} }) =>
+      Object.keys(patch).map((field) => `${table}/${id}.${field}`),
+    );
     const isRemoved = (key) => before.has(key) && !after.has(key);
     for (const fact of before.values()) {
       if (isRemoved(fact.key) && (action.isRetraction || !isRemoved(fact.ownerKey))) {
@@ -74,8 +95,10 @@ export class ActionLog {
     }
     for (const fact of after.values()) {
       const previous = before.get(fact.key);
+      if (previous === fact) continue;
       if (fact.ownerKey !== previous?.ownerKey) this.addOwner(fact);
-      if (dequal(previous?.value, fact.value) || isRemoved(previous?.linkedKey)) continue;
+      const isCascade = isRemoved(previous?.linkedKey) && !patchedKeys.includes(fact.key);
+      if (dequal(previous?.value, fact.value) || isCascade) continue;
       const isGenerated = generatedKeys.some((key) => fact.key.startsWith(key));
       this.addWrite({ ...fact, action, isAddition: !previous, isGenerated });
     }
@@ -93,6 +116,12 @@ export class ActionLog {
     return this.writesByKey.get(key) ?? [];
   }
 
+  listCreations(key) {
+    return this.listWrites(key).filter(
+      ({ isAddition, action }) => isAddition && action.name !== 'undo',
+    );
+  }
+
   listRemovals(key) {
     return this.listWrites(key).filter(({ isRemoval }) => isRemoval);
   }
@@ -106,9 +135,7 @@ export class ActionLog {
 
   /** The removals of a fact that is gone, or whose derived id a later action used for a new one. */
   listFinalRemovals(key, facts) {
-    const additions = this.listWrites(key).filter(
-      ({ isAddition, action }) => isAddition && action.name !== 'undo',
-    );
+    const additions = this.listCreations(key);
     return this.listRemovals(key).filter(
       (removal) => !facts.has(key) || additions.some((write) => !isCertainlyLater(removal, write)),
     );
@@ -131,38 +158,25 @@ export class ActionLog {
   }
 
   /**
-   * Whether the fact's row may combine several devices' whole copies: after a restore, a delete that
-   * lost, or two inserts. A copy has one stamp for all its fields, and no record of removed lines.
+   * Whether the fact's row was deleted and also created twice under its derived id. The order of
+   * arrival decides whether the second creation joins the first or starts anew.
    */
-  mayCombineCopies(key) {
-    const wasInsertedTwice = (rowKey) =>
-      this.listWrites(rowKey).filter(({ isGenerated }) => isGenerated).length > 1;
-    return (
-      this.restoreCount > 0 ||
-      this.countAncestorRemovals(key) > 0 ||
-      this.listAncestorKeys(key).some(wasInsertedTwice)
+  wasCreatedAgain(key) {
+    return this.listAncestorKeys(key).some(
+      (rowKey) => this.listCreations(rowKey).length > 1 && this.listRemovals(rowKey).length > 0,
     );
-  }
-
-  /**
-   * A revival or an earlier restore can leave a device's copy without an edit. Resent, that copy
-   * overwrites the edit unless it is a line or a checklist step.
-   */
-  mayResendIncompleteCopy(key) {
-    return this.restoreCount > 1 || (this.restoreCount > 0 && this.countAncestorRemovals(key) > 0);
   }
 
   /** The facts and occurrences that must not depend on the order of reconnecting, as sorted text. */
   describeState(state) {
     const facts = [...indexFacts(state).values()]
-      .filter(
-        ({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.mayCombineCopies(key)),
-      )
+      .filter(({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.wasCreatedAgain(key)))
       .filter(({ key }) => !key.startsWith('diary') || this.listRemovals(key).length === 0)
       .map(({ key, value }) => [key, value]);
-    const occurrences = listCalendarEntries(state)
-      .filter(({ rootId }) => !this.mayCombineCopies(`events/${rootId}.updated_at`))
-      .map((entry) => ({ ...entry, note: splitLines(entry.note).sort() }));
+    const occurrences = listCalendarEntries(state).map((entry) => ({
+      ...entry,
+      note: splitLines(entry.note).sort(),
+    }));
     return [...facts, ...occurrences].map((entry) => JSON.stringify(entry)).sort();
   }
 
@@ -174,8 +188,6 @@ export class ActionLog {
     const facts = indexFacts(state);
     for (const [key, [{ kind }]] of this.writesByKey) {
       if (kind === 'stamp') continue;
-      const isValue = kind === 'value' || key.includes('.increments/');
-      if (isValue && this.mayResendIncompleteCopy(key)) continue;
       if (kind === 'line' && this.isHiddenEventLine(key, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
@@ -193,7 +205,7 @@ export class ActionLog {
     if (!key.startsWith('events/')) return false;
     const [write] = this.listWrites(key);
     const hasNewerRemoval = this.actions.some(
-      (action) => OCCURRENCE_REMOVALS.includes(action.name) && !isCertainlyLater(write, { action }),
+      (action) => mayRemoveEventLine(action, key) && !isCertainlyLater(write, { action }),
     );
     const seriesLines = selectRows(state, 'events')
       .filter((row) => row.rrule !== null || row.this_and_following)
@@ -221,8 +233,6 @@ export class ActionLog {
     const writes = this.listWrites(key);
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    const isUncontested = edits.length === 1 && this.listRemovals(edits[0].linkedKey).length === 0;
-    if (!isUncontested && this.mayCombineCopies(key)) return;
     const expectedValues = writes
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))
       .flatMap(({ value, linkedKey }) =>

@@ -189,7 +189,6 @@ export class Simulation {
 
   /** Returns the server to its state of `stepCount` steps ago. */
   async restoreServer(_device, { stepCount }) {
-    this.log.restoreCount += 1;
     await this.restoreBackup(this.backups.at(-1 - stepCount) ?? this.backups[0]);
   }
 

@@ -18,7 +18,7 @@ import { listOwnerKeys } from '@domain/sync/syncRecord';
 //   value       Any other field, with its group. `linkedKey` is the key of the row that a link names.
 //   stamp       A row's `updated_at`, which stands for any work on the row.
 
-export const CALENDAR_RANGE = { start: '2026-01-01', end: '2028-12-31' };
+const CALENDAR_RANGE = { start: '2026-01-01', end: '2028-12-31' };
 
 /** `amount` is the sum of a day's steps. */
 const DERIVED_FIELDS = { routine_days: ['amount'] };
@@ -78,24 +78,40 @@ const listRowFacts = weakMapMemoize((row, table) => {
   ];
 });
 
+/** Without the parts after midnight of overnight occurrences. */
+export function listOccurrences(state) {
+  return selectOccurrences(state, CALENDAR_RANGE).filter(({ firstPart }) => !firstPart);
+}
+
 /** The calendar's occurrences, each with the id of its series or single event. */
 export function listCalendarEntries(state) {
-  return selectOccurrences(state, CALENDAR_RANGE).map(({ date, event }) => {
-    const { id, title, note, color, goal_id } = event;
+  return listOccurrences(state).map(({ date, event }) => {
+    const { id, title, note, color, goal_id, start_time, continuation_end_time } = event;
     const rootId = selectRow(state, 'events', id).series_id ?? id;
-    return { rootId, date, title, note, color, goal_id };
+    return { rootId, date, title, note, color, goal_id, start_time, continuation_end_time };
   });
 }
 
+/** A line's fact occurs once for each occurrence that shows it. */
+export function listCalendarFacts(state) {
+  return listCalendarEntries(state).flatMap(({ rootId, note }) =>
+    listLineFacts(note, `events/${rootId}`, `events/${rootId}`),
+  );
+}
+
+const factsByRecords = new WeakMap();
+
 /** By key. */
 export function indexFacts(state) {
+  if (!factsByRecords.has(state.records)) factsByRecords.set(state.records, buildFactIndex(state));
+  return factsByRecords.get(state.records);
+}
+
+function buildFactIndex(state) {
   const rowFacts = TABLE_NAMES.flatMap((table) =>
     selectRows(state, table).flatMap((row) => listRowFacts(row, table)),
   );
-  const calendarFacts = listCalendarEntries(state).flatMap(({ rootId, note }) =>
-    listLineFacts(note, `events/${rootId}`, `events/${rootId}`),
-  );
-  return new Map([...rowFacts, ...calendarFacts].map((fact) => [fact.key, fact]));
+  return new Map([...rowFacts, ...listCalendarFacts(state)].map((fact) => [fact.key, fact]));
 }
 
 /** Counts the things that two devices can each make, by what a user would identify them by. */

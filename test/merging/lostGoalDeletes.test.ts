@@ -45,3 +45,13 @@ test('a to-do keeps its goal when the goal’s delete loses after the vision’s
   await group.reconnect([0, 1, 2]);
   expect(phone.getRow('todos', todo.id).goal_id).toBe(linkedGoal.id);
 });
+
+test('a routine that was removed twice returns as the server has it', async () => {
+  const addedRoutine = buildRoutine({ goal_id: goal.id });
+  group.commit(phone, putRow('routines', addedRoutine));
+  group.commit(phone, group.commit(phone, deleteRow('goals', goal.id)));
+  group.commit(phone, deleteRow('goals', goal.id));
+  group.commit(tablet, updateRow('goals', goal.id, { title: 'Swim a mile' }));
+  await group.reconnect([0, 1, 2]);
+  expect(tablet.listRows('routines')).toContainEqual(phone.getRow('routines', addedRoutine.id));
+});

@@ -101,6 +101,24 @@ describe.each([
     expectDay({ amount: null, isChecked: false });
   });
 
+  test('a sum that a removed step takes below the daily amount makes no check', async () => {
+    addSteps(phone, 5);
+    await group.sync(phone);
+    addSteps(tablet, 3);
+    group.commit(phone, removeAmountStep(getLog(phone), DATE, NOW));
+    await reconnect();
+    expectDay({ amount: 7, isChecked: false });
+  });
+
+  test('a step after an uncheck restores the check of an amount that it had not seen', async () => {
+    checkDay(tablet);
+    addSteps(phone, 8);
+    uncheckDay(phone);
+    addSteps(phone, 1);
+    await reconnect();
+    expectDay({ amount: 9, isChecked: true });
+  });
+
   test('a check on both devices is one daily amount', async () => {
     checkDay(phone);
     checkDay(tablet);

@@ -32,11 +32,12 @@ async function syncEdit(device, patch) {
   await group.sync(device);
 }
 
-async function pushWithoutPull(device) {
-  const { pushOps } = device.api;
-  jest.spyOn(device.api, 'pushOps').mockImplementationOnce((token, request) => {
+/** Syncs up to the first call of the API's `method`. */
+async function disconnectAfter(device, method) {
+  const sendRequest = device.api[method];
+  jest.spyOn(device.api, method).mockImplementationOnce((...parameters) => {
     device.network = 'offline';
-    return pushOps(token, request);
+    return sendRequest(...parameters);
   });
   await device.sync();
   device.network = 'online';
@@ -54,6 +55,18 @@ test('after a restore, a device that only pulled the removal of a line repeats i
   expect(getTodo().note).toBe('Final');
 });
 
+test('after a restore, a row is resent although an older copy of it is queued', async () => {
+  await group.shareRows({ todos: [todo] });
+  await restoreBackupAfter(server.database, async () => {
+    group.commit(phone, group.commit(phone, deleteRow('todos', todo.id)));
+    editTodo(phone, { note: 'Wool' });
+    await disconnectAfter(phone, 'pullChanges');
+  });
+  expect(phone.listUnsentOps()).toMatchObject([{ intent: 'recover' }]);
+  await group.sync(phone);
+  expect(getTodo().note).toBe('Wool');
+});
+
 describe.each([
   ['the phone reconnects first', [0, 1]],
   ['the tablet reconnects first', [1, 0]],
@@ -61,7 +74,7 @@ describe.each([
   const shareTodo = () => group.shareRows({ todos: [todo] });
   const noteAndTick = () => syncEdit(phone, { note: 'Wool', done: true, done_at: group.getNow() });
   const setPriority = () => editTodo(tablet, { priority: 'high' });
-  const pushPriority = () => pushWithoutPull(tablet);
+  const pushPriority = () => disconnectAfter(tablet, 'pushOps');
 
   test.each([
     ['is newer', [shareTodo], [noteAndTick, setPriority]],
@@ -131,6 +144,51 @@ describe.each([
     await group.reconnect(order);
     expect(getTodo().note.split('\n').sort()).toEqual(['Silk', 'Wool']);
     expect(new Set(getTodo().checklist)).toEqual(new Set([milk, bread]));
+  });
+
+  test('single values from before and after an earlier restore both survive', async () => {
+    await shareTodo();
+    await restoreBackupAfter(server.database, () => syncEdit(phone, { title: 'Buy wool' }));
+    await restoreBackupAfter(server.database, () => syncEdit(tablet, { priority: 'high' }));
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ title: 'Buy wool', priority: 'high' });
+  });
+
+  test('a rename survives a copy that was revived without it', async () => {
+    await shareTodo();
+    await syncEdit(phone, { title: 'Buy wool' });
+    await restoreBackupAfter(server.database, async () => {
+      group.commit(phone, deleteRow('todos', todo.id));
+      await group.sync(phone);
+      await syncEdit(tablet, { priority: 'high' });
+    });
+    await group.reconnect(order);
+    expect(getTodo()).toMatchObject({ title: 'Buy wool', priority: 'high' });
+  });
+
+  test('the steps of a day’s amount from before and after an earlier restore add up', async () => {
+    const rows = buildLinkedRows(phone.getUserId());
+    const [day] = rows.routine_days;
+    await group.shareRows(rows);
+    for (const device of [phone, tablet]) {
+      const patch = { amount: 7, increments: [{ id: randomUUID(), amount: 7 }] };
+      group.commit(device, updateRow('routine_days', day.id, patch));
+      await restoreBackupAfter(server.database, () => group.sync(device));
+    }
+    await group.reconnect(order);
+    expect(phone.getRow('routine_days', day.id).amount).toBe(14);
+  });
+
+  test('a copy whose link a delete has cleared is accepted', async () => {
+    const rows = buildLinkedRows(phone.getUserId());
+    await group.shareRows(rows);
+    await restoreBackupAfter(server.database, async () => {
+      group.commit(phone, updateRow('todos', rows.todos[0].id, { note: 'Wool' }));
+      group.commit(phone, deleteRow('goals', rows.goals[0].id));
+      await group.sync(phone, tablet);
+    });
+    await group.reconnect(order);
+    expect(group.listRejectedOps()).toEqual([]);
   });
 
   test('a line and a step stay removed although the later copy never held them', async () => {

@@ -2,10 +2,14 @@ import type { ColumnMetadata, TableMetadata } from 'kysely';
 
 import { TABLE_NAMES } from '@domain/records/tables';
 import type { TableName } from '@domain/records/types';
+import { ROW_STAMP_KEYS } from '@domain/sync/syncRecord';
 
 import { MAX_SNAPSHOT_BYTES } from '../Store';
 
 // Only constants and names from the schema are interpolated here; all input is in parameters.
+
+/** Devices keep only recent stamps, so a pull leaves them out before the account's latest versions. */
+const STAMPED_VERSION_COUNT = 10_000;
 
 const SYNC_COLUMNS = ['user_id', 'version', 'size', 'merge_state'];
 
@@ -103,11 +107,19 @@ export function buildChangesSql(columns: FieldColumns): string {
     (table) =>
       `(SELECT version, size FROM ${table} WHERE ${afterCursor} ORDER BY version LIMIT $3)`,
   );
+  const stamps = `
+    CASE WHEN version > (SELECT version FROM accounts WHERE id = $1) - ${STAMPED_VERSION_COUNT}
+      AND merge_state -> 'has_history' IS NOT NULL
+    THEN (
+      SELECT json_strip_nulls(json_object_agg(key, value))::text FROM json_each(merge_state)
+      WHERE key = ANY('{${ROW_STAMP_KEYS.join()}}')
+    ) END`;
   const upserts = TABLE_NAMES.map(
     (table) => `
       SELECT concat(
         '{"table":"${table}","row_id":"', stored.id, '","op":"upsert","payload":',
-        row_to_json(fields), ',"revived_at":' || (stored.merge_state -> 'revived_at')::text, '}'
+        row_to_json(fields), ',"revived_at":' || (stored.merge_state -> 'revived_at')::text,
+        ',"stamps":' || ${stamps}, '}'
       ) FROM ${buildSourceSql(columns, table)} WHERE ${inPage}`,
   );
   const deletes = `

@@ -22,7 +22,7 @@ export const RECORDS_PREFIX = 'records/';
 export const LIST_PREFIXES = {
   queue: 'queue/',
   sentDeletes: 'sent-deletes/',
-  removedParts: 'removed-parts/',
+  rowStamps: 'row-stamps/',
   removedRows: 'removed-rows/',
 };
 

@@ -2,13 +2,14 @@ import { toInstant, type Instant } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { ShownPrompt } from '@domain/followThrough/prompts';
 import type { Id } from '@domain/records/ids';
-import type { Row, TableName } from '@domain/records/types';
+import type { TableName } from '@domain/records/types';
 import { INITIAL_CURSOR, type Cursor, type SyncOp, type TableRow } from '@domain/sync/protocol';
+import type { RowStamps } from '@domain/sync/stamps';
 import type { RecordKey, Redirect } from '@domain/sync/syncRecord';
 
 import { EMPTY_RECORDS, type Records } from '../buckets';
-import type { BucketList, EditBase, OpQueue } from './opQueue';
-import type { RemovedPart } from './removedParts';
+import type { BucketList, OpQueue } from './opQueue';
+import type { StampEntry } from './StampIndex';
 
 /** The owner of the records and the queue. After a 401 it remains, without a session. */
 export type Account = {
@@ -42,8 +43,7 @@ export type RejectedOp = { op: SyncOp; message: string };
 
 /** A row as it was before a delete removed or unlinked it. */
 export type RemovedRow = TableRow & {
-  /** Its values before this device's edits since `pulledAt`. */
-  base?: Partial<Row>;
+  stamps?: RowStamps;
   /** The parent whose deletion caused the removal. */
   parent?: RecordKey & { createdAt?: Instant };
   isUnlink?: true;
@@ -66,17 +66,13 @@ export type SyncState = {
   lastStamp: Instant;
   /** The server time of the last complete pull that changed anything. */
   pulledAt: Instant;
-  /** Whether the server has acknowledged a push since `pulledAt`. */
-  hasUnpulledPush: boolean;
-  /** The latest edits among those pushes. */
-  unpulledEdits: readonly EditBase[];
   queue: OpQueue;
   /** The last op of `queue`, while no request can have carried it. Not stored. */
   unsentOpId: string | null;
   /** The latest acknowledged deletes, for a server that is restored from a backup. */
   sentDeletes: OpQueue;
-  /** They tell such a server what a resent row lacks because a user removed it. */
-  removedParts: BucketList<RemovedPart>;
+  /** The stamps of the rows that changed last. They go with each copy that is sent again. */
+  rowStamps: BucketList<StampEntry>;
   removedRows: BucketList<RemovedRow>;
   /** Whether a pull may have shown that the delete of one of `removedRows` has lost. */
   isRecoveryDue: boolean;
@@ -103,12 +99,10 @@ export const EMPTY_REPLICA: Replica = {
     clockOffsetMs: 0,
     lastStamp: toInstant(0),
     pulledAt: toInstant(0),
-    hasUnpulledPush: false,
-    unpulledEdits: [],
     queue: [],
     unsentOpId: null,
     sentDeletes: [],
-    removedParts: [],
+    rowStamps: [],
     removedRows: [],
     isRecoveryDue: false,
     rejectedOps: [],

@@ -1,21 +1,19 @@
 import type { Row, TableName } from '@domain/records/types';
 import { getBaseRow, getOpKey } from '@domain/sync/ops';
 import type { SyncOp, TableRow } from '@domain/sync/protocol';
-import { getEarlierStamp } from '@domain/sync/stamps';
 import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
-import { indexBases, listEditBases } from './opQueue';
+import { indexBases } from './opQueue';
 import { findRemovedRow, findRowCopy } from './removedRows';
 import type { Replica } from './Replica';
 
 /**
  * Adds to the upserts of one batch the rows that they are under, each once and without its pending
- * edits, and the time as of which these copies are current. From them the server rebuilds rows that
- * another device deleted before this work was done.
+ * edits. From them the server rebuilds rows that another device deleted before this work was done.
  */
 export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncOp[] {
   const { queue, pulledAt } = replica.sync;
-  const pendingBases = indexBases(listEditBases(queue.flat()));
+  const pendingBases = indexBases(queue);
   const visitedKeys = new Set<string>();
 
   function collectAncestors(table: TableName, fields: Partial<Row> | undefined): TableRow[] {
@@ -30,20 +28,11 @@ export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncO
   }
 
   return ops.map((op) => {
-    if (op.op === 'delete') return op;
-    const hasOwner = listOwnerKeys(op.table, op.payload).length > 0;
-    if (!hasOwner && !op.changed) return op;
+    if (op.op === 'delete' || listOwnerKeys(op.table, op.payload).length === 0) return op;
 
     const ancestors = [op.payload, op.base].flatMap((fields) => collectAncestors(op.table, fields));
-    const pulled_at = [getOpKey(op), ...ancestors.map(({ table, row }) => ({ table, id: row.id }))]
-      .map((key) => findRemovedRow(replica, key)?.pulledAt ?? pulledAt)
-      .reduce(getEarlierStamp);
-    const followsDelete = op.intent === 'create' && Boolean(findRemovedRow(replica, getOpKey(op)));
-    return {
-      pulled_at,
-      ...op,
-      ...(hasOwner && { ancestors }),
-      ...(followsDelete && { follows_delete: true }),
-    };
+    if (op.intent !== 'create') return { ...op, ancestors };
+    const followsDelete = findRemovedRow(replica, getOpKey(op)) !== undefined;
+    return { ...op, ancestors, pulled_at: pulledAt, follows_delete: followsDelete || undefined };
   });
 }

@@ -1,15 +1,17 @@
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { pickFields } from '@domain/records/tables';
+import { listChangedFields, pickFields } from '@domain/records/tables';
+import { canCombineEdits } from '@domain/sync/mergeValues';
 import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
 import type { SyncOp, UpsertOp } from '@domain/sync/protocol';
-import { getLaterStamp } from '@domain/sync/stamps';
+import { inferStamps, stampEdit, stampInsertion } from '@domain/sync/rowStamps';
+import { getLaterStamp, type RowStamps } from '@domain/sync/stamps';
 
 import { RecordsTransaction } from '../RecordsTransaction';
 import { resolveMutations, type RowChange } from '../resolveMutations';
 import { appendItems, getLastOp, replaceLastOp, type OpQueue } from './opQueue';
-import { addRemovedParts } from './removedParts';
 import { addRemovedRows, listLocalRemovals } from './removedRows';
 import { updateSync, type Replica, type SyncState } from './Replica';
+import { StampIndex } from './StampIndex';
 
 /** Applies `changes` and queues their ops. The server repeats cascades, so they need no ops. */
 export function commitChanges(
@@ -40,13 +42,27 @@ export function replayOps(replica: Replica, ops: readonly SyncOp[]): Replica {
 function applyChanges(replica: Replica, changes: readonly RowChange[]): Replica {
   const { records, sync } = addRemovedRows(replica, listLocalRemovals(changes));
   const transaction = new RecordsTransaction(records);
+  const stampIndex = new StampIndex(sync.rowStamps);
   let { lastStamp } = sync;
-  for (const { table, id, after, stamp } of changes) {
-    transaction.setRow(table, id, after);
-    lastStamp = getLaterStamp(lastStamp, stamp);
+  for (const change of changes) {
+    transaction.setRow(change.table, change.id, change.after);
+    stampIndex.setStamps(change, stampChange(change, stampIndex.getStamps(change)));
+    lastStamp = getLaterStamp(lastStamp, change.stamp);
   }
-  const removedParts = addRemovedParts(sync.removedParts, changes);
-  return { records: transaction.getRecords(), sync: { ...sync, lastStamp, removedParts } };
+  const rowStamps = stampIndex.getBuckets();
+  return { records: transaction.getRecords(), sync: { ...sync, lastStamp, rowStamps } };
+}
+
+/** The row's stamps after `change`. A deleted row keeps them for its Undo. */
+function stampChange(change: RowChange, stamps: RowStamps | undefined): RowStamps | undefined {
+  const { table, before, after, stamp, mutation, cascadedFrom } = change;
+  if (!after || cascadedFrom) return stamps;
+  if (before) {
+    const edit = { before, after, stamp, fields: listChangedFields(table, before, after) };
+    return stampEdit(table, stamps ?? inferStamps(table, before), edit);
+  }
+  if ('isUndelete' in mutation) return stamps ?? inferStamps(table, mutation.row);
+  return mutation.kind === 'insert' ? stampInsertion(table, after) : undefined;
 }
 
 /** Repeated edits of the same fields, as from an autosave, occupy one op until it is sent. */
@@ -64,11 +80,14 @@ function enqueueOps({ queue, unsentOpId }: SyncState, ops: readonly SyncOp[]): O
 }
 
 function isSupersededBy(earlier: UpsertOp, later: UpsertOp): boolean {
+  const versions = { base: earlier.base ?? {}, current: earlier.payload, incoming: later.payload };
   return (
     earlier.table === later.table &&
     earlier.row_id === later.row_id &&
     earlier.changed !== undefined &&
-    earlier.changed.every((field) => later.changed?.includes(field))
+    earlier.changed.every(
+      (field) => later.changed?.includes(field) && canCombineEdits(later.table, field, versions),
+    )
   );
 }
 

@@ -1,18 +1,13 @@
 import { splitIntoChunks, sumBy } from '@domain/collections';
-import { listChangedFields, pickFields } from '@domain/records/tables';
 import type { Row } from '@domain/records/types';
 import { getOpKey } from '@domain/sync/ops';
-import type { SyncOp, UpsertOp } from '@domain/sync/protocol';
-import { buildBlankRow } from '@domain/sync/retractions';
+import type { SyncOp } from '@domain/sync/protocol';
 import { formatKey } from '@domain/sync/syncRecord';
 
 /** Items in order, in immutable buckets, so that a write copies only the last bucket. */
 export type BucketList<Item> = readonly (readonly Item[])[];
 
 export type OpQueue = BucketList<SyncOp>;
-
-/** The values that one edit replaced in the record with `key`. */
-export type EditBase = { key: string; base: Partial<Row> };
 
 export const BUCKET_SIZE = 100;
 
@@ -38,23 +33,14 @@ export function listFirstOps(queue: OpQueue, maxCount: number, maxJsonLength: nu
   return ops;
 }
 
-/** The creation of a routine day or an event override counts as an edit of its blank row. */
-function getEditBase({ table, payload, intent, base }: UpsertOp): Partial<Row> | undefined {
-  const blankRow = intent === 'create' && buildBlankRow(table, payload);
-  return blankRow ? pickFields(blankRow, listChangedFields(table, blankRow, payload)) : base;
-}
-
-export function listEditBases(ops: readonly SyncOp[]): EditBase[] {
-  return ops.flatMap((op) => {
-    const base = op.op === 'upsert' && getEditBase(op);
-    return base ? { key: formatKey(getOpKey(op)), base } : [];
-  });
-}
-
-/** By record key: the values that each row had before the first of `edits` that changed them. */
-export function indexBases(edits: readonly EditBase[]): Map<string, Partial<Row>> {
+/** By record key: the values that each row had before the first op of `queue` that changed them. */
+export function indexBases(queue: OpQueue): Map<string, Partial<Row>> {
   const bases = new Map<string, Partial<Row>>();
-  for (const { key, base } of edits) bases.set(key, { ...base, ...bases.get(key) });
+  for (const op of queue.flat()) {
+    if (op.op === 'delete' || !op.base) continue;
+    const key = formatKey(getOpKey(op));
+    bases.set(key, { ...op.base, ...bases.get(key) });
+  }
   return bases;
 }
 

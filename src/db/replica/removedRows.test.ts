@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { toInstant } from '@domain/dates/instant';
 import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, putRow } from '@domain/records/mutations';
@@ -30,7 +32,7 @@ function removeTodos(titles) {
 async function acknowledgeQueue(elapsedDayCount = 0) {
   const server_time = toInstant(NOW_MS + elapsedDayCount * MS_PER_DAY);
   dispatch(pushCompleted({ request: { ops: device.listUnsentOps() }, response: { rejected: [] } }));
-  dispatch(pagePulled({ changes: [], cursor: server_time, more: false, server_time }));
+  dispatch(pagePulled({ changes: [], cursor: randomUUID(), more: false, server_time }));
   await device.runtime.flushStorage();
 }
 

@@ -8,7 +8,6 @@ import {
   getDependencyRank,
   getParentId,
   getTableDefinition,
-  listChangedFields,
   listForeignKeys,
   listParentLinks,
 } from '@domain/records/tables';
@@ -20,8 +19,10 @@ import { formatKey, listOwnerKeys, listParentKeys, type RecordKey } from '@domai
 import { findRow, getBucketKey, type TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import type { RowChange } from '../resolveMutations';
-import { appendItems, indexBases, listEditBases, type BucketList } from './opQueue';
+import { mergeRemovedRow } from './mergeRemovedRow';
+import { appendItems, type BucketList } from './opQueue';
 import { updateSync, type RemovedRow, type Replica } from './Replica';
+import { StampIndex } from './StampIndex';
 
 // The server keeps no content of deleted rows. If a delete later loses to newer work from a device
 // that was offline, the rows and links that it took return from the copies that are kept here.
@@ -31,8 +32,6 @@ const MAX_ENTRY_COUNT = 5000;
 
 /** `parentId` is the parent whose deletion caused the removal. */
 type Removal = Pick<RemovedRow, 'table' | 'row' | 'removedAt' | 'isUnlink'> & { parentId?: Id };
-
-type Resolution = 'keep' | 'send' | 'drop';
 
 function getEntryKey({ table, row }: Removal): string {
   return formatKey({ table, id: row.id });
@@ -57,22 +56,6 @@ export function findRowCopy(replica: Replica, key: RecordKey): Row | undefined {
   );
 }
 
-/** By record key and foreign key: the deleted parent whose deletion left that link empty. */
-export function indexUnlinkedIds({ records, sync }: Replica): Map<string, Partial<Row>> {
-  const transaction = new RecordsTransaction(records);
-  const idsByKey = new Map<string, Partial<Row>>();
-  for (const entry of sync.removedRows.flat()) {
-    const { table, row, parent, isUnlink } = entry;
-    if (!isUnlink || !parent || transaction.getRow(parent.table, parent.id)) continue;
-    const link = listParentLinks(table, row).find(({ parentId }) => parentId === parent.id);
-    const current = findCurrentRow(transaction, entry);
-    if (!link || !current || getParentId(current, link) !== null) continue;
-    const key = getEntryKey(entry);
-    idsByKey.set(key, { ...idsByKey.get(key), [link.field]: parent.id });
-  }
-  return idsByKey;
-}
-
 /**
  * `replica` must still hold the rows. Diary text is left out: an entry returns only with the text
  * that its deleter never saw.
@@ -81,12 +64,13 @@ export function addRemovedRows(replica: Replica, removals: readonly Removal[]): 
   const keptRemovals = removals.filter(({ table }) => table !== 'diary_entries');
   if (keptRemovals.length === 0) return replica;
 
-  const { removedRows, pulledAt, queue, unpulledEdits } = replica.sync;
-  const bases = indexBases([...unpulledEdits, ...listEditBases(queue.flat())]);
+  const { removedRows, pulledAt, rowStamps } = replica.sync;
+  const stampIndex = new StampIndex(rowStamps);
   const entries = keptRemovals.map(({ parentId, ...removal }): RemovedRow => {
     const key = listParentKeys(removal.table, removal.row).find(({ id }) => id === parentId);
     const parent = key && { ...key, createdAt: findRowCopy(replica, key)?.created_at };
-    return { ...removal, parent, base: bases.get(getEntryKey(removal)), pulledAt };
+    const stamps = stampIndex.getStamps({ table: removal.table, id: removal.row.id });
+    return { ...removal, parent, stamps, pulledAt };
   });
   return updateSync(replica, { removedRows: appendItems(removedRows, entries) });
 }
@@ -141,31 +125,33 @@ export function mayUndoRemoval(replica: Replica, changes: readonly Change[]): bo
 export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: string): Replica {
   const transaction = new RecordsTransaction(records);
   const pulledRecords = new RecordsTransaction(records);
+  const stampIndex = new StampIndex(sync.rowStamps);
   const resolvedEntries = new Set<RemovedRow>();
   const reuseByKey = new Map<string, boolean>();
   const ops: UpsertOp[] = [];
 
   for (const entry of sortParentsFirst(sync.removedRows.flat())) {
-    const { table, row, base, pulledAt: pulled_at, precedesRestore: precedes_restore } = entry;
+    const { table, row, stamps, pulledAt: pulled_at, precedesRestore: precedes_restore } = entry;
     const current = findCurrentRow(transaction, entry);
     // The server may keep a recovered parent deleted, so a link waits until its parent is pulled.
     const parentSource = entry.isUnlink ? pulledRecords : transaction;
     const parentRow = entry.parent && parentSource.getRow(entry.parent.table, entry.parent.id);
     const isReused = isParentIdReused(entry, parentRow, reuseByKey);
     if (entry.parent && !entry.isUnlink) reuseByKey.set(getEntryKey(entry), isReused);
-    const resolution = isReused ? 'drop' : resolveEntry(entry, current, parentRow);
-    if (resolution !== 'keep') resolvedEntries.add(entry);
-    if (resolution !== 'send') continue;
+    if (!isReused && !isRecoverable(entry, current, parentRow)) continue;
+    resolvedEntries.add(entry);
+    if (isReused || !mergeRemovedRow(entry, current, transaction, stampIndex)) continue;
 
-    if (!current) transaction.putRow(table, row);
     const op = buildWholeRowOp(`${opIdPrefix}${ops.length}`, table, row);
-    ops.push({ ...op, intent: 'recover', base, pulled_at, precedes_restore });
+    ops.push({ ...op, intent: 'recover', stamps, pulled_at, precedes_restore });
   }
 
   const removedRows = filterEntries(sync.removedRows, (entry) => !resolvedEntries.has(entry));
+  const queue = appendItems(sync.queue, ops);
+  const rowStamps = stampIndex.getBuckets();
   return {
     records: transaction.getRecords(),
-    sync: { ...sync, removedRows, isRecoveryDue: false, queue: appendItems(sync.queue, ops) },
+    sync: { ...sync, removedRows, isRecoveryDue: false, queue, rowStamps },
   };
 }
 
@@ -196,14 +182,9 @@ function isParentIdReused(
   return reuseByKey.get(formatKey(parent)) ?? isNewer;
 }
 
-function resolveEntry(
-  { table, row, isUnlink }: RemovedRow,
-  current: Row | undefined,
-  parentRow: Row | undefined,
-): Resolution {
-  if (!current) return parentRow && !isUnlink ? 'send' : 'keep';
-  if (isUnlink && !parentRow) return 'keep';
-  return listChangedFields(table, current, row).length > 0 ? 'send' : 'drop';
+/** A link needs both its row and its parent. A row needs either. */
+function isRecoverable({ isUnlink }: RemovedRow, current?: Row, parentRow?: Row): boolean {
+  return Boolean(isUnlink ? current && parentRow : (current ?? parentRow));
 }
 
 function findCurrentRow(transaction: RecordsTransaction, { table, row }: RemovedRow) {

@@ -1,41 +1,45 @@
 import { groupBy } from '@domain/collections';
 import type { Instant } from '@domain/dates/instant';
-import { getDependencyRank, TABLE_NAMES } from '@domain/records/tables';
+import {
+  getDependencyRank,
+  listChangedFields,
+  listParentLinks,
+  pickFields,
+  TABLE_NAMES,
+} from '@domain/records/tables';
 import type { Row } from '@domain/records/types';
-import { buildWholeRowOp, getBaseRow, getOpKey, overlayPendingOps } from '@domain/sync/ops';
+import { buildWholeRowOp, getOpKey, isCopy, overlayPendingOps } from '@domain/sync/ops';
 import {
   INITIAL_CURSOR,
-  MAX_PUSH_OPS,
   type Change,
   type PullResponse,
   type PushRequest,
   type PushResponse,
+  type SyncOp,
   type UpsertOp,
 } from '@domain/sync/protocol';
-import { listTextFields } from '@domain/sync/retainedParts';
-import { getLaterStamp } from '@domain/sync/stamps';
+import { inferStamps, stampEdit } from '@domain/sync/rowStamps';
+import { getLaterStamp, UNWRITTEN_STAMP, type RowStamps } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
-import {
-  appendItems,
-  indexBases,
-  listEditBases,
-  prependOps,
-  removeOps,
-  type OpQueue,
-} from './opQueue';
-import { addRemovedParts, type RowVersions } from './removedParts';
+import { appendItems, indexBases, prependOps, removeOps } from './opQueue';
 import {
   addRemovedRows,
-  indexUnlinkedIds,
   listPulledRemovals,
   mayUndoRemoval,
   pruneRemovedRows,
   recoverRemovedRows,
 } from './removedRows';
-import { updateSync, type RejectedOp, type Replica } from './Replica';
+import {
+  updateSync,
+  type RejectedOp,
+  type RemovedRow,
+  type Replica,
+  type SyncState,
+} from './Replica';
+import { StampIndex } from './StampIndex';
 
 const MAX_SENT_DELETE_BUCKETS = 50;
 const MAX_REJECTED_OPS = 1000;
@@ -44,7 +48,7 @@ export function applyPage(replica: Replica, page: PullResponse, opIdPrefix: stri
   const { sync } = replica;
   // An idle poll keeps the same state, and so causes no storage write.
   const isIdle = page.changes.length === 0 && page.cursor === sync.cursor;
-  if (isIdle && !sync.missingRowsCause && !sync.hasUnpulledPush) return replica;
+  if (isIdle && !sync.missingRowsCause) return replica;
 
   const isQueueEmpty = sync.queue.length === 0;
   const serverStamp = page.changes.reduce(
@@ -55,34 +59,33 @@ export function applyPage(replica: Replica, page: PullResponse, opIdPrefix: stri
   const advanced = updateSync(withRemovals, {
     cursor: page.cursor,
     missingRowsCause: page.more ? sync.missingRowsCause : null,
-    // With nothing pending, a stamp from a clock that ran ahead can be discarded.
-    lastStamp: isQueueEmpty ? serverStamp : getLaterStamp(sync.lastStamp, serverStamp),
-    sentDeletes:
-      sync.lastStamp > serverStamp ? clampStamps(sync.sentDeletes, serverStamp) : sync.sentDeletes,
+    // Once no op or row has it, a stamp from a clock that ran ahead can be discarded.
+    lastStamp:
+      isQueueEmpty && !page.more ? serverStamp : getLaterStamp(sync.lastStamp, serverStamp),
+    ...(sync.lastStamp > serverStamp && clampStamps(withRemovals.sync, serverStamp)),
     isRecoveryDue: sync.isRecoveryDue || mayUndoRemoval(withRemovals, page.changes),
   });
   const applied = applyServerChanges(advanced, page.changes);
   if (page.more) return applied;
 
-  const completed = updateSync(applied, {
-    pulledAt: page.server_time,
-    hasUnpulledPush: false,
-    unpulledEdits: [],
-  });
+  const completed = updateSync(applied, { pulledAt: page.server_time });
   if (!isQueueEmpty) return completed;
   const { isRecoveryDue } = completed.sync;
   return pruneRemovedRows(isRecoveryDue ? recoverRemovedRows(completed, opIdPrefix) : completed);
 }
 
-/** Sent again with its stamp from the future, a delete would remove work that came after it. */
-function clampStamps(deletes: OpQueue, updated_at: Instant): OpQueue {
-  return deletes.map((bucket) =>
-    bucket.map((op) =>
-      op.op === 'delete' && op.payload.updated_at > updated_at
-        ? { ...op, payload: { updated_at } }
-        : op,
-    ),
-  );
+/** Sent again with a stamp from the future, a delete or a copy would undo work that came after it. */
+function clampStamps({ sentDeletes, removedRows }: SyncState, updated_at: Instant) {
+  const clampDelete = (op: SyncOp) =>
+    op.op === 'delete' && op.payload.updated_at > updated_at
+      ? { ...op, payload: { updated_at } }
+      : op;
+  const clampCopy = (entry: RemovedRow) =>
+    entry.row.updated_at > updated_at ? { ...entry, row: { ...entry.row, updated_at } } : entry;
+  return {
+    sentDeletes: sentDeletes.map((bucket) => bucket.map(clampDelete)),
+    removedRows: removedRows.map((bucket) => bucket.map(clampCopy)),
+  };
 }
 
 export function applyPushResponse(
@@ -102,8 +105,6 @@ export function applyPushResponse(
   const acknowledged = updateSync(replica, {
     queue: removeOps(sync.queue, request.ops),
     cursor: sync.cursor === request.cursor ? (response.cursor ?? sync.cursor) : sync.cursor,
-    hasUnpulledPush: true,
-    unpulledEdits: [...sync.unpulledEdits, ...listEditBases(acceptedOps)].slice(-MAX_PUSH_OPS),
     sentDeletes: appendItems(sync.sentDeletes, deletes).slice(-MAX_SENT_DELETE_BUCKETS),
   });
   if (rejectedOps.length === 0) return acknowledged;
@@ -136,48 +137,70 @@ export function enqueueAllRows(replica: Replica, opIdPrefix: string): Replica {
   });
 }
 
-/** The rows as the server had them: without pending edits, and without pending new rows. */
+/** Leaves out the rows whose creation is still pending. */
 function listResendOps({ records, sync }: Replica): UpsertOp[] {
-  const pendingBases = indexBases(listEditBases(sync.queue.flat()));
-  const newRowOps = sync.queue.flat().filter((op) => op.op === 'upsert' && !op.changed);
-  const newRowKeys = new Set(newRowOps.map((op) => formatKey(getOpKey(op))));
-  const removedParts = groupBy(sync.removedParts.flat(), ({ key }) => key);
-  const unlinkedIds = indexUnlinkedIds({ records, sync });
+  const pendingBases = indexBases(sync.queue);
+  const stampIndex = new StampIndex(sync.rowStamps);
+  const isCreation = (op: SyncOp) => op.op === 'upsert' && !op.changed && !isCopy(op);
+  const newRowKeys = new Set(sync.queue.flat().filter(isCreation).map(getOpKey).map(formatKey));
 
   return TABLE_NAMES.flatMap((table) => {
     const buckets: TableBuckets = records[table];
-    const getKey = ({ id }: Row) => formatKey({ table, id });
     return Object.values(buckets)
       .flatMap((bucket) => Object.values(bucket))
-      .filter((row) => !newRowKeys.has(getKey(row)))
-      .map((row) => getBaseRow({ payload: row, base: pendingBases.get(getKey(row)) }))
+      .filter(({ id }) => !newRowKeys.has(formatKey({ table, id })))
       .sort((left, right) => getDependencyRank(table, left) - getDependencyRank(table, right))
-      .map((row): UpsertOp => ({
-        ...buildWholeRowOp('', table, row),
-        intent: 'resend',
-        pulled_at: sync.pulledAt,
-        has_unpulled_push: sync.hasUnpulledPush,
-        removed_hashes: removedParts.get(getKey(row))?.map(({ hash }) => hash),
-        unlinked_ids: unlinkedIds.get(getKey(row)),
-      }));
+      .map((row) => {
+        const key = { table, id: row.id };
+        const stamps = stampIndex.getStamps(key);
+        const op: UpsertOp = { ...buildWholeRowOp('', table, row), intent: 'resend', stamps };
+        return omitPendingLinks(op, pendingBases.get(formatKey(key)));
+      });
   });
+}
+
+/** A pending link can name a parent whose creation comes later in the queue. */
+function omitPendingLinks(op: UpsertOp, base: Partial<Row> = {}): UpsertOp {
+  const fields = listParentLinks(op.table, op.payload)
+    .map(({ field }) => field)
+    .filter((field) => field in base);
+  if (fields.length === 0) return op;
+
+  const payload = { ...op.payload, ...pickFields(base, fields) } as Row;
+  const edit = { before: op.payload, after: payload, fields, stamp: UNWRITTEN_STAMP };
+  const stamps = stampEdit(op.table, op.stamps ?? inferStamps(op.table, op.payload), edit);
+  return { ...op, payload, stamps };
 }
 
 /** Replaces each row with the server's, under the ops that are still pending for it. */
 function applyServerChanges({ records, sync }: Replica, changes: readonly Change[]): Replica {
   const transaction = new RecordsTransaction(records);
+  const stampIndex = new StampIndex(sync.rowStamps);
   const pendingOps = groupBy(sync.queue.flat(), (op) => formatKey(getOpKey(op)));
-  const textChanges: RowVersions[] = [];
-  for (const { table, row_id: id, op, payload } of changes) {
-    const ops = pendingOps.get(formatKey({ table, id })) ?? [];
-    const after = overlayPendingOps(op === 'upsert' ? payload : undefined, ops);
-    if (listTextFields(table).length > 0) {
-      textChanges.push({ table, before: transaction.getRow(table, id), after });
-    }
-    transaction.setRow(table, id, after);
+  for (const change of changes) {
+    const key = getOpKey(change);
+    const ops = pendingOps.get(formatKey(key)) ?? [];
+    const pulled = change.op === 'upsert' ? change : undefined;
+    const row = overlayPendingOps(pulled?.payload, ops);
+    transaction.setRow(key.table, key.id, row);
+    if (pulled && row) stampIndex.setStamps(key, stampOverlay(pulled, row, ops.at(-1)));
   }
-  const removedParts = addRemovedParts(sync.removedParts, textChanges);
-  return { records: transaction.getRecords(), sync: { ...sync, removedParts } };
+  return {
+    records: transaction.getRecords(),
+    sync: { ...sync, rowStamps: stampIndex.getBuckets() },
+  };
+}
+
+/** The stamps of `after`, which is a pulled row under the pending ops that end with `lastOp`. */
+function stampOverlay(
+  { table, payload: before, stamps }: Change & { op: 'upsert' },
+  after: Row,
+  lastOp: SyncOp | undefined,
+): RowStamps | undefined {
+  if (!lastOp) return stamps;
+  const fields = listChangedFields(table, before, after);
+  const edit = { before, after, fields, stamp: lastOp.payload.updated_at };
+  return stampEdit(table, stamps ?? inferStamps(table, before), edit);
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */

@@ -230,6 +230,38 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     });
   });
 
+  describe('stamps', () => {
+    const resendTodo = (patch, stamps) =>
+      client.push([{ ...buildPut('todos', { ...todo, ...patch }, 3), intent: 'resend', stamps }]);
+
+    beforeEach(() => client.push([buildEdit('todos', todo, { title: 'Buy wool' }, 2)]));
+
+    test('are pulled only with an edited row', async () => {
+      const { changes } = await client.pullAll();
+      expect(changes.flatMap(({ stamps }) => stamps ?? [])).toEqual([
+        { stamp: todo.updated_at, field_stamps: { title: getStamp(2) } },
+      ]);
+    });
+
+    test('limit a resent copy to the fields that it wrote later', async () => {
+      const stamps = { stamp: todo.updated_at, field_stamps: { priority: getStamp(3) } };
+      await resendTodo({ priority: 'high' }, stamps);
+      const expected = { title: 'Buy wool', priority: 'high' };
+      expect(await client.readRows('todos')).toMatchObject([expected]);
+    });
+
+    test('from the future do not block a later edit', async () => {
+      await resendTodo({ priority: 'high' }, { stamp: getStamp(10 * NOW_MINUTE) });
+      await client.push([buildEdit('todos', todo, { priority: 'low' }, 4)]);
+      expect(await client.readRows('todos')).toMatchObject([{ priority: 'low' }]);
+    });
+
+    test('that are malformed do not lose their copy', async () => {
+      await resendTodo({ priority: 'high' }, { stamp: 'yesterday' });
+      expect(await client.readRows('todos')).toMatchObject([{ priority: 'high' }]);
+    });
+  });
+
   describe('a cursor from another history', () => {
     const expected = { status: 409, data: { error: { code: 'cursor_ahead' } } };
 

@@ -1,11 +1,11 @@
-import { selectEventTarget, selectOccurrences } from '@/db/selectors/events';
+import { selectEventTarget } from '@/db/selectors/events';
 import { addDays } from '@domain/dates/localDate';
 import { copyEventToDates } from '@domain/events/copyEvent';
 import { deleteEvent } from '@domain/events/deleteEvent';
 import { editEvent, listEditScopes, listMoveScopes, moveEvent } from '@domain/events/editEvent';
 import { canRepeat, listScopes } from '@domain/events/target';
 
-import { CALENDAR_RANGE } from '../facts';
+import { listOccurrences } from '../facts';
 
 const RULES = [
   'FREQ=WEEKLY;INTERVAL=2;COUNT=3',
@@ -14,10 +14,15 @@ const RULES = [
   null,
 ];
 
+const TIMINGS = [
+  { start_time: '18:00', end_time: '19:00', continuation_end_time: null },
+  { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' },
+];
+
 /** An action on one of the occurrences that the device's calendar shows. */
 function createOccurrenceAction(buildMutations) {
   return (context) => {
-    const occurrence = context.pickItem(selectOccurrences(context.state, CALENDAR_RANGE));
+    const occurrence = context.pickItem(listOccurrences(context.state));
     if (!occurrence) return [];
     const target = selectEventTarget(context.state, occurrence.event.id, occurrence.date);
     return buildMutations(target, context);
@@ -38,6 +43,7 @@ export const EVENT_ACTIONS = {
     note: editLines(draft.note) || null,
   })),
   colorEvent: createEditAction((_target, { pickItem }) => ({ color: pickItem(['rose', 'teal']) })),
+  retimeEvent: createEditAction((_target, { pickItem }) => pickItem(TIMINGS)),
   linkEvent: createEditAction((_target, { pickRow }) => ({
     goal_id: pickRow('goals')?.id ?? null,
   })),

@@ -1,0 +1,74 @@
+import { mergeValues, type Fields } from './mergeValues';
+import { getCreationEdit } from './ops';
+import { getEarlierStamp, UNWRITTEN_STAMP, type RowStamps, type Stamps } from './stamps';
+import type { Instant } from '../dates/instant';
+import { isDerivedId } from '../records/ids';
+import {
+  getMergeKind,
+  getParentId,
+  getTableDefinition,
+  listChangedFields,
+  listForeignKeys,
+} from '../records/tables';
+import type { Row, TableName } from '../records/types';
+
+type Edit = { before: Fields; after: Fields; fields: readonly string[]; stamp: Instant };
+
+/** `stamps` after `edit`, which replaces the values of its fields whatever their stamps are. */
+export function stampEdit(
+  table: TableName,
+  stamps: RowStamps,
+  { before, after, fields, stamp }: Edit,
+): RowStamps {
+  const versions = { base: before, current: before, incoming: after };
+  const { partStamps } = mergeValues(table, fields, versions, stamp, stamps);
+  const writtenStamps = Object.fromEntries(fields.map((field) => [field, stamp]));
+  const field_stamps = { ...stamps.field_stamps, ...writtenStamps };
+  return { ...stamps, ...partStamps, field_stamps };
+}
+
+/** The stamps of a generated row. No field counts as written, so any edit wins it. */
+export function stampInsertion(table: TableName, row: Row): RowStamps {
+  const initialRow = { ...row, ...getTableDefinition(table).getInitialValues?.(row) };
+  const editsText = listChangedFields(table, initialRow, row).some(
+    (field) => getMergeKind(table, field) === 'lines',
+  );
+  return {
+    stamp: UNWRITTEN_STAMP,
+    creation_stamp: row.updated_at,
+    creation_edits_text: editsText || undefined,
+  };
+}
+
+/**
+ * The stamps of a copy that has none, on the assumption that it is as it was created. Another device
+ * can have created a row with a derived id too, so its defaults must overwrite nothing.
+ */
+export function inferStamps(table: TableName, row: Row): RowStamps {
+  const stamp = row.updated_at;
+  if (!isDerivedId(row.id)) return { stamp };
+  const { base: before, changed } = getCreationEdit(table, row);
+  // A delete can have cleared a link that the row inherited.
+  const emptyLinks = listForeignKeys(table).filter((link) => getParentId(row, link) === null);
+  const fields = changed.filter((field) => !emptyLinks.some((link) => link.field === field));
+  return stampEdit(table, stampInsertion(table, row), { before, after: row, fields, stamp });
+}
+
+export function clampRowStamps(stamps: RowStamps, maxStamp: Instant): RowStamps {
+  const clampStamp = (stamp: Instant) => getEarlierStamp(stamp, maxStamp);
+  const clampStamps = (values: Stamps) => mapValues(values, clampStamp);
+  const { stamp, field_stamps, item_stamps, line_stamps, creation_stamp, reset_stamp } = stamps;
+  return {
+    ...stamps,
+    stamp: clampStamp(stamp),
+    field_stamps: field_stamps && clampStamps(field_stamps),
+    item_stamps: item_stamps && mapValues(item_stamps, clampStamps),
+    line_stamps: line_stamps && clampStamps(line_stamps),
+    creation_stamp: creation_stamp && clampStamp(creation_stamp),
+    reset_stamp: reset_stamp && clampStamp(reset_stamp),
+  };
+}
+
+function mapValues<Value>(source: Record<string, Value>, mapValue: (value: Value) => Value) {
+  return Object.fromEntries(Object.entries(source).map(([key, value]) => [key, mapValue(value)]));
+}
