@@ -24,12 +24,24 @@ function addContinuation(builder: AccountBuilder): void {
   builder.addRow('routine_days', session, deriveId(id, today));
 }
 
-/** Two weeks hold more than the three missed due days that make a routine slip. */
+/** A daily routine that was kept for two weeks, and missed on the last four days. */
 function addSlip(builder: AccountBuilder): void {
-  const { id } = builder.getRow('routines', 'Plank and bridges');
-  builder.rows.routine_checks = builder.rows.routine_checks.filter(
-    ({ routine_id, date }) => routine_id !== id || date < builder.getDate(-14),
-  );
+  const start_date = builder.getDate(-18);
+  const goal = builder.addRow('goals', {
+    vision_id: builder.getRow('visions', 'A quieter mind').id,
+    title: 'Evenings without screens',
+    start_date,
+    deadline: builder.getDate(72),
+  });
+  const routine = builder.addRow('routines', {
+    goal_id: goal.id,
+    title: 'Phone away by ten',
+    freq_type: 'daily',
+    start_date,
+  });
+  for (let offset = -18; offset < -4; offset += 1) {
+    builder.addCheck(routine.id, builder.getDate(offset));
+  }
 }
 
 export function addSampleRoutineChanges(builder: AccountBuilder): void {
