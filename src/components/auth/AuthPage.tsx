@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Scene } from '@/shared/art/Scene';
 import { useIsKeyboardVisible } from '@/shared/components/keyboard/useIsKeyboardVisible';
@@ -25,8 +26,11 @@ type AuthPageProps = {
 export function AuthPage({ title, heading, subtitle, isCompact = false, children }: AuthPageProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const availableHeight = useIsKeyboardVisible() ? 0 : windowHeight - FORM_HEIGHT;
+  const availableHeight = useIsKeyboardVisible()
+    ? 0
+    : windowHeight - insets.top - insets.bottom - FORM_HEIGHT;
   const height = isCompact
     ? MIN_PICTURE_HEIGHT
     : Math.max(MIN_PICTURE_HEIGHT, Math.min(availableHeight, MAX_PICTURE_HEIGHT));
@@ -43,7 +47,8 @@ export function AuthPage({ title, heading, subtitle, isCompact = false, children
           color="gold"
           progress={1}
           fadeColor={scheme === 'dark' ? colors.page : undefined}
-          style={[styles.picture, { height }]}
+          topInset={insets.top}
+          style={[styles.picture, { height: height + insets.top }]}
         />
       }
     >

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     backgroundColor: darkColors.page,
   },
-  figures: { flexDirection: 'row', marginTop: spacing.sm },
-  figure: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+  figure: { flexGrow: 1, minWidth: '30%' },
 });

@@ -48,7 +48,8 @@ export function GoalHero({ goal }: GoalHeroProps) {
           progress={trailShare}
           animateFrom={initialTrailShare}
           fadeColor={darkColors.page}
-          style={{ height: SCENE_HEIGHT + insets.top, paddingTop: insets.top }}
+          topInset={insets.top}
+          style={{ height: SCENE_HEIGHT + insets.top }}
         >
           <View style={styles.buttons}>
             <BackButton fallbackHref="/plan" />

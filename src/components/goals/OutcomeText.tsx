@@ -23,7 +23,7 @@ export function OutcomeText({ goal, isYearHidden = false }: OutcomeTextProps) {
       {formatShortDate(goal.completed_on, isYearHidden ? undefined : today)}
       {goal.status === 'achieved' && countDaysEarly(goal) >= 0 && (
         <Text variant="detail" tone="success">
-          {` · ${describeTiming(goal)}`}
+          {` · ${describeTiming(goal).replaceAll(' ', '\u00A0')}`}
         </Text>
       )}
     </Text>

@@ -7,6 +7,7 @@ import { HighlightedText } from '@/shared/components/HighlightedText';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { Vision } from '@domain/records/types';
 import { getMatchExcerpt } from '@domain/search/excerpt';
 import { formatCount } from '@domain/text/text';
@@ -17,6 +18,7 @@ type VisionListRowProps = { vision: Vision; terms: readonly string[]; onPress: (
 
 export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const commit = useCommit();
   const goalCount = useAppSelector((state) => selectVisionGoals(state, vision.id).length);
   const excerpt = getMatchExcerpt(vision.description ?? '', terms) ?? vision.description;
@@ -32,12 +34,14 @@ export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
         </Text>
       }
       prefix={
-        <Scene
-          seed={vision.id}
-          color={getVisionColor(vision)}
-          variant="hero"
-          style={styles.thumbnail}
-        />
+        !isLargeText && (
+          <Scene
+            seed={vision.id}
+            color={getVisionColor(vision)}
+            variant="hero"
+            style={styles.thumbnail}
+          />
+        )
       }
       action={
         vision.archived && (

@@ -79,7 +79,8 @@ export function StepScreen<Saved>({
           color={color}
           progress={stepNumber / STEP_COUNT}
           animateFrom={(stepNumber - 1) / STEP_COUNT}
-          style={[styles.scene, { height: SCENE_HEIGHT + insets.top, paddingTop: insets.top }]}
+          topInset={insets.top}
+          style={[styles.scene, { height: SCENE_HEIGHT + insets.top }]}
         >
           <DarkThemeScope>
             <View style={styles.buttons}>

@@ -9,6 +9,7 @@ import { useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Text } from '@/shared/components/Text';
+import { useColumnStyle } from '@/shared/useColumnStyle';
 import { spacing } from '@/theme/tokens';
 import { isGoalOverdue } from '@domain/goals/deadline';
 import { describeTodoProgress } from '@domain/progress/todoProgress';
@@ -66,9 +67,10 @@ type MeasureBarProps = { goal: Goal; text: string; share: number; children?: Rea
 
 function MeasureBar({ goal, text, share, children }: MeasureBarProps) {
   const color = useGoalColor(goal.id);
+  const columnStyle = useColumnStyle(MIN_BAR_WIDTH);
   return (
     <View style={styles.row}>
-      <View style={styles.bar}>
+      <View style={[columnStyle, styles.bar]}>
         <Text variant="label">{text}</Text>
         <ProgressBar label={goal.title} progress={share} color={color} />
       </View>
@@ -87,5 +89,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
-  bar: { flexGrow: 1, flexBasis: MIN_BAR_WIDTH, gap: spacing.xs, paddingBottom: spacing.sm },
+  bar: { gap: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -16,7 +16,7 @@ import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
 import { formatWeekdayName } from '@/shared/format';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
-import { radius, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { getWeekday, listDates, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { getMoodLabel } from '@domain/diary/moods';
@@ -60,18 +60,20 @@ export function WeekFigures({ week }: WeekProps) {
 
   return (
     <>
-      <Scene seed={week.start} color="teal" progress={getKeptShare(totals)} style={styles.scene}>
-        <DarkThemeScope>
-          <View accessible>
-            <Text variant="display">{describeTotals(totals)}</Text>
-            <Comparison value={describeTotals(sumChecks(logs, previousWeek, today))} />
-          </View>
-          <View accessible>
-            <Text variant="heading">{`${formatCount(todoCount, 'to-do')} done`}</Text>
-            <Comparison value={String(previousTodoCount)} />
-          </View>
-        </DarkThemeScope>
-      </Scene>
+      <Card variant="flush" style={styles.banner}>
+        <Scene seed={week.start} color="teal" progress={getKeptShare(totals)} style={styles.scene}>
+          <DarkThemeScope>
+            <View accessible>
+              <Text variant="display">{describeTotals(totals)}</Text>
+              <Comparison value={describeTotals(sumChecks(logs, previousWeek, today))} />
+            </View>
+            <View accessible>
+              <Text variant="heading">{`${formatCount(todoCount, 'to-do')} done`}</Text>
+              <Comparison value={String(previousTodoCount)} />
+            </View>
+          </DarkThemeScope>
+        </Scene>
+      </Card>
       {goalWeeks.length > 0 && (
         <Section title="Goals">
           <Card variant="list">
@@ -153,7 +155,8 @@ function DayMood({ date, mood }: { date: LocalDate; mood: number | null }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { gap: spacing.ms, marginTop: spacing.xs, padding: spacing.md, borderRadius: radius.card },
+  banner: { marginTop: spacing.xs },
+  scene: { gap: spacing.ms, padding: spacing.md },
   goal: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
   comparisonRow: {
     flexDirection: 'row',

@@ -15,7 +15,7 @@ const STROKE_SCALES = { cover: 1, banner: 0.8, hero: 0.6 };
 const BAND_HEIGHT = 112;
 
 /** The share of the band's height at which its fade is dark enough for text. */
-const BAND_TEXT_OFFSET = 0.6;
+const BAND_TEXT_OFFSET = 0.7;
 
 type SceneProps = {
   /** Determines the terrain and, unless `kind` is given, its kind. */
@@ -34,6 +34,8 @@ type SceneProps = {
   animateFrom?: number;
   /** A `#RRGGBB` color that the bottom edge fades into. */
   fadeColor?: string;
+  /** The height of a status bar over the scene. The art and `children` begin below it. */
+  topInset?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
@@ -47,6 +49,7 @@ export function Scene({
   progress = 0,
   animateFrom,
   fadeColor,
+  topInset = 0,
   style,
   children,
 }: SceneProps) {
@@ -56,8 +59,16 @@ export function Scene({
   const bottomColor = isBand ? palette.shadow : fadeColor;
 
   return (
-    <View style={[styles.frame, { backgroundColor: palette.shadow }, style, textInset]}>
-      <View style={[styles.art, isBand && styles.band]}>
+    <View
+      style={[
+        styles.frame,
+        { backgroundColor: palette.shadow },
+        style,
+        textInset,
+        topInset > 0 && { paddingTop: topInset },
+      ]}
+    >
+      <View style={[styles.art, { top: topInset }, isBand && styles.band]}>
         <LinearGradient
           aria-hidden
           colors={[palette.sky, palette.far, palette.haze, palette.shadow]}
@@ -86,6 +97,17 @@ export function Scene({
             style={StyleSheet.absoluteFill}
           />
         )}
+        {topInset > 0 && (
+          <LinearGradient
+            colors={[
+              palette.shadow,
+              applyOpacity(palette.shadow, 0.4),
+              applyOpacity(palette.shadow, 0),
+            ]}
+            locations={[0, 0.1, 0.22]}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {bottomColor !== undefined && (
           <LinearGradient
             colors={[applyOpacity(bottomColor, 0), bottomColor]}
@@ -103,7 +125,7 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   besideArt: { paddingRight: '32%' },
   belowArt: { paddingTop: BAND_HEIGHT * BAND_TEXT_OFFSET },
-  art: { position: 'absolute', inset: 0 },
+  art: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   band: { height: BAND_HEIGHT },
   canvas: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   // The star is at the center of the canvas, so a width of 156% puts it at 78% of the frame.

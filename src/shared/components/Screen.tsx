@@ -71,7 +71,7 @@ export function Screen({
   const isNightHeader = headerVariant === 'night';
   const coversStatusBar = Boolean(hero) || isNightHeader;
   const headerColumn = header ? (
-    <View style={styles.column}>
+    <View style={[styles.column, styles.header]}>
       <BarScope>{header}</BarScope>
     </View>
   ) : null;
@@ -156,6 +156,8 @@ const useStyles = createStyles(({ colors, radius }) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
   },
+  // Above the keyboard of a small phone, a tall footer covers the header instead of overflowing.
+  header: { flexShrink: 1 },
   nightHeader: { backgroundColor: darkColors.page },
   hero: { paddingHorizontal: 0 },
   overlay: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },

@@ -21,7 +21,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
-import { useIsLargeText } from '@/theme/ThemeProvider';
+import { useLineCount } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { getItemTitle, isItemDone, type CalendarItem } from '@domain/calendar/items';
@@ -65,7 +65,7 @@ export function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
   const styles = useStyles();
   const color = useItemColor(item);
   const [sheet, setSheet] = useState<'menu' | 'date' | null>(null);
-  const lineCount = useIsLargeText() ? 3 : 1;
+  const lineCount = useLineCount(1);
   const closeSheet = () => setSheet(null);
   const isDone = isItemDone(item);
   const marker = KIND_MARKERS[item.kind];

@@ -4,17 +4,23 @@ import { FieldInput } from '@/shared/components/fields/FieldInput';
 import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 
 import { MarkedText } from './MarkedText';
-import { MAX_INPUT_HEIGHT, type WrappingInputProps } from './wrappingInputProps';
+import type { WrappingInputProps } from './wrappingInputProps';
 
 /** Multiline, because a single-line input discards the line breaks of pasted text. */
-export function WrappingInput({ value, spans = [], onSubmit, ...props }: WrappingInputProps) {
+export function WrappingInput({
+  value,
+  spans = [],
+  maxHeight,
+  onSubmit,
+  ...props
+}: WrappingInputProps) {
   const fieldStyles = useFieldStyles();
   return (
     <FieldInput
       multiline
       submitBehavior="submit"
       onSubmitEditing={onSubmit}
-      style={[fieldStyles.input, styles.input]}
+      style={[fieldStyles.input, styles.input, { maxHeight }]}
       {...props}
     >
       <MarkedText text={value} spans={spans} />
@@ -22,4 +28,4 @@ export function WrappingInput({ value, spans = [], onSubmit, ...props }: Wrappin
   );
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: MAX_INPUT_HEIGHT, alignSelf: 'center' } });
+const styles = StyleSheet.create({ input: { alignSelf: 'center' } });

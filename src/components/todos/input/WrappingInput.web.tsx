@@ -4,7 +4,7 @@ import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 import { createStyles } from '@/theme/createStyles';
 
 import { MarkedText } from './MarkedText';
-import { MAX_INPUT_HEIGHT, type WrappingInputProps } from './wrappingInputProps';
+import type { WrappingInputProps } from './wrappingInputProps';
 
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -13,7 +13,13 @@ const ZERO_WIDTH_SPACE = '\u200B';
  * A textarea cannot color part of its value or grow with it. A copy of the text sets the height,
  * and shows through the textarea while there is a phrase to highlight.
  */
-export function WrappingInput({ value, spans = [], onSubmit, ...props }: WrappingInputProps) {
+export function WrappingInput({
+  value,
+  spans = [],
+  maxHeight,
+  onSubmit,
+  ...props
+}: WrappingInputProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const hasSpans = spans.length > 0;
@@ -26,7 +32,7 @@ export function WrappingInput({ value, spans = [], onSubmit, ...props }: Wrappin
   }
 
   return (
-    <ScrollView style={styles.scroller}>
+    <ScrollView style={[styles.scroller, { maxHeight }]}>
       <Text aria-hidden style={[fieldStyles.input, styles.copy, !hasSpans && styles.hidden]}>
         <MarkedText text={value + ZERO_WIDTH_SPACE} spans={spans} />
       </Text>
@@ -42,7 +48,7 @@ export function WrappingInput({ value, spans = [], onSubmit, ...props }: Wrappin
 }
 
 const useStyles = createStyles(({ colors, typography }) => ({
-  scroller: { flex: 1, maxHeight: MAX_INPUT_HEIGHT },
+  scroller: { flex: 1 },
   copy: { flexBasis: 'auto', lineHeight: typography.body.lineHeight },
   hidden: { opacity: 0 },
   input: {

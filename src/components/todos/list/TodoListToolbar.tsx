@@ -12,6 +12,7 @@ import { useAppSelector } from '@/hooks/store';
 import type { TodoListState } from '@/hooks/todos/useTodoList';
 import type { TodoSelection } from '@/hooks/todos/useTodoSelection';
 import { Chip } from '@/shared/components/Chip';
+import { IconButton } from '@/shared/components/IconButton';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TextButton } from '@/shared/components/TextButton';
 import { useIsLargeText } from '@/theme/ThemeProvider';
@@ -45,6 +46,12 @@ export function TodoListToolbar({
   const isLargeText = useIsLargeText();
   const closeSheet = () => setSheet(null);
   const goalLabel = goal?.title ?? 'All goals';
+  const sortButtonProps = {
+    label: SORT_OPTIONS[sort].label,
+    'aria-label': `Sort: ${SORT_OPTIONS[sort].label}`,
+    icon: ArrowDownUp,
+    onPress: () => setSheet('sort'),
+  };
   const filterButtonProps = {
     label: goalLabel,
     'aria-label': `Filter: ${goalLabel}`,
@@ -55,16 +62,17 @@ export function TodoListToolbar({
 
   return (
     <View style={[styles.toolbar, isLargeText && styles.wrapping]}>
-      {view !== 'done' && (
-        <TextButton
-          label={SORT_OPTIONS[sort].label}
-          aria-label={`Sort: ${SORT_OPTIONS[sort].label}`}
-          icon={ArrowDownUp}
-          size="small"
-          tone="secondary"
-          onPress={() => setSheet('sort')}
-        />
-      )}
+      {view !== 'done' &&
+        (isLargeText ? (
+          <IconButton
+            variant="plain"
+            tone="secondary"
+            style={styles.sortIcon}
+            {...sortButtonProps}
+          />
+        ) : (
+          <TextButton size="small" tone="secondary" {...sortButtonProps} />
+        ))}
       <View style={styles.filter}>
         {goal && <Chip isSelected {...filterButtonProps} />}
         {!goal && goals.length > 0 && (
@@ -106,5 +114,6 @@ export function TodoListToolbar({
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.ms },
   wrapping: { flexWrap: 'wrap' },
+  sortIcon: { marginLeft: -spacing.ms, marginRight: -spacing.sm },
   filter: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });

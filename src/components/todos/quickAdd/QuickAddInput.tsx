@@ -10,6 +10,8 @@ import { sizes, spacing } from '@/theme/tokens';
 import { WrappingInput } from '../input/WrappingInput';
 import type { WrappingInputProps } from '../input/wrappingInputProps';
 
+const MAX_INPUT_HEIGHT = sizes.field * 2.5;
+
 type QuickAddInputProps = Pick<
   WrappingInputProps,
   'value' | 'spans' | 'placeholder' | 'autoFocus' | 'onChangeText' | 'onSubmit'
@@ -47,6 +49,7 @@ export function QuickAddInput({
         <WrappingInput
           {...inputProps}
           ref={inputRef}
+          maxHeight={MAX_INPUT_HEIGHT}
           aria-label={`New ${subject}`}
           aria-invalid={isInvalid}
           placeholder={isFocused ? `Try “${example}”` : placeholder}

@@ -1,5 +1,3 @@
-import { useIsLargeText } from '@/theme/ThemeProvider';
-
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 
@@ -12,10 +10,9 @@ type ShortcutChipsProps = {
 };
 
 export function ShortcutChips({ shortcuts, value, onSelect }: ShortcutChipsProps) {
-  const isLargeText = useIsLargeText();
   if (shortcuts.length === 0) return null;
   return (
-    <ChipRow layout={isLargeText ? 'scroll' : 'wrap'}>
+    <ChipRow layout="wrap">
       {shortcuts.map((shortcut) => (
         <Chip
           key={shortcut.label}
