@@ -41,6 +41,6 @@ test('matches the other versions of a diary entry', () => {
   expect(matchesRow({ body: 'Frost', other_versions: ['Heavy rain'] }, ['rain'])).toBe(true);
 });
 
-test.each(['1200.5', '1,200.50', '1.200,50'])('%s finds an amount', (query) => {
+test.each(['1200.5', '1,200.50', '1.200,50', '£1,200', '1200€'])('%s finds an amount', (query) => {
   expect(matchesRow({ amount: 1200.5 }, parseSearchTerms(query))).toBe(true);
 });

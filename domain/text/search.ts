@@ -38,9 +38,12 @@ export function foldText(text: string): string {
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
-/** Splits `query` into folded terms. A blank query has none, and so matches everything. */
+/**
+ * Splits `query` into folded terms. A blank query has none, and so matches everything. A currency
+ * sign beside a number is dropped, because an amount is stored without its unit.
+ */
 export function parseSearchTerms(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
+  return foldText(query).split(/\s+|\p{Sc}(?=\d)|(?<=\d)\p{Sc}/u).filter(Boolean);
 }
 
 /** `foldedText` must come from `foldText`, so that callers can cache it. */
