@@ -7,6 +7,7 @@ import {
   moveEntry,
   resolveVersion,
   setMood,
+  undoDelete,
   undoMove,
 } from './edits';
 import { buildDiaryEntry } from '../../test/support/rows';
@@ -165,4 +166,11 @@ describe('undoMove', () => {
     const { source } = undo({ targetNow: { body: 'Frost', mood: 2 }, sourceNow: { body: 'Fog' } });
     expect(source.patch.body).toBe('Fog\n\nFrost');
   });
+});
+
+test('undoDelete keeps what was written after the delete', () => {
+  const { entry } = buildDay({ body: 'Frost.', mood: 2 });
+  const mutation = undoDelete(entry, buildDay({ body: 'Sun.', mood: 4 }), NOW);
+
+  expect(mutation.patch).toMatchObject({ body: 'Sun.\n\nFrost.', mood: 4 });
 });

@@ -2,7 +2,7 @@ import { appendDifference, appendParagraph, splitBody } from './body';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import { deriveId, type Id } from '../records/ids';
-import { putRow, retractRow, updateRow, type Mutation } from '../records/mutations';
+import { putRow, retractRow, undeleteRow, updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry } from '../records/types';
 import { listTexts, listVersions } from '../sync/diaryVersions';
 import { mergeLines } from '../sync/mergeSequences';
@@ -95,6 +95,13 @@ export function moveEntry(entry: DiaryEntry, target: DiaryDay, now: Instant): Mu
     saveContent(target, appendEntry(target, entry), now),
     retractRow('diary_entries', entry.id),
   ];
+}
+
+/** Reverts the deletion of `entry`, and keeps whatever has been written on `day` since. */
+export function undoDelete(entry: DiaryEntry, day: DiaryDay, now: Instant): Mutation {
+  return day.entry
+    ? saveContent(day, appendEntry(day, entry), now)
+    : undeleteRow('diary_entries', entry);
 }
 
 /** Reverts `moveEntry(entry, target)`, and keeps whatever has been written on either day since. */

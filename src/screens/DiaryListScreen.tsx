@@ -4,14 +4,13 @@ import { router } from 'expo-router';
 import { DiaryRow } from '@/components/diary/DiaryRow';
 import { RecordList } from '@/components/info/RecordList';
 import { selectDiaryEntries } from '@/db/selectors/diary';
+import { useDeleteEntry } from '@/hooks/diary/useDiaryActions';
 import { useAppSelector } from '@/hooks/store';
-import { useCommit } from '@/hooks/useCommit';
 import { useToday } from '@/shared/clock';
 import { HighlightedText } from '@/shared/components/HighlightedText';
 import { SwipeRow } from '@/shared/components/SwipeRow';
 import { formatMonthYear } from '@/shared/format';
 import { getMonth } from '@domain/dates/localDate';
-import { deleteRow } from '@domain/records/mutations';
 import type { DiaryEntry } from '@domain/records/types';
 import { getMatchExcerpt } from '@domain/search/excerpt';
 import { getDetailText } from '@domain/search/matching';
@@ -19,12 +18,11 @@ import { getDetailText } from '@domain/search/matching';
 export function DiaryListScreen() {
   const today = useToday();
   const entries = useAppSelector(selectDiaryEntries);
-  const commit = useCommit();
+  const deleteEntryOn = useDeleteEntry();
 
   function renderEntry(entry: DiaryEntry, terms: readonly string[]) {
     const excerpt = getMatchExcerpt(getDetailText(entry), terms);
-    const deleteEntry = () =>
-      commit([deleteRow('diary_entries', entry.id)], { undoMessage: 'Entry deleted' });
+    const deleteEntry = () => deleteEntryOn(entry.date);
     return (
       <SwipeRow
         itemKey={entry.id}

@@ -7,11 +7,28 @@ import { useToast } from '@/shared/components/toast/ToastProvider';
 import { formatLongDate } from '@/shared/format';
 import { goBack } from '@/shared/navigation';
 import type { LocalDate } from '@domain/dates/localDate';
-import { moveEntry, setMood, undoMove } from '@domain/diary/edits';
+import { moveEntry, setMood, undoDelete, undoMove } from '@domain/diary/edits';
 import { deleteRow } from '@domain/records/mutations';
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
+
+/** Returns a function that deletes the entry of a date, and offers Undo. */
+export function useDeleteEntry() {
+  const store = useAppStore();
+  const commit = useCommit();
+  const { showToast } = useToast();
+
+  return (date: LocalDate): void => {
+    const getDay = () => selectDiaryDay(store.getState(), date);
+    const { entry } = getDay();
+    if (!entry) return;
+
+    commit([deleteRow('diary_entries', entry.id)]);
+    const restoreEntry = () => commit([undoDelete(entry, getDay(), getNow())]);
+    showToast({ message: 'Entry deleted', action: { label: 'Undo', onPress: restoreEntry } });
+  };
+}
 
 /** What the page for `date` can do to its entry, apart from editing the text. */
 export function useDiaryActions(date: LocalDate) {
@@ -19,6 +36,7 @@ export function useDiaryActions(date: LocalDate) {
   const commit = useCommit();
   const navigation = useNavigation();
   const today = useToday();
+  const deleteEntryOn = useDeleteEntry();
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const getDay = (dayDate: LocalDate) => selectDiaryDay(store.getState(), dayDate);
@@ -54,8 +72,7 @@ export function useDiaryActions(date: LocalDate) {
   }
 
   function deleteEntry(): void {
-    const { entry } = getDay(date);
-    if (entry) commit([deleteRow('diary_entries', entry.id)], { undoMessage: 'Entry deleted' });
+    deleteEntryOn(date);
     goBack();
   }
 
