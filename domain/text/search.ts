@@ -43,7 +43,9 @@ export function foldText(text: string): string {
  * sign beside a number is dropped, because an amount is stored without its unit.
  */
 export function parseSearchTerms(query: string): string[] {
-  return foldText(query).split(/\s+|\p{Sc}(?=\d)|(?<=\d)\p{Sc}/u).filter(Boolean);
+  return foldText(query)
+    .split(/\s+|\p{Sc}(?=\d)|(?<=\d)\p{Sc}/u)
+    .filter(Boolean);
 }
 
 /** `foldedText` must come from `foldText`, so that callers can cache it. */

@@ -181,6 +181,15 @@ describe('addTodos', () => {
   const context = { userId: randomUUID(), now: '2027-02-03T10:00:00.000Z', createId: randomUUID };
   const addText = (text, lists = []) => addTodos(parseDrafts(text), { ...context, lists }).value;
 
+  test('a repeat that is pasted as done gets its next round', () => {
+    const { mutations } = addText('[ ] Dig\n[x] Weed every Friday');
+    expect(mutations.at(-1).row).toMatchObject({
+      title: 'Weed',
+      due_date: '2027-02-12',
+      done: false,
+    });
+  });
+
   test('lines that name the same new list create it once', () => {
     const { mutations, todos } = addText('Dig #garden\nWeed #Garden');
     expect(mutations.map(({ table }) => table)).toEqual(['todo_lists', 'todos', 'todos']);

@@ -1,3 +1,4 @@
+import { buildSuccessor } from './actions';
 import { createSortKeys } from './manualOrder';
 import { findOrCreateList, getNameKey } from './namedLists';
 import { EMPTY_SCHEDULE, type TodoSchedule } from './schedule';
@@ -10,7 +11,7 @@ import type { Schedule } from '../phrases/resolveSchedule';
 import type { ScheduleContext } from '../phrases/tokens';
 import type { Priority } from '../records/constants';
 import type { Id } from '../records/ids';
-import { putRow, type Mutation } from '../records/mutations';
+import { insertRow, putRow, type Mutation } from '../records/mutations';
 import type { Todo, TodoListRow } from '../records/types';
 import { parseRow, type ParseResult } from '../records/validation';
 import type { TextSpan } from '../text/search';
@@ -180,6 +181,8 @@ export function addTodos(
     if (!result.ok) return result;
     todos.push(result.value);
     mutations.push(putRow('todos', result.value));
+    const successor = draft.done && buildSuccessor(result.value, now);
+    if (successor) mutations.push(insertRow('todos', successor));
   }
   return { ok: true, value: { todos, mutations } };
 }

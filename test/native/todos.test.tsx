@@ -24,6 +24,19 @@ test('the to-do screen restarts on the view and list where it was left', async (
   expect(screen.queryByRole('checkbox', { name: 'Juggle' })).toBeNull();
 });
 
+test('completing a selection does not count the to-dos that were done already', async () => {
+  const todos = ['Milk', 'Rice'].map((title) => buildTodo({ title, due_date: TODAY }));
+  await renderApp({ rows: { todos }, path: '/todos' });
+  await pressRole('checkbox', 'Rice');
+  await advanceTime(LINGER_DURATION_MS);
+  await pressButton('Select');
+  await pressButton('Select section Today');
+  await pressButton('Select section Done today');
+  await pressButton('Complete');
+
+  expect(await screen.findByText('“Milk” completed')).toBeTruthy();
+});
+
 test('an edit reaches the next round of a to-do that was completed under its editor', async () => {
   const bins = buildTodo({ title: 'Bins', due_date: TODAY, rrule: 'FREQ=WEEKLY' });
   const app = await renderApp({ rows: { todos: [bins] }, path: `/todos/${bins.id}` });

@@ -39,7 +39,8 @@ export function useTodoActions() {
   return {
     completeTodos: (todos: readonly Todo[]) => {
       const now = getNow();
-      commitEach(todos, describeCompletedTodos(todos, now, findTodo), (todo) =>
+      const openTodos = todos.filter(({ id }) => !findTodo(id)?.done);
+      commitEach(openTodos, describeCompletedTodos(openTodos, now, findTodo), (todo) =>
         completeTodo(todo, now, findTodo),
       );
     },
