@@ -52,9 +52,10 @@ export function TodayScreen() {
             <WeekStrip date={date} onSelect={viewDate} />
             <DaySummary date={date} />
             <DayVisions date={date} />
-            <DayRoutines date={date} isVirtualized />
-            {date === today && <DayCelebration />}
-            {date === today && <TodayPrompt />}
+            <TodayPrompt isEnabled={date === today}>
+              <DayRoutines date={date} isVirtualized />
+              {date === today && <DayCelebration />}
+            </TodayPrompt>
           </>
           <DaySchedule date={date} />
           <DayTodos date={date} />

@@ -7,6 +7,7 @@ import { buildRoutineRows } from '../support/routineRows';
 import { buildEvent, buildTodo } from '../support/rows';
 
 const getHeading = (page, name) => page.getByRole('heading', { name });
+const getWelcomeCard = (page) => getButton(page, /^Welcome back/);
 const pollRows = (account, table) => expect.poll(() => account.client.readRows(table));
 
 test.describe('after an absence', () => {
@@ -14,7 +15,7 @@ test.describe('after an absence', () => {
     await seedRoutines(account, [{ checks: ['2027-01-01'] }], { deadline: '2027-01-20' });
     await account.client.pushRows({ todos: [buildTodo({ due_date: '2027-01-03' })] });
     await openApp();
-    await getButton(page, 'Pick up from here').click();
+    await getWelcomeCard(page).click();
   });
 
   async function applyEveryChoice(page) {
@@ -36,7 +37,7 @@ test.describe('after an absence', () => {
   test('one Undo takes every choice back', async ({ page, account }) => {
     await applyEveryChoice(page);
     await getButton(page, 'Undo').click();
-    await expect(getButton(page, 'Pick up from here')).toBeVisible();
+    await expect(getWelcomeCard(page)).toBeVisible();
     await waitUntilSynced(page);
 
     expect(await account.client.readRows('breaks')).toEqual([]);
@@ -50,9 +51,28 @@ test.describe('after an absence', () => {
     await chooseOption(page, 'Welcome back', 'Leave everything as it is');
 
     await pollRows(account, 'users').toMatchObject([{ absence_dismissed_on: TODAY }]);
-    await expect(getHeading(page, 'Welcome back')).toBeHidden();
+    await expect(getWelcomeCard(page)).toBeHidden();
     expect(await account.client.readRows('breaks')).toEqual([]);
   });
+});
+
+test('Welcome back shows offline, and leaves the first routine in view', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  await seedRoutines(account, Array(8).fill({ checks: [TODAY] }));
+  await page.setViewportSize({ width: 360, height: 750 });
+  await openApp();
+  await context.setOffline(true);
+  await page.clock.fastForward(6 * 24 * 3_600_000);
+
+  const card = await getWelcomeCard(page).boundingBox();
+  const checkbox = await getCheckbox(page, 'Easy run').first().boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(card.y).toBeLessThan(checkbox.y);
+  expect(checkbox.y + checkbox.height).toBeLessThan(tabBar.y);
 });
 
 test.describe('a slipping routine', () => {

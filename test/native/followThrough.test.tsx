@@ -6,7 +6,7 @@ import { buildRoutineRows } from '../support/routineRows';
 
 test('an absence becomes a break', async () => {
   const app = await renderApp({ rows: buildRoutineRows([{ checks: ['2027-01-01'] }]) });
-  await pressButton('Pick up from here');
+  await pressButton(/Pick up from here/);
   await pressButton('Start again today');
   expect(app.listRows('breaks')).toMatchObject([
     { start_date: '2027-01-02', end_date: '2027-01-06' },

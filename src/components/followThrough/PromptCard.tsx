@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
@@ -13,6 +13,23 @@ import { spacing } from '@/theme/tokens';
 import type { Quote } from '@domain/followThrough/quotes';
 import type { VisionColor } from '@domain/records/constants';
 
+type PromptFrameProps = ComponentProps<typeof Card> & { color: VisionColor };
+
+export function PromptFrame({ color, style, children, ...cardProps }: PromptFrameProps) {
+  const tint = useTheme().visionColors[color];
+  return (
+    <Card {...cardProps} style={[styles.frame, { borderColor: applyOpacity(tint, 0.45) }, style]}>
+      <LinearGradient
+        colors={[applyOpacity(tint, 0.12), applyOpacity(tint, 0)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </Card>
+  );
+}
+
 type PromptCardProps = {
   title: string;
   color: VisionColor;
@@ -23,7 +40,6 @@ type PromptCardProps = {
 };
 
 export function PromptCard({ title, color, actions, onDismiss, children }: PromptCardProps) {
-  const tint = useTheme().visionColors[color];
   const reportViewChange = useReportViewChange();
 
   function handleDismiss() {
@@ -32,13 +48,7 @@ export function PromptCard({ title, color, actions, onDismiss, children }: Promp
   }
 
   return (
-    <Card style={[styles.card, { borderColor: applyOpacity(tint, 0.45) }]}>
-      <LinearGradient
-        colors={[applyOpacity(tint, 0.12), applyOpacity(tint, 0)]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
+    <PromptFrame color={color} style={styles.card}>
       <Text variant="rowTitle" headingLevel={2}>
         {title}
       </Text>
@@ -49,7 +59,7 @@ export function PromptCard({ title, color, actions, onDismiss, children }: Promp
         ))}
         <Chip label="Not now" onPress={handleDismiss} />
       </ChipRow>
-    </Card>
+    </PromptFrame>
   );
 }
 
@@ -72,6 +82,7 @@ export function QuoteBlock({ quote }: { quote: Quote }) {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', gap: spacing.xs, marginTop: spacing.md, paddingBottom: spacing.ms },
+  frame: { overflow: 'hidden', marginTop: spacing.md },
+  card: { gap: spacing.xs, paddingBottom: spacing.ms },
   quote: { gap: spacing.xxs },
 });

@@ -1,7 +1,9 @@
+import Sunrise from '@lucide/icons/icons/sunrise';
+import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
 
 import type { GoalAction } from '@/components/goals/GoalActionSheet';
-import { selectAbsence, selectSlippingLogs } from '@/db/selectors/followThrough';
+import { selectAbsence, selectHasSyncedOn, selectSlippingLogs } from '@/db/selectors/followThrough';
 import {
   selectActiveGoals,
   selectCompletedGoals,
@@ -11,7 +13,12 @@ import {
 import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { useToday } from '@/shared/clock';
-import type { DateRange } from '@domain/dates/localDate';
+import { Icon } from '@/shared/components/Icon';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
+import { formatShortDate } from '@/shared/format';
+import { addDays, type DateRange } from '@domain/dates/localDate';
 import { dismissDeadlines, listDueGoals } from '@domain/followThrough/prompts';
 import { findQuote } from '@domain/followThrough/quotes';
 import { dismissAbsence } from '@domain/followThrough/resume';
@@ -23,7 +30,7 @@ import type { User } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 
 import { describeDeadline, describeDueGoals, describeLastCheck } from './messages';
-import { PromptCard, PromptDetail, QuoteBlock } from './PromptCard';
+import { PromptCard, PromptDetail, PromptFrame, QuoteBlock } from './PromptCard';
 
 const SNOOZE_OPTIONS = { undoMessage: 'Hidden for a week' };
 
@@ -33,17 +40,28 @@ export function AbsenceCard({ user, onOpen }: AbsenceCardProps) {
   const today = useToday();
   const commit = useCommit();
   const absence = useAppSelector((state) => selectAbsence(state, today));
+  const hasSynced = useAppSelector((state) => selectHasSyncedOn(state, today));
+  const reportViewChange = useReportViewChange();
   if (!absence) return null;
 
+  function handleDismiss() {
+    reportViewChange();
+    commit([dismissAbsence(user.id, today)], { undoMessage: 'Left as it is' });
+  }
+
+  // Without a sync, another device may have been used meanwhile.
+  const lastDate = formatShortDate(addDays(absence.start, -1), today);
   return (
-    <PromptCard
-      title="Welcome back"
-      color="gold"
-      actions={[{ label: 'Pick up from here', onPress: () => onOpen(absence) }]}
-      onDismiss={() => commit([dismissAbsence(user.id, today)], { undoMessage: 'Left as it is' })}
-    >
-      <PromptDetail>Your path is still here. One step sorts out the days in between.</PromptDetail>
-    </PromptCard>
+    <PromptFrame color="gold" variant="flush">
+      <ListRow
+        title="Welcome back"
+        meta={hasSynced ? 'Pick up from here' : `Nothing here since ${lastDate}`}
+        prefix={<Icon icon={Sunrise} tone="accent" />}
+        hasChevron
+        trailing={<IconButton icon={X} label="Not now" variant="plain" onPress={handleDismiss} />}
+        onPress={() => onOpen(absence)}
+      />
+    </PromptFrame>
   );
 }
 

@@ -89,6 +89,10 @@ function selectIsReviewOffered(state: RootState, user: User, today: LocalDate): 
   return plannedCount > 0 || selectRangeDoneTodoCount(state, week) > 0;
 }
 
+export function selectHasSyncedOn({ status }: RootState, today: LocalDate): boolean {
+  return status.lastSyncedAt !== null && toLocalDate(status.lastSyncedAt) >= today;
+}
+
 /**
  * The one card that Today shows. It waits for the day's first attempt to sync, which may bring
  * another device's rows and answers. Without a connection, this device's rows decide.
@@ -99,9 +103,8 @@ export function selectTodayPrompt(
   today: LocalDate,
   due: { reminders: boolean; email: boolean },
 ): ShownPrompt | undefined {
-  const { isOnline, syncFailure, lastSyncedAt } = state.status;
-  const hasSynced = lastSyncedAt !== null && toLocalDate(lastSyncedAt) >= today;
-  const isAwaitingSync = !hasSynced && isOnline && syncFailure === null;
+  const { isOnline, syncFailure } = state.status;
+  const isAwaitingSync = !selectHasSyncedOn(state, today) && isOnline && syncFailure === null;
   const user = selectUser(state);
   if (!user || isAwaitingSync || !selectHasAllRows(state)) return undefined;
   if (isNewAccount(user, selectRows(state, 'visions'), today)) return undefined;
