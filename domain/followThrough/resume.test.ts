@@ -6,7 +6,7 @@ import {
   listCheckableDates,
   resumeAfterAbsence,
 } from './resume';
-import { buildLog, buildWeekdays } from '../../test/support/routineLogs';
+import { buildLog, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildGoal, buildTodo } from '../../test/support/rows';
 import { getDayOfMonth } from '../dates/localDate';
 
@@ -79,6 +79,11 @@ describe('postponing a goal', () => {
 test('countKeptStreaks omits a streak that had ended before the absence', () => {
   const logs = [buildLog({ checks: ['2027-01-29'] }), buildLog({ checks: ['2027-01-27'] })];
   expect(countKeptStreaks(logs, userId, absence, 'mon')).toBe(1);
+});
+
+test('countKeptStreaks omits a streak that only the break would start', () => {
+  const log = buildLog({ ...buildWeekly(4), checks: ['2027-01-25', '2027-01-26', '2027-01-27'] });
+  expect(countKeptStreaks([log], userId, absence, 'mon')).toBe(0);
 });
 
 test('listCheckableDates omits rest days', () => {

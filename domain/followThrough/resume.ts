@@ -50,10 +50,11 @@ export function countKeptStreaks(
 ): number {
   const returnDate = addDays(absence.end, 1);
   const row = buildAbsenceBreak(userId, absence, resolveInstant(returnDate, '00:00'));
-  const getLength = (log: RoutineLog) => getCurrentStreak(log, returnDate, weekStart).length;
+  const getLength = (log: RoutineLog, date = returnDate) =>
+    getCurrentStreak(log, date, weekStart).length;
   return logs.map(getLifetimeLog).filter((log) => {
     const breakRanges = listBreakRanges([...log.breaks, row], log.checkDates);
-    return getLength({ ...log, breakRanges }) > getLength(log);
+    return getLength(log, absence.start) > 0 && getLength({ ...log, breakRanges }) > getLength(log);
   }).length;
 }
 
