@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { selectMovableLogs } from '@/db/selectors/goalHistory';
 import { selectGoalLogs, selectRoutineLog } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
 import { continueRoutine } from '@domain/goals/continueRoutine';
@@ -74,6 +75,11 @@ describe('after another device has continued a routine', () => {
   test('a check on the original counts for the new goal', async () => {
     await editOriginalOffline(checkDay);
     expect(getGoalProgress([getContinuedLog()], DATE).percent).toBe(100);
+  });
+
+  test('a new deadline cannot extend the original', async () => {
+    await group.reconnect([0, 1]);
+    expect(selectMovableLogs(group.devices[1].getState(), goal.id)).toEqual([]);
   });
 
   test('a check on both counts once', async () => {
