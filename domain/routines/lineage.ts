@@ -4,7 +4,7 @@ import { listFrequencySpans } from './frequency';
 import { buildRoutineLog, type RoutineLog } from './routineLog';
 import { sumAmounts } from '../amounts/amounts';
 import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
-import { deriveId, type Id } from '../records/ids';
+import { deriveId, isDerivedId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
 
 // A routine that is carried on under another goal gets a continuation. A device that has not pulled
@@ -26,6 +26,8 @@ export function getContinuationId(routine: Routine): Id {
 /** The routine that each continuation among `routines` continues, by the continuation's id. */
 export function mapPredecessors(routines: Readonly<Record<Id, Routine>>): Map<Id, Routine> {
   const predecessors = new Map<Id, Routine>();
+  // The loop computes a SHA-1 hash for each ended routine, at every start.
+  if (!Object.keys(routines).some(isDerivedId)) return predecessors;
   for (const routine of Object.values(routines)) {
     const continuation =
       routine.end_date === null ? undefined : routines[getContinuationId(routine)];

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { DeadlineRow } from '@/components/calendar/DeadlineRow';
 import { selectDayDeviceOccurrences } from '@/db/selectors/calendar';
-import { selectDayOccurrences } from '@/db/selectors/events';
+import { selectOccurrences } from '@/db/selectors/events';
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { useAppSelector } from '@/hooks/store';
 import { useCurrentTime, useToday } from '@/shared/clock';
@@ -23,7 +23,9 @@ type DayScheduleProps = { date: LocalDate };
 export function DaySchedule({ date }: DayScheduleProps) {
   const today = useToday();
   const now = useCurrentTime();
-  const ownOccurrences = useAppSelector((state) => selectDayOccurrences(state, date));
+  const ownOccurrences = useAppSelector((state) =>
+    selectOccurrences(state, { start: date, end: date }),
+  );
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
   const occurrences = [...ownOccurrences, ...deviceOccurrences].sort(compareOccurrences);
   const dueGoals = useAppSelector(selectActiveGoals).filter((goal) => goal.deadline === date);

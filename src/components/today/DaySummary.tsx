@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectDayDeviceOccurrences } from '@/db/selectors/calendar';
-import { selectDayOccurrences } from '@/db/selectors/events';
+import { selectOccurrences } from '@/db/selectors/events';
 import { selectSummaryTodos } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
 import { useIsSmallWindow } from '@/hooks/today/useIsSmallWindow';
@@ -84,7 +84,9 @@ function NextEventChip({ date }: DaySummaryProps) {
   const today = useToday();
   const currentTime = useCurrentTime();
   const columnStyle = useColumnStyle(MIN_EVENT_WIDTH);
-  const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
+  const occurrences = useAppSelector((state) =>
+    selectOccurrences(state, { start: date, end: date }),
+  );
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
   const fromTime = date === today ? currentTime : '00:00';
   const occurrence = findNextOccurrence([...occurrences, ...deviceOccurrences], fromTime);

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Path, RadialGradient, Stop, type PathProps } from 'react-native-svg';
 
 import type { ArtPalette } from '@/theme/artPalettes';
 
@@ -17,6 +17,17 @@ export function ShapeLayers({ shapes, palette, strokeScale = 1 }: ShapeLayersPro
     return typeof fill === 'string' ? palette[fill] : `url(#${idPrefix}-${index})`;
   }
 
+  function getStrokeProps({ stroke, strokeWidth = 0, opacity }: Shape): PathProps {
+    if (stroke === undefined) return {};
+    return {
+      stroke: palette[stroke],
+      strokeOpacity: opacity,
+      strokeWidth: strokeWidth * strokeScale,
+      strokeLinecap: 'round',
+      strokeLinejoin: 'round',
+    };
+  }
+
   return (
     <>
       <Defs>
@@ -30,11 +41,7 @@ export function ShapeLayers({ shapes, palette, strokeScale = 1 }: ShapeLayersPro
           d={shape.path}
           fill={resolveFill(shape, index)}
           fillOpacity={shape.opacity}
-          stroke={shape.stroke && palette[shape.stroke]}
-          strokeOpacity={shape.opacity}
-          strokeWidth={(shape.strokeWidth ?? 0) * strokeScale}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+          {...getStrokeProps(shape)}
         />
       ))}
     </>
