@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { editEvent, listDroppedOccurrences, listNextDates, rebaseEdit } from './editEvent';
+import { buildGoal } from '../../test/support/rows';
 import { buildException, SeriesCalendar } from '../../test/support/SeriesCalendar';
-import { putRow, updateRow } from '../records/mutations';
+import { deleteRow, putRow, updateRow } from '../records/mutations';
 
 const createCalendar = (fields = {}) => SeriesCalendar.create(fields);
 
@@ -422,4 +423,14 @@ test('a rebased edit keeps a line that the note gained meanwhile', () => {
     calendar.getTarget('02-08').series,
   );
   expect(edited.note).toBe('Park\nWarm up\nSing');
+});
+
+test('an undone move leaves no occurrence behind after its goal is deleted', () => {
+  const goal = buildGoal({ vision_id: randomUUID() });
+  const calendar = SeriesCalendar.create({ goal_id: goal.id });
+  calendar.commit(calendar.move('02-22', '02-23'));
+  calendar.commit([putRow('goals', goal), deleteRow('goals', goal.id)]);
+  const { id } = calendar.getTarget('02-01').draft;
+  calendar.commit([updateRow('events', id, { rrule: 'FREQ=WEEKLY;COUNT=2' })]);
+  expect(calendar.listDates()).toEqual(['02-01', '02-08']);
 });

@@ -58,7 +58,9 @@ export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Eve
 
 /** Whether `override` is what the Undo of its creation leaves. It changes nothing. */
 export function isBlankOverride(override: Override): boolean {
-  return override.sequence === 0 && !override.cancelled && listOwnProperties(override).length === 0;
+  if (override.sequence > 0 || override.cancelled) return false;
+  // Deleting a goal also clears the link that an override inherited.
+  return listOwnProperties(override).every((name) => name === 'goal_id' && !override.goal_id);
 }
 
 /** The server clamps only `updated_at`, which therefore bounds a stamp from the future. */

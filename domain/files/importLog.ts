@@ -12,8 +12,8 @@ import { deleteRow, putRow, type Mutation } from '../records/mutations';
 import { MAX_LOG_LABEL_LENGTH } from '../records/schemas/import';
 import { listChangedFields, pickFields, TABLE_NAMES } from '../records/tables';
 import type { Row } from '../records/types';
-import type { Fields } from '../sync/mergeValues';
 import { hashValue } from '../sync/digests';
+import type { Fields } from '../sync/mergeValues';
 import { compareStrings } from '../text/text';
 
 export type ImportLog = Row<'import_logs'>;

@@ -2,9 +2,9 @@ import { dequal } from 'dequal/lite';
 
 import { expandFieldGroups, getDefaultValues, getMergeKind, pickFields } from '../records/tables';
 import type { Row, TableName } from '../records/types';
+import { hashValue, rebuildValue } from '../sync/digests';
 import { mergeLines, splitLines } from '../sync/mergeSequences';
 import { rebasePatch, type Fields } from '../sync/mergeValues';
-import { hashValue, rebuildValue } from '../sync/digests';
 
 /**
  * A row as a file gave it: the digest of each field that is not at its default. It holds no text,

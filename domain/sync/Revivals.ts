@@ -6,7 +6,7 @@ import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
 import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
-import { formatKey, listOwnerKeys, type RecordKey, type SyncRecord } from './syncRecord';
+import { formatKey, listOwnerKeys, type MergeState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
@@ -64,7 +64,9 @@ export class Revivals {
       const owner = this.ancestors.get(formatKey(key));
       if (!owner || this.workingSet.getRecord(key)?.row) continue;
       if (key.table !== table) this.reviveOwners(key.table, owner);
-      this.reviveRow(key, owner);
+      // Without a tombstone, a restore has erased the owner.
+      if (this.workingSet.getRecord(key)) this.reviveRow(key, owner);
+      else this.rebuildRow(key, owner);
     }
   }
 
@@ -74,23 +76,20 @@ export class Revivals {
     if (!tombstone || tombstone.row) return;
 
     // A copy is no work, so it must not be newer than the delete.
-    const { stamp: deleteStamp, receipts, is_generated } = tombstone.state;
-    const revived = linkToParents(this.workingSet, {
-      ...key,
-      row: { ...row, updated_at: getEarlierStamp(row.updated_at, deleteStamp) },
-      state: {
-        stamp: UNWRITTEN_STAMP,
-        has_history: true,
-        revived_at: this.now,
-        receipts,
-        is_generated,
-      },
-    });
-    if (!revived.ok || !revived.value.row) return;
-
-    this.workingSet.writeRecord(revived.value);
-    if (!isCascadedFromParent(tombstone, row)) {
+    const { stamp, receipts, is_generated } = tombstone.state;
+    const copy = { ...row, updated_at: getEarlierStamp(row.updated_at, stamp) };
+    const isRebuilt = this.rebuildRow(key, copy, { receipts, is_generated });
+    if (isRebuilt && !isCascadedFromParent(tombstone, row)) {
       this.deletions.push({ tombstone, seenHashes });
     }
+  }
+
+  /** Returns false if a parent of `row` is unknown or stays deleted. */
+  private rebuildRow(key: RecordKey, row: Row, keptState: Partial<MergeState> = {}): boolean {
+    const state = { ...keptState, stamp: UNWRITTEN_STAMP, has_history: true, revived_at: this.now };
+    const linked = linkToParents(this.workingSet, { ...key, row, state });
+    if (!linked.ok || !linked.value.row) return false;
+    this.workingSet.writeRecord(linked.value);
+    return true;
   }
 }

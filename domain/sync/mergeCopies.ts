@@ -2,6 +2,7 @@ import { isDiaryEntry, mergeVersionsOfCopies } from './diaryVersions';
 import { mergeItemCopies, mergeItemStamps, type ItemsCopy } from './mergeItems';
 import { mergeLineStamps, mergeTextCopies, type TextCopy } from './mergeText';
 import type { Fields } from './mergeValues';
+import { canRetract } from './retractions';
 import {
   getFieldStamp,
   getGroupStamp,
@@ -45,10 +46,10 @@ export function mergeCopies(table: TableName, stored: RowCopy, incoming: RowCopy
   return { row, stamps };
 }
 
-/** Whether `copy` is of a deleted row whose id `other` has used again. */
+/** Whether `copy` is of a deleted row whose id `other` has used again. An edited round stays. */
 function precedesReset(copy: RowCopy, other: RowCopy): boolean {
   const { reset_stamp = UNWRITTEN_STAMP } = other.stamps;
-  return copy.row.updated_at < reset_stamp;
+  return copy.row.updated_at < reset_stamp && canRetract(copy.row);
 }
 
 /**

@@ -37,8 +37,12 @@ export function mergeItems(versions: Versions<Item[]>, stamp: Instant, currentSt
     const item = { base: base.get(id), current: current.get(id), incoming: incoming.get(id) };
     if (dequal(item.base, item.incoming)) continue;
     const stamps = itemStamps[id] ?? {};
-    items.set(id, mergeItem(item, stamp, stamps));
-    itemStamps[id] = raiseStamps(stamps, listWrittenProperties(item), stamp);
+    const merged = mergeItem(item, stamp, stamps);
+    items.set(id, merged);
+    // An edit that is older than a removal stays removed, also if it arrives after the Undo.
+    const isRemoved = !merged && !item.incoming;
+    const properties = isRemoved ? Object.keys(item.base ?? {}) : listWrittenProperties(item);
+    itemStamps[id] = raiseStamps(stamps, properties, stamp);
   }
 
   const getAddedAt = (id: Id) => itemStamps[id]?.id ?? UNWRITTEN_STAMP;

@@ -50,7 +50,7 @@ export function mergeUpsert(
       return mergeFields(mergeCreation(record, op), op);
     case 'insert':
     case 'reinsert':
-      return { ok: true, value: mergeCreation(record, op) };
+      return { ok: true, value: mergeInsertion(record, op) };
     case 'resend':
       return mergeCopy(record, op);
     case 'recover':
@@ -71,12 +71,12 @@ function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
   // If that parent is still deleted, `mergeBatch` deletes the row again.
   if (isCascadedFromParent(tombstone, op.payload)) return true;
 
-  const { stamp, deleted_at = stamp, is_retracted = false } = tombstone.state;
+  const { stamp, deleted_at = stamp, is_retracted = false, cascaded_from } = tombstone.state;
   const bringsWork = op.intent === 'create' || op.intent === 'reinsert' || !canRetract(op.payload);
   if (is_retracted && bringsWork) return true;
   if (op.payload.updated_at <= stamp) return false;
   const hasSeenDelete = deleted_at < (op.pulled_at ?? UNWRITTEN_STAMP);
-  return op.intent !== 'insert' || is_retracted || hasSeenDelete;
+  return op.intent !== 'insert' || is_retracted || hasSeenDelete || cascaded_from !== undefined;
 }
 
 /** Whether the op's device wrote the row without knowing that a user had deleted it. */
@@ -146,6 +146,13 @@ function mergeCreation(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
   const creation = { row: getBaseRow(op), stamps: stampInsertion(op.table, op.payload) };
   const { row, stamps } = mergeCopies(op.table, toCopy(record), creation);
   return { ...record, row, state: { ...record.state, ...stamps, has_history: true } };
+}
+
+/** The stored row stays if the merge would exceed a limit. */
+function mergeInsertion(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
+  const merged = mergeCreation(record, op);
+  const parsed = parseRow(op.table, merged.row);
+  return parsed.ok ? { ...merged, row: parsed.value } : record;
 }
 
 function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> {

@@ -6,31 +6,14 @@ import { selectRows } from '@/db/selectors/rows';
 import { groupBy } from '@domain/collections';
 import { TABLE_NAMES } from '@domain/records/tables';
 
+import { mayBeHiddenEventLine } from './eventLines';
 import {
   countByIdentity,
   indexFacts,
+  isCertainlyLater,
   listCalendarEntries,
-  listCalendarFacts,
   splitLines,
 } from './facts';
-
-/** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
-const STAMP_TOLERANCE_MS = 500;
-
-const OCCURRENCE_REMOVALS = ['deleteEvent', 'changeRepeat'];
-
-function isCertainlyLater({ action }, other) {
-  return action.earliestMs > other.action.latestMs + STAMP_TOLERANCE_MS;
-}
-
-/** Whether `action` removed occurrences that showed the line with `key`, or could not see it. */
-function mayRemoveEventLine({ name, before, after }, key) {
-  if (!OCCURRENCE_REMOVALS.includes(name)) return false;
-  const [beforeCount, afterCount] = [before, after].map(
-    (state) => listCalendarFacts(state).filter((fact) => fact.key === key).length,
-  );
-  return beforeCount === 0 || afterCount < beforeCount;
-}
 
 /**
  * Records the facts that each action changed on its device, and checks a final state against them
@@ -158,13 +141,24 @@ export class ActionLog {
   }
 
   /**
-   * Whether the fact's row was deleted and also created twice under its derived id. The order of
-   * arrival decides whether the second creation joins the first or starts anew.
+   * Whether the fact's row, or one that it linked to, was deleted and also created twice. The order
+   * of arrival decides whether the second creation joins the first or starts anew.
    */
   wasCreatedAgain(key) {
-    return this.listAncestorKeys(key).some(
+    const linkedKeys = this.listWrites(key).map(({ linkedKey }) => linkedKey);
+    return [...this.listAncestorKeys(key), ...linkedKeys].some(
       (rowKey) => this.listCreations(rowKey).length > 1 && this.listRemovals(rowKey).length > 0,
     );
+  }
+
+  /** Whether a device created an override of the series anew, after it had seen it deleted. */
+  hasRecreatedOverride(rootId) {
+    return [...this.writesByKey.keys()]
+      .flatMap((key) => this.listCreations(key))
+      .filter(({ kind, ownerKey }) => kind === 'stamp' && ownerKey === `events/${rootId}`)
+      .some(({ key, action }) =>
+        action.before.sync.removedRows.flat().some(({ row }) => key.includes(row.id)),
+      );
   }
 
   /** The facts and occurrences that must not depend on the order of reconnecting, as sorted text. */
@@ -173,10 +167,12 @@ export class ActionLog {
       .filter(({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.wasCreatedAgain(key)))
       .filter(({ key }) => !key.startsWith('diary') || this.listRemovals(key).length === 0)
       .map(({ key, value }) => [key, value]);
-    const occurrences = listCalendarEntries(state).map((entry) => ({
-      ...entry,
-      note: splitLines(entry.note).sort(),
-    }));
+    const occurrences = listCalendarEntries(state)
+      .filter(({ rootId }) => !this.hasRecreatedOverride(rootId))
+      .map((entry) => ({
+        ...entry,
+        note: splitLines(entry.note).sort(),
+      }));
     return [...facts, ...occurrences].map((entry) => JSON.stringify(entry)).sort();
   }
 
@@ -186,31 +182,16 @@ export class ActionLog {
 
   assertExpectedState(state) {
     const facts = indexFacts(state);
-    for (const [key, [{ kind }]] of this.writesByKey) {
+    for (const [write] of this.writesByKey.values()) {
+      const { key, kind } = write;
       if (kind === 'stamp') continue;
-      if (kind === 'line' && this.isHiddenEventLine(key, state)) continue;
+      if (kind === 'line' && mayBeHiddenEventLine(write, this.actions, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
       else if (kind === 'row') this.assertNotDeleted(key);
     }
     this.assertNoDuplicates(state);
     this.assertOneOpenRound(state);
-  }
-
-  /**
-   * A line of an event can be gone with its occurrence. A line for several occurrences shows on
-   * none if each of them has a note of its own.
-   */
-  isHiddenEventLine(key, state) {
-    if (!key.startsWith('events/')) return false;
-    const [write] = this.listWrites(key);
-    const hasNewerRemoval = this.actions.some(
-      (action) => mayRemoveEventLine(action, key) && !isCertainlyLater(write, { action }),
-    );
-    const seriesLines = selectRows(state, 'events')
-      .filter((row) => row.rrule !== null || row.this_and_following)
-      .flatMap(({ note }) => splitLines(note));
-    return hasNewerRemoval || seriesLines.some((line) => key.endsWith(line));
   }
 
   assertRemovedByUser(key, facts) {
@@ -266,7 +247,16 @@ export class ActionLog {
   assertNoDuplicates(state) {
     // An occurrence that one device edited outlives another device's new repeat.
     const hasNewRepeat = this.actions.some(({ name }) => name === 'changeRepeat');
+    // The Undo of a rename can restore a title that another device has used again.
+    const restoredTitles = [...this.writesByKey.values()]
+      .flat()
+      .filter(
+        ({ key, action, isAddition }) =>
+          key.endsWith('.title') && action.name === 'undo' && !isAddition,
+      )
+      .map(({ value }) => `"${value[0]}"`);
     for (const [identity, count] of countByIdentity(state)) {
+      if (restoredTitles.some((title) => identity.endsWith(title))) continue;
       if (hasNewRepeat && identity.startsWith('occurrence')) continue;
       assert(count <= (this.maxCounts.get(identity) ?? 1), `The ${identity} exists ${count} times`);
     }

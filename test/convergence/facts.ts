@@ -23,6 +23,13 @@ const CALENDAR_RANGE = { start: '2026-01-01', end: '2028-12-31' };
 /** `amount` is the sum of a day's steps. */
 const DERIVED_FIELDS = { routine_days: ['amount'] };
 
+/** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
+const STAMP_TOLERANCE_MS = 500;
+
+export function isCertainlyLater({ action }, other) {
+  return action.earliestMs > other.action.latestMs + STAMP_TOLERANCE_MS;
+}
+
 export function splitLines(text) {
   return text?.split('\n').filter((line) => line !== '') ?? [];
 }

@@ -1,4 +1,4 @@
-import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { deleteRow, insertRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCheck, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
@@ -54,4 +54,27 @@ test('a routine that was removed twice returns as the server has it', async () =
   group.commit(tablet, updateRow('goals', goal.id, { title: 'Swim a mile' }));
   await group.reconnect([0, 1, 2]);
   expect(tablet.listRows('routines')).toContainEqual(phone.getRow('routines', addedRoutine.id));
+});
+
+test('a revived to-do keeps a link whose goal’s delete loses in the same push', async () => {
+  const todo = buildTodo();
+  await group.shareRows({ todos: [todo] });
+  group.commit(phone, updateRow('todos', todo.id, { goal_id: goal.id }));
+  group.commit(tablet, deleteRow('todos', todo.id));
+  await group.sync(phone, tablet);
+  group.commit(phone, updateRow('todos', todo.id, { note: 'Wool' }), deleteRow('goals', goal.id));
+  group.commit(tablet, updateRow('goals', goal.id, { title: 'Swim a mile' }));
+  await group.reconnect([1, 0, 2]);
+  expect(phone.getRow('todos', todo.id).goal_id).toBe(goal.id);
+});
+
+test('a routine that two devices generate under different goals survives an older delete', async () => {
+  const otherGoal = buildGoal({ vision_id: vision.id });
+  const generated = buildRoutine({ goal_id: goal.id });
+  await group.shareRows({ goals: [otherGoal] });
+  group.commit(phone, insertRow('routines', generated));
+  group.commit(tablet, deleteRow('goals', goal.id));
+  group.commit(laptop, insertRow('routines', { ...generated, goal_id: otherGoal.id }));
+  await group.reconnect([0, 1, 2]);
+  expect(phone.getRow('routines', generated.id)).toBeDefined();
 });

@@ -45,6 +45,13 @@ describe.each([
     expect(getTodo(phone).checklist).toEqual([step]);
   });
 
+  test('a step returns by Undo without a tick that was older than its removal', async () => {
+    group.commit(tablet, toggleChecklistItem(todo, step.id));
+    group.commit(phone, editTodo(phone, { checklist: [] }));
+    await group.reconnect(order);
+    expect(getTodo(phone).checklist).toEqual([step]);
+  });
+
   test('an edited next round has the steps and lines of the earlier completion', async () => {
     const addedStep = { id: randomUUID(), title: 'Bread', done: false };
     editTodo(phone, { note: 'One\nThree', checklist: [step, addedStep] });

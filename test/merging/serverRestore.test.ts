@@ -191,6 +191,29 @@ describe.each([
     expect(group.listRejectedOps()).toEqual([]);
   });
 
+  test('a pending check is accepted although its deleted routine is not resent', async () => {
+    const { visions, goals, routines } = buildLinkedRows(phone.getUserId());
+    await group.shareRows({ visions, goals });
+    await restoreBackupAfter(server.database, () => group.shareRows({ routines }));
+    group.commit(phone, putRow('routine_checks', buildCheck(routines[0], '2027-01-09')));
+    group.commit(phone, deleteRow('goals', goals[0].id));
+    await group.reconnect(order);
+    expect(group.listRejectedOps()).toEqual([]);
+  });
+
+  test('a routine stays moved when the delete of its new goal loses', async () => {
+    const { visions, goals, routines } = buildLinkedRows(phone.getUserId());
+    const newGoal = buildGoal({ vision_id: visions[0].id });
+    const [{ id }] = routines;
+    await group.shareRows({ visions, goals: [...goals, newGoal], routines });
+    group.commit(phone, updateRow('routines', id, { goal_id: newGoal.id }));
+    await restoreBackupAfter(server.database, () => group.sync(phone));
+    group.commit(phone, deleteRow('goals', newGoal.id));
+    group.commit(tablet, updateRow('routines', id, { title: 'Swim' }));
+    await group.reconnect(order);
+    expect(phone.getRow('routines', id)).toMatchObject({ title: 'Swim', goal_id: newGoal.id });
+  });
+
   test('a line and a step stay removed although the later copy never held them', async () => {
     await shareTodo();
     await syncEdit(phone, { note: 'Draft', checklist: [buildStep('Milk')] });

@@ -5,7 +5,6 @@ import type { Row, TableName } from '@domain/records/types';
 import { parseRow } from '@domain/records/validation';
 import { mergeCopies, type RowCopy } from '@domain/sync/mergeCopies';
 import { clampRowStamps, inferStamps } from '@domain/sync/rowStamps';
-import { listParentKeys } from '@domain/sync/syncRecord';
 
 import type { RecordsTransaction } from '../RecordsTransaction';
 import type { RemovedRow } from './Replica';
@@ -34,8 +33,6 @@ export function mergeRemovedRow(
   }
 
   const hasOtherValues = listChangedFields(table, currentRow, row).length > 0;
-  // The server can refuse a link. Set here, it would be cleared, kept and sent again without end.
-  if (entry.isUnlink) return hasOtherValues;
   if (!hasOtherValues && !stamps) return false;
 
   const current = toCopy(table, currentRow, stampIndex.getStamps(key));
@@ -43,12 +40,11 @@ export function mergeRemovedRow(
   // Merging a copy with itself gives its stamps in the same form as those of `merged`.
   const hasSameStamps = dequal(merged.stamps, mergeCopies(table, current, current).stamps);
   if (!hasOtherValues && hasSameStamps) return false;
+  // The server can refuse a link. Set here, it would be cleared, kept and sent again without end.
+  if (entry.isUnlink) return true;
 
   const parsed = parseRow(table, merged.row);
-  const hasParents = listParentKeys(table, merged.row).every((parent) =>
-    transaction.getRow(parent.table, parent.id),
-  );
-  if (parsed.ok && hasParents) {
+  if (parsed.ok) {
     transaction.putRow(table, parsed.value);
     stampIndex.setStamps(key, merged.stamps);
   }

@@ -100,12 +100,23 @@ export function listPulledRemovals({ records, sync }: Replica, page: PullRespons
     const removal = { table, row, removedAt: page.server_time };
     if (op === 'delete') return [{ ...removal, parentId: payload.cascaded_from }];
     // The server ignores the copy if it was a user who cleared the link.
-    const unlinks = listParentLinks(table, row)
-      .filter(({ field }) => emptyLinks.some((link) => link.field === field))
-      .map(({ parentId }): Removal => ({ ...removal, parentId, isUnlink: true }));
+    const clearedLinks = listParentLinks(table, row).filter(({ field }) =>
+      emptyLinks.some((link) => link.field === field),
+    );
+    const unlinks = clearedLinks.map(({ parentId }): Removal => ({
+      ...removal,
+      parentId,
+      isUnlink: true,
+    }));
+    if (!wasRevived) return unlinks;
+
     // A delete and a revival can both fall between two pulls.
     const [owner] = listOwnerKeys(table, row);
-    return wasRevived ? [{ ...removal, parentId: owner?.id }, ...unlinks] : unlinks;
+    const unlinkedRow = {
+      ...row,
+      ...Object.fromEntries(clearedLinks.map(({ field }) => [field, null])),
+    };
+    return [{ ...removal, row: unlinkedRow, parentId: owner?.id }, ...unlinks];
   });
 }
 
