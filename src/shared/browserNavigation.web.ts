@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
 /** In order of registration. Only the last one handles an event, as with Android's BackHandler. */
 const backListeners = new Set<(event: NavigateEvent) => void>();
@@ -13,7 +13,8 @@ export function useBrowserBackHandler(
 ): void {
   const handleBack = useEffectEvent(onBack);
 
-  useEffect(() => {
+  // A passive cleanup would let an overlay cancel a Back that follows its removal.
+  useLayoutEffect(() => {
     if (!isEnabled || !('navigation' in window)) return;
     const { navigation } = window;
 
