@@ -6,7 +6,7 @@ import {
   MAX_DATE,
   type LocalDate,
 } from '../dates/localDate';
-import { deriveId, type Id } from '../records/ids';
+import { deriveId } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
 import { getBreakRange } from '../routines/breakRanges';

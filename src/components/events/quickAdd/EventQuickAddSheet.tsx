@@ -11,8 +11,8 @@ import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { formatRelativeDay } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
-import { endsPastMidnight } from '@domain/events/overnight';
 import type { EventFields } from '@domain/events/eventFields';
+import { endsPastMidnight } from '@domain/events/overnight';
 
 import { EventQuickAddChips } from './EventQuickAddChips';
 import { QuickAddInput } from '../../todos/quickAdd/QuickAddInput';
