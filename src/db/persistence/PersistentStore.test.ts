@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@domain/dates/localDate';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { buildRow } from '@domain/records/validation';
+import { getContinuationId } from '@domain/routines/lineage';
 
 import { MANIFEST_KEY } from './manifest';
 import { STORE_VERSION } from './migrations/upgradeStore';
@@ -275,6 +276,19 @@ describe('a warm start', () => {
     const opened = await openFirstScreen();
 
     expect(Object.keys(opened.getState().records.routine_checks)).toEqual([running.id]);
+  });
+
+  test('loads the checks of a continued routine before history', async () => {
+    const ended = buildRoutine({ start_date: '2020-01-01', end_date: '2020-12-31' });
+    device.commit([
+      putRow('routines', ended),
+      putRow('routines', buildRoutine({ id: getContinuationId(ended) })),
+      putRow('routine_checks', buildCheck(ended, ended.start_date)),
+    ]);
+
+    const opened = await openFirstScreen();
+
+    expect(Object.keys(opened.getState().records.routine_checks)).toEqual([ended.id]);
   });
 
   test('loads the entries of active goals and the days of their routines before history', async () => {
