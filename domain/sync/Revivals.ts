@@ -11,6 +11,10 @@ import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
 
+function clampRow(row: Row, maxStamp: Instant): Row {
+  return { ...row, updated_at: getEarlierStamp(row.updated_at, maxStamp) };
+}
+
 /**
  * Makes a delete that arrived before a batch act as if it had arrived after it: the deleted rows
  * that the ops need are rebuilt from the device's copies, and their deletes are repeated at the end.
@@ -66,7 +70,7 @@ export class Revivals {
       if (key.table !== table) this.reviveOwners(key.table, owner);
       // Without a tombstone, a restore has erased the owner.
       if (this.workingSet.getRecord(key)) this.reviveRow(key, owner);
-      else this.rebuildRow(key, owner);
+      else this.rebuildRow(key, clampRow(owner, this.now));
     }
   }
 
@@ -77,8 +81,7 @@ export class Revivals {
 
     // A copy is no work, so it must not be newer than the delete.
     const { stamp, receipts, is_generated } = tombstone.state;
-    const copy = { ...row, updated_at: getEarlierStamp(row.updated_at, stamp) };
-    const isRebuilt = this.rebuildRow(key, copy, { receipts, is_generated });
+    const isRebuilt = this.rebuildRow(key, clampRow(row, stamp), { receipts, is_generated });
     if (isRebuilt && !isCascadedFromParent(tombstone, row)) {
       this.deletions.push({ tombstone, seenHashes });
     }

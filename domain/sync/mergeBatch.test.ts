@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import {
   buildDelete,
@@ -69,6 +71,13 @@ describe('cascades', () => {
     };
     account.push([buildDelete('goals', goal, 1)]);
     expect(account.push([op]).rejected).toMatchObject([{ id: op.id }]);
+  });
+
+  test('an unknown parent is rebuilt from `ancestors`, without a stamp from the future', () => {
+    const row = { ...routine, id: randomUUID(), updated_at: '2999-01-01T00:00:00.000Z' };
+    const op = buildPut('routine_checks', buildCheck(row, '2027-01-08'), 2);
+    account.push([{ ...op, ancestors: [{ table: 'routines', row }] }]);
+    expect(account.getRow('routines', row).updated_at < row.updated_at).toBe(true);
   });
 
   test('a to-do that arrives after its goal was deleted survives unlinked', () => {
