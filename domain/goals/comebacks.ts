@@ -12,6 +12,7 @@ import type { RoutineLog } from '../routines/routineLog';
 /** The first check after `gapDayCount` days without one. */
 export type Comeback = { date: LocalDate; gapDayCount: number };
 
+const MIN_BREAK_DAYS = 2;
 const MIN_LAPSE_DAYS = 7;
 const MIN_LAPSE_MISSES = 3;
 
@@ -21,11 +22,10 @@ export function isMultiDayRange({ start, end }: DateRange): boolean {
 }
 
 function hasBreak(logs: readonly RoutineLog[], gap: DateRange): boolean {
-  return logs.some(({ breakRanges, activeRange }) =>
-    breakRanges.some((range) =>
-      isMultiDayRange(intersectRanges(range, intersectRanges(gap, activeRange))),
-    ),
-  );
+  return logs.some(({ breakRanges, activeRange }) => {
+    const activeGap = intersectRanges(gap, activeRange);
+    return breakRanges.some((range) => isMultiDayRange(intersectRanges(range, activeGap)));
+  });
 }
 
 /** `logs` are one goal's routines. A comeback ends a break or a lapse of all of them. Ascending. */
@@ -34,9 +34,10 @@ export function listComebacks(logs: readonly RoutineLog[]): Comeback[] {
   return checkDates.flatMap((date, index) => {
     const previousDate = checkDates[index - 1];
     if (previousDate === undefined) return [];
+    const gapDayCount = countDaysBetween(previousDate, date) - 1;
+    if (gapDayCount < MIN_BREAK_DAYS) return [];
 
     const gap = { start: addDays(previousDate, 1), end: addDays(date, -1) };
-    const gapDayCount = countDaysBetween(gap.start, date);
     const isLapse =
       gapDayCount >= MIN_LAPSE_DAYS &&
       sumBy(logs, (log) => countExpectedChecks(log, gap)) >= MIN_LAPSE_MISSES;
