@@ -24,7 +24,7 @@ type OverlayProps = {
 export function Overlay({ label, isVisible, onRequestClose, onDismiss, children }: OverlayProps) {
   useFocusReturn();
   useDoubleTapGuard(isVisible ? 'visible' : 'hidden');
-  useBrowserBackHandler(true, () => onRequestClose());
+  useBrowserBackHandler(isVisible, () => onRequestClose());
   const notifyDismissed = useEffectEvent(onDismiss);
 
   // Android's modal has no dismiss event. It leaves the screen in the commit that hides it.
