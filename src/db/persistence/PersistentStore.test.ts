@@ -5,8 +5,10 @@ import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { buildRow } from '@domain/records/validation';
 import { getContinuationId } from '@domain/routines/lineage';
 
+import { diffBuckets } from './ChangeLog';
 import { MANIFEST_KEY } from './manifest';
 import { STORE_VERSION } from './migrations/upgradeStore';
+import { splitState } from './storedState';
 import { compactLog, createSilentCoordinator } from '../../../test/support/deviceStorage';
 import { MemoryStorage } from '../../../test/support/MemoryStorage';
 import {
@@ -150,6 +152,16 @@ describe('a compaction', () => {
       expect(device.listUnsentOps()).toHaveLength(3 + device.listRows('events').length);
     },
   );
+});
+
+test('a row that returns does not store the other removed rows again', () => {
+  const todos = Array.from({ length: 50 }, () => buildTodo());
+  device.commit(todos.map((todo) => putRow('todos', todo)));
+  device.commit(todos.map(({ id }) => deleteRow('todos', id)));
+  const state = device.getState();
+  const sync = { ...state.sync, removedRows: [state.sync.removedRows[0].slice(1)] };
+
+  expect(diffBuckets(splitState(state), splitState({ ...state, sync }))).toHaveLength(1);
 });
 
 test('a log that is longer than one read is loaded whole', async () => {
