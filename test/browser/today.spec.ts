@@ -114,7 +114,7 @@ test.describe('routines', () => {
     ).toBeChecked();
   });
 
-  test('a long day mounts its rows and sections as they scroll into view', async ({
+  test('all of a long day scrolls into view in a browser that is never idle', async ({
     page,
     account,
     openApp,
@@ -125,6 +125,9 @@ test.describe('routines', () => {
       ...buildRoutines('Daily'),
       ...buildRoutines('Weekly', { ...buildWeekly(1), checks: ['2027-01-05'] }),
     ]);
+    await page.addInitScript(() =>
+      Object.defineProperty(window, 'requestIdleCallback', { get: () => () => 1, set() {} }),
+    );
     await openApp();
     await expect(getCheckbox(page, 'Daily 10')).toBeVisible();
     await expect(getCheckbox(page, 'Daily 49')).toHaveCount(0);
@@ -133,6 +136,24 @@ test.describe('routines', () => {
     await scrollDownTo(getCheckbox(page, 'Daily 49'));
     await scrollDownTo(getCheckbox(page, 'Weekly 49'));
     await scrollDownTo(getButton(page, 'Write today'));
+  });
+
+  test('the sections of a long day stay mounted when a routine moves', async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    await seedRoutines(account, [
+      ...Array.from({ length: 8 }, (_, index) => ({ title: `Daily ${index}` })),
+      { ...buildWeekly(1), title: 'Row', checks: ['2027-01-05'] },
+      { ...buildWeekly(1), title: 'Swim' },
+    ]);
+    await openApp();
+    const addButton = await (await scrollDownTo(getButton(page, 'Add to-do'))).elementHandle();
+    await getCheckbox(page, 'Swim').click();
+    await scrollDownTo(getCheckbox(page.getByRole('group', { name: 'Done this week' }), 'Swim'));
+
+    expect(await addButton.evaluate((element) => element.isConnected)).toBe(true);
   });
 
   test('a quota that needs every remaining day says so', async ({ page, account, openApp }) => {

@@ -30,9 +30,6 @@ const MAX_TALL_ROW_COUNT = 3;
 /** This many rows fill what is left of a phone's window on Today. */
 export const INITIAL_ROW_COUNT = 6;
 
-/** Today keeps one window of content mounted on each side of the visible one. */
-export const WINDOW_SIZE = 3;
-
 const GROUPS: DayGroup[] = ['due', 'week', 'month', 'break'];
 
 type DayRoutinesProps = {
@@ -86,7 +83,6 @@ export function DayRoutines({ date, excludedIds = [], isVirtualized = false }: D
           renderItem={renderRow}
           ItemSeparatorComponent={RowDivider}
           initialNumToRender={isBelowWindow ? 1 : INITIAL_ROW_COUNT}
-          windowSize={WINDOW_SIZE}
         />
       </Card>
     );
