@@ -12,15 +12,37 @@ import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
 import { DayTodos } from '@/components/todos/DayTodos';
+import { selectWeekStart } from '@/db/selectors/rows';
+import { selectIsHistoryLoaded, selectSyncPhase } from '@/db/selectors/sync';
 import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
-import { useIsDayLoaded } from '@/hooks/today/useIsDayLoaded';
+import { useAppSelector } from '@/hooks/store';
 import { useViewedDate } from '@/hooks/today/useViewedDate';
 import { useToday } from '@/shared/clock';
 import { Button } from '@/shared/components/Button';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { Screen } from '@/shared/components/Screen';
 import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
-import { addDays, DAYS_PER_WEEK } from '@domain/dates/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekRange,
+  isInRange,
+  type LocalDate,
+} from '@domain/dates/localDate';
+
+/**
+ * False while rows that `date`'s figures depend on are still arriving. Storage loads the current
+ * week first. A stalled first sync does not block the day; the sync banner reports it.
+ */
+function useIsDayLoaded(date: LocalDate): boolean {
+  const today = useToday();
+  return useAppSelector(
+    (state) =>
+      selectSyncPhase(state) !== 'receiving' &&
+      (selectIsHistoryLoaded(state) ||
+        isInRange(date, getWeekRange(today, selectWeekStart(state)))),
+  );
+}
 
 export function TodayScreen() {
   const today = useToday();

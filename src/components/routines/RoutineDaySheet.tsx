@@ -2,8 +2,8 @@ import Coffee from '@lucide/icons/icons/coffee';
 import { useState } from 'react';
 
 import { describeBreak } from '@/components/breaks/describeBreak';
-import { useRoutineDayForm } from '@/hooks/routines/useRoutineDayForm';
-import { useToday } from '@/shared/clock';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { getNow, useToday } from '@/shared/clock';
 import { AmountField } from '@/shared/components/fields/AmountField';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { TextField } from '@/shared/components/fields/TextField';
@@ -12,10 +12,30 @@ import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import { formatAmount, formatLongDate } from '@/shared/format';
 import type { LocalDate } from '@domain/dates/localDate';
 import { isSkip } from '@domain/routines/breaks';
-import { getAmountPatch, getCheckPatch } from '@domain/routines/dayDraft';
+import {
+  editRoutineDay,
+  getAmountPatch,
+  getCheckPatch,
+  getDayDraft,
+} from '@domain/routines/dayDraft';
 import { isRestDay } from '@domain/routines/expectation';
 import { canCheckOn, listBreaksOn, type RoutineLog } from '@domain/routines/routineLog';
 import { MAX_TEXT_LENGTH } from '@domain/text/text';
+
+/** The form for the check, skip, amount and note of `date`. */
+function useRoutineDayForm(log: RoutineLog, date: LocalDate) {
+  const [before] = useState(() => getDayDraft(log, date));
+  const initialValues = { ...before, routine_id: log.routine.id, date };
+
+  return useRecordForm({
+    table: 'routine_days',
+    draftKey: `${log.routine.id} ${date}`,
+    initialValues,
+    buildMutations: ({ amount, note }, _mutation, values) =>
+      editRoutineDay(log, date, { before, after: { ...values, amount, note } }, getNow()),
+    getUndoMessage: () => 'Day saved',
+  });
+}
 
 type RoutineDaySheetProps = {
   log: RoutineLog;

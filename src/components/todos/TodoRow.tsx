@@ -2,10 +2,11 @@ import Calendar from '@lucide/icons/icons/calendar';
 import Check from '@lucide/icons/icons/check';
 import ChevronDown from '@lucide/icons/icons/chevron-down';
 import ChevronUp from '@lucide/icons/icons/chevron-up';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectCurrentTodo } from '@/db/selectors/todos';
@@ -20,11 +21,12 @@ import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { Todo } from '@domain/records/types';
 
+import { DragHandle } from './list/DragHandle';
+import { DragControlsContext } from './list/TodoListContext';
 import { TodoFieldSheet, type TodoField } from './sheets/TodoFieldSheet';
 import { TodoMenu } from './sheets/TodoMenu';
 import { TodoCheckbox } from './TodoCheckbox';
 import { TodoChecklist } from './TodoChecklist';
-import { TodoMenuButton } from './TodoMenuButton';
 import { useTodoMeta, type TodoContext } from './useTodoMeta';
 
 const NO_TIMES = { due_time: null, duration_min: null };
@@ -117,6 +119,18 @@ export const TodoRow = memo(function TodoRow({
     </>
   );
 });
+
+type TodoMenuButtonProps = { todo: Todo; onPress: () => void };
+
+/** Opens the row's menu. In a list in manual order it is also the drag handle. */
+function TodoMenuButton({ todo, onPress }: TodoMenuButtonProps) {
+  const dragControls = use(DragControlsContext);
+  const label = `Actions for ${todo.title}`;
+  if (dragControls && !todo.done) {
+    return <DragHandle todo={todo} label={label} controls={dragControls} onPress={onPress} />;
+  }
+  return <IconButton icon={Ellipsis} label={label} variant="plain" onPress={onPress} />;
+}
 
 const styles = StyleSheet.create({
   // The buttons' empty margins overlap the row's padding, which leaves more width for the title.

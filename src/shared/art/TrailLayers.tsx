@@ -1,9 +1,20 @@
+import { useEffect } from 'react';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { G, Path, type PathProps } from 'react-native-svg';
 
 import type { ArtPalette } from '@/theme/artPalettes';
 
-import { AnimatedDash } from './AnimatedDash';
 import { getLitLength, TRAIL_STROKES, type Trail } from './trail';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+// With reduced motion enabled, `withTiming` jumps to its end value.
+const LIGHTING_TIMING = { duration: 1800, easing: Easing.inOut(Easing.cubic) };
 
 export type TrailLayersProps = {
   trail: Trail;
@@ -54,4 +65,17 @@ export function TrailLayers({
       })}
     </G>
   );
+}
+
+type AnimatedDashProps = { pathProps: PathProps; initialOffset: number; offset: number };
+
+function AnimatedDash({ pathProps, initialOffset, offset }: AnimatedDashProps) {
+  const animatedOffset = useSharedValue(initialOffset);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: animatedOffset.get() }));
+
+  useEffect(() => {
+    animatedOffset.set(withTiming(offset, LIGHTING_TIMING));
+  }, [animatedOffset, offset]);
+
+  return <AnimatedPath {...pathProps} animatedProps={animatedProps} />;
 }

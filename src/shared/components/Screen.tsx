@@ -1,5 +1,7 @@
-import { createContext, use, type ReactNode, type Ref } from 'react';
-import { View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, use, useCallback, type ReactNode, type Ref } from 'react';
+import { Platform, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -9,19 +11,26 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BarScope } from '@/theme/BarScope';
-import { darkColors } from '@/theme/colors';
+import { applyOpacity, darkColors } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { useDoubleTapGuard } from '../doubleTap/DoubleTapGuard';
 import { useBottomInset } from '../useBottomInset';
-import { useDocumentTitle } from '../useDocumentTitle';
 import { useIsKeyboardVisible } from './keyboard/useIsKeyboardVisible';
-import { StatusBarShade } from './StatusBarShade';
 import { ToastOutlet } from './toast/ToastOutlet';
 
 const ScrollPaddingContext = createContext(0);
+
+/** Sets the browser tab's title while the calling screen is focused. */
+function useDocumentTitle(title: string): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${title} · Waylight`;
+    }, [title]),
+  );
+}
 
 /** The bottom padding with which a list inside a `Screen` scrolls clear of floating controls. */
 export function useScrollPadding(): number {
@@ -146,6 +155,18 @@ export function Screen({
   );
 }
 
+/** Keeps the status bar legible over night art, and over the content that scrolls under it. */
+function StatusBarShade() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.shade, { height: insets.top }]}>
+      {isFocused && insets.top > 0 && <StatusBar style="light" />}
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors, radius }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
@@ -170,5 +191,12 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderTopRightRadius: radius.sheet,
     boxShadow: `0 0 0 1px ${colors.cardBorder}`,
     backgroundColor: colors.card,
+  },
+  shade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: applyOpacity(darkColors.page, 0.6),
   },
 }));

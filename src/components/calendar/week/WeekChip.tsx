@@ -1,10 +1,14 @@
 import type { LucideIconData } from '@lucide/icons';
+import CalendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
+import Check from '@lucide/icons/icons/check';
 import Circle from '@lucide/icons/icons/circle';
 import CircleCheck from '@lucide/icons/icons/circle-check';
 import Feather from '@lucide/icons/icons/feather';
 import Flag from '@lucide/icons/icons/flag';
+import Pencil from '@lucide/icons/icons/pencil';
 import Plus from '@lucide/icons/icons/plus';
 import Repeat from '@lucide/icons/icons/repeat';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Smartphone from '@lucide/icons/icons/smartphone';
 import Sparkle from '@lucide/icons/icons/sparkle';
 import Square from '@lucide/icons/icons/square';
@@ -16,7 +20,9 @@ import { View } from 'react-native';
 import { getEventHref } from '@/components/events/eventLabels';
 import { TodoFieldSheet } from '@/components/todos/sheets/TodoFieldSheet';
 import { useItemColor } from '@/hooks/calendar/useItemColor';
+import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { Icon } from '@/shared/components/Icon';
+import { MenuSheet, type MenuItem } from '@/shared/components/sheet/MenuSheet';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatTime } from '@/shared/format';
@@ -28,11 +34,11 @@ import { getItemTitle, isItemDone, type CalendarItem } from '@domain/calendar/it
 import { getItemInterval } from '@domain/calendar/timeline';
 import type { LocalDate } from '@domain/dates/localDate';
 import { fromMinuteOfDay } from '@domain/dates/localTime';
+import type { Todo } from '@domain/records/types';
 
 import { Draggable } from '../drag/Draggable';
 import { getItemSurfaceStyle } from '../itemSurface';
 import { SessionMenu } from '../SessionMenu';
-import { PlacedTodoMenu } from './PlacedTodoMenu';
 
 const PILL_HEIGHT = 34;
 
@@ -143,6 +149,20 @@ export function PlaceholderChip({ label }: { label: string }) {
       </View>
     </View>
   );
+}
+
+type PlacedTodoMenuProps = { todo: Todo; onMove: () => void; onClose: () => void };
+
+function PlacedTodoMenu({ todo, onMove, onClose }: PlacedTodoMenuProps) {
+  const { completeTodos, reopenTodos } = useTodoActions();
+  const stateItems: MenuItem[] = todo.done
+    ? [{ label: 'Mark as not done', icon: RotateCcw, onPress: () => reopenTodos([todo]) }]
+    : [
+        { label: 'Mark as done', icon: Check, onPress: () => completeTodos([todo]) },
+        { label: 'Move to another day', icon: CalendarArrowUp, onPress: onMove },
+      ];
+  const editItem = { label: 'Edit', icon: Pencil, onPress: () => router.push(`/todos/${todo.id}`) };
+  return <MenuSheet title={todo.title} items={[...stateItems, editItem]} onClose={onClose} />;
 }
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
