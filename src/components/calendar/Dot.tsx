@@ -15,12 +15,12 @@ type DotProps = {
 
 export function Dot({ kind, elongation = 0, style }: DotProps) {
   const styles = useStyles();
-  const width = DOT_SIZE + Math.round(elongation * MAX_EXTRA_WIDTH);
-  return <View testID={`dot-${kind}`} style={[styles.dot, styles[kind], { width }, style]} />;
+  const pillStyle = elongation > 0 && { width: DOT_SIZE + Math.round(elongation * MAX_EXTRA_WIDTH) };
+  return <View testID={`dot-${kind}`} style={[styles.dot, styles[kind], pillStyle, style]} />;
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  dot: { height: DOT_SIZE, borderRadius: radius.pill },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
   event: { backgroundColor: colors.event },
   todo: { backgroundColor: colors.todo },
   laterRound: { borderWidth: 1, borderColor: colors.todo },

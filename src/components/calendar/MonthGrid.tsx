@@ -1,7 +1,8 @@
+import { createContext, use, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { getFirstWeekday, type LocalDate, type WeekStart } from '@domain/dates/localDate';
+import { countMonthsBetween, getFirstWeekday, type LocalDate, type WeekStart } from '@domain/dates/localDate';
 
 import { DayCell } from './DayCell';
 
@@ -22,26 +23,42 @@ function MonthDay({ date, state }: MonthDayProps) {
   return date && <DayCell date={date.dateString} isOutsideMonth={state === 'disabled'} />;
 }
 
-function EmptyHeader() {
+const MonthStartContext = createContext<LocalDate | null>(null);
+
+/** What the library passes to a custom header. `month` is an XDate. */
+type HeaderProps = {
+  month: { toString: (format: string) => string };
+  addMonth: (count: number) => void;
+};
+
+/** Turns the grid before the next paint, which a change of `initialDate` would do only after it. */
+function MonthController({ month, addMonth }: HeaderProps) {
+  const start = use(MonthStartContext);
+  useLayoutEffect(() => {
+    if (start) addMonth(countMonthsBetween(month.toString('yyyy-MM-dd'), start));
+  }, [addMonth, month, start]);
   return null;
 }
 
 type MonthGridProps = {
-  /** The first date of the month. The library reads it on mount only. */
+  /** The first date of the month. */
   start: LocalDate;
   weekStart: WeekStart;
   height: number;
 };
 
 export function MonthGrid({ start, weekStart, height }: MonthGridProps) {
+  const [initialStart] = useState(start);
   return (
+    <MonthStartContext value={start}>
     <Calendar
-      current={start}
+      current={initialStart}
       firstDay={getFirstWeekday(weekStart)}
-      customHeader={EmptyHeader}
+      customHeader={MonthController}
       dayComponent={MonthDay}
       theme={GRID_THEME}
       style={{ height }}
     />
+</MonthStartContext>
   );
 }

@@ -23,21 +23,24 @@ type SwipePagerProps = {
   onTurn: (step: number) => void;
 };
 
-/** A row of pages that follows the finger. The adjacent pages mount with the first drag. */
+/**
+ * A row of pages that follows the finger. The adjacent pages mount with a drag. A turn without a
+ * swipe unmounts them, and gives the current page a new `start`, so that its views are reused.
+ */
 export function SwipePager({ view, selectedDate, renderPage, onTurn }: SwipePagerProps) {
   const currentStart = getPageStart(selectedDate, view, use(WeekStartContext));
   const windowWidth = useWindowDimensions().width;
   // The first layout event follows the first paint, and a width of 0 would refuse a drag until then.
   const [width, setWidth] = useState(windowWidth);
-  const [hasDragged, setHasDragged] = useState(false);
+  const [draggedStart, setDraggedStart] = useState<LocalDate | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  // A swipe leaves the pages in place and slides the surface. Any other turn moves the pages.
+  // A swipe leaves the pages in place and slides the surface.
   const [swipedPageCount, setSwipedPageCount] = useState(0);
   const restOffset = -swipedPageCount * width;
-  const pageOffsets = hasDragged ? [-1, 0, 1] : [0];
+  const pageOffsets = draggedStart === currentStart ? [-1, 0, 1] : [0];
 
   function startDrag() {
-    setHasDragged(true);
+    setDraggedStart(currentStart);
     setIsDragging(true);
   }
 
@@ -48,6 +51,7 @@ export function SwipePager({ view, selectedDate, renderPage, onTurn }: SwipePage
     const step = -Math.sign(distance);
     playHaptic('selection');
     setSwipedPageCount(swipedPageCount + step);
+    setDraggedStart(addPages(currentStart, view, step));
     onTurn(step);
   }
 
@@ -65,10 +69,10 @@ export function SwipePager({ view, selectedDate, renderPage, onTurn }: SwipePage
         onDragEnd={endDrag}
       >
         {pageOffsets.map((offset) => {
-          const start = addPages(currentStart, view, offset);
+          const position = swipedPageCount + offset;
           return (
-            <Page key={start} position={swipedPageCount + offset} isCurrent={offset === 0}>
-              {renderPage(start)}
+            <Page key={position} position={position} isCurrent={offset === 0}>
+              {renderPage(addPages(currentStart, view, offset))}
             </Page>
           );
         })}

@@ -1,11 +1,15 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { assignLanes, type OccurrenceDates } from '@domain/calendar/cellTitles';
 import {
   listCalendarTodos,
+  removeLayers,
+  type CalendarLayer,
   type DayContents,
   type DeviceOccurrence,
 } from '@domain/calendar/dayContents';
+import { getDayMarks, type DayMarks } from '@domain/calendar/dayMarks';
 import type { CalendarItem } from '@domain/calendar/items';
 import { listLaterRounds } from '@domain/calendar/laterRounds';
 import { listSessions } from '@domain/calendar/sessions';
@@ -69,8 +73,8 @@ const getCalendarTodos = weakMapMemoize(listCalendarTodos);
 
 const getSessions = weakMapMemoize(listSessions);
 
-/** The object is new on each call, but its fields are stable: use `shallowEqual`. */
-export function selectDayContents(
+/** Leaves out the sessions, which no mark shows and which take a pass over every routine. */
+function selectMarkedContents(
   state: RootState,
   date: LocalDate,
   today: LocalDate,
@@ -88,13 +92,39 @@ export function selectDayContents(
     ),
     laterRounds:
       groupLaterRounds(selectOpenTodos(state), getMonth(date), today).get(date) ?? NO_ITEMS,
-    sessions: getSessions(selectMonthLogs(state, date), date),
+    sessions: NO_ITEMS,
     deadlines: selectGoalsByDeadline(state).get(date) ?? NO_ITEMS,
     achievements: selectGoalsByAchievementDate(state).get(date) ?? NO_ITEMS,
     diaryEntry: selectDiaryEntry(state, date) ?? null,
     completion: completion?.totalCount ? completion : null,
     isBreak: selectIsWholeDayBreak(state, date),
   };
+}
+
+/** The object is new on each call, but its fields are stable: use `shallowEqual`. */
+export function selectDayContents(
+  state: RootState,
+  date: LocalDate,
+  today: LocalDate,
+): DayContents {
+  const sessions = getSessions(selectMonthLogs(state, date), date);
+  return { ...selectMarkedContents(state, date, today), sessions };
+}
+
+/**
+ * Returns the selector of one day cell. Every cell runs it after every action, so it derives the
+ * marks again only if the day's contents have changed.
+ */
+export function createDayMarksSelector(
+  date: LocalDate,
+  today: LocalDate,
+  hiddenLayers: readonly CalendarLayer[],
+): (state: RootState) => DayMarks {
+  const getMarks = lruMemoize(
+    (day: DayContents) => getDayMarks(removeLayers(day, hiddenLayers)),
+    shallowEqual,
+  );
+  return (state) => getMarks(selectMarkedContents(state, date, today));
 }
 
 const getLanes = weakMapMemoize((...days: (readonly OccurrenceDates[])[]) =>

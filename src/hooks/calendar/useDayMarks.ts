@@ -1,10 +1,9 @@
 import { dequal } from 'dequal/lite';
 
-import { selectDayContents } from '@/db/selectors/calendar';
+import { createDayMarksSelector } from '@/db/selectors/calendar';
 import { useToday } from '@/shared/clock';
 import { formatLongDate } from '@/shared/format';
-import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
-import { getDayMarks } from '@domain/calendar/dayMarks';
+import type { CalendarLayer } from '@domain/calendar/dayContents';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { useAppSelector } from '../store';
@@ -12,9 +11,6 @@ import { useAppSelector } from '../store';
 /** The marks of `date`, and the accessible name that describes them. */
 export function useDayMarks(date: LocalDate, hiddenLayers: readonly CalendarLayer[] = []) {
   const today = useToday();
-  const marks = useAppSelector(
-    (state) => getDayMarks(removeLayers(selectDayContents(state, date, today), hiddenLayers)),
-    dequal,
-  );
+  const marks = useAppSelector(createDayMarksSelector(date, today, hiddenLayers), dequal);
   return { marks, label: [formatLongDate(date, today), ...marks.descriptions].join(', ') };
 }
