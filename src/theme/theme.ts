@@ -13,18 +13,9 @@ type ColorScheme = 'dark' | 'light';
 export type ThemePreference = ColorScheme | 'system';
 
 /** The colors that text and icons take. */
-export type Tone =
-  | 'text'
-  | 'secondary'
-  | 'muted'
-  | 'accent'
-  | 'danger'
-  | 'success'
-  | 'event'
-  | 'todo'
-  | 'diary'
-  | 'onFill'
-  | 'onGold';
+export const TONES = ['text','secondary','muted','accent','danger','success','event','todo','diary','onFill','onGold'] as const;
+
+export type Tone = (typeof TONES)[number];
 
 function buildTheme(scheme: ColorScheme) {
   const isDark = scheme === 'dark';

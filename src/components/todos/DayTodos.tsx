@@ -1,7 +1,8 @@
 import ChevronDown from '@lucide/icons/icons/chevron-down';
 import ChevronUp from '@lucide/icons/icons/chevron-up';
+import { dequal } from 'dequal/lite';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectDaySections } from '@/db/selectors/todos';
@@ -62,7 +63,8 @@ export function DayTodos({ date }: DayTodosProps) {
 
 type SectionCardProps = { section: TodoSection; date: LocalDate; hasHeading: boolean };
 
-function SectionCard({ section, date, hasHeading }: SectionCardProps) {
+/** A write rebuilds every section, so they are compared by their rows. */
+const SectionCard = memo(function SectionCard({ section, date, hasHeading }: SectionCardProps) {
   const { kind, todos } = section;
   const today = useToday();
   const { rescheduleTodos } = useTodoActions();
@@ -110,7 +112,7 @@ function SectionCard({ section, date, hasHeading }: SectionCardProps) {
       )}
     </Card>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.sm },

@@ -35,12 +35,15 @@ export function Card({
   );
 }
 
+/** One element, so that React skips it when a card renders again. */
+const DIVIDER = <Divider isInset />;
+
 function insertDividers(children: ReactNode): ReactNode {
   return Children.toArray(children)
     .filter(isValidElement)
     .map((child, index) => (
       <Fragment key={child.key}>
-        {index > 0 && <Divider isInset />}
+        {index > 0 && DIVIDER}
         {child}
       </Fragment>
     ));

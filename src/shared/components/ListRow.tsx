@@ -1,5 +1,5 @@
 import ChevronRight from '@lucide/icons/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
@@ -77,16 +77,21 @@ export function ListRow({
     </>
   );
 
+  const isBodyOnly = [leading, trailing, action, style].every((part) => part === undefined);
+  const bodyStyle = [styles.body, isBodyOnly ? styles.onlyBody : styles.innerBody];
+  const body = bodyProps.onPress ? (
+    <Touchable style={bodyStyle} {...bodyProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={bodyStyle}>{content}</View>
+  );
+  if (isBodyOnly) return body;
+
   return (
     <View style={[styles.row, hasActionLine && styles.wrapping, style]}>
       {leading}
-      {bodyProps.onPress ? (
-        <Touchable style={styles.body} {...bodyProps}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.body}>{content}</View>
-      )}
+      {body}
       {trailing}
       {hasActionLine ? <View style={styles.actionLine}>{action}</View> : action}
     </View>
@@ -95,6 +100,7 @@ export function ListRow({
 
 function MetaLine({ lineCount, children }: { lineCount: number; children: ReactNode }) {
   const styles = useStyles();
+  if (isValidElement(children) && children.type === Text) return children;
   if (typeof children !== 'string') return <View style={styles.meta}>{children}</View>;
   return (
     <Text variant="detail" tone="secondary" numberOfLines={lineCount}>
@@ -111,17 +117,17 @@ const useStyles = createStyles(({ radius, sizes, spacing }) => ({
     paddingHorizontal: spacing.md,
   },
   body: {
-    flex: 1,
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
-    marginHorizontal: -spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radius.small,
     outlineOffset: -2,
   },
+  innerBody: { flex: 1, marginHorizontal: -spacing.xs },
+  onlyBody: { marginHorizontal: spacing.md - spacing.xs },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
   actionLine: { width: '100%', alignItems: 'flex-end', paddingBottom: spacing.sm },
   text: { flex: 1 },

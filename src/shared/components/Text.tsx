@@ -3,8 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { MaxFontScaleContext } from '@/theme/BarScope';
 import { createStyles } from '@/theme/createStyles';
-import type { Tone } from '@/theme/theme';
-import { useTheme } from '@/theme/ThemeProvider';
+import { TONES, type Tone } from '@/theme/theme';
 import { MAX_FONT_SCALES, type TextVariant } from '@/theme/typography';
 
 type TextProps = NativeTextProps & {
@@ -27,14 +26,14 @@ export function Text({
   ...props
 }: TextProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles[variant], align && styles[align], { color: color ?? colors[tone] }, style]}
+      style={[styles[variant], align && styles[align], color ? { color } : toneStyles[tone], style]}
       {...props}
     />
   );
@@ -45,3 +44,7 @@ const useStyles = createStyles(({ typography }) => ({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));
+
+const useToneStyles = createStyles(({ colors }) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);

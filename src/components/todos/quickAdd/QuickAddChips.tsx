@@ -18,6 +18,7 @@ import { ChipRow } from '@/shared/components/ChipRow';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
 import { useTheme, useIsNarrowWindow } from '@/theme/ThemeProvider';
+import type { TodoListRow } from '@domain/records/types';
 import { describeRule } from '@domain/recurrence/describe';
 import { formatCount } from '@domain/text/text';
 import { PRIORITY_LABELS } from '@domain/todos/labels';
@@ -48,7 +49,6 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
   const draft = (drafts.length === 1 && drafts[0]) || buildPlainDraft('', options);
   const { colors } = useTheme();
   const today = useToday();
-  const isNarrow = useIsNarrowWindow();
   const goals = useAppSelector(selectActiveGoals);
   const lists = useAppSelector(selectTodoLists);
   const goal = useAppSelector((state) => selectRow(state, 'goals', draft.goal_id));
@@ -62,20 +62,14 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
     focusInput();
   }
 
-  /** A chip dismisses what was read from the text for its field, or else opens its picker. */
-  function getChipProps(field: Field, value: string | null): ComponentProps<typeof Chip> {
-    const { name, plural, emptyLabel } = FIELD_NAMES[field];
-    if (readings.some(({ kind }) => kind === field)) {
-      const count = countReadValues(drafts, field);
-      const summary = drafts.length === 1 && value ? value : formatCount(count, field, plural);
-      return getRemovableChipProps(field, summary, () => dismissField(field));
+  function getChipProps(field: Field, value: string | null): FieldChipProps {
+    if (!readings.some(({ kind }) => kind === field)) {
+      const isSet = field === 'date' ? options.date !== null : value !== null;
+      return { field, value, state: isSet ? 'chosen' : 'empty', onPress: setSheet };
     }
-    return {
-      isSelected: field === 'date' ? options.date !== null : value !== null,
-      label: value ?? (isNarrow ? undefined : emptyLabel),
-      'aria-label': `${name}: ${value ?? 'None'}`,
-      onPress: () => setSheet(field),
-    };
+    const countLabel = formatCount(countReadValues(drafts, field), field, FIELD_NAMES[field].plural);
+    const summary = drafts.length === 1 && value ? value : countLabel;
+    return { field, value: summary, state: 'read', onPress: dismissField };
   }
 
   return (
@@ -86,24 +80,24 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
         </Text>
       )}
       <ChipRow layout="wrap">
-        <Chip
+        <FieldChip
           icon={draft.rrule ? Repeat : Calendar}
           {...getChipProps('date', describeDueDate(draft, today) ?? 'No date')}
         />
         {(lists.length > 0 || readings.some(({ kind }) => kind === 'list')) && (
-          <Chip
+          <FieldChip
             icon={list ? undefined : Hash}
-            leading={list && <ListDot list={list} />}
+            list={list}
             style={styles.namedChip}
             {...getChipProps('list', listLabel)}
           />
         )}
-        <Chip
+        <FieldChip
           icon={Flag}
           color={hasPriority ? colors[PRIORITY_TONES[draft.priority]] : undefined}
           {...getChipProps('priority', hasPriority ? PRIORITY_LABELS[draft.priority] : null)}
         />
-        <Chip
+        <FieldChip
           icon={Target}
           style={styles.namedChip}
           {...getChipProps('goal', goal?.title ?? null)}
@@ -143,6 +137,35 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
         />
       )}
     </>
+  );
+}
+
+type FieldChipProps = Pick<ComponentProps<typeof Chip>, 'icon' | 'color' | 'style'> & {
+  field: Field;
+  value: string | null;
+  /** A press dismisses a value that was `read` from the text, and otherwise opens the picker. */
+  state: 'empty' | 'chosen' | 'read';
+  list?: TodoListRow;
+  onPress: (field: Field) => void;
+};
+
+/** Its props are unchanged by most keystrokes, which therefore do not render the `Chip`. */
+function FieldChip({ field, value, state, list, icon, color, style, onPress }: FieldChipProps) {
+  const isNarrow = useIsNarrowWindow();
+  const { name, emptyLabel } = FIELD_NAMES[field];
+  const appearance = { icon, color, style, leading: list && <ListDot list={list} /> };
+  const handlePress = () => onPress(field);
+  if (state === 'read' && value) {
+    return <Chip {...appearance} {...getRemovableChipProps(field, value, handlePress)} />;
+  }
+  return (
+    <Chip
+      {...appearance}
+      isSelected={state === 'chosen'}
+      label={value ?? (isNarrow ? undefined : emptyLabel)}
+      aria-label={`${name}: ${value ?? 'None'}`}
+      onPress={handlePress}
+    />
   );
 }
 
