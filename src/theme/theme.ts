@@ -13,7 +13,19 @@ type ColorScheme = 'dark' | 'light';
 export type ThemePreference = ColorScheme | 'system';
 
 /** The colors that text and icons take. */
-export const TONES = ['text','secondary','muted','accent','danger','success','event','todo','diary','onFill','onGold'] as const;
+export const TONES = [
+  'text',
+  'secondary',
+  'muted',
+  'accent',
+  'danger',
+  'success',
+  'event',
+  'todo',
+  'diary',
+  'onFill',
+  'onGold',
+] as const;
 
 export type Tone = (typeof TONES)[number];
 

@@ -1,9 +1,12 @@
-import { pressRole } from './support/actions';
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, pressRole } from './support/actions';
 import { advanceTime } from './support/phone';
 import { renderApp, TODAY } from './support/renderApp';
 import { buildEvent, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
 
 const mockRenderedTitles = new Set();
+const mockRenderedChipLabels = new Set();
 
 jest.mock('@/shared/components/ListRow', () => {
   const { Profiler } = jest.requireActual('react');
@@ -14,6 +17,16 @@ jest.mock('@/shared/components/ListRow', () => {
         <ListRow {...props} />
       </Profiler>
     ),
+  };
+});
+
+jest.mock('@/shared/components/Chip', () => {
+  const { Chip } = jest.requireActual('@/shared/components/Chip');
+  return {
+    Chip: (props) => {
+      mockRenderedChipLabels.add(props.label);
+      return <Chip {...props} />;
+    },
   };
 });
 
@@ -32,17 +45,56 @@ const rows = {
   ),
 };
 
+async function renderSettledApp(path) {
+  await renderApp({ rows, path });
+  await advanceTime(SETTLE_DURATION_MS);
+  mockRenderedTitles.clear();
+  mockRenderedChipLabels.clear();
+}
+
 test.each([
   ['Read', '/'],
   ['Pay', '/'],
   ['Pay', '/todos'],
 ])('checking "%s" at %s renders no other row', async (title, path) => {
-  await renderApp({ rows, path });
-  await advanceTime(SETTLE_DURATION_MS);
-  mockRenderedTitles.clear();
+  await renderSettledApp(path);
 
   await pressRole('checkbox', title);
   await advanceTime(SETTLE_DURATION_MS);
 
   expect([...mockRenderedTitles]).toEqual([title]);
+});
+
+test('a tick renders only the chip whose count changes', async () => {
+  await renderSettledApp('/todos');
+
+  await pressRole('checkbox', 'Pay');
+
+  expect([...mockRenderedChipLabels]).toEqual(['Today 2']);
+});
+
+test('typing a plain title renders no chip', async () => {
+  await renderSettledApp('/todos');
+
+  await fillField('New to-do', 'Print');
+
+  expect([...mockRenderedChipLabels]).toEqual([]);
+});
+
+test('adding a to-do renders no other row', async () => {
+  await renderSettledApp('/todos');
+
+  await fillField('New to-do', 'Print');
+  await pressButton('Save to-do');
+
+  expect([...mockRenderedTitles]).toEqual(['Print']);
+});
+
+test('turning the month reuses its cells', async () => {
+  await renderSettledApp('/calendar');
+  const firstCell = screen.getByRole('radio', { name: /28 December/ });
+
+  await pressButton('Next month');
+
+  expect(firstCell).toHaveAccessibleName(/^Monday,? 1 February/);
 });

@@ -15,7 +15,9 @@ type DotProps = {
 
 export function Dot({ kind, elongation = 0, style }: DotProps) {
   const styles = useStyles();
-  const pillStyle = elongation > 0 && { width: DOT_SIZE + Math.round(elongation * MAX_EXTRA_WIDTH) };
+  const pillStyle = elongation > 0 && {
+    width: DOT_SIZE + Math.round(elongation * MAX_EXTRA_WIDTH),
+  };
   return <View testID={`dot-${kind}`} style={[styles.dot, styles[kind], pillStyle, style]} />;
 }
 

@@ -2,7 +2,12 @@ import { createContext, use, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { countMonthsBetween, getFirstWeekday, type LocalDate, type WeekStart } from '@domain/dates/localDate';
+import {
+  countMonthsBetween,
+  getFirstWeekday,
+  type LocalDate,
+  type WeekStart,
+} from '@domain/dates/localDate';
 
 import { DayCell } from './DayCell';
 
@@ -51,14 +56,14 @@ export function MonthGrid({ start, weekStart, height }: MonthGridProps) {
   const [initialStart] = useState(start);
   return (
     <MonthStartContext value={start}>
-    <Calendar
-      current={initialStart}
-      firstDay={getFirstWeekday(weekStart)}
-      customHeader={MonthController}
-      dayComponent={MonthDay}
-      theme={GRID_THEME}
-      style={{ height }}
-    />
-</MonthStartContext>
+      <Calendar
+        current={initialStart}
+        firstDay={getFirstWeekday(weekStart)}
+        customHeader={MonthController}
+        dayComponent={MonthDay}
+        theme={GRID_THEME}
+        style={{ height }}
+      />
+    </MonthStartContext>
   );
 }

@@ -74,11 +74,7 @@ const getCalendarTodos = weakMapMemoize(listCalendarTodos);
 const getSessions = weakMapMemoize(listSessions);
 
 /** Leaves out the sessions, which no mark shows and which take a pass over every routine. */
-function selectMarkedContents(
-  state: RootState,
-  date: LocalDate,
-  today: LocalDate,
-): DayContents {
+function selectMarkedContents(state: RootState, date: LocalDate, today: LocalDate): DayContents {
   const completion = date <= today ? selectDayCompletion(state, date, today) : null;
   return {
     date,

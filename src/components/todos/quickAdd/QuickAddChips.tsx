@@ -67,7 +67,11 @@ export function QuickAddChips({ quickAdd, focusInput }: QuickAddChipsProps) {
       const isSet = field === 'date' ? options.date !== null : value !== null;
       return { field, value, state: isSet ? 'chosen' : 'empty', onPress: setSheet };
     }
-    const countLabel = formatCount(countReadValues(drafts, field), field, FIELD_NAMES[field].plural);
+    const countLabel = formatCount(
+      countReadValues(drafts, field),
+      field,
+      FIELD_NAMES[field].plural,
+    );
     const summary = drafts.length === 1 && value ? value : countLabel;
     return { field, value: summary, state: 'read', onPress: dismissField };
   }
