@@ -129,7 +129,7 @@ export type UpsertOp = SyncOpBase & {
   intent?: (typeof UPSERT_INTENTS)[number];
   /** The `server_time` of the last complete pull that the device's copy of the row reflects. */
   pulled_at?: Instant;
-  /** For a `create`: whether the device has seen the delete of an earlier row with this id. */
+  /** For a `create`: whether the device has deleted an earlier row with this id. */
   follows_delete?: boolean;
   /** For a resend or a recovery, unless the copy is as it was created. */
   stamps?: RowStamps;

@@ -1,7 +1,14 @@
 import { deleteRow, insertRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildCheck, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+import {
+  buildCheck,
+  buildGoal,
+  buildRoutine,
+  buildRoutineDay,
+  buildTodo,
+  buildVision,
+} from '../support/rows';
 import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -77,4 +84,19 @@ test('a routine that two devices generate under different goals survives an olde
   group.commit(laptop, insertRow('routines', { ...generated, goal_id: otherGoal.id }));
   await group.reconnect([0, 1, 2]);
   expect(phone.getRow('routines', generated.id)).toBeDefined();
+});
+
+test('a new day revives a deleted one, although its delete is pulled before the push', async () => {
+  const day = buildRoutineDay(routine, '2027-01-08');
+  group.commit(phone, putRow('routine_days', { ...day, note: 'Windy' }));
+  group.commit(phone, deleteRow('routine_days', day.id));
+  await group.sync(phone);
+  const { pullChanges } = tablet.api;
+  jest.spyOn(tablet.api, 'pullChanges').mockImplementationOnce((token, cursor) => {
+    group.commit(tablet, putRow('routine_days', { ...day, planned: true }));
+    return pullChanges(token, cursor);
+  });
+  await group.sync(tablet, tablet);
+  await group.reconnect([0, 1, 2]);
+  expect(phone.getRow('routine_days', day.id)).toMatchObject({ note: 'Windy', planned: true });
 });

@@ -1,10 +1,10 @@
 import type { Row, TableName } from '@domain/records/types';
-import { getBaseRow, getOpKey } from '@domain/sync/ops';
+import { getBaseRow } from '@domain/sync/ops';
 import type { SyncOp, TableRow } from '@domain/sync/protocol';
 import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
 import { indexBases } from './opQueue';
-import { findRemovedRow, findRowCopy } from './removedRows';
+import { findRowCopy } from './removedRows';
 import type { Replica } from './Replica';
 
 /**
@@ -12,8 +12,7 @@ import type { Replica } from './Replica';
  * edits. From them the server rebuilds rows that another device deleted before this work was done.
  */
 export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncOp[] {
-  const { queue, pulledAt } = replica.sync;
-  const pendingBases = indexBases(queue);
+  const pendingBases = indexBases(replica.sync.queue);
   const visitedKeys = new Set<string>();
 
   function collectAncestors(table: TableName, fields: Partial<Row> | undefined): TableRow[] {
@@ -31,8 +30,6 @@ export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncO
     if (op.op === 'delete' || listOwnerKeys(op.table, op.payload).length === 0) return op;
 
     const ancestors = [op.payload, op.base].flatMap((fields) => collectAncestors(op.table, fields));
-    if (op.intent !== 'create') return { ...op, ancestors };
-    const followsDelete = findRemovedRow(replica, getOpKey(op)) !== undefined;
-    return { ...op, ancestors, pulled_at: pulledAt, follows_delete: followsDelete || undefined };
+    return { ...op, ancestors };
   });
 }

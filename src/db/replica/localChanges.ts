@@ -3,6 +3,7 @@ import { listChangedFields, pickFields } from '@domain/records/tables';
 import { canCombineEdits } from '@domain/sync/mergeValues';
 import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
 import type { SyncOp, UpsertOp } from '@domain/sync/protocol';
+import { buildBlankRow } from '@domain/sync/retractions';
 import { inferStamps, stampEdit, stampInsertion } from '@domain/sync/rowStamps';
 import { getLaterStamp, type RowStamps } from '@domain/sync/stamps';
 
@@ -107,7 +108,9 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   }
   // An edit that changes nothing revives the row, and overwrites no field if the row survived.
   if ('isUndelete' in mutation) return buildUpsertOp(opId, table, op.payload, mutation.row);
-  return { ...op, intent: 'create' };
+  if (!buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
+  const follows_delete = hasDeleted(sync, change) || undefined;
+  return { ...op, intent: 'create', pulled_at: sync.pulledAt, follows_delete };
 }
 
 function hasDeleted({ sentDeletes, queue }: SyncState, { table, id }: RowChange): boolean {

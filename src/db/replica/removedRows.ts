@@ -43,7 +43,7 @@ const indexBucket = weakMapMemoize((bucket: readonly RemovedRow[]) => ({
   parentKeys: new Set(bucket.flatMap(({ parent }) => (parent ? formatKey(parent) : []))),
 }));
 
-export function findRemovedRow({ sync }: Replica, key: RecordKey): RemovedRow | undefined {
+function findRemovedRow({ sync }: Replica, key: RecordKey): RemovedRow | undefined {
   const entryKey = formatKey(key);
   const bucket = sync.removedRows.findLast((rows) => indexBucket(rows).entriesByKey.has(entryKey));
   return bucket && indexBucket(bucket).entriesByKey.get(entryKey);
