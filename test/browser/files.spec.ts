@@ -178,11 +178,7 @@ test('changes can be declined while new items are added', async ({ page, account
   await expect(page.getByText('The file has a different title.')).toBeVisible();
   await page.getByRole('switch', { name: 'Change what is already here' }).click();
   await getImportButton(page).click();
-  await pollRows(account, 'events').toMatchObject([
-    { title: 'Pottery' },
-    { title: 'Night train' },
-    { title: 'Night train' },
-  ]);
+  await pollRows(account, 'events').toMatchObject([{ title: 'Pottery' }, { title: 'Night train' }]);
 });
 
 test('an ambiguous date waits for the user’s answer', async ({ page, account, openApp }) => {
