@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { Scene } from '@/shared/art/Scene';
+import { getCardFrame } from '@/shared/components/Card';
 import { GoldFill } from '@/shared/components/GoldFill';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
@@ -40,13 +41,8 @@ export function FirstVisionPrompt() {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  card: {
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
-  },
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: getCardFrame(colors),
   scene: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.md },
   action: {
     minHeight: sizes.chip,

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useIsSmallWindow } from '@/hooks/today/useIsSmallWindow';
 import { useCommit } from '@/hooks/useCommit';
 import { getNow, useToday } from '@/shared/clock';
+import { getCardFrame } from '@/shared/components/Card';
 import { MetaItem } from '@/shared/components/MetaItem';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -72,12 +73,9 @@ export function VisionReviewCard({ vision, date, width }: VisionReviewCardProps)
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   card: {
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
+    ...getCardFrame(colors),
     outlineOffset: -1,
   },
   cover: { flexGrow: 1, paddingVertical: spacing.ms },

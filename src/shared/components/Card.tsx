@@ -3,6 +3,8 @@ import { View, type ViewProps } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import type { Theme } from '@/theme/theme';
+import { radius } from '@/theme/tokens';
 
 import { Divider } from './Divider';
 
@@ -49,12 +51,19 @@ function insertDividers(children: ReactNode): ReactNode {
     ));
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  card: {
+/** The border and corners of a card, also for a pressable one that a picture fills. */
+export function getCardFrame(colors: Theme['colors']) {
+  return {
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.cardBorder,
+  } as const;
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: {
+    ...getCardFrame(colors),
     backgroundColor: colors.card,
   },
   padded: { padding: spacing.md },
