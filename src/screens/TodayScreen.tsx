@@ -1,12 +1,10 @@
 import Sun from '@lucide/icons/icons/sun';
-import { StyleSheet } from 'react-native';
 
 import { DayDiary } from '@/components/diary/DayDiary';
 import { DaySchedule } from '@/components/events/DaySchedule';
 import { TodayPrompt } from '@/components/followThrough/TodayPrompt';
 import { DayRoutines } from '@/components/routines/DayRoutines';
 import { DayCelebration } from '@/components/today/DayCelebration';
-import { DaySections } from '@/components/today/DaySections';
 import { DaySummary } from '@/components/today/DaySummary';
 import { DayVisions } from '@/components/today/DayVisions';
 import { TodayHeader } from '@/components/today/TodayHeader';
@@ -14,7 +12,6 @@ import { WeekStrip } from '@/components/today/WeekStrip';
 import { DayTodos } from '@/components/todos/DayTodos';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { selectIsHistoryLoaded, selectSyncPhase } from '@/db/selectors/sync';
-import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { useViewedDate } from '@/hooks/today/useViewedDate';
 import { useToday } from '@/shared/clock';
@@ -22,13 +19,7 @@ import { Button } from '@/shared/components/Button';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { Screen } from '@/shared/components/Screen';
 import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
-import {
-  addDays,
-  DAYS_PER_WEEK,
-  getWeekRange,
-  isInRange,
-  type LocalDate,
-} from '@domain/dates/localDate';
+import { getWeekRange, isInRange, type LocalDate } from '@domain/dates/localDate';
 
 /**
  * False while rows that `date`'s figures depend on are still arriving. Storage loads the current
@@ -49,7 +40,6 @@ export function TodayScreen() {
   const { date, viewDate } = useViewedDate();
   const isLoaded = useIsDayLoaded(date);
   const reportViewChange = useReportViewChange();
-  useLoadDeviceEvents(date, addDays(date, DAYS_PER_WEEK));
 
   function returnToToday() {
     reportViewChange();
@@ -59,8 +49,6 @@ export function TodayScreen() {
   return (
     <Screen
       title="Today"
-      isScrollable={false}
-      contentStyle={styles.content}
       header={<TodayHeader date={date} isLoaded={isLoaded} onSelectDate={viewDate} />}
       floating={
         date !== today && (
@@ -69,26 +57,21 @@ export function TodayScreen() {
       }
     >
       {isLoaded ? (
-        <DaySections date={date}>
-          <>
-            <WeekStrip date={date} onSelect={viewDate} />
-            <DaySummary date={date} />
-            <DayVisions date={date} />
-            <TodayPrompt isEnabled={date === today}>
-              <DayRoutines date={date} isVirtualized />
-              {date === today && <DayCelebration />}
-            </TodayPrompt>
-          </>
+        <>
+          <WeekStrip date={date} onSelect={viewDate} />
+          <DaySummary date={date} />
+          <DayVisions date={date} />
+          <TodayPrompt isEnabled={date === today}>
+            <DayRoutines date={date} />
+            {date === today && <DayCelebration />}
+          </TodayPrompt>
           <DaySchedule date={date} />
           <DayTodos date={date} />
           <DayDiary date={date} />
-        </DaySections>
+        </>
       ) : (
         <LoadingState message="Fetching your day…" />
       )}
     </Screen>
   );
 }
-
-// The list scrolls across the whole window, and centers its own content.
-const styles = StyleSheet.create({ content: { maxWidth: '100%', paddingHorizontal: 0 } });

@@ -2,7 +2,6 @@ import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
-import { scrollDownTo } from './support/scrollDownTo';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
 import { buildGoal, buildReview, buildVision } from '../support/rows';
 
@@ -112,48 +111,6 @@ test.describe('routines', () => {
     await expect(
       getCheckbox(page.getByRole('group', { name: 'Done this week' }), 'Easy run'),
     ).toBeChecked();
-  });
-
-  test('all of a long day scrolls into view in a browser that is never idle', async ({
-    page,
-    account,
-    openApp,
-  }) => {
-    const buildRoutines = (title, fields = {}) =>
-      Array.from({ length: 40 }, (_, index) => ({ ...fields, title: `${title} ${index + 10}` }));
-    await seedRoutines(account, [
-      ...buildRoutines('Daily'),
-      ...buildRoutines('Weekly', { ...buildWeekly(1), checks: ['2027-01-05'] }),
-    ]);
-    await page.addInitScript(() =>
-      Object.defineProperty(window, 'requestIdleCallback', { get: () => () => 1, set() {} }),
-    );
-    await openApp();
-    await expect(getCheckbox(page, 'Daily 10')).toBeVisible();
-    await expect(getCheckbox(page, 'Daily 49')).toHaveCount(0);
-    await expect(getButton(page, 'Write today')).toHaveCount(0);
-
-    await scrollDownTo(getCheckbox(page, 'Daily 49'));
-    await scrollDownTo(getCheckbox(page, 'Weekly 49'));
-    await scrollDownTo(getButton(page, 'Write today'));
-  });
-
-  test('the sections of a long day stay mounted when a routine moves', async ({
-    page,
-    account,
-    openApp,
-  }) => {
-    await seedRoutines(account, [
-      ...Array.from({ length: 8 }, (_, index) => ({ title: `Daily ${index}` })),
-      { ...buildWeekly(1), title: 'Row', checks: ['2027-01-05'] },
-      { ...buildWeekly(1), title: 'Swim' },
-    ]);
-    await openApp();
-    const addButton = await (await scrollDownTo(getButton(page, 'Add to-do'))).elementHandle();
-    await getCheckbox(page, 'Swim').click();
-    await scrollDownTo(getCheckbox(page.getByRole('group', { name: 'Done this week' }), 'Swim'));
-
-    expect(await addButton.evaluate((element) => element.isConnected)).toBe(true);
   });
 
   test('a quota that needs every remaining day says so', async ({ page, account, openApp }) => {

@@ -24,7 +24,7 @@ import { TodosSection } from './TodosSection';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-/** A card mounts all of its rows, so further rows are left to the full list. */
+/** The dashboard is not virtualized, so further rows are left to the full list. */
 const EXPANDED_ROW_COUNT = 25;
 
 /** The sections that collapse, each with the view that lists all of its rows. */
