@@ -65,6 +65,8 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 180_000,
+  // The default leaves one core idle, which doubles a run on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
