@@ -80,8 +80,12 @@ export class Revivals {
     if (!tombstone || tombstone.row) return;
 
     // A copy is no work, so it must not be newer than the delete.
-    const { stamp, receipts, is_generated } = tombstone.state;
-    const isRebuilt = this.rebuildRow(key, clampRow(row, stamp), { receipts, is_generated });
+    const { stamp, receipts, is_generated, work_stamp } = tombstone.state;
+    const isRebuilt = this.rebuildRow(key, clampRow(row, stamp), {
+      receipts,
+      is_generated,
+      work_stamp,
+    });
     if (isRebuilt && !isCascadedFromParent(tombstone, row)) {
       this.deletions.push({ tombstone, seenHashes });
     }

@@ -106,11 +106,11 @@ function describeReplacement(
   op: ValidUpsertOp,
   now: Instant,
 ): Partial<MergeState> {
-  const { stamp, cascaded_from, seen_hashes } = tombstone.state;
+  const { stamp, cascaded_from, seen_hashes, work_stamp } = tombstone.state;
   // This creation edits a blank row, so it restores the deleted values as any newer edit does.
   const editsBlankRow = op.intent === 'create' && buildBlankRow(op.table, op.payload);
   if (isCopy(op) || cascaded_from || (editsBlankRow && hasMissedDelete(tombstone, op))) {
-    return { revived_at: now };
+    return { revived_at: now, work_stamp };
   }
   return isDiaryEntry(op.payload)
     ? { line_stamps: raiseStamps({}, seen_hashes ?? [], stamp) }

@@ -100,3 +100,13 @@ test('a new day revives a deleted one, although its delete is pulled before the 
   await group.reconnect([0, 1, 2]);
   expect(phone.getRow('routine_days', day.id)).toMatchObject({ note: 'Windy', planned: true });
 });
+
+test('a check that a lost delete took also survives an older uncheck', async () => {
+  const check = buildCheck(routine, '2027-01-08');
+  group.commit(laptop, group.commit(laptop, putRow('routine_checks', check)));
+  group.commit(tablet, putRow('routine_checks', check));
+  group.commit(phone, deleteRow('goals', goal.id));
+  group.commit(laptop, updateRow('routines', routine.id, { title: 'Swim' }));
+  await group.reconnect([1, 0, 2]);
+  expect(phone.getRow('routine_checks', check.id)).toBeDefined();
+});
