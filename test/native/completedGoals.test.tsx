@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { getContinuationId } from '@domain/routines/lineage';
+
 import { pressButton, pressRole } from './support/actions';
 import { renderApp } from './support/renderApp';
 import { buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
@@ -68,4 +70,24 @@ test('a finished project is listed with its to-dos', async () => {
   const todos = [1, 2].map(() => buildTodo({ goal_id: goal.id, done: true }));
   await renderApp({ rows: { visions: [vision], goals, todos }, path: '/completed-goals' });
   expect(screen.getByText('2 of 2 to-dos · 5 days')).toBeOnTheScreen();
+});
+
+test.each([
+  ['leaves out a routine that carries on', null, 2],
+  ['copies a routine whose continuation has ended', '2027-01-06', 3],
+])('Go again %s', async (_name, end_date, expectedCount) => {
+  const continuation = buildRoutine({
+    id: getContinuationId(routine),
+    goal_id: nextGoal.id,
+    start_date: '2027-01-06',
+    end_date,
+  });
+  const goals = [buildClosedGoal('achieved'), nextGoal];
+  const routines = [{ ...routine, end_date: '2027-01-05' }, continuation];
+  const app = await renderApp({ rows: { ...rows, goals, routines }, path: `/goals/${goal.id}` });
+  await pressButton('Go again');
+  await pressButton('Start new goal');
+
+  expect(app.listRows('goals')).toHaveLength(3);
+  expect(app.listRows('routines')).toHaveLength(expectedCount);
 });

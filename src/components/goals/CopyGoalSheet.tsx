@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import { selectOngoingContinuedRoutines } from '@/db/selectors/goalHistory';
 import { selectGoalRoutines } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
 import { useAmountProgress } from '@/hooks/goals/useGoalProgress';
@@ -25,7 +27,13 @@ type CopyGoalSheetProps = { goal: Goal; onClose: () => void };
 
 export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
   const today = useToday();
-  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id));
+  const continuedRoutines = useAppSelector(
+    (state) => selectOngoingContinuedRoutines(state, goal.id, today),
+    shallowEqual,
+  );
+  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id)).filter(
+    (routine) => !continuedRoutines.includes(routine),
+  );
   const goals = useAppSelector((state) => selectRows(state, 'goals'));
   const [copyId] = useState(() => getNextCopyId(goal, goals));
   const amountProgress = useAmountProgress(goal);
@@ -71,6 +79,10 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
       <RoutineNames
         label={`${formatCount(routines.length, 'routine comes', 'routines come')} along`}
         routines={routines}
+      />
+      <RoutineNames
+        label={`${formatCount(continuedRoutines.length, 'routine carries', 'routines carry')} on under another goal`}
+        routines={continuedRoutines}
       />
       <ArchivedVisionNotice goalId={goal.id} />
     </FormSheet>

@@ -10,6 +10,7 @@ import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/reco
 import { getContinuationId } from '@domain/routines/lineage';
 import { isLoggedDay } from '@domain/routines/routineDays';
 import type { RoutineLog } from '@domain/routines/routineLog';
+import { getRoutineState } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
@@ -47,6 +48,29 @@ export function selectContinuation(state: RootState, routine: Routine): Routine 
 
 export function selectContinuedRoutines(state: RootState, goalId: Id): Routine[] {
   return selectGoalRoutines(state, goalId).filter((routine) => selectContinuation(state, routine));
+}
+
+function selectHasOngoingContinuation(
+  state: RootState,
+  routine: Routine,
+  today: LocalDate,
+): boolean {
+  const continuation = selectContinuation(state, routine);
+  if (!continuation) return false;
+  const goal = selectRow(state, 'goals', continuation.goal_id);
+  const isOngoing = goal !== undefined && getRoutineState(continuation, goal, today) !== 'ended';
+  return isOngoing || selectHasOngoingContinuation(state, continuation, today);
+}
+
+/** The routines of the goal `goalId` that are scheduled or in progress under a later goal. */
+export function selectOngoingContinuedRoutines(
+  state: RootState,
+  goalId: Id,
+  today: LocalDate,
+): Routine[] {
+  return selectGoalRoutines(state, goalId).filter((routine) =>
+    selectHasOngoingContinuation(state, routine, today),
+  );
 }
 
 /** The routines that can follow their goal's dates. A continued one would overlap its continuation. */
