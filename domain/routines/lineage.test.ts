@@ -1,6 +1,7 @@
 import { describePeriodCount } from './dueRule';
 import { buildContinuedLog } from './lineage';
 import { listRoutineDays } from './routineDays';
+import { isSlipping } from './slipping';
 import { getCurrentStreak } from './streaks';
 import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
@@ -74,5 +75,18 @@ describe('in the week of the closing day', () => {
 
   test('the progress of the new goal excludes them', () => {
     expect(getGoalProgress([log], toDate(7))).toMatchObject({ checkCount: 0, expectedCount: 1 });
+  });
+});
+
+describe('when the start of a continuation was moved later', () => {
+  const log = buildLog(buildRows([4, 6], [4, 5, 6]), buildRows([14, null], []));
+
+  test('it is not slipping on its first day', () => {
+    expect(isSlipping(log, toDate(14), 'mon')).toBe(false);
+  });
+
+  test('the days in between are not missed', () => {
+    const days = listRoutineDays(log, { start: toDate(7), end: toDate(13) }, toDate(14));
+    expect(days.map(({ status }) => status)).toEqual(Array(7).fill('break'));
   });
 });

@@ -6,6 +6,7 @@ import { sumAmounts } from '../amounts/amounts';
 import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
 import { deriveId, isDerivedId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
+import { buildRow } from '../records/validation';
 
 // A routine that is carried on under another goal gets a continuation. A device that has not pulled
 // it still writes to the predecessor, so the continuation also reads the rows after that one's end.
@@ -76,6 +77,14 @@ function joinDayRows(earlier: RoutineRows, later: RoutineRows): RoutineDayRow[] 
   return [...rows.values()];
 }
 
+/** An edit can leave days between the two. They expect nothing, so they count as a break. */
+function listGapBreaks(earlier: Routine, later: Routine): Break[] {
+  const end_date = addDays(later.start_date, -1);
+  if (earlier.end_date === null || earlier.end_date >= end_date) return [];
+  const fields = { routine_id: earlier.id, start_date: addDays(earlier.end_date, 1), end_date };
+  return [buildRow('breaks', { ...fields, id: deriveId(earlier.id, 'gap') }, later.updated_at)];
+}
+
 function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
   const { start_date: start } = later.routine;
   // An edit can make the two overlap. Each then keeps its own rows for those dates.
@@ -96,7 +105,7 @@ function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
   return {
     routine: joinRoutines(earlier.routine, later.routine),
     checks: [...new Map(checks.map((check) => [check.date, check])).values()],
-    breaks: [...earlierBreaks, ...later.breaks],
+    breaks: [...earlierBreaks, ...listGapBreaks(earlier.routine, later.routine), ...later.breaks],
     dayRows: joinDayRows({ ...earlier, dayRows: earlier.dayRows.filter(isInherited) }, later),
   };
 }
