@@ -38,11 +38,9 @@ const loggedChangeSchema = z.object({
 
 export type LoggedChange = z.output<typeof loggedChangeSchema>;
 
-const POSITION_FIELDS = ['sort_key', 'star_position'];
-
-/** `POSITION_FIELDS` do not count as content. */
+/** Manual order does not count as content. */
 export function digestRow(row: Fields): string {
-  const fields = listContentFields(row).filter((field) => !POSITION_FIELDS.includes(field));
+  const fields = listContentFields(row).filter((field) => field !== 'sort_key');
   return hashValue(sortKeys(pickFields(row, fields)));
 }
 

@@ -13,7 +13,7 @@ import { rebasePatch, type Fields } from '../sync/mergeValues';
 export type Snapshot = Record<string, string>;
 
 /** These belong to the account that holds a row, not to the row's content. */
-const BOOKKEEPING_FIELDS = ['id', 'created_at', 'updated_at', 'email'];
+const BOOKKEEPING_FIELDS = ['id', 'created_at', 'updated_at', 'email', 'star_position'];
 
 const DATE_OR_TIME = /^(\d{4}-\d\d-\d\d|\d\d:\d\d)$/;
 

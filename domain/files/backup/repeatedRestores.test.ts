@@ -2,8 +2,16 @@ import { createAppStore } from '../../../src/db/store';
 import { buildCalendarText, buildVevent } from '../../../test/support/calendarFiles';
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildException, buildLinkedRows } from '../../../test/support/ops';
-import { buildDiaryEntry, buildEvent, buildTodo, buildTodoList } from '../../../test/support/rows';
+import {
+  buildDiaryEntry,
+  buildEvent,
+  buildGoal,
+  buildTodo,
+  buildTodoList,
+  buildVision,
+} from '../../../test/support/rows';
 import { listEntryRows } from '../../events/occurrences';
+import { storeMissingPositions } from '../../goals/starPositions';
 import { deriveId } from '../../records/ids';
 import { deleteRow, updateRow } from '../../records/mutations';
 import { listTexts } from '../../sync/diaryVersions';
@@ -279,4 +287,13 @@ describe('rows of release 1.0.0', () => {
       expect(restoreInto(accountB, accountA).events).toHaveLength(1);
     });
   });
+});
+
+test('a goal whose star was first shown after the backup is unchanged', () => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id, status: 'achieved' });
+  accountA.addRows({ visions: [vision], goals: [goal] });
+  const backup = accountA.exportFile('backup');
+  accountA.commit(storeMissingPositions(accountA.rows.goals));
+  expect(listOutcomes(accountA.planFile(backup))).toEqual(['unchanged']);
 });
