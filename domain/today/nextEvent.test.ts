@@ -16,3 +16,8 @@ test.each([
 test('there is none once every timed occurrence has started', () => {
   expect(findNextOccurrence([morning], '10:01')).toBeUndefined();
 });
+
+test('the part of an overnight event after midnight is not a next occurrence', () => {
+  const continuation = { event: { start_time: '00:00' }, firstPart: evening };
+  expect(findNextOccurrence([continuation, morning], '00:00')).toBe(morning);
+});
