@@ -168,7 +168,7 @@ function applyUpsert(
   if (!linked.ok) return linked;
 
   const after = linked.value;
-  if (isAccountFull && isLarger(merged.value, before)) {
+  if (isAccountFull && isLarger(merged.value, before, op)) {
     return rejectOp('Your account is full. Delete what you no longer need to make room.');
   }
   if (op.ancestors && !isCopy(op) && after.state.cascaded_from && stamp > after.state.stamp) {
@@ -216,6 +216,9 @@ function addReceipt(record: SyncRecord, op: ValidOp): SyncRecord {
   return { ...record, state: { ...record.state, receipts } };
 }
 
-function isLarger(after: SyncRecord, before: SyncRecord | undefined): boolean {
-  return !before || JSON.stringify(after.row).length > JSON.stringify(before.row).length;
+/** Item stamps count for an op with `stamps`, because its client chooses their size. */
+function isLarger(after: SyncRecord, before: SyncRecord | undefined, op: ValidUpsertOp): boolean {
+  const getSize = ({ row, state }: SyncRecord) =>
+    JSON.stringify(op.stamps ? [row, state.item_stamps] : row).length;
+  return !before || getSize(after) > getSize(before);
 }

@@ -4,6 +4,9 @@ import { mergeSequences, uniteSequences, type Versions } from './mergeSequences'
 import {
   getLatestStamp,
   isNewerWrite,
+  keepLatestStamps,
+  MAX_ITEM_STAMPS,
+  MAX_PROPERTY_STAMPS,
   mergeStamps,
   raiseStamps,
   UNWRITTEN_STAMP,
@@ -124,6 +127,8 @@ function mergeItemOfCopies(id: Id, left: ItemsCopy, right: ItemsCopy): Item | un
 
 export function mergeItemStamps(left?: ItemStamps, right?: ItemStamps): ItemStamps | undefined {
   if (!left || !right) return left ?? right;
-  const ids = Object.keys({ ...left, ...right });
-  return Object.fromEntries(ids.map((id) => [id, mergeStamps(left[id], right[id])]));
+  const ids = Object.keys({ ...left, ...right }).slice(-MAX_ITEM_STAMPS);
+  return Object.fromEntries(
+    ids.map((id) => [id, keepLatestStamps(mergeStamps(left[id], right[id]), MAX_PROPERTY_STAMPS)]),
+  );
 }

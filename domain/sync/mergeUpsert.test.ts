@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_ITEM_STAMPS } from './stamps';
 import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import { buildDelete, buildEdit, buildPut, getStamp } from '../../test/support/ops';
 import { buildDiaryEntry, buildGoal, buildTodo, buildVision } from '../../test/support/rows';
@@ -164,5 +165,23 @@ describe('an import on a device that has not pulled a row', () => {
     const newTodo = buildTodo();
     const ops = [buildPut('todos', newTodo, 1), buildDelete('todos', newTodo, 2)];
     expect(mergeOps(...ops.map(markImported)).getRow('todos', newTodo)).toBeNull();
+  });
+});
+
+describe('the item stamps of copies', () => {
+  function buildResendOp(itemCount) {
+    const entries = Array.from({ length: itemCount }, () => [randomUUID(), { id: getStamp(0) }]);
+    const stamps = { stamp: getStamp(0), item_stamps: Object.fromEntries(entries) };
+    return { ...buildPut('todos', todo), intent: 'resend', stamps };
+  }
+
+  test('do not accumulate past their limit', () => {
+    const { written } = mergeOps().push([buildResendOp(MAX_ITEM_STAMPS), buildResendOp(1)]);
+    expect(Object.keys(written[0].state.item_stamps)).toHaveLength(MAX_ITEM_STAMPS);
+  });
+
+  test('cannot enlarge a full account', () => {
+    const op = buildResendOp(1);
+    expect(mergeOps().push([op], { isAccountFull: true }).rejected).toMatchObject([{ id: op.id }]);
   });
 });

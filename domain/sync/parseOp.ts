@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { getCreationEdit } from './ops';
 import { UPSERT_INTENTS, type DeleteOp, type TableRow, type UpsertOp } from './protocol';
-import { UNWRITTEN_STAMP } from './stamps';
+import { MAX_ITEM_STAMPS, MAX_PROPERTY_STAMPS, UNWRITTEN_STAMP } from './stamps';
 import type { RecordKey } from './syncRecord';
 import { idField, instantField } from '../records/fields';
 import type { Id } from '../records/ids';
@@ -29,7 +29,8 @@ export type OpResult<Value> =
 const MAX_LIST_LENGTH = 2500;
 const MAX_ANCESTOR_COUNT = 8;
 const MAX_OP_ID_LENGTH = 200;
-const MAX_STAMPS_JSON_LENGTH = 200_000;
+/** Above the field count of any table, and the line stamps of any row. */
+const MAX_STAMP_COUNT = 200;
 
 const READ_ONLY_FIELDS = ['id', 'updated_at'];
 const READ_ONLY_USER_FIELDS = [...READ_ONLY_FIELDS, 'email', 'created_at'];
@@ -69,21 +70,32 @@ const ancestorsField = z.pipe(
 
 const stampField = z.union([z.literal(UNWRITTEN_STAMP), instantField]);
 
-const stampsField = z.record(z.string(), stampField);
+/** A field name, a property name or a hash. */
+const stampKeyField = z.string().check(z.regex(/^\w{1,40}$/));
+
+function limitKeyCount<Output>(maxCount: number, schema: z.ZodMiniType<Output>) {
+  return z.pipe(
+    z.custom<unknown>(
+      (value) => typeof value === 'object' && Object.keys(value ?? {}).length <= maxCount,
+    ),
+    schema,
+  );
+}
+
+const stampsField = z.record(stampKeyField, stampField);
+
+const itemStampsField = z.record(idField, limitKeyCount(MAX_PROPERTY_STAMPS, stampsField));
 
 /** Invalid stamps are ignored, so that the copy itself is still saved. */
-const rowStampsSchema = z.pipe(
-  z.custom<unknown>((value) => JSON.stringify(value).length <= MAX_STAMPS_JSON_LENGTH),
-  z.object({
-    stamp: stampField,
-    field_stamps: z.optional(stampsField),
-    item_stamps: z.optional(z.record(idField, stampsField)),
-    line_stamps: z.optional(stampsField),
-    creation_stamp: z.optional(stampField),
-    creation_edits_text: z.optional(z.boolean()),
-    reset_stamp: z.optional(stampField),
-  }),
-);
+const rowStampsSchema = z.object({
+  stamp: stampField,
+  field_stamps: z.optional(limitKeyCount(MAX_STAMP_COUNT, stampsField)),
+  item_stamps: z.optional(limitKeyCount(MAX_ITEM_STAMPS, itemStampsField)),
+  line_stamps: z.optional(limitKeyCount(MAX_STAMP_COUNT, stampsField)),
+  creation_stamp: z.optional(stampField),
+  creation_edits_text: z.optional(z.boolean()),
+  reset_stamp: z.optional(stampField),
+});
 
 const opSchema = z.object(
   {

@@ -7,6 +7,10 @@ import { compareStrings } from '../text/text';
 /** The stamp of a field that no op has written. It sorts before every instant. */
 export const UNWRITTEN_STAMP: Instant = '';
 
+/** Above the longest list plus its removed items, and above the property count of any item. */
+export const MAX_ITEM_STAMPS = 1200;
+export const MAX_PROPERTY_STAMPS = 5;
+
 export type Stamps = Record<string, Instant>;
 
 /** By item and property. The stamp of `id` is that of the item's addition or removal. */

@@ -109,6 +109,15 @@ describe.each(SERVER_VARIANTS)('%s', (_name, startServer) => {
     expect((await pushText(body.replace('"NESTED"', nestedArrays))).status).toBe(expectedStatus);
   });
 
+  test.each([
+    ['deep nesting', '['.repeat(100_000) + ']'.repeat(100_000)],
+    ['NUL in a key', '{"stamp":"","line_stamps":{"\\u0000":""}}'],
+  ])('a copy whose stamps have %s is saved without them', async (_fault, stampsJson) => {
+    const op = { ...buildTodoOp(), intent: 'resend', stamps: 'STAMPS' };
+    await pushText(JSON.stringify({ ops: [op] }).replace('"STAMPS"', stampsJson));
+    expect(await findTodo(op)).toEqual(op.payload);
+  });
+
   test('no value in any field causes a server error or is refused by the store', async () => {
     const other = await signUpUser(server);
     const rows = { ...buildLinkedRows(other.user.id), users: [other.user] };
