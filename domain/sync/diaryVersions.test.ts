@@ -47,6 +47,13 @@ describe('concurrent edits', () => {
   });
 });
 
+test('a resent copy is rejected if its versions overfill the list', () => {
+  const other_versions = Array.from({ length: MAX_OTHER_VERSIONS }, (_, index) => `Copy ${index}`);
+  const op = { ...buildWholeRowOp('copy', TABLE, { ...entry, other_versions }), intent: 'resend' };
+  const { rejected } = new MergedAccount([buildPut(TABLE, conflictedEntry)]).push([op]);
+  expect(rejected).toMatchObject([{ id: op.id }]);
+});
+
 describe('one device', () => {
   const rewrite = buildEdit(TABLE, phoneEdit.payload, { body: 'Rewritten' }, 2);
 

@@ -75,7 +75,8 @@ export function keepUnseenTexts(
 
 /** The texts of `entry` that `other` lacks. */
 function subtractTexts(entry: DiaryEntry, other: DiaryEntry): string[] {
-  return listTexts(entry).filter((text) => !listTexts(other).includes(text));
+  const otherTexts = new Set(listTexts(other));
+  return listTexts(entry).filter((text) => !otherTexts.has(text));
 }
 
 /** Stamps the texts that a merge has added to or removed from an entry. */

@@ -13,6 +13,9 @@ import { parseRow, type ParseResult } from '../records/validation';
 
 export const MAX_OTHER_VERSIONS = 50;
 
+export const TOO_MANY_VERSIONS_MESSAGE =
+  'This day has too many other versions. Keep or discard some of them first.';
+
 /** Merges an edit: text and checklists against their base, and other fields by their stamps. */
 export function mergeFields(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> {
   const fields = op.fields.filter(
@@ -97,11 +100,11 @@ function limitDiaryVersions(before: Row, merged: Row, op: ValidUpsertOp): OpResu
   if (!isDiaryEntry(before) || !isDiaryEntry(merged)) return { ok: true, value: merged };
   if (!op.base_hashes) return { ok: true, value: dropPresumedVersions(before, merged) };
   return hasTooManyVersions(before, merged.other_versions)
-    ? rejectOp('This day has too many other versions. Keep or discard some of them first.')
+    ? rejectOp(TOO_MANY_VERSIONS_MESSAGE)
     : { ok: true, value: merged };
 }
 
-function hasTooManyVersions(before: DiaryEntry, versions: readonly string[]): boolean {
+export function hasTooManyVersions(before: DiaryEntry, versions: readonly string[]): boolean {
   return versions.length > Math.max(MAX_OTHER_VERSIONS, before.other_versions.length);
 }
 

@@ -2,10 +2,10 @@ import { dequal } from 'dequal/lite';
 
 import { isDiaryEntry } from './diaryVersions';
 import { mergeCopies, type RowCopy } from './mergeCopies';
-import { mergeFields } from './mergeFields';
+import { hasTooManyVersions, mergeFields, TOO_MANY_VERSIONS_MESSAGE } from './mergeFields';
 import type { Fields } from './mergeValues';
 import { getBaseRow, isCopy, isInsert } from './ops';
-import { rejectFields, type OpResult, type ValidUpsertOp } from './parseOp';
+import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './parseOp';
 import { buildBlankRow, canRetract } from './retractions';
 import { clampRowStamps, inferStamps, stampEdit, stampInsertion } from './rowStamps';
 import {
@@ -171,6 +171,13 @@ function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> 
   const parsed = parseRow(op.table, values);
   if (!parsed.ok) return rejectFields(parsed.errors);
 
+  const row = parsed.value;
+  const exceedsVersionLimit =
+    isDiaryEntry(record.row) &&
+    isDiaryEntry(row) &&
+    hasTooManyVersions(record.row, row.other_versions);
+  if (exceedsVersionLimit) return rejectOp(TOO_MANY_VERSIONS_MESSAGE);
+
   const state: MergeState = {
     ...record.state,
     ...merged.stamps,
@@ -178,7 +185,7 @@ function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> 
     work_stamp: getLaterStamp(getWorkStamp(record), getLatestStamp(merged.stamps.field_stamps)),
     unlinked_ids: Object.fromEntries(clearedLinks),
   };
-  return { ok: true, value: { ...record, row: parsed.value, state } };
+  return { ok: true, value: { ...record, row, state } };
 }
 
 /** False if the server has held the row ever since the device last pulled it. */
