@@ -142,7 +142,7 @@ export type UpsertOp = SyncOpBase & {
 export type DeleteOp = SyncOpBase & {
   op: 'delete';
   payload: { updated_at: Instant };
-  /** The op takes back a creation. It removes no user's work, and blocks no other creation. */
+  /** The op takes back a creation. It spares an edited to-do round, and blocks no other creation. */
   is_retraction?: boolean;
   /** Queued by store version 1, for a routine that may be only the earlier part of a joined one. */
   may_be_partial?: boolean;
