@@ -12,6 +12,9 @@ import type { Instant } from '../dates/instant';
 
 const MAX_LINE_STAMPS = 100;
 
+/** Bounds the hashing that one op causes. The stamps of further differing lines are not read. */
+const MAX_COMPARED_LINES = 500;
+
 type Text = string | null;
 
 /** `incoming` is an edit of `base`. */
@@ -49,8 +52,8 @@ function omitReversedLines({ base, incoming }: TextEdit, stamp: Instant, current
   const removedLines = subtractLines(base, incoming).filter((line) => currentLines.has(line));
   const addedLines = subtractLines(incoming, base).filter((line) => !currentLines.has(line));
   return {
-    base: omitLines(base, removedLines.filter(hasLaterWrite)),
-    incoming: omitLines(incoming, addedLines.filter(hasLaterWrite)),
+    base: omitLines(base, removedLines.slice(0, MAX_COMPARED_LINES).filter(hasLaterWrite)),
+    incoming: omitLines(incoming, addedLines.slice(0, MAX_COMPARED_LINES).filter(hasLaterWrite)),
   };
 }
 
@@ -93,7 +96,8 @@ export function mergeLineStamps(left?: Stamps, right?: Stamps): Stamps | undefin
 }
 
 function omitRemovedLines({ value, lineStamps, dropsUnstamped }: TextCopy, other: TextCopy): Text {
-  const removedLines = subtractLines(value, other.value).filter((line) => {
+  const extraLines = subtractLines(value, other.value).slice(0, MAX_COMPARED_LINES);
+  const removedLines = extraLines.filter((line) => {
     const stamp = getLineStamp(lineStamps, line);
     if (dropsUnstamped && stamp === UNWRITTEN_STAMP) return true;
     return getLineStamp(other.lineStamps, line) > stamp;
