@@ -9,7 +9,7 @@ import { createRandom } from '@domain/random';
 import type { Goal } from '@domain/records/types';
 import { getVisionColor } from '@domain/visions/visionColor';
 
-import { useAppDispatch, useAppSelector } from '../store';
+import { useAppSelector, useAppStore } from '../store';
 
 /** The area that holds the centers of the stars, in points. */
 type StarBounds = { left: number; top: number; right: number; bottom: number };
@@ -26,12 +26,13 @@ const getPositions = weakMapMemoize(
 
 /** Stores a derived position when it is first shown, so that no later change moves its star. */
 function useStarPositions() {
-  const dispatch = useAppDispatch();
-  const goals = useAppSelector((state) => selectRows(state, 'goals'));
+  const store = useAppStore();
+  // The effect does not depend on the goals, so that a rejected write is not repeated in a loop.
   useEffect(() => {
-    dispatch(commitMutations(storeMissingPositions(goals), { keepStamps: true }));
-  }, [dispatch, goals]);
-  return getPositions(goals);
+    const mutations = storeMissingPositions(selectRows(store.getState(), 'goals'));
+    store.dispatch(commitMutations(mutations, { keepStamps: true }));
+  }, [store]);
+  return getPositions(useAppSelector((state) => selectRows(state, 'goals')));
 }
 
 /** `goals` are newest first. The first gets the largest star, and more stars are smaller ones. */
