@@ -3,7 +3,7 @@ import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
 
 import type { GoalAction } from '@/components/goals/GoalActionSheet';
-import { selectAbsence, selectHasSyncedOn, selectSlippingLogs } from '@/db/selectors/followThrough';
+import { selectAbsence, selectSlippingLogs } from '@/db/selectors/followThrough';
 import {
   selectActiveGoals,
   selectCompletedGoals,
@@ -17,8 +17,7 @@ import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
-import { formatShortDate } from '@/shared/format';
-import { addDays, type DateRange } from '@domain/dates/localDate';
+import type { DateRange } from '@domain/dates/localDate';
 import { dismissDeadlines, listDueGoals } from '@domain/followThrough/prompts';
 import { findQuote } from '@domain/followThrough/quotes';
 import { dismissAbsence } from '@domain/followThrough/resume';
@@ -40,7 +39,6 @@ export function AbsenceCard({ user, onOpen }: AbsenceCardProps) {
   const today = useToday();
   const commit = useCommit();
   const absence = useAppSelector((state) => selectAbsence(state, today));
-  const hasSynced = useAppSelector((state) => selectHasSyncedOn(state, today));
   const reportViewChange = useReportViewChange();
   if (!absence) return null;
 
@@ -49,13 +47,11 @@ export function AbsenceCard({ user, onOpen }: AbsenceCardProps) {
     commit([dismissAbsence(user.id, today)], { undoMessage: 'Left as it is' });
   }
 
-  // Without a sync, another device may have been used meanwhile.
-  const lastDate = formatShortDate(addDays(absence.start, -1), today);
   return (
     <PromptFrame color="gold" variant="flush">
       <ListRow
         title="Welcome back"
-        meta={hasSynced ? 'Pick up from here' : `Nothing here since ${lastDate}`}
+        meta="Pick up from here"
         prefix={<Icon icon={Sunrise} tone="accent" />}
         hasChevron
         trailing={<IconButton icon={X} label="Not now" variant="plain" onPress={handleDismiss} />}

@@ -32,12 +32,6 @@ function resumeWithBreak(device) {
   return group.commit(device, resumeAfterAbsence(resumption, TODAY, group.getNow()));
 }
 
-async function restartOffline(device) {
-  await device.restart();
-  device.network = 'offline';
-  await device.sync();
-}
-
 beforeAll(async () => {
   server = await startMemoryServer({ clock: clock.getEpochMs });
 });
@@ -66,9 +60,11 @@ describe('an absence', () => {
     expect(getPrompt(deviceB)).toBeUndefined();
   });
 
-  test('is reported by a device that cannot sync', async () => {
-    await restartOffline(deviceB);
-    expect(getPrompt(deviceB)).toBe('absence');
+  test('is not reported by a device that cannot sync', async () => {
+    await deviceB.restart();
+    deviceB.network = 'offline';
+    await deviceB.sync();
+    expect(getPrompt(deviceB)).toBeUndefined();
   });
 
   test('stays dismissed on another device', async () => {
@@ -98,11 +94,6 @@ describe('a slip', () => {
   );
 
   test('is reported when another device recorded something meanwhile', () => {
-    expect(getPrompt(deviceB)).toBe('slip');
-  });
-
-  test('is reported by a device that cannot sync', async () => {
-    await restartOffline(deviceB);
     expect(getPrompt(deviceB)).toBe('slip');
   });
 

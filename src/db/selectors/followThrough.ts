@@ -89,13 +89,9 @@ function selectIsReviewOffered(state: RootState, user: User, today: LocalDate): 
   return plannedCount > 0 || selectRangeDoneTodoCount(state, week) > 0;
 }
 
-export function selectHasSyncedOn({ status }: RootState, today: LocalDate): boolean {
-  return status.lastSyncedAt !== null && toLocalDate(status.lastSyncedAt) >= today;
-}
-
 /**
- * The one card that Today shows. It waits for the day's first attempt to sync, which may bring
- * another device's rows and answers. Without a connection, this device's rows decide.
+ * The one card that Today shows. It waits for the day's first sync, which may bring another
+ * device's answers. If that sync fails, the prompts that infer from missing rows are left out.
  * Compare the result with `shallowEqual`.
  */
 export function selectTodayPrompt(
@@ -103,8 +99,9 @@ export function selectTodayPrompt(
   today: LocalDate,
   due: { reminders: boolean; email: boolean },
 ): ShownPrompt | undefined {
-  const { isOnline, syncFailure } = state.status;
-  const isAwaitingSync = !selectHasSyncedOn(state, today) && isOnline && syncFailure === null;
+  const { isOnline, lastSyncedAt, syncFailure } = state.status;
+  const hasSynced = lastSyncedAt !== null && toLocalDate(lastSyncedAt) >= today;
+  const isAwaitingSync = !hasSynced && isOnline && syncFailure === null;
   const user = selectUser(state);
   if (!user || isAwaitingSync || !selectHasAllRows(state)) return undefined;
   if (isNewAccount(user, selectRows(state, 'visions'), today)) return undefined;
@@ -112,9 +109,9 @@ export function selectTodayPrompt(
   return choosePrompt(
     {
       ...due,
-      absence: selectAbsence(state, today),
+      absence: hasSynced ? selectAbsence(state, today) : null,
       weekReview: selectIsReviewOffered(state, user, today),
-      slip: !isSlipSnoozed(user, today) && selectSlippingLogs(state, today).length > 0,
+      slip: hasSynced && !isSlipSnoozed(user, today) && selectSlippingLogs(state, today).length > 0,
       deadline: listDueGoals(selectActiveGoals(state), user, today).length > 0,
     },
     selectAccount(state)?.promptHistory ?? [],
