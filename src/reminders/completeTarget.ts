@@ -5,10 +5,9 @@ import type { AppThunk, RootState } from '@/db/store';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
+import { completeRound } from '@domain/reminders/completeRound';
 import type { ReminderTarget } from '@domain/reminders/types';
 import { addCheck } from '@domain/routines/checks';
-import { completeTodo } from '@domain/todos/actions';
-import { isLaterRound } from '@domain/todos/schedule';
 
 /** Idempotent. A routine is checked on the reminder's date, however late the response arrives. */
 export function completeTarget(target: ReminderTarget, now: Instant): AppThunk {
@@ -24,5 +23,5 @@ function buildMutations(state: RootState, target: ReminderTarget, now: Instant):
   }
   const findTodo = (id: Id) => selectRow(state, 'todos', id);
   const todo = findTodo(target.id);
-  return todo && !isLaterRound(todo, target.date) ? completeTodo(todo, now, findTodo) : [];
+  return todo ? completeRound(todo, target.date, now, findTodo) : [];
 }
