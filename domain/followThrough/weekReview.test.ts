@@ -6,8 +6,10 @@ import {
   markWeekReviewed,
   sumChecks,
 } from './weekReview';
-import { buildLog, buildWeekly } from '../../test/support/routineLogs';
+import { buildLog, buildMonthly, buildWeekly } from '../../test/support/routineLogs';
+import { buildGoal, buildRoutine } from '../../test/support/rows';
 import { listDates } from '../dates/localDate';
+import { buildContinuedLog } from '../routines/lineage';
 
 const week = { start: '2027-01-11', end: '2027-01-17' };
 const user = { id: 'user', week_start: 'mon', reviewed_week_end: null };
@@ -44,6 +46,44 @@ test('listGoalWeeks compares kept with planned for the week and the week before'
 test('sumChecks plans nothing for break days or future days', () => {
   const log = buildLog({ breaks: [['2027-01-11', '2027-01-12']] });
   expect(sumChecks([log], week, '2027-01-15')).toMatchObject({ plannedCount: 3, hasBreak: true });
+});
+
+describe('sumChecks for a monthly quota', () => {
+  test.each([
+    ['nothing once earlier days met it', 1, ['2027-01-05'], 0],
+    ['nothing once later days met it', 1, ['2027-01-20'], 0],
+    ['the check that met it', 1, ['2027-01-12'], 1],
+    ['only what remains of it', 5, listDates({ start: '2027-01-05', end: '2027-01-08' }), 1],
+    ['the week’s share while more remains', 10, ['2027-01-05'], 3],
+  ])('plans %s', (_name, count, checks, expected) => {
+    const log = buildLog({ ...buildMonthly(count), checks });
+    expect(sumChecks([log], week, '2027-01-24').plannedCount).toBe(expected);
+  });
+
+  test('plans for the unmet month of a week that touches two', () => {
+    const log = buildLog({ ...buildMonthly(1), checks: ['2027-03-05'] });
+    const range = { start: '2027-03-29', end: '2027-04-04' };
+    expect(sumChecks([log], range, range.end).plannedCount).toBe(1);
+  });
+});
+
+describe('a weekly quota that is carried on in the middle of the week', () => {
+  const original = buildLog({ ...buildWeekly(3), end_date: '2027-01-13' });
+  const buildRows = (routine) => ({ routine, checks: [], breaks: [], dayRows: [] });
+  const continuation = buildContinuedLog(
+    buildRows(buildRoutine({ ...buildWeekly(3), start_date: '2027-01-14' })),
+    [buildRows(original.routine)],
+    buildGoal(),
+  );
+
+  test('is planned once in the week’s total', () => {
+    expect(sumChecks([original, continuation], week, week.end).plannedCount).toBe(3);
+  });
+
+  test('is planned for each goal as its progress expects', () => {
+    const goalWeeks = listGoalWeeks([original, continuation], week, week.end);
+    expect(goalWeeks.map(({ totals }) => totals.plannedCount)).toEqual([2, 2]);
+  });
 });
 
 test('getMeanMood ignores entries without a mood', () => {

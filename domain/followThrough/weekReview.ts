@@ -6,7 +6,10 @@ import {
   DAYS_PER_WEEK,
   getEarliestDate,
   getLatestDate,
+  getMonthRange,
   getWeekRange,
+  intersectRanges,
+  isInRange,
   listDates,
   type DateRange,
   type LocalDate,
@@ -17,9 +20,10 @@ import type { DiaryEntry, Goal, User } from '../records/types';
 import { skipDays } from '../routines/breaks';
 import { isWholeDayBreak } from '../routines/dueRule';
 import { getImmediateEndDate } from '../routines/endRoutine';
-import { countExpectedChecks } from '../routines/expectation';
+import { countExpectedChecks, getPeriodTarget } from '../routines/expectation';
+import { getFrequencyOn, getPeriodUnit, listFrequencySpans } from '../routines/frequency';
 import { changeFrequency } from '../routines/frequencyChange';
-import { listCheckDates, type RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, listCheckDates, type RoutineLog } from '../routines/routineLog';
 
 export type CheckTotals = { keptCount: number; plannedCount: number; hasBreak: boolean };
 
@@ -42,16 +46,51 @@ export function isReviewDue(user: User, today: LocalDate): boolean {
   return today <= addDays(end, 1) && (user.reviewed_week_end ?? '') < end;
 }
 
-/** Counts as goal progress does, over the days of `week` up to `today`. */
+/** A routine and its continuation in `logs` become one log, so that their share is rounded once. */
+function joinContinuedLogs(logs: readonly RoutineLog[]): RoutineLog[] {
+  const listPredecessorIds = ({ lineage }: RoutineLog) =>
+    lineage?.predecessors.map(({ id }) => id) ?? [];
+  const routineIds = new Set(logs.map(({ routine }) => routine.id));
+  const predecessorIds = new Set(logs.flatMap(listPredecessorIds));
+  const hasPredecessor = (log: RoutineLog) =>
+    listPredecessorIds(log).some((id) => routineIds.has(id));
+  return logs
+    .filter(({ routine }) => !predecessorIds.has(routine.id))
+    .map((log) => (hasPredecessor(log) ? getLifetimeLog(log) : log));
+}
+
+/** The target for the month of `date`, less that month's checks outside `range`. */
+function countMonthRemainder(log: RoutineLog, date: LocalDate, range: DateRange): number {
+  const month = getMonthRange(date);
+  const target = getPeriodTarget(log, getFrequencyOn(log.routine, date), month);
+  const otherDates = listCheckDates(log, month).filter((day) => !isInRange(day, range));
+  return Math.max(target - otherDates.length, 0);
+}
+
+/** As goal progress expects, except that a monthly quota asks no more than its months still need. */
+function countPlannedChecks(log: RoutineLog, weekRange: DateRange): number {
+  const range = intersectRanges(weekRange, log.activeRange);
+  const expectedCount = countExpectedChecks(log, range);
+  const spans = listFrequencySpans(log.routine, range);
+  if (spans.some(({ frequency }) => getPeriodUnit(frequency) !== 'month')) return expectedCount;
+
+  const hasTwoMonths = range.end > getMonthRange(range.start).end;
+  const dates = hasTwoMonths ? [range.start, range.end] : [range.start];
+  const remainder = sumBy(dates, (date) => countMonthRemainder(getLifetimeLog(log), date, range));
+  return Math.min(expectedCount, remainder);
+}
+
+/** Counts the days of `week` up to `today`. */
 export function sumChecks(
   logs: readonly RoutineLog[],
   week: DateRange,
   today: LocalDate,
 ): CheckTotals {
   const range = { start: week.start, end: getEarliestDate(week.end, today) };
+  const joinedLogs = joinContinuedLogs(logs);
   return {
-    keptCount: sumBy(logs, (log) => listCheckDates(log, range).length),
-    plannedCount: sumBy(logs, (log) => countExpectedChecks(log, range)),
+    keptCount: sumBy(joinedLogs, (log) => listCheckDates(log, range).length),
+    plannedCount: sumBy(joinedLogs, (log) => countPlannedChecks(log, range)),
     hasBreak: listDates(range).some((date) => isWholeDayBreak(logs, date)),
   };
 }
