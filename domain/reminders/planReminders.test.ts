@@ -173,6 +173,15 @@ describe('routines and the daily review', () => {
     expect(times.slice(0, 3)).toEqual(days.map((day) => `2027-${day} 21:00`));
   });
 
+  test('a planned day’s reminder stays snoozed past midnight', () => {
+    const days = { '2027-02-03': { planned: true }, '2027-02-05': { planned: true } };
+    const routineLogs = [buildReminderLog({ ...buildWeekly(2), days })];
+    const [reminder] = plan({ routineLogs });
+    const snoozed = snoozeReminder(reminder, resolveInstant('2027-02-03', '23:55'));
+
+    expect(plan({ now: '2027-02-04T00:01', routineLogs, pending: [snoozed] })[0]).toEqual(snoozed);
+  });
+
   test('a routine of a completed goal is not reminded', () => {
     const routineLogs = [
       buildReminderLog({}, [], { status: 'achieved', completed_on: '2027-02-01' }),

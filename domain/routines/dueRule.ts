@@ -9,6 +9,7 @@ import {
   type RoutineLog,
 } from './routineLog';
 import {
+  getEarliestDate,
   getWeekRange,
   isInRange,
   listDates,
@@ -57,8 +58,10 @@ export const needsReminderOn = memoizeByLog(
   (log, date: LocalDate, today: LocalDate, weekStart: WeekStart) => {
     if (!isPendingOn(log, date, weekStart)) return false;
     if (getExpectation(log, date) !== 'quota') return true;
+    // `date` precedes `today` for a reminder that is snoozed or delayed past midnight.
+    const start = getEarliestDate(date, today);
     const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
-      (day) => day >= today && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
+      (day) => day >= start && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
     );
     return plannedDates.length === 0 || plannedDates.includes(date);
   },
