@@ -54,6 +54,15 @@ test("copies the routine's own unfinished break, and no shared one", () => {
   expect(listRows({ ...log, breaks }, 'breaks')).toMatchObject([{ reason: 'Knee' }]);
 });
 
+test('ends the original of a copied break on the closing day', () => {
+  const log = buildLog();
+  const row = buildBreak({ routine_id: log.routine.id, start_date: '2027-01-08', end_date: null });
+  const continuation = { log: { ...log, breaks: [row] }, closingDate: '2027-01-10', targetGoal };
+  expect(continueRoutine(continuation, NOW)).toContainEqual(
+    updateRow('breaks', row.id, { end_date: '2027-01-10' }),
+  );
+});
+
 test('derives the same id for any closing day', () => {
   const log = buildLog();
   expect(listRows(log, 'routines', '2027-01-09')[0].id).toBe(listRows(log, 'routines')[0].id);

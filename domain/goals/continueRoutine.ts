@@ -72,10 +72,13 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
       .map((row) => insertRow('routine_days', { ...row, ...buildChildFields(row.date) })),
     ...breaks
       .filter((row) => row.routine_id !== null && getBreakRange(row).end >= start)
-      .map((row) =>
+      .flatMap((row) =>
         row.start_date < start
-          ? insertRow('breaks', { ...row, ...buildChildFields(row.id) })
-          : updateRow('breaks', row.id, { routine_id: id }),
+          ? [
+              updateRow('breaks', row.id, { end_date: closingDate }),
+              insertRow('breaks', { ...row, ...buildChildFields(row.id) }),
+            ]
+          : [updateRow('breaks', row.id, { routine_id: id })],
       ),
   ];
 }
