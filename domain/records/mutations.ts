@@ -1,6 +1,7 @@
 import type { Id } from './ids';
 import { getMergeKind, listChangedFields, pickFields } from './tables';
 import type { Row, TableName } from './types';
+import type { Instant } from '../dates/instant';
 
 /**
  * One intended write. Domain functions return mutations; the store applies them, cascades
@@ -10,7 +11,7 @@ export type Mutation =
   | { kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true }
   | { kind: 'insert'; table: TableName; id: Id; row: Row }
   | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row>; base?: Partial<Row> }
-  | { kind: 'delete'; table: TableName; id: Id; isRetraction?: true };
+  | { kind: 'delete'; table: TableName; id: Id; isRetraction?: true; createdAt?: Instant };
 
 export type CommitOptions = {
   /** For a restore and its undo: rows keep their `updated_at`, so that newer edits still win. */
@@ -63,6 +64,11 @@ export function deleteRow(table: TableName, id: Id): Mutation {
  */
 export function retractRow(table: TableName, id: Id): Mutation {
   return { kind: 'delete', table, id, isRetraction: true };
+}
+
+/** Retracts only the creation that wrote `row`: other work on or under its id keeps the row. */
+export function retractCreation(table: TableName, row: Row): Mutation {
+  return { kind: 'delete', table, id: row.id, isRetraction: true, createdAt: row.created_at };
 }
 
 /** Takes back a `deleteRow`. Unlike `putRow`, it overwrites no edit from another device. */

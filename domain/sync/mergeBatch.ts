@@ -15,7 +15,7 @@ import {
 import { MAX_PUSH_OPS, type Rejection, type TableRow } from './protocol';
 import { buildBlankRow } from './retractions';
 import { Revivals } from './Revivals';
-import { squashOps } from './squashOps';
+import { omitRetractedCreations, squashOps } from './squashOps';
 import { getLaterStamp, getNextStamp, UNWRITTEN_STAMP } from './stamps';
 import {
   buildTombstone,
@@ -111,7 +111,7 @@ export function mergeBatch(
     }
   }
 
-  for (const op of ops) {
+  for (const op of omitRetractedCreations(workingSet, ops)) {
     const record = workingSet.getRecord(getOpKey(op));
     if (record?.state.receipts?.includes(getReceipt(op))) writeSubtree(workingSet, record);
     else newOps.push(op);

@@ -1,7 +1,14 @@
 import { hashText, isDiaryEntry, keepUnseenTexts, stampTexts } from './diaryVersions';
 import type { ValidDeleteOp } from './parseOp';
+import type { Creation } from './protocol';
 import { canRetract } from './retractions';
-import { getFieldStamp, getLaterStamp, raiseStamps } from './stamps';
+import {
+  getFieldStamp,
+  getLaterStamp,
+  getLatestStamp,
+  raiseStamps,
+  UNWRITTEN_STAMP,
+} from './stamps';
 import { buildTombstone, getUpdatedAt, getWorkStamp, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
@@ -13,7 +20,12 @@ export type Deletion = { tombstone: SyncRecord; seenHashes?: readonly string[] }
 const BLANK_TEXT_HASH = hashText('');
 
 export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instant): Deletion {
-  const details = { deleted_at: now, is_retracted: op.is_retraction, seen_hashes: op.base_hashes };
+  const details = {
+    deleted_at: now,
+    is_retracted: op.is_retraction,
+    retracted_creation: op.creation,
+    seen_hashes: op.base_hashes,
+  };
   return {
     tombstone: buildTombstone(record, op.payload.updated_at, details),
     seenHashes: op.base_hashes,
@@ -44,8 +56,11 @@ export function mergeDelete(
   record: SyncRecord,
   { tombstone, seenHashes }: Deletion,
 ): SyncRecord {
-  const { stamp, is_retracted } = tombstone.state;
-  if (is_retracted && mayHoldWork(record)) return record;
+  const { stamp, is_retracted, retracted_creation } = tombstone.state;
+  const isSpared = retracted_creation
+    ? hasOtherWork(workingSet, record, retracted_creation)
+    : is_retracted && mayHoldWork(record);
+  if (isSpared) return record;
 
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
@@ -67,6 +82,25 @@ export function mergeDelete(
 function mayHoldWork({ row, state }: SyncRecord): boolean {
   if (!row) return state.cascaded_from !== undefined;
   return !canRetract({ ...row, ...state.unlinked_ids });
+}
+
+/** Whether `root` or a row under it has a write, or a delete, that `creation` does not cover. */
+function hasOtherWork(workingSet: WorkingSet, root: SyncRecord, creation: Creation): boolean {
+  if (!root.row) return root.state.stamp !== UNWRITTEN_STAMP && !root.state.cascaded_from;
+
+  return workingSet.listSubtree(root).some((record) => {
+    // A generated root follows from an edit of another row, which the same Undo reverts.
+    const isGeneratedRoot = record === root && record.state.is_generated;
+    if (!isGeneratedRoot && record.row?.created_at !== creation.created_at) return true;
+    return ![UNWRITTEN_STAMP, creation.updated_at].includes(getEditStamp(record));
+  });
+}
+
+/** The stamp of the latest write after the row's first creation, or else `UNWRITTEN_STAMP`. */
+function getEditStamp(record: SyncRecord): Instant {
+  const { creation_stamp, field_stamps, is_generated } = record.state;
+  if (is_generated || !creation_stamp) return getLatestStamp(field_stamps);
+  return getUpdatedAt(record) > creation_stamp ? getUpdatedAt(record) : UNWRITTEN_STAMP;
 }
 
 /** `record` with only the texts of `entry`, and without its mood unless that is newer than `stamp`. */

@@ -6,6 +6,7 @@ import { hasTooManyVersions, mergeFields, TOO_MANY_VERSIONS_MESSAGE } from './me
 import type { Fields } from './mergeValues';
 import { getBaseRow, isCopy, isInsert } from './ops';
 import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './parseOp';
+import type { Creation } from './protocol';
 import { buildBlankRow, canRetract } from './retractions';
 import { clampRowStamps, inferStamps, stampEdit, stampInsertion } from './rowStamps';
 import {
@@ -72,11 +73,17 @@ function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
   if (isCascadedFromParent(tombstone, op.payload)) return true;
 
   const { stamp, deleted_at = stamp, is_retracted = false, cascaded_from } = tombstone.state;
-  const bringsWork = op.intent === 'create' || op.intent === 'reinsert' || !canRetract(op.payload);
-  if (is_retracted && bringsWork) return true;
+  if (is_retracted && bringsWork(op, tombstone.state.retracted_creation)) return true;
   if (op.payload.updated_at <= stamp) return false;
   const hasSeenDelete = deleted_at < (op.pulled_at ?? UNWRITTEN_STAMP);
   return op.intent !== 'insert' || is_retracted || hasSeenDelete || cascaded_from !== undefined;
+}
+
+/** Whether the op holds work that a retraction, of `creation` if it named one, did not take back. */
+function bringsWork({ intent, payload }: ValidUpsertOp, creation?: Creation): boolean {
+  if (!creation) return intent === 'create' || intent === 'reinsert' || !canRetract(payload);
+  if (intent === 'insert') return false;
+  return payload.created_at !== creation.created_at || payload.updated_at > creation.updated_at;
 }
 
 /** Whether the op's device wrote the row without knowing that a user had deleted it. */

@@ -54,6 +54,11 @@ const payloadField = z.custom<Record<string, unknown>>(
 
 const deletePayloadSchema = z.object({ updated_at: instantField });
 
+const creationSchema = z.object(
+  { created_at: instantField, updated_at: instantField },
+  MALFORMED_MESSAGE,
+);
+
 const opIdSchema = z.object({ id: z.string().check(z.maxLength(MAX_OP_ID_LENGTH)) });
 
 const tableField = z.enum(TABLE_NAMES, 'The server does not know this kind of record.');
@@ -112,6 +117,7 @@ const opSchema = z.object(
     stamps: z.optional(z.unknown()),
     precedes_restore: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
+    creation: z.nullish(creationSchema),
     may_be_partial: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     ancestors: z.nullish(ancestorsField),
   },
@@ -178,6 +184,7 @@ function parseDelete(header: OpHeader, op: OpInput): OpResult<ValidDeleteOp> {
 
   const flags = {
     is_retraction: op.is_retraction ?? undefined,
+    creation: (op.is_retraction && op.creation) || undefined,
     may_be_partial: op.may_be_partial ?? undefined,
   };
   return { ok: true, value: { ...header, op: 'delete', payload: payload.value, ...flags } };

@@ -139,11 +139,16 @@ export type UpsertOp = SyncOpBase & {
   ancestors?: TableRow[];
 };
 
+/** The `created_at` that a creation wrote, and the row's last `updated_at` on its device. */
+export type Creation = Pick<Row, 'created_at' | 'updated_at'>;
+
 export type DeleteOp = SyncOpBase & {
   op: 'delete';
   payload: { updated_at: Instant };
   /** The op takes back a creation. It spares an edited to-do round, and blocks no other creation. */
   is_retraction?: boolean;
+  /** The creation that a retraction takes back. Any other work on or under the row spares it. */
+  creation?: Creation;
   /** Queued by store version 1, for a routine that may be only the earlier part of a joined one. */
   may_be_partial?: boolean;
 };

@@ -1,8 +1,10 @@
 import { isMergedAgainstBase } from './mergeFields';
 import { canCombineEdits, type Fields } from './mergeValues';
-import { getOpKey } from './ops';
+import { getOpKey, isInsert } from './ops';
 import type { ValidOp } from './parseOp';
-import { formatKey } from './syncRecord';
+import type { Creation } from './protocol';
+import { formatKey, isLive, listOwnerKeys, type RecordKey } from './syncRecord';
+import type { WorkingSet } from './WorkingSet';
 import { getMergeKind } from '../records/tables';
 
 type TextEdit = Pick<ValidOp, 'table' | 'row_id'> & { payload: Fields; base: Fields };
@@ -10,6 +12,26 @@ type TextEdit = Pick<ValidOp, 'table' | 'row_id'> & { payload: Fields; base: Fie
 /** Rewrites one device's ops so that they merge by their combined effect. */
 export function squashOps(ops: readonly ValidOp[]): ValidOp[] {
   return squashTextEdits(omitUndoneDeletes(ops));
+}
+
+function formatCreation(key: RecordKey, { created_at }: Creation): string {
+  return `${formatKey(key)}/${created_at}`;
+}
+
+/** A creation that a later op retracts writes nothing on or under a row that already exists. */
+export function omitRetractedCreations(workingSet: WorkingSet, ops: readonly ValidOp[]): ValidOp[] {
+  const retractionIndexes = new Map<string, number>();
+  for (const [index, op] of ops.entries()) {
+    if (op.op === 'delete' && op.creation && isLive(workingSet.getRecord(getOpKey(op)))) {
+      retractionIndexes.set(formatCreation(getOpKey(op), op.creation), index);
+    }
+  }
+  return ops.filter((op, index) => {
+    if (op.op === 'delete' || (op.intent !== 'create' && !isInsert(op))) return true;
+    return [getOpKey(op), ...listOwnerKeys(op.table, op.payload)].every(
+      (key) => index > (retractionIndexes.get(formatCreation(key, op.payload)) ?? -1),
+    );
+  });
 }
 
 /** The Undo of a delete is an edit that changes no field. */

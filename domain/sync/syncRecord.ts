@@ -1,4 +1,4 @@
-import type { Change } from './protocol';
+import type { Change, Creation } from './protocol';
 import { getLaterStamp, UNWRITTEN_STAMP, type RowStamps } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
@@ -30,6 +30,7 @@ type TombstoneState = {
   /** The parent whose deletion removed the row. */
   cascaded_from?: Id;
   is_retracted?: boolean;
+  retracted_creation?: Creation;
   /** For a diary entry: the `base_hashes` of the delete. */
   seen_hashes?: string[];
   /** On the tombstone of a joined successor routine, or of one of its checks. */

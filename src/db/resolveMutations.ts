@@ -1,8 +1,9 @@
 import type { Instant } from '@domain/dates/instant';
-import type { Id } from '@domain/records/ids';
+import { isDerivedId, type Id } from '@domain/records/ids';
 import {
   buildEditMutation,
   deleteRow,
+  retractCreation,
   retractRow,
   undeleteRow,
   updateRow,
@@ -13,7 +14,7 @@ import type { Row, TableName } from '@domain/records/types';
 import { rebasePatch } from '@domain/sync/mergeValues';
 import { buildBlankRow, canRetract } from '@domain/sync/retractions';
 import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
-import { formatKey } from '@domain/sync/syncRecord';
+import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
 import type { Records } from './buckets';
 import { RecordsTransaction } from './RecordsTransaction';
@@ -106,11 +107,30 @@ function listCascades(
 
 /** The mutations that revert `changes`. Other fields, lines and steps are left alone. */
 export function invertChanges(changes: readonly RowChange[]): Mutation[] {
-  return [...changes].reverse().flatMap(invertChange);
+  // Rows created under a retracted row go by its cascade, so that they stay whenever it does.
+  const retractedKeys = new Set(changes.filter(isSharedCreation).map(formatKey));
+  const isCascaded = ({ table, before, after }: RowChange) =>
+    !before && listOwnerKeys(table, after).some((key) => retractedKeys.has(formatKey(key)));
+  return changes
+    .filter((change) => !isCascaded(change))
+    .reverse()
+    .flatMap(invertChange);
 }
 
-function invertChange({ table, id, before, after, mutation, importId }: RowChange): Mutation[] {
+/**
+ * Whether another device can create the same row. Imports, diary entries, to-do rounds and rows
+ * that can be blank are left out, because each has its own way to spare that device's work.
+ */
+function isSharedCreation({ table, id, before, after, importId }: RowChange): boolean {
+  if (before || !after || importId || !isDerivedId(id)) return false;
+  const isRound = 'generated_hash' in after && after.generated_hash !== null;
+  return table !== 'diary_entries' && !isRound && !buildBlankRow(table, after);
+}
+
+function invertChange(change: RowChange): Mutation[] {
+  const { table, id, before, after, mutation, importId } = change;
   if (before) return [after ? buildEditMutation(table, after, before) : undeleteRow(table, before)];
+  if (after && isSharedCreation(change)) return [retractCreation(table, after)];
   if (mutation.kind === 'insert') return [retractRow(table, id)];
 
   // The row stays, because its stamps order this Undo against another device's creation of it.

@@ -15,6 +15,8 @@ import {
   splitLines,
 } from './facts';
 
+const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
+
 /**
  * Records the facts that each action changed on its device, and checks a final state against them
  * without using the merge code. A write is a fact with the action that added, changed or removed it.
@@ -34,12 +36,16 @@ export class ActionLog {
     if (before.records === after.records) return;
     const stampMs = Date.parse(after.sync.lastStamp);
     const isRetraction = mutations.some((mutation) => mutation.isRetraction);
+    const retractedKeys = mutations
+      .filter(({ createdAt }) => createdAt)
+      .map(({ table, id }) => `${table}/${id}`);
     const action = {
       name,
       device,
       before,
       after,
       isRetraction,
+      retractedKeys,
       earliestMs: Math.min(stampMs, nowMs),
       latestMs: stampMs,
     };
@@ -201,7 +207,10 @@ export class ActionLog {
     // Each line and step is unique, so whoever removed it had seen it.
     if (keys.some((partKey) => isPart(partKey) && this.listRemovals(partKey).length > 0)) return;
 
-    const removals = keys.flatMap((removedKey) => this.listFinalRemovals(removedKey, facts));
+    // The Undo of a creation takes only the facts that its device held.
+    const removals = keys
+      .flatMap((removedKey) => this.listFinalRemovals(removedKey, facts))
+      .filter((removal) => removal.key === key || !retractsCreation(removal));
     for (const write of writes) {
       const isCopied = write.isGenerated || (write.isAddition && write.action.name === 'undo');
       if (write.kind === 'row' ? write.isGenerated && removals.length > 0 : isCopied) continue;
@@ -229,7 +238,9 @@ export class ActionLog {
   }
 
   assertNotDeleted(key) {
-    const removals = this.listRemovals(key).filter(({ action }) => !action.isRetraction);
+    const removals = this.listRemovals(key).filter(
+      (removal) => !removal.action.isRetraction || retractsCreation(removal),
+    );
     if (removals.length === 0) return;
     // Steps from two devices can add up to a check.
     const workKeys = [key, key.replace('routine_checks', 'routine_days')];
@@ -239,8 +250,12 @@ export class ActionLog {
       )
       .flatMap(([, writes]) => writes.filter(({ isRemoval }) => !isRemoval));
     for (const removal of removals) {
-      const hasNewerWork = work.some((write) => !isCertainlyLater(removal, write));
-      assert(hasNewerWork, `${key} came back after ${removal.action.name}`);
+      const otherActions = new Set(work.map(({ action }) => action));
+      otherActions.delete(removal.action);
+      const isSpared = retractsCreation(removal)
+        ? otherActions.size > 1
+        : work.some((write) => !isCertainlyLater(removal, write));
+      assert(isSpared, `${key} came back after ${removal.action.name}`);
     }
   }
 

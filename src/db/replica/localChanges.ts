@@ -2,7 +2,7 @@ import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/
 import { listChangedFields, pickFields } from '@domain/records/tables';
 import { canCombineEdits } from '@domain/sync/mergeValues';
 import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
-import type { SyncOp, UpsertOp } from '@domain/sync/protocol';
+import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
 import { inferStamps, stampEdit, stampInsertion } from '@domain/sync/rowStamps';
 import { getLaterStamp, type RowStamps } from '@domain/sync/stamps';
@@ -98,7 +98,7 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
     ? buildUpsertOp(opId, table, after, before)
     : buildDeleteOp(opId, table, id, stamp, before);
   if (importId) return { ...op, import_id: importId };
-  if (op.op === 'delete') return 'isRetraction' in mutation ? { ...op, is_retraction: true } : op;
+  if (op.op === 'delete') return 'isRetraction' in mutation ? buildRetractionOp(op, change) : op;
 
   // `base_hashes` already says what a diary entry's creation or undelete adds.
   if (op.changed || op.base_hashes) return op;
@@ -111,6 +111,12 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   if (!buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
   const follows_delete = hasDeleted(sync, change) || undefined;
   return { ...op, intent: 'create', pulled_at: sync.pulledAt, follows_delete };
+}
+
+function buildRetractionOp(op: DeleteOp, { before, mutation }: RowChange): DeleteOp {
+  const created_at = mutation.kind === 'delete' && mutation.createdAt;
+  if (!created_at || !before) return { ...op, is_retraction: true };
+  return { ...op, is_retraction: true, creation: { created_at, updated_at: before.updated_at } };
 }
 
 function hasDeleted({ sentDeletes, queue }: SyncState, { table, id }: RowChange): boolean {
