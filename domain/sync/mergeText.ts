@@ -8,6 +8,7 @@ import {
   UNWRITTEN_STAMP,
   type Stamps,
 } from './stamps';
+import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 
 const MAX_LINE_STAMPS = 100;
@@ -57,6 +58,16 @@ function omitReversedLines({ base, incoming }: TextEdit, stamp: Instant, current
   };
 }
 
+/** The lines of `base` that `text` lacks, and that `other` has as many times as `base`. */
+function listRemovedLines(base: Text, text: Text, other: Text): string[] {
+  const groupLines = (value: Text) => groupBy(splitLines(value ?? ''), (line) => line);
+  const baseLines = groupLines(base);
+  const otherLines = groupLines(other);
+  return subtractLines(base, text).filter(
+    (line) => otherLines.get(line)?.length === baseLines.get(line)?.length,
+  );
+}
+
 /** Lines that several devices added in one place go oldest first. */
 export function mergeTextEdit(edit: TextEdit, stamp: Instant, current: TextCopy): Text {
   const isEditNewer = isNewerWrite({ stamp, value: edit.incoming }, current);
@@ -64,14 +75,20 @@ export function mergeTextEdit(edit: TextEdit, stamp: Instant, current: TextCopy)
   const { value, lineStamps } = current;
   if (value === base || value === incoming) return incoming;
   if (incoming === base) return value;
-  if (isEditNewer) return mergeLines(base ?? '', value ?? '', incoming ?? '') || null;
 
   const isOlder = (line: string) => (getLineStamp(lineStamps, line) || current.stamp) < stamp;
   function insertAfterOlderLines(added: string[], stored: string[]): string[] {
     const olderLines = stored.slice(0, stored.findLastIndex(isOlder) + 1);
     return uniteSequences(uniteSequences(olderLines, added), stored);
   }
-  return mergeLines(base ?? '', incoming ?? '', value ?? '', insertAfterOlderLines) || null;
+  const mergedText = isEditNewer
+    ? mergeLines(base ?? '', value ?? '', incoming ?? '')
+    : mergeLines(base ?? '', incoming ?? '', value ?? '', insertAfterOlderLines);
+  // diff3 keeps a line that one side moved and the other removed, but `mergeTextCopies` does not.
+  return omitLines(mergedText || null, [
+    ...listRemovedLines(base, incoming, value),
+    ...listRemovedLines(base, value, incoming),
+  ]);
 }
 
 /** Stamps the lines that `edit` adds or removes. */
