@@ -34,14 +34,12 @@ export function createCodeStore(
             .forKeyShare(),
         )
         .onConflict((conflict) =>
-          conflict
-            .columns(['user_id', 'requester_hash'])
-            .doUpdateSet({
-              code_hash: codeHash,
-              expires_at: expiresAt,
-              attempt_hashes: [],
-              redeemed: false,
-            }),
+          conflict.columns(['user_id', 'requester_hash']).doUpdateSet({
+            code_hash: codeHash,
+            expires_at: expiresAt,
+            attempt_hashes: [],
+            redeemed: false,
+          }),
         )
         .returning('user_id')
         .executeTakeFirst();
