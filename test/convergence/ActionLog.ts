@@ -46,6 +46,7 @@ export class ActionLog {
       after,
       isRetraction,
       retractedKeys,
+      stampMs,
       earliestMs: Math.min(stampMs, nowMs),
       latestMs: stampMs,
     };
@@ -65,6 +66,14 @@ export class ActionLog {
   recordAcknowledgement(device, nowMs) {
     for (const action of this.actions) {
       if (action.device === device) action.latestMs = Math.min(action.latestMs, nowMs);
+    }
+  }
+
+  /** A restored server may have lost an op's receipt, and then clamps its stamp again. */
+  recordReplayAfterRestore(device, nowMs) {
+    for (const action of this.actions) {
+      if (action.device === device)
+        action.latestMs = Math.min(action.stampMs, Math.max(action.latestMs, nowMs));
     }
   }
 
