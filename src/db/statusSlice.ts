@@ -13,6 +13,8 @@ export type Status = {
   hasSaveFailed: boolean;
   /** A new session is shown only once it is stored, so that an immediate restart keeps it. */
   isStoringSession: boolean;
+  /** The account has left the state but not yet storage, so a restart would still be signed in. */
+  isClearingAccount: boolean;
   /** The last read of the token failed. */
   isTokenUnreadable: boolean;
   isOnline: boolean;
@@ -30,6 +32,7 @@ const initialState: Status = {
   isHistoryLoaded: true,
   hasSaveFailed: false,
   isStoringSession: false,
+  isClearingAccount: false,
   isTokenUnreadable: false,
   isOnline: true,
   syncFailure: null,

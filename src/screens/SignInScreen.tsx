@@ -13,6 +13,7 @@ import { useSignIn } from '@/hooks/account/accountMutations';
 import { useLocalAccountActions } from '@/hooks/account/useLocalAccountActions';
 import { useAppSelector } from '@/hooks/store';
 import { useAccountForm } from '@/hooks/useAccountForm';
+import { LoadingState } from '@/shared/components/LoadingState';
 import { Notice } from '@/shared/components/Notice';
 import { TextButton } from '@/shared/components/TextButton';
 import { createStyles } from '@/theme/createStyles';
@@ -24,6 +25,7 @@ export function SignInScreen() {
   // An account remains on the device when its session has expired.
   const localAccount = useAppSelector(selectAccount);
   const wasAccountDeleted = useAppSelector((state) => state.sync.wasAccountDeleted);
+  const isClearingAccount = useAppSelector((state) => state.status.isClearingAccount);
   const actions = useLocalAccountActions();
   const signIn = useSignIn(actions.confirmReplacement);
   const accountCard = localAccount && <LocalAccountCard account={localAccount} actions={actions} />;
@@ -42,6 +44,8 @@ export function SignInScreen() {
     }
     return null;
   }
+
+  if (isClearingAccount) return <LoadingState message="Signing out…" />;
 
   const notice = renderNotice();
   return (

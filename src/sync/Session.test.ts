@@ -119,6 +119,20 @@ describe('signing out', () => {
     expect(await device.tokenStore.readToken()).toBeNull();
   });
 
+  test('is reported as finished only once storage is clear', async () => {
+    await device.runtime.flushStorage();
+    const storedKeyCounts = [];
+    device.runtime.store.subscribe(() => {
+      if (getStatus() === 'signedOut' && !device.getState().status.isClearingAccount) {
+        storedKeyCounts.push(device.storage.findKeys(user.email).length);
+      }
+    });
+
+    await device.runtime.session.signOut();
+
+    expect(storedKeyCounts).toEqual([0]);
+  });
+
   test('removes history that had not loaded yet', async () => {
     const event = buildEvent({ date: '2020-05-01' });
     device.commit([putRow('events', event)]);

@@ -204,9 +204,15 @@ export class Session {
     action: ReturnType<typeof signedOut | typeof accountDeleted>,
   ): Promise<void> {
     await this.requireHistory();
-    this.store.dispatch(action);
-    await Promise.all([this.persistentStore.save(), this.tokenStore.clearToken()]);
-    this.services.files.removeSharedFiles?.();
+    const { dispatch } = this.store;
+    dispatch(statusChanged({ isClearingAccount: true }));
+    try {
+      dispatch(action);
+      await Promise.all([this.persistentStore.save(), this.tokenStore.clearToken()]);
+      this.services.files.removeSharedFiles?.();
+    } finally {
+      dispatch(statusChanged({ isClearingAccount: false }));
+    }
   }
 
   /** A bucket that is still unloaded when the account changes would load into the next account. */

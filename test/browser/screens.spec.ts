@@ -46,7 +46,7 @@ for (const theme of ['Dark', 'Light']) {
       await page.getByRole('radio', { name: theme }).click();
       await getButton(page, 'Sign out').click();
       await getButton(page.getByRole('dialog'), 'Sign out').click();
-      await expect(page).toHaveURL('/sign-in');
+      await expect(getButton(page, 'Sign in')).toBeVisible();
 
       await expectAccessibleScreens(page, SIGNED_OUT_SCREENS);
     });
