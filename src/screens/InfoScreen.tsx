@@ -17,6 +17,7 @@ import { TitleBar } from '@/shared/components/TitleBar';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 export function InfoScreen() {
   useSearchIndexing();
@@ -50,7 +51,9 @@ function SearchLink() {
   return (
     <Touchable onPress={() => router.push('/search')} style={[fieldStyles.box, styles.searchLink]}>
       <Icon icon={Search} tone="muted" />
-      <Text tone="muted">Search everything</Text>
+      <Text tone="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        Search everything
+      </Text>
     </Touchable>
   );
 }

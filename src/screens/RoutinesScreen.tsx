@@ -21,6 +21,7 @@ import { Screen } from '@/shared/components/Screen';
 import { SearchField } from '@/shared/components/SearchField';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TitleBar } from '@/shared/components/TitleBar';
+import { BarScope } from '@/theme/BarScope';
 import { createStyles } from '@/theme/createStyles';
 import { sumBy } from '@domain/collections';
 import type { Id } from '@domain/records/ids';
@@ -86,12 +87,14 @@ export function RoutinesScreen() {
         />
         <IconButton icon={Ellipsis} label="Breaks and order" onPress={() => setSheet('menu')} />
       </View>
-      <FilterChips
-        label="Show routines"
-        options={[allOption, ...stateOptions]}
-        value={stateFilter}
-        onChange={setStateFilter}
-      />
+      <BarScope>
+        <FilterChips
+          label="Show routines"
+          options={[allOption, ...stateOptions]}
+          value={stateFilter}
+          onChange={setStateFilter}
+        />
+      </BarScope>
       <RoutineList
         routinesByState={routinesByState}
         stateFilter={stateFilter}

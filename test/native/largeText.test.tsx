@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
+import { MAX_BAR_FONT_SCALE, MAX_GRID_FONT_SCALE } from '@/theme/typography';
+import { addDays } from '@domain/dates/localDate';
 
 import { pressButton } from './support/actions';
 import { setAirplaneMode } from './support/phone';
@@ -48,6 +49,28 @@ test('the calendar opens the agenda from a button without a visible label', asyn
   await pressButton('Agenda');
 
   expect(screen).toHavePathname('/agenda');
+});
+
+test('a title in the Full calendar grows up to the limit for grids', async () => {
+  const event = buildEvent({ title: 'Choir', date: addDays(TODAY, 1) });
+  await renderApp({ rows: { events: [event] }, path: '/calendar?view=full' });
+
+  expect(screen.getByText('Choir')).not.toHaveProp('allowFontScaling', false);
+  expect(getMaxFontScale('Choir')).toBe(MAX_GRID_FONT_SCALE);
+});
+
+test('the filters above the routines grow only up to the limit for bars', async () => {
+  await renderApp({ path: '/routines' });
+
+  expect(getMaxFontScale('Scheduled')).toBe(MAX_BAR_FONT_SCALE);
+});
+
+test('the title of a pushed screen starts beside the Back button', async () => {
+  await renderApp({ path: '/change-password' });
+
+  expect(screen.getByRole('heading', { name: 'Change password' })).not.toHaveStyle({
+    textAlign: 'center',
+  });
 });
 
 test('a dialog stacks its buttons', async () => {

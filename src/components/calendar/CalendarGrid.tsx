@@ -1,16 +1,22 @@
 import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { WeekdayNames } from '@/shared/components/pickers/WeekdayNames';
 import { formatMonthYear } from '@/shared/format';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
+import { weekColumnStyles } from '@/theme/weekColumns';
 import { countWeekRows, type CalendarView } from '@domain/calendar/pages';
 import { getMonth, type LocalDate } from '@domain/dates/localDate';
 
 import { GridContext, type GridState } from './GridContext';
-import { countTitleLines, MONTH_HEIGHT, WEEKDAY_ROW_HEIGHT } from './gridMetrics';
+import {
+  countTitleLines,
+  getTitleLineHeight,
+  MONTH_HEIGHT,
+  WEEKDAY_ROW_HEIGHT,
+} from './gridMetrics';
 import { MonthGrid } from './MonthGrid';
 import { SwipePager } from './SwipePager';
 import { useFullMonthHeight } from './useFullMonthHeight';
@@ -26,7 +32,10 @@ export type CalendarGridProps = PageProps & { onTurn: (step: number) => void };
 export function CalendarGrid({ onTurn, ...pageProps }: CalendarGridProps) {
   const { view, selectedDate } = pageProps;
   return (
-    <Card variant="flush" style={styles[view]}>
+    <Card
+      variant="flush"
+      style={view === 'full' ? styles.full : [weekColumnStyles.card, styles.month]}
+    >
       <WeekdayNames height={WEEKDAY_ROW_HEIGHT} />
       <SwipePager
         view={view}
@@ -43,13 +52,15 @@ type MonthPageProps = PageProps & { start: LocalDate };
 function MonthPage({ start, view, selectedDate, hiddenLayers, onSelect }: MonthPageProps) {
   const weekStart = use(WeekStartContext);
   const fullHeight = useFullMonthHeight();
+  const titleLineHeight = getTitleLineHeight(useWindowDimensions().fontScale);
   const month = getMonth(start);
   const height = view === 'full' ? fullHeight : MONTH_HEIGHT;
+  const cellHeight = height / countWeekRows(month, weekStart);
   const gridState: GridState = {
     selectedDate: getMonth(selectedDate) === month ? selectedDate : null,
     hiddenLayers,
-    titleLineCount:
-      view === 'full' ? countTitleLines(height / countWeekRows(month, weekStart)) : null,
+    titleLineCount: view === 'full' ? countTitleLines(cellHeight, titleLineHeight) : null,
+    titleLineHeight,
     onSelect,
   };
 
@@ -63,7 +74,7 @@ function MonthPage({ start, view, selectedDate, hiddenLayers, onSelect }: MonthP
 }
 
 const styles = StyleSheet.create({
-  month: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs },
+  month: { paddingBottom: spacing.xxs },
   // Titles need the width of the screen's side padding too.
   full: { marginHorizontal: -spacing.ms },
 });

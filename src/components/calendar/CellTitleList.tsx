@@ -11,43 +11,50 @@ import { Text } from '@/shared/components/Text';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { layOutTitles, type CellTitle } from '@domain/calendar/cellTitles';
 import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
 import { getItemTitle } from '@domain/calendar/items';
 import { getWeekRange, type LocalDate } from '@domain/dates/localDate';
 
 import { Draggable } from './drag/Draggable';
-import { TITLE_GAP, TITLE_LINE_HEIGHT } from './gridMetrics';
+import { TITLE_GAP } from './gridMetrics';
 import { getItemSurfaceStyle } from './itemSurface';
 
 type CellTitleListProps = {
   date: LocalDate;
   hiddenLayers: readonly CalendarLayer[];
   lineCount: number;
+  lineHeight: number;
 };
 
-export function CellTitleList({ date, hiddenLayers, lineCount }: CellTitleListProps) {
-  const styles = useStyles();
+export function CellTitleList({ date, hiddenLayers, lineCount, lineHeight }: CellTitleListProps) {
   const today = useToday();
   const { lines, hiddenCount } = useAppSelector((state) => {
     const week = getWeekRange(date, selectWeekStart(state));
     const day = removeLayers(selectDayContents(state, date, today), hiddenLayers);
     return layOutTitles(day, week, selectWeekLanes(state, week), lineCount);
   }, dequal);
+  const lineStyle = { height: lineHeight, alignSelf: 'stretch' } as const;
 
   return (
     <>
       {lines.map((title, index) =>
         title ? (
-          <Draggable key={title.item.key} item={title.item} sourceDate={date} style={styles.line}>
+          <Draggable key={title.item.key} item={title.item} sourceDate={date} style={lineStyle}>
             {title.columnCount > 0 && <CellTitleBar {...title} />}
           </Draggable>
         ) : (
-          <View key={index} style={styles.line} />
+          <View key={index} style={lineStyle} />
         ),
       )}
       {hiddenCount > 0 && (
-        <Text variant="caption" tone="secondary" allowFontScaling={false} numberOfLines={1}>
+        <Text
+          variant="caption"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          numberOfLines={1}
+        >
           +{hiddenCount}
         </Text>
       )}
@@ -67,7 +74,7 @@ function CellTitleBar({ item, columnCount }: CellTitle) {
           variant="caption"
           tone={item.kind === 'laterRound' ? 'muted' : 'text'}
           numberOfLines={1}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           style={styles.title}
         >
           {getItemTitle(item)}
@@ -86,7 +93,6 @@ function CellTitleBar({ item, columnCount }: CellTitle) {
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  line: { height: TITLE_LINE_HEIGHT, alignSelf: 'stretch' },
   frame: { flex: 1, paddingHorizontal: TITLE_GAP / 2, pointerEvents: 'none' },
   bar: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: spacing.xs },
   // Wider than any bar, so that no platform wraps or shortens the text.

@@ -34,6 +34,7 @@ export function DayCell({ date, isOutsideMonth = false }: DayCellProps) {
       isSelected={grid.selectedDate === date}
       hiddenLayers={grid.hiddenLayers}
       titleLineCount={grid.titleLineCount}
+      titleLineHeight={grid.titleLineHeight}
       onSelect={grid.onSelect}
     />
   );
@@ -54,6 +55,7 @@ function DayButton({
   isSelected,
   hiddenLayers,
   titleLineCount,
+  titleLineHeight,
   onSelect,
 }: DayButtonProps) {
   const styles = useStyles();
@@ -82,7 +84,12 @@ function DayButton({
         isBreak={marks.isBreak}
       />
       {hasTitles && (
-        <CellTitleList date={date} hiddenLayers={hiddenLayers} lineCount={titleLineCount} />
+        <CellTitleList
+          date={date}
+          hiddenLayers={hiddenLayers}
+          lineCount={titleLineCount}
+          lineHeight={titleLineHeight}
+        />
       )}
       {hasTitles && marks.dots.includes('diary') && <Dot kind="diary" style={styles.diaryDot} />}
       {!hasTitles && marks.dots.length > 0 && (

@@ -9,6 +9,7 @@ export type GridState = {
   hiddenLayers: readonly CalendarLayer[];
   /** The lines of titles that fit in a cell. Null draws dots instead. */
   titleLineCount: number | null;
+  titleLineHeight: number;
   onSelect: (date: LocalDate) => void;
 };
 

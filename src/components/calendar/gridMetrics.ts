@@ -1,5 +1,5 @@
 import { sizes, spacing } from '@/theme/tokens';
-import { typography } from '@/theme/typography';
+import { MAX_GRID_FONT_SCALE, typography } from '@/theme/typography';
 
 export const DAY_NUMBER_SIZES = { regular: 32, small: 24 } as const;
 
@@ -14,9 +14,12 @@ export const MONTH_HEIGHT = 312;
 export const MIN_FULL_MONTH_HEIGHT = 480;
 
 export const TITLE_GAP = 2;
-export const TITLE_LINE_HEIGHT = typography.caption.lineHeight + 1;
 
-export function countTitleLines(cellHeight: number): number {
+export function getTitleLineHeight(fontScale: number): number {
+  return Math.ceil(typography.caption.lineHeight * Math.min(fontScale, MAX_GRID_FONT_SCALE)) + 1;
+}
+
+export function countTitleLines(cellHeight: number, lineHeight: number): number {
   const freeHeight = cellHeight - DAY_NUMBER_SIZES.small - spacing.xs;
-  return Math.floor(freeHeight / (TITLE_LINE_HEIGHT + TITLE_GAP));
+  return Math.floor(freeHeight / (lineHeight + TITLE_GAP));
 }

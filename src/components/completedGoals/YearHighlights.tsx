@@ -101,7 +101,7 @@ function HighlightRow({ goalId, icon, ...text }: HighlightRowProps) {
       {...text}
       titleVariant="button"
       titleLineCount={4}
-      prefix={<IconCircle icon={icon} color={color} />}
+      picture={<IconCircle icon={icon} color={color} />}
       hasChevron
       onPress={() => router.push(`/goals/${goalId}`)}
     />

@@ -39,7 +39,7 @@ export function DayDiary({ date }: DayDiaryProps) {
           <ListRow
             title={getWritingPrompt(date, today)}
             meta="A line or a mood is enough."
-            prefix={<IconCircle icon={Feather} tone="diary" size={sizes.chip} />}
+            picture={<IconCircle icon={Feather} tone="diary" size={sizes.chip} />}
             hasChevron
             onPress={openEntry}
           />

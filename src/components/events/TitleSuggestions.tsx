@@ -45,7 +45,7 @@ function SuggestionRow({ template, onPress }: SuggestionRowProps) {
       titleLineCount={1}
       meta={details}
       aria-label={`Use again: ${template.title}, ${details}`}
-      prefix={<IconCircle icon={RotateCcw} color={color} size={ICON_CIRCLE_SIZE} />}
+      picture={<IconCircle icon={RotateCcw} color={color} size={ICON_CIRCLE_SIZE} />}
       onPress={onPress}
     />
   );

@@ -77,7 +77,7 @@ export function ExportRow({ kind, isBusy, disabled, onPress }: ExportRowProps) {
     <ListRow
       title={title}
       meta={`${count > 0 ? describeRecordCount(table, count) : 'Nothing yet'} · ${format}`}
-      prefix={<IconCircle icon={icon} tone={tone} size={sizes.chip} />}
+      picture={<IconCircle icon={icon} tone={tone} size={sizes.chip} />}
       suffix={
         isBusy ? (
           <ActivityIndicator aria-label="Preparing" color={colors.accent} />

@@ -105,7 +105,7 @@ export function ImportChooser({ error, undoResult, onChooseFile, onUndo }: Impor
               key={title}
               title={title}
               meta={meta}
-              prefix={<IconCircle size={sizes.chip} {...icon} />}
+              picture={<IconCircle size={sizes.chip} {...icon} />}
             />
           ))}
         </Card>

@@ -46,7 +46,7 @@ export function PreviewSummary({ preview, groups, onAnswer }: PreviewSummaryProp
         <ListRow
           title={preview.file.name}
           meta={FORMAT_LABELS[format]}
-          prefix={<IconCircle icon={FileText} />}
+          picture={<IconCircle icon={FileText} />}
         />
         <View style={styles.counts}>
           {counts.map(({ label, count }) => (

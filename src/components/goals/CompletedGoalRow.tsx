@@ -34,7 +34,7 @@ export function CompletedGoalRow({
     <ListRow
       title={title ?? goal.title}
       meta={visionTitle ? `${outcome} · ${visionTitle}` : outcome}
-      prefix={
+      picture={
         goal.status === 'achieved' ? (
           <IconCircle icon={Trophy} color={color} />
         ) : (

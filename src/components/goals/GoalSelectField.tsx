@@ -25,7 +25,13 @@ export function GoalSelectField({
   ...fieldProps
 }: GoalSelectFieldProps) {
   const { colors, visionColors } = useTheme();
-  const noGoalOption = { value: null, label: 'No goal', icon: Target, color: colors.muted };
+  const noGoalOption = {
+    value: null,
+    label: 'No goal',
+    icon: Target,
+    color: colors.muted,
+    isPlaceholder: true,
+  };
   const visions = useAppSelector(selectVisions);
   const goals = useAppSelector(selectGoals).filter(
     (goal) => goal.status === 'active' || goal.id === fieldProps.value,

@@ -7,7 +7,7 @@ import { Badge } from '@/shared/components/Badge';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatNumber } from '@/shared/format';
-import { useIsLargeText, useTheme } from '@/theme/ThemeProvider';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { LIST_DESCRIPTORS } from './listDescriptors';
 
@@ -15,7 +15,6 @@ type InfoRowProps = { table: ListedTable };
 
 export function InfoRow({ table }: InfoRowProps) {
   const { visionColors } = useTheme();
-  const isLargeText = useIsLargeText();
   const count = useAppSelector((state) => selectListLength(state, table));
   const { label, description, icon, color, href } = LIST_DESCRIPTORS[table];
   return (
@@ -23,7 +22,7 @@ export function InfoRow({ table }: InfoRowProps) {
       aria-label={`${label} ${formatNumber(count)}`}
       title={label}
       meta={description}
-      prefix={!isLargeText && <IconCircle icon={icon} color={visionColors[color]} />}
+      picture={<IconCircle icon={icon} color={visionColors[color]} />}
       suffix={<Badge label={formatNumber(count)} tone={count > 0 ? 'accent' : 'secondary'} />}
       hasChevron
       onPress={() => router.push(href)}

@@ -7,7 +7,6 @@ import { HighlightedText } from '@/shared/components/HighlightedText';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/theme/createStyles';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { Vision } from '@domain/records/types';
 import { getMatchExcerpt } from '@domain/search/excerpt';
 import { formatCount } from '@domain/text/text';
@@ -18,7 +17,6 @@ type VisionListRowProps = { vision: Vision; terms: readonly string[]; onPress: (
 
 export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const commit = useCommit();
   const goalCount = useAppSelector((state) => selectVisionGoals(state, vision.id).length);
   const excerpt = getMatchExcerpt(vision.description ?? '', terms) ?? vision.description;
@@ -33,15 +31,13 @@ export function VisionListRow({ vision, terms, onPress }: VisionListRowProps) {
           {excerpt ? <HighlightedText text={` · ${excerpt}`} terms={terms} /> : null}
         </Text>
       }
-      prefix={
-        !isLargeText && (
-          <Scene
-            seed={vision.id}
-            color={getVisionColor(vision)}
-            variant="hero"
-            style={styles.thumbnail}
-          />
-        )
+      picture={
+        <Scene
+          seed={vision.id}
+          color={getVisionColor(vision)}
+          variant="hero"
+          style={styles.thumbnail}
+        />
       }
       action={
         vision.archived && (

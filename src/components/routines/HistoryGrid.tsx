@@ -11,6 +11,7 @@ import { formatDateRange, formatMonthName } from '@/shared/format';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import {
   getEarliestDate,
   getLatestDate,
@@ -68,7 +69,12 @@ export function HistoryGrid({ range, counts, color, label, isBreakDay }: History
         return (
           <View key={start} style={[styles.band, { maxWidth: columnCount * MAX_COLUMN_WIDTH }]}>
             {bands.length === 1 && monthLabels.length === 0 && (
-              <Text variant="caption" tone="muted" allowFontScaling={false} style={styles.month}>
+              <Text
+                variant="caption"
+                tone="muted"
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                style={styles.month}
+              >
                 {formatDateRange(range.start, end, today)}
               </Text>
             )}
@@ -77,7 +83,7 @@ export function HistoryGrid({ range, counts, color, label, isBreakDay }: History
                 key={date}
                 variant="caption"
                 tone="muted"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
                 style={[styles.month, { left: `${(column * COLUMN_WIDTH * 100) / width}%` }]}
               >
                 {formatMonthName(date, 'short')}
@@ -100,6 +106,6 @@ export function HistoryGrid({ range, counts, color, label, isBreakDay }: History
 
 const useStyles = createStyles(({ spacing, typography }) => ({
   bands: { gap: spacing.ms },
-  band: { paddingTop: typography.caption.lineHeight + spacing.xs },
+  band: { paddingTop: typography.caption.lineHeight * MAX_GRID_FONT_SCALE },
   month: { position: 'absolute', top: 0 },
 }));

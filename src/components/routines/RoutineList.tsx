@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useToday } from '@/shared/clock';
 import { CardList } from '@/shared/components/CardList';
+import { weekColumnStyles } from '@/theme/weekColumns';
 import type { Routine } from '@domain/records/types';
 import {
   ROUTINE_STATE_LABELS,
@@ -56,6 +57,7 @@ export function RoutineList({ routinesByState, stateFilter, terms, empty }: Rout
             onOpenMenu={(routineId) => setSheet({ kind: 'menu', routineId, date: today })}
           />
         )}
+        rowStyle={weekColumnStyles.card}
         empty={empty}
       />
       {sheet && <RoutineSheet request={sheet} onChange={setSheet} />}

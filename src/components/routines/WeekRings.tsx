@@ -90,9 +90,20 @@ export function WeekRings({ routine, days, color }: WeekRingsProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  week: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.ms },
-  day: { flex: 1, alignItems: 'center', gap: spacing.xs, borderRadius: radius.field },
+const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  week: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.ms,
+  },
+  day: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.field,
+  },
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,

@@ -13,6 +13,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
 import { addDays } from '@domain/dates/localDate';
 
@@ -22,6 +23,7 @@ const HIDDEN_DAY_COUNT = 7;
 export function ConfirmEmailCard() {
   const dispatch = useAppDispatch();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const account = useAppSelector(selectAccount);
   const isDue = useAppSelector((state) => selectIsConfirmEmailCardDue(state, today));
   if (!account || !isDue) return null;
@@ -32,7 +34,7 @@ export function ConfirmEmailCard() {
 
   return (
     <Card style={styles.card}>
-      <IconCircle icon={Mail} size={sizes.chip} />
+      {!isLargeText && <IconCircle icon={Mail} size={sizes.chip} />}
       <View style={styles.body}>
         <Text variant="rowTitle" headingLevel={2} style={styles.title}>
           Is this your e-mail?

@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { spacing } from '@/theme/tokens';
@@ -56,6 +56,8 @@ type CardListProps<Item> = Pick<
   getItemType?: (item: Item) => string;
   /** The list scrolls to the top when this changes, as it should for a new query or filter. */
   scrollResetKey?: string;
+  /** For each row of a `joined` list. */
+  rowStyle?: ViewStyle;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -99,6 +101,7 @@ export function CardList<Item extends object>({
   getKey,
   renderItem,
   getItemType,
+  rowStyle,
   header,
   footer,
   empty,
@@ -137,6 +140,7 @@ export function CardList<Item extends object>({
         sectionKey={entry.sectionKey}
         isFirst={entry.isFirst}
         isLast={entry.isLast}
+        style={rowStyle}
         renderItem={renderItem}
       />
     );

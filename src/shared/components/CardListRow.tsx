@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 
@@ -10,6 +10,7 @@ type CardListRowProps<Item> = {
   sectionKey: string;
   isFirst: boolean;
   isLast: boolean;
+  style?: ViewStyle;
   renderItem: (item: Item, sectionKey: string) => ReactNode;
 };
 
@@ -19,11 +20,12 @@ export function CardListRow<Item>({
   sectionKey,
   isFirst,
   isLast,
+  style,
   renderItem,
 }: CardListRowProps<Item>) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, style]}>
       {renderItem(item, sectionKey)}
       {!isLast && <Divider isInset />}
     </View>

@@ -78,6 +78,7 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.ms,
+    paddingVertical: spacing.xxs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.track,

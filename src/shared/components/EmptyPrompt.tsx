@@ -2,7 +2,6 @@ import type { LucideIconData } from '@lucide/icons';
 
 import { createStyles } from '@/theme/createStyles';
 import type { Tone } from '@/theme/theme';
-import { useIsLargeText } from '@/theme/ThemeProvider';
 import { sizes } from '@/theme/tokens';
 
 import { IconCircle } from './IconCircle';
@@ -19,12 +18,11 @@ type EmptyPromptProps = {
 /** The one-row empty state of a section. Pressing it adds the first item. */
 export function EmptyPrompt({ icon, title, message, tone, onPress }: EmptyPromptProps) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={title}
       meta={message}
-      prefix={!isLargeText && <IconCircle icon={icon} tone={tone} size={sizes.chip} />}
+      picture={<IconCircle icon={icon} tone={tone} size={sizes.chip} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
       style={styles.prompt}

@@ -27,6 +27,8 @@ type ListRowProps = Omit<TouchableProps, 'children'> & {
   trailing?: ReactNode;
   /** A wide control at the end of the row. It takes a line of its own when the text is large. */
   action?: ReactNode;
+  /** Decoration before the text. It gives its width to large text. */
+  picture?: ReactNode;
   /** Static content inside the pressable body, before and after the text. */
   prefix?: ReactNode;
   suffix?: ReactNode;
@@ -45,6 +47,7 @@ export function ListRow({
   leading,
   trailing,
   action,
+  picture,
   prefix,
   suffix,
   status,
@@ -58,6 +61,7 @@ export function ListRow({
   const hasActionLine = isLargeText && Boolean(action);
   const content = (
     <>
+      {!isLargeText && picture}
       {prefix}
       <View style={styles.text}>
         <Text
@@ -78,7 +82,10 @@ export function ListRow({
   );
 
   const isBodyOnly = [leading, trailing, action, style].every((part) => part === undefined);
-  const bodyStyle = [styles.body, isBodyOnly ? styles.onlyBody : styles.innerBody];
+  const bodyStyle = [
+    styles.body,
+    isBodyOnly ? styles.onlyBody : [styles.innerBody, isLargeText && styles.largeTextBody],
+  ];
   const body = bodyProps.onPress ? (
     <Touchable style={bodyStyle} {...bodyProps}>
       {content}
@@ -89,7 +96,14 @@ export function ListRow({
   if (isBodyOnly) return body;
 
   return (
-    <View style={[styles.row, hasActionLine && styles.wrapping, style]}>
+    <View
+      style={[
+        styles.row,
+        isLargeText && styles.largeTextRow,
+        hasActionLine && styles.wrapping,
+        style,
+      ]}
+    >
       {leading}
       {body}
       {trailing}
@@ -128,6 +142,13 @@ const useStyles = createStyles(({ radius, sizes, spacing }) => ({
   },
   innerBody: { flex: 1, marginHorizontal: -spacing.xs },
   onlyBody: { marginHorizontal: spacing.md - spacing.xs },
+  // A row can be taller than the list, so its controls stay beside the first line.
+  largeTextRow: {
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs + spacing.xxs,
+  },
+  largeTextBody: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
   actionLine: { width: '100%', alignItems: 'flex-end', paddingBottom: spacing.sm },
   text: { flex: 1 },

@@ -57,5 +57,10 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     borderWidth: 1,
   },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -spacing.sm },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginBottom: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
 }));

@@ -83,7 +83,7 @@ export function Section({
           label
         )}
         {hasControls && (
-          <View style={[styles.controls, isLargeText && styles.wrapping]}>
+          <View style={[styles.controls, isLargeText && [styles.wrapping, styles.wideGap]]}>
             {!disclosure && detailText}
             {trailing}
             {action && <TextButton size="small" tone="secondary" {...action} />}
@@ -114,5 +114,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.ms,
   },
   controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  wideGap: { columnGap: spacing.lg },
   text: { flexShrink: 1 },
 }));

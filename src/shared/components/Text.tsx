@@ -33,7 +33,13 @@ export function Text({
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles[variant], align && styles[align], color ? { color } : toneStyles[tone], style]}
+      style={[
+        styles[variant],
+        props.numberOfLines !== undefined && styles.clamped,
+        align && styles[align],
+        color ? { color } : toneStyles[tone],
+        style,
+      ]}
       {...props}
     />
   );
@@ -41,6 +47,8 @@ export function Text({
 
 const useStyles = createStyles(({ typography }) => ({
   ...typography,
+  // Without it, a browser keeps clamped text as wide as its longest word, outside its row.
+  clamped: { minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));

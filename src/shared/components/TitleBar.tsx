@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
+import { useIsLargeText } from '@/theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { BackButton } from './BackButton';
@@ -37,7 +38,9 @@ export function TitleBar({
   const styles = useStyles();
   const isLarge = variant === 'large';
   const maxFontScale = isLarge ? MAX_BAR_FONT_SCALE : MAX_CENTERED_FONT_SCALE;
-  const align = isLarge ? undefined : 'center';
+  // Large text also needs the room that centering leaves empty opposite the Back button.
+  const isCentered = !useIsLargeText() && !isLarge;
+  const align = isCentered ? 'center' : undefined;
   return (
     <View style={styles.bar}>
       {!isLarge && (leading ?? <BackButton fallbackHref={fallbackHref} />)}
@@ -64,7 +67,7 @@ export function TitleBar({
           </Text>
         )}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {isCentered || trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }

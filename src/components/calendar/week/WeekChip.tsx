@@ -181,6 +181,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs + 1,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
     borderRadius: radius.small + spacing.xxs,
   },
   placeholderFrame: {

@@ -17,6 +17,7 @@ import { Section } from '@/shared/components/Section';
 import { TextButton } from '@/shared/components/TextButton';
 import { formatMonthName, formatMonthYear } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
+import { weekColumnStyles } from '@/theme/weekColumns';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -81,7 +82,7 @@ export function RoutineMonth({ log, color, initialDate, onOpenSheet }: RoutineMo
         </View>
       }
     >
-      <Card variant="flush" style={styles.card}>
+      <Card variant="flush" style={[weekColumnStyles.card, styles.card]}>
         <WeekdayNames />
         {weeks.map((week) => (
           <MonthWeek
@@ -114,7 +115,7 @@ export function RoutineMonth({ log, color, initialDate, onOpenSheet }: RoutineMo
 
 const useStyles = createStyles(({ spacing }) => ({
   pager: { flexDirection: 'row', marginRight: -spacing.ms },
-  card: { paddingHorizontal: spacing.xs, paddingTop: spacing.ms, paddingBottom: spacing.sm },
+  card: { paddingTop: spacing.ms, paddingBottom: spacing.sm },
   breakRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,7 @@ import { Chip } from '@/shared/components/Chip';
 import { IconButton } from '@/shared/components/IconButton';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TextButton } from '@/shared/components/TextButton';
+import { BarScope } from '@/theme/BarScope';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { TODO_SORTS } from '@domain/todos/sorting';
@@ -61,53 +62,55 @@ export function TodoListToolbar({
   if (isListEmpty && namedLists.length === 0 && !goal) return null;
 
   return (
-    <View style={[styles.toolbar, isLargeText && styles.wrapping]}>
-      {view !== 'done' &&
-        (isLargeText ? (
-          <IconButton
-            variant="plain"
-            tone="secondary"
-            style={styles.sortIcon}
-            {...sortButtonProps}
+    <BarScope>
+      <View style={[styles.toolbar, isLargeText && styles.wrapping]}>
+        {view !== 'done' &&
+          (isLargeText ? (
+            <IconButton
+              variant="plain"
+              tone="secondary"
+              style={styles.sortIcon}
+              {...sortButtonProps}
+            />
+          ) : (
+            <TextButton size="small" tone="secondary" {...sortButtonProps} />
+          ))}
+        <View style={styles.filter}>
+          {goal && <Chip isSelected {...filterButtonProps} />}
+          {!goal && goals.length > 0 && (
+            <TextButton size="small" tone="secondary" {...filterButtonProps} />
+          )}
+        </View>
+        <TextButton label="Lists" size="small" tone="secondary" onPress={onEditLists} />
+        <TextButton
+          label={selection.isActive ? 'Cancel' : 'Select'}
+          size="small"
+          tone="secondary"
+          onPress={selection.isActive ? selection.endSelection : selection.startSelection}
+        />
+        {sheet === 'goal' && (
+          <GoalPickerSheet
+            title="Filter by goal"
+            goals={goals}
+            nullLabel="All goals"
+            value={goal?.id ?? null}
+            onSelect={setGoalId}
+            onClose={closeSheet}
           />
-        ) : (
-          <TextButton size="small" tone="secondary" {...sortButtonProps} />
-        ))}
-      <View style={styles.filter}>
-        {goal && <Chip isSelected {...filterButtonProps} />}
-        {!goal && goals.length > 0 && (
-          <TextButton size="small" tone="secondary" {...filterButtonProps} />
+        )}
+        {sheet === 'sort' && (
+          <MenuSheet
+            title="Sort"
+            items={TODO_SORTS.map((option) => ({
+              ...SORT_OPTIONS[option],
+              isSelected: option === sort,
+              onPress: () => setSort(option),
+            }))}
+            onClose={closeSheet}
+          />
         )}
       </View>
-      <TextButton label="Lists" size="small" tone="secondary" onPress={onEditLists} />
-      <TextButton
-        label={selection.isActive ? 'Cancel' : 'Select'}
-        size="small"
-        tone="secondary"
-        onPress={selection.isActive ? selection.endSelection : selection.startSelection}
-      />
-      {sheet === 'goal' && (
-        <GoalPickerSheet
-          title="Filter by goal"
-          goals={goals}
-          nullLabel="All goals"
-          value={goal?.id ?? null}
-          onSelect={setGoalId}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'sort' && (
-        <MenuSheet
-          title="Sort"
-          items={TODO_SORTS.map((option) => ({
-            ...SORT_OPTIONS[option],
-            isSelected: option === sort,
-            onPress: () => setSort(option),
-          }))}
-          onClose={closeSheet}
-        />
-      )}
-    </View>
+    </BarScope>
   );
 }
 

@@ -53,8 +53,8 @@ export function SelectField<Value>({
   return (
     <PickerButton
       {...field}
-      text={selectedOption?.label ?? null}
-      placeholder={placeholder}
+      text={selectedOption && !selectedOption.isPlaceholder ? selectedOption.label : null}
+      placeholder={selectedOption?.label ?? placeholder}
       icon={selectedOption?.icon}
       iconColor={selectedOption?.color}
       onPress={openOptions}

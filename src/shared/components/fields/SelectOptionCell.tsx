@@ -15,6 +15,8 @@ export type SelectOption<Value> = {
   icon?: LucideIconData;
   /** The color of `icon`. */
   color?: string;
+  /** The field looks empty while this option is selected. */
+  isPlaceholder?: boolean;
 };
 
 type Selection = { label: string; selectedIndex: number; selectIndex: (index: number) => void };

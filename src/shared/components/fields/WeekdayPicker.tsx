@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
+import { weekColumnStyles } from '@/theme/weekColumns';
 import { listWeekdays, type Weekday } from '@domain/dates/localDate';
 
 import { formatWeekdayName } from '../../format';
@@ -11,6 +12,8 @@ import { GoldFill } from '../GoldFill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+
+const CIRCLE_SIZE = 40;
 
 type WeekdayPickerProps = FieldProps & {
   value: readonly Weekday[] | null | undefined;
@@ -34,7 +37,7 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
 
   return (
     <FieldFrame {...field}>
-      <View role="group" aria-label={field.label} style={styles.row}>
+      <View role="group" aria-label={field.label} style={[weekColumnStyles.row, styles.row]}>
         {listWeekdays(weekStart).map((weekday) => {
           const isSelected = selected.includes(weekday);
           return (
@@ -45,16 +48,18 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
               aria-checked={isSelected}
               haptic="selection"
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, !isSelected && styles.unselected]}
+              style={styles.target}
             >
-              {isSelected && <GoldFill />}
-              <Text
-                variant="rowTitle"
-                tone={isSelected ? 'onGold' : 'secondary'}
-                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-              >
-                {formatWeekdayName(weekday, 'narrow')}
-              </Text>
+              <View style={[styles.circle, !isSelected && styles.unselected]}>
+                {isSelected && <GoldFill />}
+                <Text
+                  variant="rowTitle"
+                  tone={isSelected ? 'onGold' : 'secondary'}
+                  maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                >
+                  {formatWeekdayName(weekday, 'narrow')}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -63,17 +68,19 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
   );
 }
 
-const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
-  row: {
-    maxWidth: sizes.dialogMaxWidth,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.xxs,
-  },
-  day: {
+const useStyles = createStyles(({ colors, radius, sizes }) => ({
+  row: { flexDirection: 'row' },
+  target: {
     flex: 1,
-    maxWidth: sizes.touchTarget,
+    maxWidth: sizes.button,
     height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,7 +1,8 @@
 import { use, useState, type ComponentType } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { sizes } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
+import { weekColumnStyles } from '@/theme/weekColumns';
 import {
   addDays,
   addMonths,
@@ -98,17 +99,20 @@ export function DayPicker({
       onStep={(step) => setMonth(getMonth(addMonths(firstDate, step)))}
       onTitlePress={() => setIsPickingMonth(true)}
     >
-      <WeekdayNames />
-      <PickerGrid
-        role={selectedDates ? 'group' : 'radiogroup'}
-        label="Day"
-        columnCount={DAYS_PER_WEEK}
-        cells={listDates({ start, end: addDays(start, CELL_COUNT - 1) }).map(renderDay)}
-      />
+      <View style={[weekColumnStyles.row, styles.month]}>
+        <WeekdayNames />
+        <PickerGrid
+          role={selectedDates ? 'group' : 'radiogroup'}
+          label="Day"
+          columnCount={DAYS_PER_WEEK}
+          cells={listDates({ start, end: addDays(start, CELL_COUNT - 1) }).map(renderDay)}
+        />
+      </View>
     </PickerPager>
   );
 }
 
 const styles = StyleSheet.create({
+  month: { flexGrow: 1, gap: spacing.sm },
   day: { width: sizes.touchTarget, alignSelf: 'center' },
 });
