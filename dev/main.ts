@@ -7,7 +7,7 @@ import { FORMAT_HEADER } from '@domain/sync/protocol';
 
 import { installFaults } from './server/faults';
 import { createMemoryStore } from './server/memoryStore';
-import { seedTestLogin, TEST_LOGIN } from './testLogin';
+import { ABSENCE_DAY_COUNT, RETURNING_LOGIN, seedTestLogins, TEST_LOGIN } from './testLogin';
 import { buildServer } from '../server/buildServer';
 import type { Mailer } from '../server/mail/Mailer';
 import { openPostgresStore } from '../server/store/postgres/postgresStore';
@@ -42,7 +42,7 @@ async function startDevelopment(): Promise<void> {
   const store = await openStore(databaseUrl);
   let isSeeded = false;
   const mailer: Mailer = {
-    // Seeding confirms the test login, so the code of its sign-up is not worth printing.
+    // The mail for the sign-ups of the test logins is not worth printing.
     send: async (message) => (isSeeded ? terminalMailer.send(message) : undefined),
   };
   const server = buildServer({ store, mailer, clock: Date.now });
@@ -52,13 +52,14 @@ async function startDevelopment(): Promise<void> {
   });
   installFaults(server);
   const apiUrl = await server.listen({ host: values.host, port: appPort + 1 });
-  await seedTestLogin(server, store);
+  await seedTestLogins(server, store);
   isSeeded = true;
 
   console.log(`
   App       http://localhost:${appPort}
   API       ${apiUrl}
   E-mail    ${TEST_LOGIN.email}
+            ${RETURNING_LOGIN.email} (back after ${ABSENCE_DAY_COUNT} days away, e-mail unconfirmed)
   Password  ${TEST_LOGIN.password}
   Data      ${databaseUrl ? 'PostgreSQL at DATABASE_URL' : 'In memory: nothing is kept. Set DATABASE_URL to use PostgreSQL.'}
 `);

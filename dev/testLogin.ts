@@ -2,10 +2,20 @@ import type { FastifyInstance } from 'fastify';
 
 import { splitIntoChunks } from '@domain/collections';
 import { toLocalDate } from '@domain/dates/instant';
+import { addDays } from '@domain/dates/localDate';
 import { MS_PER_MINUTE } from '@domain/dates/units';
+import { readLoggedChanges } from '@domain/files/importLog';
 import { TABLE_NAMES } from '@domain/records/tables';
+import type { RowsByTable } from '@domain/records/types';
 import { buildUpsertOp } from '@domain/sync/ops';
-import { API_PATHS, ERROR_STATUSES, MAX_PUSH_OPS, type AuthResponse } from '@domain/sync/protocol';
+import {
+  API_PATHS,
+  ERROR_STATUSES,
+  MAX_PUSH_OPS,
+  type AuthResponse,
+  type Credentials,
+  type UpsertOp,
+} from '@domain/sync/protocol';
 
 import { buildSampleAccount } from './sample/buildSampleAccount';
 import { generateCode } from '../server/accounts/codes';
@@ -13,10 +23,15 @@ import type { Store } from '../server/store/Store';
 
 export const TEST_LOGIN = { email: 'demo@example.com', password: 'follow the light' };
 
-/** Creates the test login with its sample data, unless the database already has it, and confirms it. */
-export async function seedTestLogin(server: FastifyInstance, store: Store): Promise<void> {
-  const signUp = await server.inject().post(API_PATHS.signUp).body(TEST_LOGIN);
-  if (signUp.statusCode !== ERROR_STATUSES.email_taken) await pushSampleData(server, signUp.json());
+/** For what an active user never sees: Welcome back, and the request to confirm the address. */
+export const RETURNING_LOGIN = { ...TEST_LOGIN, email: 'returning@example.com' };
+
+export const ABSENCE_DAY_COUNT = 12;
+
+/** Creates each login that the database lacks, with its sample data, and confirms `TEST_LOGIN`. */
+export async function seedTestLogins(server: FastifyInstance, store: Store): Promise<void> {
+  await createLogin(server, TEST_LOGIN, 0);
+  await createLogin(server, RETURNING_LOGIN, -ABSENCE_DAY_COUNT - 1);
 
   const signIn = await server.inject().post(API_PATHS.signIn).body(TEST_LOGIN);
   const auth = signIn.json<AuthResponse>();
@@ -40,14 +55,30 @@ async function confirmEmail(
     .body({ code });
 }
 
-async function pushSampleData(
-  server: FastifyInstance,
-  { token, user, server_time }: AuthResponse,
-): Promise<void> {
-  const rows = buildSampleAccount(user.id, toLocalDate(server_time));
-  const ops = TABLE_NAMES.flatMap((table) =>
-    rows[table].map((row) => buildUpsertOp(row.id, table, row)),
+/** The server lets the Undo of an import delete only rows that were pushed with its id. */
+function buildOps(rows: RowsByTable): UpsertOp[] {
+  const importIds = new Map(
+    rows.import_logs.flatMap((log) => readLoggedChanges(log).map(({ id }) => [id, log.import_id])),
   );
+  return TABLE_NAMES.flatMap((table) =>
+    rows[table].map((row) => ({
+      ...buildUpsertOp(row.id, table, row),
+      import_id: importIds.get(row.id),
+    })),
+  );
+}
+
+/** The sample's last day of use is `dayOffset` days from today. */
+async function createLogin(
+  server: FastifyInstance,
+  credentials: Credentials,
+  dayOffset: number,
+): Promise<void> {
+  const signUp = await server.inject().post(API_PATHS.signUp).body(credentials);
+  if (signUp.statusCode === ERROR_STATUSES.email_taken) return;
+
+  const { token, user, server_time } = signUp.json<AuthResponse>();
+  const ops = buildOps(buildSampleAccount(user.id, addDays(toLocalDate(server_time), dayOffset)));
   for (const batch of splitIntoChunks(ops, MAX_PUSH_OPS)) {
     const push = await server
       .inject()

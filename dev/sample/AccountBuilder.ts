@@ -11,10 +11,10 @@ export type AccountOptions = { userId: Id; today: LocalDate; seed: number };
 
 /** Collects valid rows for one generated account. */
 export class AccountBuilder {
+  readonly options: AccountOptions;
   readonly random: SeededRandom;
   readonly rows: { [Table in TableName]: Row<Table>[] } = mapTables(() => []);
 
-  private readonly options: AccountOptions;
   private nextCreationMs: number;
 
   constructor(options: AccountOptions) {

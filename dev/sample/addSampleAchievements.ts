@@ -74,6 +74,13 @@ function addTripProject(builder: AccountBuilder): void {
     const done_at = builder.getInstant(-101 + index * 4);
     builder.addRow('todos', { title, goal_id: goal.id, done: true, done_at });
   });
+  builder.addRow('events', {
+    title: 'Flight to Porto',
+    goal_id: goal.id,
+    date: builder.getDate(-91),
+    start_time: '11:20',
+    end_time: '13:45',
+  });
 }
 
 function addSavingsGoal(builder: AccountBuilder): void {

@@ -1,7 +1,20 @@
+import { generateNKeysBetween } from 'fractional-indexing';
+
 import { deriveId } from '@domain/records/ids';
 import { getContinuationId } from '@domain/routines/lineage';
 
 import type { AccountBuilder } from './AccountBuilder';
+
+/** The user's own order, from morning to night. */
+const ROUTINE_ORDER = [
+  'Sit for ten minutes',
+  'Easy run',
+  'Intervals in the park',
+  'Plank and bridges',
+  'Conversation class',
+  'Portuguese, 20 minutes',
+  'Phone away by ten',
+];
 
 /** Continues the routine of the goal achieved four days ago, and plans its next session. */
 function addContinuation(builder: AccountBuilder): void {
@@ -44,7 +57,24 @@ function addSlip(builder: AccountBuilder): void {
   }
 }
 
+function addOpenBreak(builder: AccountBuilder): void {
+  builder.addRow('breaks', {
+    routine_id: builder.getRow('routines', 'Conversation class').id,
+    start_date: builder.getDate(0),
+    reason: 'The teacher is away',
+  });
+}
+
+function orderRoutines(builder: AccountBuilder): void {
+  const sortKeys = generateNKeysBetween(null, null, ROUTINE_ORDER.length);
+  for (const routine of builder.rows.routines) {
+    routine.sort_key = sortKeys[ROUTINE_ORDER.indexOf(routine.title)] ?? null;
+  }
+}
+
 export function addSampleRoutineChanges(builder: AccountBuilder): void {
   addContinuation(builder);
   addSlip(builder);
+  addOpenBreak(builder);
+  orderRoutines(builder);
 }

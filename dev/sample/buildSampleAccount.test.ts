@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { listRecentImports } from '@domain/files/importLog';
 import { mapPredecessors } from '@domain/routines/lineage';
 import { buildRoutineLog } from '@domain/routines/routineLog';
 import { isSlipping } from '@domain/routines/slipping';
@@ -18,6 +19,7 @@ test.each([
   ['goals', 'closing_note'],
   ['goal_entries', 'note'],
   ['routines', 'daily_amount'],
+  ['routines', 'sort_key'],
   ['routine_days', 'note'],
   ['routine_days', 'planned'],
   ['breaks', 'reason'],
@@ -27,6 +29,17 @@ test.each([
   ['events', 'continuation_end_time'],
 ])('a row of %s sets %s', (table, field) => {
   expect(rows[table].some((row) => row[field])).toBe(true);
+});
+
+test('two imports are recent', () => {
+  expect(listRecentImports(rows.import_logs, TODAY)).toMatchObject([
+    { file_name: 'running-club.ics', summary: expect.stringContaining('2 events') },
+    { file_name: 'daylio_export.csv', summary: expect.stringContaining('2 diary entries') },
+  ]);
+});
+
+test('one break has no end', () => {
+  expect(rows.breaks.filter(({ end_date }) => end_date === null)).toHaveLength(1);
 });
 
 test('one routine continues another', () => {

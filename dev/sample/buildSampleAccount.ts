@@ -7,6 +7,7 @@ import { addSampleAchievements } from './addSampleAchievements';
 import { addSampleDiary } from './addSampleDiary';
 import { addSampleEvents } from './addSampleEvents';
 import { addSampleGoalMeasures } from './addSampleGoalMeasures';
+import { addSampleImports } from './addSampleImports';
 import { addSamplePlan } from './addSamplePlan';
 import { addSampleRoutineChanges } from './addSampleRoutineChanges';
 import { addSampleRoutineDays } from './addSampleRoutineDays';
@@ -25,5 +26,6 @@ export function buildSampleAccount(userId: Id, today: LocalDate): RowsByTable {
   addSampleAchievements(builder);
   addSampleGoalMeasures(builder);
   addSampleRoutineChanges(builder);
+  addSampleImports(builder);
   return builder.rows;
 }
