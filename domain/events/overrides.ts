@@ -67,9 +67,19 @@ export function listOwnProperties(override: Override): readonly EventProperty[] 
     : EVENT_PROPERTIES;
 }
 
+/**
+ * Deleting a goal also clears the link that an override inherited. A cleared link therefore hides
+ * only the goal that the override started from, and not one that the series has instead.
+ */
+function listAppliedProperties(base: CalendarEvent, override: Override): readonly EventProperty[] {
+  const { goal_id, inherited } = override;
+  const inheritsGoal = goal_id === null && inherited !== null && inherited.goal_id !== base.goal_id;
+  return listOwnProperties(override).filter((property) => property !== 'goal_id' || !inheritsGoal);
+}
+
 /** `base`, which is what the series gives, under the values that `override` holds as its own. */
 export function applyOverride(base: CalendarEvent, override: Override): CalendarEvent {
-  return copyProperties(base, override, listOwnProperties(override));
+  return copyProperties(base, override, listAppliedProperties(base, override));
 }
 
 export function setOriginalDate(override: Override, originalDate: LocalDate): Override {
@@ -112,7 +122,7 @@ export function setOverrideValues(
   const own = listChangedProperties(base, values).filter((property) => changed.includes(property));
   const row = copyProperties(copyProperties(override, override.inherited, changed), values, own);
   // An own value that equals the recorded one would read as inherited, so the record is renewed.
-  const ambiguous = own.filter((property) => !listOwnProperties(row).includes(property));
+  const ambiguous = own.filter((property) => !listAppliedProperties(base, row).includes(property));
   return { ...row, inherited: copyProperties(override.inherited, base, ambiguous) };
 }
 

@@ -434,3 +434,27 @@ test('an undone move leaves no occurrence behind after its goal is deleted', () 
   calendar.commit([updateRow('events', id, { rrule: 'FREQ=WEEKLY;COUNT=2' })]);
   expect(calendar.listDates()).toEqual(['02-01', '02-08']);
 });
+
+describe('a series that is linked to another goal', () => {
+  const [oldGoal, newGoal] = [1, 2].map(() => buildGoal({ vision_id: randomUUID() }));
+  const deleteOldGoal = [putRow('goals', oldGoal), deleteRow('goals', oldGoal.id)];
+
+  test.each(['this', 'following'])(
+    'keeps it after a "%s" edit when the old goal is deleted',
+    (scope) => {
+      const calendar = createCalendar({ goal_id: oldGoal.id });
+      calendar.edit('02-15', scope, { title: 'Concert' });
+      calendar.edit('02-01', 'all', { goal_id: newGoal.id });
+      calendar.commit(deleteOldGoal);
+      expect(calendar.listValues('goal_id')).toEqual(Array(4).fill(newGoal.id));
+    },
+  );
+
+  test('leaves out an occurrence that the user unlinked', () => {
+    const calendar = createCalendar({ goal_id: oldGoal.id });
+    calendar.edit('02-15', 'this', { goal_id: null });
+    calendar.edit('02-01', 'all', { goal_id: newGoal.id });
+    calendar.commit(deleteOldGoal);
+    expect(calendar.listValues('goal_id')).toEqual([newGoal.id, newGoal.id, null, newGoal.id]);
+  });
+});
