@@ -83,6 +83,9 @@ describe('moveRule', () => {
     ['FREQ=MONTHLY;COUNT=3', '2027-01-07', '2027-01-31', 'FREQ=MONTHLY;BYMONTHDAY=-1;COUNT=3'],
     ['FREQ=MONTHLY;BYDAY=-1FR', '2027-01-29', '2027-02-08', 'FREQ=MONTHLY;BYDAY=2MO'],
     ['FREQ=MONTHLY;BYMONTHDAY=1,15', '2027-01-01', '2027-01-15', 'FREQ=MONTHLY;BYMONTHDAY=1,15'],
+    ['FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1', '2027-02-28', '2027-03-10', 'FREQ=MONTHLY'],
+    ['FREQ=MONTHLY;BYMONTHDAY=28,29;BYSETPOS=-1', '2027-02-28', '2027-03-10', 'FREQ=MONTHLY'],
+    ['FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1', '2029-02-28', '2029-06-10', 'FREQ=YEARLY'],
   ])('%s moved from %s to %s is %s', (rrule, start, nextStart, expected) => {
     expect(moveRule(rrule, start, nextStart)).toBe(expected);
   });

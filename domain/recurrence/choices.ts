@@ -1,4 +1,4 @@
-import { getPatternKey } from './anchor';
+import { getPatternKey, isPatternDate } from './anchor';
 import { createRule, formatRule, parseRule, type RuleFrequency, type Rule } from './rule';
 import {
   countDaysInMonth,
@@ -117,13 +117,22 @@ const FALLBACK_PATTERNS: Record<DayPattern, DayPattern> = {
   lastWeekday: 'nthWeekday',
 };
 
+/** One date for each day of the month, apart from the last, that the end of February can stand for. */
+const CLAMPED_DATES = ['2000-01-30', '2000-02-29'];
+
+/** As `parseChoices`, for a `start` that is clamped, such as 28 February for the 30th. */
+function parseClampedChoices(rrule: string, start: LocalDate): RepeatChoices | null {
+  if (!isPatternDate(rrule, start, start)) return null;
+  return CLAMPED_DATES.map((date) => parseChoices(rrule, date)).find(Boolean) ?? null;
+}
+
 /**
  * The rule for a series whose start moves to `nextStart`: "every Tuesday" moved to a Wednesday
  * becomes "every Wednesday". A rule with several weekdays, or beyond the picker, is unchanged.
  */
 export function moveRule(rrule: string, start: LocalDate, nextStart: LocalDate): string {
   const rule = parseRule(rrule);
-  const choices = parseChoices(rrule, start);
+  const choices = parseChoices(rrule, start) ?? parseClampedChoices(rrule, start);
   if (!rule || !choices || start === nextStart) return rrule;
 
   const followsStart = choices.weekdays.length === 1 && choices.weekdays[0] === getWeekday(start);
