@@ -2,13 +2,20 @@ import type { Instant } from '../dates/instant';
 import { addDays, type LocalDate } from '../dates/localDate';
 import type { Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
-import { buildSuccessor, completeTodo, type FindTodo } from '../todos/actions';
+import { completeTodo, getSuccessorId, type FindTodo } from '../todos/actions';
 import { findNextRound, isLaterRound, listFollowingDates } from '../todos/schedule';
 
-/**
- * Completes the round that the reminder of `todo` for `date` is about. Idempotent. A reminder for a
- * following date has the id of `todo`, because that round had no row when it was scheduled.
- */
+// A reminder for a following date has the id of the round that was open when it was scheduled,
+// because its own round had no row yet.
+
+/** The round that the reminder of `todo` for `date` opens: never an earlier one that is done. */
+export function findReminderRound(todo: Todo, date: LocalDate, findTodo: FindTodo): Todo {
+  const isEarlierRound = todo.done && (todo.due_date ?? date) < date;
+  const successor = isEarlierRound && findTodo(getSuccessorId(todo));
+  return successor ? findReminderRound(successor, date, findTodo) : todo;
+}
+
+/** Completes the round that the reminder of `todo` for `date` is about. Idempotent. */
 export function completeRound(
   todo: Todo,
   date: LocalDate,
@@ -22,8 +29,7 @@ export function completeRound(
     return completeTodo({ ...todo, ...findNextRound(todo, addDays(date, -1)) }, now, findTodo);
   }
 
-  const generated = buildSuccessor(todo, todo.done_at);
-  const successor = generated && findTodo(generated.id);
+  const successor = findTodo(getSuccessorId(todo));
   return successor?.due_date && successor.due_date <= date
     ? completeRound(successor, date, now, findTodo)
     : [];

@@ -18,7 +18,7 @@ export type FindTodo = (id: Id) => Todo | undefined;
  * Depends on no date, so devices that complete a round on different days, or complete a different
  * number of rounds, extend the same chain.
  */
-function getSuccessorId(todo: Todo): Id {
+export function getSuccessorId(todo: Pick<Todo, 'id'>): Id {
   return deriveId(todo.id, 'successor');
 }
 

@@ -1,4 +1,5 @@
 import { putRow } from '@domain/records/mutations';
+import { completeTodo } from '@domain/todos/actions';
 
 import { ReminderEngine } from './ReminderEngine';
 import { buildEvent, buildTodo } from '../../test/support/rows';
@@ -21,4 +22,31 @@ test('a notification’s Done is stored before history is loaded', async () => {
   });
 
   expect(storage.findKeys('"done":true')).toHaveLength(1);
+});
+
+describe('after the rounds of 5 and 12 January are done, a tap on the first round’s reminder', () => {
+  test.each([
+    ['2027-01-05', '2027-01-05'],
+    ['2027-01-12', '2027-01-12'],
+    ['2027-01-19', '2027-01-19'],
+    ['2027-01-26', '2027-01-19'],
+  ])('for %s opens the round of %s', async (date, expectedDate) => {
+    const todo = buildTodo({ due_date: '2027-01-05', rrule: 'FREQ=WEEKLY' });
+    const device = await TestDevice.start('');
+    device.commit([putRow('todos', todo)]);
+    for (const now of ['2027-01-05T12:00:00.000Z', '2027-01-12T12:00:00.000Z']) {
+      const openRound = device.listRows('todos').find(({ done }) => !done);
+      device.commit(completeTodo(openRound, now, () => undefined));
+    }
+    const notifier = { setResponseHandler: jest.fn() };
+    const runtime = { ...device.runtime, loadHistory: async () => false };
+    const engine = new ReminderEngine(runtime, notifier);
+    engine.start();
+
+    const [handleResponse] = notifier.setResponseHandler.mock.lastCall;
+    const target = { kind: 'todo', id: todo.id, date };
+    await handleResponse({ action: 'open', reminder: { target } });
+
+    expect(device.getRow('todos', engine.getState().tappedTarget.id).due_date).toBe(expectedDate);
+  });
 });

@@ -19,7 +19,7 @@ import { hasReminder } from '@domain/reminders/hasReminder';
 import { getPlanningRange, planReminders, snoozeReminder } from '@domain/reminders/planReminders';
 import type { Reminder, ReminderTarget } from '@domain/reminders/types';
 
-import { completeTarget } from './completeTarget';
+import { completeTarget, resolveTarget } from './targets';
 
 /** Keeps planning off the frames that follow a tap, and merges bursts of changes. */
 const RECONCILE_DELAY_MS = 600;
@@ -128,9 +128,11 @@ export class ReminderEngine {
   }
 
   private async handleResponse({ action, reminder }: ReminderResponse): Promise<void> {
+    const { store } = this.runtime;
     switch (action) {
       case 'open':
-        this.setState({ tappedTarget: reminder.target });
+        await this.runtime.openStorage();
+        this.setState({ tappedTarget: resolveTarget(store.getState(), reminder.target) });
         break;
       case 'snooze':
         await this.runExclusive(() =>
@@ -140,7 +142,7 @@ export class ReminderEngine {
         break;
       case 'done':
         if (!(await this.runtime.openStorage())) break;
-        this.runtime.store.dispatch(completeTarget(reminder.target, this.getNow()));
+        store.dispatch(completeTarget(reminder.target, this.getNow()));
         await this.runtime.flushStorage();
         await Promise.all([this.reconcile(), this.runtime.syncNow()]);
     }

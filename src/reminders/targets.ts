@@ -5,9 +5,16 @@ import type { AppThunk, RootState } from '@/db/store';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
-import { completeRound } from '@domain/reminders/completeRound';
+import { completeRound, findReminderRound } from '@domain/reminders/completeRound';
 import type { ReminderTarget } from '@domain/reminders/types';
 import { addCheck } from '@domain/routines/checks';
+
+/** What a tap on the reminder opens. A repeating to-do may have a later round by then. */
+export function resolveTarget(state: RootState, target: ReminderTarget): ReminderTarget {
+  const findTodo = (id: Id) => selectRow(state, 'todos', id);
+  const todo = target.kind === 'todo' && findTodo(target.id);
+  return todo ? { ...target, id: findReminderRound(todo, target.date, findTodo).id } : target;
+}
 
 /** Idempotent. A routine is checked on the reminder's date, however late the response arrives. */
 export function completeTarget(target: ReminderTarget, now: Instant): AppThunk {
