@@ -9,6 +9,7 @@ import {
   setMood,
   undoDelete,
   undoMove,
+  undoResolution,
 } from './edits';
 import { buildDiaryEntry } from '../../test/support/rows';
 import { deriveId } from '../records/ids';
@@ -91,6 +92,19 @@ test.each([
     text: expected,
     mutation: { patch: { body: expected, other_versions: ['Fog'] } },
   });
+});
+
+test.each([
+  ['nothing', { body: 'Rain' }, { body: 'Frost', other_versions: ['Rain'] }],
+  ['typing', { body: 'Rain!' }, { body: 'Rain!', other_versions: ['Frost', 'Rain'] }],
+  [
+    'a pulled version',
+    { body: 'Rain', other_versions: ['Fog'] },
+    { body: 'Frost', other_versions: ['Rain', 'Fog'] },
+  ],
+])('undoing the choice of a version after %s loses no text', (_name, fields, expected) => {
+  const { entry } = buildDay({ body: 'Frost', other_versions: ['Rain'] });
+  expect(undoResolution(entry, 'Rain', buildDay(fields), NOW).patch).toEqual(expected);
 });
 
 test.each([

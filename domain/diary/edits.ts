@@ -76,6 +76,21 @@ export function resolveVersion(
   return { text, mutation: saveContent(day, buildTexts(text, remaining), now) };
 }
 
+/** Restores the texts of `entry`, which `resolveVersion` replaced with `text`. Later text stays. */
+export function undoResolution(
+  entry: DiaryEntry,
+  text: string,
+  day: DiaryDay,
+  now: Instant,
+): Mutation {
+  const currentTexts = day.entry ? listTexts(day.entry) : [];
+  const isEdited = splitBody(text).some((part) => !currentTexts.includes(part));
+  const [body = '', ...versions] = isEdited
+    ? [...currentTexts, ...listTexts(entry)]
+    : [...listTexts(entry), ...listOtherVersions(day.entry, text)];
+  return saveContent(day, buildTexts(body, versions), now);
+}
+
 /** If `day` has an entry, it keeps its mood and its text, and the text of `entry` follows. */
 function appendEntry(day: DiaryDay, entry: EntryContent): EntryContent {
   const { body, mood, other_versions } = day.entry ?? EMPTY_CONTENT;

@@ -82,3 +82,14 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
       ),
   ];
 }
+
+/** Ends the routine among `routines` that `continuation` continues, if the two would both run. */
+export function endPredecessor(continuation: Routine, routines: readonly Routine[]): Mutation[] {
+  const end_date = addDays(continuation.start_date, -1);
+  return routines
+    .filter(
+      (routine) => routine.start_date <= end_date && (routine.end_date ?? MAX_DATE) > end_date,
+    )
+    .filter((routine) => getContinuationId(routine) === continuation.id)
+    .map((routine) => updateRow('routines', routine.id, { end_date }));
+}

@@ -1,7 +1,6 @@
 import type { Id } from './ids';
 import { getMergeKind, listChangedFields, pickFields } from './tables';
 import type { Row, TableName } from './types';
-import type { Instant } from '../dates/instant';
 
 /**
  * One intended write. Domain functions return mutations; the store applies them, cascades
@@ -10,11 +9,14 @@ import type { Instant } from '../dates/instant';
 export type Mutation =
   | { kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true }
   | { kind: 'insert'; table: TableName; id: Id; row: Row }
-  | { kind: 'update'; table: TableName; id: Id; patch: Partial<Row>; base?: Partial<Row> }
-  | { kind: 'delete'; table: TableName; id: Id; isRetraction?: true; createdAt?: Instant };
+  | ({ kind: 'update'; table: TableName; id: Id; patch: Partial<Row>; base?: Partial<Row> } & Undo)
+  | ({ kind: 'delete'; table: TableName; id: Id; isRetraction?: true; createdRow?: Row } & Undo);
+
+/** `undoneRow` is the row as the undone write left it. Edits made since then are kept. */
+type Undo = { undoneRow?: Row };
 
 export type CommitOptions = {
-  /** For a restore and its undo: rows keep their `updated_at`, so that newer edits still win. */
+  /** For writes that are no new edit, such as a restore: rows keep their `updated_at`, so newer edits win. */
   keepStamps?: boolean;
   /** For the rows that an import adds, and for their undo: the `import_id` of each op. */
   importId?: Id;
@@ -68,10 +70,10 @@ export function retractRow(table: TableName, id: Id): Mutation {
 
 /** Retracts only the creation that wrote `row`: other work on or under its id keeps the row. */
 export function retractCreation(table: TableName, row: Row): Mutation {
-  return { kind: 'delete', table, id: row.id, isRetraction: true, createdAt: row.created_at };
+  return { kind: 'delete', table, id: row.id, isRetraction: true, createdRow: row };
 }
 
-/** Takes back a `deleteRow`. Unlike `putRow`, it overwrites no edit from another device. */
+/** Takes back a `deleteRow`. Unlike `putRow`, it overwrites no later edit, here or on the server. */
 export function undeleteRow(table: TableName, row: Row): Mutation {
   return { kind: 'put', table, id: row.id, row, isUndelete: true };
 }

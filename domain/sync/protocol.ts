@@ -139,7 +139,7 @@ export type UpsertOp = SyncOpBase & {
   ancestors?: TableRow[];
 };
 
-/** The `created_at` that a creation wrote, and the row's last `updated_at` on its device. */
+/** The stamps that a creation wrote. */
 export type Creation = Pick<Row, 'created_at' | 'updated_at'>;
 
 export type DeleteOp = SyncOpBase & {

@@ -11,6 +11,8 @@ import {
 } from '@domain/records/mutations';
 import { getTableDefinition, listChangedFields, listChildLinks } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
+import { rebaseUndo } from '@domain/records/undo';
+import { isDiaryEntry } from '@domain/sync/diaryVersions';
 import { rebasePatch } from '@domain/sync/mergeValues';
 import { buildBlankRow, canRetract } from '@domain/sync/retractions';
 import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
@@ -44,10 +46,11 @@ export function resolveMutations(
   const changes: RowChange[] = [];
 
   /** Returns the stamp of the change. */
-  function applyMutation(mutation: Mutation, earliestStamp: Instant, cascadedFrom?: Id): Instant {
-    const { table, id } = mutation;
+  function applyMutation(requested: Mutation, earliestStamp: Instant, cascadedFrom?: Id): Instant {
+    const { table, id } = requested;
     const before = transaction.getRow(table, id);
-    if (isNoOp(mutation, before)) return earliestStamp;
+    const mutation = rebaseUndo(requested, before);
+    if (!mutation || isNoOp(mutation, before)) return earliestStamp;
     const previousStamp = before?.updated_at ?? deleteStamps.get(formatKey(mutation));
     const stamp = getNextStamp(earliestStamp, previousStamp);
 
@@ -85,7 +88,8 @@ export function resolveMutations(
 
 function isNoOp(mutation: Mutation, row: Row | undefined): boolean {
   if (!row) return !('row' in mutation);
-  return 'isRetraction' in mutation ? !canRetract(row) : mutation.kind === 'insert';
+  if ('isRetraction' in mutation) return !canRetract(row);
+  return mutation.kind === 'insert' || 'isUndelete' in mutation;
 }
 
 /** The mutations that deleting `parentId` causes in its direct children. */
@@ -105,7 +109,7 @@ function listCascades(
   );
 }
 
-/** The mutations that revert `changes`. Other fields, lines and steps are left alone. */
+/** The mutations that revert `changes`. Other fields, and later edits, are left alone. */
 export function invertChanges(changes: readonly RowChange[]): Mutation[] {
   // Rows created under a retracted row go by its cascade, so that they stay whenever it does.
   const retractedKeys = new Set(changes.filter(isSharedCreation).map(formatKey));
@@ -129,11 +133,21 @@ function isSharedCreation({ table, id, before, after, importId }: RowChange): bo
 
 function invertChange(change: RowChange): Mutation[] {
   const { table, id, before, after, mutation, importId } = change;
-  if (before) return [after ? buildEditMutation(table, after, before) : undeleteRow(table, before)];
-  if (after && isSharedCreation(change)) return [retractCreation(table, after)];
-  if (mutation.kind === 'insert') return [retractRow(table, id)];
+  if (!after) return before ? [undeleteRow(table, before)] : [];
+
+  const keepLaterEdits = (inverse: Mutation) => ({ ...inverse, undoneRow: after });
+  const revertTo = (row: Row) => keepLaterEdits(buildEditMutation(table, after, row));
+  if (before) return [revertTo(before)];
+  if (mutation.kind === 'insert') {
+    return [isSharedCreation(change) ? retractCreation(table, after) : retractRow(table, id)];
+  }
+  if (isSharedCreation(change)) return [keepLaterEdits(retractCreation(table, after))];
 
   // The row stays, because its stamps order this Undo against another device's creation of it.
-  const blankRow = after && !importId && buildBlankRow(table, after);
-  return [blankRow ? buildEditMutation(table, after, blankRow) : deleteRow(table, id)];
+  const blankRow = !importId && buildBlankRow(table, after);
+  if (blankRow) return [revertTo(blankRow)];
+
+  // A diary entry that a later mood or version keeps still loses the text that was written.
+  const deletion = keepLaterEdits(deleteRow(table, id));
+  return isDiaryEntry(after) ? [deletion, revertTo({ ...after, body: '' })] : [deletion];
 }

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { pagePulled, pushCompleted, pushStarted, resendRequired } from '@/db/replica/actions';
+import { pushCompleted, pushStarted, resendRequired } from '@/db/replica/actions';
 import { selectAccount, selectUnsentCount } from '@/db/selectors/sync';
 import { statusChanged, type SyncFailure } from '@/db/statusSlice';
 import type { AppStore } from '@/db/store';
@@ -10,6 +10,7 @@ import { toInstant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { INITIAL_CURSOR, type Cursor, type PullResponse } from '@domain/sync/protocol';
 
+import { applyPulledPage } from './applyPulledPage';
 import { BatchSender } from './BatchSender';
 import type { Session } from './Session';
 import { updateClockOffset } from './updateClockOffset';
@@ -117,7 +118,7 @@ export class SyncEngine {
       // Another tab or a sign-out may have replaced the rows that this page continues from.
       if (!this.isSignedIn(userId) || getCursor() !== cursor) continue;
 
-      store.dispatch(pagePulled(page));
+      store.dispatch(applyPulledPage(page));
       if (!page.more) return;
 
       pulledCount += page.changes.length;

@@ -37,7 +37,7 @@ export class ActionLog {
     const stampMs = Date.parse(after.sync.lastStamp);
     const isRetraction = mutations.some((mutation) => mutation.isRetraction);
     const retractedKeys = mutations
-      .filter(({ createdAt }) => createdAt)
+      .filter(({ createdRow }) => createdRow)
       .map(({ table, id }) => `${table}/${id}`);
     const action = {
       name,

@@ -62,8 +62,9 @@ export class DeviceGroup {
   async reconnect(order) {
     const devices = order.map((index) => this.devices[index]);
     const listCursors = () => devices.map((device) => device.getState().sync.cursor);
+    const hasUnsentOps = (device) => device.listUnsentOps().length > 0;
     do await this.sync(...devices);
-    while (new Set(listCursors()).size > 1);
+    while (new Set(listCursors()).size > 1 || devices.some(hasUnsentOps));
 
     for (const device of devices) {
       expect(device.getAllRows()).toEqual(devices[0].getAllRows());

@@ -131,12 +131,44 @@ describe.each([
     expect(phone.listRows('goals').find(({ id }) => id === copyId).title).toBe('Run a marathon');
   });
 
-  test('the Undo of Go again removes a goal that its own device has edited', async () => {
+  test("the Undo of Go again keeps the other device's later one, once pulled", async () => {
     const undoMutations = goAgain(phone);
-    group.commit(phone, updateRow('goals', copyId, { star_position: [0.5, 0.5] }));
+    goAgain(tablet);
+    await group.reconnect(order);
     group.commit(phone, undoMutations);
     await group.reconnect(order);
-    expect(phone.listRows('goals')).toHaveLength(2);
+    expect(phone.listRows('routines').filter(({ goal_id }) => goal_id === copyId)).toHaveLength(1);
+  });
+
+  test('the Undo of Go again keeps a goal that has been edited since', async () => {
+    const undoMutations = goAgain(phone);
+    group.commit(phone, updateRow('goals', copyId, { title: 'Run 10 km' }));
+    group.commit(phone, undoMutations);
+    await group.reconnect(order);
+    expect(phone.getRow('goals', copyId).title).toBe('Run 10 km');
+  });
+
+  describe('a carried-on routine that outlasts its Undo ends the original again', () => {
+    let undoMutations;
+
+    beforeEach(async () => {
+      undoMutations = carryOnRoutine(phone);
+      await group.reconnect(order);
+      checkNewRoutine(tablet);
+    });
+
+    test('if its check had not been pulled', async () => {
+      group.commit(phone, undoMutations);
+      await group.reconnect(order);
+      expect(tablet.getRow('routines', routine.id).end_date).toBe('2027-01-07');
+    });
+
+    test('if its check had been pulled', async () => {
+      await group.reconnect(order);
+      group.commit(phone, undoMutations);
+      await group.reconnect(order);
+      expect(tablet.getRow('routines', routine.id).end_date).toBe('2027-01-07');
+    });
   });
 
   describe('the Undo of Go again, under a vision whose delete later loses,', () => {

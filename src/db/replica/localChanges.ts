@@ -5,7 +5,7 @@ import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@d
 import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
 import { inferStamps, stampEdit, stampInsertion } from '@domain/sync/rowStamps';
-import { getLaterStamp, type RowStamps } from '@domain/sync/stamps';
+import { getEarlierStamp, getLaterStamp, type RowStamps } from '@domain/sync/stamps';
 
 import { RecordsTransaction } from '../RecordsTransaction';
 import { resolveMutations, type RowChange } from '../resolveMutations';
@@ -114,9 +114,15 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
 }
 
 function buildRetractionOp(op: DeleteOp, { before, mutation }: RowChange): DeleteOp {
-  const created_at = mutation.kind === 'delete' && mutation.createdAt;
-  if (!created_at || !before) return { ...op, is_retraction: true };
-  return { ...op, is_retraction: true, creation: { created_at, updated_at: before.updated_at } };
+  const createdRow = mutation.kind === 'delete' && mutation.createdRow;
+  if (!createdRow || !before) return { ...op, is_retraction: true };
+  // The stamp of `before` is earlier if the server has clamped that of `createdRow`.
+  const updated_at = getEarlierStamp(createdRow.updated_at, before.updated_at);
+  return {
+    ...op,
+    is_retraction: true,
+    creation: { created_at: createdRow.created_at, updated_at },
+  };
 }
 
 function hasDeleted({ sentDeletes, queue }: SyncState, { table, id }: RowChange): boolean {

@@ -9,6 +9,7 @@ import {
   editText,
   listOtherVersions,
   resolveVersion,
+  undoResolution,
   type VersionChoice,
 } from '@domain/diary/edits';
 import type { Mutation } from '@domain/records/mutations';
@@ -33,10 +34,10 @@ export function useDiaryEditor(date: LocalDate) {
   // Several changes can arrive before `text` reflects the first.
   const textRef = useRef(text);
 
-  function applyEdit(nextText: string, mutations: Mutation[]): Mutation[] {
+  function applyEdit(nextText: string, mutation: Mutation): void {
     textRef.current = nextText;
     setText(nextText);
-    return commit(mutations);
+    commit([mutation]);
   }
 
   function changeText(nextText: string): void {
@@ -45,21 +46,23 @@ export function useDiaryEditor(date: LocalDate) {
       return;
     }
     const day = selectDiaryDay(store.getState(), date);
-    applyEdit(nextText, [editText(day, textRef.current, nextText, getNow())]);
+    applyEdit(nextText, editText(day, textRef.current, nextText, getNow()));
   }
 
   function chooseVersion(version: string, choice: VersionChoice): void {
     const editorText = textRef.current;
     const day = selectDiaryDay(store.getState(), date);
+    const { entry: unresolvedEntry } = day;
+    if (!unresolvedEntry) return;
     const result = resolveVersion(day, { editorText, version, choice }, getNow());
-    const inverseMutations = applyEdit(result.text, [result.mutation]);
+    applyEdit(result.text, result.mutation);
 
-    function undoChoice(): void {
+    const undoChoice = () => {
       // Text typed since the choice stays in the editor, and the earlier texts return as versions.
       const restoredText = textRef.current === result.text ? editorText : textRef.current;
-      applyEdit(restoredText, inverseMutations);
-      changeText(restoredText);
-    }
+      const currentDay = selectDiaryDay(store.getState(), date);
+      applyEdit(restoredText, undoResolution(unresolvedEntry, result.text, currentDay, getNow()));
+    };
     showToast({ message: CHOICE_MESSAGES[choice], action: { label: 'Undo', onPress: undoChoice } });
   }
 
