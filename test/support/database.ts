@@ -37,10 +37,10 @@ export function runAdminQuery(text: string, values?: unknown[]) {
   return runQuery(getServerUrl(), text, values);
 }
 
-/** Creates an empty throw-away database on the DATABASE_URL server. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a throw-away database on the DATABASE_URL server: empty, or a copy of `templateName`. */
+export async function createTestDatabase(templateName = 'template0'): Promise<TestDatabase> {
   const name = `waylight_test_${randomBytes(8).toString('hex')}`;
-  await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
 
   const databaseUrl = new URL(getServerUrl());
   databaseUrl.pathname = name;
