@@ -38,7 +38,7 @@ export function ImportDone({ result, onUndo, onChooseFile }: ImportDoneProps) {
     >
       <EmptyState
         picture={<EmptyArt kind="completed" />}
-        title={result.isRestore ? 'Your backup is restored' : 'It’s all here'}
+        title={result.isRestore ? 'Your backup is restored' : 'Your file is imported'}
         message={describeWrittenItems(result.items)}
         action={getNextAction(result)}
         secondaryAction={{ label: 'Undo', icon: Undo2, onPress: onUndo }}
