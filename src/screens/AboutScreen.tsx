@@ -70,7 +70,7 @@ export function AboutScreen() {
                     {fact.text}
                   </Text>
                 }
-                prefix={<Icon icon={FACT_ICONS[fact.id]} />}
+                picture={<Icon icon={FACT_ICONS[fact.id]} />}
               />
             ))}
           </Card>

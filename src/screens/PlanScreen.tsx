@@ -17,10 +17,15 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { MenuSheet } from '@/shared/components/sheet/MenuSheet';
 import { TitleBar } from '@/shared/components/TitleBar';
+import { useIsNarrowWindow } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
 import { formatCount } from '@domain/text/text';
 
+/** On a small phone, the empty state's button must still end above the Completed button. */
+const PICTURE_SIZES = { regular: 148, narrow: 80 };
+
 export function PlanScreen() {
+  const isNarrow = useIsNarrowWindow();
   const visions = useAppSelector(selectActiveVisions);
   const goals = useAppSelector(selectActiveGoals);
   const hasAnyVision = useAppSelector((state) => selectVisions(state).length > 0);
@@ -59,7 +64,12 @@ export function PlanScreen() {
         onGoalAction={setGoalAction}
         empty={
           <EmptyState
-            picture={<EmptyArt kind="visions" size={148} />}
+            picture={
+              <EmptyArt
+                kind="visions"
+                size={isNarrow ? PICTURE_SIZES.narrow : PICTURE_SIZES.regular}
+              />
+            }
             title="Where would you like to go?"
             message="Write down a vision, then set the goals that lead there. The path lights up as you go."
             action={{

@@ -35,7 +35,7 @@ function AboutSettings() {
         <ListRow
           title="About Waylight"
           meta="What is stored and sent"
-          prefix={<Icon icon={Sparkle} />}
+          picture={<Icon icon={Sparkle} />}
           hasChevron
           onPress={() => router.push('/about')}
         />

@@ -53,6 +53,14 @@ test('the weekday picker gives each day a full target', async ({ page, account, 
   expect(await listLayoutFaults(page)).toEqual([]);
 });
 
+test('an empty Plan shows its button above the Completed button', async ({ page, openApp }) => {
+  await openApp('/plan');
+  const button = await getButton(page, 'Write your first vision').boundingBox();
+  const completedButton = await getButton(page, 'Completed goals').boundingBox();
+
+  expect(button.y + button.height).toBeLessThan(completedButton.y);
+});
+
 test('a long vision title leaves room for the goal of a routine', async ({
   page,
   account,

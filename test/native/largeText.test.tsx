@@ -22,6 +22,15 @@ test('a list grows in full, and the bar above it only up to its limit', async ()
   expect(getMaxFontScale('Upcoming')).toBe(MAX_BAR_FONT_SCALE);
 });
 
+test('the quick add input grows only up to the limit for bars', async () => {
+  await renderApp({ path: '/todos' });
+
+  expect(screen.getByLabelText('New to-do')).toHaveProp(
+    'maxFontSizeMultiplier',
+    MAX_BAR_FONT_SCALE,
+  );
+});
+
 test('a sheet that a bar opens grows in full', async () => {
   await renderApp({ path: '/todos' });
   await pressButton(/^Priority/);

@@ -10,7 +10,7 @@ export function AuthLink({ question, label, onPress }: AuthLinkProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Text variant="subtitle" tone="secondary">
+      <Text variant="subtitle" tone="secondary" align="center">
         {question}
       </Text>
       <TextButton label={label} onPress={onPress} />

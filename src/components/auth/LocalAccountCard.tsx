@@ -50,14 +50,14 @@ export function LocalAccountCard({ account, actions }: LocalAccountCardProps) {
       <ListRow
         title={isSaving ? 'Preparing the backup…' : 'Save a backup'}
         meta={actions.hasUnsavedText ? 'Unsaved text comes in a second file' : undefined}
-        prefix={<Icon icon={Download} />}
+        picture={<Icon icon={Download} />}
         disabled={isSaving}
         onPress={() => void actions.saveBackup()}
       />
       <ListRow
         title="Remove from this device"
         titleTone="danger"
-        prefix={<Icon icon={Trash} tone="danger" />}
+        picture={<Icon icon={Trash} tone="danger" />}
         onPress={() => void actions.confirmRemoval(account)}
       />
     </Card>

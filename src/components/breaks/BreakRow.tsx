@@ -38,7 +38,7 @@ export function BreakRow({ row, onPress }: BreakRowProps) {
     <ListRow
       title={title}
       meta={describeBreak(row, today)}
-      prefix={<Icon icon={Coffee} tone="muted" />}
+      picture={<Icon icon={Coffee} tone="muted" />}
       trailing={<EndBreakButton row={row} />}
       onPress={onPress}
     />

@@ -66,7 +66,7 @@ export function AbandonedGoalCard({
             </Text>
           </View>
         }
-        prefix={<Icon icon={Moon} tone="muted" />}
+        picture={<Icon icon={Moon} tone="muted" />}
         action={<Chip label="Reopen" aria-label={`Reopen ${goal.title}`} onPress={onReopen} />}
         onPress={() => router.push(`/goals/${goal.id}`)}
       />

@@ -35,7 +35,7 @@ export function StoryTodos({ goalId }: StoryTodosProps) {
             key={todo.id}
             title={todo.title}
             meta={todo.done_at && formatShortDate(toLocalDate(todo.done_at), today)}
-            prefix={<Icon icon={Check} tone="success" />}
+            picture={<Icon icon={Check} tone="success" />}
             onPress={() => router.push(`/todos/${todo.id}`)}
           />
         )}

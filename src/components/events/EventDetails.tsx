@@ -49,7 +49,7 @@ export function EventDetails({ target }: EventDetailsProps) {
         <ListRow
           title={reminders.map((minutes) => describeReminder(minutes, all_day)).join(' · ')}
           meta={pluralizeNoun(reminders.length, 'Reminder')}
-          prefix={<Icon icon={Bell} />}
+          picture={<Icon icon={Bell} />}
         />
       )}
       {goal && <GoalLinkRow goal={goal} />}
@@ -69,7 +69,7 @@ function PlaceRow({ location }: { location: string }) {
       title={location}
       titleLineCount={UNLIMITED_LINE_COUNT}
       meta={href ? openLabel : 'Copy the place'}
-      prefix={<Icon icon={MapPin} />}
+      picture={<Icon icon={MapPin} />}
       suffix={<Icon icon={href ? ExternalLink : Copy} tone="secondary" />}
       onPress={() => (href ? openLink(href) : copyText(location))}
     />
@@ -84,7 +84,7 @@ function RepeatRow({ target, rrule }: { target: SeriesTarget; rrule: string }) {
       title={describeRule(rrule, date, (until) => formatShortDate(until, today))}
       titleLineCount={UNLIMITED_LINE_COUNT}
       meta={describeNextDates(rrule, date, today, (...args) => listNextDates(target, ...args))}
-      prefix={<Icon icon={Repeat} />}
+      picture={<Icon icon={Repeat} />}
     />
   );
 }
@@ -95,7 +95,7 @@ function GoalLinkRow({ goal }: { goal: Goal }) {
     <ListRow
       title={goal.title}
       meta="Goal"
-      prefix={<Icon icon={Target} color={color} />}
+      picture={<Icon icon={Target} color={color} />}
       hasChevron
       onPress={() => router.push(`/goals/${goal.id}`)}
     />

@@ -14,14 +14,14 @@ export function DataSettings() {
         <ListRow
           title="Import or restore"
           meta="A calendar, a to-do list or a backup"
-          prefix={<Icon icon={Download} />}
+          picture={<Icon icon={Download} />}
           hasChevron
           onPress={() => router.push('/import')}
         />
         <ListRow
           title="Export or back up"
           meta="Take everything with you"
-          prefix={<Icon icon={Upload} />}
+          picture={<Icon icon={Upload} />}
           hasChevron
           onPress={() => router.push('/export')}
         />

@@ -14,6 +14,7 @@ import { formatLongDate, formatWeekdayName } from '@/shared/format';
 import { useColumnStyle } from '@/shared/useColumnStyle';
 import { createStyles } from '@/theme/createStyles';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
+import { weekColumnStyles } from '@/theme/weekColumns';
 import { getDayOfMonth, getWeekday, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { listCheckableDates } from '@domain/followThrough/resume';
 import type { Routine } from '@domain/records/types';
@@ -117,7 +118,7 @@ function RoutineDates({ routine, dates, value, onChange }: RoutineDatesProps) {
           onPress={() => onChange(isAllChecked ? [] : dates)}
         />
       </View>
-      <View style={styles.dates}>{dates.map(renderDate)}</View>
+      <View style={[weekColumnStyles.row, styles.dates]}>{dates.map(renderDate)}</View>
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function AbsenceCard({ user, onOpen }: AbsenceCardProps) {
       <ListRow
         title="Welcome back"
         meta="Pick up from here"
-        prefix={<Icon icon={Sunrise} tone="accent" />}
+        picture={<Icon icon={Sunrise} tone="accent" />}
         hasChevron
         trailing={<IconButton icon={X} label="Not now" variant="plain" onPress={handleDismiss} />}
         onPress={() => onOpen(absence)}

@@ -59,7 +59,7 @@ function EndingRoutineRow({ routine, form }: { routine: Routine; form: GoalForm 
             ? 'Already carried on'
             : targetGoal && `From ${startDate}: ${targetGoal.title}`
         }
-        prefix={<Icon icon={Repeat} tone={targetGoal ? 'accent' : 'muted'} />}
+        picture={<Icon icon={Repeat} tone={targetGoal ? 'accent' : 'muted'} />}
         action={
           !isContinued &&
           otherGoals.length > 0 && (

@@ -19,7 +19,7 @@ export function RoutineNames({ label, routines }: RoutineNamesProps) {
             key={routine.id}
             title={routine.title}
             titleVariant="body"
-            prefix={<Icon icon={Repeat} tone="muted" />}
+            picture={<Icon icon={Repeat} tone="muted" />}
           />
         ))}
       </Card>

@@ -94,6 +94,16 @@ export function PlanList({
     }
   }
 
+  const isEmpty = visions.length === 0;
+  const weekReview = (
+    <Chip
+      label="Week in review"
+      icon={CalendarCheck}
+      onPress={() => router.push('/week-in-review')}
+      style={isEmpty ? styles.footerChip : styles.headerChip}
+    />
+  );
+
   return (
     <CardList
       ref={listRef}
@@ -101,21 +111,16 @@ export function PlanList({
       getKey={(item) => (item.type === 'goal' ? item.goal.id : item.type)}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      header={
-        <Chip
-          label="Week in review"
-          icon={CalendarCheck}
-          onPress={() => router.push('/week-in-review')}
-          style={styles.weekReview}
-        />
-      }
+      header={isEmpty ? undefined : weekReview}
+      footer={isEmpty ? weekReview : undefined}
       empty={empty}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  weekReview: { alignSelf: 'flex-start' },
+  headerChip: { alignSelf: 'flex-start' },
+  footerChip: { alignSelf: 'center' },
   addGoal: {
     justifyContent: 'flex-start',
     paddingHorizontal: spacing.md,

@@ -2,19 +2,17 @@ import { selectRow } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { Text } from '@/shared/components/Text';
 import { useLineCount } from '@/theme/ThemeProvider';
+import { shortenText } from '@domain/files/fitText';
 import type { Goal } from '@domain/records/types';
-import { truncateText } from '@domain/text/text';
 
 /** Leaves room for the goal, which comes last. */
-const MAX_VISION_TITLE_LENGTH = 24;
+const MAX_VISION_TITLE_LENGTH = 25;
 
 /** "Vision / goal": what a routine is for. */
 export function useBreadcrumb(goal: Goal): string {
   const vision = useAppSelector((state) => selectRow(state, 'visions', goal.vision_id));
   if (!vision) return goal.title;
-  const prefix = truncateText(vision.title, MAX_VISION_TITLE_LENGTH);
-  const visionLabel = prefix === vision.title ? prefix : `${prefix.trimEnd()}…`;
-  return `${visionLabel} / ${goal.title}`;
+  return `${shortenText(vision.title, MAX_VISION_TITLE_LENGTH)} / ${goal.title}`;
 }
 
 type BreadcrumbProps = { goal: Goal };

@@ -85,7 +85,7 @@ export function SearchResultRow({
           {excerpt !== null && <HighlightedText text={excerpt} terms={terms} />}
         </Text>
       }
-      prefix={<Icon icon={icon} color={visionColors[color]} />}
+      picture={<Icon icon={icon} color={visionColors[color]} />}
       onPress={openResult}
     />
   );

@@ -8,6 +8,7 @@ import { CardList } from '@/shared/components/CardList';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { FilterChips } from '@/shared/components/FilterChips';
 import { formatNumber } from '@/shared/format';
+import { BarScope } from '@/theme/BarScope';
 import { spacing } from '@/theme/tokens';
 import { sumBy } from '@domain/collections';
 import type { Id } from '@domain/records/ids';
@@ -62,13 +63,15 @@ export function SearchResults({ query }: SearchResultsProps) {
   return (
     <>
       {groups.length > 1 && (
-        <FilterChips
-          label="Kind"
-          options={filterOptions}
-          value={chosenGroup?.table ?? null}
-          onChange={setChosenTable}
-          style={styles.filters}
-        />
+        <BarScope>
+          <FilterChips
+            label="Kind"
+            options={filterOptions}
+            value={chosenGroup?.table ?? null}
+            onChange={setChosenTable}
+            style={styles.filters}
+          />
+        </BarScope>
       )}
       <CardList
         sections={sections}

@@ -29,7 +29,7 @@ export function AccountSettings() {
             title={email}
             titleLineCount={3}
             meta={<MetaItem label="Enter your code to confirm" tone="accent" />}
-            prefix={<Icon icon={Mail} />}
+            picture={<Icon icon={Mail} />}
             hasChevron
             onPress={() => router.push('/confirm-email')}
           />
@@ -38,27 +38,27 @@ export function AccountSettings() {
             title={email}
             titleLineCount={3}
             meta="Signed in"
-            prefix={<Icon icon={Mail} />}
+            picture={<Icon icon={Mail} />}
           />
         )}
         <SyncRow />
         <ListRow
           title="Change e-mail"
-          prefix={<Icon icon={AtSign} />}
+          picture={<Icon icon={AtSign} />}
           hasChevron
           onPress={() => router.push('/change-email')}
         />
         <ListRow
           title="Change password"
-          prefix={<Icon icon={KeyRound} />}
+          picture={<Icon icon={KeyRound} />}
           hasChevron
           onPress={() => router.push('/change-password')}
         />
-        <ListRow title="Sign out" prefix={<Icon icon={LogOut} />} onPress={confirmSignOut} />
+        <ListRow title="Sign out" picture={<Icon icon={LogOut} />} onPress={confirmSignOut} />
         <ListRow
           title="Delete account"
           titleTone="danger"
-          prefix={<Icon icon={Trash} tone="danger" />}
+          picture={<Icon icon={Trash} tone="danger" />}
           onPress={confirmAccountDeletion}
         />
       </Card>

@@ -24,7 +24,7 @@ export function DeviceCalendarSettings() {
               ? `${formatCount(calendarIds.length, 'calendar')} chosen`
               : 'Show their events beside your own'
           }
-          prefix={<Icon icon={CalendarDays} />}
+          picture={<Icon icon={CalendarDays} />}
           hasChevron
           onPress={() => router.push('/phone-calendars')}
         />

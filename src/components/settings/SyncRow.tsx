@@ -26,7 +26,7 @@ export function SyncRow() {
     <ListRow
       title={title}
       meta={unsentText ?? 'Nothing to send'}
-      prefix={<Icon icon={icon} tone={tone} />}
+      picture={<Icon icon={icon} tone={tone} />}
       // The Sync screen has the same button.
       trailing={
         !isLargeText && (

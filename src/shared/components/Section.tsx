@@ -112,6 +112,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
+    paddingVertical: spacing.sm,
   },
   controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   wideGap: { columnGap: spacing.lg },

@@ -12,6 +12,9 @@ import { Text } from './Text';
 /** A centered title has only the room between two buttons. */
 const MAX_CENTERED_FONT_SCALE = 1.15;
 
+/** A longer title, which is one that the user wrote, takes three small lines. */
+const MAX_REGULAR_TITLE_LENGTH = 30;
+
 type TitleBarProps = {
   title: ReactNode;
   subtitle?: string;
@@ -37,6 +40,8 @@ export function TitleBar({
 }: TitleBarProps) {
   const styles = useStyles();
   const isLarge = variant === 'large';
+  const isLong = typeof title === 'string' && title.length > MAX_REGULAR_TITLE_LENGTH;
+  const centeredVariant = isLong ? 'numeral' : 'title';
   const maxFontScale = isLarge ? MAX_BAR_FONT_SCALE : MAX_CENTERED_FONT_SCALE;
   // Large text also needs the room that centering leaves empty opposite the Back button.
   const isCentered = !useIsLargeText() && !isLarge;
@@ -46,10 +51,10 @@ export function TitleBar({
       {!isLarge && (leading ?? <BackButton fallbackHref={fallbackHref} />)}
       <View style={styles.text}>
         <Text
-          variant={isLarge ? 'display' : 'title'}
+          variant={isLarge ? 'display' : centeredVariant}
           align={align}
           headingLevel={1}
-          numberOfLines={2}
+          numberOfLines={isLong ? 3 : 2}
           maxFontSizeMultiplier={maxFontScale}
         >
           {title}

@@ -9,6 +9,7 @@ import { useToday } from '@/shared/clock';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { formatRelativeDay } from '@/shared/format';
+import { BarScope } from '@/theme/BarScope';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { EventFields } from '@domain/events/eventFields';
@@ -46,30 +47,36 @@ export function EventQuickAddSheet({ date, onClose }: EventQuickAddSheetProps) {
 
   return (
     <Sheet ref={sheetRef} title="Add an event" isDirty={draft.title !== ''} onClose={onClose}>
-      <View style={styles.form}>
-        {error !== null && <Notice variant="error" message={error} />}
-        {needsSplit && <SplitOffer draft={draft} onAccept={saveDraft} />}
-        <TitleSuggestions
-          draft={{ ...quickAdd.defaults, title: draft.title }}
-          onSelect={(template) => {
-            quickAdd.applyTemplate(template);
-            focusInput();
-          }}
-        />
-        <EventQuickAddChips quickAdd={quickAdd} focusInput={focusInput} onOpenEditor={openEditor} />
-        <QuickAddInput
-          autoFocus
-          inputRef={inputRef}
-          subject="event"
-          placeholder="Add an event"
-          example="Lunch Friday 1–2pm"
-          isInvalid={error !== null || needsSplit}
-          value={quickAdd.text}
-          spans={quickAdd.spans}
-          onChangeText={quickAdd.changeText}
-          onSubmit={() => saveDraft(draft)}
-        />
-      </View>
+      <BarScope>
+        <View style={styles.form}>
+          {error !== null && <Notice variant="error" message={error} />}
+          {needsSplit && <SplitOffer draft={draft} onAccept={saveDraft} />}
+          <TitleSuggestions
+            draft={{ ...quickAdd.defaults, title: draft.title }}
+            onSelect={(template) => {
+              quickAdd.applyTemplate(template);
+              focusInput();
+            }}
+          />
+          <EventQuickAddChips
+            quickAdd={quickAdd}
+            focusInput={focusInput}
+            onOpenEditor={openEditor}
+          />
+          <QuickAddInput
+            autoFocus
+            inputRef={inputRef}
+            subject="event"
+            placeholder="Add an event"
+            example="Lunch Friday 1–2pm"
+            isInvalid={error !== null || needsSplit}
+            value={quickAdd.text}
+            spans={quickAdd.spans}
+            onChangeText={quickAdd.changeText}
+            onSubmit={() => saveDraft(draft)}
+          />
+        </View>
+      </BarScope>
     </Sheet>
   );
 }

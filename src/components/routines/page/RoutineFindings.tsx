@@ -100,7 +100,7 @@ function MoodRow({ checked, unchecked }: MoodFinding) {
     <ListRow
       title={describeMoodDifference(checked.meanMood - unchecked.meanMood)}
       meta={`Mood ${formatNumber(checked.meanMood)} on ${checked.dayCount} days with, ${formatNumber(unchecked.meanMood)} on ${unchecked.dayCount} without`}
-      prefix={<MoodIcon mood={Math.round(checked.meanMood)} size={MOOD_ICON_SIZE} />}
+      picture={<MoodIcon mood={Math.round(checked.meanMood)} size={MOOD_ICON_SIZE} />}
     />
   );
 }

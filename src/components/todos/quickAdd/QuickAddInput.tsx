@@ -6,6 +6,7 @@ import { useFieldStyles } from '@/shared/components/fields/fieldStyles';
 import { IconButton } from '@/shared/components/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { WrappingInput } from '../input/WrappingInput';
 import type { WrappingInputProps } from '../input/wrappingInputProps';
@@ -50,6 +51,7 @@ export function QuickAddInput({
           {...inputProps}
           ref={inputRef}
           maxHeight={MAX_INPUT_HEIGHT}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           aria-label={`New ${subject}`}
           aria-invalid={isInvalid}
           placeholder={isFocused ? `Try “${example}”` : placeholder}

@@ -8,6 +8,7 @@ import { announceMessage } from '@/shared/announcements';
 import { useToday } from '@/shared/clock';
 import { MetaItem } from '@/shared/components/MetaItem';
 import { Sheet } from '@/shared/components/sheet/Sheet';
+import { BarScope } from '@/theme/BarScope';
 import type { Todo } from '@domain/records/types';
 import type { TodoDefaults } from '@domain/todos/quickAdd';
 
@@ -27,12 +28,18 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps) {
 
   return (
     <Sheet title="Add a to-do" isDirty={quickAdd.lineCount > 0} onClose={onClose}>
-      {addedTodos.length > 0 && (
-        <View role="status" aria-live="polite">
-          <MetaItem icon={CircleCheck} tone="success" label={describeAddition(addedTodos, today)} />
-        </View>
-      )}
-      <QuickAddForm autoFocus quickAdd={quickAdd} inputRef={inputRef} />
+      <BarScope>
+        {addedTodos.length > 0 && (
+          <View role="status" aria-live="polite">
+            <MetaItem
+              icon={CircleCheck}
+              tone="success"
+              label={describeAddition(addedTodos, today)}
+            />
+          </View>
+        )}
+        <QuickAddForm autoFocus quickAdd={quickAdd} inputRef={inputRef} />
+      </BarScope>
     </Sheet>
   );
 }

@@ -33,7 +33,7 @@ export function DialogView({ request, onResult }: DialogViewProps) {
       <View style={styles.root}>
         <Scrim onPress={cancelDialog} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text variant="heading" align="center" headingLevel={2} numberOfLines={4}>
+          <Text variant="heading" align="center" headingLevel={2}>
             {request.title}
           </Text>
           {request.message !== undefined && (

@@ -1,3 +1,5 @@
+import { BarScope } from '@/theme/BarScope';
+
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 
@@ -9,18 +11,21 @@ type ShortcutChipsProps = {
   onSelect: (value: string) => void;
 };
 
+/** Its text grows like a bar's, which keeps the picker below it in view. */
 export function ShortcutChips({ shortcuts, value, onSelect }: ShortcutChipsProps) {
   if (shortcuts.length === 0) return null;
   return (
-    <ChipRow layout="wrap">
-      {shortcuts.map((shortcut) => (
-        <Chip
-          key={shortcut.label}
-          label={shortcut.label}
-          isSelected={shortcut.value === value}
-          onPress={() => onSelect(shortcut.value)}
-        />
-      ))}
-    </ChipRow>
+    <BarScope>
+      <ChipRow layout="wrap">
+        {shortcuts.map((shortcut) => (
+          <Chip
+            key={shortcut.label}
+            label={shortcut.label}
+            isSelected={shortcut.value === value}
+            onPress={() => onSelect(shortcut.value)}
+          />
+        ))}
+      </ChipRow>
+    </BarScope>
   );
 }

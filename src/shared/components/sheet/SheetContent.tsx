@@ -13,27 +13,42 @@ type SheetContentProps = {
 export function SheetContent({ bottomInset, children }: SheetContentProps) {
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const viewportHeightRef = useRef(0);
+  const inputOffsetRef = useRef(0);
   const paddingBottom = bottomInset + spacing.md;
 
-  // The keyboard shrinks a tall sheet. Only a browser then scrolls to the input by itself.
-  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (!contentRef.current) return;
+  // The keyboard shrinks a tall sheet, and suggestions push its input down. Only a browser then
+  // scrolls to the input by itself.
+  function revealFocusedInput() {
+    if (Platform.OS === 'web' || !contentRef.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_x, y, _width, height) => {
-        const offset = y + height + paddingBottom - layout.height;
+        const offset = y + height + paddingBottom - viewportHeightRef.current;
+        if (offset === inputOffsetRef.current) return;
+        inputOffsetRef.current = offset;
         if (offset > 0) scrollRef.current?.scrollTo({ y: offset, animated: false });
       },
     );
+  }
+
+  function handleViewportLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    viewportHeightRef.current = layout.height;
+    inputOffsetRef.current = 0;
+    revealFocusedInput();
   }
 
   return (
     <BottomSheetScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={Platform.OS === 'web' ? undefined : revealFocusedInput}
+      onLayout={handleViewportLayout}
     >
-      <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
+      <View
+        ref={contentRef}
+        onLayout={revealFocusedInput}
+        style={[styles.content, { paddingBottom }]}
+      >
         {children}
       </View>
     </BottomSheetScrollView>
