@@ -5,7 +5,7 @@ import {
   getPaceStatus,
   getVisionTrailShare,
 } from './pace';
-import { buildLog } from '../../test/support/routineLogs';
+import { buildLog, buildWeekly } from '../../test/support/routineLogs';
 import { buildGoal } from '../../test/support/rows';
 import { addDays, listDates } from '../dates/localDate';
 
@@ -54,7 +54,14 @@ describe('describeCatchUp', () => {
     [2, '2027-12-31', 'Every check-off from here counts.'],
   ])('at %i of 19 past days with the deadline %s reads "%s"', (count, deadline, expected) => {
     const logs = [buildCheckedLog(count, '2027-01-19')];
-    expect(describeCatchUp({ ...goal, deadline }, logs, TODAY)).toBe(expected);
+    expect(describeCatchUp({ ...goal, deadline }, logs, TODAY, 'mon')).toBe(expected);
+  });
+
+  test('counts no further check in a week whose quota is met', () => {
+    const checks = ['04', '05', '11', '18', '19', '20'].map((day) => `2027-01-${day}`);
+    const log = buildLog({ ...buildWeekly(3), start_date: '2027-01-04', checks });
+    // Monday 25 January reaches only 7 of 10, and Tuesday 8 of 10.
+    expect(describeCatchUp(log.goal, [log], '2027-01-21', 'mon')).toContain('for 6 days');
   });
 });
 
@@ -79,6 +86,11 @@ describe('getGoalTrailShare', () => {
 describe('getVisionTrailShare', () => {
   test('is 0 without goals', () => {
     expect(getVisionTrailShare([], () => null, '2027-01-05')).toBe(0);
+  });
+
+  test('is not rounded up to 1 while a goal is active', () => {
+    const goals = [goal, ...Array(9).fill(buildGoal({ status: 'achieved' }))];
+    expect(getVisionTrailShare(goals, () => 100, '2027-01-10')).toBe(0.95);
   });
 
   test('ignores abandoned goals', () => {

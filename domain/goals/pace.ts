@@ -9,6 +9,7 @@ import {
 } from '../dates/localDate';
 import { getGoalProgress, getPercent } from '../progress/progress';
 import type { Goal } from '../records/types';
+import { listPendingDates } from '../routines/dueRule';
 import type { RoutineLog } from '../routines/routineLog';
 import { getRoutineState } from '../routines/routineState';
 import { isSlipping } from '../routines/slipping';
@@ -66,24 +67,29 @@ function countCatchUpDays(
   goal: Goal,
   logs: readonly RoutineLog[],
   today: LocalDate,
+  weekStart: WeekStart,
 ): number | null {
   const past = getGoalProgress(logs, addDays(today, -1));
   const missedCount = past.expectedCount - past.checkCount;
   const end = getEarliestDate(goal.deadline, addDays(today, MAX_CATCH_UP_DAYS - 1));
-  const index = listDates({ start: today, end }).findIndex((date) => {
-    const { expectedCount } = getGoalProgress(logs, date);
-    return isOnPace(getPercent(expectedCount - missedCount, expectedCount));
+  const range = { start: today, end };
+  const pendingDates = logs.flatMap((log) => listPendingDates(log, range, weekStart));
+  const index = listDates(range).findIndex((date) => {
+    const { checkCount, expectedCount } = getGoalProgress(logs, date);
+    // A quota that is already met asks for no more checks, although its expectation still grows.
+    const maxCount = checkCount + pendingDates.filter((day) => day <= date).length;
+    return isOnPace(getPercent(Math.min(expectedCount - missedCount, maxCount), expectedCount));
   });
   return index < 0 ? null : index + 1;
 }
 
 /** Advice for a goal that is behind or slipping. It never asks for more than the plan does. */
-export function describeCatchUp(goal: Goal, logs: readonly RoutineLog[], today: LocalDate): string {
+export function describeCatchUp(goal: Goal, logs: readonly RoutineLog[], today: LocalDate, weekStart: WeekStart): string {
   const { checkCount, percent } = getGoalProgress(logs, today);
   if (checkCount === 0) return 'Ready for a first step.';
   if (isOnPace(percent)) return 'One check-off gets a routine going again.';
 
-  const dayCount = countCatchUpDays(goal, logs, today);
+  const dayCount = countCatchUpDays(goal, logs, today, weekStart);
   if (dayCount === null) return 'Every check-off from here counts.';
   const duration = dayCount === 1 ? 'today' : `for ${dayCount} days`;
   return `Keep to your plan ${duration} and you’re back on pace.`;
@@ -109,5 +115,7 @@ export function getVisionTrailShare(
   const total = sumBy(counted, (goal) =>
     goal.status === 'active' ? getGoalTrailShare(goal, getPercent(goal), today) : 1,
   );
-  return Math.round((total / counted.length) * VISION_STEP_COUNT) / VISION_STEP_COUNT;
+  if (total === counted.length) return 1;
+  const stepCount = Math.round((total / counted.length) * VISION_STEP_COUNT);
+  return Math.min(stepCount, VISION_STEP_COUNT - 1) / VISION_STEP_COUNT;
 }

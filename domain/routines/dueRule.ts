@@ -4,6 +4,7 @@ import { memoizeByLog } from './memoizeByLog';
 import {
   getLifetimeLog,
   isCheckedOn,
+  isEndedByGoal,
   listBreaksOn,
   listCheckDates,
   type RoutineLog,
@@ -48,9 +49,24 @@ export function isDueOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart):
   return checkCount < target;
 }
 
-/** Due on `date`, not yet checked, and part of an active goal. */
+/** Due on `date`, not yet checked, and not ended by its goal. */
 export function isPendingOn(log: RoutineLog, date: LocalDate, weekStart: WeekStart): boolean {
-  return log.goal.status === 'active' && !isCheckedOn(log, date) && isDueOn(log, date, weekStart);
+  return !isEndedByGoal(log) && !isCheckedOn(log, date) && isDueOn(log, date, weekStart);
+}
+
+/** The days of `range` that are pending if each of them is checked in turn. */
+export function listPendingDates(
+  log: RoutineLog,
+  range: DateRange,
+  weekStart: WeekStart,
+): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (const date of listDates(range).filter((day) => isPendingOn(log, day, weekStart))) {
+    const { period, checkCount, target } = getPeriodCount(log, date, weekStart);
+    const addedCount = dates.filter((day) => isInRange(day, period)).length;
+    if (getExpectation(log, date) === 'check' || checkCount + addedCount < target) dates.push(date);
+  }
+  return dates;
 }
 
 /** A quota with pending planned days in the week of `date` reminds only on those. */

@@ -19,6 +19,8 @@ export type RoutineLog = {
   dayRows: ReadonlyMap<LocalDate, RoutineDayRow>;
   /** Set for a routine that was carried on from other goals. */
   lineage?: { predecessors: readonly Routine[]; lifetimeLog: RoutineLog };
+  /** Set for a routine that has a continuation under another goal. */
+  isContinued?: boolean;
 };
 
 export function buildRoutineLog(
@@ -47,6 +49,11 @@ export function buildRoutineLog(
 /** The routine and its predecessors as one log. Streaks and period counts read it; progress does not. */
 export function getLifetimeLog(log: RoutineLog): RoutineLog {
   return log.lineage?.lifetimeLog ?? log;
+}
+
+/** False for a continued routine, which stays due on the closing day because its streak goes on. */
+export function isEndedByGoal({ goal, isContinued }: RoutineLog): boolean {
+  return goal.status !== 'active' && !isContinued;
 }
 
 /** The ids that a check or a day row for `date` can have: its own, and those under predecessors. */

@@ -1,5 +1,6 @@
 import { selectPaceSeries } from '@/db/selectors/progress';
 import { selectGoalLogs } from '@/db/selectors/routines';
+import { selectWeekStart } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
 import { usePaceLabel } from '@/hooks/goals/usePaceLabel';
@@ -20,6 +21,7 @@ type GoalPaceProps = { goal: Goal };
 export function GoalPace({ goal }: GoalPaceProps) {
   const styles = useStyles();
   const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
   const color = useGoalColor(goal.id);
   const progress = useGoalProgress(goal.id);
   const pace = usePaceLabel(goal);
@@ -36,7 +38,7 @@ export function GoalPace({ goal }: GoalPaceProps) {
         <PaceChart series={series} color={color} markerLabel={markerLabel} />
         {pace && pace.status !== 'on_pace' && (
           <Text variant="detail" tone="secondary">
-            {describeCatchUp(goal, logs, today)}
+            {describeCatchUp(goal, logs, today, weekStart)}
           </Text>
         )}
       </Card>
