@@ -11,6 +11,7 @@ describe('describeDeletion', () => {
     [{ routineCount: 1 }, 'This also deletes 1 routine.'],
     [{ loggedDayCount: 3, breakCount: 1 }, 'This also deletes 3 logged days and 1 break.'],
     [{ entryCount: 6 }, 'This also deletes 6 logged entries.'],
+    [{ reviewCount: 30 }, 'This also deletes 30 vision reviews.'],
     [{}, 'Nothing else is deleted with it.'],
     [
       { goalCount: 1, todoCount: 2 },

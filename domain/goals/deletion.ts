@@ -4,6 +4,7 @@ import { formatCount, formatList } from '../text/text';
 
 /** The rows that a delete cascades to. To-dos are unlinked, not deleted. */
 export type DeletionCounts = {
+  reviewCount?: number;
   goalCount: number;
   entryCount: number;
   routineCount: number;
@@ -16,6 +17,7 @@ export type DeletionCounts = {
 
 /** The body of a delete confirmation, for users. */
 export function describeDeletion({
+  reviewCount = 0,
   goalCount,
   entryCount,
   routineCount,
@@ -31,6 +33,7 @@ export function describeDeletion({
     ['routine_checks', checkCount],
     ['routine_days', loggedDayCount],
     ['breaks', breakCount],
+    ['vision_reviews', reviewCount],
   ];
   const deleted = counts
     .filter(([, count]) => count > 0)

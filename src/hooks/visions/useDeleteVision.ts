@@ -1,5 +1,6 @@
 import { selectDeletionCounts } from '@/db/selectors/goalHistory';
 import { selectVisionGoals } from '@/db/selectors/goals';
+import { selectRows } from '@/db/selectors/rows';
 import { describeDeletion } from '@domain/goals/deletion';
 import type { Vision } from '@domain/records/types';
 
@@ -14,6 +15,7 @@ export function useDeleteVision() {
   return (vision: Vision): Promise<boolean> => {
     const state = store.getState();
     const counts = selectDeletionCounts(state, selectVisionGoals(state, vision.id));
-    return deleteVision(vision, describeDeletion(counts));
+    const reviews = selectRows(state, 'vision_reviews').filter((row) => row.vision_id === vision.id);
+    return deleteVision(vision, describeDeletion({ ...counts, reviewCount: reviews.length }));
   };
 }
