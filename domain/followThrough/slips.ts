@@ -4,13 +4,14 @@ import { updateRow, type Mutation } from '../records/mutations';
 import type { Routine } from '../records/types';
 import { countExpectedChecks } from '../routines/expectation';
 import type { Frequency } from '../routines/frequency';
-import { findCheckBefore, type RoutineLog } from '../routines/routineLog';
+import { findCheckBefore, getLifetimeLog, type RoutineLog } from '../routines/routineLog';
 import { isSlipping } from '../routines/slipping';
 
 /** One day off would hardly ease a daily routine. */
 const MAX_EASIER_WEEKLY_COUNT = 5;
 
-function countMissesSinceLastCheck(log: RoutineLog, today: LocalDate): number {
+function countMissesSinceLastCheck(routineLog: RoutineLog, today: LocalDate): number {
+  const log = getLifetimeLog(routineLog);
   const lastCheckDate = findCheckBefore(log, today);
   const start = lastCheckDate ? addDays(lastCheckDate, 1) : log.activeRange.start;
   return countExpectedChecks(log, { start, end: addDays(today, -1) });

@@ -2,7 +2,7 @@ import { isDueOn } from './dueRule';
 import { getExpectation, isRestDay } from './expectation';
 import { getFrequencyOn, getPeriodUnit, type PeriodUnit } from './frequency';
 import { memoizeByLog } from './memoizeByLog';
-import { isCheckedOn, type RoutineLog } from './routineLog';
+import { isCheckedOn, isEndedByGoal, type RoutineLog } from './routineLog';
 import { compareRoutineOrder } from './routineOrder';
 import {
   getMonthRange,
@@ -26,7 +26,7 @@ function getDayGroup(
 ): DayGroup | null {
   const expectation = getExpectation(log, date);
   const isChecked = isCheckedOn(log, date);
-  const wasEndedToday = log.goal.status !== 'active' && date >= today;
+  const wasEndedToday = isEndedByGoal(log) && date >= today;
   if (expectation === 'outside' || (wasEndedToday && !isChecked)) return null;
 
   if (expectation === 'break') return isRestDay(log, date) ? null : 'break';

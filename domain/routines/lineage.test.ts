@@ -5,6 +5,7 @@ import { isSlipping } from './slipping';
 import { getCurrentStreak } from './streaks';
 import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
+import { listSlippingLogs } from '../followThrough/slips';
 import { getGoalProgress } from '../progress/progress';
 
 const toDate = (day) => day && `2027-01-${String(day).padStart(2, '0')}`;
@@ -89,4 +90,10 @@ describe('when the start of a continuation was moved later', () => {
     const days = listRoutineDays(log, { start: toDate(7), end: toDate(13) }, toDate(14));
     expect(days.map(({ status }) => status)).toEqual(Array(7).fill('break'));
   });
+});
+
+test("the order of slipping routines counts a predecessor's misses", () => {
+  const otherLog = buildLog(buildRows([4, null], [10]));
+  const continuedLog = buildLog(buildRows([4, 13], [4]), buildRows([14, null], []));
+  expect(listSlippingLogs([otherLog, continuedLog], toDate(15), 'mon')[0]).toBe(continuedLog);
 });

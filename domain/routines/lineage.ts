@@ -3,6 +3,7 @@ import { buildAmountFields, getRemainderId } from './dayAmounts';
 import { listFrequencySpans } from './frequency';
 import { buildRoutineLog, type RoutineLog } from './routineLog';
 import { sumAmounts } from '../amounts/amounts';
+import { groupBy } from '../collections';
 import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
 import { deriveId, isDerivedId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
@@ -37,6 +38,23 @@ export function mapPredecessors(routines: Readonly<Record<Id, Routine>>): Map<Id
     }
   }
   return predecessors;
+}
+
+/** The checks or day rows of `rows`, without those that a continuation has an equal copy of. */
+export function omitCopiedRows<Item extends RoutineCheck & Partial<RoutineDayRow>>(
+  rows: readonly Item[],
+  predecessors: ReadonlyMap<Id, Routine>,
+): Item[] {
+  const rowsByRoutine = groupBy(rows, (row) => row.routine_id);
+  const getContent = ({ date, amount, increments, note }: Item) =>
+    JSON.stringify([date, amount, increments?.map(({ id }) => id), note]);
+  const copiedRows = new Set(
+    [...predecessors].flatMap(([continuationId, { id }]) => {
+      const contents = new Set(rowsByRoutine.get(continuationId)?.map(getContent));
+      return rowsByRoutine.get(id)?.filter((row) => contents.has(getContent(row))) ?? [];
+    }),
+  );
+  return rows.filter((row) => !copiedRows.has(row));
 }
 
 function joinRoutines(earlier: Routine, later: Routine): Routine {

@@ -1,4 +1,5 @@
 import { commitMutations } from '@/db/commitMutations';
+import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectRow } from '@/db/selectors/rows';
 import type { AppThunk, RootState } from '@/db/store';
@@ -23,11 +24,18 @@ export function completeTarget(target: ReminderTarget, now: Instant): AppThunk {
   };
 }
 
+/** The date may belong to a continuation that was created after the reminder was scheduled. */
+function checkRoutine(state: RootState, target: ReminderTarget, now: Instant): Mutation[] {
+  const log = selectRoutineLog(state, target.id);
+  if (!log) return [];
+  const continuation = selectContinuation(state, log.routine);
+  return continuation && continuation.start_date <= target.date
+    ? checkRoutine(state, { ...target, id: continuation.id }, now)
+    : addCheck(log, target.date, toLocalDate(now), now);
+}
+
 function buildMutations(state: RootState, target: ReminderTarget, now: Instant): Mutation[] {
-  if (target.kind === 'routine') {
-    const log = selectRoutineLog(state, target.id);
-    return log ? addCheck(log, target.date, toLocalDate(now), now) : [];
-  }
+  if (target.kind === 'routine') return checkRoutine(state, target, now);
   const findTodo = (id: Id) => selectRow(state, 'todos', id);
   const todo = findTodo(target.id);
   return todo ? completeRound(todo, target.date, now, findTodo) : [];

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { InfoRow } from '@/components/info/InfoRow';
-import { selectListLength } from '@/db/selectors/info';
+import { selectCheckCount } from '@/db/selectors/routines';
 import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
 import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
@@ -59,7 +59,7 @@ function SearchLink() {
 }
 
 function CheckTotal() {
-  const checkCount = useAppSelector((state) => selectListLength(state, 'routine_checks'));
+  const checkCount = useAppSelector(selectCheckCount);
   return (
     <View style={styles.checkTotal}>
       <StarDivider />

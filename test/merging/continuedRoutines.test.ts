@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectMovableLogs } from '@/db/selectors/goalHistory';
-import { selectGoalLogs, selectRoutineLog } from '@/db/selectors/routines';
+import { selectCheckCount, selectDayCompletion, selectDayGroups, selectGoalLogs, selectRoutineLog } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
+import { completeTarget } from '@/reminders/completeTarget';
 import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getGoalProgress } from '@domain/progress/progress';
+import { updateRow } from '@domain/records/mutations';
 import { skipDay, unskipDay } from '@domain/routines/breaks';
 import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
@@ -44,6 +46,45 @@ test('two devices that continue a routine offline make one routine', async () =>
   for (const device of group.devices) {
     expect(selectRows(device.getState(), 'routines')).toHaveLength(2);
   }
+});
+
+describe('when a goal is achieved and its routine continued', () => {
+  const [CLOSING_DATE, NEXT_DATE] = ['2027-01-06', '2027-01-07'];
+  let group, device;
+
+  const getLog = () => selectRoutineLog(device.getState(), routine.id);
+
+  function closeGoal() {
+    const fields = { status: 'achieved', completed_at: NOW, completed_on: CLOSING_DATE };
+    const continuation = { log: getLog(), closingDate: CLOSING_DATE, targetGoal };
+    group.commit(device, updateRow('goals', goal.id, fields), continueRoutine(continuation, NOW));
+  }
+
+  beforeEach(async () => {
+    group = await DeviceGroup.start(server.url, clock, 1);
+    await group.shareRows({ visions: [vision], goals: [goal, targetGoal], routines: [routine] });
+    [device] = group.devices;
+  });
+
+  test('the routine stays due on the closing day', () => {
+    closeGoal();
+    const state = device.getState();
+    expect(selectDayGroups(state, CLOSING_DATE, CLOSING_DATE).due).toEqual([routine.id]);
+    expect(selectDayCompletion(state, CLOSING_DATE, CLOSING_DATE).totalCount).toBe(1);
+  });
+
+  test('a check after the closing day counts once in the account', () => {
+    group.commit(device, addCheck(getLog(), NEXT_DATE, NEXT_DATE, NOW));
+    closeGoal();
+    expect(selectCheckCount(device.getState())).toBe(1);
+  });
+
+  test("Done on the original's reminder checks the continuation", () => {
+    closeGoal();
+    const target = { kind: 'routine', id: routine.id, date: NEXT_DATE };
+    device.runtime.store.dispatch(completeTarget(target, group.getNow()));
+    expect(selectGoalLogs(device.getState(), targetGoal.id)[0].checkDates).toEqual([NEXT_DATE]);
+  });
 });
 
 describe('after another device has continued a routine', () => {

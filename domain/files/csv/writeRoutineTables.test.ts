@@ -1,11 +1,13 @@
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import {
   buildBreak,
+  buildCheck,
   buildGoal,
   buildRoutine,
   buildRoutineDay,
   buildVision,
 } from '../../../test/support/rows';
+import { getContinuationId } from '../../routines/lineage';
 
 const vision = buildVision();
 const goal = buildGoal({ vision_id: vision.id });
@@ -42,3 +44,21 @@ test('a backup holds amounts, notes, plans and breaks', () => {
     breaks: [{ reason: 'Flu' }],
   });
 });
+
+test.each(['check-offs', 'amounts-and-notes'])(
+  'the %s export has one line for a day that was copied to a continuation',
+  (kind) => {
+    const date = '2027-01-05';
+    const routines = [
+      { ...routine, end_date: '2027-01-04' },
+      { ...routine, id: getContinuationId(routine), start_date: date },
+    ];
+    const account = new ImportAccount().addRows({
+      ...rows,
+      routines,
+      routine_checks: routines.map((owner) => buildCheck(owner, date)),
+      routine_days: routines.map((owner) => buildRoutineDay(owner, date, { amount: 5 })),
+    });
+    expect(account.exportFile(kind).match(/2027-01-05/g)).toHaveLength(1);
+  },
+);

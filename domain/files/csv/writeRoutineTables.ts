@@ -1,5 +1,6 @@
 import { writeTable } from './writeTables';
 import type { RowsByTable } from '../../records/types';
+import { mapPredecessors, omitCopiedRows } from '../../routines/lineage';
 import { isLoggedDay } from '../../routines/routineDays';
 import { compareStrings } from '../../text/text';
 import { indexRows } from '../planItem';
@@ -7,7 +8,8 @@ import type { Task } from '../task';
 
 export function writeRoutineDays(rows: RowsByTable): Task<string> {
   const routines = indexRows<'routines'>(rows.routines);
-  const days = rows.routine_days
+  const predecessors = mapPredecessors(Object.fromEntries(routines));
+  const days = omitCopiedRows(rows.routine_days, predecessors)
     .filter(isLoggedDay)
     .sort((left, right) => compareStrings(left.date, right.date));
   return writeTable(days, {

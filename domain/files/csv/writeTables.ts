@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import type { RowsByTable } from '../../records/types';
+import { mapPredecessors, omitCopiedRows } from '../../routines/lineage';
 import { compareStrings } from '../../text/text';
 import { compareManualOrder } from '../../todos/manualOrder';
 import { getStandaloneRule } from '../../todos/schedule';
@@ -52,7 +53,8 @@ export function writeChecks(rows: RowsByTable): Task<string> {
   const routines = indexRows<'routines'>(rows.routines);
   const goals = indexRows<'goals'>(rows.goals);
   const visions = indexRows<'visions'>(rows.visions);
-  const checks = rows.routine_checks
+  const predecessors = mapPredecessors(Object.fromEntries(routines));
+  const checks = omitCopiedRows(rows.routine_checks, predecessors)
     .map(({ date, routine_id }) => {
       const routine = routines.get(routine_id);
       return { date, routine, goal: routine && goals.get(routine.goal_id) };

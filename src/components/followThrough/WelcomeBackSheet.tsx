@@ -7,7 +7,7 @@ import { useRef, useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectCompletedGoals } from '@/db/selectors/goals';
-import { selectListLength } from '@/db/selectors/info';
+import { selectCheckCount } from '@/db/selectors/routines';
 import { selectActiveVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { useResumeForm } from '@/hooks/today/useResumeForm';
@@ -159,7 +159,7 @@ export function WelcomeBackSheet({ user, absence, onClose }: WelcomeBackSheetPro
 }
 
 function WelcomeBanner() {
-  const checkCount = useAppSelector((state) => selectListLength(state, 'routine_checks'));
+  const checkCount = useAppSelector(selectCheckCount);
   const visions = useAppSelector(selectActiveVisions);
   const quote = findQuote(visions, useAppSelector(selectCompletedGoals));
   return (

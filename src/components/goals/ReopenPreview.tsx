@@ -1,8 +1,8 @@
 import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { shallowEqual } from 'react-redux';
 
-import { selectContinuedRoutines } from '@/db/selectors/goalHistory';
-import { selectDraftLogs, selectGoalRoutines } from '@/db/selectors/routines';
+import { selectOngoingContinuedRoutines } from '@/db/selectors/goalHistory';
+import { selectDraftLogs } from '@/db/selectors/routines';
 import { useGoalProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -31,12 +31,10 @@ export function ReopenPreview({ goal }: ReopenPreviewProps) {
   const draft = toReopenedGoal(goal);
   const draftLogs = useAppSelector((state) => selectDraftLogs(state, draft));
   const continuedRoutines = useAppSelector(
-    (state) => selectContinuedRoutines(state, goal.id),
+    (state) => selectOngoingContinuedRoutines(state, goal.id, today),
     shallowEqual,
   );
-  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id)).filter(
-    (routine) => !continuedRoutines.includes(routine),
-  );
+  const routines = draftLogs.filter((log) => !log.isContinued).map((log) => log.routine);
   const before = useGoalProgress(goal.id);
   const after = getGoalProgress(draftLogs, today);
   const resumingRoutines = listUnendedRoutines(goal, routines, today);

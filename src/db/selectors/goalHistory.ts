@@ -46,10 +46,6 @@ export function selectContinuation(state: RootState, routine: Routine): Routine 
   return selectRow(state, 'routines', getMemoizedContinuationId(routine));
 }
 
-export function selectContinuedRoutines(state: RootState, goalId: Id): Routine[] {
-  return selectGoalRoutines(state, goalId).filter((routine) => selectContinuation(state, routine));
-}
-
 function selectHasOngoingContinuation(
   state: RootState,
   routine: Routine,

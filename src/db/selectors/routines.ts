@@ -1,20 +1,20 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { groupBy } from '@domain/collections';
+import { groupBy, sumBy } from '@domain/collections';
 import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
-import type { Break, Goal, Routine } from '@domain/records/types';
+import type { Break, Goal, Routine, RoutineCheck } from '@domain/records/types';
 import { listBreaksInRange } from '@domain/routines/breaks';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
-import { buildContinuedLog, mapPredecessors, type RoutineRows } from '@domain/routines/lineage';
+import { buildContinuedLog, mapPredecessors, omitCopiedRows, type RoutineRows } from '@domain/routines/lineage';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import type { RoutineEntry } from '@domain/routines/routineOrder';
 import { getActiveRange } from '@domain/routines/routineState';
 import { compareStrings } from '@domain/text/text';
 
-import { selectWeekStart } from './rows';
+import { selectBucketRows, selectWeekStart } from './rows';
 import type { Bucket, Records } from '../buckets';
 import type { RootState } from '../store';
 
@@ -73,6 +73,11 @@ const getPredecessors = weakMapMemoize((routines: Records['routines']) =>
   mapPredecessors(routines[SINGLE_BUCKET] ?? {}),
 );
 
+const getContinuedIds = weakMapMemoize(
+  (routines: Records['routines']) =>
+    new Set(Array.from(getPredecessors(routines).values(), ({ id }) => id)),
+);
+
 function getRoutineRows(tables: LogTables, routine: Routine): RoutineRows {
   const { id } = routine;
   const breaks = listRoutineBreaks(tables.breaks, id);
@@ -87,15 +92,19 @@ function listPredecessorRows(tables: LogTables, { id }: Routine): RoutineRows[] 
 }
 
 const getMemoizedLog = weakMapMemoize(
-  (own: RoutineRows, goal: Goal, ...predecessors: RoutineRows[]) =>
-    predecessors.length > 0
-      ? buildContinuedLog(own, predecessors, goal)
-      : buildRoutineLog(own.routine, goal, own.checks, own.breaks, own.dayRows),
+  (own: RoutineRows, goal: Goal, isContinued: boolean, ...predecessors: RoutineRows[]) => {
+    const log =
+      predecessors.length > 0
+        ? buildContinuedLog(own, predecessors, goal)
+        : buildRoutineLog(own.routine, goal, own.checks, own.breaks, own.dayRows);
+    return { ...log, isContinued };
+  },
 );
 
 function getLog(tables: LogTables, routine: Routine, goal: Goal): RoutineLog {
   const predecessors = listPredecessorRows(tables, routine);
-  return getMemoizedLog(getRoutineRows(tables, routine), goal, ...predecessors);
+  const isContinued = getContinuedIds(tables.routines).has(routine.id);
+  return getMemoizedLog(getRoutineRows(tables, routine), goal, isContinued, ...predecessors);
 }
 
 function findLog(tables: LogTables, routine: Routine): RoutineLog | undefined {
@@ -219,4 +228,21 @@ const listEntries = weakMapMemoize((routines: Records['routines'], goals: Record
 /** Every routine with its goal. Unlike logs, entries do not change when a routine is checked. */
 export function selectRoutineEntries({ records }: RootState): readonly RoutineEntry[] {
   return listEntries(records.routines, records.goals);
+}
+
+const countCopiedChecks = weakMapMemoize(
+  (predecessors: ReadonlyMap<Id, Routine>, ...buckets: (readonly RoutineCheck[])[]) => {
+    const checks = buckets.flat();
+    return checks.length - omitCopiedRows(checks, predecessors).length;
+  },
+);
+
+/** The checks of the account. One that was copied to a continuation counts once. */
+export function selectCheckCount(state: RootState): number {
+  const { routines, routine_checks } = state.records;
+  const predecessors = getPredecessors(routines);
+  const lineageIds = new Set([...predecessors.keys(), ...getContinuedIds(routines)]);
+  const listChecks = (routineId: Id) => selectBucketRows(state, 'routine_checks', routineId);
+  const rowCount = sumBy(Object.keys(routine_checks), (routineId) => listChecks(routineId).length);
+  return rowCount - countCopiedChecks(predecessors, ...Array.from(lineageIds, listChecks));
 }
