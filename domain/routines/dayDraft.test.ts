@@ -25,6 +25,12 @@ describe('editRoutineDay', () => {
     ]);
   });
 
+  test('writes no skip for a draft that was skipped and then checked', () => {
+    expect(editDay(buildLog(), { isSkipped: true, isChecked: true })).toMatchObject([
+      { table: 'routine_checks' },
+    ]);
+  });
+
   test('clears the amount for a zero', () => {
     expect(editDay(checkedLog, getAmountPatch(8, 0))[0].patch.amount).toBeNull();
   });

@@ -54,9 +54,9 @@ export function editRoutineDay(
   if (after.isChecked !== before.isChecked) {
     mutations.push(...writeCheck(log, date, after.isChecked, now));
   }
-  if (after.isSkipped !== before.isSkipped) {
-    const range = { start: date, end: date };
-    mutations.push(...(after.isSkipped ? skipDays(log, range, now) : unskipDay(log, date)));
+  if (before.isSkipped && !after.isSkipped) mutations.push(...unskipDay(log, date));
+  if (!before.isSkipped && after.isSkipped && !after.isChecked) {
+    mutations.push(...skipDays(log, { start: date, end: date }, now));
   }
   return mutations;
 }

@@ -19,11 +19,11 @@ import { Screen } from '@/shared/components/Screen';
 import { Section } from '@/shared/components/Section';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { useToast } from '@/shared/components/toast/ToastProvider';
-import { formatDateRange } from '@/shared/format';
+import { formatDateRange, formatWeekdayName } from '@/shared/format';
 import { useDiscardGuard } from '@/shared/useDiscardGuard';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import { spacing } from '@/theme/tokens';
-import { addDays, getWeekRange } from '@domain/dates/localDate';
+import { addDays, getWeekday, getWeekRange } from '@domain/dates/localDate';
 import { appendLine } from '@domain/diary/edits';
 import { finishReview, getReviewWeek, type SlipDecision } from '@domain/followThrough/weekReview';
 import type { Id } from '@domain/records/ids';
@@ -40,9 +40,12 @@ export function WeekReviewScreen() {
   const [weekEnd, setWeekEnd] = useState(getReviewWeek(today, weekStart).end);
   const [decisions, setDecisions] = useState<Record<Id, SlipDecision>>({});
   const [diaryLine, setDiaryLine] = useDraftText('diary_entries', 'weekReview');
+  // A line begun before midnight belongs to the day on which the review was opened.
+  const [diaryDate] = useState(today);
   const isFinishedRef = useRef(false);
 
   const week = getWeekRange(weekEnd, weekStart);
+  const diaryDayName = diaryDate === today ? 'today' : formatWeekdayName(getWeekday(diaryDate));
   const currentWeek = getWeekRange(today, weekStart);
   const slips = slippingLogs.map((log) => ({ log, decision: decisions[log.routine.id] ?? 'keep' }));
   const isDirty = !isBlank(diaryLine) || slips.some(({ decision }) => decision !== 'keep');
@@ -55,7 +58,7 @@ export function WeekReviewScreen() {
 
     const mutations = finishReview(user, week, slips, today, getNow());
     if (!isBlank(diaryLine)) {
-      const mutation = appendLine(selectDiaryDay(state, today), diaryLine.trim(), getNow());
+      const mutation = appendLine(selectDiaryDay(state, diaryDate), diaryLine.trim(), getNow());
       if (!mutation) return showToast({ message: 'Today’s diary has no room for this line.' });
       mutations.push(mutation);
     }
@@ -109,7 +112,7 @@ export function WeekReviewScreen() {
       )}
       <Section title="In your words">
         <TextField
-          label="A line for today’s diary (optional)"
+          label={`A line for ${diaryDayName}’s diary (optional)`}
           placeholder="What would you like to remember?"
           multiline
           value={diaryLine}

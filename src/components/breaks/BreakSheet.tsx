@@ -1,9 +1,8 @@
 import Trash from '@lucide/icons/icons/trash';
 
-import { selectRow } from '@/db/selectors/rows';
-import { useAppSelector } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { useRetainedRow } from '@/hooks/useRetainedRow';
 import { useToday } from '@/shared/clock';
 import { ChoiceField } from '@/shared/components/fields/ChoiceField';
 import { DateField } from '@/shared/components/fields/DateField';
@@ -37,9 +36,7 @@ type BreakSheetProps = {
 export function BreakSheet({ row, routineId, onClose }: BreakSheetProps) {
   const today = useToday();
   const commit = useCommit();
-  const routine = useAppSelector((state) =>
-    selectRow(state, 'routines', row?.routine_id ?? routineId),
-  );
+  const routine = useRetainedRow('routines', row?.routine_id ?? routineId);
   const initialValues: BreakValues = row ?? {
     routine_id: routineId ?? null,
     start_date: today,

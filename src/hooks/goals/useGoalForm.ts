@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectGoalLogs } from '@/db/selectors/routines';
 import { selectRow, selectRows } from '@/db/selectors/rows';
 import { selectOpenGoalTodos } from '@/db/selectors/todos';
@@ -21,7 +22,7 @@ import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
 
 import { useOfferRoutineMoves } from './useOfferRoutineMoves';
-import { useAppStore } from '../store';
+import { useAppSelector, useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 
 type GoalValues = Pick<Goal, 'title' | 'start_date' | 'deadline' | 'status' | 'closing_note'> &
@@ -49,8 +50,12 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
   const offerRoutineMoves = useOfferRoutineMoves();
   const [initialGoal] = useState(goal);
   const [todoAction, setTodoAction] = useState<OpenTodoAction>('keep');
-  /** By routine id, the goal under which it continues. */
-  const [continuationGoalIds, setContinuationGoalIds] = useState<Record<Id, Id | null>>({});
+  const [chosenGoalIds, setChosenGoalIds] = useState<Record<Id, Id | null>>({});
+  const activeGoals = useAppSelector(selectActiveGoals);
+  /** By routine id, the goal under which it continues. A pull can close or delete a chosen goal. */
+  const continuationGoalIds = Object.fromEntries(
+    Object.entries(chosenGoalIds).filter(([, goalId]) => activeGoals.some(({ id }) => id === goalId)),
+  );
   const [achievement, setAchievement] = useState<Achievement | null>(null);
 
   function listContinuationMutations({ id, completed_on: closingDate }: CompletedGoal) {
@@ -111,7 +116,7 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
   }
 
   function setContinuationGoalId(routineId: Id, goalId: Id | null) {
-    setContinuationGoalIds((current) => ({ ...current, [routineId]: goalId }));
+    setChosenGoalIds((current) => ({ ...current, [routineId]: goalId }));
   }
 
   return {

@@ -4,7 +4,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { getNow, useToday } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
 import type { Id } from '@domain/records/ids';
-import type { Mutation } from '@domain/records/mutations';
+import { updateRow, type Mutation } from '@domain/records/mutations';
 import { pickFields } from '@domain/records/tables';
 import type { Routine } from '@domain/records/types';
 import { checkReachedAmount } from '@domain/routines/checks';
@@ -23,9 +23,13 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
   async function buildMutations(edited: Routine, mutation: Mutation): Promise<Mutation[] | null> {
     const log = selectRoutineLog(store.getState(), edited.id);
     if (!log || mutation.kind !== 'update') return [mutation];
-    const patch = pickFields(edited, Object.keys(mutation.patch));
-    const checkMutations = checkReachedAmount(log, edited.daily_amount, today, getNow());
-    if (!needsFrequencyScope(log, patch, today)) return [mutation, ...checkMutations];
+    // The form's `earlier_frequencies` is stale if a pull has changed the frequency meanwhile.
+    const fields = Object.keys(mutation.patch).filter((field) => field !== 'earlier_frequencies');
+    const patch = pickFields(edited, fields);
+    const checkMutations = checkReachedAmount(log, patch.daily_amount ?? null, today, getNow());
+    if (!needsFrequencyScope(log, patch, today)) {
+      return [updateRow('routines', edited.id, patch), ...checkMutations];
+    }
 
     const scope = await choose({
       title: 'When does this change apply?',
