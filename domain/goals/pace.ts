@@ -84,7 +84,12 @@ function countCatchUpDays(
 }
 
 /** Advice for a goal that is behind or slipping. It never asks for more than the plan does. */
-export function describeCatchUp(goal: Goal, logs: readonly RoutineLog[], today: LocalDate, weekStart: WeekStart): string {
+export function describeCatchUp(
+  goal: Goal,
+  logs: readonly RoutineLog[],
+  today: LocalDate,
+  weekStart: WeekStart,
+): string {
   const { checkCount, percent } = getGoalProgress(logs, today);
   if (checkCount === 0) return 'Ready for a first step.';
   if (isOnPace(percent)) return 'One check-off gets a routine going again.';

@@ -26,6 +26,12 @@ describe('describeUrgency', () => {
     );
   });
 
+  test('names the next period if a break covers the rest of this one', () => {
+    const breaks = [[toDate(4), toDate(7)]];
+    const log = buildLog({ ...buildWeekly(3), checks: [toDate(3)], breaks });
+    expect(describeUrgency(log, toDate(3), 'mon')).toBe('A fresh start next week');
+  });
+
   test('does not count break days as days left', () => {
     const log = buildLog({ ...buildWeekly(3), breaks: [[toDate(5), null]] });
     expect(describeUrgency(log, toDate(3), 'mon')).toBe('2 to go, 2 days left');

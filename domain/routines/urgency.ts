@@ -18,7 +18,7 @@ export function describeUrgency(
   const { goal, activeRange } = log;
   if (goal.status !== 'active' || getExpectation(log, today) !== 'quota') return null;
 
-  const { period, checkCount, target } = getPeriodCount(log, today, weekStart);
+  const { period, unit, checkCount, target } = getPeriodCount(log, today, weekStart);
   const remainingCheckCount = target - checkCount;
   const remainingDayCount = listDates({ start: today, end: period.end }).filter(
     (date) => getDayStatus(log, date, today) === 'future',
@@ -30,7 +30,9 @@ export function describeUrgency(
   if (isPartialPeriod && remainingCheckCount > remainingDayCount) return null;
 
   if (remainingCheckCount === 0) return 'Made it just in time';
-  if (remainingDayCount === 0) return 'A fresh start tomorrow';
+  if (remainingDayCount === 0) {
+    return `A fresh start ${today === period.end ? 'tomorrow' : `next ${unit}`}`;
+  }
   if (remainingCheckCount > remainingDayCount) return `Room for ${remainingDayCount} more`;
   return `${remainingCheckCount} to go, ${formatCount(remainingDayCount, 'day')} left`;
 }

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectMovableLogs } from '@/db/selectors/goalHistory';
-import { selectCheckCount, selectDayCompletion, selectDayGroups, selectGoalLogs, selectRoutineLog } from '@/db/selectors/routines';
+import {
+  selectCheckCount,
+  selectDayCompletion,
+  selectDayGroups,
+  selectGoalLogs,
+  selectRoutineLog,
+} from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
 import { completeTarget } from '@/reminders/completeTarget';
 import { continueRoutine } from '@domain/goals/continueRoutine';

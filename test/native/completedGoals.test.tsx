@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateRow } from '@domain/records/mutations';
 import { getContinuationId } from '@domain/routines/lineage';
 
 import { pressButton, pressRole } from './support/actions';
 import { renderApp } from './support/renderApp';
-import { buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+import { buildDiaryEntry, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
 
 const vision = buildVision();
 const goal = buildGoal({ vision_id: vision.id, closing_note: 'Lost interest' });
@@ -40,6 +41,28 @@ test('a routine can be carried on again after a synced Undo', async () => {
   await achieveWithContinuation();
   await app.sync();
   expect(app.listRows('routines')).toHaveLength(2);
+});
+
+test('a routine is not carried on under a goal that was closed meanwhile', async () => {
+  const app = await renderApp({ rows, path: `/goals/${goal.id}` });
+  await pressButton('Mark as achieved');
+  await pressButton('Carry on Easy run');
+  await pressRole('radio', 'Finish a marathon');
+  await screen.findByText('1 routine carries on');
+  const { status, completed_at, completed_on } = buildClosedGoal('abandoned');
+  await app.commit([updateRow('goals', nextGoal.id, { status, completed_at, completed_on })]);
+  await pressButton('Save as achieved');
+  expect(app.listRows('routines')).toHaveLength(1);
+});
+
+test("the current year's mood line ends today", async () => {
+  await renderApp({
+    rows: (userId) => ({
+      diary_entries: [buildDiaryEntry(userId, { date: '2027-01-03', mood: 4 })],
+    }),
+    path: '/year-in-review',
+  });
+  expect(screen.getByText(/^(7 Jan|Jan 7)$/)).toBeOnTheScreen();
 });
 
 test('achieving a goal stores the position of its star', async () => {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressRole } from './support/actions';
+import { suspendAppUntil } from './support/phone';
 import { renderApp, TODAY } from './support/renderApp';
 import { buildRoutineRows } from '../support/routineRows';
+import { buildDiaryEntry } from '../support/rows';
 
 test('an absence becomes a break', async () => {
   const app = await renderApp({ rows: buildRoutineRows([{ checks: ['2027-01-01'] }]) });
@@ -27,6 +29,20 @@ test('the week review adds its line to the diary', async () => {
   await fillField('A line for today’s diary (optional)', 'A wet week.');
   await pressButton('Finish and plan this week');
   expect(app.listRows('diary_entries')).toMatchObject([{ date: TODAY, body: 'A wet week.' }]);
+});
+
+test('a line that the week review saves after midnight keeps its date', async () => {
+  const app = await renderApp({ rows: buildRoutineRows([{}]), path: '/week-in-review' });
+  await fillField('A line for today’s diary (optional)', 'A wet week.');
+  await suspendAppUntil('2027-01-08T00:02');
+  await pressButton('Finish and plan this week');
+  expect(app.listRows('diary_entries')).toMatchObject([{ date: TODAY }]);
+});
+
+test('an entry whose only text is another version shows that text', async () => {
+  const fields = { date: TODAY, body: '', mood: null, other_versions: ['From the tablet'] };
+  await renderApp({ rows: (userId) => ({ diary_entries: [buildDiaryEntry(userId, fields)] }) });
+  expect(screen.getByText('From the tablet')).toBeOnTheScreen();
 });
 
 test('a mood is saved from Today', async () => {

@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from './support/actions';
-import { renderApp } from './support/renderApp';
+import { deleteRow } from '@domain/records/mutations';
+import { changeFrequency } from '@domain/routines/frequencyChange';
+
+import { fillField, pressButton, pressRole } from './support/actions';
+import { renderApp, TODAY } from './support/renderApp';
+import { buildWeekdays, buildWeekly } from '../support/routineLogs';
 import { buildGoal, buildRoutine, buildVision } from '../support/rows';
 
 const vision = buildVision();
@@ -30,6 +34,34 @@ test("a break is taken from a routine's page", async () => {
   await pressButton('Take a break');
   await pressButton('Save break');
   expect(app.listRows('breaks')).toMatchObject([{ routine_id: run.id, end_date: null }]);
+});
+
+test('a break for a routine that was deleted meanwhile says so', async () => {
+  const app = await renderApp({ rows, path: '/routines' });
+  await pressButton('Actions for Easy run');
+  await pressButton('Take a break');
+  await screen.findByRole('button', { name: 'Save break' });
+  await app.commit([deleteRow('routines', run.id)]);
+  await pressButton('Save break');
+  expect(screen.getByText('That one has been deleted. Choose another.')).toBeOnTheScreen();
+});
+
+test('saving a frequency that another device has just set keeps the earlier one', async () => {
+  const routine = buildRoutine({ goal_id: goal.id, ...buildWeekdays(1) });
+  const path = `/routines/${routine.id}/edit`;
+  const app = await renderApp({ rows: { ...rows, routines: [routine] }, path });
+  await pressRole('checkbox', 'Tuesday');
+  await app.commit(changeFrequency(routine, { weekdays: [1, 2] }, 'fromNow', TODAY));
+  await pressButton('Save routine');
+  expect(app.listRows('routines')[0].earlier_frequencies).toMatchObject([{ weekdays: [1] }]);
+});
+
+test('an ended routine names the frequency of its last day', async () => {
+  const end_date = '2027-01-06';
+  const earlier_frequencies = [{ freq_type: 'daily', end_date }];
+  const routine = buildRoutine({ ...run, ...buildWeekly(3), end_date, earlier_frequencies });
+  await renderApp({ rows: { ...rows, routines: [routine] }, path: '/routines' });
+  expect(screen.getByText(/^Every day · until/)).toBeOnTheScreen();
 });
 
 test('a routine moves to the top of the order', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
@@ -11,6 +12,7 @@ import { Stat } from '@/shared/components/Stat';
 import { formatMonthName, formatNumber } from '@/shared/format';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
+import { getEarliestDate } from '@domain/dates/localDate';
 import type { YearActivity } from '@domain/goals/yearActivity';
 import { getYearRange, summarizeChecks, type YearReview } from '@domain/goals/yearReview';
 import { formatCount, pluralizeNoun } from '@domain/text/text';
@@ -29,7 +31,9 @@ type YearSummaryProps = { year: number; review: YearReview; activity: YearActivi
 
 export function YearSummary({ year, review, activity }: YearSummaryProps) {
   const figures = listYearFigures(activity);
-  const range = getYearRange(year);
+  const today = useToday();
+  const { start, end } = getYearRange(year);
+  const range = { start, end: getEarliestDate(end, today) };
   const hasMoods = useAppSelector((state) =>
     selectRangeDiaryEntries(state, range).some((entry) => entry.mood !== null),
   );

@@ -20,7 +20,7 @@ type DiaryRowProps = {
 
 export function DiaryRow({ entry, title, caption }: DiaryRowProps) {
   const today = useToday();
-  const excerpt = getExcerpt(entry.body);
+  const excerpt = getExcerpt(entry.body) || getExcerpt(entry.other_versions[0] ?? '');
   const facts = [
     caption ?? formatRelativeDay(entry.date, today),
     getMoodLabel(entry.mood),

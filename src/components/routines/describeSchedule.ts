@@ -1,5 +1,5 @@
 import { formatShortDate } from '@/shared/format';
-import type { LocalDate, WeekStart } from '@domain/dates/localDate';
+import { getLatestDate, type LocalDate, type WeekStart } from '@domain/dates/localDate';
 import { describePeriodCount } from '@domain/routines/dueRule';
 import { describeFrequency, getFrequencyOn } from '@domain/routines/frequency';
 import type { RoutineLog } from '@domain/routines/routineLog';
@@ -15,7 +15,7 @@ export function describeSchedule(
   const { routine, goal } = log;
   const { start, end } = log.activeRange;
   const state = getRoutineState(routine, goal, today);
-  const frequency = state === 'in_progress' ? getFrequencyOn(routine, date) : routine;
+  const frequency = getFrequencyOn(routine, state === 'ended' ? end : getLatestDate(date, start));
   const label = describeFrequency(frequency, weekStart);
   switch (state) {
     case 'scheduled':

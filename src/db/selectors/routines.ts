@@ -8,7 +8,12 @@ import type { Break, Goal, Routine, RoutineCheck } from '@domain/records/types';
 import { listBreaksInRange } from '@domain/routines/breaks';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
-import { buildContinuedLog, mapPredecessors, omitCopiedRows, type RoutineRows } from '@domain/routines/lineage';
+import {
+  buildContinuedLog,
+  mapPredecessors,
+  omitCopiedRows,
+  type RoutineRows,
+} from '@domain/routines/lineage';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import type { RoutineEntry } from '@domain/routines/routineOrder';
 import { getActiveRange } from '@domain/routines/routineState';

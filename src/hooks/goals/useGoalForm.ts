@@ -54,7 +54,9 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
   const activeGoals = useAppSelector(selectActiveGoals);
   /** By routine id, the goal under which it continues. A pull can close or delete a chosen goal. */
   const continuationGoalIds = Object.fromEntries(
-    Object.entries(chosenGoalIds).filter(([, goalId]) => activeGoals.some(({ id }) => id === goalId)),
+    Object.entries(chosenGoalIds).filter(([, goalId]) =>
+      activeGoals.some(({ id }) => id === goalId),
+    ),
   );
   const [achievement, setAchievement] = useState<Achievement | null>(null);
 

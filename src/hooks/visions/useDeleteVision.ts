@@ -15,7 +15,9 @@ export function useDeleteVision() {
   return (vision: Vision): Promise<boolean> => {
     const state = store.getState();
     const counts = selectDeletionCounts(state, selectVisionGoals(state, vision.id));
-    const reviews = selectRows(state, 'vision_reviews').filter((row) => row.vision_id === vision.id);
+    const reviews = selectRows(state, 'vision_reviews').filter(
+      (row) => row.vision_id === vision.id,
+    );
     return deleteVision(vision, describeDeletion({ ...counts, reviewCount: reviews.length }));
   };
 }
