@@ -83,12 +83,13 @@ export function listCascadeRoots(
 /**
  * Merges one push into an account. `records` must hold the account's records for
  * `listNamedKeys(ops)` and all descendants of `listCascadeRoots`. No written row is an orphan.
+ * Yields after each op, because a full push of long texts takes seconds.
  */
-export function mergeBatch(
+export function* mergeBatch(
   records: readonly SyncRecord[],
   ops: readonly ValidOp[],
   context: MergeContext,
-): BatchResult {
+): Generator<void, BatchResult> {
   const workingSet = new WorkingSet(records);
   const revivals = new Revivals(workingSet, listAncestors(ops), context.now);
   const rejected: Rejection[] = [];
@@ -115,6 +116,7 @@ export function mergeBatch(
     const record = workingSet.getRecord(getOpKey(op));
     if (record?.state.receipts?.includes(getReceipt(op))) writeSubtree(workingSet, record);
     else newOps.push(op);
+    yield;
   }
 
   // A child that precedes its parent in the batch waits until the rest has been applied.
@@ -124,9 +126,13 @@ export function mergeBatch(
     if (op.op === 'delete') handleDelete(op);
     else if (hasUnknownParent(op)) deferredOps.push(op);
     else handleUpsert(op);
+    yield;
   }
   const getRank = ({ table, payload }: ValidUpsertOp) => getDependencyRank(table, payload);
-  deferredOps.sort((left, right) => getRank(left) - getRank(right)).forEach(handleUpsert);
+  for (const op of deferredOps.sort((left, right) => getRank(left) - getRank(right))) {
+    handleUpsert(op);
+    yield;
+  }
   for (const op of buildImpliedCheckOps(workingSet, newOps)) {
     if (op.op === 'delete') applyDelete(workingSet, op, context.now);
     else applyUpsert(workingSet, op, context);

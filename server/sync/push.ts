@@ -8,6 +8,7 @@ import { buildTombstone, formatKey, toChange, type RecordKey } from '@domain/syn
 import { buildCommit } from './commit';
 import { formatCursor, parseCursor, type CursorState } from './cursor';
 import { followRedirects } from './followRedirects';
+import { runInSlices } from './runInSlices';
 import { readVerifiedSnapshot } from './snapshot';
 import type { ServerContext } from '../ServerContext';
 import {
@@ -26,14 +27,7 @@ export async function pushOps(
   request: { ops: readonly unknown[]; cursor?: Cursor },
 ): Promise<PushResponse> {
   const cursor = parseCursor(request.cursor);
-  const ops: ValidOp[] = [];
-  const invalid: Rejection[] = [];
-  for (const input of request.ops) {
-    const result = parseOp(input, userId);
-    if (result.ok) ops.push(result.value);
-    else invalid.push({ id: getOpId(input), message: result.message });
-  }
-
+  const { ops, invalid } = await runInSlices(parseOps(request.ops, userId));
   const { head, rejected } = await applyStorableOps(context, { userId, ops, cursor });
 
   const response: PushResponse = { rejected: [...invalid, ...rejected] };
@@ -44,6 +38,18 @@ export async function pushOps(
     response.corrections = await readCorrections(context, userId, rejectedOps);
   }
   return response;
+}
+
+function* parseOps(inputs: readonly unknown[], userId: Id) {
+  const ops: ValidOp[] = [];
+  const invalid: Rejection[] = [];
+  for (const input of inputs) {
+    const result = parseOp(input, userId);
+    if (result.ok) ops.push(result.value);
+    else invalid.push({ id: getOpId(input), message: result.message });
+    yield;
+  }
+  return { ops, invalid };
 }
 
 /**
@@ -80,11 +86,12 @@ function applyBatch({ store, clock, limits }: ServerContext, batch: Batch): Prom
     const previous = named.concat(await readDescendants(records, listCascadeRoots(named, ops)));
 
     const now = new Date(clock());
-    const { written, rejected } = mergeBatch(previous, ops, {
+    const mergeSteps = mergeBatch(previous, ops, {
       now: now.toISOString(),
       isAccountFull:
         head.rowCount >= limits.account.maxRows || head.byteCount >= limits.account.maxBytes,
     });
+    const { written, rejected } = await runInSlices(mergeSteps);
     if (written.length === 0) return { head, rejected };
 
     const commit = buildCommit(head, previous, written, now);

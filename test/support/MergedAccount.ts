@@ -20,11 +20,14 @@ export class MergedAccount {
       if (!result.ok) throw new Error(`Invalid op: ${result.message}`);
       return result.value;
     });
-    const result = mergeBatch([...this.records.values()], validOps, {
+    const steps = mergeBatch([...this.records.values()], validOps, {
       now: getStamp(10_000),
       isAccountFull: false,
       ...context,
     });
+    let step = steps.next();
+    while (!step.done) step = steps.next();
+    const result = step.value;
     for (const record of result.written) this.records.set(formatKey(record), record);
     return result;
   }
