@@ -28,6 +28,18 @@ test('a sheet is lifted by the keyboard’s height on Android only', async () =>
   );
 });
 
+test('a sheet scrolls to its input when new content moves that', async () => {
+  await renderApp();
+  await pressButton('Add to-do');
+  const input = screen.getByLabelText('New to-do');
+  const measureLayout = (_content, onMeasured) => onMeasured(0, 900, 200, 50);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({ measureLayout });
+  fireEvent(input, 'layout');
+
+  const [{ y: offset }] = ScrollView.prototype.scrollTo.mock.lastCall;
+  expect(offset).toBeGreaterThan(900);
+});
+
 describe('the password dialog', () => {
   const insets = { top: 20, right: 0, bottom: 0, left: 0 };
 
