@@ -5,15 +5,12 @@ import { isCascadedFromParent } from './mergeUpsert';
 import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
-import { getEarlierStamp, UNWRITTEN_STAMP } from './stamps';
+import { clampRow } from './rowStamps';
+import { UNWRITTEN_STAMP } from './stamps';
 import { formatKey, listOwnerKeys, type MergeState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
-
-function clampRow(row: Row, maxStamp: Instant): Row {
-  return { ...row, updated_at: getEarlierStamp(row.updated_at, maxStamp) };
-}
 
 /**
  * Makes a delete that arrived before a batch act as if it had arrived after it: the deleted rows

@@ -54,6 +54,20 @@ export function inferStamps(table: TableName, row: Row): RowStamps {
   return stampEdit(table, stampInsertion(table, row), { before, after: row, fields, stamp });
 }
 
+/** `stamps`, or those inferred from `before`, after a write at `stamp` changed `before` to `after`. */
+export function stampRowChange(
+  table: TableName,
+  stamps: RowStamps | undefined,
+  { before, after, stamp }: { before: Row; after: Row; stamp: Instant },
+): RowStamps {
+  const fields = listChangedFields(table, before, after);
+  return stampEdit(table, stamps ?? inferStamps(table, before), { before, after, fields, stamp });
+}
+
+export function clampRow(row: Row, maxStamp: Instant): Row {
+  return row.updated_at > maxStamp ? { ...row, updated_at: maxStamp } : row;
+}
+
 export function clampRowStamps(stamps: RowStamps, maxStamp: Instant): RowStamps {
   const clampStamp = (stamp: Instant) => getEarlierStamp(stamp, maxStamp);
   const clampStamps = (values: Stamps) => mapValues(values, clampStamp);

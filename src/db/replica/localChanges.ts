@@ -1,10 +1,10 @@
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { listChangedFields, pickFields } from '@domain/records/tables';
+import { pickFields } from '@domain/records/tables';
 import { canCombineEdits } from '@domain/sync/mergeValues';
 import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
 import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
-import { inferStamps, stampEdit, stampInsertion } from '@domain/sync/rowStamps';
+import { inferStamps, stampInsertion, stampRowChange } from '@domain/sync/rowStamps';
 import { getEarlierStamp, getLaterStamp, type RowStamps } from '@domain/sync/stamps';
 
 import { RecordsTransaction } from '../RecordsTransaction';
@@ -58,10 +58,7 @@ function applyChanges(replica: Replica, changes: readonly RowChange[]): Replica 
 function stampChange(change: RowChange, stamps: RowStamps | undefined): RowStamps | undefined {
   const { table, before, after, stamp, mutation, cascadedFrom } = change;
   if (!after || cascadedFrom) return stamps;
-  if (before) {
-    const edit = { before, after, stamp, fields: listChangedFields(table, before, after) };
-    return stampEdit(table, stamps ?? inferStamps(table, before), edit);
-  }
+  if (before) return stampRowChange(table, stamps, { before, after, stamp });
   if ('isUndelete' in mutation) return stamps ?? inferStamps(table, mutation.row);
   return mutation.kind === 'insert' ? stampInsertion(table, after) : undefined;
 }

@@ -2,7 +2,6 @@ import { groupBy } from '@domain/collections';
 import type { Instant } from '@domain/dates/instant';
 import {
   getDependencyRank,
-  listChangedFields,
   listParentLinks,
   pickFields,
   TABLE_NAMES,
@@ -18,8 +17,8 @@ import {
   type SyncOp,
   type UpsertOp,
 } from '@domain/sync/protocol';
-import { inferStamps, stampEdit } from '@domain/sync/rowStamps';
-import { getLaterStamp, UNWRITTEN_STAMP, type RowStamps } from '@domain/sync/stamps';
+import { clampRow, inferStamps, stampEdit, stampRowChange } from '@domain/sync/rowStamps';
+import { getLaterStamp, UNWRITTEN_STAMP } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
@@ -32,13 +31,7 @@ import {
   pruneRemovedRows,
   recoverRemovedRows,
 } from './removedRows';
-import {
-  updateSync,
-  type RejectedOp,
-  type RemovedRow,
-  type Replica,
-  type SyncState,
-} from './Replica';
+import { updateSync, type RejectedOp, type Replica, type SyncState } from './Replica';
 import { StampIndex } from './StampIndex';
 
 const MAX_SENT_DELETE_BUCKETS = 50;
@@ -80,11 +73,11 @@ function clampStamps({ sentDeletes, removedRows }: SyncState, updated_at: Instan
     op.op === 'delete' && op.payload.updated_at > updated_at
       ? { ...op, payload: { updated_at } }
       : op;
-  const clampCopy = (entry: RemovedRow) =>
-    entry.row.updated_at > updated_at ? { ...entry, row: { ...entry.row, updated_at } } : entry;
   return {
     sentDeletes: sentDeletes.map((bucket) => bucket.map(clampDelete)),
-    removedRows: removedRows.map((bucket) => bucket.map(clampCopy)),
+    removedRows: removedRows.map((bucket) =>
+      bucket.map((entry) => ({ ...entry, row: clampRow(entry.row, updated_at) })),
+    ),
   };
 }
 
@@ -183,24 +176,19 @@ function applyServerChanges({ records, sync }: Replica, changes: readonly Change
     const pulled = change.op === 'upsert' ? change : undefined;
     const row = overlayPendingOps(pulled?.payload, ops);
     transaction.setRow(key.table, key.id, row);
-    if (pulled && row) stampIndex.setStamps(key, stampOverlay(pulled, row, ops.at(-1)));
+    if (!pulled || !row) continue;
+
+    const { table, payload: before, stamps } = pulled;
+    const stamp = ops.at(-1)?.payload.updated_at;
+    stampIndex.setStamps(
+      key,
+      stamp ? stampRowChange(table, stamps, { before, after: row, stamp }) : stamps,
+    );
   }
   return {
     records: transaction.getRecords(),
     sync: { ...sync, rowStamps: stampIndex.getBuckets() },
   };
-}
-
-/** The stamps of `after`, which is a pulled row under the pending ops that end with `lastOp`. */
-function stampOverlay(
-  { table, payload: before, stamps }: Change & { op: 'upsert' },
-  after: Row,
-  lastOp: SyncOp | undefined,
-): RowStamps | undefined {
-  if (!lastOp) return stamps;
-  const fields = listChangedFields(table, before, after);
-  const edit = { before, after, fields, stamp: lastOp.payload.updated_at };
-  return stampEdit(table, stamps ?? inferStamps(table, before), edit);
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */
