@@ -42,13 +42,19 @@ export function listParentLinks(
   });
 }
 
-/** The foreign keys that refer to `parentTable`, each with the table that has it. */
-export function listChildLinks(parentTable: TableName): (ForeignKey & { table: TableName })[] {
-  return TABLE_NAMES.flatMap((table) =>
+const CHILD_LINKS = mapTables((parentTable) =>
+  TABLE_NAMES.flatMap((table) =>
     listForeignKeys(table)
       .filter((foreignKey) => foreignKey.parentTable === parentTable)
       .map((foreignKey) => ({ ...foreignKey, table })),
-  );
+  ),
+);
+
+/** The foreign keys that refer to `parentTable`, each with the table that has it. */
+export function listChildLinks(
+  parentTable: TableName,
+): readonly (ForeignKey & { table: TableName })[] {
+  return CHILD_LINKS[parentTable];
 }
 
 export function getParentId(row: Record<string, unknown>, foreignKey: ForeignKey): Id | null {

@@ -48,7 +48,10 @@ export function resolveMutations(
   /** Returns the stamp of the change. */
   function applyMutation(requested: Mutation, earliestStamp: Instant, cascadedFrom?: Id): Instant {
     const { table, id } = requested;
-    const before = transaction.getRow(table, id);
+    const before =
+      'row' in requested
+        ? transaction.getCurrentVersion(table, requested.row)
+        : transaction.getRow(table, id);
     const mutation = rebaseUndo(requested, before);
     if (!mutation || isNoOp(mutation, before)) return earliestStamp;
     const previousStamp = before?.updated_at ?? deleteStamps.get(formatKey(mutation));

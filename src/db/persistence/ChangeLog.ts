@@ -3,6 +3,7 @@ import { dequal } from 'dequal/lite';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { sumBy } from '@domain/collections';
 
+import { applyWrites } from '../buckets';
 import { MAX_VALUE_LENGTH, parseJson, type Buckets, type StoredBucket } from './chunks';
 
 export const LOG_KEY_PREFIX = 'waylight/log/';
@@ -61,13 +62,7 @@ export class ChangeLog {
   /** Returns `bucket` itself if the log has no change to it. A changed array becomes an object. */
   applyChanges(name: string, bucket: StoredBucket): StoredBucket {
     const values = this.values.get(name);
-    if (!values) return bucket;
-    const entries: Entries = { ...bucket };
-    for (const [key, value] of values) {
-      if (value === undefined) delete entries[key];
-      else entries[key] = value;
-    }
-    return entries;
+    return values ? applyWrites(bucket as Entries, values) : bucket;
   }
 
   /** Reads the entries that this instance has neither read nor written. */

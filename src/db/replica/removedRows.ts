@@ -7,7 +7,6 @@ import type { Id } from '@domain/records/ids';
 import {
   getDependencyRank,
   getParentId,
-  getTableDefinition,
   listForeignKeys,
   listParentLinks,
 } from '@domain/records/tables';
@@ -16,7 +15,7 @@ import { buildWholeRowOp } from '@domain/sync/ops';
 import type { Change, PullResponse, UpsertOp } from '@domain/sync/protocol';
 import { formatKey, listOwnerKeys, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
 
-import { findRow, getBucketKey, type TableBuckets } from '../buckets';
+import { findRow } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import type { RowChange } from '../resolveMutations';
 import { mergeRemovedRow } from './mergeRemovedRow';
@@ -29,6 +28,12 @@ import { StampIndex } from './StampIndex';
 
 const RETENTION_MS = 90 * MS_PER_DAY;
 const MAX_ENTRY_COUNT = 5000;
+
+/**
+ * A diary entry returns only with the text that its deleter never saw. Nothing edits an import's
+ * log, and the text that it holds must not outlast it.
+ */
+const UNRECOVERED_TABLES: readonly TableName[] = ['diary_entries', 'import_logs'];
 
 /** `parentId` is the parent whose deletion caused the removal. */
 type Removal = Pick<RemovedRow, 'table' | 'row' | 'removedAt' | 'isUnlink'> & { parentId?: Id };
@@ -56,12 +61,9 @@ export function findRowCopy(replica: Replica, key: RecordKey): Row | undefined {
   );
 }
 
-/**
- * `replica` must still hold the rows. Diary text is left out: an entry returns only with the text
- * that its deleter never saw.
- */
+/** `replica` must still hold the rows. */
 export function addRemovedRows(replica: Replica, removals: readonly Removal[]): Replica {
-  const keptRemovals = removals.filter(({ table }) => table !== 'diary_entries');
+  const keptRemovals = removals.filter(({ table }) => !UNRECOVERED_TABLES.includes(table));
   if (keptRemovals.length === 0) return replica;
 
   const { removedRows, pulledAt, rowStamps } = replica.sync;
@@ -138,17 +140,20 @@ export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: strin
   const pulledRecords = new RecordsTransaction(records);
   const stampIndex = new StampIndex(sync.rowStamps);
   const resolvedEntries = new Set<RemovedRow>();
+  // By record key and `created_at`, because one id can have had several rows.
   const reuseByKey = new Map<string, boolean>();
   const ops: UpsertOp[] = [];
 
   for (const entry of sortParentsFirst(sync.removedRows.flat())) {
     const { table, row, stamps, pulledAt: pulled_at, precedesRestore: precedes_restore } = entry;
-    const current = findCurrentRow(transaction, entry);
+    const current = transaction.getCurrentVersion(table, row);
     // The server may keep a recovered parent deleted, so a link waits until its parent is pulled.
     const parentSource = entry.isUnlink ? pulledRecords : transaction;
     const parentRow = entry.parent && parentSource.getRow(entry.parent.table, entry.parent.id);
     const isReused = isParentIdReused(entry, parentRow, reuseByKey);
-    if (entry.parent && !entry.isUnlink) reuseByKey.set(getEntryKey(entry), isReused);
+    if (entry.parent && !entry.isUnlink) {
+      reuseByKey.set(`${getEntryKey(entry)}/${row.created_at}`, isReused);
+    }
     if (!isReused && !isRecoverable(entry, current, parentRow)) continue;
     resolvedEntries.add(entry);
     if (isReused || !mergeRemovedRow(entry, current, transaction, stampIndex)) continue;
@@ -190,19 +195,12 @@ function isParentIdReused(
   if (!parent) return false;
   const { createdAt } = parent;
   const isNewer = Boolean(parentRow && createdAt && parentRow.created_at > createdAt);
-  return reuseByKey.get(formatKey(parent)) ?? isNewer;
+  return reuseByKey.get(`${formatKey(parent)}/${createdAt}`) ?? isNewer;
 }
 
 /** A link needs both its row and its parent. A row needs either. */
 function isRecoverable({ isUnlink }: RemovedRow, current?: Row, parentRow?: Row): boolean {
   return Boolean(isUnlink ? current && parentRow : (current ?? parentRow));
-}
-
-function findCurrentRow(transaction: RecordsTransaction, { table, row }: RemovedRow) {
-  const buckets: TableBuckets = transaction.getRecords()[table];
-  return getTableDefinition(table).hasFixedBuckets
-    ? buckets[getBucketKey(table, row)]?.[row.id]
-    : transaction.getRow(table, row.id);
 }
 
 function sortParentsFirst(entries: readonly RemovedRow[]): RemovedRow[] {
