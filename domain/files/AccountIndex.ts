@@ -1,11 +1,9 @@
-import { version as getUuidVersion } from 'uuid';
-
 import { groupBy } from '../collections';
 import { getContentKey, pairEditedRows, type UnmatchedItem } from './contentMatching';
 import { deriveSourceId, type ImportSource } from './importSources';
 import { memoize } from './memoize';
 import type { Instant } from '../dates/instant';
-import { deriveId, type Id } from '../records/ids';
+import { deriveId, isDerivedId, type Id } from '../records/ids';
 import { getParentId, listChildLinks, TABLE_NAMES } from '../records/tables';
 import type { Row, RowsByTable, TableName } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
@@ -70,7 +68,7 @@ export class AccountIndex {
     const rows: readonly Row[] = this.rows[table];
     const isOverride = (row: Row) => 'series_id' in row && row.series_id !== null;
     return groupBy(
-      rows.filter((row) => getUuidVersion(row.id) === 5 && !isOverride(row)),
+      rows.filter((row) => isDerivedId(row.id) && !isOverride(row)),
       (row) => getContentKey(row),
     );
   });
@@ -115,8 +113,7 @@ export class AccountIndex {
   }
 
   /** The rows that refer to `parentId`. */
-  listChildren(parentId: Id): readonly ChildRow[] {
-    const parentTable = this.findTable(parentId);
+  listChildren(parentId: Id, parentTable = this.findTable(parentId)): readonly ChildRow[] {
     return (parentTable ? this.indexChildren(parentTable) : []).flatMap(
       ({ rowsByParent, ...link }) =>
         (rowsByParent.get(parentId) ?? []).map((row) => ({ ...link, row })),
@@ -194,7 +191,5 @@ export class AccountIndex {
     return id;
   }
 
-  private deriveItemId(key: string): Id {
-    return deriveId(this.getSourceId(key), 'row');
-  }
+  private readonly deriveItemId = memoize((key: string) => deriveId(this.getSourceId(key), 'row'));
 }

@@ -1,16 +1,23 @@
 import { AccountIndex } from './AccountIndex';
-import { deleteDisplacedLogs, toLoggedChange, writeLog } from './importLog';
+import { deleteDisplacedLogs, writeLog } from './importLog';
 import { describeWrittenItems, listAcceptedItems } from './planGroups';
-import { mapItems, runSubtask, type Task } from './task';
+import { groupItems, mapTasks, runSubtask, type Task } from './task';
 import type { AccountContext, ImportPlan } from './types';
-import { groupBy, splitIntoChunks } from '../collections';
+import { splitIntoChunks } from '../collections';
 import { toLocalDate } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { CommitOptions, Mutation } from '../records/mutations';
-import { getTableDefinition, TABLE_NAMES } from '../records/tables';
+import { getDependencyRank, getTableDefinition, TABLE_NAMES } from '../records/tables';
 
 /** Small enough to commit within a few frames on a phone. */
 const BATCH_SIZE = 50;
+
+/** Twice the number of dependency ranks, so that every delete follows every write. */
+const LAST_POSITION = 4 * TABLE_NAMES.length;
+
+const STAGES = ['additions', 'edits', 'sourceAdditions', 'sourceEdits'] as const;
+
+type Stage = (typeof STAGES)[number];
 
 export type Batch = { mutations: Mutation[]; options: CommitOptions };
 
@@ -20,50 +27,62 @@ export function toBatches(mutations: readonly Mutation[], options: CommitOptions
   return splitIntoChunks(mutations, BATCH_SIZE).map((chunk) => ({ mutations: chunk, options }));
 }
 
-/** A commit copies each bucket that it touches, so rows of one bucket are added together. */
-function getGroupKey(mutation: Mutation): string {
-  const { table } = mutation;
-  return `${table}/${'row' in mutation ? getTableDefinition(table).getBucketKey?.(mutation.row) : ''}`;
-}
-
-/** Parents precede their children, and sources come last. */
-function* orderAdditions(additions: readonly Mutation[]): Task<Mutation[]> {
-  const additionsByTable = groupBy(additions, ({ table }) => table);
-  const groups = yield* mapItems(TABLE_NAMES, (table) => [
-    ...groupBy(additionsByTable.get(table) ?? [], getGroupKey).values(),
-  ]);
-  return groups.flat(2);
+/**
+ * Writes parents before their children, and then deletes children before their parents. A commit
+ * copies and stores each bucket that it touches, so the rows of one bucket go together.
+ */
+export function* orderBatches(
+  mutations: readonly Mutation[],
+  options: CommitOptions,
+  account: AccountIndex,
+): Task<Batch[]> {
+  const groups = yield* groupItems(mutations, (mutation) => {
+    const { table, id, kind } = mutation;
+    const row = account.findRow(table, id) ?? ('row' in mutation ? mutation.row : undefined);
+    const rank = getDependencyRank(table, row ?? {});
+    const position = kind === 'delete' ? LAST_POSITION - rank : rank;
+    return `${position}/${row && getTableDefinition(table).getBucketKey?.(row)}`;
+  });
+  const orderedMutations = [...groups]
+    .sort(([leftKey], [rightKey]) => parseInt(leftKey, 10) - parseInt(rightKey, 10))
+    .flatMap(([, group]) => group);
+  return toBatches(orderedMutations, options);
 }
 
 /**
- * The log comes first, so that an interrupted import can be undone. Additions come next, because a
- * changed row may refer to an added one. Older logs go last, so that a cancelled import keeps them.
+ * The log comes first, so that an interrupted import can be undone. Additions precede edits, because
+ * a changed row may refer to an added one. Sources follow both, so that importing the file again
+ * completes an interrupted import. Older logs go last, so that a cancelled import keeps them.
  */
 export function* listBatches(
   plan: ImportPlan,
   { importId, fileName, appliesChanges }: ImportRequest,
   context: AccountContext,
 ): Task<Batch[]> {
+  const { rows, now } = context;
   const account = new AccountIndex(context);
   const items = listAcceptedItems(plan.items, appliesChanges);
   const mutations = [...items, plan].flatMap((entry) => entry.mutations ?? []);
-  const loggedChanges: string[] = [];
-  const additions: Mutation[] = [];
-  const edits: Mutation[] = [];
-  const logging = mapItems(mutations, (mutation) => {
-    const change = toLoggedChange(mutation, account);
-    if (change) loggedChanges.push(JSON.stringify(change));
-    (account.findRow(mutation.table, mutation.id) ? edits : additions).push(mutation);
+  const grouping = groupItems(mutations, ({ table, id }): Stage => {
+    const isStored = account.findRow(table, id) !== undefined;
+    if (table === 'import_sources') return isStored ? 'sourceEdits' : 'sourceAdditions';
+    return isStored ? 'edits' : 'additions';
   });
-  yield* runSubtask(0, 0.98, logging);
-  const orderedAdditions = yield* runSubtask(0.98, 1, orderAdditions(additions));
+  const mutationsByStage = yield* runSubtask(0, 0.1, grouping);
+
+  const ordering = mapTasks(STAGES, (stage) => {
+    // An added row needs a fresh stamp, or the tombstone of its deletion would win.
+    const isAddition = stage === 'additions' || stage === 'sourceAdditions';
+    const options = isAddition ? { importId } : { keepStamps: plan.format === 'backup' };
+    return orderBatches(mutationsByStage.get(stage) ?? [], options, account);
+  });
+  const batches = (yield* runSubtask(0.1, 0.3, ordering)).flat();
 
   const header = { import_id: importId, file_name: fileName, summary: describeWrittenItems(items) };
+  const log = yield* runSubtask(0.3, 1, writeLog(header, mutations, { account, now }));
   return [
-    ...toBatches(writeLog(header, loggedChanges, context.now)),
-    // An added row needs a fresh stamp, or the tombstone of its deletion would win.
-    ...toBatches(orderedAdditions, { importId }),
-    ...toBatches(edits, { keepStamps: plan.format === 'backup' }),
-    ...toBatches(deleteDisplacedLogs(context.rows.import_logs, toLocalDate(context.now))),
+    ...toBatches(log),
+    ...batches,
+    ...toBatches(deleteDisplacedLogs(rows.import_logs, toLocalDate(now))),
   ];
 }

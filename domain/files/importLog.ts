@@ -1,17 +1,19 @@
+import { dequal } from 'dequal/lite';
 import * as z from 'zod/mini';
 
 import type { AccountIndex } from './AccountIndex';
 import { shortenText } from './fitText';
 import { listContentFields, sortKeys } from './snapshots';
-import { groupBy } from '../collections';
+import { mapItems, runSubtask, type Task } from './task';
+import { addToGroup, groupBy } from '../collections';
 import { toLocalDate, type Instant } from '../dates/instant';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import { idField } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { deleteRow, putRow, type Mutation } from '../records/mutations';
 import { MAX_LOG_LABEL_LENGTH } from '../records/schemas/import';
-import { listChangedFields, pickFields, TABLE_NAMES } from '../records/tables';
-import type { Row } from '../records/types';
+import { getDefaultValues, listChangedFields, pickFields, TABLE_NAMES } from '../records/tables';
+import type { Row, TableName } from '../records/types';
 import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
 import { compareStrings } from '../text/text';
@@ -36,30 +38,32 @@ const loggedChangeSchema = z.object({
   after: z.optional(fieldsSchema),
 });
 
+const loggedChangesSchema = z.array(loggedChangeSchema);
+
 export type LoggedChange = z.output<typeof loggedChangeSchema>;
 
-/** Manual order does not count as content. */
-export function digestRow(row: Fields): string {
-  const fields = listContentFields(row).filter((field) => field !== 'sort_key');
-  return hashValue(sortKeys(pickFields(row, fields)));
+/** Leaves out the manual order, which is not content, and the fields that have their defaults. */
+export function digestRow(table: TableName, row: Fields): string {
+  const defaults = getDefaultValues(table);
+  const fields = listContentFields(row).filter(
+    (field) => field !== 'sort_key' && !dequal(row[field], defaults[field]),
+  );
+  return hashValue(fields.sort().map((field) => [field, sortKeys(row[field])]));
 }
 
 /** Undefined if `mutation` will have no effect on `account`. */
-export function toLoggedChange(
-  mutation: Mutation,
-  account: AccountIndex,
-): LoggedChange | undefined {
+function toLoggedChange(mutation: Mutation, account: AccountIndex): LoggedChange | undefined {
   const { table, id } = mutation;
   const stored = account.findRow(table, id);
   if (!stored)
-    return 'row' in mutation ? { table, id, digest: digestRow(mutation.row) } : undefined;
+    return 'row' in mutation ? { table, id, digest: digestRow(table, mutation.row) } : undefined;
   if (mutation.kind === 'insert') return undefined;
   if (mutation.kind === 'delete') return { table, id, before: stored };
 
   const row = { ...stored, ...(mutation.kind === 'put' ? mutation.row : mutation.patch) };
   const fields = listChangedFields(table, stored, row);
   const before = pickFields(stored, [...fields, 'updated_at']);
-  return { table, id, digest: digestRow(row), before, after: pickFields(row, fields) };
+  return { table, id, digest: digestRow(table, row), before, after: pickFields(row, fields) };
 }
 
 function isExpired({ created_at }: ImportLog, today: LocalDate): boolean {
@@ -78,12 +82,6 @@ export function listRecentImports(logs: readonly ImportLog[], today: LocalDate):
     .sort((left, right) => compareStrings(right.updated_at, left.updated_at));
 }
 
-function joinInParts(jsonChanges: readonly string[]): string[] {
-  let offset = 0;
-  const parts = groupBy(jsonChanges, (json) => Math.floor((offset += json.length) / PART_LENGTH));
-  return [...parts.values()].map((part) => `[${part.join()}]`);
-}
-
 /** Deletes those of `storedLogs` that one more import makes no longer recent. */
 export function deleteDisplacedLogs(
   storedLogs: readonly ImportLog[],
@@ -97,23 +95,36 @@ export function deleteDisplacedLogs(
     .map((log) => deleteRow('import_logs', log.id));
 }
 
-export function writeLog(
+/** The log of what `mutations` will do to `account`. */
+export function* writeLog(
   header: Pick<ImportLog, 'import_id' | 'file_name' | 'summary'>,
-  jsonChanges: readonly string[],
-  now: Instant,
-): Mutation[] {
-  return joinInParts(jsonChanges).map((part, index) =>
+  mutations: readonly Mutation[],
+  { account, now }: { account: AccountIndex; now: Instant },
+): Task<Mutation[]> {
+  const parts = new Map<number, string[]>();
+  let totalLength = 0;
+  const logging = mapItems(mutations, (mutation) => {
+    const change = toLoggedChange(mutation, account);
+    if (!change) return;
+    const json = JSON.stringify(change);
+    totalLength += json.length;
+    addToGroup(parts, Math.floor(totalLength / PART_LENGTH), json);
+  });
+  yield* runSubtask(0, 0.95, logging);
+
+  const joining = mapItems([...parts.values()], (part, index) =>
     putRow('import_logs', {
       ...header,
       id: deriveId(header.import_id, `part:${index}`),
       file_name: shortenText(header.file_name, MAX_LOG_LABEL_LENGTH),
-      changes: part,
+      changes: `[${part.join()}]`,
       created_at: now,
       updated_at: now,
     }),
   );
+  return yield* runSubtask(0.95, 1, joining);
 }
 
 export function readLoggedChanges(log: ImportLog): LoggedChange[] {
-  return z.array(loggedChangeSchema).parse(JSON.parse(log.changes));
+  return loggedChangesSchema.parse(JSON.parse(log.changes));
 }

@@ -1,10 +1,10 @@
 import { AccountIndex } from './AccountIndex';
 import { recordRowVersion } from './backup/rowVersions';
-import { toBatches, type Batch } from './batches';
+import { orderBatches, toBatches, type Batch } from './batches';
 import { digestRow, readLoggedChanges, type ImportLog, type LoggedChange } from './importLog';
 import type { ImportSource } from './importSources';
 import { createSnapshot, mergeRow } from './snapshots';
-import { mapItems, runSubtask, type Task } from './task';
+import { groupItems, mapItems, mapTasks, runSubtask, type Task } from './task';
 import type { AccountContext } from './types';
 import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
@@ -19,7 +19,7 @@ import {
 import type { Row, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
 import type { Fields } from '../sync/mergeValues';
-import { formatKey } from '../sync/syncRecord';
+import type { TableRow } from '../sync/protocol';
 
 type UndoPlan = {
   batches: Batch[];
@@ -28,20 +28,23 @@ type UndoPlan = {
 };
 
 /** A logged change, with its row as it is now. */
-type Change = LoggedChange & { row: Row | undefined; rank: number; isEdited: boolean };
+type Change = LoggedChange & { row: Row | undefined; isEdited: boolean };
 
 /**
  * Links each event row to those without which it would be incomplete: the first row of its item to
  * all the others, and each of those to the first.
  */
-function linkEventRows(sources: readonly ImportSource[], account: AccountIndex): Map<Id, Id[]> {
+function* linkEventRows(
+  sources: readonly ImportSource[],
+  account: AccountIndex,
+): Task<Map<Id, Id[]>> {
   const links = new Map<Id, Id[]>();
-  for (const { snapshots } of sources.filter(({ kind }) => kind === 'item')) {
+  yield* mapItems(sources, ({ kind, snapshots }) => {
     const [firstId, ...otherIds] = Object.keys(snapshots);
-    if (!firstId || !account.findRow('events', firstId)) continue;
+    if (kind !== 'item' || !firstId || !account.findRow('events', firstId)) return;
     links.set(firstId, otherIds);
     for (const id of otherIds) links.set(id, [firstId]);
-  }
+  });
   return links;
 }
 
@@ -49,25 +52,35 @@ function linkEventRows(sources: readonly ImportSource[], account: AccountIndex):
  * The added rows that stay. A row that was edited, or has gained a child, stays whole: with its
  * descendants and the rest of its event or routine. A row that the user's work refers to stays too.
  */
-function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id> {
-  const changesById = new Map(changes.map((change) => [change.id, change]));
-  const addedIds = new Set(changes.filter(({ before, row }) => !before && row).map(({ id }) => id));
-  const sources = [...addedIds].flatMap((id) => account.findRow('import_sources', id) ?? []);
-  const eventLinks = linkEventRows(sources, account);
+function* findKeptIds(changes: readonly Change[], account: AccountIndex): Task<Set<Id>> {
+  // A check and a logged day share their id.
+  const changesById = yield* runSubtask(
+    0,
+    0.3,
+    groupItems(changes, ({ id }) => id),
+  );
+  const listChanges = (id: Id) => changesById.get(id) ?? [];
+  const findChange = ({ table, row }: TableRow) =>
+    listChanges(row.id).find((change) => change.table === table);
 
-  // A check and a logged day share their id, so a child is identified by its table too.
-  const changesByKey = new Map(changes.map((change) => [formatKey(change), change]));
-  const findChange = (table: TableName, { id }: Row) => changesByKey.get(formatKey({ table, id }));
+  const addedIds = new Set<Id>();
+  const keptIds = new Set<Id>();
+  const referencedIds: Id[] = [];
+  const sources: ImportSource[] = [];
+  const inspection = mapItems(changes, ({ table, id, before, row }) => {
+    if (before || !row) return;
+    addedIds.add(id);
+    if ('snapshots' in row) sources.push(row);
+    const children = account.listChildren(id, table);
+    const hasNewChild = children.some((child) => child.isOwned && !findChange(child));
+    if (hasNewChild || listChanges(id).some(({ isEdited }) => isEdited)) keptIds.add(id);
+    if (children.some((child) => findChange(child)?.isEdited ?? true)) referencedIds.push(id);
+  });
+  yield* runSubtask(0.3, 0.9, inspection);
+  const eventLinks = yield* runSubtask(0.9, 1, linkEventRows(sources, account));
+
   const listOwnedIds = (id: Id) =>
     account.listChildren(id).flatMap(({ row, isOwned }) => (isOwned ? row.id : []));
-  const hasNewChild = (id: Id) =>
-    account.listChildren(id).some(({ table, row, isOwned }) => isOwned && !findChange(table, row));
-  const isReferenced = (id: Id) =>
-    account.listChildren(id).some(({ table, row }) => findChange(table, row)?.isEdited ?? true);
-
-  const keptIds = new Set(
-    [...addedIds].filter((id) => changesById.get(id)?.isEdited || hasNewChild(id)),
-  );
   function keepRows(ids: readonly Id[]): void {
     for (const id of ids) if (addedIds.has(id)) keptIds.add(id);
   }
@@ -77,10 +90,10 @@ function findKeptIds(changes: readonly Change[], account: AccountIndex): Set<Id>
     const ownerId = account.findRow('events', id)?.series_id ?? routineChild?.routine_id;
     keepRows([ownerId ?? id, ...listOwnedIds(id), ...(eventLinks.get(id) ?? [])]);
   }
-  keepRows([...addedIds].filter(isReferenced));
+  keepRows(referencedIds);
   for (const id of keptIds) {
-    const { table, row } = changesById.get(id) ?? {};
-    if (table && row) keepRows(listParentLinks(table, row).map(({ parentId }) => parentId));
+    const links = listChanges(id).flatMap(({ table, row }) => listParentLinks(table, row ?? {}));
+    keepRows(links.map(({ parentId }) => parentId));
   }
   // Beside its source, a row that Undo has removed would pass for one that the user deleted.
   const isRemoved = (id: Id) => addedIds.has(id) && !keptIds.has(id);
@@ -100,30 +113,33 @@ function toLinkedRow(table: TableName, fields: Fields, isPresent: (id: Id) => bo
 }
 
 /** A row comes back under the id of the import that added it, whose Undo can then remove it. */
-function revertRemovals(
+function* revertRemovals(
   changes: readonly Change[],
   otherLogs: readonly ImportLog[],
   account: AccountIndex,
-): Batch[] {
+): Task<Batch[]> {
   const removals = changes.filter(({ digest, row }) => !digest && !row);
   if (removals.length === 0) return [];
 
+  const importIds = new Map<Id, Id>();
+  const reading = mapItems(otherLogs, (log) => {
+    for (const { id, before } of readLoggedChanges(log))
+      if (!before) importIds.set(id, log.import_id);
+  });
+  yield* runSubtask(0, 0.5, reading);
+
   const removedIds = new Set(removals.map(({ id }) => id));
   const isPresent = (id: Id) => removedIds.has(id) || account.findTable(id) !== undefined;
-  const importIds = new Map(
-    otherLogs.flatMap((log) =>
-      readLoggedChanges(log).flatMap(({ id, before }) =>
-        before ? [] : [[id, log.import_id] as const],
-      ),
-    ),
-  );
-  const groups = groupBy(removals, ({ id, rank }) => `${rank}/${importIds.get(id)}`);
+  const linking = mapItems(removals, ({ table, before = {} }) => {
+    const row = toLinkedRow(table, before, isPresent);
+    return row ? { table, row, rank: getDependencyRank(table, row) } : [];
+  });
+  const entries = (yield* runSubtask(0.5, 1, linking)).flat();
+  entries.sort((left, right) => left.rank - right.rank);
+  const groups = groupBy(entries, ({ row, rank }) => `${rank}/${importIds.get(row.id)}`);
   return [...groups.values()].flatMap((group) => {
-    const mutations = group.flatMap(({ table, before = {} }) => {
-      const row = toLinkedRow(table, before, isPresent);
-      return row ? undeleteRow(table, row) : [];
-    });
-    return toBatches(mutations, { importId: group[0] && importIds.get(group[0].id) });
+    const mutations = group.map(({ table, row }) => undeleteRow(table, row));
+    return toBatches(mutations, { importId: group[0] && importIds.get(group[0].row.id) });
   });
 }
 
@@ -152,33 +168,36 @@ export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan>
   const logs = context.rows.import_logs.filter((log) => log.import_id === importId);
   const otherLogs = context.rows.import_logs.filter((log) => log.import_id !== importId);
   const loggedChanges = yield* runSubtask(0, 0.2, mapItems(logs, readLoggedChanges));
-  const comparison = mapItems(loggedChanges.flat(), (change) => {
-    const row = account.findRow(change.table, change.id);
-    const rank = getDependencyRank(change.table, row ?? change.before ?? {});
-    return {
-      ...change,
-      row,
-      rank,
-      isEdited: row !== undefined && digestRow(row) !== change.digest,
-    };
+  const comparison = mapItems(loggedChanges.flat(), (change): Change => {
+    const { table, id, digest } = change;
+    const row = account.findRow(table, id);
+    return { ...change, row, isEdited: row !== undefined && digestRow(table, row) !== digest };
   });
-  const changes = yield* runSubtask(0.2, 1, comparison);
-  changes.sort((left, right) => left.rank - right.rank);
+  const changes = yield* runSubtask(0.2, 0.6, comparison);
+  const keptIds = yield* runSubtask(0.6, 0.75, findKeptIds(changes, account));
 
-  const keptIds = findKeptIds(changes, account);
-  const deletions = changes
-    .filter(({ id, before, row }) => !before && row && !keptIds.has(id))
-    .map(({ table, id }) => deleteRow(table, id))
-    .reverse();
-  const reversions = changes.flatMap((change) => revertEdit(change, account, context.now));
+  const deletions: Mutation[] = [];
+  const reversions: Mutation[] = [];
+  const reverting = mapItems(changes, (change) => {
+    const { table, id, before, row } = change;
+    if (before) reversions.push(...revertEdit(change, account, context.now));
+    else if (row && !keptIds.has(id)) deletions.push(deleteRow(table, id));
+  });
+  yield* runSubtask(0.75, 0.85, reverting);
+
+  // With kept stamps, an edit that has not reached this device still wins.
+  const stages = [
+    revertRemovals(changes, otherLogs, account),
+    orderBatches(reversions, { keepStamps: true }, account),
+    orderBatches(deletions, { keepStamps: true, importId }, account),
+  ];
+  const batches = yield* runSubtask(
+    0.85,
+    1,
+    mapTasks(stages, (stage) => stage),
+  );
   return {
-    // With kept stamps, an edit that has not reached this device still wins.
-    batches: [
-      ...revertRemovals(changes, otherLogs, account),
-      ...toBatches(reversions, { keepStamps: true }),
-      ...toBatches(deletions, { keepStamps: true, importId }),
-      ...toBatches(logs.map(({ id }) => deleteRow('import_logs', id))),
-    ],
+    batches: [...batches.flat(), ...toBatches(logs.map(({ id }) => deleteRow('import_logs', id)))],
     keepsEdits: keptIds.size > 0 || changes.some(({ isEdited }) => isEdited),
   };
 }

@@ -44,7 +44,6 @@ function digestField(table: TableName, row: Fields, field: string): string | und
     const parts: unknown[] = Array.isArray(value) ? value : splitLines(String(value));
     return parts.map(hashValue).join(' ');
   }
-  // Hashing dominates the time of a large import, so it is spent only on what can be text.
   const canBeText = typeof value === 'string' ? !DATE_OR_TIME.test(value) : value instanceof Object;
   return canBeText ? hashValue(value) : String(value);
 }

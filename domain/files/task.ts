@@ -1,3 +1,5 @@
+import { addToGroup } from '../collections';
+
 /**
  * A long synchronous computation that yields its progress, from 0 to 1, between small steps. The
  * caller decides when to return to the event loop, so this layer needs no timers.
@@ -14,6 +16,16 @@ export function* mapItems<Item, Result>(
     yield results.length / items.length;
   }
   return results;
+}
+
+/** As `groupBy`. */
+export function* groupItems<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Task<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  yield* mapItems(items, (item) => addToGroup(groups, getKey(item), item));
+  return groups;
 }
 
 /** Runs `task` as the part of a larger task that lies between the progress `from` and `to`. */

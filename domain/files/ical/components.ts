@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
 import { ImportError } from '../ImportError';
+import type { Task } from '../task';
 
 export type Component = InstanceType<typeof ICAL.Component>;
 
@@ -16,26 +17,30 @@ const RULE_LINE = /^RRULE:.*/gim;
 
 /**
  * Splits a calendar into its components. Parsing them one at a time keeps each step short, and
- * confines a syntax error to its component.
+ * confines a syntax error to its component. `outline` is the text outside the components.
  */
-export function splitCalendar(text: string): Block[] {
+export function* splitCalendar(text: string): Task<{ blocks: Block[]; outline: string }> {
   const blocks: Block[] = [];
+  let outline = '';
   let start = 0;
   let end = 0;
   for (const match of text.matchAll(BOUNDARY)) {
     const [line, keyword = '', name = ''] = match;
+    const previousEnd = end;
     end = match.index + line.length;
     if (keyword.toUpperCase() === 'BEGIN') {
+      outline += text.slice(previousEnd, match.index);
       start = match.index;
       blocks.push({ name: name.toLowerCase(), text: line });
     } else {
       blocks.splice(-1, 1, { name: name.toLowerCase(), text: text.slice(start, end) });
     }
+    yield end / text.length;
   }
   if (!/^END:VCALENDAR/im.test(text.slice(end))) {
     throw new ImportError('This calendar file stops before its end. Export or download it again.');
   }
-  return blocks;
+  return { blocks, outline: outline + text.slice(end) };
 }
 
 /** ical.js also rejects a rule that has lowercase letters or spaces. */

@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections';
 import { toInstant, type Instant } from '../../dates/instant';
-import { mapItems, runSubtask, type Task } from '../task';
+import { groupItems, mapItems, runSubtask, type Task } from '../task';
 import { UTC_ZONE } from '../timeZones';
 import { getText, type Component } from './components';
 import { parseTime } from './times';
@@ -97,9 +97,8 @@ function groupByContent(events: readonly Component[]): EventGroup[] {
 }
 
 export function* groupEvents(components: readonly Component[]): Task<EventGroup[]> {
-  const reading = mapItems(components, (event) => [event, getText(event, 'uid')] as const);
-  const uids = new Map(yield* runSubtask(0, 0.5, reading));
-  const byUid = groupBy(components, (event) => uids.get(event) ?? '');
+  const reading = groupItems(components, (event) => getText(event, 'uid') ?? '');
+  const byUid = yield* runSubtask(0, 0.5, reading);
   const grouping = mapItems([...byUid], ([uid, events]) =>
     uid === '' ? groupByContent(events) : groupByUid(uid, events),
   );

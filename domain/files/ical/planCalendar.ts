@@ -38,14 +38,14 @@ function skipBlock({ name, text }: Block): PlanItem {
 }
 
 export function* planCalendar(text: string, context: PlanContext): Task<ImportPlan> {
-  const blocks = splitCalendar(text);
+  const { blocks, outline } = yield* runSubtask(0, 0.05, splitCalendar(text));
   assertItemCount(blocks.length);
   const traits = {
-    isOwnExport: text.includes('\nPRODID:-//Waylight//'),
-    isCancellation: /^METHOD:CANCEL\b/im.test(text) && !/^METHOD:(?!CANCEL)/im.test(text),
+    isOwnExport: outline.includes('\nPRODID:-//Waylight//'),
+    isCancellation: /^METHOD:CANCEL\b/im.test(outline) && !/^METHOD:(?!CANCEL)/im.test(outline),
   };
   const reading = mapItems(blocks, (block) => readBlock(block, traits));
-  const parsed = yield* runSubtask(0, 0.35, reading);
+  const parsed = yield* runSubtask(0.05, 0.35, reading);
   const components = groupBy(
     parsed.filter((component) => component !== null),
     ({ name }) => name,
