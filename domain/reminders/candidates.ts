@@ -1,8 +1,15 @@
 import type { Reminder } from './types';
 import { groupBy } from '../collections';
 import { addMinutes, resolveInstant, toLocalDate, type Instant } from '../dates/instant';
-import { countDaysBetween, listDates, type DateRange, type LocalDate } from '../dates/localDate';
-import type { LocalTime } from '../dates/localTime';
+import {
+  addDays,
+  countDaysBetween,
+  getLatestDate,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '../dates/localDate';
+import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
 import { listReminderMinutes } from '../events/eventFields';
 import type { Occurrence } from '../events/occurrences';
 import { ALL_DAY_START } from '../events/timing';
@@ -21,10 +28,14 @@ export type ReminderSources = {
   formatTime: (time: LocalTime) => string;
 };
 
-/** `index` distinguishes the reminders of one target. */
-function buildReminder(fields: Omit<Reminder, 'id' | 'isSnoozed'>, index = 0): Reminder {
-  const { kind, id, date } = fields.target;
-  return { ...fields, id: `${kind}:${id}:${date}:${index}`, isSnoozed: false };
+/** `index` distinguishes the reminders of one target. `key` identifies a target whose id can change. */
+function buildReminder(
+  fields: Omit<Reminder, 'id' | 'isSnoozed'>,
+  index = 0,
+  key: string = fields.target.id,
+): Reminder {
+  const { kind, date } = fields.target;
+  return { ...fields, id: `${kind}:${key}:${date}:${index}`, isSnoozed: false };
 }
 
 /** How a reminder that fires at `fireAt` names `date`. */
@@ -43,18 +54,24 @@ export function delayReminder(reminder: Reminder, fireAt: Instant): Reminder {
 
 /** When a reminder fires, and how it names the appointment's date at that moment. */
 function getReminderTiming(date: LocalDate, time: LocalTime, leadMinutes: number) {
-  const fireAt = addMinutes(resolveInstant(date, time), -leadMinutes);
+  // Whole days are calendar days, so that a clock change does not shift the time of day.
+  const leadDate = addDays(date, -Math.floor(leadMinutes / MINUTES_PER_DAY));
+  const fireAt = addMinutes(resolveInstant(leadDate, time), -(leadMinutes % MINUTES_PER_DAY));
   return { fireAt, dayLabel: describeDay(date, fireAt) };
 }
 
 function listEventReminders({ occurrences, formatTime }: ReminderSources): Reminder[] {
-  return occurrences.flatMap(({ event, date }) => {
+  return occurrences.flatMap(({ key, event, date }) => {
     const { id, title, start_time, location } = event;
     return listReminderMinutes(event).map((minutes, index) => {
       const { fireAt, dayLabel } = getReminderTiming(date, start_time ?? ALL_DAY_START, minutes);
       const when = start_time === null ? dayLabel : `${dayLabel} at ${formatTime(start_time)}`;
       const body = location ? `${when} · ${location}` : when;
-      return buildReminder({ target: { kind: 'event', id, date }, fireAt, title, body }, index);
+      return buildReminder(
+        { target: { kind: 'event', id, date }, fireAt, title, body },
+        index,
+        key,
+      );
     });
   });
 }
@@ -68,6 +85,11 @@ function listRoundReminders(
   const { fireAt, dayLabel } = getReminderTiming(date, due_time, remind_min);
   const body = `${dayLabel} at ${formatTime(due_time)}`;
   return [buildReminder({ target: { kind: 'todo', id, date }, fireAt, title, body })];
+}
+
+function getReminderDate({ due_time, remind_min }: Todo, dueDate: LocalDate): LocalDate {
+  if (due_time === null || remind_min === null) return dueDate;
+  return addDays(dueDate, Math.floor((toMinuteOfDay(due_time) - remind_min) / MINUTES_PER_DAY));
 }
 
 function listTodoReminders(sources: ReminderSources): Reminder[] {
@@ -119,12 +141,15 @@ export function* iterateDailyReminders(
   const rounds = sources.openTodos
     .filter((todo) => todo.remind_min !== null)
     .flatMap((todo) => listFollowingDates(todo, range).map((date) => ({ todo, date })));
-  const roundsByDate = groupBy(rounds, ({ date }) => date);
+  // The caller stops early, so a round is listed on the date on which it reminds.
+  const roundsByDate = groupBy(rounds, ({ todo, date }) =>
+    getLatestDate(range.start, getReminderDate(todo, date)),
+  );
 
   for (const date of listDates(range)) {
     const dayRounds = roundsByDate.get(date) ?? [];
     yield [
-      ...dayRounds.flatMap(({ todo }) => listRoundReminders(todo, date, sources)),
+      ...dayRounds.flatMap((round) => listRoundReminders(round.todo, round.date, sources)),
       ...listRoutineReminders(sources, date, today),
       ...listReviewReminders(sources, date),
     ];

@@ -8,6 +8,7 @@ import {
 } from './planReminders';
 import { buildLog, buildWeekly } from '../../test/support/routineLogs';
 import { buildEvent, buildTodo } from '../../test/support/rows';
+import { buildException } from '../../test/support/SeriesCalendar';
 import { setTimeZone } from '../../test/support/timeZone';
 import { addMinutes, resolveInstant, toLocalDate, toLocalTime } from '../dates/instant';
 import { listDates } from '../dates/localDate';
@@ -57,6 +58,15 @@ describe('a repeating to-do', () => {
     const openTodos = [buildTodo({ ...FIELDS, ...moved, rrule: 'FREQ=DAILY;COUNT=5' })];
 
     expect(listLocalTimes(plan({ openTodos }))).toEqual(['2027-02-03 18:00', '2027-02-04 18:00']);
+  });
+
+  test('reminds a week before a later date, although routines fill the pending reminders', () => {
+    const fields = { title: 'Bins', due_date: '2027-02-02', remind_min: 7 * 1440 };
+    const openTodos = [buildTodo({ ...FIELDS, ...fields, rrule: 'FREQ=WEEKLY' })];
+    const routineLogs = Array.from({ length: 12 }, () => buildReminderLog());
+    const reminders = plan({ openTodos, routineLogs }).filter(({ title }) => title === 'Bins');
+
+    expect(listLocalTimes(reminders)).toEqual(['2027-02-02 18:00']);
   });
 
   test('does not displace an appointment in the next two weeks', () => {
@@ -120,6 +130,12 @@ describe('appointments', () => {
     const openTodos = [buildTodo(due), buildTodo({ ...due, remind_min: 5 })];
 
     expect(listLocalTimes(plan({ openTodos }))).toEqual(['2027-02-01 17:55']);
+  });
+
+  test('a reminder a week before keeps its time of day across a clock change', () => {
+    const events = [buildEvent({ date: '2027-03-31', all_day: true, remind_min: 7 * 1440 })];
+
+    expect(listLocalTimes(plan({ events }))).toEqual(['2027-03-24 09:00']);
   });
 
   test('an event in the skipped hour of a clock change fires once and keeps its time', () => {
@@ -362,8 +378,20 @@ describe('undelivered reminders', () => {
     const snoozed = snoozeReminder(reminder, reminder.fireAt);
     const routineLogs = [buildReminderLog({ id: log.routine.id }, ['2027-02-01'])];
 
-    expect(plan({ now: '2027-02-01T21:05', routineLogs, pending: [snoozed] })).not.toContain(
+    expect(plan({ now: '2027-02-01T21:05', routineLogs, pending: [snoozed] })).not.toContainEqual(
       snoozed,
     );
+  });
+
+  test('a snoozed reminder follows an edit of its occurrence', () => {
+    const series = buildEvent({ date: '2027-02-02', remind_min: 30, rrule: 'FREQ=WEEKLY;COUNT=2' });
+    const [reminder] = plan({ events: [series] });
+    const pending = [snoozeReminder(reminder, reminder.fireAt)];
+    const events = [series, buildException(series, '2027-02-02', { location: 'Room 4' })];
+
+    expect(plan({ now: '2027-02-02T09:35', events, pending })[0]).toMatchObject({
+      fireAt: pending[0].fireAt,
+      body: 'Today at 10:00 · Room 4',
+    });
   });
 });

@@ -66,12 +66,16 @@ function listUndelivered(
   candidates: readonly Reminder[],
   now: Instant,
 ): Reminder[] {
-  const pastIds = new Set(candidates.filter(({ fireAt }) => fireAt <= now).map(({ id }) => id));
+  const pastCandidates = candidates.filter(({ fireAt }) => fireAt <= now);
   const oldestFireAt = addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES);
-  return pending.filter(
-    ({ id, fireAt, isSnoozed }) =>
-      pastIds.has(id) && fireAt >= oldestFireAt && (isSnoozed || fireAt <= now),
-  );
+  return pending.flatMap((reminder) => {
+    const { id, fireAt, isSnoozed } = reminder;
+    const current = pastCandidates.find((candidate) => candidate.id === id);
+    if (!current || fireAt < oldestFireAt) return [];
+    // The record may have been edited since the reminder was snoozed.
+    if (isSnoozed) return { ...delayReminder(current, fireAt), isSnoozed };
+    return fireAt <= now ? reminder : [];
+  });
 }
 
 /** Whether a reminder in the planning range's last month may belong to a series that outlasts it. */
