@@ -23,6 +23,16 @@ test('a tap on a notification opens its event', async ({ page, account, openApp 
   await expect(page.getByRole('heading', { name: 'Physio appointment' })).toBeVisible();
 });
 
+test('signing out closes a delivered notification', async ({ page, account, openApp }) => {
+  await resolvePermissionPrompt({ page, account, openApp }, 'granted');
+  await expect(page.getByText('only while Waylight is open')).toBeVisible();
+  await page.clock.fastForward('26:00');
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+
+  await expect.poll(() => page.evaluate(() => window.shownNotifications[0].isClosed)).toBe(true);
+});
+
 test('a denial shows the hint, and nothing fires', async ({ page, account, openApp }) => {
   await resolvePermissionPrompt({ page, account, openApp }, 'denied');
   await expect(page.getByText('Reminders are off on this device')).toBeVisible();

@@ -12,6 +12,7 @@ export function createNotifier(): Notifier | undefined {
   if (!('Notification' in globalThis)) return undefined;
 
   const pending = new Map<string, Reminder>();
+  const delivered: Notification[] = [];
   let responseHandler: ((response: ReminderResponse) => Promise<void>) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -22,6 +23,7 @@ export function createNotifier(): Notifier | undefined {
       body: delayReminder(reminder, toInstant(Date.now())).body,
       tag: reminder.id,
     });
+    delivered.push(notification);
     notification.onclick = () => {
       window.focus();
       notification.close();
@@ -60,6 +62,9 @@ export function createNotifier(): Notifier | undefined {
     },
     async cancel(reminderIds) {
       reminderIds.forEach((id) => pending.delete(id));
+    },
+    async dismissDelivered() {
+      delivered.splice(0).forEach((notification) => notification.close());
     },
     setResponseHandler(handler) {
       responseHandler = handler;

@@ -20,7 +20,9 @@ export async function recordNotifications(page, promptResult = 'granted') {
         window.shownNotifications.push(this);
       }
 
-      close() {}
+      close() {
+        this.isClosed = true;
+      }
     };
   }, promptResult);
 }
