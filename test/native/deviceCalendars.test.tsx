@@ -169,6 +169,26 @@ describe('the app', () => {
     expect(await screen.findByText('Audit')).toBeOnTheScreen();
   });
 
+  test('reads a month when a date picker shows it', async () => {
+    phone.events = [buildNativeEvent('Audit', '2027-06-03T09:00', '2027-06-03T10:00')];
+    await renderWithWorkCalendar();
+    await openPath('/todos/new?date=2027-06-10');
+    await pressButton(/^Due date/);
+
+    expect(await screen.findByLabelText('3 June 2027, 1 event')).toBeOnTheScreen();
+  });
+
+  test('warns of an overlap only with events that are not marked free', async () => {
+    const fields = { availability: 'free' };
+    phone.events.push(
+      buildNativeEvent('Open hours', '2027-01-07T13:00', '2027-01-07T16:00', fields),
+    );
+    await renderWithWorkCalendar();
+    await openPath('/events/new?date=2027-01-07&start=14:00&end=15:00');
+
+    expect(screen.getByText(/^This overlaps “Design review” \(.*\)\.$/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['deleted on the phone', { events: [] }],
     ['no longer permitted', { isGranted: false }],

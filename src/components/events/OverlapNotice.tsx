@@ -19,7 +19,7 @@ type OverlapNoticeProps = {
 function useDayOccurrences(date: LocalDate) {
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
-  return [...occurrences, ...deviceOccurrences];
+  return [...occurrences, ...deviceOccurrences.filter(({ isFree }) => !isFree)];
 }
 
 export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {

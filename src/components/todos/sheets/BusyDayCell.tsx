@@ -2,12 +2,13 @@ import { shallowEqual } from 'react-redux';
 
 import { selectDayContents } from '@/db/selectors/calendar';
 import type { RootState } from '@/db/store';
+import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import type { DayCellProps } from '@/shared/components/pickers/DayPicker';
 import { PickerCell } from '@/shared/components/pickers/PickerCell';
 import type { Tone } from '@/theme/theme';
-import type { LocalDate } from '@domain/dates/localDate';
+import { getDayOfMonth, type LocalDate } from '@domain/dates/localDate';
 import { formatCount } from '@domain/text/text';
 
 const MAX_DOT_COUNT = 4;
@@ -19,6 +20,12 @@ function selectItemCounts(state: RootState, date: LocalDate, today: LocalDate) {
     eventCount: day.occurrences.length + day.deviceOccurrences.length,
     todoCount: day.todos.filter((todo) => !todo.done).length + day.laterRounds.length,
   };
+}
+
+/** Reads the device's calendars for the month of `date`. Only one cell of a month renders it. */
+function MonthEventLoader({ date }: { date: LocalDate }) {
+  useLoadDeviceEvents(date, date);
+  return null;
 }
 
 /** A day of the date picker, with a dot for each of its events and open to-dos. */
@@ -38,6 +45,13 @@ export function BusyDayCell({ date, label, ...cellProps }: DayCellProps) {
     todoCount > 0 && formatCount(todoCount, 'to-do'),
   ];
   return (
-    <PickerCell label={labelParts.filter(Boolean).join(', ')} dotTones={dotTones} {...cellProps} />
+    <>
+      {getDayOfMonth(date) === 1 && <MonthEventLoader date={date} />}
+      <PickerCell
+        label={labelParts.filter(Boolean).join(', ')}
+        dotTones={dotTones}
+        {...cellProps}
+      />
+    </>
   );
 }
