@@ -4,6 +4,7 @@ import {
   buildSuccessor,
   completeTodo,
   hasTouchedSuccessor,
+  regenerateSuccessor,
   reopenTodo,
   rescheduleTodo,
   reviseSuccessor,
@@ -263,5 +264,36 @@ describe('reviseSuccessor', () => {
 
   test('creates the next round of an added repeat', () => {
     expect(reviseSuccessor(oneOff, round, NOW)).toEqual([insertRow('todos', successor)]);
+  });
+});
+
+describe('regenerateSuccessor', () => {
+  const daily = buildRepeatingTodo('DAILY', TODAY, { done: true, done_at: NOW });
+  const weekly = { ...daily, rrule: 'FREQ=WEEKLY' };
+  const single = { ...daily, rrule: null };
+  const successor = buildSuccessor(daily, NOW);
+
+  test('creates the successor of a completed to-do that is given a repeat', () => {
+    expect(regenerateSuccessor(single, daily, findNoTodo)).toEqual([insertRow('todos', successor)]);
+  });
+
+  test('retracts the successor when the repeat is removed', () => {
+    expect(regenerateSuccessor(daily, single, () => successor)).toEqual([
+      retractRow('todos', successor.id),
+    ]);
+  });
+
+  test('gives the successor a new repeat, and leaves it untouched', () => {
+    const [{ patch }] = regenerateSuccessor(daily, weekly, () => successor);
+    expect(patch).toMatchObject({ due_date: '2027-02-17', rrule: 'FREQ=WEEKLY' });
+    expect(hasTouchedSuccessor(weekly, () => ({ ...successor, ...patch }))).toBe(false);
+  });
+
+  test.each([
+    ['an edit of the note', { ...daily, note: 'Paid £40' }, successor],
+    ['an edited successor', weekly, { ...successor, priority: 'high' }],
+    ['a deleted successor', weekly, undefined],
+  ])('changes nothing for %s', (_case, edited, storedSuccessor) => {
+    expect(regenerateSuccessor(daily, edited, () => storedSuccessor)).toEqual([]);
   });
 });

@@ -14,6 +14,8 @@ import { hashRound } from '../sync/retractions';
 
 export type FindTodo = (id: Id) => Todo | undefined;
 
+const REPEAT_FIELDS = ['due_date', 'rrule', 'repeat_from'] as const;
+
 /**
  * Depends on no date, so devices that complete a round on different days, or complete a different
  * number of rounds, extend the same chain.
@@ -79,6 +81,23 @@ function isUntouched(successor: Todo, todo: Todo): boolean {
 export function hasTouchedSuccessor(todo: Todo, findTodo: FindTodo): boolean {
   const successor = findTodo(getSuccessorId(todo));
   return successor !== undefined && !isUntouched(successor, todo);
+}
+
+/**
+ * For an edit from `before` to `after` of a completed round: gives it the successor that its new
+ * repeat asks for, unless the user has changed, completed or deleted that.
+ */
+export function regenerateSuccessor(before: Todo, after: Todo, findTodo: FindTodo): Mutation[] {
+  if (!before.done || !after.done_at) return [];
+  const generated = buildSuccessor(before, after.done_at);
+  const revised = buildSuccessor(after, after.done_at);
+  if (REPEAT_FIELDS.every((field) => generated?.[field] === revised?.[field])) return [];
+
+  const successor = findTodo(getSuccessorId(after));
+  if (!successor) return revised && !generated ? [insertRow('todos', revised)] : [];
+  if (!isUntouched(successor, before)) return [];
+  if (!revised) return [retractRow('todos', successor.id)];
+  return [buildEditMutation('todos', successor, { ...revised, sort_key: successor.sort_key })];
 }
 
 /** Retracts the successor, unless it has been edited, moved or completed. */

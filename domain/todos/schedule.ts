@@ -10,7 +10,12 @@ import {
 } from '../dates/localDate';
 import type { Todo } from '../records/types';
 import { moveRule } from '../recurrence/choices';
-import { continueRule, findNextOccurrenceDate, listOccurrenceDates } from '../recurrence/expand';
+import {
+  continueRule,
+  findNextOccurrenceDate,
+  listNextOccurrenceDates,
+  listOccurrenceDates,
+} from '../recurrence/expand';
 import { addImpliedParts, getPeriodIndex, getPeriodSpan } from '../recurrence/periods';
 import { formatRule, parseRule, type Rule } from '../recurrence/rule';
 
@@ -89,6 +94,17 @@ export function findNextRound(schedule: TodoSchedule, completedOn: LocalDate): N
   const advance = schedule.repeat_from === 'due' ? advanceFromSeriesDate : advanceFromCompletion;
   const next = advance({ start, rrule: schedule.rrule }, completedOn);
   return next && { due_date: next.start, rrule: next.rrule, series_date: null };
+}
+
+/** The first `limit` due dates that follow this round if it is completed on `completedOn`. */
+export function listNextDueDates(
+  schedule: TodoSchedule,
+  completedOn: LocalDate,
+  limit: number,
+): LocalDate[] {
+  const next = findNextRound(schedule, completedOn);
+  if (!next) return [];
+  return [next.due_date, ...listNextOccurrenceDates(next.rrule, next.due_date, limit - 1)];
 }
 
 /** The dates in `range` that follow this round even if it is never completed. */

@@ -130,6 +130,33 @@ test('the editor’s Done switch makes and takes back the next to-do', async ({
   await expectServerTodos(account, [{ done: false, due_date: TODAY }]);
 });
 
+test('a completed to-do that is given a repeat comes round again', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todo = buildDailyTodo({ rrule: null, done: true, done_at: `${TODAY}T08:00:00.000Z` });
+  await account.client.pushRows({ todos: [todo] });
+  await openApp(`/todos/${todo.id}`);
+
+  await getButton(page, 'Repeat: Does not repeat').click();
+  await chooseOption(page, 'Repeat', 'Every Thursday');
+  await getButton(page, 'Save to-do').click();
+  await expectServerTodos(account, [{ done: true }, { done: false, due_date: '2027-01-14' }]);
+});
+
+test('the editor previews no missed date of an overdue repeat', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todo = buildDailyTodo({ due_date: '2027-01-02' });
+  await account.client.pushRows({ todos: [todo] });
+  await openApp(`/todos/${todo.id}`);
+
+  await expect(page.getByText('Then 8 Jan · 9 Jan · 10 Jan…')).toBeVisible();
+});
+
 test('missed repeats make one fresh successor, which Undo takes back', async ({
   page,
   account,

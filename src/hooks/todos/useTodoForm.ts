@@ -7,6 +7,7 @@ import type { Todo } from '@domain/records/types';
 import {
   completeTodo,
   hasTouchedSuccessor,
+  regenerateSuccessor,
   reopenTodo,
   reviseSuccessor,
 } from '@domain/todos/actions';
@@ -48,7 +49,8 @@ export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
       return [mutation, ...reviseSuccessor(initialTodo, row, todo.done_at)];
     }
     const changesDone = mutation.kind === 'update' && 'done' in mutation.patch;
-    if (!todo || !changesDone) return [mutation];
+    if (!todo) return [mutation];
+    if (!changesDone) return [mutation, ...regenerateSuccessor(todo, row, findTodo)];
     if (!row.done) return [mutation, ...reopenTodo(todo, findTodo)];
     const openRow = { ...row, done: false, done_at: null };
     return [mutation, ...completeTodo(openRow, row.updated_at, findTodo)];

@@ -13,12 +13,17 @@ import type { ChipOption } from '@/shared/components/FilterChips';
 import { formatDuration } from '@/shared/format';
 import { useColumnStyle } from '@/shared/useColumnStyle';
 import { spacing } from '@/theme/tokens';
-import type { LocalDate } from '@domain/dates/localDate';
+import { getLatestDate, type LocalDate } from '@domain/dates/localDate';
 import type { LocalTime } from '@domain/dates/localTime';
 import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS } from '@domain/records/constants';
 import type { Todo } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
-import { getSeriesDate, moveSeries, type TodoSchedule } from '@domain/todos/schedule';
+import {
+  getSeriesDate,
+  listNextDueDates,
+  moveSeries,
+  type TodoSchedule,
+} from '@domain/todos/schedule';
 
 import { PresetNumberField } from './PresetNumberField';
 import { ReminderField } from '../../events/ReminderField';
@@ -93,12 +98,16 @@ export function DueFields({ schedule, onChange }: ScheduleFieldsProps) {
   );
 }
 
+type PlanningFieldsProps = ScheduleFieldsProps & { doneDate?: LocalDate | null };
+
 /** Length, lead time and repeat. Choosing a repeat without a due date makes the to-do due today. */
-export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
+export function PlanningFields({ schedule, doneDate, onChange }: PlanningFieldsProps) {
   const columnStyle = useColumnStyle(MIN_PICKER_WIDTH);
   const today = useToday();
   const startDate = schedule.due_date ?? today;
-  const isFromCompletion = schedule.rrule !== null && schedule.repeat_from === 'completion';
+  const completedOn = doneDate ?? getLatestDate(today, startDate);
+  const awaitsCompletion =
+    !doneDate && schedule.rrule !== null && schedule.repeat_from === 'completion';
 
   return (
     <>
@@ -133,7 +142,10 @@ export function PlanningFields({ schedule, onChange }: ScheduleFieldsProps) {
       <RepeatField
         value={schedule.rrule}
         startDate={getSeriesDate(schedule) ?? today}
-        hint={isFromCompletion ? 'The next date is set when you complete this one.' : undefined}
+        listNextDates={(rrule, _start, limit) =>
+          listNextDueDates({ ...schedule, rrule, due_date: startDate }, completedOn, limit)
+        }
+        hint={awaitsCompletion ? 'The next date is set when you complete this one.' : undefined}
         onChange={(rrule) =>
           onChange(rrule ? { rrule, due_date: startDate } : { rrule, series_date: null })
         }

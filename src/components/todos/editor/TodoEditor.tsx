@@ -101,7 +101,11 @@ export function TodoEditor({ todo, defaults }: TodoEditorProps) {
         <NoteLinks text={form.values.note} />
       </View>
       <ChecklistField invalidStepRef={invalidStepRef} {...form.getFieldProps('checklist')} />
-      <PlanningFields schedule={form.values} onChange={form.setFields} />
+      <PlanningFields
+        schedule={form.values}
+        doneDate={form.values.done ? doneDate : null}
+        onChange={form.setFields}
+      />
       <GoalSelectField isOptional {...form.getFieldProps('goal_id')} />
     </EditorScreen>
   );
