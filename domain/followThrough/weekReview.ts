@@ -9,7 +9,6 @@ import {
   getMonthRange,
   getWeekRange,
   intersectRanges,
-  isInRange,
   listDates,
   type DateRange,
   type LocalDate,
@@ -20,10 +19,10 @@ import type { DiaryEntry, Goal, User } from '../records/types';
 import { skipDays } from '../routines/breaks';
 import { isWholeDayBreak } from '../routines/dueRule';
 import { getImmediateEndDate } from '../routines/endRoutine';
-import { countExpectedChecks, getPeriodTarget } from '../routines/expectation';
-import { getFrequencyOn, getPeriodUnit, listFrequencySpans } from '../routines/frequency';
+import { countExpectedChecks, getExpectation, getPeriodTarget } from '../routines/expectation';
+import { getFrequencyOn, getPeriodUnit } from '../routines/frequency';
 import { changeFrequency } from '../routines/frequencyChange';
-import { getLifetimeLog, listCheckDates, type RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, isCheckedOn, listCheckDates, type RoutineLog } from '../routines/routineLog';
 
 export type CheckTotals = { keptCount: number; plannedCount: number; hasBreak: boolean };
 
@@ -59,25 +58,27 @@ function joinContinuedLogs(logs: readonly RoutineLog[]): RoutineLog[] {
     .map((log) => (hasPredecessor(log) ? getLifetimeLog(log) : log));
 }
 
-/** The target for the month of `date`, less that month's checks outside `range`. */
-function countMonthRemainder(log: RoutineLog, date: LocalDate, range: DateRange): number {
-  const month = getMonthRange(date);
-  const target = getPeriodTarget(log, getFrequencyOn(log.routine, date), month);
-  const otherDates = listCheckDates(log, month).filter((day) => !isInRange(day, range));
-  return Math.max(target - otherDates.length, 0);
+/** What the quotas on the days of `range` ask for, less their periods' checks on other days. */
+function countQuotaRemainder(log: RoutineLog, range: DateRange, week: DateRange): number {
+  const remaindersByPeriod = new Map<string, number>();
+  for (const date of listDates(range).filter((day) => getExpectation(log, day) === 'quota')) {
+    const frequency = getFrequencyOn(log.routine, date);
+    const period = getPeriodUnit(frequency) === 'month' ? getMonthRange(date) : week;
+    const key = `${period.start}/${period.end}`;
+    const remainder =
+      remaindersByPeriod.get(key) ??
+      getPeriodTarget(log, frequency, period) - listCheckDates(log, period).length;
+    remaindersByPeriod.set(key, remainder + Number(isCheckedOn(log, date)));
+  }
+  return sumBy([...remaindersByPeriod.values()], (remainder) => Math.max(remainder, 0));
 }
 
-/** As goal progress expects, except that a monthly quota asks no more than its months still need. */
-function countPlannedChecks(log: RoutineLog, weekRange: DateRange): number {
-  const range = intersectRanges(weekRange, log.activeRange);
-  const expectedCount = countExpectedChecks(log, range);
-  const spans = listFrequencySpans(log.routine, range);
-  if (spans.some(({ frequency }) => getPeriodUnit(frequency) !== 'month')) return expectedCount;
-
-  const hasTwoMonths = range.end > getMonthRange(range.start).end;
-  const dates = hasTwoMonths ? [range.start, range.end] : [range.start];
-  const remainder = sumBy(dates, (date) => countMonthRemainder(getLifetimeLog(log), date, range));
-  return Math.min(expectedCount, remainder);
+/** As goal progress expects, except that a quota asks no more than its periods still need. */
+function countPlannedChecks(log: RoutineLog, elapsedRange: DateRange, week: DateRange): number {
+  const range = intersectRanges(elapsedRange, log.activeRange);
+  const dueDates = listDates(range).filter((date) => getExpectation(log, date) === 'check');
+  const maxCount = dueDates.length + countQuotaRemainder(getLifetimeLog(log), range, week);
+  return Math.min(countExpectedChecks(log, range), maxCount);
 }
 
 /** Counts the days of `week` up to `today`. */
@@ -90,7 +91,7 @@ export function sumChecks(
   const joinedLogs = joinContinuedLogs(logs);
   return {
     keptCount: sumBy(joinedLogs, (log) => listCheckDates(log, range).length),
-    plannedCount: sumBy(joinedLogs, (log) => countPlannedChecks(log, range)),
+    plannedCount: sumBy(joinedLogs, (log) => countPlannedChecks(log, range, week)),
     hasBreak: listDates(range).some((date) => isWholeDayBreak(logs, date)),
   };
 }
