@@ -25,6 +25,9 @@ export type RoutineMove = {
 /** A start follows the goal's if it equalled it or would precede it, unless a check is earlier. */
 function getMovedStart(log: RoutineLog, goalStart: LocalDate): LocalDate {
   const { start_date: start } = log.routine;
+  // An earlier start would overlap the predecessor, and so end the streak.
+  if (log.lineage && goalStart < start) return start;
+
   const { start_date: previousGoalStart } = log.goal;
   const followsGoal =
     start === previousGoalStart || (start > previousGoalStart && start < goalStart);

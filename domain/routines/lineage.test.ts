@@ -6,6 +6,7 @@ import { getCurrentStreak } from './streaks';
 import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
 import { listSlippingLogs } from '../followThrough/slips';
+import { listRoutineMoves } from '../goals/routineMoves';
 import { getGoalProgress } from '../progress/progress';
 
 const toDate = (day) => day && `2027-01-${String(day).padStart(2, '0')}`;
@@ -46,7 +47,13 @@ test.each([
     'after its copy of that break was removed',
     1,
     8,
-    [buildRows([4, 6], [4], { breaks: [[5, null]] }), buildRows([7, null], [8])],
+    [buildRows([4, 6], [4], { breaks: [[5, 6]] }), buildRows([7, null], [8])],
+  ],
+  [
+    'across a break that another device added to its predecessor',
+    2,
+    10,
+    [buildRows([4, 6], [4], { breaks: [[5, 9]] }), buildRows([7, null], [10])],
   ],
   [
     'with a corrected frequency',
@@ -96,4 +103,10 @@ test("the order of slipping routines counts a predecessor's misses", () => {
   const otherLog = buildLog(buildRows([4, null], [10]));
   const continuedLog = buildLog(buildRows([4, 13], [4]), buildRows([14, null], []));
   expect(listSlippingLogs([otherLog, continuedLog], toDate(15), 'mon')[0]).toBe(continuedLog);
+});
+
+test('a continuation does not follow its goal to an earlier start', () => {
+  const goal = buildGoal({ start_date: toDate(7) });
+  const log = buildContinuedLog(buildRows([7, null], []), [buildRows([4, 6], [4, 5, 6])], goal);
+  expect(listRoutineMoves([log], { ...goal, start_date: toDate(5) }, toDate(7))).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { listFrequencySpans } from './frequency';
 import { buildRoutineLog, type RoutineLog } from './routineLog';
 import { sumAmounts } from '../amounts/amounts';
 import { groupBy } from '../collections';
-import { addDays, getEarliestDate, MAX_DATE, type LocalDate } from '../dates/localDate';
+import { addDays, MAX_DATE, type LocalDate } from '../dates/localDate';
 import { deriveId, isDerivedId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
 import { buildRow } from '../records/validation';
@@ -109,16 +109,9 @@ function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
   const isInherited = ({ date }: { date: LocalDate }) =>
     date < start || date > (earlier.routine.end_date ?? MAX_DATE);
   const checks = [...earlier.checks.filter(isInherited), ...later.checks];
-  // `continueRoutine` has copied the rest of a break that began before `start`.
-  const earlierBreaks = earlier.breaks
-    .filter(
-      ({ routine_id, start_date }) => routine_id !== null && isInherited({ date: start_date }),
-    )
-    .map((row) =>
-      row.start_date < start
-        ? { ...row, end_date: getEarliestDate(getBreakRange(row).end, addDays(start, -1)) }
-        : row,
-    );
+  const earlierBreaks = earlier.breaks.filter(
+    ({ routine_id, start_date }) => routine_id !== null && isInherited({ date: start_date }),
+  );
 
   return {
     routine: joinRoutines(earlier.routine, later.routine),
@@ -136,7 +129,7 @@ export function buildContinuedLog(
 ): RoutineLog {
   const { routine, checks, breaks, dayRows } = [...predecessors, own].reduce(joinRows);
   const currentBreaks = breaks.filter(
-    (row) => own.breaks.includes(row) || row.start_date >= own.routine.start_date,
+    (row) => own.breaks.includes(row) || getBreakRange(row).end >= own.routine.start_date,
   );
   return {
     ...buildRoutineLog(own.routine, goal, checks, currentBreaks, dayRows),
