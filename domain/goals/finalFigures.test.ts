@@ -39,3 +39,10 @@ test('counts done to-dos', () => {
   const { todoProgress } = getFigures({ todos: [buildTodo({ done: true }), buildTodo()] });
   expect(todoProgress).toEqual({ doneCount: 1, totalCount: 2 });
 });
+
+test('omits the rounds of a repeating to-do after the closing day', () => {
+  const todos = ['2027-01-31', '2027-02-07'].map((due_date) =>
+    buildTodo({ due_date, done: true, generated_hash: '0123456789ab' }),
+  );
+  expect(getFigures({ todos }).todoProgress).toEqual({ doneCount: 1, totalCount: 1 });
+});

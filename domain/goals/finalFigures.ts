@@ -52,10 +52,17 @@ export function findNotableStreak(
   return findLongestStreak(streaks.filter(({ length }) => length >= MIN_STREAK_LENGTH));
 }
 
+/** Omits the rounds that a repeating to-do has generated for days after the goal's completion. */
+function listCountedTodos({ goal, todos }: GoalHistory): Todo[] {
+  const isLaterRound = ({ generated_hash, due_date }: Todo) =>
+    generated_hash !== null && due_date !== null && due_date > goal.completed_on;
+  return todos.filter((todo) => !isLaterRound(todo));
+}
+
 /** The figures as of the day on which the goal was completed. */
 export function getFinalFigures(history: GoalHistory, weekStart: WeekStart): FinalFigures {
   const progress = getGoalProgress(history.logs, history.goal.completed_on);
-  const todoProgress = getTodoProgress(history.todos);
+  const todoProgress = getTodoProgress(listCountedTodos(history));
   return {
     quantity: getFinalQuantity(history),
     progress: progress.checkCount > 0 ? progress : null,

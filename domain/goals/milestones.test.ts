@@ -44,6 +44,17 @@ describe('listMilestones', () => {
     expect(listOfKind('break', { breaks: [['2027-01-07', '2027-01-07']] })).toEqual([]);
   });
 
+  test('omits a break whose days were all checked', () => {
+    const dates = ['2027-01-07', '2027-01-08'];
+    expect(listOfKind('break', { breaks: [dates], checks: dates })).toEqual([]);
+  });
+
+  test('ends a break on its last unchecked day', () => {
+    const checks = listDates({ start: '2027-01-23', end: JANUARY.end });
+    const [{ endDate }] = listOfKind('break', { breaks: [['2027-01-20', null]], checks });
+    expect(endDate).toBe('2027-01-22');
+  });
+
   test('ends an open break on the closing day', () => {
     const [{ endDate }] = listOfKind('break', { breaks: [['2027-01-20', null]] });
     expect(endDate).toBe('2027-01-31');

@@ -3,7 +3,7 @@ import { isMultiDayRange, listComebacks } from './comebacks';
 import { countDaysSpent, getActualRange } from './completedGoals';
 import { findNotableStreak, type GoalHistory, type Quantity } from './finalFigures';
 import { toLocalDate } from '../dates/instant';
-import { addDays, intersectRanges, type LocalDate, type WeekStart } from '../dates/localDate';
+import { addDays, intersectRanges, type DateRange, type LocalDate, type WeekStart } from '../dates/localDate';
 import { getExcerpt } from '../diary/body';
 import type { Occurrence } from '../events/occurrences';
 import { getAmountProgress } from '../progress/amountProgress';
@@ -12,6 +12,7 @@ import type { DiaryEntry } from '../records/types';
 import { getBreakRange } from '../routines/breakRanges';
 import { getDayAmount } from '../routines/dayAmounts';
 import { listFrequencySpans, type Frequency } from '../routines/frequency';
+import type { RoutineLog } from '../routines/routineLog';
 import type { DatedStreak } from '../routines/streaks';
 import { compareStrings } from '../text/text';
 
@@ -90,15 +91,25 @@ function findHalfTime({ goal, logs }: GoalHistory): Milestone | null {
   return { kind: 'halfTime', date, checkCount };
 }
 
+/** From the first to the last break day in `range`. Null if every day of it is checked. */
+function findBreakSpan({ breakRanges }: RoutineLog, range: DateRange): DateRange | null {
+  const parts = breakRanges
+    .map((breakRange) => intersectRanges(breakRange, range))
+    .filter(({ start, end }) => start <= end);
+  const [first, last] = [parts.at(0), parts.at(-1)];
+  return first && last ? { start: first.start, end: last.end } : null;
+}
+
 /** Breaks of several routines that start on the same day are listed once. */
 function listBreaks({ logs }: GoalHistory): Milestone[] {
   const breaksByStart = new Map<LocalDate, Milestone>();
   for (const log of logs) {
     for (const row of log.breaks) {
       const range = intersectRanges(getBreakRange(row), log.activeRange);
-      if (!isMultiDayRange(range)) continue;
-      const { start: date, end: endDate } = range;
-      breaksByStart.set(date, { kind: 'break', date, endDate, reason: row.reason });
+      const span = findBreakSpan(log, range);
+      if (!span || !isMultiDayRange(span)) continue;
+      const { start: date, end: endDate } = span;
+      breaksByStart.set(range.start, { kind: 'break', date, endDate, reason: row.reason });
     }
   }
   return [...breaksByStart.values()];
