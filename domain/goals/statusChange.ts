@@ -46,6 +46,16 @@ export function isNewlyAchieved(before: Goal, after: Goal): after is CompletedGo
   return after.status === 'achieved' && before.status !== 'achieved';
 }
 
+/**
+ * The stored note, unless it was written for another outcome than `status`. A reopened goal keeps
+ * its `star_position`, which shows that its last outcome was `achieved`.
+ */
+export function getDefaultNote(goal: Goal, status: Goal['status']): string {
+  const outcomeBeforeReopening = goal.star_position ? 'achieved' : 'abandoned';
+  const lastOutcome = isCompleted(goal) ? goal.status : outcomeBeforeReopening;
+  return status === 'active' || status === lastOutcome ? (goal.closing_note ?? '') : '';
+}
+
 export function toReopenedGoal(goal: Goal): Goal {
   return { ...goal, status: 'active', completed_at: null, completed_on: null };
 }

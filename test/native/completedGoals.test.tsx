@@ -75,7 +75,26 @@ test('achieving a goal stores the position of its star', async () => {
   ]);
 });
 
-test('the closing sheet omits the note of an earlier closing', async () => {
+describe('a goal that was achieved and reopened', () => {
+  const goals = [{ ...goal, closing_note: 'Early mornings', star_position: [0.5, 0.5] }];
+  const openGoal = () => renderApp({ rows: { ...rows, goals }, path: `/goals/${goal.id}` });
+
+  test('keeps its note when it is achieved again', async () => {
+    const app = await openGoal();
+    await pressButton('Mark as achieved');
+    await pressButton('Save as achieved');
+    expect(app.listRows('goals')).toMatchObject([{ status: 'achieved', closing_note: 'Early mornings' }]);
+  });
+
+  test('loses its star when it is abandoned', async () => {
+    const app = await openGoal();
+    await pressButton('Abandon goal');
+    await pressButton('Save as abandoned');
+    expect(app.listRows('goals')).toMatchObject([{ star_position: null }]);
+  });
+});
+
+test('the closing sheet omits the note of another outcome', async () => {
   await renderApp({ rows, path: `/goals/${goal.id}` });
   await pressButton('Mark as achieved');
   expect(screen.getByLabelText('What made it work?')).toHaveDisplayValue('');

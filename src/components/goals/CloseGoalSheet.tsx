@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import { FormSheet } from '@/shared/components/sheet/FormSheet';
 import type { GoalOutcome } from '@domain/goals/completedGoals';
+import { getDefaultNote } from '@domain/goals/statusChange';
 import type { Goal } from '@domain/records/types';
 
 import { ClosingFields } from './ClosingFields';
@@ -16,8 +17,7 @@ const SHEET_PROPS = {
 type CloseGoalSheetProps = { goal: Goal; outcome: GoalOutcome; onClose: () => void };
 
 export function CloseGoalSheet({ goal, outcome, onClose }: CloseGoalSheetProps) {
-  // A note that the goal still has belongs to an earlier closing.
-  const form = useGoalForm(goal, { status: outcome, closing_note: '' });
+  const form = useGoalForm(goal, { status: outcome, closing_note: getDefaultNote(goal, outcome) });
   const [isSheetClosed, setIsSheetClosed] = useState(false);
   const { achievement } = form;
 

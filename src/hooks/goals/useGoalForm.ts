@@ -11,6 +11,7 @@ import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getDefaultDeadline } from '@domain/goals/deadline';
 import { assignStarPosition } from '@domain/goals/starPositions';
 import {
+  getDefaultNote,
   isNewlyAchieved,
   listStatusEffects,
   validateStartDate,
@@ -19,6 +20,7 @@ import {
 import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress';
 import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
+import { updateRow } from '@domain/records/mutations';
 import type { Goal } from '@domain/records/types';
 
 import { useOfferRoutineMoves } from './useOfferRoutineMoves';
@@ -99,6 +101,7 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
         ...(isCompleted(after) ? listContinuationMutations(after) : []),
         ...(isNewlyAchieved(initialGoal, after) ? [assignStarPosition(after, goals)] : []),
+        ...(after.status === 'abandoned' ? [updateRow('goals', after.id, { star_position: null })] : []),
       ];
     },
     getUndoMessage: ({ status }) =>
@@ -108,12 +111,11 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
     },
   });
 
-  /** The stored note answers the question of the stored outcome, so another outcome omits it. */
   function setStatus(status: GoalStatus) {
     const storedNote = initialGoal?.closing_note ?? '';
     const { closing_note: note } = form.values;
     const isNoteEdited = note !== '' && note !== storedNote;
-    const defaultNote = status === 'active' || status === initialGoal?.status ? storedNote : '';
+    const defaultNote = initialGoal ? getDefaultNote(initialGoal, status) : '';
     form.setFields({ status, closing_note: isNoteEdited ? note : defaultNote });
   }
 
