@@ -6,7 +6,7 @@ import { changeFrequency } from '@domain/routines/frequencyChange';
 import { fillField, pressButton, pressRole } from './support/actions';
 import { renderApp, TODAY } from './support/renderApp';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
-import { buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { buildBreak, buildCheck, buildGoal, buildRoutine, buildRoutineDay, buildVision } from '../support/rows';
 
 const vision = buildVision();
 const goal = buildGoal({ vision_id: vision.id });
@@ -34,6 +34,25 @@ test("a break is taken from a routine's page", async () => {
   await pressButton('Take a break');
   await pressButton('Save break');
   expect(app.listRows('breaks')).toMatchObject([{ routine_id: run.id, end_date: null }]);
+});
+
+test('switching Done off and on again keeps the amount of the day', async () => {
+  const routine_checks = [buildCheck(water, TODAY)];
+  const routine_days = [buildRoutineDay(water, TODAY, { amount: 12 })];
+  const path = `/routines/${water.id}?date=${TODAY}`;
+  const app = await renderApp({ rows: { ...rows, routine_checks, routine_days }, path });
+  await pressRole('switch', /^Done/);
+  await pressRole('switch', /^Done/);
+  await pressButton('Save day');
+  expect(app.listRows('routine_days')).toMatchObject([{ amount: 12 }]);
+});
+
+test('Today can end a break from all routines after they are checked', async () => {
+  const routine_checks = rows.routines.map((routine) => buildCheck(routine, TODAY));
+  const breaks = [buildBreak({ start_date: '2027-01-04' })];
+  const app = await renderApp({ rows: { ...rows, routine_checks, breaks } });
+  await pressButton('End break: All routines');
+  expect(app.listRows('breaks')).toMatchObject([{ end_date: '2027-01-06' }]);
 });
 
 test('a break for a routine that was deleted meanwhile says so', async () => {

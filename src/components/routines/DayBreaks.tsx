@@ -27,7 +27,7 @@ export function DayBreaks({ date, routineIds, onOpenSheet }: DayBreaksProps) {
       {sharedBreaks.map((row) => (
         <BreakRow key={row.id} row={row} onPress={() => onOpenSheet({ kind: 'break', row })} />
       ))}
-      {sharedBreaks.length > 0 && !isExpanded ? (
+      {sharedBreaks.length > 0 && routineIds.length > 0 && !isExpanded ? (
         <ListRow
           title={`Show ${formatCount(routineIds.length, 'routine')}`}
           titleVariant="subtitle"

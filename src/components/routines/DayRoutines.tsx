@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { selectDayGroups } from '@/db/selectors/routines';
+import { selectDayGroups, selectSharedBreaks } from '@/db/selectors/routines';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -42,18 +42,19 @@ export function DayRoutines({ date, excludedIds = [] }: DayRoutinesProps) {
   const groups = useLingeringRows(liveGroups, date);
   const isWide = useIsWideWindow();
   const weekStart = useAppSelector(selectWeekStart);
+  const isBreakOn = useAppSelector((state) => date === today && selectSharedBreaks(state, date).length > 0);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const visibleGroups = GROUPS.map((key) => ({
     key,
     label: describeDayGroup(key, date, today, weekStart),
     routineIds: groups[key].filter((id) => !excludedIds.includes(id)),
-  })).filter(({ routineIds }) => routineIds.length > 0);
+  })).filter(({ key, routineIds }) => routineIds.length > 0 || (key === 'break' && isBreakOn));
   const rowCount = sumBy(visibleGroups, ({ routineIds }) => routineIds.length);
   const hasBreadcrumbs = isWide || rowCount <= MAX_TALL_ROW_COUNT;
 
   return (
     <RoutinesSection isEmpty={rowCount === 0}>
-      {rowCount === 0 && <NoRoutinesPrompt />}
+      {visibleGroups.length === 0 && <NoRoutinesPrompt />}
       <View style={styles.groups}>
         {visibleGroups.map(({ key, label, routineIds }) => (
           <View key={key} role="group" aria-label={label} style={styles.group}>

@@ -51,6 +51,7 @@ export function RoutineDaySheet({ log, date, focus, onClose }: RoutineDaySheetPr
   const [isZeroTyped, setIsZeroTyped] = useState(false);
   const { amount, isChecked } = form.values;
   const { daily_amount: dailyAmount, unit } = log.routine;
+  const storedAmount = log.dayRows.get(date)?.amount ?? null;
   const canCheck = canCheckOn(log, date, today);
   const enclosingBreak = listBreaksOn(log, date).find((row) => !isSkip(row));
 
@@ -69,7 +70,7 @@ export function RoutineDaySheet({ log, date, focus, onClose }: RoutineDaySheetPr
           label="Done"
           hint={log.routine.title}
           value={isChecked}
-          onChange={(value) => form.setFields(getCheckPatch(log.routine, amount, value))}
+          onChange={(value) => form.setFields(getCheckPatch(log.routine, amount ?? storedAmount, value))}
         />
       )}
       {!enclosingBreak && !isRestDay(log, date) && (
