@@ -51,14 +51,17 @@ test('sumChecks plans nothing for break days or future days', () => {
 test.each([
   ['every day', 4, { freq_type: 'daily' }],
   ['5 a week', 3, buildWeekly(5)],
-])('a week eased on Friday from %s to 3 a week plans %i after four checks', (_name, expected, frequency) => {
-  const log = buildLog({
-    ...buildWeekly(3),
-    earlier_frequencies: [{ ...frequency, end_date: '2027-01-14' }],
-    checks: listDates({ start: week.start, end: '2027-01-14' }),
-  });
-  expect(sumChecks([log], week, week.end).plannedCount).toBe(expected);
-});
+])(
+  'a week eased on Friday from %s to 3 a week plans %i after four checks',
+  (_name, expected, frequency) => {
+    const log = buildLog({
+      ...buildWeekly(3),
+      earlier_frequencies: [{ ...frequency, end_date: '2027-01-14' }],
+      checks: listDates({ start: week.start, end: '2027-01-14' }),
+    });
+    expect(sumChecks([log], week, week.end).plannedCount).toBe(expected);
+  },
+);
 
 describe('sumChecks for a monthly quota', () => {
   test.each([

@@ -22,7 +22,12 @@ import { getImmediateEndDate } from '../routines/endRoutine';
 import { countExpectedChecks, getExpectation, getPeriodTarget } from '../routines/expectation';
 import { getFrequencyOn, getPeriodUnit } from '../routines/frequency';
 import { changeFrequency } from '../routines/frequencyChange';
-import { getLifetimeLog, isCheckedOn, listCheckDates, type RoutineLog } from '../routines/routineLog';
+import {
+  getLifetimeLog,
+  isCheckedOn,
+  listCheckDates,
+  type RoutineLog,
+} from '../routines/routineLog';
 
 export type CheckTotals = { keptCount: number; plannedCount: number; hasBreak: boolean };
 

@@ -3,7 +3,13 @@ import { isMultiDayRange, listComebacks } from './comebacks';
 import { countDaysSpent, getActualRange } from './completedGoals';
 import { findNotableStreak, type GoalHistory, type Quantity } from './finalFigures';
 import { toLocalDate } from '../dates/instant';
-import { addDays, intersectRanges, type DateRange, type LocalDate, type WeekStart } from '../dates/localDate';
+import {
+  addDays,
+  intersectRanges,
+  type DateRange,
+  type LocalDate,
+  type WeekStart,
+} from '../dates/localDate';
 import { getExcerpt } from '../diary/body';
 import type { Occurrence } from '../events/occurrences';
 import { getAmountProgress } from '../progress/amountProgress';

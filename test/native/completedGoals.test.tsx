@@ -83,7 +83,9 @@ describe('a goal that was achieved and reopened', () => {
     const app = await openGoal();
     await pressButton('Mark as achieved');
     await pressButton('Save as achieved');
-    expect(app.listRows('goals')).toMatchObject([{ status: 'achieved', closing_note: 'Early mornings' }]);
+    expect(app.listRows('goals')).toMatchObject([
+      { status: 'achieved', closing_note: 'Early mornings' },
+    ]);
   });
 
   test('loses its star when it is abandoned', async () => {

@@ -6,7 +6,14 @@ import { changeFrequency } from '@domain/routines/frequencyChange';
 import { fillField, pressButton, pressRole } from './support/actions';
 import { renderApp, TODAY } from './support/renderApp';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
-import { buildBreak, buildCheck, buildGoal, buildRoutine, buildRoutineDay, buildVision } from '../support/rows';
+import {
+  buildBreak,
+  buildCheck,
+  buildGoal,
+  buildRoutine,
+  buildRoutineDay,
+  buildVision,
+} from '../support/rows';
 
 const vision = buildVision();
 const goal = buildGoal({ vision_id: vision.id });

@@ -42,7 +42,9 @@ export function DayRoutines({ date, excludedIds = [] }: DayRoutinesProps) {
   const groups = useLingeringRows(liveGroups, date);
   const isWide = useIsWideWindow();
   const weekStart = useAppSelector(selectWeekStart);
-  const isBreakOn = useAppSelector((state) => date === today && selectSharedBreaks(state, date).length > 0);
+  const isBreakOn = useAppSelector(
+    (state) => date === today && selectSharedBreaks(state, date).length > 0,
+  );
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const visibleGroups = GROUPS.map((key) => ({
     key,

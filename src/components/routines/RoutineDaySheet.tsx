@@ -70,7 +70,9 @@ export function RoutineDaySheet({ log, date, focus, onClose }: RoutineDaySheetPr
           label="Done"
           hint={log.routine.title}
           value={isChecked}
-          onChange={(value) => form.setFields(getCheckPatch(log.routine, amount ?? storedAmount, value))}
+          onChange={(value) =>
+            form.setFields(getCheckPatch(log.routine, amount ?? storedAmount, value))
+          }
         />
       )}
       {!enclosingBreak && !isRestDay(log, date) && (

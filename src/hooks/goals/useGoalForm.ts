@@ -101,7 +101,9 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
         ...(isCompleted(after) ? listContinuationMutations(after) : []),
         ...(isNewlyAchieved(initialGoal, after) ? [assignStarPosition(after, goals)] : []),
-        ...(after.status === 'abandoned' ? [updateRow('goals', after.id, { star_position: null })] : []),
+        ...(after.status === 'abandoned'
+          ? [updateRow('goals', after.id, { star_position: null })]
+          : []),
       ];
     },
     getUndoMessage: ({ status }) =>
