@@ -11,7 +11,7 @@ import { buildEvent, buildTodo } from '../../test/support/rows';
 import { buildException } from '../../test/support/SeriesCalendar';
 import { setTimeZone } from '../../test/support/timeZone';
 import { addMinutes, resolveInstant, toLocalDate, toLocalTime } from '../dates/instant';
-import { listDates } from '../dates/localDate';
+import { addDays, listDates } from '../dates/localDate';
 import { listOccurrences } from '../events/occurrences';
 
 function plan({ now = '2027-02-01T12:00', user = {}, events = [], pending = [], ...sources }) {
@@ -319,7 +319,9 @@ describe('with the app opened once a day', () => {
 
   function listExpectedInstants({ events, todos, routineTimes, reviewTime }) {
     const getInstant = (date, time, minutes = 0) =>
-      addMinutes(resolveInstant(date, time), -minutes);
+      minutes === 1440
+        ? resolveInstant(addDays(date, -1), time)
+        : addMinutes(resolveInstant(date, time), -minutes);
     return [
       ...todos.map((todo) => getInstant(todo.due_date, todo.due_time, todo.remind_min)),
       ...DATES.flatMap((date) => [
