@@ -9,7 +9,7 @@ import {
   selectRoutineLog,
 } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
-import { completeTarget } from '@/reminders/completeTarget';
+import { completeTarget } from '@/reminders/targets';
 import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getGoalProgress } from '@domain/progress/progress';
 import { updateRow } from '@domain/records/mutations';
