@@ -1,15 +1,7 @@
 import Sun from '@lucide/icons/icons/sun';
 
-import { DayDiary } from '@/components/diary/DayDiary';
-import { DaySchedule } from '@/components/events/DaySchedule';
-import { TodayPrompt } from '@/components/followThrough/TodayPrompt';
-import { DayRoutines } from '@/components/routines/DayRoutines';
-import { DayCelebration } from '@/components/today/DayCelebration';
-import { DaySummary } from '@/components/today/DaySummary';
-import { DayVisions } from '@/components/today/DayVisions';
+import { DaySections } from '@/components/today/DaySections';
 import { TodayHeader } from '@/components/today/TodayHeader';
-import { WeekStrip } from '@/components/today/WeekStrip';
-import { DayTodos } from '@/components/todos/DayTodos';
 import { selectWeekStart } from '@/db/selectors/rows';
 import { selectIsHistoryLoaded, selectSyncPhase } from '@/db/selectors/sync';
 import { useAppSelector } from '@/hooks/store';
@@ -49,6 +41,7 @@ export function TodayScreen() {
   return (
     <Screen
       title="Today"
+      isScrollable={false}
       header={<TodayHeader date={date} isLoaded={isLoaded} onSelectDate={viewDate} />}
       floating={
         date !== today && (
@@ -57,18 +50,7 @@ export function TodayScreen() {
       }
     >
       {isLoaded ? (
-        <>
-          <WeekStrip date={date} onSelect={viewDate} />
-          <DaySummary date={date} />
-          <DayVisions date={date} />
-          <TodayPrompt isEnabled={date === today}>
-            <DayRoutines date={date} />
-            {date === today && <DayCelebration />}
-          </TodayPrompt>
-          <DaySchedule date={date} />
-          <DayTodos date={date} />
-          <DayDiary date={date} />
-        </>
+        <DaySections date={date} onSelectDate={viewDate} />
       ) : (
         <LoadingState message="Fetching your day…" />
       )}

@@ -2,6 +2,7 @@ import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { getButton, getCheckbox } from './support/locators';
 import { readCheckDates, seedRoutines } from './support/routinePlan';
+import { scrollDownTo } from './support/scrollDownTo';
 import { buildWeekdays, buildWeekly } from '../support/routineLogs';
 import { buildGoal, buildReview, buildVision } from '../support/rows';
 
@@ -247,5 +248,29 @@ test.describe('at midnight', () => {
     await expect(page.getByRole('radio', { name: 'Friday 8 January, today' })).toBeChecked();
     await page.clock.fastForward('24:00:00');
     await expect(page.getByRole('radio', { name: 'Saturday 9 January, today' })).toBeChecked();
+  });
+});
+
+test.describe('a day with 40 routines', () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    await seedRoutines(
+      account,
+      Array.from({ length: 40 }, (_, index) => ({ title: `Daily ${index + 10}` })),
+    );
+    await openApp();
+    await getCheckbox(page, 'Daily 10').waitFor();
+  });
+
+  test('mounts its last section only after a scroll', async ({ page }) => {
+    await expect(getButton(page, 'Write today')).toHaveCount(0);
+
+    await expect(await scrollDownTo(getButton(page, 'Write today'))).toBeInViewport();
+  });
+
+  test('keeps a section mounted when it scrolls out of view', async ({ page }) => {
+    const addButton = await (await scrollDownTo(getButton(page, 'Add to-do'))).elementHandle();
+    await getCheckbox(page, 'Daily 10').check();
+
+    expect(await addButton.evaluate((element) => element.isConnected)).toBe(true);
   });
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { CardListCell } from '@/shared/components/CardListCell';
+import { ListCell } from '@/shared/components/ScreenList';
 import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
 
 import {
@@ -37,7 +37,7 @@ function renderTodos(path) {
 /** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
 function getCellIndex(element) {
   if (!element) return 0;
-  return element.type === CardListCell ? element.props.index : getCellIndex(element.parent);
+  return element.type === ListCell ? element.props.index : getCellIndex(element.parent);
 }
 
 /** From top to bottom. */

@@ -5,12 +5,11 @@ import { DeadlineRow } from '@/components/calendar/DeadlineRow';
 import { selectDayDeviceOccurrences } from '@/db/selectors/calendar';
 import { selectOccurrences } from '@/db/selectors/events';
 import { selectActiveGoals } from '@/db/selectors/goals';
-import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { Section } from '@/shared/components/Section';
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '@domain/dates/localDate';
+import type { LocalDate } from '@domain/dates/localDate';
 import { compareOccurrences } from '@domain/events/occurrences';
 import { getCountdowns } from '@domain/events/timing';
 
@@ -24,7 +23,6 @@ type DayScheduleProps = { date: LocalDate };
 export function DaySchedule({ date }: DayScheduleProps) {
   const today = useToday();
   const now = useCurrentTime();
-  useLoadDeviceEvents(date, addDays(date, DAYS_PER_WEEK));
   const ownOccurrences = useAppSelector((state) =>
     selectOccurrences(state, { start: date, end: date }),
   );

@@ -1,22 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { spacing } from '@/theme/tokens';
 
 import { useLingeringRows } from '../lingeringRows';
-import { useListTabOrder } from '../useListTabOrder';
-import { CardListCell, HasRowContext } from './CardListCell';
 import { CardListRow } from './CardListRow';
-import { useScrollPadding } from './Screen';
+import { ScreenList, type ScreenListProps } from './ScreenList';
 import { Section, type SectionProps } from './Section';
 
 export type CardListSection<Item> = {
@@ -40,10 +31,9 @@ type Entry<Item> = RowEntry<Item> | { type: 'heading'; sectionKey: string; headi
 export type CardListRef<Item> = FlashListRef<Entry<Item>>;
 
 type CardListProps<Item> = Pick<
-  FlashListProps<unknown>,
-  'onEndReached' | 'onScroll' | 'scrollEnabled'
+  ScreenListProps<Entry<Item>>,
+  'ref' | 'scrollResetKey' | 'onEndReached' | 'onScroll' | 'scrollEnabled'
 > & {
-  ref?: Ref<CardListRef<Item>>;
   /** A section without items is omitted. Rows linger after a tick (see `useLingeringRows`). */
   sections: readonly CardListSection<Item>[];
   /** `separate` is for items that each render their own card. */
@@ -54,20 +44,12 @@ type CardListProps<Item> = Pick<
   renderItem: (item: Item, sectionKey: string) => ReactNode;
   /** Rows of different types are recycled separately. */
   getItemType?: (item: Item) => string;
-  /** The list scrolls to the top when this changes, as it should for a new query or filter. */
-  scrollResetKey?: string;
   /** For each row of a `joined` list. */
   rowStyle?: ViewStyle;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
 };
-
-// The web reports every scroll as a drag, including the one that reveals a new row.
-const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
-
-// New rows at the top must scroll into view.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 const lastRowEntries = new WeakMap<object, RowEntry<object>>();
 
@@ -94,7 +76,6 @@ function listEntries<Item extends object>(sections: readonly CardListSection<Ite
 
 /** A virtualized list with one card for each section. Use it in `<Screen isScrollable={false}>`. */
 export function CardList<Item extends object>({
-  ref,
   sections: liveSections,
   variant = 'joined',
   scrollResetKey = '',
@@ -105,26 +86,9 @@ export function CardList<Item extends object>({
   header,
   footer,
   empty,
-  scrollEnabled,
-  onScroll,
-  onEndReached,
+  ...listProps
 }: CardListProps<Item>) {
-  const paddingBottom = useScrollPadding();
-  const containerRef = useRef<View>(null);
-  const listRef = useRef<CardListRef<Item>>(null);
-  const appliedResetKeyRef = useRef(scrollResetKey);
   const sections = useLingeringRows(liveSections, scrollResetKey);
-  useListTabOrder(containerRef);
-  useImperativeHandle<CardListRef<Item> | null, CardListRef<Item> | null>(
-    ref,
-    () => listRef.current,
-  );
-
-  useEffect(() => {
-    if (scrollResetKey === appliedResetKeyRef.current) return;
-    appliedResetKeyRef.current = scrollResetKey;
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
 
   function renderEntry({ item: entry }: { item: Entry<Item> }) {
     if (entry.type === 'heading') {
@@ -147,37 +111,25 @@ export function CardList<Item extends object>({
   }
 
   return (
-    <View ref={containerRef} style={styles.list}>
-      <HasRowContext value={(index) => listRef.current?.getLayout(index) !== undefined}>
-        <FlashList
-          ref={listRef}
-          data={listEntries(sections)}
-          renderItem={renderEntry}
-          keyExtractor={(entry) =>
-            entry.type === 'row' ? `${entry.sectionKey}/${getKey(entry.item)}` : entry.sectionKey
-          }
-          getItemType={(entry) =>
-            entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
-          }
-          CellRendererComponent={CardListCell}
-          ListHeaderComponent={header}
-          ListFooterComponent={footer}
-          ListEmptyComponent={empty}
-          maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-          contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
-          scrollEnabled={scrollEnabled}
-          onScroll={onScroll}
-          onEndReached={onEndReached}
-        />
-      </HasRowContext>
-    </View>
+    <ScreenList
+      data={listEntries(sections)}
+      renderItem={renderEntry}
+      keyExtractor={(entry) =>
+        entry.type === 'row' ? `${entry.sectionKey}/${getKey(entry.item)}` : entry.sectionKey
+      }
+      getItemType={(entry) =>
+        entry.type === 'row' && getItemType ? getItemType(entry.item) : entry.type
+      }
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      scrollResetKey={scrollResetKey}
+      {...listProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -spacing.md },
   separateRow: { paddingBottom: spacing.ms },
   heading: { minHeight: spacing.ms },
 });
