@@ -33,7 +33,7 @@ export function listScreens(rows) {
     ['new-event', '/events/new', /New event/],
     ['event', `/events/${rows.events[0].id}`, rows.events[0].title],
     ['edit-event', `/events/${rows.events[1].id}/edit`, /event/i],
-    ['diary-entry', `/diary/${rows.diary_entries.at(-1).date}`, /day/],
+    ['diary-entry', `/diary/${rows.diary_entries.at(-1).date}`, /\d{4}/],
     ['vision-list', '/visions', /Visions/],
     ['goal-list', '/goals', /Goals/],
     ['event-list', '/events', /Events/],
