@@ -39,7 +39,7 @@ export function BreakRow({ row, onPress }: BreakRowProps) {
       title={title}
       meta={describeBreak(row, today)}
       picture={<Icon icon={Coffee} tone="muted" />}
-      trailing={<EndBreakButton row={row} />}
+      action={getBreakState(row, today) === 'current' && <EndBreakButton row={row} />}
       onPress={onPress}
     />
   );

@@ -18,6 +18,7 @@ type Frame = { left: number; top: number; alignItems: FlexAlignType };
 /** Of the frames around `star` that fit `skyWidth`, the first that covers the fewest stars. */
 function placeLabel(star: Star, stars: readonly Star[], skyWidth: number): Frame {
   const [x, y] = star.center;
+  const otherStars = stars.filter(({ goal }) => goal.id !== star.goal.id);
   const gap = star.radius + spacing.xs;
   const frames: Frame[] = [
     { left: x + gap, top: y - FRAME_HEIGHT / 2, alignItems: 'flex-start' },
@@ -31,9 +32,10 @@ function placeLabel(star: Star, stars: readonly Star[], skyWidth: number): Frame
 
   function getCost({ left, top }: Frame): number {
     if (left < 0 || top < 0 || left + FRAME_WIDTH > skyWidth) return Infinity;
-    return stars.filter(
-      ({ center: [starX, starY] }) =>
-        starX > left && starX < left + FRAME_WIDTH && starY > top && starY < top + FRAME_HEIGHT,
+    return otherStars.filter(
+      ({ center: [starX, starY], radius: starRadius }) =>
+        Math.abs(left + FRAME_WIDTH / 2 - starX) < FRAME_WIDTH / 2 + starRadius &&
+        Math.abs(top + FRAME_HEIGHT / 2 - starY) < FRAME_HEIGHT / 2 + starRadius,
     ).length;
   }
 

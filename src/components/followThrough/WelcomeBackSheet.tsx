@@ -24,7 +24,7 @@ import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { formatDateRange, formatNumber, formatShortDate } from '@/shared/format';
-import { DarkThemeScope, useTheme } from '@/theme/ThemeProvider';
+import { DarkThemeScope, useIsLargeText, useTheme } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
 import type { DateRange, LocalDate } from '@domain/dates/localDate';
 import { findQuote } from '@domain/followThrough/quotes';
@@ -107,7 +107,7 @@ export function WelcomeBackSheet({ user, absence, onClose }: WelcomeBackSheetPro
                 <ListRow
                   title="Tick what you did"
                   meta={checkCount > 0 ? `${checkCount} ticked` : 'If you kept going on your own'}
-                  prefix={<Icon icon={CircleCheck} />}
+                  picture={<Icon icon={CircleCheck} />}
                   hasChevron
                   onPress={() => setIsChecksOpen(true)}
                 />
@@ -182,10 +182,11 @@ type SwitchRowProps = ComponentProps<typeof SwitchField> & {
 };
 
 function SwitchRow({ icon, color, ...field }: SwitchRowProps) {
+  const isLargeText = useIsLargeText();
   const { visionColors } = useTheme();
   return (
     <View style={styles.switchRow}>
-      <Icon icon={icon} color={visionColors[color]} />
+      {!isLargeText && <Icon icon={icon} color={visionColors[color]} />}
       <SwitchField {...field} style={styles.switch} />
     </View>
   );

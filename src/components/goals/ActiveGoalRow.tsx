@@ -49,19 +49,22 @@ export function ActiveGoalRow({ goal, title }: ActiveGoalRowProps) {
         </Text>
       }
       status={
-        <View style={isLargeText ? styles.progressRow : styles.progressColumn}>
-          <GoalRing goalId={goal.id} percent={progress.percent} />
-          {progress.percent !== null && (
-            <Text
-              variant="caption"
-              tone="secondary"
-              maxFontSizeMultiplier={isLargeText ? undefined : MAX_ICON_LABEL_FONT_SCALE}
-              style={styles.caption}
-            >
-              of plan so far
-            </Text>
-          )}
-        </View>
+        // An empty ring is not worth the line that it takes in large text.
+        (progress.percent !== null || !isLargeText) && (
+          <View style={isLargeText ? styles.progressRow : styles.progressColumn}>
+            <GoalRing goalId={goal.id} percent={progress.percent} />
+            {progress.percent !== null && (
+              <Text
+                variant="caption"
+                tone="secondary"
+                maxFontSizeMultiplier={isLargeText ? undefined : MAX_ICON_LABEL_FONT_SCALE}
+                style={styles.caption}
+              >
+                of plan so far
+              </Text>
+            )}
+          </View>
+        )
       }
       onPress={() => router.push(`/goals/${goal.id}`)}
     />

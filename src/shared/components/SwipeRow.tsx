@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeProvider';
+import { MAX_ICON_LABEL_FONT_SCALE } from '@/theme/typography';
 
 import { playHaptic } from '../haptics';
 import { useItemState } from '../useItemState';
@@ -93,7 +94,12 @@ function ActionButton({ action, onPress }: ActionButtonProps) {
       style={[styles.action, { backgroundColor: colors[action.tone] }]}
     >
       <Icon icon={action.icon} tone="onFill" strokeWidth={2.25} />
-      <Text variant="label" tone="onFill" numberOfLines={1}>
+      <Text
+        variant="label"
+        tone="onFill"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_ICON_LABEL_FONT_SCALE}
+      >
         {action.label}
       </Text>
     </Touchable>
