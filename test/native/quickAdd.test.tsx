@@ -57,6 +57,17 @@ describe('at midnight', () => {
     expect(app.listRows('todos')).toMatchObject([{ due_date: null }]);
   });
 
+  test('an event whose typed time had passed stays on the next day', async () => {
+    const app = await renderApp();
+    await pressButton('Add to your day');
+    await pressButton('Event');
+    await fillField('New event', 'Swim 6am');
+    await suspendAppUntil(AFTER_MIDNIGHT);
+    await pressButton('Save event');
+
+    expect(app.listRows('events')).toMatchObject([{ date: '2027-01-08', start_time: '06:00' }]);
+  });
+
   test('a diary line keeps the day on which it was begun', async () => {
     const app = await renderApp();
     await pressButton('Add to your day');

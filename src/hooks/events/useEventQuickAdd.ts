@@ -25,10 +25,8 @@ export function useEventQuickAdd(date: LocalDate) {
   const [text, setText] = useDraftText('events', 'quickAdd');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
-  const [defaults, setDefaults] = useState<EventFields>({
-    ...createEventFields(date, today, currentTime),
-    all_day: true,
-  });
+  const [overrides, setOverrides] = useState<Partial<EventFields>>({});
+  const defaults = { ...createEventFields(date, today, currentTime), all_day: true, ...overrides };
   // The chosen goal may have been deleted since.
   const goal = useAppSelector((state) => selectRow(state, 'goals', defaults.goal_id));
 
@@ -42,7 +40,7 @@ export function useEventQuickAdd(date: LocalDate) {
   }
 
   function changeDefaults(changes: Partial<EventFields>) {
-    setDefaults({ ...defaults, ...changes });
+    setOverrides({ ...overrides, ...changes });
     setError(null);
   }
 
