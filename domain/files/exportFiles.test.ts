@@ -177,8 +177,8 @@ test('writes a to-do with its list, length and lead days', () => {
   const account = new ImportAccount().addRows({ todo_lists: [list], todos: [todo] });
   const [header, line] = account.exportFile('to-dos').split('\r\n');
 
-  expect(header).toMatch(/,List,Length \(minutes\),Show early \(days\)$/);
-  expect(line).toMatch(/,Work,45,5$/);
+  expect(header).toMatch(/,List,Length \(minutes\),Show early \(days\),Series date$/);
+  expect(line).toMatch(/,Work,45,5,$/);
 });
 
 test('writes a check-off with its routine, goal and vision', () => {

@@ -11,7 +11,7 @@ import {
   skipTodo,
   toggleChecklistItem,
 } from './actions';
-import { getStandaloneRule, moveSeries } from './schedule';
+import { moveSeries } from './schedule';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { insertRow, retractRow, updateRow } from '../records/mutations';
@@ -205,10 +205,6 @@ describe('rescheduleTodo', () => {
     const postponed = applyReschedule(buildRepeatingTodo('MONTHLY', '2027-01-09'), '2027-01-10');
     const edited = { ...postponed, ...moveSeries(postponed, '2027-01-20') };
     expect(findNextDate(edited, '2027-01-20')).toBe('2027-02-20');
-  });
-
-  test('the exported rule of a moved round names the day of its series', () => {
-    expect(getStandaloneRule(applyReschedule(timed, TODAY))).toBe('FREQ=MONTHLY;BYMONTHDAY=1');
   });
 
   test('removing the date clears the fields that depend on it', () => {

@@ -16,7 +16,7 @@ import {
   listNextOccurrenceDates,
   listOccurrenceDates,
 } from '../recurrence/expand';
-import { addImpliedParts, getPeriodIndex, getPeriodSpan } from '../recurrence/periods';
+import { getPeriodIndex, getPeriodSpan } from '../recurrence/periods';
 import { formatRule, parseRule, type Rule } from '../recurrence/rule';
 
 /** The fields that say when a to-do is due. They are valid only together. */
@@ -132,10 +132,4 @@ export function moveSeries(schedule: TodoSchedule, date: LocalDate | null): Part
   const start = getSeriesDate(schedule);
   const rrule = schedule.rrule && start && moveRule(schedule.rrule, start, date);
   return { due_date: date, rrule, series_date: null };
-}
-
-/** For formats without a series date: the rule of a moved round names the days of its series. */
-export function getStandaloneRule({ rrule, series_date }: TodoSchedule): string | null {
-  const rule = rrule && parseRule(rrule);
-  return rule && series_date ? formatRule(addImpliedParts(rule, toEpochDay(series_date))) : rrule;
 }

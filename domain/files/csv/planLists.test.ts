@@ -72,3 +72,11 @@ test('the to-do export brings its list, length and lead days to another account'
   expect(result).toMatchObject({ todos: [{ duration_min: 45, lead_days: 5 }], notices: [] });
   expect(getListTitles(result)).toEqual({ Report: '=Work' });
 });
+
+test('the to-do export brings the series of a moved round to another account', () => {
+  const schedule = { due_date: '2027-01-09', series_date: '2027-01-15', rrule: 'FREQ=MONTHLY' };
+  const source = new ImportAccount().addRows({ todos: [buildTodo(schedule)] });
+  const result = new ImportAccount().importFile(source.exportFile('to-dos'));
+
+  expect(result).toMatchObject({ todos: [schedule], notices: [] });
+});

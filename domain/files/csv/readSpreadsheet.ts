@@ -27,6 +27,7 @@ export const SPREADSHEET_COLUMNS: readonly Column[] = [
   'checklist',
   'repeat',
   'repeatFrom',
+  'seriesDate',
   'reminderMinutes',
   'waylightId',
   'listName',
@@ -74,6 +75,7 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
   }
   readRepeat(todo, row.repeat ?? '', context);
   if (row.repeatFrom) fields.repeat_from = /complet/i.test(row.repeatFrom) ? 'completion' : 'due';
+  if (row.seriesDate) initialFields.series_date = parseDateCell(row.seriesDate, context)?.date;
 
   if (!row.time) return;
   const time = (fields.due_date ?? initialFields.due_date) ? parseTimeCell(row.time) : null;

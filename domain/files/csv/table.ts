@@ -21,6 +21,7 @@ const COLUMN_NAMES = {
   checklist: 'checklist steps subtasks',
   repeat: 'repeat repeats recurrence',
   repeatFrom: 'repeatfrom',
+  seriesDate: 'seriesdate',
   reminderMinutes: 'reminderminutes',
   durationMinutes: 'lengthminutes durationminutes',
   leadDays: 'showearlydays',

@@ -4,7 +4,6 @@ import type { RowsByTable } from '../../records/types';
 import { mapPredecessors, omitCopiedRows } from '../../routines/lineage';
 import { compareStrings } from '../../text/text';
 import { compareManualOrder } from '../../todos/manualOrder';
-import { getStandaloneRule } from '../../todos/schedule';
 import { indexRows } from '../planItem';
 import { mapItems, type Task } from '../task';
 
@@ -39,13 +38,14 @@ export function writeTodos(rows: RowsByTable): Task<string> {
     Note: (todo) => todo.note,
     Checklist: (todo) =>
       todo.checklist.map(({ title, done }) => `[${done ? 'x' : ' '}] ${title}`).join('\n'),
-    Repeat: getStandaloneRule,
+    Repeat: (todo) => todo.rrule,
     'Repeat from': (todo) => todo.rrule && todo.repeat_from,
     'Reminder (minutes)': (todo) => todo.remind_min,
     'Waylight ID': (todo) => todo.id,
     List: (todo) => lists.get(todo.list_id ?? '')?.title,
     'Length (minutes)': (todo) => todo.duration_min,
     'Show early (days)': (todo) => todo.lead_days,
+    'Series date': (todo) => todo.series_date,
   });
 }
 
