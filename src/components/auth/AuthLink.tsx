@@ -24,6 +24,6 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
 }));

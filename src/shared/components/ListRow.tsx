@@ -77,7 +77,7 @@ export function ListRow({
       </View>
       {!isLargeText && status}
       {suffix}
-      {hasChevron && <Icon icon={ChevronRight} tone="muted" />}
+      {hasChevron && !(isLargeText && trailing) && <Icon icon={ChevronRight} tone="muted" />}
     </>
   );
 
