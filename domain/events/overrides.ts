@@ -107,6 +107,19 @@ export function createOverride(
   };
 }
 
+/** `override` inheriting `properties` again, from a series that has `values`. */
+export function resetProperties(
+  override: Override,
+  values: EventValues,
+  properties: readonly EventProperty[],
+): Override {
+  const inherited = override.inherited ?? values;
+  // A goal that neither links to may have been deleted.
+  const isLinked = [values.goal_id, override.goal_id].includes(inherited.goal_id);
+  const goal_id = isLinked ? inherited.goal_id : null;
+  return copyProperties(override, { ...inherited, goal_id }, properties);
+}
+
 /** `override` with the fewest changes that make it show `values` when it is applied to `base`. */
 export function setOverrideValues(
   override: Override,
@@ -120,7 +133,7 @@ export function setOverrideValues(
   }
 
   const own = listChangedProperties(base, values).filter((property) => changed.includes(property));
-  const row = copyProperties(copyProperties(override, override.inherited, changed), values, own);
+  const row = copyProperties(resetProperties(override, base, changed), values, own);
   // An own value that equals the recorded one would read as inherited, so the record is renewed.
   const ambiguous = own.filter((property) => !listAppliedProperties(base, row).includes(property));
   return { ...row, inherited: copyProperties(override.inherited, base, ambiguous) };

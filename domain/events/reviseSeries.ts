@@ -3,6 +3,7 @@ import {
   copyProperties,
   isOverride,
   setCancelled,
+  resetProperties,
   setOriginalDate,
   setOverrideValues,
   setStartDate,
@@ -76,7 +77,7 @@ export function setSeriesValues(
   return replaceRevisedRows(series, from, [
     setOwnValues(firstRow),
     ...laterRanges.map((range) =>
-      range.cancelled ? range : copyProperties(range, range.inherited ?? values, properties),
+      range.cancelled ? range : resetProperties(range, values, properties),
     ),
   ]);
 }

@@ -457,4 +457,12 @@ describe('a series that is linked to another goal', () => {
     calendar.commit(deleteOldGoal);
     expect(calendar.listValues('goal_id')).toEqual([newGoal.id, newGoal.id, null, newGoal.id]);
   });
+
+  test('writes no link to the deleted goal that a range started from', () => {
+    const calendar = createCalendar({ goal_id: oldGoal.id });
+    calendar.edit('02-15', 'following', { goal_id: newGoal.id });
+    calendar.commit(deleteOldGoal);
+    calendar.edit('02-15', 'all', { goal_id: null });
+    expect(calendar.rows.map(({ goal_id }) => goal_id)).toEqual([null, null]);
+  });
 });
