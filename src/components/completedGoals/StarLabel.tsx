@@ -8,6 +8,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { applyOpacity, darkColors, darkVisionColors } from '@/theme/colors';
 import { radius, sizes, spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
+import { sumBy } from '@domain/collections';
 
 const FRAME_WIDTH = 216;
 const FRAME_HEIGHT = sizes.touchTarget;
@@ -15,7 +16,7 @@ const FRAME_HEIGHT = sizes.touchTarget;
 /** The area that the longest label takes, and the edge that a shorter one keeps to. */
 type Frame = { left: number; top: number; alignItems: FlexAlignType };
 
-/** Of the frames around `star` that fit `skyWidth`, the first that covers the fewest stars. */
+/** Of the frames around `star` that fit `skyWidth`, the first that overlaps other stars least. */
 function placeLabel(star: Star, stars: readonly Star[], skyWidth: number): Frame {
   const [x, y] = star.center;
   const otherStars = stars.filter(({ goal }) => goal.id !== star.goal.id);
@@ -32,11 +33,11 @@ function placeLabel(star: Star, stars: readonly Star[], skyWidth: number): Frame
 
   function getCost({ left, top }: Frame): number {
     if (left < 0 || top < 0 || left + FRAME_WIDTH > skyWidth) return Infinity;
-    return otherStars.filter(
-      ({ center: [starX, starY], radius: starRadius }) =>
-        Math.abs(left + FRAME_WIDTH / 2 - starX) < FRAME_WIDTH / 2 + starRadius &&
-        Math.abs(top + FRAME_HEIGHT / 2 - starY) < FRAME_HEIGHT / 2 + starRadius,
-    ).length;
+    return sumBy(otherStars, ({ center: [starX, starY], radius: starRadius }) => {
+      const depthX = FRAME_WIDTH / 2 - Math.abs(left + FRAME_WIDTH / 2 - starX);
+      const depthY = FRAME_HEIGHT / 2 - Math.abs(top + FRAME_HEIGHT / 2 - starY);
+      return Math.max(0, Math.min(depthX, depthY) + starRadius);
+    });
   }
 
   return frames.reduce((best, frame) => (getCost(frame) < getCost(best) ? frame : best));

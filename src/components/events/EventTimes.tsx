@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { Text } from '@/shared/components/Text';
 import { formatTime } from '@/shared/format';
@@ -8,7 +8,8 @@ import type { LocalTime } from '@domain/dates/localTime';
 import type { CalendarEvent } from '@domain/records/types';
 
 // The column is as wide as the locale's longest time, so that the bars of all rows line up.
-export const TIME_COLUMN_WIDTH = formatTime('22:00').length > '22:00'.length ? 62 : 44;
+export const TIME_COLUMN_WIDTH =
+  (formatTime('22:00').length > '22:00'.length ? 62 : 44) * PixelRatio.getFontScale();
 
 type TimeColumnProps = { start: LocalTime | null; end: LocalTime | null };
 

@@ -1,19 +1,26 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@/theme/createStyles';
 import { useIsLargeText } from '@/theme/ThemeProvider';
+import { sizes, spacing } from '@/theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { BackButton } from './BackButton';
 import { Text } from './Text';
+import { useContentWidth } from '../useContentWidth';
 
 /** A centered title has only the room between two buttons. */
 const MAX_CENTERED_FONT_SCALE = 1.15;
 
-/** A longer title, which is one that the user wrote, takes three small lines. */
-const MAX_REGULAR_TITLE_LENGTH = 30;
+/** The mean width of a character in the `title` variant. */
+const CHARACTER_WIDTH = 12;
+
+/** True if `title` needs more than two lines between the buttons. It then takes three small ones. */
+function useIsLongTitle(title: ReactNode): boolean {
+  const lineWidth = useContentWidth() - 2 * (sizes.touchTarget + spacing.sm);
+  return typeof title === 'string' && title.length * CHARACTER_WIDTH > 2 * lineWidth;
+}
 
 type TitleBarProps = {
   title: ReactNode;
@@ -38,9 +45,8 @@ export function TitleBar({
   leading,
   trailing,
 }: TitleBarProps) {
-  const styles = useStyles();
   const isLarge = variant === 'large';
-  const isLong = typeof title === 'string' && title.length > MAX_REGULAR_TITLE_LENGTH;
+  const isLong = useIsLongTitle(title);
   const centeredVariant = isLong ? 'numeral' : 'title';
   const maxFontScale = isLarge ? MAX_BAR_FONT_SCALE : MAX_CENTERED_FONT_SCALE;
   // Large text also needs the room that centering leaves empty opposite the Back button.
@@ -77,7 +83,7 @@ export function TitleBar({
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -93,4 +99,4 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-}));
+});
