@@ -25,6 +25,19 @@ export function parseDraft<Table extends TableName>(
   return parseRow(table, fields);
 }
 
+/** `row` without the links that `parseDraft` clears, so that clearing them counts as no edit. */
+export function clearDeletedLinks<Table extends TableName>(
+  state: RootState,
+  table: Table,
+  row: Row<Table>,
+): Row<Table> {
+  const deletedLinks = listParentLinks(table, row).filter(
+    ({ parentTable, parentId, onDelete }) =>
+      onDelete === 'unlink' && !selectRow(state, parentTable, parentId),
+  );
+  return { ...row, ...Object.fromEntries(deletedLinks.map(({ field }) => [field, null])) };
+}
+
 /**
  * Writes only what differs from `initialRow`, which keeps concurrent edits to other fields, lines
  * and steps. A new row, or one that was deleted meanwhile, is written whole.
@@ -36,5 +49,5 @@ export function buildSaveMutation<Table extends TableName>(
   initialRow: Row<Table> | undefined,
 ): Mutation {
   if (!initialRow || !selectRow(state, table, row.id)) return putRow(table, row);
-  return buildEditMutation(table, initialRow, row);
+  return buildEditMutation(table, clearDeletedLinks(state, table, initialRow), row);
 }

@@ -1,9 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
+import { deleteRow } from '@domain/records/mutations';
+
 import { answerDialog, fillField, openPath, pressButton } from './support/actions';
 import { renderApp } from './support/renderApp';
-import { buildEvent } from '../support/rows';
+import { buildEvent, buildGoal, buildVision } from '../support/rows';
 import { SeriesCalendar } from '../support/SeriesCalendar';
 
 test('the editor renames an occurrence and those that follow it', async () => {
@@ -40,4 +42,35 @@ test.each([
   await pressButton(new RegExp(location));
 
   expect(openUrl).toHaveBeenLastCalledWith(url);
+});
+
+test('the editor keeps a goal that its series took before the former one was deleted', async () => {
+  const vision = buildVision();
+  const goals = [1, 2].map(() => buildGoal({ vision_id: vision.id }));
+  const app = await renderApp({ rows: { visions: [vision], goals } });
+  const calendar = await act(async () =>
+    SeriesCalendar.create({ goal_id: goals[0].id }, app.runtime.store),
+  );
+  await openPath(`/events/${calendar.rows[0].id}/edit?date=2027-02-15`);
+
+  await act(async () => calendar.edit('02-01', 'all', { goal_id: goals[1].id }));
+  await app.commit([deleteRow('goals', goals[0].id)]);
+  await fillField('Title', 'Band');
+  await pressButton('Save event');
+  await answerDialog('All events');
+
+  expect(calendar.rows).toMatchObject([{ title: 'Band', goal_id: goals[1].id }]);
+});
+
+test('the editor keeps a change that arrives while it asks for the scope', async () => {
+  const { store } = (await renderApp()).runtime;
+  const calendar = await act(async () => SeriesCalendar.create({}, store));
+  await openPath(`/events/${calendar.rows[0].id}/edit?date=2027-02-15`);
+  await fillField('Title', 'Band');
+  await pressButton('Save event');
+
+  await act(async () => calendar.edit('02-15', 'this', { note: 'Bring scores' }));
+  await answerDialog('This event');
+
+  expect(calendar.getTarget('02-15').draft).toMatchObject({ title: 'Band', note: 'Bring scores' });
 });

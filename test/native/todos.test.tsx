@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
-import { deleteRow } from '@domain/records/mutations';
+import { deleteRow, updateRow } from '@domain/records/mutations';
 import { completeTodo } from '@domain/todos/actions';
 
 import { answerDialog, fillField, openPath, pressButton, pressRole } from './support/actions';
@@ -122,5 +122,31 @@ describe('a ticked to-do', () => {
 
     expect(listLabels()).toEqual(['First', 'Second']);
     expect(screen.getByText('“First” completed')).toBeTruthy();
+  });
+});
+
+describe('an editor that was open during a change', () => {
+  test('keeps the list to which its to-do moved before the former one was deleted', async () => {
+    const home = buildTodoList({ title: 'Home' });
+    const rows = { todo_lists: [shopping, home], todos: [milk] };
+    const app = await renderApp({ rows, path: `/todos/${milk.id}` });
+    await app.commit([
+      updateRow('todos', milk.id, { list_id: home.id }),
+      deleteRow('todo_lists', shopping.id),
+    ]);
+    await fillField('Title', 'Oat milk');
+    await pressButton('Save to-do');
+
+    expect(app.listRows('todos')).toMatchObject([{ title: 'Oat milk', list_id: home.id }]);
+  });
+
+  test('passes the change on to the round that its Done switch creates', async () => {
+    const todo = buildTodo({ due_date: TODAY, rrule: 'FREQ=DAILY' });
+    const app = await renderApp({ rows: { todos: [todo] }, path: `/todos/${todo.id}` });
+    await app.commit([updateRow('todos', todo.id, { note: 'Size 42' })]);
+    await pressRole('switch', 'Done');
+    await pressButton('Save to-do');
+
+    expect(app.listRows('todos').find(({ done }) => !done)).toMatchObject({ note: 'Size 42' });
   });
 });

@@ -1,3 +1,4 @@
+import { clearDeletedLinks } from '@/db/drafts';
 import { selectCurrentSeries } from '@/db/selectors/events';
 import { selectRow } from '@/db/selectors/rows';
 import { useToday } from '@/shared/clock';
@@ -53,7 +54,9 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   /** A pull may have changed the series since the editor opened. */
   function getCurrentEdit(openedTarget: SeriesTarget, edited: CalendarEvent) {
     const series = selectCurrentSeries(store.getState(), openedTarget);
-    return series ? rebaseEdit(openedTarget, edited, series) : { target: openedTarget, edited };
+    if (!series) return { target: openedTarget, edited };
+    const draft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
+    return rebaseEdit({ ...openedTarget, draft }, edited, series);
   }
 
   /** Saving an edit restores a series that another device deleted meanwhile. */
@@ -82,7 +85,11 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
-    return isConfirmed ? [...restoreSeries(current), ...editEvent(current, edited, scope)] : null;
+
+    // A pull can also arrive while a dialog is open.
+    const latest = getCurrentEdit(target, row);
+    if (!isConfirmed || !listEditScopes(latest.target, latest.edited).includes(scope)) return null;
+    return [...restoreSeries(latest.target), ...editEvent(latest.target, latest.edited, scope)];
   }
 
   function getUndoMessage({ date }: CalendarEvent): string | undefined {

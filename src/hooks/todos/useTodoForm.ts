@@ -4,6 +4,7 @@ import { selectRow } from '@/db/selectors/rows';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
+import { rebasePatch } from '@domain/sync/mergeValues';
 import {
   completeTodo,
   hasTouchedSuccessor,
@@ -38,6 +39,13 @@ function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
   };
 }
 
+/** What saving `row` by `mutation` makes of `current`, which may have changed under the editor. */
+function getSavedTodo(current: Todo, row: Todo, mutation: Mutation): Todo {
+  if (mutation.kind !== 'update') return row;
+  const versions = { base: mutation.base ?? {}, current, incoming: mutation.patch };
+  return { ...current, ...rebasePatch('todos', versions, row.updated_at) };
+}
+
 /** Switching `done` creates or deletes a successor, just as the row's checkbox does. */
 export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
   const store = useAppStore();
@@ -48,11 +56,13 @@ export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
     if (initialTodo?.done === false && todo?.done_at) {
       return [mutation, ...reviseSuccessor(initialTodo, row, todo.done_at)];
     }
-    const changesDone = mutation.kind === 'update' && 'done' in mutation.patch;
     if (!todo) return [mutation];
-    if (!changesDone) return [mutation, ...regenerateSuccessor(todo, row, findTodo)];
+
+    const saved = getSavedTodo(todo, row, mutation);
+    const changesDone = mutation.kind === 'update' && 'done' in mutation.patch;
+    if (!changesDone) return [mutation, ...regenerateSuccessor(todo, saved, findTodo)];
     if (!row.done) return [mutation, ...reopenTodo(todo, findTodo)];
-    const openRow = { ...row, done: false, done_at: null };
+    const openRow = { ...saved, done: false, done_at: null };
     return [mutation, ...completeTodo(openRow, row.updated_at, findTodo)];
   }
 
