@@ -24,7 +24,7 @@ export function getSuccessorId(todo: Pick<Todo, 'id'>): Id {
   return deriveId(todo.id, 'successor');
 }
 
-function resetChecklist(todo: Todo): Todo['checklist'] {
+export function resetChecklist(todo: Todo): Todo['checklist'] {
   return todo.checklist.map((item) => ({ ...item, done: false }));
 }
 
@@ -75,6 +75,11 @@ function isUntouched(successor: Todo, todo: Todo): boolean {
     ? successor
     : buildSuccessor(todo, successor.created_at);
   return hashRound(successor) === generated?.generated_hash;
+}
+
+/** Whether deleting `todo` ends its repeat. A reopened round can have a later one. */
+export function isLastOpenRound(todo: Todo, findTodo: FindTodo): boolean {
+  return todo.rrule !== null && !todo.done && !findTodo(getSuccessorId(todo));
 }
 
 /** Whether reopening `todo` leaves its successor in place. */
