@@ -4,7 +4,8 @@ import { dequal } from 'dequal';
 
 import { selectRows } from '@/db/selectors/rows';
 import { groupBy } from '@domain/collections';
-import { TABLE_NAMES } from '@domain/records/tables';
+import { expandFieldGroups, TABLE_NAMES } from '@domain/records/tables';
+import { getContinuationId } from '@domain/routines/lineage';
 
 import { mayBeHiddenEventLine } from './eventLines';
 import {
@@ -14,6 +15,11 @@ import {
   listCalendarEntries,
   splitLines,
 } from './facts';
+
+const SCHEDULE_FIELDS = expandFieldGroups('todos', ['due_date']);
+
+const isOnOpenRound = ({ key, action }) =>
+  selectRows(action.before, 'todos').some(({ id, done }) => !done && key.includes(id));
 
 const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
 
@@ -29,7 +35,8 @@ export class ActionLog {
   /** By identity: the highest count on a device just after its own action. */
   maxCounts = new Map();
   /** By the id of a later round of a repeating to-do. */
-  firstRoundIds = new Map();
+  previousRoundIds = new Map();
+  isServerRestored = false;
 
   /** An action from a clock that runs ahead counts from some time up to its acknowledgement. */
   recordAction({ name, device, mutations, before, after, nowMs }) {
@@ -59,7 +66,7 @@ export class ActionLog {
       this.maxCounts.set(identity, Math.max(this.maxCounts.get(identity) ?? 0, count));
     }
     for (const { id } of insertions.filter(({ table }) => table === 'todos')) {
-      this.firstRoundIds.set(id, this.getFirstRoundId(mutations[0].id));
+      this.previousRoundIds.set(id, mutations[0].id);
     }
   }
 
@@ -180,6 +187,7 @@ export class ActionLog {
   describeState(state) {
     const facts = [...indexFacts(state).values()]
       .filter(({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.wasCreatedAgain(key)))
+      .filter((fact) => !this.hasUnstableInheritance(fact) && !this.isEndedByContinuation(fact.key))
       .filter(({ key }) => !key.startsWith('diary') || this.listRemovals(key).length === 0)
       .map(({ key, value }) => [key, value]);
     const occurrences = listCalendarEntries(state)
@@ -192,7 +200,51 @@ export class ActionLog {
   }
 
   getFirstRoundId(id) {
-    return this.firstRoundIds.get(id) ?? id;
+    const previousId = this.previousRoundIds.get(id);
+    return previousId ? this.getFirstRoundId(previousId) : id;
+  }
+
+  /** The keys of the same fact in the earlier rounds of its to-do. */
+  listEarlierRoundKeys(key) {
+    const id = key.match(/^todos\/([\w-]+)/)?.[1];
+    if (!this.previousRoundIds.has(id)) return [];
+    const previousKey = key.replace(id, this.previousRoundIds.get(id));
+    return [previousKey, ...this.listEarlierRoundKeys(previousKey)];
+  }
+
+  listEarlierRoundWrites(key) {
+    return this.listEarlierRoundKeys(key).flatMap((earlierKey) => this.listWrites(earlierKey));
+  }
+
+  /** The writes to the fact in an earlier round that can reach the later rounds. */
+  listForwardedWrites(key) {
+    return this.listEarlierRoundWrites(key).filter(
+      (write) => write.isAddition || isOnOpenRound(write),
+    );
+  }
+
+  /**
+   * A later round takes the effect that an edit or a delete has on the done round when it arrives.
+   * That depends on the moment if the done round is also changed, deleted or lost in a restore.
+   */
+  hasUnstableInheritance({ kind, key }) {
+    const rowKey = key.split('.')[0];
+    const edits = this.listEarlierRoundWrites(`${rowKey}.updated_at`);
+    if (edits.length === 0) return false;
+    const isChanged = edits.some((write) => !write.isAddition && !isOnOpenRound(write));
+    const isDeleted = [rowKey, ...this.listEarlierRoundKeys(rowKey)].some(
+      (name) => this.listRemovals(name).length > 0,
+    );
+    const isUnstable = isChanged || this.isServerRestored;
+    return kind === 'row' ? isDeleted && isUnstable : isDeleted || isUnstable;
+  }
+
+  /** Whether the fact is a date of a routine that ends again if its removed continuation returns. */
+  isEndedByContinuation(key) {
+    const id = key.match(/^routines\/(.+)\.(start|end)_date$/)?.[1];
+    return (
+      id !== undefined && this.listRemovals(`routines/${getContinuationId({ id })}`).length > 0
+    );
   }
 
   assertExpectedState(state) {
@@ -203,7 +255,7 @@ export class ActionLog {
       if (kind === 'line' && mayBeHiddenEventLine(write, this.actions, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
-      else if (kind === 'row') this.assertNotDeleted(key);
+      else if (kind === 'row') this.assertNotDeleted(key, facts);
     }
     this.assertNoDuplicates(state);
     this.assertOneOpenRound(state);
@@ -219,7 +271,10 @@ export class ActionLog {
     // The Undo of a creation takes only the facts that its device held.
     const removals = keys
       .flatMap((removedKey) => this.listFinalRemovals(removedKey, facts))
-      .filter((removal) => removal.key === key || !retractsCreation(removal));
+      .filter((removal) => removal.key === key || !retractsCreation(removal))
+      .concat(
+        keys.flatMap((name) => this.listForwardedWrites(name)).filter(({ isRemoval }) => isRemoval),
+      );
     for (const write of writes) {
       const isCopied = write.isGenerated || (write.isAddition && write.action.name === 'undo');
       if (write.kind === 'row' ? write.isGenerated && removals.length > 0 : isCopied) continue;
@@ -229,10 +284,16 @@ export class ActionLog {
   }
 
   assertNewestValue(key, facts) {
+    // A round inherits no tick, and has its own dates.
+    const forwardedWrites = /\.done(_at)?$/.test(key) ? [] : this.listForwardedWrites(key);
+    const isSchedule = SCHEDULE_FIELDS.some((field) => key.endsWith(`.${field}`));
+    if (isSchedule && forwardedWrites.some(isOnOpenRound)) return;
+    if (this.isEndedByContinuation(key)) return;
+
     const writes = this.listWrites(key);
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    const expectedValues = writes
+    const expectedValues = [...writes, ...forwardedWrites]
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))
       .flatMap(({ value, linkedKey }) =>
         this.listFinalRemovals(linkedKey, facts).length > 0 || (linkedKey && !facts.has(linkedKey))
@@ -246,10 +307,13 @@ export class ActionLog {
     );
   }
 
-  assertNotDeleted(key) {
-    const removals = this.listRemovals(key).filter(
-      (removal) => !removal.action.isRetraction || retractsCreation(removal),
-    );
+  assertNotDeleted(key, facts) {
+    // The delete of an open round passes to its successor, if another device has completed it.
+    const hasSuccessor = [...this.previousRoundIds.values()].some((id) => key === `todos/${id}`);
+    const isDoneRound = hasSuccessor && facts.get(`${key}.done`).value[0];
+    const removals = this.listRemovals(key)
+      .filter((removal) => !removal.action.isRetraction || retractsCreation(removal))
+      .filter((removal) => !isDoneRound || !isOnOpenRound(removal));
     if (removals.length === 0) return;
     // Steps from two devices can add up to a check.
     const workKeys = [key, key.replace('routine_checks', 'routine_days')];
@@ -293,7 +357,7 @@ export class ActionLog {
   assertOneOpenRound(state) {
     const rounds = selectRows(state, 'todos').filter(({ rrule }) => rrule !== null);
     for (const [firstId, todos] of groupBy(rounds, ({ id }) => this.getFirstRoundId(id))) {
-      const keys = [firstId, ...this.firstRoundIds.keys()]
+      const keys = [firstId, ...this.previousRoundIds.keys()]
         .filter((id) => this.getFirstRoundId(id) === firstId)
         .map((id) => `todos/${id}`);
       const reopenings = keys

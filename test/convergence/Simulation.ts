@@ -29,7 +29,6 @@ export class Simulation {
   lastPushes = new Map();
   undoMutations = new Map();
   actionCount = 0;
-  isServerRestored = false;
   credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
 
   constructor(server) {
@@ -135,7 +134,7 @@ export class Simulation {
     await this.lastPushes
       .get(device)?.()
       .catch(() => {});
-    if (this.isServerRestored) this.log.recordReplayAfterRestore(device, this.clock.nowMs);
+    if (this.log.isServerRestored) this.log.recordReplayAfterRestore(device, this.clock.nowMs);
   }
 
   async runActionDuringSync(device, step) {
@@ -192,7 +191,7 @@ export class Simulation {
   /** Returns the server to its state of `stepCount` steps ago. */
   async restoreServer(_device, { stepCount }) {
     await this.restoreBackup(this.backups.at(-1 - stepCount) ?? this.backups[0]);
-    this.isServerRestored = true;
+    this.log.isServerRestored = true;
   }
 
   /** The server replaces a stamp from the future with the time of its arrival. */
