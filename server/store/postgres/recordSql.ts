@@ -127,6 +127,7 @@ export function buildChangesSql(columns: FieldColumns): string {
       '{"table":"', table_name, '","row_id":"', id, '","op":"delete","payload":{"updated_at":',
       merge_state -> 'stamp', ',"cascaded_from":' || (merge_state -> 'cascaded_from')::text, '}}'
     ) FROM tombstones WHERE ${inPage}`;
+  const changes = [...upserts, deletes].map((query) => `(${query} ORDER BY version)`);
   return `
     WITH page AS MATERIALIZED (
       SELECT max(version) AS last_version FROM (
@@ -140,7 +141,7 @@ export function buildChangesSql(columns: FieldColumns): string {
       to_json(coalesce((SELECT last_version FROM page), version)) AS "lastVersion",
       (
         SELECT concat('[', string_agg(change, ','), ']')
-        FROM (${[...upserts, deletes].join(' UNION ALL ')}) changes(change)
+        FROM (${changes.join(' UNION ALL ')}) changes(change)
       ) AS "changesJson"
     FROM accounts WHERE id = $1`;
 }
