@@ -1,5 +1,5 @@
 import { listAxeViolations } from './support/accessibility';
-import { expect, test } from './support/fixtures';
+import { expect, test, TODAY } from './support/fixtures';
 import { getButton, getCheckbox, getVisibleText } from './support/locators';
 import { buildGoal, buildGoalEntry, buildRoutine, buildTodo, buildVision } from '../support/rows';
 
@@ -60,6 +60,21 @@ test.describe('entries', () => {
 
     await expect(page.getByText('At this rate: 7 Apr, 23 days early')).toBeVisible();
     await expect(page.getByText('£3,750 to go · £231 a week gets you there')).toBeVisible();
+  });
+
+  test('typing at once after the focus replaces the amount', async ({ page, account, openApp }) => {
+    const goal = await seedGoal(account, SAVINGS, [{ amount: 500 }]);
+    await openApp(`/goals/${goal.id}`);
+    await getButton(page, /^\+ £500/).click();
+    await getField(page, 'Note').focus();
+    // A busy page runs its timers only after the pending keystrokes.
+    await page.clock.pauseAt(`${TODAY}T10:00:00Z`);
+    await getField(page, 'Amount').focus();
+    await page.keyboard.type('1,');
+    await page.clock.runFor(1);
+    await page.keyboard.type('250');
+
+    await expect(getField(page, 'Amount')).toHaveValue('1,250');
   });
 
   test('Undo restores a deleted entry', async ({ page, account, openApp }) => {
