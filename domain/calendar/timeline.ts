@@ -3,7 +3,7 @@ import { sumBy } from '../collections';
 import type { LocalDate } from '../dates/localDate';
 import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
 
-/** In minutes of the day. `end` equals `start` for an item that has a time and no duration. */
+/** In minutes of the day. `end` equals `start` without a duration, and can be past midnight. */
 export type Interval = { start: number; end: number };
 
 export type ItemEntry = {
@@ -23,7 +23,7 @@ const GAP_START_STEP_MINUTES = 5;
 function createInterval(time: LocalTime | null, durationMinutes: number | null): Interval | null {
   if (time === null) return null;
   const start = toMinuteOfDay(time);
-  return { start, end: Math.min(start + (durationMinutes ?? 0), MINUTES_PER_DAY) };
+  return { start, end: start + (durationMinutes ?? 0) };
 }
 
 /** Null for an item without a time on `date`. The time of a session is that of its reminder. */

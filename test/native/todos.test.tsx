@@ -150,3 +150,10 @@ describe('an editor that was open during a change', () => {
     expect(app.listRows('todos').find(({ done }) => !done)).toMatchObject({ note: 'Size 42' });
   });
 });
+
+test('the calendar shows the end of a to-do that passes midnight', async () => {
+  const todo = buildTodo({ due_date: TODAY, due_time: '23:00', duration_min: 120 });
+  await renderApp({ rows: { todos: [todo] }, path: '/calendar' });
+
+  expect(await screen.findByText('01:00')).toBeOnTheScreen();
+});

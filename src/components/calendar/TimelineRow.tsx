@@ -6,7 +6,7 @@ import { useIsLargeText } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import type { ItemEntry } from '@domain/calendar/timeline';
 import type { LocalDate } from '@domain/dates/localDate';
-import { fromMinuteOfDay } from '@domain/dates/localTime';
+import { fromMinuteOfDay, MINUTES_PER_DAY } from '@domain/dates/localTime';
 
 import { CalendarItemRow } from './CalendarItemRow';
 import { Draggable } from './drag/Draggable';
@@ -23,7 +23,7 @@ export function TimelineRow({ entry: { item, interval, clashTitles }, date }: Ti
   const timeColumn = interval && !isLargeText && (
     <TimeColumn
       start={fromMinuteOfDay(interval.start)}
-      end={interval.end > interval.start ? fromMinuteOfDay(interval.end) : null}
+      end={interval.end > interval.start ? fromMinuteOfDay(interval.end % MINUTES_PER_DAY) : null}
     />
   );
   return (
