@@ -80,6 +80,8 @@ export class PersistentStore {
 
   /** Stores the current state, and resolves to whether that succeeded. */
   save(): Promise<boolean> {
+    // The store may not have notified its subscribers yet.
+    this.flushChangedState();
     this.queuedSave ??= this.runExclusive(async () => {
       this.queuedSave = undefined;
       if (!this.persistor) return false;

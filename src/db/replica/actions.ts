@@ -1,4 +1,4 @@
-import { createAction, nanoid } from '@reduxjs/toolkit';
+import { createAction, nanoid, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 
 import type { User } from '@domain/records/types';
 import type {
@@ -19,7 +19,10 @@ function addOpIdPrefix<Payload>(payload: Payload) {
 
 export const changesCommitted = createAction(
   'replica/changesCommitted',
-  addOpIdPrefix<RowChange[]>,
+  (changes: RowChange[], defersNotification: boolean) => {
+    const { payload, meta } = addOpIdPrefix(changes);
+    return { payload, meta: { ...meta, [SHOULD_AUTOBATCH]: defersNotification } };
+  },
 );
 
 export type NewSession = { user: User; details?: AccountDetails; isNewAccount: boolean };

@@ -48,7 +48,7 @@ const PREPARATION_SHARE = 0.4;
 function commitBatches(batches: readonly Batch[], runOptions: RunOptions): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const task = mapItems(batches, ({ mutations, options }) => {
-      dispatch(commitMutations(mutations, options));
+      dispatch(commitMutations(mutations, { ...options, defersNotification: true }));
     });
     await runTask(runSubtask(PREPARATION_SHARE, 1, task), runOptions);
   };

@@ -7,6 +7,11 @@ const MIN_PROGRESS_INCREMENT = 0.01;
 
 export type RunOptions = { onProgress?: (progress: number) => void; signal?: AbortSignal };
 
+/** React Native's `AbortSignal` lacks the method of this name. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('The task was aborted.');
+}
+
 /** Runs `task` in short slices, between which the screen paints. Rejects once `signal` aborts. */
 export async function runTask<Result>(
   task: Task<Result>,
@@ -15,7 +20,7 @@ export async function runTask<Result>(
   let reportedProgress = 0;
   for (;;) {
     await new Promise((resolve) => setTimeout(resolve));
-    if (signal?.aborted) throw new Error('The task was aborted.');
+    throwIfAborted(signal);
 
     const sliceEnd = performance.now() + SLICE_DURATION_MS;
     let step = task.next();

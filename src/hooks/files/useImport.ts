@@ -12,9 +12,9 @@ import { listItemsToWrite } from '@domain/files/planGroups';
 import type { ImportAnswers, ImportFile, ImportPlan, PlanItem } from '@domain/files/types';
 import type { Id } from '@domain/records/ids';
 
-import { useAppStore } from '../store';
+import { useRuntime } from '../useRuntime';
 import { commitPlan, planFile, revertImport } from './fileThunks';
-import type { RunOptions } from './runTask';
+import { throwIfAborted, type RunOptions } from './runTask';
 
 export type Preview = {
   file: ImportFile;
@@ -26,7 +26,7 @@ export type Preview = {
   isUpdating?: boolean;
 };
 
-export type ImportResult = { importId: Id; isRestore: boolean; items: PlanItem[] };
+export type ImportResult = { importId: Id; isRestore: boolean; items: PlanItem[]; skippedItems: PlanItem[] };
 
 export type UndoResult = 'undone' | 'undoneExceptEdits' | 'cancelled';
 
@@ -54,7 +54,7 @@ async function readPickedFile(file: PickedFile): Promise<ImportFile> {
 
 export function useImport() {
   const { files } = useServices();
-  const store = useAppStore();
+  const { store, flushStorage } = useRuntime();
   const [state, setState] = useState<ImportState>({ step: 'choose' });
   const readingRef = useRef<AbortController>(null);
   const writingRef = useRef<AbortController>(null);
@@ -117,7 +117,16 @@ export function useImport() {
       ? await store.dispatch(planFile(preview.file, preview.answers, options))
       : preview.plan;
     await store.dispatch(commitPlan(plan, request, options));
+    // Saves lag behind a large import, and the app may be closed as soon as it reports success.
+    await flushStorage();
+    throwIfAborted(signal);
     return plan;
+  }
+
+  async function writeUndo(importId: Id) {
+    const keepsEdits = await store.dispatch(revertImport(importId, startActivity('undoing')));
+    await flushStorage();
+    return keepsEdits;
   }
 
   async function importPreview(preview: Preview, appliesChanges: boolean) {
@@ -128,17 +137,19 @@ export function useImport() {
     try {
       const plan = await writeImport(preview, request, signal);
       const items = listItemsToWrite(plan.items, appliesChanges);
+      const skippedItems = plan.items.filter(({ outcome }) => outcome === 'skipped');
+      const isRestore = plan.format === 'backup';
       playHaptic('success');
-      setState({ step: 'done', result: { importId, isRestore: plan.format === 'backup', items } });
+      setState({ step: 'done', result: { importId, isRestore, items, skippedItems } });
     } catch (error) {
       if (!signal.aborted) throw error;
-      await store.dispatch(revertImport(importId, startActivity('undoing')));
+      await writeUndo(importId);
       setState({ step: 'choose', undoResult: 'cancelled' });
     }
   }
 
   async function undoImport(importId: Id) {
-    const keepsEdits = await store.dispatch(revertImport(importId, startActivity('undoing')));
+    const keepsEdits = await writeUndo(importId);
     setState({ step: 'choose', undoResult: keepsEdits ? 'undoneExceptEdits' : 'undone' });
   }
 
