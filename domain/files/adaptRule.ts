@@ -6,39 +6,59 @@ import {
   getMonth,
   type LocalDate,
 } from '../dates/localDate';
-import { SHORTEST_MONTH_LENGTH } from '../dates/units';
-import { parseRule, type Rule } from '../recurrence/rule';
+import {
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+  SHORTEST_MONTH_LENGTH,
+} from '../dates/units';
+import { MAX_COUNT, parseRule, type Rule } from '../recurrence/rule';
 
-const SUB_DAILY_FREQUENCY = /^FREQ=(SECONDLY|MINUTELY|HOURLY)$/;
+const SUB_DAILY_STEPS_MS: Partial<Record<string, number>> = {
+  SECONDLY: MS_PER_SECOND,
+  MINUTELY: MS_PER_MINUTE,
+  HOURLY: MS_PER_HOUR,
+};
 
-function isSupportedPart(part: string): boolean {
-  return parseRule(part.startsWith('FREQ=') ? part : `FREQ=DAILY;${part}`) !== null;
+const TIME_PARTS = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
+
+/** The values of an RRULE, by the name of their part. */
+type RuleValues = Map<string, string>;
+
+function parseValues(values: RuleValues): Rule | null {
+  return parseRule([...values].map((entry) => entry.join('=')).join(';'));
 }
 
-/** The nearest date-level rule to the RRULE value `text`, or null if there is none. */
+/** The rule for the dates of a rule that has several times a day, or null if they depend on those. */
+function buildDateRule(values: RuleValues): Rule | null {
+  if (values.has('COUNT') || values.has('BYSETPOS')) return null;
+  const dateValues = new Map([...values].filter(([name]) => !TIME_PARTS.includes(name)));
+  const stepMs = SUB_DAILY_STEPS_MS[values.get('FREQ') ?? ''];
+  if (!stepMs) return parseValues(dateValues);
+  if (stepMs * Number(values.get('INTERVAL') ?? 1) > MS_PER_DAY) return null;
+  return parseValues(dateValues.set('FREQ', 'DAILY').set('INTERVAL', '1'));
+}
+
+/** A date-level rule that has only dates of the RRULE value `text`, or null if there is none. */
 export function adaptRule(text: string, adaptations: Adaptations): Rule | null {
-  const exactRule = parseRule(text);
-  if (exactRule) return exactRule;
-
-  const parts = text.split(';');
-  if (parts.some((part) => SUB_DAILY_FREQUENCY.test(part))) {
-    // INTERVAL and COUNT measure the original frequency, so neither carries over to days.
-    if (parts.some((part) => part.startsWith('COUNT='))) {
-      adaptations.add('It repeated within a day, so only its first time is kept.');
-      return null;
-    }
-    adaptations.add('It repeated within a day, so it now repeats once a day.');
-    const limits = parts.filter((part) => !part.startsWith('INTERVAL=') && isSupportedPart(part));
-    return parseRule(['FREQ=DAILY', ...limits].join(';'));
+  const values: RuleValues = new Map();
+  for (const [name = '', value = ''] of text.split(';').map((part) => part.split('='))) {
+    if (name !== '' && !name.startsWith('X-')) values.set(name, value);
   }
+  const exceedsMaxCount = Number(values.get('COUNT')) > MAX_COUNT;
+  if (exceedsMaxCount) values.set('COUNT', String(MAX_COUNT));
 
-  const rule = parseRule(parts.filter(isSupportedPart).join(';'));
-  adaptations.add(
-    rule
-      ? 'Part of its repeat rule couldn’t be kept, so check its dates.'
-      : 'Its repeat rule couldn’t be read, so only its first date is kept.',
-  );
-  return rule;
+  const rule = parseValues(values);
+  if (rule && exceedsMaxCount) {
+    adaptations.add(`It now stops after ${MAX_COUNT.toLocaleString('en')} times.`);
+  }
+  if (rule) return rule;
+
+  const dateRule = buildDateRule(values);
+  if (dateRule)
+    adaptations.add('It repeated within a day, so it now comes once on each of its days.');
+  return dateRule;
 }
 
 /** The days of the month on which `rule` can fall. Empty if they and its weekdays do not define it. */

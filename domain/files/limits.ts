@@ -1,4 +1,5 @@
 import { ImportError } from './ImportError';
+import { buildDate, getLatestDate, getYear, MAX_DATE, type LocalDate } from '../dates/localDate';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -14,7 +15,18 @@ const MAX_BACKUP_MEGABYTES = 200;
 export const MAX_ITEM_COUNT = 100_000;
 
 /** How far ahead an import writes out the dates that no stored rule can express. */
-export const EXPANSION_YEAR_COUNT = 10;
+const EXPANSION_YEAR_COUNT = 10;
+
+/** The last date that an import writes out for a series that begins on `start`. */
+export function getExpansionEnd(start: LocalDate, today: LocalDate): LocalDate {
+  const year = getYear(getLatestDate(start, today)) + EXPANSION_YEAR_COUNT;
+  return buildDate(Math.min(year, getYear(MAX_DATE)), 12, 31);
+}
+
+/** For a series that an import ends on `end`, because its later dates would be wrong. */
+export function describeExpansionEnd(cause: string, end: LocalDate): string {
+  return `${cause}, so it comes in until the end of ${getYear(end)}.`;
+}
 
 function assertSize(subject: string, byteCount: number, maxMegabytes: number): void {
   const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);

@@ -50,6 +50,8 @@ export type SourceItem = {
   isAdditive?: boolean;
   /** What the rows that `rows` lacks are presumed to have been, if no import recorded them. */
   presumedSnapshots?: Record<Id, Snapshot>;
+  /** What the file is presumed to have said of its rows before, if no import recorded that. */
+  presumedBases?: Record<Id, Snapshot>;
   /** Digests of the main row's `initialFields` that are recorded with those of its `fields`. */
   initialSnapshot?: Snapshot;
 };
@@ -155,7 +157,8 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
   for (const parsed of rows) {
     const key = getRowKey(parsed.table, parsed.row.id);
     const current = account.findRow(parsed.table, parsed.row.id);
-    const base = snapshots?.[key] ?? (item.isAdditive ? {} : undefined);
+    const base =
+      snapshots?.[key] ?? item.presumedBases?.[key] ?? (item.isAdditive ? {} : undefined);
     merges.set(key, current ? mergeStoredRow(parsed, current, base, context) : addRow(parsed));
   }
   const formerSnapshots = { ...item.presumedSnapshots, ...snapshots };

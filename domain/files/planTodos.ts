@@ -31,6 +31,17 @@ function getStepId(todoId: Id, title: string, earlierSteps: Checklist, storedSte
   return storedStep?.id ?? (isFree(id) ? id : deriveUnusedId(id, 'step', earlierSteps));
 }
 
+function listStepDetails({ initialFields, fields, paragraphs, steps }: SourceTodo): string[] {
+  const { due_date, due_time, rrule, priority = 'none' } = { ...initialFields, ...fields };
+  return [
+    due_date ? `Due ${due_date} ${due_time ?? ''}`.trim() : '',
+    rrule ? `Repeat: ${rrule}` : '',
+    priority === 'none' ? '' : `Priority: ${priority}`,
+    ...paragraphs,
+    ...steps.map((step) => `[${step.fields.done ? 'x' : ' '}] ${step.title}`),
+  ].filter((text) => text.trim());
+}
+
 /** A step holds only a short title, so whatever else a subtask has goes into `paragraphs`. */
 function fitSteps({ steps, adaptations }: SourceTodo, id: Id, storedSteps: Checklist) {
   const checklist: Checklist = [];
@@ -38,10 +49,8 @@ function fitSteps({ steps, adaptations }: SourceTodo, id: Id, storedSteps: Check
   for (const [index, step] of steps.entries()) {
     const fullTitle = toSingleLine(step.title) || 'Untitled';
     const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
-    const { due_date, done = false } = { ...step.initialFields, ...step.fields };
-    const details = [due_date ? `Due ${due_date}` : '', ...step.paragraphs].filter((text) =>
-      text.trim(),
-    );
+    const { done = false } = step.fields;
+    const details = listStepDetails(step);
     if (index < MAX_CHECKLIST_LENGTH) {
       checklist.push({ id: getStepId(id, title, checklist, storedSteps), title, done });
     }

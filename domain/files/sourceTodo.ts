@@ -47,11 +47,16 @@ export function keepUnreadValue(todo: SourceTodo, label: string, text: string): 
 }
 
 /** Shifts the rule of a to-do whose due date is `sourceDate` in the time zone of its file. */
-export function shiftTodoRule({ fields, adaptations }: SourceTodo, sourceDate: LocalDate): void {
+export function shiftTodoRule(todo: SourceTodo, sourceDate: LocalDate): void {
+  const { fields, paragraphs, adaptations } = todo;
   const rule = parseRule(fields.rrule ?? '');
   if (!rule || !fields.due_date) return;
 
   const localRule = shiftRule(rule, sourceDate, countDaysBetween(sourceDate, fields.due_date));
-  if (localRule) fields.rrule = formatRule(localRule);
-  else adaptations.add('It falls on another day in your time zone, so check its repeat.');
+  fields.rrule = localRule && formatRule(localRule);
+  if (localRule) return;
+  paragraphs.push(`Repeat: ${formatRule(rule)} from ${sourceDate}`);
+  adaptations.add(
+    'Its repeat counts from another day than its due date here, so it is in the note.',
+  );
 }

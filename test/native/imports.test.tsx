@@ -26,6 +26,15 @@ test('a Loop export becomes a routine with its check-offs', async () => {
   expect(app.listRows('routine_checks')).toMatchObject([{ date: '2027-01-05' }]);
 });
 
+test('the result counts what was left out', async () => {
+  const bytes = Buffer.from(`Title,Note\nPay rent,\nRead the lease,${'a'.repeat(10_001)}`);
+  await chooseFile({ name: 'list.csv', size: bytes.length, readBytes: async () => bytes });
+  await pressButton('Import');
+
+  expect(await screen.findByText('Added 1 to-do. Left out 1 to-do.')).toBeOnTheScreen();
+  expect(screen.queryByText('It’s all here')).toBeNull();
+});
+
 test('an oversized file is refused unread, and its copy is deleted', async () => {
   const file = { name: 'film.mp4', size: 65_000_000, readBytes: jest.fn(), removeCopy: jest.fn() };
   await chooseFile(file);

@@ -17,6 +17,7 @@ import {
   type LocalTime,
 } from '../../dates/localTime';
 import { mapItems, type Task } from '../task';
+import { getMinuteOfDay, getWallDate, toWallTime, type TimeZone } from '../timeZones';
 import type { AmbiguousDate, DateOrder } from '../types';
 import type { Column, TableRow } from './table';
 
@@ -178,4 +179,14 @@ export function parseDateCell(text: string, settings: DateSettings): DateCell | 
   const readings = readBothOrders(text, settings);
   if (readings) return readings[settings.dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
   return /[a-z]{3}/i.test(text) ? parseNamedDate(text, settings) : null;
+}
+
+export function convertInstant(epochMs: number, zone: TimeZone): DateCell {
+  const wallTime = toWallTime(epochMs, zone);
+  return { date: getWallDate(wallTime), time: fromMinuteOfDay(getMinuteOfDay(wallTime)) };
+}
+
+/** Whether `cell` is a moment in time. Spreadsheets write a plain date as its midnight. */
+export function isInstant(cell: DateCell): cell is DateCell & { epochMs: number } {
+  return cell.epochMs !== undefined && cell.time !== '00:00';
 }

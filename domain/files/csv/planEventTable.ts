@@ -10,9 +10,19 @@ import { ImportError } from '../ImportError';
 import type { ImportSource } from '../importSources';
 import { skipItem } from '../planItem';
 import { mapItems, runSubtask, type Task } from '../task';
+import { getDeviceZone, type TimeZone } from '../timeZones';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
-import { parseDateCell, parseTimeCell, type DateCell, type DateSettings } from './dateCells';
+import {
+  convertInstant,
+  isInstant,
+  parseDateCell,
+  parseTimeCell,
+  type DateCell,
+  type DateSettings,
+} from './dateCells';
 import { describeUnreadColumns, isTrue, type Column, type Table, type TableRow } from './table';
+
+type EventSettings = DateSettings & { deviceZone: TimeZone };
 
 type TableEvent = FileItem & { date: LocalDate; vevent: string };
 
@@ -31,9 +41,12 @@ const EVENT_COLUMNS: readonly Column[] = [
 ];
 
 /** Null if either text cannot be read. */
-function parseDateAndTime(dateText = '', timeText = '', settings: DateSettings): DateCell | null {
+function parseDateAndTime(dateText = '', timeText = '', settings: EventSettings): DateCell | null {
   const cell = parseDateCell(dateText, settings);
-  if (!cell || timeText === '') return cell;
+  if (!cell) return null;
+  if (timeText === '') {
+    return isInstant(cell) ? convertInstant(cell.epochMs, settings.deviceZone) : cell;
+  }
   const time = parseTimeCell(timeText);
   return time === null ? null : { date: cell.date, time };
 }
@@ -58,7 +71,7 @@ function listTimeProperties(start: DateCell, end: DateCell, row: TableRow): RawP
   return [toTimeProperty('dtstart', start), toTimeProperty('dtend', { date, time })];
 }
 
-function listAlarms(row: TableRow, settings: DateSettings) {
+function listAlarms(row: TableRow, settings: EventSettings) {
   const trigger =
     isTrue(row.hasReminder) && parseDateAndTime(row.reminderDate, row.reminderTime, settings);
   return trigger && trigger.time ? [['valarm', [toTimeProperty('trigger', trigger)], []]] : [];
@@ -67,7 +80,7 @@ function listAlarms(row: TableRow, settings: DateSettings) {
 /** The row with the text of its VEVENT, or null if its start or end cannot be read. */
 function readEventRow(
   row: TableRow,
-  settings: DateSettings,
+  settings: EventSettings,
   keyCounts: Map<string, number>,
 ): TableEvent | null {
   const { title = '', note = '', location = '', startDate, endDate } = row;
@@ -121,7 +134,8 @@ export function* planEventTable(
   context: PlanContext,
 ): Task<ImportPlan> {
   const keyCounts = new Map<string, number>();
-  const reading = mapItems(table.rows, (row) => readEventRow(row, settings, keyCounts));
+  const eventSettings = { ...settings, deviceZone: getDeviceZone(context.timeZone) };
+  const reading = mapItems(table.rows, (row) => readEventRow(row, eventSettings, keyCounts));
   const rowEvents = yield* runSubtask(0, 0.2, reading);
   const skippedItems = table.rows.filter((_, index) => !rowEvents[index]).map(skipRow);
   if (skippedItems.length === table.rows.length) {

@@ -1,6 +1,5 @@
-import { parseDateCell, type DateSettings } from './dateCells';
+import { convertInstant, isInstant, parseDateCell, type DateSettings } from './dateCells';
 import type { WeekStart } from '../../dates/localDate';
-import { fromMinuteOfDay } from '../../dates/localTime';
 import { parseSchedule } from '../../phrases/parseSchedule';
 import type { Goal } from '../../records/types';
 import { formatRule } from '../../recurrence/rule';
@@ -8,7 +7,7 @@ import { removeSpans } from '../../text/spans';
 import { toTodoFields } from '../../todos/quickAdd';
 import { adaptRule } from '../adaptRule';
 import { keepUnreadValue, type SourceTodo } from '../sourceTodo';
-import { getMinuteOfDay, getWallDate, toWallTime, type TimeZone } from '../timeZones';
+import type { TimeZone } from '../timeZones';
 
 export type ReaderContext = DateSettings & {
   weekStart: WeekStart;
@@ -17,9 +16,9 @@ export type ReaderContext = DateSettings & {
 };
 
 export function setDueInstant({ fields }: SourceTodo, epochMs: number, zone: TimeZone): void {
-  const wallTime = toWallTime(epochMs, zone);
-  fields.due_date = getWallDate(wallTime);
-  fields.due_time = fromMinuteOfDay(getMinuteOfDay(wallTime));
+  const { date, time } = convertInstant(epochMs, zone);
+  fields.due_date = date;
+  fields.due_time = time;
 }
 
 /** Reads a phrase such as "every tuesday at 8am". One with any unread word goes to the note. */
@@ -48,9 +47,7 @@ export function readDueDate(todo: SourceTodo, text: string, context: ReaderConte
   if (text === '') return;
   const cell = parseDateCell(text, context);
   if (!cell) return readPhrase(todo, 'Date', text, context);
-  if (cell.epochMs !== undefined && cell.time !== '00:00') {
-    return setDueInstant(todo, cell.epochMs, context.deviceZone);
-  }
+  if (isInstant(cell)) return setDueInstant(todo, cell.epochMs, context.deviceZone);
 
   todo.fields.due_date = cell.date;
   todo.isYearInferred = cell.isYearInferred;
@@ -99,4 +96,5 @@ export function readRepeat(todo: SourceTodo, text: string, context: ReaderContex
 
   const rule = adaptRule(text.replace(/^RRULE:/, ''), todo.adaptations);
   todo.fields.rrule = rule && formatRule(rule);
+  if (!rule) keepUnreadValue(todo, 'Repeat', text);
 }

@@ -62,6 +62,7 @@ function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext)
 
   const target = cell?.isYearInferred ? todo.initialFields : todo.fields;
   if (cell) target.done_at = resolveCell(cell, context);
+  else if (row.doneAt) keepUnreadValue(todo, 'Completed', row.doneAt);
 }
 
 /** Must follow `readCompletion`, because the date of a finished to-do is not far ahead. */
@@ -81,9 +82,12 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
   const time = (fields.due_date ?? initialFields.due_date) ? parseTimeCell(row.time) : null;
   if (!time) return keepUnreadValue(todo, 'Time', row.time);
   fields.due_time = time;
-  if (/^\d+$/.test(row.reminderMinutes ?? '')) {
-    fields.remind_min = chooseReminder([Number(row.reminderMinutes)], todo.adaptations);
-  }
+}
+
+/** Must follow `readSchedule`, because a reminder counts back from the due time. */
+function readReminder(todo: SourceTodo, text: string): void {
+  if (!todo.fields.due_time || !/^\d+$/.test(text)) return keepUnreadValue(todo, 'Reminder', text);
+  todo.fields.remind_min = chooseReminder([Number(text)], todo.adaptations);
 }
 
 function readGoal(todo: SourceTodo, title: string, { goals }: ReaderContext): void {
@@ -105,6 +109,7 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
   todo.listName = row.listName;
   readCompletion(todo, row, context);
   readSchedule(todo, row, context);
+  if (row.reminderMinutes) readReminder(todo, row.reminderMinutes);
   if (row.goal) readGoal(todo, row.goal, context);
 
   const { priority, durationMinutes, leadDays } = row;

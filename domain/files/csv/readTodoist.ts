@@ -10,7 +10,7 @@ const PRIORITIES: Record<number, Priority> = {
   3: 'low',
   4: 'none',
 };
-const NON_TASK_TYPES = ['note', 'section', 'meta'];
+const NON_TASK_TYPES = ['section', 'meta'];
 
 export function readTodoistRow(row: TableRow, context: ReaderContext): SourceTodo {
   const { title = '', note = '', date = '', deadline = '' } = row;
@@ -25,6 +25,8 @@ export function readTodoistRow(row: TableRow, context: ReaderContext): SourceTod
   }
   if (row.duration && /^minute/i.test(row.durationUnit ?? '')) {
     todo.fields.duration_min = readCount(todo, 'Length', row.duration, MAX_DURATION_MINUTES);
+  } else if (Number(row.duration) > 0) {
+    keepUnreadValue(todo, 'Length', `${row.duration} ${row.durationUnit ?? ''}`.trim());
   }
   return identifyByDate(todo, date);
 }
@@ -40,9 +42,14 @@ export function nestTodoistRows(
   for (const [index, todo] of todos.entries()) {
     const type = rows[index]?.type?.toLowerCase() ?? '';
     if (type === 'section') sectionName = todo.title;
-    if (type === 'note') previousTask?.paragraphs.push(todo.title);
     if (NON_TASK_TYPES.includes(type) || (type !== 'task' && todo.title === '')) continue;
+    if (type === 'note' && previousTask) {
+      previousTask.paragraphs.push(todo.title);
+      continue;
+    }
 
+    if (type === 'note')
+      todo.adaptations.add('It was a comment on the project, and is now a to-do.');
     todo.listName = sectionName;
     const parent = Number(rows[index]?.indent) > 1 ? roots.at(-1) : undefined;
     (parent?.steps ?? roots).push(todo);

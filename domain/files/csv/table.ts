@@ -191,6 +191,15 @@ function buildRow(cells: readonly string[], headers: readonly Header[]): TableRo
   return row;
 }
 
+/** So that the preview can name a column that has values but no heading. */
+function nameBlankHeaders(headers: readonly Header[], body: readonly string[][]): Header[] {
+  return headers.map((header, index) =>
+    header.text === '' && body.some((cells) => isFilled(cells[index] ?? ''))
+      ? { ...header, text: `column ${index + 1}` }
+      : header,
+  );
+}
+
 export function* readTable(text: string): Task<Table> {
   const headerRow = yield* runSubtask(0, 0.05, findHeaderRow(text));
   if (!headerRow) {
@@ -206,10 +215,11 @@ export function* readTable(text: string): Task<Table> {
   // Concatenated files repeat their header. A single column's name could also be a title.
   const isHeader = (cells: string[]) => cells.length > 1 && dequal(cells, data[rowIndex]);
   const isFence = (cells: string[]) => cells.length === 1 && CODE_FENCE.test(cells[0] ?? '');
-  const building = mapItems(data.slice(rowIndex + 1), (cells) =>
+  const body = data.slice(rowIndex + 1);
+  const building = mapItems(body, (cells) =>
     cells.some(isFilled) && !isHeader(cells) && !isFence(cells) ? buildRow(cells, headers) : null,
   );
   const rows = (yield* runSubtask(0.4, 1, building)).filter((row) => row !== null);
   assertItemCount(rows.length);
-  return { headers, rows };
+  return { headers: nameBlankHeaders(headers, body), rows };
 }

@@ -1,19 +1,11 @@
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  getLatestDate,
-  getYear,
-  type LocalDate,
-} from '../../dates/localDate';
-import { MONTHS_PER_YEAR } from '../../dates/units';
+import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
 import { deriveId, type Id } from '../../records/ids';
 import type { CalendarEvent } from '../../records/types';
 import { isOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule, type Rule } from '../../recurrence/rule';
 import { shiftRule } from '../adaptRule';
 import type { Adaptations } from '../fitText';
-import { EXPANSION_YEAR_COUNT } from '../limits';
+import { describeExpansionEnd, getExpansionEnd } from '../limits';
 import type { WallTime } from '../timeZones';
 import { groupDatesByLocalTime, type LocalCalendar } from './daylightSaving';
 import type { SourceEvent } from './readEvent';
@@ -129,8 +121,7 @@ export function buildException(
 
 /** At most `MAX_EXPANDED_COUNT`: the next dates take precedence, then the latest past ones. */
 function listExpandedDates(rule: Rule, start: LocalDate, today: LocalDate): LocalDate[] {
-  const anchor = getLatestDate(start, today);
-  const range = { start, end: addMonths(anchor, EXPANSION_YEAR_COUNT * MONTHS_PER_YEAR) };
+  const range = { start, end: getExpansionEnd(start, today) };
   const dates = listOccurrenceDates(formatRule(rule), start, range);
   const pastCount = dates.filter((date) => date < today).length;
   return dates.slice(0, pastCount + MAX_EXPANDED_COUNT).slice(-MAX_EXPANDED_COUNT);
@@ -164,25 +155,29 @@ function buildRuleRows(
     listDateRows(source, dates, calendar, adaptations).flatMap(({ rows }) => rows);
   if (!rule) return buildSingleEvents([startDate]);
 
-  const rrule = formatRule(rule);
-  const { referenceDate, deviatingDates } = groupDatesByLocalTime(
+  const { referenceDate, deviatingDates, lastDate } = groupDatesByLocalTime(
     source,
-    rrule,
+    formatRule(rule),
     calendar,
-    adaptations,
   );
-  const localSeries = buildLocalSeries(source, rule, referenceDate, calendar, adaptations);
+  const endedRule = lastDate ? { ...rule, count: null, until: lastDate } : rule;
+  const localSeries = buildLocalSeries(source, endedRule, referenceDate, calendar, adaptations);
   if (
     !localSeries ||
     (calendar.hasSingleRows && localSeries.some(({ dayShift }) => dayShift !== 0))
   ) {
     const dates = listExpandedDates(rule, startDate, calendar.today);
     adaptations.add(
-      `Its repeat can’t be said in local dates, so it comes in as single events, until ${getYear(dates.at(-1) ?? startDate)}.`,
+      `Its repeat can’t be said in local dates, so it comes in as single events, from ${dates[0] ?? startDate} to ${dates.at(-1) ?? startDate}.`,
     );
     return buildSingleEvents(dates);
   }
 
+  if (lastDate) {
+    const cause = 'Its time follows clocks that change differently from yours';
+    adaptations.add(describeExpansionEnd(cause, lastDate));
+  }
+  const rrule = formatRule(endedRule);
   const exceptions = listDateRows(source, deviatingDates, calendar, adaptations).flatMap(
     ({ date, rows }) => {
       if (!isOccurrenceDate(rrule, startDate, date)) return rows;

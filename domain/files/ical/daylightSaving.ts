@@ -1,15 +1,7 @@
 import { groupBy } from '../../collections';
-import {
-  addDays,
-  buildDate,
-  getLatestDate,
-  getYear,
-  MAX_DATE,
-  type LocalDate,
-} from '../../dates/localDate';
+import { addDays, getYear, type LocalDate } from '../../dates/localDate';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
-import type { Adaptations } from '../fitText';
-import { EXPANSION_YEAR_COUNT } from '../limits';
+import { getExpansionEnd } from '../limits';
 import type { TimeZone } from '../timeZones';
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
@@ -28,6 +20,8 @@ type LocalTimeDates = {
   referenceDate: LocalDate;
   /** The dates that have another local time, and therefore need an exception. */
   deviatingDates: LocalDate[];
+  /** Set if dates after this one would need an exception too. */
+  lastDate?: LocalDate;
 };
 
 /** The time zone database is reliable from this date on. */
@@ -45,17 +39,12 @@ export function groupDatesByLocalTime(
   series: SourceSeries,
   rrule: string,
   { deviceZone, today }: LocalCalendar,
-  adaptations: Adaptations,
 ): LocalTimeDates {
   const { startDate } = series;
   const { zone, isDate } = series.event.start;
   if (isDate || zone === deviceZone) return { referenceDate: startDate, deviatingDates: [] };
 
-  const lastYear = Math.min(
-    getYear(getLatestDate(today, startDate)) + EXPANSION_YEAR_COUNT,
-    getYear(MAX_DATE),
-  );
-  const range = { start: FIRST_EXCEPTION_DATE, end: buildDate(lastYear, 12, 31) };
+  const range = { start: FIRST_EXCEPTION_DATE, end: getExpansionEnd(startDate, today) };
   const occurrences = listOccurrenceDates(rrule, startDate, range).map((date) => {
     const { start } = getOccurrence(series, date);
     return { date, offset: toZone(start, deviceZone) - start.wallTime };
@@ -70,15 +59,15 @@ export function groupDatesByLocalTime(
     (left, right) => right.length - left.length,
   );
   const reference = sampleGroups[0]?.[0] ?? occurrences[0];
-  if (sampleGroups.length > 1 && findNextOccurrenceDate(rrule, startDate, range.end)) {
-    adaptations.add(
-      `Its time zone’s clocks change differently from yours. Its time follows them until the end of ${lastYear}.`,
-    );
-  }
+  const deviatingDates = occurrences
+    .filter(({ offset }) => offset !== reference?.offset)
+    .map(({ date }) => date);
+  const deviatesLater =
+    deviatingDates.some((date) => date >= today) &&
+    findNextOccurrenceDate(rrule, startDate, range.end) !== null;
   return {
     referenceDate: reference?.date ?? nextDate,
-    deviatingDates: occurrences
-      .filter(({ offset }) => offset !== reference?.offset)
-      .map(({ date }) => date),
+    deviatingDates,
+    lastDate: deviatesLater ? range.end : undefined,
   };
 }

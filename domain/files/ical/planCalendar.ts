@@ -1,4 +1,5 @@
 import { groupBy } from '../../collections';
+import { formatList } from '../../text/text';
 import { convertHtmlToText } from '../htmlText';
 import { ImportError } from '../ImportError';
 import { assertItemCount } from '../limits';
@@ -20,6 +21,14 @@ type CalendarTraits = {
   isCancellation: boolean;
 };
 
+/** The properties that hold a user's content, and for which Waylight has no field. */
+const UNREAD_PROPERTIES: [name: string, noun: string][] = [
+  ['attendee', 'guest lists'],
+  ['attach', 'attachments'],
+  ['categories', 'categories'],
+  ['comment', 'comments'],
+];
+
 function readBlock(block: Block, traits: CalendarTraits): Component | null {
   const component = parseBlock(block);
   const description = component && getText(component, 'description');
@@ -28,6 +37,10 @@ function readBlock(block: Block, traits: CalendarTraits): Component | null {
   }
   if (traits.isCancellation) component?.updatePropertyWithValue('status', 'CANCELLED');
   return component;
+}
+
+function listUnreadNouns(component: Component): string[] {
+  return UNREAD_PROPERTIES.filter(([name]) => component.hasProperty(name)).map(([, noun]) => noun);
 }
 
 function skipBlock({ name, text }: Block): PlanItem {
@@ -44,7 +57,12 @@ export function* planCalendar(text: string, context: PlanContext): Task<ImportPl
     isOwnExport: outline.includes('\nPRODID:-//Waylight//'),
     isCancellation: /^METHOD:CANCEL\b/im.test(outline) && !/^METHOD:(?!CANCEL)/im.test(outline),
   };
-  const reading = mapItems(blocks, (block) => readBlock(block, traits));
+  const unreadNouns = new Set<string>();
+  const reading = mapItems(blocks, (block) => {
+    const component = readBlock(block, traits);
+    for (const noun of component ? listUnreadNouns(component) : []) unreadNouns.add(noun);
+    return component;
+  });
   const parsed = yield* runSubtask(0.05, 0.35, reading);
   const components = groupBy(
     parsed.filter((component) => component !== null),
@@ -71,5 +89,7 @@ export function* planCalendar(text: string, context: PlanContext): Task<ImportPl
 
   const items = [...eventItems.flat(), ...todoItems, ...skippedItems];
   if (items.length === 0) throw new ImportError('This calendar has no events in it.');
-  return { format: 'icalendar', items, notices: [], ambiguousDate: null };
+  const notices =
+    unreadNouns.size > 0 ? [`The file’s ${formatList([...unreadNouns])} are left out.`] : [];
+  return { format: 'icalendar', items, notices, ambiguousDate: null };
 }

@@ -16,6 +16,7 @@ import {
   findSplitDate,
   fitNewExceptions,
   listStoredParts,
+  presumeUnended,
 } from './storedSeries';
 import { readTimes, toZone, type Zones } from './times';
 import { listExportedRows } from './writeCalendar';
@@ -235,8 +236,11 @@ function planWholeEvent(
   if (ownItem) return ownItem;
 
   const modifiedAt = getModifiedAt([group.main, ...group.overrides]);
-  const presumedSnapshots = account.findSource(key) ? {} : presumeEdited(id, context);
-  const item = { key, id, label, rows, adaptations, modifiedAt, presumedSnapshots };
+  const presumptions = !account.findSource(key) && {
+    presumedSnapshots: presumeEdited(id, context),
+    presumedBases: presumeUnended(rows, context),
+  };
+  const item = { key, id, label, rows, adaptations, modifiedAt, ...presumptions };
   const root = account.findRow('events', id);
   const isSplit =
     root?.rrule !== rows[0].rrule && findSplitDate(root, context.rows.events, account);

@@ -105,12 +105,20 @@ export function readRule(
   const [property, ...otherRules] = listProperties(component, 'rrule');
   if (!property) return null;
 
-  const { until: rawUntil, rscale, ...parts } = property[3] as Record<string, unknown>;
+  const { until: rawUntil, rscale, skip, ...parts } = property[3] as Record<string, unknown>;
   const isGregorian = rscale === undefined || rscale === 'GREGORIAN';
-  if (otherRules.length > 0 || component.hasProperty('exrule') || !isGregorian) {
-    adaptations.add('Part of its repeat rule couldn’t be kept, so check its dates.');
+  const rule =
+    isGregorian &&
+    !component.hasProperty('exrule') &&
+    adaptRule(ICAL.Recur.fromData(parts).toString(), adaptations);
+  if (!rule) {
+    adaptations.add('Waylight can’t follow its repeat, so only its first date comes in.');
+    return null;
   }
-  const rule = adaptRule(ICAL.Recur.fromData(parts).toString(), adaptations);
+
+  if (otherRules.length > 0) adaptations.add('It had several repeats; the first is kept.');
+  if (skip && skip !== 'OMIT')
+    adaptations.add('It skips any month that is too short for its date.');
   const until = parseTime(rawUntil, start.zone);
-  return rule && { ...rule, until: until && getLastDate(until, start) };
+  return { ...rule, until: until && getLastDate(until, start) };
 }

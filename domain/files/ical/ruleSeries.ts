@@ -1,9 +1,8 @@
-import { addMonths, getLatestDate, getYear, type LocalDate } from '../../dates/localDate';
-import { MONTHS_PER_YEAR } from '../../dates/units';
+import type { LocalDate } from '../../dates/localDate';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../recurrence/expand';
 import { formatRule, type Rule } from '../../recurrence/rule';
 import type { Adaptations } from '../fitText';
-import { EXPANSION_YEAR_COUNT } from '../limits';
+import { describeExpansionEnd, getExpansionEnd } from '../limits';
 import { getMinuteOfDay, getWallDate, type WallTime } from '../timeZones';
 import { listProperties, type Component } from './components';
 import { readRule } from './readEvent';
@@ -30,6 +29,30 @@ function continuesAfter({ rule, wallTime }: TimedRule, date: LocalDate): boolean
   return findNextOccurrenceDate(formatRule(rule), getWallDate(wallTime), date) !== null;
 }
 
+/** `timedRule` without the occurrences of `otherRules`. It stops on `end` if they overlap beyond it. */
+function subtractRules(
+  timedRule: TimedRule,
+  otherRules: readonly TimedRule[],
+  end: LocalDate,
+  adaptations: Adaptations,
+): RuleSeries {
+  const overlaps = otherRules
+    .filter(({ wallTime }) => getMinuteOfDay(wallTime) === getMinuteOfDay(timedRule.wallTime))
+    .map((other) => {
+      const dates = new Set(listDates(timedRule, end));
+      return { other, sharedDates: listDates(other, end).filter((date) => dates.has(date)) };
+    });
+  const excludedDates = overlaps.flatMap(({ sharedDates }) => sharedDates);
+  const overlapsLater =
+    overlaps.some(
+      ({ other, sharedDates }) => sharedDates.length > 0 && continuesAfter(other, end),
+    ) && continuesAfter(timedRule, end);
+  if (!overlapsLater) return { ...timedRule, excludedDates };
+
+  adaptations.add(describeExpansionEnd('Its repeat rules overlap', end));
+  return { ...timedRule, rule: { ...timedRule.rule, count: null, until: end }, excludedDates };
+}
+
 /** Whether `component` has several rules, or one that can repeat within a day. */
 function needsSeveralSeries(component: Component): boolean {
   const [first, ...others] = listProperties(component, 'rrule');
@@ -53,26 +76,11 @@ export function readRuleSeries(
   if (!rules || !exclusions)
     return [{ ...startOnly, rule: readRule(component, start, adaptations) }];
 
-  const startDate = getWallDate(start.wallTime);
-  const end = addMonths(getLatestDate(startDate, today), EXPANSION_YEAR_COUNT * MONTHS_PER_YEAR);
+  const end = getExpansionEnd(getWallDate(start.wallTime), today);
   rules.sort((left, right) => left.wallTime - right.wallTime);
-  const series = rules.map((timedRule, index) => {
-    const excludedDates = [...exclusions, ...rules.slice(0, index)]
-      .filter(({ wallTime }) => getMinuteOfDay(wallTime) === getMinuteOfDay(timedRule.wallTime))
-      .flatMap((other) => {
-        const dates = new Set(listDates(timedRule, end));
-        const sharedDates = listDates(other, end).filter((date) => dates.has(date));
-        if (
-          sharedDates.length > 0 &&
-          continuesAfter(timedRule, end) &&
-          continuesAfter(other, end)
-        ) {
-          adaptations.add(`Its repeat rules overlap, and are combined until ${getYear(end)}.`);
-        }
-        return sharedDates;
-      });
-    return { ...timedRule, excludedDates };
-  });
+  const series = rules.map((timedRule, index) =>
+    subtractRules(timedRule, [...exclusions, ...rules.slice(0, index)], end, adaptations),
+  );
   if (series.length > 1) adaptations.add(`It comes in as ${series.length} repeating events.`);
 
   const isStartCovered = [...rules, ...exclusions].some(

@@ -11,6 +11,8 @@ import { isCancelled, isValidDuration, readEvent, type SourceEvent } from './rea
 import { readRuleSeries } from './ruleSeries';
 import { getSeriesDate, readTimes, toZone, type CalendarTime, type Zones } from './times';
 
+const UNREAD_CHANGE_MESSAGE = 'A change to one of its dates couldn’t be read.';
+
 /** By the date that the rule gives. Null cancels that date. */
 type EventsByDate = Map<LocalDate, SourceEvent | null>;
 
@@ -125,7 +127,7 @@ function applyExceptions(
 
   for (const override of overrides) {
     const [time] = readTimes(override, 'recurrence-id', zones, adaptations);
-    if (!time) adaptations.add('A change to one of its dates couldn’t be read.');
+    if (!time) adaptations.add(UNREAD_CHANGE_MESSAGE);
     if (!time || !isOwnTime(time)) continue;
     const isOutdated = getSequence(override) < getSequence(main);
     if (isOutdated && excludedKeys.has(getOccurrenceKey(series, time))) continue;
@@ -136,7 +138,8 @@ function applyExceptions(
     const replacement = isCancelled(override)
       ? null
       : readEvent(override, zones, adaptations, main);
-    if (isRange) rangeOverrides.set(date, replacement);
+    if (!replacement && !isCancelled(override)) adaptations.add(UNREAD_CHANGE_MESSAGE);
+    else if (isRange) rangeOverrides.set(date, replacement);
     else replaceOccurrence(series, time, replacement);
   }
   return rrule && rangeOverrides.size > 0 ? splitSeries(series, rrule, rangeOverrides) : [series];

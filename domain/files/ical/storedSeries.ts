@@ -11,9 +11,10 @@ import { findSlot, getBaseEvent, resolveSeries, type Series } from '../../events
 import type { Id } from '../../records/ids';
 import { putRow, type Mutation } from '../../records/mutations';
 import type { CalendarEvent } from '../../records/types';
-import { getRuleEnd } from '../../recurrence/rule';
+import { getRuleEnd, NO_END, setRuleEnd } from '../../recurrence/rule';
 import type { AccountIndex } from '../AccountIndex';
 import type { Adaptations } from '../fitText';
+import { getExpansionEnd } from '../limits';
 import { memoize } from '../memoize';
 import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
 import { getMinuteOfDay, getWallDate, type WallTime } from '../timeZones';
@@ -73,6 +74,28 @@ export function findSplitDate(
     (event.date === nextDate || event.title === root.title) &&
     !account.findSourceByTarget('item', event.id);
   return events.some(isContinuation) ? until : null;
+}
+
+/**
+ * By id: the snapshots of the stored series that differ from `fileRows` only in having no end, where
+ * the import has set that end. Release 1.0.0 set none, so the difference is no edit of the user's.
+ */
+export function presumeUnended(
+  fileRows: readonly EventInput[],
+  { account, today }: { account: AccountIndex; today: LocalDate },
+): Record<Id, Snapshot> {
+  const entries = fileRows.flatMap((row) => {
+    const stored = account.findRow('events', row.id);
+    if (!row.rrule || !stored) return [];
+    // The conversion to local dates can move the end a day back.
+    const isEndedByImport =
+      (getRuleEnd(row.rrule).until ?? '') >= addDays(getExpansionEnd(today, today), -1);
+    const snapshot = createSnapshot('events', { ...row, rrule: setRuleEnd(row.rrule, NO_END) });
+    return isEndedByImport && matchesSnapshot('events', stored, snapshot)
+      ? [[row.id, snapshot]]
+      : [];
+  });
+  return Object.fromEntries(entries);
 }
 
 /** Several parts have a slot on one date if their event repeats within a day. */

@@ -48,7 +48,12 @@ export function readTimes(
   return listProperties(component, name).flatMap(([, { tzid }, type, ...values]) => {
     const zone = tzid && type !== 'date' ? zones.findZone(tzid) : zones.device;
     if (!zone) adaptations.add(`Its time zone, ${tzid}, is unknown, so its times are as written.`);
-    return values.flatMap((value) => parsePeriod(value, zone ?? zones.device) ?? []);
+    return values.flatMap((value) => {
+      const period = parsePeriod(value, zone ?? zones.device);
+      const isUnreadable = !period && /\d/.test(String(value));
+      if (isUnreadable) adaptations.add('One of the dates given for it couldn’t be read.');
+      return period ?? [];
+    });
   });
 }
 

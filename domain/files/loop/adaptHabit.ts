@@ -74,7 +74,9 @@ function adaptTarget({ target, dayCount }: LoopHabit, adaptations: Adaptations):
     return 1;
   }
   if (target.isMaximum) {
-    adaptations.add('Its target was a limit, so each day logged within it is a check-off.');
+    adaptations.add(
+      'Its target was a limit, so each past day within it is a check-off. From now on it is an amount to reach.',
+    );
   } else if (dayCount > 1) {
     adaptations.add(
       `Its target was a total for ${dayCount} days, so each day with an amount is a check-off.`,

@@ -26,7 +26,12 @@ export type Preview = {
   isUpdating?: boolean;
 };
 
-export type ImportResult = { importId: Id; isRestore: boolean; items: PlanItem[]; skippedItems: PlanItem[] };
+export type ImportResult = {
+  importId: Id;
+  isRestore: boolean;
+  items: PlanItem[];
+  skippedItems: PlanItem[];
+};
 
 export type UndoResult = 'undone' | 'undoneExceptEdits' | 'cancelled';
 
