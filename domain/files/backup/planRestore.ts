@@ -132,7 +132,7 @@ function listObsoleteOverrides(series: Row, savedOverrides: Row[], context: Rest
   const savedStamps = [series, ...savedOverrides].map((row) =>
     getContentStamp('events', row, backup.account),
   );
-  return account.listChildren(mapId(series)).flatMap(({ row }) => {
+  return account.listChildren(mapId(series), 'events').flatMap(({ row }) => {
     if (savedIds.has(row.id)) return [];
     const { stamp, restored } = getSide('events', row, account);
     const isUnedited = stamp === restored?.modifiedAt;
@@ -160,7 +160,7 @@ function hasNoDates({ id }: Row, backup: AccountIndex): boolean {
 /** A series with its overrides is one item, as it is one event everywhere else. */
 function planEvent(event: Row, context: RestoreContext): PlanItem {
   const item = planRow('events', event, context);
-  const overrides = context.backup.account.listChildren(event.id).map(({ row }) => row);
+  const overrides = context.backup.account.listChildren(event.id, 'events').map(({ row }) => row);
   const parts = [
     item,
     ...overrides

@@ -24,7 +24,8 @@ const REKEYED_TABLES = ['visions', 'goals', 'routines', 'events', 'todos'] as co
 
 /** The pairs of a row that only `origin` has and the copy that release 1.0.0 made in `target`. */
 function* pairRekeyedRows(origin: IndexedRows, target: IndexedRows): Task<[Id, Id][]> {
-  const missingRows = REKEYED_TABLES.flatMap((table) =>
+  const tables = REKEYED_TABLES.filter((table) => target.rows[table].length > 0);
+  const missingRows = tables.flatMap((table) =>
     origin.rows[table].flatMap(({ id }) =>
       target.account.findRow(table, id) ? [] : { table, id },
     ),

@@ -1,3 +1,6 @@
+import { groupBy } from '../../collections';
+import { addMonths } from '../../dates/localDate';
+import { foldText } from '../../text/search';
 import { ImportError } from '../ImportError';
 import { matchEditedTodos, planTodos } from '../planTodos';
 import type { SourceTodo } from '../sourceTodo';
@@ -45,7 +48,8 @@ export function* planTodoTable(
     ...settings,
     weekStart: context.rows.users[0]?.week_start ?? 'mon',
     deviceZone: getDeviceZone(context.timeZone),
-    goals: context.rows.goals,
+    goalsByTitle: groupBy(context.rows.goals, ({ title }) => foldText(title)),
+    latestFinishedDate: addMonths(context.today, 1),
   };
   const reading = mapItems(table.rows, (row) => dialect.readRow(row, readerContext));
   const rowTodos = yield* runSubtask(0, 0.3, reading);

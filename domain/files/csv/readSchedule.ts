@@ -1,5 +1,5 @@
 import { convertInstant, isInstant, parseDateCell, type DateSettings } from './dateCells';
-import type { WeekStart } from '../../dates/localDate';
+import type { LocalDate, WeekStart } from '../../dates/localDate';
 import { parseSchedule } from '../../phrases/parseSchedule';
 import type { Goal } from '../../records/types';
 import { formatRule } from '../../recurrence/rule';
@@ -12,7 +12,10 @@ import type { TimeZone } from '../timeZones';
 export type ReaderContext = DateSettings & {
   weekStart: WeekStart;
   deviceZone: TimeZone;
-  goals: readonly Goal[];
+  /** By the `foldText` form of the title. */
+  goalsByTitle: ReadonlyMap<string, readonly Goal[]>;
+  /** A finished to-do's date without a year is the last up to this one. */
+  latestFinishedDate: LocalDate;
 };
 
 export function setDueInstant({ fields }: SourceTodo, epochMs: number, zone: TimeZone): void {

@@ -1,5 +1,4 @@
 import { toInstant, type Instant } from '../../dates/instant';
-import { addMonths } from '../../dates/localDate';
 import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS, type Priority } from '../../records/constants';
 import { foldText } from '../../text/search';
 import { chooseReminder } from '../ical/reminders';
@@ -68,7 +67,7 @@ function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext)
 /** Must follow `readCompletion`, because the date of a finished to-do is not far ahead. */
 function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
   const { fields, initialFields } = todo;
-  const latestDate = fields.done ? addMonths(context.today, 1) : undefined;
+  const latestDate = fields.done ? context.latestFinishedDate : undefined;
   readDueDate(todo, row.date ?? '', { ...context, latestDate });
   // Otherwise everything that was finished long ago would count as done today.
   if (fields.done && fields.due_date && fields.due_date < context.today) {
@@ -90,8 +89,8 @@ function readReminder(todo: SourceTodo, text: string): void {
   todo.fields.remind_min = chooseReminder([Number(text)], todo.adaptations);
 }
 
-function readGoal(todo: SourceTodo, title: string, { goals }: ReaderContext): void {
-  const matches = goals.filter((candidate) => foldText(candidate.title) === foldText(title));
+function readGoal(todo: SourceTodo, title: string, { goalsByTitle }: ReaderContext): void {
+  const matches = goalsByTitle.get(foldText(title)) ?? [];
   const goal = matches.find(({ status }) => status === 'active') ?? matches[0];
   // Titles are not unique, so a to-do that already exists keeps its link.
   if (goal) todo.initialFields.goal_id = goal.id;

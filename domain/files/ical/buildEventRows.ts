@@ -166,11 +166,12 @@ function buildRuleRows(
     !localSeries ||
     (calendar.hasSingleRows && localSeries.some(({ dayShift }) => dayShift !== 0))
   ) {
-    const dates = listExpandedDates(rule, startDate, calendar.today);
+    const rows = buildSingleEvents(listExpandedDates(rule, startDate, calendar.today));
+    const dates = rows.map(({ date }) => date).sort();
     adaptations.add(
       `Its repeat can’t be said in local dates, so it comes in as single events, from ${dates[0] ?? startDate} to ${dates.at(-1) ?? startDate}.`,
     );
-    return buildSingleEvents(dates);
+    return rows;
   }
 
   if (lastDate) {

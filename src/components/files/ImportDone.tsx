@@ -9,6 +9,7 @@ import { Screen } from '@/shared/components/Screen';
 import { TextButton } from '@/shared/components/TextButton';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { describeWrittenItems } from '@domain/files/planGroups';
+import { describeRecords } from '@domain/records/labels';
 
 const TODAY_DESTINATION = { label: 'Open Today', href: '/' } as const;
 
@@ -26,6 +27,11 @@ function getNextAction({ isRestore, items }: ImportResult) {
   return { label, onPress: () => router.dismissTo(href) };
 }
 
+function describeResult({ items, skippedItems }: ImportResult): string {
+  const summary = describeWrittenItems(items);
+  return skippedItems.length > 0 ? `${summary} Left out ${describeRecords(skippedItems)}.` : summary;
+}
+
 type ImportDoneProps = { result: ImportResult; onUndo: () => void; onChooseFile: () => void };
 
 export function ImportDone({ result, onUndo, onChooseFile }: ImportDoneProps) {
@@ -39,7 +45,7 @@ export function ImportDone({ result, onUndo, onChooseFile }: ImportDoneProps) {
       <EmptyState
         picture={<EmptyArt kind="completed" />}
         title={result.isRestore ? 'Your backup is restored' : 'Your file is imported'}
-        message={describeWrittenItems(result.items)}
+        message={describeResult(result)}
         action={getNextAction(result)}
         secondaryAction={{ label: 'Undo', icon: Undo2, onPress: onUndo }}
       />

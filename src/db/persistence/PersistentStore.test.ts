@@ -20,6 +20,7 @@ import {
   buildTodo,
 } from '../../../test/support/rows';
 import { TestDevice } from '../../../test/support/TestDevice';
+import { commitMutations } from '../commitMutations';
 import { selectIsHistoryLoaded, selectSessionStatus } from '../selectors/sync';
 import { settingsChanged } from '../settingsSlice';
 
@@ -57,6 +58,16 @@ test('a queue of many buckets keeps its order across a restart', async () => {
   await device.restart();
 
   expect(device.listUnsentOps().map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a flush stores a commit whose notification is deferred', async () => {
+  const mutations = [putRow('todos', buildTodo())];
+  device.runtime.store.dispatch(commitMutations(mutations, { defersNotification: true }));
+
+  await device.runtime.flushStorage();
+  await device.killAndRestart();
+
+  expect(device.listUnsentOps()).toHaveLength(1);
 });
 
 test('a commit is stored without a flush or a timer', async () => {

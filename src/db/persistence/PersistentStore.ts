@@ -49,7 +49,7 @@ export class PersistentStore {
         getItem: async () => this.savedState,
         setItem: (_key, state: StoredState) => {
           this.stagedState = { ...state };
-          return this.save();
+          return this.saveStagedState();
         },
         removeItem: () => this.bucketStore.removeManifest(),
       },
@@ -82,24 +82,7 @@ export class PersistentStore {
   save(): Promise<boolean> {
     // The store may not have notified its subscribers yet.
     this.flushChangedState();
-    this.queuedSave ??= this.runExclusive(async () => {
-      this.queuedSave = undefined;
-      if (!this.persistor) return false;
-      await this.writeState();
-      if (this.store.getState().status.hasSaveFailed) {
-        this.store.dispatch(statusChanged({ hasSaveFailed: false }));
-      }
-      return true;
-    }).catch(async (error) => {
-      this.queuedSave = undefined;
-      const isTooNew = error instanceof NewerStoreError;
-      this.store.dispatch(
-        statusChanged(isTooNew ? { storage: 'storeTooNew' } : { hasSaveFailed: true }),
-      );
-      await this.removeObsoleteKeys();
-      return false;
-    });
-    return this.queuedSave;
+    return this.saveStagedState();
   }
 
   /** Replaces a store that cannot be opened with an empty one. */
@@ -170,6 +153,27 @@ export class PersistentStore {
   /** Runs `task` while nothing else uses the storage. */
   protected runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.enqueueTask(task);
+  }
+
+  private saveStagedState(): Promise<boolean> {
+    this.queuedSave ??= this.runExclusive(async () => {
+      this.queuedSave = undefined;
+      if (!this.persistor) return false;
+      await this.writeState();
+      if (this.store.getState().status.hasSaveFailed) {
+        this.store.dispatch(statusChanged({ hasSaveFailed: false }));
+      }
+      return true;
+    }).catch(async (error) => {
+      this.queuedSave = undefined;
+      const isTooNew = error instanceof NewerStoreError;
+      this.store.dispatch(
+        statusChanged(isTooNew ? { storage: 'storeTooNew' } : { hasSaveFailed: true }),
+      );
+      await this.removeObsoleteKeys();
+      return false;
+    });
+    return this.queuedSave;
   }
 
   private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
