@@ -34,6 +34,13 @@ describe('a series whose dates need exceptions for ever', () => {
     expect(result.items[0].adaptations).toEqual([expect.stringContaining('the end of 2037')]);
   });
 
+  test('is extended by an import in a later year', () => {
+    const account = new ImportAccount();
+    account.importFile(NEW_YORK_FILE);
+    const result = account.importFile(NEW_YORK_FILE, { today: '2030-06-01' });
+    expect(listDates(result, '2040-12-25', '2099-12-31')).toEqual(['2040-12-31']);
+  });
+
   test('gains its end without a conflict if release 1.0.0 imported it', () => {
     const account = new ImportAccount();
     const { events, import_sources } = account.importFile(NEW_YORK_FILE);

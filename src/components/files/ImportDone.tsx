@@ -29,7 +29,9 @@ function getNextAction({ isRestore, items }: ImportResult) {
 
 function describeResult({ items, skippedItems }: ImportResult): string {
   const summary = describeWrittenItems(items);
-  return skippedItems.length > 0 ? `${summary} Left out ${describeRecords(skippedItems)}.` : summary;
+  return skippedItems.length > 0
+    ? `${summary} Left out ${describeRecords(skippedItems)}.`
+    : summary;
 }
 
 type ImportDoneProps = { result: ImportResult; onUndo: () => void; onChooseFile: () => void };
