@@ -40,7 +40,7 @@ export class RoundEdits {
     op: ValidUpsertOp,
     before: SyncRecord | undefined,
     after: SyncRecord,
-  ) {
+  ): void {
     const replacedStamp = before?.state.creation_stamp;
     if (after.state.creation_stamp === replacedStamp) return;
     const generated_date = (op.payload as Todo).due_date ?? undefined;

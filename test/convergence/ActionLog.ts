@@ -242,9 +242,9 @@ export class ActionLog {
   /** Whether the fact is a date of a routine that ends again if its removed continuation returns. */
   isEndedByContinuation(key) {
     const id = key.match(/^routines\/(.+)\.(start|end)_date$/)?.[1];
-    return (
-      id !== undefined && this.listRemovals(`routines/${getContinuationId({ id })}`).length > 0
-    );
+    if (!id) return false;
+    const rowKey = `routines/${getContinuationId({ id })}`;
+    return this.listRemovals(rowKey).length + this.countAncestorRemovals(rowKey) > 0;
   }
 
   assertExpectedState(state) {

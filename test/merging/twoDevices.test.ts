@@ -424,6 +424,17 @@ describe.each([
     expect(calendar.listValues('note')).toEqual([null, 'Wear black']);
   });
 
+  test('a new repeat that takes back a partial move takes an edited occurrence back too', async () => {
+    const calendar = SeriesCalendar.create({}, phone.runtime.store);
+    calendar.move('02-08', '02-09', 'following');
+    await reconnect();
+    calendar.edit('02-01', 'all', { rrule: 'FREQ=DAILY;COUNT=20' });
+    new SeriesCalendar(tablet.runtime.store).edit('02-16', 'this', { note: 'Wear black' });
+    await reconnect();
+    const notedOccurrences = calendar.listOccurrences().filter(({ event }) => event.note);
+    expect(notedOccurrences).toMatchObject([{ date: '2027-02-15' }]);
+  });
+
   describe('diary text', () => {
     const getDay = (device, date = '2027-01-09') => selectDiaryDay(device.getState(), date);
     const tapMood = (device, mood) =>
