@@ -54,7 +54,7 @@ export const todoSchema = z
     /** The date of the series that a moved round stands for. Null means `due_date`. */
     series_date: makeOptional(dateField),
     /** For a later round: the hash of the values with which it was generated. */
-    generated_hash: makeOptional(z.string().check(z.regex(/^[0-9a-f]{12}$/))),
+    generated_hash: makeOptional(z.string().check(z.regex(/^[0-9a-f]{1,12}$/))),
     duration_min: makeOptional(
       createIntegerField(1, MAX_DURATION_MINUTES, 'Choose a length of up to 24 hours.'),
     ),
