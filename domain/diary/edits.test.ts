@@ -96,7 +96,7 @@ test.each([
 
 test.each([
   ['nothing', { body: 'Rain' }, { body: 'Frost', other_versions: ['Rain'] }],
-  ['typing', { body: 'Rain!' }, { body: 'Rain!', other_versions: ['Frost', 'Rain'] }],
+  ['typing', { body: 'Rain!' }, { body: 'Rain!', other_versions: ['Frost'] }],
   [
     'a pulled version',
     { body: 'Rain', other_versions: ['Fog'] },

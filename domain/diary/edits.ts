@@ -86,7 +86,7 @@ export function undoResolution(
   const currentTexts = day.entry ? listTexts(day.entry) : [];
   const isEdited = splitBody(text).some((part) => !currentTexts.includes(part));
   const [body = '', ...versions] = isEdited
-    ? [...currentTexts, ...listTexts(entry)]
+    ? [...currentTexts, ...listOtherVersions(entry, text)]
     : [...listTexts(entry), ...listOtherVersions(day.entry, text)];
   return saveContent(day, buildTexts(body, versions), now);
 }
