@@ -126,7 +126,7 @@ export class AccountIndex {
    */
   findItemId(table: TableName, key: string, releasedKeys = [key]): Id | undefined {
     const knownId = this.findSource(key)?.target_id ?? this.matchedIds.get(key);
-    if (knownId || this.rows[table].length === 0) return knownId;
+    if (knownId || this.groupDerivedRows(table).size === 0) return knownId;
     const releasedIds = releasedKeys.flatMap((releasedKey) => this.listReleasedIds(releasedKey));
     return [this.deriveItemId(key), ...releasedIds].find(
       (id) => this.findRow(table, id) && !this.claimedIds.has(id),

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { listBatches } from './batches';
+import { listBatches, toBatches } from './batches';
 import { planUndo } from './planUndo';
 import { finishTask, ImportAccount } from '../../test/support/ImportAccount';
 import { buildException } from '../../test/support/ops';
 import { buildEvent, buildTodo } from '../../test/support/rows';
-import { updateRow } from '../records/mutations';
+import { deleteRow, updateRow } from '../records/mutations';
 import { getTableDefinition } from '../records/tables';
 
 function planBatches(account, content) {
@@ -50,6 +50,13 @@ test('an Undo deletes the rows of each bucket consecutively', () => {
 
   const visitedKeys = bucketKeys.filter((key, index) => key !== bucketKeys[index - 1]);
   expect(visitedKeys).toEqual([...new Set(bucketKeys)]);
+});
+
+test('the number of batches does not grow with a large bucket', () => {
+  const countBatches = (length) =>
+    toBatches(Array.from({ length }, () => deleteRow('todos', 'id'))).length;
+
+  expect(countBatches(100_000)).toBe(countBatches(10_000));
 });
 
 test('an Undo leaves no copy of its log on the device', () => {

@@ -1,9 +1,9 @@
 import { AccountIndex } from './AccountIndex';
 import { deleteDisplacedLogs, writeLog } from './importLog';
 import { describeWrittenItems, listAcceptedItems } from './planGroups';
-import { groupItems, mapTasks, runSubtask, type Task } from './task';
+import { groupItems, mapItems, mapTasks, runSubtask, type Task } from './task';
 import type { AccountContext, ImportPlan } from './types';
-import { splitIntoChunks } from '../collections';
+import { addToGroup, splitIntoChunks } from '../collections';
 import { toLocalDate } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { CommitOptions, Mutation } from '../records/mutations';
@@ -11,6 +11,12 @@ import { getDependencyRank, getTableDefinition, TABLE_NAMES } from '../records/t
 
 /** Small enough to commit within a few frames on a phone. */
 const BATCH_SIZE = 50;
+
+/** An edit or a delete of a diary entry computes the SHA-1 of its text. */
+const DIARY_BATCH_SIZE = 3;
+
+/** Each batch copies its bucket, so the time stays linear only if their number is bounded. */
+const MAX_BATCHES_PER_BUCKET = 40;
 
 /** Twice the number of dependency ranks, so that every delete follows every write. */
 const LAST_POSITION = 4 * TABLE_NAMES.length;
@@ -23,8 +29,11 @@ export type Batch = { mutations: Mutation[]; options: CommitOptions };
 
 export type ImportRequest = { importId: Id; fileName: string; appliesChanges: boolean };
 
+/** `mutations` must belong to one table. */
 export function toBatches(mutations: readonly Mutation[], options: CommitOptions = {}): Batch[] {
-  return splitIntoChunks(mutations, BATCH_SIZE).map((chunk) => ({ mutations: chunk, options }));
+  const minSize = mutations[0]?.table === 'diary_entries' ? DIARY_BATCH_SIZE : BATCH_SIZE;
+  const size = Math.max(minSize, Math.ceil(mutations.length / MAX_BATCHES_PER_BUCKET));
+  return splitIntoChunks(mutations, size).map((chunk) => ({ mutations: chunk, options }));
 }
 
 /**
@@ -43,10 +52,15 @@ export function* orderBatches(
     const position = kind === 'delete' ? LAST_POSITION - rank : rank;
     return `${position}/${row && getTableDefinition(table).getBucketKey?.(row)}`;
   });
-  const orderedMutations = [...groups]
+  return [...groups]
     .sort(([leftKey], [rightKey]) => parseInt(leftKey, 10) - parseInt(rightKey, 10))
-    .flatMap(([, group]) => group);
-  return toBatches(orderedMutations, options);
+    .flatMap(([, group]) => toBatches(group, options));
+}
+
+function getStage({ table, id }: Mutation, account: AccountIndex): Stage {
+  const isStored = account.findRow(table, id) !== undefined;
+  if (table === 'import_sources') return isStored ? 'sourceEdits' : 'sourceAdditions';
+  return isStored ? 'edits' : 'additions';
 }
 
 /**
@@ -62,13 +76,16 @@ export function* listBatches(
   const { rows, now } = context;
   const account = new AccountIndex(context);
   const items = listAcceptedItems(plan.items, appliesChanges);
-  const mutations = [...items, plan].flatMap((entry) => entry.mutations ?? []);
-  const grouping = groupItems(mutations, ({ table, id }): Stage => {
-    const isStored = account.findRow(table, id) !== undefined;
-    if (table === 'import_sources') return isStored ? 'sourceEdits' : 'sourceAdditions';
-    return isStored ? 'edits' : 'additions';
+  const summary = describeWrittenItems(items);
+  const mutations: Mutation[] = [];
+  const mutationsByStage = new Map<Stage, Mutation[]>();
+  const grouping = mapItems([...items, plan], (entry) => {
+    for (const mutation of entry.mutations ?? []) {
+      mutations.push(mutation);
+      addToGroup(mutationsByStage, getStage(mutation, account), mutation);
+    }
   });
-  const mutationsByStage = yield* runSubtask(0, 0.1, grouping);
+  yield* runSubtask(0, 0.1, grouping);
 
   const ordering = mapTasks(STAGES, (stage) => {
     // An added row needs a fresh stamp, or the tombstone of its deletion would win.
@@ -78,7 +95,7 @@ export function* listBatches(
   });
   const batches = (yield* runSubtask(0.1, 0.3, ordering)).flat();
 
-  const header = { import_id: importId, file_name: fileName, summary: describeWrittenItems(items) };
+  const header = { import_id: importId, file_name: fileName, summary };
   const log = yield* runSubtask(0.3, 1, writeLog(header, mutations, { account, now }));
   return [
     ...toBatches(log),
