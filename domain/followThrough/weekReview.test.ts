@@ -7,7 +7,7 @@ import {
   sumChecks,
 } from './weekReview';
 import { buildLog, buildMonthly, buildWeekly } from '../../test/support/routineLogs';
-import { buildGoal, buildRoutine } from '../../test/support/rows';
+import { buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
 import { listDates } from '../dates/localDate';
 import { buildContinuedLog } from '../routines/lineage';
 
@@ -80,6 +80,22 @@ describe('sumChecks for a monthly quota', () => {
     const range = { start: '2027-03-29', end: '2027-04-04' };
     expect(sumChecks([log], range, range.end).plannedCount).toBe(1);
   });
+
+  test('plans no share of a met month for the next month', () => {
+    const checks = listDates({ start: '2027-03-01', end: '2027-03-22' });
+    const range = { start: '2027-03-29', end: '2027-04-04' };
+    const log = buildLog({ ...buildMonthly(22), checks });
+    expect(sumChecks([log], range, range.end).plannedCount).toBe(3);
+  });
+
+  test('plans one check for a weekly quota that replaces a met month on Sunday', () => {
+    const log = buildLog({
+      ...buildWeekly(5),
+      earlier_frequencies: [{ ...buildMonthly(6), end_date: '2027-01-16' }],
+      checks: listDates({ start: '2027-01-04', end: '2027-01-09' }),
+    });
+    expect(sumChecks([log], week, week.end).plannedCount).toBe(1);
+  });
 });
 
 describe('a weekly quota that is carried on in the middle of the week', () => {
@@ -98,6 +114,14 @@ describe('a weekly quota that is carried on in the middle of the week', () => {
   test('is planned for each goal as its progress expects', () => {
     const goalWeeks = listGoalWeeks([original, continuation], week, week.end);
     expect(goalWeeks.map(({ totals }) => totals.plannedCount)).toEqual([2, 2]);
+  });
+
+  test('is not planned for the closed goal once the continuation has met it', () => {
+    const { routine, goal } = continuation;
+    const dates = listDates({ start: '2027-01-14', end: '2027-01-16' });
+    const rows = { ...buildRows(routine), checks: dates.map((date) => buildCheck(routine, date)) };
+    const metLog = buildContinuedLog(rows, [buildRows(original.routine)], goal);
+    expect(listGoalWeeks([original, metLog], week, week.end)).toMatchObject([{ goal }]);
   });
 });
 

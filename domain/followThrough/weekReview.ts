@@ -20,6 +20,7 @@ import { skipDays } from '../routines/breaks';
 import { isWholeDayBreak } from '../routines/dueRule';
 import { getImmediateEndDate } from '../routines/endRoutine';
 import { countExpectedChecks, getExpectation, getPeriodTarget } from '../routines/expectation';
+import { roundUpToChecks, sumExpectedUnits } from '../routines/expectedUnits';
 import { getFrequencyOn, getPeriodUnit } from '../routines/frequency';
 import { changeFrequency } from '../routines/frequencyChange';
 import {
@@ -63,40 +64,60 @@ function joinContinuedLogs(logs: readonly RoutineLog[]): RoutineLog[] {
     .map((log) => (hasPredecessor(log) ? getLifetimeLog(log) : log));
 }
 
-/** What the quotas on the days of `range` ask for, less their periods' checks on other days. */
-function countQuotaRemainder(log: RoutineLog, range: DateRange, week: DateRange): number {
-  const remaindersByPeriod = new Map<string, number>();
+/** The lifetime log of the last continuation of `log` among `logs`, or else its own. */
+function findWholeLog(log: RoutineLog, logs: readonly RoutineLog[]): RoutineLog {
+  const { id } = log.routine;
+  const continuation = logs.find(({ lineage }) => lineage?.predecessors.at(-1)?.id === id);
+  return continuation ? findWholeLog(continuation, logs) : getLifetimeLog(log);
+}
+
+/** Each period's share of `range`, but no more than the period's checks on other days leave. */
+function countQuotaChecks(log: RoutineLog, range: DateRange, week: DateRange): number {
+  const quotasByPeriod = new Map<string, { shareUnits: number; remainder: number }>();
   for (const date of listDates(range).filter((day) => getExpectation(log, day) === 'quota')) {
     const frequency = getFrequencyOn(log.routine, date);
     const period = getPeriodUnit(frequency) === 'month' ? getMonthRange(date) : week;
     const key = `${period.start}/${period.end}`;
-    const remainder =
-      remaindersByPeriod.get(key) ??
-      getPeriodTarget(log, frequency, period) - listCheckDates(log, period).length;
-    remaindersByPeriod.set(key, remainder + Number(isCheckedOn(log, date)));
+    const quota = quotasByPeriod.get(key) ?? {
+      shareUnits: 0,
+      remainder: getPeriodTarget(log, frequency, period) - listCheckDates(log, period).length,
+    };
+    quota.shareUnits += sumExpectedUnits(frequency, { start: date, end: date });
+    quota.remainder += Number(isCheckedOn(log, date));
+    quotasByPeriod.set(key, quota);
   }
-  return sumBy([...remaindersByPeriod.values()], (remainder) => Math.max(remainder, 0));
+  return sumBy([...quotasByPeriod.values()], ({ shareUnits, remainder }) =>
+    Math.min(roundUpToChecks(shareUnits), Math.max(remainder, 0)),
+  );
 }
 
 /** As goal progress expects, except that a quota asks no more than its periods still need. */
-function countPlannedChecks(log: RoutineLog, elapsedRange: DateRange, week: DateRange): number {
+function countPlannedChecks(
+  log: RoutineLog,
+  wholeLog: RoutineLog,
+  elapsedRange: DateRange,
+  week: DateRange,
+): number {
   const range = intersectRanges(elapsedRange, log.activeRange);
   const dueDates = listDates(range).filter((date) => getExpectation(log, date) === 'check');
-  const maxCount = dueDates.length + countQuotaRemainder(getLifetimeLog(log), range, week);
+  const maxCount = dueDates.length + countQuotaChecks(wholeLog, range, week);
   return Math.min(countExpectedChecks(log, range), maxCount);
 }
 
-/** Counts the days of `week` up to `today`. */
+/** Counts the days of `week` up to `today`. `allLogs` also holds the continuations of `logs`. */
 export function sumChecks(
   logs: readonly RoutineLog[],
   week: DateRange,
   today: LocalDate,
+  allLogs = logs,
 ): CheckTotals {
   const range = { start: week.start, end: getEarliestDate(week.end, today) };
   const joinedLogs = joinContinuedLogs(logs);
   return {
     keptCount: sumBy(joinedLogs, (log) => listCheckDates(log, range).length),
-    plannedCount: sumBy(joinedLogs, (log) => countPlannedChecks(log, range, week)),
+    plannedCount: sumBy(joinedLogs, (log) =>
+      countPlannedChecks(log, findWholeLog(log, allLogs), range, week),
+    ),
     hasBreak: listDates(range).some((date) => isWholeDayBreak(logs, date)),
   };
 }
@@ -110,8 +131,8 @@ export function listGoalWeeks(
   return [...groupBy(logs, ({ goal }) => goal)]
     .map(([goal, goalLogs]) => ({
       goal,
-      totals: sumChecks(goalLogs, week, today),
-      previousTotals: sumChecks(goalLogs, getPreviousWeek(week), today),
+      totals: sumChecks(goalLogs, week, today, logs),
+      previousTotals: sumChecks(goalLogs, getPreviousWeek(week), today, logs),
     }))
     .filter(({ totals }) => totals.plannedCount > 0 || totals.keptCount > 0);
 }

@@ -38,6 +38,15 @@ describe('isSlipping', () => {
       'a last week that met an earlier, lower quota',
       { ...buildWeekly(5), earlier_frequencies: ONCE_A_WEEK_UNTIL_MONDAY, checks: toDates(5) },
     ],
+    [
+      'a last week under a monthly quota',
+      {
+        ...buildWeekly(2),
+        earlier_frequencies: [{ ...buildMonthly(1), end_date: toDate(13) }],
+        start_date: toDate(1),
+        checks: toDates(1),
+      },
+    ],
     ['two missed days after a quota', { earlier_frequencies: ONCE_A_WEEK_UNTIL_MONDAY }],
   ])('is false for %s', (_, fields) => {
     expect(isSlipping(buildLog(fields), TODAY, 'mon')).toBe(false);

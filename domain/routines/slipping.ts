@@ -1,5 +1,5 @@
 import { getExpectation, getPeriodTarget } from './expectation';
-import { getFrequencyOn, getPeriod } from './frequency';
+import { getFrequencyOn, getPeriod, getPeriodUnit, listFrequencySpans } from './frequency';
 import { memoizeByLog } from './memoizeByLog';
 import { getLifetimeLog, isCheckedOn, listCheckDates, type RoutineLog } from './routineLog';
 import { addDays, type LocalDate, type WeekStart } from '../dates/localDate';
@@ -23,8 +23,15 @@ function isQuotaSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart
   const frequency = getFrequencyOn(log.routine, today);
   const period = getPeriod(frequency, today, weekStart);
   const lastPeriod = getPeriod(frequency, addDays(period.start, -1), weekStart);
+  // A monthly quota asks nothing of any one week.
+  const followsMonthlyQuota =
+    getPeriodUnit(frequency) === 'week' &&
+    listFrequencySpans(log.routine, lastPeriod).some(
+      (span) => getPeriodUnit(span.frequency) === 'month',
+    );
   return (
     lastPeriod.start >= log.activeRange.start &&
+    !followsMonthlyQuota &&
     listCheckDates(log, period).length === 0 &&
     listCheckDates(log, lastPeriod).length < getPeriodTarget(log, frequency, lastPeriod) / 2
   );
