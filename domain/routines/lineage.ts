@@ -1,4 +1,5 @@
 import { getBreakRange } from './breakRanges';
+import { buildRoutineCheck } from './checks';
 import { buildAmountFields, getRemainderId } from './dayAmounts';
 import { listFrequencySpans } from './frequency';
 import { buildRoutineLog, type RoutineLog } from './routineLog';
@@ -38,6 +39,15 @@ export function mapPredecessors(routines: Readonly<Record<Id, Routine>>): Map<Id
     }
   }
   return predecessors;
+}
+
+/**
+ * `routine`, ended before its `continuation` starts. The two overlap if devices carried it on with
+ * different closing days, because the merge keeps the first start and the last end.
+ */
+export function trimOverlap(routine: Routine, continuation: Routine): Routine {
+  const end_date = addDays(continuation.start_date, -1);
+  return (routine.end_date ?? MAX_DATE) > end_date ? { ...routine, end_date } : routine;
 }
 
 /** The checks or day rows of `rows`, without those that a continuation has an equal copy of. */
@@ -95,6 +105,25 @@ function joinDayRows(earlier: RoutineRows, later: RoutineRows): RoutineDayRow[] 
   return [...rows.values()];
 }
 
+/** The checks for days whose rows under both routines together reach the daily amount. */
+function listImpliedChecks(
+  earlier: RoutineRows,
+  later: RoutineRows,
+  joinedRows: readonly RoutineDayRow[],
+): RoutineCheck[] {
+  const { id, start_date } = later.routine;
+  // The continuation's daily amount can change, which must not add or remove a past check.
+  const { daily_amount } = earlier.routine;
+  const listAmountDates = ({ dayRows }: RoutineRows) =>
+    dayRows.filter(({ date, amount }) => date >= start_date && amount).map(({ date }) => date);
+  const earlierDates = new Set(listAmountDates(earlier));
+  const laterDates = new Set(listAmountDates(later));
+  return joinedRows
+    .filter(({ date }) => earlierDates.has(date) && laterDates.has(date))
+    .filter(({ amount }) => daily_amount !== null && (amount ?? 0) >= daily_amount)
+    .map(({ date, updated_at }) => buildRoutineCheck(id, date, updated_at));
+}
+
 /** An edit can leave days between the two. They expect nothing, so they count as a break. */
 function listGapBreaks(earlier: Routine, later: Routine): Break[] {
   const end_date = addDays(later.start_date, -1);
@@ -108,7 +137,13 @@ function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
   // An edit can make the two overlap. Each then keeps its own rows for those dates.
   const isInherited = ({ date }: { date: LocalDate }) =>
     date < start || date > (earlier.routine.end_date ?? MAX_DATE);
-  const checks = [...earlier.checks.filter(isInherited), ...later.checks];
+  const inherited = { ...earlier, dayRows: earlier.dayRows.filter(isInherited) };
+  const dayRows = joinDayRows(inherited, later);
+  const checks = [
+    ...listImpliedChecks(inherited, later, dayRows),
+    ...earlier.checks.filter(isInherited),
+    ...later.checks,
+  ];
   const earlierBreaks = earlier.breaks.filter(
     ({ routine_id, start_date }) => routine_id !== null && isInherited({ date: start_date }),
   );
@@ -117,7 +152,7 @@ function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
     routine: joinRoutines(earlier.routine, later.routine),
     checks: [...new Map(checks.map((check) => [check.date, check])).values()],
     breaks: [...earlierBreaks, ...listGapBreaks(earlier.routine, later.routine), ...later.breaks],
-    dayRows: joinDayRows({ ...earlier, dayRows: earlier.dayRows.filter(isInherited) }, later),
+    dayRows,
   };
 }
 

@@ -14,9 +14,10 @@ import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getGoalProgress } from '@domain/progress/progress';
 import { updateRow } from '@domain/records/mutations';
 import { skipDay, unskipDay } from '@domain/routines/breaks';
-import { addAmountStep, addCheck, removeCheck } from '@domain/routines/checks';
+import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
 import { isBreakDay } from '@domain/routines/routineLog';
+import { getCurrentStreak } from '@domain/routines/streaks';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildGoal, buildRoutine, buildVision } from '../support/rows';
@@ -52,6 +53,45 @@ test('two devices that continue a routine offline make one routine', async () =>
   for (const device of group.devices) {
     expect(selectRows(device.getState(), 'routines')).toHaveLength(2);
   }
+});
+
+describe.each([
+  [0, 1],
+  [1, 0],
+])('when two devices choose different closing days, and %i reconnects before %i', (...order) => {
+  const DATES = ['2027-01-05', '2027-01-06', '2027-01-07'];
+  const [FIRST_DATE, , TODAY] = DATES;
+
+  /** The second device checks each of `DATES`, and closes the goal last. */
+  async function mergeClosings(closingDates) {
+    const group = await DeviceGroup.start(server.url, clock, 2);
+    await group.shareRows({ visions: [vision], goals: [goal, targetGoal], routines: [routine] });
+    const getLog = (device) => selectRoutineLog(device.getState(), routine.id);
+    for (const date of DATES) {
+      group.commit(group.devices[1], addCheck(getLog(group.devices[1]), date, TODAY, NOW));
+    }
+    for (const [index, device] of group.devices.entries()) {
+      const closingDate = closingDates[index];
+      const fields = { status: 'achieved', completed_at: NOW, completed_on: closingDate };
+      const continuation = { log: getLog(device), closingDate, targetGoal };
+      group.commit(device, updateRow('goals', goal.id, fields), continueRoutine(continuation, NOW));
+    }
+    await group.reconnect(order);
+    return [goal, targetGoal].flatMap(({ id }) => selectGoalLogs(group.devices[0].getState(), id));
+  }
+
+  test('the days after the first closing count only for the new goal', async () => {
+    const logs = await mergeClosings([FIRST_DATE, TODAY]);
+    expect(logs.map((log) => log.checkDates)).toEqual([[FIRST_DATE], DATES.slice(1)]);
+  });
+
+  test.each([
+    ['later', [FIRST_DATE, TODAY]],
+    ['earlier', [TODAY, FIRST_DATE]],
+  ])('the streak is whole if the last closing day is the %s one', async (_name, closingDates) => {
+    const [, continuedLog] = await mergeClosings(closingDates);
+    expect(getCurrentStreak(continuedLog, TODAY, 'mon').length).toBe(3);
+  });
 });
 
 describe('when a goal is achieved and its routine continued', () => {
@@ -149,6 +189,30 @@ describe('after another device has continued a routine', () => {
     await editOriginalOffline(addStep);
     editContinuation(addStep);
     expect(getDayAmount(getContinuedLog(), DATE)).toBe(3);
+  });
+
+  describe('and steps on both together reach the daily amount', () => {
+    beforeEach(async () => {
+      for (let stepCount = 0; stepCount < 7; stepCount += 1) editContinuation(addStep);
+      await editOriginalOffline(addStep);
+    });
+
+    test('the day is checked', () => {
+      expect(getContinuedLog().checkDates).toEqual([DATE]);
+    });
+
+    test('a further step keeps the check', () => {
+      editContinuation(addStep);
+      expect(getContinuedLog().checkDates).toEqual([DATE]);
+    });
+
+    test.each([
+      ['one tap', (log) => removeCheck(log, DATE)],
+      ['removing a step', (log) => removeAmountStep(log, DATE, NOW)],
+    ])('%s removes the check', (_name, buildMutations) => {
+      editContinuation(buildMutations);
+      expect(getContinuedLog().checkDates).toEqual([]);
+    });
   });
 
   test('a skip on the original applies until it is removed', async () => {

@@ -12,6 +12,7 @@ import {
   buildContinuedLog,
   mapPredecessors,
   omitCopiedRows,
+  trimOverlap,
   type RoutineRows,
 } from '@domain/routines/lineage';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
@@ -78,15 +79,30 @@ const getPredecessors = weakMapMemoize((routines: Records['routines']) =>
   mapPredecessors(routines[SINGLE_BUCKET] ?? {}),
 );
 
-const getContinuedIds = weakMapMemoize(
+/** By the id of the routine that each continues. */
+const getContinuations = weakMapMemoize(
   (routines: Records['routines']) =>
-    new Set(Array.from(getPredecessors(routines).values(), ({ id }) => id)),
+    new Map(
+      Array.from(getPredecessors(routines), ([continuationId, { id }]) => [
+        id,
+        routines[SINGLE_BUCKET]?.[continuationId],
+      ]),
+    ),
 );
+
+const trimMemoizedOverlap = weakMapMemoize(trimOverlap);
+
+/** Only under a reopened goal can a routine run beside its continuation. */
+function getEffectiveRoutine({ routines, goals }: LogTables, routine: Routine): Routine {
+  const continuation = getContinuations(routines).get(routine.id);
+  const isGoalActive = goals[SINGLE_BUCKET]?.[routine.goal_id]?.status === 'active';
+  return continuation && !isGoalActive ? trimMemoizedOverlap(routine, continuation) : routine;
+}
 
 function getRoutineRows(tables: LogTables, routine: Routine): RoutineRows {
   const { id } = routine;
   const breaks = listRoutineBreaks(tables.breaks, id);
-  return getMemoizedRows(routine, tables.routine_checks[id], breaks, tables.routine_days[id]);
+  return getMemoizedRows(getEffectiveRoutine(tables, routine), tables.routine_checks[id], breaks, tables.routine_days[id]);
 }
 
 /** Oldest first. */
@@ -108,7 +124,7 @@ const getMemoizedLog = weakMapMemoize(
 
 function getLog(tables: LogTables, routine: Routine, goal: Goal): RoutineLog {
   const predecessors = listPredecessorRows(tables, routine);
-  const isContinued = getContinuedIds(tables.routines).has(routine.id);
+  const isContinued = getContinuations(tables.routines).has(routine.id);
   return getMemoizedLog(getRoutineRows(tables, routine), goal, isContinued, ...predecessors);
 }
 
@@ -246,7 +262,7 @@ const countCopiedChecks = weakMapMemoize(
 export function selectCheckCount(state: RootState): number {
   const { routines, routine_checks } = state.records;
   const predecessors = getPredecessors(routines);
-  const lineageIds = new Set([...predecessors.keys(), ...getContinuedIds(routines)]);
+  const lineageIds = new Set([...predecessors.keys(), ...getContinuations(routines).keys()]);
   const listChecks = (routineId: Id) => selectBucketRows(state, 'routine_checks', routineId);
   const rowCount = sumBy(Object.keys(routine_checks), (routineId) => listChecks(routineId).length);
   return rowCount - countCopiedChecks(predecessors, ...Array.from(lineageIds, listChecks));
