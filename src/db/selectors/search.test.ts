@@ -1,5 +1,5 @@
 import { searchRecords } from './search';
-import { buildEvent, buildTodo } from '../../../test/support/rows';
+import { buildEvent, buildGoal, buildGoalEntry, buildRoutine, buildRoutineDay, buildTodo } from '../../../test/support/rows';
 import { EMPTY_RECORDS } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 
@@ -29,5 +29,37 @@ describe('searchRecords', () => {
 
   test('omits cancelled occurrences', () => {
     expect(searchRows('events', [{ ...buildEvent(), cancelled: true }], ['physio'])).toEqual([]);
+  });
+});
+
+describe('searchRecords for an amount and a unit', () => {
+  const goal = buildGoal({ target_amount: 100, unit: 'km' });
+  const routine = buildRoutine({ daily_amount: 8, unit: 'km' });
+  let records;
+
+  function putRow(table, row) {
+    const transaction = new RecordsTransaction(records);
+    transaction.putRow(table, row);
+    records = transaction.getRecords();
+  }
+
+  const listMatchingTables = (...terms) => searchRecords(records, terms).map(({ table }) => table);
+
+  beforeEach(() => {
+    records = EMPTY_RECORDS;
+    putRow('goals', goal);
+    putRow('routines', routine);
+    putRow('goal_entries', buildGoalEntry({ goal_id: goal.id, amount: 5 }));
+    putRow('routine_days', buildRoutineDay(routine, '2027-01-07', { amount: 5 }));
+  });
+
+  test('finds goal entries and logged days', () => {
+    expect(listMatchingTables('5', 'km')).toEqual(['goal_entries', 'routine_days']);
+  });
+
+  test('follows a change of the unit', () => {
+    expect(listMatchingTables('5', 'miles')).toEqual([]);
+    putRow('routines', { ...routine, unit: 'miles' });
+    expect(listMatchingTables('5', 'miles')).toEqual(['routine_days']);
   });
 });

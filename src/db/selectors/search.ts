@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { listEntryRows } from '@domain/events/occurrences';
+import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { CalendarEvent, Row } from '@domain/records/types';
 import { getFoldedText } from '@domain/search/matching';
 import { matchesTerms } from '@domain/text/search';
@@ -44,25 +45,37 @@ function listSearchableRows(
   return table === 'events' ? listEntryRows(rows as CalendarEvent[], 'text') : rows;
 }
 
-/** The searchable rows of one bucket, newest first. */
-const indexBucket = weakMapMemoize((bucket: Bucket<SearchedTable>, table: SearchedTable) =>
-  listSearchableRows(bucket, table)
-    .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
-    .map((row) => ({ table, row, foldedText: getFoldedText(row) }) as IndexEntry),
+/** The searchable rows of one bucket, newest first. Those with an amount also match `unit`. */
+const indexBucket = weakMapMemoize(
+  (bucket: Bucket<SearchedTable>, table: SearchedTable, unit: string | null) =>
+    listSearchableRows(bucket, table)
+      .sort((left, right) => compareStrings(getSortKey(right), getSortKey(left)))
+      .map((row) => {
+        const hasAmount = 'amount' in row && row.amount !== null;
+        const foldedText = getFoldedText(hasAmount ? { ...row, unit } : row);
+        return { table, row, foldedText } as IndexEntry;
+      }),
 );
 
+/** The unit of a bucket's amounts. The key of such a bucket is the id of their goal or routine. */
+function findUnit(records: Records, table: SearchedTable, bucketKey: string): string | null {
+  if (table !== 'goal_entries' && table !== 'routine_days') return null;
+  const parents = table === 'goal_entries' ? records.goals : records.routines;
+  return parents[SINGLE_BUCKET]?.[bucketKey]?.unit ?? null;
+}
+
 /** Descending keys put open to-dos and repeating events first, and then the newest month. */
-function listBuckets(records: Records, table: SearchedTable): Bucket<SearchedTable>[] {
+function listBuckets(records: Records, table: SearchedTable) {
   const buckets: TableBuckets<SearchedTable> = records[table];
   return Object.entries(buckets)
     .sort(([leftKey], [rightKey]) => compareStrings(rightKey, leftKey))
-    .map(([, bucket]) => bucket);
+    .map(([key, bucket]) => ({ bucket, unit: findUnit(records, table, key) }));
 }
 
 function searchTable(records: Records, table: SearchedTable, terms: readonly string[]) {
   const results: SearchResult[] = [];
-  for (const bucket of listBuckets(records, table)) {
-    for (const entry of indexBucket(bucket, table)) {
+  for (const { bucket, unit } of listBuckets(records, table)) {
+    for (const entry of indexBucket(bucket, table, unit)) {
       if (matchesTerms(entry.foldedText, terms)) results.push(entry);
     }
   }
@@ -82,6 +95,6 @@ export function searchRecords(records: Records, terms: readonly string[]): Searc
 /** Short tasks, one for each bucket, that fill the caches which `searchRecords` reads. */
 export function listIndexingTasks(records: Records, onlyTable?: SearchedTable): (() => void)[] {
   return (onlyTable ? [onlyTable] : SEARCHED_TABLES).flatMap((table) =>
-    listBuckets(records, table).map((bucket) => () => indexBucket(bucket, table)),
+    listBuckets(records, table).map((item) => () => indexBucket(item.bucket, table, item.unit)),
   );
 }
