@@ -1,9 +1,10 @@
-import { continueRoutine } from './continueRoutine';
+import { backdateContinuation, continueRoutine } from './continueRoutine';
 import { buildLog } from '../../test/support/routineLogs';
-import { buildBreak, buildGoal } from '../../test/support/rows';
+import { buildBreak, buildGoal, buildRoutine } from '../../test/support/rows';
+import { resolveInstant } from '../dates/instant';
 import { updateRow } from '../records/mutations';
 
-const NOW = '2027-01-12T09:00:00.000Z';
+const NOW = resolveInstant('2027-01-12', '09:00');
 const targetGoal = buildGoal({ deadline: '2028-06-30' });
 
 function listRows(log, table, closingDate = '2027-01-10') {
@@ -66,4 +67,32 @@ test('ends the original of a copied break on the closing day', () => {
 test('derives the same id for any closing day', () => {
   const log = buildLog();
   expect(listRows(log, 'routines', '2027-01-09')[0].id).toBe(listRows(log, 'routines')[0].id);
+});
+
+test('makes a break of the days since the routine ended', () => {
+  expect(listRows(buildLog({ end_date: '2027-01-08' }), 'breaks', '2027-01-08')).toMatchObject([
+    { start_date: '2027-01-09', end_date: '2027-01-11' },
+  ]);
+});
+
+describe('backdateContinuation', () => {
+  const routine = buildRoutine({ start_date: '2027-01-06', end_date: '2027-01-10' });
+
+  test.each([
+    ['an earlier closing day', '2027-01-08', ['2027-01-08', '2027-01-09']],
+    ["a closing day before the routine's start", '2027-01-04', ['2027-01-06', '2027-01-07']],
+  ])('moves both routines for %s', (_name, closingDate, [end_date, start_date]) => {
+    const continuation = buildRoutine({ start_date: '2027-01-11' });
+    expect(backdateContinuation(routine, continuation, closingDate)).toEqual([
+      updateRow('routines', routine.id, { end_date }),
+      updateRow('routines', continuation.id, { start_date }),
+    ]);
+  });
+
+  test.each([
+    ['a later closing day', '2027-01-11', '2027-01-12'],
+    ['a start that the user moved', '2027-01-18', '2027-01-08'],
+  ])('changes nothing for %s', (_name, start_date, closingDate) => {
+    expect(backdateContinuation(routine, buildRoutine({ start_date }), closingDate)).toEqual([]);
+  });
 });

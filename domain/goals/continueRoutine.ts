@@ -1,4 +1,5 @@
-import type { Instant } from '../dates/instant';
+import { findGap } from './routineMoves';
+import { toLocalDate, type Instant } from '../dates/instant';
 import {
   addDays,
   getEarliestDate,
@@ -34,7 +35,8 @@ function getEndDate({ log, targetGoal }: Continuation, start: LocalDate): LocalD
 /**
  * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks, day rows and
  * breaks from that day on. The original gets `closingDate` as its end, so that reopening or redating
- * its goal cannot make the two overlap. A routine that has not started is moved instead.
+ * its goal cannot make the two overlap. A routine that has not started is moved instead. The days
+ * since an ended one was last due become a break.
  */
 export function continueRoutine(continuation: Continuation, now: Instant): Mutation[] {
   const { log, closingDate, targetGoal } = continuation;
@@ -54,6 +56,8 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
     id: deriveId(id, name),
     routine_id: id,
   });
+  const gap = findGap(routine, continuedFields, toLocalDate(now));
+  const gapBreaks = gap ? [{ start_date: gap.start, end_date: gap.end, reason: null }] : [];
 
   return [
     updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
@@ -80,6 +84,27 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
             ]
           : [updateRow('breaks', row.id, { routine_id: id })],
       ),
+    ...gapBreaks.map((fields) =>
+      insertRow('breaks', { ...fields, ...buildChildFields('initial-gap') }),
+    ),
+  ];
+}
+
+/**
+ * Makes `continuation` follow an earlier `closingDate` of the goal of `routine`, so that no day is
+ * left between the two. A continuation whose start the user has moved stays.
+ */
+export function backdateContinuation(
+  routine: Routine,
+  continuation: Routine,
+  closingDate: LocalDate,
+): Mutation[] {
+  const previousEnd = addDays(continuation.start_date, -1);
+  const end_date = getLatestDate(closingDate, routine.start_date);
+  if (routine.end_date !== previousEnd || end_date >= previousEnd) return [];
+  return [
+    updateRow('routines', routine.id, { end_date }),
+    updateRow('routines', continuation.id, { start_date: addDays(end_date, 1) }),
   ];
 }
 

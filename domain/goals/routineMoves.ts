@@ -18,7 +18,7 @@ type RoutineDates = Pick<Routine, 'start_date' | 'end_date'>;
 export type RoutineMove = {
   log: RoutineLog;
   dates: RoutineDates;
-  /** The past days that the move adds to a routine that had ended. They become a break. */
+  /** Becomes a break. */
   gap: DateRange | null;
 };
 
@@ -43,7 +43,8 @@ function getMovedEnd(log: RoutineLog, start: LocalDate, deadline: LocalDate): Lo
   return end_date && addDays(end_date, Math.max(countDaysBetween(start_date, start), 0));
 }
 
-function findGap(routine: Routine, dates: RoutineDates, today: LocalDate): DateRange | null {
+/** The past days that `dates` add to a routine that had ended. */
+export function findGap(routine: Routine, dates: RoutineDates, today: LocalDate): DateRange | null {
   if (routine.end_date === null) return null;
   const start = getLatestDate(addDays(routine.end_date, 1), dates.start_date);
   const end = getEarliestDate(addDays(today, -1), dates.end_date);

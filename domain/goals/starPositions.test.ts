@@ -1,9 +1,10 @@
 import {
-  assignStarPosition,
   getDistance,
   placeStars,
   storeMissingPositions,
+  updateStarPosition,
 } from './starPositions';
+import { getDefaultNote } from './statusChange';
 
 function buildGoals(length, visionCount = 4) {
   return Array.from({ length }, (_, index) => ({
@@ -15,9 +16,14 @@ function buildGoals(length, visionCount = 4) {
   }));
 }
 
+function changeStatus(goal, status, goals = []) {
+  const [mutation] = updateStarPosition(goal, { ...goal, status }, goals);
+  return { ...goal, status, ...mutation?.patch };
+}
+
 const addAchievement = (goals, goal) => [
   ...goals,
-  { ...goal, ...assignStarPosition(goal, goals).patch },
+  changeStatus({ ...goal, status: 'active' }, 'achieved', goals),
 ];
 
 const buildPositionedGoals = (length, visionCount) =>
@@ -86,4 +92,16 @@ test('storing the missing positions moves no star', () => {
 
 test('a stored position is not stored again', () => {
   expect(storeMissingPositions(buildUpgradedGoals(3))).toEqual([]);
+});
+
+test.each([
+  ['achieved', ['active']],
+  ['abandoned', ['active', 'abandoned', 'active']],
+])('a goal from release 1.0.0 offers its note only for "%s" after %j', (expected, statuses) => {
+  const goal = statuses.reduce((current, status) => changeStatus(current, status), {
+    ...buildGoals(1)[0],
+    closing_note: 'Early mornings',
+  });
+  const outcomes = ['achieved', 'abandoned'].filter((outcome) => getDefaultNote(goal, outcome));
+  expect(outcomes).toEqual([expected]);
 });

@@ -102,9 +102,17 @@ function storeStar({ goal, position }: PlacedStar): Mutation {
   return updateRow('goals', goal.id, { star_position: position });
 }
 
-/** Stores a free position for the newly achieved `goal`. */
-export function assignStarPosition(goal: Goal, goals: readonly Goal[]): Mutation {
-  return storeStar(placeStar(goal, placeStars(goals.filter(({ id }) => id !== goal.id))));
+/**
+ * Leaves a goal whose status changes with a position exactly if its last outcome is `achieved`, which
+ * `getDefaultNote` relies on. An achievement from release 1.0.0 can lack one when it is reopened.
+ */
+export function updateStarPosition(before: Goal, after: Goal, goals: readonly Goal[]): Mutation[] {
+  if (after.status === before.status) return [];
+  if (after.status === 'abandoned') return [updateRow('goals', after.id, { star_position: null })];
+  const needsPosition =
+    after.status === 'achieved' || (before.status === 'achieved' && !before.star_position);
+  if (!needsPosition) return [];
+  return [storeStar(placeStar(after, placeStars(goals.filter(({ id }) => id !== after.id))))];
 }
 
 /**

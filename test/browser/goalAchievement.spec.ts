@@ -85,3 +85,19 @@ test('carries a routine on, and counts its checks once', async ({ page, account 
   await page.goto('/year-in-review');
   await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
 });
+
+test('a continued routine follows a closing day that is set back', async ({ page, account }) => {
+  await getButton(page, 'Mark as achieved').click();
+  await getButton(page, 'Carry on Easy run').click();
+  await page.getByRole('radio', { name: 'Finish a marathon' }).click();
+  await getButton(page, 'Save as achieved').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Edit goal').click();
+  await getButton(page, 'Achieved on: Today').click();
+  await getButton(page, 'Yesterday').click();
+  await getButton(page, 'Save goal').click();
+
+  await expect
+    .poll(() => account.client.readRows('routines'))
+    .toContainEqual(expect.objectContaining({ title: 'Easy run', start_date: TODAY }));
+});

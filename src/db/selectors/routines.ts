@@ -102,7 +102,12 @@ function getEffectiveRoutine({ routines, goals }: LogTables, routine: Routine): 
 function getRoutineRows(tables: LogTables, routine: Routine): RoutineRows {
   const { id } = routine;
   const breaks = listRoutineBreaks(tables.breaks, id);
-  return getMemoizedRows(getEffectiveRoutine(tables, routine), tables.routine_checks[id], breaks, tables.routine_days[id]);
+  return getMemoizedRows(
+    getEffectiveRoutine(tables, routine),
+    tables.routine_checks[id],
+    breaks,
+    tables.routine_days[id],
+  );
 }
 
 /** Oldest first. */

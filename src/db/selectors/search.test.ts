@@ -1,5 +1,12 @@
 import { searchRecords } from './search';
-import { buildEvent, buildGoal, buildGoalEntry, buildRoutine, buildRoutineDay, buildTodo } from '../../../test/support/rows';
+import {
+  buildEvent,
+  buildGoal,
+  buildGoalEntry,
+  buildRoutine,
+  buildRoutineDay,
+  buildTodo,
+} from '../../../test/support/rows';
 import { EMPTY_RECORDS } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectGoalLogs } from '@/db/selectors/routines';
 import { selectRow, selectRows } from '@/db/selectors/rows';
@@ -7,9 +8,9 @@ import { selectOpenGoalTodos } from '@/db/selectors/todos';
 import { getNow, useToday } from '@/shared/clock';
 import type { LocalDate } from '@domain/dates/localDate';
 import { isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
-import { continueRoutine } from '@domain/goals/continueRoutine';
+import { backdateContinuation, continueRoutine } from '@domain/goals/continueRoutine';
 import { getDefaultDeadline } from '@domain/goals/deadline';
-import { assignStarPosition } from '@domain/goals/starPositions';
+import { updateStarPosition } from '@domain/goals/starPositions';
 import {
   getDefaultNote,
   isNewlyAchieved,
@@ -20,7 +21,6 @@ import {
 import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress';
 import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
-import { updateRow } from '@domain/records/mutations';
 import type { Goal } from '@domain/records/types';
 
 import { useOfferRoutineMoves } from './useOfferRoutineMoves';
@@ -65,6 +65,8 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
   function listContinuationMutations({ id, completed_on: closingDate }: CompletedGoal) {
     const state = store.getState();
     return selectGoalLogs(state, id).flatMap((log) => {
+      const continuation = selectContinuation(state, log.routine);
+      if (continuation) return backdateContinuation(log.routine, continuation, closingDate);
       const targetGoal = selectRow(state, 'goals', continuationGoalIds[log.routine.id]);
       return targetGoal ? continueRoutine({ log, closingDate, targetGoal }, getNow()) : [];
     });
@@ -100,10 +102,7 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
         ...routineMutations,
         ...listStatusEffects({ before: initialGoal, after, openTodos, todoAction }, getNow()),
         ...(isCompleted(after) ? listContinuationMutations(after) : []),
-        ...(isNewlyAchieved(initialGoal, after) ? [assignStarPosition(after, goals)] : []),
-        ...(after.status === 'abandoned'
-          ? [updateRow('goals', after.id, { star_position: null })]
-          : []),
+        ...updateStarPosition(initialGoal, after, goals),
       ];
     },
     getUndoMessage: ({ status }) =>
