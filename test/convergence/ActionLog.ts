@@ -229,7 +229,9 @@ export class ActionLog {
    */
   hasUnstableInheritance({ kind, key }) {
     const rowKey = key.split('.')[0];
-    const edits = this.listEarlierRoundWrites(`${rowKey}.updated_at`);
+    const edits = [rowKey, `${rowKey}.updated_at`].flatMap((name) =>
+      this.listEarlierRoundWrites(name),
+    );
     if (edits.length === 0) return false;
     const isChanged = edits.some((write) => !write.isAddition && !isOnOpenRound(write));
     const isDeleted = [rowKey, ...this.listEarlierRoundKeys(rowKey)].some(
@@ -315,8 +317,12 @@ export class ActionLog {
       .filter((removal) => !removal.action.isRetraction || retractsCreation(removal))
       .filter((removal) => !isDoneRound || !isOnOpenRound(removal));
     if (removals.length === 0) return;
+    const laterRoundKeys = [...this.previousRoundIds.keys()]
+      .map((id) => `todos/${id}`)
+      .filter((roundKey) => this.listEarlierRoundKeys(roundKey).includes(key));
     // Steps from two devices can add up to a check.
     const workKeys = [key, key.replace('routine_checks', 'routine_days')];
+    if (removals.every(isOnOpenRound)) workKeys.push(...laterRoundKeys);
     const work = [...this.writesByKey]
       .filter(([other]) =>
         [other, ...this.listAncestorKeys(other)].some((name) => workKeys.includes(name)),
