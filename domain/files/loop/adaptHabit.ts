@@ -74,10 +74,10 @@ function adaptTarget({ target, dayCount }: LoopHabit, adaptations: Adaptations):
     return 1;
   }
   if (target.isMaximum) {
-    adaptations.add(
-      'Its target was a limit, so each past day within it is a check-off. From now on it is an amount to reach.',
-    );
-  } else if (dayCount > 1) {
+    adaptations.add('Its target was a limit, so a day within it is a check-off.');
+    return null;
+  }
+  if (dayCount > 1) {
     adaptations.add(
       `Its target was a total for ${dayCount} days, so each day with an amount is a check-off.`,
     );
@@ -90,12 +90,14 @@ export function adaptHabit(
   habit: LoopHabit,
   adaptations: Adaptations,
 ): HabitFields & { note: string } {
-  const [fullTitle, fullUnit] = [toSingleLine(habit.name), toSingleLine(habit.target?.unit ?? '')];
+  const { target } = habit;
+  const [fullTitle, fullUnit] = [toSingleLine(habit.name), toSingleLine(target?.unit ?? '')];
   const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
   const unit = shortenText(fullUnit, MAX_UNIT_LENGTH);
   const texts = Object.entries({
     'full name': title !== fullTitle && fullTitle,
     'full unit': unit !== fullUnit && `Unit: ${fullUnit}`,
+    limit: target?.isMaximum && target.amount !== null && `At most ${target.amount} ${unit}`.trim(),
     question: habit.question,
     description: habit.description,
   }).filter(([, text]) => text);

@@ -66,6 +66,16 @@ describe('a numerical habit', () => {
     expect(importHabits(WATER).routines).toMatchObject([{ daily_amount: 8, unit: 'glasses' }]);
   });
 
+  test('has no daily amount to reach if its target is a maximum', () => {
+    const { routines } = importHabits({ ...WATER, target: 'cups,AT_MOST,2' });
+    expect(routines).toMatchObject([{ daily_amount: null, unit: 'cups' }]);
+  });
+
+  test('keeps a maximum in the note of its first day, beside the amount', () => {
+    const result = importHabits({ ...WATER, target: 'cups,AT_MOST,2' });
+    expect(findDay(result, '2027-01-02')).toMatchObject({ amount: 2.5, note: 'At most 2 cups' });
+  });
+
   test('stores an amount as typing it would', () => {
     const result = importHabits(WATER);
     expect(findDay(result, '2027-01-02')).toMatchObject(
