@@ -36,6 +36,12 @@ test('a reminder that is off is not set', () => {
   expect(importLines(DENTIST.replace('True', 'False')).events[0].remind_min).toBeNull();
 });
 
+test('an unreadable reminder is reported', () => {
+  expect(importLines(DENTIST.replace('2:15:00 PM', 'soon')).notices).toEqual([
+    'No reminder is set for “Dentist”, because the time can’t be read.',
+  ]);
+});
+
 test('a row with an unreadable time is left out with its reason', () => {
   expect(importLines(DENTIST, 'Tea,3/20/2027,teatime').items[1]).toMatchObject({
     outcome: 'skipped',

@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 
 import { addDays, type LocalDate } from '../../dates/localDate';
 import { matchEditedItems, type FileItem } from '../editedItems';
+import { formatCount } from '../../text/text';
 import { fitTitleAndNote, toSingleLine } from '../fitText';
 import type { RawProperty } from '../ical/components';
 import { planCalendar } from '../ical/planCalendar';
@@ -24,7 +25,7 @@ import { describeUnreadColumns, isTrue, type Column, type Table, type TableRow }
 
 type EventSettings = DateSettings & { deviceZone: TimeZone };
 
-type TableEvent = FileItem & { date: LocalDate; vevent: string };
+type TableEvent = FileItem & { date: LocalDate; vevent: string; hasUnreadReminder: boolean };
 
 const EVENT_COLUMNS: readonly Column[] = [
   'title',
@@ -77,6 +78,13 @@ function listAlarms(row: TableRow, settings: EventSettings) {
   return trigger && trigger.time ? [['valarm', [toTimeProperty('trigger', trigger)], []]] : [];
 }
 
+function describeUnreadReminders(events: readonly TableEvent[]): string[] {
+  const [first, ...others] = events.filter(({ hasUnreadReminder }) => hasUnreadReminder);
+  if (!first) return [];
+  const rest = others.length > 0 ? ` and ${formatCount(others.length, 'other event')}` : '';
+  return [`No reminder is set for “${first.title}”${rest}, because the time can’t be read.`];
+}
+
 /** The row with the text of its VEVENT, or null if its start or end cannot be read. */
 function readEventRow(
   row: TableRow,
@@ -96,7 +104,8 @@ function readEventRow(
   const description = [note, row.surplus.join(', ')].join('\n\n').trim();
   const texts = { uid: `table:${ordinal}:${key}`, summary: title, description, location };
   const properties = Object.entries(texts).map(([name, text]) => [name, {}, 'text', text]);
-  const component = ['vevent', [...properties, ...times], listAlarms(row, settings)];
+  const alarms = listAlarms(row, settings);
+  const component = ['vevent', [...properties, ...times], alarms];
   return {
     key: getSourceKey(texts.uid),
     title: fitTitleAndNote(title, [], new Set()).title,
@@ -107,6 +116,7 @@ function readEventRow(
       note: description || null,
     },
     vevent: new ICAL.Component(component).toString().replaceAll('\r\n', '\n'),
+    hasUnreadReminder: isTrue(row.hasReminder) && alarms.length === 0,
   };
 }
 
@@ -147,6 +157,9 @@ export function* planEventTable(
   const vevents = events.map(({ vevent }) => vevent);
   const text = ['BEGIN:VCALENDAR', ...vevents, 'END:VCALENDAR'].join('\n');
   const plan = yield* runSubtask(0.25, 1, planCalendar(text, context));
-  const notices = describeUnreadColumns(table, EVENT_COLUMNS);
+  const notices = [
+    ...describeUnreadColumns(table, EVENT_COLUMNS),
+    ...describeUnreadReminders(events),
+  ];
   return { ...plan, format: 'eventTable', items: [...plan.items, ...skippedItems], notices };
 }

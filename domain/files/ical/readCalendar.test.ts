@@ -59,6 +59,12 @@ describe('descriptions', () => {
 });
 
 describe('a VTODO', () => {
+  test.each(['EXDATE', 'RDATE'])('reports that its %s is left out', (name) => {
+    const lines = ['DUE:20270301T100000', 'RRULE:FREQ=DAILY', `${name}:20270303T100000`];
+    const { items } = importCalendar([['BEGIN:VTODO', 'SUMMARY:Glaze', ...lines, 'END:VTODO']]);
+    expect(items[0].adaptations).toEqual([expect.stringContaining('extra or skipped dates')]);
+  });
+
   test('keeps its place and URL in the note', () => {
     const todo = importTodo('DESCRIPTION:Blue', 'LOCATION:Shed', 'URL:https://example.com/glaze');
     expect(todo.note).toBe('Blue\n\nPlace: Shed\n\nhttps://example.com/glaze');

@@ -64,6 +64,9 @@ function readSchedule(todo: SourceTodo, component: Component, zones: Zones): voi
   const rule = readRule(component, anchor, adaptations);
   fields.rrule = rule && formatRule(rule);
   shiftTodoRule(todo, getWallDate(anchor.wallTime));
+  if (component.hasProperty('exdate') || component.hasProperty('rdate')) {
+    adaptations.add('Its extra or skipped dates are left out, because a to-do can’t have them.');
+  }
 
   const interval = { start: toZone(anchor, zones.device), end: dueTime, isAllDay: due.isDate };
   setReminder(todo, listAlarmTimes(component, interval, zones));
