@@ -42,7 +42,8 @@ export function parseEventText(
   dismissedTexts: readonly string[] = [],
 ): ParsedEventText {
   const dismissedSpans = findDismissedSpans(text, dismissedTexts);
-  const parsed = parseSchedule(text, { ...context, defaultDate: defaults.date }, dismissedSpans);
+  const eventContext = { ...context, defaultDate: defaults.date, isMidnightNextDay: true };
+  const parsed = parseSchedule(text, eventContext, dismissedSpans);
   const title = parsed && removeSpans(text, parsed.spans);
 
   // Text that is nothing but a phrase is a title, and an event has no completion to repeat from.

@@ -120,14 +120,15 @@ export function resolveSchedule(
   text: string,
   context: ScheduleContext,
 ): Schedule | null {
-  const { today, currentTime = '00:00', weekStart, is24HourClock } = context;
+  const { today, currentTime = '00:00', weekStart, is24HourClock, isMidnightNextDay } = context;
   const parts = applyExclusions(applyInclusions(statedParts));
   const { rule, count = null, isFromCompletion = false } = parts;
   const timing = resolveTime(parts, text, is24HourClock);
   if (!timing || parts.isUnsupported) return null;
 
-  // Midnight on a named day is its last minute, so that the item stays on that day.
-  const isEndOfDay = timing.startMinute === MINUTES_PER_DAY && (hasDay(parts) || rule);
+  // Midnight on a named day is its last minute, so that a to-do stays on that day.
+  const isEndOfDay =
+    !isMidnightNextDay && timing.startMinute === MINUTES_PER_DAY && (hasDay(parts) || rule);
   const startMinute = isEndOfDay ? MINUTES_PER_DAY - 1 : timing.startMinute;
   const isAfterMidnight = startMinute !== null && startMinute >= MINUTES_PER_DAY;
   const hasPassed = startMinute !== null && startMinute < toMinuteOfDay(currentTime);

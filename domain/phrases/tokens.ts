@@ -11,6 +11,8 @@ export type ScheduleContext = {
   isDayFirst: boolean;
   /** Whether 6:30 is always 06:30, as in another app's export. Otherwise it may be 18:30. */
   is24HourClock?: boolean;
+  /** Whether "Friday at midnight" is 00:00 on Saturday, as for an event. Otherwise it is 23:59. */
+  isMidnightNextDay?: boolean;
   /** A time before this one, typed without a date, means tomorrow. */
   currentTime?: LocalTime;
   /** The date for a time or repeat typed without one. Defaults to today. */
