@@ -8,11 +8,11 @@ export type LaterRound = { todo: Todo; date: LocalDate };
 
 /** Assumes that each round is completed on its due date, and an overdue one today. */
 export function listLaterRounds(
-  openTodos: readonly Todo[],
+  lastRounds: readonly Todo[],
   range: DateRange,
   today: LocalDate,
 ): LaterRound[] {
-  return openTodos.flatMap((todo) => {
+  return lastRounds.flatMap((todo) => {
     const next = findNextRound(todo, getLatestDate(today, todo.due_date));
     if (!next) return [];
     return listOccurrenceDates(next.rrule, next.due_date, range).map((date) => ({ todo, date }));

@@ -22,6 +22,8 @@ export type ReminderSources = {
   user: User;
   occurrences: readonly Occurrence[];
   openTodos: readonly Todo[];
+  /** Those of `openTodos` from which a repeat continues. */
+  lastRounds: readonly Todo[];
   routineLogs: readonly RoutineLog[];
   /** True once every active vision has been reviewed on `date`. */
   isReviewComplete: (date: LocalDate) => boolean;
@@ -138,7 +140,7 @@ export function* iterateDailyReminders(
   range: DateRange,
   today: LocalDate,
 ): Generator<Reminder[]> {
-  const rounds = sources.openTodos
+  const rounds = sources.lastRounds
     .filter((todo) => todo.remind_min !== null)
     .flatMap((todo) => listFollowingDates(todo, range).map((date) => ({ todo, date })));
   // The caller stops early, so a round is listed on the date on which it reminds.

@@ -8,7 +8,7 @@ import type { RootState } from '../store';
 import { selectDeviceOccurrences } from './calendar';
 import { selectOccurrences, selectSearchableOccurrences } from './events';
 import { selectActiveGoals } from './goals';
-import { selectOpenTodos } from './todos';
+import { selectLastRounds, selectOpenTodos } from './todos';
 
 /** Events, to-dos with their later rounds, and goal deadlines from `today` to `end`. */
 export const selectAgenda = createSelector(
@@ -16,12 +16,13 @@ export const selectAgenda = createSelector(
     selectOccurrences(state, { start: today, end }),
   selectDeviceOccurrences,
   selectOpenTodos,
+  selectLastRounds,
   (state: RootState) => selectActiveGoals(state),
   (_: RootState, today: LocalDate) => today,
   (_: RootState, _today: LocalDate, end: LocalDate) => end,
-  (occurrences, deviceOccurrences, todos, deadlines, today, end) => {
+  (occurrences, deviceOccurrences, todos, lastRounds, deadlines, today, end) => {
     const range = { start: today, end };
-    const laterRounds = listLaterRounds(todos, range, today);
+    const laterRounds = listLaterRounds(lastRounds, range, today);
     const sources = { occurrences, deviceOccurrences, todos, laterRounds, deadlines };
     return { days: groupAgendaDays(sources, range), earlierItems: [] };
   },

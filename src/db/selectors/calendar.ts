@@ -31,7 +31,7 @@ import { selectDiaryEntry, selectMonthDiaryEntries } from './diary';
 import { selectDayOccurrences } from './events';
 import { selectEventColor, selectGoalColor, selectGoals } from './goals';
 import { selectDayCompletion, selectIsWholeDayBreak, selectMonthLogs } from './routines';
-import { selectOpenTodos, selectTodosDoneOn, selectTodosDueOn } from './todos';
+import { selectLastRounds, selectTodosDoneOn, selectTodosDueOn } from './todos';
 
 const NO_ITEMS: readonly never[] = [];
 
@@ -87,7 +87,7 @@ function selectMarkedContents(state: RootState, date: LocalDate, today: LocalDat
       date,
     ),
     laterRounds:
-      groupLaterRounds(selectOpenTodos(state), getMonth(date), today).get(date) ?? NO_ITEMS,
+      groupLaterRounds(selectLastRounds(state), getMonth(date), today).get(date) ?? NO_ITEMS,
     sessions: NO_ITEMS,
     deadlines: selectGoalsByDeadline(state).get(date) ?? NO_ITEMS,
     achievements: selectGoalsByAchievementDate(state).get(date) ?? NO_ITEMS,

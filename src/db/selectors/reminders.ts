@@ -5,7 +5,7 @@ import type { RootState } from '../store';
 import { selectOccurrences } from './events';
 import { selectLogsInRange } from './routines';
 import { selectUser } from './rows';
-import { selectOpenTodos } from './todos';
+import { selectLastRounds, selectOpenTodos } from './todos';
 import { selectReviewedVisionCount } from './visionReviews';
 import { selectActiveVisions } from './visions';
 
@@ -22,6 +22,7 @@ export function selectReminderSources(
     user,
     occurrences: selectOccurrences(state, range),
     openTodos: selectOpenTodos(state),
+    lastRounds: selectLastRounds(state),
     routineLogs: selectLogsInRange(state, range),
     isReviewComplete: (date) =>
       visionCount > 0 && selectReviewedVisionCount(state, date) === visionCount,

@@ -7,6 +7,7 @@ import { addDays, getMonth, type LocalDate, type Month } from '@domain/dates/loc
 import type { Id } from '@domain/records/ids';
 import { OPEN_TODOS_BUCKET } from '@domain/records/registry';
 import type { Todo, TodoListRow } from '@domain/records/types';
+import { isLastOpenRound } from '@domain/todos/actions';
 import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
 import {
   EMPTY_FILTER,
@@ -18,7 +19,7 @@ import {
   type TodoSection,
 } from '@domain/todos/views';
 
-import { getBucketKey } from '../buckets';
+import { findRow, getBucketKey, type TableBuckets } from '../buckets';
 import type { RootState } from '../store';
 import { selectGoals } from './goals';
 import { selectBucketRows, selectRow } from './rows';
@@ -49,6 +50,10 @@ const groupByDueDate = weakMapMemoize((todos: readonly Todo[]) =>
 
 const listGoalTodos = weakMapMemoize((todos: readonly Todo[], goalId: Id) =>
   sortTodos(filterTodos(todos, { ...EMPTY_FILTER, goalId }), 'date'),
+);
+
+const listLastRounds = weakMapMemoize((todos: readonly Todo[], buckets: TableBuckets<'todos'>) =>
+  todos.filter((todo) => isLastOpenRound(todo, (id) => findRow<'todos'>(buckets, id))),
 );
 
 /** The instants at which the local day `date` starts (inclusive) and ends (exclusive). */
@@ -83,6 +88,11 @@ function listDoneMonths(state: RootState): Month[] {
 /** Unordered. */
 export function selectOpenTodos(state: RootState): readonly Todo[] {
   return selectBucketRows(state, 'todos', OPEN_TODOS_BUCKET);
+}
+
+/** The open to-dos from which a repeat continues. */
+export function selectLastRounds(state: RootState): readonly Todo[] {
+  return listLastRounds(selectOpenTodos(state), state.records.todos);
 }
 
 /** The stored version of `todo`, or `todo` if it was deleted. It tries `todo`'s own bucket first. */

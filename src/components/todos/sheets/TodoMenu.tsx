@@ -9,6 +9,7 @@ import Trash from '@lucide/icons/icons/trash';
 import { use } from 'react';
 
 import { selectTodoLists } from '@/db/selectors/todoLists';
+import { selectLastRounds } from '@/db/selectors/todos';
 import { useAppSelector } from '@/hooks/store';
 import { useTodoActions } from '@/hooks/todos/useTodoActions';
 import { useToday } from '@/shared/clock';
@@ -26,6 +27,7 @@ export function TodoMenu({ todo, onEditField, onClose }: TodoMenuProps) {
   const today = useToday();
   const listMenuItems = use(MenuItemsContext);
   const hasLists = useAppSelector(selectTodoLists).length > 0;
+  const isLastRound = useAppSelector(selectLastRounds).some(({ id }) => id === todo.id);
   const { rescheduleTodos, skipRound, deleteTodos } = useTodoActions();
 
   const quickMove =
@@ -37,7 +39,7 @@ export function TodoMenu({ todo, onEditField, onClose }: TodoMenuProps) {
   const openTodoItems: MenuItem[] = [
     { ...quickMove, onPress: () => rescheduleTodos([todo], quickMove.date) },
     { label: 'Reschedule', icon: Calendar, onPress: () => onEditField('date') },
-    ...(findRoundAfterSkip(todo, today) ? [skipItem] : []),
+    ...(isLastRound && findRoundAfterSkip(todo, today) ? [skipItem] : []),
     { label: 'Set priority', icon: Flag, onPress: () => onEditField('priority') },
   ];
   const items: MenuItem[] = [
