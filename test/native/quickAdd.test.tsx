@@ -90,6 +90,6 @@ test('reopening a round keeps a changed next round, and the toast says so', asyn
 
   await pressRole('checkbox', 'Stretch');
 
-  expect(await screen.findByText(/The next one has your changes, so it stays/)).toBeTruthy();
+  expect(await screen.findByText(/The next one has changed, so it stays/)).toBeTruthy();
   expect(app.listRows('todos')).toMatchObject([{ done: false }, { done: false }]);
 });

@@ -74,8 +74,8 @@ export function describeReopening(todos: readonly Todo[], findTodo: FindTodo): s
   const message = `${describeSubject(todos)} reopened`;
   if (!todos.some((todo) => hasTouchedSuccessor(todo, findTodo))) return message;
   return todos.length === 1
-    ? `${message}. The next one has your changes, so it stays`
-    : `${message}. Next ones with your changes stay`;
+    ? `${message}. The next one has changed, so it stays`
+    : `${message}. Next ones that have changed stay`;
 }
 
 export function describeSkip(todo: Todo, today: LocalDate): string {
