@@ -2,6 +2,7 @@ import { getItemTitle, isEventItem, isFreeEvent, isItemDone, type CalendarItem }
 import { sumBy } from '../collections';
 import type { LocalDate } from '../dates/localDate';
 import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
+import type { Todo } from '../records/types';
 
 /** In minutes of the day. `end` equals `start` without a duration, and can be past midnight. */
 export type Interval = { start: number; end: number };
@@ -68,6 +69,12 @@ export function countBookedMinutes(items: readonly CalendarItem[], date: LocalDa
     else unions.push(interval);
   }
   return sumBy(unions, ({ start, end }) => end - start);
+}
+
+/** The minutes that `todos`, which are due on one date, take from the next. */
+export function countOvernightMinutes(todos: readonly Todo[]): number {
+  const intervals = todos.flatMap((todo) => createInterval(todo.due_time, todo.duration_min) ?? []);
+  return Math.max(0, ...intervals.map(({ end }) => end - MINUTES_PER_DAY));
 }
 
 function containsMinute({ start, end }: Interval, minute: number): boolean {

@@ -2,7 +2,9 @@ import CalendarPlus from '@lucide/icons/icons/calendar-plus';
 import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 
+import { selectOvernightMinutes } from '@/db/selectors/calendar';
 import { useDayItems } from '@/hooks/calendar/useDayItems';
+import { useAppSelector } from '@/hooks/store';
 import { useCurrentTime, useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
@@ -21,7 +23,10 @@ type DayListProps = { date: LocalDate };
 /** The selected day's items in time order, with the gaps between them. No legend filters it. */
 export function DayList({ date }: DayListProps) {
   const today = useToday();
-  const firstFreeMinute = getFirstFreeMinute(date, today, useCurrentTime());
+  const firstFreeMinute = Math.max(
+    getFirstFreeMinute(date, today, useCurrentTime()),
+    useAppSelector((state) => selectOvernightMinutes(state, date, today)),
+  );
   // The Routines section lists the sessions that the user did not plan.
   const items = useLingeringRows(useDayItems(date), date).filter(
     (item) => item.kind !== 'session' || item.isPlanned,

@@ -13,8 +13,10 @@ import { getDayMarks, type DayMarks } from '@domain/calendar/dayMarks';
 import type { CalendarItem } from '@domain/calendar/items';
 import { listLaterRounds } from '@domain/calendar/laterRounds';
 import { listSessions } from '@domain/calendar/sessions';
+import { countOvernightMinutes } from '@domain/calendar/timeline';
 import { groupBy, sumBy } from '@domain/collections';
 import {
+  addDays,
   getEarliestDate,
   getMonth,
   getMonthRange,
@@ -69,6 +71,19 @@ const groupLaterRounds = weakMapMemoize((todos: readonly Todo[], month: Month, t
   groupBy(listLaterRounds(todos, getMonthRange(`${month}-01`), today), ({ date }) => date),
 );
 
+function selectLaterRounds(state: RootState, date: LocalDate, today: LocalDate) {
+  return groupLaterRounds(selectLastRounds(state), getMonth(date), today).get(date) ?? NO_ITEMS;
+}
+
+/** The minutes at the start of `date` that the open to-dos of the day before take. */
+export function selectOvernightMinutes(state: RootState, date: LocalDate, today: LocalDate) {
+  const previousDate = addDays(date, -1);
+  return countOvernightMinutes([
+    ...selectTodosDueOn(state, previousDate),
+    ...selectLaterRounds(state, previousDate, today).map(({ todo }) => todo),
+  ]);
+}
+
 const getCalendarTodos = weakMapMemoize(listCalendarTodos);
 
 const getSessions = weakMapMemoize(listSessions);
@@ -86,8 +101,7 @@ function selectMarkedContents(state: RootState, date: LocalDate, today: LocalDat
       selectTodosDoneOn(state, today),
       date,
     ),
-    laterRounds:
-      groupLaterRounds(selectLastRounds(state), getMonth(date), today).get(date) ?? NO_ITEMS,
+    laterRounds: selectLaterRounds(state, date, today),
     sessions: NO_ITEMS,
     deadlines: selectGoalsByDeadline(state).get(date) ?? NO_ITEMS,
     achievements: selectGoalsByAchievementDate(state).get(date) ?? NO_ITEMS,
