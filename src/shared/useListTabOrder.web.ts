@@ -24,14 +24,17 @@ export function useListTabOrder(listRef: RefObject<HTMLElement | null>): void {
 
     function moveFocus(event: KeyboardEvent) {
       if (event.key !== 'Tab' || !(event.target instanceof HTMLElement)) return;
-      const stops = listTabStops();
+      const { target } = event;
+      // A radio group is one tab stop.
+      const radioGroup = target.closest('[role=radiogroup]');
+      const stops = listTabStops().filter((stop) => stop === target || !radioGroup?.contains(stop));
       const rowStops = stops
         .filter(isInRow)
         .sort((left, right) => getRowIndex(left) - getRowIndex(right));
       const orderedStops = stops.map((stop) => (isInRow(stop) ? rowStops.shift() : stop));
-      const index = orderedStops.indexOf(event.target);
+      const index = orderedStops.indexOf(target);
       const nextStop = orderedStops[index + (event.shiftKey ? -1 : 1)];
-      if (index < 0 || !nextStop || !(isInRow(event.target) || isInRow(nextStop))) return;
+      if (index < 0 || !nextStop || !(isInRow(target) || isInRow(nextStop))) return;
 
       event.preventDefault();
       nextStop.focus();

@@ -10,6 +10,15 @@ test('makes the month grid one tab stop, at the selected day', async ({ page, op
   await expect(page.getByRole('checkbox', { name: 'Events' })).toBeFocused();
 });
 
+test('makes the week strip one tab stop, at the selected day', async ({ page, openApp }) => {
+  await openApp();
+  await page.getByRole('button', { name: /^Sync:/ }).press('Tab');
+  await expect(page.getByRole('radio', { name: 'Thursday 7 January' })).toBeFocused();
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', { name: 'No to-dos due' })).toBeFocused();
+});
+
 test('returns the focus to the control that opened a screen', async ({ page, openApp }) => {
   await openApp();
   const addButton = page.getByRole('button', { name: 'Add event' });
