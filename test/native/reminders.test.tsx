@@ -5,7 +5,7 @@ import { startReminders } from '@/reminders/startReminders';
 import { createNotifier } from '@/services/notifier/createNotifier';
 import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
-import { skipTodo } from '@domain/todos/actions';
+import { buildSuccessor, skipTodo } from '@domain/todos/actions';
 
 import { notifeeModule } from './support/notifeeModule';
 import { offlineApi } from './support/offlineApi';
@@ -87,6 +87,16 @@ describe('scheduling', () => {
     expect(advanceTo('2027-01-08T09:45')).toMatchObject([
       { title: 'Physio appointment', body: 'Today at 10:00' },
     ]);
+  });
+
+  test('a reopened round does not double the reminders of its next round', async () => {
+    const schedule = { due_date: '2027-01-07', due_time: '09:00', rrule: 'FREQ=DAILY' };
+    const round = buildTodo({ ...schedule, remind_min: 0 });
+    const nextRound = buildSuccessor(round, new Date().toISOString());
+    await commit(putRow('todos', round), putRow('todos', nextRound));
+
+    expect(advanceTo('2027-01-08T09:00')).toHaveLength(1);
+    expect(advanceTo('2027-01-09T09:00')).toHaveLength(1);
   });
 
   test('moving an event moves its reminder', async () => {

@@ -3,12 +3,12 @@ import { Linking } from 'react-native';
 
 import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
 import { deleteRow, updateRow } from '@domain/records/mutations';
-import { completeTodo } from '@domain/todos/actions';
+import { buildSuccessor, completeTodo } from '@domain/todos/actions';
 
 import { answerDialog, fillField, openPath, pressButton, pressRole } from './support/actions';
 import { advanceTime, suspendAppUntil } from './support/phone';
 import { renderApp, TODAY } from './support/renderApp';
-import { buildGoal, buildTodo, buildTodoList, buildVision } from '../support/rows';
+import { buildEvent, buildGoal, buildTodo, buildTodoList, buildVision } from '../support/rows';
 
 const shopping = buildTodoList({ title: 'Shopping' });
 const milk = buildTodo({ title: 'Milk', list_id: shopping.id });
@@ -156,4 +156,38 @@ test('the calendar shows the end of a to-do that passes midnight', async () => {
   await renderApp({ rows: { todos: [todo] }, path: '/calendar' });
 
   expect(await screen.findByText('01:00')).toBeOnTheScreen();
+});
+
+test('a to-do that passes midnight shortens the free time of the next day', async () => {
+  const date = '2027-01-08';
+  const todos = [buildTodo({ due_date: TODAY, due_time: '22:00', duration_min: 600 })];
+  const events = [
+    buildEvent({ date, start_time: '06:00', end_time: '07:00' }),
+    buildEvent({ date, start_time: '10:00', end_time: '11:00' }),
+  ];
+  await renderApp({ rows: { todos, events }, path: `/calendar?date=${date}` });
+
+  expect(await screen.findByText('2 h free')).toBeOnTheScreen();
+});
+
+describe('a reopened round whose next round stayed', () => {
+  const round = buildTodo({ title: 'Bins', due_date: TODAY, rrule: 'FREQ=WEEKLY;COUNT=3' });
+  const rows = { todos: [round, buildSuccessor(round, `${TODAY}T12:00:00.000Z`)] };
+
+  test.each([
+    ['/calendar?date=2027-01-21', 1],
+    ['/agenda', 3],
+  ])('adds no later rounds to %s', async (path, expectedCount) => {
+    await renderApp({ rows, path });
+
+    expect(await screen.findAllByText('Bins')).toHaveLength(expectedCount);
+  });
+
+  test('cannot be skipped', async () => {
+    await renderApp({ rows, path: '/todos?view=today' });
+    await pressButton('Actions for Bins');
+    await screen.findByText('Set priority');
+
+    expect(screen.queryByText('Skip this one')).toBeNull();
+  });
 });
