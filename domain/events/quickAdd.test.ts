@@ -33,6 +33,13 @@ describe('parseEventText', () => {
     expect(parseDraft('Bin day')).toMatchObject({ date: SELECTED_DATE, all_day: true });
   });
 
+  test.each(['Launch every Friday at midnight', 'Launch 10–12 May at midnight'])(
+    'leaves "%s" as a title, because its dates are not the named ones',
+    (text) => {
+      expect(parseDraft(text)).toMatchObject({ title: text, rrule: null });
+    },
+  );
+
   test('spans a range of days', () => {
     expect(parseDraft('Porto 10–12 May')).toMatchObject({
       date: '2027-05-10',

@@ -134,7 +134,8 @@ export function resolveSchedule(
   const hasPassed = startMinute !== null && startMinute < toMinuteOfDay(currentTime);
 
   const namedDate = resolveFirstDate(parts, hasPassed ? addDays(today, 1) : today, context);
-  if (!namedDate || (isAfterMidnight && rule && namesDays(rule))) return null;
+  const namesLaterDays = rule ? namesDays(rule) : parts.until !== undefined;
+  if (!namedDate || (isAfterMidnight && namesLaterDays)) return null;
   const date = isAfterMidnight ? addDays(namedDate, 1) : namedDate;
 
   const endDates = listEndDates(parts, date);
