@@ -1,9 +1,17 @@
 import ICAL from 'ical.js';
 
 import { addDays, type LocalDate } from '../../dates/localDate';
-import { matchEditedItems, type FileItem } from '../editedItems';
 import { formatCount } from '../../text/text';
+import { matchEditedItems, type FileItem } from '../editedItems';
 import { fitTitleAndNote, toSingleLine } from '../fitText';
+import {
+  convertInstant,
+  isInstant,
+  parseDateCell,
+  parseTimeCell,
+  type DateCell,
+  type DateSettings,
+} from './dateCells';
 import type { RawProperty } from '../ical/components';
 import { planCalendar } from '../ical/planCalendar';
 import { getSourceKey } from '../ical/planEvent';
@@ -13,14 +21,6 @@ import { skipItem } from '../planItem';
 import { mapItems, runSubtask, type Task } from '../task';
 import { getDeviceZone, type TimeZone } from '../timeZones';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
-import {
-  convertInstant,
-  isInstant,
-  parseDateCell,
-  parseTimeCell,
-  type DateCell,
-  type DateSettings,
-} from './dateCells';
 import { describeUnreadColumns, isTrue, type Column, type Table, type TableRow } from './table';
 
 type EventSettings = DateSettings & { deviceZone: TimeZone };
