@@ -2,6 +2,7 @@ import { getCalendars } from 'expo-localization';
 
 import { commitMutations } from '@/db/commitMutations';
 import { collectRows, selectUserId } from '@/db/selectors/account';
+import { selectAccount } from '@/db/selectors/sync';
 import type { AppThunk, RootState } from '@/db/store';
 import type { TextFile } from '@/services/files/FileService';
 import { getNow } from '@/shared/clock';
@@ -45,9 +46,11 @@ export function planFile(
 /** The share of a write's progress that passes before its first commit. */
 const PREPARATION_SHARE = 0.4;
 
-function commitBatches(batches: readonly Batch[], runOptions: RunOptions): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+/** A write outlasts its screen, so it drops the batches that remain once `userId` has signed out. */
+function commitBatches(batches: readonly Batch[], userId: Id, runOptions: RunOptions): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     const task = mapItems(batches, ({ mutations, options }) => {
+      if (selectAccount(getState())?.userId !== userId) return;
       dispatch(commitMutations(mutations, { ...options, defersNotification: true }));
     });
     await runTask(runSubtask(PREPARATION_SHARE, 1, task), runOptions);
@@ -61,18 +64,20 @@ export function commitPlan(
   options: RunOptions,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const task = listBatches(plan, request, await buildAccountContext(getState()));
+    const context = await buildAccountContext(getState());
+    const task = listBatches(plan, request, context);
     const batches = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
-    await dispatch(commitBatches(batches, options));
+    await dispatch(commitBatches(batches, context.userId, options));
   };
 }
 
 /** Resolves to whether a part of the import stays, because it has been edited since. */
 export function revertImport(importId: Id, options: RunOptions): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const task = planUndo(importId, await buildAccountContext(getState()));
+    const context = await buildAccountContext(getState());
+    const task = planUndo(importId, context);
     const { batches, keepsEdits } = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
-    await dispatch(commitBatches(batches, options));
+    await dispatch(commitBatches(batches, context.userId, options));
     return keepsEdits;
   };
 }
