@@ -5,7 +5,7 @@ import { isCascadedFromParent } from './mergeUpsert';
 import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
-import { isDoneRound, isOnOpenRound, listLaterRounds } from './roundChains';
+import { isDoneRound, isOnOpenRound, listLaterRounds, reopensRound } from './roundChains';
 import { clampRow } from './rowStamps';
 import { UNWRITTEN_STAMP } from './stamps';
 import { formatKey, listOwnerKeys, type MergeState, type RecordKey } from './syncRecord';
@@ -37,7 +37,7 @@ export class Revivals {
   reviveRows(op: ValidUpsertOp): void {
     this.reviveOwners(op.table, op.payload);
     if (op.intent === 'resend') this.reviveResentDiaryEntry(op);
-    if (isOnOpenRound(op)) this.reviveOpenRound(getOpKey(op));
+    if (isOnOpenRound(op)) this.reviveOpenRound(op);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
     const row = getBaseRow(op);
@@ -63,14 +63,17 @@ export class Revivals {
     if (seenHashes) this.reviveRow(key, op.payload, seenHashes);
   }
 
-  /** Generates the open round after the done round `key` again, if a forwarded delete removed it. */
-  private reviveOpenRound(key: RecordKey): void {
+  /** Generates the open round after the op's done round again, if a forwarded delete removed it. */
+  private reviveOpenRound(op: ValidUpsertOp): void {
+    const key = getOpKey(op);
     const round = this.workingSet.getRecord(key);
     const rounds = round ? [round, ...listLaterRounds(this.workingSet, round)] : [];
     const [lastDoneRound, tombstone] = rounds.slice(-2);
     if (!tombstone?.state.forwarded_from || !isDoneRound(lastDoneRound)) return;
 
     const { stamp, receipts, forwarded_from } = tombstone.state;
+    // A round that is reopened after the delete becomes the open round itself.
+    if (reopensRound(op) && op.payload.updated_at > stamp) return;
     const row = buildSuccessor(lastDoneRound.row, lastDoneRound.row.done_at ?? stamp);
     if (!row) return;
     const { unlinked_ids } = lastDoneRound.state;

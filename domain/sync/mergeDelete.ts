@@ -2,7 +2,7 @@ import { hashText, isDiaryEntry, keepUnseenTexts, stampTexts } from './diaryVers
 import type { ValidDeleteOp } from './parseOp';
 import type { Creation } from './protocol';
 import { canRetract } from './retractions';
-import { listLaterRounds } from './roundChains';
+import { isDoneRound, listLaterRounds } from './roundChains';
 import {
   getFieldStamp,
   getLaterStamp,
@@ -66,7 +66,10 @@ export function mergeDelete(
     ? hasOtherWork(workingSet, record, retracted_creation)
     : is_retracted && mayHoldWork(record);
   if (isSpared) return record;
-  if (ends_repeat && forwardDelete(workingSet, record, tombstone)) return record;
+  if (ends_repeat && isDoneRound(record)) {
+    forwardDelete(workingSet, record, tombstone);
+    return record;
+  }
 
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
@@ -85,11 +88,11 @@ export function mergeDelete(
   return remainder || (edited.row as DiaryEntry).mood !== null ? edited : tombstone;
 }
 
-/** Deletes the open round after `record`, unless there is newer work. False if there is no such round. */
-function forwardDelete(workingSet: WorkingSet, record: SyncRecord, tombstone: SyncRecord): boolean {
+/** Deletes the open round after `record`, unless there is newer work. */
+function forwardDelete(workingSet: WorkingSet, record: SyncRecord, tombstone: SyncRecord): void {
   const laterRounds = listLaterRounds(workingSet, record);
   const openRound = laterRounds.at(-1);
-  if (!openRound) return false;
+  if (!openRound || isDoneRound(openRound)) return;
 
   const { stamp, deleted_at, forwarded_from = record.id } = tombstone.state;
   const isOlder = (round: SyncRecord) => stamp >= getSubtreeWorkStamp(workingSet, round);
@@ -97,7 +100,6 @@ function forwardDelete(workingSet: WorkingSet, record: SyncRecord, tombstone: Sy
     const details = { deleted_at, ends_repeat: true, forwarded_from };
     workingSet.writeRecord(buildTombstone(openRound, stamp, details));
   }
-  return true;
 }
 
 function mayHoldWork({ row, state }: SyncRecord): boolean {

@@ -1,5 +1,5 @@
 import { getBaseRow, getOpKey } from './ops';
-import type { ValidOp } from './parseOp';
+import type { ValidOp, ValidUpsertOp } from './parseOp';
 import { formatKey, type LiveRecord, type RecordKey, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Todo } from '../records/types';
@@ -22,7 +22,13 @@ export function getSuccessorKey(round: RecordKey): RecordKey {
 export function isOnOpenRound(op: ValidOp): boolean {
   if (op.table !== 'todos') return false;
   if (op.op === 'delete') return op.ends_repeat === true;
+  // A script may leave `done` out of its payload, which then holds the default.
+  if (!op.base && !op.intent) return false;
   return [op.payload, getBaseRow(op)].some((row) => !(row as Todo).done);
+}
+
+export function reopensRound(op: ValidUpsertOp): boolean {
+  return (getBaseRow(op) as Todo).done && !(op.payload as Todo).done;
 }
 
 /** The records among `namedRecords` from which `ops` can reach later rounds. */

@@ -19,7 +19,9 @@ import {
 const SCHEDULE_FIELDS = expandFieldGroups('todos', ['due_date']);
 
 const isOnOpenRound = ({ key, action }) =>
-  selectRows(action.before, 'todos').some(({ id, done }) => !done && key.includes(id));
+  [action.before, action.undoneState ?? action.before].some((state) =>
+    selectRows(state, 'todos').some(({ id, done }) => !done && key.includes(id)),
+  );
 
 const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
 
@@ -46,11 +48,13 @@ export class ActionLog {
     const retractedKeys = mutations
       .filter(({ createdRow }) => createdRow)
       .map(({ table, id }) => `${table}/${id}`);
+    const previousAction = this.actions.findLast((other) => other.device === device);
     const action = {
       name,
       device,
       before,
       after,
+      undoneState: name === 'undo' ? previousAction.after : undefined,
       isRetraction,
       retractedKeys,
       stampMs,

@@ -5,6 +5,7 @@ import { completeTodo, reopenTodo, rescheduleTodo, skipTodo } from '@domain/todo
 import { moveSeries } from '@domain/todos/schedule';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
+import { ApiClient } from '../support/ApiClient';
 import { buildTodo, buildTodoList } from '../support/rows';
 import { startTestServer } from '../support/server';
 
@@ -142,6 +143,14 @@ describe.each([
       await expectOpenRounds([{ id: todo.id, title: 'Market' }]);
     });
 
+    test('can be undone after a sync', async () => {
+      completeRound(phone);
+      const undoMutations = group.commit(tablet, rescheduleTodo(todo, null));
+      await group.reconnect(order);
+      group.commit(tablet, undoMutations);
+      await expectOpenRounds([{ due_date: '2027-01-18', rrule: 'FREQ=WEEKLY' }]);
+    });
+
     test('passes on nothing that the phone wrote on the done round', async () => {
       completeRound(phone);
       group.commit(phone, updateRow('todos', todo.id, { note: 'Take bags\nPaid £40' }));
@@ -190,6 +199,23 @@ describe.each([
       deleteRound(tablet);
       await expectOpenRounds([]);
       expect(listRounds(true)).toHaveLength(2);
+    });
+
+    test('keeps the last round of a repeat that has run out', async () => {
+      editRound(phone, { rrule: 'FREQ=WEEKLY;COUNT=2' });
+      completeRound(phone);
+      completeRound(phone);
+      deleteRound(tablet);
+      await group.reconnect(order);
+      expect(listRounds(true)).toHaveLength(2);
+    });
+
+    test('leaves one open round if the phone then reopens the round', async () => {
+      completeRound(phone);
+      deleteRound(tablet);
+      await group.reconnect(order);
+      reopenFirstRound(phone);
+      await expectOpenRounds([{ id: todo.id }]);
     });
 
     test('loses to a newer completion', async () => {
@@ -243,4 +269,17 @@ test('a note on a round before and after its completion reaches the next round o
   group.commit(phone, updateRow('todos', todo.id, { note: 'Take bags\nGo early\nPaid £40' }));
   await group.reconnect([0, 1]);
   expect(listRounds(false)).toMatchObject([{ note: 'Take bags\nGo early' }]);
+});
+
+test("a script's edit of a done round stays on it, although its payload leaves out `done`", async () => {
+  completeRound(phone);
+  await group.sync(phone);
+  const { token } = await phone.tokenStore.readToken();
+  const payload = { id: todo.id, title: 'Shop', note: 'Paid £40', updated_at: group.getNow() };
+  await new ApiClient(server, token).push([
+    { id: 'op-1', table: 'todos', row_id: todo.id, op: 'upsert', changed: ['note'], payload },
+  ]);
+  await group.sync(phone);
+  expect(listRounds(true)).toMatchObject([{ note: 'Paid £40' }]);
+  expect(listRounds(false)).toMatchObject([{ note: 'Take bags' }]);
 });

@@ -112,7 +112,7 @@ function buildOp(opId: string, change: RowChange, { records, sync }: Replica): S
   if ('isUndelete' in mutation) {
     return buildUpsertOp(opId, table, { ...mutation.row, updated_at: stamp }, mutation.row);
   }
-  if (op.changed) return op;
+  if (op.changed) return keepRoundOpen(op, mutation);
   if (mutation.kind === 'insert') {
     const intent = hasDeleted(sync, change) ? 'reinsert' : 'insert';
     return { ...op, intent, pulled_at: sync.pulledAt };
@@ -120,6 +120,17 @@ function buildOp(opId: string, change: RowChange, { records, sync }: Replica): S
   if (!buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
   const follows_delete = hasDeleted(sync, change) || undefined;
   return { ...op, intent: 'create', pulled_at: sync.pulledAt, follows_delete };
+}
+
+/**
+ * A round can be completed elsewhere between an edit and its Undo. The Undo is still sent as an edit
+ * of an open round, so that it reaches the later rounds that inherited the edit.
+ */
+function keepRoundOpen(op: UpsertOp, mutation: Mutation): UpsertOp {
+  if (op.table !== 'todos' || !('undoneRow' in mutation) || op.changed?.includes('done')) return op;
+  const { done, done_at, rrule } = mutation.undoneRow as Todo;
+  const isRepeat = rrule !== null || (op.payload as Todo).rrule !== null;
+  return isRepeat && !done ? { ...op, payload: { ...op.payload, done, done_at } as Todo } : op;
 }
 
 function buildRetractionOp(op: DeleteOp, { before, mutation }: RowChange): DeleteOp {

@@ -47,7 +47,11 @@ export function planFile(
 const PREPARATION_SHARE = 0.4;
 
 /** A write outlasts its screen, so it drops the batches that remain once `userId` has signed out. */
-function commitBatches(batches: readonly Batch[], userId: Id, runOptions: RunOptions): AppThunk<Promise<void>> {
+function commitBatches(
+  batches: readonly Batch[],
+  userId: Id,
+  runOptions: RunOptions,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const task = mapItems(batches, ({ mutations, options }) => {
       if (selectAccount(getState())?.userId !== userId) return;
