@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import {
   delayReminder,
   listAppointmentReminders,
@@ -60,6 +62,11 @@ function getPriority({ fireAt }: Reminder, isAppointment: boolean, now: Instant)
   return isAppointment && daysAhead <= NEAR_APPOINTMENT_DAYS ? 1 : 2;
 }
 
+/** The id of a to-do's reminder changes when its round gets a row, so its target identifies it. */
+function isSameReminder(left: Reminder, right: Reminder): boolean {
+  return left.target.kind === 'todo' ? dequal(left.target, right.target) : left.id === right.id;
+}
+
 /** The snoozed or delayed reminders in `pending` whose records still require a reminder. */
 function listUndelivered(
   pending: readonly Reminder[],
@@ -69,8 +76,8 @@ function listUndelivered(
   const pastCandidates = candidates.filter(({ fireAt }) => fireAt <= now);
   const oldestFireAt = addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES);
   return pending.flatMap((reminder) => {
-    const { id, fireAt, isSnoozed } = reminder;
-    const current = pastCandidates.find((candidate) => candidate.id === id);
+    const { fireAt, isSnoozed } = reminder;
+    const current = pastCandidates.find((candidate) => isSameReminder(candidate, reminder));
     if (!current || fireAt < oldestFireAt) return [];
     // The record may have been edited since the reminder was snoozed.
     if (isSnoozed) return { ...delayReminder(current, fireAt), isSnoozed };

@@ -123,8 +123,13 @@ export class ReminderEngine {
   }
 
   private buildPlan(pending: readonly Reminder[], now: Instant): Reminder[] {
-    const sources = selectReminderSources(this.runtime.store.getState(), getPlanningRange(now));
-    return sources ? planReminders({ ...sources, formatTime }, pending, now) : [];
+    const state = this.runtime.store.getState();
+    const sources = selectReminderSources(state, getPlanningRange(now));
+    const retargeted = pending.map((reminder) => ({
+      ...reminder,
+      target: resolveTarget(state, reminder.target),
+    }));
+    return sources ? planReminders({ ...sources, formatTime }, retargeted, now) : [];
   }
 
   private async handleResponse({ action, reminder }: ReminderResponse): Promise<void> {

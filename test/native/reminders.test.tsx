@@ -5,7 +5,7 @@ import { startReminders } from '@/reminders/startReminders';
 import { createNotifier } from '@/services/notifier/createNotifier';
 import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
-import { buildSuccessor, skipTodo } from '@domain/todos/actions';
+import { buildSuccessor, completeTodo, skipTodo } from '@domain/todos/actions';
 
 import { notifeeModule } from './support/notifeeModule';
 import { offlineApi } from './support/offlineApi';
@@ -261,6 +261,18 @@ describe('responses', () => {
 
     expect(advanceTo('2027-01-08T09:54')).toEqual([]);
     expect(advanceTo('2027-01-08T09:56')).toMatchObject([{ title: 'Physio appointment' }]);
+  });
+
+  test('a snooze survives the late arrival of the previous round’s completion', async () => {
+    const schedule = { due_date: '2027-01-07', due_time: '09:00', rrule: 'FREQ=DAILY' };
+    const round = buildTodo({ ...schedule, remind_min: 0 });
+    const completion = completeTodo(round, new Date().toISOString(), () => undefined);
+    await commit(putRow('todos', round));
+    const [notification] = advanceTo('2027-01-08T09:00');
+    await pressButton(notification, 'Snooze');
+    await commit(...completion);
+
+    expect(advanceTo('2027-01-08T09:11')).toMatchObject([{ title: round.title }]);
   });
 
   test('every iOS button brings the app to the foreground', () => {
