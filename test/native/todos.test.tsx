@@ -170,6 +170,29 @@ test('a to-do that passes midnight shortens the free time of the next day', asyn
   expect(await screen.findByText('2 h free')).toBeOnTheScreen();
 });
 
+test('the sheet of a gap closes when the calendar follows today past midnight', async () => {
+  const events = [
+    buildEvent({ date: TODAY, start_time: '18:00', end_time: '19:00' }),
+    buildEvent({ date: TODAY, start_time: '21:00', end_time: '22:00' }),
+  ];
+  await renderApp({ rows: { events }, path: '/calendar' });
+  await pressButton(/2 h free/);
+  await screen.findByText('New event');
+  await suspendAppUntil('2027-01-08T08:00');
+
+  expect(screen.queryByText('New event')).toBeNull();
+});
+
+test('a to-do typed for a day of the week survives the midnight that turns the week', async () => {
+  await renderApp({ path: '/calendar?view=week' });
+  await pressButton(/^Free day: add to Sunday.*10/);
+  await pressButton('To-do');
+  await fillField('New to-do', 'Send the invoice');
+  await suspendAppUntil('2027-01-11T00:01');
+
+  expect(screen.getByLabelText('New to-do')).toHaveTextContent('Send the invoice');
+});
+
 describe('a reopened round whose next round stayed', () => {
   const round = buildTodo({ title: 'Bins', due_date: TODAY, rrule: 'FREQ=WEEKLY;COUNT=3' });
   const rows = { todos: [round, buildSuccessor(round, `${TODAY}T12:00:00.000Z`)] };

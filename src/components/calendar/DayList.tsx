@@ -11,6 +11,7 @@ import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
 import { Section } from '@/shared/components/Section';
 import { formatLongDate } from '@/shared/format';
 import { useLingeringRows } from '@/shared/lingeringRows';
+import { useItemState } from '@/shared/useItemState';
 import { buildTimeline, getFirstFreeMinute, type Interval } from '@domain/calendar/timeline';
 import type { LocalDate } from '@domain/dates/localDate';
 
@@ -32,7 +33,8 @@ export function DayList({ date }: DayListProps) {
     (item) => item.kind !== 'session' || item.isPlanned,
   );
   const [addStep, setAddStep] = useState<AddStep | null>(null);
-  const [openGap, setOpenGap] = useState<Interval | null>(null);
+  // `date` can follow today past midnight, and a gap is free only on its own date.
+  const [openGap, setOpenGap] = useItemState<Interval | null>(date, null);
   const openMenu = () => setAddStep('menu');
   const title = formatLongDate(date, today);
 

@@ -1,5 +1,4 @@
 import Plus from '@lucide/icons/icons/plus';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { BreakMark } from '@/components/breaks/BreakMark';
@@ -17,7 +16,6 @@ import type { PendingMove } from '@domain/calendar/placement';
 import { sortByTime } from '@domain/calendar/timeline';
 import type { LocalDate } from '@domain/dates/localDate';
 
-import { AddToDaySheet, type AddStep } from '../AddToDaySheet';
 import { PlaceholderChip, WeekChip } from './WeekChip';
 import { WeekDayLabel } from './WeekDayLabel';
 import { DropTarget } from '../drag/DropTarget';
@@ -28,10 +26,11 @@ type WeekDayRowProps = {
   /** The move of the tray's selected item. */
   pendingMove: PendingMove | null;
   onPlace: (move: PendingMove, date: LocalDate) => void;
+  onAdd: (date: LocalDate) => void;
   onOpenDay: (date: LocalDate) => void;
 };
 
-export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }: WeekDayRowProps) {
+export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onAdd, onOpenDay }: WeekDayRowProps) {
   const styles = useStyles();
   const today = useToday();
   const items = sortByTime(useDayItems(date), date);
@@ -39,7 +38,6 @@ export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }
   const acceptedMove = useAppSelector((state) =>
     pendingMove && selectCanMoveTo(state, pendingMove, date, today) ? pendingMove : null,
   );
-  const [addStep, setAddStep] = useState<AddStep | null>(null);
   const isToday = date === today;
   const emptyLabel = marks.isBreak ? 'On a break' : 'Free day';
 
@@ -73,7 +71,7 @@ export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }
               icon={Plus}
               size="small"
               tone="muted"
-              onPress={() => setAddStep('menu')}
+              onPress={() => onAdd(date)}
             />
           )}
         </View>
@@ -86,7 +84,6 @@ export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onOpenDay }
           />
         )}
       </View>
-      {addStep && <AddToDaySheet date={date} step={addStep} onStepChange={setAddStep} />}
     </>
   );
 }

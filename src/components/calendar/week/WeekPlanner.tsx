@@ -12,6 +12,7 @@ import { WeekStartContext } from '@/shared/WeekStartContext';
 import type { PendingMove } from '@domain/calendar/placement';
 import { getWeekRange, listDates, type LocalDate } from '@domain/dates/localDate';
 
+import { AddToDaySheet, type AddStep } from '../AddToDaySheet';
 import { SwipePager } from '../SwipePager';
 import { Tray } from './Tray';
 import { TrayDayPicker } from './TrayDayPicker';
@@ -32,6 +33,8 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
   const { suggestDays } = useSessionActions();
   const trayItems = useAppSelector((state) => selectTrayItems(state, selectedDate, today));
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  // Not in a day's row, which unmounts when midnight turns the week.
+  const [addSheet, setAddSheet] = useState<{ date: LocalDate; step: AddStep } | null>(null);
   const selectedItem = trayItems.find(({ key }) => key === selectedKey);
   const pendingMove = selectedItem ? { item: selectedItem, sourceDate: null } : null;
 
@@ -39,6 +42,10 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
     const hasMoreSessions = move.item.kind === 'quota' && move.item.count > 1;
     if (!hasMoreSessions) setSelectedKey(null);
     moveItem(move, date);
+  }
+
+  function openAddMenu(date: LocalDate) {
+    setAddSheet({ date, step: 'menu' });
   }
 
   function handleSuggest() {
@@ -57,6 +64,7 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
             hasDivider={date !== week.start}
             pendingMove={pendingMove}
             onPlace={placeItem}
+            onAdd={openAddMenu}
             onOpenDay={onOpenDay}
           />
         ))}
@@ -89,6 +97,12 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
           }
           onSelect={setSelectedKey}
           onSuggest={handleSuggest}
+        />
+      )}
+      {addSheet && (
+        <AddToDaySheet
+          {...addSheet}
+          onStepChange={(step) => setAddSheet(step && { ...addSheet, step })}
         />
       )}
     </>
