@@ -33,12 +33,14 @@ describe('parseEventText', () => {
     expect(parseDraft('Bin day')).toMatchObject({ date: SELECTED_DATE, all_day: true });
   });
 
-  test.each(['Launch every Friday at midnight', 'Launch 10–12 May at midnight'])(
-    'leaves "%s" as a title, because its dates are not the named ones',
-    (text) => {
-      expect(parseDraft(text)).toMatchObject({ title: text, rrule: null });
-    },
-  );
+  test.each([
+    'Launch every Friday at midnight',
+    'Launch 10–12 May at midnight',
+    'Backup every day at midnight from 10 May until 20 May',
+    'Backup every day at midnight next week',
+  ])('leaves "%s" as a title, because its dates are not the named ones', (text) => {
+    expect(parseDraft(text)).toMatchObject({ title: text, rrule: null });
+  });
 
   test('spans a range of days', () => {
     expect(parseDraft('Porto 10–12 May')).toMatchObject({

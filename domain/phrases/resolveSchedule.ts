@@ -83,6 +83,13 @@ function listEndDates(parts: ScheduleParts, firstDate: LocalDate): (LocalDate | 
   ].filter((date) => date !== undefined);
 }
 
+/** Whether `parts` name the days of a repeat, or both the first and the last day of a range. */
+function namesLaterDays(parts: ScheduleParts, firstDate: LocalDate): boolean {
+  const { rule, length } = parts;
+  const namesLastDay = !length && listEndDates(parts, firstDate).length > 0;
+  return rule ? namesDays(rule) || (hasDay(parts) && namesLastDay) : namesLastDay;
+}
+
 /** A rule that takes its day from `firstDate` is built as the picker would, to clamp at month ends. */
 function formatRepeat(rule: Rule, firstDate: LocalDate, weekStart: WeekStart): string {
   if (namesDays(rule)) return formatRule(rule);
@@ -134,8 +141,7 @@ export function resolveSchedule(
   const hasPassed = startMinute !== null && startMinute < toMinuteOfDay(currentTime);
 
   const namedDate = resolveFirstDate(parts, hasPassed ? addDays(today, 1) : today, context);
-  const namesLaterDays = rule ? namesDays(rule) : parts.until !== undefined;
-  if (!namedDate || (isAfterMidnight && namesLaterDays)) return null;
+  if (!namedDate || (isAfterMidnight && namesLaterDays(parts, namedDate))) return null;
   const date = isAfterMidnight ? addDays(namedDate, 1) : namedDate;
 
   const endDates = listEndDates(parts, date);

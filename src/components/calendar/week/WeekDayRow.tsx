@@ -30,7 +30,14 @@ type WeekDayRowProps = {
   onOpenDay: (date: LocalDate) => void;
 };
 
-export function WeekDayRow({ date, hasDivider, pendingMove, onPlace, onAdd, onOpenDay }: WeekDayRowProps) {
+export function WeekDayRow({
+  date,
+  hasDivider,
+  pendingMove,
+  onPlace,
+  onAdd,
+  onOpenDay,
+}: WeekDayRowProps) {
   const styles = useStyles();
   const today = useToday();
   const items = sortByTime(useDayItems(date), date);
