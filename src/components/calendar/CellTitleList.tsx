@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { selectDayContents, selectWeekLanes } from '@/db/selectors/calendar';
@@ -7,7 +8,9 @@ import { useItemColor } from '@/hooks/calendar/useItemColor';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
+import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/ThemeProvider';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { layOutTitles, type CellTitle } from '@domain/calendar/cellTitles';
 import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
@@ -59,13 +62,14 @@ export function CellTitleList({ date, hiddenLayers, lineCount, lineHeight }: Cel
   );
 }
 
-/** The text is clipped, because an ellipsis would take a quarter of a phone's cell. */
+/** The text fades at its end, because an ellipsis would take a quarter of a phone's cell. */
 function CellTitleBar({ item, columnCount }: CellTitle) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const color = useItemColor(item);
   return (
     <View style={[styles.frame, { width: `${columnCount * 100}%` }]}>
-      <View testID="cell-title" style={[styles.bar, getItemSurfaceStyle(item, color)]}>
+      <View testID="cell-title" style={styles.bar}>
         <Text
           variant="caption"
           tone={item.kind === 'laterRound' ? 'muted' : 'text'}
@@ -75,6 +79,14 @@ function CellTitleBar({ item, columnCount }: CellTitle) {
         >
           {getItemTitle(item)}
         </Text>
+        <LinearGradient
+          colors={[applyOpacity(colors.card, 0), colors.card]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          locations={[0, 0.85]}
+          style={styles.fade}
+        />
+        <View style={[styles.surface, getItemSurfaceStyle(item, color)]} />
       </View>
     </View>
   );
@@ -85,4 +97,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   bar: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: spacing.xs },
   // Wider than any bar, so that no platform wraps or shortens the text.
   title: { minWidth: sizes.contentMaxWidth, paddingLeft: spacing.xs - 1, letterSpacing: -0.3 },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: spacing.ms },
+  surface: { position: 'absolute', inset: 0, borderRadius: spacing.xs },
 }));
