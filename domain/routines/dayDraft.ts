@@ -7,6 +7,7 @@ import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
 import type { Mutation } from '../records/mutations';
 import type { Routine, RoutineDayRow } from '../records/types';
+import { mergeLines } from '../sync/mergeSequences';
 
 /** The editable state of one day of a routine. */
 type DayDraft = Pick<RoutineDayRow, 'amount' | 'note'> & { isChecked: boolean; isSkipped: boolean };
@@ -46,9 +47,12 @@ export function editRoutineDay(
   { before, after }: { before: DayDraft; after: DayDraft },
   now: Instant,
 ): Mutation[] {
+  // A pull can have changed the note since `before` was read.
+  const storedNote = getDayDraft(log, date).note ?? '';
+  const note = mergeLines(before.note ?? '', storedNote, after.note ?? '').trim() || null;
   const fields = {
     ...(after.amount !== before.amount && buildAmountFields(log, after.amount)),
-    ...(after.note !== before.note && { note: after.note?.trim() || null }),
+    ...(after.note !== before.note && { note }),
   };
   const mutations = Object.keys(fields).length > 0 ? writeRoutineDay(log, date, fields, now) : [];
   if (after.isChecked !== before.isChecked) {

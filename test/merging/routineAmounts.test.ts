@@ -22,7 +22,7 @@ const clock = createClock();
 let server, group, phone, tablet;
 
 const getLog = (device) => selectRoutineLog(device.getState(), routine.id);
-const checkDay = (device) => group.commit(device, addCheck(getLog(device), DATE, DATE, NOW));
+const checkDay = (device) => group.commit(device, addCheck(getLog(device), DATE, DATE, group.getNow()));
 const uncheckDay = (device) => group.commit(device, removeCheck(getLog(device), DATE));
 
 function addSteps(device, count) {
@@ -32,10 +32,9 @@ function addSteps(device, count) {
   }
 }
 
-function editDay(device, patch) {
-  const before = getDayDraft(getLog(device), DATE);
+function editDay(device, patch, before = getDayDraft(getLog(device), DATE)) {
   const after = { ...before, ...patch };
-  group.commit(device, editRoutineDay(getLog(device), DATE, { before, after }, NOW));
+  return group.commit(device, editRoutineDay(getLog(device), DATE, { before, after }, group.getNow()));
 }
 
 function expectDay(fields) {
@@ -126,6 +125,44 @@ describe.each([
     expectDay({ amount: 8, isChecked: true });
   });
 
+  test("the Undo of an unsent check keeps the other device's check and amount", async () => {
+    checkDay(tablet);
+    group.commit(phone, checkDay(phone));
+    await reconnect();
+    expectDay({ amount: 8, isChecked: true });
+  });
+
+  test('the Undo of an unsent check keeps an amount that the other device raised', async () => {
+    editDay(phone, getAmountPatch(8, 3));
+    await reconnect();
+    editDay(tablet, getAmountPatch(8, 12));
+    group.commit(phone, editDay(phone, getAmountPatch(8, 9)));
+    await reconnect();
+    expectDay({ amount: 12, isChecked: true });
+  });
+
+  test('the Undo of the only check restores the earlier amount', async () => {
+    addSteps(phone, 3);
+    group.commit(phone, checkDay(phone));
+    await reconnect();
+    expectDay({ amount: 3, isChecked: false });
+  });
+
+  test('the Undo of a check on both devices leaves no amount', async () => {
+    for (const device of group.devices) group.commit(device, checkDay(device));
+    await reconnect();
+    expectDay({ amount: null, isChecked: false });
+  });
+
+  test('a day that both devices cleared has no amount and no check', async () => {
+    checkDay(phone);
+    uncheckDay(phone);
+    addSteps(tablet, 1);
+    group.commit(tablet, removeAmountStep(getLog(tablet), DATE, NOW));
+    await reconnect();
+    expectDay({ amount: null, isChecked: false });
+  });
+
   test('the newer of two typed amounts wins', async () => {
     editDay(phone, getAmountPatch(8, 5));
     editDay(tablet, getAmountPatch(8, 4));
@@ -154,4 +191,13 @@ test('the amount stays exact beyond the number of steps that a row keeps', async
   addSteps(phone, 120);
   await group.reconnect([0, 1]);
   expectDay({ amount: 120, isChecked: true });
+});
+
+test('saving a note keeps one that was pulled while the sheet was open', async () => {
+  const before = getDayDraft(getLog(phone), DATE);
+  editDay(tablet, { note: 'Hot day' });
+  await group.reconnect([1, 0]);
+  editDay(phone, { note: 'New bottle' }, before);
+  await group.reconnect([0, 1]);
+  expectDay({ note: 'Hot day\nNew bottle' });
 });
