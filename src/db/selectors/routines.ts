@@ -75,7 +75,8 @@ const getMemoizedRows = weakMapMemoize(
   }),
 );
 
-const getPredecessors = weakMapMemoize((routines: Records['routines']) =>
+/** By the id of the continuation. */
+export const getPredecessors = weakMapMemoize((routines: Records['routines']) =>
   mapPredecessors(routines[SINGLE_BUCKET] ?? {}),
 );
 

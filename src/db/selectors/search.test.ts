@@ -1,3 +1,5 @@
+import { getContinuationId } from '@domain/routines/lineage';
+
 import { searchRecords } from './search';
 import {
   buildEvent,
@@ -62,6 +64,15 @@ describe('searchRecords for an amount and a unit', () => {
 
   test('finds goal entries and logged days', () => {
     expect(listMatchingTables('5', 'km')).toEqual(['goal_entries', 'routine_days']);
+  });
+
+  test('lists a logged day once if a continuation has a copy of it', () => {
+    const continuation = { ...routine, id: getContinuationId(routine), start_date: '2027-01-07' };
+    const copy = buildRoutineDay(continuation, '2027-01-07', { amount: 5 });
+    putRow('routines', { ...routine, end_date: '2027-01-06' });
+    putRow('routines', continuation);
+    putRow('routine_days', copy);
+    expect(searchRecords(records, ['5', 'km']).at(-1).results).toMatchObject([{ row: copy }]);
   });
 
   test('follows a change of the unit', () => {

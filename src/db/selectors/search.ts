@@ -3,11 +3,13 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { listEntryRows } from '@domain/events/occurrences';
 import { SINGLE_BUCKET } from '@domain/records/registry';
 import type { CalendarEvent, Row } from '@domain/records/types';
+import { omitCopiedRows } from '@domain/routines/lineage';
 import { getFoldedText } from '@domain/search/matching';
 import { matchesTerms } from '@domain/text/search';
 import { compareStrings } from '@domain/text/text';
 
 import type { Bucket, Records, TableBuckets } from '../buckets';
+import { getPredecessors } from './routines';
 
 /** The tables that Info lists, in display order. */
 const LISTED_TABLES = ['visions', 'goals', 'routines', 'events', 'todos', 'diary_entries'] as const;
@@ -72,6 +74,13 @@ function listBuckets(records: Records, table: SearchedTable) {
     .map(([key, bucket]) => ({ bucket, unit: findUnit(records, table, key) }));
 }
 
+function omitCopiedDays(records: Records, results: readonly SearchResult[]): SearchResult[] {
+  const days = results.filter((result) => result.table === 'routine_days');
+  const rows = days.map(({ row }) => row);
+  const listedRows = new Set(omitCopiedRows(rows, getPredecessors(records.routines)));
+  return days.filter(({ row }) => listedRows.has(row));
+}
+
 function searchTable(records: Records, table: SearchedTable, terms: readonly string[]) {
   const results: SearchResult[] = [];
   for (const { bucket, unit } of listBuckets(records, table)) {
@@ -79,7 +88,7 @@ function searchTable(records: Records, table: SearchedTable, terms: readonly str
       if (matchesTerms(entry.foldedText, terms)) results.push(entry);
     }
   }
-  return results;
+  return table === 'routine_days' ? omitCopiedDays(records, results) : results;
 }
 
 /** One group for each table that has a match. */
