@@ -85,8 +85,20 @@ describe('backdateContinuation', () => {
     const continuation = buildRoutine({ start_date: '2027-01-11' });
     expect(backdateContinuation(routine, continuation, closingDate)).toEqual([
       updateRow('routines', routine.id, { end_date }),
-      updateRow('routines', continuation.id, { start_date }),
+      updateRow('routines', continuation.id, { start_date, earlier_frequencies: [] }),
     ]);
+  });
+
+  test('keeps the frequency that the moved days had', () => {
+    const earlier_frequencies = [
+      { freq_type: 'weekly_n', freq_count: 2, weekdays: null, end_date: '2027-01-09' },
+    ];
+    const continuation = buildRoutine({ start_date: '2027-01-11' });
+    expect(
+      backdateContinuation({ ...routine, earlier_frequencies }, continuation, '2027-01-07'),
+    ).toContainEqual(
+      updateRow('routines', continuation.id, { start_date: '2027-01-08', earlier_frequencies }),
+    );
   });
 
   test.each([

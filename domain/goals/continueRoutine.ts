@@ -4,6 +4,7 @@ import {
   addDays,
   getEarliestDate,
   getLatestDate,
+  isInRange,
   MAX_DATE,
   type LocalDate,
 } from '../dates/localDate';
@@ -102,9 +103,14 @@ export function backdateContinuation(
   const previousEnd = addDays(continuation.start_date, -1);
   const end_date = getLatestDate(closingDate, routine.start_date);
   if (routine.end_date !== previousEnd || end_date >= previousEnd) return [];
+  const movedRange = { start: addDays(end_date, 1), end: previousEnd };
+  const earlier_frequencies = [
+    ...routine.earlier_frequencies.filter((frequency) => isInRange(frequency.end_date, movedRange)),
+    ...continuation.earlier_frequencies.filter((frequency) => frequency.end_date > previousEnd),
+  ];
   return [
     updateRow('routines', routine.id, { end_date }),
-    updateRow('routines', continuation.id, { start_date: addDays(end_date, 1) }),
+    updateRow('routines', continuation.id, { start_date: movedRange.start, earlier_frequencies }),
   ];
 }
 

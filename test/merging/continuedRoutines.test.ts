@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { selectMovableLogs } from '@/db/selectors/goalHistory';
+import { selectMovableLogs, selectReviewLogs } from '@/db/selectors/goalHistory';
 import {
   selectCheckCount,
   selectDayCompletion,
@@ -11,12 +11,13 @@ import {
 import { selectRows } from '@/db/selectors/rows';
 import { completeTarget } from '@/reminders/targets';
 import { continueRoutine } from '@domain/goals/continueRoutine';
+import { getYearRange } from '@domain/goals/yearReview';
 import { getGoalProgress } from '@domain/progress/progress';
 import { updateRow } from '@domain/records/mutations';
 import { skipDay, unskipDay } from '@domain/routines/breaks';
 import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
-import { isBreakDay } from '@domain/routines/routineLog';
+import { countChecksByDate, isBreakDay } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
@@ -213,6 +214,13 @@ describe('after another device has continued a routine', () => {
       editContinuation(buildMutations);
       expect(getContinuedLog().checkDates).toEqual([]);
     });
+  });
+
+  test('a check on the original counts in the year in review', async () => {
+    await editOriginalOffline(checkDay);
+    const range = getYearRange(2027);
+    const logs = selectReviewLogs(group.devices[0].getState(), range);
+    expect(countChecksByDate(logs, range).get(DATE)).toBe(1);
   });
 
   test('a skip on the original applies until it is removed', async () => {

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { groupBy, sumBy } from '@domain/collections';
-import { isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
+import { getLatestDate, isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { getActualRange, isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
 import type { DeletionCounts } from '@domain/goals/deletion';
 import { toReopenedGoal } from '@domain/goals/statusChange';
@@ -14,7 +14,7 @@ import { getRoutineState } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
-import { selectDraftLogs, selectGoalLogs, selectGoalRoutines } from './routines';
+import { getPredecessors, selectDraftLogs, selectGoalLogs, selectGoalRoutines } from './routines';
 import { selectBucketRows, selectRow, selectRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
@@ -74,12 +74,20 @@ export function selectMovableLogs(state: RootState, goalId: Id): RoutineLog[] {
   return selectGoalLogs(state, goalId).filter(({ routine }) => !selectContinuation(state, routine));
 }
 
-/** The logs of the goals with activity in `range`, including the days after a closing day. */
-export function selectReviewLogs(state: RootState, { start, end }: DateRange): RoutineLog[] {
-  const hasActivity = (routine: Routine) =>
+/** Includes the rows that `routine` inherits from its predecessors. */
+function selectHasActivity(state: RootState, routine: Routine, { start, end }: DateRange): boolean {
+  const predecessor = getPredecessors(state.records.routines).get(routine.id);
+  const inheritedRange = { start: getLatestDate(start, routine.start_date), end };
+  return (
     hasRowBetween(selectChecks(state, routine), start, end) ||
-    hasRowBetween(selectBucketRows(state, 'routine_days', routine.id), start, end);
+    hasRowBetween(selectBucketRows(state, 'routine_days', routine.id), start, end) ||
+    (predecessor !== undefined && selectHasActivity(state, predecessor, inheritedRange))
+  );
+}
 
+/** The logs of the goals with activity in `range`, including the days after a closing day. */
+export function selectReviewLogs(state: RootState, range: DateRange): RoutineLog[] {
+  const hasActivity = (routine: Routine) => selectHasActivity(state, routine, range);
   return selectRows(state, 'goals')
     .filter((goal) => selectGoalRoutines(state, goal.id).some(hasActivity))
     .flatMap((goal) => selectReopenedLogs(state, goal));
