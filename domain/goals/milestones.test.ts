@@ -40,6 +40,13 @@ describe('listMilestones', () => {
     ]);
   });
 
+  test('counts an amount below the daily amount as the first step', () => {
+    const days = { '2027-01-03': { amount: 2 } };
+    expect(
+      listOfKind('firstStep', { daily_amount: 5, days, checks: ['2027-01-20'] }),
+    ).toMatchObject([{ date: '2027-01-03', quantity: { amount: 2 } }]);
+  });
+
   test('omits a skip of one day', () => {
     expect(listOfKind('break', { breaks: [['2027-01-07', '2027-01-07']] })).toEqual([]);
   });

@@ -6,6 +6,7 @@ import { toLocalDate } from '../dates/instant';
 import {
   addDays,
   intersectRanges,
+  isInRange,
   type DateRange,
   type LocalDate,
   type WeekStart,
@@ -55,9 +56,17 @@ function sortByDate<Item extends { date: LocalDate }>(items: readonly Item[]): I
   return [...items].sort((left, right) => compareStrings(left.date, right.date));
 }
 
+/** The days with a check or an amount, unordered. */
+function listRecordedDates(log: RoutineLog): LocalDate[] {
+  const amountDates = [...log.dayRows.keys()].filter(
+    (date) => getDayAmount(log, date) > 0 && isInRange(date, log.activeRange),
+  );
+  return [...log.checkDates, ...amountDates];
+}
+
 function findFirstStep({ goal, logs, entries }: GoalHistory): Milestone | null {
-  const firstChecks = logs.flatMap((log) =>
-    log.checkDates.slice(0, 1).map((date) => {
+  const routineSteps = logs.flatMap((log) =>
+    listRecordedDates(log).map((date) => {
       const { title, unit } = log.routine;
       const amount = getDayAmount(log, date);
       return { date, routineTitle: title, quantity: amount > 0 ? { amount, unit } : null };
@@ -68,7 +77,7 @@ function findFirstStep({ goal, logs, entries }: GoalHistory): Milestone | null {
     routineTitle: null,
     quantity: { amount, unit: goal.unit },
   }));
-  const [step] = sortByDate([...firstChecks, ...entrySteps]);
+  const [step] = sortByDate([...routineSteps, ...entrySteps]);
   return step ? { kind: 'firstStep', ...step } : null;
 }
 

@@ -22,7 +22,8 @@ const clock = createClock();
 let server, group, phone, tablet;
 
 const getLog = (device) => selectRoutineLog(device.getState(), routine.id);
-const checkDay = (device) => group.commit(device, addCheck(getLog(device), DATE, DATE, group.getNow()));
+const checkDay = (device) =>
+  group.commit(device, addCheck(getLog(device), DATE, DATE, group.getNow()));
 const uncheckDay = (device) => group.commit(device, removeCheck(getLog(device), DATE));
 
 function addSteps(device, count) {
@@ -34,7 +35,10 @@ function addSteps(device, count) {
 
 function editDay(device, patch, before = getDayDraft(getLog(device), DATE)) {
   const after = { ...before, ...patch };
-  return group.commit(device, editRoutineDay(getLog(device), DATE, { before, after }, group.getNow()));
+  return group.commit(
+    device,
+    editRoutineDay(getLog(device), DATE, { before, after }, group.getNow()),
+  );
 }
 
 function expectDay(fields) {
