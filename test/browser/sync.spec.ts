@@ -98,21 +98,33 @@ test.describe('offline', () => {
 });
 
 test.describe("another device's change", () => {
-  test.beforeEach(async ({ page, account, openApp }) => {
-    await openApp();
-    // With the clock paused, no poll runs unless the test advances it.
-    await Promise.all([page.waitForResponse(PULL_URL), page.clock.pauseAt(`${TODAY}T12:00:00Z`)]);
+  const returnToForeground = (page) =>
+    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  test.beforeEach(async ({ page, openApp }) => {
+    // The stored state reads "Up to date" before the start's own pull.
+    await Promise.all([page.waitForResponse(PULL_URL, { timeout: 0 }), openApp()]);
+  });
+
+  test('arrives with the next poll', async ({ page, account }) => {
     await account.client.pushRows({ todos: [buildTodo({ title: 'Buy milk' })] });
+
+    // The poll is scheduled only once the previous pull has been applied.
+    await expect(async () => {
+      await page.clock.fastForward(5000);
+      await expect(getTodo(page, 'Buy milk')).toBeVisible({ timeout: 1000 });
+    }).toPass();
   });
 
-  test('arrives within 30 seconds', async ({ page }) => {
-    await page.clock.fastForward(30_000);
+  test('arrives on returning to the foreground', async ({ page, account }) => {
+    // Pausing can trigger one last poll, which must end before the change is pushed.
+    const pullResponse = page.waitForResponse(PULL_URL);
+    await page.clock.pauseAt(`${TODAY}T12:00:00Z`);
+    await returnToForeground(page);
+    await pullResponse;
+    await account.client.pushRows({ todos: [buildTodo({ title: 'Buy milk' })] });
 
-    await expect(getTodo(page, 'Buy milk')).toBeVisible();
-  });
-
-  test('arrives on returning to the foreground', async ({ page }) => {
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await returnToForeground(page);
 
     await expect(getTodo(page, 'Buy milk')).toBeVisible();
   });
