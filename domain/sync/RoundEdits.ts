@@ -14,6 +14,7 @@ import { expandFieldGroups, listChangedFields, pickFields } from '../records/tab
 import type { Todo } from '../records/types';
 import { getSuccessorId } from '../todos/actions';
 import { getInheritedValues } from '../todos/inheritance';
+import { getSeriesDate } from '../todos/schedule';
 
 /** Makes the later rounds of a to-do inherit the edits that their generating device had not seen. */
 export class RoundEdits {
@@ -76,8 +77,8 @@ function reviseLaterRounds(workingSet: WorkingSet, source: Todo): void {
 function reviseSuccessor(successor: RoundRecord, before: Todo, round: RoundRecord): RoundRecord {
   if (listChangedFields('todos', before, round.row).length === 0) return successor;
 
-  const generatedDate = successor.state.generated_date;
-  const { base, values } = getInheritedValues(before, round.row, successor.row, generatedDate);
+  const { generated_date = getSeriesDate(successor.row) ?? undefined } = successor.state;
+  const { base, values } = getInheritedValues(before, round.row, successor.row, generated_date);
   // The delete of a goal or a list clears the successor's own link.
   const changed = listChangedFields('todos', base, values).filter(
     (field) => (values as Fields)[field] !== null || !round.state.unlinked_ids?.[field],
@@ -96,7 +97,7 @@ function reviseSuccessor(successor: RoundRecord, before: Todo, round: RoundRecor
   }
 
   const row = { ...revised.row, updated_at: successor.row.updated_at };
-  const state = { ...revised.state, work_stamp: successor.state.work_stamp };
+  const state = { ...revised.state, generated_date, work_stamp: successor.state.work_stamp };
   if (getWorkStamp(successor) === UNWRITTEN_STAMP) {
     const { field_stamps = {} } = state;
     row.generated_hash = hashRound({ ...row, ...state.unlinked_ids });

@@ -6,7 +6,8 @@ const round = buildTodo({ due_date: '2027-01-05', rrule: 'FREQ=DAILY' });
 
 function inheritTime(done_at, generatedDate) {
   const editedRound = { ...round, due_time: '09:00', done: true, done_at };
-  return getInheritedValues(round, editedRound, { ...round, due_date: generatedDate }).values;
+  const successor = { ...round, due_date: generatedDate, created_at: done_at };
+  return getInheritedValues(round, editedRound, successor, generatedDate).values;
 }
 
 test.each([

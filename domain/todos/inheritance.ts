@@ -22,14 +22,15 @@ export function getInheritedValues(
   before: Todo,
   after: Todo,
   successor: Todo,
-  generatedDate = getSeriesDate(successor),
+  generatedDate: LocalDate | undefined,
 ): { base: Partial<Todo>; values: Partial<Todo> } {
   function getDates(round: Todo): Partial<Todo> {
-    if (!generatedDate || !after.done_at) return EMPTY_SCHEDULE;
+    if (!generatedDate || !round.due_date) return EMPTY_SCHEDULE;
     // A round that was skipped to its successor's date, or past it, has the dates of the next round.
     const isSkipped = (getSeriesDate(round) ?? '') >= generatedDate;
     if (isSkipped) return {};
-    const completedOn = inferCompletionDate(before, after.done_at, generatedDate);
+    // `after.done_at` can be from another device's later completion of the same round.
+    const completedOn = inferCompletionDate(before, successor.created_at, generatedDate);
     const lastRound = { due_date: generatedDate, rrule: null, series_date: null };
     return findNextRound(round, completedOn) ?? lastRound;
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, reopenTodo, rescheduleTodo, skipTodo } from '@domain/todos/actions';
 import { moveSeries } from '@domain/todos/schedule';
@@ -135,6 +136,12 @@ describe.each([
       await expectOpenRounds([{ due_date: '2027-01-18' }]);
     });
 
+    test('leaves the open round without a date after a move to No date', async () => {
+      completeRound(phone);
+      group.commit(tablet, rescheduleTodo(todo, null));
+      await expectOpenRounds([{ due_date: null, rrule: null }]);
+    });
+
     test('leaves one open round if the phone reopens the round', async () => {
       completeRound(phone);
       editRound(tablet, { title: 'Market' });
@@ -249,6 +256,22 @@ describe.each([
       await expectOpenRounds([{ title: 'Bakery', due_date: '2027-01-18' }]);
     });
   });
+});
+
+test.each([
+  ['before', [1, 2, 0]],
+  ['after', [2, 1, 0]],
+])('a skip reaches the open round %s a second, later completion', async (_name, order) => {
+  group = await DeviceGroup.start(server.url, clock, 3);
+  [phone, tablet] = group.devices;
+  await group.shareRows({ todos: [todo] });
+  completeRound(phone);
+  await group.sync(phone);
+  clock.nowMs += 30 * MS_PER_DAY;
+  group.commit(tablet, skipTodo(todo, '2027-02-08'));
+  completeRound(group.devices[2]);
+  await group.reconnect(order);
+  expect(listRounds(false)).toMatchObject([{ due_date: '2027-02-15' }]);
 });
 
 test('deleting a reopened round keeps the edited round after it', async () => {
