@@ -1,8 +1,9 @@
 import { getYearActivity } from './yearActivity';
 import { buildLog } from '../../test/support/routineLogs';
-import { buildGoalEntry, buildTodo } from '../../test/support/rows';
+import { buildCheck, buildGoal, buildGoalEntry, buildRoutine, buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { listDates } from '../dates/localDate';
+import { buildContinuedLog } from '../routines/lineage';
 
 function getActivity({ entries = [], todos = [], ...fields }) {
   const log = buildLog({ start_date: '2026-12-01', ...fields });
@@ -19,6 +20,26 @@ test('counts only the part of a streak inside the year', () => {
 test('finds a comeback from a lapse that began in the previous year', () => {
   const { comebacks } = getActivity({ checks: ['2026-12-01', '2026-12-20', '2027-01-02'] });
   expect(comebacks).toMatchObject([{ date: '2027-01-02', gapDayCount: 12 }]);
+});
+
+test('finds each comeback of a carried-on routine once, under the goal that it returned to', () => {
+  const earlierDates = ['2027-01-01', '2027-01-10'];
+  const earlierLog = buildLog({ end_date: '2027-01-20', checks: earlierDates });
+  const goal = buildGoal();
+  const buildRows = (routine, dates) => {
+    const checks = dates.map((date) => buildCheck(routine, date));
+    return { routine, checks, breaks: [], dayRows: [] };
+  };
+  const log = buildContinuedLog(
+    buildRows(buildRoutine({ goal_id: goal.id, start_date: '2027-01-21' }), ['2027-01-25']),
+    [buildRows(earlierLog.routine, earlierDates)],
+    goal,
+  );
+  const history = { goals: [goal, earlierLog.goal], logs: [earlierLog, log], entries: [], todos: [] };
+  expect(getYearActivity(history, 2027, '2027-03-01', 'mon').comebacks).toEqual([
+    { date: '2027-01-25', gapDayCount: 14, goal },
+    { date: '2027-01-10', gapDayCount: 8, goal: earlierLog.goal },
+  ]);
 });
 
 test('counts a return to two goals on one day as one comeback', () => {

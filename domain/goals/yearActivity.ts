@@ -16,7 +16,7 @@ import { getAmountProgress, isRoutineCounted } from '../progress/amountProgress'
 import type { Id } from '../records/ids';
 import type { Goal, GoalEntry, Routine, Todo } from '../records/types';
 import { sumDayAmounts } from '../routines/dayAmounts';
-import { countChecksByDate, getLifetimeLog, type RoutineLog } from '../routines/routineLog';
+import { countChecksByDate, getLifetimeLog, omitPredecessors, type RoutineLog } from '../routines/routineLog';
 import { countStreakDays, type DatedStreak } from '../routines/streaks';
 
 type AccountHistory = {
@@ -82,6 +82,17 @@ function countDoneTodos({ todos }: AccountHistory, range: DateRange): number {
   return todos.filter(({ done_at }) => done_at && done_at >= start && done_at < end).length;
 }
 
+/** `logs` are one goal's. Includes the comebacks whose gap began under a routine's previous goal. */
+function listGoalComebacks(logs: readonly RoutineLog[]): Comeback[] {
+  const continuationStarts = logs.filter((log) => log.lineage).map((log) => log.routine.start_date);
+  if (continuationStarts.length === 0) return listComebacks(logs);
+
+  const spansContinuationStart = ({ date, gapDayCount }: Comeback) =>
+    continuationStarts.some((start) => addDays(date, -gapDayCount) <= start && start <= date);
+  const lifetimeLogs = omitPredecessors(logs).map(getLifetimeLog);
+  return [...listComebacks(logs), ...listComebacks(lifetimeLogs).filter(spansContinuationStart)];
+}
+
 /** A streak that crosses the year's boundary counts only its part inside the year. */
 export function getYearActivity(
   history: AccountHistory,
@@ -91,15 +102,14 @@ export function getYearActivity(
 ): YearActivity {
   const { goals, logs } = history;
   const range = getYearRange(year);
-  const predecessors = new Set(logs.flatMap(({ lineage }) => lineage?.predecessors ?? []));
-  const lifetimeLogs = logs.filter(({ routine }) => !predecessors.has(routine)).map(getLifetimeLog);
+  const lifetimeLogs = omitPredecessors(logs).map(getLifetimeLog);
   const bestStreaks = lifetimeLogs.flatMap((log) => {
     const yearLog = { ...log, activeRange: intersectRanges(log.activeRange, range) };
     const streak = findNotableStreak([yearLog], today, weekStart);
     return streak ? [{ ...streak, routine: log.routine }] : [];
   });
   const comebacks = goals.flatMap((goal) =>
-    listComebacks(logs.filter((log) => log.goal.id === goal.id))
+    listGoalComebacks(logs.filter((log) => log.goal.id === goal.id))
       .filter(({ date }) => isInRange(date, range))
       .map((comeback) => ({ ...comeback, goal })),
   );

@@ -51,6 +51,13 @@ export function getLifetimeLog(log: RoutineLog): RoutineLog {
   return log.lineage?.lifetimeLog ?? log;
 }
 
+/** `logs` without those that another of them continues, directly or through other goals. */
+export function omitPredecessors(logs: readonly RoutineLog[]): RoutineLog[] {
+  const predecessors = logs.flatMap(({ lineage }) => lineage?.predecessors ?? []);
+  const predecessorIds = new Set(predecessors.map(({ id }) => id));
+  return logs.filter(({ routine }) => !predecessorIds.has(routine.id));
+}
+
 /** False for a continued routine, which stays due on the closing day because its streak goes on. */
 export function isEndedByGoal({ goal, isContinued }: RoutineLog): boolean {
   return goal.status !== 'active' && !isContinued;
