@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { selectMovableLogs, selectReviewLogs } from '@/db/selectors/goalHistory';
+import { selectDistinctRoutines, selectMovableLogs, selectReviewLogs } from '@/db/selectors/goalHistory';
 import {
   selectCheckCount,
   selectDayCompletion,
@@ -54,6 +54,22 @@ test('two devices that continue a routine offline make one routine', async () =>
   for (const device of group.devices) {
     expect(selectRows(device.getState(), 'routines')).toHaveLength(2);
   }
+});
+
+test('a routine that was carried to another goal and back is offered once to Go again', async () => {
+  const group = await DeviceGroup.start(server.url, clock, 1);
+  const [device] = group.devices;
+  await group.shareRows({ visions: [vision], goals: [goal, targetGoal], routines: [routine] });
+  function carryRoutine(source, target, closingDate) {
+    const [log] = selectGoalLogs(device.getState(), source.id);
+    group.commit(device, continueRoutine({ log, closingDate, targetGoal: target }, NOW));
+  }
+  carryRoutine(goal, targetGoal, '2027-01-03');
+  carryRoutine(targetGoal, goal, '2027-01-06');
+
+  expect(selectDistinctRoutines(device.getState(), goal.id)).toMatchObject([
+    { start_date: '2027-01-07', end_date: null },
+  ]);
 });
 
 describe.each([

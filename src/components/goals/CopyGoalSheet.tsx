@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { selectOngoingContinuedRoutines } from '@/db/selectors/goalHistory';
-import { selectGoalRoutines } from '@/db/selectors/routines';
+import { selectDistinctRoutines, selectOngoingContinuedRoutines } from '@/db/selectors/goalHistory';
 import { selectRows } from '@/db/selectors/rows';
 import { useAmountProgress } from '@/hooks/goals/useGoalProgress';
 import { useAppSelector } from '@/hooks/store';
@@ -31,7 +30,7 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
     (state) => selectOngoingContinuedRoutines(state, goal.id, today),
     shallowEqual,
   );
-  const routines = useAppSelector((state) => selectGoalRoutines(state, goal.id)).filter(
+  const routines = useAppSelector((state) => selectDistinctRoutines(state, goal.id), shallowEqual).filter(
     (routine) => !continuedRoutines.includes(routine),
   );
   const goals = useAppSelector((state) => selectRows(state, 'goals'));

@@ -9,7 +9,7 @@ import type { Id } from '@domain/records/ids';
 import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
 import { getContinuationId } from '@domain/routines/lineage';
 import { isLoggedDay } from '@domain/routines/routineDays';
-import type { RoutineLog } from '@domain/routines/routineLog';
+import { omitPredecessors, type RoutineLog } from '@domain/routines/routineLog';
 import { getRoutineState } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
@@ -58,13 +58,19 @@ function selectHasOngoingContinuation(
   return isOngoing || selectHasOngoingContinuation(state, continuation, today);
 }
 
+/** A routine that was carried to another goal and back occurs once, as its latest row. */
+export function selectDistinctRoutines(state: RootState, goalId: Id): Routine[] {
+  const latestIds = omitPredecessors(selectGoalLogs(state, goalId)).map((log) => log.routine.id);
+  return selectGoalRoutines(state, goalId).filter(({ id }) => latestIds.includes(id));
+}
+
 /** The routines of the goal `goalId` that are scheduled or in progress under a later goal. */
 export function selectOngoingContinuedRoutines(
   state: RootState,
   goalId: Id,
   today: LocalDate,
 ): Routine[] {
-  return selectGoalRoutines(state, goalId).filter((routine) =>
+  return selectDistinctRoutines(state, goalId).filter((routine) =>
     selectHasOngoingContinuation(state, routine, today),
   );
 }

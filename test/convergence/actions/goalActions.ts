@@ -1,5 +1,5 @@
-import { selectContinuation } from '@/db/selectors/goalHistory';
-import { selectGoalLogs, selectGoalRoutines } from '@/db/selectors/routines';
+import { selectContinuation, selectDistinctRoutines } from '@/db/selectors/goalHistory';
+import { selectGoalLogs } from '@/db/selectors/routines';
 import { selectRow, selectRows } from '@/db/selectors/rows';
 import { addDays } from '@domain/dates/localDate';
 import {
@@ -73,7 +73,7 @@ export const GOAL_ACTIONS = {
         title: `Copy of ${source.id}`,
         created_at: now,
       };
-      return copyGoal(source, selectGoalRoutines(state, source.id), copy);
+      return copyGoal(source, selectDistinctRoutines(state, source.id), copy);
     }),
 
   continueRoutine: ({ state, today, now, saveDraft, withRoutineLog, withRow }) =>
