@@ -1,3 +1,4 @@
+import { mergeCopies } from './mergeCopies';
 import { mergeFields } from './mergeFields';
 import { mayLackCopy } from './mergeUpsert';
 import type { Fields } from './mergeValues';
@@ -5,10 +6,11 @@ import { getOpKey, isInsert } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import { hashRound } from './retractions';
 import { isDoneRound, isOnOpenRound, listLaterRounds, type RoundRecord } from './roundChains';
+import { clampRowStamps } from './rowStamps';
 import { getGroupStamp, getLatestStamp, raiseStamps, UNWRITTEN_STAMP } from './stamps';
 import { getWorkStamp, isLive, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
-import { toInstant } from '../dates/instant';
+import { toInstant, type Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
 import { expandFieldGroups, listChangedFields, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
@@ -34,7 +36,7 @@ export class RoundEdits {
     const payload = op.payload as Todo;
     if (payload.done) this.completedRounds.set(getSuccessorId(payload), payload);
     if (isInsert(op)) this.reviseInsertedRound(op, before, after);
-    else if (isDoneRound(before)) reviseLaterRounds(this.workingSet, before.row);
+    else if (isDoneRound(before)) reviseLaterRounds(this.workingSet, before.row, after);
   }
 
   private reviseInsertedRound(
@@ -52,19 +54,43 @@ export class RoundEdits {
     // A revived round can be an older copy than `source`.
     if (!source || !isDoneRound(round) || mayLackCopy(round, op)) return;
 
-    // An edit since the replaced insert has been forwarded already, or was meant for the done round.
-    const laterFields = Object.keys(source).filter(
-      (field) => replacedStamp && getGroupStamp('todos', round.state, field) > replacedStamp,
-    );
-    reviseLaterRounds(this.workingSet, { ...source, ...pickFields(round.row, laterFields) });
+    if (replacedStamp) {
+      // An edit since the replaced insert has been forwarded already, or was meant for the done round.
+      const base = applyLaterWrites(source, round, replacedStamp);
+      const state = { ...round.state, ...clampRowStamps(round.state, replacedStamp) };
+      reviseLaterRounds(this.workingSet, base, { ...round, state });
+    } else {
+      reviseLaterRounds(this.workingSet, source, round);
+    }
   }
 }
 
-/** Passes on what differs between `source`, from which they were generated, and its stored row. */
-function reviseLaterRounds(workingSet: WorkingSet, source: Todo): void {
-  let round = workingSet.getRecord({ table: 'todos', id: source.id });
+/** `source` with the fields, lines and steps that `round` has had written after `stamp`. */
+function applyLaterWrites(source: Todo, { row, state }: RoundRecord, stamp: Instant): Todo {
+  const fields = Object.keys(source).filter(
+    (field) => getGroupStamp('todos', state, field) > stamp,
+  );
+  const lineStamps = Object.entries(state.line_stamps ?? {}).filter(([, other]) => other > stamp);
+  // The stamp of `id` is that of the step's addition or removal.
+  const itemStamps = Object.entries(state.item_stamps ?? {}).filter(
+    ([itemId, { id = UNWRITTEN_STAMP, title = UNWRITTEN_STAMP }]) =>
+      id > stamp || (title > stamp && source.checklist.some((item) => item.id === itemId)),
+  );
+  const stamps = {
+    stamp: UNWRITTEN_STAMP,
+    field_stamps: raiseStamps({}, fields, stamp),
+    line_stamps: Object.fromEntries(lineStamps),
+    item_stamps: Object.fromEntries(itemStamps),
+  };
+  const creation = { row: source, stamps: { stamp: UNWRITTEN_STAMP, creation_stamp: stamp } };
+  return { ...source, ...pickFields(mergeCopies('todos', creation, { row, stamps }).row, fields) };
+}
+
+/** Passes on what differs between `source`, from which they were generated, and `stored`. */
+function reviseLaterRounds(workingSet: WorkingSet, source: Todo, stored: SyncRecord): void {
+  let round = stored;
   let before = source;
-  for (const successor of round ? listLaterRounds(workingSet, round) : []) {
+  for (const successor of listLaterRounds(workingSet, stored)) {
     if (!isDoneRound(round) || !isLive(successor)) return;
     round = reviseSuccessor(successor as RoundRecord, before, round);
     if (round === successor) return;

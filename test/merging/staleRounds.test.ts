@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, updateRow } from '@domain/records/mutations';
-import { completeTodo, reopenTodo, rescheduleTodo, skipTodo } from '@domain/todos/actions';
+import { completeTodo, reopenTodo, rescheduleTodo, skipTodo, toggleChecklistItem } from '@domain/todos/actions';
 import { moveSeries } from '@domain/todos/schedule';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
@@ -171,6 +171,32 @@ describe.each([
     completeRound(tablet);
     group.commit(tablet, updateRow('todos', todo.id, { title: 'Market' }));
     await expectOpenRounds([{ title: 'Shop' }]);
+  });
+
+  test('a line that the tablet wrote before its own completion reaches the open round', async () => {
+    completeRound(phone);
+    editRound(tablet, { note: 'Take bags\nGo early' });
+    completeRound(tablet);
+    group.commit(tablet, updateRow('todos', todo.id, { note: 'Take bags\nGo early\nPaid £40' }));
+    await expectOpenRounds([{ note: 'Take bags\nGo early' }]);
+  });
+
+  test('a step that the tablet added before its own completion reaches the open round', async () => {
+    const newStep = { id: randomUUID(), title: 'Bread', done: false };
+    completeRound(phone);
+    editRound(tablet, { checklist: [step, newStep] });
+    completeRound(tablet);
+    group.commit(tablet, toggleChecklistItem(tablet.getRow('todos', todo.id), newStep.id));
+    await expectOpenRounds([{ checklist: [step, newStep] }]);
+  });
+
+  test('a line that the tablet then removed from the open round stays removed', async () => {
+    completeRound(phone);
+    editRound(tablet, { note: 'Take bags\nGo early' });
+    completeRound(tablet);
+    editRound(tablet, { note: 'Take bags' });
+    group.commit(tablet, updateRow('todos', todo.id, { note: 'Take bags\nGo early\nPaid £40' }));
+    await expectOpenRounds([{ note: 'Take bags' }]);
   });
 
   describe("the tablet's skip", () => {
