@@ -1,6 +1,12 @@
 import { getYearActivity } from './yearActivity';
 import { buildLog } from '../../test/support/routineLogs';
-import { buildCheck, buildGoal, buildGoalEntry, buildRoutine, buildTodo } from '../../test/support/rows';
+import {
+  buildCheck,
+  buildGoal,
+  buildGoalEntry,
+  buildRoutine,
+  buildTodo,
+} from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { listDates } from '../dates/localDate';
 import { buildContinuedLog } from '../routines/lineage';
@@ -35,7 +41,12 @@ test('finds each comeback of a carried-on routine once, under the goal that it r
     [buildRows(earlierLog.routine, earlierDates)],
     goal,
   );
-  const history = { goals: [goal, earlierLog.goal], logs: [earlierLog, log], entries: [], todos: [] };
+  const history = {
+    goals: [goal, earlierLog.goal],
+    logs: [earlierLog, log],
+    entries: [],
+    todos: [],
+  };
   expect(getYearActivity(history, 2027, '2027-03-01', 'mon').comebacks).toEqual([
     { date: '2027-01-25', gapDayCount: 14, goal },
     { date: '2027-01-10', gapDayCount: 8, goal: earlierLog.goal },

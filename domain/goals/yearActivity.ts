@@ -16,7 +16,12 @@ import { getAmountProgress, isRoutineCounted } from '../progress/amountProgress'
 import type { Id } from '../records/ids';
 import type { Goal, GoalEntry, Routine, Todo } from '../records/types';
 import { sumDayAmounts } from '../routines/dayAmounts';
-import { countChecksByDate, getLifetimeLog, omitPredecessors, type RoutineLog } from '../routines/routineLog';
+import {
+  countChecksByDate,
+  getLifetimeLog,
+  omitPredecessors,
+  type RoutineLog,
+} from '../routines/routineLog';
 import { countStreakDays, type DatedStreak } from '../routines/streaks';
 
 type AccountHistory = {

@@ -171,7 +171,8 @@ export class ActionLog {
    * of arrival decides whether the second creation joins the first or starts anew.
    */
   wasCreatedAgain(key) {
-    const linkedKeys = this.listWrites(key).map(({ linkedKey }) => linkedKey);
+    const writes = [...this.listWrites(key), ...this.listForwardedWrites(key)];
+    const linkedKeys = writes.map(({ linkedKey }) => linkedKey);
     return [...this.listAncestorKeys(key), ...linkedKeys].some(
       (rowKey) => this.listCreations(rowKey).length > 1 && this.listRemovals(rowKey).length > 0,
     );
@@ -225,6 +226,11 @@ export class ActionLog {
     return this.listEarlierRoundWrites(key).filter(
       (write) => write.isAddition || isOnOpenRound(write),
     );
+  }
+
+  /** A round whose forwarded delete loses is generated again, from the done round as it is then. */
+  mayBeRegenerated(key) {
+    return this.listForwardedWrites(key.split('.')[0]).some(({ isRemoval }) => isRemoval);
   }
 
   /**
@@ -290,8 +296,11 @@ export class ActionLog {
   }
 
   assertNewestValue(key, facts) {
+    const inheritedWrites = this.mayBeRegenerated(key)
+      ? this.listEarlierRoundWrites(key)
+      : this.listForwardedWrites(key);
     // A round inherits no tick, and has its own dates.
-    const forwardedWrites = /\.done(_at)?$/.test(key) ? [] : this.listForwardedWrites(key);
+    const forwardedWrites = /\.done(_at)?$/.test(key) ? [] : inheritedWrites;
     const isSchedule = SCHEDULE_FIELDS.some((field) => key.endsWith(`.${field}`));
     if (isSchedule && forwardedWrites.some(isOnOpenRound)) return;
     if (this.isEndedByContinuation(key)) return;

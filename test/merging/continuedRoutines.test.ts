@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { selectDistinctRoutines, selectMovableLogs, selectReviewLogs } from '@/db/selectors/goalHistory';
+import {
+  selectDistinctRoutines,
+  selectMovableLogs,
+  selectReviewLogs,
+} from '@/db/selectors/goalHistory';
 import {
   selectCheckCount,
   selectDayCompletion,

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, updateRow } from '@domain/records/mutations';
-import { completeTodo, reopenTodo, rescheduleTodo, skipTodo, toggleChecklistItem } from '@domain/todos/actions';
+import {
+  completeTodo,
+  reopenTodo,
+  rescheduleTodo,
+  skipTodo,
+  toggleChecklistItem,
+} from '@domain/todos/actions';
 import { moveSeries } from '@domain/todos/schedule';
 
 import { createClock, DeviceGroup } from './DeviceGroup';

@@ -30,9 +30,10 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
     (state) => selectOngoingContinuedRoutines(state, goal.id, today),
     shallowEqual,
   );
-  const routines = useAppSelector((state) => selectDistinctRoutines(state, goal.id), shallowEqual).filter(
-    (routine) => !continuedRoutines.includes(routine),
-  );
+  const routines = useAppSelector(
+    (state) => selectDistinctRoutines(state, goal.id),
+    shallowEqual,
+  ).filter((routine) => !continuedRoutines.includes(routine));
   const goals = useAppSelector((state) => selectRows(state, 'goals'));
   const [copyId] = useState(() => getNextCopyId(goal, goals));
   const amountProgress = useAmountProgress(goal);
