@@ -105,9 +105,11 @@ function reviseSuccessor(successor: RoundRecord, before: Todo, round: RoundRecor
 
   const { generated_date = getSeriesDate(successor.row) ?? undefined } = successor.state;
   const { base, values } = getInheritedValues(before, round.row, successor.row, generated_date);
-  // The delete of a goal or a list clears the successor's own link.
+  // The delete of a goal or a list clears the successor's own link to it.
   const changed = listChangedFields('todos', base, values).filter(
-    (field) => (values as Fields)[field] !== null || !round.state.unlinked_ids?.[field],
+    (field) =>
+      (values as Fields)[field] !== null ||
+      round.state.unlinked_ids?.[field] !== (base as Fields)[field],
   );
   if (changed.length === 0) return successor;
 

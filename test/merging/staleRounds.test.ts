@@ -130,6 +130,16 @@ describe.each([
       await expectOpenRounds([{ checklist: [step, newStep] }]);
     });
 
+    test('takes the open round out of its list, although the new list is deleted', async () => {
+      const otherList = buildTodoList({ title: 'Errands' });
+      await group.shareRows({ todo_lists: [otherList] });
+      editRound(phone, { list_id: list.id });
+      editRound(tablet, { list_id: otherList.id });
+      group.commit(tablet, deleteRow('todo_lists', otherList.id));
+      completeRound(phone);
+      await expectOpenRounds([{ list_id: null }]);
+    });
+
     test('restarts the series on a date from the editor', async () => {
       completeRound(phone);
       editRound(tablet, moveSeries(todo, '2027-01-13'));
