@@ -5,14 +5,12 @@ import { isCascadedFromParent } from './mergeUpsert';
 import { getBaseRow, getOpKey, hashTexts } from './ops';
 import type { ValidUpsertOp } from './parseOp';
 import type { TableRow } from './protocol';
-import { isDoneRound, isOnOpenRound, listLaterRounds, reopensRound } from './roundChains';
 import { clampRow } from './rowStamps';
 import { UNWRITTEN_STAMP } from './stamps';
 import { formatKey, listOwnerKeys, type MergeState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import type { Row, TableName } from '../records/types';
-import { buildSuccessor } from '../todos/actions';
 
 /**
  * Makes a delete that arrived before a batch act as if it had arrived after it: the deleted rows
@@ -37,7 +35,6 @@ export class Revivals {
   reviveRows(op: ValidUpsertOp): void {
     this.reviveOwners(op.table, op.payload);
     if (op.intent === 'resend') this.reviveResentDiaryEntry(op);
-    if (isOnOpenRound(op)) this.reviveOpenRound(op);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
     const row = getBaseRow(op);
@@ -61,26 +58,6 @@ export class Revivals {
     const key = getOpKey(op);
     const seenHashes = this.workingSet.getRecord(key)?.state.seen_hashes;
     if (seenHashes) this.reviveRow(key, op.payload, seenHashes);
-  }
-
-  /** Generates the open round after the op's done round again, if a forwarded delete removed it. */
-  private reviveOpenRound(op: ValidUpsertOp): void {
-    const key = getOpKey(op);
-    const round = this.workingSet.getRecord(key);
-    const rounds = round ? [round, ...listLaterRounds(this.workingSet, round)] : [];
-    const [lastDoneRound, tombstone] = rounds.slice(-2);
-    if (!tombstone?.state.forwarded_from || !isDoneRound(lastDoneRound)) return;
-
-    const { stamp, receipts, forwarded_from } = tombstone.state;
-    // A round that is reopened after the delete becomes the open round itself.
-    if (reopensRound(op) && op.payload.updated_at > stamp) return;
-    const row = buildSuccessor(lastDoneRound.row, lastDoneRound.row.done_at ?? stamp);
-    if (!row) return;
-    const { unlinked_ids } = lastDoneRound.state;
-    const state = this.buildState({ receipts, unlinked_ids, is_generated: true });
-    this.workingSet.writeRecord({ ...tombstone, row: clampRow(row, stamp), state });
-    const { id } = rounds.find((candidate) => candidate.id === forwarded_from) ?? key;
-    this.deletions.push({ tombstone: { ...tombstone, id } });
   }
 
   private reviveOwners(table: TableName, row: Row): void {
@@ -113,14 +90,10 @@ export class Revivals {
 
   /** Returns false if a parent of `row` is unknown or stays deleted. */
   private rebuildRow(key: RecordKey, row: Row, keptState: Partial<MergeState> = {}): boolean {
-    const state = this.buildState(keptState);
+    const state = { ...keptState, stamp: UNWRITTEN_STAMP, has_history: true, revived_at: this.now };
     const linked = linkToParents(this.workingSet, { ...key, row, state });
     if (!linked.ok || !linked.value.row) return false;
     this.workingSet.writeRecord(linked.value);
     return true;
-  }
-
-  private buildState(keptState: Partial<MergeState>): MergeState {
-    return { ...keptState, stamp: UNWRITTEN_STAMP, has_history: true, revived_at: this.now };
   }
 }

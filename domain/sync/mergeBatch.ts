@@ -15,7 +15,6 @@ import {
 import { MAX_PUSH_OPS, type Rejection, type TableRow } from './protocol';
 import { buildBlankRow } from './retractions';
 import { Revivals } from './Revivals';
-import { RoundEdits } from './RoundEdits';
 import { omitRetractedCreations, squashOps } from './squashOps';
 import { getLaterStamp, getNextStamp, UNWRITTEN_STAMP } from './stamps';
 import {
@@ -83,8 +82,8 @@ export function listCascadeRoots(
 
 /**
  * Merges one push into an account. `records` must hold the account's records for
- * `listNamedKeys(ops)`, all descendants of `listCascadeRoots` and the rounds after `listChainStarts`.
- * No written row is an orphan. Yields after each op, because a push of long texts takes seconds.
+ * `listNamedKeys(ops)` and all descendants of `listCascadeRoots`. No written row is an orphan.
+ * Yields after each op, because a full push of long texts takes seconds.
  */
 export function* mergeBatch(
   records: readonly SyncRecord[],
@@ -93,17 +92,14 @@ export function* mergeBatch(
 ): Generator<void, BatchResult> {
   const workingSet = new WorkingSet(records);
   const revivals = new Revivals(workingSet, listAncestors(ops), context.now);
-  const roundEdits = new RoundEdits(workingSet);
   const rejected: Rejection[] = [];
   const newOps: ValidOp[] = [];
   const deferredOps: ValidUpsertOp[] = [];
 
   function handleUpsert(op: ValidUpsertOp): void {
     if (!context.isAccountFull) revivals.reviveRows(op);
-    const before = workingSet.getRecord(getOpKey(op));
     const { message } = applyUpsert(workingSet, op, context);
     if (message) rejected.push({ id: op.id, message });
-    if (!context.isAccountFull) roundEdits.forwardEdits(op, before);
   }
 
   function handleDelete(op: ValidDeleteOp): void {

@@ -2,7 +2,6 @@ import { hashText, isDiaryEntry, keepUnseenTexts, stampTexts } from './diaryVers
 import type { ValidDeleteOp } from './parseOp';
 import type { Creation } from './protocol';
 import { canRetract } from './retractions';
-import { isDoneRound, listLaterRounds } from './roundChains';
 import {
   getFieldStamp,
   getLaterStamp,
@@ -25,7 +24,6 @@ export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instan
     deleted_at: now,
     is_retracted: op.is_retraction,
     retracted_creation: op.creation,
-    ends_repeat: op.ends_repeat,
     seen_hashes: op.base_hashes,
   };
   return {
@@ -52,24 +50,17 @@ export function getSubtreeWorkStamp(
   );
 }
 
-/**
- * The state of `record` after the delete, which wins unless there is newer work. A delete that ends a
- * repeat spares its done rounds, and writes the tombstone of its open round.
- */
+/** The state of `record` after the delete, which wins unless there is newer work. */
 export function mergeDelete(
   workingSet: WorkingSet,
   record: SyncRecord,
   { tombstone, seenHashes }: Deletion,
 ): SyncRecord {
-  const { stamp, ends_repeat, is_retracted, retracted_creation } = tombstone.state;
+  const { stamp, is_retracted, retracted_creation } = tombstone.state;
   const isSpared = retracted_creation
     ? hasOtherWork(workingSet, record, retracted_creation)
     : is_retracted && mayHoldWork(record);
   if (isSpared) return record;
-  if (ends_repeat && isDoneRound(record)) {
-    forwardDelete(workingSet, record, tombstone);
-    return record;
-  }
 
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
@@ -86,20 +77,6 @@ export function mergeDelete(
     stamp,
   );
   return remainder || (edited.row as DiaryEntry).mood !== null ? edited : tombstone;
-}
-
-/** Deletes the open round after `record`, unless there is newer work. */
-function forwardDelete(workingSet: WorkingSet, record: SyncRecord, tombstone: SyncRecord): void {
-  const laterRounds = listLaterRounds(workingSet, record);
-  const openRound = laterRounds.at(-1);
-  if (!openRound || isDoneRound(openRound)) return;
-
-  const { stamp, deleted_at, forwarded_from = record.id } = tombstone.state;
-  const isOlder = (round: SyncRecord) => stamp >= getSubtreeWorkStamp(workingSet, round);
-  if ([record, ...laterRounds].every(isOlder)) {
-    const details = { deleted_at, ends_repeat: true, forwarded_from };
-    workingSet.writeRecord(buildTombstone(openRound, stamp, details));
-  }
 }
 
 function mayHoldWork({ row, state }: SyncRecord): boolean {

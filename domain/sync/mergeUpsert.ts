@@ -196,7 +196,7 @@ function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> 
 }
 
 /** False if the server has held the row ever since the device last pulled it. */
-export function mayLackCopy({ state }: LiveRecord, op: ValidUpsertOp): boolean {
+function mayLackCopy({ state }: LiveRecord, op: ValidUpsertOp): boolean {
   const { pulled_at = UNWRITTEN_STAMP, precedes_restore = false } = op;
   return precedes_restore || (state.revived_at !== undefined && state.revived_at >= pulled_at);
 }

@@ -118,7 +118,6 @@ const opSchema = z.object(
     precedes_restore: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     is_retraction: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     creation: z.nullish(creationSchema),
-    ends_repeat: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     may_be_partial: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     ancestors: z.nullish(ancestorsField),
   },
@@ -186,7 +185,6 @@ function parseDelete(header: OpHeader, op: OpInput): OpResult<ValidDeleteOp> {
   const flags = {
     is_retraction: op.is_retraction ?? undefined,
     creation: (op.is_retraction && op.creation) || undefined,
-    ends_repeat: op.ends_repeat ?? undefined,
     may_be_partial: op.may_be_partial ?? undefined,
   };
   return { ok: true, value: { ...header, op: 'delete', payload: payload.value, ...flags } };

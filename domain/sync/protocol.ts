@@ -149,8 +149,6 @@ export type DeleteOp = SyncOpBase & {
   is_retraction?: boolean;
   /** The creation that a retraction takes back. Any other work on or under the row spares it. */
   creation?: Creation;
-  /** The row was a repeat's open round, and its last. If it is done, the open round is deleted. */
-  ends_repeat?: boolean;
   /** Queued by store version 1, for a routine that may be only the earlier part of a joined one. */
   may_be_partial?: boolean;
 };

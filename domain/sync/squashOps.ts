@@ -104,8 +104,8 @@ function squashTextEdits(ops: readonly ValidOp[]): ValidOp[] {
   }
 
   return ops.map((op) => {
-    // A delete must remove, and the next round of a to-do inherit, the text as it was then.
-    if (op.op === 'delete' || op.fields.includes('done')) lastEdits.clear();
+    // A delete must remove the text as it was then.
+    if (op.op === 'delete') lastEdits.clear();
     if (op.op === 'delete' || !op.base || op.intent) return op;
 
     const copy = { ...op, payload: { ...op.payload }, base: { ...op.base } };

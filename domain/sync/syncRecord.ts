@@ -22,8 +22,6 @@ type RowState = {
   is_implied?: boolean;
   /** The import that created the row. */
   import_id?: Id;
-  /** The due date with which a later round of a to-do was generated. */
-  generated_date?: LocalDate;
 };
 
 type TombstoneState = {
@@ -33,9 +31,6 @@ type TombstoneState = {
   cascaded_from?: Id;
   is_retracted?: boolean;
   retracted_creation?: Creation;
-  ends_repeat?: boolean;
-  /** The earlier round of the to-do that the delete named. */
-  forwarded_from?: Id;
   /** For a diary entry: the `base_hashes` of the delete. */
   seen_hashes?: string[];
   /** On the tombstone of a joined successor routine, or of one of its checks. */

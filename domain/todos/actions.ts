@@ -24,7 +24,7 @@ export function getSuccessorId(todo: Pick<Todo, 'id'>): Id {
   return deriveId(todo.id, 'successor');
 }
 
-export function resetChecklist(todo: Todo): Todo['checklist'] {
+function resetChecklist(todo: Todo): Todo['checklist'] {
   return todo.checklist.map((item) => ({ ...item, done: false }));
 }
 
@@ -77,7 +77,7 @@ function isUntouched(successor: Todo, todo: Todo): boolean {
   return hashRound(successor) === generated?.generated_hash;
 }
 
-/** Whether deleting `todo` ends its repeat. A reopened round can have a later one. */
+/** Whether a repeat continues from `todo`. A reopened round can have a later one. */
 export function isLastOpenRound(todo: Todo, findTodo: FindTodo): boolean {
   return todo.rrule !== null && !todo.done && !findTodo(getSuccessorId(todo));
 }

@@ -3,14 +3,7 @@ import type { Id } from '@domain/records/ids';
 import { listCascadeRoots, listNamedKeys, mergeBatch } from '@domain/sync/mergeBatch';
 import { getOpId, parseOp, parseOpKey, type ValidOp } from '@domain/sync/parseOp';
 import type { Change, Cursor, PushResponse, Rejection } from '@domain/sync/protocol';
-import { getSuccessorKey, isDoneRound, listChainStarts } from '@domain/sync/roundChains';
-import {
-  buildTombstone,
-  formatKey,
-  toChange,
-  type RecordKey,
-  type SyncRecord,
-} from '@domain/sync/syncRecord';
+import { buildTombstone, formatKey, toChange, type RecordKey } from '@domain/sync/syncRecord';
 
 import { buildCommit } from './commit';
 import { formatCursor, parseCursor, type CursorState } from './cursor';
@@ -90,10 +83,7 @@ function applyBatch({ store, clock, limits }: ServerContext, batch: Batch): Prom
     const { head, records: named } = redirectedOps
       ? await readVerifiedSnapshot(records, listNamedKeys(ops))
       : snapshot;
-    const previous = named.concat(
-      await readDescendants(records, listCascadeRoots(named, ops)),
-      await readLaterRounds(records, listChainStarts(named, ops)),
-    );
+    const previous = named.concat(await readDescendants(records, listCascadeRoots(named, ops)));
 
     const now = new Date(clock());
     const mergeSteps = mergeBatch(previous, ops, {
@@ -117,23 +107,6 @@ async function readDescendants(
   if (parents.length === 0) return [];
   const children = await records.readChildren(parents);
   return children.concat(await readDescendants(records, children));
-}
-
-/** The successors of the done rounds among `starts`, up to the open round or another start. */
-async function readLaterRounds(
-  records: AccountRecords,
-  starts: readonly SyncRecord[],
-): Promise<StoredRecord[]> {
-  const startIds = new Set(starts.map(({ id }) => id));
-  const laterRounds: StoredRecord[] = [];
-  for (let rounds = starts; ;) {
-    const successorKeys = rounds.filter(isDoneRound).map(getSuccessorKey);
-    const keys = successorKeys.filter(({ id }) => !startIds.has(id));
-    if (keys.length === 0) return laterRounds;
-    const snapshot = await readVerifiedSnapshot(records, keys);
-    laterRounds.push(...snapshot.records);
-    rounds = snapshot.records;
-  }
 }
 
 /** The stored state of the rows that `rejectedOps` name, for the device to return to. */

@@ -67,8 +67,6 @@ export function resolveMutations(
       return deleteStamp;
     }
 
-    // An undelete of a row that is already back counts as work on it, and writes no field.
-    const survivingRow = 'isUndelete' in mutation ? before : undefined;
     const fields =
       mutation.kind === 'update'
         ? rebasePatch(
@@ -76,13 +74,12 @@ export function resolveMutations(
             { base: mutation.base ?? {}, current: before ?? {}, incoming: mutation.patch },
             stamp,
           )
-        : (survivingRow ?? mutation.row);
+        : mutation.row;
     // As on the server, clearing the link to a deleted parent is no edit.
     const updated_at = before && cascadedFrom ? before.updated_at : stamp;
     const row = { ...before, ...fields, updated_at } as Row;
     const after = { ...row, ...getTableDefinition(table).getStampedValues?.(row) } as Row;
-    const isUnchanged = before && listChangedFields(table, before, after).length === 0;
-    if (isUnchanged && !survivingRow) return earliestStamp;
+    if (before && listChangedFields(table, before, after).length === 0) return earliestStamp;
     transaction.putRow(table, after);
     changes.push({ table, id, before, after, mutation, stamp, cascadedFrom });
     return stamp;
@@ -94,7 +91,8 @@ export function resolveMutations(
 
 function isNoOp(mutation: Mutation, row: Row | undefined): boolean {
   if (!row) return !('row' in mutation);
-  return 'isRetraction' in mutation ? !canRetract(row) : mutation.kind === 'insert';
+  if ('isRetraction' in mutation) return !canRetract(row);
+  return mutation.kind === 'insert' || 'isUndelete' in mutation;
 }
 
 /** The mutations that deleting `parentId` causes in its direct children. */

@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 
 import { selectRows } from '@/db/selectors/rows';
 import { groupBy } from '@domain/collections';
-import { expandFieldGroups, TABLE_NAMES } from '@domain/records/tables';
+import { TABLE_NAMES } from '@domain/records/tables';
 import { getContinuationId } from '@domain/routines/lineage';
 
 import { mayBeHiddenEventLine } from './eventLines';
@@ -15,13 +15,6 @@ import {
   listCalendarEntries,
   splitLines,
 } from './facts';
-
-const SCHEDULE_FIELDS = expandFieldGroups('todos', ['due_date']);
-
-const isOnOpenRound = ({ key, action }) =>
-  [action.before, action.undoneState ?? action.before].some((state) =>
-    selectRows(state, 'todos').some(({ id, done }) => !done && key.includes(id)),
-  );
 
 const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
 
@@ -37,8 +30,7 @@ export class ActionLog {
   /** By identity: the highest count on a device just after its own action. */
   maxCounts = new Map();
   /** By the id of a later round of a repeating to-do. */
-  previousRoundIds = new Map();
-  isServerRestored = false;
+  firstRoundIds = new Map();
 
   /** An action from a clock that runs ahead counts from some time up to its acknowledgement. */
   recordAction({ name, device, mutations, before, after, nowMs }) {
@@ -48,13 +40,11 @@ export class ActionLog {
     const retractedKeys = mutations
       .filter(({ createdRow }) => createdRow)
       .map(({ table, id }) => `${table}/${id}`);
-    const previousAction = this.actions.findLast((other) => other.device === device);
     const action = {
       name,
       device,
       before,
       after,
-      undoneState: name === 'undo' ? previousAction.after : undefined,
       isRetraction,
       retractedKeys,
       stampMs,
@@ -70,7 +60,7 @@ export class ActionLog {
       this.maxCounts.set(identity, Math.max(this.maxCounts.get(identity) ?? 0, count));
     }
     for (const { id } of insertions.filter(({ table }) => table === 'todos')) {
-      this.previousRoundIds.set(id, mutations[0].id);
+      this.firstRoundIds.set(id, this.getFirstRoundId(mutations[0].id));
     }
   }
 
@@ -171,8 +161,7 @@ export class ActionLog {
    * of arrival decides whether the second creation joins the first or starts anew.
    */
   wasCreatedAgain(key) {
-    const writes = [...this.listWrites(key), ...this.listForwardedWrites(key)];
-    const linkedKeys = writes.map(({ linkedKey }) => linkedKey);
+    const linkedKeys = this.listWrites(key).map(({ linkedKey }) => linkedKey);
     return [...this.listAncestorKeys(key), ...linkedKeys].some(
       (rowKey) => this.listCreations(rowKey).length > 1 && this.listRemovals(rowKey).length > 0,
     );
@@ -192,7 +181,7 @@ export class ActionLog {
   describeState(state) {
     const facts = [...indexFacts(state).values()]
       .filter(({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.wasCreatedAgain(key)))
-      .filter((fact) => !this.hasUnstableInheritance(fact) && !this.isEndedByContinuation(fact.key))
+      .filter(({ key }) => !this.isEndedByContinuation(key))
       .filter(({ key }) => !key.startsWith('diary') || this.listRemovals(key).length === 0)
       .map(({ key, value }) => [key, value]);
     const occurrences = listCalendarEntries(state)
@@ -205,50 +194,7 @@ export class ActionLog {
   }
 
   getFirstRoundId(id) {
-    const previousId = this.previousRoundIds.get(id);
-    return previousId ? this.getFirstRoundId(previousId) : id;
-  }
-
-  /** The keys of the same fact in the earlier rounds of its to-do. */
-  listEarlierRoundKeys(key) {
-    const id = key.match(/^todos\/([\w-]+)/)?.[1];
-    if (!this.previousRoundIds.has(id)) return [];
-    const previousKey = key.replace(id, this.previousRoundIds.get(id));
-    return [previousKey, ...this.listEarlierRoundKeys(previousKey)];
-  }
-
-  listEarlierRoundWrites(key) {
-    return this.listEarlierRoundKeys(key).flatMap((earlierKey) => this.listWrites(earlierKey));
-  }
-
-  /** The writes to the fact in an earlier round that can reach the later rounds. */
-  listForwardedWrites(key) {
-    return this.listEarlierRoundWrites(key).filter(
-      (write) => write.isAddition || isOnOpenRound(write),
-    );
-  }
-
-  /** A round whose forwarded delete loses is generated again, from the done round as it is then. */
-  mayBeRegenerated(key) {
-    return this.listForwardedWrites(key.split('.')[0]).some(({ isRemoval }) => isRemoval);
-  }
-
-  /**
-   * A later round takes the effect that an edit or a delete has on the done round when it arrives.
-   * That depends on the moment if the done round is also changed, deleted or lost in a restore.
-   */
-  hasUnstableInheritance({ kind, key }) {
-    const rowKey = key.split('.')[0];
-    const edits = [rowKey, `${rowKey}.updated_at`].flatMap((name) =>
-      this.listEarlierRoundWrites(name),
-    );
-    if (edits.length === 0) return false;
-    const isChanged = edits.some((write) => !write.isAddition && !isOnOpenRound(write));
-    const isDeleted = [rowKey, ...this.listEarlierRoundKeys(rowKey)].some(
-      (name) => this.listRemovals(name).length > 0,
-    );
-    const isUnstable = isChanged || this.isServerRestored;
-    return kind === 'row' ? isDeleted && isUnstable : isDeleted || isUnstable;
+    return this.firstRoundIds.get(id) ?? id;
   }
 
   /** Whether the fact is a date of a routine that ends again if its removed continuation returns. */
@@ -267,7 +213,7 @@ export class ActionLog {
       if (kind === 'line' && mayBeHiddenEventLine(write, this.actions, state)) continue;
       if (!facts.has(key)) this.assertRemovedByUser(key, facts);
       else if (kind === 'value') this.assertNewestValue(key, facts);
-      else if (kind === 'row') this.assertNotDeleted(key, facts);
+      else if (kind === 'row') this.assertNotDeleted(key);
     }
     this.assertNoDuplicates(state);
     this.assertOneOpenRound(state);
@@ -283,10 +229,7 @@ export class ActionLog {
     // The Undo of a creation takes only the facts that its device held.
     const removals = keys
       .flatMap((removedKey) => this.listFinalRemovals(removedKey, facts))
-      .filter((removal) => removal.key === key || !retractsCreation(removal))
-      .concat(
-        keys.flatMap((name) => this.listForwardedWrites(name)).filter(({ isRemoval }) => isRemoval),
-      );
+      .filter((removal) => removal.key === key || !retractsCreation(removal));
     for (const write of writes) {
       const isCopied = write.isGenerated || (write.isAddition && write.action.name === 'undo');
       if (write.kind === 'row' ? write.isGenerated && removals.length > 0 : isCopied) continue;
@@ -296,19 +239,10 @@ export class ActionLog {
   }
 
   assertNewestValue(key, facts) {
-    const inheritedWrites = this.mayBeRegenerated(key)
-      ? this.listEarlierRoundWrites(key)
-      : this.listForwardedWrites(key);
-    // A round inherits no tick, and has its own dates.
-    const forwardedWrites = /\.done(_at)?$/.test(key) ? [] : inheritedWrites;
-    const isSchedule = SCHEDULE_FIELDS.some((field) => key.endsWith(`.${field}`));
-    if (isSchedule && forwardedWrites.some(isOnOpenRound)) return;
-    if (this.isEndedByContinuation(key)) return;
-
     const writes = this.listWrites(key);
-    if (writes.some(({ isRemoval }) => isRemoval)) return;
+    if (writes.some(({ isRemoval }) => isRemoval) || this.isEndedByContinuation(key)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
-    const expectedValues = [...writes, ...forwardedWrites]
+    const expectedValues = writes
       .filter((write) => !edits.some((edit) => isCertainlyLater(edit, write)))
       .flatMap(({ value, linkedKey }) =>
         this.listFinalRemovals(linkedKey, facts).length > 0 || (linkedKey && !facts.has(linkedKey))
@@ -322,20 +256,13 @@ export class ActionLog {
     );
   }
 
-  assertNotDeleted(key, facts) {
-    // The delete of an open round passes to its successor, if another device has completed it.
-    const hasSuccessor = [...this.previousRoundIds.values()].some((id) => key === `todos/${id}`);
-    const isDoneRound = hasSuccessor && facts.get(`${key}.done`).value[0];
-    const removals = this.listRemovals(key)
-      .filter((removal) => !removal.action.isRetraction || retractsCreation(removal))
-      .filter((removal) => !isDoneRound || !isOnOpenRound(removal));
+  assertNotDeleted(key) {
+    const removals = this.listRemovals(key).filter(
+      (removal) => !removal.action.isRetraction || retractsCreation(removal),
+    );
     if (removals.length === 0) return;
-    const laterRoundKeys = [...this.previousRoundIds.keys()]
-      .map((id) => `todos/${id}`)
-      .filter((roundKey) => this.listEarlierRoundKeys(roundKey).includes(key));
     // Steps from two devices can add up to a check.
     const workKeys = [key, key.replace('routine_checks', 'routine_days')];
-    if (removals.every(isOnOpenRound)) workKeys.push(...laterRoundKeys);
     const work = [...this.writesByKey]
       .filter(([other]) =>
         [other, ...this.listAncestorKeys(other)].some((name) => workKeys.includes(name)),
@@ -376,7 +303,7 @@ export class ActionLog {
   assertOneOpenRound(state) {
     const rounds = selectRows(state, 'todos').filter(({ rrule }) => rrule !== null);
     for (const [firstId, todos] of groupBy(rounds, ({ id }) => this.getFirstRoundId(id))) {
-      const keys = [firstId, ...this.previousRoundIds.keys()]
+      const keys = [firstId, ...this.firstRoundIds.keys()]
         .filter((id) => this.getFirstRoundId(id) === firstId)
         .map((id) => `todos/${id}`);
       const reopenings = keys

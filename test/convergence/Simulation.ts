@@ -29,6 +29,7 @@ export class Simulation {
   lastPushes = new Map();
   undoMutations = new Map();
   actionCount = 0;
+  isServerRestored = false;
   credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
 
   constructor(server) {
@@ -134,7 +135,7 @@ export class Simulation {
     await this.lastPushes
       .get(device)?.()
       .catch(() => {});
-    if (this.log.isServerRestored) this.log.recordReplayAfterRestore(device, this.clock.nowMs);
+    if (this.isServerRestored) this.log.recordReplayAfterRestore(device, this.clock.nowMs);
   }
 
   async runActionDuringSync(device, step) {
@@ -191,7 +192,7 @@ export class Simulation {
   /** Returns the server to its state of `stepCount` steps ago. */
   async restoreServer(_device, { stepCount }) {
     await this.restoreBackup(this.backups.at(-1 - stepCount) ?? this.backups[0]);
-    this.log.isServerRestored = true;
+    this.isServerRestored = true;
   }
 
   /** The server replaces a stamp from the future with the time of its arrival. */

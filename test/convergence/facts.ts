@@ -20,8 +20,8 @@ import { listOwnerKeys } from '@domain/sync/syncRecord';
 
 const CALENDAR_RANGE = { start: '2026-01-01', end: '2028-12-31' };
 
-/** These follow from a row's other fields. */
-const DERIVED_FIELDS = { routine_days: ['amount'], todos: ['generated_hash'] };
+/** `amount` is the sum of a day's steps. */
+const DERIVED_FIELDS = { routine_days: ['amount'] };
 
 /** Stamps are raised by a millisecond per write to stay monotonic. Steps are far further apart. */
 const STAMP_TOLERANCE_MS = 500;

@@ -1,16 +1,12 @@
-import type { Id } from '@domain/records/ids';
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
 import { pickFields } from '@domain/records/tables';
-import type { Todo } from '@domain/records/types';
 import { canCombineEdits } from '@domain/sync/mergeValues';
 import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
 import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
 import { inferStamps, stampInsertion, stampRowChange } from '@domain/sync/rowStamps';
 import { getEarlierStamp, getLaterStamp, type RowStamps } from '@domain/sync/stamps';
-import { isLastOpenRound } from '@domain/todos/actions';
 
-import { findRow } from '../buckets';
 import { RecordsTransaction } from '../RecordsTransaction';
 import { resolveMutations, type RowChange } from '../resolveMutations';
 import { appendItems, getLastOp, replaceLastOp, type OpQueue } from './opQueue';
@@ -26,7 +22,7 @@ export function commitChanges(
 ): Replica {
   const ops = changes
     .filter((change) => !change.cascadedFrom)
-    .map((change, index) => buildOp(`${opIdPrefix}${index}`, change, replica));
+    .map((change, index) => buildOp(`${opIdPrefix}${index}`, change, replica.sync));
   const queue = enqueueOps(replica.sync, ops);
   return applyChanges(updateSync(replica, { queue, unsentOpId: ops.at(-1)?.id ?? null }), changes);
 }
@@ -93,44 +89,25 @@ function isSupersededBy(earlier: UpsertOp, later: UpsertOp): boolean {
   );
 }
 
-function buildOp(opId: string, change: RowChange, { records, sync }: Replica): SyncOp {
+function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   const { table, id, before, after, stamp, mutation, importId } = change;
   const op = after
     ? buildUpsertOp(opId, table, after, before)
     : buildDeleteOp(opId, table, id, stamp, before);
   if (importId) return { ...op, import_id: importId };
-  if (op.op === 'delete') {
-    if ('isRetraction' in mutation) return buildRetractionOp(op, change);
-    const findTodo = (todoId: Id) => findRow<'todos'>(records.todos, todoId);
-    const endsRepeat = table === 'todos' && isLastOpenRound(before as Todo, findTodo);
-    return endsRepeat ? { ...op, ends_repeat: true } : op;
-  }
+  if (op.op === 'delete') return 'isRetraction' in mutation ? buildRetractionOp(op, change) : op;
 
   // `base_hashes` already says what a diary entry's creation or undelete adds.
-  if (op.base_hashes) return op;
-  // An edit that changes nothing revives the row, and overwrites no field if the row survived.
-  if ('isUndelete' in mutation) {
-    return buildUpsertOp(opId, table, { ...mutation.row, updated_at: stamp }, mutation.row);
-  }
-  if (op.changed) return keepRoundOpen(op, mutation);
+  if (op.changed || op.base_hashes) return op;
   if (mutation.kind === 'insert') {
     const intent = hasDeleted(sync, change) ? 'reinsert' : 'insert';
     return { ...op, intent, pulled_at: sync.pulledAt };
   }
+  // An edit that changes nothing revives the row, and overwrites no field if the row survived.
+  if ('isUndelete' in mutation) return buildUpsertOp(opId, table, op.payload, mutation.row);
   if (!buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
   const follows_delete = hasDeleted(sync, change) || undefined;
   return { ...op, intent: 'create', pulled_at: sync.pulledAt, follows_delete };
-}
-
-/**
- * A round can be completed elsewhere between an edit and its Undo. The Undo is still sent as an edit
- * of an open round, so that it reaches the later rounds that inherited the edit.
- */
-function keepRoundOpen(op: UpsertOp, mutation: Mutation): UpsertOp {
-  if (op.table !== 'todos' || !('undoneRow' in mutation) || op.changed?.includes('done')) return op;
-  const { done, done_at, rrule } = mutation.undoneRow as Todo;
-  const isRepeat = rrule !== null || (op.payload as Todo).rrule !== null;
-  return isRepeat && !done ? { ...op, payload: { ...op.payload, done, done_at } as Todo } : op;
 }
 
 function buildRetractionOp(op: DeleteOp, { before, mutation }: RowChange): DeleteOp {

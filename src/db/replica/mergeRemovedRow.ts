@@ -35,9 +35,7 @@ export function mergeRemovedRow(
   const hasOtherValues = listChangedFields(table, currentRow, row).length > 0;
   if (!hasOtherValues && !stamps) return false;
 
-  // Unclamped, as on the server: a round's inherited fields can be newer than its `updated_at`.
-  const currentStamps = stampIndex.getStamps(key) ?? inferStamps(table, currentRow);
-  const current = { row: currentRow, stamps: currentStamps };
+  const current = toCopy(table, currentRow, stampIndex.getStamps(key));
   const merged = mergeCopies(table, current, toCopy(table, row, stamps));
   // Merging a copy with itself gives its stamps in the same form as those of `merged`.
   const hasSameStamps = dequal(merged.stamps, mergeCopies(table, current, current).stamps);
