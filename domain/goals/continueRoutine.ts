@@ -12,7 +12,7 @@ import { deriveId } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
 import { getBreakRange } from '../routines/breakRanges';
-import { getContinuationId } from '../routines/lineage';
+import { getContinuationId, trimOverlap } from '../routines/lineage';
 import type { RoutineLog } from '../routines/routineLog';
 
 type Continuation = {
@@ -116,11 +116,8 @@ export function backdateContinuation(
 
 /** Ends the routine among `routines` that `continuation` continues, if the two would both run. */
 export function endPredecessor(continuation: Routine, routines: readonly Routine[]): Mutation[] {
-  const end_date = addDays(continuation.start_date, -1);
-  return routines
-    .filter(
-      (routine) => routine.start_date <= end_date && (routine.end_date ?? MAX_DATE) > end_date,
-    )
-    .filter((routine) => getContinuationId(routine) === continuation.id)
-    .map((routine) => updateRow('routines', routine.id, { end_date }));
+  const routine = routines.find((candidate) => getContinuationId(candidate) === continuation.id);
+  if (!routine || routine.start_date >= continuation.start_date) return [];
+  const { end_date } = trimOverlap(routine, continuation);
+  return end_date === routine.end_date ? [] : [updateRow('routines', routine.id, { end_date })];
 }
