@@ -3,6 +3,7 @@ import { buildLog } from '../../test/support/routineLogs';
 import { buildBreak, buildGoal, buildRoutine } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { updateRow } from '../records/mutations';
+import { getContinuationId } from '../routines/lineage';
 
 const NOW = resolveInstant('2027-01-12', '09:00');
 const targetGoal = buildGoal({ deadline: '2028-06-30' });
@@ -49,19 +50,33 @@ test.each(['routine_checks', 'routine_days'])('copies the %s after the closing d
   expect(listRows(log, table)).toMatchObject([{ routine_id: id, date: '2027-01-11' }]);
 });
 
-test("copies the routine's own unfinished break, and no shared one", () => {
-  const log = buildLog();
-  const breaks = [buildBreak({ routine_id: log.routine.id, reason: 'Knee' }), buildBreak()];
-  expect(listRows({ ...log, breaks }, 'breaks')).toMatchObject([{ reason: 'Knee' }]);
-});
-
-test('ends the original of a copied break on the closing day', () => {
+describe('an unfinished break', () => {
   const log = buildLog();
   const row = buildBreak({ routine_id: log.routine.id, start_date: '2027-01-08', end_date: null });
-  const continuation = { log: { ...log, breaks: [row] }, closingDate: '2027-01-10', targetGoal };
-  expect(continueRoutine(continuation, NOW)).toContainEqual(
-    updateRow('breaks', row.id, { end_date: '2027-01-10' }),
-  );
+  const breakLog = { ...log, breaks: [row] };
+
+  test('moves to the continuation', () => {
+    expect(
+      continueRoutine({ log: breakLog, closingDate: '2027-01-10', targetGoal }, NOW),
+    ).toContainEqual(updateRow('breaks', row.id, { routine_id: getContinuationId(log.routine) }));
+  });
+
+  test('leaves its days up to the closing day with the original', () => {
+    expect(listRows(breakLog, 'breaks')).toMatchObject([
+      { routine_id: log.routine.id, start_date: '2027-01-08', end_date: '2027-01-10' },
+    ]);
+  });
+
+  test('stays as it is if it applies to every routine', () => {
+    const continuation = {
+      log: { ...log, breaks: [{ ...row, routine_id: null }] },
+      closingDate: '2027-01-10',
+      targetGoal,
+    };
+    expect(continueRoutine(continuation, NOW).filter(({ table }) => table === 'breaks')).toEqual(
+      [],
+    );
+  });
 });
 
 test('derives the same id for any closing day', () => {

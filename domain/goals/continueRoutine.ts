@@ -8,11 +8,13 @@ import {
   MAX_DATE,
   type LocalDate,
 } from '../dates/localDate';
-import { deriveId } from '../records/ids';
+import { deriveId, isDerivedId } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
-import type { Goal, Routine } from '../records/types';
+import type { Break, Goal, Routine } from '../records/types';
+import { buildRow } from '../records/validation';
 import { getBreakRange } from '../routines/breakRanges';
-import { getContinuationId, trimOverlap } from '../routines/lineage';
+import { deriveSkipId, endBreak } from '../routines/breaks';
+import { getContinuationId } from '../routines/lineage';
 import type { RoutineLog } from '../routines/routineLog';
 
 type Continuation = {
@@ -34,14 +36,50 @@ function getEndDate({ log, targetGoal }: Continuation, start: LocalDate): LocalD
 }
 
 /**
+ * Gives `continued` the breaks that last until its start. One that the user added moves, so that
+ * another device's edit still reaches it, and leaves a copy of its earlier days. The id of any other
+ * derives from its routine and first day, so it is created anew, as another device would create it.
+ */
+function continueBreaks(log: RoutineLog, continued: Routine, now: Instant): Mutation[] {
+  const { routine } = log;
+  const { id: routine_id, start_date: start } = continued;
+  const copies: Break[] = [];
+
+  function insertCopy(fields: Pick<Break, 'start_date' | 'end_date'>): Mutation {
+    const id = deriveSkipId(routine_id, fields.start_date, copies);
+    const copy = buildRow('breaks', { ...fields, id, routine_id }, now);
+    copies.push(copy);
+    return insertRow('breaks', copy);
+  }
+
+  function transferBreak(row: Break): Mutation[] {
+    if (row.routine_id === null || getBreakRange(row).end < start) return [];
+    if (isDerivedId(row.id)) return [...endBreak(row, start), insertCopy(row)];
+
+    const move = updateRow('breaks', row.id, { routine_id });
+    if (row.start_date >= start) return [move];
+    const id = deriveId(row.routine_id, row.id);
+    return [
+      move,
+      insertRow('breaks', { ...row, id, created_at: now, end_date: addDays(start, -1) }),
+    ];
+  }
+
+  const gap = findGap(routine, { ...continued, start_date: routine.start_date }, toLocalDate(now));
+  return [
+    ...log.breaks.flatMap(transferBreak),
+    ...(gap && gap.end >= start ? [insertCopy({ start_date: gap.start, end_date: gap.end })] : []),
+  ];
+}
+
+/**
  * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks, day rows and
- * breaks from that day on. The original gets `closingDate` as its end, so that reopening or redating
- * its goal cannot make the two overlap. A routine that has not started is moved instead. The days
- * since an ended one was last due become a break.
+ * breaks from that day on. The original gets `closingDate` as its end. A routine that has not started
+ * is moved instead. The days since an ended one was last due become a break.
  */
 export function continueRoutine(continuation: Continuation, now: Instant): Mutation[] {
   const { log, closingDate, targetGoal } = continuation;
-  const { routine, checkDates, dayRows, breaks } = log;
+  const { routine, checkDates, dayRows } = log;
   const start = getContinuationStart(routine, closingDate);
   const continuedFields = {
     goal_id: targetGoal.id,
@@ -52,42 +90,30 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
 
   const id = getContinuationId(routine);
   const stamps = { created_at: now, updated_at: now };
-  const buildChildFields = (name: string) => ({
+  const buildChildFields = (date: LocalDate) => ({
     ...stamps,
-    id: deriveId(id, name),
+    id: deriveId(id, date),
     routine_id: id,
+    date,
   });
-  const gap = findGap(routine, continuedFields, toLocalDate(now));
-  const gapBreaks = gap ? [{ start_date: gap.start, end_date: gap.end, reason: null }] : [];
+  const continued = {
+    ...routine,
+    ...stamps,
+    ...continuedFields,
+    id,
+    earlier_frequencies: routine.earlier_frequencies.filter(({ end_date }) => end_date >= start),
+  };
 
   return [
     updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
-    insertRow('routines', {
-      ...routine,
-      ...stamps,
-      ...continuedFields,
-      id,
-      earlier_frequencies: routine.earlier_frequencies.filter(({ end_date }) => end_date >= start),
-    }),
+    insertRow('routines', continued),
     ...checkDates
       .filter((date) => date >= start)
-      .map((date) => insertRow('routine_checks', { ...buildChildFields(date), date })),
+      .map((date) => insertRow('routine_checks', buildChildFields(date))),
     ...[...dayRows.values()]
       .filter(({ date }) => date >= start)
       .map((row) => insertRow('routine_days', { ...row, ...buildChildFields(row.date) })),
-    ...breaks
-      .filter((row) => row.routine_id !== null && getBreakRange(row).end >= start)
-      .flatMap((row) =>
-        row.start_date < start
-          ? [
-              updateRow('breaks', row.id, { end_date: closingDate }),
-              insertRow('breaks', { ...row, ...buildChildFields(row.id) }),
-            ]
-          : [updateRow('breaks', row.id, { routine_id: id })],
-      ),
-    ...gapBreaks.map((fields) =>
-      insertRow('breaks', { ...fields, ...buildChildFields('initial-gap') }),
-    ),
+    ...continueBreaks(log, continued, now),
   ];
 }
 
@@ -112,12 +138,4 @@ export function backdateContinuation(
     updateRow('routines', routine.id, { end_date }),
     updateRow('routines', continuation.id, { start_date: movedRange.start, earlier_frequencies }),
   ];
-}
-
-/** Ends the routine among `routines` that `continuation` continues, if the two would both run. */
-export function endPredecessor(continuation: Routine, routines: readonly Routine[]): Mutation[] {
-  const routine = routines.find((candidate) => getContinuationId(candidate) === continuation.id);
-  if (!routine || routine.start_date >= continuation.start_date) return [];
-  const { end_date } = trimOverlap(routine, continuation);
-  return end_date === routine.end_date ? [] : [updateRow('routines', routine.id, { end_date })];
 }

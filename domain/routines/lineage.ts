@@ -8,7 +8,7 @@ import { groupBy } from '../collections';
 import { addDays, MAX_DATE, type LocalDate } from '../dates/localDate';
 import { deriveId, isDerivedId, type Id } from '../records/ids';
 import type { Break, Goal, Routine, RoutineCheck, RoutineDayRow } from '../records/types';
-import { buildRow } from '../records/validation';
+import { buildRow, type FieldErrors } from '../records/validation';
 
 // A routine that is carried on under another goal gets a continuation. A device that has not pulled
 // it still writes to the predecessor, so the continuation also reads the rows after that one's end.
@@ -29,11 +29,10 @@ export function getContinuationId(routine: Routine): Id {
 /** The routine that each continuation among `routines` continues, by the continuation's id. */
 export function mapPredecessors(routines: Readonly<Record<Id, Routine>>): Map<Id, Routine> {
   const predecessors = new Map<Id, Routine>();
-  // The loop computes a SHA-1 hash for each ended routine, at every start.
+  // The loop computes a SHA-1 hash for each routine, at every start.
   if (!Object.keys(routines).some(isDerivedId)) return predecessors;
   for (const routine of Object.values(routines)) {
-    const continuation =
-      routine.end_date === null ? undefined : routines[getContinuationId(routine)];
+    const continuation = routines[getContinuationId(routine)];
     if (continuation && continuation.start_date > routine.start_date) {
       predecessors.set(continuation.id, routine);
     }
@@ -42,12 +41,22 @@ export function mapPredecessors(routines: Readonly<Record<Id, Routine>>): Map<Id
 }
 
 /**
- * `routine`, ended before its `continuation` starts. The two overlap if devices carried it on with
- * different closing days, because the merge keeps the first start and the last end.
+ * `routine`, ended before its `continuation` starts. Their stored dates overlap if devices carried it
+ * on with different closing days, or if other work kept the continuation through an Undo.
  */
 export function trimOverlap(routine: Routine, continuation: Routine): Routine {
   const end_date = addDays(continuation.start_date, -1);
   return (routine.end_date ?? MAX_DATE) > end_date ? { ...routine, end_date } : routine;
+}
+
+/** Refuses an `endDate` that `trimOverlap` would replace. */
+export function validateEndDate(endDate: LocalDate | null, continuation: Routine): FieldErrors {
+  return (endDate ?? MAX_DATE) < continuation.start_date
+    ? {}
+    : {
+        end_date:
+          'This routine carries on under another goal, so it must end before it starts there.',
+      };
 }
 
 /** The checks or day rows of `rows`, without those that a continuation has an equal copy of. */
@@ -132,20 +141,24 @@ function listGapBreaks(earlier: Routine, later: Routine): Break[] {
   return [buildRow('breaks', { ...fields, id: deriveId(earlier.id, 'gap') }, later.updated_at)];
 }
 
+/** Whether `part` is what carrying a routine on has left of the break `whole`. */
+function isFirstPartOf(part: Break, whole: Break): boolean {
+  return (
+    whole.routine_id !== null &&
+    whole.start_date === part.start_date &&
+    getBreakRange(whole).end > getBreakRange(part).end
+  );
+}
+
 function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
-  const { start_date: start } = later.routine;
-  // An edit can make the two overlap. Each then keeps its own rows for those dates.
-  const isInherited = ({ date }: { date: LocalDate }) =>
-    date < start || date > (earlier.routine.end_date ?? MAX_DATE);
-  const inherited = { ...earlier, dayRows: earlier.dayRows.filter(isInherited) };
-  const dayRows = joinDayRows(inherited, later);
+  const dayRows = joinDayRows(earlier, later);
   const checks = [
-    ...listImpliedChecks(inherited, later, dayRows),
-    ...earlier.checks.filter(isInherited),
+    ...listImpliedChecks(earlier, later, dayRows),
+    ...earlier.checks,
     ...later.checks,
   ];
   const earlierBreaks = earlier.breaks.filter(
-    ({ routine_id, start_date }) => routine_id !== null && isInherited({ date: start_date }),
+    (row) => row.routine_id !== null && !later.breaks.some((other) => isFirstPartOf(row, other)),
   );
 
   return {

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { pushCompleted, pushStarted, resendRequired } from '@/db/replica/actions';
+import { pagePulled, pushCompleted, pushStarted, resendRequired } from '@/db/replica/actions';
 import { selectAccount, selectUnsentCount } from '@/db/selectors/sync';
 import { statusChanged, type SyncFailure } from '@/db/statusSlice';
 import type { AppStore } from '@/db/store';
@@ -10,7 +10,6 @@ import { toInstant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { INITIAL_CURSOR, type Cursor, type PullResponse } from '@domain/sync/protocol';
 
-import { applyPulledPage } from './applyPulledPage';
 import { BatchSender } from './BatchSender';
 import type { Session } from './Session';
 import { updateClockOffset } from './updateClockOffset';
@@ -118,7 +117,7 @@ export class SyncEngine {
       // Another tab or a sign-out may have replaced the rows that this page continues from.
       if (!this.isSignedIn(userId) || getCursor() !== cursor) continue;
 
-      store.dispatch(applyPulledPage(page));
+      store.dispatch(pagePulled(page));
       if (!page.more) return;
 
       pulledCount += page.changes.length;

@@ -10,6 +10,7 @@ import {
   selectDayCompletion,
   selectDayGroups,
   selectGoalLogs,
+  selectGoalRoutines,
   selectRoutineLog,
 } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
@@ -17,15 +18,15 @@ import { completeTarget } from '@/reminders/targets';
 import { continueRoutine } from '@domain/goals/continueRoutine';
 import { getYearRange } from '@domain/goals/yearReview';
 import { getGoalProgress } from '@domain/progress/progress';
-import { updateRow } from '@domain/records/mutations';
-import { skipDay, unskipDay } from '@domain/routines/breaks';
+import { putRow, updateRow } from '@domain/records/mutations';
+import { endBreak, skipDay, skipDays, unskipDay } from '@domain/routines/breaks';
 import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
 import { countChecksByDate, isBreakDay } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { buildBreak, buildGoal, buildRoutine, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 // Password hashing would take most of the run time.
@@ -115,6 +116,68 @@ describe.each([
   });
 });
 
+describe.each([
+  [0, 1],
+  [1, 0],
+])('the breaks of a continued routine, when device %i reconnects before %i', (...order) => {
+  const RANGE = { start: '2027-01-04', end: '2027-01-06' };
+  const openBreak = buildBreak({ routine_id: routine.id, start_date: RANGE.start, end_date: null });
+  let group, phone, tablet;
+
+  const getLog = (device, { id }) => selectGoalLogs(device.getState(), id)[0];
+
+  function carryOn(device, closingDate) {
+    const continuation = { log: getLog(device, goal), closingDate, targetGoal };
+    group.commit(device, continueRoutine(continuation, NOW));
+  }
+
+  async function mergeBreaks() {
+    await group.reconnect(order);
+    return getLog(phone, targetGoal).breaks;
+  }
+
+  beforeEach(async () => {
+    group = await DeviceGroup.start(server.url, clock, 2);
+    [phone, tablet] = group.devices;
+    await group.shareRows({ visions: [vision], goals: [goal, targetGoal], routines: [routine] });
+  });
+
+  test.each([
+    ['before', '2027-01-03'],
+    ['during', '2027-01-05'],
+  ])(
+    'days that both devices skipped are one break after a closing %s them',
+    async (_name, closingDate) => {
+      carryOn(phone, '2027-01-02');
+      group.commit(phone, skipDays(getLog(phone, targetGoal), RANGE, NOW));
+      group.commit(tablet, skipDays(getLog(tablet, goal), RANGE, NOW));
+      carryOn(tablet, closingDate);
+      expect(await mergeBreaks()).toMatchObject([{ start_date: RANGE.start, end_date: RANGE.end }]);
+    },
+  );
+
+  test('the days since its end are one break for any closing day', async () => {
+    await group.shareRows({ routines: [{ ...routine, end_date: '2027-01-03' }] });
+    carryOn(phone, '2027-01-05');
+    carryOn(tablet, '2027-01-03');
+    expect(await mergeBreaks()).toMatchObject([{ start_date: RANGE.start, end_date: RANGE.end }]);
+  });
+
+  test('a break that starts between two closing days is listed once', async () => {
+    await group.shareRows({ breaks: [openBreak] });
+    carryOn(phone, '2027-01-02');
+    carryOn(tablet, '2027-01-05');
+    expect(await mergeBreaks()).toMatchObject([{ id: openBreak.id, end_date: null }]);
+  });
+
+  test('a break ends on the day that an offline device chose', async () => {
+    await group.shareRows({ breaks: [openBreak] });
+    carryOn(phone, '2027-01-05');
+    group.commit(tablet, endBreak(openBreak, '2027-01-08'));
+    expect(await mergeBreaks()).toMatchObject([{ id: openBreak.id, end_date: '2027-01-07' }]);
+  });
+});
+
 describe('when a goal is achieved and its routine continued', () => {
   const [CLOSING_DATE, NEXT_DATE] = ['2027-01-06', '2027-01-07'];
   let group, device;
@@ -138,6 +201,14 @@ describe('when a goal is achieved and its routine continued', () => {
     const state = device.getState();
     expect(selectDayGroups(state, CLOSING_DATE, CLOSING_DATE).due).toEqual([routine.id]);
     expect(selectDayCompletion(state, CLOSING_DATE, CLOSING_DATE).totalCount).toBe(1);
+  });
+
+  test('the routine stays ended if its goal is reopened and its end is cleared', () => {
+    closeGoal();
+    group.commit(device, putRow('goals', goal), putRow('routines', routine));
+    expect(selectGoalRoutines(device.getState(), goal.id)).toMatchObject([
+      { end_date: CLOSING_DATE },
+    ]);
   });
 
   test('a check after the closing day counts once in the account', () => {

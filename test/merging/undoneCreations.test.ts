@@ -148,7 +148,7 @@ describe.each([
     expect(phone.getRow('goals', copyId).title).toBe('Run 10 km');
   });
 
-  describe('a carried-on routine that outlasts its Undo ends the original again', () => {
+  describe('a carried-on routine that outlasts its Undo keeps the original ended', () => {
     let undoMutations;
 
     beforeEach(async () => {
@@ -160,14 +160,14 @@ describe.each([
     test('if its check had not been pulled', async () => {
       group.commit(phone, undoMutations);
       await group.reconnect(order);
-      expect(tablet.getRow('routines', routine.id).end_date).toBe('2027-01-07');
+      expect(getLog(tablet).routine.end_date).toBe('2027-01-07');
     });
 
     test('if its check had been pulled', async () => {
       await group.reconnect(order);
       group.commit(phone, undoMutations);
       await group.reconnect(order);
-      expect(tablet.getRow('routines', routine.id).end_date).toBe('2027-01-07');
+      expect(getLog(tablet).routine.end_date).toBe('2027-01-07');
     });
   });
 

@@ -135,3 +135,12 @@ test.each([
   expect(app.listRows('goals')).toHaveLength(3);
   expect(app.listRows('routines')).toHaveLength(expectedCount);
 });
+
+test('the editor refuses to run a routine beside its continuation', async () => {
+  const fields = { id: getContinuationId(routine), goal_id: nextGoal.id, start_date: '2027-01-06' };
+  const routines = [{ ...routine, end_date: '2027-01-05' }, buildRoutine(fields)];
+  await renderApp({ rows: { ...rows, routines }, path: `/routines/${routine.id}/edit` });
+  await pressButton(/^Clear end date/i);
+  await pressButton('Save routine');
+  expect(screen.getByText(/carries on under another goal/)).toBeOnTheScreen();
+});

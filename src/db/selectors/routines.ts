@@ -93,18 +93,17 @@ const getContinuations = weakMapMemoize(
 
 const trimMemoizedOverlap = weakMapMemoize(trimOverlap);
 
-/** Only under a reopened goal can a routine run beside its continuation. */
-function getEffectiveRoutine({ routines, goals }: LogTables, routine: Routine): Routine {
+/** A routine never runs beside its continuation. */
+function getEffectiveRoutine(routines: Records['routines'], routine: Routine): Routine {
   const continuation = getContinuations(routines).get(routine.id);
-  const isGoalActive = goals[SINGLE_BUCKET]?.[routine.goal_id]?.status === 'active';
-  return continuation && !isGoalActive ? trimMemoizedOverlap(routine, continuation) : routine;
+  return continuation ? trimMemoizedOverlap(routine, continuation) : routine;
 }
 
 function getRoutineRows(tables: LogTables, routine: Routine): RoutineRows {
   const { id } = routine;
   const breaks = listRoutineBreaks(tables.breaks, id);
   return getMemoizedRows(
-    getEffectiveRoutine(tables, routine),
+    getEffectiveRoutine(tables.routines, routine),
     tables.routine_checks[id],
     breaks,
     tables.routine_days[id],
@@ -147,10 +146,13 @@ const listLogs = weakMapMemoize((tables: LogTables, routines: readonly Routine[]
 );
 
 const listRoutinesByCreation = weakMapMemoize((routines: Records['routines']) =>
-  Object.values(routines[SINGLE_BUCKET] ?? {}).sort(
-    (left, right) =>
-      compareStrings(left.created_at, right.created_at) || compareStrings(left.title, right.title),
-  ),
+  Object.values(routines[SINGLE_BUCKET] ?? {})
+    .map((routine) => getEffectiveRoutine(routines, routine))
+    .sort(
+      (left, right) =>
+        compareStrings(left.created_at, right.created_at) ||
+        compareStrings(left.title, right.title),
+    ),
 );
 
 const groupRoutinesByGoal = weakMapMemoize((routines: Records['routines']) =>

@@ -1,3 +1,4 @@
+import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { useAppStore } from '@/hooks/store';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -9,6 +10,7 @@ import { pickFields } from '@domain/records/tables';
 import type { Routine } from '@domain/records/types';
 import { checkReachedAmount } from '@domain/routines/checks';
 import { changeFrequency, needsFrequencyScope } from '@domain/routines/frequencyChange';
+import { validateEndDate } from '@domain/routines/lineage';
 
 type RoutineValues = Omit<Routine, 'id' | 'goal_id' | 'created_at' | 'updated_at'> & {
   goal_id: Id | null;
@@ -19,6 +21,12 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
   const store = useAppStore();
   const today = useToday();
   const { choose } = useDialog();
+
+  function validate({ end_date }: RoutineValues) {
+    if (!routine || end_date === routine.end_date) return {};
+    const continuation = selectContinuation(store.getState(), routine);
+    return continuation ? validateEndDate(end_date, continuation) : {};
+  }
 
   async function buildMutations(edited: Routine, mutation: Mutation): Promise<Mutation[] | null> {
     const log = selectRoutineLog(store.getState(), edited.id);
@@ -59,5 +67,11 @@ export function useRoutineForm(routine: Routine | undefined, defaults?: Partial<
     ...defaults,
   };
 
-  return useRecordForm({ table: 'routines', row: routine, initialValues, buildMutations });
+  return useRecordForm({
+    table: 'routines',
+    row: routine,
+    initialValues,
+    validate,
+    buildMutations,
+  });
 }

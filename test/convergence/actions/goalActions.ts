@@ -1,5 +1,8 @@
-import { selectContinuation, selectDistinctRoutines } from '@/db/selectors/goalHistory';
-import { selectGoalLogs } from '@/db/selectors/routines';
+import {
+  selectContinuation,
+  selectDistinctRoutines,
+  selectMovableLogs,
+} from '@/db/selectors/goalHistory';
 import { selectRow, selectRows } from '@/db/selectors/rows';
 import { addDays } from '@domain/dates/localDate';
 import {
@@ -50,7 +53,11 @@ export const GOAL_ACTIONS = {
   postponeDeadline: ({ state, today, now, pickItem, saveDraft, withRow }) =>
     withRow('goals', (goal) => {
       const deadline = addDays(goal.deadline, pickItem([30, 60]));
-      const moves = listRoutineMoves(selectGoalLogs(state, goal.id), { ...goal, deadline }, today);
+      const moves = listRoutineMoves(
+        selectMovableLogs(state, goal.id),
+        { ...goal, deadline },
+        today,
+      );
       return [...saveDraft('goals', { deadline }, goal), ...moveRoutines(moves, now)];
     }),
 
@@ -99,7 +106,7 @@ export const GOAL_ACTIONS = {
         todosToSpread: selectRows(state, 'todos').filter(({ done }) => !done),
         goalsToPostpone: listPostponableGoals([log.goal], absence, today).map((goal) => ({
           goal,
-          logs: selectGoalLogs(state, goal.id),
+          logs: selectMovableLogs(state, goal.id),
         })),
       };
       return resumeAfterAbsence(resumption, today, now);
