@@ -155,8 +155,9 @@ function applyDelete(workingSet: WorkingSet, op: ValidDeleteOp, now: Instant): v
       : mergeDelete(workingSet, before, buildDeletion(before, clampedOp, now));
 
   // A replay would be clamped to a later stamp, could outlast the work that this op lost to, or
-  // could remove diary text that has been put back.
-  const needsReceipt = clampedOp !== op || isLive(after) || (op.is_retraction && op.base_hashes);
+  // could remove a generated row or diary text that has been put back.
+  const mayBePutBack = before.state.is_generated || (op.is_retraction && op.base_hashes);
+  const needsReceipt = clampedOp !== op || isLive(after) || mayBePutBack;
   writeSubtree(workingSet, needsReceipt ? addReceipt(after, op) : after);
 }
 

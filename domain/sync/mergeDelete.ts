@@ -56,6 +56,9 @@ export function mergeDelete(
   record: SyncRecord,
   { tombstone, seenHashes }: Deletion,
 ): SyncRecord {
+  if (!seenHashes && outranksRetraction(record, tombstone)) return record;
+  if (!seenHashes && outranksRetraction(tombstone, record)) return tombstone;
+
   const { stamp, is_retracted, retracted_creation } = tombstone.state;
   const isSpared = retracted_creation
     ? hasOtherWork(workingSet, record, retracted_creation)
@@ -77,6 +80,15 @@ export function mergeDelete(
     stamp,
   );
   return remainder || (edited.row as DiaryEntry).mood !== null ? edited : tombstone;
+}
+
+/**
+ * Whether `record` is the tombstone of a user's delete and `other` that of a retraction. The stamps
+ * do not decide between these, because a retraction lets older edits revive the row.
+ */
+function outranksRetraction({ row, state }: SyncRecord, other: SyncRecord): boolean {
+  if (row || state.is_retracted || state.cascaded_from) return false;
+  return state.stamp !== UNWRITTEN_STAMP && other.state.is_retracted === true;
 }
 
 function mayHoldWork({ row, state }: SyncRecord): boolean {

@@ -5,7 +5,7 @@ import { canCombineEdits, type Fields } from './mergeValues';
 import { getOpKey, isInsert } from './ops';
 import type { ValidOp } from './parseOp';
 import type { Creation } from './protocol';
-import { formatKey, isLive, listOwnerKeys, type RecordKey } from './syncRecord';
+import { formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
@@ -26,11 +26,11 @@ function formatCreation(key: RecordKey, { created_at }: Creation): string {
   return `${formatKey(key)}/${created_at}`;
 }
 
-/** A creation that a later op retracts writes nothing on or under a row that already exists. */
+/** A creation that a later op retracts writes nothing on or under a stored row or tombstone. */
 export function omitRetractedCreations(workingSet: WorkingSet, ops: readonly ValidOp[]): ValidOp[] {
   const retractionIndexes = new Map<string, number>();
   for (const [index, op] of ops.entries()) {
-    if (op.op === 'delete' && op.creation && isLive(workingSet.getRecord(getOpKey(op)))) {
+    if (op.op === 'delete' && op.creation && workingSet.getRecord(getOpKey(op))) {
       retractionIndexes.set(formatCreation(getOpKey(op), op.creation), index);
     }
   }
