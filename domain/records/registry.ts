@@ -7,7 +7,12 @@ import { diaryEntrySchema } from './schemas/diaryEntry';
 import { deriveOverrideId, eventSchema } from './schemas/event';
 import { goalEntrySchema, goalSchema } from './schemas/goal';
 import { importLogSchema, importSourceSchema } from './schemas/import';
-import { routineCheckSchema, routineDaySchema, routineSchema } from './schemas/routine';
+import {
+  routineCheckSchema,
+  routineDaySchema,
+  routineSchema,
+  sumIncrements,
+} from './schemas/routine';
 import { todoListSchema, todoSchema } from './schemas/todo';
 import { userSchema } from './schemas/user';
 import { visionReviewSchema, visionSchema } from './schemas/vision';
@@ -36,6 +41,8 @@ export type TableDefinition<Row, ParentTable extends string> = {
   fieldGroups?: readonly (readonly (keyof Row & string)[])[];
   /** Fields whose concurrent edits are combined. In any other field the newest edit wins. */
   mergeKinds?: Partial<Record<keyof Row & string, MergeKind>>;
+  /** The fields that follow from `merged`, the values of `mergeKinds` combined from `sources`. */
+  getDerivedValues?: (merged: Partial<Row>, sources: readonly Partial<Row>[]) => Partial<Row>;
   /** The values other than defaults that a new row started from, and that its user did not set. */
   getInitialValues?: (row: Row) => Partial<Row>;
   /** The fields that take their value from `updated_at` when a device writes `row`. */
@@ -115,6 +122,10 @@ export const TABLES = {
     nouns: ['logged day', 'logged days'],
     foreignKeys: [{ field: 'routine_id', parentTable: 'routines', onDelete: 'cascade' }],
     mergeKinds: { note: 'lines', increments: 'items' },
+    getDerivedValues: ({ increments }, sources) =>
+      increments && sources.some((source) => source.increments?.length)
+        ? { amount: sumIncrements(increments) }
+        : {},
     getRequiredId: (day) => deriveId(day.routine_id, day.date),
     getBucketKey: (day) => day.routine_id,
     hasFixedBuckets: true,

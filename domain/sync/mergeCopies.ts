@@ -11,7 +11,13 @@ import {
   UNWRITTEN_STAMP,
   type RowStamps,
 } from './stamps';
-import { expandFieldGroups, getMergeKind, listParentLinks, pickFields } from '../records/tables';
+import {
+  expandFieldGroups,
+  getMergeKind,
+  getTableDefinition,
+  listParentLinks,
+  pickFields,
+} from '../records/tables';
 import type { DiaryEntry, Row, TableName } from '../records/types';
 
 /** One version of a row, from the server or from a device. */
@@ -36,6 +42,7 @@ export function mergeCopies(table: TableName, stored: RowCopy, incoming: RowCopy
   const stamps = mergeRowStamps(primary.row, primary.stamps, secondary.stamps);
   const links = { ...pickLinks(table, secondary, stamps), ...pickLinks(table, primary, stamps) };
   const row: Row = { ...Object.fromEntries(entries), ...links, updated_at };
+  Object.assign(row, getTableDefinition(table).getDerivedValues?.(row, [stored.row, incoming.row]));
   if (isDiaryEntry(row)) {
     row.other_versions = mergeVersionsOfCopies(
       toDiaryCopy(stored),

@@ -48,7 +48,7 @@ function writeFields(
   const versions = { base: op.base ?? {}, current: record.row, incoming: op.payload };
   const { values, partStamps } = mergeValues(op.table, fields, versions, stamp, record.state);
 
-  const merged = applyValidFields(record.row, op, fields, clearStaleAmount(values, record.row, op));
+  const merged = applyValidFields(record.row, op, fields, values);
   if (!merged.ok) {
     const fittingFields = fields.filter((field) => !(field in values && field in merged.errors));
     if (fittingFields.length === fields.length) return rejectFields(merged.errors);
@@ -73,14 +73,6 @@ function writeFields(
     state.line_stamps = stampTexts(record.row, row.value, stamp, state.line_stamps);
   }
   return { ok: true, value: { ...record, row: row.value, state } };
-}
-
-/** Once a merge leaves a routine day no increment, the sum of either side's increments is stale. */
-function clearStaleAmount(values: Fields, row: Fields, { payload }: ValidUpsertOp): Fields {
-  const hasNoIncrements = ({ increments }: Fields) => dequal(increments, []);
-  const emptySides: Fields[] = [row, payload].filter(hasNoIncrements);
-  if (!hasNoIncrements(values) || emptySides.length === 2) return values;
-  return { ...values, amount: emptySides[0]?.amount ?? null };
 }
 
 function applyValidFields(

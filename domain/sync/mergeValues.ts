@@ -4,7 +4,7 @@ import { mergeTextEdit, restoresLine, stampLines } from './mergeText';
 import { getFieldStamp, UNWRITTEN_STAMP, type RowStamps } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
-import { getMergeKind } from '../records/tables';
+import { getMergeKind, getTableDefinition } from '../records/tables';
 import type { TableName } from '../records/types';
 
 export type Fields = Record<string, unknown>;
@@ -38,7 +38,8 @@ export function mergeValues(
       item_stamps = merged.itemStamps;
     }
   }
-  return { values, partStamps: { item_stamps, line_stamps } };
+  const derivedValues = getTableDefinition(table).getDerivedValues?.(values, [current, incoming]);
+  return { values: { ...values, ...derivedValues }, partStamps: { item_stamps, line_stamps } };
 }
 
 /** `versions.incoming`, a patch that was made against `base`, as the newest change to `current`. */

@@ -197,6 +197,17 @@ test('the amount stays exact beyond the number of steps that a row keeps', async
   expectDay({ amount: 120, isChecked: true });
 });
 
+test('the Undo of the last remaining step leaves no amount', async () => {
+  addSteps(tablet, 1);
+  await group.reconnect([1, 0]);
+  const step = { date: DATE, stepId: randomUUID() };
+  const undoMutations = group.commit(phone, addAmountStep(getLog(phone), step, DATE, NOW));
+  group.commit(tablet, removeAmountStep(getLog(tablet), DATE, NOW));
+  await group.reconnect([1, 0]);
+  group.commit(phone, undoMutations);
+  expect(getDayDraft(getLog(phone), DATE).amount).toBeNull();
+});
+
 test('saving a note keeps one that was pulled while the sheet was open', async () => {
   const before = getDayDraft(getLog(phone), DATE);
   editDay(tablet, { note: 'Hot day' });

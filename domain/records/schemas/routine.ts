@@ -102,6 +102,11 @@ const incrementsField = z
   .array(z.object({ id: idField, amount: positiveAmountField }))
   .check(z.maxLength(MAX_INCREMENT_COUNT, 'This day has too many steps. Type its amount instead.'));
 
+/** Null for an empty list. */
+export function sumIncrements(increments: readonly { amount: number }[]): number | null {
+  return Math.min(sumAmounts(increments.map(({ amount }) => amount)), MAX_AMOUNT) || null;
+}
+
 export const routineDaySchema = z
   .object({
     ...baseFields,
@@ -116,9 +121,7 @@ export const routineDaySchema = z
     planned: z._default(z.boolean(), false),
   })
   .check(
-    z.overwrite((day) => {
-      if (day.increments.length === 0) return day;
-      const sum = sumAmounts(day.increments.map(({ amount }) => amount));
-      return { ...day, amount: Math.min(sum, MAX_AMOUNT) };
-    }),
+    z.overwrite((day) =>
+      day.increments.length === 0 ? day : { ...day, amount: sumIncrements(day.increments) },
+    ),
   );
