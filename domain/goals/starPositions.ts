@@ -1,4 +1,5 @@
 import { filterAchievedGoals, listCompletedGoals } from './completedGoals';
+import { isNewlyAchieved } from './statusChange';
 import { createRandom } from '../random';
 import type { Id } from '../records/ids';
 import { updateRow, type Mutation } from '../records/mutations';
@@ -102,16 +103,9 @@ function storeStar({ goal, position }: PlacedStar): Mutation {
   return updateRow('goals', goal.id, { star_position: position });
 }
 
-/**
- * Leaves a goal whose status changes with a position exactly if its last outcome is `achieved`, which
- * `getDefaultNote` relies on. An achievement from release 1.0.0 can lack one when it is reopened.
- */
+/** Places the star of a newly achieved goal among those of the other `goals`. */
 export function updateStarPosition(before: Goal, after: Goal, goals: readonly Goal[]): Mutation[] {
-  if (after.status === before.status) return [];
-  if (after.status === 'abandoned') return [updateRow('goals', after.id, { star_position: null })];
-  const needsPosition =
-    after.status === 'achieved' || (before.status === 'achieved' && !before.star_position);
-  if (!needsPosition) return [];
+  if (!isNewlyAchieved(before, after)) return [];
   return [storeStar(placeStar(after, placeStars(goals.filter(({ id }) => id !== after.id))))];
 }
 

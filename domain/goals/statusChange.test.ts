@@ -1,5 +1,6 @@
 import {
   getClosingRange,
+  getDefaultNote,
   listStatusEffects,
   listUnendedRoutines,
   validateStartDate,
@@ -91,8 +92,27 @@ describe('listStatusEffects', () => {
   });
 
   test('restores the vision of a reopened goal', () => {
-    expect(listEffects(achieved, goal)).toEqual([
+    expect(listEffects(achieved, goal)).toContainEqual(
       updateRow('visions', goal.vision_id, { archived: false }),
-    ]);
+    );
+  });
+
+  test('records the outcome of a reopened goal', () => {
+    expect(listEffects(achieved, goal)).toContainEqual(
+      updateRow('goals', goal.id, { reopened_from: 'achieved' }),
+    );
   });
 });
+
+test.each([
+  ['achieved', 'achieved', 'Early mornings'],
+  ['abandoned', 'achieved', ''],
+  [null, 'achieved', 'Early mornings'],
+  [null, 'abandoned', 'Early mornings'],
+])(
+  'a goal reopened from %s and then %s starts with the note "%s"',
+  (reopened_from, status, expected) => {
+    const reopened = buildGoal({ closing_note: 'Early mornings', reopened_from });
+    expect(getDefaultNote(reopened, status)).toBe(expected);
+  },
+);

@@ -46,13 +46,9 @@ export function isNewlyAchieved(before: Goal, after: Goal): after is CompletedGo
   return after.status === 'achieved' && before.status !== 'achieved';
 }
 
-/**
- * The stored note, unless it was written for another outcome than `status`. A reopened goal keeps
- * its `star_position`, which shows that its last outcome was `achieved`.
- */
+/** The stored note, unless it is known to be for another outcome than `status`. */
 export function getDefaultNote(goal: Goal, status: Goal['status']): string {
-  const outcomeBeforeReopening = goal.star_position ? 'achieved' : 'abandoned';
-  const lastOutcome = isCompleted(goal) ? goal.status : outcomeBeforeReopening;
+  const lastOutcome = isCompleted(goal) ? goal.status : (goal.reopened_from ?? status);
   return status === 'active' || status === lastOutcome ? (goal.closing_note ?? '') : '';
 }
 
@@ -85,6 +81,10 @@ function alignStartDate({ id, start_date, completed_on }: CompletedGoal): Mutati
   return start_date > completed_on ? [updateRow('goals', id, { start_date: completed_on })] : [];
 }
 
+function recordReopening({ id, status }: Goal): Mutation[] {
+  return status === 'active' ? [] : [updateRow('goals', id, { reopened_from: status })];
+}
+
 /** Completing a repeating to-do here ends its series. */
 function applyTodoAction(todos: readonly Todo[], action: OpenTodoAction, now: Instant): Mutation[] {
   switch (action) {
@@ -105,7 +105,7 @@ export function listStatusEffects(
   { before, after, openTodos, todoAction }: StatusChange,
   now: Instant,
 ): Mutation[] {
-  if (!isCompleted(after)) return restoreVision(after.vision_id);
+  if (!isCompleted(after)) return [...recordReopening(before), ...restoreVision(after.vision_id)];
   if (after.completed_on === before.completed_on) return [];
   const dateMutations = [...alignCompletionInstant(after, now), ...alignStartDate(after)];
   if (isCompleted(before)) return dateMutations;

@@ -28,6 +28,8 @@ export const goalSchema = z
     /** The local date of completion, which travel does not shift. */
     completed_on: makeOptional(dateField),
     closing_note: makeOptional(longTextField),
+    /** The status that the goal had when it was last reopened. Release 1.0.0 did not record it. */
+    reopened_from: makeOptional(z.enum(GOAL_STATUSES)),
     /** The place of an achieved goal's star, as shares of the sky's width and height. */
     star_position: makeOptional(z.tuple([coordinateField, coordinateField])),
     /** Null for a goal without a number, which ignores the next three fields. */

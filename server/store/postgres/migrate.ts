@@ -7,6 +7,7 @@ import * as emailConfirmation from './migrations/0003_email_confirmation';
 import * as joinRoutines from './migrations/0004_join_routines';
 import * as overnightEvents from './migrations/0005_overnight_events';
 import * as redeemedResetCodes from './migrations/0006_redeemed_reset_codes';
+import * as reopenedGoals from './migrations/0007_reopened_goals';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0004_join_routines': joinRoutines,
   '0005_overnight_events': overnightEvents,
   '0006_redeemed_reset_codes': redeemedResetCodes,
+  '0007_reopened_goals': reopenedGoals,
 };
 
 /** The schema on the search path that holds the tables, or in which they will be created. */
