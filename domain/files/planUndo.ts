@@ -9,7 +9,13 @@ import type { AccountContext } from './types';
 import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
-import { deleteRow, undeleteRow, updateRow, type Mutation } from '../records/mutations';
+import {
+  buildEditMutation,
+  deleteRow,
+  undeleteRow,
+  updateRow,
+  type Mutation,
+} from '../records/mutations';
 import {
   getDependencyRank,
   listChangedFields,
@@ -18,6 +24,7 @@ import {
 } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
+import { omitTexts } from '../sync/diaryVersions';
 import type { Fields } from '../sync/mergeValues';
 import type { TableRow } from '../sync/protocol';
 
@@ -162,6 +169,23 @@ function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutati
   return [update, ...recordRowVersion('reversion', table, reverted, { account, now })];
 }
 
+/**
+ * A diary entry that was begun without sight of the imported one holds both texts as versions. The
+ * imported text goes, and so does its `source`, so that the next import adds it again.
+ */
+function revertDiaryVersion(source: ImportSource, account: AccountIndex): Mutation[] {
+  const entry = account.findRow('diary_entries', source.target_id);
+  const importedDigest = source.snapshots[source.target_id]?.body;
+  const reverted =
+    entry &&
+    omitTexts(entry, (body) => createSnapshot('diary_entries', { body }).body === importedDigest);
+  if (!reverted) return [];
+  return [
+    buildEditMutation('diary_entries', entry, reverted),
+    deleteRow('import_sources', source.id),
+  ];
+}
+
 /** Takes back what the import `importId` wrote, except for what has been edited since. */
 export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan> {
   const account = new AccountIndex(context);
@@ -182,6 +206,9 @@ export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan>
     const { table, id, before, row } = change;
     if (before) reversions.push(...revertEdit(change, account, context.now));
     else if (row && !keptIds.has(id)) deletions.push(deleteRow(table, id));
+    else if (row && 'snapshots' in row && row.kind === 'item') {
+      reversions.push(...revertDiaryVersion(row, account));
+    }
   });
   yield* runSubtask(0.75, 0.85, reverting);
 

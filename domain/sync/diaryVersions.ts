@@ -73,6 +73,16 @@ export function keepUnseenTexts(
   return body === undefined ? undefined : { ...entry, body, other_versions };
 }
 
+/** Undefined unless `isOmitted` holds for some texts of `entry` but not for all. */
+export function omitTexts(
+  entry: DiaryEntry,
+  isOmitted: (text: string) => boolean,
+): DiaryEntry | undefined {
+  const [body, ...other_versions] = listTexts(entry).filter((text) => !isOmitted(text));
+  if (body === undefined || other_versions.length === entry.other_versions.length) return undefined;
+  return { ...entry, body, other_versions };
+}
+
 /** The texts of `entry` that `other` lacks. */
 function subtractTexts(entry: DiaryEntry, other: DiaryEntry): string[] {
   const otherTexts = new Set(listTexts(other));

@@ -1,8 +1,13 @@
 import { linkToParents, listNewParentKeys, writeSubtree } from './cascades';
 import { hashText, includesDiaryText } from './diaryVersions';
-import { buildImpliedCheckOps, listImpliedCheckKeys } from './impliedChecks';
-import { buildDeletion, getSubtreeWorkStamp, mergeDelete } from './mergeDelete';
+import { buildDeletion, getSubtreeWorkStamp, mergeDelete, omitImportedTexts } from './mergeDelete';
 import { isMergedAgainstBase } from './mergeFields';
+import {
+  buildImpliedCheckOps,
+  listRoutineDayKeys,
+  omitUndoneAmounts,
+  restoreCheckedAmounts,
+} from './mergeRoutineDays';
 import { mergeUpsert } from './mergeUpsert';
 import { getOpKey, isCopy } from './ops';
 import {
@@ -59,7 +64,7 @@ export function listNamedKeys(ops: readonly ValidOp[]): RecordKey[] {
   const keys = [
     ...ops.map(getOpKey),
     ...ops.flatMap(listOpParentKeys),
-    ...listImpliedCheckKeys(ops),
+    ...listRoutineDayKeys(ops),
     ...listAncestors(ops).flatMap(({ table, row }) => listParentKeys(table, row)),
   ];
   return [...new Map(keys.map((key) => [formatKey(key), key])).values()];
@@ -122,7 +127,7 @@ export function* mergeBatch(
   // A child that precedes its parent in the batch waits until the rest has been applied.
   const hasUnknownParent = ({ table, payload }: ValidUpsertOp) =>
     listParentKeys(table, payload).some((key) => !workingSet.getRecord(key));
-  for (const op of squashOps(newOps)) {
+  for (const op of squashOps(omitUndoneAmounts(newOps))) {
     if (op.op === 'delete') handleDelete(op);
     else if (hasUnknownParent(op)) deferredOps.push(op);
     else handleUpsert(op);
@@ -133,6 +138,7 @@ export function* mergeBatch(
     handleUpsert(op);
     yield;
   }
+  restoreCheckedAmounts(workingSet, newOps);
   for (const op of buildImpliedCheckOps(workingSet, newOps)) {
     if (op.op === 'delete') applyDelete(workingSet, op, context.now);
     else applyUpsert(workingSet, op, context);
@@ -149,10 +155,11 @@ function applyDelete(workingSet: WorkingSet, op: ValidDeleteOp, now: Instant): v
   const clampedOp = clampStamp(op, getNextStamp(now, latestStamp));
 
   const isFromOtherImport = op.import_id && op.import_id !== before.state.import_id;
-  const after =
+  const merged =
     before.row && isFromOtherImport
       ? before
       : mergeDelete(workingSet, before, buildDeletion(before, clampedOp, now));
+  const after = omitImportedTexts(merged, op);
 
   // A replay would be clamped to a later stamp, could outlast the work that this op lost to, or
   // could remove a generated row or diary text that has been put back.

@@ -1,4 +1,4 @@
-import { hashText, isDiaryEntry, keepUnseenTexts, stampTexts } from './diaryVersions';
+import { hashText, isDiaryEntry, keepUnseenTexts, omitTexts, stampTexts } from './diaryVersions';
 import type { ValidDeleteOp } from './parseOp';
 import type { Creation } from './protocol';
 import { canRetract } from './retractions';
@@ -6,6 +6,7 @@ import {
   getFieldStamp,
   getLaterStamp,
   getLatestStamp,
+  IMPORTED_STAMP,
   raiseStamps,
   UNWRITTEN_STAMP,
 } from './stamps';
@@ -113,6 +114,18 @@ function getEditStamp(record: SyncRecord): Instant {
   const { creation_stamp, field_stamps, is_generated } = record.state;
   if (is_generated || !creation_stamp) return getLatestStamp(field_stamps);
   return getUpdatedAt(record) > creation_stamp ? getUpdatedAt(record) : UNWRITTEN_STAMP;
+}
+
+/** The Undo of an import takes its text out of a diary entry that stays for another text. */
+export function omitImportedTexts(record: SyncRecord, op: ValidDeleteOp): SyncRecord {
+  const { row, state } = record;
+  if (!op.import_id || !row || !isDiaryEntry(row)) return record;
+
+  const importedHashes = (op.base_hashes ?? []).filter(
+    (hash) => state.import_id === op.import_id || state.line_stamps?.[hash] === IMPORTED_STAMP,
+  );
+  const entry = omitTexts(row, (text) => importedHashes.includes(hashText(text)));
+  return entry ? reduceEntry(record, entry, IMPORTED_STAMP) : record;
 }
 
 /** `record` with only the texts of `entry`, and without its mood unless that is newer than `stamp`. */

@@ -13,6 +13,7 @@ import {
   getEarlierStamp,
   getLaterStamp,
   getLatestStamp,
+  IMPORTED_STAMP,
   raiseStamps,
   UNWRITTEN_STAMP,
   type RowStamps,
@@ -26,7 +27,7 @@ import {
   type MergeState,
   type SyncRecord,
 } from './syncRecord';
-import { toInstant, type Instant } from '../dates/instant';
+import type { Instant } from '../dates/instant';
 import { listParentLinks, pickFields } from '../records/tables';
 import type { Row } from '../records/types';
 import { parseRow } from '../records/validation';
@@ -102,9 +103,10 @@ function stampNewRow(op: ValidUpsertOp): RowStamps {
 
   const edit = { before: base, after: payload, fields, stamp };
   if (op.intent === 'create') return stampEdit(table, stampInsertion(table, payload), edit);
+  // A file's values are no edit, so they yield to an earlier edit of the same row.
+  if (op.import_id && !op.changed) return { stamp: UNWRITTEN_STAMP };
   if (op.changed || op.base_hashes) return stampEdit(table, { stamp: UNWRITTEN_STAMP }, edit);
-  // A file's values are no edit, so they yield to an earlier edit of the same imported row.
-  return { stamp: op.import_id ? UNWRITTEN_STAMP : stamp };
+  return { stamp };
 }
 
 /** Whether the op brings back the deleted row, or starts a new one under its id. */
@@ -214,5 +216,5 @@ function mergeImportedRow(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveR
   const { row } = record;
   const isSeparateEntry = isDiaryEntry(row) && row.created_at !== op.payload.created_at;
   if (!isSeparateEntry) return { ok: true, value: record };
-  return mergeFields(record, { ...op, payload: { ...op.payload, updated_at: toInstant(0) } });
+  return mergeFields(record, { ...op, payload: { ...op.payload, updated_at: IMPORTED_STAMP } });
 }

@@ -7,19 +7,13 @@ import type { ValidOp } from './parseOp';
 import type { Creation } from './protocol';
 import { formatKey, listOwnerKeys, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
-import { groupBy } from '../collections';
-import type { Instant } from '../dates/instant';
-import type { Id } from '../records/ids';
-import { getMergeKind, pickFields } from '../records/tables';
-import type { Row } from '../records/types';
+import { getMergeKind } from '../records/tables';
 
 type TextEdit = Pick<ValidOp, 'table' | 'row_id'> & { payload: Fields; base: Fields };
 
-const AMOUNT_FIELDS = ['amount', 'increments'];
-
 /** Rewrites one device's ops so that they merge by their combined effect. */
 export function squashOps(ops: readonly ValidOp[]): ValidOp[] {
-  return squashTextEdits(omitUndoneAmounts(omitUndoneDeletes(ops)));
+  return squashTextEdits(omitUndoneDeletes(ops));
 }
 
 function formatCreation(key: RecordKey, { created_at }: Creation): string {
@@ -54,34 +48,6 @@ function omitUndoneDeletes(ops: readonly ValidOp[]): ValidOp[] {
     lastOps.set(key, op);
   }
   return ops.filter((op) => !undoneDeletes.has(op));
-}
-
-/**
- * A check and its Undo together change no increment of their day. Another device's check adds an
- * increment with the same id, which the Undo would otherwise remove while it spares that check.
- */
-function omitUndoneAmounts(ops: readonly ValidOp[]): ValidOp[] {
-  // A check has the same id as its routine day.
-  const opsByRowId = groupBy(ops, (op) => op.row_id);
-  const findDayEdit = (rowId: Id, stamp: Instant) =>
-    opsByRowId
-      .get(rowId)
-      ?.filter((op) => op.op === 'upsert')
-      .find(({ table, payload }) => table === 'routine_days' && payload.updated_at === stamp);
-
-  const replacements = new Map<ValidOp, ValidOp>();
-  for (const op of ops) {
-    if (op.op !== 'delete' || op.table !== 'routine_checks' || !op.creation) continue;
-    const edit = findDayEdit(op.row_id, op.creation.updated_at);
-    const undo = findDayEdit(op.row_id, op.payload.updated_at);
-    if (!edit?.base || !undo) continue;
-
-    const initialFields = pickFields(edit.base, AMOUNT_FIELDS);
-    if (!dequal(initialFields, pickFields(undo.payload, AMOUNT_FIELDS))) continue;
-    replacements.set(edit, { ...edit, payload: { ...edit.payload, ...initialFields } as Row });
-    replacements.set(undo, { ...undo, base: { ...undo.base, ...initialFields } });
-  }
-  return ops.map((op) => replacements.get(op) ?? op);
 }
 
 /**

@@ -7,6 +7,9 @@ import { compareStrings } from '../text/text';
 /** The stamp of a field that no op has written. It sorts before every instant. */
 export const UNWRITTEN_STAMP: Instant = '';
 
+/** The stamp of what an import adds to a stored row. Any edit is newer. */
+export const IMPORTED_STAMP = toInstant(0);
+
 /** Above the longest list plus its removed items, and above the property count of any item. */
 export const MAX_ITEM_STAMPS = 1200;
 export const MAX_PROPERTY_STAMPS = 5;

@@ -1,10 +1,12 @@
-import { updateRow } from '@domain/records/mutations';
+import { putRow, updateRow } from '@domain/records/mutations';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
 import { ImportAccount } from '../support/ImportAccount';
 import { buildLinkedRows } from '../support/ops';
+import { buildDiaryEntry } from '../support/rows';
 import { startTestServer } from '../support/server';
+import { buildDaylioText } from '../support/trackerFiles';
 
 // Password hashing would take most of the run time.
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -43,6 +45,30 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
 
     expect(deviceB.listRows('events')).toMatchObject([{ title: 'Raku' }]);
   });
+
+  test.each([
+    ['after', true],
+    ['before', false],
+  ])(
+    'Undo %s a sync leaves only the text that another device wrote that day',
+    async (_name, isSynced) => {
+      const entry = buildDiaryEntry(deviceB.getUserId(), {
+        date: '2026-11-03',
+        body: 'Frost.',
+        mood: 2,
+      });
+      group.commit(deviceB, putRow('diary_entries', entry));
+      clock.nowMs += 1000;
+      const { importId } = getImporter(deviceA).importFile(buildDaylioText([{ note: 'Tea' }]));
+      if (isSynced) await group.reconnect(order);
+      getImporter(deviceA).undoImport(importId);
+      await group.reconnect(order);
+
+      expect(deviceA.listRows('diary_entries')).toMatchObject([
+        { body: 'Frost.', mood: 2, other_versions: [] },
+      ]);
+    },
+  );
 
   test('Undo keeps an event that an offline device has edited', async () => {
     const { importId, events } = getImporter(deviceA).importFile(buildFile());

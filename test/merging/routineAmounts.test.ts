@@ -136,6 +136,42 @@ describe.each([
     expectDay({ amount: 8, isChecked: true });
   });
 
+  describe('the Undo of a pushed check', () => {
+    beforeEach(async () => {
+      checkDay(tablet);
+      const undoMutations = checkDay(phone);
+      await group.sync(phone);
+      group.commit(phone, undoMutations);
+    });
+
+    test("keeps the other device's check and amount", async () => {
+      await reconnect();
+      expectDay({ amount: 8, isChecked: true });
+    });
+
+    test('adds a later step to that amount', async () => {
+      addSteps(phone, 1);
+      await reconnect();
+      addSteps(tablet, 1);
+      await reconnect();
+      expectDay({ amount: 10, isChecked: true });
+    });
+
+    test('leaves no amount if the other device unchecks', async () => {
+      await group.sync(tablet);
+      uncheckDay(tablet);
+      await reconnect();
+      expectDay({ amount: null, isChecked: false });
+    });
+
+    test('keeps that amount through an uncheck and its Undo', async () => {
+      await reconnect();
+      group.commit(tablet, uncheckDay(tablet));
+      await reconnect();
+      expectDay({ amount: 8, isChecked: true });
+    });
+  });
+
   test('the Undo of an unsent check keeps an amount that the other device raised', async () => {
     editDay(phone, getAmountPatch(8, 3));
     await reconnect();

@@ -116,12 +116,13 @@ export function useImport() {
 
   async function writeImport(preview: Preview, request: ImportRequest, signal: AbortSignal) {
     const options = { ...startActivity('importing'), signal };
+    const plannedState = store.getState();
     // A pull during the preview may have brought edits that the plan would overwrite.
-    const isStale = store.getState().records !== preview.records;
+    const isStale = plannedState.records !== preview.records;
     const plan = isStale
       ? await store.dispatch(planFile(preview.file, preview.answers, options))
       : preview.plan;
-    await store.dispatch(commitPlan(plan, request, options));
+    await store.dispatch(commitPlan(plan, plannedState, request, options));
     // Saves lag behind a large import, and the app may be closed as soon as it reports success.
     await flushStorage();
     throwIfAborted(signal);
