@@ -141,6 +141,10 @@ function createRecord(
   const hasHistory = isCopy(op) ? op.stamps : tombstone || op.changed || isInsert(op);
   if (hasHistory) state.has_history = true;
   if (isInsert(op)) state.is_generated = true;
+  // A rename that preceded a user's delete must not rename the list that was created after it.
+  if (op.table === 'todo_lists' && state.reset_stamp && !tombstone?.state.is_retracted) {
+    state.field_stamps = raiseStamps(state.field_stamps ?? {}, ['title'], state.reset_stamp);
+  }
   return { table: op.table, id: op.row_id, row: op.payload, state };
 }
 

@@ -1,13 +1,18 @@
 import { createSortKeys } from './manualOrder';
+import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import { deriveId, type Id } from '../records/ids';
-import { putRow, type Mutation } from '../records/mutations';
+import { putRow, updateRow, type Mutation } from '../records/mutations';
 import type { TodoListRow } from '../records/types';
 import { buildRow } from '../records/validation';
 import { foldText } from '../text/search';
+import { compareStrings } from '../text/text';
 import { suggestVisionColor } from '../visions/visionColor';
 
-type ListContext = { lists: readonly TodoListRow[]; userId: Id; now: Instant };
+/** A list as users see it. `namesakeIds` are the other rows that it stands for. */
+export type NamedList = TodoListRow & { namesakeIds?: readonly Id[] };
+
+type ListContext = { lists: readonly NamedList[]; userId: Id; now: Instant };
 
 type ListFields = Pick<TodoListRow, 'title' | 'color'>;
 
@@ -16,6 +21,37 @@ type ListCreation = { list: TodoListRow; mutations: Mutation[] };
 /** Equal for names that differ only in case, accents and separators: "Side project", "side-project". */
 export function getNameKey(name: string): string {
   return foldText(name).replace(/[\s_-]/g, '');
+}
+
+/**
+ * One list for each name. Offline devices can give one name to several rows, by a rename or under
+ * different derived ids. The oldest row supplies the values.
+ */
+export function joinNamesakes(rows: readonly TodoListRow[]): NamedList[] {
+  const oldestFirst = [...rows].sort(
+    (left, right) =>
+      compareStrings(left.created_at, right.created_at) || compareStrings(left.id, right.id),
+  );
+  const groups = groupBy(oldestFirst, ({ title }) => getNameKey(title));
+  return [...groups.values()].flatMap(([oldest, ...namesakes]) =>
+    oldest && namesakes.length > 0
+      ? { ...oldest, namesakeIds: namesakes.map(({ id }) => id) }
+      : (oldest ?? []),
+  );
+}
+
+export function listRowIds({ id, namesakeIds = [] }: NamedList): Id[] {
+  return [id, ...namesakeIds];
+}
+
+export function findListById(lists: readonly NamedList[], id?: Id | null): NamedList | undefined {
+  return id ? lists.find((list) => list.id === id || list.namesakeIds?.includes(id)) : undefined;
+}
+
+/** Accompanies an edit of `list`, so that its rows keep one name. */
+export function renameNamesakes(list: NamedList, title: string): Mutation[] {
+  if (title === list.title) return [];
+  return (list.namesakeIds ?? []).map((id) => updateRow('todo_lists', id, { title }));
 }
 
 export function findListByName(
@@ -32,7 +68,7 @@ export function findListByName(
 function deriveListId(name: string, { lists, userId }: ListContext): Id {
   for (let attempt = 0; ; attempt += 1) {
     const id = deriveId(userId, `list/${getNameKey(name)}/${attempt}`);
-    if (!lists.some((list) => list.id === id)) return id;
+    if (!findListById(lists, id)) return id;
   }
 }
 

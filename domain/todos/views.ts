@@ -1,3 +1,4 @@
+import { findListById, type NamedList } from './namedLists';
 import { sortTodos, type TodoSort } from './sorting';
 import { groupBy } from '../collections';
 import { toLocalDate } from '../dates/instant';
@@ -28,18 +29,20 @@ export const EMPTY_FILTER: TodoFilter = { query: '', goalId: null, listId: null 
 export function filterTodos(
   todos: readonly Todo[],
   { query, goalId, listId }: TodoFilter,
-  lists: readonly TodoListRow[] = [],
+  lists: readonly NamedList[] = [],
 ): Todo[] {
   const terms = parseSearchTerms(query);
   const remainingTermsByListId = new Map<Id | null, string[]>(
     lists.map((list) => [list.id, terms.filter((term) => !matchesRow(list, [term]))]),
   );
-  return todos.filter(
-    (todo) =>
+  return todos.filter((todo) => {
+    const todoListId = findListById(lists, todo.list_id)?.id ?? todo.list_id;
+    return (
       (goalId === null || todo.goal_id === goalId) &&
-      (listId === null || todo.list_id === listId) &&
-      matchesRow(todo, remainingTermsByListId.get(todo.list_id) ?? terms),
-  );
+      (listId === null || todoListId === listId) &&
+      matchesRow(todo, remainingTermsByListId.get(todoListId) ?? terms)
+    );
+  });
 }
 
 export function isOverdue(todo: Todo, today: LocalDate): boolean {
@@ -118,13 +121,10 @@ export function groupOpenTodos(
  */
 export function splitSectionByList(
   section: TodoSection,
-  lists: readonly TodoListRow[],
+  lists: readonly NamedList[],
   collapsedListIds: readonly (Id | null)[],
 ): TodoSection[] {
-  const groups = groupBy(
-    section.todos,
-    (todo) => lists.find(({ id }) => id === todo.list_id) ?? null,
-  );
+  const groups = groupBy(section.todos, (todo) => findListById(lists, todo.list_id) ?? null);
   if (!lists.some((list) => groups.has(list))) return [section];
 
   return [null, ...lists].flatMap((list) => {

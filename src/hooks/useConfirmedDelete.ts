@@ -8,13 +8,18 @@ import { useCommit } from './useCommit';
 
 /**
  * The returned function deletes a row of `table` with Undo, and resolves to whether it did. Unless
- * `message` is null, it first asks for confirmation with that message.
+ * `message` is null, it first asks for confirmation with that message. `ids` are all the rows that
+ * `row` stands for.
  */
 export function useConfirmedDelete(table: TableName) {
   const commit = useCommit();
   const { confirm } = useDialog();
 
-  return async (row: { id: Id; title: string }, message: string | null): Promise<boolean> => {
+  return async (
+    row: { id: Id; title: string },
+    message: string | null,
+    ids = [row.id],
+  ): Promise<boolean> => {
     const request = {
       title: `Delete “${row.title}”?`,
       confirmLabel: 'Delete',
@@ -22,7 +27,8 @@ export function useConfirmedDelete(table: TableName) {
     };
     if (message !== null && !(await confirm({ ...request, message }))) return false;
 
-    commit([deleteRow(table, row.id)], { undoMessage: `${getRecordLabel(table)} deleted` });
+    const mutations = ids.map((id) => deleteRow(table, id));
+    commit(mutations, { undoMessage: `${getRecordLabel(table)} deleted` });
     return true;
   };
 }

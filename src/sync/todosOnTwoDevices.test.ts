@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { selectTodoLists } from '@/db/selectors/todoLists';
 import { resolveInstant } from '@domain/dates/instant';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, reopenTodo, skipTodo } from '@domain/todos/actions';
 import { createList } from '@domain/todos/namedLists';
 import { addTodos, buildPlainDraft } from '@domain/todos/quickAdd';
+import { EMPTY_FILTER, filterTodos } from '@domain/todos/views';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { buildTodo } from '../../test/support/rows';
@@ -46,7 +48,7 @@ function reopenDoneRound(device) {
 
 function getListContext(device) {
   return {
-    lists: device.listRows('todo_lists'),
+    lists: selectTodoLists(device.getState()),
     userId: device.getUserId(),
     now: new Date(nowMs).toISOString(),
     createId: randomUUID,
@@ -243,6 +245,51 @@ describe.each([
         (todo) => todo.list_id === getListId(deviceA),
       );
       expect(listedTodos).toHaveLength(1);
+    });
+  });
+
+  describe('a list that A has renamed', () => {
+    let listId;
+
+    const getLists = () => selectTodoLists(deviceA.getState());
+
+    function listTodosOf(title) {
+      const filter = {
+        ...EMPTY_FILTER,
+        listId: getLists().find((list) => list.title === title).id,
+      };
+      return filterTodos(listOpenTodos(deviceA), filter, getLists());
+    }
+
+    beforeEach(async () => {
+      createEmptyList(deviceA, 'Garden', 'teal');
+      await syncDevices();
+      listId = getLists()[0].id;
+      commitLater(deviceA, [updateRow('todo_lists', listId, { title: 'Yard' })]);
+    });
+
+    test('and B has deleted is one list when both use its old name again', async () => {
+      commitLater(deviceB, [deleteRow('todo_lists', listId)]);
+      addToNamedList(deviceA, 'Garden');
+      addToNamedList(deviceB, 'Garden');
+      await syncDevices();
+      expect(getLists()).toMatchObject([{ title: 'Garden' }]);
+      expect(listTodosOf('Garden')).toHaveLength(2);
+    });
+
+    test('is one list with the list that B creates under its new name', async () => {
+      addToNamedList(deviceA, 'Yard');
+      addToNamedList(deviceB, 'yard');
+      await syncDevices();
+      expect(getLists()).toMatchObject([{ title: 'Yard', color: 'teal' }]);
+      expect(listTodosOf('Yard')).toHaveLength(2);
+    });
+
+    test('does not rename the list that B creates after deleting it', async () => {
+      commitLater(deviceB, [deleteRow('todo_lists', listId)]);
+      createEmptyList(deviceB, 'Garden', 'rose');
+      await syncDevices();
+      expect(getLists()).toMatchObject([{ title: 'Garden' }]);
     });
   });
 });

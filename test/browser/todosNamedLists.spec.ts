@@ -8,6 +8,11 @@ const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 const getListTabs = (page) => page.getByRole('radiogroup', { name: 'List' }).getByRole('radio');
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
 
+async function editList(page, title) {
+  await getButton(page, 'Lists').click();
+  await getButton(page, `Edit ${title}`).click();
+}
+
 test('the first list adds the tabs, and quick add writes into it', async ({
   page,
   account,
@@ -48,11 +53,6 @@ test.describe('with two lists', () => {
     await getRadio(page, 'Anytime 4').click();
     await expectList(page, ANYTIME_LINES);
   });
-
-  async function editList(page, title) {
-    await getButton(page, 'Lists').click();
-    await getButton(page, `Edit ${title}`).click();
-  }
 
   test('a tab filters every view', async ({ page }) => {
     await getRadio(page, 'Work').click();
@@ -157,5 +157,44 @@ test.describe('with two lists', () => {
       await getButton(page, name).click();
       expect(await listAxeViolations(page)).toEqual([]);
     }
+  });
+});
+
+test.describe('two rows that offline devices gave one name', () => {
+  test.beforeEach(async ({ account, openApp }) => {
+    const lists = [buildTodoList({ title: 'Shopping' }), buildTodoList({ title: 'Shopping' })];
+    const todos = [
+      buildTodo({ title: 'Lemons', list_id: lists[0].id, sort_key: 'a0' }),
+      buildTodo({ title: 'Milk', list_id: lists[1].id, sort_key: 'a1' }),
+    ];
+    await account.client.pushRows({ todo_lists: lists, todos });
+    await openApp('/todos?view=anytime');
+  });
+
+  test('are one list with the to-dos of both', async ({ page }) => {
+    await expect(getListTabs(page)).toHaveText(['All lists', 'Shopping']);
+    await getRadio(page, 'Shopping').click();
+    await expectList(page, ['Anytime', 'Lemons', 'Milk']);
+  });
+
+  test('are one result in search', async ({ page }) => {
+    await page.goto('/search');
+    await page.getByRole('searchbox').fill('shop');
+    await expect(getRow(page, 'Shopping')).toHaveCount(1);
+  });
+
+  test('are renamed together', async ({ page }) => {
+    await editList(page, 'Shopping');
+    await getNameField(page).fill('Groceries');
+    await chooseOption(page, 'Edit list', 'Save list');
+    await chooseOption(page, 'Lists', 'Close');
+    await expectList(page, ['Groceries', 'Lemons', 'Milk']);
+  });
+
+  test('are deleted together', async ({ page }) => {
+    await editList(page, 'Shopping');
+    await getButton(page, 'Delete list').click();
+    await getButton(page, 'Delete').click();
+    await expectList(page, ['Anytime', 'Lemons', 'Milk']);
   });
 });

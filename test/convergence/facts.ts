@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectOccurrences } from '@/db/selectors/events';
 import { selectRow, selectRows } from '@/db/selectors/rows';
+import { selectTodoLists } from '@/db/selectors/todoLists';
 import {
   expandFieldGroups,
   getMergeKind,
@@ -125,7 +126,7 @@ function buildFactIndex(state) {
 export function countByIdentity(state) {
   const identities = [
     ...selectRows(state, 'goals').map(({ title }) => `goal "${title}"`),
-    ...selectRows(state, 'todo_lists').map(({ title }) => `list "${title}"`),
+    ...selectTodoLists(state).map(({ title }) => `list "${title}"`),
     ...selectRows(state, 'breaks')
       .filter((row) => row.reason === null)
       .map(({ routine_id, start_date }) => `break of ${routine_id} from ${start_date}`),

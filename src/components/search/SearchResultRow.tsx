@@ -3,6 +3,7 @@ import { use } from 'react';
 
 import { selectRow } from '@/db/selectors/rows';
 import type { SearchResult } from '@/db/selectors/search';
+import { selectTodoList } from '@/db/selectors/todoLists';
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -55,7 +56,7 @@ export function SearchResultRow({
     parent?.unit,
   );
   const listId = table === 'todos' ? row.list_id : null;
-  const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
+  const list = useAppSelector((state) => selectTodoList(state, listId));
   const excerpt = getMatchExcerpt(getDetailText(row), terms);
 
   function openResult() {

@@ -12,6 +12,7 @@ import { shallowEqual } from 'react-redux';
 
 import { selectGoalColor } from '@/db/selectors/goals';
 import { selectRow } from '@/db/selectors/rows';
+import { selectTodoList } from '@/db/selectors/todoLists';
 import type { RootState } from '@/db/store';
 import { useAppSelector } from '@/hooks/store';
 import { describeTime } from '@/hooks/todos/messages';
@@ -40,7 +41,7 @@ type Fact = ComponentProps<typeof MetaItem>;
 
 function selectLinks(state: RootState, listId: Id | null, goalId: Id | null) {
   return {
-    list: selectRow(state, 'todo_lists', listId),
+    list: selectTodoList(state, listId),
     goalTitle: selectRow(state, 'goals', goalId)?.title,
     goalColor: selectGoalColor(state, goalId),
   };
@@ -61,7 +62,7 @@ export function useTodoMeta(
   );
 
   const facts = todo.done ? [] : listOpenFacts(todo, today, contextDate);
-  if (list)
+  if (list && list.id !== contextListId)
     facts.push({ icon: Hash, color: visionColors[getVisionColor(list)], label: list.title });
   if (goalTitle) facts.push({ icon: Target, color: visionColors[goalColor], label: goalTitle });
   // Keyed by index, so that a recycled row updates its views instead of replacing them.

@@ -7,6 +7,7 @@ import { omitCopiedRows } from '@domain/routines/lineage';
 import { getFoldedText } from '@domain/search/matching';
 import { matchesTerms } from '@domain/text/search';
 import { compareStrings } from '@domain/text/text';
+import { joinNamesakes } from '@domain/todos/namedLists';
 
 import type { Bucket, Records, TableBuckets } from '../buckets';
 import { getPredecessors } from './routines';
@@ -81,6 +82,11 @@ function omitCopiedDays(records: Records, results: readonly SearchResult[]): Sea
   return days.filter(({ row }) => listedRows.has(row));
 }
 
+function joinListResults(results: readonly SearchResult[]): SearchResult[] {
+  const rows = results.filter((result) => result.table === 'todo_lists').map(({ row }) => row);
+  return joinNamesakes(rows).map((row) => ({ table: 'todo_lists', row }));
+}
+
 function searchTable(records: Records, table: SearchedTable, terms: readonly string[]) {
   const results: SearchResult[] = [];
   for (const { bucket, unit } of listBuckets(records, table)) {
@@ -88,6 +94,7 @@ function searchTable(records: Records, table: SearchedTable, terms: readonly str
       if (matchesTerms(entry.foldedText, terms)) results.push(entry);
     }
   }
+  if (table === 'todo_lists') return joinListResults(results);
   return table === 'routine_days' ? omitCopiedDays(records, results) : results;
 }
 

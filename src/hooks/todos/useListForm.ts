@@ -4,14 +4,19 @@ import { selectUserId } from '@/db/selectors/account';
 import { selectTodoLists } from '@/db/selectors/todoLists';
 import type { Mutation } from '@domain/records/mutations';
 import type { TodoListRow } from '@domain/records/types';
-import { createList, findListByName } from '@domain/todos/namedLists';
+import {
+  createList,
+  findListByName,
+  renameNamesakes,
+  type NamedList,
+} from '@domain/todos/namedLists';
 import { suggestVisionColor } from '@domain/visions/visionColor';
 
 import { useAppSelector, useAppStore } from '../store';
 import { useRecordForm } from '../useRecordForm';
 
 /** Refuses the name of another list, because `#name` in quick add must identify one list. */
-export function useListForm(list: TodoListRow | undefined) {
+export function useListForm(list: NamedList | undefined) {
   const store = useAppStore();
   const lists = useAppSelector(selectTodoLists);
   const [duplicateTitle, setDuplicateTitle] = useState<string | null>(null);
@@ -22,7 +27,7 @@ export function useListForm(list: TodoListRow | undefined) {
       setDuplicateTitle(row.title);
       return null;
     }
-    if (list) return [mutation];
+    if (list) return [mutation, ...renameNamesakes(list, row.title)];
 
     const context = { lists, userId: selectUserId(store.getState()), now: row.updated_at };
     return createList(row, context).mutations;

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { selectUserId } from '@/db/selectors/account';
 import { selectActiveGoals } from '@/db/selectors/goals';
 import { selectRow } from '@/db/selectors/rows';
-import { selectTodoLists } from '@/db/selectors/todoLists';
+import { selectTodoList, selectTodoLists } from '@/db/selectors/todoLists';
 import { getNow, useToday } from '@/shared/clock';
 import { createId } from '@/shared/createId';
 import type { Todo } from '@domain/records/types';
@@ -48,7 +48,7 @@ function useQuickAddOptions(defaults: TodoDefaults) {
   // A chosen list or goal may have been deleted since.
   const { date, goalId, listId, priority = 'none' } = { ...defaults, ...overrides };
   const goal = useAppSelector((state) => selectRow(state, 'goals', goalId));
-  const list = useAppSelector((state) => selectRow(state, 'todo_lists', listId));
+  const list = useAppSelector((state) => selectTodoList(state, listId));
 
   return {
     options: { date, priority, goalId: goal?.id ?? null, listId: list?.id ?? null },

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { selectRow } from '@/db/selectors/rows';
+import { selectTodoList } from '@/db/selectors/todoLists';
 import { settingsChanged } from '@/db/settingsSlice';
 import type { Id } from '@domain/records/ids';
 import { TODO_VIEWS, type TodoFilter, type TodoView } from '@domain/todos/views';
@@ -26,7 +27,7 @@ export function useTodoFilter(params: TodoRouteParams) {
   const view: TodoView = query === null ? chosenView : 'all';
   const goal = useAppSelector((state) => selectRow(state, 'goals', chosenGoalId));
   const namedList = useAppSelector((state) =>
-    selectRow(state, 'todo_lists', query === null ? chosenListId : null),
+    selectTodoList(state, query === null ? chosenListId : null),
   );
   const filter: TodoFilter = {
     query: query ?? '',

@@ -1,6 +1,6 @@
-import { selectRows } from '@/db/selectors/rows';
+import { selectTodoList, selectTodoLists } from '@/db/selectors/todoLists';
 import { addDays } from '@domain/dates/localDate';
-import { updateRow } from '@domain/records/mutations';
+import { deleteRow, updateRow } from '@domain/records/mutations';
 import {
   completeTodo,
   reopenTodo,
@@ -9,7 +9,7 @@ import {
   toggleChecklistItem,
 } from '@domain/todos/actions';
 import { createChecklistItem, replaceChecklistItem } from '@domain/todos/checklist';
-import { findOrCreateList } from '@domain/todos/namedLists';
+import { findOrCreateList, listRowIds, renameNamesakes } from '@domain/todos/namedLists';
 
 import {
   createDeleteAction,
@@ -55,11 +55,20 @@ export const TODO_ACTIONS = {
 
   moveToList: ({ state, now, pickItem, withRow }) =>
     withRow('todos', ({ id }) => {
-      const lists = selectRows(state, 'todo_lists');
+      const lists = selectTodoLists(state);
       const context = { lists, userId: state.sync.account.userId, now };
       const { list, mutations } = findOrCreateList(pickItem(['Shopping', 'House']), context);
       return [...mutations, updateRow('todos', id, { list_id: list.id })];
     }),
-  renameList: createRenameAction('todo_lists'),
-  deleteList: createDeleteAction('todo_lists'),
+
+  renameList: ({ state, text, saveDraft, withRow }) =>
+    withRow('todo_lists', ({ id }) => {
+      const list = selectTodoList(state, id);
+      return [...saveDraft('todo_lists', { title: text }, list), ...renameNamesakes(list, text)];
+    }),
+
+  deleteList: ({ state, withRow }) =>
+    withRow('todo_lists', (row) =>
+      listRowIds(selectTodoList(state, row.id)).map((id) => deleteRow('todo_lists', id)),
+    ),
 };

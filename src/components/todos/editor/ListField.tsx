@@ -6,6 +6,7 @@ import { useAppSelector } from '@/hooks/store';
 import { PickerButton } from '@/shared/components/fields/PickerButton';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
+import { findListById } from '@domain/todos/namedLists';
 import { getVisionColor } from '@domain/visions/visionColor';
 
 import { ListPickerSheet } from '../sheets/ListPickerSheet';
@@ -17,7 +18,7 @@ export function ListField({ value, onChange }: ListFieldProps) {
   const { visionColors } = useTheme();
   const lists = useAppSelector(selectTodoLists);
   const [isOpen, setIsOpen] = useState(false);
-  const list = lists.find(({ id }) => id === value);
+  const list = findListById(lists, value);
   if (lists.length === 0 && !isOpen) return null;
 
   return (

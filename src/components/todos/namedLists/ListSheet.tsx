@@ -8,13 +8,14 @@ import { TitleField } from '@/shared/components/fields/TitleField';
 import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { TextButton } from '@/shared/components/TextButton';
 import type { TodoListRow } from '@domain/records/types';
+import { listRowIds, type NamedList } from '@domain/todos/namedLists';
 import { getVisionColor } from '@domain/visions/visionColor';
 
 import { VisionColorField } from '../../visions/VisionColorField';
 
 type ListSheetProps = {
   /** Omit it to create a list. */
-  list?: TodoListRow;
+  list?: NamedList;
   /** Runs after the sheet has closed. */
   onCreated?: (list: TodoListRow) => void;
   /** Runs after the sheet has closed. */
@@ -32,8 +33,9 @@ export function ListSheet({ list, onCreated, onDeleted, onClose }: ListSheetProp
     if (savedList) sheetRef.current?.close(list ? undefined : () => onCreated?.(savedList));
   }
 
-  async function deleteAndClose(savedList: TodoListRow) {
-    const isDeleted = await deleteList(savedList, 'Its to-dos are kept, without a list.');
+  async function deleteAndClose(savedList: NamedList) {
+    const message = 'Its to-dos are kept, without a list.';
+    const isDeleted = await deleteList(savedList, message, listRowIds(savedList));
     if (isDeleted) sheetRef.current?.close(onDeleted);
   }
 

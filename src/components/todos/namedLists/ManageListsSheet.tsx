@@ -15,8 +15,8 @@ import { Sheet, type SheetHandle } from '@/shared/components/sheet/Sheet';
 import { formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { groupBy } from '@domain/collections';
-import type { TodoListRow } from '@domain/records/types';
 import { reorderList } from '@domain/todos/manualOrder';
+import { findListById, type NamedList } from '@domain/todos/namedLists';
 
 import { ListDot } from '../ListDot';
 import { ListSheet } from './ListSheet';
@@ -33,8 +33,9 @@ export function ManageListsSheet({ onClose }: ManageListsSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const commit = useCommit();
   const lists = useAppSelector(selectTodoLists);
-  const todosByListId = groupBy(useAppSelector(selectOpenTodos), (todo) => todo.list_id);
-  const [editedList, setEditedList] = useState<TodoListRow | null>(null);
+  const openTodos = useAppSelector(selectOpenTodos);
+  const todosByList = groupBy(openTodos, (todo) => findListById(lists, todo.list_id));
+  const [editedList, setEditedList] = useState<NamedList | null>(null);
 
   return (
     <Sheet ref={sheetRef} title="Lists" onClose={onClose}>
@@ -44,7 +45,7 @@ export function ManageListsSheet({ onClose }: ManageListsSheetProps) {
             key={list.id}
             aria-label={`Edit ${list.title}`}
             title={list.title}
-            meta={`${formatNumber(todosByListId.get(list.id)?.length ?? 0)} open`}
+            meta={`${formatNumber(todosByList.get(list)?.length ?? 0)} open`}
             prefix={<ListDot list={list} />}
             suffix={<Icon icon={Pencil} />}
             action={

@@ -10,6 +10,7 @@ import type { SheetHandle } from '@/shared/components/sheet/Sheet';
 import { TextButton } from '@/shared/components/TextButton';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
+import { findListById } from '@domain/todos/namedLists';
 import { getVisionColor } from '@domain/visions/visionColor';
 
 import { ListSheet } from '../namedLists/ListSheet';
@@ -38,7 +39,7 @@ export function ListPickerSheet({ value, onSelect, ...props }: ListPickerSheetPr
     label: list.title,
     icon: Hash,
     iconColor: visionColors[getVisionColor(list)],
-    isSelected: value === list.id,
+    isSelected: list === findListById(lists, value),
     onPress: () => onSelect(list.id),
   }));
 
