@@ -26,6 +26,7 @@ export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instan
     is_retracted: op.is_retraction,
     retracted_creation: op.creation,
     seen_hashes: op.base_hashes,
+    import_id: op.import_id,
   };
   return {
     tombstone: buildTombstone(record, op.payload.updated_at, details),
@@ -70,7 +71,9 @@ export function mergeDelete(
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
 
   const remainder = keepUnseenTexts(record.row, seenHashes);
-  if (wins) return remainder ? reduceEntry(record, remainder, stamp) : tombstone;
+  // The Undo of an import leaves a mood that a user chose at any time.
+  const removalStamp = tombstone.state.import_id ? IMPORTED_STAMP : stamp;
+  if (wins) return remainder ? reduceEntry(record, remainder, removalStamp) : tombstone;
 
   // Emptying or moving an entry is an edit of what its device saw, although it is sent as a delete.
   const isEdit = is_retracted || seenHashes.every((hash) => hash === BLANK_TEXT_HASH);

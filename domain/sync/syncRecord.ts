@@ -31,6 +31,8 @@ type TombstoneState = {
   cascaded_from?: Id;
   is_retracted?: boolean;
   retracted_creation?: Creation;
+  /** The import whose Undo deleted the row. */
+  import_id?: Id;
   /** For a diary entry: the `base_hashes` of the delete. */
   seen_hashes?: string[];
   /** On the tombstone of a joined successor routine, or of one of its checks. */
