@@ -1,7 +1,7 @@
+import { getSubtreeWorkStamp } from './mergeDelete';
 import { rejectOp, type OpResult } from './parseOp';
 import {
   buildTombstone,
-  getWorkStamp,
   isOwnedBy,
   listParentKeys,
   type RecordKey,
@@ -35,7 +35,7 @@ export function linkToParents(
     if (nestsSeries(workingSet, linked, parent)) {
       return rejectOp('A changed occurrence cannot have occurrences of its own.');
     }
-    linked = cascadeFromParent(linked, parent);
+    linked = cascadeFromParent(workingSet, linked, parent);
   }
   return { ok: true, value: linked };
 }
@@ -53,21 +53,28 @@ function nestsSeries(workingSet: WorkingSet, child: SyncRecord, parent: SyncReco
 export function writeSubtree(workingSet: WorkingSet, record: SyncRecord): void {
   workingSet.writeRecord(record);
   for (const child of workingSet.listChildren(record)) {
-    const cascaded = cascadeFromParent(child, record);
+    const cascaded = cascadeFromParent(workingSet, child, record);
     if (isOwnedBy(child, record)) writeSubtree(workingSet, cascaded);
     else workingSet.writeRecord(cascaded);
   }
 }
 
 /** A cascade carries the stamp of the parent's delete, so that a later Undo wins over it. */
-function cascadeFromParent(child: SyncRecord, parent: SyncRecord): SyncRecord {
+function cascadeFromParent(
+  workingSet: WorkingSet,
+  child: SyncRecord,
+  parent: SyncRecord,
+): SyncRecord {
   if (parent.row || !child.row) return child;
   const link = listParentLinks(child.table, child.row).find(
     ({ parentTable, parentId }) => parentTable === parent.table && parentId === parent.id,
   );
   if (!link) return child;
   if (link.onDelete === 'cascade') {
-    const details = { cascaded_from: parent.id, work_stamp: getWorkStamp(child) };
+    const details = {
+      cascaded_from: parent.id,
+      work_stamp: getSubtreeWorkStamp(workingSet, child),
+    };
     return buildTombstone(child, parent.state.stamp, details);
   }
 

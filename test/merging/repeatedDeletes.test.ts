@@ -1,7 +1,7 @@
 import { deleteRow, updateRow } from '@domain/records/mutations';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildTodo } from '../support/rows';
+import { buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -57,4 +57,17 @@ describe.each([
     await group.reconnect(order);
     expect(phone.getRow('todos', todo.id)).toMatchObject(expectedFields);
   });
+});
+
+test("a goal's delete loses to newer work under it while its vision is deleted", async () => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const routine = buildRoutine({ goal_id: goal.id });
+  await group.shareRows({ visions: [vision], goals: [goal], routines: [routine] });
+  group.commit(tablet, deleteRow('goals', goal.id));
+  group.commit(laptop, updateRow('routines', routine.id, { title: 'Long run' }));
+  group.commit(phone, deleteRow('visions', vision.id));
+  group.commit(tablet, updateRow('visions', vision.id, { title: 'Health' }));
+  await group.reconnect([2, 0, 1]);
+  expect(phone.listRows('routines')).toMatchObject([{ title: 'Long run' }]);
 });
