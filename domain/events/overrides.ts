@@ -5,6 +5,9 @@ import type { Id } from '../records/ids';
 import { deriveOverrideId, EVENT_DETAIL_FIELDS, EVENT_PROPERTIES } from '../records/schemas/event';
 import { pickFields } from '../records/tables';
 import type { CalendarEvent } from '../records/types';
+import type { Versions } from '../sync/mergeSequences';
+import { rebaseText } from '../sync/mergeText';
+import { countCodePoints, MAX_TEXT_LENGTH } from '../text/text';
 
 /** A row under a series: an exception or a range. */
 export type Override = CalendarEvent & { series_id: Id; original_date: LocalDate };
@@ -77,9 +80,20 @@ function listAppliedProperties(base: CalendarEvent, override: Override): readonl
   return listOwnProperties(override).filter((property) => property !== 'goal_id' || !inheritsGoal);
 }
 
-/** `base`, which is what the series gives, under the values that `override` holds as its own. */
+/** As `rebaseText`, but `incoming` stays as it is if the result would be too long to store. */
+export function rebaseNote(versions: Versions<string | null>): string | null {
+  const note = rebaseText(versions);
+  return countCodePoints(note ?? '') > MAX_TEXT_LENGTH ? versions.incoming : note;
+}
+
+/**
+ * `base`, which is what the series gives, under the values that `override` holds as its own. A note
+ * is inherited line by line, so an override hides no line that another device gave the series.
+ */
 export function applyOverride(base: CalendarEvent, override: Override): CalendarEvent {
-  return copyProperties(base, override, listAppliedProperties(base, override));
+  const inherited = override.inherited ?? base;
+  const note = rebaseNote({ base: inherited.note, current: base.note, incoming: override.note });
+  return { ...copyProperties(base, override, listAppliedProperties(base, override)), note };
 }
 
 export function setOriginalDate(override: Override, originalDate: LocalDate): Override {
@@ -134,9 +148,11 @@ export function setOverrideValues(
 
   const own = listChangedProperties(base, values).filter((property) => changed.includes(property));
   const row = copyProperties(resetProperties(override, base, changed), values, own);
-  // An own value that equals the recorded one would read as inherited, so the record is renewed.
-  const ambiguous = own.filter((property) => !listAppliedProperties(base, row).includes(property));
-  return { ...row, inherited: copyProperties(override.inherited, base, ambiguous) };
+  // A note is an edit of the recorded one. Another value that equals its record reads as inherited.
+  const renewed = own.filter(
+    (property) => property === 'note' || !listAppliedProperties(base, row).includes(property),
+  );
+  return { ...row, inherited: copyProperties(override.inherited, base, renewed) };
 }
 
 /** As `setOverrideValues`, and records whether the edit was of the series or of the occurrence. */
@@ -146,12 +162,14 @@ export function setExceptionValues(
   values: EventValues,
   source: 'series' | 'occurrence',
 ): Override {
-  const changed = listChangedProperties(applyOverride(base, exception), values);
+  const event = applyOverride(base, exception);
+  const changed = listChangedProperties(event, values);
   if (changed.length === 0) return exception;
 
   const row = setOverrideValues(exception, base, values);
+  const hadOwnNote = event.note !== base.note && !row.series_properties?.includes('note');
   const properties = listOwnProperties(row)
-    .filter((property) => property !== 'date')
+    .filter((property) => property !== 'date' && (property !== 'note' || !hadOwnNote))
     .filter((property) =>
       changed.includes(property) ? source === 'series' : row.series_properties?.includes(property),
     );

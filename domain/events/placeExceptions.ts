@@ -1,6 +1,7 @@
 import {
   copyProperties,
   listChangedProperties,
+  rebaseNote,
   setCancelled,
   setExceptionValues,
   setOriginalDate,
@@ -55,7 +56,7 @@ function isTarget({ target }: SeriesEdit, { row }: SeriesException): boolean {
   return row.id === target.exception.row.id;
 }
 
-/** The target takes every edited value. Another exception keeps the values that set it apart. */
+/** The target takes every edited value. Another exception keeps its own values and lines. */
 function getEditedValues(edit: SeriesEdit, exception: SeriesException, dayShift: number) {
   const { edited, firstDate, properties } = edit;
   const { row, base, event } = exception;
@@ -66,7 +67,10 @@ function getEditedValues(edit: SeriesEdit, exception: SeriesException, dayShift:
   const inheritedProperties = properties.filter(
     (property) => !ownProperties.includes(property) || row.series_properties?.includes(property),
   );
-  const movedEvent = setStartDate(event, addDays(event.date, dayShift));
+  const note = properties.includes('note')
+    ? rebaseNote({ base: base.note, current: edited.note, incoming: event.note })
+    : event.note;
+  const movedEvent = setStartDate({ ...event, note }, addDays(event.date, dayShift));
   return copyProperties(movedEvent, edited, inheritedProperties);
 }
 

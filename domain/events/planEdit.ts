@@ -1,5 +1,4 @@
 import { truncateSeries } from './deleteEvent';
-import { appendHiddenLines } from './hiddenLines';
 import {
   getEventValues,
   isOverride,
@@ -171,7 +170,7 @@ export function planEdit(
   const from = scope === 'all' ? findSlot(series, 'date', MIN_DATE) : findFollowingSlot(target);
   const edit = {
     target,
-    edited: from && edited.note !== draft.note ? appendHiddenLines(series, from, edited) : edited,
+    edited,
     firstDate: scope === 'all' ? MIN_DATE : draft.date,
     properties: listChangedProperties(draft, edited).filter((property) => property !== 'date'),
     move: getSeriesMove(target, date),

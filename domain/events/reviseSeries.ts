@@ -33,7 +33,7 @@ import { getRuleEnd, NO_END, setRuleEnd, type RuleEnd } from '../recurrence/rule
 // a series without exceptions, which the caller places in it afterwards.
 
 /** The rows that a revision changes: the root or a range at `from`, and the ranges after it. */
-export function listRevisedRows(series: Series, from: Slot): [CalendarEvent, ...Override[]] {
+function listRevisedRows(series: Series, from: Slot): [CalendarEvent, ...Override[]] {
   const { root, ranges, parts } = series;
   if (from.originalDate === parts[0]?.firstSlot.originalDate) return [root, ...ranges];
   const laterRanges = ranges.filter((range) => range.original_date > from.originalDate);

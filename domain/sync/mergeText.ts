@@ -1,5 +1,5 @@
 import { hashText } from './diaryVersions';
-import { mergeLines, splitLines, uniteSequences } from './mergeSequences';
+import { mergeLines, splitLines, uniteSequences, type Versions } from './mergeSequences';
 import {
   isNewerWrite,
   keepLatestStamps,
@@ -122,12 +122,25 @@ function omitRemovedLines({ value, lineStamps, dropsUnstamped }: TextCopy, other
   return omitLines(value, removedLines);
 }
 
+/** `text` with the lines of `other` that it lacks, at their positions in `other`. */
+function addMissingLines(text: Text, other: Text): Text {
+  const missingLines = subtractLines(other, text);
+  if (missingLines.length === 0) return text;
+  return mergeLines(omitLines(other, missingLines) ?? '', other ?? '', text ?? '');
+}
+
 /** Keeps each line of either copy, unless the other copy has a later removal of it. */
 export function mergeTextCopies(left: TextCopy, right: TextCopy): Text {
   const [older, newer] = isNewerWrite(left, right) ? [right, left] : [left, right];
-  const olderText = omitRemovedLines(older, newer);
-  const newerText = omitRemovedLines(newer, older);
-  const missingLines = subtractLines(olderText, newerText);
-  if (missingLines.length === 0) return newerText;
-  return mergeLines(omitLines(olderText, missingLines) ?? '', olderText ?? '', newerText ?? '');
+  return addMissingLines(omitRemovedLines(newer, older), omitRemovedLines(older, newer));
+}
+
+/** `incoming`, an edit of `base`, with the lines that `current` has added and removed since. */
+export function rebaseText({ base, current, incoming }: Versions<Text>): Text {
+  if (current === base) return incoming;
+  if (incoming === base) return current;
+  return addMissingLines(
+    omitLines(incoming, subtractLines(base, current)),
+    omitLines(current, subtractLines(base, incoming)),
+  );
 }

@@ -164,13 +164,32 @@ describe.each([
     expect(lines.sort()).toEqual(['Park', 'Sing', 'Warm up']);
   });
 
-  test('a note for all keeps a line that no occurrence had shown', async () => {
+  test.each([
+    ['all', 'this'],
+    ['all', 'following'],
+    ['following', 'this'],
+  ])('a line added for %s shows beside one added for %s', async (scopeA, scopeB) => {
     const calendar = await mergeEdits({
-      editA: (calendar) => calendar.edit('02-22', 'following', { note: 'Bring scores' }),
-      editB: (calendar) => calendar.edit('02-22', 'this', { note: 'Park' }),
+      fields: { note: 'Warm up' },
+      editA: (calendar) => calendar.edit('02-22', scopeA, { note: 'Warm up\nSing' }),
+      editB: (calendar) => calendar.edit('02-22', scopeB, { note: 'Park\nWarm up' }),
     });
-    calendar.edit('02-22', 'all', { note: 'Walk' });
-    expect(calendar.listValues('note')[3]).toBe('Walk\nBring scores');
+    expect(calendar.listValues('note')[3]).toBe('Park\nWarm up\nSing');
+  });
+
+  test('a line for all shows although its occurrences were deleted or given a note', async () => {
+    const calendar = await mergeEdits({
+      fields: { note: 'Park\nWarm up' },
+      editA(calendar) {
+        calendar.delete('02-15', 'following');
+        calendar.edit('02-01', 'this', { note: 'Park' });
+      },
+      editB(calendar) {
+        calendar.edit('02-08', 'all', { note: 'Park\nWarm up\nSing' });
+        calendar.edit('02-08', 'this', { note: 'Walk' });
+      },
+    });
+    expect(calendar.listValues('note')).toEqual(['Park\nSing', 'Walk']);
   });
 
   test('an occurrence that both changed still follows a rename of all', async () => {
