@@ -40,7 +40,7 @@ export function listDroppedOccurrences(
   return (target.series && planEdit(target, edited, scope)?.dropped) ?? [];
 }
 
-/** An exception shows as a single event once its series has no rule. */
+/** An override shows as a single event once its series has no rule. */
 function editSingleEvent(event: CalendarEvent, edited: CalendarEvent): Mutation {
   const row = isOverride(edited) ? setCancelled(edited, false) : edited;
   return buildEditMutation('events', event, row);

@@ -1,5 +1,6 @@
+import { isBlankOverride, isSuperseded } from './orphans';
 import { isOverride, type Override } from './overrides';
-import { getBaseEvent, isBlankOverride, resolveSeries, type Series } from './series';
+import { getBaseEvent, resolveSeries, type Series } from './series';
 import { groupBy } from '../collections';
 import type { CalendarEvent } from '../records/types';
 
@@ -34,10 +35,11 @@ export function flattenSeries(series: Series): CalendarEvent[] {
   return [...partRows, ...exceptionRows];
 }
 
-/** An exception outlives the rule of its series, which another device removed, as a single event. */
+/** An override outlives the rule of its series, which another device removed, as a single event. */
 function listDetachedEvents(overrides: readonly Override[]): CalendarEvent[][] {
+  const ranges = overrides.filter((row) => row.this_and_following);
   return overrides
-    .filter((row) => !row.this_and_following && !row.cancelled && !isBlankOverride(row))
+    .filter((row) => !row.cancelled && !isBlankOverride(row) && !isSuperseded(row, ranges))
     .map((row) => [toFlatRow(row, row)]);
 }
 

@@ -11,13 +11,12 @@ import {
   type EventValues,
   type Override,
 } from './overrides';
-import { continueSchedule, findScheduleSlot, type Schedule, type Slot } from './schedule';
+import { continueSchedule, findScheduleSlot, hasSchedule, type Schedule, type Slot } from './schedule';
 import {
   findPart,
   findSlot,
   getBaseEvent,
   getRange,
-  hasSchedule,
   resolveSeries,
   type Series,
   type SeriesPart,
@@ -150,10 +149,23 @@ export function getSeriesEnd({ parts }: Series): RuleEnd {
     : getRuleEnd(lastPart.schedule.rrule);
 }
 
-/** Lengthens or shortens the whole series. Ranges that start after `end` are removed. */
-export function setSeriesEnd(series: Series, { until, count }: RuleEnd): Series {
+/** `series` without the cancelled ranges, and without any end that leaves a gap before a part. */
+function removeEarlyEnds(series: Series): Series {
   const ranges = series.ranges.filter((range) => !range.cancelled);
   const { parts } = resolveSeries(series.root, ranges);
+  function removeEarlyEnd<Event extends CalendarEvent>(row: Event): Event {
+    const index = parts.findLastIndex(({ scheduleRow }) => scheduleRow.id === row.id);
+    const nextDate = parts[index + 1]?.row.original_date;
+    if (index < 0 || !nextDate || !hasSchedule(row)) return row;
+    const reachesNextPart = findScheduleSlot(row, 'originalDate', nextDate) !== null;
+    return reachesNextPart ? row : { ...row, rrule: setRuleEnd(row.rrule, NO_END) };
+  }
+  return resolveSeries(removeEarlyEnd(series.root), ranges.map(removeEarlyEnd));
+}
+
+/** Lengthens or shortens the whole series. Ranges that start after `end` are removed. */
+export function setSeriesEnd(series: Series, { until, count }: RuleEnd): Series {
+  const { root, ranges, parts } = removeEarlyEnds(series);
   const isReached = ({ schedule }: SeriesPart, index: number) =>
     index === 0 ||
     ((until === null || schedule.date <= until) &&
@@ -168,7 +180,7 @@ export function setSeriesEnd(series: Series, { until, count }: RuleEnd): Series 
   const setRule = <Event extends CalendarEvent>(row: Event) =>
     row.id === scheduleRow.id ? { ...row, rrule } : row;
   return resolveSeries(
-    setRule(series.root),
+    setRule(root),
     ranges.filter((range) => range.original_date <= firstSlot.originalDate).map(setRule),
   );
 }

@@ -7,6 +7,10 @@ export type Schedule = Pick<CalendarEvent, 'date' | 'original_schedule'> & { rru
 /** A date that a schedule generates, and the original date that identifies its occurrence. */
 export type Slot = { date: LocalDate; originalDate: LocalDate };
 
+export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Event & Schedule {
+  return row.rrule !== null;
+}
+
 /** Ascending. A schedule that was never moved skips the slots before `from`; a moved one cannot. */
 function* iterateSlots(schedule: Schedule, from: LocalDate): Generator<Slot> {
   const { rrule, date: start, original_schedule: original } = schedule;

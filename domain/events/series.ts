@@ -1,3 +1,4 @@
+import { isBlankOverride, isSuperseded, scheduleOrphans } from './orphans';
 import {
   applyOverride,
   createOverride,
@@ -8,6 +9,7 @@ import {
 import {
   continueSchedule,
   findScheduleSlot,
+  hasSchedule,
   listScheduleSlots,
   type Schedule,
   type Slot,
@@ -17,7 +19,6 @@ import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutation
 import { listChangedFields, pickFields } from '../records/tables';
 import type { CalendarEvent } from '../records/types';
 import { endRuleBefore } from '../recurrence/expand';
-import { getEarlierStamp } from '../sync/stamps';
 import { compareStrings } from '../text/text';
 
 /** The slots from the start of a series, or from one of its ranges, up to the next range. */
@@ -43,40 +44,16 @@ export type SeriesException = {
 
 export type Series = {
   root: CalendarEvent;
-  /** Sorted by original date, without those that an earlier range has cancelled. */
+  /** Sorted by original date. */
   ranges: readonly Override[];
   /** Each has at least one slot. */
   parts: readonly SeriesPart[];
   exceptions: readonly SeriesException[];
+  /** The stored overrides that are left out above, because a newer cancelled range covers them. */
+  supersededRows: readonly Override[];
 };
 
-type SeriesSlots = Omit<Series, 'exceptions'>;
-
-export function hasSchedule<Event extends CalendarEvent>(row: Event): row is Event & Schedule {
-  return row.rrule !== null;
-}
-
-/** Whether `override` is what the Undo of its creation leaves. It changes nothing. */
-export function isBlankOverride(override: Override): boolean {
-  if (override.sequence > 0 || override.cancelled) return false;
-  // Deleting a goal also clears the link that an override inherited.
-  return listOwnProperties(override).every((name) => name === 'goal_id' && !override.goal_id);
-}
-
-/** The server clamps only `updated_at`, which therefore bounds a stamp from the future. */
-function isCancelledAfter(
-  { cancelled, cancelled_at, updated_at }: Override,
-  other: Override,
-): boolean {
-  return cancelled && getEarlierStamp(cancelled_at ?? updated_at, updated_at) > other.updated_at;
-}
-
-/** A cancelled range also cancels the ranges after it, except those that are newer than it. */
-function omitSupersededRanges(ranges: readonly Override[]): Override[] {
-  return ranges.filter((range, index) =>
-    ranges.slice(0, index).every((earlier) => !isCancelledAfter(earlier, range)),
-  );
-}
+type SeriesSlots = Pick<Series, 'root' | 'ranges' | 'parts'>;
 
 function listParts(root: CalendarEvent, ranges: readonly Override[]): SeriesPart[] {
   const effectiveRanges = ranges.filter(
@@ -121,7 +98,11 @@ export function resolveSeries(root: CalendarEvent, overrides: readonly Override[
   const rows = [...overrides].sort((left, right) =>
     compareStrings(left.original_date, right.original_date),
   );
-  const ranges = omitSupersededRanges(rows.filter((row) => row.this_and_following));
+  const rangeRows = rows.filter((row) => row.this_and_following);
+  const ranges = scheduleOrphans(
+    root,
+    rangeRows.filter((row) => !isSuperseded(row, rangeRows)),
+  );
   const exceptionRows = rows.filter((row) => !row.this_and_following);
   const parts = root.cancelled ? [] : listParts(root, ranges);
 
@@ -133,17 +114,21 @@ export function resolveSeries(root: CalendarEvent, overrides: readonly Override[
       ),
     ),
   );
+  const keepsItsDate = (row: Override) =>
+    !row.this_and_following && (positions.has(row.original_date) || row.detached);
+  const supersededRows = rows.filter((row) => !keepsItsDate(row) && isSuperseded(row, rangeRows));
+
   const series = { root, ranges, parts };
   const usedDates = new Set(originalDates);
   const exceptions = exceptionRows.flatMap((row) => {
     const position = positions.get(row.original_date);
-    if (!position && isBlankOverride(row)) return [];
+    if (!position && (isBlankOverride(row) || supersededRows.includes(row))) return [];
     if (position || row.detached) return buildException(series, row, position);
     const orphan = resolveOrphan(series, row, usedDates);
     usedDates.add(orphan.row.original_date);
     return orphan;
   });
-  return { ...series, exceptions };
+  return { ...series, exceptions, supersededRows };
 }
 
 function buildException(
@@ -155,20 +140,12 @@ function buildException(
   return { row, part: position?.part ?? null, base, event: applyOverride(base, row) };
 }
 
-/**
- * An orphan has lost its slot to an edit from a device that had not seen it. A newer cancelled range
- * cancels it too. Otherwise it takes the slot on the date for which it was made, if that is free.
- */
+/** An orphaned exception takes the slot on the date for which it was made, if that is free. */
 function resolveOrphan(
   series: SeriesSlots,
   row: Override,
   usedDates: ReadonlySet<LocalDate>,
 ): SeriesException {
-  const hasNewerCancellation = series.ranges.some(
-    (range) => range.original_date <= row.original_date && isCancelledAfter(range, row),
-  );
-  if (hasNewerCancellation) return buildException(series, { ...row, cancelled: true });
-
   const { date } = getDetachedSlot(row);
   const slot = findSlot(series, 'date', date);
   const isFree = slot?.date === date && !usedDates.has(slot.originalDate);
@@ -227,7 +204,11 @@ export function diffSeries(before: Series, after: Series): Mutation[] {
   const beforeRows = indexRows(before);
   const afterRows = indexRows(after);
 
-  const deletedIds = [...beforeRows.keys()].filter((id) => !afterRows.has(id));
+  // A superseded row would show again without the range that cancelled it.
+  const exposedIds = before.supersededRows
+    .filter((row) => !isSuperseded(row, after.ranges))
+    .map(({ id }) => id);
+  const deletedIds = [...beforeRows.keys(), ...exposedIds].filter((id) => !afterRows.has(id));
   const writes = [...afterRows.values()].flatMap((row) => {
     const beforeRow = beforeRows.get(row.id);
     if (!beforeRow) return putRow('events', row);

@@ -90,7 +90,7 @@ export function findEventTarget(
   const row = events.find((event) => event.id === id);
   if (!row) return undefined;
   const root = events.find((event) => event.id === (row.series_id ?? id));
-  if (!root?.rrule) return { series: null, draft: row };
+  if (!root?.rrule) return { series: null, draft: { ...row, rrule: null } };
 
   const overrides = events.filter(isOverride).filter(({ series_id }) => series_id === root.id);
   const series = resolveSeries(root, overrides);

@@ -375,4 +375,58 @@ describe.each([
       });
     },
   );
+
+  const noteFromThird = (calendar) => calendar.edit('02-15', 'following', { note: 'Sing' });
+
+  function mergeNoteWithRule(rrule) {
+    const editA = (calendar) => calendar.edit('02-01', 'all', { rrule });
+    return mergeEdits({ editA, editB: noteFromThird });
+  }
+
+  describe.each([null, 'FREQ=WEEKLY;COUNT=1'])('a note for following, past the rule %s', (rule) => {
+    test('keeps its first occurrence', async () => {
+      const calendar = await mergeNoteWithRule(rule);
+      expect(calendar.listDates()).toEqual(['02-01', '02-15']);
+      expect(calendar.listValues('note')).toEqual([null, 'Sing']);
+    });
+
+    test('can be edited', async () => {
+      const calendar = await mergeNoteWithRule(rule);
+      calendar.edit('02-15', 'this', { note: 'Sing\nPark' });
+      expect(calendar.listValues('note')).toEqual([null, 'Sing\nPark']);
+    });
+
+    test.each(['this', 'following'])('can be deleted with the scope %s', async (scope) => {
+      const calendar = await mergeNoteWithRule(rule);
+      calendar.delete('02-15', scope);
+      expect(calendar.listDates()).toEqual(['02-01']);
+    });
+  });
+
+  test('a later end fills the gap before a note that outlived an earlier end', async () => {
+    const calendar = await mergeNoteWithRule('FREQ=WEEKLY;COUNT=1');
+    calendar.edit('02-01', 'all', { rrule: 'FREQ=WEEKLY;COUNT=4' });
+    expect(calendar.listValues('note')).toEqual([null, null, 'Sing', 'Sing']);
+  });
+
+  test.each([
+    [null, ['02-01']],
+    ['FREQ=WEEKLY;COUNT=2', ['02-01', '02-08']],
+  ])('an edit that a deletion removed does not return with the rule %s', async (rrule, dates) => {
+    const calendar = await mergeEdits({ editA: noteFromThird, editB: deleteFromSecond });
+    calendar.edit('02-01', 'all', { rrule });
+    expect(calendar.listDates()).toEqual(dates);
+  });
+
+  test('the Undo of a deletion restores a note although the series has moved since', async () => {
+    let undoMutations;
+    const calendar = await mergeEdits({
+      editA: noteThird,
+      editB: (calendar) => (undoMutations = deleteFromSecond(calendar)),
+    });
+    calendar.move('02-01', '02-02', 'all');
+    devices[1].commit(undoMutations);
+    await syncDevices();
+    expect(calendar.listValues('note')).toEqual([null, null, 'Bring scores', null]);
+  });
 });
