@@ -11,7 +11,13 @@ import {
   type EventValues,
   type Override,
 } from './overrides';
-import { continueSchedule, findScheduleSlot, hasSchedule, type Schedule, type Slot } from './schedule';
+import {
+  continueSchedule,
+  findScheduleSlot,
+  hasSchedule,
+  type Schedule,
+  type Slot,
+} from './schedule';
 import {
   findPart,
   findSlot,

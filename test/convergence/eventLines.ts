@@ -1,6 +1,8 @@
+import { selectEventTarget } from '@/db/selectors/events';
 import { selectRows } from '@/db/selectors/rows';
+import { listOccurrences as expandEvents } from '@domain/events/occurrences';
 
-import { isCertainlyLater, listCalendarFacts, splitLines } from './facts';
+import { CALENDAR_RANGE, isCertainlyLater, listOccurrences, splitLines } from './facts';
 
 const OCCURRENCE_REMOVALS = ['deleteEvent', 'changeRepeat'];
 
@@ -12,25 +14,46 @@ export function mayBeHiddenEventLine(write, actions, state) {
   const { key } = write;
   if (!key.startsWith('events/')) return false;
 
-  const countShown = (source) =>
-    listCalendarFacts(source).filter((fact) => fact.key === key).length;
-  const partialRemovals = actions.filter(
-    ({ before, after }) => countShown(after) < countShown(before),
+  const hasLine = ({ note }) => splitLines(note).some((line) => key.endsWith(line));
+
+  /** The occurrences that show the line, each as the id that its exception would have. */
+  function listShowingIds(source) {
+    return listOccurrences(source)
+      .filter(({ event }) => hasLine(event))
+      .map(({ event, date }) => selectEventTarget(source, event.id, date))
+      .filter(({ draft }) => key.includes(draft.series_id ?? draft.id))
+      .map(({ exception, draft }) => exception?.row.id ?? draft.id);
+  }
+
+  function listRemovedIds({ before, after }) {
+    const remainingIds = listShowingIds(after);
+    const ids = listShowingIds(before);
+    return remainingIds.length < ids.length ? ids.filter((id) => !remainingIds.includes(id)) : [];
+  }
+
+  const removedIds = actions.flatMap(listRemovedIds);
+  const isRemovedJointly = listShowingIds(write.action.after).every((id) =>
+    removedIds.includes(id),
   );
-  const isRemovedJointly = new Set(partialRemovals.map(({ device }) => device)).size > 1;
 
   const hasNewerRemoval = actions
     .filter((action) => OCCURRENCE_REMOVALS.includes(action.name))
     .filter((action) => !isCertainlyLater(write, { action }))
-    .some((action) => partialRemovals.includes(action) || countShown(action.before) === 0);
+    .some(
+      (action) => listRemovedIds(action).length > 0 || listShowingIds(action.before).length === 0,
+    );
 
-  // A line for several occurrences shows on none if each of them has a note of its own.
-  const isInSeriesNote = selectRows(state, 'events')
-    .filter((row) => row.rrule !== null || row.this_and_following)
-    .some(({ note }) => splitLines(note).some((line) => key.endsWith(line)));
+  // An edit of several occurrences restores none that were deleted before it.
+  const liveRows = selectRows(state, 'events').filter(({ cancelled }) => !cancelled);
+  const isOnDeletedOccurrences =
+    liveRows.some((row) => (row.rrule !== null || row.this_and_following) && hasLine(row)) &&
+    expandEvents(liveRows, CALENDAR_RANGE).some(({ event }) => hasLine(event));
+
   const nextAction = actions
     .slice(actions.indexOf(write.action) + 1)
     .find(({ device }) => device === write.action.device);
 
-  return isRemovedJointly || hasNewerRemoval || isInSeriesNote || nextAction?.name === 'undo';
+  return (
+    isRemovedJointly || hasNewerRemoval || isOnDeletedOccurrences || nextAction?.name === 'undo'
+  );
 }

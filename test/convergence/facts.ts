@@ -19,7 +19,7 @@ import { listOwnerKeys } from '@domain/sync/syncRecord';
 //   value       Any other field, with its group. `linkedKey` is the key of the row that a link names.
 //   stamp       A row's `updated_at`, which stands for any work on the row.
 
-const CALENDAR_RANGE = { start: '2026-01-01', end: '2028-12-31' };
+export const CALENDAR_RANGE = { start: '2026-01-01', end: '2028-12-31' };
 
 /** `amount` is the sum of a day's steps. */
 const DERIVED_FIELDS = { routine_days: ['amount'] };
