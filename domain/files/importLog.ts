@@ -61,7 +61,8 @@ function toLoggedChange(mutation: Mutation, account: AccountIndex): LoggedChange
   if (mutation.kind === 'delete') return { table, id, before: stored };
 
   const row = { ...stored, ...(mutation.kind === 'put' ? mutation.row : mutation.patch) };
-  const fields = listChangedFields(table, stored, row);
+  // These are the fields that the Undo writes.
+  const fields = listChangedFields(table, row, stored);
   const before = pickFields(stored, [...fields, 'updated_at']);
   return { table, id, digest: digestRow(table, row), before, after: pickFields(row, fields) };
 }

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 
-import { expandFieldGroups, getDefaultValues, getMergeKind, pickFields } from '../records/tables';
+import { getDefaultValues, getMergeKind, listWrittenFields, pickFields } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { hashValue, rebuildValue } from '../sync/digests';
 import { mergeLines, splitLines } from '../sync/mergeSequences';
@@ -104,7 +104,9 @@ export function mergeRow(
   const conflicts: Fields = {};
   for (const field of fields) {
     if (dequal(current[field], incoming[field]) || !differsFromBase(incoming, field)) continue;
-    const group = expandFieldGroups(table, [field]).filter((member) => fields.includes(member));
+    const group = listWrittenFields(table, incoming, [field]).filter((member) =>
+      fields.includes(member),
+    );
     const hasParts = hasMergeableParts(table, field);
 
     if (base && !group.some((member) => differsFromBase(current, member))) {

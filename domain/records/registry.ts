@@ -13,7 +13,7 @@ import {
   routineSchema,
   sumIncrements,
 } from './schemas/routine';
-import { todoListSchema, todoSchema } from './schemas/todo';
+import { listScheduleDependencies, todoListSchema, todoSchema } from './schemas/todo';
 import { userSchema } from './schemas/user';
 import { visionReviewSchema, visionSchema } from './schemas/vision';
 
@@ -39,6 +39,8 @@ export type TableDefinition<Row, ParentTable extends string> = {
   }[];
   /** Fields that are valid only together, and therefore change and merge as one unit. */
   fieldGroups?: readonly (readonly (keyof Row & string)[])[];
+  /** The other groups that an edit of `fields` writes too, each named by one of its fields. */
+  listDependencies?: (row: Partial<Row>, fields: readonly string[]) => readonly string[];
   /** Fields whose concurrent edits are combined. In any other field the newest edit wins. */
   mergeKinds?: Partial<Record<keyof Row & string, MergeKind>>;
   /** The fields that follow from `merged`, the values of `mergeKinds` combined from `sources`. */
@@ -178,9 +180,11 @@ export const TABLES = {
       { field: 'list_id', parentTable: 'todo_lists', onDelete: 'unlink' },
     ],
     fieldGroups: [
-      ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from', 'series_date'],
+      ['due_time', 'remind_min'],
+      ['rrule', 'repeat_from', 'series_date'],
       ['done', 'done_at'],
     ],
+    listDependencies: listScheduleDependencies,
     mergeKinds: { note: 'lines', checklist: 'items' },
     // The month of `done_at` is its UTC month, so that the key is the same in every time zone.
     getBucketKey: (todo) => (todo.done_at === null ? OPEN_TODOS_BUCKET : getMonth(todo.done_at)),

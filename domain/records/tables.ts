@@ -92,7 +92,18 @@ export function expandFieldGroups(table: TableName, fields: readonly string[]): 
   return [...new Set([...fields, ...touchedGroups.flat()])];
 }
 
-/** The fields in which `after` differs from `before`, as whole groups, without `updated_at`. */
+/** What an edit writes if it gives `fields` their values in `row`: whole groups and dependencies. */
+export function listWrittenFields(
+  table: TableName,
+  row: Record<string, unknown>,
+  fields: readonly string[],
+): string[] {
+  const groupFields = expandFieldGroups(table, fields);
+  const dependencies = DEFINITIONS[table].listDependencies?.(row, groupFields);
+  return dependencies ? expandFieldGroups(table, [...groupFields, ...dependencies]) : groupFields;
+}
+
+/** The fields that an edit from `before` to `after` writes, without `updated_at`. */
 export function listChangedFields(
   table: TableName,
   before: Record<string, unknown>,
@@ -101,7 +112,7 @@ export function listChangedFields(
   const changed = Object.keys(after).filter(
     (field) => field !== 'updated_at' && !dequal(before[field], after[field]),
   );
-  return expandFieldGroups(table, changed);
+  return listWrittenFields(table, after, changed);
 }
 
 export function pickFields<Fields extends Record<string, unknown>>(

@@ -2,18 +2,20 @@ import { dequal } from 'dequal/lite';
 
 import type { Id } from './ids';
 import { buildEditMutation, type Mutation } from './mutations';
-import { getMergeKind, listChangedFields, pickFields } from './tables';
-import type { Row, TableName } from './types';
+import { getMergeKind, listWrittenFields } from './tables';
+import type { Row } from './types';
 
+type Fields = Record<string, unknown>;
 type Item = { id: Id };
 
 /** Leaves out instants, which also differ when two devices did the same thing. */
-function listEditedFields(table: TableName, before: Row, after: Row): string[] {
-  const fields = Object.keys(before).filter((field) => !field.endsWith('_at'));
-  return listChangedFields(table, before, pickFields(after, fields));
+function listEditedFields(before: Fields, after: Fields): string[] {
+  return Object.keys(before).filter(
+    (field) => !field.endsWith('_at') && !dequal(before[field], after[field]),
+  );
 }
 
-function getItems(fields: Record<string, unknown>, field: string): Item[] {
+function getItems(fields: Fields, field: string): Item[] {
   return fields[field] as Item[];
 }
 
@@ -25,15 +27,19 @@ export function rebaseUndo(mutation: Mutation, row: Row | undefined): Mutation |
   if (!row || !('undoneRow' in mutation) || !mutation.undoneRow) return mutation;
 
   const { table, undoneRow } = mutation;
-  const editedFields = listEditedFields(table, undoneRow, row);
+  const editedFields = listEditedFields(undoneRow, row);
   if (editedFields.length === 0) return mutation;
   if (mutation.kind === 'delete') return undefined;
 
-  const before: Record<string, unknown> = { ...undoneRow };
-  const after: Record<string, unknown> = { ...undoneRow, ...mutation.patch };
-  for (const field of editedFields) {
+  const reverted = { ...undoneRow, ...mutation.patch };
+  const conflictingFields = Object.keys(mutation.patch).filter((field) =>
+    listWrittenFields(table, reverted, [field]).some((written) => editedFields.includes(written)),
+  );
+  const before: Fields = { ...undoneRow };
+  const after: Fields = { ...reverted };
+  for (const field of conflictingFields) {
     const mergeKind = getMergeKind(table, field);
-    if (mergeKind === undefined) after[field] = before[field];
+    if (mergeKind === undefined) before[field] = after[field] = (row as Fields)[field];
     if (mergeKind !== 'items') continue;
 
     const findItem = (source: Row, id: Id) =>

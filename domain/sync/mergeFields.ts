@@ -7,7 +7,7 @@ import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './par
 import { stampEdit } from './rowStamps';
 import { getGroupStamp, getLaterStamp, isNewerWrite, raiseStamps } from './stamps';
 import { getWorkStamp, type LiveRecord, type MergeState } from './syncRecord';
-import { expandFieldGroups, getMergeKind, pickFields } from '../records/tables';
+import { expandFieldGroups, getMergeKind, listWrittenFields, pickFields } from '../records/tables';
 import type { DiaryEntry, Row } from '../records/types';
 import { parseRow, type ParseResult } from '../records/validation';
 
@@ -88,7 +88,7 @@ function applyValidFields(
   // A payload may omit members of a group. They keep their values unless the result is invalid.
   const parsed = parseRow(op.table, merged);
   if (parsed.ok) return parsed;
-  const groupFields = expandFieldGroups(op.table, fields);
+  const groupFields = listWrittenFields(op.table, op.payload, fields);
   return parseRow(op.table, { ...applyFields(row, op, groupFields), ...mergedValues });
 }
 

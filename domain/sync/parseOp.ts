@@ -6,7 +6,7 @@ import { MAX_ITEM_STAMPS, MAX_PROPERTY_STAMPS, UNWRITTEN_STAMP } from './stamps'
 import type { RecordKey } from './syncRecord';
 import { idField, instantField } from '../records/fields';
 import type { Id } from '../records/ids';
-import { expandFieldGroups, getTableDefinition, pickFields, TABLE_NAMES } from '../records/tables';
+import { getTableDefinition, listWrittenFields, pickFields, TABLE_NAMES } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseFields, parseRow, type FieldErrors } from '../records/validation';
 
@@ -202,7 +202,7 @@ function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidU
 
   const creation = op.intent === 'create' ? getCreationEdit(table, row) : undefined;
   const namedFields = changed
-    ? expandFieldGroups(table, changed)
+    ? listWrittenFields(table, row, changed)
     : (creation?.changed ?? listCarriedFields(payload, op.base_hashes?.length === 0));
   const fields = listWritableFields(table, row, namedFields);
   const value: ValidUpsertOp = {

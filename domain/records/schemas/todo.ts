@@ -77,6 +77,21 @@ export const todoSchema = z
     }),
   );
 
+const SCHEDULE_FIELDS = ['due_date', 'due_time', 'rrule'];
+
+/**
+ * A time needs a date and a rule counts from one, so edits of those write the date, and removing the
+ * date writes both. A move alone writes no time. Every mix of newest values is therefore valid.
+ */
+export function listScheduleDependencies(
+  { due_date, rrule }: Partial<z.output<typeof todoSchema>>,
+  fields: readonly string[],
+): readonly string[] {
+  if (!fields.some((field) => SCHEDULE_FIELDS.includes(field))) return [];
+  if (due_date === null) return SCHEDULE_FIELDS;
+  return rrule === null ? ['due_date'] : ['due_date', 'rrule'];
+}
+
 export const todoListSchema = z.object({
   ...baseFields,
   title: titleField,
