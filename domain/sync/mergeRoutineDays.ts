@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { getOpKey } from './ops';
 import type { ValidOp, ValidUpsertOp } from './parseOp';
-import { getLaterStamp, getLatestStamp, UNWRITTEN_STAMP } from './stamps';
+import { getFieldStamp, getLaterStamp, getLatestStamp, UNWRITTEN_STAMP } from './stamps';
 import { getWorkStamp, isLive, type MergeState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import { sumAmounts } from '../amounts/amounts';
@@ -69,9 +69,12 @@ export function listRoutineDayKeys(ops: readonly ValidOp[]): RecordKey[] {
   ]);
 }
 
-function findDailyAmount(workingSet: WorkingSet, { routine_id }: RoutineDayRow) {
-  const record = workingSet.getRecord({ table: 'routines', id: routine_id });
-  return (record?.row as Routine | undefined)?.daily_amount;
+/** With `stamp`, null unless the routine has had its daily amount since before that time. */
+function findDailyAmount(workingSet: WorkingSet, day: RoutineDayRow, stamp?: Instant) {
+  const record = workingSet.getRecord({ table: 'routines', id: day.routine_id });
+  if (!isLive(record) || (stamp && stamp <= getFieldStamp(record.state, 'daily_amount')))
+    return null;
+  return (record.row as Routine).daily_amount;
 }
 
 /**
@@ -104,14 +107,15 @@ function restoreIncrement(
   const getStamp = (id: Id) => getLatestStamp(item_stamps[id]);
   const increments = day.increments.filter(({ id }) => id !== restoredId);
   const check = workingSet.getRecord({ table: 'routine_checks', id: day.id });
-  const checkStamp = isLive(check) ? getWorkStamp(check) : UNWRITTEN_STAMP;
+  const checkStamp =
+    isLive(check) && !check.state.import_id ? getWorkStamp(check) : UNWRITTEN_STAMP;
   const hasLostRemainder =
     checkStamp !== UNWRITTEN_STAMP &&
     checkStamp < getStamp(remainderId) &&
     increments.every(({ id }) => id !== remainderId);
   if (!hasLostRemainder) return increments;
 
-  const dailyAmount = findDailyAmount(workingSet, day);
+  const dailyAmount = findDailyAmount(workingSet, day, checkStamp);
   if (!dailyAmount) return day.increments;
   const earlierSteps = increments.filter(({ id }) => getStamp(id) <= getStamp(remainderId));
   const amount = sumAmounts([dailyAmount, ...earlierSteps.map((step) => -step.amount)]);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectRoutineLog } from '@/db/selectors/routines';
+import { updateRow } from '@domain/records/mutations';
 import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { editRoutineDay, getAmountPatch, getDayDraft } from '@domain/routines/dayDraft';
 
@@ -242,6 +243,15 @@ test('the Undo of the last remaining step leaves no amount', async () => {
   await group.reconnect([1, 0]);
   group.commit(phone, undoMutations);
   expect(getDayDraft(getLog(phone), DATE).amount).toBeNull();
+});
+
+test('the Undo of an amount gives none to a check from before the daily amount', async () => {
+  group.commit(phone, updateRow('routines', routine.id, { daily_amount: null }));
+  checkDay(phone);
+  group.commit(phone, updateRow('routines', routine.id, { daily_amount: 8 }));
+  group.commit(phone, editDay(phone, getAmountPatch(8, 9)));
+  await group.reconnect([0, 1]);
+  expectDay({ amount: null, isChecked: true });
 });
 
 test('saving a note keeps one that was pulled while the sheet was open', async () => {
