@@ -9,8 +9,11 @@ import type { Row, TableName } from './types';
 export type Mutation =
   | { kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true }
   | { kind: 'insert'; table: TableName; id: Id; row: Row }
-  | ({ kind: 'update'; table: TableName; id: Id; patch: Partial<Row>; base?: Partial<Row> } & Undo)
+  | ({ kind: 'update'; table: TableName; id: Id } & Edit & Undo)
   | ({ kind: 'delete'; table: TableName; id: Id; isRetraction?: true; createdRow?: Row } & Undo);
+
+/** `isSkip` also unticks the steps of a to-do that other devices ticked before it. */
+type Edit = { patch: Partial<Row>; base?: Partial<Row>; isSkip?: true };
 
 /** `undoneRow` is the row as the undone write left it. Edits made since then are kept. */
 type Undo = { undoneRow?: Row };

@@ -3,6 +3,7 @@ import { mergeItemCopies, mergeItemStamps, type ItemsCopy } from './mergeItems';
 import { mergeLineStamps, mergeTextCopies, type TextCopy } from './mergeText';
 import type { Fields } from './mergeValues';
 import { canRetract } from './retractions';
+import { clearSkippedTicks } from './skippedTicks';
 import {
   getFieldStamp,
   getGroupStamp,
@@ -50,7 +51,7 @@ export function mergeCopies(table: TableName, stored: RowCopy, incoming: RowCopy
       row.body,
     );
   }
-  return { row, stamps };
+  return { row: clearSkippedTicks(row, stamps), stamps };
 }
 
 /** Whether `copy` is of a deleted row whose id `other` has used again. An edited round stays. */
@@ -127,7 +128,11 @@ function mergeRowStamps(row: Row, primary: RowStamps, secondary: RowStamps): Row
       field,
       getLaterStamp(getFieldStamp(primary, field), getFieldStamp(secondary, field)),
     ]);
-  const resetStamps = [primary, secondary].flatMap(({ reset_stamp }) => reset_stamp ?? []);
+  const findLatestStamp = (key: 'reset_stamp' | 'skip_stamp') =>
+    [primary, secondary]
+      .flatMap((stamps) => stamps[key] ?? [])
+      .sort()
+      .at(-1);
   return {
     creation_stamp: primary.creation_stamp,
     creation_edits_text: primary.creation_edits_text,
@@ -135,6 +140,7 @@ function mergeRowStamps(row: Row, primary: RowStamps, secondary: RowStamps): Row
     field_stamps: Object.fromEntries(fieldStamps),
     item_stamps: mergeItemStamps(primary.item_stamps, secondary.item_stamps),
     line_stamps: mergeLineStamps(primary.line_stamps, secondary.line_stamps),
-    reset_stamp: resetStamps.sort().at(-1),
+    reset_stamp: findLatestStamp('reset_stamp'),
+    skip_stamp: findLatestStamp('skip_stamp'),
   };
 }

@@ -5,6 +5,7 @@ import { mergeValues, type Fields } from './mergeValues';
 import { applyFields } from './ops';
 import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './parseOp';
 import { stampEdit } from './rowStamps';
+import { clearSkippedTicks, stampSkip } from './skippedTicks';
 import { getGroupStamp, getLaterStamp, isNewerWrite, raiseStamps } from './stamps';
 import { getWorkStamp, type LiveRecord, type MergeState } from './syncRecord';
 import { expandFieldGroups, getMergeKind, listWrittenFields, pickFields } from '../records/tables';
@@ -21,7 +22,8 @@ export function mergeFields(record: LiveRecord, op: ValidUpsertOp): OpResult<Liv
   const fields = op.fields.filter(
     (field) => isMergedAgainstBase(op, field) || winsField(record, op, field),
   );
-  return writeFields(record, op, fields);
+  const state = op.is_skip ? stampSkip(record.state, op.payload.updated_at) : record.state;
+  return writeFields({ ...record, state }, op, fields);
 }
 
 export function isMergedAgainstBase({ table, base = {} }: ValidUpsertOp, field: string): boolean {
@@ -72,7 +74,7 @@ function writeFields(
   if (isDiaryEntry(record.row) && isDiaryEntry(row.value)) {
     state.line_stamps = stampTexts(record.row, row.value, stamp, state.line_stamps);
   }
-  return { ok: true, value: { ...record, row: row.value, state } };
+  return { ok: true, value: { ...record, row: clearSkippedTicks(row.value, state), state } };
 }
 
 function applyValidFields(

@@ -100,6 +100,7 @@ const rowStampsSchema = z.object({
   creation_stamp: z.optional(stampField),
   creation_edits_text: z.optional(z.boolean()),
   reset_stamp: z.optional(stampField),
+  skip_stamp: z.optional(stampField),
 });
 
 const opSchema = z.object(
@@ -111,6 +112,7 @@ const opSchema = z.object(
     base_hashes: z.nullish(stringListField),
     import_id: z.nullish(idField),
     base: z.nullish(payloadField),
+    is_skip: z.nullish(z.boolean(MALFORMED_MESSAGE)),
     intent: z.nullish(z.enum(UPSERT_INTENTS, MALFORMED_MESSAGE)),
     pulled_at: z.nullish(instantField),
     follows_delete: z.nullish(z.boolean(MALFORMED_MESSAGE)),
@@ -212,6 +214,7 @@ function parseUpsert(header: OpHeader, op: OpInput, userId: Id): OpResult<ValidU
     changed: changed ?? undefined,
     fields,
     base: op.base ? parseBase(table, row, fields, op.base) : creation?.base,
+    is_skip: op.is_skip ?? undefined,
     intent: op.intent ?? undefined,
     pulled_at: op.pulled_at ?? undefined,
     follows_delete: op.follows_delete ?? undefined,

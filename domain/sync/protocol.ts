@@ -126,6 +126,8 @@ export type UpsertOp = SyncOpBase & {
   changed?: string[];
   /** The values of `changed` and of `updated_at` on the device before the edit. */
   base?: Partial<Row>;
+  /** The edit skips a to-do's round, and so unticks every step that was ticked before it. */
+  is_skip?: boolean;
   intent?: (typeof UPSERT_INTENTS)[number];
   /** The `server_time` of the last complete pull that the device's copy of the row reflects. */
   pulled_at?: Instant;

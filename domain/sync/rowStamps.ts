@@ -80,6 +80,7 @@ export function clampRowStamps(stamps: RowStamps, maxStamp: Instant): RowStamps 
     line_stamps: line_stamps && clampStamps(line_stamps),
     creation_stamp: creation_stamp && clampStamp(creation_stamp),
     reset_stamp: reset_stamp && clampStamp(reset_stamp),
+    skip_stamp: stamps.skip_stamp && clampStamp(stamps.skip_stamp),
   };
 }
 

@@ -33,6 +33,8 @@ export type RowStamps = {
   creation_edits_text?: boolean;
   /** The stamp of the delete after which this row was created anew. */
   reset_stamp?: Instant;
+  /** The stamp of a to-do's latest skip. */
+  skip_stamp?: Instant;
 };
 
 type Write = { stamp: Instant; value: unknown };

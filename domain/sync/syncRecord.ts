@@ -82,6 +82,7 @@ export const ROW_STAMP_KEYS: readonly (keyof RowStamps)[] = [
   'creation_stamp',
   'creation_edits_text',
   'reset_stamp',
+  'skip_stamp',
 ];
 
 export function pickRowStamps(state: MergeState): RowStamps {

@@ -219,7 +219,8 @@ describe('skipTodo', () => {
   test('the round becomes the next one, and nothing is completed', () => {
     const todo = applyReschedule(buildRepeatingTodo('WEEKLY', '2027-02-12'), TODAY);
     const patch = { due_date: '2027-02-19', rrule: todo.rrule, series_date: null, checklist: [] };
-    expect(skipTodo(todo, TODAY)).toEqual([updateRow('todos', todo.id, patch)]);
+    const update = updateRow('todos', todo.id, patch);
+    expect(skipTodo(todo, TODAY)).toEqual([{ ...update, isSkip: true }]);
   });
 
   test('a skipped round uses up one of a count', () => {

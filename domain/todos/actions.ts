@@ -127,7 +127,8 @@ export function findRoundAfterSkip(todo: Todo, today: LocalDate) {
 export function skipTodo(todo: Todo, today: LocalDate): Mutation[] {
   const nextRound = findRoundAfterSkip(todo, today);
   if (!nextRound) return [];
-  return [updateRow('todos', todo.id, { ...nextRound, checklist: resetChecklist(todo) })];
+  const patch = { ...nextRound, checklist: resetChecklist(todo) };
+  return [{ kind: 'update', table: 'todos', id: todo.id, patch, isSkip: true }];
 }
 
 /** Keeps the time of day. A null `date` also clears the time, the reminder and the repeat. */

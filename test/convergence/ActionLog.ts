@@ -14,6 +14,7 @@ import {
   listCalendarEntries,
   splitLines,
 } from './facts';
+import { listScheduleWriteKeys, listSkipWrites } from './todoWrites';
 
 const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
 
@@ -85,6 +86,7 @@ export class ActionLog {
     const patchedKeys = mutations.flatMap(({ table, id, patch = {} }) =>
       Object.keys(patch).map((field) => `${table}/${id}.${field}`),
     );
+    const scheduleKeys = listScheduleWriteKeys(action, mutations);
     const isRemoved = (key) => before.has(key) && !after.has(key);
     for (const fact of before.values()) {
       if (isRemoved(fact.key) && (action.isRetraction || !isRemoved(fact.ownerKey))) {
@@ -96,7 +98,8 @@ export class ActionLog {
       if (previous === fact) continue;
       if (fact.ownerKey !== previous?.ownerKey) this.addOwner(fact);
       const isCascade = isRemoved(previous?.linkedKey) && !patchedKeys.includes(fact.key);
-      if (dequal(previous?.value, fact.value) || isCascade) continue;
+      const isUnwritten = dequal(previous?.value, fact.value) && !scheduleKeys.includes(fact.key);
+      if (isUnwritten || isCascade) continue;
       const isGenerated = generatedKeys.some((key) => fact.key.startsWith(key));
       this.addWrite({ ...fact, action, isAddition: !previous, isGenerated });
     }
@@ -230,7 +233,7 @@ export class ActionLog {
   }
 
   assertNewestValue(key, facts) {
-    const writes = this.listWrites(key);
+    const writes = [...this.listWrites(key), ...listSkipWrites(key, this)];
     if (writes.some(({ isRemoval }) => isRemoval)) return;
     const edits = writes.filter(({ isAddition }) => !isAddition);
     const expectedValues = writes

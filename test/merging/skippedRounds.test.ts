@@ -1,4 +1,8 @@
-import { completeTodo, skipTodo } from '@domain/todos/actions';
+import { randomUUID } from 'node:crypto';
+
+import { updateRow } from '@domain/records/mutations';
+import { completeTodo, rescheduleTodo, skipTodo, toggleChecklistItem } from '@domain/todos/actions';
+import { createChecklistItem } from '@domain/todos/checklist';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildTodo } from '../support/rows';
@@ -46,5 +50,69 @@ describe.each([
     group.commit(phone, undoCompletion);
     await group.reconnect(order);
     expect(phone.listRows('todos')).toMatchObject([{ due_date: NEXT_MONDAY, done: false }]);
+  });
+});
+
+describe.each([
+  ['the ticking device', [0, 1]],
+  ['the skipping device', [1, 0]],
+])('the steps of a skipped round, when %s reconnects first', (_name, order) => {
+  const milk = createChecklistItem(randomUUID(), 'Milk');
+  const shopping = { ...todo, checklist: [milk] };
+
+  const getRound = (device) => device.getRow('todos', todo.id);
+  const tickStep = () => group.commit(phone, toggleChecklistItem(getRound(phone), milk.id));
+  const saveSteps = (checklist) => group.commit(phone, updateRow('todos', todo.id, { checklist }));
+  const skipRound = () => group.commit(tablet, skipTodo(getRound(tablet), TODAY));
+  const moveRound = () => group.commit(tablet, rescheduleTodo(getRound(tablet), '2027-01-19'));
+
+  async function mergeSteps() {
+    await group.reconnect(order);
+    return getRound(phone).checklist;
+  }
+
+  beforeEach(async () => {
+    group = await DeviceGroup.start(server.url, clock, 2);
+    [phone, tablet] = group.devices;
+    await group.shareRows({ todos: [shopping] });
+  });
+
+  test('lose a tick that preceded the skip', async () => {
+    tickStep();
+    skipRound();
+    expect(await mergeSteps()).toEqual([milk]);
+  });
+
+  test('lose that tick also if the next round is moved before the skip is sent', async () => {
+    tickStep();
+    skipRound();
+    moveRound();
+    expect(await mergeSteps()).toEqual([milk]);
+  });
+
+  test('gain a step that was added and ticked before the skip, unticked', async () => {
+    const bread = createChecklistItem(randomUUID(), 'Bread');
+    saveSteps([milk, { ...bread, done: true }]);
+    skipRound();
+    expect(await mergeSteps()).toEqual([milk, bread]);
+  });
+
+  test('do not get back a step that was removed before the skip', async () => {
+    saveSteps([]);
+    skipRound();
+    expect(await mergeSteps()).toEqual([]);
+  });
+
+  test('keep a tick that followed the skip', async () => {
+    skipRound();
+    tickStep();
+    expect(await mergeSteps()).toEqual([{ ...milk, done: true }]);
+  });
+
+  test('get back their ticks by the Undo of the skip', async () => {
+    tickStep();
+    await group.reconnect(order);
+    group.commit(tablet, skipRound());
+    expect(await mergeSteps()).toEqual([{ ...milk, done: true }]);
   });
 });

@@ -5,6 +5,7 @@ import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@d
 import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
 import { inferStamps, stampInsertion, stampRowChange } from '@domain/sync/rowStamps';
+import { stampSkip } from '@domain/sync/skippedTicks';
 import { getEarlierStamp, getLaterStamp, type RowStamps } from '@domain/sync/stamps';
 
 import { RecordsTransaction } from '../RecordsTransaction';
@@ -58,7 +59,10 @@ function applyChanges(replica: Replica, changes: readonly RowChange[]): Replica 
 function stampChange(change: RowChange, stamps: RowStamps | undefined): RowStamps | undefined {
   const { table, before, after, stamp, mutation, cascadedFrom } = change;
   if (!after || cascadedFrom) return stamps;
-  if (before) return stampRowChange(table, stamps, { before, after, stamp });
+  if (before) {
+    const editStamps = stampRowChange(table, stamps, { before, after, stamp });
+    return 'isSkip' in mutation ? stampSkip(editStamps, stamp) : editStamps;
+  }
   if ('isUndelete' in mutation) return stamps ?? inferStamps(table, mutation.row);
   return mutation.kind === 'insert' ? stampInsertion(table, after) : undefined;
 }
@@ -82,6 +86,7 @@ function isSupersededBy(earlier: UpsertOp, later: UpsertOp): boolean {
   return (
     earlier.table === later.table &&
     earlier.row_id === later.row_id &&
+    !earlier.is_skip &&
     earlier.changed !== undefined &&
     earlier.changed.every(
       (field) => later.changed?.includes(field) && canCombineEdits(later.table, field, versions),
@@ -96,6 +101,7 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
     : buildDeleteOp(opId, table, id, stamp, before);
   if (importId) return { ...op, import_id: importId };
   if (op.op === 'delete') return 'isRetraction' in mutation ? buildRetractionOp(op, change) : op;
+  if ('isSkip' in mutation) return { ...op, is_skip: true };
 
   // `base_hashes` already says what a diary entry's creation or undelete adds.
   if (op.changed || op.base_hashes) return op;

@@ -20,6 +20,7 @@ import {
 
 const isOpen = (todo) => !todo.done;
 const isDone = (todo) => todo.done;
+const isSingle = (todo) => todo.rrule === null;
 const hasSteps = (todo) => todo.checklist.length > 0;
 
 export const TODO_ACTIONS = {
@@ -39,6 +40,12 @@ export const TODO_ACTIONS = {
 
   rescheduleTodo: ({ today, pickItem, withRow }) =>
     withRow('todos', (todo) => [rescheduleTodo(todo, addDays(today, pickItem([1, 2])))], isOpen),
+
+  retimeTodo: ({ pickItem, editRow }) =>
+    editRow('todos', () => ({ due_time: pickItem(['09:00', '15:00', null]) })),
+
+  removeDueDate: ({ withRow }) =>
+    withRow('todos', (todo) => [rescheduleTodo(todo, null)], isSingle),
 
   addStep: ({ text, createId, editRow }) =>
     editRow('todos', ({ checklist }) => ({
