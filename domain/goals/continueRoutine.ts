@@ -14,6 +14,7 @@ import type { Break, Goal, Routine } from '../records/types';
 import { buildRow } from '../records/validation';
 import { getBreakRange } from '../routines/breakRanges';
 import { deriveSkipId, endBreak } from '../routines/breaks';
+import { buildRoutineCheck } from '../routines/checks';
 import { getContinuationId } from '../routines/lineage';
 import type { RoutineLog } from '../routines/routineLog';
 
@@ -33,6 +34,24 @@ function getEndDate({ log, targetGoal }: Continuation, start: LocalDate): LocalD
   const { end_date } = log.routine;
   const endDate = end_date === log.goal.deadline ? targetGoal.deadline : end_date;
   return (endDate ?? MAX_DATE) < start ? null : endDate;
+}
+
+/** Inserts under `continued` the checks and day rows of `log` from its start on. */
+function copyDays(
+  { checkDates, dayRows }: RoutineLog,
+  continued: Routine,
+  now: Instant,
+): Mutation[] {
+  const { id, start_date: start } = continued;
+  const buildFields = (date: LocalDate) => buildRoutineCheck(id, date, now);
+  return [
+    ...checkDates
+      .filter((date) => date >= start)
+      .map((date) => insertRow('routine_checks', buildFields(date))),
+    ...[...dayRows.values()]
+      .filter(({ date }) => date >= start)
+      .map((row) => insertRow('routine_days', { ...row, ...buildFields(row.date) })),
+  ];
 }
 
 /**
@@ -79,7 +98,7 @@ function continueBreaks(log: RoutineLog, continued: Routine, now: Instant): Muta
  */
 export function continueRoutine(continuation: Continuation, now: Instant): Mutation[] {
   const { log, closingDate, targetGoal } = continuation;
-  const { routine, checkDates, dayRows } = log;
+  const { routine } = log;
   const start = getContinuationStart(routine, closingDate);
   const continuedFields = {
     goal_id: targetGoal.id,
@@ -88,31 +107,19 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
   };
   if (routine.start_date > closingDate) return [updateRow('routines', routine.id, continuedFields)];
 
-  const id = getContinuationId(routine);
-  const stamps = { created_at: now, updated_at: now };
-  const buildChildFields = (date: LocalDate) => ({
-    ...stamps,
-    id: deriveId(id, date),
-    routine_id: id,
-    date,
-  });
   const continued = {
     ...routine,
-    ...stamps,
     ...continuedFields,
-    id,
+    id: getContinuationId(routine),
+    created_at: now,
+    updated_at: now,
     earlier_frequencies: routine.earlier_frequencies.filter(({ end_date }) => end_date >= start),
   };
 
   return [
     updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
     insertRow('routines', continued),
-    ...checkDates
-      .filter((date) => date >= start)
-      .map((date) => insertRow('routine_checks', buildChildFields(date))),
-    ...[...dayRows.values()]
-      .filter(({ date }) => date >= start)
-      .map((row) => insertRow('routine_days', { ...row, ...buildChildFields(row.date) })),
+    ...copyDays(log, continued, now),
     ...continueBreaks(log, continued, now),
   ];
 }
@@ -137,5 +144,31 @@ export function backdateContinuation(
   return [
     updateRow('routines', routine.id, { end_date }),
     updateRow('routines', continuation.id, { start_date: movedRange.start, earlier_frequencies }),
+  ];
+}
+
+/** Stores under a continuation what its `log` reads from predecessors, before one of them is deleted. */
+export function copyInheritedRows(log: RoutineLog, now: Instant): Mutation[] {
+  const { routine, dayRows, breaks } = log;
+  const isInherited = ({ routine_id }: Pick<Break, 'routine_id'>) =>
+    routine_id !== null && routine_id !== routine.id;
+  return [
+    ...copyDays(log, routine, now),
+    ...[...dayRows.values()]
+      .filter(isInherited)
+      .map(({ date, amount, increments, note, planned }) =>
+        updateRow('routine_days', deriveId(routine.id, date), {
+          amount,
+          increments,
+          note,
+          planned,
+        }),
+      ),
+    ...breaks.filter(isInherited).map((row) => {
+      const id = isDerivedId(row.id)
+        ? deriveSkipId(routine.id, row.start_date, [])
+        : deriveId(routine.id, row.id);
+      return insertRow('breaks', { ...row, id, routine_id: routine.id, created_at: now });
+    }),
   ];
 }

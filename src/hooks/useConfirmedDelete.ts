@@ -1,9 +1,13 @@
+import { selectSurvivingContinuations } from '@/db/selectors/goalHistory';
+import { getNow } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
+import { copyInheritedRows } from '@domain/goals/continueRoutine';
 import type { Id } from '@domain/records/ids';
 import { getRecordLabel } from '@domain/records/labels';
 import { deleteRow } from '@domain/records/mutations';
 import type { TableName } from '@domain/records/types';
 
+import { useAppStore } from './store';
 import { useCommit } from './useCommit';
 
 /**
@@ -12,6 +16,7 @@ import { useCommit } from './useCommit';
  * `row` stands for.
  */
 export function useConfirmedDelete(table: TableName) {
+  const store = useAppStore();
   const commit = useCommit();
   const { confirm } = useDialog();
 
@@ -27,7 +32,12 @@ export function useConfirmedDelete(table: TableName) {
     };
     if (message !== null && !(await confirm({ ...request, message }))) return false;
 
-    const mutations = ids.map((id) => deleteRow(table, id));
+    const mutations = [
+      ...selectSurvivingContinuations(store.getState(), ids).flatMap((log) =>
+        copyInheritedRows(log, getNow()),
+      ),
+      ...ids.map((id) => deleteRow(table, id)),
+    ];
     commit(mutations, { undoMessage: `${getRecordLabel(table)} deleted` });
     return true;
   };

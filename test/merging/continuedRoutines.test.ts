@@ -4,6 +4,7 @@ import {
   selectDistinctRoutines,
   selectMovableLogs,
   selectReviewLogs,
+  selectSurvivingContinuations,
 } from '@/db/selectors/goalHistory';
 import {
   selectCheckCount,
@@ -15,10 +16,10 @@ import {
 } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
 import { completeTarget } from '@/reminders/targets';
-import { continueRoutine } from '@domain/goals/continueRoutine';
+import { continueRoutine, copyInheritedRows } from '@domain/goals/continueRoutine';
 import { getYearRange } from '@domain/goals/yearReview';
 import { getGoalProgress } from '@domain/progress/progress';
-import { putRow, updateRow } from '@domain/records/mutations';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { endBreak, skipDay, skipDays, unskipDay } from '@domain/routines/breaks';
 import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
@@ -312,6 +313,34 @@ describe('after another device has continued a routine', () => {
     const range = getYearRange(2027);
     const logs = selectReviewLogs(group.devices[0].getState(), range);
     expect(countChecksByDate(logs, range).get(DATE)).toBe(1);
+  });
+
+  describe("deleting the original's goal", () => {
+    async function deleteGoal() {
+      const [device] = group.devices;
+      const [log] = selectSurvivingContinuations(device.getState(), [goal.id]);
+      group.commit(device, copyInheritedRows(log, NOW), deleteRow('goals', goal.id));
+      await group.reconnect([0, 1]);
+    }
+
+    test('keeps a check that was made on the original', async () => {
+      await editOriginalOffline(checkDay);
+      await deleteGoal();
+      expect(getContinuedLog().checkDates).toEqual([DATE]);
+    });
+
+    test('keeps the steps on both', async () => {
+      editContinuation(addStep);
+      await editOriginalOffline(addStep);
+      await deleteGoal();
+      expect(getDayAmount(getContinuedLog(), DATE)).toBe(2);
+    });
+
+    test('keeps a skip on the original', async () => {
+      await editOriginalOffline((log) => skipDay(log, DATE, NOW));
+      await deleteGoal();
+      expect(isBreakDay(getContinuedLog(), DATE)).toBe(true);
+    });
   });
 
   test('a skip on the original applies until it is removed', async () => {

@@ -14,7 +14,13 @@ import { getRoutineState } from '@domain/routines/routineState';
 
 import type { RootState } from '../store';
 import { selectRangeDiaryEntries } from './diary';
-import { getPredecessors, selectDraftLogs, selectGoalLogs, selectGoalRoutines } from './routines';
+import {
+  getPredecessors,
+  selectDraftLogs,
+  selectGoalLogs,
+  selectGoalRoutines,
+  selectRoutineLog,
+} from './routines';
 import { selectBucketRows, selectRow, selectRows } from './rows';
 
 // The selectors that return arrays build a new one on each call. Subscribe with `shallowEqual`.
@@ -78,6 +84,17 @@ export function selectOngoingContinuedRoutines(
 /** The routines that can follow their goal's dates. A continued one would overlap its continuation. */
 export function selectMovableLogs(state: RootState, goalId: Id): RoutineLog[] {
   return selectGoalLogs(state, goalId).filter(({ routine }) => !selectContinuation(state, routine));
+}
+
+/** The continuations that outlast a predecessor if the visions, goals or routines `ids` are deleted. */
+export function selectSurvivingContinuations(state: RootState, ids: readonly Id[]): RoutineLog[] {
+  const isDeleted = ({ id, goal_id }: Routine) =>
+    [id, goal_id, selectRow(state, 'goals', goal_id)?.vision_id].some(
+      (ownerId) => ownerId && ids.includes(ownerId),
+    );
+  return [...getPredecessors(state.records.routines).keys()]
+    .flatMap((id) => selectRoutineLog(state, id) ?? [])
+    .filter(({ routine, lineage }) => !isDeleted(routine) && lineage?.predecessors.some(isDeleted));
 }
 
 /** Includes the rows that `routine` inherits from its predecessors. */

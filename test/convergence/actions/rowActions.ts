@@ -1,3 +1,5 @@
+import { selectSurvivingContinuations } from '@/db/selectors/goalHistory';
+import { copyInheritedRows } from '@domain/goals/continueRoutine';
 import { deleteRow } from '@domain/records/mutations';
 
 export function createRenameAction(table) {
@@ -14,5 +16,9 @@ export function createLinkAction(table, field, parentTable) {
 }
 
 export function createDeleteAction(table) {
-  return ({ withRow }) => withRow(table, ({ id }) => [deleteRow(table, id)]);
+  return ({ state, now, withRow }) =>
+    withRow(table, ({ id }) => [
+      ...selectSurvivingContinuations(state, [id]).flatMap((log) => copyInheritedRows(log, now)),
+      deleteRow(table, id),
+    ]);
 }
