@@ -4,6 +4,7 @@ import {
   DAYS_PER_WEEK,
   getDayOfMonth,
   getMonth,
+  getMonthOfYear,
   type LocalDate,
 } from '../dates/localDate';
 import {
@@ -13,6 +14,7 @@ import {
   MS_PER_SECOND,
   SHORTEST_MONTH_LENGTH,
 } from '../dates/units';
+import { buildClampedDayParts } from '../recurrence/choices';
 import { MAX_COUNT, parseRule, type Rule } from '../recurrence/rule';
 
 const SUB_DAILY_STEPS_MS: Partial<Record<string, number>> = {
@@ -22,6 +24,9 @@ const SUB_DAILY_STEPS_MS: Partial<Record<string, number>> = {
 };
 
 const TIME_PARTS = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
+
+/** 29 February in a leap year, and 1 March in any other. */
+const LEAP_DAY_OF_YEAR = 60;
 
 /** The values of an RRULE, by the name of their part. */
 type RuleValues = Map<string, string>;
@@ -59,6 +64,38 @@ export function adaptRule(text: string, adaptations: Adaptations): Rule | null {
   if (dateRule)
     adaptations.add('It repeated within a day, so it now comes once on each of its days.');
   return dateRule;
+}
+
+/** Expresses RFC 7529's `SKIP`, which moves a date that its month lacks, in a plain rule. */
+export function applySkip(
+  rule: Rule,
+  skip: unknown,
+  start: LocalDate,
+  adaptations: Adaptations,
+): Rule {
+  const { frequency, byMonthDay, byDay, bySetPos, byWeekNo, byYearDay } = rule;
+  const otherPartCount = byDay.length + byWeekNo.length + byYearDay.length;
+  const days = byMonthDay.length + otherPartCount > 0 ? byMonthDay : [getDayOfMonth(start)];
+  const day = days.find((candidate) => Math.abs(candidate) > SHORTEST_MONTH_LENGTH);
+  if (!skip || skip === 'OMIT' || !day || frequency === 'DAILY' || frequency === 'WEEKLY')
+    return rule;
+
+  const isYearly = frequency === 'YEARLY';
+  const byMonth = isYearly && rule.byMonth.length === 0 ? [getMonthOfYear(start)] : rule.byMonth;
+  const hasOneDatePerPeriod =
+    days.length === 1 &&
+    otherPartCount + bySetPos.length === 0 &&
+    (!isYearly || byMonth.length === 1);
+  if (!hasOneDatePerPeriod || day < 0) {
+    adaptations.add('It skips any month that is too short for its date.');
+    return rule;
+  }
+  if (skip === 'FORWARD' && isYearly && start.endsWith('-02-29')) {
+    return { ...rule, byMonth: [], byMonthDay: [], byYearDay: [LEAP_DAY_OF_YEAR] };
+  }
+  if (skip === 'FORWARD')
+    adaptations.add('In a month too short for its date, it falls on the last day.');
+  return { ...rule, byMonth, ...buildClampedDayParts(day) };
 }
 
 /** The days of the month on which `rule` can fall. Empty if they and its weekdays do not define it. */

@@ -75,13 +75,39 @@ test.each([
   ['FREQ=HOURLY;INTERVAL=8', 'FREQ=DAILY'],
   ['FREQ=WEEKLY;BYHOUR=10,20', 'FREQ=WEEKLY'],
   ['FREQ=DAILY;COUNT=20000', 'FREQ=DAILY;COUNT=9999'],
-  ['FREQ=HOURLY;INTERVAL=48', null],
-  ['FREQ=DAILY;BYHOUR=10,20;COUNT=4', null],
-  ['RSCALE=GREGORIAN;FREQ=MONTHLY;SKIP=BACKWARD', 'FREQ=MONTHLY'],
 ])('a to-do with the rule %s takes %s, and is reported', (rrule, expectedRule) => {
   const { todos, items } = importTodo('DUE:20270301T100000', `RRULE:${rrule}`);
   expect(todos[0].rrule).toBe(expectedRule);
   expect(items[0].adaptations).toHaveLength(1);
+});
+
+test.each(['FREQ=HOURLY;INTERVAL=48', 'FREQ=DAILY;COUNT=4;BYHOUR=10,20'])(
+  'a to-do keeps the unsupported rule %s in its note',
+  (rrule) => {
+    const { todos } = importTodo('DUE:20270301T100000', `RRULE:${rrule}`);
+    expect(todos).toMatchObject([{ rrule: null, note: `Repeat: ${rrule}` }]);
+  },
+);
+
+test.each([
+  ['EXDATE:20270303T100000', 'Not on: 2027-03-03'],
+  ['RDATE:20270303T100000', 'Also on: 2027-03-03'],
+  ['RRULE:FREQ=MONTHLY;UNTIL=20271201T000000Z', 'Repeat: FREQ=MONTHLY;UNTIL=20271201T000000Z'],
+])('a weekly to-do keeps its %s in the note', (line, note) => {
+  const { todos } = importTodo('DUE:20270301T100000', 'RRULE:FREQ=WEEKLY', line);
+  expect(todos).toMatchObject([{ rrule: 'FREQ=WEEKLY', note }]);
+});
+
+test.each([
+  ['MONTHLY', 'BACKWARD', '20281231', ['2029-02-28', '2029-03-31']],
+  ['MONTHLY', 'BACKWARD', '20281230', ['2029-02-28', '2029-03-30']],
+  ['MONTHLY', 'FORWARD', '20281215', ['2029-02-15', '2029-03-15']],
+  ['YEARLY', 'BACKWARD', '20280229', ['2029-02-28']],
+  ['YEARLY', 'FORWARD', '20280229', ['2029-03-01']],
+])('a %s event with SKIP=%s from %s falls on %j', (frequency, skip, start, expectedDates) => {
+  const rule = `RRULE:RSCALE=GREGORIAN;FREQ=${frequency};SKIP=${skip}`;
+  const result = importEvent('SUMMARY:Rent', `DTSTART;VALUE=DATE:${start}`, rule);
+  expect(listDates(result, '2029-02-01', '2029-03-31')).toEqual(expectedDates);
 });
 
 test('a to-do whose rule has no local form keeps it in the note', () => {

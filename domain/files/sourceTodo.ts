@@ -1,6 +1,10 @@
 import { shiftRule } from './adaptRule';
 import type { Adaptations } from './fitText';
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { ALL_DAY_ANCHOR_MINUTES, chooseReminder } from './ical/reminders';
+import { getEpochDay, getMinuteOfDay, getWallDate, type WallTime } from './timeZones';
+import { countDaysBetween, toEpochDay, type LocalDate } from '../dates/localDate';
+import { fromMinuteOfDay } from '../dates/localTime';
+import { MS_PER_MINUTE } from '../dates/units';
 import type { Todo } from '../records/types';
 import { formatRule, parseRule } from '../recurrence/rule';
 
@@ -44,6 +48,32 @@ export function createSourceTodo(key: string, title: string, fields: TodoFields 
 export function keepUnreadValue(todo: SourceTodo, label: string, text: string): void {
   todo.paragraphs.push(`${label}: ${text}`);
   todo.adaptations.add(`${label} “${text}” couldn’t be read, so it is in the note.`);
+}
+
+export function setDueTime({ fields }: SourceTodo, wallTime: WallTime): void {
+  fields.due_date = getWallDate(wallTime);
+  fields.due_time = fromMinuteOfDay(getMinuteOfDay(wallTime));
+}
+
+/** A reminder counts back from a due time, so a to-do without one takes it from its alarms. */
+export function setReminder(todo: SourceTodo, alarmTimes: readonly WallTime[]): void {
+  const { fields, adaptations } = todo;
+  const { due_date, due_time } = fields;
+  if (alarmTimes.length === 0) return;
+
+  if (!due_time) {
+    const alarmTime = alarmTimes.find(
+      (time) => !due_date || getEpochDay(time) === toEpochDay(due_date),
+    );
+    const morning = Date.parse(due_date ?? '') + ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE;
+    setDueTime(todo, alarmTime ?? morning);
+    adaptations.add('A reminder needs a due time, so it now has one.');
+  }
+  const dueTime = Date.parse(`${fields.due_date}T${fields.due_time}Z`);
+  const leadMinutes = alarmTimes.map(
+    (time) => Math.floor(dueTime / MS_PER_MINUTE) - Math.floor(time / MS_PER_MINUTE),
+  );
+  fields.remind_min = chooseReminder(leadMinutes, adaptations);
 }
 
 /** Shifts the rule of a to-do whose due date is `sourceDate` in the time zone of its file. */

@@ -276,6 +276,19 @@ describe('a TickTick backup', () => {
     expect(todos).toMatchObject([{ due_date: '2027-05-05', due_time: null }]);
   });
 
+  test.each([
+    ['P0DT18H0M0S', '18:00', 0],
+    ['-P0DT15H0M0S', '09:00', 1440],
+  ])('keeps the reminder %s of an all-day task', (reminder, due_time, remind_min) => {
+    const task = {
+      'Due Date': '2027-05-04T15:00:00+0000',
+      Timezone: 'Asia/Tokyo',
+      'Is All Day': 'true',
+      Reminder: reminder,
+    };
+    expect(importTasks([task])).toMatchObject([{ due_date: '2027-05-05', due_time, remind_min }]);
+  });
+
   test('moves a timed repeat with its reminder into local time', () => {
     const task = {
       'Due Date': '2027-01-19T00:30:00+0000',

@@ -1,8 +1,15 @@
 import { toInstant } from '../../dates/instant';
+import { MS_PER_SECOND } from '../../dates/units';
 import type { Priority } from '../../records/constants';
 import { parseDurationSeconds } from '../ical/components';
 import { chooseReminder } from '../ical/reminders';
-import { createSourceTodo, keepUnreadValue, shiftTodoRule, type SourceTodo } from '../sourceTodo';
+import {
+  createSourceTodo,
+  keepUnreadValue,
+  setReminder,
+  shiftTodoRule,
+  type SourceTodo,
+} from '../sourceTodo';
 import { findNamedZone, getWallDate, inferMidnightDate, toWallTime } from '../timeZones';
 import { parseDateCell, type DateCell } from './dateCells';
 import { readRepeat, setDueInstant, type ReaderContext } from './readSchedule';
@@ -43,12 +50,18 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
   readRepeat(todo, row.repeat ?? '', context);
   shiftTodoRule(todo, sourceDate);
 
-  const leadMinutes = (row.reminder?.match(/-?P[\dWDTHMS]+/g) ?? [])
-    .flatMap((duration) => parseDurationSeconds(duration) ?? [])
-    .map((seconds) => Math.round(Math.abs(seconds) / 60));
-  if (!isAllDay) fields.remind_min = chooseReminder(leadMinutes, adaptations);
-  else if (leadMinutes.length > 0) {
-    adaptations.add('A reminder needs a time of day, so it has none.');
+  const offsetsSeconds = (row.reminder?.match(/-?P[\dWDTHMS]+/g) ?? []).flatMap(
+    (duration) => parseDurationSeconds(duration) ?? [],
+  );
+  if (isAllDay) {
+    // These count from midnight: `PT9H` is 09:00 on the day, and `-PT15H` the day before.
+    setReminder(
+      todo,
+      offsetsSeconds.map((seconds) => Date.parse(sourceDate) + seconds * MS_PER_SECOND),
+    );
+  } else {
+    const leadMinutes = offsetsSeconds.map((seconds) => Math.round(Math.abs(seconds) / 60));
+    fields.remind_min = chooseReminder(leadMinutes, adaptations);
   }
 }
 

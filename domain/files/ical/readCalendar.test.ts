@@ -59,10 +59,10 @@ describe('descriptions', () => {
 });
 
 describe('a VTODO', () => {
-  test.each(['EXDATE', 'RDATE'])('reports that its %s is left out', (name) => {
+  test.each(['EXDATE', 'RDATE'])('reports that its %s is in the note', (name) => {
     const lines = ['DUE:20270301T100000', 'RRULE:FREQ=DAILY', `${name}:20270303T100000`];
     const { items } = importCalendar([['BEGIN:VTODO', 'SUMMARY:Glaze', ...lines, 'END:VTODO']]);
-    expect(items[0].adaptations).toEqual([expect.stringContaining('extra or skipped dates')]);
+    expect(items[0].adaptations).toEqual([expect.stringContaining('in the note')]);
   });
 
   test('keeps its place and URL in the note', () => {

@@ -5,7 +5,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '../../dates/units';
 import { MAX_LOCATION_LENGTH } from '../../records/constants';
 import type { CalendarEvent } from '../../records/types';
 import type { Rule } from '../../recurrence/rule';
-import { adaptRule } from '../adaptRule';
+import { adaptRule, applySkip } from '../adaptRule';
 import { fitTitleAndNote, shortenText, type Adaptations } from '../fitText';
 import { getMinuteOfDay, getWallDate, inferMidnightDate, UTC_ZONE } from '../timeZones';
 import { getText, listProperties, parseDurationSeconds, type Component } from './components';
@@ -117,8 +117,9 @@ export function readRule(
   }
 
   if (otherRules.length > 0) adaptations.add('It had several repeats; the first is kept.');
-  if (skip && skip !== 'OMIT')
-    adaptations.add('It skips any month that is too short for its date.');
   const until = parseTime(rawUntil, start.zone);
-  return { ...rule, until: until && getLastDate(until, start) };
+  return {
+    ...applySkip(rule, skip, getWallDate(start.wallTime), adaptations),
+    until: until && getLastDate(until, start),
+  };
 }

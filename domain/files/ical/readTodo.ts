@@ -1,14 +1,20 @@
+import ICAL from 'ical.js';
+
 import { toInstant } from '../../dates/instant';
-import { toEpochDay } from '../../dates/localDate';
-import { fromMinuteOfDay } from '../../dates/localTime';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../dates/units';
+import { MS_PER_SECOND } from '../../dates/units';
 import type { Priority } from '../../records/constants';
 import { formatRule } from '../../recurrence/rule';
-import { createSourceTodo, shiftTodoRule, type SourceTodo } from '../sourceTodo';
-import { getEpochDay, getMinuteOfDay, getWallDate, toEpochMs, type WallTime } from '../timeZones';
-import { getText, parseDurationSeconds, type Component } from './components';
+import {
+  createSourceTodo,
+  setDueTime,
+  setReminder,
+  shiftTodoRule,
+  type SourceTodo,
+} from '../sourceTodo';
+import { getWallDate, toEpochMs } from '../timeZones';
+import { getText, listProperties, parseDurationSeconds, type Component } from './components';
 import { isCancelled, isValidDuration, readRule } from './readEvent';
-import { ALL_DAY_ANCHOR_MINUTES, chooseReminder, listAlarmTimes } from './reminders';
+import { listAlarmTimes } from './reminders';
 import { readTimes, toZone, type Zones } from './times';
 
 /** RFC 5545 ranks 1–4 as high, 5 as medium and 6–9 as low. */
@@ -18,30 +24,30 @@ function toPriority(rank: number): Priority {
   return rank < 5 ? 'high' : 'low';
 }
 
-function setDueTime({ fields }: SourceTodo, wallTime: WallTime): void {
-  fields.due_date = getWallDate(wallTime);
-  fields.due_time = fromMinuteOfDay(getMinuteOfDay(wallTime));
-}
-
-/** A reminder counts back from a due time, so a to-do without one takes it from its alarms. */
-function setReminder(todo: SourceTodo, alarmTimes: readonly WallTime[]): void {
-  const { fields, adaptations } = todo;
-  const { due_date, due_time } = fields;
-  if (alarmTimes.length === 0) return;
-
-  if (!due_time) {
-    const alarmTime = alarmTimes.find(
-      (time) => !due_date || getEpochDay(time) === toEpochDay(due_date),
+/** A to-do has one rule and no list of dates, so the rest of its repeat goes into the note. */
+function keepUnusedRepeat(
+  todo: SourceTodo,
+  component: Component,
+  hasRule: boolean,
+  zones: Zones,
+): void {
+  const { paragraphs, adaptations } = todo;
+  const listDates = (name: string) =>
+    readTimes(component, name, zones, adaptations).map((time) =>
+      getWallDate(toZone(time, zones.device)),
     );
-    const morning = Date.parse(due_date ?? '') + ALL_DAY_ANCHOR_MINUTES * MS_PER_MINUTE;
-    setDueTime(todo, alarmTime ?? morning);
-    adaptations.add('A reminder needs a due time, so it now has one.');
-  }
-  const dueTime = Date.parse(`${fields.due_date}T${fields.due_time}Z`);
-  const leadMinutes = alarmTimes.map(
-    (time) => Math.floor(dueTime / MS_PER_MINUTE) - Math.floor(time / MS_PER_MINUTE),
-  );
-  fields.remind_min = chooseReminder(leadMinutes, adaptations);
+  const listRules = (name: string) =>
+    listProperties(component, name).map(([, , , parts]) =>
+      ICAL.Recur.fromData(parts as object).toString(),
+    );
+  const lines = Object.entries({
+    Repeat: listRules('rrule').slice(hasRule ? 1 : 0),
+    'Also on': listDates('rdate'),
+    'Not on': [...listRules('exrule'), ...listDates('exdate')],
+  }).flatMap(([label, values]) => (values.length > 0 ? `${label}: ${values.join(', ')}` : []));
+  if (lines.length === 0) return;
+  paragraphs.push(lines.join('\n'));
+  adaptations.add('What a to-do can’t follow of its repeat is in the note.');
 }
 
 /** Without DUE, a to-do is due at the end of its DURATION, or else at its DTSTART. */
@@ -64,9 +70,7 @@ function readSchedule(todo: SourceTodo, component: Component, zones: Zones): voi
   const rule = readRule(component, anchor, adaptations);
   fields.rrule = rule && formatRule(rule);
   shiftTodoRule(todo, getWallDate(anchor.wallTime));
-  if (component.hasProperty('exdate') || component.hasProperty('rdate')) {
-    adaptations.add('Its extra or skipped dates are left out, because a to-do can’t have them.');
-  }
+  keepUnusedRepeat(todo, component, rule !== null, zones);
 
   const interval = { start: toZone(anchor, zones.device), end: dueTime, isAllDay: due.isDate };
   setReminder(todo, listAlarmTimes(component, interval, zones));

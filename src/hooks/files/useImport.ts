@@ -149,8 +149,8 @@ export function useImport() {
       setState({ step: 'done', result: { importId, isRestore, items, skippedItems } });
     } catch (error) {
       if (!signal.aborted) throw error;
-      await writeUndo(importId);
-      setState({ step: 'choose', undoResult: 'cancelled' });
+      const keepsEdits = await writeUndo(importId);
+      setState({ step: 'choose', undoResult: keepsEdits ? 'undoneExceptEdits' : 'cancelled' });
     }
   }
 
