@@ -158,7 +158,13 @@ function mergeCreation(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
 
   const creation = { row: getBaseRow(op), stamps: stampInsertion(op.table, op.payload) };
   const { row, stamps } = mergeCopies(op.table, toCopy(record), creation);
-  return { ...record, row, state: { ...record.state, ...stamps, has_history: true } };
+  const state = { ...record.state, ...stamps, has_history: true };
+  // A cleared link that came from the replaced creation must not be restored.
+  if (state.unlinked_ids && stamps.creation_stamp !== record.state.creation_stamp) {
+    const links = Object.entries(state.unlinked_ids);
+    state.unlinked_ids = Object.fromEntries(links.filter(([field]) => stamps.field_stamps?.[field]));
+  }
+  return { ...record, row, state };
 }
 
 /** The stored row stays if the merge would exceed a limit. */
