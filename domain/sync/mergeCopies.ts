@@ -3,6 +3,7 @@ import { mergeItemCopies, mergeItemStamps, type ItemsCopy } from './mergeItems';
 import { mergeLineStamps, mergeTextCopies, type TextCopy } from './mergeText';
 import type { Fields } from './mergeValues';
 import { canRetract } from './retractions';
+import { backdateHeldValues } from './rowStamps';
 import { clearSkippedTicks } from './skippedTicks';
 import {
   getFieldStamp,
@@ -32,9 +33,9 @@ export function mergeCopies(table: TableName, stored: RowCopy, incoming: RowCopy
   if (precedesReset(incoming, stored)) return stored;
   if (precedesReset(stored, incoming)) return incoming;
 
-  const [primary, secondary] = takesPrecedence(stored, incoming)
-    ? [stored, incoming]
-    : [incoming, stored];
+  const left = { ...stored, stamps: backdateHeldValues(stored.stamps, incoming.stamps) };
+  const right = { ...incoming, stamps: backdateHeldValues(incoming.stamps, stored.stamps) };
+  const [primary, secondary] = takesPrecedence(left, right) ? [left, right] : [right, left];
   const entries = Object.keys(primary.row).map((field) => [
     field,
     mergeField(table, field, primary, secondary),

@@ -162,7 +162,9 @@ function mergeCreation(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
   // A cleared link that came from the replaced creation must not be restored.
   if (state.unlinked_ids && stamps.creation_stamp !== record.state.creation_stamp) {
     const links = Object.entries(state.unlinked_ids);
-    state.unlinked_ids = Object.fromEntries(links.filter(([field]) => stamps.field_stamps?.[field]));
+    state.unlinked_ids = Object.fromEntries(
+      links.filter(([field]) => stamps.field_stamps?.[field]),
+    );
   }
   return { ...record, row, state };
 }
@@ -175,7 +177,9 @@ function mergeInsertion(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
 }
 
 function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> {
-  if (!op.stamps && dequal(record.row, op.payload)) return { ok: true, value: record };
+  // A revived row needs even inferred stamps, or any older copy would overwrite it.
+  const addsStamps = op.stamps ?? record.state.revived_at;
+  if (!addsStamps && dequal(record.row, op.payload)) return { ok: true, value: record };
 
   const { unlinked_ids = {} } = record.state;
   const stored = { ...toCopy(record), row: { ...record.row, ...unlinked_ids } };

@@ -69,18 +69,44 @@ export function clampRow(row: Row, maxStamp: Instant): Row {
 }
 
 export function clampRowStamps(stamps: RowStamps, maxStamp: Instant): RowStamps {
-  const clampStamp = (stamp: Instant) => getEarlierStamp(stamp, maxStamp);
-  const clampStamps = (values: Stamps) => mapValues(values, clampStamp);
+  return mapRowStamps(stamps, (stamp) => getEarlierStamp(stamp, maxStamp));
+}
+
+function getFirstStamp({ creation_stamp, stamp }: RowStamps): Instant {
+  return creation_stamp ?? stamp;
+}
+
+/**
+ * Inferred stamps date the whole of a copy from its last edit. If `other` records that edit, the
+ * copy has merely held its values, so they date from the creation of `other` instead.
+ */
+export function backdateHeldValues(stamps: RowStamps, other: RowStamps): RowStamps {
+  const firstStamp = getFirstStamp(stamps);
+  const otherFirstStamp = getFirstStamp(other);
+  const isRecordedEdit =
+    firstStamp > otherFirstStamp && Object.values(other.field_stamps ?? {}).includes(firstStamp);
+  if (!isRecordedEdit) return stamps;
+
+  return {
+    ...mapRowStamps(stamps, (stamp) => (stamp === firstStamp ? otherFirstStamp : stamp)),
+    // The creation of `other` keeps its precedence.
+    creation_stamp: stamps.creation_stamp,
+    creation_edits_text: other.creation_edits_text && stamps.creation_edits_text,
+  };
+}
+
+function mapRowStamps(stamps: RowStamps, mapStamp: (stamp: Instant) => Instant): RowStamps {
+  const mapStamps = (values: Stamps) => mapValues(values, mapStamp);
   const { stamp, field_stamps, item_stamps, line_stamps, creation_stamp, reset_stamp } = stamps;
   return {
     ...stamps,
-    stamp: clampStamp(stamp),
-    field_stamps: field_stamps && clampStamps(field_stamps),
-    item_stamps: item_stamps && mapValues(item_stamps, clampStamps),
-    line_stamps: line_stamps && clampStamps(line_stamps),
-    creation_stamp: creation_stamp && clampStamp(creation_stamp),
-    reset_stamp: reset_stamp && clampStamp(reset_stamp),
-    skip_stamp: stamps.skip_stamp && clampStamp(stamps.skip_stamp),
+    stamp: mapStamp(stamp),
+    field_stamps: field_stamps && mapStamps(field_stamps),
+    item_stamps: item_stamps && mapValues(item_stamps, mapStamps),
+    line_stamps: line_stamps && mapStamps(line_stamps),
+    creation_stamp: creation_stamp && mapStamp(creation_stamp),
+    reset_stamp: reset_stamp && mapStamp(reset_stamp),
+    skip_stamp: stamps.skip_stamp && mapStamp(stamps.skip_stamp),
   };
 }
 

@@ -1,4 +1,4 @@
-import { StampIndex } from './StampIndex';
+import { pruneStamps, StampIndex } from './StampIndex';
 
 const getKey = (index) => ({ table: 'todos', id: String(index) });
 
@@ -25,7 +25,7 @@ test('repeated edits of a row occupy one entry', () => {
   expect(writeStamps(buildBuckets(1), [0], 'later').flat()).toHaveLength(1);
 });
 
-test('only the latest 1,000 entries are kept', () => {
-  const buckets = buildBuckets(1100);
+test('pruning keeps the latest 1,000 entries', () => {
+  const buckets = pruneStamps(buildBuckets(1100));
   expect([99, 100].map((index) => readStamp(buckets, index))).toEqual([undefined, 'earlier']);
 });

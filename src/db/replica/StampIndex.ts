@@ -19,6 +19,12 @@ const indexBucket = weakMapMemoize(
   (bucket: readonly StampEntry[]) => new Map(bucket.map((entry) => [entry.key, entry])),
 );
 
+/** `buckets` without the oldest beyond `MAX_ENTRY_COUNT`. */
+export function pruneStamps(buckets: BucketList<StampEntry>): BucketList<StampEntry> {
+  const maxBucketCount = MAX_ENTRY_COUNT / BUCKET_SIZE;
+  return buckets.length > maxBucketCount ? buckets.slice(-maxBucketCount) : buckets;
+}
+
 /** A copy-on-write view of `SyncState.rowStamps`. A write changes only the last bucket. */
 export class StampIndex {
   private readonly buckets: BucketList<StampEntry>;
@@ -43,10 +49,9 @@ export class StampIndex {
     this.lastEntries.set(key, { key, stamps });
   }
 
-  /** Without the oldest buckets beyond `MAX_ENTRY_COUNT`. */
   getBuckets(): BucketList<StampEntry> {
     if (!this.lastEntries) return this.buckets;
     const lastBuckets = appendItems([], [...this.lastEntries.values()]);
-    return [...this.buckets.slice(0, -1), ...lastBuckets].slice(-MAX_ENTRY_COUNT / BUCKET_SIZE);
+    return [...this.buckets.slice(0, -1), ...lastBuckets];
   }
 }

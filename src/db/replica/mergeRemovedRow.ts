@@ -33,9 +33,10 @@ export function mergeRemovedRow(
   }
 
   const hasOtherValues = listChangedFields(table, currentRow, row).length > 0;
-  if (!hasOtherValues && !stamps) return false;
+  const currentStamps = stampIndex.getStamps(key);
+  if (!hasOtherValues && !stamps && !currentStamps) return false;
 
-  const current = toCopy(table, currentRow, stampIndex.getStamps(key));
+  const current = toCopy(table, currentRow, currentStamps);
   const merged = mergeCopies(table, current, toCopy(table, row, stamps));
   // Merging a copy with itself gives its stamps in the same form as those of `merged`.
   const hasSameStamps = dequal(merged.stamps, mergeCopies(table, current, current).stamps);

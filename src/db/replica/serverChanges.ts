@@ -32,7 +32,7 @@ import {
   recoverRemovedRows,
 } from './removedRows';
 import { updateSync, type RejectedOp, type Replica, type SyncState } from './Replica';
-import { StampIndex } from './StampIndex';
+import { pruneStamps, StampIndex } from './StampIndex';
 
 const MAX_SENT_DELETE_BUCKETS = 50;
 const MAX_REJECTED_OPS = 1000;
@@ -185,10 +185,10 @@ function applyServerChanges({ records, sync }: Replica, changes: readonly Change
       stamp ? stampRowChange(table, stamps, { before, after: row, stamp }) : stamps,
     );
   }
-  return {
-    records: transaction.getRecords(),
-    sync: { ...sync, rowStamps: stampIndex.getBuckets() },
-  };
+  // The server has no record of a pending edit, so its stamps must stay.
+  const buckets = stampIndex.getBuckets();
+  const rowStamps = sync.queue.length === 0 ? pruneStamps(buckets) : buckets;
+  return { records: transaction.getRecords(), sync: { ...sync, rowStamps } };
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */
