@@ -133,12 +133,21 @@ export class AccountIndex {
     );
   }
 
-  /** The id for the main row of the item `key`, whose title, date, time and place are in `content`. */
-  claimItemId(table: TableName, key: string, content: Fields, releasedKeys?: string[]): Id {
+  /**
+   * The id for the main row of the item `key`, whose title, date, time and place are in `content`. A
+   * new row takes `newId`, or else an id derived from `key`.
+   */
+  claimItemId(
+    table: TableName,
+    key: string,
+    content: Fields,
+    releasedKeys?: string[],
+    newId?: Id,
+  ): Id {
     const storedId =
       this.findItemId(table, key, releasedKeys) ?? this.claimRowByContent(table, content)?.id;
     if (!storedId) this.addUnmatchedItem(table, key, content);
-    const id = storedId ?? this.deriveUnclaimedId(key);
+    const id = storedId ?? newId ?? this.deriveUnclaimedId(key);
     this.claimedIds.add(id);
     return id;
   }

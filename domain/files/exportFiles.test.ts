@@ -19,6 +19,7 @@ import { deriveId } from '../records/ids';
 import { buildRule, createChoices } from '../recurrence/choices';
 import { listOccurrenceDates } from '../recurrence/expand';
 import { FREQUENCIES } from '../recurrence/rule';
+import { buildSuccessor, completeTodo, isLastOpenRound } from '../todos/actions';
 
 const PARAMETERS = { seed: 8, numRuns: 150 };
 const IDENTITY_FIELDS = ['id', 'series_id', 'sort_key', 'created_at', 'updated_at'];
@@ -179,6 +180,34 @@ test('writes a to-do with its list, length and lead days', () => {
 
   expect(header).toMatch(/,List,Length \(minutes\),Show early \(days\),Series date$/);
   expect(line).toMatch(/,Work,45,5,$/);
+});
+
+describe('the rounds of a repeat that another account imports', () => {
+  const DONE_AT = '2027-01-08T09:00:00.000Z';
+  const firstRound = buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' });
+  const nextRound = { ...buildSuccessor(firstRound, DONE_AT), title: 'Edited' };
+  let account;
+
+  const exportTodos = (todos) => new ImportAccount().addRows({ todos }).exportFile('to-dos');
+  const findTodo = (id) => account.rows.todos.find((todo) => todo.id === id);
+
+  beforeEach(() => {
+    account = new ImportAccount();
+  });
+
+  test('stay one repeat if the first was reopened', () => {
+    const { todos } = account.importFile(exportTodos([firstRound, nextRound]));
+    expect(todos.filter((todo) => isLastOpenRound(todo, findTodo))).toMatchObject([
+      { title: 'Edited' },
+    ]);
+  });
+
+  test('have one next round after both accounts completed the first', () => {
+    const { todos } = account.importFile(exportTodos([firstRound]));
+    account.commit(completeTodo(todos[0], DONE_AT, findTodo));
+    account.importFile(exportTodos([{ ...firstRound, done: true, done_at: DONE_AT }, nextRound]));
+    expect(account.rows.todos.filter(({ done }) => !done)).toHaveLength(1);
+  });
 });
 
 test('writes a check-off with its routine, goal and vision', () => {

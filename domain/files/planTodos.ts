@@ -126,11 +126,12 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     }
 
     const { key, title, releasedKeys } = identity;
-    // Waylight's own export uses row ids as keys.
-    const isOwnExport = keyCounts.get(todo.key) === 1 && account.findRow('todos', todo.key);
-    const id = isOwnExport
-      ? todo.key
-      : account.claimItemId('todos', key, { title, due_date }, releasedKeys);
+    // An exported to-do keeps its id in any account, because the id of its next round derives from it.
+    const exportedId = keyCounts.get(todo.key) === 1 ? todo.exportedId : undefined;
+    const id =
+      exportedId && account.findRow('todos', exportedId)
+        ? exportedId
+        : account.claimItemId('todos', key, { title, due_date }, releasedKeys, exportedId);
 
     const stored = account.findRow('todos', id);
     const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);

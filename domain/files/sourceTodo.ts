@@ -5,6 +5,7 @@ import { getEpochDay, getMinuteOfDay, getWallDate, type WallTime } from './timeZ
 import { countDaysBetween, toEpochDay, type LocalDate } from '../dates/localDate';
 import { fromMinuteOfDay } from '../dates/localTime';
 import { MS_PER_MINUTE } from '../dates/units';
+import type { Id } from '../records/ids';
 import type { Todo } from '../records/types';
 import { formatRule, parseRule } from '../recurrence/rule';
 
@@ -16,6 +17,8 @@ export type SourceTodo = {
   key: string;
   /** The keys that release 1.0.0 can have used, if they differ. */
   releasedKeys?: string[];
+  /** The row's id, in Waylight's own export. */
+  exportedId?: Id;
   title: string;
   /** The paragraphs of the note. Blank ones are dropped. */
   paragraphs: string[];

@@ -1,5 +1,6 @@
 import { toInstant, type Instant } from '../../dates/instant';
 import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS, type Priority } from '../../records/constants';
+import { idField } from '../../records/fields';
 import { foldText } from '../../text/search';
 import { chooseReminder } from '../ical/reminders';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
@@ -131,5 +132,7 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
       'Its row has more cells than there are headings; the rest is in the note.',
     );
   }
-  return row.waylightId ? { ...todo, key: row.waylightId } : identifyByDate(todo, row.date ?? '');
+  if (!row.waylightId) return identifyByDate(todo, row.date ?? '');
+  const exportedId = idField.safeParse(row.waylightId).data;
+  return { ...todo, key: exportedId ?? row.waylightId, exportedId };
 }
