@@ -118,6 +118,22 @@ describe.each([
       expect(listOpenTodos(deviceA)).toMatchObject([{ title: 'Edited', due_date: '2027-01-06' }]);
     });
 
+    test('completed on A and renamed on B has the new title on the completed round', async () => {
+      const [{ id, title }] = listOpenTodos(deviceB);
+      completeOpenRound(deviceA, '2027-01-04');
+      commitLater(deviceB, [updateRow('todos', id, { title: 'Edited' })]);
+      await syncDevices();
+      expect(deviceA.getRow('todos', id)).toMatchObject({ title: 'Edited', done: true });
+      expect(listOpenTodos(deviceA)).toMatchObject([{ title }]);
+    });
+
+    test('completed on A and then deleted on B keeps only its next round', async () => {
+      completeOpenRound(deviceA, '2027-01-04');
+      commitLater(deviceB, [deleteRow('todos', listOpenTodos(deviceB)[0].id)]);
+      await syncDevices();
+      expect(deviceA.listRows('todos')).toMatchObject([{ due_date: '2027-01-05', done: false }]);
+    });
+
     test('whose next round A deleted is not revived by a completion on B', async () => {
       completeOpenRound(deviceA, '2027-01-04');
       commitLater(deviceA, [deleteRow('todos', listOpenTodos(deviceA)[0].id)]);
