@@ -1,4 +1,4 @@
-import { assignLanes, layOutTitles } from './cellTitles';
+import { assignLanes, groupTitles, layOutTitles } from './cellTitles';
 import { getItemTitle } from './items';
 import {
   buildDayContents,
@@ -84,5 +84,27 @@ describe('layOutTitles', () => {
   test('omits completed to-dos', () => {
     const todos = [buildTodo({ done: true }), buildTodo({ title: 'Pack' })];
     expect(listTitles(layOutDay('2027-02-03', { todos }))).toEqual(['Pack']);
+  });
+});
+
+describe('groupTitles', () => {
+  function describeGroups(date) {
+    const { lines } = layOutDay(date, { occurrences: [visit, ...buildMeetings(3)] });
+    return groupTitles(lines).map((group) => ({ ...group, items: group.items.map(getItemTitle) }));
+  }
+
+  test('separates a bar that spans days from the titles around it', () => {
+    expect(describeGroups('2027-02-02')).toEqual([
+      { firstLineIndex: 0, columnCount: 1, items: ['Call'] },
+      { firstLineIndex: 1, columnCount: 3, items: ['Visit'] },
+      { firstLineIndex: 2, columnCount: 1, items: ['Call', 'Call'] },
+    ]);
+  });
+
+  test('omits the line of a bar that an earlier cell draws', () => {
+    expect(describeGroups('2027-02-03')).toEqual([
+      { firstLineIndex: 0, columnCount: 1, items: ['Call'] },
+      { firstLineIndex: 2, columnCount: 1, items: ['Call', 'Call'] },
+    ]);
   });
 });

@@ -14,10 +14,13 @@ import type { Occurrence } from '../events/occurrences';
  * A line in a cell of the full-height month. It covers `columnCount` columns from its cell on. Zero
  * means that an earlier cell draws the bar of `item` over this one.
  */
-export type CellTitle = { item: CalendarItem; columnCount: number };
+type CellTitle = { item: CalendarItem; columnCount: number };
 
 /** A null line is empty, which happens only above a bar and only if nothing is hidden. */
 type CellLayout = { lines: (CellTitle | null)[]; hiddenCount: number };
+
+/** Titles on adjacent lines that cover the same columns. */
+export type TitleGroup = { firstLineIndex: number; columnCount: number; items: CalendarItem[] };
 
 export type OccurrenceDates = Pick<Occurrence, 'key' | 'date' | 'lastDate'>;
 
@@ -82,4 +85,16 @@ export function layOutTitles(
   const length = titleCount > maxLineCount ? maxLineCount - 1 : usedLineCount;
   const lines = Array.from({ length }, (_, lane) => bars.get(lane) ?? queue.shift() ?? null);
   return { lines, hiddenCount: queue.length };
+}
+
+/** Omits the lines that the cell does not draw itself. */
+export function groupTitles(lines: CellLayout['lines']): TitleGroup[] {
+  const groups: TitleGroup[] = [];
+  for (const [index, title] of lines.entries()) {
+    if (!title || title.columnCount === 0) continue;
+    const { item, columnCount } = title;
+    if (lines[index - 1]?.columnCount === columnCount) groups.at(-1)?.items.push(item);
+    else groups.push({ firstLineIndex: index, columnCount, items: [item] });
+  }
+  return groups;
 }

@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildDeleteOp } from '@domain/sync/ops';
+
 import { listAxeViolations } from './support/accessibility';
+import { applyRemoteOp } from './support/applyRemoteOp';
 import { expectEventDays, getDayCell, getEventRow } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton } from './support/locators';
@@ -105,12 +110,38 @@ test.describe('the month', () => {
     await account.client.pushRows({ events: [buildEvent({ rrule: 'FREQ=WEEKLY' })] });
     await openApp('/calendar?view=full');
 
-    await startDrag(page, getDayCell(page, '21 January').getByTestId('cell-title'));
+    await startDrag(page, getDayCell(page, '21 January').getByTestId('title-bar'));
     await dropOn(page, getDayCell(page, '23 January'));
     await getButton(page, 'This and following').click();
 
     await page.getByRole('radio', { name: 'Month' }).click();
     await expectEventDays(page, [7, 14, 23, 30]);
+  });
+
+  test('a drag in Full moves the title under the finger', async ({ page, account, openApp }) => {
+    const date = '2027-01-21';
+    const todos = [buildTodo({ title: 'Pack', due_date: date })];
+    await account.client.pushRows({ events: [buildShift(date)], todos });
+    await openApp('/calendar?view=full');
+
+    await startDrag(page, getDayCell(page, '21 January').getByTestId('title-bar').last());
+    await dropOn(page, getDayCell(page, '23 January'));
+
+    await expect(getDayCell(page, '23 January')).toContainText('Pack');
+    await expect(getDayCell(page, '21 January')).toContainText('Day shift');
+  });
+
+  test('a drag ends when another device deletes its item', async ({ page, account, openApp }) => {
+    const date = '2027-01-21';
+    const todo = buildTodo({ due_date: date });
+    await account.client.pushRows({ events: [buildShift(date)], todos: [todo] });
+    await openApp('/calendar?view=full');
+    await startDrag(page, getDayCell(page, '21 January').getByTestId('title-bar').last());
+
+    const deleteOp = buildDeleteOp(randomUUID(), 'todos', todo.id, new Date().toISOString());
+    await applyRemoteOp(page, account, deleteOp);
+
+    await expect(page.getByTestId('drag-preview')).toBeHidden();
   });
 
   test('Move asks for the scope of a series too', async ({ page, account, openApp }) => {

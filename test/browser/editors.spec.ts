@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildDeleteOp, buildUpsertOp } from '@domain/sync/ops';
 
+import { applyRemoteOp } from './support/applyRemoteOp';
 import { expect, test } from './support/fixtures';
 import { pressBrowserBack } from './support/history';
 import { buildEvent } from '../support/rows';
@@ -9,15 +10,6 @@ import { buildEvent } from '../support/rows';
 async function typeNewEvent(page) {
   await page.getByRole('button', { name: 'Add an event' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Book club');
-}
-
-/** Pushes `op` as another device would, and waits until `page` has pulled it. */
-async function applyRemoteOp(page, account, op) {
-  await page.context().setOffline(true);
-  await account.client.push([op]);
-  const pullResponse = page.waitForResponse(/\/pull/);
-  await page.context().setOffline(false);
-  await (await pullResponse).finished();
 }
 
 test('saves once on a double click', async ({ page, openApp }) => {

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { selectDayContents, selectWeekLanes } from '@/db/selectors/calendar';
 import { selectWeekStart } from '@/db/selectors/rows';
@@ -9,15 +10,15 @@ import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { applyOpacity } from '@/theme/colors';
-import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { opacity, sizes, spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
-import { layOutTitles, type CellTitle } from '@domain/calendar/cellTitles';
+import { groupTitles, layOutTitles, type TitleGroup } from '@domain/calendar/cellTitles';
 import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
-import { getItemTitle } from '@domain/calendar/items';
+import { getItemTitle, type CalendarItem } from '@domain/calendar/items';
 import { getWeekRange, type LocalDate } from '@domain/dates/localDate';
 
-import { Draggable } from './drag/Draggable';
+import { useDragGesture } from './drag/useDragGesture';
 import { TITLE_GAP } from './gridMetrics';
 import { getItemSurfaceStyle } from './itemSurface';
 
@@ -35,50 +36,75 @@ export function CellTitleList({ date, hiddenLayers, lineCount, lineHeight }: Cel
     const day = removeLayers(selectDayContents(state, date, today), hiddenLayers);
     return layOutTitles(day, week, selectWeekLanes(state, week), lineCount);
   }, dequal);
-  const lineStyle = { height: lineHeight, alignSelf: 'stretch' } as const;
+  const lineSpacing = lineHeight + TITLE_GAP;
+  const items = lines.map((title) => title?.item);
+  const { gesture, draggedKey } = useDragGesture(items, date, lineSpacing);
+  if (lines.length === 0 && hiddenCount === 0) return null;
 
   return (
-    <>
-      {lines.map((title, index) =>
-        title ? (
-          <Draggable key={title.item.key} item={title.item} sourceDate={date} style={lineStyle}>
-            {title.columnCount > 0 && <CellTitleBar {...title} />}
-          </Draggable>
-        ) : (
-          <View key={index} style={lineStyle} />
-        ),
-      )}
-      {hiddenCount > 0 && (
-        <Text
-          variant="caption"
-          tone="secondary"
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          numberOfLines={1}
-        >
-          +{hiddenCount}
-        </Text>
-      )}
-    </>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={[styles.list, { paddingTop: lines.length * lineSpacing }]}>
+        {groupTitles(lines).map((group) => (
+          <TitleBars
+            key={group.firstLineIndex}
+            group={group}
+            lineHeight={lineHeight}
+            draggedKey={draggedKey}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Text
+            variant="caption"
+            tone="secondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            numberOfLines={1}
+          >
+            +{hiddenCount}
+          </Text>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
-/** The text fades at its end, because an ellipsis would take a quarter of a phone's cell. */
-function CellTitleBar({ item, columnCount }: CellTitle) {
+type TitleBarsProps = { group: TitleGroup; lineHeight: number; draggedKey: string | null };
+
+/**
+ * Three layers: the texts, one gradient over their ends, and the tinted bars. The texts fade,
+ * because an ellipsis would take a quarter of a phone's cell. The keys are indexes, so that a turn
+ * of the month reuses the views.
+ */
+function TitleBars({ group, lineHeight, draggedKey }: TitleBarsProps) {
   const { colors } = useTheme();
-  const styles = useStyles();
-  const color = useItemColor(item);
+  const { items, firstLineIndex, columnCount } = group;
+  const lineSpacing = lineHeight + TITLE_GAP;
+  const frame = {
+    top: firstLineIndex * lineSpacing,
+    width: `${columnCount * 100}%`,
+    height: items.length * lineSpacing,
+  } as const;
+  const getLineStyle = (item: CalendarItem, index: number) => [
+    styles.line,
+    { top: index * lineSpacing, height: lineHeight },
+    item.key === draggedKey && styles.dragged,
+  ];
+
   return (
-    <View style={[styles.frame, { width: `${columnCount * 100}%` }]}>
-      <View testID="cell-title" style={styles.bar}>
-        <Text
-          variant="caption"
-          tone={item.kind === 'laterRound' ? 'muted' : 'text'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          style={styles.title}
-        >
-          {getItemTitle(item)}
-        </Text>
+    <View style={[styles.frame, frame]}>
+      <View testID="cell-titles" style={styles.clip}>
+        {items.map((item, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            tone={item.kind === 'laterRound' ? 'muted' : 'text'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={[getLineStyle(item, index), styles.title]}
+          >
+            {getItemTitle(item)}
+          </Text>
+        ))}
         <LinearGradient
           colors={[applyOpacity(colors.card, 0), colors.card]}
           start={{ x: 0, y: 0 }}
@@ -86,17 +112,27 @@ function CellTitleBar({ item, columnCount }: CellTitle) {
           locations={[0, 0.85]}
           style={styles.fade}
         />
-        <View style={[styles.surface, getItemSurfaceStyle(item, color)]} />
+        {items.map((item, index) => (
+          <Bar key={index} item={item} style={getLineStyle(item, index)} />
+        ))}
       </View>
     </View>
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
-  frame: { flex: 1, paddingHorizontal: TITLE_GAP / 2, pointerEvents: 'none' },
-  bar: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: spacing.xs },
+function Bar({ item, style }: { item: CalendarItem; style: StyleProp<ViewStyle> }) {
+  const color = useItemColor(item);
+  return <View testID="title-bar" style={[style, styles.bar, getItemSurfaceStyle(item, color)]} />;
+}
+
+const styles = StyleSheet.create({
+  list: { alignSelf: 'stretch' },
+  frame: { position: 'absolute', paddingHorizontal: TITLE_GAP / 2, pointerEvents: 'none' },
+  clip: { flex: 1, overflow: 'hidden' },
+  line: { position: 'absolute', left: 0 },
   // Wider than any bar, so that no platform wraps or shortens the text.
   title: { minWidth: sizes.contentMaxWidth, paddingLeft: spacing.xs - 1, letterSpacing: -0.3 },
   fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: spacing.ms },
-  surface: { position: 'absolute', inset: 0, borderRadius: spacing.xs },
-}));
+  bar: { right: 0, borderRadius: spacing.xs },
+  dragged: { opacity: opacity.disabled },
+});
