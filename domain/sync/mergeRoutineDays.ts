@@ -2,7 +2,13 @@ import { dequal } from 'dequal/lite';
 
 import { getOpKey } from './ops';
 import type { ValidOp, ValidUpsertOp } from './parseOp';
-import { getFieldStamp, getLaterStamp, getLatestStamp, UNWRITTEN_STAMP } from './stamps';
+import {
+  getEarlierStamp,
+  getFieldStamp,
+  getLaterStamp,
+  getLatestStamp,
+  UNWRITTEN_STAMP,
+} from './stamps';
 import { getWorkStamp, isLive, type MergeState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import { sumAmounts } from '../amounts/amounts';
@@ -77,12 +83,25 @@ function findDailyAmount(workingSet: WorkingSet, day: RoutineDayRow, stamp?: Ins
   return (record.row as Routine).daily_amount;
 }
 
+function stampCheckUndos(workingSet: WorkingSet, ops: readonly ValidOp[]): void {
+  for (const op of ops) {
+    if (op.op !== 'delete' || op.table !== 'routine_checks' || !op.creation) continue;
+    const record = workingSet.getRecord({ table: 'routine_days', id: op.row_id });
+    if (!isLive(record)) continue;
+    // The day's stamp is the earlier one if the server has clamped it.
+    const stamp = getEarlierStamp(op.payload.updated_at, record.row.updated_at);
+    const check_undo_stamp = getLaterStamp(stamp, record.state.check_undo_stamp ?? UNWRITTEN_STAMP);
+    workingSet.writeRecord({ ...record, state: { ...record.state, check_undo_stamp } });
+  }
+}
+
 /**
- * Checks from two devices share the day's remainder increment, so the Undo of one removes it while
+ * Checks from two devices share the day's remainder increment, so the Undo of one reverts it while
  * the other stays. Such a day gets an increment that raises it to the daily amount again. Until a
  * device writes that increment it is recomputed, so the order of arrival does not matter.
  */
 export function restoreCheckedAmounts(workingSet: WorkingSet, ops: readonly ValidOp[]): void {
+  stampCheckUndos(workingSet, ops);
   for (const id of listChangedDayIds(ops)) {
     const record = workingSet.getRecord({ table: 'routine_days', id });
     if (!isLive(record)) continue;
@@ -98,26 +117,27 @@ export function restoreCheckedAmounts(workingSet: WorkingSet, ops: readonly Vali
 function restoreIncrement(
   workingSet: WorkingSet,
   day: RoutineDayRow,
-  { item_stamps = {} }: MergeState,
+  { item_stamps = {}, check_undo_stamp = UNWRITTEN_STAMP }: MergeState,
 ): RoutineDayRow['increments'] {
   const remainderId = getRemainderId({ routine: { id: day.routine_id } });
   const restoredId = deriveId(day.id, 'restored');
   if (item_stamps[restoredId]) return day.increments;
 
   const getStamp = (id: Id) => getLatestStamp(item_stamps[id]);
+  const remainderStamp = getStamp(remainderId);
   const increments = day.increments.filter(({ id }) => id !== restoredId);
   const check = workingSet.getRecord({ table: 'routine_checks', id: day.id });
   const checkStamp =
     isLive(check) && !check.state.import_id ? getWorkStamp(check) : UNWRITTEN_STAMP;
   const hasLostRemainder =
     checkStamp !== UNWRITTEN_STAMP &&
-    checkStamp < getStamp(remainderId) &&
-    increments.every(({ id }) => id !== remainderId);
+    checkStamp < remainderStamp &&
+    (remainderStamp <= check_undo_stamp || increments.every(({ id }) => id !== remainderId));
   if (!hasLostRemainder) return increments;
 
   const dailyAmount = findDailyAmount(workingSet, day, checkStamp);
   if (!dailyAmount) return day.increments;
-  const earlierSteps = increments.filter(({ id }) => getStamp(id) <= getStamp(remainderId));
+  const earlierSteps = increments.filter(({ id }) => getStamp(id) <= remainderStamp);
   const amount = sumAmounts([dailyAmount, ...earlierSteps.map((step) => -step.amount)]);
   return amount > 0 ? [{ id: restoredId, amount }, ...increments] : increments;
 }

@@ -1,5 +1,3 @@
-import { dequal } from 'dequal/lite';
-
 import { isMergedAgainstBase } from './mergeFields';
 import { canCombineEdits, type Fields } from './mergeValues';
 import { getOpKey, isInsert } from './ops';

@@ -20,6 +20,8 @@ type RowState = {
   unlinked_ids?: Record<string, Id>;
   /** A check that the server made from the sum of a day's increments. */
   is_implied?: boolean;
+  /** On a routine day: the stamp of the latest Undo of its check. */
+  check_undo_stamp?: Instant;
   /** The import that created the row. */
   import_id?: Id;
 };

@@ -173,6 +173,17 @@ describe.each([
     });
   });
 
+  test("the Undo of a pushed check over a typed amount keeps the other device's", async () => {
+    editDay(phone, getAmountPatch(8, 3));
+    await reconnect();
+    checkDay(tablet);
+    const undoMutations = checkDay(phone);
+    await group.sync(phone);
+    group.commit(phone, undoMutations);
+    await reconnect();
+    expectDay({ amount: 8, isChecked: true });
+  });
+
   test('the Undo of an unsent check keeps an amount that the other device raised', async () => {
     editDay(phone, getAmountPatch(8, 3));
     await reconnect();
