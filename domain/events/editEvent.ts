@@ -10,7 +10,7 @@ import {
 } from './overrides';
 import { planEdit } from './planEdit';
 import { getMovedRule, getRuleChanges } from './ruleChanges';
-import { diffSeries, type Series } from './series';
+import { diffSeries, putOverride, type Series } from './series';
 import {
   listScopes,
   rebaseTarget,
@@ -46,6 +46,18 @@ function editSingleEvent(event: CalendarEvent, edited: CalendarEvent): Mutation 
   return buildEditMutation('events', event, row);
 }
 
+/**
+ * An edit of following restores no occurrence that another device has deleted. On the last one it
+ * also counts as a direct edit, which does, because no other occurrence could show it.
+ */
+function markLastOccurrence(target: SeriesTarget): SeriesTarget {
+  const { series, exception, draft } = target;
+  if (findFirstOccurrence(flattenSeries(series), addDays(draft.end_date ?? draft.date, 1))) {
+    return target;
+  }
+  return rebaseTarget(target, putOverride(series, setCancelled(exception.row, false)));
+}
+
 /** `scope` must be one of `listEditScopes`. */
 export function editEvent(
   target: EventTarget,
@@ -53,7 +65,7 @@ export function editEvent(
   scope: EditScope,
 ): Mutation[] {
   if (!target.series) return [editSingleEvent(target.draft, edited)];
-  const plan = planEdit(target, edited, scope);
+  const plan = planEdit(scope === 'following' ? markLastOccurrence(target) : target, edited, scope);
   if (!plan) throw new RangeError(`The scope "${scope}" is not available for this edit.`);
   return diffSeries(target.series, plan.series);
 }

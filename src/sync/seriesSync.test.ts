@@ -214,6 +214,14 @@ describe.each([
     expect(calendar.listValues('note')).toEqual([null, 'Bring scores', null, null]);
   });
 
+  test('a newer note for following restores the occurrence that it was written on', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.delete('02-22', 'this'),
+      editB: (calendar) => calendar.edit('02-22', 'following', { note: 'Sing' }),
+    });
+    expect(calendar.listValues('note')).toEqual([null, null, null, 'Sing']);
+  });
+
   test('a newer delete removes an occurrence that got a note', async () => {
     const calendar = await mergeEdits({ editA: addNote, editB: deleteSecond });
     expect(calendar.listDates()).toEqual(['02-01', '02-15', '02-22']);
@@ -352,6 +360,7 @@ describe.each([
   test.each([
     ['02-16', 'FREQ=WEEKLY;INTERVAL=2;COUNT=3', ['02-02', '02-16', '03-02']],
     ['02-01', 'FREQ=DAILY;INTERVAL=15;COUNT=3', ['02-01', '02-16', '03-03']],
+    ['02-01', 'FREQ=WEEKLY;INTERVAL=2;COUNT=3', ['02-01', '02-15', '03-01']],
   ])('a note stays on a moved occurrence when %s gets the rule %s', async (date, rrule, dates) => {
     const calendar = await mergeEdits({
       prepare: (calendar) => calendar.move('02-15', '02-16', 'following'),
