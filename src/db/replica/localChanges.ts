@@ -1,3 +1,4 @@
+import { isDerivedId } from '@domain/records/ids';
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
 import { pickFields } from '@domain/records/tables';
 import { canCombineEdits } from '@domain/sync/mergeValues';
@@ -58,6 +59,10 @@ function applyChanges(replica: Replica, changes: readonly RowChange[]): Replica 
 /** The row's stamps after `change`. A deleted row keeps them for its Undo. */
 function stampChange(change: RowChange, stamps: RowStamps | undefined): RowStamps | undefined {
   const { table, before, after, stamp, mutation, cascadedFrom } = change;
+  // Once a link is cleared, `inferStamps` can no longer tell that the row's creation set it.
+  if (cascadedFrom && before && after && isDerivedId(before.id)) {
+    return stamps ?? inferStamps(table, before);
+  }
   if (!after || cascadedFrom) return stamps;
   if (before) {
     const editStamps = stampRowChange(table, stamps, { before, after, stamp });
