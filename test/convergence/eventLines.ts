@@ -49,11 +49,5 @@ export function mayBeHiddenEventLine(write, actions, state) {
     liveRows.some((row) => (row.rrule !== null || row.this_and_following) && hasLine(row)) &&
     expandEvents(liveRows, CALENDAR_RANGE).some(({ event }) => hasLine(event));
 
-  const nextAction = actions
-    .slice(actions.indexOf(write.action) + 1)
-    .find(({ device }) => device === write.action.device);
-
-  return (
-    isRemovedJointly || hasNewerRemoval || isOnDeletedOccurrences || nextAction?.name === 'undo'
-  );
+  return isRemovedJointly || hasNewerRemoval || isOnDeletedOccurrences;
 }
