@@ -90,3 +90,12 @@ describe('the replay of a delete', () => {
     expect(account.getRow('todos', round)).not.toBeNull();
   });
 });
+
+test('a replayed delete does not refuse a round from a device that has pulled the delete', () => {
+  const account = new MergedAccount([buildInsertion(1)]);
+  const deletion = buildDelete('todos', round, 2);
+  account.push([deletion], { now: getStamp(3) });
+  account.push([deletion], { now: getStamp(6) });
+  account.push([{ ...buildInsertion(5), pulled_at: getStamp(4) }]);
+  expect(account.getRow('todos', round)).toMatchObject({ id: round.id });
+});
