@@ -184,6 +184,8 @@ export class ActionLog {
     const facts = [...indexFacts(state).values()]
       .filter(({ kind, key }) => kind === 'row' || (kind !== 'stamp' && !this.wasCreatedAgain(key)))
       .filter(({ key }) => !key.startsWith('diary') || this.listRemovals(key).length === 0)
+      // The occurrences below hold the lines of events.
+      .filter(({ kind, key }) => kind !== 'line' || !key.startsWith('events/'))
       .map(({ key, value }) => [key, value]);
     const occurrences = listCalendarEntries(state)
       .filter(({ rootId }) => !this.hasRecreatedOverride(rootId))
