@@ -17,7 +17,7 @@ import type { Occurrence } from '../events/occurrences';
 type CellTitle = { item: CalendarItem; columnCount: number };
 
 /** A null line is empty, which happens only above a bar and only if nothing is hidden. */
-type CellLayout = { lines: (CellTitle | null)[]; hiddenCount: number };
+export type CellLayout = { lines: (CellTitle | null)[]; hiddenCount: number };
 
 /** Titles on adjacent lines that cover the same columns. */
 export type TitleGroup = { firstLineIndex: number; columnCount: number; items: CalendarItem[] };

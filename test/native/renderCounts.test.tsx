@@ -56,6 +56,8 @@ test.each([
   ['Read', '/'],
   ['Pay', '/'],
   ['Pay', '/todos'],
+  ['Read', '/calendar'],
+  ['Pay', '/calendar'],
 ])('checking "%s" at %s renders no other row', async (title, path) => {
   await renderSettledApp(path);
 

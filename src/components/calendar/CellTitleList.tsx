@@ -3,8 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { selectDayContents, selectWeekLanes } from '@/db/selectors/calendar';
-import { selectWeekStart } from '@/db/selectors/rows';
+import { createCellLayoutSelector } from '@/db/selectors/calendar';
 import { useItemColor } from '@/hooks/calendar/useItemColor';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
@@ -13,10 +12,10 @@ import { applyOpacity } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { opacity, sizes, spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
-import { groupTitles, layOutTitles, type TitleGroup } from '@domain/calendar/cellTitles';
-import { removeLayers, type CalendarLayer } from '@domain/calendar/dayContents';
+import { groupTitles, type TitleGroup } from '@domain/calendar/cellTitles';
+import type { CalendarLayer } from '@domain/calendar/dayContents';
 import { getItemTitle, type CalendarItem } from '@domain/calendar/items';
-import { getWeekRange, type LocalDate } from '@domain/dates/localDate';
+import type { LocalDate } from '@domain/dates/localDate';
 
 import { useDragGesture } from './drag/useDragGesture';
 import { TITLE_GAP } from './gridMetrics';
@@ -31,11 +30,8 @@ type CellTitleListProps = {
 
 export function CellTitleList({ date, hiddenLayers, lineCount, lineHeight }: CellTitleListProps) {
   const today = useToday();
-  const { lines, hiddenCount } = useAppSelector((state) => {
-    const week = getWeekRange(date, selectWeekStart(state));
-    const day = removeLayers(selectDayContents(state, date, today), hiddenLayers);
-    return layOutTitles(day, week, selectWeekLanes(state, week), lineCount);
-  }, dequal);
+  const selectLayout = createCellLayoutSelector(date, today, hiddenLayers, lineCount);
+  const { lines, hiddenCount } = useAppSelector(selectLayout, dequal);
   const lineSpacing = lineHeight + TITLE_GAP;
   const items = lines.map((title) => title?.item);
   const { gesture, draggedKey } = useDragGesture(items, date, lineSpacing);

@@ -1,4 +1,6 @@
 import TriangleExclamation from '@lucide/icons/icons/triangle-exclamation-point';
+import { dequal } from 'dequal/lite';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MetaItem } from '@/shared/components/MetaItem';
@@ -18,7 +20,11 @@ function describeClash(titles: readonly string[]): string {
   return `Clashes with ${titles.length === 1 ? titles[0] : `${titles.length} others`}`;
 }
 
-export function TimelineRow({ entry: { item, interval, clashTitles }, date }: TimelineRowProps) {
+/** Compares by value, because a change to one item of a day rebuilds every `entry`. */
+export const TimelineRow = memo(function TimelineRow({
+  entry: { item, interval, clashTitles },
+  date,
+}: TimelineRowProps) {
   const isLargeText = useIsLargeText();
   const timeColumn = interval && !isLargeText && (
     <TimeColumn
@@ -36,7 +42,7 @@ export function TimelineRow({ entry: { item, interval, clashTitles }, date }: Ti
       )}
     </Draggable>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   clash: {

@@ -1,7 +1,12 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { assignLanes, type OccurrenceDates } from '@domain/calendar/cellTitles';
+import {
+  assignLanes,
+  layOutTitles,
+  type CellLayout,
+  type OccurrenceDates,
+} from '@domain/calendar/cellTitles';
 import {
   listCalendarTodos,
   removeLayers,
@@ -20,6 +25,7 @@ import {
   getEarliestDate,
   getMonth,
   getMonthRange,
+  getWeekRange,
   listDates,
   type DateRange,
   type LocalDate,
@@ -33,6 +39,7 @@ import { selectDiaryEntry, selectMonthDiaryEntries } from './diary';
 import { selectDayOccurrences } from './events';
 import { selectEventColor, selectGoalColor, selectGoals } from './goals';
 import { selectDayCompletion, selectIsWholeDayBreak, selectMonthLogs } from './routines';
+import { selectWeekStart } from './rows';
 import { selectLastRounds, selectTodosDoneOn, selectTodosDueOn } from './todos';
 
 const NO_ITEMS: readonly never[] = [];
@@ -141,12 +148,32 @@ const getLanes = weakMapMemoize((...days: (readonly OccurrenceDates[])[]) =>
   assignLanes(days.flat()),
 );
 
-export function selectWeekLanes(state: RootState, week: DateRange): ReadonlyMap<string, number> {
+function selectWeekLanes(state: RootState, week: DateRange): ReadonlyMap<string, number> {
   return getLanes(
     ...listDates(week).flatMap((date) => [
       selectDayOccurrences(state, date),
       selectDayDeviceOccurrences(state, date),
     ]),
+  );
+}
+
+/** As `createDayMarksSelector`, for the titles of a cell in the full-height month. */
+export function createCellLayoutSelector(
+  date: LocalDate,
+  today: LocalDate,
+  hiddenLayers: readonly CalendarLayer[],
+  lineCount: number,
+): (state: RootState) => CellLayout {
+  const getVisibleDay = lruMemoize(
+    (day: DayContents) => removeLayers(day, hiddenLayers),
+    shallowEqual,
+  );
+  const selectWeek = createSelector(selectWeekStart, (weekStart) => getWeekRange(date, weekStart));
+  return createSelector(
+    (state: RootState) => getVisibleDay(selectMarkedContents(state, date, today)),
+    selectWeek,
+    (state: RootState) => selectWeekLanes(state, selectWeek(state)),
+    (day, week, lanes) => layOutTitles(day, week, lanes, lineCount),
   );
 }
 

@@ -13,8 +13,9 @@ import Smartphone from '@lucide/icons/icons/smartphone';
 import Sparkle from '@lucide/icons/icons/sparkle';
 import Square from '@lucide/icons/icons/square';
 import SquareCheck from '@lucide/icons/icons/square-check';
+import { dequal } from 'dequal/lite';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { getEventHref } from '@/components/events/eventLabels';
@@ -67,7 +68,8 @@ function getChipText(item: CalendarItem, date: LocalDate): string {
 
 type WeekChipProps = { item: CalendarItem; date: LocalDate; onOpenDay: (date: LocalDate) => void };
 
-export function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
+/** Compares by value, because a change to one item of a day rebuilds every `item`. */
+export const WeekChip = memo(function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
   const styles = useStyles();
   const color = useItemColor(item);
   const [sheet, setSheet] = useState<'menu' | 'date' | null>(null);
@@ -129,7 +131,7 @@ export function WeekChip({ item, date, onOpenDay }: WeekChipProps) {
       )}
     </>
   );
-}
+}, dequal);
 
 /**
  * Shows where the tray's selected item would go; the whole row is its button. In a narrow space its
