@@ -138,13 +138,14 @@ export function* mergeBatch(
     handleUpsert(op);
     yield;
   }
+  revivals.repeatDeletes();
+
   restoreCheckedAmounts(workingSet, newOps);
   for (const op of buildImpliedCheckOps(workingSet, newOps)) {
     if (op.op === 'delete') applyDelete(workingSet, op, context.now);
     else applyUpsert(workingSet, op, context);
   }
 
-  revivals.repeatDeletes();
   return { written: workingSet.listWrittenRecords(), rejected };
 }
 

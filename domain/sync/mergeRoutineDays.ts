@@ -150,7 +150,8 @@ function getAmountStamp(day: RoutineDayRow, { item_stamps }: MergeState): Instan
 
 /**
  * Inserts a check for each day that reaches its daily amount with increments that the op's device has
- * not seen, and retracts such a check once the day falls short again. `ops` must already be merged.
+ * not seen, or after an uncheck. Retracts such a check once the day falls short again. `ops` must
+ * already be merged.
  */
 export function buildImpliedCheckOps(workingSet: WorkingSet, ops: readonly ValidOp[]): ValidOp[] {
   return listIncrementOps(ops).flatMap((op): ValidOp[] => {
@@ -171,7 +172,9 @@ export function buildImpliedCheckOps(workingSet: WorkingSet, ops: readonly Valid
       return [{ ...header, op: 'delete', is_retraction: true, payload }];
     }
 
-    if (amount < dailyAmount || amount === (op.payload as RoutineDayRow).amount) return [];
+    const isMergedAmount = amount !== (op.payload as RoutineDayRow).amount;
+    const wasUnchecked = check && !check.state.is_retracted && !check.state.cascaded_from;
+    if (amount < dailyAmount || !(isMergedAmount || wasUnchecked)) return [];
     const payload = buildRoutineCheck(
       day.routine_id,
       day.date,

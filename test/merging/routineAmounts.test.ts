@@ -215,6 +215,24 @@ describe.each([
     expectDay({ amount: null, isChecked: false });
   });
 
+  test('an uncheck wins against the older Undo of another', async () => {
+    checkDay(phone);
+    await reconnect();
+    group.commit(tablet, uncheckDay(tablet));
+    uncheckDay(phone);
+    await reconnect();
+    expectDay({ amount: null, isChecked: false });
+  });
+
+  test('an amount that was raised after an unseen uncheck is a check', async () => {
+    checkDay(phone);
+    await reconnect();
+    uncheckDay(phone);
+    editDay(tablet, getAmountPatch(8, 12));
+    await reconnect();
+    expectDay({ amount: 12, isChecked: true });
+  });
+
   test('the newer of two typed amounts wins', async () => {
     editDay(phone, getAmountPatch(8, 5));
     editDay(tablet, getAmountPatch(8, 4));

@@ -22,7 +22,7 @@ export function ClosingNoteField({ form, autoFocus }: ClosingNoteFieldProps) {
       />
       {isNewOutcome && storedNote && !form.values.closing_note ? (
         <Notice
-          message={`Last time you wrote “${getExcerpt(storedNote)}”. Saving replaces that note.`}
+          message={`Saving replaces your earlier note: “${getExcerpt(storedNote)}”`}
           action={{
             label: 'Keep that note',
             onPress: () => form.setFields({ closing_note: storedNote }),
