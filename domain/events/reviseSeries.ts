@@ -29,6 +29,7 @@ import {
 } from './series';
 import { sumBy } from '../collections';
 import { addDays, countDaysBetween, getEarliestDate } from '../dates/localDate';
+import { EVENT_PROPERTIES } from '../records/schemas/event';
 import type { CalendarEvent } from '../records/types';
 import { countOccurrences } from '../recurrence/expand';
 import { moveRecurrence, type SeriesMove } from '../recurrence/move';
@@ -108,6 +109,14 @@ export function moveSeries(series: Series, from: Slot, move: SeriesMove): Series
   return rows.every((row) => row !== null) ? replaceRevisedRows(series, from, rows) : null;
 }
 
+/** Blanks the cancelled ones of `ranges`. Deleting one would take another device's edit with it. */
+function clearCancellations({ root }: Series, ranges: readonly Override[]): Override[] {
+  const blankFields = { rrule: null, original_schedule: null, cancelled: false, sequence: 0 };
+  return ranges.map((range) =>
+    range.cancelled ? { ...resetProperties(range, root, EVENT_PROPERTIES), ...blankFields } : range,
+  );
+}
+
 /**
  * Replaces the dates with those of the endless `rrule` from `start`. The offset between the date
  * and the original date of `targetSlot` carries on, because the new pattern passes through its part.
@@ -137,7 +146,7 @@ export function setSeriesPattern(
 
   return replaceRevisedRows(series, from, [
     setSchedule(firstRow, { date: start, rrule, original_schedule }),
-    ...laterRanges.filter((range) => !range.cancelled).map(removeSchedule),
+    ...clearCancellations(series, laterRanges).map(removeSchedule),
   ]);
 }
 
@@ -155,9 +164,9 @@ export function getSeriesEnd({ parts }: Series): RuleEnd {
     : getRuleEnd(lastPart.schedule.rrule);
 }
 
-/** `series` without the cancelled ranges, and without any end that leaves a gap before a part. */
+/** `series` without cancelled ranges, and without any end that leaves a gap before a part. */
 function removeEarlyEnds(series: Series): Series {
-  const ranges = series.ranges.filter((range) => !range.cancelled);
+  const ranges = clearCancellations(series, series.ranges);
   const { parts } = resolveSeries(series.root, ranges);
   function removeEarlyEnd<Event extends CalendarEvent>(row: Event): Event {
     const index = parts.findLastIndex(({ scheduleRow }) => scheduleRow.id === row.id);
@@ -185,10 +194,11 @@ export function setSeriesEnd(series: Series, { until, count }: RuleEnd): Series 
   const rrule = setRuleEnd(scheduleRow.rrule, { until, count: remainingCount });
   const setRule = <Event extends CalendarEvent>(row: Event) =>
     row.id === scheduleRow.id ? { ...row, rrule } : row;
-  return resolveSeries(
-    setRule(root),
-    ranges.filter((range) => range.original_date <= firstSlot.originalDate).map(setRule),
-  );
+  const isKept = (range: Override) =>
+    range.original_date <= firstSlot.originalDate ||
+    (range.rrule === null &&
+      findScheduleSlot(setRule(scheduleRow), 'originalDate', range.original_date) !== null);
+  return resolveSeries(setRule(root), ranges.filter(isKept).map(setRule));
 }
 
 /** Whether a part starts before the previous one has ended. */

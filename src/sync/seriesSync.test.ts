@@ -412,6 +412,18 @@ describe.each([
     });
   });
 
+  test.each([
+    ['FREQ=WEEKLY;COUNT=3', [null, null, 'Sing']],
+    ['FREQ=WEEKLY;INTERVAL=2;COUNT=3', [null, 'Sing', 'Sing']],
+  ])('a note survives a deletion that the rule %s takes back', async (rrule, notes) => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.delete('02-15', 'following'),
+      editB: noteFromThird,
+      finishA: (calendar) => calendar.edit('02-01', 'all', { rrule }),
+    });
+    expect(calendar.listValues('note')).toEqual(notes);
+  });
+
   test('a later end fills the gap before a note that outlived an earlier end', async () => {
     const calendar = await mergeNoteWithRule('FREQ=WEEKLY;COUNT=1');
     calendar.edit('02-01', 'all', { rrule: 'FREQ=WEEKLY;COUNT=4' });
