@@ -49,5 +49,10 @@ export function mayBeHiddenEventLine(write, actions, state) {
     liveRows.some((row) => (row.rrule !== null || row.this_and_following) && hasLine(row)) &&
     expandEvents(liveRows, CALENDAR_RANGE).some(({ event }) => hasLine(event));
 
-  return isRemovedJointly || hasNewerRemoval || isOnDeletedOccurrences;
+  const isStored = (source) => selectRows(source, 'events').some(hasLine);
+  const isUndone = actions.some(
+    ({ name, before, after }) => name === 'undo' && isStored(before) && !isStored(after),
+  );
+
+  return isRemovedJointly || hasNewerRemoval || isOnDeletedOccurrences || isUndone;
 }
