@@ -237,6 +237,15 @@ describe.each([
       expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'Garden', color: 'rose' }]);
     });
 
+    test("on both, deleted on A and then renamed on B, keeps A's to-dos", async () => {
+      addToNamedList(deviceA, 'Garden');
+      createEmptyList(deviceB, 'Garden', 'rose');
+      commitLater(deviceA, [deleteRow('todo_lists', getListId(deviceA))]);
+      commitLater(deviceB, [updateRow('todo_lists', getListId(deviceB), { title: 'Yard' })]);
+      await syncDevices();
+      expect(listOpenTodos(deviceB)).toMatchObject([{ list_id: getListId(deviceB) }]);
+    });
+
     test('and deleted can be named again on a device that signed in afterwards', async () => {
       createEmptyList(deviceA, 'Garden', 'teal');
       await deviceA.sync();

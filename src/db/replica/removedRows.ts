@@ -13,6 +13,7 @@ import {
 import type { Row, TableName } from '@domain/records/types';
 import { buildWholeRowOp } from '@domain/sync/ops';
 import type { Change, PullResponse, UpsertOp } from '@domain/sync/protocol';
+import { getLaterStamp } from '@domain/sync/stamps';
 import { formatKey, listOwnerKeys, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
 
 import { findRow } from '../buckets';
@@ -150,7 +151,7 @@ export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: strin
     // The server may keep a recovered parent deleted, so a link waits until its parent is pulled.
     const parentSource = entry.isUnlink ? pulledRecords : transaction;
     const parentRow = entry.parent && parentSource.getRow(entry.parent.table, entry.parent.id);
-    const isReused = isParentIdReused(entry, parentRow, reuseByKey);
+    const isReused = isParentIdReused(entry, parentRow, stampIndex, reuseByKey);
     if (entry.parent && !entry.isUnlink) {
       reuseByKey.set(`${getEntryKey(entry)}/${row.created_at}`, isReused);
     }
@@ -188,13 +189,18 @@ export function pruneRemovedRows(replica: Replica): Replica {
  * was itself removed by a cascade, and so is in `reuseByKey`, is new only if its own parent is.
  */
 function isParentIdReused(
-  { parent }: RemovedRow,
+  { parent, removedAt }: RemovedRow,
   parentRow: Row | undefined,
+  stampIndex: StampIndex,
   reuseByKey: ReadonlyMap<string, boolean>,
 ): boolean {
   if (!parent) return false;
   const { createdAt } = parent;
-  const isNewer = Boolean(parentRow && createdAt && parentRow.created_at > createdAt);
+  // Another device's creation from before the delete is the same parent, and has no `reset_stamp`.
+  const stamps = stampIndex.getStamps(parent);
+  const threshold =
+    createdAt && stamps && !stamps.reset_stamp ? getLaterStamp(createdAt, removedAt) : createdAt;
+  const isNewer = Boolean(parentRow && threshold && parentRow.created_at > threshold);
   return reuseByKey.get(`${formatKey(parent)}/${createdAt}`) ?? isNewer;
 }
 
