@@ -1,9 +1,13 @@
+import type { Change, SyncOp } from './protocol';
+import { inferStamps } from './rowStamps';
 import { getLaterStamp, UNWRITTEN_STAMP, type RowStamps } from './stamps';
 import type { Instant } from '../dates/instant';
 import type { Row } from '../records/types';
 
 // A skip unticks every step of a to-do, also those whose ticks its device has not pulled. It has a
 // stamp of its own, because a write to each step would bring back the ones that were removed.
+
+type PulledRow = Extract<Change, { op: 'upsert' }>;
 
 export function stampSkip<Stamps extends RowStamps>(stamps: Stamps, stamp: Instant): Stamps {
   return { ...stamps, skip_stamp: getLaterStamp(stamps.skip_stamp ?? UNWRITTEN_STAMP, stamp) };
@@ -17,4 +21,13 @@ export function clearSkippedTicks(row: Row, { skip_stamp, item_stamps }: RowStam
     return tickStamp && tickStamp < skip_stamp ? { ...item, done: false } : item;
   });
   return { ...row, checklist };
+}
+
+/** `change` with the effect on its ticks of the last skip among the row's unacknowledged `ops`. */
+export function applyPendingSkip(change: PulledRow, ops: readonly SyncOp[]): PulledRow {
+  const skip = ops.findLast((op) => op.op === 'upsert' && op.is_skip);
+  if (!skip) return change;
+  const { table, payload } = change;
+  const stamps = stampSkip(change.stamps ?? inferStamps(table, payload), skip.payload.updated_at);
+  return { ...change, payload: clearSkippedTicks(payload, stamps), stamps };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { updateRow } from '@domain/records/mutations';
+import { deleteRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, rescheduleTodo, skipTodo, toggleChecklistItem } from '@domain/todos/actions';
 import { createChecklistItem } from '@domain/todos/checklist';
 
@@ -87,6 +87,20 @@ describe.each([
     tickStep();
     skipRound();
     moveRound();
+    expect(await mergeSteps()).toEqual([milk]);
+  });
+
+  test('lose that tick also if the skip was made during a pull and its delete loses', async () => {
+    tickStep();
+    moveRound();
+    const { pullChanges } = tablet.api;
+    jest.spyOn(tablet.api, 'pullChanges').mockImplementationOnce((token, cursor) => {
+      skipRound();
+      return pullChanges(token, cursor);
+    });
+    await group.sync(tablet);
+    group.commit(tablet, deleteRow('todos', todo.id));
+    group.commit(phone, updateRow('todos', todo.id, { title: 'Market' }));
     expect(await mergeSteps()).toEqual([milk]);
   });
 

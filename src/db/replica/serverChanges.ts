@@ -18,6 +18,7 @@ import {
   type UpsertOp,
 } from '@domain/sync/protocol';
 import { clampRow, inferStamps, stampEdit, stampRowChange } from '@domain/sync/rowStamps';
+import { applyPendingSkip } from '@domain/sync/skippedTicks';
 import { getLaterStamp, UNWRITTEN_STAMP } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
@@ -173,7 +174,7 @@ function applyServerChanges({ records, sync }: Replica, changes: readonly Change
   for (const change of changes) {
     const key = getOpKey(change);
     const ops = pendingOps.get(formatKey(key)) ?? [];
-    const pulled = change.op === 'upsert' ? change : undefined;
+    const pulled = change.op === 'upsert' ? applyPendingSkip(change, ops) : undefined;
     const row = overlayPendingOps(pulled?.payload, ops);
     transaction.setRow(key.table, key.id, row);
     if (!pulled || !row) continue;
