@@ -135,7 +135,7 @@ function restoreIncrement(
     (remainderStamp <= check_undo_stamp || increments.every(({ id }) => id !== remainderId));
   if (!hasLostRemainder) return increments;
 
-  const dailyAmount = findDailyAmount(workingSet, day, checkStamp);
+  const dailyAmount = findDailyAmount(workingSet, day, check?.row?.created_at);
   if (!dailyAmount) return day.increments;
   const earlierSteps = increments.filter(({ id }) => getStamp(id) <= remainderStamp);
   const amount = sumAmounts([dailyAmount, ...earlierSteps.map((step) => -step.amount)]);
@@ -150,8 +150,7 @@ function getAmountStamp(day: RoutineDayRow, { item_stamps }: MergeState): Instan
 
 /**
  * Inserts a check for each day that reaches its daily amount with increments that the op's device has
- * not seen, or after an uncheck. Retracts such a check once the day falls short again. `ops` must
- * already be merged.
+ * not seen, and retracts such a check once the day falls short again. `ops` must already be merged.
  */
 export function buildImpliedCheckOps(workingSet: WorkingSet, ops: readonly ValidOp[]): ValidOp[] {
   return listIncrementOps(ops).flatMap((op): ValidOp[] => {
@@ -172,9 +171,7 @@ export function buildImpliedCheckOps(workingSet: WorkingSet, ops: readonly Valid
       return [{ ...header, op: 'delete', is_retraction: true, payload }];
     }
 
-    const isMergedAmount = amount !== (op.payload as RoutineDayRow).amount;
-    const wasUnchecked = check && !check.state.is_retracted && !check.state.cascaded_from;
-    if (amount < dailyAmount || !(isMergedAmount || wasUnchecked)) return [];
+    if (amount < dailyAmount || amount === (op.payload as RoutineDayRow).amount) return [];
     const payload = buildRoutineCheck(
       day.routine_id,
       day.date,
