@@ -101,8 +101,7 @@ export function placeByOriginalDate(
     const values = getEditedValues(edit, exception, slotShift || ruleShift);
 
     const isBeforeEnd = until !== null && values.date <= until && !row.cancelled;
-    const staysDetached = !part && !row.cancelled;
-    if (slot || staysDetached || isBeforeEnd) rows.push(placeException(revised, row, slot, values));
+    if (slot || !part || isBeforeEnd) rows.push(placeException(revised, row, slot, values));
     else dropped.push(exception);
   }
   return { rows, dropped };

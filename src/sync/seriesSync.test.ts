@@ -424,6 +424,19 @@ describe.each([
     expect(calendar.listValues('note')).toEqual(notes);
   });
 
+  test('a move of all does not repeat the delete of an occurrence past the end', async () => {
+    const calendar = await mergeEdits({
+      prepare(calendar) {
+        calendar.move('02-22', '02-03');
+        calendar.delete('02-15', 'following');
+      },
+      editA: (calendar) => calendar.delete('02-03', 'this'),
+      editB: (calendar) => calendar.edit('02-03', 'this', { note: 'Sing' }),
+      finishA: (calendar) => calendar.move('02-01', '01-31', 'all'),
+    });
+    expect(calendar.listValues('note')).toEqual([null, 'Sing', null]);
+  });
+
   test('a later end fills the gap before a note that outlived an earlier end', async () => {
     const calendar = await mergeNoteWithRule('FREQ=WEEKLY;COUNT=1');
     calendar.edit('02-01', 'all', { rrule: 'FREQ=WEEKLY;COUNT=4' });
