@@ -28,7 +28,7 @@ import {
   type SyncRecord,
 } from './syncRecord';
 import type { Instant } from '../dates/instant';
-import { listParentLinks, pickFields } from '../records/tables';
+import { getTableDefinition, listParentLinks, pickFields } from '../records/tables';
 import type { Row } from '../records/types';
 import { parseRow } from '../records/validation';
 
@@ -141,9 +141,10 @@ function createRecord(
   const hasHistory = isCopy(op) ? op.stamps : tombstone || op.changed || isInsert(op);
   if (hasHistory) state.has_history = true;
   if (isInsert(op)) state.is_generated = true;
-  // A rename that preceded a user's delete must not rename the list that was created after it.
-  if (op.table === 'todo_lists' && state.reset_stamp && !tombstone?.state.is_retracted) {
-    state.field_stamps = raiseStamps(state.field_stamps ?? {}, ['title'], state.reset_stamp);
+  // An edit that preceded a user's delete must not overwrite the initial values of the new row.
+  if (state.reset_stamp && !tombstone?.state.is_retracted) {
+    const fields = Object.keys(getTableDefinition(op.table).getInitialValues?.(op.payload) ?? {});
+    state.field_stamps = raiseStamps(state.field_stamps ?? {}, fields, state.reset_stamp);
   }
   return { table: op.table, id: op.row_id, row: op.payload, state };
 }
