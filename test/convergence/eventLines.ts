@@ -16,31 +16,39 @@ export function mayBeHiddenEventLine(write, actions, state) {
 
   const hasLine = ({ note }) => splitLines(note).some((line) => key.endsWith(line));
 
-  /** The occurrences that show the line, each as the id that its exception would have. */
-  function listShowingIds(source) {
+  /** The original dates of the occurrences that show the line. */
+  function listShowingDates(source) {
     return listOccurrences(source)
       .filter(({ event }) => hasLine(event))
       .map(({ event, date }) => selectEventTarget(source, event.id, date))
       .filter(({ draft }) => key.includes(draft.series_id ?? draft.id))
-      .map(({ exception, draft }) => exception?.row.id ?? draft.id);
+      .map(({ exception, draft }) => exception?.row.original_date ?? draft.date);
   }
 
-  function listRemovedIds({ before, after }) {
-    const remainingIds = listShowingIds(after);
-    const ids = listShowingIds(before);
-    return remainingIds.length < ids.length ? ids.filter((id) => !remainingIds.includes(id)) : [];
+  function listRemovedDates({ before, after }) {
+    const remainingDates = listShowingDates(after);
+    const dates = listShowingDates(before);
+    if (remainingDates.length >= dates.length) return [];
+    return dates.filter((date) => !remainingDates.includes(date));
   }
 
-  const removedIds = actions.flatMap(listRemovedIds);
-  const isRemovedJointly = listShowingIds(write.action.after).every((id) =>
-    removedIds.includes(id),
+  const removedDates = actions.flatMap(listRemovedDates);
+  // "This and following" also covers the dates that only another device's repeat has.
+  const removingRanges = actions
+    .filter((action) => listRemovedDates(action).length > 0)
+    .flatMap(({ after }) => selectRows(after, 'events'))
+    .filter((row) => row.this_and_following && hasLine(row.inherited) && !hasLine(row));
+  const isRemovedJointly = listShowingDates(write.action.after).every(
+    (date) =>
+      removedDates.includes(date) || removingRanges.some((row) => row.original_date <= date),
   );
 
   const hasNewerRemoval = actions
     .filter((action) => OCCURRENCE_REMOVALS.includes(action.name))
     .filter((action) => !isCertainlyLater(write, { action }))
     .some(
-      (action) => listRemovedIds(action).length > 0 || listShowingIds(action.before).length === 0,
+      (action) =>
+        listRemovedDates(action).length > 0 || listShowingDates(action.before).length === 0,
     );
 
   // An edit of several occurrences restores none that were deleted before it.
