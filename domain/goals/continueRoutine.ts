@@ -11,9 +11,7 @@ import {
 import { deriveId, isDerivedId } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Break, Goal, Routine } from '../records/types';
-import { buildRow } from '../records/validation';
-import { getBreakRange } from '../routines/breakRanges';
-import { deriveSkipId, endBreak } from '../routines/breaks';
+import { deriveSkipId, skipDays } from '../routines/breaks';
 import { buildRoutineCheck } from '../routines/checks';
 import { getContinuationId } from '../routines/lineage';
 import type { RoutineLog } from '../routines/routineLog';
@@ -55,46 +53,10 @@ function copyDays(
 }
 
 /**
- * Gives `continued` the breaks that last until its start. One that the user added moves, so that
- * another device's edit still reaches it, and leaves a copy of its earlier days. The id of any other
- * derives from its routine and first day, so it is created anew, as another device would create it.
- */
-function continueBreaks(log: RoutineLog, continued: Routine, now: Instant): Mutation[] {
-  const { routine } = log;
-  const { id: routine_id, start_date: start } = continued;
-  const copies: Break[] = [];
-
-  function insertCopy(fields: Pick<Break, 'start_date' | 'end_date'>): Mutation {
-    const id = deriveSkipId(routine_id, fields.start_date, copies);
-    const copy = buildRow('breaks', { ...fields, id, routine_id }, now);
-    copies.push(copy);
-    return insertRow('breaks', copy);
-  }
-
-  function transferBreak(row: Break): Mutation[] {
-    if (row.routine_id === null || getBreakRange(row).end < start) return [];
-    if (isDerivedId(row.id)) return [...endBreak(row, start), insertCopy(row)];
-
-    const move = updateRow('breaks', row.id, { routine_id });
-    if (row.start_date >= start) return [move];
-    const id = deriveId(row.routine_id, row.id);
-    return [
-      move,
-      insertRow('breaks', { ...row, id, created_at: now, end_date: addDays(start, -1) }),
-    ];
-  }
-
-  const gap = findGap(routine, { ...continued, start_date: routine.start_date }, toLocalDate(now));
-  return [
-    ...log.breaks.flatMap(transferBreak),
-    ...(gap && gap.end >= start ? [insertCopy({ start_date: gap.start, end_date: gap.end })] : []),
-  ];
-}
-
-/**
- * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks, day rows and
- * breaks from that day on. The original gets `closingDate` as its end. A routine that has not started
- * is moved instead. The days since an ended one was last due become a break.
+ * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks and day rows from
+ * that day on. The original gets `closingDate` as its end, and keeps its breaks, which apply to both.
+ * A routine that has not started is moved instead. The days since an ended one was last due become a
+ * break.
  */
 export function continueRoutine(continuation: Continuation, now: Instant): Mutation[] {
   const { log, closingDate, targetGoal } = continuation;
@@ -115,12 +77,13 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
     updated_at: now,
     earlier_frequencies: routine.earlier_frequencies.filter(({ end_date }) => end_date >= start),
   };
+  const gap = findGap(routine, { ...continued, start_date: routine.start_date }, toLocalDate(now));
 
   return [
     updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
     insertRow('routines', continued),
     ...copyDays(log, continued, now),
-    ...continueBreaks(log, continued, now),
+    ...(gap && gap.end >= start ? skipDays(log, gap, now) : []),
   ];
 }
 
@@ -147,11 +110,32 @@ export function backdateContinuation(
   ];
 }
 
+/** `losesPredecessor` is false if only routines before its direct predecessor are deleted. */
+export type SurvivingContinuation = { log: RoutineLog; losesPredecessor: boolean };
+
+/**
+ * A break that the user added to the direct predecessor moves, so that another device's edit still
+ * reaches it. Any other is copied, under an id that is the same on every device.
+ */
+function transferBreak({ routine, lineage }: RoutineLog, row: Break, now: Instant): Mutation {
+  if (!isDerivedId(row.id) && row.routine_id === lineage?.predecessors.at(-1)?.id) {
+    return updateRow('breaks', row.id, { routine_id: routine.id });
+  }
+  const id = isDerivedId(row.id)
+    ? deriveSkipId(routine.id, row.start_date, [])
+    : deriveId(routine.id, row.id);
+  return insertRow('breaks', { ...row, id, routine_id: routine.id, created_at: now });
+}
+
 /** Stores under a continuation what its `log` reads from predecessors, before one of them is deleted. */
-export function copyInheritedRows(log: RoutineLog, now: Instant): Mutation[] {
-  const { routine, dayRows, breaks } = log;
+export function copyInheritedRows(
+  { log, losesPredecessor }: SurvivingContinuation,
+  now: Instant,
+): Mutation[] {
+  const { routine, dayRows } = log;
   const isInherited = ({ routine_id }: Pick<Break, 'routine_id'>) =>
     routine_id !== null && routine_id !== routine.id;
+  const breaks = losesPredecessor ? log.breaks.filter(isInherited) : [];
   return [
     ...copyDays(log, routine, now),
     ...[...dayRows.values()]
@@ -164,11 +148,6 @@ export function copyInheritedRows(log: RoutineLog, now: Instant): Mutation[] {
           planned,
         }),
       ),
-    ...breaks.filter(isInherited).map((row) => {
-      const id = isDerivedId(row.id)
-        ? deriveSkipId(routine.id, row.start_date, [])
-        : deriveId(routine.id, row.id);
-      return insertRow('breaks', { ...row, id, routine_id: routine.id, created_at: now });
-    }),
+    ...breaks.map((row) => transferBreak(log, row, now)),
   ];
 }

@@ -141,15 +141,6 @@ function listGapBreaks(earlier: Routine, later: Routine): Break[] {
   return [buildRow('breaks', { ...fields, id: deriveId(earlier.id, 'gap') }, later.updated_at)];
 }
 
-/** Whether `part` is what carrying a routine on has left of the break `whole`. */
-function isFirstPartOf(part: Break, whole: Break): boolean {
-  return (
-    whole.routine_id !== null &&
-    whole.start_date === part.start_date &&
-    getBreakRange(whole).end > getBreakRange(part).end
-  );
-}
-
 function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
   const dayRows = joinDayRows(earlier, later);
   const checks = [
@@ -157,9 +148,7 @@ function joinRows(earlier: RoutineRows, later: RoutineRows): RoutineRows {
     ...earlier.checks,
     ...later.checks,
   ];
-  const earlierBreaks = earlier.breaks.filter(
-    (row) => row.routine_id !== null && !later.breaks.some((other) => isFirstPartOf(row, other)),
-  );
+  const earlierBreaks = earlier.breaks.filter(({ routine_id }) => routine_id !== null);
 
   return {
     routine: joinRoutines(earlier.routine, later.routine),

@@ -33,8 +33,8 @@ export function useConfirmedDelete(table: TableName) {
     if (message !== null && !(await confirm({ ...request, message }))) return false;
 
     const mutations = [
-      ...selectSurvivingContinuations(store.getState(), ids).flatMap((log) =>
-        copyInheritedRows(log, getNow()),
+      ...selectSurvivingContinuations(store.getState(), ids).flatMap((continuation) =>
+        copyInheritedRows(continuation, getNow()),
       ),
       ...ids.map((id) => deleteRow(table, id)),
     ];

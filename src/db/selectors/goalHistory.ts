@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sumBy } from '@domain/collections';
 import { getLatestDate, isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { getActualRange, isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
+import type { SurvivingContinuation } from '@domain/goals/continueRoutine';
 import type { DeletionCounts } from '@domain/goals/deletion';
 import { toReopenedGoal } from '@domain/goals/statusChange';
 import type { Id } from '@domain/records/ids';
@@ -87,14 +88,16 @@ export function selectMovableLogs(state: RootState, goalId: Id): RoutineLog[] {
 }
 
 /** The continuations that outlast a predecessor if the visions, goals or routines `ids` are deleted. */
-export function selectSurvivingContinuations(state: RootState, ids: readonly Id[]): RoutineLog[] {
+export function selectSurvivingContinuations(state: RootState, ids: readonly Id[]): SurvivingContinuation[] {
   const isDeleted = ({ id, goal_id }: Routine) =>
     [id, goal_id, selectRow(state, 'goals', goal_id)?.vision_id].some(
       (ownerId) => ownerId && ids.includes(ownerId),
     );
-  return [...getPredecessors(state.records.routines).keys()]
-    .flatMap((id) => selectRoutineLog(state, id) ?? [])
-    .filter(({ routine, lineage }) => !isDeleted(routine) && lineage?.predecessors.some(isDeleted));
+  return [...getPredecessors(state.records.routines)].flatMap(([id, predecessor]) => {
+    const log = selectRoutineLog(state, id);
+    const isSurviving = log && !isDeleted(log.routine) && log.lineage?.predecessors.some(isDeleted);
+    return isSurviving ? { log, losesPredecessor: isDeleted(predecessor) } : [];
+  });
 }
 
 /** Includes the rows that `routine` inherits from its predecessors. */
@@ -128,15 +131,30 @@ export function selectGoalDiaryEntries(state: RootState, goal: CompletedGoal): D
   return selectRangeDiaryEntries(state, getActualRange(goal)).reverse();
 }
 
-/** Counts the rows that depend on `routines`. */
+/** A day from the start of a continuation on counts for that one, wherever its rows are stored. */
+function selectDayCounts(state: RootState, routine: Routine) {
+  const log = selectRoutineLog(state, routine.id);
+  const continuation = selectContinuation(state, routine);
+  const isOwnDate = (date: LocalDate) => !continuation || date < continuation.start_date;
+  const storedDates = selectChecks(state, routine).map(({ date }) => date);
+  const loggedDays = [...(log?.dayRows.values() ?? [])].filter(isLoggedDay);
+  return {
+    checkCount: new Set([...storedDates, ...(log?.checkDates ?? [])].filter(isOwnDate)).size,
+    loggedDayCount: loggedDays.filter(({ date }) => isOwnDate(date)).length,
+  };
+}
+
+/** Counts the rows that are lost with `routines`. */
 export function selectRoutineHistoryCounts(state: RootState, routines: readonly Routine[]) {
-  const dayRows = routines.flatMap(({ id }) => selectBucketRows(state, 'routine_days', id));
-  const breaks = selectRows(state, 'breaks').filter(({ routine_id }) =>
-    routines.some(({ id }) => id === routine_id),
+  const ids = routines.map(({ id }) => id);
+  const dayCounts = routines.map((routine) => selectDayCounts(state, routine));
+  const keptBreaks = selectSurvivingContinuations(state, ids).flatMap(({ log }) => log.breaks);
+  const breaks = selectRows(state, 'breaks').filter(
+    (row) => row.routine_id !== null && ids.includes(row.routine_id) && !keptBreaks.includes(row),
   );
   return {
-    checkCount: sumBy(routines, (routine) => selectChecks(state, routine).length),
-    loggedDayCount: dayRows.filter(isLoggedDay).length,
+    checkCount: sumBy(dayCounts, (counts) => counts.checkCount),
+    loggedDayCount: sumBy(dayCounts, (counts) => counts.loggedDayCount),
     breakCount: breaks.length,
   };
 }

@@ -18,7 +18,7 @@ export function createLinkAction(table, field, parentTable) {
 export function createDeleteAction(table) {
   return ({ state, now, withRow }) =>
     withRow(table, ({ id }) => [
-      ...selectSurvivingContinuations(state, [id]).flatMap((log) => copyInheritedRows(log, now)),
+      ...selectSurvivingContinuations(state, [id]).flatMap((continuation) => copyInheritedRows(continuation, now)),
       deleteRow(table, id),
     ]);
 }
