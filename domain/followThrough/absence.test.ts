@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   excludesInactiveRange,
   findInactiveRange,
@@ -5,7 +7,7 @@ import {
   listActivityDates,
 } from './absence';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
-import { buildRoutine, buildRoutineDay, buildTodo } from '../../test/support/rows';
+import { buildDiaryEntry, buildGoal, buildRoutine, buildRoutineDay, buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 
 const TODAY = '2027-01-15';
@@ -57,6 +59,24 @@ describe('listActivityDates', () => {
     expect(listActivityDates('todos', [todo], TODAY)).toEqual(['2027-01-09', '2027-01-03']);
   });
 
+  test.each([
+    ['diary_entries', buildDiaryEntry(randomUUID(), { date: '2027-01-12', body: 'Exam day' })],
+    ['routine_days', buildRoutineDay(buildRoutine(), '2027-01-12', { note: 'Bring spikes' })],
+  ])('counts a row of %s for a later date on the day of its writing', (table, row) => {
+    const instant = resolveInstant('2027-01-05', '12:00');
+    const rows = [{ ...row, created_at: instant, updated_at: instant }];
+    expect(listActivityDates(table, rows, TODAY)).toEqual(['2027-01-05']);
+  });
+
+  test('does not count a closing day that was set back', () => {
+    const goal = {
+      ...buildGoal({ status: 'achieved', completed_on: '2027-01-12' }),
+      created_at: resolveInstant('2027-01-05', '12:00'),
+      updated_at: resolveInstant(TODAY, '12:00'),
+    };
+    expect(listActivityDates('goals', [goal], TODAY)).toEqual(['2027-01-05']);
+  });
+
   test('does not count a day that was only planned', () => {
     const day = buildRoutineDay(buildRoutine(), '2027-01-12', { planned: true });
     expect(listActivityDates('routine_days', [day], TODAY)).toEqual([]);
@@ -64,6 +84,8 @@ describe('listActivityDates', () => {
 });
 
 describe('hasMissedDay from Monday to Thursday', () => {
+  const range = { start: '2027-01-11', end: '2027-01-14' };
+
   test.each([
     ['a daily routine', {}, true],
     ['a daily routine on a break', { breaks: [['2027-01-11', null]] }, false],
@@ -73,7 +95,11 @@ describe('hasMissedDay from Monday to Thursday', () => {
     ['a monthly quota', buildMonthly(2), false],
     ['an achieved goal', { goal: { status: 'achieved', completed_on: TODAY } }, false],
   ])('for %s', (_, fields, expected) => {
-    const range = { start: '2027-01-11', end: '2027-01-14' };
     expect(hasMissedDay(buildLog(fields), range, TODAY, 'mon')).toBe(expected);
+  });
+
+  test('for a routine that was carried on from an achieved goal', () => {
+    const log = buildLog({ goal: { status: 'achieved', completed_on: TODAY } });
+    expect(hasMissedDay({ ...log, isContinued: true }, range, TODAY, 'mon')).toBe(true);
   });
 });

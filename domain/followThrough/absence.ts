@@ -12,8 +12,7 @@ import {
 import type { Goal, Row, TableName, Todo } from '../records/types';
 import { getPeriodCount } from '../routines/dueRule';
 import { getExpectation } from '../routines/expectation';
-import { isLoggedDay } from '../routines/routineDays';
-import { isCheckedOn, type RoutineLog } from '../routines/routineLog';
+import { isCheckedOn, isEndedByGoal, type RoutineLog } from '../routines/routineLog';
 
 const MIN_ABSENCE_DAY_COUNT = 4;
 
@@ -47,6 +46,12 @@ function listCreationDates(rows: readonly { created_at: Instant }[], today: Loca
   return listLatestLocalDates(instants, today);
 }
 
+/** For rows whose own date can lie before or after the day on which they were written. */
+function listWriteDates(rows: readonly Row[], today: LocalDate) {
+  const instants = rows.flatMap(({ created_at, updated_at }) => [created_at, updated_at]);
+  return listLatestLocalDates(instants, today);
+}
+
 function listDoneDates(todos: readonly Todo[], today: LocalDate) {
   const instants = todos.map(({ done_at }) => done_at);
   return listLatestLocalDates(instants, today);
@@ -57,19 +62,19 @@ const ACTIVITY_DATE_GETTERS: DateGetters = {
   users: (users) => users.map((user) => user.absence_dismissed_on),
   visions: listCreationDates,
   vision_reviews: listOwnDates,
-  goals: (goals, today) => [
-    ...listCreationDates(goals, today),
-    ...goals.map((goal) => goal.completed_on),
-  ],
+  goals: listWriteDates,
   goal_entries: listOwnDates,
   routines: listCreationDates,
   routine_checks: listOwnDates,
-  routine_days: (days) => listOwnDates(days.filter(isLoggedDay)),
+  routine_days: (days, today) => [
+    ...listOwnDates(days.filter(({ amount }) => amount !== null)),
+    ...listWriteDates(days.filter(({ note }) => note), today),
+  ],
   breaks: listCreationDates,
   events: listCreationDates,
   todo_lists: listCreationDates,
   todos: (todos, today) => [...listCreationDates(todos, today), ...listDoneDates(todos, today)],
-  diary_entries: listOwnDates,
+  diary_entries: listWriteDates,
   import_sources: () => [],
   import_logs: () => [],
 };
@@ -130,7 +135,7 @@ export function hasMissedDay(
   today: LocalDate,
   weekStart: WeekStart,
 ): boolean {
-  if (log.goal.status !== 'active') return false;
+  if (isEndedByGoal(log)) return false;
   const start = getLatestDate(range.start, log.activeRange.start);
   for (let date = start; date <= range.end; date = addDays(date, 1)) {
     if (isMissedOn(log, date, today, weekStart)) return true;

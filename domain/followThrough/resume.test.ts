@@ -86,6 +86,11 @@ test('countKeptStreaks omits a streak that only the break would start', () => {
   expect(countKeptStreaks([log], userId, absence, 'mon')).toBe(0);
 });
 
+test('countKeptStreaks omits a routine that ended during the absence', () => {
+  const log = buildLog({ checks: ['2027-01-29'], end_date: '2027-02-05' });
+  expect(countKeptStreaks([log], userId, absence, 'mon')).toBe(0);
+});
+
 test('listCheckableDates omits rest days', () => {
   const log = buildLog(buildWeekdays(1));
   expect(listCheckableDates(log, absence)).toEqual(['2027-02-01', '2027-02-08']);

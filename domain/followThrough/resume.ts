@@ -17,7 +17,7 @@ import { buildRow } from '../records/validation';
 import { listBreakRanges } from '../routines/breakRanges';
 import { canSkipOn } from '../routines/breaks';
 import { addCheck } from '../routines/checks';
-import { getLifetimeLog, type RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, isEndedByGoal, omitPredecessors, type RoutineLog } from '../routines/routineLog';
 import { getCurrentStreak } from '../routines/streaks';
 import { rescheduleTodo } from '../todos/actions';
 import { sortTodos } from '../todos/sorting';
@@ -41,7 +41,7 @@ function buildAbsenceBreak(userId: Id, { start, end }: DateRange, now: Instant):
   return buildRow('breaks', { id, start_date: start, end_date: end }, now);
 }
 
-/** The streaks that `absence` ends, and that a break over it would keep. */
+/** The streaks of ongoing routines that `absence` ends, and that a break over it would keep. */
 export function countKeptStreaks(
   logs: readonly RoutineLog[],
   userId: Id,
@@ -52,7 +52,10 @@ export function countKeptStreaks(
   const row = buildAbsenceBreak(userId, absence, resolveInstant(returnDate, '00:00'));
   const getLength = (log: RoutineLog, date = returnDate) =>
     getCurrentStreak(log, date, weekStart).length;
-  return logs.map(getLifetimeLog).filter((log) => {
+  const ongoingLogs = omitPredecessors(logs).filter(
+    (log) => !isEndedByGoal(log) && (log.isContinued || log.activeRange.end >= returnDate),
+  );
+  return ongoingLogs.map(getLifetimeLog).filter((log) => {
     const breakRanges = listBreakRanges([...log.breaks, row], log.checkDates);
     return getLength(log, absence.start) > 0 && getLength({ ...log, breakRanges }) > getLength(log);
   }).length;
