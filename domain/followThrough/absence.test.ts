@@ -7,7 +7,13 @@ import {
   listActivityDates,
 } from './absence';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
-import { buildDiaryEntry, buildGoal, buildRoutine, buildRoutineDay, buildTodo } from '../../test/support/rows';
+import {
+  buildDiaryEntry,
+  buildGoal,
+  buildRoutine,
+  buildRoutineDay,
+  buildTodo,
+} from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 
 const TODAY = '2027-01-15';

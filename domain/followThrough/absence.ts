@@ -68,7 +68,10 @@ const ACTIVITY_DATE_GETTERS: DateGetters = {
   routine_checks: listOwnDates,
   routine_days: (days, today) => [
     ...listOwnDates(days.filter(({ amount }) => amount !== null)),
-    ...listWriteDates(days.filter(({ note }) => note), today),
+    ...listWriteDates(
+      days.filter(({ note }) => note),
+      today,
+    ),
   ],
   breaks: listCreationDates,
   events: listCreationDates,

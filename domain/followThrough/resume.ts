@@ -17,7 +17,12 @@ import { buildRow } from '../records/validation';
 import { listBreakRanges } from '../routines/breakRanges';
 import { canSkipOn } from '../routines/breaks';
 import { addCheck } from '../routines/checks';
-import { getLifetimeLog, isEndedByGoal, omitPredecessors, type RoutineLog } from '../routines/routineLog';
+import {
+  getLifetimeLog,
+  isEndedByGoal,
+  omitPredecessors,
+  type RoutineLog,
+} from '../routines/routineLog';
 import { getCurrentStreak } from '../routines/streaks';
 import { rescheduleTodo } from '../todos/actions';
 import { sortTodos } from '../todos/sorting';

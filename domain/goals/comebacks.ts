@@ -7,7 +7,7 @@ import {
   type LocalDate,
 } from '../dates/localDate';
 import { countExpectedChecks } from '../routines/expectation';
-import type { RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, omitPredecessors, type RoutineLog } from '../routines/routineLog';
 
 /** The first check after `gapDayCount` days without one. */
 export type Comeback = { date: LocalDate; gapDayCount: number };
@@ -28,8 +28,7 @@ function hasBreak(logs: readonly RoutineLog[], gap: DateRange): boolean {
   });
 }
 
-/** `logs` are one goal's routines. A comeback ends a break or a lapse of all of them. Ascending. */
-export function listComebacks(logs: readonly RoutineLog[]): Comeback[] {
+function listGapEnds(logs: readonly RoutineLog[]): Comeback[] {
   const checkDates = [...new Set(logs.flatMap((log) => log.checkDates))].sort();
   return checkDates.flatMap((date, index) => {
     const previousDate = checkDates[index - 1];
@@ -43,4 +42,21 @@ export function listComebacks(logs: readonly RoutineLog[]): Comeback[] {
       sumBy(logs, (log) => countExpectedChecks(log, gap)) >= MIN_LAPSE_MISSES;
     return isLapse || hasBreak(logs, gap) ? [{ date, gapDayCount }] : [];
   });
+}
+
+/**
+ * `logs` are one goal's routines. A comeback ends a break or a lapse of all of them. A gap that holds
+ * the start of a continuation is measured with that routine's checks under its previous goal.
+ */
+export function listComebacks(logs: readonly RoutineLog[]): Comeback[] {
+  const continuationStarts = logs.filter((log) => log.lineage).map((log) => log.routine.start_date);
+  if (continuationStarts.length === 0) return listGapEnds(logs);
+
+  const spansContinuationStart = ({ date, gapDayCount }: Comeback) =>
+    continuationStarts.some((start) => addDays(date, -gapDayCount) <= start && start <= date);
+  const lifetimeLogs = omitPredecessors(logs).map(getLifetimeLog);
+  return [
+    ...listGapEnds(logs).filter((comeback) => !spansContinuationStart(comeback)),
+    ...listGapEnds(lifetimeLogs).filter(spansContinuationStart),
+  ];
 }

@@ -87,17 +87,6 @@ function countDoneTodos({ todos }: AccountHistory, range: DateRange): number {
   return todos.filter(({ done_at }) => done_at && done_at >= start && done_at < end).length;
 }
 
-/** `logs` are one goal's. Includes the comebacks whose gap began under a routine's previous goal. */
-function listGoalComebacks(logs: readonly RoutineLog[]): Comeback[] {
-  const continuationStarts = logs.filter((log) => log.lineage).map((log) => log.routine.start_date);
-  if (continuationStarts.length === 0) return listComebacks(logs);
-
-  const spansContinuationStart = ({ date, gapDayCount }: Comeback) =>
-    continuationStarts.some((start) => addDays(date, -gapDayCount) <= start && start <= date);
-  const lifetimeLogs = omitPredecessors(logs).map(getLifetimeLog);
-  return [...listComebacks(logs), ...listComebacks(lifetimeLogs).filter(spansContinuationStart)];
-}
-
 /** A streak that crosses the year's boundary counts only its part inside the year. */
 export function getYearActivity(
   history: AccountHistory,
@@ -114,7 +103,7 @@ export function getYearActivity(
     return streak ? [{ ...streak, routine: log.routine }] : [];
   });
   const comebacks = goals.flatMap((goal) =>
-    listGoalComebacks(logs.filter((log) => log.goal.id === goal.id))
+    listComebacks(logs.filter((log) => log.goal.id === goal.id))
       .filter(({ date }) => isInRange(date, range))
       .map((comeback) => ({ ...comeback, goal })),
   );

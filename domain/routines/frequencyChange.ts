@@ -1,5 +1,5 @@
 import { getFrequencyOn, isSameFrequency, type Frequency } from './frequency';
-import type { RoutineLog } from './routineLog';
+import { getLifetimeLog, type RoutineLog } from './routineLog';
 import { getRoutineState } from './routineState';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { updateRow, type Mutation } from '../records/mutations';
@@ -13,10 +13,12 @@ type FrequencyScope = 'fromNow' | 'history';
  * both a history to keep and days ahead of it.
  */
 export function needsFrequencyScope(
-  { routine, goal, checkDates }: RoutineLog,
+  log: RoutineLog,
   patch: Partial<Routine>,
   today: LocalDate,
 ): boolean {
+  const { routine, goal } = log;
+  const { checkDates } = getLifetimeLog(log);
   const edited = { ...routine, ...patch };
   return (
     !isSameFrequency(routine, edited) &&

@@ -1,4 +1,5 @@
 import { describePeriodCount } from './dueRule';
+import { needsFrequencyScope } from './frequencyChange';
 import { buildContinuedLog } from './lineage';
 import { listRoutineDays } from './routineDays';
 import { isSlipping } from './slipping';
@@ -6,6 +7,7 @@ import { getCurrentStreak } from './streaks';
 import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
 import { listSlippingLogs } from '../followThrough/slips';
+import { listComebacks } from '../goals/comebacks';
 import { listRoutineMoves } from '../goals/routineMoves';
 import { getGoalProgress } from '../progress/progress';
 
@@ -44,7 +46,7 @@ test.each([
     [buildRows([4, 6], [4], { breaks: [[5, null]] }), buildRows([7, null], [7])],
   ],
   [
-    'after its copy of that break was removed',
+    'after that break has ended',
     1,
     8,
     [buildRows([4, 6], [4], { breaks: [[5, 6]] }), buildRows([7, null], [8])],
@@ -109,4 +111,15 @@ test('a continuation does not follow its goal to an earlier start', () => {
   const goal = buildGoal({ start_date: toDate(7) });
   const log = buildContinuedLog(buildRows([7, null], []), [buildRows([4, 6], [4, 5, 6])], goal);
   expect(listRoutineMoves([log], { ...goal, start_date: toDate(5) }, toDate(7))).toEqual([]);
+});
+
+test('a continuation that never lapsed is no comeback for its new goal', () => {
+  const lapsedLog = buildLog(buildRows([4, null], [4]));
+  const continuedLog = buildLog(buildRows([18, 19], [18, 19]), buildRows([20, null], [20]));
+  expect(listComebacks([lapsedLog, continuedLog])).toEqual([]);
+});
+
+test('a new frequency asks for its scope before the first check of a continuation', () => {
+  const log = buildLog(buildRows([4, 8], [8]), buildRows([9, null], []));
+  expect(needsFrequencyScope(log, buildWeekdays(1, 3), toDate(11))).toBe(true);
 });

@@ -187,7 +187,10 @@ describe.each([
     await group.shareRows({ goals: [lastGoal], breaks: [openBreak] });
     carryOn(phone, '2027-01-04');
     const log = getLog(phone, targetGoal);
-    group.commit(phone, continueRoutine({ log, closingDate: '2027-01-06', targetGoal: lastGoal }, NOW));
+    group.commit(
+      phone,
+      continueRoutine({ log, closingDate: '2027-01-06', targetGoal: lastGoal }, NOW),
+    );
     deleteFirstGoal(phone);
     await group.reconnect(order);
     expect(getLog(tablet, lastGoal).breaks).toMatchObject([{ id: openBreak.id }]);

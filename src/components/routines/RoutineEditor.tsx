@@ -60,7 +60,13 @@ export function RoutineEditor({ routine, defaultGoal }: RoutineEditorProps) {
       }
     >
       {goal && goal.status !== 'active' && (
-        <Notice message="This routine ended when its goal was completed. Reopen the goal to carry on." />
+        <Notice
+          message={
+            log?.isContinued
+              ? 'This routine was carried on under another goal. Changes here apply only to its days before that.'
+              : 'This routine ended when its goal was completed. Reopen the goal to carry on.'
+          }
+        />
       )}
       <TitleField
         placeholder="What will you do?"

@@ -88,7 +88,10 @@ export function selectMovableLogs(state: RootState, goalId: Id): RoutineLog[] {
 }
 
 /** The continuations that outlast a predecessor if the visions, goals or routines `ids` are deleted. */
-export function selectSurvivingContinuations(state: RootState, ids: readonly Id[]): SurvivingContinuation[] {
+export function selectSurvivingContinuations(
+  state: RootState,
+  ids: readonly Id[],
+): SurvivingContinuation[] {
   const isDeleted = ({ id, goal_id }: Routine) =>
     [id, goal_id, selectRow(state, 'goals', goal_id)?.vision_id].some(
       (ownerId) => ownerId && ids.includes(ownerId),

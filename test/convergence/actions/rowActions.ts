@@ -18,7 +18,9 @@ export function createLinkAction(table, field, parentTable) {
 export function createDeleteAction(table) {
   return ({ state, now, withRow }) =>
     withRow(table, ({ id }) => [
-      ...selectSurvivingContinuations(state, [id]).flatMap((continuation) => copyInheritedRows(continuation, now)),
+      ...selectSurvivingContinuations(state, [id]).flatMap((continuation) =>
+        copyInheritedRows(continuation, now),
+      ),
       deleteRow(table, id),
     ]);
 }
