@@ -21,7 +21,7 @@ import { continueRoutine, copyInheritedRows } from '@domain/goals/continueRoutin
 import { getYearRange } from '@domain/goals/yearReview';
 import { getGoalProgress } from '@domain/progress/progress';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
-import { endBreak, skipDay, skipDays, unskipDay } from '@domain/routines/breaks';
+import { endBreak, skipDay, unskipDay } from '@domain/routines/breaks';
 import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
 import { countChecksByDate, isBreakDay } from '@domain/routines/routineLog';
