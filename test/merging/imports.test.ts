@@ -4,9 +4,9 @@ import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
 import { ImportAccount } from '../support/ImportAccount';
 import { buildLinkedRows } from '../support/ops';
-import { buildDiaryEntry } from '../support/rows';
+import { buildCheck, buildDiaryEntry } from '../support/rows';
 import { startTestServer } from '../support/server';
-import { buildDaylioText } from '../support/trackerFiles';
+import { buildDaylioText, buildLoopZip } from '../support/trackerFiles';
 
 // Password hashing would take most of the run time.
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -69,6 +69,20 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
       ]);
     },
   );
+
+  test('habits return to the goal that an offline check kept through an Undo', async () => {
+    const file = buildLoopZip(
+      ['Vocab', 'Gym'].map((name) => ({ name, entries: ['2027-01-05,2,'] })),
+    );
+    const { importId, routines } = getImporter(deviceA).importFile(file);
+    await group.reconnect(order);
+    group.commit(deviceB, putRow('routine_checks', buildCheck(routines[0], '2027-01-06')));
+    getImporter(deviceA).undoImport(importId);
+    await group.reconnect(order);
+    getImporter(deviceA).importFile(file);
+
+    expect(deviceA.listRows('goals')).toHaveLength(1);
+  });
 
   test('Undo keeps an event that an offline device has edited', async () => {
     const { importId, events } = getImporter(deviceA).importFile(buildFile());

@@ -142,7 +142,7 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
 /** The user's choice, or else the goal of the habits that are here. Null stands for a new goal. */
 function chooseGoalId(habits: readonly SourceHabit[], { account, goalId }: PlanContext): Id | null {
   const findGoalId = ({ key }: SourceHabit) =>
-    account.findRow('routines', account.findSource(key)?.target_id ?? '')?.goal_id;
+    account.findRow('routines', account.findItemId('routines', key) ?? '')?.goal_id;
   const candidates = goalId === undefined ? habits.map(findGoalId) : [goalId];
   return candidates.find((id) => id && account.findRow('goals', id)?.status === 'active') ?? null;
 }
