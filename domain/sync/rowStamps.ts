@@ -59,8 +59,8 @@ export function stampRowChange(
   table: TableName,
   stamps: RowStamps | undefined,
   { before, after, stamp }: { before: Row; after: Row; stamp: Instant },
+  fields: readonly string[] = listChangedFields(table, before, after),
 ): RowStamps {
-  const fields = listChangedFields(table, before, after);
   return stampEdit(table, stamps ?? inferStamps(table, before), { before, after, fields, stamp });
 }
 

@@ -7,7 +7,7 @@ import type { Row } from '../records/types';
 // A skip unticks every step of a to-do, also those whose ticks its device has not pulled. It has a
 // stamp of its own, because a write to each step would bring back the ones that were removed.
 
-type PulledRow = Extract<Change, { op: 'upsert' }>;
+export type PulledRow = Extract<Change, { op: 'upsert' }>;
 
 export function stampSkip<Stamps extends RowStamps>(stamps: Stamps, stamp: Instant): Stamps {
   return { ...stamps, skip_stamp: getLaterStamp(stamps.skip_stamp ?? UNWRITTEN_STAMP, stamp) };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { StampIndex } from '@/db/replica/StampIndex';
 import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, skipTodo, toggleChecklistItem } from '@domain/todos/actions';
@@ -100,4 +101,20 @@ test('a pull of several pages clamps a copy that has a stamp from the future', a
 
   const [copy] = pushOps.mock.lastCall[1].ops;
   expect(copy).toMatchObject({ intent: 'recover', payload: { updated_at: group.getNow() } });
+});
+
+test('a pending edit keeps its stamp when a pull brings the same value', async () => {
+  editTodo(phone, { priority: 'high' });
+  await group.sync(phone);
+  const { pullChanges } = tablet.api;
+  jest.spyOn(tablet.api, 'pullChanges').mockImplementationOnce((...parameters) => {
+    editTodo(tablet, { priority: 'high' });
+    return pullChanges(...parameters);
+  });
+
+  await group.sync(tablet);
+
+  const stampIndex = new StampIndex(tablet.getState().sync.rowStamps);
+  const { field_stamps } = stampIndex.getStamps({ table: 'todos', id: todo.id });
+  expect(field_stamps.priority).toBe(group.getNow());
 });

@@ -18,8 +18,8 @@ import {
   type UpsertOp,
 } from '@domain/sync/protocol';
 import { clampRow, inferStamps, stampEdit, stampRowChange } from '@domain/sync/rowStamps';
-import { applyPendingSkip } from '@domain/sync/skippedTicks';
-import { getLaterStamp, UNWRITTEN_STAMP } from '@domain/sync/stamps';
+import { applyPendingSkip, type PulledRow } from '@domain/sync/skippedTicks';
+import { getLaterStamp, UNWRITTEN_STAMP, type RowStamps } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
@@ -177,19 +177,25 @@ function applyServerChanges({ records, sync }: Replica, changes: readonly Change
     const pulled = change.op === 'upsert' ? applyPendingSkip(change, ops) : undefined;
     const row = overlayPendingOps(pulled?.payload, ops);
     transaction.setRow(key.table, key.id, row);
-    if (!pulled || !row) continue;
-
-    const { table, payload: before, stamps } = pulled;
-    const stamp = ops.at(-1)?.payload.updated_at;
-    stampIndex.setStamps(
-      key,
-      stamp ? stampRowChange(table, stamps, { before, after: row, stamp }) : stamps,
-    );
+    if (pulled && row) stampIndex.setStamps(key, stampPendingOps(pulled, ops));
   }
   // The server has no record of a pending edit, so its stamps must stay.
   const buckets = stampIndex.getBuckets();
   const rowStamps = sync.queue.length === 0 ? pruneStamps(buckets) : buckets;
   return { records: transaction.getRecords(), sync: { ...sync, rowStamps } };
+}
+
+/** The stamps of `pulled` under `ops`. An edit also stamps the values that `pulled` already has. */
+function stampPendingOps(pulled: PulledRow, ops: readonly SyncOp[]): RowStamps | undefined {
+  let { payload: before, stamps } = pulled;
+  for (const op of ops) {
+    const after = overlayPendingOps(before, [op]);
+    if (!after || op.op === 'delete') continue;
+    const stamp = op.payload.updated_at;
+    stamps = stampRowChange(op.table, stamps, { before, after, stamp }, op.changed);
+    before = after;
+  }
+  return stamps;
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */
