@@ -8,7 +8,7 @@ import type {
   Token,
   Tokenizer,
 } from './tokens';
-import { MONTH, WEEKDAY } from './vocabulary';
+import { MONTH, ORDINAL_DAY, WEEKDAY } from './vocabulary';
 import { resolveInstant } from '../dates/instant';
 import { buildDate, type LocalDate } from '../dates/localDate';
 import { MINUTES_PER_HOUR } from '../dates/localTime';
@@ -22,6 +22,19 @@ const DAY_FIRST_PARSER = new Chrono({ parsers: GB.parsers, refiners: [] });
 
 const MERIDIEM = /\d\s*[ap]\.?m/;
 
+const BEFORE_END_DATE = `(?=\\s+(?:until|till?|to|through)\\s+\\d\\w*\\s+(?:of\\s+)?${MONTH})`;
+
+/** chrono takes the last number of these times for a day: "9:15 until 18 Dec", "at 9 Dec 18". */
+const DAY_LIKE_TIME = new RegExp(
+  [
+    '\\b\\d\\d?[:.]\\d\\d\\b',
+    `(?<=\\b(?:at|by|around)\\s+|@\\s*)\\d\\d?${BEFORE_END_DATE}`,
+    `\\b\\d\\d?\\s*(?:[-–]|to)\\s*\\d\\d?${BEFORE_END_DATE}`,
+    `(?<=\\bat\\s+|@\\s*)\\d\\d?(?=\\s+${MONTH}\\s+(?:${ORDINAL_DAY}|\\d\\d?\\b(?![:.]\\d)))`,
+  ].join('|'),
+  'g',
+);
+
 type ParsedComponents = ParsedResult['start'];
 
 type ResultFilter = {
@@ -31,6 +44,8 @@ type ResultFilter = {
   getParts: (result: ParsedResult, match: string) => ScheduleParts | null;
   isAmbiguous: (match: string) => boolean;
   followsLocale?: boolean;
+  /** Matches text that is hidden from chrono. */
+  maskPattern?: RegExp;
 };
 
 /** Keeps the longest of any tokens that overlap. */
@@ -60,7 +75,10 @@ function createChronoTokenizer(filter: ResultFilter): Tokenizer {
   return (text, context) => {
     const parser =
       filter.followsLocale && context.isDayFirst ? DAY_FIRST_PARSER : MONTH_FIRST_PARSER;
-    return removeOverlaps(parser.parse(text, getReferenceDate(context)).flatMap(toTokens));
+    const maskedText = filter.maskPattern
+      ? text.replace(filter.maskPattern, (match) => '|'.repeat(match.length))
+      : text;
+    return removeOverlaps(parser.parse(maskedText, getReferenceDate(context)).flatMap(toTokens));
   };
 }
 
@@ -108,6 +126,7 @@ const tokenizeNamedDates = createChronoTokenizer({
     return { ...getDayParts(start, hasYear), ...(end && { until: getDayParts(end, hasYear) }) };
   },
   isAmbiguous: (match) => /^\d+ ma[ry]$|^\D+\d\d?$/.test(match),
+  maskPattern: DAY_LIKE_TIME,
 });
 
 const tokenizeCasualDays = createChronoTokenizer({

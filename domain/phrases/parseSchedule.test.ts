@@ -410,3 +410,26 @@ test('any combination of phrase words gives a valid schedule or none', () => {
     { seed: 1, numRuns: 2000 },
   );
 });
+
+describe('a time before a named date is not read as a day', () => {
+  test.each([
+    ['at 9:15', '09:15', null],
+    ['at 10.30', '10:30', null],
+    ['at 9', '09:00', null],
+    ['by 10', '10:00', null],
+    ['9-11', '09:00', 120],
+  ])('"every day %s until 18 Dec"', (phrase, due_time, duration_min) => {
+    expect(parseText(`Stand-up every day ${phrase} until 18 Dec`, { currentTime: '07:00' })).toMatchObject({
+      title: 'Stand-up',
+      due_date: CONTEXT.today,
+      due_time,
+      duration_min,
+      rrule: 'FREQ=DAILY;UNTIL=20271218',
+    });
+  });
+
+  test.each(['at 9:15 Dec 18', '9:15 - 18 Dec', 'Dec 18 - 9:15'])('"%s"', (phrase) => {
+    const expected = { title: 'Stand-up', due_date: '2027-12-18', due_time: '09:15' };
+    expect(parseText(`Stand-up ${phrase}`)).toMatchObject(expected);
+  });
+});
