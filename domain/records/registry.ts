@@ -180,8 +180,9 @@ export const TABLES = {
       { field: 'list_id', parentTable: 'todo_lists', onDelete: 'unlink' },
     ],
     fieldGroups: [
+      ['due_date', 'series_date'],
       ['due_time', 'remind_min'],
-      ['rrule', 'repeat_from', 'series_date'],
+      ['rrule', 'repeat_from'],
       ['done', 'done_at'],
     ],
     listDependencies: listScheduleDependencies,

@@ -46,6 +46,22 @@ describe.each([
     expect(merged).toMatchObject({ due_date: FRIDAY, ...NEW_REPEAT });
   });
 
+  test.each(['FREQ=DAILY', null])('a move of a round keeps the new repeat %s', (rrule) => {
+    const merged = mergePatches(repeating, { rrule }, moveRound(repeating, FRIDAY));
+    expect(merged).toMatchObject({ due_date: FRIDAY, rrule });
+  });
+
+  test('a new time keeps a new repeat', () => {
+    const merged = mergePatches(repeating, NEW_REPEAT, NEW_TIME);
+    expect(merged).toMatchObject({ ...NEW_REPEAT, ...NEW_TIME });
+  });
+
+  test('a move that overrides a skip restores the count', () => {
+    const counted = { ...repeating, ...NEW_REPEAT };
+    const skip = findNextRound(counted, MONDAY);
+    expect(mergePatches(counted, skip, moveRound(counted, FRIDAY))).toMatchObject(NEW_REPEAT);
+  });
+
   test('removing the date removes an older time and repeat', () => {
     const merged = mergePatches(single, { ...NEW_TIME, ...NEW_REPEAT }, EMPTY_SCHEDULE);
     expect(merged).toMatchObject(EMPTY_SCHEDULE);

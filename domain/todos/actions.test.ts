@@ -11,7 +11,7 @@ import {
   skipTodo,
   toggleChecklistItem,
 } from './actions';
-import { moveSeries } from './schedule';
+import { changeRepeat, moveSeries } from './schedule';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { insertRow, retractRow, updateRow } from '../records/mutations';
@@ -205,6 +205,23 @@ describe('rescheduleTodo', () => {
     const postponed = applyReschedule(buildRepeatingTodo('MONTHLY', '2027-01-09'), '2027-01-10');
     const edited = { ...postponed, ...moveSeries(postponed, '2027-01-20') };
     expect(findNextDate(edited, '2027-01-20')).toBe('2027-02-20');
+  });
+
+  test('choosing the same date in the editor leaves the series of a moved round', () => {
+    const moved = applyReschedule(buildRepeatingTodo('MONTHLY', '2027-01-15'), '2027-01-09');
+    const edited = { ...moved, ...moveSeries(moved, '2027-01-09') };
+    expect(findNextDate(edited, '2027-01-09')).toBe('2027-02-15');
+  });
+
+  test('a repeat from completion does not return on the date that it was moved to', () => {
+    const todo = buildRepeatingTodo('DAILY', TODAY, { repeat_from: 'completion' });
+    expect(findNextDate(applyReschedule(todo, '2027-02-11'), TODAY)).toBe('2027-02-12');
+  });
+
+  test('a first repeat ignores the series date that a merge left', () => {
+    const todo = buildTodo({ due_date: TODAY, series_date: '2027-02-01' });
+    const edited = { ...todo, ...changeRepeat(todo, 'FREQ=MONTHLY', TODAY) };
+    expect(findNextDate(edited, TODAY)).toBe('2027-03-10');
   });
 
   test('removing the date clears the fields that depend on it', () => {

@@ -19,7 +19,7 @@ import {
 import { getPeriodIndex, getPeriodSpan } from '../recurrence/periods';
 import { formatRule, parseRule, type Rule } from '../recurrence/rule';
 
-/** The fields that say when a to-do is due. They are valid only together. */
+/** The fields that say when a to-do is due. */
 export type TodoSchedule = Pick<
   Todo,
   'due_date' | 'due_time' | 'remind_min' | 'rrule' | 'repeat_from' | 'series_date'
@@ -44,8 +44,8 @@ export function getNextWeekStart(today: LocalDate, weekStart: WeekStart): LocalD
 }
 
 /** The date from which the rule of `schedule` is expanded. */
-export function getSeriesDate(schedule: TodoSchedule): LocalDate | null {
-  return schedule.series_date ?? schedule.due_date;
+export function getSeriesDate({ rrule, series_date, due_date }: TodoSchedule): LocalDate | null {
+  return rrule === null ? due_date : (series_date ?? due_date);
 }
 
 /** Whether `schedule` stands for a round after the one that was due on `date`, as after a skip. */
@@ -65,8 +65,15 @@ function getPeriodEnd(rule: Rule, date: LocalDate): LocalDate {
   return fromEpochDay(firstDay + length - 1);
 }
 
-/** Weekdays that the rule names are kept. Any other day follows `completedOn`. */
-function advanceFromCompletion(series: Series, completedOn: LocalDate): Series | null {
+/**
+ * Weekdays that the rule names are kept. Any other day follows `completedOn`. The result starts
+ * neither on the series date nor on the `dueDate` of the completed round.
+ */
+function advanceFromCompletion(
+  series: Series,
+  completedOn: LocalDate,
+  dueDate: LocalDate | null,
+): Series | null {
   const namesWeekdays = series.rrule.includes('BYDAY');
   const rule = parseRule(
     namesWeekdays ? series.rrule : moveRule(series.rrule, series.start, completedOn),
@@ -80,8 +87,8 @@ function advanceFromCompletion(series: Series, completedOn: LocalDate): Series |
   // A completion in another period stands for that whole period, so the full interval follows.
   const periodEnd = getPeriodEnd(rule, completedOn);
   const skipsPeriod = rule.interval > 1 && periodEnd !== getPeriodEnd(rule, series.start);
-  const firstDate = findDateAfter(skipsPeriod ? periodEnd : completedOn);
-  const nextDate = firstDate === series.start ? findDateAfter(firstDate) : firstDate;
+  let nextDate = findDateAfter(skipsPeriod ? periodEnd : completedOn);
+  while (nextDate && [series.start, dueDate].includes(nextDate)) nextDate = findDateAfter(nextDate);
   if (!nextDate) return null;
   return { start: nextDate, rrule: formatRule({ ...rule, count: rule.count && rule.count - 1 }) };
 }
@@ -91,8 +98,11 @@ export function findNextRound(schedule: TodoSchedule, completedOn: LocalDate): N
   const start = getSeriesDate(schedule);
   if (start === null || schedule.rrule === null) return null;
 
-  const advance = schedule.repeat_from === 'due' ? advanceFromSeriesDate : advanceFromCompletion;
-  const next = advance({ start, rrule: schedule.rrule }, completedOn);
+  const series = { start, rrule: schedule.rrule };
+  const next =
+    schedule.repeat_from === 'due'
+      ? advanceFromSeriesDate(series, completedOn)
+      : advanceFromCompletion(series, completedOn, schedule.due_date);
   return next && { due_date: next.start, rrule: next.rrule, series_date: null };
 }
 
@@ -129,7 +139,19 @@ export function moveRound(schedule: TodoSchedule, date: LocalDate | null): Parti
 /** The fields that restart the series: "every Tuesday" moved to a Friday is "every Friday". */
 export function moveSeries(schedule: TodoSchedule, date: LocalDate | null): Partial<TodoSchedule> {
   if (date === null) return EMPTY_SCHEDULE;
+  if (date === schedule.due_date) return {};
   const start = getSeriesDate(schedule);
   const rrule = schedule.rrule && start && moveRule(schedule.rrule, start, date);
   return { due_date: date, rrule, series_date: null };
+}
+
+/** The fields that set the repeat. A first repeat starts from the due date, or else from `today`. */
+export function changeRepeat(
+  schedule: TodoSchedule,
+  rrule: string | null,
+  today: LocalDate,
+): Partial<TodoSchedule> {
+  if (rrule === null) return { rrule, series_date: null };
+  if (schedule.rrule !== null) return { rrule };
+  return { rrule, due_date: schedule.due_date ?? today, series_date: null };
 }

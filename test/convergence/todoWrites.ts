@@ -16,10 +16,10 @@ function listWrittenScheduleFields(before, after) {
   if (!before || !after) return [];
   if (SCHEDULE_FIELDS.every((field) => before[field] === after[field])) return [];
   if (after.due_date === null) return SCHEDULE_FIELDS;
-  return after.rrule === null ? ['due_date'] : SERIES_FIELDS;
+  return after.rrule?.includes('COUNT=') ? SERIES_FIELDS : ['due_date', 'series_date'];
 }
 
-/** Any change of a schedule writes its date and its repeat. Removing the date writes the time too. */
+/** Any change of a schedule writes its date and a counted repeat. Removing the date writes all. */
 export function listScheduleWriteKeys(action, mutations) {
   return mutations
     .filter(({ table }) => table === 'todos')

@@ -51,7 +51,7 @@ export const todoSchema = z
     remind_min: makeOptional(reminderMinutesField),
     rrule: makeOptional(rruleField),
     repeat_from: z._default(z.enum(['due', 'completion']), 'due'),
-    /** The date of the series that a moved round stands for. Null means `due_date`. */
+    /** The series' date that a moved round stands for. Null means `due_date`. Ignored without `rrule`. */
     series_date: makeOptional(dateField),
     /** For a later round: the hash of the values with which it was generated. */
     generated_hash: makeOptional(z.string().check(z.regex(/^[0-9a-f]{1,12}$/))),
@@ -68,7 +68,6 @@ export const todoSchema = z
     z.overwrite((todo) => ({
       ...todo,
       remind_min: todo.due_time === null ? null : todo.remind_min,
-      series_date: todo.rrule === null ? null : todo.series_date,
       done_at: todo.done ? (todo.done_at ?? todo.updated_at) : null,
     })),
     z.refine((todo) => todo.due_date !== null || (todo.due_time === null && todo.rrule === null), {
@@ -81,7 +80,8 @@ const SCHEDULE_FIELDS = ['due_date', 'due_time', 'rrule'];
 
 /**
  * A time needs a date and a rule counts from one, so edits of those write the date, and removing the
- * date writes both. A move alone writes no time. Every mix of newest values is therefore valid.
+ * date writes both. A COUNT is the number of rounds from the date, so it is written with the date.
+ * Every mix of newest values is therefore valid.
  */
 export function listScheduleDependencies(
   { due_date, rrule }: Partial<z.output<typeof todoSchema>>,
@@ -89,7 +89,7 @@ export function listScheduleDependencies(
 ): readonly string[] {
   if (!fields.some((field) => SCHEDULE_FIELDS.includes(field))) return [];
   if (due_date === null) return SCHEDULE_FIELDS;
-  return rrule === null ? ['due_date'] : ['due_date', 'rrule'];
+  return rrule?.includes('COUNT=') ? ['due_date', 'rrule'] : ['due_date'];
 }
 
 export const todoListSchema = z.object({

@@ -19,6 +19,7 @@ import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS } from '@domain/records/constants';
 import type { Todo } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
 import {
+  changeRepeat,
   getSeriesDate,
   listNextDueDates,
   moveSeries,
@@ -146,9 +147,7 @@ export function PlanningFields({ schedule, doneDate, onChange }: PlanningFieldsP
           listNextDueDates({ ...schedule, rrule, due_date: startDate }, completedOn, limit)
         }
         hint={awaitsCompletion ? 'The next date is set when you complete this one.' : undefined}
-        onChange={(rrule) =>
-          onChange(rrule ? { rrule, due_date: startDate } : { rrule, series_date: null })
-        }
+        onChange={(rrule) => onChange(changeRepeat(schedule, rrule, today))}
       />
       {schedule.rrule !== null && (
         <ChoiceField
