@@ -8,7 +8,7 @@ const FIELD_LABELS: Record<string, string> = {
   title: 'title',
   date: 'date or repeat',
   start_time: 'time',
-  due_date: 'date or repeat',
+  due_date: 'schedule',
   freq_type: 'frequency',
   [ROW_SET_FIELD]: 'set of dates',
   note: 'note',

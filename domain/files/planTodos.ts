@@ -99,6 +99,11 @@ function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | un
   return Object.fromEntries(Object.entries(stored).filter(([field]) => fields.includes(field)));
 }
 
+/** A list that has the file's name now precedes one that had it, but takes no to-do from another. */
+function getListId({ namedListIds, fields }: SourceTodo, stored: Todo | undefined) {
+  return namedListIds?.find((id) => !stored || id === stored.list_id) ?? fields.list_id;
+}
+
 /** For a file whose keys include the date. Must precede `planTodos`. */
 export function* matchEditedTodos(todos: readonly SourceTodo[], context: PlanContext): Task<void> {
   const keyCounts = new Map<string, number>();
@@ -140,9 +145,11 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const isRescheduled = snapshot !== undefined && account.findKeyChange(key) === 'rescheduled';
     const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
     const initialSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
-    const fields = { ...todo.fields, ...rescheduledFields, id, title, note, checklist };
+    const list_id = getListId(todo, stored);
+    const fields = { ...todo.fields, ...rescheduledFields, id, title, note, checklist, list_id };
     // A completed round has a successor here, so the file's later date is not this round's.
     if (stored?.done && stored.rrule !== null) fields.due_date = undefined;
+    fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);
 
     sortKey = generateKeyBetween(sortKey, null);
     const initialFields = { ...todo.initialFields, due_date, sort_key: sortKey };

@@ -32,8 +32,13 @@ export type SourceTodo = {
   isYearInferred?: boolean;
   /** Empty for no list, and undefined if the file has no lists. */
   listName?: string;
+  /** The stored lists that are now called `listName`. */
+  namedListIds?: readonly Id[];
   adaptations: Adaptations;
 };
+
+/** The starting `fields` for a format that always carries the schedule, so that it can remove one. */
+export const BLANK_SCHEDULE = { due_date: null, due_time: null, remind_min: null, rrule: null };
 
 export function createSourceTodo(key: string, title: string, fields: TodoFields = {}): SourceTodo {
   return {

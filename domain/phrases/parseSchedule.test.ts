@@ -419,7 +419,9 @@ describe('a time before a named date is not read as a day', () => {
     ['by 10', '10:00', null],
     ['9-11', '09:00', 120],
   ])('"every day %s until 18 Dec"', (phrase, due_time, duration_min) => {
-    expect(parseText(`Stand-up every day ${phrase} until 18 Dec`, { currentTime: '07:00' })).toMatchObject({
+    expect(
+      parseText(`Stand-up every day ${phrase} until 18 Dec`, { currentTime: '07:00' }),
+    ).toMatchObject({
       title: 'Stand-up',
       due_date: CONTEXT.today,
       due_time,

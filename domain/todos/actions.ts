@@ -70,11 +70,15 @@ export function reviseSuccessor(before: Todo, after: Todo, doneAt: Instant): Mut
 
 /** Whether `successor` is still as completing `todo` created it. Manual order does not count. */
 function isUntouched(successor: Todo, todo: Todo): boolean {
-  // A round from store version 1 has no hash.
-  const generated = successor.generated_hash
-    ? successor
-    : buildSuccessor(todo, successor.created_at);
-  return hashRound(successor) === generated?.generated_hash;
+  if (successor.generated_hash) return hashRound(successor) === successor.generated_hash;
+
+  // A round from store version 1 or from a file has no hash, and a file's steps have new ids.
+  const checklist = successor.checklist.map((item, index) => ({
+    ...item,
+    id: todo.checklist[index]?.id ?? item.id,
+  }));
+  const generated = buildSuccessor(todo, todo.done_at ?? successor.created_at);
+  return hashRound({ ...successor, checklist }) === generated?.generated_hash;
 }
 
 /** Whether a repeat continues from `todo`. A reopened round can have a later one. */

@@ -80,3 +80,20 @@ test('the to-do export brings the series of a moved round to another account', (
 
   expect(result).toMatchObject({ todos: [schedule], notices: [] });
 });
+
+test('the export of lists that share a name differs in nothing from its account', () => {
+  const todo_lists = [buildTodoList({ title: 'Work' }), buildTodoList({ title: 'Work' })];
+  const todos = todo_lists.map(({ id }) => buildTodo({ list_id: id }));
+  const account = new ImportAccount().addRows({ todo_lists, todos });
+  const { items } = account.planFile(account.exportFile('to-dos'));
+  expect(items.map(({ outcome }) => outcome)).toEqual(['unchanged', 'unchanged']);
+});
+
+test('a name that a new list has taken over receives only the new to-dos', () => {
+  const account = new ImportAccount();
+  const [list] = account.importFile(TABLE).todo_lists;
+  account.commit([updateRow('todo_lists', list.id, { title: 'Allotment' })]);
+  account.addRows({ todo_lists: [buildTodoList({ title: 'Garden' })] });
+  const result = account.importFile(`${TABLE}\nPrune,Garden`);
+  expect(getListTitles(result)).toMatchObject({ Weed: 'Allotment', Prune: 'Garden' });
+});

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections';
 import type { Mutation } from '../../records/mutations';
 import type { TodoListRow } from '../../records/types';
 import type { Fields } from '../../sync/mergeValues';
@@ -25,10 +26,12 @@ function resolveList(key: string, title: string, resolved: ListsByKey, context: 
   return storedList ?? { ...list, id: formerId };
 }
 
-/** Sets `list_id` in each of `todos` that has a `listName`. */
+/** Sets `list_id` and `namedListIds` in each of `todos` that has a `listName`. */
 export function* assignLists(todos: readonly SourceTodo[], context: PlanContext): Task<ListsByKey> {
   const lists: ListsByKey = new Map();
-  yield* mapItems(todos, ({ listName, fields, paragraphs, adaptations }) => {
+  const storedLists = groupBy(context.rows.todo_lists, ({ title }) => getNameKey(title));
+  yield* mapItems(todos, (todo) => {
+    const { listName, fields, paragraphs, adaptations } = todo;
     if (listName === undefined) return;
     const fullTitle = toSingleLine(listName);
     const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
@@ -40,6 +43,7 @@ export function* assignLists(todos: readonly SourceTodo[], context: PlanContext)
     const key = `list:${nameKey}`;
     if (nameKey && !lists.has(key)) lists.set(key, resolveList(key, title, lists, context));
     fields.list_id = lists.get(key)?.id ?? null;
+    todo.namedListIds = storedLists.get(nameKey)?.map(({ id }) => id);
   });
   return lists;
 }

@@ -55,7 +55,7 @@ export function readDueDate(todo: SourceTodo, text: string, context: ReaderConte
   todo.fields.due_date = cell.date;
   todo.isYearInferred = cell.isYearInferred;
   // Spreadsheets append midnight to a plain date.
-  if (cell.time && cell.time !== '00:00') todo.fields.due_time = cell.time;
+  todo.fields.due_time = cell.time === '00:00' ? null : cell.time;
 }
 
 /**

@@ -35,6 +35,15 @@ export const SPREADSHEET_COLUMNS: readonly Column[] = [
   'leadDays',
 ];
 
+/** The fields that a blank cell removes, each with its column. */
+const REMOVABLE_FIELDS = [
+  ['due_date', 'date'],
+  ['due_time', 'time'],
+  ['remind_min', 'reminderMinutes'],
+  ['rrule', 'repeat'],
+  ['goal_id', 'goal'],
+] as const;
+
 const DONE_WORDS =
   /^(y|yes|true|1|x|done|completed?|finished|closed|100 ?%|[✓✔☑✅]\uFE0F?|wahr|vrai|verdadero|ja|oui|s[ií]m?)$/i;
 const OPEN_WORDS =
@@ -76,7 +85,7 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
   }
   readRepeat(todo, row.repeat ?? '', context);
   if (row.repeatFrom) fields.repeat_from = /complet/i.test(row.repeatFrom) ? 'completion' : 'due';
-  if (row.seriesDate) initialFields.series_date = parseDateCell(row.seriesDate, context)?.date;
+  if (row.seriesDate) fields.series_date = parseDateCell(row.seriesDate, context)?.date;
 
   if (!row.time) return;
   const time = (fields.due_date ?? initialFields.due_date) ? parseTimeCell(row.time) : null;
@@ -93,8 +102,9 @@ function readReminder(todo: SourceTodo, text: string): void {
 function readGoal(todo: SourceTodo, title: string, { goalsByTitle }: ReaderContext): void {
   const matches = goalsByTitle.get(foldText(title)) ?? [];
   const goal = matches.find(({ status }) => status === 'active') ?? matches[0];
-  // Titles are not unique, so a to-do that already exists keeps its link.
-  if (goal) todo.initialFields.goal_id = goal.id;
+  // If several goals have the title, a to-do that already exists keeps its link.
+  const target = matches.length > 1 ? todo.initialFields : todo.fields;
+  if (goal) target.goal_id = goal.id;
   else {
     todo.paragraphs.push(`Goal: ${title}`);
     todo.adaptations.add(`You have no goal called “${title}”, so its name is in the note.`);
@@ -111,6 +121,9 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
   readSchedule(todo, row, context);
   if (row.reminderMinutes) readReminder(todo, row.reminderMinutes);
   if (row.goal) readGoal(todo, row.goal, context);
+  for (const [field, column] of REMOVABLE_FIELDS) {
+    if (row[column] === '' && !(field in todo.initialFields)) todo.fields[field] ??= null;
+  }
 
   const { priority, durationMinutes, leadDays } = row;
   if (durationMinutes !== undefined) {

@@ -4,6 +4,7 @@ import type { Priority } from '../../records/constants';
 import { parseDurationSeconds } from '../ical/components';
 import { chooseReminder } from '../ical/reminders';
 import {
+  BLANK_SCHEDULE,
   createSourceTodo,
   keepUnreadValue,
   setReminder,
@@ -72,6 +73,7 @@ export function readTickTickRow(row: TableRow, context: ReaderContext): SourceTo
   const completed = parseDateCell(row.doneAt ?? '', context);
   // `taskId` only numbers the rows of one file, so it cannot identify a to-do in the next backup.
   const todo = createSourceTodo(`${title}/${created?.date}T${created?.time}`, title, {
+    ...BLANK_SCHEDULE,
     priority: PRIORITIES[Number(row.priority)] ?? 'none',
     done: status !== 0,
     done_at: completed && toInstant(getEpochMs(completed)),

@@ -45,7 +45,7 @@ export function writeTodos(rows: RowsByTable): Task<string> {
     List: (todo) => lists.get(todo.list_id ?? '')?.title,
     'Length (minutes)': (todo) => todo.duration_min,
     'Show early (days)': (todo) => todo.lead_days,
-    'Series date': (todo) => todo.series_date,
+    'Series date': (todo) => todo.rrule && todo.series_date,
   });
 }
 

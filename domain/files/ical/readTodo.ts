@@ -5,6 +5,7 @@ import { MS_PER_SECOND } from '../../dates/units';
 import type { Priority } from '../../records/constants';
 import { formatRule } from '../../recurrence/rule';
 import {
+  BLANK_SCHEDULE,
   createSourceTodo,
   setDueTime,
   setReminder,
@@ -79,7 +80,7 @@ function readSchedule(todo: SourceTodo, component: Component, zones: Zones): voi
 /** Thunderbird exports its tasks in the same file as its events. */
 export function readTodo(component: Component, zones: Zones): SourceTodo {
   const title = getText(component, 'summary') ?? '';
-  const todo = createSourceTodo(getText(component, 'uid') ?? title, title);
+  const todo = createSourceTodo(getText(component, 'uid') ?? title, title, { ...BLANK_SCHEDULE });
   const { fields, adaptations } = todo;
   const place = getText(component, 'location')?.trim();
   todo.paragraphs.push(

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildCalendarText } from '../../../test/support/calendarFiles';
+import { ImportAccount } from '../../../test/support/ImportAccount';
+import { buildGoal, buildTodo, buildVision } from '../../../test/support/rows';
+import { updateRow } from '../../records/mutations';
+import { completeTodo, hasTouchedSuccessor, rescheduleTodo } from '../../todos/actions';
+
+const SHEET = 'Title,Due,Time,Repeat,Goal\nInvoice,';
+const TICKTICK = 'List Name,Title,Is All Day,Due Date,Reminder,Repeat\nInbox,Invoice,';
+const TIMED_TASK = `${TICKTICK}false,2027-01-20T10:00:00+0000,-PT15M,FREQ=WEEKLY`;
+
+function buildVtodo(...lines) {
+  return buildCalendarText(['BEGIN:VTODO', 'UID:1', 'SUMMARY:Invoice', ...lines, 'END:VTODO']);
+}
+
+describe('a later file', () => {
+  test.each([
+    ['a blank cell', `${SHEET}2027-01-20,10:00,every week`, `${SHEET}2027-01-20`, '2027-01-20'],
+    ['a plain date', 'Title,Due\nA,2027-01-20 10:00', 'Title,Due\nA,2027-01-20', '2027-01-20'],
+    ['an all-day task', TIMED_TASK, `${TICKTICK}true,2027-01-21T00:00:00+0000`, '2027-01-21'],
+    ['an undated task', TIMED_TASK, TICKTICK, null],
+    ['an undated VTODO', buildVtodo('DUE:20270120T100000'), buildVtodo(), null],
+  ])('removes what %s no longer has', (_name, earlierText, laterText, due_date) => {
+    const account = new ImportAccount();
+    account.importFile(earlierText);
+    expect(account.importFile(laterText).todos).toMatchObject([
+      { due_date, due_time: null, remind_min: null, rrule: null },
+    ]);
+  });
+
+  test.each([SHEET, TICKTICK])('keeps a schedule that it never had (%#)', (text) => {
+    const account = new ImportAccount();
+    const schedule = { due_date: '2027-01-20', due_time: '10:00', rrule: 'FREQ=DAILY' };
+    account.commit([updateRow('todos', account.importFile(text).todos[0].id, schedule)]);
+    expect(account.importFile(text).todos).toMatchObject([schedule]);
+  });
+
+  test.each([
+    ['', 'Save'],
+    ['Earn', 'Save'],
+    ['Earn', ''],
+  ])('changes the goal from "%s" to "%s"', (earlierTitle, laterTitle) => {
+    const vision = buildVision();
+    const goals = ['Earn', 'Save'].map((title) => buildGoal({ vision_id: vision.id, title }));
+    const account = new ImportAccount().addRows({ visions: [vision], goals });
+    account.importFile(`${SHEET},,,${earlierTitle}`);
+    expect(account.importFile(`${SHEET},,,${laterTitle}`).todos).toMatchObject([
+      { goal_id: goals.find(({ title }) => title === laterTitle)?.id ?? null },
+    ]);
+  });
+});
+
+describe('the export, in another account', () => {
+  const todo = buildTodo({
+    due_date: '2026-11-15',
+    due_time: '10:00',
+    rrule: 'FREQ=MONTHLY',
+    checklist: [{ id: randomUUID(), title: 'Hours' }],
+  });
+
+  test.each([
+    ['2026-11-09', '2026-11-15'],
+    [null, null],
+  ])('follows a move to %s', (due_date, series_date) => {
+    const [source, target] = [new ImportAccount().addRows({ todos: [todo] }), new ImportAccount()];
+    target.importFile(source.exportFile('to-dos'));
+    source.commit([rescheduleTodo(todo, due_date)]);
+    const { todos } = target.importFile(source.exportFile('to-dos'));
+    expect(todos).toMatchObject([{ due_date, series_date }]);
+  });
+
+  test('has a next round that reopening removes', () => {
+    const source = new ImportAccount().addRows({ todos: [todo] });
+    source.commit(completeTodo(todo, '2026-11-15T12:00:00.000Z', () => undefined));
+    const { todos } = new ImportAccount().importFile(source.exportFile('to-dos'));
+    const doneRound = todos.find(({ done }) => done);
+    const findTodo = (id) => todos.find((row) => row.id === id);
+    expect(todos).toHaveLength(2);
+    expect(hasTouchedSuccessor(doneRound, findTodo)).toBe(false);
+  });
+});
