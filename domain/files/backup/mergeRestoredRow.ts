@@ -2,10 +2,12 @@ import { dequal } from 'dequal/lite';
 
 import type { Instant } from '../../dates/instant';
 import type { DiaryEntry, Row, TableName } from '../../records/types';
-import { parseRow } from '../../records/validation';
+import { buildRow, parseRow } from '../../records/validation';
 import { isDiaryEntry, listTexts, listVersions } from '../../sync/diaryVersions';
 import { matchesSnapshot, mergeRow, type Snapshot } from '../snapshots';
 import type { RowVersion } from './rowVersions';
+
+const SETTING_FIELDS = ['week_start', 'review_time', 'notify'] as const;
 
 /** A record as the account, or the backup, has it. */
 export type RecordSide = {
@@ -73,6 +75,13 @@ function mergeEntries(
   return { row: isSuperseded ? newer : combineEntries(newer, older), isConflict: false };
 }
 
+/** By value, because confirming the e-mail address also changes a user's `updated_at`. */
+function hasDefaultSettings(row: Row): boolean {
+  if (!('week_start' in row)) return false;
+  const defaults = buildRow('users', { id: row.id }, row.created_at);
+  return SETTING_FIELDS.every((field) => row[field] === defaults[field]);
+}
+
 /** The row that a restore of `saved` makes of `stored`. */
 export function mergeRestoredRow(
   table: TableName,
@@ -81,8 +90,8 @@ export function mergeRestoredRow(
   { isSameAccount, prefersFile }: MergeOptions,
 ): RestoreMerge {
   // A new account's settings are newer than any backup, although nobody has edited them.
-  const hasDefaults = table === 'users' && stored.stamp === stored.row.created_at;
-  if (hasDefaults) return { row: saved.row, isConflict: false };
+  const isFirstTransfer = !isSameAccount && !stored.restored;
+  if (isFirstTransfer && hasDefaultSettings(stored.row)) return { row: saved.row, isConflict: false };
 
   const lineage = getLineage(stored, saved, isSameAccount);
   const { base, isLinear, isSavedNewer } = lineage;

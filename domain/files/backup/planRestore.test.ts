@@ -120,6 +120,14 @@ describe('into another account', () => {
     ]);
   });
 
+  test('takes the settings after the new address was confirmed', () => {
+    const backup = createFullAccount().exportFile('backup');
+    const account = new ImportAccount();
+    const user = buildRow('users', { id: account.userId }, '2099-01-01T09:00:00.000Z');
+    account.addRows({ users: [{ ...user, updated_at: '2099-01-01T09:05:00.000Z' }] });
+    expect(account.importFile(backup).users).toMatchObject([{ week_start: 'sun' }]);
+  });
+
   test('adds nothing the second time', () => {
     const account = createAccount();
     const backup = createFullAccount().exportFile('backup');
