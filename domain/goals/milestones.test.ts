@@ -62,6 +62,16 @@ describe('listMilestones', () => {
     expect(endDate).toBe('2027-01-22');
   });
 
+  test.each(['2027-01-07', '2027-01-09'])('omits a break from %s within another', (start) => {
+    const breaks = [
+      ['2027-01-07', '2027-01-14'],
+      [start, '2027-01-12'],
+    ];
+    expect(listOfKind('break', { breaks })).toMatchObject([
+      { date: '2027-01-07', endDate: '2027-01-14' },
+    ]);
+  });
+
   test('ends an open break on the closing day', () => {
     const [{ endDate }] = listOfKind('break', { breaks: [['2027-01-20', null]] });
     expect(endDate).toBe('2027-01-31');

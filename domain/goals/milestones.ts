@@ -15,7 +15,7 @@ import { getExcerpt } from '../diary/body';
 import type { Occurrence } from '../events/occurrences';
 import { getAmountProgress } from '../progress/amountProgress';
 import { getGoalProgress } from '../progress/progress';
-import type { DiaryEntry } from '../records/types';
+import type { Break, DiaryEntry } from '../records/types';
 import { getBreakRange } from '../routines/breakRanges';
 import { getDayAmount } from '../routines/dayAmounts';
 import { listFrequencySpans, type Frequency } from '../routines/frequency';
@@ -106,28 +106,36 @@ function findHalfTime({ goal, logs }: GoalHistory): Milestone | null {
   return { kind: 'halfTime', date, checkCount };
 }
 
-/** From the first to the last break day in `range`. Null if every day of it is checked. */
-function findBreakSpan({ breakRanges }: RoutineLog, range: DateRange): DateRange | null {
-  const parts = breakRanges
-    .map((breakRange) => intersectRanges(breakRange, range))
-    .filter(({ start, end }) => start <= end);
-  const [first, last] = [parts.at(0), parts.at(-1)];
-  return first && last ? { start: first.start, end: last.end } : null;
+/** From the first to the last day on which `row` is a break for one of `logs`. */
+function findBreakSpan(logs: readonly RoutineLog[], row: Break): DateRange | null {
+  const dates = logs
+    .filter((log) => log.breaks.includes(row))
+    .flatMap((log) => log.breakRanges.map((range) => intersectRanges(range, log.activeRange)))
+    .map((range) => intersectRanges(range, getBreakRange(row)))
+    .flatMap(({ start, end }) => (start <= end ? [start, end] : []))
+    .sort();
+  const [start, end] = [dates.at(0), dates.at(-1)];
+  return start && end ? { start, end } : null;
 }
 
-/** Breaks of several routines that start on the same day are listed once. */
+/** A break that lies within another is omitted, unless it gives a different reason. */
 function listBreaks({ logs }: GoalHistory): Milestone[] {
-  const breaksByStart = new Map<LocalDate, Milestone>();
-  for (const log of logs) {
-    for (const row of log.breaks) {
-      const range = intersectRanges(getBreakRange(row), log.activeRange);
-      const span = findBreakSpan(log, range);
-      if (!span || !isMultiDayRange(span)) continue;
-      const { start: date, end: endDate } = span;
-      breaksByStart.set(range.start, { kind: 'break', date, endDate, reason: row.reason });
-    }
-  }
-  return [...breaksByStart.values()];
+  const breaks = [...new Set(logs.flatMap((log) => log.breaks))].flatMap((row) => {
+    const span = findBreakSpan(logs, row);
+    return span && isMultiDayRange(span) ? { ...span, reason: row.reason } : [];
+  });
+  breaks.sort(
+    (left, right) =>
+      compareStrings(left.start, right.start) ||
+      compareStrings(right.end, left.end) ||
+      compareStrings(right.reason ?? '', left.reason ?? ''),
+  );
+  return breaks.flatMap(({ start, end, reason }, index): Milestone[] => {
+    const isCovered = breaks
+      .slice(0, index)
+      .some((other) => other.end >= end && (!reason || reason === other.reason));
+    return isCovered ? [] : [{ kind: 'break', date: start, endDate: end, reason }];
+  });
 }
 
 function listFrequencyChanges({ logs }: GoalHistory): Milestone[] {

@@ -91,7 +91,8 @@ export function mergeRestoredRow(
 ): RestoreMerge {
   // A new account's settings are newer than any backup, although nobody has edited them.
   const isFirstTransfer = !isSameAccount && !stored.restored;
-  if (isFirstTransfer && hasDefaultSettings(stored.row)) return { row: saved.row, isConflict: false };
+  if (isFirstTransfer && hasDefaultSettings(stored.row))
+    return { row: saved.row, isConflict: false };
 
   const lineage = getLineage(stored, saved, isSameAccount);
   const { base, isLinear, isSavedNewer } = lineage;
