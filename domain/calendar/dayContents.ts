@@ -1,7 +1,7 @@
 import type { LaterRound } from './laterRounds';
 import type { Session } from './sessions';
 import type { LocalDate } from '../dates/localDate';
-import type { Occurrence } from '../events/occurrences';
+import type { EventTimes, Occurrence } from '../events/occurrences';
 import type { CalendarEvent, DiaryEntry, Goal, Todo } from '../records/types';
 import type { DayCompletion } from '../routines/dueRule';
 import { sortTodos } from '../todos/sorting';
@@ -14,7 +14,7 @@ export type CalendarLayer = (typeof CALENDAR_LAYERS)[number];
  * span days. A timed one lies within `date`, so one that passes midnight is one of these per day.
  */
 export type DeviceOccurrence = Omit<Occurrence, 'event'> & {
-  event: Pick<CalendarEvent, 'title' | 'start_time' | 'end_time' | 'location'>;
+  event: EventTimes & Pick<CalendarEvent, 'title' | 'location'>;
   calendarTitle: string;
   /** Its availability is "free", so it books no time. */
   isFree: boolean;

@@ -40,7 +40,8 @@ function overlapsRange({ date, lastDate }: DeviceOccurrence, range: DateRange): 
 function listSegments(event: DeviceEvent, range: DateRange) {
   if (event.isAllDay) {
     const { start, end } = event.dates;
-    return [{ date: start, lastDate: end, start_time: null, end_time: null }];
+    const times = { start_time: null, end_time: null, continuation_end_time: null };
+    return [{ date: start, lastDate: end, ...times }];
   }
   const dates = getCoveredDates(event.start, event.end, toLocalDate);
   const start = getLatestDate(dates.start, range.start);
@@ -50,7 +51,9 @@ function listSegments(event: DeviceEvent, range: DateRange) {
     const endTime = date === toLocalDate(event.end) ? toLocalTime(event.end) : END_OF_DAY;
     // When daylight saving ends, a later instant can have an earlier local time.
     const end_time = endTime < start_time ? start_time : endTime;
-    return { date, lastDate: date, start_time, end_time };
+    const isMidnightEnd = date === dates.end && date !== toLocalDate(event.end);
+    const continuation_end_time = isMidnightEnd ? START_OF_DAY : null;
+    return { date, lastDate: date, start_time, end_time, continuation_end_time };
   });
 }
 

@@ -2,6 +2,7 @@ import { getItemTitle, isEventItem, isFreeEvent, isItemDone, type CalendarItem }
 import { sumBy } from '../collections';
 import type { LocalDate } from '../dates/localDate';
 import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
+import { endsAtMidnight } from '../events/occurrences';
 import type { Todo } from '../records/types';
 
 /** In minutes of the day. `end` equals `start` without a duration, and can be past midnight. */
@@ -32,9 +33,10 @@ export function getItemInterval(item: CalendarItem, date: LocalDate): Interval |
   switch (item.kind) {
     case 'event':
     case 'deviceEvent': {
-      const { start_time, end_time } = item.occurrence.event;
-      if (start_time === null || end_time === null) return null;
-      return { start: toMinuteOfDay(start_time), end: toMinuteOfDay(end_time) };
+      const { event } = item.occurrence;
+      if (event.start_time === null || event.end_time === null) return null;
+      const end = endsAtMidnight(event) ? MINUTES_PER_DAY : toMinuteOfDay(event.end_time);
+      return { start: toMinuteOfDay(event.start_time), end };
     }
     case 'todo':
       if (item.todo.due_date !== date) return null;

@@ -30,9 +30,11 @@ export type Occurrence = {
   firstPart?: Occurrence;
 };
 
+export type EventTimes = Pick<CalendarEvent, 'start_time' | 'end_time' | 'continuation_end_time'>;
+
 /** What an `Occurrence` has in common with an event of a device calendar. */
-export type OccurrenceSummary = Omit<Occurrence, 'event' | 'firstPart'> & {
-  event: Pick<CalendarEvent, 'title' | 'start_time' | 'end_time'>;
+export type OccurrenceSummary = Omit<Occurrence, 'event'> & {
+  event: EventTimes & Pick<CalendarEvent, 'title'>;
 };
 
 /** Bounds the work for a series whose long occurrences overlap each other. */
@@ -56,16 +58,23 @@ export function createOccurrence(event: CalendarEvent, date = event.date): Occur
   return { key, event, date, lastDate };
 }
 
+export function endsAtMidnight({ continuation_end_time }: EventTimes): boolean {
+  return continuation_end_time === START_OF_DAY;
+}
+
+export function hasContinuation(event: EventTimes): boolean {
+  return Boolean(event.continuation_end_time) && !endsAtMidnight(event);
+}
+
 /** `occurrence`, and its continuation if it has one. */
 function listParts(occurrence: Occurrence): Occurrence[] {
-  const { continuation_end_time } = occurrence.event;
-  if (!continuation_end_time || occurrence.date === MAX_DATE) return [occurrence];
+  if (!hasContinuation(occurrence.event) || occurrence.date === MAX_DATE) return [occurrence];
 
   const date = addDays(occurrence.date, 1);
   const event = {
     ...occurrence.event,
     start_time: START_OF_DAY,
-    end_time: continuation_end_time,
+    end_time: occurrence.event.continuation_end_time,
     continuation_end_time: null,
     remind_min: null,
     second_remind_min: null,

@@ -38,7 +38,7 @@ describe('setStartTime', () => {
 describe('splitAtMidnight', () => {
   test.each([
     ['06:00', '06:00'],
-    ['00:00', null],
+    ['00:00', '00:00'],
   ])('with an end at %s continues until %s', (endTime, continuation_end_time) => {
     const draft = splitAtMidnight(buildDraft('22:00', endTime));
     expect(draft).toMatchObject({ end_time: '23:59', continuation_end_time });
@@ -56,12 +56,22 @@ describe('setEndTime', () => {
     expect(draft).toEqual(buildDraft('22:00', '23:00'));
   });
 
+  test('accepts midnight unasked', () => {
+    const draft = setEndTime(buildDraft('16:00', '23:00'), '00:00');
+    expect(draft).toMatchObject({ end_time: '23:59', continuation_end_time: '00:00' });
+  });
+
+  test('does not take an end at midnight for an accepted split', () => {
+    const draft = setEndTime(buildDraft('16:00', '23:00'), '00:00');
+    expect(endsPastMidnight(setEndTime(draft, '01:00'))).toBe(true);
+  });
+
   test('does not split unasked', () => {
     expect(endsPastMidnight(setEndTime(buildDraft('22:00', '23:00'), '06:00'))).toBe(true);
   });
 });
 
-test.each([{ all_day: true }, { end_time: '23:00' }, { continuation_end_time: '00:00' }])(
+test.each([{ all_day: true }, { end_time: '23:00' }])(
   'the schema drops the continuation with %j',
   (fields) => {
     expect(buildEvent({ ...NIGHT, ...fields }).continuation_end_time).toBeNull();

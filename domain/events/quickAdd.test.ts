@@ -21,12 +21,15 @@ describe('parseEventText', () => {
     ['Lunch with Sam Friday 1–2pm', 'Lunch with Sam', '2027-01-08', '13:00', '14:00'],
     ['Dentist 3pm', 'Dentist', SELECTED_DATE, '15:00', '16:00'],
     ['Call tomorrow at 10am for 20 minutes', 'Call', '2027-01-08', '10:00', '10:20'],
-    ['Party 8pm to midnight', 'Party', SELECTED_DATE, '20:00', '23:59'],
     ['Launch Friday at midnight', 'Launch', '2027-01-09', '00:00', '01:00'],
     ['Launch tonight at midnight for 2 hours', 'Launch', '2027-01-08', '00:00', '02:00'],
     ['Night shift 10pm-6am', 'Night shift', SELECTED_DATE, '22:00', '06:00'],
   ])('reads "%s"', (text, title, date, start_time, end_time) => {
     expect(parseDraft(text)).toMatchObject({ title, date, start_time, end_time, all_day: false });
+  });
+
+  test.each(['Party 8pm to midnight', 'Party 11pm'])('ends "%s" at midnight', (text) => {
+    expect(parseDraft(text)).toMatchObject({ end_time: '23:59', continuation_end_time: '00:00' });
   });
 
   test('makes an all-day event on the selected date from a title alone', () => {

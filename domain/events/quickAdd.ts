@@ -1,5 +1,5 @@
 import type { EventFields } from './eventFields';
-import { setStartTime } from './overnight';
+import { setEndTime, setStartTime } from './overnight';
 import { addMinutesToTime } from './timing';
 import type { Instant } from '../dates/instant';
 import { parseSchedule } from '../phrases/parseSchedule';
@@ -30,8 +30,8 @@ function applySchedule(defaults: EventFields, schedule: Schedule): EventFields {
   const draft = { ...defaults, date, all_day: false, rrule: rrule ?? rangeRule };
   if (durationMinutes === null) return setStartTime(draft, startTime);
 
-  const end_time = addMinutesToTime(startTime, durationMinutes);
-  return { ...draft, start_time: startTime, end_time, continuation_end_time: null };
+  const endTime = addMinutesToTime(startTime, durationMinutes);
+  return setEndTime({ ...draft, start_time: startTime, continuation_end_time: null }, endTime);
 }
 
 /** Reads "Lunch with Sam Friday 1–2pm". What `text` states takes precedence over `defaults`. */

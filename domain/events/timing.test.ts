@@ -26,8 +26,8 @@ describe('getFollowingEndTime', () => {
     expect(getFollowingEndTime(evening.event, '23:00')).toBe('01:30');
   });
 
-  test('gives 23:59 for an end at midnight', () => {
-    expect(getFollowingEndTime(evening.event, '21:30')).toBe('23:59');
+  test('gives 00:00 for an end at midnight', () => {
+    expect(getFollowingEndTime(evening.event, '21:30')).toBe('00:00');
   });
 
   test('uses one hour when the previous end was not after the start', () => {

@@ -1,4 +1,4 @@
-import type { OccurrenceSummary } from './occurrences';
+import type { EventTimes, OccurrenceSummary } from './occurrences';
 import {
   END_OF_DAY,
   fromMinuteOfDay,
@@ -7,9 +7,8 @@ import {
   toMinuteOfDay,
   type LocalTime,
 } from '../dates/localTime';
-import type { CalendarEvent } from '../records/types';
 
-type EventTimes = Pick<CalendarEvent, 'start_time' | 'end_time'>;
+type DayTimes = Pick<EventTimes, 'start_time' | 'end_time'>;
 
 /** The time that the reminder of an all-day event counts back from. */
 export const ALL_DAY_START: LocalTime = '09:00';
@@ -41,13 +40,12 @@ export function countMinutesUntil(start: LocalTime, end: LocalTime): number {
   return difference > 0 ? difference : difference + MINUTES_PER_DAY;
 }
 
-/** The inverse of `countMinutesUntil`: wraps past midnight, and gives `END_OF_DAY` for midnight. */
+/** The inverse of `countMinutesUntil`. It wraps at midnight. */
 export function addMinutesToTime(start: LocalTime, minuteCount: number): LocalTime {
-  const endMinute = toMinuteOfDay(start) + minuteCount;
-  return fromMinuteOfDay(endMinute > MINUTES_PER_DAY ? endMinute - MINUTES_PER_DAY : endMinute);
+  return fromMinuteOfDay((toMinuteOfDay(start) + minuteCount) % MINUTES_PER_DAY);
 }
 
-function getDurationMinutes({ start_time, end_time }: EventTimes): number {
+function getDurationMinutes({ start_time, end_time }: DayTimes): number {
   if (start_time === null || end_time === null) return DEFAULT_DURATION_MINUTES;
   const duration = countMinutesUntil(start_time, end_time);
   const isPlausible = end_time > start_time || duration <= MAX_OVERNIGHT_MINUTES;
@@ -55,13 +53,13 @@ function getDurationMinutes({ start_time, end_time }: EventTimes): number {
 }
 
 /** The end that keeps the duration of `times` from `nextStart`. It may be past midnight. */
-export function getFollowingEndTime(times: EventTimes, nextStart: LocalTime): LocalTime {
+export function getFollowingEndTime(times: DayTimes, nextStart: LocalTime): LocalTime {
   return addMinutesToTime(nextStart, getDurationMinutes(times));
 }
 
 /** The timed occurrences of one day that share a minute with `times`. Touching is no overlap. */
 export function listOverlaps(
-  { start_time, end_time }: EventTimes,
+  { start_time, end_time }: DayTimes,
   occurrences: readonly OccurrenceSummary[],
 ): OccurrenceSummary[] {
   if (start_time === null || end_time === null || end_time <= start_time) return [];

@@ -1,6 +1,7 @@
 import { buildCalendarText, buildVevent } from '../../../test/support/calendarFiles';
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildEvent } from '../../../test/support/rows';
+import { listOccurrences } from '../../events/occurrences';
 import { deriveId } from '../../records/ids';
 
 const NIGHT = { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' };
@@ -35,4 +36,38 @@ test('an event that release 1.0.0 imported as two rows is unchanged by the same 
 
   const account = new ImportAccount({ userId }).addRows({ events: [evening, morning] });
   expect(account.planFile(file).items).toMatchObject([{ outcome: 'unchanged' }]);
+});
+
+describe('an event that ends at midnight', () => {
+  const lines = ['SUMMARY:Late shift', 'DTSTART:20270201T160000', 'DTEND:20270202T000000'];
+  const file = buildCalendarText(buildVevent(...lines));
+  const account = new ImportAccount();
+  const { events, items } = account.importFile(file);
+
+  function createReleasedAccount() {
+    const releasedEvent = { ...events[0], continuation_end_time: null };
+    return new ImportAccount({ userId: account.userId }).addRows({ events: [releasedEvent] });
+  }
+
+  test('needs no adaptation', () => {
+    expect(items[0].adaptations).toEqual([]);
+  });
+
+  test('does not show on the next day', () => {
+    expect(listOccurrences(events, { start: '2027-02-02', end: '2027-02-02' })).toEqual([]);
+  });
+
+  test('is exported with the same end', () => {
+    expect(account.exportFile('events').split('\r\n')).toContain('DTEND:20270202T000000');
+  });
+
+  test('regains the last minute that release 1.0.0 omitted', () => {
+    const result = createReleasedAccount().importFile(file);
+    expect(result.events).toMatchObject([{ continuation_end_time: '00:00' }]);
+  });
+
+  test('is removed by a cancellation after release 1.0.0 imported it', () => {
+    const cancellation = buildCalendarText(buildVevent(...lines, 'STATUS:CANCELLED'));
+    expect(createReleasedAccount().importFile(cancellation).events).toEqual([]);
+  });
 });

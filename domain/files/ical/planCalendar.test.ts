@@ -129,7 +129,6 @@ describe('adaptations', () => {
       'DTEND:20270204T060000',
       ['2027-02-01 22:00-23:59', '2027-02-02..2027-02-03', '2027-02-04 00:00-06:00'],
     ],
-    ['keeps an end at midnight on its day', 'DTEND:20270202T000000', ['2027-02-01 22:00-23:59']],
     ['lengthens an event without length', 'DTEND:20270201T220000', ['2027-02-01 22:00-22:15']],
   ])('%s, and reports it', (_, end, expected) => {
     const result = importEvent(['SUMMARY:Night train', 'DTSTART:20270201T220000', end]);

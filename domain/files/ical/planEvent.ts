@@ -16,7 +16,7 @@ import {
   findSplitDate,
   fitNewExceptions,
   listStoredParts,
-  presumeUnended,
+  presumeReleasedImport,
 } from './storedSeries';
 import { readTimes, toZone, type Zones } from './times';
 import { listExportedRows } from './writeCalendar';
@@ -119,9 +119,11 @@ function planRemoval(
   const event = readEvent(group.main, zones, adaptations);
   const presumedSnapshots = presumeEdited(id, context);
   for (const series of event ? readSeries(id, group, event, context, adaptations) : []) {
-    for (const row of buildEventRows(series, getCalendar(id, context), adaptations)) {
+    const rows = buildEventRows(series, getCalendar(id, context), adaptations);
+    for (const row of rows) {
       presumedSnapshots[row.id] = createSnapshot('events', getCarriedFields(row));
     }
+    Object.assign(presumedSnapshots, presumeReleasedImport(rows, context));
   }
 
   const item = { key, id, label: getLabel(stored), modifiedAt: getModifiedAt([group.main]) };
@@ -238,7 +240,7 @@ function planWholeEvent(
   const modifiedAt = getModifiedAt([group.main, ...group.overrides]);
   const presumptions = !account.findSource(key) && {
     presumedSnapshots: presumeEdited(id, context),
-    presumedBases: presumeUnended(rows, context),
+    presumedBases: presumeReleasedImport(rows, context),
   };
   const item = { key, id, label, rows, adaptations, modifiedAt, ...presumptions };
   const root = account.findRow('events', id);

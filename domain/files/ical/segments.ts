@@ -1,5 +1,5 @@
 import { fromEpochDay } from '../../dates/localDate';
-import { fromMinuteOfDay, MINUTES_PER_DAY } from '../../dates/localTime';
+import { fromMinuteOfDay, MINUTES_PER_DAY, START_OF_DAY } from '../../dates/localTime';
 import { MS_PER_MINUTE } from '../../dates/units';
 import type { CalendarEvent } from '../../records/types';
 import type { Adaptations } from '../fitText';
@@ -58,14 +58,15 @@ export function splitIntoSegments(
   const endMinute = getMinuteOfDay(end);
   if (endDay === firstDay) return [buildTimedSegment(firstDay, startMinute, endMinute)];
 
-  const segments = [buildTimedSegment(firstDay, startMinute, MINUTES_PER_DAY)];
+  const firstSegment = buildTimedSegment(firstDay, startMinute, MINUTES_PER_DAY);
+  if (endDay === firstDay + 1 && endMinute === 0) {
+    return [{ ...firstSegment, continuation_end_time: START_OF_DAY }];
+  }
+
+  const segments = [firstSegment];
   if (endDay > firstDay + 1) segments.push(buildAllDaySegment(firstDay + 1, endDay - 1));
   if (endMinute > 0) segments.push(buildTimedSegment(endDay, 0, endMinute));
-  adaptations.add(
-    segments.length > 1
-      ? 'It runs past midnight, so it is split across its days.'
-      : 'It ended at midnight, so it ends a minute before.',
-  );
+  adaptations.add('It runs past midnight, so it is split across its days.');
   return segments;
 }
 

@@ -1,5 +1,8 @@
+import { dequal } from 'dequal/lite';
+
 import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
 import { fromMinuteOfDay } from '../../dates/localTime';
+import { endsAtMidnight } from '../../events/occurrences';
 import {
   copyProperties,
   isOverride,
@@ -76,24 +79,32 @@ export function findSplitDate(
   return events.some(isContinuation) ? until : null;
 }
 
+/** Release 1.0.0 set no end of its own on a series, and stored an end at midnight as 23:59. */
+function toReleasedRow(row: EventInput, today: LocalDate): EventInput {
+  const until = row.rrule && getRuleEnd(row.rrule).until;
+  // The conversion to local dates can move the end a day back.
+  const isEndedByImport = (until ?? '') >= addDays(getExpansionEnd(today, today), -1);
+  return {
+    ...row,
+    rrule: row.rrule && isEndedByImport ? setRuleEnd(row.rrule, NO_END) : row.rrule,
+    continuation_end_time: endsAtMidnight(row) ? null : row.continuation_end_time,
+  };
+}
+
 /**
- * By id: the snapshots of the stored series that differ from `fileRows` only in having no end, where
- * the import has set that end. Release 1.0.0 set none, so the difference is no edit of the user's.
+ * By id: the snapshots of the stored rows that are as release 1.0.0 imported `fileRows`. Where they
+ * differ from `fileRows`, that is no edit of the user's.
  */
-export function presumeUnended(
+export function presumeReleasedImport(
   fileRows: readonly EventInput[],
   { account, today }: { account: AccountIndex; today: LocalDate },
 ): Record<Id, Snapshot> {
   const entries = fileRows.flatMap((row) => {
     const stored = account.findRow('events', row.id);
-    if (!row.rrule || !stored) return [];
-    // The conversion to local dates can move the end a day back.
-    const isEndedByImport =
-      (getRuleEnd(row.rrule).until ?? '') >= addDays(getExpansionEnd(today, today), -1);
-    const snapshot = createSnapshot('events', { ...row, rrule: setRuleEnd(row.rrule, NO_END) });
-    return isEndedByImport && matchesSnapshot('events', stored, snapshot)
-      ? [[row.id, snapshot]]
-      : [];
+    const releasedRow = toReleasedRow(row, today);
+    if (!stored || dequal(releasedRow, row)) return [];
+    const snapshot = createSnapshot('events', releasedRow);
+    return matchesSnapshot('events', stored, snapshot) ? [[row.id, snapshot]] : [];
   });
   return Object.fromEntries(entries);
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { LocalDate } from '../../dates/localDate';
-import { END_OF_DAY, START_OF_DAY } from '../../dates/localTime';
+import { END_OF_DAY } from '../../dates/localTime';
 import { MAX_LOCATION_LENGTH } from '../constants';
 import {
   baseFields,
@@ -36,7 +36,7 @@ const inheritableFields = {
   all_day: z._default(z.boolean(), false),
   start_time: makeOptional(timeField),
   end_time: makeOptional(timeField),
-  /** For an event that ends at `END_OF_DAY`: the end of its continuation on the next day. */
+  /** For an event that ends at `END_OF_DAY`: its end on the next day, which can be `00:00`. */
   continuation_end_time: makeOptional(timeField),
   note: makeOptional(longTextField),
   location: makeOptional(createTextField(MAX_LOCATION_LENGTH)),
@@ -107,11 +107,9 @@ export const eventSchema = z
       const end_date = event.end_date === event.date ? null : event.end_date;
       return { ...event, end_date, start_time: null, end_time: null };
     }),
-    z.overwrite((event) => {
-      const canContinue =
-        event.end_time === END_OF_DAY && event.continuation_end_time !== START_OF_DAY;
-      return canContinue ? event : { ...event, continuation_end_time: null };
-    }),
+    z.overwrite((event) =>
+      event.end_time === END_OF_DAY ? event : { ...event, continuation_end_time: null },
+    ),
     z.refine((event) => event.all_day || event.start_time !== null, {
       path: ['start_time'],
       error: 'Choose a start time.',

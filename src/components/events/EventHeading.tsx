@@ -8,6 +8,7 @@ import { formatDuration, formatLongDate } from '@/shared/format';
 import { applyOpacity } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
+import { hasContinuation } from '@domain/events/occurrences';
 import { countEventMinutes } from '@domain/events/overnight';
 import { countExtraDays } from '@domain/events/overrides';
 import type { CalendarEvent } from '@domain/records/types';
@@ -15,12 +16,13 @@ import { formatCount } from '@domain/text/text';
 
 import { describeEventTimes } from './eventLabels';
 
-function describeDistance({ date, end_date }: CalendarEvent, today: LocalDate): string {
-  const daysUntil = countDaysBetween(today, date);
+function describeDistance(event: CalendarEvent, today: LocalDate): string {
+  const daysUntil = countDaysBetween(today, event.date);
   if (daysUntil > 0) return daysUntil === 1 ? 'Tomorrow' : `In ${formatCount(daysUntil, 'day')}`;
-  const daysSince = countDaysBetween(end_date ?? date, today);
+  const daysSince = countDaysBetween(event.end_date ?? event.date, today);
   if (daysSince <= 0) return 'Today';
-  return daysSince === 1 ? 'Yesterday' : `${formatCount(daysSince, 'day')} ago`;
+  if (daysSince > 1) return `${formatCount(daysSince, 'day')} ago`;
+  return hasContinuation(event) ? 'Yesterday and today' : 'Yesterday';
 }
 
 function describeLength(event: CalendarEvent): string | null {

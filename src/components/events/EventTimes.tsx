@@ -5,7 +5,7 @@ import { formatTime } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
 import { useIsLargeText } from '@/theme/ThemeProvider';
 import type { LocalTime } from '@domain/dates/localTime';
-import type { CalendarEvent } from '@domain/records/types';
+import { endsAtMidnight, type OccurrenceSummary } from '@domain/events/occurrences';
 
 // The column is as wide as the locale's longest time, so that the bars of all rows line up.
 export const TIME_COLUMN_WIDTH =
@@ -27,15 +27,16 @@ export function TimeColumn({ start, end }: TimeColumnProps) {
   );
 }
 
-type EventTimesProps = { event: Pick<CalendarEvent, 'start_time' | 'end_time'>; color: string };
+type EventTimesProps = { event: OccurrenceSummary['event']; color: string };
 
 /** The colored bar that marks a row as an event, after its times if there is room for them. */
 export function EventTimes({ event, color }: EventTimesProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const endTime = endsAtMidnight(event) ? event.continuation_end_time : event.end_time;
   return (
     <>
-      {!isLargeText && <TimeColumn start={event.start_time} end={event.end_time} />}
+      {!isLargeText && <TimeColumn start={event.start_time} end={endTime} />}
       <View style={[styles.bar, { backgroundColor: color }]} />
     </>
   );

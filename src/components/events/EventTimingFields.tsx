@@ -17,6 +17,7 @@ import {
   type LocalTime,
 } from '@domain/dates/localTime';
 import { moveEventFields, type EventFields } from '@domain/events/eventFields';
+import { endsAtMidnight } from '@domain/events/occurrences';
 import { endsPastMidnight, setEndTime, setStartTime } from '@domain/events/overnight';
 import type { EventTarget } from '@domain/events/target';
 import { formatCount } from '@domain/text/text';
@@ -90,7 +91,7 @@ function TimeFields({ form }: Pick<EventTimingFieldsProps, 'form'>) {
         />
       </View>
       {endsPastMidnight(values) && <SplitOffer draft={values} onAccept={form.setFields} />}
-      {values.continuation_end_time !== null && (
+      {values.continuation_end_time !== null && !endsAtMidnight(values) && (
         <Notice
           icon={Moon}
           message={`Split at midnight. The rest, until ${formatTime(values.continuation_end_time)}, is on the next day.`}

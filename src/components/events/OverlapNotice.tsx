@@ -3,12 +3,13 @@ import { selectDayOccurrences } from '@/db/selectors/events';
 import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { Notice } from '@/shared/components/Notice';
-import { formatTimeRange } from '@/shared/format';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import { START_OF_DAY } from '@domain/dates/localTime';
 import { listOverlaps } from '@domain/events/timing';
 import type { CalendarEvent } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
+
+import { describeEventTimes } from './eventLabels';
 
 type OverlapNoticeProps = {
   event: Pick<CalendarEvent, 'date' | 'start_time' | 'end_time' | 'continuation_end_time'>;
@@ -30,12 +31,12 @@ export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {
     ...listOverlaps(event, useDayOccurrences(event.date)),
     // The first part of another continuation overlaps too, and is already listed.
     ...listOverlaps(continuation, useDayOccurrences(nextDate)).filter(
-      (other) => !('firstPart' in other),
+      ({ firstPart }) => !firstPart,
     ),
   ].filter(({ key }) => ownKey === undefined || !key.startsWith(ownKey));
-  if (!first?.event.start_time || !first.event.end_time) return null;
+  if (!first) return null;
 
-  const times = formatTimeRange(first.event.start_time, first.event.end_time);
+  const times = describeEventTimes((first.firstPart ?? first).event);
   const others = rest.length > 0 ? ` and ${formatCount(rest.length, 'other event')}` : '';
   return <Notice message={`This overlaps “${first.event.title}” (${times})${others}.`} />;
 }

@@ -13,17 +13,12 @@ export function SplitOffer({ draft, onAccept }: SplitOfferProps) {
   // No split is valid for a start at the last minute of the day.
   if (endsPastMidnight(splitDraft)) return <Notice variant="error" message={END_TIME_ERROR} />;
 
-  const endTime = formatTime(END_OF_DAY);
-  const hasContinuation = splitDraft.continuation_end_time !== null;
-  const offer = `You can end at ${endTime} and add the rest to the next day.`;
+  const offer = `You can end at ${formatTime(END_OF_DAY)} and add the rest to the next day.`;
   return (
     <Notice
       variant="error"
-      message={hasContinuation ? `${END_TIME_ERROR} ${offer}` : END_TIME_ERROR}
-      action={{
-        label: hasContinuation ? 'Split at midnight' : `End at ${endTime}`,
-        onPress: () => onAccept(splitDraft),
-      }}
+      message={`${END_TIME_ERROR} ${offer}`}
+      action={{ label: 'Split at midnight', onPress: () => onAccept(splitDraft) }}
     />
   );
 }

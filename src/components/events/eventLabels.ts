@@ -14,7 +14,7 @@ import {
 } from '@/shared/format';
 import { countDaysBetween, type LocalDate } from '@domain/dates/localDate';
 import { listReminderMinutes, type EventFields } from '@domain/events/eventFields';
-import { getFirstPart, type Occurrence } from '@domain/events/occurrences';
+import { endsAtMidnight, getFirstPart, type Occurrence } from '@domain/events/occurrences';
 import type { CalendarEvent } from '@domain/records/types';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
 
@@ -57,7 +57,7 @@ function getOvernightFact({ event, firstPart }: Occurrence) {
   const startTime = firstPart?.event.start_time;
   if (startTime) return { icon: Moon, label: `From ${formatTime(startTime)}` };
   const endTime = event.continuation_end_time;
-  return endTime ? { icon: Moon, label: `Until ${formatTime(endTime)}` } : null;
+  return endTime && !endsAtMidnight(event) ? { icon: Moon, label: `Until ${formatTime(endTime)}` } : null;
 }
 
 function getReminderFact(event: CalendarEvent) {
