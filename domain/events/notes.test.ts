@@ -17,10 +17,21 @@ describe('the note of a changed occurrence', () => {
     ['loses a removed line', 'Park\nWarm up', null, 'Park'],
     ['stays without a line that it removed', null, 'Warm up\nSing', 'Sing'],
     ['has a line that both added once', 'Sing\nWarm up', 'Warm up\nSing', 'Sing\nWarm up'],
+    ['keeps only its own version of a rewritten line', 'Stretch', 'Jog', 'Stretch'],
+    ['stays without a rewritten line that it removed', null, 'Jog', null],
+    ['takes the rewrite of a line that it kept', 'Park\nWarm up', 'Jog', 'Park\nJog'],
+    ['gains a repeated line', 'Park\nWarm up', 'Warm up\nWarm up', 'Park\nWarm up\nWarm up'],
   ])('%s after an edit of all', (_name, ownNote, seriesNote, expected) => {
     const calendar = createCalendar(ownNote);
     calendar.edit('02-01', 'all', { note: seriesNote });
     expect(getNote(calendar)).toBe(expected);
+  });
+
+  test('takes only the rewrite of its unchanged line when two adjacent lines are rewritten', () => {
+    const calendar = SeriesCalendar.create({ note: 'Ward 4\nAsk Ann' });
+    calendar.edit('02-08', 'this', { note: 'Ward 7\nAsk Ann' });
+    calendar.edit('02-01', 'all', { note: 'Ward 5\nAsk Bo' });
+    expect(getNote(calendar)).toBe('Ward 7\nAsk Bo');
   });
 
   test('can lose a line that the series gained later', () => {
@@ -33,7 +44,7 @@ describe('the note of a changed occurrence', () => {
   test('stays as it is if the added lines would make it too long', () => {
     const note = 'a'.repeat(MAX_TEXT_LENGTH);
     const calendar = createCalendar(note);
-    calendar.edit('02-01', 'all', { note: 'Sing' });
+    calendar.edit('02-01', 'all', { note: 'Warm up\nSing' });
     expect(getNote(calendar)).toBe(note);
   });
 

@@ -1,13 +1,11 @@
 import { dequal } from 'dequal/lite';
 
+import { rebaseNote } from './notes';
 import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import { deriveOverrideId, EVENT_DETAIL_FIELDS, EVENT_PROPERTIES } from '../records/schemas/event';
 import { pickFields } from '../records/tables';
 import type { CalendarEvent } from '../records/types';
-import type { Versions } from '../sync/mergeSequences';
-import { rebaseText } from '../sync/mergeText';
-import { countCodePoints, MAX_TEXT_LENGTH } from '../text/text';
 
 /** A row under a series: an exception or a range. */
 export type Override = CalendarEvent & { series_id: Id; original_date: LocalDate };
@@ -78,12 +76,6 @@ function listAppliedProperties(base: CalendarEvent, override: Override): readonl
   const { goal_id, inherited } = override;
   const inheritsGoal = goal_id === null && inherited !== null && inherited.goal_id !== base.goal_id;
   return listOwnProperties(override).filter((property) => property !== 'goal_id' || !inheritsGoal);
-}
-
-/** As `rebaseText`, but `incoming` stays as it is if the result would be too long to store. */
-export function rebaseNote(versions: Versions<string | null>): string | null {
-  const note = rebaseText(versions);
-  return countCodePoints(note ?? '') > MAX_TEXT_LENGTH ? versions.incoming : note;
 }
 
 /**

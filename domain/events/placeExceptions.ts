@@ -1,7 +1,7 @@
+import { applyNoteEdit } from './notes';
 import {
   copyProperties,
   listChangedProperties,
-  rebaseNote,
   setCancelled,
   setExceptionValues,
   setOriginalDate,
@@ -68,7 +68,7 @@ function getEditedValues(edit: SeriesEdit, exception: SeriesException, dayShift:
     (property) => !ownProperties.includes(property) || row.series_properties?.includes(property),
   );
   const note = properties.includes('note')
-    ? rebaseNote({ base: base.note, current: edited.note, incoming: event.note })
+    ? applyNoteEdit({ base: base.note, current: edited.note, incoming: event.note })
     : event.note;
   const movedEvent = setStartDate({ ...event, note }, addDays(event.date, dayShift));
   return copyProperties(movedEvent, edited, inheritedProperties);
