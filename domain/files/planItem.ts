@@ -52,6 +52,8 @@ export type SourceItem = {
   presumedSnapshots?: Record<Id, Snapshot>;
   /** What the file is presumed to have said of its rows before, if no import recorded that. */
   presumedBases?: Record<Id, Snapshot>;
+  /** Merged in place of the stored rows that inherit values: those rows as they show. */
+  shownRows?: ReadonlyMap<Id, Row>;
   /** Digests of the main row's `initialFields` that are recorded with those of its `fields`. */
   initialSnapshot?: Snapshot;
 };
@@ -110,7 +112,16 @@ function changeRowSet(mutations: Mutation[], isConflict: boolean, context: PlanC
 function isEdited(table: TableName, row: Row, snapshot: Snapshot | undefined): boolean {
   // The snapshot of a cancelled occurrence holds nothing else.
   if (snapshot?.cancelled && 'cancelled' in row) return !row.cancelled;
-  return !matchesSnapshot(table, row, snapshot);
+  if (!('inherited' in row) || !row.inherited || row.sequence > 0) {
+    return !matchesSnapshot(table, row, snapshot);
+  }
+
+  // What an exception has inherited from an edit of its series is no edit of the exception.
+  const digests = createSnapshot(table, row);
+  const inheritedDigests = createSnapshot(table, row.inherited);
+  return Object.keys(row.inherited).some(
+    (field) => ![inheritedDigests[field], snapshot?.[field]].includes(digests[field]),
+  );
 }
 
 /** Removes a row that the file no longer has. The user's work on it or under it is a conflict. */
@@ -156,7 +167,8 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
 
   for (const parsed of rows) {
     const key = getRowKey(parsed.table, parsed.row.id);
-    const current = account.findRow(parsed.table, parsed.row.id);
+    const current =
+      item.shownRows?.get(parsed.row.id) ?? account.findRow(parsed.table, parsed.row.id);
     const base =
       snapshots?.[key] ?? item.presumedBases?.[key] ?? (item.isAdditive ? {} : undefined);
     merges.set(key, current ? mergeStoredRow(parsed, current, base, context) : addRow(parsed));

@@ -1,7 +1,7 @@
 import { deriveId, type Id } from '../../records/ids';
 import type { CalendarEvent } from '../../records/types';
 import { toSingleLine, type Adaptations } from '../fitText';
-import { planItem, skipItem, type ItemLabel, type SourceItem } from '../planItem';
+import { skipItem, type ItemLabel } from '../planItem';
 import { createSnapshot, mergeRow } from '../snapshots';
 import { getWallDate } from '../timeZones';
 import type { PlanContext, PlanItem } from '../types';
@@ -9,12 +9,12 @@ import { buildEventRows, buildSingleRows, type EventInput } from './buildEventRo
 import { getText, listProperties } from './components';
 import type { LocalCalendar } from './daylightSaving';
 import { getModifiedAt, toOccurrenceGroup, type EventGroup } from './eventGroups';
+import { getCarriedFields, planEventRows, type EventItem } from './planEventRows';
 import { isCancelled, readEvent, type SourceEvent } from './readEvent';
 import { readSeries } from './sourceSeries';
 import {
   buildOccurrenceRows,
   findSplitDate,
-  fitNewExceptions,
   listStoredParts,
   presumeReleasedImport,
 } from './storedSeries';
@@ -26,8 +26,6 @@ type EventContext = PlanContext & {
   /** Memoized for the duration of one plan. */
   indexExportedRows: typeof indexExportedRows;
 };
-
-type EventItem = Omit<SourceItem, 'rows'> & { rows: readonly EventInput[] };
 
 const SPLIT_REASON = 'Its later dates are an event of their own here, so they stay as they are.';
 
@@ -79,27 +77,6 @@ function findStoredRow(id: Id, uid: string, { account }: EventContext): Calendar
   return rowIds.flatMap((rowId) => account.findRow('events', rowId) ?? [])[0];
 }
 
-/** A cancelled occurrence has no content that could differ. */
-function getCarriedFields(row: EventInput) {
-  return row.cancelled ? { id: row.id, cancelled: true } : row;
-}
-
-function planRows(item: EventItem, context: EventContext): PlanItem {
-  const { account } = context;
-  const rows = item.rows.map((row) => ({
-    table: 'events' as const,
-    fields: getCarriedFields(row),
-    initialFields: row,
-  }));
-  const planned = planItem({ ...item, rows }, context);
-  if (planned.outcome !== 'changed') return planned;
-
-  const snapshots = account.findSource(item.key)?.snapshots ?? {};
-  const mutations = fitNewExceptions(planned.mutations, item.rows, snapshots, account);
-  if (mutations.some(({ table }) => table === 'events')) return { ...planned, mutations };
-  return { ...planned, outcome: 'unchanged', reason: null, adaptations: [], mutations };
-}
-
 /** Removes what an import added for `group`. Undefined if nothing of it is here. */
 function planRemoval(
   group: EventGroup,
@@ -127,7 +104,7 @@ function planRemoval(
   }
 
   const item = { key, id, label: getLabel(stored), modifiedAt: getModifiedAt([group.main]) };
-  const planned = planRows(
+  const planned = planEventRows(
     { ...item, rows: [], adaptations: new Set(), presumedSnapshots },
     context,
   );
@@ -173,7 +150,7 @@ function planOccurrence(
   const destination = { account, calendar: getCalendar(id, context) };
   const built = buildOccurrenceRows(id, { recurrenceId, event }, destination, adaptations);
   const item = { key: getSourceKey(seriesUid), id, label, modifiedAt: getModifiedAt([main]) };
-  const planned = planRows({ ...item, ...built, adaptations }, context);
+  const planned = planEventRows({ ...item, ...built, adaptations }, context);
   if (planned.outcome !== 'changed') return planned;
   if (!event) return { ...planned, reason: 'One of its dates is cancelled.' };
 
@@ -203,7 +180,7 @@ function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: Ev
 
 /** The file's rule would repeat the dates of the second half, so it is never offered. */
 function planSplitSeries(item: EventItem, context: EventContext): PlanItem {
-  const planned = planRows(item, { ...context, prefersFile: false });
+  const planned = planEventRows(item, { ...context, prefersFile: false });
   if (!planned.isConflict && planned.mutations.length === 0) return planned;
   const isChanged = planned.outcome === 'changed';
   return {
@@ -246,7 +223,7 @@ function planWholeEvent(
   const root = account.findRow('events', id);
   const isSplit =
     root?.rrule !== rows[0].rrule && findSplitDate(root, context.rows.events, account);
-  return isSplit ? planSplitSeries(item, context) : planRows(item, context);
+  return isSplit ? planSplitSeries(item, context) : planEventRows(item, context);
 }
 
 function planCancellation(

@@ -3,22 +3,14 @@ import { dequal } from 'dequal/lite';
 import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
 import { fromMinuteOfDay } from '../../dates/localTime';
 import { endsAtMidnight } from '../../events/occurrences';
-import {
-  copyProperties,
-  isOverride,
-  listChangedProperties,
-  type EventProperty,
-  type Override,
-} from '../../events/overrides';
-import { findSlot, getBaseEvent, resolveSeries, type Series } from '../../events/series';
+import { isOverride } from '../../events/overrides';
+import { findSlot, resolveSeries, type Series } from '../../events/series';
 import type { Id } from '../../records/ids';
-import { putRow, type Mutation } from '../../records/mutations';
 import type { CalendarEvent } from '../../records/types';
 import { getRuleEnd, NO_END, setRuleEnd } from '../../recurrence/rule';
 import type { AccountIndex } from '../AccountIndex';
 import type { Adaptations } from '../fitText';
 import { getExpansionEnd } from '../limits';
-import { memoize } from '../memoize';
 import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
 import { getMinuteOfDay, getWallDate, type WallTime } from '../timeZones';
 import {
@@ -33,7 +25,7 @@ import type { SourceEvent } from './readEvent';
 import { getPartId } from './sourceSeries';
 import { getSeriesDate, toZone, type CalendarTime } from './times';
 
-function resolveStoredSeries(root: CalendarEvent, account: AccountIndex): Series {
+export function resolveStoredSeries(root: CalendarEvent, account: AccountIndex): Series {
   const ranges = account
     .listChildren(root.id)
     .flatMap(({ row }) => account.findRow('events', row.id) ?? [])
@@ -42,7 +34,7 @@ function resolveStoredSeries(root: CalendarEvent, account: AccountIndex): Series
   return resolveSeries(root, ranges);
 }
 
-function findExactSlot(series: Series, originalDate: LocalDate) {
+export function findExactSlot(series: Series, originalDate: LocalDate) {
   const slot = findSlot(series, 'originalDate', originalDate);
   return slot?.originalDate === originalDate ? slot : null;
 }
@@ -153,52 +145,4 @@ export function buildOccurrenceRows(
     }
   }
   return { rows, scopeIds };
-}
-
-function repeatsSeries(exception: Override, property: EventProperty, series: Snapshot): boolean {
-  if (property === 'date') return exception.date === exception.original_date;
-  const timingFields = ['start_time', 'end_time', 'continuation_end_time', 'end_date'];
-  const fields = property === 'timing' ? timingFields : [property];
-  const snapshot = createSnapshot('events', exception);
-  return fields.every((field) => snapshot[field] === series[field]);
-}
-
-/**
- * Fits the exceptions that `mutations` add to what the user has made of their series. One whose
- * occurrence the user has removed is dropped, since it would show as an event of its own. Any other
- * takes the user's values wherever it merely repeats its series as the file has it.
- */
-export function fitNewExceptions(
-  mutations: readonly Mutation[],
-  fileRows: readonly EventInput[],
-  snapshots: Record<Id, Snapshot>,
-  account: AccountIndex,
-): Mutation[] {
-  const findEditedSeries = memoize((id: Id) => {
-    const root = account.findRow('events', id);
-    if (!root) return null;
-    const update = mutations.find((mutation) => mutation.id === id);
-    const patch = update?.kind === 'update' && (update.patch as Partial<CalendarEvent>);
-    const series = resolveStoredSeries({ ...root, ...patch }, account);
-    const isEdited = series.ranges.length > 0 || !matchesSnapshot('events', root, snapshots[id]);
-    return isEdited ? series : null;
-  });
-
-  return mutations.flatMap((mutation) => {
-    if (mutation.kind !== 'put' || !('series_id' in mutation.row)) return mutation;
-    const { row } = mutation;
-    if (!isOverride(row)) return mutation;
-    const series = findEditedSeries(row.series_id);
-    if (!series) return mutation;
-
-    const slot = findExactSlot(series, row.original_date);
-    if (!slot) return [];
-    const fileRow = fileRows.find(({ id }) => id === row.series_id);
-    const fileSeries = fileRow ? createSnapshot('events', fileRow) : snapshots[row.series_id];
-    const base = getBaseEvent(series, slot);
-    const inheritedProperties = listChangedProperties(base, row).filter(
-      (property) => fileSeries && repeatsSeries(row, property, fileSeries),
-    );
-    return putRow('events', copyProperties(row, base, inheritedProperties));
-  });
 }

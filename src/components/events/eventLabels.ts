@@ -57,7 +57,9 @@ function getOvernightFact({ event, firstPart }: Occurrence) {
   const startTime = firstPart?.event.start_time;
   if (startTime) return { icon: Moon, label: `From ${formatTime(startTime)}` };
   const endTime = event.continuation_end_time;
-  return endTime && !endsAtMidnight(event) ? { icon: Moon, label: `Until ${formatTime(endTime)}` } : null;
+  return endTime && !endsAtMidnight(event)
+    ? { icon: Moon, label: `Until ${formatTime(endTime)}` }
+    : null;
 }
 
 function getReminderFact(event: CalendarEvent) {

@@ -1,0 +1,93 @@
+import { buildCalendarText, buildVevent } from '../../../test/support/calendarFiles';
+import { ImportAccount } from '../../../test/support/ImportAccount';
+import { SeriesCalendar } from '../../../test/support/SeriesCalendar';
+
+const REGULAR = { hour: '07', note: 'Ward 4' };
+
+function listShiftLines(day, { hour, note }) {
+  return [
+    'SUMMARY:Shift',
+    `DTSTART:202702${day}T${hour}0000`,
+    'DURATION:PT8H',
+    `DESCRIPTION:${note}`,
+  ];
+}
+
+/** Four Mondays from 1 February. `exception` changes the second. */
+function buildFile(series, exception) {
+  const recurrenceId = `RECURRENCE-ID:20270208T${series.hour}0000`;
+  return buildCalendarText(
+    buildVevent(...listShiftLines('01', series), 'RRULE:FREQ=WEEKLY;COUNT=4'),
+    exception ? buildVevent(...listShiftLines('08', exception), recurrenceId) : [],
+  );
+}
+
+function importSeries(exception) {
+  const account = new ImportAccount();
+  account.importFile(buildFile(REGULAR, exception));
+  return { account, calendar: new SeriesCalendar(account.store) };
+}
+
+const getSecondShift = (calendar) => calendar.getTarget('02-08').draft;
+
+describe('an imported exception whose series the user gave a reminder', () => {
+  const SWAP = { hour: '09', note: 'Ward 7' };
+  const EARLY = { hour: '06', note: 'Ward 5' };
+
+  test.each([
+    ['keeps its values when the file changes the series', EARLY, SWAP, SWAP],
+    ['takes the values that the series had before', EARLY, REGULAR, REGULAR],
+    ['is removed when the file no longer has it', REGULAR, undefined, REGULAR],
+  ])('%s', (_name, series, exception, { hour, note }) => {
+    const { account, calendar } = importSeries(SWAP);
+    calendar.edit('02-01', 'all', { remind_min: 30 });
+    account.importFile(buildFile(series, exception));
+    expect(getSecondShift(calendar)).toMatchObject({
+      start_time: `${hour}:00`,
+      note,
+      remind_min: 30,
+    });
+  });
+});
+
+describe('an occurrence that the file changes for the first time', () => {
+  const file = buildFile(REGULAR, { hour: '09', note: 'Swap\\nWard 4' });
+
+  test.each(['this', 'all'])('keeps a line that the user added with the scope %s', (scope) => {
+    const { account, calendar } = importSeries();
+    calendar.edit('02-08', scope, { note: 'Ward 4\nLunch' });
+    account.importFile(file);
+    expect(getSecondShift(calendar)).toMatchObject({
+      start_time: '09:00',
+      note: 'Swap\nWard 4\nLunch',
+    });
+  });
+
+  test('takes the new time after an undone edit', () => {
+    const { account, calendar } = importSeries();
+    calendar.commit(calendar.edit('02-08', 'this', { start_time: '08:00' }));
+    account.importFile(file);
+    expect(getSecondShift(calendar).start_time).toBe('09:00');
+  });
+
+  test('keeps a time that the user changed too, as a conflict', () => {
+    const { account, calendar } = importSeries();
+    calendar.edit('02-08', 'this', { start_time: '08:00' });
+    expect(account.importFile(file).items).toMatchObject([{ isConflict: true }]);
+    expect(getSecondShift(calendar).start_time).toBe('08:00');
+  });
+
+  test('is as the user left it after Undo of the import', () => {
+    const { account, calendar } = importSeries();
+    calendar.edit('02-08', 'this', { note: 'Ward 4\nLunch' });
+    account.undoImport(account.importFile(file).importId);
+    expect(getSecondShift(calendar)).toMatchObject({ start_time: '07:00', note: 'Ward 4\nLunch' });
+  });
+});
+
+test('an exception that the file withdraws keeps only what the user changed', () => {
+  const { account, calendar } = importSeries({ hour: '09', note: 'Ward 7' });
+  calendar.edit('02-08', 'this', { note: 'Ward 7\nLunch' });
+  account.importFile(buildFile(REGULAR));
+  expect(getSecondShift(calendar)).toMatchObject({ start_time: '07:00', note: 'Ward 4\nLunch' });
+});
