@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { parseSchedule } from './parseSchedule';
 import { buildTodo } from '../../test/support/rows';
+import { describeRule } from '../recurrence/describe';
 import { removeSpans } from '../text/spans';
 import { toTodoFields } from '../todos/quickAdd';
 
@@ -221,6 +222,9 @@ describe('on Thursday 7 January at 10:20', () => {
     ['every week at 6am on Tue and Thu', '2027-01-12', '06:00', 'WEEKLY;BYDAY=TU,TH'],
     ['Mon-Wed at 9 every week', '2027-01-11', '09:00', 'WEEKLY;BYDAY=MO,TU,WE'],
     ['every 1st and 15th', '2027-01-15', null, 'MONTHLY;BYMONTHDAY=1,15'],
+    ['every 15th and 31st', '2027-01-15', null, 'MONTHLY;BYMONTHDAY=15,-1'],
+    ['every 15th and 30th', '2027-01-15', null, 'MONTHLY;BYMONTHDAY=15,28,29,30;BYSETPOS=1,-1'],
+    ['at the start of every month', '2027-02-01', null, 'MONTHLY;BYMONTHDAY=1'],
     ['every day except Sunday', '2027-01-07', null, 'WEEKLY;BYDAY=MO,TU,WE,TH,FR,SA'],
     ['every weekday at 9 except Friday', '2027-01-11', '09:00', 'WEEKLY;BYDAY=MO,TU,WE,TH'],
     ['every day until 20 Jan', '2027-01-07', null, 'DAILY;UNTIL=20270120'],
@@ -262,6 +266,10 @@ describe('on Thursday 7 January at 10:20', () => {
     'twice daily at 9am',
     'every day at 9am and 9pm',
     'every day except holidays',
+    'every year end',
+    'about monthly month-end reports',
+    'at the end of every quarter',
+    'in the first week of each month',
     'every day until Mum is back',
   ])('reads no part of "%s"', (phrase) => {
     expect(parseOnThursday(`Call Sam ${phrase}`)).toBeNull();
@@ -434,4 +442,23 @@ describe('a time before a named date is not read as a day', () => {
     const expected = { title: 'Stand-up', due_date: '2027-12-18', due_time: '09:15' };
     expect(parseText(`Stand-up ${phrase}`)).toMatchObject(expected);
   });
+});
+
+test.each([
+  'at the end of every month',
+  'end of each month',
+  'every month end',
+  'monthly by the end of the month',
+  'last day of the month every month',
+])('"%s", typed in February, repeats on the last day', (phrase) => {
+  expect(parseText(`Invoice ${phrase}`)).toMatchObject({
+    title: 'Invoice',
+    due_date: '2027-02-28',
+    rrule: 'FREQ=MONTHLY;BYMONTHDAY=-1',
+  });
+});
+
+test('a list of days with a clamped one is described as it was typed', () => {
+  const { rrule, due_date } = parseText('Invoice every 15th and 30th');
+  expect(describeRule(rrule, due_date)).toBe('Every month on the 15th and 30th');
 });

@@ -17,7 +17,7 @@ import {
   WEEKDAY,
 } from './vocabulary';
 import { DAYS_PER_WEEK, type Weekday } from '../dates/localDate';
-import { buildClampedDayParts, WORKING_WEEKDAYS } from '../recurrence/choices';
+import { buildDayListParts, WORKING_WEEKDAYS } from '../recurrence/choices';
 import { createRule, type Rule, type RuleFrequency } from '../recurrence/rule';
 
 type Cycle = { frequency: RuleFrequency; interval: number };
@@ -64,6 +64,9 @@ const MONTH_DAYS = `${POSITION_LIST}(?: (?:${WEEKDAY}|${WORKDAY}|day))?(?! (?:of
 const DAYS = `(?:${WEEKDAYS}|${MONTH_DAYS})`;
 const DAY_OF_YEAR = `(?:\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH}\\b|${MONTH} \\d)`;
 
+const MONTH_CYCLE = `${EVERY} (?:${INTERVAL} )?months?`;
+const MONTH_END = '(?:(?:end|last day) of (?:the )?month|month[-\\s]end)';
+
 function listMatches(text: string, source: string): string[] {
   return text.match(new RegExp(`\\b${source}\\b`, 'g')) ?? [];
 }
@@ -87,11 +90,7 @@ function parsePosition(word: string): number {
 /** Returns null for a position that no month has, such as the 9th Monday. */
 function buildMonthDayParts(positions: number[], weekdays: Weekday[]): Partial<Rule> | null {
   const [weekday] = weekdays;
-  if (weekday === undefined) {
-    const clampedParts = buildClampedDayParts(Math.max(...positions));
-    const isClamped = positions.length === 1 && clampedParts.byMonthDay.length > 0;
-    return isClamped ? clampedParts : { byMonthDay: positions };
-  }
+  if (weekday === undefined) return buildDayListParts(positions);
   if (Math.max(...positions) > 4 * weekdays.length) return null;
   if (weekdays.length === 1) return { byDay: positions.map((ordinal) => ({ weekday, ordinal })) };
   return { byDay: weekdays.map((day) => ({ weekday: day, ordinal: 0 })), bySetPos: positions };
@@ -152,6 +151,16 @@ export const REPEAT_TOKENIZERS: readonly Tokenizer[] = [
   createTokenizer([`${EXCEPT} (?:on |at )?${WEEKDAYS}`], (match) => ({
     excludedWeekdays: parseWeekdays(match),
   })),
+  createTokenizer([`(?:start|beginning) of ${MONTH_CYCLE}`], (match) => parseRepeat(`first ${match}`)),
+  createAmbiguousTokenizer(
+    [
+      `end of ${MONTH_CYCLE}`,
+      `${EVERY} ${MONTH_END}`,
+      `(?:${MONTH_CYCLE}|monthly),? (?:(?:at|on|by|from) )?(?:the )?${MONTH_END}`,
+      `${MONTH_END},? ${MONTH_CYCLE}`,
+    ],
+    (match) => parseRepeat(match.replace(/\bend\b/, 'last')),
+  ),
   // "Every 21 March" leaves its date to chrono.
   createTokenizer([`${EVERY}(?= ${DAY_OF_YEAR})`], (match) => parseRepeat(`${match} year`)),
   createTokenizer(

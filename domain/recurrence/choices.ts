@@ -63,6 +63,17 @@ export function buildClampedDayParts(day: number): Pick<Rule, 'byMonthDay' | 'by
   return { byMonthDay, bySetPos: [LAST_POSITION] };
 }
 
+/** Several days of each month. The latest clamps, if all the others precede the 28th. */
+export function buildDayListParts(days: readonly number[]): Pick<Rule, 'byMonthDay' | 'bySetPos'> {
+  const earlyDays = days.filter((day) => day > 0 && day < SHORTEST_MONTH_LENGTH);
+  const { byMonthDay, bySetPos } = buildClampedDayParts(Math.max(...days));
+  if (byMonthDay.length === 0 || earlyDays.length < days.length - 1) {
+    return { byMonthDay: [...days], bySetPos: [] };
+  }
+  const earlyPositions = bySetPos.length > 0 ? earlyDays.map((_, index) => index + 1) : [];
+  return { byMonthDay: [...earlyDays, ...byMonthDay], bySetPos: [...earlyPositions, ...bySetPos] };
+}
+
 function buildDayParts({ frequency, dayPattern }: RepeatChoices, start: LocalDate): Partial<Rule> {
   const day = getDayOfMonth(start);
   const weekday = getWeekday(start);

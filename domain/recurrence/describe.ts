@@ -1,9 +1,10 @@
 import { dequal } from 'dequal/lite';
 
-import { buildClampedDayParts, WORKING_WEEKDAYS } from './choices';
+import { buildDayListParts, WORKING_WEEKDAYS } from './choices';
 import { addImpliedParts } from './periods';
 import { parseRule, type RuleFrequency, type OrdinalWeekday, type Rule } from './rule';
 import { DAYS_PER_WEEK, toEpochDay, type LocalDate } from '../dates/localDate';
+import { SHORTEST_MONTH_LENGTH } from '../dates/units';
 import { formatList } from '../text/text';
 
 export const FREQUENCY_UNITS: Record<RuleFrequency, string> = {
@@ -64,10 +65,9 @@ function describeWeekdays(byDay: readonly OrdinalWeekday[]): string {
 }
 
 function describeDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string {
-  const latestDay = Math.max(0, ...byMonthDay);
-  const isClamped =
-    latestDay > 0 && dequal(buildClampedDayParts(latestDay), { byMonthDay, bySetPos });
-  if (isClamped && byDay.length === 0) return describeDayNumbers([latestDay]);
+  const days = [...byMonthDay.filter((day) => day < SHORTEST_MONTH_LENGTH), Math.max(0, ...byMonthDay)];
+  const isClamped = bySetPos.length > 0 && dequal(buildDayListParts(days), { byMonthDay, bySetPos });
+  if (isClamped && byDay.length === 0) return describeDayNumbers(days);
 
   const setName = findWeekdaySetName(byDay);
   const numbers = [
