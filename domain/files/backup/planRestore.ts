@@ -11,6 +11,7 @@ import {
 import type { Row, TableName } from '../../records/types';
 import { isDiaryEntry } from '../../sync/diaryVersions';
 import { UNWRITTEN_STAMP } from '../../sync/stamps';
+import { joinNamesakes } from '../../todos/namedLists';
 import { AccountIndex } from '../AccountIndex';
 import { saveSource } from '../importSources';
 import { skipItem, type ItemLabel } from '../planItem';
@@ -232,9 +233,11 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
   const entries = (yield* runSubtask(0.5, 0.52, ranking)).flat(2);
   entries.sort((left, right) => left.rank - right.rank);
   const hiddenItems = new Set<PlanItem>();
+  const namesakeIds = joinNamesakes(backup.rows.todo_lists).flatMap((list) => list.namesakeIds ?? []);
   const planning = mapItems(entries, ({ table, row }) => {
-    if (table !== 'events') return planRow(table, row, context);
-    const item = planEvent(row, context);
+    const item = table === 'events' ? planEvent(row, context) : planRow(table, row, context);
+    if (namesakeIds.includes(row.id) && item.outcome !== 'changed') hiddenItems.add(item);
+    if (table !== 'events') return item;
     const differs = item.outcome === 'changed' || item.outcome === 'skipped';
     if (!differs && hasNoDates(row, backup.account)) hiddenItems.add(item);
     return item;

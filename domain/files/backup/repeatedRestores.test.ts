@@ -16,6 +16,7 @@ import { deriveId } from '../../records/ids';
 import { deleteRow, updateRow } from '../../records/mutations';
 import { listTexts } from '../../sync/diaryVersions';
 import { completeTodo, reopenTodo } from '../../todos/actions';
+import { buildSuccessor, hasTouchedSuccessor } from '../../todos/actions';
 
 const DATE = '2027-01-07';
 const CALENDAR = buildCalendarText(
@@ -211,6 +212,21 @@ test('a restored list joins the list that has its name', () => {
     todo_lists: [{ id: listB.id }],
     todos: [{ list_id: listB.id }],
   });
+});
+
+test('a next round is still untouched after its list has joined another', () => {
+  const list = buildTodoList();
+  const todo = buildTodo({ list_id: list.id, due_date: '2027-01-08', rrule: 'FREQ=DAILY' });
+  accountA.addRows({ todo_lists: [list], todos: [buildSuccessor(todo, todo.created_at)] });
+  const { todos } = restoreInto(accountB.addRows({ todo_lists: [buildTodoList()] }), accountA);
+  expect(hasTouchedSuccessor(todo, () => todos[0])).toBe(false);
+});
+
+test('a restore counts lists that share a name as one, and keeps both rows', () => {
+  accountA.addRows({ todo_lists: [buildTodoList(), buildTodoList()] });
+  const { items, todo_lists } = restoreInto(accountB, accountA);
+  expect(items.filter(({ table }) => table === 'todo_lists')).toHaveLength(1);
+  expect(todo_lists).toHaveLength(2);
 });
 
 test('a restore counts events as the export does', () => {

@@ -1,6 +1,7 @@
 import { deriveId, type Id } from '../../records/ids';
 import { getTableDefinition, listParentLinks } from '../../records/tables';
 import type { Row, RowsByTable, TableName } from '../../records/types';
+import { hashRound } from '../../sync/retractions';
 import { buildSuccessor } from '../../todos/actions';
 import { findListByName } from '../../todos/namedLists';
 import type { AccountIndex } from '../AccountIndex';
@@ -86,11 +87,18 @@ export function* matchRowIds(backup: IndexedRows, stored: IndexedRows): Task<IdM
   return { aliases, hasRestampedRows: savedCopies.length > 0 };
 }
 
+/** A generated round's hash covers its id and links, whose aliases are no edit of the user's. */
+function rehashRound(saved: Row, transferred: Row): Row {
+  if (!('generated_hash' in saved && 'generated_hash' in transferred)) return transferred;
+  const isUntouched = saved.generated_hash !== null && saved.generated_hash === hashRound(saved);
+  return isUntouched ? { ...transferred, generated_hash: hashRound(transferred) } : transferred;
+}
+
 /** Gives a row of a backup the id and the links that it has in the account `userId`. */
 export function transferRow(table: TableName, row: Row, userId: Id, { aliases }: IdMap): Row {
   const mapId = (id: Id) => aliases.get(id) ?? id;
   const links = listParentLinks(table, row).map(({ field, parentId }) => [field, mapId(parentId)]);
   const linkedRow: Row = { ...row, ...Object.fromEntries(links) };
   const id = getTableDefinition(table).getRequiredId?.(linkedRow, userId) ?? mapId(row.id);
-  return { ...linkedRow, id };
+  return aliases.size > 0 ? rehashRound(row, { ...linkedRow, id }) : { ...linkedRow, id };
 }
