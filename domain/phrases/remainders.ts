@@ -20,7 +20,8 @@ import { maskSpans } from '../text/spans';
 
 /** The phrase continues in words that were not read: "every day except holidays", "at 3 or 4". */
 const UNREAD_CONTINUATIONS = [
-  /^\s+(?:start|end)\s*(?:$|[|,]|at\b)/,
+  /^,?\s+(?:\w+ the )?(?:start|beginning|middle|end)(?: of the month)?\s*(?:$|[|,]|at\b)/,
+  /^,?\s+(?:mid[- ]month|on payday)\b/,
   /^,?\s+\(?(?:except|excluding|but not|apart from|unless|until|till?|starting|ending|ago|of)\b/,
   /^\s+(?:after next|(?:and|or) (?:a half|so|earlier|later|morning|afternoon|evening|night|\d+ (?:day|hour|min)))/,
   /^,?\s*(?:(?:at|around|about|by|from|or|to|and|[@~–-])\s*)?\d[\d:.]*(?:[ap]|h\d*|st|nd|rd|th)?\s*(?:$|[|,])/,
@@ -28,6 +29,8 @@ const UNREAD_CONTINUATIONS = [
 
 /** The phrase begins with words that were not read: "at 3 or 4 tomorrow", "12 and 13 May". */
 const UNREAD_BEGINNINGS = [
+  { before: /\b(?:day|week)s?\s+$/, words: /^(?:before|after)\b.*\b(?:every|each)\b/ },
+  { before: /\b(?:late|mid)\s+$/, words: /^(?:every|each)\s+(?:month|quarter|year)\b/ },
   { before: /\b(?:start|beginning|middle|end|week|weekend) of\s+$/, words: /^(?:every|each)\b/ },
   { before: /\b(?:at|between)\s+\d\d?(?::\d\d)?[aph]?(?:\s+(?:or|and)\s+[\d:]+)?\s+$/, words: /^/ },
   { before: /(?<!\S)\d\d?(?:st|nd|rd|th)?,?\s+(?:and|or|&)\s+$/, words: /^(?:the\s+)?\d/ },
