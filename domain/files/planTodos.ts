@@ -13,7 +13,7 @@ import { deriveId, deriveUnusedId, type Id } from '../records/ids';
 import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
-import { MAX_TITLE_LENGTH } from '../text/text';
+import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
 import { createSortKeys } from '../todos/manualOrder';
 
 type Checklist = Todo['checklist'];
@@ -42,12 +42,19 @@ function listStepDetails({ initialFields, fields, paragraphs, steps }: SourceTod
   ].filter((text) => text.trim());
 }
 
+/** Waylight's own export keeps the tabs of a pasted `title`, which other files lose in `fittedTitle`. */
+function keepTabs({ exportedId }: SourceTodo, title: string, fittedTitle: string): string {
+  const isValid = /^\S.*$/.test(title) && countCodePoints(title) <= MAX_TITLE_LENGTH;
+  return exportedId && isValid ? title.trim() : fittedTitle;
+}
+
 /** A step holds only a short title, so whatever else a subtask has goes into `paragraphs`. */
-function fitSteps({ steps, adaptations }: SourceTodo, id: Id, storedSteps: Checklist) {
+function fitSteps(todo: SourceTodo, id: Id, storedSteps: Checklist) {
+  const { steps, adaptations } = todo;
   const checklist: Checklist = [];
   const paragraphs: string[] = [];
   for (const [index, step] of steps.entries()) {
-    const fullTitle = toSingleLine(step.title) || 'Untitled';
+    const fullTitle = keepTabs(todo, step.title, toSingleLine(step.title) || 'Untitled');
     const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
     const { done = false } = step.fields;
     const details = listStepDetails(step);
@@ -73,7 +80,7 @@ function identifyTodo(todo: SourceTodo, keyCounts: Map<string, number>): FileIte
   const { title, note } = fitTitleAndNote(todo.title, todo.paragraphs, todo.adaptations);
   return {
     key: getSourceKey(todo.key),
-    title,
+    title: keepTabs(todo, todo.title, title),
     fields: { ...todo.initialFields, ...todo.fields, note },
     releasedKeys: todo.releasedKeys?.map(getSourceKey),
   };

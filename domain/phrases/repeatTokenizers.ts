@@ -151,7 +151,9 @@ export const REPEAT_TOKENIZERS: readonly Tokenizer[] = [
   createTokenizer([`${EXCEPT} (?:on |at )?${WEEKDAYS}`], (match) => ({
     excludedWeekdays: parseWeekdays(match),
   })),
-  createTokenizer([`(?:start|beginning) of ${MONTH_CYCLE}`], (match) => parseRepeat(`first ${match}`)),
+  createTokenizer([`(?:start|beginning) of ${MONTH_CYCLE}`], (match) =>
+    parseRepeat(`first ${match}`),
+  ),
   createAmbiguousTokenizer(
     [
       `end of ${MONTH_CYCLE}`,

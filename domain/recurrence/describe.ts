@@ -65,8 +65,12 @@ function describeWeekdays(byDay: readonly OrdinalWeekday[]): string {
 }
 
 function describeDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string {
-  const days = [...byMonthDay.filter((day) => day < SHORTEST_MONTH_LENGTH), Math.max(0, ...byMonthDay)];
-  const isClamped = bySetPos.length > 0 && dequal(buildDayListParts(days), { byMonthDay, bySetPos });
+  const days = [
+    ...byMonthDay.filter((day) => day < SHORTEST_MONTH_LENGTH),
+    Math.max(0, ...byMonthDay),
+  ];
+  const isClamped =
+    bySetPos.length > 0 && dequal(buildDayListParts(days), { byMonthDay, bySetPos });
   if (isClamped && byDay.length === 0) return describeDayNumbers(days);
 
   const setName = findWeekdaySetName(byDay);

@@ -233,7 +233,9 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
   const entries = (yield* runSubtask(0.5, 0.52, ranking)).flat(2);
   entries.sort((left, right) => left.rank - right.rank);
   const hiddenItems = new Set<PlanItem>();
-  const namesakeIds = joinNamesakes(backup.rows.todo_lists).flatMap((list) => list.namesakeIds ?? []);
+  const namesakeIds = joinNamesakes(backup.rows.todo_lists).flatMap(
+    (list) => list.namesakeIds ?? [],
+  );
   const planning = mapItems(entries, ({ table, row }) => {
     const item = table === 'events' ? planEvent(row, context) : planRow(table, row, context);
     if (namesakeIds.includes(row.id) && item.outcome !== 'changed') hiddenItems.add(item);

@@ -15,8 +15,7 @@ import { storeMissingPositions } from '../../goals/starPositions';
 import { deriveId } from '../../records/ids';
 import { deleteRow, updateRow } from '../../records/mutations';
 import { listTexts } from '../../sync/diaryVersions';
-import { completeTodo, reopenTodo } from '../../todos/actions';
-import { buildSuccessor, hasTouchedSuccessor } from '../../todos/actions';
+import { completeTodo, reopenTodo, buildSuccessor, hasTouchedSuccessor } from '../../todos/actions';
 
 const DATE = '2027-01-07';
 const CALENDAR = buildCalendarText(

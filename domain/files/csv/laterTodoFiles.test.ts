@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildCalendarText } from '../../../test/support/calendarFiles';
 import { ImportAccount } from '../../../test/support/ImportAccount';
-import { buildGoal, buildTodo, buildVision } from '../../../test/support/rows';
+import { buildGoal, buildTodo, buildTodoList, buildVision } from '../../../test/support/rows';
 import { updateRow } from '../../records/mutations';
 import { completeTodo, hasTouchedSuccessor, rescheduleTodo } from '../../todos/actions';
 
@@ -68,6 +68,26 @@ describe('the export, in another account', () => {
     source.commit([rescheduleTodo(todo, due_date)]);
     const { todos } = target.importFile(source.exportFile('to-dos'));
     expect(todos).toMatchObject([{ due_date, series_date }]);
+  });
+
+  test('keeps the tabs in titles and steps', () => {
+    const title = 'Acme\tSecond draft';
+    const todos = [buildTodo({ title, checklist: [{ id: randomUUID(), title }] })];
+    const text = new ImportAccount().addRows({ todos }).exportFile('to-dos');
+    expect(new ImportAccount().importFile(text).todos).toMatchObject([
+      { title, checklist: [{ title }] },
+    ]);
+  });
+
+  test('keeps a list that is named with a dash', () => {
+    const list = buildTodoList({ title: '-' });
+    const rows = {
+      todo_lists: [list],
+      todos: [buildTodo({ list_id: list.id, sort_key: 'a0' }), buildTodo()],
+    };
+    const text = new ImportAccount().addRows(rows).exportFile('to-dos');
+    const { todos, todo_lists } = new ImportAccount().importFile(text);
+    expect(todos).toMatchObject([{ list_id: todo_lists[0].id }, { list_id: null }]);
   });
 
   test('has a next round that reopening removes', () => {

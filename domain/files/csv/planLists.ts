@@ -41,9 +41,11 @@ export function* assignLists(todos: readonly SourceTodo[], context: PlanContext)
     }
     const nameKey = getNameKey(title);
     const key = `list:${nameKey}`;
-    if (nameKey && !lists.has(key)) lists.set(key, resolveList(key, title, lists, context));
-    fields.list_id = lists.get(key)?.id ?? null;
-    todo.namedListIds = storedLists.get(nameKey)?.map(({ id }) => id);
+    // In a person's own table, a dash stands for no list.
+    const hasList = todo.exportedId ? title !== '' : nameKey !== '';
+    if (hasList && !lists.has(key)) lists.set(key, resolveList(key, title, lists, context));
+    fields.list_id = hasList ? lists.get(key)?.id : null;
+    if (hasList) todo.namedListIds = storedLists.get(nameKey)?.map(({ id }) => id);
   });
   return lists;
 }
