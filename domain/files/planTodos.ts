@@ -12,6 +12,7 @@ import { MAX_CHECKLIST_LENGTH } from '../records/constants';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
 import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
+import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
 import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
 import { createSortKeys } from '../todos/manualOrder';
@@ -149,9 +150,13 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
     const { note } = fitTitleAndNote(todo.title, [...todo.paragraphs, ...paragraphs], adaptations);
     const snapshot = account.findSource(key)?.snapshots[id];
-    const isRescheduled = snapshot !== undefined && account.findKeyChange(key) === 'rescheduled';
+    const repeatDigest = todo.undatedRepeat && hashValue(todo.undatedRepeat);
+    const isRescheduled =
+      snapshot !== undefined &&
+      (account.findKeyChange(key) === 'rescheduled' || snapshot.undated_repeat !== repeatDigest);
     const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
     const initialSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
+    if (repeatDigest) initialSnapshot.undated_repeat = repeatDigest;
     const list_id = getListId(todo, stored);
     const fields = { ...todo.fields, ...rescheduledFields, id, title, note, checklist, list_id };
     // A completed round has a successor here, so the file's later date is not this round's.

@@ -30,6 +30,8 @@ export type SourceTodo = {
   initialFields: TodoFields;
   /** Whether the file gives `fields.due_date` without a year. */
   isYearInferred?: boolean;
+  /** The text of a repeat without a fixed date. A change to it reschedules the to-do. */
+  undatedRepeat?: string;
   /** Empty for no list, and undefined if the file has no lists. */
   listName?: string;
   /** The stored lists that are now called `listName`. */

@@ -29,6 +29,16 @@ describe('a later file', () => {
     ]);
   });
 
+  test.each([
+    [',,', ',,every day', '2027-01-08', 'FREQ=DAILY'],
+    ['Monday,,every day', 'Monday,,every week', '2027-01-11', 'FREQ=WEEKLY'],
+    ['Monday,,every day', 'Monday,,', '2027-01-11', null],
+  ])('changes an undated repeat from "%s" to "%s"', (earlierCells, laterCells, due_date, rrule) => {
+    const account = new ImportAccount();
+    account.importFile(SHEET + earlierCells);
+    expect(account.importFile(SHEET + laterCells).todos).toMatchObject([{ due_date, rrule }]);
+  });
+
   test.each([SHEET, TICKTICK])('keeps a schedule that it never had (%#)', (text) => {
     const account = new ImportAccount();
     const schedule = { due_date: '2027-01-20', due_time: '10:00', rrule: 'FREQ=DAILY' };

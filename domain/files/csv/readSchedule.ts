@@ -30,7 +30,7 @@ function readPhrase(todo: SourceTodo, label: string, text: string, context: Read
     ...context,
     isDayFirst: context.dateOrder === 'dayFirst',
     is24HourClock: true,
-    defaultDate: todo.fields.due_date,
+    defaultDate: todo.fields.due_date ?? todo.initialFields.due_date,
   });
   const fields = parsed && removeSpans(text, parsed.spans) === '' && toTodoFields(parsed.schedule);
   if (!fields) return keepUnreadValue(todo, label, text);
@@ -94,6 +94,7 @@ export function readCount(
 /** `text` is an RRULE value or an English phrase. */
 export function readRepeat(todo: SourceTodo, text: string, context: ReaderContext): void {
   if (text === '') return;
+  if (!todo.fields.due_date) todo.undatedRepeat = text;
   if (!text.includes('FREQ=')) return readPhrase(todo, 'Repeat', text, context);
   if (!todo.fields.due_date) return keepUnreadValue(todo, 'Repeat', text);
 
