@@ -69,9 +69,17 @@ export function isCascadedFromParent({ table, state }: SyncRecord, row: Row): bo
   return listParentKeys(table, row).some(({ id }) => id === state.cascaded_from);
 }
 
+/** Whether the row had left the parent whose delete took it, by an edit that a restore has lost. */
+function restoresLostMove({ state }: SyncRecord, op: ValidUpsertOp): boolean {
+  const { cascaded_from, work_stamp } = state;
+  if (!cascaded_from || !work_stamp) return false;
+  const precedesRestore = op.intent === 'resend' || op.precedes_restore === true;
+  return precedesRestore && op.payload.updated_at > work_stamp;
+}
+
 function replacesTombstone(tombstone: SyncRecord, op: ValidUpsertOp): boolean {
-  // If that parent is still deleted, `mergeBatch` deletes the row again.
-  if (isCascadedFromParent(tombstone, op.payload)) return true;
+  // If the op's parent is deleted, `mergeBatch` deletes the row again.
+  if (isCascadedFromParent(tombstone, op.payload) || restoresLostMove(tombstone, op)) return true;
 
   const { stamp, deleted_at = stamp, is_retracted = false, cascaded_from } = tombstone.state;
   if (is_retracted && bringsWork(op, tombstone.state.retracted_creation)) return true;

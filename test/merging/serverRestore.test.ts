@@ -254,6 +254,23 @@ describe.each([
     });
   });
 
+  test('a moved routine returns with a vision whose delete loses', async () => {
+    const rows = buildLinkedRows(phone.getUserId());
+    const [{ id: visionId }] = rows.visions;
+    const [{ id: routineId }] = rows.routines;
+    const targetGoal = buildGoal({ vision_id: visionId });
+    await group.shareRows({ ...rows, goals: [...rows.goals, targetGoal] });
+    await restoreBackupAfter(server.database, async () => {
+      group.commit(phone, updateRow('routines', routineId, { goal_id: targetGoal.id }));
+      await group.sync(phone, tablet);
+    });
+    group.commit(phone, deleteRow('visions', visionId));
+    group.commit(tablet, updateRow('goals', rows.goals[0].id, { title: 'Swim a mile' }));
+    await group.reconnect(order);
+    expect(phone.getRow('routines', routineId)).toMatchObject({ goal_id: targetGoal.id });
+    expect(phone.listRows('routine_checks')).toHaveLength(1);
+  });
+
   test('a delete that had lost to a newer check loses again', async () => {
     const rows = buildLinkedRows(phone.getUserId());
     await group.shareRows(rows);
