@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { signedOut } from '@/db/replica/actions';
 import { selectRows } from '@/db/selectors/rows';
-import { putRow, updateRow } from '@domain/records/mutations';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { commitPlan, planFile, revertImport } from './fileThunks';
 import { TEST_PASSWORD } from '../../../test/support/ApiClient';
-import { buildDiaryEntry } from '../../../test/support/rows';
+import { buildCheck, buildDiaryEntry } from '../../../test/support/rows';
 import { startTestServer } from '../../../test/support/server';
 import { TestDevice } from '../../../test/support/TestDevice';
-import { buildDaylioText } from '../../../test/support/trackerFiles';
+import { buildDaylioText, buildLoopZip } from '../../../test/support/trackerFiles';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));
 jest.mock('@/shared/clock', () => ({ getNow: () => '2027-01-09T12:00:00.000Z' }));
@@ -102,5 +102,31 @@ describe('a diary day that is written during a Daylio import', () => {
     await importAndUndo('Frost.');
     await importFile(FILE_TEXT);
     expect((await readDay()).body).toBe(`Frost.\n${IMPORTED_TEXT}`);
+  });
+});
+
+describe('a habit from Loop', () => {
+  const buildFile = (...entries) => buildLoopZip([{ name: 'Vocab', entries }]);
+
+  test('keeps a check that is made during the Undo of its import', async () => {
+    const { importId } = await importFile(buildFile('2027-01-05,2,'));
+    const [routine] = device.listRows('routines');
+    const reverting = store.dispatch(revertImport(importId, {}));
+    device.commit([putRow('routine_checks', buildCheck(routine, '2027-01-09'))]);
+    await reverting;
+    await device.sync();
+
+    expect(device.listRows('routine_checks')).toMatchObject([{ date: '2027-01-09' }]);
+  });
+
+  test('leaves no checks if it is deleted during an import', async () => {
+    await importFile(buildFile('2027-01-05,2,'));
+    const [{ id }] = device.listRows('routines');
+    await importFile(buildFile('2027-01-05,2,', '2027-01-06,2,'), () =>
+      device.commit([deleteRow('routines', id)]),
+    );
+    await device.sync();
+
+    expect(device.listRows('routine_checks')).toEqual([]);
   });
 });

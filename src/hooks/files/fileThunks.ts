@@ -1,5 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
+import { listRowsByParent } from '@/db/buckets';
 import { commitMutations } from '@/db/commitMutations';
 import { collectRows, selectUserId } from '@/db/selectors/account';
 import { selectRow } from '@/db/selectors/rows';
@@ -17,6 +18,8 @@ import { mapItems, runSubtask } from '@domain/files/task';
 import type { ExportKind, ImportAnswers, ImportFile, ImportPlan } from '@domain/files/types';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
+import { listChildLinks } from '@domain/records/tables';
+import { listOwnerKeys } from '@domain/sync/syncRecord';
 
 import { runTask, type RunOptions } from './runTask';
 
@@ -49,25 +52,46 @@ export function planFile(
 /** The share of a write's progress that passes before its first commit. */
 const PREPARATION_SHARE = 0.4;
 
-/** A write outlasts its screen, so the user can edit rows or sign out after `plannedState`. */
+/** Writing such a row would revive the owner that the user has deleted. */
+function lacksOwner(state: RootState, mutation: Mutation): boolean {
+  if (!('row' in mutation)) return false;
+  return listOwnerKeys(mutation.table, mutation.row).some(({ table, id }) => !selectRow(state, table, id));
+}
+
+/** An Undo deletes children first, so any child that is left is or holds the user's work. */
+function deletesParent({ records }: RootState, { kind, table, id }: Mutation): boolean {
+  if (kind !== 'delete') return false;
+  return listChildLinks(table).some((link) => listRowsByParent(records[link.table], link.field, id).length > 0);
+}
+
+/**
+ * A write outlasts its screen, so the user can edit rows or sign out after `plannedState`. Resolves
+ * to the number of mutations that `isObsolete` left out.
+ */
 function commitBatches(
   batches: readonly Batch[],
   plannedState: RootState,
+  isObsolete: (state: RootState, mutation: Mutation) => boolean,
   runOptions: RunOptions,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<number>> {
   const userId = selectUserId(plannedState);
   return async (dispatch, getState) => {
     const getVersions = ({ table, id }: Mutation) => ({
       planned: selectRow(plannedState, table, id),
       current: selectRow(getState(), table, id),
     });
+    let omittedCount = 0;
     const task = mapItems(batches, (batch) => {
       if (selectAccount(getState())?.userId !== userId) return;
-      for (const { mutations, options } of rebaseBatch(batch, getVersions)) {
+      const applicable = batch.mutations.filter((mutation) => !isObsolete(getState(), mutation));
+      omittedCount += batch.mutations.length - applicable.length;
+      const rebasedBatches = rebaseBatch({ ...batch, mutations: applicable }, getVersions);
+      for (const { mutations, options } of rebasedBatches) {
         dispatch(commitMutations(mutations, { ...options, defersNotification: true }));
       }
     });
     await runTask(runSubtask(PREPARATION_SHARE, 1, task), runOptions);
+    return omittedCount;
   };
 }
 
@@ -82,7 +106,7 @@ export function commitPlan(
     const context = await buildAccountContext(plannedState);
     const task = listBatches(plan, request, context);
     const batches = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
-    await dispatch(commitBatches(batches, plannedState, options));
+    await dispatch(commitBatches(batches, plannedState, lacksOwner, options));
   };
 }
 
@@ -93,8 +117,8 @@ export function revertImport(importId: Id, options: RunOptions): AppThunk<Promis
     const context = await buildAccountContext(plannedState);
     const task = planUndo(importId, context);
     const { batches, keepsEdits } = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
-    await dispatch(commitBatches(batches, plannedState, options));
-    return keepsEdits;
+    const keptCount = await dispatch(commitBatches(batches, plannedState, deletesParent, options));
+    return keepsEdits || keptCount > 0;
   };
 }
 
