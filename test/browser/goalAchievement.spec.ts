@@ -1,8 +1,8 @@
 import { listAxeViolations } from './support/accessibility';
 import { test as base, expect, TODAY } from './support/fixtures';
 import { buildGoalRows, readGoal } from './support/goals';
-import { getButton } from './support/locators';
-import { buildGoal } from '../support/rows';
+import { chooseOption, getButton } from './support/locators';
+import { buildGoal, buildRoutine } from '../support/rows';
 
 const test = base.extend({
   /** Checked daily from 1 January until today. Its vision has a second active goal. */
@@ -84,6 +84,25 @@ test('carries a routine on, and counts its checks once', async ({ page, account 
 
   await page.goto('/year-in-review');
   await expect(page.getByRole('img', { name: '7 check-offs on 7 days in 2027' })).toBeVisible();
+});
+
+test('still lists a carried-on routine that ends before the closing day', async ({
+  page,
+  account,
+  goal,
+}) => {
+  const routine = buildRoutine({ goal_id: goal.id, title: 'Hills', end_date: '2027-01-06' });
+  await account.client.pushRows({ routines: [routine] });
+  await page.reload();
+  await getButton(page, 'Mark as achieved').click();
+  await getButton(page, 'Achieved on: Today').click();
+  await chooseOption(page, 'Achieved on', 'Yesterday');
+  await getButton(page, 'Carry on Hills').click();
+  await chooseOption(page, 'Carry on under', 'Finish a marathon');
+  await getButton(page, 'Achieved on: Yesterday').click();
+  await getButton(page, 'Today').click();
+
+  await expect(page.getByText('From 8 Jan: Finish a marathon')).toBeVisible();
 });
 
 test('a continued routine follows a closing day that is set back', async ({ page, account }) => {

@@ -55,7 +55,11 @@ export function ClosingFields({ goal, outcome, form }: ClosingFieldsProps) {
     completed_at: goal.updated_at,
   };
   const range = getClosingRange(draft, today);
-  const endingRoutines = listUnendedRoutines(goal, routines, completed_on);
+  const unendedRoutines = listUnendedRoutines(goal, routines, completed_on);
+  // A routine that was chosen under an earlier closing day is still carried on.
+  const endingRoutines = routines.filter(
+    (routine) => unendedRoutines.includes(routine) || form.continuationGoalIds[routine.id],
+  );
   const logs = useAppSelector((state) => selectReopenedLogs(state, goal));
   const laterCheckCount = countChecksAfter(logs, completed_on);
   const isClosing = goal.status === 'active';

@@ -55,13 +55,17 @@ const PREPARATION_SHARE = 0.4;
 /** Writing such a row would revive the owner that the user has deleted. */
 function lacksOwner(state: RootState, mutation: Mutation): boolean {
   if (!('row' in mutation)) return false;
-  return listOwnerKeys(mutation.table, mutation.row).some(({ table, id }) => !selectRow(state, table, id));
+  return listOwnerKeys(mutation.table, mutation.row).some(
+    ({ table, id }) => !selectRow(state, table, id),
+  );
 }
 
 /** An Undo deletes children first, so any child that is left is or holds the user's work. */
 function deletesParent({ records }: RootState, { kind, table, id }: Mutation): boolean {
   if (kind !== 'delete') return false;
-  return listChildLinks(table).some((link) => listRowsByParent(records[link.table], link.field, id).length > 0);
+  return listChildLinks(table).some(
+    (link) => listRowsByParent(records[link.table], link.field, id).length > 0,
+  );
 }
 
 /**
