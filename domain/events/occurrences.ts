@@ -88,6 +88,11 @@ export function getFirstPart(occurrence: Occurrence): Occurrence {
   return occurrence.firstPart ?? occurrence;
 }
 
+/** Whether `occurrence` ended before `today`, its continuation included. */
+export function isPastOccurrence({ event, lastDate }: Occurrence, today: LocalDate): boolean {
+  return (hasContinuation(event) ? addDays(lastDate, 1) : lastDate) < today;
+}
+
 /** Chronological, with all-day events first on their date. */
 export function compareOccurrences(left: OccurrenceSummary, right: OccurrenceSummary): number {
   return (
@@ -210,8 +215,8 @@ export function listRepresentatives(
 function sortUpcomingFirst(occurrences: Occurrence[], today: LocalDate): Occurrence[] {
   const sorted = [...occurrences].sort(compareOccurrences);
   return [
-    ...sorted.filter(({ lastDate }) => lastDate >= today),
-    ...sorted.filter(({ lastDate }) => lastDate < today).reverse(),
+    ...sorted.filter((occurrence) => !isPastOccurrence(occurrence, today)),
+    ...sorted.filter((occurrence) => isPastOccurrence(occurrence, today)).reverse(),
   ];
 }
 

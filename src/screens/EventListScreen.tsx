@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { isPastOccurrence } from '@domain/events/occurrences';
 
 import { EventRow } from '@/components/events/EventRow';
 import { RecordList } from '@/components/info/RecordList';
@@ -17,7 +18,7 @@ export function EventListScreen() {
       items={occurrences}
       searchableItems={searchableItems}
       getRow={({ event }) => event}
-      getSectionKey={({ lastDate }) => (lastDate >= today ? 'Coming up' : 'Past')}
+      getSectionKey={(occurrence) => (isPastOccurrence(occurrence, today) ? 'Past' : 'Coming up')}
       renderItem={(occurrence, terms) => <EventRow occurrence={occurrence} terms={terms} />}
       addLabel="Add an event"
       onAdd={() => router.push('/events/new')}

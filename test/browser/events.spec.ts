@@ -160,6 +160,34 @@ test('a split event is moved and deleted whole', async ({ page, openApp }) => {
   await expectEventDays(page, []);
 });
 
+test('a typed event ends at midnight, on its own day', async ({ page, openApp }) => {
+  await openApp('/calendar');
+  await typeEvent(page, 'Late shift 4pm to midnight');
+  await getButton(page, 'Save event').click();
+  await expect(getEventRow(page, 'Late shift')).toHaveAccessibleName('16:00 00:00 Late shift');
+  await expectEventDays(page, [7]);
+});
+
+test.describe('an event from yesterday that is still running', () => {
+  test.beforeEach(async ({ account }) => {
+    const times = { start_time: '22:00', end_time: '23:59', continuation_end_time: '10:00' };
+    const event = buildEvent({ ...times, title: 'Night shift', date: '2027-01-06' });
+    await account.client.pushRows({ events: [event] });
+  });
+
+  test('is not past', async ({ page, openApp }) => {
+    await openApp('/events');
+    await expect(page.getByText('Coming up')).toBeVisible();
+    await getEventRow(page, 'Night shift').click();
+    await expect(page.getByText('Yesterday and today')).toBeVisible();
+  });
+
+  test('has its whole times in an overlap notice', async ({ page, openApp }) => {
+    await openApp('/events/new?date=2027-01-06&start=21:00&end=23:00');
+    await expect(page.getByText('This overlaps “Night shift” (22:00 – 10:00).')).toBeVisible();
+  });
+});
+
 test('a place is copied, since a browser has no maps app', async ({
   page,
   context,
