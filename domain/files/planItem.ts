@@ -109,7 +109,7 @@ function changeRowSet(mutations: Mutation[], isConflict: boolean, context: PlanC
   return { mutations, changedFields: [ROW_SET_FIELD], conflictFields };
 }
 
-function isEdited(table: TableName, row: Row, snapshot: Snapshot | undefined): boolean {
+export function isEdited(table: TableName, row: Row, snapshot: Snapshot | undefined): boolean {
   // The snapshot of a cancelled occurrence holds nothing else.
   if (snapshot?.cancelled && 'cancelled' in row) return !row.cancelled;
   if (!('inherited' in row) || !row.inherited || row.sequence > 0) {
@@ -165,13 +165,26 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
     return changeRowSet([putRow(table, row)], isConflict, context);
   }
 
+  /** Undefined unless the file has cancelled the occurrence `row` or restored it. */
+  function mergeCancellation({ table, row }: ParsedRow, base: Snapshot): RowMerge | undefined {
+    const stored = account.findRow('events', row.id);
+    if (!stored || !('cancelled' in row) || row.cancelled === stored.cancelled) return undefined;
+    if (row.cancelled === Boolean(base.cancelled)) return undefined;
+    if (!row.cancelled) return changeRowSet([putRow(table, row)], false, context);
+    const cancellation = updateRow('events', row.id, { cancelled: true });
+    return changeRowSet([cancellation], stored.sequence > 0, context);
+  }
+
   for (const parsed of rows) {
     const key = getRowKey(parsed.table, parsed.row.id);
     const current =
       item.shownRows?.get(parsed.row.id) ?? account.findRow(parsed.table, parsed.row.id);
     const base =
       snapshots?.[key] ?? item.presumedBases?.[key] ?? (item.isAdditive ? {} : undefined);
-    merges.set(key, current ? mergeStoredRow(parsed, current, base, context) : addRow(parsed));
+    const merge = current
+      ? ((base && mergeCancellation(parsed, base)) ?? mergeStoredRow(parsed, current, base, context))
+      : addRow(parsed);
+    merges.set(key, merge);
   }
   const formerSnapshots = { ...item.presumedSnapshots, ...snapshots };
   for (const key of item.scopeIds ?? Object.keys(formerSnapshots)) {

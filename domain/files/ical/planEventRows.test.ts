@@ -3,6 +3,7 @@ import { ImportAccount } from '../../../test/support/ImportAccount';
 import { SeriesCalendar } from '../../../test/support/SeriesCalendar';
 
 const REGULAR = { hour: '07', note: 'Ward 4' };
+const SWAP = { hour: '09', note: 'Ward 7' };
 
 function listShiftLines(day, { hour, note }) {
   return [
@@ -13,11 +14,12 @@ function listShiftLines(day, { hour, note }) {
   ];
 }
 
-/** Four Mondays from 1 February. `exception` changes the second. */
+/** Four Mondays from 1 February. `exception` changes the second, and null cancels it. */
 function buildFile(series, exception) {
   const recurrenceId = `RECURRENCE-ID:20270208T${series.hour}0000`;
+  const exclusions = exception === null ? [`EXDATE:20270208T${series.hour}0000`] : [];
   return buildCalendarText(
-    buildVevent(...listShiftLines('01', series), 'RRULE:FREQ=WEEKLY;COUNT=4'),
+    buildVevent(...listShiftLines('01', series), 'RRULE:FREQ=WEEKLY;COUNT=4', ...exclusions),
     exception ? buildVevent(...listShiftLines('08', exception), recurrenceId) : [],
   );
 }
@@ -31,7 +33,6 @@ function importSeries(exception) {
 const getSecondShift = (calendar) => calendar.getTarget('02-08').draft;
 
 describe('an imported exception whose series the user gave a reminder', () => {
-  const SWAP = { hour: '09', note: 'Ward 7' };
   const EARLY = { hour: '06', note: 'Ward 5' };
 
   test.each([
@@ -86,8 +87,35 @@ describe('an occurrence that the file changes for the first time', () => {
 });
 
 test('an exception that the file withdraws keeps only what the user changed', () => {
-  const { account, calendar } = importSeries({ hour: '09', note: 'Ward 7' });
+  const { account, calendar } = importSeries(SWAP);
   calendar.edit('02-08', 'this', { note: 'Ward 7\nLunch' });
   account.importFile(buildFile(REGULAR));
   expect(getSecondShift(calendar)).toMatchObject({ start_time: '07:00', note: 'Ward 4\nLunch' });
+});
+
+test('an exception that came after an edit of its series is removed with its withdrawal', () => {
+  const { account, calendar } = importSeries();
+  calendar.edit('02-01', 'all', { remind_min: 30 });
+  account.importFile(buildFile(REGULAR, SWAP));
+  expect(account.importFile(buildFile(REGULAR)).events).toHaveLength(1);
+});
+
+test('an occurrence that the file cancelled returns at the time that the file gives', () => {
+  const { account, calendar } = importSeries(null);
+  account.importFile(buildFile(REGULAR, SWAP));
+  expect(getSecondShift(calendar)).toMatchObject({ start_time: '09:00', note: 'Ward 7' });
+});
+
+test('an imported exception that the user edited stays when the file cancels it', () => {
+  const { account, calendar } = importSeries(SWAP);
+  calendar.edit('02-08', 'this', { note: 'Lunch' });
+  account.importFile(buildFile(REGULAR, null));
+  expect(calendar.listDates()).toContain('02-08');
+});
+
+test('a line that the user added to the series does not hold back a cancellation', () => {
+  const { account, calendar } = importSeries(SWAP);
+  calendar.edit('02-01', 'all', { note: 'Ward 4\nLunch' });
+  account.importFile(buildFile(REGULAR, null));
+  expect(calendar.listDates()).not.toContain('02-08');
 });

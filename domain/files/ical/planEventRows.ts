@@ -1,6 +1,5 @@
 import { addDays, countDaysBetween } from '../../dates/localDate';
 import { applyNoteEdit } from '../../events/notes';
-import { isBlankOverride } from '../../events/orphans';
 import {
   applyOverride,
   copyProperties,
@@ -20,7 +19,7 @@ import type { CalendarEvent } from '../../records/types';
 import { isOccurrenceDate } from '../../recurrence/expand';
 import type { AccountIndex } from '../AccountIndex';
 import { memoize } from '../memoize';
-import { indexRows, planItem, type SourceItem } from '../planItem';
+import { indexRows, isEdited, planItem, type SourceItem } from '../planItem';
 import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
 import type { PlanContext, PlanItem } from '../types';
 import { buildException, type EventInput } from './buildEventRows';
@@ -32,7 +31,7 @@ import { findExactSlot, resolveStoredSeries } from './storedSeries';
 export type EventItem = Omit<SourceItem, 'rows'> & { rows: readonly EventInput[] };
 
 /** `shownRow` has the values that `row` shows, and inherits none. */
-type InheritingException = { row: Override; shownRow: Override; fileRow: EventInput };
+type InheritingException = { row: Override; shownRow: Override };
 
 function findPatch(mutations: readonly Mutation[], id: Id): Partial<CalendarEvent> {
   const update = mutations.find((mutation) => mutation.id === id);
@@ -64,7 +63,8 @@ function listRevertedExceptions(
   const fileRowsById = new Map(fileRows.map((row) => [row.id, row]));
   return Object.keys(snapshots).flatMap((id) => {
     const row = !fileRowsById.has(id) && account.findRow('events', id);
-    if (!row || !isOverride(row) || row.cancelled || row.sequence === 0) return [];
+    if (!row || !isOverride(row) || row.cancelled) return [];
+    if (!isEdited('events', row, snapshots[id])) return [];
     const series = fileRowsById.get(row.series_id);
     const date = row.original_date;
     if (!series?.rrule || !isOccurrenceDate(series.rrule, series.date, date)) return [];
@@ -84,7 +84,7 @@ function listInheritingExceptions(
     if (!base) return [];
     const values = getEventValues(applyOverride(base, row));
     const shownRow = { ...row, ...values, inherited: null, series_properties: null };
-    return { row, shownRow, fileRow };
+    return { row, shownRow };
   });
 }
 
@@ -93,12 +93,11 @@ function presumeRegularOccurrences(
   exceptions: readonly InheritingException[],
   snapshots: Record<Id, Snapshot>,
 ): Record<Id, Snapshot> {
-  const entries = exceptions.flatMap(({ row, fileRow }) => {
+  const entries = exceptions.flatMap(({ row }) => {
     const { series_id, original_date } = row;
     const { rrule, date, end_date, ...details } = snapshots[series_id] ?? {};
-    // A delete on one side and an edit on the other remain a conflict.
-    const hasDelete = row.cancelled || (fileRow.cancelled && !isBlankOverride(row));
-    if (!rrule || !date || hasDelete) return [];
+    // The file's change to an occurrence that the user deleted remains a conflict.
+    if (!rrule || !date || row.cancelled) return [];
 
     const position = createSnapshot('events', {
       series_id,
@@ -152,7 +151,7 @@ function fitNewExceptions(
   account: AccountIndex,
 ): Mutation[] {
   const findSeries = createSeriesFinder(mutations, account);
-  const isEdited = memoize((id: Id) => {
+  const isSeriesEdited = memoize((id: Id) => {
     const root = account.findRow('events', id);
     const hasRanges = Boolean(findSeries(id)?.ranges.length);
     return root !== undefined && (hasRanges || !matchesSnapshot('events', root, snapshots[id]));
@@ -161,20 +160,22 @@ function fitNewExceptions(
   return mutations.flatMap((mutation) => {
     if (mutation.kind !== 'put' || !('series_id' in mutation.row)) return mutation;
     const { row } = mutation;
-    if (!isOverride(row) || !isEdited(row.series_id)) return mutation;
+    if (!isOverride(row) || !isSeriesEdited(row.series_id)) return mutation;
 
     const base = findBaseEvent(findSeries(row.series_id), row);
     if (!base) return [];
+    if (row.cancelled) return mutation;
     const fileRow = fileRows.find(({ id }) => id === row.series_id);
     const fileSeries = fileRow ? createSnapshot('events', fileRow) : snapshots[row.series_id];
     const inheritedProperties = listChangedProperties(base, row).filter(
       (property) => fileSeries && repeatsSeries(row, property, fileSeries),
     );
     const note =
-      fileRow && !row.cancelled
+      fileRow
         ? applyNoteEdit({ base: fileRow.note, current: base.note, incoming: row.note })
         : row.note;
-    return putRow('events', copyProperties({ ...row, note }, base, inheritedProperties));
+    const fitted = { ...row, note, inherited: getEventValues(base) };
+    return putRow('events', copyProperties(fitted, base, inheritedProperties));
   });
 }
 
