@@ -182,7 +182,8 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
     const base =
       snapshots?.[key] ?? item.presumedBases?.[key] ?? (item.isAdditive ? {} : undefined);
     const merge = current
-      ? ((base && mergeCancellation(parsed, base)) ?? mergeStoredRow(parsed, current, base, context))
+      ? ((base && mergeCancellation(parsed, base)) ??
+        mergeStoredRow(parsed, current, base, context))
       : addRow(parsed);
     merges.set(key, merge);
   }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { isPastOccurrence } from '@domain/events/occurrences';
 
 import { EventRow } from '@/components/events/EventRow';
 import { RecordList } from '@/components/info/RecordList';
 import { selectEventList, selectSearchableOccurrences } from '@/db/selectors/events';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
+import { isPastOccurrence } from '@domain/events/occurrences';
 
 export function EventListScreen() {
   const today = useToday();

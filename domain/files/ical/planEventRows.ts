@@ -170,10 +170,9 @@ function fitNewExceptions(
     const inheritedProperties = listChangedProperties(base, row).filter(
       (property) => fileSeries && repeatsSeries(row, property, fileSeries),
     );
-    const note =
-      fileRow
-        ? applyNoteEdit({ base: fileRow.note, current: base.note, incoming: row.note })
-        : row.note;
+    const note = fileRow
+      ? applyNoteEdit({ base: fileRow.note, current: base.note, incoming: row.note })
+      : row.note;
     const fitted = { ...row, note, inherited: getEventValues(base) };
     return putRow('events', copyProperties(fitted, base, inheritedProperties));
   });
