@@ -17,6 +17,14 @@ describe('isSlipping', () => {
     ['three missed days around a break', { checks: toDates(8), breaks: [toDates(11, 12)] }],
     ['a last week under half its target', { ...buildWeekly(3), checks: toDates(5) }],
     ['a last month under half its target', { ...buildMonthly(2), start_date: '2026-12-01' }],
+    [
+      'a last week under half of an earlier, higher quota',
+      {
+        ...buildWeekly(2),
+        earlier_frequencies: [{ ...buildWeekly(3), end_date: toDate(11) }],
+        checks: toDates(5),
+      },
+    ],
   ])('is true for %s', (_, fields) => {
     expect(isSlipping(buildLog(fields), TODAY, 'mon')).toBe(true);
   });

@@ -23,6 +23,9 @@ function isQuotaSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart
   const frequency = getFrequencyOn(log.routine, today);
   const period = getPeriod(frequency, today, weekStart);
   const lastPeriod = getPeriod(frequency, addDays(period.start, -1), weekStart);
+  const lastFrequency = getFrequencyOn(log.routine, lastPeriod.end);
+  const isSameUnit = getPeriodUnit(lastFrequency) === getPeriodUnit(frequency);
+  const lastTarget = getPeriodTarget(log, isSameUnit ? lastFrequency : frequency, lastPeriod);
   // A monthly quota asks nothing of any one week.
   const followsMonthlyQuota =
     getPeriodUnit(frequency) === 'week' &&
@@ -33,7 +36,7 @@ function isQuotaSlipping(log: RoutineLog, today: LocalDate, weekStart: WeekStart
     lastPeriod.start >= log.activeRange.start &&
     !followsMonthlyQuota &&
     listCheckDates(log, period).length === 0 &&
-    listCheckDates(log, lastPeriod).length < getPeriodTarget(log, frequency, lastPeriod) / 2
+    listCheckDates(log, lastPeriod).length < lastTarget / 2
   );
 }
 
