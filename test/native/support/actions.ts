@@ -56,7 +56,7 @@ export async function dragElement(
   const { handlerTag, config } = findGesture(element, isLongPress);
   if (config.enabled === false) return;
 
-  const start = { handlerTag, translationX: 0, translationY: 0, absoluteX: 0, absoluteY: 0 };
+  const start = { handlerTag, translationX: 0, translationY: 0, absoluteX: 0, absoluteY: 0, y: 0 };
   const end = { handlerTag, translationX: x, translationY: y, absoluteX: x, absoluteY: y };
   const emitEvent = (name, event) => act(async () => DeviceEventEmitter.emit(name, event));
   const changeState = (oldState, state, position) =>
