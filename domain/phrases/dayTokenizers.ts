@@ -103,7 +103,10 @@ export const DAY_TOKENIZERS: readonly Tokenizer[] = [
       `(?:end|last day) of (?:(?:the |this |next )?(?:week|month|year)|${MONTH})`,
       '(?:month|year)[-\\s]end',
     ],
-    (match, context) => ({ date: parsePeriodEnd(getPeriodName(match), context) }),
+    (match, context) => ({
+      date: parsePeriodEnd(getPeriodName(match), context),
+      isMonthEnd: !match.includes('week'),
+    }),
   ),
   createAmbiguousTokenizer(
     [`(?:start|beginning|first(?: day)?) of (?:${RELATIVE_PERIOD}|${MONTH})`],

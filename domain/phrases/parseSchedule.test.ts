@@ -462,6 +462,25 @@ test.each([
   });
 });
 
+test.each([
+  ['end of February every year', '2027-02-28', 'YEARLY;BYMONTH=2;BYMONTHDAY=-1'],
+  ['end of April every year', '2027-04-30', 'YEARLY'],
+  ['quarterly from the end of April', '2027-04-30', 'MONTHLY;INTERVAL=3;BYMONTHDAY=-1'],
+  ['every month starting end of Feb', '2027-02-28', 'MONTHLY;BYMONTHDAY=-1'],
+  ['every month starting 28 Feb', '2027-02-28', 'MONTHLY'],
+  ['every week from the end of April', '2027-04-30', 'WEEKLY'],
+  ['every month until the end of April', '2027-02-03', 'MONTHLY;UNTIL=20270430'],
+  ['every 15th, 15th and 30th', '2027-02-15', 'MONTHLY;BYMONTHDAY=15,28,29,30;BYSETPOS=1,-1'],
+])('"%s" starts on %s with FREQ=%s', (phrase, due_date, rule) => {
+  const expected = { title: 'VAT', due_date, rrule: `FREQ=${rule}` };
+  expect(parseText(`VAT ${phrase}`)).toMatchObject(expected);
+});
+
+test('a title that ends in "the start" keeps its date', () => {
+  const expected = { title: 'Call Sam about the start', due_date: '2027-02-04' };
+  expect(parseText('Call Sam tomorrow about the start')).toMatchObject(expected);
+});
+
 test('a list of days with a clamped one is described as it was typed', () => {
   const { rrule, due_date } = parseText('Invoice every 15th and 30th');
   expect(describeRule(rrule, due_date)).toBe('Every month on the 15th and 30th');

@@ -20,7 +20,7 @@ import { maskSpans } from '../text/spans';
 
 /** The phrase continues in words that were not read: "every day except holidays", "at 3 or 4". */
 const UNREAD_CONTINUATIONS = [
-  /^,?\s+(?:\w+ the )?(?:start|beginning|middle|end)(?: of the month)?\s*(?:$|[|,]|at\b)/,
+  /^,?\s+(?:(?:at|on|in|by|near|around|before|towards?) the )?(?:start|beginning|middle|end)(?: of the month)?\s*(?:$|[|,]|at\b)/,
   /^,?\s+(?:mid[- ]month|on payday)\b/,
   /^,?\s+\(?(?:except|excluding|but not|apart from|unless|until|till?|starting|ending|ago|of)\b/,
   /^\s+(?:after next|(?:and|or) (?:a half|so|earlier|later|morning|afternoon|evening|night|\d+ (?:day|hour|min)))/,

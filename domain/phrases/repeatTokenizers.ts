@@ -108,7 +108,7 @@ function parseRepeatRule(match: string): Rule | null {
   const [, cycle] = CYCLES.find(([pattern]) => pattern.test(text)) ?? [];
   const interval = multiplier * (cycle?.interval ?? 1);
   const weekdays = parseWeekdays(text);
-  const positions = listMatches(text, POSITION).map(parsePosition);
+  const positions = [...new Set(listMatches(text, POSITION).map(parsePosition))];
 
   if (positions.length > 0) {
     const dayParts = buildMonthDayParts(positions, weekdays);

@@ -5,6 +5,7 @@ import { addOffset } from './vocabulary';
 import {
   addDays,
   getLatestDate,
+  getMonthOfYear,
   listWeekdays,
   type LocalDate,
   type WeekStart,
@@ -30,6 +31,9 @@ export type Schedule = {
   rrule: string | null;
   isFromCompletion: boolean;
 };
+
+const FEBRUARY = 2;
+const LAST_DAY_OF_MONTH = -1;
 
 function namesDays(rule: Rule): boolean {
   return rule.byDay.length > 0 || rule.byMonthDay.length > 0;
@@ -121,6 +125,18 @@ function applyExclusions(parts: ScheduleParts): ScheduleParts {
   return { ...parts, rule: { ...rule, frequency: 'WEEKLY', byDay } };
 }
 
+/** A repeat from "the end of April" is on the last day of longer months too. */
+function applyMonthEnd(parts: ScheduleParts): ScheduleParts {
+  const { rule, date, isMonthEnd, offset } = parts;
+  if (!rule || !date || !isMonthEnd || namesDays(rule)) return parts;
+
+  const isEachFebruary = rule.frequency === 'YEARLY' && getMonthOfYear(date) === FEBRUARY;
+  if (rule.frequency !== 'MONTHLY' && !isEachFebruary) return parts;
+  if (offset) return { ...parts, isUnsupported: true };
+  const byMonth = isEachFebruary ? [FEBRUARY] : [];
+  return { ...parts, rule: { ...rule, byMonth, byMonthDay: [LAST_DAY_OF_MONTH] } };
+}
+
 /** Returns null if `statedParts` contradict each other, or state what a schedule cannot hold. */
 export function resolveSchedule(
   statedParts: ScheduleParts,
@@ -128,7 +144,7 @@ export function resolveSchedule(
   context: ScheduleContext,
 ): Schedule | null {
   const { today, currentTime = '00:00', weekStart, is24HourClock, isMidnightNextDay } = context;
-  const parts = applyExclusions(applyInclusions(statedParts));
+  const parts = applyMonthEnd(applyExclusions(applyInclusions(statedParts)));
   const { rule, count = null, isFromCompletion = false } = parts;
   const timing = resolveTime(parts, text, is24HourClock);
   if (!timing || parts.isUnsupported) return null;

@@ -25,6 +25,8 @@ export type ClockTime = { minuteOfDay: number; isTwelveHour: boolean };
 /** Constraints on one date. All that are present must hold. */
 export type DayParts = {
   date?: LocalDate;
+  /** `date` was named as the end of its month, so a repeat from it stays on the last day. */
+  isMonthEnd?: boolean;
   /** 1–12. */
   month?: number;
   dayOfMonth?: number;
