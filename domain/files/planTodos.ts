@@ -7,6 +7,7 @@ import { planItem, skipItem } from './planItem';
 import { createSnapshot, type Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, runSubtask, type Task } from './task';
+import { resolveLinks } from './todoLinks';
 import type { PlanContext, PlanItem } from './types';
 import { MAX_CHECKLIST_LENGTH } from '../records/constants';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
@@ -107,11 +108,6 @@ function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | un
   return Object.fromEntries(Object.entries(stored).filter(([field]) => fields.includes(field)));
 }
 
-/** A list that has the file's name now precedes one that had it, but takes no to-do from another. */
-function getListId({ namedListIds, fields }: SourceTodo, stored: Todo | undefined) {
-  return namedListIds?.find((id) => !stored || id === stored.list_id) ?? fields.list_id;
-}
-
 /** For a file whose keys include the date. Must precede `planTodos`. */
 export function* matchEditedTodos(todos: readonly SourceTodo[], context: PlanContext): Task<void> {
   const keyCounts = new Map<string, number>();
@@ -148,17 +144,20 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
 
     const stored = account.findRow('todos', id);
     const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
-    const { note } = fitTitleAndNote(todo.title, [...todo.paragraphs, ...paragraphs], adaptations);
     const snapshot = account.findSource(key)?.snapshots[id];
+    const links = resolveLinks(todo, stored, snapshot);
+    const noteParagraphs = [...todo.paragraphs, ...links.paragraphs, ...paragraphs];
+    const { note } = fitTitleAndNote(todo.title, noteParagraphs, adaptations);
     const repeatDigest = todo.undatedRepeat && hashValue(todo.undatedRepeat);
     const isRescheduled =
       snapshot !== undefined &&
       (account.findKeyChange(key) === 'rescheduled' || snapshot.undated_repeat !== repeatDigest);
     const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
-    const initialSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
+    const scheduleSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
+    const initialSnapshot = { ...scheduleSnapshot, ...links.snapshot };
     if (repeatDigest) initialSnapshot.undated_repeat = repeatDigest;
-    const list_id = getListId(todo, stored);
-    const fields = { ...todo.fields, ...rescheduledFields, id, title, note, checklist, list_id };
+    const content = { id, title, note, checklist };
+    const fields = { ...todo.fields, ...rescheduledFields, ...links.fields, ...content };
     // A completed round has a successor here, so the file's later date is not this round's.
     if (stored?.done && stored.rrule !== null) fields.due_date = undefined;
     fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);

@@ -11,6 +11,16 @@ import { formatRule, parseRule } from '../recurrence/rule';
 
 type TodoFields = Partial<Omit<Todo, 'id' | 'title' | 'note' | 'checklist'>>;
 
+/** A goal or a list that a file refers to by name. */
+export type SourceLink = {
+  field: 'goal_id' | 'list_id';
+  name: string;
+  /** Undefined if no goal has the name. A missing list is created. */
+  preferredId: Id | undefined;
+  /** The stored rows that have the name. A to-do that is linked to one of them keeps that link. */
+  matchingIds: readonly Id[];
+};
+
 /** A to-do as a file describes it, before it is fitted to the schema. Readers fill it in. */
 export type SourceTodo = {
   /** Identifies the to-do across imports. It need not be unique within the file. */
@@ -34,8 +44,7 @@ export type SourceTodo = {
   undatedRepeat?: string;
   /** Empty for no list, and undefined if the file has no lists. */
   listName?: string;
-  /** The stored lists that are now called `listName`. */
-  namedListIds?: readonly Id[];
+  links: SourceLink[];
   adaptations: Adaptations;
 };
 
@@ -50,6 +59,7 @@ export function createSourceTodo(key: string, title: string, fields: TodoFields 
     steps: [],
     fields,
     initialFields: {},
+    links: [],
     adaptations: new Set(),
   };
 }

@@ -110,3 +110,49 @@ describe('the export, in another account', () => {
     expect(hasTouchedSuccessor(doneRound, findTodo)).toBe(false);
   });
 });
+
+describe('a goal that a file names', () => {
+  const vision = buildVision();
+  const [earn, save] = ['Earn', 'Save'].map((title) => buildGoal({ vision_id: vision.id, title }));
+  const newGoal = buildGoal({ vision_id: vision.id, title: 'Save' });
+
+  function importWithGoal(title) {
+    const account = new ImportAccount().addRows({ visions: [vision], goals: [earn, save] });
+    account.importFile(`${SHEET},,,${title}`);
+    return account;
+  }
+
+  test('is not written into the note after it was renamed', () => {
+    const account = importWithGoal('Save');
+    account.commit([updateRow('goals', save.id, { title: 'Save in 2026' })]);
+    expect(account.planFile(`${SHEET},,,Save`).items).toMatchObject([{ mutations: [] }]);
+  });
+
+  test('keeps its to-dos after another goal has taken its title', () => {
+    const account = importWithGoal('Save');
+    account.commit([updateRow('goals', save.id, { title: 'Save in 2026' })]);
+    account.addRows({ goals: [newGoal] });
+    expect(account.importFile(`${SHEET},,,Save`).todos).toMatchObject([{ goal_id: save.id }]);
+  });
+
+  test('is the active one of several with that title', () => {
+    const account = importWithGoal('Earn');
+    account.commit([updateRow('goals', save.id, { status: 'achieved' })]);
+    account.addRows({ goals: [newGoal] });
+    expect(account.importFile(`${SHEET},,,Save`).todos).toMatchObject([{ goal_id: newGoal.id }]);
+  });
+
+  test('is unlinked by a blank cell after an unchanged import', () => {
+    const account = importWithGoal('Save');
+    account.importFile(`${SHEET},,,Save`);
+    expect(account.importFile(SHEET).todos).toMatchObject([{ goal_id: null }]);
+  });
+
+  test('is linked once it exists', () => {
+    const account = importWithGoal('Travel');
+    const goal = buildGoal({ vision_id: vision.id, title: 'Travel' });
+    account.addRows({ goals: [goal] });
+    const { todos } = account.importFile(`${SHEET},,,Travel`);
+    expect(todos).toMatchObject([{ goal_id: goal.id, note: null }]);
+  });
+});

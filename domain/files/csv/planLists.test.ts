@@ -97,3 +97,14 @@ test('a name that a new list has taken over receives only the new to-dos', () =>
   const result = account.importFile(`${TABLE}\nPrune,Garden`);
   expect(getListTitles(result)).toMatchObject({ Weed: 'Allotment', Prune: 'Garden' });
 });
+
+test('the same file moves no to-do after two lists have had its name', () => {
+  const account = new ImportAccount();
+  const [firstList] = account.importFile(TABLE).todo_lists;
+  const secondList = buildTodoList({ title: 'Garden' });
+  account.commit([updateRow('todo_lists', firstList.id, { title: 'Allotment' })]);
+  account.addRows({ todo_lists: [secondList] }).importFile(`${TABLE}\nPrune,Garden`);
+  account.commit([updateRow('todo_lists', secondList.id, { title: 'Orchard' })]);
+  const result = account.importFile(`${TABLE}\nPrune,Garden`);
+  expect(getListTitles(result)).toMatchObject({ Weed: 'Allotment', Prune: 'Orchard' });
+});

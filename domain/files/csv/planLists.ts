@@ -15,18 +15,18 @@ import type { PlanContext, PlanItem } from '../types';
 /** The lists that a file names, stored or not, by the key of their import source. */
 type ListsByKey = Map<string, TodoListRow>;
 
-/** A name keeps the id that an earlier import gave it, even if that list was renamed or deleted. */
+/** A name that no list has now keeps the id that an earlier import gave it. */
 function resolveList(key: string, title: string, resolved: ListsByKey, context: PlanContext) {
   const { account, rows, userId, now } = context;
   const color = suggestVisionColor([...rows.todo_lists, ...resolved.values()]);
   const { list } = findOrCreateList(title, { lists: rows.todo_lists, userId, now }, color);
   const formerId = account.findSource(key)?.target_id ?? list.id;
   const storedList =
-    account.findRow('todo_lists', formerId) ?? account.findRow('todo_lists', list.id);
+    account.findRow('todo_lists', list.id) ?? account.findRow('todo_lists', formerId);
   return storedList ?? { ...list, id: formerId };
 }
 
-/** Sets `list_id` and `namedListIds` in each of `todos` that has a `listName`. */
+/** Adds a link, or a null `list_id`, to each of `todos` that has a `listName`. */
 export function* assignLists(todos: readonly SourceTodo[], context: PlanContext): Task<ListsByKey> {
   const lists: ListsByKey = new Map();
   const storedLists = groupBy(context.rows.todo_lists, ({ title }) => getNameKey(title));
@@ -43,9 +43,14 @@ export function* assignLists(todos: readonly SourceTodo[], context: PlanContext)
     const key = `list:${nameKey}`;
     // In a person's own table, a dash stands for no list.
     const hasList = todo.exportedId ? title !== '' : nameKey !== '';
-    if (hasList && !lists.has(key)) lists.set(key, resolveList(key, title, lists, context));
-    fields.list_id = hasList ? lists.get(key)?.id : null;
-    if (hasList) todo.namedListIds = storedLists.get(nameKey)?.map(({ id }) => id);
+    if (!hasList) {
+      fields.list_id = null;
+      return;
+    }
+    const list = lists.get(key) ?? resolveList(key, title, lists, context);
+    lists.set(key, list);
+    const matchingIds = storedLists.get(nameKey)?.map(({ id }) => id) ?? [];
+    todo.links.push({ field: 'list_id', name: nameKey, preferredId: list.id, matchingIds });
   });
   return lists;
 }

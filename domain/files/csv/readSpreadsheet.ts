@@ -102,13 +102,8 @@ function readReminder(todo: SourceTodo, text: string): void {
 function readGoal(todo: SourceTodo, title: string, { goalsByTitle }: ReaderContext): void {
   const matches = goalsByTitle.get(foldText(title)) ?? [];
   const goal = matches.find(({ status }) => status === 'active') ?? matches[0];
-  // If several goals have the title, a to-do that already exists keeps its link.
-  const target = matches.length > 1 ? todo.initialFields : todo.fields;
-  if (goal) target.goal_id = goal.id;
-  else {
-    todo.paragraphs.push(`Goal: ${title}`);
-    todo.adaptations.add(`You have no goal called “${title}”, so its name is in the note.`);
-  }
+  const matchingIds = matches.map(({ id }) => id);
+  todo.links.push({ field: 'goal_id', name: title, preferredId: goal?.id, matchingIds });
 }
 
 /** Reads a person's own table, or Waylight's export. */
