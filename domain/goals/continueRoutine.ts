@@ -83,7 +83,7 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
     updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
     insertRow('routines', continued),
     ...copyDays(log, continued, now),
-    ...(gap && gap.end >= start ? skipDays(log, gap, now) : []),
+    ...(gap && gap.end >= start ? skipDays(log, gap, now, continued.id) : []),
   ];
 }
 
@@ -132,9 +132,9 @@ export function copyInheritedRows(
   { log, losesPredecessor }: SurvivingContinuation,
   now: Instant,
 ): Mutation[] {
-  const { routine, dayRows } = log;
+  const { routine, dayRows, lineage } = log;
   const isInherited = ({ routine_id }: Pick<Break, 'routine_id'>) =>
-    routine_id !== null && routine_id !== routine.id;
+    lineage?.predecessors.some(({ id }) => id === routine_id);
   const breaks = losesPredecessor ? log.breaks.filter(isInherited) : [];
   return [
     ...copyDays(log, routine, now),

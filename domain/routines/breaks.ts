@@ -1,6 +1,6 @@
 import { getBreakRange } from './breakRanges';
 import { getExpectation } from './expectation';
-import { isBreakDay, isCheckedOn, listBreaksOn, type RoutineLog } from './routineLog';
+import { getLifetimeLog, isBreakDay, isCheckedOn, listBreaksOn, type RoutineLog } from './routineLog';
 import type { Instant } from '../dates/instant';
 import { addDays, type DateRange, type LocalDate } from '../dates/localDate';
 import { deriveUnusedId, type Id } from '../records/ids';
@@ -29,15 +29,20 @@ export function deriveSkipId(routineId: Id, start: LocalDate, breaks: readonly B
   return deriveUnusedId(routineId, `skip/${start}`, breaks);
 }
 
-/** A break for one routine, whose id derives from `range.start`, so that two devices make one. */
+/**
+ * A break for one routine. Its id derives from `range.start` and the first routine of the lineage, so
+ * that two devices make one break, even if only one of them has pulled a continuation.
+ */
 export function skipDays(
-  { routine, breaks }: RoutineLog,
+  log: RoutineLog,
   range: DateRange,
   now: Instant,
+  routineId = log.routine.id,
 ): Mutation[] {
-  const id = deriveSkipId(routine.id, range.start, breaks);
+  const firstRoutine = log.lineage?.predecessors[0] ?? log.routine;
+  const id = deriveSkipId(firstRoutine.id, range.start, getLifetimeLog(log).breaks);
   return startBreak(
-    { id, routine_id: routine.id, start_date: range.start, end_date: range.end },
+    { id, routine_id: routineId, start_date: range.start, end_date: range.end },
     now,
   );
 }

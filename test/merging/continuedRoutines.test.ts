@@ -160,6 +160,27 @@ describe.each([
     expect(await mergeBreaks()).toEqual([]);
   });
 
+  test('a day that both devices skipped is one break', async () => {
+    carryOn(phone, '2027-01-02');
+    group.commit(phone, skipDay(getLog(phone, targetGoal), RANGE.start, NOW));
+    group.commit(tablet, skipDay(getLog(tablet, goal), RANGE.start, NOW));
+    expect(await mergeBreaks()).toHaveLength(1);
+  });
+
+  test('a later break that is dated back applies before the closing day', () => {
+    carryOn(phone, '2027-01-05');
+    const routine_id = getLog(phone, targetGoal).routine.id;
+    group.commit(phone, putRow('breaks', { ...openBreak, routine_id }));
+    expect(isBreakDay(getLog(phone, goal), RANGE.start)).toBe(true);
+  });
+
+  test('the days since its end stay a break if an offline device deletes the first goal', async () => {
+    await group.shareRows({ routines: [{ ...routine, end_date: '2027-01-03' }] });
+    carryOn(phone, '2027-01-03');
+    deleteFirstGoal(tablet);
+    expect(await mergeBreaks()).toMatchObject([{ start_date: RANGE.start, end_date: RANGE.end }]);
+  });
+
   test('a break across the closing day stays one break', async () => {
     await group.shareRows({ breaks: [openBreak] });
     carryOn(phone, '2027-01-05');

@@ -99,9 +99,30 @@ function getEffectiveRoutine(routines: Records['routines'], routine: Routine): R
   return continuation ? trimMemoizedOverlap(routine, continuation) : routine;
 }
 
-function getRoutineRows(tables: LogTables, routine: Routine): RoutineRows {
+/** Oldest first. */
+function listContinuations(routines: Records['routines'], { id }: Routine): Routine[] {
+  const continuation = getContinuations(routines).get(id);
+  return continuation ? [continuation, ...listContinuations(routines, continuation)] : [];
+}
+
+/** Includes the breaks of continuations that are dated back to the days of `routine`. */
+function listApplicableBreaks(tables: LogTables, routine: Routine): readonly Break[] {
+  const breaks = listRoutineBreaks(tables.breaks, routine.id);
+  const continuations = listContinuations(tables.routines, routine);
+  const [next] = continuations;
+  if (!next) return breaks;
+  const backdatedBreaks = continuations
+    .flatMap(({ id }) => groupBreaksByRoutine(tables.breaks).get(id) ?? [])
+    .filter(({ start_date }) => start_date < next.start_date);
+  return internBreaks(...breaks, ...backdatedBreaks);
+}
+
+function getRoutineRows(
+  tables: LogTables,
+  routine: Routine,
+  breaks = listRoutineBreaks(tables.breaks, routine.id),
+): RoutineRows {
   const { id } = routine;
-  const breaks = listRoutineBreaks(tables.breaks, id);
   return getMemoizedRows(
     getEffectiveRoutine(tables.routines, routine),
     tables.routine_checks[id],
@@ -130,7 +151,8 @@ const getMemoizedLog = weakMapMemoize(
 function getLog(tables: LogTables, routine: Routine, goal: Goal): RoutineLog {
   const predecessors = listPredecessorRows(tables, routine);
   const isContinued = getContinuations(tables.routines).has(routine.id);
-  return getMemoizedLog(getRoutineRows(tables, routine), goal, isContinued, ...predecessors);
+  const rows = getRoutineRows(tables, routine, listApplicableBreaks(tables, routine));
+  return getMemoizedLog(rows, goal, isContinued, ...predecessors);
 }
 
 function findLog(tables: LogTables, routine: Routine): RoutineLog | undefined {
