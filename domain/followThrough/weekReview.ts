@@ -16,7 +16,7 @@ import {
 } from '../dates/localDate';
 import { updateRow, type Mutation } from '../records/mutations';
 import type { DiaryEntry, Goal, User } from '../records/types';
-import { skipDays } from '../routines/breaks';
+import { skipWeek } from '../routines/breaks';
 import { isWholeDayBreak } from '../routines/dueRule';
 import { getImmediateEndDate } from '../routines/endRoutine';
 import { countExpectedChecks, getExpectation, getPeriodTarget } from '../routines/expectation';
@@ -164,7 +164,7 @@ function applyDecision(
       return frequency ? changeFrequency(log.routine, frequency, 'fromNow', today) : [];
     }
     case 'break':
-      return skipDays(log, { start: today, end: addDays(today, DAYS_PER_WEEK - 1) }, now);
+      return skipWeek(log, today, now);
     case 'end':
       return [updateRow('routines', log.routine.id, { end_date: getImmediateEndDate(log, today) })];
   }

@@ -11,7 +11,7 @@ import {
 import { deriveId, isDerivedId } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Break, Goal, Routine } from '../records/types';
-import { deriveSkipId, skipDays } from '../routines/breaks';
+import { deriveSkipId, isSkip, skipDays } from '../routines/breaks';
 import { buildRoutineCheck } from '../routines/checks';
 import { getContinuationId } from '../routines/lineage';
 import type { RoutineLog } from '../routines/routineLog';
@@ -121,9 +121,10 @@ function transferBreak({ routine, lineage }: RoutineLog, row: Break, now: Instan
   if (!isDerivedId(row.id) && row.routine_id === lineage?.predecessors.at(-1)?.id) {
     return updateRow('breaks', row.id, { routine_id: routine.id });
   }
-  const id = isDerivedId(row.id)
-    ? deriveSkipId(routine.id, row.start_date, [])
-    : deriveId(routine.id, row.id);
+  const id =
+    isDerivedId(row.id) && isSkip(row)
+      ? deriveSkipId(routine.id, row.start_date, [])
+      : deriveId(routine.id, row.id);
   return insertRow('breaks', { ...row, id, routine_id: routine.id, created_at: now });
 }
 

@@ -1,8 +1,14 @@
 import { getBreakRange } from './breakRanges';
 import { getExpectation } from './expectation';
-import { getLifetimeLog, isBreakDay, isCheckedOn, listBreaksOn, type RoutineLog } from './routineLog';
+import {
+  getLifetimeLog,
+  isBreakDay,
+  isCheckedOn,
+  listBreaksOn,
+  type RoutineLog,
+} from './routineLog';
 import type { Instant } from '../dates/instant';
-import { addDays, type DateRange, type LocalDate } from '../dates/localDate';
+import { addDays, DAYS_PER_WEEK, type DateRange, type LocalDate } from '../dates/localDate';
 import { deriveUnusedId, type Id } from '../records/ids';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
 import type { Break, RowInput } from '../records/types';
@@ -29,22 +35,30 @@ export function deriveSkipId(routineId: Id, start: LocalDate, breaks: readonly B
   return deriveUnusedId(routineId, `skip/${start}`, breaks);
 }
 
-/**
- * A break for one routine. Its id derives from `range.start` and the first routine of the lineage, so
- * that two devices make one break, even if only one of them has pulled a continuation.
- */
+/** The same on every device, whether or not it has pulled a continuation. */
+function getFirstRoutineId({ routine, lineage }: RoutineLog): Id {
+  return (lineage?.predecessors[0] ?? routine).id;
+}
+
+/** A break for one routine, whose id derives from `range.start`, so that two devices make one. */
 export function skipDays(
   log: RoutineLog,
   range: DateRange,
   now: Instant,
   routineId = log.routine.id,
 ): Mutation[] {
-  const firstRoutine = log.lineage?.predecessors[0] ?? log.routine;
-  const id = deriveSkipId(firstRoutine.id, range.start, getLifetimeLog(log).breaks);
+  const id = deriveSkipId(getFirstRoutineId(log), range.start, getLifetimeLog(log).breaks);
   return startBreak(
     { id, routine_id: routineId, start_date: range.start, end_date: range.end },
     now,
   );
+}
+
+/** Its id differs from that of a skip on `start`, which would otherwise replace it in a merge. */
+export function skipWeek(log: RoutineLog, start: LocalDate, now: Instant): Mutation[] {
+  const id = deriveUnusedId(getFirstRoutineId(log), `week/${start}`, getLifetimeLog(log).breaks);
+  const end_date = addDays(start, DAYS_PER_WEEK - 1);
+  return startBreak({ id, routine_id: log.routine.id, start_date: start, end_date }, now);
 }
 
 /** Idempotent: returns no mutation if `date` is checked or is already a break day. */

@@ -17,6 +17,7 @@ import {
 } from '@/db/selectors/routines';
 import { selectRows } from '@/db/selectors/rows';
 import { completeTarget } from '@/reminders/targets';
+import { finishReview } from '@domain/followThrough/weekReview';
 import { continueRoutine, copyInheritedRows } from '@domain/goals/continueRoutine';
 import { getYearRange } from '@domain/goals/yearReview';
 import { getGoalProgress } from '@domain/progress/progress';
@@ -165,6 +166,27 @@ describe.each([
     group.commit(phone, skipDay(getLog(phone, targetGoal), RANGE.start, NOW));
     group.commit(tablet, skipDay(getLog(tablet, goal), RANGE.start, NOW));
     expect(await mergeBreaks()).toHaveLength(1);
+  });
+
+  describe("a week off, and another device's skip of its first day", () => {
+    beforeEach(() => {
+      const [user] = phone.listRows('users');
+      const decisions = [{ log: getLog(phone, goal), decision: 'break' }];
+      group.commit(phone, finishReview(user, RANGE, decisions, RANGE.start, NOW));
+      group.commit(tablet, skipDay(getLog(tablet, goal), RANGE.start, NOW));
+      carryOn(phone, '2027-01-02');
+    });
+
+    test('both stay', async () => {
+      const breaks = await mergeBreaks();
+      expect(breaks.map((row) => row.end_date).sort()).toEqual([RANGE.start, '2027-01-10']);
+    });
+
+    test('both stay when the first goal is deleted', async () => {
+      await group.reconnect(order);
+      deleteFirstGoal(phone);
+      expect(await mergeBreaks()).toHaveLength(2);
+    });
   });
 
   test('a later break that is dated back applies before the closing day', () => {
