@@ -111,7 +111,9 @@ function* matchRenamedItems(
   for (const [pair, ...otherPairs] of pairsByItem) {
     if (!pair || otherPairs.length > 0 || pairsBySource.get(pair.source)?.length !== 1) continue;
     if (account.findItemId(table, pair.item.key, pair.item.releasedKeys)) continue;
-    account.reassignSource(pair.source, pair.item.key, 'renamed');
+    const { title } = createSnapshot(table, { title: pair.item.title });
+    const keyChange = title === getSnapshot(pair.source).title ? 'rescheduled' : 'renamed';
+    account.reassignSource(pair.source, pair.item.key, keyChange);
   }
 }
 

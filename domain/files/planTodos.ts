@@ -11,11 +11,13 @@ import { resolveLinks } from './todoLinks';
 import type { PlanContext, PlanItem } from './types';
 import { MAX_CHECKLIST_LENGTH } from '../records/constants';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
+import type { Mutation } from '../records/mutations';
 import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
 import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
+import { getSuccessorId, regenerateSuccessor, retractSuccessor } from '../todos/actions';
 import { createSortKeys } from '../todos/manualOrder';
 
 type Checklist = Todo['checklist'];
@@ -108,6 +110,21 @@ function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | un
   return Object.fromEntries(Object.entries(stored).filter(([field]) => fields.includes(field)));
 }
 
+/** As in the editor, reopening a round or changing its repeat reaches its untouched successor. */
+function planSuccessor(
+  stored: Todo,
+  { mutations }: PlanItem,
+  { account }: PlanContext,
+): Mutation[] {
+  const update = mutations.find(({ table }) => table === 'todos');
+  if (update?.kind !== 'update') return [];
+  const updated = { ...stored, ...update.patch } as Todo;
+  const findTodo = (id: Id) => account.findRow('todos', id);
+  return updated.done
+    ? regenerateSuccessor(stored, updated, findTodo)
+    : retractSuccessor(stored, findTodo);
+}
+
 /** For a file whose keys include the date. Must precede `planTodos`. */
 export function* matchEditedTodos(todos: readonly SourceTodo[], context: PlanContext): Task<void> {
   const keyCounts = new Map<string, number>();
@@ -123,6 +140,7 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
   const { account, now } = context;
   let [sortKey] = createSortKeys(now, 1);
   const keyCounts = new Map<string, number>();
+  const exportedIds = new Set(todos.map(({ exportedId }) => exportedId));
 
   return yield* mapItems(todos, (todo) => {
     const { adaptations } = todo;
@@ -158,8 +176,9 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     if (repeatDigest) initialSnapshot.undated_repeat = repeatDigest;
     const content = { id, title, note, checklist };
     const fields = { ...todo.fields, ...rescheduledFields, ...links.fields, ...content };
-    // A completed round has a successor here, so the file's later date is not this round's.
-    if (stored?.done && stored.rrule !== null) fields.due_date = undefined;
+    // A round that was completed only here has a successor, so the file's later date is not its own.
+    const isDoneOnlyHere = stored?.done && !fields.done && !snapshot?.done;
+    if (isDoneOnlyHere && stored.rrule !== null) fields.due_date = undefined;
     fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);
 
     sortKey = generateKeyBetween(sortKey, null);
@@ -167,6 +186,9 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const schedule = { startTime: due_time, endTime: null, rrule };
     const label = { table: 'todos' as const, title, date: due_date, schedule };
     const rows = [{ table: 'todos' as const, fields, initialFields }];
-    return planItem({ key, id, label, rows, adaptations, initialSnapshot }, context);
+    const item = planItem({ key, id, label, rows, adaptations, initialSnapshot }, context);
+    const changesDoneRound = stored?.done && item.outcome === 'changed';
+    if (!changesDoneRound || exportedIds.has(getSuccessorId(stored))) return item;
+    return { ...item, mutations: [...item.mutations, ...planSuccessor(stored, item, context)] };
   });
 }

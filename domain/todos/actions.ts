@@ -109,14 +109,16 @@ export function regenerateSuccessor(before: Todo, after: Todo, findTodo: FindTod
   return [buildEditMutation('todos', successor, { ...revised, sort_key: successor.sort_key })];
 }
 
-/** Retracts the successor, unless it has been edited, moved or completed. */
+/** Leaves a successor that has been edited, moved or completed. */
+export function retractSuccessor(todo: Todo, findTodo: FindTodo): Mutation[] {
+  const successor = findTodo(getSuccessorId(todo));
+  return successor && isUntouched(successor, todo) ? [retractRow('todos', successor.id)] : [];
+}
+
 export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {
   if (!todo.done) return [];
-
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
-  const successor = findTodo(getSuccessorId(todo));
-  if (!successor || !isUntouched(successor, todo)) return [reopening];
-  return [reopening, retractRow('todos', successor.id)];
+  return [reopening, ...retractSuccessor(todo, findTodo)];
 }
 
 /** The round that follows if `todo` is skipped, or null if there is none to skip to. */

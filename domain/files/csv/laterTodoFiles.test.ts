@@ -156,3 +156,52 @@ describe('a goal that a file names', () => {
     expect(todos).toMatchObject([{ goal_id: goal.id, note: null }]);
   });
 });
+
+describe('a completed round', () => {
+  const DONE_AT = '2027-01-08T10:00:00.000Z';
+  const REPEATS = 'Title,Due,Repeat,Done\nCall,,,yes\nInvoice,';
+  const listOpenTodos = ({ todos }) => todos.filter(({ done }) => !done);
+
+  function importAndComplete(text) {
+    const account = new ImportAccount();
+    const [todo] = listOpenTodos(account.importFile(text));
+    account.commit(completeTodo(todo, DONE_AT, () => undefined));
+    return account;
+  }
+
+  test.each([
+    ['every month', [{ due_date: '2027-02-08', rrule: 'FREQ=MONTHLY' }]],
+    ['', []],
+  ])('passes the file’s new repeat "%s" on to the next one', (repeat, expectedTodos) => {
+    const account = importAndComplete(`${REPEATS}2027-01-08,every week`);
+    const result = account.importFile(`${REPEATS}2027-01-08,${repeat}`);
+    expect(listOpenTodos(result)).toMatchObject(expectedTodos);
+  });
+
+  test.each(['every month', ''])('has its next one back after an Undo of "%s"', (repeat) => {
+    const account = importAndComplete(`${REPEATS}2027-01-08,every week`);
+    const { importId } = account.importFile(`${REPEATS}2027-01-08,${repeat}`);
+    expect(listOpenTodos(account.undoImport(importId))).toMatchObject([
+      { due_date: '2027-01-15', rrule: 'FREQ=WEEKLY' },
+    ]);
+  });
+
+  test('is rescheduled by the file that reopens it', () => {
+    const account = new ImportAccount();
+    account.importFile(`${REPEATS}2027-01-01,every week,yes`);
+    account.importFile(`${REPEATS}2027-01-01,every week,yes`);
+    const result = account.importFile(`${REPEATS}2027-01-08,every week,no`);
+    expect(listOpenTodos(result)).toMatchObject([{ due_date: '2027-01-08' }]);
+    expect(result.items.at(-1).reason).toMatch(/^It was rescheduled/);
+  });
+
+  test('loses its next one when a later export reopens it', () => {
+    const todo = buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' });
+    const source = new ImportAccount().addRows({ todos: [todo] });
+    const reopenedText = source.exportFile('to-dos');
+    source.commit(completeTodo(todo, DONE_AT, () => undefined));
+    const target = new ImportAccount();
+    target.importFile(source.exportFile('to-dos'));
+    expect(target.importFile(reopenedText).todos).toMatchObject([{ id: todo.id, done: false }]);
+  });
+});
