@@ -14,6 +14,10 @@ export function buildRoutineCheck(routineId: Id, date: LocalDate, now: Instant):
   return { id, routine_id: routineId, date, created_at: now, updated_at: now };
 }
 
+export function putCheck(log: RoutineLog, date: LocalDate, now: Instant): Mutation {
+  return putRow('routine_checks', buildRoutineCheck(log.routine.id, date, now));
+}
+
 function deleteChecks(log: RoutineLog, date: LocalDate): Mutation[] {
   return listDayIds(log, date).map((id) => deleteRow('routine_checks', id));
 }
@@ -27,7 +31,7 @@ export function writeCheck(
 ): Mutation[] {
   if (isChecked === isCheckedOn(log, date)) return [];
   if (!isChecked) return deleteChecks(log, date);
-  return [putRow('routine_checks', buildRoutineCheck(log.routine.id, date, now))];
+  return [putCheck(log, date, now)];
 }
 
 /**
@@ -65,11 +69,15 @@ export function addAmountStep(
   const { daily_amount } = log.routine;
   if (daily_amount === null || !canCheckOn(log, date, today)) return [];
   const step = { id: stepId, amount: getAmountStep(daily_amount) };
-  const amount = sumAmounts([getDayAmount(log, date), step.amount]);
+  const previousAmount = getDayAmount(log, date);
+  const amount = sumAmounts([previousAmount, step.amount]);
   if (amount > MAX_AMOUNT) return [];
 
   const fields = buildAmountFields(log, amount, [...listSteps(log, date), step]);
-  const checkMutations = amount >= daily_amount ? writeCheck(log, date, true, now) : [];
+  // Reaching the amount checks the day anew, so that an older uncheck on another device loses.
+  const needsCheck =
+    amount >= daily_amount && (previousAmount < daily_amount || !isCheckedOn(log, date));
+  const checkMutations = needsCheck ? [putCheck(log, date, now)] : [];
   return [...checkMutations, ...writeRoutineDay(log, date, fields, now)];
 }
 

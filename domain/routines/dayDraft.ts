@@ -1,11 +1,11 @@
 import { listSkips, skipDays, unskipDay } from './breaks';
-import { buildRoutineCheck, writeCheck } from './checks';
+import { putCheck, writeCheck } from './checks';
 import { buildAmountFields } from './dayAmounts';
 import { writeRoutineDay } from './routineDays';
 import { isCheckedOn, type RoutineLog } from './routineLog';
 import type { Instant } from '../dates/instant';
 import type { LocalDate } from '../dates/localDate';
-import { putRow, type Mutation } from '../records/mutations';
+import type { Mutation } from '../records/mutations';
 import type { Routine, RoutineDayRow } from '../records/types';
 import { mergeLines } from '../sync/mergeSequences';
 
@@ -59,7 +59,7 @@ export function editRoutineDay(
     mutations.push(...writeCheck(log, date, after.isChecked, now));
   } else if (after.isChecked && after.amount !== before.amount) {
     // A new amount checks the day anew, so that an older uncheck on another device loses.
-    mutations.push(putRow('routine_checks', buildRoutineCheck(log.routine.id, date, now)));
+    mutations.push(putCheck(log, date, now));
   }
   if (before.isSkipped && !after.isSkipped) mutations.push(...unskipDay(log, date));
   if (!before.isSkipped && after.isSkipped && !after.isChecked) {

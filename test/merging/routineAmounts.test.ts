@@ -6,7 +6,7 @@ import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/
 import { editRoutineDay, getAmountPatch, getDayDraft } from '@domain/routines/dayDraft';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { buildCheck, buildGoal, buildRoutine, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 // Password hashing would take most of the run time.
@@ -69,6 +69,14 @@ describe.each([
     addSteps(tablet, 2);
     await reconnect();
     expectDay({ amount: 5, isChecked: false });
+  });
+
+  test('steps that fill a day checked without an amount win over an older uncheck', async () => {
+    await group.shareRows({ routine_checks: [buildCheck(routine, DATE)] });
+    uncheckDay(tablet);
+    addSteps(phone, 8);
+    await reconnect();
+    expectDay({ amount: 8, isChecked: true });
   });
 
   test('a removed step leaves the steps of the other device', async () => {
