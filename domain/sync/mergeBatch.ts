@@ -1,6 +1,12 @@
 import { linkToParents, listNewParentKeys, writeSubtree } from './cascades';
 import { hashText, includesDiaryText } from './diaryVersions';
-import { buildDeletion, getSubtreeWorkStamp, mergeDelete, omitImportedTexts } from './mergeDelete';
+import {
+  buildDeletion,
+  detachFromImport,
+  getSubtreeWorkStamp,
+  mergeDelete,
+  omitImportedTexts,
+} from './mergeDelete';
 import { isMergedAgainstBase } from './mergeFields';
 import {
   buildImpliedCheckOps,
@@ -102,6 +108,7 @@ export function* mergeBatch(
   const deferredOps: ValidUpsertOp[] = [];
 
   function handleUpsert(op: ValidUpsertOp): void {
+    detachFromImport(workingSet, op);
     if (!context.isAccountFull) revivals.reviveRows(op);
     const { message } = applyUpsert(workingSet, op, context);
     if (message) rejected.push({ id: op.id, message });

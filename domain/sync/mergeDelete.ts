@@ -1,5 +1,13 @@
-import { hashText, isDiaryEntry, keepUnseenTexts, omitTexts, stampTexts } from './diaryVersions';
-import type { ValidDeleteOp } from './parseOp';
+import {
+  hashText,
+  isDiaryEntry,
+  keepUnseenTexts,
+  listTexts,
+  omitTexts,
+  stampTexts,
+} from './diaryVersions';
+import { getOpKey, hashTexts, isCopy } from './ops';
+import type { ValidDeleteOp, ValidUpsertOp } from './parseOp';
 import type { Creation } from './protocol';
 import { canRetract } from './retractions';
 import {
@@ -121,7 +129,27 @@ function getEditStamp(record: SyncRecord): Instant {
   return getUpdatedAt(record) > creation_stamp ? getUpdatedAt(record) : UNWRITTEN_STAMP;
 }
 
-/** The Undo of an import takes its text out of a diary entry that stays for another text. */
+/**
+ * A row that a user creates under an imported row's id is theirs. The Undo of the import then spares
+ * it in either order of arrival, although the creation can be older than the import.
+ */
+export function detachFromImport(workingSet: WorkingSet, op: ValidUpsertOp): void {
+  const record = workingSet.getRecord(getOpKey(op));
+  if (!record?.state.import_id || op.import_id || op.changed || isCopy(op)) return;
+  if (!record.row) return workingSet.writeRecord(buildTombstone(record, IMPORTED_STAMP));
+
+  const line_stamps = raiseStamps(
+    record.state.line_stamps ?? {},
+    hashTexts(record.row),
+    IMPORTED_STAMP,
+  );
+  workingSet.writeRecord({
+    ...record,
+    state: { ...record.state, line_stamps, import_id: undefined },
+  });
+}
+
+/** The Undo of an import takes its text out of a diary entry that stays for a user's text or mood. */
 export function omitImportedTexts(record: SyncRecord, op: ValidDeleteOp): SyncRecord {
   const { row, state } = record;
   if (!op.import_id || !row || !isDiaryEntry(row)) return record;
@@ -129,7 +157,9 @@ export function omitImportedTexts(record: SyncRecord, op: ValidDeleteOp): SyncRe
   const importedHashes = (op.base_hashes ?? []).filter(
     (hash) => state.import_id === op.import_id || state.line_stamps?.[hash] === IMPORTED_STAMP,
   );
-  const entry = omitTexts(row, (text) => importedHashes.includes(hashText(text)));
+  const isImported = (text: string) => importedHashes.includes(hashText(text));
+  const beganAsMood = state.import_id !== op.import_id && listTexts(row).every(isImported);
+  const entry = beganAsMood ? { ...row, body: '', other_versions: [] } : omitTexts(row, isImported);
   return entry ? reduceEntry(record, entry, IMPORTED_STAMP) : record;
 }
 
