@@ -8,12 +8,13 @@ import { toLocalDate } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { CommitOptions, Mutation } from '../records/mutations';
 import { getDependencyRank, getTableDefinition, TABLE_NAMES } from '../records/tables';
+import type { TableName } from '../records/types';
 
 /** Small enough to commit within a few frames on a phone. */
 const BATCH_SIZE = 50;
 
-/** An edit or a delete of a diary entry computes the SHA-1 of its text. */
-const DIARY_BATCH_SIZE = 3;
+/** Writing a diary entry computes the SHA-1 of its text, and deleting a routine takes its history. */
+const SMALL_BATCH_SIZES: Partial<Record<TableName, number>> = { diary_entries: 3, routines: 1 };
 
 /** Each batch copies its bucket, so the time stays linear only if their number is bounded. */
 const MAX_BATCHES_PER_BUCKET = 40;
@@ -31,7 +32,7 @@ export type ImportRequest = { importId: Id; fileName: string; appliesChanges: bo
 
 /** `mutations` must belong to one table. */
 export function toBatches(mutations: readonly Mutation[], options: CommitOptions = {}): Batch[] {
-  const minSize = mutations[0]?.table === 'diary_entries' ? DIARY_BATCH_SIZE : BATCH_SIZE;
+  const minSize = (mutations[0] && SMALL_BATCH_SIZES[mutations[0].table]) ?? BATCH_SIZE;
   const size = Math.max(minSize, Math.ceil(mutations.length / MAX_BATCHES_PER_BUCKET));
   return splitIntoChunks(mutations, size).map((chunk) => ({ mutations: chunk, options }));
 }

@@ -21,12 +21,17 @@ import {
   listChangedFields,
   listParentLinks,
   pickFields,
+  type ForeignKey,
 } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseRow } from '../records/validation';
 import { omitTexts } from '../sync/diaryVersions';
 import type { Fields } from '../sync/mergeValues';
 import type { TableRow } from '../sync/protocol';
+import { getFieldStamp, IMPORTED_STAMP, type RowStamps } from '../sync/stamps';
+import type { RecordKey } from '../sync/syncRecord';
+
+type UndoContext = AccountContext & { findStamps: (key: RecordKey) => RowStamps | undefined };
 
 type UndoPlan = {
   batches: Batch[];
@@ -36,6 +41,14 @@ type UndoPlan = {
 
 /** A logged change, with its row as it is now. */
 type Change = LoggedChange & { row: Row | undefined; isEdited: boolean };
+
+/**
+ * Whether the rows of `table` are parts of the parent in `link`, as checks are of a routine. An Undo
+ * leaves them to the cascade, so that a parent that survives for another device's work stays whole.
+ */
+export function isPartLink(table: TableName, link: ForeignKey): boolean {
+  return link.onDelete === 'cascade' && table !== 'goals' && table !== 'routines';
+}
 
 /**
  * Links each event row to those without which it would be incomplete: the first row of its item to
@@ -171,23 +184,35 @@ function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutati
 
 /**
  * A diary entry that was begun without sight of the imported one holds both texts as versions. The
- * imported text goes, and so does its `source`, so that the next import adds it again.
+ * imported text and mood go, and so does their `source`, so that the next import adds them again.
  */
-function revertDiaryVersion(source: ImportSource, account: AccountIndex): Mutation[] {
+function revertDiaryVersion(
+  source: ImportSource,
+  account: AccountIndex,
+  { findStamps }: UndoContext,
+): Mutation[] {
   const entry = account.findRow('diary_entries', source.target_id);
-  const importedDigest = source.snapshots[source.target_id]?.body;
+  const imported = source.snapshots[source.target_id];
   const reverted =
     entry &&
-    omitTexts(entry, (body) => createSnapshot('diary_entries', { body }).body === importedDigest);
+    omitTexts(entry, (body) => createSnapshot('diary_entries', { body }).body === imported?.body);
   if (!reverted) return [];
+
+  // Only its stamp tells the imported mood from an equal one that the user chose.
+  const stamps = findStamps({ table: 'diary_entries', id: entry.id });
+  const hasImportedMood =
+    String(entry.mood) === imported?.mood &&
+    stamps !== undefined &&
+    getFieldStamp(stamps, 'mood') <= IMPORTED_STAMP;
+  const mood = hasImportedMood ? null : entry.mood;
   return [
-    buildEditMutation('diary_entries', entry, reverted),
+    buildEditMutation('diary_entries', entry, { ...reverted, mood }),
     deleteRow('import_sources', source.id),
   ];
 }
 
 /** Takes back what the import `importId` wrote, except for what has been edited since. */
-export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan> {
+export function* planUndo(importId: Id, context: UndoContext): Task<UndoPlan> {
   const account = new AccountIndex(context);
   const logs = context.rows.import_logs.filter((log) => log.import_id === importId);
   const otherLogs = context.rows.import_logs.filter((log) => log.import_id !== importId);
@@ -200,14 +225,22 @@ export function* planUndo(importId: Id, context: AccountContext): Task<UndoPlan>
   const changes = yield* runSubtask(0.2, 0.6, comparison);
   const keptIds = yield* runSubtask(0.6, 0.75, findKeptIds(changes, account));
 
+  const isDeleted = ({ id, before, row }: Change) => !before && row && !keptIds.has(id);
+  const deletedIds = new Set(changes.filter(isDeleted).map(({ id }) => id));
+  const isCascaded = (table: TableName, row: Row) =>
+    listParentLinks(table, row).some(
+      (link) => isPartLink(table, link) && deletedIds.has(link.parentId),
+    );
+
   const deletions: Mutation[] = [];
   const reversions: Mutation[] = [];
   const reverting = mapItems(changes, (change) => {
     const { table, id, before, row } = change;
     if (before) reversions.push(...revertEdit(change, account, context.now));
-    else if (row && !keptIds.has(id)) deletions.push(deleteRow(table, id));
-    else if (row && 'snapshots' in row && row.kind === 'item') {
-      reversions.push(...revertDiaryVersion(row, account));
+    else if (row && deletedIds.has(id)) {
+      if (!isCascaded(table, row)) deletions.push(deleteRow(table, id));
+    } else if (row && 'snapshots' in row && row.kind === 'item') {
+      reversions.push(...revertDiaryVersion(row, account, context));
     }
   });
   yield* runSubtask(0.75, 0.85, reverting);

@@ -9,7 +9,7 @@ import { isDiaryEntry, listTexts, listVersions } from '../sync/diaryVersions';
 /** A row as it was when a batch was planned, and as it is now. */
 type RowVersions = { planned: Row | undefined; current: Row | undefined };
 
-function isEdited(table: TableName, planned: Row | undefined, current: Row): boolean {
+export function isEditedSince(table: TableName, planned: Row | undefined, current: Row): boolean {
   if (table === 'import_sources' || current.updated_at === planned?.updated_at) return false;
   return !planned || listChangedFields(table, planned, current).length > 0;
 }
@@ -41,7 +41,7 @@ export function rebaseBatch(
   const rebased: Mutation[] = [];
   for (const mutation of mutations) {
     const { planned, current } = getVersions(mutation);
-    if (!current || !isEdited(mutation.table, planned, current)) unchanged.push(mutation);
+    if (!current || !isEditedSince(mutation.table, planned, current)) unchanged.push(mutation);
     else rebased.push(...rebaseMutation(mutation, planned, current));
   }
   return [

@@ -1,4 +1,5 @@
 import { putRow, updateRow } from '@domain/records/mutations';
+import { findOrCreateList } from '@domain/todos/namedLists';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
@@ -21,6 +22,7 @@ function buildFile(...lines) {
 function getImporter(device) {
   const importer = new ImportAccount({ userId: device.getUserId() });
   importer.store = device.runtime.store;
+  importer.now = group.getNow();
   return importer;
 }
 
@@ -46,29 +48,134 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     expect(deviceB.listRows('events')).toMatchObject([{ title: 'Raku' }]);
   });
 
-  test.each([
-    ['after', true],
-    ['before', false],
-  ])(
-    'Undo %s a sync leaves only the text that another device wrote that day',
-    async (_name, isSynced) => {
-      const entry = buildDiaryEntry(deviceB.getUserId(), {
-        date: '2026-11-03',
-        body: 'Frost.',
-        mood: 2,
-      });
+  describe('a day that another device wrote during an offline Daylio import', () => {
+    async function importAndUndo(fields, { isSynced }) {
+      const entry = buildDiaryEntry(deviceB.getUserId(), { date: '2026-11-03', ...fields });
       group.commit(deviceB, putRow('diary_entries', entry));
       clock.nowMs += 1000;
-      const { importId } = getImporter(deviceA).importFile(buildDaylioText([{ note: 'Tea' }]));
+      const file = buildDaylioText([{ note: 'Tea', mood: 'good' }]);
+      const { importId } = getImporter(deviceA).importFile(file);
       if (isSynced) await group.reconnect(order);
       getImporter(deviceA).undoImport(importId);
       await group.reconnect(order);
+      return deviceA.listRows('diary_entries');
+    }
 
-      expect(deviceA.listRows('diary_entries')).toMatchObject([
-        { body: 'Frost.', mood: 2, other_versions: [] },
+    test.each([
+      [2, true],
+      [2, false],
+      [4, true],
+      [4, false],
+      [null, true],
+      [null, false],
+    ])('has only its text and the mood %s after Undo (synced: %s)', async (mood, isSynced) => {
+      expect(await importAndUndo({ body: 'Frost.', mood }, { isSynced })).toMatchObject([
+        { body: 'Frost.', mood, other_versions: [] },
       ]);
-    },
-  );
+    });
+  });
+
+  describe.each([true, false])('Undo of an import that was sent (%s) keeps the same', (isSent) => {
+    /** Device B has written `mutations` earlier, and device A has not pulled them. */
+    async function undoBeside(mutations, file) {
+      group.commit(deviceB, mutations);
+      clock.nowMs += 1000;
+      const { importId } = getImporter(deviceA).importFile(file);
+      if (isSent) await group.sync(deviceA);
+      getImporter(deviceA).undoImport(importId);
+      await group.reconnect(order);
+    }
+
+    test('day, which another device gave only a mood', async () => {
+      const fields = { date: '2026-11-03', body: '', mood: 2 };
+      const entry = buildDiaryEntry(deviceB.getUserId(), fields);
+      await undoBeside(putRow('diary_entries', entry), buildDaylioText([{ note: 'Tea' }]));
+
+      expect(deviceA.listRows('diary_entries')).toMatchObject([fields]);
+    });
+
+    test('list, which another device created', async () => {
+      const context = { lists: [], userId: deviceB.getUserId(), now: group.getNow() };
+      await undoBeside(findOrCreateList('Work', context).mutations, 'Title,List\nInvoice,Work');
+
+      expect(deviceA.listRows('todo_lists')).toMatchObject([{ title: 'Work' }]);
+    });
+
+    test('check, which another device made', async () => {
+      const buildHabitFile = (...entries) => buildLoopZip([{ name: 'Vocab', entries }]);
+      const { routines } = getImporter(deviceA).importFile(buildHabitFile('2027-01-05,2,'));
+      await group.reconnect(order);
+      const check = putRow('routine_checks', buildCheck(routines[0], '2027-01-06'));
+      await undoBeside(check, buildHabitFile('2027-01-06,2,', '2027-01-05,2,'));
+
+      expect(deviceA.listRows('routine_checks')).toHaveLength(2);
+    });
+  });
+
+  describe('an offline check during the Undo of a Loop import', () => {
+    const FILE = buildLoopZip([
+      { name: 'Vocab', entries: ['2027-01-05,2,Verbs', '2027-01-04,3,', '2027-01-03,2,'] },
+      { name: 'Gym', entries: ['2027-01-05,2,'] },
+    ]);
+    const listCheckDates = () =>
+      deviceA
+        .listRows('routine_checks')
+        .map(({ date }) => date)
+        .sort();
+
+    beforeEach(async () => {
+      const { importId, routines } = getImporter(deviceA).importFile(FILE);
+      await group.reconnect(order);
+      const routine = routines.find(({ title }) => title === 'Vocab');
+      group.commit(deviceB, putRow('routine_checks', buildCheck(routine, '2027-01-06')));
+      getImporter(deviceA).undoImport(importId);
+      await group.reconnect(order);
+    });
+
+    test('keeps its routine with the whole history', () => {
+      expect(listCheckDates()).toEqual(['2027-01-03', '2027-01-05', '2027-01-06']);
+      expect(deviceA.listRows('routine_days')).toMatchObject([{ note: 'Verbs' }]);
+      expect(deviceA.listRows('breaks')).toMatchObject([{ start_date: '2027-01-04' }]);
+    });
+
+    test('keeps no other routine', () => {
+      expect(deviceA.listRows('routines')).toMatchObject([{ title: 'Vocab' }]);
+    });
+
+    test('lets the next import add only the other routine', async () => {
+      const { items } = getImporter(deviceA).importFile(FILE);
+      await group.reconnect(order);
+
+      expect(items).toMatchObject([{ outcome: 'unchanged' }, { outcome: 'added' }]);
+      expect(listCheckDates()).toHaveLength(4);
+    });
+  });
+
+  test('Undo keeps the excluded dates of a series that an offline device has edited', async () => {
+    const file = buildFile('RRULE:FREQ=WEEKLY', 'EXDATE;VALUE=DATE:20270308');
+    const { importId, events } = getImporter(deviceA).importFile(file);
+    await group.reconnect(order);
+    const series = events.find(({ rrule }) => rrule !== null);
+    group.commit(deviceB, updateRow('events', series.id, { note: 'Apron' }));
+    getImporter(deviceA).undoImport(importId);
+    await group.reconnect(order);
+
+    expect(deviceA.listRows('events').filter(({ cancelled }) => cancelled)).toHaveLength(1);
+  });
+
+  test('an import that follows an Undo regains no check that its file lacks', async () => {
+    const buildHabitFile = (...entries) => buildLoopZip([{ name: 'Vocab', entries }]);
+    const { importId } = getImporter(deviceA).importFile(
+      buildHabitFile('2027-01-05,2,', '2027-01-04,2,'),
+    );
+    await group.reconnect(order);
+    getImporter(deviceA).undoImport(importId);
+    await group.reconnect(order);
+    getImporter(deviceA).importFile(buildHabitFile('2027-01-04,2,'));
+    await group.reconnect(order);
+
+    expect(deviceA.listRows('routine_checks')).toMatchObject([{ date: '2027-01-04' }]);
+  });
 
   test('habits return to the goal that an offline check kept through an Undo', async () => {
     const file = buildLoopZip(

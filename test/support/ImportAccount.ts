@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { commitMutations } from '@/db/commitMutations';
-import { collectRows } from '@/db/selectors/account';
+import { collectRows, selectRowStamps } from '@/db/selectors/account';
 import { createAppStore } from '@/db/store';
 import { listBatches } from '@domain/files/batches';
 import { buildExportFiles } from '@domain/files/exportFiles';
@@ -22,7 +22,8 @@ export class ImportAccount {
   constructor({ timeZone = 'Europe/Berlin', userId = randomUUID() } = {}) {
     this.timeZone = timeZone;
     this.userId = userId;
-    this.store = createAppStore({ clock: { getEpochMs: () => Date.parse(NOW) } });
+    this.now = NOW;
+    this.store = createAppStore({ clock: { getEpochMs: () => Date.parse(this.now) } });
   }
 
   get rows() {
@@ -41,8 +42,8 @@ export class ImportAccount {
   }
 
   getContext() {
-    const { userId, rows, timeZone } = this;
-    return { userId, rows, timeZone, now: NOW, today: NOW.slice(0, 10) };
+    const { userId, rows, timeZone, now } = this;
+    return { userId, rows, timeZone, now, today: now.slice(0, 10) };
   }
 
   planFile(content, { name = 'file', dateOrder = null, prefersFile = false, ...answers } = {}) {
@@ -60,7 +61,10 @@ export class ImportAccount {
   }
 
   undoImport(importId) {
-    const { batches, keepsEdits } = finishTask(planUndo(importId, this.getContext()));
+    const findStamps = (key) => selectRowStamps(this.store.getState(), key);
+    const { batches, keepsEdits } = finishTask(
+      planUndo(importId, { ...this.getContext(), findStamps }),
+    );
     this.commitBatches(batches);
     return { ...this.rows, keepsEdits };
   }

@@ -81,10 +81,10 @@ export function addRemovedRows(replica: Replica, removals: readonly Removal[]): 
 /** The Undo of an import is left out, because it can remove any number of rows. */
 export function listLocalRemovals(changes: readonly RowChange[]): Removal[] {
   return changes.flatMap(({ table, before, after, stamp, cascadedFrom, importId }): Removal[] => {
-    if (!before) return [];
+    if (!before || importId) return [];
     const removal = { table, row: before, removedAt: stamp };
     if (cascadedFrom) return [{ ...removal, parentId: cascadedFrom, isUnlink: after && true }];
-    return after || importId ? [] : [removal];
+    return after ? [] : [removal];
   });
 }
 

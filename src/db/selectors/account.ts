@@ -2,8 +2,11 @@ import { mapItems, mapTasks, type Task } from '@domain/files/task';
 import type { Id } from '@domain/records/ids';
 import { mapTables, TABLE_NAMES } from '@domain/records/tables';
 import type { Row, RowsByTable } from '@domain/records/types';
+import type { RowStamps } from '@domain/sync/stamps';
+import type { RecordKey } from '@domain/sync/syncRecord';
 
 import type { Bucket } from '../buckets';
+import { StampIndex } from '../replica/StampIndex';
 import type { RootState } from '../store';
 import { selectAccount, selectIsFirstSyncPending, selectIsHistoryLoaded } from './sync';
 
@@ -17,6 +20,10 @@ export function selectUserId(state: RootState): Id {
 /** Whether every row of the account has arrived, from both storage and the first sync. */
 export function selectIsAccountLoaded(state: RootState): boolean {
   return selectIsHistoryLoaded(state) && !selectIsFirstSyncPending(state);
+}
+
+export function selectRowStamps({ sync }: RootState, key: RecordKey): RowStamps | undefined {
+  return new StampIndex(sync.rowStamps).getStamps(key);
 }
 
 /** Lists every row of the account, a bucket at a time. */

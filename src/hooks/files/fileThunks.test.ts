@@ -108,7 +108,7 @@ describe('a diary day that is written during a Daylio import', () => {
 describe('a habit from Loop', () => {
   const buildFile = (...entries) => buildLoopZip([{ name: 'Vocab', entries }]);
 
-  test('keeps a check that is made during the Undo of its import', async () => {
+  test('keeps its history if it is checked during the Undo of its import', async () => {
     const { importId } = await importFile(buildFile('2027-01-05,2,'));
     const [routine] = device.listRows('routines');
     const reverting = store.dispatch(revertImport(importId, {}));
@@ -116,7 +116,10 @@ describe('a habit from Loop', () => {
     await reverting;
     await device.sync();
 
-    expect(device.listRows('routine_checks')).toMatchObject([{ date: '2027-01-09' }]);
+    expect(device.listRows('routine_checks')).toMatchObject([
+      { date: '2027-01-05' },
+      { date: '2027-01-09' },
+    ]);
   });
 
   test('leaves no checks if it is deleted during an import', async () => {

@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 
 import { listRowsByParent } from '@/db/buckets';
 import { commitMutations } from '@/db/commitMutations';
-import { collectRows, selectUserId } from '@/db/selectors/account';
+import { collectRows, selectRowStamps, selectUserId } from '@/db/selectors/account';
 import { selectRow } from '@/db/selectors/rows';
 import { selectAccount } from '@/db/selectors/sync';
 import type { AppThunk, RootState } from '@/db/store';
@@ -12,14 +12,14 @@ import { toLocalDate } from '@domain/dates/instant';
 import { listBatches, type Batch, type ImportRequest } from '@domain/files/batches';
 import { buildExportFiles } from '@domain/files/exportFiles';
 import { planImport } from '@domain/files/planImport';
-import { planUndo } from '@domain/files/planUndo';
-import { rebaseBatch } from '@domain/files/rebaseBatch';
+import { isPartLink, planUndo } from '@domain/files/planUndo';
+import { isEditedSince, rebaseBatch } from '@domain/files/rebaseBatch';
 import { mapItems, runSubtask } from '@domain/files/task';
 import type { ExportKind, ImportAnswers, ImportFile, ImportPlan } from '@domain/files/types';
 import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import { listChildLinks } from '@domain/records/tables';
-import { listOwnerKeys } from '@domain/sync/syncRecord';
+import { listOwnerKeys, type RecordKey } from '@domain/sync/syncRecord';
 
 import { runTask, type RunOptions } from './runTask';
 
@@ -60,11 +60,15 @@ function lacksOwner(state: RootState, mutation: Mutation): boolean {
   );
 }
 
-/** An Undo deletes children first, so any child that is left is or holds the user's work. */
-function deletesParent({ records }: RootState, { kind, table, id }: Mutation): boolean {
-  if (kind !== 'delete') return false;
-  return listChildLinks(table).some(
-    (link) => listRowsByParent(records[link.table], link.field, id).length > 0,
+/** An Undo deletes children first, so any that is left holds work, unless it is an unedited part. */
+function deletesWork(state: RootState, mutation: Mutation, plannedState: RootState): boolean {
+  if (mutation.kind !== 'delete') return false;
+  return listChildLinks(mutation.table).some(({ table, ...link }) =>
+    listRowsByParent(state.records[table], link.field, mutation.id).some(
+      (child) =>
+        !isPartLink(table, link) ||
+        isEditedSince(table, selectRow(plannedState, table, child.id), child),
+    ),
   );
 }
 
@@ -75,7 +79,7 @@ function deletesParent({ records }: RootState, { kind, table, id }: Mutation): b
 function commitBatches(
   batches: readonly Batch[],
   plannedState: RootState,
-  isObsolete: (state: RootState, mutation: Mutation) => boolean,
+  isObsolete: (state: RootState, mutation: Mutation, plannedState: RootState) => boolean,
   runOptions: RunOptions,
 ): AppThunk<Promise<number>> {
   const userId = selectUserId(plannedState);
@@ -87,7 +91,9 @@ function commitBatches(
     let omittedCount = 0;
     const task = mapItems(batches, (batch) => {
       if (selectAccount(getState())?.userId !== userId) return;
-      const applicable = batch.mutations.filter((mutation) => !isObsolete(getState(), mutation));
+      const applicable = batch.mutations.filter(
+        (mutation) => !isObsolete(getState(), mutation, plannedState),
+      );
       omittedCount += batch.mutations.length - applicable.length;
       const rebasedBatches = rebaseBatch({ ...batch, mutations: applicable }, getVersions);
       for (const { mutations, options } of rebasedBatches) {
@@ -119,9 +125,10 @@ export function revertImport(importId: Id, options: RunOptions): AppThunk<Promis
   return async (dispatch, getState) => {
     const plannedState = getState();
     const context = await buildAccountContext(plannedState);
-    const task = planUndo(importId, context);
+    const findStamps = (key: RecordKey) => selectRowStamps(plannedState, key);
+    const task = planUndo(importId, { ...context, findStamps });
     const { batches, keepsEdits } = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
-    const keptCount = await dispatch(commitBatches(batches, plannedState, deletesParent, options));
+    const keptCount = await dispatch(commitBatches(batches, plannedState, deletesWork, options));
     return keepsEdits || keptCount > 0;
   };
 }
