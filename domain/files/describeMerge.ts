@@ -22,6 +22,7 @@ const FIELD_LABELS: Record<string, string> = {
   checklist: 'checklist',
   goal_id: 'goal',
   list_id: 'list',
+  duration_min: 'length',
   done: 'status',
 };
 

@@ -3,7 +3,7 @@ import { planItem } from './planItem';
 import { buildCalendarText, buildVevent } from '../../test/support/calendarFiles';
 import { ImportAccount } from '../../test/support/ImportAccount';
 import { buildLinkedRows } from '../../test/support/ops';
-import { buildEvent, buildTodo } from '../../test/support/rows';
+import { buildEvent, buildTodo, buildTodoList } from '../../test/support/rows';
 import { deleteEvent } from '../events/deleteEvent';
 import { editEvent, moveEvent } from '../events/editEvent';
 import { listOccurrences } from '../events/occurrences';
@@ -309,6 +309,30 @@ describe('rows of release 1.0.0', () => {
     const id = deriveId(account.userId, 'todo:0:Glaze/2026-11-20');
     account.addRows({ todos: [buildTodo({ id, title: 'Glaze', due_date: '2026-11-20' })] });
     expect(account.importFile('Title,Due\nGlaze,20-Nov').todos).toHaveLength(1);
+  });
+
+  describe('a to-do whose list and length were not read', () => {
+    const FILE = 'Title,Due,List,Length (minutes)\nGlaze,2027-03-01,Studio,30';
+
+    function addReleasedTodo(fields) {
+      const id = deriveId(account.userId, 'todo:0:Glaze/2027-03-01');
+      const todo = buildTodo({ id, title: 'Glaze', due_date: '2027-03-01', ...fields });
+      account.addRows({ todos: [todo] });
+    }
+
+    test('gains them without a conflict', () => {
+      addReleasedTodo();
+      const { items, todos, todo_lists } = account.importFile(FILE);
+      expect(items.at(-1)).toMatchObject({ outcome: 'changed', isConflict: false });
+      expect(todos).toMatchObject([{ list_id: todo_lists[0].id, duration_min: 30 }]);
+    });
+
+    test('keeps a list that the user has given it', () => {
+      const list = buildTodoList({ title: 'Home' });
+      account.addRows({ todo_lists: [list] });
+      addReleasedTodo({ list_id: list.id });
+      expect(account.importFile(FILE).todos).toMatchObject([{ list_id: list.id }]);
+    });
   });
 
   describe('that a restore gave other ids', () => {

@@ -7,6 +7,7 @@ import {
   listContentFields,
   matchesSnapshot,
   mergeRow,
+  type RowVersions,
   type Snapshot,
 } from './snapshots';
 import type { PlanContext, PlanItem } from './types';
@@ -52,6 +53,8 @@ export type SourceItem = {
   presumedSnapshots?: Record<Id, Snapshot>;
   /** What the file is presumed to have said of its rows before, if no import recorded that. */
   presumedBases?: Record<Id, Snapshot>;
+  /** The fields that an import which recorded no source did not read. */
+  unreadFields?: readonly string[];
   /** Merged in place of the stored rows that inherit values: those rows as they show. */
   shownRows?: ReadonlyMap<Id, Row>;
   /** Digests of the main row's `initialFields` that are recorded with those of its `fields`. */
@@ -86,10 +89,10 @@ function describeErrors(errors: FieldErrors): string {
 function mergeStoredRow(
   { table, incoming }: ParsedRow,
   current: Row,
-  base: Snapshot | undefined,
+  { base, unreadFields }: Pick<RowVersions, 'base' | 'unreadFields'>,
   { now, prefersFile }: PlanContext,
 ): RowMerge {
-  const { patch, conflicts } = mergeRow(table, { base, current, incoming });
+  const { patch, conflicts } = mergeRow(table, { base, unreadFields, current, incoming });
   const conflictFields = Object.keys(conflicts);
   const changes = { ...patch, ...(prefersFile && conflicts) };
   if (Object.keys(changes).length === 0) return { conflictFields };
@@ -183,7 +186,7 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
       snapshots?.[key] ?? item.presumedBases?.[key] ?? (item.isAdditive ? {} : undefined);
     const merge = current
       ? ((base && mergeCancellation(parsed, base)) ??
-        mergeStoredRow(parsed, current, base, context))
+        mergeStoredRow(parsed, current, { base, unreadFields: item.unreadFields }, context))
       : addRow(parsed);
     merges.set(key, merge);
   }

@@ -11,18 +11,30 @@ import { resolveLinks } from './todoLinks';
 import type { PlanContext, PlanItem } from './types';
 import { MAX_CHECKLIST_LENGTH } from '../records/constants';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
-import type { Mutation } from '../records/mutations';
+import { insertRow, type Mutation } from '../records/mutations';
 import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
 import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
-import { getSuccessorId, regenerateSuccessor, retractSuccessor } from '../todos/actions';
+import {
+  buildSuccessor,
+  getSuccessorId,
+  regenerateSuccessor,
+  retractSuccessor,
+} from '../todos/actions';
 import { createSortKeys } from '../todos/manualOrder';
 
 type Checklist = Todo['checklist'];
 
 const SCHEDULE_FIELDS = ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'];
+
+/** Release 1.0.0 had none of these, so a to-do that it imported takes them without a conflict. */
+const UNRELEASED_FIELDS = ['list_id', 'duration_min', 'lead_days'];
+
+function getSourceKey(todoKey: string, ordinal = 0): string {
+  return `todo:${ordinal}:${todoKey}`;
+}
 
 /** A step keeps the id that it has here, so that the merge follows it through the user's edits. */
 function getStepId(todoId: Id, title: string, earlierSteps: Checklist, storedSteps: Checklist): Id {
@@ -80,13 +92,12 @@ function identifyTodo(todo: SourceTodo, keyCounts: Map<string, number>): FileIte
 
   const ordinal = keyCounts.get(todo.key) ?? 0;
   keyCounts.set(todo.key, ordinal + 1);
-  const getSourceKey = (todoKey: string) => `todo:${ordinal}:${todoKey}`;
   const { title, note } = fitTitleAndNote(todo.title, todo.paragraphs, todo.adaptations);
   return {
-    key: getSourceKey(todo.key),
+    key: getSourceKey(todo.key, ordinal),
     title: keepTabs(todo, todo.title, title),
     fields: { ...todo.initialFields, ...todo.fields, note },
-    releasedKeys: todo.releasedKeys?.map(getSourceKey),
+    releasedKeys: todo.releasedKeys?.map((key) => getSourceKey(key, ordinal)),
   };
 }
 
@@ -110,7 +121,18 @@ function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | un
   return Object.fromEntries(Object.entries(stored).filter(([field]) => fields.includes(field)));
 }
 
-/** As in the editor, reopening a round or changing its repeat reaches its untouched successor. */
+/** The titles of the open repeats that a file adds. Each can be the next round of a done to-do. */
+function listNewRepeatTitles(todos: readonly SourceTodo[], { account }: PlanContext): string[] {
+  return todos
+    .filter(({ fields, exportedId }) => fields.rrule && !fields.done && !exportedId)
+    .filter(({ key }) => !account.findSource(getSourceKey(key)))
+    .map(({ title }) => title);
+}
+
+/**
+ * As in the editor, completing a round creates its successor, and reopening it or changing its
+ * repeat reaches an untouched one.
+ */
 function planSuccessor(
   stored: Todo,
   { mutations }: PlanItem,
@@ -120,9 +142,10 @@ function planSuccessor(
   if (update?.kind !== 'update') return [];
   const updated = { ...stored, ...update.patch } as Todo;
   const findTodo = (id: Id) => account.findRow('todos', id);
-  return updated.done
-    ? regenerateSuccessor(stored, updated, findTodo)
-    : retractSuccessor(stored, findTodo);
+  if (!updated.done_at) return stored.done ? retractSuccessor(stored, findTodo) : [];
+  if (stored.done) return regenerateSuccessor(stored, updated, findTodo);
+  const successor = buildSuccessor(updated, updated.done_at);
+  return successor && !findTodo(successor.id) ? [insertRow('todos', successor)] : [];
 }
 
 /** For a file whose keys include the date. Must precede `planTodos`. */
@@ -141,6 +164,7 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
   let [sortKey] = createSortKeys(now, 1);
   const keyCounts = new Map<string, number>();
   const exportedIds = new Set(todos.map(({ exportedId }) => exportedId));
+  const newRepeatTitles = new Set(listNewRepeatTitles(todos, context));
 
   return yield* mapItems(todos, (todo) => {
     const { adaptations } = todo;
@@ -186,9 +210,15 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const schedule = { startTime: due_time, endTime: null, rrule };
     const label = { table: 'todos' as const, title, date: due_date, schedule };
     const rows = [{ table: 'todos' as const, fields, initialFields }];
-    const item = planItem({ key, id, label, rows, adaptations, initialSnapshot }, context);
-    const changesDoneRound = stored?.done && item.outcome === 'changed';
-    if (!changesDoneRound || exportedIds.has(getSuccessorId(stored))) return item;
+    const unreadFields = todo.exportedId ? [] : UNRELEASED_FIELDS;
+    const item = planItem(
+      { key, id, label, rows, adaptations, initialSnapshot, unreadFields },
+      context,
+    );
+    if (!stored || item.outcome !== 'changed' || exportedIds.has(getSuccessorId(stored)))
+      return item;
+    const continuesRepeat = todo.isSingleRound && !newRepeatTitles.has(todo.title);
+    if (!stored.done && !continuesRepeat) return item;
     return { ...item, mutations: [...item.mutations, ...planSuccessor(stored, item, context)] };
   });
 }

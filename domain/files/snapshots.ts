@@ -61,9 +61,11 @@ export function matchesSnapshot(table: TableName, row: Row, snapshot?: Snapshot)
   return snapshot !== undefined && dequal(createSnapshot(table, row), snapshot);
 }
 
-type RowVersions = {
+export type RowVersions = {
   /** What the file held when it was last read. Undefined if that is unknown. */
   base: Snapshot | undefined;
+  /** The fields whose base is known to be their default, even without `base`. */
+  unreadFields?: readonly string[];
   current: Row;
   /** The fields that the file carries now. */
   incoming: Fields;
@@ -94,7 +96,7 @@ export function mergeRow(
   table: TableName,
   versions: RowVersions,
 ): { patch: Fields; conflicts: Fields } {
-  const { base, incoming } = versions;
+  const { base, unreadFields, incoming } = versions;
   const current: Fields = versions.current;
   const fields = listContentFields(incoming);
   const differsFromBase = (row: Fields, field: string) =>
@@ -108,8 +110,9 @@ export function mergeRow(
       fields.includes(member),
     );
     const hasParts = hasMergeableParts(table, field);
+    const hasBase = base !== undefined || unreadFields?.includes(field);
 
-    if (base && !group.some((member) => differsFromBase(current, member))) {
+    if (hasBase && !group.some((member) => differsFromBase(current, member))) {
       Object.assign(patch, pickFields(incoming, group));
     } else if (base && hasParts) {
       patch[field] = mergeParts(table, field, versions);

@@ -42,6 +42,8 @@ export type SourceTodo = {
   isYearInferred?: boolean;
   /** The text of a repeat without a fixed date. A change to it reschedules the to-do. */
   undatedRepeat?: string;
+  /** Whether `fields.done` completes one round of a repeat. Otherwise it ends the repeat. */
+  isSingleRound?: boolean;
   /** Empty for no list, and undefined if the file has no lists. */
   listName?: string;
   links: SourceLink[];

@@ -205,3 +205,46 @@ describe('a completed round', () => {
     expect(target.importFile(reopenedText).todos).toMatchObject([{ id: todo.id, done: false }]);
   });
 });
+
+describe('a repeating to-do that a file marks as done', () => {
+  const HEADER = 'Title,Due,Repeat,Done\n';
+  const OPEN_SHEET = `${HEADER}Invoice,2027-01-08,every week,no`;
+  const DONE_SHEET = `${HEADER}Invoice,2027-01-08,every week,yes`;
+  const listOpenDates = ({ todos }) =>
+    todos.filter(({ done }) => !done).map(({ due_date }) => due_date);
+
+  let account;
+
+  beforeEach(() => {
+    account = new ImportAccount();
+  });
+
+  test('gets its next round from an edited export', () => {
+    account.addRows({ todos: [buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' })] });
+    const text = account.exportFile('to-dos').replace(',no,', ',yes,');
+    expect(listOpenDates(account.importFile(text, { prefersFile: true }))).toEqual(['2027-01-15']);
+  });
+
+  test('gets one next round, however often the spreadsheet is imported', () => {
+    for (const text of [OPEN_SHEET, DONE_SHEET, DONE_SHEET]) account.importFile(text);
+    expect(listOpenDates(account.rows)).toEqual(['2027-01-15']);
+  });
+
+  test('gets no next round beside one that the spreadsheet adds', () => {
+    account.importFile(OPEN_SHEET);
+    const result = account.importFile(`${DONE_SHEET}\nInvoice,2027-01-16,every week,no`);
+    expect(listOpenDates(result)).toEqual(['2027-01-16']);
+  });
+
+  test('loses its next round in an Undo', () => {
+    account.importFile(OPEN_SHEET);
+    const { importId } = account.importFile(DONE_SHEET);
+    expect(listOpenDates(account.undoImport(importId))).toEqual(['2027-01-08']);
+  });
+
+  test('has ended if the file is a calendar', () => {
+    const lines = ['DUE;VALUE=DATE:20270108', 'RRULE:FREQ=WEEKLY'];
+    account.importFile(buildVtodo(...lines));
+    expect(listOpenDates(account.importFile(buildVtodo(...lines, 'STATUS:COMPLETED')))).toEqual([]);
+  });
+});

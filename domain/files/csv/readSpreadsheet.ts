@@ -112,6 +112,7 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
   const todo = createSourceTodo(title, title);
   todo.paragraphs.push(note);
   todo.listName = row.listName;
+  todo.isSingleRound = true;
   readCompletion(todo, row, context);
   readSchedule(todo, row, context);
   if (row.reminderMinutes) readReminder(todo, row.reminderMinutes);
