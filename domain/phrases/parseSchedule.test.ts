@@ -485,3 +485,33 @@ test('a list of days with a clamped one is described as it was typed', () => {
   const { rrule, due_date } = parseText('Invoice every 15th and 30th');
   expect(describeRule(rrule, due_date)).toBe('Every month on the 15th and 30th');
 });
+
+describe('a period that is planned or reviewed', () => {
+  test.each([
+    ['Plan the week', 'before Monday every week', '2027-02-08', 'FREQ=WEEKLY'],
+    ['Plan my week', 'before Monday every week', '2027-02-08', 'FREQ=WEEKLY'],
+    ['Plan the week', 'before Monday', '2027-02-08', null],
+    ['Plan next week', 'on Friday', '2027-02-05', null],
+    ['Plan next week', 'every Friday', '2027-02-05', 'FREQ=WEEKLY;BYDAY=FR'],
+    ['Review this week', 'every Friday', '2027-02-05', 'FREQ=WEEKLY;BYDAY=FR'],
+    ['Plan tomorrow', 'every evening', '2027-02-03', 'FREQ=DAILY'],
+  ])('stays in the title of "%s %s"', (title, phrase, due_date, rrule) => {
+    expect(parseText(`${title} ${phrase}`)).toMatchObject({ title, due_date, rrule });
+  });
+
+  test.each([
+    ['Meal plan', 'next week', '2027-02-08'],
+    ['Review', 'tomorrow at 3pm', '2027-02-04'],
+    ['Plan next week’s meals', 'on Friday', '2027-02-05'],
+  ])('is not found in "%s %s"', (title, phrase, due_date) => {
+    expect(parseText(`${title} ${phrase}`)).toMatchObject({ title, due_date });
+  });
+});
+
+test.each([
+  ['2 days before Thursday every week', '2027-02-09'],
+  ['the day before Thursday every week', '2027-02-03'],
+  ['a week before 5 February every year', '2028-01-29'],
+])('the repeat "%s" starts on no past date', (phrase, expectedDate) => {
+  expect(parseText(`Pack ${phrase}`).due_date).toBe(expectedDate);
+});

@@ -21,6 +21,10 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
+/** A period that is the object of the title's verb: "Plan next week on Friday". */
+const PLANNED_PERIOD =
+  /^(?:plan (?:next (?:week|month|year)|tomorrow)|(?:plan|review) (?:the|my|this) (?:day|week|month|year))(?![\w'])/;
+
 /** These words introduce something that may have a date of its own. */
 const NEW_SUBJECT = /\b(?:about|re|for|to|if|that|whether)\b/;
 
@@ -34,10 +38,12 @@ const TOKENIZERS = [
 
 /** Offsets are unchanged, which is why only ASCII letters become lowercase. */
 function normalizeText(text: string): string {
+  const maskText = (match: string) => EXCLUDED_MASK.repeat(match.length);
   return toHalfWidth(text)
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replaceAll('’', "'")
-    .replace(LITERAL_TEXT, (literal) => EXCLUDED_MASK.repeat(literal.length));
+    .replace(LITERAL_TEXT, maskText)
+    .replace(PLANNED_PERIOD, maskText);
 }
 
 function tokenizeText(text: string, context: ScheduleContext): Token[] {

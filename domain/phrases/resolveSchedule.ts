@@ -54,6 +54,12 @@ function getRepeatPeriod({ rule, period, weekday, dayOfMonth, date }: SchedulePa
   return rule && (weekday ?? dayOfMonth ?? date) === undefined ? period : undefined;
 }
 
+/** A repeat from "2 days before Friday" counts from a Friday that is at least 2 days from `today`. */
+function getSearchStart({ rule, offset }: ScheduleParts, today: LocalDate): LocalDate {
+  if (!rule || !offset) return today;
+  return getLatestDate(today, addOffset(today, { months: -offset.months, days: -offset.days }));
+}
+
 /** `earliestDate` is today, or tomorrow if the time has passed. */
 function resolveFirstDate(
   parts: ScheduleParts,
@@ -70,7 +76,7 @@ function resolveFirstDate(
   }
 
   const isWeekdayAlone = parts.dayOfMonth === undefined && parts.offset === undefined;
-  const date = resolveDay(parts, isWeekdayAlone ? earliestDate : today);
+  const date = resolveDay(parts, isWeekdayAlone ? earliestDate : getSearchStart(parts, today));
   if (!date || !rule) return date;
   const firstOccurrence = findFirstOccurrence(rule, date);
   return isLowerBound || firstOccurrence === date ? firstOccurrence : null;
