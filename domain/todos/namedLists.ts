@@ -44,6 +44,11 @@ export function listRowIds({ id, namesakeIds = [] }: NamedList): Id[] {
   return [id, ...namesakeIds];
 }
 
+/** Each of `lists` under the id of every row that it stands for. */
+export function indexListsById(lists: readonly NamedList[]): Map<Id | null, NamedList> {
+  return new Map(lists.flatMap((list) => listRowIds(list).map((id) => [id, list] as const)));
+}
+
 export function findListById(lists: readonly NamedList[], id?: Id | null): NamedList | undefined {
   return id ? lists.find((list) => list.id === id || list.namesakeIds?.includes(id)) : undefined;
 }

@@ -1,4 +1,4 @@
-import { findListById, type NamedList } from './namedLists';
+import { indexListsById, type NamedList } from './namedLists';
 import { sortTodos, type TodoSort } from './sorting';
 import { groupBy } from '../collections';
 import { toLocalDate } from '../dates/instant';
@@ -35,8 +35,9 @@ export function filterTodos(
   const remainingTermsByListId = new Map<Id | null, string[]>(
     lists.map((list) => [list.id, terms.filter((term) => !matchesRow(list, [term]))]),
   );
+  const listsById = indexListsById(lists);
   return todos.filter((todo) => {
-    const todoListId = findListById(lists, todo.list_id)?.id ?? todo.list_id;
+    const todoListId = listsById.get(todo.list_id)?.id ?? todo.list_id;
     return (
       (goalId === null || todo.goal_id === goalId) &&
       (listId === null || todoListId === listId) &&
@@ -124,7 +125,8 @@ export function splitSectionByList(
   lists: readonly NamedList[],
   collapsedListIds: readonly (Id | null)[],
 ): TodoSection[] {
-  const groups = groupBy(section.todos, (todo) => findListById(lists, todo.list_id) ?? null);
+  const listsById = indexListsById(lists);
+  const groups = groupBy(section.todos, (todo) => listsById.get(todo.list_id) ?? null);
   if (!lists.some((list) => groups.has(list))) return [section];
 
   return [null, ...lists].flatMap((list) => {

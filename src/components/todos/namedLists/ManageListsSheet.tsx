@@ -16,7 +16,7 @@ import { formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
 import { groupBy } from '@domain/collections';
 import { reorderList } from '@domain/todos/manualOrder';
-import { findListById, type NamedList } from '@domain/todos/namedLists';
+import { indexListsById, type NamedList } from '@domain/todos/namedLists';
 
 import { ListDot } from '../ListDot';
 import { ListSheet } from './ListSheet';
@@ -34,7 +34,8 @@ export function ManageListsSheet({ onClose }: ManageListsSheetProps) {
   const commit = useCommit();
   const lists = useAppSelector(selectTodoLists);
   const openTodos = useAppSelector(selectOpenTodos);
-  const todosByList = groupBy(openTodos, (todo) => findListById(lists, todo.list_id));
+  const listsById = indexListsById(lists);
+  const todosByList = groupBy(openTodos, (todo) => listsById.get(todo.list_id));
   const [editedList, setEditedList] = useState<NamedList | null>(null);
 
   return (
