@@ -1,5 +1,5 @@
 import { hashValue } from './digests';
-import { getDefaultValues, listChangedFields } from '../records/tables';
+import { getDefaultValues, listChangedFields, listParentLinks } from '../records/tables';
 import type { CalendarEvent, Row, TableName, Todo } from '../records/types';
 
 // Another device can have written to a row with a derived id. Taking back the creation of such a
@@ -19,6 +19,24 @@ export function hashRound(todo: Todo): string {
   return hashValue(fields.map((field) => [field, values[field]]));
 }
 
+/**
+ * The `generated_hash` of a new round: its hash, followed by the hash that each delete of its list or goal
+ * would leave. Such a delete clears the link, but is no edit of the round.
+ */
+export function buildGeneratedHash(round: Todo): string {
+  const variants = [round];
+  for (const { field } of listParentLinks('todos', round)) {
+    variants.push(...variants.map((variant) => ({ ...variant, [field]: null })));
+  }
+  return variants.map(hashRound).join(',');
+}
+
+/** Whether `row` is a generated round that has not changed, except for cleared links. */
+export function matchesGeneratedHash(row: Row): boolean {
+  if (!('generated_hash' in row) || row.generated_hash === null) return false;
+  return row.generated_hash.split(',').includes(hashRound(row));
+}
+
 /** A routine day or an event override without the values that users set. Otherwise undefined. */
 export function buildBlankRow(table: TableName, row: Row): Row | undefined {
   const defaults = getDefaultValues(table);
@@ -31,7 +49,8 @@ export function buildBlankRow(table: TableName, row: Row): Row | undefined {
   return inherited ? { ...event, ...defaults, ...inherited, ...identity, inherited } : undefined;
 }
 
-/** False while a generated round holds a user's work. */
+/** False while a generated round holds a user's work. A cleared link counts as work. */
 export function canRetract(row: Row): boolean {
-  return !('generated_hash' in row) || [null, hashRound(row)].includes(row.generated_hash);
+  if (!('generated_hash' in row) || row.generated_hash === null) return true;
+  return row.generated_hash.split(',')[0] === hashRound(row);
 }

@@ -9,8 +9,9 @@ import {
   updateRow,
   type Mutation,
 } from '../records/mutations';
+import { listParentLinks } from '../records/tables';
 import type { Todo } from '../records/types';
-import { hashRound } from '../sync/retractions';
+import { buildGeneratedHash, hashRound, matchesGeneratedHash } from '../sync/retractions';
 
 export type FindTodo = (id: Id) => Todo | undefined;
 
@@ -42,7 +43,7 @@ export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
     created_at: now,
     updated_at: now,
   };
-  return { ...successor, generated_hash: hashRound(successor) };
+  return { ...successor, generated_hash: buildGeneratedHash(successor) };
 }
 
 /** Idempotent. A successor that already exists is left as it is. */
@@ -68,9 +69,19 @@ export function reviseSuccessor(before: Todo, after: Todo, doneAt: Instant): Mut
   return [buildEditMutation('todos', generated, { ...revised, generated_hash })];
 }
 
+/** Whether the user cleared a link that `successor` inherited. A delete clears it in `todo` too. */
+function hasClearedLink(successor: Todo, todo: Todo): boolean {
+  return listParentLinks('todos', todo).some(
+    ({ field, parentId }) =>
+      successor[field as keyof Todo] === null &&
+      matchesGeneratedHash({ ...successor, [field]: parentId }),
+  );
+}
+
 /** Whether `successor` is still as completing `todo` created it. Manual order does not count. */
 function isUntouched(successor: Todo, todo: Todo): boolean {
-  if (successor.generated_hash) return hashRound(successor) === successor.generated_hash;
+  if (successor.generated_hash)
+    return matchesGeneratedHash(successor) && !hasClearedLink(successor, todo);
 
   // A round from store version 1 or from a file has no hash, and a file's steps have new ids.
   const checklist = successor.checklist.map((item, index) => ({
@@ -78,7 +89,7 @@ function isUntouched(successor: Todo, todo: Todo): boolean {
     id: todo.checklist[index]?.id ?? item.id,
   }));
   const generated = buildSuccessor(todo, todo.done_at ?? successor.created_at);
-  return hashRound({ ...successor, checklist }) === generated?.generated_hash;
+  return generated !== null && hashRound({ ...successor, checklist }) === hashRound(generated);
 }
 
 /** Whether a repeat continues from `todo`. A reopened round can have a later one. */

@@ -1,7 +1,7 @@
 import { deriveId, type Id } from '../../records/ids';
 import { getTableDefinition, listParentLinks } from '../../records/tables';
 import type { Row, RowsByTable, TableName } from '../../records/types';
-import { hashRound } from '../../sync/retractions';
+import { buildGeneratedHash, matchesGeneratedHash } from '../../sync/retractions';
 import { buildSuccessor } from '../../todos/actions';
 import { findListByName } from '../../todos/namedLists';
 import type { AccountIndex } from '../AccountIndex';
@@ -89,9 +89,8 @@ export function* matchRowIds(backup: IndexedRows, stored: IndexedRows): Task<IdM
 
 /** A generated round's hash covers its id and links, whose aliases are no edit of the user's. */
 function rehashRound(saved: Row, transferred: Row): Row {
-  if (!('generated_hash' in saved && 'generated_hash' in transferred)) return transferred;
-  const isUntouched = saved.generated_hash !== null && saved.generated_hash === hashRound(saved);
-  return isUntouched ? { ...transferred, generated_hash: hashRound(transferred) } : transferred;
+  if (!matchesGeneratedHash(saved) || !('generated_hash' in transferred)) return transferred;
+  return { ...transferred, generated_hash: buildGeneratedHash(transferred) };
 }
 
 /** Gives a row of a backup the id and the links that it has in the account `userId`. */

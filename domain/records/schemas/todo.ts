@@ -53,8 +53,10 @@ export const todoSchema = z
     repeat_from: z._default(z.enum(['due', 'completion']), 'due'),
     /** The series' date that a moved round stands for. Null means `due_date`. Ignored without `rrule`. */
     series_date: makeOptional(dateField),
-    /** For a later round: the hash of the values with which it was generated. */
-    generated_hash: makeOptional(z.string().check(z.regex(/^[0-9a-f]{1,12}$/))),
+    /** For a later round: the hashes of its unedited values, from `buildGeneratedHash`. */
+    generated_hash: makeOptional(
+      z.string().check(z.regex(/^[0-9a-f]{1,12}(,[0-9a-f]{1,12}){0,3}$/)),
+    ),
     duration_min: makeOptional(
       createIntegerField(1, MAX_DURATION_MINUTES, 'Choose a length of up to 24 hours.'),
     ),
