@@ -14,6 +14,7 @@ const NEW_REPEAT = { rrule: 'FREQ=DAILY;COUNT=5' };
 
 const single = buildTodo({ due_date: MONDAY });
 const repeating = buildTodo({ due_date: MONDAY, due_time: '09:00', rrule: 'FREQ=WEEKLY' });
+const counted = { ...repeating, ...NEW_REPEAT };
 
 function mergeOps(todo, ops) {
   return new MergedAccount([buildPut('todos', todo), ...ops]).getRow('todos', todo);
@@ -56,10 +57,23 @@ describe.each([
     expect(merged).toMatchObject({ ...NEW_REPEAT, ...NEW_TIME });
   });
 
-  test('a move that overrides a skip restores the count', () => {
-    const counted = { ...repeating, ...NEW_REPEAT };
+  test.each(['FREQ=DAILY;COUNT=20', 'FREQ=WEEKLY', null])(
+    'a move of a counted round keeps the new repeat %s',
+    (rrule) => {
+      const merged = mergePatches(counted, { rrule }, moveRound(counted, FRIDAY));
+      expect(merged).toMatchObject({ due_date: FRIDAY, rrule });
+    },
+  );
+
+  test('a new time of a counted round keeps the removal of its repeat', () => {
+    const merged = mergePatches(counted, { rrule: null }, NEW_TIME);
+    expect(merged).toMatchObject({ rrule: null, ...NEW_TIME });
+  });
+
+  test('a move that overrides a skip keeps the count that the skip left', () => {
     const skip = findNextRound(counted, MONDAY);
-    expect(mergePatches(counted, skip, moveRound(counted, FRIDAY))).toMatchObject(NEW_REPEAT);
+    const merged = mergePatches(counted, skip, moveRound(counted, FRIDAY));
+    expect(merged).toMatchObject({ due_date: FRIDAY, rrule: 'FREQ=DAILY;COUNT=4' });
   });
 
   test('removing the date removes an older time and repeat', () => {

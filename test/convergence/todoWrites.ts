@@ -10,16 +10,14 @@ const SCHEDULE_FIELDS = [
   'repeat_from',
   'series_date',
 ];
-const SERIES_FIELDS = ['due_date', 'rrule', 'repeat_from', 'series_date'];
 
 function listWrittenScheduleFields(before, after) {
   if (!before || !after) return [];
   if (SCHEDULE_FIELDS.every((field) => before[field] === after[field])) return [];
-  if (after.due_date === null) return SCHEDULE_FIELDS;
-  return after.rrule?.includes('COUNT=') ? SERIES_FIELDS : ['due_date', 'series_date'];
+  return after.due_date === null ? SCHEDULE_FIELDS : ['due_date', 'series_date'];
 }
 
-/** Any change of a schedule writes its date and a counted repeat. Removing the date writes all. */
+/** Any change of a schedule writes its date. Removing the date writes all. */
 export function listScheduleWriteKeys(action, mutations) {
   return mutations
     .filter(({ table }) => table === 'todos')

@@ -82,16 +82,14 @@ const SCHEDULE_FIELDS = ['due_date', 'due_time', 'rrule'];
 
 /**
  * A time needs a date and a rule counts from one, so edits of those write the date, and removing the
- * date writes both. A COUNT is the number of rounds from the date, so it is written with the date.
- * Every mix of newest values is therefore valid.
+ * date writes both. Every mix of newest values is therefore valid.
  */
 export function listScheduleDependencies(
-  { due_date, rrule }: Partial<z.output<typeof todoSchema>>,
+  { due_date }: Partial<z.output<typeof todoSchema>>,
   fields: readonly string[],
 ): readonly string[] {
   if (!fields.some((field) => SCHEDULE_FIELDS.includes(field))) return [];
-  if (due_date === null) return SCHEDULE_FIELDS;
-  return rrule?.includes('COUNT=') ? ['due_date', 'rrule'] : ['due_date'];
+  return due_date === null ? SCHEDULE_FIELDS : ['due_date'];
 }
 
 export const todoListSchema = z.object({
