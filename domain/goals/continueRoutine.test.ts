@@ -61,15 +61,16 @@ test('makes a break of the days since the routine ended', () => {
 });
 
 describe('backdateContinuation', () => {
-  const routine = buildRoutine({ start_date: '2027-01-06', end_date: '2027-01-10' });
+  const dates = { start_date: '2027-01-06', end_date: '2027-01-10' };
+  const log = buildLog(dates);
 
   test.each([
     ['an earlier closing day', '2027-01-08', ['2027-01-08', '2027-01-09']],
     ["a closing day before the routine's start", '2027-01-04', ['2027-01-06', '2027-01-07']],
   ])('moves both routines for %s', (_name, closingDate, [end_date, start_date]) => {
     const continuation = buildRoutine({ start_date: '2027-01-11' });
-    expect(backdateContinuation(routine, continuation, closingDate)).toEqual([
-      updateRow('routines', routine.id, { end_date }),
+    expect(backdateContinuation(log, continuation, closingDate, NOW)).toEqual([
+      updateRow('routines', log.routine.id, { end_date }),
       updateRow('routines', continuation.id, { start_date, earlier_frequencies: [] }),
     ]);
   });
@@ -80,7 +81,12 @@ describe('backdateContinuation', () => {
     ];
     const continuation = buildRoutine({ start_date: '2027-01-11' });
     expect(
-      backdateContinuation({ ...routine, earlier_frequencies }, continuation, '2027-01-07'),
+      backdateContinuation(
+        buildLog({ ...dates, earlier_frequencies }),
+        continuation,
+        '2027-01-07',
+        NOW,
+      ),
     ).toContainEqual(
       updateRow('routines', continuation.id, { start_date: '2027-01-08', earlier_frequencies }),
     );
@@ -90,6 +96,6 @@ describe('backdateContinuation', () => {
     ['a later closing day', '2027-01-11', '2027-01-12'],
     ['a start that the user moved', '2027-01-18', '2027-01-08'],
   ])('changes nothing for %s', (_name, start_date, closingDate) => {
-    expect(backdateContinuation(routine, buildRoutine({ start_date }), closingDate)).toEqual([]);
+    expect(backdateContinuation(log, buildRoutine({ start_date }), closingDate, NOW)).toEqual([]);
   });
 });

@@ -11,10 +11,11 @@ import {
 import { deriveId, isDerivedId } from '../records/ids';
 import { insertRow, updateRow, type Mutation } from '../records/mutations';
 import type { Break, Goal, Routine } from '../records/types';
-import { deriveSkipId, isSkip, skipDays } from '../routines/breaks';
+import { getBreakRange } from '../routines/breakRanges';
+import { deriveSkipId, isSkip, listBreaksInRange, skipDays } from '../routines/breaks';
 import { buildRoutineCheck } from '../routines/checks';
 import { getContinuationId } from '../routines/lineage';
-import type { RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, type RoutineLog } from '../routines/routineLog';
 
 type Continuation = {
   /** Built with the goal still active, so that it has the checks after `closingDate`. */
@@ -53,8 +54,18 @@ function copyDays(
 }
 
 /**
- * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks and day rows from
- * that day on. The original gets `closingDate` as its end, and keeps its breaks, which apply to both.
+ * Moves to `continued` the `breaks` of one routine that reach its start, so that no delete of a
+ * predecessor cascades to them. They stay whole, and a predecessor still reads their earlier days.
+ */
+export function moveBreaks(breaks: readonly Break[], continued: Routine): Mutation[] {
+  return breaks
+    .filter((row) => row.routine_id !== null && getBreakRange(row).end >= continued.start_date)
+    .map(({ id }) => updateRow('breaks', id, { routine_id: continued.id }));
+}
+
+/**
+ * Copies a routine to `targetGoal` from the day after `closingDate`, with its checks, day rows and
+ * breaks from that day on. The original gets `closingDate` as its end.
  * A routine that has not started is moved instead. The days since an ended one was last due become a
  * break.
  */
@@ -83,19 +94,22 @@ export function continueRoutine(continuation: Continuation, now: Instant): Mutat
     updateRow('routines', routine.id, { end_date: getEarliestDate(closingDate, routine.end_date) }),
     insertRow('routines', continued),
     ...copyDays(log, continued, now),
+    ...moveBreaks(log.breaks, continued),
     ...(gap && gap.end >= start ? skipDays(log, gap, now, continued.id) : []),
   ];
 }
 
 /**
- * Makes `continuation` follow an earlier `closingDate` of the goal of `routine`, so that no day is
+ * Makes `continuation` follow an earlier `closingDate` of the goal of `log`, so that no day is
  * left between the two. A continuation whose start the user has moved stays.
  */
 export function backdateContinuation(
-  routine: Routine,
+  log: RoutineLog,
   continuation: Routine,
   closingDate: LocalDate,
+  now: Instant,
 ): Mutation[] {
+  const { routine } = log;
   const previousEnd = addDays(continuation.start_date, -1);
   const end_date = getLatestDate(closingDate, routine.start_date);
   if (routine.end_date !== previousEnd || end_date >= previousEnd) return [];
@@ -104,9 +118,13 @@ export function backdateContinuation(
     ...routine.earlier_frequencies.filter((frequency) => isInRange(frequency.end_date, movedRange)),
     ...continuation.earlier_frequencies.filter((frequency) => frequency.end_date > previousEnd),
   ];
+  const backdated = { ...continuation, start_date: movedRange.start };
+  const ownBreaks = log.breaks.filter(({ routine_id }) => routine_id === routine.id);
   return [
     updateRow('routines', routine.id, { end_date }),
     updateRow('routines', continuation.id, { start_date: movedRange.start, earlier_frequencies }),
+    ...copyDays(log, backdated, now),
+    ...moveBreaks(ownBreaks, backdated),
   ];
 }
 
@@ -151,4 +169,22 @@ export function copyInheritedRows(
       ),
     ...breaks.map((row) => transferBreak(log, row, now)),
   ];
+}
+
+/** Stores under a routine its days of the breaks of its continuations, before the next one is deleted. */
+export function copyContinuationBreaks(log: RoutineLog, now: Instant): Mutation[] {
+  const { routine, lineage } = log;
+  const { breaks, activeRange } = getLifetimeLog(log);
+  const keptOwnerIds = [null, routine.id, ...(lineage?.predecessors ?? []).map(({ id }) => id)];
+  return listBreaksInRange(breaks, activeRange)
+    .filter(({ routine_id }) => !keptOwnerIds.includes(routine_id))
+    .map((row) =>
+      insertRow('breaks', {
+        ...row,
+        id: deriveId(routine.id, row.id),
+        routine_id: routine.id,
+        end_date: getEarliestDate(getBreakRange(row).end, routine.end_date),
+        created_at: now,
+      }),
+    );
 }

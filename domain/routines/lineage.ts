@@ -166,7 +166,7 @@ export function buildContinuedLog(
 ): RoutineLog {
   const { routine, checks, breaks, dayRows } = [...predecessors, own].reduce(joinRows);
   const currentBreaks = breaks.filter(
-    (row) => own.breaks.includes(row) || getBreakRange(row).end >= own.routine.start_date,
+    (row) => row.routine_id === null || getBreakRange(row).end >= own.routine.start_date,
   );
   return {
     ...buildRoutineLog(own.routine, goal, checks, currentBreaks, dayRows),

@@ -1,21 +1,24 @@
-import { selectSurvivingContinuations } from '@/db/selectors/goalHistory';
+import type { RootState } from '@/db/store';
 import { getNow } from '@/shared/clock';
 import { useDialog } from '@/shared/components/dialog/DialogProvider';
-import { copyInheritedRows } from '@domain/goals/continueRoutine';
+import type { Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { getRecordLabel } from '@domain/records/labels';
-import { deleteRow } from '@domain/records/mutations';
+import { deleteRow, type Mutation } from '@domain/records/mutations';
 import type { TableName } from '@domain/records/types';
 
 import { useAppStore } from './store';
 import { useCommit } from './useCommit';
+
+/** Returns the mutations that keep rows which the delete of `ids` would cascade to. */
+type CopySelector = (state: RootState, ids: readonly Id[], now: Instant) => Mutation[];
 
 /**
  * The returned function deletes a row of `table` with Undo, and resolves to whether it did. Unless
  * `message` is null, it first asks for confirmation with that message. `ids` are all the rows that
  * `row` stands for.
  */
-export function useConfirmedDelete(table: TableName) {
+export function useConfirmedDelete(table: TableName, selectCopies: CopySelector = () => []) {
   const store = useAppStore();
   const commit = useCommit();
   const { confirm } = useDialog();
@@ -33,9 +36,7 @@ export function useConfirmedDelete(table: TableName) {
     if (message !== null && !(await confirm({ ...request, message }))) return false;
 
     const mutations = [
-      ...selectSurvivingContinuations(store.getState(), ids).flatMap((continuation) =>
-        copyInheritedRows(continuation, getNow()),
-      ),
+      ...selectCopies(store.getState(), ids, getNow()),
       ...ids.map((id) => deleteRow(table, id)),
     ];
     commit(mutations, { undoMessage: `${getRecordLabel(table)} deleted` });

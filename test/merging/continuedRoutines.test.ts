@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  selectBreakMoves,
   selectDeletionCounts,
   selectDistinctRoutines,
   selectMovableLogs,
   selectReviewLogs,
-  selectSurvivingContinuations,
+  selectSharedRowCopies,
 } from '@/db/selectors/goalHistory';
 import {
   selectCheckCount,
@@ -18,7 +19,7 @@ import {
 import { selectRows } from '@/db/selectors/rows';
 import { completeTarget } from '@/reminders/targets';
 import { finishReview } from '@domain/followThrough/weekReview';
-import { continueRoutine, copyInheritedRows } from '@domain/goals/continueRoutine';
+import { backdateContinuation, continueRoutine } from '@domain/goals/continueRoutine';
 import { getYearRange } from '@domain/goals/yearReview';
 import { getGoalProgress } from '@domain/progress/progress';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
@@ -29,7 +30,7 @@ import { countChecksByDate, isBreakDay } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildBreak, buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { buildBreak, buildCheck, buildGoal, buildRoutine, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 // Password hashing would take most of the run time.
@@ -131,13 +132,15 @@ describe.each([
 
   function carryOn(device, closingDate) {
     const continuation = { log: getLog(device, goal), closingDate, targetGoal };
-    group.commit(device, continueRoutine(continuation, NOW));
+    return group.commit(device, continueRoutine(continuation, NOW));
   }
 
-  function deleteFirstGoal(device) {
-    const continuations = selectSurvivingContinuations(device.getState(), [goal.id]);
-    const copies = continuations.flatMap((continuation) => copyInheritedRows(continuation, NOW));
-    group.commit(device, copies, deleteRow('goals', goal.id));
+  function deleteGoal(device, { id }) {
+    group.commit(
+      device,
+      selectSharedRowCopies(device.getState(), [id], NOW),
+      deleteRow('goals', id),
+    );
   }
 
   async function mergeBreaks() {
@@ -184,7 +187,7 @@ describe.each([
 
     test('both stay when the first goal is deleted', async () => {
       await group.reconnect(order);
-      deleteFirstGoal(phone);
+      deleteGoal(phone, goal);
       expect(await mergeBreaks()).toHaveLength(2);
     });
   });
@@ -199,8 +202,86 @@ describe.each([
   test('the days since its end stay a break if an offline device deletes the first goal', async () => {
     await group.shareRows({ routines: [{ ...routine, end_date: '2027-01-03' }] });
     carryOn(phone, '2027-01-03');
-    deleteFirstGoal(tablet);
+    deleteGoal(tablet, goal);
     expect(await mergeBreaks()).toMatchObject([{ start_date: RANGE.start, end_date: RANGE.end }]);
+  });
+
+  test.each([
+    ['across the closing day', { start_date: '2027-01-04', end_date: null }],
+    ['after the closing day', { start_date: '2027-02-01', end_date: '2027-02-07' }],
+  ])('a break %s stays if an offline device deletes the first goal', async (_name, dates) => {
+    await group.shareRows({ breaks: [{ ...openBreak, ...dates, reason: 'Flu' }] });
+    carryOn(phone, '2027-01-05');
+    deleteGoal(tablet, goal);
+    expect(await mergeBreaks()).toMatchObject([{ ...dates, reason: 'Flu' }]);
+  });
+
+  test('a later skip stays if an offline device deletes the first goal', async () => {
+    group.commit(phone, skipDay(getLog(phone, goal), RANGE.end, NOW));
+    await group.reconnect(order);
+    carryOn(phone, '2027-01-05');
+    deleteGoal(tablet, goal);
+    expect(await mergeBreaks()).toMatchObject([{ start_date: RANGE.end, end_date: RANGE.end }]);
+  });
+
+  test('a break from the closing day stays if an offline device deletes the first goal', async () => {
+    carryOn(phone, RANGE.start);
+    group.commit(phone, putRow('breaks', openBreak), selectBreakMoves(phone.getState(), openBreak));
+    deleteGoal(tablet, goal);
+    expect(await mergeBreaks()).toMatchObject([{ id: openBreak.id }]);
+  });
+
+  test('the first goal keeps its days of a break when the new goal is deleted', async () => {
+    await group.shareRows({ breaks: [openBreak] });
+    carryOn(phone, '2027-01-05');
+    deleteGoal(phone, targetGoal);
+    await group.reconnect(order);
+    expect(getLog(tablet, goal).breakRanges).toEqual([{ start: RANGE.start, end: '2027-01-05' }]);
+  });
+
+  test('the first goal keeps a break that was dated back when the new goal is deleted', async () => {
+    carryOn(phone, '2027-01-05');
+    const routine_id = getLog(phone, targetGoal).routine.id;
+    group.commit(phone, putRow('breaks', { ...openBreak, routine_id }));
+    deleteGoal(phone, targetGoal);
+    await group.reconnect(order);
+    expect(tablet.listRows('breaks')).toMatchObject([
+      { routine_id: routine.id, start_date: RANGE.start, end_date: '2027-01-05' },
+    ]);
+  });
+
+  test('Undo of carrying on returns a break to the original', async () => {
+    await group.shareRows({ breaks: [openBreak] });
+    const undoMutations = carryOn(phone, '2027-01-05');
+    await group.reconnect(order);
+    group.commit(phone, undoMutations);
+    await group.reconnect(order);
+    expect(tablet.listRows('breaks')).toMatchObject([{ id: openBreak.id, routine_id: routine.id }]);
+  });
+
+  test('a break stays when the routine is carried on again after its delete', async () => {
+    carryOn(phone, '2027-01-05');
+    await group.reconnect(order);
+    group.commit(phone, deleteRow('routines', getLog(phone, targetGoal).routine.id));
+    await group.shareRows({ routines: [routine], breaks: [openBreak] });
+    carryOn(phone, '2027-01-06');
+    expect(await mergeBreaks()).toMatchObject([{ id: openBreak.id }]);
+  });
+
+  test('the days that an earlier closing day adds stay if an offline device deletes the first goal', async () => {
+    await group.shareRows({
+      routine_checks: [buildCheck(routine, '2027-01-06')],
+      breaks: [{ ...openBreak, end_date: '2027-01-05' }],
+    });
+    carryOn(phone, '2027-01-07');
+    const { routine: continuation } = getLog(phone, targetGoal);
+    group.commit(phone, backdateContinuation(getLog(phone, goal), continuation, '2027-01-04', NOW));
+    deleteGoal(tablet, goal);
+    await group.reconnect(order);
+    expect(getLog(phone, targetGoal)).toMatchObject({
+      checkDates: ['2027-01-06'],
+      breaks: [{ id: openBreak.id }],
+    });
   });
 
   test('a break across the closing day stays one break', async () => {
@@ -221,7 +302,7 @@ describe.each([
     await group.shareRows({ breaks: [openBreak] });
     carryOn(phone, '2027-01-05');
     group.commit(tablet, endBreak(openBreak, '2027-01-08'));
-    deleteFirstGoal(phone);
+    deleteGoal(phone, goal);
     expect(await mergeBreaks()).toMatchObject([{ id: openBreak.id, end_date: '2027-01-07' }]);
   });
 
@@ -234,7 +315,7 @@ describe.each([
       phone,
       continueRoutine({ log, closingDate: '2027-01-06', targetGoal: lastGoal }, NOW),
     );
-    deleteFirstGoal(phone);
+    deleteGoal(phone, goal);
     await group.reconnect(order);
     expect(getLog(tablet, lastGoal).breaks).toMatchObject([{ id: openBreak.id }]);
   });
@@ -410,8 +491,8 @@ describe('after another device has continued a routine', () => {
   describe("deleting the original's goal", () => {
     async function deleteGoal() {
       const [device] = group.devices;
-      const [continuation] = selectSurvivingContinuations(device.getState(), [goal.id]);
-      group.commit(device, copyInheritedRows(continuation, NOW), deleteRow('goals', goal.id));
+      const copies = selectSharedRowCopies(device.getState(), [goal.id], NOW);
+      group.commit(device, copies, deleteRow('goals', goal.id));
       await group.reconnect([0, 1]);
     }
 

@@ -1,5 +1,7 @@
 import Trash from '@lucide/icons/icons/trash';
 
+import { selectBreakMoves } from '@/db/selectors/goalHistory';
+import { useAppStore } from '@/hooks/store';
 import { useCommit } from '@/hooks/useCommit';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRetainedRow } from '@/hooks/useRetainedRow';
@@ -35,6 +37,7 @@ type BreakSheetProps = {
 
 export function BreakSheet({ row, routineId, onClose }: BreakSheetProps) {
   const today = useToday();
+  const store = useAppStore();
   const commit = useCommit();
   const routine = useRetainedRow('routines', row?.routine_id ?? routineId);
   const initialValues: BreakValues = row ?? {
@@ -48,6 +51,7 @@ export function BreakSheet({ row, routineId, onClose }: BreakSheetProps) {
     row,
     draftKey: routineId,
     initialValues,
+    buildMutations: (saved, mutation) => [mutation, ...selectBreakMoves(store.getState(), saved)],
     getUndoMessage: () => 'Break saved',
   });
 

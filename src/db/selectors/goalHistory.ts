@@ -1,13 +1,20 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { groupBy, sumBy } from '@domain/collections';
+import type { Instant } from '@domain/dates/instant';
 import { getLatestDate, isInRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { getActualRange, isCompleted, type CompletedGoal } from '@domain/goals/completedGoals';
-import type { SurvivingContinuation } from '@domain/goals/continueRoutine';
+import {
+  copyContinuationBreaks,
+  copyInheritedRows,
+  moveBreaks,
+  type SurvivingContinuation,
+} from '@domain/goals/continueRoutine';
 import type { DeletionCounts } from '@domain/goals/deletion';
 import { toReopenedGoal } from '@domain/goals/statusChange';
 import type { Id } from '@domain/records/ids';
-import type { DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
+import type { Mutation } from '@domain/records/mutations';
+import type { Break, DiaryEntry, Goal, Routine, RoutineCheck, Todo } from '@domain/records/types';
 import { getContinuationId } from '@domain/routines/lineage';
 import { isLoggedDay } from '@domain/routines/routineDays';
 import { omitPredecessors, type RoutineLog } from '@domain/routines/routineLog';
@@ -87,20 +94,59 @@ export function selectMovableLogs(state: RootState, goalId: Id): RoutineLog[] {
   return selectGoalLogs(state, goalId).filter(({ routine }) => !selectContinuation(state, routine));
 }
 
-/** The continuations that outlast a predecessor if the visions, goals or routines `ids` are deleted. */
-export function selectSurvivingContinuations(
+/** The mutations that store the saved break `row` under the last continuation that it reaches. */
+export function selectBreakMoves(state: RootState, row: Break): Mutation[] {
+  const routine = selectRow(state, 'routines', row.routine_id);
+  const continuation = routine && selectContinuation(state, routine);
+  if (!continuation) return [];
+  return [
+    ...moveBreaks([row], continuation),
+    ...selectBreakMoves(state, { ...row, routine_id: continuation.id }),
+  ];
+}
+
+/** Whether deleting the visions, goals or routines `ids` deletes `routine`. */
+function selectIsDeleted(state: RootState, routine: Routine, ids: readonly Id[]): boolean {
+  const visionId = selectRow(state, 'goals', routine.goal_id)?.vision_id;
+  return [routine.id, routine.goal_id, visionId].some((id) => id && ids.includes(id));
+}
+
+/** The continuations that outlast a predecessor if `ids` are deleted. */
+function selectSurvivingContinuations(
   state: RootState,
   ids: readonly Id[],
 ): SurvivingContinuation[] {
-  const isDeleted = ({ id, goal_id }: Routine) =>
-    [id, goal_id, selectRow(state, 'goals', goal_id)?.vision_id].some(
-      (ownerId) => ownerId && ids.includes(ownerId),
-    );
+  const isDeleted = (routine: Routine) => selectIsDeleted(state, routine, ids);
   return [...getPredecessors(state.records.routines)].flatMap(([id, predecessor]) => {
     const log = selectRoutineLog(state, id);
     const isSurviving = log && !isDeleted(log.routine) && log.lineage?.predecessors.some(isDeleted);
     return isSurviving ? { log, losesPredecessor: isDeleted(predecessor) } : [];
   });
+}
+
+/** The logs of the routines that outlast their continuation if `ids` are deleted. */
+function selectSurvivingPredecessors(state: RootState, ids: readonly Id[]): RoutineLog[] {
+  const isDeleted = (routine: Routine) => selectIsDeleted(state, routine, ids);
+  return [...getPredecessors(state.records.routines).values()].flatMap((routine) => {
+    const continuation = selectContinuation(state, routine);
+    const isSurviving = continuation && isDeleted(continuation) && !isDeleted(routine);
+    return (isSurviving && selectRoutineLog(state, routine.id)) || [];
+  });
+}
+
+/**
+ * The mutations to commit before deleting the visions, goals or routines `ids`, so that the other
+ * routines of a lineage keep the rows that they share with the deleted ones.
+ */
+export function selectSharedRowCopies(
+  state: RootState,
+  ids: readonly Id[],
+  now: Instant,
+): Mutation[] {
+  return [
+    ...selectSurvivingContinuations(state, ids).flatMap((item) => copyInheritedRows(item, now)),
+    ...selectSurvivingPredecessors(state, ids).flatMap((log) => copyContinuationBreaks(log, now)),
+  ];
 }
 
 /** Includes the rows that `routine` inherits from its predecessors. */

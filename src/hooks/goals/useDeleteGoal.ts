@@ -1,4 +1,4 @@
-import { selectDeletionCounts } from '@/db/selectors/goalHistory';
+import { selectDeletionCounts, selectSharedRowCopies } from '@/db/selectors/goalHistory';
 import { describeDeletion } from '@domain/goals/deletion';
 import type { Goal } from '@domain/records/types';
 
@@ -8,7 +8,7 @@ import { useConfirmedDelete } from '../useConfirmedDelete';
 /** The returned function asks for confirmation, and resolves to true if it deleted the goal. */
 export function useDeleteGoal() {
   const store = useAppStore();
-  const deleteGoal = useConfirmedDelete('goals');
+  const deleteGoal = useConfirmedDelete('goals', selectSharedRowCopies);
 
   return (goal: Goal): Promise<boolean> => {
     const counts = selectDeletionCounts(store.getState(), [goal]);

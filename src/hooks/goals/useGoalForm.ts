@@ -66,7 +66,7 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
     const state = store.getState();
     return selectGoalLogs(state, id).flatMap((log) => {
       const continuation = selectContinuation(state, log.routine);
-      if (continuation) return backdateContinuation(log.routine, continuation, closingDate);
+      if (continuation) return backdateContinuation(log, continuation, closingDate, getNow());
       const targetGoal = selectRow(state, 'goals', continuationGoalIds[log.routine.id]);
       return targetGoal ? continueRoutine({ log, closingDate, targetGoal }, getNow()) : [];
     });

@@ -1,4 +1,4 @@
-import { selectRoutineHistoryCounts } from '@/db/selectors/goalHistory';
+import { selectRoutineHistoryCounts, selectSharedRowCopies } from '@/db/selectors/goalHistory';
 import { useAppStore } from '@/hooks/store';
 import { describeDeletion } from '@domain/goals/deletion';
 import type { Routine } from '@domain/records/types';
@@ -8,7 +8,7 @@ import { useConfirmedDelete } from '../useConfirmedDelete';
 /** The returned function asks first if the routine has history, and resolves to false on cancel. */
 export function useDeleteRoutine() {
   const store = useAppStore();
-  const deleteRoutine = useConfirmedDelete('routines');
+  const deleteRoutine = useConfirmedDelete('routines', selectSharedRowCopies);
 
   return (routine: Routine): Promise<boolean> => {
     const counts = selectRoutineHistoryCounts(store.getState(), [routine]);

@@ -1,4 +1,4 @@
-import { selectDeletionCounts } from '@/db/selectors/goalHistory';
+import { selectDeletionCounts, selectSharedRowCopies } from '@/db/selectors/goalHistory';
 import { selectVisionGoals } from '@/db/selectors/goals';
 import { selectRows } from '@/db/selectors/rows';
 import { describeDeletion } from '@domain/goals/deletion';
@@ -10,7 +10,7 @@ import { useConfirmedDelete } from '../useConfirmedDelete';
 /** The returned function asks for confirmation, and resolves to true if it deleted the vision. */
 export function useDeleteVision() {
   const store = useAppStore();
-  const deleteVision = useConfirmedDelete('visions');
+  const deleteVision = useConfirmedDelete('visions', selectSharedRowCopies);
 
   return (vision: Vision): Promise<boolean> => {
     const state = store.getState();

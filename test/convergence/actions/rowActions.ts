@@ -1,5 +1,4 @@
-import { selectSurvivingContinuations } from '@/db/selectors/goalHistory';
-import { copyInheritedRows } from '@domain/goals/continueRoutine';
+import { selectSharedRowCopies } from '@/db/selectors/goalHistory';
 import { deleteRow } from '@domain/records/mutations';
 
 export function createRenameAction(table) {
@@ -17,10 +16,5 @@ export function createLinkAction(table, field, parentTable) {
 
 export function createDeleteAction(table) {
   return ({ state, now, withRow }) =>
-    withRow(table, ({ id }) => [
-      ...selectSurvivingContinuations(state, [id]).flatMap((continuation) =>
-        copyInheritedRows(continuation, now),
-      ),
-      deleteRow(table, id),
-    ]);
+    withRow(table, ({ id }) => [...selectSharedRowCopies(state, [id], now), deleteRow(table, id)]);
 }
