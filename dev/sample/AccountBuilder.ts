@@ -52,7 +52,13 @@ export class AccountBuilder {
   }
 
   addCheck(routineId: Id, date: LocalDate): void {
-    this.addRow('routine_checks', { routine_id: routineId, date }, deriveId(routineId, date));
+    const check = this.addRow(
+      'routine_checks',
+      { routine_id: routineId, date },
+      deriveId(routineId, date),
+    );
+    // Welcome back reads the days on which checks were created.
+    check.created_at = resolveInstant(date, '00:00');
   }
 
   addReview(visionId: Id, date: LocalDate): void {

@@ -8,11 +8,15 @@ import {
 } from './absence';
 import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import {
+  buildCheck,
   buildDiaryEntry,
   buildGoal,
+  buildGoalEntry,
+  buildReview,
   buildRoutine,
   buildRoutineDay,
   buildTodo,
+  buildVision,
 } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 
@@ -72,6 +76,17 @@ describe('listActivityDates', () => {
     const instant = resolveInstant('2027-01-05', '12:00');
     const rows = [{ ...row, created_at: instant, updated_at: instant }];
     expect(listActivityDates(table, rows, TODAY)).toEqual(['2027-01-05']);
+  });
+
+  test.each([
+    ['routine_checks', buildCheck(buildRoutine(), '2027-01-12')],
+    ['routine_days', buildRoutineDay(buildRoutine(), '2027-01-12', { amount: 5 })],
+    ['vision_reviews', buildReview(buildVision(), '2027-01-12')],
+    ['goal_entries', buildGoalEntry({ date: '2027-01-12' })],
+  ])('counts a late row of %s on the day of its writing', (table, row) => {
+    const instant = resolveInstant('2027-01-14', '12:00');
+    const rows = [{ ...row, created_at: instant, updated_at: instant }];
+    expect(listActivityDates(table, rows, TODAY)).toEqual(['2027-01-14']);
   });
 
   test('does not count a closing day that was set back', () => {

@@ -12,6 +12,7 @@ import {
 import type { Goal, Row, TableName, Todo } from '../records/types';
 import { getPeriodCount } from '../routines/dueRule';
 import { getExpectation } from '../routines/expectation';
+import { isLoggedDay } from '../routines/routineDays';
 import { isCheckedOn, isEndedByGoal, type RoutineLog } from '../routines/routineLog';
 
 const MIN_ABSENCE_DAY_COUNT = 4;
@@ -37,16 +38,12 @@ function listLatestLocalDates(instants: (Instant | null)[], today: LocalDate): L
   return dates;
 }
 
-function listOwnDates(rows: readonly { date: LocalDate }[]): LocalDate[] {
-  return rows.map(({ date }) => date);
-}
-
 function listCreationDates(rows: readonly { created_at: Instant }[], today: LocalDate) {
   const instants = rows.map(({ created_at }) => created_at);
   return listLatestLocalDates(instants, today);
 }
 
-/** For rows whose own date can lie before or after the day on which they were written. */
+/** For rows that the user adds to after their creation. */
 function listWriteDates(rows: readonly Row[], today: LocalDate) {
   const instants = rows.flatMap(({ created_at, updated_at }) => [created_at, updated_at]);
   return listLatestLocalDates(instants, today);
@@ -57,22 +54,19 @@ function listDoneDates(todos: readonly Todo[], today: LocalDate) {
   return listLatestLocalDates(instants, today);
 }
 
-/** The dates for which rows show that the user recorded something, or at least the latest ones. */
+/**
+ * The dates on which the user recorded something, or at least the latest ones. A row's own `date`
+ * does not count, because a row for a day of an absence can be written after the return.
+ */
 const ACTIVITY_DATE_GETTERS: DateGetters = {
   users: (users) => users.map((user) => user.absence_dismissed_on),
   visions: listCreationDates,
-  vision_reviews: listOwnDates,
+  vision_reviews: listCreationDates,
   goals: listWriteDates,
-  goal_entries: listOwnDates,
+  goal_entries: listCreationDates,
   routines: listCreationDates,
-  routine_checks: listOwnDates,
-  routine_days: (days, today) => [
-    ...listOwnDates(days.filter(({ amount }) => amount !== null)),
-    ...listWriteDates(
-      days.filter(({ note }) => note),
-      today,
-    ),
-  ],
+  routine_checks: listCreationDates,
+  routine_days: (days, today) => listWriteDates(days.filter(isLoggedDay), today),
   breaks: listCreationDates,
   events: listCreationDates,
   todo_lists: listCreationDates,

@@ -54,14 +54,16 @@ export function buildRoutineDay(routine, date, fields = {}) {
   return buildRow('routine_days', { ...key, ...fields }, CREATED_AT);
 }
 
+/** Created on its own date. */
 export function buildCheck(routine, date) {
   const fields = { id: deriveId(routine.id, date), routine_id: routine.id, date };
-  return buildRow('routine_checks', fields, CREATED_AT);
+  return { ...buildRow('routine_checks', fields, CREATED_AT), created_at: `${date}T12:00:00.000Z` };
 }
 
+/** Created on its own date. */
 export function buildReview(vision, date) {
   const fields = { id: deriveId(vision.id, date), vision_id: vision.id, date };
-  return buildRow('vision_reviews', fields, CREATED_AT);
+  return { ...buildRow('vision_reviews', fields, CREATED_AT), created_at: `${date}T12:00:00.000Z` };
 }
 
 export function buildDiaryEntry(userId, fields) {

@@ -1,8 +1,10 @@
 import { dismissAbsence, resumeAfterAbsence } from '@domain/followThrough/resume';
 import { dismissSlip } from '@domain/followThrough/slips';
 import { putRow } from '@domain/records/mutations';
+import { addCheck } from '@domain/routines/checks';
 
 import { selectAbsence, selectTodayPrompt } from './followThrough';
+import { selectRoutineLog } from './routines';
 import { createClock, DeviceGroup } from '../../../test/merging/DeviceGroup';
 import { buildRoutineRows } from '../../../test/support/routineRows';
 import { buildBreak, buildCheck, buildReview } from '../../../test/support/rows';
@@ -48,6 +50,22 @@ describe('an absence', () => {
   test('is still reported after a check on the day of the return', () => {
     group.commit(deviceA, putRow('routine_checks', buildCheck(routine, TODAY)));
     expect(getPrompt(deviceA)).toBe('absence');
+  });
+
+  test.each(['2027-01-05', '2027-01-08'])('stays whole after a late check for %s', async (date) => {
+    const log = selectRoutineLog(deviceB.getState(), routine.id);
+    group.commit(deviceB, addCheck(log, date, TODAY, group.getNow()));
+    await group.sync(deviceB, deviceA);
+    expect(selectAbsence(deviceA.getState(), TODAY)).toEqual({
+      start: '2027-01-03',
+      end: '2027-01-08',
+    });
+  });
+
+  test('ends when checks arrive that another device made during it', async () => {
+    group.commit(deviceB, putRow('routine_checks', buildCheck(routine, '2027-01-06')));
+    await group.sync(deviceB, deviceA);
+    expect(selectAbsence(deviceA.getState(), TODAY)).toBeNull();
   });
 
   test('is not reported if nothing was missed', () => {

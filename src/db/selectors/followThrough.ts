@@ -9,7 +9,6 @@ import {
   hasMissedDay,
   hasMissedDueDate,
   listActivityDates,
-  RETURN_DAY_COUNT,
 } from '@domain/followThrough/absence';
 import {
   choosePrompt,
@@ -50,10 +49,15 @@ const findAccountInactiveRange = weakMapMemoize((records: Records, today: LocalD
   return range && internRange(range.start, range.end);
 });
 
-const hasRecentChecks = weakMapMemoize((logs: readonly RoutineLog[], today: LocalDate) => {
-  const dates = logs.flatMap(({ checkDates }) => checkDates.slice(-RETURN_DAY_COUNT - 1));
-  return excludesInactiveRange(dates, today);
-});
+const hasRecentChecks = weakMapMemoize(
+  (logs: readonly RoutineLog[], checks: Records['routine_checks'], today: LocalDate) => {
+    const dates = logs.flatMap(({ routine }) => {
+      const bucket = checks[routine.id];
+      return bucket ? listBucketActivity(bucket, 'routine_checks', today) : [];
+    });
+    return excludesInactiveRange(dates, today);
+  },
+);
 
 const hasMemoizedMissedDay = weakMapMemoize(hasMissedDay);
 const listMemoizedSlippingLogs = weakMapMemoize(listSlippingLogs);
@@ -61,7 +65,8 @@ const listMemoizedSlippingLogs = weakMapMemoize(listSlippingLogs);
 /** The recent days without activity, if something was missed and the user has not answered. */
 export function selectAbsence(state: RootState, today: LocalDate): DateRange | null {
   // On most days the current routines' checks decide, which avoids reading every row.
-  if (hasRecentChecks(selectMonthLogs(state, today), today)) return null;
+  if (hasRecentChecks(selectMonthLogs(state, today), state.records.routine_checks, today))
+    return null;
   const range = findAccountInactiveRange(state.records, today);
   if (!range || range.end < (selectUser(state)?.absence_dismissed_on ?? '')) return null;
 
