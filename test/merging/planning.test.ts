@@ -1,16 +1,22 @@
 import { selectSuggestedSessions, selectTrayItems } from '@/db/selectors/calendarPlanning';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { moveSession } from '@domain/calendar/sessions';
+import { listDates } from '@domain/dates/localDate';
 import { putRow } from '@domain/records/mutations';
-import { writeRoutineDay } from '@domain/routines/routineDays';
+import { addCheck } from '@domain/routines/checks';
+import { describePeriodCount, needsReminderOn } from '@domain/routines/dueRule';
+import { getDayStatus, writeRoutineDay } from '@domain/routines/routineDays';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { buildGoal, buildRoutine, buildVision } from '../support/rows';
+import { buildEvent, buildGoal, buildRoutine, buildVision } from '../support/rows';
 import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
 
-const [MONDAY, WEDNESDAY, FRIDAY] = ['2027-01-11', '2027-01-13', '2027-01-15'];
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY] = listDates({
+  start: '2027-01-11',
+  end: '2027-01-15',
+});
 
 const clock = createClock();
 const vision = buildVision();
@@ -66,6 +72,40 @@ describe.each([
     }
     await group.reconnect(order);
     expect(listPlannedDates()).toHaveLength(2);
+  });
+
+  describe('by "Suggest days" on devices with different events', () => {
+    const listReminderDates = (today) =>
+      listDates({ start: today, end: '2027-01-17' }).filter((date) =>
+        needsReminderOn(getLog(phone), date, today, 'mon'),
+      );
+
+    beforeEach(async () => {
+      group.commit(tablet, putRow('events', buildEvent({ date: MONDAY })));
+      for (const device of group.devices) {
+        group.commit(device, selectSuggestedSessions(device.getState(), MONDAY, MONDAY, getNow()));
+      }
+      await group.reconnect(order);
+    });
+
+    test('all stay, also beyond the quota', () => {
+      expect(listPlannedDates()).toEqual([MONDAY, TUESDAY, THURSDAY, FRIDAY]);
+    });
+
+    test('leave the count at the quota', () => {
+      expect(describePeriodCount(getLog(phone), MONDAY, MONDAY, 'mon')).toBe('0/2 this week');
+    });
+
+    test('stop reminding once the quota is met', () => {
+      group.commit(phone, addCheck(getLog(phone), MONDAY, TUESDAY, getNow()));
+      expect(listReminderDates(TUESDAY)).toEqual([TUESDAY, THURSDAY, FRIDAY]);
+      group.commit(phone, addCheck(getLog(phone), TUESDAY, TUESDAY, getNow()));
+      expect(listReminderDates(TUESDAY)).toEqual([]);
+    });
+
+    test('are rest days if they pass unchecked', () => {
+      expect(getDayStatus(getLog(phone), THURSDAY, FRIDAY)).toBe('rest');
+    });
   });
 
   test('keep a note that the other device wrote on the same day', async () => {
