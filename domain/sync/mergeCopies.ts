@@ -2,8 +2,10 @@ import { isDiaryEntry, mergeVersionsOfCopies } from './diaryVersions';
 import { mergeItemCopies, mergeItemStamps, type ItemsCopy } from './mergeItems';
 import { mergeLineStamps, mergeTextCopies, type TextCopy } from './mergeText';
 import type { Fields } from './mergeValues';
+import { getBaseRow } from './ops';
+import type { UpsertOp } from './protocol';
 import { canRetract } from './retractions';
-import { backdateHeldValues } from './rowStamps';
+import { backdateHeldValues, stampInsertion } from './rowStamps';
 import { clearSkippedTicks } from './skippedTicks';
 import {
   getFieldStamp,
@@ -53,6 +55,16 @@ export function mergeCopies(table: TableName, stored: RowCopy, incoming: RowCopy
     );
   }
   return { row: clearSkippedTicks(row, stamps), stamps };
+}
+
+/** Merges the initial values of another creation of the row, without those that its user set. */
+export function mergeInitialValues(
+  stored: RowCopy,
+  creation: Pick<UpsertOp, 'table' | 'payload' | 'base'>,
+): RowCopy {
+  const { table, payload } = creation;
+  const stamps = stampInsertion(table, payload);
+  return mergeCopies(table, stored, { row: getBaseRow(creation), stamps });
 }
 
 /** Whether `copy` is of a deleted row whose id `other` has used again. An edited round stays. */

@@ -1,10 +1,10 @@
 import { dequal } from 'dequal/lite';
 
 import { isDiaryEntry } from './diaryVersions';
-import { mergeCopies, type RowCopy } from './mergeCopies';
+import { mergeCopies, mergeInitialValues, type RowCopy } from './mergeCopies';
 import { hasTooManyVersions, mergeFields, TOO_MANY_VERSIONS_MESSAGE } from './mergeFields';
 import type { Fields } from './mergeValues';
-import { getBaseRow, isCopy, isInsert } from './ops';
+import { isCopy, isInsert } from './ops';
 import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './parseOp';
 import type { Creation } from './protocol';
 import { buildBlankRow, canRetract } from './retractions';
@@ -161,12 +161,10 @@ function toCopy({ row, state }: LiveRecord): RowCopy {
   return { row, stamps: pickRowStamps(state) };
 }
 
-/** Merges the initial values of a creation, without those that its user set. */
 function mergeCreation(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
   if (record.state.creation_stamp === undefined) return record;
 
-  const creation = { row: getBaseRow(op), stamps: stampInsertion(op.table, op.payload) };
-  const { row, stamps } = mergeCopies(op.table, toCopy(record), creation);
+  const { row, stamps } = mergeInitialValues(toCopy(record), op);
   const state = { ...record.state, ...stamps, has_history: true };
   // A cleared link that came from the replaced creation must not be restored.
   if (state.unlinked_ids && stamps.creation_stamp !== record.state.creation_stamp) {

@@ -5,7 +5,6 @@ import {
   listTexts,
   mergeOtherVersions,
 } from './diaryVersions';
-import { rebasePatch } from './mergeValues';
 import type { DeleteOp, SyncOp, UpsertOp } from './protocol';
 import { getLaterStamp } from './stamps';
 import type { RecordKey } from './syncRecord';
@@ -111,28 +110,4 @@ export function applyFields(
   };
   const body = fields.includes('body') ? payload.body : row.body;
   return { ...merged, other_versions: mergeOtherVersions(row, edit, body) } as Row;
-}
-
-/**
- * What a device shows for one row: the pulled row (undefined if deleted) under the row's
- * unacknowledged ops, in queue order. If an op then loses, the next pull delivers the row again.
- */
-export function overlayPendingOps(
-  pulledRow: Row | undefined,
-  ops: readonly SyncOp[],
-): Row | undefined {
-  return ops.reduce((row, op) => {
-    if (op.op === 'delete') return undefined;
-    return row ? overlayUpsert(row, op) : op.payload;
-  }, pulledRow);
-}
-
-function overlayUpsert(row: Row, op: UpsertOp): Row {
-  if (op.import_id || isInsert(op) || isCopy(op)) return row;
-
-  const creation = op.intent === 'create' ? getCreationEdit(op.table, op.payload) : undefined;
-  const { changed = Object.keys(op.payload), base = {} } = creation ?? op;
-  const versions = { base, current: row, incoming: pickFields(op.payload, changed) };
-  const patch = rebasePatch(op.table, versions, op.payload.updated_at);
-  return applyFields(row, { ...op, payload: { ...op.payload, ...patch } }, changed);
 }

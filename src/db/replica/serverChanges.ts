@@ -7,7 +7,8 @@ import {
   TABLE_NAMES,
 } from '@domain/records/tables';
 import type { Row } from '@domain/records/types';
-import { buildWholeRowOp, getOpKey, isCopy, overlayPendingOps } from '@domain/sync/ops';
+import { buildWholeRowOp, getOpKey, isCopy } from '@domain/sync/ops';
+import { overlayPendingOps } from '@domain/sync/overlayOps';
 import {
   INITIAL_CURSOR,
   type Change,
@@ -17,9 +18,8 @@ import {
   type SyncOp,
   type UpsertOp,
 } from '@domain/sync/protocol';
-import { clampRow, inferStamps, stampEdit, stampRowChange } from '@domain/sync/rowStamps';
-import { applyPendingSkip, type PulledRow } from '@domain/sync/skippedTicks';
-import { getLaterStamp, UNWRITTEN_STAMP, type RowStamps } from '@domain/sync/stamps';
+import { clampRow, inferStamps, stampEdit } from '@domain/sync/rowStamps';
+import { getLaterStamp, UNWRITTEN_STAMP } from '@domain/sync/stamps';
 import { formatKey } from '@domain/sync/syncRecord';
 
 import type { TableBuckets } from '../buckets';
@@ -174,28 +174,14 @@ function applyServerChanges({ records, sync }: Replica, changes: readonly Change
   for (const change of changes) {
     const key = getOpKey(change);
     const ops = pendingOps.get(formatKey(key)) ?? [];
-    const pulled = change.op === 'upsert' ? applyPendingSkip(change, ops) : undefined;
-    const row = overlayPendingOps(pulled?.payload, ops);
-    transaction.setRow(key.table, key.id, row);
-    if (pulled && row) stampIndex.setStamps(key, stampPendingOps(pulled, ops));
+    const copy = overlayPendingOps(change, ops, stampIndex.getStamps(key));
+    transaction.setRow(key.table, key.id, copy?.row);
+    if (copy) stampIndex.setStamps(key, copy.stamps);
   }
   // The server has no record of a pending edit, so its stamps must stay.
   const buckets = stampIndex.getBuckets();
   const rowStamps = sync.queue.length === 0 ? pruneStamps(buckets) : buckets;
   return { records: transaction.getRecords(), sync: { ...sync, rowStamps } };
-}
-
-/** The stamps of `pulled` under `ops`. An edit also stamps the values that `pulled` already has. */
-function stampPendingOps(pulled: PulledRow, ops: readonly SyncOp[]): RowStamps | undefined {
-  let { payload: before, stamps } = pulled;
-  for (const op of ops) {
-    const after = overlayPendingOps(before, [op]);
-    if (!after || op.op === 'delete') continue;
-    const stamp = op.payload.updated_at;
-    stamps = stampRowChange(op.table, stamps, { before, after, stamp }, op.changed);
-    before = after;
-  }
-  return stamps;
 }
 
 /** Removes the rows that `rejectedOps` created. The pull restores those that they changed. */
