@@ -13,7 +13,7 @@ import {
 } from './series';
 import { findFollowingSlot, type EditScope, type EventTarget } from './target';
 import type { LocalDate } from '../dates/localDate';
-import { deleteRow, type Mutation } from '../records/mutations';
+import { deleteRow, updateRow, type Mutation } from '../records/mutations';
 
 /** Cancels the slots from `from` on. An exception goes by `isRemoved`, wherever its slot is. */
 export function truncateSeries(
@@ -38,6 +38,11 @@ export function truncateSeries(
 
 /** A series that would be left without occurrences is deleted whole. */
 export function deleteEvent(target: EventTarget, scope: EditScope): Mutation[] {
+  // Deleting the row would also delete its overrides, which the user sees as other events.
+  if (!target.series && target.hasDetachedEvents) {
+    return [updateRow('events', target.draft.id, { cancelled: true })];
+  }
+
   const rootDeletion = [deleteRow('events', target.draft.id)];
   if (!target.series || scope === 'all') return rootDeletion;
 

@@ -38,6 +38,19 @@ describe('editing this occurrence', () => {
     expect(calendar.listValues('location')).toEqual(['Hall', null, 'Hall', 'Hall']);
   });
 
+  test('and undoing it leaves a regular occurrence', () => {
+    const calendar = createCalendar();
+    calendar.commit(calendar.edit('02-08', 'this', { title: 'Concert' }));
+    expect(calendar.listValues('series_id')).toEqual([null, null, null, null]);
+  });
+
+  test('back to the values of its series leaves a regular occurrence', () => {
+    const calendar = createCalendar();
+    calendar.move('02-08', '02-09');
+    calendar.move('02-09', '02-08');
+    expect(calendar.listValues('series_id')).toEqual([null, null, null, null]);
+  });
+
   test('keeps the length of a moved span', () => {
     const calendar = createCalendar({ rrule: null, all_day: true, end_date: '2027-02-03' });
     calendar.move('02-01', '02-27');
@@ -299,6 +312,10 @@ describe('listEditScopes', () => {
 
   test('omits "following" when they would overlap the earlier occurrences', () => {
     expect(createCalendar().listScopes('02-15', { date: '2027-02-08' })).toEqual(['this', 'all']);
+  });
+
+  test('omits "following" for a count that ends the series before the occurrence', () => {
+    expect(createCalendar().listScopes('02-22', { rrule: 'FREQ=WEEKLY;COUNT=2' })).toEqual(['all']);
   });
 });
 

@@ -1,4 +1,4 @@
-import { flattenSeries } from './flatten';
+import { flattenSeries, listDetachedEvents } from './flatten';
 import { findFirstOccurrence, getSlotKey, listRepresentatives } from './occurrences';
 import { isOverride } from './overrides';
 import { getSeriesEnd } from './reviseSeries';
@@ -28,8 +28,15 @@ export type SeriesTarget = {
   draft: CalendarEvent;
 };
 
+type SingleTarget = {
+  series: null;
+  draft: CalendarEvent;
+  /** Whether overrides from when the event repeated show as single events. */
+  hasDetachedEvents: boolean;
+};
+
 /** The occurrence that an edit or a delete applies to. */
-export type EventTarget = SeriesTarget | { series: null; draft: CalendarEvent };
+export type EventTarget = SeriesTarget | SingleTarget;
 
 /** The rule that the editor shows on `date`: the pattern of one part, and the end of the series. */
 export function getDraftRule(
@@ -90,9 +97,13 @@ export function findEventTarget(
   const row = events.find((event) => event.id === id);
   if (!row) return undefined;
   const root = events.find((event) => event.id === (row.series_id ?? id));
-  if (!root?.rrule) return { series: null, draft: { ...row, rrule: null } };
+  const overrides = events.filter(isOverride).filter(({ series_id }) => series_id === root?.id);
+  if (!root?.rrule) {
+    if (row.cancelled) return undefined;
+    const hasDetachedEvents = row === root && listDetachedEvents(overrides).length > 0;
+    return { series: null, draft: { ...row, rrule: null }, hasDetachedEvents };
+  }
 
-  const overrides = events.filter(isOverride).filter(({ series_id }) => series_id === root.id);
   const series = resolveSeries(root, overrides);
   const slot = findRowSlot(series, id, date) ?? findListedSlot(series, id, date);
   return slot ? createSeriesTarget(series, slot) : undefined;

@@ -1,4 +1,5 @@
 import { groupBy } from '@domain/collections';
+import { updateRow } from '@domain/records/mutations';
 
 import { buildEvent } from '../../../test/support/rows';
 import { buildException, SeriesCalendar } from '../../../test/support/SeriesCalendar';
@@ -45,6 +46,38 @@ test('the id of an exception resolves to its occurrence of the series', () => {
 
 test('a date on which the series does not occur resolves to its next occurrence', () => {
   expect(selectEventTarget(state, series.id, '2027-01-20').draft.date).toBe('2027-01-25');
+});
+
+describe('a changed occurrence whose series lost its repeat on another device', () => {
+  function createCalendar() {
+    const calendar = SeriesCalendar.create();
+    const rootId = calendar.rows[0].id;
+    calendar.edit('02-15', 'this', { title: 'Concert' });
+    calendar.commit([updateRow('events', rootId, { rrule: null })]);
+    return calendar;
+  }
+
+  test('is in the list of its day', () => {
+    const occurrences = selectDayOccurrences(createCalendar().store.getState(), '2027-02-15');
+    expect(occurrences).toMatchObject([{ event: { title: 'Concert' } }]);
+  });
+
+  test('is counted as an event of its own', () => {
+    expect(selectEventCount(createCalendar().store.getState())).toBe(2);
+  });
+
+  test('stays when the former series is deleted', () => {
+    const calendar = createCalendar();
+    calendar.delete('02-01', 'this');
+    expect(calendar.listValues('title')).toEqual(['Concert']);
+  });
+
+  test('leaves no target for the deleted former series', () => {
+    const calendar = createCalendar();
+    const { id, date } = calendar.getTarget('02-01').draft;
+    calendar.delete('02-01', 'this');
+    expect(selectEventTarget(calendar.store.getState(), id, date)).toBeUndefined();
+  });
 });
 
 describe('lists agree with the calendar', () => {

@@ -120,8 +120,10 @@ export function selectEventCount(state: RootState): number {
 }
 
 const findTarget = weakMapMemoize(
-  (event: CalendarEvent, multiDateEvents: Events, date: LocalDate) =>
-    findEventTarget(event.rrule || event.series_id ? multiDateEvents : [event], event.id, date),
+  (event: CalendarEvent, multiDateEvents: Events, date: LocalDate) => {
+    const events = multiDateEvents.includes(event) ? multiDateEvents : [event, ...multiDateEvents];
+    return findEventTarget(events, event.id, date);
+  },
 );
 
 /** The occurrence of the row `id` on `date`, or else the one that lists show. */
