@@ -3,13 +3,20 @@ import { createSnapshot, type Snapshot } from './snapshots';
 import { mapItems, mapTasks, runSubtask, type Task } from './task';
 import type { PlanContext } from './types';
 import { groupBy } from '../collections';
+import type { Instant } from '../dates/instant';
 import type { Fields } from '../sync/mergeValues';
 import { foldText } from '../text/search';
 
 // In a file without ids an item's key is its title and date, so an edit of either changes that key.
 
 /** `fields` holds at least the item's schedule and note. */
-export type FileItem = { key: string; title: string; fields: Fields; releasedKeys?: string[] };
+export type FileItem = {
+  key: string;
+  title: string;
+  fields: Fields;
+  releasedKeys?: string[];
+  createdAt?: Instant;
+};
 
 type MatchRequest = {
   table: 'todos' | 'events';
@@ -115,6 +122,27 @@ function* matchRenamedItems(
     const keyChange = title === getSnapshot(pair.source).title ? 'rescheduled' : 'renamed';
     account.reassignSource(pair.source, pair.item.key, keyChange);
   }
+}
+
+/** Pairs a source that the file lacks with an unknown to-do, if only these share a creation time. */
+export function* matchByCreationTime(
+  items: readonly FileItem[],
+  { account, rows }: PlanContext,
+): Task<void> {
+  const lookup = mapItems(items, ({ key }) => account.findSource(key));
+  const sources = yield* runSubtask(0, 0.5, lookup);
+  const sharedSources = new Set(sources);
+  const missingSources = rows.import_sources.filter((source) => !sharedSources.has(source));
+  const sourcesByTime = groupBy(missingSources, (source) => getSnapshot(source).creation_time);
+  const unknownItems = items.filter(({ createdAt }, index) => createdAt && !sources[index]);
+  const itemGroups = [...groupBy(unknownItems, ({ createdAt }) => createdAt).values()];
+
+  const matching = mapItems(itemGroups, ([item, ...otherItems]) => {
+    const [source, ...otherSources] = sourcesByTime.get(item?.createdAt) ?? [];
+    if (!item || !source || otherItems.length + otherSources.length > 0) return;
+    if (!account.findItemId('todos', item.key)) account.reassignSource(source, item.key, 'renamed');
+  });
+  yield* runSubtask(0.5, 1, matching);
 }
 
 /** Reassigns sources that the file lacks to its unknown items. Must precede their planning. */

@@ -55,7 +55,7 @@ export type SourceItem = {
   presumedBases?: Record<Id, Snapshot>;
   /** The fields that an import which recorded no source did not read. */
   unreadFields?: readonly string[];
-  /** Merged in place of the stored rows that inherit values: those rows as they show. */
+  /** Merged in place of the stored rows: an exception as it shows, or a repeat's current round. */
   shownRows?: ReadonlyMap<Id, Row>;
   /** Digests of the main row's `initialFields` that are recorded with those of its `fields`. */
   initialSnapshot?: Snapshot;

@@ -1,6 +1,6 @@
 import { generateKeyBetween } from 'fractional-indexing';
 
-import { matchEditedItems, type FileItem } from './editedItems';
+import { matchByCreationTime, matchEditedItems, type FileItem } from './editedItems';
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
 import type { ImportSource } from './importSources';
 import { planItem, skipItem } from './planItem';
@@ -8,21 +8,21 @@ import { createSnapshot, type Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, runSubtask, type Task } from './task';
 import { resolveLinks } from './todoLinks';
+import {
+  addSuccessorChanges,
+  findDescribedRound,
+  listRounds,
+  skipDoubledRounds,
+} from './todoRounds';
 import type { PlanContext, PlanItem } from './types';
 import { MAX_CHECKLIST_LENGTH } from '../records/constants';
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
-import { insertRow, type Mutation } from '../records/mutations';
 import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
 import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
-import {
-  buildSuccessor,
-  getSuccessorId,
-  regenerateSuccessor,
-  retractSuccessor,
-} from '../todos/actions';
+import { getSuccessorId } from '../todos/actions';
 import { createSortKeys } from '../todos/manualOrder';
 
 type Checklist = Todo['checklist'];
@@ -97,6 +97,7 @@ function identifyTodo(todo: SourceTodo, keyCounts: Map<string, number>): FileIte
     key: getSourceKey(todo.key, ordinal),
     title: keepTabs(todo, todo.title, title),
     fields: { ...todo.initialFields, ...todo.fields, note },
+    createdAt: todo.createdAt,
     releasedKeys: todo.releasedKeys?.map((key) => getSourceKey(key, ordinal)),
   };
 }
@@ -129,33 +130,18 @@ function listNewRepeatTitles(todos: readonly SourceTodo[], { account }: PlanCont
     .map(({ title }) => title);
 }
 
-/**
- * As in the editor, completing a round creates its successor, and reopening it or changing its
- * repeat reaches an untouched one.
- */
-function planSuccessor(
-  stored: Todo,
-  { mutations }: PlanItem,
-  { account }: PlanContext,
-): Mutation[] {
-  const update = mutations.find(({ table }) => table === 'todos');
-  if (update?.kind !== 'update') return [];
-  const updated = { ...stored, ...update.patch } as Todo;
-  const findTodo = (id: Id) => account.findRow('todos', id);
-  if (!updated.done_at) return stored.done ? retractSuccessor(stored, findTodo) : [];
-  if (stored.done) return regenerateSuccessor(stored, updated, findTodo);
-  const successor = buildSuccessor(updated, updated.done_at);
-  return successor && !findTodo(successor.id) ? [insertRow('todos', successor)] : [];
-}
-
-/** For a file whose keys include the date. Must precede `planTodos`. */
+/** For a file whose keys include the title. Must precede `planTodos`. */
 export function* matchEditedTodos(todos: readonly SourceTodo[], context: PlanContext): Task<void> {
   const keyCounts = new Map<string, number>();
   const identifying = mapItems(todos, (todo) => identifyTodo(todo, keyCounts) ?? []);
   const items = (yield* runSubtask(0, 0.3, identifying)).flat();
-  const canReschedule = ({ target_id }: ImportSource) =>
-    context.account.findRow('todos', target_id)?.done === false;
-  const matching = matchEditedItems({ table: 'todos', items, canReschedule }, context);
+  const canReschedule = ({ target_id }: ImportSource) => {
+    const first = context.account.findRow('todos', target_id);
+    return first !== undefined && listRounds(first, context.account).some(({ done }) => !done);
+  };
+  const matching = items.some(({ createdAt }) => createdAt)
+    ? matchByCreationTime(items, context)
+    : matchEditedItems({ table: 'todos', items, canReschedule }, context);
   yield* runSubtask(0.3, 1, matching);
 }
 
@@ -163,10 +149,14 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
   const { account, now } = context;
   let [sortKey] = createSortKeys(now, 1);
   const keyCounts = new Map<string, number>();
-  const exportedIds = new Set(todos.map(({ exportedId }) => exportedId));
+  const isDoneById = new Map(
+    todos.flatMap(({ exportedId, fields }) =>
+      exportedId ? [[exportedId, Boolean(fields.done)]] : [],
+    ),
+  );
   const newRepeatTitles = new Set(listNewRepeatTitles(todos, context));
 
-  return yield* mapItems(todos, (todo) => {
+  const planning = mapItems(todos, (todo) => {
     const { adaptations } = todo;
     const values = { ...todo.initialFields, ...todo.fields };
     const { due_date = null, due_time = null, rrule = null } = values;
@@ -184,9 +174,10 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
         ? exportedId
         : account.claimItemId('todos', key, { title, due_date }, releasedKeys, exportedId);
 
-    const stored = account.findRow('todos', id);
-    const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
+    const firstRound = account.findRow('todos', id);
     const snapshot = account.findSource(key)?.snapshots[id];
+    const stored = firstRound && findDescribedRound(todo, firstRound, snapshot, account);
+    const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
     const links = resolveLinks(todo, stored, snapshot);
     const noteParagraphs = [...todo.paragraphs, ...links.paragraphs, ...paragraphs];
     const { note } = fitTitleAndNote(todo.title, noteParagraphs, adaptations);
@@ -198,11 +189,14 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const scheduleSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
     const initialSnapshot = { ...scheduleSnapshot, ...links.snapshot };
     if (repeatDigest) initialSnapshot.undated_repeat = repeatDigest;
+    if (todo.createdAt) initialSnapshot.creation_time = todo.createdAt;
     const content = { id, title, note, checklist };
     const fields = { ...todo.fields, ...rescheduledFields, ...links.fields, ...content };
     // A round that was completed only here has a successor, so the file's later date is not its own.
     const isDoneOnlyHere = stored?.done && !fields.done && !snapshot?.done;
-    if (isDoneOnlyHere && stored.rrule !== null) fields.due_date = undefined;
+    const isPastRound =
+      stored !== firstRound && fields.due_date && fields.due_date <= (stored?.due_date ?? '');
+    if ((isDoneOnlyHere && stored.rrule !== null) || isPastRound) fields.due_date = undefined;
     fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);
 
     sortKey = generateKeyBetween(sortKey, null);
@@ -211,14 +205,19 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const label = { table: 'todos' as const, title, date: due_date, schedule };
     const rows = [{ table: 'todos' as const, fields, initialFields }];
     const unreadFields = todo.exportedId ? [] : UNRELEASED_FIELDS;
-    const item = planItem(
-      { key, id, label, rows, adaptations, initialSnapshot, unreadFields },
-      context,
-    );
-    if (!stored || item.outcome !== 'changed' || exportedIds.has(getSuccessorId(stored)))
-      return item;
-    const continuesRepeat = todo.isSingleRound && !newRepeatTitles.has(todo.title);
-    if (!stored.done && !continuesRepeat) return item;
-    return { ...item, mutations: [...item.mutations, ...planSuccessor(stored, item, context)] };
+    // The file's time of completion is no conflict with the user's.
+    const isDoneInBoth = stored?.done && fields.done && !snapshot?.done;
+    const done_at = (isDoneInBoth && fields.done_at) || (stored?.done_at ?? null);
+    const shownRows = stored && new Map([[id, { ...stored, done_at }]]);
+    const source = { key, id, label, rows, adaptations, initialSnapshot, unreadFields, shownRows };
+    const item = planItem({ ...source, modifiedAt: todo.modifiedAt }, context);
+    if (!stored || item.outcome !== 'changed') return item;
+
+    const hasOwnSuccessor = fields.done && newRepeatTitles.has(todo.title);
+    const endsRepeat = fields.done && !todo.isSingleRound;
+    if (hasOwnSuccessor || endsRepeat || isDoneById.has(getSuccessorId(stored))) return item;
+    return addSuccessorChanges(item, stored, account);
   });
+  const items = yield* runSubtask(0, 0.95, planning);
+  return yield* runSubtask(0.95, 1, skipDoubledRounds(items, isDoneById, account));
 }

@@ -50,6 +50,14 @@ test('lets the same file be imported again', () => {
   expect(account.importFile(buildFile(POTTERY)).events).toHaveLength(1);
 });
 
+test('lets a to-do be imported again whose source a later import has rewritten', () => {
+  const { importId } = account.importFile('Title\nCall');
+  const [source] = account.rows.import_sources;
+  account.commit([updateRow('import_sources', source.id, { modified_at: account.now })]);
+  account.undoImport(importId);
+  expect(account.importFile('Title\nCall').todos).toHaveLength(1);
+});
+
 test('keeps every part of an edited event', () => {
   const { importId, events } = account.importFile(buildFile(POTTERY, NIGHT_TRAIN));
   account.commit([updateRow('events', events.at(-1).id, { note: 'Coach 4' })]);

@@ -118,6 +118,7 @@ function* findKeptIds(changes: readonly Change[], account: AccountIndex): Task<S
   // Beside its source, a row that Undo has removed would pass for one that the user deleted.
   const isRemoved = (id: Id) => addedIds.has(id) && !keptIds.has(id);
   for (const { id, target_id, snapshots } of sources) {
+    if (isRemoved(target_id)) keptIds.delete(id);
     if (keptIds.has(target_id) && !Object.keys(snapshots).some(isRemoved)) keptIds.add(id);
   }
   return keptIds;
@@ -258,6 +259,8 @@ export function* planUndo(importId: Id, context: UndoContext): Task<UndoPlan> {
   );
   return {
     batches: [...batches.flat(), ...toBatches(logs.map(({ id }) => deleteRow('import_logs', id)))],
-    keepsEdits: keptIds.size > 0 || changes.some(({ isEdited }) => isEdited),
+    keepsEdits:
+      keptIds.size > 0 ||
+      changes.some(({ table, isEdited }) => isEdited && table !== 'import_sources'),
   };
 }

@@ -2,6 +2,7 @@ import { shiftRule } from './adaptRule';
 import type { Adaptations } from './fitText';
 import { ALL_DAY_ANCHOR_MINUTES, chooseReminder } from './ical/reminders';
 import { getEpochDay, getMinuteOfDay, getWallDate, type WallTime } from './timeZones';
+import type { Instant } from '../dates/instant';
 import { countDaysBetween, toEpochDay, type LocalDate } from '../dates/localDate';
 import { fromMinuteOfDay } from '../dates/localTime';
 import { MS_PER_MINUTE } from '../dates/units';
@@ -29,6 +30,10 @@ export type SourceTodo = {
   releasedKeys?: string[];
   /** The row's id, in Waylight's own export. */
   exportedId?: Id;
+  /** Identifies the to-do after a change of `title`, if the file has it. */
+  createdAt?: Instant;
+  /** When the file was written, if it says so. */
+  modifiedAt?: Instant;
   title: string;
   /** The paragraphs of the note. Blank ones are dropped. */
   paragraphs: string[];

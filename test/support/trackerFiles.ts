@@ -49,3 +49,21 @@ export function buildDaylioText(moments: Partial<Record<string, string>>[]) {
   );
   return [DAYLIO_HEADER, ...lines].join('\n');
 }
+
+const TICKTICK_HEADER =
+  'List Name,Title,Content,Is All Day,Due Date,Repeat,Status,Created Time,Completed Time';
+
+/** `date` is that of an all-day task. `createdAt` and `completedAt` are in UTC. */
+export function buildTickTickText(
+  tasks: Partial<Record<string, string | number>>[],
+  exportDate = '2027-01-07',
+) {
+  const lines = tasks.map((task) => {
+    const { list = 'Inbox', title, note, date, repeat, status = 0, completedAt } = task;
+    const { createdAt = '2026-12-01T08:00:00' } = task;
+    const times = [createdAt, completedAt].map((time) => time && `${time}+0000`);
+    const dueTime = date && `${date}T00:00:00+0000`;
+    return [list, title, note, true, dueTime, repeat, status, ...times].join();
+  });
+  return [`"Date: ${exportDate}+0000"`, '"Version: 7.1"', TICKTICK_HEADER, ...lines].join('\n');
+}

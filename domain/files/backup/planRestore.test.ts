@@ -58,6 +58,16 @@ function omitStamps({ import_sources, import_logs, ...rowsByTable }) {
 }
 
 describe('into the same account', () => {
+  test('says so when the user has chosen to replace a newer edit', () => {
+    const account = createFullAccount();
+    const backup = account.exportFile('backup');
+    account.commit([updateRow('goals', account.rows.goals[0].id, { title: 'Swim a mile' })]);
+    const { items, notices } = account.planFile(backup, { prefersFile: true });
+
+    expect(items.find(({ table }) => table === 'goals').reason).toContain('replaces a newer one');
+    expect(notices).toEqual([expect.stringContaining('replace newer edits')]);
+  });
+
   test('changes nothing when nothing has changed', () => {
     const account = createFullAccount();
     const { items } = account.planFile(account.exportFile('backup'));

@@ -11,12 +11,14 @@ import {
 import type { Row, TableName } from '../../records/types';
 import { isDiaryEntry } from '../../sync/diaryVersions';
 import { UNWRITTEN_STAMP } from '../../sync/stamps';
+import { getSuccessorId } from '../../todos/actions';
 import { joinNamesakes } from '../../todos/namedLists';
 import { AccountIndex } from '../AccountIndex';
 import { saveSource } from '../importSources';
 import { skipItem, type ItemLabel } from '../planItem';
 import { listContentFields } from '../snapshots';
 import { mapItems, mapTasks, runSubtask, type Task } from '../task';
+import { addSuccessorChanges, skipDoubledRounds } from '../todoRounds';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
 import { BACKUP_TABLES, readBackup, type Backup } from './backupFile';
 import { mergeRestoredRow, type RecordSide } from './mergeRestoredRow';
@@ -46,11 +48,17 @@ function getSide(table: TableName, row: Row, account: AccountIndex): RecordSide 
   return { row, stamp: getContentStamp(table, row, account), restored };
 }
 
-function describeChange(table: TableName, mergedFields: readonly string[]): string {
+function describeChange(
+  table: TableName,
+  mergedFields: readonly string[],
+  replacesNewer: boolean,
+): string {
   if (table === 'users') return 'They come from the backup.';
   if (mergedFields.length === 0) return 'It is linked to its goal or list again.';
-  return mergedFields.includes('other_versions')
-    ? 'This day already has an entry, so both texts are kept.'
+  if (mergedFields.includes('other_versions'))
+    return 'This day already has an entry, so both texts are kept.';
+  return replacesNewer
+    ? 'The backup’s version replaces a newer one.'
     : 'The backup has a newer version.';
 }
 
@@ -81,7 +89,7 @@ function planStoredRow(
     // The commit keeps `updated_at`, so an edit that has not reached this device still wins.
     const savedValues = pickFields(saved.row, [...relinkedFields, 'updated_at']);
     const restoredRow = { ...stored, ...pickFields(row, mergedFields), ...savedValues } as Row;
-    const reason = describeChange(table, mergedFields);
+    const reason = describeChange(table, mergedFields, isConflict && prefersFile);
     const mutations = [putRow(table, restoredRow)];
     return { ...item, outcome: 'changed', reason, isConflict, mutations };
   }
@@ -181,6 +189,17 @@ function planEvent(event: Row, context: RestoreContext): PlanItem {
   return parts.find(({ outcome }) => outcome === 'skipped') ?? item;
 }
 
+/** A round that the backup has open takes back the successor that it has gained since. */
+function planTodo(todo: Row, context: RestoreContext): PlanItem {
+  const { account, backup, idMap } = context;
+  const item = planRow('todos', todo, context);
+  const stored = account.findRow('todos', idMap.aliases.get(todo.id) ?? todo.id);
+  const isReopened = item.outcome === 'changed' && stored?.done && 'done' in todo && !todo.done;
+  if (!isReopened) return item;
+  const hasSavedSuccessor = backup.account.findRow('todos', getSuccessorId(todo));
+  return hasSavedSuccessor ? item : addSuccessorChanges(item, stored, account);
+}
+
 /** Carries over what imports of other files read, and which accounts the rows have been in. */
 function* restoreSources(items: readonly PlanItem[], context: RestoreContext): Task<Mutation[]> {
   const { account, backup, idMap, now } = context;
@@ -237,6 +256,7 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
     (list) => list.namesakeIds ?? [],
   );
   const planning = mapItems(entries, ({ table, row }) => {
+    if (table === 'todos') return planTodo(row, context);
     const item = table === 'events' ? planEvent(row, context) : planRow(table, row, context);
     if (namesakeIds.includes(row.id) && item.outcome !== 'changed') hiddenItems.add(item);
     if (table !== 'events') return item;
@@ -244,8 +264,20 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
     if (!differs && hasNoDates(row, backup.account)) hiddenItems.add(item);
     return item;
   });
-  const items = yield* runSubtask(0.52, 0.97, planning);
-  const notices = ['Whatever is missing comes back. Nothing is deleted, and newer edits stay.'];
+  const rowItems = yield* runSubtask(0.52, 0.95, planning);
+  const isDoneById = new Map(
+    backup.rows.todos.map(({ id, done }) => [idMap.aliases.get(id) ?? id, done]),
+  );
+  const items = yield* runSubtask(
+    0.95,
+    0.97,
+    skipDoubledRounds(rowItems, isDoneById, context.account),
+  );
+  const notices = [
+    context.prefersFile
+      ? 'Whatever is missing comes back, and the backup’s versions replace newer edits.'
+      : 'Whatever is missing comes back, and newer edits stay.',
+  ];
   const sourceMutations = yield* runSubtask(0.97, 1, restoreSources(items, context));
   return {
     format: 'backup',

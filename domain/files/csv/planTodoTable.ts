@@ -49,6 +49,7 @@ export function* planTodoTable(
     weekStart: context.rows.users[0]?.week_start ?? 'mon',
     deviceZone: getDeviceZone(context.timeZone),
     goalsByTitle: groupBy(context.rows.goals, ({ title }) => foldText(title)),
+    preamble: table.preamble,
     latestFinishedDate: addMonths(context.today, 1),
   };
   const reading = mapItems(table.rows, (row) => dialect.readRow(row, readerContext));
@@ -59,7 +60,9 @@ export function* planTodoTable(
   }
 
   const lists = yield* runSubtask(0.3, 0.35, assignLists(todos, context));
-  const hasStableKeys = format === 'ticktick' || hasColumns(table, 'waylightId');
+  const hasStableKeys =
+    hasColumns(table, 'waylightId') ||
+    (format === 'ticktick' && !todos.some(({ createdAt }) => createdAt));
   if (!hasStableKeys) yield* runSubtask(0.35, 0.45, matchEditedTodos(todos, context));
   const todoItems = yield* runSubtask(0.45, 0.98, planTodos(todos, context));
   const { items, mutations } = yield* runSubtask(0.98, 1, planLists(lists, todoItems, context));

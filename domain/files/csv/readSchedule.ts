@@ -1,4 +1,11 @@
-import { convertInstant, isInstant, parseDateCell, type DateSettings } from './dateCells';
+import {
+  convertInstant,
+  isInstant,
+  parseDateCell,
+  type DateCell,
+  type DateSettings,
+} from './dateCells';
+import { toInstant, type Instant } from '../../dates/instant';
 import type { LocalDate, WeekStart } from '../../dates/localDate';
 import { parseSchedule } from '../../phrases/parseSchedule';
 import type { Goal } from '../../records/types';
@@ -7,7 +14,7 @@ import { removeSpans } from '../../text/spans';
 import { toTodoFields } from '../../todos/quickAdd';
 import { adaptRule } from '../adaptRule';
 import { keepUnreadValue, type SourceTodo } from '../sourceTodo';
-import type { TimeZone } from '../timeZones';
+import { toEpochMs, type TimeZone } from '../timeZones';
 
 export type ReaderContext = DateSettings & {
   weekStart: WeekStart;
@@ -16,7 +23,24 @@ export type ReaderContext = DateSettings & {
   goalsByTitle: ReadonlyMap<string, readonly Goal[]>;
   /** A finished to-do's date without a year is the last up to this one. */
   latestFinishedDate: LocalDate;
+  preamble: readonly string[];
 };
+
+export function resolveCell(
+  { date, time, epochMs }: DateCell,
+  { deviceZone }: ReaderContext,
+): Instant {
+  return toInstant(epochMs ?? toEpochMs(Date.parse(`${date}T${time ?? '12:00'}:00Z`), deviceZone));
+}
+
+/** Otherwise everything that was finished long ago would count as done today. */
+export function inferCompletionTime(
+  { fields, initialFields }: SourceTodo,
+  context: ReaderContext,
+): void {
+  if (!fields.done || !fields.due_date || fields.due_date >= context.today) return;
+  initialFields.done_at ??= resolveCell({ date: fields.due_date, time: null }, context);
+}
 
 export function setDueInstant({ fields }: SourceTodo, epochMs: number, zone: TimeZone): void {
   const { date, time } = convertInstant(epochMs, zone);

@@ -1,16 +1,16 @@
-import { toInstant, type Instant } from '../../dates/instant';
 import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS, type Priority } from '../../records/constants';
 import { idField } from '../../records/fields';
 import { foldText } from '../../text/search';
 import { chooseReminder } from '../ical/reminders';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
-import { toEpochMs } from '../timeZones';
-import { parseDateCell, parseTimeCell, type DateCell } from './dateCells';
+import { parseDateCell, parseTimeCell } from './dateCells';
 import {
   identifyByDate,
+  inferCompletionTime,
   readCount,
   readDueDate,
   readRepeat,
+  resolveCell,
   type ReaderContext,
 } from './readSchedule';
 import type { Column, TableRow } from './table';
@@ -56,10 +56,6 @@ const PRIORITY_WORDS: [Priority, RegExp][] = [
 ];
 const CHECKLIST_LINE = /^(?:\[([ x])\] )?(.+)$/gim;
 
-function resolveCell({ date, time, epochMs }: DateCell, { deviceZone }: ReaderContext): Instant {
-  return toInstant(epochMs ?? toEpochMs(Date.parse(`${date}T${time ?? '12:00'}:00Z`), deviceZone));
-}
-
 function readCompletion(todo: SourceTodo, row: TableRow, context: ReaderContext): void {
   const status = row.done ?? '';
   // A "Completed" column often holds the date of completion.
@@ -79,10 +75,7 @@ function readSchedule(todo: SourceTodo, row: TableRow, context: ReaderContext): 
   const { fields, initialFields } = todo;
   const latestDate = fields.done ? context.latestFinishedDate : undefined;
   readDueDate(todo, row.date ?? '', { ...context, latestDate });
-  // Otherwise everything that was finished long ago would count as done today.
-  if (fields.done && fields.due_date && fields.due_date < context.today) {
-    initialFields.done_at ??= resolveCell({ date: fields.due_date, time: null }, context);
-  }
+  inferCompletionTime(todo, context);
   readRepeat(todo, row.repeat ?? '', context);
   if (row.repeatFrom) fields.repeat_from = /complet/i.test(row.repeatFrom) ? 'completion' : 'due';
   if (row.seriesDate) fields.series_date = parseDateCell(row.seriesDate, context)?.date;

@@ -1,4 +1,5 @@
 import { toInstant } from '../../dates/instant';
+import { isValidDate } from '../../dates/localDate';
 import { MS_PER_SECOND } from '../../dates/units';
 import type { Priority } from '../../records/constants';
 import { parseDurationSeconds } from '../ical/components';
@@ -13,12 +14,13 @@ import {
 } from '../sourceTodo';
 import { findNamedZone, getWallDate, inferMidnightDate, toWallTime } from '../timeZones';
 import { parseDateCell, type DateCell } from './dateCells';
-import { readRepeat, setDueInstant, type ReaderContext } from './readSchedule';
+import { inferCompletionTime, readRepeat, setDueInstant, type ReaderContext } from './readSchedule';
 import { isTrue, type TableRow } from './table';
 
 const PRIORITIES: Record<number, Priority> = { 1: 'low', 3: 'medium', 5: 'high' };
 const WONT_DO_STATUS = -1;
 const MAX_DEPTH = 20;
+const EXPORT_DATE = /^Date: (\d{4}-\d\d-\d\d)/;
 const CHECKLIST_LINE = /^([▫▪])(.*)\n?/gm;
 
 /** Where TickTick keeps the tasks that are in no list. */
@@ -76,8 +78,11 @@ export function readTickTickRow(row: TableRow, context: ReaderContext): SourceTo
     ...BLANK_SCHEDULE,
     priority: PRIORITIES[Number(row.priority)] ?? 'none',
     done: status !== 0,
-    done_at: completed && toInstant(getEpochMs(completed)),
+    done_at: completed ? toInstant(getEpochMs(completed)) : undefined,
   });
+  if (created) todo.createdAt = toInstant(getEpochMs(created));
+  const [, exportDate] = EXPORT_DATE.exec(context.preamble[0] ?? '') ?? [];
+  if (exportDate && isValidDate(exportDate)) todo.modifiedAt = `${exportDate}T00:00:00.000Z`;
   if (status === WONT_DO_STATUS) todo.adaptations.add('It was marked “Won’t do”, so it is done.');
 
   const hasChecklist = isTrue(row.isChecklist);
@@ -88,6 +93,7 @@ export function readTickTickRow(row: TableRow, context: ReaderContext): SourceTo
   if (row.tags) todo.paragraphs.push(`Tags: ${row.tags}`);
   todo.listName = row.listName?.replace(INBOX_NAME, '');
   readSchedule(todo, row, context);
+  inferCompletionTime(todo, context);
   return todo;
 }
 

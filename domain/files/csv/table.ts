@@ -68,7 +68,8 @@ export type TableRow = Partial<Record<Column, string>> & {
 /** `column` is undefined for an unrecognized header. */
 type Header = { text: string; column: Column | undefined };
 
-export type Table = { headers: Header[]; rows: TableRow[] };
+/** `preamble` holds the cells above the header. */
+export type Table = { preamble: string[]; headers: Header[]; rows: TableRow[] };
 
 const COLUMNS = Object.keys(COLUMN_NAMES) as Column[];
 const TEXT_COLUMNS: readonly Column[] = [
@@ -221,5 +222,6 @@ export function* readTable(text: string): Task<Table> {
   );
   const rows = (yield* runSubtask(0.4, 1, building)).filter((row) => row !== null);
   assertItemCount(rows.length);
-  return { headers: nameBlankHeaders(headers, body), rows };
+  const preamble = data.slice(0, rowIndex).flat();
+  return { preamble, headers: nameBlankHeaders(headers, body), rows };
 }

@@ -1,0 +1,120 @@
+import type { AccountIndex } from './AccountIndex';
+import { skipItem } from './planItem';
+import type { Snapshot } from './snapshots';
+import type { SourceTodo } from './sourceTodo';
+import { mapItems, runSubtask, type Task } from './task';
+import type { PlanItem } from './types';
+import type { Id } from '../records/ids';
+import { insertRow, type Mutation } from '../records/mutations';
+import type { Todo } from '../records/types';
+import {
+  buildSuccessor,
+  getSuccessorId,
+  regenerateSuccessor,
+  retractSuccessor,
+} from '../todos/actions';
+
+/** `first`, and the rounds that completing it and its successors has created. */
+export function listRounds(first: Todo, account: AccountIndex): Todo[] {
+  const rounds = [first];
+  // Iterating over an array also visits the rounds that are added meanwhile.
+  for (const round of rounds) {
+    const successor = round.done && round.rrule && account.findRow('todos', getSuccessorId(round));
+    if (successor) rounds.push(successor);
+  }
+  return rounds;
+}
+
+/**
+ * The round that `todo` describes, of the repeat that an import began with `first`. Waylight's export
+ * has a row for each round, whereas another app's one row stands for the current round.
+ */
+export function findDescribedRound(
+  { exportedId, fields, isSingleRound }: SourceTodo,
+  first: Todo,
+  snapshot: Snapshot | undefined,
+  account: AccountIndex,
+): Todo {
+  if (exportedId) return first;
+  const rounds = listRounds(first, account);
+  const last = rounds.at(-1) ?? first;
+  if (fields.done) {
+    const completedRound = rounds.find(({ due_date }) => due_date === fields.due_date);
+    return completedRound ?? (isSingleRound ? first : last);
+  }
+
+  const reopensFirst = isSingleRound && snapshot?.done;
+  const changesRepeatOfFirst =
+    rounds.length === 2 &&
+    fields.due_date === first.due_date &&
+    fields.rrule !== undefined &&
+    fields.rrule !== first.rrule;
+  return reopensFirst || changesRepeatOfFirst ? first : last;
+}
+
+/** The to-do as `mutations` leave it, if they write one. */
+function findWrittenTodo(mutations: readonly Mutation[], account: AccountIndex): Todo | undefined {
+  const mutation = mutations.find(({ table }) => table === 'todos');
+  if (!mutation || mutation.kind === 'delete') return undefined;
+  if (mutation.kind !== 'update') return mutation.row as Todo;
+  return { ...account.findRow('todos', mutation.id), ...mutation.patch } as Todo;
+}
+
+/**
+ * Adds to `item`, which changes the round `stored`, what the editor does: completing a round creates
+ * its successor, and reopening it or changing its repeat reaches an untouched one.
+ */
+export function addSuccessorChanges(item: PlanItem, stored: Todo, account: AccountIndex): PlanItem {
+  const updated = findWrittenTodo(item.mutations, account);
+  if (!updated) return item;
+  return { ...item, mutations: [...item.mutations, ...planSuccessor(stored, updated, account)] };
+}
+
+function planSuccessor(stored: Todo, updated: Todo, account: AccountIndex): Mutation[] {
+  const findTodo = (id: Id) => account.findRow('todos', id);
+  if (!updated.done_at) return stored.done ? retractSuccessor(stored, findTodo) : [];
+  if (stored.done) return regenerateSuccessor(stored, updated, findTodo);
+  const successor = buildSuccessor(updated, updated.done_at);
+  return successor && !findTodo(successor.id) ? [insertRow('todos', successor)] : [];
+}
+
+/**
+ * Leaves out each of `items` that would add a second open round to a repeat. `isDoneById` has the
+ * status of every to-do in Waylight's own export or backup.
+ */
+export function* skipDoubledRounds(
+  items: readonly PlanItem[],
+  isDoneById: ReadonlyMap<Id, boolean>,
+  account: AccountIndex,
+): Task<PlanItem[]> {
+  const predecessorIds = new Map<Id, Id>();
+  const indexing = mapItems([...isDoneById], ([id, isDone]) => {
+    const isOpenOnlyHere = isDone && account.findRow('todos', id)?.done === false;
+    if (isOpenOnlyHere) predecessorIds.set(getSuccessorId({ id }), id);
+  });
+  yield* runSubtask(0, 0.3, indexing);
+
+  const completedIds = new Set<Id>();
+  const collecting = mapItems(items, ({ table, mutations }) => {
+    const todo = table === 'todos' && findWrittenTodo(mutations, account);
+    if (todo && todo.done) completedIds.add(todo.id);
+  });
+  yield* runSubtask(0.3, 0.6, collecting);
+
+  const checking = mapItems(items, (item) => {
+    const isAddedTodo = item.table === 'todos' && item.outcome === 'added';
+    const round = isAddedTodo && findWrittenTodo(item.mutations, account);
+    if (!round || round.done || !round.rrule || !isDoneById.has(round.id)) return item;
+
+    const successorId = getSuccessorId(round);
+    if (account.findRow('todos', successorId) && !isDoneById.has(successorId)) {
+      return skipItem(item, 'It has been done since, and its next round is here.');
+    }
+    const predecessorId = predecessorIds.get(round.id);
+    if (!predecessorId) return item;
+    return completedIds.has(predecessorId)
+      ? { ...item, isOnlyForChanges: true }
+      : skipItem(item, 'The round before it is still open here.');
+  });
+  return yield* runSubtask(0.6, 1, checking);
+}
