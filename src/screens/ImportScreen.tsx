@@ -12,7 +12,7 @@ export function ImportScreen() {
     cancelReading,
     cancelWriting,
     importPreview,
-    undoImport,
+    undoImports,
   } = useImport();
 
   switch (state.step) {
@@ -22,7 +22,7 @@ export function ImportScreen() {
           error={state.error}
           undoResult={state.undoResult}
           onChooseFile={chooseFile}
-          onUndo={undoImport}
+          onUndo={undoImports}
         />
       );
     case 'progress':
@@ -46,7 +46,7 @@ export function ImportScreen() {
       return (
         <ImportDone
           result={state.result}
-          onUndo={() => undoImport(state.result.importId)}
+          onUndo={() => undoImports([state.result.importId])}
           onChooseFile={chooseFile}
         />
       );

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { listAxeViolations } from './support/accessibility';
+import { chooseFile, downloadExport } from './support/files';
 import { expect, test, TODAY } from './support/fixtures';
 import { getButton } from './support/locators';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
@@ -30,27 +29,6 @@ const CALENDAR = buildCalendarText(
 );
 
 const getImportButton = (page) => getButton(page, 'Import');
-
-async function chooseFile(page, name, content) {
-  const chooserEvent = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();
-  const chooser = await chooserEvent;
-  await chooser.setFiles({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
-}
-
-async function downloadExport(page, buttonName) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8'),
-  };
-}
 
 function pollRows({ client }, table) {
   return expect.poll(() => client.readRows(table));
@@ -129,6 +107,27 @@ test('Undo outlasts a visit to the calendar and a restart', async ({ page, accou
   expect(await listAxeViolations(page)).toEqual([]);
   await getButton(page, 'Undo home.ics').click();
   await getButton(page, 'Undo import').click();
+  await pollRows(account, 'events').toEqual([]);
+});
+
+test('Undo of an import also takes back a later one that changed it', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openApp('/import');
+  await chooseFile(page, 'old.ics', CALENDAR);
+  await getImportButton(page).click();
+  await chooseFile(page, 'new.ics', CALENDAR.replace('Pottery', 'Ceramics'));
+  await getImportButton(page).click();
+  await expect(page.getByText('Changed 1 event.')).toBeVisible();
+  await pollRows(account, 'events').toHaveLength(2);
+
+  await page.goto('/import');
+  await getButton(page, 'Undo old.ics').click();
+  await expect(page.getByRole('dialog')).toContainText('“new.ics” changed some of that later.');
+  await getButton(page, 'Undo both').click();
+  await expect(page.getByText('Undone. Everything is as it was before.')).toBeVisible();
   await pollRows(account, 'events').toEqual([]);
 });
 

@@ -61,12 +61,12 @@ type ImportChooserProps = {
   error?: string;
   undoResult?: UndoResult;
   onChooseFile: () => void;
-  onUndo: (importId: Id) => void;
+  onUndo: (importIds: Id[]) => void;
 };
 
 const UNDO_MESSAGES: Record<UndoResult, string> = {
   undone: 'Undone. Everything is as it was before.',
-  undoneExceptEdits: 'Undone. What you have changed since is still here.',
+  undoneExceptEdits: 'Undone. What has changed since is still here.',
   cancelled: 'Cancelled. Everything is as it was before.',
 };
 

@@ -10,7 +10,9 @@ import type { TextFile } from '@/services/files/FileService';
 import { getNow } from '@/shared/clock';
 import { toLocalDate } from '@domain/dates/instant';
 import { listBatches, type Batch, type ImportRequest } from '@domain/files/batches';
+import { listDependentImports } from '@domain/files/dependentImports';
 import { buildExportFiles } from '@domain/files/exportFiles';
+import type { ImportLog } from '@domain/files/importLog';
 import { planImport } from '@domain/files/planImport';
 import { isPartLink, planUndo } from '@domain/files/planUndo';
 import { isEditedSince, rebaseBatch } from '@domain/files/rebaseBatch';
@@ -118,6 +120,11 @@ export function commitPlan(
     const batches = await runTask(runSubtask(0, PREPARATION_SHARE, task), options);
     await dispatch(commitBatches(batches, plannedState, lacksOwner, options));
   };
+}
+
+export function findDependentImports(importId: Id): AppThunk<Promise<ImportLog[]>> {
+  return async (_, getState) =>
+    runTask(listDependentImports(importId, await buildAccountContext(getState())));
 }
 
 /** Resolves to whether a part of the import stays, because it has been edited since. */

@@ -154,8 +154,10 @@ export function useImport() {
     }
   }
 
-  async function undoImport(importId: Id) {
-    const keepsEdits = await writeUndo(importId);
+  /** `importIds` must be in order, newest first. */
+  async function undoImports(importIds: readonly Id[]) {
+    let keepsEdits = false;
+    for (const importId of importIds) keepsEdits = (await writeUndo(importId)) || keepsEdits;
     setState({ step: 'choose', undoResult: keepsEdits ? 'undoneExceptEdits' : 'undone' });
   }
 
@@ -166,6 +168,6 @@ export function useImport() {
     cancelReading,
     cancelWriting: () => writingRef.current?.abort(),
     importPreview,
-    undoImport,
+    undoImports,
   };
 }
