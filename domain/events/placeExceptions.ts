@@ -20,7 +20,7 @@ import {
   type SeriesException,
 } from './series';
 import type { SeriesTarget } from './target';
-import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
+import { addDays, countDaysBetween, MIN_DATE, type LocalDate } from '../dates/localDate';
 import type { CalendarEvent } from '../records/types';
 import { getDayShift, type SeriesMove } from '../recurrence/move';
 
@@ -121,6 +121,10 @@ export function placeByDate(
   const rows = new Map<LocalDate, Override>();
   const dropped: SeriesException[] = [];
 
+  // The new pattern of a whole series can start before `from`.
+  const isEarlierSlot = ({ originalDate }: Slot) =>
+    edit.firstDate !== MIN_DATE && originalDate < from.originalDate;
+
   function place(exception: SeriesException, slot: Slot | null, dayShift: number): void {
     const values = getEditedValues(edit, exception, dayShift);
     const row = placeException(revised, exception.row, slot, values);
@@ -130,9 +134,7 @@ export function placeByDate(
   function placeOnFreeSlot(exception: SeriesException, dates: readonly LocalDate[]): void {
     const slot = dates
       .map((date) => findExactSlot(revised, 'date', date))
-      .find(
-        (free) => free && free.originalDate >= from.originalDate && !rows.has(free.originalDate),
-      );
+      .find((free) => free && !isEarlierSlot(free) && !rows.has(free.originalDate));
     if (slot) place(exception, slot, countDaysBetween(exception.base.date, slot.date));
     else dropped.push(exception);
   }

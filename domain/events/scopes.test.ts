@@ -205,6 +205,13 @@ describe('editing all', () => {
     expect(calendar.listValues('title')).toEqual(['Choir', 'Concert', 'Choir']);
   });
 
+  test('to another pattern from an earlier start keeps the note of the first occurrence', () => {
+    const calendar = createCalendar();
+    calendar.edit('02-01', 'this', { note: 'Wear black' });
+    calendar.edit('02-01', 'all', { date: '2027-01-29', rrule: 'FREQ=WEEKLY;INTERVAL=2;COUNT=2' });
+    expect(calendar.listValues('note')).toEqual(['Wear black', null]);
+  });
+
   test('to a sparser pattern adds no date before the start', () => {
     const calendar = createCalendar();
     calendar.edit('02-22', 'all', { rrule: 'FREQ=MONTHLY;COUNT=2' });
