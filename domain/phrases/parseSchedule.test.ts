@@ -494,6 +494,10 @@ describe('a period that is planned or reviewed', () => {
     ['Plan next week', 'on Friday', '2027-02-05', null],
     ['Plan next week', 'every Friday', '2027-02-05', 'FREQ=WEEKLY;BYDAY=FR'],
     ['Review this week', 'every Friday', '2027-02-05', 'FREQ=WEEKLY;BYDAY=FR'],
+    ['Prepare next week', 'every Friday', '2027-02-05', 'FREQ=WEEKLY;BYDAY=FR'],
+    ['Cook for next week', 'every Sunday', '2027-02-07', 'FREQ=WEEKLY;BYDAY=SU'],
+    ['Timesheet for this week', 'every Friday at 4', '2027-02-05', 'FREQ=WEEKLY;BYDAY=FR'],
+    ['Invoice for this month', 'every month', '2027-02-03', 'FREQ=MONTHLY'],
     ['Plan tomorrow', 'every evening', '2027-02-03', 'FREQ=DAILY'],
   ])('stays in the title of "%s %s"', (title, phrase, due_date, rrule) => {
     expect(parseText(`${title} ${phrase}`)).toMatchObject({ title, due_date, rrule });
@@ -501,6 +505,8 @@ describe('a period that is planned or reviewed', () => {
 
   test.each([
     ['Meal plan', 'next week', '2027-02-08'],
+    ['Gym', 'for next week every day', '2027-02-08'],
+    ['Gym', 'for next week every Tuesday and Friday', '2027-02-09'],
     ['Review', 'tomorrow at 3pm', '2027-02-04'],
     ['Plan next week’s meals', 'on Friday', '2027-02-05'],
   ])('is not found in "%s %s"', (title, phrase, due_date) => {

@@ -5,6 +5,7 @@ import { resolveSchedule, type Schedule } from './resolveSchedule';
 import { LENGTH_TOKENIZERS, TIME_TOKENIZERS } from './timeTokenizers';
 import { hasDay, TOKEN_MASK, type ScheduleContext, type ScheduleParts, type Token } from './tokens';
 import { isOrdinaryWord, selectSchedulePhrases } from './vetoes';
+import { WEEKDAY } from './vocabulary';
 import type { TextSpan } from '../text/search';
 import { maskSpans, sortSpans } from '../text/spans';
 import { toHalfWidth } from '../text/text';
@@ -21,9 +22,18 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
-/** A period that is the object of the title's verb: "Plan next week on Friday". */
-const PLANNED_PERIOD =
-  /^(?:plan (?:next (?:week|month|year)|tomorrow)|(?:plan|review) (?:the|my|this) (?:day|week|month|year))(?![\w'])/;
+/** Periods that say what a title is about, and not when it is due. */
+const TITLE_PERIOD = new RegExp(
+  [
+    // The object of the verb: "Plan next week on Friday".
+    "^(?:plan|review) (?:the|my|this) (?:day|week|month|year)(?![\\w'])",
+    "^plan (?:next (?:week|month|year)|tomorrow)(?![\\w'])",
+    // As the end of the repeat, these would leave one date: "Cook for next week every Sunday".
+    `\\b(?:for|prepare) (?:this|next) week(?= every (?:week|${WEEKDAY})(?: at\\b|\\s*(?:$|\\|)))`,
+    '\\b(?:for|prepare) (?:this|next) month(?= every month\\b)',
+  ].join('|'),
+  'g',
+);
 
 /** These words introduce something that may have a date of its own. */
 const NEW_SUBJECT = /\b(?:about|re|for|to|if|that|whether)\b/;
@@ -43,7 +53,7 @@ function normalizeText(text: string): string {
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replaceAll('’', "'")
     .replace(LITERAL_TEXT, maskText)
-    .replace(PLANNED_PERIOD, maskText);
+    .replace(TITLE_PERIOD, maskText);
 }
 
 function tokenizeText(text: string, context: ScheduleContext): Token[] {
