@@ -9,7 +9,7 @@ import {
 import { getOpKey, hashTexts, isCopy } from './ops';
 import type { ValidDeleteOp, ValidUpsertOp } from './parseOp';
 import type { Creation } from './protocol';
-import { canRetract } from './retractions';
+import { canRetract, matchesGeneratedHash } from './retractions';
 import {
   getFieldStamp,
   getLaterStamp,
@@ -21,6 +21,7 @@ import {
 import { buildTombstone, getUpdatedAt, getWorkStamp, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
+import { listForeignKeys } from '../records/tables';
 import type { DiaryEntry } from '../records/types';
 
 /** A delete: the tombstone that it leaves if it wins, and the diary texts that its device saw. */
@@ -105,8 +106,11 @@ function outranksRetraction({ row, state }: SyncRecord, other: SyncRecord): bool
   return state.stamp !== UNWRITTEN_STAMP && other.state.is_retracted === true;
 }
 
-function mayHoldWork({ row, state }: SyncRecord): boolean {
+function mayHoldWork({ table, row, state }: SyncRecord): boolean {
   if (!row) return state.cascaded_from !== undefined;
+  // A row that an Undo or a copy brought back has no `unlinked_ids`.
+  const hasEditedLink = listForeignKeys(table).some(({ field }) => state.field_stamps?.[field]);
+  if (!hasEditedLink && matchesGeneratedHash(row)) return false;
   return !canRetract({ ...row, ...state.unlinked_ids });
 }
 

@@ -58,6 +58,15 @@ describe.each([
     expect(await reopenRound()).toMatchObject([{ id: todo.id, done: false }]);
   });
 
+  test('and the Undo of an earlier reopening', async () => {
+    group.commit(phone, deletions);
+    const undoReopening = group.commit(phone, reopenTodo(findTodo(todo.id), findTodo));
+    await group.sync(phone);
+    group.commit(phone, undoReopening);
+    await group.sync(phone);
+    expect(await reopenRound()).toMatchObject([{ id: todo.id, done: false }]);
+  });
+
   test('that was undone', async () => {
     group.commit(phone, group.commit(phone, deletions));
     expect(await reopenRound()).toMatchObject([{ id: todo.id, done: false }]);
