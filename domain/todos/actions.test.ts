@@ -272,6 +272,12 @@ describe('reviseSuccessor', () => {
     expect(mutations).toMatchObject([{ id: successor.id, patch: { due_date: '2027-02-17' } }]);
   });
 
+  test('leaves the next round untouched', () => {
+    const edited = { ...round, note: 'Ask first' };
+    const [{ patch }] = reviseSuccessor(round, edited, NOW);
+    expect(hasTouchedSuccessor(edited, () => ({ ...successor, ...patch }))).toBe(false);
+  });
+
   test('retracts the next round of a removed repeat', () => {
     expect(reviseSuccessor(round, oneOff, NOW)).toEqual([retractRow('todos', successor.id)]);
   });

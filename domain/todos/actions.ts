@@ -65,8 +65,7 @@ export function reviseSuccessor(before: Todo, after: Todo, doneAt: Instant): Mut
   const revised = buildSuccessor(after, doneAt);
   if (!generated) return revised ? [insertRow('todos', revised)] : [];
   if (!revised) return [retractRow('todos', generated.id)];
-  const { generated_hash } = generated;
-  return [buildEditMutation('todos', generated, { ...revised, generated_hash })];
+  return [buildEditMutation('todos', generated, revised)];
 }
 
 /** Whether the user cleared a link that `successor` inherited. A delete clears it in `todo` too. */
