@@ -113,6 +113,12 @@ test.describe('a full list', () => {
     expect(await listAxeViolations(page)).toEqual([]);
   });
 
+  test('leaves a just completed to-do out of Move to today', async ({ page }) => {
+    await getCheckbox(page, 'Register').click();
+    await getButton(page, 'Move to today').click();
+    await expect(page.getByText('“Renew passport” moved to today')).toBeVisible();
+  });
+
   test('moves everything overdue to today in one tap', async ({ page }) => {
     await getButton(page, 'Move to today').click();
     await expectList(page, [
@@ -182,6 +188,18 @@ test.describe('three to-dos', () => {
     await runOnSelection('Link');
     await chooseOption(page, 'Link to a goal', 'Finish a half marathon');
     await expect(page.getByText('Finish a half marathon').filter({ visible: true })).toHaveCount(2);
+  });
+
+  test('moving a selection leaves out its done to-dos', async ({ page }) => {
+    await getCheckbox(page, 'Alpha').click();
+    await getButton(page, 'Select').click();
+    await getCheckbox(page, 'Select Alpha').click();
+    await expect(getButton(page, 'Move')).toBeHidden();
+
+    await getCheckbox(page, 'Select Bravo').click();
+    await getButton(page, 'Move').click();
+    await chooseOption(page, 'Move to', 'Tomorrow');
+    await expect(page.getByText('“Bravo” moved to tomorrow')).toBeVisible();
   });
 
   test('pressing and holding a row selects it', async ({ page }) => {

@@ -25,6 +25,7 @@ export function useTodoActions() {
   const commit = useCommit();
   const confirmDateRemoval = useConfirmDateRemoval();
   const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
+  const listOpenTodos = (todos: readonly Todo[]) => todos.filter(({ id }) => !findTodo(id)?.done);
 
   /** Reads each row again, because a sync may have changed it since it was rendered. */
   function commitEach(
@@ -36,10 +37,17 @@ export function useTodoActions() {
     commit(currentTodos.flatMap(getMutations), { undoMessage });
   }
 
+  function rescheduleTodos(todos: readonly Todo[], date: LocalDate | null) {
+    const openTodos = listOpenTodos(todos);
+    commitEach(openTodos, describeMove(openTodos, date, getNow()), (todo) =>
+      rescheduleTodo(todo, date),
+    );
+  }
+
   return {
     completeTodos: (todos: readonly Todo[]) => {
       const now = getNow();
-      const openTodos = todos.filter(({ id }) => !findTodo(id)?.done);
+      const openTodos = listOpenTodos(todos);
       commitEach(openTodos, describeCompletedTodos(openTodos, now, findTodo), (todo) =>
         completeTodo(todo, now, findTodo),
       );
@@ -51,13 +59,11 @@ export function useTodoActions() {
       const today = toLocalDate(getNow());
       commitEach([round], describeSkip(round, today), (todo) => skipTodo(todo, today));
     },
-    rescheduleTodos: (todos: readonly Todo[], date: LocalDate) => {
-      commitEach(todos, describeMove(todos, date, getNow()), (todo) => rescheduleTodo(todo, date));
-    },
+    rescheduleTodos,
     /** Resolves to false if the user chose to keep a time or a repeat. */
     clearDueDates: async (todos: readonly Todo[]): Promise<boolean> => {
-      if (!(await confirmDateRemoval(todos))) return false;
-      commitEach(todos, describeMove(todos, null, getNow()), (todo) => rescheduleTodo(todo, null));
+      if (!(await confirmDateRemoval(listOpenTodos(todos)))) return false;
+      rescheduleTodos(todos, null);
       return true;
     },
     moveToList: (todos: readonly Todo[], listId: Id | null) => {

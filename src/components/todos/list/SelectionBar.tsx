@@ -35,6 +35,12 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
     onFinish();
   }
 
+  const moveAction: SwipeAction = {
+    label: 'Move',
+    icon: Calendar,
+    tone: 'accent',
+    onPress: () => setField('date'),
+  };
   const listAction: SwipeAction = {
     label: 'List',
     icon: Hash,
@@ -50,7 +56,7 @@ export function SelectionBar({ todos, onFinish }: SelectionBarProps) {
           tone: 'success',
           onPress: () => runAction(completeTodos),
         },
-    { label: 'Move', icon: Calendar, tone: 'accent', onPress: () => setField('date') },
+    ...(isAllDone ? [] : [moveAction]),
     ...(hasLists ? [listAction] : []),
     { label: 'Link', icon: Target, tone: 'accent', onPress: () => setField('goal') },
     { label: 'Priority', icon: Flag, tone: 'accent', onPress: () => setField('priority') },
