@@ -122,6 +122,18 @@ export function sumChecks(
   };
 }
 
+/** Whether `sumChecks` has a `plannedCount` above zero. It stops at the first log that has one. */
+export function hasPlannedChecks(
+  logs: readonly RoutineLog[],
+  week: DateRange,
+  today: LocalDate,
+): boolean {
+  const range = { start: week.start, end: getEarliestDate(week.end, today) };
+  return joinContinuedLogs(logs).some(
+    (log) => countPlannedChecks(log, findWholeLog(log, logs), range, week) > 0,
+  );
+}
+
 /** The goals with anything planned or kept in `week`. `logs` must also cover the week before. */
 export function listGoalWeeks(
   logs: readonly RoutineLog[],

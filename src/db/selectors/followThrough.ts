@@ -18,7 +18,7 @@ import {
   type ShownPrompt,
 } from '@domain/followThrough/prompts';
 import { listSlippingLogs } from '@domain/followThrough/slips';
-import { getReviewWeek, isReviewDue, sumChecks } from '@domain/followThrough/weekReview';
+import { getReviewWeek, hasPlannedChecks, isReviewDue } from '@domain/followThrough/weekReview';
 import { TABLE_NAMES } from '@domain/records/tables';
 import type { TableName, User } from '@domain/records/types';
 import type { RoutineLog } from '@domain/routines/routineLog';
@@ -90,8 +90,10 @@ export function selectRangeDoneTodoCount(state: RootState, range: DateRange): nu
 function selectIsReviewOffered(state: RootState, user: User, today: LocalDate): boolean {
   if (!isReviewDue(user, today)) return false;
   const week = getReviewWeek(today, user.week_start);
-  const { plannedCount } = sumChecks(selectLogsInRange(state, week), week, today);
-  return plannedCount > 0 || selectRangeDoneTodoCount(state, week) > 0;
+  return (
+    hasPlannedChecks(selectLogsInRange(state, week), week, today) ||
+    selectRangeDoneTodoCount(state, week) > 0
+  );
 }
 
 /**
