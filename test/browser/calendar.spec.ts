@@ -298,3 +298,15 @@ for (const timezoneId of ['Asia/Seoul', 'Europe/Berlin', 'America/Denver']) {
     });
   });
 }
+
+test('a day with many items lists the rest on request', async ({ page, account, openApp }) => {
+  const todos = Array.from({ length: 30 }, () => buildTodo({ due_date: TODAY }));
+  await account.client.pushRows({ todos });
+  await openApp('/calendar');
+  const rows = page.getByRole('group', { name: 'Thursday 7 January' }).getByRole('checkbox');
+  await expect(rows).toHaveCount(25);
+
+  await getButton(page, '5 more').click();
+
+  await expect(rows).toHaveCount(30);
+});

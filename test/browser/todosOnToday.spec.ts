@@ -1,6 +1,7 @@
 import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton } from './support/locators';
+import { scrollDownTo } from './support/scrollDownTo';
 import { addTodo, expectServerTodos, getRow } from './support/todos';
 import { buildDiaryEntry, buildEvent, buildTodo } from '../support/rows';
 
@@ -55,6 +56,20 @@ test.describe('a full day', () => {
     await getButton(page, '5 more in the full list').click();
     await expect(page.getByRole('radio', { name: 'Anytime 30' })).toBeChecked();
   });
+});
+
+test('due to-dos beyond the first 25 are left to the full list', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const todos = Array.from({ length: 30 }, () => buildTodo({ due_date: TODAY }));
+  await account.client.pushRows({ todos });
+  await openApp();
+
+  await (await scrollDownTo(getButton(page, '5 more in the full list'))).click();
+
+  await expect(page.getByRole('radio', { name: 'Today 30' })).toBeChecked();
 });
 
 test('the summary opens the next event', async ({ page, account, openApp }) => {

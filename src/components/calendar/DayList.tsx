@@ -6,8 +6,8 @@ import { selectOvernightMinutes } from '@/db/selectors/calendar';
 import { useDayItems } from '@/hooks/calendar/useDayItems';
 import { useAppSelector } from '@/hooks/store';
 import { useCurrentTime, useToday } from '@/shared/clock';
-import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { Section } from '@/shared/components/Section';
 import { formatLongDate } from '@/shared/format';
 import { useLingeringRows } from '@/shared/lingeringRows';
@@ -18,6 +18,8 @@ import type { LocalDate } from '@domain/dates/localDate';
 import { AddToDaySheet, type AddStep } from './AddToDaySheet';
 import { GapRow, GapSheet } from './Gap';
 import { TimelineRow } from './TimelineRow';
+
+const INITIAL_ROW_COUNT = 25;
 
 type DayListProps = { date: LocalDate };
 
@@ -51,15 +53,20 @@ export function DayList({ date }: DayListProps) {
           onPress={openMenu}
         />
       ) : (
-        <Card variant="list" role="group" aria-label={title}>
-          {buildTimeline(items, date, firstFreeMinute).map((entry) =>
+        <ExpandableCard
+          key={date}
+          role="group"
+          aria-label={title}
+          items={buildTimeline(items, date, firstFreeMinute)}
+          initialRowCount={INITIAL_ROW_COUNT}
+          renderItem={(entry) =>
             entry.kind === 'gap' ? (
               <GapRow key={entry.key} gap={entry.interval} onPress={setOpenGap} />
             ) : (
               <TimelineRow key={entry.key} entry={entry} date={date} />
-            ),
-          )}
-        </Card>
+            )
+          }
+        />
       )}
       {addStep && <AddToDaySheet date={date} step={addStep} onStepChange={setAddStep} />}
       {openGap && <GapSheet date={date} gap={openGap} onClose={() => setOpenGap(null)} />}

@@ -4,12 +4,12 @@ import { shallowEqual } from 'react-redux';
 import { selectGoalDiaryEntries } from '@/db/selectors/goalHistory';
 import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';
+import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { Section } from '@/shared/components/Section';
 import { spacing } from '@/theme/tokens';
 import { getActualRange, type CompletedGoal } from '@domain/goals/completedGoals';
 import { formatCount } from '@domain/text/text';
 
-import { ExpandableCard } from './ExpandableCard';
 import { DiaryRow } from '../diary/DiaryRow';
 import { MoodLine } from '../diary/MoodLine';
 

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { selectLinkedTodos } from '@/db/selectors/goalHistory';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
+import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
@@ -13,8 +14,6 @@ import { toLocalDate } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { formatCount } from '@domain/text/text';
 import { sortByCompletion } from '@domain/todos/sorting';
-
-import { ExpandableCard } from './ExpandableCard';
 
 type StoryTodosProps = { goalId: Id };
 

@@ -5,6 +5,7 @@ import TrendingUp from '@lucide/icons/icons/trending-up';
 import { router } from 'expo-router';
 
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
@@ -15,7 +16,6 @@ import type { Id } from '@domain/records/ids';
 import { describeStreak } from '@domain/routines/streaks';
 import { formatCount } from '@domain/text/text';
 
-import { ExpandableCard } from './ExpandableCard';
 import { buildCountFigure, buildStreakFigure, type Figure } from '../goals/GoalFigures';
 
 /** Omits the figures that are zero. */

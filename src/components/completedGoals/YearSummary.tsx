@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
 import { EmptyPrompt } from '@/shared/components/EmptyPrompt';
+import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { Section } from '@/shared/components/Section';
 import { Stat } from '@/shared/components/Stat';
 import { formatMonthName, formatNumber } from '@/shared/format';
@@ -17,7 +18,6 @@ import type { YearActivity } from '@domain/goals/yearActivity';
 import { getYearRange, summarizeChecks, type YearReview } from '@domain/goals/yearReview';
 import { formatCount, pluralizeNoun } from '@domain/text/text';
 
-import { ExpandableCard } from './ExpandableCard';
 import { MonthBars } from './MonthBars';
 import { VisionOutcomeBar } from './VisionOutcomeBar';
 import { listYearFigures, YearHighlights } from './YearHighlights';

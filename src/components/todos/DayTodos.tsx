@@ -27,12 +27,14 @@ const COLLAPSED_ROW_COUNT = 3;
 /** The dashboard is not virtualized, so further rows are left to the full list. */
 const EXPANDED_ROW_COUNT = 25;
 
-/** The sections that collapse, each with the view that lists all of its rows. */
-const COLLAPSIBLE_SECTION_VIEWS: Partial<Record<TodoSection['kind'], TodoView>> = {
-  overdue: 'today',
-  undated: 'anytime',
-  done: 'done',
-};
+const COLLAPSIBLE_SECTION_KINDS: TodoSection['kind'][] = ['overdue', 'undated', 'done'];
+
+/** The view that lists all rows of `section`. */
+function getFullView(section: TodoSection, today: LocalDate): TodoView {
+  if (section.kind === 'done') return 'done';
+  if (section.kind === 'undated') return 'anytime';
+  return section.kind === 'due' && section.date > today ? 'upcoming' : 'today';
+}
 
 type DayTodosProps = { date: LocalDate };
 
@@ -70,9 +72,9 @@ const SectionCard = memo(function SectionCard({ section, date, hasHeading }: Sec
   const { rescheduleTodos } = useTodoActions();
   const [isExpanded, setIsExpanded] = useState(false);
   const { title, tone = 'secondary' } = getSectionHeading(section, today);
-  const fullView = COLLAPSIBLE_SECTION_VIEWS[kind];
-  const rowLimit = isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT;
-  const visibleTodos = fullView ? todos.slice(0, rowLimit) : todos;
+  const isCollapsible = COLLAPSIBLE_SECTION_KINDS.includes(kind);
+  const isCollapsed = isCollapsible && !isExpanded;
+  const visibleTodos = todos.slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : EXPANDED_ROW_COUNT);
   const moreLabel = `${formatNumber(todos.length - visibleTodos.length)} more`;
 
   return (
@@ -94,14 +96,16 @@ const SectionCard = memo(function SectionCard({ section, date, hasHeading }: Sec
       {visibleTodos.map((todo) => (
         <TodoRow key={todo.id} todo={todo} contextDate={date} />
       ))}
-      {isExpanded && todos.length > EXPANDED_ROW_COUNT && (
+      {!isCollapsed && todos.length > EXPANDED_ROW_COUNT && (
         <TextButton
           label={`${moreLabel} in the full list`}
           size="small"
-          onPress={() => router.push({ pathname: '/todos', params: { view: fullView } })}
+          onPress={() =>
+            router.push({ pathname: '/todos', params: { view: getFullView(section, today) } })
+          }
         />
       )}
-      {fullView && todos.length > COLLAPSED_ROW_COUNT && (
+      {isCollapsible && todos.length > COLLAPSED_ROW_COUNT && (
         <TextButton
           label={isExpanded ? 'Show fewer' : moreLabel}
           aria-expanded={isExpanded}

@@ -1,32 +1,30 @@
-import { useState } from 'react';
-
 import { useToday } from '@/shared/clock';
-import { Card } from '@/shared/components/Card';
+import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
-import { TextButton } from '@/shared/components/TextButton';
 import { formatAmount, formatWeekdayDate } from '@/shared/format';
 import { listNotedDays } from '@domain/routines/routineDays';
 import type { RoutineLog } from '@domain/routines/routineLog';
 
 import type { OpenSheet } from '../sheetRequest';
 
-const INITIAL_COUNT = 3;
-const PAGE_SIZE = 20;
+const INITIAL_ROW_COUNT = 3;
 
 type RoutineNotesProps = { log: RoutineLog; onOpenSheet: OpenSheet };
 
 export function RoutineNotes({ log, onOpenSheet }: RoutineNotesProps) {
   const today = useToday();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   const days = listNotedDays(log);
   if (days.length === 0) return null;
 
   const { id: routineId, unit } = log.routine;
   return (
     <Section title="Notes">
-      <Card variant="list">
-        {days.slice(0, visibleCount).map(({ date, note, amount }) => (
+      <ExpandableCard
+        items={days}
+        initialRowCount={INITIAL_ROW_COUNT}
+        expandLabel="Earlier notes"
+        renderItem={({ date, note, amount }) => (
           <ListRow
             key={date}
             title={note}
@@ -37,16 +35,8 @@ export function RoutineNotes({ log, onOpenSheet }: RoutineNotesProps) {
               .join(' · ')}
             onPress={() => onOpenSheet({ kind: 'day', routineId, date })}
           />
-        ))}
-        {days.length > visibleCount && (
-          <TextButton
-            label="Earlier notes"
-            size="small"
-            tone="secondary"
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
         )}
-      </Card>
+      />
     </Section>
   );
 }

@@ -1,32 +1,37 @@
 import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
 
-import { Card } from '@/shared/components/Card';
-import { TextButton } from '@/shared/components/TextButton';
+import { formatNumber } from '../format';
+import { Card } from './Card';
+import { TextButton } from './TextButton';
 
-const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 20;
 
-type ExpandableCardProps<Item> = {
+type ExpandableCardProps<Item> = Pick<ViewProps, 'role' | 'aria-label'> & {
   items: readonly Item[];
   /** Must return an element with a key. */
   renderItem: (item: Item) => ReactElement;
-  expandLabel: string;
+  initialRowCount?: number;
+  /** Defaults to the count of hidden rows. */
+  expandLabel?: string;
 };
 
 /** A list inside a scrolling page, which mounts further rows only on request. */
 export function ExpandableCard<Item>({
   items,
   renderItem,
+  initialRowCount = 4,
   expandLabel,
+  ...cardProps
 }: ExpandableCardProps<Item>) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(initialRowCount);
   return (
-    <Card variant="list">
+    <Card variant="list" {...cardProps}>
       {items.slice(0, rowCount).map(renderItem)}
       {items.length > rowCount && (
         <TextButton
-          label={expandLabel}
+          label={expandLabel ?? `${formatNumber(items.length - rowCount)} more`}
           icon={ChevronDown}
           size="small"
           onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
