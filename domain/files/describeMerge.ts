@@ -10,6 +10,8 @@ const FIELD_LABELS: Record<string, string> = {
   start_time: 'time',
   due_date: 'schedule',
   freq_type: 'frequency',
+  start_date: 'start or end',
+  daily_amount: 'daily amount',
   [ROW_SET_FIELD]: 'set of dates',
   note: 'note',
   body: 'text',

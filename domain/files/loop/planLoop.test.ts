@@ -349,3 +349,24 @@ describe('after a first import', () => {
     expect(Object.values(account.rows).flat()).toEqual([]);
   });
 });
+
+describe('a habit that is archived in Loop after its import', () => {
+  const ARCHIVED_FILE = buildLoopZip([{ ...STRETCH, isArchived: true }]);
+  let account;
+
+  beforeEach(() => {
+    account = new ImportAccount();
+    account.importFile(buildLoopZip([STRETCH]));
+  });
+
+  test('is previewed with its new end', () => {
+    expect(account.planFile(ARCHIVED_FILE).items).toMatchObject([
+      { reason: 'The file has a different start or end.' },
+    ]);
+  });
+
+  test('continues if it has been checked here since', () => {
+    account.addRows({ routine_checks: [buildCheck(account.rows.routines[0], '2027-01-07')] });
+    expect(account.importFile(ARCHIVED_FILE).routines).toMatchObject([{ end_date: null }]);
+  });
+});

@@ -109,7 +109,18 @@ function* planHabit(habit: SourceHabit, context: LoopContext): Task<PlanItem> {
   const start = getEarliestDate(firstDate, formerStart);
   const lastDate = days.at(-1)?.date ?? start;
 
-  const fields = { ...habitFields, id, start_date: start, end_date: isArchived ? lastDate : null };
+  // A habit that was archived because it moved here must not end before its checks.
+  const hasLaterCheck = account
+    .listChildren(id, 'routines')
+    .some(({ table, row }) => table === 'routine_checks' && 'date' in row && row.date > lastDate);
+  const archivedEnd = hasLaterCheck ? undefined : lastDate;
+
+  const fields = {
+    ...habitFields,
+    id,
+    start_date: start,
+    end_date: isArchived ? archivedEnd : null,
+  };
   const initialFields = { goal_id: context.targetGoalId, sort_key: habit.sortKey };
   const source: SourceItem = {
     key,
