@@ -7,7 +7,7 @@ import {
   listContentFields,
   matchesSnapshot,
   mergeRow,
-  type RowVersions,
+  type BaseHints,
   type Snapshot,
 } from './snapshots';
 import type { PlanContext, PlanItem } from './types';
@@ -53,8 +53,7 @@ export type SourceItem = {
   presumedSnapshots?: Record<Id, Snapshot>;
   /** What the file is presumed to have said of its rows before, if no import recorded that. */
   presumedBases?: Record<Id, Snapshot>;
-  /** The fields that an import which recorded no source did not read. */
-  unreadFields?: readonly string[];
+  baseHints?: BaseHints;
   /** Merged in place of the stored rows: an exception as it shows, or a repeat's current round. */
   shownRows?: ReadonlyMap<Id, Row>;
   /** Digests of the main row's `initialFields` that are recorded with those of its `fields`. */
@@ -89,10 +88,10 @@ function describeErrors(errors: FieldErrors): string {
 function mergeStoredRow(
   { table, incoming }: ParsedRow,
   current: Row,
-  { base, unreadFields }: Pick<RowVersions, 'base' | 'unreadFields'>,
+  baseVersion: BaseHints & { base: Snapshot | undefined },
   { now, prefersFile }: PlanContext,
 ): RowMerge {
-  const { patch, conflicts } = mergeRow(table, { base, unreadFields, current, incoming });
+  const { patch, conflicts } = mergeRow(table, { ...baseVersion, current, incoming });
   const conflictFields = Object.keys(conflicts);
   const changes = { ...patch, ...(prefersFile && conflicts) };
   if (Object.keys(changes).length === 0) return { conflictFields };
@@ -186,7 +185,7 @@ function mergeStoredItem(item: SourceItem, rows: readonly ParsedRow[], context: 
       snapshots?.[key] ?? item.presumedBases?.[key] ?? (item.isAdditive ? {} : undefined);
     const merge = current
       ? ((base && mergeCancellation(parsed, base)) ??
-        mergeStoredRow(parsed, current, { base, unreadFields: item.unreadFields }, context))
+        mergeStoredRow(parsed, current, { ...item.baseHints, base }, context))
       : addRow(parsed);
     merges.set(key, merge);
   }
@@ -216,7 +215,7 @@ function planRows(item: SourceItem, rows: ParsedRow[], context: PlanContext): Pl
   const { account, prefersFile } = context;
   const formerIds = Object.keys(account.findSource(item.key)?.snapshots ?? {});
   const isStored =
-    rows.some(({ table, row }) => account.findRow(table, row.id)) ||
+    rows.some(({ table, row }) => item.shownRows?.has(row.id) || account.findRow(table, row.id)) ||
     [item.id, ...formerIds].some((id) => account.findRow(item.label.table, id));
   if (isStored || rows.length === 0) return planStoredItem(item, rows, context);
 

@@ -4,13 +4,14 @@ import { matchByCreationTime, matchEditedItems, type FileItem } from './editedIt
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
 import type { ImportSource } from './importSources';
 import { planItem, skipItem } from './planItem';
-import { createSnapshot, type Snapshot } from './snapshots';
+import { createSnapshot, type BaseHints, type Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, runSubtask, type Task } from './task';
 import { resolveLinks } from './todoLinks';
 import {
   addSuccessorChanges,
   findDescribedRound,
+  findEarliestRound,
   listRounds,
   skipDoubledRounds,
 } from './todoRounds';
@@ -122,6 +123,66 @@ function getInitialSnapshot({ initialFields }: SourceTodo, stored: Snapshot | un
   return Object.fromEntries(Object.entries(stored).filter(([field]) => fields.includes(field)));
 }
 
+/** `movesToLaterRound`: the file's row described an earlier round when it was last read. */
+function getBaseHints(
+  todo: SourceTodo,
+  snapshot: Snapshot | undefined,
+  movesToLaterRound: boolean,
+): BaseHints {
+  if (todo.exportedId) return { isExhaustive: true };
+  if (!snapshot) return { unreadFields: UNRELEASED_FIELDS };
+  return movesToLaterRound ? { unreadFields: ['done'] } : {};
+}
+
+/** Neither a series date without a repeat, nor the times of two completions, are a conflict. */
+function omitIgnoredDifferences(
+  stored: Todo,
+  { fields }: SourceTodo,
+  snapshot: Snapshot | undefined,
+): Todo {
+  const isDoneInBoth = stored.done && fields.done && !snapshot?.done;
+  return {
+    ...stored,
+    series_date: stored.rrule && stored.series_date,
+    done_at: (isDoneInBoth && fields.done_at) || stored.done_at,
+  };
+}
+
+/** `id` is that of the imported to-do, and `stored` the round of it that the file describes. */
+type TodoTarget = { key: string; id: Id; title: string; stored?: Todo; snapshot?: Snapshot };
+
+/** The fields of `todo` that merge into its target, and what to record and presume beside them. */
+function buildCarriedValues(
+  todo: SourceTodo,
+  { key, id, title, stored, snapshot }: TodoTarget,
+  { account }: PlanContext,
+) {
+  const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
+  const links = resolveLinks(todo, stored, snapshot);
+  const noteParagraphs = [...todo.paragraphs, ...links.paragraphs, ...paragraphs];
+  const { note } = fitTitleAndNote(todo.title, noteParagraphs, todo.adaptations);
+  const repeatDigest = todo.undatedRepeat && hashValue(todo.undatedRepeat);
+  const isRescheduled =
+    snapshot !== undefined &&
+    (account.findKeyChange(key) === 'rescheduled' || snapshot.undated_repeat !== repeatDigest);
+  const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
+  const scheduleSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
+  const initialSnapshot = { ...scheduleSnapshot, ...links.snapshot };
+  if (repeatDigest) initialSnapshot.undated_repeat = repeatDigest;
+  if (todo.createdAt) initialSnapshot.creation_time = todo.createdAt;
+  const content = { id, title, note, checklist };
+  const fields = { ...todo.fields, ...rescheduledFields, ...links.fields, ...content };
+  // A round that was completed only here has a successor, so the file's later date is not its own.
+  const isDoneOnlyHere = stored?.done && !fields.done && !snapshot?.done;
+  const isPastRound =
+    stored?.id !== id && fields.due_date && fields.due_date <= (stored?.due_date ?? '');
+  if ((isDoneOnlyHere && stored.rrule !== null) || isPastRound) fields.due_date = undefined;
+  fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);
+
+  const baseHints = getBaseHints(todo, snapshot, isRescheduled && stored?.id !== id);
+  return { fields, initialSnapshot, baseHints };
+}
+
 /** The titles of the open repeats that a file adds. Each can be the next round of a done to-do. */
 function listNewRepeatTitles(todos: readonly SourceTodo[], { account }: PlanContext): string[] {
   return todos
@@ -174,42 +235,20 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
         ? exportedId
         : account.claimItemId('todos', key, { title, due_date }, releasedKeys, exportedId);
 
-    const firstRound = account.findRow('todos', id);
     const snapshot = account.findSource(key)?.snapshots[id];
+    const isOpenRepeat = snapshot?.rrule && !todo.fields.done && !todo.exportedId;
+    const firstRound = isOpenRepeat ? findEarliestRound(id, account) : account.findRow('todos', id);
     const stored = firstRound && findDescribedRound(todo, firstRound, snapshot, account);
-    const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
-    const links = resolveLinks(todo, stored, snapshot);
-    const noteParagraphs = [...todo.paragraphs, ...links.paragraphs, ...paragraphs];
-    const { note } = fitTitleAndNote(todo.title, noteParagraphs, adaptations);
-    const repeatDigest = todo.undatedRepeat && hashValue(todo.undatedRepeat);
-    const isRescheduled =
-      snapshot !== undefined &&
-      (account.findKeyChange(key) === 'rescheduled' || snapshot.undated_repeat !== repeatDigest);
-    const rescheduledFields = isRescheduled ? getRescheduledFields(todo, snapshot) : {};
-    const scheduleSnapshot = isRescheduled ? {} : getInitialSnapshot(todo, snapshot);
-    const initialSnapshot = { ...scheduleSnapshot, ...links.snapshot };
-    if (repeatDigest) initialSnapshot.undated_repeat = repeatDigest;
-    if (todo.createdAt) initialSnapshot.creation_time = todo.createdAt;
-    const content = { id, title, note, checklist };
-    const fields = { ...todo.fields, ...rescheduledFields, ...links.fields, ...content };
-    // A round that was completed only here has a successor, so the file's later date is not its own.
-    const isDoneOnlyHere = stored?.done && !fields.done && !snapshot?.done;
-    const isPastRound =
-      stored !== firstRound && fields.due_date && fields.due_date <= (stored?.due_date ?? '');
-    if ((isDoneOnlyHere && stored.rrule !== null) || isPastRound) fields.due_date = undefined;
-    fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);
+    const target = { key, id, title, stored, snapshot };
+    const { fields, initialSnapshot, baseHints } = buildCarriedValues(todo, target, context);
 
     sortKey = generateKeyBetween(sortKey, null);
     const initialFields = { ...todo.initialFields, due_date, sort_key: sortKey };
     const schedule = { startTime: due_time, endTime: null, rrule };
     const label = { table: 'todos' as const, title, date: due_date, schedule };
     const rows = [{ table: 'todos' as const, fields, initialFields }];
-    const unreadFields = todo.exportedId ? [] : UNRELEASED_FIELDS;
-    // The file's time of completion is no conflict with the user's.
-    const isDoneInBoth = stored?.done && fields.done && !snapshot?.done;
-    const done_at = (isDoneInBoth && fields.done_at) || (stored?.done_at ?? null);
-    const shownRows = stored && new Map([[id, { ...stored, done_at }]]);
-    const source = { key, id, label, rows, adaptations, initialSnapshot, unreadFields, shownRows };
+    const shownRows = stored && new Map([[id, omitIgnoredDifferences(stored, todo, snapshot)]]);
+    const source = { key, id, label, rows, adaptations, initialSnapshot, baseHints, shownRows };
     const item = planItem({ ...source, modifiedAt: todo.modifiedAt }, context);
     if (!stored || item.outcome !== 'changed') return item;
 

@@ -61,11 +61,17 @@ export function matchesSnapshot(table: TableName, row: Row, snapshot?: Snapshot)
   return snapshot !== undefined && dequal(createSnapshot(table, row), snapshot);
 }
 
-export type RowVersions = {
+/** What is known of a merge's base, besides its snapshot. */
+export type BaseHints = {
+  /** The fields whose base is their default. */
+  unreadFields?: readonly string[];
+  /** Whether the file can hold every value, so that a default in it is no mere omission. */
+  isExhaustive?: boolean;
+};
+
+type RowVersions = BaseHints & {
   /** What the file held when it was last read. Undefined if that is unknown. */
   base: Snapshot | undefined;
-  /** The fields whose base is known to be their default, even without `base`. */
-  unreadFields?: readonly string[];
   current: Row;
   /** The fields that the file carries now. */
   incoming: Fields;
@@ -96,21 +102,22 @@ export function mergeRow(
   table: TableName,
   versions: RowVersions,
 ): { patch: Fields; conflicts: Fields } {
-  const { base, unreadFields, incoming } = versions;
+  const { base, unreadFields = [], isExhaustive, incoming } = versions;
   const current: Fields = versions.current;
   const fields = listContentFields(incoming);
   const differsFromBase = (row: Fields, field: string) =>
-    digestField(table, row, field) !== base?.[field];
+    digestField(table, row, field) !== (unreadFields.includes(field) ? undefined : base?.[field]);
 
   const patch: Fields = {};
   const conflicts: Fields = {};
   for (const field of fields) {
-    if (dequal(current[field], incoming[field]) || !differsFromBase(incoming, field)) continue;
+    if (dequal(current[field], incoming[field])) continue;
+    const hasBase = base !== undefined || unreadFields.includes(field);
+    if ((hasBase || !isExhaustive) && !differsFromBase(incoming, field)) continue;
     const group = listWrittenFields(table, incoming, [field]).filter((member) =>
       fields.includes(member),
     );
     const hasParts = hasMergeableParts(table, field);
-    const hasBase = base !== undefined || unreadFields?.includes(field);
 
     if (hasBase && !group.some((member) => differsFromBase(current, member))) {
       Object.assign(patch, pickFields(incoming, group));

@@ -45,6 +45,12 @@ describe('a TickTick repeat that was completed here', () => {
     expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-29' }]);
   });
 
+  test('reaches its open round after the done one was deleted', () => {
+    account.commit([deleteRow('todos', findDoneRound().id)]);
+    importGas({ date: '2027-01-15', note: 'New account' }, { prefersFile: true });
+    expect(listOpenRounds()).toMatchObject([{ note: 'New account' }]);
+  });
+
   test('ends if it has ended there', () => {
     importGas({ date: '2027-01-15', status: 2 });
     expect(listOpenRounds()).toEqual([]);

@@ -14,6 +14,20 @@ import {
   retractSuccessor,
 } from '../todos/actions';
 
+/** Bounds the search for a repeat whose early rounds the user has deleted. */
+const MAX_DELETED_ROUND_COUNT = 100;
+
+/** The earliest stored round of the repeat that began with `firstId`. */
+export function findEarliestRound(firstId: Id, account: AccountIndex): Todo | undefined {
+  let id = firstId;
+  for (let count = 0; count < MAX_DELETED_ROUND_COUNT; count += 1) {
+    const round = account.findRow('todos', id);
+    if (round) return round;
+    id = getSuccessorId({ id });
+  }
+  return undefined;
+}
+
 /** `first`, and the rounds that completing it and its successors has created. */
 export function listRounds(first: Todo, account: AccountIndex): Todo[] {
   const rounds = [first];

@@ -111,6 +111,33 @@ describe('the export, in another account', () => {
   });
 });
 
+describe('the export, edited and imported into its own account', () => {
+  const todo = buildTodo({
+    due_date: '2027-02-02',
+    done: true,
+    done_at: '2027-01-05T10:00:00.000Z',
+  });
+
+  test.each([
+    [',yes,', ',no,', { done: false }],
+    ['2027-02-02', '', { due_date: null }],
+  ])('offers to replace "%s" with "%s"', (cell, editedCell, fields) => {
+    const account = new ImportAccount().addRows({ todos: [todo] });
+    const text = account.exportFile('to-dos').replace(cell, editedCell);
+    expect(account.planFile(text).items).toMatchObject([{ outcome: 'skipped', isConflict: true }]);
+    expect(account.importFile(text, { prefersFile: true }).todos).toMatchObject([fields]);
+  });
+
+  test('has no conflict for a series date that outlasted its repeat', () => {
+    const account = new ImportAccount().addRows({
+      todos: [{ ...todo, series_date: '2027-02-01' }],
+    });
+    expect(account.planFile(account.exportFile('to-dos')).items).toMatchObject([
+      { outcome: 'unchanged' },
+    ]);
+  });
+});
+
 describe('a goal that a file names', () => {
   const vision = buildVision();
   const [earn, save] = ['Earn', 'Save'].map((title) => buildGoal({ vision_id: vision.id, title }));
@@ -234,6 +261,12 @@ describe('a repeating to-do that a file marks as done', () => {
     account.importFile(OPEN_SHEET);
     const result = account.importFile(`${DONE_SHEET}\nInvoice,2027-01-16,every week,no`);
     expect(listOpenDates(result)).toEqual(['2027-01-16']);
+  });
+
+  test('completes its next round when the done row moves to that date', () => {
+    const texts = [OPEN_SHEET, DONE_SHEET, DONE_SHEET.replace('01-08', '01-15')];
+    for (const text of texts) account.importFile(`${text}\nCall,,,yes`);
+    expect(listOpenDates(account.rows)).toEqual(['2027-01-22']);
   });
 
   test('loses its next round in an Undo', () => {
