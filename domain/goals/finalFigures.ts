@@ -6,7 +6,7 @@ import { getGoalProgress, type Progress } from '../progress/progress';
 import { getTodoProgress, type TodoProgress } from '../progress/todoProgress';
 import type { GoalEntry, Todo } from '../records/types';
 import { sumDayAmounts } from '../routines/dayAmounts';
-import type { RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, type RoutineLog } from '../routines/routineLog';
 import { findLongestStreak, listStreaks, type DatedStreak } from '../routines/streaks';
 
 /** A completed goal with the rows that belong to it. */
@@ -42,13 +42,20 @@ function getFinalQuantity({ goal, logs, entries }: GoalHistory): Quantity | null
   return { amount: sumAmounts(unitLogs.map((log) => sumDayAmounts(log))), unit };
 }
 
-/** The longest streak of `logs` up to `date`. One day or period alone is not reported. */
+/**
+ * The longest streak of `logs` up to `date`, with its days under a previous goal. One day or period
+ * alone is not reported.
+ */
 export function findNotableStreak(
   logs: readonly RoutineLog[],
   date: LocalDate,
   weekStart: WeekStart,
 ): DatedStreak | null {
-  const streaks = logs.flatMap((log) => listStreaks(log, date, weekStart));
+  const streaks = logs.flatMap((log) =>
+    listStreaks(getLifetimeLog(log), date, weekStart).filter(
+      ({ end }) => end >= log.activeRange.start,
+    ),
+  );
   return findLongestStreak(streaks.filter(({ length }) => length >= MIN_STREAK_LENGTH));
 }
 

@@ -8,6 +8,7 @@ import { buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/support/rows';
 import { listSlippingLogs } from '../followThrough/slips';
 import { listComebacks } from '../goals/comebacks';
+import { findNotableStreak } from '../goals/finalFigures';
 import { listRoutineMoves } from '../goals/routineMoves';
 import { getGoalProgress } from '../progress/progress';
 
@@ -122,4 +123,16 @@ test('a continuation that never lapsed is no comeback for its new goal', () => {
 test('a new frequency asks for its scope before the first check of a continuation', () => {
   const log = buildLog(buildRows([4, 8], [8]), buildRows([9, null], []));
   expect(needsFrequencyScope(log, buildWeekdays(1, 3), toDate(11))).toBe(true);
+});
+
+describe("the best streak of a continuation's goal", () => {
+  const getLength = (log) => findNotableStreak([log], toDate(12), 'mon').length;
+
+  test('includes the days that were carried on', () => {
+    expect(getLength(buildLog(buildRows([4, 6], [4, 5, 6]), buildRows([7, 12], [7, 8])))).toBe(5);
+  });
+
+  test('is never one that ended under the previous goal', () => {
+    expect(getLength(buildLog(buildRows([4, 7], [4, 5, 6]), buildRows([8, 12], [8, 9])))).toBe(2);
+  });
 });
