@@ -136,7 +136,7 @@ describe.each([
   }
 
   function deleteGoal(device, { id }) {
-    group.commit(
+    return group.commit(
       device,
       selectSharedRowCopies(device.getState(), [id], NOW),
       deleteRow('goals', id),
@@ -224,7 +224,8 @@ describe.each([
     expect(await mergeBreaks()).toMatchObject([{ start_date: RANGE.end, end_date: RANGE.end }]);
   });
 
-  test('a break from the closing day stays if an offline device deletes the first goal', async () => {
+  test('a break that is extended past the closing day stays if an offline device deletes the first goal', async () => {
+    await group.shareRows({ breaks: [{ ...openBreak, end_date: RANGE.start }] });
     carryOn(phone, RANGE.start);
     group.commit(phone, putRow('breaks', openBreak), selectBreakMoves(phone.getState(), openBreak));
     deleteGoal(tablet, goal);
@@ -248,6 +249,19 @@ describe.each([
     expect(tablet.listRows('breaks')).toMatchObject([
       { routine_id: routine.id, start_date: RANGE.start, end_date: '2027-01-05' },
     ]);
+  });
+
+  test.each([
+    ['first', goal],
+    ['new', targetGoal],
+  ])("Undo of the %s goal's delete leaves one break", async (_name, deletedGoal) => {
+    await group.shareRows({ breaks: [openBreak] });
+    carryOn(phone, '2027-01-05');
+    const undoMutations = deleteGoal(phone, deletedGoal);
+    await group.reconnect(order);
+    group.commit(phone, undoMutations);
+    await group.reconnect(order);
+    expect(tablet.listRows('breaks')).toMatchObject([{ id: openBreak.id, end_date: null }]);
   });
 
   test('Undo of carrying on returns a break to the original', async () => {
