@@ -1,4 +1,5 @@
 import { applyNoteEdit } from './notes';
+import { isBlankOverride } from './orphans';
 import {
   copyProperties,
   listChangedProperties,
@@ -147,17 +148,19 @@ export function placeByDate(
     if (slot || !exception.row.cancelled) place(exception, slot, 0);
   }
 
-  const target = series.exceptions.find((exception) => isTarget(edit, exception));
-  if (target) {
-    const { row } = target;
-    // The slot that the target has left must not show an occurrence again.
-    if (row.original_date < from.originalDate) rows.set(row.original_date, setCancelled(row, true));
-    placeOnFreeSlot(target, [anchorDate]);
+  const { row: targetRow } = edit.target.exception;
+  // The slot that the target has left must not show an occurrence again.
+  if (targetRow.original_date < from.originalDate) {
+    rows.set(targetRow.original_date, setCancelled(targetRow, true));
   }
+  placeOnFreeSlot(edit.target.exception, [anchorDate]);
 
   for (const exception of others.filter((other) => !keepsOriginalDate(other))) {
     const { date } = exception.base;
     placeOnFreeSlot(exception, [date, addDays(date, edit.move.dayCount)]);
   }
-  return { rows: [...rows.values()], dropped };
+  // An unsaved target needs a row only if it differs from its slot.
+  const storedIds = new Set(series.exceptions.map(({ row }) => row.id));
+  const isNeeded = (row: Override) => storedIds.has(row.id) || !isBlankOverride(row);
+  return { rows: [...rows.values()].filter(isNeeded), dropped };
 }

@@ -126,7 +126,10 @@ function planNewPattern(edit: SeriesEdit, from: Slot, rrule: string): EditPlan |
   const start = getEarliestDate(anchorDate, ...earlierDates);
 
   const withValues = setSeriesValues(target.series, from, edited, properties);
-  const withPattern = setSeriesPattern(withValues, from, getSlot(target.exception), {
+  // As in any move, the target keeps its original date.
+  const slot = getSlot(target.exception);
+  const targetSlot = move.dayCount === 0 ? slot : { ...slot, date: anchorDate };
+  const withPattern = setSeriesPattern(withValues, from, targetSlot, {
     date: start,
     rrule: setRuleEnd(rrule, NO_END),
   });

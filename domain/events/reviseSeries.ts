@@ -120,7 +120,7 @@ function clearCancellations({ root }: Series, ranges: readonly Override[]): Over
 /**
  * Replaces the dates with those of the endless `rrule` from `start`. The offset between the date
  * and the original date of `targetSlot` carries on, because the new pattern passes through its part.
- * An occurrence of that part which stays on its date therefore keeps its identity.
+ * An occurrence of that part which moves as the target does therefore keeps its identity.
  */
 export function setSeriesPattern(
   series: Series,

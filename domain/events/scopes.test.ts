@@ -212,6 +212,20 @@ describe('editing all', () => {
     expect(calendar.listValues('note')).toEqual(['Wear black', null]);
   });
 
+  test('to another pattern, on the date of a deleted occurrence, keeps this one', () => {
+    const calendar = createCalendar();
+    calendar.delete('02-15', 'this');
+    calendar.edit('02-22', 'all', { date: '2027-02-15', rrule: 'FREQ=WEEKLY;INTERVAL=2;COUNT=3' });
+    expect(calendar.listDates()).toContain('02-15');
+  });
+
+  test('to another pattern, before the start of its range, keeps the values of this one', () => {
+    const calendar = createCalendar();
+    calendar.edit('02-15', 'following', { title: 'Band' });
+    calendar.edit('02-15', 'all', { date: '2027-02-12', rrule: 'FREQ=WEEKLY;INTERVAL=2;COUNT=3' });
+    expect(calendar.getTarget('02-12').draft.title).toBe('Band');
+  });
+
   test('to a sparser pattern adds no date before the start', () => {
     const calendar = createCalendar();
     calendar.edit('02-22', 'all', { rrule: 'FREQ=MONTHLY;COUNT=2' });

@@ -6,6 +6,7 @@ import { buildException, SeriesCalendar } from '../../../test/support/SeriesCale
 import { EMPTY_RECORDS, getBucketKey } from '../buckets';
 import { selectAgendaMatches } from './agenda';
 import {
+  selectCurrentTarget,
   selectDayOccurrences,
   selectEventCount,
   selectEventList,
@@ -46,6 +47,13 @@ test('the id of an exception resolves to its occurrence of the series', () => {
 
 test('a date on which the series does not occur resolves to its next occurrence', () => {
   expect(selectEventTarget(state, series.id, '2027-01-20').draft.date).toBe('2027-01-25');
+});
+
+test('a target follows its occurrence to an earlier date with a new repeat', () => {
+  const calendar = SeriesCalendar.create();
+  const target = calendar.getTarget('02-15');
+  calendar.edit('02-15', 'all', { date: '2027-02-12', rrule: 'FREQ=WEEKLY;INTERVAL=2' });
+  expect(selectCurrentTarget(calendar.store.getState(), target).draft.date).toBe('2027-02-12');
 });
 
 describe('a changed occurrence whose series lost its repeat on another device', () => {
