@@ -136,7 +136,9 @@ function planNewPattern(edit: SeriesEdit, from: Slot, rrule: string): EditPlan |
   const revised = setSeriesEnd(withPattern, getRuleEnd(rrule));
   const requiredDate = move.dayCount === 0 ? start : anchorDate;
   if (findSlot(revised, 'date', requiredDate)?.date !== requiredDate) return null;
-  return completePlan(edit, revised, placeByDate(edit, revised, from, anchorDate), 'date');
+  const placement = placeByDate(edit, revised, from, anchorDate);
+  if (move.dayCount !== 0 && placement.dropped.includes(target.exception)) return null;
+  return completePlan(edit, revised, placement, 'date');
 }
 
 function planSamePattern(edit: SeriesEdit, from: Slot | null, newEndRule: string | null) {

@@ -335,6 +335,13 @@ describe('listEditScopes', () => {
     expect(createCalendar().listScopes('02-15', { date: '2027-02-08' })).toEqual(['this', 'all']);
   });
 
+  test('omits "following" for a new pattern from a date that an earlier occurrence has left', () => {
+    const calendar = createCalendar();
+    calendar.move('02-15', '02-02');
+    const changes = { date: '2027-02-15', rrule: 'FREQ=WEEKLY;INTERVAL=2;COUNT=4' };
+    expect(calendar.listScopes('02-08', changes)).toEqual(['all']);
+  });
+
   test('omits "following" for a count that ends the series before the occurrence', () => {
     expect(createCalendar().listScopes('02-22', { rrule: 'FREQ=WEEKLY;COUNT=2' })).toEqual(['all']);
   });
