@@ -1,11 +1,10 @@
 import { DAY_TOKENIZERS } from './dayTokenizers';
 import { joinTokens, mergeParts, type Phrase } from './phrases';
 import { REPEAT_TOKENIZERS } from './repeatTokenizers';
-import { resolveSchedule, type Schedule } from './resolveSchedule';
+import { endsBeforeRepeating, resolveSchedule, type Schedule } from './resolveSchedule';
 import { LENGTH_TOKENIZERS, TIME_TOKENIZERS } from './timeTokenizers';
 import { hasDay, TOKEN_MASK, type ScheduleContext, type ScheduleParts, type Token } from './tokens';
 import { isOrdinaryWord, selectSchedulePhrases } from './vetoes';
-import { WEEKDAY } from './vocabulary';
 import type { TextSpan } from '../text/search';
 import { maskSpans, sortSpans } from '../text/spans';
 import { toHalfWidth } from '../text/text';
@@ -22,18 +21,9 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
-/** Periods that say what a title is about, and not when it is due. */
-const TITLE_PERIOD = new RegExp(
-  [
-    // The object of the verb: "Plan next week on Friday".
-    "^(?:plan|review) (?:the|my|this) (?:day|week|month|year)(?![\\w'])",
-    "^plan (?:next (?:week|month|year)|tomorrow)(?![\\w'])",
-    // As the end of the repeat, these would leave one date: "Cook for next week every Sunday".
-    `\\b(?:for|prepare) (?:this|next) week(?= every (?:week|${WEEKDAY})(?: at\\b|\\s*(?:$|\\|)))`,
-    '\\b(?:for|prepare) (?:this|next) month(?= every month\\b)',
-  ].join('|'),
-  'g',
-);
+/** A period that is the object of the title's verb: "Plan next week on Friday". */
+const PLANNED_PERIOD =
+  /^(?:plan (?:next (?:week|month|year)|tomorrow)|(?:plan|review) (?:the|my|this) (?:day|week|month|year))(?![\w']| after (?:tomorrow|next))/;
 
 /** These words introduce something that may have a date of its own. */
 const NEW_SUBJECT = /\b(?:about|re|for|to|if|that|whether)\b/;
@@ -53,7 +43,7 @@ function normalizeText(text: string): string {
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replaceAll('’', "'")
     .replace(LITERAL_TEXT, maskText)
-    .replace(TITLE_PERIOD, maskText);
+    .replace(PLANNED_PERIOD, maskText);
 }
 
 function tokenizeText(text: string, context: ScheduleContext): Token[] {
@@ -97,6 +87,13 @@ function removeRepeatedFields(phrases: readonly Phrase[], text: string): Phrase[
   return kept;
 }
 
+/** In "Cook for next week every Sunday", the period belongs to the title and ends no repeat. */
+function findTitlePeriod(tokens: readonly Token[], statedParts: ScheduleParts): Token | undefined {
+  const firstToken = tokens.find(({ parts }) => parts.period ?? parts.rule);
+  const isPeriod = firstToken && !firstToken.parts.rule;
+  return isPeriod && endsBeforeRepeating(statedParts) ? firstToken : undefined;
+}
+
 /**
  * Reads one schedule from English `typedText`, such as "Team call every Tuesday at 8am", and ignores
  * `excludedSpans`. A phrase is read whole or not at all: the result is null if the text has no
@@ -121,6 +118,9 @@ export function parseSchedule(
   if (phraseTokens.every(({ parts }) => parts.durationMinutes ?? parts.length)) return null;
 
   const parts = phrases.map((phrase) => phrase.parts).reduce(mergeParts);
+  const titlePeriod = findTitlePeriod(phraseTokens, parts);
+  if (titlePeriod) return parseSchedule(typedText, context, [...excludedSpans, titlePeriod]);
+
   const schedule = resolveSchedule(parts, text, context);
   return schedule && { schedule, spans: phrases.map(({ start, end }) => ({ start, end })) };
 }

@@ -54,6 +54,12 @@ function getRepeatPeriod({ rule, period, weekday, dayOfMonth, date }: SchedulePa
   return rule && (weekday ?? dayOfMonth ?? date) === undefined ? period : undefined;
 }
 
+/** The period with which a repeat ends, unless it only says when the repeat starts. */
+function getEndPeriod(parts: ScheduleParts) {
+  const { isLowerBound, rule } = parts;
+  return isLowerBound || rule?.frequency === 'YEARLY' ? undefined : getRepeatPeriod(parts);
+}
+
 /** A repeat from "2 days before Friday" counts from a Friday that is at least 2 days from `today`. */
 function getSearchStart({ rule, offset }: ScheduleParts, today: LocalDate): LocalDate {
   if (!rule || !offset) return today;
@@ -84,12 +90,11 @@ function resolveFirstDate(
 
 /** Each end that `parts` state, as a date, or as null if it cannot be resolved. */
 function listEndDates(parts: ScheduleParts, firstDate: LocalDate): (LocalDate | null)[] {
-  const { until, length, isLowerBound, rule } = parts;
-  const period = isLowerBound || rule?.frequency === 'YEARLY' ? undefined : getRepeatPeriod(parts);
+  const { until, length } = parts;
   return [
     until && resolveDay(until, firstDate),
     length && addDays(addOffset(firstDate, length), -1),
-    period?.end,
+    getEndPeriod(parts)?.end,
   ].filter((date) => date !== undefined);
 }
 
@@ -141,6 +146,17 @@ function applyMonthEnd(parts: ScheduleParts): ScheduleParts {
   if (offset) return { ...parts, isUnsupported: true };
   const byMonth = isEachFebruary ? [FEBRUARY] : [];
   return { ...parts, rule: { ...rule, byMonth, byMonthDay: [LAST_DAY_OF_MONTH] } };
+}
+
+/** Whether a repeat would end with a period that holds at most one of its dates. */
+export function endsBeforeRepeating(statedParts: ScheduleParts): boolean {
+  const parts = applyInclusions(statedParts);
+  const period = getEndPeriod(parts);
+  if (!parts.rule || !period) return false;
+  const firstDate = findFirstOccurrence(parts.rule, period.start);
+  const nextDate =
+    firstDate && findNextOccurrenceDate(formatRule(parts.rule), firstDate, firstDate);
+  return !nextDate || nextDate > period.end;
 }
 
 /** Returns null if `statedParts` contradict each other, or state what a schedule cannot hold. */
