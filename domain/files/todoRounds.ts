@@ -8,7 +8,8 @@ import type { Id } from '../records/ids';
 import { insertRow, type Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
 import {
-  buildSuccessor,
+  buildMissingSuccessor,
+  findLaterRound,
   getSuccessorId,
   regenerateSuccessor,
   retractSuccessor,
@@ -30,10 +31,11 @@ export function findEarliestRound(firstId: Id, account: AccountIndex): Todo | un
 
 /** `first`, and the rounds that completing it and its successors has created. */
 export function listRounds(first: Todo, account: AccountIndex): Todo[] {
+  const findTodo = (id: Id) => account.findRow('todos', id);
   const rounds = [first];
   // Iterating over an array also visits the rounds that are added meanwhile.
   for (const round of rounds) {
-    const successor = round.done && round.rrule && account.findRow('todos', getSuccessorId(round));
+    const successor = round.done && round.rrule && findLaterRound(round, findTodo);
     if (successor) rounds.push(successor);
   }
   return rounds;
@@ -88,8 +90,8 @@ function planSuccessor(stored: Todo, updated: Todo, account: AccountIndex): Muta
   const findTodo = (id: Id) => account.findRow('todos', id);
   if (!updated.done_at) return stored.done ? retractSuccessor(stored, findTodo) : [];
   if (stored.done) return regenerateSuccessor(stored, updated, findTodo);
-  const successor = buildSuccessor(updated, updated.done_at);
-  return successor && !findTodo(successor.id) ? [insertRow('todos', successor)] : [];
+  const successor = buildMissingSuccessor(updated, updated.done_at, findTodo);
+  return successor ? [insertRow('todos', successor)] : [];
 }
 
 /**
@@ -120,8 +122,8 @@ export function* skipDoubledRounds(
     const round = isAddedTodo && findWrittenTodo(item.mutations, account);
     if (!round || round.done || !round.rrule || !isDoneById.has(round.id)) return item;
 
-    const successorId = getSuccessorId(round);
-    if (account.findRow('todos', successorId) && !isDoneById.has(successorId)) {
+    const laterRound = findLaterRound(round, (id) => account.findRow('todos', id));
+    if (laterRound && !isDoneById.has(laterRound.id)) {
       return skipItem(item, 'It has been done since, and its next round is here.');
     }
     const predecessorId = predecessorIds.get(round.id);

@@ -1,6 +1,7 @@
-import { completeRound } from './completeRound';
+import { completeRound, findReminderRound } from './completeRound';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
+import { buildSuccessor } from '../todos/actions';
 
 const todo = buildTodo({ due_date: '2027-01-05', due_time: '07:00', rrule: 'FREQ=WEEKLY' });
 
@@ -37,4 +38,11 @@ describe.each([
   test('completes the successor if the missed round was completed meanwhile', () => {
     expect(listOpenDatesAfter([['2027-01-05', '2027-01-11'], response])).toEqual(['2027-01-19']);
   });
+});
+
+test('a reminder opens its round although the one before it was deleted', () => {
+  const second = buildSuccessor(todo, resolveInstant('2027-01-05', '19:00'));
+  const third = buildSuccessor(second, resolveInstant('2027-01-12', '19:00'));
+  const findTodo = (id) => (id === third.id ? third : undefined);
+  expect(findReminderRound({ ...todo, done: true }, '2027-01-19', findTodo)).toBe(third);
 });

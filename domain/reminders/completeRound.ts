@@ -2,7 +2,7 @@ import type { Instant } from '../dates/instant';
 import { addDays, type LocalDate } from '../dates/localDate';
 import type { Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
-import { completeTodo, getSuccessorId, type FindTodo } from '../todos/actions';
+import { completeTodo, findLaterRound, type FindTodo } from '../todos/actions';
 import { findNextRound, isLaterRound, listFollowingDates } from '../todos/schedule';
 
 // A reminder for a following date has the id of the round that was open when it was scheduled,
@@ -11,7 +11,7 @@ import { findNextRound, isLaterRound, listFollowingDates } from '../todos/schedu
 /** The round that the reminder of `todo` for `date` opens: never an earlier one that is done. */
 export function findReminderRound(todo: Todo, date: LocalDate, findTodo: FindTodo): Todo {
   const isEarlierRound = todo.done && (todo.due_date ?? date) < date;
-  const successor = isEarlierRound && findTodo(getSuccessorId(todo));
+  const successor = isEarlierRound && findLaterRound(todo, findTodo);
   return successor ? findReminderRound(successor, date, findTodo) : todo;
 }
 
@@ -29,7 +29,7 @@ export function completeRound(
     return completeTodo({ ...todo, ...findNextRound(todo, addDays(date, -1)) }, now, findTodo);
   }
 
-  const successor = findTodo(getSuccessorId(todo));
+  const successor = findLaterRound(todo, findTodo);
   return successor?.due_date && successor.due_date <= date
     ? completeRound(successor, date, now, findTodo)
     : [];

@@ -4,6 +4,7 @@ import {
   buildSuccessor,
   completeTodo,
   hasTouchedSuccessor,
+  isLastOpenRound,
   regenerateSuccessor,
   reopenTodo,
   rescheduleTodo,
@@ -19,6 +20,9 @@ import { buildRule, createChoices } from '../recurrence/choices';
 
 const getNoon = (date) => resolveInstant(date, '12:00');
 const findNoTodo = () => undefined;
+function createFinder(...todos) {
+  return (id) => todos.find((todo) => todo?.id === id);
+}
 const applyReschedule = (todo, date) => ({ ...todo, ...rescheduleTodo(todo, date).patch });
 const findNextDate = (todo, completedOn) => buildSuccessor(todo, getNoon(completedOn)).due_date;
 
@@ -62,7 +66,9 @@ describe('completeTodo', () => {
 
   test('an existing successor is not overwritten', () => {
     const successor = buildSuccessor(repeating, NOW);
-    expect(completeTodo(repeating, NOW, () => successor)).toEqual([buildCompletion(repeating)]);
+    expect(completeTodo(repeating, NOW, createFinder(successor))).toEqual([
+      buildCompletion(repeating),
+    ]);
   });
 });
 
@@ -136,13 +142,13 @@ describe('reopenTodo', () => {
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
 
   test('an untouched successor is deleted', () => {
-    const [, removal] = reopenTodo(doneTodo, () => successor);
+    const [, removal] = reopenTodo(doneTodo, createFinder(successor));
     expect(removal).toMatchObject(retractRow('todos', successor.id));
   });
 
   test('a successor is untouched whichever device’s completion date won', () => {
     const mergedTodo = { ...doneTodo, done_at: getNoon('2027-02-14') };
-    expect(hasTouchedSuccessor(mergedTodo, () => successor)).toBe(false);
+    expect(hasTouchedSuccessor(mergedTodo, createFinder(successor))).toBe(false);
   });
 
   test.each([
@@ -152,20 +158,53 @@ describe('reopenTodo', () => {
     { list_id: randomUUID() },
     { checklist: [{ ...step, done: true }] },
   ])('a successor with a changed field is kept (%#)', (changes) => {
-    expect(reopenTodo(doneTodo, () => ({ ...successor, ...changes }))).toEqual([reopening]);
+    expect(reopenTodo(doneTodo, createFinder({ ...successor, ...changes }))).toEqual([reopening]);
   });
 
   test('a successor is untouched after an edit of the done round', () => {
-    expect(hasTouchedSuccessor({ ...doneTodo, title: 'Edited' }, () => successor)).toBe(false);
+    expect(hasTouchedSuccessor({ ...doneTodo, title: 'Edited' }, createFinder(successor))).toBe(
+      false,
+    );
   });
 
   test('a successor without a hash is compared with the done round', () => {
     const releasedSuccessor = { ...successor, generated_hash: null };
-    expect(hasTouchedSuccessor(doneTodo, () => releasedSuccessor)).toBe(false);
+    expect(hasTouchedSuccessor(doneTodo, createFinder(releasedSuccessor))).toBe(false);
   });
 
   test('a completed successor is kept', () => {
-    expect(reopenTodo(doneTodo, () => ({ ...successor, done: true }))).toEqual([reopening]);
+    expect(reopenTodo(doneTodo, createFinder({ ...successor, done: true }))).toEqual([reopening]);
+  });
+});
+
+describe('a round that has later rounds', () => {
+  const rounds = [buildRepeatingTodo('DAILY', TODAY)];
+  while (rounds.length < 5) rounds.push(buildSuccessor(rounds.at(-1), NOW));
+  const [first, second, third] = rounds;
+  const doneFirst = { ...first, done: true, done_at: NOW };
+
+  describe.each([1, 3])('after %d deleted ones', (deletedCount) => {
+    const findTodo = createFinder(rounds[deletedCount + 1]);
+
+    test('gets no successor by a completion', () => {
+      expect(completeTodo(first, NOW, findTodo)).toMatchObject([{ id: first.id }]);
+    });
+
+    test('gets no successor by a new repeat', () => {
+      expect(regenerateSuccessor({ ...doneFirst, rrule: null }, doneFirst, findTodo)).toEqual([]);
+    });
+
+    test('does not continue the repeat', () => {
+      expect(isLastOpenRound(first, findTodo)).toBe(false);
+    });
+
+    test('is known to leave a later round when it is reopened', () => {
+      expect(hasTouchedSuccessor(doneFirst, findTodo)).toBe(true);
+    });
+  });
+
+  test('keeps a reopened successor that has a successor', () => {
+    expect(reopenTodo(doneFirst, createFinder(second, third))).toMatchObject([{ id: first.id }]);
   });
 });
 
@@ -275,7 +314,7 @@ describe('reviseSuccessor', () => {
   test('leaves the next round untouched', () => {
     const edited = { ...round, note: 'Ask first' };
     const [{ patch }] = reviseSuccessor(round, edited, NOW);
-    expect(hasTouchedSuccessor(edited, () => ({ ...successor, ...patch }))).toBe(false);
+    expect(hasTouchedSuccessor(edited, createFinder({ ...successor, ...patch }))).toBe(false);
   });
 
   test('retracts the next round of a removed repeat', () => {
@@ -298,15 +337,15 @@ describe('regenerateSuccessor', () => {
   });
 
   test('retracts the successor when the repeat is removed', () => {
-    expect(regenerateSuccessor(daily, single, () => successor)).toEqual([
+    expect(regenerateSuccessor(daily, single, createFinder(successor))).toEqual([
       retractRow('todos', successor.id),
     ]);
   });
 
   test('gives the successor a new repeat, and leaves it untouched', () => {
-    const [{ patch }] = regenerateSuccessor(daily, weekly, () => successor);
+    const [{ patch }] = regenerateSuccessor(daily, weekly, createFinder(successor));
     expect(patch).toMatchObject({ due_date: '2027-02-17', rrule: 'FREQ=WEEKLY' });
-    expect(hasTouchedSuccessor(weekly, () => ({ ...successor, ...patch }))).toBe(false);
+    expect(hasTouchedSuccessor(weekly, createFinder({ ...successor, ...patch }))).toBe(false);
   });
 
   test.each([
@@ -314,6 +353,6 @@ describe('regenerateSuccessor', () => {
     ['an edited successor', weekly, { ...successor, priority: 'high' }],
     ['a deleted successor', weekly, undefined],
   ])('changes nothing for %s', (_case, edited, storedSuccessor) => {
-    expect(regenerateSuccessor(daily, edited, () => storedSuccessor)).toEqual([]);
+    expect(regenerateSuccessor(daily, edited, createFinder(storedSuccessor))).toEqual([]);
   });
 });

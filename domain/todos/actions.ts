@@ -17,12 +17,35 @@ export type FindTodo = (id: Id) => Todo | undefined;
 
 const REPEAT_FIELDS = ['due_date', 'rrule', 'repeat_from'] as const;
 
+/** Rounds are linked only by their ids, so the search past deleted ones needs a limit. */
+const MAX_ROUND_DISTANCE = 10;
+
+const laterRoundIdsCache = new WeakMap<Todo, Id[]>();
+
 /**
  * Depends on no date, so devices that complete a round on different days, or complete a different
  * number of rounds, extend the same chain.
  */
 export function getSuccessorId(todo: Pick<Todo, 'id'>): Id {
   return deriveId(todo.id, 'successor');
+}
+
+function listLaterRoundIds(todo: Todo): Id[] {
+  let ids = laterRoundIdsCache.get(todo);
+  if (!ids) {
+    ids = [];
+    while (ids.length < MAX_ROUND_DISTANCE) ids.push(getSuccessorId({ id: ids.at(-1) ?? todo.id }));
+    laterRoundIdsCache.set(todo, ids);
+  }
+  return ids;
+}
+
+/** The successor of `todo` or, if the user deleted that, the nearest round after it. */
+export function findLaterRound(todo: Todo, findTodo: FindTodo): Todo | undefined {
+  const successor = findTodo(getSuccessorId(todo));
+  if (successor || todo.rrule === null) return successor;
+  const id = listLaterRoundIds(todo).find((laterId) => findTodo(laterId));
+  return id ? findTodo(id) : undefined;
 }
 
 function resetChecklist(todo: Todo): Todo['checklist'] {
@@ -46,14 +69,18 @@ export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
   return { ...successor, generated_hash: buildGeneratedHash(successor) };
 }
 
-/** Idempotent. A successor that already exists is left as it is. */
+/** Like `buildSuccessor`, but also null if `todo` already has a later round. */
+export function buildMissingSuccessor(todo: Todo, now: Instant, findTodo: FindTodo): Todo | null {
+  return findLaterRound(todo, findTodo) ? null : buildSuccessor(todo, now);
+}
+
+/** Idempotent. A later round that already exists is left as it is. */
 export function completeTodo(todo: Todo, now: Instant, findTodo: FindTodo): Mutation[] {
   if (todo.done) return [];
 
   const completion = updateRow('todos', todo.id, { done: true, done_at: now });
-  const successor = buildSuccessor(todo, now);
-  if (!successor || findTodo(successor.id)) return [completion];
-  return [completion, insertRow('todos', successor)];
+  const successor = buildMissingSuccessor(todo, now, findTodo);
+  return successor ? [completion, insertRow('todos', successor)] : [completion];
 }
 
 /**
@@ -91,15 +118,21 @@ function isUntouched(successor: Todo, todo: Todo): boolean {
   return generated !== null && hashRound({ ...successor, checklist }) === hashRound(generated);
 }
 
-/** Whether a repeat continues from `todo`. A reopened round can have a later one. */
-export function isLastOpenRound(todo: Todo, findTodo: FindTodo): boolean {
-  return todo.rrule !== null && !todo.done && !findTodo(getSuccessorId(todo));
+/** The successor of `todo`, unless it has been edited or completed, or has a later round itself. */
+function findUntouchedSuccessor(todo: Todo, findTodo: FindTodo): Todo | undefined {
+  const successor = findTodo(getSuccessorId(todo));
+  if (!successor || !isUntouched(successor, todo)) return undefined;
+  return findLaterRound(successor, findTodo) ? undefined : successor;
 }
 
-/** Whether reopening `todo` leaves its successor in place. */
+/** Whether a repeat continues from `todo`. A reopened round can have a later one. */
+export function isLastOpenRound(todo: Todo, findTodo: FindTodo): boolean {
+  return todo.rrule !== null && !todo.done && !findLaterRound(todo, findTodo);
+}
+
+/** Whether reopening `todo` leaves a later round in place. */
 export function hasTouchedSuccessor(todo: Todo, findTodo: FindTodo): boolean {
-  const successor = findTodo(getSuccessorId(todo));
-  return successor !== undefined && !isUntouched(successor, todo);
+  return findLaterRound(todo, findTodo) !== undefined && !findUntouchedSuccessor(todo, findTodo);
 }
 
 /**
@@ -112,17 +145,19 @@ export function regenerateSuccessor(before: Todo, after: Todo, findTodo: FindTod
   const revised = buildSuccessor(after, after.done_at);
   if (REPEAT_FIELDS.every((field) => generated?.[field] === revised?.[field])) return [];
 
-  const successor = findTodo(getSuccessorId(after));
-  if (!successor) return revised && !generated ? [insertRow('todos', revised)] : [];
-  if (!isUntouched(successor, before)) return [];
+  if (!findLaterRound(after, findTodo)) {
+    return revised && !generated ? [insertRow('todos', revised)] : [];
+  }
+  const successor = findUntouchedSuccessor(before, findTodo);
+  if (!successor) return [];
   if (!revised) return [retractRow('todos', successor.id)];
   return [buildEditMutation('todos', successor, { ...revised, sort_key: successor.sort_key })];
 }
 
 /** Leaves a successor that has been edited, moved or completed. */
 export function retractSuccessor(todo: Todo, findTodo: FindTodo): Mutation[] {
-  const successor = findTodo(getSuccessorId(todo));
-  return successor && isUntouched(successor, todo) ? [retractRow('todos', successor.id)] : [];
+  const successor = findUntouchedSuccessor(todo, findTodo);
+  return successor ? [retractRow('todos', successor.id)] : [];
 }
 
 export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {

@@ -218,7 +218,8 @@ test('a next round is still untouched after its list has joined another', () => 
   const todo = buildTodo({ list_id: list.id, due_date: '2027-01-08', rrule: 'FREQ=DAILY' });
   accountA.addRows({ todo_lists: [list], todos: [buildSuccessor(todo, todo.created_at)] });
   const { todos } = restoreInto(accountB.addRows({ todo_lists: [buildTodoList()] }), accountA);
-  expect(hasTouchedSuccessor(todo, () => todos[0])).toBe(false);
+  const findTodo = (id) => todos.find((row) => row.id === id);
+  expect(hasTouchedSuccessor(todo, findTodo)).toBe(false);
 });
 
 test('a restore counts lists that share a name as one, and keeps both rows', () => {

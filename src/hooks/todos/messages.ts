@@ -11,7 +11,7 @@ import { fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from '@domain/dates/l
 import type { Todo } from '@domain/records/types';
 import { truncateText } from '@domain/text/text';
 import {
-  buildSuccessor,
+  buildMissingSuccessor,
   findRoundAfterSkip,
   hasTouchedSuccessor,
   type FindTodo,
@@ -63,8 +63,8 @@ export function describeCompletedTodos(
   findTodo: FindTodo,
 ): string {
   const [todo] = todos;
-  const successor = todo && todos.length === 1 ? buildSuccessor(todo, now) : null;
-  const nextDate = successor && !findTodo(successor.id) ? successor.due_date : null;
+  const successor = todo && todos.length === 1 ? buildMissingSuccessor(todo, now, findTodo) : null;
+  const nextDate = successor?.due_date;
   const message = `${describeSubject(todos)} completed`;
   if (!nextDate) return message;
   return `${message}. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
