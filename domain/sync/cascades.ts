@@ -73,6 +73,7 @@ function cascadeFromParent(
   if (link.onDelete === 'cascade') {
     const details = {
       cascaded_from: parent.id,
+      import_id: parent.state.import_id,
       work_stamp: getSubtreeWorkStamp(workingSet, child),
     };
     return buildTombstone(child, parent.state.stamp, details);

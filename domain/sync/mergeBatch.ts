@@ -3,6 +3,7 @@ import { hashText, includesDiaryText } from './diaryVersions';
 import {
   buildDeletion,
   detachFromImport,
+  detachFromUndoneParent,
   getSubtreeWorkStamp,
   mergeDelete,
   omitImportedTexts,
@@ -109,6 +110,7 @@ export function* mergeBatch(
 
   function handleUpsert(op: ValidUpsertOp): void {
     detachFromImport(workingSet, op);
+    detachFromUndoneParent(workingSet, op);
     if (!context.isAccountFull) revivals.reviveRows(op);
     const { message } = applyUpsert(workingSet, op, context);
     if (message) rejected.push({ id: op.id, message });

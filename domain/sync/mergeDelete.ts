@@ -18,7 +18,7 @@ import {
   raiseStamps,
   UNWRITTEN_STAMP,
 } from './stamps';
-import { buildTombstone, getUpdatedAt, getWorkStamp, type SyncRecord } from './syncRecord';
+import { buildTombstone, getUpdatedAt, getWorkStamp, listOwnerKeys, type SyncRecord } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import { listForeignKeys } from '../records/tables';
@@ -151,6 +151,22 @@ export function detachFromImport(workingSet: WorkingSet, op: ValidUpsertOp): voi
     ...record,
     state: { ...record.state, line_stamps, import_id: undefined },
   });
+}
+
+/**
+ * A parent that is imported again after an Undo starts without the rows that the Undo cascaded to.
+ * Their tombstones then stand by themselves, so that no device's copy replaces them.
+ */
+export function detachFromUndoneParent(workingSet: WorkingSet, op: ValidUpsertOp): void {
+  const record = workingSet.getRecord(getOpKey(op));
+  if (!record || record.row || !record.state.import_id) return;
+
+  const { cascaded_from, stamp, import_id } = record.state;
+  const parentKey = listOwnerKeys(op.table, op.payload).find(({ id }) => id === cascaded_from);
+  const parent = parentKey && workingSet.getRecord(parentKey);
+  if (parent?.row && parent.state.import_id) {
+    workingSet.writeRecord(buildTombstone(record, stamp, { import_id }));
+  }
 }
 
 /** The Undo of an import takes its text out of a diary entry that stays for a user's text or mood. */

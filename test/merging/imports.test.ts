@@ -1,4 +1,4 @@
-import { putRow, updateRow } from '@domain/records/mutations';
+import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { findOrCreateList } from '@domain/todos/namedLists';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
@@ -200,6 +200,60 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     await group.reconnect(order);
 
     expect(deviceA.listRows('events')).toMatchObject([{ note: 'Apron' }]);
+  });
+});
+
+describe('an older backup that is restored after a newer one', () => {
+  let olderBackup, newerImportId;
+
+  async function restoreBackup(backup) {
+    const { importId } = getImporter(deviceA).importFile(backup);
+    await group.reconnect([0, 1]);
+    return importId;
+  }
+
+  beforeEach(async () => {
+    const source = new ImportAccount();
+    const [olderFile, newerFile] = [
+      ['2027-01-04,2,Nouns'],
+      ['2027-01-05,2,', '2027-01-04,2,Verbs'],
+    ].map((entries) => buildLoopZip([{ name: 'Vocab', entries }]));
+    source.importFile(olderFile);
+    olderBackup = source.exportFile('backup');
+    source.importFile(newerFile);
+    newerImportId = await restoreBackup(source.exportFile('backup'));
+  });
+
+  describe.each([true, false])('was undone (and pulled by another device: %s)', (isPulled) => {
+    let olderImportId;
+
+    beforeEach(async () => {
+      getImporter(deviceA).undoImport(newerImportId);
+      await (isPulled ? group.reconnect([0, 1]) : group.sync(deviceA));
+      olderImportId = await restoreBackup(olderBackup);
+    });
+
+    test('regains no newer check', () => {
+      expect(deviceA.listRows('routine_checks')).toMatchObject([{ date: '2027-01-04' }]);
+    });
+
+    test('regains no newer note', () => {
+      expect(deviceA.listRows('routine_days')).toMatchObject([{ note: 'Nouns' }]);
+    });
+
+    test('is undone whole', async () => {
+      getImporter(deviceA).undoImport(olderImportId);
+      await group.reconnect([0, 1]);
+      expect(deviceB.listRows('routines')).toEqual([]);
+    });
+  });
+
+  test('regains the newer checks of a routine that a user deleted', async () => {
+    group.commit(deviceA, deleteRow('routines', deviceA.listRows('routines')[0].id));
+    await group.reconnect([0, 1]);
+    await restoreBackup(olderBackup);
+
+    expect(deviceB.listRows('routine_checks')).toHaveLength(2);
   });
 });
 
