@@ -1,9 +1,10 @@
 import { generateKeyBetween } from 'fractional-indexing';
 
+import type { AccountIndex } from './AccountIndex';
 import { matchByCreationTime, matchEditedItems, type FileItem } from './editedItems';
 import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
 import type { ImportSource } from './importSources';
-import { planItem, skipItem } from './planItem';
+import { planItem, skipItem, type ItemLabel } from './planItem';
 import { createSnapshot, type BaseHints, type Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, runSubtask, type Task } from './task';
@@ -151,12 +152,41 @@ function omitIgnoredDifferences(
 /** `id` is that of the imported to-do, and `stored` the round of it that the file describes. */
 type TodoTarget = { key: string; id: Id; title: string; stored?: Todo; snapshot?: Snapshot };
 
-/** The fields of `todo` that merge into its target, and what to record and presume beside them. */
-function buildCarriedValues(
+/** An exported to-do keeps `exportedId` in any account, because its next round's id derives from it. */
+function claimTodoId(item: FileItem, exportedId: Id | undefined, account: AccountIndex): Id {
+  if (exportedId && account.findRow('todos', exportedId)) return exportedId;
+  const content = { title: item.title, due_date: item.fields.due_date ?? null };
+  return account.claimItemId('todos', item.key, content, item.releasedKeys, exportedId);
+}
+
+function findTarget(
   todo: SourceTodo,
-  { key, id, title, stored, snapshot }: TodoTarget,
-  { account }: PlanContext,
-) {
+  { key, title }: FileItem,
+  id: Id,
+  account: AccountIndex,
+): TodoTarget {
+  const snapshot = account.findSource(key)?.snapshots[id];
+  const isOpenRepeat = snapshot?.rrule && !todo.fields.done && !todo.exportedId;
+  const firstRound = isOpenRepeat ? findEarliestRound(id, account) : account.findRow('todos', id);
+  const stored = firstRound && findDescribedRound(todo, firstRound, snapshot, account);
+  return { key, id, title, stored, snapshot };
+}
+
+/** Whether the file's due date is that of an earlier or a later round than `stored`. */
+function isDueDateOfOtherRound(
+  fields: SourceTodo['fields'],
+  { id, stored, snapshot }: TodoTarget,
+): boolean {
+  if (!stored) return false;
+  // A round that was completed only here has a successor, so the file's later date is not its own.
+  const isDoneOnlyHere = stored.done && !fields.done && !snapshot?.done;
+  if (isDoneOnlyHere && stored.rrule !== null) return true;
+  return stored.id !== id && Boolean(fields.due_date && fields.due_date <= (stored.due_date ?? ''));
+}
+
+/** The fields of `todo` that merge into its target, and what to record and presume beside them. */
+function buildCarriedValues(todo: SourceTodo, target: TodoTarget, { account }: PlanContext) {
+  const { key, id, title, stored, snapshot } = target;
   const { checklist, paragraphs } = fitSteps(todo, id, stored?.checklist ?? []);
   const links = resolveLinks(todo, stored, snapshot);
   const noteParagraphs = [...todo.paragraphs, ...links.paragraphs, ...paragraphs];
@@ -172,15 +202,39 @@ function buildCarriedValues(
   if (todo.createdAt) initialSnapshot.creation_time = todo.createdAt;
   const content = { id, title, note, checklist };
   const fields = { ...todo.fields, ...rescheduledFields, ...links.fields, ...content };
-  // A round that was completed only here has a successor, so the file's later date is not its own.
-  const isDoneOnlyHere = stored?.done && !fields.done && !snapshot?.done;
-  const isPastRound =
-    stored?.id !== id && fields.due_date && fields.due_date <= (stored?.due_date ?? '');
-  if ((isDoneOnlyHere && stored.rrule !== null) || isPastRound) fields.due_date = undefined;
+  if (isDueDateOfOtherRound(fields, target)) fields.due_date = undefined;
   fields.series_date = fields.due_date === undefined ? undefined : (fields.series_date ?? null);
 
   const baseHints = getBaseHints(todo, snapshot, isRescheduled && stored?.id !== id);
   return { fields, initialSnapshot, baseHints };
+}
+
+function buildLabel({ initialFields, fields }: SourceTodo, title: string): ItemLabel {
+  const { due_date = null, due_time = null, rrule = null } = { ...initialFields, ...fields };
+  const schedule = { startTime: due_time, endTime: null, rrule };
+  return { table: 'todos', title, date: due_date, schedule };
+}
+
+function skipBlankTodo(todo: SourceTodo): PlanItem {
+  const label = { ...buildLabel(todo, 'Untitled'), schedule: undefined };
+  return skipItem(label, 'It has no title or note.');
+}
+
+function planTodo(
+  todo: SourceTodo,
+  target: TodoTarget,
+  sortKey: string,
+  context: PlanContext,
+): PlanItem {
+  const { key, id, title, stored, snapshot } = target;
+  const { adaptations, modifiedAt } = todo;
+  const { fields, ...baseValues } = buildCarriedValues(todo, target, context);
+  const label = buildLabel(todo, title);
+  const initialFields = { ...todo.initialFields, due_date: label.date, sort_key: sortKey };
+  const rows = [{ table: 'todos' as const, fields, initialFields }];
+  const shownRows = stored && new Map([[id, omitIgnoredDifferences(stored, todo, snapshot)]]);
+  const item = { key, id, label, rows, shownRows, adaptations, modifiedAt, ...baseValues };
+  return planItem(item, context);
 }
 
 /** The titles of the open repeats that a file adds. Each can be the next round of a done to-do. */
@@ -217,44 +271,24 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
   );
   const newRepeatTitles = new Set(listNewRepeatTitles(todos, context));
 
+  /** Whether the file itself holds the round that follows `stored`, or says that there is none. */
+  function describesSuccessor({ fields, isSingleRound, title }: SourceTodo, stored: Todo): boolean {
+    if (isDoneById.has(getSuccessorId(stored))) return true;
+    return Boolean(fields.done) && (!isSingleRound || newRepeatTitles.has(title));
+  }
+
   const planning = mapItems(todos, (todo) => {
-    const { adaptations } = todo;
-    const values = { ...todo.initialFields, ...todo.fields };
-    const { due_date = null, due_time = null, rrule = null } = values;
-    const identity = identifyTodo(todo, keyCounts);
-    if (!identity) {
-      const label = { table: 'todos' as const, title: 'Untitled', date: due_date };
-      return skipItem(label, 'It has no title or note.');
-    }
+    const fileItem = identifyTodo(todo, keyCounts);
+    if (!fileItem) return skipBlankTodo(todo);
 
-    const { key, title, releasedKeys } = identity;
-    // An exported to-do keeps its id in any account, because the id of its next round derives from it.
-    const exportedId = keyCounts.get(todo.key) === 1 ? todo.exportedId : undefined;
-    const id =
-      exportedId && account.findRow('todos', exportedId)
-        ? exportedId
-        : account.claimItemId('todos', key, { title, due_date }, releasedKeys, exportedId);
-
-    const snapshot = account.findSource(key)?.snapshots[id];
-    const isOpenRepeat = snapshot?.rrule && !todo.fields.done && !todo.exportedId;
-    const firstRound = isOpenRepeat ? findEarliestRound(id, account) : account.findRow('todos', id);
-    const stored = firstRound && findDescribedRound(todo, firstRound, snapshot, account);
-    const target = { key, id, title, stored, snapshot };
-    const { fields, initialSnapshot, baseHints } = buildCarriedValues(todo, target, context);
-
+    const isFirstOfKey = keyCounts.get(todo.key) === 1;
+    const id = claimTodoId(fileItem, isFirstOfKey ? todo.exportedId : undefined, account);
+    const target = findTarget(todo, fileItem, id, account);
     sortKey = generateKeyBetween(sortKey, null);
-    const initialFields = { ...todo.initialFields, due_date, sort_key: sortKey };
-    const schedule = { startTime: due_time, endTime: null, rrule };
-    const label = { table: 'todos' as const, title, date: due_date, schedule };
-    const rows = [{ table: 'todos' as const, fields, initialFields }];
-    const shownRows = stored && new Map([[id, omitIgnoredDifferences(stored, todo, snapshot)]]);
-    const source = { key, id, label, rows, adaptations, initialSnapshot, baseHints, shownRows };
-    const item = planItem({ ...source, modifiedAt: todo.modifiedAt }, context);
-    if (!stored || item.outcome !== 'changed') return item;
+    const item = planTodo(todo, target, sortKey, context);
 
-    const hasOwnSuccessor = fields.done && newRepeatTitles.has(todo.title);
-    const endsRepeat = fields.done && !todo.isSingleRound;
-    if (hasOwnSuccessor || endsRepeat || isDoneById.has(getSuccessorId(stored))) return item;
+    const { stored } = target;
+    if (!stored || item.outcome !== 'changed' || describesSuccessor(todo, stored)) return item;
     return addSuccessorChanges(item, stored, account);
   });
   const items = yield* runSubtask(0, 0.95, planning);

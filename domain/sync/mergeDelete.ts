@@ -18,7 +18,13 @@ import {
   raiseStamps,
   UNWRITTEN_STAMP,
 } from './stamps';
-import { buildTombstone, getUpdatedAt, getWorkStamp, listOwnerKeys, type SyncRecord } from './syncRecord';
+import {
+  buildTombstone,
+  getUpdatedAt,
+  getWorkStamp,
+  listOwnerKeys,
+  type SyncRecord,
+} from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
 import { listForeignKeys } from '../records/tables';
