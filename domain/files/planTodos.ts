@@ -141,7 +141,8 @@ function omitIgnoredDifferences(
   { fields }: SourceTodo,
   snapshot: Snapshot | undefined,
 ): Todo {
-  const isDoneInBoth = stored.done && fields.done && !snapshot?.done;
+  const hasNewTime = snapshot?.done && snapshot.done_at !== hashValue(fields.done_at ?? null);
+  const isDoneInBoth = stored.done && fields.done && !hasNewTime;
   return {
     ...stored,
     series_date: stored.rrule && stored.series_date,

@@ -65,7 +65,10 @@ export function matchesSnapshot(table: TableName, row: Row, snapshot?: Snapshot)
 export type BaseHints = {
   /** The fields whose base is their default. */
   unreadFields?: readonly string[];
-  /** Whether the file can hold every value, so that a default in it is no mere omission. */
+  /**
+   * Whether the file is an export of the row, whose every value can be an edit: also a default, or
+   * the value that the base has.
+   */
   isExhaustive?: boolean;
 };
 
@@ -113,7 +116,8 @@ export function mergeRow(
   for (const field of fields) {
     if (dequal(current[field], incoming[field])) continue;
     const hasBase = base !== undefined || unreadFields.includes(field);
-    if ((hasBase || !isExhaustive) && !differsFromBase(incoming, field)) continue;
+    const isChangedInFile = differsFromBase(incoming, field);
+    if (!isChangedInFile && !isExhaustive) continue;
     const group = listWrittenFields(table, incoming, [field]).filter((member) =>
       fields.includes(member),
     );
@@ -121,7 +125,7 @@ export function mergeRow(
 
     if (hasBase && !group.some((member) => differsFromBase(current, member))) {
       Object.assign(patch, pickFields(incoming, group));
-    } else if (base && hasParts) {
+    } else if (base && hasParts && isChangedInFile) {
       patch[field] = mergeParts(table, field, versions);
     } else if (!(hasParts && containsText(current[field], incoming[field]))) {
       Object.assign(conflicts, pickFields(incoming, group));

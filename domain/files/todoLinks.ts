@@ -28,6 +28,7 @@ export function resolveLinks(
     if (stored && idDigest && snapshot[nameField] === nameDigest) {
       resolved.snapshot[nameField] = nameDigest;
       resolved.snapshot[field] = idDigest;
+      resolved.fields[field] = matchingIds.find((id) => hashValue(id) === idDigest);
     } else if (preferredId) {
       resolved.snapshot[nameField] = nameDigest;
       resolved.fields[field] = matchingIds.find((id) => id === stored?.[field]) ?? preferredId;

@@ -100,6 +100,15 @@ describe('the export, in another account', () => {
     expect(todos).toMatchObject([{ list_id: todo_lists[0].id }, { list_id: null }]);
   });
 
+  test('never conflicts over the time at which each side completed a to-do', () => {
+    const buildAccount = (done_at) =>
+      new ImportAccount().addRows({ todos: [{ ...todo, rrule: null, done: true, done_at }] });
+    const text = buildAccount('2026-11-15T12:00:00.000Z').exportFile('to-dos');
+    const target = buildAccount('2026-11-16T12:00:00.000Z');
+    target.importFile(text);
+    expect(target.planFile(text).items).toMatchObject([{ outcome: 'unchanged' }]);
+  });
+
   test('has a next round that reopening removes', () => {
     const source = new ImportAccount().addRows({ todos: [todo] });
     source.commit(completeTodo(todo, '2026-11-15T12:00:00.000Z', () => undefined));
@@ -135,6 +144,42 @@ describe('the export, edited and imported into its own account', () => {
     expect(account.planFile(account.exportFile('to-dos')).items).toMatchObject([
       { outcome: 'unchanged' },
     ]);
+  });
+});
+
+describe('an exported cell that has its last imported value again', () => {
+  const [home, work] = ['Home', 'Work'].map((title) => buildTodoList({ title }));
+  const step = { id: randomUUID(), title: 'Hours', done: false };
+  const todo = buildTodo({ due_date: '2027-02-02', list_id: home.id, checklist: [step] });
+
+  function importAndEdit(edit) {
+    const account = new ImportAccount().addRows({ todo_lists: [home, work], todos: [todo] });
+    const text = account.exportFile('to-dos');
+    account.importFile(text);
+    account.commit([updateRow('todos', todo.id, edit)]);
+    return { account, text };
+  }
+
+  describe.each([
+    ['due_date', '2027-03-03'],
+    ['priority', 'high'],
+    ['list_id', work.id],
+    ['checklist', [{ ...step, done: true }]],
+  ])('for %s', (field, value) => {
+    test('is offered', () => {
+      const { account, text } = importAndEdit({ [field]: value });
+      expect(account.planFile(text).items.at(-1)).toMatchObject({
+        outcome: 'skipped',
+        isConflict: true,
+      });
+    });
+
+    test('applies if the user prefers the file', () => {
+      const { account, text } = importAndEdit({ [field]: value });
+      expect(account.importFile(text, { prefersFile: true }).todos).toMatchObject([
+        { [field]: todo[field] },
+      ]);
+    });
   });
 });
 
