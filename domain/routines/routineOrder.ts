@@ -1,5 +1,6 @@
 import { generateNKeysBetween } from 'fractional-indexing';
 
+import { toInstant, type Instant } from '../dates/instant';
 import { updateRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
 import { compareStrings } from '../text/text';
@@ -15,6 +16,11 @@ export function compareRoutineOrder(left: RoutineEntry, right: RoutineEntry): nu
     compareStrings(left.goal.id, right.goal.id) ||
     compareStrings(left.routine.created_at, right.routine.created_at)
   );
+}
+
+/** The `created_at` of the routine at `index` of several created at `now`, which keeps their order. */
+export function getOrderedCreationInstant(now: Instant, index: number): Instant {
+  return toInstant(Date.parse(now) + index);
 }
 
 /** Moves one of `routines`, which are in display order, and writes the sort keys that change. */

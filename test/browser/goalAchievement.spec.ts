@@ -105,6 +105,27 @@ test('still lists a carried-on routine that ends before the closing day', async 
   await expect(page.getByText('From 8 Jan: Finish a marathon')).toBeVisible();
 });
 
+test('carried-on routines keep their order on Today', async ({ page, account, goal }) => {
+  const routine = buildRoutine({ goal_id: goal.id, title: 'Core' });
+  await account.client.pushRows({
+    routines: [{ ...routine, created_at: `${TODAY}T08:00:00.000Z` }],
+  });
+  await page.reload();
+  await page.clock.setFixedTime(`${TODAY}T10:00:00Z`);
+  await getButton(page, 'Mark as achieved').click();
+  for (const title of ['Easy run', 'Core']) {
+    await getButton(page, `Carry on ${title}`).click();
+    await chooseOption(page, 'Carry on under', 'Finish a marathon');
+  }
+  await getButton(page, 'Save as achieved').click();
+  await expect.poll(() => account.client.readRows('routines')).toHaveLength(4);
+  await page.clock.setFixedTime('2027-01-08T10:00:00Z');
+  await page.goto('/');
+
+  const rows = page.getByRole('group', { name: 'Due routines' }).getByText(/^(Easy run|Core)$/);
+  await expect(rows).toHaveText(['Easy run', 'Core']);
+});
+
 test('a continued routine follows a closing day that is set back', async ({ page, account }) => {
   await getButton(page, 'Mark as achieved').click();
   await getButton(page, 'Carry on Easy run').click();

@@ -22,6 +22,7 @@ import { getGoalTarget, type GoalTarget } from '@domain/progress/amountProgress'
 import type { GoalStatus } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
 import type { Goal } from '@domain/records/types';
+import { getOrderedCreationInstant } from '@domain/routines/routineOrder';
 
 import { useOfferRoutineMoves } from './useOfferRoutineMoves';
 import { useAppSelector, useAppStore } from '../store';
@@ -64,11 +65,12 @@ export function useGoalForm(goal: Goal | undefined, overrides?: Partial<GoalValu
 
   function listContinuationMutations({ id, completed_on: closingDate }: CompletedGoal) {
     const state = store.getState();
-    return selectGoalLogs(state, id).flatMap((log) => {
+    return selectGoalLogs(state, id).flatMap((log, index) => {
+      const now = getOrderedCreationInstant(getNow(), index);
       const continuation = selectContinuation(state, log.routine);
-      if (continuation) return backdateContinuation(log, continuation, closingDate, getNow());
+      if (continuation) return backdateContinuation(log, continuation, closingDate, now);
       const targetGoal = selectRow(state, 'goals', continuationGoalIds[log.routine.id]);
-      return targetGoal ? continueRoutine({ log, closingDate, targetGoal }, getNow()) : [];
+      return targetGoal ? continueRoutine({ log, closingDate, targetGoal }, now) : [];
     });
   }
 
