@@ -146,27 +146,32 @@ function transferBreak({ routine, lineage }: RoutineLog, row: Break, now: Instan
   return insertRow('breaks', { ...row, id, routine_id: routine.id, created_at: now });
 }
 
+/** The `rows` of `log` that are stored under one of its predecessors. */
+export function listInheritedRows<Item extends Pick<Break, 'routine_id'>>(
+  { lineage }: RoutineLog,
+  rows: readonly Item[],
+): Item[] {
+  return rows.filter(({ routine_id }) => lineage?.predecessors.some(({ id }) => id === routine_id));
+}
+
 /** Stores under a continuation what its `log` reads from predecessors, before one of them is deleted. */
 export function copyInheritedRows(
   { log, losesPredecessor }: SurvivingContinuation,
   now: Instant,
 ): Mutation[] {
-  const { routine, dayRows, lineage } = log;
-  const isInherited = ({ routine_id }: Pick<Break, 'routine_id'>) =>
-    lineage?.predecessors.some(({ id }) => id === routine_id);
-  const breaks = losesPredecessor ? log.breaks.filter(isInherited) : [];
+  const { routine, dayRows } = log;
+  const breaks = losesPredecessor ? listInheritedRows(log, log.breaks) : [];
   return [
     ...copyDays(log, routine, now),
-    ...[...dayRows.values()]
-      .filter(isInherited)
-      .map(({ date, amount, increments, note, planned }) =>
+    ...listInheritedRows(log, [...dayRows.values()]).map(
+      ({ date, amount, increments, note, planned }) =>
         updateRow('routine_days', deriveId(routine.id, date), {
           amount,
           increments,
           note,
           planned,
         }),
-      ),
+    ),
     ...breaks.map((row) => transferBreak(log, row, now)),
   ];
 }

@@ -26,6 +26,7 @@ import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { endBreak, skipDay, unskipDay } from '@domain/routines/breaks';
 import { addAmountStep, addCheck, removeAmountStep, removeCheck } from '@domain/routines/checks';
 import { getDayAmount } from '@domain/routines/dayAmounts';
+import { getPeriodCount } from '@domain/routines/dueRule';
 import { countChecksByDate, isBreakDay } from '@domain/routines/routineLog';
 import { getCurrentStreak } from '@domain/routines/streaks';
 
@@ -264,6 +265,22 @@ describe.each([
     expect(tablet.listRows('breaks')).toMatchObject([{ id: openBreak.id, end_date: null }]);
   });
 
+  test('a break later in the week still lowers the target on the closing day', async () => {
+    const dates = { start_date: '2027-01-07', end_date: '2027-01-09' };
+    await group.shareRows({ breaks: [{ ...openBreak, ...dates }] });
+    carryOn(phone, '2027-01-05');
+    expect(getPeriodCount(getLog(phone, goal), '2027-01-05', 'mon').target).toBe(4);
+  });
+
+  test('a skip that was moved past the closing day stays when its first day is skipped again', () => {
+    group.commit(phone, skipDay(getLog(phone, goal), RANGE.start, NOW));
+    const [{ id }] = phone.listRows('breaks');
+    group.commit(phone, updateRow('breaks', id, { start_date: RANGE.end, end_date: RANGE.end }));
+    carryOn(phone, RANGE.start);
+    group.commit(phone, skipDay(getLog(phone, goal), RANGE.start, NOW));
+    expect(phone.listRows('breaks')).toHaveLength(2);
+  });
+
   test('Undo of carrying on returns a break to the original', async () => {
     await group.shareRows({ breaks: [openBreak] });
     const undoMutations = carryOn(phone, '2027-01-05');
@@ -332,6 +349,21 @@ describe.each([
     deleteGoal(phone, goal);
     await group.reconnect(order);
     expect(getLog(tablet, lastGoal).breaks).toMatchObject([{ id: openBreak.id }]);
+  });
+
+  test("deleting the first and the last of three goals counts the last one's break", async () => {
+    const lastGoal = buildGoal({ vision_id: vision.id });
+    await group.shareRows({
+      goals: [lastGoal],
+      breaks: [{ ...openBreak, start_date: '2027-02-01' }],
+    });
+    carryOn(phone, '2027-01-04');
+    const log = getLog(phone, targetGoal);
+    group.commit(
+      phone,
+      continueRoutine({ log, closingDate: '2027-01-06', targetGoal: lastGoal }, NOW),
+    );
+    expect(selectDeletionCounts(phone.getState(), [goal, lastGoal]).breakCount).toBe(1);
   });
 
   test('the days since its end are one break for any closing day', async () => {

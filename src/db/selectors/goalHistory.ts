@@ -7,6 +7,7 @@ import { getActualRange, isCompleted, type CompletedGoal } from '@domain/goals/c
 import {
   copyContinuationBreaks,
   copyInheritedRows,
+  listInheritedRows,
   moveBreaks,
   type SurvivingContinuation,
 } from '@domain/goals/continueRoutine';
@@ -197,7 +198,9 @@ function selectDayCounts(state: RootState, routine: Routine) {
 export function selectRoutineHistoryCounts(state: RootState, routines: readonly Routine[]) {
   const ids = routines.map(({ id }) => id);
   const dayCounts = routines.map((routine) => selectDayCounts(state, routine));
-  const keptBreaks = selectSurvivingContinuations(state, ids).flatMap(({ log }) => log.breaks);
+  const keptBreaks = selectSurvivingContinuations(state, ids).flatMap(({ log }) =>
+    listInheritedRows(log, log.breaks),
+  );
   const breaks = selectRows(state, 'breaks').filter(
     (row) => row.routine_id !== null && ids.includes(row.routine_id) && !keptBreaks.includes(row),
   );

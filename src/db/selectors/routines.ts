@@ -105,16 +105,13 @@ function listContinuations(routines: Records['routines'], { id }: Routine): Rout
   return continuation ? [continuation, ...listContinuations(routines, continuation)] : [];
 }
 
-/** Includes the breaks of continuations that are dated back to the days of `routine`. */
+/** Includes the breaks of continuations, which can cover days of `routine` or of its last period. */
 function listApplicableBreaks(tables: LogTables, routine: Routine): readonly Break[] {
   const breaks = listRoutineBreaks(tables.breaks, routine.id);
-  const continuations = listContinuations(tables.routines, routine);
-  const [next] = continuations;
-  if (!next) return breaks;
-  const backdatedBreaks = continuations
-    .flatMap(({ id }) => groupBreaksByRoutine(tables.breaks).get(id) ?? [])
-    .filter(({ start_date }) => start_date < next.start_date);
-  return internBreaks(...breaks, ...backdatedBreaks);
+  const continuationBreaks = listContinuations(tables.routines, routine).flatMap(
+    ({ id }) => groupBreaksByRoutine(tables.breaks).get(id) ?? [],
+  );
+  return continuationBreaks.length > 0 ? internBreaks(...breaks, ...continuationBreaks) : breaks;
 }
 
 function getRoutineRows(
