@@ -6,7 +6,7 @@ import { getGoalProgress, type Progress } from '../progress/progress';
 import { getTodoProgress, type TodoProgress } from '../progress/todoProgress';
 import type { GoalEntry, Todo } from '../records/types';
 import { sumDayAmounts } from '../routines/dayAmounts';
-import { getLifetimeLog, type RoutineLog } from '../routines/routineLog';
+import { getLifetimeLog, listCheckDates, type RoutineLog } from '../routines/routineLog';
 import { findLongestStreak, listStreaks, type DatedStreak } from '../routines/streaks';
 
 /** A completed goal with the rows that belong to it. */
@@ -43,8 +43,8 @@ function getFinalQuantity({ goal, logs, entries }: GoalHistory): Quantity | null
 }
 
 /**
- * The longest streak of `logs` up to `date`, with its days under a previous goal. One day or period
- * alone is not reported.
+ * The longest streak up to `date` that holds a check of `logs`, with its days under a previous goal.
+ * One day or period alone is not reported.
  */
 export function findNotableStreak(
   logs: readonly RoutineLog[],
@@ -53,7 +53,7 @@ export function findNotableStreak(
 ): DatedStreak | null {
   const streaks = logs.flatMap((log) =>
     listStreaks(getLifetimeLog(log), date, weekStart).filter(
-      ({ end }) => end >= log.activeRange.start,
+      (streak) => listCheckDates(log, streak).length > 0,
     ),
   );
   return findLongestStreak(streaks.filter(({ length }) => length >= MIN_STREAK_LENGTH));

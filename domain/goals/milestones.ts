@@ -5,6 +5,7 @@ import { findNotableStreak, type GoalHistory, type Quantity } from './finalFigur
 import { toLocalDate } from '../dates/instant';
 import {
   addDays,
+  getLatestDate,
   intersectRanges,
   isInRange,
   type DateRange,
@@ -81,9 +82,15 @@ function findFirstStep({ goal, logs, entries }: GoalHistory): Milestone | null {
   return step ? { kind: 'firstStep', ...step } : null;
 }
 
-function findBestStreak({ goal, logs }: GoalHistory, weekStart: WeekStart): Milestone | null {
+/** Never before `firstStep`, although the streak can start under a previous goal. */
+function findBestStreak(
+  { goal, logs }: GoalHistory,
+  firstStep: Milestone | null,
+  weekStart: WeekStart,
+): Milestone | null {
   const streak = findNotableStreak(logs, goal.completed_on, weekStart);
-  return streak && { kind: 'bestStreak', date: streak.start, streak };
+  if (!streak) return null;
+  return { kind: 'bestStreak', date: getLatestDate(streak.start, firstStep?.date ?? null), streak };
 }
 
 /** Null if one step went from below the midpoint to the target. */
@@ -176,12 +183,13 @@ export function listMilestones(
     .filter(({ event, firstPart }) => event.goal_id === goal.id && !firstPart)
     .map(({ event, date }) => ({ title: event.title, date }));
 
+  const firstStep = findFirstStep(history);
   const steps = sortByDate(
     [
-      findFirstStep(history),
+      firstStep,
       ...listComebacks(logs).map((comeback): Milestone => ({ kind: 'comeback', ...comeback })),
       ...listFrequencyChanges(history),
-      findBestStreak(history, weekStart),
+      findBestStreak(history, firstStep, weekStart),
       findHalfAmount(history) ?? findHalfTime(history),
       ...groupRepeats('todo', doneTodos),
       ...groupRepeats('event', events),

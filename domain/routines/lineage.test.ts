@@ -9,6 +9,7 @@ import { buildBreak, buildCheck, buildGoal, buildRoutine } from '../../test/supp
 import { listSlippingLogs } from '../followThrough/slips';
 import { listComebacks } from '../goals/comebacks';
 import { findNotableStreak } from '../goals/finalFigures';
+import { listMilestones } from '../goals/milestones';
 import { listRoutineMoves } from '../goals/routineMoves';
 import { getGoalProgress } from '../progress/progress';
 
@@ -132,7 +133,23 @@ describe("the best streak of a continuation's goal", () => {
     expect(getLength(buildLog(buildRows([4, 6], [4, 5, 6]), buildRows([7, 12], [7, 8])))).toBe(5);
   });
 
+  test("follows the first step in the goal's story", () => {
+    const goal = buildGoal({ start_date: toDate(7), status: 'achieved', completed_on: toDate(12) });
+    const logs = [buildLog(buildRows([4, 6], [4, 5, 6]), buildRows([7, 12], [7, 8]))];
+    expect(listMilestones({ goal, logs, entries: [], todos: [] }, [], 'mon')).toMatchObject([
+      { kind: 'firstStep', date: toDate(7) },
+      { kind: 'bestStreak', date: toDate(7) },
+      { kind: 'finish' },
+    ]);
+  });
+
   test('is never one that ended under the previous goal', () => {
     expect(getLength(buildLog(buildRows([4, 7], [4, 5, 6]), buildRows([8, 12], [8, 9])))).toBe(2);
+  });
+
+  test('is never one whose last week was met under the previous goal', () => {
+    const weekly = buildWeekly(1);
+    const log = buildLog(buildRows([1, 5], [1, 4], weekly), buildRows([6, 12], [], weekly));
+    expect(findNotableStreak([log], toDate(12), 'mon')).toBeNull();
   });
 });

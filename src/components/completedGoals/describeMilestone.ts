@@ -55,7 +55,7 @@ export function describeMilestone(
       return {
         icon: Flame,
         title: `Best streak: ${describeStreak(milestone.streak)}`,
-        detail: formatDateRange(milestone.date, milestone.streak.end, referenceDate),
+        detail: formatDateRange(milestone.streak.start, milestone.streak.end, referenceDate),
       };
     case 'break':
       return {
