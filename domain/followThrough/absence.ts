@@ -140,6 +140,22 @@ export function hasMissedDay(
   return false;
 }
 
+/**
+ * Whether `date` was missed without any check. On the day before an inactive range, that happens if
+ * the user only recorded something else, such as a check for the previous day.
+ */
+export function isWhollyMissed(
+  logs: readonly RoutineLog[],
+  date: LocalDate,
+  today: LocalDate,
+  weekStart: WeekStart,
+): boolean {
+  return (
+    !logs.some((log) => isCheckedOn(log, date)) &&
+    logs.some((log) => hasMissedDay(log, { start: date, end: date }, today, weekStart))
+  );
+}
+
 /** Whether an open to-do or an active goal fell due in `range`. */
 export function hasMissedDueDate(
   openTodos: readonly Todo[],

@@ -1,3 +1,4 @@
+import { resolveInstant } from '@domain/dates/instant';
 import { dismissAbsence, resumeAfterAbsence } from '@domain/followThrough/resume';
 import { dismissSlip } from '@domain/followThrough/slips';
 import { putRow } from '@domain/records/mutations';
@@ -60,6 +61,13 @@ describe('an absence', () => {
       start: '2027-01-03',
       end: '2027-01-08',
     });
+  });
+
+  test('starts on a missed day whose only activity was a late check', () => {
+    const created_at = resolveInstant('2027-01-04', '00:30');
+    const check = { ...buildCheck(routine, '2027-01-03'), created_at };
+    group.commit(deviceA, putRow('routine_checks', check));
+    expect(selectAbsence(deviceA.getState(), TODAY)?.start).toBe('2027-01-04');
   });
 
   test('ends when checks arrive that another device made during it', async () => {

@@ -2,12 +2,13 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { sumBy } from '@domain/collections';
 import { toLocalDate } from '@domain/dates/instant';
-import { listDates, type DateRange, type LocalDate } from '@domain/dates/localDate';
+import { addDays, listDates, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import {
   excludesInactiveRange,
   findInactiveRange,
   hasMissedDay,
   hasMissedDueDate,
+  isWhollyMissed,
   listActivityDates,
 } from '@domain/followThrough/absence';
 import {
@@ -62,7 +63,10 @@ const hasRecentChecks = weakMapMemoize(
 const hasMemoizedMissedDay = weakMapMemoize(hasMissedDay);
 const listMemoizedSlippingLogs = weakMapMemoize(listSlippingLogs);
 
-/** The recent days without activity, if something was missed and the user has not answered. */
+/**
+ * The recent days without activity, if something was missed and the user has not answered. They
+ * include the last day with activity if it was wholly missed, so that their break keeps the streaks.
+ */
 export function selectAbsence(state: RootState, today: LocalDate): DateRange | null {
   // On most days the current routines' checks decide, which avoids reading every row.
   if (hasRecentChecks(selectMonthLogs(state, today), state.records.routine_checks, today))
@@ -76,7 +80,12 @@ export function selectAbsence(state: RootState, today: LocalDate): DateRange | n
     selectLogsInRange(state, range).some((log) =>
       hasMemoizedMissedDay(log, range, today, weekStart),
     );
-  return hasMiss ? range : null;
+  if (!hasMiss) return null;
+
+  const lastActiveDate = addDays(range.start, -1);
+  return isWhollyMissed(selectMonthLogs(state, lastActiveDate), lastActiveDate, today, weekStart)
+    ? internRange(lastActiveDate, range.end)
+    : range;
 }
 
 export function selectSlippingLogs(state: RootState, today: LocalDate): readonly RoutineLog[] {
