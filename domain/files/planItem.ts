@@ -79,6 +79,12 @@ export function skipItem(label: ItemLabel, reason: string): PlanItem {
   return { ...label, outcome: 'skipped', reason, adaptations: [], mutations: [] };
 }
 
+/** For an item of the file that the user has deleted since an earlier import. */
+export const DELETED_REASONS = {
+  skipped: 'You deleted it, so it stays deleted.',
+  restored: 'You deleted it, and it comes back.',
+};
+
 function describeErrors(errors: FieldErrors): string {
   return 'note' in errors || 'body' in errors
     ? `Its text would be over ${MAX_TEXT_LENGTH.toLocaleString('en')} characters. Shorten it, then import again.`
@@ -221,12 +227,12 @@ function planRows(item: SourceItem, rows: ParsedRow[], context: PlanContext): Pl
 
   const isConflict = formerIds.length > 0;
   if (isConflict && !prefersFile) {
-    return { ...skipItem(item.label, 'You deleted it, so it stays deleted.'), isConflict };
+    return { ...skipItem(item.label, DELETED_REASONS.skipped), isConflict };
   }
   return {
     ...item.label,
     outcome: 'added',
-    reason: isConflict ? 'You deleted it, and it comes back.' : null,
+    reason: isConflict ? DELETED_REASONS.restored : null,
     isConflict,
     adaptations: [...item.adaptations],
     mutations: rows.map(({ table, row }) => putRow(table, row)),

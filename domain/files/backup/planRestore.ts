@@ -159,7 +159,8 @@ function isPartOfSeries(row: Row, backup: AccountIndex): boolean {
 /** Such a series shows nowhere, so the preview does not count it, although it is restored. */
 function hasNoDates({ id }: Row, backup: AccountIndex): boolean {
   const series = backup.findRow('events', id);
-  if (!series?.rrule || series.series_id !== null) return false;
+  if (series?.series_id !== null) return false;
+  if (series.rrule === null) return series.cancelled;
   const overrides = backup
     .listChildren(id)
     .flatMap(({ row }) => backup.findRow('events', row.id) ?? []);

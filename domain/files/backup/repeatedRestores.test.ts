@@ -251,6 +251,12 @@ test('a series without any date left is restored but not counted', () => {
   });
 });
 
+test('a deleted former series is not counted beside its detached event', () => {
+  const root = buildEvent();
+  const events = [{ ...root, cancelled: true }, buildException(root, '2027-01-14')];
+  expect(restoreInto(accountB, accountA.addRows({ events })).items).toHaveLength(1);
+});
+
 describe('rows of release 1.0.0', () => {
   describe('that it restored into another account', () => {
     beforeEach(() => {

@@ -1,6 +1,7 @@
 import { buildCalendarText, buildVevent } from '../../../test/support/calendarFiles';
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import { SeriesCalendar } from '../../../test/support/SeriesCalendar';
+import { updateRow } from '../../records/mutations';
 
 const REGULAR = { hour: '07', note: 'Ward 4' };
 const SWAP = { hour: '09', note: 'Ward 7' };
@@ -118,4 +119,26 @@ test('a line that the user added to the series does not hold back a cancellation
   calendar.edit('02-01', 'all', { note: 'Ward 4\nLunch' });
   account.importFile(buildFile(REGULAR, null));
   expect(calendar.listDates()).not.toContain('02-08');
+});
+
+describe('a former series that was deleted beside its detached event', () => {
+  function deleteFormerSeries() {
+    const { account, calendar } = importSeries();
+    calendar.edit('02-08', 'this', { title: 'Swap' });
+    calendar.commit([updateRow('events', calendar.getTarget('02-01').draft.id, { rrule: null })]);
+    calendar.delete('02-01', 'this');
+    return { account, calendar };
+  }
+
+  test('is reported as deleted when its file is imported again', () => {
+    expect(deleteFormerSeries().account.planFile(buildFile(REGULAR)).items).toMatchObject([
+      { outcome: 'skipped', reason: 'You deleted it, so it stays deleted.' },
+    ]);
+  });
+
+  test('returns if the user prefers the file', () => {
+    const { account, calendar } = deleteFormerSeries();
+    account.importFile(buildFile(REGULAR), { prefersFile: true });
+    expect(calendar.listValues('title')).toEqual(['Shift', 'Swap']);
+  });
 });

@@ -19,7 +19,14 @@ import type { CalendarEvent } from '../../records/types';
 import { isOccurrenceDate } from '../../recurrence/expand';
 import type { AccountIndex } from '../AccountIndex';
 import { memoize } from '../memoize';
-import { indexRows, isEdited, planItem, type SourceItem } from '../planItem';
+import {
+  DELETED_REASONS,
+  indexRows,
+  isEdited,
+  planItem,
+  skipItem,
+  type SourceItem,
+} from '../planItem';
 import { createSnapshot, matchesSnapshot, type Snapshot } from '../snapshots';
 import type { PlanContext, PlanItem } from '../types';
 import { buildException, type EventInput } from './buildEventRows';
@@ -183,7 +190,7 @@ export function getCarriedFields(row: EventInput) {
   return row.cancelled ? { id: row.id, cancelled: true } : row;
 }
 
-export function planEventRows(item: EventItem, context: PlanContext): PlanItem {
+function planFileRows(item: EventItem, context: PlanContext): PlanItem {
   const { account } = context;
   const snapshots = account.findSource(item.key)?.snapshots ?? {};
   const fileRows = [...item.rows, ...listRevertedExceptions(item.rows, snapshots, account)];
@@ -202,4 +209,19 @@ export function planEventRows(item: EventItem, context: PlanContext): PlanItem {
   const mutations = fitNewExceptions(fittedMutations, item.rows, snapshots, account);
   if (mutations.some(({ table }) => table === 'events')) return { ...planned, mutations };
   return { ...planned, outcome: 'unchanged', reason: null, adaptations: [], mutations };
+}
+
+/** A deleted event keeps its row, cancelled, if overrides from its former series depend on it. */
+export function planEventRows(item: EventItem, context: PlanContext): PlanItem {
+  const planned = planFileRows(item, context);
+  const root = context.account.findRow('events', item.id);
+  const isDeleted = root?.cancelled && !isOverride(root) && item.rows[0]?.id === root.id;
+  if (!isDeleted) return planned;
+
+  if (!context.prefersFile) {
+    return { ...skipItem(item.label, DELETED_REASONS.skipped), isConflict: true };
+  }
+  const mutations = [...planned.mutations, updateRow('events', root.id, { cancelled: false })];
+  const reason = DELETED_REASONS.restored;
+  return { ...planned, outcome: 'changed', reason, isConflict: true, mutations };
 }
