@@ -28,7 +28,7 @@ export type SeriesTarget = {
   draft: CalendarEvent;
 };
 
-type SingleTarget = {
+export type SingleTarget = {
   series: null;
   draft: CalendarEvent;
   /** Whether overrides from when the event repeated show as single events. */
@@ -130,6 +130,19 @@ export function rebaseTarget(target: SeriesTarget, series: Series): SeriesTarget
   const slot = findSlot(series, 'originalDate', previousSlot.originalDate);
   const isSameSlot = slot?.originalDate === previousSlot.originalDate;
   return createSeriesTarget(series, isSameSlot ? slot : previousSlot);
+}
+
+/**
+ * As `rebaseTarget`, for showing the occurrence. A new pattern of "This and following" can replace
+ * its slot with a later one, which is then the first of that range.
+ */
+export function trackTarget(target: SeriesTarget, series: Series): SeriesTarget {
+  const rebased = rebaseTarget(target, series);
+  if (findRowSlot(series, getOccurrenceRowId(rebased), rebased.draft.date)) return rebased;
+
+  const from = findFollowingSlot(target);
+  const part = series.parts.find(({ row }) => row.original_date === from?.originalDate);
+  return part ? createSeriesTarget(series, part.firstSlot) : rebased;
 }
 
 /** An exception that has outlived every date of its series cannot have a rule of its own. */

@@ -22,6 +22,17 @@ describe('selectCurrentTarget', () => {
     });
   });
 
+  test.each([
+    ['has a note', { note: 'Wear black' }, '02-15'],
+    ['had moved past the next one', { date: '2027-02-23' }, '02-23'],
+  ])('follows an occurrence that %s to a later date with a new repeat', (_, changes, date) => {
+    const calendar = SeriesCalendar.create({ rrule: 'FREQ=WEEKLY' });
+    calendar.edit('02-15', 'this', changes);
+    const target = calendar.getTarget(date);
+    calendar.edit(date, 'following', { date: '2027-02-25', rrule: 'FREQ=WEEKLY;INTERVAL=2' });
+    expect(selectCurrentTarget(calendar.store.getState(), target).draft.date).toBe('2027-02-25');
+  });
+
   test('is undefined once the series is deleted', () => {
     const calendar = SeriesCalendar.create();
     const target = calendar.getTarget('02-15');

@@ -11,6 +11,7 @@ import {
   selectEventCount,
   selectEventList,
   selectEventTarget,
+  selectHasEvents,
 } from './events';
 import { searchRecords } from './search';
 
@@ -78,6 +79,13 @@ describe('a changed occurrence whose series lost its repeat on another device', 
     const calendar = createCalendar();
     calendar.delete('02-01', 'this');
     expect(calendar.listValues('title')).toEqual(['Concert']);
+  });
+
+  test('leaves no event once it and the former series are deleted', () => {
+    const calendar = createCalendar();
+    calendar.delete('02-01', 'this');
+    calendar.delete('02-15', 'this');
+    expect(selectHasEvents(calendar.store.getState())).toBe(false);
   });
 
   test('leaves no target for the deleted former series', () => {

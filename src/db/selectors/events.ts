@@ -23,7 +23,7 @@ import type { Series } from '@domain/events/series';
 import {
   findEventTarget,
   getOccurrenceRowId,
-  rebaseTarget,
+  trackTarget,
   type EventTarget,
 } from '@domain/events/target';
 import { buildEventTemplates, type EventTemplates } from '@domain/events/templates';
@@ -149,12 +149,12 @@ export function selectCurrentTarget(
   const series = selectCurrentSeries(state, target);
   if (!target.series || !series)
     return selectEventTarget(state, target.draft.id, target.draft.date);
-  const rebased = rebaseTarget(target, series);
-  return selectEventTarget(state, getOccurrenceRowId(rebased), rebased.draft.date);
+  const current = trackTarget(target, series);
+  return selectEventTarget(state, getOccurrenceRowId(current), current.draft.date);
 }
 
 export function selectHasEvents(state: RootState): boolean {
   return Object.keys(state.records.events).some(
-    (bucketKey) => selectBucketRows(state, 'events', bucketKey).length > 0,
+    (bucketKey) => countListed(selectBucketRows(state, 'events', bucketKey)) > 0,
   );
 }
