@@ -1,6 +1,8 @@
+import { dequal } from 'dequal/lite';
+
 import { moveEventFields } from './eventFields';
 import { flattenSeries } from './flatten';
-import { findFirstOccurrence } from './occurrences';
+import { findFirstOccurrence, getFirstPart, listOccurrences } from './occurrences';
 import {
   copyProperties,
   isOverride,
@@ -10,15 +12,16 @@ import {
 } from './overrides';
 import { planEdit } from './planEdit';
 import { getMovedRule, getRuleChanges } from './ruleChanges';
-import { diffSeries, putOverride, type Series } from './series';
+import { diffSeries, listOverrides, putOverride, type Series } from './series';
 import {
   listScopes,
   rebaseTarget,
   type EditScope,
   type EventTarget,
   type SeriesTarget,
+  type SingleTarget,
 } from './target';
-import { addDays, type LocalDate } from '../dates/localDate';
+import { addDays, getEarliestDate, MIN_DATE, type LocalDate } from '../dates/localDate';
 import { buildEditMutation, type Mutation } from '../records/mutations';
 import type { CalendarEvent } from '../records/types';
 import { mergeLines } from '../sync/mergeSequences';
@@ -26,9 +29,25 @@ import { mergeLines } from '../sync/mergeSequences';
 // In this module `edited` is a valid edit of `target.draft`, whose date changes only through
 // `moveEventFields`.
 
+function listDatesBefore(series: Series, date: LocalDate): LocalDate[] {
+  return listOccurrences([series.root, ...listOverrides(series)], { start: MIN_DATE, end: date })
+    .map((occurrence) => getFirstPart(occurrence).date)
+    .filter((startDate) => startDate < date);
+}
+
+/** An end belongs to the whole series, so a new one can add or drop dates before "following". */
+function canEditWithScope(target: SeriesTarget, edited: CalendarEvent, scope: EditScope): boolean {
+  const plan = planEdit(target, edited, scope);
+  if (!plan || scope !== 'following') return plan !== null;
+  const firstDate = getEarliestDate(target.draft.date, edited.date);
+  return dequal(listDatesBefore(target.series, firstDate), listDatesBefore(plan.series, firstDate));
+}
+
 /** The scopes with which `edited` can be saved. */
 export function listEditScopes(target: EventTarget, edited: CalendarEvent): EditScope[] {
-  return listScopes(target).filter((scope) => !target.series || planEdit(target, edited, scope));
+  return listScopes(target).filter(
+    (scope) => !target.series || canEditWithScope(target, edited, scope),
+  );
 }
 
 /** The changed occurrences that saving `edited` with `scope` would delete, by date. */
@@ -40,10 +59,11 @@ export function listDroppedOccurrences(
   return (target.series && planEdit(target, edited, scope)?.dropped) ?? [];
 }
 
-/** An override shows as a single event once its series has no rule. */
-function editSingleEvent(event: CalendarEvent, edited: CalendarEvent): Mutation {
-  const row = isOverride(edited) ? setCancelled(edited, false) : edited;
-  return buildEditMutation('events', event, row);
+/** The rows of a former series show as single events. A newer edit restores a cancelled one. */
+function editSingleEvent(target: SingleTarget, edited: CalendarEvent): Mutation {
+  const isCancellable = isOverride(edited) || target.hasDetachedEvents;
+  const row = isCancellable ? setCancelled(edited, false) : edited;
+  return buildEditMutation('events', target.draft, row);
 }
 
 /**
@@ -64,7 +84,7 @@ export function editEvent(
   edited: CalendarEvent,
   scope: EditScope,
 ): Mutation[] {
-  if (!target.series) return [editSingleEvent(target.draft, edited)];
+  if (!target.series) return [editSingleEvent(target, edited)];
   const plan = planEdit(scope === 'following' ? markLastOccurrence(target) : target, edited, scope);
   if (!plan) throw new RangeError(`The scope "${scope}" is not available for this edit.`);
   return diffSeries(target.series, plan.series);

@@ -169,6 +169,6 @@ export function setExceptionValues(
 }
 
 /** Records a direct edit or delete. Between two devices, the newer one decides `cancelled`. */
-export function setCancelled(override: Override, cancelled: boolean): Override {
-  return { ...override, cancelled, sequence: override.sequence + 1 };
+export function setCancelled<Event extends CalendarEvent>(row: Event, cancelled: boolean): Event {
+  return { ...row, cancelled, sequence: row.sequence + 1 };
 }

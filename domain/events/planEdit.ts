@@ -151,8 +151,6 @@ function planSamePattern(edit: SeriesEdit, from: Slot | null, newEndRule: string
 
   const end = newEndRule === null ? null : getRuleEnd(newEndRule);
   const revised = end ? setSeriesEnd(moved, end) : moved;
-  // A count covers the whole series, so it can also remove occurrences that precede the scope.
-  if (end?.count && from && !findSlot(revised, 'originalDate', from.originalDate)) return null;
   const placement = placeByOriginalDate(edit, revised, end?.until ?? null);
   return completePlan(edit, revised, placement, 'originalDate');
 }

@@ -345,6 +345,18 @@ describe('listEditScopes', () => {
   test('omits "following" for a count that ends the series before the occurrence', () => {
     expect(createCalendar().listScopes('02-22', { rrule: 'FREQ=WEEKLY;COUNT=2' })).toEqual(['all']);
   });
+
+  test('omits "following" for a count that drops an occurrence that was moved before it', () => {
+    const calendar = createCalendar();
+    calendar.move('02-22', '02-03');
+    expect(calendar.listScopes('02-08', { rrule: 'FREQ=WEEKLY;COUNT=3' })).toEqual(['all']);
+  });
+
+  test('omits "following" for an end that adds an occurrence before the moved last one', () => {
+    const calendar = createCalendar();
+    calendar.move('02-22', '03-02');
+    expect(calendar.listScopes('03-02', { rrule: 'FREQ=WEEKLY;BYDAY=MO' })).toEqual(['all']);
+  });
 });
 
 describe('the count', () => {

@@ -357,6 +357,20 @@ describe.each([
     expect(calendar.listValues('note')).toEqual([null, 'Park']);
   });
 
+  test('a newer note restores a deleted former series that has a detached event', async () => {
+    const calendar = await mergeEdits({
+      prepare(calendar) {
+        calendar.edit('02-08', 'this', { title: 'Concert' });
+        calendar.commit([
+          updateRow('events', calendar.getTarget('02-01').draft.id, { rrule: null }),
+        ]);
+      },
+      editA: (calendar) => calendar.delete('02-01', 'this'),
+      editB: (calendar) => calendar.edit('02-01', 'this', { note: 'Park' }),
+    });
+    expect(calendar.listValues('note')).toEqual(['Park', null]);
+  });
+
   test.each([
     ['02-16', 'FREQ=WEEKLY;INTERVAL=2;COUNT=3', ['02-02', '02-16', '03-02']],
     ['02-01', 'FREQ=DAILY;INTERVAL=15;COUNT=3', ['02-01', '02-16', '03-03']],

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { deleteRow } from '@domain/records/mutations';
+import { deleteRow, updateRow } from '@domain/records/mutations';
 
 import { answerDialog, fillField, openPath, pressButton } from './support/actions';
 import { renderApp } from './support/renderApp';
@@ -73,4 +73,19 @@ test('the editor keeps a change that arrives while it asks for the scope', async
   await answerDialog('This event');
 
   expect(calendar.getTarget('02-15').draft).toMatchObject({ title: 'Band', note: 'Bring scores' });
+});
+
+test('the editor restores a former series that was deleted while it was open', async () => {
+  const app = await renderApp();
+  const calendar = await act(async () => SeriesCalendar.create({}, app.runtime.store));
+  const { id } = calendar.rows[0];
+  await act(async () => calendar.edit('02-15', 'this', { title: 'Concert' }));
+  await app.commit([updateRow('events', id, { rrule: null })]);
+  await openPath(`/events/${id}/edit`);
+
+  await act(async () => calendar.delete('02-01', 'this'));
+  await fillField('Title', 'Band');
+  await pressButton('Save event');
+
+  expect(calendar.listValues('title')).toEqual(['Band', 'Concert']);
 });

@@ -13,7 +13,12 @@ import {
 } from '@domain/events/editEvent';
 import type { EventFields } from '@domain/events/eventFields';
 import { listOverrides } from '@domain/events/series';
-import { isFirstOccurrence, type EventTarget, type SeriesTarget } from '@domain/events/target';
+import {
+  isFirstOccurrence,
+  type EventTarget,
+  type SeriesTarget,
+  type SingleTarget,
+} from '@domain/events/target';
 import { shortenText } from '@domain/files/fitText';
 import { undeleteRow, type Mutation } from '@domain/records/mutations';
 import { listChangedFields } from '@domain/records/tables';
@@ -65,8 +70,19 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     return [series.root, ...listOverrides(series)].map((row) => undeleteRow('events', row));
   }
 
+  /** Undefined if the row was deleted meanwhile. A pull can also have cancelled it. */
+  function saveSingleEvent(openedTarget: SingleTarget, edited: CalendarEvent) {
+    const stored = selectRow(store.getState(), 'events', edited.id);
+    if (!stored) return undefined;
+    const openedDraft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
+    const draft = { ...openedDraft, cancelled: stored.cancelled };
+    const isChanged = listChangedFields('events', draft, edited).length > 0;
+    return isChanged ? editEvent({ ...openedTarget, draft }, edited, 'this') : [];
+  }
+
   async function buildMutations(row: CalendarEvent, mutation: Mutation) {
-    if (!target?.series) return [mutation];
+    if (!target) return [mutation];
+    if (!target.series) return saveSingleEvent(target, row) ?? [mutation];
     if (listChangedFields('events', target.draft, row).length === 0) return [];
 
     const { target: current, edited } = getCurrentEdit(target, row);
