@@ -116,12 +116,15 @@ export function getOccurrenceKey(target: EventTarget): string {
   return part ? getSlotKey(part.row.id, base.date) : row.id;
 }
 
+function isStored({ series, exception }: SeriesTarget): boolean {
+  return series.exceptions.includes(exception);
+}
+
 /** The `event.id` of the target's `Occurrence`. */
 export function getOccurrenceRowId(target: EventTarget): Id {
   if (!target.series) return target.draft.id;
-  const { series, exception } = target;
-  const isUnsaved = !series.exceptions.includes(exception);
-  return isUnsaved && exception.part ? exception.part.row.id : exception.row.id;
+  const { row, part } = target.exception;
+  return part && !isStored(target) ? part.row.id : row.id;
 }
 
 /** The same occurrence in `series`, a later state of the target's series. */
@@ -133,16 +136,17 @@ export function rebaseTarget(target: SeriesTarget, series: Series): SeriesTarget
 }
 
 /**
- * As `rebaseTarget`, for showing the occurrence. A new pattern of "This and following" can replace
- * its slot with a later one, which is then the first of that range.
+ * As `rebaseTarget`, for showing the occurrence. A new pattern can give it another original date,
+ * in the first slot on or after its date.
  */
 export function trackTarget(target: SeriesTarget, series: Series): SeriesTarget {
   const rebased = rebaseTarget(target, series);
-  if (findRowSlot(series, getOccurrenceRowId(rebased), rebased.draft.date)) return rebased;
+  const hasLostRow = isStored(target) && !isStored(rebased);
+  const isShown = findRowSlot(series, getOccurrenceRowId(rebased), rebased.draft.date) !== null;
+  if (isShown && !hasLostRow) return rebased;
 
-  const from = findFollowingSlot(target);
-  const part = series.parts.find(({ row }) => row.original_date === from?.originalDate);
-  return part ? createSeriesTarget(series, part.firstSlot) : rebased;
+  const slot = findSlot(series, 'date', target.draft.date);
+  return slot ? createSeriesTarget(series, slot) : rebased;
 }
 
 /** An exception that has outlived every date of its series cannot have a rule of its own. */

@@ -33,6 +33,17 @@ describe('selectCurrentTarget', () => {
     expect(selectCurrentTarget(calendar.store.getState(), target).draft.date).toBe('2027-02-25');
   });
 
+  test.each(['following', 'all'])(
+    'stays on a moved occurrence that "%s" repeats daily',
+    (scope) => {
+      const calendar = SeriesCalendar.create({ rrule: 'FREQ=WEEKLY' });
+      calendar.move('02-22', '02-12');
+      const target = calendar.getTarget('02-12');
+      calendar.edit('02-12', scope, { rrule: 'FREQ=DAILY' });
+      expect(selectCurrentTarget(calendar.store.getState(), target).draft.date).toBe('2027-02-12');
+    },
+  );
+
   test('is undefined once the series is deleted', () => {
     const calendar = SeriesCalendar.create();
     const target = calendar.getTarget('02-15');
