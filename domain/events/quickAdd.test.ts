@@ -28,6 +28,13 @@ describe('parseEventText', () => {
     expect(parseDraft(text)).toMatchObject({ title, date, start_time, end_time, all_day: false });
   });
 
+  test.each(['Early Monday 6am-2pm', 'Early every 3 days 6am-2pm'])(
+    'takes the shift name in "%s" as the title',
+    (text) => {
+      expect(parseDraft(text)).toMatchObject({ title: 'Early', start_time: '06:00' });
+    },
+  );
+
   test.each(['Party 8pm to midnight', 'Party 11pm'])('ends "%s" at midnight', (text) => {
     expect(parseDraft(text)).toMatchObject({ end_time: '23:59', continuation_end_time: '00:00' });
   });

@@ -19,6 +19,19 @@ type ParsedEventText = {
   hasTypedTime: boolean;
 };
 
+/** A word of a schedule phrase that also names a shift. */
+const LEADING_SHIFT_NAME = /^\s*early\b/i;
+
+/** In "Early Monday 6am–2pm", which has a duration and no other title, the first word is the title. */
+function parseEventSchedule(text: string, context: ScheduleContext, excludedSpans: TextSpan[]) {
+  const parsed = parseSchedule(text, context, excludedSpans);
+  const shiftName = LEADING_SHIFT_NAME.exec(text)?.[0];
+  if (!shiftName || !parsed?.schedule.durationMinutes || removeSpans(text, parsed.spans)) {
+    return parsed;
+  }
+  return parseSchedule(text, context, [...excludedSpans, { start: 0, end: shiftName.length }]);
+}
+
 function applySchedule(defaults: EventFields, schedule: Schedule): EventFields {
   const { date, endDate, time, durationMinutes, rrule } = schedule;
   const startTime = time ?? defaults.start_time;
@@ -43,7 +56,7 @@ export function parseEventText(
 ): ParsedEventText {
   const dismissedSpans = findDismissedSpans(text, dismissedTexts);
   const eventContext = { ...context, defaultDate: defaults.date, isMidnightNextDay: true };
-  const parsed = parseSchedule(text, eventContext, dismissedSpans);
+  const parsed = parseEventSchedule(text, eventContext, dismissedSpans);
   const title = parsed && removeSpans(text, parsed.spans);
 
   // Text that is nothing but a phrase is a title, and an event has no completion to repeat from.
