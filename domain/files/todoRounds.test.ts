@@ -100,6 +100,14 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
     expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-15' }]);
   });
 
+  test('if the user prefers the file to two later completions', () => {
+    const file = account.exportFile(kind);
+    completeOpenRound();
+    completeOpenRound();
+    account.importFile(file, { prefersFile: true });
+    expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
+  });
+
   test('if the user prefers the file to a later completion', () => {
     const file = account.exportFile(kind);
     completeOpenRound();

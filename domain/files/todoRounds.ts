@@ -94,6 +94,13 @@ function planSuccessor(stored: Todo, updated: Todo, account: AccountIndex): Muta
   return successor ? [insertRow('todos', successor)] : [];
 }
 
+/** The round of a repeat that `item` adds as open, or reopens. */
+function findOpenedRound({ table, mutations }: PlanItem, account: AccountIndex): Todo | undefined {
+  const round = table === 'todos' ? findWrittenTodo(mutations, account) : undefined;
+  if (!round || round.done || !round.rrule) return undefined;
+  return account.findRow('todos', round.id)?.done === false ? undefined : round;
+}
+
 /**
  * Leaves out each of `items` that would add a second open round to a repeat. `isDoneById` has the
  * status of every to-do in Waylight's own export or backup.
@@ -118,12 +125,12 @@ export function* skipDoubledRounds(
   yield* runSubtask(0.3, 0.6, collecting);
 
   const checking = mapItems(items, (item) => {
-    const isAddedTodo = item.table === 'todos' && item.outcome === 'added';
-    const round = isAddedTodo && findWrittenTodo(item.mutations, account);
-    if (!round || round.done || !round.rrule || !isDoneById.has(round.id)) return item;
+    const round = findOpenedRound(item, account);
+    if (!round || !isDoneById.has(round.id)) return item;
 
     const laterRound = findLaterRound(round, (id) => account.findRow('todos', id));
-    if (laterRound && !isDoneById.has(laterRound.id)) {
+    const retractsLaterRound = item.mutations.some(({ id }) => id === laterRound?.id);
+    if (laterRound && !isDoneById.has(laterRound.id) && !retractsLaterRound) {
       return skipItem(item, 'It has been done since, and its next round is here.');
     }
     const predecessorId = predecessorIds.get(round.id);
