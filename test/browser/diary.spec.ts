@@ -138,6 +138,42 @@ test('Undo brings a deleted entry back', async ({ page, account, openApp }) => {
   await pollEntries(account).toMatchObject([{ body: 'Frost.', mood: 4 }]);
 });
 
+test('Undo of a delete fills the reopened page', async ({ page, account, openApp }) => {
+  await seedEntries(account, { body: 'Frost.' });
+  await openApp(DIARY_PATH);
+  await chooseAction(page, 'Delete entry');
+  await page.getByRole('button', { name: 'Write today' }).click();
+  await getInput(page).waitFor();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(getInput(page)).toHaveValue('Frost.');
+  await expect(getOtherVersion(page)).toHaveCount(0);
+});
+
+test('a covered page shows the entry that was moved onto its day', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await seedEntries(account, { body: 'Frost.' }, { date: '2026-12-07', body: 'Snow.' });
+  await openApp(DIARY_PATH);
+  await page.getByRole('button', { name: 'Snow.' }).click();
+  await expect(getInput(page)).toHaveValue('Snow.');
+  await chooseAction(page, 'Move to another day');
+  await page.getByRole('dialog').getByText('Today', { exact: true }).click();
+  await page.getByRole('button', { name: 'Add after it' }).click();
+  await expect(getInput(page)).toHaveValue('Frost.\n\nSnow.');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByLabel('Diary entry')).toHaveValue('Frost.\n\nSnow.');
+});
+
+test('a line break that replaces the whole text stays in the editor', async ({ page, openApp }) => {
+  await openApp(DIARY_PATH);
+  await getInput(page).fill('Frost.');
+  await getInput(page).fill('\n');
+  await page.keyboard.type('Rain.');
+  await expect(getInput(page)).toHaveValue('\nRain.');
+});
+
 test('a pull leaves the open editor alone, and its text is kept', async ({
   page,
   account,

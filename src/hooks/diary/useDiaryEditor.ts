@@ -1,6 +1,9 @@
-import { useRef, useState } from 'react';
+import { addListener } from '@reduxjs/toolkit';
+import { useEffect, useRef, useState } from 'react';
 
+import { changesCommitted } from '@/db/replica/actions';
 import { selectDiaryDay, selectDiaryEntry } from '@/db/selectors/diary';
+import type { RootState } from '@/db/store';
 import { getNow } from '@/shared/clock';
 import { useToast } from '@/shared/components/toast/ToastProvider';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -24,7 +27,14 @@ const CHOICE_MESSAGES: Record<VersionChoice, string> = {
   discard: 'Other version discarded',
 };
 
-/** Commits every change at once. The stored body is read only once, so a pull never changes `text`. */
+function selectBody(state: RootState, date: LocalDate): string {
+  return selectDiaryEntry(state, date)?.body ?? '';
+}
+
+/**
+ * Commits every change at once. `text` also follows this device's other commits, such as an Undo or
+ * an edit on a second page for `date`. A pull never changes it.
+ */
 export function useDiaryEditor(date: LocalDate) {
   const store = useAppStore();
   const commit = useCommit();
@@ -34,10 +44,27 @@ export function useDiaryEditor(date: LocalDate) {
   // Several changes can arrive before `text` reflects the first.
   const textRef = useRef(text);
 
+  useEffect(
+    () =>
+      store.dispatch(
+        addListener.withTypes<RootState>()({
+          predicate: (action, state, previousState) =>
+            changesCommitted.match(action) &&
+            selectBody(state, date) !== selectBody(previousState, date),
+          effect: () => {
+            textRef.current = selectBody(store.getState(), date);
+            setText(textRef.current);
+          },
+        }),
+      ),
+    [date, store],
+  );
+
   function applyEdit(nextText: string, mutation: Mutation): void {
+    commit([mutation]);
+    // Overrides the listener, because the stored body lacks overflow and may lack blank text.
     textRef.current = nextText;
     setText(nextText);
-    commit([mutation]);
   }
 
   function changeText(nextText: string): void {
