@@ -73,3 +73,10 @@ test('a long vision title leaves room for the goal of a routine', async ({
     page.getByText('Run a marathon before We… / Finish a half marathon').first(),
   ).toBeVisible();
 });
+
+test('an empty prompt shows its whole message', async ({ page, openApp }) => {
+  await openApp('/year-in-review');
+  const message = page.getByText('Goals you achieve or let go');
+
+  expect(await message.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});

@@ -6,6 +6,7 @@ import { sizes } from '@/theme/tokens';
 
 import { IconCircle } from './IconCircle';
 import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 type EmptyPromptProps = {
   icon: LucideIconData;
@@ -21,7 +22,14 @@ export function EmptyPrompt({ icon, title, message, tone, onPress }: EmptyPrompt
   return (
     <ListRow
       title={title}
-      meta={message}
+      // `ListRow` would truncate a string, and no other screen shows the rest.
+      meta={
+        message && (
+          <Text variant="detail" tone="secondary">
+            {message}
+          </Text>
+        )
+      }
       picture={<IconCircle icon={icon} tone={tone} size={sizes.chip} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
