@@ -1,6 +1,7 @@
 import { expect, test, TODAY } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getCheckbox } from './support/locators';
 import { readNotifications, recordNotifications } from './support/notifications';
+import { seedRoutines } from './support/routinePlan';
 import { buildEvent } from '../support/rows';
 
 const AFTER_REMINDER = `${TODAY}T09:46:00Z`;
@@ -21,6 +22,34 @@ test('a tap on a notification opens its event', async ({ page, account, openApp 
   await page.evaluate(() => window.shownNotifications[0].onclick());
 
   await expect(page.getByRole('heading', { name: 'Physio appointment' })).toBeVisible();
+});
+
+test.describe('a tap on the notification of a routine', () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    await recordNotifications(page);
+    await seedRoutines(account, [{ title: 'Stretch', reminder_time: '09:45' }]);
+    await openApp('/settings');
+    await getButton(page, 'Allow notifications').click();
+    await expect(page.getByText('only while Waylight is open')).toBeVisible();
+    await page.clock.fastForward('26:00');
+  });
+
+  test('opens Today from another tab', async ({ page }) => {
+    await page.evaluate(() => window.shownNotifications[0].onclick());
+
+    await expect(getCheckbox(page, 'Stretch')).toBeVisible();
+  });
+
+  test("keeps an editor's unsaved text for Back", async ({ page }) => {
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await getButton(page, 'Add event').click();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
+    await page.evaluate(() => window.shownNotifications[0].onclick());
+    await getCheckbox(page, 'Stretch').waitFor();
+    await page.goBack();
+
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Dentist');
+  });
 });
 
 test('signing out closes a delivered notification', async ({ page, account, openApp }) => {
