@@ -1,4 +1,5 @@
 import {
+  describeCheckTotals,
   finishReview,
   getMeanMood,
   isReviewDue,
@@ -13,6 +14,16 @@ import { buildContinuedLog } from '../routines/lineage';
 
 const week = { start: '2027-01-11', end: '2027-01-17' };
 const user = { id: 'user', week_start: 'mon', reviewed_week_end: null };
+
+test.each([
+  [{ keptCount: 7, plannedCount: 7 }, '7 of 7 kept'],
+  [{ keptCount: 8, plannedCount: 7 }, '8 done, 7 planned'],
+  [{ keptCount: 2, plannedCount: 0 }, '2 check-offs'],
+  [{ keptCount: 0, plannedCount: 0, hasBreak: true }, 'On a break'],
+  [{ keptCount: 0, plannedCount: 0, hasBreak: false }, 'Nothing planned'],
+])('describeCheckTotals describes %j as "%s"', (totals, expected) => {
+  expect(describeCheckTotals(totals)).toBe(expected);
+});
 
 describe('isReviewDue', () => {
   const listDueDates = (fields) =>

@@ -29,6 +29,7 @@ import {
   listCheckDates,
   type RoutineLog,
 } from '../routines/routineLog';
+import { formatCount } from '../text/text';
 
 export type CheckTotals = { keptCount: number; plannedCount: number; hasBreak: boolean };
 
@@ -120,6 +121,16 @@ export function sumChecks(
     ),
     hasBreak: listDates(range).some((date) => isWholeDayBreak(logs, date)),
   };
+}
+
+export function describeCheckTotals({ keptCount, plannedCount, hasBreak }: CheckTotals): string {
+  if (plannedCount === 0) {
+    if (keptCount > 0) return formatCount(keptCount, 'check-off');
+    return hasBreak ? 'On a break' : 'Nothing planned';
+  }
+  return keptCount > plannedCount
+    ? `${keptCount} done, ${plannedCount} planned`
+    : `${keptCount} of ${plannedCount} kept`;
 }
 
 /** Whether `sumChecks` has a `plannedCount` above zero. It stops at the first log that has one. */

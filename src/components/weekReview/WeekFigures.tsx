@@ -21,6 +21,7 @@ import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 import { getWeekday, listDates, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { getMoodLabel } from '@domain/diary/moods';
 import {
+  describeCheckTotals,
   getMeanMood,
   getPreviousWeek,
   listGoalWeeks,
@@ -31,12 +32,6 @@ import {
 import { formatCount } from '@domain/text/text';
 
 const MOOD_ICON_SIZE = 32;
-
-function describeTotals({ keptCount, plannedCount, hasBreak }: CheckTotals): string {
-  if (plannedCount > 0) return `${keptCount} of ${plannedCount} kept`;
-  if (keptCount > 0) return formatCount(keptCount, 'check-off');
-  return hasBreak ? 'On a break' : 'Nothing planned';
-}
 
 function getKeptShare({ keptCount, plannedCount }: CheckTotals): number {
   return Math.min(keptCount / Math.max(plannedCount, 1), 1);
@@ -64,8 +59,8 @@ export function WeekFigures({ week }: WeekProps) {
         <Scene seed={week.start} color="teal" progress={getKeptShare(totals)} style={styles.scene}>
           <DarkThemeScope>
             <View accessible>
-              <Text variant="display">{describeTotals(totals)}</Text>
-              <Comparison value={describeTotals(sumChecks(logs, previousWeek, today))} />
+              <Text variant="display">{describeCheckTotals(totals)}</Text>
+              <Comparison value={describeCheckTotals(sumChecks(logs, previousWeek, today))} />
             </View>
             <View accessible>
               <Text variant="heading">{`${formatCount(todoCount, 'to-do')} done`}</Text>
@@ -100,9 +95,9 @@ function GoalWeekRow({ goal, totals, previousTotals }: GoalWeek) {
       <ProgressBar label={goal.title} progress={getKeptShare(totals)} color={color} />
       <View style={styles.comparisonRow}>
         <Text variant="label" color={color}>
-          {describeTotals(totals)}
+          {describeCheckTotals(totals)}
         </Text>
-        <Comparison value={describeTotals(previousTotals)} />
+        <Comparison value={describeCheckTotals(previousTotals)} />
       </View>
     </View>
   );
