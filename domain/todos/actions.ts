@@ -5,6 +5,7 @@ import { deriveId, type Id } from '../records/ids';
 import {
   buildEditMutation,
   insertRow,
+  retractCreation,
   retractRow,
   updateRow,
   type Mutation,
@@ -18,7 +19,7 @@ export type FindTodo = (id: Id) => Todo | undefined;
 const REPEAT_FIELDS = ['due_date', 'rrule', 'repeat_from'] as const;
 
 /** Rounds are linked only by their ids, so the search past deleted ones needs a limit. */
-const MAX_ROUND_DISTANCE = 10;
+export const MAX_ROUND_DISTANCE = 10;
 
 const laterRoundIdsCache = new WeakMap<Todo, Id[]>();
 
@@ -125,6 +126,11 @@ function findUntouchedSuccessor(todo: Todo, findTodo: FindTodo): Todo | undefine
   return findLaterRound(successor, findTodo) ? undefined : successor;
 }
 
+/** Spares another device's edit, which the server can tell only by stamps if `round` has no hash. */
+function retractRound(round: Todo): Mutation {
+  return round.generated_hash ? retractRow('todos', round.id) : retractCreation('todos', round);
+}
+
 /** Whether a repeat continues from `todo`. A reopened round can have a later one. */
 export function isLastOpenRound(todo: Todo, findTodo: FindTodo): boolean {
   return todo.rrule !== null && !todo.done && !findLaterRound(todo, findTodo);
@@ -150,14 +156,14 @@ export function regenerateSuccessor(before: Todo, after: Todo, findTodo: FindTod
   }
   const successor = findUntouchedSuccessor(before, findTodo);
   if (!successor) return [];
-  if (!revised) return [retractRow('todos', successor.id)];
+  if (!revised) return [retractRound(successor)];
   return [buildEditMutation('todos', successor, { ...revised, sort_key: successor.sort_key })];
 }
 
 /** Leaves a successor that has been edited, moved or completed. */
 export function retractSuccessor(todo: Todo, findTodo: FindTodo): Mutation[] {
   const successor = findUntouchedSuccessor(todo, findTodo);
-  return successor ? [retractRow('todos', successor.id)] : [];
+  return successor ? [retractRound(successor)] : [];
 }
 
 export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {

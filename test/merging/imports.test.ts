@@ -1,11 +1,12 @@
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { completeTodo, reopenTodo } from '@domain/todos/actions';
 import { findOrCreateList } from '@domain/todos/namedLists';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
 import { ImportAccount } from '../support/ImportAccount';
 import { buildLinkedRows } from '../support/ops';
-import { buildCheck, buildDiaryEntry } from '../support/rows';
+import { buildCheck, buildDiaryEntry, buildTodo } from '../support/rows';
 import { startTestServer } from '../support/server';
 import { buildDaylioText, buildLoopZip } from '../support/trackerFiles';
 
@@ -14,6 +15,10 @@ jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords
 
 const clock = createClock();
 let server, group, deviceA, deviceB;
+
+const FIRST_ROUND = buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' });
+
+const findTodo = (id) => deviceA.listRows('todos').find((todo) => todo.id === id);
 
 function buildFile(...lines) {
   return buildCalendarText(buildVevent('SUMMARY:Pottery', 'DTSTART;VALUE=DATE:20270301', ...lines));
@@ -189,6 +194,60 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     getImporter(deviceA).importFile(file);
 
     expect(deviceA.listRows('goals')).toHaveLength(1);
+  });
+
+  describe.each([
+    ['an older export', (file) => getImporter(deviceA).importFile(file, { prefersFile: true })],
+    ['a user', () => group.commit(deviceA, reopenTodo(findTodo(FIRST_ROUND.id), findTodo))],
+  ])('the imported successor of a round that %s reopens', (_, reopenFirstRound) => {
+    let olderFile, successor;
+
+    beforeEach(async () => {
+      const source = new ImportAccount().addRows({ todos: [FIRST_ROUND] });
+      olderFile = source.exportFile('to-dos');
+      source.commit(completeTodo(FIRST_ROUND, source.now, () => undefined));
+      const { todos } = getImporter(deviceA).importFile(source.exportFile('to-dos'));
+      successor = todos.find(({ done }) => !done);
+      await group.reconnect(order);
+    });
+
+    test('is retracted if no device has edited it', async () => {
+      reopenFirstRound(olderFile);
+      await group.reconnect(order);
+
+      expect(deviceB.listRows('todos')).toMatchObject([{ id: FIRST_ROUND.id, done: false }]);
+    });
+
+    test('stays if an offline device has edited it', async () => {
+      group.commit(deviceB, updateRow('todos', successor.id, { note: 'Ring' }));
+      clock.nowMs += 1000;
+      reopenFirstRound(olderFile);
+      await group.reconnect(order);
+
+      expect(findTodo(successor.id)).toMatchObject({ note: 'Ring' });
+    });
+
+    test('returns when that round is completed again', async () => {
+      reopenFirstRound(olderFile);
+      await group.reconnect(order);
+      group.commit(deviceB, completeTodo(findTodo(FIRST_ROUND.id), group.getNow(), findTodo));
+      await group.reconnect(order);
+
+      expect(findTodo(successor.id)).toMatchObject({ done: false });
+    });
+  });
+
+  test('two Undos keep an offline edit that is newer than the second import’s change', async () => {
+    const firstImport = getImporter(deviceA).importFile(buildFile());
+    await group.reconnect(order);
+    const secondImport = getImporter(deviceA).importFile(buildFile('LOCATION:Hall'));
+    group.commit(deviceB, updateRow('events', firstImport.events[0].id, { note: 'Apron' }));
+    clock.nowMs += 1000;
+    for (const { importId } of [secondImport, firstImport])
+      getImporter(deviceA).undoImport(importId);
+    await group.reconnect(order);
+
+    expect(deviceA.listRows('events')).toMatchObject([{ note: 'Apron' }]);
   });
 
   test('Undo keeps an event that an offline device has edited', async () => {
