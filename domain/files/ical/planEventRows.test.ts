@@ -136,6 +136,13 @@ describe('a former series that was deleted beside its detached event', () => {
     ]);
   });
 
+  test('is named as damaged if its note in the file is too long', () => {
+    const file = buildFile({ ...REGULAR, note: 'a'.repeat(10_001) });
+    expect(deleteFormerSeries().account.planFile(file, { prefersFile: true }).items).toMatchObject([
+      { outcome: 'skipped', reason: expect.stringContaining('10,000') },
+    ]);
+  });
+
   test('returns if the user prefers the file', () => {
     const { account, calendar } = deleteFormerSeries();
     account.importFile(buildFile(REGULAR), { prefersFile: true });

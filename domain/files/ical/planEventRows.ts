@@ -216,7 +216,8 @@ export function planEventRows(item: EventItem, context: PlanContext): PlanItem {
   const planned = planFileRows(item, context);
   const root = context.account.findRow('events', item.id);
   const isDeleted = root?.cancelled && !isOverride(root) && item.rows[0]?.id === root.id;
-  if (!isDeleted) return planned;
+  const isDamaged = planned.outcome === 'skipped' && !planned.isConflict;
+  if (!isDeleted || isDamaged) return planned;
 
   if (!context.prefersFile) {
     return { ...skipItem(item.label, DELETED_REASONS.skipped), isConflict: true };
