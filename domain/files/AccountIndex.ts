@@ -152,6 +152,11 @@ export class AccountIndex {
     return id;
   }
 
+  /** Keeps the rows with `ids` from being matched to another item by their content. */
+  claimIds(ids: Iterable<Id>): void {
+    for (const id of ids) this.claimedIds.add(id);
+  }
+
   /** Leaves the item `key` to `matchEditedRows`. */
   addUnmatchedItem(table: TableName, key: string, content: Fields): void {
     this.unmatchedItems.push({ table, key, content });

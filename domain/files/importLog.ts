@@ -42,6 +42,9 @@ const loggedChangesSchema = z.array(loggedChangeSchema);
 
 export type LoggedChange = z.output<typeof loggedChangeSchema>;
 
+/** A logged change, with its row as it is now. */
+export type ComparedChange = LoggedChange & { row: Row | undefined; isEdited: boolean };
+
 /** Leaves out the manual order, which is not content, and the fields that have their defaults. */
 export function digestRow(table: TableName, row: Fields): string {
   const defaults = getDefaultValues(table);

@@ -49,6 +49,8 @@ export type SourceItem = {
   scopeIds?: readonly Id[];
   /** A row that the user began separately, such as a diary entry, gains the file's values. */
   isAdditive?: boolean;
+  /** Set if the item's rows are missing because of a retraction, which is no delete by the user. */
+  isRetracted?: boolean;
   /** What the rows that `rows` lacks are presumed to have been, if no import recorded them. */
   presumedSnapshots?: Record<Id, Snapshot>;
   /** What the file is presumed to have said of its rows before, if no import recorded that. */
@@ -225,7 +227,7 @@ function planRows(item: SourceItem, rows: ParsedRow[], context: PlanContext): Pl
     [item.id, ...formerIds].some((id) => account.findRow(item.label.table, id));
   if (isStored || rows.length === 0) return planStoredItem(item, rows, context);
 
-  const isConflict = formerIds.length > 0;
+  const isConflict = formerIds.length > 0 && !item.isRetracted;
   if (isConflict && !prefersFile) {
     return { ...skipItem(item.label, DELETED_REASONS.skipped), isConflict };
   }

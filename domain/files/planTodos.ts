@@ -2,7 +2,7 @@ import { generateKeyBetween } from 'fractional-indexing';
 
 import type { AccountIndex } from './AccountIndex';
 import { matchByCreationTime, matchEditedItems, type FileItem } from './editedItems';
-import { fitTitleAndNote, shortenText, toSingleLine } from './fitText';
+import { fitTitleAndNote } from './fitText';
 import type { ImportSource } from './importSources';
 import { planItem, skipItem, type ItemLabel } from './planItem';
 import { createSnapshot, type BaseHints, type Snapshot } from './snapshots';
@@ -13,21 +13,20 @@ import {
   addSuccessorChanges,
   findDescribedRound,
   findEarliestRound,
+  indexOpenRounds,
+  listLaterFileRoundIds,
   listRounds,
   skipDoubledRounds,
 } from './todoRounds';
+import { fitSteps, keepTabs } from './todoSteps';
 import type { PlanContext, PlanItem } from './types';
-import { MAX_CHECKLIST_LENGTH } from '../records/constants';
-import { deriveId, deriveUnusedId, type Id } from '../records/ids';
+import type { Id } from '../records/ids';
 import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
-import { countCodePoints, MAX_TITLE_LENGTH } from '../text/text';
-import { getSuccessorId } from '../todos/actions';
+import { isLastOpenRound } from '../todos/actions';
 import { createSortKeys } from '../todos/manualOrder';
-
-type Checklist = Todo['checklist'];
 
 const SCHEDULE_FIELDS = ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'];
 
@@ -36,55 +35,6 @@ const UNRELEASED_FIELDS = ['list_id', 'duration_min', 'lead_days'];
 
 function getSourceKey(todoKey: string, ordinal = 0): string {
   return `todo:${ordinal}:${todoKey}`;
-}
-
-/** A step keeps the id that it has here, so that the merge follows it through the user's edits. */
-function getStepId(todoId: Id, title: string, earlierSteps: Checklist, storedSteps: Checklist): Id {
-  const ordinal = earlierSteps.filter((step) => step.title === title).length;
-  const id = deriveId(todoId, `step:${ordinal}:${title}`);
-  const isFree = (stepId: Id) => !earlierSteps.some((step) => step.id === stepId);
-  const storedStep =
-    storedSteps.find((step) => step.id === id && isFree(id)) ??
-    storedSteps.find((step) => step.title === title && isFree(step.id));
-  return storedStep?.id ?? (isFree(id) ? id : deriveUnusedId(id, 'step', earlierSteps));
-}
-
-function listStepDetails({ initialFields, fields, paragraphs, steps }: SourceTodo): string[] {
-  const { due_date, due_time, rrule, priority = 'none' } = { ...initialFields, ...fields };
-  return [
-    due_date ? `Due ${due_date} ${due_time ?? ''}`.trim() : '',
-    rrule ? `Repeat: ${rrule}` : '',
-    priority === 'none' ? '' : `Priority: ${priority}`,
-    ...paragraphs,
-    ...steps.map((step) => `[${step.fields.done ? 'x' : ' '}] ${step.title}`),
-  ].filter((text) => text.trim());
-}
-
-/** Waylight's own export keeps the tabs of a pasted `title`, which other files lose in `fittedTitle`. */
-function keepTabs({ exportedId }: SourceTodo, title: string, fittedTitle: string): string {
-  const isValid = /^\S.*$/.test(title) && countCodePoints(title) <= MAX_TITLE_LENGTH;
-  return exportedId && isValid ? title.trim() : fittedTitle;
-}
-
-/** A step holds only a short title, so whatever else a subtask has goes into `paragraphs`. */
-function fitSteps(todo: SourceTodo, id: Id, storedSteps: Checklist) {
-  const { steps, adaptations } = todo;
-  const checklist: Checklist = [];
-  const paragraphs: string[] = [];
-  for (const [index, step] of steps.entries()) {
-    const fullTitle = keepTabs(todo, step.title, toSingleLine(step.title) || 'Untitled');
-    const title = shortenText(fullTitle, MAX_TITLE_LENGTH);
-    const { done = false } = step.fields;
-    const details = listStepDetails(step);
-    if (index < MAX_CHECKLIST_LENGTH) {
-      checklist.push({ id: getStepId(id, title, checklist, storedSteps), title, done });
-    }
-    if (index >= MAX_CHECKLIST_LENGTH || title !== fullTitle || details.length > 0) {
-      paragraphs.push([fullTitle, ...details].join('\n'));
-      adaptations.add('What didn’t fit its checklist is in the note.');
-    }
-  }
-  return { checklist, paragraphs };
 }
 
 /** Null for a blank to-do. `keyCounts` numbers the to-dos of a file that have the same key. */
@@ -224,7 +174,7 @@ function skipBlankTodo(todo: SourceTodo): PlanItem {
 function planTodo(
   todo: SourceTodo,
   target: TodoTarget,
-  sortKey: string,
+  { sortKey, isRetracted }: { sortKey: string; isRetracted: boolean },
   context: PlanContext,
 ): PlanItem {
   const { key, id, title, stored, snapshot } = target;
@@ -235,7 +185,7 @@ function planTodo(
   const rows = [{ table: 'todos' as const, fields, initialFields }];
   const shownRows = stored && new Map([[id, omitIgnoredDifferences(stored, todo, snapshot)]]);
   const item = { key, id, label, rows, shownRows, adaptations, modifiedAt, ...baseValues };
-  return planItem(item, context);
+  return planItem({ ...item, isRetracted }, context);
 }
 
 /** The titles of the open repeats that a file adds. Each can be the next round of a done to-do. */
@@ -270,12 +220,22 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
       exportedId ? [[exportedId, Boolean(fields.done)]] : [],
     ),
   );
+  account.claimIds(isDoneById.keys());
+  const openRounds = yield* runSubtask(0, 0.05, indexOpenRounds(isDoneById, account));
   const newRepeatTitles = new Set(listNewRepeatTitles(todos, context));
 
-  /** Whether the file itself holds the round that follows `stored`, or says that there is none. */
+  /** Whether the file itself holds a round that follows `stored`, or says that there is none. */
   function describesSuccessor({ fields, isSingleRound, title }: SourceTodo, stored: Todo): boolean {
-    if (isDoneById.has(getSuccessorId(stored))) return true;
+    if (listLaterFileRoundIds(stored, isDoneById, account).length > 0) return true;
     return Boolean(fields.done) && (!isSingleRound || newRepeatTitles.has(title));
+  }
+
+  /** Whether the round `id` follows the one from which its repeat continues here. */
+  function followsLastOpenRound(id: Id): boolean {
+    const round = openRounds.get(id);
+    return (
+      round !== undefined && isLastOpenRound(round, (roundId) => account.findRow('todos', roundId))
+    );
   }
 
   const planning = mapItems(todos, (todo) => {
@@ -286,12 +246,17 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const id = claimTodoId(fileItem, isFirstOfKey ? todo.exportedId : undefined, account);
     const target = findTarget(todo, fileItem, id, account);
     sortKey = generateKeyBetween(sortKey, null);
-    const item = planTodo(todo, target, sortKey, context);
+    const item = planTodo(
+      todo,
+      target,
+      { sortKey, isRetracted: followsLastOpenRound(id) },
+      context,
+    );
 
     const { stored } = target;
     if (!stored || item.outcome !== 'changed' || describesSuccessor(todo, stored)) return item;
     return addSuccessorChanges(item, stored, account);
   });
-  const items = yield* runSubtask(0, 0.95, planning);
+  const items = yield* runSubtask(0.05, 0.95, planning);
   return yield* runSubtask(0.95, 1, skipDoubledRounds(items, isDoneById, account));
 }

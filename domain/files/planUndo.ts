@@ -1,11 +1,12 @@
 import { AccountIndex } from './AccountIndex';
 import { recordRowVersion } from './backup/rowVersions';
 import { orderBatches, toBatches, type Batch } from './batches';
-import { digestRow, readLoggedChanges, type ImportLog, type LoggedChange } from './importLog';
+import { digestRow, readLoggedChanges, type ComparedChange, type ImportLog } from './importLog';
 import type { ImportSource } from './importSources';
 import { createSnapshot, mergeRow } from './snapshots';
 import { groupItems, mapItems, mapTasks, runSubtask, type Task } from './task';
 import type { AccountContext } from './types';
+import { findIrreplaceableRound, linkRounds, omitDoubledRound } from './undoRounds';
 import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
@@ -39,9 +40,6 @@ type UndoPlan = {
   keepsEdits: boolean;
 };
 
-/** A logged change, with its row as it is now. */
-type Change = LoggedChange & { row: Row | undefined; isEdited: boolean };
-
 /**
  * Whether the rows of `table` are parts of the parent in `link`, as checks are of a routine. An Undo
  * leaves them to the cascade, so that a parent that survives for another device's work stays whole.
@@ -70,9 +68,10 @@ function* linkEventRows(
 
 /**
  * The added rows that stay. A row that was edited, or has gained a child, stays whole: with its
- * descendants and the rest of its event or routine. A row that the user's work refers to stays too.
+ * descendants and the rest of its event, routine or repeat. A row that the user's work refers to
+ * stays too.
  */
-function* findKeptIds(changes: readonly Change[], account: AccountIndex): Task<Set<Id>> {
+function* findKeptIds(changes: readonly ComparedChange[], account: AccountIndex): Task<Set<Id>> {
   // A check and a logged day share their id.
   const changesById = yield* runSubtask(
     0,
@@ -87,7 +86,11 @@ function* findKeptIds(changes: readonly Change[], account: AccountIndex): Task<S
   const keptIds = new Set<Id>();
   const referencedIds: Id[] = [];
   const sources: ImportSource[] = [];
-  const inspection = mapItems(changes, ({ table, id, before, row }) => {
+  const roundIds: Id[] = [];
+  const inspection = mapItems(changes, (loggedChange) => {
+    const { table, id, before, row } = loggedChange;
+    const round = findIrreplaceableRound(loggedChange, account);
+    if (round) roundIds.push(round.id);
     if (before || !row) return;
     addedIds.add(id);
     if ('snapshots' in row) sources.push(row);
@@ -96,7 +99,8 @@ function* findKeptIds(changes: readonly Change[], account: AccountIndex): Task<S
     if (hasNewChild || listChanges(id).some(({ isEdited }) => isEdited)) keptIds.add(id);
     if (children.some((child) => findChange(child)?.isEdited ?? true)) referencedIds.push(id);
   });
-  yield* runSubtask(0.3, 0.9, inspection);
+  yield* runSubtask(0.3, 0.8, inspection);
+  const roundLinks = yield* runSubtask(0.8, 0.9, linkRounds(changes, account));
   const eventLinks = yield* runSubtask(0.9, 1, linkEventRows(sources, account));
 
   const listOwnedIds = (id: Id) =>
@@ -104,11 +108,13 @@ function* findKeptIds(changes: readonly Change[], account: AccountIndex): Task<S
   function keepRows(ids: readonly Id[]): void {
     for (const id of ids) if (addedIds.has(id)) keptIds.add(id);
   }
+  keepRows(roundIds);
   // Iterating over a set also visits the ids that are added meanwhile.
   for (const id of keptIds) {
     const routineChild = account.findRow('routine_days', id) ?? account.findRow('breaks', id);
     const ownerId = account.findRow('events', id)?.series_id ?? routineChild?.routine_id;
-    keepRows([ownerId ?? id, ...listOwnedIds(id), ...(eventLinks.get(id) ?? [])]);
+    const linkedIds = eventLinks.get(id) ?? roundLinks.get(id) ?? [];
+    keepRows([ownerId ?? id, ...listOwnedIds(id), ...linkedIds]);
   }
   keepRows(referencedIds);
   for (const id of keptIds) {
@@ -135,11 +141,11 @@ function toLinkedRow(table: TableName, fields: Fields, isPresent: (id: Id) => bo
 
 /** A row comes back under the id of the import that added it, whose Undo can then remove it. */
 function* revertRemovals(
-  changes: readonly Change[],
+  changes: readonly ComparedChange[],
   otherLogs: readonly ImportLog[],
   account: AccountIndex,
 ): Task<Batch[]> {
-  const removals = changes.filter(({ digest, row }) => !digest && !row);
+  const removals = changes.filter(({ before, digest, row }) => before && !digest && !row);
   if (removals.length === 0) return [];
 
   const importIds = new Map<Id, Id>();
@@ -164,7 +170,7 @@ function* revertRemovals(
   });
 }
 
-function revertEdit(change: Change, account: AccountIndex, now: Instant): Mutation[] {
+function revertEdit(change: ComparedChange, account: AccountIndex, now: Instant): Mutation[] {
   const { table, id, before, after, row, isEdited } = change;
   if (!before || !after || !row) return [];
 
@@ -218,16 +224,20 @@ export function* planUndo(importId: Id, context: UndoContext): Task<UndoPlan> {
   const logs = context.rows.import_logs.filter((log) => log.import_id === importId);
   const otherLogs = context.rows.import_logs.filter((log) => log.import_id !== importId);
   const loggedChanges = yield* runSubtask(0, 0.2, mapItems(logs, readLoggedChanges));
-  const comparison = mapItems(loggedChanges.flat(), (change): Change => {
+  const comparison = mapItems(loggedChanges.flat(), (change): ComparedChange => {
     const { table, id, digest } = change;
     const row = account.findRow(table, id);
     return { ...change, row, isEdited: row !== undefined && digestRow(table, row) !== digest };
   });
-  const changes = yield* runSubtask(0.2, 0.6, comparison);
-  const keptIds = yield* runSubtask(0.6, 0.75, findKeptIds(changes, account));
+  const allChanges = yield* runSubtask(0.2, 0.6, comparison);
+  const keptIds = yield* runSubtask(0.6, 0.73, findKeptIds(allChanges, account));
 
-  const isDeleted = ({ id, before, row }: Change) => !before && row && !keptIds.has(id);
-  const deletedIds = new Set(changes.filter(isDeleted).map(({ id }) => id));
+  const isDeleted = ({ id, before, row }: ComparedChange) => !before && row && !keptIds.has(id);
+  const deletedIds = new Set(allChanges.filter(isDeleted).map(({ id }) => id));
+  const scope = { account, importedAt: logs[0]?.created_at ?? context.now, keptIds, deletedIds };
+  const omitting = mapItems(allChanges, (change) => omitDoubledRound(change, scope));
+  const changes = yield* runSubtask(0.73, 0.75, omitting);
+
   const isCascaded = (table: TableName, row: Row) =>
     listParentLinks(table, row).some(
       (link) => isPartLink(table, link) && deletedIds.has(link.parentId),

@@ -1,13 +1,14 @@
 import { ImportAccount } from '../../test/support/ImportAccount';
 import { buildTodo } from '../../test/support/rows';
 import { buildTickTickText } from '../../test/support/trackerFiles';
-import { deleteRow } from '../records/mutations';
+import { deleteRow, updateRow } from '../records/mutations';
 import { completeTodo, reopenTodo } from '../todos/actions';
 
 let account;
 
 const findTodo = (id) => account.rows.todos.find((todo) => todo.id === id);
 const listOpenRounds = () => account.rows.todos.filter(({ done, rrule }) => !done && rrule);
+const findRound = (date) => account.rows.todos.find(({ due_date }) => due_date === date);
 const findDoneRound = () => account.rows.todos.find(({ done }) => done);
 
 function completeOpenRound() {
@@ -84,6 +85,40 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
     expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-08' }]);
   });
 
+  test('if two done rounds were reopened since', () => {
+    completeOpenRound();
+    completeOpenRound();
+    const file = account.exportFile(kind);
+    for (const date of ['2027-01-15', '2027-01-08']) {
+      account.commit(reopenTodo(findRound(date), findTodo));
+    }
+    expect(account.importFile(file).todos).toMatchObject([{ due_date: '2027-01-08', done: false }]);
+  });
+
+  test('if its next round was moved to the date of the round after it', () => {
+    const olderFile = account.exportFile(kind);
+    completeOpenRound();
+    completeOpenRound();
+    const newerFile = account.exportFile(kind);
+    account = new ImportAccount();
+    account.importFile(olderFile);
+    completeOpenRound();
+    account.commit([updateRow('todos', findRound('2027-01-15').id, { due_date: '2027-01-22' })]);
+    const { todos } = account.importFile(newerFile, { prefersFile: true });
+    expect(todos.map(({ done }) => done).sort()).toEqual([false, true, true]);
+  });
+
+  test('if it lacks a deleted round between two others', () => {
+    const olderFile = account.exportFile(kind);
+    completeOpenRound();
+    completeOpenRound();
+    account.commit([deleteRow('todos', findRound('2027-01-15').id)]);
+    const newerFile = account.exportFile(kind);
+    account = new ImportAccount();
+    for (const file of [olderFile, newerFile]) account.importFile(file, { prefersFile: true });
+    expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
+  });
+
   test('if the user declines the completion of its round', () => {
     completeOpenRound();
     const file = account.exportFile(kind);
@@ -113,5 +148,102 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
     completeOpenRound();
     account.importFile(file, { prefersFile: true });
     expect(listOpenRounds()).toHaveLength(1);
+  });
+});
+
+test('a to-dos export that completes a round again restores its retracted successor', () => {
+  account.addRows({ todos: [buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' })] });
+  const olderFile = account.exportFile('to-dos');
+  completeOpenRound();
+  const newerFile = account.exportFile('to-dos');
+  account = new ImportAccount();
+  for (const file of [newerFile, olderFile, newerFile]) account.importFile(file);
+  expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-15' }]);
+});
+
+describe.each(['backup', 'to-dos'])('Undo of a %s import', (kind) => {
+  const FIRST_ROUND = buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' });
+  const editRound = (date) =>
+    account.commit([updateRow('todos', findRound(date).id, { note: 'Ring' })]);
+  let olderFile, newerFile, importId;
+
+  beforeEach(() => {
+    account.addRows({ todos: [FIRST_ROUND] });
+    olderFile = account.exportFile(kind);
+    completeOpenRound();
+    account.commit([updateRow('todos', FIRST_ROUND.id, { priority: 'high' })]);
+    completeOpenRound();
+    newerFile = account.exportFile(kind);
+    account = new ImportAccount({ userId: account.userId });
+  });
+
+  describe('that completed two rounds', () => {
+    beforeEach(() => {
+      account.importFile(olderFile);
+      ({ importId } = account.importFile(newerFile, { prefersFile: true }));
+      account.now = '2027-01-10T12:00:00.000Z';
+    });
+
+    test('reopens the first round if no later one was edited', () => {
+      editRound('2027-01-08');
+      expect(account.undoImport(importId).todos).toMatchObject([{ done: false, note: 'Ring' }]);
+    });
+
+    test.each(['2027-01-15', '2027-01-22'])('keeps one open round after an edit of %s', (date) => {
+      editRound(date);
+      account.undoImport(importId);
+      expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
+    });
+
+    test('keeps both completions after an edit of the open round', () => {
+      editRound('2027-01-22');
+      expect(account.undoImport(importId).todos.filter(({ done }) => done)).toHaveLength(2);
+    });
+
+    test('reverts the other fields of a round that stays completed', () => {
+      editRound('2027-01-22');
+      account.undoImport(importId);
+      expect(findTodo(FIRST_ROUND.id)).toMatchObject({ done: true, priority: 'none' });
+    });
+
+    test('keeps one open round after the first one was deleted', () => {
+      account.commit([deleteRow('todos', FIRST_ROUND.id)]);
+      account.undoImport(importId);
+      expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
+    });
+
+    test('keeps one open round after the first one was completed again', () => {
+      account.commit(reopenTodo(findTodo(FIRST_ROUND.id), findTodo));
+      account.commit(completeTodo(findTodo(FIRST_ROUND.id), account.now, findTodo));
+      account.undoImport(importId);
+      expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
+    });
+
+    test('keeps one open round after the last one was completed and deleted', () => {
+      account.commit(completeTodo(findRound('2027-01-22'), account.now, findTodo));
+      account.commit([deleteRow('todos', findRound('2027-01-22').id)]);
+      account.undoImport(importId);
+      expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-29' }]);
+    });
+  });
+
+  test('reopens a round that was open beside its successor before the import', () => {
+    account.now = '2027-01-10T12:00:00.000Z';
+    account.importFile(newerFile);
+    account.commit(reopenTodo(findTodo(FIRST_ROUND.id), findTodo));
+    account.now = '2027-01-11T12:00:00.000Z';
+    account.undoImport(account.importFile(newerFile, { prefersFile: true }).importId);
+    expect(findTodo(FIRST_ROUND.id).done).toBe(false);
+  });
+
+  test('restores no retracted round of a repeat that has continued since', () => {
+    account.addRows({ todos: [FIRST_ROUND] });
+    completeOpenRound();
+    ({ importId } = account.importFile(olderFile, { prefersFile: true }));
+    completeOpenRound();
+    completeOpenRound();
+    account.commit([deleteRow('todos', findRound('2027-01-15').id)]);
+    account.undoImport(importId);
+    expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
   });
 });

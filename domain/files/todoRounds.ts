@@ -11,6 +11,7 @@ import {
   buildMissingSuccessor,
   findLaterRound,
   getSuccessorId,
+  MAX_ROUND_DISTANCE,
   regenerateSuccessor,
   retractSuccessor,
 } from '../todos/actions';
@@ -94,28 +95,57 @@ function planSuccessor(stored: Todo, updated: Todo, account: AccountIndex): Muta
   return successor ? [insertRow('todos', successor)] : [];
 }
 
-/** The round of a repeat that `item` adds as open, or reopens. */
-function findOpenedRound({ table, mutations }: PlanItem, account: AccountIndex): Todo | undefined {
+/** The later rounds of `round` that a file has, up to the first that is open here. */
+export function listLaterFileRoundIds(
+  round: Todo,
+  isDoneById: ReadonlyMap<Id, boolean>,
+  account: AccountIndex,
+): Id[] {
+  const laterIds: Id[] = [];
+  const maxGap = round.rrule ? MAX_ROUND_DISTANCE : 1;
+  let laterId = getSuccessorId(round);
+  for (let gap = 0; gap < maxGap; laterId = getSuccessorId({ id: laterId })) {
+    gap = isDoneById.has(laterId) ? 0 : gap + 1;
+    if (gap === 0) laterIds.push(laterId);
+    if (account.findRow('todos', laterId)?.done === false) break;
+  }
+  return laterIds;
+}
+
+/** The rounds that are open here and done in a file, by the id of each later round of that file. */
+export function* indexOpenRounds(
+  isDoneById: ReadonlyMap<Id, boolean>,
+  account: AccountIndex,
+): Task<Map<Id, Todo>> {
+  const openRounds = new Map<Id, Todo>();
+  yield* mapItems([...isDoneById], ([id, isDone]) => {
+    const round = account.findRow('todos', id);
+    if (!isDone || !round || round.done) return;
+    for (const laterId of listLaterFileRoundIds(round, isDoneById, account)) {
+      openRounds.set(laterId, round);
+    }
+  });
+  return openRounds;
+}
+
+/** The round of a repeat that `item` adds, or reopens. */
+function findNewRound({ table, mutations }: PlanItem, account: AccountIndex): Todo | undefined {
   const round = table === 'todos' ? findWrittenTodo(mutations, account) : undefined;
-  if (!round || round.done || !round.rrule) return undefined;
-  return account.findRow('todos', round.id)?.done === false ? undefined : round;
+  if (!round?.rrule) return undefined;
+  const stored = account.findRow('todos', round.id);
+  return !stored || (stored.done && !round.done) ? round : undefined;
 }
 
 /**
- * Leaves out each of `items` that would add a second open round to a repeat. `isDoneById` has the
- * status of every to-do in Waylight's own export or backup.
+ * Leaves out each of `items` that would add a second open round to a repeat, or a round after its
+ * open one. `isDoneById` has the status of every to-do in Waylight's own export or backup.
  */
 export function* skipDoubledRounds(
   items: readonly PlanItem[],
   isDoneById: ReadonlyMap<Id, boolean>,
   account: AccountIndex,
 ): Task<PlanItem[]> {
-  const predecessorIds = new Map<Id, Id>();
-  const indexing = mapItems([...isDoneById], ([id, isDone]) => {
-    const isOpenOnlyHere = isDone && account.findRow('todos', id)?.done === false;
-    if (isOpenOnlyHere) predecessorIds.set(getSuccessorId({ id }), id);
-  });
-  yield* runSubtask(0, 0.3, indexing);
+  const openRounds = yield* runSubtask(0, 0.3, indexOpenRounds(isDoneById, account));
 
   const completedIds = new Set<Id>();
   const collecting = mapItems(items, ({ table, mutations }) => {
@@ -125,19 +155,21 @@ export function* skipDoubledRounds(
   yield* runSubtask(0.3, 0.6, collecting);
 
   const checking = mapItems(items, (item) => {
-    const round = findOpenedRound(item, account);
+    const round = findNewRound(item, account);
     if (!round || !isDoneById.has(round.id)) return item;
 
-    const laterRound = findLaterRound(round, (id) => account.findRow('todos', id));
+    const laterRound = round.done
+      ? undefined
+      : findLaterRound(round, (id) => account.findRow('todos', id));
     const retractsLaterRound = item.mutations.some(({ id }) => id === laterRound?.id);
     if (laterRound && !isDoneById.has(laterRound.id) && !retractsLaterRound) {
       return skipItem(item, 'It has been done since, and its next round is here.');
     }
-    const predecessorId = predecessorIds.get(round.id);
-    if (!predecessorId) return item;
-    return completedIds.has(predecessorId)
+    const openRound = openRounds.get(round.id);
+    if (!openRound) return item;
+    return completedIds.has(openRound.id)
       ? { ...item, isOnlyForChanges: true }
-      : skipItem(item, 'The round before it is still open here.');
+      : skipItem(item, 'An earlier round is still open here.');
   });
   return yield* runSubtask(0.6, 1, checking);
 }
