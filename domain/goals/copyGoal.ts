@@ -9,7 +9,6 @@ import { getGoalTarget, type AmountProgress, type GoalTarget } from '../progress
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
 import { insertRow, putRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
-import { getOrderedCreationInstant } from '../routines/routineOrder';
 import { restoreVision } from '../visions/archive';
 
 /** Keeps the offset of `date` from the goal's start, clamped to the dates of `copy`. */
@@ -24,7 +23,7 @@ function mapEndDate(date: LocalDate, source: Goal, copy: Goal): LocalDate {
   return date === source.completed_on ? copy.deadline : mapDate(date, source, copy);
 }
 
-function copyRoutine(routine: Routine, source: Goal, copy: Goal, index: number): Routine {
+function copyRoutine(routine: Routine, source: Goal, copy: Goal): Routine {
   const mappedStart = mapDate(routine.start_date, source, copy);
   const startDate = mappedStart < copy.deadline ? mappedStart : copy.start_date;
 
@@ -36,7 +35,8 @@ function copyRoutine(routine: Routine, source: Goal, copy: Goal, index: number):
     start_date: startDate,
     end_date:
       routine.end_date && getLatestDate(startDate, mapEndDate(routine.end_date, source, copy)),
-    created_at: getOrderedCreationInstant(copy.created_at, index),
+    // An Undo recognizes the rows of one creation by their equal `created_at`.
+    created_at: copy.created_at,
   };
 }
 
@@ -63,8 +63,6 @@ export function copyGoal(source: Goal, routines: readonly Routine[], copy: Goal)
   return [
     ...restoreVision(copy.vision_id),
     putRow('goals', copy),
-    ...routines.map((routine, index) =>
-      insertRow('routines', copyRoutine(routine, source, copy, index)),
-    ),
+    ...routines.map((routine) => insertRow('routines', copyRoutine(routine, source, copy))),
   ];
 }

@@ -39,3 +39,17 @@ test('a second Go again does not bring back the checks of the deleted first copy
 
   expect(selectGoalLogs(phone.getState(), id)).toMatchObject([{ checkDates: [] }]);
 });
+
+test('the Undo of Go again removes a copy with several routines from every device', async () => {
+  const rows = buildRoutineRows([{}, {}]);
+  const [goal] = rows.goals;
+  const group = await DeviceGroup.start(server.url, clock, 2);
+  await group.shareRows(rows);
+  const copy = { ...goal, id: getNextCopyId(goal, []), created_at: group.getNow() };
+
+  const undoMutations = group.commit(group.devices[0], copyGoal(goal, rows.routines, copy));
+  group.commit(group.devices[0], undoMutations);
+  await group.reconnect([0, 1]);
+
+  for (const device of group.devices) expect(device.listRows('goals')).toHaveLength(1);
+});
