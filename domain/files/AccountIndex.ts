@@ -86,6 +86,9 @@ export class AccountIndex {
     return this.indexTable(table).get(id) as Row<Table> | undefined;
   }
 
+  /** Bound, so that it can be passed as a `FindTodo`. */
+  readonly findTodo = (id: Id) => this.findRow('todos', id);
+
   /** Undefined if no table has a row with `id`. */
   findTable(id: Id): TableName | undefined {
     return TABLE_NAMES.find((table) => this.findRow(table, id));

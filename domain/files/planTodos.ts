@@ -233,9 +233,7 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
   /** Whether the round `id` follows the one from which its repeat continues here. */
   function followsLastOpenRound(id: Id): boolean {
     const round = openRounds.get(id);
-    return (
-      round !== undefined && isLastOpenRound(round, (roundId) => account.findRow('todos', roundId))
-    );
+    return round !== undefined && isLastOpenRound(round, account.findTodo);
   }
 
   const planning = mapItems(todos, (todo) => {
@@ -258,5 +256,5 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     return addSuccessorChanges(item, stored, account);
   });
   const items = yield* runSubtask(0.05, 0.95, planning);
-  return yield* runSubtask(0.95, 1, skipDoubledRounds(items, isDoneById, account));
+  return yield* runSubtask(0.95, 1, skipDoubledRounds(items, isDoneById, openRounds, account));
 }

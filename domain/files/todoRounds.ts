@@ -32,11 +32,10 @@ export function findEarliestRound(firstId: Id, account: AccountIndex): Todo | un
 
 /** `first`, and the rounds that completing it and its successors has created. */
 export function listRounds(first: Todo, account: AccountIndex): Todo[] {
-  const findTodo = (id: Id) => account.findRow('todos', id);
   const rounds = [first];
   // Iterating over an array also visits the rounds that are added meanwhile.
   for (const round of rounds) {
-    const successor = round.done && round.rrule && findLaterRound(round, findTodo);
+    const successor = round.done && round.rrule && findLaterRound(round, account.findTodo);
     if (successor) rounds.push(successor);
   }
   return rounds;
@@ -88,10 +87,9 @@ export function addSuccessorChanges(item: PlanItem, stored: Todo, account: Accou
 }
 
 function planSuccessor(stored: Todo, updated: Todo, account: AccountIndex): Mutation[] {
-  const findTodo = (id: Id) => account.findRow('todos', id);
-  if (!updated.done_at) return stored.done ? retractSuccessor(stored, findTodo) : [];
-  if (stored.done) return regenerateSuccessor(stored, updated, findTodo);
-  const successor = buildMissingSuccessor(updated, updated.done_at, findTodo);
+  if (!updated.done_at) return stored.done ? retractSuccessor(stored, account.findTodo) : [];
+  if (stored.done) return regenerateSuccessor(stored, updated, account.findTodo);
+  const successor = buildMissingSuccessor(updated, updated.done_at, account.findTodo);
   return successor ? [insertRow('todos', successor)] : [];
 }
 
@@ -138,29 +136,27 @@ function findNewRound({ table, mutations }: PlanItem, account: AccountIndex): To
 
 /**
  * Leaves out each of `items` that would add a second open round to a repeat, or a round after its
- * open one. `isDoneById` has the status of every to-do in Waylight's own export or backup.
+ * open one. `isDoneById` has the status of every to-do in Waylight's own export or backup, and
+ * `openRounds` is the result of `indexOpenRounds` for it.
  */
 export function* skipDoubledRounds(
   items: readonly PlanItem[],
   isDoneById: ReadonlyMap<Id, boolean>,
+  openRounds: ReadonlyMap<Id, Todo>,
   account: AccountIndex,
 ): Task<PlanItem[]> {
-  const openRounds = yield* runSubtask(0, 0.3, indexOpenRounds(isDoneById, account));
-
   const completedIds = new Set<Id>();
   const collecting = mapItems(items, ({ table, mutations }) => {
     const todo = table === 'todos' && findWrittenTodo(mutations, account);
     if (todo && todo.done) completedIds.add(todo.id);
   });
-  yield* runSubtask(0.3, 0.6, collecting);
+  yield* runSubtask(0, 0.5, collecting);
 
   const checking = mapItems(items, (item) => {
     const round = findNewRound(item, account);
     if (!round || !isDoneById.has(round.id)) return item;
 
-    const laterRound = round.done
-      ? undefined
-      : findLaterRound(round, (id) => account.findRow('todos', id));
+    const laterRound = round.done ? undefined : findLaterRound(round, account.findTodo);
     const retractsLaterRound = item.mutations.some(({ id }) => id === laterRound?.id);
     if (laterRound && !isDoneById.has(laterRound.id) && !retractsLaterRound) {
       return skipItem(item, 'It has been done since, and its next round is here.');
@@ -171,5 +167,5 @@ export function* skipDoubledRounds(
       ? { ...item, isOnlyForChanges: true }
       : skipItem(item, 'An earlier round is still open here.');
   });
-  return yield* runSubtask(0.6, 1, checking);
+  return yield* runSubtask(0.5, 1, checking);
 }

@@ -23,11 +23,10 @@ export function* linkRounds(
   changes: readonly ComparedChange[],
   account: AccountIndex,
 ): Task<Map<Id, Id[]>> {
-  const findTodo = (id: Id) => account.findRow('todos', id);
   const links = new Map<Id, Id[]>();
   yield* mapItems(changes, ({ id, before }) => {
-    const round = before ? undefined : findTodo(id);
-    const laterRound = round?.done && round.rrule && findLaterRound(round, findTodo);
+    const round = before ? undefined : account.findTodo(id);
+    const laterRound = round?.done && round.rrule && findLaterRound(round, account.findTodo);
     if (!laterRound) return;
     addToGroup(links, id, laterRound.id);
     addToGroup(links, laterRound.id, id);

@@ -18,7 +18,7 @@ import { saveSource } from '../importSources';
 import { skipItem, type ItemLabel } from '../planItem';
 import { listContentFields } from '../snapshots';
 import { mapItems, mapTasks, runSubtask, type Task } from '../task';
-import { addSuccessorChanges, skipDoubledRounds } from '../todoRounds';
+import { addSuccessorChanges, indexOpenRounds, skipDoubledRounds } from '../todoRounds';
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
 import { BACKUP_TABLES, readBackup, type Backup } from './backupFile';
 import { mergeRestoredRow, type RecordSide } from './mergeRestoredRow';
@@ -269,11 +269,9 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
   const isDoneById = new Map(
     backup.rows.todos.map(({ id, done }) => [idMap.aliases.get(id) ?? id, done]),
   );
-  const items = yield* runSubtask(
-    0.95,
-    0.97,
-    skipDoubledRounds(rowItems, isDoneById, context.account),
-  );
+  const openRounds = yield* runSubtask(0.95, 0.96, indexOpenRounds(isDoneById, context.account));
+  const skipping = skipDoubledRounds(rowItems, isDoneById, openRounds, context.account);
+  const items = yield* runSubtask(0.96, 0.97, skipping);
   const notices = [
     context.prefersFile
       ? 'Whatever is missing comes back, and the backup’s versions replace newer edits.'
