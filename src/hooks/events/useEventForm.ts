@@ -71,7 +71,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   }
 
   /** Undefined if the row was deleted meanwhile. A pull can also have cancelled it. */
-  function saveSingleEvent(openedTarget: SingleTarget, edited: CalendarEvent) {
+  function buildSingleEventMutations(openedTarget: SingleTarget, edited: CalendarEvent) {
     const stored = selectRow(store.getState(), 'events', edited.id);
     if (!stored) return undefined;
     const openedDraft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
@@ -82,7 +82,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
 
   async function buildMutations(row: CalendarEvent, mutation: Mutation) {
     if (!target) return [mutation];
-    if (!target.series) return saveSingleEvent(target, row) ?? [mutation];
+    if (!target.series) return buildSingleEventMutations(target, row) ?? [mutation];
     if (listChangedFields('events', target.draft, row).length === 0) return [];
 
     const { target: current, edited } = getCurrentEdit(target, row);
