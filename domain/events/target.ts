@@ -56,22 +56,21 @@ export function getSlot({ row, base }: SeriesException): Slot {
   return { date: base.date, originalDate: row.original_date };
 }
 
-function createSeriesTarget(series: Series, slot: Slot): SeriesTarget {
+export function createSeriesTarget(series: Series, slot: Slot): SeriesTarget {
   const exception = getException(series, slot);
   const rrule = getDraftRule(series, slot.originalDate, exception.event.date);
   return { series, exception, draft: { ...exception.event, rrule } };
 }
 
-/** The slot of the visible occurrence that the flat row `id` has on `date`. */
-function findRowSlot(series: Series, id: Id, date: LocalDate): Slot | null {
+/** The slot of the visible occurrence that the flat row `id` has on `date`, or had until it moved. */
+export function findRowSlot(series: Series, id: Id, date: LocalDate): Slot | null {
   const exception = series.exceptions.find(({ row }) => row.id === id);
   if (exception) return exception.row.cancelled ? null : getSlot(exception);
 
   const part = series.parts.find(({ row }) => row.id === id);
   const slot = part && findScheduleSlot(part.schedule, 'date', date);
   if (slot?.date !== date) return null;
-  const { row, event } = getException(series, slot);
-  return row.cancelled || event.date !== date ? null : slot;
+  return getException(series, slot).row.cancelled ? null : slot;
 }
 
 /** The slot of the occurrence that a search lists for the row `id`, or else of any other. */
@@ -116,7 +115,7 @@ export function getOccurrenceKey(target: EventTarget): string {
   return part ? getSlotKey(part.row.id, base.date) : row.id;
 }
 
-function isStored({ series, exception }: SeriesTarget): boolean {
+export function isStored({ series, exception }: SeriesTarget): boolean {
   return series.exceptions.includes(exception);
 }
 
@@ -133,20 +132,6 @@ export function rebaseTarget(target: SeriesTarget, series: Series): SeriesTarget
   const slot = findSlot(series, 'originalDate', previousSlot.originalDate);
   const isSameSlot = slot?.originalDate === previousSlot.originalDate;
   return createSeriesTarget(series, isSameSlot ? slot : previousSlot);
-}
-
-/**
- * As `rebaseTarget`, for showing the occurrence. A new pattern can give it another original date,
- * in the first slot on or after its date.
- */
-export function trackTarget(target: SeriesTarget, series: Series): SeriesTarget {
-  const rebased = rebaseTarget(target, series);
-  const hasLostRow = isStored(target) && !isStored(rebased);
-  const isShown = findRowSlot(series, getOccurrenceRowId(rebased), rebased.draft.date) !== null;
-  if (isShown && !hasLostRow) return rebased;
-
-  const slot = findSlot(series, 'date', target.draft.date);
-  return slot ? createSeriesTarget(series, slot) : rebased;
 }
 
 /** An exception that has outlived every date of its series cannot have a rule of its own. */

@@ -26,15 +26,21 @@ import { goBack } from '@/shared/navigation';
 import { spacing } from '@/theme/tokens';
 import type { LocalDate } from '@domain/dates/localDate';
 import { getOccurrenceKey, getOccurrenceRowId, type EventTarget } from '@domain/events/target';
+import { hasSameDateAndRule } from '@domain/events/trackTarget';
 import type { Id } from '@domain/records/ids';
 
 /** The occurrence that `id` and `date` first identified, even after an edit changes either. */
 function useTrackedTarget(id: Id, date: LocalDate): EventTarget | undefined {
-  const [initialTarget, setInitialTarget] = useState<EventTarget>();
+  const [shown, setShown] = useState<{ target: EventTarget; formerTarget?: EventTarget }>();
   const target = useAppSelector((state) =>
-    initialTarget ? selectCurrentTarget(state, initialTarget) : selectEventTarget(state, id, date),
+    shown
+      ? selectCurrentTarget(state, shown.target, shown.formerTarget)
+      : selectEventTarget(state, id, date),
   );
-  if (!initialTarget && target) setInitialTarget(target);
+  if (target && target !== shown?.target) {
+    const isUnmoved = shown && hasSameDateAndRule(shown.target, target);
+    setShown({ target, formerTarget: isUnmoved ? shown.formerTarget : shown?.target });
+  }
   return target;
 }
 

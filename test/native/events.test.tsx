@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { deleteRow, updateRow } from '@domain/records/mutations';
@@ -88,4 +88,52 @@ test('the editor restores a former series that was deleted while it was open', a
   await pressButton('Save event');
 
   expect(calendar.listValues('title')).toEqual(['Band', 'Concert']);
+});
+
+describe('the page of a weekly occurrence', () => {
+  async function openPage(date, fields = { rrule: 'FREQ=WEEKLY' }) {
+    const { store } = (await renderApp()).runtime;
+    const calendar = await act(async () => SeriesCalendar.create(fields, store));
+    await openPath(`/events/${calendar.rows[0].id}?date=2027-${date}`);
+    return calendar;
+  }
+
+  async function moveAndRepeatDaily(calendar) {
+    await act(async () => calendar.move('02-08', '02-25'));
+    const changes = { date: '2027-02-24', rrule: 'FREQ=DAILY' };
+    let undoMutations;
+    await act(async () => (undoMutations = calendar.edit('02-25', 'following', changes)));
+    return undoMutations;
+  }
+
+  test('follows it past its neighbors and into a new repeat', async () => {
+    await moveAndRepeatDaily(await openPage('02-08'));
+
+    expect(screen.getByText(/24 February/)).toBeOnTheScreen();
+  });
+
+  test('returns to it when that repeat is undone', async () => {
+    const calendar = await openPage('02-08');
+    const undoMutations = await moveAndRepeatDaily(calendar);
+    await act(async () => calendar.commit(undoMutations));
+
+    expect(screen.getByText(/25 February/)).toBeOnTheScreen();
+  });
+
+  test('follows it if it was a single event when the page opened', async () => {
+    const calendar = await openPage('02-01', { rrule: null });
+    await act(async () => calendar.edit('02-01', 'this', { rrule: 'FREQ=WEEKLY' }));
+    await act(async () => calendar.move('02-01', '02-18'));
+
+    expect(screen.getByText(/18 February/)).toBeOnTheScreen();
+  });
+
+  test('opens from a link that has its date from before a move', async () => {
+    const { store } = (await renderApp()).runtime;
+    const calendar = await act(async () => SeriesCalendar.create({}, store));
+    await act(async () => calendar.move('02-08', '02-18'));
+    await openPath(`/events/${calendar.rows[0].id}?date=2027-02-08`);
+
+    expect(screen.getByText(/18 February/)).toBeOnTheScreen();
+  });
 });

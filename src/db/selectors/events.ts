@@ -20,13 +20,9 @@ import {
   type Occurrence,
 } from '@domain/events/occurrences';
 import type { Series } from '@domain/events/series';
-import {
-  findEventTarget,
-  getOccurrenceRowId,
-  trackTarget,
-  type EventTarget,
-} from '@domain/events/target';
+import { findEventTarget, getOccurrenceRowId, type EventTarget } from '@domain/events/target';
 import { buildEventTemplates, type EventTemplates } from '@domain/events/templates';
+import { trackTarget } from '@domain/events/trackTarget';
 import type { Id } from '@domain/records/ids';
 import { MULTI_DATE_EVENTS_BUCKET } from '@domain/records/registry';
 import type { CalendarEvent } from '@domain/records/types';
@@ -141,15 +137,15 @@ export function selectCurrentSeries(state: RootState, { draft }: EventTarget): S
   return selectEventTarget(state, draft.id, draft.date)?.series ?? null;
 }
 
-/** The occurrence of `target` as it is now, or else the one that lists show. */
+/** The occurrence that `trackTarget` finds for `target`, or else the one that lists show. */
 export function selectCurrentTarget(
   state: RootState,
   target: EventTarget,
+  formerTarget?: EventTarget,
 ): EventTarget | undefined {
   const series = selectCurrentSeries(state, target);
-  if (!target.series || !series)
-    return selectEventTarget(state, target.draft.id, target.draft.date);
-  const current = trackTarget(target, series);
+  if (!series) return selectEventTarget(state, target.draft.id, target.draft.date);
+  const current = trackTarget(series, target, formerTarget);
   return selectEventTarget(state, getOccurrenceRowId(current), current.draft.date);
 }
 
