@@ -50,6 +50,16 @@ test.describe('a tap on the notification of a routine', () => {
 
     await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Dentist');
   });
+
+  test("offers the way back to an editor's unsaved text", async ({ page }) => {
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await getButton(page, 'Add event').click();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
+    await page.evaluate(() => window.shownNotifications[0].onclick());
+    await getButton(page, 'Keep editing').click();
+
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Dentist');
+  });
 });
 
 test('signing out closes a delivered notification', async ({ page, account, openApp }) => {

@@ -85,6 +85,45 @@ test('a tapped reminder opens Today without fixing its date', async () => {
   expect(screen).toHavePathnameWithParams('/');
 });
 
+describe('a tapped reminder that opens Today over an editor', () => {
+  async function tapReminder() {
+    const target = { kind: 'review', id: 'user', date: TODAY };
+    const notification = toNotification({ id: 'review', title: 'Review', body: '', target });
+    const [handleEvent] = jest.mocked(notifee.onBackgroundEvent).mock.lastCall;
+    await act(() => handleEvent({ type: EventType.PRESS, detail: { notification } }));
+  }
+
+  beforeEach(async () => {
+    jest.spyOn(notifee, 'onBackgroundEvent');
+    await renderApp();
+    await openPath('/events/new');
+  });
+
+  test('leads back to its unsaved text', async () => {
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Dentist');
+    await tapReminder();
+    await pressButton('Keep editing');
+
+    expect(screen).toHavePathname('/events/new');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
+  });
+
+  test('leads back past the screens that were opened over it', async () => {
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Dentist');
+    await openPath('/agenda');
+    await tapReminder();
+    await pressButton('Keep editing');
+
+    expect(screen).toHavePathname('/events/new');
+  });
+
+  test('does not mention an editor without changes', async () => {
+    await tapReminder();
+
+    expect(screen.queryByText('You have unsaved changes.')).toBeNull();
+  });
+});
+
 test('a change of time zone reloads the app', async () => {
   await renderApp({ services: { timeZoneMonitor: { hasChanged: () => true } } });
 

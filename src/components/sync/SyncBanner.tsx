@@ -5,8 +5,6 @@ import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
 import CloudOff from '@lucide/icons/icons/cloud-off';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RejectedOp } from '@/db/replica/Replica';
 import { selectSessionStatus } from '@/db/selectors/sync';
@@ -15,7 +13,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeRejectedOp } from '@/sync/describeRejectedOp';
 
-import { BannerBar, type BannerBarProps } from './BannerBar';
+import type { BannerBarProps } from './BannerBar';
+import { BannerLayout } from './BannerLayout';
 
 const UPDATE_MESSAGES = {
   appOutdated: 'Update Waylight to carry on syncing. Your changes are kept here.',
@@ -24,18 +23,9 @@ const UPDATE_MESSAGES = {
 
 type SyncBannerProps = { children: ReactNode };
 
-/** Shows the most urgent notice above `children`, and takes over their top inset meanwhile. */
+/** Shows the most urgent notice above `children`. */
 export function SyncBanner({ children }: SyncBannerProps) {
-  const insets = useSafeAreaInsets();
-  const banner = useBanner();
-  return (
-    <View style={styles.fill}>
-      {banner && <BannerBar {...banner} />}
-      <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
-        <View style={styles.fill}>{children}</View>
-      </SafeAreaInsetsContext>
-    </View>
-  );
+  return <BannerLayout banner={useBanner()}>{children}</BannerLayout>;
 }
 
 function useBanner(): BannerBarProps | undefined {
@@ -115,5 +105,3 @@ function describeRejections(rejectedOps: readonly RejectedOp[]): string {
   const subject = title ? `“${title}”` : `your ${recordName.toLowerCase()}`;
   return `A change to ${subject} couldn’t be saved. ${rejected.message}`;
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { CoveredEditorBanner } from '@/components/navigation/CoveredEditorBanner';
 import { HistoryGate } from '@/components/navigation/HistoryGate';
 import { ScreenContainer } from '@/components/navigation/ScreenContainer';
 import { TabBar } from '@/components/navigation/TabBar';
@@ -7,7 +8,7 @@ import { TimeZoneWatcher } from '@/components/reminders/TimeZoneWatcher';
 
 export function TabsLayout() {
   return (
-    <>
+    <CoveredEditorBanner>
       <Tabs
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
@@ -21,6 +22,6 @@ export function TabsLayout() {
         <Tabs.Screen name="index" />
       </Tabs>
       <TimeZoneWatcher />
-    </>
+    </CoveredEditorBanner>
   );
 }
