@@ -5,6 +5,7 @@ import { buildGoal, buildGoalEntry, buildRoutine } from '../../test/support/rows
 import { addDays } from '../dates/localDate';
 import { getAmountProgress } from '../progress/amountProgress';
 import { parseRow } from '../records/validation';
+import { compareRoutineOrder } from '../routines/routineOrder';
 
 const source = buildGoal({
   start_date: '2027-01-01',
@@ -92,5 +93,28 @@ describe('copyGoal', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('the order of copied routines', () => {
+  const titles = ['Stretch', 'Read', 'Cook'];
+  const copies = listCopiedRoutines(titles.map((title) => buildRoutine({ title })));
+  const toEntry = (routine) => ({ routine, goal: copy });
+  const listSortedTitles = (entries) =>
+    entries.toSorted(compareRoutineOrder).map(({ routine }) => routine.title);
+
+  test('is that of their sources', () => {
+    expect(listSortedTitles(copies.map(toEntry).reverse())).toEqual(titles);
+  });
+
+  test('follows the routines of an older goal', () => {
+    const goal = buildGoal({ created_at: '2019-01-01T00:00:00.000Z' });
+    const olderEntry = { routine: buildRoutine({ title: 'Swim' }), goal };
+    expect(listSortedTitles([...copies.map(toEntry), olderEntry])).toEqual(['Swim', ...titles]);
+  });
+
+  test('keeps a position that the user chose', () => {
+    const routines = [buildRoutine({ sort_key: 'a3' })];
+    expect(listCopiedRoutines(routines)).toMatchObject([{ sort_key: 'a3' }]);
   });
 });

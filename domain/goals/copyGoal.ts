@@ -9,6 +9,7 @@ import { getGoalTarget, type AmountProgress, type GoalTarget } from '../progress
 import { deriveId, deriveUnusedId, type Id } from '../records/ids';
 import { insertRow, putRow, type Mutation } from '../records/mutations';
 import type { Goal, Routine } from '../records/types';
+import { addTiebreakKeys } from '../routines/routineOrder';
 import { restoreVision } from '../visions/archive';
 
 /** Keeps the offset of `date` from the goal's start, clamped to the dates of `copy`. */
@@ -57,12 +58,13 @@ export function getNextCopyId(source: Goal, goals: readonly Goal[]): Id {
 
 /**
  * Writes `copy`, whose id comes from `getNextCopyId`, with the `routines` of `source` at their last
- * frequency and moved to its dates.
+ * frequency, in the given order, and moved to its dates.
  */
 export function copyGoal(source: Goal, routines: readonly Routine[], copy: Goal): Mutation[] {
+  const routineCopies = routines.map((routine) => copyRoutine(routine, source, copy));
   return [
     ...restoreVision(copy.vision_id),
     putRow('goals', copy),
-    ...routines.map((routine) => insertRow('routines', copyRoutine(routine, source, copy))),
+    ...addTiebreakKeys(routineCopies).map((routine) => insertRow('routines', routine)),
   ];
 }

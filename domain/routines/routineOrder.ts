@@ -7,15 +7,44 @@ import { compareStrings } from '../text/text';
 
 export type RoutineEntry = { routine: Routine; goal: Goal };
 
+/** Starts a `sort_key` that the user did not choose. No fractional index starts with it. */
+const TIEBREAK_PREFIX = '~';
+
+function getChosenKey({ sort_key }: Routine): string | null {
+  return sort_key?.startsWith(TIEBREAK_PREFIX) ? null : sort_key;
+}
+
+export function compareRoutineCreation(left: Routine, right: Routine): number {
+  return (
+    compareStrings(left.created_at, right.created_at) ||
+    compareStrings(left.sort_key ?? '', right.sort_key ?? '') ||
+    compareStrings(left.title, right.title)
+  );
+}
+
 /** The user's order. Routines that were never placed follow, by goal and then by creation. */
 export function compareRoutineOrder(left: RoutineEntry, right: RoutineEntry): number {
+  const leftKey = getChosenKey(left.routine);
+  const rightKey = getChosenKey(right.routine);
   return (
-    Number(left.routine.sort_key === null) - Number(right.routine.sort_key === null) ||
-    compareStrings(left.routine.sort_key ?? '', right.routine.sort_key ?? '') ||
+    Number(leftKey === null) - Number(rightKey === null) ||
+    compareStrings(leftKey ?? '', rightKey ?? '') ||
     compareStrings(left.goal.created_at, right.goal.created_at) ||
     compareStrings(left.goal.id, right.goal.id) ||
-    compareStrings(left.routine.created_at, right.routine.created_at)
+    compareRoutineCreation(left.routine, right.routine)
   );
+}
+
+/**
+ * `routines` with sort keys that keep their order although they share one `created_at`. Those that
+ * the user never placed stay unplaced.
+ */
+export function addTiebreakKeys(routines: readonly Routine[]): Routine[] {
+  const sortKeys = generateNKeysBetween(null, null, routines.length);
+  return routines.map((routine, index) => ({
+    ...routine,
+    sort_key: getChosenKey(routine) ?? `${TIEBREAK_PREFIX}${sortKeys[index]}`,
+  }));
 }
 
 /** The `created_at` of the routine at `index` of several created at `now`, which keeps their order. */

@@ -86,6 +86,7 @@ export const routineSchema = z
     reminder_time: makeOptional(timeField),
     daily_amount: makeOptional(positiveAmountField),
     unit: makeOptional(unitField),
+    /** The position that the user chose, or a key from `addTiebreakKeys`. */
     sort_key: makeOptional(sortKeyField),
   })
   .check(

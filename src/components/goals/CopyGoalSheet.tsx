@@ -15,6 +15,7 @@ import { Text } from '@/shared/components/Text';
 import { copyGoal, getCopyTarget, getNextCopyId } from '@domain/goals/copyGoal';
 import { moveGoalDates } from '@domain/goals/deadline';
 import type { Goal } from '@domain/records/types';
+import { sortByState } from '@domain/routines/routineState';
 import { formatCount } from '@domain/text/text';
 
 import { TargetRangeFields } from './amounts/TargetFields';
@@ -30,10 +31,13 @@ export function CopyGoalSheet({ goal, onClose }: CopyGoalSheetProps) {
     (state) => selectOngoingContinuedRoutines(state, goal.id, today),
     shallowEqual,
   );
-  const routines = useAppSelector(
+  const distinctRoutines = useAppSelector(
     (state) => selectDistinctRoutines(state, goal.id),
     shallowEqual,
-  ).filter((routine) => !continuedRoutines.includes(routine));
+  );
+  const routines = sortByState(distinctRoutines, goal, today).filter(
+    (routine) => !continuedRoutines.includes(routine),
+  );
   const goals = useAppSelector((state) => selectRows(state, 'goals'));
   const [copyId] = useState(() => getNextCopyId(goal, goals));
   const amountProgress = useAmountProgress(goal);

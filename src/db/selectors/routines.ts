@@ -16,9 +16,8 @@ import {
   type RoutineRows,
 } from '@domain/routines/lineage';
 import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
-import type { RoutineEntry } from '@domain/routines/routineOrder';
+import { compareRoutineCreation, type RoutineEntry } from '@domain/routines/routineOrder';
 import { getActiveRange } from '@domain/routines/routineState';
-import { compareStrings } from '@domain/text/text';
 
 import { selectBucketRows, selectWeekStart } from './rows';
 import type { Bucket, Records } from '../buckets';
@@ -167,11 +166,7 @@ const listLogs = weakMapMemoize((tables: LogTables, routines: readonly Routine[]
 const listRoutinesByCreation = weakMapMemoize((routines: Records['routines']) =>
   Object.values(routines[SINGLE_BUCKET] ?? {})
     .map((routine) => getEffectiveRoutine(routines, routine))
-    .sort(
-      (left, right) =>
-        compareStrings(left.created_at, right.created_at) ||
-        compareStrings(left.title, right.title),
-    ),
+    .sort(compareRoutineCreation),
 );
 
 const groupRoutinesByGoal = weakMapMemoize((routines: Records['routines']) =>
