@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { selectEditorDrafts } from '@/db/selectors/session';
 import { updateRow } from '@domain/records/mutations';
 
-import { fillField, pressButton, pressRole } from './support/actions';
+import { answerDialog, fillField, pressButton, pressRole } from './support/actions';
 import { advanceTime, suspendAppUntil } from './support/phone';
+import { appStateModule } from './support/platformModules';
 import { renderApp, TODAY } from './support/renderApp';
 
 async function addTodo(text) {
@@ -92,4 +94,75 @@ test('reopening a round keeps a changed next round, and the toast says so', asyn
 
   expect(await screen.findByText(/The next one has changed, so it stays/)).toBeTruthy();
   expect(app.listRows('todos')).toMatchObject([{ done: false }, { done: false }]);
+});
+
+describe('unsent text', () => {
+  const TYPING_PAUSE_MS = 1000;
+  let app;
+
+  const listDrafts = () => selectEditorDrafts(app.runtime.store.getState());
+
+  async function closeAndReopenApp() {
+    await act(async () => appStateModule.changeState('background'));
+    await app.restart('/todos');
+    await act(async () => appStateModule.changeState('active'));
+  }
+
+  beforeEach(async () => {
+    app = await renderApp({ path: '/todos' });
+    await fillField('New to-do', 'Call Sam');
+  });
+
+  test('returns after a restart', async () => {
+    await closeAndReopenApp();
+
+    expect(await screen.findByLabelText('New to-do')).toHaveTextContent('Call Sam');
+  });
+
+  test('returns after a second restart', async () => {
+    await closeAndReopenApp();
+    await closeAndReopenApp();
+
+    expect(await screen.findByLabelText('New to-do')).toHaveTextContent('Call Sam');
+  });
+
+  test('is not stored while the user types', () => {
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test('is stored at once when the app leaves the foreground', async () => {
+    await act(async () => appStateModule.changeState('background'));
+
+    expect(listDrafts()).toMatchObject([{ changedValues: { body: 'Call Sam' } }]);
+  });
+
+  test('is one draft however often it changes', async () => {
+    await advanceTime(TYPING_PAUSE_MS);
+    await fillField('New to-do', 'Call Sam today');
+    await advanceTime(TYPING_PAUSE_MS);
+
+    expect(listDrafts()).toMatchObject([{ changedValues: { body: 'Call Sam today' } }]);
+  });
+
+  test('is removed as its to-do is saved', async () => {
+    await advanceTime(TYPING_PAUSE_MS);
+    await pressButton('Save to-do');
+
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test('is removed when the user discards it', async () => {
+    await advanceTime(TYPING_PAUSE_MS);
+    await pressButton('Back');
+    await answerDialog('Discard');
+
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test('is not stored after a sign-out', async () => {
+    await act(() => app.runtime.session.signOut());
+    await advanceTime(TYPING_PAUSE_MS);
+
+    expect(app.runtime.store.getState().sync.editorDrafts).toEqual([]);
+  });
 });

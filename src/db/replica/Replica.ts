@@ -25,7 +25,10 @@ export type Account = {
   promptHistory?: readonly ShownPrompt[];
 };
 
-/** The unsaved changes of an editor that was open when the session of `userId` expired. */
+/**
+ * The unsaved changes of an editor that was open when the session of `userId` expired, or the unsent
+ * text of an input such as quick add.
+ */
 export type EditorDraft = {
   id: Id;
   userId: Id;

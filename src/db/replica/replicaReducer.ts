@@ -47,7 +47,8 @@ export function replicaReducer(replica: Replica, action: Action): Replica {
   if (accountDeleted.match(action)) return removeDeletedAccount(replica, action.payload);
 
   if (editorDraftSaved.match(action)) {
-    return updateSync(replica, { editorDrafts: [...replica.sync.editorDrafts, action.payload] });
+    const otherDrafts = replica.sync.editorDrafts.filter(({ id }) => id !== action.payload.id);
+    return updateSync(replica, { editorDrafts: [...otherDrafts, action.payload] });
   }
   if (editorDraftRemoved.match(action)) {
     const editorDrafts = replica.sync.editorDrafts.filter(({ id }) => id !== action.payload);

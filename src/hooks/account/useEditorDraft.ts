@@ -1,7 +1,8 @@
 import { addListener } from '@reduxjs/toolkit';
 import { dequal } from 'dequal/lite';
-import { useGlobalSearchParams, useSegments } from 'expo-router';
+import { useGlobalSearchParams, useRoute, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { editorDraftRemoved, editorDraftSaved } from '@/db/replica/actions';
 import type { EditorDraft } from '@/db/replica/Replica';
@@ -12,6 +13,9 @@ import type { Row, TableName } from '@domain/records/types';
 import { isBlank } from '@domain/text/text';
 
 import { useAppStore } from '../store';
+
+/** A write on every keystroke would run every selector and add an entry to the storage log. */
+const TEXT_SAVE_DELAY_MS = 300;
 
 type FieldValues = Record<string, unknown>;
 
@@ -36,17 +40,23 @@ function useSessionExpiry(onExpired: () => void): void {
   );
 }
 
-/** Returns the stored draft that belongs to `editor` as it opens, and removes it from the store. */
-export function useStoredDraft({ table, editorKey, values }: Editor): EditorDraft | undefined {
-  const store = useAppStore();
-  const [storedDraft] = useState(() =>
-    selectEditorDrafts(store.getState()).findLast(
-      (draft) =>
-        draft.table === table &&
-        draft.editorKey === editorKey &&
-        Object.keys(draft.changedValues).every((field) => field in values),
-    ),
+function useCurrentHref(): EditorDraft['href'] {
+  return { pathname: `/${useSegments().join('/')}`, params: useGlobalSearchParams() };
+}
+
+function findDraft(state: RootState, { table, editorKey, values }: Editor) {
+  return selectEditorDrafts(state).findLast(
+    (draft) =>
+      draft.table === table &&
+      draft.editorKey === editorKey &&
+      Object.keys(draft.changedValues).every((field) => field in values),
   );
+}
+
+/** Returns the stored draft that belongs to `editor` as it opens, and removes it from the store. */
+export function useStoredDraft(editor: Editor): EditorDraft | undefined {
+  const store = useAppStore();
+  const [storedDraft] = useState(() => findDraft(store.getState(), editor));
 
   useEffect(() => {
     if (storedDraft) store.dispatch(editorDraftRemoved(storedDraft.id));
@@ -60,7 +70,7 @@ export function useSaveDraftOnExpiry(
   getUnsavedValues: () => FieldValues | null,
 ): void {
   const store = useAppStore();
-  const href = { pathname: `/${useSegments().join('/')}`, params: useGlobalSearchParams() };
+  const href = useCurrentHref();
 
   useSessionExpiry(() => {
     const changedValues = Object.fromEntries(
@@ -88,11 +98,58 @@ export function useSaveDraftOnExpiry(
   });
 }
 
-/** `useState` for the text of an input outside `useRecordForm`. It outlasts an expired session. */
-export function useDraftText(table: TableName, editorKey: string) {
-  const editor = { table, editorKey, values: { body: '' } };
-  const storedDraft = useStoredDraft(editor);
-  const [text, setText] = useState(String(storedDraft?.changedValues.body ?? ''));
-  useSaveDraftOnExpiry(editor, () => (isBlank(text) ? null : { body: text }));
+/**
+ * `useState` for the text of an input outside `useRecordForm`. The text is stored as a draft until it
+ * is cleared or the user leaves, so it outlasts a kill, a reload and an expired session.
+ */
+export function useDraftText(table: TableName, inputName: string) {
+  const store = useAppStore();
+  const href = useCurrentHref();
+  const editorKey = `${useRoute().name} ${inputName}`;
+  const [{ id, userId, initialText }] = useState(() => {
+    const state = store.getState();
+    const draft = findDraft(state, { table, editorKey, values: { body: '' } });
+    return {
+      id: draft?.id ?? createId(),
+      userId: state.sync.account?.userId,
+      initialText: String(draft?.changedValues.body ?? ''),
+    };
+  });
+  const [text, setText] = useState(initialText);
+
+  function storeText(body: string) {
+    const state = store.getState();
+    if (!userId || state.sync.account?.userId !== userId) return;
+    if (!isBlank(body)) {
+      const values = { changedValues: { body }, baseValues: {} };
+      store.dispatch(editorDraftSaved({ id, userId, table, editorKey, href, ...values }));
+    } else if (selectEditorDrafts(state).some((draft) => draft.id === id)) {
+      store.dispatch(editorDraftRemoved(id));
+    }
+  }
+
+  const saveDraft = useEffectEvent(() => storeText(text));
+  const handleUnmount = useEffectEvent(() => {
+    // Android also unmounts the screens of an app that it closes in the background.
+    const hasUserLeft =
+      AppState.currentState === 'active' && store.getState().sync.account?.hasSession;
+    if (hasUserLeft) storeText('');
+  });
+
+  useEffect(() => {
+    if (isBlank(text)) return saveDraft();
+    const timer = setTimeout(() => saveDraft(), TEXT_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveDraft());
+    return () => {
+      subscription.remove();
+      handleUnmount();
+    };
+  }, []);
+
+  useSessionExpiry(() => storeText(text));
   return [text, setText] as const;
 }
