@@ -7,6 +7,7 @@ import { deriveId, isDerivedId, type Id } from '../records/ids';
 import { getParentId, listChildLinks, TABLE_NAMES } from '../records/tables';
 import type { Row, RowsByTable, TableName } from '../records/types';
 import type { Fields } from '../sync/mergeValues';
+import { indexTodos, type TodoIndex } from '../todos/rounds';
 
 /** The part of an item's key that a file without ids has changed. */
 type KeyChange = 'rescheduled' | 'renamed';
@@ -22,6 +23,8 @@ export class AccountIndex {
   earlierImportStamp?: Instant;
 
   private readonly rows: RowsByTable;
+
+  private todoIndex?: TodoIndex;
 
   /** The rows that belong to an imported item. */
   private readonly claimedIds: Set<Id>;
@@ -86,8 +89,9 @@ export class AccountIndex {
     return this.indexTable(table).get(id) as Row<Table> | undefined;
   }
 
-  /** Bound, so that it can be passed as a `FindTodo`. */
-  readonly findTodo = (id: Id) => this.findRow('todos', id);
+  get todos(): TodoIndex {
+    return (this.todoIndex ??= indexTodos(this.rows.todos));
+  }
 
   /** Undefined if no table has a row with `id`. */
   findTable(id: Id): TableName | undefined {

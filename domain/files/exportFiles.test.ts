@@ -178,8 +178,10 @@ test('writes a to-do with its list, length and lead days', () => {
   const account = new ImportAccount().addRows({ todo_lists: [list], todos: [todo] });
   const [header, line] = account.exportFile('to-dos').split('\r\n');
 
-  expect(header).toMatch(/,List,Length \(minutes\),Show early \(days\),Series date$/);
-  expect(line).toMatch(/,Work,45,5,$/);
+  expect(header).toMatch(
+    /,List,Length \(minutes\),Show early \(days\),Series date,Waylight round$/,
+  );
+  expect(line).toMatch(/,Work,45,5,,$/);
 });
 
 describe('the rounds of a repeat that another account imports', () => {
@@ -189,7 +191,6 @@ describe('the rounds of a repeat that another account imports', () => {
   let account;
 
   const exportTodos = (todos) => new ImportAccount().addRows({ todos }).exportFile('to-dos');
-  const findTodo = (id) => account.rows.todos.find((todo) => todo.id === id);
 
   beforeEach(() => {
     account = new ImportAccount();
@@ -197,14 +198,14 @@ describe('the rounds of a repeat that another account imports', () => {
 
   test('stay one repeat if the first was reopened', () => {
     const { todos } = account.importFile(exportTodos([firstRound, nextRound]));
-    expect(todos.filter((todo) => isLastOpenRound(todo, findTodo))).toMatchObject([
+    expect(todos.filter((todo) => isLastOpenRound(todo, account.todoIndex))).toMatchObject([
       { title: 'Edited' },
     ]);
   });
 
   test('have one next round after both accounts completed the first', () => {
     const { todos } = account.importFile(exportTodos([firstRound]));
-    account.commit(completeTodo(todos[0], DONE_AT, findTodo));
+    account.commit(completeTodo(todos[0], DONE_AT, account.todoIndex));
     account.importFile(exportTodos([{ ...firstRound, done: true, done_at: DONE_AT }, nextRound]));
     expect(account.rows.todos.filter(({ done }) => !done)).toHaveLength(1);
   });

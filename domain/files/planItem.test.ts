@@ -11,6 +11,7 @@ import { findEventTarget } from '../events/target';
 import { deriveId } from '../records/ids';
 import { deleteRow, updateRow } from '../records/mutations';
 import { completeTodo } from '../todos/actions';
+import { indexTodos } from '../todos/rounds';
 
 const SINGLE = ['SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DTEND:20270301T110000'];
 const WEEKLY = [...SINGLE, 'RRULE:FREQ=WEEKLY;COUNT=3'];
@@ -154,7 +155,7 @@ describe('a newer file', () => {
     const { todos } = account.importFile(
       buildTodoFile('DUE;VALUE=DATE:20270301', 'RRULE:FREQ=WEEKLY'),
     );
-    account.commit(completeTodo(todos[0], account.getContext().now, () => undefined));
+    account.commit(completeTodo(todos[0], account.getContext().now, indexTodos([])));
     const file = buildTodoFile('DUE;VALUE=DATE:20270308', 'RRULE:FREQ=WEEKLY');
     expect(account.planFile(file).items).toMatchObject([{ outcome: 'unchanged' }]);
   });

@@ -12,9 +12,8 @@ import { resolveLinks } from './todoLinks';
 import {
   addSuccessorChanges,
   findDescribedRound,
-  findEarliestRound,
+  findRoundAfter,
   indexOpenRounds,
-  listLaterFileRoundIds,
   listRounds,
   skipDoubledRounds,
 } from './todoRounds';
@@ -25,8 +24,8 @@ import { getDefaultValues, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import { hashValue } from '../sync/digests';
 import type { Fields } from '../sync/mergeValues';
-import { isLastOpenRound } from '../todos/actions';
 import { createSortKeys } from '../todos/manualOrder';
+import { findLaterRound, indexTodos } from '../todos/rounds';
 
 const SCHEDULE_FIELDS = ['due_date', 'due_time', 'remind_min', 'rrule', 'repeat_from'];
 
@@ -118,7 +117,8 @@ function findTarget(
 ): TodoTarget {
   const snapshot = account.findSource(key)?.snapshots[id];
   const isOpenRepeat = snapshot?.rrule && !todo.fields.done && !todo.exportedId;
-  const firstRound = isOpenRepeat ? findEarliestRound(id, account) : account.findRow('todos', id);
+  const firstRound =
+    account.findRow('todos', id) ?? (isOpenRepeat ? findRoundAfter(id, account) : undefined);
   const stored = firstRound && findDescribedRound(todo, firstRound, snapshot, account);
   return { key, id, title, stored, snapshot };
 }
@@ -181,7 +181,13 @@ function planTodo(
   const { adaptations, modifiedAt } = todo;
   const { fields, ...baseValues } = buildCarriedValues(todo, target, context);
   const label = buildLabel(todo, title);
-  const initialFields = { ...todo.initialFields, due_date: label.date, sort_key: sortKey };
+  const roundLink = id === todo.exportedId ? todo.roundLink : undefined;
+  const initialFields = {
+    ...todo.initialFields,
+    ...roundLink,
+    due_date: label.date,
+    sort_key: sortKey,
+  };
   const rows = [{ table: 'todos' as const, fields, initialFields }];
   const shownRows = stored && new Map([[id, omitIgnoredDifferences(stored, todo, snapshot)]]);
   const item = { key, id, label, rows, shownRows, adaptations, modifiedAt, ...baseValues };
@@ -215,25 +221,18 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
   const { account, now } = context;
   let [sortKey] = createSortKeys(now, 1);
   const keyCounts = new Map<string, number>();
-  const isDoneById = new Map(
-    todos.flatMap(({ exportedId, fields }) =>
-      exportedId ? [[exportedId, Boolean(fields.done)]] : [],
-    ),
+  const exportedRounds = todos.flatMap(({ exportedId, roundLink, fields: { done, rrule } }) =>
+    exportedId ? { id: exportedId, ...roundLink, done, rrule } : [],
   );
-  account.claimIds(isDoneById.keys());
-  const openRounds = yield* runSubtask(0, 0.05, indexOpenRounds(isDoneById, account));
+  const fileTodos = indexTodos(exportedRounds);
+  account.claimIds(exportedRounds.map(({ id }) => id));
+  const openRounds = yield* runSubtask(0, 0.05, indexOpenRounds(fileTodos, context));
   const newRepeatTitles = new Set(listNewRepeatTitles(todos, context));
 
   /** Whether the file itself holds a round that follows `stored`, or says that there is none. */
   function describesSuccessor({ fields, isSingleRound, title }: SourceTodo, stored: Todo): boolean {
-    if (listLaterFileRoundIds(stored, isDoneById, account).length > 0) return true;
+    if (findLaterRound(stored, fileTodos)) return true;
     return Boolean(fields.done) && (!isSingleRound || newRepeatTitles.has(title));
-  }
-
-  /** Whether the round `id` follows the one from which its repeat continues here. */
-  function followsLastOpenRound(id: Id): boolean {
-    const round = openRounds.get(id);
-    return round !== undefined && isLastOpenRound(round, account.findTodo);
   }
 
   const planning = mapItems(todos, (todo) => {
@@ -244,17 +243,13 @@ export function* planTodos(todos: readonly SourceTodo[], context: PlanContext): 
     const id = claimTodoId(fileItem, isFirstOfKey ? todo.exportedId : undefined, account);
     const target = findTarget(todo, fileItem, id, account);
     sortKey = generateKeyBetween(sortKey, null);
-    const item = planTodo(
-      todo,
-      target,
-      { sortKey, isRetracted: followsLastOpenRound(id) },
-      context,
-    );
+    const followsOpenRepeat = Boolean(openRounds.get(id)?.rrule);
+    const item = planTodo(todo, target, { sortKey, isRetracted: followsOpenRepeat }, context);
 
     const { stored } = target;
     if (!stored || item.outcome !== 'changed' || describesSuccessor(todo, stored)) return item;
     return addSuccessorChanges(item, stored, account);
   });
   const items = yield* runSubtask(0.05, 0.95, planning);
-  return yield* runSubtask(0.95, 1, skipDoubledRounds(items, isDoneById, openRounds, account));
+  return yield* runSubtask(0.95, 1, skipDoubledRounds(items, fileTodos, openRounds, account));
 }

@@ -6,7 +6,12 @@ import type { ImportSource } from './importSources';
 import { createSnapshot, mergeRow } from './snapshots';
 import { groupItems, mapItems, mapTasks, runSubtask, type Task } from './task';
 import type { AccountContext } from './types';
-import { findIrreplaceableRound, linkRounds, omitDoubledRound } from './undoRounds';
+import {
+  findIrreplaceableRound,
+  findObsoleteSuccessorId,
+  linkRounds,
+  omitDoubledRound,
+} from './undoRounds';
 import { groupBy } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
@@ -234,7 +239,11 @@ export function* planUndo(importId: Id, context: UndoContext): Task<UndoPlan> {
 
   const isDeleted = ({ id, before, row }: ComparedChange) => !before && row && !keptIds.has(id);
   const deletedIds = new Set(allChanges.filter(isDeleted).map(({ id }) => id));
-  const scope = { account, importedAt: logs[0]?.created_at ?? context.now, keptIds, deletedIds };
+  const obsoleteIds = new Set(
+    allChanges.flatMap((change) => findObsoleteSuccessorId(change) ?? []),
+  );
+  const importedAt = logs[0]?.created_at ?? context.now;
+  const scope = { account, importedAt, keptIds, deletedIds, obsoleteIds };
   const omitting = mapItems(allChanges, (change) => omitDoubledRound(change, scope));
   const changes = yield* runSubtask(0.73, 0.75, omitting);
 

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 
+import { ROUND_LINK_FIELDS } from '../records/schemas/todo';
 import { getDefaultValues, getMergeKind, listWrittenFields, pickFields } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { hashValue, rebuildValue } from '../sync/digests';
@@ -12,8 +13,15 @@ import { rebasePatch, type Fields } from '../sync/mergeValues';
  */
 export type Snapshot = Record<string, string>;
 
-/** These belong to the account that holds a row, not to the row's content. */
-const BOOKKEEPING_FIELDS = ['id', 'created_at', 'updated_at', 'email', 'star_position'];
+/** These identify a row, or belong to the account that holds it. They are not its content. */
+const BOOKKEEPING_FIELDS = [
+  'id',
+  'created_at',
+  'updated_at',
+  'email',
+  'star_position',
+  ...ROUND_LINK_FIELDS,
+];
 
 const DATE_OR_TIME = /^(\d{4}-\d\d-\d\d|\d\d:\d\d)$/;
 

@@ -30,6 +30,8 @@ export type SourceTodo = {
   releasedKeys?: string[];
   /** The row's id, in Waylight's own export. */
   exportedId?: Id;
+  /** The link of the round `exportedId` to its repeat. */
+  roundLink?: Pick<Todo, 'first_round_id' | 'round_index'>;
   /** Identifies the to-do after a change of `title`, if the file has it. */
   createdAt?: Instant;
   /** When the file was written, if it says so. */

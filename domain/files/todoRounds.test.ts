@@ -13,7 +13,16 @@ const findDoneRound = () => account.rows.todos.find(({ done }) => done);
 
 function completeOpenRound() {
   account.now = '2027-01-09T12:00:00.000Z';
-  account.commit(completeTodo(listOpenRounds()[0], account.now, findTodo));
+  account.commit(completeTodo(listOpenRounds()[0], account.now, account.todoIndex));
+}
+
+function completeRounds(roundCount) {
+  for (let count = 0; count < roundCount; count += 1) completeOpenRound();
+}
+
+function deleteDoneRounds({ keptId } = {}) {
+  const doneRounds = account.rows.todos.filter(({ id, done }) => done && id !== keptId);
+  account.commit(doneRounds.map(({ id }) => deleteRow('todos', id)));
 }
 
 beforeEach(() => {
@@ -52,6 +61,13 @@ describe('a TickTick repeat that was completed here', () => {
     expect(listOpenRounds()).toMatchObject([{ note: 'New account' }]);
   });
 
+  test('reaches its open round after 120 done ones were deleted', () => {
+    completeRounds(119);
+    deleteDoneRounds();
+    importGas({ note: 'New account' }, { prefersFile: true });
+    expect(listOpenRounds()).toMatchObject([{ note: 'New account' }]);
+  });
+
   test('ends if it has ended there', () => {
     importGas({ date: '2027-01-15', status: 2 });
     expect(listOpenRounds()).toEqual([]);
@@ -80,7 +96,7 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
   test('if its done round was reopened since', () => {
     completeOpenRound();
     const file = account.exportFile(kind);
-    account.commit(reopenTodo(findDoneRound(), findTodo));
+    account.commit(reopenTodo(findDoneRound(), account.todoIndex));
     account.importFile(file);
     expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-08' }]);
   });
@@ -90,7 +106,7 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
     completeOpenRound();
     const file = account.exportFile(kind);
     for (const date of ['2027-01-15', '2027-01-08']) {
-      account.commit(reopenTodo(findRound(date), findTodo));
+      account.commit(reopenTodo(findRound(date), account.todoIndex));
     }
     expect(account.importFile(file).todos).toMatchObject([{ due_date: '2027-01-08', done: false }]);
   });
@@ -119,10 +135,45 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
     expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
   });
 
+  describe.each([1, 12])('if %i rounds were deleted between two exports', (roundCount) => {
+    let olderFile, newerFile;
+
+    beforeEach(() => {
+      completeOpenRound();
+      olderFile = account.exportFile(kind);
+      completeRounds(roundCount);
+      deleteDoneRounds();
+      newerFile = account.exportFile(kind);
+      account = new ImportAccount();
+    });
+
+    test('and the older one is imported first', () => {
+      for (const file of [olderFile, newerFile]) account.importFile(file);
+      expect(listOpenRounds()).toHaveLength(1);
+    });
+
+    test('and the newer one is imported first', () => {
+      for (const file of [newerFile, olderFile]) account.importFile(file);
+      expect(listOpenRounds()).toHaveLength(1);
+    });
+  });
+
+  test('if a round before 12 deleted ones is reopened and completed after the import', () => {
+    const [{ id }] = listOpenRounds();
+    completeRounds(13);
+    deleteDoneRounds({ keptId: id });
+    const file = account.exportFile(kind);
+    account = new ImportAccount();
+    account.importFile(file);
+    account.commit(reopenTodo(findTodo(id), account.todoIndex));
+    account.commit(completeTodo(findTodo(id), account.now, account.todoIndex));
+    expect(listOpenRounds()).toMatchObject([{ due_date: '2027-04-09' }]);
+  });
+
   test('if the user declines the completion of its round', () => {
     completeOpenRound();
     const file = account.exportFile(kind);
-    account.commit(reopenTodo(findDoneRound(), findTodo));
+    account.commit(reopenTodo(findDoneRound(), account.todoIndex));
     account.importFile(file, { prefersFile: true, appliesChanges: false });
     expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-08' }]);
   });
@@ -148,6 +199,36 @@ describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open roun
     completeOpenRound();
     account.importFile(file, { prefersFile: true });
     expect(listOpenRounds()).toHaveLength(1);
+  });
+});
+
+describe('the link of a round in a to-dos export', () => {
+  let round, file;
+
+  beforeEach(() => {
+    account.addRows({ todos: [buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' })] });
+    completeRounds(2);
+    [round] = listOpenRounds();
+    file = account.exportFile('to-dos');
+  });
+
+  test('reaches another account', () => {
+    account = new ImportAccount();
+    account.importFile(file);
+    expect(listOpenRounds()).toMatchObject([
+      { first_round_id: round.first_round_id, round_index: 2 },
+    ]);
+  });
+
+  test('is left out if it is invalid', () => {
+    account = new ImportAccount();
+    account.importFile(file.replace(`${round.first_round_id}/2`, 'second'));
+    expect(listOpenRounds()).toMatchObject([{ first_round_id: null, round_index: null }]);
+  });
+
+  test('changes no stored round', () => {
+    account.importFile(file.replace(`${round.first_round_id}/2`, ''), { prefersFile: true });
+    expect(listOpenRounds()).toEqual([round]);
   });
 });
 
@@ -213,14 +294,14 @@ describe.each(['backup', 'to-dos'])('Undo of a %s import', (kind) => {
     });
 
     test('keeps one open round after the first one was completed again', () => {
-      account.commit(reopenTodo(findTodo(FIRST_ROUND.id), findTodo));
-      account.commit(completeTodo(findTodo(FIRST_ROUND.id), account.now, findTodo));
+      account.commit(reopenTodo(findTodo(FIRST_ROUND.id), account.todoIndex));
+      account.commit(completeTodo(findTodo(FIRST_ROUND.id), account.now, account.todoIndex));
       account.undoImport(importId);
       expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-22' }]);
     });
 
     test('keeps one open round after the last one was completed and deleted', () => {
-      account.commit(completeTodo(findRound('2027-01-22'), account.now, findTodo));
+      account.commit(completeTodo(findRound('2027-01-22'), account.now, account.todoIndex));
       account.commit([deleteRow('todos', findRound('2027-01-22').id)]);
       account.undoImport(importId);
       expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-29' }]);
@@ -230,10 +311,21 @@ describe.each(['backup', 'to-dos'])('Undo of a %s import', (kind) => {
   test('reopens a round that was open beside its successor before the import', () => {
     account.now = '2027-01-10T12:00:00.000Z';
     account.importFile(newerFile);
-    account.commit(reopenTodo(findTodo(FIRST_ROUND.id), findTodo));
+    account.commit(reopenTodo(findTodo(FIRST_ROUND.id), account.todoIndex));
     account.now = '2027-01-11T12:00:00.000Z';
     account.undoImport(account.importFile(newerFile, { prefersFile: true }).importId);
     expect(findTodo(FIRST_ROUND.id).done).toBe(false);
+  });
+
+  test('restores no retracted round after an earlier one was reopened', () => {
+    account.addRows({ todos: [FIRST_ROUND] });
+    completeOpenRound();
+    const file = account.exportFile(kind);
+    completeOpenRound();
+    ({ importId } = account.importFile(file, { prefersFile: true }));
+    account.commit(reopenTodo(findTodo(FIRST_ROUND.id), account.todoIndex));
+    account.undoImport(importId);
+    expect(listOpenRounds()).toMatchObject([{ due_date: '2027-01-08' }]);
   });
 
   test('restores no retracted round of a repeat that has continued since', () => {

@@ -3,42 +3,31 @@ import { skipItem } from './planItem';
 import type { Snapshot } from './snapshots';
 import type { SourceTodo } from './sourceTodo';
 import { mapItems, runSubtask, type Task } from './task';
-import type { PlanItem } from './types';
+import type { PlanContext, PlanItem } from './types';
 import type { Id } from '../records/ids';
 import { insertRow, type Mutation } from '../records/mutations';
 import type { Todo } from '../records/types';
-import {
-  buildMissingSuccessor,
-  findLaterRound,
-  getSuccessorId,
-  MAX_ROUND_DISTANCE,
-  regenerateSuccessor,
-  retractSuccessor,
-} from '../todos/actions';
+import { buildMissingSuccessor, regenerateSuccessor, retractSuccessor } from '../todos/actions';
+import { findLaterRound, listLaterRounds, type Round, type TodoIndex } from '../todos/rounds';
 
-/** Bounds the search for a repeat whose early rounds the user has deleted. */
+/** The to-dos of Waylight's own export or backup, under their ids in the account. */
+type FileTodos = TodoIndex<Round & Partial<Pick<Todo, 'done'>>>;
+
+/** A deleted round has lost its link, so only its id leads to the rounds after it. */
 const MAX_DELETED_ROUND_COUNT = 100;
 
-/** The earliest stored round of the repeat that began with `firstId`. */
-export function findEarliestRound(firstId: Id, account: AccountIndex): Todo | undefined {
-  let id = firstId;
-  for (let count = 0; count < MAX_DELETED_ROUND_COUNT; count += 1) {
-    const round = account.findRow('todos', id);
-    if (round) return round;
-    id = getSuccessorId({ id });
-  }
-  return undefined;
+/** The nearest stored round after the round `id`, which the user may have deleted. */
+export function findRoundAfter(id: Id, { todos }: AccountIndex): Todo | undefined {
+  return findLaterRound(todos.findTodo(id) ?? { id }, todos, MAX_DELETED_ROUND_COUNT);
 }
 
-/** `first`, and the rounds that completing it and its successors has created. */
+/** `first` and its later rounds, up to the first that is open or has no repeat. */
 export function listRounds(first: Todo, account: AccountIndex): Todo[] {
-  const rounds = [first];
-  // Iterating over an array also visits the rounds that are added meanwhile.
-  for (const round of rounds) {
-    const successor = round.done && round.rrule && findLaterRound(round, account.findTodo);
-    if (successor) rounds.push(successor);
-  }
-  return rounds;
+  const continues = ({ done, rrule }: Todo) => done && rrule !== null;
+  if (!continues(first)) return [first];
+  const rounds = [first, ...listLaterRounds(first, account.todos)];
+  const lastIndex = rounds.findIndex((round) => !continues(round));
+  return lastIndex < 0 ? rounds : rounds.slice(0, lastIndex + 1);
 }
 
 /**
@@ -87,41 +76,25 @@ export function addSuccessorChanges(item: PlanItem, stored: Todo, account: Accou
 }
 
 function planSuccessor(stored: Todo, updated: Todo, account: AccountIndex): Mutation[] {
-  if (!updated.done_at) return stored.done ? retractSuccessor(stored, account.findTodo) : [];
-  if (stored.done) return regenerateSuccessor(stored, updated, account.findTodo);
-  const successor = buildMissingSuccessor(updated, updated.done_at, account.findTodo);
+  if (!updated.done_at) return stored.done ? retractSuccessor(stored, account.todos) : [];
+  if (stored.done) return regenerateSuccessor(stored, updated, account.todos);
+  const successor = buildMissingSuccessor(updated, updated.done_at, account.todos);
   return successor ? [insertRow('todos', successor)] : [];
 }
 
-/** The later rounds of `round` that a file has, up to the first that is open here. */
-export function listLaterFileRoundIds(
-  round: Todo,
-  isDoneById: ReadonlyMap<Id, boolean>,
-  account: AccountIndex,
-): Id[] {
-  const laterIds: Id[] = [];
-  const maxGap = round.rrule ? MAX_ROUND_DISTANCE : 1;
-  let laterId = getSuccessorId(round);
-  for (let gap = 0; gap < maxGap; laterId = getSuccessorId({ id: laterId })) {
-    gap = isDoneById.has(laterId) ? 0 : gap + 1;
-    if (gap === 0) laterIds.push(laterId);
-    if (account.findRow('todos', laterId)?.done === false) break;
-  }
-  return laterIds;
-}
-
-/** The rounds that are open here and done in a file, by the id of each later round of that file. */
+/**
+ * By the id of a file's round: the earlier round that is open here and has no later one. The file
+ * has that round done, or lacks it.
+ */
 export function* indexOpenRounds(
-  isDoneById: ReadonlyMap<Id, boolean>,
-  account: AccountIndex,
+  fileTodos: FileTodos,
+  { rows, account }: PlanContext,
 ): Task<Map<Id, Todo>> {
   const openRounds = new Map<Id, Todo>();
-  yield* mapItems([...isDoneById], ([id, isDone]) => {
-    const round = account.findRow('todos', id);
-    if (!isDone || !round || round.done) return;
-    for (const laterId of listLaterFileRoundIds(round, isDoneById, account)) {
-      openRounds.set(laterId, round);
-    }
+  yield* mapItems(rows.todos, (round) => {
+    const isPastInFile = fileTodos.findTodo(round.id)?.done ?? round.rrule !== null;
+    if (round.done || !isPastInFile || findLaterRound(round, account.todos)) return;
+    for (const { id } of listLaterRounds(round, fileTodos)) openRounds.set(id, round);
   });
   return openRounds;
 }
@@ -136,12 +109,11 @@ function findNewRound({ table, mutations }: PlanItem, account: AccountIndex): To
 
 /**
  * Leaves out each of `items` that would add a second open round to a repeat, or a round after its
- * open one. `isDoneById` has the status of every to-do in Waylight's own export or backup, and
- * `openRounds` is the result of `indexOpenRounds` for it.
+ * open one. `openRounds` is the result of `indexOpenRounds` for `fileTodos`.
  */
 export function* skipDoubledRounds(
   items: readonly PlanItem[],
-  isDoneById: ReadonlyMap<Id, boolean>,
+  fileTodos: FileTodos,
   openRounds: ReadonlyMap<Id, Todo>,
   account: AccountIndex,
 ): Task<PlanItem[]> {
@@ -154,11 +126,11 @@ export function* skipDoubledRounds(
 
   const checking = mapItems(items, (item) => {
     const round = findNewRound(item, account);
-    if (!round || !isDoneById.has(round.id)) return item;
+    if (!round || !fileTodos.findTodo(round.id)) return item;
 
-    const laterRound = round.done ? undefined : findLaterRound(round, account.findTodo);
+    const laterRound = round.done ? undefined : findLaterRound(round, account.todos);
     const retractsLaterRound = item.mutations.some(({ id }) => id === laterRound?.id);
-    if (laterRound && !isDoneById.has(laterRound.id) && !retractsLaterRound) {
+    if (laterRound && !fileTodos.findTodo(laterRound.id) && !retractsLaterRound) {
       return skipItem(item, 'It has been done since, and its next round is here.');
     }
     const openRound = openRounds.get(round.id);

@@ -1,12 +1,12 @@
 import type { AccountIndex } from './AccountIndex';
 import type { ComparedChange } from './importLog';
 import { mapItems, type Task } from './task';
-import { findEarliestRound } from './todoRounds';
+import { findRoundAfter } from './todoRounds';
 import { addToGroup } from '../collections';
 import type { Instant } from '../dates/instant';
 import type { Id } from '../records/ids';
 import type { Todo } from '../records/types';
-import { findLaterRound, getSuccessorId } from '../todos/actions';
+import { findLaterRound, getSuccessorId, listLaterRounds } from '../todos/rounds';
 
 // The Undo of an import must leave a repeating to-do exactly one open round.
 
@@ -16,6 +16,8 @@ type UndoScope = {
   /** The rows that the import added, by whether they stay. */
   keptIds: ReadonlySet<Id>;
   deletedIds: ReadonlySet<Id>;
+  /** From `findObsoleteSuccessorId`. */
+  obsoleteIds: ReadonlySet<Id>;
 };
 
 /** Links each completed round that the import added to its later round, and that back to it. */
@@ -25,8 +27,8 @@ export function* linkRounds(
 ): Task<Map<Id, Id[]>> {
   const links = new Map<Id, Id[]>();
   yield* mapItems(changes, ({ id, before }) => {
-    const round = before ? undefined : account.findTodo(id);
-    const laterRound = round?.done && round.rrule && findLaterRound(round, account.findTodo);
+    const round = before ? undefined : account.findRow('todos', id);
+    const laterRound = round?.done && round.rrule && findLaterRound(round, account.todos);
     if (!laterRound) return;
     addToGroup(links, id, laterRound.id);
     addToGroup(links, laterRound.id, id);
@@ -45,22 +47,29 @@ export function findIrreplaceableRound(
   if (table !== 'todos' || !after?.done) return undefined;
   const round = account.findRow('todos', id);
   const isOpenAfterUndo = round && (!round.done || round.done_at === after.done_at);
-  return isOpenAfterUndo ? undefined : findEarliestRound(getSuccessorId({ id }), account);
+  return isOpenAfterUndo ? undefined : findRoundAfter(id, account);
 }
 
-/** `change` without what would reopen or restore a round whose repeat has continued since. */
+/** The id after a round that `change` edited, unless Undo leaves that round completed. */
+export function findObsoleteSuccessorId({ table, id, before, after, row }: ComparedChange) {
+  if (table !== 'todos' || !before || !after) return undefined;
+  const isDoneAfterUndo = row ? (before.done ?? (row as Todo).done) : after.done !== false;
+  return isDoneAfterUndo ? undefined : getSuccessorId({ id });
+}
+
+/** `change` without what would reopen or restore a round whose repeat has moved on or back since. */
 export function omitDoubledRound(change: ComparedChange, scope: UndoScope): ComparedChange {
-  const { account, importedAt, keptIds, deletedIds } = scope;
-  const { table, before, row } = change;
+  const { account, importedAt, keptIds, deletedIds, obsoleteIds } = scope;
+  const { table, before, after, row } = change;
   if (table !== 'todos' || before?.done !== false) return change;
 
   const round = (row ?? before) as Todo;
-  const findRemainingTodo = (id: Id) =>
-    deletedIds.has(id) ? undefined : account.findRow('todos', id);
-  const laterRound = round.rrule && findLaterRound(round, findRemainingTodo);
+  const laterRound =
+    round.rrule && listLaterRounds(round, account.todos).find(({ id }) => !deletedIds.has(id));
   const hasContinued =
     laterRound && (keptIds.has(laterRound.id) || laterRound.created_at >= importedAt);
-  if (!hasContinued) return change;
+  const isObsolete = !after && obsoleteIds.has(change.id);
+  if (!hasContinued && !isObsolete) return change;
 
   const { done, done_at, ...otherFields } = before;
   return { ...change, before: row && otherFields, isEdited: true };

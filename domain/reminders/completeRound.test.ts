@@ -2,17 +2,22 @@ import { completeRound, findReminderRound } from './completeRound';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
 import { buildSuccessor } from '../todos/actions';
+import { indexTodos } from '../todos/rounds';
 
 const todo = buildTodo({ due_date: '2027-01-05', due_time: '07:00', rrule: 'FREQ=WEEKLY' });
 
 /** Applies each `[reminderDate, responseDate]` to `todo`, and returns the open rounds' due dates. */
 function listOpenDatesAfter(responses) {
   const rows = new Map([[todo.id, todo]]);
-  const findTodo = (id) => rows.get(id);
   for (const [reminderDate, responseDate] of responses) {
     const now = resolveInstant(responseDate, '19:00');
-    const mutations = completeRound(findTodo(todo.id), reminderDate, now, findTodo);
-    for (const { id, row, patch } of mutations) rows.set(id, row ?? { ...findTodo(id), ...patch });
+    const mutations = completeRound(
+      rows.get(todo.id),
+      reminderDate,
+      now,
+      indexTodos([...rows.values()]),
+    );
+    for (const { id, row, patch } of mutations) rows.set(id, row ?? { ...rows.get(id), ...patch });
   }
   return [...rows.values()].filter(({ done }) => !done).map(({ due_date }) => due_date);
 }
@@ -43,6 +48,6 @@ describe.each([
 test('a reminder opens its round although the one before it was deleted', () => {
   const second = buildSuccessor(todo, resolveInstant('2027-01-05', '19:00'));
   const third = buildSuccessor(second, resolveInstant('2027-01-12', '19:00'));
-  const findTodo = (id) => (id === third.id ? third : undefined);
-  expect(findReminderRound({ ...todo, done: true }, '2027-01-19', findTodo)).toBe(third);
+  const todos = indexTodos([third]);
+  expect(findReminderRound({ ...todo, done: true }, '2027-01-19', todos)).toBe(third);
 });

@@ -6,6 +6,7 @@ import { MAX_ITEM_STAMPS, MAX_PROPERTY_STAMPS, UNWRITTEN_STAMP } from './stamps'
 import type { RecordKey } from './syncRecord';
 import { idField, instantField } from '../records/fields';
 import type { Id } from '../records/ids';
+import { ROUND_LINK_FIELDS } from '../records/schemas/todo';
 import { getTableDefinition, listWrittenFields, pickFields, TABLE_NAMES } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 import { parseFields, parseRow, type FieldErrors } from '../records/validation';
@@ -32,7 +33,7 @@ const MAX_OP_ID_LENGTH = 200;
 /** Above the field count of any table, and the line stamps of any row. */
 const MAX_STAMP_COUNT = 200;
 
-const READ_ONLY_FIELDS = ['id', 'updated_at'];
+const READ_ONLY_FIELDS = ['id', 'updated_at', ...ROUND_LINK_FIELDS];
 const READ_ONLY_USER_FIELDS = [...READ_ONLY_FIELDS, 'email', 'created_at'];
 
 const MALFORMED_MESSAGE = 'This change could not be read.';

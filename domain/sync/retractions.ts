@@ -1,11 +1,12 @@
 import { hashValue } from './digests';
+import { ROUND_LINK_FIELDS } from '../records/schemas/todo';
 import { getDefaultValues, listChangedFields, listParentLinks } from '../records/tables';
 import type { CalendarEvent, Row, TableName, Todo } from '../records/types';
 
 // Another device can have written to a row with a derived id. Taking back the creation of such a
 // row must therefore remove only what that creation wrote.
 
-const UNHASHED_ROUND_FIELDS = ['created_at', 'sort_key', 'generated_hash'];
+const UNHASHED_ROUND_FIELDS = ['created_at', 'sort_key', 'generated_hash', ...ROUND_LINK_FIELDS];
 
 /** Leaves out default values, so that a field added to the schema changes no hash. */
 export function hashRound(todo: Todo): string {

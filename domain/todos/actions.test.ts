@@ -12,6 +12,7 @@ import {
   skipTodo,
   toggleChecklistItem,
 } from './actions';
+import { indexTodos } from './rounds';
 import { changeRepeat, moveSeries } from './schedule';
 import { buildTodo } from '../../test/support/rows';
 import { resolveInstant } from '../dates/instant';
@@ -19,10 +20,7 @@ import { insertRow, retractRow, updateRow } from '../records/mutations';
 import { buildRule, createChoices } from '../recurrence/choices';
 
 const getNoon = (date) => resolveInstant(date, '12:00');
-const findNoTodo = () => undefined;
-function createFinder(...todos) {
-  return (id) => todos.find((todo) => todo?.id === id);
-}
+const createIndex = (...todos) => indexTodos(todos.filter(Boolean));
 const applyReschedule = (todo, date) => ({ ...todo, ...rescheduleTodo(todo, date).patch });
 const findNextDate = (todo, completedOn) => buildSuccessor(todo, getNoon(completedOn)).due_date;
 
@@ -46,11 +44,11 @@ describe('completeTodo', () => {
 
   test('a plain to-do is marked done', () => {
     const todo = buildTodo();
-    expect(completeTodo(todo, NOW, findNoTodo)).toEqual([buildCompletion(todo)]);
+    expect(completeTodo(todo, NOW, createIndex())).toEqual([buildCompletion(todo)]);
   });
 
   test('a daily to-do that is five days overdue makes one successor, due tomorrow', () => {
-    expect(completeTodo(repeating, NOW, findNoTodo)).toEqual([
+    expect(completeTodo(repeating, NOW, createIndex())).toEqual([
       buildCompletion(repeating),
       insertRow('todos', {
         ...buildSuccessor(repeating, NOW),
@@ -61,12 +59,12 @@ describe('completeTodo', () => {
   });
 
   test('a done to-do is not completed again', () => {
-    expect(completeTodo({ ...repeating, done: true }, NOW, findNoTodo)).toEqual([]);
+    expect(completeTodo({ ...repeating, done: true }, NOW, createIndex())).toEqual([]);
   });
 
   test('an existing successor is not overwritten', () => {
     const successor = buildSuccessor(repeating, NOW);
-    expect(completeTodo(repeating, NOW, createFinder(successor))).toEqual([
+    expect(completeTodo(repeating, NOW, createIndex(successor))).toEqual([
       buildCompletion(repeating),
     ]);
   });
@@ -142,13 +140,13 @@ describe('reopenTodo', () => {
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
 
   test('an untouched successor is deleted', () => {
-    const [, removal] = reopenTodo(doneTodo, createFinder(successor));
+    const [, removal] = reopenTodo(doneTodo, createIndex(successor));
     expect(removal).toMatchObject(retractRow('todos', successor.id));
   });
 
   test('a successor is untouched whichever device’s completion date won', () => {
     const mergedTodo = { ...doneTodo, done_at: getNoon('2027-02-14') };
-    expect(hasTouchedSuccessor(mergedTodo, createFinder(successor))).toBe(false);
+    expect(hasTouchedSuccessor(mergedTodo, createIndex(successor))).toBe(false);
   });
 
   test.each([
@@ -158,53 +156,53 @@ describe('reopenTodo', () => {
     { list_id: randomUUID() },
     { checklist: [{ ...step, done: true }] },
   ])('a successor with a changed field is kept (%#)', (changes) => {
-    expect(reopenTodo(doneTodo, createFinder({ ...successor, ...changes }))).toEqual([reopening]);
+    expect(reopenTodo(doneTodo, createIndex({ ...successor, ...changes }))).toEqual([reopening]);
   });
 
   test('a successor is untouched after an edit of the done round', () => {
-    expect(hasTouchedSuccessor({ ...doneTodo, title: 'Edited' }, createFinder(successor))).toBe(
+    expect(hasTouchedSuccessor({ ...doneTodo, title: 'Edited' }, createIndex(successor))).toBe(
       false,
     );
   });
 
   test('a successor without a hash is compared with the done round', () => {
     const releasedSuccessor = { ...successor, generated_hash: null };
-    expect(hasTouchedSuccessor(doneTodo, createFinder(releasedSuccessor))).toBe(false);
+    expect(hasTouchedSuccessor(doneTodo, createIndex(releasedSuccessor))).toBe(false);
   });
 
   test('a completed successor is kept', () => {
-    expect(reopenTodo(doneTodo, createFinder({ ...successor, done: true }))).toEqual([reopening]);
+    expect(reopenTodo(doneTodo, createIndex({ ...successor, done: true }))).toEqual([reopening]);
   });
 });
 
 describe('a round that has later rounds', () => {
   const rounds = [buildRepeatingTodo('DAILY', TODAY)];
-  while (rounds.length < 5) rounds.push(buildSuccessor(rounds.at(-1), NOW));
+  while (rounds.length < 30) rounds.push(buildSuccessor(rounds.at(-1), NOW));
   const [first, second, third] = rounds;
   const doneFirst = { ...first, done: true, done_at: NOW };
 
-  describe.each([1, 3])('after %d deleted ones', (deletedCount) => {
-    const findTodo = createFinder(rounds[deletedCount + 1]);
+  describe.each([1, 3, 25])('after %d deleted ones', (deletedCount) => {
+    const todos = createIndex(rounds[deletedCount + 1]);
 
     test('gets no successor by a completion', () => {
-      expect(completeTodo(first, NOW, findTodo)).toMatchObject([{ id: first.id }]);
+      expect(completeTodo(first, NOW, todos)).toMatchObject([{ id: first.id }]);
     });
 
     test('gets no successor by a new repeat', () => {
-      expect(regenerateSuccessor({ ...doneFirst, rrule: null }, doneFirst, findTodo)).toEqual([]);
+      expect(regenerateSuccessor({ ...doneFirst, rrule: null }, doneFirst, todos)).toEqual([]);
     });
 
     test('does not continue the repeat', () => {
-      expect(isLastOpenRound(first, findTodo)).toBe(false);
+      expect(isLastOpenRound(first, todos)).toBe(false);
     });
 
     test('is known to leave a later round when it is reopened', () => {
-      expect(hasTouchedSuccessor(doneFirst, findTodo)).toBe(true);
+      expect(hasTouchedSuccessor(doneFirst, todos)).toBe(true);
     });
   });
 
   test('keeps a reopened successor that has a successor', () => {
-    expect(reopenTodo(doneFirst, createFinder(second, third))).toMatchObject([{ id: first.id }]);
+    expect(reopenTodo(doneFirst, createIndex(second, third))).toMatchObject([{ id: first.id }]);
   });
 });
 
@@ -314,7 +312,7 @@ describe('reviseSuccessor', () => {
   test('leaves the next round untouched', () => {
     const edited = { ...round, note: 'Ask first' };
     const [{ patch }] = reviseSuccessor(round, edited, NOW);
-    expect(hasTouchedSuccessor(edited, createFinder({ ...successor, ...patch }))).toBe(false);
+    expect(hasTouchedSuccessor(edited, createIndex({ ...successor, ...patch }))).toBe(false);
   });
 
   test('retracts the next round of a removed repeat', () => {
@@ -333,19 +331,21 @@ describe('regenerateSuccessor', () => {
   const successor = buildSuccessor(daily, NOW);
 
   test('creates the successor of a completed to-do that is given a repeat', () => {
-    expect(regenerateSuccessor(single, daily, findNoTodo)).toEqual([insertRow('todos', successor)]);
+    expect(regenerateSuccessor(single, daily, createIndex())).toEqual([
+      insertRow('todos', successor),
+    ]);
   });
 
   test('retracts the successor when the repeat is removed', () => {
-    expect(regenerateSuccessor(daily, single, createFinder(successor))).toEqual([
+    expect(regenerateSuccessor(daily, single, createIndex(successor))).toEqual([
       retractRow('todos', successor.id),
     ]);
   });
 
   test('gives the successor a new repeat, and leaves it untouched', () => {
-    const [{ patch }] = regenerateSuccessor(daily, weekly, createFinder(successor));
+    const [{ patch }] = regenerateSuccessor(daily, weekly, createIndex(successor));
     expect(patch).toMatchObject({ due_date: '2027-02-17', rrule: 'FREQ=WEEKLY' });
-    expect(hasTouchedSuccessor(weekly, createFinder({ ...successor, ...patch }))).toBe(false);
+    expect(hasTouchedSuccessor(weekly, createIndex({ ...successor, ...patch }))).toBe(false);
   });
 
   test.each([
@@ -353,6 +353,6 @@ describe('regenerateSuccessor', () => {
     ['an edited successor', weekly, { ...successor, priority: 'high' }],
     ['a deleted successor', weekly, undefined],
   ])('changes nothing for %s', (_case, edited, storedSuccessor) => {
-    expect(regenerateSuccessor(daily, edited, createFinder(storedSuccessor))).toEqual([]);
+    expect(regenerateSuccessor(daily, edited, createIndex(storedSuccessor))).toEqual([]);
   });
 });

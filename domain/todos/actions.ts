@@ -1,7 +1,8 @@
+import { findLaterRound, getSuccessorId, identifySuccessor, type TodoIndex } from './rounds';
 import { findNextRound, moveRound } from './schedule';
 import { toLocalDate, type Instant } from '../dates/instant';
 import { getLatestDate, type LocalDate } from '../dates/localDate';
-import { deriveId, type Id } from '../records/ids';
+import type { Id } from '../records/ids';
 import {
   buildEditMutation,
   insertRow,
@@ -10,44 +11,12 @@ import {
   updateRow,
   type Mutation,
 } from '../records/mutations';
-import { listParentLinks } from '../records/tables';
+import { ROUND_LINK_FIELDS } from '../records/schemas/todo';
+import { listParentLinks, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
 import { buildGeneratedHash, hashRound, matchesGeneratedHash } from '../sync/retractions';
 
-export type FindTodo = (id: Id) => Todo | undefined;
-
 const REPEAT_FIELDS = ['due_date', 'rrule', 'repeat_from'] as const;
-
-/** Rounds are linked only by their ids, so the search past deleted ones needs a limit. */
-export const MAX_ROUND_DISTANCE = 10;
-
-const laterRoundIdsCache = new WeakMap<Todo, Id[]>();
-
-/**
- * Depends on no date, so devices that complete a round on different days, or complete a different
- * number of rounds, extend the same chain.
- */
-export function getSuccessorId(todo: Pick<Todo, 'id'>): Id {
-  return deriveId(todo.id, 'successor');
-}
-
-function listLaterRoundIds(todo: Todo): Id[] {
-  let ids = laterRoundIdsCache.get(todo);
-  if (!ids) {
-    ids = [];
-    while (ids.length < MAX_ROUND_DISTANCE) ids.push(getSuccessorId({ id: ids.at(-1) ?? todo.id }));
-    laterRoundIdsCache.set(todo, ids);
-  }
-  return ids;
-}
-
-/** The successor of `todo` or, if the user deleted that, the nearest round after it. */
-export function findLaterRound(todo: Todo, findTodo: FindTodo): Todo | undefined {
-  const successor = findTodo(getSuccessorId(todo));
-  if (successor || todo.rrule === null) return successor;
-  const id = listLaterRoundIds(todo).find((laterId) => findTodo(laterId));
-  return id ? findTodo(id) : undefined;
-}
 
 function resetChecklist(todo: Todo): Todo['checklist'] {
   return todo.checklist.map((item) => ({ ...item, done: false }));
@@ -60,7 +29,7 @@ export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
   const successor = {
     ...todo,
     ...nextRound,
-    id: getSuccessorId(todo),
+    ...identifySuccessor(todo),
     checklist: resetChecklist(todo),
     done: false,
     done_at: null,
@@ -71,16 +40,16 @@ export function buildSuccessor(todo: Todo, now: Instant): Todo | null {
 }
 
 /** Like `buildSuccessor`, but also null if `todo` already has a later round. */
-export function buildMissingSuccessor(todo: Todo, now: Instant, findTodo: FindTodo): Todo | null {
-  return findLaterRound(todo, findTodo) ? null : buildSuccessor(todo, now);
+export function buildMissingSuccessor(todo: Todo, now: Instant, todos: TodoIndex): Todo | null {
+  return findLaterRound(todo, todos) ? null : buildSuccessor(todo, now);
 }
 
 /** Idempotent. A later round that already exists is left as it is. */
-export function completeTodo(todo: Todo, now: Instant, findTodo: FindTodo): Mutation[] {
+export function completeTodo(todo: Todo, now: Instant, todos: TodoIndex): Mutation[] {
   if (todo.done) return [];
 
   const completion = updateRow('todos', todo.id, { done: true, done_at: now });
-  const successor = buildMissingSuccessor(todo, now, findTodo);
+  const successor = buildMissingSuccessor(todo, now, todos);
   return successor ? [completion, insertRow('todos', successor)] : [completion];
 }
 
@@ -120,10 +89,10 @@ function isUntouched(successor: Todo, todo: Todo): boolean {
 }
 
 /** The successor of `todo`, unless it has been edited or completed, or has a later round itself. */
-function findUntouchedSuccessor(todo: Todo, findTodo: FindTodo): Todo | undefined {
-  const successor = findTodo(getSuccessorId(todo));
+function findUntouchedSuccessor(todo: Todo, todos: TodoIndex): Todo | undefined {
+  const successor = todos.findTodo(getSuccessorId(todo));
   if (!successor || !isUntouched(successor, todo)) return undefined;
-  return findLaterRound(successor, findTodo) ? undefined : successor;
+  return findLaterRound(successor, todos) ? undefined : successor;
 }
 
 /** Spares another device's edit, which the server can tell only by stamps if `round` has no hash. */
@@ -132,44 +101,45 @@ function retractRound(round: Todo): Mutation {
 }
 
 /** Whether a repeat continues from `todo`. A reopened round can have a later one. */
-export function isLastOpenRound(todo: Todo, findTodo: FindTodo): boolean {
-  return todo.rrule !== null && !todo.done && !findLaterRound(todo, findTodo);
+export function isLastOpenRound(todo: Todo, todos: TodoIndex): boolean {
+  return todo.rrule !== null && !todo.done && !findLaterRound(todo, todos);
 }
 
 /** Whether reopening `todo` leaves a later round in place. */
-export function hasTouchedSuccessor(todo: Todo, findTodo: FindTodo): boolean {
-  return findLaterRound(todo, findTodo) !== undefined && !findUntouchedSuccessor(todo, findTodo);
+export function hasTouchedSuccessor(todo: Todo, todos: TodoIndex): boolean {
+  return findLaterRound(todo, todos) !== undefined && !findUntouchedSuccessor(todo, todos);
 }
 
 /**
  * For an edit from `before` to `after` of a completed round: gives it the successor that its new
  * repeat asks for, unless the user has changed, completed or deleted that.
  */
-export function regenerateSuccessor(before: Todo, after: Todo, findTodo: FindTodo): Mutation[] {
+export function regenerateSuccessor(before: Todo, after: Todo, todos: TodoIndex): Mutation[] {
   if (!before.done || !after.done_at) return [];
   const generated = buildSuccessor(before, after.done_at);
   const revised = buildSuccessor(after, after.done_at);
   if (REPEAT_FIELDS.every((field) => generated?.[field] === revised?.[field])) return [];
 
-  if (!findLaterRound(after, findTodo)) {
+  if (!findLaterRound(after, todos)) {
     return revised && !generated ? [insertRow('todos', revised)] : [];
   }
-  const successor = findUntouchedSuccessor(before, findTodo);
+  const successor = findUntouchedSuccessor(before, todos);
   if (!successor) return [];
   if (!revised) return [retractRound(successor)];
-  return [buildEditMutation('todos', successor, { ...revised, sort_key: successor.sort_key })];
+  const keptValues = pickFields(successor, ['sort_key', ...ROUND_LINK_FIELDS]);
+  return [buildEditMutation('todos', successor, { ...revised, ...keptValues })];
 }
 
 /** Leaves a successor that has been edited, moved or completed. */
-export function retractSuccessor(todo: Todo, findTodo: FindTodo): Mutation[] {
-  const successor = findUntouchedSuccessor(todo, findTodo);
+export function retractSuccessor(todo: Todo, todos: TodoIndex): Mutation[] {
+  const successor = findUntouchedSuccessor(todo, todos);
   return successor ? [retractRound(successor)] : [];
 }
 
-export function reopenTodo(todo: Todo, findTodo: FindTodo): Mutation[] {
+export function reopenTodo(todo: Todo, todos: TodoIndex): Mutation[] {
   if (!todo.done) return [];
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
-  return [reopening, ...retractSuccessor(todo, findTodo)];
+  return [reopening, ...retractSuccessor(todo, todos)];
 }
 
 /** The round that follows if `todo` is skipped, or null if there is none to skip to. */

@@ -1,5 +1,6 @@
 import { putRow } from '@domain/records/mutations';
 import { completeTodo } from '@domain/todos/actions';
+import { indexTodos } from '@domain/todos/rounds';
 
 import { ReminderEngine } from './ReminderEngine';
 import { buildEvent, buildTodo } from '../../test/support/rows';
@@ -36,7 +37,7 @@ describe('after the rounds of 5 and 12 January are done, a tap on the first roun
     device.commit([putRow('todos', todo)]);
     for (const now of ['2027-01-05T12:00:00.000Z', '2027-01-12T12:00:00.000Z']) {
       const openRound = device.listRows('todos').find(({ done }) => !done);
-      device.commit(completeTodo(openRound, now, () => undefined));
+      device.commit(completeTodo(openRound, now, indexTodos([])));
     }
     const notifier = { setResponseHandler: jest.fn() };
     const runtime = { ...device.runtime, loadHistory: async () => false };

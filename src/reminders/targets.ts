@@ -1,10 +1,9 @@
 import { commitMutations } from '@/db/commitMutations';
 import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectRoutineLog } from '@/db/selectors/routines';
-import { selectRow } from '@/db/selectors/rows';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import type { AppThunk, RootState } from '@/db/store';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
-import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import { completeRound, findReminderRound } from '@domain/reminders/completeRound';
 import type { ReminderTarget } from '@domain/reminders/types';
@@ -12,9 +11,9 @@ import { addCheck } from '@domain/routines/checks';
 
 /** What a tap on the reminder opens. A repeating to-do may have a later round by then. */
 export function resolveTarget(state: RootState, target: ReminderTarget): ReminderTarget {
-  const findTodo = (id: Id) => selectRow(state, 'todos', id);
-  const todo = target.kind === 'todo' && findTodo(target.id);
-  return todo ? { ...target, id: findReminderRound(todo, target.date, findTodo).id } : target;
+  const todos = selectTodoIndex(state);
+  const todo = target.kind === 'todo' && todos.findTodo(target.id);
+  return todo ? { ...target, id: findReminderRound(todo, target.date, todos).id } : target;
 }
 
 /** Idempotent. A routine is checked on the reminder's date, however late the response arrives. */
@@ -36,7 +35,7 @@ function checkRoutine(state: RootState, target: ReminderTarget, now: Instant): M
 
 function buildMutations(state: RootState, target: ReminderTarget, now: Instant): Mutation[] {
   if (target.kind === 'routine') return checkRoutine(state, target, now);
-  const findTodo = (id: Id) => selectRow(state, 'todos', id);
-  const todo = findTodo(target.id);
-  return todo ? completeRound(todo, target.date, now, findTodo) : [];
+  const todos = selectTodoIndex(state);
+  const todo = todos.findTodo(target.id);
+  return todo ? completeRound(todo, target.date, now, todos) : [];
 }

@@ -34,16 +34,12 @@ const listOpenTodos = (device) => device.listRows('todos').filter((todo) => !tod
 
 function completeOpenRound(device, date) {
   const [round] = listOpenTodos(device);
-  const findTodo = (id) => device.getRow('todos', id);
-  commitLater(device, completeTodo(round, resolveInstant(date, '12:00'), findTodo));
+  commitLater(device, completeTodo(round, resolveInstant(date, '12:00'), device.todoIndex));
 }
 
 function reopenDoneRound(device) {
   const round = device.listRows('todos').find((todo) => todo.done);
-  commitLater(
-    device,
-    reopenTodo(round, (id) => device.getRow('todos', id)),
-  );
+  commitLater(device, reopenTodo(round, device.todoIndex));
 }
 
 function getListContext(device) {

@@ -2,7 +2,8 @@ import { NIL } from 'uuid';
 
 import { buildSaveMutation, parseDraft } from '@/db/drafts';
 import { selectRoutineLog } from '@/db/selectors/routines';
-import { selectRow, selectRows } from '@/db/selectors/rows';
+import { selectRows } from '@/db/selectors/rows';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import { toLocalDate } from '@domain/dates/instant';
 import { addDays } from '@domain/dates/localDate';
 import { deriveId } from '@domain/records/ids';
@@ -75,7 +76,7 @@ export function createActionContext({ state, now, choice, text, undoMutations })
     today,
     text,
     undoMutations,
-    findTodo: (id) => selectRow(state, 'todos', id),
+    todoIndex: selectTodoIndex(state),
     createId,
     pickItem,
     pickRow,

@@ -1,6 +1,7 @@
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, reopenTodo } from '@domain/todos/actions';
 import { findOrCreateList } from '@domain/todos/namedLists';
+import { indexTodos } from '@domain/todos/rounds';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
@@ -198,14 +199,17 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
 
   describe.each([
     ['an older export', (file) => getImporter(deviceA).importFile(file, { prefersFile: true })],
-    ['a user', () => group.commit(deviceA, reopenTodo(findTodo(FIRST_ROUND.id), findTodo))],
+    [
+      'a user',
+      () => group.commit(deviceA, reopenTodo(findTodo(FIRST_ROUND.id), deviceA.todoIndex)),
+    ],
   ])('the imported successor of a round that %s reopens', (_, reopenFirstRound) => {
     let olderFile, successor;
 
     beforeEach(async () => {
       const source = new ImportAccount().addRows({ todos: [FIRST_ROUND] });
       olderFile = source.exportFile('to-dos');
-      source.commit(completeTodo(FIRST_ROUND, source.now, () => undefined));
+      source.commit(completeTodo(FIRST_ROUND, source.now, indexTodos([])));
       const { todos } = getImporter(deviceA).importFile(source.exportFile('to-dos'));
       successor = todos.find(({ done }) => !done);
       await group.reconnect(order);
@@ -230,7 +234,10 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     test('returns when that round is completed again', async () => {
       reopenFirstRound(olderFile);
       await group.reconnect(order);
-      group.commit(deviceB, completeTodo(findTodo(FIRST_ROUND.id), group.getNow(), findTodo));
+      group.commit(
+        deviceB,
+        completeTodo(findTodo(FIRST_ROUND.id), group.getNow(), deviceA.todoIndex),
+      );
       await group.reconnect(order);
 
       expect(findTodo(successor.id)).toMatchObject({ done: false });

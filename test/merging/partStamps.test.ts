@@ -57,8 +57,7 @@ describe.each([
     const addedStep = { id: randomUUID(), title: 'Bread', done: false };
     editTodo(phone, { note: 'One\nThree', checklist: [step, addedStep] });
     for (const device of [phone, tablet]) {
-      const findTodo = (id) => device.getRow('todos', id);
-      group.commit(device, completeTodo(getTodo(device), group.getNow(), findTodo));
+      group.commit(device, completeTodo(getTodo(device), group.getNow(), device.todoIndex));
     }
     const { id } = tablet.listRows('todos').find(({ done }) => !done);
     group.commit(tablet, updateRow('todos', id, { note: 'Zero\nOne\nTwo', checklist: [] }));

@@ -1,5 +1,6 @@
 import { deleteRow, updateRow } from '@domain/records/mutations';
-import { completeTodo, getSuccessorId, reopenTodo } from '@domain/todos/actions';
+import { completeTodo, reopenTodo } from '@domain/todos/actions';
+import { getSuccessorId } from '@domain/todos/rounds';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildGoal, buildTodo, buildTodoList, buildVision } from '../support/rows';
@@ -24,7 +25,7 @@ let server, group, phone, tablet;
 const findTodo = (id) => phone.getRow('todos', id);
 
 async function reopenRound() {
-  group.commit(phone, reopenTodo(findTodo(todo.id), findTodo));
+  group.commit(phone, reopenTodo(findTodo(todo.id), phone.todoIndex));
   await group.reconnect([0, 1]);
   return phone.listRows('todos');
 }
@@ -38,7 +39,7 @@ beforeEach(async () => {
   group = await DeviceGroup.start(server.url, clock, 2);
   [phone, tablet] = group.devices;
   await group.shareRows({ visions: [vision], goals: [goal], todo_lists: [list], todos: [todo] });
-  group.commit(phone, completeTodo(todo, group.getNow(), findTodo));
+  group.commit(phone, completeTodo(todo, group.getNow(), phone.todoIndex));
   await group.reconnect([0, 1]);
 });
 
@@ -60,7 +61,7 @@ describe.each([
 
   test('and the Undo of an earlier reopening', async () => {
     group.commit(phone, deletions);
-    const undoReopening = group.commit(phone, reopenTodo(findTodo(todo.id), findTodo));
+    const undoReopening = group.commit(phone, reopenTodo(findTodo(todo.id), phone.todoIndex));
     await group.sync(phone);
     group.commit(phone, undoReopening);
     await group.sync(phone);
@@ -91,4 +92,10 @@ test('reopening a round keeps a next one whose list another device cleared', asy
   group.commit(tablet, updateRow('todos', getSuccessorId(todo), { list_id: null }));
   await group.sync(tablet);
   expect(await reopenRound()).toHaveLength(2);
+});
+
+test('an edit does not change the link of a round', async () => {
+  group.commit(phone, updateRow('todos', getSuccessorId(todo), { round_index: 7, note: 'Ring' }));
+  await group.reconnect([0, 1]);
+  expect(findTodo(getSuccessorId(todo))).toMatchObject({ first_round_id: todo.id, round_index: 1 });
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteRow, updateRow } from '@domain/records/mutations';
 import { completeTodo, rescheduleTodo, skipTodo, toggleChecklistItem } from '@domain/todos/actions';
 import { createChecklistItem } from '@domain/todos/checklist';
+import { indexTodos } from '@domain/todos/rounds';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildTodo } from '../support/rows';
@@ -18,7 +19,6 @@ const todo = buildTodo({ due_date: MONDAY, rrule: 'FREQ=WEEKLY' });
 let server, group, phone, tablet, undoCompletion;
 
 const listRounds = (isDone) => phone.listRows('todos').filter(({ done }) => done === isDone);
-const findNoTodo = () => undefined;
 
 beforeAll(async () => {
   server = await startTestServer({ clock: clock.getEpochMs });
@@ -33,7 +33,7 @@ describe.each([
     group = await DeviceGroup.start(server.url, clock, 2);
     [phone, tablet] = group.devices;
     await group.shareRows({ todos: [todo] });
-    undoCompletion = group.commit(phone, completeTodo(todo, DONE_AT, findNoTodo));
+    undoCompletion = group.commit(phone, completeTodo(todo, DONE_AT, indexTodos([])));
     group.commit(tablet, skipTodo(todo, TODAY));
     await group.reconnect(order);
   });

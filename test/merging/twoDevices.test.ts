@@ -166,14 +166,13 @@ describe.each([
   describe('a repeating to-do', () => {
     const first = buildTodo({ due_date: '2027-01-11', rrule: 'FREQ=WEEKLY' });
     const listOpenRounds = (device = phone) => device.listRows('todos').filter(({ done }) => !done);
-    const createFinder = (device) => (id) => device.getRow('todos', id);
     const tick = (device) =>
       group.commit(
         device,
-        completeTodo(listOpenRounds(device)[0], group.getNow(), createFinder(device)),
+        completeTodo(listOpenRounds(device)[0], group.getNow(), device.todoIndex),
       );
     const reopenFirst = (device) =>
-      group.commit(device, reopenTodo(device.getRow('todos', first.id), createFinder(device)));
+      group.commit(device, reopenTodo(device.getRow('todos', first.id), device.todoIndex));
     const deleteOpenRound = (device) =>
       group.commit(device, deleteRow('todos', listOpenRounds(device)[0].id));
 

@@ -5,6 +5,7 @@ import { appendLine, editText, setMood } from '@domain/diary/edits';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { listTexts } from '@domain/sync/diaryVersions';
 import { completeTodo } from '@domain/todos/actions';
+import { indexTodos } from '@domain/todos/rounds';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildGoal, buildTodo, buildVision } from '../support/rows';
@@ -139,7 +140,7 @@ test('the Undo of a review keeps earlier diary text that was pulled after it', a
 });
 
 test('the Undo of a round that both devices completed leaves that round open', async () => {
-  const completeRound = () => completeTodo(todo, group.getNow(), () => undefined);
+  const completeRound = () => completeTodo(todo, group.getNow(), indexTodos([]));
   const [undoMutations] = group.devices.map((device) => group.commit(device, completeRound()));
   await group.reconnect([1, 0]);
   group.commit(phone, undoMutations);

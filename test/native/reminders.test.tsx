@@ -6,6 +6,7 @@ import { createNotifier } from '@/services/notifier/createNotifier';
 import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { buildSuccessor, completeTodo, skipTodo } from '@domain/todos/actions';
+import { indexTodos } from '@domain/todos/rounds';
 
 import { notifeeModule } from './support/notifeeModule';
 import { offlineApi } from './support/offlineApi';
@@ -266,7 +267,7 @@ describe('responses', () => {
   test('a snooze survives the late arrival of the previous round’s completion', async () => {
     const schedule = { due_date: '2027-01-07', due_time: '09:00', rrule: 'FREQ=DAILY' };
     const round = buildTodo({ ...schedule, remind_min: 0 });
-    const completion = completeTodo(round, new Date().toISOString(), () => undefined);
+    const completion = completeTodo(round, new Date().toISOString(), indexTodos([]));
     await commit(putRow('todos', round));
     const [notification] = advanceTo('2027-01-08T09:00');
     await pressButton(notification, 'Snooze');

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { LINGER_DURATION_MS } from '@/shared/lingeringRows';
 import { deleteRow, updateRow } from '@domain/records/mutations';
 import { buildSuccessor, completeTodo } from '@domain/todos/actions';
+import { indexTodos } from '@domain/todos/rounds';
 
 import { answerDialog, fillField, openPath, pressButton, pressRole } from './support/actions';
 import { advanceTime, suspendAppUntil } from './support/phone';
@@ -41,7 +42,7 @@ test('an edit reaches the next round of a to-do that was completed under its edi
   const bins = buildTodo({ title: 'Bins', due_date: TODAY, rrule: 'FREQ=WEEKLY' });
   const app = await renderApp({ rows: { todos: [bins] }, path: `/todos/${bins.id}` });
   await fillField('Note', 'Blue bin too');
-  await app.commit(completeTodo(bins, new Date().toISOString(), () => undefined));
+  await app.commit(completeTodo(bins, new Date().toISOString(), indexTodos([])));
   await pressButton('Save to-do');
 
   const openTodos = app.listRows('todos').filter((todo) => !todo.done);

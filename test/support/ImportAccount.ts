@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { commitMutations } from '@/db/commitMutations';
 import { collectRows, selectRowStamps } from '@/db/selectors/account';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import { createAppStore } from '@/db/store';
 import { listBatches } from '@domain/files/batches';
 import { buildExportFiles } from '@domain/files/exportFiles';
@@ -28,6 +29,10 @@ export class ImportAccount {
 
   get rows() {
     return finishTask(collectRows(this.store.getState()));
+  }
+
+  get todoIndex() {
+    return selectTodoIndex(this.store.getState());
   }
 
   commit(mutations, options) {

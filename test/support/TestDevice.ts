@@ -1,5 +1,6 @@
 import { commitMutations } from '@/db/commitMutations';
 import { selectRow, selectRows } from '@/db/selectors/rows';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import type { RootState } from '@/db/store';
 import type { Api } from '@/services/api/Api';
 import { ApiError } from '@/services/api/ApiError';
@@ -12,6 +13,7 @@ import type { Mutation } from '@domain/records/mutations';
 import { TABLE_NAMES } from '@domain/records/tables';
 import type { Row, RowsByTable, TableName } from '@domain/records/types';
 import type { Credentials, SyncOp } from '@domain/sync/protocol';
+import type { TodoIndex } from '@domain/todos/rounds';
 
 import { MemoryStorage } from './MemoryStorage';
 
@@ -126,6 +128,10 @@ export class TestDevice {
 
   getRow<Table extends TableName>(table: Table, id: Id): Row<Table> | undefined {
     return selectRow(this.getState(), table, id);
+  }
+
+  get todoIndex(): TodoIndex {
+    return selectTodoIndex(this.getState());
   }
 
   /** Sorted by id. */

@@ -11,8 +11,8 @@ import {
 import type { Row, TableName } from '../../records/types';
 import { isDiaryEntry } from '../../sync/diaryVersions';
 import { UNWRITTEN_STAMP } from '../../sync/stamps';
-import { getSuccessorId } from '../../todos/actions';
 import { joinNamesakes } from '../../todos/namedLists';
+import { getSuccessorId, indexTodos } from '../../todos/rounds';
 import { AccountIndex } from '../AccountIndex';
 import { saveSource } from '../importSources';
 import { skipItem, type ItemLabel } from '../planItem';
@@ -22,7 +22,7 @@ import { addSuccessorChanges, indexOpenRounds, skipDoubledRounds } from '../todo
 import type { ImportPlan, PlanContext, PlanItem } from '../types';
 import { BACKUP_TABLES, readBackup, type Backup } from './backupFile';
 import { mergeRestoredRow, type RecordSide } from './mergeRestoredRow';
-import { matchRowIds, transferRow, type IdMap, type IndexedRows } from './rowIds';
+import { matchRowIds, transferRound, transferRow, type IdMap, type IndexedRows } from './rowIds';
 import { findRowVersion, getContentStamp, recordRowVersion } from './rowVersions';
 
 type RestoreContext = PlanContext & {
@@ -266,11 +266,9 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
     return item;
   });
   const rowItems = yield* runSubtask(0.52, 0.95, planning);
-  const isDoneById = new Map(
-    backup.rows.todos.map(({ id, done }) => [idMap.aliases.get(id) ?? id, done]),
-  );
-  const openRounds = yield* runSubtask(0.95, 0.96, indexOpenRounds(isDoneById, context.account));
-  const skipping = skipDoubledRounds(rowItems, isDoneById, openRounds, context.account);
+  const fileTodos = indexTodos(backup.rows.todos.map((todo) => transferRound(todo, idMap)));
+  const openRounds = yield* runSubtask(0.95, 0.96, indexOpenRounds(fileTodos, context));
+  const skipping = skipDoubledRounds(rowItems, fileTodos, openRounds, context.account);
   const items = yield* runSubtask(0.96, 0.97, skipping);
   const notices = [
     context.prefersFile

@@ -16,6 +16,7 @@ import { deriveId } from '../../records/ids';
 import { deleteRow, updateRow } from '../../records/mutations';
 import { listTexts } from '../../sync/diaryVersions';
 import { completeTodo, reopenTodo, buildSuccessor, hasTouchedSuccessor } from '../../todos/actions';
+import { indexTodos } from '../../todos/rounds';
 
 const DATE = '2027-01-07';
 const CALENDAR = buildCalendarText(
@@ -191,14 +192,13 @@ test('reopening a restored round retracts its successor', () => {
   const todo = buildTodo({ due_date: DATE, rrule: 'FREQ=WEEKLY' });
   accountA
     .addRows({ todos: [todo] })
-    .commit(completeTodo(todo, accountA.getContext().now, () => undefined));
+    .commit(completeTodo(todo, accountA.getContext().now, indexTodos([])));
   const { todos } = restoreInto(accountB, accountA);
 
-  const findTodo = (id) => todos.find((row) => row.id === id);
   accountB.commit(
     reopenTodo(
       todos.find(({ done }) => done),
-      findTodo,
+      indexTodos(todos),
     ),
   );
   expect(accountB.rows.todos).toMatchObject([{ due_date: DATE, done: false }]);
@@ -218,8 +218,7 @@ test('a next round is still untouched after its list has joined another', () => 
   const todo = buildTodo({ list_id: list.id, due_date: '2027-01-08', rrule: 'FREQ=DAILY' });
   accountA.addRows({ todo_lists: [list], todos: [buildSuccessor(todo, todo.created_at)] });
   const { todos } = restoreInto(accountB.addRows({ todo_lists: [buildTodoList()] }), accountA);
-  const findTodo = (id) => todos.find((row) => row.id === id);
-  expect(hasTouchedSuccessor(todo, findTodo)).toBe(false);
+  expect(hasTouchedSuccessor(todo, indexTodos(todos))).toBe(false);
 });
 
 test('a restore counts lists that share a name as one, and keeps both rows', () => {

@@ -1,6 +1,6 @@
 import { deriveId, type Id } from '../../records/ids';
 import { getTableDefinition, listParentLinks } from '../../records/tables';
-import type { Row, RowsByTable, TableName } from '../../records/types';
+import type { Row, RowsByTable, TableName, Todo } from '../../records/types';
 import { buildGeneratedHash, matchesGeneratedHash } from '../../sync/retractions';
 import { buildSuccessor } from '../../todos/actions';
 import { findListByName } from '../../todos/namedLists';
@@ -93,11 +93,20 @@ function rehashRound(saved: Row, transferred: Row): Row {
   return { ...transferred, generated_hash: buildGeneratedHash(transferred) };
 }
 
+/** Gives a to-do of a backup the id and the `first_round_id` that it has in the account. */
+export function transferRound(todo: Todo, { aliases }: IdMap): Todo {
+  const mapId = (id: Id) => aliases.get(id) ?? id;
+  const { id, first_round_id } = todo;
+  return { ...todo, id: mapId(id), first_round_id: first_round_id && mapId(first_round_id) };
+}
+
 /** Gives a row of a backup the id and the links that it has in the account `userId`. */
-export function transferRow(table: TableName, row: Row, userId: Id, { aliases }: IdMap): Row {
+export function transferRow(table: TableName, row: Row, userId: Id, idMap: IdMap): Row {
+  const { aliases } = idMap;
   const mapId = (id: Id) => aliases.get(id) ?? id;
   const links = listParentLinks(table, row).map(({ field, parentId }) => [field, mapId(parentId)]);
-  const linkedRow: Row = { ...row, ...Object.fromEntries(links) };
+  const ownRow = 'first_round_id' in row ? transferRound(row, idMap) : row;
+  const linkedRow: Row = { ...ownRow, ...Object.fromEntries(links) };
   const id = getTableDefinition(table).getRequiredId?.(linkedRow, userId) ?? mapId(row.id);
   return aliases.size > 0 ? rehashRound(row, { ...linkedRow, id }) : { ...linkedRow, id };
 }

@@ -1,6 +1,7 @@
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildTickTickText } from '../../../test/support/trackerFiles';
 import { completeTodo } from '../../todos/actions';
+import { indexTodos } from '../../todos/rounds';
 
 let account;
 
@@ -30,7 +31,7 @@ test('an older backup reopens nothing', () => {
 
 test('a task that was completed in both apps is already here', () => {
   const { todos } = importTasks([{ title: 'Call' }]);
-  account.commit(completeTodo(todos[0], account.now, () => undefined));
+  account.commit(completeTodo(todos[0], account.now, indexTodos([])));
   const task = { title: 'Call', status: 2, completedAt: '2027-01-07T08:00:00' };
   expect(importTasks([task]).items).toMatchObject([{ outcome: 'unchanged' }]);
 });

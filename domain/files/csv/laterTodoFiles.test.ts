@@ -5,6 +5,7 @@ import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildGoal, buildTodo, buildTodoList, buildVision } from '../../../test/support/rows';
 import { updateRow } from '../../records/mutations';
 import { completeTodo, hasTouchedSuccessor, rescheduleTodo } from '../../todos/actions';
+import { indexTodos } from '../../todos/rounds';
 
 const SHEET = 'Title,Due,Time,Repeat,Goal\nInvoice,';
 const TICKTICK = 'List Name,Title,Is All Day,Due Date,Reminder,Repeat\nInbox,Invoice,';
@@ -111,12 +112,11 @@ describe('the export, in another account', () => {
 
   test('has a next round that reopening removes', () => {
     const source = new ImportAccount().addRows({ todos: [todo] });
-    source.commit(completeTodo(todo, '2026-11-15T12:00:00.000Z', () => undefined));
+    source.commit(completeTodo(todo, '2026-11-15T12:00:00.000Z', indexTodos([])));
     const { todos } = new ImportAccount().importFile(source.exportFile('to-dos'));
     const doneRound = todos.find(({ done }) => done);
-    const findTodo = (id) => todos.find((row) => row.id === id);
     expect(todos).toHaveLength(2);
-    expect(hasTouchedSuccessor(doneRound, findTodo)).toBe(false);
+    expect(hasTouchedSuccessor(doneRound, indexTodos(todos))).toBe(false);
   });
 });
 
@@ -237,7 +237,7 @@ describe('a completed round', () => {
   function importAndComplete(text) {
     const account = new ImportAccount();
     const [todo] = listOpenTodos(account.importFile(text));
-    account.commit(completeTodo(todo, DONE_AT, () => undefined));
+    account.commit(completeTodo(todo, DONE_AT, indexTodos([])));
     return account;
   }
 
@@ -271,7 +271,7 @@ describe('a completed round', () => {
     const todo = buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' });
     const source = new ImportAccount().addRows({ todos: [todo] });
     const reopenedText = source.exportFile('to-dos');
-    source.commit(completeTodo(todo, DONE_AT, () => undefined));
+    source.commit(completeTodo(todo, DONE_AT, indexTodos([])));
     const target = new ImportAccount();
     target.importFile(source.exportFile('to-dos'));
     expect(target.importFile(reopenedText).todos).toMatchObject([{ id: todo.id, done: false }]);

@@ -1,5 +1,6 @@
 import { MAX_DURATION_MINUTES, MAX_LEAD_DAYS, type Priority } from '../../records/constants';
 import { idField } from '../../records/fields';
+import { roundIndexField } from '../../records/schemas/todo';
 import { foldText } from '../../text/search';
 import { chooseReminder } from '../ical/reminders';
 import { createSourceTodo, keepUnreadValue, type SourceTodo } from '../sourceTodo';
@@ -30,6 +31,7 @@ export const SPREADSHEET_COLUMNS: readonly Column[] = [
   'seriesDate',
   'reminderMinutes',
   'waylightId',
+  'waylightRound',
   'listName',
   'durationMinutes',
   'leadDays',
@@ -99,6 +101,14 @@ function readGoal(todo: SourceTodo, title: string, { goalsByTitle }: ReaderConte
   todo.links.push({ field: 'goal_id', name: title, preferredId: goal?.id, matchingIds });
 }
 
+/** `text` is `<first_round_id>/<round_index>`. Without a valid one, the round has no link. */
+function parseRoundLink(text = ''): SourceTodo['roundLink'] {
+  const [idText, indexText] = text.split('/');
+  const first_round_id = idField.safeParse(idText).data;
+  const round_index = roundIndexField.safeParse(Number(indexText)).data;
+  return first_round_id && round_index ? { first_round_id, round_index } : undefined;
+}
+
 /** Reads a person's own table, or Waylight's export. */
 export function readSpreadsheetRow(row: TableRow, context: ReaderContext): SourceTodo {
   const { title = '', note = '' } = row;
@@ -136,5 +146,6 @@ export function readSpreadsheetRow(row: TableRow, context: ReaderContext): Sourc
   }
   if (!row.waylightId) return identifyByDate(todo, row.date ?? '');
   const exportedId = idField.safeParse(row.waylightId).data;
-  return { ...todo, key: exportedId ?? row.waylightId, exportedId };
+  const roundLink = parseRoundLink(row.waylightRound);
+  return { ...todo, key: exportedId ?? row.waylightId, exportedId, roundLink };
 }

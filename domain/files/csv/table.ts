@@ -26,6 +26,7 @@ const COLUMN_NAMES = {
   durationMinutes: 'lengthminutes durationminutes',
   leadDays: 'showearlydays',
   waylightId: 'waylightid',
+  waylightRound: 'waylightround',
   type: 'type',
   indent: 'indent',
   deadline: 'deadline',

@@ -46,6 +46,7 @@ export function writeTodos(rows: RowsByTable): Task<string> {
     'Length (minutes)': (todo) => todo.duration_min,
     'Show early (days)': (todo) => todo.lead_days,
     'Series date': (todo) => todo.rrule && todo.series_date,
+    'Waylight round': (todo) => todo.first_round_id && `${todo.first_round_id}/${todo.round_index}`,
   });
 }
 

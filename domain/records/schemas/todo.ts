@@ -21,8 +21,14 @@ import {
   timeField,
   titleField,
 } from '../fields';
+import { isDerivedId } from '../ids';
 import { rruleField } from './rrule';
 import { MAX_TITLE_LENGTH } from '../../text/text';
+
+/** A round's link to its repeat. It is set when the round is created, and is not content. */
+export const ROUND_LINK_FIELDS = ['first_round_id', 'round_index'];
+
+export const roundIndexField = createIntegerField(1, 2 ** 30, 'This is not a round of a repeat.');
 
 const checklistItemSchema = z.object({
   id: idField,
@@ -53,6 +59,10 @@ export const todoSchema = z
     repeat_from: z._default(z.enum(['due', 'completion']), 'due'),
     /** The series' date that a moved round stands for. Null means `due_date`. Ignored without `rrule`. */
     series_date: makeOptional(dateField),
+    /** For a later round: the id from which its own derives. That row may have been deleted. */
+    first_round_id: makeOptional(idField),
+    /** For a later round: its distance from `first_round_id`, in rounds. */
+    round_index: makeOptional(roundIndexField),
     /** For a later round: the hashes of its unedited values, from `buildGeneratedHash`. */
     generated_hash: makeOptional(
       z.string().check(z.regex(/^[0-9a-f]{1,12}(,[0-9a-f]{1,12}){0,3}$/)),
@@ -72,6 +82,12 @@ export const todoSchema = z
       remind_min: todo.due_time === null ? null : todo.remind_min,
       done_at: todo.done ? (todo.done_at ?? todo.updated_at) : null,
     })),
+    // A script's copy of a round under a random id starts a repeat of its own.
+    z.overwrite((todo) =>
+      todo.first_round_id && todo.round_index && isDerivedId(todo.id)
+        ? todo
+        : { ...todo, first_round_id: null, round_index: null },
+    ),
     z.refine((todo) => todo.due_date !== null || (todo.due_time === null && todo.rrule === null), {
       path: ['due_date'],
       error: 'A time or a repeat needs a due date.',

@@ -8,6 +8,7 @@ import * as joinRoutines from './migrations/0004_join_routines';
 import * as overnightEvents from './migrations/0005_overnight_events';
 import * as redeemedResetCodes from './migrations/0006_redeemed_reset_codes';
 import * as reopenedGoals from './migrations/0007_reopened_goals';
+import * as roundLinks from './migrations/0008_round_links';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0005_overnight_events': overnightEvents,
   '0006_redeemed_reset_codes': redeemedResetCodes,
   '0007_reopened_goals': reopenedGoals,
+  '0008_round_links': roundLinks,
 };
 
 /** The schema on the search path that holds the tables, or in which they will be created. */

@@ -9,7 +9,7 @@ import type { RootState } from '../store';
 
 const EMPTY_BUCKET = {};
 
-const listBucketRows = weakMapMemoize((bucket: Bucket) => Object.values(bucket));
+export const listBucketRows = weakMapMemoize((bucket: Bucket) => Object.values(bucket));
 
 const listTableRows = weakMapMemoize((buckets: TableBuckets) =>
   Object.values(buckets).flatMap((bucket) => listBucketRows(bucket)),

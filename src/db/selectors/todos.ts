@@ -8,6 +8,7 @@ import type { Id } from '@domain/records/ids';
 import { OPEN_TODOS_BUCKET } from '@domain/records/registry';
 import type { Todo, TodoListRow } from '@domain/records/types';
 import { isLastOpenRound } from '@domain/todos/actions';
+import { compareRounds, indexLinkedRounds, type TodoIndex } from '@domain/todos/rounds';
 import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
 import {
   EMPTY_FILTER,
@@ -19,10 +20,10 @@ import {
   type TodoSection,
 } from '@domain/todos/views';
 
-import { findRow, getBucketKey, type TableBuckets } from '../buckets';
+import { findRow, getBucketKey, type Bucket, type TableBuckets } from '../buckets';
 import type { RootState } from '../store';
 import { selectGoals } from './goals';
-import { selectBucketRows, selectRow } from './rows';
+import { listBucketRows, selectBucketRows, selectRow } from './rows';
 import { selectTodoLists } from './todoLists';
 
 const NO_TODOS: readonly Todo[] = [];
@@ -52,8 +53,26 @@ const listGoalTodos = weakMapMemoize((todos: readonly Todo[], goalId: Id) =>
   sortTodos(filterTodos(todos, { ...EMPTY_FILTER, goalId }), 'date'),
 );
 
-const listLastRounds = weakMapMemoize((todos: readonly Todo[], buckets: TableBuckets<'todos'>) =>
-  todos.filter((todo) => isLastOpenRound(todo, (id) => findRow<'todos'>(buckets, id))),
+const indexBucketRounds = weakMapMemoize((bucket: Bucket<'todos'>) =>
+  indexLinkedRounds(listBucketRows(bucket) as Todo[]),
+);
+
+const listRoundFinders = weakMapMemoize((buckets: TableBuckets<'todos'>) =>
+  Object.values(buckets).map((bucket) => indexBucketRounds(bucket)),
+);
+
+/** A bucket is indexed on first use, and again only after a write to it. */
+const getTodoIndex = weakMapMemoize((buckets: TableBuckets<'todos'>): TodoIndex => ({
+  findTodo: (id) => findRow<'todos'>(buckets, id),
+  findLinkedRound: (firstId, roundIndex) =>
+    listRoundFinders(buckets)
+      .map((findRound) => findRound(firstId, roundIndex))
+      .filter((round) => round !== undefined)
+      .sort(compareRounds)[0],
+}));
+
+const listLastRounds = weakMapMemoize((todos: readonly Todo[], todoIndex: TodoIndex) =>
+  todos.filter((todo) => isLastOpenRound(todo, todoIndex)),
 );
 
 /** The instants at which the local day `date` starts (inclusive) and ends (exclusive). */
@@ -90,9 +109,13 @@ export function selectOpenTodos(state: RootState): readonly Todo[] {
   return selectBucketRows(state, 'todos', OPEN_TODOS_BUCKET);
 }
 
+export function selectTodoIndex(state: RootState): TodoIndex {
+  return getTodoIndex(state.records.todos);
+}
+
 /** The open to-dos from which a repeat continues. */
 export function selectLastRounds(state: RootState): readonly Todo[] {
-  return listLastRounds(selectOpenTodos(state), state.records.todos);
+  return listLastRounds(selectOpenTodos(state), selectTodoIndex(state));
 }
 
 /** The stored version of `todo`, or `todo` if it was deleted. It tries `todo`'s own bucket first. */

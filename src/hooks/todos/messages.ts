@@ -14,8 +14,8 @@ import {
   buildMissingSuccessor,
   findRoundAfterSkip,
   hasTouchedSuccessor,
-  type FindTodo,
 } from '@domain/todos/actions';
+import type { TodoIndex } from '@domain/todos/rounds';
 
 /** Leaves room in a toast for what happened to the to-do. */
 const MAX_SUBJECT_LENGTH = 32;
@@ -60,19 +60,19 @@ export function describeAddition(todos: readonly Todo[], today: LocalDate): stri
 export function describeCompletedTodos(
   todos: readonly Todo[],
   now: Instant,
-  findTodo: FindTodo,
+  todoIndex: TodoIndex,
 ): string {
   const [todo] = todos;
-  const successor = todo && todos.length === 1 ? buildMissingSuccessor(todo, now, findTodo) : null;
+  const successor = todo && todos.length === 1 ? buildMissingSuccessor(todo, now, todoIndex) : null;
   const nextDate = successor?.due_date;
   const message = `${describeSubject(todos)} completed`;
   if (!nextDate) return message;
   return `${message}. Next due ${formatDayInSentence(nextDate, toLocalDate(now))}`;
 }
 
-export function describeReopening(todos: readonly Todo[], findTodo: FindTodo): string {
+export function describeReopening(todos: readonly Todo[], todoIndex: TodoIndex): string {
   const message = `${describeSubject(todos)} reopened`;
-  if (!todos.some((todo) => hasTouchedSuccessor(todo, findTodo))) return message;
+  if (!todos.some((todo) => hasTouchedSuccessor(todo, todoIndex))) return message;
   return todos.length === 1
     ? `${message}. The next one has changed, so it stays`
     : `${message}. Next ones that have changed stay`;

@@ -1,4 +1,5 @@
 import { selectRow } from '@/db/selectors/rows';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import { getNow } from '@/shared/clock';
 import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
@@ -25,6 +26,7 @@ export function useTodoActions() {
   const commit = useCommit();
   const confirmDateRemoval = useConfirmDateRemoval();
   const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
+  const getTodoIndex = () => selectTodoIndex(store.getState());
   const listOpenTodos = (todos: readonly Todo[]) => todos.filter(({ id }) => !findTodo(id)?.done);
 
   /** Reads each row again, because a sync may have changed it since it was rendered. */
@@ -48,12 +50,14 @@ export function useTodoActions() {
     completeTodos: (todos: readonly Todo[]) => {
       const now = getNow();
       const openTodos = listOpenTodos(todos);
-      commitEach(openTodos, describeCompletedTodos(openTodos, now, findTodo), (todo) =>
-        completeTodo(todo, now, findTodo),
+      commitEach(openTodos, describeCompletedTodos(openTodos, now, getTodoIndex()), (todo) =>
+        completeTodo(todo, now, getTodoIndex()),
       );
     },
     reopenTodos: (todos: readonly Todo[]) => {
-      commitEach(todos, describeReopening(todos, findTodo), (todo) => reopenTodo(todo, findTodo));
+      commitEach(todos, describeReopening(todos, getTodoIndex()), (todo) =>
+        reopenTodo(todo, getTodoIndex()),
+      );
     },
     skipRound: (round: Todo) => {
       const today = toLocalDate(getNow());

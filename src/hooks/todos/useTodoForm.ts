@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { selectRow } from '@/db/selectors/rows';
-import type { Id } from '@domain/records/ids';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import type { Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
 import { rebasePatch } from '@domain/sync/mergeValues';
@@ -34,6 +33,8 @@ function getInitialValues(todo?: Todo, defaults?: TodoDefaults): TodoValues {
     lead_days: null,
     priority: 'none',
     checklist: [],
+    first_round_id: null,
+    round_index: null,
     generated_hash: null,
     done: false,
   };
@@ -50,7 +51,7 @@ function getSavedTodo(current: Todo, row: Todo, mutation: Mutation): Todo {
 export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
   const store = useAppStore();
   const [initialTodo] = useState(todo);
-  const findTodo = (id: Id) => selectRow(store.getState(), 'todos', id);
+  const getTodoIndex = () => selectTodoIndex(store.getState());
 
   function buildMutations(row: Todo, mutation: Mutation): Mutation[] {
     if (initialTodo?.done === false && todo?.done_at) {
@@ -60,15 +61,15 @@ export function useTodoForm(todo?: Todo, defaults?: TodoDefaults) {
 
     const saved = getSavedTodo(todo, row, mutation);
     const changesDone = mutation.kind === 'update' && 'done' in mutation.patch;
-    if (!changesDone) return [mutation, ...regenerateSuccessor(todo, saved, findTodo)];
-    if (!row.done) return [mutation, ...reopenTodo(todo, findTodo)];
+    if (!changesDone) return [mutation, ...regenerateSuccessor(todo, saved, getTodoIndex())];
+    if (!row.done) return [mutation, ...reopenTodo(todo, getTodoIndex())];
     const openRow = { ...saved, done: false, done_at: null };
-    return [mutation, ...completeTodo(openRow, row.updated_at, findTodo)];
+    return [mutation, ...completeTodo(openRow, row.updated_at, getTodoIndex())];
   }
 
   function getUndoMessage(row: Todo): string | undefined {
-    const keepsSuccessor = todo?.done && !row.done && hasTouchedSuccessor(todo, findTodo);
-    return keepsSuccessor ? describeReopening([todo], findTodo) : undefined;
+    const keepsSuccessor = todo?.done && !row.done && hasTouchedSuccessor(todo, getTodoIndex());
+    return keepsSuccessor ? describeReopening([todo], getTodoIndex()) : undefined;
   }
 
   const initialValues = getInitialValues(todo, defaults);

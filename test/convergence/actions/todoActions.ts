@@ -30,11 +30,11 @@ export const TODO_ACTIONS = {
   linkTodo: createLinkAction('todos', 'goal_id', 'goals'),
   deleteTodo: createDeleteAction('todos'),
 
-  completeTodo: ({ now, findTodo, withRow }) =>
-    withRow('todos', (todo) => completeTodo(todo, now, findTodo), isOpen),
+  completeTodo: ({ now, todoIndex, withRow }) =>
+    withRow('todos', (todo) => completeTodo(todo, now, todoIndex), isOpen),
 
-  reopenTodo: ({ findTodo, withRow }) =>
-    withRow('todos', (todo) => reopenTodo(todo, findTodo), isDone),
+  reopenTodo: ({ todoIndex, withRow }) =>
+    withRow('todos', (todo) => reopenTodo(todo, todoIndex), isDone),
 
   skipTodo: ({ today, withRow }) => withRow('todos', (todo) => skipTodo(todo, today), isOpen),
 
