@@ -1,6 +1,12 @@
 import { mergeValues, type Fields } from './mergeValues';
 import { getCreationEdit } from './ops';
-import { getEarlierStamp, UNWRITTEN_STAMP, type RowStamps, type Stamps } from './stamps';
+import {
+  getEarlierStamp,
+  getFieldStamp,
+  UNWRITTEN_STAMP,
+  type RowStamps,
+  type Stamps,
+} from './stamps';
 import type { Instant } from '../dates/instant';
 import { isDerivedId } from '../records/ids';
 import {
@@ -78,17 +84,23 @@ function getFirstStamp({ creation_stamp, stamp }: RowStamps): Instant {
 
 /**
  * Inferred stamps date the whole of a copy from its last edit. If `other` records that edit, the
- * copy has merely held its values, so they date from the creation of `other` instead.
+ * copy has merely held the fields that the edit left alone, so they date from the creation of `other`.
  */
 export function backdateHeldValues(stamps: RowStamps, other: RowStamps): RowStamps {
   const firstStamp = getFirstStamp(stamps);
   const otherFirstStamp = getFirstStamp(other);
-  const isRecordedEdit =
-    firstStamp > otherFirstStamp && Object.values(other.field_stamps ?? {}).includes(firstStamp);
-  if (!isRecordedEdit) return stamps;
+  const editedFields = Object.keys(other.field_stamps ?? {}).filter(
+    (field) => getFieldStamp(other, field) === firstStamp,
+  );
+  if (firstStamp <= otherFirstStamp || editedFields.length === 0) return stamps;
 
+  const backdated = mapRowStamps(stamps, (stamp) =>
+    stamp === firstStamp ? otherFirstStamp : stamp,
+  );
+  const editedStamps = editedFields.map((field) => [field, getFieldStamp(stamps, field)]);
   return {
-    ...mapRowStamps(stamps, (stamp) => (stamp === firstStamp ? otherFirstStamp : stamp)),
+    ...backdated,
+    field_stamps: { ...backdated.field_stamps, ...Object.fromEntries(editedStamps) },
     // The creation of `other` keeps its precedence.
     creation_stamp: stamps.creation_stamp,
     creation_edits_text: other.creation_edits_text && stamps.creation_edits_text,

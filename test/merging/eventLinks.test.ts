@@ -50,3 +50,15 @@ test('a revived occurrence does not return to a goal that a deleted one had repl
   await group.reconnect([0, 1, 2]);
   expect(getCalendar(phone).listValues('goal_id')[0]).toBeNull();
 });
+
+test('an occurrence keeps its goal when a device that never saw the link revives it', async () => {
+  editEvent(tablet, '02-01', 'this', { note: 'Park' });
+  editEvent(phone, '02-01', 'this', { goal_id: newGoal.id });
+  editEvent(phone, '02-01', 'this', { title: 'Rehearsal' });
+  clock.nowMs += 1000;
+  getCalendar(laptop).delete('02-01', 'all');
+  await group.sync(phone, laptop);
+  editEvent(tablet, '02-01', 'this', { color: 'teal' });
+  await group.reconnect([1, 0, 2]);
+  expect(getCalendar(phone).listValues('goal_id')[0]).toBe(newGoal.id);
+});
