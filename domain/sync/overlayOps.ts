@@ -9,7 +9,7 @@ import { pickFields } from '../records/tables';
 import type { Row } from '../records/types';
 
 /** A row on a device. It has no stamps while it is as it was created. */
-type DeviceCopy = { row: Row; stamps?: RowStamps };
+export type DeviceCopy = { row: Row; stamps?: RowStamps };
 
 /**
  * What a device holds for one row: the pulled `change` under the row's unacknowledged `ops`, in

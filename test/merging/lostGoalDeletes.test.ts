@@ -110,3 +110,24 @@ test('a check that a lost delete took also survives an older uncheck', async () 
   await group.reconnect([1, 0, 2]);
   expect(phone.getRow('routine_checks', check.id)).toBeDefined();
 });
+
+test('a recovered link survives a second lost delete that precedes the next pull', async () => {
+  const todo = buildTodo();
+  await group.shareRows({ todos: [todo] });
+  group.commit(phone, updateRow('todos', todo.id, { goal_id: goal.id }));
+  group.commit(tablet, deleteRow('goals', goal.id));
+  group.commit(laptop, updateRow('goals', goal.id, { title: 'Swim a mile' }));
+  await group.sync(phone, tablet, laptop);
+  const { pushOps } = phone.api;
+  jest.spyOn(phone.api, 'pushOps').mockImplementationOnce((token, request) => {
+    phone.network = 'offline';
+    return pushOps(token, request);
+  });
+  await phone.sync();
+  phone.network = 'online';
+  group.commit(laptop, deleteRow('goals', goal.id));
+  await group.sync(laptop);
+  group.commit(phone, updateRow('goals', goal.id, { title: 'Swim two miles' }));
+  await group.reconnect([0, 1, 2]);
+  expect(phone.getRow('todos', todo.id).goal_id).toBe(goal.id);
+});

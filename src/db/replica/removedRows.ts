@@ -135,8 +135,12 @@ export function mayUndoRemoval(replica: Replica, changes: readonly Change[]): bo
   });
 }
 
-/** Queues the copies whose delete has lost. The replica must be up to date with the server. */
-export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: string): Replica {
+/**
+ * Queues the copies whose delete has lost, and merges them into the device's rows, so that they
+ * outlast another delete or a restore before the next pull. `replica` must be up to date with the server.
+ */
+export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replica {
+  const { records, sync } = replica;
   const transaction = new RecordsTransaction(records);
   const pulledRecords = new RecordsTransaction(records);
   const stampIndex = new StampIndex(sync.rowStamps);
@@ -157,8 +161,19 @@ export function recoverRemovedRows({ records, sync }: Replica, opIdPrefix: strin
     }
     if (!isReused && !isRecoverable(entry, current, parentRow)) continue;
     resolvedEntries.add(entry);
-    if (isReused || !mergeRemovedRow(entry, current, transaction, stampIndex)) continue;
+    if (isReused) continue;
 
+    const key = { table, id: row.id };
+    const merged = mergeRemovedRow(
+      entry,
+      current && { row: current, stamps: stampIndex.getStamps(key) },
+    );
+    if (!merged) continue;
+    // The server can refuse such a link. Set here, it would be cleared and sent again without end.
+    if (!isLinkWithoutParentRemoval(replica, entry)) {
+      transaction.putRow(table, merged.row);
+      stampIndex.setStamps(key, merged.stamps);
+    }
     const op = buildWholeRowOp(`${opIdPrefix}${ops.length}`, table, row);
     ops.push({ ...op, intent: 'recover', stamps, pulled_at, precedes_restore });
   }
@@ -202,6 +217,11 @@ function isParentIdReused(
     createdAt && stamps && !stamps.reset_stamp ? getLaterStamp(createdAt, removedAt) : createdAt;
   const isNewer = Boolean(parentRow && threshold && parentRow.created_at > threshold);
   return reuseByKey.get(`${formatKey(parent)}/${createdAt}`) ?? isNewer;
+}
+
+/** Whether `entry` is a link that a user, or the server's refusal of a recovery, can have cleared. */
+function isLinkWithoutParentRemoval(replica: Replica, { isUnlink, parent }: RemovedRow): boolean {
+  return Boolean(isUnlink && parent && !findRemovedRow(replica, parent));
 }
 
 /** A link needs both its row and its parent. A row needs either. */
