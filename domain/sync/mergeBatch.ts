@@ -15,7 +15,7 @@ import {
   omitUndoneAmounts,
   restoreCheckedAmounts,
 } from './mergeRoutineDays';
-import { mergeUpsert } from './mergeUpsert';
+import { hasSameValues, mergeUpsert } from './mergeUpsert';
 import { getOpKey, isCopy } from './ops';
 import {
   rejectOp,
@@ -184,7 +184,7 @@ function applyUpsert(
   { now, isAccountFull }: MergeContext,
 ): OpResult<SyncRecord> {
   const before = workingSet.getRecord(getOpKey(op));
-  const clampedOp = clampStamp(op, getNextStamp(now, before && getUpdatedAt(before)));
+  const clampedOp = clampStamp(op, getMaxStamp(before, op, now));
   const stamp = clampedOp.payload.updated_at;
   const merged = mergeUpsert(before, clampedOp, now);
   if (!merged.ok) return merged;
@@ -215,6 +215,13 @@ function stampFormerOwners(workingSet: WorkingSet, { table, base, payload }: Val
     const work_stamp = getLaterStamp(getWorkStamp(owner), payload.updated_at);
     workingSet.writeRecord({ ...owner, state: { ...owner.state, work_stamp } });
   }
+}
+
+/** A restore can lose the receipt of a clamped creation, whose replay must not get a later stamp. */
+function getMaxStamp(record: SyncRecord | undefined, op: ValidUpsertOp, now: Instant): Instant {
+  const isFutureCreation = op.intent === 'create' && op.payload.updated_at > now;
+  if (isFutureCreation && isLive(record) && hasSameValues(record, op)) return record.row.updated_at;
+  return getNextStamp(now, record && getUpdatedAt(record));
 }
 
 function clampStamp<Op extends ValidOp>(op: Op, maxStamp: Instant): Op {

@@ -64,6 +64,11 @@ export function mergeUpsert(
   }
 }
 
+/** Whether the op's row differs from the stored one in `updated_at` at most. */
+export function hasSameValues({ row }: LiveRecord, { payload }: ValidUpsertOp): boolean {
+  return dequal(row, { ...payload, updated_at: row.updated_at });
+}
+
 /** Whether the row was deleted only with one of the parents that `row` has. */
 export function isCascadedFromParent({ table, state }: SyncRecord, row: Row): boolean {
   return listParentKeys(table, row).some(({ id }) => id === state.cascaded_from);
@@ -186,7 +191,8 @@ function mergeInsertion(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
 function mergeCopy(record: LiveRecord, op: ValidUpsertOp): OpResult<LiveRecord> {
   // A revived row needs even inferred stamps, or any older copy would overwrite it.
   const addsStamps = op.stamps ?? record.state.revived_at;
-  if (!addsStamps && dequal(record.row, op.payload)) return { ok: true, value: record };
+  const isNewer = op.payload.updated_at > record.row.updated_at;
+  if (!addsStamps && !isNewer && hasSameValues(record, op)) return { ok: true, value: record };
 
   const { unlinked_ids = {} } = record.state;
   const stored = { ...toCopy(record), row: { ...record.row, ...unlinked_ids } };

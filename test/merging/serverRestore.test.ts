@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_DAY } from '@domain/dates/units';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { createList } from '@domain/todos/namedLists';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { restoreBackupAfter } from '../support/databaseFaults';
@@ -66,6 +68,27 @@ test('after a restore, a row is resent although an older copy of it is queued', 
   await group.sync(phone);
   expect(getTodo().note).toBe('Wool');
 });
+
+test.each(['before', 'after'])(
+  'Undo removes a list from a wrong clock whose push is replayed %s a copy is resent',
+  async (order) => {
+    phone.clockErrorMs = MS_PER_DAY;
+    const now = new Date(clock.nowMs + MS_PER_DAY).toISOString();
+    const context = { lists: [], userId: phone.getUserId(), now };
+    const { mutations } = createList({ title: 'Home', color: 'teal' }, context);
+    const undoMutations = group.commit(phone, mutations);
+    const pushOps = jest.spyOn(phone.api, 'pushOps');
+    await restoreBackupAfter(server.database, () => group.sync(phone, tablet));
+
+    if (order === 'after') await group.sync(tablet);
+    await phone.api.pushOps(...pushOps.mock.calls[0]);
+    await group.sync(tablet);
+    group.commit(phone, undoMutations);
+    await group.reconnect([0, 1]);
+
+    expect(phone.listRows('todo_lists')).toEqual([]);
+  },
+);
 
 describe.each([
   ['the phone reconnects first', [0, 1]],
