@@ -131,3 +131,21 @@ test('a recovered link survives a second lost delete that precedes the next pull
   await group.reconnect([0, 1, 2]);
   expect(phone.getRow('todos', todo.id).goal_id).toBe(goal.id);
 });
+
+test('the recovery of a repeated check ends while the server’s clock stands still', async () => {
+  const MAX_PUSH_COUNT = 5;
+  const check = buildCheck(routine, '2027-01-08');
+  await group.shareRows({ routine_checks: [check] });
+  group.commit(tablet, deleteRow('goals', goal.id));
+  await group.sync(tablet);
+  group.commit(phone, group.commit(phone, deleteRow('goals', goal.id)));
+  group.commit(phone, putRow('routine_checks', { ...check, created_at: group.getNow() }));
+  const { pushOps } = phone.api;
+  const pushSpy = jest.spyOn(phone.api, 'pushOps').mockImplementation((token, request) => {
+    if (pushSpy.mock.calls.length === MAX_PUSH_COUNT) phone.network = 'offline';
+    return pushOps(token, request);
+  });
+  clock.nowMs += 1000;
+  await phone.sync();
+  expect(pushSpy.mock.calls.length).toBeLessThan(MAX_PUSH_COUNT);
+});

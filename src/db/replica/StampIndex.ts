@@ -8,8 +8,8 @@ import { appendItems, BUCKET_SIZE, type BucketList } from './opQueue';
 
 const MAX_ENTRY_COUNT = 1000;
 
-/** No edit changes their rows, which the Undo of one delete can write by the thousand. */
-const UNSTAMPED_TABLES: readonly TableName[] = ['routine_checks', 'vision_reviews'];
+/** Only `created_at` changes in their rows, which the Undo of one delete can write by the thousand. */
+export const UNSTAMPED_TABLES: readonly TableName[] = ['routine_checks', 'vision_reviews'];
 
 /** It replaces any entry with the same record key in an earlier bucket. */
 export type StampEntry = { key: string; stamps?: RowStamps };

@@ -22,7 +22,7 @@ import type { RowChange } from '../resolveMutations';
 import { mergeRemovedRow } from './mergeRemovedRow';
 import { appendItems, type BucketList } from './opQueue';
 import { updateSync, type RemovedRow, type Replica } from './Replica';
-import { StampIndex } from './StampIndex';
+import { StampIndex, UNSTAMPED_TABLES } from './StampIndex';
 
 // The server keeps no content of deleted rows. If a delete later loses to newer work from a device
 // that was offline, the rows and links that it took return from the copies that are kept here.
@@ -169,8 +169,8 @@ export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replic
       current && { row: current, stamps: stampIndex.getStamps(key) },
     );
     if (!merged) continue;
-    // The server can refuse such a link. Set here, it would be cleared and sent again without end.
-    if (!isLinkWithoutParentRemoval(replica, entry)) {
+    // A value that the server refuses would be replaced by the pull and sent again without end.
+    if (!current || !mayBeRefused(replica, entry)) {
       transaction.putRow(table, merged.row);
       stampIndex.setStamps(key, merged.stamps);
     }
@@ -219,8 +219,12 @@ function isParentIdReused(
   return reuseByKey.get(`${formatKey(parent)}/${createdAt}`) ?? isNewer;
 }
 
-/** Whether `entry` is a link that a user, or the server's refusal of a recovery, can have cleared. */
-function isLinkWithoutParentRemoval(replica: Replica, { isUnlink, parent }: RemovedRow): boolean {
+/**
+ * Whether the server can keep a stored value that `entry` replaces on the device: for a row without
+ * stamps, and for a link that was cleared although its parent was not removed.
+ */
+function mayBeRefused(replica: Replica, { table, isUnlink, parent }: RemovedRow): boolean {
+  if (UNSTAMPED_TABLES.includes(table)) return true;
   return Boolean(isUnlink && parent && !findRemovedRow(replica, parent));
 }
 
