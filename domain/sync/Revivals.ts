@@ -10,6 +10,7 @@ import { UNWRITTEN_STAMP } from './stamps';
 import { formatKey, listOwnerKeys, type MergeState, type RecordKey } from './syncRecord';
 import type { WorkingSet } from './WorkingSet';
 import type { Instant } from '../dates/instant';
+import { listParentLinks } from '../records/tables';
 import type { Row, TableName } from '../records/types';
 
 /**
@@ -34,6 +35,7 @@ export class Revivals {
   /** Revives the rows that the op's row is under and, for an edit, the row as it was before. */
   reviveRows(op: ValidUpsertOp): void {
     this.reviveOwners(op.table, op.payload);
+    this.reviveUndoneLinkTargets(op.table, op.payload);
     if (op.intent === 'resend') this.reviveResentDiaryEntry(op);
     if (!op.changed && (!op.base_hashes || op.import_id)) return;
 
@@ -71,6 +73,18 @@ export class Revivals {
     }
   }
 
+  /** Revives the list or goal of `row` if the Undo of an import deleted it. */
+  private reviveUndoneLinkTargets(table: TableName, row: Row): void {
+    for (const { parentTable, parentId, onDelete } of listParentLinks(table, row)) {
+      const key = { table: parentTable, id: parentId };
+      const target = this.ancestors.get(formatKey(key));
+      const record = this.workingSet.getRecord(key);
+      if (onDelete !== 'unlink' || !target || record?.row || !record?.state.import_id) continue;
+      this.reviveOwners(parentTable, target);
+      this.reviveRow(key, target);
+    }
+  }
+
   /** `seenHashes` are the diary texts that the entry held before the device edited it. */
   private reviveRow(key: RecordKey, row: Row, seenHashes?: readonly string[]): void {
     const tombstone = this.workingSet.getRecord(key);
@@ -90,6 +104,7 @@ export class Revivals {
 
   /** Returns false if a parent of `row` is unknown or stays deleted. */
   private rebuildRow(key: RecordKey, row: Row, keptState: Partial<MergeState> = {}): boolean {
+    this.reviveUndoneLinkTargets(key.table, row);
     const state = { ...keptState, stamp: UNWRITTEN_STAMP, has_history: true, revived_at: this.now };
     const linked = linkToParents(this.workingSet, { ...key, row, state });
     if (!linked.ok || !linked.value.row) return false;

@@ -22,6 +22,7 @@ import {
   buildTombstone,
   getUpdatedAt,
   getWorkStamp,
+  isOwnedBy,
   listOwnerKeys,
   type SyncRecord,
 } from './syncRecord';
@@ -82,7 +83,7 @@ export function mergeDelete(
   const isSpared = retracted_creation
     ? hasOtherWork(workingSet, record, retracted_creation)
     : is_retracted && mayHoldWork(record);
-  if (isSpared) return record;
+  if (isSpared || (tombstone.state.import_id && isLinkTarget(workingSet, record))) return record;
 
   const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
@@ -118,6 +119,16 @@ function mayHoldWork({ table, row, state }: SyncRecord): boolean {
   const hasEditedLink = listForeignKeys(table).some(({ field }) => state.field_stamps?.[field]);
   if (!hasEditedLink && matchesGeneratedHash(row)) return false;
   return !canRetract({ ...row, ...state.unlinked_ids });
+}
+
+/**
+ * Whether deleting `root` would unlink a row. The Undo of an import deletes children first, so such a
+ * row is one that stays for a user's work.
+ */
+function isLinkTarget(workingSet: WorkingSet, root: SyncRecord): boolean {
+  return workingSet
+    .listSubtree(root)
+    .some((record) => workingSet.listChildren(record).some((child) => !isOwnedBy(child, record)));
 }
 
 /** Whether `root` or a row under it has a write, or a delete, that `creation` does not cover. */

@@ -137,7 +137,7 @@ export type UpsertOp = SyncOpBase & {
   stamps?: RowStamps;
   /** For a recovery: whether the server has been restored from a backup since the removal. */
   precedes_restore?: boolean;
-  /** The device's copies of the rows that this row is under, in case they were deleted. */
+  /** The device's copies of the rows that this row is under or links to, in case they were deleted. */
   ancestors?: TableRow[];
 };
 

@@ -1,22 +1,22 @@
 import type { Row, TableName } from '@domain/records/types';
 import { getBaseRow } from '@domain/sync/ops';
 import type { SyncOp, TableRow } from '@domain/sync/protocol';
-import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
+import { formatKey, listParentKeys } from '@domain/sync/syncRecord';
 
 import { indexBases } from './opQueue';
 import { findRowCopy } from './removedRows';
 import type { Replica } from './Replica';
 
 /**
- * Adds to the upserts of one batch the rows that they are under, each once and without its pending
- * edits. From them the server rebuilds rows that another device deleted before this work was done.
+ * Adds to the upserts of one batch the rows that they are under or link to, each once and without its
+ * pending edits. From them the server rebuilds rows that another device deleted before this work.
  */
 export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncOp[] {
   const pendingBases = indexBases(replica.sync.queue);
   const visitedKeys = new Set<string>();
 
   function collectAncestors(table: TableName, fields: Partial<Row> | undefined): TableRow[] {
-    return listOwnerKeys(table, fields).flatMap((key) => {
+    return listParentKeys(table, fields).flatMap((key) => {
       if (visitedKeys.has(formatKey(key))) return [];
       visitedKeys.add(formatKey(key));
       const copy = findRowCopy(replica, key);
@@ -27,7 +27,7 @@ export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncO
   }
 
   return ops.map((op) => {
-    if (op.op === 'delete' || listOwnerKeys(op.table, op.payload).length === 0) return op;
+    if (op.op === 'delete' || listParentKeys(op.table, op.payload).length === 0) return op;
 
     const ancestors = [op.payload, op.base].flatMap((fields) => collectAncestors(op.table, fields));
     return { ...op, ancestors };
