@@ -3,8 +3,10 @@ import assert from 'node:assert';
 import { dequal } from 'dequal';
 
 import { selectRows } from '@/db/selectors/rows';
+import { selectTodoIndex } from '@/db/selectors/todos';
 import { groupBy } from '@domain/collections';
 import { TABLE_NAMES } from '@domain/records/tables';
+import { findLaterRound } from '@domain/todos/rounds';
 
 import { mayBeHiddenEventLine } from './eventLines';
 import {
@@ -17,6 +19,12 @@ import {
 import { listScheduleWriteKeys, listSkipWrites } from './todoWrites';
 
 const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
+
+/** Whether a user removed a round whose device held no later one. */
+function endsRepeat({ key, action }) {
+  const todos = selectTodoIndex(action.before);
+  return !action.isRetraction && !findLaterRound(todos.findTodo(key.split('/')[1]), todos);
+}
 
 /**
  * Records the facts that each action changed on its device, and checks a final state against them
@@ -305,9 +313,7 @@ export class ActionLog {
       const reopenings = keys
         .flatMap((key) => this.listWrites(`${key}.done`))
         .filter(({ isAddition, value }) => !isAddition && !value[0]);
-      const wasDeleted = keys
-        .flatMap((key) => this.listRemovals(key))
-        .some(({ action }) => !action.isRetraction);
+      const wasDeleted = keys.flatMap((key) => this.listRemovals(key)).some(endsRepeat);
 
       const openCount = todos.filter(({ done }) => !done).length;
       const isExpected = openCount === 0 ? wasDeleted : openCount === 1 || reopenings.length > 0;

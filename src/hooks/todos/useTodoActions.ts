@@ -5,9 +5,15 @@ import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Priority } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
-import { deleteRow, updateRow, type Mutation } from '@domain/records/mutations';
+import { updateRow, type Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import { completeTodo, reopenTodo, rescheduleTodo, skipTodo } from '@domain/todos/actions';
+import {
+  completeTodo,
+  deleteTodos,
+  reopenTodo,
+  rescheduleTodo,
+  skipTodo,
+} from '@domain/todos/actions';
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
@@ -30,13 +36,15 @@ export function useTodoActions() {
   const listOpenTodos = (todos: readonly Todo[]) => todos.filter(({ id }) => !findTodo(id)?.done);
 
   /** Reads each row again, because a sync may have changed it since it was rendered. */
+  const listCurrentTodos = (todos: readonly Todo[]) =>
+    todos.flatMap(({ id }) => findTodo(id) ?? []);
+
   function commitEach(
     todos: readonly Todo[],
     undoMessage: string,
     getMutations: (todo: Todo) => Mutation | Mutation[],
   ) {
-    const currentTodos = todos.flatMap((todo) => findTodo(todo.id) ?? []);
-    commit(currentTodos.flatMap(getMutations), { undoMessage });
+    commit(listCurrentTodos(todos).flatMap(getMutations), { undoMessage });
   }
 
   function rescheduleTodos(todos: readonly Todo[], date: LocalDate | null) {
@@ -86,7 +94,8 @@ export function useTodoActions() {
       commitEach(todos, 'Priority changed', (todo) => updateRow('todos', todo.id, { priority }));
     },
     deleteTodos: (todos: readonly Todo[]) => {
-      commitEach(todos, `${describeSubject(todos)} deleted`, (todo) => deleteRow('todos', todo.id));
+      const undoMessage = `${describeSubject(todos)} deleted`;
+      commit(deleteTodos(listCurrentTodos(todos), getTodoIndex()), { undoMessage });
     },
   };
 }

@@ -3,6 +3,7 @@ import { addDays } from '@domain/dates/localDate';
 import { deleteRow, updateRow } from '@domain/records/mutations';
 import {
   completeTodo,
+  deleteTodos,
   reopenTodo,
   rescheduleTodo,
   skipTodo,
@@ -11,12 +12,7 @@ import {
 import { createChecklistItem, replaceChecklistItem } from '@domain/todos/checklist';
 import { findOrCreateList, listRowIds, renameNamesakes } from '@domain/todos/namedLists';
 
-import {
-  createDeleteAction,
-  createLinkAction,
-  createRenameAction,
-  createTextAction,
-} from './rowActions';
+import { createLinkAction, createRenameAction, createTextAction } from './rowActions';
 
 const isOpen = (todo) => !todo.done;
 const isDone = (todo) => todo.done;
@@ -28,7 +24,8 @@ export const TODO_ACTIONS = {
   renameTodo: createRenameAction('todos'),
   noteTodo: createTextAction('todos', 'note'),
   linkTodo: createLinkAction('todos', 'goal_id', 'goals'),
-  deleteTodo: createDeleteAction('todos'),
+  deleteTodo: ({ todoIndex, withRow }) =>
+    withRow('todos', (todo) => deleteTodos([todo], todoIndex)),
 
   completeTodo: ({ now, todoIndex, withRow }) =>
     withRow('todos', (todo) => completeTodo(todo, now, todoIndex), isOpen),
