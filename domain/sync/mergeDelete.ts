@@ -9,7 +9,7 @@ import {
 import { getOpKey, hashTexts, isCopy } from './ops';
 import type { ValidDeleteOp, ValidUpsertOp } from './parseOp';
 import type { Creation } from './protocol';
-import { canRetract, matchesGeneratedHash } from './retractions';
+import { canRetract, isEditedRound } from './retractions';
 import {
   getFieldStamp,
   getLaterStamp,
@@ -117,8 +117,7 @@ function mayHoldWork({ table, row, state }: SyncRecord): boolean {
   if (!row) return state.cascaded_from !== undefined;
   // A row that an Undo or a copy brought back has no `unlinked_ids`.
   const hasEditedLink = listForeignKeys(table).some(({ field }) => state.field_stamps?.[field]);
-  if (!hasEditedLink && matchesGeneratedHash(row)) return false;
-  return !canRetract({ ...row, ...state.unlinked_ids });
+  return hasEditedLink ? !canRetract({ ...row, ...state.unlinked_ids }) : isEditedRound(row);
 }
 
 /**

@@ -32,10 +32,14 @@ export function buildGeneratedHash(round: Todo): string {
   return variants.map(hashRound).join(',');
 }
 
-/** Whether `row` is a generated round that has not changed, except for cleared links. */
-export function matchesGeneratedHash(row: Row): boolean {
+/**
+ * Whether `row` is a generated round that a user has changed. A delete of its list or goal clears a
+ * link too, so that counts only with `countsClearedLinks`. A round without a hash is never edited.
+ */
+export function isEditedRound(row: Row, { countsClearedLinks = false } = {}): boolean {
   if (!('generated_hash' in row) || row.generated_hash === null) return false;
-  return row.generated_hash.split(',').includes(hashRound(row));
+  const hashes = row.generated_hash.split(',');
+  return !(countsClearedLinks ? hashes.slice(0, 1) : hashes).includes(hashRound(row));
 }
 
 /** A routine day or an event override without the values that users set. Otherwise undefined. */
@@ -52,6 +56,5 @@ export function buildBlankRow(table: TableName, row: Row): Row | undefined {
 
 /** False while a generated round holds a user's work. A cleared link counts as work. */
 export function canRetract(row: Row): boolean {
-  if (!('generated_hash' in row) || row.generated_hash === null) return true;
-  return row.generated_hash.split(',')[0] === hashRound(row);
+  return !isEditedRound(row, { countsClearedLinks: true });
 }

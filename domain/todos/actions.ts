@@ -16,7 +16,7 @@ import {
 import { ROUND_LINK_FIELDS } from '../records/schemas/todo';
 import { listParentLinks, pickFields } from '../records/tables';
 import type { Todo } from '../records/types';
-import { buildGeneratedHash, hashRound, matchesGeneratedHash } from '../sync/retractions';
+import { buildGeneratedHash, hashRound, isEditedRound } from '../sync/retractions';
 
 const REPEAT_FIELDS = ['due_date', 'rrule', 'repeat_from'] as const;
 
@@ -72,14 +72,15 @@ function hasClearedLink(successor: Todo, todo: Todo): boolean {
   return listParentLinks('todos', todo).some(
     ({ field, parentId }) =>
       successor[field as keyof Todo] === null &&
-      matchesGeneratedHash({ ...successor, [field]: parentId }),
+      !isEditedRound({ ...successor, [field]: parentId }),
   );
 }
 
 /** Whether `successor` is still as completing `todo` created it. Manual order does not count. */
 function isUntouched(successor: Todo, todo: Todo): boolean {
-  if (successor.generated_hash)
-    return matchesGeneratedHash(successor) && !hasClearedLink(successor, todo);
+  if (successor.generated_hash) {
+    return !isEditedRound(successor, { countsClearedLinks: hasClearedLink(successor, todo) });
+  }
 
   // A round from store version 1 or from a file has no hash, and a file's steps have new ids.
   const checklist = successor.checklist.map((item, index) => ({

@@ -14,7 +14,7 @@ import type { Row, TableName } from '@domain/records/types';
 import { rebaseUndo } from '@domain/records/undo';
 import { isDiaryEntry } from '@domain/sync/diaryVersions';
 import { rebasePatch } from '@domain/sync/mergeValues';
-import { buildBlankRow, canRetract, matchesGeneratedHash } from '@domain/sync/retractions';
+import { buildBlankRow, isEditedRound } from '@domain/sync/retractions';
 import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
 import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
@@ -100,7 +100,7 @@ function isNoOp(mutation: Mutation, row: Row | undefined): boolean {
   if ('isRenewal' in mutation) return !row;
   if (!row) return !('row' in mutation);
   // Only the server knows whether a delete cleared a round's link, so it decides that case.
-  if ('isRetraction' in mutation) return !canRetract(row) && !matchesGeneratedHash(row);
+  if ('isRetraction' in mutation) return isEditedRound(row);
   return mutation.kind === 'insert' || 'isUndelete' in mutation;
 }
 

@@ -1,7 +1,7 @@
 import { deriveId, type Id } from '../../records/ids';
 import { getTableDefinition, listParentLinks } from '../../records/tables';
 import type { Row, RowsByTable, TableName, Todo } from '../../records/types';
-import { buildGeneratedHash, matchesGeneratedHash } from '../../sync/retractions';
+import { buildGeneratedHash, isEditedRound } from '../../sync/retractions';
 import { buildSuccessor } from '../../todos/actions';
 import { findListByName } from '../../todos/namedLists';
 import type { AccountIndex } from '../AccountIndex';
@@ -89,7 +89,8 @@ export function* matchRowIds(backup: IndexedRows, stored: IndexedRows): Task<IdM
 
 /** A generated round's hash covers its id and links, whose aliases are no edit of the user's. */
 function rehashRound(saved: Row, transferred: Row): Row {
-  if (!matchesGeneratedHash(saved) || !('generated_hash' in transferred)) return transferred;
+  const hasHash = 'generated_hash' in transferred && transferred.generated_hash !== null;
+  if (!hasHash || isEditedRound(saved)) return transferred;
   return { ...transferred, generated_hash: buildGeneratedHash(transferred) };
 }
 
