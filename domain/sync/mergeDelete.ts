@@ -85,7 +85,9 @@ export function mergeDelete(
     : is_retracted && mayHoldWork(record);
   if (isSpared || (tombstone.state.import_id && isLinkTarget(workingSet, record))) return record;
 
-  const wins = stamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
+  // A retraction follows its creation, also one from the future that was clamped to a later time.
+  const effectiveStamp = getLaterStamp(stamp, retracted_creation?.created_at ?? stamp);
+  const wins = effectiveStamp >= getSubtreeWorkStamp(workingSet, record, is_retracted);
   if (!seenHashes || !record.row || !isDiaryEntry(record.row)) return wins ? tombstone : record;
 
   const remainder = keepUnseenTexts(record.row, seenHashes);

@@ -69,26 +69,48 @@ test('after a restore, a row is resent although an older copy of it is queued', 
   expect(getTodo().note).toBe('Wool');
 });
 
-test.each(['before', 'after'])(
-  'Undo removes a list from a wrong clock whose push is replayed %s a copy is resent',
-  async (order) => {
+describe('after a restore, Undo removes a list from a clock that ran ahead', () => {
+  let undoMutations, pushParameters;
+
+  async function replayPush() {
+    clock.nowMs += 1000;
+    await phone.api.pushOps(...pushParameters);
+  }
+
+  beforeEach(async () => {
     phone.clockErrorMs = MS_PER_DAY;
     const now = new Date(clock.nowMs + MS_PER_DAY).toISOString();
     const context = { lists: [], userId: phone.getUserId(), now };
     const { mutations } = createList({ title: 'Home', color: 'teal' }, context);
-    const undoMutations = group.commit(phone, mutations);
+    undoMutations = group.commit(phone, mutations);
     const pushOps = jest.spyOn(phone.api, 'pushOps');
     await restoreBackupAfter(server.database, () => group.sync(phone, tablet));
+    [pushParameters] = pushOps.mock.calls;
+  });
 
-    if (order === 'after') await group.sync(tablet);
-    await phone.api.pushOps(...pushOps.mock.calls[0]);
+  test('if its creation is replayed before a copy is resent', async () => {
+    await replayPush();
     await group.sync(tablet);
     group.commit(phone, undoMutations);
     await group.reconnect([0, 1]);
-
     expect(phone.listRows('todo_lists')).toEqual([]);
-  },
-);
+  });
+
+  test('if its creation is replayed after a copy is resent', async () => {
+    await group.sync(tablet);
+    await replayPush();
+    group.commit(phone, undoMutations);
+    await group.reconnect([0, 1]);
+    expect(phone.listRows('todo_lists')).toEqual([]);
+  });
+
+  test('if its creation is replayed after the Undo', async () => {
+    group.commit(phone, undoMutations);
+    await replayPush();
+    await group.reconnect([0, 1]);
+    expect(phone.listRows('todo_lists')).toEqual([]);
+  });
+});
 
 describe.each([
   ['the phone reconnects first', [0, 1]],
