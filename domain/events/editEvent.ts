@@ -59,10 +59,9 @@ export function listDroppedOccurrences(
   return (target.series && planEdit(target, edited, scope)?.dropped) ?? [];
 }
 
-/** The rows of a former series show as single events. A newer edit restores a cancelled one. */
+/** The overrides of a former series show as single events. A newer edit restores a cancelled one. */
 function editSingleEvent(target: SingleTarget, edited: CalendarEvent): Mutation {
-  const isCancellable = isOverride(edited) || target.hasDetachedEvents;
-  const row = isCancellable ? setCancelled(edited, false) : edited;
+  const row = isOverride(edited) ? setCancelled(edited, false) : edited;
   return buildEditMutation('events', target.draft, row);
 }
 

@@ -1,7 +1,7 @@
 import { formatList } from '../text/text';
 
 /** Stands for an added or removed row in a list of fields. */
-export const ROW_SET_FIELD = 'cancelled';
+export const ROW_SET_FIELD = 'row_set';
 
 /** Fields of one group change together, so one label stands for each group. */
 const FIELD_LABELS: Record<string, string> = {

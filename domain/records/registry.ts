@@ -151,6 +151,9 @@ export const TABLES = {
       ['series_id', 'original_date', 'this_and_following'],
       ['cancelled', 'cancelled_at', 'sequence'],
     ],
+    // A former series is deleted by cancelling it, which must lose to a newer edit as a delete does.
+    listDependencies: ({ series_id }, fields) =>
+      series_id === null && fields.length > 0 ? ['cancelled'] : [],
     mergeKinds: { note: 'lines' },
     getInitialValues: ({ inherited }) => ({ ...inherited, inherited }),
     getStampedValues: ({ cancelled, this_and_following, cancelled_at, updated_at }) => ({

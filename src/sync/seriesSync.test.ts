@@ -371,6 +371,35 @@ describe.each([
     expect(calendar.listValues('note')).toEqual(['Park', null]);
   });
 
+  describe('a former series, deleted beside an event that the other device never pulled,', () => {
+    function detachAndDelete(calendar) {
+      calendar.edit('02-08', 'this', { title: 'Concert' });
+      calendar.commit([updateRow('events', calendar.getTarget('02-01').draft.id, { rrule: null })]);
+      calendar.delete('02-01', 'this');
+    }
+    const renameAll = (calendar) => calendar.edit('02-01', 'all', { title: 'Band' });
+
+    test('returns with a newer edit', async () => {
+      const calendar = await mergeEdits({ editA: detachAndDelete, editB: renameAll });
+      expect(calendar.listValues('title')).toEqual(['Band', 'Concert']);
+    });
+
+    test('stays deleted with an older edit', async () => {
+      const calendar = await mergeEdits({ editA: renameAll, editB: detachAndDelete });
+      expect(calendar.listValues('title')).toEqual(['Concert']);
+    });
+  });
+
+  test('an edit of all is undone although the other device has edited another field', async () => {
+    let undoMutations;
+    const calendar = await mergeEdits({
+      editA: (calendar) => (undoMutations = calendar.edit('02-01', 'all', { title: 'Band' })),
+      editB: (calendar) => calendar.edit('02-01', 'all', { location: 'Hall' }),
+    });
+    calendar.commit(undoMutations);
+    expect(calendar.getTarget('02-01').draft).toMatchObject({ title: 'Choir', location: 'Hall' });
+  });
+
   test.each([
     ['02-16', 'FREQ=WEEKLY;INTERVAL=2;COUNT=3', ['02-02', '02-16', '03-02']],
     ['02-01', 'FREQ=DAILY;INTERVAL=15;COUNT=3', ['02-01', '02-16', '03-03']],

@@ -70,12 +70,10 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     return [series.root, ...listOverrides(series)].map((row) => undeleteRow('events', row));
   }
 
-  /** Undefined if the row was deleted meanwhile. A pull can also have cancelled it. */
+  /** Undefined if the row was deleted meanwhile. */
   function buildSingleEventMutations(openedTarget: SingleTarget, edited: CalendarEvent) {
-    const stored = selectRow(store.getState(), 'events', edited.id);
-    if (!stored) return undefined;
-    const openedDraft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
-    const draft = { ...openedDraft, cancelled: stored.cancelled };
+    if (!selectRow(store.getState(), 'events', edited.id)) return undefined;
+    const draft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
     const isChanged = listChangedFields('events', draft, edited).length > 0;
     return isChanged ? editEvent({ ...openedTarget, draft }, edited, 'this') : [];
   }
