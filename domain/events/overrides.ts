@@ -108,6 +108,7 @@ export function createOverride(
     original_date: originalDate,
     this_and_following: kind === 'range',
     inherited: getEventValues(base),
+    edit_stamps: [],
     cancelled: false,
     sequence: 0,
   };

@@ -14,6 +14,8 @@ import { ImportAccount } from '../../test/support/ImportAccount';
 import { SeriesCalendar } from '../../test/support/SeriesCalendar';
 import { addDays, addMonths, getWeekday } from '../dates/localDate';
 
+const NOW = '2027-01-09T12:00:00.000Z';
+
 const PARAMETERS = { seed: 20270109, numRuns: 40 };
 const RANGE = { start: '2026-01-01', end: '2029-12-31' };
 const START = '2027-02-15';
@@ -79,7 +81,7 @@ function replayHistory([pattern, end, historySteps], onStep = () => {}) {
 
   function applyStep({ action, scope, dayCount }, entry, target, text) {
     const edit = (changes, editScope) =>
-      editEvent(target, { ...target.draft, ...changes }, editScope);
+      editEvent(target, { ...target.draft, ...changes }, editScope, NOW);
     if (action === 'note') {
       entry.note = text;
       return edit({ note: text }, 'this');
@@ -91,7 +93,7 @@ function replayHistory([pattern, end, historySteps], onStep = () => {}) {
     const inScope = listInScope(entries, entry, scope);
     if (action === 'move') {
       moveEntries(inScope, entry, { scope, dayCount }, pattern);
-      return moveEvent(target, date, scope);
+      return moveEvent(target, date, scope, NOW);
     }
     if (action === 'rename') {
       inScope.forEach((other) => (other.title = text));
@@ -181,7 +183,7 @@ test('a new rule keeps every note that it does not announce as dropped', () => {
       const notes = listNotes(listEvents());
       for (const scope of listEditScopes(target, edited)) {
         const dropped = listDroppedOccurrences(target, edited, scope);
-        const inverseMutations = calendar.commit(editEvent(target, edited, scope));
+        const inverseMutations = calendar.commit(editEvent(target, edited, scope, NOW));
         expect(listNotes([...listEvents(), ...dropped])).toEqual(notes);
         calendar.commit(inverseMutations);
       }

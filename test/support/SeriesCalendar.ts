@@ -1,4 +1,4 @@
-import { commitMutations } from '@/db/commitMutations';
+import { commitMutations, getCommitStamp } from '@/db/commitMutations';
 import { selectEventTarget, selectOccurrences } from '@/db/selectors/events';
 import { selectRows } from '@/db/selectors/rows';
 import { createAppStore } from '@/db/store';
@@ -35,6 +35,10 @@ export class SeriesCalendar {
 
   get rows() {
     return selectRows(this.store.getState(), 'events');
+  }
+
+  getNow() {
+    return this.store.dispatch(getCommitStamp());
   }
 
   /** Returns the mutations that undo `mutations`. */
@@ -75,11 +79,11 @@ export class SeriesCalendar {
   }
 
   edit(date, scope, changes) {
-    return this.commit(editEvent(...this.buildEdit(date, changes), scope));
+    return this.commit(editEvent(...this.buildEdit(date, changes), scope, this.getNow()));
   }
 
   move(date, nextDate, scope = 'this') {
-    return this.commit(moveEvent(this.getTarget(date), `2027-${nextDate}`, scope));
+    return this.commit(moveEvent(this.getTarget(date), `2027-${nextDate}`, scope, this.getNow()));
   }
 
   delete(date, scope) {

@@ -1,3 +1,4 @@
+import { getCommitStamp } from '@/db/commitMutations';
 import { clearDeletedLinks } from '@/db/drafts';
 import { selectCurrentSeries } from '@/db/selectors/events';
 import { selectRow } from '@/db/selectors/rows';
@@ -55,6 +56,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   const today = useToday();
   const chooseScope = useChooseScope();
   const { confirm } = useDialog();
+  const getStamp = () => store.dispatch(getCommitStamp());
 
   /** A pull may have changed the series since the editor opened. */
   function getCurrentEdit(openedTarget: SeriesTarget, edited: CalendarEvent) {
@@ -75,7 +77,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     if (!selectRow(store.getState(), 'events', edited.id)) return undefined;
     const draft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
     const isChanged = listChangedFields('events', draft, edited).length > 0;
-    return isChanged ? editEvent({ ...openedTarget, draft }, edited, 'this') : [];
+    return isChanged ? editEvent({ ...openedTarget, draft }, edited, 'this', getStamp()) : [];
   }
 
   async function buildMutations(row: CalendarEvent, mutation: Mutation) {
@@ -103,7 +105,10 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     // A pull can also arrive while a dialog is open.
     const latest = getCurrentEdit(target, row);
     if (!isConfirmed || !listEditScopes(latest.target, latest.edited).includes(scope)) return null;
-    return [...restoreSeries(latest.target), ...editEvent(latest.target, latest.edited, scope)];
+    return [
+      ...restoreSeries(latest.target),
+      ...editEvent(latest.target, latest.edited, scope, getStamp()),
+    ];
   }
 
   function getUndoMessage({ date }: CalendarEvent): string | undefined {
