@@ -1,6 +1,5 @@
 import { dequal } from 'dequal/lite';
 
-import { getNextEditStamp } from './editStamps';
 import { moveEventFields } from './eventFields';
 import { flattenSeries } from './flatten';
 import { findFirstOccurrence, getFirstPart, listOccurrences } from './occurrences';
@@ -22,7 +21,6 @@ import {
   type SeriesTarget,
   type SingleTarget,
 } from './target';
-import type { Instant } from '../dates/instant';
 import { addDays, getEarliestDate, MIN_DATE, type LocalDate } from '../dates/localDate';
 import { buildEditMutation, type Mutation } from '../records/mutations';
 import type { CalendarEvent } from '../records/types';
@@ -79,30 +77,16 @@ function markLastOccurrence(target: SeriesTarget): SeriesTarget {
   return rebaseTarget(target, putOverride(series, setCancelled(exception.row, false)));
 }
 
-/** `planned` with each edit stamp that it has added to `series` raised to one stamp for `now`. */
-function raiseEditStamps(series: Series, planned: Series, now: Instant): Series {
-  const firstNewStamp = getNextEditStamp(series);
-  const stamp = getNextEditStamp(series, now);
-  const raiseStamps = <Event extends CalendarEvent>(row: Event) => ({
-    ...row,
-    edit_stamps: row.edit_stamps.map((item) =>
-      item.stamp < firstNewStamp ? item : { ...item, stamp },
-    ),
-  });
-  return { ...planned, root: raiseStamps(planned.root), ranges: planned.ranges.map(raiseStamps) };
-}
-
-/** `scope` must be one of `listEditScopes`. `now` orders the edit among those of other devices. */
+/** `scope` must be one of `listEditScopes`. */
 export function editEvent(
   target: EventTarget,
   edited: CalendarEvent,
   scope: EditScope,
-  now: Instant,
 ): Mutation[] {
   if (!target.series) return [editSingleEvent(target, edited)];
   const plan = planEdit(scope === 'following' ? markLastOccurrence(target) : target, edited, scope);
   if (!plan) throw new RangeError(`The scope "${scope}" is not available for this edit.`);
-  return diffSeries(target.series, raiseEditStamps(target.series, plan.series, now));
+  return diffSeries(target.series, plan.series);
 }
 
 /** The scopes with which the target can move to `date`. A move drops no occurrence. */
@@ -111,13 +95,8 @@ export function listMoveScopes(target: EventTarget, date: LocalDate): EditScope[
 }
 
 /** `scope` must be one of `listMoveScopes`, which always has "this". */
-export function moveEvent(
-  target: EventTarget,
-  date: LocalDate,
-  scope: EditScope,
-  now: Instant,
-): Mutation[] {
-  return editEvent(target, moveEventFields(target.draft, date, target), scope, now);
+export function moveEvent(target: EventTarget, date: LocalDate, scope: EditScope): Mutation[] {
+  return editEvent(target, moveEventFields(target.draft, date, target), scope);
 }
 
 /** The same edit for `series`, a later state of the target's series. Unedited values follow it. */

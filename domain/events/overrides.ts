@@ -108,7 +108,6 @@ export function createOverride(
     original_date: originalDate,
     this_and_following: kind === 'range',
     inherited: getEventValues(base),
-    edit_stamps: [],
     cancelled: false,
     sequence: 0,
   };

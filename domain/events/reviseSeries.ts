@@ -1,4 +1,3 @@
-import { getNextEditStamp, removeSchedule, stampProperties } from './editStamps';
 import {
   applyOverride,
   copyProperties,
@@ -37,8 +36,7 @@ import { moveRecurrence, type SeriesMove } from '../recurrence/move';
 import { getRuleEnd, NO_END, setRuleEnd, type RuleEnd } from '../recurrence/rule';
 
 // These functions revise the root and the ranges of a series from the slot `from` on. Each returns
-// a series without exceptions, which the caller places in it afterwards. Their edit stamps are only
-// the next in the series, until `editEvent` raises them to the current time.
+// a series without exceptions, which the caller places in it afterwards.
 
 /** The rows that a revision changes: the root or a range at `from`, and the ranges after it. */
 function listRevisedRows(series: Series, from: Slot): [CalendarEvent, ...Override[]] {
@@ -57,13 +55,9 @@ function replaceRevisedRows(series: Series, from: Slot, rows: readonly CalendarE
   return resolveSeries(series.root, [...earlierRanges, ...ranges]);
 }
 
-function setSchedule<Event extends CalendarEvent>(
-  series: Series,
-  row: Event,
-  { date, rrule, original_schedule }: Schedule,
-): Event {
-  const scheduledRow = { ...setStartDate(row, date), rrule, original_schedule };
-  return stampProperties(scheduledRow, ['date'], getNextEditStamp(series));
+function setSchedule<Event extends CalendarEvent>(row: Event, schedule: Schedule): Event {
+  const { date, rrule, original_schedule } = schedule;
+  return { ...setStartDate(row, date), rrule, original_schedule };
 }
 
 export function setSeriesValues(
@@ -86,15 +80,11 @@ export function setSeriesValues(
   }
 
   const [firstRow, ...laterRanges] = listRevisedRows(series, from);
-  // Concurrent edits of a note merge by line, so it has no stamp and is reset in each known range.
-  const stampedProperties = properties.filter((property) => property !== 'note');
-  const resetNote = (range: Override) =>
-    properties.includes('note') && !range.cancelled
-      ? resetProperties(range, values, ['note'])
-      : range;
   return replaceRevisedRows(series, from, [
-    stampProperties(setOwnValues(firstRow), stampedProperties, getNextEditStamp(series)),
-    ...laterRanges.map(resetNote),
+    setOwnValues(firstRow),
+    ...laterRanges.map((range) =>
+      range.cancelled ? range : resetProperties(range, values, properties),
+    ),
   ]);
 }
 
@@ -108,26 +98,20 @@ export function moveSeries(series: Series, from: Slot, move: SeriesMove): Series
       rrule: setRuleEnd(row.rrule, NO_END),
       day_offset: 0,
     };
-    return moved && setSchedule(series, row, { ...moved, original_schedule });
+    return moved && setSchedule(row, { ...moved, original_schedule });
   }
 
   const part = findPart(series, from.originalDate);
   if (!part) return null;
   const [firstRow, ...laterRanges] = listRevisedRows(series, from);
   const schedule = continueSchedule(part.scheduleRow, from);
-  const rows = [setSchedule(series, firstRow, schedule), ...laterRanges].map(moveRow);
+  const rows = [setSchedule(firstRow, schedule), ...laterRanges].map(moveRow);
   return rows.every((row) => row !== null) ? replaceRevisedRows(series, from, rows) : null;
 }
 
 /** Blanks the cancelled ones of `ranges`. Deleting one would take another device's edit with it. */
 function clearCancellations({ root }: Series, ranges: readonly Override[]): Override[] {
-  const blankFields = {
-    rrule: null,
-    original_schedule: null,
-    edit_stamps: [],
-    cancelled: false,
-    sequence: 0,
-  };
+  const blankFields = { rrule: null, original_schedule: null, cancelled: false, sequence: 0 };
   return ranges.map((range) =>
     range.cancelled ? { ...resetProperties(range, root, EVENT_PROPERTIES), ...blankFields } : range,
   );
@@ -151,15 +135,18 @@ export function setSeriesPattern(
     : countDaysBetween(targetSlot.date, targetSlot.originalDate);
   const original_schedule = day_offset === 0 ? null : { date: start, rrule, day_offset };
 
-  function followPattern(range: Override): Override {
+  function removeSchedule(range: Override): Override {
     const date = findSlot(series, 'originalDate', range.original_date)?.date;
-    const originalDate = date ? addDays(date, day_offset) : range.original_date;
-    return setOriginalDate(removeSchedule(range), originalDate);
+    const row = { ...range, rrule: null, original_schedule: null };
+    return setOriginalDate(
+      setStartDate(row, range.inherited?.date ?? range.date),
+      date ? addDays(date, day_offset) : range.original_date,
+    );
   }
 
   return replaceRevisedRows(series, from, [
-    setSchedule(series, firstRow, { date: start, rrule, original_schedule }),
-    ...clearCancellations(series, laterRanges).map(followPattern),
+    setSchedule(firstRow, { date: start, rrule, original_schedule }),
+    ...clearCancellations(series, laterRanges).map(removeSchedule),
   ]);
 }
 
@@ -206,7 +193,7 @@ export function setSeriesEnd(series: Series, { until, count }: RuleEnd): Series 
   const remainingCount = count && count - countSlots(parts.slice(0, scheduleIndex));
   const rrule = setRuleEnd(scheduleRow.rrule, { until, count: remainingCount });
   const setRule = <Event extends CalendarEvent>(row: Event) =>
-    row.id === scheduleRow.id ? setSchedule(series, row, { ...scheduleRow, rrule }) : row;
+    row.id === scheduleRow.id ? { ...row, rrule } : row;
   const isKept = (range: Override) =>
     range.original_date <= firstSlot.originalDate ||
     (range.rrule === null &&

@@ -463,7 +463,7 @@ test('an edit that is rebased on a moved and renamed series changes only its own
     { ...openedTarget.draft, note: 'Bring scores' },
     calendar.getTarget('02-02').series,
   );
-  calendar.commit(editEvent(target, edited, 'this', calendar.getNow()));
+  calendar.commit(editEvent(target, edited, 'this'));
   expect(calendar.listOccurrences()[1]).toMatchObject({
     date: '2027-02-09',
     event: { title: 'Band', note: 'Bring scores' },

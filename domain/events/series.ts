@@ -1,4 +1,3 @@
-import { getEditStamp, resetOverruledProperties } from './editStamps';
 import { isBlankOverride, isSuperseded, scheduleOrphans } from './orphans';
 import {
   applyOverride,
@@ -17,8 +16,7 @@ import {
 } from './schedule';
 import { MIN_DATE, type LocalDate } from '../dates/localDate';
 import { deleteRow, putRow, updateRow, type Mutation } from '../records/mutations';
-import { EVENT_PROPERTIES } from '../records/schemas/event';
-import { expandFieldGroups, listChangedFields, pickFields } from '../records/tables';
+import { listChangedFields, pickFields } from '../records/tables';
 import type { CalendarEvent } from '../records/types';
 import { endRuleBefore } from '../recurrence/expand';
 import { compareStrings } from '../text/text';
@@ -101,8 +99,10 @@ export function resolveSeries(root: CalendarEvent, overrides: readonly Override[
     compareStrings(left.original_date, right.original_date),
   );
   const rangeRows = rows.filter((row) => row.this_and_following);
-  const liveRanges = rangeRows.filter((row) => !isSuperseded(row, rangeRows));
-  const ranges = scheduleOrphans(root, resetOverruledProperties({ root, ranges: liveRanges }));
+  const ranges = scheduleOrphans(
+    root,
+    rangeRows.filter((row) => !isSuperseded(row, rangeRows)),
+  );
   const exceptionRows = rows.filter((row) => !row.this_and_following);
   const parts = root.cancelled ? [] : listParts(root, ranges);
 
@@ -197,15 +197,6 @@ export function putOverride(series: Series, override: Override): Series {
   return resolveSeries(series.root, [...others, override]);
 }
 
-/** A new stamp would expose an overruled value that the row still stores, so that is written too. */
-function listRevisedFields(before: CalendarEvent, after: CalendarEvent): string[] {
-  const stampedFields = EVENT_PROPERTIES.filter(
-    (property) => getEditStamp(before, property) !== getEditStamp(after, property),
-  ).flatMap((property) => (['date', 'timing'].includes(property) ? ['date', 'all_day'] : property));
-  const changedFields = listChangedFields('events', before, after);
-  return expandFieldGroups('events', [...changedFields, ...stampedFields]);
-}
-
 /** The mutations that turn `before` into `after`. They write only the fields that differ. */
 export function diffSeries(before: Series, after: Series): Mutation[] {
   const indexRows = (series: Series) =>
@@ -221,7 +212,7 @@ export function diffSeries(before: Series, after: Series): Mutation[] {
   const writes = [...afterRows.values()].flatMap((row) => {
     const beforeRow = beforeRows.get(row.id);
     if (!beforeRow) return putRow('events', row);
-    const fields = listRevisedFields(beforeRow, row);
+    const fields = listChangedFields('events', beforeRow, row);
     return fields.length > 0 ? updateRow('events', row.id, pickFields(row, fields)) : [];
   });
   return [...deletedIds.map((id) => deleteRow('events', id)), ...writes];

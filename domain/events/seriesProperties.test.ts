@@ -14,8 +14,6 @@ import { ImportAccount } from '../../test/support/ImportAccount';
 import { SeriesCalendar } from '../../test/support/SeriesCalendar';
 import { addDays, addMonths, getWeekday } from '../dates/localDate';
 
-const NOW = '2027-01-09T12:00:00.000Z';
-
 const PARAMETERS = { seed: 20270109, numRuns: 40 };
 const RANGE = { start: '2026-01-01', end: '2029-12-31' };
 const START = '2027-02-15';
@@ -81,7 +79,7 @@ function replayHistory([pattern, end, historySteps], onStep = () => {}) {
 
   function applyStep({ action, scope, dayCount }, entry, target, text) {
     const edit = (changes, editScope) =>
-      editEvent(target, { ...target.draft, ...changes }, editScope, NOW);
+      editEvent(target, { ...target.draft, ...changes }, editScope);
     if (action === 'note') {
       entry.note = text;
       return edit({ note: text }, 'this');
@@ -93,7 +91,7 @@ function replayHistory([pattern, end, historySteps], onStep = () => {}) {
     const inScope = listInScope(entries, entry, scope);
     if (action === 'move') {
       moveEntries(inScope, entry, { scope, dayCount }, pattern);
-      return moveEvent(target, date, scope, NOW);
+      return moveEvent(target, date, scope);
     }
     if (action === 'rename') {
       inScope.forEach((other) => (other.title = text));
@@ -183,7 +181,7 @@ test('a new rule keeps every note that it does not announce as dropped', () => {
       const notes = listNotes(listEvents());
       for (const scope of listEditScopes(target, edited)) {
         const dropped = listDroppedOccurrences(target, edited, scope);
-        const inverseMutations = calendar.commit(editEvent(target, edited, scope, NOW));
+        const inverseMutations = calendar.commit(editEvent(target, edited, scope));
         expect(listNotes([...listEvents(), ...dropped])).toEqual(notes);
         calendar.commit(inverseMutations);
       }

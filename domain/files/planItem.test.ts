@@ -13,8 +13,6 @@ import { deleteRow, updateRow } from '../records/mutations';
 import { completeTodo } from '../todos/actions';
 import { indexTodos } from '../todos/rounds';
 
-const NOW = '2027-01-09T12:00:00.000Z';
-
 const SINGLE = ['SUMMARY:Pottery', 'DTSTART:20270301T100000', 'DTEND:20270301T110000'];
 const WEEKLY = [...SINGLE, 'RRULE:FREQ=WEEKLY;COUNT=3'];
 const MOVE = [
@@ -51,7 +49,7 @@ function findTarget(date) {
 
 function editOccurrence(date, changes, scope) {
   const target = findTarget(date);
-  account.commit(editEvent(target, { ...target.draft, ...changes }, scope, NOW));
+  account.commit(editEvent(target, { ...target.draft, ...changes }, scope));
 }
 
 function editOnlyRow(table, patch) {
@@ -61,8 +59,8 @@ function editOnlyRow(table, patch) {
 describe('the same file again', () => {
   describe.each(['this', 'following', 'all'])('after an action with the scope "%s"', (scope) => {
     test.each([
-      ['an edit', (target) => editEvent(target, { ...target.draft, title: 'Raku' }, scope, NOW)],
-      ['a move', (target) => moveEvent(target, '2027-03-09', scope, NOW)],
+      ['an edit', (target) => editEvent(target, { ...target.draft, title: 'Raku' }, scope)],
+      ['a move', (target) => moveEvent(target, '2027-03-09', scope)],
       ['a deletion', (target) => deleteEvent(target, scope)],
     ])('keeps %s', (_, act) => {
       account.importFile(buildFile(WEEKLY, MOVE));

@@ -154,7 +154,7 @@ export const TABLES = {
     // A former series is deleted by cancelling it, which must lose to a newer edit as a delete does.
     listDependencies: ({ series_id }, fields) =>
       series_id === null && fields.length > 0 ? ['cancelled'] : [],
-    mergeKinds: { note: 'lines', edit_stamps: 'items' },
+    mergeKinds: { note: 'lines' },
     getInitialValues: ({ inherited }) => ({ ...inherited, inherited }),
     getStampedValues: ({ cancelled, this_and_following, cancelled_at, updated_at }) => ({
       cancelled_at: cancelled && this_and_following ? (cancelled_at ?? updated_at) : null,

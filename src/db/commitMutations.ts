@@ -19,22 +19,14 @@ function getKeptStamp(mutation: Mutation, maxStamp: Instant): Instant {
   return mutation.row.updated_at < maxStamp ? mutation.row.updated_at : maxStamp;
 }
 
-/** The earliest stamp of the next commit: the server's time, as far as the device knows it. */
-export function getCommitStamp(): AppThunk<Instant> {
-  return (_dispatch, getState, clock) => {
-    const { clockOffsetMs, lastStamp } = getState().sync;
-    return getNextStamp(toInstant(clock.getEpochMs() + clockOffsetMs), lastStamp);
-  };
-}
-
 /** The only write path. Applies `mutations` atomically and returns the mutations that undo them. */
 export function commitMutations(
   mutations: readonly Mutation[],
   { keepStamps, importId, defersNotification = false }: StoreCommitOptions = {},
 ): AppThunk<Mutation[]> {
-  return (dispatch, getState) => {
-    const { records } = getState();
-    const stamp = dispatch(getCommitStamp());
+  return (dispatch, getState, clock) => {
+    const { records, sync } = getState();
+    const stamp = getNextStamp(toInstant(clock.getEpochMs() + sync.clockOffsetMs), sync.lastStamp);
     const changes = resolveMutations(records, mutations, (mutation) =>
       keepStamps ? getKeptStamp(mutation, stamp) : stamp,
     ).map((change) => ({ ...change, importId }));

@@ -78,73 +78,24 @@ describe.each([
     expect(calendar.listValues('title')).toEqual(['Choir', 'Choir', 'Band', 'Band']);
   });
 
-  describe('an edit of following and an edit of all', () => {
-    const editFollowing = (changes) => (calendar) => calendar.edit('02-15', 'following', changes);
-    const editAll = (changes) => (calendar) => calendar.edit('02-01', 'all', changes);
-    const moveFollowing = editFollowing({ date: '2027-02-17' });
-    const moveAll = editAll({ date: '2027-02-02' });
-
-    describe.each([
-      ['title', 'Band', 'Orchestra'],
-      ['start_time', '07:00', '08:00'],
-    ])('of the %s', (field, followingValue, allValue) => {
-      const [following, all] = [
-        editFollowing({ [field]: followingValue }),
-        editAll({ [field]: allValue }),
-      ];
-
-      test('give all one value if that edit is newer', async () => {
-        const calendar = await mergeEdits({ editA: following, editB: all });
-        expect(calendar.listValues(field)).toEqual(Array(4).fill(allValue));
-      });
-
-      test('both apply if the edit of all is older', async () => {
-        const calendar = await mergeEdits({ editA: all, editB: following });
-        expect(calendar.listValues(field).slice(1, 3)).toEqual([allValue, followingValue]);
-      });
+  test('a rename of the following holds against an older one of all from a fast clock', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => {
+        devices[0].clockErrorMs = 1500;
+        calendar.edit('02-01', 'all', { title: 'Duo' });
+        devices[0].clockErrorMs = 0;
+      },
+      editB: (calendar) => calendar.edit('02-15', 'following', { title: 'Band' }),
     });
+    expect(calendar.listValues('title')).toEqual(['Duo', 'Duo', 'Band', 'Band']);
+  });
 
-    test.each([
-      [{ date: '2027-02-02' }, ['02-02', '02-09', '02-16', '02-23']],
-      [{ rrule: 'FREQ=WEEKLY;COUNT=3' }, ['02-01', '02-08', '02-15']],
-      [{ rrule: 'FREQ=WEEKLY;INTERVAL=2;COUNT=3' }, ['02-01', '02-15', '03-01']],
-    ])('take the dates of the newer %j for all', async (changes, dates) => {
-      const calendar = await mergeEdits({ editA: moveFollowing, editB: editAll(changes) });
-      expect(calendar.listDates()).toEqual(dates);
+  test('a move of the following holds against a newer end of the series', async () => {
+    const calendar = await mergeEdits({
+      editA: (calendar) => calendar.move('02-15', '02-17', 'following'),
+      editB: (calendar) => calendar.edit('02-01', 'all', { rrule: 'FREQ=WEEKLY;COUNT=6' }),
     });
-
-    test('keep the dates of the following against an older move of all', async () => {
-      const calendar = await mergeEdits({ editA: moveAll, editB: moveFollowing });
-      expect(calendar.listDates()).toEqual(['02-02', '02-09', '02-17', '02-24']);
-    });
-
-    test('keep the dates of the following against a newer rename of all', async () => {
-      const calendar = await mergeEdits({ editA: moveFollowing, editB: editAll({ title: 'Duo' }) });
-      expect(calendar.listDates()).toEqual(['02-01', '02-08', '02-17', '02-24']);
-    });
-
-    const renames = { editA: editFollowing({ title: 'Band' }), editB: editAll({ title: 'Duo' }) };
-
-    test('are not reordered by a later edit of another value', async () => {
-      const calendar = await mergeEdits({ ...renames, finishA: editFollowing({ color: 'teal' }) });
-      expect(calendar.listValues('title')).toEqual(['Duo', 'Duo', 'Duo', 'Duo']);
-    });
-
-    test('leave the following their title once the edit of all is undone', async () => {
-      let undoMutations;
-      const calendar = await mergeEdits({
-        editA: editFollowing({ title: 'Band' }),
-        editB: (calendar) => (undoMutations = editAll({ title: 'Duo' })(calendar)),
-      });
-      calendar.commit(undoMutations);
-      expect(calendar.listValues('title')).toEqual(['Choir', 'Choir', 'Band', 'Band']);
-    });
-
-    test('let the following take their overruled title again', async () => {
-      const calendar = await mergeEdits(renames);
-      editFollowing({ title: 'Band' })(calendar);
-      expect(calendar.listValues('title')).toEqual(['Duo', 'Duo', 'Band', 'Band']);
-    });
+    expect(calendar.listDates().slice(0, 4)).toEqual(['02-01', '02-08', '02-17', '02-24']);
   });
 
   test('a moved and a deleted occurrence hold against a rename of the following', async () => {

@@ -1,4 +1,4 @@
-import { commitMutations, getCommitStamp } from '@/db/commitMutations';
+import { commitMutations } from '@/db/commitMutations';
 import { selectEventTarget, selectOccurrences } from '@/db/selectors/events';
 import { selectRows } from '@/db/selectors/rows';
 import { createAppStore } from '@/db/store';
@@ -35,10 +35,6 @@ export class SeriesCalendar {
 
   get rows() {
     return selectRows(this.store.getState(), 'events');
-  }
-
-  getNow() {
-    return this.store.dispatch(getCommitStamp());
   }
 
   /** Returns the mutations that undo `mutations`. */
@@ -79,11 +75,11 @@ export class SeriesCalendar {
   }
 
   edit(date, scope, changes) {
-    return this.commit(editEvent(...this.buildEdit(date, changes), scope, this.getNow()));
+    return this.commit(editEvent(...this.buildEdit(date, changes), scope));
   }
 
   move(date, nextDate, scope = 'this') {
-    return this.commit(moveEvent(this.getTarget(date), `2027-${nextDate}`, scope, this.getNow()));
+    return this.commit(moveEvent(this.getTarget(date), `2027-${nextDate}`, scope));
   }
 
   delete(date, scope) {

@@ -13,10 +13,7 @@ import { joinOvernightSegments, MAX_SEGMENT_COUNT, splitIntoSegments } from './s
 import { getOccurrence, type SourceSeries } from './sourceSeries';
 import { toZone } from './times';
 
-export type EventInput = Omit<
-  CalendarEvent,
-  'created_at' | 'updated_at' | 'sequence' | 'edit_stamps'
->;
+export type EventInput = Omit<CalendarEvent, 'created_at' | 'updated_at' | 'sequence'>;
 
 /** The single events for a series that no local rule can express. */
 const MAX_EXPANDED_COUNT = 1000;

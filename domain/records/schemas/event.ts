@@ -63,13 +63,6 @@ const propertiesField = z
   .array(z.enum(EVENT_PROPERTIES))
   .check(z.maxLength(EVENT_PROPERTIES.length));
 
-/** An item of a list, so that concurrent edits of different properties each keep their stamp. */
-const editStampSchema = z.object({
-  id: idField,
-  property: z.enum(EVENT_PROPERTIES),
-  stamp: instantField,
-});
-
 /** The nth date of this rule, plus `day_offset`, is the original date of the nth occurrence. */
 const originalScheduleField = z.object({
   date: dateField,
@@ -100,11 +93,6 @@ export const eventSchema = z
     inherited: makeOptional(z.object(inheritableFields)),
     /** The own values of an exception that came from an edit of its series, and follow the next. */
     series_properties: makeOptional(propertiesField),
-    /** For a root or a range: when an edit from its first slot on last set each property. */
-    edit_stamps: z._default(
-      z.array(editStampSchema).check(z.maxLength(EVENT_PROPERTIES.length)),
-      [],
-    ),
     /** Whether an edit of the series removed the exception's slot and kept the exception. */
     detached: z._default(z.boolean(), false),
     cancelled: z._default(z.boolean(), false),

@@ -9,7 +9,6 @@ import * as overnightEvents from './migrations/0005_overnight_events';
 import * as redeemedResetCodes from './migrations/0006_redeemed_reset_codes';
 import * as reopenedGoals from './migrations/0007_reopened_goals';
 import * as roundLinks from './migrations/0008_round_links';
-import * as eventEditStamps from './migrations/0009_event_edit_stamps';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -21,7 +20,6 @@ const MIGRATIONS: Record<string, Migration> = {
   '0006_redeemed_reset_codes': redeemedResetCodes,
   '0007_reopened_goals': reopenedGoals,
   '0008_round_links': roundLinks,
-  '0009_event_edit_stamps': eventEditStamps,
 };
 
 /** The schema on the search path that holds the tables, or in which they will be created. */

@@ -1,4 +1,3 @@
-import { getCommitStamp } from '@/db/commitMutations';
 import { selectCurrentSeries, selectEventTarget } from '@/db/selectors/events';
 import { useToday } from '@/shared/clock';
 import { formatWeekdayDate } from '@/shared/format';
@@ -51,7 +50,7 @@ export function useEventActions() {
     const current = getCurrentTarget(target);
     if (scope === null || !listMoveScopes(current, nextDate).includes(scope)) return;
     const undoMessage = `Moved to ${formatWeekdayDate(nextDate, today)}`;
-    commit(moveEvent(current, nextDate, scope, store.dispatch(getCommitStamp())), { undoMessage });
+    commit(moveEvent(current, nextDate, scope), { undoMessage });
   }
 
   return { deleteTarget, deleteOccurrence, moveOccurrence };

@@ -1,4 +1,3 @@
-import { getCommitStamp } from '@/db/commitMutations';
 import { clearDeletedLinks } from '@/db/drafts';
 import { selectCurrentSeries } from '@/db/selectors/events';
 import { selectRow } from '@/db/selectors/rows';
@@ -56,7 +55,6 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
   const today = useToday();
   const chooseScope = useChooseScope();
   const { confirm } = useDialog();
-  const getStamp = () => store.dispatch(getCommitStamp());
 
   /** A pull may have changed the series since the editor opened. */
   function getCurrentEdit(openedTarget: SeriesTarget, edited: CalendarEvent) {
@@ -77,7 +75,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     if (!selectRow(store.getState(), 'events', edited.id)) return undefined;
     const draft = clearDeletedLinks(store.getState(), 'events', openedTarget.draft);
     const isChanged = listChangedFields('events', draft, edited).length > 0;
-    return isChanged ? editEvent({ ...openedTarget, draft }, edited, 'this', getStamp()) : [];
+    return isChanged ? editEvent({ ...openedTarget, draft }, edited, 'this') : [];
   }
 
   async function buildMutations(row: CalendarEvent, mutation: Mutation) {
@@ -105,10 +103,7 @@ export function useEventForm(initialValues: EventFields, target?: EventTarget) {
     // A pull can also arrive while a dialog is open.
     const latest = getCurrentEdit(target, row);
     if (!isConfirmed || !listEditScopes(latest.target, latest.edited).includes(scope)) return null;
-    return [
-      ...restoreSeries(latest.target),
-      ...editEvent(latest.target, latest.edited, scope, getStamp()),
-    ];
+    return [...restoreSeries(latest.target), ...editEvent(latest.target, latest.edited, scope)];
   }
 
   function getUndoMessage({ date }: CalendarEvent): string | undefined {

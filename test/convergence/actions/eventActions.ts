@@ -1,4 +1,3 @@
-import { getCommitStamp } from '@/db/commitMutations';
 import { selectEventTarget } from '@/db/selectors/events';
 import { addDays } from '@domain/dates/localDate';
 import { copyEventToDates } from '@domain/events/copyEvent';
@@ -20,10 +19,6 @@ const TIMINGS = [
   { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' },
 ];
 
-function getStamp({ state, now }) {
-  return getCommitStamp()(undefined, () => state, { getEpochMs: () => Date.parse(now) });
-}
-
 /** An action on one of the occurrences that the device's calendar shows. */
 function createOccurrenceAction(buildMutations) {
   return (context) => {
@@ -38,7 +33,7 @@ function createEditAction(getFields) {
   return createOccurrenceAction((target, context) => {
     const edited = { ...target.draft, ...getFields(target, context) };
     const scope = context.pickItem(listEditScopes(target, edited));
-    return scope ? editEvent(target, edited, scope, getStamp(context)) : [];
+    return scope ? editEvent(target, edited, scope) : [];
   });
 }
 
@@ -53,10 +48,9 @@ export const EVENT_ACTIONS = {
     goal_id: pickRow('goals')?.id ?? null,
   })),
 
-  moveEvent: createOccurrenceAction((target, context) => {
-    const date = addDays(target.draft.date, context.pickItem([1, -1, 10, -10]));
-    const scope = context.pickItem(listMoveScopes(target, date));
-    return moveEvent(target, date, scope, getStamp(context));
+  moveEvent: createOccurrenceAction((target, { pickItem }) => {
+    const date = addDays(target.draft.date, pickItem([1, -1, 10, -10]));
+    return moveEvent(target, date, pickItem(listMoveScopes(target, date)));
   }),
 
   copyEvent: createOccurrenceAction(({ draft }, { now, createId }) =>

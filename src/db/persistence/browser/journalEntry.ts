@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import { redirectOps } from '@domain/migrations/redirectOps';
-import { upgradeOp, upgradeQueueWithoutRows } from '@domain/migrations/upgradeOps';
+import { upgradeQueueWithoutRows } from '@domain/migrations/upgradeOps';
 import type { Id } from '@domain/records/ids';
 import type { SyncOp } from '@domain/sync/protocol';
 
@@ -42,7 +42,7 @@ export function applyJournalEntry(json: string): AppThunk {
     const { version, userId, settings, addedOps, removedOps } = JSON.parse(json) as JournalEntry;
     if (settings) dispatch(settingsChanged(settings));
     if (userId !== getState().sync.account?.userId) return;
-    const ops = version ? addedOps.map(upgradeOp) : upgradeVersion1Ops(addedOps, getState());
+    const ops = version ? addedOps : upgradeVersion1Ops(addedOps, getState());
     dispatch(unsavedOpsRecovered({ addedOps: ops, removedOps }));
   };
 }

@@ -1,7 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { migrateVersion1Store } from './version1';
-import { migrateVersion2Store } from './version2';
 import { MANIFEST_KEY, type Manifest } from '../manifest';
 
 /**
@@ -11,7 +10,7 @@ import { MANIFEST_KEY, type Manifest } from '../manifest';
 type StoreMigration = (storage: KeyValueStorage, manifestJson: string) => Promise<object>;
 
 /** Append only. The migration at index N upgrades version N + 1. */
-const MIGRATIONS: StoreMigration[] = [migrateVersion1Store, migrateVersion2Store];
+const MIGRATIONS: StoreMigration[] = [migrateVersion1Store];
 
 export const STORE_VERSION = MIGRATIONS.length + 1;
 
