@@ -89,10 +89,10 @@ export function* listBatches(
   yield* runSubtask(0, 0.1, grouping);
 
   const ordering = mapTasks(STAGES, (stage) => {
-    // An added row needs a fresh stamp, or the tombstone of its deletion would win. A change
-    // keeps its stamp, so that it yields to a user's edit that has not reached this device.
+    // An added row needs a fresh stamp, or the tombstone of its deletion would win. So does a
+    // file's change, or the newer of two devices' imports could lose.
     const isAddition = stage === 'additions' || stage === 'sourceAdditions';
-    const options = isAddition ? { importId } : { keepStamps: true };
+    const options = isAddition ? { importId } : { keepStamps: plan.format === 'backup' };
     return orderBatches(mutationsByStage.get(stage) ?? [], options, account);
   });
   const batches = (yield* runSubtask(0.1, 0.3, ordering)).flat();

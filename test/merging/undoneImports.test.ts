@@ -1,4 +1,5 @@
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
+import { MAX_PUSH_OPS } from '@domain/sync/protocol';
 
 import { createClock, DeviceGroup } from './DeviceGroup';
 import { buildCalendarText, buildVevent } from '../support/calendarFiles';
@@ -11,11 +12,11 @@ jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords
 const clock = createClock();
 let server, group, phone, tablet;
 
-/** Imports and undoes on the phone, a second after the last step. */
-function getImporter() {
+/** Imports and undoes on `device`, a second after the last step. */
+function getImporter(device = phone) {
   clock.nowMs += 1000;
-  const importer = new ImportAccount({ userId: phone.getUserId() });
-  importer.store = phone.runtime.store;
+  const importer = new ImportAccount({ userId: device.getUserId() });
+  importer.store = device.runtime.store;
   importer.now = group.getNow();
   return importer;
 }
@@ -126,31 +127,54 @@ describe.each([
     expect(phone.listRows('todos')).toMatchObject([{ goal_id: goal.id }]);
   });
 
-  describe('an offline edit that precedes a second import of its event', () => {
+  describe('an Undo that takes several pushes, with nothing edited', () => {
+    test('removes its lists', async () => {
+      const lines = Array.from({ length: MAX_PUSH_OPS }, (_, index) => `T${index},L${index % 3}`);
+      await undoImports(await importFile(['Title,List', ...lines].join('\n')));
+
+      expect(phone.listRows('todo_lists')).toEqual([]);
+    });
+
+    test('removes its goals', async () => {
+      const vision = buildVision();
+      const goal = buildGoal({ vision_id: vision.id });
+      const todos = Array.from({ length: MAX_PUSH_OPS }, () => buildTodo({ goal_id: goal.id }));
+      const source = new ImportAccount().addRows({ visions: [vision], goals: [goal], todos });
+      await undoImports(await importFile(source.exportFile('backup')));
+
+      expect(phone.listRows('goals')).toEqual([]);
+    });
+  });
+
+  describe('a second import of an event', () => {
     const buildFile = (...lines) =>
       buildCalendarText(buildVevent('SUMMARY:Pottery', 'DTSTART;VALUE=DATE:20270301', ...lines));
-    let firstImportId;
 
-    beforeEach(async () => {
-      firstImportId = await importFile(buildFile());
+    beforeEach(() => importFile(buildFile()));
+
+    test("wins a field over another device's older import", async () => {
+      getImporter(tablet).importFile(buildFile('LOCATION:Studio'));
+      await importFile(buildFile('LOCATION:Hall'));
+
+      expect(phone.listRows('events')).toMatchObject([{ location: 'Hall' }]);
     });
 
-    test('survives the Undo of both imports', async () => {
-      editOnTablet('events', 'Pottery', { note: 'Apron' });
-      const { importId } = getImporter().importFile(buildFile('LOCATION:Hall'));
-      await undoImports(importId, firstImportId);
+    test('wins a field over an older import that another device has undone', async () => {
+      const { importId } = getImporter(tablet).importFile(buildFile('LOCATION:Studio'));
+      getImporter(tablet).undoImport(importId);
+      await importFile(buildFile('LOCATION:Hall'));
 
-      expect(phone.listRows('events')).toMatchObject([{ note: 'Apron' }]);
+      expect(phone.listRows('events')).toMatchObject([{ location: 'Hall' }]);
     });
 
-    test('wins a field that the file changed too', async () => {
+    test('wins a field over an older offline edit', async () => {
       editOnTablet('events', 'Pottery', { location: 'Studio' });
       await importFile(buildFile('LOCATION:Hall'));
 
-      expect(phone.listRows('events')).toMatchObject([{ location: 'Studio' }]);
+      expect(phone.listRows('events')).toMatchObject([{ location: 'Hall' }]);
     });
 
-    test('leaves the file its other changes', async () => {
+    test('leaves an offline edit of another field', async () => {
       editOnTablet('events', 'Pottery', { note: 'Apron' });
       await importFile(buildFile('LOCATION:Hall'));
 
