@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { editorDraftRemoved, editorDraftSaved } from '@/db/replica/actions';
 import { selectSessionStatus } from '@/db/selectors/sync';
 import { settingsChanged } from '@/db/settingsSlice';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
@@ -66,6 +67,36 @@ test('a delete cascades to a child that the other tab has just stored', async ()
   await flushTabs();
 
   expect(firstTab.listRows('goals')).toEqual([]);
+});
+
+describe('while the other tab saves', () => {
+  function saveDraft(tab, id) {
+    const { userId } = tab.getState().sync.account;
+    tab.runtime.store.dispatch(editorDraftSaved({ id, userId, changedValues: { body: id } }));
+  }
+
+  test('a new draft is stored', async () => {
+    saveDraft(firstTab, 'first');
+    saveDraft(secondTab, 'second');
+
+    await flushTabs();
+
+    expect(firstTab.getState().sync.editorDrafts).toMatchObject([
+      { id: 'first' },
+      { id: 'second' },
+    ]);
+  });
+
+  test('a removed draft stays removed', async () => {
+    saveDraft(secondTab, 'second');
+    await flushTabs();
+    firstTab.commit([putRow('todos', buildTodo())]);
+    secondTab.runtime.store.dispatch(editorDraftRemoved('second'));
+
+    await flushTabs();
+
+    expect(firstTab.getState().sync.editorDrafts).toEqual([]);
+  });
 });
 
 test('an unsaved change survives the other tab’s compaction', async () => {

@@ -6,7 +6,7 @@ import type { SyncOp } from '@domain/sync/protocol';
 import type { Records, TableBuckets } from '../buckets';
 import { replayOps } from './localChanges';
 import { removeOps } from './opQueue';
-import { updateSync, type Replica, type SyncState } from './Replica';
+import { updateSync, type EditorDraft, type Replica, type SyncState } from './Replica';
 
 export type LoadedBuckets = { records: Records } & Pick<SyncState, 'removedRows'>;
 
@@ -29,8 +29,8 @@ export function addLoadedBuckets({ records, sync }: Replica, loaded: LoadedBucke
 }
 
 /**
- * Adopts what another tab stored, and repeats on it the ops and the account change that this tab
- * has made since `base`. Unsaved pulls and acknowledgements are dropped, because sync repeats them.
+ * Adopts what another tab stored, and repeats on it this tab's ops, and changes of drafts and of the
+ * account, since `base`. Unsaved pulls and acknowledgements are dropped, because sync repeats them.
  */
 export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Replica {
   if (ours.sync.account?.userId !== theirs.sync.account?.userId) {
@@ -44,7 +44,18 @@ export function rebaseReplica(ours: Replica, base: Replica, theirs: Replica): Re
   // Unchanged values must keep their references, or each tab's save would trigger another.
   let { rejectedOps } = theirs.sync;
   if (unsavedRejections.length > 0) rejectedOps = [...rejectedOps, ...unsavedRejections];
-  return applyQueueDiff(updateSync(theirs, { account, rejectedOps }), diffQueues(base, ours));
+  const editorDrafts = rebaseDrafts(ours.sync, base.sync, theirs.sync);
+  const adopted = updateSync(theirs, { account, rejectedOps, editorDrafts });
+  return applyQueueDiff(adopted, diffQueues(base, ours));
+}
+
+function rebaseDrafts(ours: SyncState, base: SyncState, theirs: SyncState): readonly EditorDraft[] {
+  const omitDrafts = ({ editorDrafts }: SyncState, other: SyncState) =>
+    editorDrafts.filter((draft) => !other.editorDrafts.some((known) => dequal(known, draft)));
+  const savedDrafts = omitDrafts(ours, base);
+  const changedIds = new Set([...savedDrafts, ...omitDrafts(base, ours)].map(({ id }) => id));
+  if (changedIds.size === 0) return theirs.editorDrafts;
+  return [...theirs.editorDrafts.filter(({ id }) => !changedIds.has(id)), ...savedDrafts];
 }
 
 /** A sign-in or sign-out. A lesser change must not bring back an account that another tab removed. */
