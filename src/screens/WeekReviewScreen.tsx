@@ -39,7 +39,8 @@ export function WeekReviewScreen() {
   const slippingLogs = useAppSelector((state) => selectSlippingLogs(state, today));
   const [weekEnd, setWeekEnd] = useState(getReviewWeek(today, weekStart).end);
   const [decisions, setDecisions] = useState<Record<Id, SlipDecision>>({});
-  const [diaryLine, setDiaryLine] = useDraftText('diary_entries', 'weekReview');
+  const diaryDraft = useDraftText('diary_entries', 'weekReview');
+  const diaryLine = diaryDraft.text;
   // A line begun before midnight belongs to the day on which the review was opened.
   const [diaryDate] = useState(today);
   const isFinishedRef = useRef(false);
@@ -64,6 +65,7 @@ export function WeekReviewScreen() {
     }
     isFinishedRef.current = true;
     commit(mutations, { undoMessage: isDirty ? 'Review saved' : undefined });
+    diaryDraft.removeDraft();
     router.dismissTo(`/calendar?view=week&date=${addDays(week.end, 1)}`);
   }
 
@@ -116,7 +118,7 @@ export function WeekReviewScreen() {
           placeholder="What would you like to remember?"
           multiline
           value={diaryLine}
-          onChange={setDiaryLine}
+          onChange={diaryDraft.setText}
         />
       </Section>
     </Screen>

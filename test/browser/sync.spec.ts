@@ -245,6 +245,23 @@ test.describe('two tabs', () => {
     await expect.poll(() => readTitles(account)).toEqual(['Buy milk', 'Call Sam']);
   });
 
+  test('keep separate drafts once both have edited one', async ({ page, context, openApp }) => {
+    const getQuickAdd = (tab) => tab.getByRole('textbox', { name: 'New to-do' });
+    await openApp('/todos');
+    await getQuickAdd(page).fill('Call');
+    const syncPage = await context.newPage();
+    await syncPage.goto('/sync');
+    await syncPage.getByText('Call', { exact: true }).waitFor();
+    const otherPage = await context.newPage();
+    await otherPage.goto('/todos');
+
+    await getQuickAdd(otherPage).fill('Call Ann');
+    await syncPage.getByText('Call Ann').waitFor();
+    await getQuickAdd(page).fill('Call Sam');
+
+    await expect(syncPage.getByText(/^Call/)).toHaveText(['Call Ann', 'Call Sam']);
+  });
+
   test('sign in together', async ({ context, openApp }) => {
     const otherPage = await context.newPage();
     await otherPage.goto('/sign-in');

@@ -29,7 +29,7 @@ export function DiaryLineSheet({ date: initialDate, onClose }: DiaryLineSheetPro
   const { showToast } = useToast();
   const sheetRef = useRef<SheetHandle>(null);
   const isSavedRef = useRef(false);
-  const [text, setText] = useDraftText('diary_entries', 'diaryLine');
+  const { text, setText, removeDraft } = useDraftText('diary_entries', 'diaryLine', date);
   const [error, setError] = useState<string>();
 
   function changeText(nextText: string) {
@@ -47,6 +47,7 @@ export function DiaryLineSheet({ date: initialDate, onClose }: DiaryLineSheetPro
 
     isSavedRef.current = true;
     commit([mutation]);
+    removeDraft();
     const action = { label: 'Open', onPress: () => router.push(`/diary/${date}`) };
     sheetRef.current?.close(() => showToast({ message: 'Added to your diary', action }));
   }

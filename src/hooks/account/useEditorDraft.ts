@@ -9,13 +9,11 @@ import type { EditorDraft } from '@/db/replica/Replica';
 import { selectEditorDrafts } from '@/db/selectors/session';
 import type { RootState } from '@/db/store';
 import { createId } from '@/shared/createId';
+import type { LocalDate } from '@domain/dates/localDate';
 import type { Row, TableName } from '@domain/records/types';
-import { isBlank } from '@domain/text/text';
 
+import { TextDraft } from './TextDraft';
 import { useAppStore } from '../store';
-
-/** A write on every keystroke would run every selector and add an entry to the storage log. */
-const TEXT_SAVE_DELAY_MS = 300;
 
 type FieldValues = Record<string, unknown>;
 
@@ -100,56 +98,35 @@ export function useSaveDraftOnExpiry(
 
 /**
  * `useState` for the text of an input outside `useRecordForm`. The text is stored as a draft until it
- * is cleared or the user leaves, so it outlasts a kill, a reload and an expired session.
+ * is cleared or the user leaves, so it outlasts a kill, a reload and an expired session. With `date`,
+ * it returns only on that date. Call `removeDraft` with a commit that leaves the text in the input.
  */
-export function useDraftText(table: TableName, inputName: string) {
+export function useDraftText(table: TableName, inputName: string, date?: LocalDate) {
   const store = useAppStore();
-  const href = useCurrentHref();
-  const editorKey = `${useRoute().name} ${inputName}`;
-  const [{ id, userId, initialText }] = useState(() => {
-    const state = store.getState();
-    const draft = findDraft(state, { table, editorKey, values: { body: '' } });
-    return {
-      id: draft?.id ?? createId(),
-      userId: state.sync.account?.userId,
-      initialText: String(draft?.changedValues.body ?? ''),
-    };
-  });
-  const [text, setText] = useState(initialText);
+  const { pathname, params } = useCurrentHref();
+  const editorKey = [useRoute().name, inputName, date].filter(Boolean).join(' ');
+  const [draft] = useState(() => new TextDraft(store, { table, editorKey }));
+  const [text, setText] = useState(draft.initialText);
 
-  function storeText(body: string) {
-    const state = store.getState();
-    if (!userId || state.sync.account?.userId !== userId) return;
-    if (!isBlank(body)) {
-      const values = { changedValues: { body }, baseValues: {} };
-      store.dispatch(editorDraftSaved({ id, userId, table, editorKey, href, ...values }));
-    } else if (selectEditorDrafts(state).some((draft) => draft.id === id)) {
-      store.dispatch(editorDraftRemoved(id));
-    }
-  }
-
-  const saveDraft = useEffectEvent(() => storeText(text));
-  const handleUnmount = useEffectEvent(() => {
-    // Android also unmounts the screens of an app that it closes in the background.
-    const hasUserLeft =
-      AppState.currentState === 'active' && store.getState().sync.account?.hasSession;
-    if (hasUserLeft) storeText('');
-  });
+  useEffect(() => draft.reserveText(), [draft]);
 
   useEffect(() => {
-    if (isBlank(text)) return saveDraft();
-    const timer = setTimeout(() => saveDraft(), TEXT_SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => saveDraft());
+    const subscription = AppState.addEventListener('change', () => draft.savePendingChange());
     return () => {
       subscription.remove();
-      handleUnmount();
+      // Android also unmounts the screens of an app that it closes in the background.
+      const hasUserLeft =
+        AppState.currentState === 'active' && store.getState().sync.account?.hasSession;
+      if (hasUserLeft) draft.removeText();
     };
-  }, []);
+  }, [draft, store]);
 
-  useSessionExpiry(() => storeText(text));
-  return [text, setText] as const;
+  useSessionExpiry(() => draft.savePendingChange());
+
+  function changeText(body: string) {
+    setText(body);
+    draft.scheduleSave({ body, href: { pathname, params: date ? { ...params, date } : params } });
+  }
+
+  return { text, setText: changeText, removeDraft: () => draft.removeText() };
 }

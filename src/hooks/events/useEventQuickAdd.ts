@@ -22,7 +22,7 @@ export function useEventQuickAdd(date: LocalDate) {
   const currentTime = useCurrentTime();
   const context = useScheduleContext();
   const latestReminder = useAppSelector(selectLatestReminder);
-  const [text, setText] = useDraftText('events', 'quickAdd');
+  const { text, setText, removeDraft } = useDraftText('events', 'quickAdd');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
   const [overrides, setOverrides] = useState<Partial<EventFields>>({});
@@ -74,5 +74,6 @@ export function useEventQuickAdd(date: LocalDate) {
     applyTemplate,
     dismissPhrases: () => setDismissedTexts([...dismissedTexts, ...phrases]),
     buildMutations,
+    removeDraft,
   };
 }

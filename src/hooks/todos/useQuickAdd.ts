@@ -64,7 +64,7 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
   const lists = useAppSelector(selectTodoLists);
   const goals = useAppSelector(selectActiveGoals);
   const { options, changeOptions } = useQuickAddOptions(defaults);
-  const [text, setText] = useDraftText('todos', 'quickAdd');
+  const { text, setText } = useDraftText('todos', 'quickAdd');
   const [dismissedTexts, setDismissedTexts] = useState<string[]>([]);
   const [error, setError] = useState<string | null>(null);
   // The second tap of a double tap can precede the render that clears the text.

@@ -37,7 +37,10 @@ export function EventQuickAddSheet({ date, onClose }: EventQuickAddSheetProps) {
     const mutations = quickAdd.buildMutations(finalDraft);
     if (!mutations) return;
     const undoMessage = `Event added · ${formatRelativeDay(finalDraft.date, today)}`;
-    sheetRef.current?.close(() => commit(mutations, { undoMessage }));
+    sheetRef.current?.close(() => {
+      commit(mutations, { undoMessage });
+      quickAdd.removeDraft();
+    });
   }
 
   function openEditor() {
