@@ -8,8 +8,8 @@ import { findRowCopy } from './removedRows';
 import type { Replica } from './Replica';
 
 /**
- * Adds to the upserts of one batch the rows that they are under or link to, each once and without its
- * pending edits. From them the server rebuilds rows that another device deleted before this work.
+ * Adds to the upserts of one batch the rows that they are under or link to, each once and without
+ * its pending edits. From them the server rebuilds rows that another device has deleted meanwhile.
  */
 export function attachAncestors(replica: Replica, ops: readonly SyncOp[]): SyncOp[] {
   const pendingBases = indexBases(replica.sync.queue);
