@@ -8,7 +8,7 @@ import type { Row, TableName } from './types';
  */
 export type Mutation =
   | { kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true }
-  | { kind: 'insert'; table: TableName; id: Id; row: Row; isRenewal?: true }
+  | { kind: 'insert'; table: TableName; id: Id; row: Row }
   | ({ kind: 'update'; table: TableName; id: Id } & Edit & Undo)
   | ({ kind: 'delete'; table: TableName; id: Id; isRetraction?: true; createdRow?: Row } & Undo);
 
@@ -36,14 +36,6 @@ export function putRow<Table extends TableName>(table: Table, row: Row<Table>): 
  */
 export function insertRow<Table extends TableName>(table: Table, row: Row<Table>): Mutation {
   return { kind: 'insert', table, id: row.id, row };
-}
-
-/**
- * Sends the insert of a stored generated row again, which outranks another device's earlier retraction
- * of it. Has no effect if the row no longer exists here, and changes none of its values.
- */
-export function renewRow<Table extends TableName>(table: Table, row: Row<Table>): Mutation {
-  return { kind: 'insert', table, id: row.id, row, isRenewal: true };
 }
 
 /**

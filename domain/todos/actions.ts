@@ -5,9 +5,7 @@ import { getLatestDate, type LocalDate } from '../dates/localDate';
 import type { Id } from '../records/ids';
 import {
   buildEditMutation,
-  deleteRow,
   insertRow,
-  renewRow,
   retractCreation,
   retractRow,
   updateRow,
@@ -143,21 +141,6 @@ export function reopenTodo(todo: Todo, todos: TodoIndex): Mutation[] {
   if (!todo.done) return [];
   const reopening = updateRow('todos', todo.id, { done: false, done_at: null });
   return [reopening, ...retractSuccessor(todo, todos)];
-}
-
-/**
- * If another device has reopened one of `deletedTodos`, it has retracted the successor, and the delete
- * would end the repeat. Each untouched successor is therefore renewed, except for one without a hash:
- * the server would ignore its renewal, and the Undo of its import would no longer remove it.
- */
-export function deleteTodos(deletedTodos: readonly Todo[], todos: TodoIndex): Mutation[] {
-  const deletions = deletedTodos.map(({ id }) => deleteRow('todos', id));
-  const renewals = deletedTodos
-    .filter(({ done, rrule }) => done && rrule !== null)
-    .flatMap((round) => findUntouchedSuccessor(round, todos) ?? [])
-    .filter(({ generated_hash }) => generated_hash !== null)
-    .map((successor) => renewRow('todos', successor));
-  return [...deletions, ...renewals];
 }
 
 /** The round that follows if `todo` is skipped, or null if there is none to skip to. */

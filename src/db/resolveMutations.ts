@@ -67,13 +67,6 @@ export function resolveMutations(
       return deleteStamp;
     }
 
-    if (before && 'isRenewal' in mutation) {
-      const after = { ...before, updated_at: stamp };
-      transaction.putRow(table, after);
-      changes.push({ table, id, before, after, mutation, stamp });
-      return stamp;
-    }
-
     const fields =
       mutation.kind === 'update'
         ? rebasePatch(
@@ -97,7 +90,6 @@ export function resolveMutations(
 }
 
 function isNoOp(mutation: Mutation, row: Row | undefined): boolean {
-  if ('isRenewal' in mutation) return !row;
   if (!row) return !('row' in mutation);
   // Only the server knows whether a delete cleared a round's link, so it decides that case.
   if ('isRetraction' in mutation) return isEditedRound(row);

@@ -20,10 +20,12 @@ import { listScheduleWriteKeys, listSkipWrites } from './todoWrites';
 
 const retractsCreation = ({ key, action }) => action.retractedKeys.includes(key);
 
+const isUserDelete = ({ action }) => !action.isRetraction;
+
 /** Whether a user removed a round whose device held no later one. */
 function endsRepeat({ key, action }) {
   const todos = selectTodoIndex(action.before);
-  return !action.isRetraction && !findLaterRound(todos.findTodo(key.split('/')[1]), todos);
+  return isUserDelete({ action }) && !findLaterRound(todos.findTodo(key.split('/')[1]), todos);
 }
 
 /**
@@ -313,7 +315,10 @@ export class ActionLog {
       const reopenings = keys
         .flatMap((key) => this.listWrites(`${key}.done`))
         .filter(({ isAddition, value }) => !isAddition && !value[0]);
-      const wasDeleted = keys.flatMap((key) => this.listRemovals(key)).some(endsRepeat);
+      // A round that another device reopened has no later one, although its deleter held one.
+      const wasDeleted = keys
+        .flatMap((key) => this.listRemovals(key))
+        .some((removal) => (reopenings.length > 0 ? isUserDelete(removal) : endsRepeat(removal)));
 
       const openCount = todos.filter(({ done }) => !done).length;
       const isExpected = openCount === 0 ? wasDeleted : openCount === 1 || reopenings.length > 0;

@@ -102,7 +102,7 @@ function isSupersededBy(earlier: UpsertOp, later: UpsertOp): boolean {
 function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   const { table, id, before, after, stamp, mutation, importId } = change;
   const op = after
-    ? buildUpsertOp(opId, table, after, mutation.kind === 'insert' ? undefined : before)
+    ? buildUpsertOp(opId, table, after, before)
     : buildDeleteOp(opId, table, id, stamp, before);
   if (importId) return { ...op, import_id: importId };
   if (op.op === 'delete') return 'isRetraction' in mutation ? buildRetractionOp(op, change) : op;

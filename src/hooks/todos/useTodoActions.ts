@@ -5,15 +5,9 @@ import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate } from '@domain/dates/localDate';
 import type { Priority } from '@domain/records/constants';
 import type { Id } from '@domain/records/ids';
-import { updateRow, type Mutation } from '@domain/records/mutations';
+import { deleteRow, updateRow, type Mutation } from '@domain/records/mutations';
 import type { Todo } from '@domain/records/types';
-import {
-  completeTodo,
-  deleteTodos,
-  reopenTodo,
-  rescheduleTodo,
-  skipTodo,
-} from '@domain/todos/actions';
+import { completeTodo, reopenTodo, rescheduleTodo, skipTodo } from '@domain/todos/actions';
 
 import { useAppStore } from '../store';
 import { useCommit } from '../useCommit';
@@ -36,15 +30,13 @@ export function useTodoActions() {
   const listOpenTodos = (todos: readonly Todo[]) => todos.filter(({ id }) => !findTodo(id)?.done);
 
   /** Reads each row again, because a sync may have changed it since it was rendered. */
-  const listCurrentTodos = (todos: readonly Todo[]) =>
-    todos.flatMap(({ id }) => findTodo(id) ?? []);
-
   function commitEach(
     todos: readonly Todo[],
     undoMessage: string,
     getMutations: (todo: Todo) => Mutation | Mutation[],
   ) {
-    commit(listCurrentTodos(todos).flatMap(getMutations), { undoMessage });
+    const currentTodos = todos.flatMap((todo) => findTodo(todo.id) ?? []);
+    commit(currentTodos.flatMap(getMutations), { undoMessage });
   }
 
   function rescheduleTodos(todos: readonly Todo[], date: LocalDate | null) {
@@ -94,8 +86,7 @@ export function useTodoActions() {
       commitEach(todos, 'Priority changed', (todo) => updateRow('todos', todo.id, { priority }));
     },
     deleteTodos: (todos: readonly Todo[]) => {
-      const undoMessage = `${describeSubject(todos)} deleted`;
-      commit(deleteTodos(listCurrentTodos(todos), getTodoIndex()), { undoMessage });
+      commitEach(todos, `${describeSubject(todos)} deleted`, (todo) => deleteRow('todos', todo.id));
     },
   };
 }

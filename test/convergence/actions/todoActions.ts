@@ -3,7 +3,6 @@ import { addDays } from '@domain/dates/localDate';
 import { deleteRow, updateRow } from '@domain/records/mutations';
 import {
   completeTodo,
-  deleteTodos,
   reopenTodo,
   rescheduleTodo,
   skipTodo,
@@ -12,7 +11,12 @@ import {
 import { createChecklistItem, replaceChecklistItem } from '@domain/todos/checklist';
 import { findOrCreateList, listRowIds, renameNamesakes } from '@domain/todos/namedLists';
 
-import { createLinkAction, createRenameAction, createTextAction } from './rowActions';
+import {
+  createDeleteAction,
+  createLinkAction,
+  createRenameAction,
+  createTextAction,
+} from './rowActions';
 
 const isOpen = (todo) => !todo.done;
 const isDone = (todo) => todo.done;
@@ -24,8 +28,7 @@ export const TODO_ACTIONS = {
   renameTodo: createRenameAction('todos'),
   noteTodo: createTextAction('todos', 'note'),
   linkTodo: createLinkAction('todos', 'goal_id', 'goals'),
-  deleteTodo: ({ todoIndex, withRow }) =>
-    withRow('todos', (todo) => deleteTodos([todo], todoIndex)),
+  deleteTodo: createDeleteAction('todos'),
 
   completeTodo: ({ now, todoIndex, withRow }) =>
     withRow('todos', (todo) => completeTodo(todo, now, todoIndex), isOpen),
