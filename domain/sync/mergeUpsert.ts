@@ -43,7 +43,7 @@ export function mergeUpsert(
 ): OpResult<SyncRecord> {
   if (!isLive(record)) {
     if (record && !replacesTombstone(record, op)) return { ok: true, value: record };
-    return { ok: true, value: createRecord(record, op, now) };
+    return { ok: true, value: stampReinsertion(createRecord(record, op, now), op) };
   }
   if (op.import_id) return mergeImportedRow(record, op);
 
@@ -52,7 +52,7 @@ export function mergeUpsert(
       return mergeFields(mergeCreation(record, op), op);
     case 'insert':
     case 'reinsert':
-      return { ok: true, value: mergeInsertion(record, op) };
+      return { ok: true, value: stampReinsertion(mergeInsertion(record, op), op) };
     case 'resend':
       return mergeCopy(record, op);
     case 'recover':
@@ -160,6 +160,13 @@ function createRecord(
     state.field_stamps = raiseStamps(state.field_stamps ?? {}, fields, state.reset_stamp);
   }
   return { table: op.table, id: op.row_id, row: op.payload, state };
+}
+
+/** A `reinsert` replaces the tombstone of an older delete, so it also wins if that arrives later. */
+function stampReinsertion(record: LiveRecord, op: ValidUpsertOp): LiveRecord {
+  if (op.intent !== 'reinsert' || op.is_implied) return record;
+  const work_stamp = getLaterStamp(getWorkStamp(record), op.payload.updated_at);
+  return { ...record, state: { ...record.state, work_stamp } };
 }
 
 function toCopy({ row, state }: LiveRecord): RowCopy {

@@ -111,7 +111,7 @@ type SyncOpBase = {
  * What an upsert of a whole row means. Without an intent, it writes every field.
  * - `create`: the user made the row. Fields that the user left alone overwrite nothing.
  * - `insert`: the app generated the row. It overwrites no edit, and undoes no unseen delete.
- * - `reinsert`: an insert by the device that deleted the row.
+ * - `reinsert`: an insert by the device that deleted the row. It wins against any older delete.
  * - `resend`: the device's copy, for a server that was restored from a backup.
  * - `recover`: the device's copy of a row that a delete removed or unlinked, after that delete lost.
  */

@@ -55,6 +55,35 @@ describe.each([[[0, 1]], [[1, 0]]])('in the order %j,', (order) => {
 
   beforeEach(() => group.shareRows({ todos: [todo] }));
 
+  describe('a next round that one device deleted and made again', () => {
+    beforeEach(() => {
+      completeRound(phone);
+      deleteSuccessor(phone);
+      reopenRound(phone);
+      completeRound(tablet);
+    });
+
+    test('survives an earlier delete on another', async () => {
+      deleteSuccessor(tablet);
+      completeRound(phone);
+      expect(await listRounds()).toHaveLength(2);
+    });
+
+    test('survives an earlier delete on another that had edited it', async () => {
+      group.commit(tablet, updateRow('todos', successorId, { note: 'Ring' }));
+      await group.sync(tablet);
+      deleteSuccessor(tablet);
+      completeRound(phone);
+      expect(await listRounds()).toHaveLength(2);
+    });
+
+    test('yields to a later delete on another', async () => {
+      completeRound(phone);
+      deleteSuccessor(tablet);
+      expect(await listRounds()).toMatchObject([{ id: todo.id }]);
+    });
+  });
+
   describe('a delete of a done round', () => {
     beforeEach(async () => {
       completeRound(phone);
