@@ -1,6 +1,7 @@
 import { ImportAccount } from '../../test/support/ImportAccount';
 import { buildTodo } from '../../test/support/rows';
 import { buildTickTickText } from '../../test/support/trackerFiles';
+import { deriveId } from '../records/ids';
 import { deleteRow, updateRow } from '../records/mutations';
 import { completeTodo, reopenTodo } from '../todos/actions';
 
@@ -86,6 +87,36 @@ test('a Todoist repeat that was completed here is not doubled by a new phrase', 
   completeOpenRound();
   account.importFile(buildFile('every friday'));
   expect(listOpenRounds()).toMatchObject([{ rrule: 'FREQ=WEEKLY;BYDAY=FR' }]);
+});
+
+describe('a repeat continues after the import of its edited export', () => {
+  let file;
+
+  beforeEach(() => {
+    account.addRows({ todos: [buildTodo({ due_date: '2027-01-08', rrule: 'FREQ=WEEKLY' })] });
+    completeRounds(2);
+    file = account.exportFile('to-dos');
+  });
+
+  function completeLastRound(id) {
+    account.commit(completeTodo(findTodo(id), account.now, account.todoIndex));
+    return findRound('2027-01-29');
+  }
+
+  test('in which a done round has a higher index', () => {
+    const { id } = findRound('2027-01-22');
+    account = new ImportAccount();
+    account.importFile(file.replace('/1\r\n', '/14\r\n'));
+    expect(completeLastRound(id)).toMatchObject({ done: false });
+  });
+
+  test('in which a spreadsheet has numbered a copy of the open round', () => {
+    const { id } = findRound('2027-01-22');
+    const line = file.split('\r\n').find((text) => text.includes(id));
+    const copy = line.replace(id, deriveId(id, 'copy')).replace(/2$/, '3');
+    account.importFile(file + copy);
+    expect(completeLastRound(id)).toMatchObject({ done: false });
+  });
 });
 
 describe.each(['backup', 'to-dos'])('the %s export leaves a repeat one open round', (kind) => {

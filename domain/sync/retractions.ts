@@ -21,8 +21,8 @@ export function hashRound(todo: Todo): string {
 }
 
 /**
- * The `generated_hash` of a new round: its hash, followed by the hash that each delete of its list or goal
- * would leave. Such a delete clears the link, but is no edit of the round.
+ * The `generated_hash` of a new round: its hash, followed by the hash that each delete of its list
+ * or goal would leave. Such a delete clears the link, but is no edit of the round.
  */
 export function buildGeneratedHash(round: Todo): string {
   const variants = [round];
@@ -32,14 +32,13 @@ export function buildGeneratedHash(round: Todo): string {
   return variants.map(hashRound).join(',');
 }
 
-/**
- * Whether `row` is a generated round that a user has changed. A delete of its list or goal clears a
- * link too, so that counts only with `countsClearedLinks`. A round without a hash is never edited.
- */
-export function isEditedRound(row: Row, { countsClearedLinks = false } = {}): boolean {
-  if (!('generated_hash' in row) || row.generated_hash === null) return false;
-  const hashes = row.generated_hash.split(',');
-  return !(countsClearedLinks ? hashes.slice(0, 1) : hashes).includes(hashRound(row));
+export function isGeneratedRound(row: Row): row is Todo & { generated_hash: string } {
+  return 'generated_hash' in row && row.generated_hash !== null;
+}
+
+/** Whether `row` is a generated round that has changed in more than a cleared list or goal. */
+export function isEditedRound(row: Row): boolean {
+  return isGeneratedRound(row) && !row.generated_hash.split(',').includes(hashRound(row));
 }
 
 /** A routine day or an event override without the values that users set. Otherwise undefined. */
@@ -56,5 +55,5 @@ export function buildBlankRow(table: TableName, row: Row): Row | undefined {
 
 /** False while a generated round holds a user's work. A cleared link counts as work. */
 export function canRetract(row: Row): boolean {
-  return !isEditedRound(row, { countsClearedLinks: true });
+  return !isGeneratedRound(row) || row.generated_hash.split(',')[0] === hashRound(row);
 }

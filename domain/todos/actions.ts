@@ -77,7 +77,7 @@ function hasClearedLink(successor: Todo, todo: Todo): boolean {
 /** Whether `successor` is still as completing `todo` created it. Manual order does not count. */
 function isUntouched(successor: Todo, todo: Todo): boolean {
   if (successor.generated_hash) {
-    return !isEditedRound(successor, { countsClearedLinks: hasClearedLink(successor, todo) });
+    return !isEditedRound(successor) && !hasClearedLink(successor, todo);
   }
 
   // A round from store version 1 or from a file has no hash, and a file's steps have new ids.

@@ -40,6 +40,11 @@ test('a copy of a round under a random id has no link', () => {
   expect(value).toMatchObject({ first_round_id: null, round_index: null });
 });
 
+test.each([5, 25, 2 ** 30])('an earlier round with the index %i is no later one', (round_index) => {
+  const todos = indexTodos([{ ...ROUNDS[1], round_index }, ROUNDS[2]]);
+  expect(findLaterRound(ROUNDS[2], todos)).toBeUndefined();
+});
+
 test('the later rounds are finite if their links form a cycle', () => {
   const rounds = [{ ...ROUNDS[1], round_index: 5 }, ROUNDS[2]];
   expect(listLaterRounds(FIRST_ROUND, indexTodos(rounds))).toEqual(rounds);

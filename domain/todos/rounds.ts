@@ -15,6 +15,9 @@ export type TodoIndex<Item extends Round = Todo> = {
 /** A round from an earlier version has no link. Only its id leads to it, so that search has a limit. */
 const MAX_UNLINKED_DISTANCE = 10;
 
+/** Over ten years of daily rounds. A link that names a greater distance counts as damaged. */
+const MAX_LINKED_DISTANCE = 4000;
+
 const laterIdsCache = new WeakMap<Round, Id[]>();
 
 /**
@@ -57,33 +60,71 @@ export function indexTodos<Item extends Round>(todos: readonly Item[]): TodoInde
   return { findTodo: (id) => todosById.get(id), findLinkedRound: indexLinkedRounds(todos) };
 }
 
-/** The successor of `round` or, if the user deleted that, the nearest round after it. */
-export function findLaterRound<Item extends Round>(
-  round: Round,
-  { findTodo, findLinkedRound }: TodoIndex<Item>,
-  maxUnlinkedDistance = MAX_UNLINKED_DISTANCE,
-): Item | undefined {
+/** The ids of the `count` rounds after `round`, nearest first. Each is derived once, on demand. */
+function* iterateLaterIds(round: Round, count: number): Generator<Id> {
   const laterIds = laterIdsCache.get(round) ?? [];
   laterIdsCache.set(round, laterIds);
-  for (let index = 0; index < maxUnlinkedDistance; index += 1) {
-    const id = (laterIds[index] ??= getSuccessorId({ id: laterIds[index - 1] ?? round.id }));
-    const laterRound = findTodo(id);
-    if (laterRound || round.rrule === null) return laterRound;
+  for (let index = 0; index < count; index += 1) {
+    yield (laterIds[index] ??= getSuccessorId({ id: laterIds[index - 1] ?? round.id }));
   }
-  if (round.first_round_id) return findLinkedRound(round.first_round_id, getRoundIndex(round));
-
-  // The links of a repeat that is older than links name its last round without one.
-  const firstId = [round.id, ...laterIds].find((id) => findLinkedRound(id, 0));
-  return firstId ? findLinkedRound(firstId, 0) : undefined;
 }
 
-/** All rounds after `round`, nearest first. It ends even if an edited file's links form a cycle. */
+function findRoundWithin<Item extends Round>(
+  round: Round,
+  maxDistance: number,
+  { findTodo }: TodoIndex<Item>,
+): Item | undefined {
+  for (const id of iterateLaterIds(round, maxDistance)) {
+    const laterRound = findTodo(id);
+    if (laterRound) return laterRound;
+  }
+  return undefined;
+}
+
+/** How many rounds after `round` the links place a later one, or 0 if they name none. */
+function getLinkedDistance(
+  round: Round,
+  { findLinkedRound }: TodoIndex<Round>,
+  maxUnlinkedDistance: number,
+): number {
+  if (round.first_round_id) {
+    const laterRound = findLinkedRound(round.first_round_id, getRoundIndex(round));
+    return laterRound ? compareRounds(laterRound, round) : 0;
+  }
+
+  // The links of a repeat that is older than links name its last round without one.
+  const ids = [round.id, ...iterateLaterIds(round, maxUnlinkedDistance)];
+  for (const [distance, id] of ids.entries()) {
+    const laterRound = findLinkedRound(id, 0);
+    if (laterRound) return distance + getRoundIndex(laterRound);
+  }
+  return 0;
+}
+
+/**
+ * The successor of `round` or, if the user deleted that, the nearest round after it. Only its id makes
+ * a to-do a later round. A link, which an edited file can falsify, says how far to search.
+ */
+export function findLaterRound<Item extends Round>(
+  round: Round,
+  todos: TodoIndex<Item>,
+  maxUnlinkedDistance = MAX_UNLINKED_DISTANCE,
+): Item | undefined {
+  if (round.rrule === null) return findRoundWithin(round, 1, todos);
+  const nearRound = findRoundWithin(round, maxUnlinkedDistance, todos);
+  if (nearRound) return nearRound;
+
+  const distance = getLinkedDistance(round, todos, maxUnlinkedDistance);
+  return distance <= MAX_LINKED_DISTANCE ? findRoundWithin(round, distance, todos) : undefined;
+}
+
+/** All rounds after `round`, nearest first. */
 export function listLaterRounds<Item extends Round>(round: Round, todos: TodoIndex<Item>): Item[] {
-  const laterRounds = new Set<Item>();
+  const laterRounds: Item[] = [];
   let laterRound = findLaterRound(round, todos);
-  while (laterRound && !laterRounds.has(laterRound)) {
-    laterRounds.add(laterRound);
+  while (laterRound) {
+    laterRounds.push(laterRound);
     laterRound = findLaterRound(laterRound, todos);
   }
-  return [...laterRounds];
+  return laterRounds;
 }

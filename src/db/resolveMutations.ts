@@ -14,7 +14,7 @@ import type { Row, TableName } from '@domain/records/types';
 import { rebaseUndo } from '@domain/records/undo';
 import { isDiaryEntry } from '@domain/sync/diaryVersions';
 import { rebasePatch } from '@domain/sync/mergeValues';
-import { buildBlankRow, isEditedRound } from '@domain/sync/retractions';
+import { buildBlankRow, isEditedRound, isGeneratedRound } from '@domain/sync/retractions';
 import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
 import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
@@ -131,8 +131,7 @@ export function invertChanges(changes: readonly RowChange[]): Mutation[] {
  */
 function isSharedCreation({ table, id, before, after, importId }: RowChange): boolean {
   if (before || !after || importId || !isDerivedId(id)) return false;
-  const isRound = 'generated_hash' in after && after.generated_hash !== null;
-  return table !== 'diary_entries' && !isRound && !buildBlankRow(table, after);
+  return table !== 'diary_entries' && !isGeneratedRound(after) && !buildBlankRow(table, after);
 }
 
 function invertChange(change: RowChange): Mutation[] {

@@ -282,6 +282,17 @@ describe('rows of release 1.0.0', () => {
     });
   });
 
+  test('that it restored take the rounds after a deleted one into their repeat', () => {
+    const todo = buildTodo({ due_date: DATE, rrule: 'FREQ=WEEKLY' });
+    const copy = { ...todo, id: deriveId(accountB.userId, todo.id) };
+    const buildThirdRound = (first) =>
+      buildSuccessor(buildSuccessor(first, accountA.now), accountA.now);
+    const completion = { done: true, done_at: accountA.now };
+    accountA.addRows({ todos: [{ ...todo, ...completion }, buildThirdRound(todo)] });
+    accountB.addRows({ todos: [{ ...copy, ...completion }, buildThirdRound(copy)] });
+    expect(restoreInto(accountB, accountA).todos).toHaveLength(2);
+  });
+
   describe('that it imported', () => {
     beforeEach(() => {
       accountA.addRows({

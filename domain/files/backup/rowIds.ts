@@ -1,9 +1,9 @@
 import { deriveId, type Id } from '../../records/ids';
 import { getTableDefinition, listParentLinks } from '../../records/tables';
 import type { Row, RowsByTable, TableName, Todo } from '../../records/types';
-import { buildGeneratedHash, isEditedRound } from '../../sync/retractions';
-import { buildSuccessor } from '../../todos/actions';
+import { buildGeneratedHash, isEditedRound, isGeneratedRound } from '../../sync/retractions';
 import { findListByName } from '../../todos/namedLists';
+import { findLaterRound, getSuccessorId } from '../../todos/rounds';
 import type { AccountIndex } from '../AccountIndex';
 import { mapItems, runSubtask, type Task } from '../task';
 
@@ -63,10 +63,13 @@ function aliasLaterRounds(aliases: Map<Id, Id>, backup: AccountIndex): void {
   // Iterating over a map also visits the entries that are added meanwhile.
   for (const [savedId, id] of aliases) {
     const todo = backup.findRow('todos', savedId);
-    if (!todo?.done_at) continue;
-    const saved = buildSuccessor(todo, todo.done_at);
-    const stored = buildSuccessor({ ...todo, id }, todo.done_at);
-    if (saved && stored && !aliases.has(saved.id)) aliases.set(saved.id, stored.id);
+    const laterRound = todo && findLaterRound(todo, backup.todos);
+    let [savedRoundId, roundId] = [savedId, id];
+    while (laterRound && savedRoundId !== laterRound.id) {
+      savedRoundId = getSuccessorId({ id: savedRoundId });
+      roundId = getSuccessorId({ id: roundId });
+      if (!aliases.has(savedRoundId)) aliases.set(savedRoundId, roundId);
+    }
   }
 }
 
@@ -89,8 +92,7 @@ export function* matchRowIds(backup: IndexedRows, stored: IndexedRows): Task<IdM
 
 /** A generated round's hash covers its id and links, whose aliases are no edit of the user's. */
 function rehashRound(saved: Row, transferred: Row): Row {
-  const hasHash = 'generated_hash' in transferred && transferred.generated_hash !== null;
-  if (!hasHash || isEditedRound(saved)) return transferred;
+  if (!isGeneratedRound(transferred) || isEditedRound(saved)) return transferred;
   return { ...transferred, generated_hash: buildGeneratedHash(transferred) };
 }
 
