@@ -32,7 +32,7 @@ function getRoundIndex(round: Round): number {
   return round.round_index ?? 0;
 }
 
-export function compareRounds(left: Round, right: Round): number {
+function compareRounds(left: Round, right: Round): number {
   return getRoundIndex(left) - getRoundIndex(right);
 }
 
@@ -45,19 +45,28 @@ export function identifySuccessor(round: Round) {
   };
 }
 
-/** The `findLinkedRound` of an index of `todos`. */
-export function indexLinkedRounds<Item extends Round>(todos: readonly Item[]) {
+/** The rounds among `todos` that have a link: one group for each repeat, by `round_index`. */
+export function groupLinkedRounds<Item extends Round>(todos: readonly Item[]): Item[][] {
   const linkedRounds = todos.filter((todo) => todo.first_round_id).sort(compareRounds);
-  const roundsByFirstId = groupBy(linkedRounds, (round) => round.first_round_id);
+  return [...groupBy(linkedRounds, (round) => round.first_round_id).values()];
+}
+
+/** The `findLinkedRound` for results of `groupLinkedRounds`. A repeat can have several `groups`. */
+export function indexLinkedRounds<Item extends Round>(groups: readonly Item[][]) {
+  const groupsByFirstId = groupBy(groups, (rounds) => rounds[0]?.first_round_id);
   return (firstId: Id, roundIndex: number): Item | undefined => {
-    const rounds = roundsByFirstId.get(firstId);
-    return rounds?.[findPartitionPoint(rounds, (round) => getRoundIndex(round) <= roundIndex)];
+    const isNotLater = (round: Item) => getRoundIndex(round) <= roundIndex;
+    return groupsByFirstId
+      .get(firstId)
+      ?.flatMap((rounds) => rounds[findPartitionPoint(rounds, isNotLater)] ?? [])
+      .sort(compareRounds)[0];
   };
 }
 
 export function indexTodos<Item extends Round>(todos: readonly Item[]): TodoIndex<Item> {
   const todosById = new Map(todos.map((todo) => [todo.id, todo]));
-  return { findTodo: (id) => todosById.get(id), findLinkedRound: indexLinkedRounds(todos) };
+  const findLinkedRound = indexLinkedRounds(groupLinkedRounds(todos));
+  return { findTodo: (id) => todosById.get(id), findLinkedRound };
 }
 
 /** The ids of the `count` rounds after `round`, nearest first. Each is derived once, on demand. */

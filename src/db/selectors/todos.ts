@@ -8,7 +8,7 @@ import type { Id } from '@domain/records/ids';
 import { OPEN_TODOS_BUCKET } from '@domain/records/registry';
 import type { Todo, TodoListRow } from '@domain/records/types';
 import { isLastOpenRound } from '@domain/todos/actions';
-import { compareRounds, indexLinkedRounds, type TodoIndex } from '@domain/todos/rounds';
+import { groupLinkedRounds, indexLinkedRounds, type TodoIndex } from '@domain/todos/rounds';
 import { sortByCompletion, sortTodos } from '@domain/todos/sorting';
 import {
   EMPTY_FILTER,
@@ -53,22 +53,18 @@ const listGoalTodos = weakMapMemoize((todos: readonly Todo[], goalId: Id) =>
   sortTodos(filterTodos(todos, { ...EMPTY_FILTER, goalId }), 'date'),
 );
 
-const indexBucketRounds = weakMapMemoize((bucket: Bucket<'todos'>) =>
-  indexLinkedRounds(listBucketRows(bucket) as Todo[]),
+const groupBucketRounds = weakMapMemoize((bucket: Bucket<'todos'>) =>
+  groupLinkedRounds(listBucketRows(bucket) as Todo[]),
 );
 
-const listRoundFinders = weakMapMemoize((buckets: TableBuckets<'todos'>) =>
-  Object.values(buckets).map((bucket) => indexBucketRounds(bucket)),
+const indexTableRounds = weakMapMemoize((buckets: TableBuckets<'todos'>) =>
+  indexLinkedRounds(Object.values(buckets).flatMap((bucket) => groupBucketRounds(bucket))),
 );
 
-/** A bucket is indexed on first use, and again only after a write to it. */
+/** A bucket's rounds are grouped on first use, and again only after a write to it. */
 const getTodoIndex = weakMapMemoize((buckets: TableBuckets<'todos'>): TodoIndex => ({
   findTodo: (id) => findRow<'todos'>(buckets, id),
-  findLinkedRound: (firstId, roundIndex) =>
-    listRoundFinders(buckets)
-      .map((findRound) => findRound(firstId, roundIndex))
-      .filter((round) => round !== undefined)
-      .sort(compareRounds)[0],
+  findLinkedRound: (firstId, roundIndex) => indexTableRounds(buckets)(firstId, roundIndex),
 }));
 
 const listLastRounds = weakMapMemoize((todos: readonly Todo[], todoIndex: TodoIndex) =>
