@@ -4,6 +4,7 @@ import { addDays } from '@domain/dates/localDate';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 import { buildRow } from '@domain/records/validation';
 import { getContinuationId } from '@domain/routines/lineage';
+import { buildSuccessor, completeTodo, reopenTodo } from '@domain/todos/actions';
 
 import { diffBuckets } from './ChangeLog';
 import { MANIFEST_KEY } from './manifest';
@@ -364,6 +365,35 @@ describe('a warm start', () => {
     await opened.restart();
 
     expect(opened.listRows('events')).toHaveLength(2);
+  });
+
+  describe('with a done round that is not loaded', () => {
+    const done_at = '2020-05-08T12:00:00.000Z';
+    const round = buildTodo({ due_date: '2020-05-01', rrule: 'FREQ=WEEKLY' });
+    const successor = { ...buildSuccessor(round, done_at), done: true, done_at };
+
+    beforeEach(() => {
+      device.commit([putRow('todos', round), putRow('todos', successor)]);
+    });
+
+    test('does not double it by completing the round before it', async () => {
+      const opened = await openFirstScreen();
+
+      opened.commit(completeTodo(round, '2027-01-08T12:00:00.000Z', opened.todoIndex));
+      await opened.restart();
+
+      expect(opened.listRows('todos')).toMatchObject([{ done: true }, { done: true }]);
+    });
+
+    test('keeps it open if it was reopened since the last compaction', async () => {
+      await compactLog(device);
+      device.commit(reopenTodo(successor, device.todoIndex));
+      const opened = await openFirstScreen();
+
+      await opened.runtime.loadHistory();
+
+      expect(opened.listRows('todos')).toEqual(device.listRows('todos'));
+    });
   });
 });
 

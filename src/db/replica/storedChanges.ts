@@ -1,17 +1,32 @@
 import { dequal } from 'dequal/lite';
 
+import { OPEN_TODOS_BUCKET } from '@domain/records/registry';
 import { TABLE_NAMES } from '@domain/records/tables';
 import type { SyncOp } from '@domain/sync/protocol';
 
 import type { Records, TableBuckets } from '../buckets';
+import { RecordsTransaction } from '../RecordsTransaction';
 import { replayOps } from './localChanges';
 import { removeOps } from './opQueue';
 import { updateSync, type EditorDraft, type Replica, type SyncState } from './Replica';
 
 export type LoadedBuckets = { records: Records } & Pick<SyncState, 'removedRows'>;
 
+/** Completing a round can insert a successor that is already stored, as done, in an unloaded bucket. */
+function omitDoubledTodos(records: Records, loaded: Records): Records {
+  const openTodos = records.todos[OPEN_TODOS_BUCKET] ?? {};
+  const doubledIds = Object.values(loaded.todos)
+    .flatMap((bucket) => Object.keys(bucket))
+    .filter((id) => Object.hasOwn(openTodos, id));
+  const transaction = new RecordsTransaction(records);
+  for (const id of doubledIds) transaction.deleteRow('todos', id);
+  return transaction.getRecords();
+}
+
 /** Adds buckets that were loaded after the start. A row that was written meanwhile is newer. */
-export function addLoadedBuckets({ records, sync }: Replica, loaded: LoadedBuckets): Replica {
+export function addLoadedBuckets(current: Replica, loaded: LoadedBuckets): Replica {
+  const { sync } = current;
+  const records = omitDoubledTodos(current.records, loaded.records);
   const tables = TABLE_NAMES.map((table) => {
     const buckets: TableBuckets = records[table];
     const loadedBuckets = Object.entries<object>(loaded.records[table]).map(([key, bucket]) => [
