@@ -8,8 +8,14 @@ import { stampEdit } from './rowStamps';
 import { clearSkippedTicks, stampSkip } from './skippedTicks';
 import { getGroupStamp, getLaterStamp, isNewerWrite, raiseStamps } from './stamps';
 import { getWorkStamp, type LiveRecord, type MergeState } from './syncRecord';
-import { expandFieldGroups, getMergeKind, listWrittenFields, pickFields } from '../records/tables';
-import type { DiaryEntry, Row } from '../records/types';
+import {
+  expandFieldGroups,
+  getMergeKind,
+  listForeignKeys,
+  listWrittenFields,
+  pickFields,
+} from '../records/tables';
+import type { DiaryEntry, Row, TableName } from '../records/types';
 import { parseRow, type ParseResult } from '../records/validation';
 
 export const MAX_OTHER_VERSIONS = 50;
@@ -30,13 +36,23 @@ export function isMergedAgainstBase({ table, base = {} }: ValidUpsertOp, field: 
   return getMergeKind(table, field) !== undefined && Object.hasOwn(base, field);
 }
 
-function winsField(record: LiveRecord, op: ValidUpsertOp, field: string): boolean {
-  const { row, state } = record;
-  const group = expandFieldGroups(op.table, [field]).sort();
-  const pickGroup = (source: Fields) => pickFields(source, group);
+/**
+ * The value by which writes of `field` with one stamp are compared. A link outranks none, because a
+ * copy in which a delete cleared a link still has the stamp of the edit that set it.
+ */
+function getTiebreakValue(table: TableName, row: Fields, field: string): unknown {
+  const isLink = listForeignKeys(table).some(
+    (key) => key.field === field && key.onDelete === 'unlink',
+  );
+  return isLink ? (row[field] ?? '') : pickFields(row, expandFieldGroups(table, [field]).sort());
+}
+
+function winsField({ row, state }: LiveRecord, op: ValidUpsertOp, field: string): boolean {
+  const { table, payload } = op;
+  const storedValue = getTiebreakValue(table, { ...row, ...state.unlinked_ids }, field);
   return isNewerWrite(
-    { stamp: op.payload.updated_at, value: pickGroup(op.payload) },
-    { stamp: getGroupStamp(op.table, state, field), value: pickGroup(row) },
+    { stamp: payload.updated_at, value: getTiebreakValue(table, payload, field) },
+    { stamp: getGroupStamp(table, state, field), value: storedValue },
   );
 }
 

@@ -328,3 +328,21 @@ describe.each([
     expect(phone.listRows('routine_checks')).toHaveLength(2);
   });
 });
+
+test('a replayed link outlasts a resent copy in which a delete had cleared it', async () => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  await group.shareRows({ visions: [vision], goals: [goal], todos: [todo] });
+  await restoreBackupAfter(server.database, async () => {
+    editTodo(tablet, { goal_id: goal.id });
+    tablet.network = 'lossy';
+    await tablet.sync();
+    tablet.network = 'online';
+    group.commit(phone, deleteRow('goals', goal.id));
+    await group.sync(phone);
+  });
+  await group.sync(phone, tablet);
+  group.commit(phone, putRow('goals', goal));
+  await group.reconnect([0, 1]);
+  expect(getTodo().goal_id).toBe(goal.id);
+});
