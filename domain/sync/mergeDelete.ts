@@ -54,7 +54,8 @@ export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instan
 
 /**
  * The stamp of the latest work on `root` or under it. An insert counts as work on what it is
- * under, but not against a user's delete of the generated row itself.
+ * under, but not against a user's delete of the generated row itself. An implied check does count
+ * there, because it has the stamp of the step that completed it.
  */
 export function getSubtreeWorkStamp(
   workingSet: WorkingSet,
@@ -64,7 +65,7 @@ export function getSubtreeWorkStamp(
   if (!root.row) return root.state.cascaded_from ? getWorkStamp(root) : root.state.stamp;
 
   const subtree = workingSet.listSubtree(root);
-  const countsInserts = isRetraction || !root.state.is_generated;
+  const countsInserts = isRetraction || !root.state.is_generated || root.state.is_implied;
   return [...subtree.map(getWorkStamp), ...(countsInserts ? subtree.map(getUpdatedAt) : [])].reduce(
     getLaterStamp,
   );

@@ -299,3 +299,19 @@ test('saving a note keeps one that was pulled while the sheet was open', async (
   await group.reconnect([0, 1]);
   expectDay({ note: 'Hot day\nNew bottle' });
 });
+
+test.each([
+  ['before', [0, 1, 2]],
+  ['after', [0, 2, 1]],
+])('the check of a merged sum outlasts an older uncheck that arrives %s it', async (_, order) => {
+  group = await DeviceGroup.start(server.url, clock, 3);
+  const rows = { visions: [vision], goals: [goal], routines: [routine] };
+  await group.shareRows({ ...rows, routine_checks: [buildCheck(routine, DATE)] });
+  const [phone, tablet, laptop] = group.devices;
+  addSteps(phone, 5);
+  uncheckDay(tablet);
+  uncheckDay(laptop);
+  addSteps(laptop, 3);
+  await group.reconnect(order);
+  expectDay({ amount: 8, isChecked: true });
+});
