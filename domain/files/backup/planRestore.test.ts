@@ -83,6 +83,38 @@ describe('into the same account', () => {
     expect(omitStamps(account.rows)).toEqual(expected);
   });
 
+  describe('after a list was deleted', () => {
+    const list = buildTodoList();
+    const todo = buildTodo({ list_id: list.id });
+    let account, backup;
+
+    function planTodoItem(options) {
+      return account.planFile(backup, options).items.find(({ table }) => table === 'todos');
+    }
+
+    beforeEach(() => {
+      account = createAccount();
+      account.addRows({ todo_lists: [list], todos: [todo] });
+      backup = account.exportFile('backup');
+      account.commit([deleteRow('todo_lists', list.id)]);
+    });
+
+    test.each([false, true])(
+      'the lost link is no conflict when prefersFile is %s',
+      (prefersFile) => {
+        expect(planTodoItem({ prefersFile })).toMatchObject({
+          reason: 'It is linked to its goal or list again.',
+          isConflict: false,
+        });
+      },
+    );
+
+    test('a newer edit of an unlinked to-do is a conflict', () => {
+      account.commit([updateRow('todos', todo.id, { title: 'Renamed' })]);
+      expect(planTodoItem()).toMatchObject({ outcome: 'changed', isConflict: true });
+    });
+  });
+
   test('keeps an edit that is newer than the backup', () => {
     const account = createFullAccount();
     const backup = account.exportFile('backup');

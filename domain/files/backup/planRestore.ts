@@ -71,24 +71,29 @@ function planStoredRow(
   const { table } = label;
   const { account, addedRows, backup, userId, prefersFile } = context;
   const item = { ...label, reason: null, adaptations: [], mutations: [] };
-  if (listDifferences(table, stored, saved.row).length === 0) {
-    return { ...item, outcome: 'unchanged' };
-  }
+  const differingFields = listDifferences(table, stored, saved.row);
+  if (differingFields.length === 0) return { ...item, outcome: 'unchanged' };
 
-  const options = { isSameAccount: backup.userId === userId, prefersFile };
-  const storedSide = getSide(table, stored, account);
-  const { row, isConflict } = mergeRestoredRow(table, storedSide, saved, options);
-  const mergedFields = listDifferences(table, stored, row);
   // Deleting a goal or a list unlinks its to-dos and events, which is no edit of the user's.
-  const linkedFields = listParentLinks(table, row).map(({ field }) => field);
+  const linkedFields = listParentLinks(table, stored).map(({ field }) => field);
   const relinkedFields = listParentLinks(table, saved.row)
     .filter(({ field, parentId }) => addedRows.has(parentId) && !linkedFields.includes(field))
     .map(({ field }) => field);
+  const isEditedField = (field: string) => !relinkedFields.includes(field);
+
+  const options = { isSameAccount: backup.userId === userId, prefersFile };
+  const merge = mergeRestoredRow(table, getSide(table, stored, account), saved, options);
+  const mergedFields = listDifferences(table, stored, merge.row).filter(isEditedField);
+  const isConflict = merge.isConflict && differingFields.some(isEditedField);
 
   if (mergedFields.length + relinkedFields.length > 0) {
     // The commit keeps `updated_at`, so an edit that has not reached this device still wins.
     const savedValues = pickFields(saved.row, [...relinkedFields, 'updated_at']);
-    const restoredRow = { ...stored, ...pickFields(row, mergedFields), ...savedValues } as Row;
+    const restoredRow = {
+      ...stored,
+      ...pickFields(merge.row, mergedFields),
+      ...savedValues,
+    } as Row;
     const reason = describeChange(table, mergedFields, isConflict && prefersFile);
     const mutations = [putRow(table, restoredRow)];
     return { ...item, outcome: 'changed', reason, isConflict, mutations };
