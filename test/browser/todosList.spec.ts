@@ -42,6 +42,37 @@ test('the empty list points to import', async ({ page, openApp }) => {
   await expect(page).toHaveURL('/import');
 });
 
+test.describe('a to-do of an achieved goal that was begun again', () => {
+  const OPTION_NAMES = [/^Save Achieved 6 Jan · Run a marathon$/, /^Save Run a marathon$/];
+
+  async function expectGoalOptions(page) {
+    for (const name of OPTION_NAMES) await expect(page.getByRole('radio', { name })).toBeVisible();
+  }
+
+  test.beforeEach(async ({ account, openApp }) => {
+    const vision = buildVision();
+    const fields = { vision_id: vision.id, title: 'Save' };
+    const achievedGoal = buildGoal({ ...fields, status: 'achieved', completed_on: '2027-01-06' });
+    await account.client.pushRows({
+      visions: [vision],
+      goals: [achievedGoal, buildGoal(fields)],
+      todos: [buildTodo({ title: 'Transfer', due_date: TODAY, goal_id: achievedGoal.id })],
+    });
+    await openApp('/todos');
+  });
+
+  test('the filter distinguishes the two goals', async ({ page }) => {
+    await getButton(page, 'Filter: All goals').click();
+    await expectGoalOptions(page);
+  });
+
+  test('the editor distinguishes the two goals', async ({ page }) => {
+    await getRow(page, 'Transfer').click();
+    await getButton(page, 'Goal: Save').click();
+    await expectGoalOptions(page);
+  });
+});
+
 test.describe('a full list', () => {
   test.beforeEach(async ({ account, openApp }) => {
     const { id: goal_id } = await seedGoal(account);

@@ -9,8 +9,9 @@ import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
-import { formatShortDate } from '@/shared/format';
-import { GOAL_STATUS_LABELS, type CompletedGoal } from '@domain/goals/completedGoals';
+import type { CompletedGoal } from '@domain/goals/completedGoals';
+
+import { describeGoalDetail } from './describeGoal';
 
 type CompletedGoalRowProps = Partial<ComponentProps<typeof ListRow>> & {
   goal: CompletedGoal;
@@ -27,13 +28,11 @@ export function CompletedGoalRow({
   const today = useToday();
   const color = useGoalColor(goal.id);
   const visionTitle = useAppSelector((state) => selectGoalVision(state, goal.id)?.title);
-  const date = formatShortDate(goal.completed_on, isYearHidden ? undefined : today);
-  const outcome = `${GOAL_STATUS_LABELS[goal.status]} ${date}`;
 
   return (
     <ListRow
       title={title ?? goal.title}
-      meta={visionTitle ? `${outcome} · ${visionTitle}` : outcome}
+      meta={describeGoalDetail(goal, visionTitle, isYearHidden ? undefined : today)}
       picture={
         goal.status === 'achieved' ? (
           <IconCircle icon={Trophy} color={color} />

@@ -3,11 +3,14 @@ import Target from '@lucide/icons/icons/target';
 import { selectGoals } from '@/db/selectors/goals';
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
 import { SelectField } from '@/shared/components/fields/SelectField';
 import type { SelectOption } from '@/shared/components/fields/SelectOptionCell';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
 import { getVisionColor } from '@domain/visions/visionColor';
+
+import { describeGoalDetail } from './describeGoal';
 
 type GoalSelectFieldProps = {
   value: Id | null | undefined;
@@ -25,6 +28,7 @@ export function GoalSelectField({
   ...fieldProps
 }: GoalSelectFieldProps) {
   const { colors, visionColors } = useTheme();
+  const today = useToday();
   const noGoalOption = {
     value: null,
     label: 'No goal',
@@ -42,7 +46,7 @@ export function GoalSelectField({
       .map((goal) => ({
         value: goal.id,
         label: goal.title,
-        detail: vision.title,
+        detail: describeGoalDetail(goal, vision.title, today),
         icon: Target,
         color: visionColors[getVisionColor(vision)],
       })),

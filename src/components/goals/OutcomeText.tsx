@@ -1,12 +1,8 @@
 import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
-import { formatShortDate } from '@/shared/format';
-import {
-  countDaysEarly,
-  describeTiming,
-  GOAL_STATUS_LABELS,
-  type CompletedGoal,
-} from '@domain/goals/completedGoals';
+import { countDaysEarly, describeTiming, type CompletedGoal } from '@domain/goals/completedGoals';
+
+import { describeCompletion } from './describeGoal';
 
 type OutcomeTextProps = {
   goal: CompletedGoal;
@@ -19,8 +15,7 @@ export function OutcomeText({ goal, isYearHidden = false }: OutcomeTextProps) {
   const today = useToday();
   return (
     <Text variant="detail" tone="secondary">
-      {GOAL_STATUS_LABELS[goal.status]}{' '}
-      {formatShortDate(goal.completed_on, isYearHidden ? undefined : today)}
+      {describeCompletion(goal, isYearHidden ? undefined : today)}
       {goal.status === 'achieved' && countDaysEarly(goal) >= 0 && (
         <Text variant="detail" tone="success">
           {` · ${describeTiming(goal).replaceAll(' ', '\u00A0')}`}

@@ -3,7 +3,7 @@ import { formatAmount, formatDuration, formatShortDate, formatWeekdayDate } from
 import { toLocalDate } from '@domain/dates/instant';
 import type { LocalDate, WeekStart } from '@domain/dates/localDate';
 import { getMoodLabel } from '@domain/diary/moods';
-import { GOAL_STATUS_LABELS, isCompleted } from '@domain/goals/completedGoals';
+import { isCompleted } from '@domain/goals/completedGoals';
 import { describeTimeLeft } from '@domain/goals/deadline';
 import type { Todo } from '@domain/records/types';
 import { describeRuleFrequency } from '@domain/recurrence/describe';
@@ -11,6 +11,7 @@ import { describeFrequency } from '@domain/routines/frequency';
 import { formatCount } from '@domain/text/text';
 
 import { describeBreakDates } from '../breaks/describeBreak';
+import { describeCompletion } from '../goals/describeGoal';
 
 function describeTodo({ done_at, due_date, duration_min, lead_days }: Todo, today: LocalDate) {
   if (done_at) return `Done ${formatShortDate(toLocalDate(done_at), today)}`;
@@ -34,7 +35,7 @@ export function describeResult(
       return row.archived ? 'Archived' : 'On your plan';
     case 'goals':
       if (!isCompleted(row)) return describeTimeLeft(row.deadline, today);
-      return `${GOAL_STATUS_LABELS[row.status]} ${formatShortDate(row.completed_on, today)}`;
+      return describeCompletion(row, today);
     case 'routines':
       return `${describeFrequency(row, weekStart)} · from ${formatShortDate(row.start_date, today)}`;
     case 'events':

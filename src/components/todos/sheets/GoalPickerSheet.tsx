@@ -1,8 +1,10 @@
 import CircleDashed from '@lucide/icons/icons/circle-dashed';
 import Target from '@lucide/icons/icons/target';
 
+import { describeGoalDetail } from '@/components/goals/describeGoal';
 import { selectVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
 import { MenuSheet, type MenuItem } from '@/shared/components/sheet/MenuSheet';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Id } from '@domain/records/ids';
@@ -28,6 +30,7 @@ export function GoalPickerSheet({
   ...props
 }: GoalPickerSheetProps) {
   const { colors, visionColors } = useTheme();
+  const today = useToday();
   const visions = useAppSelector(selectVisions);
   const nullItem: MenuItem = {
     label: nullLabel,
@@ -40,7 +43,7 @@ export function GoalPickerSheet({
     const vision = visions.find(({ id }) => id === goal.vision_id);
     return {
       label: goal.title,
-      detail: vision?.title,
+      detail: describeGoalDetail(goal, vision?.title, today),
       icon: Target,
       iconColor: visionColors[getVisionColor(vision)],
       isSelected: value === goal.id,
