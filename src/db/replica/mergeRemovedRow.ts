@@ -14,8 +14,8 @@ function toCopy(table: TableName, row: Row, stamps = inferStamps(table, row)): R
 }
 
 /**
- * `entry` merged into the device's `current` copy of the row. Undefined if the server lacks none of
- * the entry's values and stamps.
+ * The removed row merged into the device's `current` copy, or `current` itself if the merged row is
+ * invalid. Undefined if the removed row adds no value or stamp, so that nothing needs to be sent.
  */
 export function mergeRemovedRow(
   { table, row, stamps }: RemovedRow,

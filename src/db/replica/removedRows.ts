@@ -137,7 +137,8 @@ export function mayUndoRemoval(replica: Replica, changes: readonly Change[]): bo
 
 /**
  * Queues the copies whose delete has lost, and merges them into the device's rows, so that they
- * outlast another delete or a restore before the next pull. `replica` must be up to date with the server.
+ * outlast another delete or a restore before the next pull. `replica` must be up to date with the
+ * server.
  */
 export function recoverRemovedRows(replica: Replica, opIdPrefix: string): Replica {
   const { records, sync } = replica;
