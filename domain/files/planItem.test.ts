@@ -108,6 +108,19 @@ describe('the same file again', () => {
 });
 
 describe('a newer file', () => {
+  test.each([
+    [false, 'It keeps the set of dates that it has here.'],
+    [true, 'The file has a different set of dates.'],
+  ])(
+    'names a cancelled date of an unrecorded import if prefersFile is %s',
+    (prefersFile, reason) => {
+      account.importFile(buildFile(WEEKLY, MOVE));
+      account.commit(account.rows.import_sources.map(({ id }) => deleteRow('import_sources', id)));
+      const file = buildFile([...WEEKLY, 'EXDATE:20270315T100000']);
+      expect(account.planFile(file, { prefersFile }).items).toMatchObject([{ reason }]);
+    },
+  );
+
   test('changes its own field and leaves the user’s', () => {
     account.importFile(buildFile(SINGLE));
     editOnlyRow('events', { title: 'Raku' });

@@ -93,6 +93,12 @@ function describeErrors(errors: FieldErrors): string {
     : `It can’t be saved. ${Object.values(errors).join(' ')}`;
 }
 
+/** The fields of `values`. Cancelling or restoring `current` counts as removing or adding a row. */
+function listDescribedFields(current: Fields, values: Fields): string[] {
+  const changesRowSet = 'cancelled' in values && values.cancelled !== current.cancelled;
+  return changesRowSet ? [...Object.keys(values), ROW_SET_FIELD] : Object.keys(values);
+}
+
 function mergeStoredRow(
   { table, incoming }: ParsedRow,
   current: Row,
@@ -100,15 +106,16 @@ function mergeStoredRow(
   { now, prefersFile }: PlanContext,
 ): RowMerge {
   const { patch, conflicts } = mergeRow(table, { ...baseVersion, current, incoming });
-  const conflictFields = Object.keys(conflicts);
+  const conflictFields = listDescribedFields(current, conflicts);
   const changes = { ...patch, ...(prefersFile && conflicts) };
   if (Object.keys(changes).length === 0) return { conflictFields };
 
   const merged = parseRow(table, { ...current, ...changes, updated_at: now });
   if (!merged.ok) return { errors: merged.errors };
-  const changedFields = listChangedFields(table, current, merged.value);
+  const values = pickFields(merged.value, listChangedFields(table, current, merged.value));
+  const changedFields = listDescribedFields(current, values);
   if (changedFields.length === 0) return { conflictFields };
-  const mutations = [updateRow(table, current.id, pickFields(merged.value, changedFields))];
+  const mutations = [updateRow(table, current.id, values)];
   return { mutations, changedFields, conflictFields };
 }
 
