@@ -1,4 +1,4 @@
-import { putRow } from '@domain/records/mutations';
+import { putRow, updateRow } from '@domain/records/mutations';
 
 import { selectCurrentTarget, selectGoalOccurrences } from './events';
 import { buildEvent, buildGoal, buildVision } from '../../../test/support/rows';
@@ -43,6 +43,16 @@ describe('selectCurrentTarget', () => {
       expect(selectCurrentTarget(calendar.store.getState(), target).draft.date).toBe('2027-02-12');
     },
   );
+
+  test('stays on a changed occurrence of a former series that repeats again', () => {
+    const calendar = SeriesCalendar.create();
+    const { id } = calendar.rows[0];
+    calendar.edit('02-15', 'this', { title: 'Concert' });
+    const undoMutations = calendar.commit([updateRow('events', id, { rrule: null })]);
+    const target = calendar.getTarget('02-15');
+    calendar.commit(undoMutations);
+    expect(selectCurrentTarget(calendar.store.getState(), target).draft.title).toBe('Concert');
+  });
 
   test('is undefined once the series is deleted', () => {
     const calendar = SeriesCalendar.create();

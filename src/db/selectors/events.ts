@@ -19,6 +19,7 @@ import {
   listRepresentativeOccurrences,
   type Occurrence,
 } from '@domain/events/occurrences';
+import { isOverride } from '@domain/events/overrides';
 import type { Series } from '@domain/events/series';
 import { findEventTarget, getOccurrenceRowId, type EventTarget } from '@domain/events/target';
 import { buildEventTemplates, type EventTemplates } from '@domain/events/templates';
@@ -144,7 +145,10 @@ export function selectCurrentTarget(
   formerTarget?: EventTarget,
 ): EventTarget | undefined {
   const series = selectCurrentSeries(state, target);
-  if (!series) return selectEventTarget(state, target.draft.id, target.draft.date);
+  // An override that showed as a single event keeps its id when its series repeats again.
+  if (!series || isOverride(target.draft)) {
+    return selectEventTarget(state, target.draft.id, target.draft.date);
+  }
   const current = trackTarget(series, target, formerTarget);
   return selectEventTarget(state, getOccurrenceRowId(current), current.draft.date);
 }
