@@ -2,7 +2,7 @@ import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { countDaysEarly, describeTiming, type CompletedGoal } from '@domain/goals/completedGoals';
 
-import { describeCompletion } from './describeGoal';
+import { describeGoalCompletion } from './describeGoal';
 
 type OutcomeTextProps = {
   goal: CompletedGoal;
@@ -15,7 +15,7 @@ export function OutcomeText({ goal, isYearHidden = false }: OutcomeTextProps) {
   const today = useToday();
   return (
     <Text variant="detail" tone="secondary">
-      {describeCompletion(goal, isYearHidden ? undefined : today)}
+      {describeGoalCompletion(goal, isYearHidden ? undefined : today)}
       {goal.status === 'achieved' && countDaysEarly(goal) >= 0 && (
         <Text variant="detail" tone="success">
           {` · ${describeTiming(goal).replaceAll(' ', '\u00A0')}`}

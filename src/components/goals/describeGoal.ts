@@ -4,7 +4,7 @@ import { GOAL_STATUS_LABELS, isCompleted, type CompletedGoal } from '@domain/goa
 import type { Goal } from '@domain/records/types';
 
 /** "Achieved 5 Mar". With `today`, a date in another year includes its year. */
-export function describeCompletion(goal: CompletedGoal, today?: LocalDate): string {
+export function describeGoalCompletion(goal: CompletedGoal, today?: LocalDate): string {
   return `${GOAL_STATUS_LABELS[goal.status]} ${formatShortDate(goal.completed_on, today)}`;
 }
 
@@ -14,6 +14,6 @@ export function describeGoalDetail(
   visionTitle: string | undefined,
   today?: LocalDate,
 ): string {
-  const completion = isCompleted(goal) && describeCompletion(goal, today);
+  const completion = isCompleted(goal) && describeGoalCompletion(goal, today);
   return [completion, visionTitle].filter(Boolean).join(' · ');
 }

@@ -11,7 +11,7 @@ import { describeFrequency } from '@domain/routines/frequency';
 import { formatCount } from '@domain/text/text';
 
 import { describeBreakDates } from '../breaks/describeBreak';
-import { describeCompletion } from '../goals/describeGoal';
+import { describeGoalCompletion } from '../goals/describeGoal';
 
 function describeTodo({ done_at, due_date, duration_min, lead_days }: Todo, today: LocalDate) {
   if (done_at) return `Done ${formatShortDate(toLocalDate(done_at), today)}`;
@@ -35,7 +35,7 @@ export function describeResult(
       return row.archived ? 'Archived' : 'On your plan';
     case 'goals':
       if (!isCompleted(row)) return describeTimeLeft(row.deadline, today);
-      return describeCompletion(row, today);
+      return describeGoalCompletion(row, today);
     case 'routines':
       return `${describeFrequency(row, weekStart)} · from ${formatShortDate(row.start_date, today)}`;
     case 'events':
