@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { putRow } from '@domain/records/mutations';
 
 import { TEST_PASSWORD } from '../support/ApiClient';
+import { ImportAccount } from '../support/ImportAccount';
 import { TestDevice } from '../support/TestDevice';
 
 const START_MS = Date.parse('2027-01-09T12:00:00Z');
@@ -47,6 +48,25 @@ export class DeviceGroup {
       this.clock.nowMs += 1000;
       expect(await device.sync()).toBe(true);
     }
+  }
+
+  /** Syncs `device` up to the first call of the API's `method`. */
+  async disconnectAfter(device, method) {
+    const sendRequest = device.api[method];
+    jest.spyOn(device.api, method).mockImplementationOnce((...parameters) => {
+      device.network = 'offline';
+      return sendRequest(...parameters);
+    });
+    await device.sync();
+    device.network = 'online';
+  }
+
+  /** Imports and undoes in the store of `device`, at the current time. */
+  createImporter(device) {
+    const importer = new ImportAccount({ userId: device.getUserId() });
+    importer.store = device.runtime.store;
+    importer.now = this.getNow();
+    return importer;
   }
 
   /** Puts `rowsByTable` on every device. */

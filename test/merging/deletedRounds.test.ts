@@ -38,8 +38,7 @@ beforeEach(async () => {
 test('the Undo of a restore removes the open round after a deleted one', async () => {
   const source = new ImportAccount().addRows({ todos: [todo] });
   source.commit(completeTodo(todo, source.now, source.todoIndex));
-  const importer = new ImportAccount({ userId: phone.getUserId() });
-  importer.store = phone.runtime.store;
+  const importer = group.createImporter(phone);
   const { importId } = importer.importFile(source.exportFile('backup'));
   deleteRound(phone);
   importer.undoImport(importId);

@@ -25,13 +25,6 @@ function buildFile(...lines) {
   return buildCalendarText(buildVevent('SUMMARY:Pottery', 'DTSTART;VALUE=DATE:20270301', ...lines));
 }
 
-function getImporter(device) {
-  const importer = new ImportAccount({ userId: device.getUserId() });
-  importer.store = device.runtime.store;
-  importer.now = group.getNow();
-  return importer;
-}
-
 beforeAll(async () => {
   server = await startTestServer({ clock: clock.getEpochMs });
 });
@@ -45,10 +38,10 @@ afterEach(() => expect(group.listRejectedOps()).toEqual([]));
 
 describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (order) => {
   test('an offline import overwrites no edit of the same file’s event', async () => {
-    const { events } = getImporter(deviceA).importFile(buildFile());
+    const { events } = group.createImporter(deviceA).importFile(buildFile());
     group.commit(deviceA, updateRow('events', events[0].id, { title: 'Raku' }));
     clock.nowMs += 1000;
-    getImporter(deviceB).importFile(buildFile());
+    group.createImporter(deviceB).importFile(buildFile());
     await group.reconnect(order);
 
     expect(deviceB.listRows('events')).toMatchObject([{ title: 'Raku' }]);
@@ -60,9 +53,9 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
       group.commit(deviceB, putRow('diary_entries', entry));
       clock.nowMs += 1000;
       const file = buildDaylioText([{ note: 'Tea', mood: 'good' }]);
-      const { importId } = getImporter(deviceA).importFile(file);
+      const { importId } = group.createImporter(deviceA).importFile(file);
       if (isSynced) await group.reconnect(order);
-      getImporter(deviceA).undoImport(importId);
+      group.createImporter(deviceA).undoImport(importId);
       await group.reconnect(order);
       return deviceA.listRows('diary_entries');
     }
@@ -86,9 +79,9 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     async function undoBeside(mutations, file) {
       group.commit(deviceB, mutations);
       clock.nowMs += 1000;
-      const { importId } = getImporter(deviceA).importFile(file);
+      const { importId } = group.createImporter(deviceA).importFile(file);
       if (isSent) await group.sync(deviceA);
-      getImporter(deviceA).undoImport(importId);
+      group.createImporter(deviceA).undoImport(importId);
       await group.reconnect(order);
     }
 
@@ -109,7 +102,9 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
 
     test('check, which another device made', async () => {
       const buildHabitFile = (...entries) => buildLoopZip([{ name: 'Vocab', entries }]);
-      const { routines } = getImporter(deviceA).importFile(buildHabitFile('2027-01-05,2,'));
+      const { routines } = group
+        .createImporter(deviceA)
+        .importFile(buildHabitFile('2027-01-05,2,'));
       await group.reconnect(order);
       const check = putRow('routine_checks', buildCheck(routines[0], '2027-01-06'));
       await undoBeside(check, buildHabitFile('2027-01-06,2,', '2027-01-05,2,'));
@@ -130,11 +125,11 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
         .sort();
 
     beforeEach(async () => {
-      const { importId, routines } = getImporter(deviceA).importFile(FILE);
+      const { importId, routines } = group.createImporter(deviceA).importFile(FILE);
       await group.reconnect(order);
       const routine = routines.find(({ title }) => title === 'Vocab');
       group.commit(deviceB, putRow('routine_checks', buildCheck(routine, '2027-01-06')));
-      getImporter(deviceA).undoImport(importId);
+      group.createImporter(deviceA).undoImport(importId);
       await group.reconnect(order);
     });
 
@@ -149,7 +144,7 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     });
 
     test('lets the next import add only the other routine', async () => {
-      const { items } = getImporter(deviceA).importFile(FILE);
+      const { items } = group.createImporter(deviceA).importFile(FILE);
       await group.reconnect(order);
 
       expect(items).toMatchObject([{ outcome: 'unchanged' }, { outcome: 'added' }]);
@@ -159,11 +154,11 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
 
   test('Undo keeps the excluded dates of a series that an offline device has edited', async () => {
     const file = buildFile('RRULE:FREQ=WEEKLY', 'EXDATE;VALUE=DATE:20270308');
-    const { importId, events } = getImporter(deviceA).importFile(file);
+    const { importId, events } = group.createImporter(deviceA).importFile(file);
     await group.reconnect(order);
     const series = events.find(({ rrule }) => rrule !== null);
     group.commit(deviceB, updateRow('events', series.id, { note: 'Apron' }));
-    getImporter(deviceA).undoImport(importId);
+    group.createImporter(deviceA).undoImport(importId);
     await group.reconnect(order);
 
     expect(deviceA.listRows('events').filter(({ cancelled }) => cancelled)).toHaveLength(1);
@@ -171,13 +166,13 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
 
   test('an import that follows an Undo regains no check that its file lacks', async () => {
     const buildHabitFile = (...entries) => buildLoopZip([{ name: 'Vocab', entries }]);
-    const { importId } = getImporter(deviceA).importFile(
-      buildHabitFile('2027-01-05,2,', '2027-01-04,2,'),
-    );
+    const { importId } = group
+      .createImporter(deviceA)
+      .importFile(buildHabitFile('2027-01-05,2,', '2027-01-04,2,'));
     await group.reconnect(order);
-    getImporter(deviceA).undoImport(importId);
+    group.createImporter(deviceA).undoImport(importId);
     await group.reconnect(order);
-    getImporter(deviceA).importFile(buildHabitFile('2027-01-04,2,'));
+    group.createImporter(deviceA).importFile(buildHabitFile('2027-01-04,2,'));
     await group.reconnect(order);
 
     expect(deviceA.listRows('routine_checks')).toMatchObject([{ date: '2027-01-04' }]);
@@ -187,18 +182,21 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
     const file = buildLoopZip(
       ['Vocab', 'Gym'].map((name) => ({ name, entries: ['2027-01-05,2,'] })),
     );
-    const { importId, routines } = getImporter(deviceA).importFile(file);
+    const { importId, routines } = group.createImporter(deviceA).importFile(file);
     await group.reconnect(order);
     group.commit(deviceB, putRow('routine_checks', buildCheck(routines[0], '2027-01-06')));
-    getImporter(deviceA).undoImport(importId);
+    group.createImporter(deviceA).undoImport(importId);
     await group.reconnect(order);
-    getImporter(deviceA).importFile(file);
+    group.createImporter(deviceA).importFile(file);
 
     expect(deviceA.listRows('goals')).toHaveLength(1);
   });
 
   describe.each([
-    ['an older export', (file) => getImporter(deviceA).importFile(file, { prefersFile: true })],
+    [
+      'an older export',
+      (file) => group.createImporter(deviceA).importFile(file, { prefersFile: true }),
+    ],
     [
       'a user',
       () => group.commit(deviceA, reopenTodo(findTodo(FIRST_ROUND.id), deviceA.todoIndex)),
@@ -210,7 +208,7 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
       const source = new ImportAccount().addRows({ todos: [FIRST_ROUND] });
       olderFile = source.exportFile('to-dos');
       source.commit(completeTodo(FIRST_ROUND, source.now, indexTodos([])));
-      const { todos } = getImporter(deviceA).importFile(source.exportFile('to-dos'));
+      const { todos } = group.createImporter(deviceA).importFile(source.exportFile('to-dos'));
       successor = todos.find(({ done }) => !done);
       await group.reconnect(order);
     });
@@ -245,24 +243,24 @@ describe.each([[[0, 1]], [[1, 0]]])('when devices reconnect in the order %j', (o
   });
 
   test('two Undos keep an offline edit that is newer than the second import’s change', async () => {
-    const firstImport = getImporter(deviceA).importFile(buildFile());
+    const firstImport = group.createImporter(deviceA).importFile(buildFile());
     await group.reconnect(order);
-    const secondImport = getImporter(deviceA).importFile(buildFile('LOCATION:Hall'));
+    const secondImport = group.createImporter(deviceA).importFile(buildFile('LOCATION:Hall'));
     group.commit(deviceB, updateRow('events', firstImport.events[0].id, { note: 'Apron' }));
     clock.nowMs += 1000;
     for (const { importId } of [secondImport, firstImport])
-      getImporter(deviceA).undoImport(importId);
+      group.createImporter(deviceA).undoImport(importId);
     await group.reconnect(order);
 
     expect(deviceA.listRows('events')).toMatchObject([{ note: 'Apron' }]);
   });
 
   test('Undo keeps an event that an offline device has edited', async () => {
-    const { importId, events } = getImporter(deviceA).importFile(buildFile());
+    const { importId, events } = group.createImporter(deviceA).importFile(buildFile());
     await group.reconnect(order);
     group.commit(deviceB, updateRow('events', events[0].id, { note: 'Apron' }));
     clock.nowMs += 1000;
-    getImporter(deviceA).undoImport(importId);
+    group.createImporter(deviceA).undoImport(importId);
     await group.reconnect(order);
 
     expect(deviceA.listRows('events')).toMatchObject([{ note: 'Apron' }]);
@@ -273,7 +271,7 @@ describe('an older backup that is restored after a newer one', () => {
   let olderBackup, newerImportId;
 
   async function restoreBackup(backup) {
-    const { importId } = getImporter(deviceA).importFile(backup);
+    const { importId } = group.createImporter(deviceA).importFile(backup);
     await group.reconnect([0, 1]);
     return importId;
   }
@@ -294,7 +292,7 @@ describe('an older backup that is restored after a newer one', () => {
     let olderImportId;
 
     beforeEach(async () => {
-      getImporter(deviceA).undoImport(newerImportId);
+      group.createImporter(deviceA).undoImport(newerImportId);
       await (isPulled ? group.reconnect([0, 1]) : group.sync(deviceA));
       olderImportId = await restoreBackup(olderBackup);
     });
@@ -308,7 +306,7 @@ describe('an older backup that is restored after a newer one', () => {
     });
 
     test('is undone whole', async () => {
-      getImporter(deviceA).undoImport(olderImportId);
+      group.createImporter(deviceA).undoImport(olderImportId);
       await group.reconnect([0, 1]);
       expect(deviceB.listRows('routines')).toEqual([]);
     });
@@ -324,25 +322,25 @@ describe('an older backup that is restored after a newer one', () => {
 });
 
 test('another device merges a newer file after a restart', async () => {
-  const { events } = getImporter(deviceA).importFile(buildFile());
+  const { events } = group.createImporter(deviceA).importFile(buildFile());
   group.commit(deviceA, updateRow('events', events[0].id, { title: 'Raku' }));
   await group.reconnect([0, 1]);
   await deviceB.restart();
 
-  expect(getImporter(deviceB).importFile(buildFile('LOCATION:Hall')).events).toMatchObject([
-    { title: 'Raku', location: 'Hall' },
-  ]);
+  expect(group.createImporter(deviceB).importFile(buildFile('LOCATION:Hall')).events).toMatchObject(
+    [{ title: 'Raku', location: 'Hall' }],
+  );
 });
 
 test('another device undoes a cancellation, a change and then the first import', async () => {
   const importIds = [buildFile(), buildFile('LOCATION:Hall'), buildFile('STATUS:CANCELLED')].map(
-    (file) => getImporter(deviceA).importFile(file).importId,
+    (file) => group.createImporter(deviceA).importFile(file).importId,
   );
   await group.reconnect([0, 1]);
 
   const locations = [];
   for (const importId of importIds.reverse()) {
-    getImporter(deviceB).undoImport(importId);
+    group.createImporter(deviceB).undoImport(importId);
     await group.reconnect([1, 0]);
     locations.push(deviceA.listRows('events').map(({ location }) => location));
   }
@@ -353,7 +351,9 @@ test('a restore into another account on the same server leaves the first account
   await group.shareRows(buildLinkedRows(deviceA.getUserId()));
   const otherGroup = await DeviceGroup.start(server.url, clock, 2);
   const [otherDevice] = otherGroup.devices;
-  const { goals } = getImporter(otherDevice).importFile(getImporter(deviceA).exportFile('backup'));
+  const { goals } = group
+    .createImporter(otherDevice)
+    .importFile(group.createImporter(deviceA).exportFile('backup'));
   otherGroup.commit(otherDevice, updateRow('goals', goals[0].id, { title: 'Swim a mile' }));
   await otherGroup.reconnect([0, 1]);
   await group.reconnect([0, 1]);

@@ -118,13 +118,7 @@ test('a recovered link survives a second lost delete that precedes the next pull
   group.commit(tablet, deleteRow('goals', goal.id));
   group.commit(laptop, updateRow('goals', goal.id, { title: 'Swim a mile' }));
   await group.sync(phone, tablet, laptop);
-  const { pushOps } = phone.api;
-  jest.spyOn(phone.api, 'pushOps').mockImplementationOnce((token, request) => {
-    phone.network = 'offline';
-    return pushOps(token, request);
-  });
-  await phone.sync();
-  phone.network = 'online';
+  await group.disconnectAfter(phone, 'pushOps');
   group.commit(laptop, deleteRow('goals', goal.id));
   await group.sync(laptop);
   group.commit(phone, updateRow('goals', goal.id, { title: 'Swim two miles' }));

@@ -34,17 +34,6 @@ async function syncEdit(device, patch) {
   await group.sync(device);
 }
 
-/** Syncs up to the first call of the API's `method`. */
-async function disconnectAfter(device, method) {
-  const sendRequest = device.api[method];
-  jest.spyOn(device.api, method).mockImplementationOnce((...parameters) => {
-    device.network = 'offline';
-    return sendRequest(...parameters);
-  });
-  await device.sync();
-  device.network = 'online';
-}
-
 test('after a restore, a device that only pulled the removal of a line repeats it', async () => {
   await group.shareRows({ todos: [{ ...todo, note: 'Draft' }] });
   await restoreBackupAfter(server.database, async () => {
@@ -62,7 +51,7 @@ test('after a restore, a row is resent although an older copy of it is queued', 
   await restoreBackupAfter(server.database, async () => {
     group.commit(phone, group.commit(phone, deleteRow('todos', todo.id)));
     editTodo(phone, { note: 'Wool' });
-    await disconnectAfter(phone, 'pullChanges');
+    await group.disconnectAfter(phone, 'pullChanges');
   });
   expect(phone.listUnsentOps()).toMatchObject([{ intent: 'recover' }]);
   await group.sync(phone);
@@ -119,7 +108,7 @@ describe.each([
   const shareTodo = () => group.shareRows({ todos: [todo] });
   const noteAndTick = () => syncEdit(phone, { note: 'Wool', done: true, done_at: group.getNow() });
   const setPriority = () => editTodo(tablet, { priority: 'high' });
-  const pushPriority = () => disconnectAfter(tablet, 'pushOps');
+  const pushPriority = () => group.disconnectAfter(tablet, 'pushOps');
 
   test.each([
     ['is newer', [shareTodo], [noteAndTick, setPriority]],

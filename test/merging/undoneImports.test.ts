@@ -15,10 +15,7 @@ let server, group, phone, tablet;
 /** Imports and undoes on `device`, a second after the last step. */
 function getImporter(device = phone) {
   clock.nowMs += 1000;
-  const importer = new ImportAccount({ userId: device.getUserId() });
-  importer.store = device.runtime.store;
-  importer.now = group.getNow();
-  return importer;
+  return group.createImporter(device);
 }
 
 const findByTitle = (table, title) => tablet.listRows(table).find((row) => row.title === title);
