@@ -182,6 +182,24 @@ test('pasted lines are offered as one to-do each', async ({ page, openApp }) => 
   await expectList(page, ['Today', 'Milk', 'Eggs', 'Bread']);
 });
 
+for (const [screen, path] of [
+  ['the list', '/todos'],
+  ['Today', '/'],
+]) {
+  test(`pasted lines can be undone on ${screen}`, async ({ page, account, openApp }) => {
+    await openApp(path);
+    if (path === '/') await getButton(page, 'Add to-do').click();
+    await addTodo(page, 'Call Sam');
+    await getQuickAdd(page).fill('Milk\nEggs tomorrow');
+    await getButton(page, 'Add 2 to-dos').click();
+    await expect(page.getByText('2 to-dos added')).toBeVisible();
+    await getButton(page, 'Undo').click();
+
+    await expect(page.getByText('2 to-dos added')).toBeHidden();
+    await expectServerTodos(account, [{ title: 'Call Sam' }]);
+  });
+}
+
 test('an overlong title is never cut silently', async ({ page, account, openApp }) => {
   const text = 'Ask the landlord about the boiler. '.repeat(3).trim();
   await openApp('/todos');

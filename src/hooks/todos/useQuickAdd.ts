@@ -28,6 +28,9 @@ import { useScheduleContext } from '../useScheduleContext';
 
 export type QuickAddState = ReturnType<typeof useQuickAdd>;
 
+/** `undo` is null for a single to-do, which its own row deletes as quickly. */
+export type TodoAddition = { todos: Todo[]; undo: (() => void) | null };
+
 /**
  * A chip's choice overrides `defaults` for every later entry, until the user changes `defaults`.
  * Midnight discards only a chosen date that has passed.
@@ -57,7 +60,7 @@ function useQuickAddOptions(defaults: TodoDefaults) {
   };
 }
 
-export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => void) {
+export function useQuickAdd(defaults: TodoDefaults, onAdd: (addition: TodoAddition) => void) {
   const store = useAppStore();
   const commit = useCommit();
   const scheduleContext = useScheduleContext();
@@ -93,10 +96,11 @@ export function useQuickAdd(defaults: TodoDefaults, onAdd: (todos: Todo[]) => vo
     const userId = selectUserId(store.getState());
     const result = addTodos(draftsToSave, { lists, userId, now: getNow(), createId });
     if (!result.ok) return setError(Object.values(result.errors).join(' '));
-    commit(result.value.mutations);
+    const { mutations, todos } = result.value;
+    const inverseMutations = commit(mutations);
     changeText('');
     isTextSavedRef.current = true;
-    onAdd(result.value.todos);
+    onAdd({ todos, undo: todos.length > 1 ? () => commit(inverseMutations) : null });
   }
 
   return {

@@ -33,13 +33,16 @@ export function TodoListFooter({ list, selection, inputRef, onReveal }: TodoList
     onReveal(todo);
   }
 
-  const quickAdd = useQuickAdd(defaults, (todos) => {
+  const quickAdd = useQuickAdd(defaults, ({ todos, undo }) => {
+    const message = describeAddition(todos, today);
     const unlistedTodo = todos.find((todo) => !list.matchesList(todo));
     const lastTodo = todos.at(-1);
     if (lastTodo) onReveal(lastTodo);
-    if (!unlistedTodo) return;
-    const action = { label: 'Show', onPress: () => showTodo(unlistedTodo) };
-    showToast({ message: describeAddition(todos, today), action });
+    if (undo) {
+      showToast({ message, action: { label: 'Undo', onPress: undo } });
+    } else if (unlistedTodo) {
+      showToast({ message, action: { label: 'Show', onPress: () => showTodo(unlistedTodo) } });
+    }
   });
 
   // Deferred, because changing the guard re-renders the navigator.
