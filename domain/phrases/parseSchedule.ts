@@ -21,6 +21,13 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
+/**
+ * The letter in "page A" or "Part A", which lowercase would turn into an article. In title case, as
+ * in "Pick A Monday", only the noun before it shows that it is a label.
+ */
+const LETTER_LABEL =
+  /(?<=(?:\s[a-z]+|\b(?:Appendix|Block|Group|Hall|Option|Page|Paper|Part|Room|Section|Vitamin))\s)A(?=\s)/g;
+
 /** A period that is the object of the title's verb: "Plan next week on Friday". */
 const PLANNED_PERIOD =
   /^(?:plan (?:next (?:week|month|year)|tomorrow)|(?:plan|review) (?:the|my|this) (?:day|week|month|year))(?![\w']| after (?:tomorrow|next))/;
@@ -40,6 +47,7 @@ const TOKENIZERS = [
 function normalizeText(text: string): string {
   const maskText = (match: string) => EXCLUDED_MASK.repeat(match.length);
   return toHalfWidth(text)
+    .replace(LETTER_LABEL, maskText)
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replaceAll('’', "'")
     .replace(LITERAL_TEXT, maskText)
