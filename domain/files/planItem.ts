@@ -20,7 +20,7 @@ import { parseRow, type FieldErrors } from '../records/validation';
 import type { Fields } from '../sync/mergeValues';
 import { MAX_TEXT_LENGTH } from '../text/text';
 
-export type ItemLabel = Pick<PlanItem, 'table' | 'title' | 'date' | 'schedule'>;
+export type ItemLabel = Pick<PlanItem, 'table' | 'title' | 'date' | 'schedule' | 'isDone'>;
 
 type RowIndex<Table extends TableName> = ReadonlyMap<Id, Row<Table>>;
 

@@ -161,9 +161,9 @@ function buildCarriedValues(todo: SourceTodo, target: TodoTarget, { account }: P
 }
 
 function buildLabel({ initialFields, fields }: SourceTodo, title: string): ItemLabel {
-  const { due_date = null, due_time = null, rrule = null } = { ...initialFields, ...fields };
+  const { due_date = null, due_time = null, rrule = null, done } = { ...initialFields, ...fields };
   const schedule = { startTime: due_time, endTime: null, rrule };
-  return { table: 'todos', title, date: due_date, schedule };
+  return { table: 'todos', title, date: due_date, schedule, isDone: done };
 }
 
 function skipBlankTodo(todo: SourceTodo): PlanItem {

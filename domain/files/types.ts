@@ -66,6 +66,8 @@ export type PlanItem = {
   title: string;
   date: LocalDate | null;
   schedule?: { startTime: LocalTime | null; endTime: LocalTime | null; rrule: string | null };
+  /** Whether the file says that the to-do is done. */
+  isDone?: boolean;
   /** What the preview shows in place of `date` and `schedule`, in the user's words. */
   facts?: readonly string[];
   outcome: ImportOutcome;

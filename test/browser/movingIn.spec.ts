@@ -121,3 +121,12 @@ test('a habit that an offline device checked outlasts an Undo with its history',
   await context.setOffline(false);
   await expectRowCounts(account, { routines: 1, routine_checks: 3, routine_days: 1, breaks: 1 });
 });
+
+test('the preview says which to-dos are already done', async ({ page, openApp }) => {
+  const lines = ['Title,Due date,Done', 'Weed,2027-01-05,yes', 'Paint,2027-01-06,no'];
+  await openApp('/import');
+  await chooseFile(page, 'garden.csv', lines.join('\n'));
+
+  await expect(page.getByText('To-do · Done · 5 Jan', { exact: true })).toBeVisible();
+  await expect(page.getByText('To-do · 6 Jan', { exact: true })).toBeVisible();
+});

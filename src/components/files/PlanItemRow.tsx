@@ -10,9 +10,11 @@ import type { PlanItem } from '@domain/files/types';
 import { getRecordLabel } from '@domain/records/labels';
 import { describeRule } from '@domain/recurrence/describe';
 
-function describeSchedule({ table, date, schedule, facts }: PlanItem, today: LocalDate): string {
+function describeSchedule(item: PlanItem, today: LocalDate): string {
+  const { table, date, schedule, isDone, facts } = item;
   const { startTime, endTime, rrule } = schedule ?? {};
   const scheduleFacts = [
+    isDone && 'Done',
     date && formatShortDate(date, today),
     startTime && (endTime ? formatTimeRange(startTime, endTime) : formatTime(startTime)),
     date && rrule && describeRule(rrule, date),
