@@ -52,6 +52,33 @@ describe('parseAmount', () => {
     },
   );
 
+  it.each([
+    ['£900', '£', 900],
+    ['900 £', '£', 900],
+    ['£ 1,200.50', '£', 1200.5],
+    ['-£40', '£', -40],
+    ['£-40', '£', -40],
+    ['R$900', 'R$', 900],
+    ['900km', 'km ', 900],
+    ['900 KM', 'km', 900],
+    ['8 fl. oz', 'fl. oz', 8],
+    ['2100', '100', 2100],
+  ])('reads "%s" in a field of "%s" as %d', (text, unit, amount) => {
+    expect(parseAmount(text, 'en-GB', unit)).toBe(amount);
+  });
+
+  it.each([
+    ['$900', '£'],
+    ['£', '£'],
+    ['9£00', '£'],
+    ['£900£', '£'],
+    ['900 km', 'm'],
+    ['900 m', 'km'],
+    ['900 km', ' '],
+  ])('returns NaN for "%s" in a field of "%s"', (text, unit) => {
+    expect(parseAmount(text, 'en-GB', unit)).toBeNaN();
+  });
+
   it.each(['en-GB', 'de-DE', 'fr-FR', 'sv-SE', 'ar-EG', 'fa-IR', 'bn-BD'])(
     'reads back the input text of %s',
     (locale) => {

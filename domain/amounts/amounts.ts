@@ -20,6 +20,8 @@ const GROUPED_NUMBER_PATTERNS = {
 
 const UNGROUPED_NUMBER_PATTERN = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 
+const SIGN_PREFIX_PATTERN = /^[-−–+]? ?$/;
+
 const formatters = new Map<string, Intl.NumberFormat>();
 
 function formatInLocale(value: number, locale: string, options: Intl.NumberFormatOptions): string {
@@ -54,18 +56,39 @@ function normalizeNumberText(text: string): string {
     .replace(/^\+ ?/, '');
 }
 
-/**
- * Null for a blank `text`, and NaN if it is not a number. The locale's group separator is read as a
- * decimal sign where it cannot be grouping, because some keyboards offer only one of the two.
- */
-export function parseAmount(text: string, locale: string): number | null {
-  const normalized = normalizeNumberText(text);
-  if (normalized === '') return null;
+/** Removes `unit`, in any case, from the end of `text` or from its start, after any sign. */
+function removeUnit(text: string, unit: string): string {
+  const lowerText = toHalfWidth(text).trim().toLowerCase();
+  const lowerUnit = toHalfWidth(unit).trim().toLowerCase();
+  const index = lowerText.lastIndexOf(lowerUnit);
+  if (index < 0) return text;
 
+  const before = lowerText.slice(0, index);
+  const after = lowerText.slice(index + lowerUnit.length);
+  return after === '' || SIGN_PREFIX_PATTERN.test(before) ? before.trim() + after : text;
+}
+
+/**
+ * The locale's group separator is read as a decimal sign where it cannot be grouping, because some
+ * keyboards offer only one of the two.
+ */
+function parseNumber(text: string, locale: string): number {
+  const normalized = normalizeNumberText(text);
   const decimalSign = formatInLocale(0.5, locale, {}).includes(',') ? ',' : '.';
   const [, integer, fraction = ''] = GROUPED_NUMBER_PATTERNS[decimalSign].exec(normalized) ?? [];
   if (integer !== undefined) return Number(`${integer.replace(/[^-\d]/g, '')}.${fraction}`);
   return UNGROUPED_NUMBER_PATTERN.test(normalized) ? Number(normalized.replace(',', '.')) : NaN;
+}
+
+/** Null for a blank `text`, and NaN unless it is a number, alone or with `unit`. */
+export function parseAmount(
+  text: string,
+  locale: string,
+  unit: string | null = null,
+): number | null {
+  if (text.trim() === '') return null;
+  const amount = parseNumber(text, locale);
+  return Number.isNaN(amount) && unit ? parseNumber(removeUnit(text, unit), locale) : amount;
 }
 
 export function isCurrencySign(unit: string): boolean {

@@ -39,6 +39,20 @@ test.describe('the goal editor', () => {
     await expect(getVisibleText(page, 'aiming for 76 kg')).toBeVisible();
   });
 
+  test('reads a target that was typed with its unit, before that unit', async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    const goal = await seedGoal(account, {});
+    await openApp(`/goals/${goal.id}/edit`);
+    await page.getByRole('switch', { name: 'Track a number' }).click();
+    await getField(page, 'Target').fill('£900');
+    await getField(page, 'Unit').fill('£');
+    await getButton(page, 'Save goal').click();
+    await expect(getVisibleText(page, '£900 to go')).toBeVisible();
+  });
+
   test('says what a new measure does to the entries', async ({ page, account, openApp }) => {
     const entries = [{ date: '2027-01-02', amount: 500 }, { amount: 750 }];
     const goal = await seedGoal(account, SAVINGS, entries);
@@ -60,6 +74,15 @@ test.describe('entries', () => {
 
     await expect(page.getByText('At this rate: 7 Apr, 23 days early')).toBeVisible();
     await expect(page.getByText('£3,750 to go · £231 a week gets you there')).toBeVisible();
+  });
+
+  test('an amount may be typed with the goal’s unit', async ({ page, account, openApp }) => {
+    const goal = await seedGoal(account, SAVINGS);
+    await openApp(`/goals/${goal.id}`);
+    await getButton(page, 'Log').click();
+    await getField(page, 'Amount').fill('£900');
+    await getButton(page, 'Save entry').click();
+    await expect(getVisibleText(page, '£4,100 to go')).toBeVisible();
   });
 
   test('typing at once after the focus replaces the amount', async ({ page, account, openApp }) => {

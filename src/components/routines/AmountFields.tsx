@@ -66,6 +66,7 @@ export function AmountFields({ goal, value, errors, logged, onChange }: AmountFi
           <AmountField
             label="Amount a day"
             placeholder="8"
+            unit={value.unit}
             value={value.daily_amount}
             error={errors.daily_amount}
             onChange={(amount) => onChange({ daily_amount: amount ?? BLANK_AMOUNT })}

@@ -88,6 +88,7 @@ export function RoutineDaySheet({ log, date, focus, onClose }: RoutineDaySheetPr
         <AmountField
           label="Amount"
           hint={`${formatAmount(dailyAmount, unit)} or more checks the day off.`}
+          unit={unit}
           autoFocus={focus === 'amount'}
           selectTextOnFocus
           value={amount ?? (isZeroTyped ? 0 : null)}

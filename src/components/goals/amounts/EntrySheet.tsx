@@ -66,6 +66,7 @@ export function EntrySheet({ goal, entry, onClose }: EntrySheetProps) {
       <AmountField
         label={goal.unit ? `${label} (${goal.unit})` : label}
         hint={hint}
+        unit={goal.unit}
         isSigned
         autoFocus={!entry}
         selectTextOnFocus

@@ -50,6 +50,7 @@ export function TargetRangeFields({ value, errors, onChange }: TargetRangeFields
         label={`Starting at${unitSuffix}`}
         isSigned
         selectTextOnFocus
+        unit={value.unit}
         value={value.start_amount}
         error={errors.start_amount}
         onChange={(amount) => onChange({ start_amount: amount ?? BLANK_AMOUNT })}
@@ -59,6 +60,7 @@ export function TargetRangeFields({ value, errors, onChange }: TargetRangeFields
         label={`Target${unitSuffix}`}
         isSigned
         selectTextOnFocus
+        unit={value.unit}
         value={value.target_amount}
         error={errors.target_amount}
         onChange={(amount) => onChange({ target_amount: amount ?? BLANK_AMOUNT })}

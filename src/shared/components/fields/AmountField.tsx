@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { locale } from '@/shared/format';
@@ -16,6 +16,8 @@ type AmountFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
   value: number | null | undefined;
   /** Emits null for a blank, and NaN, which every amount schema rejects, for other text. */
   onChange: (value: number | null) => void;
+  /** The text may include it: "£900" or "900 km". */
+  unit: string | null;
   /** Offers a keyboard with a minus sign. */
   isSigned?: boolean;
 };
@@ -24,17 +26,26 @@ type AmountFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
 export function AmountField({
   value = null,
   onChange,
+  unit,
   isSigned = false,
   ...fieldProps
 }: AmountFieldProps) {
   const [typedText, setTypedText] = useState('');
-  const isValueTyped = Object.is(parseAmount(typedText, locale), value);
+  const typedAmount = parseAmount(typedText, locale, unit);
+  const isValueTyped = Object.is(typedAmount, value);
   const valueText = value === null || Number.isNaN(value) ? '' : formatAmountInput(value, locale);
 
   function handleChange(text: string) {
     setTypedText(text);
-    onChange(parseAmount(text, locale));
+    onChange(parseAmount(text, locale, unit));
   }
+
+  // A form may ask for the unit after the amount, so "5 km" can become valid without a keystroke.
+  const emitAmountWithUnit = useEffectEvent(() => {
+    const needsUnit = Number.isNaN(parseAmount(typedText, locale));
+    if (needsUnit && Number.isNaN(value) && !isValueTyped) onChange(typedAmount);
+  });
+  useEffect(() => emitAmountWithUnit(), [unit]);
 
   return (
     <TextField
