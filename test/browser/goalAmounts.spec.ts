@@ -229,3 +229,21 @@ test.describe('the first-run guide', () => {
     await expect(page.getByText('0 of 3 to-dos')).toBeVisible();
   });
 });
+
+test('the year tells the amount of a goal from that of its copy', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const completion = {
+    status: 'achieved',
+    completed_on: '2027-01-05',
+    completed_at: '2027-01-05T10:00:00.000Z',
+  };
+  await seedGoal(account, { ...SAVINGS, ...completion }, [{ date: '2027-01-02', amount: 500 }]);
+  await seedGoal(account, SAVINGS, [{ amount: 500 }]);
+  await openApp('/year-in-review');
+
+  await expect(getButton(page, '£500 Achieved 5 Jan · Save for the trip')).toBeVisible();
+  await expect(getButton(page, '£500 Save for the trip')).toBeVisible();
+});

@@ -4,7 +4,10 @@ import Flame from '@lucide/icons/icons/flame';
 import TrendingUp from '@lucide/icons/icons/trending-up';
 import { router } from 'expo-router';
 
+import { selectRow } from '@/db/selectors/rows';
 import { useGoalColor } from '@/hooks/goals/useGoalColor';
+import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
 import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { IconCircle } from '@/shared/components/IconCircle';
 import { ListRow } from '@/shared/components/ListRow';
@@ -16,6 +19,7 @@ import type { Id } from '@domain/records/ids';
 import { describeStreak } from '@domain/routines/streaks';
 import { formatCount } from '@domain/text/text';
 
+import { describeGoalDetail } from '../goals/describeGoal';
 import { buildCountFigure, buildStreakFigure, type Figure } from '../goals/GoalFigures';
 
 /** Omits the figures that are zero. */
@@ -42,15 +46,7 @@ export function YearHighlights({ activity }: { activity: YearActivity }) {
           <ExpandableCard
             items={amounts}
             expandLabel="Show more amounts"
-            renderItem={(item) => (
-              <HighlightRow
-                key={item.id}
-                goalId={item.goalId}
-                icon={Flag}
-                title={describeAmount(item)}
-                meta={item.title}
-              />
-            )}
+            renderItem={(item) => <AmountRow key={item.id} amount={item} />}
           />
         </Section>
       )}
@@ -89,6 +85,19 @@ export function YearHighlights({ activity }: { activity: YearActivity }) {
         </Section>
       )}
     </>
+  );
+}
+
+function AmountRow({ amount }: { amount: YearAmount }) {
+  const today = useToday();
+  const goal = useAppSelector((state) => selectRow(state, 'goals', amount.goalId));
+  return (
+    <HighlightRow
+      goalId={amount.goalId}
+      icon={Flag}
+      title={describeAmount(amount)}
+      meta={goal ? describeGoalDetail(goal, amount.title, today) : amount.title}
+    />
   );
 }
 

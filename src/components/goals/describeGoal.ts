@@ -8,12 +8,12 @@ export function describeGoalCompletion(goal: CompletedGoal, today?: LocalDate): 
   return `${GOAL_STATUS_LABELS[goal.status]} ${formatShortDate(goal.completed_on, today)}`;
 }
 
-/** The line under a goal's title. The completion distinguishes a goal from its "Go again" copy. */
+/** Any completion, then `label`. The completion distinguishes a goal from its "Go again" copy. */
 export function describeGoalDetail(
   goal: Goal,
-  visionTitle: string | undefined,
+  label: string | undefined,
   today?: LocalDate,
 ): string {
   const completion = isCompleted(goal) && describeGoalCompletion(goal, today);
-  return [completion, visionTitle].filter(Boolean).join(' · ');
+  return [completion, label].filter(Boolean).join(' · ');
 }
