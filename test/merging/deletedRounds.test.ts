@@ -54,6 +54,14 @@ describe.each([[[0, 1]], [[1, 0]]])('in the order %j,', (order) => {
 
   beforeEach(() => group.shareRows({ todos: [todo] }));
 
+  test('a delete of an open round yields to a later completion', async () => {
+    deleteRound(tablet);
+    completeRound(phone);
+    await group.reconnect(order);
+    expect(getRound(tablet)).toMatchObject({ done: true });
+    expect(tablet.getRow('todos', successorId)).toMatchObject({ done: false });
+  });
+
   describe('a next round that one device deleted and made again', () => {
     beforeEach(() => {
       completeRound(phone);
@@ -99,6 +107,13 @@ describe.each([[[0, 1]], [[1, 0]]])('in the order %j,', (order) => {
       deleteRound(tablet);
       reopenRound(phone);
       expect(await listRounds()).toMatchObject([{ id: todo.id, done: false }]);
+    });
+
+    test('leaves an edited next round after a reopening', async () => {
+      reopenRound(phone);
+      group.commit(tablet, updateRow('todos', successorId, { note: 'Ring' }));
+      deleteRound(tablet);
+      expect(await listRounds()).toMatchObject([{ id: successorId, note: 'Ring', done: false }]);
     });
 
     test('leaves one open round after a reopening if it is undone', async () => {
