@@ -1,4 +1,5 @@
 import {
+  countQuotaShortfall,
   describePeriodCount,
   getDayCompletion,
   getPeriodCount,
@@ -130,5 +131,26 @@ describe('getDayCompletion', () => {
   test('keeps a quota that was met today', () => {
     const logs = [buildLog({ ...buildWeekly(1), checks: ['2027-02-04'] })];
     expect(getRing(logs, '2027-02-04')).toEqual([1, 1]);
+  });
+});
+
+describe('countQuotaShortfall', () => {
+  const START = '2027-02-01';
+
+  function countInFebruary(fields, today) {
+    const log = buildLog({ start_date: START, checks: ['2027-02-02'], ...fields });
+    return countQuotaShortfall(log, START, '2027-02-28', today, 'mon');
+  }
+
+  test.each([
+    ['the weeks that are over', buildWeekly(3), '2027-02-15', 5],
+    ['no week on its last day', buildWeekly(3), '2027-02-07', 0],
+    ['no partial first week', { ...buildWeekly(3), start_date: '2027-02-02' }, '2027-02-08', 0],
+    ['no partial last week', { ...buildWeekly(3), end_date: '2027-02-10' }, '2027-03-01', 2],
+    ['no week of a break', { ...buildWeekly(3), breaks: [['2027-02-08', null]] }, '2027-03-01', 2],
+    ['a month that is over', buildMonthly(4), '2027-03-01', 3],
+    ['nothing for a daily routine', DAILY, '2027-03-01', 0],
+  ])('counts %s', (_, fields, today, expectedCount) => {
+    expect(countInFebruary(fields, today)).toBe(expectedCount);
   });
 });

@@ -1,5 +1,5 @@
 import { getExpectation, getPeriodTarget } from './expectation';
-import { getFrequencyOn, getPeriod, getPeriodUnit, type PeriodUnit } from './frequency';
+import { getFrequencyOn, getPeriod, getPeriodUnit, isQuota, type PeriodUnit } from './frequency';
 import { memoizeByLog } from './memoizeByLog';
 import {
   getLifetimeLog,
@@ -9,9 +9,11 @@ import {
   listCheckDates,
   type RoutineLog,
 } from './routineLog';
+import { sumBy } from '../collections';
 import {
   getEarliestDate,
   getWeekRange,
+  intersectRanges,
   isInRange,
   listDates,
   type DateRange,
@@ -103,6 +105,28 @@ export function getDayCompletion(
     totalCount: parts.filter((part) => part !== null).length,
   };
 }
+
+/**
+ * The checks that a quota lacked in its whole periods that ended from `start` to `end`, and before
+ * `today`. No day's ring holds these misses.
+ */
+export const countQuotaShortfall = memoizeByLog(
+  (log, start: LocalDate, end: LocalDate, today: LocalDate, weekStart: WeekStart) => {
+    const { routine, activeRange } = getLifetimeLog(log);
+    const isQuotaOn = (date: LocalDate) =>
+      date >= activeRange.start && isQuota(getFrequencyOn(routine, date));
+    const dates = listDates(intersectRanges({ start, end }, log.activeRange));
+    const periodEnds = dates.filter((date) => {
+      if (date >= today || !isQuotaOn(date)) return false;
+      const period = getPeriod(getFrequencyOn(routine, date), date, weekStart);
+      return date === period.end && isQuotaOn(period.start);
+    });
+    return sumBy(periodEnds, (date) => {
+      const { checkCount, target } = getPeriodCount(log, date, weekStart);
+      return Math.max(target - checkCount, 0);
+    });
+  },
+);
 
 /** Whether `date` as a whole is marked as a break: breaks cover every routine that applies. */
 export function isWholeDayBreak(logs: readonly RoutineLog[], date: LocalDate): boolean {

@@ -2,6 +2,7 @@ import { listAxeViolations } from './support/accessibility';
 import { expectEventDays, getDayCell, getEventRow, getGrid } from './support/calendar';
 import { expect, test, TODAY } from './support/fixtures';
 import { chooseOption, getButton } from './support/locators';
+import { seedRoutines } from './support/routinePlan';
 import {
   buildCheck,
   buildDiaryEntry,
@@ -309,4 +310,15 @@ test('a day with many items lists the rest on request', async ({ page, account, 
   await getButton(page, '5 more').click();
 
   await expect(rows).toHaveCount(30);
+});
+
+test('the month’s summary counts what a weekly routine fell short by', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const quota = { freq_type: 'weekly_n', freq_count: 2, start_date: '2026-11-30' };
+  await seedRoutines(account, [{ ...quota, checks: ['2026-12-01', '2026-12-08'] }]);
+  await openApp('/calendar?date=2026-12-08');
+  await expect(page.getByText('25%routines kept')).toBeVisible();
 });

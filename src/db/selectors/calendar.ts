@@ -33,6 +33,7 @@ import {
 } from '@domain/dates/localDate';
 import type { VisionColor } from '@domain/records/constants';
 import type { Todo } from '@domain/records/types';
+import { countQuotaShortfall } from '@domain/routines/dueRule';
 
 import type { RootState } from '../store';
 import { selectDiaryEntry, selectMonthDiaryEntries } from './diary';
@@ -200,9 +201,13 @@ export function selectMonthTotals(state: RootState, month: Month, today: LocalDa
   const { start, end } = getMonthRange(`${month}-01`);
   const dates = listDates({ start, end: getEarliestDate(end, today) });
   const completions = dates.map((date) => selectDayCompletion(state, date, today));
+  const weekStart = selectWeekStart(state);
+  const shortfall = sumBy(selectMonthLogs(state, start), (log) =>
+    countQuotaShortfall(log, start, end, today, weekStart),
+  );
   return {
     keptRoutineCount: sumBy(completions, ({ doneCount }) => doneCount),
-    dueRoutineCount: sumBy(completions, ({ totalCount }) => totalCount),
+    dueRoutineCount: sumBy(completions, ({ totalCount }) => totalCount) + shortfall,
     doneTodoCount: sumBy(dates, (date) => selectTodosDoneOn(state, date).length),
     diaryEntryCount: selectMonthDiaryEntries(state, month).length,
   };
