@@ -57,6 +57,13 @@ describe('describeCatchUp', () => {
     expect(describeCatchUp({ ...goal, deadline }, logs, TODAY, 'mon')).toBe(expected);
   });
 
+  test('counts a check today that makes up for an earlier miss', () => {
+    const checks = ['04', '11', '13', '18', '20', '24'].map((day) => `2027-01-${day}`);
+    const log = buildLog({ ...buildWeekly(3), start_date: '2027-01-04', checks });
+    // 6 of 9 today, and 12 of 15 on Friday 5 February.
+    expect(describeCatchUp(log.goal, [log], '2027-01-24', 'mon')).toContain('for 13 days');
+  });
+
   test('counts no further check in a week whose quota is met', () => {
     const checks = ['04', '05', '11', '18', '19', '20'].map((day) => `2027-01-${day}`);
     const log = buildLog({ ...buildWeekly(3), start_date: '2027-01-04', checks });

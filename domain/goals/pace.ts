@@ -59,6 +59,11 @@ export function describePaceStatus(goal: Goal, status: PaceStatus): string {
   return goal.target_amount === null ? label : `Routines ${label.toLowerCase()}`;
 }
 
+function countMissedChecks(logs: readonly RoutineLog[], date: LocalDate): number {
+  const { expectedCount, checkCount } = getGoalProgress(logs, date);
+  return expectedCount - checkCount;
+}
+
 /**
  * The days from `today` on that put the goal on pace if they get their expected checks and no more.
  * Null if that takes until after the deadline, or more than `MAX_CATCH_UP_DAYS`.
@@ -69,8 +74,11 @@ function countCatchUpDays(
   today: LocalDate,
   weekStart: WeekStart,
 ): number | null {
-  const past = getGoalProgress(logs, addDays(today, -1));
-  const missedCount = past.expectedCount - past.checkCount;
+  // Today's check is not missed yet, but one beyond the expectation makes up for an earlier miss.
+  const missedCount = Math.min(
+    countMissedChecks(logs, addDays(today, -1)),
+    countMissedChecks(logs, today),
+  );
   const end = getEarliestDate(goal.deadline, addDays(today, MAX_CATCH_UP_DAYS - 1));
   const range = { start: today, end };
   const pendingDates = logs.flatMap((log) => listPendingDates(log, range, weekStart));
