@@ -55,6 +55,11 @@ describe('findWeekdayFinding', () => {
     });
   });
 
+  test('calls no weekday usual after a single check on it', () => {
+    const quotaChecks = ['2027-01-09', '2027-01-24'];
+    expect(findFinding({ ...buildWeekly(1), checks: quotaChecks }).outliers).toEqual([]);
+  });
+
   test('needs a check', () => {
     expect(findFinding({})).toBeNull();
   });

@@ -19,6 +19,7 @@ const MIN_WEEK_COUNT = 4;
 const MAX_WEEK_COUNT = 52;
 const MIN_MOOD_DAY_COUNT = 7;
 const MAX_OUTLIER_COUNT = 3;
+const MIN_USUAL_CHECK_COUNT = 2;
 
 type WeekdayCount = { weekday: Weekday; checkCount: number; dayCount: number; share: number };
 
@@ -27,7 +28,7 @@ export type WeekdayFinding = {
   counts: WeekdayCount[];
   /** A quota cannot miss a day, so it has a `usual` weekday in place of a `hardest` one. */
   kind: 'hardest' | 'usual';
-  /** The weekdays that tie for `kind`. Empty if all of them do, or more than three. */
+  /** The weekdays that tie for `kind`. Empty if all do, more than three, or a usual one has one check. */
   outliers: WeekdayCount[];
 };
 
@@ -79,7 +80,8 @@ export function findWeekdayFinding(
 
   const tied = ranked.filter(({ share }) => share === first.share);
   const isDistinct = tied.length < ranked.length && tied.length <= MAX_OUTLIER_COUNT;
-  return { counts, kind, outliers: isDistinct ? tied : [] };
+  const isEstablished = kind === 'hardest' || first.checkCount >= MIN_USUAL_CHECK_COUNT;
+  return { counts, kind, outliers: isDistinct && isEstablished ? tied : [] };
 }
 
 /** Mean moods are rounded to one decimal, so that they compare as they are shown. */
