@@ -6,7 +6,7 @@ import {
   buildOccurrence,
   buildSpan,
 } from '../../test/support/dayContents';
-import { buildTodo } from '../../test/support/rows';
+import { buildGoal, buildTodo } from '../../test/support/rows';
 
 const WEEK = { start: '2027-02-01', end: '2027-02-07' };
 const course = buildSpan('Course', '2027-01-30', '2027-02-02');
@@ -31,6 +31,12 @@ describe('assignLanes', () => {
 describe('layOutTitles', () => {
   test('restarts a bar on the first day of the week', () => {
     expect(layOutDay('2027-02-01', { occurrences: [course] }).lines[0].columnCount).toBe(2);
+  });
+
+  test('names a goal once on a deadline that is also its achievement', () => {
+    const goals = [buildGoal({ title: 'Midterm' })];
+    const contents = { achievements: goals, deadlines: goals };
+    expect(listTitles(layOutDay('2027-02-03', contents))).toEqual(['Midterm']);
   });
 
   test('puts a repeating device event after one-off events', () => {

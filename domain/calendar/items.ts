@@ -26,9 +26,10 @@ function mapItems<Source>(
   return sources?.map(createItem) ?? [];
 }
 
-/** Ordered by kind, and within a kind as in `sources`. */
+/** Ordered by kind, and within a kind as in `sources`. An achievement replaces its goal's deadline. */
 export function listItems(sources: ItemSources): CalendarItem[] {
   const entries = sources.diaryEntry ? [sources.diaryEntry] : [];
+  const deadlines = sources.deadlines?.filter((goal) => !sources.achievements?.includes(goal));
   return [
     mapItems(sources.achievements, (goal) => ({
       kind: 'achievement',
@@ -45,7 +46,7 @@ export function listItems(sources: ItemSources): CalendarItem[] {
       key: occurrence.key,
       occurrence,
     })),
-    mapItems(sources.deadlines, (goal) => ({ kind: 'deadline', key: goal.id, goal })),
+    mapItems(deadlines, (goal) => ({ kind: 'deadline', key: goal.id, goal })),
     mapItems(sources.sessions, (session) => ({
       kind: 'session',
       key: `${session.routine.id}/${session.date}`,
