@@ -19,6 +19,11 @@ describe('getMatchExcerpt', () => {
     expect(getMatchExcerpt(text, ['cafe'])).toBe('…morning. Lunch at the Café.');
   });
 
+  test('does not start with the separator between two fields', () => {
+    const text = 'Long run, felt better after. · Lab overran again. Titration';
+    expect(getMatchExcerpt(text, ['titration'])).toBe('…Lab overran again. Titration');
+  });
+
   test('ends with an ellipsis when the text continues', () => {
     expect(getMatchExcerpt(`Heron. ${'Rain again. '.repeat(50)}`, ['heron'])).toMatch(/^Heron.*…$/);
   });

@@ -32,7 +32,10 @@ export function getMatchExcerpt(text: string, terms: readonly string[]): string 
   return `${head}${tail}${ellipsis}`.replace(/\s+/g, ' ').trim();
 }
 
-/** Text without spaces, such as Chinese, loses only a split surrogate pair. */
+/**
+ * Also drops a field separator that would come first. Text without spaces, such as Chinese, loses
+ * only a split surrogate pair.
+ */
 function dropPartialWord(text: string): string {
-  return text.replace(/^\S*\s+/, '').replace(LOW_SURROGATE_AT_START, '');
+  return text.replace(/^\S*\s+(?:· )?/, '').replace(LOW_SURROGATE_AT_START, '');
 }
