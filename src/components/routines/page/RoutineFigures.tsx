@@ -78,5 +78,6 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     columnGap: spacing.ms,
+    rowGap: spacing.sm,
   },
 }));
