@@ -9,14 +9,17 @@ import { useKeyboardFocus } from './useKeyboardFocus';
  */
 export const STACK_PRESENTATION = 'transparentModal';
 
-/** Excludes a hidden screen from layout, paint and the tab order, and keeps its last layout. */
+/**
+ * Excludes a hidden screen from paint and the tab order. It stays laid out, because FlashList
+ * measures its rows there too, and under `content-visibility` each measurement is a new layout.
+ */
 export function ScreenContainer({ children }: ScreenContainerProps) {
   const isFocused = useIsFocused();
   const handleFocus = useKeyboardFocus(isFocused);
-  const contentVisibility = isFocused ? 'visible' : 'hidden';
+  const visibility = isFocused ? 'visible' : 'hidden';
 
   return (
-    <div onFocus={handleFocus} style={{ ...CONTAINER_STYLE, contentVisibility }}>
+    <div onFocus={handleFocus} style={{ ...CONTAINER_STYLE, visibility }}>
       {children}
     </div>
   );
