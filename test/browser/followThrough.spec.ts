@@ -150,6 +150,18 @@ test('Plan opens the review of the last week on any day', async ({ page, openApp
   await expect(page.getByText(/^28 Dec 2026 – 3 Jan/)).toBeVisible();
 });
 
+test('the review tells a completed goal from its copy', async ({ page, account, openApp }) => {
+  const completion = {
+    status: 'achieved',
+    completed_on: '2027-01-02',
+    completed_at: '2027-01-02T10:00:00.000Z',
+  };
+  await seedRoutines(account, [{ checks: ['2027-01-01'] }], completion);
+  await seedRoutines(account, [{ start_date: '2027-01-03' }]);
+  await openApp('/week-in-review');
+  await expect(page.getByText('Achieved 2 Jan')).toHaveCount(1);
+});
+
 test('a small phone shows the first routine above the tab bar', async ({
   page,
   account,

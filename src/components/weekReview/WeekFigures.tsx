@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { MoodIcon } from '@/components/diary/MoodIcon';
+import { describeGoalCompletion } from '@/components/goals/describeGoal';
 import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { selectRangeDoneTodoCount } from '@/db/selectors/followThrough';
 import { selectLogsInRange } from '@/db/selectors/routines';
@@ -29,6 +30,7 @@ import {
   type CheckTotals,
   type GoalWeek,
 } from '@domain/followThrough/weekReview';
+import { isCompleted } from '@domain/goals/completedGoals';
 import { formatCount } from '@domain/text/text';
 
 const MOOD_ICON_SIZE = 32;
@@ -88,10 +90,18 @@ function Comparison({ value }: { value: string }) {
 }
 
 function GoalWeekRow({ goal, totals, previousTotals }: GoalWeek) {
+  const today = useToday();
   const color = useGoalColor(goal.id);
   return (
     <View style={styles.goal}>
-      <Text variant="rowTitle">{goal.title}</Text>
+      <View>
+        <Text variant="rowTitle">{goal.title}</Text>
+        {isCompleted(goal) && (
+          <Text variant="detail" tone="secondary">
+            {describeGoalCompletion(goal, today)}
+          </Text>
+        )}
+      </View>
       <ProgressBar label={goal.title} progress={getKeptShare(totals)} color={color} />
       <View style={styles.comparisonRow}>
         <Text variant="label" color={color}>
