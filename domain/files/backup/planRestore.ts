@@ -1,5 +1,4 @@
 import { getExcerpt } from '../../diary/body';
-import { listEntryRows } from '../../events/occurrences';
 import type { Id } from '../../records/ids';
 import { deleteRow, putRow, type Mutation } from '../../records/mutations';
 import {
@@ -9,6 +8,7 @@ import {
   pickFields,
 } from '../../records/tables';
 import type { Row, TableName } from '../../records/types';
+import { isLoggedDay } from '../../routines/routineDays';
 import { isDiaryEntry } from '../../sync/diaryVersions';
 import { UNWRITTEN_STAMP } from '../../sync/stamps';
 import { joinNamesakes } from '../../todos/namedLists';
@@ -24,6 +24,7 @@ import { BACKUP_TABLES, readBackup, type Backup } from './backupFile';
 import { mergeRestoredRow, type RecordSide } from './mergeRestoredRow';
 import { matchRowIds, transferRound, transferRow, type IdMap, type IndexedRows } from './rowIds';
 import { findRowVersion, getContentStamp, recordRowVersion } from './rowVersions';
+import { hasNoDates, isPartOfSeries, listUnsavedOverrides } from './savedSeries';
 
 type RestoreContext = PlanContext & {
   backup: Backup & IndexedRows;
@@ -31,6 +32,8 @@ type RestoreContext = PlanContext & {
   /** The rows that the plan has added so far. */
   addedRows: Map<Id, Row>;
 };
+
+const NEWER_VERSION_REASON = 'The version here is newer, so it stays.';
 
 function getTitle(row: Row, parent: Row | undefined): string {
   if ('title' in row) return row.title;
@@ -99,7 +102,7 @@ function planStoredRow(
     return { ...item, outcome: 'changed', reason, isConflict, mutations };
   }
   if (!isConflict) return { ...item, outcome: 'unchanged' };
-  return { ...skipItem(label, 'The version here is newer, so it stays.'), isConflict };
+  return { ...skipItem(label, NEWER_VERSION_REASON), isConflict };
 }
 
 function planRow(table: TableName, savedRow: Row, context: RestoreContext): PlanItem {
@@ -154,45 +157,41 @@ function listObsoleteOverrides(series: Row, savedOverrides: Row[], context: Rest
   });
 }
 
-/** An exception whose series has lost its rule shows as an event of its own. */
-function isPartOfSeries(row: Row, backup: AccountIndex): boolean {
-  if (!('series_id' in row) || row.series_id === null) return false;
-  const series = backup.findRow('events', row.series_id);
-  return series !== undefined && (series.rrule !== null || row.cancelled || row.this_and_following);
-}
-
-/** Such a series shows nowhere, so the preview does not count it, although it is restored. */
-function hasNoDates({ id }: Row, backup: AccountIndex): boolean {
-  const series = backup.findRow('events', id);
-  if (series?.series_id !== null) return false;
-  if (series.rrule === null) return series.cancelled;
-  const overrides = backup
-    .listChildren(id)
-    .flatMap(({ row }) => backup.findRow('events', row.id) ?? []);
-  return listEntryRows([series, ...overrides], 'event').length === 0;
-}
-
 /** A series with its overrides is one item, as it is one event everywhere else. */
 function planEvent(event: Row, context: RestoreContext): PlanItem {
+  const { account, backup, userId, prefersFile } = context;
   const item = planRow('events', event, context);
-  const overrides = context.backup.account.listChildren(event.id, 'events').map(({ row }) => row);
+  const overrides = backup.account.listChildren(event.id, 'events').map(({ row }) => row);
   const parts = [
     item,
     ...overrides
-      .filter((override) => isPartOfSeries(override, context.backup.account))
+      .filter((override) => isPartOfSeries(override, backup.account))
       .map((override) => planRow('events', override, context)),
   ];
+  const obsoleteIds = listObsoleteOverrides(event, overrides, context);
+  // In the backup's own account, an override that the backup lacks is a later edit of the series.
+  const unsavedIds =
+    backup.userId === userId ? listUnsavedOverrides(event, account, backup.account) : [];
+  const laterIds = unsavedIds.filter((id) => !obsoleteIds.includes(id));
+  const deletedIds = prefersFile ? [...obsoleteIds, ...laterIds] : obsoleteIds;
   const mutations = [
     ...parts.flatMap((part) => part.mutations),
-    ...listObsoleteOverrides(event, overrides, context).map((id) => deleteRow('events', id)),
+    ...deletedIds.map((id) => deleteRow('events', id)),
   ];
-  if (item.mutations.length === 0 && mutations.length > 0) {
-    const isConflict = parts.some((part) => part.isConflict);
+  const isConflict = laterIds.length > 0 || parts.some((part) => part.isConflict);
+  if (item.mutations.length > 0) return { ...item, isConflict, mutations };
+  if (mutations.length > 0) {
     const reason = 'The backup has other changes to its dates.';
     return { ...item, outcome: 'changed', reason, isConflict, mutations };
   }
-  if (mutations.length > 0) return { ...item, mutations };
+  if (isConflict) return { ...skipItem(item, NEWER_VERSION_REASON), isConflict };
   return parts.find(({ outcome }) => outcome === 'skipped') ?? item;
+}
+
+/** A day that is only planned, or was emptied, is no logged day. The preview counts its routine. */
+function isUncountedDay(row: Row, { outcome }: PlanItem, context: RestoreContext): boolean {
+  if (!('planned' in row) || isLoggedDay(row)) return false;
+  return outcome === 'unchanged' || context.addedRows.has(row.routine_id);
 }
 
 /** A round that the backup has open takes back the successor that it has gained since. */
@@ -265,6 +264,7 @@ export function* planRestore(bytes: Uint8Array, planContext: PlanContext): Task<
     if (table === 'todos') return planTodo(row, context);
     const item = table === 'events' ? planEvent(row, context) : planRow(table, row, context);
     if (namesakeIds.includes(row.id) && item.outcome !== 'changed') hiddenItems.add(item);
+    if (isUncountedDay(row, item, context)) hiddenItems.add(item);
     if (table !== 'events') return item;
     const differs = item.outcome === 'changed' || item.outcome === 'skipped';
     if (!differs && hasNoDates(row, backup.account)) hiddenItems.add(item);

@@ -6,6 +6,8 @@ import {
   buildDiaryEntry,
   buildEvent,
   buildGoal,
+  buildRoutine,
+  buildRoutineDay,
   buildTodo,
   buildTodoList,
   buildVision,
@@ -226,6 +228,35 @@ test('a restore counts lists that share a name as one, and keeps both rows', () 
   const { items, todo_lists } = restoreInto(accountB, accountA);
   expect(items.filter(({ table }) => table === 'todo_lists')).toHaveLength(1);
   expect(todo_lists).toHaveLength(2);
+});
+
+describe('a day that is only planned', () => {
+  const vision = buildVision();
+  const goal = buildGoal({ vision_id: vision.id });
+  const routine = buildRoutine({ goal_id: goal.id });
+  const plannedDay = buildRoutineDay(routine, DATE, { planned: true });
+  const listDayItems = ({ items }) => items.filter(({ table }) => table === 'routine_days');
+
+  beforeEach(() => {
+    accountA.addRows({ visions: [vision], goals: [goal], routines: [routine] });
+  });
+
+  test('is restored with its routine, and not counted as logged', () => {
+    const result = restoreInto(accountB, accountA.addRows({ routine_days: [plannedDay] }));
+    expect(listDayItems(result)).toEqual([]);
+    expect(result.routine_days).toMatchObject([{ planned: true }]);
+  });
+
+  test('is not counted among the records that are already there', () => {
+    const result = restoreInto(accountA, accountA.addRows({ routine_days: [plannedDay] }));
+    expect(listDayItems(result)).toEqual([]);
+  });
+
+  test('is listed if its routine is already there', () => {
+    restoreInto(accountB, accountA);
+    const result = restoreInto(accountB, accountA.addRows({ routine_days: [plannedDay] }));
+    expect(listDayItems(result)).toMatchObject([{ outcome: 'added' }]);
+  });
 });
 
 test('a restore counts events as the export does', () => {
