@@ -27,6 +27,7 @@ type EventContext = PlanContext & {
   indexExportedRows: typeof indexExportedRows;
 };
 
+const CHANGED_SERIES_REASON = 'Its series has been changed here, so it stays as it is.';
 const SPLIT_REASON = 'Its later dates are an event of their own here, so they stay as they are.';
 
 /** The rows that importing the account's own export would give. */
@@ -158,6 +159,13 @@ function planOccurrence(
   return { ...planned, reason: `One of its dates is ${isMoved ? 'moved' : 'changed'}.` };
 }
 
+/** Whether `exportedRows` have an exception of the series `id` that the file's `rows` lack. */
+function lacksException(id: Id, rows: EventInput[], exportedRows: Map<Id, CalendarEvent>): boolean {
+  if (!exportedRows.get(id)?.rrule) return false;
+  const exceptions = [...exportedRows.values()].filter(({ series_id }) => series_id === id);
+  return exceptions.length > rows.filter(({ series_id }) => series_id === id).length;
+}
+
 /** The item for the account's own export of a series that it stores in another shape, if it is one. */
 function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: EventContext) {
   const { account } = context;
@@ -167,6 +175,8 @@ function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: Ev
     const versions = current && { base: undefined, current, incoming: getCarriedFields(row) };
     return versions && Object.keys(mergeRow('events', versions).conflicts).length === 0;
   });
+  if (isCurrent && lacksException(id, rows, exportedRows))
+    return skipItem(label, CHANGED_SERIES_REASON);
   if (isCurrent) return { ...skipItem(label, ''), outcome: 'unchanged' as const, reason: null };
 
   const row = account.findRow('events', id);
@@ -174,7 +184,7 @@ function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: Ev
     .listChildren(id)
     .some((child) => 'this_and_following' in child.row && child.row.this_and_following);
   return (row?.series_id ?? row?.original_schedule ?? hasRanges)
-    ? skipItem(label, 'Its series has been changed here, so it stays as it is.')
+    ? skipItem(label, CHANGED_SERIES_REASON)
     : undefined;
 }
 

@@ -1,5 +1,6 @@
 import { ImportAccount } from '../../../test/support/ImportAccount';
 import { buildEvent, buildGoal, buildVision } from '../../../test/support/rows';
+import { SeriesCalendar } from '../../../test/support/SeriesCalendar';
 
 const REMINDERS = { remind_min: 1440, second_remind_min: 15 };
 
@@ -19,4 +20,17 @@ test('both reminders reach another account', () => {
 
 test('importing the export into the same account changes nothing', () => {
   expect(account.planFile(file).items).toMatchObject([{ outcome: 'unchanged' }]);
+});
+
+test.each([
+  ['deleted', (calendar) => calendar.delete('02-08', 'this')],
+  ['moved', (calendar) => calendar.move('02-08', '02-09', 'this')],
+])('a series with an occurrence %s since the export is reported as changed', (_name, change) => {
+  const seriesAccount = new ImportAccount();
+  const calendar = SeriesCalendar.create({}, seriesAccount.store);
+  const olderFile = seriesAccount.exportFile('events');
+  change(calendar);
+  expect(seriesAccount.planFile(olderFile).items).toMatchObject([
+    { outcome: 'skipped', reason: expect.stringContaining('changed here') },
+  ]);
 });
