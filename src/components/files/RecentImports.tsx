@@ -37,7 +37,7 @@ function buildUndoRequest({ import_id, summary }: ImportLog, laterImports: reado
   const label = importIds.length === 2 ? 'Undo both' : `Undo all ${importIds.length}`;
   return {
     title,
-    message: `${summary} ${names} changed some of that later. That part stays if you undo only this import. Your own changes always stay.`,
+    message: `${summary} ${names} changed some of that later. That part stays if you undo only this import. Your own changes stay either way, once they have reached this device.`,
     options: [
       { label, value: importIds, isDestructive: true },
       { label: 'Undo only this', value: [import_id], isDestructive: true },
