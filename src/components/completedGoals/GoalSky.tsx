@@ -97,7 +97,7 @@ export function GoalSky({ goals, emptyMessage = 'Your first star will rise here'
             <StarLabel
               star={namedStar}
               stars={stars}
-              skyWidth={width}
+              skySize={{ width, height }}
               onPress={() => openStory(namedStar)}
             />
           </>

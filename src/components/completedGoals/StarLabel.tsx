@@ -9,15 +9,15 @@ import { applyOpacity, darkColors, darkVisionColors } from '@/theme/colors';
 import { radius, sizes, spacing } from '@/theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '@/theme/typography';
 
-import { placeLabel } from './placeLabel';
+import { placeLabel, type SkySize } from './placeLabel';
 
-type StarLabelProps = { star: Star; stars: readonly Star[]; skyWidth: number; onPress: () => void };
+type StarLabelProps = { star: Star; stars: readonly Star[]; skySize: SkySize; onPress: () => void };
 
-export function StarLabel({ star, stars, skyWidth, onPress }: StarLabelProps) {
+export function StarLabel({ star, stars, skySize, onPress }: StarLabelProps) {
   const color = darkVisionColors[star.color];
   const otherStars = stars.filter(({ goal }) => goal.id !== star.goal.id);
   return (
-    <View style={[styles.frame, placeLabel(star, otherStars, skyWidth)]}>
+    <View style={[styles.frame, placeLabel(star, otherStars, skySize)]}>
       <Touchable aria-label={`Star: ${star.goal.title}`} onPress={onPress} style={styles.control}>
         <View style={[styles.plate, { borderColor: applyOpacity(color, 0.35) }]}>
           <Text

@@ -2,13 +2,14 @@ import type { FlexAlignType } from 'react-native';
 
 import type { Star } from '@/shared/art/sky/Constellations';
 import { sizes, spacing } from '@/theme/tokens';
-import { sumBy } from '@domain/collections';
 
 const FULL_WIDTH = 216;
 const REDUCED_WIDTHS = [192, 168, 144, 120];
 const FRAME_HEIGHT = sizes.touchTarget;
 /** The visible part of a frame, at the largest font scale. */
 const PLATE_HEIGHT = 34;
+
+export type SkySize = { width: number; height: number };
 
 type StarShape = Pick<Star, 'center' | 'radius'>;
 
@@ -39,32 +40,40 @@ function listFrames({ center: [x, y], radius }: StarShape, width: number): Frame
   ];
 }
 
-/** How far `star` reaches into the plate of `frame`, or 0 if it is outside. */
-function getOverlapDepth({ left, top, width, height }: Frame, star: StarShape): number {
-  const [x, y] = star.center;
-  const depthX = width / 2 - Math.abs(left + width / 2 - x);
-  const depthY = PLATE_HEIGHT / 2 - Math.abs(top + height / 2 - y);
-  return Math.max(0, Math.min(depthX, depthY) + star.radius);
+function coversStar({ left, top, width, height }: Frame, { center, radius }: StarShape): boolean {
+  const [x, y] = center;
+  return (
+    Math.abs(left + width / 2 - x) < width / 2 + radius &&
+    Math.abs(top + height / 2 - y) < PLATE_HEIGHT / 2 + radius
+  );
+}
+
+/** The frame on the horizon, where there are no stars, as nearly below `star` as fits. */
+function getHorizonFrame({ center: [x] }: StarShape, skySize: SkySize): Frame {
+  const maxLeft = skySize.width - FULL_WIDTH - spacing.md;
+  return {
+    left: Math.min(Math.max(x - FULL_WIDTH / 2, spacing.md), maxLeft),
+    top: skySize.height - FRAME_HEIGHT,
+    width: FULL_WIDTH,
+    height: FRAME_HEIGHT,
+    alignItems: 'center',
+  };
 }
 
 /**
- * The widest frame around `star` that fits `skyWidth` and covers none of `otherStars`. In a sky
- * too dense for that, the full-width frame that covers them least.
+ * The widest frame around `star` that fits `skySize` and covers none of `otherStars`. In a sky too
+ * dense for that, a frame on the horizon.
  */
 export function placeLabel(
   star: StarShape,
   otherStars: readonly StarShape[],
-  skyWidth: number,
+  skySize: SkySize,
 ): Frame {
-  function getCost(frame: Frame): number {
-    if (frame.left < 0 || frame.top < 0 || frame.left + frame.width > skyWidth) return Infinity;
-    return sumBy(otherStars, (otherStar) => getOverlapDepth(frame, otherStar));
+  function isFree(frame: Frame): boolean {
+    if (frame.left < 0 || frame.top < 0 || frame.left + frame.width > skySize.width) return false;
+    return !otherStars.some((otherStar) => coversStar(frame, otherStar));
   }
 
-  const fullFrames = listFrames(star, FULL_WIDTH);
-  const reducedFrames = REDUCED_WIDTHS.flatMap((width) => listFrames(star, width));
-  return (
-    [...fullFrames, ...reducedFrames].find((frame) => getCost(frame) === 0) ??
-    fullFrames.reduce((best, frame) => (getCost(frame) < getCost(best) ? frame : best))
-  );
+  const frames = [FULL_WIDTH, ...REDUCED_WIDTHS].flatMap((width) => listFrames(star, width));
+  return frames.find(isFree) ?? getHorizonFrame(star, skySize);
 }
