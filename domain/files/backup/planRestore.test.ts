@@ -57,6 +57,16 @@ function omitStamps({ import_sources, import_logs, ...rowsByTable }) {
   );
 }
 
+test('the preview says that a to-do is done', () => {
+  const todo = buildTodo({ done: true, done_at: '2027-01-05T10:00:00.000Z' });
+  const backup = createAccount()
+    .addRows({ todos: [todo] })
+    .exportFile('backup');
+  const { items } = createAccount().planFile(backup);
+
+  expect(items.find(({ table }) => table === 'todos').isDone).toBe(true);
+});
+
 describe('into the same account', () => {
   test('says so when the user has chosen to replace a newer edit', () => {
     const account = createFullAccount();

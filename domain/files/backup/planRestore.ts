@@ -114,7 +114,12 @@ function planRow(table: TableName, savedRow: Row, context: RestoreContext): Plan
 
   const links = listParentLinks(table, row);
   const parent = links[0] && findParent(links[0].parentTable, links[0].parentId);
-  const label = { table, title: getTitle(row, parent), date: 'date' in row ? row.date : null };
+  const label = {
+    table,
+    title: getTitle(row, parent),
+    date: 'date' in row ? row.date : null,
+    isDone: 'done' in row && row.done,
+  };
   for (const { field, onDelete, parentTable, parentId } of links) {
     if (findParent(parentTable, parentId)) continue;
     if (onDelete === 'cascade') {
