@@ -84,10 +84,22 @@ describe('listRepresentativeOccurrences', () => {
     ).toEqual(['2027-02-15']);
   });
 
-  test('lists an ended series at its first occurrence', () => {
-    const ended = { ...series, rrule: 'FREQ=WEEKLY;COUNT=2' };
-    expect(getDates(listRepresentativeOccurrences([ended], '2027-02-03', 'event'))).toEqual([
-      '2027-01-04',
-    ]);
+  const ended = { ...series, rrule: 'FREQ=WEEKLY;COUNT=3' };
+
+  test.each([
+    ['as scheduled', [], '2027-01-18'],
+    [
+      'that is not cancelled',
+      [buildException(ended, '2027-01-18', { cancelled: true })],
+      '2027-01-11',
+    ],
+    ['after a move', [buildException(ended, '2027-01-04', { date: '2027-01-30' })], '2027-01-30'],
+  ])('lists an ended series at its last occurrence %s', (_name, exceptions, expected) => {
+    const occurrences = listRepresentativeOccurrences(
+      [ended, ...exceptions],
+      '2027-02-03',
+      'event',
+    );
+    expect(getDates(occurrences)).toEqual([expected]);
   });
 });

@@ -190,17 +190,36 @@ function splitIntoEntries(rows: readonly CalendarEvent[], granularity: Granulari
   return [...groupBy(visibleRows, getFoldedText).values()];
 }
 
+/** The last occurrence of the flat `rows`, none of which occurs after `today`. */
+function findLastOccurrence(
+  rows: readonly CalendarEvent[],
+  today: LocalDate,
+  replacedKeys: ReadonlySet<string>,
+): Occurrence | undefined {
+  return rows
+    .filter((row) => !row.cancelled)
+    .flatMap((row) => {
+      if (row.rrule === null) return createOccurrence(row);
+      const date = listOccurrenceDates(row.rrule, row.date, { start: row.date, end: today })
+        .reverse()
+        .find((slotDate) => !replacedKeys.has(getSlotKey(row.id, slotDate)));
+      return date === undefined ? [] : createOccurrence(row, date);
+    })
+    .sort(compareOccurrences)
+    .at(-1);
+}
+
 function findRepresentative(
   rows: readonly CalendarEvent[],
   today: LocalDate,
   replacedKeys: ReadonlySet<string>,
 ): Occurrence | undefined {
   return (
-    findFirstOccurrence(rows, today, replacedKeys) ?? findFirstOccurrence(rows, null, replacedKeys)
+    findFirstOccurrence(rows, today, replacedKeys) ?? findLastOccurrence(rows, today, replacedKeys)
   );
 }
 
-/** For each entry that the flat `rows` of one event make: its next occurrence, or else its first. */
+/** For each entry that the flat `rows` of one event make: its next occurrence, or else its last. */
 export function listRepresentatives(
   rows: readonly CalendarEvent[],
   today: LocalDate,
