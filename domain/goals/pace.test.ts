@@ -5,7 +5,7 @@ import {
   getPaceStatus,
   getVisionTrailShare,
 } from './pace';
-import { buildLog, buildWeekly } from '../../test/support/routineLogs';
+import { buildLog, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { buildGoal } from '../../test/support/rows';
 import { addDays, listDates } from '../dates/localDate';
 
@@ -46,7 +46,7 @@ test.each([
 
 describe('describeCatchUp', () => {
   test.each([
-    [0, '2027-12-31', 'Ready for a first step.'],
+    [0, '2027-12-31', 'Ready for a first check-off.'],
     [15, '2027-12-31', 'Keep to your plan today and you’re back on pace.'],
     [14, '2027-01-25', 'Keep to your plan for 6 days and you’re back on pace.'],
     [14, '2027-01-24', 'Every check-off from here counts.'],
@@ -62,6 +62,24 @@ describe('describeCatchUp', () => {
     const log = buildLog({ ...buildWeekly(3), start_date: '2027-01-04', checks });
     // 6 of 9 today, and 12 of 15 on Friday 5 February.
     expect(describeCatchUp(log.goal, [log], '2027-01-24', 'mon')).toContain('for 13 days');
+  });
+
+  test('counts an extra check today while another routine is still unchecked', () => {
+    const dailyLog = buildCheckedLog(15, '2027-01-19');
+    const mondayLog = buildLog({ ...buildWeekdays(1), checks: ['2027-01-18', TODAY] });
+    // 17 of 23 now, 18 of 23 tonight, and 20 of 25 on Friday.
+    expect(describeCatchUp(dailyLog.goal, [dailyLog, mondayLog], TODAY, 'mon')).toContain(
+      'for 3 days',
+    );
+  });
+
+  test('includes the next due day of a slipping routine', () => {
+    const dailyLog = buildCheckedLog(18, '2027-01-19');
+    const mondayLog = buildLog(buildWeekdays(1));
+    // Today's check reaches 19 of 23, but the goal is slipping until Monday 25 January.
+    expect(describeCatchUp(dailyLog.goal, [dailyLog, mondayLog], TODAY, 'mon')).toContain(
+      'for 6 days',
+    );
   });
 
   test('counts no further check in a week whose quota is met', () => {

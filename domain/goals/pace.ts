@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type WeekStart,
 } from '../dates/localDate';
-import { getGoalProgress, getPercent } from '../progress/progress';
+import { getGoalProgress, getPercent, getRoutineProgress } from '../progress/progress';
 import type { Goal } from '../records/types';
 import { listPendingDates } from '../routines/dueRule';
 import type { RoutineLog } from '../routines/routineLog';
@@ -59,14 +59,19 @@ export function describePaceStatus(goal: Goal, status: PaceStatus): string {
   return goal.target_amount === null ? label : `Routines ${label.toLowerCase()}`;
 }
 
-function countMissedChecks(logs: readonly RoutineLog[], date: LocalDate): number {
-  const { expectedCount, checkCount } = getGoalProgress(logs, date);
-  return expectedCount - checkCount;
+/** Today's check is not missed yet, but one beyond the expectation makes up for an earlier miss. */
+function countMissedChecks(log: RoutineLog, today: LocalDate): number {
+  const shortfalls = [addDays(today, -1), today].map((date) => {
+    const { expectedCount, checkCount } = getRoutineProgress(log, date);
+    return expectedCount - checkCount;
+  });
+  return Math.min(...shortfalls);
 }
 
 /**
  * The days from `today` on that put the goal on pace if they get their expected checks and no more.
- * Null if that takes until after the deadline, or more than `MAX_CATCH_UP_DAYS`.
+ * A slipping routine needs one of them. Null if that takes until after the deadline, or more than
+ * `MAX_CATCH_UP_DAYS`.
  */
 function countCatchUpDays(
   goal: Goal,
@@ -74,19 +79,21 @@ function countCatchUpDays(
   today: LocalDate,
   weekStart: WeekStart,
 ): number | null {
-  // Today's check is not missed yet, but one beyond the expectation makes up for an earlier miss.
-  const missedCount = Math.min(
-    countMissedChecks(logs, addDays(today, -1)),
-    countMissedChecks(logs, today),
-  );
+  const missedCount = sumBy(logs, (log) => countMissedChecks(log, today));
   const end = getEarliestDate(goal.deadline, addDays(today, MAX_CATCH_UP_DAYS - 1));
   const range = { start: today, end };
-  const pendingDates = logs.flatMap((log) => listPendingDates(log, range, weekStart));
+  const plans = logs.map((log) => ({ log, dates: listPendingDates(log, range, weekStart) }));
   const index = listDates(range).findIndex((date) => {
+    const countAddedChecks = (dates: LocalDate[]) => dates.filter((day) => day <= date).length;
     const { checkCount, expectedCount } = getGoalProgress(logs, date);
     // A quota that is already met asks for no more checks, although its expectation still grows.
-    const maxCount = checkCount + pendingDates.filter((day) => day <= date).length;
-    return isOnPace(getPercent(Math.min(expectedCount - missedCount, maxCount), expectedCount));
+    const maxCount = checkCount + sumBy(plans, ({ dates }) => countAddedChecks(dates));
+    return (
+      isOnPace(getPercent(Math.min(expectedCount - missedCount, maxCount), expectedCount)) &&
+      plans.every(
+        ({ log, dates }) => countAddedChecks(dates) > 0 || !isSlipping(log, date, weekStart),
+      )
+    );
   });
   return index < 0 ? null : index + 1;
 }
@@ -99,7 +106,7 @@ export function describeCatchUp(
   weekStart: WeekStart,
 ): string {
   const { checkCount, percent } = getGoalProgress(logs, today);
-  if (checkCount === 0) return 'Ready for a first step.';
+  if (checkCount === 0) return 'Ready for a first check-off.';
   if (isOnPace(percent)) return 'One check-off gets a routine going again.';
 
   const dayCount = countCatchUpDays(goal, logs, today, weekStart);
