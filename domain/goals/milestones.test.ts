@@ -102,6 +102,27 @@ describe('listMilestones', () => {
     expect(listOfKind('halfAmount', { goal, entries })).toMatchObject([{ date: '2027-01-12' }]);
   });
 
+  test.each([
+    [12, false],
+    [22, true],
+  ])('reports whether %i of 24 is past the midpoint', (amount, isPastMidpoint) => {
+    const fields = { goal: { target_amount: 24 }, entries: [buildGoalEntry({ amount })] };
+    expect(listOfKind('halfAmount', fields)).toMatchObject([{ isPastMidpoint }]);
+  });
+
+  test('has no midpoint in time for an abandoned goal', () => {
+    const goal = { status: 'abandoned' };
+    expect(listOfKind('halfTime', { ...HISTORY_WITH_BREAK, goal })).toEqual([]);
+  });
+
+  test('counts only the rounds of a to-do that were done up to the finish', () => {
+    const todos = ['2027-01-24', '2027-01-31', '2027-02-07'].map((date) => ({
+      ...buildDoneTodo(date),
+      title: 'Weigh in',
+    }));
+    expect(listOfKind('todo', { todos })).toMatchObject([{ repeatCount: 2 }]);
+  });
+
   test('lists a linked series once, and no other event', () => {
     const history = buildGoalHistory();
     const series = buildEvent({

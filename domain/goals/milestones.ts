@@ -31,7 +31,7 @@ export type Milestone = { date: LocalDate } & (
   | { kind: 'break'; endDate: LocalDate; reason: string | null }
   | { kind: 'comeback'; gapDayCount: number }
   | { kind: 'frequencyChange'; routineTitle: string; frequency: Frequency }
-  | { kind: 'halfAmount'; quantity: Quantity }
+  | { kind: 'halfAmount'; quantity: Quantity; isPastMidpoint: boolean }
   | { kind: 'halfTime'; checkCount: number }
   | { kind: 'todo' | 'event'; title: string; repeatCount: number }
 );
@@ -102,10 +102,13 @@ function findHalfAmount({ goal, logs, entries }: GoalHistory): Milestone | null 
   const item = progress.history.find(({ goalAmount }) => getShare(goalAmount) >= 0.5);
   if (!item || getShare(item.goalAmount) >= 1) return null;
   const quantity = { amount: item.goalAmount, unit: goal.unit };
-  return { kind: 'halfAmount', date: item.date, quantity };
+  const isPastMidpoint = getShare(item.goalAmount) > 0.5;
+  return { kind: 'halfAmount', date: item.date, quantity, isPastMidpoint };
 }
 
+/** Null for an abandoned goal, whose closing day does not mark the whole distance. */
 function findHalfTime({ goal, logs }: GoalHistory): Milestone | null {
+  if (goal.status === 'abandoned') return null;
   const dayCount = countDaysSpent(goal);
   const date = addDays(goal.completed_on, -Math.floor(dayCount / 2));
   const { checkCount } = getGoalProgress(logs, date);
@@ -176,9 +179,9 @@ export function listMilestones(
 ): Milestone[] {
   const { goal, logs, todos } = history;
   const { start, end } = getActualRange(goal);
-  const doneTodos = todos.flatMap(({ title, done_at }) =>
-    done_at ? [{ title, date: toLocalDate(done_at) }] : [],
-  );
+  const doneTodos = todos
+    .flatMap(({ title, done_at }) => (done_at ? [{ title, date: toLocalDate(done_at) }] : []))
+    .filter(({ date }) => date <= end);
   const events = occurrences
     .filter(({ event, firstPart }) => event.goal_id === goal.id && !firstPart)
     .map(({ event, date }) => ({ title: event.title, date }));

@@ -78,7 +78,8 @@ export function describeMilestone(
         detail: formatDetail(milestone.routineTitle),
       };
     case 'halfAmount': {
-      const title = `Halfway: ${formatQuantity(milestone.quantity)}`;
+      const label = milestone.isPastMidpoint ? 'Past halfway' : 'Halfway';
+      const title = `${label}: ${formatQuantity(milestone.quantity)}`;
       return { icon: Flag, title, detail: formatDetail() };
     }
     case 'halfTime': {
