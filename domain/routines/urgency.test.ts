@@ -32,6 +32,14 @@ describe('describeUrgency', () => {
     expect(describeUrgency(log, toDate(3), 'mon')).toBe('A fresh start next week');
   });
 
+  test.each([
+    ['the routine ends today', { end_date: toDate(7) }],
+    ['a break starts tomorrow', { breaks: [[toDate(8), null]] }],
+  ])('promises no fresh start if %s', (_name, fields) => {
+    const log = buildLog({ ...buildWeekly(3), checks: [toDate(7)], ...fields });
+    expect(describeUrgency(log, toDate(7), 'mon')).toBe('No days left this week');
+  });
+
   test('does not count break days as days left', () => {
     const log = buildLog({ ...buildWeekly(3), breaks: [[toDate(5), null]] });
     expect(describeUrgency(log, toDate(3), 'mon')).toBe('2 to go, 2 days left');

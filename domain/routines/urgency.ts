@@ -2,7 +2,7 @@ import { getPeriodCount } from './dueRule';
 import { getExpectation } from './expectation';
 import { getDayStatus } from './routineDays';
 import type { RoutineLog } from './routineLog';
-import { listDates, type LocalDate, type WeekStart } from '../dates/localDate';
+import { addDays, listDates, type LocalDate, type WeekStart } from '../dates/localDate';
 import { formatCount } from '../text/text';
 
 /**
@@ -31,6 +31,9 @@ export function describeUrgency(
 
   if (remainingCheckCount === 0) return 'Made it just in time';
   if (remainingDayCount === 0) {
+    const nextExpectation = getExpectation(log, addDays(period.end, 1));
+    if (nextExpectation === 'outside' || nextExpectation === 'break')
+      return `No days left this ${unit}`;
     return `A fresh start ${today === period.end ? 'tomorrow' : `next ${unit}`}`;
   }
   if (remainingCheckCount > remainingDayCount) return `Room for ${remainingDayCount} more`;
