@@ -1,5 +1,5 @@
 import { findMoodFinding, findWeekdayFinding } from './findings';
-import { buildLog, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
+import { buildLog, buildMonthly, buildWeekdays, buildWeekly } from '../../test/support/routineLogs';
 import { getWeekday, listDates } from '../dates/localDate';
 
 const TODAY = '2027-02-01';
@@ -47,6 +47,13 @@ describe('findWeekdayFinding', () => {
     ]);
   });
 
+  test('never names a weekday that a new frequency has dropped', () => {
+    const workdays = checks.filter((date) => ![6, 0].includes(getWeekday(date)));
+    const earlier_frequencies = [{ freq_type: 'daily', end_date: '2027-01-31' }];
+    const fields = { ...buildWeekdays(1, 2, 3, 4, 5), earlier_frequencies, checks: workdays };
+    expect(findFinding(fields).outliers).toMatchObject([{ weekday: 5 }]);
+  });
+
   test('names the usual weekday of a quota', () => {
     const quotaChecks = ['2027-01-05', '2027-01-12', '2027-01-14'];
     expect(findFinding({ ...buildWeekly(2), checks: quotaChecks })).toMatchObject({
@@ -58,6 +65,13 @@ describe('findWeekdayFinding', () => {
   test('calls no weekday usual after a single check on it', () => {
     const quotaChecks = ['2027-01-09', '2027-01-24'];
     expect(findFinding({ ...buildWeekly(1), checks: quotaChecks }).outliers).toEqual([]);
+  });
+
+  test('calls no weekday usual that has under half of the checks and is mostly unchecked', () => {
+    // Two of the five checks fall on a Tuesday.
+    const quotaChecks = ['2027-01-05', '2027-02-09', '2027-03-10', '2027-04-08', '2027-05-07'];
+    const finding = findFinding({ ...buildMonthly(1), checks: quotaChecks }, '2027-05-31');
+    expect(finding.outliers).toEqual([]);
   });
 
   test('needs a check', () => {

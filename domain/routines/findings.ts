@@ -1,4 +1,5 @@
 import { getExpectation } from './expectation';
+import { getFrequencyOn } from './frequency';
 import { findLastActiveDate, isBreakDay, isCheckedOn, type RoutineLog } from './routineLog';
 import { sumBy } from '../collections';
 import {
@@ -28,7 +29,7 @@ export type WeekdayFinding = {
   counts: WeekdayCount[];
   /** A quota cannot miss a day, so it has a `usual` weekday in place of a `hardest` one. */
   kind: 'hardest' | 'usual';
-  /** The weekdays that tie for `kind`. Empty if all do, more than three, or a usual one has one check. */
+  /** The weekdays that tie for `kind`. Empty if all do, more than three, or too seldom to be usual. */
   outliers: WeekdayCount[];
 };
 
@@ -51,13 +52,27 @@ function listSampleDates(log: RoutineLog, today: LocalDate): LocalDate[] {
   return dates.length < MIN_WEEK_COUNT * DAYS_PER_WEEK ? [] : dates;
 }
 
-/** Compares only the days that are of the same kind, due or quota, as the latest one. */
+/** Whether the weekdays `tied` hold half of the checks in `counts`, or are checked on half of their dates. */
+function areUsual(tied: readonly WeekdayCount[], counts: readonly WeekdayCount[]): boolean {
+  const sumChecks = (items: readonly WeekdayCount[]) => sumBy(items, (item) => item.checkCount);
+  return (
+    tied.every(({ checkCount }) => checkCount >= MIN_USUAL_CHECK_COUNT) &&
+    (sumChecks(tied) >= sumChecks(counts) / 2 || tied.every(({ share }) => share >= 0.5))
+  );
+}
+
+/**
+ * Compares only the days that are of the same kind, due or quota, as the latest one, and only the
+ * weekdays that the routine still has.
+ */
 export function findWeekdayFinding(
   log: RoutineLog,
   today: LocalDate,
   weekStart: WeekStart,
 ): WeekdayFinding | null {
+  const { weekdays } = getFrequencyOn(log.routine, findLastActiveDate(log, today) ?? today);
   const days = listSampleDates(log, today)
+    .filter((date) => weekdays === null || weekdays.includes(getWeekday(date)))
     .map((date) => ({ date, expectation: getExpectation(log, date) }))
     .filter(({ expectation }) => expectation !== 'rest');
   const latestExpectation = days.at(-1)?.expectation;
@@ -80,7 +95,7 @@ export function findWeekdayFinding(
 
   const tied = ranked.filter(({ share }) => share === first.share);
   const isDistinct = tied.length < ranked.length && tied.length <= MAX_OUTLIER_COUNT;
-  const isEstablished = kind === 'hardest' || first.checkCount >= MIN_USUAL_CHECK_COUNT;
+  const isEstablished = kind === 'hardest' || areUsual(tied, counts);
   return { counts, kind, outliers: isDistinct && isEstablished ? tied : [] };
 }
 
