@@ -17,12 +17,13 @@ const user = { id: 'user', week_start: 'mon', reviewed_week_end: null };
 
 test.each([
   [{ keptCount: 7, plannedCount: 7 }, '7 of 7 kept'],
-  [{ keptCount: 8, plannedCount: 7 }, '8 done, 7 planned'],
-  [{ keptCount: 2, plannedCount: 0 }, '2 check-offs'],
+  [{ keptCount: 7, extraCount: 1, plannedCount: 7 }, '8 done, 7 planned'],
+  [{ keptCount: 5, extraCount: 2, plannedCount: 7 }, '5 of 7 kept, 2 extra'],
+  [{ keptCount: 0, extraCount: 2, plannedCount: 0 }, '2 check-offs'],
   [{ keptCount: 0, plannedCount: 0, hasBreak: true }, 'On a break'],
   [{ keptCount: 0, plannedCount: 0, hasBreak: false }, 'Nothing planned'],
 ])('describeCheckTotals describes %j as "%s"', (totals, expected) => {
-  expect(describeCheckTotals(totals)).toBe(expected);
+  expect(describeCheckTotals({ extraCount: 0, ...totals })).toBe(expected);
 });
 
 describe('isReviewDue', () => {
@@ -48,10 +49,20 @@ test('listGoalWeeks compares kept with planned for the week and the week before'
   expect(listGoalWeeks([log], week, '2027-01-18')).toEqual([
     {
       goal: log.goal,
-      totals: { keptCount: 2, plannedCount: 3, hasBreak: false },
-      previousTotals: { keptCount: 1, plannedCount: 3, hasBreak: false },
+      totals: { keptCount: 2, extraCount: 0, plannedCount: 3, hasBreak: false },
+      previousTotals: { keptCount: 1, extraCount: 0, plannedCount: 3, hasBreak: false },
     },
   ]);
+});
+
+test('sumChecks does not count one routine’s extra checks as another’s kept ones', () => {
+  const checks = listDates({ start: week.start, end: '2027-01-14' });
+  const logs = [buildLog({ checks }), buildLog({ ...buildWeekly(1), checks })];
+  expect(sumChecks(logs, week, week.end)).toMatchObject({
+    keptCount: 5,
+    extraCount: 3,
+    plannedCount: 8,
+  });
 });
 
 test('sumChecks plans nothing for break days or future days', () => {

@@ -31,7 +31,13 @@ import {
 } from '../routines/routineLog';
 import { formatCount } from '../text/text';
 
-export type CheckTotals = { keptCount: number; plannedCount: number; hasBreak: boolean };
+export type CheckTotals = {
+  keptCount: number;
+  /** The checks beyond what was planned for their routine. */
+  extraCount: number;
+  plannedCount: number;
+  hasBreak: boolean;
+};
 
 export type GoalWeek = { goal: Goal; totals: CheckTotals; previousTotals: CheckTotals };
 
@@ -113,24 +119,31 @@ export function sumChecks(
   allLogs = logs,
 ): CheckTotals {
   const range = { start: week.start, end: getEarliestDate(week.end, today) };
-  const joinedLogs = joinContinuedLogs(logs);
+  const counts = joinContinuedLogs(logs).map((log) => ({
+    checkCount: listCheckDates(log, range).length,
+    plannedCount: countPlannedChecks(log, findWholeLog(log, allLogs), range, week),
+  }));
   return {
-    keptCount: sumBy(joinedLogs, (log) => listCheckDates(log, range).length),
-    plannedCount: sumBy(joinedLogs, (log) =>
-      countPlannedChecks(log, findWholeLog(log, allLogs), range, week),
+    keptCount: sumBy(counts, ({ checkCount, plannedCount }) => Math.min(checkCount, plannedCount)),
+    extraCount: sumBy(counts, ({ checkCount, plannedCount }) =>
+      Math.max(checkCount - plannedCount, 0),
     ),
+    plannedCount: sumBy(counts, ({ plannedCount }) => plannedCount),
     hasBreak: listDates(range).some((date) => isWholeDayBreak(logs, date)),
   };
 }
 
-export function describeCheckTotals({ keptCount, plannedCount, hasBreak }: CheckTotals): string {
+export function describeCheckTotals(totals: CheckTotals): string {
+  const { keptCount, extraCount, plannedCount, hasBreak } = totals;
   if (plannedCount === 0) {
-    if (keptCount > 0) return formatCount(keptCount, 'check-off');
+    if (extraCount > 0) return formatCount(extraCount, 'check-off');
     return hasBreak ? 'On a break' : 'Nothing planned';
   }
-  return keptCount > plannedCount
-    ? `${keptCount} done, ${plannedCount} planned`
-    : `${keptCount} of ${plannedCount} kept`;
+  const kept = `${keptCount} of ${plannedCount} kept`;
+  if (extraCount === 0) return kept;
+  return keptCount < plannedCount
+    ? `${kept}, ${extraCount} extra`
+    : `${keptCount + extraCount} done, ${plannedCount} planned`;
 }
 
 /** Whether `sumChecks` has a `plannedCount` above zero. It stops at the first log that has one. */
@@ -157,7 +170,7 @@ export function listGoalWeeks(
       totals: sumChecks(goalLogs, week, today, logs),
       previousTotals: sumChecks(goalLogs, getPreviousWeek(week), today, logs),
     }))
-    .filter(({ totals }) => totals.plannedCount > 0 || totals.keptCount > 0);
+    .filter(({ totals }) => totals.plannedCount > 0 || totals.extraCount > 0);
 }
 
 /** The mean of the moods in `entries`, rounded to a mood. Null if they have none. */
