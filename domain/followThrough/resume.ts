@@ -91,6 +91,11 @@ export function getPostponedDeadline(goal: Goal, absence: DateRange, today: Loca
   return getLatestDate(addDays(goal.deadline, lostDayCount), addDays(today, DAYS_PER_WEEK));
 }
 
+/** The number of days, from today on, over which `spreadTodos` distributes those that do not repeat. */
+export function countSpreadDays(todos: readonly Todo[]): number {
+  return Math.min(todos.filter(({ rrule }) => rrule === null).length, DAYS_PER_WEEK);
+}
+
 /**
  * Distributes `todos` evenly over the seven days from `today`, highest priority first. A repeating
  * one goes to `today`, because a later date would skip its next rounds.
@@ -98,7 +103,7 @@ export function getPostponedDeadline(goal: Goal, absence: DateRange, today: Loca
 function spreadTodos(todos: readonly Todo[], today: LocalDate): Mutation[] {
   const repeating = todos.filter(({ rrule }) => rrule !== null);
   const single = sortTodos(todos, 'priority').filter(({ rrule }) => rrule === null);
-  const dayCount = Math.min(single.length, DAYS_PER_WEEK);
+  const dayCount = countSpreadDays(todos);
   return [
     ...repeating.map((todo) => rescheduleTodo(todo, today)),
     ...single.map((todo, index) =>

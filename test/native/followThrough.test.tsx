@@ -4,7 +4,7 @@ import { fillField, pressButton, pressRole } from './support/actions';
 import { suspendAppUntil } from './support/phone';
 import { renderApp, TODAY } from './support/renderApp';
 import { buildRoutineRows } from '../support/routineRows';
-import { buildDiaryEntry } from '../support/rows';
+import { buildDiaryEntry, buildTodo } from '../support/rows';
 
 test('an absence becomes a break', async () => {
   const app = await renderApp({ rows: buildRoutineRows([{ checks: ['2027-01-01'] }]) });
@@ -13,6 +13,15 @@ test('an absence becomes a break', async () => {
   expect(app.listRows('breaks')).toMatchObject([
     { start_date: '2027-01-02', end_date: '2027-01-06' },
   ]);
+});
+
+test('Welcome back says that late repeating to-dos move to today', async () => {
+  const todos = ['Water the plants', 'Feed the fish'].map((title) =>
+    buildTodo({ title, due_date: '2027-01-03', rrule: 'FREQ=DAILY' }),
+  );
+  await renderApp({ rows: { ...buildRoutineRows([{ checks: ['2027-01-01'] }]), todos } });
+  await pressButton(/Pick up from here/);
+  expect(screen.getByText('Move them to today')).toBeOnTheScreen();
 });
 
 test('a dismissed slip stays hidden after a restart', async () => {

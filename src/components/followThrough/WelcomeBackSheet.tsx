@@ -30,11 +30,12 @@ import type { DateRange, LocalDate } from '@domain/dates/localDate';
 import { findQuote } from '@domain/followThrough/quotes';
 import {
   countKeptStreaks,
+  countSpreadDays,
   dismissAbsence,
   getPostponedDeadline,
 } from '@domain/followThrough/resume';
 import type { VisionColor } from '@domain/records/constants';
-import type { Goal, User } from '@domain/records/types';
+import type { Goal, Todo, User } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
 
 import { AbsenceChecksSheet } from './AbsenceChecksSheet';
@@ -44,6 +45,11 @@ function describeBreak(keptStreakCount: number): string {
   return keptStreakCount > 0
     ? `Keeps ${formatCount(keptStreakCount, 'streak')} and your progress`
     : 'Keeps your progress';
+}
+
+function describeSpread(todos: readonly Todo[]): string {
+  if (countSpreadDays(todos) > 1) return 'Spread over the coming week';
+  return `Move ${todos.length === 1 ? 'it' : 'them'} to today`;
 }
 
 function describePostponement(goal: Goal, absence: DateRange, today: LocalDate): string {
@@ -123,7 +129,7 @@ export function WelcomeBackSheet({ user, absence, onClose }: WelcomeBackSheetPro
                   icon={ListChecks}
                   color="gold"
                   label={formatCount(lateTodos.length, 'late to-do')}
-                  hint={lateTodos.length > 1 ? 'Spread over the coming week' : 'Move it to today'}
+                  hint={describeSpread(lateTodos)}
                   value={values.spreadsTodos}
                   onChange={(spreadsTodos) => setFields({ spreadsTodos })}
                 />
