@@ -95,6 +95,11 @@ export function isCurrencySign(unit: string): boolean {
   return CURRENCY_SIGN_PATTERN.test(unit);
 }
 
+/** Whether `unit` is a word to write after `amount`. Free text has no known singular to follow 1. */
+export function isUnitSuffix(unit: string, amount: number): boolean {
+  return !isCurrencySign(unit) && !(Math.abs(amount) === 1 && PLURAL_UNIT_PATTERN.test(unit));
+}
+
 /** The text of an input that holds `amount`: "2140.5". */
 export function formatAmountInput(amount: number, locale: string): string {
   return formatInLocale(amount, locale, { useGrouping: false, maximumFractionDigits: 2 });
@@ -102,7 +107,7 @@ export function formatAmountInput(amount: number, locale: string): string {
 
 /**
  * "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. A plural
- * `unit` is omitted after 1, because free text has no known singular.
+ * `unit` is omitted after 1.
  */
 export function formatLocaleAmount(amount: number, unit: string | null, locale: string): string {
   if (unit && isCurrencySign(unit)) {
@@ -117,8 +122,7 @@ export function formatLocaleAmount(amount: number, unit: string | null, locale: 
     }).replace(/€|EUR/, () => unit);
   }
   const number = formatInLocale(amount, locale, { maximumFractionDigits: 2 });
-  if (!unit || (Math.abs(amount) === 1 && PLURAL_UNIT_PATTERN.test(unit))) return number;
-  return `${number} ${unit}`;
+  return unit && isUnitSuffix(unit, amount) ? `${number} ${unit}` : number;
 }
 
 /** "5 of 8 glasses" or "£2,350 of £5,000". */

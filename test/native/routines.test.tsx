@@ -98,3 +98,27 @@ test('a routine moves to the top of the order', async () => {
     expect(screen.getAllByRole('button', { name: /^Move / })[0]).toHaveAccessibleName('Move Water'),
   );
 });
+
+test('a goal’s page counts a check-off made before any was expected', async () => {
+  const routine = buildRoutine({ goal_id: goal.id, ...buildWeekdays(1), start_date: TODAY });
+  const routine_checks = [buildCheck(routine, TODAY)];
+  await renderApp({
+    rows: { ...rows, routines: [routine], routine_checks },
+    path: `/goals/${goal.id}`,
+  });
+  expect(screen.queryByText('0')).toBeNull();
+  expect(screen.getByText('check-off')).toBeOnTheScreen();
+});
+
+test('a routine’s weekly totals name an earlier year', async () => {
+  const routine = { ...water, start_date: '2026-03-02', end_date: '2026-03-08' };
+  await renderApp({ rows: { ...rows, routines: [routine] }, path: `/routines/${water.id}` });
+  expect(screen.getByText(/^2 Mar 2026 – 8 Mar 2026$/)).toBeOnTheScreen();
+});
+
+test('a routine’s total of one has no plural unit', async () => {
+  const routine_days = [buildRoutineDay(water, TODAY, { amount: 1 })];
+  await renderApp({ rows: { ...rows, routine_days }, path: `/routines/${water.id}` });
+  expect(screen.queryByText('glasses')).toBeNull();
+  expect(screen.getByText('in all')).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Stat } from '@/shared/components/Stat';
 import { formatAmount, formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
-import { isCurrencySign } from '@domain/amounts/amounts';
+import { isUnitSuffix } from '@domain/amounts/amounts';
 import type { FinalFigures, Quantity } from '@domain/goals/finalFigures';
 import { formatPercent } from '@domain/progress/progress';
 import { describeTodoProgress } from '@domain/progress/todoProgress';
@@ -30,17 +30,24 @@ export function buildStreakFigure(streak: Streak): Figure {
   return { value: formatStreak(streak), label: 'best streak' };
 }
 
-function buildQuantityFigure({ amount, unit }: Quantity): Figure {
-  return unit && !isCurrencySign(unit)
+/** The unit is the label if it can follow the amount. */
+export function buildQuantityFigure({ amount, unit }: Quantity, fallbackLabel: string): Figure {
+  return unit && isUnitSuffix(unit, amount)
     ? { value: formatAmount(amount), label: unit }
-    : { value: formatAmount(amount, unit), label: 'reached' };
+    : { value: formatAmount(amount, unit), label: fallbackLabel };
+}
+
+/** "412 km", "£5,000", or "24 reached" in place of a bare number. */
+function describeQuantity({ amount, unit }: Quantity): string {
+  const text = formatAmount(amount, unit);
+  return text === formatAmount(amount) ? `${text} reached` : text;
 }
 
 /** The figures that the goal used, most specific first. */
 export function listFigures(figures: FinalFigures): Figure[] {
   const { quantity, progress, bestStreak, todoProgress, dayCount } = figures;
   return [
-    quantity && buildQuantityFigure(quantity),
+    quantity && buildQuantityFigure(quantity, 'reached'),
     progress && buildCountFigure(progress.checkCount, 'check-off'),
     bestStreak && buildStreakFigure(bestStreak),
     todoProgress && {
@@ -57,7 +64,7 @@ export function summarizeFigures(figures: FinalFigures): string {
   const describeCount = (count: number, noun: string) =>
     `${formatNumber(count)} ${pluralizeNoun(count, noun)}`;
   return [
-    quantity && formatAmount(quantity.amount, quantity.unit),
+    quantity && describeQuantity(quantity),
     progress && describeCount(progress.checkCount, 'check-off'),
     bestStreak && `${bestStreak.length}-${bestStreak.unit} streak`,
     todoProgress && describeTodoProgress(todoProgress),

@@ -43,11 +43,7 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
         <Stat {...getTimeFigure(goal, today)} style={figureStyle} />
         {hasRoutines && (
           <>
-            <Stat
-              value={percent === null ? '0' : `${checkCount}/${expectedCount}`}
-              label="check-offs"
-              style={figureStyle}
-            />
+            <Stat {...getCheckFigure(checkCount, expectedCount)} style={figureStyle} />
             <Stat value={streak ? formatStreak(streak) : '–'} label="streak" style={figureStyle} />
           </>
         )}
@@ -65,6 +61,12 @@ export function GoalSummary({ goal }: GoalSummaryProps) {
       )}
     </Card>
   );
+}
+
+function getCheckFigure(checkCount: number, expectedCount: number): ComponentProps<typeof Stat> {
+  return expectedCount === 0
+    ? { value: formatNumber(checkCount), label: pluralizeNoun(checkCount, 'check-off') }
+    : { value: `${checkCount}/${expectedCount}`, label: 'check-offs' };
 }
 
 function getTimeFigure(goal: Goal, today: LocalDate): ComponentProps<typeof Stat> {

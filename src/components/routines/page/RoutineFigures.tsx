@@ -7,10 +7,9 @@ import { Card } from '@/shared/components/Card';
 import { Ring } from '@/shared/components/Ring';
 import { Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
-import { formatAmount, formatNumber, formatShortDate } from '@/shared/format';
+import { formatNumber, formatShortDate } from '@/shared/format';
 import { useColumnStyle } from '@/shared/useColumnStyle';
 import { createStyles } from '@/theme/createStyles';
-import { isCurrencySign } from '@domain/amounts/amounts';
 import { formatPercent, getRoutineProgress } from '@domain/progress/progress';
 import { sumDayAmounts } from '@domain/routines/dayAmounts';
 import type { RoutineLog } from '@domain/routines/routineLog';
@@ -18,6 +17,7 @@ import { getRoutineState } from '@domain/routines/routineState';
 import { formatStreak, getBestStreak, getCurrentStreak } from '@domain/routines/streaks';
 import { pluralizeNoun } from '@domain/text/text';
 
+import { buildQuantityFigure } from '../../goals/GoalFigures';
 import { describeSchedule } from '../describeSchedule';
 
 const RING_SIZE = 64;
@@ -37,10 +37,7 @@ export function RoutineFigures({ log, color }: RoutineFiguresProps) {
     if (routine.daily_amount === null) {
       return { value: formatNumber(checkCount), label: pluralizeNoun(checkCount, 'check-off') };
     }
-    const amount = sumDayAmounts(log);
-    return routine.unit && !isCurrencySign(routine.unit)
-      ? { value: formatAmount(amount), label: routine.unit }
-      : { value: formatAmount(amount, routine.unit), label: 'in all' };
+    return buildQuantityFigure({ amount: sumDayAmounts(log), unit: routine.unit }, 'in all');
   }
 
   return (

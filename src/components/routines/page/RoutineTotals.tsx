@@ -42,7 +42,7 @@ export function RoutineTotals({ log, color }: RoutineTotalsProps) {
     if (isInRange(today, period)) return `This ${unit}`;
     return unit === 'month'
       ? formatMonthYear(period.start)
-      : formatDateRange(period.start, period.end);
+      : formatDateRange(period.start, period.end, today);
   }
 
   return (
