@@ -6,9 +6,8 @@ import {
   DAYS_PER_WEEK,
   getEarliestDate,
   getLatestDate,
-  getMonthRange,
+  getWeekday,
   getWeekRange,
-  intersectRanges,
   listDates,
   type DateRange,
   type LocalDate,
@@ -19,16 +18,9 @@ import type { DiaryEntry, Goal, User } from '../records/types';
 import { skipWeek } from '../routines/breaks';
 import { isWholeDayBreak } from '../routines/dueRule';
 import { getImmediateEndDate } from '../routines/endRoutine';
-import { countExpectedChecks, getExpectation, getPeriodTarget } from '../routines/expectation';
-import { roundUpToChecks, sumExpectedUnits } from '../routines/expectedUnits';
-import { getFrequencyOn, getPeriodUnit } from '../routines/frequency';
 import { changeFrequency } from '../routines/frequencyChange';
-import {
-  getLifetimeLog,
-  isCheckedOn,
-  listCheckDates,
-  type RoutineLog,
-} from '../routines/routineLog';
+import { countPlannedChecks } from '../routines/plannedChecks';
+import { getLifetimeLog, listCheckDates, type RoutineLog } from '../routines/routineLog';
 import { formatCount } from '../text/text';
 
 export type CheckTotals = {
@@ -78,37 +70,15 @@ function findWholeLog(log: RoutineLog, logs: readonly RoutineLog[]): RoutineLog 
   return continuation ? findWholeLog(continuation, logs) : getLifetimeLog(log);
 }
 
-/** Each period's share of `range`, but no more than the period's checks on other days leave. */
-function countQuotaChecks(log: RoutineLog, range: DateRange, week: DateRange): number {
-  const quotasByPeriod = new Map<string, { shareUnits: number; remainder: number }>();
-  for (const date of listDates(range).filter((day) => getExpectation(log, day) === 'quota')) {
-    const frequency = getFrequencyOn(log.routine, date);
-    const period = getPeriodUnit(frequency) === 'month' ? getMonthRange(date) : week;
-    const key = `${period.start}/${period.end}`;
-    const quota = quotasByPeriod.get(key) ?? {
-      shareUnits: 0,
-      remainder: getPeriodTarget(log, frequency, period) - listCheckDates(log, period).length,
-    };
-    quota.shareUnits += sumExpectedUnits(frequency, { start: date, end: date });
-    quota.remainder += Number(isCheckedOn(log, date));
-    quotasByPeriod.set(key, quota);
-  }
-  return sumBy([...quotasByPeriod.values()], ({ shareUnits, remainder }) =>
-    Math.min(roundUpToChecks(shareUnits), Math.max(remainder, 0)),
-  );
-}
-
-/** As goal progress expects, except that a quota asks no more than its periods still need. */
-function countPlannedChecks(
+function countWeekPlan(
   log: RoutineLog,
-  wholeLog: RoutineLog,
-  elapsedRange: DateRange,
+  allLogs: readonly RoutineLog[],
   week: DateRange,
+  today: LocalDate,
 ): number {
-  const range = intersectRanges(elapsedRange, log.activeRange);
-  const dueDates = listDates(range).filter((date) => getExpectation(log, date) === 'check');
-  const maxCount = dueDates.length + countQuotaChecks(wholeLog, range, week);
-  return Math.min(countExpectedChecks(log, range), maxCount);
+  const range = { start: week.start, end: getEarliestDate(week.end, today) };
+  const weekStart = getWeekday(week.start) === 0 ? 'sun' : 'mon';
+  return countPlannedChecks(log, range, weekStart, findWholeLog(log, allLogs));
 }
 
 /** Counts the days of `week` up to `today`. `allLogs` also holds the continuations of `logs`. */
@@ -121,7 +91,7 @@ export function sumChecks(
   const range = { start: week.start, end: getEarliestDate(week.end, today) };
   const counts = joinContinuedLogs(logs).map((log) => ({
     checkCount: listCheckDates(log, range).length,
-    plannedCount: countPlannedChecks(log, findWholeLog(log, allLogs), range, week),
+    plannedCount: countWeekPlan(log, allLogs, week, today),
   }));
   return {
     keptCount: sumBy(counts, ({ checkCount, plannedCount }) => Math.min(checkCount, plannedCount)),
@@ -152,10 +122,7 @@ export function hasPlannedChecks(
   week: DateRange,
   today: LocalDate,
 ): boolean {
-  const range = { start: week.start, end: getEarliestDate(week.end, today) };
-  return joinContinuedLogs(logs).some(
-    (log) => countPlannedChecks(log, findWholeLog(log, logs), range, week) > 0,
-  );
+  return joinContinuedLogs(logs).some((log) => countWeekPlan(log, logs, week, today) > 0);
 }
 
 /** The goals with anything planned or kept in `week`. `logs` must also cover the week before. */

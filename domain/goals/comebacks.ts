@@ -5,8 +5,9 @@ import {
   intersectRanges,
   type DateRange,
   type LocalDate,
+  type WeekStart,
 } from '../dates/localDate';
-import { countExpectedChecks } from '../routines/expectation';
+import { countPlannedChecks } from '../routines/plannedChecks';
 import { getLifetimeLog, omitPredecessors, type RoutineLog } from '../routines/routineLog';
 
 /** The first check after `gapDayCount` days without one. */
@@ -28,7 +29,7 @@ function hasBreak(logs: readonly RoutineLog[], gap: DateRange): boolean {
   });
 }
 
-function listGapEnds(logs: readonly RoutineLog[]): Comeback[] {
+function listGapEnds(logs: readonly RoutineLog[], weekStart: WeekStart): Comeback[] {
   const checkDates = [...new Set(logs.flatMap((log) => log.checkDates))].sort();
   return checkDates.flatMap((date, index) => {
     const previousDate = checkDates[index - 1];
@@ -39,7 +40,7 @@ function listGapEnds(logs: readonly RoutineLog[]): Comeback[] {
     const gap = { start: addDays(previousDate, 1), end: addDays(date, -1) };
     const isLapse =
       gapDayCount >= MIN_LAPSE_DAYS &&
-      sumBy(logs, (log) => countExpectedChecks(log, gap)) >= MIN_LAPSE_MISSES;
+      sumBy(logs, (log) => countPlannedChecks(log, gap, weekStart)) >= MIN_LAPSE_MISSES;
     return isLapse || hasBreak(logs, gap) ? [{ date, gapDayCount }] : [];
   });
 }
@@ -48,15 +49,15 @@ function listGapEnds(logs: readonly RoutineLog[]): Comeback[] {
  * `logs` are one goal's routines. A comeback ends a break or a lapse of all of them. A gap that holds
  * the start of a continuation is measured with that routine's checks under its previous goal.
  */
-export function listComebacks(logs: readonly RoutineLog[]): Comeback[] {
+export function listComebacks(logs: readonly RoutineLog[], weekStart: WeekStart): Comeback[] {
   const continuationStarts = logs.filter((log) => log.lineage).map((log) => log.routine.start_date);
-  if (continuationStarts.length === 0) return listGapEnds(logs);
+  if (continuationStarts.length === 0) return listGapEnds(logs, weekStart);
 
   const spansContinuationStart = ({ date, gapDayCount }: Comeback) =>
     continuationStarts.some((start) => addDays(date, -gapDayCount) <= start && start <= date);
   const lifetimeLogs = omitPredecessors(logs).map(getLifetimeLog);
   return [
-    ...listGapEnds(logs).filter((comeback) => !spansContinuationStart(comeback)),
-    ...listGapEnds(lifetimeLogs).filter(spansContinuationStart),
+    ...listGapEnds(logs, weekStart).filter((comeback) => !spansContinuationStart(comeback)),
+    ...listGapEnds(lifetimeLogs, weekStart).filter(spansContinuationStart),
   ];
 }

@@ -86,6 +86,19 @@ describe('listMilestones', () => {
     expect(listOfKind('comeback', { ...frequency, checks })).toHaveLength(count);
   });
 
+  test.each([
+    ['weeks', buildWeekly(3), ['04', '05', '06', '15', '16', '17']],
+    ['days of a month', buildMonthly(6), ['01', '02', '03', '29', '30', '31']],
+  ])('has no comeback between the %s whose quota was met', (_name, frequency, days) => {
+    const checks = days.map((day) => `2027-01-${day}`);
+    expect(listOfKind('comeback', { ...frequency, checks })).toEqual([]);
+  });
+
+  test('has a comeback after a week that missed its quota', () => {
+    const checks = ['04', '05', '06', '18', '19', '20'].map((day) => `2027-01-${day}`);
+    expect(listOfKind('comeback', { ...buildWeekly(3), checks })).toHaveLength(1);
+  });
+
   test('dates a change of frequency by its first day', () => {
     const earlier_frequencies = [{ freq_type: 'daily', end_date: '2027-01-10' }];
     expect(listOfKind('frequencyChange', { ...buildWeekly(3), earlier_frequencies })).toMatchObject(

@@ -190,7 +190,10 @@ export function listMilestones(
   const steps = sortByDate(
     [
       firstStep,
-      ...listComebacks(logs).map((comeback): Milestone => ({ kind: 'comeback', ...comeback })),
+      ...listComebacks(logs, weekStart).map((comeback): Milestone => ({
+        kind: 'comeback',
+        ...comeback,
+      })),
       ...listFrequencyChanges(history),
       findBestStreak(history, firstStep, weekStart),
       findHalfAmount(history) ?? findHalfTime(history),

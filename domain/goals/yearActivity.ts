@@ -103,7 +103,10 @@ export function getYearActivity(
     return streak ? [{ ...streak, routine: log.routine }] : [];
   });
   const comebacks = goals.flatMap((goal) =>
-    listComebacks(logs.filter((log) => log.goal.id === goal.id))
+    listComebacks(
+      logs.filter((log) => log.goal.id === goal.id),
+      weekStart,
+    )
       .filter(({ date }) => isInRange(date, range))
       .map((comeback) => ({ ...comeback, goal })),
   );

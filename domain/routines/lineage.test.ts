@@ -118,7 +118,7 @@ test('a continuation does not follow its goal to an earlier start', () => {
 test('a continuation that never lapsed is no comeback for its new goal', () => {
   const lapsedLog = buildLog(buildRows([4, null], [4]));
   const continuedLog = buildLog(buildRows([18, 19], [18, 19]), buildRows([20, null], [20]));
-  expect(listComebacks([lapsedLog, continuedLog])).toEqual([]);
+  expect(listComebacks([lapsedLog, continuedLog], 'mon')).toEqual([]);
 });
 
 test('a new frequency asks for its scope before the first check of a continuation', () => {
