@@ -21,12 +21,9 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
-/**
- * The letter in "page A" or "Part A", which lowercase would turn into an article. In title case, as
- * in "Pick A Monday", only the noun before it shows that it is a label.
- */
-const LETTER_LABEL =
-  /(?<=(?:\s[a-z]+|\b(?:Appendix|Block|Group|Hall|Option|Page|Paper|Part|Room|Section|Vitamin))\s)A(?=\s)/g;
+/** The text before a letter that is a label: "page A", "Part A". */
+const LABEL_PREFIX =
+  /\b(?:appendix|block|class|flat|group|hall|option|page|paper|part|room|section|team|unit|vitamin)\s$/i;
 
 /** A period that is the object of the title's verb: "Plan next week on Friday". */
 const PLANNED_PERIOD =
@@ -43,11 +40,19 @@ const TOKENIZERS = [
   ...TIME_TOKENIZERS,
 ];
 
+/** Whether the capital A at `index` is a label. In "Pick A Monday" and "in A Week" it is an article. */
+function isLetterLabel(text: string, index: number): boolean {
+  return (
+    LABEL_PREFIX.test(text.slice(0, index)) ||
+    /^A\s+(?:today|tonight|tomorrow)\b/.test(text.slice(index))
+  );
+}
+
 /** Offsets are unchanged, which is why only ASCII letters become lowercase. */
 function normalizeText(text: string): string {
   const maskText = (match: string) => EXCLUDED_MASK.repeat(match.length);
   return toHalfWidth(text)
-    .replace(LETTER_LABEL, maskText)
+    .replace(/\bA(?=\s)/g, (letter, index) => (isLetterLabel(text, index) ? EXCLUDED_MASK : letter))
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replaceAll('’', "'")
     .replace(LITERAL_TEXT, maskText)
