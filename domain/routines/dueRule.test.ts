@@ -153,4 +153,9 @@ describe('countQuotaShortfall', () => {
   ])('counts %s', (_, fields, today, expectedCount) => {
     expect(countInFebruary(fields, today)).toBe(expectedCount);
   });
+
+  test('counts no week twice in a month that began with a weekly quota', () => {
+    const earlier_frequencies = [{ ...buildWeekly(3), weekdays: null, end_date: '2027-02-21' }];
+    expect(countInFebruary({ ...buildMonthly(12), earlier_frequencies }, '2027-03-01')).toBe(8);
+  });
 });

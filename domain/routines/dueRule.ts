@@ -118,8 +118,10 @@ export const countQuotaShortfall = memoizeByLog(
     const dates = listDates(intersectRanges({ start, end }, log.activeRange));
     const periodEnds = dates.filter((date) => {
       if (date >= today || !isQuotaOn(date)) return false;
-      const period = getPeriod(getFrequencyOn(routine, date), date, weekStart);
-      return date === period.end && isQuotaOn(period.start);
+      const frequency = getFrequencyOn(routine, date);
+      const period = getPeriod(frequency, date, weekStart);
+      if (date !== period.end || !isQuotaOn(period.start)) return false;
+      return getPeriodUnit(getFrequencyOn(routine, period.start)) === getPeriodUnit(frequency);
     });
     return sumBy(periodEnds, (date) => {
       const { checkCount, target } = getPeriodCount(log, date, weekStart);
