@@ -1,5 +1,5 @@
 import { createClock, DeviceGroup } from './DeviceGroup';
-import { SeriesCalendar } from '../support/SeriesCalendar';
+import { buildException, SeriesCalendar } from '../support/SeriesCalendar';
 import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
@@ -74,4 +74,37 @@ test('an undone change of an occurrence is no conflict', async () => {
   group.commit(phone, inverseMutations);
   const { items } = group.createImporter(phone).planFile(backup);
   expect(items.filter(({ isConflict }) => isConflict)).toEqual([]);
+});
+
+describe.each([
+  ['stopped repeating', (calendar) => calendar.edit('02-23', 'all', { rrule: null })],
+  ['ended earlier', (calendar) => calendar.delete('02-15', 'following')],
+])('a series with a moved occurrence that has %s since the backup', (_name, changeSeries) => {
+  let changedDates;
+
+  beforeEach(async () => {
+    await runOnPhone(() => getCalendar(phone).move('02-22', '02-23', 'this'));
+    backup = await runOnPhone((importer) => importer.exportFile('backup'));
+    await runOnPhone(() => changeSeries(getCalendar(phone)));
+    changedDates = getCalendar(phone).listDates();
+  });
+
+  test('keeps its dates by default', async () => {
+    await restoreBackup();
+    expect(getCalendar(tablet).listDates()).toEqual(changedDates);
+  });
+
+  test('regains that occurrence if the user prefers the file', async () => {
+    await restoreBackup({ prefersFile: true });
+    expect(getCalendar(tablet).listDates()).toEqual(['02-01', '02-08', '02-15', '02-23']);
+  });
+});
+
+test('an exception that shows as an event of its own survives the file’s version', async () => {
+  await runOnPhone(() => getCalendar(phone).edit('02-01', 'all', { rrule: null }));
+  backup = await runOnPhone((importer) => importer.exportFile('backup'));
+  const [formerSeries] = getCalendar(phone).rows;
+  await group.shareRows({ events: [buildException(formerSeries, '2027-02-08')] });
+  await restoreBackup({ prefersFile: true });
+  expect(getCalendar(tablet).listDates()).toEqual(['02-01', '02-08']);
 });

@@ -175,15 +175,18 @@ function planEvent(event: Row, context: RestoreContext): PlanItem {
   ];
   const obsoleteIds = listObsoleteOverrides(event, overrides, context);
   // In the backup's own account, an override that the backup lacks is a later edit of the series.
-  const unsavedIds =
-    backup.userId === userId ? listUnsavedOverrides(event, account, backup.account) : [];
+  const isSameAccount = backup.userId === userId;
+  const unsavedIds = isSameAccount ? listUnsavedOverrides(event, account, backup.account) : [];
   const laterIds = unsavedIds.filter((id) => !obsoleteIds.includes(id));
+  const isConflict = laterIds.length > 0 || parts.some((part) => part.isConflict);
+  // A later edit may have removed overrides, and restoring only those would double their dates.
+  const keepsLaterEdits = isSameAccount && isConflict && !prefersFile;
+  const appliedParts = keepsLaterEdits ? parts.filter(({ outcome }) => outcome !== 'added') : parts;
   const deletedIds = prefersFile ? [...obsoleteIds, ...laterIds] : obsoleteIds;
   const mutations = [
-    ...parts.flatMap((part) => part.mutations),
+    ...appliedParts.flatMap((part) => part.mutations),
     ...deletedIds.map((id) => deleteRow('events', id)),
   ];
-  const isConflict = laterIds.length > 0 || parts.some((part) => part.isConflict);
   if (item.mutations.length > 0) return { ...item, isConflict, mutations };
   if (mutations.length > 0) {
     const reason = 'The backup has other changes to its dates.';

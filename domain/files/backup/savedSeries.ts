@@ -6,9 +6,9 @@ import type { Row } from '../../records/types';
 import type { AccountIndex } from '../AccountIndex';
 
 /** An exception whose series has lost its rule shows as an event of its own. */
-export function isPartOfSeries(row: Row, backup: AccountIndex): boolean {
+export function isPartOfSeries(row: Row, account: AccountIndex): boolean {
   if (!('series_id' in row) || row.series_id === null) return false;
-  const series = backup.findRow('events', row.series_id);
+  const series = account.findRow('events', row.series_id);
   return series !== undefined && (series.rrule !== null || row.cancelled || row.this_and_following);
 }
 
@@ -33,6 +33,7 @@ export function listUnsavedOverrides(
     .listChildren(series.id, 'events')
     .flatMap(({ row }) => account.findRow('events', row.id) ?? [])
     .filter(isOverride)
+    .filter((override) => isPartOfSeries(override, account) || isPartOfSeries(override, backup))
     .filter((override) => !isBlankOverride(override) && !backup.findRow('events', override.id))
     .map(({ id }) => id);
 }
