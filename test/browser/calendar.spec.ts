@@ -322,3 +322,15 @@ test('the month’s summary counts what a weekly routine fell short by', async (
   await openApp('/calendar?date=2026-12-08');
   await expect(page.getByText('25%routines kept')).toBeVisible();
 });
+
+test('the full month centres a diary dot in its own day', async ({ page, account, openApp }) => {
+  const entry = buildDiaryEntry(account.user.id, { date: TODAY, mood: 4 });
+  await account.client.pushRows({ diary_entries: [entry] });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp('/calendar?view=full');
+
+  const cell = getGrid(page).getByRole('radio', { checked: true });
+  const dotBox = await cell.getByTestId('dot-diary').boundingBox();
+  const cellBox = await cell.boundingBox();
+  expect(dotBox.x + dotBox.width / 2).toBeCloseTo(cellBox.x + cellBox.width / 2, 0);
+});

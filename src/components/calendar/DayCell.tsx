@@ -121,10 +121,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   ruled: { gap: TITLE_GAP, borderTopWidth: 1, borderTopColor: colors.divider },
   goalMark: { position: 'absolute', top: 0, left: '50%', width: '50%', alignItems: 'flex-end' },
-  diaryDot: {
-    position: 'absolute',
-    top: spacing.ms,
-    right: '50%',
-    marginRight: DAY_NUMBER_SIZES.small / 2 + spacing.xxs,
-  },
+  // On the lower edge of the number's circle. Beside it, a narrow cell puts the dot between two days.
+  diaryDot: { position: 'absolute', top: DAY_NUMBER_SIZES.small - spacing.xxs },
 }));
