@@ -53,6 +53,19 @@ test.describe('the goal editor', () => {
     await expect(getVisibleText(page, '£900 to go')).toBeVisible();
   });
 
+  test('keeps a suffix that matches only the start of the unit', async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    const goal = await seedGoal(account, {});
+    await openApp(`/goals/${goal.id}/edit`);
+    await page.getByRole('switch', { name: 'Track a number' }).click();
+    await getField(page, 'Target').fill('50k');
+    await getField(page, 'Unit').pressSequentially('kr');
+    await expect(getField(page, 'Target')).toHaveValue('50k');
+  });
+
   test('says what a new measure does to the entries', async ({ page, account, openApp }) => {
     const entries = [{ date: '2027-01-02', amount: 500 }, { amount: 750 }];
     const goal = await seedGoal(account, SAVINGS, entries);

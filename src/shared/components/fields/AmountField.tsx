@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { locale } from '@/shared/format';
@@ -40,12 +40,14 @@ export function AmountField({
     onChange(parseAmount(text, locale, unit));
   }
 
-  // A form may ask for the unit after the amount, so "5 km" can become valid without a keystroke.
-  const emitAmountWithUnit = useEffectEvent(() => {
-    const needsUnit = Number.isNaN(parseAmount(typedText, locale));
-    if (needsUnit && Number.isNaN(value) && !isValueTyped) onChange(typedAmount);
+  // A form may ask for the unit after the amount, and the unit decides whether "5 km" is valid.
+  const previousUnitRef = useRef(unit);
+  const handleUnitChange = useEffectEvent(() => {
+    const wasValueTyped = Object.is(parseAmount(typedText, locale, previousUnitRef.current), value);
+    previousUnitRef.current = unit;
+    if (wasValueTyped && !isValueTyped) onChange(typedAmount);
   });
-  useEffect(() => emitAmountWithUnit(), [unit]);
+  useEffect(() => handleUnitChange(), [unit]);
 
   return (
     <TextField
