@@ -75,6 +75,8 @@ describe('parseAmount', () => {
     ['900 km', 'm'],
     ['900 m', 'km'],
     ['900 km', ' '],
+    ['1500ml', '500ml'],
+    ['Rs.500', 'Rs'],
   ])('returns NaN for "%s" in a field of "%s"', (text, unit) => {
     expect(parseAmount(text, 'en-GB', unit)).toBeNaN();
   });

@@ -65,7 +65,10 @@ function removeUnit(text: string, unit: string): string {
 
   const before = lowerText.slice(0, index);
   const after = lowerText.slice(index + lowerUnit.length);
-  return after === '' || SIGN_PREFIX_PATTERN.test(before) ? before.trim() + after : text;
+  // "1500ml" is not 1 of "500ml", and "Rs.500" is not 0.5 of "Rs".
+  const isSuffix = after === '' && !/^\d/.test(lowerUnit);
+  const isPrefix = SIGN_PREFIX_PATTERN.test(before) && !after.startsWith('.');
+  return isSuffix || isPrefix ? before.trim() + after : text;
 }
 
 /**
