@@ -18,7 +18,7 @@ const user = { id: 'user', week_start: 'mon', reviewed_week_end: null };
 test.each([
   [{ keptCount: 7, plannedCount: 7 }, '7 of 7 kept'],
   [{ keptCount: 7, extraCount: 1, plannedCount: 7 }, '8 done, 7 planned'],
-  [{ keptCount: 5, extraCount: 2, plannedCount: 7 }, '5 of 7 kept, 2 extra'],
+  [{ keptCount: 5, extraCount: 2, plannedCount: 7 }, '5 of 7 kept, 2\u00A0extra'],
   [{ keptCount: 0, extraCount: 2, plannedCount: 0 }, '2 check-offs'],
   [{ keptCount: 0, plannedCount: 0, hasBreak: true }, 'On a break'],
   [{ keptCount: 0, plannedCount: 0, hasBreak: false }, 'Nothing planned'],

@@ -112,7 +112,7 @@ export function describeCheckTotals(totals: CheckTotals): string {
   const kept = `${keptCount} of ${plannedCount} kept`;
   if (extraCount === 0) return kept;
   return keptCount < plannedCount
-    ? `${kept}, ${extraCount} extra`
+    ? `${kept}, ${extraCount}\u00A0extra`
     : `${keptCount + extraCount} done, ${plannedCount} planned`;
 }
 
