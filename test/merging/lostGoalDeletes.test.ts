@@ -143,3 +143,19 @@ test('the recovery of a repeated check ends while the server’s clock stands st
   await phone.sync();
   expect(pushSpy.mock.calls.length).toBeLessThan(MAX_PUSH_COUNT);
 });
+
+test('a moved routine returns with its goal, although its mover’s own delete of it had lost', async () => {
+  const otherGoal = buildGoal({ vision_id: vision.id });
+  await group.shareRows({ goals: [otherGoal] });
+  group.commit(phone, updateRow('routines', routine.id, { goal_id: otherGoal.id }));
+  group.commit(phone, deleteRow('routines', routine.id));
+  group.commit(tablet, updateRow('routines', routine.id, { title: 'Swim' }));
+  group.commit(laptop, deleteRow('goals', otherGoal.id));
+  await group.sync(tablet, laptop, phone);
+  group.commit(tablet, updateRow('goals', otherGoal.id, { title: 'Swim a mile' }));
+  await group.reconnect([1, 0, 2]);
+  expect(phone.getRow('routines', routine.id)).toMatchObject({
+    goal_id: otherGoal.id,
+    title: 'Swim',
+  });
+});

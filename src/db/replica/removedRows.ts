@@ -11,7 +11,7 @@ import {
   listParentLinks,
 } from '@domain/records/tables';
 import type { Row, TableName } from '@domain/records/types';
-import { buildWholeRowOp } from '@domain/sync/ops';
+import { buildWholeRowOp, getOpKey } from '@domain/sync/ops';
 import type { Change, PullResponse, UpsertOp } from '@domain/sync/protocol';
 import { getLaterStamp } from '@domain/sync/stamps';
 import { formatKey, listOwnerKeys, listParentKeys, type RecordKey } from '@domain/sync/syncRecord';
@@ -88,7 +88,20 @@ export function listLocalRemovals(changes: readonly RowChange[]): Removal[] {
   });
 }
 
-export function listPulledRemovals({ records, sync }: Replica, page: PullResponse): Removal[] {
+/**
+ * The removed row whose own delete has lost, if `change` deletes it with its parent instead. It must
+ * return with that parent, and after a move no other device may hold it under that parent.
+ */
+function findCascadedCopy(replica: Replica, change: Change): Row | undefined {
+  if (change.op !== 'delete' || !change.payload.cascaded_from) return undefined;
+  const entry = findRemovedRow(replica, getOpKey(change));
+  if (!entry || entry.parent) return undefined;
+  const ownerIds = listOwnerKeys(entry.table, entry.row).map(({ id }) => id);
+  return ownerIds.includes(change.payload.cascaded_from) ? entry.row : undefined;
+}
+
+export function listPulledRemovals(replica: Replica, page: PullResponse): Removal[] {
+  const { records, sync } = replica;
   const transaction = new RecordsTransaction(records);
   return page.changes.flatMap((change): Removal[] => {
     const { table, row_id, op, payload } = change;
@@ -97,7 +110,8 @@ export function listPulledRemovals({ records, sync }: Replica, page: PullRespons
     );
     const wasRevived = op === 'upsert' && (change.revived_at ?? '') >= sync.pulledAt;
     const mayRemove = op === 'delete' || wasRevived || emptyLinks.length > 0;
-    const row = mayRemove && transaction.getRow(table, row_id);
+    const row =
+      mayRemove && (transaction.getRow(table, row_id) ?? findCascadedCopy(replica, change));
     if (!row) return [];
 
     const removal = { table, row, removedAt: page.server_time };
