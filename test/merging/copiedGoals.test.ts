@@ -53,3 +53,53 @@ test('the Undo of Go again removes a copy with several routines from every devic
 
   for (const device of group.devices) expect(device.listRows('goals')).toHaveLength(1);
 });
+
+describe('after a device has checked a routine of a copy and deleted the copy', () => {
+  const rows = buildRoutineRows([{}]);
+  const [goal] = rows.goals;
+  const id = getNextCopyId(goal, []);
+  let group, phone, tablet, laptop;
+
+  function goAgain(device) {
+    clock.nowMs += 1000;
+    group.commit(
+      device,
+      copyGoal(goal, rows.routines, { ...goal, id, created_at: group.getNow() }),
+    );
+  }
+
+  beforeEach(async () => {
+    group = await DeviceGroup.start(server.url, clock, 3);
+    [phone, tablet, laptop] = group.devices;
+    await group.shareRows(rows);
+    goAgain(phone);
+    const [log] = selectGoalLogs(phone.getState(), id);
+    group.commit(phone, addCheck(log, TODAY, TODAY, group.getNow()));
+    await group.sync(phone, laptop);
+    group.commit(phone, deleteRow('goals', id));
+  });
+
+  test.each([[[0, 1, 2]], [[1, 0, 2]]])(
+    'a later Go again that missed the delete keeps the copy whole (order: %j)',
+    async (order) => {
+      goAgain(tablet);
+      await group.reconnect(order);
+      expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [TODAY] }]);
+    },
+  );
+
+  test('a Go again that follows the pulled delete starts without the check', async () => {
+    await group.sync(phone, tablet);
+    goAgain(tablet);
+    await group.reconnect([0, 1, 2]);
+    expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [] }]);
+  });
+
+  test('a Go again that follows one of two deletes starts without the check', async () => {
+    await group.sync(phone, tablet);
+    group.commit(laptop, deleteRow('goals', id));
+    goAgain(tablet);
+    await group.reconnect([2, 1, 0]);
+    expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [] }]);
+  });
+});
