@@ -7,9 +7,9 @@ import type { Row, TableName } from './types';
  * deletes, stamps `updated_at`, queues the sync operations and derives the undo.
  */
 export type Mutation =
-  | { kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true }
+  | ({ kind: 'put'; table: TableName; id: Id; row: Row; isUndelete?: true } & Recovery)
   | { kind: 'insert'; table: TableName; id: Id; row: Row }
-  | ({ kind: 'update'; table: TableName; id: Id } & Edit & Undo)
+  | ({ kind: 'update'; table: TableName; id: Id } & Edit & Undo & Recovery)
   | ({ kind: 'delete'; table: TableName; id: Id; isRetraction?: true; createdRow?: Row } & Undo);
 
 /** `isSkip` also unticks the steps of a to-do that other devices ticked before it. */
@@ -17,6 +17,9 @@ type Edit = { patch: Partial<Row>; base?: Partial<Row>; isSkip?: true };
 
 /** `undoneRow` is the row as the undone write left it. Edits made since then are kept. */
 type Undo = { undoneRow?: Row };
+
+/** `isRecovery` reverts a cascade. Like the cascade, it is no edit, so it keeps `updated_at`. */
+type Recovery = { isRecovery?: true };
 
 export type CommitOptions = {
   /** For writes that are no new edit, such as a restore: rows keep their `updated_at`, so newer edits win. */

@@ -48,5 +48,5 @@ export function rebaseUndo(mutation: Mutation, row: Row | undefined): Mutation |
     before[field] = getItems(before, field).filter(isUnedited);
     after[field] = getItems(after, field).filter(isUnedited);
   }
-  return buildEditMutation(table, before as Row, after as Row);
+  return { ...mutation, ...buildEditMutation(table, before as Row, after as Row) };
 }

@@ -113,7 +113,7 @@ type SyncOpBase = {
  * - `insert`: the app generated the row. It overwrites no edit, and undoes no unseen delete.
  * - `reinsert`: an insert by the device that deleted the row. It wins against any older delete.
  * - `resend`: the device's copy, for a server that was restored from a backup.
- * - `recover`: the device's copy of a row that a delete removed or unlinked, after that delete lost.
+ * - `recover`: the device's copy of a row that a lost or undone delete had removed or unlinked.
  */
 export const UPSERT_INTENTS = ['create', 'insert', 'reinsert', 'resend', 'recover'] as const;
 

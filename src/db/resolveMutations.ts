@@ -15,6 +15,7 @@ import { rebaseUndo } from '@domain/records/undo';
 import { isDiaryEntry } from '@domain/sync/diaryVersions';
 import { rebasePatch } from '@domain/sync/mergeValues';
 import { buildBlankRow, isEditedRound, isGeneratedRound } from '@domain/sync/retractions';
+import { clampRow } from '@domain/sync/rowStamps';
 import { getLaterStamp, getNextStamp } from '@domain/sync/stamps';
 import { formatKey, listOwnerKeys } from '@domain/sync/syncRecord';
 
@@ -75,9 +76,11 @@ export function resolveMutations(
             stamp,
           )
         : mutation.row;
-    // As on the server, clearing the link to a deleted parent is no edit.
-    const updated_at = before && cascadedFrom ? before.updated_at : stamp;
-    const row = { ...before, ...fields, updated_at } as Row;
+    // As on the server, a cascade is no edit, and neither is its Undo.
+    const isEdit = !cascadedFrom && !('isRecovery' in mutation);
+    const patched = { ...before, ...fields } as Row;
+    // An Undo can hold a stamp from the future that sync has since replaced.
+    const row = isEdit ? { ...patched, updated_at: stamp } : clampRow(patched, stamp);
     const after = { ...row, ...getTableDefinition(table).getStampedValues?.(row) } as Row;
     if (before && listChangedFields(table, before, after).length === 0) return earliestStamp;
     transaction.putRow(table, after);
@@ -122,7 +125,11 @@ export function invertChanges(changes: readonly RowChange[]): Mutation[] {
   return changes
     .filter((change) => !isCascaded(change))
     .reverse()
-    .flatMap(invertChange);
+    .flatMap((change) =>
+      invertChange(change).map((inverse) =>
+        change.cascadedFrom ? { ...inverse, isRecovery: true } : inverse,
+      ),
+    );
 }
 
 /**

@@ -88,10 +88,13 @@ export class ActionLog {
     }
   }
 
-  /** Leaves out the removals and cleared links that only follow from the delete of a row. */
+  /** Leaves out the changes that only follow from the delete of a row, or from its Undo. */
   recordWrites(action, before, after, mutations) {
     const generatedKeys = mutations
       .filter(({ kind }) => kind === 'insert')
+      .map(({ table, id }) => `${table}/${id}`);
+    const recoveredKeys = mutations
+      .filter(({ isRecovery }) => isRecovery)
       .map(({ table, id }) => `${table}/${id}`);
     const patchedKeys = mutations.flatMap(({ table, id, patch = {} }) =>
       Object.keys(patch).map((field) => `${table}/${id}.${field}`),
@@ -109,7 +112,8 @@ export class ActionLog {
       if (fact.ownerKey !== previous?.ownerKey) this.addOwner(fact);
       const isCascade = isRemoved(previous?.linkedKey) && !patchedKeys.includes(fact.key);
       const isUnwritten = dequal(previous?.value, fact.value) && !scheduleKeys.includes(fact.key);
-      if (isUnwritten || isCascade) continue;
+      const isRecovered = recoveredKeys.some((key) => fact.key.startsWith(key));
+      if (isUnwritten || isCascade || isRecovered) continue;
       const isGenerated = generatedKeys.some((key) => fact.key.startsWith(key));
       this.addWrite({ ...fact, action, isAddition: !previous, isGenerated });
     }

@@ -2,12 +2,24 @@ import { isDerivedId } from '@domain/records/ids';
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
 import { listChildLinks, pickFields } from '@domain/records/tables';
 import { canCombineEdits } from '@domain/sync/mergeValues';
-import { buildDeleteOp, buildUpsertOp, combineEdits, isCopy, isInsert } from '@domain/sync/ops';
+import {
+  buildDeleteOp,
+  buildUpsertOp,
+  buildWholeRowOp,
+  combineEdits,
+  isCopy,
+  isInsert,
+} from '@domain/sync/ops';
 import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
 import { inferStamps, stampInsertion, stampRowChange } from '@domain/sync/rowStamps';
 import { stampSkip } from '@domain/sync/skippedTicks';
-import { getEarlierStamp, getLaterStamp, type RowStamps } from '@domain/sync/stamps';
+import {
+  getEarlierStamp,
+  getLaterStamp,
+  UNWRITTEN_STAMP,
+  type RowStamps,
+} from '@domain/sync/stamps';
 
 import { RecordsTransaction } from '../RecordsTransaction';
 import { resolveMutations, type RowChange } from '../resolveMutations';
@@ -64,6 +76,10 @@ function stampChange(change: RowChange, stamps: RowStamps | undefined): RowStamp
     return stamps ?? inferStamps(table, before);
   }
   if (!after || cascadedFrom) return stamps;
+  // The stamp that the link has now can be that of another device's edit, pulled since the delete.
+  if (before && 'isRecovery' in mutation) {
+    return stampRowChange(table, stamps, { before, after, stamp: UNWRITTEN_STAMP });
+  }
   if (before) {
     const editStamps = stampRowChange(table, stamps, { before, after, stamp });
     return 'isSkip' in mutation ? stampSkip(editStamps, stamp) : editStamps;
@@ -107,6 +123,7 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   if (importId) return { ...op, import_id: importId };
   if (op.op === 'delete') return 'isRetraction' in mutation ? buildRetractionOp(op, change) : op;
   if ('isSkip' in mutation) return { ...op, is_skip: true };
+  if ('isRecovery' in mutation) return buildRecoveryOp(op, sync);
 
   // `base_hashes` already says what a diary entry's creation or undelete adds.
   if (op.changed || op.base_hashes) return op;
@@ -121,6 +138,12 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   if (!mayHaveChildren && !buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
   const follows_delete = hasDeleted(sync, change) || undefined;
   return { ...op, intent: 'create', pulled_at: sync.pulledAt, follows_delete };
+}
+
+/** A copy in which no field counts as written. The stamped one follows from `removedRows`. */
+function buildRecoveryOp({ id, table, payload }: UpsertOp, { pulledAt }: SyncState): UpsertOp {
+  const op = buildWholeRowOp(id, table, payload);
+  return { ...op, intent: 'recover', stamps: { stamp: UNWRITTEN_STAMP }, pulled_at: pulledAt };
 }
 
 function buildRetractionOp(op: DeleteOp, { before, mutation }: RowChange): DeleteOp {
