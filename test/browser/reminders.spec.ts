@@ -80,6 +80,24 @@ test('a denial shows the hint, and nothing fires', async ({ page, account, openA
   expect(await readNotifications(page)).toEqual([]);
 });
 
+test('a browser whose Notification constructor throws says that it has no reminders', async ({
+  page,
+  openApp,
+}) => {
+  await page.addInitScript(() => {
+    window.Notification = class {
+      static permission = 'default';
+
+      constructor() {
+        throw new TypeError('Illegal constructor');
+      }
+    };
+  });
+  await openApp('/settings');
+
+  await expect(page.getByText('This browser can’t show reminders')).toBeVisible();
+});
+
 test('nothing fires after reminders are switched off', async ({ page, account, openApp }) => {
   await resolvePermissionPrompt({ page, account, openApp }, 'granted');
   await page.getByRole('switch', { name: 'Reminders' }).click();

@@ -7,9 +7,22 @@ import type { Notifier, ReminderResponse } from './Notifier';
 /** Timers pause while a computer sleeps, so the wall clock is checked at least this often. */
 const MAX_TIMER_DELAY_MS = 30_000;
 
-/** Returns undefined in browsers that have no Notification API, such as Safari on iOS. */
+/** Safari on iOS has no Notification API, and its constructor throws in Chrome on Android. */
+function canShowNotifications(): boolean {
+  if (!('Notification' in globalThis)) return false;
+  // With permission, the trial below would be shown to the user.
+  if (Notification.permission === 'granted') return true;
+  try {
+    new Notification('').close();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns undefined in browsers in which a page cannot show notifications. */
 export function createNotifier(): Notifier | undefined {
-  if (!('Notification' in globalThis)) return undefined;
+  if (!canShowNotifications()) return undefined;
 
   const pending = new Map<string, Reminder>();
   const delivered: Notification[] = [];

@@ -15,9 +15,9 @@ export async function recordNotifications(page, promptResult = 'granted') {
         return promptResult;
       }
 
-      constructor(title, { body }) {
+      constructor(title, { body } = {}) {
         Object.assign(this, { title, body, shownAt: new Date().toISOString() });
-        window.shownNotifications.push(this);
+        if (window.Notification.permission === 'granted') window.shownNotifications.push(this);
       }
 
       close() {
