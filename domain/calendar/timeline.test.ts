@@ -77,6 +77,13 @@ describe('gaps', () => {
   });
 
   test.each([
+    ['to-do', { todos: [buildTimedTodo('Ring', '10:45')] }],
+    ['session', { sessions: [{ routine: buildRoutine({ reminder_time: '10:45' }), date }] }],
+  ])('one starts 15 minutes after a %s without a duration', (_, sources) => {
+    expect(describeTimeline({ occurrences, ...sources })).toContain('11:00–14:00');
+  });
+
+  test.each([
     ['2027-01-06', '23:00', ['10:45–14:00']],
     ['2027-01-07', '12:02', ['12:05–14:00']],
     ['2027-01-07', '13:31', []],

@@ -22,6 +22,9 @@ type TimelineEntry = ItemEntry | { kind: 'gap'; key: string; interval: Interval 
 const MIN_GAP_MINUTES = 30;
 const GAP_START_STEP_MINUTES = 5;
 
+/** No gap starts at an item without a duration, because whatever filled it would clash. */
+const MINUTES_WITHOUT_DURATION = 15;
+
 function createInterval(time: LocalTime | null, durationMinutes: number | null): Interval | null {
   if (time === null) return null;
   const start = toMinuteOfDay(time);
@@ -110,6 +113,10 @@ export function getFirstFreeMinute(date: LocalDate, today: LocalDate, now: Local
   return Math.ceil(toMinuteOfDay(now) / GAP_START_STEP_MINUTES) * GAP_START_STEP_MINUTES;
 }
 
+function getBookedEnd({ start, end }: Interval): number {
+  return end > start ? end : start + MINUTES_WITHOUT_DURATION;
+}
+
 /** The items of `date` in time order, with the gaps between them from `firstFreeMinute` on. */
 export function buildTimeline(
   items: readonly CalendarItem[],
@@ -125,7 +132,7 @@ export function buildTimeline(
       if (end - start >= MIN_GAP_MINUTES) {
         timeline.push({ kind: 'gap', key: `${entry.key}/gap`, interval: { start, end } });
       }
-      bookedUntil = Math.max(bookedUntil ?? 0, entry.interval.end);
+      bookedUntil = Math.max(bookedUntil ?? 0, getBookedEnd(entry.interval));
     }
     timeline.push(entry);
   }

@@ -252,6 +252,21 @@ test.describe('the day', () => {
     await expect(getDayGroup(page, '7 January')).toHaveText(/10:4511:30Invoice1 h 45 min free/);
   });
 
+  test('the sheet of a gap offers no time that has passed', async ({ page }) => {
+    await page.getByText('2 h 30 min free').click();
+    await page.clock.fastForward('02:57:00');
+
+    await expect(page.getByRole('button', { name: /^New event/ })).toContainText('12:20');
+  });
+
+  test('the sheet of a gap closes when the gap has passed', async ({ page }) => {
+    await page.getByText('2 h 30 min free').click();
+    await page.getByRole('dialog').waitFor();
+    await page.clock.fastForward('04:00:00');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
   test('a gap takes a new event', async ({ page }) => {
     await page.getByText('2 h 30 min free').click();
     await page.getByRole('button', { name: /^New event/ }).click();

@@ -12,7 +12,7 @@ import { Section } from '@/shared/components/Section';
 import { formatLongDate } from '@/shared/format';
 import { useLingeringRows } from '@/shared/lingeringRows';
 import { useItemState } from '@/shared/useItemState';
-import { buildTimeline, getFirstFreeMinute, type Interval } from '@domain/calendar/timeline';
+import { buildTimeline, getFirstFreeMinute } from '@domain/calendar/timeline';
 import type { LocalDate } from '@domain/dates/localDate';
 
 import { AddToDaySheet, type AddStep } from './AddToDaySheet';
@@ -36,7 +36,11 @@ export function DayList({ date }: DayListProps) {
   );
   const [addStep, setAddStep] = useState<AddStep | null>(null);
   // `date` can follow today past midnight, and a gap is free only on its own date.
-  const [openGap, setOpenGap] = useItemState<Interval | null>(date, null);
+  const [openGapKey, setOpenGapKey] = useItemState<string | null>(date, null);
+  const timeline = buildTimeline(items, date, firstFreeMinute);
+  // The clock or a sync can shorten or fill a gap while its sheet is open.
+  const openGap = timeline.find(({ key }) => key === openGapKey)?.interval;
+  if (openGapKey !== null && !openGap) setOpenGapKey(null);
   const openMenu = () => setAddStep('menu');
   const title = formatLongDate(date, today);
 
@@ -57,11 +61,15 @@ export function DayList({ date }: DayListProps) {
           key={date}
           role="group"
           aria-label={title}
-          items={buildTimeline(items, date, firstFreeMinute)}
+          items={timeline}
           initialRowCount={INITIAL_ROW_COUNT}
           renderItem={(entry) =>
             entry.kind === 'gap' ? (
-              <GapRow key={entry.key} gap={entry.interval} onPress={setOpenGap} />
+              <GapRow
+                key={entry.key}
+                gap={entry.interval}
+                onPress={() => setOpenGapKey(entry.key)}
+              />
             ) : (
               <TimelineRow key={entry.key} entry={entry} date={date} />
             )
@@ -69,7 +77,7 @@ export function DayList({ date }: DayListProps) {
         />
       )}
       {addStep && <AddToDaySheet date={date} step={addStep} onStepChange={setAddStep} />}
-      {openGap && <GapSheet date={date} gap={openGap} onClose={() => setOpenGap(null)} />}
+      {openGap && <GapSheet date={date} gap={openGap} onClose={() => setOpenGapKey(null)} />}
     </Section>
   );
 }

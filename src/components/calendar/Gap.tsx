@@ -40,13 +40,13 @@ function describeTodo({ duration_min, due_date }: Todo, today: LocalDate): strin
     .join(' · ');
 }
 
-type GapRowProps = { gap: Interval; onPress: (gap: Interval) => void };
+type GapRowProps = { gap: Interval; onPress: () => void };
 
 export function GapRow({ gap, onPress }: GapRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
-    <Touchable onPress={() => onPress(gap)} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <View style={[styles.outline, !isLargeText && styles.indented]}>
         <Text variant="detail" tone="muted">
           {describeFreeTime(gap)}
