@@ -19,6 +19,8 @@ export type DeviceOccurrence = Omit<Occurrence, 'event'> & {
   /** Its availability is "free", so it books no time. */
   isFree: boolean;
   isRepeating: boolean;
+  /** It is the part of a timed event that began on an earlier date. */
+  isContinuation: boolean;
 };
 
 /** Everything that the calendar shows for one date. */

@@ -41,19 +41,20 @@ function listSegments(event: DeviceEvent, range: DateRange) {
   if (event.isAllDay) {
     const { start, end } = event.dates;
     const times = { start_time: null, end_time: null, continuation_end_time: null };
-    return [{ date: start, lastDate: end, ...times }];
+    return [{ date: start, lastDate: end, isContinuation: false, ...times }];
   }
   const dates = getCoveredDates(event.start, event.end, toLocalDate);
   const start = getLatestDate(dates.start, range.start);
   const end = getEarliestDate(dates.end, range.end);
   return listDates({ start, end }).map((date) => {
-    const start_time = date === dates.start ? toLocalTime(event.start) : START_OF_DAY;
+    const isContinuation = date !== dates.start;
+    const start_time = isContinuation ? START_OF_DAY : toLocalTime(event.start);
     const endTime = date === toLocalDate(event.end) ? toLocalTime(event.end) : END_OF_DAY;
     // When daylight saving ends, a later instant can have an earlier local time.
     const end_time = endTime < start_time ? start_time : endTime;
     const isMidnightEnd = date === dates.end && date !== toLocalDate(event.end);
     const continuation_end_time = isMidnightEnd ? START_OF_DAY : null;
-    return { date, lastDate: date, start_time, end_time, continuation_end_time };
+    return { date, lastDate: date, isContinuation, start_time, end_time, continuation_end_time };
   });
 }
 
@@ -71,9 +72,16 @@ export function listDeviceOccurrences(
     const details = { title: event.title?.trim() || 'Busy', location: event.location || null };
     const { isFree, isRepeating } = event;
     const source = { calendarTitle: calendar.title, isFree, isRepeating };
-    for (const { date, lastDate, ...times } of listSegments(event, range)) {
+    for (const { date, lastDate, isContinuation, ...times } of listSegments(event, range)) {
       const key = ['device', calendar.id, event.id, date, times.start_time].join('/');
-      occurrences.set(key, { key, date, lastDate, ...source, event: { ...details, ...times } });
+      occurrences.set(key, {
+        key,
+        date,
+        lastDate,
+        isContinuation,
+        ...source,
+        event: { ...details, ...times },
+      });
     }
   }
   return [...occurrences.values()].filter((occurrence) => overlapsRange(occurrence, range));

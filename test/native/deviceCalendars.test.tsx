@@ -4,10 +4,12 @@ import * as Calendar from 'expo-calendar';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createDeviceCalendars } from '@/services/deviceCalendars/createDeviceCalendars';
+import { putRow } from '@domain/records/mutations';
 
 import { openPath, pressButton, pressRole } from './support/actions';
 import { advanceTime, suspendAppUntil, testOnAndroid } from './support/phone';
 import { renderApp } from './support/renderApp';
+import { buildEvent } from '../support/rows';
 import { setTimeZone } from '../support/timeZone';
 
 jest.mock('expo-calendar', () => ({
@@ -187,6 +189,17 @@ describe('the app', () => {
     await openPath('/events/new?date=2027-01-07&start=14:00&end=15:00');
 
     expect(screen.getByText(/^This overlaps “Design review” \(.*\)\.$/)).toBeOnTheScreen();
+  });
+
+  test('counts an overlap once if both events pass midnight', async () => {
+    phone.events.push(buildNativeEvent('Flight', '2027-01-07T23:00', '2027-01-08T01:00'));
+    const times = { start_time: '22:00', end_time: '23:59', continuation_end_time: '06:00' };
+    const nightShift = buildEvent({ date: '2027-01-07', ...times });
+    const app = await renderWithWorkCalendar();
+    await app.commit([putRow('events', nightShift)]);
+    await openPath(`/events/${nightShift.id}`);
+
+    expect(screen.getByText(/^This overlaps “Flight” \(.*\)\.$/)).toBeOnTheScreen();
   });
 
   test.each([

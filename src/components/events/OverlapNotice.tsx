@@ -3,8 +3,10 @@ import { selectDayOccurrences } from '@/db/selectors/events';
 import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { Notice } from '@/shared/components/Notice';
+import type { DeviceOccurrence } from '@domain/calendar/dayContents';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import { START_OF_DAY } from '@domain/dates/localTime';
+import type { Occurrence } from '@domain/events/occurrences';
 import { listOverlaps } from '@domain/events/timing';
 import type { CalendarEvent } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
@@ -23,16 +25,19 @@ function useDayOccurrences(date: LocalDate) {
   return [...occurrences, ...deviceOccurrences.filter(({ isFree }) => !isFree)];
 }
 
+function isContinuation(occurrence: Occurrence | DeviceOccurrence): boolean {
+  return 'isContinuation' in occurrence ? occurrence.isContinuation : Boolean(occurrence.firstPart);
+}
+
 export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {
   const nextDate = addDays(event.date, 1);
   useLoadDeviceEvents(event.date, nextDate);
   const continuation = { start_time: START_OF_DAY, end_time: event.continuation_end_time };
+  // The first part of another continuation overlaps too, and is listed for `event.date`.
+  const nextDayStarts = useDayOccurrences(nextDate).filter((other) => !isContinuation(other));
   const [first, ...rest] = [
     ...listOverlaps(event, useDayOccurrences(event.date)),
-    // The first part of another continuation overlaps too, and is already listed.
-    ...listOverlaps(continuation, useDayOccurrences(nextDate)).filter(
-      ({ firstPart }) => !firstPart,
-    ),
+    ...listOverlaps(continuation, nextDayStarts),
   ].filter(({ key }) => ownKey === undefined || !key.startsWith(ownKey));
   if (!first) return null;
 
