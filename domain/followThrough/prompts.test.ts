@@ -52,6 +52,14 @@ describe('choosePrompt', () => {
     expect(listShownKinds({ absence, slip: true }, [TODAY], history)).toEqual(['absence']);
   });
 
+  test('asks about reminders before the week review, but only the first time', () => {
+    const kinds = listShownKinds({ weekReview: true, reminders: true }, [
+      '2027-01-10',
+      '2027-01-11',
+    ]);
+    expect(kinds).toEqual(['reminders', 'weekReview']);
+  });
+
   test('gives another prompt a turn if the app is opened only on review days', () => {
     const dates = ['2027-01-10', '2027-01-11', '2027-01-17', '2027-01-18', '2027-01-24'];
     const kinds = listShownKinds({ weekReview: true, email: true }, dates);

@@ -35,8 +35,9 @@ export function isNewAccount(user: User, visions: readonly Vision[], today: Loca
 }
 
 /**
- * Prompts take turns by day, least recently shown first. An absence on the day of a return and the
- * week review preempt the turn, but at most three times in a row, so that no prompt starves.
+ * Prompts take turns by day, least recently shown first. An absence on the day of a return, the
+ * first prompt about reminders and the week review preempt the turn, but at most three times in a
+ * row, so that no prompt starves.
  */
 export function choosePrompt(
   due: DuePrompts,
@@ -55,7 +56,11 @@ export function choosePrompt(
   const isNewAbsence =
     due.absence !== null &&
     getLastDate('absence') <= getEarliestDate(due.absence.end, addDays(today, -RETURN_DAY_COUNT));
-  const urgentKind = (isNewAbsence && 'absence') || (due.weekReview && 'weekReview');
+  const isFirstReminderPrompt = due.reminders && !lastDates.has('reminders');
+  const urgentKind =
+    (isNewAbsence && 'absence') ||
+    (isFirstReminderPrompt && 'reminders') ||
+    (due.weekReview && 'weekReview');
   const preemptions = earlier
     .slice(-MAX_CONSECUTIVE_PREEMPTIONS)
     .filter((shown) => shown.isPreempting);

@@ -10,12 +10,11 @@ import { buildTodo, buildVision } from '../support/rows';
 
 const PERMISSION_TITLE = /Reminders need your permission/;
 
-/** Today shows no card to a new account. */
 const ESTABLISHED_ACCOUNT = { visions: [buildVision()] };
 
 /** A phone whose only reminder was set on another device. */
-async function renderSecondPhone() {
-  const app = await renderApp({ rows: ESTABLISHED_ACCOUNT });
+async function renderSecondPhone(rows = ESTABLISHED_ACCOUNT) {
+  const app = await renderApp({ rows });
   const firstPhone = await app.startSecondDevice();
   firstPhone.commit([updateRow('users', app.getUserId(), { review_time: '20:00' })]);
   await firstPhone.sync();
@@ -40,6 +39,12 @@ test('a second phone asks on Today, and then delivers', async () => {
   expect(notifeeModule.deliverUntil(Date.parse('2027-01-07T20:00'))).toHaveLength(1);
 });
 
+test('a second phone asks on the first day of the account', async () => {
+  await renderSecondPhone({});
+
+  expect(await screen.findByText(PERMISSION_TITLE)).toBeOnTheScreen();
+});
+
 test('a hidden card returns after a week', async () => {
   await renderSecondPhone();
   await pressButton('Hide for a week');
@@ -55,6 +60,15 @@ testOnAndroid('Today says when reminders may be late', async () => {
   await renderSecondPhone();
 
   expect(await screen.findByText('Reminders may arrive late')).toBeOnTheScreen();
+});
+
+testOnAndroid('Today says when the channel of the reminders is blocked', async () => {
+  Object.assign(notifeeModule, { permission: 'granted', blockedChannelIds: ['reminders'] });
+  const app = await renderApp({ rows: ESTABLISHED_ACCOUNT });
+  await app.commit([updateRow('users', app.getUserId(), { review_time: '20:00' })]);
+  await advanceTime(1000);
+
+  expect(await screen.findByText('Reminders are off on this device')).toBeOnTheScreen();
 });
 
 test('a denied permission is explained beside a reminder field', async () => {

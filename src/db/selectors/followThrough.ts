@@ -120,7 +120,9 @@ export function selectTodayPrompt(
   const isAwaitingSync = !hasSynced && isOnline && syncFailure === null;
   const user = selectUser(state);
   if (!user || isAwaitingSync || !selectHasAllRows(state)) return undefined;
-  if (isNewAccount(user, selectRows(state, 'visions'), today)) return undefined;
+  if (isNewAccount(user, selectRows(state, 'visions'), today)) {
+    return due.reminders ? { kind: 'reminders', date: today, isPreempting: false } : undefined;
+  }
 
   return choosePrompt(
     {

@@ -14,6 +14,7 @@ import type { Reminder } from '@domain/reminders/types';
 import {
   ANDROID_CHANNEL,
   IOS_CATEGORIES,
+  TAP_ACTION_ID,
   toNotification,
   toReminder,
   toResponse,
@@ -46,8 +47,10 @@ export function createNotifier(): Notifier | undefined {
 
 async function getPermission(): Promise<NotificationPermission> {
   const settings = await notifee.getNotificationSettings();
+  // Android still reports authorization when the user has switched off only the channel.
+  const isChannelBlocked = await notifee.isChannelBlocked(ANDROID_CHANNEL.id);
   return {
-    status: PERMISSION_STATUSES[settings.authorizationStatus],
+    status: isChannelBlocked ? 'denied' : PERMISSION_STATUSES[settings.authorizationStatus],
     allowsExactAlarms: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
   };
 }
@@ -109,8 +112,10 @@ function setResponseHandler(handler: (response: ReminderResponse) => Promise<voi
   async function consumeInitialPress(): Promise<void> {
     if (Platform.OS !== 'android') return;
     const detail = await notifee.getInitialNotification();
-    // Without `pressAction` it comes from the activity's intent, which outlives a reload.
-    if (detail?.pressAction) await handleEvent({ type: EventType.PRESS, detail });
+    // Android 12 and later also retain the press of a button. Without `pressAction`, `detail` comes
+    // from the activity's intent, which outlives a reload.
+    if (detail?.pressAction?.id === TAP_ACTION_ID)
+      await handleEvent({ type: EventType.PRESS, detail });
   }
 
   notifee.onBackgroundEvent(handleEvent);

@@ -13,6 +13,9 @@ import type { Reminder, ReminderKind } from '@domain/reminders/types';
 
 import type { ReminderResponse } from './Notifier';
 
+/** With this id, Notifee makes a press launch the app on Android. */
+export const TAP_ACTION_ID = 'default';
+
 const DONE_BUTTON = { id: 'done', title: 'Done' } as const;
 const SNOOZE_BUTTON = { id: 'snooze', title: 'Snooze' } as const;
 
@@ -49,8 +52,7 @@ export function toNotification(reminder: Reminder): Notification {
       smallIcon: 'ic_notification',
       // The default style cuts the body off after one line.
       style: { type: AndroidStyle.BIGTEXT, text: body },
-      // Without this press action, a tap does not open the app.
-      pressAction: { id: 'default' },
+      pressAction: { id: TAP_ACTION_ID },
       actions: BUTTONS[kind].map(({ id, title }) => ({ title, pressAction: { id } })),
     },
     ios: { categoryId: kind, sound: 'default' },

@@ -18,6 +18,7 @@ class NotifeeModuleDouble {
     this.promptCount = 0;
     this.allowsExactAlarms = true;
     this.channels = new Map();
+    this.blockedChannelIds = [];
     this.categories = [];
     this.triggers = new Map();
     this.displayed = [];
@@ -55,6 +56,10 @@ class NotifeeModuleDouble {
 
   async createChannel(channel) {
     if (!this.channels.has(channel.id)) this.channels.set(channel.id, channel);
+  }
+
+  async isChannelBlocked(channelId) {
+    return this.blockedChannelIds.includes(channelId);
   }
 
   async setNotificationCategories(categories) {
