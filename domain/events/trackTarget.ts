@@ -11,6 +11,8 @@ import {
   type EventTarget,
   type SeriesTarget,
 } from './target';
+import type { LocalDate } from '../dates/localDate';
+import type { Id } from '../records/ids';
 
 // An original date identifies an occurrence until a new pattern gives it another. A page that
 // shows one therefore follows it edit by edit, each time from its latest state.
@@ -69,4 +71,11 @@ export function trackTarget(
       ? findMovedTarget(target, series)
       : createSeriesTarget(series, { date, originalDate: date }))
   );
+}
+
+/** The current `event.id` of the occurrence that the flat row `id` had on `date`, if it still shows. */
+export function findOccurrenceRowId(series: Series, id: Id, date: LocalDate): Id | undefined {
+  const rowIds = [id, ...series.parts.map(({ row }) => row.id)];
+  const [slot] = rowIds.flatMap((rowId) => findRowSlot(series, rowId, date) ?? []);
+  return slot && getOccurrenceRowId(createSeriesTarget(series, slot));
 }

@@ -18,7 +18,7 @@ function plan({ now = '2027-02-01T12:00', user = {}, events = [], pending = [], 
   const instant = new Date(now).toISOString();
   const allSources = {
     user: { id: 'user', notify: true, week_start: 'mon', review_time: null, ...user },
-    occurrences: listOccurrences(events, getPlanningRange(instant)),
+    occurrences: listOccurrences(events, getPlanningRange(instant, pending)),
     openTodos: [],
     lastRounds: sources.openTodos ?? [],
     routineLogs: [],

@@ -8,7 +8,7 @@ import {
 } from './candidates';
 import type { Reminder } from './types';
 import { addMinutes, toLocalDate, type Instant } from '../dates/instant';
-import { addDays, type DateRange } from '../dates/localDate';
+import { addDays, getEarliestDate, type DateRange } from '../dates/localDate';
 import { MS_PER_DAY } from '../dates/units';
 import { compareStrings } from '../text/text';
 
@@ -28,12 +28,20 @@ const MAX_DAYS_PER_MONTH = 31;
 const OPEN_APP_PROMPT = 'Open Waylight to keep your reminders coming.';
 
 /**
- * The dates that `ReminderSources` must cover. They start yesterday, because a reminder can be
- * snoozed or delayed past midnight.
+ * The dates that `ReminderSources` must cover. They include those of the `pending` reminders, which
+ * can be snoozed or delayed past their date.
  */
-export function getPlanningRange(now: Instant): DateRange {
+export function getPlanningRange(now: Instant, pending: readonly Reminder[] = []): DateRange {
   const today = toLocalDate(now);
-  return { start: addDays(today, -1), end: addDays(today, HORIZON_DAYS) };
+  const pendingDates = pending
+    .filter((reminder) => !isExpired(reminder, now))
+    .map(({ target }) => target.date);
+  return { start: getEarliestDate(today, ...pendingDates), end: addDays(today, HORIZON_DAYS) };
+}
+
+/** Whether the system can no longer be expected to deliver a reminder that it lists as pending. */
+function isExpired({ fireAt }: Reminder, now: Instant): boolean {
+  return fireAt < addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES);
 }
 
 export function snoozeReminder(reminder: Reminder, now: Instant): Reminder {
@@ -44,11 +52,16 @@ function compareFireTimes(left: Reminder, right: Reminder): number {
   return compareStrings(left.fireAt, right.fireAt);
 }
 
+/** The reminders to cancel before one more can be scheduled: the latest of a full `pending`. */
+export function listDisplacedReminders(pending: readonly Reminder[]): Reminder[] {
+  return [...pending].sort(compareFireTimes).slice(MAX_PENDING_REMINDERS - 1);
+}
+
 /** Stops after the day on which the future reminders exceed what can be pending. */
-function listDailyCandidates(sources: ReminderSources, now: Instant): Reminder[] {
+function listDailyCandidates(sources: ReminderSources, range: DateRange, now: Instant): Reminder[] {
   const today = toLocalDate(now);
   const candidates: Reminder[] = [];
-  for (const reminders of iterateDailyReminders(sources, getPlanningRange(now), today)) {
+  for (const reminders of iterateDailyReminders(sources, range, today)) {
     candidates.push(...reminders);
     if (candidates.filter(({ fireAt }) => fireAt > now).length > MAX_PENDING_REMINDERS) break;
   }
@@ -62,9 +75,15 @@ function getPriority({ fireAt }: Reminder, isAppointment: boolean, now: Instant)
   return isAppointment && daysAhead <= NEAR_APPOINTMENT_DAYS ? 1 : 2;
 }
 
-/** The id of a to-do's reminder changes when its round gets a row, so its target identifies it. */
-function isSameReminder(left: Reminder, right: Reminder): boolean {
-  return left.target.kind === 'todo' ? dequal(left.target, right.target) : left.id === right.id;
+/** An edit can change the id of a reminder, which is then identified by its target. */
+function findCurrentReminder(
+  candidates: readonly Reminder[],
+  { id, target }: Reminder,
+): Reminder | undefined {
+  return (
+    candidates.find((candidate) => candidate.id === id) ??
+    candidates.find((candidate) => dequal(candidate.target, target))
+  );
 }
 
 /** The snoozed or delayed reminders in `pending` whose records still require a reminder. */
@@ -74,11 +93,10 @@ function listUndelivered(
   now: Instant,
 ): Reminder[] {
   const pastCandidates = candidates.filter(({ fireAt }) => fireAt <= now);
-  const oldestFireAt = addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES);
   return pending.flatMap((reminder) => {
     const { fireAt, isSnoozed } = reminder;
-    const current = pastCandidates.find((candidate) => isSameReminder(candidate, reminder));
-    if (!current || fireAt < oldestFireAt) return [];
+    const current = findCurrentReminder(pastCandidates, reminder);
+    if (!current || isExpired(reminder, now)) return [];
     // The record may have been edited since the reminder was snoozed.
     if (isSnoozed) return { ...delayReminder(current, fireAt), isSnoozed };
     return fireAt <= now ? reminder : [];
@@ -115,7 +133,8 @@ export function planReminders(
   if (!sources.user.notify) return [];
 
   const appointments = new Set(listAppointmentReminders(sources));
-  const candidates = [...appointments, ...listDailyCandidates(sources, now)];
+  const dailyCandidates = listDailyCandidates(sources, getPlanningRange(now, pending), now);
+  const candidates = [...appointments, ...dailyCandidates];
   const undelivered = listUndelivered(pending, candidates, now);
   const upcoming = candidates
     .filter(({ fireAt }) => fireAt > now)

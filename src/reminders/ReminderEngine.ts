@@ -16,7 +16,12 @@ import type { Runtime } from '@/sync/createRuntime';
 import { toInstant, type Instant } from '@domain/dates/instant';
 import type { Id } from '@domain/records/ids';
 import { hasReminder } from '@domain/reminders/hasReminder';
-import { getPlanningRange, planReminders, snoozeReminder } from '@domain/reminders/planReminders';
+import {
+  getPlanningRange,
+  listDisplacedReminders,
+  planReminders,
+  snoozeReminder,
+} from '@domain/reminders/planReminders';
 import type { Reminder, ReminderTarget } from '@domain/reminders/types';
 
 import { completeTarget, resolveTarget } from './targets';
@@ -124,7 +129,7 @@ export class ReminderEngine {
 
   private buildPlan(pending: readonly Reminder[], now: Instant): Reminder[] {
     const state = this.runtime.store.getState();
-    const sources = selectReminderSources(state, getPlanningRange(now));
+    const sources = selectReminderSources(state, getPlanningRange(now, pending));
     const retargeted = pending.map((reminder) => ({
       ...reminder,
       target: resolveTarget(state, reminder.target),
@@ -140,17 +145,37 @@ export class ReminderEngine {
         this.setState({ tappedTarget: resolveTarget(store.getState(), reminder.target) });
         break;
       case 'snooze':
-        await this.runExclusive(() =>
-          this.notifier.schedule([snoozeReminder(reminder, this.getNow())]),
-        );
+        await this.runExclusive(() => this.scheduleSnooze(reminder));
         await this.reconcile();
         break;
       case 'done':
-        if (!(await this.runtime.openStorage())) break;
-        store.dispatch(completeTarget(reminder.target, this.getNow()));
-        await this.runtime.flushStorage();
-        await Promise.all([this.reconcile(), this.runtime.syncNow()]);
+        if (await this.runtime.openStorage()) await this.completeAndSync(reminder.target);
     }
+  }
+
+  /**
+   * A closed app may not have pulled the round of a to-do that `target` is about. If the sync brings
+   * a later round, the completion is applied to that as well, which is idempotent.
+   */
+  private async completeAndSync(target: ReminderTarget): Promise<void> {
+    const { store } = this.runtime;
+    const getCurrentId = () => resolveTarget(store.getState(), target).id;
+    const completedId = getCurrentId();
+    await this.commitCompletion(target);
+    if (getCurrentId() !== completedId) await this.commitCompletion(target);
+  }
+
+  private async commitCompletion(target: ReminderTarget): Promise<void> {
+    this.runtime.store.dispatch(completeTarget(target, this.getNow()));
+    await this.runtime.flushStorage();
+    await Promise.all([this.reconcile(), this.runtime.syncNow()]);
+  }
+
+  /** Does not wait for the store. The next plan decides which reminders keep their slots. */
+  private async scheduleSnooze(reminder: Reminder): Promise<void> {
+    const displaced = listDisplacedReminders(await this.notifier.listPending());
+    await this.notifier.cancel(displaced.map(({ id }) => id));
+    await this.notifier.schedule([snoozeReminder(reminder, this.getNow())]);
   }
 
   private async requestPermissionOnce(changes: readonly RowChange[]): Promise<void> {

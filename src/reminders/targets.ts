@@ -1,19 +1,33 @@
 import { commitMutations } from '@/db/commitMutations';
+import { selectEventTarget } from '@/db/selectors/events';
 import { selectContinuation } from '@/db/selectors/goalHistory';
 import { selectRoutineLog } from '@/db/selectors/routines';
 import { selectTodoIndex } from '@/db/selectors/todos';
 import type { AppThunk, RootState } from '@/db/store';
 import { toLocalDate, type Instant } from '@domain/dates/instant';
+import { findOccurrenceRowId } from '@domain/events/trackTarget';
+import type { Id } from '@domain/records/ids';
 import type { Mutation } from '@domain/records/mutations';
 import { completeRound, findReminderRound } from '@domain/reminders/completeRound';
 import type { ReminderTarget } from '@domain/reminders/types';
 import { addCheck } from '@domain/routines/checks';
 
-/** What a tap on the reminder opens. A repeating to-do may have a later round by then. */
+/**
+ * `target` with the id that its record has now. A repeating to-do may have a later round, and an
+ * edit of a series may have put the occurrence in another row.
+ */
 export function resolveTarget(state: RootState, target: ReminderTarget): ReminderTarget {
+  return { ...target, id: findCurrentId(state, target) ?? target.id };
+}
+
+function findCurrentId(state: RootState, { kind, id, date }: ReminderTarget): Id | undefined {
+  if (kind === 'event') {
+    const series = selectEventTarget(state, id, date)?.series;
+    return series ? findOccurrenceRowId(series, id, date) : undefined;
+  }
   const todos = selectTodoIndex(state);
-  const todo = target.kind === 'todo' && todos.findTodo(target.id);
-  return todo ? { ...target, id: findReminderRound(todo, target.date, todos).id } : target;
+  const todo = kind === 'todo' ? todos.findTodo(id) : undefined;
+  return todo && findReminderRound(todo, date, todos).id;
 }
 
 /** Idempotent. A routine is checked on the reminder's date, however late the response arrives. */

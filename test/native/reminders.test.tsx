@@ -1,6 +1,7 @@
 import notifee, { AlarmType, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { selectEventTarget } from '@/db/selectors/events';
 import { startReminders } from '@/reminders/startReminders';
 import { createNotifier } from '@/services/notifier/createNotifier';
 import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
@@ -11,6 +12,7 @@ import { indexTodos } from '@domain/todos/rounds';
 import { notifeeModule } from './support/notifeeModule';
 import { offlineApi } from './support/offlineApi';
 import { buildEvent, buildGoal, buildRoutine, buildTodo, buildVision } from '../support/rows';
+import { SeriesCalendar } from '../support/SeriesCalendar';
 import { TestDevice } from '../support/TestDevice';
 import { setTimeZone } from '../support/timeZone';
 
@@ -64,6 +66,13 @@ async function addDailyRoutine(reminder_time) {
   const goal = buildGoal({ vision_id: vision.id });
   const routine = buildRoutine({ goal_id: goal.id, reminder_time });
   await commit(putRow('visions', vision), putRow('goals', goal), putRow('routines', routine));
+}
+
+/** Weekly at 10:00 from 1 February. */
+async function addSeries(fields = {}) {
+  const calendar = SeriesCalendar.create({ remind_min: 15, ...fields }, device.runtime.store);
+  await jest.advanceTimersByTimeAsync(1000);
+  return calendar;
 }
 
 beforeEach(async () => {
@@ -264,6 +273,44 @@ describe('responses', () => {
     expect(advanceTo('2027-01-08T09:56')).toMatchObject([{ title: 'Physio appointment' }]);
   });
 
+  test('Snooze works while the system limit is reached', async () => {
+    await addDailyRoutine('21:00');
+    const [notification] = advanceTo('2027-01-07T21:00');
+    await engine.reconcile();
+    await pressButton(notification, 'Snooze');
+
+    expect(advanceTo('2027-01-07T21:11')).toHaveLength(1);
+  });
+
+  test('Snooze works on a notification that is two days old', async () => {
+    await addDailyRoutine('21:00');
+    const [notification] = advanceTo('2027-01-09T08:00');
+    await pressButton(notification, 'Snooze');
+
+    expect(advanceTo('2027-01-09T08:11')).toMatchObject([{ id: notification.id }]);
+  });
+
+  test.each(['this', 'following', 'all'])(
+    'a snooze survives an edit with the scope "%s"',
+    async (scope) => {
+      const calendar = await addSeries();
+      await pressButton(advanceTo('2027-02-08T09:45').at(-1), 'Snooze');
+      calendar.edit('02-08', scope, { title: 'Concert' });
+      await engine.reconcile();
+
+      expect(advanceTo('2027-02-08T09:56')).toMatchObject([{ title: 'Concert' }]);
+    },
+  );
+
+  test('a snooze of the second reminder survives the removal of the first', async () => {
+    const event = await addEvent({ second_remind_min: 60 });
+    const [notification] = advanceTo('2027-01-08T09:00');
+    await pressButton(notification, 'Snooze');
+    await commit(updateRow('events', event.id, { remind_min: 60, second_remind_min: null }));
+
+    expect(advanceTo('2027-01-08T09:11')).toHaveLength(1);
+  });
+
   test('a snooze survives the late arrival of the previous round’s completion', async () => {
     const schedule = { due_date: '2027-01-07', due_time: '09:00', rrule: 'FREQ=DAILY' };
     const round = buildTodo({ ...schedule, remind_min: 0 });
@@ -289,6 +336,33 @@ describe('responses', () => {
 
     expect(engine.getState().tappedTarget).toEqual({ kind: 'event', id, date });
   });
+
+  test.each(['this', 'following', 'all'])(
+    'a tap opens its occurrence after an edit with the scope "%s"',
+    async (scope) => {
+      const calendar = await addSeries();
+      const notification = advanceTo('2027-02-08T09:45').at(-1);
+      calendar.edit('02-08', scope, { title: 'Concert' });
+      await sendEvent(EventType.PRESS, { notification });
+
+      const { id, date } = engine.getState().tappedTarget;
+      const { draft } = selectEventTarget(device.getState(), id, date);
+      expect(draft).toMatchObject({ title: 'Concert', date: '2027-02-08' });
+    },
+  );
+
+  test.each(['done', 'snooze'])(
+    'the button "%s" opens nothing when it starts the process',
+    async (id) => {
+      await addDailyRoutine('21:00');
+      const [notification] = advanceTo('2027-01-07T21:00');
+      notifeeModule.initialNotification = { notification, pressAction: { id } };
+      await restartApp();
+      await engine.reconcile();
+
+      expect(engine.getState().tappedTarget).toBeUndefined();
+    },
+  );
 
   test('a tap that the system reports twice opens its item once', async () => {
     await addEvent();
