@@ -98,14 +98,10 @@ function listTodoReminders(sources: ReminderSources): Reminder[] {
   return sources.openTodos.flatMap((todo) => listRoundReminders(todo, todo.due_date, sources));
 }
 
-function listRoutineReminders(
-  { routineLogs, user }: ReminderSources,
-  date: LocalDate,
-  today: LocalDate,
-): Reminder[] {
+function listRoutineReminders({ routineLogs, user }: ReminderSources, date: LocalDate): Reminder[] {
   return routineLogs.flatMap((log) => {
     const { id, title, reminder_time } = log.routine;
-    if (reminder_time === null || !needsReminderOn(log, date, today, user.week_start)) return [];
+    if (reminder_time === null || !needsReminderOn(log, date, user.week_start)) return [];
 
     const fireAt = resolveInstant(date, reminder_time);
     const body = `A step towards “${log.goal.title}”.`;
@@ -138,7 +134,6 @@ export function listAppointmentReminders(sources: ReminderSources): Reminder[] {
 export function* iterateDailyReminders(
   sources: ReminderSources,
   range: DateRange,
-  today: LocalDate,
 ): Generator<Reminder[]> {
   const rounds = sources.lastRounds
     .filter((todo) => todo.remind_min !== null)
@@ -152,7 +147,7 @@ export function* iterateDailyReminders(
     const dayRounds = roundsByDate.get(date) ?? [];
     yield [
       ...dayRounds.flatMap((round) => listRoundReminders(round.todo, round.date, sources)),
-      ...listRoutineReminders(sources, date, today),
+      ...listRoutineReminders(sources, date),
       ...listReviewReminders(sources, date),
     ];
   }

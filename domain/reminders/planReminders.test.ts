@@ -180,7 +180,7 @@ describe('routines and the daily review', () => {
   });
 
   test.each([
-    ['only on its planned days', '2027-02-01', ['02-03', '02-05', '02-08']],
+    ['only on its planned days while one is ahead', '2027-02-01', ['02-03', '02-05', '02-06']],
     ['daily once its planned days have passed', '2027-02-06', ['02-06', '02-07', '02-08']],
   ])('a week of an unmet quota is reminded %s', (_, today, days) => {
     const plannedDays = { '2027-02-03': { planned: true }, '2027-02-05': { planned: true } };

@@ -59,9 +59,8 @@ export function listDisplacedReminders(pending: readonly Reminder[]): Reminder[]
 
 /** Stops after the day on which the future reminders exceed what can be pending. */
 function listDailyCandidates(sources: ReminderSources, range: DateRange, now: Instant): Reminder[] {
-  const today = toLocalDate(now);
   const candidates: Reminder[] = [];
-  for (const reminders of iterateDailyReminders(sources, range, today)) {
+  for (const reminders of iterateDailyReminders(sources, range)) {
     candidates.push(...reminders);
     if (candidates.filter(({ fireAt }) => fireAt > now).length > MAX_PENDING_REMINDERS) break;
   }

@@ -11,7 +11,6 @@ import {
 } from './routineLog';
 import { sumBy } from '../collections';
 import {
-  getEarliestDate,
   getWeekRange,
   intersectRanges,
   isInRange,
@@ -71,19 +70,18 @@ export function listPendingDates(
   return dates;
 }
 
-/** A quota with pending planned days in the week of `date` reminds only on those. */
-export const needsReminderOn = memoizeByLog(
-  (log, date: LocalDate, today: LocalDate, weekStart: WeekStart) => {
-    if (!isPendingOn(log, date, weekStart)) return false;
-    if (getExpectation(log, date) !== 'quota') return true;
-    // `date` precedes `today` for a reminder that is snoozed or delayed past midnight.
-    const start = getEarliestDate(date, today);
-    const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
-      (day) => day >= start && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
-    );
-    return plannedDates.length === 0 || plannedDates.includes(date);
-  },
-);
+/**
+ * While a quota has pending planned days in the rest of the week, it reminds only on those. The
+ * result does not depend on today, so that a closed app reminds as an open one would.
+ */
+export const needsReminderOn = memoizeByLog((log, date: LocalDate, weekStart: WeekStart) => {
+  if (!isPendingOn(log, date, weekStart)) return false;
+  if (getExpectation(log, date) !== 'quota') return true;
+  const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
+    (day) => day >= date && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
+  );
+  return plannedDates.length === 0 || plannedDates.includes(date);
+});
 
 /** The routine's part in `date`'s ring, if any. A past rest day from a quota has none. */
 const getRingPart = memoizeByLog((log, date: LocalDate, today: LocalDate, weekStart: WeekStart) => {

@@ -13,9 +13,9 @@ import { startTestServer } from '../support/server';
 
 jest.mock('@node-rs/argon2', () => jest.requireActual('../support/plainPasswords'));
 
-const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY] = listDates({
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY] = listDates({
   start: '2027-01-11',
-  end: '2027-01-15',
+  end: '2027-01-17',
 });
 
 const clock = createClock();
@@ -76,8 +76,8 @@ describe.each([
 
   describe('by "Suggest days" on devices with different events', () => {
     const listReminderDates = (today) =>
-      listDates({ start: today, end: '2027-01-17' }).filter((date) =>
-        needsReminderOn(getLog(phone), date, today, 'mon'),
+      listDates({ start: today, end: SUNDAY }).filter((date) =>
+        needsReminderOn(getLog(phone), date, 'mon'),
       );
 
     beforeEach(async () => {
@@ -98,7 +98,7 @@ describe.each([
 
     test('stop reminding once the quota is met', () => {
       group.commit(phone, addCheck(getLog(phone), MONDAY, TUESDAY, getNow()));
-      expect(listReminderDates(TUESDAY)).toEqual([TUESDAY, THURSDAY, FRIDAY]);
+      expect(listReminderDates(TUESDAY)).toEqual([TUESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY]);
       group.commit(phone, addCheck(getLog(phone), TUESDAY, TUESDAY, getNow()));
       expect(listReminderDates(TUESDAY)).toEqual([]);
     });
