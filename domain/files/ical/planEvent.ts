@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections';
 import { deriveId, type Id } from '../../records/ids';
 import type { CalendarEvent } from '../../records/types';
 import { toSingleLine, type Adaptations } from '../fitText';
@@ -31,13 +32,14 @@ const CHANGED_SERIES_REASON = 'Its series has been changed here, so it stays as 
 const SPLIT_REASON = 'Its later dates are an event of their own here, so they stay as they are.';
 
 /** The rows that importing the account's own export would give. */
-export function indexExportedRows(events: readonly CalendarEvent[]): Map<Id, CalendarEvent> {
-  return new Map(
-    listExportedRows(events).map((row) => [
-      row.series_id && row.original_date ? deriveId(row.series_id, row.original_date) : row.id,
-      row,
-    ]),
-  );
+export function indexExportedRows(events: readonly CalendarEvent[]) {
+  const rows = listExportedRows(events);
+  const getImportedId = ({ id, series_id, original_date }: CalendarEvent) =>
+    series_id && original_date ? deriveId(series_id, original_date) : id;
+  return {
+    rowsById: new Map(rows.map((row) => [getImportedId(row), row])),
+    exceptionsBySeries: groupBy(rows, (row) => row.series_id),
+  };
 }
 
 export function getSourceKey(groupKey: string): string {
@@ -159,24 +161,19 @@ function planOccurrence(
   return { ...planned, reason: `One of its dates is ${isMoved ? 'moved' : 'changed'}.` };
 }
 
-/** Whether `exportedRows` have an exception of the series `id` that the file's `rows` lack. */
-function lacksException(id: Id, rows: EventInput[], exportedRows: Map<Id, CalendarEvent>): boolean {
-  if (!exportedRows.get(id)?.rrule) return false;
-  const exceptions = [...exportedRows.values()].filter(({ series_id }) => series_id === id);
-  return exceptions.length > rows.filter(({ series_id }) => series_id === id).length;
-}
-
 /** The item for the account's own export of a series that it stores in another shape, if it is one. */
 function planOwnExport(id: Id, label: ItemLabel, rows: EventInput[], context: EventContext) {
   const { account } = context;
-  const exportedRows = context.indexExportedRows(context.rows.events);
+  const { rowsById, exceptionsBySeries } = context.indexExportedRows(context.rows.events);
   const isCurrent = rows.every((row) => {
-    const current = exportedRows.get(row.id);
+    const current = rowsById.get(row.id);
     const versions = current && { base: undefined, current, incoming: getCarriedFields(row) };
     return versions && Object.keys(mergeRow('events', versions).conflicts).length === 0;
   });
-  if (isCurrent && lacksException(id, rows, exportedRows))
-    return skipItem(label, CHANGED_SERIES_REASON);
+  const storedExceptions = (rowsById.get(id)?.rrule && exceptionsBySeries.get(id)) || [];
+  const lacksException =
+    storedExceptions.length > rows.filter((row) => row.series_id === id).length;
+  if (isCurrent && lacksException) return skipItem(label, CHANGED_SERIES_REASON);
   if (isCurrent) return { ...skipItem(label, ''), outcome: 'unchanged' as const, reason: null };
 
   const row = account.findRow('events', id);
