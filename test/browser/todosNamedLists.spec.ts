@@ -13,6 +13,13 @@ async function editList(page, title) {
   await getButton(page, `Edit ${title}`).click();
 }
 
+test('a view without to-dos offers no selection', async ({ page, account, openApp }) => {
+  await account.client.pushRows({ todo_lists: [buildTodoList({ title: 'Garden' })] });
+  await openApp('/todos');
+  await expect(getButton(page, 'Lists')).toBeVisible();
+  await expect(getButton(page, 'Select')).toBeHidden();
+});
+
 test('the first list adds the tabs, and quick add writes into it', async ({
   page,
   account,

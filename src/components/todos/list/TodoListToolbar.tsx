@@ -82,12 +82,14 @@ export function TodoListToolbar({
           )}
         </View>
         <TextButton label="Lists" size="small" tone="secondary" onPress={onEditLists} />
-        <TextButton
-          label={selection.isActive ? 'Cancel' : 'Select'}
-          size="small"
-          tone="secondary"
-          onPress={selection.isActive ? selection.endSelection : selection.startSelection}
-        />
+        {!isListEmpty && (
+          <TextButton
+            label={selection.isActive ? 'Cancel' : 'Select'}
+            size="small"
+            tone="secondary"
+            onPress={selection.isActive ? selection.endSelection : selection.startSelection}
+          />
+        )}
         {sheet === 'goal' && (
           <GoalPickerSheet
             title="Filter by goal"
