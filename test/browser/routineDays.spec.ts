@@ -4,7 +4,7 @@ import { listAxeViolations } from './support/accessibility';
 import { expect, test, TODAY } from './support/fixtures';
 import { getButton, getCheckbox, getVisibleText } from './support/locators';
 import { seedRoutines } from './support/routinePlan';
-import { buildBreak, buildRoutineDay } from '../support/rows';
+import { buildBreak, buildCheck, buildRoutineDay } from '../support/rows';
 
 const WATER = { title: 'Water', daily_amount: 2, unit: 'glasses' };
 
@@ -20,6 +20,20 @@ test('+ fills the day, and Undo restores a cleared amount', async ({ page, accou
   await expect(page.getByText('0 of 2 glasses')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expect(page.getByText('3 of 2 glasses · 1/7 this week')).toBeVisible();
+});
+
+test('a day checked before the daily amount rose shows no shortfall', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const { routines } = await seedRoutines(account, [{ ...WATER, daily_amount: 8 }]);
+  await account.client.pushRows({
+    routine_checks: [buildCheck(routines[0], TODAY)],
+    routine_days: [buildRoutineDay(routines[0], TODAY, { amount: 4 })],
+  });
+  await openApp();
+  await expect(page.getByText('4 glasses · 1/7 this week')).toBeVisible();
 });
 
 test('− removes a step, and the check that it made', async ({ page, account, openApp }) => {

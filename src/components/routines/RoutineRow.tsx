@@ -11,7 +11,7 @@ import { useToday } from '@/shared/clock';
 import { Chip } from '@/shared/components/Chip';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
-import { formatAmountOfTarget } from '@/shared/format';
+import { formatAmount, formatAmountOfTarget } from '@/shared/format';
 import { isPlannedOn } from '@domain/calendar/sessions';
 import { getEarliestDate, getWeekRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
@@ -94,14 +94,22 @@ export function RoutineRow({ routineId, date, hasBreadcrumb, onOpenSheet }: Rout
 
 type DayProps = { log: RoutineLog; date: LocalDate };
 
+/** A day that was checked under a lower daily amount, or none, is not compared with this one. */
+function describeDayAmount(log: RoutineLog, date: LocalDate): string | null {
+  const { daily_amount: dailyAmount, unit } = log.routine;
+  if (dailyAmount === null) return null;
+  const amount = getDayAmount(log, date);
+  if (amount >= dailyAmount || !isCheckedOn(log, date)) {
+    return formatAmountOfTarget(amount, dailyAmount, unit);
+  }
+  return amount > 0 ? formatAmount(amount, unit) : null;
+}
+
 function DayCounts({ log, date, color }: DayProps & { color: string }) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
-  const { daily_amount: dailyAmount, unit } = log.routine;
-  const amount = getDayAmount(log, date);
-  // A day that was checked before the routine had a daily amount has none to show.
-  const hasAmount = dailyAmount !== null && (amount > 0 || !isCheckedOn(log, date));
-  const hasDots = !hasAmount && getPeriodUnit(getFrequencyOn(log.routine, date)) === 'week';
+  const amountLabel = describeDayAmount(log, date);
+  const hasDots = !amountLabel && getPeriodUnit(getFrequencyOn(log.routine, date)) === 'week';
   const urgency = date === today ? describeUrgency(log, today, weekStart) : null;
   const plannedLabel = date === today ? 'Planned for today' : 'Planned';
   const isPlanned = date >= today && isPlannedOn(log, date);
@@ -113,7 +121,7 @@ function DayCounts({ log, date, color }: DayProps & { color: string }) {
         <WeekDots days={listRoutineDays(log, getWeekRange(date, weekStart), today)} color={color} />
       )}
       <Text variant="detail" tone="secondary">
-        {hasAmount && `${formatAmountOfTarget(amount, dailyAmount, unit)} · `}
+        {amountLabel && `${amountLabel} · `}
         {describePeriodCount(log, date, today, weekStart)}
       </Text>
       {highlight !== '' && (
