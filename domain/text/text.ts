@@ -7,6 +7,9 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 const FULL_WIDTH_FORM = /[\uFF01-\uFF5E]/g;
 
+/** The zeros of the Arabic-Indic, Persian, Devanagari, Bengali, Tibetan, Myanmar and Ol Chiki digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xf20, 0x1040, 0x1c50];
+
 /** The length that every limit uses. It equals PostgreSQL's `char_length`. */
 export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
@@ -63,4 +66,13 @@ export function formatList(items: readonly string[]): string {
 /** Replaces full-width forms, such as "３", with their ASCII characters. Offsets are unchanged. */
 export function toHalfWidth(text: string): string {
   return text.replace(FULL_WIDTH_FORM, (character) => character.normalize('NFKC'));
+}
+
+/** Replaces the digits of other scripts, such as "٣", with their ASCII digits. */
+export function toAsciiDigits(text: string): string {
+  return text.replace(/\D/g, (character) => {
+    const codePoint = character.charCodeAt(0);
+    const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+    return zero === undefined ? character : String(codePoint - zero);
+  });
 }

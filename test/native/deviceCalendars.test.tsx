@@ -94,8 +94,20 @@ describe('the adapter', () => {
   );
 
   test('omits a cancelled event', async () => {
-    phone.events[0].status = 'canceled';
+    phone.events[0].status = Platform.select({ android: 'canceled', ios: 'cancelled' });
     expect(await service.listEvents(['work'], JANUARY)).toEqual([]);
+  });
+
+  describe.each(['ar-EG', 'fa-IR', 'mr-IN', 'bn-BD', 'my-MM'])('in the locale %s', (locale) => {
+    const localizeDigits = (text) =>
+      text.replace(/\d/g, (digit) => Number(digit).toLocaleString(locale));
+
+    testOnAndroid('reads dates in its digits', async () => {
+      const [start, end] = ['2027-01-06T14:35:00.000Z', '2027-01-08T19:00:00.000Z'];
+      const dates = { startDate: localizeDigits(start), endDate: localizeDigits(end) };
+      Calendar.listEvents.mockResolvedValue([{ ...phone.events[0], ...dates }]);
+      expect(await service.listEvents(['work'], JANUARY)).toMatchObject([{ start, end }]);
+    });
   });
 
   test.each([

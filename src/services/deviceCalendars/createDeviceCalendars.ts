@@ -14,11 +14,15 @@ import { getCoveredDates, type DeviceEvent } from '@domain/calendar/deviceEvents
 import { resolveInstant, toLocalDate, type Instant } from '@domain/dates/instant';
 import { addDays, addMonths, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import { END_OF_DAY, START_OF_DAY } from '@domain/dates/localTime';
+import { toAsciiDigits } from '@domain/text/text';
 
 import type { DeviceCalendars } from './DeviceCalendars';
 
 /** EventKit truncates a query to four years. */
 const MAX_QUERY_MONTHS = 36;
+
+/** expo-calendar's iOS module returns "cancelled", which its `EventStatus` lacks. */
+const CANCELLED_STATUSES: readonly string[] = [EventStatus.CANCELED, 'cancelled'];
 
 function splitQueryRange({ start, end }: DateRange): DateRange[] {
   const limit = addMonths(start, MAX_QUERY_MONTHS);
@@ -40,13 +44,18 @@ function queryEvents(calendarIds: readonly string[], { start, end }: DateRange) 
   );
 }
 
+/** On Android, expo-calendar formats a date in the digits of the device's locale. */
+function parseEventDate(date: string | Date): Instant {
+  return new Date(typeof date === 'string' ? toAsciiDigits(date) : date).toISOString();
+}
+
 function toDeviceEvent(event: ExpoCalendarEvent): DeviceEvent {
   const { id, calendarId, title, location } = event;
   const isFree = event.availability === Availability.FREE;
   const isRepeating = Boolean(event.recurrenceRule);
   const details = { id, calendarId, title, location, isFree, isRepeating };
-  const start = new Date(event.startDate).toISOString();
-  const end = new Date(event.endDate).toISOString();
+  const start = parseEventDate(event.startDate);
+  const end = parseEventDate(event.endDate);
   return event.allDay
     ? { ...details, isAllDay: true, dates: getCoveredDates(start, end, toAllDayDate) }
     : { ...details, isAllDay: false, start, end };
@@ -84,7 +93,7 @@ export function createDeviceCalendars(): DeviceCalendars {
       );
       return results
         .flat()
-        .filter(({ status }) => status !== EventStatus.CANCELED)
+        .filter(({ status }) => !CANCELLED_STATUSES.includes(status))
         .map(toDeviceEvent);
     },
   };
