@@ -112,6 +112,14 @@ describe('the share sheet', () => {
     expect([...(await getSharedFile().bytes())]).toEqual(bytes);
   });
 
+  test('leaves no capture outside the directory that sign-out clears', async () => {
+    const capture = writeCacheFile('capture.png', Uint8Array.from([0x89]));
+    captureRef.mockResolvedValue(capture.uri);
+    await shareGoalPicture();
+
+    expect(capture.exists).toBe(false);
+  });
+
   test('stays closed when the capture fails', async () => {
     captureRef.mockRejectedValue(new Error('Failed to capture view snapshot'));
     await shareGoalPicture();

@@ -9,7 +9,7 @@ export type PickedFile = {
 
 export type TextFile = { name: string; mimeType: string; text: string };
 
-/** `uri` is a PNG's file URI on a phone, and its data or blob URL on the web. */
+/** `uri` is a temporary PNG on a phone, which sharing deletes, and a data or blob URL on the web. */
 type PictureFile = { name: string; uri: string };
 
 /** Sharing opens the system's share sheet on a phone, and starts a download on the web. */

@@ -31,8 +31,12 @@ export function createFileService(): FileService {
       };
     },
     shareText: ({ name, mimeType, text }) => shareContent(name, mimeType, text),
-    sharePicture: async ({ name, uri }) =>
-      shareContent(name, 'image/png', await new File(uri).bytes()),
+    async sharePicture({ name, uri }) {
+      const capture = new File(uri);
+      const bytes = await capture.bytes();
+      capture.delete();
+      await shareContent(name, 'image/png', bytes);
+    },
     removeSharedFiles() {
       const directory = getShareDirectory();
       if (directory.exists) directory.delete();
