@@ -14,6 +14,7 @@ import {
   getDefaultValues,
   getTableDefinition,
   listChangedFields,
+  listParentLinks,
   pickFields,
 } from '../records/tables';
 import type { Row, TableName } from '../records/types';
@@ -28,6 +29,14 @@ export function isInsert({ intent }: Pick<UpsertOp, 'intent'>): boolean {
 
 export function isCopy({ intent }: Pick<UpsertOp, 'intent'>): boolean {
   return intent === 'resend' || intent === 'recover';
+}
+
+/** The links of a `recover` op's row that a parent's delete can have cleared. Empty for other ops. */
+export function listRecoveredLinkFields({ table, payload, intent }: UpsertOp): string[] {
+  if (intent !== 'recover') return [];
+  return listParentLinks(table, payload)
+    .filter(({ onDelete }) => onDelete === 'unlink')
+    .map(({ field }) => field);
 }
 
 /** The op that turns `before` into `after`. Without `before` it creates the row. */

@@ -1,7 +1,7 @@
 import { overlayPendingOps } from './overlayOps';
 import { MergedAccount, USER_ID } from '../../test/support/MergedAccount';
 import { buildDelete, buildEdit, buildPut, getStamp } from '../../test/support/ops';
-import { buildDiaryEntry, buildEvent, buildTodo } from '../../test/support/rows';
+import { buildDiaryEntry, buildEvent, buildTodo, buildTodoList } from '../../test/support/rows';
 import { createOverride } from '../events/overrides';
 
 const todo = buildTodo();
@@ -46,6 +46,16 @@ test('keeps the stamps of the device for a deleted row with a pending edit', () 
 test('shows a pending whole row over a tombstone', () => {
   const { row } = overlayPendingOps(tombstone, [buildPut('todos', todo), rename]);
   expect(row).toEqual(rename.payload);
+});
+
+test('keeps a pulled link under a pending recovery of another link', () => {
+  const [pulledList, recoveredList] = [buildTodoList(), buildTodoList()];
+  const recovery = {
+    ...buildPut('todos', { ...todo, list_id: recoveredList.id }),
+    intent: 'recover',
+  };
+  const { row } = overlayOnRow('todos', { ...todo, list_id: pulledList.id }, [recovery]);
+  expect(row.list_id).toBe(pulledList.id);
 });
 
 test('shows pulled diary text as another version of the pending text', () => {

@@ -1,10 +1,10 @@
 import { mergeInitialValues } from './mergeCopies';
-import { rebasePatch } from './mergeValues';
-import { applyFields, getCreationEdit, isCopy, isInsert } from './ops';
+import { rebasePatch, type Fields } from './mergeValues';
+import { applyFields, getCreationEdit, isCopy, isInsert, listRecoveredLinkFields } from './ops';
 import type { Change, SyncOp, UpsertOp } from './protocol';
 import { inferStamps, stampRowChange } from './rowStamps';
 import { applyPendingSkip } from './skippedTicks';
-import type { RowStamps } from './stamps';
+import { UNWRITTEN_STAMP, type RowStamps } from './stamps';
 import { pickFields } from '../records/tables';
 import type { Row } from '../records/types';
 
@@ -31,12 +31,24 @@ export function overlayPendingOps(
 }
 
 function overlayUpsert(copy: DeviceCopy, op: UpsertOp): DeviceCopy {
-  if (op.import_id || isCopy(op)) return copy;
+  if (op.import_id) return copy;
+  if (isCopy(op)) return overlayRecoveredLinks(copy, op);
   if (isInsert(op)) return overlayInitialValues(copy, op);
   if (op.intent !== 'create') return overlayEdit(copy, op);
 
   const edit = { ...op, ...getCreationEdit(op.table, op.payload) };
   return overlayEdit(overlayInitialValues(copy, edit), edit);
+}
+
+/** The links count as unwritten, because it may be another device's edit that cleared them. */
+function overlayRecoveredLinks(copy: DeviceCopy, op: UpsertOp): DeviceCopy {
+  const { row: before, stamps } = copy;
+  const fields = listRecoveredLinkFields(op).filter((field) => (before as Fields)[field] === null);
+  if (fields.length === 0) return copy;
+
+  const after = { ...before, ...pickFields(op.payload, fields) } as Row;
+  const change = { before, after, stamp: UNWRITTEN_STAMP };
+  return { row: after, stamps: stampRowChange(op.table, stamps, change) };
 }
 
 function overlayInitialValues(copy: DeviceCopy, creation: UpsertOp): DeviceCopy {

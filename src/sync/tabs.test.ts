@@ -7,7 +7,7 @@ import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
 
 import { signUpUser } from '../../test/support/ApiClient';
 import { compactLog, createSilentCoordinator } from '../../test/support/deviceStorage';
-import { buildGoal, buildTodo, buildVision } from '../../test/support/rows';
+import { buildGoal, buildTodo, buildTodoList, buildVision } from '../../test/support/rows';
 import { startMemoryServer } from '../../test/support/server';
 import { TestDevice } from '../../test/support/TestDevice';
 
@@ -55,6 +55,19 @@ test('edits that two tabs make to one row merge, although one moves it to anothe
   await flushTabs();
 
   expect(firstTab.listRows('todos')).toMatchObject([{ title: 'Renamed', done: true }]);
+});
+
+test('the Undo of a delete keeps its restored link when it is replayed on the other tab’s save', async () => {
+  const list = buildTodoList();
+  const todo = buildTodo({ list_id: list.id });
+  firstTab.commit([putRow('todo_lists', list), putRow('todos', todo)]);
+  await flushTabs();
+  firstTab.commit([putRow('visions', buildVision())]);
+  secondTab.commit(secondTab.commit([deleteRow('todo_lists', list.id)]));
+
+  await flushTabs();
+
+  expect(secondTab.getRow('todos', todo.id).list_id).toBe(list.id);
 });
 
 test('a delete cascades to a child that the other tab has just stored', async () => {

@@ -98,3 +98,14 @@ test('a link that the Undo restores does not outrank its removal on another devi
   await group.reconnect([0, 1]);
   expect(phone.getRow('todos', todo.id).goal_id).toBeNull();
 });
+
+test('a restored link outlasts a pull of the delete that was in flight during the Undo', async () => {
+  const undoMutations = group.commit(phone, deleteRow('goals', goal.id));
+  const { pushOps } = phone.api;
+  jest.spyOn(phone.api, 'pushOps').mockImplementationOnce((...parameters) => {
+    group.commit(phone, undoMutations);
+    return pushOps(...parameters);
+  });
+  await group.sync(phone);
+  expect(phone.getRow('todos', todo.id).goal_id).toBe(goal.id);
+});

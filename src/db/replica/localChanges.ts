@@ -9,6 +9,7 @@ import {
   combineEdits,
   isCopy,
   isInsert,
+  listRecoveredLinkFields,
 } from '@domain/sync/ops';
 import type { DeleteOp, SyncOp, UpsertOp } from '@domain/sync/protocol';
 import { buildBlankRow } from '@domain/sync/retractions';
@@ -43,7 +44,9 @@ export function commitChanges(
 
 /** Applies and queues `ops`, which were made against another state of the same account. */
 export function replayOps(replica: Replica, ops: readonly SyncOp[]): Replica {
-  const stamps = new Map(ops.map((op) => [toMutation(op), op.payload.updated_at]));
+  const stamps = new Map(
+    ops.flatMap((op) => toMutations(op).map((mutation) => [mutation, op.payload.updated_at])),
+  );
   const changes = resolveMutations(
     replica.records,
     [...stamps.keys()],
@@ -166,11 +169,24 @@ function hasDeleted({ sentDeletes, queue }: SyncState, { table, id }: RowChange)
   );
 }
 
-function toMutation(op: SyncOp): Mutation {
-  if (op.op === 'delete') return deleteRow(op.table, op.row_id);
-  if (isInsert(op) || isCopy(op) || op.changed?.length === 0)
-    return insertRow(op.table, op.payload);
-  return op.changed
-    ? updateRow(op.table, op.row_id, pickFields(op.payload, op.changed))
-    : putRow(op.table, op.payload);
+function toMutations(op: SyncOp): Mutation[] {
+  const { table, row_id: id } = op;
+  if (op.op === 'delete') return [deleteRow(table, id)];
+  if (isInsert(op) || isCopy(op) || op.changed?.length === 0) {
+    return [insertRow(table, op.payload), ...buildLinkRecoveries(op)];
+  }
+  return [
+    op.changed
+      ? updateRow(table, id, pickFields(op.payload, op.changed))
+      : putRow(table, op.payload),
+  ];
+}
+
+/** Through `undoneRow`, each mutation restores its link only if that is empty. */
+function buildLinkRecoveries(op: UpsertOp): Mutation[] {
+  return listRecoveredLinkFields(op).map((field) => ({
+    ...updateRow(op.table, op.row_id, pickFields(op.payload, [field])),
+    undoneRow: { ...op.payload, [field]: null },
+    isRecovery: true,
+  }));
 }
