@@ -37,11 +37,10 @@ export type Deletion = { tombstone: SyncRecord; seenHashes?: readonly string[] }
 const BLANK_TEXT_HASH = hashText('');
 
 export function buildDeletion(record: SyncRecord, op: ValidDeleteOp, now: Instant): Deletion {
-  const { stamp, deleted_at = now, is_retracted, is_generated } = record.state;
-  // A creation that follows the first of two deletes has missed neither. An insert yields to both.
-  const isRepetition = stamp === op.payload.updated_at || !(is_retracted || is_generated);
+  const { stamp, deleted_at = now } = record.state;
+  const isReplay = stamp === op.payload.updated_at;
   const details = {
-    deleted_at: isRepetition ? deleted_at : now,
+    deleted_at: isReplay ? deleted_at : now,
     is_retracted: op.is_retraction,
     retracted_creation: op.creation,
     seen_hashes: op.base_hashes,

@@ -7,7 +7,7 @@ import type { Fields } from './mergeValues';
 import { isCopy, isInsert } from './ops';
 import { rejectFields, rejectOp, type OpResult, type ValidUpsertOp } from './parseOp';
 import type { Creation } from './protocol';
-import { canRetract } from './retractions';
+import { buildBlankRow, canRetract } from './retractions';
 import { clampRowStamps, inferStamps, stampEdit, stampInsertion } from './rowStamps';
 import {
   getEarlierStamp,
@@ -129,9 +129,9 @@ function describeReplacement(
   now: Instant,
 ): Partial<MergeState> {
   const { stamp, cascaded_from, seen_hashes, work_stamp } = tombstone.state;
-  // Before the delete, this creation would have merged into the row and kept it whole.
-  const isConcurrentCreation = op.intent === 'create' && hasMissedDelete(tombstone, op);
-  if (isCopy(op) || cascaded_from || isConcurrentCreation) {
+  // This creation edits a blank row, so it restores the deleted values as any newer edit does.
+  const editsBlankRow = op.intent === 'create' && buildBlankRow(op.table, op.payload);
+  if (isCopy(op) || cascaded_from || (editsBlankRow && hasMissedDelete(tombstone, op))) {
     return { revived_at: now, work_stamp };
   }
   return isDiaryEntry(op.payload)

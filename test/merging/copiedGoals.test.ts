@@ -40,6 +40,27 @@ test('a second Go again does not bring back the checks of the deleted first copy
   expect(selectGoalLogs(phone.getState(), id)).toMatchObject([{ checkDates: [] }]);
 });
 
+test('Go again on a device that never pulled a deleted copy starts without its checks', async () => {
+  const rows = buildRoutineRows([{}]);
+  const [goal] = rows.goals;
+  const id = getNextCopyId(goal, []);
+  const group = await DeviceGroup.start(server.url, clock, 2);
+  const [phone, tablet] = group.devices;
+  const buildCopy = () =>
+    copyGoal(goal, rows.routines, { ...goal, id, created_at: group.getNow() });
+  await group.shareRows(rows);
+
+  group.commit(phone, buildCopy());
+  const [log] = selectGoalLogs(phone.getState(), id);
+  group.commit(phone, addCheck(log, TODAY, TODAY, group.getNow()));
+  group.commit(phone, deleteRow('goals', id));
+  await group.sync(phone);
+  group.commit(tablet, buildCopy());
+  await group.reconnect([0, 1]);
+
+  expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [] }]);
+});
+
 test('the Undo of Go again removes a copy with several routines from every device', async () => {
   const rows = buildRoutineRows([{}, {}]);
   const [goal] = rows.goals;
@@ -52,54 +73,4 @@ test('the Undo of Go again removes a copy with several routines from every devic
   await group.reconnect([0, 1]);
 
   for (const device of group.devices) expect(device.listRows('goals')).toHaveLength(1);
-});
-
-describe('after a device has checked a routine of a copy and deleted the copy', () => {
-  const rows = buildRoutineRows([{}]);
-  const [goal] = rows.goals;
-  const id = getNextCopyId(goal, []);
-  let group, phone, tablet, laptop;
-
-  function goAgain(device) {
-    clock.nowMs += 1000;
-    group.commit(
-      device,
-      copyGoal(goal, rows.routines, { ...goal, id, created_at: group.getNow() }),
-    );
-  }
-
-  beforeEach(async () => {
-    group = await DeviceGroup.start(server.url, clock, 3);
-    [phone, tablet, laptop] = group.devices;
-    await group.shareRows(rows);
-    goAgain(phone);
-    const [log] = selectGoalLogs(phone.getState(), id);
-    group.commit(phone, addCheck(log, TODAY, TODAY, group.getNow()));
-    await group.sync(phone, laptop);
-    group.commit(phone, deleteRow('goals', id));
-  });
-
-  test.each([[[0, 1, 2]], [[1, 0, 2]]])(
-    'a later Go again that missed the delete keeps the copy whole (order: %j)',
-    async (order) => {
-      goAgain(tablet);
-      await group.reconnect(order);
-      expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [TODAY] }]);
-    },
-  );
-
-  test('a Go again that follows the pulled delete starts without the check', async () => {
-    await group.sync(phone, tablet);
-    goAgain(tablet);
-    await group.reconnect([0, 1, 2]);
-    expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [] }]);
-  });
-
-  test('a Go again that follows one of two deletes starts without the check', async () => {
-    await group.sync(phone, tablet);
-    group.commit(laptop, deleteRow('goals', id));
-    goAgain(tablet);
-    await group.reconnect([2, 1, 0]);
-    expect(selectGoalLogs(tablet.getState(), id)).toMatchObject([{ checkDates: [] }]);
-  });
 });

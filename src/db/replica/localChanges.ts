@@ -1,6 +1,6 @@
 import { isDerivedId } from '@domain/records/ids';
 import { deleteRow, insertRow, putRow, updateRow, type Mutation } from '@domain/records/mutations';
-import { listChildLinks, pickFields } from '@domain/records/tables';
+import { pickFields } from '@domain/records/tables';
 import { canCombineEdits } from '@domain/sync/mergeValues';
 import {
   buildDeleteOp,
@@ -136,9 +136,7 @@ function buildOp(opId: string, change: RowChange, sync: SyncState): SyncOp {
   }
   // An edit that changes nothing revives the row, and overwrites no field if the row survived.
   if ('isUndelete' in mutation) return buildUpsertOp(opId, table, op.payload, mutation.row);
-  // A creation that missed a delete of its id revives the values and children that the delete took.
-  const mayHaveChildren = isDerivedId(id) && listChildLinks(table).length > 0;
-  if (!mayHaveChildren && !buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
+  if (!buildBlankRow(table, op.payload)) return { ...op, intent: 'create' };
   const follows_delete = hasDeleted(sync, change) || undefined;
   return { ...op, intent: 'create', pulled_at: sync.pulledAt, follows_delete };
 }
