@@ -59,6 +59,7 @@ describe('parseAmount', () => {
     ['-£40', '£', -40],
     ['£-40', '£', -40],
     ['R$900', 'R$', 900],
+    ['$.50', '$', 0.5],
     ['900km', 'km ', 900],
     ['900 KM', 'km', 900],
     ['8 fl. oz', 'fl. oz', 8],
@@ -95,7 +96,10 @@ describe('formatLocaleAmount', () => {
     ['en-GB', 2.25, null, '2.25'],
     ['en-GB', 1, 'kg', '1 kg'],
     ['en-GB', 1, 'glass', '1 glass'],
-    ['en-GB', 1, 'glasses', '1'],
+    ['en-GB', 1, 'glasses', '1 glass'],
+    ['en-GB', -1, 'Books', '-1 Book'],
+    ['en-GB', 1, 'cups of tea', '1 cup of tea'],
+    ['en-GB', 1.5, 'miles', '1.5 miles'],
     ['en-GB', 2350, '£', '£2,350'],
     ['en-GB', -12.5, '$', '-$12.50'],
     ['de-DE', 80.5, 'kg', '80,5 kg'],
@@ -104,6 +108,13 @@ describe('formatLocaleAmount', () => {
   ])('in %s writes %d %s as "%s"', (locale, amount, unit, text) => {
     expect(formatLocaleAmount(amount, unit, locale)).toBe(text);
   });
+
+  it.each(['km', 'ms', 'm/s', 'lbs', 'class', 'series', 'fois', 'Glas', 'mês', 'milestones'])(
+    'writes "%s" unchanged after 1',
+    (unit) => {
+      expect(formatLocaleAmount(1, unit, 'en-GB')).toBe(`1 ${unit}`);
+    },
+  );
 });
 
 describe('formatLocaleAmountOfTarget', () => {

@@ -6,8 +6,14 @@ const HUNDREDTHS_PER_UNIT = 100;
 /** "£", "€" or "R$". */
 const CURRENCY_SIGN_PATTERN = /^[A-Z]{0,2}\p{Sc}$/u;
 
-/** "books" or "glasses", but not "glass". */
-const PLURAL_UNIT_PATTERN = /[^s]s$/i;
+/** Listed, because a final "s" does not make a plural: "ms", "series", "fois". */
+const PLURAL_UNIT_PATTERNS = [
+  /^(class|glass|sketch)es(?=$| of )/i,
+  /^(book|call|chapter|friend|lesson|line|page|word)s(?=$| of )/i,
+  /^(day|hour|min|minute|night|second|session|time|week)s(?=$| of )/i,
+  /^(lap|length|mile|rep|run|set|step|workout|(?:pull|push|sit)-?up)s(?=$| of )/i,
+  /^(bottle|cup|litre|liter|meal|portion|serving)s(?=$| of )/i,
+];
 
 /** The zeros of the Arabic-Indic, Persian, Devanagari and Bengali digits. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
@@ -67,7 +73,8 @@ function removeUnit(text: string, unit: string): string {
   const after = lowerText.slice(index + lowerUnit.length);
   // "1500ml" is not 1 of "500ml", and "Rs.500" is not 0.5 of "Rs".
   const isSuffix = after === '' && !/^\d/.test(lowerUnit);
-  const isPrefix = SIGN_PREFIX_PATTERN.test(before) && !after.startsWith('.');
+  const hasAbbreviationPeriod = after.startsWith('.') && !isCurrencySign(unit.trim());
+  const isPrefix = SIGN_PREFIX_PATTERN.test(before) && !hasAbbreviationPeriod;
   return isSuffix || isPrefix ? before.trim() + after : text;
 }
 
@@ -98,9 +105,11 @@ export function isCurrencySign(unit: string): boolean {
   return CURRENCY_SIGN_PATTERN.test(unit);
 }
 
-/** Whether `unit` is a word to write after `amount`. Free text has no known singular to follow 1. */
-export function isUnitSuffix(unit: string, amount: number): boolean {
-  return !isCurrencySign(unit) && !(Math.abs(amount) === 1 && PLURAL_UNIT_PATTERN.test(unit));
+/** The singular of a known plural `unit` after 1, and otherwise `unit` as the user typed it. */
+export function inflectUnit(unit: string, amount: number): string {
+  if (Math.abs(amount) !== 1) return unit;
+  const pattern = PLURAL_UNIT_PATTERNS.find((candidate) => candidate.test(unit));
+  return pattern ? unit.replace(pattern, '$1') : unit;
 }
 
 /** The text of an input that holds `amount`: "2140.5". */
@@ -108,10 +117,7 @@ export function formatAmountInput(amount: number, locale: string): string {
   return formatInLocale(amount, locale, { useGrouping: false, maximumFractionDigits: 2 });
 }
 
-/**
- * "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. A plural
- * `unit` is omitted after 1.
- */
+/** "2,140.5 km", "2,140.5" without a `unit`, or "£2,140.50" if `unit` is a currency sign. */
 export function formatLocaleAmount(amount: number, unit: string | null, locale: string): string {
   if (unit && isCurrencySign(unit)) {
     const digitCount = Number.isInteger(amount) ? 0 : 2;
@@ -125,7 +131,7 @@ export function formatLocaleAmount(amount: number, unit: string | null, locale: 
     }).replace(/€|EUR/, () => unit);
   }
   const number = formatInLocale(amount, locale, { maximumFractionDigits: 2 });
-  return unit && isUnitSuffix(unit, amount) ? `${number} ${unit}` : number;
+  return unit ? `${number} ${inflectUnit(unit, amount)}` : number;
 }
 
 /** "5 of 8 glasses" or "£2,350 of £5,000". */

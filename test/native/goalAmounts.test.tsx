@@ -16,23 +16,39 @@ test('an amount logged from Plan moves the goal', async () => {
   expect(app.listRows('goal_entries')).toMatchObject([{ date: '2027-01-07', amount: 6 }]);
 });
 
-describe.each([
-  ['without a unit', { unit: null, target_amount: 24 }],
-  ['of one in a plural unit', { unit: 'books', target_amount: 1 }],
-])('a final amount %s', (_name, target) => {
+function buildAchievedRows(amount, unit) {
   const vision = buildVision();
   const closing = { status: 'achieved', completed_on: '2027-01-07' };
-  const goal = buildGoal({ vision_id: vision.id, ...target, ...closing });
-  const entry = buildGoalEntry({ goal_id: goal.id, amount: target.target_amount });
-  const rows = { visions: [vision], goals: [goal], goal_entries: [entry] };
+  const goal = buildGoal({ vision_id: vision.id, target_amount: amount, unit, ...closing });
+  const entry = buildGoalEntry({ goal_id: goal.id, date: '2027-01-02', amount });
+  return { visions: [vision], goals: [goal], goal_entries: [entry] };
+}
 
-  test('is labelled on the goal’s card', async () => {
-    await renderApp({ rows, path: '/completed-goals' });
-    expect(await screen.findByText(`${entry.amount} reached · 7 days`)).toBeOnTheScreen();
-  });
+test.each([
+  [24, null, '24 reached · 7 days'],
+  [1, 'books', '1 book · 7 days'],
+])(
+  'a final amount of %i in the unit %p is labelled on the card',
+  async (amount, unit, expected) => {
+    await renderApp({ rows: buildAchievedRows(amount, unit), path: '/completed-goals' });
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
 
-  test('is labelled in the goal’s story', async () => {
-    await renderApp({ rows, path: `/goals/${goal.id}` });
-    expect(await screen.findByText('reached')).toBeOnTheScreen();
-  });
+test.each([
+  [24, null, 'reached'],
+  [1, 'books', 'book'],
+])(
+  'a final amount of %i in the unit %p is labelled in the story',
+  async (amount, unit, expected) => {
+    const rows = buildAchievedRows(amount, unit);
+    await renderApp({ rows, path: `/goals/${rows.goals[0].id}` });
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
+test('a first step without a unit is labelled', async () => {
+  const rows = buildAchievedRows(2, null);
+  await renderApp({ rows, path: `/goals/${rows.goals[0].id}` });
+  expect(await screen.findByText('2 Jan · 2 logged')).toBeOnTheScreen();
 });

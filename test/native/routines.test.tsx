@@ -120,5 +120,5 @@ test('a routine’s total of one has no plural unit', async () => {
   const routine_days = [buildRoutineDay(water, TODAY, { amount: 1 })];
   await renderApp({ rows: { ...rows, routine_days }, path: `/routines/${water.id}` });
   expect(screen.queryByText('glasses')).toBeNull();
-  expect(screen.getByText('in all')).toBeOnTheScreen();
+  expect(screen.getByText('glass')).toBeOnTheScreen();
 });

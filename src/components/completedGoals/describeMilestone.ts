@@ -33,6 +33,11 @@ function formatQuantity({ amount, unit }: Quantity): string {
   return formatAmount(amount, unit);
 }
 
+/** "5 km", or "2 logged" in place of a bare number. */
+function describeLoggedQuantity(quantity: Quantity): string {
+  return quantity.unit ? formatQuantity(quantity) : `${formatQuantity(quantity)} logged`;
+}
+
 /** Dates name their year if it is not that of `referenceDate`. */
 export function describeMilestone(
   milestone: Milestone,
@@ -48,7 +53,7 @@ export function describeMilestone(
       return { icon: Compass, title: 'You set out', detail: formatDetail() };
     case 'firstStep': {
       const { routineTitle, quantity } = milestone;
-      const detail = formatDetail(quantity && formatQuantity(quantity), routineTitle);
+      const detail = formatDetail(quantity && describeLoggedQuantity(quantity), routineTitle);
       return { icon: Footprints, title: 'First step', detail };
     }
     case 'bestStreak':

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Stat } from '@/shared/components/Stat';
 import { formatAmount, formatNumber } from '@/shared/format';
 import { spacing } from '@/theme/tokens';
-import { isUnitSuffix } from '@domain/amounts/amounts';
+import { inflectUnit, isCurrencySign } from '@domain/amounts/amounts';
 import type { FinalFigures, Quantity } from '@domain/goals/finalFigures';
 import { formatPercent } from '@domain/progress/progress';
 import { describeTodoProgress } from '@domain/progress/todoProgress';
@@ -30,17 +30,16 @@ export function buildStreakFigure(streak: Streak): Figure {
   return { value: formatStreak(streak), label: 'best streak' };
 }
 
-/** The unit is the label if it can follow the amount. */
+/** The unit is the label, unless it is a currency sign. */
 export function buildQuantityFigure({ amount, unit }: Quantity, fallbackLabel: string): Figure {
-  return unit && isUnitSuffix(unit, amount)
-    ? { value: formatAmount(amount), label: unit }
+  return unit && !isCurrencySign(unit)
+    ? { value: formatAmount(amount), label: inflectUnit(unit, amount) }
     : { value: formatAmount(amount, unit), label: fallbackLabel };
 }
 
 /** "412 km", "£5,000", or "24 reached" in place of a bare number. */
 function describeQuantity({ amount, unit }: Quantity): string {
-  const text = formatAmount(amount, unit);
-  return text === formatAmount(amount) ? `${text} reached` : text;
+  return unit ? formatAmount(amount, unit) : `${formatAmount(amount)} reached`;
 }
 
 /** The figures that the goal used, most specific first. */
