@@ -21,9 +21,9 @@ const EXCLUDED_MASK = '|';
 /** Quotations, links and e-mail addresses. */
 const LITERAL_TEXT = /["“][^"”]*["”]|(?<!\S)\S+(?::\/\/|@\w+\.)\S+/g;
 
-/** The text before a letter that is a label: "page A", "Part A". */
+/** The text before a letter that is a label: "page A", "Part A", "Q&A". */
 const LABEL_PREFIX =
-  /\b(?:appendix|block|class|flat|group|hall|option|page|paper|part|room|section|team|unit|vitamin)\s$/i;
+  /&$|\b(?:appendix|block|building|class|exercise|flat|gate|group|hall|hepatitis|option|page|paper|part|room|section|team|terminal|unit|vitamin)\s$/i;
 
 /** A period that is the object of the title's verb: "Plan next week on Friday". */
 const PLANNED_PERIOD =
