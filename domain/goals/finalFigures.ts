@@ -60,7 +60,7 @@ export function findNotableStreak(
 }
 
 /** Omits the rounds that a repeating to-do has generated for days after the goal's completion. */
-function listCountedTodos({ goal, todos }: GoalHistory): Todo[] {
+export function listCountedTodos({ goal, todos }: GoalHistory): Todo[] {
   const isLaterRound = ({ generated_hash, due_date }: Todo) =>
     generated_hash !== null && due_date !== null && due_date > goal.completed_on;
   return todos.filter((todo) => !isLaterRound(todo));

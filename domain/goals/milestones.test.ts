@@ -123,6 +123,15 @@ describe('listMilestones', () => {
     expect(listOfKind('halfAmount', fields)).toMatchObject([{ isPastMidpoint }]);
   });
 
+  test.each([
+    [76.2, 79.1],
+    [76.4, 79.2],
+  ])('finds the exact midpoint from 82 to %d at %d', (target_amount, amount) => {
+    const goal = { measure: 'latest', start_amount: 82, target_amount };
+    const entries = [buildGoalEntry({ amount })];
+    expect(listOfKind('halfAmount', { goal, entries })).toMatchObject([{ isPastMidpoint: false }]);
+  });
+
   test('has no midpoint in time for an abandoned goal', () => {
     const goal = { status: 'abandoned' };
     expect(listOfKind('halfTime', { ...HISTORY_WITH_BREAK, goal })).toEqual([]);
@@ -134,6 +143,12 @@ describe('listMilestones', () => {
       title: 'Weigh in',
     }));
     expect(listOfKind('todo', { todos })).toMatchObject([{ repeatCount: 2 }]);
+  });
+
+  test('omits a round that was due after the finish and marked done at it', () => {
+    const round = { due_date: '2027-02-07', generated_hash: '0123456789ab' };
+    const todos = [{ ...buildDoneTodo('2027-01-31'), ...round }];
+    expect(listOfKind('todo', { todos })).toEqual([]);
   });
 
   test('lists a linked series once, and no other event', () => {

@@ -1,7 +1,13 @@
 import { groupBy } from '../collections';
 import { isMultiDayRange, listComebacks } from './comebacks';
 import { countDaysSpent, getActualRange } from './completedGoals';
-import { findNotableStreak, type GoalHistory, type Quantity } from './finalFigures';
+import {
+  findNotableStreak,
+  listCountedTodos,
+  type GoalHistory,
+  type Quantity,
+} from './finalFigures';
+import { toHundredths } from '../amounts/amounts';
 import { toLocalDate } from '../dates/instant';
 import {
   addDays,
@@ -97,8 +103,8 @@ function findBestStreak(
 function findHalfAmount({ goal, logs, entries }: GoalHistory): Milestone | null {
   const progress = getAmountProgress(goal, entries, logs);
   if (!progress) return null;
-  const getShare = (amount: number) =>
-    (amount - goal.start_amount) / (progress.targetAmount - goal.start_amount);
+  const getDistance = (amount: number) => toHundredths(amount) - toHundredths(goal.start_amount);
+  const getShare = (amount: number) => getDistance(amount) / getDistance(progress.targetAmount);
   const item = progress.history.find(({ goalAmount }) => getShare(goalAmount) >= 0.5);
   if (!item || getShare(item.goalAmount) >= 1) return null;
   const quantity = { amount: item.goalAmount, unit: goal.unit };
@@ -177,9 +183,9 @@ export function listMilestones(
   occurrences: readonly Occurrence[],
   weekStart: WeekStart,
 ): Milestone[] {
-  const { goal, logs, todos } = history;
+  const { goal, logs } = history;
   const { start, end } = getActualRange(goal);
-  const doneTodos = todos
+  const doneTodos = listCountedTodos(history)
     .flatMap(({ title, done_at }) => (done_at ? [{ title, date: toLocalDate(done_at) }] : []))
     .filter(({ date }) => date <= end);
   const events = occurrences

@@ -149,3 +149,12 @@ test('the editor refuses to run a routine beside its continuation', async () => 
   await pressButton('Save routine');
   expect(screen.getByText(/carries on under another goal/)).toBeOnTheScreen();
 });
+
+test('a story lists the rounds of a to-do that its figure counts', async () => {
+  const round = { goal_id: goal.id, done: true, generated_hash: '0123456789ab' };
+  const todos = ['2027-01-04', '2027-01-11'].map((due_date) => buildTodo({ ...round, due_date }));
+  const goals = [buildClosedGoal('achieved')];
+  await renderApp({ rows: { ...rows, goals, todos }, path: `/goals/${goal.id}` });
+  expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+  expect(screen.getByText('1 to-do')).toBeOnTheScreen();
+});

@@ -42,7 +42,7 @@ export function GoalStory({ goal, onAction }: GoalStoryProps) {
       <DateComparison goal={goal} />
       <GoalPace goal={goal} />
       <GoalRoutines goalId={goal.id} />
-      <StoryTodos goalId={goal.id} />
+      <StoryTodos goal={goal} />
       <GoalEvents goal={goal} />
       <StoryDiary goal={goal} />
       <TextButton

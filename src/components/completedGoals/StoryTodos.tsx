@@ -1,9 +1,7 @@
 import Check from '@lucide/icons/icons/check';
 import { router } from 'expo-router';
-import { shallowEqual } from 'react-redux';
 
-import { selectLinkedTodos } from '@/db/selectors/goalHistory';
-import { useAppSelector } from '@/hooks/store';
+import { useGoalHistory } from '@/hooks/goals/useFinalFigures';
 import { useToday } from '@/shared/clock';
 import { ExpandableCard } from '@/shared/components/ExpandableCard';
 import { Icon } from '@/shared/components/Icon';
@@ -11,17 +9,18 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
 import { formatShortDate } from '@/shared/format';
 import { toLocalDate } from '@domain/dates/instant';
-import type { Id } from '@domain/records/ids';
+import type { CompletedGoal } from '@domain/goals/completedGoals';
+import { listCountedTodos } from '@domain/goals/finalFigures';
 import { formatCount } from '@domain/text/text';
 import { sortByCompletion } from '@domain/todos/sorting';
 
-type StoryTodosProps = { goalId: Id };
+type StoryTodosProps = { goal: CompletedGoal };
 
 /** The rows have no checkbox, so that reading a story cannot change it. */
-export function StoryTodos({ goalId }: StoryTodosProps) {
+export function StoryTodos({ goal }: StoryTodosProps) {
   const today = useToday();
-  const linkedTodos = useAppSelector((state) => selectLinkedTodos(state, goalId), shallowEqual);
-  const todos = sortByCompletion(linkedTodos.filter((todo) => todo.done));
+  const history = useGoalHistory(goal);
+  const todos = sortByCompletion(listCountedTodos(history).filter((todo) => todo.done));
   if (todos.length === 0) return null;
 
   return (
