@@ -65,6 +65,19 @@ test.describe('the Routine page', () => {
     await expect.poll(() => readCheckDates(account)).toEqual(['2027-01-02']);
   });
 
+  test('keeps both arrows on a narrow phone in an earlier year', async ({
+    page,
+    account,
+    openApp,
+  }) => {
+    await seedRoutines(account, [{}]);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openApp('/routines');
+    await getButton(page, 'Previous week').click();
+    await expect(page.getByText(/2026/)).toBeVisible();
+    await expect(getButton(page, 'Next week')).toBeInViewport({ ratio: 1 });
+  });
+
   test('ends a routine from its menu', async ({ page, account, openApp }) => {
     await seedRoutines(account, [{}]);
     await openApp('/routines');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { updateRow } from '@domain/records/mutations';
 import { getContinuationId } from '@domain/routines/lineage';
@@ -157,4 +157,19 @@ test('a story lists the rounds of a to-do that its figure counts', async () => {
   await renderApp({ rows: { ...rows, goals, todos }, path: `/goals/${goal.id}` });
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
   expect(screen.getByText('1 to-do')).toBeOnTheScreen();
+});
+
+test('a story’s mood line names an earlier year', async () => {
+  const dates = { start_date: '2026-03-02', completed_on: '2026-04-05' };
+  const goals = [buildGoal({ ...goal, status: 'achieved', ...dates })];
+  await renderApp({
+    rows: (userId) => ({
+      visions: [vision],
+      goals,
+      diary_entries: [buildDiaryEntry(userId, { date: '2026-03-04', mood: 4 })],
+    }),
+    path: `/goals/${goal.id}`,
+  });
+  const chart = within(screen.getByRole('img', { name: /^Moods:/ }));
+  expect(chart.getByText('5 Apr 2026')).toBeOnTheScreen();
 });

@@ -122,3 +122,10 @@ test('a routine’s total of one has no plural unit', async () => {
   expect(screen.queryByText('glasses')).toBeNull();
   expect(screen.getByText('glass')).toBeOnTheScreen();
 });
+
+test('the week pager names an earlier year', async () => {
+  await renderApp({ rows, path: '/routines' });
+  await pressButton('Previous week');
+  await pressButton('Previous week');
+  expect(screen.getByText(/27 Dec 2026$/)).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 
 import { selectRangeDiaryEntries } from '@/db/selectors/diary';
 import { useAppSelector } from '@/hooks/store';
+import { useToday } from '@/shared/clock';
 import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
@@ -25,6 +26,7 @@ type MoodLineProps = { range: DateRange };
 export function MoodLine({ range }: MoodLineProps) {
   const { colors, getMoodColor } = useTheme();
   const styles = useStyles();
+  const today = useToday();
   const [width, setWidth] = useState(0);
   const entries = useAppSelector((state) => selectRangeDiaryEntries(state, range), shallowEqual);
   const { points, description } = summarizeMoods(entries, range);
@@ -74,10 +76,10 @@ export function MoodLine({ range }: MoodLineProps) {
         </Svg>
         <View style={styles.dates}>
           <Text variant="caption" tone="muted">
-            {formatShortDate(range.start)}
+            {formatShortDate(range.start, today)}
           </Text>
           <Text variant="caption" tone="muted">
-            {formatShortDate(range.end)}
+            {formatShortDate(range.end, today)}
           </Text>
         </View>
       </View>

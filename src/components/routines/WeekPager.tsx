@@ -10,7 +10,14 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { formatDateRange } from '@/shared/format';
 import { createStyles } from '@/theme/createStyles';
-import { addDays, DAYS_PER_WEEK, getWeekRange } from '@domain/dates/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekRange,
+  getYear,
+  type DateRange,
+  type LocalDate,
+} from '@domain/dates/localDate';
 import { formatCount } from '@domain/text/text';
 
 type WeekPagerProps = {
@@ -20,6 +27,14 @@ type WeekPagerProps = {
   onChange: (weeksBack: number) => void;
 };
 
+/** Other years go on a second line, so that both arrows fit on a narrow phone. */
+function formatWeek({ start, end }: DateRange, today: LocalDate): string {
+  const dates = formatDateRange(start, end);
+  if (getYear(start) === getYear(today)) return dates;
+  const years = [...new Set([getYear(start), getYear(end)])].join(' – ');
+  return `${dates}\n${years}`;
+}
+
 export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
   const styles = useStyles();
   const today = useToday();
@@ -28,8 +43,7 @@ export function WeekPager({ weeksBack, isEnded, onChange }: WeekPagerProps) {
   function getLabel(): string {
     if (weeksBack === 0) return isEnded ? 'Final week' : 'This week';
     if (isEnded) return `${formatCount(weeksBack, 'week')} earlier`;
-    const { start, end } = getWeekRange(addDays(today, -weeksBack * DAYS_PER_WEEK), weekStart);
-    return formatDateRange(start, end);
+    return formatWeek(getWeekRange(addDays(today, -weeksBack * DAYS_PER_WEEK), weekStart), today);
   }
 
   const label = getLabel();
