@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { InfoRow } from '@/components/info/InfoRow';
-import { selectCheckCount } from '@/db/selectors/routines';
+import { selectCheckCount } from '@/db/selectors/goalHistory';
 import { useSearchIndexing } from '@/hooks/search/useSearchIndexing';
 import { useAppSelector } from '@/hooks/store';
 import { Card } from '@/shared/components/Card';

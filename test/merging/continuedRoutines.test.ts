@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  selectCheckCount,
   selectBreakMoves,
   selectDeletionCounts,
   selectDistinctRoutines,
@@ -9,7 +10,6 @@ import {
   selectSharedRowCopies,
 } from '@/db/selectors/goalHistory';
 import {
-  selectCheckCount,
   selectDayCompletion,
   selectDayGroups,
   selectGoalLogs,

@@ -129,3 +129,17 @@ test('the week pager names an earlier year', async () => {
   await pressButton('Previous week');
   expect(screen.getByText(/27 Dec 2026$/)).toBeOnTheScreen();
 });
+
+test('Info does not count a check-off outside its routine’s dates', async () => {
+  const routine = { ...run, start_date: '2027-01-03', end_date: '2027-01-04' };
+  const routine_checks = ['02', '03', '04', '05'].map((day) => buildCheck(run, `2027-01-${day}`));
+  await renderApp({ rows: { ...rows, routines: [routine], routine_checks }, path: '/info' });
+  expect(screen.getByText('2 check-offs along the way')).toBeOnTheScreen();
+});
+
+test('Info counts a check-off after its goal’s closing day, as the year does', async () => {
+  const goals = [buildGoal({ ...goal, status: 'achieved', completed_on: '2027-01-03' })];
+  const routine_checks = ['03', '04'].map((day) => buildCheck(run, `2027-01-${day}`));
+  await renderApp({ rows: { ...rows, goals, routine_checks }, path: '/info' });
+  expect(screen.getByText('2 check-offs along the way')).toBeOnTheScreen();
+});

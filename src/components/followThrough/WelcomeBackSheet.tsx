@@ -6,8 +6,8 @@ import ListChecks from '@lucide/icons/icons/list-checks';
 import { useRef, useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { selectCheckCount } from '@/db/selectors/goalHistory';
 import { selectCompletedGoals } from '@/db/selectors/goals';
-import { selectCheckCount } from '@/db/selectors/routines';
 import { selectActiveVisions } from '@/db/selectors/visions';
 import { useAppSelector } from '@/hooks/store';
 import { useResumeForm } from '@/hooks/today/useResumeForm';

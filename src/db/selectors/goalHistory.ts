@@ -56,6 +56,12 @@ export function selectReopenedLogs(state: RootState, goal: Goal): readonly Routi
   return selectDraftLogs(state, isCompleted(goal) ? getReopenedGoal(goal) : goal);
 }
 
+/** The account's checks within their routines' dates, including those after a closing day. */
+export function selectCheckCount(state: RootState): number {
+  const logs = selectRows(state, 'goals').flatMap((goal) => selectReopenedLogs(state, goal));
+  return sumBy(logs, (log) => log.checkDates.length);
+}
+
 /** The routine that continues `routine` under another goal. */
 export function selectContinuation(state: RootState, routine: Routine): Routine | undefined {
   return selectRow(state, 'routines', getMemoizedContinuationId(routine));

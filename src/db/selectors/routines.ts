@@ -1,17 +1,16 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { groupBy, sumBy } from '@domain/collections';
+import { groupBy } from '@domain/collections';
 import { getMonthRange, type DateRange, type LocalDate } from '@domain/dates/localDate';
 import type { Id } from '@domain/records/ids';
 import { SINGLE_BUCKET } from '@domain/records/registry';
-import type { Break, Goal, Routine, RoutineCheck } from '@domain/records/types';
+import type { Break, Goal, Routine } from '@domain/records/types';
 import { listBreaksInRange } from '@domain/routines/breaks';
 import { groupDayRoutines, type DayGroups } from '@domain/routines/dayGroups';
 import { getDayCompletion, isWholeDayBreak, type DayCompletion } from '@domain/routines/dueRule';
 import {
   buildContinuedLog,
   mapPredecessors,
-  omitCopiedRows,
   trimOverlap,
   type RoutineRows,
 } from '@domain/routines/lineage';
@@ -19,7 +18,7 @@ import { buildRoutineLog, type RoutineLog } from '@domain/routines/routineLog';
 import { compareRoutineCreation, type RoutineEntry } from '@domain/routines/routineOrder';
 import { getActiveRange } from '@domain/routines/routineState';
 
-import { selectBucketRows, selectWeekStart } from './rows';
+import { selectWeekStart } from './rows';
 import type { Bucket, Records } from '../buckets';
 import type { RootState } from '../store';
 
@@ -271,21 +270,4 @@ const listEntries = weakMapMemoize((routines: Records['routines'], goals: Record
 /** Every routine with its goal. Unlike logs, entries do not change when a routine is checked. */
 export function selectRoutineEntries({ records }: RootState): readonly RoutineEntry[] {
   return listEntries(records.routines, records.goals);
-}
-
-const countCopiedChecks = weakMapMemoize(
-  (predecessors: ReadonlyMap<Id, Routine>, ...buckets: (readonly RoutineCheck[])[]) => {
-    const checks = buckets.flat();
-    return checks.length - omitCopiedRows(checks, predecessors).length;
-  },
-);
-
-/** The checks of the account. One that was copied to a continuation counts once. */
-export function selectCheckCount(state: RootState): number {
-  const { routines, routine_checks } = state.records;
-  const predecessors = getPredecessors(routines);
-  const lineageIds = new Set([...predecessors.keys(), ...getContinuations(routines).keys()]);
-  const listChecks = (routineId: Id) => selectBucketRows(state, 'routine_checks', routineId);
-  const rowCount = sumBy(Object.keys(routine_checks), (routineId) => listChecks(routineId).length);
-  return rowCount - countCopiedChecks(predecessors, ...Array.from(lineageIds, listChecks));
 }
