@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import { toHalfWidth } from '../text/text';
+import { toAsciiDigits, toHalfWidth } from '../text/text';
 
 const HUNDREDTHS_PER_UNIT = 100;
 
@@ -14,9 +14,6 @@ const PLURAL_UNIT_PATTERNS = [
   /^(lap|length|mile|rep|run|set|step|workout|(?:pull|push|sit)-?up)s(?=$| of )/i,
   /^(bottle|cup|litre|liter|meal|portion|serving)s(?=$| of )/i,
 ];
-
-/** The zeros of the Arabic-Indic, Persian, Devanagari and Bengali digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
 
 /** A grouped integer, such as "12,500" or "1,25,000", and an optional fraction. By decimal sign. */
 const GROUPED_NUMBER_PATTERNS = {
@@ -46,16 +43,9 @@ export function sumAmounts(amounts: readonly number[]): number {
   return sumBy(amounts, toHundredths) / HUNDREDTHS_PER_UNIT;
 }
 
-function toAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
 function normalizeNumberText(text: string): string {
-  return toHalfWidth(text)
+  return toAsciiDigits(toHalfWidth(text))
     .trim()
-    .replace(/\D/g, toAsciiDigit)
     .replace(/[\s’٬]/g, ' ')
     .replace('٫', '.')
     .replace(/^[-−–] ?/, '-')
