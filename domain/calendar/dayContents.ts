@@ -23,6 +23,11 @@ export type DeviceOccurrence = Omit<Occurrence, 'event'> & {
   isContinuation: boolean;
 };
 
+/** Whether `occurrence` is the part of a timed event that began on an earlier date. */
+export function isContinuation(occurrence: Occurrence | DeviceOccurrence): boolean {
+  return 'isContinuation' in occurrence ? occurrence.isContinuation : Boolean(occurrence.firstPart);
+}
+
 /** Everything that the calendar shows for one date. */
 export type DayContents = {
   date: LocalDate;

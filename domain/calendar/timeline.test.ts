@@ -19,8 +19,10 @@ function describeTimeline(sources, firstFreeMinute = 0) {
   );
 }
 
-function listClashes(sources) {
-  return buildTimeline(listItems(sources), date, 0).flatMap((entry) => entry.clashTitles ?? []);
+function listClashes(sources, { previous = {}, next = {} } = {}) {
+  const adjacentItems = { previous: listItems(previous), next: listItems(next) };
+  const timeline = buildTimeline(listItems(sources), date, 0, adjacentItems);
+  return timeline.flatMap((entry) => entry.clashTitles ?? []);
 }
 
 describe('the order of a timeline', () => {
@@ -120,6 +122,31 @@ describe('clashes', () => {
   test('simultaneous to-dos without a duration have none', () => {
     const todos = [buildTimedTodo('Ring', '10:00'), buildTimedTodo('Pack', '10:00')];
     expect(listClashes({ todos })).toEqual([]);
+  });
+
+  describe('with a to-do from 23:00 to 01:00', () => {
+    const bake = buildTimedTodo('Bake', '23:00', { duration_min: 120 });
+
+    test.each([
+      ['00:59', ['Taxi']],
+      ['01:00', []],
+    ])('an event at %s on the next day gives it %j', (start, titles) => {
+      const next = { occurrences: [buildTimedEvent('Taxi', start, '02:00')] };
+      expect(listClashes({ todos: [bake] }, { next })).toEqual(titles);
+    });
+
+    test('the event of the next day names it', () => {
+      const occurrences = [buildTimedEvent('Taxi', '00:30', '02:00')];
+      const previous = { todos: [{ ...bake, due_date: '2027-01-06' }] };
+      expect(listClashes({ occurrences }, { previous })).toEqual(['Bake']);
+    });
+
+    test('an overnight event counts once', () => {
+      const firstPart = buildTimedEvent('Shift', '22:00', '23:59');
+      const next = { occurrences: [{ ...buildTimedEvent('Shift', '00:00', '06:00'), firstPart }] };
+      const sources = { occurrences: [firstPart], todos: [bake] };
+      expect(listClashes(sources, { next })).toEqual(['Bake', 'Shift']);
+    });
   });
 });
 

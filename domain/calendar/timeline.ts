@@ -1,6 +1,7 @@
+import { isContinuation } from './dayContents';
 import { getItemTitle, isEventItem, isFreeEvent, isItemDone, type CalendarItem } from './items';
 import { sumBy } from '../collections';
-import type { LocalDate } from '../dates/localDate';
+import { addDays, type LocalDate } from '../dates/localDate';
 import { MINUTES_PER_DAY, toMinuteOfDay, type LocalTime } from '../dates/localTime';
 import { endsAtMidnight } from '../events/occurrences';
 import type { Todo } from '../records/types';
@@ -18,6 +19,9 @@ export type ItemEntry = {
 };
 
 type TimelineEntry = ItemEntry | { kind: 'gap'; key: string; interval: Interval };
+
+/** The items of the days before and after a timeline's date. A to-do can run past midnight. */
+type AdjacentItems = { previous: readonly CalendarItem[]; next: readonly CalendarItem[] };
 
 const MIN_GAP_MINUTES = 30;
 const GAP_START_STEP_MINUTES = 5;
@@ -96,13 +100,36 @@ function isClash(left: ItemEntry, right: ItemEntry): boolean {
   );
 }
 
-function listItemEntries(items: readonly CalendarItem[], date: LocalDate): ItemEntry[] {
-  const entries = sortByTime(items, date).map((item): ItemEntry => {
-    const interval = getItemInterval(item, date);
+/** `items` belong to the day `dayOffset` days after `date`. Intervals count from the start of `date`. */
+function createEntries(
+  items: readonly CalendarItem[],
+  date: LocalDate,
+  dayOffset = 0,
+): ItemEntry[] {
+  const itemDate = addDays(date, dayOffset);
+  const offset = dayOffset * MINUTES_PER_DAY;
+  return sortByTime(items, itemDate).map((item) => {
+    const local = getItemInterval(item, itemDate);
+    const interval = local && { start: local.start + offset, end: local.end + offset };
     return { kind: 'item', key: item.key, item, interval, clashTitles: [] };
   });
+}
+
+function listItemEntries(
+  items: readonly CalendarItem[],
+  date: LocalDate,
+  { previous, next }: AdjacentItems,
+): ItemEntry[] {
+  const entries = createEntries(items, date);
+  // The first part of a continuation is among `items`, and its event must count once.
+  const nextStarts = next.filter((item) => !isEventItem(item) || !isContinuation(item.occurrence));
+  const candidates = [
+    ...createEntries(previous, date, -1),
+    ...entries,
+    ...createEntries(nextStarts, date, 1),
+  ];
   return entries.map((entry) => {
-    const clashes = entries.filter((other) => other !== entry && isClash(entry, other));
+    const clashes = candidates.filter((other) => other !== entry && isClash(entry, other));
     return { ...entry, clashTitles: clashes.map(({ item }) => getItemTitle(item)) };
   });
 }
@@ -122,10 +149,11 @@ export function buildTimeline(
   items: readonly CalendarItem[],
   date: LocalDate,
   firstFreeMinute: number,
+  adjacentItems: AdjacentItems = { previous: [], next: [] },
 ): TimelineEntry[] {
   const timeline: TimelineEntry[] = [];
   let bookedUntil: number | null = null;
-  for (const entry of listItemEntries(items, date)) {
+  for (const entry of listItemEntries(items, date, adjacentItems)) {
     if (entry.interval && !isFreeEvent(entry.item)) {
       const end = entry.interval.start;
       const start = Math.max(bookedUntil ?? end, firstFreeMinute);

@@ -12,14 +12,20 @@ import { Section } from '@/shared/components/Section';
 import { formatLongDate } from '@/shared/format';
 import { useLingeringRows } from '@/shared/lingeringRows';
 import { useItemState } from '@/shared/useItemState';
+import type { CalendarItem } from '@domain/calendar/items';
 import { buildTimeline, getFirstFreeMinute } from '@domain/calendar/timeline';
-import type { LocalDate } from '@domain/dates/localDate';
+import { addDays, type LocalDate } from '@domain/dates/localDate';
 
 import { AddToDaySheet, type AddStep } from './AddToDaySheet';
 import { GapRow, GapSheet } from './Gap';
 import { TimelineRow } from './TimelineRow';
 
 const INITIAL_ROW_COUNT = 25;
+
+/** The Routines section lists the sessions that the user did not plan. */
+function isTimelineItem(item: CalendarItem): boolean {
+  return item.kind !== 'session' || item.isPlanned;
+}
 
 type DayListProps = { date: LocalDate };
 
@@ -30,14 +36,13 @@ export function DayList({ date }: DayListProps) {
     getFirstFreeMinute(date, today, useCurrentTime()),
     useAppSelector((state) => selectOvernightMinutes(state, date, today)),
   );
-  // The Routines section lists the sessions that the user did not plan.
-  const items = useLingeringRows(useDayItems(date), date).filter(
-    (item) => item.kind !== 'session' || item.isPlanned,
-  );
+  const items = useLingeringRows(useDayItems(date), date).filter(isTimelineItem);
+  const previous = useDayItems(addDays(date, -1)).filter(isTimelineItem);
+  const next = useDayItems(addDays(date, 1)).filter(isTimelineItem);
   const [addStep, setAddStep] = useState<AddStep | null>(null);
   // `date` can follow today past midnight, and a gap is free only on its own date.
   const [openGapKey, setOpenGapKey] = useItemState<string | null>(date, null);
-  const timeline = buildTimeline(items, date, firstFreeMinute);
+  const timeline = buildTimeline(items, date, firstFreeMinute, { previous, next });
   // The clock or a sync can shorten or fill a gap while its sheet is open.
   const openGap = timeline.find(({ key }) => key === openGapKey)?.interval;
   if (openGapKey !== null && !openGap) setOpenGapKey(null);

@@ -3,10 +3,9 @@ import { selectDayOccurrences } from '@/db/selectors/events';
 import { useLoadDeviceEvents } from '@/hooks/deviceCalendars/useLoadDeviceEvents';
 import { useAppSelector } from '@/hooks/store';
 import { Notice } from '@/shared/components/Notice';
-import type { DeviceOccurrence } from '@domain/calendar/dayContents';
+import { isContinuation } from '@domain/calendar/dayContents';
 import { addDays, type LocalDate } from '@domain/dates/localDate';
 import { START_OF_DAY } from '@domain/dates/localTime';
-import type { Occurrence } from '@domain/events/occurrences';
 import { listOverlaps } from '@domain/events/timing';
 import type { CalendarEvent } from '@domain/records/types';
 import { formatCount } from '@domain/text/text';
@@ -23,10 +22,6 @@ function useDayOccurrences(date: LocalDate) {
   const occurrences = useAppSelector((state) => selectDayOccurrences(state, date));
   const deviceOccurrences = useAppSelector((state) => selectDayDeviceOccurrences(state, date));
   return [...occurrences, ...deviceOccurrences.filter(({ isFree }) => !isFree)];
-}
-
-function isContinuation(occurrence: Occurrence | DeviceOccurrence): boolean {
-  return 'isContinuation' in occurrence ? occurrence.isContinuation : Boolean(occurrence.firstPart);
 }
 
 export function OverlapNotice({ event, ownKey }: OverlapNoticeProps) {
