@@ -277,6 +277,16 @@ test.describe('the day', () => {
   });
 });
 
+test('an event clashes with a to-do from the night before', async ({ page, account, openApp }) => {
+  await account.client.pushRows({
+    todos: [buildTodo({ title: 'Bake', due_date: TODAY, due_time: '23:00', duration_min: 120 })],
+    events: [buildEvent({ date: '2027-01-08', start_time: '00:30', end_time: '01:30' })],
+  });
+  await openApp('/calendar?date=2027-01-08');
+
+  await expect(getDayGroup(page, '8 January')).toContainText('Clashes with Bake');
+});
+
 test('Today marks a planned routine that is also urgent', async ({ page, account, openApp }) => {
   const rows = buildRoutineRows();
   const routine = { ...rows.routines[0], freq_count: 4 };
@@ -323,6 +333,15 @@ test.describe('the week', () => {
     await page.getByRole('button', { name: /^Tuesday,? 12 January/ }).click();
 
     await expect(getDayCell(page, '12 January')).toBeChecked();
+  });
+
+  test('a double tap on a day places a to-do and opens nothing', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Place Renew passport, overdue' }).click();
+    const position = { x: 100, y: 25 };
+    await page.getByRole('button', { name: /^Place on Thursday/ }).dblclick({ position });
+    await expect(getDayGroup(page, '14 January')).toContainText('Renew passport');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
   });
 
   test('an overdue to-do is placed with two taps', async ({ page }) => {

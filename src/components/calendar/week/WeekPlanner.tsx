@@ -7,6 +7,7 @@ import { useSessionActions } from '@/hooks/calendar/useSessionActions';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/shared/clock';
 import { Card } from '@/shared/components/Card';
+import { useReportViewChange } from '@/shared/doubleTap/DoubleTapGuard';
 import { formatDateRange } from '@/shared/format';
 import { WeekStartContext } from '@/shared/WeekStartContext';
 import type { PendingMove } from '@domain/calendar/placement';
@@ -30,6 +31,7 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
   const weekStart = use(WeekStartContext);
   const selectedWeek = getWeekRange(selectedDate, weekStart);
   const moveItem = useMoveItem();
+  const reportViewChange = useReportViewChange();
   const { suggestDays } = useSessionActions();
   const trayItems = useAppSelector((state) => selectTrayItems(state, selectedDate, today));
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -41,6 +43,7 @@ export function WeekPlanner({ selectedDate, onOpenDay, onTurn }: WeekPlannerProp
   function placeItem(move: PendingMove, date: LocalDate) {
     const hasMoreSessions = move.item.kind === 'quota' && move.item.count > 1;
     if (!hasMoreSessions) setSelectedKey(null);
+    reportViewChange();
     moveItem(move, date);
   }
 
