@@ -1,4 +1,4 @@
-import type { Reminder } from './types';
+import type { Reminder, ReminderTarget } from './types';
 import { groupBy } from '../collections';
 import { addMinutes, resolveInstant, toLocalDate, type Instant } from '../dates/instant';
 import {
@@ -15,7 +15,7 @@ import type { Occurrence } from '../events/occurrences';
 import { ALL_DAY_START } from '../events/timing';
 import type { Todo, User } from '../records/types';
 import { needsReminderOn } from '../routines/dueRule';
-import type { RoutineLog } from '../routines/routineLog';
+import { listContinuationLogs, type RoutineLog } from '../routines/routineLog';
 import { listFollowingDates } from '../todos/schedule';
 
 export type ReminderSources = {
@@ -79,14 +79,16 @@ function listEventReminders({ occurrences, formatTime }: ReminderSources): Remin
 }
 
 function listRoundReminders(
-  { id, title, due_time, remind_min }: Todo,
+  { id, title, due_date, due_time, remind_min, series_date }: Todo,
   date: LocalDate | null,
   { formatTime }: ReminderSources,
 ): Reminder[] {
   if (date === null || due_time === null || remind_min === null) return [];
   const { fireAt, dayLabel } = getReminderTiming(date, due_time, remind_min);
   const body = `${dayLabel} at ${formatTime(due_time)}`;
-  return [buildReminder({ target: { kind: 'todo', id, date }, fireAt, title, body })];
+  const target: ReminderTarget = { kind: 'todo', id, date };
+  if (series_date !== null && date === due_date) target.seriesDate = series_date;
+  return [buildReminder({ target, fireAt, title, body })];
 }
 
 function getReminderDate({ due_time, remind_min }: Todo, dueDate: LocalDate): LocalDate {
@@ -101,7 +103,9 @@ function listTodoReminders(sources: ReminderSources): Reminder[] {
 function listRoutineReminders({ routineLogs, user }: ReminderSources, date: LocalDate): Reminder[] {
   return routineLogs.flatMap((log) => {
     const { id, title, reminder_time } = log.routine;
-    if (reminder_time === null || !needsReminderOn(log, date, user.week_start)) return [];
+    if (reminder_time === null) return [];
+    const continuations = listContinuationLogs(log, routineLogs);
+    if (!needsReminderOn(log, date, user.week_start, continuations)) return [];
 
     const fireAt = resolveInstant(date, reminder_time);
     const body = `A step towards “${log.goal.title}”.`;

@@ -190,6 +190,17 @@ describe('routines and the daily review', () => {
     expect(times.slice(0, 3)).toEqual(days.map((day) => `2027-${day} 21:00`));
   });
 
+  test('a planned day under the next goal silences the closing day of a quota', () => {
+    const goal = { status: 'achieved', completed_on: '2027-02-01' };
+    const predecessor = { ...buildReminderLog(buildWeekly(2), [], goal), isContinued: true };
+    const days = { '2027-02-03': { planned: true } };
+    const log = buildReminderLog({ ...buildWeekly(2), start_date: '2027-02-02', days });
+    const lineage = { predecessors: [predecessor.routine], lifetimeLog: log };
+    const routineLogs = [predecessor, { ...log, lineage }];
+
+    expect(listLocalTimes(plan({ routineLogs }))[0]).toBe('2027-02-03 21:00');
+  });
+
   test('a planned day’s reminder stays snoozed past midnight', () => {
     const days = { '2027-02-03': { planned: true }, '2027-02-05': { planned: true } };
     const routineLogs = [buildReminderLog({ ...buildWeekly(2), days })];

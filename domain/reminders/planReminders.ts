@@ -27,21 +27,19 @@ const MAX_DAYS_PER_MONTH = 31;
 
 const OPEN_APP_PROMPT = 'Open Waylight to keep your reminders coming.';
 
-/**
- * The dates that `ReminderSources` must cover. They include those of the `pending` reminders, which
- * can be snoozed or delayed past their date.
- */
-export function getPlanningRange(now: Instant, pending: readonly Reminder[] = []): DateRange {
-  const today = toLocalDate(now);
-  const pendingDates = pending
-    .filter((reminder) => !isExpired(reminder, now))
-    .map(({ target }) => target.date);
-  return { start: getEarliestDate(today, ...pendingDates), end: addDays(today, HORIZON_DAYS) };
+/** The reminders in `pending` that are snoozed or delayed, and that the system can still deliver. */
+export function listLateReminders(pending: readonly Reminder[], now: Instant): Reminder[] {
+  const oldestFireAt = addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES);
+  return pending.filter(
+    ({ fireAt, isSnoozed }) => fireAt >= oldestFireAt && (isSnoozed || fireAt <= now),
+  );
 }
 
-/** Whether the system can no longer be expected to deliver a reminder that it lists as pending. */
-function isExpired({ fireAt }: Reminder, now: Instant): boolean {
-  return fireAt < addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES);
+/** The dates that `ReminderSources` must cover. They include those of the late `pending` reminders. */
+export function getPlanningRange(now: Instant, pending: readonly Reminder[] = []): DateRange {
+  const today = toLocalDate(now);
+  const lateDates = listLateReminders(pending, now).map(({ target }) => target.date);
+  return { start: getEarliestDate(today, ...lateDates), end: addDays(today, HORIZON_DAYS) };
 }
 
 export function snoozeReminder(reminder: Reminder, now: Instant): Reminder {
@@ -74,14 +72,15 @@ function getPriority({ fireAt }: Reminder, isAppointment: boolean, now: Instant)
   return isAppointment && daysAhead <= NEAR_APPOINTMENT_DAYS ? 1 : 2;
 }
 
-/** An edit can change the id of a reminder, which is then identified by its target. */
+/** An edit can change the id of a reminder. A past reminder of its target then replaces it. */
 function findCurrentReminder(
   candidates: readonly Reminder[],
   { id, target }: Reminder,
+  now: Instant,
 ): Reminder | undefined {
   return (
     candidates.find((candidate) => candidate.id === id) ??
-    candidates.find((candidate) => dequal(candidate.target, target))
+    candidates.find((candidate) => candidate.fireAt <= now && dequal(candidate.target, target))
   );
 }
 
@@ -91,14 +90,12 @@ function listUndelivered(
   candidates: readonly Reminder[],
   now: Instant,
 ): Reminder[] {
-  const pastCandidates = candidates.filter(({ fireAt }) => fireAt <= now);
-  return pending.flatMap((reminder) => {
+  return listLateReminders(pending, now).flatMap((reminder) => {
     const { fireAt, isSnoozed } = reminder;
-    const current = findCurrentReminder(pastCandidates, reminder);
-    if (!current || isExpired(reminder, now)) return [];
+    const current = findCurrentReminder(candidates, reminder, now);
+    if (!current || current.fireAt > now) return [];
     // The record may have been edited since the reminder was snoozed.
-    if (isSnoozed) return { ...delayReminder(current, fireAt), isSnoozed };
-    return fireAt <= now ? reminder : [];
+    return isSnoozed ? { ...delayReminder(current, fireAt), isSnoozed } : reminder;
   });
 }
 

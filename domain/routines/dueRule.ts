@@ -70,18 +70,32 @@ export function listPendingDates(
   return dates;
 }
 
-/**
- * While a quota has pending planned days in the rest of the week, it reminds only on those. The
- * result does not depend on today, so that a closed app reminds as an open one would.
- */
-export const needsReminderOn = memoizeByLog((log, date: LocalDate, weekStart: WeekStart) => {
-  if (!isPendingOn(log, date, weekStart)) return false;
-  if (getExpectation(log, date) !== 'quota') return true;
-  const plannedDates = listDates(getWeekRange(date, weekStart)).filter(
+const isMemoizedPendingOn = memoizeByLog(isPendingOn);
+
+/** The planned days that are pending, from `date` to the end of its week. */
+const listPlannedDatesFrom = memoizeByLog((log, date: LocalDate, weekStart: WeekStart) =>
+  listDates(getWeekRange(date, weekStart)).filter(
     (day) => day >= date && log.dayRows.get(day)?.planned && isPendingOn(log, day, weekStart),
+  ),
+);
+
+/**
+ * While a quota or its `continuations` have pending planned days in the rest of the week, it reminds
+ * only on those. The result does not depend on today, so a closed app reminds as an open one would.
+ */
+export function needsReminderOn(
+  log: RoutineLog,
+  date: LocalDate,
+  weekStart: WeekStart,
+  continuations: readonly RoutineLog[] = [],
+): boolean {
+  if (!isMemoizedPendingOn(log, date, weekStart)) return false;
+  if (getExpectation(log, date) !== 'quota') return true;
+  const plannedDates = [log, ...continuations].flatMap((quotaLog) =>
+    listPlannedDatesFrom(quotaLog, date, weekStart),
   );
   return plannedDates.length === 0 || plannedDates.includes(date);
-});
+}
 
 /** The routine's part in `date`'s ring, if any. A past rest day from a quota has none. */
 const getRingPart = memoizeByLog((log, date: LocalDate, today: LocalDate, weekStart: WeekStart) => {

@@ -58,6 +58,14 @@ export function omitPredecessors(logs: readonly RoutineLog[]): RoutineLog[] {
   return logs.filter(({ routine }) => !predecessorIds.has(routine.id));
 }
 
+/** Those of `logs` that continue `log`, directly or through other goals. */
+export function listContinuationLogs(log: RoutineLog, logs: readonly RoutineLog[]): RoutineLog[] {
+  if (!log.isContinued) return [];
+  return logs.filter(({ lineage }) =>
+    lineage?.predecessors.some(({ id }) => id === log.routine.id),
+  );
+}
+
 /** False for a continued routine, which stays due on the closing day because its streak goes on. */
 export function isEndedByGoal({ goal, isContinued }: RoutineLog): boolean {
   return goal.status !== 'active' && !isContinued;

@@ -19,6 +19,7 @@ import { hasReminder } from '@domain/reminders/hasReminder';
 import {
   getPlanningRange,
   listDisplacedReminders,
+  listLateReminders,
   planReminders,
   snoozeReminder,
 } from '@domain/reminders/planReminders';
@@ -130,7 +131,8 @@ export class ReminderEngine {
   private buildPlan(pending: readonly Reminder[], now: Instant): Reminder[] {
     const state = this.runtime.store.getState();
     const sources = selectReminderSources(state, getPlanningRange(now, pending));
-    const retargeted = pending.map((reminder) => ({
+    // Resolving an occurrence expands its series, and the plan keeps only late reminders.
+    const retargeted = listLateReminders(pending, now).map((reminder) => ({
       ...reminder,
       target: resolveTarget(state, reminder.target),
     }));

@@ -11,6 +11,8 @@ import type { Mutation } from '@domain/records/mutations';
 import { completeRound, findReminderRound } from '@domain/reminders/completeRound';
 import type { ReminderTarget } from '@domain/reminders/types';
 import { addCheck } from '@domain/routines/checks';
+import { completeTodo } from '@domain/todos/actions';
+import { getSeriesDate } from '@domain/todos/schedule';
 
 /**
  * `target` with the id that its record has now. A repeating to-do may have a later round, and an
@@ -18,6 +20,12 @@ import { addCheck } from '@domain/routines/checks';
  */
 export function resolveTarget(state: RootState, target: ReminderTarget): ReminderTarget {
   return { ...target, id: findCurrentId(state, target) ?? target.id };
+}
+
+/** Whether `target` is about a series that no longer has its occurrence. */
+export function isOccurrenceMissing(state: RootState, { kind, id, date }: ReminderTarget): boolean {
+  const series = kind === 'event' && selectEventTarget(state, id, date)?.series;
+  return series ? findOccurrenceRowId(series, id, date) === undefined : false;
 }
 
 function findCurrentId(state: RootState, { kind, id, date }: ReminderTarget): Id | undefined {
@@ -51,5 +59,9 @@ function buildMutations(state: RootState, target: ReminderTarget, now: Instant):
   if (target.kind === 'routine') return checkRoutine(state, target, now);
   const todos = selectTodoIndex(state);
   const todo = todos.findTodo(target.id);
-  return todo ? completeRound(todo, target.date, now, todos) : [];
+  if (!todo) return [];
+  const isSameRound = getSeriesDate(todo) === target.seriesDate;
+  return isSameRound
+    ? completeTodo(todo, now, todos)
+    : completeRound(todo, target.date, now, todos);
 }

@@ -6,10 +6,10 @@ import { buildEvent } from '../support/rows';
 
 const AFTER_REMINDER = `${TODAY}T09:46:00Z`;
 
-async function resolvePermissionPrompt({ page, account, openApp }, promptResult) {
+async function resolvePermissionPrompt({ page, account, openApp }, promptResult, eventFields = {}) {
   await recordNotifications(page, promptResult);
   await account.client.pushRows({
-    events: [buildEvent({ date: TODAY, start_time: '10:00', remind_min: 15 })],
+    events: [buildEvent({ date: TODAY, start_time: '10:00', remind_min: 15, ...eventFields })],
   });
   await openApp('/settings');
   await getButton(page, 'Allow notifications').click();
@@ -22,6 +22,31 @@ test('a tap on a notification opens its event', async ({ page, account, openApp 
   await page.evaluate(() => window.shownNotifications[0].onclick());
 
   await expect(page.getByRole('heading', { name: 'Physio appointment' })).toBeVisible();
+});
+
+test.describe('a tap on the notification of a series', () => {
+  const MISSING_MESSAGE = 'That repeat was deleted or moved. This is another one.';
+
+  test.beforeEach(async ({ page, account, openApp }) => {
+    await resolvePermissionPrompt({ page, account, openApp }, 'granted', { rrule: 'FREQ=WEEKLY' });
+    await expect(page.getByText('only while Waylight is open')).toBeVisible();
+    await page.clock.fastForward('26:00');
+    await page.evaluate(() => window.shownNotifications[0].onclick());
+    await page.getByRole('heading', { name: 'Physio appointment' }).waitFor();
+  });
+
+  test('shows no message if its occurrence exists', async ({ page }) => {
+    await expect(page.getByText(MISSING_MESSAGE)).toHaveCount(0);
+  });
+
+  test('says that its occurrence was deleted', async ({ page }) => {
+    await getButton(page, 'Delete event').click();
+    await getButton(page, 'This event').click();
+    await getButton(page, 'Undo').waitFor();
+    await page.evaluate(() => window.shownNotifications[0].onclick());
+
+    await expect(page.getByText(MISSING_MESSAGE).first()).toBeVisible();
+  });
 });
 
 test.describe('a tap on the notification of a routine', () => {

@@ -5,8 +5,9 @@ import { selectEventTarget } from '@/db/selectors/events';
 import { startReminders } from '@/reminders/startReminders';
 import { createNotifier } from '@/services/notifier/createNotifier';
 import { IOS_CATEGORIES } from '@/services/notifier/notifeeMapping';
+import { findOccurrenceRowId } from '@domain/events/trackTarget';
 import { deleteRow, putRow, updateRow } from '@domain/records/mutations';
-import { buildSuccessor, completeTodo, skipTodo } from '@domain/todos/actions';
+import { buildSuccessor, completeTodo, rescheduleTodo, skipTodo } from '@domain/todos/actions';
 import { indexTodos } from '@domain/todos/rounds';
 
 import { notifeeModule } from './support/notifeeModule';
@@ -15,6 +16,11 @@ import { buildEvent, buildGoal, buildRoutine, buildTodo, buildVision } from '../
 import { SeriesCalendar } from '../support/SeriesCalendar';
 import { TestDevice } from '../support/TestDevice';
 import { setTimeZone } from '../support/timeZone';
+
+jest.mock('@domain/events/trackTarget', () => {
+  const actual = jest.requireActual('@domain/events/trackTarget');
+  return { ...actual, findOccurrenceRowId: jest.fn(actual.findOccurrenceRowId) };
+});
 
 let device;
 let engine;
@@ -262,6 +268,42 @@ describe('responses', () => {
     expect(device.listRows('todos')).toMatchObject([{ due_date: '2027-01-14', done: false }]);
   });
 
+  describe('Done on the reminder of a round that was brought forward', () => {
+    const schedule = { series_date: '2027-01-10', due_date: '2027-01-07', rrule: 'FREQ=WEEKLY' };
+    const todo = buildTodo({ ...schedule, due_time: '18:00', remind_min: 0 });
+    let notification;
+
+    beforeEach(async () => {
+      await commit(putRow('todos', todo));
+      [notification] = advanceTo('2027-01-07T18:00');
+    });
+
+    test.each(['2027-01-08', '2027-01-10'])('completes it after a move to %s', async (date) => {
+      await commit(rescheduleTodo(todo, date));
+      await pressButton(notification, 'Done');
+
+      expect(device.getRow('todos', todo.id).done).toBe(true);
+    });
+
+    test('leaves the next round open after a skip', async () => {
+      await commit(...skipTodo(todo, '2027-01-07'));
+      await pressButton(notification, 'Done');
+
+      expect(device.listRows('todos')).toMatchObject([{ due_date: '2027-01-17', done: false }]);
+    });
+  });
+
+  test('Done is stored while the sync after it is pending', async () => {
+    await addDailyRoutine('21:00');
+    const [notification] = advanceTo('2027-01-07T21:00');
+    jest.spyOn(device.runtime, 'syncNow').mockReturnValue(new Promise(() => {}));
+    void pressButton(notification, 'Done');
+    await jest.advanceTimersByTimeAsync(0);
+    await device.killAndRestart();
+
+    expect(device.listRows('routine_checks')).toMatchObject([{ date: '2027-01-07' }]);
+  });
+
   test('Snooze repeats the notification after ten minutes, also across a restart', async () => {
     await addEvent();
     const [notification] = advanceTo('2027-01-08T09:45');
@@ -302,6 +344,14 @@ describe('responses', () => {
     },
   );
 
+  test('a plan looks up no occurrence for reminders that are not yet due', async () => {
+    await addSeries();
+    findOccurrenceRowId.mockClear();
+    await engine.reconcile();
+
+    expect(findOccurrenceRowId).not.toHaveBeenCalled();
+  });
+
   test('a snooze of the second reminder survives the removal of the first', async () => {
     const event = await addEvent({ second_remind_min: 60 });
     const [notification] = advanceTo('2027-01-08T09:00');
@@ -309,6 +359,14 @@ describe('responses', () => {
     await commit(updateRow('events', event.id, { remind_min: 60, second_remind_min: null }));
 
     expect(advanceTo('2027-01-08T09:11')).toHaveLength(1);
+  });
+
+  test('a snooze ends when an event with an earlier reminder is postponed', async () => {
+    const event = await addEvent({ second_remind_min: 1440 });
+    await pressButton(advanceTo('2027-01-08T09:45').at(-1), 'Snooze');
+    await commit(updateRow('events', event.id, { start_time: '14:00', end_time: '15:00' }));
+
+    expect(advanceTo('2027-01-08T09:56')).toEqual([]);
   });
 
   test('a snooze survives the late arrival of the previous round’s completion', async () => {

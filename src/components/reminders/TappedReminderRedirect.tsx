@@ -2,8 +2,11 @@ import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useReminderState } from '@/hooks/reminders/useReminderEngine';
+import { useAppStore } from '@/hooks/store';
 import type { ReminderEngine } from '@/reminders/ReminderEngine';
+import { isOccurrenceMissing } from '@/reminders/targets';
 import { getNow } from '@/shared/clock';
+import { useToast } from '@/shared/components/toast/ToastProvider';
 import { toLocalDate } from '@domain/dates/instant';
 import type { ReminderTarget } from '@domain/reminders/types';
 
@@ -25,12 +28,17 @@ type TappedReminderRedirectProps = { engine: ReminderEngine };
 /** Opens the item of a tapped notification, also one that launched the app. */
 export function TappedReminderRedirect({ engine }: TappedReminderRedirectProps) {
   const { tappedTarget } = useReminderState(engine);
+  const store = useAppStore();
+  const { showToast } = useToast();
 
   useEffect(() => {
     if (!tappedTarget) return;
     engine.clearTappedTarget();
     router.navigate(getTargetHref(tappedTarget));
-  }, [engine, tappedTarget]);
+    if (isOccurrenceMissing(store.getState(), tappedTarget)) {
+      showToast({ message: 'That repeat was deleted or moved. This is another one.' });
+    }
+  }, [engine, showToast, store, tappedTarget]);
 
   return null;
 }
